@@ -1,0 +1,62 @@
+"""Derivation of Barlavento and Fogo forms from Santiago forms, by the rules in docs/spelling.md."""
+
+import re
+
+from kriolu.contracts import Dialect
+
+VOWELS = "aeiouáéíóúâêôã"
+CONSONANT = "[bdfgjklmnprstvxzh]"
+ACCENTED_VOWEL = re.compile("[áéíóúâêôã]")
+WORD = re.compile(r"[^\W\d_]+")
+FINAL_VOWEL_ACCENTS = {"a": "á", "e": "ê", "i": "í", "o": "ô", "u": "ú"}
+# These words end in -on without deriving from Portuguese -ão.
+STABLE_ON_WORDS = frozenset({"bon", "son", "ton", "don", "kon", "baton", "bonbon", "maron", "kupon", "nailon"})
+
+
+def derive_form(santiago_word: str, dialect: Dialect, *, is_verb: bool = False) -> str:
+    """Apply the sound rules of `dialect` to one word, or to each part of a hyphenated word."""
+    if dialect is Dialect.FOGO:
+        return WORD.sub(lambda match: _derive_fogo_word(match[0]), santiago_word)
+    if dialect is Dialect.BARLAVENTO:
+        return WORD.sub(
+            lambda match: _derive_barlavento_word(match[0], is_verb=is_verb and match.start() == 0), santiago_word
+        )
+    return santiago_word
+
+
+def _count_syllables(word: str) -> int:
+    return len(re.findall(f"[{VOWELS}]+", word.lower()))
+
+
+def _derive_barlavento_word(word: str, *, is_verb: bool) -> str:
+    if _count_syllables(word) < 2:
+        return word
+    word = re.sub("^dj", "j", word)
+    word = _stress_final_vowel(word) if is_verb else _drop_final_vowel(word)
+    word = re.sub("(?<=[aeoáéóêô])dj(?!i)", "i", word)
+    return re.sub("an$", "ã", word)
+
+
+def _stress_final_vowel(verb: str) -> str:
+    if verb[-1] not in FINAL_VOWEL_ACCENTS or re.search("[aeou]i$", verb):
+        return verb
+    return verb[:-1].translate(str.maketrans("áéíóúâêô", "aeiouaeo")) + FINAL_VOWEL_ACCENTS[verb[-1]]
+
+
+def _drop_final_vowel(word: str) -> str:
+    if not re.search(f"{CONSONANT}[ui]$", word):
+        return word
+    if word.endswith("u") and not ACCENTED_VOWEL.search(word):
+        word = re.sub(f"a(?={CONSONANT}+u$)", "ó", word)
+    return word[:-1]
+
+
+def _derive_fogo_word(word: str) -> str:
+    word = re.sub(f"(?<=[{VOWELS}])l(?=[bdfgjkmnpstvxz])", "r", word)
+    if ACCENTED_VOWEL.search(word):
+        return word
+    if word.endswith("on") and word.lower() not in STABLE_ON_WORDS:
+        return word[:-2] + "an"
+    if _count_syllables(word) > 1 and re.search("[aeiou]r$", word):
+        return word[:-2] + FINAL_VOWEL_ACCENTS[word[-2]]
+    return word

@@ -1,0 +1,16 @@
+"""Text normalization shared by the data files, the engine and the export."""
+
+import re
+import unicodedata
+
+COMBINING_MARKS = re.compile("[\u0300-\u036f]")
+APOSTROPHES = str.maketrans("’‘ʼ`´", "'''''")
+
+
+def strip_accents(text: str) -> str:
+    return COMBINING_MARKS.sub("", unicodedata.normalize("NFD", text))
+
+
+def fold_text(text: str) -> str:
+    """Return `text` in lower case, trimmed, without accents and with ASCII apostrophes."""
+    return strip_accents(text.translate(APOSTROPHES).lower()).strip()
