@@ -1,0 +1,1 @@
+"""The built-in translation model: grammar transfer with statistics learned from the project's own sentences."""
