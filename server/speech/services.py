@@ -1,0 +1,22 @@
+from uuid import UUID
+
+from rest_framework.exceptions import ValidationError
+
+from common.exceptions import ServiceUnavailable
+from common.implementations import get_transcript_corrector, get_voice_engine
+from feedback.services.corrections import get_word_corrections
+from kriolu.contracts import Dialect, NothingToSpeakError, VoiceEngineError
+
+
+def synthesize_speech(*, text: str, dialect: Dialect) -> bytes:
+    try:
+        return get_voice_engine().synthesize(text, dialect)
+    except NothingToSpeakError as error:
+        raise ValidationError({"text": "Contains no pronounceable word."}, code="nothing_to_speak") from error
+    except VoiceEngineError as error:
+        raise ServiceUnavailable("The voice engine failed. Retry later.") from error
+
+
+def correct_transcript(*, raw_transcript: str, dialect: Dialect, install_id: UUID | None) -> str:
+    word_corrections = get_word_corrections(raw_transcript=raw_transcript, dialect=dialect, install_id=install_id)
+    return get_transcript_corrector().correct(raw_transcript, dialect, word_corrections)
