@@ -151,10 +151,8 @@ def read_lexicon(directory: Path) -> Lexicon:
     """Raise `DataError`, naming the file and line, for the first invalid row in `directory`."""
     entries: dict[str, Entry] = {}
     for row in read_directory_rows(directory, LEXICON_COLUMNS):
-        entry = _parse_entry(row)
-        if entry.id in entries:
-            raise row.create_error(f"id {entry.id!r} is already used; give a new entry a new id")
-        entries[entry.id] = entry
+        entry_id = row.get_unique("id", entries)
+        entries[entry_id] = _parse_entry(row)
     return Lexicon(entries.values())
 
 
@@ -167,7 +165,7 @@ def _parse_entry(row: Row) -> Entry:
     has_example = row["example_english"] or row["example_kriolu"]
     example = Example(row.get_required("example_english"), row.get_required("example_kriolu")) if has_example else None
     return Entry(
-        id=row.get_required("id"),
+        id=row["id"],
         english=row.get_required("english"),
         pos=row.get_choice("pos", PartOfSpeech),
         santiago=row.get_required("santiago"),

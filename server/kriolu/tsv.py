@@ -3,7 +3,7 @@
 import csv
 import io
 import unicodedata
-from collections.abc import Iterator, Sequence
+from collections.abc import Container, Iterator, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from pathlib import Path
@@ -37,6 +37,11 @@ class Row:
     def get_required(self, column: str) -> str:
         if not self[column]:
             raise self.create_error(f"column {column!r} is empty")
+        return self[column]
+
+    def get_unique(self, column: str, used_values: Container[str]) -> str:
+        if self.get_required(column) in used_values:
+            raise self.create_error(f"column {column!r} is {self[column]!r}, which an earlier row already uses")
         return self[column]
 
     def get_list(self, column: str) -> tuple[str, ...]:

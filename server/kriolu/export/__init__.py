@@ -1,0 +1,1 @@
+"""Export of the language data as the JSON files that the app bundles."""

@@ -1,0 +1,67 @@
+import pytest
+
+from kriolu.contracts import Dialect
+from kriolu.lexicon import LEXICON_COLUMNS, Provenance, Tag, load_lexicon, read_lexicon
+from kriolu.tsv import DataError
+
+DEFAULT_CELLS = {"id": "cat.noun", "english": "cat", "pos": "noun", "santiago": "gatu", "notes": "The animal."}
+
+
+@pytest.fixture
+def create_lexicon(tmp_path):
+    def create(*rows):
+        lines = ["\t".join((DEFAULT_CELLS | row).get(column, "") for column in LEXICON_COLUMNS) for row in rows]
+        (tmp_path / "c.tsv").write_text("\n".join(["\t".join(LEXICON_COLUMNS), *lines]), encoding="utf-8")
+        return read_lexicon(tmp_path)
+
+    return create
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_message"),
+    [
+        ({"pos": "nuon"}, "c.tsv:3: column 'pos' is 'nuon'"),
+        ({"santiago": ""}, "c.tsv:3: column 'santiago' is empty"),
+        ({"tags": "rude"}, "c.tsv:3: column 'tags' is 'rude'"),
+        ({"example_english": "A cat."}, "c.tsv:3: column 'example_kriolu' is empty"),
+        ({"id": "first"}, "c.tsv:3: column 'id' is 'first', which an earlier row already uses"),
+    ],
+)
+def test_invalid_row_is_reported_with_its_file_and_line(create_lexicon, cells, expected_message):
+    with pytest.raises(DataError, match=expected_message):
+        create_lexicon({"id": "first"}, cells)
+
+
+@pytest.mark.parametrize(
+    ("cells", "expected_form", "expected_provenance"),
+    [
+        ({}, "gót", Provenance.DERIVED),
+        ({"barlavento": "gat"}, "gat", Provenance.MODEL_WRITTEN),
+        ({"attested": "barlavento"}, "gót", Provenance.ATTESTED),
+        ({"santiago": "gata"}, "gata", None),
+        ({"tags": "loan"}, "gatu", None),
+    ],
+)
+def test_barlavento_form_has_its_provenance(create_lexicon, cells, expected_form, expected_provenance):
+    lexicon = create_lexicon(cells)
+    [entry] = lexicon.entries
+
+    assert lexicon.get_form(entry, Dialect.BARLAVENTO) == expected_form
+    assert lexicon.get_provenance(entry, Dialect.BARLAVENTO) == expected_provenance
+
+
+def test_compound_takes_the_written_forms_of_its_words(create_lexicon):
+    lexicon = create_lexicon({"santiago": "mininu", "barlavento": "mnin"})
+
+    assert lexicon.convert_form("mininu matxu", Dialect.BARLAVENTO) == "mnin mótx"
+
+
+def test_conversion_leaves_slots_unchanged(create_lexicon):
+    assert create_lexicon().convert_form("kanta pa {person}", Dialect.FOGO, is_verb=True) == "kanta pa {person}"
+
+
+def test_no_vulgar_sense_precedes_a_neutral_one():
+    lexicon = load_lexicon()
+    first_senses = {lexicon.find_senses(entry.english)[0] for entry in lexicon.entries if Tag.VULGAR not in entry.tags}
+
+    assert [entry.id for entry in first_senses if Tag.VULGAR in entry.tags] == []

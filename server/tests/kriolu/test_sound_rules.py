@@ -1,0 +1,28 @@
+import pytest
+
+from kriolu.contracts import Dialect
+from kriolu.sound_rules import derive_form
+
+
+@pytest.mark.parametrize(
+    ("santiago", "expected"),
+    [("kanta", "kantá"), ("bende", "bendê"), ("djanta", "jantá"), ("modja", "moiá"), ("kai", "kai")],
+)
+def test_barlavento_verb_is_stressed_on_its_last_vowel(santiago, expected):
+    assert derive_form(santiago, Dialect.BARLAVENTO, is_verb=True) == expected
+
+
+@pytest.mark.parametrize(
+    ("santiago", "expected"),
+    [("dedu", "ded"), ("altu", "ólt"), ("spedju", "spei"), ("fidju", "fidj"), ("irman", "irmã"), ("kafé", "kafé")],
+)
+def test_barlavento_rules_apply_to_other_words(santiago, expected):
+    assert derive_form(santiago, Dialect.BARLAVENTO) == expected
+
+
+@pytest.mark.parametrize(
+    ("santiago", "expected"),
+    [("kurason", "kurasan"), ("altu", "artu"), ("mudjer", "mudjê"), ("bon", "bon"), ("ilha", "ilha"), ("sal", "sal")],
+)
+def test_fogo_rules_apply_only_where_documented(santiago, expected):
+    assert derive_form(santiago, Dialect.FOGO) == expected
