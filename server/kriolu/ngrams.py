@@ -1,0 +1,54 @@
+"""A Kriolu bigram language model, learned from the project's own sentence pairs."""
+
+import math
+import re
+from collections import Counter
+from collections.abc import Iterable, Sequence
+from functools import cache
+from itertools import pairwise
+
+from kriolu.sentence_pairs import load_sentence_pairs
+from kriolu.text import fold_text
+
+WORD = re.compile(r"[^\W\d_]+")
+SENTENCE_BOUNDARY = ""
+# The number of pseudo-observations that the unigram distribution adds to each word's successors.
+SMOOTHING_COUNT = 8
+
+
+def split_words(text: str) -> list[str]:
+    return WORD.findall(fold_text(text))
+
+
+class BigramModel:
+    """A bigram model with Dirichlet smoothing over words without case or accents."""
+
+    def __init__(self, sentences: Iterable[str]) -> None:
+        self._word_counts: Counter[str] = Counter()
+        self._bigram_counts: Counter[tuple[str, str]] = Counter()
+        for sentence in sentences:
+            words = [SENTENCE_BOUNDARY, *split_words(sentence)]
+            self._word_counts.update(words)
+            self._bigram_counts.update(pairwise([*words, SENTENCE_BOUNDARY]))
+        self._total_count = self._word_counts.total() + len(self._word_counts) + 1
+
+    def get_word_count(self, word: str) -> int:
+        return self._word_counts[fold_text(word)]
+
+    def get_bigram_count(self, previous_word: str, word: str) -> int:
+        return self._bigram_counts[fold_text(previous_word), fold_text(word)]
+
+    def score_bigram(self, previous_word: str, word: str) -> float:
+        """Return the natural logarithm of P(`word` | `previous_word`). Either may be `SENTENCE_BOUNDARY`."""
+        unigram_probability = (self.get_word_count(word) + 1) / self._total_count
+        smoothed_count = self.get_bigram_count(previous_word, word) + SMOOTHING_COUNT * unigram_probability
+        return math.log(smoothed_count / (self.get_word_count(previous_word) + SMOOTHING_COUNT))
+
+    def score_words(self, words: Sequence[str]) -> float:
+        """Return the log probability of `words[1:]` after `words[0]`."""
+        return sum(self.score_bigram(previous_word, word) for previous_word, word in pairwise(words))
+
+
+@cache
+def load_kriolu_model() -> BigramModel:
+    return BigramModel(pair.kriolu for pair in load_sentence_pairs())
