@@ -21,8 +21,6 @@ class ApiExceptionHandler(ExceptionHandler):
                 return RequestTooLarge()
             case SuspiciousOperation():
                 return ParseError("The request is malformed or has too many parts.")
-            case RecursionError() if self._is_body_unparsed():
-                return ParseError("JSON parse error - the body is nested too deeply.")
             case OperationalError() | InterfaceError():
                 return ServiceUnavailable("The database is unavailable. Retry later.")
             case TokenAuthenticationFailed():
@@ -31,11 +29,6 @@ class ApiExceptionHandler(ExceptionHandler):
                 converted.auth_header = getattr(exc, "auth_header", None)  # type: ignore[attr-defined]
                 return converted
         return super().convert_known_exceptions(exc)
-
-    def _is_body_unparsed(self) -> bool:
-        """DRF leaves `request.data` empty after a parser raises."""
-        request = self.context["request"]
-        return request is not None and not request.data
 
 
 class ApiExceptionFormatter(ExceptionFormatter):

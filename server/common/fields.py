@@ -6,10 +6,6 @@ from rest_framework import serializers
 
 from common.choices import DIALECT_CHOICES, LANGUAGE_CHOICES
 
-MAX_SOURCE_LENGTH = 500
-# A translation or a transcript can be longer than the longest source text.
-MAX_SPEECH_LENGTH = 1000
-
 _VISIBLE_CHARACTER = regex.compile(r"[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]")
 
 

@@ -1,3 +1,4 @@
+import warnings
 from typing import Any, cast
 
 from channels.routing import ProtocolTypeRouter, URLRouter
@@ -12,6 +13,9 @@ from common.body_limit import BodyLimitMiddleware  # noqa: E402
 from common.implementations import load_implementations  # noqa: E402
 from feedback.audio import MAX_AUDIO_BYTES  # noqa: E402
 from feedback.events import EventConsumer, RejectingConsumer  # noqa: E402
+
+# WhiteNoise streams the admin's small static files from a synchronous iterator.
+warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronous iterators")
 
 # Without these two calls, the first request pays for the imports and the language data.
 get_resolver().check()

@@ -30,29 +30,29 @@ class _Fake:
         if settings.FAKE_BEHAVIOR not in list(FakeBehavior):
             raise ImproperlyConfigured(f"FAKE_BEHAVIOR must be one of: {', '.join(FakeBehavior)}.")
 
-    def simulate_call(self) -> None:
+    def simulate_call(self, text: str) -> None:
         time.sleep(HANG_SECONDS if settings.FAKE_BEHAVIOR == FakeBehavior.HANG else settings.FAKE_DELAY_SECONDS)
         if settings.FAKE_BEHAVIOR == FakeBehavior.FAIL:
             raise ServiceUnavailable
         if settings.FAKE_BEHAVIOR == FakeBehavior.SERVER_ERROR:
-            raise RuntimeError("FAKE_BEHAVIOR is 500.")
+            raise RuntimeError(f"FAKE_BEHAVIOR is 500; the input was {text!r}.")
 
 
 class FakeTranslationModel(_Fake):
     def translate(self, request: TranslationRequest) -> TranslationResult:
-        self.simulate_call()
+        self.simulate_call(request.text)
         return TranslationResult(f"[{request.dialect}] {request.text}")
 
 
 class FakeTranscriptCorrector(_Fake):
     def correct(self, raw_transcript: str, dialect: Dialect, word_corrections: Mapping[str, str]) -> str:
-        self.simulate_call()
+        self.simulate_call(raw_transcript)
         return raw_transcript
 
 
 class FakeVoiceEngine(_Fake):
     def synthesize(self, text: str, dialect: Dialect) -> bytes:
-        self.simulate_call()
+        self.simulate_call(text)
         if not any(character.isalnum() for character in text):
             raise NothingToSpeakError
         output = io.BytesIO()

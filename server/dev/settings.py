@@ -1,20 +1,8 @@
 """Development settings, with the real translation model, corrector and voice."""
 
-import os
+from dev.environment import set_default_variables
 
-from config.settings.environment import env
-from dev.local_secrets import get_or_create_secret
-
-_DEFAULT_VARIABLES = {
-    "SECRET_KEY": get_or_create_secret("secret-key", byte_count=48),
-    "ALLOWED_HOSTS": "*",
-    "DATABASE_URL": "postgres:///mantenha",
-    "REDIS_URL": "redis://localhost:6379/0",
-    "PUBLIC_URL": "http://localhost:8000",
-    "EMAIL_URL": "consolemail://",
-    "MAINTAINER_EMAILS": "maintainers@localhost",
-}
-os.environ.update({name: value for name, value in _DEFAULT_VARIABLES.items() if not env.str(name, default="")})
+set_default_variables()
 
 from config.settings.base import *  # noqa: E402
 

@@ -69,11 +69,16 @@ class WordCorrectionAdmin(ContributionAdmin):
 
     @admin.action(description="Approve for everyone", permissions=["change"])
     def approve_corrections(self, request: HttpRequest, corrections: QuerySet[WordCorrection]) -> None:
-        self.message_user(request, f"Approved: {corrections.update(status=ReviewStatus.APPROVED)}")
+        self._set_status(request, corrections, ReviewStatus.APPROVED)
 
     @admin.action(description="Reject", permissions=["change"])
     def reject_corrections(self, request: HttpRequest, corrections: QuerySet[WordCorrection]) -> None:
-        self.message_user(request, f"Rejected: {corrections.update(status=ReviewStatus.REJECTED)}")
+        self._set_status(request, corrections, ReviewStatus.REJECTED)
+
+    def _set_status(self, request: HttpRequest, corrections: QuerySet[WordCorrection], status: ReviewStatus) -> None:
+        # update() refuses a queryset that is ordered by an aggregate.
+        row_count = corrections.order_by().update(status=status)
+        self.message_user(request, f"{status.label}: {row_count}")
 
 
 @admin.register(VoiceFeedback)

@@ -3,11 +3,10 @@ from typing import Any
 from django.core.files.uploadedfile import UploadedFile
 from rest_framework import serializers
 
-from common.fields import MAX_SPEECH_LENGTH, DialectField, EnumField, LanguageField, TextField
+from common.fields import DialectField, EnumField, LanguageField, TextField
+from common.limits import MAX_MESSAGE_LENGTH, MAX_SPEECH_LENGTH
 from feedback.audio import MAX_AUDIO_BYTES, MAX_AUDIO_SECONDS, Clip, parse_clip
 from feedback.models import MAX_ID_LENGTH, MessageKind, Verdict
-
-MAX_MESSAGE_LENGTH = 2000
 
 
 class InstallRecordSerializer(serializers.Serializer[None]):

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from djangorestframework_camel_case.parser import CamelCaseJSONParser, CamelCaseMultiPartParser
+from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.utils import OpenApiResponse, extend_schema
 from rest_framework import status
 from rest_framework.exceptions import PermissionDenied
@@ -10,6 +10,7 @@ from rest_framework.views import APIView
 
 from accounts.tokens import get_install_id
 from common.fields import validate_data
+from common.parsers import JsonParser
 from common.schema import BODY_ERROR_STATUSES, describe_errors
 from common.throttles import AddressThrottle, InstallThrottle
 from feedback.serializers import FeedbackSerializer, MessageSerializer
@@ -23,7 +24,7 @@ _UPLOAD_RESPONSES = {
 
 
 class FeedbackView(APIView):
-    parser_classes = (CamelCaseMultiPartParser, CamelCaseJSONParser)
+    parser_classes = (CamelCaseMultiPartParser, JsonParser)
     throttle_classes = (AddressThrottle, InstallThrottle)
     throttle_scope = "feedback"
 

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from common.fields import MAX_SPEECH_LENGTH, DialectField, TextField
+from common.fields import DialectField, TextField
+from common.limits import MAX_SPEECH_LENGTH
 
 
 class SpeechSerializer(serializers.Serializer[None]):

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
-from common.fields import MAX_SOURCE_LENGTH, DialectField, EnumField, LanguageField, TextField, validate_data
+from common.fields import DialectField, EnumField, LanguageField, TextField, validate_data
+from common.limits import MAX_SOURCE_LENGTH
 from kriolu.contracts import Addressee, Dialect, Gloss, Language, TranslationRequest, TranslationResult
 
 

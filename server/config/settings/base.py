@@ -84,3 +84,11 @@ TRANSCRIPT_CORRECTOR = "kriolu.correction.corrector.BuiltInTranscriptCorrector"
 VOICE_ENGINE = "kriolu.pronunciation.espeak.EspeakVoiceEngine"
 # Dotted path of the function whose result invalidates the app's audio cache.
 LEXICON_VERSION_FUNCTION = "kriolu.pronunciation.version.get_lexicon_version"
+
+LANGUAGE_MODEL_URL = env.str("LANGUAGE_MODEL_URL", default="").rstrip("/")
+LANGUAGE_MODEL_NAME = env.str("LANGUAGE_MODEL_NAME", default="default")
+LANGUAGE_MODEL_API_KEY = env.str("LANGUAGE_MODEL_API_KEY", default="")
+LANGUAGE_MODEL_TIMEOUT_SECONDS = 10
+if LANGUAGE_MODEL_URL:
+    TRANSLATION_MODEL = "language_model.translation.RevisingTranslationModel"
+    TRANSCRIPT_CORRECTOR = "language_model.correction.RevisingTranscriptCorrector"

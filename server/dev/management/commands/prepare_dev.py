@@ -7,6 +7,7 @@ from django.contrib.auth.models import User
 from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandError
 
+from config.settings.environment import env
 from dev.database import create_database_if_missing
 from dev.local_secrets import get_or_create_secret
 
@@ -24,7 +25,7 @@ class Command(BaseCommand):
         except redis.RedisError as error:
             raise CommandError(f"Redis is unreachable; start it or set REDIS_URL ({_summarize(error)})") from error
         try:
-            create_database_if_missing()
+            create_database_if_missing(env.str("DATABASE_URL"))
         except psycopg.Error as error:
             message = f"PostgreSQL is unreachable or refused; start it or set DATABASE_URL ({_summarize(error)})"
             raise CommandError(message) from error
