@@ -1,0 +1,52 @@
+"""Correction of misspelled English words."""
+
+import re
+from collections import defaultdict
+from collections.abc import Callable
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+from wordfreq import top_n_list, zipf_frequency
+
+CANDIDATE_COUNT = 20_000
+MIN_WORD_LENGTH = 3
+MIN_LENGTH_FOR_TWO_EDITS = 8
+# A correction must be this much more frequent than the typed word, on the logarithmic Zipf scale.
+MIN_ZIPF_GAIN = 1.4
+MAX_TYPO_ZIPF = 3.3
+REPEATED_LETTER = re.compile(r"(.)\1+")
+
+
+class TypoCorrector:
+    def __init__(self, is_known_word: Callable[[str], bool]) -> None:
+        self._is_known_word = is_known_word
+        self._candidates_by_initial: dict[str, list[str]] = defaultdict(list)
+        for word in top_n_list("en", CANDIDATE_COUNT):
+            if word.isalpha():
+                self._candidates_by_initial[word[0]].append(word)
+        zipf_frequency("the", "en")  # Loads the frequency table before the first request.
+
+    def correct_word(self, text: str) -> str:
+        """Return the most likely known word for lower-case `text`, or `text` if it is no typo."""
+        if len(text) < MIN_WORD_LENGTH or not (text.isascii() and text.isalpha()) or self._is_known_word(text):
+            return text
+        if re.search(r"(.)\1\1", text):
+            shortened = (REPEATED_LETTER.sub(r"\1\1", text), REPEATED_LETTER.sub(r"\1", text))
+            return max(shortened, key=lambda candidate: zipf_frequency(candidate, "en"))
+        frequency = zipf_frequency(text, "en")
+        if frequency > MAX_TYPO_ZIPF:
+            return text
+        candidates = (
+            candidate
+            for candidate in self._find_neighbors(text)
+            if zipf_frequency(candidate, "en") >= frequency + MIN_ZIPF_GAIN and self._is_known_word(candidate)
+        )
+        return next(candidates, text)
+
+    def _find_neighbors(self, text: str) -> list[str]:
+        """Order by edit distance, then transpositions and doubling errors first, then frequency."""
+        max_distance = 2 if len(text) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+        candidates = self._candidates_by_initial.get(text[0], [])
+        matches = process.extract(text, candidates, scorer=OSA.distance, score_cutoff=max_distance, limit=None)
+        matches.sort(key=lambda match: (match[1], set(match[0]) != set(text), match[2]))
+        return [candidate for candidate, _, _ in matches]
