@@ -11,32 +11,7 @@ from kriolu.pronunciation.numbers import spell_number
 from kriolu.pronunciation.spelling_rules import convert_to_ipa
 from kriolu.sound_rules import derive_form
 
-UNSTRESSED_WORDS = frozenset(
-    [
-        "bu",
-        "da",
-        "de",
-        "di",
-        "dja",
-        "ja",
-        "ka",
-        "ki",
-        "ku",
-        "ma",
-        "na",
-        "nha",
-        "nhu",
-        "no",
-        "nu",
-        "pa",
-        "sa",
-        "se",
-        "si",
-        "ta",
-        "te",
-        "y",
-    ]
-)
+UNSTRESSED_WORD = re.compile("bu|da|de|di|dja|ja|ka|ki|ku|ma|na|nha|nhu|no|nu|pa|sa|se|si|ta|te|y")
 VERB_WITH_CLITIC = re.compile(r"(?P<verb>\w+)-(?P<clitic>m|bu|u|b|l|nu|n|s)")
 
 
@@ -73,7 +48,7 @@ class Transcriber:
             return " ".join(self._transcribe_word(part, dialect, is_verb=False) for part in word.split("-"))
         # Fogo stresses a verb's last vowel, although its spelling does not show that.
         is_fogo_verb = dialect is Dialect.FOGO and (is_verb or word in self._unambiguous_fogo_verbs)
-        has_stress = is_verb or word not in UNSTRESSED_WORDS
+        has_stress = is_verb or not UNSTRESSED_WORD.fullmatch(word)
         return convert_to_ipa(word, dialect, stresses_last_vowel=is_fogo_verb, has_stress=has_stress)
 
 
