@@ -1,0 +1,24 @@
+import { createHttpClient } from '../src/api/httpClient';
+import { deviceClipboard } from '../src/services/clipboard';
+import type { Services } from '../src/services/Services';
+import { deviceStorage } from '../src/services/storage';
+import { createStandIns, type StandIns } from './standIns';
+
+declare global {
+  /** Steers the preview from the browser's console, as in `standIns.connectivity.setOnline(false)`. */
+  var standIns: StandIns;
+  /** Set by the browser tests before the bundle runs. */
+  var previewOptions: { apiUrl?: string; prepare?: (standIns: StandIns) => void } | undefined;
+}
+
+/** Returns the browser's own storage and clipboard, and stand-ins for the device features that it lacks. */
+export function createPreviewServices({ apiUrl }: { apiUrl: string }): Services {
+  globalThis.standIns = createStandIns();
+  globalThis.previewOptions?.prepare?.(globalThis.standIns);
+  return {
+    ...globalThis.standIns,
+    clipboard: deviceClipboard,
+    storage: deviceStorage,
+    httpClient: createHttpClient(globalThis.previewOptions?.apiUrl ?? apiUrl),
+  };
+}

@@ -1,0 +1,17 @@
+import type { AxiosInstance } from 'axios';
+
+import type { Clipboard } from './clipboard';
+import type { Connectivity } from './connectivity';
+import type { Haptics } from './haptics';
+import type { Sharing } from './sharing';
+import type { KeyValueStorage } from './storage';
+
+/** Everything outside the app's own code. An entry point creates these and passes them to `<App>`. */
+export interface Services {
+  clipboard: Clipboard;
+  connectivity: Connectivity;
+  haptics: Haptics;
+  httpClient: AxiosInstance;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+}

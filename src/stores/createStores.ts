@@ -1,0 +1,32 @@
+import { i18n } from '../locales/i18n';
+import type { Services } from '../services/Services';
+import { createDialectStore } from './dialectStore';
+import { createPersistence, type Persistence } from './persistence/persistence';
+import { createSettingsStore } from './settingsStore';
+import { createToastStore } from './toastStore';
+import { createTranslationStore } from './translationStore';
+
+/** Creates the state of one `<App>`. No store is global, so a new `<App>` starts from storage alone. */
+export function createStores(services: Services) {
+  const toast = createToastStore();
+  const persistence: Persistence = createPersistence(services.storage, () =>
+    toast.show({
+      message: i18n.t('common.saveFailed'),
+      tone: 'error',
+      action: { label: i18n.t('common.retry'), onPress: () => void persistence.flush() },
+    }),
+  );
+  const settings = createSettingsStore(persistence);
+  const dialect = createDialectStore(persistence);
+  const translation = createTranslationStore(services, { dialect, settings });
+
+  return {
+    dialect,
+    persistence,
+    settings,
+    toast,
+    translation,
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
