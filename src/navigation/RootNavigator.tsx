@@ -1,0 +1,26 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { DialectPickerScreen } from '../screens/DialectPicker/DialectPickerScreen';
+import { LargeTextScreen } from '../screens/LargeText/LargeTextScreen';
+import { createStackOptions, navigationTheme } from './navigatorOptions';
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const options = createStackOptions(useReducedMotion());
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={options.page}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="LargeText" component={LargeTextScreen} />
+        <Stack.Group screenOptions={options.sheet}>
+          <Stack.Screen name="DialectPicker" component={DialectPickerScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { TranslateScreen } from '../screens/Translate/TranslateScreen';
+import type { TabParamList } from './routes';
+import { createTabOptions, TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen
+        name="Translate"
+        component={TranslateScreen}
+        options={createTabOptions(t('translate.title'), 'language')}
+      />
+    </Tab.Navigator>
+  );
+}

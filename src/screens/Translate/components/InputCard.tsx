@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppTextInput } from '../../../components/AppTextInput';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { SectionLabel } from '../../../components/SectionLabel';
+import { useLanguageLabel } from '../../../hooks/useLanguageLabel';
+import { useStores } from '../../../stores/StoresContext';
+import { styles } from '../styles/InputCard.styles';
+import { CharacterCounter } from './CharacterCounter';
+
+export function InputCard() {
+  const { t } = useTranslation();
+  const { translation, dialect } = useStores();
+  const { inputText, sourceLang } = useStore(translation);
+  const languageLabel = useLanguageLabel(sourceLang, useStore(dialect).current);
+  const [isFocused, setIsFocused] = useState(false);
+  // Phones have no Kriolu keyboard, and autocorrect would turn Kriolu into English or Portuguese.
+  const isEnglish = sourceLang === 'en';
+
+  return (
+    <Card style={[styles.card, isFocused && styles.focusedCard]}>
+      <SectionLabel>{languageLabel}</SectionLabel>
+      <AppTextInput
+        aria-label={t('translate.inputLabel')}
+        placeholder={t(`translate.placeholder.${sourceLang}`)}
+        multiline
+        autoCorrect={isEnglish}
+        spellCheck={isEnglish}
+        value={inputText}
+        onChangeText={translation.editInput}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      <View style={styles.footer}>
+        <CharacterCounter text={inputText} />
+      </View>
+      {inputText !== '' && (
+        <IconButton
+          variant="plain"
+          icon="close-circle"
+          label={t('translate.clear')}
+          onPress={() => translation.fillInput('')}
+          style={styles.clearButton}
+        />
+      )}
+    </Card>
+  );
+}
