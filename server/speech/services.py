@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db import connection
 from rest_framework.exceptions import ValidationError
 
 from common.exceptions import ServiceUnavailable
@@ -19,4 +20,6 @@ def synthesize_speech(*, text: str, dialect: Dialect) -> bytes:
 
 def correct_transcript(*, raw_transcript: str, dialect: Dialect, install_id: UUID | None) -> str:
     word_corrections = get_word_corrections(raw_transcript=raw_transcript, dialect=dialect, install_id=install_id)
+    # Return the connection to the pool: a corrector with a language model can take 10 s.
+    connection.close()
     return get_transcript_corrector().correct(raw_transcript, dialect, word_corrections)

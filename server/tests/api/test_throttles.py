@@ -1,4 +1,8 @@
+from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import patch
+
 import pytest
+from redis import Connection
 
 from common.throttles import AddressThrottle
 from tests.support.assertions import get_error
@@ -21,6 +25,25 @@ def test_a_request_above_the_rate_is_told_when_to_retry(api):
     response = translate(api)
 
     assert (get_error(response), response["Retry-After"]) == ((429, "throttled", None), "45")
+
+
+def test_concurrent_requests_are_all_counted(api, settings):
+    settings.THROTTLE_RATES = {"translate": "10/min"}
+    api.get("/health")
+
+    with ThreadPoolExecutor(8) as executor:
+        status_codes = list(executor.map(lambda _: translate(api).status_code, range(40)))
+
+    assert status_codes.count(200) == 10
+
+
+def test_a_request_in_a_new_thread_reuses_the_redis_connection(api):
+    translate(api)
+
+    with patch.object(Connection, "_connect") as connect, ThreadPoolExecutor(1) as executor:
+        status_code = executor.submit(translate, api).result().status_code
+
+    assert (status_code, connect.call_count) == (429, 0)
 
 
 def test_the_count_restarts_in_the_next_window(api, monkeypatch):

@@ -1,6 +1,7 @@
 import json
 
 import pytest
+from django.db import connection
 
 from dev.fakes import FakeTranscriptCorrector
 from feedback.models import ReviewStatus, WordCorrection
@@ -79,3 +80,9 @@ def test_only_kriolu_fixes_yield_corrections(install, overrides):
     install.send_feedback(**overrides)
 
     assert not WordCorrection.objects.exists()
+
+
+def test_the_corrector_runs_without_holding_a_database_connection(install, monkeypatch):
+    monkeypatch.setattr(FakeTranscriptCorrector, "correct", lambda *arguments: repr(connection.connection))
+
+    assert install.post_json("/correct", build_correction()).json() == {"aiTranscript": "None"}
