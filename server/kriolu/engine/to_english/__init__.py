@@ -1,0 +1,1 @@
+"""The Kriolu-to-English direction of the built-in model."""

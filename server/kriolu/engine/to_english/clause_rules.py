@@ -1,0 +1,187 @@
+"""Rewrite rules for Kriolu clause patterns that English lacks."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.rewriting import Cursor, Rewrite, Rule, merge_words
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    NOUN_PHRASE_STARTS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+OBJECT_PARTS = (
+    *(category for category in NOUN_PHRASE_STARTS if category is not Category.SUBJECT),
+    Category.ADJECTIVE,
+)
+COPULA = Word(Category.COPULA, "be", "sta", frozenset({Feature.STATIVE}))
+
+
+def _move_perfect_marker(cursor: Cursor) -> Rewrite:
+    """dja N kume -> N dja kume"""
+    if cursor[0].has(Feature.PERFECT) and cursor[1].is_a(Category.SUBJECT):
+        return 2, [cursor[1], cursor[0]]
+    if cursor[0].has(Feature.PERFECT) and not cursor[cursor.skip(1, Category.ADVERB)].is_a(*PREDICATE_STARTS):
+        return 1, [replace(cursor[0], category=Category.ADVERB).add_features(Feature.PREVERBAL)]
+    return None
+
+
+def _move_copula_negation(cursor: Cursor) -> Rewrite:
+    """é ka -> ka é"""
+    if cursor[0].is_a(Category.COPULA) and cursor[1].is_a(Category.NEGATION) and not cursor[2].is_a(Category.MARKER):
+        return 2, [cursor[1], cursor[0]]
+    return None
+
+
+def _mark_imperative(cursor: Cursor) -> Rewrite:
+    """ka bu bai -> don't go; nhu xinta! -> sit down!; nu bai! -> let's go!"""
+    if cursor[0].is_a(Category.NEGATION) and cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(*VERBS):
+        prefix = [replace(cursor[1], category=Category.FIXED, english="let's")] if cursor[1].has(Feature.FIRST) else []
+        return 3, [*prefix, cursor[0], cursor[2].add_features(Feature.IMPERATIVE)]
+    is_bare = cursor[1].is_a(Category.VERB) and not cursor[1].has(Feature.STATIVE, Feature.PAST)
+    if not (cursor[0].is_a(Category.SUBJECT) and is_bare and cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)):
+        return None
+    is_exclaimed = cursor.words[-1].english.startswith("!")
+    is_request = is_exclaimed or any(word.english == "please" for word in cursor.words)
+    verb = cursor[1].add_features(Feature.IMPERATIVE)
+    if cursor[0].has(Feature.SECOND) and cursor[0].has(Feature.POLITE, Feature.PLURAL) and is_request:
+        return 2, [verb]
+    has_past_time = any(word.has(Feature.PAST) for word in cursor.words)
+    is_proposal = any(word.has(Feature.FUTURE) or word.english == "now" for word in cursor.words)
+    is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
+    if cursor[0].english == "we" and not has_past_time and (is_departure or is_proposal):
+        return 2, [replace(cursor[0], category=Category.FIXED, english="let's"), verb]
+    return None
+
+
+def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
+    """ami N sta -> N sta; mi é -> N é"""
+    if not cursor[0].is_a(Category.TONIC, Category.SUBJECT) or cursor[-1].is_a(Category.PREPOSITION, Category.VERB):
+        return None
+    start = 2 if cursor[1].english == "," else 1
+    end = cursor.skip(start, Category.ADVERB)
+    if cursor[end].is_a(Category.SUBJECT) and is_same_person(cursor[0], cursor[end]):
+        return end + 1, [cursor[end], *cursor.list_words(start, end)]
+    if start == 1 and cursor[end].is_a(*PREDICATE_STARTS) and not cursor[-1].is_a(Category.COPULA):
+        return 1, [replace(cursor[0], category=Category.SUBJECT)]
+    return None
+
+
+def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
+    """nha mai el sta -> nha mai sta"""
+    is_resumptive = not cursor[0].has(Feature.FIRST, Feature.SECOND) or cursor[0].english == "we"
+    if not cursor[0].is_a(Category.SUBJECT) or not is_resumptive:
+        return None
+    start = -1
+    while cursor[start].is_a(*OBJECT_PARTS, Category.CONJUNCTION) and not cursor[start].has(Feature.TIME):
+        start -= 1
+    topic = cursor.list_words(start + 1, 0)
+    is_person = any(word.has(Feature.PERSON) or word.is_a(Category.NAME, Category.TONIC) for word in topic)
+    is_plural = any(word.has(Feature.PLURAL) or word.is_a(Category.CONJUNCTION) for word in topic)
+    agrees = is_plural == cursor[0].has(Feature.PLURAL) and not cursor[-1].is_a(Category.CONJUNCTION)
+    if cursor[0].english == "we" and not any(word.is_a(Category.TONIC) for word in topic):
+        return None
+    return (1, []) if is_person and agrees and cursor[start].is_a(*CLAUSE_OPENERS) else None
+
+
+def _drop_question_particle(cursor: Cursor) -> Rewrite:
+    """undi ki -> undi; kantu anu ki -> kantu anu"""
+    if not cursor[0].is_a(Category.QUESTION, Category.SUBORDINATOR):
+        return None
+    end = cursor.skip(1, Category.NOUN, Category.ADJECTIVE) if cursor[0].has(Feature.QUANTIFIER) else 1
+    if end > 1 and cursor[end].lemma == "di":
+        end = cursor.skip(end + 1, Category.NOUN, Category.ADJECTIVE)
+    has_cleft_copula = cursor[end].lemma == "e" and cursor[end + 1].is_a(Category.RELATIVE)
+    if cursor[end].is_a(Category.RELATIVE) or has_cleft_copula:
+        return end + 1 + has_cleft_copula, cursor.list_words(0, end)
+    return None
+
+
+def _drop_focus_particle(cursor: Cursor) -> Rewrite:
+    """nha pai ki faze-l -> it was my father who did it"""
+    if not cursor[0].is_a(Category.RELATIVE) or not cursor.words_before:
+        return None
+    has_verb_before = any(word.is_a(*VERBS, Category.PHRASE) for word in cursor.words_before)
+    verb_count = sum(word.is_a(*VERBS) for word in cursor.words_after)
+    is_focused = cursor[-1].is_a(Category.NAME, Category.TONIC, Category.ADVERB) or cursor[-2].is_a(Category.POSSESSIVE)
+    if not has_verb_before and verb_count == 1 and is_focused:
+        return 1, []
+    return None
+
+
+def _convert_auxiliary_verb(cursor: Cursor) -> Rewrite:
+    """torna ben -> come again; kaba di txiga -> have just arrived; ta ba kume -> be going to eat"""
+    word = cursor[0]
+    if not word.is_a(Category.VERB):
+        return None
+    if word.lemma == "torna" and cursor[1].is_a(Category.VERB):
+        again = replace(word, category=Category.ADVERB, english="again", features=frozenset({Feature.EMPHATIC}))
+        return 2, [cursor[1].add_features(*word.features), again]
+    verb_offset = 2 if cursor[1].lemma == "di" else 1
+    if word.source.lower().startswith("kab") and word.lemma.startswith("kaba") and cursor[verb_offset].is_a(*VERBS):
+        has_preposition = verb_offset == 2 or word.source.endswith((" di", " d", " de"))
+        if has_preposition and not cursor[-1].is_a(Category.MARKER, Category.NEGATION, Category.SUBORDINATOR):
+            just = replace(word, category=Category.ADVERB, english="just", features=frozenset({Feature.PREVERBAL}))
+            return verb_offset, [Word(Category.MARKER, "", "dja", frozenset({Feature.PERFECT})), just]
+    if word.lemma in ("bai", "ben") and cursor[-1].has(Feature.IMPERFECTIVE) and cursor[1].is_a(*VERBS):
+        if word.lemma == "bai":
+            return 1, [word.add_features(Feature.PROGRESSIVE)]
+        return 1, [replace(word, category=Category.MARKER, english="").add_features(Feature.FUTURE)]
+    return None
+
+
+def _convert_naming_verb(cursor: Cursor) -> Rewrite:
+    """N txoma Ana -> my name is Ana; ki ta txoma Fonti -> that is called Fonti"""
+    is_pronoun = cursor[0].is_a(Category.SUBJECT)
+    if is_pronoun and cursor[1].lemma == "txoma" and cursor[2].is_a(Category.NAME) and cursor[3].is_a(Category.BOUNDARY):
+        name = replace(cursor[1], category=Category.NOUN, english="name", features=frozenset())
+        return 2, [replace(cursor[0], category=Category.POSSESSIVE), name, COPULA]
+    is_named = cursor[1].is_a(Category.NAME, Category.SYMBOL) and not cursor[-1].is_a(Category.SUBJECT)
+    if cursor[0].lemma == "txoma" and is_named and any(word.is_a(Category.RELATIVE) for word in cursor.list_words(-2, 0)):
+        return 1, [replace(cursor[0], english="be called").add_features(Feature.STATIVE)]
+    return None
+
+
+def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
+    """gosta txeu di pexi -> like fish a lot"""
+    verb, adverb = cursor[0], cursor[1]
+    if not verb.is_a(Category.VERB) or not adverb.is_a(Category.ADVERB) or adverb.has(Feature.PREVERBAL):
+        return None
+    if verb.english.startswith("be ") and adverb.english == "a lot":
+        return 2, [merge_words(verb, verb.english.replace("be ", "be very ", 1), adverb)]
+    start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
+    end = cursor.skip(start, *OBJECT_PARTS)
+    if end == start or cursor[end].lemma in ("di", "ki") or cursor[end].is_a(*PREDICATE_STARTS):
+        return (3, [verb, adverb]) if start == 3 else None
+    return end, [verb, *cursor.list_words(start, end), adverb]
+
+
+def _insert_missing_copula(cursor: Cursor) -> Rewrite:
+    """N kansadu -> I am tired; mi ka dotor -> I am not a doctor"""
+    end = cursor.skip(1, Category.NEGATION, Category.MARKER, Category.ADVERB)
+    if cursor[0].is_a(Category.SUBJECT) and not cursor[0].has(Feature.SLOT_SUBJECT):
+        has_complement = cursor[end].is_a(*OBJECT_PARTS, Category.DEGREE, Category.PREPOSITION)
+        if has_complement and not cursor[-1].is_a(Category.PREPOSITION, Category.VERB):
+            return end, [*cursor.list_words(0, end), COPULA]
+    if cursor[0].is_a(Category.MARKER) and not cursor[end].is_a(*VERBS):
+        return 1, [replace(COPULA, source=cursor[0].source).add_features(*cursor[0].features & {Feature.PAST})]
+    return None
+
+
+CLAUSE_RULES: tuple[Rule, ...] = (
+    _move_perfect_marker,
+    _move_copula_negation,
+    _drop_question_particle,
+    _drop_focus_particle,
+    _drop_topic_pronoun,
+    _drop_resumptive_subject,
+    _mark_imperative,
+    _convert_auxiliary_verb,
+    _convert_naming_verb,
+    _move_adverb_after_object,
+    _insert_missing_copula,
+)

@@ -1,0 +1,84 @@
+"""The English form of a verb that depends on a preposition, an adjective or another verb."""
+
+from enum import Enum, auto
+
+from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.words import VERBS, Category, Feature
+
+GERUND_VERBS = frozenset(
+    {"stop", "finish", "keep", "enjoy", "avoid", "give up", "quit", "miss", "mind", "suggest", "consider", "end up"}
+    | {"include", "involve", "risk", "practice", "imagine", "recommend", "feel like", "be worth", "spend"}
+)
+INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
+BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
+INFINITIVE_OBJECT_VERBS = frozenset(
+    {"tell", "ask", "send", "order", "allow", "force", "want", "teach", "advise", "invite", "lead", "oblige", "get"}
+)
+PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "like"})
+INFINITIVE_NOUNS = frozenset(
+    {"time", "chance", "opportunity", "right", "ability", "way", "need", "desire", "decision", "attempt", "courage"}
+    | {"permission", "plan", "obligation", "freedom", "power", "reason"}
+)
+GERUND_ADJECTIVES = frozenset({"tired", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"})
+
+
+class VerbForm(Enum):
+    FINITE = auto()
+    IMPERATIVE = auto()
+    BASE = auto()
+    INFINITIVE = auto()
+    GERUND = auto()
+    PARTICIPLE = auto()
+
+
+def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
+    """Return the form of `verb` right after `governor`, or None if it is finite. May hide a preposition."""
+    if governor.is_a(Category.PREPOSITION):
+        return _choose_form_after_preposition(governor)
+    english = governor.head.english
+    if verb.find_word(Category.NEGATION) and governor.is_a(Category.ADJECTIVE):
+        return None
+    if governor.head.has(Feature.MODAL) or english.endswith((" to", "let's", "let me", "better", "rather")):
+        return VerbForm.BASE
+    if verb.is_a(Category.PARTICIPLE) and not verb.find_word(Category.COPULA):
+        return VerbForm.PARTICIPLE
+    if verb.has(Feature.PERFECT) or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA)):
+        return None
+    is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
+    if english in GERUND_VERBS or english.rpartition(" ")[2] in PREPOSITIONS - {"like"}:
+        return VerbForm.GERUND
+    if is_marked and english not in INFINITIVE_VERBS:
+        return VerbForm.GERUND if governor.is_a(*VERBS) or governor.before.is_a(*VERBS) else None
+    is_motion_command = english in ("go", "come") and governor.before.is_a(Category.BOUNDARY, Category.FIXED)
+    return VerbForm.BASE if is_motion_command or english == "help" else VerbForm.INFINITIVE
+
+
+def choose_form_after_object(verb: Chunk, parent: Chunk) -> VerbForm | None:
+    """Return the form of `verb` after the object of `parent`, or None if it is finite."""
+    if verb.find_word(Category.NEGATION) or verb.head.has(Feature.MODAL) or verb.has(Feature.PERFECT):
+        return None
+    if verb.find_word(Category.COPULA) and verb.words[0].lemma != "ser":
+        return None
+    if verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
+        return VerbForm.GERUND if parent.head.english in ("see", "hear", "find", "have", "be", "spend", "stay") else None
+    if parent.head.english in BARE_OBJECT_VERBS:
+        return VerbForm.BASE
+    return VerbForm.INFINITIVE if parent.head.english in INFINITIVE_OBJECT_VERBS else None
+
+
+def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
+    governor = preposition.before
+    lemma, governor_english = preposition.head.lemma, governor.head.english
+    if preposition.head.english.endswith("to") and lemma not in ("dividu a",):
+        preposition.is_hidden = preposition.head.english == "to"
+        return VerbForm.INFINITIVE if preposition.is_hidden else VerbForm.BASE
+    if lemma == "di" and governor_english in GERUND_VERBS:
+        preposition.is_hidden = True
+        return VerbForm.GERUND
+    takes_infinitive = governor.is_a(Category.VERB, Category.ADJECTIVE) or governor_english in INFINITIVE_NOUNS
+    if (lemma == "pa" and not governor_english.startswith("thank")) or (
+        lemma == "di" and takes_infinitive and governor_english not in GERUND_ADJECTIVES
+    ):
+        preposition.is_hidden = True
+        return VerbForm.INFINITIVE
+    return VerbForm.GERUND

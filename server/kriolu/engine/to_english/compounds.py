@@ -1,0 +1,82 @@
+"""Turn "X di Y" into an English compound or possessive where "X of Y" would be unnatural."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from kriolu.engine.rendering import WordStatus
+from kriolu.engine.to_english.chunks import Chunk, link_chunks
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.words import Category, Feature
+
+# A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
+RELATIONAL_NOUN_SHARE = 0.2
+MIN_COMPOUND_ASSOCIATION = 2.0
+MEASURE_NOUNS = frozenset(
+    {"cup", "glass", "bottle", "kilo", "liter", "piece", "plate", "bag", "box", "can", "slice", "spoon", "pot", "pair"}
+    | {"bucket", "dozen", "group", "bowl", "pack", "package", "photo", "picture", "map", "news", "year", "hour", "day"}
+)
+NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
+POSSESSIVE_DETERMINERS = {"mine": "I", "yours": "you", "his": "he", "ours": "we", "theirs": "they"}
+
+
+def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chunk]:
+    """Merge from right to left, so that the possessor in "kaza di mai di Djon" is complete first."""
+    result: list[Chunk] = []
+    for chunk in reversed(chunks):
+        if chunk.is_a(Category.NOUN) and result and _merge_possessive_pronoun(chunk, result[-1]):
+            result.pop()
+        elif chunk.is_a(Category.NOUN) and len(result) > 1 and result[-1].head.lemma == "di":
+            complement = result[-2]
+            has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki")
+            if _is_possessor(chunk, complement) and not has_own_complement:
+                chunk.possessor = complement
+            elif _is_modifier(chunk, complement, model, has_own_complement=has_own_complement):
+                chunk.modifiers.append(complement)
+            else:
+                result.append(chunk)
+                continue
+            del result[-2:]
+        result.append(chunk)
+    return link_chunks(result[::-1])
+
+
+def _merge_possessive_pronoun(noun: Chunk, pronoun: Chunk) -> bool:
+    """kaza di meu -> my house; un amigu di meu -> a friend of mine"""
+    if pronoun.head.english not in POSSESSIVE_DETERMINERS or not pronoun.is_a(Category.PRONOUN):
+        return False
+    if noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER):
+        pronoun.set_english(f"of {pronoun.head.english}")
+        pronoun.head = replace(pronoun.head, category=Category.FIXED, features=frozenset())
+        return False
+    english = POSSESSIVE_DETERMINERS[pronoun.head.english]
+    noun.words.insert(0, replace(pronoun.head, category=Category.POSSESSIVE, english=english, features=frozenset()))
+    return True
+
+
+def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
+    specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
+    if (specifier and specifier.english != "the") or noun.head.english in MEASURE_NOUNS or noun.has(Feature.CAPITALIZED):
+        return False
+    head = complement.head
+    if complement.is_a(Category.NAME):
+        is_unlisted_name = not head.entry and not head.has(Feature.PLACE) and head.status is WordStatus.KNOWN
+        is_personal_noun = noun.head.has(Feature.PERSON) or noun.head.english in ("house", "car", "birthday", "name")
+        is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
+        return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
+    is_specific = complement.find_word(Category.POSSESSIVE) or complement.possessor or not complement.is_plural
+    return complement.is_a(Category.NOUN) and head.has(Feature.PERSON) and bool(is_specific) and len(complement.words) < 4
+
+
+def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
+    head, modifier = noun.head.english, complement.head.english
+    if not complement.is_a(Category.NOUN) or len(complement.words) > 1 or complement.possessor:
+        return False
+    if head in MEASURE_NOUNS or (modifier in NON_MODIFIERS and noun.find_word(Category.NUMBER)):
+        return False
+    if noun.has(Feature.CAPITALIZED) != complement.has(Feature.CAPITALIZED) or complement.head.has(Feature.PERSON):
+        return False
+    of_share = model.get_successor_share(head, "of")
+    if model.score_association(modifier, head) > MIN_COMPOUND_ASSOCIATION + 3 * of_share:
+        return not complement.modifiers or not has_own_complement
+    is_simple = not complement.is_plural and not complement.modifiers and not has_own_complement
+    return is_simple and of_share < RELATIONAL_NOUN_SHARE / 2 and " " not in head + modifier

@@ -1,0 +1,77 @@
+"""The tagger's preferences that depend on particular words rather than on their categories."""
+
+from kriolu.engine.to_english.words import NOUN_PHRASE_STARTS, PREDICATE_STARTS, VERBS, Category, Feature, Word
+
+STRONG = 3.0
+WEAK = 1.2
+INFINITIVE_PREPOSITIONS = frozenset({"pa", "sen", "antis di", "dipos di"})
+PRENOMINAL_ADJECTIVES = frozenset(
+    {"good", "bad", "big", "great", "large", "small", "first", "second", "third", "last", "next", "new", "old"}
+    | {"best", "better", "only", "main", "former", "certain", "bigger", "high", "different", "poor", "real", "true"}
+)
+CHAINING_VERBS = frozenset(
+    {"go", "come", "want", "can", "should", "have to", "need", "try", "start", "begin", "know", "manage", "like"}
+    | {"decide", "continue", "prefer", "learn", "help", "let", "leave", "get"}
+)
+REPORTING_VERBS = frozenset({"fla", "sabe", "atxa", "pensa", "pergunta", "odja", "lenbra", "spera", "kridita"})
+
+
+def score_context(previous: Word, word: Word, *, is_initial: bool, is_question: bool) -> float:
+    """Return the bonus for `word` after `previous`. `is_initial` is true after punctuation too."""
+    return (
+        _score_question_word(previous, word, is_initial=is_initial, is_question=is_question)
+        + _score_complement(previous, word)
+        + _score_marker(previous, word)
+        + _score_modifier(previous, word)
+    )
+
+
+def _score_question_word(previous: Word, word: Word, *, is_initial: bool, is_question: bool) -> float:
+    if word.is_a(Category.QUESTION):
+        is_fronted = is_initial or previous.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.PHRASE)
+        if is_question and is_fronted:
+            return STRONG / 1.5
+        if word.lemma == "ki":
+            return -WEAK if previous.lemma not in REPORTING_VERBS else 0
+        return WEAK / 2 if previous.lemma in REPORTING_VERBS or is_question else 0
+    if previous.is_a(Category.QUESTION) and previous.lemma == "ki":
+        return WEAK if word.is_a(Category.NOUN) else -STRONG
+    if previous.is_a(Category.QUESTION) and word.is_a(Category.NOUN):
+        return WEAK if previous.has(Feature.QUANTIFIER) else 0
+    return 0
+
+
+def _score_complement(previous: Word, word: Word) -> float:
+    if previous.has(Feature.TAKES_VERB):
+        return WEAK if word.is_a(*VERBS) else -3 * STRONG
+    if previous.has(Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
+        is_thing = word.is_a(Category.NOUN) and not word.has(Feature.PERSON) and previous.has(Feature.TAKES_PERSON)
+        return -3 * STRONG if not word.is_a(*NOUN_PHRASE_STARTS, Category.ADJECTIVE) else -WEAK * is_thing
+    if previous.is_a(Category.VERB) and word.is_a(*VERBS):
+        return WEAK if previous.english in CHAINING_VERBS else -WEAK / 2
+    if previous.is_a(Category.VERB) and previous.has(Feature.MODAL) and word.is_a(*NOUN_PHRASE_STARTS):
+        return -WEAK
+    if previous.is_a(Category.PREPOSITION) and word.is_a(Category.VERB, Category.SUBJECT, Category.COPULA):
+        return WEAK * 0.75 if previous.lemma in INFINITIVE_PREPOSITIONS else -WEAK * (1 + word.is_a(Category.SUBJECT))
+    return 0
+
+
+def _score_marker(previous: Word, word: Word) -> float:
+    """Only "dja" precedes a subject, "ka" or another marker, and only "ser" and "sta" follow "ta"."""
+    if not previous.is_a(Category.MARKER):
+        return 0
+    if previous.has(Feature.PERFECT):
+        return WEAK if word.is_a(Category.SUBJECT, Category.NEGATION) else 0
+    if word.is_a(Category.SUBJECT, Category.NEGATION) or word.lemma in ("e", "ta"):
+        return -STRONG
+    return 0 if word.is_a(*PREDICATE_STARTS) else -WEAK
+
+
+def _score_modifier(previous: Word, word: Word) -> float:
+    if previous.is_a(Category.ADJECTIVE) and word.is_a(Category.NOUN):
+        return WEAK if previous.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK
+    if word.is_a(Category.ADJECTIVE) and previous.is_a(Category.DETERMINER, Category.POSSESSIVE, Category.PREPOSITION):
+        return WEAK / 2 if word.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK / 2
+    if word.has(Feature.POSSESSOR) and word.is_a(Category.PRONOUN):
+        return WEAK if previous.is_a(Category.COPULA, Category.NOUN) else 0
+    return 0

@@ -1,0 +1,66 @@
+"""English inflection of words and of phrases with one head word."""
+
+import re
+from functools import lru_cache
+
+from lemminflect import getAllInflections, getInflection
+
+CACHE_SIZE = 8192
+IRREGULAR_FORMS = {
+    ("person", "NNS"): "people",
+    ("get", "VBN"): "gotten",
+    ("bear", "VBN"): "born",
+    ("wake", "VBD"): "woke",
+    ("wake", "VBN"): "woken",
+    ("lie", "VBD"): "lied",
+    ("lie down", "VBD"): "lay down",
+    ("far", "JJR"): "farther",
+    ("far", "JJS"): "farthest",
+    ("well", "JJR"): "better",
+    ("well", "JJS"): "best",
+    ("little", "JJR"): "smaller",
+    ("little", "JJS"): "smallest",
+}
+PLURAL_NOUNS = frozenset({"people", "police", "children", "clothes", "cattle", "men", "women", "teeth", "feet"})
+SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")
+SHORT_ADJECTIVE = re.compile(r"[^aeiouy]*[aeiouy]+[^aeiouy]*e?|[^aeiouy]*[aeiouy]+[^aeiouy]+y|simple|quiet|narrow")
+VOWEL_SOUND = re.compile(r"(?!uni|us[eu]|uti|eu|one\b|once|ura)[aeiou]|hour|honest|hono|heir|8|1[18]\b", re.IGNORECASE)
+
+
+@lru_cache(CACHE_SIZE)
+def inflect_word(lemma: str, tag: str) -> str:
+    """Return the form of `lemma` for the Penn Treebank `tag`."""
+    forms = getInflection(lemma, tag)
+    return IRREGULAR_FORMS.get((lemma, tag)) or (forms[0] if forms else lemma)
+
+
+def inflect_verb(phrase: str, tag: str) -> str:
+    verb, space, rest = phrase.partition(" ")
+    return IRREGULAR_FORMS.get((phrase, tag)) or inflect_word(verb, tag) + space + rest
+
+
+def is_plural_noun(phrase: str) -> bool:
+    noun = phrase.partition(" of ")[0].rpartition(" ")[2].lower()
+    return noun in PLURAL_NOUNS or (noun.endswith("s") and not SINGULAR_S_ENDING.search(noun))
+
+
+def pluralize_noun(phrase: str) -> str:
+    if is_plural_noun(phrase):
+        return phrase
+    head, separator, complement = phrase.partition(" of ")
+    modifiers, space, noun = head.rpartition(" ")
+    return modifiers + space + inflect_word(noun, "NNS") + separator + complement
+
+
+def compare_adjective(adjective: str, *, is_superlative: bool) -> str:
+    if adjective in ("better", "worse", "best", "worst"):
+        return {"better": "best", "worse": "worst"}.get(adjective, adjective) if is_superlative else adjective
+    tag = "JJS" if is_superlative else "JJR"
+    is_short = SHORT_ADJECTIVE.fullmatch(adjective) and not adjective.endswith("ed")
+    if (adjective, tag) in IRREGULAR_FORMS or (is_short and tag in getAllInflections(adjective, "ADJ")):
+        return inflect_word(adjective, tag)
+    return f"{'most' if is_superlative else 'more'} {adjective}"
+
+
+def choose_indefinite_article(next_word: str) -> str:
+    return "an" if VOWEL_SOUND.match(next_word) else "a"

@@ -1,0 +1,64 @@
+"""Reduce Kriolu negative concord to the single negation of standard English."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.clauses import Clause
+from kriolu.engine.to_english.words import Category, Feature, Word
+
+POLARITY_FORMS = {
+    "nothing": "anything",
+    "nobody": "anyone",
+    "no one": "anyone",
+    "no": "any",
+    "none": "any",
+    "nowhere": "anywhere",
+    "nor": "or",
+    "still": "yet",
+    "also": "either",
+    "more": "anymore",
+    "never": "ever",
+    "a lot": "much",
+    "never again": "ever again",
+}
+NEGATIVE_WORDS = frozenset({"nothing", "nobody", "no one", "no", "none", "never", "never again"})
+SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)
+
+
+def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None:
+    for clause in clauses:
+        verb = clause.verb
+        if verb.find_word(Category.NEGATION):
+            _use_polarity_forms(verb)
+            if _has_negative_word_before_verb(clause):
+                verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
+            elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(Feature.STATIVE, Feature.IMPERFECTIVE):
+                no_longer = Word(Category.ADVERB, "no longer", source="dja ka")
+                kept_words = (word for word in verb.words if word.lemma not in ("dja", "ka"))
+                verb.words = [no_longer, *kept_words]
+    for chunk in chunks:
+        if chunk.head.english == "without":
+            _use_polarity_forms(chunk)
+
+
+def _has_negative_word_before_verb(clause: Clause) -> bool:
+    neighbours = [clause.verb, *([clause.subject, clause.subject.previous] if clause.subject else [])]
+    words = (word for chunk in neighbours for word in chunk.words if not word.is_a(Category.PHRASE))
+    return any(word.english in NEGATIVE_WORDS for word in words)
+
+
+def _use_polarity_forms(negated: Chunk) -> None:
+    for chunk in negated.iterate_forward():
+        if chunk.is_a(*SCOPE_ENDS):
+            return
+        is_final = chunk.next.is_a(*SCOPE_ENDS)
+        chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
+        chunk.head = _get_polarity_word(chunk.head, is_final=is_final)
+
+
+def _get_polarity_word(word: Word, *, is_final: bool) -> Word:
+    is_positional = word.english in ("more", "also", "still")
+    if is_positional and not (word.is_a(Category.ADVERB) and (is_final or word.english == "still")):
+        return word
+    return replace(word, english=POLARITY_FORMS.get(word.english, word.english))

@@ -1,0 +1,71 @@
+"""Split tokens into source words: clitics and elided words are separated from their hosts."""
+
+import re
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+
+from kriolu.engine.rendering import OutputUnit, copy_token
+from kriolu.engine.segmentation import Token, TokenKind
+
+ELIDED_WORDS = {"d": "di", "k": "k", "q": "k", "n": "na", "t": "ta", "p": "pa", "s": "si", "m": "ma", "dj": "dja"}
+SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "pa", "ma", "undi", "modi", "kantu"})
+CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
+PART_SEPARATOR = re.compile("['-]")
+
+
+@dataclass(frozen=True, slots=True)
+class SourceWord:
+    """`form` is the lower-case text to look up, with a leading hyphen for a clitic."""
+
+    text: str
+    form: str
+    copied_unit: OutputUnit | None = None
+    is_capitalized: bool = False
+    is_initial: bool = False
+
+
+def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool]) -> list[SourceWord]:
+    """A word with a hyphen or apostrophe stays whole when `is_known` accepts it."""
+    is_case_meaningful = any(token.kind is TokenKind.WORD and not token.text.isupper() for token in tokens)
+    words: list[SourceWord] = []
+    is_initial = True
+    for index, token in enumerate(tokens):
+        if token.kind is TokenKind.WORD:
+            for text, form in _split_word(token.text, is_known):
+                words.append(SourceWord(text, form, None, is_case_meaningful and text[0].isupper(), is_initial))
+                is_initial = False
+        elif not _is_elision_mark(tokens, index):
+            words.append(SourceWord(token.text, token.text, copy_token(tokens, index)))
+            is_initial = token.text in ':"“«–—' or (is_initial and token.kind is not TokenKind.NUMBER)
+    return words
+
+
+def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
+    """Return whether the token is an apostrophe for a dropped final vowel, as in "d' noti"."""
+    if index == 0 or tokens[index].text not in "'’" or tokens[index].has_space_before:
+        return False
+    is_quote_open = any(token.text in "'‘’" and token.has_space_before for token in tokens[1:index])
+    return tokens[index - 1].kind is TokenKind.WORD and not is_quote_open and tokens[0].text not in "'‘’"
+
+
+def _split_word(text: str, is_known: Callable[[str], bool]) -> list[tuple[str, str]]:
+    form = text.lower().replace("ç", "s")
+    separator = PART_SEPARATOR.search(text)
+    if separator is None:
+        return [(text, form)]
+    head, rest = text[: separator.start()], text[separator.end() :]
+    head_form = head.lower().replace("ç", "s")
+    if head_form in ELIDED_WORDS and (rest[0].islower() or separator[0] == "'" or rest == "N"):
+        if len(rest) > 3 and not is_known(rest.lower()) and is_known(form):
+            return [(text, form)]
+        is_subject = head_form in ("n", "m") and rest.lower() in ("ta", "ka", "sta", "ten", "kre", "sabe")
+        return [(head, "n" if is_subject else ELIDED_WORDS[head_form]), *_split_word(rest, is_known)]
+    if head_form in SUBJECT_ELISION_HOSTS:
+        return [(head, head_form), *_split_word(rest, is_known)]
+    if CLITIC.fullmatch(rest) and (separator[0] == "-" or is_known(head_form)):
+        # Barlavento rounds a verb's final á before the clitic -b.
+        verb_form = re.sub("ó$", "á", head_form) if rest.lower().startswith("b") else head_form
+        return [(head, verb_form), (f"-{rest}", f"-{rest.lower()}")]
+    if is_known(form) or not all(is_known(part) or CLITIC.fullmatch(part) for part in PART_SEPARATOR.split(form)):
+        return [(text, form)]
+    return [(head, head_form), *_split_word(rest, is_known)]

@@ -1,0 +1,141 @@
+"""Generate the English text of noun phrases, adjective phrases and pronouns."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from kriolu.engine.rendering import OutputUnit, WordStatus
+from kriolu.engine.to_english.articles import BODY_NOUNS, choose_article, is_bare
+from kriolu.engine.to_english.chunks import SPECIFIERS, Chunk
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.inflection import choose_indefinite_article, compare_adjective, pluralize_noun
+from kriolu.engine.to_english.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word
+
+MASS_QUANTIFIERS = {
+    "many": "a lot of",
+    "few": "little",
+    "so many": "so much",
+    "too many": "too much",
+    "these": "this",
+    "those": "that",
+}
+PLURAL_QUANTIFIERS = {"this": "these", "that": "those", "how much": "how many", "less": "fewer", "a": "some"}
+EVERY_NOUNS = frozenset({"day", "night", "week", "month", "year", "morning", "afternoon", "weekend", "time", "summer"})
+
+
+def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
+    """Return the units of any chunk other than a verb group."""
+    head = chunk.head
+    if chunk.is_hidden:
+        return []
+    if chunk.is_a(*PERSONAL_PRONOUNS):
+        is_subject = chunk.is_subject or head.has(Feature.SLOT_SUBJECT)
+        return [head.create_unit(head.english if is_subject else get_pronoun_forms(head.english).object)]
+    if chunk.is_a(Category.NOUN, Category.NAME):
+        return _generate_noun_phrase(chunk, model)
+    if chunk.is_a(*SPECIFIERS):
+        return _generate_specifiers(chunk)
+    if len(chunk.words) > 1:
+        return _generate_modifiers(chunk.words, is_superlative=chunk.next.head.lemma == "di")
+    return [head.create_unit()]
+
+
+def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
+    nouns = [word for word in chunk.words if word.is_a(Category.NOUN, Category.NAME)]
+    adjectives = [word for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE, Category.CONJUNCTION)]
+    is_superlative = not chunk.has(Feature.INDEFINITE, Feature.QUANTIFIER) and not (is_bare(chunk) and chunk.is_plural)
+    units = [OutputUnit("little")] if chunk.head.has(Feature.DIMINUTIVE) else []
+    units += _generate_modifiers(_order_adjectives(chunk, adjectives), is_superlative=is_superlative)
+    units += [unit for modifier in chunk.modifiers for unit in _generate_compound_modifier(modifier)]
+    units += [chunk.head.create_unit(_inflect_head(chunk)), *(noun.create_unit() for noun in nouns[1:])]
+    if chunk.possessor:
+        specifiers = _generate_possessor(chunk.possessor, model)
+    elif is_bare(chunk):
+        specifiers = [OutputUnit(_choose_body_possessive(chunk) or choose_article(chunk, model))]
+    else:
+        specifiers = _generate_specifiers(chunk)
+    if specifiers[-1].text == "a":
+        specifiers[-1] = replace(specifiers[-1], text=choose_indefinite_article(units[0].text))
+    return specifiers + units
+
+
+def _is_every_phrase(chunk: Chunk) -> bool:
+    return chunk.words[0].english == "all" and chunk.head.english in EVERY_NOUNS and len(chunk.words) == 2
+
+
+def _inflect_head(chunk: Chunk) -> str:
+    head = chunk.head
+    is_inflectable = head.status is not WordStatus.UNKNOWN and (chunk.is_a(Category.NOUN) or head.entry)
+    is_plural = chunk.is_plural and is_inflectable and not _is_every_phrase(chunk)
+    return pluralize_noun(head.english) if is_plural else head.english
+
+
+def _order_adjectives(chunk: Chunk, adjectives: list[Word]) -> list[Word]:
+    """The adjective nearest to the noun in Kriolu stays nearest in English."""
+    if chunk.find_word(Category.DEGREE, Category.CONJUNCTION) or chunk.head not in chunk.words:
+        return adjectives
+    prenominal_count = sum(word.is_a(Category.ADJECTIVE) for word in chunk.words[: chunk.words.index(chunk.head)])
+    return adjectives[:prenominal_count] + adjectives[prenominal_count:][::-1]
+
+
+def _generate_modifiers(words: Sequence[Word], *, is_superlative: bool) -> list[OutputUnit]:
+    units: list[OutputUnit] = []
+    for index, word in enumerate(words):
+        degree = words[index - 1] if index else None
+        if degree and degree.english == "more" and not word.is_a(Category.DEGREE):
+            unit = word.create_unit(compare_adjective(word.english, is_superlative=is_superlative))
+            units[-1] = replace(unit, source_text=f"{degree.source} {word.source}")
+        elif word.english == "very" and words[index + 1 : index + 2] and words[index + 1].english in ("more", "better"):
+            units.append(word.create_unit("much"))
+        else:
+            units.append(word.create_unit())
+    return units
+
+
+def _generate_compound_modifier(modifier: Chunk) -> list[OutputUnit]:
+    inner_units = [unit for inner in modifier.modifiers for unit in _generate_compound_modifier(inner)]
+    return [*inner_units, modifier.head.create_unit()]
+
+
+def _generate_possessor(possessor: Chunk, model: EnglishModel) -> list[OutputUnit]:
+    possessor.is_subject = True
+    *units, last_unit = _generate_noun_phrase(possessor, model)
+    ends_with_plural = possessor.is_plural and last_unit.text.endswith("s")
+    return [*units, last_unit, OutputUnit("'" if ends_with_plural else "'s", has_space_before=False)]
+
+
+def _choose_body_possessive(chunk: Chunk) -> str:
+    """laba mon -> wash your hands"""
+    if chunk.head.english not in BODY_NOUNS or len(chunk.words) > 1 or chunk.next.head.lemma == "di" or chunk.modifiers:
+        return ""
+    candidates = chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward()
+    owner = next((other for other in candidates if other.is_a(Category.SUBJECT, Category.OBJECT)), None)
+    is_command = chunk.before.is_a(Category.VERB) and chunk.before.before.is_a(Category.BOUNDARY)
+    return get_pronoun_forms(owner.head.english).possessive if owner else "your" if is_command else ""
+
+
+def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:
+    specifiers = [word for word in chunk.words if word.is_a(*SPECIFIERS, Category.QUESTION)]
+    has_possessive = chunk.find_word(Category.POSSESSIVE) is not None
+    units = [OutputUnit("the")] if specifiers[0].english == "same" else []
+    for word in specifiers:
+        if word.is_a(Category.POSSESSIVE):
+            units.append(word.create_unit(get_pronoun_forms(word.english).possessive))
+        elif word.english == "other" and not chunk.is_plural and (not units or units[-1].text == "a"):
+            units = [word.create_unit("other" if chunk.head.has(Feature.MASS) else "another")]
+        elif not (has_possessive and word.english == "the"):
+            units.append(word.create_unit(_inflect_specifier(word, chunk)))
+    return units
+
+
+def _inflect_specifier(word: Word, chunk: Chunk) -> str:
+    english = word.english
+    if _is_every_phrase(chunk):
+        return "every"
+    if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
+        return "one"
+    if english == "a" and chunk.head.has(Feature.MASS) and not chunk.find_word(Category.ADJECTIVE):
+        return "a" if chunk.head.english in ("coffee", "beer", "tea", "juice") else "some"
+    if chunk.head.has(Feature.MASS) and not chunk.is_plural:
+        return MASS_QUANTIFIERS.get(english, english)
+    return PLURAL_QUANTIFIERS.get(english, english) if chunk.is_plural and not chunk.has(Feature.SCALE) else english

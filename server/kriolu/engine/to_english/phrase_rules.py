@@ -1,0 +1,179 @@
+"""Rewrite rules inside noun and adjective phrases: demonstratives, numbers, dates, comparison and reflexives."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
+from kriolu.engine.to_english.rewriting import Cursor, Rewrite, Rule, merge_words
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    NOUN_PHRASE_STARTS,
+    PERSONAL_PRONOUNS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+NOUN_PHRASE_PARTS = (Category.NOUN, Category.ADJECTIVE, Category.NUMBER, Category.NAME)
+DEMONSTRATIVES = {("li", False): "this", ("li", True): "these", ("la", False): "that", ("la", True): "those"}
+COMPARATIVE_WORDS = frozenset({"more", "less", "better", "worse", "bigger", "larger", "smaller", "greater"})
+MONTHS = frozenset(
+    {"January", "February", "March", "April", "May", "June", "July", "August", "September", "October"}
+    | {"November", "December"}
+)
+WEEKDAYS = frozenset({"Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"})
+PERIOD_NOUNS = frozenset({"week", "month", "year", "weekend", "night", "summer", "winter", "time"}) | WEEKDAYS
+DURATION_NOUNS = frozenset({"minute", "hour", "day", "week", "month", "year", "time", "night", "century", "decade"})
+DURATION_VERBS = frozenset({"ten", "dura", "leba", "pasa", "falta", "meste", "toma", "trabadja", "spera", "fika"})
+# With these verbs, a possessive and "kabésa" is the literal head.
+BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn", "lower", "cover", "scratch", "put"})
+
+
+def _merge_demonstrative(cursor: Cursor) -> Rewrite:
+    """kel kaza li -> this house"""
+    if not cursor[0].is_a(Category.DETERMINER) or cursor[0].lemma not in ("kel", "kes", "es"):
+        return None
+    end = cursor.skip(1, *NOUN_PHRASE_PARTS)
+    if cursor[end].lemma == "di" and cursor[end + 1].is_a(Category.NOUN) and cursor[end + 2].lemma in ("li", "la"):
+        end += 2
+    if end == 1 or cursor[end].lemma not in ("li", "la"):
+        return None
+    english = DEMONSTRATIVES[cursor[end].lemma, cursor[0].has(Feature.PLURAL)]
+    return end + 1, [merge_words(cursor[0], english, cursor[end]), *cursor.list_words(1, end)]
+
+
+def _merge_tens_and_units(cursor: Cursor) -> Rewrite:
+    """vinti y dos -> twenty-two"""
+    offset = 2 if cursor[1].lemma == "y" else 1
+    units = cursor[offset]
+    is_unit = units.is_a(Category.NUMBER) and not units.copied_unit and not units.has(Feature.TENS, Feature.SCALE)
+    if cursor[0].has(Feature.TENS) and (is_unit or units.lemma == "un"):
+        english = f"{cursor[0].english}-{'one' if units.lemma == 'un' else units.english}"
+        return offset + 1, [merge_words(cursor[0], english, *cursor.list_words(1, offset + 1))]
+    if cursor[0].has(Feature.SCALE) and not cursor[-1].is_a(Category.NUMBER, Category.DETERMINER):
+        is_plural = "s" in cursor[0].source.partition(" ")[0][-1:]
+        return 1, [replace(cursor[0], english=f"{cursor[0].english}s of" if is_plural else f"a {cursor[0].english}")]
+    return None
+
+
+def _convert_clock_time(cursor: Cursor) -> Rewrite:
+    """(na) tres óra (y meia) -> at three o'clock, at three thirty"""
+    is_number = cursor[0].is_a(Category.NUMBER) or cursor[0].lemma == "un"
+    if not is_number or cursor[1].lemma != "ora":
+        return None
+    previous = cursor[-1]
+    has_day_part = cursor[2].lemma in ("di", "y") or cursor[2].english.startswith(("in the", "at night"))
+    has_preposition = previous.lemma in ("na", "a", "ti", "pa", "antis di", "dipos di", "desdi")
+    follows_event = previous.is_a(Category.VERB, Category.ADVERB, Category.OBJECT, Category.NOUN, Category.NAME)
+    is_duration = any(word.lemma in DURATION_VERBS for word in cursor.words_before) or cursor[0].lemma == "un"
+    if not (has_preposition or previous.is_a(Category.COPULA) or (follows_event and (has_day_part or not is_duration))):
+        return None
+    has_half = cursor[2].lemma == "y" and cursor[3].source.lower() in ("meia", "meiu")
+    hour = replace(cursor[0], category=Category.NUMBER, english=cursor[0].english if cursor[0].lemma != "un" else "one")
+    suffix = replace(merge_words(cursor[1], "thirty" if has_half else "o'clock"), category=Category.FIXED)
+    preposition = [Word(Category.FIXED, "at")] if follows_event else []
+    return 4 if has_half else 2, [*preposition, hour.add_features(Feature.TIME), suffix]
+
+
+def _convert_date(cursor: Cursor) -> Rewrite:
+    """(dia) 5 di julhu (di 1975) -> July 5 (1975)"""
+    start = 1 if cursor[0].lemma == "dia" else 0
+    day, month = cursor[start], cursor[start + 2]
+    if day.is_a(Category.NUMBER) and cursor[start + 1].lemma == "di" and month.english in MONTHS:
+        needs_preposition = start and not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
+        preposition = [Word(Category.FIXED, "on")] if needs_preposition else []
+        has_year = cursor[start + 3].lemma == "di" and cursor[start + 4].is_a(Category.NUMBER)
+        return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME), day]
+    if cursor[0].english in MONTHS and cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER):
+        return 2, [cursor[0]]
+    return None
+
+
+def _convert_relative_period(cursor: Cursor) -> Rewrite:
+    """simana pasadu -> last week; mes ki ta ben -> next month; sábadu -> on Saturday"""
+    start = 1 if cursor[0].lemma == "na" else 0
+    noun = cursor[start]
+    if noun.english not in PERIOD_NOUNS or cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE):
+        return None
+    following = [word.lemma for word in cursor.list_words(start + 1, start + 4)]
+    adverb = replace(noun, category=Category.ADVERB)
+    if cursor[start + 1].source.lower().startswith(("pasad", "pasód", "passad")):
+        words = [merge_words(adverb, f"last {noun.english}", cursor[start + 1]).add_features(Feature.TIME, Feature.PAST)]
+        return start + 2, words
+    if following == ["ki", "ta", "ben"]:
+        word = merge_words(adverb, f"next {noun.english}", *cursor.list_words(start + 1, start + 4))
+        return start + 4, [word.add_features(Feature.TIME, Feature.FUTURE)]
+    is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA, Category.CONJUNCTION, Category.ADJECTIVE)
+    if noun.english in WEEKDAYS and not start and is_adjunct and not cursor[1].is_a(Category.COPULA):
+        return 1, [replace(adverb, english=f"on {noun.english}").add_features(Feature.TIME, Feature.SCHEDULED)]
+    return None
+
+
+def _convert_comparison(cursor: Cursor) -> Rewrite:
+    """más grandi ki -> bigger than; tan grandi sima -> as big as"""
+    word = cursor[0]
+    if word.english == "so" and word.is_a(Category.DEGREE) and cursor[2].lemma in ("sima", "komu", "kantu"):
+        return 3, [replace(word, english="as"), cursor[1], replace(cursor[2], category=Category.FIXED, english="as")]
+    if word.lemma not in ("ki", "di ki"):
+        return None
+    has_comparative = any(each.english in COMPARATIVE_WORDS for each in cursor.list_words(-4, 0))
+    is_standard = not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS) or word.lemma == "di ki"
+    if has_comparative and is_standard:
+        return 1, [replace(word, category=Category.PREPOSITION, english="than", lemma="di ki")]
+    if word.english == "than":
+        return 1, [replace(word, category=Category.COMPLEMENTIZER, english="that")]
+    return None
+
+
+def _convert_reflexive(cursor: Cursor) -> Rewrite:
+    """el mata se kabésa -> he killed himself; mi própi -> myself"""
+    word = cursor[0]
+    if word.is_a(Category.POSSESSIVE) and cursor[1].lemma == "kabesa" and not cursor[2].is_a(*PREDICATE_STARTS):
+        verb = next((each for each in reversed(cursor.words_before) if each.is_a(*VERBS)), None)
+        subject = next((each for each in reversed(cursor.words_before) if each.is_a(Category.SUBJECT)), word)
+        if verb and verb.english not in BODY_VERBS and is_same_person(subject, word) and cursor[-1].lemma != "na":
+            return 2, [replace(merge_words(word, get_reflexive_form(word), cursor[1]), category=Category.PRONOUN)]
+    if word.is_a(*PERSONAL_PRONOUNS) and cursor[1].lemma in ("me", "propi", "mesmu"):
+        reflexive = replace(cursor[1], category=Category.ADVERB, english=get_reflexive_form(word), features=frozenset())
+        return 2, [word, reflexive] if cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) else [reflexive]
+    return None
+
+
+def _convert_comitative(cursor: Cursor) -> Rewrite:
+    """mi ku bo -> you and I; nha mai ku nha pai -> my mother and my father"""
+    if cursor[0].english != "with" or not cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC):
+        return None
+    end = cursor.skip(1, Category.POSSESSIVE, Category.DETERMINER, Category.NOUN, Category.NAME, Category.TONIC)
+    sides = (cursor[-1], cursor[end - 1])
+    are_people = all(side.has(Feature.PERSON) or side.is_a(Category.NAME, Category.TONIC) for side in sides)
+    start = -2 if cursor[-2].is_a(Category.POSSESSIVE, Category.DETERMINER) else -1
+    is_subject = cursor[start - 1].is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS, Category.SUBJECT)
+    is_parallel = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
+    is_pair = cursor[-3].lemma == "entri" or cursor[-2].lemma == "entri" or sides[0].category is sides[1].category
+    if (are_people and is_subject) or is_parallel or (is_pair and are_people) or cursor[start - 1].lemma == "entri":
+        return 1, [replace(cursor[0], category=Category.CONJUNCTION, english="and", lemma="y")]
+    return None
+
+
+def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
+    """dentu di dos dia, dali dos dia -> in two days"""
+    has_duration = cursor[1].is_a(Category.NUMBER, Category.DETERMINER) and cursor[2].english in DURATION_NOUNS
+    if has_duration and cursor[0].lemma == "dentu di":
+        return 1, [replace(cursor[0], english="in").add_features(Feature.FUTURE)]
+    if has_duration and cursor[0].lemma in ("pur", "duranti") and cursor[1].is_a(Category.NUMBER):
+        return 1, [replace(cursor[0], english="for")]
+    return None
+
+
+PHRASE_RULES: tuple[Rule, ...] = (
+    _merge_tens_and_units,
+    _convert_date,
+    _convert_clock_time,
+    _convert_relative_period,
+    _convert_elapsed_time,
+    _merge_demonstrative,
+    _convert_comparison,
+    _convert_reflexive,
+    _convert_comitative,
+)

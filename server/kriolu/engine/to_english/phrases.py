@@ -1,0 +1,169 @@
+"""Match multi-word forms and idioms, and rewrite their slots into English order."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+from functools import lru_cache
+
+from kriolu.contracts import Dialect
+from kriolu.engine.to_english.morphology import SuffixRule, list_stems
+from kriolu.engine.to_english.normalization import SourceWord
+from kriolu.engine.to_english.readings import Reading
+from kriolu.engine.to_english.slots import build_words, list_fillers, strip_final_slot
+from kriolu.engine.to_english.tagger import Edge
+from kriolu.engine.to_english.vocabulary import Form
+from kriolu.engine.to_english.word_index import WordIndex, get_dialect_penalty
+from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
+from kriolu.text import fold_text
+
+CACHE_SIZE = 8192
+PATTERN_PART = re.compile(r"\{\w+\}|[^\W_]+")
+FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
+WORD_BONUS = 1.6
+RESPELLING_PENALTY = 1.2
+IDIOM_SCORE = -2.0
+INTENSIFIERS = frozenset({"txeu", "mutu", "muitu", "mut", "tantu", "tcheu"})
+IRREGULAR_PAST_STEMS = {"tinha": "ten", "tevi": "ten", "tava": "ta", "era": "e", "foi": "e", "baba": "bai"}
+STEM_ALIASES = {"ba": "bai", "poi": "po", "po": "poi", "ser": "e", "e": "ser"}
+
+
+@dataclass(frozen=True, slots=True)
+class Pattern:
+    """`keys` holds the phrase key of each word and the text of each slot, such as "{person}"."""
+
+    keys: tuple[str, ...]
+    parts: tuple[str, ...]
+    form: Form
+
+
+@dataclass(frozen=True, slots=True)
+class Match:
+    end: int
+    fillers: tuple[tuple[str, Reading], ...] = ()
+    literal_indexes: tuple[int, ...] = ()
+    intensifier_index: int | None = None
+
+
+class PhraseIndex:
+    def __init__(self, forms: Sequence[Form], word_index: WordIndex) -> None:
+        self._word_index = word_index
+        self._patterns_by_key: dict[str, list[Pattern]] = defaultdict(list)
+        forms = [variant for form in forms for variant in _list_variants(strip_final_slot(form))]
+        parts = [tuple(PATTERN_PART.findall(fold_text(form.text))) for form in forms]
+        words = list({part for form_parts in parts for part in form_parts if not part.startswith("{")})
+        keys = dict(zip(words, map(_shorten_key, get_spelling_keys(words, KeyLevel.SOUND)), strict=True))
+        for form, form_parts in zip(forms, parts, strict=True):
+            pattern = Pattern(tuple(keys.get(part, part) for part in form_parts), form_parts, form)
+            if form_parts:
+                self._patterns_by_key[pattern.keys[0]].append(pattern)
+        self._slot_keys = [key for key in self._patterns_by_key if key.startswith("{")]
+
+    def find_edges(
+        self, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]], dialect: Dialect
+    ) -> Iterator[Edge]:
+        matcher = _Matcher(sources, readings)
+        for start, source in enumerate(sources):
+            for pattern, inflection in self._list_candidates(source):
+                for match in matcher.match(pattern.keys, start):
+                    word = self._create_word(pattern, match, sources, dialect)
+                    word = inflection.inflect(word) if isinstance(inflection, SuffixRule) else word
+                    word = word.add_features(Feature.PAST) if inflection is Feature.PAST else word
+                    yield _create_edge(start, match, word, sources)
+
+    def _list_candidates(self, source: SourceWord) -> Iterator[tuple[Pattern, SuffixRule | Feature | None]]:
+        """Yield the patterns that can start at `source`, each with the inflection of its first word."""
+        form = fold_text(source.form)
+        for key in (get_phrase_key(form), *self._slot_keys):
+            yield from ((pattern, None) for pattern in self._patterns_by_key.get(key, ()))
+        stems: list[tuple[str, SuffixRule | Feature | None]] = [*list_stems(form)]
+        stems += [(IRREGULAR_PAST_STEMS[form], Feature.PAST)] if form in IRREGULAR_PAST_STEMS else []
+        stems += [(STEM_ALIASES[form], None)] if form in STEM_ALIASES else []
+        for stem, inflection in stems:
+            categories = inflection.categories if isinstance(inflection, SuffixRule) else (Category.VERB,)
+            for pattern in self._patterns_by_key.get(get_phrase_key(stem), ()):
+                if pattern.form.word.is_a(*categories):
+                    yield pattern, inflection
+
+    def _create_word(self, pattern: Pattern, match: Match, sources: Sequence[SourceWord], dialect: Dialect) -> Word:
+        form, word = pattern.form, pattern.form.word
+        if form.is_grammar_word:
+            score = 2 * word.score
+        else:
+            score = max(self._word_index.score_sense(word), IDIOM_SCORE + word.score - 2) if word.entry else IDIOM_SCORE
+        typed_parts = [fold_text(sources[index].form).lstrip("-") for index in match.literal_indexes]
+        known_parts = [part for part in pattern.parts if not part.startswith("{")]
+        respelled_count = sum(
+            len(known) > 1 and not typed.startswith(known) for typed, known in zip(typed_parts, known_parts, strict=True)
+        )
+        score += WORD_BONUS * (len(known_parts) - 1) - RESPELLING_PENALTY * respelled_count
+        score -= form.penalty + get_dialect_penalty(form, dialect)
+        source_text = " ".join(sources[index].text for index in match.literal_indexes).replace(" -", "-")
+        return replace(word, score=score, source=source_text)
+
+
+class _Matcher:
+    def __init__(self, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]]) -> None:
+        self._sources = sources
+        self._readings = readings
+        self._keys = [get_phrase_key(source.form) if not source.copied_unit else None for source in sources]
+
+    def match(self, keys: Sequence[str], start: int) -> Iterator[Match]:
+        if keys[0].startswith("{"):
+            return self._extend(keys, Match(start))
+        return self._extend(keys[1:], Match(start + 1, literal_indexes=(start,)))
+
+    def _extend(self, keys: Sequence[str], match: Match) -> Iterator[Match]:
+        index = match.end
+        if not keys:
+            yield match
+        elif index == len(self._sources):
+            return
+        elif keys[0].startswith("{"):
+            for end, filler in list_fillers(keys[0], self._readings, index):
+                yield from self._extend(keys[1:], replace(match, end=end, fillers=(*match.fillers, (keys[0], filler))))
+        elif self._matches_key(index, keys[0]):
+            next_match = replace(match, end=index + 1, literal_indexes=(*match.literal_indexes, index))
+            yield from self._extend(keys[1:], next_match)
+        elif self._sources[index].form in INTENSIFIERS and match.literal_indexes and match.intensifier_index is None:
+            yield from self._extend(keys, replace(match, end=index + 1, intensifier_index=index))
+
+    def _matches_key(self, index: int, key: str) -> bool:
+        form = self._sources[index].form
+        is_plural = len(form) > 4 and form.endswith("s")
+        return self._keys[index] == key or (is_plural and get_phrase_key(form[:-1]) == key)
+
+
+@lru_cache(CACHE_SIZE)
+def get_phrase_key(form: str) -> str:
+    """Return a key that also ignores the final vowels that Barlavento drops."""
+    return _shorten_key(get_spelling_key(form, KeyLevel.SOUND))
+
+
+def _shorten_key(sound_key: str) -> str:
+    return re.sub("m$", "n", FINAL_VOWEL.sub("", sound_key))
+
+
+def _list_variants(form: Form) -> list[Form]:
+    """A state such as hunger is expressed with "ten", "tene" or "sta ku"."""
+    verb, _, rest = form.text.partition(" ")
+    if verb in ("ten", "tene") and not form.is_grammar_word:
+        return [form, replace(form, text=f"sta ku {rest}"), replace(form, text=f"ta k {rest}", penalty=1)]
+    return [form]
+
+
+def _create_edge(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> Edge:
+    words = build_words(word, dict(match.fillers))
+    if match.intensifier_index is not None:
+        source_text = sources[match.intensifier_index].text
+        intensifier = Word(Category.ADVERB, "a lot", "txeu", frozenset({Feature.EMPHATIC}), source=source_text)
+        words = (*words, intensifier)
+    is_invalid_intensifier = match.intensifier_index is not None and not word.is_a(Category.VERB)
+    score = word.score + WORD_BONUS * len(match.fillers) / 2 - 20 * is_invalid_intensifier
+    last_source = sources[match.end - 1]
+    ends_with_object = word.is_a(Category.VERB) and word.lemma.count(" ") > 0 and len(last_source.form) > 2
+    last_category = Category.NOUN if ends_with_object and word.has(Feature.IDIOMATIC) else word.category
+    if word.is_a(Category.VERB) and last_source.form in ("di", "de", "ku", "na", "pa"):
+        last_category = Category.PREPOSITION
+    return Edge(start, match.end, words, score, word.category, last_category)

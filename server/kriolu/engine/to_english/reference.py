@@ -1,0 +1,113 @@
+"""Choose he, she or it for the genderless third-person pronouns, and the relative pronoun for its antecedent."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
+
+# "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
+PERSON_OBJECT_RATIO = 0.3
+PERSON_SUBJECT_RATIO = 0.25
+PERSON_OBJECT_VERBS = frozenset({"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit"})
+IMPERSONAL_ADJECTIVES = frozenset(
+    {"possible", "easy", "difficult", "hard", "important", "necessary", "expensive", "cheap", "true", "far", "broken"}
+    | {"delicious", "open", "closed", "empty", "full", "dangerous", "common", "available", "located"}
+)
+
+
+def resolve_references(chunks: Sequence[Chunk], model: EnglishModel) -> None:
+    for chunk in chunks:
+        if chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english == "he":
+            chunk.set_english(_choose_pronoun(chunk, model))
+        elif chunk.is_a(Category.RELATIVE):
+            chunk.set_english(_choose_relative_pronoun(chunk))
+        elif chunk.is_a(Category.FIXED) and chunk.head.has(Feature.POSSESSOR):
+            subject = _find_subject(chunk)
+            chunk.set_english(get_pronoun_forms(_get_pronoun(subject) if subject else "you").possessive)
+        chunk.words = [_resolve_possessive(word, chunk) for word in chunk.words]
+
+
+def _is_person(chunk: Chunk) -> bool:
+    if chunk.is_a(Category.NAME):
+        is_place = chunk.head.has(Feature.PLACE) or chunk.before.head.lemma in ("na", "di", "pa")
+        return chunk.head.has(Feature.PERSON) or not (chunk.head.entry or is_place or chunk.head.english.isupper())
+    return chunk.head.has(Feature.PERSON) or (chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english != "it")
+
+
+def _get_pronoun(chunk: Chunk) -> str:
+    if chunk.is_a(*PERSONAL_PRONOUNS):
+        return chunk.head.english
+    if chunk.is_plural:
+        return "they"
+    if not _is_person(chunk):
+        return "it"
+    return "she" if chunk.head.has(Feature.FEMALE) else "he"
+
+
+def _list_antecedents(chunk: Chunk) -> list[Chunk]:
+    """Return the earlier third-person singular noun phrases, subjects first and otherwise nearest first."""
+    candidates = [
+        other
+        for other in chunk.iterate_backward()
+        if other.is_a(Category.NOUN, Category.NAME, *PERSONAL_PRONOUNS)
+        and _get_pronoun(other) in ("he", "she", "it")
+        and (_is_person(other) or not other.before.is_a(Category.PREPOSITION))
+    ]
+    return sorted(candidates, key=lambda other: not other.is_subject)
+
+
+def _find_subject(chunk: Chunk) -> Chunk | None:
+    return next((other for other in chunk.iterate_backward() if other.is_subject), None)
+
+
+def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
+    antecedents = _list_antecedents(pronoun)
+    if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
+        antecedents = [other for other in antecedents if other is not _find_subject(pronoun)]
+    person = next((_get_pronoun(other) for other in antecedents if _is_person(other)), "he")
+    if pronoun.is_subject:
+        return _choose_subject_pronoun(pronoun.after, antecedents, person, model)
+    verb = pronoun.before.head.english
+    has_second_object = pronoun.after.is_nominal or pronoun.after.is_a(Category.COMPLEMENTIZER, *VERBS)
+    if not pronoun.before.is_a(*VERBS) or (has_second_object and not pronoun.after.is_a(Category.SUBJECT)):
+        return _get_pronoun(antecedents[0]) if antecedents and not has_second_object else person
+    prefers_person = model.get_count(verb, "him") > PERSON_OBJECT_RATIO * model.get_count(verb, "it")
+    if antecedents and not prefers_person:
+        return _get_pronoun(antecedents[0])
+    return person if prefers_person or verb in PERSON_OBJECT_VERBS else "it"
+
+
+def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, model: EnglishModel) -> str:
+    complement = verb.after
+    if verb.is_a(Category.COPULA) and complement.is_a(Category.NOUN, Category.ADJECTIVE):
+        if complement.head.has(Feature.FEMALE):
+            return "she"
+        is_thing = complement.is_a(Category.NOUN) and complement.head.entry and not _is_person(complement)
+        if is_thing or complement.head.english in IMPERSONAL_ADJECTIVES:
+            return "it"
+    inflected_verbs = [inflect_verb(verb.head.english, tag) for tag in ("VBZ", "VBD")] if verb.is_a(*VERBS) else []
+    person_count, thing_count = (sum(model.get_count(each, form) for form in inflected_verbs) for each in ("he", "it"))
+    if antecedents and (_is_person(antecedents[0]) or person_count < 2 * thing_count or verb.has(Feature.STATIVE)):
+        return _get_pronoun(antecedents[0])
+    return "it" if person_count < PERSON_SUBJECT_RATIO * thing_count and not verb.has(Feature.STATIVE) else person
+
+
+def _resolve_possessive(word: Word, chunk: Chunk) -> Word:
+    if not word.is_a(Category.POSSESSIVE) or word.english != "he":
+        return word
+    antecedents = _list_antecedents(chunk)
+    return replace(word, english=_get_pronoun(antecedents[0])) if antecedents and not chunk.head.has(Feature.PERSON) else (
+        replace(word, english=next((_get_pronoun(other) for other in antecedents if _is_person(other)), "he"))
+    )
+
+
+def _choose_relative_pronoun(relative: Chunk) -> str:
+    is_appositive = relative.previous.head.english == ","
+    antecedent = relative.previous.before if is_appositive else relative.before
+    if antecedent.head.english == "those" or (antecedent.is_nominal and _is_person(antecedent)):
+        return "who" if relative.after.is_a(*VERBS) or is_appositive else "that"
+    return "which" if is_appositive else "that"

@@ -1,0 +1,136 @@
+"""Choose each word's English sense from its syntactic frame, its neighbours and the sentence pairs."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import replace
+from enum import StrEnum, auto
+
+from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.words import (
+    NOUN_PHRASE_STARTS,
+    PERSONAL_PRONOUNS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+    get_word,
+    read_grammar_rows,
+)
+from kriolu.lexicon import Lexicon
+from kriolu.text import fold_text
+
+ASSOCIATION_WEIGHT = 0.55
+DEFAULT_SENSE_BONUS = 2.0
+MAX_SCORE_GAP = 3.0
+NEIGHBOUR_DISTANCE = 3
+PREPOSITIONS = frozenset({"for", "at", "to", "of", "with", "about", "from", "on", "in", "into"})
+CONTENT_CATEGORIES = (Category.NOUN, Category.ADJECTIVE, Category.VERB, Category.PARTICIPLE)
+
+
+class Frame(StrEnum):
+    """What follows a verb, or precedes a noun."""
+
+    PERSON = auto()
+    PRONOUN = auto()
+    OBJECT = auto()
+    ADJECTIVE = auto()
+    VERB = auto()
+    CAUSATIVE = auto()  # An object and then a verb.
+    CLAUSE = auto()
+    QUESTION = auto()
+    END = auto()
+    POSSESSED = auto()
+
+
+class SenseChooser:
+    def __init__(self, lexicon: Lexicon, statistics: SenseStatistics, english_model: EnglishModel) -> None:
+        self._lexicon = lexicon
+        self._statistics = statistics
+        self._english_model = english_model
+        self._default_senses: dict[tuple[str, Category], list[tuple[set[Frame], str]]] = defaultdict(list)
+        for row in read_grammar_rows("default_senses.tsv", ("kriolu", "category", "context", "english")):
+            key = (row.get_required("kriolu"), row.get_choice("category", Category))
+            self._default_senses[key].append((set(row.get_choices("context", Frame)), row.get_required("english")))
+
+    def choose_senses(self, words: Sequence[Word]) -> list[Word]:
+        return [
+            self._choose_sense(words, index) if word.is_a(*CONTENT_CATEGORIES) and word.entry else word
+            for index, word in enumerate(words)
+        ]
+
+    def _choose_sense(self, words: Sequence[Word], index: int) -> Word:
+        word = words[index]
+        frames = _list_frames(words, index)
+        candidates = [word, *word.alternatives]
+        category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
+        for required_frames, english in self._default_senses.get((word.lemma, category), ()):
+            if required_frames & frames:
+                return self._find_sense(word, english)
+            if not required_frames and not word.has(Feature.CAPITALIZED):
+                default = replace(self._find_sense(word, english), score=word.score + DEFAULT_SENSE_BONUS)
+                candidates = [default, *(other for other in candidates if other.english != english)]
+        scored = [(other.score + self._score_neighbours(other, words, index), other) for other in candidates]
+        scored.sort(key=lambda pair: -pair[0])
+        candidates = [other for score, other in scored if score >= scored[0][0] - MAX_SCORE_GAP]
+        entries = [other.entry for other in candidates if other.entry]
+        best = candidates[0]
+        if best.entry and len(entries) > 1:
+            entry = self._statistics.choose_sense(entries, (other.lemma for other in words if other is not word))
+            best = next(other for other in candidates if other.entry is entry)
+        return _fit_preposition(best, candidates, frames) if word.is_a(Category.VERB) else best
+
+    def _find_sense(self, word: Word, english: str) -> Word:
+        known_sense = next((other for other in (word, *word.alternatives) if other.english == english), None)
+        entries = (entry for entry in self._lexicon.find_senses(english) if fold_text(entry.santiago) == word.lemma)
+        return known_sense or replace(word, english=english, entry=next(entries, word.entry))
+
+    def _score_neighbours(self, candidate: Word, words: Sequence[Word], index: int) -> float:
+        """Score the English bigrams that `candidate` would form with the content words that it modifies or heads."""
+        english, pairs = candidate.english, []
+        previous, following = get_word(words, index - 1), get_word(words, index + 1)
+        if candidate.is_a(Category.NOUN):
+            modifier = get_word(words, index + 2) if following.lemma == "di" else following
+            pairs += [(modifier.english, english)] if modifier.is_a(Category.NOUN, Category.ADJECTIVE) else []
+            head = get_word(words, index - 2)
+            pairs += [(english, head.english)] if previous.lemma == "di" and head.is_a(Category.NOUN) else []
+            pairs += [(previous.english, english)] if previous.is_a(Category.VERB, Category.ADJECTIVE) else []
+        elif candidate.is_a(Category.ADJECTIVE):
+            pairs += [(english, other.english) for other in (previous, following) if other.is_a(Category.NOUN)]
+        else:
+            nouns = [other for other in words[index + 1 : index + NEIGHBOUR_DISTANCE] if other.is_a(Category.NOUN)]
+            pairs += [(english, noun.english) for noun in nouns if not following.is_a(Category.PREPOSITION)]
+        return ASSOCIATION_WEIGHT * max((self._english_model.score_association(*pair) for pair in pairs), default=0)
+
+
+def _list_frames(words: Sequence[Word], index: int) -> set[Frame]:
+    if words[index].is_a(Category.NOUN):
+        return {Frame.POSSESSED} if get_word(words, index - 1).is_a(Category.POSSESSIVE) else set()
+    following = [word for word in words[index + 1 : index + 6] if not word.is_a(Category.ADVERB, Category.SYMBOL)]
+    first, second = get_word(following, 0), get_word(following, 1)
+    head = second if first.is_a(Category.POSSESSIVE, Category.DETERMINER) else first
+    after_head = get_word(following, 2 if head is second else 1)
+    has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT)
+    is_person = head.is_a(Category.OBJECT, Category.TONIC, Category.NAME) or head.has(Feature.PERSON)
+    conditions = {
+        Frame.PERSON: has_object and is_person,
+        Frame.PRONOUN: first.is_a(Category.PRONOUN, *PERSONAL_PRONOUNS) and not after_head.is_a(*VERBS),
+        Frame.OBJECT: has_object,
+        Frame.ADJECTIVE: first.is_a(Category.ADJECTIVE, Category.DEGREE, Category.PARTICIPLE),
+        Frame.VERB: first.is_a(Category.VERB, Category.COPULA, Category.MARKER),
+        Frame.CAUSATIVE: first.is_a(*NOUN_PHRASE_STARTS) and after_head.is_a(Category.VERB, Category.COPULA),
+        Frame.CLAUSE: first.is_a(Category.COMPLEMENTIZER, Category.RELATIVE) or first.has(Feature.CONDITIONAL),
+        Frame.QUESTION: any(word.is_a(Category.QUESTION) and word.english == "what" for word in words),
+        Frame.END: first.is_a(Category.BOUNDARY, Category.SUBORDINATOR),
+    }
+    return {frame for frame, is_met in conditions.items() if is_met}
+
+
+def _fit_preposition(verb: Word, candidates: Sequence[Word], frames: set[Frame]) -> Word:
+    """Prefer "listen to" before an object, and "listen" elsewhere."""
+    stem, _, last_word = verb.english.rpartition(" ")
+    if Frame.OBJECT in frames:
+        longer_senses = (other for other in candidates if other.english in {f"{verb.english} to", f"{verb.english} at"})
+        return next(longer_senses, verb)
+    is_stranded = last_word in PREPOSITIONS and not frames & {Frame.VERB, Frame.QUESTION}
+    return next((other for other in candidates if other.english == stem), verb) if is_stranded else verb

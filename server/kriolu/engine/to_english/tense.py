@@ -1,0 +1,130 @@
+"""Map Kriolu tense and aspect markers to an English tense."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from kriolu.engine.to_english.clauses import Clause, SubjectKind
+from kriolu.engine.to_english.complements import VerbForm
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature, Word
+
+# With "ta" and no time adverb, these verbs describe a single future event rather than a habit.
+EVENT_VERBS = frozenset(
+    {"call", "send", "bring", "give", "tell", "come back", "return", "arrive", "wait", "wait for", "pay", "help"}
+    | {"show", "explain", "try", "lend", "meet", "marry", "forget", "die", "pick up", "stay", "ask", "answer", "be"}
+)
+# With a first-person subject, these announce an intention too.
+INTENTION_VERBS = frozenset({"go", "come", "take", "do", "buy", "see", "write", "put", "leave", "look for", "get"})
+# English has no progressive or "used to" form of these.
+STATE_VERBS = frozenset({"be", "have", "know", "want", "like", "need", "understand", "seem", "believe", "mean", "love"})
+
+
+@dataclass(frozen=True, slots=True)
+class Tense:
+    is_past: bool = False
+    modal: str | None = None
+    is_perfect: bool = False
+    is_progressive: bool = False
+
+
+def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    verb = clause.verb
+    is_past = verb.has(Feature.PAST)
+    is_stative = verb.has(Feature.STATIVE)
+    if verb.has(Feature.PROGRESSIVE):
+        return Tense(is_past, is_progressive=verb.head.english not in STATE_VERBS)
+    if verb.head.has(Feature.MODAL):
+        return Tense(is_past)
+    if verb.has(Feature.FUTURE):
+        return Tense(modal="would" if is_past else "will")
+    if verb.has(Feature.IMPERFECTIVE):
+        return _choose_past_imperfective(clause, clauses) if is_past else _choose_imperfective(clause, clauses)
+    if is_stative:
+        return Tense(is_past or _has_time_cue(clause, Feature.PAST))
+    return _choose_perfective(clause, clauses)
+
+
+def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    has_condition = any(other.opener.has(Feature.CONDITIONAL) for other in clauses)
+    if (has_condition and clause.is_main) or clause.opener.is_a(Category.COMPLEMENTIZER):
+        return Tense(modal="would")
+    is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
+    if is_simple or clause.verb.head.english.partition(" ")[0] in STATE_VERBS or clause.opener.is_a(Category.SUBORDINATOR):
+        return Tense(is_past=True)
+    return Tense(is_past=True, modal="used to")
+
+
+def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    verb, subject = clause.verb, clause.subject
+    if clause.opener.has(Feature.IRREALIS) and not _is_indirect_question(clause):
+        return Tense()
+    if _has_time_cue(clause, Feature.HABITUAL) and not _has_time_cue(clause, Feature.FUTURE):
+        is_promise = verb.has(Feature.NEGATIVE) and verb.head.english in ("forget", "leave")
+        return Tense(modal="will" if is_promise else None)
+    parent = clause.parent
+    if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
+        return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
+    is_speaker = subject is not None and subject.head.has(Feature.FIRST)
+    is_pronoun = subject is not None and subject.is_a(Category.SUBJECT)
+    has_condition = clause.is_main and any(other.opener.has(Feature.IRREALIS) for other in clauses)
+    is_conditional = has_condition and (is_pronoun or any(other.opener.has(Feature.CONDITIONAL) for other in clauses))
+    is_event = (is_pronoun and verb.head.english in EVENT_VERBS) or (is_speaker and verb.head.english in INTENTION_VERBS)
+    is_scheduled = is_pronoun and _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
+    if _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause):
+        return Tense(modal="will")
+    is_asked_when = is_pronoun and clause.opener.is_a(Category.QUESTION) and clause.opener.english == "when"
+    if verb.head.english in ("go", "come") and is_pronoun and not clause.opener.is_a(Category.RELATIVE):
+        return Tense(is_progressive=True)
+    return Tense(modal="will" if is_event or is_asked_when or verb.head.lemma in ("ser", "sta") else None)
+
+
+def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    verb, parent = clause.verb, clause.parent
+    is_past = verb.has(Feature.PAST)
+    if verb.has(Feature.PERFECT):
+        return Tense(is_past=True) if _has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
+    if clause.opener.has(Feature.IRREALIS) and not is_past and not _is_indirect_question(clause):
+        has_past_main_clause = any(other.is_main and _is_completed(other) for other in clauses)
+        return Tense(is_past=has_past_main_clause and not clause.opener.has(Feature.CONDITIONAL))
+    if clause.opener.english in ("when", "after") and any(other.is_main and _is_prospective(other) for other in clauses):
+        return Tense(is_past)
+    is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
+    if parent and is_coordinated and parent.form is VerbForm.FINITE and not parent.verb.has(Feature.STATIVE):
+        return replace(choose_tense(parent, clauses), is_progressive=False, is_perfect=False, modal=None) if (
+            parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS)
+        ) else Tense(is_past=True)
+    is_experience = any(word.lemma in ("inda", "nunka") for word in _list_clause_words(clause))
+    if is_experience and (verb.find_word(Category.NEGATION) or verb.has(Feature.NEGATIVE)):
+        return Tense(is_past, is_perfect=True)
+    return Tense(is_past=True)
+
+
+def _is_completed(clause: Clause) -> bool:
+    is_unmarked = not clause.verb.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.FUTURE)
+    return clause.form is VerbForm.FINITE and (is_unmarked or clause.verb.has(Feature.PAST))
+
+
+def _is_prospective(clause: Clause) -> bool:
+    return clause.form is VerbForm.IMPERATIVE or (clause.verb.has(Feature.IMPERFECTIVE) and not _is_completed(clause))
+
+
+def _is_indirect_question(clause: Clause) -> bool:
+    parent = clause.parent
+    is_reporting = parent is not None and parent.verb.head.english in ("know", "ask", "see", "wonder")
+    return is_reporting and clause.opener.has(Feature.CONDITIONAL)
+
+
+def _list_clause_words(clause: Clause) -> list[Word]:
+    words = list(clause.verb.words)
+    for chunks in (clause.verb.iterate_backward(), clause.verb.iterate_forward()):
+        for chunk in chunks:
+            if chunk.is_a(*CLAUSE_OPENERS) and not (chunk.head.english == "," and chunk.previous.is_a(Category.ADVERB)):
+                break
+            words.extend(chunk.words)
+    return words
+
+
+def _has_time_cue(clause: Clause, *features: Feature) -> bool:
+    words = _list_clause_words(clause)
+    if Feature.HABITUAL in features and any(word.english.startswith(("every", "each")) for word in words):
+        return True
+    return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION))

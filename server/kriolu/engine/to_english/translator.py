@@ -1,0 +1,61 @@
+"""Translate one Kriolu sentence into English."""
+
+from collections.abc import Iterable, Sequence
+
+from kriolu.contracts import Dialect, Language, TranslationResult
+from kriolu.engine.rendering import render_sentence
+from kriolu.engine.segmentation import Token
+from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.normalization import SourceWord, split_source_words
+from kriolu.engine.to_english.phrases import PhraseIndex
+from kriolu.engine.to_english.readings import WordReader
+from kriolu.engine.to_english.senses import SenseChooser
+from kriolu.engine.to_english.tagger import Tagger
+from kriolu.engine.to_english.transfer import GrammarTransfer
+from kriolu.engine.to_english.vocabulary import list_forms
+from kriolu.engine.to_english.word_index import WordIndex
+from kriolu.engine.to_english.words import Word
+from kriolu.idioms import Idiom
+from kriolu.lexicon import Lexicon
+from kriolu.sentence_pairs import load_sentence_pairs
+
+# The text's own dialect replaces the selected one when it has this many more words of its own.
+MIN_DIALECT_EVIDENCE = 1
+
+
+class KrioluToEnglishTranslator:
+    def __init__(self, lexicon: Lexicon, idioms: Iterable[Idiom]) -> None:
+        statistics = SenseStatistics(lexicon, load_sentence_pairs(), Language.KRIOLU)
+        english_model = EnglishModel()
+        forms = list_forms(lexicon, idioms)
+        self._word_index = WordIndex([form for form in forms if not form.is_phrase], statistics)
+        self._phrase_index = PhraseIndex([form for form in forms if form.has_several_parts], self._word_index)
+        self._word_reader = WordReader(self._word_index)
+        self._tagger = Tagger()
+        self._sense_chooser = SenseChooser(lexicon, statistics, english_model)
+        self._transfer = GrammarTransfer(english_model)
+
+    def translate_sentence(self, tokens: Sequence[Token], dialect: Dialect) -> TranslationResult:
+        return render_sentence(self._transfer.generate_units(self.analyse_sentence(tokens, dialect)))
+
+    def analyse_sentence(self, tokens: Sequence[Token], dialect: Dialect) -> list[Word]:
+        """Return the sentence's words, each with its category and English sense."""
+        sources = split_source_words(tokens, self._word_index.is_known)
+        dialect = self._detect_dialect(sources, dialect)
+        readings = [self._word_reader.list_readings(source, dialect) for source in sources]
+        edges = [self._tagger.create_edge(index, reading) for index, each in enumerate(readings) for reading in each]
+        edges += self._phrase_index.find_edges(sources, readings, dialect)
+        may_be_question = not any(source.text in (".", "!") for source in sources[-2:])
+        words = self._tagger.find_best_words(edges, len(sources), is_question=may_be_question)
+        return self._sense_chooser.choose_senses(words)
+
+    def _detect_dialect(self, sources: Sequence[SourceWord], selected: Dialect) -> Dialect:
+        dialect_sets = [self._word_index.list_dialects(source.form) for source in sources if not source.copied_unit]
+        barlavento_count = sum(dialects == {Dialect.BARLAVENTO} for dialects in dialect_sets)
+        sotavento_count = sum(bool(dialects) and dialects <= {Dialect.SANTIAGO, Dialect.FOGO} for dialects in dialect_sets)
+        if barlavento_count - sotavento_count >= MIN_DIALECT_EVIDENCE:
+            return Dialect.BARLAVENTO
+        if selected is Dialect.BARLAVENTO and sotavento_count - barlavento_count > MIN_DIALECT_EVIDENCE:
+            return Dialect.SANTIAGO
+        return selected

@@ -1,0 +1,118 @@
+"""Generate the English text of each verb group."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from kriolu.engine.rendering import OutputUnit, WordStatus
+from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.clauses import Clause, SubjectKind
+from kriolu.engine.to_english.complements import VerbForm
+from kriolu.engine.to_english.conjugation import (
+    Agreement,
+    Conjugation,
+    conjugate_verb,
+    get_nonfinite_phrase,
+    inflect_finite_verb,
+)
+from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.tense import choose_tense
+from kriolu.engine.to_english.words import Category, Feature, Word
+
+DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
+PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
+INSEPARABLE_VERBS = frozenset({"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step"})
+FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "do", "has": "have", "have": "have"}
+
+
+def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreement:
+    if subject is None:
+        return Agreement.THIRD_SINGULAR
+    if is_compound or subject.is_plural or subject.head.english == "you":
+        return Agreement.OTHER
+    return Agreement.FIRST_SINGULAR if subject.head.english == "I" else Agreement.THIRD_SINGULAR
+
+
+def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
+    """Fill the verb's units. The subject's units must be filled already, since a question's auxiliary joins them."""
+    verb = clause.verb
+    conjugation = _conjugate_clause(clause, clauses)
+    rest = verb.head.english if verb.head.status is WordStatus.UNKNOWN else conjugation.rest
+    grammar_words = [word for word in verb.words if word.is_a(Category.MARKER, Category.NEGATION, Category.COPULA)]
+    auxiliary = OutputUnit(conjugation.auxiliary, " ".join(word.source for word in grammar_words).strip())
+    if not rest:
+        auxiliary = replace(verb.head.create_unit(conjugation.auxiliary), source_text=auxiliary.source_text or verb.head.source)
+    subject = [OutputUnit(DUMMY_SUBJECTS[clause.subject_kind])] if clause.subject_kind in DUMMY_SUBJECTS else []
+    adverbs = [word.create_unit() for word in verb.words if _is_spoken_adverb(word, clause)]
+    main_verb = verb.head.create_unit(_move_particle(verb, rest))
+    conjunction = [OutputUnit("and")] if clause.is_serial else []
+    if clause.is_inverted and clause.subject_start:
+        clause.subject_start.units.insert(0, auxiliary)
+        verb.units = [*adverbs, main_verb]
+    elif clause.is_inverted:
+        verb.units = [auxiliary, *subject, *adverbs, main_verb]
+    elif "n't" in auxiliary.text and any(unit.text in ("still", "also", "really", "just") for unit in adverbs):
+        verb.units = [*conjunction, *subject, *adverbs, auxiliary, main_verb]
+    else:
+        verb.units = [*conjunction, *subject, auxiliary, *adverbs, main_verb]
+
+
+def agree_idiom_with_subject(subject: Chunk) -> None:
+    """Make the verb beside the subject slot of a clause idiom agree with the words in that slot."""
+    agreement = get_agreement(subject)
+    for neighbour, index in ((subject.previous, -1), (subject.next, 0)):
+        words = neighbour.head.english.split()
+        if neighbour.is_a(Category.PHRASE, Category.FIXED) and words and words[index] in FINITE_AUXILIARIES:
+            words[index] = inflect_finite_verb(FINITE_AUXILIARIES[words[index]], agreement, is_past=False)
+            neighbour.set_english(" ".join(words))
+            return
+
+
+def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
+    verb = clause.verb
+    is_negative = verb.find_word(Category.NEGATION) is not None
+    is_passive = verb.head.has(Feature.PASSIVE)
+    phrase = "be" if _is_existential(clause) else verb.head.english
+    if clause.form is VerbForm.FINITE:
+        agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
+        if clause.subject_kind is SubjectKind.EXISTENTIAL:
+            agreement = get_agreement(verb.after if verb.after.is_nominal else None)
+        tense = choose_tense(clause, clauses)
+        return conjugate_verb(
+            phrase, tense, agreement, is_passive=is_passive, is_negative=is_negative, is_inverted=clause.is_inverted
+        )
+    base = get_nonfinite_phrase(phrase, is_passive=is_passive)
+    negation = "not" if is_negative else ""
+    match clause.form:
+        case VerbForm.IMPERATIVE:
+            return Conjugation("don't" if is_negative and verb.previous.head.english != "let's" else negation, base)
+        case VerbForm.INFINITIVE:
+            return Conjugation(f"{negation} to".strip(), base)
+        case VerbForm.GERUND:
+            return Conjugation(negation, inflect_verb(base, "VBG"))
+        case VerbForm.PARTICIPLE if not verb.before.head.has(Feature.MODAL):
+            return Conjugation(negation, base.removeprefix("be "))
+    return Conjugation(negation, base)
+
+
+def _is_existential(clause: Clause) -> bool:
+    parent = clause.parent
+    follows_modal = parent is not None and parent.verb.head.has(Feature.MODAL) and clause.form is VerbForm.BASE
+    subject_kind = parent.subject_kind if parent and follows_modal else clause.subject_kind
+    return subject_kind is SubjectKind.EXISTENTIAL and clause.verb.head.english == "have"
+
+
+def _is_spoken_adverb(word: Word, clause: Clause) -> bool:
+    """The perfect tense alone translates "dja" before a dynamic verb."""
+    if word.is_a(Category.MARKER) and word.has(Feature.PERFECT):
+        return bool(word.english) and not clause.verb.find_word(Category.NEGATION) and not clause.is_inverted
+    return word.is_a(Category.ADVERB)
+
+
+def _move_particle(verb: Chunk, text: str) -> str:
+    """Return `text` without a particle that has to follow the object pronoun, as in "pick him up"."""
+    stem, _, particle = text.rpartition(" ")
+    is_separable = particle in PARTICLES and verb.head.english.partition(" ")[0] not in INSEPARABLE_VERBS
+    if stem and is_separable and verb.next.is_a(Category.OBJECT):
+        verb.next.units.append(OutputUnit(particle))
+        return stem
+    return text

@@ -1,0 +1,153 @@
+"""Every Kriolu form that the translator knows, from the grammar tables, the lexicon and the idioms."""
+
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass, replace
+
+from kriolu.contracts import Dialect
+from kriolu.engine.to_english.words import Category, Feature, Word, read_grammar_rows
+from kriolu.idioms import Direction, Idiom, IdiomKind
+from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
+from kriolu.text import fold_text
+
+VARIANT_PENALTY = 2.0
+MISSING_PREPOSITION_PENALTY = 1.5
+SENSE_RANK_PENALTY = 1.8
+LATER_POS_PENALTY = 0.6
+TAG_PENALTIES = {Tag.VULGAR: 6.0, Tag.SLANG: 1.0}
+GOVERNED_PREPOSITIONS = frozenset({"di", "ku", "na", "pa", "d'", "k", "ma", "a"})
+CATEGORIES_BY_POS = {
+    PartOfSpeech.NOUN: Category.NOUN,
+    PartOfSpeech.VERB: Category.VERB,
+    PartOfSpeech.ADJECTIVE: Category.ADJECTIVE,
+    PartOfSpeech.ADVERB: Category.ADVERB,
+    PartOfSpeech.PRONOUN: Category.PRONOUN,
+    PartOfSpeech.PREPOSITION: Category.PREPOSITION,
+    PartOfSpeech.CONJUNCTION: Category.SUBORDINATOR,
+    PartOfSpeech.INTERJECTION: Category.PHRASE,
+    PartOfSpeech.PHRASE: Category.PHRASE,
+}
+CATEGORIES_BY_IDIOM_KIND = {
+    IdiomKind.VERB: Category.VERB,
+    IdiomKind.STATIVE: Category.VERB,
+    IdiomKind.NOUN: Category.NOUN,
+    IdiomKind.ADJECTIVE: Category.ADJECTIVE,
+    IdiomKind.ADVERB: Category.ADVERB,
+    IdiomKind.PREPOSITION: Category.PREPOSITION,
+    IdiomKind.CONJUNCTION: Category.SUBORDINATOR,
+    IdiomKind.CLAUSE: Category.PHRASE,
+}
+FEATURES_BY_TAG = {
+    Tag.STATIVE: Feature.STATIVE,
+    Tag.PERSON: Feature.PERSON,
+    Tag.FEMALE: Feature.FEMALE,
+    Tag.MASS: Feature.MASS,
+}
+# The grammar produces these from a possessive and "kabésa", which can also be a literal head.
+REFLEXIVE_SUFFIXES = ("self", "selves")
+
+
+@dataclass(frozen=True, slots=True)
+class Form:
+    """A lower-case spelling of `word`. `dialect` is None when it may occur in every dialect."""
+
+    text: str
+    word: Word
+    dialect: Dialect | None = None
+    penalty: float = 0.0
+    is_grammar_word: bool = False
+
+    @property
+    def is_phrase(self) -> bool:
+        return " " in self.text or "{" in self.text + self.word.english
+
+    @property
+    def has_several_parts(self) -> bool:
+        """A hyphenated form is both a word and a phrase, since people also type it with a space."""
+        return self.is_phrase or "-" in self.text[1:] or "'" in self.text[:-1]
+
+
+def list_forms(lexicon: Lexicon, idioms: Iterable[Idiom]) -> list[Form]:
+    grammar_forms = [*_read_function_words(lexicon), *_read_names(lexicon)]
+    closed_classes = {
+        form.word.english: form.word
+        for form in grammar_forms
+        if form.word.is_a(Category.DETERMINER, Category.NUMBER, Category.POSSESSIVE)
+    }
+    forms = grammar_forms
+    for entry in lexicon.entries:
+        word = _create_entry_word(entry, lexicon)
+        closed_word = closed_classes.get(entry.english) if word.is_a(Category.ADJECTIVE) else None
+        if closed_word and not closed_word.has(Feature.ORDINAL):
+            word = replace(word, category=closed_word.category, features=closed_word.features)
+        if not entry.english.endswith(REFLEXIVE_SUFFIXES) or word.is_a(Category.VERB, Category.PHRASE):
+            forms.extend(_list_entry_forms(entry, word, lexicon))
+    for idiom in idioms:
+        if idiom.direction is not Direction.TO_KRIOLU:
+            forms.extend(_list_idiom_forms(idiom, lexicon))
+    return forms
+
+
+def _read_function_words(lexicon: Lexicon) -> Iterator[Form]:
+    columns = ("category", "english", "forms", "barlavento", "features", "weight")
+    for row in read_grammar_rows("function_words.tsv", columns):
+        common_forms, barlavento_forms = row.get_list("forms"), row.get_list("barlavento")
+        lemma = fold_text((common_forms or barlavento_forms)[0])
+        senses = lexicon.find_senses(row["english"])
+        word = Word(
+            category=row.get_choice("category", Category),
+            english=row["english"],
+            lemma=lemma,
+            features=frozenset(row.get_choices("features", Feature)),
+            entry=next((entry for entry in senses if fold_text(entry.santiago) == lemma), None),
+            score=float(row["weight"] or 0),
+        )
+        common_dialect = Dialect.SANTIAGO if word.has(Feature.SOTAVENTO) else None
+        yield from (Form(text.lower(), word, common_dialect, is_grammar_word=True) for text in common_forms)
+        yield from (Form(text.lower(), word, Dialect.BARLAVENTO, is_grammar_word=True) for text in barlavento_forms)
+
+
+def _read_names(lexicon: Lexicon) -> Iterator[Form]:
+    for row in read_grammar_rows("names.tsv", ("forms", "english", "features")):
+        english = row.get_required("english")
+        entry = next((entry for entry in lexicon.find_senses(english) if entry.english == english), None)
+        word = Word(Category.NAME, english, features=frozenset(row.get_choices("features", Feature)), entry=entry)
+        yield from (Form(text.lower(), word) for text in row.get_list("forms"))
+
+
+def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
+    senses = lexicon.find_senses(entry.english)
+    rank = [sense.id for sense in senses if sense.pos is entry.pos].index(entry.id)
+    penalty = SENSE_RANK_PENALTY * min(rank, 1.5) + LATER_POS_PENALTY * (senses[0].pos is not entry.pos)
+    penalty += sum(TAG_PENALTIES.get(tag, 0) for tag in entry.tags)
+    features = frozenset(FEATURES_BY_TAG[tag] for tag in entry.tags if tag in FEATURES_BY_TAG)
+    category = CATEGORIES_BY_POS[entry.pos]
+    if category is Category.NOUN and entry.english[0].isupper() and Feature.PERSON not in features:
+        category = Category.NAME
+    return Word(category, entry.english, fold_text(entry.santiago), features, entry, -penalty)
+
+
+def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Form]:
+    barlavento, fogo = lexicon.get_form(entry, Dialect.BARLAVENTO), lexicon.get_form(entry, Dialect.FOGO)
+    forms = [Form(entry.santiago.lower(), word, None if barlavento == entry.santiago else Dialect.SANTIAGO)]
+    if barlavento != entry.santiago:
+        forms.append(Form(barlavento.lower(), word, Dialect.BARLAVENTO))
+    if fogo != entry.santiago:
+        forms.append(Form(fogo.lower(), word, Dialect.FOGO))
+    forms.extend(Form(variant.lower(), word, penalty=VARIANT_PENALTY) for variant in entry.variants)
+    yield from forms
+    for form in forms if word.is_a(Category.VERB) else ():
+        verb, _, rest = form.text.partition(" ")
+        if rest in GOVERNED_PREPOSITIONS:
+            yield replace(form, text=verb, penalty=form.penalty + MISSING_PREPOSITION_PENALTY)
+
+
+def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
+    category = CATEGORIES_BY_IDIOM_KIND[idiom.kind]
+    features = {Feature.IDIOMATIC, Feature.STATIVE} if idiom.kind is IdiomKind.STATIVE else {Feature.IDIOMATIC}
+    word = Word(category, idiom.english, fold_text(idiom.santiago), frozenset(features))
+    barlavento = idiom.barlavento or lexicon.convert_form(
+        idiom.santiago, Dialect.BARLAVENTO, is_verb=category is Category.VERB
+    )
+    yield Form(idiom.santiago.lower(), word)
+    if barlavento != idiom.santiago:
+        yield Form(barlavento.lower(), word, Dialect.BARLAVENTO)

@@ -1,0 +1,127 @@
+"""Look up one Kriolu word in any spelling, dialect and inflection."""
+
+import math
+import re
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
+
+from kriolu.contracts import Dialect
+from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_english.english_model import get_zipf_frequency
+from kriolu.engine.to_english.morphology import list_stems
+from kriolu.engine.to_english.vocabulary import Form
+from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
+from kriolu.text import fold_text
+
+MISSING_ACCENT_PENALTY = 0.4
+WRONG_ACCENT_PENALTY = 1.5
+RESPELLING_PENALTY = 2.5
+SOUND_CHANGE_PENALTY = 4.0
+OTHER_DIALECT_PENALTY = 2.0
+GRAMMAR_HOMONYM_PENALTY = 2.5
+MAX_USEFUL_ZIPF = 5.3
+CONTENT_WORD_PENALTY = 0.8
+PAIR_COUNT_WEIGHT = 0.7
+MAX_PAIR_COUNT_BONUS = 2.0
+MIN_SKELETON_LENGTH = 4
+OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.VERB, Category.ADJECTIVE)
+UNSTRESSED_VOWEL = re.compile("(?<=[^aiu])[iu]")
+
+
+class WordIndex:
+    def __init__(self, forms: Sequence[Form], statistics: SenseStatistics) -> None:
+        self._statistics = statistics
+        self._forms_by_key: dict[str, list[Form]] = defaultdict(list)
+        self._keys_by_sound: dict[str, list[str]] = defaultdict(list)
+        self._keys_by_skeleton: dict[str, list[str]] = defaultdict(list)
+        for form, key in zip(forms, get_spelling_keys([form.text for form in forms]), strict=True):
+            self._forms_by_key[f"-{key}" if form.text.startswith("-") else key].append(form)
+        keys = [key for key in self._forms_by_key if not key.startswith("-")]
+        for key, sound_key in zip(keys, get_spelling_keys(keys, KeyLevel.SOUND), strict=True):
+            self._keys_by_sound[sound_key].append(key)
+            self._keys_by_skeleton[_get_skeleton(sound_key)].append(key)
+
+    def is_known(self, text: str) -> bool:
+        stems = [text, *(stem for stem, _ in list_stems(fold_text(text)))]
+        return any(get_spelling_key(stem) in self._forms_by_key for stem in stems)
+
+    def list_dialects(self, text: str) -> set[Dialect | None]:
+        """Return the dialects of the forms that are spelled exactly as `text`."""
+        return {form.dialect for form in self._find_spelled_forms(text) if form.text == text and not form.penalty}
+
+    def find_words(self, text: str, dialect: Dialect) -> list[Word]:
+        """Return the readings of `text` and of its stems that differ from a known form only in spelling."""
+        return self._find_inflected_words(text, dialect, is_approximate=False)
+
+    def find_similar_words(self, text: str, dialect: Dialect) -> list[Word]:
+        """Return the readings that differ from a known form in variable sounds or unstressed vowels."""
+        return self._find_inflected_words(text, dialect, is_approximate=True)
+
+    def score_sense(self, word: Word) -> float:
+        """Return the log prior of a lexicon sense, from its rank, English frequency and uses in sentence pairs."""
+        count = self._statistics.get_entry_count(word.entry) if word.entry else 0
+        count_bonus = min(PAIR_COUNT_WEIGHT * math.log1p(count), MAX_PAIR_COUNT_BONUS) - MAX_PAIR_COUNT_BONUS
+        frequency_bonus = min(get_zipf_frequency(word.english) - MAX_USEFUL_ZIPF, 0)
+        return word.score + count_bonus + frequency_bonus - CONTENT_WORD_PENALTY
+
+    def _find_inflected_words(self, text: str, dialect: Dialect, *, is_approximate: bool) -> list[Word]:
+        find_forms = self._find_similar_forms if is_approximate else self._find_spelled_forms
+        words = self._score_forms(text, find_forms(text), dialect)
+        has_grammar_word = any(form.is_grammar_word and form.text == text for form in self._find_spelled_forms(text))
+        for stem, rule in list_stems(fold_text(text)) if not has_grammar_word else ():
+            forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
+            if Feature.FEMALE in rule.features:
+                forms = [form for form in forms if form.word.is_a(Category.ADJECTIVE) or form.word.has(Feature.PERSON)]
+            words.extend(rule.inflect(word) for word in self._score_forms(stem, forms, dialect))
+        return words
+
+    def _find_spelled_forms(self, text: str) -> list[Form]:
+        return self._forms_by_key.get(("-" if text.startswith("-") else "") + get_spelling_key(text), [])
+
+    def _find_similar_forms(self, text: str) -> list[Form]:
+        sound_key = get_spelling_key(text, KeyLevel.SOUND)
+        skeleton = _get_skeleton(sound_key)
+        keys = self._keys_by_sound.get(sound_key, [])
+        if not keys and len(skeleton) >= MIN_SKELETON_LENGTH:
+            keys = self._keys_by_skeleton.get(skeleton, [])
+        return [form for key in keys for form in self._forms_by_key[key]]
+
+    def _score_forms(self, text: str, forms: Iterable[Form], dialect: Dialect) -> list[Word]:
+        matches = [(form, _get_spelling_penalty(text, form.text)) for form in forms]
+        grammar_categories = {
+            form.word.category for form, penalty in matches if form.is_grammar_word and penalty < RESPELLING_PENALTY
+        }
+        words = []
+        for form, spelling_penalty in matches:
+            word = form.word
+            penalty = spelling_penalty + form.penalty + get_dialect_penalty(form, dialect)
+            if form.is_grammar_word:
+                if not word.has(Feature.ACCENTED) or form.text == text:
+                    words.append(replace(word, score=2 * word.score - penalty))
+            elif not grammar_categories:
+                words.append(replace(word, score=self.score_sense(word) - penalty))
+            elif word.is_a(*OPEN_CATEGORIES):
+                words.append(replace(word, score=self.score_sense(word) - penalty - GRAMMAR_HOMONYM_PENALTY))
+        return words
+
+
+def get_dialect_penalty(form: Form, dialect: Dialect) -> float:
+    if form.dialect in (None, dialect) or (form.dialect is Dialect.SANTIAGO and dialect is Dialect.FOGO):
+        return 0
+    return OTHER_DIALECT_PENALTY * (2 if form.is_grammar_word else 1)
+
+
+def _get_spelling_penalty(typed_text: str, known_text: str) -> float:
+    if typed_text == known_text:
+        return 0
+    folded_text = fold_text(typed_text)
+    if folded_text == fold_text(known_text):
+        return MISSING_ACCENT_PENALTY if folded_text == typed_text else WRONG_ACCENT_PENALTY
+    is_respelling = get_spelling_key(typed_text) == get_spelling_key(known_text)
+    return RESPELLING_PENALTY if is_respelling else SOUND_CHANGE_PENALTY
+
+
+def _get_skeleton(sound_key: str) -> str:
+    return UNSTRESSED_VOWEL.sub("", sound_key)
