@@ -51,6 +51,7 @@ def _list_preposition_contexts(phrase: Phrase) -> list[str]:
         and not complement.head.has_tag(Tag.PERSON)
     )
     conditions = {
+        "cause": introduces_clause(phrase) and complement.next.first.inflection is not Inflection.PAST,
         "clause": introduces_clause(phrase),
         "clock": is_clock_time(complement),
         "weekday": complement.head.is_in("weekday") or complement.head.is_in("deictic_time"),
@@ -66,9 +67,13 @@ def _list_preposition_contexts(phrase: Phrase) -> list[str]:
         and (is_time_phrase(complement) or complement.first.category is Category.NUMBER),
         "number": complement.first.category is Category.NUMBER
         and (phrase.head.text != "than" or previous.head.text in ("more", "less", "fewer")),
+        "relation": previous.head.is_in("relational_word"),
         "vehicle": complement.head.is_in("vehicle") and len(complement.words) == 1,
         "destination": is_place and previous.head.lemma == "go" and previous.category is Category.VERB,
-        "topic": previous.head.is_in("topic_verb") if phrase.head.text == "to" else previous.head.is_in("topic_noun"),
+        "gerund": complement.category is Category.VERB,
+        "topic": (previous if phrase.index else complement.next.next).head.is_in("topic_verb")
+        if phrase.head.text == "to"
+        else previous.head.is_in("topic_noun"),
         "equative": previous.first.text == "as" and len(previous.words) > 1 or previous.head.text == "same",
         "person": complement.head.is_person,
     }
@@ -102,7 +107,13 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     word, governor = phrase.head, phrase.previous
     if is_infinitive_subject(governor):
         return []
-    if is_clitic_object(governor) and governor.previous.head.lemma in ("help", "teach", "allow"):
+    if governor.category is Category.NOUN and governor.previous.head.lemma in (
+        "help",
+        "teach",
+        "allow",
+        "cause",
+        "enable",
+    ):
         governor = governor.previous
     head = governor.head
     has_own_preposition = governor.category is Category.VERB and head.sense.text.split(" ")[-1] in KRIOLU_PREPOSITIONS

@@ -1,5 +1,6 @@
 """Generation of a noun phrase: determiners, possessives, plural marking, compounds and adjective order."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from itertools import groupby
@@ -75,9 +76,12 @@ def _translate_simple_phrase(parts: NounPhraseParts, phrase: Phrase, target: Tar
     leading, trailing = _translate_specifiers(parts, phrase, target)
     prenominal = [group for group in parts.modifiers if _is_prenominal(group, parts)]
     postnominal = [group for group in parts.modifiers if not _is_prenominal(group, parts)]
+    years = [group[-1] for group in postnominal if group[-1].category is Category.NUMBER]
+    postnominal = [group for group in postnominal if group[-1].category is not Category.NUMBER]
     if all(group[-1].category is Category.ADJECTIVE for group in postnominal):
         postnominal.reverse()
     head, *noun_modifiers = _translate_nouns(parts, phrase, target) or [[]]
+    noun_modifiers += [[year.create_unit()] for year in years]
     return [
         *leading,
         *(unit for group in prenominal for unit in translate_graded_word(group, target, is_feminine=is_feminine)),
@@ -92,7 +96,7 @@ def _translate_simple_phrase(parts: NounPhraseParts, phrase: Phrase, target: Tar
 def _is_prenominal(group: Sequence[Word], parts: NounPhraseParts) -> bool:
     word = group[-1]
     if word.category is Category.NUMBER:
-        return True
+        return not _is_year(word, parts)
     is_coordinated = any(each[-1].category in (Category.CONJUNCTION, Category.PUNCTUATION) for each in parts.modifiers)
     is_quantifier = word.sense.text.endswith((" di", " d'"))
     return is_quantifier or (
@@ -120,12 +124,18 @@ def _translate_noun(noun: Word, parts: NounPhraseParts, phrase: Phrase, target: 
         text = pluralize(text, target.grammar.dialect)
     unit = noun.create_unit(text)
     is_title = noun.is_capitalized and noun is not phrase.sentence[0].first and unit.status is not WordStatus.GUESSED
-    return replace(unit, text=text[:1].upper() + text[1:]) if is_title and not noun.is_in("weekday") else unit
+    return (
+        replace(unit, text=text[:1].upper() + text[1:])
+        if is_title and not (noun.is_in("weekday") or noun.is_in("month"))
+        else unit
+    )
 
 
 def _marks_plural(noun: Word, parts: NounPhraseParts) -> bool:
     """The plural is marked once in a phrase, so a numeral or quantifier makes the suffix redundant."""
-    is_counted = any(group[-1].category is Category.NUMBER for group in parts.modifiers)
+    is_counted = any(
+        group[-1].category is Category.NUMBER and not _is_year(group[-1], parts) for group in parts.modifiers
+    )
     is_quantified = is_counted or any(word.is_in("plural_determiner") for word in parts.specifiers)
     return not is_quantified and not noun.is_in("collective_noun") and not noun.has_tag(Tag.LOAN)
 
@@ -149,7 +159,7 @@ def _translate_specifiers(
 
 
 def _has_relative_clause(phrase: Phrase) -> bool:
-    return phrase.next.first.is_in("relative_word") or phrase.next.head.text == "of"
+    return phrase.next.first.is_in("relative_word") or phrase.next.head.text in ("of", "here", "there")
 
 
 def _is_omitted_article(word: Word, parts: NounPhraseParts, phrase: Phrase) -> bool:
@@ -163,7 +173,12 @@ def _is_omitted_article(word: Word, parts: NounPhraseParts, phrase: Phrase) -> b
         and phrase.previous.previous.head.category is not Category.EXISTENTIAL
     )
     is_negated = phrase.previous.head.lemma == "have" and is_negative_context(phrase) and not parts.modifiers
-    return (is_profession and not _has_relative_clause(phrase)) or is_negated or phrase.previous.head.text == "what"
+    return (
+        (is_profession and not _has_relative_clause(phrase))
+        or is_negated
+        or parts.head.is_in("ailment")
+        or phrase.previous.head.text == "what"
+    )
 
 
 def _list_determiner_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[str]:
@@ -173,7 +188,7 @@ def _list_determiner_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase
     is_superlative = any(
         group[-1].inflection is Inflection.SUPERLATIVE or group[0].text == "most" for group in parts.modifiers
     )
-    if word.text == "the" and is_standalone and not parts.modifiers:
+    if word.text == "the" and is_standalone and not parts.modifiers and phrase.head.text != "one":
         return []
     conditions = {
         "selection": is_standalone
@@ -196,3 +211,13 @@ def _list_determiner_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase
         "plural": is_plural,
     }
     return [context for context, holds in conditions.items() if holds]
+
+
+def _is_year(number: Word, parts: NounPhraseParts) -> bool:
+    """Recognize the year in "the 2008 election"."""
+    has_year_form = bool(re.fullmatch(r"(?:1[5-9]|20)\d\d", number.text)) and parts.head.category is Category.NOUN
+    return (
+        has_year_form
+        and (bool(parts.specifiers) or parts.head.inflection is not Inflection.PLURAL)
+        and not parts.head.is_in("collective_noun")
+    )

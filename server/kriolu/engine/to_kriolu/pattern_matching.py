@@ -108,8 +108,14 @@ def _fits_context(match: Match, words: Sequence[Word]) -> bool:
     if match.pattern.is_verbal:
         return _fits_as_verb(match, words)
     first, last, following = words[match.start], words[match.end - 1], get_word(words, match.end)
+    if first.category is Category.NEGATION and get_word(words, match.start - 1).category in VERBAL_CATEGORIES:
+        return False
     if kind is IdiomKind.NOUN:
         return not first.is_finite or first.is_capitalized and not starts_clause(words, match.start)
+    if any(word.is_finite and word.is_in("auxiliary") for word in match.literal_words[1:]) and not match.slots:
+        return following.category in CLAUSE_SEPARATORS and starts_clause(words, match.start)
+    if last.is_in("degree_adverb") and following.category is Category.ADJECTIVE and first.text == "the":
+        return False
     if kind is IdiomKind.CONJUNCTION:
         return following.category is not Category.BOUNDARY
     continues_noun_phrase = following.category in (*NOMINAL_CATEGORIES, Category.GENITIVE) or following.text == "of"

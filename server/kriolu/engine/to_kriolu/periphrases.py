@@ -2,6 +2,8 @@
 
 from collections.abc import Callable, Sequence
 
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.segmentation import TokenKind
 from kriolu.engine.to_kriolu.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.numerals import merge_number_words, rewrite_date
 from kriolu.engine.to_kriolu.words import (
@@ -48,6 +50,9 @@ def _rewrite_used_to(words: list[Word], index: int) -> None:
     has_subject = (
         get_word(words, skip_adverbs(words, index - 1, -1)).category is not Category.NOUN
         or get_word(words, index - 1).is_person
+        or not any(
+            word.is_finite for word in words if word is not words[index] and word.inflection is not Inflection.BASE
+        )
     )
     if (
         words[index].text == "used"
@@ -67,6 +72,104 @@ def _rewrite_have_got(words: list[Word], index: int) -> None:
             del words[got_index]
     elif words[index].text == "got" and get_word(words, index + 1).category is Category.INFINITIVE:
         words[index] = create_word("have", Category.VERB, [words[index]])
+
+
+def _rewrite_been_to(words: list[Word], index: int) -> None:
+    following = get_word(words, index + 1)
+    if words[index].text == "been" and following.text == "to" and following.category is Category.PREPOSITION:
+        words[index] = create_word("go", Category.VERB, [words[index]])
+        words[index].inflection = Inflection.PARTICIPLE
+
+
+def _rewrite_optative(words: list[Word], index: int) -> None:
+    """Turn "may God help you" into "so that God help you"."""
+    has_subject = find_noun_phrase_end(words, index + 1) > index + 1 and get_word(words, index + 1).text != "i"
+    is_wish = words[index].text == "may" and words[index].category is Category.MODAL and words[-1].text[0] != "?"
+    if is_wish and has_subject and starts_clause(words, index):
+        words[index] = create_word("so that", Category.SUBORDINATOR, [words[index]])
+
+
+def _remove_comparison_verb(words: list[Word], index: int) -> None:
+    """Turn "older than I am" into "older than I"."""
+    end = find_noun_phrase_end(words, index + 1)
+    is_elliptical = get_word(words, end).is_in("auxiliary") and get_word(words, end + 1).category in CLAUSE_SEPARATORS
+    if words[index].text == "than" and end > index + 1 and is_elliptical:
+        del words[end]
+
+
+def _rewrite_age_modifier(words: list[Word], index: int) -> None:
+    """Turn "a 5-year-old boy" into "a boy of 5 year"."""
+    if words[index].category is Category.NUMBER and _matches_texts(words, index + 1, "-", "year-old"):
+        end = find_noun_phrase_end(words, index + 3)
+        age = [
+            create_word("of", Category.PREPOSITION),
+            words[index],
+            create_word("year", Category.NOUN, [words[index + 2]]),
+        ]
+        words[index:end] = [*words[index + 3 : end], *age]
+
+
+def _rewrite_bare_age(words: list[Word], index: int) -> None:
+    """Turn "she is 90" into "she is 90 years old"."""
+    number_index = skip_adverbs(words, index + 1)
+    number, following = get_word(words, number_index), get_word(words, number_index + 1)
+    is_final = following.category in CLAUSE_SEPARATORS or following.is_in("deictic_time")
+    is_age = number.category is Category.NUMBER and number.text.replace("-", "").isalnum() and is_final
+    if (
+        words[index].lemma == "be"
+        and is_age
+        and get_word(words, index - 1).is_person
+        and words[index - 1].text not in ("we", "they")
+    ):
+        words[number_index + 1 : number_index + 1] = [
+            create_word("years", Category.NOUN),
+            create_word("old", Category.ADJECTIVE),
+        ]
+
+
+def _move_infinitive_negation(words: list[Word], index: int) -> None:
+    """Turn "told me not to go" into "told me to not go"."""
+    previous = get_word(words, index - 1)
+    is_negated = (
+        words[index].category is Category.NEGATION and get_word(words, index + 1).category is Category.INFINITIVE
+    )
+    if is_negated and not previous.is_in("auxiliary"):
+        words[index], words[index + 1] = words[index + 1], words[index]
+
+
+def _rewrite_whose(words: list[Word], index: int) -> None:
+    """Turn "whose phone is this" into "whose is this phone"."""
+    end = find_noun_phrase_end(words, index)
+    is_demonstrative = (
+        get_word(words, end + 1).is_in("demonstrative") and get_word(words, end + 2).category in CLAUSE_SEPARATORS
+    )
+    if words[index].text == "whose" and get_word(words, end).lemma == "be" and is_demonstrative:
+        words[index + 1 : end + 2] = [*words[end : end + 2], *words[index + 1 : end]]
+
+
+def _separate_vocative(words: list[Word], index: int) -> None:
+    """Supply the comma that messages omit in "mom can you call" and "thank you so much grandpa"."""
+    word, following = words[index], get_word(words, index + 1)
+    is_address = word.is_in("address_noun") and word.text == word.lemma or word.category is Category.NAME
+    starts_question = (
+        following.is_finite
+        and get_word(words, index + 2).text in ("you", "i", "we")
+        and (following.is_in("auxiliary") or following.category is Category.MODAL)
+    )
+    starts_clause_after = following.is_in("nominative_pronoun") or following.text in ("how", "where", "what", "please")
+    if is_address and index == 0 and (starts_question or starts_clause_after):
+        words.insert(index + 1, _create_comma())
+    elif (
+        is_address
+        and get_word(words, index - 1).text in ("so much", "very much", "a lot", "you")
+        and following.category in CLAUSE_SEPARATORS
+    ):
+        words.insert(index, _create_comma())
+
+
+def _create_comma() -> Word:
+    unit = OutputUnit(",", kind=TokenKind.PUNCTUATION, has_space_before=False)
+    return Word(",", "", Category.PUNCTUATION, ",", copied_unit=unit)
 
 
 def _rewrite_let_us(words: list[Word], index: int) -> None:
@@ -137,6 +240,11 @@ def _move_floating_quantifier(words: list[Word], index: int) -> None:
 
 RULES_BEFORE_INVERSION = (
     _rewrite_plural_you,
+    _separate_vocative,
+    _rewrite_whose,
+    _rewrite_optative,
+    _rewrite_age_modifier,
+    _remove_comparison_verb,
     _rewrite_tag_question,
     _restore_subject,
     rewrite_date,
@@ -146,6 +254,9 @@ RULES_AFTER_INVERSION = (
     _rewrite_going_to,
     _rewrite_used_to,
     _rewrite_have_got,
+    _rewrite_bare_age,
+    _move_infinitive_negation,
+    _rewrite_been_to,
     _rewrite_let_us,
     _move_dative_pronoun,
     _move_floating_quantifier,

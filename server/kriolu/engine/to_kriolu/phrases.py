@@ -47,7 +47,7 @@ class Phrase:
 
     @property
     def is_finite(self) -> bool:
-        if self.category is not Category.VERB:
+        if self.category is not Category.VERB or self.previous.category is Category.INFINITIVE:
             return False
         return next(word for word in self.words if word.category in VERBAL_CATEGORIES).is_finite
 

@@ -1,7 +1,12 @@
 """Generation of the pronouns that a verb group does not render itself."""
 
 from kriolu.engine.rendering import OutputUnit
-from kriolu.engine.to_kriolu.clauses import find_clause_opener, is_negative_context, is_subject_pronoun
+from kriolu.engine.to_kriolu.clauses import (
+    find_clause_opener,
+    is_negative_context,
+    is_personal_pronoun,
+    is_subject_pronoun,
+)
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, Target
 from kriolu.engine.to_kriolu.phrases import Phrase
 from kriolu.engine.to_kriolu.verb_phrases import is_clitic_object, is_infinitive_subject
@@ -33,6 +38,8 @@ def _translate_reflexive(phrase: Phrase, target: Target) -> str:
     forms, markers = target.get_pronoun(phrase.head.text), target.grammar.markers
     if phrase.previous.head.text == "by":
         return f"{forms.stressed} {markers['alone']}"
+    if is_personal_pronoun(phrase.previous) and not is_clitic_object(phrase.previous):
+        return markers["self"]
     if phrase.previous.category not in (Category.VERB, Category.PREPOSITION):
         return f"{forms.stressed} {markers['self']}"
     if " " in forms.possessive:

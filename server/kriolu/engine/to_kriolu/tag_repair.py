@@ -25,7 +25,16 @@ def repair_tags(words: Sequence[Word]) -> None:
         for index in range(len(words)):
             rule(words, index)
     repair_verbs(words)
-    for rule in (_repair_possessive, _repair_to, _repair_that, _repair_adverb, _repair_clause_word):
+    for rule in (
+        _repair_like,
+        _repair_object_noun,
+        _repair_possessive,
+        _repair_to,
+        _repair_that,
+        _repair_adverb,
+        _repair_manner_word,
+        _repair_clause_word,
+    ):
         for index in range(len(words)):
             rule(words, index)
 
@@ -125,6 +134,10 @@ def _repair_possessive(words: Sequence[Word], index: int) -> None:
 def _repair_to(words: Sequence[Word], index: int) -> None:
     if words[index].text == "to":
         following = get_word(words, skip_adverbs(words, index + 1))
+        previous = get_word(words, index - 1)
+        is_directional = previous.is_in("motion_verb") or previous.text in ("close", "next", "back", "way", "late")
+        if following.is_in("destination_noun") and is_directional:
+            set_category(following, Category.NOUN)
         is_infinitive = following.category is Category.VERB and following.inflection is Inflection.BASE
         words[index].category = Category.INFINITIVE if is_infinitive else Category.PREPOSITION
 
@@ -181,6 +194,8 @@ def _repair_adverb(words: Sequence[Word], index: int) -> None:
         and previous.category is Category.VERB
     ):
         set_category(word, Category.ADVERB)
+    elif word.text == "only" and previous.category in (Category.DETERMINER, Category.POSSESSIVE, Category.GENITIVE):
+        set_category(word, Category.ADJECTIVE)
     elif word.text == "there":
         is_existential = (
             previous.lemma == "be"
@@ -199,7 +214,9 @@ def _repair_clause_word(words: Sequence[Word], index: int) -> None:
     word, following = words[index], get_word(words, index + 1)
     if word.text == "when":
         is_question = (following.is_in("auxiliary") or following.category is Category.MODAL) and following.is_finite
-        is_embedded = get_word(words, index - 1).is_in("interrogative_verb")
+        is_embedded = (
+            get_word(words, index - 1).is_in("interrogative_verb") and get_word(words, index - 3).lemma != "let"
+        )
         is_alone = following.category in (Category.BOUNDARY, Category.PUNCTUATION)
         word.category = Category.QUESTION_WORD if is_question or is_embedded or is_alone else Category.SUBORDINATOR
     elif word.text == "so":
@@ -217,5 +234,49 @@ def _repair_clause_word(words: Sequence[Word], index: int) -> None:
         word.category = Category.DETERMINER if has_noun else Category.INTERJECTION
     elif word.text == "please" and get_word(words, index - 1).text != "to":
         set_category(word, Category.INTERJECTION)
+    elif word.text == "neither" and any(each.text == "nor" for each in words[index:]):
+        word.category = Category.CONJUNCTION
     elif word.text == "either" and following.category in CLAUSE_SEPARATORS:
         word.category = Category.ADVERB
+
+
+def _repair_like(words: Sequence[Word], index: int) -> None:
+    word, previous = words[index], get_word(words, skip_adverbs(words, index - 1, -1))
+    if word.text == "like" and (
+        previous.category in CLAUSE_SEPARATORS and previous.text not in ("and", "that") or previous.lemma == "be"
+    ):
+        set_category(word, Category.PREPOSITION)
+
+
+def _repair_object_noun(words: Sequence[Word], index: int) -> None:
+    """Read "work" as a noun in "give me work" and "more control"."""
+    word, previous = words[index], get_word(words, index - 1)
+    if word.category is not Category.VERB or Category.NOUN not in word.readings or not word.is_finite:
+        return
+    is_second_object = previous.text in ("me", "him", "us", "them") and get_word(words, index - 2).is_in("dative_verb")
+    follows_preposition = previous.category is Category.PREPOSITION and previous.text not in (
+        "to",
+        "like",
+        "as",
+        "than",
+    )
+    if (
+        word.inflection is not Inflection.PAST
+        and not word.is_in("auxiliary")
+        and (is_second_object or follows_preposition or previous.text in ("more", "much", "any", "no"))
+    ):
+        set_category(word, Category.NOUN)
+
+
+def _repair_manner_word(words: Sequence[Word], index: int) -> None:
+    """Decide between the adjective and the adverb of "early", "late" and "fast" by the verb before it."""
+    word = words[index]
+    is_ambiguous = (
+        Category.ADJECTIVE in word.readings and Category.ADVERB in word.readings and word.is_in("flat_adverb")
+    )
+    if not is_ambiguous or get_word(words, index + 1).category in NOMINAL_CATEGORIES:
+        return
+    verb = next((each for each in reversed(words[:index]) if each.category is Category.VERB), None)
+    if verb and not get_word(words, index - 1).is_in("article"):
+        follows_verb = get_word(words, skip_adverbs(words, index - 1, -1)) is verb or verb.lemma == "be"
+        set_category(word, Category.ADJECTIVE if verb.is_in("linking_verb") and follows_verb else Category.ADVERB)

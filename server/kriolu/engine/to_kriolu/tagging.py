@@ -8,7 +8,7 @@ from lemminflect import getAllLemmas, getAllLemmasOOV
 from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES, PRONOUN_PERSONS
 from kriolu.engine.to_kriolu.numerals import is_number_word
 from kriolu.engine.to_kriolu.words import Category, Inflection, Word, get_word, join_source_text
-from kriolu.lexicon import Lexicon, PartOfSpeech, Tag
+from kriolu.lexicon import Lexicon, PartOfSpeech
 
 # BNC tags, by their longest listed prefix.
 TAG_CATEGORIES = {
@@ -89,35 +89,6 @@ class Tagger:
             if category in readings:
                 readings[category] = max(readings[category], score)
         return readings
-
-    def mark_names(self, words: Sequence[Word]) -> None:
-        """Decide which words are names, from their capitals and from what the lexicon knows."""
-        for index, word in enumerate(words):
-            is_open = word.category in OPEN_CATEGORIES or word.category is Category.NAME
-            if not is_open or word.text in FUNCTION_WORD_CATEGORIES or word.is_in("auxiliary"):
-                continue
-            if self._is_name(words, index):
-                set_category(word, Category.NAME)
-            elif word.category is Category.NAME:
-                set_category(word, max(word.readings, key=word.readings.__getitem__, default=Category.NOUN))
-
-    def _is_name(self, words: Sequence[Word], index: int) -> bool:
-        word, previous, following = words[index], get_word(words, index - 1), get_word(words, index + 1)
-        senses = self._lexicon.find_senses(word.text) or self._lexicon.find_senses(word.text.removesuffix("s"))
-        if any(entry.english[0].isupper() for entry in senses) or word.is_in("title"):
-            return False
-        if not word.is_capitalized:
-            return not senses and not word.readings and self.is_likely_name(word.text)
-        if not senses and not word.readings:
-            return True
-        is_initial = previous.category in (Category.BOUNDARY, Category.PUNCTUATION, Category.LITERAL)
-        if is_initial and previous.text != ",":
-            return word.category is Category.NAME and (following.is_capitalized or self.is_likely_name(word.text))
-        if any(Tag.PERSON in entry.tags for entry in senses):
-            return previous.category is Category.NAME and word.category is Category.NAME
-        return (word.category is Category.NAME and self.is_likely_name(word.text)) or not (
-            senses or self._lexicon.find_senses(word.lemma)
-        )
 
 
 def set_category(word: Word, category: Category, verb_inflection: Inflection | None = None) -> None:

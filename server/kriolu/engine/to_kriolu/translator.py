@@ -7,10 +7,12 @@ from kriolu.engine.rendering import render_sentence
 from kriolu.engine.segmentation import Token
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, DialectGrammar, Target
 from kriolu.engine.to_kriolu.idiom_rewriting import IdiomRewriter
+from kriolu.engine.to_kriolu.names import NameRecognizer
 from kriolu.engine.to_kriolu.normalization import split_words
 from kriolu.engine.to_kriolu.patterns import PatternIndex
 from kriolu.engine.to_kriolu.periphrases import RULES_AFTER_INVERSION, RULES_BEFORE_INVERSION, apply_rules
 from kriolu.engine.to_kriolu.phrases import Phrase, chunk_words
+from kriolu.engine.to_kriolu.sense_rules import SenseRules
 from kriolu.engine.to_kriolu.tag_repair import repair_tags
 from kriolu.engine.to_kriolu.tagging import Tagger
 from kriolu.engine.to_kriolu.templates import TemplateAdapter
@@ -29,6 +31,8 @@ class EnglishToKrioluTranslator:
         self._grammars = {dialect: DialectGrammar(dialect) for dialect in Dialect}
         self._vocabulary = Vocabulary(lexicon)
         self._tagger = Tagger(lexicon)
+        self._name_recognizer = NameRecognizer(lexicon, self._tagger)
+        self._sense_rules = SenseRules(self._vocabulary)
         self._typo_corrector = TypoCorrector(self._vocabulary.is_known_word)
         self._pattern_index = PatternIndex(lexicon, idioms)
         self._rewriter = IdiomRewriter(self._vocabulary, TemplateAdapter(lexicon, self._grammars))
@@ -38,6 +42,7 @@ class EnglishToKrioluTranslator:
         words = self._analyze_words(tokens)
         has_second_person = any(PRONOUN_PERSONS.get(word.text) == "you" for word in words)
         phrases = chunk_words(self._rewrite_words(words, target))
+        self._sense_rules.refine_senses(phrases, dialect)
         has_addressee = has_second_person or any(map(_is_command, phrases))
         return render_sentence(translate_phrases(phrases, target), has_addressee=has_addressee)
 
@@ -46,10 +51,11 @@ class EnglishToKrioluTranslator:
         for index, word in enumerate(words):
             may_be_name = (word.is_capitalized and index > 0) or self._vocabulary.is_kriolu_word(word.text)
             if not word.copied_unit and not may_be_name:
-                word.text = self._typo_corrector.correct_word(word.text)
+                word.text = self._typo_corrector.correct_word(word.text, is_capitalized=word.is_capitalized)
         words = self._tagger.tag_words(words)
-        self._tagger.mark_names(words)
+        self._name_recognizer.mark_names(words)
         repair_tags(words)
+        self._vocabulary.mark_adjectival_participles(words)
         return apply_rules(words, RULES_BEFORE_INVERSION)
 
     def _rewrite_words(self, words: list[Word], target: Target) -> list[Word]:

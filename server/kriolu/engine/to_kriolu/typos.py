@@ -26,8 +26,11 @@ class TypoCorrector:
                 self._candidates_by_initial[word[0]].append(word)
         zipf_frequency("the", "en")  # Loads the frequency table before the first request.
 
-    def correct_word(self, text: str) -> str:
-        """Return the most likely known word for lower-case `text`, or `text` if it is no typo."""
+    def correct_word(self, text: str, *, is_capitalized: bool = False) -> str:
+        """Return the most likely known word for lower-case `text`, or `text` if it is no typo.
+
+        A short capitalized word may be a name, so only the order and doubling of its letters are corrected.
+        """
         if len(text) < MIN_WORD_LENGTH or not (text.isascii() and text.isalpha()) or self._is_known_word(text):
             return text
         if re.search(r"(.)\1\1", text):
@@ -41,7 +44,9 @@ class TypoCorrector:
             for candidate in self._find_neighbors(text)
             if zipf_frequency(candidate, "en") >= frequency + MIN_ZIPF_GAIN and self._is_known_word(candidate)
         )
-        return next(candidates, text)
+        correction = next(candidates, text)
+        may_be_name = is_capitalized and len(text) < MIN_LENGTH_FOR_TWO_EDITS and set(correction) != set(text)
+        return text if may_be_name else correction
 
     def _find_neighbors(self, text: str) -> list[str]:
         """Order by edit distance, then transpositions and doubling errors first, then frequency."""

@@ -1,6 +1,6 @@
 """Analysis of an English verb group: mood, tense, aspect, voice and polarity."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 from itertools import pairwise
 
@@ -61,6 +61,13 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
     tense = _get_tense(phrase, first, is_perfect=is_perfect, is_negative=is_negative)
     if is_progressive and tense is Tense.PRESENT and _has_future_adverb(phrase):
         tense = Tense.FUTURE
+    if (
+        first.text == "must"
+        and phrase.head.lemma == "be"
+        and phrase.next.category is not Category.PREPOSITION
+        and len(verbs) == 2
+    ):
+        first = replace(first, text="should")  # A deduction, not an obligation.
     return VerbGroup(
         mood=_get_mood(phrase, verbs),
         tense=tense,
@@ -82,6 +89,8 @@ def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bo
         and phrase.index == 1
     ):
         return Tense.FUTURE
+    if first.text in MODAL_TENSES and find_clause_opener(phrase).head.text == "so that":
+        return Tense.PRESENT
     has_past_verb = any(word.inflection is Inflection.PAST for each in phrase.sentence for word in each.words)
     is_past_ability = first.text == "could" and (is_negative or has_past_verb)
     is_past = is_past_ability or (is_perfect and first.text in ("could", "should"))
@@ -91,7 +100,7 @@ def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bo
 def _has_future_adverb(phrase: Phrase) -> bool:
     phrases = (*phrase.list_preceding_in_clause(), *phrase.list_following_in_clause())
     return any(
-        word.text.split()[0] in ("tomorrow", "next", "tonight", "soon", "later") and word.text != "next to"
+        word.text.split()[0] in ("tomorrow", "next", "tonight", "soon", "later", "when") and word.text != "next to"
         for each in phrases
         for word in each.words
         if word.text

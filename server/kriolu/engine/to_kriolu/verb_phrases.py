@@ -11,7 +11,7 @@ from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.morphology import accepts_clitic, prepare_clitic_host
 from kriolu.engine.to_kriolu.phrases import Phrase
 from kriolu.engine.to_kriolu.verb_groups import Mood, Tense, VerbGroup, analyze_verb_group
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Sense, Word, join_source_text
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, WORD_CLASSES, Category, Sense, Word, join_source_text
 from kriolu.lexicon import Tag
 
 KRIOLU_PREPOSITIONS = frozenset({"di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"})
@@ -71,6 +71,7 @@ def is_infinitive_subject(phrase: Phrase) -> bool:
         and phrase.next.category is Category.INFINITIVE
         and is_governed
         and (phrase.head.is_person or phrase.head.text == "it")
+        and not phrase.head.text.startswith(("some", "any"))
     )
 
 
@@ -114,7 +115,8 @@ def _is_impersonal(phrase: Phrase, conjugation: Conjugation) -> bool:
         )
     is_becoming = phrase.next.head.is_in("weather_adjective") and phrase.next.category is Category.ADJECTIVE
     is_extraposed = phrase.next.head.text == "that" and phrase.next.category is Category.SUBORDINATOR
-    return phrase.head.is_in("impersonal_verb") or is_becoming or is_extraposed
+    is_weather_idiom = phrase.head.is_replacement and phrase.head.lemma.split()[-1] in WORD_CLASSES["weather_adjective"]
+    return phrase.head.is_in("impersonal_verb") or is_weather_idiom or is_becoming or is_extraposed
 
 
 def _list_linkers(phrase: Phrase, group: VerbGroup, target: Target) -> list[str]:
@@ -133,6 +135,9 @@ def _list_linkers(phrase: Phrase, group: VerbGroup, target: Target) -> list[str]
         ):
             return [markers["genitive"]]
         return [markers["imperfective"]] if previous.head.is_in("continuative_verb") else []
+    is_reduced_relative = previous.head.category is Category.NOUN and not is_time_phrase(previous)
+    if is_reduced_relative and not find_previous_verb(phrase).head.is_in("causative_verb"):
+        return [markers["relative"], markers["imperfective"]]
     is_adjunct = previous.category in (Category.NOUN, Category.ADVERB, Category.ADJECTIVE) or previous.head.text in (
         ",",
         "while",

@@ -6,6 +6,7 @@ from kriolu.engine.to_kriolu.noun_spans import find_extended_phrase_end, find_no
 from kriolu.engine.to_kriolu.tagging import set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
     VERBAL_CATEGORIES,
     Category,
     Inflection,
@@ -34,6 +35,7 @@ def repair_verbs(words: Sequence[Word]) -> None:
         if starts_clause(words, index):
             _restore_missing_predicate(words, index)
         _repair_participle(words, index)
+        _repair_past_tense(words, index)
 
 
 def find_clause_end(words: Sequence[Word], index: int) -> int:
@@ -104,6 +106,8 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
 def _starts_command(words: Sequence[Word], index: int) -> bool:
     word, previous, following = words[index], get_word(words, index - 1), get_word(words, index + 1)
     if not starts_clause(words, index) or previous.category is Category.SUBORDINATOR:
+        return False
+    if word.text == "like":
         return False
     if previous.text == "please":
         return word.category is not Category.ADVERB
@@ -179,25 +183,66 @@ def _restore_missing_predicate(words: Sequence[Word], start: int) -> None:
 
 
 def _repair_participle(words: Sequence[Word], index: int) -> None:
-    """After "have" or "be", a past form is a participle, and an -ing form after a subject's "be" is a verb."""
-    word = words[index]
-    auxiliary_index = skip_adverbs(words, index - 1, -1)
-    if get_word(words, auxiliary_index).is_in("subject_pronoun") and words[-1].text[0] == "?":
-        auxiliary_index = skip_adverbs(words, auxiliary_index - 1, -1)
-    auxiliary = get_word(words, auxiliary_index)
-    if (
-        auxiliary.lemma not in ("be", "have")
-        or Category.VERB not in word.readings
-        or word.is_in("auxiliary")
-        and word.lemma == "be"
-    ):
+    """After "have" or "be", a past form is a participle, and after "be" an -ing form is a verb."""
+    word, following = words[index], get_word(words, index + 1)
+    auxiliary = _find_governing_auxiliary(words, index)
+    if auxiliary not in ("be", "have") or Category.VERB not in word.readings or word.lemma == "be":
         return
-    precedes_noun = get_word(words, index + 1).category is Category.NOUN
-    is_verb = word.category is Category.VERB
-    if is_verb and word.inflection in (Inflection.PAST, Inflection.BASE) and word.text != "do":
-        if word.inflection is Inflection.PAST or auxiliary.lemma == "have":
-            word.inflection = Inflection.PARTICIPLE
-    elif auxiliary.lemma == "have" and word.text.endswith("ed") and not precedes_noun:
+    if word.category is Category.VERB:
+        is_past_form = word.inflection is Inflection.PAST or (
+            auxiliary == "have" and word.is_in("invariant_participle")
+        )
+        word.inflection = Inflection.PARTICIPLE if is_past_form else word.inflection
+    elif auxiliary == "have" and word.text.endswith("ed") and following.category is not Category.NOUN:
         set_category(word, Category.VERB, Inflection.PARTICIPLE)
-    elif auxiliary.lemma == "be" and word.text.endswith("ing") and word.category is Category.NOUN:
-        set_category(word, Category.VERB)
+    elif auxiliary == "be" and word.text.endswith("ing"):
+        is_graded = get_word(words, index - 1).is_in("degree_adverb")
+        if following.category in OBJECT_START_CATEGORIES or not (is_graded or word.is_in("gerund_adjective")):
+            set_category(word, Category.VERB)
+
+
+def _find_governing_auxiliary(words: Sequence[Word], index: int) -> str:
+    """Return the lemma of the word before `index`, or before the subject of a question that precedes it."""
+    previous_index = skip_adverbs(words, index - 1, -1)
+    for auxiliary_index, word in enumerate(words[:previous_index] if previous_index > 0 else ()):
+        is_inverted = starts_clause(words, auxiliary_index) or words[0].is_in("question_word")
+        if word.lemma in ("be", "have") and is_inverted and word.is_finite:
+            subject_start = skip_adverbs(words, auxiliary_index + 1)
+            subject_end = find_extended_phrase_end(words, subject_start)
+            is_last_subject_word = (
+                subject_end == index + 1
+                and words[index].text.endswith("ing")
+                and words[previous_index].category in NOMINAL_CATEGORIES
+            )
+            if subject_end > subject_start and (subject_end == previous_index + 1 or is_last_subject_word):
+                return word.lemma
+    return get_word(words, previous_index).lemma
+
+
+def _repair_past_tense(words: Sequence[Word], index: int) -> None:
+    """Find the past tense in "she cut" and in "the storm damaged the roof", read as a present or a participle."""
+    word, previous = words[index], get_word(words, skip_adverbs(words, index - 1, -1))
+    if word.category is not Category.VERB or word.is_in("auxiliary"):
+        return
+    earlier_verb = next((each for each in reversed(words[:index]) if each.category in VERBAL_CATEGORIES), None)
+    if word.inflection is Inflection.BASE and word.is_in("invariant_past_verb"):
+        is_singular = previous.text in ("he", "she", "it") or previous.category is Category.NAME
+        has_auxiliary = earlier_verb is not None and (
+            earlier_verb.category is Category.MODAL or earlier_verb.lemma in ("do", "let")
+        )
+        continues_past = (
+            previous.text == "and" and earlier_verb is not None and earlier_verb.inflection is Inflection.PAST
+        )
+        if (is_singular or continues_past) and not has_auxiliary:
+            word.inflection = Inflection.PAST
+    elif word.inflection is Inflection.PARTICIPLE and (
+        previous.category in NOMINAL_CATEGORIES or previous.text in (")", "]")
+    ):
+        following = get_word(words, index + 1)
+        has_object = following.category in (*OBJECT_START_CATEGORIES, Category.NOUN, Category.SUBORDINATOR)
+        follows_auxiliary = (
+            earlier_verb is not None and earlier_verb.lemma in ("have", "be") and words[-1].text[0] == "?"
+        )
+        is_only_verb = not any(each.is_finite for each in words) and following.text != "by"
+        if (has_object or is_only_verb) and not follows_auxiliary and word.lemma not in ("call", "name"):
+            word.inflection = Inflection.PAST

@@ -14,7 +14,7 @@ from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES, PRONOUN_PE
 from kriolu.engine.to_kriolu.morphology import form_participle
 from kriolu.engine.to_kriolu.numerals import is_number_word, parse_number_words
 from kriolu.engine.to_kriolu.tagging import OPEN_CATEGORIES, set_category
-from kriolu.engine.to_kriolu.words import GRAMMAR_DIRECTORY, NO_SENSE, Category, Inflection, Sense, Word
+from kriolu.engine.to_kriolu.words import GRAMMAR_DIRECTORY, NO_SENSE, Category, Inflection, Sense, Word, get_word
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
 from kriolu.pronunciation.numbers import spell_number
 from kriolu.sentence_pairs import load_sentence_pairs
@@ -76,10 +76,43 @@ class Vocabulary:
         entry = self._statistics.choose_sense(neutral_entries or inoffensive_entries or entries, context)
         return Sense(self._lexicon.get_form(entry, dialect), entry.id, entry.tags)
 
+    def find_sense_by_form(self, word: Word, santiago_form: str, dialect: Dialect) -> Sense:
+        """Return the sense of `word` that has `santiago_form`, or else one without an entry."""
+        pos = CATEGORY_PARTS_OF_SPEECH[word.category]
+        entries = [entry for entry in self.find_entries(word.lemma, pos) if entry.santiago == santiago_form]
+        if entries:
+            return self.choose_sense(entries[:1], (), dialect)
+        tags = tuple(tag for tag in word.sense.tags if tag is Tag.PERSON)
+        return Sense(self._lexicon.convert_form(santiago_form, dialect, is_verb=pos is PartOfSpeech.VERB), tags=tags)
+
+    def mark_adjectival_participles(self, words: Sequence[Word]) -> None:
+        """Read "is closed" as a state, and leave "was stolen" and "is closed by" as passives."""
+        for index, word in enumerate(words):
+            entries = self.find_entries(word.text, PartOfSpeech.ADJECTIVE)
+            if not entries or word.inflection not in (Inflection.PARTICIPLE, Inflection.PAST):
+                continue
+            verb = next((each for each in reversed(words[:index]) if each.category is Category.VERB), None)
+            following = get_word(words, index + 1)
+            has_agent_or_object = following.text == "by" or following.category in (
+                Category.DETERMINER,
+                Category.POSSESSIVE,
+            )
+            if (
+                verb
+                and verb.is_in("linking_verb")
+                and word.inflection is Inflection.PARTICIPLE
+                and not has_agent_or_object
+            ):
+                is_state = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
+                if is_state or verb.inflection is Inflection.PRESENT or verb.lemma != "be":
+                    set_category(word, Category.ADJECTIVE)
+
     def find_entries(self, english: str, pos: PartOfSpeech | None) -> list[Entry]:
         """Return the senses of `english`, or of its other spelling, as `pos` or as any part of speech."""
         spellings = (
             english,
+            english.replace("-", " "),
+            english.removesuffix("."),
             *(pattern.sub(new, english) for pattern, new in SPELLING_VARIANT_RULES if pattern.search(english)),
         )
         for spelling in spellings:
@@ -103,7 +136,8 @@ class Vocabulary:
         sense = next(self._list_senses(word, context, grammar.dialect), None)
         if sense:
             return sense
-        status = WordStatus.KNOWN if self.is_kriolu_word(word.text) or not word.source_text else WordStatus.UNKNOWN
+        is_international = self.is_kriolu_word(word.text) or len(word.text) == 1 or word.is_in("unit_symbol")
+        status = WordStatus.KNOWN if is_international or not word.source_text else WordStatus.UNKNOWN
         if word.inflection in (Inflection.PLURAL, Inflection.COMPARATIVE, Inflection.SUPERLATIVE):
             word.inflection = Inflection.BASE
         return Sense(word.text, tags=(Tag.LOAN,), status=status)
@@ -120,11 +154,13 @@ class Vocabulary:
         yield from self._list_participle_senses(word, context, dialect)
         yield from self._list_derived_senses(word, dialect)
         guess = guess_kriolu_word(word.lemma, pos) if pos and not self.is_kriolu_word(word.text) else None
+        if word.is_in("unit_symbol"):
+            return
         entries = self.find_entries(word.text, None) or self.find_entries(word.lemma, None)
         if entries and not (guess and word.category is Category.VERB):
             yield self._convert_category(word, self.choose_sense(entries[:1], context, dialect), entries[0])
         if "-" in word.text:
-            yield self._translate_hyphenated_word(word, context, dialect)
+            yield from self._list_compound_senses(word, dialect)
         if guess:
             form = self._lexicon.convert_form(guess, dialect, is_verb=word.category is Category.VERB)
             yield Sense(form, status=WordStatus.GUESSED)
@@ -155,6 +191,8 @@ class Vocabulary:
         if verb.lemma == word.text or self.find_entries(word.text, None):
             return
         for sense in self._list_senses(verb, context, dialect):
+            if Tag.LOAN in sense.tags:
+                continue
             head, separator, tail = sense.text.partition(" ")
             if verb.inflection is not Inflection.GERUND:
                 yield replace(sense, text=form_participle(head, dialect) + separator + tail, tags=())
@@ -171,10 +209,22 @@ class Vocabulary:
                     form = self._lexicon.convert_form(template.format(stem), dialect, is_verb=category is Category.VERB)
                     yield Sense(form, entry.id, status=WordStatus.GUESSED)
 
-    def _translate_hyphenated_word(self, word: Word, context: Sequence[str], dialect: Dialect) -> Sense:
-        parts = word.text.split("-")
-        entry_lists = [self.find_entries(part, None) for part in parts]
-        if not all(entry_lists):
-            return Sense(word.text, tags=(Tag.LOAN,), status=WordStatus.UNKNOWN)
-        forms = [self.choose_sense(entries[:1], context, dialect).text for entries in entry_lists]
-        return Sense(" ".join(forms), tags=(Tag.LOAN,), status=WordStatus.GUESSED)
+    def _list_compound_senses(self, word: Word, dialect: Dialect) -> Iterator[Sense]:
+        """Translate "low-income" as "of income low" and "well-made" as "well made"."""
+        parts = [Word(text) for text in word.text.split("-")]
+        for part in parts:
+            entries = self.find_entries(part.text, None)
+            categories = (category for category, pos in OPEN_CATEGORIES.items() if entries and entries[0].pos is pos)
+            set_category(part, next(categories, Category.NOUN if part.text.endswith("s") else Category.ADJECTIVE))
+        senses = [next(self._list_senses(part, (), dialect), None) for part in parts]
+        forms = [sense.text for sense in senses if sense]
+        if len(forms) < len(parts):
+            return
+        genitive = self._lexicon.convert_form("di", dialect)
+        if len(parts) == 2 and parts[0].category is Category.NOUN:
+            forms = [forms[1], genitive, forms[0]]
+        elif len(parts) == 2 and parts[1].category is Category.NOUN and not is_number_word(parts[0].text):
+            forms.reverse()
+        if word.category is Category.ADJECTIVE and parts[-1].category is Category.NOUN:
+            forms.insert(0, genitive)
+        yield Sense(" ".join(forms), tags=(Tag.LOAN,), status=WordStatus.GUESSED)

@@ -88,10 +88,11 @@ def _is_inversion(
             predicate.category is Category.PREPOSITION
             and get_word(words, subject_end + 1).category in CLAUSE_SEPARATORS
         )
+        is_adjectival = predicate.category is Category.ADJECTIVE
         is_pronoun = subject.category is Category.EXISTENTIAL or (
             subject.is_in("subject_pronoun") and subject.text != "it"
         )
-        return has_verb or is_stranded or is_pronoun or words[start].is_in("circumstance_question")
+        return has_verb or is_adjectival or is_stranded or is_pronoun or words[start].is_in("circumstance_question")
     if auxiliary.lemma == "have":
         return predicate.inflection is Inflection.PARTICIPLE or predicate.text == "got"
     is_command = auxiliary.text == "do" and not is_question and subject.text not in ("you", "we", "they", "i")

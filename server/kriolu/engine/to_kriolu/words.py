@@ -105,7 +105,12 @@ class Word:
 
     @property
     def is_person(self) -> bool:
-        return self.category is Category.NAME or self.is_in("human_pronoun") or self.has_tag(Tag.PERSON)
+        return (
+            self.category is Category.NAME
+            or self.is_in("human_pronoun")
+            or self.has_tag(Tag.PERSON)
+            or self.has_tag(Tag.FEMALE)
+        )
 
     @property
     def is_finite(self) -> bool:
