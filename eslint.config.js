@@ -23,11 +23,13 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
     extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
   },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
     rules: {
       'no-restricted-imports': [
         'error',

@@ -10,6 +10,8 @@ const createProject = (platform) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  // React and promises schedule their work with these, and stall for good if a faked call never runs.
+  fakeTimers: { doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] },
   // These packages are published as ES modules only.
   transformIgnorePatterns: [packagePattern.replace('(?!(', '(?!(nanoid|'), ...otherPatterns],
 });
@@ -17,5 +19,5 @@ const createProject = (platform) => ({
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first render in a file transforms React Native's lazily required modules.
-  testTimeout: 120_000,
+  testTimeout: 60_000,
 };

@@ -35,7 +35,7 @@ export function Banner({ tone, message, title, icon = DEFAULT_ICONS[tone], actio
         <Icon name={icon} color={color} />
         <View style={styles.text}>
           {title && <AppText variant="control">{title}</AppText>}
-          <AppText variant="bodySmall" color={color}>
+          <AppText variant="bodySmall" color={title ? colors.textSecondary : color}>
             {message}
           </AppText>
         </View>

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import type { ReadonlyStore } from './readonlyStore';
 
-export interface Toast {
+interface Toast {
   message: string;
   tone?: 'success' | 'error';
   action?: { label: string; onPress: () => void };

@@ -34,7 +34,13 @@ export function ExamplePhrases() {
       {TOPICS.map(({ name, icon, color }) => {
         const phrase = t(`translate.examples.${sourceLang}.${name}`);
         return (
-          <Card key={name} variant="tinted" onPress={() => translatePhrase(phrase)} style={styles.example}>
+          <Card
+            key={name}
+            aria-label={phrase}
+            variant="tinted"
+            onPress={() => translatePhrase(phrase)}
+            style={styles.example}
+          >
             <Icon name={icon} color={color} />
             <AppText style={styles.exampleText}>{phrase}</AppText>
             <Icon name="arrow-forward" size={16} color={colors.textMuted} />

@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { Device } from './device';
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function setOnline(device: Device, isOnline: boolean): Promise<void> {
+  await act(async () => device.connectivity.setOnline(isOnline));
+}
+
+export function getInput() {
+  return screen.getByLabelText('Text to translate');
+}
+
+export async function typeInput(text: string): Promise<void> {
+  await fireEvent.changeText(getInput(), text);
+}
+
+export async function submitText(text: string): Promise<void> {
+  await typeInput(text);
+  await pressButton('Translate');
+}
+
+export async function chooseDialect(name: string): Promise<void> {
+  await pressButton(/\((default|auto|manual)\)$/);
+  await pressRadio(name);
+}

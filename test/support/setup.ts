@@ -1,0 +1,39 @@
+import { configure } from '@testing-library/react-native';
+
+// Generous, because a busy machine must not fail a test. A passing query returns at once.
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
+
+// The preset's mock returns empty values, which would give every record the same id.
+jest.mock('expo-crypto', () => {
+  const crypto = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: crypto.randomUUID,
+    getRandomValues: (array) => crypto.webcrypto.getRandomValues(array),
+    digestStringAsync: async (algorithm, text) =>
+      crypto.createHash(algorithm.replace('-', '')).update(text).digest('hex'),
+  };
+});
+
+// The tab view sets state from its own timer, 32 ms after each tab change, which no test can wrap in act.
+const logError = console.error;
+console.error = (...args) => {
+  if (!(String(args[0]).includes('not wrapped in act') && args[1] === 'BottomTabView')) logError(...args);
+};
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
