@@ -1,0 +1,1 @@
+"""Correction of a Portuguese recognizer's transcript into Kriolu spelling."""
