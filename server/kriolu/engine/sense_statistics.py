@@ -16,7 +16,7 @@ KRIOLU_SUFFIX = re.compile(r"(?<=\w{2}[aeiou])(?:ba|du|s)$")
 MAX_CONTEXT_WORD_SHARE = 0.015
 MIN_GRAMMAR_WORD_COUNT = 20
 # The evidence, in nats, that a candidate needs to overtake the candidate listed before it.
-RANK_PENALTY = 2.5
+RANK_PENALTY = 3.5
 MAX_WORD_EVIDENCE = 4.0
 MAX_PENALIZED_RANK = 1.4
 

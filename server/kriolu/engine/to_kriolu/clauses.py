@@ -27,7 +27,11 @@ def is_subject_pronoun(phrase: Phrase) -> bool:
     if is_causee and not phrase.head.is_in("nominative_pronoun"):
         return False
     is_coordinated = phrase.previous.head.text == "and" and is_companion_conjunction(phrase.previous)
-    return not is_coordinated and (phrase.next.is_finite or phrase.next.head.inflection is Inflection.BARE)
+    return not is_coordinated and (
+        phrase.next.is_finite
+        or phrase.next.head.inflection is Inflection.BARE
+        and phrase.head.is_in("nominative_pronoun")
+    )
 
 
 def is_companion_conjunction(conjunction: Phrase) -> bool:

@@ -29,7 +29,17 @@ def translate_preposition(phrase: Phrase, target: Target) -> list[OutputUnit]:
     is_reflexive = preposition.text == "by" and complement.head.is_in("reflexive_pronoun")
     if absorbs_preposition(previous) or is_partitive or is_reflexive:
         return []
-    return [target.translate_in_context(preposition, _list_preposition_contexts(phrase))]
+    unit = target.translate_in_context(preposition, _list_preposition_contexts(phrase))
+    is_stranded = (
+        complement.category in (Category.BOUNDARY, Category.PUNCTUATION)
+        and complement.head.text in ("", ".", "?", "!")
+        or complement.is_finite
+    )
+    has_antecedent = previous.category is Category.VERB and previous.previous.previous.category in (
+        Category.NOUN,
+        Category.SUBORDINATOR,
+    )
+    return [unit, OutputUnit(target.get_pronoun("it").stressed)] if is_stranded and has_antecedent else [unit]
 
 
 def _list_preposition_contexts(phrase: Phrase) -> list[str]:
@@ -68,6 +78,7 @@ def _list_preposition_contexts(phrase: Phrase) -> list[str]:
         "number": complement.first.category is Category.NUMBER
         and (phrase.head.text != "than" or previous.head.text in ("more", "less", "fewer")),
         "relation": previous.head.is_in("relational_word"),
+        "deadline": complement.head.text in ("end", "then", "noon") or complement.head.is_in("month"),
         "vehicle": complement.head.is_in("vehicle") and len(complement.words) == 1,
         "destination": is_place and previous.head.lemma == "go" and previous.category is Category.VERB,
         "gerund": complement.category is Category.VERB,
@@ -202,7 +213,7 @@ def list_leading_particles(phrase: Phrase, target: Target) -> list[OutputUnit]:
     )
     if (
         governor.category in (Category.VERB, Category.ADJECTIVE)
-        and governor.head.is_in("complement_verb")
+        and (governor.head.is_in("complement_verb") or governor.head.lemma.startswith("be "))
         and not is_perception
     ):
         return [target.create_marker("complementizer")]
@@ -215,7 +226,7 @@ def _follows_question_phrase(phrase: Phrase) -> bool:
         previous.category in (Category.ADJECTIVE, Category.ADVERB) and previous.previous.head.text == "how"
     ):
         previous = previous.previous
-    elif previous.category is Category.NOUN and previous.previous.head.text == "of":
+    elif previous.category is Category.NOUN and previous.previous.head.text in ("of", "per"):
         previous = previous.previous.previous
     is_question_word = previous.first.is_in("question_word") and previous.category is not Category.SUBORDINATOR
     return (

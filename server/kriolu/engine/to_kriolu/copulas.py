@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_kriolu.clauses import find_subject, is_personal_pronoun, is_time_phrase
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.phrases import Phrase
-from kriolu.engine.to_kriolu.words import Category, Inflection, Sense, Word
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Inflection, Sense, Word
 from kriolu.lexicon import Tag
 
 IDENTITY_COPULA = "ser"
@@ -31,8 +31,9 @@ def choose_verb_sense(phrase: Phrase, target: Target) -> Sense:
 def _choose_copula(phrase: Phrase, target: Target) -> str:
     if phrase.previous.head.category is Category.EXISTENTIAL:
         return EXISTENTIAL_VERB
-    if _describes_state(phrase):
-        is_future = any(word.text == "will" for word in phrase.words)
+    asks_about_event = phrase.next.category in CLAUSE_SEPARATORS and _describes_past_event(phrase)
+    if _describes_state(phrase) and not asks_about_event:
+        is_future = any(word.text == "will" for word in phrase.words) or phrase.first.text == "do"
         is_change = (
             is_future and phrase.next.category is Category.ADJECTIVE and not phrase.next.head.is_in("place_adverb")
         )
@@ -43,10 +44,14 @@ def _choose_copula(phrase: Phrase, target: Target) -> str:
 def _describes_past_event(phrase: Phrase) -> bool:
     """Recognize "the trip was long" and "it was my father who came", which take foi and not éra."""
     subject = find_subject(phrase).head
-    is_cleft = subject.text == "it" and phrase.next.next.first.is_in("relative_word")
+    is_cleft = subject.text == "it" and (
+        phrase.next.next.first.is_in("relative_word") or is_personal_pronoun(phrase.next)
+    )
     is_event = subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
     is_evaluation = subject.text in ("it", "that") and phrase.next.category is Category.ADJECTIVE
-    return phrase.head.inflection is Inflection.PAST and (is_cleft or is_event or is_evaluation)
+    return phrase.head.inflection in (Inflection.PAST, Inflection.PARTICIPLE) and (
+        is_cleft or is_event or is_evaluation
+    )
 
 
 def _describes_state(phrase: Phrase) -> bool:
@@ -58,7 +63,9 @@ def _describes_state(phrase: Phrase) -> bool:
         (each.first for each in phrase.list_preceding_in_clause() if each.first.is_in("question_word")), None
     )
     if complement.category is Category.ADJECTIVE:
-        is_wellbeing = head.is_in("wellbeing_adjective") and find_subject(phrase).head.text in ("i", "we")
+        is_wellbeing = head.is_in("wellbeing_adjective") and (
+            find_subject(phrase).head.text in ("i", "we") or find_subject(phrase).head.is_in("state_noun")
+        )
         is_evaluation = (
             complement.next.category is Category.INFINITIVE
             and find_subject(phrase).head.text == "it"

@@ -10,7 +10,7 @@ from kriolu.engine.to_kriolu.pattern_matching import Match, match_pattern
 from kriolu.engine.to_kriolu.patterns import Pattern
 from kriolu.engine.to_kriolu.templates import TemplateAdapter
 from kriolu.engine.to_kriolu.vocabulary import Vocabulary
-from kriolu.engine.to_kriolu.words import Category, Inflection, Sense, Word, get_word, join_source_text
+from kriolu.engine.to_kriolu.words import Category, Inflection, Sense, Word, create_word, get_word, join_source_text
 from kriolu.idioms import SLOT_PATTERN, IdiomKind, Slot
 from kriolu.lexicon import Tag
 
@@ -24,6 +24,7 @@ KIND_CATEGORIES = {
     IdiomKind.CONJUNCTION: Category.SUBORDINATOR,
     IdiomKind.CLAUSE: Category.INTERJECTION,
 }
+CLAUSE_LINKERS = ("pa", "ki", "k", "ma", "kma")
 COPULA_START = re.compile(r"é\b|éra\b|ka é\b")
 
 
@@ -71,6 +72,10 @@ class IdiomRewriter:
     def _fill_template(self, match: Match, sense: Sense, words: Sequence[Word], target: Target) -> list[Word]:
         parts = [part.strip(" -") for part in SLOT_PATTERN.split(sense.text)]
         result: list[Word] = []
+        negation = f"{target.grammar.markers['negation']} "
+        if match.pattern.is_verbal and parts[0].startswith(negation):
+            parts[0] = parts[0].removeprefix(negation)
+            match.adverbs.append(create_word("not", Category.NEGATION))
         has_head = False
         for position, part in enumerate(parts):
             if position % 2:
@@ -94,9 +99,10 @@ class IdiomRewriter:
         forms = target.get_pronoun(first.text)
         if slot is Slot.POSSESSIVE:
             return [_create_literal(first, forms.possessive.split()[-1])]
-        if slot is Slot.SUBJECT:
-            return [_create_literal(first, forms.stressed if COPULA_START.match(next_part) else forms.subject)]
         host = get_word(preceding, len(preceding) - 1)
+        precedes_verb = next_part.startswith("ta ") or (not next_part and Slot.VERB in match.slots)
+        if slot is Slot.SUBJECT or (precedes_verb and host.sense.text.split(" ")[-1] in CLAUSE_LINKERS):
+            return [_create_literal(first, forms.stressed if COPULA_START.match(next_part) else forms.subject)]
         if host.category is not Category.VERB and first.is_in("object_pronoun"):
             text = self._adapter.attach_object(host.sense.text, forms)
             if text:

@@ -20,6 +20,10 @@ def translate_graded_word(
     leading = [target.translate_in_context(word, contexts) for word in degree_words if word.text not in ("too", "as")]
     trailing = [target.translate_in_context(word, contexts) for word in degree_words if word.text == "too"]
     text = head.sense.text
+    intensifier, companion = target.grammar.markers["intensifier"], target.grammar.markers["attribute"]
+    if degree_words and degree_words[-1].is_in("intensifier") and text.startswith((f"{companion} ", f"{intensifier} ")):
+        leading, trailing = [], []
+        text = text.replace(f"{companion} ", f"{companion} {intensifier} ", 1)
     if is_feminine and head.has_tag(Tag.GENDERED):
         text = feminize(text, target.grammar.dialect)
     if head.inflection in (Inflection.COMPARATIVE, Inflection.SUPERLATIVE):

@@ -4,7 +4,7 @@ import re
 
 from kriolu.contracts import Dialect
 
-PLURAL_RULES = (("(?<=[^sz])(?<=[aeiouáéíóúâêôãnl])$", "s"), ("(?<=[rz])$", "is"), ("ês$", "ezis"), ("ís$", "ízis"))
+PLURAL_RULES = (("(?<=[^sz])(?<=[aeiouáéíóúâêôãn])$", "s"), ("(?<=[rz])$", "is"), ("ês$", "ezis"))
 FEMININE_RULES = (("ód$", "ada"), ("u$", "a"), ("(?<=or)$", "a"), ("ês$", "eza"), ("^bon$", "boa"))
 BARLAVENTO_FEMININE_RULE = ("(?<=[bdfgjkmptvxz])$", "a")
 PARTICIPLE_RULES = (("^poi$", "podu"), ("^ben$", "bindu"), ("^bai$", "badu"), ("$", "du"))

@@ -31,7 +31,9 @@ class NameRecognizer:
 
     def _is_name(self, word: Word, previous: Word, following: Word) -> bool:
         senses = self._find_senses(word)
-        if _has_proper_sense(senses) or any(map(word.is_in, ("title", "weekday", "month"))):
+        if _has_proper_sense(senses) or any(
+            map(Word(word.text.removesuffix("s"), lemma=word.text).is_in, ("title", "weekday", "month"))
+        ):
             return False
         if not senses and not word.readings:
             return word.is_capitalized or self._tagger.is_likely_name(word.text)

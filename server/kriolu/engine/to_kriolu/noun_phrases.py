@@ -60,6 +60,8 @@ def _split_parts(words: Sequence[Word]) -> NounPhraseParts:
             degree_words.append(word)
         elif word.category in (Category.DETERMINER, Category.POSSESSIVE):
             parts.specifiers.append(word)
+        elif word.text == "ones" and index > 0:
+            continue
         elif word.category in (*NOMINAL_CATEGORIES, Category.PRONOUN):
             parts.nouns.append(word)
         elif not (word.text == "one" and index > 0 and index == len(words) - 1):
@@ -101,6 +103,7 @@ def _is_prenominal(group: Sequence[Word], parts: NounPhraseParts) -> bool:
     is_quantifier = word.sense.text.endswith((" di", " d'"))
     return is_quantifier or (
         word.is_in("prenominal_adjective")
+        and not word.sense.text.startswith("pas")
         and len(group) == 1
         and not is_coordinated
         and word.inflection is Inflection.BASE
@@ -167,7 +170,7 @@ def _is_omitted_article(word: Word, parts: NounPhraseParts, phrase: Phrase) -> b
     if word.text not in ("a", "an"):
         return False
     is_profession = (
-        phrase.previous.head.lemma == "be"
+        phrase.previous.head.lemma in ("be", "as", "become")
         and parts.head.has_tag(Tag.PERSON)
         and not parts.modifiers
         and phrase.previous.previous.head.category is not Category.EXISTENTIAL
@@ -188,9 +191,10 @@ def _list_determiner_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase
     is_superlative = any(
         group[-1].inflection is Inflection.SUPERLATIVE or group[0].text == "most" for group in parts.modifiers
     )
-    if word.text == "the" and is_standalone and not parts.modifiers and phrase.head.text != "one":
+    if word.text == "the" and is_standalone and not parts.modifiers and phrase.head.text not in ("one", "ones"):
         return []
     conditions = {
+        "collective": phrase.head.text == "ones",
         "selection": is_standalone
         and phrase.next.head.lemma == "be"
         and phrase.next.next.first.text in ("the", "your", "his", "her", "their", "our", "my"),

@@ -21,7 +21,7 @@ def find_noun_phrase_end(words: Sequence[Word], start: int) -> int:
 def find_extended_phrase_end(words: Sequence[Word], start: int) -> int:
     """Like `find_noun_phrase_end`, but include coordinated phrases and complements with "of"."""
     end = find_noun_phrase_end(words, start)
-    while end > start and get_word(words, end).text in ("of", "and"):
+    while end > start and get_word(words, end).text in ("of", "and", "per"):
         next_end = find_noun_phrase_end(words, end + 1)
         starts_new_clause = words[end].text == "and" and get_word(words, end + 1).is_in("nominative_pronoun")
         if next_end == end + 1 or starts_new_clause:
@@ -69,17 +69,29 @@ def _skip_modifiers(words: Sequence[Word], index: int) -> int:
     start = index
     while True:
         word, following = get_word(words, index), get_word(words, index + 1)
-        modifies_adjective = following.category is Category.ADJECTIVE
+        modifies_adjective = following.category is Category.ADJECTIVE or (
+            word.text == "," and following.text == "and" and get_word(words, index + 2).category is Category.ADJECTIVE
+        )
         is_degree = word.is_in("degree_adverb") or (word.category is Category.ADVERB and word.text.endswith("ly"))
         joins_adjectives = (
-            word.text in ("and", "or", ",") and index > start and words[index - 1].category is Category.ADJECTIVE
+            word.text in ("and", "or", ",")
+            and index > start
+            and (words[index - 1].category is Category.ADJECTIVE or words[index - 1].text == ",")
         )
         is_modifier = word.category in (Category.ADJECTIVE, Category.NUMBER)
         if not is_modifier and not (modifies_adjective and (is_degree or joins_adjectives)):
             return index
         if index > start and _starts_time_adverbial(words, index) and words[index - 1].category is Category.ADJECTIVE:
             return index
+        if word.category is Category.NUMBER and index == start + 1 and _is_predicative(words, start):
+            return index
         index += 1
+
+
+def _is_predicative(words: Sequence[Word], index: int) -> bool:
+    """Recognize the adjective in "got divorced two years ago", which follows its verb directly."""
+    is_adjective = words[index].category is Category.ADJECTIVE and not words[index].is_in("prenominal_adjective")
+    return is_adjective and get_word(words, index - 1).category in (Category.VERB, Category.ADVERB)
 
 
 def _skip_nouns(words: Sequence[Word], index: int) -> int:

@@ -63,3 +63,10 @@ def _is_month(word: Word) -> bool:
 def _is_day_number(word: Word) -> bool:
     digits = word.text.rstrip("stndrh")
     return word.category is Category.NUMBER and digits.isdecimal() and len(digits) <= MAX_DAY_DIGITS
+
+
+def rewrite_clock_time(words: list[Word], index: int) -> None:
+    """Turn "six thirty" into "six and thirty"."""
+    following = get_word(words, index + 1)
+    if words[index].text in SMALL_NUMBERS and following.category is Category.NUMBER and is_number_word(following.text):
+        words.insert(index + 1, create_word("and", Category.LITERAL))

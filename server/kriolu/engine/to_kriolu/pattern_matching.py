@@ -76,6 +76,8 @@ def _match_slot(match: Match, position: int, words: Sequence[Word]) -> bool:
     is_last = position == len(match.pattern.elements) - 1
     if slot is Slot.VERB:
         is_verb = word.category is Category.VERB and word.inflection in (Inflection.BASE, Inflection.GERUND)
+        is_passive_use = get_word(words, start - 2).text == "used" and word.inflection is Inflection.BASE
+        is_verb = is_verb and not is_passive_use
         end = find_clause_end(words, start) if is_verb else start
     elif slot is Slot.POSSESSIVE:
         end = start + (word.category is Category.POSSESSIVE)
@@ -110,9 +112,24 @@ def _fits_context(match: Match, words: Sequence[Word]) -> bool:
     first, last, following = words[match.start], words[match.end - 1], get_word(words, match.end)
     if first.category is Category.NEGATION and get_word(words, match.start - 1).category in VERBAL_CATEGORIES:
         return False
+    if first.text in ("left", "right") and get_word(words, match.start - 1).lemma == "turn":
+        return False
+    follows_determiner = get_word(words, match.start - 1).category in (Category.DETERMINER, Category.POSSESSIVE)
+    if kind is not IdiomKind.NOUN and first.category is Category.NOUN and follows_determiner:
+        return False
+    if (
+        kind is IdiomKind.NOUN
+        and last.category is not Category.NOUN
+        and find_noun_phrase_end(words, match.start) > match.end
+    ):
+        return False
     if kind is IdiomKind.NOUN:
         return not first.is_finite or first.is_capitalized and not starts_clause(words, match.start)
-    if any(word.is_finite and word.is_in("auxiliary") for word in match.literal_words[1:]) and not match.slots:
+    if (
+        any(word.is_finite and word.is_in("auxiliary") for word in match.literal_words[1:])
+        and not match.slots
+        and kind is not IdiomKind.CONJUNCTION
+    ):
         return following.category in CLAUSE_SEPARATORS and starts_clause(words, match.start)
     if last.is_in("degree_adverb") and following.category is Category.ADJECTIVE and first.text == "the":
         return False
@@ -157,6 +174,8 @@ def _is_lone_content_word(match: Match, words: Sequence[Word]) -> bool:
 
 def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
     last, following = words[match.end - 1], get_word(words, match.end)
+    if get_word(words, match.start - 1).category is Category.EXISTENTIAL:
+        return False
     if isinstance(match.pattern.elements[-1], Slot):
         return True
     object_end = find_noun_phrase_end(words, match.end)
@@ -165,6 +184,8 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         Category.NOUN,
         Category.GENITIVE,
     ):
+        return False
+    if last.text == "by" and following.is_in("vehicle"):
         return False
     if last.text == "to":
         return last.category is Category.PREPOSITION or get_word(words, skip_adverbs(words, match.end)).is_finite

@@ -4,8 +4,8 @@ from collections.abc import Callable, Sequence
 
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.segmentation import TokenKind
-from kriolu.engine.to_kriolu.noun_spans import find_noun_phrase_end
-from kriolu.engine.to_kriolu.numerals import merge_number_words, rewrite_date
+from kriolu.engine.to_kriolu.noun_spans import find_extended_phrase_end, find_noun_phrase_end
+from kriolu.engine.to_kriolu.numerals import merge_number_words, rewrite_clock_time, rewrite_date
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     Category,
@@ -172,6 +172,64 @@ def _create_comma() -> Word:
     return Word(",", "", Category.PUNCTUATION, ",", copied_unit=unit)
 
 
+def _rewrite_what_like(words: list[Word], index: int) -> None:
+    """Turn "what is the weather like" into "how is the weather"."""
+    end = find_extended_phrase_end(words, index + 2)
+    if words[index].text == "what" and get_word(words, index + 1).lemma == "be" and get_word(words, end).text == "like":
+        words[index] = create_word("how", Category.QUESTION_WORD, [words[index], words.pop(end)])
+
+
+def _move_degree_adjective(words: list[Word], index: int) -> None:
+    """Turn "how big he is" into "how he is big"."""
+    end = find_noun_phrase_end(words, index + 2)
+    has_adjective = words[index].text == "how" and get_word(words, index + 1).category is Category.ADJECTIVE
+    if has_adjective and end > index + 2 and get_word(words, end).lemma == "be" and words[index + 1].text != "old":
+        words.insert(end, words.pop(index + 1))
+
+
+def _remove_anticipatory_it(words: list[Word], index: int) -> None:
+    """Turn "I like it when" into "I like when"."""
+    if words[index].lemma in ("like", "love", "hate") and _matches_texts(words, index + 1, "it", "when"):
+        del words[index + 1]
+
+
+def _rewrite_both_and(words: list[Word], index: int) -> None:
+    """Give the "and" of "both rice and beans" its correlative form."""
+    end = find_noun_phrase_end(words, index)
+    if (
+        words[index].text == "both"
+        and end > index + 1
+        and get_word(words, end).text == "and"
+        and find_noun_phrase_end(words, end + 1) > end + 1
+    ):
+        words[index] = create_word("both (correlative)", Category.CONJUNCTION, [words[index]])
+        words[end] = create_word("and (correlative)", Category.CONJUNCTION, [words[end]])
+
+
+def _rewrite_measures(words: list[Word], index: int) -> None:
+    """Rewrite "one more" as "more one", "times a day" as "times per day" and "two hours late" as "late two hours"."""
+    word, following, previous = words[index], get_word(words, index + 1), get_word(words, index - 1)
+    if (
+        word.category is Category.NUMBER
+        and following.text == "more"
+        and get_word(words, index + 2).text not in ("time", "than")
+    ):
+        words[index : index + 2] = [following, word]
+    elif (
+        word.text in ("a", "an")
+        and following.is_in("time_noun")
+        and previous.inflection is Inflection.PLURAL
+        and (get_word(words, index - 2).category is Category.NUMBER or previous.text == "times")
+    ):
+        words[index] = create_word("per", Category.PREPOSITION, [word])
+    elif (
+        word.is_in("time_noun")
+        and following.text in ("late", "early")
+        and (previous.category is Category.NUMBER or previous.text in ("a", "an"))
+    ):
+        words.insert(index - 1, words.pop(index + 1))
+
+
 def _rewrite_let_us(words: list[Word], index: int) -> None:
     """Turn "let's go" into "we go", with a verb that takes no marker."""
     verb = get_word(words, skip_adverbs(words, index + 2))
@@ -191,8 +249,12 @@ def _restore_subject(words: list[Word], index: int) -> None:
 
 
 def _rewrite_plural_you(words: list[Word], index: int) -> None:
-    if words[index].text == "you" and get_word(words, index + 1).text in ("all", "guys", "both"):
-        if find_noun_phrase_end(words, index + 1) <= index + 2:
+    if words[index].text == "you" and get_word(words, index + 1).text in ("all", "guys", "both", "two"):
+        if (
+            find_noun_phrase_end(words, index + 1) <= index + 2
+            or words[index + 1].text == "two"
+            and words[0].is_in("question_word")
+        ):
             words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
 
 
@@ -240,6 +302,11 @@ def _move_floating_quantifier(words: list[Word], index: int) -> None:
 
 RULES_BEFORE_INVERSION = (
     _rewrite_plural_you,
+    _rewrite_measures,
+    _rewrite_both_and,
+    _rewrite_what_like,
+    _move_degree_adjective,
+    _remove_anticipatory_it,
     _separate_vocative,
     _rewrite_whose,
     _rewrite_optative,
@@ -249,6 +316,7 @@ RULES_BEFORE_INVERSION = (
     _restore_subject,
     rewrite_date,
     merge_number_words,
+    rewrite_clock_time,
 )
 RULES_AFTER_INVERSION = (
     _rewrite_going_to,

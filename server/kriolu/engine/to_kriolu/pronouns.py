@@ -18,9 +18,7 @@ def translate_pronoun(phrase: Phrase, target: Target) -> list[OutputUnit]:
     if pronoun.category is Category.EXISTENTIAL or is_subject_pronoun(phrase) or is_clitic_object(phrase):
         return []
     if pronoun.text not in PRONOUN_PERSONS:
-        is_question = (
-            phrase.sentence[-1].head.text.startswith("?") or find_clause_opener(phrase.previous).head.text == "if"
-        )
+        is_question = phrase.sentence[-1].head.text.startswith("?") or find_clause_opener(phrase).head.text == "if"
         contexts = ["negative"] if is_negative_context(phrase) else ["question"] if is_question else []
         return [target.translate_in_context(pronoun, contexts)]
     forms = target.get_pronoun(pronoun.text)

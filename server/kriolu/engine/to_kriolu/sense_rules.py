@@ -22,6 +22,7 @@ class Relation(StrEnum):
     """Selects the neighbouring word that a rule tests."""
 
     OBJECT = auto()
+    REQUESTED_OBJECT = auto()  # The object of a command, a future or a modal.
     SUBJECT = auto()
     INTRANSITIVE_SUBJECT = auto()  # The subject of a verb that has no object.
     ADJECTIVE = auto()  # The adjective that complements a verb.
@@ -100,6 +101,11 @@ def _find_object(_: Word, verb: Phrase) -> Word | None:
     return None if phrase is BOUNDARY_PHRASE else phrase.head
 
 
+def _find_requested_object(word: Word, verb: Phrase) -> Word | None:
+    is_request = verb.first.category is Category.MODAL or verb.previous.category is not Category.NOUN
+    return _find_object(word, verb) if is_request else None
+
+
 def _find_intransitive_subject(word: Word, verb: Phrase) -> Word | None:
     is_passive = word.inflection is Inflection.PARTICIPLE and not any(each.lemma == "have" for each in verb.words)
     has_gap = verb.previous.previous.first.is_in("relative_word") and verb.previous.category is Category.NOUN
@@ -138,6 +144,7 @@ def _find_owner(_: Word, phrase: Phrase) -> Word | None:
 
 RELATED_WORD_FINDERS: dict[Relation, Callable[[Word, Phrase], Word | None]] = {
     Relation.OBJECT: _find_object,
+    Relation.REQUESTED_OBJECT: _find_requested_object,
     Relation.SUBJECT: lambda _, verb: find_subject(verb).head,
     Relation.INTRANSITIVE_SUBJECT: _find_intransitive_subject,
     Relation.ADJECTIVE: _find_adjective,

@@ -169,6 +169,14 @@ def _repair_that(words: Sequence[Word], index: int) -> None:
         has_clause and (has_own_determiner or following.inflection is Inflection.PLURAL)
     ):
         word.category = Category.SUBORDINATOR
+    elif (
+        previous.is_in("complement_verb")
+        and not precedes_verb
+        and not has_clause
+        and following.category is Category.NOUN
+        and get_word(words, subject_end).text == ","
+    ):
+        word.category = Category.SUBORDINATOR
     elif precedes_verb or not any(each.is_finite for each in words[index:]):
         word.category = Category.DETERMINER
 
@@ -183,7 +191,6 @@ def _repair_adverb(words: Sequence[Word], index: int) -> None:
             Category.ADJECTIVE,
             Category.BOUNDARY,
             Category.GENITIVE,
-            Category.NOUN,
         )
         set_category(word, Category.NOUN if is_noun else Category.ADVERB)
     elif word.text in ("today", "tomorrow", "yesterday", "tonight") and following.category is not Category.GENITIVE:
@@ -194,14 +201,12 @@ def _repair_adverb(words: Sequence[Word], index: int) -> None:
         and previous.category is Category.VERB
     ):
         set_category(word, Category.ADVERB)
+    elif word.text in ("today", "tomorrow", "yesterday", "tonight"):
+        set_category(word, Category.NOUN)
     elif word.text == "only" and previous.category in (Category.DETERMINER, Category.POSSESSIVE, Category.GENITIVE):
         set_category(word, Category.ADJECTIVE)
     elif word.text == "there":
-        is_existential = (
-            previous.lemma == "be"
-            and find_noun_phrase_end(words, index + 1) > index + 1
-            and (starts_clause(words, index - 1))
-        )
+        is_existential = previous.lemma == "be" and starts_clause(words, index - 1) and previous.text != "be"
         precedes_verb = get_word(words, skip_adverbs(words, index + 1)).is_finite and previous.category not in (
             *NOMINAL_CATEGORIES,
             Category.PREPOSITION,
@@ -235,6 +240,9 @@ def _repair_clause_word(words: Sequence[Word], index: int) -> None:
     elif word.text == "please" and get_word(words, index - 1).text != "to":
         set_category(word, Category.INTERJECTION)
     elif word.text == "neither" and any(each.text == "nor" for each in words[index:]):
+        follows_auxiliary = get_word(words, index - 1).category is Category.MODAL
+        word.category = Category.NEGATION if follows_auxiliary else Category.CONJUNCTION
+    elif word.text == "either" and any(each.text == "or" for each in words[index:]):
         word.category = Category.CONJUNCTION
     elif word.text == "either" and following.category in CLAUSE_SEPARATORS:
         word.category = Category.ADVERB
@@ -243,7 +251,10 @@ def _repair_clause_word(words: Sequence[Word], index: int) -> None:
 def _repair_like(words: Sequence[Word], index: int) -> None:
     word, previous = words[index], get_word(words, skip_adverbs(words, index - 1, -1))
     if word.text == "like" and (
-        previous.category in CLAUSE_SEPARATORS and previous.text not in ("and", "that") or previous.lemma == "be"
+        previous.category in CLAUSE_SEPARATORS
+        and previous.text not in ("and", "that")
+        or previous.lemma == "be"
+        or (previous.category is Category.VERB and previous.lemma != "do")
     ):
         set_category(word, Category.PREPOSITION)
 
@@ -278,5 +289,6 @@ def _repair_manner_word(words: Sequence[Word], index: int) -> None:
         return
     verb = next((each for each in reversed(words[:index]) if each.category is Category.VERB), None)
     if verb and not get_word(words, index - 1).is_in("article"):
-        follows_verb = get_word(words, skip_adverbs(words, index - 1, -1)) is verb or verb.lemma == "be"
+        previous = get_word(words, index - 1)
+        follows_verb = previous is verb or previous.is_in("degree_adverb") or verb.lemma == "be"
         set_category(word, Category.ADJECTIVE if verb.is_in("linking_verb") and follows_verb else Category.ADVERB)

@@ -45,8 +45,8 @@ class TypoCorrector:
             if zipf_frequency(candidate, "en") >= frequency + MIN_ZIPF_GAIN and self._is_known_word(candidate)
         )
         correction = next(candidates, text)
-        may_be_name = is_capitalized and len(text) < MIN_LENGTH_FOR_TWO_EDITS and set(correction) != set(text)
-        return text if may_be_name else correction
+        is_ambiguous = len(text) == MIN_WORD_LENGTH or (is_capitalized and len(text) < MIN_LENGTH_FOR_TWO_EDITS)
+        return text if is_ambiguous and set(correction) != set(text) else correction
 
     def _find_neighbors(self, text: str) -> list[str]:
         """Order by edit distance, then transpositions and doubling errors first, then frequency."""

@@ -136,7 +136,9 @@ def _get_mood(phrase: Phrase, verbs: list[Word]) -> Mood:
         mood = _get_base_form_mood(phrase)
         if mood is not Mood.INDICATIVE:
             return mood
-    is_subordinate = find_clause_opener(phrase).head.is_in("subjunctive_subordinator")
+    is_coordinated = phrase.previous.category is Category.CONJUNCTION
+    opener = find_clause_opener(find_previous_verb(phrase) if is_coordinated else phrase)
+    is_subordinate = opener.head.is_in("subjunctive_subordinator")
     return Mood.SUBJUNCTIVE if is_subordinate and not _is_embedded_question(phrase) else Mood.INDICATIVE
 
 

@@ -109,14 +109,24 @@ def _translate_subject(phrase: Phrase, group: VerbGroup, conjugation: Conjugatio
 def _is_impersonal(phrase: Phrase, conjugation: Conjugation) -> bool:
     """Kriolu has no counterpart of the "it" in "it is raining" and "it is expensive"."""
     if phrase.head.lemma == "be":
-        is_located = phrase.next.category in (Category.PREPOSITION, Category.ADVERB, *CLAUSE_SEPARATORS)
+        is_located = phrase.next.category in (
+            Category.PREPOSITION,
+            Category.ADVERB,
+            *CLAUSE_SEPARATORS,
+        ) and phrase.next.head.text not in ("far", "near", "close")
         return not is_located or (
             conjugation.verb in IDENTITY_COPULA_FORMS and phrase.next.category not in CLAUSE_SEPARATORS
         )
     is_becoming = phrase.next.head.is_in("weather_adjective") and phrase.next.category is Category.ADJECTIVE
     is_extraposed = phrase.next.head.text == "that" and phrase.next.category is Category.SUBORDINATOR
     is_weather_idiom = phrase.head.is_replacement and phrase.head.lemma.split()[-1] in WORD_CLASSES["weather_adjective"]
-    return phrase.head.is_in("impersonal_verb") or is_weather_idiom or is_becoming or is_extraposed
+    return (
+        phrase.head.lemma.partition(" ")[0] in WORD_CLASSES["impersonal_verb"]
+        or phrase.head.is_in("impersonal_verb")
+        or is_weather_idiom
+        or is_becoming
+        or is_extraposed
+    )
 
 
 def _list_linkers(phrase: Phrase, group: VerbGroup, target: Target) -> list[str]:
@@ -135,8 +145,10 @@ def _list_linkers(phrase: Phrase, group: VerbGroup, target: Target) -> list[str]
         ):
             return [markers["genitive"]]
         return [markers["imperfective"]] if previous.head.is_in("continuative_verb") else []
+    if previous.head.text == "," and not any(each.is_finite for each in phrase.list_preceding()):
+        return []
     is_reduced_relative = previous.head.category is Category.NOUN and not is_time_phrase(previous)
-    if is_reduced_relative and not find_previous_verb(phrase).head.is_in("causative_verb"):
+    if is_reduced_relative and not find_previous_verb(phrase).head.is_in("depictive_verb"):
         return [markers["relative"], markers["imperfective"]]
     is_adjunct = previous.category in (Category.NOUN, Category.ADVERB, Category.ADJECTIVE) or previous.head.text in (
         ",",
@@ -153,7 +165,9 @@ def _place_adverbs(
     adverbs = [word for word in phrase.words if word.category is Category.ADVERB]
     fronted = [_translate_adverb(word, group, target) for word in adverbs if word.is_in("fronted_adverb")]
     preverbal = [
-        word.create_unit() for word in adverbs if word.is_in("preverbal_adverb") and not _marks_recent_past(word, group)
+        word.create_unit()
+        for word in adverbs
+        if word.is_in("preverbal_adverb") and not _marks_recent_past(word, group, sense)
     ]
     postverbal = [
         word.create_unit()
@@ -161,15 +175,17 @@ def _place_adverbs(
         if not word.is_in("fronted_adverb") and not word.is_in("preverbal_adverb")
     ]
     recent_past = [
-        word.create_unit(target.grammar.markers["recent_past"]) for word in adverbs if _marks_recent_past(word, group)
+        word.create_unit(target.grammar.markers["recent_past"])
+        for word in adverbs
+        if _marks_recent_past(word, group, sense)
     ]
     if not fronted and not recent_past and _takes_perfect_marker(phrase, group, sense, target):
         fronted = [target.create_marker("perfect")]
     return [*fronted, *preverbal], recent_past, postverbal
 
 
-def _marks_recent_past(adverb: Word, group: VerbGroup) -> bool:
-    is_completed = group.is_perfect or group.tense is Tense.PAST
+def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:
+    is_completed = (group.is_perfect or group.tense is Tense.PAST) and Tag.STATIVE not in sense.tags
     return (
         adverb.text == "just" and is_completed and not (group.is_passive or group.is_progressive or group.is_negative)
     )

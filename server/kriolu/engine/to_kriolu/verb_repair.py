@@ -70,7 +70,13 @@ def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
     if before_subject.lemma in ("be", "have") or words[index].text.endswith("ing"):
         return False
     is_subject_position = starts_clause(words, subject_index) and subject.is_in("subject_pronoun")
-    return subject.is_in("nominative_pronoun") or is_subject_position
+    is_demonstrative_subject = (
+        subject.text in ("this", "that")
+        and words[index].inflection is Inflection.PLURAL
+        and starts_clause(words, subject_index)
+        and subject_index == 0
+    )
+    return subject.is_in("nominative_pronoun") or is_subject_position or is_demonstrative_subject
 
 
 def _set_finite_verb(words: Sequence[Word], index: int) -> None:

@@ -103,7 +103,8 @@ class Vocabulary:
                 and word.inflection is Inflection.PARTICIPLE
                 and not has_agent_or_object
             ):
-                is_state = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
+                is_temporary = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
+                is_state = is_temporary and not word.is_in("event_participle")
                 if is_state or verb.inflection is Inflection.PRESENT or verb.lemma != "be":
                     set_category(word, Category.ADJECTIVE)
 
@@ -150,7 +151,8 @@ class Vocabulary:
                 word.inflection = Inflection.BASE
                 yield self.choose_sense(entries, context, dialect)
         if entries := self.find_entries(word.lemma, pos):
-            yield self.choose_sense(entries, context, dialect)
+            same_case_entries = [entry for entry in entries if entry.english[0].isupper() == word.is_capitalized]
+            yield self.choose_sense(same_case_entries or entries, context, dialect)
         yield from self._list_participle_senses(word, context, dialect)
         yield from self._list_derived_senses(word, dialect)
         guess = guess_kriolu_word(word.lemma, pos) if pos and not self.is_kriolu_word(word.text) else None

@@ -20,7 +20,16 @@ def undo_inversions(words: Sequence[Word]) -> list[Word]:
     """Return the words with each subject before its auxiliary."""
     result = list(words)
     for start in range(len(result)):
-        if starts_clause(result, start) and get_word(result, start - 1).text not in ("that", "if", "because"):
+        is_run_on = (
+            result[start].is_in("question_word")
+            and get_word(result, start + 1).is_in("auxiliary")
+            and get_word(result, start + 2).is_in("subject_pronoun")
+        )
+        if (starts_clause(result, start) or is_run_on) and get_word(result, start - 1).text not in (
+            "that",
+            "if",
+            "because",
+        ):
             auxiliary_index = _find_question_phrase_end(result, start)
             _move_auxiliary(result, start, auxiliary_index)
             if auxiliary_index > start:
