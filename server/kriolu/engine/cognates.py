@@ -14,8 +14,8 @@ from kriolu.text import fold_text
 from kriolu.tsv import DATA_DIRECTORY, read_rows
 
 MIN_STEM_LENGTH = 3
-MIN_FUZZY_WORD_LENGTH = 6
-MIN_FUZZY_SIMILARITY = 83
+MIN_FUZZY_WORD_LENGTH = 7
+MIN_FUZZY_SIMILARITY = 87
 FINAL_VOWELS = "aeiou"
 
 
@@ -49,7 +49,7 @@ def guess_kriolu_word(english_lemma: str, pos: PartOfSpeech) -> str | None:
         stem = lemma.removesuffix(rule.english)
         if rule.pos is pos and stem != lemma and len(stem) >= MIN_STEM_LENGTH:
             # The suffix's first letter decides the sound of the stem's last one, as in "agency".
-            context_letter = rule.english[0] if rule.english[0] in FINAL_VOWELS else "_"
+            context_letter = "i" if rule.english[0] in "eiy" else "a" if rule.english[0] in "aou" else "_"
             return apply_rules(stem + context_letter, load_letter_rules())[:-1] + rule.kriolu
     return None
 

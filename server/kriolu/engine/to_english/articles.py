@@ -22,10 +22,15 @@ NAMES_WITH_ARTICLE = ("United ", "Netherlands", "Philippines", "European Union",
 ARTICLELESS_NOUNS = frozenset({"breakfast", "lunch", "dinner", "home", "mom", "dad", "grandma", "grandpa", "percent"})
 BODY_NOUNS = frozenset(
     {"hand", "head", "foot", "leg", "arm", "eye", "face", "hair", "mouth", "tooth", "back", "belly", "finger", "knee"}
-    | {"stomach", "chest", "ear", "nose", "neck", "throat", "pocket"}
+    | {"toe", "thumb", "stomach", "chest", "ear", "nose", "neck", "throat", "pocket"}
 )
-# A noun that follows "a" or "the" less often than this is used without an article.
-MIN_ARTICLE_SHARE = 0.14
+COLLECTION_WORDS = frozenset(
+    {"full", "set", "group", "number", "list", "collection", "bag", "box", "kilo", "pair", "dozen", "variety", "lack"}
+)
+# A noun that follows "of" this often, relative to "a" and "the", is uncountable or abstract.
+MIN_ABSTRACT_RATIO = 0.5
+# A bare noun is often the modifier of a compound, so its bigram must be this much likelier than with an article.
+MIN_BARE_RATIO = 3.0
 USUALLY_PLURAL_MARGIN = 0.1
 
 
@@ -39,6 +44,10 @@ def is_implicitly_plural(chunk: Chunk) -> bool:
     if not chunk.is_a(Category.NOUN) or head.has(Feature.MASS, Feature.BARE, Feature.CAPITALIZED) or not head.entry:
         return False
     if chunk.find_word(Category.DETERMINER, Category.NUMBER) or chunk.before.is_a(Category.COPULA):
+        return False
+    if chunk.before.head.lemma == "di" and chunk.before.before.head.english in COLLECTION_WORDS and is_bare(chunk):
+        return get_zipf_frequency(pluralize_noun(head.english)) > get_zipf_frequency(head.english) - 0.8
+    if head.has(Feature.PERSON) or chunk.find_word(Category.ADJECTIVE) or (chunk.is_subject and head.english in BODY_NOUNS):
         return False
     plural_advantage = get_zipf_frequency(pluralize_noun(head.english)) - get_zipf_frequency(head.english)
     is_generic = is_bare(chunk) and chunk.before.is_a(Category.VERB) and chunk.before.head.english in GENERIC_GOVERNORS
@@ -54,15 +63,20 @@ def choose_article(chunk: Chunk, model: EnglishModel) -> str:
         return "the" if head.english.startswith(NAMES_WITH_ARTICLE) else ""
     adjectives = {word.english for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE)}
     is_isolated = governor.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
-    if is_isolated and not any(other.is_a(*VERBS) for other in chunk.iterate_forward()):
+    is_vocative = chunk.head.has(Feature.PERSON) and chunk.next.is_a(Category.BOUNDARY) and len(chunk.words) == 1
+    if is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())):
         return ""
+    if governor.is_a(Category.NUMBER, Category.FIXED) or head.english in ("part", "Mr", "Mrs") and governor.is_a(Category.COPULA):
+        return ""
+    if governor.is_a(Category.COPULA) and head.english in ("member", "friend", "resident", "kind", "type", "form"):
+        return "" if chunk.is_plural else "a"
     if head.has(Feature.BARE) or head.english in ARTICLELESS_NOUNS or head.status is WordStatus.UNKNOWN:
         return ""
     if chunk.next.is_a(Category.NUMBER) or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME)):
         return ""
     if governor.is_a(Category.CONJUNCTION) and governor.before.is_a(Category.NOUN) and not chunk.is_subject:
         return "" if is_bare(governor.before) or chunk.is_plural or head.has(Feature.MASS) else "the"
-    if adjectives & DEFINITE_ADJECTIVES or "more" in adjectives or head.english in UNIQUE_NOUNS:
+    if adjectives & DEFINITE_ADJECTIVES or "more" in adjectives or chunk.has(Feature.COMPARATIVE) or head.english in UNIQUE_NOUNS:
         return "the" if "more" not in adjectives or not chunk.is_plural else ""
     if chunk.next.head.lemma in ("di", "ki") and not chunk.next.is_hidden and governor.head.english != "have":
         return "" if chunk.is_plural and chunk.next.head.lemma == "ki" and not chunk.is_subject else "the"
@@ -79,17 +93,25 @@ def _choose_article_by_role(chunk: Chunk, model: EnglishModel) -> str:
     definite_share, indefinite_share = model.get_predecessor_share("the", noun), 0.0
     if not chunk.is_plural:
         indefinite_share = model.get_predecessor_share("a", noun) + model.get_predecessor_share("an", noun)
-    if chunk.is_plural or head.has(Feature.MASS):
+    article_count = sum(model.get_count(article, noun) for article in ("the", "a", "an"))
+    is_abstract = model.get_count("of", noun) > MIN_ABSTRACT_RATIO * article_count and not head.has(Feature.PERSON)
+    if chunk.is_plural or head.has(Feature.MASS) or (is_abstract and not chunk.find_word(Category.ADJECTIVE)):
         verb = chunk.after
         is_specific_subject = chunk.is_subject and not verb.has(Feature.IMPERFECTIVE, Feature.MODAL)
-        is_specific_subject &= not (verb.head.lemma == "e" and chunk.is_plural) and noun != "people"
+        is_specific_subject &= not (verb.head.lemma == "e" and (chunk.is_plural or is_abstract)) and noun != "people"
         return "the" if is_specific_subject or governor.head.english in DEFINITE_GOVERNORS else ""
     if chunk.is_subject:
         return "the"
-    is_abstract = 0 < definite_share + indefinite_share < MIN_ARTICLE_SHARE and indefinite_share < 0.02
-    if is_abstract and not head.has(Feature.PERSON):
-        return ""
-    if governor.head.english in INDEFINITE_GOVERNORS:
+    determined_count = sum(
+        model.get_count(governor.head.english, article) * model.get_successor_share(article, noun)
+        for article in ("the", "a", "an")
+    )
+    is_simple = len(chunk.words) == 1 and not chunk.modifiers and not head.has(Feature.PERSON)
+    if is_simple and not governor.is_a(Category.COPULA) and governor.head.lemma != "na":
+        if model.get_count(governor.head.english, noun) > MIN_BARE_RATIO * determined_count > 0:
+            return ""
+    is_instrument = governor.head.english == "with" and not head.has(Feature.PERSON)
+    if governor.head.english in INDEFINITE_GOVERNORS or (is_instrument and indefinite_share * 3 > definite_share):
         return "a"
     if governor.is_a(Category.PREPOSITION):
         is_classifying = governor.head.lemma == "di" and governor.before.head.english in ("type", "kind", "form", "lack")

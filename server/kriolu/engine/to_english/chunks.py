@@ -134,7 +134,7 @@ def _read_noun_phrase(cursor: Cursor) -> Chunk | None:
     head_offset = cursor.skip(specifier_end, Category.DEGREE, Category.ADJECTIVE)
     if specifier_end == 0 and head_offset > 0 and cursor[-1].is_a(Category.COPULA) and cursor[0].has(Feature.PLURAL):
         return None
-    if not cursor[head_offset].is_a(Category.NOUN, Category.NAME):
+    if not cursor[head_offset].is_a(Category.NOUN, Category.NAME) or cursor[head_offset].has(Feature.TIME) and head_offset:
         return _read_headless_phrase(cursor, specifier_end, head_offset)
     end = head_offset + 1
     while _continues_name(cursor[end - 1], cursor[end]):
@@ -176,6 +176,7 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     if takes_complement and following.is_a(Category.PREPOSITION):
         return []
     is_predicate = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.QUESTION)
+    is_predicate |= cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY)
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):
         return []
     return [*cursor.list_words(start, offset), word]

@@ -1,6 +1,7 @@
 """Rewrite rules for Kriolu clause patterns that English lacks."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rewriting import Cursor, Rewrite, Rule, merge_words
@@ -21,9 +22,11 @@ OBJECT_PARTS = (
 COPULA = Word(Category.COPULA, "be", "sta", frozenset({Feature.STATIVE}))
 
 
-def _move_perfect_marker(cursor: Cursor) -> Rewrite:
+def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     """dja N kume -> N dja kume"""
-    if cursor[0].has(Feature.PERFECT) and cursor[1].is_a(Category.SUBJECT):
+    is_fronted = cursor[0].has(Feature.PREVERBAL) and cursor[-1].is_a(*CLAUSE_OPENERS, Category.NOUN, Category.PRONOUN)
+    is_fronted &= cursor[0].english in ("still", "never", "always", "also")
+    if (cursor[0].has(Feature.PERFECT) or is_fronted) and cursor[1].is_a(Category.SUBJECT):
         return 2, [cursor[1], cursor[0]]
     if cursor[0].has(Feature.PERFECT) and not cursor[cursor.skip(1, Category.ADVERB)].is_a(*PREDICATE_STARTS):
         return 1, [replace(cursor[0], category=Category.ADVERB).add_features(Feature.PREVERBAL)]
@@ -43,6 +46,8 @@ def _mark_imperative(cursor: Cursor) -> Rewrite:
         prefix = [replace(cursor[1], category=Category.FIXED, english="let's")] if cursor[1].has(Feature.FIRST) else []
         return 3, [*prefix, cursor[0], cursor[2].add_features(Feature.IMPERATIVE)]
     is_bare = cursor[1].is_a(Category.VERB) and not cursor[1].has(Feature.STATIVE, Feature.PAST)
+    if cursor[0].english == "you" and cursor[0].is_a(Category.SUBJECT) and is_bare and _follows_command(cursor):
+        return 2, [Word(Category.CONJUNCTION, "and", "y"), cursor[1]]
     if not (cursor[0].is_a(Category.SUBJECT) and is_bare and cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)):
         return None
     is_exclaimed = cursor.words[-1].english.startswith("!")
@@ -56,6 +61,27 @@ def _mark_imperative(cursor: Cursor) -> Rewrite:
     if cursor[0].english == "we" and not has_past_time and (is_departure or is_proposal):
         return 2, [replace(cursor[0], category=Category.FIXED, english="let's"), verb]
     return None
+
+
+def _follows_command(cursor: Cursor) -> bool:
+    """xinta bu diskansa -> sit down and rest"""
+    first_word = cursor.words[0]
+    has_opener = any(word.is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and word.english != "," for word in cursor.list_words(-1, 0))
+    is_reporting = first_word.lemma in ("fla", "djobe", "odja", "lenbra")
+    return cursor.index > 0 and first_word.is_a(Category.VERB) and not first_word.has(Feature.STATIVE) and not has_opener and not is_reporting
+
+
+def _mark_blessing(cursor: Cursor) -> Rewrite:
+    """(pa) Deus da-bu saúdi -> may God give you health"""
+    start = 1 if cursor[0].lemma in ("pa", "ki") else 0
+    if cursor[start].english != "God" or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION):
+        return None
+    verb_offset = start + 1 + (cursor[start + 1].lemma == "al")
+    verb = cursor[verb_offset]
+    if not verb.is_a(Category.VERB) or verb.has(Feature.STATIVE, Feature.PAST):
+        return None
+    blessing = replace(cursor[start], category=Category.FIXED, english="may God")
+    return verb_offset + 1, [blessing, verb.add_features(Feature.IMPERATIVE)]
 
 
 def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
@@ -134,6 +160,56 @@ def _convert_auxiliary_verb(cursor: Cursor) -> Rewrite:
     return None
 
 
+def _convert_verb_in_context(cursor: Cursor) -> Rewrite:
+    """sta ku febri -> have a fever; banku fika lonji -> the bank is far; N kreba -> I would like"""
+    word, following = cursor[0], cursor[1]
+    if word.is_a(Category.COPULA) and word.has(Feature.TEMPORARY) and following.english == "with":
+        head = cursor[cursor.skip(2, Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER)]
+        if head.is_a(Category.NOUN) and not head.has(Feature.PERSON):
+            return 2, [replace(merge_words(word, "have", following), category=Category.VERB)]
+    if word.lemma == "fika" and word.is_a(Category.VERB) and _is_location_clause(cursor):
+        return 1, [replace(COPULA, source=word.source, entry=word.entry).add_features(*word.features)]
+    if word.english == "manage" and cursor[-1].has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
+        return 1, [replace(word, english="can").add_features(Feature.MODAL, Feature.STATIVE)]
+    is_only_clause = not any(each.is_a(Category.SUBORDINATOR) or each.has(Feature.PAST) for each in cursor.words_after)
+    if word.lemma == "kreba" and cursor[-1].has(Feature.FIRST) and cursor.index <= 4 and is_only_clause:
+        return 1, [Word(Category.MARKER, "", features=frozenset({Feature.FUTURE})), replace(word, english="like")]
+    if word.lemma == "txuba" and cursor[cursor.skip(1, Category.MARKER, Category.NEGATION)].english == "rain":
+        return 1, []
+    return None
+
+
+def _is_location_clause(cursor: Cursor) -> bool:
+    """Return whether the subject of "fika" is a place rather than someone who stays there."""
+    nominals = [word for word in cursor.words if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME)]
+    if not nominals or nominals[0].is_a(Category.SUBJECT) or nominals[0].has(Feature.PERSON):
+        return False
+    is_asked_where = any(word.english == "where" for word in cursor.words_before)
+    is_distance = cursor[cursor.skip(1, Category.DEGREE)].lemma.startswith(("lonji", "pertu", "li", "la"))
+    return is_asked_where or is_distance or (cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen"))
+
+
+def _convert_clause_link(cursor: Cursor) -> Rewrite:
+    """Correct the words whose category depends on whether a clause follows."""
+    word = cursor[0]
+    clause = list(takewhile(lambda each: not each.is_a(Category.BOUNDARY, Category.RELATIVE), cursor.words_after))
+    has_verb = any(each.is_a(*VERBS) for each in clause)
+    if word.english == "because" and clause and not has_verb and clause[0].is_a(*OBJECT_PARTS):
+        return 1, [replace(word, category=Category.PREPOSITION, english="because of")]
+    if word.english == "despite" and any(each.is_a(*PREDICATE_STARTS) for each in clause[1:]):
+        return 1, [replace(word, category=Category.SUBORDINATOR, english="although")]
+    verb_count = sum(each.is_a(*VERBS) and not each.has(Feature.MODAL) for each in cursor.words)
+    if word.lemma in ("si", "se") and word.english == "if" and cursor[1].is_a(Category.NOUN):
+        if verb_count == 1 or cursor[1].has(Feature.PERSON) and not any(each.has(Feature.IMPERFECTIVE) for each in cursor.words):
+            return 1, [replace(word, category=Category.POSSESSIVE, english="he", features=frozenset())]
+    if word.lemma == "kel" and word.is_a(Category.PRONOUN) and cursor[1].is_a(Category.RELATIVE):
+        return 1, [replace(word, english="the one")]
+    if word.is_a(Category.CONJUNCTION) and cursor[1].lemma == "di":
+        verb = next((each for each in reversed(cursor.words_before) if each.is_a(*VERBS)), word)
+        return (2, [word]) if " di" in verb.lemma and not verb.english.endswith(" of") else None
+    return None
+
+
 def _convert_naming_verb(cursor: Cursor) -> Rewrite:
     """N txoma Ana -> my name is Ana; ki ta txoma Fonti -> that is called Fonti"""
     is_pronoun = cursor[0].is_a(Category.SUBJECT)
@@ -167,19 +243,28 @@ def _insert_missing_copula(cursor: Cursor) -> Rewrite:
         has_complement = cursor[end].is_a(*OBJECT_PARTS, Category.DEGREE, Category.PREPOSITION)
         if has_complement and not cursor[-1].is_a(Category.PREPOSITION, Category.VERB):
             return end, [*cursor.list_words(0, end), COPULA]
+    is_verbless = not any(word.is_a(*VERBS, Category.PHRASE) for word in cursor.words)
+    if is_verbless and cursor[0].is_a(Category.QUESTION) and cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE, Category.NAME):
+        return 1, [cursor[0], COPULA]
+    is_predicate = cursor[0].is_a(Category.ADJECTIVE) and cursor[1].english == "." and cursor[0].english.endswith(("ed", "en"))
+    if is_verbless and is_predicate and cursor[-1].is_a(Category.NOUN, Category.NAME):
+        return 1, [COPULA, cursor[0]]
     if cursor[0].is_a(Category.MARKER) and not cursor[end].is_a(*VERBS):
         return 1, [replace(COPULA, source=cursor[0].source).add_features(*cursor[0].features & {Feature.PAST})]
     return None
 
 
 CLAUSE_RULES: tuple[Rule, ...] = (
-    _move_perfect_marker,
+    _move_preverbal_word,
     _move_copula_negation,
     _drop_question_particle,
     _drop_focus_particle,
     _drop_topic_pronoun,
     _drop_resumptive_subject,
     _mark_imperative,
+    _mark_blessing,
+    _convert_verb_in_context,
+    _convert_clause_link,
     _convert_auxiliary_verb,
     _convert_naming_verb,
     _move_adverb_after_object,

@@ -107,6 +107,8 @@ class _ClauseReader:
         elif current.subject is None:
             current = self._current = self._find_missing_subject(verb, parent)
         current.verb, current.parent = verb, parent
+        if parent and _continues_narrative(current, parent):
+            verb.before.is_hidden = current.is_serial = True
         if verb.head.has(Feature.IMPERATIVE):
             current.form, current.subject_kind = VerbForm.IMPERATIVE, SubjectKind.NONE
         if current.subject and current.subject_kind is SubjectKind.OVERT:
@@ -177,13 +179,16 @@ class _ClauseReader:
             clause.subject = antecedent.before if antecedent.head.english == "," else antecedent
         elif opener.is_a(Category.QUESTION) and opener_chunk:
             _attach_question_subject(clause, verb, opener_chunk)
-        elif self._interrupted and opener.is_a(Category.BOUNDARY) and not _may_be_command(verb):
+        elif self._interrupted and opener.is_a(Category.BOUNDARY) and not _is_addressed_command(verb, self._interrupted):
             clause, self._interrupted = self._interrupted, None
         elif parent and _shares_subject(opener, verb, parent):
             clause.subject, clause.has_compound_subject = parent.subject, parent.has_compound_subject
             clause.form = _choose_coordinated_form(verb, parent)
         elif is_existential:
             clause.subject_kind = SubjectKind.EXISTENTIAL
+        elif not parent and _may_be_command(verb) and _is_gerund_subject(verb):
+            clause.form, clause.subject_kind = VerbForm.GERUND, SubjectKind.NONE
+            self._interrupted = Clause(subject_kind=SubjectKind.SHARED)
         elif _may_be_command(verb) and clause.is_main:
             clause.form, clause.subject_kind = VerbForm.IMPERATIVE, SubjectKind.NONE
         else:
@@ -242,7 +247,30 @@ def _is_clearly_finite(verb: Chunk) -> bool:
 
 def _may_be_command(verb: Chunk) -> bool:
     is_impersonal = verb.head.english in WEATHER_VERBS or verb.head.has(Feature.MODAL)
+    is_impersonal |= verb.after.head.english in WEATHER_VERBS or any(chunk.has(Feature.PAST) for chunk in verb.iterate_backward())
     return _is_bare(verb) and not verb.is_a(Category.PARTICIPLE) and not is_impersonal
+
+
+def _continues_narrative(clause: Clause, parent: Clause) -> bool:
+    """el toma faka el korta pon -> he took a knife and cut the bread"""
+    pronoun = clause.verb.before
+    if pronoun is not clause.subject or parent.subject is None or not is_same_person(pronoun.head, parent.subject.head):
+        return False
+    is_unlinked = pronoun.is_a(Category.SUBJECT) and pronoun.previous.is_a(Category.NOUN, Category.NAME, Category.OBJECT)
+    return is_unlinked and parent.is_main and _is_bare(parent.verb) and _is_bare(clause.verb) and not parent.verb.has(Feature.STATIVE) and parent.verb.head.english != "tell"
+
+
+def _is_gerund_subject(verb: Chunk) -> bool:
+    """papia kriolu é fásil -> speaking Kriolu is easy"""
+    ends = (*CLAUSE_OPENERS, Category.SUBJECT, *VERBS)
+    following = next((chunk for chunk in verb.iterate_forward() if chunk.is_a(*ends)), verb)
+    return following.is_a(*VERBS) and (following.head.lemma == "e" or following.has(Feature.IMPERFECTIVE)) and following.before is not verb
+
+
+def _is_addressed_command(verb: Chunk, interrupted: Clause) -> bool:
+    """Maria, ben li -> Maria, come here"""
+    follows_subject = interrupted.subject is not None and interrupted.subject.after.after is verb
+    return follows_subject and (_may_be_command(verb) or verb.head.english == "have" or verb.is_a(Category.COPULA))
 
 
 def _is_governed(chunk: Chunk) -> bool:

@@ -17,7 +17,7 @@ INFINITIVE_OBJECT_VERBS = frozenset(
 PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "like"})
 INFINITIVE_NOUNS = frozenset(
     {"time", "chance", "opportunity", "right", "ability", "way", "need", "desire", "decision", "attempt", "courage"}
-    | {"permission", "plan", "obligation", "freedom", "power", "reason"}
+    | {"place", "permission", "tendency", "plan", "obligation", "freedom", "power", "reason"}
 )
 GERUND_ADJECTIVES = frozenset({"tired", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"})
 
@@ -42,7 +42,7 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
         return VerbForm.BASE
     if verb.is_a(Category.PARTICIPLE) and not verb.find_word(Category.COPULA):
         return VerbForm.PARTICIPLE
-    if verb.has(Feature.PERFECT) or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA)):
+    if verb.has(Feature.PERFECT) or english == "seem" and verb.has(Feature.PAST) or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA)):
         return None
     is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
     if english in GERUND_VERBS or english.rpartition(" ")[2] in PREPOSITIONS - {"like"}:
@@ -50,6 +50,7 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     if is_marked and english not in INFINITIVE_VERBS:
         return VerbForm.GERUND if governor.is_a(*VERBS) or governor.before.is_a(*VERBS) else None
     is_motion_command = english in ("go", "come") and governor.before.is_a(Category.BOUNDARY, Category.FIXED)
+    is_motion_command |= english in ("go", "come") and not governor.is_a(Category.FIXED) and governor.before.before.head.lemma == "pa"
     return VerbForm.BASE if is_motion_command or english == "help" else VerbForm.INFINITIVE
 
 
@@ -79,6 +80,9 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
     if (lemma == "pa" and not governor_english.startswith("thank")) or (
         lemma == "di" and takes_infinitive and governor_english not in GERUND_ADJECTIVES
     ):
+        preposition.is_hidden = True
+        return VerbForm.INFINITIVE
+    if lemma == "na" and governor_english in ("agree", "tend", "hesitate"):
         preposition.is_hidden = True
         return VerbForm.INFINITIVE
     return VerbForm.GERUND

@@ -6,15 +6,20 @@ from dataclasses import replace
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.words import Category, Feature
+from kriolu.engine.to_english.phrase_rules import DURATION_NOUNS
+from kriolu.engine.to_english.prepositions import MOTION_VERBS
+from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
 RELATIONAL_NOUN_SHARE = 0.2
 MIN_COMPOUND_ASSOCIATION = 2.0
 MEASURE_NOUNS = frozenset(
     {"cup", "glass", "bottle", "kilo", "liter", "piece", "plate", "bag", "box", "can", "slice", "spoon", "pot", "pair"}
-    | {"bucket", "dozen", "group", "bowl", "pack", "package", "photo", "picture", "map", "news", "year", "hour", "day"}
+    | {"bucket", "dozen", "group", "bowl", "pack", "package", "photo", "picture", "set", "kilometer", "meter", "mile", "ton", "gram", "percent", "map", "news", "year", "hour", "day"}
 )
+NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
+SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
+VEHICLES = frozenset({"car", "bus", "boat", "plane", "ship", "train", "taxi", "bicycle", "bike", "ferry"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {"mine": "I", "yours": "you", "his": "he", "ours": "we", "theirs": "they"}
 
@@ -25,6 +30,8 @@ def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chun
     for chunk in reversed(chunks):
         if chunk.is_a(Category.NOUN) and result and _merge_possessive_pronoun(chunk, result[-1]):
             result.pop()
+        elif result and _is_juxtaposed_modifier(chunk, result[-1]):
+            chunk.modifiers.append(result.pop())
         elif chunk.is_a(Category.NOUN) and len(result) > 1 and result[-1].head.lemma == "di":
             complement = result[-2]
             has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki")
@@ -53,8 +60,21 @@ def _merge_possessive_pronoun(noun: Chunk, pronoun: Chunk) -> bool:
     return True
 
 
+def _is_juxtaposed_modifier(noun: Chunk, following: Chunk) -> bool:
+    """fésta kazamentu -> wedding party; Fundason Komen -> Komen Foundation"""
+    if not noun.is_a(Category.NOUN) or noun.head.has(Feature.PERSON) or noun.words[-1] is not noun.head:
+        return False
+    if following.is_a(Category.NAME):
+        return noun.has(Feature.CAPITALIZED) and not following.head.entry and noun.head.english not in NAME_PREFIXES
+    is_new_subject = noun.before.is_a(Category.PREPOSITION) and following.next.is_a(*VERBS)
+    is_time = noun.head.english in DURATION_NOUNS or following.head.english in DURATION_NOUNS
+    return following.is_a(Category.NOUN) and len(following.words) == 1 and not (is_new_subject or is_time or following.possessor)
+
+
 def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
+    if noun.before.head.english in SOURCE_VERBS:
+        return False
     if (specifier and specifier.english != "the") or noun.head.english in MEASURE_NOUNS or noun.has(Feature.CAPITALIZED):
         return False
     head = complement.head
@@ -70,6 +90,12 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
 def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
     head, modifier = noun.head.english, complement.head.english
     if not complement.is_a(Category.NOUN) or len(complement.words) > 1 or complement.possessor:
+        return False
+    if noun.head.has(Feature.PERSON) and not model.get_count(modifier, head):
+        return False
+    if noun.has(Feature.COMPARATIVE) or noun.find_word(Category.DEGREE) or noun.before.head.english in SOURCE_VERBS:
+        return False
+    if modifier in VEHICLES and any(chunk.head.english in MOTION_VERBS for chunk in noun.iterate_backward()):
         return False
     if head in MEASURE_NOUNS or (modifier in NON_MODIFIERS and noun.find_word(Category.NUMBER)):
         return False

@@ -8,11 +8,13 @@ INFINITIVE_PREPOSITIONS = frozenset({"pa", "sen", "antis di", "dipos di"})
 PRENOMINAL_ADJECTIVES = frozenset(
     {"good", "bad", "big", "great", "large", "small", "first", "second", "third", "last", "next", "new", "old"}
     | {"best", "better", "only", "main", "former", "certain", "bigger", "high", "different", "poor", "real", "true"}
+    | {"fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth", "worse", "smaller", "dear", "simple"}
 )
 CHAINING_VERBS = frozenset(
     {"go", "come", "want", "can", "should", "have to", "need", "try", "start", "begin", "know", "manage", "like"}
     | {"decide", "continue", "prefer", "learn", "help", "let", "leave", "get"}
 )
+LINKING_VERBS = frozenset({"fika", "bira", "torna", "parse", "xinti", "sta", "staba"})
 REPORTING_VERBS = frozenset({"fla", "sabe", "atxa", "pensa", "pergunta", "odja", "lenbra", "spera", "kridita"})
 
 
@@ -27,6 +29,8 @@ def score_context(previous: Word, word: Word, *, is_initial: bool, is_question: 
 
 
 def _score_question_word(previous: Word, word: Word, *, is_initial: bool, is_question: bool) -> float:
+    if word.is_a(Category.QUESTION) and word.lemma == "pamodi" and word.source.endswith(" ki"):
+        return WEAK
     if word.is_a(Category.QUESTION):
         is_fronted = is_initial or previous.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.PHRASE)
         if is_question and is_fronted:
@@ -37,7 +41,7 @@ def _score_question_word(previous: Word, word: Word, *, is_initial: bool, is_que
     if previous.is_a(Category.QUESTION) and previous.lemma == "ki":
         return WEAK if word.is_a(Category.NOUN) else -STRONG
     if previous.is_a(Category.QUESTION) and word.is_a(Category.NOUN):
-        return WEAK if previous.has(Feature.QUANTIFIER) else 0
+        return WEAK if previous.has(Feature.QUANTIFIER) and is_question else 0
     return 0
 
 
@@ -52,7 +56,11 @@ def _score_complement(previous: Word, word: Word) -> float:
     if previous.is_a(Category.VERB) and previous.has(Feature.MODAL) and word.is_a(*NOUN_PHRASE_STARTS):
         return -WEAK
     if previous.is_a(Category.PREPOSITION) and word.is_a(Category.VERB, Category.SUBJECT, Category.COPULA):
-        return WEAK * 0.75 if previous.lemma in INFINITIVE_PREPOSITIONS else -WEAK * (1 + word.is_a(Category.SUBJECT))
+        if previous.lemma in INFINITIVE_PREPOSITIONS:
+            return WEAK * (1.3 if previous.lemma == "pa" else 0.75)
+        return -STRONG if word.is_a(Category.SUBJECT) else -WEAK / 2
+    if previous.lemma in LINKING_VERBS and word.is_a(Category.ADJECTIVE, Category.DEGREE):
+        return WEAK
     return 0
 
 
@@ -73,5 +81,9 @@ def _score_modifier(previous: Word, word: Word) -> float:
     if word.is_a(Category.ADJECTIVE) and previous.is_a(Category.DETERMINER, Category.POSSESSIVE, Category.PREPOSITION):
         return WEAK / 2 if word.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK / 2
     if word.has(Feature.POSSESSOR) and word.is_a(Category.PRONOUN):
-        return WEAK if previous.is_a(Category.COPULA, Category.NOUN) else 0
+        return STRONG if previous.is_a(Category.COPULA) else WEAK if previous.is_a(Category.NOUN, Category.NAME) else 0
+    if previous.is_a(Category.ADVERB) and " " in previous.source and word.lemma == "di":
+        return -WEAK * 1.5
+    if previous.is_a(Category.BOUNDARY) and word.lemma == "ma" and word.english in ("with", "more"):
+        return -STRONG
     return 0

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Callable
 
-from lemminflect import getAllLemmas
+from lemminflect import getAllInflections, getAllLemmas
 from wordfreq import top_n_list
 
 from kriolu.engine.cognates import EnglishCognateIndex
@@ -16,7 +16,9 @@ ENGLISH_WORD_COUNT = 40_000
 COGNATE_SCORE = -7.0
 MIN_COGNATE_LENGTH = 5
 MIN_NAME_LENGTH = 7
-KRIOLU_NAME_SPELLING = re.compile("[kxáéíóúâêô]|[ui]s?$|son$")
+KRIOLU_NAME_SPELLING = re.compile("(?:[káéíóúâêô].*ia|son|ismu|dadi|burgu)$")
+NAME_SUFFIXES = ("ia", "ion", "ism", "ity", "burg", "burgh")
+DERIVED_SUFFIXES = ("ly", "tion", "ic", "ical", "ism", "ist", "ity", "ive", "ous", "ble", "al", "ated", "ized", "ize")
 CATEGORIES_BY_UPOS = {
     "NOUN": Category.NOUN,
     "VERB": Category.VERB,
@@ -29,7 +31,9 @@ class CognateGuesser:
     def __init__(self) -> None:
         words = [word for word in top_n_list("en", ENGLISH_WORD_COUNT) if word.isascii() and word.isalpha()]
         self._english_words = frozenset(words)
-        self._index = EnglishCognateIndex([word for word in words if len(word) > 3])
+        is_common = {word: bool(getAllInflections(word)) or word.endswith(DERIVED_SUFFIXES) for word in words}
+        self._index = EnglishCognateIndex([word for word in words if len(word) > 3 and is_common[word]])
+        self._name_index = EnglishCognateIndex([word for word in words if word.endswith(NAME_SUFFIXES)])
 
     def is_english_word(self, form: str) -> bool:
         return form in self._english_words
@@ -37,7 +41,7 @@ class CognateGuesser:
     def guess_words(self, form: str) -> list[Word]:
         """Return the readings that the cognate rules give, or else `form` itself when it is an English word."""
         if self.is_english_word(form):
-            return _create_words(form, form) or [_create_word(Category.NOUN, form, form)]
+            return _create_words(form, form) if len(form) > 3 else [Word(Category.NAME, form, score=COGNATE_SCORE)]
         return self._guess_inflected_words(form, self._index.find_word)
 
     def guess_similar_words(self, form: str) -> list[Word]:
@@ -47,7 +51,7 @@ class CognateGuesser:
         """Return the English spelling of a long name in Kriolu spelling, such as "Kalifórnia"."""
         if len(form) < MIN_NAME_LENGTH or self.is_english_word(form) or not KRIOLU_NAME_SPELLING.search(form):
             return None
-        english = self._index.find_word(form)
+        english = self._name_index.find_word(form)
         return english.capitalize() if english and english != fold_text(form) else None
 
     def _guess_inflected_words(self, form: str, find_word: Callable[[str], str | None]) -> list[Word]:

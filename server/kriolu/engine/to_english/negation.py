@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+from kriolu.engine.to_english.articles import is_bare
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.clauses import Clause
+from kriolu.engine.to_english.clauses import Clause, SubjectKind
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 POLARITY_FORMS = {
@@ -29,7 +30,11 @@ SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Categor
 def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None:
     for clause in clauses:
         verb = clause.verb
-        if verb.find_word(Category.NEGATION):
+        if verb.find_word(Category.NEGATION) and _is_negative_existential(clause):
+            verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
+            if not verb.after.has(Feature.NEGATIVE):
+                verb.after.words.insert(0, Word(Category.DETERMINER, "no", source="ka"))
+        elif verb.find_word(Category.NEGATION):
             _use_polarity_forms(verb)
             if _has_negative_word_before_verb(clause):
                 verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
@@ -40,6 +45,13 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
     for chunk in chunks:
         if chunk.head.english == "without":
             _use_polarity_forms(chunk)
+
+
+def _is_negative_existential(clause: Clause) -> bool:
+    """ka ten agu -> there is no water; ka ten nada -> there is nothing"""
+    complement = clause.verb.after
+    is_bare_noun = complement.is_a(Category.NOUN) and is_bare(complement)
+    return clause.subject_kind is SubjectKind.EXISTENTIAL and (is_bare_noun or complement.has(Feature.NEGATIVE))
 
 
 def _has_negative_word_before_verb(clause: Clause) -> bool:

@@ -1,13 +1,15 @@
 """Generate the English text of noun phrases, adjective phrases and pronouns."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
 from kriolu.engine.to_english.articles import BODY_NOUNS, choose_article, is_bare
 from kriolu.engine.to_english.chunks import SPECIFIERS, Chunk
-from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.english_model import EnglishModel, get_zipf_frequency
 from kriolu.engine.to_english.inflection import choose_indefinite_article, compare_adjective, pluralize_noun
+from kriolu.engine.to_english.phrase_rules import PERIOD_NOUNS
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word
 
@@ -20,7 +22,15 @@ MASS_QUANTIFIERS = {
     "those": "that",
 }
 PLURAL_QUANTIFIERS = {"this": "these", "that": "those", "how much": "how many", "less": "fewer", "a": "some"}
-EVERY_NOUNS = frozenset({"day", "night", "week", "month", "year", "morning", "afternoon", "weekend", "time", "summer"})
+MIN_ADVERB_ZIPF = 3.5
+FLAT_ADVERBS = frozenset({"hard", "high", "late", "low", "near", "short", "large", "new", "first"})
+SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smaller": "smallest"}
+EVERY_NOUNS = PERIOD_NOUNS | {"day", "morning", "afternoon"}
+LINKING_VERBS = frozenset(
+    {"be", "get", "become", "seem", "look", "feel", "stay", "keep", "smell", "taste", "sound", "turn", "remain"}
+    | {"leave", "find", "make", "arrive", "come", "go", "die", "be born", "wake up", "live", "have"}
+)
+IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "fine": "well", "delicious": "well"}
 
 
 def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
@@ -35,9 +45,19 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
         return _generate_noun_phrase(chunk, model)
     if chunk.is_a(*SPECIFIERS):
         return _generate_specifiers(chunk)
+    if chunk.is_a(Category.ADJECTIVE) and chunk.previous.is_a(Category.VERB) and len(chunk.words) == 1:
+        is_manner = chunk.previous.head.english not in LINKING_VERBS and not chunk.previous.head.has(Feature.IDIOMATIC)
+        return [head.create_unit(_derive_adverb(head.english) if is_manner else head.english)]
     if len(chunk.words) > 1:
         return _generate_modifiers(chunk.words, is_superlative=chunk.next.head.lemma == "di")
     return [head.create_unit()]
+
+
+def _derive_adverb(adjective: str) -> str:
+    """kuzinha sabi -> cook well; papia klaru -> speak clearly"""
+    adverb = re.sub("y$", "i", adjective) + "ly"
+    is_regular = get_zipf_frequency(adverb) > MIN_ADVERB_ZIPF and adjective not in FLAT_ADVERBS
+    return IRREGULAR_ADVERBS.get(adjective, adverb if is_regular else adjective)
 
 
 def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
@@ -45,6 +65,9 @@ def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]
     adjectives = [word for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE, Category.CONJUNCTION)]
     is_superlative = not chunk.has(Feature.INDEFINITE, Feature.QUANTIFIER) and not (is_bare(chunk) and chunk.is_plural)
     units = [OutputUnit("little")] if chunk.head.has(Feature.DIMINUTIVE) else []
+    is_superlative &= chunk.next.head.english != "than"
+    if is_superlative and not chunk.find_word(Category.DEGREE):
+        adjectives = [_get_superlative(word) for word in adjectives]
     units += _generate_modifiers(_order_adjectives(chunk, adjectives), is_superlative=is_superlative)
     units += [unit for modifier in chunk.modifiers for unit in _generate_compound_modifier(modifier)]
     units += [chunk.head.create_unit(_inflect_head(chunk)), *(noun.create_unit() for noun in nouns[1:])]
@@ -57,6 +80,10 @@ def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]
     if specifiers[-1].text == "a":
         specifiers[-1] = replace(specifiers[-1], text=choose_indefinite_article(units[0].text))
     return specifiers + units
+
+
+def _get_superlative(adjective: Word) -> Word:
+    return replace(adjective, english=SUPERLATIVES.get(adjective.english, adjective.english))
 
 
 def _is_every_phrase(chunk: Chunk) -> bool:
@@ -94,7 +121,7 @@ def _generate_modifiers(words: Sequence[Word], *, is_superlative: bool) -> list[
 
 def _generate_compound_modifier(modifier: Chunk) -> list[OutputUnit]:
     inner_units = [unit for inner in modifier.modifiers for unit in _generate_compound_modifier(inner)]
-    return [*inner_units, modifier.head.create_unit()]
+    return [*inner_units, *(word.create_unit() for word in modifier.words)]
 
 
 def _generate_possessor(possessor: Chunk, model: EnglishModel) -> list[OutputUnit]:
@@ -106,7 +133,7 @@ def _generate_possessor(possessor: Chunk, model: EnglishModel) -> list[OutputUni
 
 def _choose_body_possessive(chunk: Chunk) -> str:
     """laba mon -> wash your hands"""
-    if chunk.head.english not in BODY_NOUNS or len(chunk.words) > 1 or chunk.next.head.lemma == "di" or chunk.modifiers:
+    if chunk.head.english not in BODY_NOUNS or chunk.before.head.english == "have" or chunk.next.head.lemma == "di" or chunk.modifiers:
         return ""
     candidates = chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward()
     owner = next((other for other in candidates if other.is_a(Category.SUBJECT, Category.OBJECT)), None)
@@ -132,10 +159,12 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
     english = word.english
     if _is_every_phrase(chunk):
         return "every"
+    if english == "all" and len(chunk.words) == 2 and chunk.is_a(Category.NOUN) and not chunk.is_subject:
+        return "all the"
     if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
         return "one"
-    if english == "a" and chunk.head.has(Feature.MASS) and not chunk.find_word(Category.ADJECTIVE):
-        return "a" if chunk.head.english in ("coffee", "beer", "tea", "juice") else "some"
+    if english == "a" and chunk.head.english in ("money", "advice", "information", "news", "bread", "help", "work"):
+        return "some"
     if chunk.head.has(Feature.MASS) and not chunk.is_plural:
         return MASS_QUANTIFIERS.get(english, english)
     return PLURAL_QUANTIFIERS.get(english, english) if chunk.is_plural and not chunk.has(Feature.SCALE) else english

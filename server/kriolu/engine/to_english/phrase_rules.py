@@ -1,6 +1,8 @@
 """Rewrite rules inside noun and adjective phrases: demonstratives, numbers, dates, comparison and reflexives."""
 
+import re
 from dataclasses import replace
+from itertools import takewhile
 
 from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
 from kriolu.engine.to_english.rewriting import Cursor, Rewrite, Rule, merge_words
@@ -15,6 +17,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
+MAX_CONVERSATION_LENGTH = 10
 NOUN_PHRASE_PARTS = (Category.NOUN, Category.ADJECTIVE, Category.NUMBER, Category.NAME)
 DEMONSTRATIVES = {("li", False): "this", ("li", True): "these", ("la", False): "that", ("la", True): "those"}
 COMPARATIVE_WORDS = frozenset({"more", "less", "better", "worse", "bigger", "larger", "smaller", "greater"})
@@ -25,7 +28,12 @@ MONTHS = frozenset(
 WEEKDAYS = frozenset({"Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"})
 PERIOD_NOUNS = frozenset({"week", "month", "year", "weekend", "night", "summer", "winter", "time"}) | WEEKDAYS
 DURATION_NOUNS = frozenset({"minute", "hour", "day", "week", "month", "year", "time", "night", "century", "decade"})
-DURATION_VERBS = frozenset({"ten", "dura", "leba", "pasa", "falta", "meste", "toma", "trabadja", "spera", "fika"})
+RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
+PUNCTUAL_VERBS = frozenset(
+    {"txiga", "sai", "kumesa", "abri", "fitxa", "korda", "ben", "deta", "kaba", "bai", "volta", "labanta", "txoma"}
+    | {"kontra", "djanta", "almosa", "parti", "buska"}
+)
+DAY_PART = re.compile("morning|afternoon|evening|night|dawn")
 # With these verbs, a possessive and "kabésa" is the literal head.
 BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn", "lower", "cover", "scratch", "put"})
 
@@ -37,6 +45,11 @@ def _merge_demonstrative(cursor: Cursor) -> Rewrite:
     end = cursor.skip(1, *NOUN_PHRASE_PARTS)
     if cursor[end].lemma == "di" and cursor[end + 1].is_a(Category.NOUN) and cursor[end + 2].lemma in ("li", "la"):
         end += 2
+    if end > 1 and cursor[end].lemma not in ("li", "la") and cursor[0].english == "the":
+        # Unmodified "kel" points at something in conversation, and only refers back in longer prose.
+        is_deictic = len(cursor.words) <= MAX_CONVERSATION_LENGTH and cursor[end].lemma not in ("ki", "di")
+        is_deictic &= cursor[1].is_a(Category.NOUN) and not cursor[end].is_a(Category.DEGREE, Category.SUBJECT)
+        return (1, [replace(cursor[0], english=DEMONSTRATIVES["la", cursor[0].has(Feature.PLURAL)])]) if is_deictic else None
     if end == 1 or cursor[end].lemma not in ("li", "la"):
         return None
     english = DEMONSTRATIVES[cursor[end].lemma, cursor[0].has(Feature.PLURAL)]
@@ -63,11 +76,11 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     if not is_number or cursor[1].lemma != "ora":
         return None
     previous = cursor[-1]
-    has_day_part = cursor[2].lemma in ("di", "y") or cursor[2].english.startswith(("in the", "at night"))
+    has_day_part = any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
     has_preposition = previous.lemma in ("na", "a", "ti", "pa", "antis di", "dipos di", "desdi")
     follows_event = previous.is_a(Category.VERB, Category.ADVERB, Category.OBJECT, Category.NOUN, Category.NAME)
-    is_duration = any(word.lemma in DURATION_VERBS for word in cursor.words_before) or cursor[0].lemma == "un"
-    if not (has_preposition or previous.is_a(Category.COPULA) or (follows_event and (has_day_part or not is_duration))):
+    is_punctual = any(word.lemma in PUNCTUAL_VERBS for word in cursor.words_before) and cursor[2].lemma != "di"
+    if not (has_preposition or previous.lemma == "e" or (follows_event and (has_day_part or is_punctual))):
         return None
     has_half = cursor[2].lemma == "y" and cursor[3].source.lower() in ("meia", "meiu")
     hour = replace(cursor[0], category=Category.NUMBER, english=cursor[0].english if cursor[0].lemma != "un" else "one")
@@ -134,6 +147,9 @@ def _convert_reflexive(cursor: Cursor) -> Rewrite:
         subject = next((each for each in reversed(cursor.words_before) if each.is_a(Category.SUBJECT)), word)
         if verb and verb.english not in BODY_VERBS and is_same_person(subject, word) and cursor[-1].lemma != "na":
             return 2, [replace(merge_words(word, get_reflexive_form(word), cursor[1]), category=Category.PRONOUN)]
+    if word.is_a(*PERSONAL_PRONOUNS) and cursor[1].lemma == "so" and cursor[-1].is_a(*VERBS, Category.ADVERB, Category.NOUN):
+        if not word.is_a(Category.OBJECT) and not cursor[2].is_a(*PREDICATE_STARTS):
+            return 2, [replace(merge_words(word, "alone", cursor[1]), category=Category.ADVERB)]
     if word.is_a(*PERSONAL_PRONOUNS) and cursor[1].lemma in ("me", "propi", "mesmu"):
         reflexive = replace(cursor[1], category=Category.ADVERB, english=get_reflexive_form(word), features=frozenset())
         return 2, [word, reflexive] if cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) else [reflexive]
@@ -149,6 +165,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     are_people = all(side.has(Feature.PERSON) or side.is_a(Category.NAME, Category.TONIC) for side in sides)
     start = -2 if cursor[-2].is_a(Category.POSSESSIVE, Category.DETERMINER) else -1
     is_subject = cursor[start - 1].is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS, Category.SUBJECT)
+    are_people |= is_subject and sides[0].is_a(Category.TONIC)
     is_parallel = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
     is_pair = cursor[-3].lemma == "entri" or cursor[-2].lemma == "entri" or sides[0].category is sides[1].category
     if (are_people and is_subject) or is_parallel or (is_pair and are_people) or cursor[start - 1].lemma == "entri":
@@ -159,15 +176,57 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
 def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     """dentu di dos dia, dali dos dia -> in two days"""
     has_duration = cursor[1].is_a(Category.NUMBER, Category.DETERMINER) and cursor[2].english in DURATION_NOUNS
-    if has_duration and cursor[0].lemma == "dentu di":
+    if cursor[0].lemma in ("pur", "pa") and cursor[1].english in RATE_NOUNS and cursor[-1].is_a(Category.NOUN):
+        if cursor[0].lemma == "pur" or cursor[-2].is_a(Category.NUMBER):
+            rate = merge_words(cursor[0], f"per {cursor[1].english}", cursor[1])
+            return 2, [replace(rate, category=Category.ADVERB).add_features(Feature.HABITUAL)]
+    if has_duration and cursor[0].lemma in ("dentu di", "dali"):
         return 1, [replace(cursor[0], english="in").add_features(Feature.FUTURE)]
     if has_duration and cursor[0].lemma in ("pur", "duranti") and cursor[1].is_a(Category.NUMBER):
         return 1, [replace(cursor[0], english="for")]
     return None
 
 
+def _convert_time_since(cursor: Cursor) -> Rewrite:
+    """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
+    start = 1 if cursor[0].has(Feature.PERFECT) else 0
+    verb, unit = cursor[start], cursor[start + 2]
+    is_age = unit.english.endswith(" old")
+    has_duration = cursor[start + 1].is_a(Category.NUMBER, Category.DETERMINER) and unit.english in DURATION_NOUNS
+    if not verb.source.lower().startswith(("ten", "tem", "faze")) or not (is_age or has_duration):
+        return None
+    if is_age:
+        unit = replace(unit, category=Category.NOUN, english=unit.english.removesuffix(" old").removesuffix("s"))
+    amount = [cursor[start + 1], unit]
+    clause = list(takewhile(lambda word: not word.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION), cursor.words_before[::-1]))
+    main_verb = next((word for word in clause if word.is_a(*VERBS)), None)
+    if main_verb is None and not clause and cursor[start + 3].is_a(Category.RELATIVE):
+        since = replace(verb, category=Category.PREPOSITION, english="for", lemma="", features=frozenset({Feature.DURATION}))
+        rest = list(takewhile(lambda word: not word.is_a(Category.BOUNDARY), cursor.words_after[start + 3 :]))
+        return start + 4 + len(rest), [*rest, since, *amount]
+    if main_verb is None or cursor[-1].is_a(Category.SUBJECT, Category.MARKER):
+        return None
+    if any(word.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE) or word.lemma == "ka" for word in clause):
+        since = replace(verb, category=Category.PREPOSITION, english="for", lemma="", features=frozenset({Feature.DURATION}))
+        return start + 3, [since, *amount]
+    return start + 3, [*amount, replace(verb, category=Category.ADVERB, english="ago", features=frozenset({Feature.PAST}))]
+
+
+def _convert_excess(cursor: Cursor) -> Rewrite:
+    """kenti dimás -> too hot; fáxi fáxi -> very fast"""
+    if cursor[0].is_a(Category.ADJECTIVE, Category.ADVERB) and not cursor[-1].is_a(Category.DEGREE):
+        if cursor[1].english == "too much" or (cursor[1].english == "a lot" and cursor[0].is_a(Category.ADJECTIVE)):
+            english = "too" if cursor[1].english == "too much" else "very"
+            return 2, [replace(cursor[1], category=Category.DEGREE, english=english), cursor[0]]
+        if cursor[0].source == cursor[1].source:
+            return 2, [replace(cursor[0], category=Category.DEGREE, english="very"), cursor[0]]
+    return None
+
+
 PHRASE_RULES: tuple[Rule, ...] = (
     _merge_tens_and_units,
+    _convert_time_since,
+    _convert_excess,
     _convert_date,
     _convert_clock_time,
     _convert_relative_period,

@@ -21,9 +21,13 @@ from kriolu.text import fold_text
 CACHE_SIZE = 8192
 PATTERN_PART = re.compile(r"\{\w+\}|[^\W_]+")
 FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
+MAX_GREETING_LENGTH = 3
+GREETING = re.compile("good|happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course")
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
+PREPOSITIONS = frozenset({"di", "de", "d", "ku", "na", "pa"})
+CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi"})
 INTENSIFIERS = frozenset({"txeu", "mutu", "muitu", "mut", "tantu", "tcheu"})
 IRREGULAR_PAST_STEMS = {"tinha": "ten", "tevi": "ten", "tava": "ta", "era": "e", "foi": "e", "baba": "bai"}
 STEM_ALIASES = {"ba": "bai", "poi": "po", "po": "poi", "ser": "e", "e": "ser"}
@@ -41,6 +45,7 @@ class Pattern:
 @dataclass(frozen=True, slots=True)
 class Match:
     end: int
+    allows_comma: bool
     fillers: tuple[tuple[str, Reading], ...] = ()
     literal_indexes: tuple[int, ...] = ()
     intensifier_index: int | None = None
@@ -66,11 +71,12 @@ class PhraseIndex:
         matcher = _Matcher(sources, readings)
         for start, source in enumerate(sources):
             for pattern, inflection in self._list_candidates(source):
-                for match in matcher.match(pattern.keys, start):
+                for match in matcher.match(pattern, start):
                     word = self._create_word(pattern, match, sources, dialect)
                     word = inflection.inflect(word) if isinstance(inflection, SuffixRule) else word
                     word = word.add_features(Feature.PAST) if inflection is Feature.PAST else word
-                    yield _create_edge(start, match, word, sources)
+                    if _is_valid_match(start, match, word, sources):
+                        yield _create_edge(start, match, word, sources)
 
     def _list_candidates(self, source: SourceWord) -> Iterator[tuple[Pattern, SuffixRule | Feature | None]]:
         """Yield the patterns that can start at `source`, each with the inflection of its first word."""
@@ -91,13 +97,14 @@ class PhraseIndex:
         if form.is_grammar_word:
             score = 2 * word.score
         else:
-            score = max(self._word_index.score_sense(word), IDIOM_SCORE + word.score - 2) if word.entry else IDIOM_SCORE
+            score = self._word_index.score_sense(word) if word.entry and not word.is_a(Category.PHRASE) else IDIOM_SCORE
         typed_parts = [fold_text(sources[index].form).lstrip("-") for index in match.literal_indexes]
         known_parts = [part for part in pattern.parts if not part.startswith("{")]
         respelled_count = sum(
             len(known) > 1 and not typed.startswith(known) for typed, known in zip(typed_parts, known_parts, strict=True)
         )
-        score += WORD_BONUS * (len(known_parts) - 1) - RESPELLING_PENALTY * respelled_count
+        is_prepositional_verb = word.is_a(Category.VERB) and len(known_parts) == 2 and known_parts[1] in PREPOSITIONS
+        score += (0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)) - RESPELLING_PENALTY * respelled_count
         score -= form.penalty + get_dialect_penalty(form, dialect)
         source_text = " ".join(sources[index].text for index in match.literal_indexes).replace(" -", "-")
         return replace(word, score=score, source=source_text)
@@ -109,10 +116,11 @@ class _Matcher:
         self._readings = readings
         self._keys = [get_phrase_key(source.form) if not source.copied_unit else None for source in sources]
 
-    def match(self, keys: Sequence[str], start: int) -> Iterator[Match]:
+    def match(self, pattern: Pattern, start: int) -> Iterator[Match]:
+        keys, allows_comma = pattern.keys, "," in pattern.form.text
         if keys[0].startswith("{"):
-            return self._extend(keys, Match(start))
-        return self._extend(keys[1:], Match(start + 1, literal_indexes=(start,)))
+            return self._extend(keys, Match(start, allows_comma))
+        return self._extend(keys[1:], Match(start + 1, allows_comma, literal_indexes=(start,)))
 
     def _extend(self, keys: Sequence[str], match: Match) -> Iterator[Match]:
         index = match.end
@@ -126,6 +134,8 @@ class _Matcher:
         elif self._matches_key(index, keys[0]):
             next_match = replace(match, end=index + 1, literal_indexes=(*match.literal_indexes, index))
             yield from self._extend(keys[1:], next_match)
+        elif self._sources[index].form == "," and match.allows_comma:
+            yield from self._extend(keys, replace(match, end=index + 1))
         elif self._sources[index].form in INTENSIFIERS and match.literal_indexes and match.intensifier_index is None:
             yield from self._extend(keys, replace(match, end=index + 1, intensifier_index=index))
 
@@ -153,17 +163,38 @@ def _list_variants(form: Form) -> list[Form]:
     return [form]
 
 
+def _is_valid_match(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> bool:
+    """A clause idiom must be a whole clause, and a question only where the source may be one."""
+    if match.intensifier_index is not None:
+        return word.is_a(Category.VERB)
+    if not word.is_a(Category.PHRASE) or word.english == "please" or not (word.entry or word.has(Feature.IDIOMATIC)):
+        return True
+    previous = sources[start - 1] if start else None
+    following = sources[match.end] if match.end < len(sources) else None
+    is_greeting = match.end - start <= MAX_GREETING_LENGTH and GREETING.match(word.english) is not None
+    starts_clause = previous is None or previous.copied_unit is not None or previous.form in CLAUSE_LINKS
+    if word.has(Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
+        return starts_clause and _fits_final_mark(word, sources[-1].text)
+    ends_clause = following is None or (following.copied_unit is not None and not following.text[0].isdigit())
+    is_addressed = following is not None and is_greeting and (following.is_capitalized or following.form == "nha")
+    is_delimited = (starts_clause or is_greeting) and (ends_clause or is_addressed or (is_greeting and starts_clause))
+    return is_delimited and _fits_final_mark(word, following.text if following else "")
+
+
+def _fits_final_mark(phrase: Word, mark: str) -> bool:
+    return mark != "." if phrase.has(Feature.INTERROGATIVE) else "?" not in mark or " " not in phrase.english
+
+
 def _create_edge(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> Edge:
     words = build_words(word, dict(match.fillers))
     if match.intensifier_index is not None:
         source_text = sources[match.intensifier_index].text
         intensifier = Word(Category.ADVERB, "a lot", "txeu", frozenset({Feature.EMPHATIC}), source=source_text)
         words = (*words, intensifier)
-    is_invalid_intensifier = match.intensifier_index is not None and not word.is_a(Category.VERB)
-    score = word.score + WORD_BONUS * len(match.fillers) / 2 - 20 * is_invalid_intensifier
+    score = word.score + WORD_BONUS * len(match.fillers) / 2
     last_source = sources[match.end - 1]
     ends_with_object = word.is_a(Category.VERB) and word.lemma.count(" ") > 0 and len(last_source.form) > 2
     last_category = Category.NOUN if ends_with_object and word.has(Feature.IDIOMATIC) else word.category
-    if word.is_a(Category.VERB) and last_source.form in ("di", "de", "ku", "na", "pa"):
+    if word.is_a(Category.VERB) and last_source.form in PREPOSITIONS:
         last_category = Category.PREPOSITION
     return Edge(start, match.end, words, score, word.category, last_category)

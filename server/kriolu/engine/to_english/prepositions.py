@@ -6,6 +6,7 @@ from enum import StrEnum, auto
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.phrase_rules import WEEKDAYS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word, read_grammar_rows
 
 NO_PREPOSITION = "-"
@@ -14,6 +15,8 @@ ARRIVAL_VERBS = frozenset({"arrive"})
 CANDIDATES = {"na": ("in", "on", "at"), "pa": ("for", "to"), "di": ("of", "from"), "ku": ("with",)}
 # The share of a governor's occurrences that a preposition must follow to replace the default one.
 MIN_GOVERNED_SHARE = 0.12
+REGION_NOUNS = frozenset({"world", "city", "town", "country", "class", "family"})
+PATH_VERBS = MOTION_VERBS | {"walk", "take", "go down", "go up", "run", "swim", "drive", "follow", "continue"}
 BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
 
 
@@ -41,6 +44,8 @@ class PrepositionChooser:
                 word = word or Word(Category.PREPOSITION, "for", "pa")
                 result.append(Chunk([word], word))
         for chunk in link_chunks(result):
+            if chunk.head.lemma == "ti" and _is_end_of_path(chunk):
+                _set_preposition(chunk, "to")
             candidates = CANDIDATES.get(chunk.head.lemma, ()) if chunk.is_a(Category.PREPOSITION) else ()
             is_clausal = chunk.after.after.is_a(Category.VERB) and chunk.after.is_a(Category.SUBJECT)
             if candidates and chunk.head.english == candidates[0] and not chunk.is_hidden and not is_clausal:
@@ -76,6 +81,10 @@ class PrepositionChooser:
             return "at" if target.is_a(Category.NUMBER) else "on"
         if lemma == "na" and target.is_a(Category.NUMBER) and ":" in target.head.english:
             return "at"
+        if lemma == "di" and chunk.previous.is_a(Category.COPULA) and governor.head.lemma == "e" and target.head.has(Feature.MASS):
+            return "made of"
+        if lemma == "di" and governor.has(Feature.COMPARATIVE) and target.head.english in REGION_NOUNS:
+            return "in"
         if lemma == "di" and (governor.is_a(Category.COPULA, Category.BOUNDARY) or target.is_a(Category.QUESTION)):
             return "from" if _is_place(target) or target.find_word(Category.QUESTION) else "of"
         if lemma == "di" and chunk.next.head.has(Feature.PLACE) and chunk.next.is_a(Category.ADVERB):
@@ -121,6 +130,12 @@ def _find_verb(chunk: Chunk) -> Chunk | None:
     return other if other and other.is_a(*VERBS) else None
 
 
+def _is_end_of_path(preposition: Chunk) -> bool:
+    verb, target = _find_verb(preposition), preposition.next
+    is_time = target.has(Feature.TIME) or not target.is_a(Category.NOUN, Category.NAME)
+    return verb is not None and not is_time and (verb.head.english in PATH_VERBS or verb.head.english.startswith("go "))
+
+
 def _is_place(chunk: Chunk) -> bool:
     return chunk.is_a(Category.NAME) and not chunk.head.has(Feature.PERSON) and (
         chunk.head.has(Feature.PLACE) or chunk.head.entry is not None or chunk.before.before.is_a(Category.COPULA)
@@ -128,13 +143,14 @@ def _is_place(chunk: Chunk) -> bool:
 
 
 def _is_agent_phrase(governor: Chunk, has_goal_verb: bool) -> bool:
-    is_participial = governor.head.has(Feature.PASSIVE) or governor.head.english.endswith("ed")
+    is_participial = governor.head.has(Feature.PASSIVE) or governor.head.lemma.endswith("du")
     return is_participial and governor.is_a(Category.PARTICIPLE, Category.ADJECTIVE) and not has_goal_verb
 
 
 def _is_destination(target: Chunk, verb: Chunk) -> bool:
     is_motion = verb.head.english in MOTION_VERBS | ARRIVAL_VERBS and not verb.head.has(Feature.IDIOMATIC)
     is_time = target.has(Feature.TIME, Feature.QUANTIFIER) or target.find_word(Category.NUMBER) is not None
+    is_time |= target.head.english in WEEKDAYS
     is_place = target.is_a(Category.NAME) or (target.is_a(Category.NOUN) and not target.head.has(Feature.PERSON))
     is_doctor = target.head.english in ("doctor", "dentist")
     return is_motion and verb.next is target and (is_place or is_doctor) and not is_time and not target.is_subject

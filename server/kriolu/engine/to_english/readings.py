@@ -68,10 +68,13 @@ class WordReader:
             words = [_penalize_lower_case_name(word) for word in words]
             if not words and not sequences:
                 words = self._guess_words(source, dialect)
+            elif all(word.score < -2 * RESPELLING_PENALTY for word in words):
+                words += self._index.find_similar_words(source.form, dialect)
         return [*((word,) for word in _group_by_category(words, source.text)), *sequences]
 
     def _guess_words(self, source: SourceWord, dialect: Dialect) -> list[Word]:
-        words = self._index.find_similar_words(source.form, dialect) + self._guesser.guess_words(source.form)
+        words = self._index.find_similar_words(source.form, dialect) or self._guesser.guess_words(source.form)
+        words = words or self._index.find_misspelled_words(source.form, dialect)
         unknown_word = Word(Category.NOUN, source.text, score=UNKNOWN_SCORE, status=WordStatus.UNKNOWN)
         if words := words or self._guesser.guess_similar_words(source.form):
             return words
@@ -97,7 +100,7 @@ class WordReader:
         common_words = [
             replace(word, english=word.english.title(), score=word.score / 2).add_features(Feature.CAPITALIZED)
             for word in words
-            if is_title and word.is_a(Category.NOUN, Category.ADJECTIVE) and not word.has(Feature.DIMINUTIVE)
+            if is_title and word.is_a(Category.NOUN, Category.ADJECTIVE) and _is_spelled_as_lemma(source.form, word)
         ]
         if not words and (guessed_name := self._guesser.guess_name(source.form)):
             return [replace(name, english=guessed_name, status=WordStatus.GUESSED)]
@@ -115,11 +118,19 @@ class WordReader:
         return [reading for reading in readings if reading[0].is_a(*VERBS)]
 
     def _combine_parts(self, parts: list[str], text: str, dialect: Dialect, penalty: float) -> list[Reading]:
-        first_words, second_words = (_group_by_category(self._index.find_words(part, dialect), "") for part in parts)
-        return [
-            (replace(first, score=first.score - penalty, source=text), second)
-            for first, second in product(first_words, second_words)
-        ]
+        part_words = (_group_by_category(self._index.find_words(part, dialect), "") for part in parts)
+        return [(_attach_source(first, text, penalty), *others) for first, *others in product(*part_words)]
+
+
+def _attach_source(word: Word, source_text: str, penalty: float) -> Word:
+    alternatives = tuple(_attach_source(other, source_text, penalty) for other in word.alternatives)
+    return replace(word, score=word.score - penalty, source=source_text, alternatives=alternatives)
+
+
+def _is_spelled_as_lemma(form: str, word: Word) -> bool:
+    """A name such as "Zapatero" can resemble a common noun in another spelling."""
+    singular = fold_text(form).removesuffix("s")
+    return not word.has(Feature.DIMINUTIVE) and singular[:3] == word.lemma[:3] and not singular.endswith("o")
 
 
 def _penalize_lower_case_name(word: Word) -> Word:

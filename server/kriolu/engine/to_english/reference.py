@@ -7,7 +7,7 @@ from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
-from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
 # "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
 PERSON_OBJECT_RATIO = 0.3
@@ -15,7 +15,7 @@ PERSON_SUBJECT_RATIO = 0.25
 PERSON_OBJECT_VERBS = frozenset({"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit"})
 IMPERSONAL_ADJECTIVES = frozenset(
     {"possible", "easy", "difficult", "hard", "important", "necessary", "expensive", "cheap", "true", "far", "broken"}
-    | {"delicious", "open", "closed", "empty", "full", "dangerous", "common", "available", "located"}
+    | {"delicious", "open", "closed", "empty", "full", "dangerous", "common", "available", "located", "likely", "used", "made"}
 )
 
 
@@ -23,12 +23,19 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel) -> None:
     for chunk in chunks:
         if chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english == "he":
             chunk.set_english(_choose_pronoun(chunk, model))
+            chunk.is_hidden |= _is_resumptive(chunk)
         elif chunk.is_a(Category.RELATIVE):
             chunk.set_english(_choose_relative_pronoun(chunk))
         elif chunk.is_a(Category.FIXED) and chunk.head.has(Feature.POSSESSOR):
             subject = _find_subject(chunk)
             chunk.set_english(get_pronoun_forms(_get_pronoun(subject) if subject else "you").possessive)
         chunk.words = [_resolve_possessive(word, chunk) for word in chunk.words]
+
+
+def _is_resumptive(pronoun: Chunk) -> bool:
+    """faka ki N korta pon ku el -> the knife that I cut bread with"""
+    opener = next((chunk for chunk in pronoun.iterate_backward() if chunk.is_a(*CLAUSE_OPENERS)), pronoun)
+    return opener.is_a(Category.RELATIVE) and opener.after.is_subject and pronoun.previous.is_a(Category.PREPOSITION)
 
 
 def _is_person(chunk: Chunk) -> bool:
@@ -55,6 +62,7 @@ def _list_antecedents(chunk: Chunk) -> list[Chunk]:
         for other in chunk.iterate_backward()
         if other.is_a(Category.NOUN, Category.NAME, *PERSONAL_PRONOUNS)
         and _get_pronoun(other) in ("he", "she", "it")
+        and not other.has(Feature.TIME)
         and (_is_person(other) or not other.before.is_a(Category.PREPOSITION))
     ]
     return sorted(candidates, key=lambda other: not other.is_subject)
@@ -93,7 +101,8 @@ def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, 
     person_count, thing_count = (sum(model.get_count(each, form) for form in inflected_verbs) for each in ("he", "it"))
     if antecedents and (_is_person(antecedents[0]) or person_count < 2 * thing_count or verb.has(Feature.STATIVE)):
         return _get_pronoun(antecedents[0])
-    return "it" if person_count < PERSON_SUBJECT_RATIO * thing_count and not verb.has(Feature.STATIVE) else person
+    is_impersonal = person_count < PERSON_SUBJECT_RATIO * thing_count and verb.has(Feature.IMPERFECTIVE, Feature.PASSIVE)
+    return "it" if is_impersonal and not verb.has(Feature.STATIVE) else person
 
 
 def _resolve_possessive(word: Word, chunk: Chunk) -> Word:
@@ -108,6 +117,6 @@ def _resolve_possessive(word: Word, chunk: Chunk) -> Word:
 def _choose_relative_pronoun(relative: Chunk) -> str:
     is_appositive = relative.previous.head.english == ","
     antecedent = relative.previous.before if is_appositive else relative.before
-    if antecedent.head.english == "those" or (antecedent.is_nominal and _is_person(antecedent)):
+    if antecedent.head.english in ("those", "the one") or (antecedent.is_nominal and _is_person(antecedent)):
         return "who" if relative.after.is_a(*VERBS) or is_appositive else "that"
     return "which" if is_appositive else "that"

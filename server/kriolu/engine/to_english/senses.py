@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import replace
+from dataclasses import dataclass, replace
 from enum import StrEnum, auto
 
 from kriolu.engine.sense_statistics import SenseStatistics
@@ -22,14 +22,20 @@ from kriolu.text import fold_text
 
 ASSOCIATION_WEIGHT = 0.55
 DEFAULT_SENSE_BONUS = 2.0
-MAX_SCORE_GAP = 3.0
+MAX_SCORE_GAP = 1.5
 NEIGHBOUR_DISTANCE = 3
 PREPOSITIONS = frozenset({"for", "at", "to", "of", "with", "about", "from", "on", "in", "into"})
+COUNTERS = (Category.NUMBER, Category.DETERMINER, Category.QUESTION)
+ADJECTIVE_HEADS = (Category.NOUN, Category.SUBJECT, Category.TONIC)
+FOOD_NOUNS = frozenset(
+    {"food", "fish", "meat", "soup", "cake", "bread", "rice", "lunch", "dinner", "coffee", "stew", "cachupa", "fruit"}
+    | {"chicken", "cheese", "dish", "meal", "mango", "wine", "juice", "katxupa"}
+)
 CONTENT_CATEGORIES = (Category.NOUN, Category.ADJECTIVE, Category.VERB, Category.PARTICIPLE)
 
 
 class Frame(StrEnum):
-    """What follows a verb, or precedes a noun."""
+    """The complement of a verb, the specifier of a noun, or the head of an adjective."""
 
     PERSON = auto()
     PRONOUN = auto()
@@ -40,7 +46,21 @@ class Frame(StrEnum):
     CLAUSE = auto()
     QUESTION = auto()
     END = auto()
+    INFINITIVE = auto()  # "di" or "pa" and then a verb.
+    PASSIVE = auto()
     POSSESSED = auto()
+    COUNTED = auto()
+    PLURAL = auto()
+    FOOD = auto()
+
+
+@dataclass(frozen=True, slots=True)
+class DefaultSense:
+    """The sense of a frequent word in any of `frames`, or its usual sense when there are none."""
+
+    frames: frozenset[Frame]
+    english: str
+    features: tuple[Feature, ...]
 
 
 class SenseChooser:
@@ -48,10 +68,11 @@ class SenseChooser:
         self._lexicon = lexicon
         self._statistics = statistics
         self._english_model = english_model
-        self._default_senses: dict[tuple[str, Category], list[tuple[set[Frame], str]]] = defaultdict(list)
-        for row in read_grammar_rows("default_senses.tsv", ("kriolu", "category", "context", "english")):
+        self._default_senses: dict[tuple[str, Category], list[DefaultSense]] = defaultdict(list)
+        for row in read_grammar_rows("default_senses.tsv", ("kriolu", "category", "context", "english", "features")):
             key = (row.get_required("kriolu"), row.get_choice("category", Category))
-            self._default_senses[key].append((set(row.get_choices("context", Frame)), row.get_required("english")))
+            frames, features = frozenset(row.get_choices("context", Frame)), row.get_choices("features", Feature)
+            self._default_senses[key].append(DefaultSense(frames, row.get_required("english"), features))
 
     def choose_senses(self, words: Sequence[Word]) -> list[Word]:
         return [
@@ -64,12 +85,14 @@ class SenseChooser:
         frames = _list_frames(words, index)
         candidates = [word, *word.alternatives]
         category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
-        for required_frames, english in self._default_senses.get((word.lemma, category), ()):
-            if required_frames & frames:
-                return self._find_sense(word, english)
-            if not required_frames and not word.has(Feature.CAPITALIZED):
-                default = replace(self._find_sense(word, english), score=word.score + DEFAULT_SENSE_BONUS)
-                candidates = [default, *(other for other in candidates if other.english != english)]
+        keys = [(fold_text(word.source), category), (word.lemma, category)] if not word.has(Feature.CAPITALIZED) else []
+        for sense in next((self._default_senses[key] for key in keys if key in self._default_senses), []):
+            default = self._find_sense(word, sense.english).add_features(*sense.features)
+            if sense.frames & frames:
+                return default
+            if not sense.frames:
+                others = (other for other in candidates if other.english != sense.english)
+                candidates = [replace(default, score=word.score + DEFAULT_SENSE_BONUS), *others]
         scored = [(other.score + self._score_neighbours(other, words, index), other) for other in candidates]
         scored.sort(key=lambda pair: -pair[0])
         candidates = [other for score, other in scored if score >= scored[0][0] - MAX_SCORE_GAP]
@@ -104,15 +127,35 @@ class SenseChooser:
 
 
 def _list_frames(words: Sequence[Word], index: int) -> set[Frame]:
-    if words[index].is_a(Category.NOUN):
-        return {Frame.POSSESSED} if get_word(words, index - 1).is_a(Category.POSSESSIVE) else set()
+    word, previous = words[index], get_word(words, index - 1)
+    has_infinitive = get_word(words, index + 1).lemma in ("di", "pa") and get_word(words, index + 2).is_a(*VERBS)
+    if word.is_a(Category.NOUN):
+        conditions = {
+            Frame.POSSESSED: previous.is_a(Category.POSSESSIVE),
+            Frame.COUNTED: previous.has(Feature.INDEFINITE) or previous.is_a(Category.NUMBER),
+            Frame.PLURAL: word.has(Feature.PLURAL) or (previous.has(Feature.PLURAL) and previous.is_a(*COUNTERS)),
+            Frame.INFINITIVE: has_infinitive,
+        }
+    elif word.is_a(Category.ADJECTIVE):
+        head = next((other for other in reversed(words[:index]) if other.is_a(*ADJECTIVE_HEADS)), word)
+        conditions = {
+            Frame.PERSON: (head.has(Feature.PERSON) or head.is_a(*PERSONAL_PRONOUNS)) and head is not previous,
+            Frame.FOOD: head.english in FOOD_NOUNS,
+        }
+    else:
+        conditions = _test_verb_frames(words, index)
+        conditions |= {Frame.INFINITIVE: has_infinitive, Frame.PASSIVE: word.has(Feature.PASSIVE)}
+    return {frame for frame, is_met in conditions.items() if is_met}
+
+
+def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     following = [word for word in words[index + 1 : index + 6] if not word.is_a(Category.ADVERB, Category.SYMBOL)]
     first, second = get_word(following, 0), get_word(following, 1)
     head = second if first.is_a(Category.POSSESSIVE, Category.DETERMINER) else first
     after_head = get_word(following, 2 if head is second else 1)
     has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT)
-    is_person = head.is_a(Category.OBJECT, Category.TONIC, Category.NAME) or head.has(Feature.PERSON)
-    conditions = {
+    is_person = head.is_a(Category.OBJECT, Category.TONIC) or head.has(Feature.PERSON) or (head.is_a(Category.NAME) and not head.entry)
+    return {
         Frame.PERSON: has_object and is_person,
         Frame.PRONOUN: first.is_a(Category.PRONOUN, *PERSONAL_PRONOUNS) and not after_head.is_a(*VERBS),
         Frame.OBJECT: has_object,
@@ -123,7 +166,6 @@ def _list_frames(words: Sequence[Word], index: int) -> set[Frame]:
         Frame.QUESTION: any(word.is_a(Category.QUESTION) and word.english == "what" for word in words),
         Frame.END: first.is_a(Category.BOUNDARY, Category.SUBORDINATOR),
     }
-    return {frame for frame, is_met in conditions.items() if is_met}
 
 
 def _fit_preposition(verb: Word, candidates: Sequence[Word], frames: set[Frame]) -> Word:

@@ -30,6 +30,9 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb = clause.verb
     is_past = verb.has(Feature.PAST)
     is_stative = verb.has(Feature.STATIVE)
+    if _has_time_cue(clause, Feature.DURATION) and not verb.head.has(Feature.MODAL) and _is_continuing(clause):
+        is_activity = verb.has(Feature.PROGRESSIVE) and verb.head.english not in STATE_VERBS
+        return Tense(is_past, is_perfect=True, is_progressive=is_activity)
     if verb.has(Feature.PROGRESSIVE):
         return Tense(is_past, is_progressive=verb.head.english not in STATE_VERBS)
     if verb.head.has(Feature.MODAL):
@@ -39,8 +42,13 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if verb.has(Feature.IMPERFECTIVE):
         return _choose_past_imperfective(clause, clauses) if is_past else _choose_imperfective(clause, clauses)
     if is_stative:
-        return Tense(is_past or _has_time_cue(clause, Feature.PAST))
+        return Tense(is_past or (_has_time_cue(clause, Feature.PAST) and not verb.find_word(Category.COPULA)))
     return _choose_perfective(clause, clauses)
+
+
+def _is_continuing(clause: Clause) -> bool:
+    is_ongoing = clause.verb.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
+    return is_ongoing or clause.verb.find_word(Category.NEGATION) is not None
 
 
 def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
@@ -65,9 +73,12 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
     is_speaker = subject is not None and subject.head.has(Feature.FIRST)
     is_pronoun = subject is not None and subject.is_a(Category.SUBJECT)
-    has_condition = clause.is_main and any(other.opener.has(Feature.IRREALIS) for other in clauses)
+    has_condition = clause.is_main and any(
+        other.opener.has(Feature.IRREALIS) and not other.verb.has(Feature.IMPERFECTIVE) for other in clauses
+    )
     is_conditional = has_condition and (is_pronoun or any(other.opener.has(Feature.CONDITIONAL) for other in clauses))
     is_event = (is_pronoun and verb.head.english in EVENT_VERBS) or (is_speaker and verb.head.english in INTENTION_VERBS)
+    is_event &= clause.opener.english != "how" and not clause.opener.is_a(Category.RELATIVE)
     is_scheduled = is_pronoun and _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
     if _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause):
         return Tense(modal="will")
@@ -125,6 +136,6 @@ def _list_clause_words(clause: Clause) -> list[Word]:
 
 def _has_time_cue(clause: Clause, *features: Feature) -> bool:
     words = _list_clause_words(clause)
-    if Feature.HABITUAL in features and any(word.english.startswith(("every", "each")) for word in words):
+    if Feature.HABITUAL in features and any(word.english in ("each", "all") for word in words):
         return True
     return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION))

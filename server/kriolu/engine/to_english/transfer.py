@@ -1,12 +1,14 @@
 """Turn tagged Kriolu words into English output units, one grammatical concern at a time."""
 
 from collections.abc import Sequence
+from itertools import takewhile
 
-from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.rendering import OutputUnit, capitalize_first_word
 from kriolu.engine.to_english.articles import is_implicitly_plural
 from kriolu.engine.to_english.chunks import build_chunks
 from kriolu.engine.to_english.clause_rules import CLAUSE_RULES
-from kriolu.engine.to_english.clauses import find_clauses
+from kriolu.engine.to_english.clauses import Clause, find_clauses
+from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.compounds import merge_complements
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.negation import resolve_negation
@@ -17,7 +19,10 @@ from kriolu.engine.to_english.questions import is_question, mark_inverted_clause
 from kriolu.engine.to_english.reference import resolve_references
 from kriolu.engine.to_english.rewriting import apply_rewrite_rules
 from kriolu.engine.to_english.verb_groups import agree_idiom_with_subject, generate_verb_group
-from kriolu.engine.to_english.words import VERBS, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
+
+CLAUSE_ENDS = (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION, *VERBS)
+OPENING_QUOTES = frozenset('"“«')
 
 
 class GrammarTransfer:
@@ -29,6 +34,7 @@ class GrammarTransfer:
         words = apply_rewrite_rules(words, (*PHRASE_RULES, *CLAUSE_RULES))
         chunks = merge_complements(build_chunks(words), self._model)
         clauses = find_clauses(chunks)
+        _attach_frequency_adverbs(clauses)
         chunks = self._preposition_chooser.choose_prepositions(chunks)
         for chunk in chunks:
             if is_implicitly_plural(chunk):
@@ -44,4 +50,23 @@ class GrammarTransfer:
                 chunk.units = generate_phrase(chunk, self._model)
         for clause in clauses:
             generate_verb_group(clause, clauses)
-        return [unit for chunk in order_chunks(chunks, clauses, inverted_clause) for unit in chunk.units]
+        units = [unit for chunk in order_chunks(chunks, clauses, inverted_clause) for unit in chunk.units if unit.text]
+        return _capitalize_quotations(units)
+
+
+def _attach_frequency_adverbs(clauses: Sequence[Clause]) -> None:
+    """el ta odja jogu senpri -> he always watches the game"""
+    for clause in clauses:
+        for chunk in takewhile(lambda chunk: not chunk.is_a(*CLAUSE_ENDS), clause.verb.iterate_forward()):
+            is_frequency_adverb = chunk.head.english in ("always", "usually") and len(chunk.words) == 1
+            if is_frequency_adverb and clause.form is VerbForm.FINITE:
+                clause.verb.words.append(chunk.head)
+                chunk.is_hidden = True
+
+
+def _capitalize_quotations(units: Sequence[OutputUnit]) -> list[OutputUnit]:
+    result = list(units)
+    for index in range(2, len(result)):
+        if result[index - 2].text == ":" and result[index - 1].text in OPENING_QUOTES:
+            result[index:] = capitalize_first_word(result[index:])
+    return result

@@ -1,5 +1,6 @@
 """Every Kriolu form that the translator knows, from the grammar tables, the lexicon and the idioms."""
 
+import re
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, replace
 
@@ -9,6 +10,12 @@ from kriolu.idioms import Direction, Idiom, IdiomKind
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
 from kriolu.text import fold_text
 
+FINAL_MARKS = ".!?…"
+PROPER_FIRST_WORD = re.compile(r"(?:I|God|Cabo|Cape|Kriolu|English|Merry)\b")
+QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did|can|may|could|would)\b(?! a | not )")
+# The grammar produces comparatives, such as "older", from "más" and the adjective.
+COMPARATIVE_FORM = re.compile(r"más \w+")
+DERIVED_FOGO_PENALTY = 1.0
 VARIANT_PENALTY = 2.0
 MISSING_PREPOSITION_PENALTY = 1.5
 SENSE_RANK_PENALTY = 1.8
@@ -41,6 +48,17 @@ FEATURES_BY_TAG = {
     Tag.PERSON: Feature.PERSON,
     Tag.FEMALE: Feature.FEMALE,
     Tag.MASS: Feature.MASS,
+}
+TIME_ADVERBS = {
+    Feature.FUTURE: re.compile(r"^next |tomorrow|tonight|later|soon|^in a (?:while|moment|minute)|one day|right away"),
+    Feature.PAST: re.compile(r"^last |yesterday|\bago$|the other day|back then"),
+    Feature.HABITUAL: re.compile(r"^every |^all the time|sometimes|often|usually|rarely|daily|a (?:day|week)$"),
+    Feature.SCHEDULED: re.compile(r"^this (?:morning|afternoon|evening|week|weekend|month|year|time)$"),
+}
+SUBORDINATOR_FEATURES = {
+    **dict.fromkeys(("unless", "as long as", "in case", "provided that"), (Feature.IRREALIS, Feature.CONDITIONAL)),
+    **dict.fromkeys(("until", "once", "whenever", "as soon as", "every time", "so that"), (Feature.IRREALIS,)),
+    **dict.fromkeys(("so", "yet", "that is why", "otherwise", "or else"), (Feature.COORDINATING,)),
 }
 # The grammar produces these from a possessive and "kabésa", which can also be a literal head.
 REFLEXIVE_SUFFIXES = ("self", "selves")
@@ -76,6 +94,7 @@ def list_forms(lexicon: Lexicon, idioms: Iterable[Idiom]) -> list[Form]:
     forms = grammar_forms
     for entry in lexicon.entries:
         word = _create_entry_word(entry, lexicon)
+        word = word.add_features(*_list_time_features(word))
         closed_word = closed_classes.get(entry.english) if word.is_a(Category.ADJECTIVE) else None
         if closed_word and not closed_word.has(Feature.ORDINAL):
             word = replace(word, category=closed_word.category, features=closed_word.features)
@@ -121,9 +140,27 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
     penalty += sum(TAG_PENALTIES.get(tag, 0) for tag in entry.tags)
     features = frozenset(FEATURES_BY_TAG[tag] for tag in entry.tags if tag in FEATURES_BY_TAG)
     category = CATEGORIES_BY_POS[entry.pos]
+    if category is Category.SUBORDINATOR:
+        features = features.union(SUBORDINATOR_FEATURES.get(entry.english, ()))
     if category is Category.NOUN and entry.english[0].isupper() and Feature.PERSON not in features:
         category = Category.NAME
-    return Word(category, entry.english, fold_text(entry.santiago), features, entry, -penalty)
+    word = Word(category, entry.english, fold_text(entry.santiago), features, entry, -penalty)
+    return _convert_phrase(word) if entry.pos is PartOfSpeech.PHRASE else word
+
+
+def _convert_phrase(word: Word) -> Word:
+    """Remove a phrase's own sentence case and final mark, since the source sentence supplies both."""
+    english = word.english.rstrip(FINAL_MARKS)
+    if not PROPER_FIRST_WORD.match(english):
+        english = english[:1].lower() + english[1:]
+    is_question = word.english.endswith("?") or QUESTION_START.match(english)
+    return replace(word, english=english).add_features(*([Feature.INTERROGATIVE] if is_question else []))
+
+
+def _list_time_features(word: Word) -> list[Feature]:
+    if not word.is_a(Category.ADVERB):
+        return []
+    return [feature for feature, pattern in TIME_ADVERBS.items() if pattern.search(word.english)]
 
 
 def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Form]:
@@ -132,9 +169,11 @@ def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Fo
     if barlavento != entry.santiago:
         forms.append(Form(barlavento.lower(), word, Dialect.BARLAVENTO))
     if fogo != entry.santiago:
-        forms.append(Form(fogo.lower(), word, Dialect.FOGO))
+        forms.append(Form(fogo.lower(), word, Dialect.FOGO, 0 if entry.fogo else DERIVED_FOGO_PENALTY))
     forms.extend(Form(variant.lower(), word, penalty=VARIANT_PENALTY) for variant in entry.variants)
-    yield from forms
+    if word.is_a(Category.PHRASE):
+        forms = [replace(form, text=form.text.rstrip(FINAL_MARKS)) for form in forms]
+    yield from (form for form in forms if not (word.is_a(Category.ADJECTIVE) and COMPARATIVE_FORM.fullmatch(form.text)))
     for form in forms if word.is_a(Category.VERB) else ():
         verb, _, rest = form.text.partition(" ")
         if rest in GOVERNED_PREPOSITIONS:
@@ -145,6 +184,8 @@ def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
     category = CATEGORIES_BY_IDIOM_KIND[idiom.kind]
     features = {Feature.IDIOMATIC, Feature.STATIVE} if idiom.kind is IdiomKind.STATIVE else {Feature.IDIOMATIC}
     word = Word(category, idiom.english, fold_text(idiom.santiago), frozenset(features))
+    word = _convert_phrase(word) if category is Category.PHRASE else word
+    word = word.add_features(*SUBORDINATOR_FEATURES.get(idiom.english, ()), *_list_time_features(word))
     barlavento = idiom.barlavento or lexicon.convert_form(
         idiom.santiago, Dialect.BARLAVENTO, is_verb=category is Category.VERB
     )

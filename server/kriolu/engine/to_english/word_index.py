@@ -6,7 +6,11 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
 from kriolu.contracts import Dialect
+from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.english_model import get_zipf_frequency
 from kriolu.engine.to_english.morphology import list_stems
@@ -25,7 +29,8 @@ MAX_USEFUL_ZIPF = 5.3
 CONTENT_WORD_PENALTY = 0.8
 PAIR_COUNT_WEIGHT = 0.7
 MAX_PAIR_COUNT_BONUS = 2.0
-MIN_SKELETON_LENGTH = 4
+MIN_SKELETON_LENGTH = 3
+MIN_TYPO_WORD_LENGTH = 6
 OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.VERB, Category.ADJECTIVE)
 UNSTRESSED_VOWEL = re.compile("(?<=[^aiu])[iu]")
 
@@ -36,11 +41,13 @@ class WordIndex:
         self._forms_by_key: dict[str, list[Form]] = defaultdict(list)
         self._keys_by_sound: dict[str, list[str]] = defaultdict(list)
         self._keys_by_skeleton: dict[str, list[str]] = defaultdict(list)
+        self._keys_by_initial: dict[str, list[str]] = defaultdict(list)
         for form, key in zip(forms, get_spelling_keys([form.text for form in forms]), strict=True):
             self._forms_by_key[f"-{key}" if form.text.startswith("-") else key].append(form)
         keys = [key for key in self._forms_by_key if not key.startswith("-")]
         for key, sound_key in zip(keys, get_spelling_keys(keys, KeyLevel.SOUND), strict=True):
             self._keys_by_sound[sound_key].append(key)
+            self._keys_by_initial[key[:1]].append(key)
             self._keys_by_skeleton[_get_skeleton(sound_key)].append(key)
 
     def is_known(self, text: str) -> bool:
@@ -59,6 +66,14 @@ class WordIndex:
         """Return the readings that differ from a known form in variable sounds or unstressed vowels."""
         return self._find_inflected_words(text, dialect, is_approximate=True)
 
+    def find_misspelled_words(self, text: str, dialect: Dialect) -> list[Word]:
+        """Return the readings of a known form that is one typing error away from `text`."""
+        key = get_spelling_key(text)
+        candidates = self._keys_by_initial.get(key[:1], []) if len(key) >= MIN_TYPO_WORD_LENGTH else []
+        match = process.extractOne(key, candidates, scorer=OSA.distance, score_cutoff=1)
+        words = self._score_forms(text, self._forms_by_key[match[0]], dialect) if match else []
+        return [replace(word, status=WordStatus.GUESSED) for word in words]
+
     def score_sense(self, word: Word) -> float:
         """Return the log prior of a lexicon sense, from its rank, English frequency and uses in sentence pairs."""
         count = self._statistics.get_entry_count(word.entry) if word.entry else 0
@@ -69,9 +84,13 @@ class WordIndex:
     def _find_inflected_words(self, text: str, dialect: Dialect, *, is_approximate: bool) -> list[Word]:
         find_forms = self._find_similar_forms if is_approximate else self._find_spelled_forms
         words = self._score_forms(text, find_forms(text), dialect)
-        has_grammar_word = any(form.is_grammar_word and form.text == text for form in self._find_spelled_forms(text))
+        exact_forms = [form for form in self._find_spelled_forms(text) if form.text == text and not form.penalty]
+        has_grammar_word = any(form.is_grammar_word for form in exact_forms)
+        is_verb = any(form.word.is_a(Category.VERB) for form in exact_forms)
         for stem, rule in list_stems(fold_text(text)) if not has_grammar_word else ():
             forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
+            if is_verb and Feature.PAST in rule.features:
+                continue
             if Feature.FEMALE in rule.features:
                 forms = [form for form in forms if form.word.is_a(Category.ADJECTIVE) or form.word.has(Feature.PERSON)]
             words.extend(rule.inflect(word) for word in self._score_forms(stem, forms, dialect))
@@ -85,7 +104,8 @@ class WordIndex:
         skeleton = _get_skeleton(sound_key)
         keys = self._keys_by_sound.get(sound_key, [])
         if not keys and len(skeleton) >= MIN_SKELETON_LENGTH:
-            keys = self._keys_by_skeleton.get(skeleton, [])
+            full_keys = (*self._keys_by_skeleton.get(skeleton, ()), *self._keys_by_sound.get(f"a{sound_key}", ()))
+            keys = [key for key in full_keys if len(key) >= len(sound_key)]
         return [form for key in keys for form in self._forms_by_key[key]]
 
     def _score_forms(self, text: str, forms: Iterable[Form], dialect: Dialect) -> list[Word]:

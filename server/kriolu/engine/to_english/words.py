@@ -56,6 +56,9 @@ class Feature(StrEnum):
     INDEFINITE = auto()
     BARE = auto()  # A noun that takes no article here.
     QUANTIFIER = auto()
+    COMPARATIVE = auto()  # An adjective such as "midjor", which is "better" or "best".
+    INTERROGATIVE = auto()  # A phrase that is a question.
+    DURATION = auto()  # A preposition of elapsed time, which makes a present tense perfect.
     ORDINAL = auto()
     TENS = auto()
     SCALE = auto()
