@@ -24,6 +24,7 @@ BODY_NOUNS = frozenset(
     {"hand", "head", "foot", "leg", "arm", "eye", "face", "hair", "mouth", "tooth", "back", "belly", "finger", "knee"}
     | {"toe", "thumb", "stomach", "chest", "ear", "nose", "neck", "throat", "pocket"}
 )
+PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
 COLLECTION_WORDS = frozenset(
     {"full", "set", "group", "number", "list", "collection", "bag", "box", "kilo", "pair", "dozen", "variety", "lack"}
 )
@@ -47,6 +48,8 @@ def is_implicitly_plural(chunk: Chunk) -> bool:
         return False
     if chunk.before.head.lemma == "di" and chunk.before.before.head.english in COLLECTION_WORDS and is_bare(chunk):
         return get_zipf_frequency(pluralize_noun(head.english)) > get_zipf_frequency(head.english) - 0.8
+    if head.english in PAIRED_NOUNS and chunk.before.head.english in ("wash", "brush", "close", "open", "clean"):
+        return True
     if head.has(Feature.PERSON) or chunk.find_word(Category.ADJECTIVE) or (chunk.is_subject and head.english in BODY_NOUNS):
         return False
     plural_advantage = get_zipf_frequency(pluralize_noun(head.english)) - get_zipf_frequency(head.english)
@@ -63,7 +66,7 @@ def choose_article(chunk: Chunk, model: EnglishModel) -> str:
         return "the" if head.english.startswith(NAMES_WITH_ARTICLE) else ""
     adjectives = {word.english for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE)}
     is_isolated = governor.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
-    is_vocative = chunk.head.has(Feature.PERSON) and chunk.next.is_a(Category.BOUNDARY) and len(chunk.words) == 1
+    is_vocative = chunk.head.has(Feature.PERSON) and chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) and len(chunk.words) == 1
     if is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())):
         return ""
     if governor.is_a(Category.NUMBER, Category.FIXED) or head.english in ("part", "Mr", "Mrs") and governor.is_a(Category.COPULA):
@@ -76,10 +79,11 @@ def choose_article(chunk: Chunk, model: EnglishModel) -> str:
         return ""
     if governor.is_a(Category.CONJUNCTION) and governor.before.is_a(Category.NOUN) and not chunk.is_subject:
         return "" if is_bare(governor.before) or chunk.is_plural or head.has(Feature.MASS) else "the"
-    if adjectives & DEFINITE_ADJECTIVES or "more" in adjectives or chunk.has(Feature.COMPARATIVE) or head.english in UNIQUE_NOUNS:
+    if adjectives & DEFINITE_ADJECTIVES or "more" in adjectives or chunk.has(Feature.COMPARATIVE, Feature.ORDINAL) or head.english in UNIQUE_NOUNS:
         return "the" if "more" not in adjectives or not chunk.is_plural else ""
     if chunk.next.head.lemma in ("di", "ki") and not chunk.next.is_hidden and governor.head.english != "have":
-        return "" if chunk.is_plural and chunk.next.head.lemma == "ki" and not chunk.is_subject else "the"
+        is_specific = chunk.next.head.lemma == "di" and (not is_bare(chunk.next.next) or chunk.next.next.is_a(Category.NAME))
+        return "" if chunk.is_plural and not is_specific else "the"
     if head.has(Feature.CAPITALIZED):
         return "" if chunk.is_plural else "the"
     return _choose_article_by_role(chunk, model)
@@ -95,6 +99,8 @@ def _choose_article_by_role(chunk: Chunk, model: EnglishModel) -> str:
         indefinite_share = model.get_predecessor_share("a", noun) + model.get_predecessor_share("an", noun)
     article_count = sum(model.get_count(article, noun) for article in ("the", "a", "an"))
     is_abstract = model.get_count("of", noun) > MIN_ABSTRACT_RATIO * article_count and not head.has(Feature.PERSON)
+    is_abstract &= 4 * (model.get_count("a", noun) + model.get_count("an", noun)) < model.get_count("of", noun)
+    is_abstract |= governor.head.english in ("eat", "drink", "sell", "like") and governor.is_a(Category.VERB)
     if chunk.is_plural or head.has(Feature.MASS) or (is_abstract and not chunk.find_word(Category.ADJECTIVE)):
         verb = chunk.after
         is_specific_subject = chunk.is_subject and not verb.has(Feature.IMPERFECTIVE, Feature.MODAL)
@@ -107,14 +113,15 @@ def _choose_article_by_role(chunk: Chunk, model: EnglishModel) -> str:
         for article in ("the", "a", "an")
     )
     is_simple = len(chunk.words) == 1 and not chunk.modifiers and not head.has(Feature.PERSON)
-    if is_simple and not governor.is_a(Category.COPULA) and governor.head.lemma != "na":
+    if is_simple and governor.is_a(Category.PREPOSITION) and governor.head.lemma != "na":
         if model.get_count(governor.head.english, noun) > MIN_BARE_RATIO * determined_count > 0:
             return ""
     is_instrument = governor.head.english == "with" and not head.has(Feature.PERSON)
-    if governor.head.english in INDEFINITE_GOVERNORS or (is_instrument and indefinite_share * 3 > definite_share):
+    if governor.head.english in INDEFINITE_GOVERNORS or (is_instrument and (indefinite_share * 3 > definite_share or " " in noun)):
         return "a"
     if governor.is_a(Category.PREPOSITION):
         is_classifying = governor.head.lemma == "di" and governor.before.head.english in ("type", "kind", "form", "lack")
+        is_classifying |= governor.head.lemma == "di" and chunk.words[0].english in ("high", "low", "good", "big", "great")
         return "" if is_classifying or governor.head.english == "per" else "the"
     verb = governor.head.english
     prefers_indefinite = model.get_count(verb, "a") * indefinite_share > model.get_count(verb, "the") * definite_share

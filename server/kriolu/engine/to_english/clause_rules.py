@@ -168,9 +168,17 @@ def _convert_verb_in_context(cursor: Cursor) -> Rewrite:
         if head.is_a(Category.NOUN) and not head.has(Feature.PERSON):
             return 2, [replace(merge_words(word, "have", following), category=Category.VERB)]
     if word.lemma == "fika" and word.is_a(Category.VERB) and _is_location_clause(cursor):
-        return 1, [replace(COPULA, source=word.source, entry=word.entry).add_features(*word.features)]
+        return 1, [replace(COPULA, lemma=word.lemma, source=word.source, entry=word.entry).add_features(*word.features)]
     if word.english == "manage" and cursor[-1].has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
         return 1, [replace(word, english="can").add_features(Feature.MODAL, Feature.STATIVE)]
+    if word.english == "manage" and cursor[-1].is_a(Category.NEGATION):
+        return 1, [replace(word, english="can").add_features(Feature.MODAL, Feature.PAST)]
+    has_negation = any(each.is_a(Category.NEGATION) or each.english == "without" for each in cursor.words_before)
+    if word.lemma == "nada" and cursor[-1].lemma in ("sabe", "bai", "gosta di", "prende", "ta") and not has_negation:
+        return 1, [replace(word, category=Category.VERB, english="swim", features=frozenset(), entry=None)]
+    is_reciprocal = word.english in ("see", "know") and following.is_a(Category.BOUNDARY, Category.ADVERB)
+    if is_reciprocal and word.lemma != "sabe" and cursor.words[0].english == "we" and not any(each.is_a(Category.RELATIVE) for each in cursor.words):
+        return 1, [word, Word(Category.PRONOUN, "each other")]
     is_only_clause = not any(each.is_a(Category.SUBORDINATOR) or each.has(Feature.PAST) for each in cursor.words_after)
     if word.lemma == "kreba" and cursor[-1].has(Feature.FIRST) and cursor.index <= 4 and is_only_clause:
         return 1, [Word(Category.MARKER, "", features=frozenset({Feature.FUTURE})), replace(word, english="like")]
@@ -203,7 +211,14 @@ def _convert_clause_link(cursor: Cursor) -> Rewrite:
         if verb_count == 1 or cursor[1].has(Feature.PERSON) and not any(each.has(Feature.IMPERFECTIVE) for each in cursor.words):
             return 1, [replace(word, category=Category.POSSESSIVE, english="he", features=frozenset())]
     if word.lemma == "kel" and word.is_a(Category.PRONOUN) and cursor[1].is_a(Category.RELATIVE):
-        return 1, [replace(word, english="the one")]
+        return (2, [replace(word, category=Category.QUESTION, english="what")]) if cursor[2].is_a(Category.SUBJECT) else (1, [replace(word, english="the one")])
+    if word.english == "which" and cursor[1].is_a(Category.COPULA) and cursor[2].is_a(Category.POSSESSIVE, Category.NOUN):
+        return 1, [replace(word, english="what")]
+    if word.english == "with" and word.source.lower() == "k" and cursor[1].is_a(Category.TONIC) and cursor[2].is_a(*PREDICATE_STARTS):
+        return 2, [replace(word, category=Category.RELATIVE, english="that", lemma="ki"), replace(cursor[1], category=Category.SUBJECT)]
+    if word.english == "nor" and any(each.english == "nor" for each in cursor.words_after):
+        is_first = not any(each.lemma == "nen" or each.is_a(Category.NEGATION) for each in cursor.words_before)
+        return (1, [replace(word, category=Category.FIXED, english="neither")]) if is_first else None
     if word.is_a(Category.CONJUNCTION) and cursor[1].lemma == "di":
         verb = next((each for each in reversed(cursor.words_before) if each.is_a(*VERBS)), word)
         return (2, [word]) if " di" in verb.lemma and not verb.english.endswith(" of") else None
@@ -231,6 +246,8 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
         return 2, [merge_words(verb, verb.english.replace("be ", "be very ", 1), adverb)]
     start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
     end = cursor.skip(start, *OBJECT_PARTS)
+    if cursor[start].is_a(Category.NUMBER) or adverb.lemma.endswith(" di"):
+        return None
     if end == start or cursor[end].lemma in ("di", "ki") or cursor[end].is_a(*PREDICATE_STARTS):
         return (3, [verb, adverb]) if start == 3 else None
     return end, [verb, *cursor.list_words(start, end), adverb]

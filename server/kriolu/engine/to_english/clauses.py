@@ -6,6 +6,7 @@ from enum import Enum, auto
 
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.complements import VerbForm, choose_complement_form, choose_form_after_object
+from kriolu.engine.to_english.phrase_rules import EVERY_NOUNS
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
@@ -88,7 +89,7 @@ class _ClauseReader:
                 current.has_compound_subject = chunk.is_subject = True
             else:
                 current.subject = current.subject_start = chunk
-        elif not current.has_verb and not _is_governed(chunk) and not chunk.head.has(Feature.TIME):
+        elif not current.has_verb and not _is_governed(chunk) and not _is_time_adjunct(chunk):
             if current.subject and previous.is_a(Category.CONJUNCTION):
                 current.has_compound_subject = chunk.is_subject = True
             elif not (current.subject and previous is current.subject and chunk.is_a(Category.NAME, Category.NUMBER)):
@@ -108,7 +109,8 @@ class _ClauseReader:
             current = self._current = self._find_missing_subject(verb, parent)
         current.verb, current.parent = verb, parent
         if parent and _continues_narrative(current, parent):
-            verb.before.is_hidden = current.is_serial = True
+            verb.before.is_hidden = True
+            current.is_serial = not current.opener.is_a(Category.CONJUNCTION)
         if verb.head.has(Feature.IMPERATIVE):
             current.form, current.subject_kind = VerbForm.IMPERATIVE, SubjectKind.NONE
         if current.subject and current.subject_kind is SubjectKind.OVERT:
@@ -121,7 +123,8 @@ class _ClauseReader:
         if verb.head.has(Feature.GERUND):
             return VerbForm.GERUND
         if previous.is_a(Category.PREPOSITION, Category.FIXED, *VERBS) or (previous.is_a(Category.ADJECTIVE) and parent):
-            is_main_verb = self._interrupted and current.has_verb and _is_clearly_finite(verb)
+            awaits_verb = self._interrupted or (current.subject and not current.has_verb)
+            is_main_verb = awaits_verb and _is_clearly_finite(verb) and not (previous.is_a(Category.PREPOSITION) and verb.previous is previous)
             if not is_main_verb and not verb.head.has(Feature.IMPERATIVE) and (parent or not previous.is_a(Category.FIXED)):
                 return choose_complement_form(verb, previous)
         if current.opener.is_a(Category.PREPOSITION) and not current.has_verb and current.opener.lemma in ("pa", "sen", "di"):
@@ -133,7 +136,7 @@ class _ClauseReader:
         if verb.is_a(Category.PARTICIPLE) and _is_bare(verb) and not previous.is_a(Category.SUBJECT, Category.RELATIVE):
             return VerbForm.PARTICIPLE if current.has_verb or _has_later_main_verb(verb) or self._follows_comma() else None
         if current.has_verb and parent and not self._interrupted:
-            return choose_form_after_object(verb, parent.verb)
+            return choose_form_after_object(verb, parent.verb, is_parent_main=current.is_main)
         return None
 
     def _follows_comma(self) -> bool:
@@ -184,6 +187,8 @@ class _ClauseReader:
         elif parent and _shares_subject(opener, verb, parent):
             clause.subject, clause.has_compound_subject = parent.subject, parent.has_compound_subject
             clause.form = _choose_coordinated_form(verb, parent)
+        elif verb.is_a(Category.PARTICIPLE) and verb.next.is_a(Category.NOUN, Category.NAME):
+            clause.subject, clause.subject_start, clause.subject_kind = verb.next, verb.next, SubjectKind.OVERT
         elif is_existential:
             clause.subject_kind = SubjectKind.EXISTENTIAL
         elif not parent and _may_be_command(verb) and _is_gerund_subject(verb):
@@ -246,7 +251,7 @@ def _is_clearly_finite(verb: Chunk) -> bool:
 
 
 def _may_be_command(verb: Chunk) -> bool:
-    is_impersonal = verb.head.english in WEATHER_VERBS or verb.head.has(Feature.MODAL)
+    is_impersonal = verb.head.english in WEATHER_VERBS or verb.head.has(Feature.MODAL, Feature.IMPERSONAL)
     is_impersonal |= verb.after.head.english in WEATHER_VERBS or any(chunk.has(Feature.PAST) for chunk in verb.iterate_backward())
     return _is_bare(verb) and not verb.is_a(Category.PARTICIPLE) and not is_impersonal
 
@@ -256,7 +261,9 @@ def _continues_narrative(clause: Clause, parent: Clause) -> bool:
     pronoun = clause.verb.before
     if pronoun is not clause.subject or parent.subject is None or not is_same_person(pronoun.head, parent.subject.head):
         return False
-    is_unlinked = pronoun.is_a(Category.SUBJECT) and pronoun.previous.is_a(Category.NOUN, Category.NAME, Category.OBJECT)
+    if pronoun.head.english == "I" or pronoun.previous.head.english in ("or", "nor"):
+        return False
+    is_unlinked = pronoun.is_a(Category.SUBJECT) and pronoun.previous.is_a(Category.NOUN, Category.NAME, Category.OBJECT, Category.CONJUNCTION)
     return is_unlinked and parent.is_main and _is_bare(parent.verb) and _is_bare(clause.verb) and not parent.verb.has(Feature.STATIVE) and parent.verb.head.english != "tell"
 
 
@@ -271,6 +278,12 @@ def _is_addressed_command(verb: Chunk, interrupted: Clause) -> bool:
     """Maria, ben li -> Maria, come here"""
     follows_subject = interrupted.subject is not None and interrupted.subject.after.after is verb
     return follows_subject and (_may_be_command(verb) or verb.head.english == "have" or verb.is_a(Category.COPULA))
+
+
+def _is_time_adjunct(chunk: Chunk) -> bool:
+    """es anu ka txobe -> this year it did not rain"""
+    is_period = chunk.head.english in EVERY_NOUNS and chunk.words[0].english in ("this", "every", "each")
+    return chunk.head.has(Feature.TIME) or (is_period and not chunk.after.is_a(Category.COPULA))
 
 
 def _is_governed(chunk: Chunk) -> bool:

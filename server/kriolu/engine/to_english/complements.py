@@ -14,6 +14,7 @@ BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "f
 INFINITIVE_OBJECT_VERBS = frozenset(
     {"tell", "ask", "send", "order", "allow", "force", "want", "teach", "advise", "invite", "lead", "oblige", "get"}
 )
+REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", "seem", "mean"})
 PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "like"})
 INFINITIVE_NOUNS = frozenset(
     {"time", "chance", "opportunity", "right", "ability", "way", "need", "desire", "decision", "attempt", "courage"}
@@ -54,14 +55,17 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     return VerbForm.BASE if is_motion_command or english == "help" else VerbForm.INFINITIVE
 
 
-def choose_form_after_object(verb: Chunk, parent: Chunk) -> VerbForm | None:
+def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool) -> VerbForm | None:
     """Return the form of `verb` after the object of `parent`, or None if it is finite."""
     if verb.find_word(Category.NEGATION) or verb.head.has(Feature.MODAL) or verb.has(Feature.PERFECT):
         return None
     if verb.find_word(Category.COPULA) and verb.words[0].lemma != "ser":
         return None
     if verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
-        return VerbForm.GERUND if parent.head.english in ("see", "hear", "find", "have", "be", "spend", "stay") else None
+        is_perceived = parent.head.english in ("see", "hear", "find", "spend", "stay")
+        return VerbForm.GERUND if is_perceived or (is_parent_main and parent.head.english not in REPORTING_VERBS) else None
+    if parent.is_a(Category.COPULA) and is_parent_main and verb.is_a(Category.VERB):
+        return VerbForm.INFINITIVE
     if parent.head.english in BARE_OBJECT_VERBS:
         return VerbForm.BASE
     return VerbForm.INFINITIVE if parent.head.english in INFINITIVE_OBJECT_VERBS else None

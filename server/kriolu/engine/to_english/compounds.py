@@ -97,7 +97,7 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
         return False
     if modifier in VEHICLES and any(chunk.head.english in MOTION_VERBS for chunk in noun.iterate_backward()):
         return False
-    if head in MEASURE_NOUNS or (modifier in NON_MODIFIERS and noun.find_word(Category.NUMBER)):
+    if head in MEASURE_NOUNS or (modifier in NON_MODIFIERS and not model.get_count(modifier, head)):
         return False
     if noun.has(Feature.CAPITALIZED) != complement.has(Feature.CAPITALIZED) or complement.head.has(Feature.PERSON):
         return False

@@ -4,7 +4,7 @@ from kriolu.engine.to_english.words import NOUN_PHRASE_STARTS, PREDICATE_STARTS,
 
 STRONG = 3.0
 WEAK = 1.2
-INFINITIVE_PREPOSITIONS = frozenset({"pa", "sen", "antis di", "dipos di"})
+INFINITIVE_PREPOSITIONS = frozenset({"pa", "a", "sen", "antis di", "dipos di"})
 PRENOMINAL_ADJECTIVES = frozenset(
     {"good", "bad", "big", "great", "large", "small", "first", "second", "third", "last", "next", "new", "old"}
     | {"best", "better", "only", "main", "former", "certain", "bigger", "high", "different", "poor", "real", "true"}
@@ -59,6 +59,12 @@ def _score_complement(previous: Word, word: Word) -> float:
         if previous.lemma in INFINITIVE_PREPOSITIONS:
             return WEAK * (1.3 if previous.lemma == "pa" else 0.75)
         return -STRONG if word.is_a(Category.SUBJECT) else -WEAK / 2
+    if previous.is_a(Category.PREPOSITION) and previous.english in ("more than", "less than"):
+        return 0 if word.is_a(Category.NUMBER, Category.DETERMINER) or previous.source.endswith("ki") else -STRONG
+    if previous.is_a(Category.VERB) and word.lemma == "di" and word.is_a(Category.PREPOSITION):
+        return -WEAK / 2
+    if previous.source.lower() == "ki dia" and word.is_a(Category.COPULA):
+        return -2 * STRONG
     if previous.lemma in LINKING_VERBS and word.is_a(Category.ADJECTIVE, Category.DEGREE):
         return WEAK
     return 0
@@ -80,6 +86,8 @@ def _score_modifier(previous: Word, word: Word) -> float:
         return WEAK if previous.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK
     if word.is_a(Category.ADJECTIVE) and previous.is_a(Category.DETERMINER, Category.POSSESSIVE, Category.PREPOSITION):
         return WEAK / 2 if word.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK / 2
+    if previous.is_a(Category.NOUN) and word.is_a(Category.ADJECTIVE) and word.english in ("first", "next", "last"):
+        return -WEAK
     if word.has(Feature.POSSESSOR) and word.is_a(Category.PRONOUN):
         return STRONG if previous.is_a(Category.COPULA) else WEAK if previous.is_a(Category.NOUN, Category.NAME) else 0
     if previous.is_a(Category.ADVERB) and " " in previous.source and word.lemma == "di":

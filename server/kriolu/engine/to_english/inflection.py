@@ -5,9 +5,12 @@ from functools import lru_cache
 
 from lemminflect import getAllInflections, getInflection
 
+from kriolu.engine.to_english.english_model import get_zipf_frequency
+
 CACHE_SIZE = 8192
 IRREGULAR_FORMS = {
     ("person", "NNS"): "people",
+    ("fish", "NNS"): "fish",
     ("get", "VBN"): "gotten",
     ("bear", "VBN"): "born",
     ("wake", "VBD"): "woke",
@@ -21,6 +24,9 @@ IRREGULAR_FORMS = {
     ("little", "JJR"): "smaller",
     ("little", "JJS"): "smallest",
 }
+MIN_ADVERB_ZIPF = 2.8
+FLAT_ADVERBS = frozenset({"hard", "high", "late", "low", "near", "short", "large", "new", "first"})
+IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "fine": "well", "delicious": "well"}
 PLURAL_NOUNS = frozenset({"people", "police", "children", "clothes", "cattle", "men", "women", "teeth", "feet"})
 SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")
 SHORT_ADJECTIVE = re.compile(r"[^aeiouy]*[aeiouy]+[^aeiouy]*e?|[^aeiouy]*[aeiouy]+[^aeiouy]+y|simple|quiet|narrow")
@@ -60,6 +66,13 @@ def compare_adjective(adjective: str, *, is_superlative: bool) -> str:
     if (adjective, tag) in IRREGULAR_FORMS or (is_short and tag in getAllInflections(adjective, "ADJ")):
         return inflect_word(adjective, tag)
     return f"{'most' if is_superlative else 'more'} {adjective}"
+
+
+def derive_adverb(adjective: str) -> str:
+    """kuzinha sabi -> cook well; papia klaru -> speak clearly"""
+    adverb = re.sub("(?<=[^aeiou])le$", "", re.sub("ic$", "ical", re.sub("y$", "i", adjective))) + "ly"
+    is_regular = get_zipf_frequency(adverb) > MIN_ADVERB_ZIPF and adjective not in FLAT_ADVERBS
+    return IRREGULAR_ADVERBS.get(adjective, adverb if is_regular else adjective)
 
 
 def choose_indefinite_article(next_word: str) -> str:

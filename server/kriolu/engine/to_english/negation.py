@@ -23,7 +23,7 @@ POLARITY_FORMS = {
     "a lot": "much",
     "never again": "ever again",
 }
-NEGATIVE_WORDS = frozenset({"nothing", "nobody", "no one", "no", "none", "never", "never again"})
+NEGATIVE_WORDS = frozenset({"nothing", "nobody", "no one", "no", "none", "never", "never again", "neither"})
 SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)
 
 

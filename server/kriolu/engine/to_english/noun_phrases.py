@@ -1,15 +1,13 @@
 """Generate the English text of noun phrases, adjective phrases and pronouns."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
 from kriolu.engine.to_english.articles import BODY_NOUNS, choose_article, is_bare
 from kriolu.engine.to_english.chunks import SPECIFIERS, Chunk
-from kriolu.engine.to_english.english_model import EnglishModel, get_zipf_frequency
-from kriolu.engine.to_english.inflection import choose_indefinite_article, compare_adjective, pluralize_noun
-from kriolu.engine.to_english.phrase_rules import PERIOD_NOUNS
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.inflection import choose_indefinite_article, compare_adjective, derive_adverb, pluralize_noun
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word
 
@@ -22,15 +20,11 @@ MASS_QUANTIFIERS = {
     "those": "that",
 }
 PLURAL_QUANTIFIERS = {"this": "these", "that": "those", "how much": "how many", "less": "fewer", "a": "some"}
-MIN_ADVERB_ZIPF = 3.5
-FLAT_ADVERBS = frozenset({"hard", "high", "late", "low", "near", "short", "large", "new", "first"})
 SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smaller": "smallest"}
-EVERY_NOUNS = PERIOD_NOUNS | {"day", "morning", "afternoon"}
 LINKING_VERBS = frozenset(
     {"be", "get", "become", "seem", "look", "feel", "stay", "keep", "smell", "taste", "sound", "turn", "remain"}
     | {"leave", "find", "make", "arrive", "come", "go", "die", "be born", "wake up", "live", "have"}
 )
-IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "fine": "well", "delicious": "well"}
 
 
 def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
@@ -47,17 +41,11 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
         return _generate_specifiers(chunk)
     if chunk.is_a(Category.ADJECTIVE) and chunk.previous.is_a(Category.VERB) and len(chunk.words) == 1:
         is_manner = chunk.previous.head.english not in LINKING_VERBS and not chunk.previous.head.has(Feature.IDIOMATIC)
-        return [head.create_unit(_derive_adverb(head.english) if is_manner else head.english)]
+        return [head.create_unit(derive_adverb(head.english) if is_manner else head.english)]
     if len(chunk.words) > 1:
-        return _generate_modifiers(chunk.words, is_superlative=chunk.next.head.lemma == "di")
+        is_superlative = chunk.words[0].english == "more" and chunk.next.head.lemma == "di" and chunk.before.is_a(Category.COPULA)
+        return [OutputUnit("the" if is_superlative else ""), *_generate_modifiers(chunk.words, is_superlative=is_superlative)]
     return [head.create_unit()]
-
-
-def _derive_adverb(adjective: str) -> str:
-    """kuzinha sabi -> cook well; papia klaru -> speak clearly"""
-    adverb = re.sub("y$", "i", adjective) + "ly"
-    is_regular = get_zipf_frequency(adverb) > MIN_ADVERB_ZIPF and adjective not in FLAT_ADVERBS
-    return IRREGULAR_ADVERBS.get(adjective, adverb if is_regular else adjective)
 
 
 def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
@@ -86,14 +74,10 @@ def _get_superlative(adjective: Word) -> Word:
     return replace(adjective, english=SUPERLATIVES.get(adjective.english, adjective.english))
 
 
-def _is_every_phrase(chunk: Chunk) -> bool:
-    return chunk.words[0].english == "all" and chunk.head.english in EVERY_NOUNS and len(chunk.words) == 2
-
-
 def _inflect_head(chunk: Chunk) -> str:
     head = chunk.head
     is_inflectable = head.status is not WordStatus.UNKNOWN and (chunk.is_a(Category.NOUN) or head.entry)
-    is_plural = chunk.is_plural and is_inflectable and not _is_every_phrase(chunk)
+    is_plural = chunk.is_plural and is_inflectable
     return pluralize_noun(head.english) if is_plural else head.english
 
 
@@ -157,14 +141,12 @@ def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:
 
 def _inflect_specifier(word: Word, chunk: Chunk) -> str:
     english = word.english
-    if _is_every_phrase(chunk):
-        return "every"
     if english == "all" and len(chunk.words) == 2 and chunk.is_a(Category.NOUN) and not chunk.is_subject:
         return "all the"
     if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
         return "one"
     if english == "a" and chunk.head.english in ("money", "advice", "information", "news", "bread", "help", "work"):
         return "some"
-    if chunk.head.has(Feature.MASS) and not chunk.is_plural:
+    if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (chunk.head.english == "fish" and english == "many"):
         return MASS_QUANTIFIERS.get(english, english)
     return PLURAL_QUANTIFIERS.get(english, english) if chunk.is_plural and not chunk.has(Feature.SCALE) else english

@@ -4,6 +4,7 @@ import re
 from dataclasses import replace
 from itertools import takewhile
 
+from kriolu.engine.to_english.inflection import derive_adverb
 from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
 from kriolu.engine.to_english.rewriting import Cursor, Rewrite, Rule, merge_words
 from kriolu.engine.to_english.words import (
@@ -27,12 +28,17 @@ MONTHS = frozenset(
 )
 WEEKDAYS = frozenset({"Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"})
 PERIOD_NOUNS = frozenset({"week", "month", "year", "weekend", "night", "summer", "winter", "time"}) | WEEKDAYS
+EVERY_NOUNS = PERIOD_NOUNS | {"day", "morning", "afternoon"}
+WHOLE_NOUNS = frozenset({"family", "world", "body", "house", "city", "life", "truth", "neighborhood", "planet"})
 DURATION_NOUNS = frozenset({"minute", "hour", "day", "week", "month", "year", "time", "night", "century", "decade"})
 RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
 PUNCTUAL_VERBS = frozenset(
     {"txiga", "sai", "kumesa", "abri", "fitxa", "korda", "ben", "deta", "kaba", "bai", "volta", "labanta", "txoma"}
     | {"kontra", "djanta", "almosa", "parti", "buska"}
 )
+ROMAN_UNITS = ("", "I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX")
+ROMAN_NUMERAL = re.compile(f"(X{{0,2}})({'|'.join(ROMAN_UNITS)})")
+ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd"}
 DAY_PART = re.compile("morning|afternoon|evening|night|dawn")
 # With these verbs, a possessive and "kabésa" is the literal head.
 BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn", "lower", "cover", "scratch", "put"})
@@ -98,8 +104,41 @@ def _convert_date(cursor: Cursor) -> Rewrite:
         preposition = [Word(Category.FIXED, "on")] if needs_preposition else []
         has_year = cursor[start + 3].lemma == "di" and cursor[start + 4].is_a(Category.NUMBER)
         return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME), day]
+    if cursor[0].english.lower() == "century" and (century := _read_century(cursor[1])):
+        return 2, [replace(cursor[1], category=Category.ADJECTIVE, english=century).add_features(Feature.ORDINAL), cursor[0]]
     if cursor[0].english in MONTHS and cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER):
         return 2, [cursor[0]]
+    return None
+
+
+def _read_century(numeral: Word) -> str | None:
+    """XIX -> 19th"""
+    match = ROMAN_NUMERAL.fullmatch(numeral.source)
+    if not match or not numeral.source:
+        return None
+    number = 10 * len(match[1]) + ROMAN_UNITS.index(match[2])
+    return f"{number}{'th' if number in (11, 12, 13) else ORDINAL_SUFFIXES.get(number % 10, 'th')}"
+
+
+def _convert_manner(cursor: Cursor) -> Rewrite:
+    """di manera kláru -> clearly"""
+    end = cursor.skip(2, Category.DEGREE)
+    if cursor[0].lemma == "di" and cursor[1].lemma in ("manera", "forma", "modu") and cursor[end].is_a(Category.ADJECTIVE):
+        adverb = replace(cursor[end], category=Category.ADVERB, english=derive_adverb(cursor[end].english))
+        return end + 1, [*cursor.list_words(2, end), adverb]
+    return None
+
+
+def _convert_quantifier(cursor: Cursor) -> Rewrite:
+    """tudu dia -> every day; tudu família -> the whole family; so un -> only one"""
+    if cursor[0].english == "all" and cursor[0].is_a(Category.DETERMINER) and not cursor[1].has(Feature.PLURAL):
+        singular = replace(cursor[0], features=frozenset({Feature.QUANTIFIER}))
+        if cursor[1].english in EVERY_NOUNS or cursor[1].english in WHOLE_NOUNS:
+            return 1, [replace(singular, english="every" if cursor[1].english in EVERY_NOUNS else "the whole")]
+    if cursor[0].english == "how much" and cursor[1].is_a(Category.NOUN) and not cursor[1].has(Feature.MASS):
+        return 1, [cursor[0].add_features(Feature.PLURAL)]
+    if cursor[0].english == "only" and cursor[1].lemma == "un":
+        return 2, [cursor[0], replace(cursor[1], category=Category.NUMBER, english="one", features=frozenset())]
     return None
 
 
@@ -119,7 +158,9 @@ def _convert_relative_period(cursor: Cursor) -> Rewrite:
         return start + 4, [word.add_features(Feature.TIME, Feature.FUTURE)]
     is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA, Category.CONJUNCTION, Category.ADJECTIVE)
     if noun.english in WEEKDAYS and not start and is_adjunct and not cursor[1].is_a(Category.COPULA):
-        return 1, [replace(adverb, english=f"on {noun.english}").add_features(Feature.TIME, Feature.SCHEDULED)]
+        day_part = DAY_PART.search(" ".join(word.english for word in cursor.list_words(1, 2 + (cursor[1].lemma == "di"))))
+        day = replace(adverb, english=f"on {noun.english} {day_part[0] if day_part else ''}".strip())
+        return 1 + (1 + (cursor[1].lemma == "di") if day_part else 0), [day.add_features(Feature.TIME, Feature.SCHEDULED)]
     return None
 
 
@@ -128,12 +169,12 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
     word = cursor[0]
     if word.english == "so" and word.is_a(Category.DEGREE) and cursor[2].lemma in ("sima", "komu", "kantu"):
         return 3, [replace(word, english="as"), cursor[1], replace(cursor[2], category=Category.FIXED, english="as")]
-    if word.lemma not in ("ki", "di ki"):
+    if word.lemma not in ("ki", "di ki") and word.source.lower() != "k":
         return None
-    has_comparative = any(each.english in COMPARATIVE_WORDS for each in cursor.list_words(-4, 0))
+    has_comparative = any(each.english in COMPARATIVE_WORDS for each in cursor.list_words(-5, 0))
     is_standard = not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS) or word.lemma == "di ki"
     if has_comparative and is_standard:
-        return 1, [replace(word, category=Category.PREPOSITION, english="than", lemma="di ki")]
+        return 1 + (cursor[1].lemma == "di"), [replace(word, category=Category.PREPOSITION, english="than", lemma="di ki")]
     if word.english == "than":
         return 1, [replace(word, category=Category.COMPLEMENTIZER, english="that")]
     return None
@@ -168,7 +209,8 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     are_people |= is_subject and sides[0].is_a(Category.TONIC)
     is_parallel = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
     is_pair = cursor[-3].lemma == "entri" or cursor[-2].lemma == "entri" or sides[0].category is sides[1].category
-    if (are_people and is_subject) or is_parallel or (is_pair and are_people) or cursor[start - 1].lemma == "entri":
+    are_bare = end == 2 and start == -1 and not any(side.has(Feature.PERSON) for side in sides)
+    if ((are_people or are_bare) and is_subject) or is_parallel or (is_pair and are_people) or cursor[start - 1].lemma == "entri":
         return 1, [replace(cursor[0], category=Category.CONJUNCTION, english="and", lemma="y")]
     return None
 
@@ -189,6 +231,10 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
 
 def _convert_time_since(cursor: Cursor) -> Rewrite:
     """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
+    if cursor[0].english.endswith(" ago") and cursor[1].is_a(Category.RELATIVE):
+        rest = list(takewhile(lambda word: not word.is_a(Category.BOUNDARY), cursor.words_after[1:]))
+        duration = replace(cursor[0], english=f"for {cursor[0].english.removesuffix(' ago')}", features=frozenset({Feature.DURATION}))
+        return 2 + len(rest), [*rest, duration]
     start = 1 if cursor[0].has(Feature.PERFECT) else 0
     verb, unit = cursor[start], cursor[start + 2]
     is_age = unit.english.endswith(" old")
@@ -227,6 +273,8 @@ PHRASE_RULES: tuple[Rule, ...] = (
     _merge_tens_and_units,
     _convert_time_since,
     _convert_excess,
+    _convert_manner,
+    _convert_quantifier,
     _convert_date,
     _convert_clock_time,
     _convert_relative_period,

@@ -23,6 +23,7 @@ PATTERN_PART = re.compile(r"\{\w+\}|[^\W_]+")
 FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_GREETING_LENGTH = 3
 GREETING = re.compile("good|happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course")
+PHRASE_VARIANT_WEIGHT = 2
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
@@ -105,7 +106,7 @@ class PhraseIndex:
         )
         is_prepositional_verb = word.is_a(Category.VERB) and len(known_parts) == 2 and known_parts[1] in PREPOSITIONS
         score += (0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)) - RESPELLING_PENALTY * respelled_count
-        score -= form.penalty + get_dialect_penalty(form, dialect)
+        score -= PHRASE_VARIANT_WEIGHT * form.penalty + get_dialect_penalty(form, dialect)
         source_text = " ".join(sources[index].text for index in match.literal_indexes).replace(" -", "-")
         return replace(word, score=score, source=source_text)
 

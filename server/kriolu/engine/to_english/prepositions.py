@@ -68,6 +68,8 @@ class PrepositionChooser:
             object_rule = None
         if lemma == "pa" and _is_agent_phrase(governor, verb_rule is not None) and not governor_rule:
             return "by"
+        if lemma == "pa" and verb_rule and governor.is_nominal and governor.before.head.english == "to":
+            verb_rule = None
         rule = governor_rule or verb_rule or object_rule
         if rule and rule is object_rule and rule[1]:
             target.head = target.head.add_features(Feature.BARE)

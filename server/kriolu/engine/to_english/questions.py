@@ -40,6 +40,9 @@ def order_chunks(chunks: Sequence[Chunk], clauses: Sequence[Clause], inverted: C
                 last = last.next.next
             result.remove(verb)
             result.insert(result.index(last) + 1, verb)
+        if subject and clause.has_compound_subject and subject.head.english == "I" and subject.next.next is verb.before:
+            index = result.index(subject)
+            result[index], result[index + 2] = result[index + 2], result[index]
     if inverted:
         _front_question_word(result, inverted)
     return result

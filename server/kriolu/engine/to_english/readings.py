@@ -93,7 +93,8 @@ class WordReader:
             if not words and not has_contraction and not self._guesser.is_english_word(source.form):
                 words = self._index.find_similar_words(source.form, dialect) if len(source.form) > 4 else []
                 words += self._guesser.guess_words(source.form) if len(source.form) > 6 else []
-            return [*words, replace(name, score=INITIAL_NAME_SCORE)]
+                return [*words, replace(name, score=INITIAL_NAME_SCORE)]
+            return [*words, replace(name, score=2 * INITIAL_NAME_SCORE if words else INITIAL_NAME_SCORE)]
         if proper_words:
             return [replace(word, score=max(word.score, NAME_SCORE)) for word in proper_words]
         is_title = len(source.form) >= MIN_TRANSLATED_TITLE_LENGTH or not self._guesser.is_english_word(source.form)

@@ -91,6 +91,8 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
 
 def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, model: EnglishModel) -> str:
     complement = verb.after
+    if verb.head.english in ("cost", "taste", "smell", "mean", "last", "contain", "consist of"):
+        return "it"
     if verb.is_a(Category.COPULA) and complement.is_a(Category.NOUN, Category.ADJECTIVE):
         if complement.head.has(Feature.FEMALE):
             return "she"

@@ -27,6 +27,9 @@ NEIGHBOUR_DISTANCE = 3
 PREPOSITIONS = frozenset({"for", "at", "to", "of", "with", "about", "from", "on", "in", "into"})
 COUNTERS = (Category.NUMBER, Category.DETERMINER, Category.QUESTION)
 ADJECTIVE_HEADS = (Category.NOUN, Category.SUBJECT, Category.TONIC)
+EMOTION_ADJECTIVES = frozenset(
+    {"glad", "happy", "sad", "surprised", "calm", "quiet", "still", "pleased", "satisfied", "shocked", "grateful"}
+)
 FOOD_NOUNS = frozenset(
     {"food", "fish", "meat", "soup", "cake", "bread", "rice", "lunch", "dinner", "coffee", "stew", "cachupa", "fruit"}
     | {"chicken", "cheese", "dish", "meal", "mango", "wine", "juice", "katxupa"}
@@ -46,6 +49,9 @@ class Frame(StrEnum):
     CLAUSE = auto()
     QUESTION = auto()
     END = auto()
+    INTRANSITIVE = auto()
+    AFTER_MOTION = auto()  # The verb follows "bai" or "ben".
+    EMOTION = auto()  # An adjective of feeling.
     INFINITIVE = auto()  # "di" or "pa" and then a verb.
     PASSIVE = auto()
     POSSESSED = auto()
@@ -144,7 +150,7 @@ def _list_frames(words: Sequence[Word], index: int) -> set[Frame]:
         }
     else:
         conditions = _test_verb_frames(words, index)
-        conditions |= {Frame.INFINITIVE: has_infinitive, Frame.PASSIVE: word.has(Feature.PASSIVE)}
+        conditions |= {Frame.INFINITIVE: has_infinitive, Frame.PASSIVE: word.has(Feature.PASSIVE), Frame.AFTER_MOTION: previous.lemma in ("bai", "ben")}
     return {frame for frame, is_met in conditions.items() if is_met}
 
 
@@ -154,11 +160,18 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     head = second if first.is_a(Category.POSSESSIVE, Category.DETERMINER) else first
     after_head = get_word(following, 2 if head is second else 1)
     has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT)
+    has_antecedent = any(
+        noun.is_a(Category.NOUN) and noun.lemma != "kuza" and relative.is_a(Category.RELATIVE) and subject.is_a(Category.SUBJECT) and not noun.has(Feature.TIME)
+        for noun, relative, subject in zip(words[max(index - 4, 0) : index], words[max(index - 4, 0) + 1 :], words[max(index - 4, 0) + 2 :], strict=False)
+    )
     is_person = head.is_a(Category.OBJECT, Category.TONIC) or head.has(Feature.PERSON) or (head.is_a(Category.NAME) and not head.entry)
     return {
         Frame.PERSON: has_object and is_person,
         Frame.PRONOUN: first.is_a(Category.PRONOUN, *PERSONAL_PRONOUNS) and not after_head.is_a(*VERBS),
         Frame.OBJECT: has_object,
+        Frame.INTRANSITIVE: not has_object and not has_antecedent and not words[index].has(Feature.PASSIVE)
+        and not first.is_a(Category.ADJECTIVE, Category.COMPLEMENTIZER),
+        Frame.EMOTION: any(word.english in EMOTION_ADJECTIVES for word in (first, second)),
         Frame.ADJECTIVE: first.is_a(Category.ADJECTIVE, Category.DEGREE, Category.PARTICIPLE),
         Frame.VERB: first.is_a(Category.VERB, Category.COPULA, Category.MARKER),
         Frame.CAUSATIVE: first.is_a(*NOUN_PHRASE_STARTS) and after_head.is_a(Category.VERB, Category.COPULA),

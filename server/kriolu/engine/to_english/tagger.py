@@ -77,7 +77,7 @@ class Tagger:
         score = path.score + READING_WEIGHT * edge.score + self._transition_scores[path.last_category, category]
         is_initial = path.last_category is Category.BOUNDARY
         score += score_context(path.last_word, edge.words[0], is_initial=is_initial, is_question=is_question)
-        if category is Category.VERB and path.clause_has_verb and path.last_category in (Category.NOUN, Category.ADJECTIVE):
+        if category is Category.VERB and path.clause_has_verb and path.last_category in (Category.NOUN, Category.ADJECTIVE, Category.ADVERB):
             score -= SECOND_VERB_PENALTY
         has_verb = any(word.is_a(*VERBS) for word in edge.words)
         if edge.words[0] is BOUNDARY and not path.sentence_has_verb:

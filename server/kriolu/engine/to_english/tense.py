@@ -83,7 +83,7 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause):
         return Tense(modal="will")
     is_asked_when = is_pronoun and clause.opener.is_a(Category.QUESTION) and clause.opener.english == "when"
-    if verb.head.english in ("go", "come") and is_pronoun and not clause.opener.is_a(Category.RELATIVE):
+    if verb.head.english.partition(" ")[0] in ("go", "come") and verb.head.english != "come back" and is_pronoun and not clause.opener.is_a(Category.RELATIVE):
         return Tense(is_progressive=True)
     return Tense(modal="will" if is_event or is_asked_when or verb.head.lemma in ("ser", "sta") else None)
 
@@ -136,6 +136,6 @@ def _list_clause_words(clause: Clause) -> list[Word]:
 
 def _has_time_cue(clause: Clause, *features: Feature) -> bool:
     words = _list_clause_words(clause)
-    if Feature.HABITUAL in features and any(word.english in ("each", "all") for word in words):
+    if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
         return True
     return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION))

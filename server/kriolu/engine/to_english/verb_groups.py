@@ -85,6 +85,8 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     match clause.form:
         case VerbForm.IMPERATIVE:
             return Conjugation("don't" if is_negative and verb.previous.head.english != "let's" else negation, base)
+        case VerbForm.BASE if verb.before.head.english == "should" and verb.before.head.has(Feature.PAST):
+            return Conjugation(negation, f"have {inflect_verb(base, 'VBN')}")
         case VerbForm.INFINITIVE:
             return Conjugation(f"{negation} to".strip(), base)
         case VerbForm.GERUND:

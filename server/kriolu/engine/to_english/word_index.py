@@ -22,6 +22,7 @@ from kriolu.text import fold_text
 MISSING_ACCENT_PENALTY = 0.4
 WRONG_ACCENT_PENALTY = 1.5
 RESPELLING_PENALTY = 2.5
+UNNEEDED_RESPELLING_PENALTY = 2.0
 SOUND_CHANGE_PENALTY = 4.0
 OTHER_DIALECT_PENALTY = 2.0
 GRAMMAR_HOMONYM_PENALTY = 2.5
@@ -113,9 +114,12 @@ class WordIndex:
         grammar_categories = {
             form.word.category for form, penalty in matches if form.is_grammar_word and penalty < RESPELLING_PENALTY
         }
+        has_exact_match = any(penalty <= MISSING_ACCENT_PENALTY and not form.penalty for form, penalty in matches)
         words = []
         for form, spelling_penalty in matches:
             word = form.word
+            if has_exact_match and spelling_penalty >= WRONG_ACCENT_PENALTY:
+                spelling_penalty += UNNEEDED_RESPELLING_PENALTY
             penalty = spelling_penalty + form.penalty + get_dialect_penalty(form, dialect)
             if form.is_grammar_word:
                 if not word.has(Feature.ACCENTED) or form.text == text:
