@@ -1,6 +1,7 @@
 import hashlib
 from uuid import UUID
 
+from django.contrib.admin.models import LogEntry
 from django.contrib.auth.models import User
 from django.db import connection, transaction
 from django.utils.crypto import constant_time_compare
@@ -51,6 +52,8 @@ def authenticate_install(*, install_id: UUID, secret: str) -> User:
 
 def replace_with_tombstone(install: Install) -> None:
     InstallTombstone.objects.create(id_digest=_compute_digest(str(install.id)))
+    # Editing the account in the admin logs its username, which is the installId.
+    LogEntry.objects.filter(object_repr=install.user.username).delete()
     install.delete()
     install.user.delete()
 

@@ -9,12 +9,14 @@ from typing import NamedTuple
 import regex
 from rapidfuzz.distance import Levenshtein
 
+from kriolu.text import APOSTROPHES
+
 MAX_SPAN_WORD_COUNT = 3
 MAX_SPAN_LENGTH = 60
 # Below this character similarity, the user rewrote the sentence instead of fixing words.
 MIN_SENTENCE_SIMILARITY = 0.4
 
-_WORD = regex.compile(r"[\p{L}\p{N}]+(?:['’-][\p{L}\p{N}]+)*")
+_WORD = regex.compile(r"[\p{L}\p{N}]+(?:['-][\p{L}\p{N}]+)*")
 _SENTENCE_INITIAL_CAPITAL = regex.compile(r"(?<=(?:^|[.!?\n])\W*)\p{Lu}(?=\p{Ll})")
 # (recognized word count, final word count): a substitution, an omission, an insertion, merges and splits.
 _STEPS = ((1, 1), (1, 0), (0, 1), (2, 1), (1, 2), (MAX_SPAN_WORD_COUNT, 1), (1, MAX_SPAN_WORD_COUNT))
@@ -26,7 +28,7 @@ class _Span(NamedTuple):
 
 
 def split_words(text: str) -> list[str]:
-    return _WORD.findall(unicodedata.normalize("NFC", text))
+    return _WORD.findall(unicodedata.normalize("NFC", text.translate(APOSTROPHES)))
 
 
 def derive_word_corrections(*, raw_transcript: str, ai_transcript: str, final_text: str) -> dict[str, str]:

@@ -1,4 +1,5 @@
 import pytest
+from django.contrib.admin.models import CHANGE, LogEntry
 from django.contrib.auth.models import User
 
 from feedback.models import Message, VoiceFeedback, WordCorrection
@@ -86,3 +87,11 @@ def test_the_admin_log_keeps_no_text_of_a_deleted_install(install, admin_client)
 
     assert response.status_code == 302
     assert "kasa" not in dump_database()
+
+
+def test_the_admin_log_keeps_no_id_of_a_deleted_install(install, admin_user):
+    LogEntry.objects.log_actions(admin_user.pk, User.objects.filter(username=install.install_id), CHANGE)
+
+    install.request_deletion()
+
+    assert install.install_id not in dump_database()

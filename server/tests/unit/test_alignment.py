@@ -20,6 +20,7 @@ texts = st.lists(st.sampled_from(["um", "N", "cre", "kre", "bai", "casa", "djunt
         pytest.param("um cre bai casa", "N kre bai kaza", "N kre bai kaza gosi", {}, id="added word"),
         pytest.param("um cre bai casa", "N kre bai kaza", "Txoma nha mudjer oji", {}, id="rewrite"),
         pytest.param("liga 9912345", "liga 9912345", "liga 9912346", {}, id="number"),
+        pytest.param("copo d’água", "kopu d'água", "kopu d’agu", {"d'água": "d'agu"}, id="typographic apostrophe"),
         pytest.param("sim", "sin", "yá", {"sim": "yá"}, id="single word"),
         pytest.param("cafe\u0301", "kafe", "kafe\u0301", {"café": "kafé"}, id="decomposed accent"),
     ],
