@@ -27,10 +27,12 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-// The tab view sets state from its own timer, 32 ms after each tab change, which no test can wrap in act.
+// The navigators set state from their own timers after each transition, which no test can wrap in act.
+const NAVIGATOR_VIEWS = ['BottomTabView', 'StackView'];
 const logError = console.error;
 console.error = (...args) => {
-  if (!(String(args[0]).includes('not wrapped in act') && args[1] === 'BottomTabView')) logError(...args);
+  if (!(String(args[0]).includes('not wrapped in act') && NAVIGATOR_VIEWS.includes(args[1])))
+    logError(...args);
 };
 
 afterEach(() => {
