@@ -47,6 +47,11 @@ def prepare_clitic_host(verb: str, clitic: str) -> str:
     return "po" if verb == "poi" else verb
 
 
+def join_object(verb: str, pronoun: str) -> str:
+    """Join an object `pronoun`, which is a clitic if it starts with a hyphen."""
+    return prepare_clitic_host(verb, pronoun) + pronoun if pronoun.startswith("-") else f"{verb} {pronoun}"
+
+
 def accepts_clitic(verb: str) -> bool:
     return verb.endswith(tuple("aeiouáêíôú"))
 

@@ -5,29 +5,33 @@ from collections.abc import Iterable, Sequence
 from kriolu.contracts import Addressee, Dialect, TranslationResult
 from kriolu.engine.rendering import render_sentence
 from kriolu.engine.segmentation import Token
+from kriolu.engine.to_kriolu.analysis.inflection_repair import mark_adjectival_participles
+from kriolu.engine.to_kriolu.analysis.names import NameRecognizer
+from kriolu.engine.to_kriolu.analysis.normalization import split_words
+from kriolu.engine.to_kriolu.analysis.tag_repair import repair_tags
+from kriolu.engine.to_kriolu.analysis.tagging import Tagger
+from kriolu.engine.to_kriolu.analysis.typos import TypoCorrector
+from kriolu.engine.to_kriolu.generation.transfer import translate_phrases
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, DialectGrammar, Target
-from kriolu.engine.to_kriolu.idiom_rewriting import IdiomRewriter
-from kriolu.engine.to_kriolu.names import NameRecognizer
-from kriolu.engine.to_kriolu.normalization import split_words
-from kriolu.engine.to_kriolu.patterns import PatternIndex
-from kriolu.engine.to_kriolu.periphrases import RULES_AFTER_INVERSION, RULES_BEFORE_INVERSION, apply_rules
-from kriolu.engine.to_kriolu.phrases import Phrase, chunk_words
-from kriolu.engine.to_kriolu.sense_rules import SenseRules
-from kriolu.engine.to_kriolu.tag_repair import repair_tags
-from kriolu.engine.to_kriolu.tagging import Tagger
-from kriolu.engine.to_kriolu.templates import TemplateAdapter
-from kriolu.engine.to_kriolu.transfer import translate_phrases
-from kriolu.engine.to_kriolu.typos import TypoCorrector
-from kriolu.engine.to_kriolu.verb_groups import Mood, analyze_verb_group
-from kriolu.engine.to_kriolu.vocabulary import Vocabulary
-from kriolu.engine.to_kriolu.word_order import undo_inversions
-from kriolu.engine.to_kriolu.words import Category, Word
+from kriolu.engine.to_kriolu.rewriting.clause_rewrites import CLAUSE_RULES
+from kriolu.engine.to_kriolu.rewriting.idiom_rewriting import IdiomRewriter
+from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
+from kriolu.engine.to_kriolu.rewriting.patterns import PatternIndex
+from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
+from kriolu.engine.to_kriolu.rewriting.templates import TemplateAdapter
+from kriolu.engine.to_kriolu.rewriting.word_order import undo_inversion
+from kriolu.engine.to_kriolu.senses.sense_rules import SenseRules
+from kriolu.engine.to_kriolu.senses.vocabulary import Vocabulary
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase, chunk_words
+from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, analyze_verb_group
+from kriolu.engine.to_kriolu.words import Category, Word, apply_rules
 from kriolu.idioms import Idiom, IdiomKind
 from kriolu.lexicon import Lexicon
 
 
 class EnglishToKrioluTranslator:
     def __init__(self, lexicon: Lexicon, idioms: Iterable[Idiom]) -> None:
+        self._lexicon = lexicon
         self._grammars = {dialect: DialectGrammar(dialect) for dialect in Dialect}
         self._vocabulary = Vocabulary(lexicon)
         self._tagger = Tagger(lexicon)
@@ -41,7 +45,8 @@ class EnglishToKrioluTranslator:
         target = Target(self._grammars[dialect], addressee)
         words = self._analyze_words(tokens)
         has_second_person = any(PRONOUN_PERSONS.get(word.text) == "you" for word in words)
-        phrases = chunk_words(self._rewrite_words(words, target))
+        self._rewrite_words(words, target)
+        phrases = chunk_words(words)
         self._sense_rules.refine_senses(phrases, dialect)
         has_addressee = has_second_person or any(map(_is_command, phrases))
         return render_sentence(translate_phrases(phrases, target), has_addressee=has_addressee)
@@ -55,18 +60,19 @@ class EnglishToKrioluTranslator:
         words = self._tagger.tag_words(words)
         self._name_recognizer.mark_names(words)
         repair_tags(words)
-        self._vocabulary.mark_adjectival_participles(words)
-        return apply_rules(words, RULES_BEFORE_INVERSION)
+        mark_adjectival_participles(words, self._lexicon)
+        apply_rules(words, (*NOMINAL_RULES, *CLAUSE_RULES))
+        return words
 
-    def _rewrite_words(self, words: list[Word], target: Target) -> list[Word]:
+    def _rewrite_words(self, words: list[Word], target: Target) -> None:
         """Match fixed clauses as they were typed, and the other patterns once questions are in declarative order."""
         self._vocabulary.assign_senses(words, target.grammar)
-        clause_patterns = [each for each in self._pattern_index.find_candidates(words) if each.kind is IdiomKind.CLAUSE]
-        words = self._rewriter.rewrite_patterns(words, clause_patterns, target)
-        words = apply_rules(undo_inversions(words), RULES_AFTER_INVERSION)
+        clauses = [each for each in self._pattern_index.find_candidates(words) if each.kind is IdiomKind.CLAUSE]
+        self._rewriter.rewrite_patterns(words, clauses, target)
+        apply_rules(words, (undo_inversion, *PERIPHRASIS_RULES))
         self._vocabulary.assign_senses(words, target.grammar)
-        patterns = [each for each in self._pattern_index.find_candidates(words) if each.kind is not IdiomKind.CLAUSE]
-        return self._rewriter.rewrite_patterns(words, patterns, target)
+        phrases = [each for each in self._pattern_index.find_candidates(words) if each.kind is not IdiomKind.CLAUSE]
+        self._rewriter.rewrite_patterns(words, phrases, target)
 
 
 def _is_command(phrase: Phrase) -> bool:

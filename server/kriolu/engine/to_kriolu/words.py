@@ -1,6 +1,6 @@
 """The analysed English word that every stage reads and annotates."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
 from enum import Enum, StrEnum, auto
 
@@ -54,6 +54,10 @@ class Inflection(Enum):
 
 NOMINAL_CATEGORIES = frozenset({Category.NOUN, Category.NAME})
 VERBAL_CATEGORIES = frozenset({Category.VERB, Category.MODAL})
+SPECIFIER_CATEGORIES = frozenset({Category.DETERMINER, Category.POSSESSIVE})
+OBJECT_START_CATEGORIES = SPECIFIER_CATEGORIES | {Category.PRONOUN}
+PAUSE_CATEGORIES = frozenset({Category.BOUNDARY, Category.PUNCTUATION})
+PAST_INFLECTIONS = frozenset({Inflection.PAST, Inflection.PARTICIPLE})
 CLAUSE_SEPARATORS = frozenset(
     {Category.BOUNDARY, Category.PUNCTUATION, Category.CONJUNCTION, Category.SUBORDINATOR, Category.INTERJECTION}
 )
@@ -89,9 +93,9 @@ class Word:
     # The log probability of each open category that the word can have.
     readings: dict[Category, float] = field(default_factory=dict)
 
-    def is_in(self, word_class: str) -> bool:
-        """Test membership of a class in word_classes.tsv."""
-        return self.text in WORD_CLASSES[word_class] or self.lemma in WORD_CLASSES[word_class]
+    def is_in(self, *word_classes: str) -> bool:
+        """Test membership of any of the classes in word_classes.tsv."""
+        return any(self.text in WORD_CLASSES[name] or self.lemma in WORD_CLASSES[name] for name in word_classes)
 
     def has_tag(self, tag: Tag) -> bool:
         return tag in self.sense.tags
@@ -111,6 +115,14 @@ class Word:
             or self.has_tag(Tag.PERSON)
             or self.has_tag(Tag.FEMALE)
         )
+
+    @property
+    def is_plural(self) -> bool:
+        return self.inflection is Inflection.PLURAL
+
+    @property
+    def is_finite_auxiliary(self) -> bool:
+        return self.is_finite and (self.category is Category.MODAL or self.is_in("auxiliary"))
 
     @property
     def is_finite(self) -> bool:
@@ -139,9 +151,45 @@ def starts_clause(words: Sequence[Word], index: int) -> bool:
     return previous.category in CLAUSE_SEPARATORS or previous.category is Category.LITERAL
 
 
+def get_neighbors(words: Sequence[Word], index: int) -> tuple[Word, Word, Word]:
+    """Return the words before, at and after `index`."""
+    return get_word(words, index - 1), words[index], get_word(words, index + 1)
+
+
+def find_clause_end(words: Sequence[Word], index: int) -> int:
+    while get_word(words, index).category not in CLAUSE_SEPARATORS:
+        index += 1
+    return index
+
+
+def find_earlier_verb(words: Sequence[Word], index: int) -> Word:
+    return next((word for word in reversed(words[:index]) if word.category in VERBAL_CATEGORIES), BOUNDARY_WORD)
+
+
+def has_finite_verb(words: Sequence[Word]) -> bool:
+    return any(word.is_finite for word in words)
+
+
+def ends_with_question_mark(words: Sequence[Word]) -> bool:
+    return "?" in words[-1].text and words[-1].category is Category.PUNCTUATION
+
+
 def join_source_text(words: Sequence[Word]) -> str:
     return " ".join(word.source_text for word in words if word.source_text)
 
 
 def create_word(text: str, category: Category, source_words: Sequence[Word] = ()) -> Word:
     return Word(text, join_source_text(source_words), category, text)
+
+
+def matches_texts(words: Sequence[Word], index: int, *texts: str) -> bool:
+    return all(get_word(words, index + offset).text == text for offset, text in enumerate(texts))
+
+
+def apply_rules(words: list[Word], rules: Sequence[Callable[[list[Word], int], None]]) -> None:
+    """Apply each rule at each index. A rule may change, insert, delete and move words."""
+    for rule in rules:
+        index = 0
+        while index < len(words):
+            rule(words, index)
+            index += 1

@@ -1,0 +1,173 @@
+"""The category of closed-class words that have several, such as "that", "to" and "there"."""
+
+from collections.abc import Callable, Sequence
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
+    OBJECT_START_CATEGORIES,
+    PAUSE_CATEGORIES,
+    SPECIFIER_CATEGORIES,
+    VERBAL_CATEGORIES,
+    Category,
+    Inflection,
+    Word,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    skip_adverbs,
+    starts_clause,
+)
+
+# These start a noun phrase that "that" cannot determine.
+SELF_CONTAINED_CATEGORIES = OBJECT_START_CATEGORIES | {Category.NAME, Category.EXISTENTIAL}
+NOUN_CONTEXT_CATEGORIES = SPECIFIER_CATEGORIES | {
+    Category.PREPOSITION,
+    Category.ADJECTIVE,
+    Category.GENITIVE,
+    Category.BOUNDARY,
+}
+
+
+def resolve_homograph(words: Sequence[Word], index: int) -> None:
+    resolver = RESOLVERS.get(words[index].text)
+    category = resolver(words, index) if resolver else None
+    if category and category is not words[index].category:
+        set_category(words[index], category)
+
+
+def determines_noun(words: Sequence[Word], index: int) -> bool:
+    """Return whether a noun follows the word at `index`, with no determiner of its own."""
+    end = find_noun_phrase_end(words, index + 1)
+    following = get_word(words, index + 1)
+    has_determiner = following.category is Category.POSSESSIVE or following.is_in("article")
+    return end > index + 1 and words[end - 1].category in NOMINAL_CATEGORIES and not has_determiner
+
+
+def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
+    previous, word, following = get_neighbors(words, index)
+    precedes_adverbial = following.is_in("deictic_time") and following.text != "last"
+    is_recipient = (
+        word.text == "her" and previous.lemma == "give" and following.text in ("money", "food", "water", "time")
+    )
+    has_noun = determines_noun(words, index) and following.category is not Category.DETERMINER
+    return Category.POSSESSIVE if has_noun and not precedes_adverbial and not is_recipient else Category.PRONOUN
+
+
+def _resolve_to(words: Sequence[Word], index: int) -> Category:
+    previous, following = get_word(words, index - 1), get_word(words, skip_adverbs(words, index + 1))
+    is_directional = previous.is_in("motion_verb") or previous.text in ("close", "next", "back", "way", "late")
+    if is_directional and following.is_in("destination_noun"):
+        set_category(following, Category.NOUN)
+    is_infinitive = following.category is Category.VERB and following.inflection is Inflection.BASE
+    return Category.INFINITIVE if is_infinitive else Category.PREPOSITION
+
+
+def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
+    previous, _, following = get_neighbors(words, index)
+    if previous.category in (Category.BOUNDARY, Category.PREPOSITION) or following.category in PAUSE_CATEGORIES:
+        return Category.DETERMINER
+    if get_word(words, skip_adverbs(words, index + 1)).category in VERBAL_CATEGORIES:
+        is_indefinite_pronoun = previous.category is Category.PRONOUN and not previous.is_in("object_pronoun")
+        is_relative = previous.category in NOMINAL_CATEGORIES or is_indefinite_pronoun
+        return Category.SUBORDINATOR if is_relative else Category.DETERMINER
+    subject_end = find_noun_phrase_end(words, index + 1)
+    if not has_finite_verb(words[subject_end:]):
+        return Category.DETERMINER
+    starts_list = previous.is_in("complement_verb") and get_word(words, subject_end).text == ","
+    has_own_subject = following.category in SELF_CONTAINED_CATEGORIES or following.is_plural or starts_list
+    return Category.SUBORDINATOR if has_own_subject else None
+
+
+def _resolve_there(words: Sequence[Word], index: int) -> Category:
+    previous, _, following = get_neighbors(words, index)
+    starts_question = previous.lemma == "be" and previous.text != "be" and starts_clause(words, index - 1)
+    is_inverted = previous.is_finite and (following.text in ("be", "been") or words[0].text == "how many")
+    is_modifier = previous.category in NOMINAL_CATEGORIES or previous.category is Category.PREPOSITION
+    is_subject = get_word(words, skip_adverbs(words, index + 1)).is_finite and not is_modifier
+    return Category.EXISTENTIAL if starts_question or is_inverted or is_subject else Category.ADVERB
+
+
+def _resolve_when(words: Sequence[Word], index: int) -> Category:
+    previous, _, following = get_neighbors(words, index)
+    is_embedded = previous.is_in("interrogative_verb") and get_word(words, index - 3).lemma != "let"
+    is_question = following.is_finite_auxiliary or is_embedded or following.category in PAUSE_CATEGORIES
+    return Category.QUESTION_WORD if is_question else Category.SUBORDINATOR
+
+
+def _resolve_so(words: Sequence[Word], index: int) -> Category:
+    following = get_word(words, index + 1)
+    is_final_or_degree = following.category in PAUSE_CATEGORIES or following.category is Category.ADVERB
+    is_adverb = following.category is Category.ADJECTIVE or (index > 0 and is_final_or_degree)
+    return Category.ADVERB if is_adverb else Category.SUBORDINATOR
+
+
+def _resolve_no(words: Sequence[Word], index: int) -> Category:
+    starts_new_phrase = get_word(words, index + 1).category in (Category.PRONOUN, Category.POSSESSIVE)
+    has_noun = starts_noun_phrase(words, index + 1) and not starts_new_phrase
+    return Category.DETERMINER if has_noun else Category.INTERJECTION
+
+
+def _resolve_neither(words: Sequence[Word], index: int) -> Category | None:
+    if not any(word.text == "nor" for word in words[index:]):
+        return None
+    return Category.NEGATION if get_word(words, index - 1).category is Category.MODAL else Category.CONJUNCTION
+
+
+def _resolve_either(words: Sequence[Word], index: int) -> Category | None:
+    if get_word(words, index + 1).category in CLAUSE_SEPARATORS:
+        return Category.ADVERB
+    return Category.CONJUNCTION if any(word.text == "or" for word in words[index:]) else None
+
+
+def _resolve_like(words: Sequence[Word], index: int) -> Category | None:
+    previous = get_word(words, skip_adverbs(words, index - 1, -1))
+    lacks_subject = previous.category in CLAUSE_SEPARATORS and previous.text not in ("and", "that")
+    follows_main_verb = previous.category is Category.VERB and previous.lemma != "do"
+    return Category.PREPOSITION if lacks_subject or follows_main_verb else None
+
+
+def _resolve_home(words: Sequence[Word], index: int) -> Category | None:
+    previous, _, following = get_neighbors(words, index)
+    if following.category is Category.NOUN and not following.is_in("deictic_time"):
+        return None
+    return Category.NOUN if previous.category in NOUN_CONTEXT_CATEGORIES else Category.ADVERB
+
+
+def _resolve_day_adverb(words: Sequence[Word], index: int) -> Category:
+    return Category.NOUN if get_word(words, index + 1).category is Category.GENITIVE else Category.ADVERB
+
+
+def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
+    previous = get_word(words, index - 1)
+    return Category.ADVERB if previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep") else None
+
+
+def _resolve_only(words: Sequence[Word], index: int) -> Category | None:
+    previous = get_word(words, index - 1)
+    return Category.ADJECTIVE if previous.category in (*SPECIFIER_CATEGORIES, Category.GENITIVE) else None
+
+
+def _resolve_please(words: Sequence[Word], index: int) -> Category | None:
+    return None if get_word(words, index - 1).text == "to" else Category.INTERJECTION
+
+
+RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
+    "either": _resolve_either,
+    "home": _resolve_home,
+    "like": _resolve_like,
+    "neither": _resolve_neither,
+    "no": _resolve_no,
+    "only": _resolve_only,
+    "please": _resolve_please,
+    "so": _resolve_so,
+    "that": _resolve_that,
+    "there": _resolve_there,
+    "to": _resolve_to,
+    "when": _resolve_when,
+    **dict.fromkeys(("her", "his"), _resolve_possessive),
+    **dict.fromkeys(("left", "right", "straight"), _resolve_direction),
+    **dict.fromkeys(("today", "tomorrow", "yesterday", "tonight"), _resolve_day_adverb),
+}

@@ -1,0 +1,103 @@
+"""Rules that tell a past tense from a participle, and a participle from an adjective."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.words import (
+    NOMINAL_CATEGORIES,
+    OBJECT_START_CATEGORIES,
+    SPECIFIER_CATEGORIES,
+    Category,
+    Inflection,
+    Word,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    skip_adverbs,
+    starts_clause,
+)
+from kriolu.lexicon import Lexicon, PartOfSpeech, Tag
+
+
+def repair_participle(words: Sequence[Word], index: int) -> None:
+    """After "have" or "be", a past form is a participle, and after "be" an -ing form is a verb."""
+    previous, word, following = get_neighbors(words, index)
+    if Category.VERB not in word.readings or word.lemma == "be":
+        return
+    auxiliary = _find_governing_word(words, index).lemma
+    if word.category is Category.VERB:
+        is_invariant = auxiliary == "have" and word.is_in("invariant_participle")
+        if auxiliary in ("be", "have") and (word.inflection is Inflection.PAST or is_invariant):
+            word.inflection = Inflection.PARTICIPLE
+    elif auxiliary == "have" and word.text.endswith("ed") and following.category is not Category.NOUN:
+        set_category(word, Category.VERB, Inflection.PARTICIPLE)
+    elif auxiliary == "be" and word.text.endswith("ing"):
+        is_adjective = previous.is_in("degree_adverb") or word.is_in("gerund_adjective")
+        if following.category in OBJECT_START_CATEGORIES or not is_adjective:
+            set_category(word, Category.VERB)
+
+
+def repair_past_tense(words: Sequence[Word], index: int) -> None:
+    """Find the past tense in "she cut" and in "the storm damaged the roof", read as a present or a participle."""
+    word = words[index]
+    is_main_verb = word.category is Category.VERB and not word.is_in("auxiliary")
+    if is_main_verb and (_is_invariant_past(words, index) or _is_misread_past(words, index)):
+        word.inflection = Inflection.PAST
+
+
+def mark_adjectival_participles(words: Sequence[Word], lexicon: Lexicon) -> None:
+    """Read "is closed" as a state, and leave "was stolen" and "is closed by" as passives."""
+    for index, word in enumerate(words):
+        if word.inflection is not Inflection.PARTICIPLE:
+            continue
+        entries = [entry for entry in lexicon.find_senses(word.text) if entry.pos is PartOfSpeech.ADJECTIVE]
+        verb, following = find_earlier_verb(words, index), get_word(words, index + 1)
+        has_agent_or_object = following.text == "by" or following.category in SPECIFIER_CATEGORIES
+        if not entries or not verb.is_in("linking_verb") or has_agent_or_object:
+            continue
+        is_temporary = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
+        is_state = is_temporary and not word.is_in("event_participle")
+        if is_state or verb.inflection is Inflection.PRESENT or verb.lemma != "be":
+            set_category(word, Category.ADJECTIVE)
+
+
+def _find_governing_word(words: Sequence[Word], index: int) -> Word:
+    """Return the word before `index`, or the auxiliary before its subject in a question."""
+    previous_index = skip_adverbs(words, index - 1, -1)
+    previous = get_word(words, previous_index)
+    # In "is the baby sleeping", the -ing form may have been read as the end of the subject.
+    may_end_subject = words[index].text.endswith("ing") and previous.category in NOMINAL_CATEGORIES
+    subject_ends = (previous_index + 1, index + 1) if may_end_subject else (previous_index + 1,)
+    for auxiliary_index in range(previous_index):
+        auxiliary = words[auxiliary_index]
+        if auxiliary.lemma not in ("be", "have") or not auxiliary.is_finite:
+            continue
+        subject_start = skip_adverbs(words, auxiliary_index + 1)
+        subject_end = find_extended_phrase_end(words, subject_start)
+        is_inverted = starts_clause(words, auxiliary_index) or words[0].is_in("question_word")
+        if is_inverted and subject_end > subject_start and subject_end in subject_ends:
+            return auxiliary
+    return previous
+
+
+def _is_invariant_past(words: Sequence[Word], index: int) -> bool:
+    if words[index].inflection is not Inflection.BASE or not words[index].is_in("invariant_past_verb"):
+        return False
+    previous, earlier_verb = get_word(words, skip_adverbs(words, index - 1, -1)), find_earlier_verb(words, index)
+    is_singular = previous.text in ("he", "she", "it") or previous.category is Category.NAME
+    continues_past = previous.text == "and" and earlier_verb.inflection is Inflection.PAST
+    is_infinitive = earlier_verb.category is Category.MODAL or earlier_verb.lemma in ("do", "let")
+    return (is_singular or continues_past) and not is_infinitive
+
+
+def _is_misread_past(words: Sequence[Word], index: int) -> bool:
+    word, following = words[index], get_word(words, index + 1)
+    previous = get_word(words, skip_adverbs(words, index - 1, -1))
+    follows_subject = previous.category in NOMINAL_CATEGORIES or previous.text in (")", "]")
+    if word.inflection is not Inflection.PARTICIPLE or not follows_subject or word.lemma in ("call", "name"):
+        return False
+    has_object = following.category in (*OBJECT_START_CATEGORIES, Category.NOUN, Category.SUBORDINATOR)
+    is_only_verb = not has_finite_verb(words) and following.text != "by"
+    return (has_object or is_only_verb) and not _find_governing_word(words, index).is_in("auxiliary")

@@ -1,0 +1,76 @@
+"""Numbers written as English words, and dates."""
+
+from kriolu.engine.to_kriolu.words import Category, Word, create_word, get_word
+
+SMALL_NUMBERS = (
+    *("zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten"),
+    *("eleven", "twelve", "thirteen", "fourteen", "fifteen", "sixteen", "seventeen", "eighteen", "nineteen"),
+)
+TENS = ("twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety")
+MULTIPLIERS = {"hundred": 100, "thousand": 1000}
+NUMBER_VALUES = {word: value for value, word in enumerate(SMALL_NUMBERS)} | {
+    word: 10 * value for value, word in enumerate(TENS, start=2)
+}
+MAX_DAY_DIGITS = 2
+
+
+def is_number_word(text: str) -> bool:
+    return all(part in NUMBER_VALUES or part in MULTIPLIERS for part in text.split("-"))
+
+
+def parse_number_words(text: str) -> int:
+    """Return the value of hyphen-joined number words, such as "two-hundred-fifty"."""
+    thousands = remainder = 0
+    for part in text.split("-"):
+        if part == "thousand":
+            thousands, remainder = max(remainder, 1) * MULTIPLIERS[part], 0
+        elif part == "hundred":
+            remainder = max(remainder, 1) * MULTIPLIERS[part]
+        else:
+            remainder += NUMBER_VALUES[part]
+    return thousands + remainder
+
+
+def merge_number_words(words: list[Word], index: int) -> None:
+    if not is_number_word(words[index].text):
+        return
+    end = index + 1
+    while _continues_number(words[end - 1].text, get_word(words, end).text):
+        end += 1
+    start = index - (get_word(words, index - 1).text == "a" and words[index].text in MULTIPLIERS)
+    text = "-".join(word.text for word in words[index:end])
+    words[start:end] = [create_word(text, Category.NUMBER, words[start:end])]
+
+
+def rewrite_date(words: list[Word], index: int) -> None:
+    """Turn "May 5" and "5 May" into "5 of May"."""
+    word, following = words[index], get_word(words, index + 1)
+    if _is_month(word) and _is_day_number(following):
+        words[index : index + 2] = [following, create_word("of", Category.PREPOSITION), word]
+    elif _is_day_number(word) and _is_month(following):
+        words.insert(index + 1, create_word("of", Category.PREPOSITION))
+
+
+def _continues_number(previous: str, text: str) -> bool:
+    is_unit = previous in TENS and text in SMALL_NUMBERS[1:10]
+    return is_number_word(text) and text != previous and (is_unit or text in MULTIPLIERS or previous in MULTIPLIERS)
+
+
+def _is_month(word: Word) -> bool:
+    return word.is_in("month") and word.category is Category.NOUN
+
+
+def _is_day_number(word: Word) -> bool:
+    digits = word.text.rstrip("stndrh")
+    return word.category is Category.NUMBER and digits.isdecimal() and len(digits) <= MAX_DAY_DIGITS
+
+
+def rewrite_clock_time(words: list[Word], index: int) -> None:
+    """Turn "six thirty" into "six and thirty"."""
+    following = get_word(words, index + 1)
+    if words[index].text in SMALL_NUMBERS and following.category is Category.NUMBER and is_number_word(following.text):
+        words.insert(index + 1, create_word("and", Category.LITERAL))
+
+
+def is_whole_number(word: Word) -> bool:
+    return word.category is Category.NUMBER and (word.text.isdecimal() or is_number_word(word.text))

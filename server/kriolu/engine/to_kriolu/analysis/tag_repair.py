@@ -1,0 +1,120 @@
+"""Rules that correct the tagger where its written training text misleads it about messages."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_kriolu.analysis.homographs import determines_noun, resolve_homograph
+from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.analysis.verb_repair import repair_predicate, repair_verb
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
+    OBJECT_START_CATEGORIES,
+    PAST_INFLECTIONS,
+    Category,
+    Inflection,
+    Word,
+    apply_rules,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    skip_adverbs,
+    starts_clause,
+)
+
+ATTRIBUTE_CATEGORIES = (Category.NOUN, Category.NAME, Category.ADJECTIVE, Category.NUMBER)
+
+
+def repair_tags(words: list[Word]) -> None:
+    """Settle the nouns first, then the verbs, then the closed-class words whose reading depends on both."""
+    apply_rules(words, (_resolve_clitic, _resolve_modal, _repair_determined_word, _repair_attributive_participle))
+    apply_rules(words, (repair_verb, repair_predicate, repair_participle, repair_past_tense))
+    apply_rules(words, (_repair_object_noun, resolve_homograph, _repair_flat_adverb))
+
+
+def _resolve_clitic(words: Sequence[Word], index: int) -> None:
+    """Resolve 's as a genitive, "is" or "has", and 'd as "would" or "had"."""
+    word = words[index]
+    if word.source_text or word.text not in ("'s", "is", "would"):
+        return
+    verb_index = skip_adverbs(words, index + 1)
+    following = get_word(words, verb_index)
+    is_participle = following.category is Category.VERB and following.inflection in PAST_INFLECTIONS
+    has_object = get_word(words, verb_index + 1).category in OBJECT_START_CATEGORIES
+    if word.text == "would":
+        if is_participle and following.text != following.lemma:
+            _set_auxiliary(word, "had")
+    elif following.is_in("perfect_participle") or (is_participle and has_object):
+        _set_auxiliary(word, "has")
+    elif not determines_noun(words, index) and following.category not in CLAUSE_SEPARATORS:
+        _set_auxiliary(word, "is")
+
+
+def _set_auxiliary(word: Word, text: str) -> None:
+    word.text = text
+    set_category(word, Category.VERB)
+
+
+def _resolve_modal(words: Sequence[Word], index: int) -> None:
+    previous, word, following = get_neighbors(words, index)
+    if word.text not in ("may", "will", "can"):
+        return
+    is_noun = previous.is_in("article") or previous.category in (Category.POSSESSIVE, Category.PREPOSITION)
+    is_date = word.text == "may" and Category.NUMBER in (previous.category, following.category)
+    may_be_name = word.is_capitalized and not starts_clause(words, index)
+    if is_noun or is_date:
+        set_category(word, Category.NOUN)
+    elif len(words) > 1 and not may_be_name:
+        set_category(word, Category.MODAL)
+
+
+def _requires_noun(word: Word) -> bool:
+    return word.is_in("article") or (word.category is Category.POSSESSIVE and word.text != "her")
+
+
+def _repair_determined_word(words: Sequence[Word], index: int) -> None:
+    """A word after an article or possessive is no finite verb, and one that ends the phrase is a noun."""
+    previous, word, following = get_neighbors(words, index)
+    if not _requires_noun(previous) or Category.NOUN not in word.readings or word.is_in("auxiliary"):
+        return
+    is_final = following.category not in ATTRIBUTE_CATEGORIES and following.text not in (",", "and", "or")
+    is_present_form = word.inflection in (Inflection.BASE, Inflection.PRESENT)
+    is_misread_verb = word.category is Category.VERB and (is_final or is_present_form)
+    is_misread_modifier = word.category in (Category.ADVERB, Category.ADJECTIVE) and is_final and is_present_form
+    if is_misread_verb or is_misread_modifier:
+        set_category(word, Category.NOUN)
+
+
+def _repair_attributive_participle(words: Sequence[Word], index: int) -> None:
+    previous, word, following = get_neighbors(words, index)
+    if word.category is not Category.VERB or word.inflection in (Inflection.BASE, Inflection.PRESENT):
+        return
+    is_gerund = word.inflection is Inflection.GERUND
+    follows_modifier = previous.category in (Category.ADJECTIVE, Category.PREPOSITION) and not is_gerund
+    if (_requires_noun(previous) or follows_modifier) and following.category in ATTRIBUTE_CATEGORIES:
+        set_category(word, Category.ADJECTIVE)
+    elif _requires_noun(previous) and is_gerund:
+        set_category(word, Category.NOUN)
+
+
+def _repair_object_noun(words: Sequence[Word], index: int) -> None:
+    """Read "work" as a noun in "give me work", "at work" and "more work"."""
+    previous, word, _ = get_neighbors(words, index)
+    is_present_verb = word.is_finite and word.inflection is not Inflection.PAST and not word.is_finite_auxiliary
+    if not is_present_verb or Category.NOUN not in word.readings:
+        return
+    is_second_object = previous.text in ("me", "him", "us", "them") and get_word(words, index - 2).is_in("dative_verb")
+    is_governed = previous.category is Category.PREPOSITION and previous.text not in ("to", "like", "as", "than")
+    if is_second_object or is_governed or previous.text in ("more", "much", "any", "no"):
+        set_category(word, Category.NOUN)
+
+
+def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:
+    """Decide between the adjective and the adverb of "early", "late" and "fast" by the verb before it."""
+    previous, word, following = get_neighbors(words, index)
+    if not word.is_in("flat_adverb") or following.category in NOMINAL_CATEGORIES or previous.is_in("article"):
+        return
+    verb = find_earlier_verb(words, index)
+    if verb.category is Category.VERB:
+        is_complement = previous is verb or previous.is_in("degree_adverb") or verb.lemma == "be"
+        set_category(word, Category.ADJECTIVE if verb.is_in("linking_verb") and is_complement else Category.ADVERB)

@@ -1,0 +1,166 @@
+"""Rules that find the verbs which the tagger reads as nouns in commands, questions and short messages."""
+
+from collections.abc import Sequence
+from itertools import pairwise
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, set_category
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
+    OBJECT_START_CATEGORIES,
+    PAST_INFLECTIONS,
+    Category,
+    Inflection,
+    Word,
+    ends_with_question_mark,
+    find_clause_end,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    skip_adverbs,
+    starts_clause,
+)
+
+# How far, in nats, a word's verb reading may trail its best reading.
+LIKELY_VERB_MARGIN = 2.5
+USUAL_VERB_MARGIN = 1.25
+TEMPORAL_CONJUNCTIONS = ("before", "after", "until", "till", "since")
+
+
+def repair_verb(words: Sequence[Word], index: int) -> None:
+    word = words[index]
+    if _can_be_verb(word):
+        if _follows_subject_pronoun(words, index):
+            _set_finite_verb(words, index)
+        elif _has_base_form(word) and (_follows_auxiliary(words, index) or _starts_command(words, index)):
+            set_category(word, Category.VERB)
+    if _is_inverted_auxiliary(words, index):
+        _restore_question_verb(words, index)
+
+
+def repair_predicate(words: Sequence[Word], start: int) -> None:
+    """Find the verb of "the boat leaves at six" and "my feet hurt" in a clause that has none."""
+    opener = get_word(words, start - 1)
+    if not starts_clause(words, start) and opener.text not in TEMPORAL_CONJUNCTIONS:
+        return
+    end, subject_end = find_clause_end(words, start), find_extended_phrase_end(words, start)
+    if subject_end == start or has_finite_verb(words[start:end]):
+        return
+    is_subordinate = opener.category is Category.SUBORDINATOR or opener.text in TEMPORAL_CONJUNCTIONS
+    needs_verb = is_subordinate or find_earlier_verb(words, start).category is Category.BOUNDARY
+    for index in range(min(skip_adverbs(words, subject_end), end - 1), start, -1):
+        word, subject = words[index], get_word(words, skip_adverbs(words, index - 1, -1))
+        if not _can_be_verb(word) or subject.category not in (*NOMINAL_CATEGORIES, Category.PRONOUN):
+            continue
+        if word.inflection is Inflection.PARTICIPLE or word.text.endswith("ed"):
+            if get_word(words, index + 1).text != "by" and not has_finite_verb(words[end : end + 2]):
+                set_category(word, Category.VERB, Inflection.PAST)
+            return
+        agrees = word.text.endswith("s") != subject.is_plural and not word.text.endswith("ing")
+        has_complement = index + 1 < end and words[index + 1].text != "of"
+        if agrees and needs_verb and (has_complement or is_subordinate or _is_likely_verb(word)):
+            set_category(word, Category.VERB)
+            return
+
+
+def _can_be_verb(word: Word) -> bool:
+    is_retaggable = word.category in OPEN_CATEGORIES or word.text == "like"
+    is_adverb = word.category is Category.ADVERB and not _is_likely_verb(word)
+    return is_retaggable and Category.VERB in word.readings and not is_adverb
+
+
+def _is_likely_verb(word: Word, margin: float = LIKELY_VERB_MARGIN) -> bool:
+    return Category.VERB in word.readings and word.readings[Category.VERB] >= max(word.readings.values()) - margin
+
+
+def _has_base_form(word: Word) -> bool:
+    probe = Word(word.text)
+    set_category(probe, Category.VERB)
+    return probe.inflection is Inflection.BASE
+
+
+def _find_subject_and_auxiliary(words: Sequence[Word], index: int) -> tuple[int, Word]:
+    """Return the index of the word that may be the subject of `index`, and the word before that subject."""
+    subject_index = skip_adverbs(words, index - 1, -1)
+    return subject_index, get_word(words, skip_adverbs(words, subject_index - 1, -1))
+
+
+def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
+    subject_index, auxiliary = _find_subject_and_auxiliary(words, index)
+    subject, word = get_word(words, subject_index), words[index]
+    if auxiliary.lemma in ("be", "have") or word.text.endswith("ing"):
+        return False
+    if subject.text in ("this", "that"):
+        return subject_index == 0 and word.is_plural
+    return subject.is_in("nominative_pronoun") or (
+        subject.is_in("subject_pronoun") and starts_clause(words, subject_index)
+    )
+
+
+def _set_finite_verb(words: Sequence[Word], index: int) -> None:
+    word = words[index]
+    _, auxiliary = _find_subject_and_auxiliary(words, index)
+    is_infinitive = auxiliary.lemma == "do" or auxiliary.category is Category.MODAL
+    is_past = word.inflection in PAST_INFLECTIONS and word.text not in ("come", "run", "become")
+    set_category(word, Category.VERB, Inflection.PAST if is_past and not is_infinitive else None)
+
+
+def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
+    previous, word, following = get_neighbors(words, index)
+    auxiliary_index = skip_adverbs(words, index - 1, -1)
+    auxiliary, governor = get_word(words, auxiliary_index), get_word(words, index - 2)
+    if auxiliary.category is Category.MODAL:
+        return not _is_inverted_auxiliary(words, auxiliary_index)
+    if auxiliary.lemma == "do":
+        return get_word(words, auxiliary_index + 1).category is Category.NEGATION
+    if previous.text != "to":
+        return previous.is_in("object_pronoun") and governor.lemma == "let"
+    takes_infinitive = governor.is_in("bare_infinitive_verb") or governor.lemma in ("have", "forget", "how")
+    has_object = following.category in OBJECT_START_CATEGORIES
+    return (takes_infinitive and not governor.is_in("motion_verb")) or (has_object and _is_likely_verb(word))
+
+
+def _starts_command(words: Sequence[Word], index: int) -> bool:
+    previous, word, following = get_neighbors(words, index)
+    if not starts_clause(words, index) or previous.category is Category.SUBORDINATOR or word.text == "like":
+        return False
+    if previous.text == "please":
+        return word.category is not Category.ADVERB
+    starts_relative_clause = following.is_in("nominative_pronoun") or following.text in ("that", "which")
+    if following.category in OBJECT_START_CATEGORIES and not starts_relative_clause:
+        return _is_likely_verb(word) or not has_finite_verb(words[index + 1 : find_clause_end(words, index + 1)])
+    if previous.category is not Category.BOUNDARY and previous.text not in ("then", "just"):
+        return False
+    if following.is_in("command_adverb"):
+        return _is_likely_verb(word)
+    has_complement = following.category not in CLAUSE_SEPARATORS and following.text != "of"
+    return has_complement and _is_likely_verb(word, USUAL_VERB_MARGIN) and not has_finite_verb(words[index + 1 :])
+
+
+def _is_inverted_auxiliary(words: Sequence[Word], index: int) -> bool:
+    word = words[index]
+    is_auxiliary_do = word.text in ("does", "did") or (word.text == "do" and ends_with_question_mark(words))
+    if word.category is not Category.MODAL and not is_auxiliary_do:
+        return False
+    start = next(start for start in range(index, -1, -1) if starts_clause(words, start))
+    follows_question_phrase = words[start].is_in("question_word") and get_word(words, index - 1).text != "who"
+    return (start == index or follows_question_phrase) and starts_noun_phrase(words, skip_adverbs(words, index + 1))
+
+
+def _restore_question_verb(words: Sequence[Word], auxiliary_index: int) -> None:
+    """Find the main verb in "does the boat leave", where it was read as the end of the subject."""
+    subject_index = skip_adverbs(words, auxiliary_index + 1)
+    predicate_index = skip_adverbs(words, find_extended_phrase_end(words, subject_index))
+    predicate = get_word(words, predicate_index)
+    if predicate.category is Category.VERB and _has_base_form(predicate):
+        set_category(predicate, Category.VERB)
+        return
+    candidates = [
+        word
+        for previous, word in pairwise(words[subject_index : predicate_index + 1])
+        if _can_be_verb(word) and _has_base_form(word) and not previous.is_in("article", "possessive_determiner")
+    ]
+    if candidates:
+        set_category(max(candidates, key=lambda word: word.readings[Category.VERB]), Category.VERB)

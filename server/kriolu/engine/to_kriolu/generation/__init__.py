@@ -1,0 +1,1 @@
+"""Each phrase becomes Kriolu output units."""

@@ -1,0 +1,87 @@
+"""The particles that start a Kriolu clause where English has none: ki, ma and pa."""
+
+from kriolu.engine.to_kriolu.syntax.clauses import introduces_clause
+from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
+from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Inflection
+
+DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "that", "those"})
+
+
+def is_relative_pronoun(phrase: Phrase) -> bool:
+    if phrase.head.text not in ("who", "whom", "which") or len(phrase.words) > 1:
+        return False
+    previous = phrase.previous
+    follows_comma = previous.head.text == ","
+    antecedent = previous.previous if follows_comma or previous.category is Category.PREPOSITION else previous
+    is_embedded_question = antecedent.previous.head.is_in("interrogative_verb") and antecedent.head.is_in(
+        "object_pronoun"
+    )
+    if is_embedded_question or (follows_comma and phrase.is_in_question):
+        return False
+    refers_to_clause = phrase.head.text == "which" and phrase.index > 1 and previous.category is not Category.VERB
+    return antecedent.category is Category.NOUN or refers_to_clause
+
+
+def find_leading_particle(phrase: Phrase) -> str | None:
+    """Return the name of the marker that precedes `phrase`, if it starts a clause that needs one."""
+    if is_infinitive_subject(phrase):
+        return None if phrase.previous.head.text == "for" else "purpose"
+    if _follows_question_phrase(phrase):
+        return "relative" if _starts_question_body(phrase) else None
+    is_subject = phrase.index > 0 and introduces_clause(phrase.previous)
+    if not is_subject or phrase.first.is_in("question_word") or is_clitic_object(phrase):
+        return None
+    if _starts_complement_clause(phrase):
+        return "complementizer"
+    return "relative" if _starts_contact_clause(phrase) else None
+
+
+def _follows_question_phrase(phrase: Phrase) -> bool:
+    """Look back over the "else" of "what else", the adjective of "how big" and the "of these" of "which of these"."""
+    previous = phrase.previous
+    is_degree = previous.category in (Category.ADJECTIVE, Category.ADVERB) and previous.previous.head.text == "how"
+    if previous.head.text == "else" or is_degree:
+        previous = previous.previous
+    elif previous.category is Category.NOUN and previous.previous.head.text in ("of", "per"):
+        previous = previous.previous.previous
+    is_fixed_text = previous.head.is_replacement and previous.category is not Category.NOUN
+    if previous.category is Category.SUBORDINATOR or is_fixed_text:
+        return False
+    return previous.first.is_in("question_word") and not is_relative_pronoun(previous)
+
+
+def _starts_question_body(phrase: Phrase) -> bool:
+    has_verb = any(each.is_finite for each in phrase.list_following_in_clause())
+    is_exclamation = phrase.previous.head.text == "what" and phrase.first.text in ("a", "an")
+    return phrase.is_finite or (phrase.category is Category.NOUN and has_verb and not is_exclamation)
+
+
+def _starts_complement_clause(subject: Phrase) -> bool:
+    """Recognize the clause of "I think he left" and "tell her I called"."""
+    previous = subject.previous
+    follows_recipient = previous.category is Category.NOUN and previous.previous.head.is_in("informing_verb")
+    governor = previous.previous if follows_recipient else previous
+    is_infinitive = subject.next.first.inflection is Inflection.BASE and not subject.head.is_in("nominative_pronoun")
+    if governor.category not in (Category.VERB, Category.ADJECTIVE) or (
+        governor.head.is_in("causative_verb") and is_infinitive
+    ):
+        return False
+    return governor.head.is_in("complement_verb", "informing_verb") or governor.head.lemma.startswith("be ")
+
+
+def _starts_contact_clause(subject: Phrase) -> bool:
+    """Recognize the relative clause of "the book you gave me"."""
+    antecedent = subject.previous
+    if antecedent.category is not Category.NOUN or not subject.head.is_in("subject_pronoun"):
+        return False
+    if antecedent.head.category is Category.PRONOUN:
+        return not antecedent.head.is_in("human_pronoun", "subject_pronoun")
+    is_fronted_adverbial = antecedent.index == 1 and antecedent.previous.category is Category.PREPOSITION
+    opener = next(
+        each for each in (*antecedent.list_preceding(), BOUNDARY_PHRASE) if each.category in CLAUSE_SEPARATORS
+    )
+    ends_subordinate_clause = opener.head.is_in("subjunctive_subordinator")
+    return (
+        antecedent.first.text in DEFINITE_ANTECEDENT_STARTS and not is_fronted_adverbial and not ends_subordinate_clause
+    )

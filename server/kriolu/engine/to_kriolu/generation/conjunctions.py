@@ -1,0 +1,56 @@
+"""Generation of conjunctions and of the infinitive marker."""
+
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.syntax.clauses import is_companion_conjunction, is_negative_context
+from kriolu.engine.to_kriolu.syntax.complements import has_own_preposition, is_infinitive_subject
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.syntax.verb_groups import Tense, analyze_verb_group
+from kriolu.engine.to_kriolu.words import Category, Inflection
+
+
+def translate_conjunction(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    word = phrase.head
+    if word.text == "that" and _is_relative_that(phrase):
+        return [word.create_unit(target.grammar.markers["relative"])]
+    if _joins_serial_verbs(phrase):
+        return []
+    verb = next((each for each in phrase.list_following_in_clause() if each.category is Category.VERB), None)
+    conditions = {
+        "companion": word.text == "and" and is_companion_conjunction(phrase),
+        "negative": is_negative_context(phrase) and phrase.next.category is Category.NOUN and verb is None,
+        "past": verb is not None and analyze_verb_group(verb).tense in (Tense.PAST, Tense.CONDITIONAL),
+    }
+    return [target.translate_in_context(word, (context for context, holds in conditions.items() if holds))]
+
+
+def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    """Give nothing, di, ta or pa for "to", as the word that governs the infinitive requires."""
+    word, governor = phrase.head, phrase.previous
+    if word.text != "to":
+        return [word.create_unit()]
+    if governor.category is Category.NOUN and governor.previous.head.is_in("bare_object_infinitive_verb"):
+        return []
+    is_verb = governor.category is Category.VERB
+    is_bare = governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective")
+    if is_bare or has_own_preposition(governor) or is_infinitive_subject(governor):
+        return []
+    if governor.head.is_in("genitive_infinitive_verb"):
+        return [word.create_unit(target.grammar.markers["genitive"])]
+    if is_verb and governor.head.is_in("continuative_verb"):
+        return [word.create_unit(target.grammar.markers["imperfective"])]
+    return [word.create_unit()]
+
+
+def _joins_serial_verbs(phrase: Phrase) -> bool:
+    """Recognize "come and eat", which Kriolu says without a conjunction."""
+    precedes_base_form = phrase.next.category is Category.VERB and phrase.next.head.inflection is Inflection.BASE
+    return phrase.head.text == "and" and phrase.previous.head.lemma in ("go", "come") and precedes_base_form
+
+
+def _is_relative_that(phrase: Phrase) -> bool:
+    antecedent = phrase.previous
+    if phrase.next.category is Category.VERB or antecedent.first.text == "so":
+        return True
+    is_recipient = antecedent.previous.head.is_in("informing_verb")
+    return antecedent.category is Category.NOUN and not is_recipient and not antecedent.head.is_in("complement_noun")

@@ -1,0 +1,95 @@
+"""The choice between the Kriolu verbs for "be" and "have"."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener, find_subject, is_personal_pronoun, is_time_phrase
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Inflection, Sense, Word
+from kriolu.lexicon import Tag
+
+IDENTITY_COPULA = "ser"
+EVENT_COPULA = "foi"
+STATE_COPULA = "sta"
+EXISTENTIAL_VERB = "ten"
+TEMPORARY_POSSESSION_VERB = "tene"
+
+
+def choose_verb_sense(phrase: Phrase, target: Target) -> Sense:
+    verb = phrase.head
+    if verb.lemma == "be":
+        return replace(verb.sense, text=_choose_copula(phrase, target), tags=(Tag.STATIVE,))
+    if verb.lemma == "have" and verb.sense.text == EXISTENTIAL_VERB:
+        is_carried = phrase.next.next.head.text in ("with", "on") and is_personal_pronoun(phrase.next.next.next)
+        text = TEMPORARY_POSSESSION_VERB if is_carried and not target.is_barlavento else EXISTENTIAL_VERB
+        return replace(verb.sense, text=text, tags=(Tag.STATIVE,))
+    if verb.is_in("stative_verb") and verb.lemma != "have":
+        return replace(verb.sense, tags=(*verb.sense.tags, Tag.STATIVE))
+    return verb.sense
+
+
+def _choose_copula(phrase: Phrase, target: Target) -> str:
+    if phrase.previous.head.category is Category.EXISTENTIAL:
+        return EXISTENTIAL_VERB
+    asks_about_event = phrase.next.category in CLAUSE_SEPARATORS and _describes_past_event(phrase)
+    if _describes_state(phrase) and not asks_about_event:
+        is_future = any(word.text == "will" for word in phrase.words) or phrase.first.text == "do"
+        is_change = (
+            is_future and phrase.next.category is Category.ADJECTIVE and not phrase.next.head.is_in("place_adverb")
+        )
+        return target.grammar.markers["change_of_state"] if is_change else STATE_COPULA
+    return EVENT_COPULA if _describes_past_event(phrase) else IDENTITY_COPULA
+
+
+def _describes_past_event(phrase: Phrase) -> bool:
+    """Recognize "the trip was long" and "it was my father who came", which take foi and not éra."""
+    subject = find_subject(phrase).head
+    is_cleft = subject.text == "it" and (
+        phrase.next.next.first.is_in("relative_word") or is_personal_pronoun(phrase.next)
+    )
+    is_event = subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
+    is_evaluation = subject.text in ("it", "that") and phrase.next.category is Category.ADJECTIVE
+    return phrase.head.inflection in (Inflection.PAST, Inflection.PARTICIPLE) and (
+        is_cleft or is_event or is_evaluation
+    )
+
+
+def _describes_state(phrase: Phrase) -> bool:
+    """Return whether the complement is a place or a passing state."""
+    complement = phrase.next
+    while complement.category is Category.ADVERB and not _is_place_adverb(complement.head):
+        complement = complement.next
+    subject = find_subject(phrase).head
+    if complement.category is Category.ADJECTIVE:
+        return _is_temporary(complement, subject)
+    if complement.category is Category.ADVERB:
+        return True
+    if complement.category is Category.PREPOSITION and complement.head.is_in("place_preposition"):
+        is_time = is_time_phrase(complement.next) or complement.next.head.category is Category.NUMBER
+        return not is_time and not subject.is_in("event_noun")
+    return complement.category is not Category.NOUN and _asks_about_state(find_clause_opener(phrase))
+
+
+def _is_temporary(adjective: Phrase, subject: Word) -> bool:
+    head = adjective.head
+    is_evaluation = subject.text == "it" and adjective.next.category is Category.INFINITIVE
+    if adjective.next.head.text == "than" or (is_evaluation and not head.is_in("weather_adjective")):
+        return False
+    is_wellbeing = head.is_in("wellbeing_adjective") and subject.text in ("i", "we")
+    is_changeable = subject.is_in("state_noun") and head.is_in("condition_adjective")
+    return head.has_tag(Tag.TEMPORARY) or head.is_in("temporary_adjective") or is_wellbeing or is_changeable
+
+
+def _asks_about_state(question: Phrase) -> bool:
+    """Recognize "where", "how" and "with whom", but not "from where" or "how big"."""
+    preposition = question.previous.head.text
+    asks_degree = question.next.category is Category.ADJECTIVE
+    return preposition == "with" or (
+        question.head.text in ("where", "how") and preposition != "from" and not asks_degree
+    )
+
+
+def _is_place_adverb(adverb: Word) -> bool:
+    return adverb.is_in("place_adverb") or (
+        adverb.text.startswith(("at ", "in ", "on ", "out ")) and not adverb.is_in("sentence_adverb")
+    )

@@ -1,0 +1,89 @@
+"""Generation of articles, demonstratives, quantifiers and possessives."""
+
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.syntax.clauses import is_negative_context
+from kriolu.engine.to_kriolu.syntax.noun_phrase_parts import NounPhraseParts
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.words import Category, Inflection, Word
+from kriolu.lexicon import Tag
+
+DEICTIC_MARKERS = {"these": "proximal", "that": "distal", "those": "distal"}
+INDEFINITE_ARTICLES = ("a", "an")
+
+
+def translate_specifiers(
+    parts: NounPhraseParts, phrase: Phrase, target: Target
+) -> tuple[list[OutputUnit], list[OutputUnit]]:
+    """Return the units before the noun and those after it."""
+    leading: list[OutputUnit] = []
+    trailing: list[OutputUnit] = []
+    for word in parts.specifiers:
+        if word.category is Category.POSSESSIVE:
+            form = target.get_pronoun(word.text).possessive
+            (trailing if " " in form else leading).append(word.create_unit(form))
+        elif word.text not in INDEFINITE_ARTICLES or not _omits_indefinite_article(parts, phrase):
+            leading.append(target.translate_in_context(word, _list_contexts(word, parts, phrase)))
+            is_pointed_at = bool(parts.nouns) and not _is_restricted(phrase) and not parts.head.is_in("time_noun")
+            if word.text in DEICTIC_MARKERS and is_pointed_at:
+                trailing.append(target.create_marker(DEICTIC_MARKERS[word.text]))
+    return leading, trailing
+
+
+def _is_restricted(phrase: Phrase) -> bool:
+    return phrase.next.first.is_in("relative_word") or phrase.next.head.text in ("of", "here", "there")
+
+
+def _omits_indefinite_article(parts: NounPhraseParts, phrase: Phrase) -> bool:
+    """Omit "a" before a profession or an ailment, after "what", and in the object of a negated "have"."""
+    governor = phrase.previous
+    if governor.head.text == "what" or (parts.head.is_in("ailment") and not parts.modifiers):
+        return True
+    is_predicate = (
+        governor.head.lemma in ("be", "as", "become") and governor.previous.head.category is not Category.EXISTENTIAL
+    )
+    is_profession = is_predicate and parts.head.has_tag(Tag.PERSON) and not _is_restricted(phrase)
+    is_negated = governor.head.lemma == "have" and is_negative_context(phrase)
+    return not parts.modifiers and (is_profession or is_negated)
+
+
+def _list_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[str]:
+    """Return the contexts of function_words.tsv that hold, the most specific first."""
+    is_standalone = _is_standalone(word, parts, phrase)
+    is_object = phrase.previous.category in (Category.VERB, Category.PREPOSITION)
+    precedes_definite_subject = phrase.next.head.lemma == "be" and (
+        phrase.next.next.first.text == "the" or phrase.next.next.first.category is Category.POSSESSIVE
+    )
+    conditions = {
+        "collective": phrase.head.text == "ones",
+        "selection": is_standalone and precedes_definite_subject,
+        "standalone": is_standalone,
+        "number": parts.is_counted,
+        "partitive": parts.head.is_plural and _is_partitive(parts, phrase),
+        "mass": is_object and (parts.head.has_tag(Tag.MASS) or parts.head.is_plural),
+        "negative": is_negative_context(phrase),
+        "question": phrase.is_in_question,
+        "object": phrase.previous.category is Category.VERB,
+        "plural": parts.head.is_plural,
+    }
+    return [context for context, holds in conditions.items() if holds]
+
+
+def _is_standalone(word: Word, parts: NounPhraseParts, phrase: Phrase) -> bool:
+    """Return whether the determiner is used as a pronoun, as in "I want this" and "the red one"."""
+    if parts.nouns or word is not parts.specifiers[-1]:
+        return False
+    if word.text == "the":
+        return phrase.head.text == "one" or phrase.head.category is Category.ADJECTIVE
+    if word.text == "what":
+        return phrase.next.first.text not in INDEFINITE_ARTICLES
+    return not parts.modifiers and not (word.text == "those" and _is_restricted(phrase))
+
+
+def _is_partitive(parts: NounPhraseParts, phrase: Phrase) -> bool:
+    """Recognize "one of the houses" and "the biggest houses", where Kriolu says kes."""
+    quantifier = phrase.previous.previous.head
+    is_whole = phrase.previous.head.text == "of" and quantifier.category in (Category.NUMBER, Category.DETERMINER)
+    return is_whole or any(
+        group[-1].inflection is Inflection.SUPERLATIVE or group[0].text == "most" for group in parts.modifiers
+    )

@@ -1,0 +1,60 @@
+"""Generation of adjectives and adverbs with their degree words."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.morphology import feminize
+from kriolu.engine.to_kriolu.syntax.clauses import find_previous_verb, find_subject, is_female, is_negative_context
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.words import Category, Inflection, Word
+from kriolu.lexicon import Tag
+
+
+def translate_graded_word(
+    words: Sequence[Word], target: Target, *, is_feminine: bool = False, has_result_clause: bool = False
+) -> list[OutputUnit]:
+    """Translate an adjective or adverb, the last of `words`, with the degree words before it."""
+    *degree_words, head = words
+    contexts = ["result", "degree"] if has_result_clause else ["degree"]
+    leading = [target.translate_in_context(word, contexts) for word in degree_words if word.text not in ("too", "as")]
+    trailing = [target.translate_in_context(word, contexts) for word in degree_words if word.text == "too"]
+    text = head.sense.text
+    intensifier, companion = target.grammar.markers["intensifier"], target.grammar.markers["attribute"]
+    if degree_words and degree_words[-1].is_in("intensifier") and text.startswith((f"{companion} ", f"{intensifier} ")):
+        leading, trailing = [], []
+        text = text.replace(f"{companion} ", f"{companion} {intensifier} ", 1)
+    if is_feminine and head.has_tag(Tag.GENDERED):
+        text = feminize(text, target.grammar.dialect)
+    if head.inflection in (Inflection.COMPARATIVE, Inflection.SUPERLATIVE):
+        text = f"{target.grammar.markers['comparative']} {text}"
+    return [*leading, head.create_unit(text), *trailing]
+
+
+def translate_adjective_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    verb = find_previous_verb(phrase)
+    is_feminine = verb.head.is_in("linking_verb") and is_female(find_subject(verb))
+    has_result_clause = phrase.next.category is Category.SUBORDINATOR and phrase.next.head.text == "that"
+    return translate_graded_word(phrase.words, target, is_feminine=is_feminine, has_result_clause=has_result_clause)
+
+
+def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    adverb, previous = phrase.head, phrase.previous
+    if len(phrase.words) > 1 or adverb.inflection is not Inflection.BASE:
+        return translate_graded_word(phrase.words, target)
+    if adverb.is_in("intensifier") and previous.head.is_replacement and previous.head.lemma.startswith("be "):
+        return [adverb.create_unit(target.grammar.markers["intensifier"])]
+    contexts = ["negative" if is_negative_context(phrase) else "question"]
+    if (
+        find_previous_verb(phrase).head.is_in("motion_verb")
+        or previous.category is Category.PREPOSITION
+        or previous.head.text == "back"
+    ):
+        contexts.append("destination")
+    if adverb.text == "yet" and not any(each.category is Category.VERB for each in phrase.list_preceding_in_clause()):
+        contexts = []
+    if phrase.next.first.text.startswith(("far ", "close ")):
+        contexts.append("distance")
+    if phrase.next.first.category is Category.NUMBER:
+        contexts.append("number")
+    return [target.translate_in_context(adverb, contexts)]

@@ -1,0 +1,121 @@
+"""Generation of prepositions, whose form depends on their complement, and of clock times."""
+
+from collections.abc import Callable
+
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_kriolu.analysis.numerals import is_whole_number
+from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.syntax.clauses import find_previous_verb, introduces_clause, is_time_phrase
+from kriolu.engine.to_kriolu.syntax.complements import absorbs_preposition
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup, analyze_verb_group
+from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Category, Inflection
+from kriolu.lexicon import Tag
+
+MAX_CLOCK_HOUR = 24
+MAX_HOUR_DIGITS = 2
+COUNTING_DETERMINERS = frozenset({"a", "an", "a few", "many", "several"})
+CLOCK_PREPOSITIONS = frozenset({"at", "until", "till", "before", "after"})
+
+
+def translate_preposition(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    preposition = phrase.head
+    is_partitive = preposition.text == "of" and phrase.previous.head.text in ("all", "both")
+    is_reflexive = preposition.text == "by" and phrase.next.head.is_in("reflexive_pronoun")
+    if absorbs_preposition(phrase.previous) or is_partitive or is_reflexive:
+        return []
+    unit = target.translate_in_context(preposition, (name for name, holds in CONTEXTS.items() if holds(phrase)))
+    return [unit, OutputUnit(target.get_pronoun("it").stressed)] if _is_stranded(phrase) else [unit]
+
+
+def list_hour_units(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    """Return the "o'clock" that Kriolu needs after a bare hour."""
+    is_bare_hour = (
+        _is_clock_time(phrase) and is_whole_number(phrase.head) and phrase.next.category is not Category.LITERAL
+    )
+    return [target.create_marker("hour")] if is_bare_hour and phrase.previous.head.text in CLOCK_PREPOSITIONS else []
+
+
+def _is_stranded(phrase: Phrase) -> bool:
+    """Recognize the "with" of "the man I work with", which needs a resumptive pronoun."""
+    verb = phrase.previous
+    lacks_complement = phrase.next.head.text in ("", ".", "?", "!") and phrase.next.category in PAUSE_CATEGORIES
+    has_antecedent = verb.previous.previous.category in (Category.NOUN, Category.SUBORDINATOR)
+    return verb.category is Category.VERB and has_antecedent and (lacks_complement or phrase.next.is_finite)
+
+
+def _is_clock_time(phrase: Phrase) -> bool:
+    """Recognize the hour in "at six" and "at 18:45"."""
+    number = phrase.head
+    if number.category is not Category.NUMBER or phrase.next.head.text == "of":
+        return False
+    hour = number.text.replace(".", ":").partition(":")[0].rstrip("apmh")
+    is_hour = hour.isdecimal() and len(hour) <= MAX_HOUR_DIGITS and int(hour) <= MAX_CLOCK_HOUR
+    return is_hour or not number.copied_unit
+
+
+def _find_verb_group(phrase: Phrase) -> VerbGroup:
+    verb = find_previous_verb(phrase)
+    return analyze_verb_group(verb) if verb.category is Category.VERB else VerbGroup(Mood.INDICATIVE, Tense.PRESENT)
+
+
+def _has_duration(phrase: Phrase) -> bool:
+    complement = phrase.next
+    is_counted = _has_number(phrase) or complement.first.text in COUNTING_DETERMINERS or complement.first.is_plural
+    return complement.head.is_in("time_noun") and is_counted
+
+
+def _has_number(phrase: Phrase) -> bool:
+    is_comparison = phrase.head.text == "than" and phrase.previous.head.text not in ("more", "less", "fewer")
+    return phrase.next.first.category is Category.NUMBER and not is_comparison
+
+
+def _has_upcoming_duration(phrase: Phrase) -> bool:
+    """Exclude "finished in two days", which is not a time from now."""
+    return _has_duration(phrase) and (phrase.head.text != "in" or _find_verb_group(phrase).tense is not Tense.PAST)
+
+
+def _ends_range(phrase: Phrase) -> bool:
+    return phrase.previous.previous.head.text == "from" and (is_time_phrase(phrase.next) or _has_number(phrase))
+
+
+def _has_destination(phrase: Phrase) -> bool:
+    place = phrase.next
+    is_place = place.category is Category.NOUN and place.head.category is not Category.PRONOUN
+    return phrase.previous.head.lemma == "go" and is_place and not place.head.has_tag(Tag.PERSON)
+
+
+def _has_topic(phrase: Phrase) -> bool:
+    if phrase.head.text != "to":
+        return phrase.previous.head.is_in("topic_noun")
+    is_fronted = phrase.index == 0
+    return (phrase.next.next.next if is_fronted else phrase.previous).head.is_in("topic_verb")
+
+
+def _completes_equative(phrase: Phrase) -> bool:
+    previous = phrase.previous
+    return (previous.first.text == "as" and len(previous.words) > 1) or any(
+        word.text == "same" for word in previous.words
+    )
+
+
+# The contexts of function_words.tsv, the most specific first.
+CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
+    "cause": lambda phrase: introduces_clause(phrase) and phrase.next.next.first.inflection is not Inflection.PAST,
+    "clause": introduces_clause,
+    "clock": lambda phrase: _is_clock_time(phrase.next),
+    "weekday": lambda phrase: phrase.next.head.is_in("weekday", "deictic_time"),
+    "date": lambda phrase: _has_number(phrase) and phrase.next.next.next.head.is_in("month"),
+    "elapsed": lambda phrase: _has_duration(phrase) and _find_verb_group(phrase).is_perfect,
+    "duration": _has_upcoming_duration,
+    "range": _ends_range,
+    "number": _has_number,
+    "relation": lambda phrase: phrase.previous.head.is_in("relational_word"),
+    "deadline": lambda phrase: phrase.next.head.text in ("end", "then", "noon") or phrase.next.head.is_in("month"),
+    "vehicle": lambda phrase: phrase.next.first.is_in("vehicle"),
+    "destination": _has_destination,
+    "gerund": lambda phrase: phrase.next.category is Category.VERB,
+    "topic": _has_topic,
+    "equative": _completes_equative,
+    "person": lambda phrase: phrase.next.head.is_person,
+}

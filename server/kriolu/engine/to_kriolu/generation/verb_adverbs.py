@@ -1,0 +1,56 @@
+"""Placement of the adverbs inside a verb group, and of the perfect marker dja, which behaves like one."""
+
+from dataclasses import dataclass, field
+
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_kriolu.generation.conjugation import is_stative
+from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup
+from kriolu.engine.to_kriolu.words import Category, Sense, Word
+from kriolu.lexicon import Tag
+
+
+@dataclass(slots=True)
+class AdverbPlacement:
+    """Nothing but markers may stand between a subject pronoun and its verb, so most adverbs go around them."""
+
+    before_subject: list[OutputUnit] = field(default_factory=list)
+    before_verb: list[OutputUnit] = field(default_factory=list)
+    after_verb: list[OutputUnit] = field(default_factory=list)
+
+
+def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target) -> AdverbPlacement:
+    placement = AdverbPlacement()
+    for adverb in (word for word in phrase.words if word.category is Category.ADVERB):
+        if _marks_recent_past(adverb, group, sense):
+            placement.before_verb.append(adverb.create_unit(target.grammar.markers["recent_past"]))
+        elif adverb.text == "ever" and not group.is_negative:
+            placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
+        elif adverb.is_in("fronted_adverb", "preverbal_adverb"):
+            contexts = ["negative"] if group.is_negative else []
+            placement.before_subject.append(target.translate_in_context(adverb, contexts))
+        else:
+            placement.after_verb.append(adverb.create_unit())
+    if (
+        not placement.before_subject
+        and not placement.before_verb
+        and _takes_perfect_marker(phrase, group, sense, target)
+    ):
+        placement.before_subject.append(target.create_marker("perfect"))
+    return placement
+
+
+def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:
+    is_completed = (group.is_perfect or group.tense is Tense.PAST) and Tag.STATIVE not in sense.tags
+    is_simple = not (group.is_passive or group.is_progressive or group.is_negative)
+    return adverb.text == "just" and is_completed and is_simple
+
+
+def _takes_perfect_marker(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target) -> bool:
+    following_texts = {each.head.text for each in phrase.list_following_in_clause()}
+    if group.is_negative or "already" in following_texts:
+        return False
+    is_present_perfect = group.is_perfect and group.tense is Tense.PRESENT and not group.modal
+    is_state = (group.is_progressive or is_stative(sense, target.grammar)) and not group.is_passive
+    return "yet" in following_texts or (is_present_perfect and group.mood is Mood.INDICATIVE and not is_state)

@@ -1,0 +1,123 @@
+"""Generation of a verb group with its subject pronoun, markers and object clitic."""
+
+from dataclasses import replace
+
+from kriolu.contracts import Addressee
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_kriolu.generation.conjugation import Conjugation, conjugate_verb
+from kriolu.engine.to_kriolu.generation.copulas import choose_verb_sense
+from kriolu.engine.to_kriolu.generation.verb_adverbs import place_adverbs
+from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.morphology import accepts_clitic, prepare_clitic_host
+from kriolu.engine.to_kriolu.syntax.clauses import is_subject_pronoun
+from kriolu.engine.to_kriolu.syntax.complements import (
+    KRIOLU_PREPOSITIONS,
+    has_complement,
+    is_clitic_object,
+    list_gerund_linkers,
+)
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, VerbGroup, analyze_verb_group
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    PAUSE_CATEGORIES,
+    WORD_CLASSES,
+    Category,
+    Sense,
+    Word,
+    join_source_text,
+)
+from kriolu.lexicon import Tag
+
+SERIAL_VERBS = frozenset({"bai", "ben", "bá", "torna", "torná"})
+IDENTITY_COPULA_FORMS = frozenset({"é", "éra"})
+# Barlavento has a long form of "go" before a pause.
+PREPAUSAL_FORMS = {"bá": "bai"}
+
+
+def translate_verb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    group, sense = analyze_verb_group(phrase), choose_verb_sense(phrase, target)
+    if phrase.head.category is Category.MODAL:
+        sense = Sense(target.grammar.modals.get(phrase.head.text, ""), sense.entry_id, (Tag.STATIVE,))
+        group = replace(group, modal=None)
+    conjugation = conjugate_verb(sense, group, target.grammar)
+    adverbs = place_adverbs(phrase, group, sense, target)
+    subject = _translate_subject(phrase, group, conjugation, target)
+    markers = _create_marker_unit(phrase, group, conjugation, target)
+    is_prohibition = group.mood is Mood.IMPERATIVE and not conjugation.markers
+    return [
+        *adverbs.before_subject,
+        *([markers, *subject] if is_prohibition else [*subject, markers]),
+        *adverbs.before_verb,
+        *_translate_verb(phrase, sense, conjugation, adverbs.after_verb, target),
+    ]
+
+
+def _create_marker_unit(phrase: Phrase, group: VerbGroup, conjugation: Conjugation, target: Target) -> OutputUnit:
+    """Return the negation, markers and modal as the gloss of the English auxiliaries."""
+    names = list_gerund_linkers(phrase) if group.mood is Mood.GERUND else []
+    if group.is_negative:
+        names.insert(int("relative" in names), "negation")
+    auxiliaries = [word for word in phrase.words if word is not phrase.head and word.category is not Category.ADVERB]
+    return OutputUnit(
+        " ".join([*(target.grammar.markers[name] for name in names), *conjugation.markers]),
+        join_source_text(auxiliaries),
+        group.modal.sense.entry_id if group.modal else None,
+    )
+
+
+def _translate_subject(phrase: Phrase, group: VerbGroup, conjugation: Conjugation, target: Target) -> list[OutputUnit]:
+    if group.mood is Mood.IMPERATIVE:
+        has_subject = group.is_negative or target.addressee is not Addressee.INFORMAL
+        return [OutputUnit(target.get_pronoun("you").subject)] if has_subject else []
+    pronoun = phrase.previous.head
+    if not is_subject_pronoun(phrase.previous) or (pronoun.text == "it" and _is_impersonal(phrase, conjugation)):
+        return []
+    forms = target.get_pronoun(pronoun.text)
+    is_stressed = (*conjugation.markers, conjugation.verb)[0] in IDENTITY_COPULA_FORMS
+    return [pronoun.create_unit(forms.stressed if is_stressed else forms.subject)]
+
+
+def _is_impersonal(phrase: Phrase, conjugation: Conjugation) -> bool:
+    """Kriolu has no counterpart of the "it" in "it is raining" and "it is expensive"."""
+    verb, complement = phrase.head, phrase.next
+    if verb.lemma == "be":
+        is_location = complement.category in (Category.PREPOSITION, Category.ADVERB)
+        is_located = is_location and complement.head.text not in ("far", "near", "close")
+        is_identified = conjugation.verb in IDENTITY_COPULA_FORMS
+        return complement.category not in CLAUSE_SEPARATORS and (is_identified or not is_located)
+    lemmas = [*verb.lemma.split(), complement.head.lemma if complement.category is Category.ADJECTIVE else ""]
+    is_weather = not WORD_CLASSES["weather_adjective"].isdisjoint(lemmas)
+    is_extraposed = complement.category is Category.SUBORDINATOR and complement.head.text == "that"
+    return verb.is_in("impersonal_verb") or lemmas[0] in WORD_CLASSES["impersonal_verb"] or is_weather or is_extraposed
+
+
+def _translate_verb(
+    phrase: Phrase, sense: Sense, conjugation: Conjugation, adverbs: list[OutputUnit], target: Target
+) -> list[OutputUnit]:
+    """Render the conjugated verb with the rest of its sense, which may end in a preposition."""
+    tail = sense.text.split()[1:]
+    preposition = tail.pop() if tail and tail[-1] in KRIOLU_PREPOSITIONS else ""
+    verb = conjugation.verb
+    if phrase.next.category in PAUSE_CATEGORIES:
+        verb = PREPAUSAL_FORMS.get(verb, verb)
+    if not is_clitic_object(phrase.next):
+        preposition = preposition if has_complement(phrase) else ""
+        if adverbs:
+            return [phrase.head.create_unit(" ".join([verb, *tail])), *adverbs, OutputUnit(preposition)]
+        return [phrase.head.create_unit(" ".join([verb, *tail, preposition]).strip())]
+    pronoun = phrase.next.head
+    if preposition:
+        stressed_pronoun = pronoun.create_unit(target.get_pronoun(pronoun.text).stressed)
+        return [phrase.head.create_unit(" ".join([verb, *tail, preposition])), stressed_pronoun, *adverbs]
+    if tail and sense.text.split()[0] in SERIAL_VERBS:
+        conjugation = Conjugation((), f"{verb} {tail.pop(0)}")
+    return [*_attach_object(phrase.head, conjugation, pronoun, target), OutputUnit(" ".join(tail)), *adverbs]
+
+
+def _attach_object(verb: Word, conjugation: Conjugation, pronoun: Word, target: Target) -> list[OutputUnit]:
+    forms = target.get_pronoun(pronoun.text)
+    if conjugation.is_suffixed or not accepts_clitic(conjugation.verb) or not forms.object.startswith("-"):
+        return [verb.create_unit(conjugation.verb), pronoun.create_unit(forms.stressed)]
+    clitic = replace(pronoun.create_unit(forms.object), has_space_before=False)
+    return [verb.create_unit(prepare_clitic_host(conjugation.verb, forms.object)), clitic]

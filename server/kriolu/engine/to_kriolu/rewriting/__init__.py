@@ -1,0 +1,1 @@
+"""English words are reordered and simplified, and idioms are replaced."""

@@ -1,0 +1,128 @@
+"""Rewriting of elliptical and idiomatic English clauses into regular ones."""
+
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.segmentation import TokenKind
+from kriolu.engine.to_kriolu.analysis.noun_spans import (
+    find_extended_phrase_end,
+    find_noun_phrase_end,
+    starts_noun_phrase,
+)
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    Category,
+    Word,
+    create_word,
+    ends_with_question_mark,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    join_source_text,
+    matches_texts,
+    starts_clause,
+)
+
+COMMA = OutputUnit(",", kind=TokenKind.PUNCTUATION, has_space_before=False)
+
+
+def _separate_vocative(words: list[Word], index: int) -> None:
+    """Supply the comma that messages omit in "mom can you call" and "I miss you so much grandpa"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.category is not Category.NAME and (not word.is_in("address_noun") or word.is_plural):
+        return
+    precedes_question = following.is_finite_auxiliary and get_word(words, index + 2).text in ("you", "i", "we")
+    precedes_clause = following.is_in("nominative_pronoun") or following.text in ("how", "where", "what", "please")
+    comma = Word(",", "", Category.PUNCTUATION, ",", copied_unit=COMMA)
+    if index == 0 and (precedes_question or precedes_clause):
+        words.insert(index + 1, comma)
+    elif previous.text in ("so much", "very much", "a lot", "you") and following.category in CLAUSE_SEPARATORS:
+        words.insert(index, comma)
+
+
+def _restore_subject(words: list[Word], index: int) -> None:
+    """Supply the "I" that messages omit in "miss you" and "hope you are well"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.category is not Category.VERB or word.text != word.lemma or not word.is_in("subjectless_verb"):
+        return
+    lacks_subject = starts_clause(words, index) and previous.category is not Category.CONJUNCTION
+    if lacks_subject and (following.text == "you" or word.text == "hope"):
+        words.insert(index, create_word("i", Category.PRONOUN))
+
+
+def _rewrite_optative(words: list[Word], index: int) -> None:
+    """Turn "may God help you" into "so that God help you"."""
+    _, word, following = get_neighbors(words, index)
+    if word.text != "may" or word.category is not Category.MODAL or ends_with_question_mark(words):
+        return
+    if starts_clause(words, index) and starts_noun_phrase(words, index + 1) and following.text != "i":
+        words[index] = create_word("so that", Category.SUBORDINATOR, [word])
+
+
+def _rewrite_what_like(words: list[Word], index: int) -> None:
+    """Turn "what is the weather like" into "how is the weather"."""
+    if words[index].text == "what" and get_word(words, index + 1).lemma == "be":
+        end = find_extended_phrase_end(words, index + 2)
+        if get_word(words, end).text == "like":
+            words[index] = create_word("how", Category.QUESTION_WORD, [words[index], words.pop(end)])
+
+
+def _rewrite_whose(words: list[Word], index: int) -> None:
+    """Turn "whose phone is this" into "whose is this phone"."""
+    if words[index].text != "whose":
+        return
+    end = find_noun_phrase_end(words, index)
+    copula, subject, following = (get_word(words, end + offset) for offset in range(3))
+    if copula.lemma == "be" and subject.is_in("demonstrative") and following.category in CLAUSE_SEPARATORS:
+        words[index + 1 : end + 2] = [copula, subject, *words[index + 1 : end]]
+
+
+def _move_degree_adjective(words: list[Word], index: int) -> None:
+    """Turn "how big he is" into "how he is big"."""
+    _, word, following = get_neighbors(words, index)
+    if word.text == "how" and following.category is Category.ADJECTIVE and following.text != "old":
+        end = find_noun_phrase_end(words, index + 2)
+        if end > index + 2 and get_word(words, end).lemma == "be":
+            words.insert(end, words.pop(index + 1))
+
+
+def _remove_anticipatory_it(words: list[Word], index: int) -> None:
+    """Turn "I like it when" into "I like when"."""
+    if words[index].lemma in ("like", "love", "hate") and matches_texts(words, index + 1, "it", "when"):
+        del words[index + 1]
+
+
+def _remove_comparison_verb(words: list[Word], index: int) -> None:
+    """Turn "older than I am" into "older than I"."""
+    end = find_noun_phrase_end(words, index + 1) if words[index].text == "than" else index + 1
+    is_elliptical = get_word(words, end).is_in("auxiliary") and get_word(words, end + 1).category in CLAUSE_SEPARATORS
+    if end > index + 1 and is_elliptical:
+        del words[end]
+
+
+def _rewrite_final_echo(words: list[Word], index: int) -> None:
+    """Replace ", isn't it?" by the invariant tag, and drop the echo in "yes, I do"."""
+    if words[index].text != ",":
+        return
+    end = len(words) - (words[-1].category is Category.PUNCTUATION)
+    echo = [word for word in words[index + 1 : end] if word.category is not Category.NEGATION]
+    answer = get_word(words, index - 1)
+    match echo:
+        case [verb, subject] if verb.is_finite_auxiliary and subject.is_in("subject_pronoun"):
+            if has_finite_verb(words[:index]):
+                words[index + 1 : end] = [create_word("is it not", Category.INTERJECTION, words[index + 1 : end])]
+        case [subject, verb] if verb.is_finite_auxiliary and subject.is_in("subject_pronoun"):
+            if answer.text in ("yes", "no") and verb.lemma not in ("can", "have"):
+                answer.source_text = join_source_text([answer, *words[index + 1 : end]])
+                del words[index:end]
+
+
+CLAUSE_RULES = (
+    _separate_vocative,
+    _restore_subject,
+    _rewrite_optative,
+    _rewrite_what_like,
+    _rewrite_whose,
+    _move_degree_adjective,
+    _remove_anticipatory_it,
+    _remove_comparison_verb,
+    _rewrite_final_echo,
+)

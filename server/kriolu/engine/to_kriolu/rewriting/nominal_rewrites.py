@@ -1,0 +1,76 @@
+"""Rewriting of English noun phrases and measures into the order that Kriolu uses."""
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.numerals import merge_number_words, rewrite_clock_time, rewrite_date
+from kriolu.engine.to_kriolu.words import Category, Word, create_word, get_neighbors, get_word, matches_texts
+
+
+def _rewrite_plural_you(words: list[Word], index: int) -> None:
+    following = get_word(words, index + 1)
+    if words[index].text != "you" or following.text not in ("all", "guys", "both", "two"):
+        return
+    is_question_subject = get_word(words, index - 1).is_finite_auxiliary and following.text == "two"
+    if is_question_subject or find_noun_phrase_end(words, index + 1) <= index + 2:
+        words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
+
+
+def _rewrite_both_and(words: list[Word], index: int) -> None:
+    """Give the two words of "both rice and beans" their correlative forms."""
+    end = find_noun_phrase_end(words, index) if words[index].text == "both" else index
+    if end > index + 1 and get_word(words, end).text == "and" and starts_noun_phrase(words, end + 1):
+        words[index] = create_word("both (correlative)", Category.CONJUNCTION, [words[index]])
+        words[end] = create_word("and (correlative)", Category.CONJUNCTION, [words[end]])
+
+
+def _restore_house(words: list[Word], index: int) -> None:
+    """Turn "at Maria's" into "at Maria's house"."""
+    if words[index].text in ("at", "to"):
+        end = find_noun_phrase_end(words, index + 1)
+        if words[end - 1].category is Category.GENITIVE and words[end - 2].is_person:
+            words.insert(end, create_word("house", Category.NOUN))
+
+
+def _rewrite_age_modifier(words: list[Word], index: int) -> None:
+    """Turn "a 5-year-old boy" into "a boy of 5 year"."""
+    if words[index].category is Category.NUMBER and matches_texts(words, index + 1, "-", "year-old"):
+        end = find_noun_phrase_end(words, index + 3)
+        year = create_word("year", Category.NOUN, [words[index + 2]])
+        words[index:end] = [*words[index + 3 : end], create_word("of", Category.PREPOSITION), words[index], year]
+
+
+def _move_more(words: list[Word], index: int) -> None:
+    """Turn "two more towels" into "more two towels"."""
+    _, word, following = get_neighbors(words, index)
+    is_addition = word.category is Category.NUMBER and following.text == "more"
+    if is_addition and get_word(words, index + 2).text not in ("time", "than"):
+        words[index : index + 2] = [following, word]
+
+
+def _rewrite_rate(words: list[Word], index: int) -> None:
+    """Turn "three times a day" into "three times per day"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text in ("a", "an") and following.is_in("time_noun") and previous.is_plural:
+        is_counted = get_word(words, index - 2).category is Category.NUMBER or previous.text == "times"
+        words[index] = create_word("per", Category.PREPOSITION, [word]) if is_counted else word
+
+
+def _move_delay(words: list[Word], index: int) -> None:
+    """Turn "two hours late" into "late two hours"."""
+    previous, word, following = get_neighbors(words, index)
+    is_counted = previous.category is Category.NUMBER or previous.text in ("a", "an")
+    if following.text in ("late", "early") and word.is_in("time_noun") and is_counted:
+        words.insert(index - 1, words.pop(index + 1))
+
+
+NOMINAL_RULES = (
+    _rewrite_plural_you,
+    _rewrite_both_and,
+    _restore_house,
+    _rewrite_age_modifier,
+    rewrite_date,
+    merge_number_words,
+    rewrite_clock_time,
+    _move_more,
+    _rewrite_rate,
+    _move_delay,
+)

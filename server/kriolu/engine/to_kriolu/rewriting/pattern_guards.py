@@ -1,0 +1,122 @@
+"""Conditions under which words that spell a pattern do not have its meaning, as in "come in the morning"."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.rewriting.pattern_matching import Match
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
+    SPECIFIER_CATEGORIES,
+    VERBAL_CATEGORIES,
+    Category,
+    Word,
+    get_neighbors,
+    get_word,
+    matches_texts,
+    starts_clause,
+)
+from kriolu.idioms import IdiomKind, Slot
+
+AMBIGUOUS_PARTICLES = ("in", "on", "over", "through", "around", "at", "by", "for")
+
+
+def fits_context(match: Match, words: Sequence[Word]) -> bool:
+    if match.pattern.kind is IdiomKind.CLAUSE:
+        return starts_clause(words, match.start) and _fits_as_clause(match, words)
+    if match.pattern.is_verbal:
+        return _fits_as_verb(match, words)
+    if match.pattern.kind is IdiomKind.NOUN:
+        return _fits_as_noun(match, words)
+    return not _continues_previous_phrase(match, words) and not _starts_following_phrase(match, words)
+
+
+def _fits_as_noun(match: Match, words: Sequence[Word]) -> bool:
+    first, last = words[match.start], words[match.end - 1]
+    is_inside_name = first.is_capitalized and not starts_clause(words, match.start)
+    lacks_head = last.category is not Category.NOUN and find_noun_phrase_end(words, match.start) > match.end
+    return (not first.is_finite or is_inside_name) and not lacks_head
+
+
+def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
+    """Recognize "am not yet", "turn right after" and "this kind of"."""
+    previous, first, _ = get_neighbors(words, match.start)
+    negates_verb = first.category is Category.NEGATION and previous.category in VERBAL_CATEGORIES
+    is_direction = first.text in ("left", "right") and previous.lemma == "turn"
+    return (
+        negates_verb or is_direction or (first.category is Category.NOUN and previous.category in SPECIFIER_CATEGORIES)
+    )
+
+
+def _starts_following_phrase(match: Match, words: Sequence[Word]) -> bool:
+    """Recognize "that is good", "the most beautiful", "kind of you" and "in order of size"."""
+    kind = match.pattern.kind
+    first, last, following = words[match.start], words[match.end - 1], get_word(words, match.end)
+    if kind is IdiomKind.CONJUNCTION:
+        return following.category is Category.BOUNDARY
+    if not match.slots and any(word.is_finite_auxiliary for word in match.literal_words[1:]):
+        return following.category not in CLAUSE_SEPARATORS or not starts_clause(words, match.start)
+    if kind is not IdiomKind.ADVERB:
+        return False
+    if last.text == "of":
+        return starts_noun_phrase(words, match.end)
+    if first.text == "the" and last.is_in("degree_adverb"):
+        return following.category is Category.ADJECTIVE
+    continues_noun_phrase = following.category in (*NOMINAL_CATEGORIES, Category.GENITIVE) or following.text == "of"
+    return continues_noun_phrase and last.category in (Category.NOUN, Category.ADJECTIVE, Category.DETERMINER)
+
+
+def _fits_as_clause(match: Match, words: Sequence[Word]) -> bool:
+    """A fixed clause may be followed by a vocative or a time adverb, and a formula by a complement too."""
+    if len(match.pattern.elements) == 1:
+        return _fits_as_interjection(match, words)
+    following = get_word(words, match.end)
+    takes_object = words[match.end - 1].category in (Category.VERB, Category.PREPOSITION, Category.POSSESSIVE)
+    is_formula = not takes_object and not any(
+        word.is_in("nominative_pronoun", "auxiliary") for word in match.literal_words
+    )
+    if following.category in CLAUSE_SEPARATORS or following.category is Category.LITERAL:
+        return is_formula or following.text not in ("that", "if", "when")
+    is_vocative = following.category in NOMINAL_CATEGORIES and following.is_person
+    if is_formula:
+        starts_sentence = following.is_in("nominative_pronoun", "question_word")
+        if is_vocative or starts_sentence or following.text in ("for", "my", "everyone", "everybody"):
+            return True
+    is_final_vocative = is_vocative and get_word(words, match.end + 1).category in CLAUSE_SEPARATORS
+    is_time_adverb = following.category is Category.ADVERB and following.is_in("deictic_time")
+    return not takes_object and (is_final_vocative or is_time_adverb)
+
+
+def _fits_as_interjection(match: Match, words: Sequence[Word]) -> bool:
+    """A greeting always fits. A word such as "right" fits only between pauses, and not when typed alone."""
+    previous, word, following = get_neighbors(words, match.start)
+    if word.is_in("greeting"):
+        return not matches_texts(words, match.start, "welcome", "to")
+    is_coordinated = Category.CONJUNCTION in (previous.category, following.category)
+    is_looked_up = len(words) == 1 and word.category is not Category.INTERJECTION and bool(match.pattern.entries)
+    return following.category in CLAUSE_SEPARATORS and not is_coordinated and not is_looked_up
+
+
+def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
+    last, following = words[match.end - 1], get_word(words, match.end)
+    if get_word(words, match.start - 1).category is Category.EXISTENTIAL:
+        return False
+    if isinstance(match.pattern.elements[-1], Slot):
+        return True
+    if last.category in (Category.NOUN, Category.ADJECTIVE):
+        return following.category not in (Category.NOUN, Category.GENITIVE)
+    if last.text == "to":
+        return last.category is Category.PREPOSITION
+    return last.text not in AMBIGUOUS_PARTICLES or not _heads_adverbial(match, words)
+
+
+def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
+    """Return whether the pattern's final particle is a preposition of time, place or means."""
+    object_end = find_noun_phrase_end(words, match.end)
+    if object_end == match.end:
+        return False
+    particle, head = words[match.end - 1].text, words[object_end - 1]
+    is_time = head.is_in("time_noun", "weekday", "month") or head.category is Category.NUMBER
+    is_place = particle in ("in", "on") and words[match.start].is_in("locative_verb")
+    is_means = particle == "by" and head.is_in("vehicle")
+    return is_time or is_place or is_means or Slot.OBJECT in match.slots

@@ -1,0 +1,100 @@
+"""Matching of one pattern at one index of the sentence."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from itertools import takewhile
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
+from kriolu.engine.to_kriolu.rewriting.patterns import Pattern
+from kriolu.engine.to_kriolu.words import (
+    VERBAL_CATEGORIES,
+    Category,
+    Inflection,
+    Word,
+    find_clause_end,
+    get_word,
+    skip_adverbs,
+)
+from kriolu.idioms import IdiomKind, Slot
+
+
+@dataclass(slots=True)
+class Match:
+    """`adverbs` are the words, such as "not" and "very", that interrupt a pattern after its verb "be"."""
+
+    pattern: Pattern
+    start: int
+    end: int
+    literal_words: list[Word] = field(default_factory=list)
+    slots: dict[Slot, list[Word]] = field(default_factory=dict)
+    adverbs: list[Word] = field(default_factory=list)
+
+
+def match_pattern(pattern: Pattern, words: Sequence[Word], start: int) -> Match | None:
+    match = Match(pattern, start, start)
+    position = 0
+    while position < len(pattern.elements):
+        element = pattern.elements[position]
+        if isinstance(element, Slot):
+            length = int(_match_slot(match, position, words))
+        else:
+            length = _match_literal(match, position, words)
+        if not length:
+            return None
+        position += length
+    return match
+
+
+def _match_literal(match: Match, position: int, words: Sequence[Word]) -> int:
+    """Return the number of elements that the next word matches, which exceeds 1 for a merged function word."""
+    pattern = match.pattern
+    element = pattern.elements[position]
+    if position == 1 and pattern.is_verbal and pattern.elements[0] == "be":
+        adverbs = words[match.end : skip_adverbs(words, match.end)]
+        match.adverbs += takewhile(lambda adverb: adverb.text != element, adverbs)
+        match.end += len(match.adverbs)
+    word = get_word(words, match.end)
+    parts = tuple(word.text.split())
+    if pattern.is_verbal and position == 0:
+        is_match = word.lemma == element and word.category in VERBAL_CATEGORIES
+    else:
+        is_plural_form = pattern.kind is IdiomKind.NOUN and word.is_plural and word.lemma == element
+        is_match = is_plural_form or pattern.elements[position : position + len(parts)] == parts
+    if not is_match or word.is_replacement or not parts:
+        return 0
+    match.literal_words.append(word)
+    match.end += 1
+    return len(parts)
+
+
+def _match_slot(match: Match, position: int, words: Sequence[Word]) -> bool:
+    slot, start = Slot(match.pattern.elements[position]), match.end
+    word = get_word(words, start)
+    is_last = position == len(match.pattern.elements) - 1
+    if slot is Slot.VERB:
+        is_verb = word.category is Category.VERB and word.inflection in (Inflection.BASE, Inflection.GERUND)
+        is_passive_use = get_word(words, start - 2).text == "used" and word.inflection is Inflection.BASE
+        is_verb = is_verb and not is_passive_use
+        end = find_clause_end(words, start) if is_verb else start
+    elif slot is Slot.POSSESSIVE:
+        end = start + (word.category is Category.POSSESSIVE)
+    elif slot is Slot.NUMBER:
+        end = start + (word.category is Category.NUMBER)
+    else:
+        end = _find_noun_slot_end(slot, words, start, is_last=is_last)
+    match.slots[slot], match.end = list(words[start:end]), end
+    return end > start
+
+
+def _find_noun_slot_end(slot: Slot, words: Sequence[Word], start: int, *, is_last: bool) -> int:
+    end = find_noun_phrase_end(words, start)
+    head = get_word(words, end - 1)
+    if end == start or head.is_in("question_word"):
+        return start
+    if slot is Slot.SUBJECT:
+        return find_extended_phrase_end(words, start)
+    is_next_subject = head.is_in("nominative_pronoun") or (is_last and get_word(words, end).is_finite)
+    is_time = head.is_in("time_noun") and words[start].is_in("deictic_time")
+    if is_next_subject or is_time or (slot is Slot.PERSON and not head.is_person):
+        return start
+    return find_extended_phrase_end(words, start) if get_word(words, end).text == "of" else end

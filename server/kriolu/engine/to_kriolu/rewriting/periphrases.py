@@ -1,0 +1,135 @@
+"""Rewriting of English verb constructions into simpler ones, once questions are in declarative order."""
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.numerals import is_whole_number
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    Category,
+    Inflection,
+    Word,
+    create_word,
+    get_neighbors,
+    get_word,
+    join_source_text,
+    matches_texts,
+    skip_adverbs,
+    starts_clause,
+)
+
+
+def _rewrite_going_to(words: list[Word], index: int) -> None:
+    """Turn "is going to" into "will" and "was going to" into "would"."""
+    going_index = skip_adverbs(words, index + 1)
+    is_future = (
+        get_word(words, going_index).text == "going"
+        and get_word(words, going_index + 1).category is Category.INFINITIVE
+    )
+    if words[index].lemma == "be" and is_future:
+        modal = "would" if words[index].inflection is Inflection.PAST else "will"
+        words[index] = create_word(modal, Category.MODAL, [words[index], *words[going_index : going_index + 2]])
+        del words[going_index : going_index + 2]
+
+
+def _rewrite_used_to(words: list[Word], index: int) -> None:
+    """Turn "used to go" into "would go" and "used to be" into "was"."""
+    if words[index].text != "used" or get_word(words, index + 1).category is not Category.INFINITIVE:
+        return
+    previous, verb = get_word(words, skip_adverbs(words, index - 1, -1)), get_word(words, index + 2)
+    has_other_verb = any(
+        word.is_finite and word.inflection is not Inflection.BASE for word in words if word is not words[index]
+    )
+    is_reduced_relative = previous.category is Category.NOUN and not previous.is_person and has_other_verb
+    if previous.lemma in ("be", "get") or is_reduced_relative:
+        return
+    if verb.lemma in ("be", "have") and get_word(words, index + 3).category is not Category.VERB:
+        verb.source_text, verb.inflection = join_source_text(words[index : index + 3]), Inflection.PAST
+        del words[index : index + 2]
+    else:
+        words[index : index + 2] = [create_word("would", Category.MODAL, words[index : index + 2])]
+
+
+def _rewrite_ought_to(words: list[Word], index: int) -> None:
+    if matches_texts(words, index, "ought", "to"):
+        words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
+
+
+def _rewrite_have_got(words: list[Word], index: int) -> None:
+    """Turn "have got" into "have" and "got to" into "have to"."""
+    got_index = skip_adverbs(words, index + 1)
+    if words[index].text in ("have", "has") and get_word(words, got_index).text == "got":
+        if get_word(words, got_index + 1).category is not Category.ADJECTIVE:
+            del words[got_index]
+    elif words[index].text == "got" and get_word(words, index + 1).category is Category.INFINITIVE:
+        words[index] = create_word("have", Category.VERB, [words[index]])
+
+
+def _rewrite_been_to(words: list[Word], index: int) -> None:
+    """Turn "have been to" into "have gone to"."""
+    if matches_texts(words, index, "been", "to") and words[index + 1].category is Category.PREPOSITION:
+        words[index] = create_word("go", Category.VERB, [words[index]])
+        words[index].inflection = Inflection.PARTICIPLE
+
+
+def _rewrite_let_us(words: list[Word], index: int) -> None:
+    """Turn "let's go" into "we go", with a verb that takes no marker."""
+    if not matches_texts(words, index, "let", "us") or not starts_clause(words, index):
+        return
+    verb = get_word(words, skip_adverbs(words, index + 2))
+    if verb.category is Category.VERB and verb.text != "know":
+        verb.inflection = Inflection.BARE
+        words[index : index + 2] = [create_word("we", Category.PRONOUN, words[index : index + 2])]
+
+
+def _rewrite_bare_age(words: list[Word], index: int) -> None:
+    """Turn "she is 90" into "she is 90 years old"."""
+    subject = get_word(words, index - 1)
+    if words[index].lemma != "be" or not subject.is_person or subject.text in ("we", "they"):
+        return
+    end = skip_adverbs(words, index + 1) + 1
+    number, following = get_word(words, end - 1), get_word(words, end)
+    is_final = following.category in CLAUSE_SEPARATORS or following.is_in("deictic_time")
+    if is_whole_number(number) and is_final:
+        words[end:end] = [create_word("years", Category.NOUN), create_word("old", Category.ADJECTIVE)]
+
+
+def _move_infinitive_negation(words: list[Word], index: int) -> None:
+    """Turn "told me not to go" into "told me to not go"."""
+    previous, word, following = get_neighbors(words, index)
+    is_negated = word.category is Category.NEGATION and following.category is Category.INFINITIVE
+    if is_negated and not previous.is_in("auxiliary"):
+        words[index : index + 2] = [following, word]
+
+
+def _move_dative_pronoun(words: list[Word], index: int) -> None:
+    """Turn "give the book to me" into "give me the book", since the recipient is the clitic."""
+    if words[index].category is not Category.VERB or not words[index].is_in("dative_verb"):
+        return
+    object_end = find_noun_phrase_end(words, index + 1)
+    recipient = get_word(words, object_end + 1)
+    is_pronoun = recipient.category is Category.PRONOUN and recipient.is_in("object_pronoun")
+    if get_word(words, object_end).text == "to" and is_pronoun:
+        words[index + 1 : object_end + 2] = [recipient, *words[index + 1 : object_end]]
+
+
+def _move_floating_quantifier(words: list[Word], index: int) -> None:
+    """Turn "we are all" into "we all are"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text not in ("all", "both") or find_noun_phrase_end(words, index) != index + 1:
+        return
+    has_predicate = following.category not in CLAUSE_SEPARATORS and following.text != "of"
+    if has_predicate and (previous.lemma in ("be", "have") or previous.category is Category.MODAL):
+        words[index - 1 : index + 1] = [word, previous]
+
+
+PERIPHRASIS_RULES = (
+    _rewrite_going_to,
+    _rewrite_used_to,
+    _rewrite_ought_to,
+    _rewrite_have_got,
+    _rewrite_been_to,
+    _rewrite_let_us,
+    _rewrite_bare_age,
+    _move_infinitive_negation,
+    _move_dative_pronoun,
+    _move_floating_quantifier,
+)

@@ -1,0 +1,1 @@
+"""Each word gets its Kriolu form."""

@@ -1,0 +1,101 @@
+"""Each word's translation: from the grammar tables, the lexicon or a derivation."""
+
+from collections.abc import Sequence
+
+from lemminflect import getAllLemmas
+
+from kriolu.contracts import Dialect, Language
+from kriolu.engine.rendering import WordStatus
+from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_kriolu.analysis.numerals import is_number_word, parse_number_words
+from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES, PRONOUN_PERSONS, DialectGrammar
+from kriolu.engine.to_kriolu.senses.derivation import SenseDeriver
+from kriolu.engine.to_kriolu.senses.entries import (
+    CATEGORY_PARTS_OF_SPEECH,
+    create_sense,
+    find_entries,
+    select_neutral_entries,
+)
+from kriolu.engine.to_kriolu.words import NO_SENSE, Category, Inflection, Sense, Word
+from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
+from kriolu.pronunciation.numbers import spell_number
+from kriolu.sentence_pairs import load_sentence_pairs
+from kriolu.text import fold_text
+
+
+class Vocabulary:
+    def __init__(self, lexicon: Lexicon) -> None:
+        self._lexicon = lexicon
+        self._statistics = SenseStatistics(lexicon, load_sentence_pairs(), Language.ENGLISH)
+        self._derivers = {dialect: SenseDeriver(lexicon, dialect) for dialect in Dialect}
+        self._kriolu_words = frozenset(
+            fold_text(form) for entry in lexicon.entries for form in (entry.santiago, *entry.variants)
+        )
+
+    def is_known_word(self, text: str) -> bool:
+        is_listed = text in FUNCTION_WORD_CATEGORIES or text in PRONOUN_PERSONS or self._lexicon.find_senses(text)
+        return bool(is_listed or getAllLemmas(text) or self._lexicon.find_senses(text.removesuffix("s")))
+
+    def is_kriolu_word(self, text: str) -> bool:
+        return fold_text(text) in self._kriolu_words
+
+    def assign_senses(self, words: Sequence[Word], grammar: DialectGrammar) -> None:
+        """Give a sense to each word that has none yet."""
+        context = [word.text for word in words]
+        for word in words:
+            if not word.copied_unit and word.sense is NO_SENSE:
+                word.sense = (
+                    self._find_closed_class_sense(word, grammar)
+                    or self._find_lexicon_sense(word, context, grammar.dialect)
+                    or self._derive_or_copy_word(word, grammar.dialect)
+                )
+
+    def choose_entry(self, entries: Sequence[Entry], context: Sequence[str]) -> Entry:
+        return self._statistics.choose_sense(select_neutral_entries(entries), context)
+
+    def find_sense_by_form(self, word: Word, santiago_form: str, dialect: Dialect) -> Sense:
+        """Return the sense of `word` that has `santiago_form`, or else that form under the word's present entry."""
+        pos = CATEGORY_PARTS_OF_SPEECH[word.category]
+        for entry in find_entries(self._lexicon, word.lemma, pos):
+            if entry.santiago == santiago_form:
+                return create_sense(self._lexicon, entry, dialect)
+        form = self._lexicon.convert_form(santiago_form, dialect, is_verb=pos is PartOfSpeech.VERB)
+        return Sense(form, word.sense.entry_id, tuple(tag for tag in word.sense.tags if tag is Tag.PERSON))
+
+    def _find_closed_class_sense(self, word: Word, grammar: DialectGrammar) -> Sense | None:
+        """Pronouns and modals get no text here, since their form depends on the clause."""
+        if word.category is Category.NAME:
+            return Sense(word.source_text[: len(word.text)] if word.is_capitalized else word.text.title())
+        if "-" in word.text and is_number_word(word.text):
+            santiago_form = " ".join(spell_number(str(parse_number_words(word.text))))
+            return Sense(self._lexicon.convert_form(santiago_form, grammar.dialect))
+        form = grammar.function_words.get((word.text, word.category, ""))
+        if form is None and word.text not in PRONOUN_PERSONS and word.category is not Category.MODAL:
+            return None
+        entries = find_entries(self._lexicon, word.text, CATEGORY_PARTS_OF_SPEECH.get(word.category))
+        return Sense(form or "", entries[0].id if entries else None)
+
+    def _find_lexicon_sense(self, word: Word, context: Sequence[str], dialect: Dialect) -> Sense | None:
+        pos = CATEGORY_PARTS_OF_SPEECH.get(word.category)
+        entries = find_entries(self._lexicon, word.lemma, pos)
+        prefers_own_entry = not entries or word.is_in("lexical_plural", "irregular_comparative")
+        if word.category is not Category.VERB and word.lemma != word.text and prefers_own_entry:
+            own_entries = find_entries(self._lexicon, word.text, pos)
+            if own_entries:
+                entries, word.inflection = own_entries, Inflection.BASE
+        if not entries:
+            return None
+        same_case_entries = [entry for entry in entries if entry.english[0].isupper() == word.is_capitalized]
+        return create_sense(self._lexicon, self.choose_entry(same_case_entries or entries, context), dialect)
+
+    def _derive_or_copy_word(self, word: Word, dialect: Dialect) -> Sense:
+        """A Kriolu word, a letter and a unit symbol pass through without being reported as unknown."""
+        is_foreign = self.is_kriolu_word(word.text) and not self.is_known_word(word.text)
+        needs_translation = not (is_foreign or len(word.text) == 1 or word.is_in("unit_symbol"))
+        sense = self._derivers[dialect].derive_sense(word) if needs_translation else None
+        if sense:
+            return sense
+        if word.inflection in (Inflection.COMPARATIVE, Inflection.SUPERLATIVE):
+            word.inflection = Inflection.BASE
+        status = WordStatus.UNKNOWN if needs_translation and word.source_text else WordStatus.KNOWN
+        return Sense(word.text, tags=(Tag.LOAN,), status=status)

@@ -1,0 +1,1 @@
+"""Words are chunked into phrases, and the phrases' roles are analysed."""

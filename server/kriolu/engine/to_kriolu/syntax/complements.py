@@ -1,0 +1,92 @@
+"""Questions about what a verb governs: clitic objects, infinitives with a subject, and prepositions."""
+
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    find_previous_verb,
+    is_indefinite_pronoun,
+    is_personal_pronoun,
+    is_subject_pronoun,
+    is_time_adverbial,
+    is_time_phrase,
+)
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.syntax.verb_groups import analyze_verb_group
+from kriolu.engine.to_kriolu.words import Category
+
+KRIOLU_PREPOSITIONS = frozenset({"di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"})
+GOVERNED_PREPOSITIONS = frozenset({"on", "of", "to", "with", "about", "in", "from"})
+QUANTITY_WORDS = frozenset({"much", "so much", "more", "too much"})
+
+
+def is_clitic_object(phrase: Phrase) -> bool:
+    """Return whether the pronoun is the object of the previous phrase, which then renders it."""
+    verb = phrase.previous
+    if verb.category is not Category.VERB or not is_personal_pronoun(phrase) or is_subject_pronoun(phrase):
+        return False
+    return phrase.head.is_in("object_pronoun") and verb.head.lemma != "be" and not is_infinitive_subject(phrase)
+
+
+def is_infinitive_subject(phrase: Phrase) -> bool:
+    """Recognize "you" in "I want you to come" and in "for you to come"."""
+    if phrase.category is not Category.NOUN or phrase.next.category is not Category.INFINITIVE:
+        return False
+    governor = phrase.previous
+    is_directed = governor.category is Category.VERB and governor.head.is_in("directive_verb")
+    is_definite_agent = (phrase.head.is_person or phrase.head.text == "it") and not is_indefinite_pronoun(phrase)
+    return (is_directed or governor.head.text == "for") and is_definite_agent
+
+
+def has_own_preposition(verb: Phrase) -> bool:
+    """Return whether the verb's Kriolu form ends in a preposition, as gosta di does."""
+    return verb.category is Category.VERB and verb.head.sense.text.rpartition(" ")[2] in KRIOLU_PREPOSITIONS
+
+
+def absorbs_preposition(verb: Phrase) -> bool:
+    """Return whether the verb's own preposition replaces the English one after it, as in "depend on"."""
+    preposition = verb.next
+    if not has_own_preposition(verb) or preposition.category is not Category.PREPOSITION:
+        return False
+    is_governed = preposition.head.text in GOVERNED_PREPOSITIONS and not is_time_phrase(preposition.next)
+    return is_governed and not verb.head.is_in("stative_verb") and not analyze_verb_group(verb).is_passive
+
+
+def has_complement(verb: Phrase) -> bool:
+    """Return whether anything follows the verb for its own preposition to govern."""
+    complement = verb.next
+    match complement.category:
+        case Category.NOUN:
+            is_quantity = len(complement.words) == 1 and complement.head.text in QUANTITY_WORDS
+            is_subject = is_subject_pronoun(complement) or is_infinitive_subject(complement)
+            return not (is_time_adverbial(complement) or is_quantity or is_subject)
+        case Category.VERB:
+            return not complement.is_finite
+        case Category.ADVERB:
+            return complement.head.text in ("here", "there")
+        case Category.INFINITIVE | Category.LITERAL | Category.ADJECTIVE:
+            return not complement.head.copied_unit
+        case _:
+            return absorbs_preposition(verb)
+
+
+def list_gerund_linkers(gerund: Phrase) -> list[str]:
+    """Return the names of the markers that link an -ing form to what precedes it."""
+    previous, previous_verb = gerund.previous, find_previous_verb(gerund)
+    match previous.category:
+        case Category.CONJUNCTION:
+            is_linked = previous_verb.category is Category.VERB and analyze_verb_group(previous_verb).is_progressive
+        case Category.VERB:
+            if previous.head.is_in("genitive_infinitive_verb") and not has_own_preposition(previous):
+                return ["genitive"]
+            is_linked = previous.head.is_in("continuative_verb")
+        case Category.NOUN:
+            is_antecedent = previous.head.category is Category.NOUN and not is_time_phrase(previous)
+            if is_antecedent and not previous_verb.head.is_in("depictive_verb"):
+                return ["relative", "imperfective"]
+            is_linked = True
+        case Category.PUNCTUATION:
+            is_linked = previous.head.text == "," and any(each.is_finite for each in gerund.list_preceding())
+        case _:
+            is_linked = previous.category in (Category.ADVERB, Category.ADJECTIVE) or previous.head.text in (
+                "while",
+                "when",
+            )
+    return ["imperfective"] if is_linked else []

@@ -1,0 +1,198 @@
+"""Analysis of an English verb group: mood, tense, aspect, voice and polarity."""
+
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+from itertools import pairwise, takewhile
+
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    find_clause_opener,
+    find_previous_verb,
+    find_subject,
+    is_causative_infinitive,
+    is_subject_pronoun,
+)
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, VERBAL_CATEGORIES, Category, Inflection, Word
+
+
+class Mood(Enum):
+    INDICATIVE = auto()
+    SUBJUNCTIVE = auto()  # The present tense after "if" and "when", which takes no marker.
+    IMPERATIVE = auto()
+    INFINITIVE = auto()
+    GERUND = auto()
+    PARTICIPLE = auto()
+
+
+class Tense(Enum):
+    PRESENT = auto()
+    PAST = auto()
+    FUTURE = auto()
+    CONDITIONAL = auto()
+
+
+FUTURE_ADVERBS = frozenset({"tomorrow", "next", "tonight", "soon", "later"})
+MODAL_TENSES = {"will": Tense.FUTURE, "shall": Tense.FUTURE, "would": Tense.CONDITIONAL}
+NON_FINITE_MOODS = {
+    Inflection.BARE: Mood.INFINITIVE,
+    Inflection.GERUND: Mood.GERUND,
+    Inflection.PARTICIPLE: Mood.PARTICIPLE,
+}
+
+
+@dataclass(frozen=True, slots=True)
+class VerbGroup:
+    """`modal` is a modal that Kriolu expresses by a verb; "will" and "would" set `tense` instead."""
+
+    mood: Mood
+    tense: Tense
+    modal: Word | None = None
+    is_perfect: bool = False
+    is_progressive: bool = False
+    is_passive: bool = False
+    is_negative: bool = False
+
+
+def analyze_verb_group(phrase: Phrase) -> VerbGroup:
+    verbs = [word for word in phrase.words if word.category in VERBAL_CATEGORIES]
+    pairs = [(auxiliary.lemma, verb.inflection) for auxiliary, verb in pairwise(verbs)]
+    first = verbs[0]
+    is_perfect = any(lemma == "have" for lemma, _ in pairs)
+    is_progressive = ("be", Inflection.GERUND) in pairs
+    is_negative = _is_negative(phrase)
+    tense = _get_tense(phrase, first, is_perfect=is_perfect, is_negative=is_negative)
+    if is_progressive and tense is Tense.PRESENT and _has_future_adverb(phrase):
+        tense = Tense.FUTURE
+    if (
+        first.text == "must"
+        and phrase.head.lemma == "be"
+        and phrase.next.category is not Category.PREPOSITION
+        and len(verbs) == 2
+    ):
+        first = replace(first, text="should")  # A deduction, not an obligation.
+    return VerbGroup(
+        mood=_get_mood(phrase, verbs),
+        tense=tense,
+        modal=first if first.category is Category.MODAL and first.text not in MODAL_TENSES else None,
+        is_perfect=is_perfect,
+        is_progressive=is_progressive,
+        is_passive=("be", Inflection.PARTICIPLE) in pairs,
+        is_negative=is_negative,
+    )
+
+
+def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bool) -> Tense:
+    if first.category is not Category.MODAL:
+        return Tense.PAST if first.inflection is Inflection.PAST else Tense.PRESENT
+    if first.text in MODAL_TENSES:
+        if find_clause_opener(phrase).head.text == "so that":
+            return Tense.PRESENT
+        is_request = phrase.is_in_question and phrase.index == 1 and phrase.previous.head.text == "you"
+        return Tense.FUTURE if is_request else MODAL_TENSES[first.text]
+    has_past_verb = any(word.inflection is Inflection.PAST for each in phrase.sentence for word in each.words)
+    is_past_ability = first.text == "could" and (is_negative or has_past_verb)
+    return Tense.PAST if is_past_ability or (is_perfect and first.text in ("could", "should")) else Tense.PRESENT
+
+
+def _has_future_adverb(phrase: Phrase) -> bool:
+    """Recognize "I am leaving tomorrow" and "when are you leaving"."""
+    following = takewhile(lambda each: not each.is_finite, phrase.list_following_in_clause())
+    texts = [word.text for each in following for word in each.words if word.text != "next to"]
+    is_dated = any(text.partition(" ")[0] in FUTURE_ADVERBS for text in texts)
+    return is_dated or find_clause_opener(phrase).head.text in ("when", "what time")
+
+
+def _is_negative(phrase: Phrase) -> bool:
+    """Kriolu also negates the verb whose subject or object is a negative word."""
+    if any(word.category is Category.NEGATION or word.is_in("negative_word") for word in phrase.words):
+        return True
+    is_indirect = phrase.next.category is Category.PREPOSITION or phrase.next.head.is_in("object_pronoun")
+    complement = phrase.next.next if is_indirect else phrase.next
+    has_negative_complement = _is_negative_phrase(complement) and not complement.next.is_finite
+    return has_negative_complement or (phrase.is_finite and _is_negative_phrase(find_subject(phrase)))
+
+
+def _is_negative_phrase(phrase: Phrase) -> bool:
+    return phrase.category in (Category.NOUN, Category.ADVERB) and phrase.first.is_in("negative_word")
+
+
+def _get_mood(phrase: Phrase, verbs: list[Word]) -> Mood:
+    first = verbs[0]
+    if phrase.previous.category is Category.INFINITIVE:
+        return Mood.INFINITIVE
+    if first.inflection in NON_FINITE_MOODS:
+        return _get_non_finite_mood(phrase, first)
+    if (
+        first.category is Category.VERB
+        and first.inflection is Inflection.BASE
+        and not is_subject_pronoun(phrase.previous)
+    ):
+        mood = _get_base_form_mood(phrase)
+        if mood is not Mood.INDICATIVE:
+            return mood
+    is_coordinated = phrase.previous.category is Category.CONJUNCTION
+    opener = find_clause_opener(find_previous_verb(phrase) if is_coordinated else phrase)
+    is_subordinate = opener.head.is_in("subjunctive_subordinator")
+    return Mood.SUBJUNCTIVE if is_subordinate and not _is_embedded_question(phrase) else Mood.INDICATIVE
+
+
+def _get_non_finite_mood(phrase: Phrase, first: Word) -> Mood:
+    is_coordinated = phrase.previous.category is Category.CONJUNCTION
+    if is_coordinated and first.inflection is Inflection.PARTICIPLE:
+        previous_verb = find_previous_verb(phrase)
+        is_passive = previous_verb.head.inflection is Inflection.PARTICIPLE and not any(
+            word.lemma == "have" for word in previous_verb.words
+        )
+        return Mood.PARTICIPLE if is_passive or phrase.next.head.text == "by" else Mood.INFINITIVE
+    return NON_FINITE_MOODS[first.inflection]
+
+
+def _is_embedded_question(phrase: Phrase) -> bool:
+    opener = find_clause_opener(phrase)
+    return (opener.category is Category.QUESTION_WORD and opener.head.text == "when") or opener.previous.head.is_in(
+        "interrogative_verb"
+    )
+
+
+def _get_base_form_mood(phrase: Phrase) -> Mood:
+    """Tell a command from an infinitive and from a present tense by what precedes the verb."""
+    previous = phrase.previous
+    while previous.category is Category.ADVERB:
+        previous = previous.previous
+    if previous.category is Category.VERB:
+        return Mood.INFINITIVE
+    if previous.category is Category.NOUN:
+        if is_causative_infinitive(phrase):
+            return Mood.INFINITIVE
+        is_vocative = (
+            len(previous.words) == 1
+            and previous.head.is_person
+            and previous.head.category is not Category.PRONOUN
+            and previous.head.inflection is Inflection.BASE
+        )
+        return Mood.IMPERATIVE if is_vocative and previous.previous.category is Category.BOUNDARY else Mood.INDICATIVE
+    if previous.category is Category.CONJUNCTION:
+        return _get_coordinated_mood(phrase)
+    if (
+        previous.head.text == "please"
+        and previous.previous.category is Category.NOUN
+        and previous.previous.head.text == "you"
+    ):
+        return Mood.INFINITIVE
+    is_clause_start = previous.category in CLAUSE_SEPARATORS or previous.category is Category.LITERAL
+    return Mood.IMPERATIVE if is_clause_start and previous.head.text != "that" else Mood.INDICATIVE
+
+
+def _get_coordinated_mood(phrase: Phrase) -> Mood:
+    previous_verb = find_previous_verb(phrase)
+    if previous_verb.category is Category.BOUNDARY:
+        return Mood.IMPERATIVE
+    has_auxiliary = sum(word.category in VERBAL_CATEGORIES for word in phrase.words) > 1
+    earlier_verbs = [word for word in previous_verb.words if word.category in VERBAL_CATEGORIES]
+    if has_auxiliary or phrase.previous.previous.head.text == ",":
+        is_present = earlier_verbs[0].inflection is Inflection.BASE and is_subject_pronoun(previous_verb.previous)
+        return Mood.INDICATIVE if is_present and phrase.previous.head.text == "and" else Mood.IMPERATIVE
+    is_simple_present = (
+        len(earlier_verbs) == 1 and previous_verb.is_finite and previous_verb.previous.category is Category.NOUN
+    )
+    return Mood.INDICATIVE if is_simple_present else Mood.INFINITIVE
