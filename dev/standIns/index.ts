@@ -1,6 +1,7 @@
 import { createClipboardStandIn } from './clipboard';
 import { createConnectivityStandIn } from './connectivity';
 import { createHapticsStandIn } from './haptics';
+import { createLocationStandIn } from './location';
 import { createSharingStandIn } from './sharing';
 import { createStorageStandIn } from './storage';
 
@@ -10,6 +11,7 @@ export function createStandIns() {
     clipboard: createClipboardStandIn(),
     connectivity: createConnectivityStandIn(),
     haptics: createHapticsStandIn(),
+    location: createLocationStandIn(),
     sharing: createSharingStandIn(),
     storage: createStorageStandIn(),
   };

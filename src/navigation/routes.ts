@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { GuideId } from '../guides/guides';
+
 export type TabParamList = {
   Translate: undefined;
 };
@@ -8,6 +10,9 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   DialectPicker: undefined;
+  GuideDetail: { guideId: GuideId };
+  Lesson: { lessonId: string };
+  Practice: { source: 'favorites' } | { source: 'lesson'; lessonId: string };
   LargeText: { text: string; languageLabel: string; sourceText: string };
 };
 

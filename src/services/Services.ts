@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { Clipboard } from './clipboard';
 import type { Connectivity } from './connectivity';
 import type { Haptics } from './haptics';
+import type { Location } from './location';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
 
@@ -12,6 +13,7 @@ export interface Services {
   connectivity: Connectivity;
   haptics: Haptics;
   httpClient: AxiosInstance;
+  location: Location;
   sharing: Sharing;
   storage: KeyValueStorage;
 }

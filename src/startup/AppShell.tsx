@@ -1,8 +1,10 @@
 import { ToastHost } from '../components/ToastHost';
 import { RootNavigator } from '../navigation/RootNavigator';
+import { useIslandDetection } from './useIslandDetection';
 
 /** Mounts once the stores are loaded. Hooks that run for the app's whole lifetime belong here. */
 export function AppShell() {
+  useIslandDetection();
   return (
     <>
       <RootNavigator />

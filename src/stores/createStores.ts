@@ -1,5 +1,6 @@
 import { i18n } from '../locales/i18n';
 import type { Services } from '../services/Services';
+import { createDetectionStore } from './detectionStore';
 import { createDialectStore } from './dialectStore';
 import { createPersistence, type Persistence } from './persistence/persistence';
 import { createSettingsStore } from './settingsStore';
@@ -21,6 +22,7 @@ export function createStores(services: Services) {
   const translation = createTranslationStore(services, { dialect, settings });
 
   return {
+    detection: createDetectionStore(services, dialect),
     dialect,
     persistence,
     settings,

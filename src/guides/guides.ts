@@ -1,0 +1,47 @@
+import type { Dialect } from '../dialect/dialects';
+
+export const GUIDE_IDS = ['tereza', 'maria', 'manny', 'antonio'] as const;
+
+export type GuideId = (typeof GUIDE_IDS)[number];
+
+/** One row of assets/data/guides.json. `section` is the id of its lesson. */
+export interface GuidePhrase {
+  id: string;
+  guide: GuideId;
+  section: string;
+  english: string;
+  kriolu: Record<Dialect, string>;
+  note: string | null;
+}
+
+/** One row of assets/data/lessons.json. */
+export interface Lesson {
+  id: string;
+  guide: GuideId;
+  title: string;
+  introduction: string;
+}
+
+/* eslint-disable @typescript-eslint/no-require-imports -- a static import would be evaluated at launch */
+export function loadPhrases(): GuidePhrase[] {
+  return require('../../assets/data/guides.json') as GuidePhrase[];
+}
+
+function loadLessons(): Lesson[] {
+  return require('../../assets/data/lessons.json') as Lesson[];
+}
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+export function listLessons(guideId: GuideId): Lesson[] {
+  return loadLessons().filter((lesson) => lesson.guide === guideId);
+}
+
+export function listPhrases(lessonId: string): GuidePhrase[] {
+  return loadPhrases().filter((phrase) => phrase.section === lessonId);
+}
+
+export function getLesson(lessonId: string): Lesson {
+  const lesson = loadLessons().find(({ id }) => id === lessonId);
+  if (!lesson) throw new Error(`No lesson has the id "${lessonId}".`);
+  return lesson;
+}
