@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { AboutScreen } from '../screens/About/AboutScreen';
 import { DialectPickerScreen } from '../screens/DialectPicker/DialectPickerScreen';
 import { LargeTextScreen } from '../screens/LargeText/LargeTextScreen';
 import { createStackOptions, navigationTheme } from './navigatorOptions';
@@ -16,6 +17,7 @@ export function RootNavigator() {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={options.page}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="LargeText" component={LargeTextScreen} />
         <Stack.Group screenOptions={options.sheet}>
           <Stack.Screen name="DialectPicker" component={DialectPickerScreen} />

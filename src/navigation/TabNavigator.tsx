@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TranslateScreen } from '../screens/Translate/TranslateScreen';
 import type { TabParamList } from './routes';
 import { createTabOptions, TabBar } from './TabBar';
@@ -15,6 +16,11 @@ export function TabNavigator() {
         name="Translate"
         component={TranslateScreen}
         options={createTabOptions(t('translate.title'), 'language')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions(t('settings.title'), 'settings')}
       />
     </Tab.Navigator>
   );

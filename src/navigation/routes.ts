@@ -5,10 +5,12 @@ import type { GuideId } from '../guides/guides';
 
 export type TabParamList = {
   Translate: undefined;
+  Settings: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  About: undefined;
   DialectPicker: undefined;
   GuideDetail: { guideId: GuideId };
   Lesson: { lessonId: string };

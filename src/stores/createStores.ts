@@ -2,6 +2,8 @@ import { i18n } from '../locales/i18n';
 import type { Services } from '../services/Services';
 import { createDetectionStore } from './detectionStore';
 import { createDialectStore } from './dialectStore';
+import { createFavoritesStore } from './favoritesStore';
+import { createHistoryStore } from './historyStore';
 import { createPersistence, type Persistence } from './persistence/persistence';
 import { createSettingsStore } from './settingsStore';
 import { createToastStore } from './toastStore';
@@ -20,10 +22,20 @@ export function createStores(services: Services) {
   const settings = createSettingsStore(persistence);
   const dialect = createDialectStore(persistence);
   const translation = createTranslationStore(services, { dialect, settings });
+  const favorites = createFavoritesStore(persistence);
+  const history = createHistoryStore(persistence, { settings, translation });
+  // An exported file is a copy of the favorites, so a reset deletes it too.
+  persistence.register({
+    load: () => Promise.resolve(),
+    reset: services.sharing.deleteSharedFiles,
+    isRetainedOnReset: false,
+  });
 
   return {
     detection: createDetectionStore(services, dialect),
     dialect,
+    favorites,
+    history,
     persistence,
     settings,
     toast,

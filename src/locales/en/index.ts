@@ -1,12 +1,20 @@
+import about from './about.json';
 import common from './common.json';
 import dialect from './dialect.json';
+import favorites from './favorites.json';
+import history from './history.json';
 import location from './location.json';
+import settings from './settings.json';
 import translate from './translate.json';
 
 /** One file for each feature. Its name is the first part of its keys, as in `t('translate.title')`. */
 export const en = {
+  about,
   common,
   dialect,
+  favorites,
+  history,
   location,
+  settings,
   translate,
 };

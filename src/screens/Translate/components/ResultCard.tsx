@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { FadeIn } from '../../../components/FadeIn';
+import { FavoriteButton } from '../../../components/FavoriteButton';
 import { IconButton } from '../../../components/IconButton';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -60,6 +61,14 @@ export function ResultCard({ translation }: { translation: Translation }) {
             onPress={() => shareText(targetText)}
           />
           <IconButton icon="copy-outline" label={t('translate.copy')} onPress={() => copyText(targetText)} />
+          <FavoriteButton
+            kind="translation"
+            refId={translation.id}
+            source={sourceText}
+            target={targetText}
+            sourceLang={sourceLang}
+            dialect={dialect}
+          />
         </View>
       </View>
     </Card>

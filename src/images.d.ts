@@ -1,0 +1,5 @@
+declare module '*.png' {
+  /** The asset id that Metro assigns to the image. */
+  const assetId: number;
+  export default assetId;
+}
