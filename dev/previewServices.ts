@@ -1,5 +1,6 @@
 import { createHttpClient } from '../src/api/httpClient';
 import { deviceClipboard } from '../src/services/clipboard';
+import { createServerEvents } from '../src/services/serverEvents';
 import type { Services } from '../src/services/Services';
 import { deviceStorage } from '../src/services/storage';
 import { createStandIns, type StandIns } from './standIns';
@@ -15,10 +16,12 @@ declare global {
 export function createPreviewServices({ apiUrl }: { apiUrl: string }): Services {
   globalThis.standIns = createStandIns();
   globalThis.previewOptions?.prepare?.(globalThis.standIns);
+  const serverUrl = globalThis.previewOptions?.apiUrl ?? apiUrl;
   return {
     ...globalThis.standIns,
     clipboard: deviceClipboard,
     storage: deviceStorage,
-    httpClient: createHttpClient(globalThis.previewOptions?.apiUrl ?? apiUrl),
+    httpClient: createHttpClient(serverUrl),
+    serverEvents: createServerEvents(serverUrl),
   };
 }

@@ -1,7 +1,10 @@
 import { createClipboardStandIn } from './clipboard';
+import { createClipFilesStandIn } from './clipFiles';
 import { createConnectivityStandIn } from './connectivity';
 import { createHapticsStandIn } from './haptics';
 import { createLocationStandIn } from './location';
+import { createSecureStorageStandIn } from './secureStorage';
+import { createServerEventsStandIn } from './serverEvents';
 import { createSharingStandIn } from './sharing';
 import { createStorageStandIn } from './storage';
 
@@ -9,9 +12,12 @@ import { createStorageStandIn } from './storage';
 export function createStandIns() {
   return {
     clipboard: createClipboardStandIn(),
+    clipFiles: createClipFilesStandIn(),
     connectivity: createConnectivityStandIn(),
     haptics: createHapticsStandIn(),
     location: createLocationStandIn(),
+    secureStorage: createSecureStorageStandIn(),
+    serverEvents: createServerEventsStandIn(),
     sharing: createSharingStandIn(),
     storage: createStorageStandIn(),
   };

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { DialectPickerScreen } from '../screens/DialectPicker/DialectPickerScreen';
 import { LargeTextScreen } from '../screens/LargeText/LargeTextScreen';
+import { MessageScreen } from '../screens/Message/MessageScreen';
 import { createStackOptions, navigationTheme } from './navigatorOptions';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -19,6 +20,7 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="LargeText" component={LargeTextScreen} />
+        <Stack.Screen name="Message" component={MessageScreen} />
         <Stack.Group screenOptions={options.sheet}>
           <Stack.Screen name="DialectPicker" component={DialectPickerScreen} />
         </Stack.Group>

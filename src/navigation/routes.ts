@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { GuideId } from '../guides/guides';
+import type { Message, MessageSubject } from '../stores/messageStore';
 
 export type TabParamList = {
   Translate: undefined;
@@ -12,6 +13,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   About: undefined;
   DialectPicker: undefined;
+  Message: MessageSubject & { refusedMessage?: Message };
   GuideDetail: { guideId: GuideId };
   Lesson: { lessonId: string };
   Practice: { source: 'favorites' } | { source: 'lesson'; lessonId: string };

@@ -1,8 +1,11 @@
 import { createHttpClient } from '../api/httpClient';
 import { deviceClipboard } from './clipboard';
+import { deviceClipFiles } from './clipFiles';
 import { createDeviceConnectivity } from './connectivity';
 import { deviceHaptics } from './haptics';
 import { deviceLocation } from './location';
+import { deviceSecureStorage } from './secureStorage';
+import { createServerEvents } from './serverEvents';
 import type { Services } from './Services';
 import { deviceSharing } from './sharing';
 import { deviceStorage } from './storage';
@@ -10,10 +13,13 @@ import { deviceStorage } from './storage';
 export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
   return {
     clipboard: deviceClipboard,
+    clipFiles: deviceClipFiles,
     connectivity: createDeviceConnectivity(),
     haptics: deviceHaptics,
     httpClient: createHttpClient(apiUrl),
     location: deviceLocation,
+    secureStorage: deviceSecureStorage,
+    serverEvents: createServerEvents(apiUrl),
     sharing: deviceSharing,
     storage: deviceStorage,
   };

@@ -1,13 +1,17 @@
 import { i18n } from '../locales/i18n';
 import type { Services } from '../services/Services';
+import { createInstallSession } from '../sync/installSession';
+import { createDeletionStore } from './deletionStore';
 import { createDetectionStore } from './detectionStore';
 import { createDialectStore } from './dialectStore';
 import { createFavoritesStore } from './favoritesStore';
 import { createHistoryStore } from './historyStore';
+import { createMessageStore } from './messageStore';
 import { createPersistence, type Persistence } from './persistence/persistence';
 import { createSettingsStore } from './settingsStore';
 import { createToastStore } from './toastStore';
 import { createTranslationStore } from './translationStore';
+import { createVoiceFeedbackStore } from './voiceFeedbackStore';
 
 /** Creates the state of one `<App>`. No store is global, so a new `<App>` starts from storage alone. */
 export function createStores(services: Services) {
@@ -32,14 +36,18 @@ export function createStores(services: Services) {
   });
 
   return {
+    deletions: createDeletionStore(persistence),
     detection: createDetectionStore(services, dialect),
     dialect,
     favorites,
     history,
+    installSession: createInstallSession(services),
+    messages: createMessageStore(persistence),
     persistence,
     settings,
     toast,
     translation,
+    voiceFeedback: createVoiceFeedbackStore(persistence, services),
   };
 }
 

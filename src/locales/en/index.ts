@@ -1,9 +1,11 @@
 import about from './about.json';
 import common from './common.json';
+import deletion from './deletion.json';
 import dialect from './dialect.json';
 import favorites from './favorites.json';
 import history from './history.json';
 import location from './location.json';
+import message from './message.json';
 import settings from './settings.json';
 import translate from './translate.json';
 
@@ -11,10 +13,12 @@ import translate from './translate.json';
 export const en = {
   about,
   common,
+  deletion,
   dialect,
   favorites,
   history,
   location,
+  message,
   settings,
   translate,
 };
