@@ -1,4 +1,5 @@
 import { createHttpClient } from '../src/api/httpClient';
+import { deviceAudioOutput } from '../src/services/audioOutput';
 import { deviceClipboard } from '../src/services/clipboard';
 import { createServerEvents } from '../src/services/serverEvents';
 import type { Services } from '../src/services/Services';
@@ -12,13 +13,14 @@ declare global {
   var previewOptions: { apiUrl?: string; prepare?: (standIns: StandIns) => void } | undefined;
 }
 
-/** Returns the browser's own storage and clipboard, and stand-ins for the device features that it lacks. */
+/** Returns the browser's own storage, clipboard and player, and stand-ins for the device features that it lacks. */
 export function createPreviewServices({ apiUrl }: { apiUrl: string }): Services {
   globalThis.standIns = createStandIns();
   globalThis.previewOptions?.prepare?.(globalThis.standIns);
   const serverUrl = globalThis.previewOptions?.apiUrl ?? apiUrl;
   return {
     ...globalThis.standIns,
+    audioOutput: { ...globalThis.standIns.audioOutput, playFile: deviceAudioOutput.playFile },
     clipboard: deviceClipboard,
     storage: deviceStorage,
     httpClient: createHttpClient(serverUrl),

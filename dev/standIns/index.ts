@@ -1,3 +1,4 @@
+import { createAudioOutputStandIn } from './audioOutput';
 import { createClipboardStandIn } from './clipboard';
 import { createClipFilesStandIn } from './clipFiles';
 import { createConnectivityStandIn } from './connectivity';
@@ -6,11 +7,13 @@ import { createLocationStandIn } from './location';
 import { createSecureStorageStandIn } from './secureStorage';
 import { createServerEventsStandIn } from './serverEvents';
 import { createSharingStandIn } from './sharing';
+import { createSpeechFilesStandIn } from './speechFiles';
 import { createStorageStandIn } from './storage';
 
 /** Returns a steerable stand-in for each device service. The browser preview and the tests use them. */
 export function createStandIns() {
   return {
+    audioOutput: createAudioOutputStandIn(),
     clipboard: createClipboardStandIn(),
     clipFiles: createClipFilesStandIn(),
     connectivity: createConnectivityStandIn(),
@@ -19,6 +22,7 @@ export function createStandIns() {
     secureStorage: createSecureStorageStandIn(),
     serverEvents: createServerEventsStandIn(),
     sharing: createSharingStandIn(),
+    speechFiles: createSpeechFilesStandIn(),
     storage: createStorageStandIn(),
   };
 }

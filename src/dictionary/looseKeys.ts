@@ -1,7 +1,6 @@
 import type { Language } from '../text/languages';
+import { applySubstitutions, type Substitution } from '../text/substitutions';
 import type { SearchIndex } from './types';
-
-type Substitution = [pattern: RegExp, replacement: string];
 
 const SEPARATORS = /[ '-]/g;
 
@@ -39,8 +38,4 @@ export function createLooseKeyLister(spellingRules: SearchIndex['spellingRules']
       .map((form) => applySubstitutions(form, spellingSubstitutions[language]).replace(SEPARATORS, ''))
       .filter((looseKey) => looseKey !== '');
   };
-}
-
-function applySubstitutions(text: string, substitutions: Substitution[]): string {
-  return substitutions.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
 }

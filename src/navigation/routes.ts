@@ -3,9 +3,12 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { GuideId } from '../guides/guides';
 import type { Message, MessageSubject } from '../stores/messageStore';
+import type { Utterance } from '../stores/speechStore';
+import type { Language } from '../text/languages';
 
 export type TabParamList = {
   Translate: undefined;
+  Dictionary: { query?: string; language?: Language } | undefined;
   Settings: undefined;
 };
 
@@ -13,11 +16,12 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   About: undefined;
   DialectPicker: undefined;
+  Entry: { entryId: string };
   Message: MessageSubject & { refusedMessage?: Message };
   GuideDetail: { guideId: GuideId };
   Lesson: { lessonId: string };
   Practice: { source: 'favorites' } | { source: 'lesson'; lessonId: string };
-  LargeText: { text: string; languageLabel: string; sourceText: string };
+  LargeText: Utterance & { sourceText: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

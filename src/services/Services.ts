@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
+import type { AudioOutput } from './audioOutput';
 import type { Clipboard } from './clipboard';
 import type { ClipFiles } from './clipFiles';
 import type { Connectivity } from './connectivity';
@@ -8,10 +9,12 @@ import type { Location } from './location';
 import type { SecureStorage } from './secureStorage';
 import type { ServerEvents } from './serverEvents';
 import type { Sharing } from './sharing';
+import type { SpeechFiles } from './speechFiles';
 import type { KeyValueStorage } from './storage';
 
 /** Everything outside the app's own code. An entry point creates these and passes them to `<App>`. */
 export interface Services {
+  audioOutput: AudioOutput;
   clipboard: Clipboard;
   clipFiles: ClipFiles;
   connectivity: Connectivity;
@@ -21,5 +24,6 @@ export interface Services {
   secureStorage: SecureStorage;
   serverEvents: ServerEvents;
   sharing: Sharing;
+  speechFiles: SpeechFiles;
   storage: KeyValueStorage;
 }

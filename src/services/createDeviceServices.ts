@@ -1,4 +1,5 @@
 import { createHttpClient } from '../api/httpClient';
+import { deviceAudioOutput } from './audioOutput';
 import { deviceClipboard } from './clipboard';
 import { deviceClipFiles } from './clipFiles';
 import { createDeviceConnectivity } from './connectivity';
@@ -8,10 +9,12 @@ import { deviceSecureStorage } from './secureStorage';
 import { createServerEvents } from './serverEvents';
 import type { Services } from './Services';
 import { deviceSharing } from './sharing';
+import { deviceSpeechFiles } from './speechFiles';
 import { deviceStorage } from './storage';
 
 export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
   return {
+    audioOutput: deviceAudioOutput,
     clipboard: deviceClipboard,
     clipFiles: deviceClipFiles,
     connectivity: createDeviceConnectivity(),
@@ -21,6 +24,7 @@ export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
     secureStorage: deviceSecureStorage,
     serverEvents: createServerEvents(apiUrl),
     sharing: deviceSharing,
+    speechFiles: deviceSpeechFiles,
     storage: deviceStorage,
   };
 }

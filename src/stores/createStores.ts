@@ -9,6 +9,7 @@ import { createHistoryStore } from './historyStore';
 import { createMessageStore } from './messageStore';
 import { createPersistence, type Persistence } from './persistence/persistence';
 import { createSettingsStore } from './settingsStore';
+import { createSpeechStore } from './speechStore';
 import { createToastStore } from './toastStore';
 import { createTranslationStore } from './translationStore';
 import { createVoiceFeedbackStore } from './voiceFeedbackStore';
@@ -25,6 +26,7 @@ export function createStores(services: Services) {
   );
   const settings = createSettingsStore(persistence);
   const dialect = createDialectStore(persistence);
+  const speech = createSpeechStore(services, { settings, toast });
   const translation = createTranslationStore(services, { dialect, settings });
   const favorites = createFavoritesStore(persistence);
   const history = createHistoryStore(persistence, { settings, translation });
@@ -45,6 +47,7 @@ export function createStores(services: Services) {
     messages: createMessageStore(persistence),
     persistence,
     settings,
+    speech,
     toast,
     translation,
     voiceFeedback: createVoiceFeedbackStore(persistence, services),

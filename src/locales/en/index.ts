@@ -7,6 +7,7 @@ import history from './history.json';
 import location from './location.json';
 import message from './message.json';
 import settings from './settings.json';
+import speech from './speech.json';
 import translate from './translate.json';
 
 /** One file for each feature. Its name is the first part of its keys, as in `t('translate.title')`. */
@@ -20,5 +21,6 @@ export const en = {
   location,
   message,
   settings,
+  speech,
   translate,
 };

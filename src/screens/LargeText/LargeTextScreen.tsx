@@ -7,6 +7,8 @@ import { StackHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SpeakerButton } from '../../components/SpeakerButton';
+import { useLanguageLabel } from '../../hooks/useLanguageLabel';
 import type { RootScreenProps } from '../../navigation/routes';
 import { colors, spacing } from '../../theme';
 import { fitFont } from './fitFont';
@@ -14,7 +16,8 @@ import { styles } from './styles/LargeTextScreen.styles';
 
 /** Shows a translation large enough for another person to read. */
 export function LargeTextScreen({ route }: RootScreenProps<'LargeText'>) {
-  const { text, languageLabel, sourceText } = route.params;
+  const { text, language, dialect, sourceText } = route.params;
+  const languageLabel = useLanguageLabel(language, dialect);
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const [isFlipped, setIsFlipped] = useState(false);
@@ -41,7 +44,16 @@ export function LargeTextScreen({ route }: RootScreenProps<'LargeText'>) {
           </AppText>
         </View>
         <View style={styles.source}>
-          <AppText color={colors.textSecondary}>{sourceText}</AppText>
+          <AppText color={colors.textSecondary} style={styles.sourceText}>
+            {sourceText}
+          </AppText>
+          <SpeakerButton
+            text={text}
+            language={language}
+            dialect={dialect}
+            variant="solid"
+            label={t('speech.listenToTranslation')}
+          />
         </View>
       </ScreenScrollView>
     </Screen>

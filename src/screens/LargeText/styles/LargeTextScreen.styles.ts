@@ -5,5 +5,13 @@ import { colors, spacing } from '../../../theme';
 export const styles = StyleSheet.create({
   translation: { flexGrow: 1, justifyContent: 'center' },
   flipped: { transform: [{ rotate: '180deg' }] },
-  source: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  source: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  sourceText: { flex: 1 },
 });

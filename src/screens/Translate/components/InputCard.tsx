@@ -7,6 +7,7 @@ import { AppTextInput } from '../../../components/AppTextInput';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { SpeakerButton } from '../../../components/SpeakerButton';
 import { useLanguageLabel } from '../../../hooks/useLanguageLabel';
 import { useStores } from '../../../stores/StoresContext';
 import { styles } from '../styles/InputCard.styles';
@@ -16,7 +17,8 @@ export function InputCard() {
   const { t } = useTranslation();
   const { translation, dialect } = useStores();
   const { inputText, sourceLang } = useStore(translation);
-  const languageLabel = useLanguageLabel(sourceLang, useStore(dialect).current);
+  const currentDialect = useStore(dialect).current;
+  const languageLabel = useLanguageLabel(sourceLang, currentDialect);
   const [isFocused, setIsFocused] = useState(false);
   // Phones have no Kriolu keyboard, and autocorrect would turn Kriolu into English or Portuguese.
   const isEnglish = sourceLang === 'en';
@@ -38,6 +40,14 @@ export function InputCard() {
       />
       <View style={styles.footer}>
         <CharacterCounter text={inputText} />
+        {inputText.trim() !== '' && (
+          <SpeakerButton
+            text={inputText}
+            language={sourceLang}
+            dialect={currentDialect}
+            label={t('speech.listenToInput')}
+          />
+        )}
       </View>
       {inputText !== '' && (
         <IconButton

@@ -9,6 +9,7 @@ import { FadeIn } from '../../../components/FadeIn';
 import { FavoriteButton } from '../../../components/FavoriteButton';
 import { IconButton } from '../../../components/IconButton';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { SpeakerButton } from '../../../components/SpeakerButton';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLanguageLabel } from '../../../hooks/useLanguageLabel';
 import { useTextActions } from '../../../hooks/useTextActions';
@@ -23,13 +24,14 @@ export function ResultCard({ translation }: { translation: Translation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { copyText, shareText } = useTextActions();
-  const languageLabel = useLanguageLabel(getOtherLanguage(sourceLang), dialect);
+  const utterance = { text: targetText, language: getOtherLanguage(sourceLang), dialect };
+  const languageLabel = useLanguageLabel(utterance.language, dialect);
   const isOutdated = useStore(useStores().translation, (state) => state.inputText.trim() !== sourceText);
   useAnnouncement(targetText);
 
   const showLargeText = () => {
     Keyboard.dismiss();
-    navigation.navigate('LargeText', { text: targetText, languageLabel, sourceText });
+    navigation.navigate('LargeText', { ...utterance, sourceText });
   };
 
   return (
@@ -52,6 +54,7 @@ export function ResultCard({ translation }: { translation: Translation }) {
       </FadeIn>
       <View style={styles.actions}>
         <View style={styles.actionGroup}>
+          <SpeakerButton {...utterance} variant="solid" label={t('speech.listenToTranslation')} />
           <IconButton icon="expand" label={t('translate.showLarge')} onPress={showLargeText} />
         </View>
         <View style={styles.actionGroup}>
