@@ -85,7 +85,11 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
     previous, _, following = get_neighbors(words, index)
     starts_question = previous.lemma == "be" and previous.text != "be" and starts_clause(words, index - 1)
     is_inverted = previous.is_finite and (following.text in ("be", "been") or words[0].text == "how many")
-    is_modifier = previous.category in NOMINAL_CATEGORIES or previous.category is Category.PREPOSITION
+    is_inverted = is_inverted or (index == 2 and words[0].text == "what" and previous.lemma == "be")
+    is_presentational = following.lemma == "be" and get_word(words, index + 2).is_in("indefinite_determiner")
+    is_modifier = not is_presentational and (
+        previous.category in NOMINAL_CATEGORIES or previous.category is Category.PREPOSITION
+    )
     is_subject = get_word(words, skip_adverbs(words, index + 1)).is_finite and not is_modifier
     return Category.EXISTENTIAL if starts_question or is_inverted or is_subject else Category.ADVERB
 

@@ -2,7 +2,14 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_kriolu.words import NOMINAL_CATEGORIES, SPECIFIER_CATEGORIES, Category, Inflection, Word, get_word
+from kriolu.engine.to_kriolu.words import (
+    NOMINAL_CATEGORIES,
+    SPECIFIER_CATEGORIES,
+    Category,
+    Word,
+    find_earlier_verb,
+    get_word,
+)
 
 STACKING_DETERMINERS = frozenset({"other", "more", "few", "many", "most", "least", "less"})
 
@@ -101,7 +108,7 @@ def _skip_nouns(words: Sequence[Word], index: int) -> int:
     index += 1
     while get_word(words, index).category in NOMINAL_CATEGORIES:
         previous, word = words[index - 1], words[index]
-        is_new_phrase = previous.inflection is Inflection.PLURAL and previous.is_person
+        is_new_phrase = previous.is_plural and find_earlier_verb(words, index).is_in("dative_verb")
         is_second_object = previous.category is Category.NAME and get_word(words, index - 2).is_in("dative_verb")
         if is_new_phrase or word.is_in("weekday") or (is_second_object and word.category is Category.NOUN):
             break

@@ -3,13 +3,18 @@
 from collections.abc import Sequence
 from itertools import pairwise
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.noun_spans import (
+    find_extended_phrase_end,
+    find_noun_phrase_end,
+    starts_noun_phrase,
+)
 from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
+    PAUSE_CATEGORIES,
     Category,
     Inflection,
     Word,
@@ -58,7 +63,8 @@ def repair_predicate(words: Sequence[Word], start: int) -> None:
             if get_word(words, index + 1).text != "by" and not has_finite_verb(words[end : end + 2]):
                 set_category(word, Category.VERB, Inflection.PAST)
             return
-        agrees = word.text.endswith("s") != subject.is_plural and not word.text.endswith("ing")
+        head = words[min(find_noun_phrase_end(words, start), index) - 1]
+        agrees = word.text.endswith("s") != head.is_plural and not word.text.endswith("ing")
         has_complement = index + 1 < end and words[index + 1].text != "of"
         if agrees and needs_verb and (has_complement or is_subordinate or _is_likely_verb(word)):
             set_category(word, Category.VERB)
@@ -115,11 +121,23 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
         return not _is_inverted_auxiliary(words, auxiliary_index)
     if auxiliary.lemma == "do":
         return get_word(words, auxiliary_index + 1).category is Category.NEGATION
+    if previous.text in ("go", "come") and previous.category is Category.VERB:
+        return word.is_in("serial_complement")
     if previous.text != "to":
         return previous.is_in("object_pronoun") and governor.lemma == "let"
     takes_infinitive = governor.is_in("bare_infinitive_verb") or governor.lemma in ("have", "forget", "how")
     has_object = following.category in OBJECT_START_CATEGORIES
-    return (takes_infinitive and not governor.is_in("motion_verb")) or (has_object and _is_likely_verb(word))
+    follows_object = (
+        governor.category in (Category.NOUN, Category.PRONOUN) and get_word(words, index - 3).text != "from"
+    )
+    ends_purpose = (
+        follows_object and following.category in PAUSE_CATEGORIES and not word.is_in("destination_noun", "bare_noun")
+    )
+    return (
+        (takes_infinitive and not governor.is_in("motion_verb"))
+        or (has_object and _is_likely_verb(word))
+        or ends_purpose
+    )
 
 
 def _starts_command(words: Sequence[Word], index: int) -> bool:
@@ -133,8 +151,10 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
         return _is_likely_verb(word) or not has_finite_verb(words[index + 1 : find_clause_end(words, index + 1)])
     if previous.category is not Category.BOUNDARY and previous.text not in ("then", "just"):
         return False
-    if following.is_in("command_adverb"):
-        return _is_likely_verb(word)
+    if following.category is Category.PREPOSITION and get_word(words, index + 2).is_in("object_pronoun"):
+        return following.text not in ("to", "for", "from", "of") or _is_likely_verb(word)
+    if following.is_in("command_adverb") or following.text == ",":
+        return _is_likely_verb(word, USUAL_VERB_MARGIN if following.text == "," else LIKELY_VERB_MARGIN)
     has_complement = following.category not in CLAUSE_SEPARATORS and following.text != "of"
     return has_complement and _is_likely_verb(word, USUAL_VERB_MARGIN) and not has_finite_verb(words[index + 1 :])
 

@@ -5,12 +5,13 @@ from dataclasses import dataclass, replace
 from kriolu.contracts import Dialect
 from kriolu.engine.to_kriolu.grammar import DialectGrammar
 from kriolu.engine.to_kriolu.morphology import form_participle, form_past
-from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup
+from kriolu.engine.to_kriolu.syntax.verb_groups import FINITE_MOODS, Mood, Tense, VerbGroup
 from kriolu.engine.to_kriolu.words import Sense
 from kriolu.lexicon import Tag
 
 PASSIVE_AUXILIARY = "ser"
 PERFECT_AUXILIARY = "ten"
+DYNAMIC_MODALS = frozenset({"konsigi", "konsegí"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,7 +28,11 @@ def conjugate_verb(sense: Sense, group: VerbGroup, grammar: DialectGrammar) -> C
     verb = sense.text.partition(" ")[0]
     if group.modal:
         modal_verb, *particles = grammar.modals[group.modal.text].split()
-        modal = _conjugate_active(Sense(modal_verb, tags=(Tag.STATIVE,)), VerbGroup(group.mood, group.tense), grammar)
+        modal = _conjugate_active(
+            Sense(modal_verb, tags=() if modal_verb in DYNAMIC_MODALS else (Tag.STATIVE,)),
+            VerbGroup(group.mood, group.tense),
+            grammar,
+        )
         main = conjugate_verb(sense, replace(group, mood=Mood.INFINITIVE, modal=None), grammar)
         return replace(main, markers=(*modal.markers, modal.verb, *particles, *main.markers))
     if group.is_passive or group.mood is Mood.PARTICIPLE:
@@ -45,7 +50,7 @@ def is_stative(sense: Sense, grammar: DialectGrammar) -> bool:
 
 
 def _conjugate_passive_auxiliary(group: VerbGroup, grammar: DialectGrammar) -> tuple[str, ...]:
-    is_finite = group.mood in (Mood.INDICATIVE, Mood.SUBJUNCTIVE)
+    is_finite = group.mood in FINITE_MOODS
     if is_finite and group.is_progressive:
         return grammar.markers["progressive"], PASSIVE_AUXILIARY
     if is_finite and (group.tense is Tense.PAST or (group.is_perfect and group.tense is Tense.PRESENT)):
@@ -58,7 +63,7 @@ def _conjugate_active(sense: Sense, group: VerbGroup, grammar: DialectGrammar) -
     irregular = grammar.irregular_verbs.get(sense.text)
     infinitive = irregular.infinitive if irregular else sense.text
     markers = grammar.markers
-    if group.mood not in (Mood.INDICATIVE, Mood.SUBJUNCTIVE):
+    if group.mood not in FINITE_MOODS:
         return Conjugation((), infinitive)
     if group.tense is Tense.FUTURE:
         return Conjugation((markers["imperfective"],), infinitive)
@@ -70,7 +75,9 @@ def _conjugate_active(sense: Sense, group: VerbGroup, grammar: DialectGrammar) -
         return Conjugation((), irregular.present if irregular else sense.text)
     if group.is_progressive and Tag.STATIVE not in sense.tags:
         return Conjugation((markers["progressive"],), infinitive)
-    is_bare = (group.is_perfect and Tag.STATIVE not in sense.tags) or group.mood is Mood.SUBJUNCTIVE
+    is_bare = (
+        (group.is_perfect and Tag.STATIVE not in sense.tags) or group.is_resultative or group.mood is Mood.SUBJUNCTIVE
+    )
     return Conjugation(() if is_bare else (markers["imperfective"],), infinitive)
 
 

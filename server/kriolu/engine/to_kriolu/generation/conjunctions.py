@@ -35,7 +35,7 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     is_bare = governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective")
     if is_bare or has_own_preposition(governor) or is_infinitive_subject(governor):
         return []
-    if governor.head.is_in("genitive_infinitive_verb"):
+    if governor.head.is_in("genitive_infinitive_verb") and governor.first.text != "too":
         return [word.create_unit(target.grammar.markers["genitive"])]
     if is_verb and governor.head.is_in("continuative_verb"):
         return [word.create_unit(target.grammar.markers["imperfective"])]

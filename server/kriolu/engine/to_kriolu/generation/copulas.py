@@ -23,6 +23,8 @@ def choose_verb_sense(phrase: Phrase, target: Target) -> Sense:
         is_carried = phrase.next.next.head.text in ("with", "on") and is_personal_pronoun(phrase.next.next.next)
         text = TEMPORARY_POSSESSION_VERB if is_carried and not target.is_barlavento else EXISTENTIAL_VERB
         return replace(verb.sense, text=text, tags=(Tag.STATIVE,))
+    if verb.lemma in ("like", "love") and verb.inflection is Inflection.PAST:
+        return replace(verb.sense, tags=())  # "I liked the food" reports an event.
     if verb.is_in("stative_verb") and verb.lemma != "have":
         return replace(verb.sense, tags=(*verb.sense.tags, Tag.STATIVE))
     return verb.sense

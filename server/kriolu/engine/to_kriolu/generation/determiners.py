@@ -1,14 +1,19 @@
 """Generation of articles, demonstratives, quantifiers and possessives."""
 
 from kriolu.engine.rendering import OutputUnit
-from kriolu.engine.to_kriolu.grammar import Target
-from kriolu.engine.to_kriolu.syntax.clauses import is_negative_context
+from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, Target
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    find_previous_verb,
+    find_subject,
+    is_negative_context,
+    is_subject_pronoun,
+)
 from kriolu.engine.to_kriolu.syntax.noun_phrase_parts import NounPhraseParts
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.words import Category, Inflection, Word
 from kriolu.lexicon import Tag
 
-DEICTIC_MARKERS = {"these": "proximal", "that": "distal", "those": "distal"}
+DEICTIC_MARKERS = {"this": "proximal", "these": "proximal", "that": "distal", "those": "distal"}
 INDEFINITE_ARTICLES = ("a", "an")
 
 
@@ -19,6 +24,8 @@ def translate_specifiers(
     leading: list[OutputUnit] = []
     trailing: list[OutputUnit] = []
     for word in parts.specifiers:
+        if word.category is Category.POSSESSIVE and _is_own_body_part(word, parts, phrase):
+            continue
         if word.category is Category.POSSESSIVE:
             form = target.get_pronoun(word.text).possessive
             (trailing if " " in form else leading).append(word.create_unit(form))
@@ -28,6 +35,15 @@ def translate_specifiers(
             if word.text in DEICTIC_MARKERS and is_pointed_at:
                 trailing.append(target.create_marker(DEICTIC_MARKERS[word.text]))
     return leading, trailing
+
+
+def _is_own_body_part(possessive: Word, parts: NounPhraseParts, phrase: Phrase) -> bool:
+    """Recognize "wash your hands", where Kriolu leaves the owner implicit."""
+    verb = find_previous_verb(phrase)
+    if not parts.head.is_in("body_part") or phrase.next.is_finite or verb.category is not Category.VERB:
+        return False
+    subject = find_subject(verb).head.text if verb.previous.category is Category.NOUN else "you"
+    return PRONOUN_PERSONS[possessive.text] == PRONOUN_PERSONS.get(subject)
 
 
 def _is_restricted(phrase: Phrase) -> bool:
@@ -44,7 +60,8 @@ def _omits_indefinite_article(parts: NounPhraseParts, phrase: Phrase) -> bool:
     )
     is_profession = is_predicate and parts.head.has_tag(Tag.PERSON) and not _is_restricted(phrase)
     is_negated = governor.head.lemma == "have" and is_negative_context(phrase)
-    return not parts.modifiers and (is_profession or is_negated)
+    is_instrument = governor.head.text == "with" and parts.head.is_in("tool")
+    return not parts.modifiers and (is_profession or is_negated or is_instrument)
 
 
 def _list_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[str]:
@@ -54,12 +71,16 @@ def _list_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[s
     precedes_definite_subject = phrase.next.head.lemma == "be" and (
         phrase.next.next.first.text == "the" or phrase.next.next.first.category is Category.POSSESSIVE
     )
+    is_restricted = phrase.next.first.is_in("relative_word") or is_subject_pronoun(phrase.next)
     conditions = {
+        "result": phrase.next.category is Category.SUBORDINATOR and phrase.next.head.text == "that",
         "collective": phrase.head.text == "ones",
         "selection": is_standalone and precedes_definite_subject,
         "standalone": is_standalone,
         "number": parts.is_counted,
         "partitive": parts.head.is_plural and _is_partitive(parts, phrase),
+        "restricted_plural": is_restricted and parts.head.is_plural,
+        "restricted": is_restricted,
         "mass": is_object and (parts.head.has_tag(Tag.MASS) or parts.head.is_plural),
         "negative": is_negative_context(phrase),
         "question": phrase.is_in_question,

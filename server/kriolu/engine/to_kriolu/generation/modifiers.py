@@ -42,8 +42,6 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     adverb, previous = phrase.head, phrase.previous
     if len(phrase.words) > 1 or adverb.inflection is not Inflection.BASE:
         return translate_graded_word(phrase.words, target)
-    if adverb.is_in("intensifier") and previous.head.is_replacement and previous.head.lemma.startswith("be "):
-        return [adverb.create_unit(target.grammar.markers["intensifier"])]
     contexts = ["negative" if is_negative_context(phrase) else "question"]
     if (
         find_previous_verb(phrase).head.is_in("motion_verb")

@@ -14,8 +14,8 @@ from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.words import Category, Inflection, Word
 from kriolu.lexicon import Tag
 
-# English "last" and "past" precede the noun as últimu, but follow it as these.
-POSTNOMINAL_FORMS = frozenset({"pasadu", "pasód"})
+# "Last" and "good" precede the noun as últimu and bon, but follow it as these.
+POSTNOMINAL_FORMS = frozenset({"pasadu", "pasód", "sabi", "sab", "dretu", "dret"})
 
 
 def translate_noun_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
@@ -75,13 +75,14 @@ def _inflect_noun(noun: Word, parts: NounPhraseParts, phrase: Phrase, target: Ta
     text = noun.sense.text
     if noun.has_tag(Tag.GENDERED) and phrase.previous.head.lemma == "be" and is_female(find_subject(phrase.previous)):
         text = feminize(text, target.grammar.dialect)
-    if noun.is_plural and _marks_plural(noun, parts):
+    if noun.is_plural and _marks_plural(noun, parts, phrase):
         text = pluralize(text, target.grammar.dialect)
     is_title = noun.is_capitalized and noun is not phrase.sentence[0].first and not noun.is_in("weekday", "month")
     return text[:1].upper() + text[1:] if is_title and noun.category is Category.NOUN else text
 
 
-def _marks_plural(noun: Word, parts: NounPhraseParts) -> bool:
-    """The plural is marked once in a phrase, so a numeral or quantifier makes the suffix redundant."""
+def _marks_plural(noun: Word, parts: NounPhraseParts, phrase: Phrase) -> bool:
+    """The plural is marked once in a phrase, and not on a generic object, as in "I like dogs"."""
     is_quantified = parts.is_counted or any(word.is_in("plural_determiner") for word in parts.specifiers)
-    return not is_quantified and not noun.is_in("collective_noun") and not noun.has_tag(Tag.LOAN)
+    is_generic_object = len(phrase.words) == 1 and phrase.previous.category is Category.VERB
+    return not (is_quantified or is_generic_object or noun.is_in("collective_noun") or noun.has_tag(Tag.LOAN))

@@ -18,6 +18,12 @@ def translate_pronoun(phrase: Phrase, target: Target) -> list[OutputUnit]:
     pronoun = phrase.head
     if pronoun.category is Category.EXISTENTIAL or is_subject_pronoun(phrase) or is_clitic_object(phrase):
         return []
+    if (
+        pronoun.text == "it"
+        and phrase.previous.head.lemma == "be"
+        and phrase.previous.previous.first.is_in("question_word")
+    ):
+        return []
     if pronoun.text not in PRONOUN_PERSONS:
         is_question = phrase.is_in_question or find_clause_opener(phrase).head.text == "if"
         is_negated_subject = phrase.next.is_finite and analyze_verb_group(phrase.next).is_negative

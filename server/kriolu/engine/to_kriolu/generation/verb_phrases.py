@@ -9,7 +9,7 @@ from kriolu.engine.to_kriolu.generation.copulas import choose_verb_sense
 from kriolu.engine.to_kriolu.generation.verb_adverbs import place_adverbs
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.morphology import accepts_clitic, prepare_clitic_host
-from kriolu.engine.to_kriolu.syntax.clauses import is_subject_pronoun
+from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_subject_pronoun
 from kriolu.engine.to_kriolu.syntax.complements import (
     KRIOLU_PREPOSITIONS,
     has_complement,
@@ -17,9 +17,11 @@ from kriolu.engine.to_kriolu.syntax.complements import (
     list_gerund_linkers,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
-from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, VerbGroup, analyze_verb_group
+from kriolu.engine.to_kriolu.syntax.verb_groups import FINITE_MOODS, Mood, VerbGroup, analyze_verb_group
 from kriolu.engine.to_kriolu.words import (
+    BOUNDARY_WORD,
     CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
     PAUSE_CATEGORIES,
     WORD_CLASSES,
     Category,
@@ -70,12 +72,38 @@ def _translate_subject(phrase: Phrase, group: VerbGroup, conjugation: Conjugatio
     if group.mood is Mood.IMPERATIVE:
         has_subject = group.is_negative or target.addressee is not Addressee.INFORMAL
         return [OutputUnit(target.get_pronoun("you").subject)] if has_subject else []
+    if phrase.previous.category is Category.CONJUNCTION and group.mood in FINITE_MOODS:
+        return _repeat_subject(phrase, conjugation, target)
     pronoun = phrase.previous.head
     if not is_subject_pronoun(phrase.previous) or (pronoun.text == "it" and _is_impersonal(phrase, conjugation)):
         return []
-    forms = target.get_pronoun(pronoun.text)
+    return [pronoun.create_unit(_get_subject_form(pronoun.text, conjugation, target))]
+
+
+def _repeat_subject(phrase: Phrase, conjugation: Conjugation, target: Target) -> list[OutputUnit]:
+    """Turn "he came and left" into "he came and he left", since a finite Kriolu verb needs its subject."""
+    verb = next(
+        (
+            each
+            for each in phrase.list_preceding()
+            if each.is_finite and each.previous.category is not Category.CONJUNCTION
+        ),
+        None,
+    )
+    subject = find_subject(verb).head if verb else BOUNDARY_WORD
+    if subject.is_in("subject_pronoun"):
+        pronoun = subject.text
+    elif subject.is_person and subject.category in NOMINAL_CATEGORIES:
+        pronoun = "they" if subject.is_plural else "he"
+    else:
+        return []
+    return [OutputUnit(_get_subject_form(pronoun, conjugation, target))]
+
+
+def _get_subject_form(english_pronoun: str, conjugation: Conjugation, target: Target) -> str:
+    forms = target.get_pronoun(english_pronoun)
     is_stressed = (*conjugation.markers, conjugation.verb)[0] in IDENTITY_COPULA_FORMS
-    return [pronoun.create_unit(forms.stressed if is_stressed else forms.subject)]
+    return forms.stressed if is_stressed else forms.subject
 
 
 def _is_impersonal(phrase: Phrase, conjugation: Conjugation) -> bool:

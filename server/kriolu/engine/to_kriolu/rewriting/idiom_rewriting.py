@@ -9,7 +9,7 @@ from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, Target
 from kriolu.engine.to_kriolu.rewriting.pattern_guards import fits_context
 from kriolu.engine.to_kriolu.rewriting.pattern_matching import Match, match_pattern
 from kriolu.engine.to_kriolu.rewriting.patterns import Pattern
-from kriolu.engine.to_kriolu.rewriting.templates import TemplateAdapter
+from kriolu.engine.to_kriolu.rewriting.templates import TemplateAdapter, intensify_verb
 from kriolu.engine.to_kriolu.senses.vocabulary import Vocabulary
 from kriolu.engine.to_kriolu.words import (
     BOUNDARY_WORD,
@@ -82,6 +82,11 @@ class IdiomRewriter:
         if match.pattern.is_verbal and parts[0].startswith(negation):
             parts[0] = parts[0].removeprefix(negation)
             match.adverbs.append(create_word("not", Category.NEGATION))
+        intensifiers = [word for word in match.adverbs if word.is_in("intensifier")]
+        if intensifiers and parts[0]:
+            parts[0] = intensify_verb(parts[0], target.grammar)
+            match.literal_words[1:1] = intensifiers
+            match.adverbs = [word for word in match.adverbs if word not in intensifiers]
         if Slot.POSSESSIVE in parts:
             match.slots.setdefault(Slot.POSSESSIVE, [subject])
         result: list[Word] = []
@@ -140,7 +145,7 @@ def _create_head(match: Match, sense: Sense, *, is_first: bool) -> Word:
     if pattern.is_verbal:
         head.inflection = first.inflection if first.category is Category.VERB else Inflection.PRESENT
     elif pattern.kind is IdiomKind.NOUN and not text.endswith(last.text):
-        head.inflection = last.inflection
+        head.inflection = Inflection.PLURAL
     return head
 
 

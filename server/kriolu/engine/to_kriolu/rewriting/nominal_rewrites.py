@@ -1,8 +1,25 @@
 """Rewriting of English noun phrases and measures into the order that Kriolu uses."""
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
-from kriolu.engine.to_kriolu.analysis.numerals import merge_number_words, rewrite_clock_time, rewrite_date
-from kriolu.engine.to_kriolu.words import Category, Word, create_word, get_neighbors, get_word, matches_texts
+from kriolu.engine.to_kriolu.analysis.noun_spans import (
+    find_extended_phrase_end,
+    find_noun_phrase_end,
+    starts_noun_phrase,
+)
+from kriolu.engine.to_kriolu.analysis.numerals import (
+    is_number_word,
+    merge_number_words,
+    rewrite_clock_time,
+    rewrite_date,
+)
+from kriolu.engine.to_kriolu.words import (
+    Category,
+    Word,
+    create_word,
+    get_neighbors,
+    get_word,
+    matches_texts,
+    skip_adverbs,
+)
 
 
 def _rewrite_plural_you(words: list[Word], index: int) -> None:
@@ -12,6 +29,32 @@ def _rewrite_plural_you(words: list[Word], index: int) -> None:
     is_question_subject = get_word(words, index - 1).is_finite_auxiliary and following.text == "two"
     if is_question_subject or find_noun_phrase_end(words, index + 1) <= index + 2:
         words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
+
+
+def _rewrite_all_of(words: list[Word], index: int) -> None:
+    """Turn "all of us" into "us all"."""
+    pronoun = get_word(words, index + 2)
+    if (
+        words[index].text in ("all", "both")
+        and get_word(words, index + 1).text == "of"
+        and pronoun.text in ("us", "you", "them")
+    ):
+        plural_pronoun = create_word("you all" if pronoun.text == "you" else pronoun.text, Category.PRONOUN, [pronoun])
+        words[index : index + 3] = [plural_pronoun, words[index]]
+
+
+def _rewrite_remainder(words: list[Word], index: int) -> None:
+    """Turn "there is food left" into "there is still food"."""
+    if words[index].category is Category.EXISTENTIAL and get_word(words, index + 1).lemma == "be":
+        end = find_extended_phrase_end(words, skip_adverbs(words, index + 2))
+        end -= words[end - 1].text == "left"
+        if get_word(words, end).text == "left":
+            is_exhausted = any(
+                word.category is Category.NEGATION or word.is_in("negative_word") for word in words[index:end]
+            )
+            words.insert(
+                index + 2, create_word("already" if is_exhausted else "still", Category.ADVERB, [words.pop(end)])
+            )
 
 
 def _rewrite_both_and(words: list[Word], index: int) -> None:
@@ -31,11 +74,19 @@ def _restore_house(words: list[Word], index: int) -> None:
 
 
 def _rewrite_age_modifier(words: list[Word], index: int) -> None:
-    """Turn "a 5-year-old boy" into "a boy of 5 year"."""
-    if words[index].category is Category.NUMBER and matches_texts(words, index + 1, "-", "year-old"):
-        end = find_noun_phrase_end(words, index + 3)
-        year = create_word("year", Category.NOUN, [words[index + 2]])
-        words[index:end] = [*words[index + 3 : end], create_word("of", Category.PREPOSITION), words[index], year]
+    """Turn "a 5-year-old boy", however it is hyphenated, into "a boy of 5 year"."""
+    number, _, rest = words[index].text.partition("-year")
+    if rest == "-old" and is_number_word(number):
+        words[index : index + 1] = [create_word(number, Category.NUMBER, [words[index]]), Word("year-old")]
+    spellings = (("-", "year-old"), ("year", "old"), ("year-old",))
+    length = next((len(texts) for texts in spellings if matches_texts(words, index + 1, *texts)), 0)
+    if words[index].category is Category.NUMBER and length:
+        noun_start = index + 1 + length
+        end = find_noun_phrase_end(words, noun_start)
+        year = create_word(
+            "year", Category.NOUN, [word for word in words[index + 1 : noun_start] if not word.copied_unit]
+        )
+        words[index:end] = [*words[noun_start:end], create_word("of", Category.PREPOSITION), words[index], year]
 
 
 def _move_more(words: list[Word], index: int) -> None:
@@ -64,6 +115,8 @@ def _move_delay(words: list[Word], index: int) -> None:
 
 NOMINAL_RULES = (
     _rewrite_plural_you,
+    _rewrite_all_of,
+    _rewrite_remainder,
     _rewrite_both_and,
     _restore_house,
     _rewrite_age_modifier,

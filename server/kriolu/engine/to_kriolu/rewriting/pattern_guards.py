@@ -101,13 +101,32 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
     last, following = words[match.end - 1], get_word(words, match.end)
     if get_word(words, match.start - 1).category is Category.EXISTENTIAL:
         return False
+    if match.pattern.literals[0] == "be" and last.is_in("personal_state") and not _has_human_subject(match, words):
+        return False
     if isinstance(match.pattern.elements[-1], Slot):
         return True
+    if Slot.OBJECT in match.slots and last.is_in("particle") and starts_noun_phrase(words, match.end):
+        return get_word(words, match.end).is_in("deictic_time", "nominative_pronoun")
     if last.category in (Category.NOUN, Category.ADJECTIVE):
         return following.category not in (Category.NOUN, Category.GENITIVE)
     if last.text == "to":
         return last.category is Category.PREPOSITION
     return last.text not in AMBIGUOUS_PARTICLES or not _heads_adverbial(match, words)
+
+
+def _has_human_subject(match: Match, words: Sequence[Word]) -> bool:
+    """Tell "I am full" from "the bus is full". A command has no subject, and counts as human."""
+    subjects = (
+        word
+        for word in reversed(words[: match.start])
+        if word.category in (*NOMINAL_CATEGORIES, Category.PRONOUN, Category.DETERMINER)
+    )
+    subject = next(subjects, None)
+    return (
+        subject is None
+        or (subject.is_person and subject.category is not Category.NAME)
+        or (subject.is_person and subject is words[0])
+    )
 
 
 def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
@@ -119,4 +138,4 @@ def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
     is_time = head.is_in("time_noun", "weekday", "month") or head.category is Category.NUMBER
     is_place = particle in ("in", "on") and words[match.start].is_in("locative_verb")
     is_means = particle == "by" and head.is_in("vehicle")
-    return is_time or is_place or is_means or Slot.OBJECT in match.slots
+    return is_time or is_place or is_means

@@ -58,7 +58,9 @@ def _match_literal(match: Match, position: int, words: Sequence[Word]) -> int:
     if pattern.is_verbal and position == 0:
         is_match = word.lemma == element and word.category in VERBAL_CATEGORIES
     else:
-        is_plural_form = pattern.kind is IdiomKind.NOUN and word.is_plural and word.lemma == element
+        is_plural_form = pattern.kind is IdiomKind.NOUN and (
+            word.text == f"{element}s" or (word.is_plural and word.lemma == element)
+        )
         is_match = is_plural_form or pattern.elements[position : position + len(parts)] == parts
     if not is_match or word.is_replacement or not parts:
         return 0

@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from kriolu.contracts import Addressee, Dialect
 from kriolu.engine.to_kriolu.grammar import KRIOLU_PRONOUN_ROLES, DialectGrammar, PronounForms, Target
 from kriolu.engine.to_kriolu.morphology import accepts_clitic, join_object
+from kriolu.engine.to_kriolu.words import Category
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech
 
 TEMPLATE_WORD = re.compile(r"\{\w+\}|\bsa ta\b|(?P<word>[^\W\d_]+)(?P<clitic>-(?:m|bu|l|nu|nhos|s)\b)?")
@@ -115,3 +116,14 @@ def _map_closed_class_forms(santiago: DialectGrammar, grammar: DialectGrammar) -
     pairs += [(form, grammar.markers[name]) for name, form in santiago.markers.items()]
     pairs += [(form, grammar.function_words[key]) for key, form in santiago.function_words.items()]
     return {source: form for source, form in reversed(pairs) if source and form}
+
+
+def intensify_verb(text: str, grammar: DialectGrammar) -> str:
+    """Add "very" to a verb and its complement: ten txeu medu, sta mutu priokupadu, sta ku txeu fómi."""
+    words = text.split()
+    irregular = grammar.irregular_verbs.get(words[0])
+    has_attribute_marker = words[1:2] == [grammar.markers["attribute"]]
+    is_copular = irregular is not None and words[0] != "ten" and len(words) > 1 and not has_attribute_marker
+    degree = grammar.function_words["very", Category.ADVERB, ""] if is_copular else grammar.markers["intensifier"]
+    words.insert(1 + has_attribute_marker, degree)
+    return " ".join(words)

@@ -159,7 +159,8 @@ def _is_postverbal_word(words: Sequence[Word], index: int, verb: Word) -> bool:
         and word.is_in("fronted_adverb")
         and word.text not in ("now", "then", "almost", "even", "soon")
     )
-    return word.category is Category.NEGATION or (follows_copula and is_sentence_adverb)
+    modifies_next_verb = get_word(words, skip_adverbs(words, index)).is_finite
+    return word.category is Category.NEGATION or (follows_copula and is_sentence_adverb and not modifies_next_verb)
 
 
 def _governs_verb(auxiliary: Word, verb: Word) -> bool:

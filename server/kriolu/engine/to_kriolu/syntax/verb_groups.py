@@ -32,6 +32,7 @@ class Tense(Enum):
 
 
 FUTURE_ADVERBS = frozenset({"tomorrow", "next", "tonight", "soon", "later"})
+FINITE_MOODS = (Mood.INDICATIVE, Mood.SUBJUNCTIVE)
 MODAL_TENSES = {"will": Tense.FUTURE, "shall": Tense.FUTURE, "would": Tense.CONDITIONAL}
 NON_FINITE_MOODS = {
     Inflection.BARE: Mood.INFINITIVE,
@@ -51,6 +52,7 @@ class VerbGroup:
     is_progressive: bool = False
     is_passive: bool = False
     is_negative: bool = False
+    is_resultative: bool = False
 
 
 def analyze_verb_group(phrase: Phrase) -> VerbGroup:
@@ -70,6 +72,8 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
         and len(verbs) == 2
     ):
         first = replace(first, text="should")  # A deduction, not an obligation.
+    if first.text == "could" and is_negative and not is_perfect and len(verbs) > 1:
+        first = replace(first, text="could (failed)")
     return VerbGroup(
         mood=_get_mood(phrase, verbs),
         tense=tense,
@@ -78,7 +82,14 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
         is_progressive=is_progressive,
         is_passive=("be", Inflection.PARTICIPLE) in pairs,
         is_negative=is_negative,
+        is_resultative=_is_resultative(phrase),
     )
+
+
+def _is_resultative(phrase: Phrase) -> bool:
+    """Recognize "is back" and "is over", which Kriolu says as the past of "return" and "end"."""
+    is_habitual = any(word.is_in("frequency_adverb") for word in phrase.words)
+    return phrase.head.is_replacement and phrase.head.lemma.startswith("be ") and not is_habitual
 
 
 def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bool) -> Tense:
@@ -148,10 +159,12 @@ def _get_non_finite_mood(phrase: Phrase, first: Word) -> Mood:
 
 
 def _is_embedded_question(phrase: Phrase) -> bool:
+    """Recognize "ask the driver if" and "do you know when"."""
     opener = find_clause_opener(phrase)
-    return (opener.category is Category.QUESTION_WORD and opener.head.text == "when") or opener.previous.head.is_in(
-        "interrogative_verb"
-    )
+    governor = opener.previous
+    follows_addressee = governor.category is Category.NOUN and governor.previous.head.lemma == "ask"
+    is_question_word = opener.category is Category.QUESTION_WORD and opener.head.text == "when"
+    return is_question_word or follows_addressee or governor.head.is_in("interrogative_verb")
 
 
 def _get_base_form_mood(phrase: Phrase) -> Mood:
