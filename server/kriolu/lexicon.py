@@ -27,8 +27,8 @@ LEXICON_COLUMNS = (
     "example_kriolu",
     "attested",
 )
-# A word of a multi-word form; the hyphenated object pronoun, if any, is left as it is.
-PHRASE_WORD = re.compile(r"(?<![\w{-])[^\W\d_]+")
+# A word of a multi-word form, other than a slot name or a hyphenated object pronoun.
+PHRASE_WORD = re.compile(r"(?<![\w{])(?!(?<=-)(?:m|bu|u|l|nu|s|nhos)\b)[^\W\d_]+")
 
 
 class PartOfSpeech(StrEnum):
@@ -98,6 +98,7 @@ class Lexicon:
         self._entries_by_english: dict[str, list[Entry]] = defaultdict(list)
         for entry in self.entries:
             self._entries_by_english[fold_text(entry.english)].append(entry)
+        self._non_verb_words = {entry.santiago for entry in self.entries if entry.pos is not PartOfSpeech.VERB}
         self._written_words = {dialect: self._index_written_words(dialect) for dialect in Dialect}
 
     def find_senses(self, english: str) -> list[Entry]:
@@ -131,7 +132,7 @@ class Lexicon:
             word, is_head_verb = match[0], is_verb and match.start() == 0
             written_words = self._written_words[dialect]
             written_word = written_words.get((word, is_head_verb))
-            if not written_word and match.start() > 0:
+            if match.start() > 0 and word not in self._non_verb_words:
                 written_word = written_words.get((word, True))
             return written_word or derive_form(word, dialect, is_verb=is_head_verb)
 

@@ -28,9 +28,15 @@ def _count_syllables(word: str) -> int:
     return len(re.findall(f"[{VOWELS}]+", word.lower()))
 
 
+def _derives_from_ao(word: str) -> bool:
+    return word.endswith("on") and word.lower() not in STABLE_ON_WORDS and not ACCENTED_VOWEL.search(word)
+
+
 def _derive_barlavento_word(word: str, *, is_verb: bool) -> str:
     if _count_syllables(word) < 2:
         return word
+    if _derives_from_ao(word):
+        word = word[:-2] + "ãu"
     word = re.sub("^dj", "j", word)
     word = _stress_final_vowel(word) if is_verb else _drop_final_vowel(word)
     word = re.sub("(?<=[aeoáéóêô])dj(?!i)", "i", word)
@@ -55,7 +61,7 @@ def _derive_fogo_word(word: str) -> str:
     word = re.sub(f"(?<=[{VOWELS}])l(?=[bdfgjkmnpstvxz])", "r", word)
     if ACCENTED_VOWEL.search(word):
         return word
-    if word.endswith("on") and word.lower() not in STABLE_ON_WORDS:
+    if _derives_from_ao(word):
         return word[:-2] + "an"
     if _count_syllables(word) > 1 and re.search("[aeiou]r$", word):
         return word[:-2] + FINAL_VOWEL_ACCENTS[word[-2]]

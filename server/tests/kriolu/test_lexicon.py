@@ -65,3 +65,14 @@ def test_no_vulgar_sense_precedes_a_neutral_one():
     first_senses = {lexicon.find_senses(entry.english)[0] for entry in lexicon.entries if Tag.VULGAR not in entry.tags}
 
     assert [entry.id for entry in first_senses if Tag.VULGAR in entry.tags] == []
+
+
+def test_noun_in_a_compound_does_not_take_the_form_of_a_verb(create_lexicon):
+    verb_cells = {"id": "verb", "pos": "verb", "santiago": "volta", "barlavento": "voltá"}
+    lexicon = create_lexicon(verb_cells, {"santiago": "volta"})
+
+    assert lexicon.convert_form("da un volta", Dialect.BARLAVENTO, is_verb=True) == "da un volta"
+
+
+def test_both_parts_of_a_hyphenated_word_are_converted(create_lexicon):
+    assert create_lexicon().convert_form("poku-poku", Dialect.BARLAVENTO) == "pok-pok"

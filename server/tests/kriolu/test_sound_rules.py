@@ -14,7 +14,7 @@ def test_barlavento_verb_is_stressed_on_its_last_vowel(santiago, expected):
 
 @pytest.mark.parametrize(
     ("santiago", "expected"),
-    [("dedu", "ded"), ("altu", "ólt"), ("spedju", "spei"), ("fidju", "fidj"), ("irman", "irmã"), ("kafé", "kafé")],
+    [("dedu", "ded"), ("altu", "ólt"), ("spedju", "spei"), ("fidju", "fidj"), ("irman", "irmã"), ("nason", "nasãu")],
 )
 def test_barlavento_rules_apply_to_other_words(santiago, expected):
     assert derive_form(santiago, Dialect.BARLAVENTO) == expected
