@@ -89,9 +89,7 @@ def _list_english_keys(word: str) -> list[str]:
     """Return the keys that the English cognate of the folded Kriolu `word` may have, most specific first."""
     rules = [rule for rule, suffix in _list_folded_suffixes() if word.endswith(suffix) and word != suffix]
     stem = word.rstrip(FINAL_VOWELS)
-    spellings = [
-        word[: -len(rule.kriolu)] + apply_rules(f"_{rule.english}", load_letter_rules())[1:] for rule in rules
-    ]
+    spellings = [word[: -len(rule.kriolu)] + apply_rules(f"_{rule.english}", load_letter_rules())[1:] for rule in rules]
     spellings += [word, stem, f"{stem}e"] if len(stem) > MIN_STEM_LENGTH else []
     return [get_spelling_key(spelling, KeyLevel.SOUND) for spelling in dict.fromkeys(spellings)]
 

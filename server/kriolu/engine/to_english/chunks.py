@@ -134,14 +134,21 @@ def _read_noun_phrase(cursor: Cursor) -> Chunk | None:
     head_offset = cursor.skip(specifier_end, Category.DEGREE, Category.ADJECTIVE)
     if specifier_end == 0 and head_offset > 0 and cursor[-1].is_a(Category.COPULA) and cursor[0].has(Feature.PLURAL):
         return None
-    if not cursor[head_offset].is_a(Category.NOUN, Category.NAME) or cursor[head_offset].has(Feature.TIME) and head_offset:
+    if (
+        not cursor[head_offset].is_a(Category.NOUN, Category.NAME)
+        or (cursor[head_offset].has(Feature.TIME)
+        and head_offset)
+    ):
         return _read_headless_phrase(cursor, specifier_end, head_offset)
     end = head_offset + 1
     while _continues_name(cursor[end - 1], cursor[end]):
         end += 1
     head = cursor[head_offset]
     words = cursor.list_words(0, end)
-    while adjectives := _read_postnominal_adjectives(cursor, len(words), has_adjective=len(words) > end):
+    is_place_name = head.is_a(Category.NAME) and head.entry and not cursor[end].has(Feature.CAPITALIZED) and end == 1
+    while not is_place_name and (
+        adjectives := _read_postnominal_adjectives(cursor, len(words), has_adjective=len(words) > end)
+    ):
         words += adjectives
     return Chunk(words, head)
 

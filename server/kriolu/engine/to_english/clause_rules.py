@@ -19,6 +19,7 @@ OBJECT_PARTS = (
     *(category for category in NOUN_PHRASE_STARTS if category is not Category.SUBJECT),
     Category.ADJECTIVE,
 )
+AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
 COPULA = Word(Category.COPULA, "be", "sta", frozenset({Feature.STATIVE}))
 
 
@@ -66,13 +67,24 @@ def _mark_imperative(cursor: Cursor) -> Rewrite:
 def _follows_command(cursor: Cursor) -> bool:
     """xinta bu diskansa -> sit down and rest"""
     first_word = cursor.words[0]
-    has_opener = any(word.is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and word.english != "," for word in cursor.list_words(-1, 0))
+    has_opener = any(
+        word.is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and word.english != "," for word in cursor.list_words(-1, 0)
+    )
     is_reporting = first_word.lemma in ("fla", "djobe", "odja", "lenbra")
-    return cursor.index > 0 and first_word.is_a(Category.VERB) and not first_word.has(Feature.STATIVE) and not has_opener and not is_reporting
+    return (
+        cursor.index > 0
+        and first_word.is_a(Category.VERB)
+        and not first_word.has(Feature.STATIVE)
+        and not has_opener
+        and not is_reporting
+    )
 
 
 def _mark_blessing(cursor: Cursor) -> Rewrite:
     """(pa) Deus da-bu saúdi -> may God give you health"""
+    if cursor[0].lemma == "ki" and cursor.index == 0 and cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(*VERBS):
+        wish = replace(cursor[0], category=Category.FIXED, english=f"may {cursor[1].english}")
+        return 3, [wish, cursor[2].add_features(Feature.IMPERATIVE)]
     start = 1 if cursor[0].lemma in ("pa", "ki") else 0
     if cursor[start].english != "God" or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION):
         return None
@@ -174,10 +186,36 @@ def _convert_verb_in_context(cursor: Cursor) -> Rewrite:
     if word.english == "manage" and cursor[-1].is_a(Category.NEGATION):
         return 1, [replace(word, english="can").add_features(Feature.MODAL, Feature.PAST)]
     has_negation = any(each.is_a(Category.NEGATION) or each.english == "without" for each in cursor.words_before)
-    if word.lemma == "nada" and cursor[-1].lemma in ("sabe", "bai", "gosta di", "prende", "ta") and not has_negation:
+    if (
+        word.lemma == "nada"
+        and cursor[-1].is_a(*VERBS, Category.MARKER, Category.ADJECTIVE)
+        and not has_negation
+        and cursor[-1].lemma != "e"
+    ):
         return 1, [replace(word, category=Category.VERB, english="swim", features=frozenset(), entry=None)]
+    if (
+        word.english == "want"
+        and following.is_a(Category.BOUNDARY)
+        and not any(
+            each.is_a(Category.QUESTION, Category.RELATIVE) or each.has(Feature.QUANTIFIER)
+            for each in cursor.words_before
+        )
+    ):
+        return 1, [word, Word(Category.FIXED, "to")]
+    if (
+        word.english in ("ask", "ask for")
+        and following.is_a(Category.OBJECT)
+        and word.lemma == "pidi"
+        and cursor[2].is_a(Category.NOUN, Category.DETERMINER, Category.PRONOUN)
+    ):
+        return 2, [replace(word, english="ask"), following, Word(Category.FIXED, "for")]
     is_reciprocal = word.english in ("see", "know") and following.is_a(Category.BOUNDARY, Category.ADVERB)
-    if is_reciprocal and word.lemma != "sabe" and cursor.words[0].english == "we" and not any(each.is_a(Category.RELATIVE) for each in cursor.words):
+    if (
+        is_reciprocal
+        and word.lemma != "sabe"
+        and cursor.words[0].english == "we"
+        and not any(each.is_a(Category.RELATIVE) for each in cursor.words)
+    ):
         return 1, [word, Word(Category.PRONOUN, "each other")]
     is_only_clause = not any(each.is_a(Category.SUBORDINATOR) or each.has(Feature.PAST) for each in cursor.words_after)
     if word.lemma == "kreba" and cursor[-1].has(Feature.FIRST) and cursor.index <= 4 and is_only_clause:
@@ -194,7 +232,9 @@ def _is_location_clause(cursor: Cursor) -> bool:
         return False
     is_asked_where = any(word.english == "where" for word in cursor.words_before)
     is_distance = cursor[cursor.skip(1, Category.DEGREE)].lemma.startswith(("lonji", "pertu", "li", "la"))
-    return is_asked_where or is_distance or (cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen"))
+    return (
+        is_asked_where or is_distance or (cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen"))
+    )
 
 
 def _convert_clause_link(cursor: Cursor) -> Rewrite:
@@ -202,20 +242,67 @@ def _convert_clause_link(cursor: Cursor) -> Rewrite:
     word = cursor[0]
     clause = list(takewhile(lambda each: not each.is_a(Category.BOUNDARY, Category.RELATIVE), cursor.words_after))
     has_verb = any(each.is_a(*VERBS) for each in clause)
+    verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
+    if word.english == "because" and verb.english in ("know", "tell", "ask", "understand", "explain", "say"):
+        return 1, [replace(word, category=Category.QUESTION, english="why")]
+    if (
+        word.lemma == "kantu"
+        and word.english in ("when", "how much")
+        and has_verb
+        and not cursor[1].is_a(Category.NOUN)
+    ):
+        has_amount_verb = any(each.lemma in AMOUNT_VERBS for each in clause)
+        is_asked = any(each.english.startswith("?") for each in cursor.words_after)
+        if has_amount_verb and is_asked:
+            return 1, [replace(word, category=Category.QUESTION, english="how much")]
+        if not has_amount_verb and not is_asked:
+            return 1, [replace(word, category=Category.SUBORDINATOR, english="when")]
     if word.english == "because" and clause and not has_verb and clause[0].is_a(*OBJECT_PARTS):
         return 1, [replace(word, category=Category.PREPOSITION, english="because of")]
     if word.english == "despite" and any(each.is_a(*PREDICATE_STARTS) for each in clause[1:]):
         return 1, [replace(word, category=Category.SUBORDINATOR, english="although")]
     verb_count = sum(each.is_a(*VERBS) and not each.has(Feature.MODAL) for each in cursor.words)
     if word.lemma in ("si", "se") and word.english == "if" and cursor[1].is_a(Category.NOUN):
-        if verb_count == 1 or cursor[1].has(Feature.PERSON) and not any(each.has(Feature.IMPERFECTIVE) for each in cursor.words):
+        if (
+            verb_count == 1
+            or (cursor[1].has(Feature.PERSON)
+            and not any(each.has(Feature.IMPERFECTIVE) for each in cursor.words))
+        ):
             return 1, [replace(word, category=Category.POSSESSIVE, english="he", features=frozenset())]
     if word.lemma == "kel" and word.is_a(Category.PRONOUN) and cursor[1].is_a(Category.RELATIVE):
-        return (2, [replace(word, category=Category.QUESTION, english="what")]) if cursor[2].is_a(Category.SUBJECT) else (1, [replace(word, english="the one")])
-    if word.english == "which" and cursor[1].is_a(Category.COPULA) and cursor[2].is_a(Category.POSSESSIVE, Category.NOUN):
+        return (
+            (2, [replace(word, category=Category.QUESTION, english="what")])
+            if cursor[2].is_a(Category.SUBJECT)
+            else (1, [replace(word, english="the one")])
+        )
+    is_singular = cursor[2].has(Feature.INDEFINITE) or (
+        any(each.is_a(Category.NAME) for each in cursor.list_words(2, 5)) and not cursor[2].is_a(Category.PREPOSITION)
+    )
+    if (
+        word.english == "they"
+        and cursor[1].lemma == "e"
+        and is_singular
+        and not any(each.has(Feature.PLURAL) or each.is_a(Category.CONJUNCTION) for each in cursor.words_after)
+    ):
+        return 1, [replace(word, category=Category.PRONOUN, english="this", features=frozenset())]
+    if word.source.lower() == "u ki" and cursor[-1].english == ",":
+        return 1, [replace(word, english="which")]
+    if (
+        word.english == "which"
+        and cursor[1].is_a(Category.COPULA)
+        and cursor[2].is_a(Category.POSSESSIVE, Category.NOUN)
+    ):
         return 1, [replace(word, english="what")]
-    if word.english == "with" and word.source.lower() == "k" and cursor[1].is_a(Category.TONIC) and cursor[2].is_a(*PREDICATE_STARTS):
-        return 2, [replace(word, category=Category.RELATIVE, english="that", lemma="ki"), replace(cursor[1], category=Category.SUBJECT)]
+    if (
+        word.english == "with"
+        and word.source.lower() == "k"
+        and cursor[1].is_a(Category.TONIC)
+        and cursor[2].is_a(*PREDICATE_STARTS)
+    ):
+        return 2, [
+            replace(word, category=Category.RELATIVE, english="that", lemma="ki"),
+            replace(cursor[1], category=Category.SUBJECT),
+        ]
     if word.english == "nor" and any(each.english == "nor" for each in cursor.words_after):
         is_first = not any(each.lemma == "nen" or each.is_a(Category.NEGATION) for each in cursor.words_before)
         return (1, [replace(word, category=Category.FIXED, english="neither")]) if is_first else None
@@ -228,11 +315,26 @@ def _convert_clause_link(cursor: Cursor) -> Rewrite:
 def _convert_naming_verb(cursor: Cursor) -> Rewrite:
     """N txoma Ana -> my name is Ana; ki ta txoma Fonti -> that is called Fonti"""
     is_pronoun = cursor[0].is_a(Category.SUBJECT)
-    if is_pronoun and cursor[1].lemma == "txoma" and cursor[2].is_a(Category.NAME) and cursor[3].is_a(Category.BOUNDARY):
+    if (
+        is_pronoun
+        and cursor[1].lemma == "txoma"
+        and cursor[2].is_a(Category.NAME)
+        and cursor[3].is_a(Category.BOUNDARY)
+    ):
         name = replace(cursor[1], category=Category.NOUN, english="name", features=frozenset())
         return 2, [replace(cursor[0], category=Category.POSSESSIVE), name, COPULA]
+    if cursor[0].english == "how" and any(word.lemma == "txoma" for word in cursor.words_after):
+        return 1, [replace(cursor[0], english="what")]
+    if cursor[0].lemma == "txoma" and any(word.lemma == "modi" for word in cursor.words_before):
+        return 1, [
+            replace(cursor[0], english="be called", category=Category.VERB, features=frozenset({Feature.STATIVE}))
+        ]
     is_named = cursor[1].is_a(Category.NAME, Category.SYMBOL) and not cursor[-1].is_a(Category.SUBJECT)
-    if cursor[0].lemma == "txoma" and is_named and any(word.is_a(Category.RELATIVE) for word in cursor.list_words(-2, 0)):
+    if (
+        cursor[0].lemma == "txoma"
+        and is_named
+        and any(word.is_a(Category.RELATIVE) for word in cursor.list_words(-2, 0))
+    ):
         return 1, [replace(cursor[0], english="be called").add_features(Feature.STATIVE)]
     return None
 
@@ -242,6 +344,10 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     verb, adverb = cursor[0], cursor[1]
     if not verb.is_a(Category.VERB) or not adverb.is_a(Category.ADVERB) or adverb.has(Feature.PREVERBAL):
         return None
+    if verb.english == "like" and adverb.english == "a lot" and cursor[2].is_a(Category.BOUNDARY):
+        return 2, [verb, Word(Category.FIXED, "it"), adverb]
+    if adverb.english == "a lot" and cursor[2 + (cursor[2].lemma == "di")].is_a(*VERBS):
+        return 2, [replace(adverb, english="really").add_features(Feature.PREVERBAL), verb]
     if verb.english.startswith("be ") and adverb.english == "a lot":
         return 2, [merge_words(verb, verb.english.replace("be ", "be very ", 1), adverb)]
     start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
@@ -261,9 +367,15 @@ def _insert_missing_copula(cursor: Cursor) -> Rewrite:
         if has_complement and not cursor[-1].is_a(Category.PREPOSITION, Category.VERB):
             return end, [*cursor.list_words(0, end), COPULA]
     is_verbless = not any(word.is_a(*VERBS, Category.PHRASE) for word in cursor.words)
-    if is_verbless and cursor[0].is_a(Category.QUESTION) and cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE, Category.NAME):
+    if (
+        is_verbless
+        and cursor[0].is_a(Category.QUESTION)
+        and cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE, Category.NAME)
+    ):
         return 1, [cursor[0], COPULA]
-    is_predicate = cursor[0].is_a(Category.ADJECTIVE) and cursor[1].english == "." and cursor[0].english.endswith(("ed", "en"))
+    is_predicate = (
+        cursor[0].is_a(Category.ADJECTIVE) and cursor[1].english == "." and cursor[0].english.endswith(("ed", "en"))
+    )
     if is_verbless and is_predicate and cursor[-1].is_a(Category.NOUN, Category.NAME):
         return 1, [COPULA, cursor[0]]
     if cursor[0].is_a(Category.MARKER) and not cursor[end].is_a(*VERBS):

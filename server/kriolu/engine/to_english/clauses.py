@@ -11,6 +11,8 @@ from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 WEATHER_VERBS = frozenset({"rain", "snow", "thunder", "drizzle", "seem", "depend", "get dark", "happen"})
+UNACCUSATIVE_VERBS = frozenset({"be left", "be missing", "happen", "appear", "exist", "remain", "occur"})
+ASPECT_VERBS = frozenset({"kumesa", "kontinua", "fika", "bai", "ben", "bira", "odja", "djobe", "dexa"})
 TENSE_FEATURES = (Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT, Feature.PAST, Feature.FUTURE)
 
 
@@ -122,19 +124,35 @@ class _ClauseReader:
         parent = self.clauses[-1] if self.clauses else None
         if verb.head.has(Feature.GERUND):
             return VerbForm.GERUND
-        if previous.is_a(Category.PREPOSITION, Category.FIXED, *VERBS) or (previous.is_a(Category.ADJECTIVE) and parent):
+        if previous.is_a(Category.PREPOSITION, Category.FIXED, *VERBS) or (
+            previous.is_a(Category.ADJECTIVE) and parent
+        ):
             awaits_verb = self._interrupted or (current.subject and not current.has_verb)
-            is_main_verb = awaits_verb and _is_clearly_finite(verb) and not (previous.is_a(Category.PREPOSITION) and verb.previous is previous)
-            if not is_main_verb and not verb.head.has(Feature.IMPERATIVE) and (parent or not previous.is_a(Category.FIXED)):
+            is_main_verb = (
+                awaits_verb
+                and _is_clearly_finite(verb)
+                and not (previous.is_a(Category.PREPOSITION) and verb.previous is previous)
+            )
+            if (
+                not is_main_verb
+                and not verb.head.has(Feature.IMPERATIVE)
+                and (parent or not previous.is_a(Category.FIXED))
+            ):
                 return choose_complement_form(verb, previous)
-        if current.opener.is_a(Category.PREPOSITION) and not current.has_verb and current.opener.lemma in ("pa", "sen", "di"):
+        if (
+            current.opener.is_a(Category.PREPOSITION)
+            and not current.has_verb
+            and current.opener.lemma in ("pa", "sen", "di")
+        ):
             return self._read_controlled_clause(verb, parent)
         if previous.is_nominal and previous.before.head.lemma == "pa" and _is_bare(verb) and verb.is_a(Category.VERB):
             previous.before.set_english("for")
             previous.before.is_hidden = previous.before.before.head.english in CONTROL_VERBS
             return VerbForm.INFINITIVE if current.has_verb or not current.subject else None
         if verb.is_a(Category.PARTICIPLE) and _is_bare(verb) and not previous.is_a(Category.SUBJECT, Category.RELATIVE):
-            return VerbForm.PARTICIPLE if current.has_verb or _has_later_main_verb(verb) or self._follows_comma() else None
+            return (
+                VerbForm.PARTICIPLE if current.has_verb or _has_later_main_verb(verb) or self._follows_comma() else None
+            )
         if current.has_verb and parent and not self._interrupted:
             return choose_form_after_object(verb, parent.verb, is_parent_main=current.is_main)
         return None
@@ -151,7 +169,9 @@ class _ClauseReader:
             return None
         controllers = [preposition.before, *([parent.subject] if parent and parent.subject else [])]
         pronoun.is_hidden = any(is_same_person(chunk.head, pronoun.head) for chunk in controllers) or (
-            parent is not None and parent.subject is not None and parent.subject.is_a(Category.NOUN, Category.NAME)
+            parent is not None
+            and parent.subject is not None
+            and parent.subject.is_a(Category.NOUN, Category.NAME)
             and pronoun.head.english == ("they" if parent.subject.is_plural else "he")
         )
         if preposition.head.lemma == "sen":
@@ -167,7 +187,9 @@ class _ClauseReader:
             return clause
         subject = _find_phrase_head(verb.before)
         parent_subject = self._current.subject
-        is_serial = _is_bare(verb) and not verb.head.has(Feature.STATIVE) and not self._current.verb.has(Feature.STATIVE)
+        is_serial = (
+            _is_bare(verb) and not verb.head.has(Feature.STATIVE) and not self._current.verb.has(Feature.STATIVE)
+        )
         if subject is None or (is_serial and parent_subject and parent_subject.is_a(Category.SUBJECT)):
             form = self._current.form
             return Clause(subject=parent_subject, subject_kind=SubjectKind.SHARED, form=form, is_serial=is_serial)
@@ -176,18 +198,22 @@ class _ClauseReader:
     def _find_missing_subject(self, verb: Chunk, parent: Clause | None) -> Clause:
         clause, opener, opener_chunk = self._current, self._current.opener, self._opener_chunk
         clause.subject_kind = SubjectKind.SHARED
-        is_existential = verb.head.english == "have" or (verb.head.has(Feature.MODAL) and verb.after.head.english == "have")
+        is_existential = verb.head.english == "have" or (
+            verb.head.has(Feature.MODAL) and verb.after.head.english == "have"
+        )
         if opener.is_a(Category.RELATIVE) and opener_chunk:
             antecedent = opener_chunk.before
             clause.subject = antecedent.before if antecedent.head.english == "," else antecedent
         elif opener.is_a(Category.QUESTION) and opener_chunk:
             _attach_question_subject(clause, verb, opener_chunk)
-        elif self._interrupted and opener.is_a(Category.BOUNDARY) and not _is_addressed_command(verb, self._interrupted):
+        elif (
+            self._interrupted and opener.is_a(Category.BOUNDARY) and not _is_addressed_command(verb, self._interrupted)
+        ):
             clause, self._interrupted = self._interrupted, None
         elif parent and _shares_subject(opener, verb, parent):
             clause.subject, clause.has_compound_subject = parent.subject, parent.has_compound_subject
             clause.form = _choose_coordinated_form(verb, parent)
-        elif verb.is_a(Category.PARTICIPLE) and verb.next.is_a(Category.NOUN, Category.NAME):
+        elif _has_postverbal_subject(verb):
             clause.subject, clause.subject_start, clause.subject_kind = verb.next, verb.next, SubjectKind.OVERT
         elif is_existential:
             clause.subject_kind = SubjectKind.EXISTENTIAL
@@ -217,7 +243,11 @@ def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> No
     is_nominal = clause.opener.has(Feature.NOMINAL) or question.is_nominal
     if verb.head.english == "have" and not clause.opener.has(Feature.PERSON):
         clause.subject_kind = SubjectKind.EXISTENTIAL
-    elif verb.after.is_nominal and not verb.after.is_a(Category.OBJECT) and (verb.is_a(Category.COPULA) or not is_nominal):
+    elif (
+        verb.after.is_nominal
+        and not verb.after.is_a(Category.OBJECT)
+        and (verb.is_a(Category.COPULA) or not is_nominal)
+    ):
         clause.subject, clause.subject_start, clause.subject_kind = verb.after, verb.after, SubjectKind.OVERT
     elif is_nominal:
         clause.subject = question
@@ -228,7 +258,9 @@ def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> No
 def _shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     if opener.is_a(Category.CONJUNCTION):
         return not (verb.head.lemma == "e" and not parent.verb.is_a(Category.COPULA))
-    is_coordinated = opener.has(Feature.COORDINATING) or (opener.english == "," and parent.is_main)
+    is_coordinated = opener.has(Feature.COORDINATING) or (
+        opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR)
+    )
     is_impersonal = verb.head.english in WEATHER_VERBS or verb.head.english == "have" or verb.is_a(Category.COPULA)
     is_command = _may_be_command(verb) and not _is_bare(parent.verb)
     return is_coordinated and not is_impersonal and not is_command and parent.subject is not None
@@ -252,7 +284,9 @@ def _is_clearly_finite(verb: Chunk) -> bool:
 
 def _may_be_command(verb: Chunk) -> bool:
     is_impersonal = verb.head.english in WEATHER_VERBS or verb.head.has(Feature.MODAL, Feature.IMPERSONAL)
-    is_impersonal |= verb.after.head.english in WEATHER_VERBS or any(chunk.has(Feature.PAST) for chunk in verb.iterate_backward())
+    is_impersonal |= verb.after.head.english in WEATHER_VERBS or any(
+        chunk.has(Feature.PAST) for chunk in verb.iterate_backward()
+    )
     return _is_bare(verb) and not verb.is_a(Category.PARTICIPLE) and not is_impersonal
 
 
@@ -263,15 +297,38 @@ def _continues_narrative(clause: Clause, parent: Clause) -> bool:
         return False
     if pronoun.head.english == "I" or pronoun.previous.head.english in ("or", "nor"):
         return False
-    is_unlinked = pronoun.is_a(Category.SUBJECT) and pronoun.previous.is_a(Category.NOUN, Category.NAME, Category.OBJECT, Category.CONJUNCTION)
-    return is_unlinked and parent.is_main and _is_bare(parent.verb) and _is_bare(clause.verb) and not parent.verb.has(Feature.STATIVE) and parent.verb.head.english != "tell"
+    is_unlinked = pronoun.is_a(Category.SUBJECT) and pronoun.previous.is_a(
+        Category.NOUN, Category.NAME, Category.OBJECT, Category.CONJUNCTION
+    )
+    return (
+        is_unlinked
+        and parent.is_main
+        and _is_bare(parent.verb)
+        and _is_bare(clause.verb)
+        and not parent.verb.has(Feature.STATIVE)
+        and parent.verb.head.english != "tell"
+    )
+
+
+def _has_postverbal_subject(verb: Chunk) -> bool:
+    """ta papiadu kriolu -> Kriolu is spoken; falta un dia -> a day is left"""
+    is_unaccusative = verb.head.english in UNACCUSATIVE_VERBS or (
+        verb.head.english in ("come", "arrive") and verb.next.has(Feature.INDEFINITE)
+    )
+    return (verb.is_a(Category.PARTICIPLE) or is_unaccusative) and verb.next.is_a(
+        Category.NOUN, Category.NAME, Category.PRONOUN
+    )
 
 
 def _is_gerund_subject(verb: Chunk) -> bool:
     """papia kriolu é fásil -> speaking Kriolu is easy"""
     ends = (*CLAUSE_OPENERS, Category.SUBJECT, *VERBS)
     following = next((chunk for chunk in verb.iterate_forward() if chunk.is_a(*ends)), verb)
-    return following.is_a(*VERBS) and (following.head.lemma == "e" or following.has(Feature.IMPERFECTIVE)) and following.before is not verb
+    return (
+        following.is_a(*VERBS)
+        and (following.head.lemma == "e" or following.has(Feature.IMPERFECTIVE))
+        and verb.head.lemma not in ASPECT_VERBS
+    )
 
 
 def _is_addressed_command(verb: Chunk, interrupted: Clause) -> bool:
@@ -291,8 +348,10 @@ def _is_governed(chunk: Chunk) -> bool:
     previous = chunk.before
     if previous.is_a(Category.CONJUNCTION) and previous.before.is_nominal:
         return _is_governed(previous.before) and not chunk.is_a(Category.TONIC)
-    return previous.is_a(Category.PREPOSITION) and not previous.head.has(Feature.QUANTIFIER, Feature.SUBORDINATING) or (
-        previous.head.has(Feature.SUBORDINATING) and not _starts_clause(chunk, allow_bare_verb=False)
+    return (
+        (previous.is_a(Category.PREPOSITION)
+        and not previous.head.has(Feature.QUANTIFIER, Feature.SUBORDINATING))
+        or (previous.head.has(Feature.SUBORDINATING) and not _starts_clause(chunk, allow_bare_verb=False))
     )
 
 

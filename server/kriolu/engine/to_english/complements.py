@@ -18,7 +18,20 @@ REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", 
 PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "like"})
 INFINITIVE_NOUNS = frozenset(
     {"time", "chance", "opportunity", "right", "ability", "way", "need", "desire", "decision", "attempt", "courage"}
-    | {"place", "permission", "tendency", "plan", "obligation", "freedom", "power", "reason"}
+    | {
+        "thing",
+        "something",
+        "nothing",
+        "anything",
+        "place",
+        "permission",
+        "tendency",
+        "plan",
+        "obligation",
+        "freedom",
+        "power",
+        "reason",
+    }
 )
 GERUND_ADJECTIVES = frozenset({"tired", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"})
 
@@ -36,6 +49,8 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     """Return the form of `verb` right after `governor`, or None if it is finite. May hide a preposition."""
     if governor.is_a(Category.PREPOSITION):
         return _choose_form_after_preposition(governor)
+    if governor.head.english == "know":
+        governor.set_english("know how")
     english = governor.head.english
     if verb.find_word(Category.NEGATION) and governor.is_a(Category.ADJECTIVE):
         return None
@@ -43,7 +58,12 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
         return VerbForm.BASE
     if verb.is_a(Category.PARTICIPLE) and not verb.find_word(Category.COPULA):
         return VerbForm.PARTICIPLE
-    if verb.has(Feature.PERFECT) or english == "seem" and verb.has(Feature.PAST) or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA)):
+    if (
+        verb.has(Feature.PERFECT)
+        or (english == "seem"
+        and verb.has(Feature.PAST))
+        or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA))
+    ):
         return None
     is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
     if english in GERUND_VERBS or english.rpartition(" ")[2] in PREPOSITIONS - {"like"}:
@@ -51,7 +71,9 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     if is_marked and english not in INFINITIVE_VERBS:
         return VerbForm.GERUND if governor.is_a(*VERBS) or governor.before.is_a(*VERBS) else None
     is_motion_command = english in ("go", "come") and governor.before.is_a(Category.BOUNDARY, Category.FIXED)
-    is_motion_command |= english in ("go", "come") and not governor.is_a(Category.FIXED) and governor.before.before.head.lemma == "pa"
+    is_motion_command |= (
+        english in ("go", "come") and not governor.is_a(Category.FIXED) and governor.before.before.head.lemma == "pa"
+    )
     return VerbForm.BASE if is_motion_command or english == "help" else VerbForm.INFINITIVE
 
 
@@ -63,7 +85,9 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
         return None
     if verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
         is_perceived = parent.head.english in ("see", "hear", "find", "spend", "stay")
-        return VerbForm.GERUND if is_perceived or (is_parent_main and parent.head.english not in REPORTING_VERBS) else None
+        return (
+            VerbForm.GERUND if is_perceived or (is_parent_main and parent.head.english not in REPORTING_VERBS) else None
+        )
     if parent.is_a(Category.COPULA) and is_parent_main and verb.is_a(Category.VERB):
         return VerbForm.INFINITIVE
     if parent.head.english in BARE_OBJECT_VERBS:

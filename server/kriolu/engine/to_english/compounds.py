@@ -15,7 +15,28 @@ RELATIONAL_NOUN_SHARE = 0.2
 MIN_COMPOUND_ASSOCIATION = 2.0
 MEASURE_NOUNS = frozenset(
     {"cup", "glass", "bottle", "kilo", "liter", "piece", "plate", "bag", "box", "can", "slice", "spoon", "pot", "pair"}
-    | {"bucket", "dozen", "group", "bowl", "pack", "package", "photo", "picture", "set", "kilometer", "meter", "mile", "ton", "gram", "percent", "map", "news", "year", "hour", "day"}
+    | {
+        "bucket",
+        "dozen",
+        "group",
+        "bowl",
+        "pack",
+        "package",
+        "photo",
+        "picture",
+        "set",
+        "kilometer",
+        "meter",
+        "mile",
+        "ton",
+        "gram",
+        "percent",
+        "map",
+        "news",
+        "year",
+        "hour",
+        "day",
+    }
 )
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
@@ -64,18 +85,28 @@ def _is_juxtaposed_modifier(noun: Chunk, following: Chunk) -> bool:
     """fésta kazamentu -> wedding party; Fundason Komen -> Komen Foundation"""
     if not noun.is_a(Category.NOUN) or noun.head.has(Feature.PERSON) or noun.words[-1] is not noun.head:
         return False
+    if noun.find_word(Category.QUESTION) or noun.before.head.english in ("give", "send", "bring", "show"):
+        return False
     if following.is_a(Category.NAME):
         return noun.has(Feature.CAPITALIZED) and not following.head.entry and noun.head.english not in NAME_PREFIXES
     is_new_subject = noun.before.is_a(Category.PREPOSITION) and following.next.is_a(*VERBS)
     is_time = noun.head.english in DURATION_NOUNS or following.head.english in DURATION_NOUNS
-    return following.is_a(Category.NOUN) and len(following.words) == 1 and not (is_new_subject or is_time or following.possessor)
+    return (
+        following.is_a(Category.NOUN)
+        and len(following.words) == 1
+        and not (is_new_subject or is_time or following.possessor)
+    )
 
 
 def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
     if noun.before.head.english in SOURCE_VERBS:
         return False
-    if (specifier and specifier.english != "the") or noun.head.english in MEASURE_NOUNS or noun.has(Feature.CAPITALIZED):
+    if (
+        (specifier and specifier.english != "the")
+        or noun.head.english in MEASURE_NOUNS
+        or noun.has(Feature.CAPITALIZED)
+    ):
         return False
     head = complement.head
     if complement.is_a(Category.NAME):
@@ -84,7 +115,9 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
         is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
         return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
     is_specific = complement.find_word(Category.POSSESSIVE) or complement.possessor or not complement.is_plural
-    return complement.is_a(Category.NOUN) and head.has(Feature.PERSON) and bool(is_specific) and len(complement.words) < 4
+    return (
+        complement.is_a(Category.NOUN) and head.has(Feature.PERSON) and bool(is_specific) and len(complement.words) < 4
+    )
 
 
 def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:

@@ -1,10 +1,14 @@
-"""English word and bigram statistics, from the counts that wordfreq and symspellpy ship."""
+"""English statistics: the counts that wordfreq and symspellpy ship, and noun usage in the sentence pairs."""
 
 import math
 from collections import Counter
+from collections.abc import Iterable
 from importlib.resources import files
 
 from wordfreq import zipf_frequency
+
+from kriolu.engine.to_english.noun_usage import NounUsage
+from kriolu.lexicon import Example
 
 BIGRAM_FILE_NAME = "frequency_bigramdictionary_en_243_342.txt"
 # The file omits the bigrams below about 6.4 million occurrences.
@@ -19,7 +23,8 @@ def get_zipf_frequency(text: str) -> float:
 
 
 class EnglishModel:
-    def __init__(self) -> None:
+    def __init__(self, pairs: Iterable[Example]) -> None:
+        self.noun_usage = NounUsage(pairs)
         self._bigram_counts: dict[str, int] = {}
         self._first_word_counts: Counter[str] = Counter()
         with files("symspellpy").joinpath(BIGRAM_FILE_NAME).open(encoding="utf-8") as lines:

@@ -16,8 +16,8 @@ ENGLISH_WORD_COUNT = 40_000
 COGNATE_SCORE = -7.0
 MIN_COGNATE_LENGTH = 5
 MIN_NAME_LENGTH = 7
-KRIOLU_NAME_SPELLING = re.compile("(?:[káéíóúâêô].*ia|son|ismu|dadi|burgu)$")
-NAME_SUFFIXES = ("ia", "ion", "ism", "ity", "burg", "burgh")
+KRIOLU_NAME_SPELLING = re.compile("(?:[káéíóúâêô].*ia|son|ismu|dadi|burgu|[áéíóú]\\w+ik[ua]|mentu)$")
+NAME_SUFFIXES = ("ia", "ion", "ism", "ity", "burg", "burgh", "ic", "ical", "ment")
 DERIVED_SUFFIXES = ("ly", "tion", "ic", "ical", "ism", "ist", "ity", "ive", "ous", "ble", "al", "ated", "ized", "ize")
 CATEGORIES_BY_UPOS = {
     "NOUN": Category.NOUN,

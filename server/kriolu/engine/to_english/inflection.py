@@ -28,6 +28,7 @@ MIN_ADVERB_ZIPF = 2.8
 FLAT_ADVERBS = frozenset({"hard", "high", "late", "low", "near", "short", "large", "new", "first"})
 IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "fine": "well", "delicious": "well"}
 PLURAL_NOUNS = frozenset({"people", "police", "children", "clothes", "cattle", "men", "women", "teeth", "feet"})
+LAST_NOUN = re.compile(r"\w+(?=-in-law$)|child$|\b(?!\w+child$)\w+$")
 SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")
 SHORT_ADJECTIVE = re.compile(r"[^aeiouy]*[aeiouy]+[^aeiouy]*e?|[^aeiouy]*[aeiouy]+[^aeiouy]+y|simple|quiet|narrow")
 VOWEL_SOUND = re.compile(r"(?!uni|us[eu]|uti|eu|one\b|once|ura)[aeiou]|hour|honest|hono|heir|8|1[18]\b", re.IGNORECASE)
@@ -54,8 +55,7 @@ def pluralize_noun(phrase: str) -> str:
     if is_plural_noun(phrase):
         return phrase
     head, separator, complement = phrase.partition(" of ")
-    modifiers, space, noun = head.rpartition(" ")
-    return modifiers + space + inflect_word(noun, "NNS") + separator + complement
+    return LAST_NOUN.sub(lambda match: inflect_word(match[0], "NNS"), head, count=1) + separator + complement
 
 
 def compare_adjective(adjective: str, *, is_superlative: bool) -> str:

@@ -38,7 +38,7 @@ SUFFIX_RULES = (
     _create_rule("(?<=[aeiou])das?", "", VERB, Feature.PASSIVE, penalty=2.5),
     _create_rule("id[uo]?s?", "e|i", VERB, Feature.PASSIVE, penalty=1),
     _create_rule("[oa]de?", "a", VERB, Feature.PASSIVE, penalty=1),
-    _create_rule("(?<=[aeio])nd[uo]?", "", VERB, Feature.GERUND, penalty=1),
+    _create_rule(r"(?<=\w\w[aeio])nd[uo]?", "", VERB, Feature.GERUND, penalty=1),
     _create_rule("(?<=[aei])r", "", VERB, penalty=3),
     _create_rule("[sz]", "", NOMINAL, Feature.PLURAL),
     _create_rule("(?<=[rszl])[ie]s", "", NOMINAL, Feature.PLURAL),

@@ -38,7 +38,9 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
             _use_polarity_forms(verb)
             if _has_negative_word_before_verb(clause):
                 verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
-            elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(Feature.STATIVE, Feature.IMPERFECTIVE):
+            elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(
+                Feature.STATIVE, Feature.IMPERFECTIVE
+            ):
                 no_longer = Word(Category.ADVERB, "no longer", source="dja ka")
                 kept_words = (word for word in verb.words if word.lemma not in ("dja", "ka"))
                 verb.words = [no_longer, *kept_words]

@@ -7,7 +7,12 @@ from kriolu.engine.rendering import OutputUnit, WordStatus
 from kriolu.engine.to_english.articles import BODY_NOUNS, choose_article, is_bare
 from kriolu.engine.to_english.chunks import SPECIFIERS, Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.inflection import choose_indefinite_article, compare_adjective, derive_adverb, pluralize_noun
+from kriolu.engine.to_english.inflection import (
+    choose_indefinite_article,
+    compare_adjective,
+    derive_adverb,
+    pluralize_noun,
+)
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word
 
@@ -42,9 +47,16 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
     if chunk.is_a(Category.ADJECTIVE) and chunk.previous.is_a(Category.VERB) and len(chunk.words) == 1:
         is_manner = chunk.previous.head.english not in LINKING_VERBS and not chunk.previous.head.has(Feature.IDIOMATIC)
         return [head.create_unit(derive_adverb(head.english) if is_manner else head.english)]
+    if head.english in ("last", "past", "first", "next") and chunk.next.find_word(Category.NUMBER):
+        return [OutputUnit("the"), head.create_unit()]
     if len(chunk.words) > 1:
-        is_superlative = chunk.words[0].english == "more" and chunk.next.head.lemma == "di" and chunk.before.is_a(Category.COPULA)
-        return [OutputUnit("the" if is_superlative else ""), *_generate_modifiers(chunk.words, is_superlative=is_superlative)]
+        is_superlative = (
+            chunk.words[0].english == "more" and chunk.next.head.lemma == "di" and chunk.before.is_a(Category.COPULA)
+        )
+        return [
+            OutputUnit("the" if is_superlative else ""),
+            *_generate_modifiers(chunk.words, is_superlative=is_superlative),
+        ]
     return [head.create_unit()]
 
 
@@ -117,7 +129,12 @@ def _generate_possessor(possessor: Chunk, model: EnglishModel) -> list[OutputUni
 
 def _choose_body_possessive(chunk: Chunk) -> str:
     """laba mon -> wash your hands"""
-    if chunk.head.english not in BODY_NOUNS or chunk.before.head.english == "have" or chunk.next.head.lemma == "di" or chunk.modifiers:
+    if (
+        chunk.head.english not in BODY_NOUNS
+        or chunk.before.head.english == "have"
+        or chunk.next.head.lemma == "di"
+        or chunk.modifiers
+    ):
         return ""
     candidates = chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward()
     owner = next((other for other in candidates if other.is_a(Category.SUBJECT, Category.OBJECT)), None)

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import replace
-from itertools import takewhile
+from itertools import pairwise, takewhile
 
 from kriolu.engine.to_english.inflection import derive_adverb
 from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
@@ -30,6 +30,14 @@ WEEKDAYS = frozenset({"Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "S
 PERIOD_NOUNS = frozenset({"week", "month", "year", "weekend", "night", "summer", "winter", "time"}) | WEEKDAYS
 EVERY_NOUNS = PERIOD_NOUNS | {"day", "morning", "afternoon"}
 WHOLE_NOUNS = frozenset({"family", "world", "body", "house", "city", "life", "truth", "neighborhood", "planet"})
+FAMILY_NAMES = {
+    "mother": "Mom",
+    "mom": "Mom",
+    "father": "Dad",
+    "dad": "Dad",
+    "grandma": "Grandma",
+    "grandpa": "Grandpa",
+}
 DURATION_NOUNS = frozenset({"minute", "hour", "day", "week", "month", "year", "time", "night", "century", "decade"})
 RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
 PUNCTUAL_VERBS = frozenset(
@@ -55,7 +63,11 @@ def _merge_demonstrative(cursor: Cursor) -> Rewrite:
         # Unmodified "kel" points at something in conversation, and only refers back in longer prose.
         is_deictic = len(cursor.words) <= MAX_CONVERSATION_LENGTH and cursor[end].lemma not in ("ki", "di")
         is_deictic &= cursor[1].is_a(Category.NOUN) and not cursor[end].is_a(Category.DEGREE, Category.SUBJECT)
-        return (1, [replace(cursor[0], english=DEMONSTRATIVES["la", cursor[0].has(Feature.PLURAL)])]) if is_deictic else None
+        return (
+            (1, [replace(cursor[0], english=DEMONSTRATIVES["la", cursor[0].has(Feature.PLURAL)])])
+            if is_deictic
+            else None
+        )
     if end == 1 or cursor[end].lemma not in ("li", "la"):
         return None
     english = DEMONSTRATIVES[cursor[end].lemma, cursor[0].has(Feature.PLURAL)]
@@ -105,7 +117,10 @@ def _convert_date(cursor: Cursor) -> Rewrite:
         has_year = cursor[start + 3].lemma == "di" and cursor[start + 4].is_a(Category.NUMBER)
         return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME), day]
     if cursor[0].english.lower() == "century" and (century := _read_century(cursor[1])):
-        return 2, [replace(cursor[1], category=Category.ADJECTIVE, english=century).add_features(Feature.ORDINAL), cursor[0]]
+        return 2, [
+            replace(cursor[1], category=Category.ADJECTIVE, english=century).add_features(Feature.ORDINAL),
+            cursor[0],
+        ]
     if cursor[0].english in MONTHS and cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER):
         return 2, [cursor[0]]
     return None
@@ -123,7 +138,11 @@ def _read_century(numeral: Word) -> str | None:
 def _convert_manner(cursor: Cursor) -> Rewrite:
     """di manera kláru -> clearly"""
     end = cursor.skip(2, Category.DEGREE)
-    if cursor[0].lemma == "di" and cursor[1].lemma in ("manera", "forma", "modu") and cursor[end].is_a(Category.ADJECTIVE):
+    if (
+        cursor[0].lemma == "di"
+        and cursor[1].lemma in ("manera", "forma", "modu")
+        and cursor[end].is_a(Category.ADJECTIVE)
+    ):
         adverb = replace(cursor[end], category=Category.ADVERB, english=derive_adverb(cursor[end].english))
         return end + 1, [*cursor.list_words(2, end), adverb]
     return None
@@ -131,13 +150,22 @@ def _convert_manner(cursor: Cursor) -> Rewrite:
 
 def _convert_quantifier(cursor: Cursor) -> Rewrite:
     """tudu dia -> every day; tudu família -> the whole family; so un -> only one"""
+    is_floating = cursor[-1].is_a(Category.COPULA) and not cursor[cursor.skip(1, Category.ADJECTIVE)].is_a(
+        *NOUN_PHRASE_STARTS
+    )
+    if cursor[0].english == "all" and cursor[0].is_a(Category.DETERMINER) and is_floating:
+        return 1, [replace(cursor[0], category=Category.ADVERB)]
     if cursor[0].english == "all" and cursor[0].is_a(Category.DETERMINER) and not cursor[1].has(Feature.PLURAL):
         singular = replace(cursor[0], features=frozenset({Feature.QUANTIFIER}))
         if cursor[1].english in EVERY_NOUNS or cursor[1].english in WHOLE_NOUNS:
             return 1, [replace(singular, english="every" if cursor[1].english in EVERY_NOUNS else "the whole")]
+    if cursor[0].english == "all" and cursor[0].is_a(Category.DETERMINER) and cursor[1].is_a(Category.POSSESSIVE):
+        return 1, [replace(cursor[0], features=frozenset({Feature.QUANTIFIER}))]
+    if cursor[0].english == "more" and cursor[1].is_a(Category.NUMBER) and cursor[2].is_a(Category.NOUN):
+        return 2, [cursor[1], replace(cursor[0], category=Category.DETERMINER)]
     if cursor[0].english == "how much" and cursor[1].is_a(Category.NOUN) and not cursor[1].has(Feature.MASS):
         return 1, [cursor[0].add_features(Feature.PLURAL)]
-    if cursor[0].english == "only" and cursor[1].lemma == "un":
+    if cursor[0].english == "only" and cursor[1].lemma == "un" and not cursor[-1].is_a(Category.COPULA):
         return 2, [cursor[0], replace(cursor[1], category=Category.NUMBER, english="one", features=frozenset())]
     return None
 
@@ -151,16 +179,22 @@ def _convert_relative_period(cursor: Cursor) -> Rewrite:
     following = [word.lemma for word in cursor.list_words(start + 1, start + 4)]
     adverb = replace(noun, category=Category.ADVERB)
     if cursor[start + 1].source.lower().startswith(("pasad", "pasód", "passad")):
-        words = [merge_words(adverb, f"last {noun.english}", cursor[start + 1]).add_features(Feature.TIME, Feature.PAST)]
+        words = [
+            merge_words(adverb, f"last {noun.english}", cursor[start + 1]).add_features(Feature.TIME, Feature.PAST)
+        ]
         return start + 2, words
     if following == ["ki", "ta", "ben"]:
         word = merge_words(adverb, f"next {noun.english}", *cursor.list_words(start + 1, start + 4))
         return start + 4, [word.add_features(Feature.TIME, Feature.FUTURE)]
     is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA, Category.CONJUNCTION, Category.ADJECTIVE)
     if noun.english in WEEKDAYS and not start and is_adjunct and not cursor[1].is_a(Category.COPULA):
-        day_part = DAY_PART.search(" ".join(word.english for word in cursor.list_words(1, 2 + (cursor[1].lemma == "di"))))
+        day_part = DAY_PART.search(
+            " ".join(word.english for word in cursor.list_words(1, 2 + (cursor[1].lemma == "di")))
+        )
         day = replace(adverb, english=f"on {noun.english} {day_part[0] if day_part else ''}".strip())
-        return 1 + (1 + (cursor[1].lemma == "di") if day_part else 0), [day.add_features(Feature.TIME, Feature.SCHEDULED)]
+        return 1 + (1 + (cursor[1].lemma == "di") if day_part else 0), [
+            day.add_features(Feature.TIME, Feature.SCHEDULED)
+        ]
     return None
 
 
@@ -174,7 +208,9 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
     has_comparative = any(each.english in COMPARATIVE_WORDS for each in cursor.list_words(-5, 0))
     is_standard = not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS) or word.lemma == "di ki"
     if has_comparative and is_standard:
-        return 1 + (cursor[1].lemma == "di"), [replace(word, category=Category.PREPOSITION, english="than", lemma="di ki")]
+        return 1 + (cursor[1].lemma == "di"), [
+            replace(word, category=Category.PREPOSITION, english="than", lemma="di ki")
+        ]
     if word.english == "than":
         return 1, [replace(word, category=Category.COMPLEMENTIZER, english="that")]
     return None
@@ -188,13 +224,81 @@ def _convert_reflexive(cursor: Cursor) -> Rewrite:
         subject = next((each for each in reversed(cursor.words_before) if each.is_a(Category.SUBJECT)), word)
         if verb and verb.english not in BODY_VERBS and is_same_person(subject, word) and cursor[-1].lemma != "na":
             return 2, [replace(merge_words(word, get_reflexive_form(word), cursor[1]), category=Category.PRONOUN)]
-    if word.is_a(*PERSONAL_PRONOUNS) and cursor[1].lemma == "so" and cursor[-1].is_a(*VERBS, Category.ADVERB, Category.NOUN):
+    if (
+        word.is_a(*PERSONAL_PRONOUNS)
+        and cursor[1].lemma == "so"
+        and cursor[-1].is_a(*VERBS, Category.ADVERB, Category.NOUN, Category.CONJUNCTION, Category.NAME)
+    ):
         if not word.is_a(Category.OBJECT) and not cursor[2].is_a(*PREDICATE_STARTS):
             return 2, [replace(merge_words(word, "alone", cursor[1]), category=Category.ADVERB)]
+    if word.lemma == "so" and cursor[-1].is_a(*VERBS) and cursor[1].is_a(Category.BOUNDARY):
+        return 1, [replace(word, english="alone", features=frozenset())]
     if word.is_a(*PERSONAL_PRONOUNS) and cursor[1].lemma in ("me", "propi", "mesmu"):
         reflexive = replace(cursor[1], category=Category.ADVERB, english=get_reflexive_form(word), features=frozenset())
         return 2, [word, reflexive] if cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) else [reflexive]
     return None
+
+
+def _convert_exclamation(cursor: Cursor) -> Rewrite:
+    """ki kaza bunitu! -> what a beautiful house!; ki sabi! -> how nice!"""
+    if (
+        cursor[0].lemma != "ki"
+        or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)
+        or cursor.words[-1].english[:1] == "?"
+    ):
+        return None
+    end = cursor.skip(1, Category.NOUN, Category.ADJECTIVE, Category.DEGREE)
+    if end == 1 or not cursor[end].is_a(Category.BOUNDARY):
+        return None
+    noun = next((word for word in cursor.list_words(1, end) if word.is_a(Category.NOUN)), None)
+    opener = replace(cursor[0], category=Category.FIXED, english="what" if noun else "how")
+    needs_article = noun is not None and not noun.has(Feature.MASS, Feature.PLURAL)
+    return 1, [
+        opener,
+        *([Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE}))] if needs_article else []),
+    ]
+
+
+def _convert_day_possessor(cursor: Cursor) -> Rewrite:
+    """jornal di onti -> yesterday's newspaper"""
+    is_bare_noun = cursor[0].is_a(Category.NOUN) and not cursor[-1].is_a(
+        Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.ADJECTIVE
+    )
+    if is_bare_noun and cursor[1].lemma == "di" and cursor[2].english in ("today", "yesterday", "tomorrow"):
+        day = replace(cursor[2], category=Category.DETERMINER, english=f"{cursor[2].english}'s", features=frozenset())
+        return 3, [day, cursor[0]]
+    return None
+
+
+def _convert_title(cursor: Cursor) -> Rewrite:
+    """tia Ana -> Aunt Ana; mai sta dretu -> Mom is fine"""
+    word = cursor[0]
+    if not word.is_a(Category.NOUN) or not word.has(Feature.PERSON) or word.has(Feature.PLURAL):
+        return None
+    if cursor[-1].is_a(Category.POSSESSIVE, Category.DETERMINER, Category.NUMBER, Category.ADJECTIVE, Category.COPULA):
+        return None
+    if cursor[1].is_a(Category.NAME) and not cursor[1].entry:
+        return 1, [replace(word, category=Category.NAME, english=word.english.title())]
+    is_unmodified = not cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma not in ("di", "ki")
+    if word.english in FAMILY_NAMES and is_unmodified and cursor[-1].english not in ("have", "without", "as", "like"):
+        return 1, [replace(word, category=Category.NAME, english=FAMILY_NAMES[word.english])]
+    return None
+
+
+def _convert_correlative(cursor: Cursor) -> Rewrite:
+    """kantu más sedu, midjor -> the earlier, the better"""
+    is_comparative = cursor[1].english in COMPARATIVE_WORDS
+    has_opener = any(
+        first.lemma == "kantu" and second.english in COMPARATIVE_WORDS
+        for first, second in pairwise(cursor.words_before)
+    )
+    if is_comparative and cursor[0].lemma == "kantu":
+        return 1, [replace(cursor[0], category=Category.FIXED, english="the")]
+    return (
+        (1, [cursor[0], Word(Category.FIXED, "the")])
+        if is_comparative and has_opener and cursor[0].english == ","
+        else None
+    )
 
 
 def _convert_comitative(cursor: Cursor) -> Rewrite:
@@ -210,7 +314,12 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     is_parallel = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
     is_pair = cursor[-3].lemma == "entri" or cursor[-2].lemma == "entri" or sides[0].category is sides[1].category
     are_bare = end == 2 and start == -1 and not any(side.has(Feature.PERSON) for side in sides)
-    if ((are_people or are_bare) and is_subject) or is_parallel or (is_pair and are_people) or cursor[start - 1].lemma == "entri":
+    if (
+        ((are_people or are_bare) and is_subject)
+        or is_parallel
+        or (is_pair and are_people)
+        or cursor[start - 1].lemma == "entri"
+    ):
         return 1, [replace(cursor[0], category=Category.CONJUNCTION, english="and", lemma="y")]
     return None
 
@@ -233,7 +342,9 @@ def _convert_time_since(cursor: Cursor) -> Rewrite:
     """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
     if cursor[0].english.endswith(" ago") and cursor[1].is_a(Category.RELATIVE):
         rest = list(takewhile(lambda word: not word.is_a(Category.BOUNDARY), cursor.words_after[1:]))
-        duration = replace(cursor[0], english=f"for {cursor[0].english.removesuffix(' ago')}", features=frozenset({Feature.DURATION}))
+        duration = replace(
+            cursor[0], english=f"for {cursor[0].english.removesuffix(' ago')}", features=frozenset({Feature.DURATION})
+        )
         return 2 + len(rest), [*rest, duration]
     start = 1 if cursor[0].has(Feature.PERFECT) else 0
     verb, unit = cursor[start], cursor[start + 2]
@@ -244,18 +355,29 @@ def _convert_time_since(cursor: Cursor) -> Rewrite:
     if is_age:
         unit = replace(unit, category=Category.NOUN, english=unit.english.removesuffix(" old").removesuffix("s"))
     amount = [cursor[start + 1], unit]
-    clause = list(takewhile(lambda word: not word.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION), cursor.words_before[::-1]))
+    clause = list(
+        takewhile(lambda word: not word.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION), cursor.words_before[::-1])
+    )
     main_verb = next((word for word in clause if word.is_a(*VERBS)), None)
     if main_verb is None and not clause and cursor[start + 3].is_a(Category.RELATIVE):
-        since = replace(verb, category=Category.PREPOSITION, english="for", lemma="", features=frozenset({Feature.DURATION}))
+        since = replace(
+            verb, category=Category.PREPOSITION, english="for", lemma="", features=frozenset({Feature.DURATION})
+        )
         rest = list(takewhile(lambda word: not word.is_a(Category.BOUNDARY), cursor.words_after[start + 3 :]))
         return start + 4 + len(rest), [*rest, since, *amount]
     if main_verb is None or cursor[-1].is_a(Category.SUBJECT, Category.MARKER):
         return None
-    if any(word.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE) or word.lemma == "ka" for word in clause):
-        since = replace(verb, category=Category.PREPOSITION, english="for", lemma="", features=frozenset({Feature.DURATION}))
+    if any(
+        word.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE) or word.lemma == "ka" for word in clause
+    ):
+        since = replace(
+            verb, category=Category.PREPOSITION, english="for", lemma="", features=frozenset({Feature.DURATION})
+        )
         return start + 3, [since, *amount]
-    return start + 3, [*amount, replace(verb, category=Category.ADVERB, english="ago", features=frozenset({Feature.PAST}))]
+    return start + 3, [
+        *amount,
+        replace(verb, category=Category.ADVERB, english="ago", features=frozenset({Feature.PAST})),
+    ]
 
 
 def _convert_excess(cursor: Cursor) -> Rewrite:
@@ -283,4 +405,8 @@ PHRASE_RULES: tuple[Rule, ...] = (
     _convert_comparison,
     _convert_reflexive,
     _convert_comitative,
+    _convert_title,
+    _convert_exclamation,
+    _convert_day_possessor,
+    _convert_correlative,
 )

@@ -29,6 +29,7 @@ RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
 PREPOSITIONS = frozenset({"di", "de", "d", "ku", "na", "pa"})
 CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi"})
+STATIVE_HEADS = frozenset({"ten", "tene", "sta", "ta", "e"})
 INTENSIFIERS = frozenset({"txeu", "mutu", "muitu", "mut", "tantu", "tcheu"})
 IRREGULAR_PAST_STEMS = {"tinha": "ten", "tevi": "ten", "tava": "ta", "era": "e", "foi": "e", "baba": "bai"}
 STEM_ALIASES = {"ba": "bai", "poi": "po", "po": "poi", "ser": "e", "e": "ser"}
@@ -55,15 +56,16 @@ class Match:
 class PhraseIndex:
     def __init__(self, forms: Sequence[Form], word_index: WordIndex) -> None:
         self._word_index = word_index
-        self._patterns_by_key: dict[str, list[Pattern]] = defaultdict(list)
+        # Indexed by the first key and then by the last literal key, which the sentence must contain.
+        self._patterns_by_key: dict[str, dict[str, list[Pattern]]] = defaultdict(lambda: defaultdict(list))
         forms = [variant for form in forms for variant in _list_variants(strip_final_slot(form))]
         parts = [tuple(PATTERN_PART.findall(fold_text(form.text))) for form in forms]
         words = list({part for form_parts in parts for part in form_parts if not part.startswith("{")})
         keys = dict(zip(words, map(_shorten_key, get_spelling_keys(words, KeyLevel.SOUND)), strict=True))
         for form, form_parts in zip(forms, parts, strict=True):
             pattern = Pattern(tuple(keys.get(part, part) for part in form_parts), form_parts, form)
-            if form_parts:
-                self._patterns_by_key[pattern.keys[0]].append(pattern)
+            if literal_keys := [key for key in pattern.keys if not key.startswith("{")]:
+                self._patterns_by_key[pattern.keys[0]][literal_keys[-1]].append(pattern)
         self._slot_keys = [key for key in self._patterns_by_key if key.startswith("{")]
 
     def find_edges(
@@ -71,7 +73,7 @@ class PhraseIndex:
     ) -> Iterator[Edge]:
         matcher = _Matcher(sources, readings)
         for start, source in enumerate(sources):
-            for pattern, inflection in self._list_candidates(source):
+            for pattern, inflection in self._list_candidates(source, matcher.sentence_keys):
                 for match in matcher.match(pattern, start):
                     word = self._create_word(pattern, match, sources, dialect)
                     word = inflection.inflect(word) if isinstance(inflection, SuffixRule) else word
@@ -79,19 +81,25 @@ class PhraseIndex:
                     if _is_valid_match(start, match, word, sources):
                         yield _create_edge(start, match, word, sources)
 
-    def _list_candidates(self, source: SourceWord) -> Iterator[tuple[Pattern, SuffixRule | Feature | None]]:
+    def _list_candidates(
+        self, source: SourceWord, sentence_keys: set[str]
+    ) -> Iterator[tuple[Pattern, SuffixRule | Feature | None]]:
         """Yield the patterns that can start at `source`, each with the inflection of its first word."""
         form = fold_text(source.form)
         for key in (get_phrase_key(form), *self._slot_keys):
-            yield from ((pattern, None) for pattern in self._patterns_by_key.get(key, ()))
+            yield from ((pattern, None) for pattern in self._find_patterns(key, sentence_keys))
         stems: list[tuple[str, SuffixRule | Feature | None]] = [*list_stems(form)]
         stems += [(IRREGULAR_PAST_STEMS[form], Feature.PAST)] if form in IRREGULAR_PAST_STEMS else []
         stems += [(STEM_ALIASES[form], None)] if form in STEM_ALIASES else []
         for stem, inflection in stems:
             categories = inflection.categories if isinstance(inflection, SuffixRule) else (Category.VERB,)
-            for pattern in self._patterns_by_key.get(get_phrase_key(stem), ()):
+            for pattern in self._find_patterns(get_phrase_key(stem), sentence_keys | {get_phrase_key(stem)}):
                 if pattern.form.word.is_a(*categories):
                     yield pattern, inflection
+
+    def _find_patterns(self, first_key: str, sentence_keys: set[str]) -> list[Pattern]:
+        patterns = self._patterns_by_key.get(first_key, {})
+        return [pattern for key in sorted(sentence_keys & patterns.keys()) for pattern in patterns[key]]
 
     def _create_word(self, pattern: Pattern, match: Match, sources: Sequence[SourceWord], dialect: Dialect) -> Word:
         form, word = pattern.form, pattern.form.word
@@ -102,11 +110,16 @@ class PhraseIndex:
         typed_parts = [fold_text(sources[index].form).lstrip("-") for index in match.literal_indexes]
         known_parts = [part for part in pattern.parts if not part.startswith("{")]
         respelled_count = sum(
-            len(known) > 1 and not typed.startswith(known) for typed, known in zip(typed_parts, known_parts, strict=True)
+            len(known) > 1 and not typed.startswith(known)
+            for typed, known in zip(typed_parts, known_parts, strict=True)
         )
         is_prepositional_verb = word.is_a(Category.VERB) and len(known_parts) == 2 and known_parts[1] in PREPOSITIONS
-        score += (0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)) - RESPELLING_PENALTY * respelled_count
+        score += (
+            0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)
+        ) - RESPELLING_PENALTY * respelled_count
         score -= PHRASE_VARIANT_WEIGHT * form.penalty + get_dialect_penalty(form, dialect)
+        if word.is_a(Category.VERB) and pattern.parts[0] in STATIVE_HEADS:
+            word = word.add_features(Feature.STATIVE)
         source_text = " ".join(sources[index].text for index in match.literal_indexes).replace(" -", "-")
         return replace(word, score=score, source=source_text)
 
@@ -115,7 +128,8 @@ class _Matcher:
     def __init__(self, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]]) -> None:
         self._sources = sources
         self._readings = readings
-        self._keys = [get_phrase_key(source.form) if not source.copied_unit else None for source in sources]
+        self._keys = [_list_word_keys(source.form) if not source.copied_unit else set() for source in sources]
+        self.sentence_keys: set[str] = set().union(*self._keys)
 
     def match(self, pattern: Pattern, start: int) -> Iterator[Match]:
         keys, allows_comma = pattern.keys, "," in pattern.form.text
@@ -132,7 +146,7 @@ class _Matcher:
         elif keys[0].startswith("{"):
             for end, filler in list_fillers(keys[0], self._readings, index):
                 yield from self._extend(keys[1:], replace(match, end=end, fillers=(*match.fillers, (keys[0], filler))))
-        elif self._matches_key(index, keys[0]):
+        elif keys[0] in self._keys[index]:
             next_match = replace(match, end=index + 1, literal_indexes=(*match.literal_indexes, index))
             yield from self._extend(keys[1:], next_match)
         elif self._sources[index].form == "," and match.allows_comma:
@@ -140,10 +154,10 @@ class _Matcher:
         elif self._sources[index].form in INTENSIFIERS and match.literal_indexes and match.intensifier_index is None:
             yield from self._extend(keys, replace(match, end=index + 1, intensifier_index=index))
 
-    def _matches_key(self, index: int, key: str) -> bool:
-        form = self._sources[index].form
-        is_plural = len(form) > 4 and form.endswith("s")
-        return self._keys[index] == key or (is_plural and get_phrase_key(form[:-1]) == key)
+
+def _list_word_keys(form: str) -> set[str]:
+    is_plural = len(form) > 4 and form.endswith("s")
+    return {get_phrase_key(form), get_phrase_key(form[:-1] if is_plural else form)}
 
 
 @lru_cache(CACHE_SIZE)

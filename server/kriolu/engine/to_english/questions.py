@@ -58,7 +58,9 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
             chunks.remove(preposition)
             chunks.insert(chunks.index(end) if end else len(chunks), preposition)
         return
-    final_question = next((chunk for chunk in clause.verb.iterate_forward() if chunk.find_word(Category.QUESTION)), None)
+    final_question = next(
+        (chunk for chunk in clause.verb.iterate_forward() if chunk.find_word(Category.QUESTION)), None
+    )
     if final_question and final_question.after.is_a(Category.BOUNDARY):
         chunks.remove(final_question)
         chunks.insert(chunks.index(start), final_question)
@@ -69,7 +71,9 @@ def _has_fronted_question_word(clause: Clause) -> bool:
         return False
     question = next(chunk for chunk in clause.verb.iterate_backward() if chunk.find_word(Category.QUESTION))
     before = question.before
-    return (before.before if before.is_a(Category.PREPOSITION) else before).is_a(*CLAUSE_STARTS, Category.NAME)
+    return (before.before if before.is_a(Category.PREPOSITION) else before).is_a(
+        *CLAUSE_STARTS
+    ) or clause.parent is None
 
 
 def _starts_after_punctuation(clause: Clause) -> bool:

@@ -18,15 +18,15 @@ from kriolu.text import fold_text
 Reading = tuple[Word, ...]
 
 CACHE_SIZE = 4096
-MAX_ALTERNATIVE_COUNT = 6
+MAX_ALTERNATIVE_COUNT = 14
 CONTRACTION_PENALTY = 1.5
 # These contractions are spelled like much more frequent words.
 RARE_CONTRACTION_PENALTY = 6.0
 RARE_CONTRACTIONS = frozenset({"kel", "kes", "sin", "sim", "sel"})
 JOINED_CLITIC_PENALTY = 3.0
-JOINED_CLITIC = re.compile(r"(\w*[aeiouáêéíô])(m|bu|bo|b|l|nu|nos|nhos|s)")
+JOINED_CLITIC = re.compile(r"(\w*[aeiouáêéíô])(m|bu|bo|b|u|l|nu|nos|nhos|s)")
 NAME_SCORE = -3.0
-INITIAL_NAME_SCORE = -9.0
+INITIAL_NAME_SCORE = -10.0
 UNKNOWN_SCORE = -8.0
 MIN_TRANSLATED_TITLE_LENGTH = 6
 CLAUSE_PUNCTUATION = frozenset(",;:.!?…–—()-")
@@ -90,13 +90,14 @@ class WordReader:
         if source.text.isupper() and len(source.text) > 1:
             return [*proper_words, *(word for word in words if len(source.text) > 3), name]
         if source.is_initial:
+            is_common_word = has_contraction or any(not word.has(Feature.DIMINUTIVE) for word in words)
             if not words and not has_contraction and not self._guesser.is_english_word(source.form):
                 words = self._index.find_similar_words(source.form, dialect) if len(source.form) > 4 else []
                 words += self._guesser.guess_words(source.form) if len(source.form) > 6 else []
                 return [*words, replace(name, score=INITIAL_NAME_SCORE)]
-            return [*words, replace(name, score=2 * INITIAL_NAME_SCORE if words else INITIAL_NAME_SCORE)]
+            return [*words, replace(name, score=2 * INITIAL_NAME_SCORE if is_common_word else INITIAL_NAME_SCORE / 1.5)]
         if proper_words:
-            return [replace(word, score=max(word.score, NAME_SCORE)) for word in proper_words]
+            return [replace(word, score=max(word.score, NAME_SCORE) if word.lemma else 0) for word in proper_words]
         is_title = len(source.form) >= MIN_TRANSLATED_TITLE_LENGTH or not self._guesser.is_english_word(source.form)
         common_words = [
             replace(word, english=word.english.title(), score=word.score / 2).add_features(Feature.CAPITALIZED)
@@ -135,7 +136,7 @@ def _is_spelled_as_lemma(form: str, word: Word) -> bool:
 
 
 def _penalize_lower_case_name(word: Word) -> Word:
-    is_listed_name = word.is_a(Category.NAME) and not word.lemma
+    is_listed_name = word.is_a(Category.NAME) and not word.lemma and word.english != "Kriolu"
     return replace(word, score=word.score - RESPELLING_PENALTY) if is_listed_name else word
 
 

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+from kriolu.engine.to_english.articles import BODY_NOUNS
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
@@ -11,11 +12,23 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VE
 
 # "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
 PERSON_OBJECT_RATIO = 0.3
-PERSON_SUBJECT_RATIO = 0.25
 PERSON_OBJECT_VERBS = frozenset({"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit"})
 IMPERSONAL_ADJECTIVES = frozenset(
     {"possible", "easy", "difficult", "hard", "important", "necessary", "expensive", "cheap", "true", "far", "broken"}
-    | {"delicious", "open", "closed", "empty", "full", "dangerous", "common", "available", "located", "likely", "used", "made"}
+    | {
+        "delicious",
+        "open",
+        "closed",
+        "empty",
+        "full",
+        "dangerous",
+        "common",
+        "available",
+        "located",
+        "likely",
+        "used",
+        "made",
+    }
 )
 
 
@@ -29,7 +42,15 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel) -> None:
         elif chunk.is_a(Category.FIXED) and chunk.head.has(Feature.POSSESSOR):
             subject = _find_subject(chunk)
             chunk.set_english(get_pronoun_forms(_get_pronoun(subject) if subject else "you").possessive)
+        chunk.is_hidden |= _is_possessive_dative(chunk)
         chunk.words = [_resolve_possessive(word, chunk) for word in chunk.words]
+
+
+def _is_possessive_dative(pronoun: Chunk) -> bool:
+    """perta-m mon -> squeeze my hand; pé ta due-m -> my foot hurts"""
+    is_pain = pronoun.previous.head.english in ("hurt", "ache") and pronoun.previous.before.head.english in BODY_NOUNS
+    has_body_object = pronoun.next.head.english in BODY_NOUNS and len(pronoun.next.words) == 1
+    return pronoun.is_a(Category.OBJECT) and (is_pain or (has_body_object and pronoun.previous.head.english != "give"))
 
 
 def _is_resumptive(pronoun: Chunk) -> bool:
@@ -82,7 +103,8 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
     verb = pronoun.before.head.english
     has_second_object = pronoun.after.is_nominal or pronoun.after.is_a(Category.COMPLEMENTIZER, *VERBS)
     if not pronoun.before.is_a(*VERBS) or (has_second_object and not pronoun.after.is_a(Category.SUBJECT)):
-        return _get_pronoun(antecedents[0]) if antecedents and not has_second_object else person
+        is_thing = antecedents and not has_second_object and pronoun.before.head.lemma != "pa"
+        return _get_pronoun(antecedents[0]) if is_thing else person
     prefers_person = model.get_count(verb, "him") > PERSON_OBJECT_RATIO * model.get_count(verb, "it")
     if antecedents and not prefers_person:
         return _get_pronoun(antecedents[0])
@@ -103,16 +125,17 @@ def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, 
     person_count, thing_count = (sum(model.get_count(each, form) for form in inflected_verbs) for each in ("he", "it"))
     if antecedents and (_is_person(antecedents[0]) or person_count < 2 * thing_count or verb.has(Feature.STATIVE)):
         return _get_pronoun(antecedents[0])
-    is_impersonal = person_count < PERSON_SUBJECT_RATIO * thing_count and verb.has(Feature.IMPERFECTIVE, Feature.PASSIVE)
-    return "it" if is_impersonal and not verb.has(Feature.STATIVE) else person
+    return "it" if verb.has(Feature.PASSIVE) and verb.has(Feature.IMPERFECTIVE) else person
 
 
 def _resolve_possessive(word: Word, chunk: Chunk) -> Word:
     if not word.is_a(Category.POSSESSIVE) or word.english != "he":
         return word
     antecedents = _list_antecedents(chunk)
-    return replace(word, english=_get_pronoun(antecedents[0])) if antecedents and not chunk.head.has(Feature.PERSON) else (
-        replace(word, english=next((_get_pronoun(other) for other in antecedents if _is_person(other)), "he"))
+    return (
+        replace(word, english=_get_pronoun(antecedents[0]))
+        if antecedents and not chunk.head.has(Feature.PERSON)
+        else (replace(word, english=next((_get_pronoun(other) for other in antecedents if _is_person(other)), "he")))
     )
 
 

@@ -6,7 +6,11 @@ from dataclasses import dataclass, replace
 from enum import StrEnum, auto
 
 from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_english.collocations import CONTENT_CATEGORIES, CollocationIndex
 from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.future_statistics import find_eventive_verbs
+from kriolu.engine.to_english.phrase_rules import DURATION_NOUNS, EVERY_NOUNS
+from kriolu.engine.to_english.vocabulary import list_grammar_words
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PERSONAL_PRONOUNS,
@@ -18,11 +22,12 @@ from kriolu.engine.to_english.words import (
     read_grammar_rows,
 )
 from kriolu.lexicon import Lexicon
+from kriolu.sentence_pairs import load_sentence_pairs
 from kriolu.text import fold_text
 
 ASSOCIATION_WEIGHT = 0.55
-DEFAULT_SENSE_BONUS = 2.0
-MAX_SCORE_GAP = 1.5
+DEFAULT_SENSE_BONUS = 1.5
+MAX_SCORE_GAP = 2.2
 NEIGHBOUR_DISTANCE = 3
 PREPOSITIONS = frozenset({"for", "at", "to", "of", "with", "about", "from", "on", "in", "into"})
 COUNTERS = (Category.NUMBER, Category.DETERMINER, Category.QUESTION)
@@ -30,11 +35,15 @@ ADJECTIVE_HEADS = (Category.NOUN, Category.SUBJECT, Category.TONIC)
 EMOTION_ADJECTIVES = frozenset(
     {"glad", "happy", "sad", "surprised", "calm", "quiet", "still", "pleased", "satisfied", "shocked", "grateful"}
 )
+TASK_NOUNS = frozenset(
+    {"homework", "work", "job", "exercise", "shopping", "favor", "thing", "business", "research", "test", "housework"}
+)
+TIME_NOUNS = DURATION_NOUNS | EVERY_NOUNS | {"Christmas", "vacation", "holiday", "life", "Easter"}
+MONEY_WORDS = frozenset({"money", "escudo", "dollar", "euro", "salary", "how much", "month"})
 FOOD_NOUNS = frozenset(
     {"food", "fish", "meat", "soup", "cake", "bread", "rice", "lunch", "dinner", "coffee", "stew", "cachupa", "fruit"}
     | {"chicken", "cheese", "dish", "meal", "mango", "wine", "juice", "katxupa"}
 )
-CONTENT_CATEGORIES = (Category.NOUN, Category.ADJECTIVE, Category.VERB, Category.PARTICIPLE)
 
 
 class Frame(StrEnum):
@@ -51,6 +60,11 @@ class Frame(StrEnum):
     END = auto()
     INTRANSITIVE = auto()
     AFTER_MOTION = auto()  # The verb follows "bai" or "ben".
+    TASK = auto()  # An object that English "does" rather than "makes".
+    MONEY = auto()
+    APPEARANCE = auto()
+    TIME = auto()
+    QUANTITY = auto()
     EMOTION = auto()  # An adjective of feeling.
     INFINITIVE = auto()  # "di" or "pa" and then a verb.
     PASSIVE = auto()
@@ -74,6 +88,8 @@ class SenseChooser:
         self._lexicon = lexicon
         self._statistics = statistics
         self._english_model = english_model
+        self._collocations = CollocationIndex(load_sentence_pairs(), list_grammar_words())
+        self._eventive_verbs = find_eventive_verbs(load_sentence_pairs())
         self._default_senses: dict[tuple[str, Category], list[DefaultSense]] = defaultdict(list)
         for row in read_grammar_rows("default_senses.tsv", ("kriolu", "category", "context", "english", "features")):
             key = (row.get_required("kriolu"), row.get_choice("category", Category))
@@ -91,6 +107,8 @@ class SenseChooser:
         frames = _list_frames(words, index)
         candidates = [word, *word.alternatives]
         category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
+        if len(candidates) > 1 and (example_sense := self._collocations.choose_sense(candidates, words, index)):
+            return self._add_default_features(example_sense)
         keys = [(fold_text(word.source), category), (word.lemma, category)] if not word.has(Feature.CAPITALIZED) else []
         for sense in next((self._default_senses[key] for key in keys if key in self._default_senses), []):
             default = self._find_sense(word, sense.english).add_features(*sense.features)
@@ -107,7 +125,13 @@ class SenseChooser:
         if best.entry and len(entries) > 1:
             entry = self._statistics.choose_sense(entries, (other.lemma for other in words if other is not word))
             best = next(other for other in candidates if other.entry is entry)
+        best = best.add_features(Feature.EVENTIVE) if best.lemma in self._eventive_verbs else best
         return _fit_preposition(best, candidates, frames) if word.is_a(Category.VERB) else best
+
+    def _add_default_features(self, word: Word) -> Word:
+        senses = self._default_senses.get((word.lemma, word.category), ())
+        features = [feature for sense in senses if sense.english == word.english for feature in sense.features]
+        return word.add_features(*features)
 
     def _find_sense(self, word: Word, english: str) -> Word:
         known_sense = next((other for other in (word, *word.alternatives) if other.english == english), None)
@@ -140,7 +164,7 @@ def _list_frames(words: Sequence[Word], index: int) -> set[Frame]:
             Frame.POSSESSED: previous.is_a(Category.POSSESSIVE),
             Frame.COUNTED: previous.has(Feature.INDEFINITE) or previous.is_a(Category.NUMBER),
             Frame.PLURAL: word.has(Feature.PLURAL) or (previous.has(Feature.PLURAL) and previous.is_a(*COUNTERS)),
-            Frame.INFINITIVE: has_infinitive,
+            Frame.INFINITIVE: has_infinitive and not previous.is_a(*COUNTERS),
         }
     elif word.is_a(Category.ADJECTIVE):
         head = next((other for other in reversed(words[:index]) if other.is_a(*ADJECTIVE_HEADS)), word)
@@ -150,7 +174,11 @@ def _list_frames(words: Sequence[Word], index: int) -> set[Frame]:
         }
     else:
         conditions = _test_verb_frames(words, index)
-        conditions |= {Frame.INFINITIVE: has_infinitive, Frame.PASSIVE: word.has(Feature.PASSIVE), Frame.AFTER_MOTION: previous.lemma in ("bai", "ben")}
+        conditions |= {
+            Frame.INFINITIVE: has_infinitive,
+            Frame.PASSIVE: word.has(Feature.PASSIVE),
+            Frame.AFTER_MOTION: previous.lemma in ("bai", "ben"),
+        }
     return {frame for frame, is_met in conditions.items() if is_met}
 
 
@@ -161,15 +189,37 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     after_head = get_word(following, 2 if head is second else 1)
     has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT)
     has_antecedent = any(
-        noun.is_a(Category.NOUN) and noun.lemma != "kuza" and relative.is_a(Category.RELATIVE) and subject.is_a(Category.SUBJECT) and not noun.has(Feature.TIME)
-        for noun, relative, subject in zip(words[max(index - 4, 0) : index], words[max(index - 4, 0) + 1 :], words[max(index - 4, 0) + 2 :], strict=False)
+        noun.is_a(Category.NOUN)
+        and noun.lemma != "kuza"
+        and relative.is_a(Category.RELATIVE)
+        and subject.is_a(Category.SUBJECT)
+        and not noun.has(Feature.TIME)
+        for noun, relative, subject in zip(
+            words[max(index - 4, 0) : index],
+            words[max(index - 4, 0) + 1 :],
+            words[max(index - 4, 0) + 2 :],
+            strict=False,
+        )
     )
-    is_person = head.is_a(Category.OBJECT, Category.TONIC) or head.has(Feature.PERSON) or (head.is_a(Category.NAME) and not head.entry)
+    is_person = (
+        head.is_a(Category.OBJECT, Category.TONIC)
+        or head.has(Feature.PERSON)
+        or (head.is_a(Category.NAME) and not head.entry)
+    )
     return {
         Frame.PERSON: has_object and is_person,
-        Frame.PRONOUN: first.is_a(Category.PRONOUN, *PERSONAL_PRONOUNS) and not after_head.is_a(*VERBS),
+        Frame.PRONOUN: first.is_a(Category.PRONOUN, *PERSONAL_PRONOUNS)
+        and not after_head.is_a(*VERBS, *NOUN_PHRASE_STARTS),
         Frame.OBJECT: has_object,
-        Frame.INTRANSITIVE: not has_object and not has_antecedent and not words[index].has(Feature.PASSIVE)
+        Frame.TIME: any(word.english in TIME_NOUNS for word in following[:3]),
+        Frame.FOOD: head.english.rpartition(" ")[2] in FOOD_NOUNS,
+        Frame.APPEARANCE: any(word.english in ("beautiful", "pretty", "ugly") for word in (first, second)),
+        Frame.TASK: head.english in TASK_NOUNS,
+        Frame.MONEY: any(word.english in MONEY_WORDS for word in words),
+        Frame.QUANTITY: first.is_a(Category.NUMBER) or first.has(Feature.INDEFINITE, Feature.QUANTIFIER),
+        Frame.INTRANSITIVE: not has_object
+        and not has_antecedent
+        and not words[index].has(Feature.PASSIVE)
         and not first.is_a(Category.ADJECTIVE, Category.COMPLEMENTIZER),
         Frame.EMOTION: any(word.english in EMOTION_ADJECTIVES for word in (first, second)),
         Frame.ADJECTIVE: first.is_a(Category.ADJECTIVE, Category.DEGREE, Category.PARTICIPLE),

@@ -78,7 +78,9 @@ def _convert_filler(word: Word, slot: str) -> Word:
     return word.add_features(Feature.SLOT_SUBJECT) if slot == "{subject}" else word
 
 
-def _list_compound_numbers(readings: Sequence[Sequence[Reading]], start: int, tens: Word) -> Iterator[tuple[int, Reading]]:
+def _list_compound_numbers(
+    readings: Sequence[Sequence[Reading]], start: int, tens: Word
+) -> Iterator[tuple[int, Reading]]:
     if start + 2 < len(readings) and (conjunction := _find_word(readings[start + 1], (Category.CONJUNCTION,))):
         units = [word for word, *_ in readings[start + 2] if word.is_a(Category.NUMBER)]
         yield from ((start + 3, (tens, conjunction, word)) for word in units)

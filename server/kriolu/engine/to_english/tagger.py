@@ -6,10 +6,10 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from kriolu.engine.to_english.context_scores import score_context
-from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Word, read_grammar_rows
+from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word, read_grammar_rows
 
 DEFAULT_TRANSITION_SCORE = -3.0
-READING_WEIGHT = 0.5
+READING_WEIGHT = 0.6
 VERBLESS_SENTENCE_PENALTY = 2.3
 SECOND_VERB_PENALTY = 1.5
 BEAM_WIDTH = 12
@@ -65,7 +65,12 @@ class Tagger:
             for path in sorted(paths[start].values(), key=lambda path: -path.score)[:BEAM_WIDTH]:
                 for edge in edges_by_start[start]:
                     new_path = self._extend_path(path, edge, is_question=is_question)
-                    state = (new_path.last_category, new_path.last_word.lemma, new_path.clause_has_verb)
+                    state = (
+                        new_path.last_category,
+                        new_path.last_word.lemma,
+                        new_path.clause_has_verb,
+                        new_path.sentence_has_verb,
+                    )
                     if state not in paths[edge.end] or paths[edge.end][state].score < new_path.score:
                         paths[edge.end][state] = new_path
         return _list_words(max(paths[source_count + 1].values(), key=lambda path: path.score))[:-1]
@@ -77,12 +82,18 @@ class Tagger:
         score = path.score + READING_WEIGHT * edge.score + self._transition_scores[path.last_category, category]
         is_initial = path.last_category is Category.BOUNDARY
         score += score_context(path.last_word, edge.words[0], is_initial=is_initial, is_question=is_question)
-        if category is Category.VERB and path.clause_has_verb and path.last_category in (Category.NOUN, Category.ADJECTIVE, Category.ADVERB):
+        if (
+            category is Category.VERB
+            and path.clause_has_verb
+            and path.last_category in (Category.NOUN, Category.ADJECTIVE, Category.ADVERB)
+        ):
             score -= SECOND_VERB_PENALTY
         has_verb = any(word.is_a(*VERBS) for word in edge.words)
         if edge.words[0] is BOUNDARY and not path.sentence_has_verb:
             score -= VERBLESS_SENTENCE_PENALTY
-        opens_clause = category in (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION)
+        opens_clause = category in (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION) or edge.words[0].has(
+            Feature.SUBORDINATING
+        )
         return _Path(
             score=score,
             edge=edge,

@@ -14,6 +14,24 @@ EVENT_VERBS = frozenset(
 )
 # With a first-person subject, these announce an intention too.
 INTENTION_VERBS = frozenset({"go", "come", "take", "do", "buy", "see", "write", "put", "leave", "look for", "get"})
+# The bare forms of these are present tense even where the lexicon does not mark them as stative.
+PRESENT_VERBS = frozenset(
+    {
+        "prefer",
+        "love",
+        "hate",
+        "mean",
+        "depend",
+        "belong",
+        "exist",
+        "deserve",
+        "contain",
+        "adore",
+        "believe",
+        "remember",
+        "agree",
+    }
+)
 # English has no progressive or "used to" form of these.
 STATE_VERBS = frozenset({"be", "have", "know", "want", "like", "need", "understand", "seem", "believe", "mean", "love"})
 
@@ -29,7 +47,7 @@ class Tense:
 def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb = clause.verb
     is_past = verb.has(Feature.PAST)
-    is_stative = verb.has(Feature.STATIVE)
+    is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
     if _has_time_cue(clause, Feature.DURATION) and not verb.head.has(Feature.MODAL) and _is_continuing(clause):
         is_activity = verb.has(Feature.PROGRESSIVE) and verb.head.english not in STATE_VERBS
         return Tense(is_past, is_perfect=True, is_progressive=is_activity)
@@ -56,7 +74,11 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
     if (has_condition and clause.is_main) or clause.opener.is_a(Category.COMPLEMENTIZER):
         return Tense(modal="would")
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
-    if is_simple or clause.verb.head.english.partition(" ")[0] in STATE_VERBS or clause.opener.is_a(Category.SUBORDINATOR):
+    if (
+        is_simple
+        or clause.verb.head.english.partition(" ")[0] in STATE_VERBS
+        or clause.opener.is_a(Category.SUBORDINATOR)
+    ):
         return Tense(is_past=True)
     return Tense(is_past=True, modal="used to")
 
@@ -77,13 +99,20 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         other.opener.has(Feature.IRREALIS) and not other.verb.has(Feature.IMPERFECTIVE) for other in clauses
     )
     is_conditional = has_condition and (is_pronoun or any(other.opener.has(Feature.CONDITIONAL) for other in clauses))
-    is_event = (is_pronoun and verb.head.english in EVENT_VERBS) or (is_speaker and verb.head.english in INTENTION_VERBS)
-    is_event &= clause.opener.english != "how" and not clause.opener.is_a(Category.RELATIVE)
+    is_event = (is_pronoun and (verb.head.english in EVENT_VERBS or verb.head.has(Feature.EVENTIVE))) or (
+        is_speaker and verb.head.english in INTENTION_VERBS
+    )
+    is_event &= clause.opener.english not in ("how", "why") and not clause.opener.is_a(Category.RELATIVE)
     is_scheduled = is_pronoun and _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
     if _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause):
         return Tense(modal="will")
     is_asked_when = is_pronoun and clause.opener.is_a(Category.QUESTION) and clause.opener.english == "when"
-    if verb.head.english.partition(" ")[0] in ("go", "come") and verb.head.english != "come back" and is_pronoun and not clause.opener.is_a(Category.RELATIVE):
+    if (
+        verb.head.english.partition(" ")[0] in ("go", "come")
+        and verb.head.english != "come back"
+        and is_pronoun
+        and not clause.opener.is_a(Category.RELATIVE)
+    ):
         return Tense(is_progressive=True)
     return Tense(modal="will" if is_event or is_asked_when or verb.head.lemma in ("ser", "sta") else None)
 
@@ -96,13 +125,17 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if clause.opener.has(Feature.IRREALIS) and not is_past and not _is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and _is_completed(other) for other in clauses)
         return Tense(is_past=has_past_main_clause and not clause.opener.has(Feature.CONDITIONAL))
-    if clause.opener.english in ("when", "after") and any(other.is_main and _is_prospective(other) for other in clauses):
+    if clause.opener.english in ("when", "after") and any(
+        other.is_main and _is_prospective(other) for other in clauses
+    ):
         return Tense(is_past)
     is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
     if parent and is_coordinated and parent.form is VerbForm.FINITE and not parent.verb.has(Feature.STATIVE):
-        return replace(choose_tense(parent, clauses), is_progressive=False, is_perfect=False, modal=None) if (
-            parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS)
-        ) else Tense(is_past=True)
+        return (
+            replace(choose_tense(parent, clauses), is_progressive=False, is_perfect=False, modal=None)
+            if (parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS))
+            else Tense(is_past=True)
+        )
     is_experience = any(word.lemma in ("inda", "nunka") for word in _list_clause_words(clause))
     if is_experience and (verb.find_word(Category.NEGATION) or verb.has(Feature.NEGATIVE)):
         return Tense(is_past, is_perfect=True)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import takewhile
 
 from kriolu.engine.rendering import OutputUnit, capitalize_first_word
-from kriolu.engine.to_english.articles import is_implicitly_plural
+from kriolu.engine.to_english.articles import is_implicitly_plural, is_uncountable_after_quantifier
 from kriolu.engine.to_english.chunks import build_chunks
 from kriolu.engine.to_english.clause_rules import CLAUSE_RULES
 from kriolu.engine.to_english.clauses import Clause, find_clauses
@@ -39,6 +39,8 @@ class GrammarTransfer:
         for chunk in chunks:
             if is_implicitly_plural(chunk):
                 chunk.head = chunk.head.add_features(Feature.PLURAL)
+            if is_uncountable_after_quantifier(chunk):
+                chunk.head = chunk.head.add_features(Feature.MASS)
             if chunk.has(Feature.SLOT_SUBJECT):
                 chunk.is_subject = True
                 agree_idiom_with_subject(chunk)
@@ -58,8 +60,8 @@ def _attach_frequency_adverbs(clauses: Sequence[Clause]) -> None:
     """el ta odja jogu senpri -> he always watches the game"""
     for clause in clauses:
         for chunk in takewhile(lambda chunk: not chunk.is_a(*CLAUSE_ENDS), clause.verb.iterate_forward()):
-            is_frequency_adverb = chunk.head.english in ("always", "usually") and len(chunk.words) == 1
-            if is_frequency_adverb and clause.form is VerbForm.FINITE:
+            is_frequency_adverb = chunk.head.english in ("always", "usually", "still") and len(chunk.words) == 1
+            if is_frequency_adverb and clause.form is VerbForm.FINITE and not clause.verb.find_word(Category.NEGATION):
                 clause.verb.words.append(chunk.head)
                 chunk.is_hidden = True
 

@@ -27,7 +27,7 @@ MIN_DIALECT_EVIDENCE = 1
 class KrioluToEnglishTranslator:
     def __init__(self, lexicon: Lexicon, idioms: Iterable[Idiom]) -> None:
         statistics = SenseStatistics(lexicon, load_sentence_pairs(), Language.KRIOLU)
-        english_model = EnglishModel()
+        english_model = EnglishModel(load_sentence_pairs())
         forms = list_forms(lexicon, idioms)
         self._word_index = WordIndex([form for form in forms if not form.is_phrase], statistics)
         self._phrase_index = PhraseIndex([form for form in forms if form.has_several_parts], self._word_index)
@@ -53,7 +53,9 @@ class KrioluToEnglishTranslator:
     def _detect_dialect(self, sources: Sequence[SourceWord], selected: Dialect) -> Dialect:
         dialect_sets = [self._word_index.list_dialects(source.form) for source in sources if not source.copied_unit]
         barlavento_count = sum(dialects == {Dialect.BARLAVENTO} for dialects in dialect_sets)
-        sotavento_count = sum(bool(dialects) and dialects <= {Dialect.SANTIAGO, Dialect.FOGO} for dialects in dialect_sets)
+        sotavento_count = sum(
+            bool(dialects) and dialects <= {Dialect.SANTIAGO, Dialect.FOGO} for dialects in dialect_sets
+        )
         if barlavento_count - sotavento_count >= MIN_DIALECT_EVIDENCE:
             return Dialect.BARLAVENTO
         if selected is Dialect.BARLAVENTO and sotavento_count - barlavento_count > MIN_DIALECT_EVIDENCE:

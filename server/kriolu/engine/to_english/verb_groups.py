@@ -40,7 +40,9 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
     grammar_words = [word for word in verb.words if word.is_a(Category.MARKER, Category.NEGATION, Category.COPULA)]
     auxiliary = OutputUnit(conjugation.auxiliary, " ".join(word.source for word in grammar_words).strip())
     if not rest:
-        auxiliary = replace(verb.head.create_unit(conjugation.auxiliary), source_text=auxiliary.source_text or verb.head.source)
+        auxiliary = replace(
+            verb.head.create_unit(conjugation.auxiliary), source_text=auxiliary.source_text or verb.head.source
+        )
     subject = [OutputUnit(DUMMY_SUBJECTS[clause.subject_kind])] if clause.subject_kind in DUMMY_SUBJECTS else []
     adverbs = [word.create_unit() for word in verb.words if _is_spoken_adverb(word, clause)]
     main_verb = verb.head.create_unit(_move_particle(verb, rest))
@@ -114,7 +116,8 @@ def _move_particle(verb: Chunk, text: str) -> str:
     """Return `text` without a particle that has to follow the object pronoun, as in "pick him up"."""
     stem, _, particle = text.rpartition(" ")
     is_separable = particle in PARTICLES and verb.head.english.partition(" ")[0] not in INSEPARABLE_VERBS
-    if stem and is_separable and verb.next.is_a(Category.OBJECT):
+    is_causative = verb.head.english in ("let know", "let go") and verb.next.is_nominal
+    if stem and (is_causative or (is_separable and verb.next.is_a(Category.OBJECT))):
         verb.next.units.append(OutputUnit(particle))
         return stem
     return text

@@ -10,6 +10,7 @@ from kriolu.idioms import Direction, Idiom, IdiomKind
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
 from kriolu.text import fold_text
 
+FUNCTION_WORD_COLUMNS = ("category", "english", "forms", "barlavento", "features", "weight")
 FINAL_MARKS = ".!?…"
 PROPER_FIRST_WORD = re.compile(r"(?:I|God|Cabo|Cape|Kriolu|English|Merry)\b")
 QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did|can|may|could|would)\b(?! a | not )")
@@ -22,6 +23,7 @@ SENSE_RANK_PENALTY = 1.8
 LATER_POS_PENALTY = 0.6
 TAG_PENALTIES = {Tag.VULGAR: 6.0, Tag.SLANG: 1.0}
 GOVERNED_PREPOSITIONS = frozenset({"di", "ku", "na", "pa", "d'", "k", "ma", "a"})
+LIGHT_VERBS = frozenset({"ten", "tene", "sta", "da", "faze", "bai", "ben", "fika"})
 CATEGORIES_BY_POS = {
     PartOfSpeech.NOUN: Category.NOUN,
     PartOfSpeech.VERB: Category.VERB,
@@ -57,7 +59,9 @@ TIME_ADVERBS = {
 }
 SUBORDINATOR_FEATURES = {
     **dict.fromkeys(("unless", "as long as", "in case", "provided that"), (Feature.IRREALIS, Feature.CONDITIONAL)),
-    **dict.fromkeys(("until", "once", "whenever", "as soon as", "every time", "so that"), (Feature.IRREALIS,)),
+    **dict.fromkeys(
+        ("until", "before", "once", "whenever", "as soon as", "every time", "so that"), (Feature.IRREALIS,)
+    ),
     **dict.fromkeys(("so", "yet", "that is why", "otherwise", "or else"), (Feature.COORDINATING,)),
 }
 # The grammar produces these from a possessive and "kabésa", which can also be a literal head.
@@ -103,12 +107,19 @@ def list_forms(lexicon: Lexicon, idioms: Iterable[Idiom]) -> list[Form]:
     for idiom in idioms:
         if idiom.direction is not Direction.TO_KRIOLU:
             forms.extend(_list_idiom_forms(idiom, lexicon))
-    return forms
+    grammar_texts = {fold_text(form.text) for form in forms if form.is_grammar_word and form.is_phrase}
+    return [form for form in forms if form.is_grammar_word or fold_text(form.text) not in grammar_texts]
+
+
+def list_grammar_words() -> frozenset[str]:
+    """Return the folded Santiago forms of the single grammar words other than lexical verbs and adjectives."""
+    rows = read_grammar_rows("function_words.tsv", FUNCTION_WORD_COLUMNS)
+    forms = (form for row in rows if row["category"] not in ("verb", "adjective") for form in row.get_list("forms"))
+    return frozenset(fold_text(form).lstrip("-") for form in forms) - {"bai", "ben", "monti"}
 
 
 def _read_function_words(lexicon: Lexicon) -> Iterator[Form]:
-    columns = ("category", "english", "forms", "barlavento", "features", "weight")
-    for row in read_grammar_rows("function_words.tsv", columns):
+    for row in read_grammar_rows("function_words.tsv", FUNCTION_WORD_COLUMNS):
         common_forms, barlavento_forms = row.get_list("forms"), row.get_list("barlavento")
         lemma = fold_text((common_forms or barlavento_forms)[0])
         senses = lexicon.find_senses(row["english"])
@@ -176,7 +187,7 @@ def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Fo
     yield from (form for form in forms if not (word.is_a(Category.ADJECTIVE) and COMPARATIVE_FORM.fullmatch(form.text)))
     for form in forms if word.is_a(Category.VERB) else ():
         verb, _, rest = form.text.partition(" ")
-        if rest in GOVERNED_PREPOSITIONS:
+        if rest in GOVERNED_PREPOSITIONS and verb not in LIGHT_VERBS:
             yield replace(form, text=verb, penalty=form.penalty + MISSING_PREPOSITION_PENALTY)
 
 

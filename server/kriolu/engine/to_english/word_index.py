@@ -6,13 +6,14 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
 
-from rapidfuzz import process
+from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
 
 from kriolu.contracts import Dialect
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.english_model import get_zipf_frequency
+from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.morphology import list_stems
 from kriolu.engine.to_english.vocabulary import Form
 from kriolu.engine.to_english.words import Category, Feature, Word
@@ -26,6 +27,10 @@ UNNEEDED_RESPELLING_PENALTY = 2.0
 SOUND_CHANGE_PENALTY = 4.0
 OTHER_DIALECT_PENALTY = 2.0
 GRAMMAR_HOMONYM_PENALTY = 2.5
+LISTED_NAME_PENALTY = 2.0
+COGNATE_BONUS = 0.8
+MIN_COGNATE_SIMILARITY = 66
+BASE_FORM_ADVANTAGE = 0.6
 MAX_USEFUL_ZIPF = 5.3
 CONTENT_WORD_PENALTY = 0.8
 PAIR_COUNT_WEIGHT = 0.7
@@ -77,10 +82,13 @@ class WordIndex:
 
     def score_sense(self, word: Word) -> float:
         """Return the log prior of a lexicon sense, from its rank, English frequency and uses in sentence pairs."""
-        count = self._statistics.get_entry_count(word.entry) if word.entry else 0
+        if word.entry is None or not word.lemma:
+            return word.score - LISTED_NAME_PENALTY
+        count = self._statistics.get_entry_count(word.entry)
         count_bonus = min(PAIR_COUNT_WEIGHT * math.log1p(count), MAX_PAIR_COUNT_BONUS) - MAX_PAIR_COUNT_BONUS
-        frequency_bonus = min(get_zipf_frequency(word.english) - MAX_USEFUL_ZIPF, 0)
-        return word.score + count_bonus + frequency_bonus - CONTENT_WORD_PENALTY
+        frequency_bonus = min(_get_sense_frequency(word) - MAX_USEFUL_ZIPF, 0)
+        is_cognate = fuzz.ratio(word.lemma.replace("k", "c"), word.english.lower()) >= MIN_COGNATE_SIMILARITY
+        return word.score + count_bonus + frequency_bonus + COGNATE_BONUS * is_cognate - CONTENT_WORD_PENALTY
 
     def _find_inflected_words(self, text: str, dialect: Dialect, *, is_approximate: bool) -> list[Word]:
         find_forms = self._find_similar_forms if is_approximate else self._find_spelled_forms
@@ -129,6 +137,15 @@ class WordIndex:
             elif word.is_a(*OPEN_CATEGORIES):
                 words.append(replace(word, score=self.score_sense(word) - penalty - GRAMMAR_HOMONYM_PENALTY))
         return words
+
+
+def _get_sense_frequency(word: Word) -> float:
+    """A verb such as "lunch" is much rarer than the noun that shares its spelling, as its inflected forms show."""
+    frequency = get_zipf_frequency(word.english)
+    if not word.is_a(Category.VERB):
+        return frequency
+    inflected_frequency = max(get_zipf_frequency(inflect_verb(word.english, tag)) for tag in ("VBD", "VBG"))
+    return min(frequency, inflected_frequency + BASE_FORM_ADVANTAGE)
 
 
 def get_dialect_penalty(form: Form, dialect: Dialect) -> float:
