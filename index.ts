@@ -4,8 +4,9 @@ import { createElement } from 'react';
 
 import { App } from './src/App';
 import { createDeviceServices } from './src/services/createDeviceServices';
+import { createDeviceSpeechRecognizer } from './src/services/deviceSpeechRecognizer';
 
 const { apiUrl } = Constants.expoConfig?.extra as { apiUrl: string };
-const services = createDeviceServices({ apiUrl });
+const services = createDeviceServices({ apiUrl, speechRecognizer: createDeviceSpeechRecognizer() });
 
 registerRootComponent(() => createElement(App, { services }));

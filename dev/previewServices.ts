@@ -16,6 +16,7 @@ declare global {
 /** Returns the browser's own storage, clipboard and player, and stand-ins for the device features that it lacks. */
 export function createPreviewServices({ apiUrl }: { apiUrl: string }): Services {
   globalThis.standIns = createStandIns();
+  globalThis.standIns.speechRecognizer.levelIntervalMs = 80;
   globalThis.previewOptions?.prepare?.(globalThis.standIns);
   const serverUrl = globalThis.previewOptions?.apiUrl ?? apiUrl;
   return {

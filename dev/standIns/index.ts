@@ -1,4 +1,5 @@
 import { createAudioOutputStandIn } from './audioOutput';
+import { createAudioRecorderStandIn } from './audioRecorder';
 import { createClipboardStandIn } from './clipboard';
 import { createClipFilesStandIn } from './clipFiles';
 import { createConnectivityStandIn } from './connectivity';
@@ -8,14 +9,17 @@ import { createSecureStorageStandIn } from './secureStorage';
 import { createServerEventsStandIn } from './serverEvents';
 import { createSharingStandIn } from './sharing';
 import { createSpeechFilesStandIn } from './speechFiles';
+import { createSpeechRecognizerStandIn } from './speechRecognizer';
 import { createStorageStandIn } from './storage';
 
 /** Returns a steerable stand-in for each device service. The browser preview and the tests use them. */
 export function createStandIns() {
+  const clipFiles = createClipFilesStandIn();
   return {
     audioOutput: createAudioOutputStandIn(),
+    audioRecorder: createAudioRecorderStandIn(clipFiles),
     clipboard: createClipboardStandIn(),
-    clipFiles: createClipFilesStandIn(),
+    clipFiles,
     connectivity: createConnectivityStandIn(),
     haptics: createHapticsStandIn(),
     location: createLocationStandIn(),
@@ -23,6 +27,7 @@ export function createStandIns() {
     serverEvents: createServerEventsStandIn(),
     sharing: createSharingStandIn(),
     speechFiles: createSpeechFilesStandIn(),
+    speechRecognizer: createSpeechRecognizerStandIn(clipFiles),
     storage: createStorageStandIn(),
   };
 }

@@ -6,6 +6,7 @@ import { AboutScreen } from '../screens/About/AboutScreen';
 import { DialectPickerScreen } from '../screens/DialectPicker/DialectPickerScreen';
 import { LargeTextScreen } from '../screens/LargeText/LargeTextScreen';
 import { MessageScreen } from '../screens/Message/MessageScreen';
+import { VoiceCaptureScreen } from '../screens/VoiceCapture/VoiceCaptureScreen';
 import { createStackOptions, navigationTheme } from './navigatorOptions';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -23,6 +24,7 @@ export function RootNavigator() {
         <Stack.Screen name="Message" component={MessageScreen} />
         <Stack.Group screenOptions={options.sheet}>
           <Stack.Screen name="DialectPicker" component={DialectPickerScreen} />
+          <Stack.Screen name="VoiceCapture" component={VoiceCaptureScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

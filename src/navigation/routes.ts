@@ -16,10 +16,10 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   About: undefined;
   DialectPicker: undefined;
+  VoiceCapture: undefined;
   Entry: { entryId: string };
   Message: MessageSubject & { refusedMessage?: Message };
-  GuideDetail: { guideId: GuideId };
-  Lesson: { lessonId: string };
+  GuideDetail: { guideId: GuideId; lessonId?: string };
   Practice: { source: 'favorites' } | { source: 'lesson'; lessonId: string };
   LargeText: Utterance & { sourceText: string };
 };

@@ -18,7 +18,8 @@ function createDirectory(parent: Directory, name: string): Directory {
   return directory;
 }
 
-export const createRecordingDirectory = () => createDirectory(Paths.cache, 'recordings');
+/** expo-audio records into this directory on Android, and the recognizer is configured to do the same. */
+export const createRecordingDirectory = () => createDirectory(Paths.cache, 'Audio');
 const createClipDirectory = () => createDirectory(Paths.document, 'clips');
 
 // `audioKey` is a file name, because iOS changes the app's absolute paths with each update.

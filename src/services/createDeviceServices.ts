@@ -1,5 +1,6 @@
 import { createHttpClient } from '../api/httpClient';
 import { deviceAudioOutput } from './audioOutput';
+import { deviceAudioRecorder } from './audioRecorder';
 import { deviceClipboard } from './clipboard';
 import { deviceClipFiles } from './clipFiles';
 import { createDeviceConnectivity } from './connectivity';
@@ -10,11 +11,18 @@ import { createServerEvents } from './serverEvents';
 import type { Services } from './Services';
 import { deviceSharing } from './sharing';
 import { deviceSpeechFiles } from './speechFiles';
+import type { SpeechRecognizer } from './speechRecognizer';
 import { deviceStorage } from './storage';
 
-export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
+interface DeviceOptions {
+  apiUrl: string;
+  speechRecognizer: SpeechRecognizer;
+}
+
+export function createDeviceServices({ apiUrl, speechRecognizer }: DeviceOptions): Services {
   return {
     audioOutput: deviceAudioOutput,
+    audioRecorder: deviceAudioRecorder,
     clipboard: deviceClipboard,
     clipFiles: deviceClipFiles,
     connectivity: createDeviceConnectivity(),
@@ -25,6 +33,7 @@ export function createDeviceServices({ apiUrl }: { apiUrl: string }): Services {
     serverEvents: createServerEvents(apiUrl),
     sharing: deviceSharing,
     speechFiles: deviceSpeechFiles,
+    speechRecognizer,
     storage: deviceStorage,
   };
 }

@@ -12,6 +12,7 @@ import { createSettingsStore } from './settingsStore';
 import { createSpeechStore } from './speechStore';
 import { createToastStore } from './toastStore';
 import { createTranslationStore } from './translationStore';
+import { createVoiceConsentStore } from './voiceConsentStore';
 import { createVoiceFeedbackStore } from './voiceFeedbackStore';
 
 /** Creates the state of one `<App>`. No store is global, so a new `<App>` starts from storage alone. */
@@ -50,6 +51,7 @@ export function createStores(services: Services) {
     speech,
     toast,
     translation,
+    voiceConsent: createVoiceConsentStore(persistence),
     voiceFeedback: createVoiceFeedbackStore(persistence, services),
   };
 }

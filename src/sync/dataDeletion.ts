@@ -2,11 +2,12 @@ import type { Stores } from '../stores/createStores';
 import { createRecordIdentity } from '../stores/recordIdentity';
 
 /** Resolves to whether the wipe is written to storage. The app continues with a new installId. */
-async function wipeLocalData({ persistence, translation, voiceFeedback }: Stores): Promise<boolean> {
+async function wipeLocalData({ persistence, speech, translation, voiceFeedback }: Stores): Promise<boolean> {
   // Cleared first, because resetting the dialect would send the current text for translation again.
   translation.fillInput('');
   const isWritten = await persistence.reset();
   voiceFeedback.deleteUnusedAudio();
+  speech.clearCache();
   return isWritten;
 }
 

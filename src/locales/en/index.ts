@@ -9,6 +9,7 @@ import message from './message.json';
 import settings from './settings.json';
 import speech from './speech.json';
 import translate from './translate.json';
+import voice from './voice.json';
 
 /** One file for each feature. Its name is the first part of its keys, as in `t('translate.title')`. */
 export const en = {
@@ -23,4 +24,5 @@ export const en = {
   settings,
   speech,
   translate,
+  voice,
 };

@@ -14,6 +14,7 @@ import { AddresseeControl } from './components/AddresseeControl';
 import { DirectionToggle } from './components/DirectionToggle';
 import { ExamplePhrases } from './components/ExamplePhrases';
 import { InputCard } from './components/InputCard';
+import { SuggestCorrectionButton } from './components/SuggestCorrectionButton';
 import { TranslationOutput } from './components/TranslationOutput';
 import { WordNotices } from './components/WordNotices';
 import { useOutputScroll } from './hooks/useOutputScroll';
@@ -60,6 +61,7 @@ export function TranslateScreen() {
         )}
         {current?.hasAddressee && <AddresseeControl dialect={current.dialect} />}
         {current?.status === 'done' && <WordNotices translation={current} />}
+        {current?.status === 'done' && <SuggestCorrectionButton translation={current} />}
         {!current && isInputBlank && isOnline && <ExamplePhrases />}
       </ScreenScrollView>
     </Screen>

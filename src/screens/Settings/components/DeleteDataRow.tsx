@@ -1,8 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { Button } from '../../../components/Button';
 import { ConfirmationDialog } from '../../../components/ConfirmationDialog';
 import { SettingsRow } from '../../../components/SettingsRow';
+import { useFavoritesExport } from '../../../hooks/useFavoritesExport';
 import { useStores } from '../../../stores/StoresContext';
 import { deleteUserData } from '../../../sync/dataDeletion';
 import { colors } from '../../../theme';
@@ -11,6 +14,8 @@ import { DeletionStatus } from './DeletionStatus';
 export function DeleteDataRow() {
   const { t } = useTranslation();
   const stores = useStores();
+  const hasFavorites = useStore(stores.favorites, ({ records }) => records.length > 0);
+  const exportFavorites = useFavoritesExport();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const confirmDeletion = async () => {
@@ -37,7 +42,16 @@ export function DeleteDataRow() {
         confirmLabel={t('deletion.confirmation.confirm')}
         onConfirm={() => void confirmDeletion()}
         onCancel={() => setIsConfirming(false)}
-      />
+      >
+        {hasFavorites && (
+          <Button
+            variant="text"
+            icon="share-outline"
+            label={t('deletion.confirmation.export')}
+            onPress={exportFavorites}
+          />
+        )}
+      </ConfirmationDialog>
     </SettingsRow>
   );
 }

@@ -12,6 +12,7 @@ import { useLanguageLabel } from '../../../hooks/useLanguageLabel';
 import { useStores } from '../../../stores/StoresContext';
 import { styles } from '../styles/InputCard.styles';
 import { CharacterCounter } from './CharacterCounter';
+import { MicrophoneButton } from './MicrophoneButton';
 
 export function InputCard() {
   const { t } = useTranslation();
@@ -48,6 +49,7 @@ export function InputCard() {
             label={t('speech.listenToInput')}
           />
         )}
+        <MicrophoneButton language={sourceLang} />
       </View>
       {inputText !== '' && (
         <IconButton
