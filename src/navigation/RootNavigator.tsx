@@ -4,6 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { DialectPickerScreen } from '../screens/DialectPicker/DialectPickerScreen';
+import { FavoriteSnapshotScreen } from '../screens/Favorites/FavoriteSnapshotScreen';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { LargeTextScreen } from '../screens/LargeText/LargeTextScreen';
 import { MessageScreen } from '../screens/Message/MessageScreen';
 import { VoiceCaptureScreen } from '../screens/VoiceCapture/VoiceCaptureScreen';
@@ -20,11 +22,13 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={options.page}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="LargeText" component={LargeTextScreen} />
         <Stack.Screen name="Message" component={MessageScreen} />
         <Stack.Group screenOptions={options.sheet}>
           <Stack.Screen name="DialectPicker" component={DialectPickerScreen} />
           <Stack.Screen name="VoiceCapture" component={VoiceCaptureScreen} />
+          <Stack.Screen name="FavoriteSnapshot" component={FavoriteSnapshotScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

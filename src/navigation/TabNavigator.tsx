@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { FavoritesScreen } from '../screens/Favorites/FavoritesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TranslateScreen } from '../screens/Translate/TranslateScreen';
 import type { TabParamList } from './routes';
@@ -16,6 +17,11 @@ export function TabNavigator() {
         name="Translate"
         component={TranslateScreen}
         options={createTabOptions(t('translate.title'), 'language')}
+      />
+      <Tab.Screen
+        name="Favorites"
+        component={FavoritesScreen}
+        options={createTabOptions(t('favorites.title'), 'star')}
       />
       <Tab.Screen
         name="Settings"

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { GuideId } from '../guides/guides';
+import type { Favorite } from '../stores/favoritesStore';
 import type { Message, MessageSubject } from '../stores/messageStore';
 import type { Utterance } from '../stores/speechStore';
 import type { Language } from '../text/languages';
@@ -9,6 +10,7 @@ import type { Language } from '../text/languages';
 export type TabParamList = {
   Translate: undefined;
   Dictionary: { query?: string; language?: Language } | undefined;
+  Favorites: undefined;
   Settings: undefined;
 };
 
@@ -16,6 +18,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   About: undefined;
   DialectPicker: undefined;
+  FavoriteSnapshot: { favorite: Favorite };
+  History: undefined;
   VoiceCapture: undefined;
   Entry: { entryId: string };
   Message: MessageSubject & { refusedMessage?: Message };

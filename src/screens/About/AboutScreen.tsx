@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
-import appIcon from '../../../assets/images/icon.png';
+import logo from '../../../assets/images/splash.png';
 import { AppText } from '../../components/AppText';
 import { CardSection } from '../../components/CardSection';
 import { StackHeader } from '../../components/Header';
@@ -22,7 +22,7 @@ export function AboutScreen() {
     <Screen header={<StackHeader title={t('about.title')} />}>
       <ScreenScrollView>
         <View style={styles.identity}>
-          <Image source={appIcon} aria-hidden style={styles.appIcon} />
+          <Image source={logo} aria-hidden style={styles.logo} />
           <AppText variant="hero">{t('common.appName')}</AppText>
           <AppText variant="caption" color={colors.textMuted} selectable>
             {t('about.version', { version: Constants.expoConfig?.version })}

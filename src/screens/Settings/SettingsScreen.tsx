@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { AutoDialectRow } from '../../components/AutoDialectRow';
 import { CardSection } from '../../components/CardSection';
 import { TabHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -10,6 +11,7 @@ import { Segments } from '../../components/Segments';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useStores } from '../../stores/StoresContext';
 import { colors, hues } from '../../theme';
+import { DataSettings } from './components/DataSettings';
 
 const DIRECTIONS = ['en-kea', 'kea-en'] as const;
 const SPEECH_RATES = [
@@ -40,6 +42,7 @@ export function SettingsScreen() {
               onChange={(value) => settings.update({ defaultDirection: value })}
             />
           </SettingsRow>
+          <AutoDialectRow />
         </CardSection>
         <CardSection title={t('settings.sections.voice')}>
           <SettingsRow
@@ -71,6 +74,7 @@ export function SettingsScreen() {
               onChange: (value) => settings.update({ historyEnabled: value }),
             }}
           />
+          <DataSettings />
         </CardSection>
         <CardSection title={t('settings.sections.app')}>
           <SettingsRow

@@ -13,6 +13,7 @@ import { useStores } from '../../stores/StoresContext';
 import { AddresseeControl } from './components/AddresseeControl';
 import { DirectionToggle } from './components/DirectionToggle';
 import { ExamplePhrases } from './components/ExamplePhrases';
+import { HistoryButton } from './components/HistoryButton';
 import { InputCard } from './components/InputCard';
 import { SuggestCorrectionButton } from './components/SuggestCorrectionButton';
 import { TranslationOutput } from './components/TranslationOutput';
@@ -40,6 +41,7 @@ export function TranslateScreen() {
       header={
         <TabHeader title={t('common.appName')}>
           <DialectChip />
+          <HistoryButton />
         </TabHeader>
       }
     >

@@ -1,17 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.md },
-  appIcon: {
-    width: 88,
-    height: 88,
-    marginBottom: spacing.sm,
-    borderRadius: radii.featureCard,
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
-  },
+  logo: { width: 120, height: 120 },
   meaning: { maxWidth: 300, marginTop: spacing.sm },
   item: { gap: spacing.xxs },
 });
