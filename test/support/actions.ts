@@ -31,3 +31,7 @@ export async function chooseDialect(name: string): Promise<void> {
   await pressButton(/\((default|auto|manual)\)$/);
   await pressRadio(name);
 }
+
+export async function openTab(name: string): Promise<void> {
+  await fireEvent.press(await screen.findByRole('tab', { name }));
+}
