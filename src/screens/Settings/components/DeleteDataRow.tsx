@@ -26,7 +26,7 @@ export function DeleteDataRow() {
 
   return (
     <SettingsRow
-      icon="trash-outline"
+      icon="trash"
       color={colors.error}
       title={t('deletion.title')}
       subtitle={t('deletion.subtitle')}

@@ -16,7 +16,7 @@ export function FeedbackRow() {
 
   return (
     <SettingsRow
-      icon="chatbubble-ellipses-outline"
+      icon="chatbubble-ellipses"
       color={colors.info}
       title={t('message.feedback.title')}
       subtitle={
