@@ -45,3 +45,11 @@ export function getLesson(lessonId: string): Lesson {
   if (!lesson) throw new Error(`No lesson has the id "${lessonId}".`);
   return lesson;
 }
+
+/** Returns the guide's first lesson that is not yet practiced, or its first lesson if all are. */
+export function findStartLesson(guideId: GuideId, practicedLessonIds: readonly string[]): Lesson {
+  const lessons = listLessons(guideId);
+  const lesson = lessons.find(({ id }) => !practicedLessonIds.includes(id)) ?? lessons[0];
+  if (!lesson) throw new Error(`Guide "${guideId}" has no lessons.`);
+  return lesson;
+}

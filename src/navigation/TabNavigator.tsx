@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { FavoritesScreen } from '../screens/Favorites/FavoritesScreen';
+import { GuidesScreen } from '../screens/Guides/GuidesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TranslateScreen } from '../screens/Translate/TranslateScreen';
 import type { TabParamList } from './routes';
@@ -17,6 +18,11 @@ export function TabNavigator() {
         name="Translate"
         component={TranslateScreen}
         options={createTabOptions(t('translate.title'), 'language')}
+      />
+      <Tab.Screen
+        name="Guides"
+        component={GuidesScreen}
+        options={createTabOptions(t('guides.title'), 'people')}
       />
       <Tab.Screen
         name="Favorites"

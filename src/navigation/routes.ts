@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { Dialect } from '../dialect/dialects';
 import type { GuideId } from '../guides/guides';
 import type { Favorite } from '../stores/favoritesStore';
 import type { Message, MessageSubject } from '../stores/messageStore';
@@ -10,6 +11,7 @@ import type { Language } from '../text/languages';
 export type TabParamList = {
   Translate: undefined;
   Dictionary: { query?: string; language?: Language } | undefined;
+  Guides: undefined;
   Favorites: undefined;
   Settings: undefined;
 };
@@ -23,8 +25,8 @@ export type RootStackParamList = {
   VoiceCapture: undefined;
   Entry: { entryId: string };
   Message: MessageSubject & { refusedMessage?: Message };
-  GuideDetail: { guideId: GuideId; lessonId?: string };
-  Practice: { source: 'favorites' } | { source: 'lesson'; lessonId: string };
+  GuideDetail: { guideId: GuideId; lessonId?: string; dialect?: Dialect };
+  Practice: { source: 'favorites' } | { source: 'lesson'; lessonId: string; dialect: Dialect };
   LargeText: Utterance & { sourceText: string };
 };
 

@@ -7,7 +7,9 @@ import { createDialectStore } from './dialectStore';
 import { createFavoritesStore } from './favoritesStore';
 import { createHistoryStore } from './historyStore';
 import { createMessageStore } from './messageStore';
+import { createOnboardingStore } from './onboardingStore';
 import { createPersistence, type Persistence } from './persistence/persistence';
+import { createProgressStore } from './progressStore';
 import { createSettingsStore } from './settingsStore';
 import { createSpeechStore } from './speechStore';
 import { createToastStore } from './toastStore';
@@ -46,7 +48,9 @@ export function createStores(services: Services) {
     history,
     installSession: createInstallSession(services),
     messages: createMessageStore(persistence),
+    onboarding: createOnboardingStore(persistence),
     persistence,
+    progress: createProgressStore(persistence),
     settings,
     speech,
     toast,

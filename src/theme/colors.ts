@@ -53,3 +53,10 @@ export const hues = {
 } as const;
 
 export const dialectHues = { santiago: hues.pink, fogo: hues.amber, barlavento: hues.teal } as const;
+
+export const guideHues = {
+  tereza: hues.teal,
+  maria: hues.amber,
+  manny: hues.violet,
+  antonio: hues.pink,
+} as const;

@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './effects';
+export * from './illustration';
 export * from './layout';
 export * from './typography';

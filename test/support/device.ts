@@ -2,6 +2,7 @@ import { createStandIns } from '../../dev/standIns';
 import { createStores } from '../../src/stores/createStores';
 import { encodeRow } from '../../src/stores/persistence/rowFormat';
 import { createFakeServer } from './fakeServer';
+import { DEFAULT_STORED_DATA } from './storedData';
 
 /**
  * Returns the services of one phone: the stand-ins, and a fake server behind `httpClient`.
@@ -10,7 +11,9 @@ import { createFakeServer } from './fakeServer';
 export function createDevice(storedData: Record<string, unknown> = {}) {
   const standIns = createStandIns();
   const server = createFakeServer();
-  Object.entries(storedData).forEach(([key, data]) => standIns.storage.rows.set(key, encodeRow(data, [])));
+  Object.entries({ ...DEFAULT_STORED_DATA, ...storedData }).forEach(([key, data]) =>
+    standIns.storage.rows.set(key, encodeRow(data, [])),
+  );
   return { ...standIns, httpClient: server.httpClient, server };
 }
 

@@ -4,10 +4,13 @@ import deletion from './deletion.json';
 import dialect from './dialect.json';
 import favorites from './favorites.json';
 import history from './history.json';
+import guides from './guides.json';
 import location from './location.json';
 import message from './message.json';
 import settings from './settings.json';
 import speech from './speech.json';
+import onboarding from './onboarding.json';
+import practice from './practice.json';
 import translate from './translate.json';
 import voice from './voice.json';
 
@@ -19,10 +22,13 @@ export const en = {
   dialect,
   favorites,
   history,
+  guides,
   location,
   message,
   settings,
   speech,
+  onboarding,
+  practice,
   translate,
   voice,
 };

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AutoDialectRow } from '../../components/AutoDialectRow';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { DialectBadge } from '../../components/DialectBadge';
 import { Sheet } from '../../components/Sheet';
 import { type Dialect, DIALECTS } from '../../dialect/dialects';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
+import { DialectMap } from './components/DialectMap';
 import { styles } from './styles/DialectPickerScreen.styles';
 
 export function DialectPickerScreen({ navigation }: RootScreenProps<'DialectPicker'>) {
@@ -22,6 +24,7 @@ export function DialectPickerScreen({ navigation }: RootScreenProps<'DialectPick
 
   return (
     <Sheet title={t('dialect.title')}>
+      <DialectMap dialect={currentDialect} />
       <View role="radiogroup" aria-label={t('dialect.title')} style={styles.choices}>
         {DIALECTS.map((choice) => (
           <ChoiceRow
@@ -34,6 +37,7 @@ export function DialectPickerScreen({ navigation }: RootScreenProps<'DialectPick
           />
         ))}
       </View>
+      <AutoDialectRow isCompact />
     </Sheet>
   );
 }

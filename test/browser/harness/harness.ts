@@ -2,6 +2,7 @@ import type { BrowserContext, Page } from 'playwright-core';
 
 import type { StandIns } from '../../../dev/standIns';
 import { encodeRow } from '../../../src/stores/persistence/rowFormat';
+import { DEFAULT_STORED_DATA } from '../../support/storedData';
 import { startApiServer } from './apiServer';
 import { launchChromium } from './chromium';
 import { exportWebBuild, serveWebBuild } from './webBuild';
@@ -46,10 +47,12 @@ export async function startHarness(): Promise<Harness> {
   return {
     openApp: async (options = {}, { insets, ...viewport } = PHONES.regular) => {
       const apiUrl = options.needsServer ? (await (apiServer ??= startApiServer())).url : webServer.url;
-      const localStorage = Object.entries(options.storedData ?? {}).map(([name, data]) => ({
-        name,
-        value: encodeRow(data, []),
-      }));
+      const localStorage = Object.entries({ ...DEFAULT_STORED_DATA, ...options.storedData }).map(
+        ([name, data]) => ({
+          name,
+          value: encodeRow(data, []),
+        }),
+      );
       const context = await browser.newContext({
         viewport,
         deviceScaleFactor: 2,

@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../theme';
+import { fonts, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
+  mapCredit: { fontFamily: fonts.regular, textAlign: 'right' },
   choices: { gap: spacing.sm },
 });

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { colors } from '../../../theme';
+import { styles } from '../styles/OnboardingScreen.styles';
+import { BookArt } from './BookArt';
+import { ConversationArt } from './ConversationArt';
+import { IslandsArt } from './IslandsArt';
+
+export const TOPICS = ['translation', 'dictionary', 'dialects'] as const;
+
+const ART = { translation: ConversationArt, dictionary: BookArt, dialects: IslandsArt };
+
+interface OnboardingCardProps {
+  topic: (typeof TOPICS)[number];
+  width: number;
+  isCurrent: boolean;
+}
+
+export function OnboardingCard({ topic, width, isCurrent }: OnboardingCardProps) {
+  const { t } = useTranslation();
+  const Art = ART[topic];
+  return (
+    <ScrollView
+      aria-hidden={!isCurrent}
+      alwaysBounceVertical={false}
+      style={{ width }}
+      contentContainerStyle={styles.card}
+    >
+      <View aria-hidden style={styles.artFrame}>
+        <View style={styles.art}>
+          <Art />
+        </View>
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="hero" isCentered>
+          {t(`onboarding.${topic}.title`)}
+        </AppText>
+        <AppText color={colors.textSecondary} isCentered>
+          {t(`onboarding.${topic}.message`)}
+        </AppText>
+      </View>
+    </ScrollView>
+  );
+}
