@@ -28,6 +28,11 @@ export function loadDictionary(): Dictionary {
   return bundledDictionary;
 }
 
+/** Returns the bundled dictionary only if it is already evaluated. */
+export function getLoadedDictionary(): Dictionary | undefined {
+  return bundledDictionary;
+}
+
 function createDictionary(entries: DictionaryEntry[], index: SearchIndex): Dictionary {
   return {
     entries,

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { DialectPickerScreen } from '../screens/DialectPicker/DialectPickerScreen';
+import { EntryScreen } from '../screens/Entry/EntryScreen';
 import { FavoriteSnapshotScreen } from '../screens/Favorites/FavoriteSnapshotScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { GuideDetailScreen } from '../screens/GuideDetail/GuideDetailScreen';
@@ -26,6 +27,7 @@ export function RootNavigator() {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="GuideDetail" component={GuideDetailScreen} />
+        <Stack.Screen name="Entry" component={EntryScreen} />
         <Stack.Screen name="LargeText" component={LargeTextScreen} />
         <Stack.Screen name="Message" component={MessageScreen} />
         <Stack.Screen name="Practice" component={PracticeScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
+import { DictionaryScreen } from '../screens/Dictionary/DictionaryScreen';
 import { FavoritesScreen } from '../screens/Favorites/FavoritesScreen';
 import { GuidesScreen } from '../screens/Guides/GuidesScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -18,6 +19,11 @@ export function TabNavigator() {
         name="Translate"
         component={TranslateScreen}
         options={createTabOptions(t('translate.title'), 'language')}
+      />
+      <Tab.Screen
+        name="Dictionary"
+        component={DictionaryScreen}
+        options={createTabOptions(t('dictionary.title'), 'book')}
       />
       <Tab.Screen
         name="Guides"

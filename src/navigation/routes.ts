@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
@@ -23,7 +24,8 @@ export type RootStackParamList = {
   FavoriteSnapshot: { favorite: Favorite };
   History: undefined;
   VoiceCapture: undefined;
-  Entry: { entryId: string };
+  /** Without `dialect`, the entry follows the current one. */
+  Entry: { entryId: string; dialect?: Dialect };
   Message: MessageSubject & { refusedMessage?: Message };
   GuideDetail: { guideId: GuideId; lessonId?: string; dialect?: Dialect };
   Practice: { source: 'favorites' } | { source: 'lesson'; lessonId: string; dialect: Dialect };
@@ -34,6 +36,8 @@ export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreen
   RootStackParamList,
   Name
 >;
+
+export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<TabParamList, Name>;
 
 // Types `useNavigation()` everywhere, in the form that React Navigation documents.
 declare global {

@@ -2,6 +2,7 @@ import about from './about.json';
 import common from './common.json';
 import deletion from './deletion.json';
 import dialect from './dialect.json';
+import dictionary from './dictionary.json';
 import favorites from './favorites.json';
 import history from './history.json';
 import guides from './guides.json';
@@ -20,6 +21,7 @@ export const en = {
   common,
   deletion,
   dialect,
+  dictionary,
   favorites,
   history,
   guides,

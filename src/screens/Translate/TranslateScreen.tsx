@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DialectChip } from '../../components/DialectChip';
 import { TabHeader } from '../../components/Header';
@@ -15,8 +14,10 @@ import { DirectionToggle } from './components/DirectionToggle';
 import { ExamplePhrases } from './components/ExamplePhrases';
 import { HistoryButton } from './components/HistoryButton';
 import { InputCard } from './components/InputCard';
+import { OfflineBanner } from './components/OfflineBanner';
 import { SuggestCorrectionButton } from './components/SuggestCorrectionButton';
 import { TranslationOutput } from './components/TranslationOutput';
+import { WordByWord } from './components/WordByWord';
 import { WordNotices } from './components/WordNotices';
 import { useOutputScroll } from './hooks/useOutputScroll';
 import { useOutcomeHaptics } from './hooks/useOutcomeHaptics';
@@ -55,7 +56,7 @@ export function TranslateScreen() {
           isBusy={current?.status === 'pending'}
           onPress={submitInput}
         />
-        {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('translate.offline')} />}
+        {!isOnline && <OfflineBanner />}
         {current && (
           <View key={outputKey} onLayout={onOutputLayout}>
             <TranslationOutput translation={current} onRetry={submitInput} />
@@ -63,6 +64,7 @@ export function TranslateScreen() {
         )}
         {current?.hasAddressee && <AddresseeControl dialect={current.dialect} />}
         {current?.status === 'done' && <WordNotices translation={current} />}
+        {current && <WordByWord translation={current} />}
         {current?.status === 'done' && <SuggestCorrectionButton translation={current} />}
         {!current && isInputBlank && isOnline && <ExamplePhrases />}
       </ScreenScrollView>

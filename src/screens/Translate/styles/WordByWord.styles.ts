@@ -1,0 +1,10 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  card: { paddingVertical: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  gloss: { borderTopWidth: 1, borderTopColor: colors.divider },
+  text: { flex: 1 },
+});
