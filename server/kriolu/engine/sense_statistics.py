@@ -24,7 +24,11 @@ MAX_PENALIZED_RANK = 1.4
 class SenseStatistics:
     """Counts the source-language words of the pairs in which both sides of an entry occur."""
 
-    def __init__(self, lexicon: Lexicon, pairs: Iterable[Example], source_lang: Language) -> None:
+    def __init__(
+        self, lexicon: Lexicon, pairs: Iterable[Example], source_lang: Language, *, usage_weight: float = 0.0
+    ) -> None:
+        """`usage_weight` scales the preference for an entry that the pairs use often, in any context."""
+        self._usage_weight = usage_weight
         self._suffix = ENGLISH_SUFFIX if source_lang is Language.ENGLISH else KRIOLU_SUFFIX
         self._word_counts: Counter[str] = Counter()
         self._entry_counts: Counter[str] = Counter()
@@ -53,7 +57,9 @@ class SenseStatistics:
             return candidates[0]
         stems = _extract_stems(" ".join(context_words), self._suffix)
         scores = [
-            self._score_context(entry, stems) - RANK_PENALTY * min(rank, MAX_PENALIZED_RANK)
+            self._score_context(entry, stems)
+            + self._usage_weight * math.log1p(self._entry_counts[entry.id])
+            - RANK_PENALTY * min(rank, MAX_PENALIZED_RANK)
             for rank, entry in enumerate(candidates)
         ]
         return candidates[scores.index(max(scores))]

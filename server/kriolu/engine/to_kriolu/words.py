@@ -87,6 +87,7 @@ class Word:
     inflection: Inflection = Inflection.BASE
     is_capitalized: bool = False
     is_replacement: bool = False  # The word stands for a matched pattern.
+    ends_phrase: bool = False  # No noun phrase continues after the word.
     is_command: bool = False  # The word stands for a fixed clause that is a command.
     copied_unit: OutputUnit | None = None
     sense: Sense = NO_SENSE

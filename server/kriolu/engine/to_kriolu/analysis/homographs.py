@@ -83,7 +83,12 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
 
 def _resolve_there(words: Sequence[Word], index: int) -> Category:
     previous, _, following = get_neighbors(words, index)
-    starts_question = previous.lemma == "be" and previous.text != "be" and starts_clause(words, index - 1)
+    starts_question = (
+        previous.lemma == "be"
+        and previous.text != "be"
+        and starts_clause(words, index - 1)
+        and get_word(words, index - 2).text != "that"
+    )
     is_inverted = previous.is_finite and (following.text in ("be", "been") or words[0].text == "how many")
     is_inverted = is_inverted or (index == 2 and words[0].text == "what" and previous.lemma == "be")
     is_presentational = following.lemma == "be" and get_word(words, index + 2).is_in("indefinite_determiner")

@@ -21,7 +21,7 @@ def find_noun_phrase_end(words: Sequence[Word], start: int) -> int:
     end = start + 1 if is_pronoun else _find_simple_phrase_end(words, start)
     while end > start and get_word(words, end).category is Category.GENITIVE:
         end = _find_simple_phrase_end(words, end + 1)
-    return end
+    return next((index + 1 for index in range(start, end) if words[index].ends_phrase), end)
 
 
 def starts_noun_phrase(words: Sequence[Word], index: int) -> bool:

@@ -4,7 +4,8 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.homographs import determines_noun, resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
-from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
 from kriolu.engine.to_kriolu.analysis.verb_repair import repair_predicate, repair_verb
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -15,6 +16,7 @@ from kriolu.engine.to_kriolu.words import (
     Inflection,
     Word,
     apply_rules,
+    create_word,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -27,9 +29,30 @@ ATTRIBUTE_CATEGORIES = (Category.NOUN, Category.NAME, Category.ADJECTIVE, Catego
 
 def repair_tags(words: list[Word]) -> None:
     """Settle the nouns first, then the verbs, then the closed-class words whose reading depends on both."""
-    apply_rules(words, (_resolve_clitic, _resolve_modal, _repair_determined_word, _repair_attributive_participle))
+    apply_rules(
+        words,
+        (_merge_plural_you, _resolve_clitic, _resolve_modal, _repair_determined_word, _repair_attributive_participle),
+    )
     apply_rules(words, (repair_verb, repair_predicate, repair_participle, repair_past_tense))
     apply_rules(words, (_repair_object_noun, resolve_homograph, _repair_flat_adverb))
+
+
+def _merge_plural_you(words: list[Word], index: int) -> None:
+    """Merge "you all" and "you guys", but not the words of "I gave you all the money" or "I owe you two"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text != "you":
+        return
+    after = get_word(words, index + 2)
+    is_quantifier = after.category in (Category.POSSESSIVE, Category.NOUN) or after.text in (
+        "the",
+        "of",
+        "this",
+        "that",
+    )
+    is_subject = previous.is_finite_auxiliary and (starts_clause(words, index - 1) or words[0].is_in("question_word"))
+    is_plural = following.text == "guys" or (following.text in ("all", "both") and (is_subject or not is_quantifier))
+    if is_plural or (following.text == "two" and is_subject):
+        words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
 
 
 def _resolve_clitic(words: Sequence[Word], index: int) -> None:
@@ -87,6 +110,15 @@ def _repair_determined_word(words: Sequence[Word], index: int) -> None:
 
 def _repair_attributive_participle(words: Sequence[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
+    is_ing_modifier = (
+        word.category is Category.ADJECTIVE and word.text.endswith("ing") and not word.is_in("gerund_adjective")
+    )
+    if (
+        is_ing_modifier
+        and previous.text in ("of", "about", "without", "before", "after", "by", "for")
+        and Category.VERB in word.readings
+    ):
+        set_category(word, Category.VERB)
     if word.category is not Category.VERB or word.inflection in (Inflection.BASE, Inflection.PRESENT):
         return
     is_gerund = word.inflection is Inflection.GERUND
@@ -105,8 +137,33 @@ def _repair_object_noun(words: Sequence[Word], index: int) -> None:
         return
     is_second_object = previous.text in ("me", "him", "us", "them") and get_word(words, index - 2).is_in("dative_verb")
     is_governed = previous.category is Category.PREPOSITION and previous.text not in ("to", "like", "as", "than")
-    if is_second_object or is_governed or previous.text in ("more", "much", "any", "no"):
+    if (
+        is_second_object
+        or _ends_object_compound(words, index)
+        or is_governed
+        or previous.text in ("more", "much", "any", "no")
+    ):
         set_category(word, Category.NOUN)
+
+
+def _ends_object_compound(words: Sequence[Word], index: int) -> bool:
+    """Recognize "keys" in "who has the car keys", where the clause already has its verb."""
+    word = words[index]
+    is_usually_noun = word.readings[Category.NOUN] > word.readings.get(Category.VERB, UNSEEN_READING_SCORE)
+    if get_word(words, index - 1).category is not Category.NOUN or not is_usually_noun:
+        return False
+    verb = find_earlier_verb(words, index)
+    is_direct_object = verb.is_finite and find_noun_phrase_end(words, words.index(verb) + 1) == index
+    is_relative_verb = (
+        is_direct_object and words.index(verb) > 1 and any(each.is_in("relative_word") for each in words[1:index])
+    )
+    return (
+        is_direct_object
+        and not is_relative_verb
+        and not (
+            verb.is_in("complement_verb", "causative_verb") or verb.lemma == "do" or verb.category is Category.MODAL
+        )
+    )
 
 
 def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:

@@ -115,6 +115,8 @@ def _find_lemma(text: str, category: Category, *, prefers_inflected: bool) -> st
     if not lemmas and category is Category.NOUN and text.endswith("s") and not text.endswith(("ss", "us", "is")):
         lemmas = getAllLemmasOOV(text, universal_tag).get(universal_tag, ())
     inflected_lemmas = [lemma for lemma in lemmas if lemma != text and (prefers_inflected or text.endswith("s"))]
+    if text == "lay" and not prefers_inflected:
+        return text
     inflected_lemmas.sort(key=lambda lemma: not lemma.endswith("f"))  # "Leaves" is the plural of "leaf".
     return str(next(iter(inflected_lemmas or lemmas), text)) or text
 

@@ -39,7 +39,9 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
     if _can_be_verb(word):
         if _follows_subject_pronoun(words, index):
             _set_finite_verb(words, index)
-        elif _has_base_form(word) and (_follows_auxiliary(words, index) or _starts_command(words, index)):
+        elif (
+            _has_base_form(word) and (_follows_auxiliary(words, index) or _starts_command(words, index))
+        ) or _continues_present_verb(words, index):
             set_category(word, Category.VERB)
     if _is_inverted_auxiliary(words, index):
         _restore_question_verb(words, index)
@@ -73,7 +75,7 @@ def repair_predicate(words: Sequence[Word], start: int) -> None:
 
 def _can_be_verb(word: Word) -> bool:
     is_retaggable = word.category in OPEN_CATEGORIES or word.text == "like"
-    is_adverb = word.category is Category.ADVERB and not _is_likely_verb(word)
+    is_adverb = word.category is Category.ADVERB and word.inflection is Inflection.BASE and not _is_likely_verb(word)
     return is_retaggable and Category.VERB in word.readings and not is_adverb
 
 
@@ -111,6 +113,21 @@ def _set_finite_verb(words: Sequence[Word], index: int) -> None:
     is_infinitive = auxiliary.lemma == "do" or auxiliary.category is Category.MODAL
     is_past = word.inflection in PAST_INFLECTIONS and word.text not in ("come", "run", "become")
     set_category(word, Category.VERB, Inflection.PAST if is_past and not is_infinitive else None)
+
+
+def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
+    """Recognize "cries" in "he sleeps all day and cries at night"."""
+    previous, word, _ = get_neighbors(words, index)
+    earlier_verb = find_earlier_verb(words, index)
+    follows_main_verb = earlier_verb.inflection is Inflection.PRESENT and not earlier_verb.is_in("auxiliary")
+    ends_noun_list = get_word(words, index - 2).is_plural
+    return (
+        previous.text == "and"
+        and word.is_plural
+        and follows_main_verb
+        and not ends_noun_list
+        and _is_likely_verb(word, USUAL_VERB_MARGIN)
+    )
 
 
 def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:

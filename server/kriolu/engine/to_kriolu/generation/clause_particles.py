@@ -32,6 +32,8 @@ def find_leading_particle(phrase: Phrase) -> str | None:
     is_subject = phrase.index > 0 and introduces_clause(phrase.previous)
     if not is_subject or phrase.first.is_in("question_word") or is_clitic_object(phrase):
         return None
+    if phrase.previous.head.lemma == "want":
+        return "purpose"
     if _starts_complement_clause(phrase):
         return "complementizer"
     return "relative" if _starts_contact_clause(phrase) else None

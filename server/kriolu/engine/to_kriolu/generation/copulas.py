@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener, find_subject, is_personal_pronoun, is_time_phrase
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Inflection, Sense, Word
 from kriolu.lexicon import Tag
 
@@ -12,35 +13,48 @@ IDENTITY_COPULA = "ser"
 EVENT_COPULA = "foi"
 STATE_COPULA = "sta"
 EXISTENTIAL_VERB = "ten"
+PARTICIPLE_SUFFIXES = ("adu", "edu", "idu", "ód", "id")
+CIRCUMSTANCE_PREPOSITIONS = ("ku ", "k ", "sen ", "na ", "sob ")
 TEMPORARY_POSSESSION_VERB = "tene"
 
 
-def choose_verb_sense(phrase: Phrase, target: Target) -> Sense:
+def choose_verb_sense(phrase: Phrase, group: VerbGroup, target: Target) -> Sense:
+    """A state that is commanded or predicted is a change of state: "don't be sad" takes fika and not sta."""
+    sense = _choose_lexical_sense(phrase, group, target)
+    verb, separator, tail = sense.text.partition(" ")
+    irregular_verbs = target.grammar.irregular_verbs
+    is_state = irregular_verbs.get(verb) == irregular_verbs[STATE_COPULA]
+    has_attribute = bool(tail) or (
+        phrase.next.category is Category.ADJECTIVE and not phrase.next.head.is_in("place_adverb")
+    )
+    if is_state and has_attribute and (group.mood is Mood.IMPERATIVE or group.tense is Tense.FUTURE):
+        return replace(sense, text=target.grammar.markers["change_of_state"] + separator + tail, tags=())
+    return sense
+
+
+def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> Sense:
     verb = phrase.head
     if verb.lemma == "be":
-        return replace(verb.sense, text=_choose_copula(phrase, target), tags=(Tag.STATIVE,))
+        return replace(verb.sense, text=_choose_copula(phrase), tags=(Tag.STATIVE,))
     if verb.lemma == "have" and verb.sense.text == EXISTENTIAL_VERB:
         is_carried = phrase.next.next.head.text in ("with", "on") and is_personal_pronoun(phrase.next.next.next)
         text = TEMPORARY_POSSESSION_VERB if is_carried and not target.is_barlavento else EXISTENTIAL_VERB
         return replace(verb.sense, text=text, tags=(Tag.STATIVE,))
-    if verb.lemma in ("like", "love") and verb.inflection is Inflection.PAST:
+    if verb.lemma in ("like", "love") and group.tense is Tense.PAST:
         return replace(verb.sense, tags=())  # "I liked the food" reports an event.
     if verb.is_in("stative_verb") and verb.lemma != "have":
         return replace(verb.sense, tags=(*verb.sense.tags, Tag.STATIVE))
     return verb.sense
 
 
-def _choose_copula(phrase: Phrase, target: Target) -> str:
+def _choose_copula(phrase: Phrase) -> str:
     if phrase.previous.head.category is Category.EXISTENTIAL:
         return EXISTENTIAL_VERB
-    asks_about_event = phrase.next.category in CLAUSE_SEPARATORS and _describes_past_event(phrase)
+    is_event = _describes_past_event(phrase)
+    asks_about_event = is_event and phrase.next.category in CLAUSE_SEPARATORS
     if _describes_state(phrase) and not asks_about_event:
-        is_future = any(word.text == "will" for word in phrase.words) or phrase.first.text == "do"
-        is_change = (
-            is_future and phrase.next.category is Category.ADJECTIVE and not phrase.next.head.is_in("place_adverb")
-        )
-        return target.grammar.markers["change_of_state"] if is_change else STATE_COPULA
-    return EVENT_COPULA if _describes_past_event(phrase) else IDENTITY_COPULA
+        return STATE_COPULA
+    return EVENT_COPULA if is_event else IDENTITY_COPULA
 
 
 def _describes_past_event(phrase: Phrase) -> bool:
@@ -79,7 +93,20 @@ def _is_temporary(adjective: Phrase, subject: Word) -> bool:
         return False
     is_wellbeing = head.is_in("wellbeing_adjective") and subject.text in ("i", "we")
     is_changeable = subject.is_in("state_noun") and head.is_in("condition_adjective")
-    return head.has_tag(Tag.TEMPORARY) or head.is_in("temporary_adjective") or is_wellbeing or is_changeable
+    is_result = (
+        head.sense.text.endswith(PARTICIPLE_SUFFIXES)
+        and head.text.endswith(("ed", "out"))
+        and not head.is_in("permanent_participle")
+    )
+    is_circumstance = head.sense.text.startswith(CIRCUMSTANCE_PREPOSITIONS)
+    return (
+        is_result
+        or is_circumstance
+        or head.has_tag(Tag.TEMPORARY)
+        or head.is_in("temporary_adjective")
+        or is_wellbeing
+        or is_changeable
+    )
 
 
 def _asks_about_state(question: Phrase) -> bool:
@@ -93,5 +120,6 @@ def _asks_about_state(question: Phrase) -> bool:
 
 def _is_place_adverb(adverb: Word) -> bool:
     return adverb.is_in("place_adverb") or (
-        adverb.text.startswith(("at ", "in ", "on ", "out ")) and not adverb.is_in("sentence_adverb")
+        adverb.text.startswith(("at ", "in ", "on ", "out ", "under ", "inside ", "upside "))
+        and not adverb.is_in("sentence_adverb")
     )

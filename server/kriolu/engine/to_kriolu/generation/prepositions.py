@@ -3,7 +3,7 @@
 from collections.abc import Callable
 
 from kriolu.engine.rendering import OutputUnit
-from kriolu.engine.to_kriolu.analysis.numerals import is_whole_number
+from kriolu.engine.to_kriolu.analysis.numerals import is_number_word, is_whole_number, parse_number_words
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.syntax.clauses import find_previous_verb, introduces_clause, is_time_phrase
 from kriolu.engine.to_kriolu.syntax.complements import absorbs_preposition
@@ -49,9 +49,10 @@ def _is_clock_time(phrase: Phrase) -> bool:
     number = phrase.head
     if number.category is not Category.NUMBER or phrase.next.head.text == "of":
         return False
+    if not number.copied_unit:
+        return is_number_word(number.text) and parse_number_words(number.text) <= MAX_CLOCK_HOUR
     hour = number.text.replace(".", ":").partition(":")[0].rstrip("apmh")
-    is_hour = hour.isdecimal() and len(hour) <= MAX_HOUR_DIGITS and int(hour) <= MAX_CLOCK_HOUR
-    return is_hour or not number.copied_unit
+    return hour.isdecimal() and len(hour) <= MAX_HOUR_DIGITS and int(hour) <= MAX_CLOCK_HOUR
 
 
 def _find_verb_group(phrase: Phrase) -> VerbGroup:
@@ -110,6 +111,7 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "duration": _has_upcoming_duration,
     "range": _ends_range,
     "number": _has_number,
+    "apology": lambda phrase: phrase.previous.head.text == "sorry",
     "relation": lambda phrase: phrase.previous.head.is_in("relational_word"),
     "deadline": lambda phrase: phrase.next.head.text in ("end", "then", "noon") or phrase.next.head.is_in("month"),
     "vehicle": lambda phrase: phrase.next.first.is_in("vehicle"),

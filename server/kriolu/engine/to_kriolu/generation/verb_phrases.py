@@ -38,7 +38,8 @@ PREPAUSAL_FORMS = {"bá": "bai"}
 
 
 def translate_verb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
-    group, sense = analyze_verb_group(phrase), choose_verb_sense(phrase, target)
+    group = analyze_verb_group(phrase)
+    sense = choose_verb_sense(phrase, group, target)
     if phrase.head.category is Category.MODAL:
         sense = Sense(target.grammar.modals.get(phrase.head.text, ""), sense.entry_id, (Tag.STATIVE,))
         group = replace(group, modal=None)
@@ -114,6 +115,8 @@ def _is_impersonal(phrase: Phrase, conjugation: Conjugation) -> bool:
         is_located = is_location and complement.head.text not in ("far", "near", "close")
         is_identified = conjugation.verb in IDENTITY_COPULA_FORMS
         return complement.category not in CLAUSE_SEPARATORS and (is_identified or not is_located)
+    if complement.category is Category.VERB or complement.category is Category.INFINITIVE:
+        verb = complement.head if complement.category is Category.VERB else complement.next.head
     lemmas = [*verb.lemma.split(), complement.head.lemma if complement.category is Category.ADJECTIVE else ""]
     is_weather = not WORD_CLASSES["weather_adjective"].isdisjoint(lemmas)
     is_extraposed = complement.category is Category.SUBORDINATOR and complement.head.text == "that"

@@ -1,5 +1,7 @@
 """Rewriting of elliptical and idiomatic English clauses into regular ones."""
 
+from collections.abc import Sequence
+
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.segmentation import TokenKind
 from kriolu.engine.to_kriolu.analysis.noun_spans import (
@@ -7,12 +9,15 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_noun_phrase_end,
     starts_noun_phrase,
 )
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     Category,
+    Inflection,
     Word,
     create_word,
     ends_with_question_mark,
+    find_clause_end,
     get_neighbors,
     get_word,
     has_finite_verb,
@@ -84,6 +89,60 @@ def _move_degree_adjective(words: list[Word], index: int) -> None:
             words.insert(end, words.pop(index + 1))
 
 
+def _remove_adverb_before_like(words: list[Word], index: int) -> None:
+    """Turn "looks just like" into "looks like", which is a pattern."""
+    previous, word, following = get_neighbors(words, index)
+    if previous.category is Category.VERB and word.text in ("just", "exactly", "a lot") and following.text == "like":
+        following.source_text = join_source_text([words.pop(index), following])
+
+
+def _rewrite_wish(words: list[Word], index: int) -> None:
+    """Turn "I wish you were here" into "I wanted you were here"."""
+    if words[index].lemma != "wish" or words[index].category is not Category.VERB:
+        return
+    subject_end = find_noun_phrase_end(words, index + 1)
+    verb = get_word(words, subject_end)
+    if subject_end > index + 1 and (verb.inflection is Inflection.PAST or verb.text in ("could", "would")):
+        words[index] = create_word("want", Category.VERB, [words[index]])
+        words[index].inflection = Inflection.PAST
+
+
+def _rewrite_resultative_color(words: list[Word], index: int) -> None:
+    """Turn "paint the kitchen yellow" into "paint the kitchen of yellow"."""
+    if words[index].lemma not in ("paint", "dye") or words[index].category is not Category.VERB:
+        return
+    color_indexes = (each for each in range(index + 2, find_clause_end(words, index)) if words[each].is_in("color"))
+    color_index = next(color_indexes, None)
+    if color_index and get_word(words, color_index + 1).category is not Category.NOUN:
+        start = color_index - (words[color_index - 1].text in ("light", "dark"))
+        for word in words[start : color_index + 1]:
+            set_category(word, Category.ADJECTIVE)
+        words[start : color_index + 1] = [
+            create_word("of", Category.PREPOSITION),
+            *reversed(words[start : color_index + 1]),
+        ]
+
+
+def _rewrite_proportion(words: list[Word], index: int) -> None:
+    """Turn "the more I think, the less I know" into "how more I think, less I know"."""
+    articles = (
+        [each for each in range(index, len(words)) if _starts_proportion(words, each)]
+        if _starts_proportion(words, index)
+        else []
+    )
+    if len(articles) == 2:
+        for article_index in articles:
+            words[article_index + 1].ends_phrase = True
+        del words[articles[1]]
+        words[index] = create_word("the (correlative)", Category.CONJUNCTION, [words[index]])
+
+
+def _starts_proportion(words: Sequence[Word], index: int) -> bool:
+    following = get_word(words, index + 1)
+    is_comparative = following.text in ("more", "less") or following.inflection is Inflection.COMPARATIVE
+    return words[index].text == "the" and is_comparative and get_word(words, index + 2).category is not Category.NOUN
+
+
 def _remove_anticipatory_it(words: list[Word], index: int) -> None:
     """Turn "I like it when" into "I like when"."""
     if words[index].lemma in ("like", "love", "hate") and matches_texts(words, index + 1, "it", "when"):
@@ -122,6 +181,10 @@ CLAUSE_RULES = (
     _rewrite_what_like,
     _rewrite_whose,
     _move_degree_adjective,
+    _remove_adverb_before_like,
+    _rewrite_wish,
+    _rewrite_resultative_color,
+    _rewrite_proportion,
     _remove_anticipatory_it,
     _remove_comparison_verb,
     _rewrite_final_echo,

@@ -109,6 +109,7 @@ class IdiomRewriter:
         """Return the slot's words. A pronoun takes the form that the fixed text around it requires."""
         slot_words = match.slots[slot]
         first = slot_words[0]
+        slot_words[-1].ends_phrase = slot in (Slot.PERSON, Slot.OBJECT, Slot.SUBJECT)
         if slot is Slot.VERB:
             first.inflection = Inflection.BARE
         if first.text not in PRONOUN_PERSONS or len(slot_words) > 1:

@@ -22,15 +22,6 @@ from kriolu.engine.to_kriolu.words import (
 )
 
 
-def _rewrite_plural_you(words: list[Word], index: int) -> None:
-    following = get_word(words, index + 1)
-    if words[index].text != "you" or following.text not in ("all", "guys", "both", "two"):
-        return
-    is_question_subject = get_word(words, index - 1).is_finite_auxiliary and following.text == "two"
-    if is_question_subject or find_noun_phrase_end(words, index + 1) <= index + 2:
-        words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
-
-
 def _rewrite_all_of(words: list[Word], index: int) -> None:
     """Turn "all of us" into "us all"."""
     pronoun = get_word(words, index + 2)
@@ -114,7 +105,6 @@ def _move_delay(words: list[Word], index: int) -> None:
 
 
 NOMINAL_RULES = (
-    _rewrite_plural_you,
     _rewrite_all_of,
     _rewrite_remainder,
     _rewrite_both_and,

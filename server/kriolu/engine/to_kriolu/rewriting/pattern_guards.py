@@ -57,7 +57,7 @@ def _starts_following_phrase(match: Match, words: Sequence[Word]) -> bool:
     if not match.slots and any(word.is_finite_auxiliary for word in match.literal_words[1:]):
         return following.category not in CLAUSE_SEPARATORS or not starts_clause(words, match.start)
     if kind is not IdiomKind.ADVERB:
-        return False
+        return last.category is Category.INFINITIVE and kind is IdiomKind.ADJECTIVE and first.category is Category.VERB
     if last.text == "of":
         return starts_noun_phrase(words, match.end)
     if first.text == "the" and last.is_in("degree_adverb"):
@@ -80,7 +80,12 @@ def _fits_as_clause(match: Match, words: Sequence[Word]) -> bool:
     is_vocative = following.category in NOMINAL_CATEGORIES and following.is_person
     if is_formula:
         starts_sentence = following.is_in("nominative_pronoun", "question_word")
-        if is_vocative or starts_sentence or following.text in ("for", "my", "everyone", "everybody"):
+        if (
+            is_vocative
+            or starts_sentence
+            or following.text in ("for", "my", "everyone", "everybody")
+            or (following.text == "to" and following.category is Category.PREPOSITION)
+        ):
             return True
     is_final_vocative = is_vocative and get_word(words, match.end + 1).category in CLAUSE_SEPARATORS
     is_time_adverb = following.category is Category.ADVERB and following.is_in("deictic_time")

@@ -7,6 +7,7 @@ from itertools import takewhile
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
 from kriolu.engine.to_kriolu.rewriting.patterns import Pattern
 from kriolu.engine.to_kriolu.words import (
+    NOMINAL_CATEGORIES,
     VERBAL_CATEGORIES,
     Category,
     Inflection,
@@ -72,7 +73,6 @@ def _match_literal(match: Match, position: int, words: Sequence[Word]) -> int:
 def _match_slot(match: Match, position: int, words: Sequence[Word]) -> bool:
     slot, start = Slot(match.pattern.elements[position]), match.end
     word = get_word(words, start)
-    is_last = position == len(match.pattern.elements) - 1
     if slot is Slot.VERB:
         is_verb = word.category is Category.VERB and word.inflection in (Inflection.BASE, Inflection.GERUND)
         is_passive_use = get_word(words, start - 2).text == "used" and word.inflection is Inflection.BASE
@@ -83,19 +83,22 @@ def _match_slot(match: Match, position: int, words: Sequence[Word]) -> bool:
     elif slot is Slot.NUMBER:
         end = start + (word.category is Category.NUMBER)
     else:
-        end = _find_noun_slot_end(slot, words, start, is_last=is_last)
+        end = _find_noun_slot_end(slot, words, start, match.pattern.elements[position + 1 :])
     match.slots[slot], match.end = list(words[start:end]), end
     return end > start
 
 
-def _find_noun_slot_end(slot: Slot, words: Sequence[Word], start: int, *, is_last: bool) -> int:
+def _find_noun_slot_end(slot: Slot, words: Sequence[Word], start: int, next_elements: Sequence[str]) -> int:
+    """In "wish my mother luck", the slot ends before the pattern's next word, which looks like part of a compound."""
     end = find_noun_phrase_end(words, start)
+    inner_ends = (index for index in range(start + 1, end) if words[index - 1].category in NOMINAL_CATEGORIES)
+    end = next((index for index in inner_ends if words[index].text in next_elements[:1]), end)
     head = get_word(words, end - 1)
     if end == start or head.is_in("question_word"):
         return start
     if slot is Slot.SUBJECT:
         return find_extended_phrase_end(words, start)
-    is_next_subject = head.is_in("nominative_pronoun") or (is_last and get_word(words, end).is_finite)
+    is_next_subject = head.is_in("nominative_pronoun") or (not next_elements and get_word(words, end).is_finite)
     is_time = head.is_in("time_noun") and words[start].is_in("deictic_time")
     if is_next_subject or is_time or (slot is Slot.PERSON and not head.is_person):
         return start

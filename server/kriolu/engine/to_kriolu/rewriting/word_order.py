@@ -62,12 +62,20 @@ def _move_auxiliary(words: list[Word], start: int, auxiliary_index: int) -> None
         words, start, auxiliary_index, range(subject_start, subject_end)
     ):
         return
+    if auxiliary_index > start:
+        words[auxiliary_index - 1].ends_phrase = True
     words[auxiliary_index:subject_end] = [*words[subject_start:subject_end], *words[auxiliary_index:subject_start]]
 
 
 def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int:
     end = find_extended_phrase_end(words, start)
     first = get_word(words, start)
+    if (
+        end > start
+        and get_word(words, end).text in ("here", "there")
+        and get_word(words, end + 1).category is Category.VERB
+    ):
+        return end + 1
     if auxiliary.lemma == "be" and get_word(words, end).category is Category.PREPOSITION:
         complement_end = find_extended_phrase_end(words, end + 1)
         if get_word(words, complement_end).category is Category.ADJECTIVE and complement_end > end + 1:

@@ -7,7 +7,12 @@ from enum import StrEnum, auto
 
 from kriolu.contracts import Dialect
 from kriolu.engine.to_kriolu.senses.vocabulary import Vocabulary
-from kriolu.engine.to_kriolu.syntax.clauses import find_subject, introduces_clause, is_time_adverbial
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    find_previous_verb,
+    find_subject,
+    introduces_clause,
+    is_time_adverbial,
+)
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import GRAMMAR_DIRECTORY, WORD_CLASSES, Category, Inflection, Word, get_word
 from kriolu.tsv import read_rows
@@ -66,7 +71,8 @@ class SenseRules:
         """Give each word the sense of its first applicable rule, if any."""
         for phrase in phrases:
             for word in phrase.words:
-                rules = () if word.is_in("irregular_comparative") else self._rules.get((word.lemma, word.category), ())
+                is_settled = word.is_in("irregular_comparative") or (word.is_replacement and " " not in word.lemma)
+                rules = () if is_settled else self._rules.get((word.lemma, word.category), ())
                 rule = next((rule for rule in rules if rule.is_applicable(word, phrase)), None)
                 if rule:
                     word.sense = self._vocabulary.find_sense_by_form(word, rule.santiago, dialect)
@@ -134,11 +140,15 @@ def _find_described_noun(_: Word, phrase: Phrase) -> Word:
     return phrase.head if phrase.category is Category.NOUN else find_subject(phrase).head
 
 
-def _find_owner(_: Word, phrase: Phrase) -> Word | None:
+def _find_owner(noun: Word, phrase: Phrase) -> Word | None:
     verbs = (
         (phrase.previous.head, phrase.next.next.head) if phrase.first.text == "how many" else (phrase.previous.head,)
     )
-    owners = [word for word in phrase.words if word.category in (Category.POSSESSIVE, Category.GENITIVE)]
+    owners = [
+        word
+        for word in phrase.words[: phrase.words.index(noun)]
+        if word.category in (Category.POSSESSIVE, Category.GENITIVE)
+    ]
     return next(iter([*owners, *(verb for verb in verbs if verb.lemma == "have")]), None)
 
 
@@ -153,5 +163,5 @@ RELATED_WORD_FINDERS: dict[Relation, Callable[[Word, Phrase], Word | None]] = {
     Relation.NOUN: _find_described_noun,
     Relation.MODIFIER: lambda noun, phrase: get_word(phrase.words, phrase.words.index(noun) - 1),
     Relation.OWNER: _find_owner,
-    Relation.VERB: lambda _, phrase: phrase.previous.head,
+    Relation.VERB: lambda _, phrase: find_previous_verb(phrase).head,
 }

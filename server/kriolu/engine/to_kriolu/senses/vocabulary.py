@@ -22,11 +22,14 @@ from kriolu.pronunciation.numbers import spell_number
 from kriolu.sentence_pairs import load_sentence_pairs
 from kriolu.text import fold_text
 
+# Chosen on sentence pairs that were held out from the statistics.
+USAGE_WEIGHT = 2.0
+
 
 class Vocabulary:
     def __init__(self, lexicon: Lexicon) -> None:
         self._lexicon = lexicon
-        self._statistics = SenseStatistics(lexicon, load_sentence_pairs(), Language.ENGLISH)
+        self._statistics = SenseStatistics(lexicon, load_sentence_pairs(), Language.ENGLISH, usage_weight=USAGE_WEIGHT)
         self._derivers = {dialect: SenseDeriver(lexicon, dialect) for dialect in Dialect}
         self._kriolu_words = frozenset(
             fold_text(form) for entry in lexicon.entries for form in (entry.santiago, *entry.variants)

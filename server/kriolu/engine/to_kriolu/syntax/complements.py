@@ -12,7 +12,9 @@ from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import analyze_verb_group
 from kriolu.engine.to_kriolu.words import Category
 
-KRIOLU_PREPOSITIONS = frozenset({"di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"})
+KRIOLU_PREPOSITIONS = frozenset(
+    {"sen", "sima", "moda", "komu", "di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"}
+)
 GOVERNED_PREPOSITIONS = frozenset({"on", "of", "to", "with", "about", "in", "from"})
 QUANTITY_WORDS = frozenset({"much", "so much", "more", "too much"})
 
@@ -60,7 +62,7 @@ def has_complement(verb: Phrase) -> bool:
         case Category.VERB:
             return not complement.is_finite
         case Category.ADVERB:
-            return complement.head.text in ("here", "there")
+            return complement.head.text in ("here", "there", "home", "far", "far away", "abroad", "outside", "inside")
         case Category.INFINITIVE | Category.LITERAL | Category.ADJECTIVE:
             return not complement.head.copied_unit
         case _:
@@ -76,7 +78,10 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
         case Category.VERB:
             if previous.head.is_in("genitive_infinitive_verb") and not has_own_preposition(previous):
                 return ["genitive"]
-            is_linked = previous.head.is_in("continuative_verb")
+            takes_bare_verb = previous.head.is_in("bare_infinitive_verb", "gerund_object_verb") or has_own_preposition(
+                previous
+            )
+            is_linked = previous.head.is_in("continuative_verb") or not takes_bare_verb
         case Category.NOUN:
             is_antecedent = previous.head.category is Category.NOUN and not is_time_phrase(previous)
             if is_antecedent and not previous_verb.head.is_in("depictive_verb"):

@@ -39,7 +39,7 @@ def split_parts(words: Sequence[Word]) -> NounPhraseParts:
     """Split a phrase that has no genitive. The "one" of "the red one" is dropped."""
     parts = NounPhraseParts()
     degree_words: list[Word] = []
-    has_pro_form = len(words) > 1 and words[-1].text in ("one", "ones")
+    has_pro_form = len(words) > 1 and words[-1].text in ("one", "ones") and words[-2].text != "more"
     for index, word in enumerate(words[:-1] if has_pro_form else words):
         if _is_degree_word(words, index):
             degree_words.append(word)

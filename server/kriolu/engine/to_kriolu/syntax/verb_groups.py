@@ -206,6 +206,8 @@ def _get_coordinated_mood(phrase: Phrase) -> Mood:
         is_present = earlier_verbs[0].inflection is Inflection.BASE and is_subject_pronoun(previous_verb.previous)
         return Mood.INDICATIVE if is_present and phrase.previous.head.text == "and" else Mood.IMPERATIVE
     is_simple_present = (
-        len(earlier_verbs) == 1 and previous_verb.is_finite and previous_verb.previous.category is Category.NOUN
+        (len(earlier_verbs) == 1 or earlier_verbs[0].text in ("do", "does"))
+        and previous_verb.is_finite
+        and previous_verb.previous.category is Category.NOUN
     )
     return Mood.INDICATIVE if is_simple_present else Mood.INFINITIVE
