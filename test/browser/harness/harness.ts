@@ -19,6 +19,8 @@ export interface LaunchOptions {
   prepare?: (standIns: StandIns) => void;
   /** Starts the real server. Without it, answer requests with `page.route`. */
   needsServer?: boolean;
+  /** The address of a server that the test has started itself. */
+  apiUrl?: string;
 }
 
 export interface Harness {
@@ -61,7 +63,7 @@ export async function startHarness(): Promise<Harness> {
         storageState: { cookies: [], origins: [{ origin: webServer.url, localStorage }] },
       });
       context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-      await prepareLaunch(context, apiUrl, options);
+      await prepareLaunch(context, options.apiUrl ?? apiUrl, options);
 
       const page = await context.newPage();
       page.on('pageerror', (error) => {
