@@ -3,7 +3,8 @@ import { type Favorite, getFavoriteTexts } from '../stores/favoritesStore';
 // Without a byte order mark, Excel decodes the file with the system's legacy code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 // Anki's file headers. Without them it guesses the separator and parses fields as HTML.
-const HEADER_LINES = ['#separator:Comma', '#html:false', '#columns:English,Kriolu,Dialect'];
+// The column names are a comment: with `#columns:`, Anki maps fields by name and leaves the card's back empty.
+const HEADER_LINES = ['#separator:Comma', '#html:false', '#English,Kriolu,Dialect'];
 const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]/;
 
 /** Quotes `text` as in RFC 4180. A leading apostrophe stops a spreadsheet from evaluating it as a formula. */

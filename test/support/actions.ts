@@ -35,3 +35,8 @@ export async function chooseDialect(name: string): Promise<void> {
 export async function openTab(name: string): Promise<void> {
   await fireEvent.press(await screen.findByRole('tab', { name }));
 }
+
+/** Runs a row's Delete action, as a screen reader does. */
+export async function deleteRow(row: ReturnType<typeof screen.getByRole>): Promise<void> {
+  await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+}

@@ -13,7 +13,10 @@ import { useStores } from '../../stores/StoresContext';
 import { colors, hues } from '../../theme';
 import { DataSettings } from './components/DataSettings';
 
-const DIRECTIONS = ['en-kea', 'kea-en'] as const;
+const DIRECTIONS = [
+  { value: 'en-kea', source: 'en', target: 'kea' },
+  { value: 'kea-en', source: 'kea', target: 'en' },
+] as const;
 const SPEECH_RATES = [
   { rate: 0.75, name: 'slow' },
   { rate: 1, name: 'normal' },
@@ -37,7 +40,11 @@ export function SettingsScreen() {
           >
             <Segments
               label={t('settings.direction.title')}
-              options={DIRECTIONS.map((value) => ({ value, label: t(`settings.direction.${value}`) }))}
+              options={DIRECTIONS.map(({ value, source, target }) => ({
+                value,
+                label: t(`common.languages.${source}`),
+                caption: t('settings.direction.target', { language: t(`common.languages.${target}`) }),
+              }))}
               value={defaultDirection}
               onChange={(value) => settings.update({ defaultDirection: value })}
             />

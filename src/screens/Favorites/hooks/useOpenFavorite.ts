@@ -19,9 +19,9 @@ export function useOpenFavorite(): (favorite: Favorite) => void {
       translation.reopen({ sourceText: snapshotSource, targetText: snapshotTarget, sourceLang, dialect });
       navigation.navigate('Tabs', { screen: 'Translate' });
     } else if (kind === 'entry' && loadDictionary().findEntry(refId)) {
-      navigation.navigate('Entry', { entryId: refId });
+      navigation.navigate('Entry', { entryId: refId, dialect });
     } else if (phrase) {
-      navigation.navigate('Lesson', { lessonId: phrase.section });
+      navigation.navigate('GuideDetail', { guideId: phrase.guide, lessonId: phrase.section, dialect });
     } else {
       navigation.navigate('FavoriteSnapshot', { favorite });
     }

@@ -14,7 +14,7 @@ export function useOpenHistoryItem(): (item: HistoryItem) => void {
       translation.reopen({ sourceText: query, sourceLang: lang, targetText: resultPreview, dialect });
       navigation.navigate('Tabs', { screen: 'Translate' }, { pop: true });
     } else if (entryId && loadDictionary().findEntry(entryId)) {
-      navigation.navigate('Entry', { entryId });
+      navigation.navigate('Entry', { entryId, dialect });
     } else {
       navigation.navigate('Tabs', { screen: 'Dictionary', params: { query, language: lang } }, { pop: true });
     }
