@@ -1,188 +1,154 @@
-"""Supply the article and the plural that a bare Kriolu noun leaves unmarked."""
+"""Supply the article that a bare Kriolu noun lacks. Each chooser returns "the", "a", "" or, to pass, None."""
 
 from kriolu.engine.rendering import WordStatus
-from kriolu.engine.to_english.chunks import SPECIFIERS, Chunk
-from kriolu.engine.to_english.english_model import EnglishModel, get_zipf_frequency
+from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb, pluralize_noun
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
+ARTICLES = ("the", "a", "an")
 INDEFINITE_GOVERNORS = frozenset(
     {"have", "want", "need", "be", "become", "as", "like", "without", "look like", "look for", "buy", "build", "make"}
-)
-GENERIC_GOVERNORS = frozenset(
-    {"like", "love", "sell", "eat", "hate", "raise", "grow", "plant", "prefer", "drink", "accept"}
 )
 DEFINITE_GOVERNORS = frozenset(
     {"open", "close", "wash", "clean", "turn on", "turn off", "pass", "pay", "lose", "forget", "find", "fix", "cut"}
     | {"on", "under", "inside", "into", "near", "break", "sweep", "see", "during"}
 )
+SUBSTANCE_VERBS = frozenset({"eat", "drink", "sell", "like"})
 DEFINITE_ADJECTIVES = frozenset(
     {"first", "second", "third", "last", "next", "only", "main", "best", "worst", "whole", "same", "following"}
+    | {"wrong", "right"}
 )
+QUALITY_ADJECTIVES = frozenset({"high", "low", "good", "big", "great"})
+CLASSIFYING_NOUNS = frozenset({"type", "kind", "form", "lack"})
+MEMBER_NOUNS = frozenset({"member", "friend", "resident", "kind", "type", "form"})
 UNIQUE_NOUNS = frozenset({"sun", "moon", "sea", "sky", "world", "internet", "police", "weather", "truth", "rain"})
-NAMES_WITH_ARTICLE = ("United ", "Netherlands", "Philippines", "European Union", "Soviet Union", "USA", "Atlantic")
 ARTICLELESS_NOUNS = frozenset(
-    {"breakfast", "lunch", "dinner", "home", "mom", "dad", "grandma", "grandpa", "percent", "dawn", "noon", "midnight"}
+    {"breakfast", "lunch", "dinner", "home", "mom", "dad", "percent", "dawn", "noon", "midnight"}
 )
-BODY_NOUNS = frozenset(
-    {"hand", "head", "foot", "leg", "arm", "eye", "face", "hair", "mouth", "tooth", "back", "belly", "finger", "knee"}
-    | {"toe", "thumb", "stomach", "chest", "ear", "nose", "neck", "throat", "pocket"}
-)
-PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
-COLLECTION_WORDS = frozenset(
-    {"full", "set", "group", "number", "list", "collection", "bag", "box", "kilo", "pair", "dozen", "variety", "lack"}
-)
-# A noun that follows "of" this often, relative to "a" and "the", is uncountable or abstract.
+NAMES_WITH_ARTICLE = ("United ", "Netherlands", "Philippines", "European Union", "Soviet Union", "USA", "Atlantic")
+# A noun that follows "of" this often, relative to the articles and to "a" alone, is uncountable or abstract.
 MIN_ABSTRACT_RATIO = 0.5
+MIN_ABSTRACT_INDEFINITE_RATIO = 4
 # A bare noun is often the modifier of a compound, so its bigram must be this much likelier than with an article.
-MIN_BARE_RATIO = 3.0
-USUALLY_PLURAL_MARGIN = 0.1
-
-
-def is_bare(chunk: Chunk) -> bool:
-    return not chunk.possessor and not chunk.find_word(*SPECIFIERS, Category.QUESTION)
-
-
-def is_implicitly_plural(chunk: Chunk) -> bool:
-    """Return whether an unmarked noun is generic ("N gosta di banana") or usually plural ("sapatu")."""
-    head = chunk.head
-    if not chunk.is_a(Category.NOUN) or head.has(Feature.MASS, Feature.BARE, Feature.CAPITALIZED) or not head.entry:
-        return False
-    if chunk.find_word(Category.DETERMINER, Category.NUMBER) or chunk.before.is_a(Category.COPULA):
-        return False
-    if chunk.before.head.lemma == "di" and chunk.before.before.head.english in COLLECTION_WORDS and is_bare(chunk):
-        return get_zipf_frequency(pluralize_noun(head.english)) > get_zipf_frequency(head.english) - 0.8
-    if head.english in PAIRED_NOUNS and chunk.before.head.english in ("wash", "brush", "close", "open", "clean"):
-        return True
-    if (
-        head.has(Feature.PERSON)
-        or chunk.find_word(Category.ADJECTIVE)
-        or (chunk.is_subject and head.english in BODY_NOUNS)
-    ):
-        return False
-    plural_advantage = get_zipf_frequency(pluralize_noun(head.english)) - get_zipf_frequency(head.english)
-    is_generic = is_bare(chunk) and chunk.before.is_a(Category.VERB) and chunk.before.head.english in GENERIC_GOVERNORS
-    if is_generic and chunk.next.head.lemma not in ("di", "ki"):
-        return plural_advantage > -0.5
-    return plural_advantage > (USUALLY_PLURAL_MARGIN if is_bare(chunk) or head.english in BODY_NOUNS else 0.25)
-
-
-def is_uncountable_after_quantifier(chunk: Chunk) -> bool:
-    """Return whether "txeu" precedes a noun that English rarely makes plural, such as "noise"."""
-    head = chunk.head
-    if not chunk.is_a(Category.NOUN) or chunk.words[0].english not in ("many", "few", "so many", "more", "how much"):
-        return False
-    is_rarely_plural = get_zipf_frequency(pluralize_noun(head.english)) < get_zipf_frequency(head.english) - 0.75
-    return is_rarely_plural and not head.has(Feature.PLURAL, Feature.PERSON)
+MIN_BARE_RATIO = 3
+INSTRUMENT_INDEFINITE_WEIGHT = 3
 
 
 def choose_article(chunk: Chunk, model: EnglishModel) -> str:
-    """Return "the", "a" or "" for a noun phrase without a specifier."""
-    head, governor = chunk.head, chunk.before
     if chunk.is_a(Category.NAME):
-        return "the" if head.english.startswith(NAMES_WITH_ARTICLE) else ""
-    adjectives = {word.english for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE)}
-    is_isolated = governor.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
-    is_vocative = (
-        chunk.head.has(Feature.PERSON)
-        and (chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or governor.is_a(Category.PHRASE))
-        and len(chunk.words) == 1
+        return "the" if chunk.head.english.startswith(NAMES_WITH_ARTICLE) else ""
+    if _takes_no_article(chunk):
+        return ""
+    noun = pluralize_noun(chunk.head.english) if chunk.is_plural else chunk.head.english
+    article = _choose_by_modifiers(chunk)
+    if article is None and len(chunk.words) == 1 and not chunk.modifiers:
+        article = model.noun_usage.choose_article(_list_governor_forms(chunk), noun)
+    if article is None:
+        article = _choose_for_uncountable(chunk, noun, model)
+    return _choose_for_singular(chunk, model) if article is None else article
+
+
+def _get_governor(chunk: Chunk) -> Chunk:
+    return chunk.before.before if chunk.before.is_a(Category.OBJECT) else chunk.before
+
+
+def _takes_no_article(chunk: Chunk) -> bool:
+    head, previous = chunk.head, chunk.before
+    is_isolated = previous.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
+    is_set_off = chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or previous.is_a(Category.PHRASE)
+    is_vocative = head.has(Feature.PERSON) and is_set_off and len(chunk.words) == 1
+    is_label = chunk.next.is_a(Category.NUMBER) or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME))
+    return (
+        (is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())))
+        or previous.is_a(Category.NUMBER, Category.FIXED)
+        or (head.english == "part" and previous.is_a(Category.COPULA))
+        or is_label
+        or head.has(Feature.BARE)
+        or head.english in ARTICLELESS_NOUNS
+        or head.status is WordStatus.UNKNOWN
     )
-    if is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())):
-        return ""
-    if (
-        governor.is_a(Category.NUMBER, Category.FIXED)
-        or (head.english in ("part", "Mr", "Mrs")
-        and governor.is_a(Category.COPULA))
-    ):
-        return ""
-    if governor.is_a(Category.COPULA) and head.english in ("member", "friend", "resident", "kind", "type", "form"):
+
+
+def _choose_by_modifiers(chunk: Chunk) -> str | None:
+    head, previous, following = chunk.head, chunk.before, chunk.next
+    if previous.is_a(Category.COPULA) and head.english in MEMBER_NOUNS and len(chunk.words) == 1:
         return "" if chunk.is_plural else "a"
-    if head.has(Feature.BARE) or head.english in ARTICLELESS_NOUNS or head.status is WordStatus.UNKNOWN:
-        return ""
-    if chunk.next.is_a(Category.NUMBER) or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME)):
-        return ""
-    if governor.is_a(Category.CONJUNCTION) and governor.before.is_a(Category.NOUN) and not chunk.is_subject:
-        return "" if is_bare(governor.before) or chunk.is_plural or head.has(Feature.MASS) else "the"
-    if (
-        adjectives & DEFINITE_ADJECTIVES
-        or "more" in adjectives
-        or chunk.has(Feature.COMPARATIVE, Feature.ORDINAL)
-        or head.english in UNIQUE_NOUNS
-    ):
-        return "the" if "more" not in adjectives or not chunk.is_plural else ""
-    if chunk.next.head.lemma in ("di", "ki") and not chunk.next.is_hidden and governor.head.english != "have":
-        is_specific = chunk.next.head.lemma == "di" and (
-            not is_bare(chunk.next.next) or chunk.next.next.is_a(Category.NAME)
+    if previous.is_a(Category.CONJUNCTION) and previous.before.is_a(Category.NOUN) and not chunk.is_subject:
+        return "" if previous.before.is_bare or chunk.is_plural or head.has(Feature.MASS) else "the"
+    adjectives = {word.english for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE)}
+    if "more" in adjectives or chunk.has(Feature.COMPARATIVE):
+        return "" if chunk.is_plural else "the" if is_superlative(chunk) else "" if head.has(Feature.MASS) else "a"
+    if adjectives & DEFINITE_ADJECTIVES or chunk.has(Feature.ORDINAL) or head.english in UNIQUE_NOUNS:
+        return "the"
+    if following.head.lemma in ("di", "ki") and not following.is_hidden and previous.head.english != "have":
+        is_specific = following.head.lemma == "di" and (
+            not following.next.is_bare or following.next.is_a(Category.NAME)
         )
         return "" if chunk.is_plural and not is_specific else "the"
-    if head.has(Feature.CAPITALIZED):
-        return "" if chunk.is_plural else "the"
-    return _choose_article_by_role(chunk, model)
+    return None if not head.has(Feature.CAPITALIZED) else "" if chunk.is_plural else "the"
 
 
-def _list_governor_forms(governor: Chunk) -> list[str]:
+def is_superlative(chunk: Chunk) -> bool:
+    """Return whether "más" or "midjor" in the noun phrase means "most" or "best"."""
+    is_indefinite = chunk.has(Feature.INDEFINITE, Feature.QUANTIFIER) or chunk.next.head.english == "than"
+    is_wanted = chunk.before.head.english in ("have", "want", "need", "look for")
+    return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or is_wanted))
+
+
+def _list_governor_forms(chunk: Chunk) -> list[str]:
+    governor = _get_governor(chunk)
     english = governor.head.english
+    if chunk.is_subject:
+        return [""]
     if governor.is_a(Category.VERB) and " " not in english:
-        return [english, *{inflect_verb(english, tag) for tag in ("VBD", "VBG", "VBZ")} - {english}]
+        return sorted({english, *(inflect_verb(english, tag) for tag in ("VBD", "VBG", "VBZ"))})
     return [english] if governor.is_a(Category.PREPOSITION) and english != "of" else []
 
 
-def _choose_article_by_role(chunk: Chunk, model: EnglishModel) -> str:
-    head, governor = chunk.head, chunk.before
-    if governor.is_a(Category.OBJECT):
-        governor = governor.before
-    noun = pluralize_noun(head.english) if chunk.is_plural else head.english
-    is_simple = len(chunk.words) == 1 and not chunk.modifiers
-    forms = [""] if chunk.is_subject else _list_governor_forms(governor)
-    if is_simple and (article := model.noun_usage.choose_article(forms, noun)) is not None:
-        return article
-    definite_share, indefinite_share = model.get_predecessor_share("the", noun), 0.0
-    if not chunk.is_plural:
-        indefinite_share = model.get_predecessor_share("a", noun) + model.get_predecessor_share("an", noun)
-    article_count = sum(model.get_count(article, noun) for article in ("the", "a", "an"))
-    is_abstract = model.get_count("of", noun) > MIN_ABSTRACT_RATIO * article_count and not head.has(Feature.PERSON)
-    is_abstract &= 4 * (model.get_count("a", noun) + model.get_count("an", noun)) < model.get_count("of", noun)
-    is_abstract |= governor.head.english in ("eat", "drink", "sell", "like") and governor.is_a(Category.VERB)
-    if chunk.is_plural or head.has(Feature.MASS) or (is_abstract and not chunk.find_word(Category.ADJECTIVE)):
-        verb = chunk.after
-        is_specific_subject = chunk.is_subject and not verb.has(Feature.IMPERFECTIVE, Feature.MODAL)
-        is_specific_subject &= not (verb.head.lemma == "e" and (chunk.is_plural or is_abstract)) and noun != "people"
-        return "the" if is_specific_subject or governor.head.english in DEFINITE_GOVERNORS else ""
-    if chunk.is_subject:
-        return "the"
-    determined_count = sum(
-        model.get_count(governor.head.english, article) * model.get_successor_share(article, noun)
-        for article in ("the", "a", "an")
+def _choose_for_uncountable(chunk: Chunk, noun: str, model: EnglishModel) -> str | None:
+    governor, verb = _get_governor(chunk), chunk.after
+    definite_count, *indefinite_counts = (model.get_count(article, noun) for article in ARTICLES)
+    min_count = max(
+        MIN_ABSTRACT_RATIO * (definite_count + sum(indefinite_counts)),
+        MIN_ABSTRACT_INDEFINITE_RATIO * sum(indefinite_counts),
     )
-    if (
-        is_simple
-        and not head.has(Feature.PERSON)
-        and governor.is_a(Category.PREPOSITION)
-        and governor.head.lemma != "na"
-    ):
-        if model.get_count(governor.head.english, noun) > MIN_BARE_RATIO * determined_count > 0:
-            return ""
-    is_instrument = governor.head.english == "with" and not head.has(Feature.PERSON)
-    if governor.head.english in INDEFINITE_GOVERNORS or (
-        is_instrument and (indefinite_share * 3 > definite_share or " " in noun)
-    ):
+    is_abstract = model.get_count("of", noun) > min_count and not chunk.head.has(Feature.PERSON)
+    is_abstract |= governor.is_a(Category.VERB) and governor.head.english in SUBSTANCE_VERBS
+    if not (chunk.is_plural or chunk.head.has(Feature.MASS) or (is_abstract and len(chunk.words) == 1)):
+        return None
+    is_generic = verb.has(Feature.IMPERFECTIVE, Feature.MODAL) or noun == "people"
+    is_generic |= verb.head.lemma == "e" and (chunk.is_plural or is_abstract)
+    return "the" if (chunk.is_subject and not is_generic) or governor.head.english in DEFINITE_GOVERNORS else ""
+
+
+def _choose_for_singular(chunk: Chunk, model: EnglishModel) -> str:
+    governor, noun = _get_governor(chunk), chunk.head.english
+    english = governor.head.english
+    if chunk.is_subject or english in DEFINITE_GOVERNORS:
+        return "the"
+    if governor.is_a(Category.PREPOSITION) and _is_bare_after_preposition(chunk, model):
+        return ""
+    definite_share, *indefinite_shares = (model.get_predecessor_share(article, noun) for article in ARTICLES)
+    indefinite_share = sum(indefinite_shares)
+    is_instrument = english == "with" and not chunk.head.has(Feature.PERSON)
+    is_any_instrument = " " in noun or INSTRUMENT_INDEFINITE_WEIGHT * indefinite_share > definite_share
+    if english in INDEFINITE_GOVERNORS or (is_instrument and is_any_instrument):
         return "a"
-    if governor.is_a(Category.PREPOSITION):
-        is_classifying = governor.head.lemma == "di" and governor.before.head.english in (
-            "type",
-            "kind",
-            "form",
-            "lack",
-        )
-        is_classifying |= governor.head.lemma == "di" and chunk.words[0].english in (
-            "high",
-            "low",
-            "good",
-            "big",
-            "great",
-        )
-        return "" if is_classifying or governor.head.english == "per" else "the"
-    verb = governor.head.english
-    prefers_indefinite = model.get_count(verb, "a") * indefinite_share > model.get_count(verb, "the") * definite_share
-    return "a" if prefers_indefinite and verb not in DEFINITE_GOVERNORS else "the"
+    is_indefinite = model.get_count(english, "a") * indefinite_share > model.get_count(english, "the") * definite_share
+    return "a" if is_indefinite and not governor.is_a(Category.PREPOSITION) else "the"
+
+
+def _is_bare_after_preposition(chunk: Chunk, model: EnglishModel) -> bool:
+    preposition, noun = chunk.before.head, chunk.head.english
+    is_classifying = (
+        chunk.before.before.head.english in CLASSIFYING_NOUNS or chunk.words[0].english in QUALITY_ADJECTIVES
+    )
+    if preposition.english == "per" or (preposition.lemma == "di" and is_classifying):
+        return True
+    is_simple = len(chunk.words) == 1 and not chunk.modifiers and " " not in noun and not chunk.head.has(Feature.PERSON)
+    determined_count = sum(
+        model.get_count(preposition.english, article) * model.get_successor_share(article, noun) for article in ARTICLES
+    )
+    is_usually_bare = model.get_count(preposition.english, noun) > MIN_BARE_RATIO * determined_count > 0
+    return is_simple and preposition.lemma != "na" and is_usually_bare

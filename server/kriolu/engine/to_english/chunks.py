@@ -5,11 +5,19 @@ from dataclasses import dataclass, field, replace
 from itertools import pairwise
 
 from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
-from kriolu.engine.to_english.rewriting import Cursor
-from kriolu.engine.to_english.words import BOUNDARY, NOMINALS, PREDICATE_STARTS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import (
+    BOUNDARY,
+    NOMINALS,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
 
-SPECIFIERS = (Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER)
 # These adjectives stay after their noun when a preposition follows.
 COMPLEMENT_ADJECTIVES = frozenset(
     {"full", "capable", "able", "responsible", "available", "similar", "close", "equal", "ready", "known", "made"}
@@ -79,9 +87,13 @@ class Chunk:
         return self.is_a(*NOMINALS)
 
     @property
+    def is_bare(self) -> bool:
+        return not self.possessor and not self.find_word(*SPECIFIERS, Category.QUESTION)
+
+    @property
     def is_plural(self) -> bool:
         if self.is_a(Category.NOUN) and self.head.has(Feature.MASS) and not self.head.has(Feature.PLURAL):
-            return False
+            return any(word.is_a(Category.NUMBER) and word.has(Feature.PLURAL) for word in self.words)
         if self.is_a(Category.NAME):
             return self.head.has(Feature.PLURAL)
         is_plural_english = self.is_a(Category.NOUN) and is_plural_noun(self.head.english)
@@ -134,10 +146,8 @@ def _read_noun_phrase(cursor: Cursor) -> Chunk | None:
     head_offset = cursor.skip(specifier_end, Category.DEGREE, Category.ADJECTIVE)
     if specifier_end == 0 and head_offset > 0 and cursor[-1].is_a(Category.COPULA) and cursor[0].has(Feature.PLURAL):
         return None
-    if (
-        not cursor[head_offset].is_a(Category.NOUN, Category.NAME)
-        or (cursor[head_offset].has(Feature.TIME)
-        and head_offset)
+    if not cursor[head_offset].is_a(Category.NOUN, Category.NAME) or (
+        cursor[head_offset].has(Feature.TIME) and head_offset
     ):
         return _read_headless_phrase(cursor, specifier_end, head_offset)
     end = head_offset + 1

@@ -1,52 +1,31 @@
 """Find each verb group's subject and the form that English needs: finite, infinitive, gerund or imperative."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
-from enum import Enum, auto
 
 from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.clause_structure import (
+    Clause,
+    SubjectKind,
+    choose_coordinated_form,
+    continues_narrative,
+    find_phrase_head,
+    has_later_main_verb,
+    has_postverbal_subject,
+    is_addressed_command,
+    is_bare_verb,
+    is_clearly_finite,
+    is_gerund_subject,
+    is_governed,
+    is_time_adjunct,
+    may_be_command,
+    shares_subject,
+    starts_clause,
+)
 from kriolu.engine.to_english.complements import VerbForm, choose_complement_form, choose_form_after_object
-from kriolu.engine.to_english.phrase_rules import EVERY_NOUNS
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
-WEATHER_VERBS = frozenset({"rain", "snow", "thunder", "drizzle", "seem", "depend", "get dark", "happen"})
-UNACCUSATIVE_VERBS = frozenset({"be left", "be missing", "happen", "appear", "exist", "remain", "occur"})
-ASPECT_VERBS = frozenset({"kumesa", "kontinua", "fika", "bai", "ben", "bira", "odja", "djobe", "dexa"})
-TENSE_FEATURES = (Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT, Feature.PAST, Feature.FUTURE)
-
-
-class SubjectKind(Enum):
-    OVERT = auto()
-    SHARED = auto()  # The antecedent of a relative pronoun, a question word, or an earlier clause's subject.
-    EXPLETIVE = auto()  # "it"
-    EXISTENTIAL = auto()  # "there"
-    NONE = auto()
-
-
-@dataclass(slots=True, eq=False)
-class Clause:
-    """`parent` is the previous clause, on which a complement or a coordinated verb depends."""
-
-    opener: Word = BOUNDARY
-    parent: "Clause | None" = None
-    verb: Chunk = field(default_factory=lambda: Chunk([], BOUNDARY))
-    form: VerbForm = VerbForm.FINITE
-    subject: Chunk | None = None
-    subject_start: Chunk | None = None
-    subject_kind: SubjectKind = SubjectKind.OVERT
-    has_compound_subject: bool = False
-    is_serial: bool = False
-    is_inverted: bool = False
-
-    @property
-    def has_verb(self) -> bool:
-        return bool(self.verb.words)
-
-    @property
-    def is_main(self) -> bool:
-        is_subordinate = self.opener.is_a(Category.SUBORDINATOR, Category.RELATIVE, Category.COMPLEMENTIZER)
-        return not is_subordinate or self.opener.has(Feature.COORDINATING)
+CONTROL_VERBS = frozenset({"want", "ask", "tell", "need", "say", "ask for", "order", "allow", "prefer"})
 
 
 class _ClauseReader:
@@ -67,7 +46,7 @@ class _ClauseReader:
 
     def _coordinates_clauses(self, chunk: Chunk) -> bool:
         if chunk.head.has(Feature.SUBORDINATING) or chunk.is_a(Category.CONJUNCTION):
-            return _starts_clause(chunk.after, allow_bare_verb=chunk.is_a(Category.CONJUNCTION)) and (
+            return starts_clause(chunk.after, allow_bare_verb=chunk.is_a(Category.CONJUNCTION)) and (
                 self._current.has_verb or not chunk.is_a(Category.CONJUNCTION) or chunk.previous.is_a(*CLAUSE_OPENERS)
             )
         return False
@@ -91,7 +70,7 @@ class _ClauseReader:
                 current.has_compound_subject = chunk.is_subject = True
             else:
                 current.subject = current.subject_start = chunk
-        elif not current.has_verb and not _is_governed(chunk) and not _is_time_adjunct(chunk):
+        elif not current.has_verb and not is_governed(chunk) and not is_time_adjunct(chunk):
             if current.subject and previous.is_a(Category.CONJUNCTION):
                 current.has_compound_subject = chunk.is_subject = True
             elif not (current.subject and previous is current.subject and chunk.is_a(Category.NAME, Category.NUMBER)):
@@ -110,7 +89,7 @@ class _ClauseReader:
         elif current.subject is None:
             current = self._current = self._find_missing_subject(verb, parent)
         current.verb, current.parent = verb, parent
-        if parent and _continues_narrative(current, parent):
+        if parent and continues_narrative(current, parent):
             verb.before.is_hidden = True
             current.is_serial = not current.opener.is_a(Category.CONJUNCTION)
         if verb.head.has(Feature.IMPERATIVE):
@@ -130,7 +109,7 @@ class _ClauseReader:
             awaits_verb = self._interrupted or (current.subject and not current.has_verb)
             is_main_verb = (
                 awaits_verb
-                and _is_clearly_finite(verb)
+                and is_clearly_finite(verb)
                 and not (previous.is_a(Category.PREPOSITION) and verb.previous is previous)
             )
             if (
@@ -145,13 +124,22 @@ class _ClauseReader:
             and current.opener.lemma in ("pa", "sen", "di")
         ):
             return self._read_controlled_clause(verb, parent)
-        if previous.is_nominal and previous.before.head.lemma == "pa" and _is_bare(verb) and verb.is_a(Category.VERB):
+        if (
+            previous.is_nominal
+            and previous.before.head.lemma == "pa"
+            and is_bare_verb(verb)
+            and verb.is_a(Category.VERB)
+        ):
             previous.before.set_english("for")
             previous.before.is_hidden = previous.before.before.head.english in CONTROL_VERBS
             return VerbForm.INFINITIVE if current.has_verb or not current.subject else None
-        if verb.is_a(Category.PARTICIPLE) and _is_bare(verb) and not previous.is_a(Category.SUBJECT, Category.RELATIVE):
+        if (
+            verb.is_a(Category.PARTICIPLE)
+            and is_bare_verb(verb)
+            and not previous.is_a(Category.SUBJECT, Category.RELATIVE)
+        ):
             return (
-                VerbForm.PARTICIPLE if current.has_verb or _has_later_main_verb(verb) or self._follows_comma() else None
+                VerbForm.PARTICIPLE if current.has_verb or has_later_main_verb(verb) or self._follows_comma() else None
             )
         if current.has_verb and parent and not self._interrupted:
             return choose_form_after_object(verb, parent.verb, is_parent_main=current.is_main)
@@ -185,10 +173,10 @@ class _ClauseReader:
         if self._interrupted:
             clause, self._interrupted = self._interrupted, None
             return clause
-        subject = _find_phrase_head(verb.before)
+        subject = find_phrase_head(verb.before)
         parent_subject = self._current.subject
         is_serial = (
-            _is_bare(verb) and not verb.head.has(Feature.STATIVE) and not self._current.verb.has(Feature.STATIVE)
+            is_bare_verb(verb) and not verb.head.has(Feature.STATIVE) and not self._current.verb.has(Feature.STATIVE)
         )
         if subject is None or (is_serial and parent_subject and parent_subject.is_a(Category.SUBJECT)):
             form = self._current.form
@@ -206,28 +194,23 @@ class _ClauseReader:
             clause.subject = antecedent.before if antecedent.head.english == "," else antecedent
         elif opener.is_a(Category.QUESTION) and opener_chunk:
             _attach_question_subject(clause, verb, opener_chunk)
-        elif (
-            self._interrupted and opener.is_a(Category.BOUNDARY) and not _is_addressed_command(verb, self._interrupted)
-        ):
+        elif self._interrupted and opener.is_a(Category.BOUNDARY) and not is_addressed_command(verb, self._interrupted):
             clause, self._interrupted = self._interrupted, None
-        elif parent and _shares_subject(opener, verb, parent):
+        elif parent and shares_subject(opener, verb, parent):
             clause.subject, clause.has_compound_subject = parent.subject, parent.has_compound_subject
-            clause.form = _choose_coordinated_form(verb, parent)
-        elif _has_postverbal_subject(verb):
+            clause.form = choose_coordinated_form(verb, parent)
+        elif has_postverbal_subject(verb):
             clause.subject, clause.subject_start, clause.subject_kind = verb.next, verb.next, SubjectKind.OVERT
         elif is_existential:
             clause.subject_kind = SubjectKind.EXISTENTIAL
-        elif not parent and _may_be_command(verb) and _is_gerund_subject(verb):
+        elif not parent and may_be_command(verb) and is_gerund_subject(verb):
             clause.form, clause.subject_kind = VerbForm.GERUND, SubjectKind.NONE
             self._interrupted = Clause(subject_kind=SubjectKind.SHARED)
-        elif _may_be_command(verb) and clause.is_main:
+        elif may_be_command(verb) and clause.is_main:
             clause.form, clause.subject_kind = VerbForm.IMPERATIVE, SubjectKind.NONE
         else:
             clause.subject_kind = SubjectKind.EXPLETIVE
         return clause
-
-
-CONTROL_VERBS = frozenset({"want", "ask", "tell", "need", "say", "ask for", "order", "allow", "prefer"})
 
 
 def find_clauses(chunks: Sequence[Chunk]) -> list[Clause]:
@@ -253,128 +236,3 @@ def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> No
         clause.subject = question
     else:
         clause.subject_kind = SubjectKind.EXPLETIVE
-
-
-def _shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
-    if opener.is_a(Category.CONJUNCTION):
-        return not (verb.head.lemma == "e" and not parent.verb.is_a(Category.COPULA))
-    is_coordinated = opener.has(Feature.COORDINATING) or (
-        opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR)
-    )
-    is_impersonal = verb.head.english in WEATHER_VERBS or verb.head.english == "have" or verb.is_a(Category.COPULA)
-    is_command = _may_be_command(verb) and not _is_bare(parent.verb)
-    return is_coordinated and not is_impersonal and not is_command and parent.subject is not None
-
-
-def _choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
-    if not _is_bare(verb) or verb.head.has(Feature.MODAL):
-        return VerbForm.FINITE
-    if parent.form is VerbForm.PARTICIPLE and not verb.is_a(Category.PARTICIPLE):
-        return VerbForm.FINITE
-    return VerbForm.BASE if parent.form is VerbForm.INFINITIVE else parent.form
-
-
-def _is_bare(verb: Chunk) -> bool:
-    return not verb.has(*TENSE_FEATURES) and (not verb.find_word(Category.COPULA) or verb.words[0].lemma == "ser")
-
-
-def _is_clearly_finite(verb: Chunk) -> bool:
-    return not _is_bare(verb) or verb.head.has(Feature.MODAL) or verb.find_word(Category.NEGATION) is not None
-
-
-def _may_be_command(verb: Chunk) -> bool:
-    is_impersonal = verb.head.english in WEATHER_VERBS or verb.head.has(Feature.MODAL, Feature.IMPERSONAL)
-    is_impersonal |= verb.after.head.english in WEATHER_VERBS or any(
-        chunk.has(Feature.PAST) for chunk in verb.iterate_backward()
-    )
-    return _is_bare(verb) and not verb.is_a(Category.PARTICIPLE) and not is_impersonal
-
-
-def _continues_narrative(clause: Clause, parent: Clause) -> bool:
-    """el toma faka el korta pon -> he took a knife and cut the bread"""
-    pronoun = clause.verb.before
-    if pronoun is not clause.subject or parent.subject is None or not is_same_person(pronoun.head, parent.subject.head):
-        return False
-    if pronoun.head.english == "I" or pronoun.previous.head.english in ("or", "nor"):
-        return False
-    is_unlinked = pronoun.is_a(Category.SUBJECT) and pronoun.previous.is_a(
-        Category.NOUN, Category.NAME, Category.OBJECT, Category.CONJUNCTION
-    )
-    return (
-        is_unlinked
-        and parent.is_main
-        and _is_bare(parent.verb)
-        and _is_bare(clause.verb)
-        and not parent.verb.has(Feature.STATIVE)
-        and parent.verb.head.english != "tell"
-    )
-
-
-def _has_postverbal_subject(verb: Chunk) -> bool:
-    """ta papiadu kriolu -> Kriolu is spoken; falta un dia -> a day is left"""
-    is_unaccusative = verb.head.english in UNACCUSATIVE_VERBS or (
-        verb.head.english in ("come", "arrive") and verb.next.has(Feature.INDEFINITE)
-    )
-    return (verb.is_a(Category.PARTICIPLE) or is_unaccusative) and verb.next.is_a(
-        Category.NOUN, Category.NAME, Category.PRONOUN
-    )
-
-
-def _is_gerund_subject(verb: Chunk) -> bool:
-    """papia kriolu é fásil -> speaking Kriolu is easy"""
-    ends = (*CLAUSE_OPENERS, Category.SUBJECT, *VERBS)
-    following = next((chunk for chunk in verb.iterate_forward() if chunk.is_a(*ends)), verb)
-    return (
-        following.is_a(*VERBS)
-        and (following.head.lemma == "e" or following.has(Feature.IMPERFECTIVE))
-        and verb.head.lemma not in ASPECT_VERBS
-    )
-
-
-def _is_addressed_command(verb: Chunk, interrupted: Clause) -> bool:
-    """Maria, ben li -> Maria, come here"""
-    follows_subject = interrupted.subject is not None and interrupted.subject.after.after is verb
-    return follows_subject and (_may_be_command(verb) or verb.head.english == "have" or verb.is_a(Category.COPULA))
-
-
-def _is_time_adjunct(chunk: Chunk) -> bool:
-    """es anu ka txobe -> this year it did not rain"""
-    is_period = chunk.head.english in EVERY_NOUNS and chunk.words[0].english in ("this", "every", "each")
-    return chunk.head.has(Feature.TIME) or (is_period and not chunk.after.is_a(Category.COPULA))
-
-
-def _is_governed(chunk: Chunk) -> bool:
-    """Return whether `chunk` is the object of a preposition, or coordinated with one."""
-    previous = chunk.before
-    if previous.is_a(Category.CONJUNCTION) and previous.before.is_nominal:
-        return _is_governed(previous.before) and not chunk.is_a(Category.TONIC)
-    return (
-        (previous.is_a(Category.PREPOSITION)
-        and not previous.head.has(Feature.QUANTIFIER, Feature.SUBORDINATING))
-        or (previous.head.has(Feature.SUBORDINATING) and not _starts_clause(chunk, allow_bare_verb=False))
-    )
-
-
-def _find_phrase_head(chunk: Chunk) -> Chunk | None:
-    """Return the first noun phrase of the chain of "di" phrases that ends in `chunk`."""
-    while chunk.is_nominal and chunk.before.head.lemma == "di" and chunk.before.before.is_nominal:
-        chunk = chunk.before.before
-    return chunk if chunk.is_nominal and not chunk.is_a(Category.OBJECT) else None
-
-
-def _starts_clause(chunk: Chunk, *, allow_bare_verb: bool) -> bool:
-    if chunk.is_a(Category.SUBJECT) or (allow_bare_verb and chunk.is_a(*VERBS)):
-        return True
-    while chunk.is_nominal and chunk.after.head.lemma == "di":
-        chunk = chunk.after.after
-    verb = chunk.after
-    return chunk.is_nominal and verb.is_a(*VERBS) and not (verb.is_a(Category.PARTICIPLE) and _is_bare(verb))
-
-
-def _has_later_main_verb(participle: Chunk) -> bool:
-    for chunk in participle.iterate_forward():
-        if chunk.is_a(Category.SUBORDINATOR, Category.COMPLEMENTIZER, Category.RELATIVE):
-            return False
-        if chunk.is_a(*VERBS) and not chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION):
-            return True
-    return False

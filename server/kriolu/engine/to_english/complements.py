@@ -3,6 +3,7 @@
 from enum import Enum, auto
 
 from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 GERUND_VERBS = frozenset(
@@ -15,7 +16,6 @@ INFINITIVE_OBJECT_VERBS = frozenset(
     {"tell", "ask", "send", "order", "allow", "force", "want", "teach", "advise", "invite", "lead", "oblige", "get"}
 )
 REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", "seem", "mean"})
-PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "like"})
 INFINITIVE_NOUNS = frozenset(
     {"time", "chance", "opportunity", "right", "ability", "way", "need", "desire", "decision", "attempt", "courage"}
     | {
@@ -60,13 +60,12 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
         return VerbForm.PARTICIPLE
     if (
         verb.has(Feature.PERFECT)
-        or (english == "seem"
-        and verb.has(Feature.PAST))
+        or (english == "seem" and verb.has(Feature.PAST))
         or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA))
     ):
         return None
     is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
-    if english in GERUND_VERBS or english.rpartition(" ")[2] in PREPOSITIONS - {"like"}:
+    if english in GERUND_VERBS or english.rpartition(" ")[2] in PREPOSITIONS:
         return VerbForm.GERUND
     if is_marked and english not in INFINITIVE_VERBS:
         return VerbForm.GERUND if governor.is_a(*VERBS) or governor.before.is_a(*VERBS) else None
@@ -98,7 +97,7 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
 def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
     governor = preposition.before
     lemma, governor_english = preposition.head.lemma, governor.head.english
-    if preposition.head.english.endswith("to") and lemma not in ("dividu a",):
+    if preposition.head.english.endswith("to") and lemma != "dividu a":
         preposition.is_hidden = preposition.head.english == "to"
         return VerbForm.INFINITIVE if preposition.is_hidden else VerbForm.BASE
     if lemma == "di" and governor_english in GERUND_VERBS:

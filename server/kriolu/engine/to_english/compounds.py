@@ -6,8 +6,7 @@ from dataclasses import replace
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.phrase_rules import DURATION_NOUNS
-from kriolu.engine.to_english.prepositions import MOTION_VERBS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".

@@ -3,9 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from kriolu.engine.to_english.articles import is_bare
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.clauses import Clause, SubjectKind
+from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 POLARITY_FORMS = {
@@ -52,7 +51,7 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
 def _is_negative_existential(clause: Clause) -> bool:
     """ka ten agu -> there is no water; ka ten nada -> there is nothing"""
     complement = clause.verb.after
-    is_bare_noun = complement.is_a(Category.NOUN) and is_bare(complement)
+    is_bare_noun = complement.is_a(Category.NOUN) and complement.is_bare
     return clause.subject_kind is SubjectKind.EXISTENTIAL and (is_bare_noun or complement.has(Feature.NEGATIVE))
 
 

@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
-from kriolu.engine.to_english.articles import BODY_NOUNS, choose_article, is_bare
-from kriolu.engine.to_english.chunks import SPECIFIERS, Chunk
+from kriolu.engine.to_english.articles import choose_article, is_superlative
+from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import (
     choose_indefinite_article,
@@ -14,7 +14,8 @@ from kriolu.engine.to_english.inflection import (
     pluralize_noun,
 )
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
-from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word
+from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, SPECIFIERS, Category, Feature, Word
 
 MASS_QUANTIFIERS = {
     "many": "a lot of",
@@ -50,12 +51,12 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
     if head.english in ("last", "past", "first", "next") and chunk.next.find_word(Category.NUMBER):
         return [OutputUnit("the"), head.create_unit()]
     if len(chunk.words) > 1:
-        is_superlative = (
+        is_highest = (
             chunk.words[0].english == "more" and chunk.next.head.lemma == "di" and chunk.before.is_a(Category.COPULA)
         )
         return [
-            OutputUnit("the" if is_superlative else ""),
-            *_generate_modifiers(chunk.words, is_superlative=is_superlative),
+            OutputUnit("the" if is_highest else ""),
+            *_generate_modifiers(chunk.words, is_superlative=is_highest),
         ]
     return [head.create_unit()]
 
@@ -63,17 +64,15 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
 def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
     nouns = [word for word in chunk.words if word.is_a(Category.NOUN, Category.NAME)]
     adjectives = [word for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE, Category.CONJUNCTION)]
-    is_superlative = not chunk.has(Feature.INDEFINITE, Feature.QUANTIFIER) and not (is_bare(chunk) and chunk.is_plural)
     units = [OutputUnit("little")] if chunk.head.has(Feature.DIMINUTIVE) else []
-    is_superlative &= chunk.next.head.english != "than"
-    if is_superlative and not chunk.find_word(Category.DEGREE):
+    if is_superlative(chunk) and not chunk.find_word(Category.DEGREE):
         adjectives = [_get_superlative(word) for word in adjectives]
-    units += _generate_modifiers(_order_adjectives(chunk, adjectives), is_superlative=is_superlative)
+    units += _generate_modifiers(_order_adjectives(chunk, adjectives), is_superlative=is_superlative(chunk))
     units += [unit for modifier in chunk.modifiers for unit in _generate_compound_modifier(modifier)]
     units += [chunk.head.create_unit(_inflect_head(chunk)), *(noun.create_unit() for noun in nouns[1:])]
     if chunk.possessor:
         specifiers = _generate_possessor(chunk.possessor, model)
-    elif is_bare(chunk):
+    elif chunk.is_bare:
         specifiers = [OutputUnit(_choose_body_possessive(chunk) or choose_article(chunk, model))]
     else:
         specifiers = _generate_specifiers(chunk)

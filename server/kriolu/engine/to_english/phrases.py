@@ -24,6 +24,7 @@ FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_GREETING_LENGTH = 3
 GREETING = re.compile("good|happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course")
 PHRASE_VARIANT_WEIGHT = 2
+DIFFERENT_WORD_RESPELLING_COUNT = 5
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
@@ -109,10 +110,7 @@ class PhraseIndex:
             score = self._word_index.score_sense(word) if word.entry and not word.is_a(Category.PHRASE) else IDIOM_SCORE
         typed_parts = [fold_text(sources[index].form).lstrip("-") for index in match.literal_indexes]
         known_parts = [part for part in pattern.parts if not part.startswith("{")]
-        respelled_count = sum(
-            len(known) > 1 and not typed.startswith(known)
-            for typed, known in zip(typed_parts, known_parts, strict=True)
-        )
+        respelled_count = sum(map(_count_respellings, typed_parts, known_parts))
         is_prepositional_verb = word.is_a(Category.VERB) and len(known_parts) == 2 and known_parts[1] in PREPOSITIONS
         score += (
             0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)
@@ -170,6 +168,13 @@ def _shorten_key(sound_key: str) -> str:
     return re.sub("m$", "n", FINAL_VOWEL.sub("", sound_key))
 
 
+def _count_respellings(typed: str, known: str) -> int:
+    """The phrase key ignores a final vowel, but "partu" for "parti" is another word rather than a dropped vowel."""
+    if {typed[-1:], known[-1]} == {"i", "u"}:
+        return DIFFERENT_WORD_RESPELLING_COUNT
+    return len(known) > 1 and not typed.startswith(known)
+
+
 def _list_variants(form: Form) -> list[Form]:
     """A state such as hunger is expressed with "ten", "tene" or "sta ku"."""
     verb, _, rest = form.text.partition(" ")
@@ -182,6 +187,8 @@ def _is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sour
     """A clause idiom must be a whole clause, and a question only where the source may be one."""
     if match.intensifier_index is not None:
         return word.is_a(Category.VERB)
+    if word.lemma.startswith("e ") and word.is_a(Category.ADVERB, Category.SUBORDINATOR):
+        return sources[-1].text != "?"
     if not word.is_a(Category.PHRASE) or word.english == "please" or not (word.entry or word.has(Feature.IDIOMATIC)):
         return True
     previous = sources[start - 1] if start else None

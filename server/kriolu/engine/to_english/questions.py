@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.clauses import Clause, SubjectKind
+from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.words import Category, Word
 

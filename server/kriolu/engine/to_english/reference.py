@@ -3,11 +3,11 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from kriolu.engine.to_english.articles import BODY_NOUNS
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.word_classes import BODY_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
 # "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
@@ -37,7 +37,7 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel) -> None:
         if chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english == "he":
             chunk.set_english(_choose_pronoun(chunk, model))
             chunk.is_hidden |= _is_resumptive(chunk)
-        elif chunk.is_a(Category.RELATIVE):
+        elif chunk.is_a(Category.RELATIVE) and chunk.head.english:
             chunk.set_english(_choose_relative_pronoun(chunk))
         elif chunk.is_a(Category.FIXED) and chunk.head.has(Feature.POSSESSOR):
             subject = _find_subject(chunk)
@@ -98,6 +98,8 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
         antecedents = [other for other in antecedents if other is not _find_subject(pronoun)]
     person = next((_get_pronoun(other) for other in antecedents if _is_person(other)), "he")
+    if pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
+        return person
     if pronoun.is_subject:
         return _choose_subject_pronoun(pronoun.after, antecedents, person, model)
     verb = pronoun.before.head.english

@@ -9,8 +9,8 @@ from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.collocations import CONTENT_CATEGORIES, CollocationIndex
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.future_statistics import find_eventive_verbs
-from kriolu.engine.to_english.phrase_rules import DURATION_NOUNS, EVERY_NOUNS
 from kriolu.engine.to_english.vocabulary import list_grammar_words
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, FOOD_NOUNS, PREPOSITIONS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PERSONAL_PRONOUNS,
@@ -29,7 +29,6 @@ ASSOCIATION_WEIGHT = 0.55
 DEFAULT_SENSE_BONUS = 1.5
 MAX_SCORE_GAP = 2.2
 NEIGHBOUR_DISTANCE = 3
-PREPOSITIONS = frozenset({"for", "at", "to", "of", "with", "about", "from", "on", "in", "into"})
 COUNTERS = (Category.NUMBER, Category.DETERMINER, Category.QUESTION)
 ADJECTIVE_HEADS = (Category.NOUN, Category.SUBJECT, Category.TONIC)
 EMOTION_ADJECTIVES = frozenset(
@@ -38,12 +37,8 @@ EMOTION_ADJECTIVES = frozenset(
 TASK_NOUNS = frozenset(
     {"homework", "work", "job", "exercise", "shopping", "favor", "thing", "business", "research", "test", "housework"}
 )
-TIME_NOUNS = DURATION_NOUNS | EVERY_NOUNS | {"Christmas", "vacation", "holiday", "life", "Easter"}
+TIME_NOUNS = DURATION_NOUNS | RECURRING_NOUNS | {"Christmas", "vacation", "holiday", "life", "Easter"}
 MONEY_WORDS = frozenset({"money", "escudo", "dollar", "euro", "salary", "how much", "month"})
-FOOD_NOUNS = frozenset(
-    {"food", "fish", "meat", "soup", "cake", "bread", "rice", "lunch", "dinner", "coffee", "stew", "cachupa", "fruit"}
-    | {"chicken", "cheese", "dish", "meal", "mango", "wine", "juice", "katxupa"}
-)
 
 
 class Frame(StrEnum):
@@ -69,6 +64,7 @@ class Frame(StrEnum):
     INFINITIVE = auto()  # "di" or "pa" and then a verb.
     PASSIVE = auto()
     POSSESSED = auto()
+    STATE = auto()  # The noun is the subject of "sta".
     COUNTED = auto()
     PLURAL = auto()
     FOOD = auto()
@@ -162,6 +158,7 @@ def _list_frames(words: Sequence[Word], index: int) -> set[Frame]:
     if word.is_a(Category.NOUN):
         conditions = {
             Frame.POSSESSED: previous.is_a(Category.POSSESSIVE),
+            Frame.STATE: get_word(words, index + 1).has(Feature.TEMPORARY) or previous.has(Feature.TEMPORARY),
             Frame.COUNTED: previous.has(Feature.INDEFINITE) or previous.is_a(Category.NUMBER),
             Frame.PLURAL: word.has(Feature.PLURAL) or (previous.has(Feature.PLURAL) and previous.is_a(*COUNTERS)),
             Frame.INFINITIVE: has_infinitive and not previous.is_a(*COUNTERS),

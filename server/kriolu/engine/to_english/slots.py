@@ -6,7 +6,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.readings import Reading
 from kriolu.engine.to_english.vocabulary import Form
-from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 SLOT = re.compile(r"(\{\w+\})")
 FINAL_SLOT = re.compile(r"[ -]\{(person|object|verb)\}$")
@@ -14,7 +14,6 @@ POSSESSIVE_SLOT = "{possessive}"
 MAX_FILLER_LENGTH = 4
 # A reading this far below a word's best reading does not fill a slot.
 MAX_SCORE_GAP = 3.0
-MODIFIERS = (Category.POSSESSIVE, Category.DETERMINER, Category.NUMBER)
 SINGLE_WORD_FILLERS = {
     "{subject}": (Category.SUBJECT, Category.TONIC, Category.PRONOUN),
     "{person}": (Category.OBJECT, Category.TONIC, Category.PRONOUN),
@@ -44,12 +43,12 @@ def list_fillers(slot: str, readings: Sequence[Sequence[Reading]], start: int) -
     words: list[Word] = []
     for index in range(start, min(start + MAX_FILLER_LENGTH, len(readings))) if slot in NOUN_PHRASE_SLOTS else ():
         has_head = any(word.is_a(Category.NOUN, Category.NAME) for word in words)
-        categories = (Category.ADJECTIVE, Category.NAME) if has_head else (*MODIFIERS, Category.NOUN, Category.NAME)
+        categories = (Category.ADJECTIVE, Category.NAME) if has_head else (*SPECIFIERS, Category.NOUN, Category.NAME)
         word = _find_word(readings[index], categories)
         if word is None or (slot == "{person}" and word.is_a(Category.NOUN) and not word.has(Feature.PERSON)):
             return
         words.append(word)
-        if not word.is_a(*MODIFIERS):
+        if not word.is_a(*SPECIFIERS):
             yield index + 1, tuple(words)
 
 
@@ -75,7 +74,8 @@ def build_words(word: Word, fillers: Mapping[str, Reading]) -> Reading:
 def _convert_filler(word: Word, slot: str) -> Word:
     if slot == "{subject}" and word.is_a(Category.TONIC):
         word = replace(word, category=Category.SUBJECT)
-    return word.add_features(Feature.SLOT_SUBJECT) if slot == "{subject}" else word
+    features = {"{subject}": Feature.SLOT_SUBJECT, "{person}": Feature.PERSON}
+    return word.add_features(features[slot]) if slot in features else word
 
 
 def _list_compound_numbers(

@@ -80,8 +80,7 @@ class Tagger:
         if category is Category.SYMBOL:
             return replace(path, edge=edge, previous=path)
         score = path.score + READING_WEIGHT * edge.score + self._transition_scores[path.last_category, category]
-        is_initial = path.last_category is Category.BOUNDARY
-        score += score_context(path.last_word, edge.words[0], is_initial=is_initial, is_question=is_question)
+        score += score_context(path.last_word, edge.words[0], is_question=is_question)
         if (
             category is Category.VERB
             and path.clause_has_verb

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from kriolu.engine.to_english.clauses import Clause, SubjectKind
+from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature, Word
 
@@ -49,10 +49,10 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_past = verb.has(Feature.PAST)
     is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
     if _has_time_cue(clause, Feature.DURATION) and not verb.head.has(Feature.MODAL) and _is_continuing(clause):
-        is_activity = verb.has(Feature.PROGRESSIVE) and verb.head.english not in STATE_VERBS
+        is_activity = verb.has(Feature.PROGRESSIVE) and not _is_state(clause)
         return Tense(is_past, is_perfect=True, is_progressive=is_activity)
     if verb.has(Feature.PROGRESSIVE):
-        return Tense(is_past, is_progressive=verb.head.english not in STATE_VERBS)
+        return Tense(is_past, is_progressive=not _is_state(clause))
     if verb.head.has(Feature.MODAL):
         return Tense(is_past)
     if verb.has(Feature.FUTURE):
@@ -62,6 +62,11 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if is_stative:
         return Tense(is_past or (_has_time_cue(clause, Feature.PAST) and not verb.find_word(Category.COPULA)))
     return _choose_perfective(clause, clauses)
+
+
+def _is_state(clause: Clause) -> bool:
+    english = clause.verb.head.english
+    return english in STATE_VERBS or english.startswith("be ")
 
 
 def _is_continuing(clause: Clause) -> bool:
@@ -171,4 +176,4 @@ def _has_time_cue(clause: Clause, *features: Feature) -> bool:
     words = _list_clause_words(clause)
     if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
         return True
-    return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION))
+    return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION, Category.NAME))

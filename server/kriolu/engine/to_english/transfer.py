@@ -4,23 +4,29 @@ from collections.abc import Sequence
 from itertools import takewhile
 
 from kriolu.engine.rendering import OutputUnit, capitalize_first_word
-from kriolu.engine.to_english.articles import is_implicitly_plural, is_uncountable_after_quantifier
 from kriolu.engine.to_english.chunks import build_chunks
-from kriolu.engine.to_english.clause_rules import CLAUSE_RULES
-from kriolu.engine.to_english.clauses import Clause, find_clauses
+from kriolu.engine.to_english.clause_structure import Clause
+from kriolu.engine.to_english.clauses import find_clauses
 from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.compounds import merge_complements
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.negation import resolve_negation
 from kriolu.engine.to_english.noun_phrases import generate_phrase
-from kriolu.engine.to_english.phrase_rules import PHRASE_RULES
+from kriolu.engine.to_english.plurals import mark_number
 from kriolu.engine.to_english.prepositions import PrepositionChooser
 from kriolu.engine.to_english.questions import is_question, mark_inverted_clause, order_chunks
 from kriolu.engine.to_english.reference import resolve_references
-from kriolu.engine.to_english.rewriting import apply_rewrite_rules
+from kriolu.engine.to_english.rules.links import LINK_RULES
+from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
+from kriolu.engine.to_english.rules.quantities import QUANTITY_RULES
+from kriolu.engine.to_english.rules.rewriting import apply_rewrite_rules
+from kriolu.engine.to_english.rules.subjects import SUBJECT_RULES
+from kriolu.engine.to_english.rules.times import TIME_RULES
+from kriolu.engine.to_english.rules.verbs import VERB_RULES
 from kriolu.engine.to_english.verb_groups import agree_idiom_with_subject, generate_verb_group
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
+REWRITE_RULES = (*QUANTITY_RULES, *TIME_RULES, *NOMINAL_RULES, *SUBJECT_RULES, *LINK_RULES, *VERB_RULES)
 CLAUSE_ENDS = (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION, *VERBS)
 OPENING_QUOTES = frozenset('"“«')
 
@@ -31,16 +37,13 @@ class GrammarTransfer:
         self._preposition_chooser = PrepositionChooser(model)
 
     def generate_units(self, words: Sequence[Word]) -> list[OutputUnit]:
-        words = apply_rewrite_rules(words, (*PHRASE_RULES, *CLAUSE_RULES))
+        words = apply_rewrite_rules(words, REWRITE_RULES)
         chunks = merge_complements(build_chunks(words), self._model)
         clauses = find_clauses(chunks)
         _attach_frequency_adverbs(clauses)
         chunks = self._preposition_chooser.choose_prepositions(chunks)
         for chunk in chunks:
-            if is_implicitly_plural(chunk):
-                chunk.head = chunk.head.add_features(Feature.PLURAL)
-            if is_uncountable_after_quantifier(chunk):
-                chunk.head = chunk.head.add_features(Feature.MASS)
+            mark_number(chunk)
             if chunk.has(Feature.SLOT_SUBJECT):
                 chunk.is_subject = True
                 agree_idiom_with_subject(chunk)

@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.clauses import Clause, SubjectKind
+from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.conjugation import (
     Agreement,

@@ -64,8 +64,8 @@ SUBORDINATOR_FEATURES = {
     ),
     **dict.fromkeys(("so", "yet", "that is why", "otherwise", "or else"), (Feature.COORDINATING,)),
 }
-# The grammar produces these from a possessive and "kabésa", which can also be a literal head.
-REFLEXIVE_SUFFIXES = ("self", "selves")
+# The grammar produces reflexive pronouns from "kabésa", which can be a literal head, and "there is" from "ten".
+GRAMMAR_HEADWORD = re.compile(r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)")
 
 
 @dataclass(frozen=True, slots=True)
@@ -102,7 +102,7 @@ def list_forms(lexicon: Lexicon, idioms: Iterable[Idiom]) -> list[Form]:
         closed_word = closed_classes.get(entry.english) if word.is_a(Category.ADJECTIVE) else None
         if closed_word and not closed_word.has(Feature.ORDINAL):
             word = replace(word, category=closed_word.category, features=closed_word.features)
-        if not entry.english.endswith(REFLEXIVE_SUFFIXES) or word.is_a(Category.VERB, Category.PHRASE):
+        if not GRAMMAR_HEADWORD.fullmatch(entry.english):
             forms.extend(_list_entry_forms(entry, word, lexicon))
     for idiom in idioms:
         if idiom.direction is not Direction.TO_KRIOLU:

@@ -99,6 +99,8 @@ class Feature(StrEnum):
 PERSONAL_PRONOUNS = (Category.SUBJECT, Category.OBJECT, Category.TONIC)
 NOMINALS = (*PERSONAL_PRONOUNS, Category.PRONOUN, Category.NOUN, Category.NAME, Category.NUMBER)
 NOUN_PHRASE_STARTS = (*NOMINALS, Category.DETERMINER, Category.POSSESSIVE)
+SPECIFIERS = (Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER)
+OBJECT_PARTS = (*(category for category in NOUN_PHRASE_STARTS if category is not Category.SUBJECT), Category.ADJECTIVE)
 VERBS = (Category.VERB, Category.PARTICIPLE, Category.COPULA)
 PREDICATE_STARTS = (*VERBS, Category.MARKER, Category.NEGATION)
 CLAUSE_OPENERS = (
@@ -144,6 +146,7 @@ class Word:
 
 
 BOUNDARY = Word(Category.BOUNDARY, "")
+COPULA = Word(Category.COPULA, "be", "sta", frozenset({Feature.STATIVE}))
 
 
 def get_word(words: Sequence[Word], index: int) -> Word:

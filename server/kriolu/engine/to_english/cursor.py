@@ -1,0 +1,46 @@
+"""Relative access to the words around a position in a sentence."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import takewhile
+
+from kriolu.engine.to_english.words import Category, Word, get_word
+
+
+@dataclass(frozen=True, slots=True)
+class Cursor:
+    """`cursor[0]` is the word at `index`, `cursor[-1]` the one before. Outside the sentence is a boundary."""
+
+    words: Sequence[Word]
+    index: int
+
+    def __getitem__(self, offset: int) -> Word:
+        return get_word(self.words, self.index + offset)
+
+    def skip(self, offset: int, *categories: Category) -> int:
+        """Return the first offset, from `offset` on, of a word outside `categories`."""
+        while self[offset].is_a(*categories):
+            offset += 1
+        return offset
+
+    def list_words(self, start: int, end: int) -> list[Word]:
+        return [self[offset] for offset in range(start, end)]
+
+    def list_words_until(self, start: int, *categories: Category) -> list[Word]:
+        """Return the words from offset `start` up to the first one in `categories`."""
+        return list(takewhile(lambda word: not word.is_a(*categories), self.words[self.index + start :]))
+
+    def find_previous(self, *categories: Category) -> Word | None:
+        return next((word for word in reversed(self.words_before) if word.is_a(*categories)), None)
+
+    @property
+    def words_before(self) -> Sequence[Word]:
+        return self.words[: self.index]
+
+    @property
+    def words_after(self) -> Sequence[Word]:
+        return self.words[self.index + 1 :]
+
+    @property
+    def has_question_mark(self) -> bool:
+        return any(word.is_a(Category.BOUNDARY) and "?" in word.english for word in self.words_after)

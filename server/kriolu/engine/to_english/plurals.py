@@ -1,0 +1,57 @@
+"""Supply the grammatical number that a Kriolu noun leaves unmarked."""
+
+from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.english_model import get_zipf_frequency
+from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.words import Category, Feature
+
+GENERIC_GOVERNORS = frozenset(
+    {"like", "love", "sell", "eat", "hate", "raise", "grow", "plant", "prefer", "drink", "accept"}
+)
+COLLECTION_WORDS = frozenset(
+    {"full", "set", "group", "number", "list", "collection", "bag", "box", "kilo", "pair", "dozen", "variety", "lack"}
+    | {"allergy", "allergic", "afraid", "fear"}
+)
+PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
+GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
+QUANTIFIERS = frozenset({"many", "few", "so many", "more", "how much"})
+# The Zipf frequency of a noun's plural minus that of its singular must exceed these.
+MIN_COUNTABLE_ADVANTAGE = -0.75
+MIN_GENERIC_ADVANTAGE = -0.5
+MIN_USUALLY_PLURAL_ADVANTAGE = 0.1
+
+
+def mark_number(chunk: Chunk) -> None:
+    head = chunk.head
+    if not chunk.is_a(Category.NOUN) or not head.entry:
+        return
+    if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
+        return
+    advantage = get_zipf_frequency(pluralize_noun(head.english)) - get_zipf_frequency(head.english)
+    if chunk.words[0].english in QUANTIFIERS and advantage < MIN_COUNTABLE_ADVANTAGE and not head.has(Feature.PERSON):
+        chunk.head = head.add_features(Feature.MASS)
+    elif _is_implicitly_plural(chunk, advantage):
+        chunk.head = head.add_features(Feature.PLURAL)
+
+
+def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
+    """Return whether the noun is generic ("N gosta di banana") or usually plural ("sapatu")."""
+    english, governor = chunk.head.english, chunk.before
+    if chunk.find_word(Category.DETERMINER, Category.NUMBER) or governor.is_a(Category.COPULA):
+        return False
+    is_member = governor.is_a(Category.PREPOSITION) and governor.before.head.english in COLLECTION_WORDS
+    if is_member and chunk.is_bare:
+        return plural_advantage > MIN_COUNTABLE_ADVANTAGE
+    if english in PAIRED_NOUNS and governor.head.english in GROOMING_VERBS:
+        return True
+    if (
+        chunk.head.has(Feature.PERSON)
+        or chunk.find_word(Category.ADJECTIVE)
+        or (chunk.is_subject and english in BODY_NOUNS)
+    ):
+        return False
+    is_generic = chunk.is_bare and governor.is_a(Category.VERB) and governor.head.english in GENERIC_GOVERNORS
+    if is_generic and chunk.next.head.lemma not in ("di", "ki"):
+        return plural_advantage > MIN_GENERIC_ADVANTAGE
+    return plural_advantage > MIN_USUALLY_PLURAL_ADVANTAGE

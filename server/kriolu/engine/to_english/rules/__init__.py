@@ -1,0 +1,1 @@
+"""Rewrite rules that turn Kriolu word patterns into English ones before chunking."""

@@ -1,0 +1,138 @@
+"""Words whose category or sense depends on the clause that they introduce."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.words import (
+    OBJECT_PARTS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
+INQUIRY_VERBS = frozenset({"know", "tell", "ask", "understand", "explain", "say"})
+
+
+def _list_clause(cursor: Cursor) -> list[Word]:
+    return cursor.list_words_until(1, Category.BOUNDARY, Category.RELATIVE)
+
+
+@define_rule(lemmas={"pamodi"})
+def _convert_cause(cursor: Cursor) -> Rewrite:
+    """N ka sabe pamodi -> I don't know why; pamodi txuba -> because of the rain"""
+    word, clause = cursor[0], _list_clause(cursor)
+    verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
+    if verb.english in INQUIRY_VERBS:
+        return 1, [convert_word(word, Category.QUESTION, "why")]
+    if clause and clause[0].is_a(*OBJECT_PARTS) and not any(each.is_a(*VERBS) for each in clause):
+        return 1, [convert_word(word, Category.PREPOSITION, "because of")]
+    is_answer = cursor[1].has(Feature.FIRST) and not cursor.has_question_mark and " " not in word.source
+    return (1, [convert_word(word, Category.SUBORDINATOR, "because")]) if is_answer else None
+
+
+@define_rule(lemmas={"kantu"}, english={"when", "how much"})
+def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
+    """kantu el ta ganha? -> how much does he earn?; kantu el txiga -> when he arrived"""
+    clause = _list_clause(cursor)
+    has_amount_verb = any(word.lemma in AMOUNT_VERBS for word in clause)
+    if cursor[1].is_a(Category.NOUN) or not any(word.is_a(*VERBS) for word in clause):
+        return None
+    if has_amount_verb and cursor.has_question_mark:
+        return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
+    is_temporal = not has_amount_verb and not cursor.has_question_mark
+    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]) if is_temporal else None
+
+
+@define_rule(english={"despite"})
+def _convert_concession(cursor: Cursor) -> Rewrite:
+    """apezar di el sta duenti -> although he is sick"""
+    has_clause = any(word.is_a(*PREDICATE_STARTS) for word in _list_clause(cursor)[1:])
+    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "although")]) if has_clause else None
+
+
+@define_rule(Category.SUBORDINATOR, english={"if"})
+def _convert_possessive_si(cursor: Cursor) -> Rewrite:
+    """si mai txoma-l -> his mother called him"""
+    verb_count = sum(word.is_a(*VERBS) and not word.has(Feature.MODAL) for word in cursor.words)
+    is_narrative = cursor[1].has(Feature.PERSON) and not any(word.has(Feature.IMPERFECTIVE) for word in cursor.words)
+    is_command = cursor.words[0].is_a(Category.VERB)
+    if not cursor[1].is_a(Category.NOUN) or is_command or not (verb_count == 1 or is_narrative):
+        return None
+    return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he")]
+
+
+@define_rule(Category.QUESTION, english={"which", "what", "how"})
+def _choose_what_or_which(cursor: Cursor) -> Rewrite:
+    """kal é bu númeru -> what is your number; modi é se nómi -> what is his name; ..., u ki -> ..., which"""
+    word = cursor[0]
+    if word.source.lower() == "u ki" and cursor[-1].english == ",":
+        return 1, [replace(word, english="which")]
+    asks_name = word.english == "how" and any(each.lemma in ("txoma", "nomi") for each in cursor.words_after)
+    asks_identity = word.english == "which" and cursor[1].is_a(Category.COPULA)
+    if asks_name or (asks_identity and cursor[2].is_a(Category.POSSESSIVE, Category.NOUN)):
+        return 1, [replace(word, english="what")]
+    return None
+
+
+@define_rule(Category.QUESTION, english={"who"})
+def _convert_generic_who(cursor: Cursor) -> Rewrite:
+    """kenha ki kre ta ben -> whoever wants to will come"""
+    has_two_verbs = sum(word.is_a(*VERBS) for word in cursor.words_after) > 1
+    if cursor.index > 0 or not has_two_verbs or cursor.words[-1].english not in (".", "!"):
+        return None
+    return 1, [convert_word(cursor[0], Category.PRONOUN, "whoever"), Word(Category.RELATIVE, "")]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ku"})
+def _convert_barlavento_complementizer(cursor: Cursor) -> Rewrite:
+    """el dzê k el ta ben -> he said that he is coming"""
+    if cursor[0].source.lower() != "k" or not cursor[1].is_a(Category.TONIC) or not cursor[2].is_a(*PREDICATE_STARTS):
+        return None
+    relative = replace(convert_word(cursor[0], Category.RELATIVE, "that"), lemma="ki")
+    return 2, [relative, replace(cursor[1], category=Category.SUBJECT)]
+
+
+@define_rule(english={"nor"})
+def _convert_neither(cursor: Cursor) -> Rewrite:
+    """nen mi nen el -> neither he nor I"""
+    is_first = not any(word.lemma == "nen" or word.is_a(Category.NEGATION) for word in cursor.words_before)
+    if not is_first or not any(word.english == "nor" for word in cursor.words_after):
+        return None
+    return 1, [convert_word(cursor[0], Category.FIXED, "neither")]
+
+
+@define_rule(Category.CONJUNCTION)
+def _drop_repeated_preposition(cursor: Cursor) -> Rewrite:
+    """N gosta di pexi y di karni -> I like fish and meat"""
+    verb = cursor.find_previous(*VERBS)
+    is_absorbed = verb is not None and " di" in verb.lemma and not verb.english.endswith(" of")
+    return (2, [cursor[0]]) if cursor[1].lemma == "di" and is_absorbed else None
+
+
+@define_rule(Category.VERB)
+def _drop_doubled_preposition(cursor: Cursor) -> Rewrite:
+    """parse sima -> look like; pasa na -> stop by"""
+    particle = cursor[0].english.rpartition(" ")[2]
+    is_doubled = cursor[1].english == particle or (
+        particle in ("by", "at", "for", "with", "to") and cursor[1].lemma in ("na", "ku")
+    )
+    is_governed = " " in cursor[0].english and cursor[1].is_a(Category.PREPOSITION)
+    return (2, [merge_sources(cursor[0], cursor[1])]) if is_governed and is_doubled else None
+
+
+LINK_RULES = (
+    _convert_cause,
+    _convert_amount_or_time,
+    _convert_concession,
+    _convert_possessive_si,
+    _choose_what_or_which,
+    _convert_generic_who,
+    _convert_barlavento_complementizer,
+    _convert_neither,
+    _drop_repeated_preposition,
+    _drop_doubled_preposition,
+)

@@ -1,0 +1,166 @@
+"""Demonstratives, reflexives, titles and coordination in noun phrases."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    PERSONAL_PRONOUNS,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+# Unmodified "kel" points at something in conversation, and only refers back in longer prose.
+MAX_CONVERSATION_LENGTH = 10
+MODIFIED_NOUN_PARTS = (Category.NOUN, Category.ADJECTIVE, Category.NUMBER, Category.NAME)
+DEMONSTRATIVES = {("li", False): "this", ("li", True): "these", ("la", False): "that", ("la", True): "those"}
+FAMILY_NAMES = {
+    **dict.fromkeys(("mother", "mom"), "Mom"),
+    **dict.fromkeys(("father", "dad"), "Dad"),
+    **dict.fromkeys(("grandmother", "grandma"), "Grandma"),
+    **dict.fromkeys(("grandfather", "grandpa"), "Grandpa"),
+}
+# With these verbs, a possessive and "kabésa" is the literal head.
+BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn", "lower", "cover", "scratch", "put"})
+
+
+@define_rule(Category.DETERMINER, lemmas={"kel", "kes", "es"})
+def _merge_demonstrative(cursor: Cursor) -> Rewrite:
+    """kel kaza li -> this house"""
+    end = cursor.skip(1, *MODIFIED_NOUN_PARTS)
+    if cursor[end].lemma == "di" and cursor[end + 1].is_a(Category.NOUN) and cursor[end + 2].lemma in ("li", "la"):
+        end += 2
+    english = DEMONSTRATIVES.get((cursor[end].lemma, cursor[0].has(Feature.PLURAL)))
+    if end == 1 or not english:
+        return None
+    return end + 1, [merge_sources(replace(cursor[0], english=english), cursor[end]), *cursor.list_words(1, end)]
+
+
+@define_rule(Category.DETERMINER, english={"the"})
+def _convert_deictic_article(cursor: Cursor) -> Rewrite:
+    """da-m kel saku -> give me that bag"""
+    following = cursor[cursor.skip(1, *MODIFIED_NOUN_PARTS)]
+    is_modified = following.lemma in ("ki", "di") or following.is_a(Category.DEGREE, Category.SUBJECT)
+    if len(cursor.words) > MAX_CONVERSATION_LENGTH or is_modified or not cursor[1].is_a(Category.NOUN):
+        return None
+    return 1, [replace(cursor[0], english=DEMONSTRATIVES["la", cursor[0].has(Feature.PLURAL)])]
+
+
+@define_rule(Category.PRONOUN, lemmas={"kel"})
+def _convert_free_relative(cursor: Cursor) -> Rewrite:
+    """kel ki N fla -> what I said; kel ki sabe -> the one who knows"""
+    if not cursor[1].is_a(Category.RELATIVE):
+        return None
+    if cursor[2].is_a(Category.SUBJECT):
+        return 2, [convert_word(cursor[0], Category.QUESTION, "what")]
+    return 1, [replace(cursor[0], english="the one")]
+
+
+@define_rule(Category.SUBJECT, Category.TONIC, english={"they"})
+def _convert_singular_demonstrative(cursor: Cursor) -> Rewrite:
+    """es é nha amigu Pedru -> this is my friend Pedru"""
+    predicate = cursor.list_words_until(2, Category.BOUNDARY, Category.PREPOSITION)
+    is_singular = any(word.has(Feature.INDEFINITE) or word.is_a(Category.NAME) for word in predicate)
+    is_plural = any(word.has(Feature.PLURAL) or word.is_a(Category.CONJUNCTION) for word in predicate)
+    if cursor[1].lemma != "e" or not is_singular or is_plural:
+        return None
+    return 1, [convert_word(cursor[0], Category.PRONOUN, "this")]
+
+
+@define_rule(Category.POSSESSIVE)
+def _convert_reflexive(cursor: Cursor) -> Rewrite:
+    """el mata se kabésa -> he killed himself"""
+    if cursor[1].lemma != "kabesa" or cursor[2].is_a(*PREDICATE_STARTS) or cursor[-1].lemma == "na":
+        return None
+    verb, subject = cursor.find_previous(*VERBS), cursor.find_previous(Category.SUBJECT) or cursor[0]
+    if verb is None or verb.english in BODY_VERBS or not is_same_person(subject, cursor[0]):
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.PRONOUN, get_reflexive_form(cursor[0])), cursor[1])]
+
+
+@define_rule(*PERSONAL_PRONOUNS)
+def _convert_emphatic_pronoun(cursor: Cursor) -> Rewrite:
+    """mi própi -> myself; bai bo sô -> go alone"""
+    pronoun, starts_clause = cursor[0], cursor[-1].is_a(*CLAUSE_OPENERS)
+    if cursor[1].lemma in ("me", "propi", "mesmu"):
+        reflexive = convert_word(cursor[1], Category.ADVERB, get_reflexive_form(pronoun))
+        return 2, [pronoun, reflexive] if starts_clause or cursor[-1].is_a(Category.CONJUNCTION) else [reflexive]
+    is_adjunct = not starts_clause and not pronoun.is_a(Category.OBJECT) and not cursor[2].is_a(*PREDICATE_STARTS)
+    if cursor[1].lemma == "so" and is_adjunct and not cursor[-1].is_a(Category.PREPOSITION):
+        return 2, [merge_sources(convert_word(pronoun, Category.ADVERB, "alone"), cursor[1])]
+    return None
+
+
+@define_rule(Category.ADVERB, lemmas={"so"})
+def _convert_final_only(cursor: Cursor) -> Rewrite:
+    """el mora sô -> he lives alone"""
+    is_final = cursor[-1].is_a(*VERBS) and cursor[1].is_a(Category.BOUNDARY)
+    return (1, [convert_word(cursor[0], Category.ADVERB, "alone")]) if is_final else None
+
+
+@define_rule(Category.PREPOSITION, english={"with"})
+def _convert_comitative(cursor: Cursor) -> Rewrite:
+    """mi ku bo -> you and I; nha mai ku nha pai -> my mother and my father"""
+    if not cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC):
+        return None
+    start = -2 if cursor[-2].is_a(Category.POSSESSIVE, Category.DETERMINER) else -1
+    end = cursor.skip(1, Category.POSSESSIVE, Category.DETERMINER, Category.NOUN, Category.NAME, Category.TONIC)
+    first, second = cursor[-1], cursor[end - 1]
+    are_people = all(side.has(Feature.PERSON) or not side.is_a(Category.NOUN) for side in (first, second))
+    are_bare_things = (start, end) == (-1, 2) and not first.has(Feature.PERSON) and not second.has(Feature.PERSON)
+    is_subject = cursor[start - 1].is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS, Category.SUBJECT)
+    is_coordination = (
+        (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
+        or (cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma)
+        or (are_people and first.category is second.category)
+        or cursor[start - 1].lemma == "entri"
+    )
+    return (1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]) if is_coordination else None
+
+
+@define_rule(Category.NOUN)
+def _convert_title(cursor: Cursor) -> Rewrite:
+    """tia Ana -> Aunt Ana; mai sta dretu -> Mom is fine"""
+    word = cursor[0]
+    is_bare = not cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE, Category.COPULA) and not word.has(Feature.PLURAL)
+    if not word.has(Feature.PERSON) or not is_bare:
+        return None
+    if cursor[1].is_a(Category.NAME) and not cursor[1].entry:
+        return 1, [replace(word, category=Category.NAME, english=word.english.title())]
+    is_unmodified = not cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma != "di"
+    if word.english in FAMILY_NAMES and is_unmodified and cursor[-1].english not in ("have", "without", "as", "like"):
+        return 1, [replace(word, category=Category.NAME, english=FAMILY_NAMES[word.english])]
+    return None
+
+
+@define_rule(lemmas={"ki"})
+def _convert_exclamation(cursor: Cursor) -> Rewrite:
+    """ki kaza bunitu! -> what a beautiful house!; ki sabi! -> how nice!"""
+    end = cursor.skip(1, Category.NOUN, Category.ADJECTIVE, Category.DEGREE)
+    is_delimited = cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE) and cursor[end].is_a(Category.BOUNDARY)
+    if end == 1 or not is_delimited or cursor.has_question_mark:
+        return None
+    noun = next((word for word in cursor.list_words(1, end) if word.is_a(Category.NOUN)), None)
+    opener = convert_word(cursor[0], Category.FIXED, "what" if noun else "how")
+    article = Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE}))
+    return 1, [opener, article] if noun and not noun.has(Feature.MASS, Feature.PLURAL) else [opener]
+
+
+NOMINAL_RULES = (
+    _merge_demonstrative,
+    _convert_deictic_article,
+    _convert_free_relative,
+    _convert_singular_demonstrative,
+    _convert_reflexive,
+    _convert_emphatic_pronoun,
+    _convert_final_only,
+    _convert_comitative,
+    _convert_title,
+    _convert_exclamation,
+)

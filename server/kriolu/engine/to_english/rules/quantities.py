@@ -1,0 +1,175 @@
+"""Numbers, quantifiers, degree and comparison."""
+
+from dataclasses import replace
+from itertools import pairwise
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.inflection import derive_adverb
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    COPULA,
+    NOUN_PHRASE_STARTS,
+    PREDICATE_STARTS,
+    Category,
+    Feature,
+    Word,
+)
+
+COMPARATIVES = frozenset({"more", "less", "better", "worse", "bigger", "larger", "smaller", "greater"})
+COUNTED_UNITS = frozenset({"escudo", "dollar", "euro", "meter", "kilo", "kilometer", "gram", "thousand", "percent"})
+WHOLE_NOUNS = frozenset({"family", "world", "body", "house", "city", "life", "truth", "neighborhood", "planet"})
+NONASSERTIVE_FORMS = {"something": "anything", "someone": "anyone", "some": "any"}
+OFFER_VERBS = frozenset({"want", "like", "can"})
+
+
+@define_rule(Category.PREPOSITION, lemmas={"sen"})
+def _convert_hundred(cursor: Cursor) -> Rewrite:
+    """sen dóla -> a hundred dollars"""
+    hundred = convert_word(cursor[0], Category.NUMBER, "a hundred", Feature.PLURAL)
+    return (1, [hundred]) if cursor[1].english.removesuffix("s") in COUNTED_UNITS else None
+
+
+@define_rule(Category.NUMBER)
+def _merge_tens_and_units(cursor: Cursor) -> Rewrite:
+    """vinti y dos -> twenty-two"""
+    offset = 2 if cursor[1].lemma == "y" else 1
+    units = cursor[offset]
+    is_unit = units.is_a(Category.NUMBER) and not units.copied_unit and not units.has(Feature.TENS, Feature.SCALE)
+    if not cursor[0].has(Feature.TENS) or not (is_unit or units.lemma == "un"):
+        return None
+    number = replace(cursor[0], english=f"{cursor[0].english}-{'one' if units.lemma == 'un' else units.english}")
+    return offset + 1, [merge_sources(number, *cursor.list_words(1, offset + 1))]
+
+
+@define_rule(Category.NUMBER)
+def _complete_scale_word(cursor: Cursor) -> Rewrite:
+    """mil -> a thousand; milhons di -> millions of"""
+    word = cursor[0]
+    if not word.has(Feature.SCALE) or cursor[-1].is_a(Category.NUMBER, Category.DETERMINER):
+        return None
+    is_plural = word.source.partition(" ")[0].endswith("s")
+    return 1, [replace(word, english=f"{word.english}s of" if is_plural else f"a {word.english}")]
+
+
+@define_rule(Category.ADJECTIVE, Category.ADVERB)
+def _move_degree_word(cursor: Cursor) -> Rewrite:
+    """kenti dimás -> too hot; fáxi fáxi -> very fast; sabi própi -> really nice"""
+    word, degree = cursor[0], cursor[1]
+    english = {"too much": "too"}.get(degree.english) or ("very" if word.source == degree.source != "" else None)
+    if word.is_a(Category.ADJECTIVE) and not cursor[2].is_a(Category.NOUN):
+        english = english or {"txeu": "very", "propi": "really", "me": "really"}.get(degree.lemma)
+    if not english or cursor[-1].is_a(Category.DEGREE):
+        return None
+    return 2, [convert_word(degree, Category.DEGREE, english), word]
+
+
+@define_rule(lemmas={"di"})
+def _convert_manner_phrase(cursor: Cursor) -> Rewrite:
+    """di manera kláru -> clearly"""
+    end = cursor.skip(2, Category.DEGREE)
+    if cursor[1].lemma not in ("manera", "forma", "modu") or not cursor[end].is_a(Category.ADJECTIVE):
+        return None
+    adverb = convert_word(cursor[end], Category.ADVERB, derive_adverb(cursor[end].english))
+    return end + 1, [*cursor.list_words(2, end), adverb]
+
+
+@define_rule(Category.DETERMINER, english={"all"})
+def _convert_universal_quantifier(cursor: Cursor) -> Rewrite:
+    """tudu dia -> every day; tudu família -> the whole family; tudu dretu -> everything is fine"""
+    word, noun = cursor[0], cursor[1]
+    if not cursor[cursor.skip(1, Category.ADJECTIVE, Category.DEGREE)].is_a(*NOUN_PHRASE_STARTS):
+        if cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.NOUN):
+            return 1, [convert_word(word, Category.PRONOUN, "everything"), COPULA]
+        is_subject = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.BOUNDARY)
+        return 1, [convert_word(word, *((Category.PRONOUN, "everything") if is_subject else (Category.ADVERB, "all")))]
+    english = "every" if noun.english in RECURRING_NOUNS else "the whole" if noun.english in WHOLE_NOUNS else "all"
+    if noun.has(Feature.PLURAL) or (english == "all" and not noun.is_a(Category.POSSESSIVE)):
+        return None
+    return 1, [convert_word(word, Category.DETERMINER, english, Feature.QUANTIFIER)]
+
+
+@define_rule(english={"more"})
+def _move_additive_more(cursor: Cursor) -> Rewrite:
+    """más dos dia -> two more days"""
+    if cursor[1].is_a(Category.NUMBER) and cursor[2].is_a(Category.NOUN, Category.BOUNDARY):
+        return 2, [cursor[1], convert_word(cursor[0], Category.DETERMINER, "more", Feature.QUANTIFIER)]
+    return None
+
+
+@define_rule(Category.QUESTION, english={"how much"})
+def _mark_count_question(cursor: Cursor) -> Rewrite:
+    """kantu fidju -> how many children"""
+    is_countable = cursor[1].is_a(Category.NOUN) and not cursor[1].has(Feature.MASS)
+    return (1, [cursor[0].add_features(Feature.PLURAL)]) if is_countable else None
+
+
+@define_rule(english={"only"})
+def _convert_only_one(cursor: Cursor) -> Rewrite:
+    """N ten so un fidju -> I have only one son"""
+    if cursor[1].lemma == "un" and cursor[-1].is_a(Category.VERB):
+        return 2, [cursor[0], convert_word(cursor[1], Category.NUMBER, "one")]
+    return None
+
+
+@define_rule(Category.PRONOUN, Category.DETERMINER, english=NONASSERTIVE_FORMS)
+def _use_nonassertive_form(cursor: Cursor) -> Rewrite:
+    """bu ten algun kuza? -> do you have anything?"""
+    is_offer = any(word.english in OFFER_VERBS for word in cursor.words_before)
+    opener = cursor.find_previous(*CLAUSE_OPENERS)
+    is_open = cursor.has_question_mark or (opener is not None and opener.has(Feature.CONDITIONAL))
+    if is_offer or not is_open or cursor[0].source.lower().startswith("un"):
+        return None
+    return 1, [replace(cursor[0], english=NONASSERTIVE_FORMS[cursor[0].english])]
+
+
+@define_rule(Category.DEGREE, english={"so"})
+def _convert_equality(cursor: Cursor) -> Rewrite:
+    """tan grandi sima -> as big as"""
+    if cursor[2].lemma not in ("sima", "komu", "kantu"):
+        return None
+    return 3, [replace(cursor[0], english="as"), cursor[1], convert_word(cursor[2], Category.FIXED, "as")]
+
+
+@define_rule(lemmas={"ki", "di ki", "ku"})
+def _convert_comparison(cursor: Cursor) -> Rewrite:
+    """más grandi ki -> bigger than"""
+    word = cursor[0]
+    if word.lemma == "ku" and word.source.lower() != "k":
+        return None
+    has_comparative = any(each.english in COMPARATIVES for each in cursor.list_words(-5, 0))
+    is_standard = word.lemma == "di ki" or not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
+    if has_comparative and is_standard:
+        than = replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")
+        return 1 + (cursor[1].lemma == "di"), [than]
+    return (1, [convert_word(word, Category.COMPLEMENTIZER, "that")]) if word.english == "than" else None
+
+
+@define_rule(lemmas={"kantu"})
+def _convert_correlative(cursor: Cursor) -> Rewrite:
+    """kantu más sedu, midjor -> the earlier, the better"""
+    if cursor[1].english not in COMPARATIVES:
+        return None
+    words = [convert_word(cursor[0], Category.FIXED, "the"), cursor[1]]
+    for previous, word in pairwise(cursor.words_after):
+        words += [Word(Category.FIXED, "the")] if previous.english == "," and word.english in COMPARATIVES else []
+        words.append(word)
+    return 1 + len(cursor.words_after), words
+
+
+QUANTITY_RULES = (
+    _convert_hundred,
+    _merge_tens_and_units,
+    _complete_scale_word,
+    _move_degree_word,
+    _convert_manner_phrase,
+    _convert_universal_quantifier,
+    _move_additive_more,
+    _mark_count_question,
+    _convert_only_one,
+    _use_nonassertive_form,
+    _convert_equality,
+    _convert_comparison,
+    _convert_correlative,
+)

@@ -1,0 +1,172 @@
+"""Topics, focus particles, commands and wishes."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    OBJECT_PARTS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+FRONTED_ADVERBS = frozenset({"still", "never", "always", "also"})
+REPORTING_VERBS = frozenset({"fla", "djobe", "odja", "lenbra"})
+
+
+@define_rule(Category.MARKER, Category.ADVERB)
+def _move_preverbal_word(cursor: Cursor) -> Rewrite:
+    """dja N kume -> N dja kume; inda N sta -> N inda sta"""
+    word = cursor[0]
+    is_fronted = word.english in FRONTED_ADVERBS and cursor[-1].is_a(*CLAUSE_OPENERS, Category.NOUN, Category.PRONOUN)
+    if (word.has(Feature.PERFECT) or is_fronted) and cursor[1].is_a(Category.SUBJECT):
+        return 2, [cursor[1], word]
+    if word.has(Feature.PERFECT) and not cursor[cursor.skip(1, Category.ADVERB)].is_a(*PREDICATE_STARTS):
+        return 1, [convert_word(word, Category.ADVERB, word.english, Feature.PREVERBAL)]
+    return None
+
+
+@define_rule(Category.COPULA)
+def _move_copula_negation(cursor: Cursor) -> Rewrite:
+    """é ka -> ka é"""
+    is_negated = cursor[1].is_a(Category.NEGATION) and not cursor[2].is_a(Category.MARKER)
+    return (2, [cursor[1], cursor[0]]) if is_negated else None
+
+
+@define_rule(Category.QUESTION, Category.SUBORDINATOR)
+def _drop_question_particle(cursor: Cursor) -> Rewrite:
+    """undi (é) ki -> undi; kantu anu ki -> kantu anu"""
+    end = cursor.skip(1, Category.NOUN, Category.ADJECTIVE) if cursor[0].has(Feature.QUANTIFIER) else 1
+    if end > 1 and cursor[end].lemma == "di":
+        end = cursor.skip(end + 1, Category.NOUN, Category.ADJECTIVE)
+    has_cleft_copula = cursor[end].lemma == "e" and cursor[end + 1].is_a(Category.RELATIVE)
+    if cursor[end].is_a(Category.RELATIVE) or has_cleft_copula:
+        return end + 1 + has_cleft_copula, cursor.list_words(0, end)
+    return None
+
+
+@define_rule(Category.RELATIVE)
+def _drop_focus_particle(cursor: Cursor) -> Rewrite:
+    """nha pai ki faze-l -> my father did it"""
+    is_focused = cursor[-1].is_a(Category.NAME, Category.TONIC, Category.ADVERB) or cursor[-2].is_a(Category.POSSESSIVE)
+    is_only_clause = sum(word.is_a(*VERBS) for word in cursor.words_after) == 1
+    return (1, []) if is_focused and is_only_clause and not cursor.find_previous(*VERBS, Category.PHRASE) else None
+
+
+@define_rule(Category.TONIC, Category.SUBJECT)
+def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
+    """ami N sta -> N sta; mi é -> N é"""
+    if cursor[-1].is_a(Category.PREPOSITION, Category.VERB):
+        return None
+    start = 2 if cursor[1].english == "," else 1
+    end = cursor.skip(start, Category.ADVERB)
+    if cursor[end].is_a(Category.SUBJECT) and is_same_person(cursor[0], cursor[end]):
+        return end + 1, [cursor[end], *cursor.list_words(start, end)]
+    if start == 1 and cursor[end].is_a(*PREDICATE_STARTS) and not cursor[-1].is_a(Category.COPULA):
+        return 1, [replace(cursor[0], category=Category.SUBJECT)]
+    return None
+
+
+@define_rule(Category.SUBJECT, english={"he", "we", "they"})
+def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
+    """nha mai el sta -> nha mai sta"""
+    start = -1
+    while cursor[start].is_a(*OBJECT_PARTS, Category.CONJUNCTION) and not cursor[start].has(Feature.TIME):
+        start -= 1
+    topic = cursor.list_words(start + 1, 0)
+    if cursor[0].english == "we" and not any(word.is_a(Category.TONIC) for word in topic):
+        return None
+    is_person = any(word.has(Feature.PERSON) or word.is_a(Category.NAME, Category.TONIC) for word in topic)
+    is_plural = any(word.has(Feature.PLURAL) or word.is_a(Category.CONJUNCTION) for word in topic)
+    agrees = is_plural == cursor[0].has(Feature.PLURAL) and not cursor[-1].is_a(Category.CONJUNCTION)
+    return (1, []) if is_person and agrees and cursor[start].is_a(*CLAUSE_OPENERS) else None
+
+
+@define_rule(Category.NEGATION)
+def _mark_prohibition(cursor: Cursor) -> Rewrite:
+    """ka bu bai -> don't go; ka nu bai -> let's not go"""
+    if not cursor[1].is_a(Category.SUBJECT) or not cursor[2].is_a(*VERBS):
+        return None
+    prefix = [convert_word(cursor[1], Category.FIXED, "let's")] if cursor[1].has(Feature.FIRST) else []
+    return 3, [*prefix, cursor[0], cursor[2].add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.SUBJECT, english={"you"})
+def _mark_command(cursor: Cursor) -> Rewrite:
+    """nhu xinta! -> sit down!; xinta bu diskansa -> sit down and rest"""
+    pronoun, verb, first_word = cursor[0], cursor[1], cursor.words[0]
+    if not _is_bare_dynamic_verb(verb):
+        return None
+    is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
+    if _is_bare_dynamic_verb(first_word) and first_word.lemma not in REPORTING_VERBS and not is_linked:
+        return 1, [] if cursor[-1].is_a(Category.CONJUNCTION) else [Word(Category.CONJUNCTION, "and", "y")]
+    is_request = any(word.english == "please" or word.english.startswith("!") for word in cursor.words)
+    if (
+        pronoun.has(Feature.POLITE, Feature.PLURAL)
+        and is_request
+        and cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)
+    ):
+        return 2, [verb.add_features(Feature.IMPERATIVE)]
+    return None
+
+
+@define_rule(Category.SUBJECT, english={"we"})
+def _mark_proposal(cursor: Cursor) -> Rewrite:
+    """nu bai! -> let's go!"""
+    verb = cursor[1]
+    if not _is_bare_dynamic_verb(verb) or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE):
+        return None
+    is_exclaimed = cursor.words[-1].english.startswith("!")
+    is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in cursor.words)
+    is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
+    if any(word.has(Feature.PAST) for word in cursor.words) or not (is_departure or is_planned):
+        return None
+    english = "shall we" if cursor.has_question_mark else "let's"
+    return 2, [convert_word(cursor[0], Category.FIXED, english), verb.add_features(Feature.IMPERATIVE)]
+
+
+def _is_bare_dynamic_verb(word: Word) -> bool:
+    return word.is_a(Category.VERB) and not word.has(Feature.STATIVE, Feature.PAST)
+
+
+@define_rule(Category.NAME, Category.PREPOSITION, Category.RELATIVE, Category.QUESTION)
+def _mark_wish(cursor: Cursor) -> Rewrite:
+    """(pa) Deus da-bu saúdi -> may God give you health; ki bu ten sórti -> may you have luck"""
+    start = 1 if cursor[0].lemma in ("pa", "ki") else 0
+    subject = cursor[start]
+    verb_offset = start + 1 + (cursor[start + 1].lemma == "al")
+    verb = cursor[verb_offset]
+    is_blessing = subject.english == "God" and _is_bare_dynamic_verb(verb)
+    is_wish = cursor[0].lemma == "ki" and cursor.index == 0 and subject.is_a(Category.SUBJECT) and verb.is_a(*VERBS)
+    if not (is_blessing or is_wish) or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION):
+        return None
+    opener = convert_word(subject, Category.FIXED, f"may {subject.english}")
+    return verb_offset + 1, [opener, verb.add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.COPULA, lemmas={"e"})
+def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
+    """é so txoma-m -> just call me"""
+    if not cursor[-1].is_a(Category.BOUNDARY) or cursor[1].lemma != "so" or not cursor[2].is_a(Category.VERB):
+        return None
+    return 3, [convert_word(cursor[1], Category.FIXED, "just"), cursor[2].add_features(Feature.IMPERATIVE)]
+
+
+SUBJECT_RULES = (
+    _move_preverbal_word,
+    _move_copula_negation,
+    _drop_question_particle,
+    _drop_focus_particle,
+    _drop_topic_pronoun,
+    _drop_resumptive_subject,
+    _mark_prohibition,
+    _mark_command,
+    _mark_proposal,
+    _mark_wish,
+    _mark_simple_instruction,
+)

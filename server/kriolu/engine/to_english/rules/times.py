@@ -1,0 +1,203 @@
+"""Dates, clock times and durations."""
+
+import re
+from dataclasses import replace
+from itertools import takewhile
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.word_classes import (
+    DURATION_NOUNS,
+    MONTHS,
+    PERIOD_NOUNS,
+    WEEKDAYS,
+)
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
+PUNCTUAL_VERBS = frozenset(
+    {"txiga", "sai", "kumesa", "abri", "fitxa", "korda", "ben", "deta", "kaba", "bai", "volta", "labanta", "txoma"}
+    | {"kontra", "djanta", "almosa", "parti", "buska", "ser"}
+)
+TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
+ROMAN_UNITS = ("", "I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX")
+ROMAN_NUMERAL = re.compile(f"(?=.)(X{{0,2}})({'|'.join(ROMAN_UNITS)})")
+ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd", 21: "st", 22: "nd", 23: "rd"}
+DAY_PART = re.compile("morning|afternoon|evening|night|dawn")
+MINUTES = {"meia": "thirty", "meiu": "thirty"}
+ONGOING_FEATURES = (Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
+
+
+@define_rule(Category.ADVERB)
+def _convert_time_without_event(cursor: Cursor) -> Rewrite:
+    """dja ten txeu ténpu ki N ka odja-bu -> I have not seen you for a long time"""
+    if not cursor[0].english.endswith(" ago") or not cursor[1].is_a(Category.RELATIVE, Category.SUBJECT):
+        return None
+    start = 2 if cursor[1].is_a(Category.RELATIVE) else 1
+    clause = cursor.list_words_until(start, Category.BOUNDARY)
+    if start == 1 and not any(word.is_a(Category.NEGATION) for word in clause):
+        return None
+    english = f"for {cursor[0].english.removesuffix(' ago')}".replace("for long", "for a long time")
+    return start + len(clause), [*clause, convert_word(cursor[0], Category.ADVERB, english, Feature.DURATION)]
+
+
+@define_rule(Category.MARKER, Category.VERB)
+def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
+    """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
+    start = 1 if cursor[0].has(Feature.PERFECT) else 0
+    verb, amount = cursor[start], _read_duration(cursor[start + 1], cursor[start + 2])
+    if not amount or not verb.source.lower().startswith(("ten", "tem", "faze")):
+        return None
+    duration = [replace(convert_word(verb, Category.PREPOSITION, "for", Feature.DURATION), lemma=""), *amount]
+    ends = (*CLAUSE_OPENERS, Category.CONJUNCTION)
+    clause = list(takewhile(lambda word: not word.is_a(*ends), reversed(cursor.words_before)))
+    if not clause and cursor[start + 3].is_a(Category.RELATIVE):
+        rest = cursor.list_words_until(start + 4, Category.BOUNDARY)
+        return start + 4 + len(rest), [*rest, *duration]
+    has_predicate = any(word.is_a(*VERBS) or word.lemma.endswith("du") for word in clause)
+    if not has_predicate or cursor[-1].is_a(Category.SUBJECT, Category.MARKER):
+        return None
+    if any(word.has(*ONGOING_FEATURES) or word.is_a(Category.NEGATION, Category.ADJECTIVE) for word in clause):
+        return start + 3, duration
+    return start + 3, [*amount, convert_word(verb, Category.ADVERB, "ago", Feature.PAST)]
+
+
+def _read_duration(quantity: Word, unit: Word) -> list[Word]:
+    """The unit may have been read as part of the idiom for age, "years old"."""
+    if unit.english.endswith(" old"):
+        unit = convert_word(unit, Category.NOUN, unit.english.removesuffix(" old").removesuffix("s"))
+    is_duration = quantity.is_a(Category.NUMBER, Category.DETERMINER) and unit.english in DURATION_NOUNS
+    return [quantity, unit] if is_duration else []
+
+
+@define_rule(Category.NOUN, Category.NUMBER)
+def _convert_date(cursor: Cursor) -> Rewrite:
+    """(dia) 5 di julhu (di 1975) -> July 5 (1975)"""
+    start = 1 if cursor[0].lemma == "dia" else 0
+    day, month = cursor[start], cursor[start + 2]
+    if not day.is_a(Category.NUMBER) or cursor[start + 1].lemma != "di" or month.english not in MONTHS:
+        return None
+    is_adjunct = start and not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
+    preposition = [Word(Category.FIXED, "on")] if is_adjunct else []
+    has_year = cursor[start + 3].lemma == "di" and cursor[start + 4].is_a(Category.NUMBER)
+    return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME, Feature.SCHEDULED), day]
+
+
+@define_rule(english=MONTHS | {"month"})
+def _shorten_month(cursor: Cursor) -> Rewrite:
+    """mes di agostu -> August; agostu di 2004 -> August 2004"""
+    if cursor[1].lemma == "di" and cursor[0].english == "month" and cursor[2].english in MONTHS:
+        return 3, [cursor[2]]
+    is_year = cursor[0].english in MONTHS and cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER)
+    return (2, [cursor[0]]) if is_year else None
+
+
+@define_rule(english={"century", "Century"})
+def _convert_century(cursor: Cursor) -> Rewrite:
+    """sékulu XIX -> 19th century"""
+    match = ROMAN_NUMERAL.fullmatch(cursor[1].source)
+    if not match:
+        return None
+    number = 10 * len(match[1]) + ROMAN_UNITS.index(match[2])
+    ordinal = f"{number}{ORDINAL_SUFFIXES.get(number, 'th')}"
+    return 2, [convert_word(cursor[1], Category.ADJECTIVE, ordinal, Feature.ORDINAL), cursor[0]]
+
+
+@define_rule(Category.NUMBER, Category.DETERMINER)
+def _convert_clock_time(cursor: Cursor) -> Rewrite:
+    """(na) tres óra -> at three o'clock; tres (óra) y meia -> at three thirty"""
+    hour, previous = cursor[0], cursor[-1]
+    end = 2 if cursor[1].lemma == "ora" else 1
+    minutes = MINUTES.get(cursor[end + 1].source.lower()) if cursor[end].lemma == "y" else None
+    if not (hour.is_a(Category.NUMBER) or hour.lemma == "un") or (end == 1 and not minutes):
+        return None
+    has_day_part = any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
+    is_punctual = any(word.lemma in PUNCTUAL_VERBS for word in cursor.words_before) and cursor[2].lemma != "di"
+    is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)
+    is_timed_event = is_adjunct and (has_day_part or is_punctual or previous.has(Feature.TIME))
+    if not (is_timed_event or previous.lemma in (*TIME_PREPOSITIONS, "e") or end == 1):
+        return None
+    hour = convert_word(hour, Category.NUMBER, "one" if hour.lemma == "un" else hour.english, Feature.TIME)
+    suffix = Word(Category.FIXED, minutes or "o'clock", source=cursor[end - 1 + 2 * bool(minutes)].source)
+    return end + 2 * bool(minutes), [*([Word(Category.FIXED, "at")] if is_adjunct else []), hour, suffix]
+
+
+@define_rule(Category.PREPOSITION, Category.NOUN, Category.NAME)
+def _convert_relative_period(cursor: Cursor) -> Rewrite:
+    """(na) simana pasadu -> last week; mes ki ta ben -> next month"""
+    start = 1 if cursor[0].lemma == "na" else 0
+    noun, following = cursor[start], cursor.list_words(start + 1, start + 4)
+    if noun.english not in PERIOD_NOUNS or cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE):
+        return None
+    if following[0].source.lower().startswith(("pasad", "pasód", "passad")):
+        adverb = convert_word(noun, Category.ADVERB, f"last {noun.english}", Feature.TIME, Feature.PAST)
+        return start + 2, [merge_sources(adverb, following[0])]
+    if [word.lemma for word in following] == ["ki", "ta", "ben"]:
+        adverb = convert_word(noun, Category.ADVERB, f"next {noun.english}", Feature.TIME, Feature.FUTURE)
+        return start + 4, [merge_sources(adverb, *following)]
+    return None
+
+
+@define_rule(english=WEEKDAYS)
+def _convert_weekday(cursor: Cursor) -> Rewrite:
+    """sábadu (di noti) -> on Saturday (night)"""
+    governors = (Category.PREPOSITION, Category.CONJUNCTION, Category.ADJECTIVE, *SPECIFIERS)
+    is_predicate = cursor[-1].lemma == "e" and not cursor[-2].is_a(Category.NOUN)
+    if cursor[-1].is_a(*governors) or is_predicate or cursor[1].lemma == "e" or len(cursor.words) <= 2:
+        return None
+    part_offset = 2 if cursor[1].lemma == "di" else 1
+    day_part = DAY_PART.search(cursor[part_offset].english)
+    english = f"on {cursor[0].english} {day_part[0] if day_part else ''}".strip()
+    adverb = convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.SCHEDULED)
+    return part_offset + 1 if day_part else 1, [adverb]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"pur", "pa"})
+def _convert_rate(cursor: Cursor) -> Rewrite:
+    """tres bês pur dia -> three times per day"""
+    is_rate = cursor[0].lemma == "pur" or cursor[-2].is_a(Category.NUMBER)
+    if not is_rate or cursor[1].english not in RATE_NOUNS or not cursor[-1].is_a(Category.NOUN, Category.ADVERB):
+        return None
+    rate = convert_word(cursor[0], Category.ADVERB, f"per {cursor[1].english}", Feature.HABITUAL)
+    return 2, [merge_sources(rate, cursor[1])]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"dentu di", "dali", "pur", "duranti"})
+def _convert_duration_preposition(cursor: Cursor) -> Rewrite:
+    """dentu di dos dia -> in two days; duranti dos dia -> for two days"""
+    if not _read_duration(cursor[1], cursor[2]):
+        return None
+    if cursor[0].lemma in ("dentu di", "dali"):
+        return 1, [convert_word(cursor[0], Category.PREPOSITION, "in", Feature.FUTURE)]
+    return (1, [replace(cursor[0], english="for")]) if not cursor[1].has(Feature.DEFINITE) else None
+
+
+@define_rule(Category.NOUN)
+def _convert_day_possessor(cursor: Cursor) -> Rewrite:
+    """jornal di onti -> yesterday's newspaper"""
+    is_bare = not cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE)
+    if is_bare and cursor[1].lemma == "di" and cursor[2].english in ("today", "yesterday", "tomorrow"):
+        return 3, [convert_word(cursor[2], Category.DETERMINER, f"{cursor[2].english}'s"), cursor[0]]
+    return None
+
+
+TIME_RULES = (
+    _convert_time_without_event,
+    _convert_elapsed_time,
+    _convert_date,
+    _shorten_month,
+    _convert_century,
+    _convert_clock_time,
+    _convert_relative_period,
+    _convert_weekday,
+    _convert_rate,
+    _convert_duration_preposition,
+    _convert_day_possessor,
+)

@@ -1,0 +1,243 @@
+"""Auxiliaries, verbs with special complements, and omitted copulas."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.words import (
+    COPULA,
+    OBJECT_PARTS,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+DISTANCE_WORDS = ("lonji", "pertu", "li", "la")
+
+
+@define_rule(Category.COPULA)
+def _convert_state_with_noun(cursor: Cursor) -> Rewrite:
+    """sta ku febri -> have a fever"""
+    noun = cursor[cursor.skip(2, *SPECIFIERS)]
+    is_state = cursor[0].has(Feature.TEMPORARY) and cursor[1].english == "with"
+    if not is_state or not noun.is_a(Category.NOUN) or noun.has(Feature.PERSON):
+        return None
+    return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="have"), cursor[1])]
+
+
+@define_rule(Category.VERB, lemmas={"fika"})
+def _convert_location_verb(cursor: Cursor) -> Rewrite:
+    """banku fika lonji -> the bank is far"""
+    subject = next((word for word in cursor.words if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME)), None)
+    if subject is None or subject.is_a(Category.SUBJECT) or subject.has(Feature.PERSON):
+        return None
+    is_asked_where = any(word.english == "where" for word in cursor.words_before)
+    is_distance = cursor[cursor.skip(1, Category.DEGREE)].lemma.partition(" ")[0] in DISTANCE_WORDS
+    has_place = cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen")
+    copula = replace(cursor[0], category=Category.COPULA, english="be").add_features(Feature.STATIVE)
+    return (1, [copula]) if is_asked_where or is_distance or has_place else None
+
+
+@define_rule(Category.VERB, english={"manage", "manage to"})
+def _convert_ability(cursor: Cursor) -> Rewrite:
+    """N ka ta konsigi -> I can't; N ka konsigi -> I couldn't"""
+    if cursor[-1].has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
+        return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.STATIVE)]
+    if cursor[-1].is_a(Category.NEGATION):
+        return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.PAST)]
+    return None
+
+
+@define_rule(Category.MARKER)
+def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
+    """N sa ta obi-bu -> I can hear you"""
+    if not cursor[0].has(Feature.PROGRESSIVE) or cursor[1].english not in ("hear", "see"):
+        return None
+    tense_features = cursor[0].features & {Feature.PAST}
+    return 1, [convert_word(cursor[0], Category.VERB, "can", Feature.MODAL, Feature.STATIVE, *tense_features)]
+
+
+@define_rule(Category.PRONOUN, lemmas={"nada"})
+def _convert_swim(cursor: Cursor) -> Rewrite:
+    """el sabe nada -> he knows how to swim; as "nothing", the word needs a negation"""
+    is_negated = any(word.is_a(Category.NEGATION) or word.english == "without" for word in cursor.words_before)
+    if is_negated or cursor[-1].lemma == "e" or not cursor[-1].is_a(*VERBS, Category.MARKER, Category.ADJECTIVE):
+        return None
+    return 1, [Word(Category.VERB, "swim", "nada", source=cursor[0].source)]
+
+
+@define_rule(Category.VERB, lemmas={"kreba"})
+def _convert_wish(cursor: Cursor) -> Rewrite:
+    """N kreba un kafé -> I would like a coffee; N kreba staba la -> I wish I were there"""
+    if not cursor[-1].has(Feature.FIRST):
+        return None
+    if cursor[1].lemma == "staba":
+        wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
+        return 2, [wish, convert_word(cursor[1], Category.FIXED, f"{cursor[-1].english} were")]
+    if any(word.is_a(Category.SUBORDINATOR) or word.has(Feature.PAST) for word in cursor.words_after):
+        return None
+    return 1, [Word(Category.MARKER, "", features=frozenset({Feature.FUTURE})), replace(cursor[0], english="like")]
+
+
+@define_rule(Category.VERB, english={"want"})
+def _complete_want(cursor: Cursor) -> Rewrite:
+    """si bu ka kre -> if you don't want to"""
+    has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
+    is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object
+    return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_final else None
+
+
+@define_rule(Category.VERB, lemmas={"pidi"})
+def _convert_request(cursor: Cursor) -> Rewrite:
+    """pidi-m dinheru -> ask me for money"""
+    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(Category.NOUN, Category.DETERMINER, Category.PRONOUN):
+        return None
+    return 2, [replace(cursor[0], english="ask"), cursor[1], Word(Category.FIXED, "for")]
+
+
+@define_rule(Category.VERB, lemmas={"odja", "konxe"})
+def _complete_reciprocal(cursor: Cursor) -> Rewrite:
+    """nu ta odja manhan -> we will see each other tomorrow"""
+    has_object = not cursor[1].is_a(Category.BOUNDARY, Category.ADVERB) or cursor.find_previous(Category.RELATIVE)
+    is_reciprocal = cursor.words[0].english == "we" and not has_object
+    return (1, [cursor[0], Word(Category.PRONOUN, "each other")]) if is_reciprocal else None
+
+
+@define_rule(Category.NOUN, lemmas={"txuba"})
+def _drop_cognate_subject(cursor: Cursor) -> Rewrite:
+    """txuba sa ta txobe -> it is raining"""
+    is_subject = cursor[cursor.skip(1, Category.MARKER, Category.NEGATION)].english == "rain"
+    return (1, []) if is_subject and not cursor[-1].is_a(*SPECIFIERS) else None
+
+
+@define_rule(Category.VERB, lemmas={"torna"})
+def _convert_repetition(cursor: Cursor) -> Rewrite:
+    """torna ben -> come again"""
+    if not cursor[1].is_a(Category.VERB):
+        return None
+    return 2, [cursor[1].add_features(*cursor[0].features), convert_word(cursor[0], Category.ADVERB, "again")]
+
+
+@define_rule(Category.VERB, lemmas={"kaba", "kaba di", "kaba di {verb}"})
+def _convert_recent_past(cursor: Cursor) -> Rewrite:
+    """N kaba di txiga -> I have just arrived"""
+    verb_offset = 2 if cursor[1].lemma == "di" else 1
+    is_marked = cursor[-1].is_a(Category.MARKER, Category.NEGATION) or cursor.find_previous(Category.SUBORDINATOR)
+    if is_marked or not cursor[verb_offset].is_a(*VERBS) or (verb_offset == 1 and " " not in cursor[0].source):
+        return None
+    perfect = Word(Category.MARKER, "", "dja", frozenset({Feature.PERFECT}))
+    return verb_offset, [perfect, convert_word(cursor[0], Category.ADVERB, "just", Feature.PREVERBAL)]
+
+
+@define_rule(Category.VERB, lemmas={"bai", "ben"})
+def _convert_motion_future(cursor: Cursor) -> Rewrite:
+    """ta ba kume -> be going to eat; ta ben txobe -> will rain"""
+    if not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[1].is_a(*VERBS):
+        return None
+    if cursor[0].lemma == "bai":
+        return 1, [cursor[0].add_features(Feature.PROGRESSIVE)]
+    return 1, [convert_word(cursor[0], Category.MARKER, "", Feature.FUTURE)]
+
+
+@define_rule(Category.SUBJECT)
+def _convert_introduction(cursor: Cursor) -> Rewrite:
+    """N txoma Ana -> my name is Ana"""
+    if cursor[1].lemma != "txoma" or not cursor[2].is_a(Category.NAME) or not cursor[3].is_a(Category.BOUNDARY):
+        return None
+    name = convert_word(cursor[1], Category.NOUN, "name")
+    return 2, [replace(cursor[0], category=Category.POSSESSIVE), name, COPULA]
+
+
+@define_rule(Category.VERB, lemmas={"txoma"})
+def _convert_naming_verb(cursor: Cursor) -> Rewrite:
+    """un lugar ki txoma Fonti -> a place that is called Fonti"""
+    is_relative = any(word.is_a(Category.RELATIVE) for word in cursor.list_words(-2, 0))
+    is_named = is_relative and cursor[1].is_a(Category.NAME, Category.SYMBOL) and not cursor[-1].is_a(Category.SUBJECT)
+    if is_named or any(word.lemma == "modi" for word in cursor.words_before):
+        return 1, [replace(cursor[0], english="be called").add_features(Feature.STATIVE)]
+    return None
+
+
+@define_rule(Category.VERB)
+def _convert_intensifier(cursor: Cursor) -> Rewrite:
+    """ten txeu fómi -> be very hungry; gosta txeu di badja -> really like to dance"""
+    verb, adverb = cursor[0], cursor[1]
+    if adverb.english != "a lot":
+        return None
+    if verb.english.startswith("be "):
+        return 2, [merge_sources(replace(verb, english=verb.english.replace("be ", "be very ", 1)), adverb)]
+    if cursor[2 + (cursor[2].lemma == "di")].is_a(*VERBS):
+        return 2, [convert_word(adverb, Category.ADVERB, "really", Feature.PREVERBAL), verb]
+    lacks_object = verb.english == "like" and cursor[2].is_a(Category.BOUNDARY)
+    return (1, [verb, Word(Category.FIXED, "it")]) if lacks_object else None
+
+
+@define_rule(Category.VERB)
+def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
+    """gosta txeu di pexi -> like fish a lot"""
+    verb, adverb = cursor[0], cursor[1]
+    if not adverb.is_a(Category.ADVERB) or adverb.has(Feature.PREVERBAL) or adverb.lemma.endswith(" di"):
+        return None
+    start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
+    end = cursor.skip(start, *OBJECT_PARTS)
+    is_whole_object = cursor[end].lemma not in ("di", "ki") and not cursor[end].is_a(*PREDICATE_STARTS)
+    if end == start or not is_whole_object or cursor[start].is_a(Category.NUMBER):
+        return start, [verb, adverb]
+    return end, [verb, *cursor.list_words(start, end), adverb]
+
+
+@define_rule(Category.SUBJECT)
+def _insert_copula_after_pronoun(cursor: Cursor) -> Rewrite:
+    """N kansadu -> I am tired; mi ka dotor -> I am not a doctor"""
+    end = cursor.skip(1, Category.NEGATION, Category.MARKER, Category.ADVERB)
+    is_subject = not cursor[0].has(Feature.SLOT_SUBJECT) and not cursor[-1].is_a(Category.PREPOSITION, Category.VERB)
+    has_complement = cursor[end].is_a(*OBJECT_PARTS, Category.DEGREE, Category.PREPOSITION)
+    return (end, [*cursor.list_words(0, end), COPULA]) if is_subject and has_complement else None
+
+
+@define_rule(Category.QUESTION, Category.NOUN, Category.NAME)
+def _insert_copula_in_verbless_sentence(cursor: Cursor) -> Rewrite:
+    """undi bu mai? -> where is your mother?; karu stragadu. -> the car is broken."""
+    if cursor[0].is_a(Category.QUESTION):
+        has_predicate = cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE, Category.NAME)
+    else:
+        has_predicate = (
+            cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma.endswith("du") and cursor[2].english == "."
+        )
+    is_verbless = has_predicate and not any(word.is_a(*VERBS, Category.PHRASE) for word in cursor.words)
+    return (1, [cursor[0], COPULA]) if is_verbless else None
+
+
+@define_rule(Category.MARKER)
+def _convert_stranded_marker(cursor: Cursor) -> Rewrite:
+    """N ta bon -> I am fine, where Barlavento "ta" is typed with another dialect selected"""
+    if cursor[cursor.skip(1, Category.NEGATION, Category.MARKER, Category.ADVERB)].is_a(*VERBS):
+        return None
+    return 1, [replace(COPULA, source=cursor[0].source).add_features(*cursor[0].features & {Feature.PAST})]
+
+
+VERB_RULES = (
+    _convert_state_with_noun,
+    _convert_location_verb,
+    _convert_ability,
+    _convert_ongoing_perception,
+    _convert_swim,
+    _convert_wish,
+    _complete_want,
+    _convert_request,
+    _complete_reciprocal,
+    _drop_cognate_subject,
+    _convert_repetition,
+    _convert_recent_past,
+    _convert_motion_future,
+    _convert_introduction,
+    _convert_naming_verb,
+    _convert_intensifier,
+    _move_adverb_after_object,
+    _insert_copula_after_pronoun,
+    _insert_copula_in_verbless_sentence,
+    _convert_stranded_marker,
+)

@@ -1,0 +1,21 @@
+"""Classes of English words that several stages refer to."""
+
+MONTHS = frozenset(
+    {"January", "February", "March", "April", "May", "June", "July", "August", "September", "October"}
+    | {"November", "December"}
+)
+WEEKDAYS = frozenset({"Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"})
+PERIOD_NOUNS = WEEKDAYS | {"week", "month", "year", "weekend", "night", "summer", "winter", "time"}
+RECURRING_NOUNS = PERIOD_NOUNS | {"day", "morning", "afternoon"}
+DURATION_NOUNS = frozenset({"minute", "hour", "day", "week", "month", "year", "time", "night", "century", "decade"})
+BODY_NOUNS = frozenset(
+    {"hand", "head", "foot", "leg", "arm", "eye", "face", "hair", "mouth", "tooth", "back", "belly", "finger", "knee"}
+    | {"toe", "thumb", "stomach", "chest", "ear", "nose", "neck", "throat", "pocket"}
+)
+FOOD_NOUNS = frozenset(
+    {"food", "fish", "meat", "soup", "cake", "bread", "rice", "lunch", "dinner", "coffee", "stew", "cachupa", "fruit"}
+    | {"chicken", "cheese", "dish", "meal", "mango", "wine", "juice", "katxupa"}
+)
+MOTION_VERBS = frozenset({"go", "come", "come back", "go back", "return", "travel", "emigrate"})
+IMPERSONAL_VERBS = frozenset({"rain", "snow", "thunder", "drizzle", "seem", "depend", "get dark", "happen"})
+PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "to", "into"})
