@@ -11,7 +11,7 @@ const REGISTER_COLORS = { vulgar: colors.error, slang: hues.violet.light, formal
 interface EntryHeadlineProps {
   entry: DictionaryEntry;
   headword: string;
-  variant: 'row' | 'hero';
+  variant: 'row' | 'title' | 'hero';
 }
 
 /** A headword with its part of speech and register. */
@@ -21,7 +21,7 @@ export function EntryHeadline({ entry: { pos, register }, headword, variant }: E
     <View style={styles.line}>
       <AppText
         variant={variant}
-        role={variant === 'hero' ? 'heading' : undefined}
+        role={variant === 'row' ? undefined : 'heading'}
         testID="headword"
         style={styles.headword}
       >

@@ -19,7 +19,8 @@ const WORD_RULES: Substitution[] = [
   // Portuguese stresses a final -u or -i, and reads an unstressed -o and -e with nearly those sounds.
   [new RegExp(`(${VOWEL}${CONSONANT}+)u(s?)$`), '$1o$2'],
   [new RegExp(`(${VOWEL}${CONSONANT}+)i(s?)$`), '$1e$2'],
-  [new RegExp(`^(${CONSONANT}+)e$`), '$1ê'],
+  // A monosyllable's -e would be mute, as it should be only in the pronoun -me.
+  [new RegExp(`^(?!me$)(${CONSONANT}+)e$`), '$1ê'],
   [/k$/, 'ke'],
   [/k(?=[eéêií])/g, 'qu'],
   [/k/g, 'c'],

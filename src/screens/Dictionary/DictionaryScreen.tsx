@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge } from '../../components/Badge';
 import { DialectChip } from '../../components/DialectChip';
 import { DictionarySkeleton } from '../../components/DictionarySkeleton';
 import { TabHeader } from '../../components/Header';
@@ -17,6 +16,7 @@ import { getOtherLanguage } from '../../text/languages';
 import { FilterControls } from './components/FilterControls';
 import { ListRow } from './components/ListRow';
 import { OtherLanguageOffer } from './components/OtherLanguageOffer';
+import { SizeCaption } from './components/SizeCaption';
 import { TranslateOffer } from './components/TranslateOffer';
 import { useDictionaryFilter } from './hooks/useDictionaryFilter';
 import { useDictionaryList } from './hooks/useDictionaryList';
@@ -45,19 +45,28 @@ export function DictionaryScreen(props: TabScreenProps<'Dictionary'>) {
 
   const letters = dictionary?.listLetters(filter.language === 'en' ? 'en' : dialect) ?? [];
   const controls = <FilterControls filter={filter} letters={letters} {...actions} />;
+  const otherLanguage = result?.isOtherLanguage ? getOtherLanguage(listedFilter.language) : undefined;
+  const isStartState = dictionary && !result && !listedFilter.letter;
 
-  function renderFooter() {
-    if (!dictionary) return <DictionarySkeleton />;
-    if (result?.matches.length === 0)
-      return <TranslateOffer filter={listedFilter} isListEmpty={items.length === 0} />;
-    if (result || listedFilter.letter) return null;
-    const size = dictionary.entries.length.toLocaleString('en');
-    return (
-      <View style={styles.size}>
-        <Badge icon="cloud-offline-outline" label={t('dictionary.size', { size })} />
-      </View>
-    );
-  }
+  const listHeader = (
+    <View style={styles.group}>
+      {!isPinned && controls}
+      {isStartState && <SizeCaption entryCount={dictionary.entries.length} />}
+      {otherLanguage && <OtherLanguageOffer language={otherLanguage} onAccept={actions.chooseLanguage} />}
+    </View>
+  );
+  const listFooter = (
+    <>
+      {!dictionary && <DictionarySkeleton />}
+      {result?.matches.length === 0 && (
+        <TranslateOffer
+          query={listedFilter.query}
+          language={otherLanguage ?? listedFilter.language}
+          isListEmpty={items.length === 0}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -74,18 +83,8 @@ export function DictionaryScreen(props: TabScreenProps<'Dictionary'>) {
         testID="dictionary-list"
         data={items}
         renderItem={({ item }) => <ListRow item={item} dialect={dialect} onOpen={openResult} />}
-        ListHeaderComponent={
-          <View style={styles.group}>
-            {!isPinned && controls}
-            {result?.isOtherLanguage && (
-              <OtherLanguageOffer
-                language={getOtherLanguage(listedFilter.language)}
-                onAccept={actions.chooseLanguage}
-              />
-            )}
-          </View>
-        }
-        ListFooterComponent={renderFooter()}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={listFooter}
         ListFooterComponentStyle={styles.footer}
         keyboardDismissMode="on-drag"
         windowSize={7}

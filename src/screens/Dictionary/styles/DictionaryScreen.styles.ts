@@ -10,6 +10,9 @@ export const styles = StyleSheet.create({
   contentBelowControls: { paddingTop: 0 },
   row: { paddingTop: spacing.sm },
   heading: { paddingTop: spacing.xs },
-  footer: { flexGrow: 1, paddingTop: spacing.md },
-  size: { alignSelf: 'center' },
+  footer: { paddingTop: spacing.sm },
+  noMatches: { gap: spacing.md },
+  noMatchesText: { gap: spacing.xxs },
+  size: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xxs },
+  sizeText: { flex: 1 },
 });

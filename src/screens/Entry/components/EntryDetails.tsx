@@ -17,6 +17,9 @@ import { colors } from '../../../theme';
 import { styles } from '../styles/EntryScreen.styles';
 import { FormRow } from './FormRow';
 
+/** A longer word in the largest type does not fit beside its speaker on a small phone. */
+const MAX_HERO_LENGTH = 12;
+
 interface EntryDetailsProps {
   entry: DictionaryEntry;
   dialect: Dialect;
@@ -53,12 +56,21 @@ export function EntryDetails({ entry, dialect, otherSenses, onOpenSense }: Entry
       <Card variant="featured" style={styles.summary}>
         <View style={styles.row}>
           <View style={styles.text}>
-            <EntryHeadline entry={entry} headword={english} variant="hero" />
+            <EntryHeadline
+              entry={entry}
+              headword={english}
+              variant={english.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
+            />
           </View>
           <SpeakerButton text={english} language="en" dialect={dialect} />
         </View>
         <View style={styles.row}>
-          <AppText variant="result" color={colors.accentLight} selectable style={styles.text}>
+          <AppText
+            variant={form.length > MAX_HERO_LENGTH ? 'heading' : 'result'}
+            color={colors.accentLight}
+            selectable
+            style={styles.text}
+          >
             {form}
           </AppText>
           <SpeakerButton text={form} language="kea" dialect={dialect} variant="solid" />
