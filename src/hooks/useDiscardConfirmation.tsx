@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog } from '../components/ConfirmationDialog';
 
@@ -19,6 +20,7 @@ export function useDiscardConfirmation(hasUnsavedText: boolean, onDiscard?: () =
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedText, ({ data: { action } }) => {
+    Keyboard.dismiss();
     if (isLeavingRef.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });

@@ -12,18 +12,18 @@ export interface ClipFiles {
   deleteAllExcept: (retainedKeys: readonly string[]) => void;
 }
 
-function createDirectory(parent: Directory, name: string): Directory {
-  const directory = new Directory(parent, name);
+// expo-audio records into this directory on Android, and the recognizer is configured to do the same.
+const getRecordingDirectory = () => new Directory(Paths.cache, 'Audio');
+const getClipDirectory = () => new Directory(Paths.document, 'clips');
+// `audioKey` is a file name, because iOS changes the app's absolute paths with each update.
+const getClipFile = (audioKey: string) => new File(getClipDirectory(), audioKey);
+
+function createDirectory(directory: Directory): Directory {
   directory.create({ idempotent: true });
   return directory;
 }
 
-/** expo-audio records into this directory on Android, and the recognizer is configured to do the same. */
-export const createRecordingDirectory = () => createDirectory(Paths.cache, 'Audio');
-const createClipDirectory = () => createDirectory(Paths.document, 'clips');
-
-// `audioKey` is a file name, because iOS changes the app's absolute paths with each update.
-const getClipFile = (audioKey: string) => new File(Paths.document, 'clips', audioKey);
+export const createRecordingDirectory = () => createDirectory(getRecordingDirectory());
 
 function deleteFile(file: File): void {
   if (file.exists) file.delete();
@@ -33,7 +33,7 @@ export const deviceClipFiles: ClipFiles = {
   deleteRecording: (recordingUri) => deleteFile(new File(recordingUri)),
   retainRecording: async (recordingUri) => {
     const file = new File(recordingUri);
-    await file.move(createClipDirectory());
+    await file.move(createDirectory(getClipDirectory()));
     return file.name;
   },
   getUploadPart: (audioKey) => {
@@ -43,7 +43,9 @@ export const deviceClipFiles: ClipFiles = {
   },
   deleteClip: (audioKey) => deleteFile(getClipFile(audioKey)),
   deleteAllExcept: (retainedKeys) => {
-    [...createRecordingDirectory().list(), ...createClipDirectory().list()]
+    // This runs at launch, so it creates nothing: that would throw on a full disk.
+    [getRecordingDirectory(), getClipDirectory()]
+      .flatMap((directory) => (directory.exists ? directory.list() : []))
       .filter(({ name }) => !retainedKeys.includes(name))
       .forEach((file) => file.delete());
   },

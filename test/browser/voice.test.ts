@@ -18,7 +18,7 @@ before(async () => {
   harness = await startHarness();
   backend = await startBackend();
 });
-after(() => Promise.all([harness.stop(), backend.stop()]));
+after(() => Promise.all([harness?.stop(), backend?.stop()]));
 
 async function waitForStoredData(expectedCounts: typeof NO_DATA): Promise<void> {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {

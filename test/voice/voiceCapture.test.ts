@@ -1,0 +1,44 @@
+import { createVoiceCapture } from '../../src/voice/voiceCapture';
+import { advanceTime, launchSync } from '../support/sync';
+import { createSpeakerDevice } from '../support/voiceActions';
+
+async function setUp() {
+  const device = createSpeakerDevice();
+  return { device, capture: createVoiceCapture(device, await launchSync(device)) };
+}
+
+test('listening ends by itself after one minute', async () => {
+  const { capture } = await setUp();
+  capture.start();
+  await advanceTime(59_000);
+  expect(capture.getState().status).toBe('listening');
+  await advanceTime(1_000);
+  expect(capture.getState().status).toBe('result');
+});
+
+test('a capture discarded under the permission prompt never opens the microphone', async () => {
+  const { device, capture } = await setUp();
+  capture.start();
+  capture.discard();
+  await advanceTime();
+  expect(device.speechRecognizer.requests).toEqual([]);
+});
+
+test('a recognizer that throws gives a failure instead of an endless wait', async () => {
+  const { device, capture } = await setUp();
+  jest.spyOn(device.speechRecognizer, 'recognize').mockRejectedValue(new Error('Native failure.'));
+  capture.start();
+  await advanceTime();
+  expect(capture.getState()).toMatchObject({ status: 'failed', failure: 'unknown' });
+});
+
+test('a fix whose recording was evicted is still queued, without audio', async () => {
+  const { device, capture } = await setUp();
+  capture.start();
+  await advanceTime(60_000);
+  device.clipFiles.recordingUris.clear();
+  capture.editText('N kre bai kasa');
+  await capture.submit();
+  await advanceTime();
+  expect(device.server.getBodies('POST /feedback')).toMatchObject([{ verdict: 'fixed' }]);
+});
