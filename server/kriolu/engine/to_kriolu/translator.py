@@ -5,12 +5,8 @@ from collections.abc import Iterable, Sequence
 from kriolu.contracts import Addressee, Dialect, TranslationResult
 from kriolu.engine.rendering import render_sentence
 from kriolu.engine.segmentation import Token
-from kriolu.engine.to_kriolu.analysis.inflection_repair import mark_adjectival_participles
-from kriolu.engine.to_kriolu.analysis.names import NameRecognizer
-from kriolu.engine.to_kriolu.analysis.normalization import split_words
-from kriolu.engine.to_kriolu.analysis.tag_repair import repair_tags
-from kriolu.engine.to_kriolu.analysis.tagging import Tagger
-from kriolu.engine.to_kriolu.analysis.typos import TypoCorrector
+from kriolu.engine.to_kriolu.analysis.analyzer import EnglishAnalyzer
+from kriolu.engine.to_kriolu.analysis.known_words import KnownWords
 from kriolu.engine.to_kriolu.generation.transfer import translate_phrases
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, DialectGrammar, Target
 from kriolu.engine.to_kriolu.rewriting.clause_rewrites import CLAUSE_RULES
@@ -31,19 +27,17 @@ from kriolu.lexicon import Lexicon
 
 class EnglishToKrioluTranslator:
     def __init__(self, lexicon: Lexicon, idioms: Iterable[Idiom]) -> None:
-        self._lexicon = lexicon
+        known_words = KnownWords(lexicon)
         self._grammars = {dialect: DialectGrammar(dialect) for dialect in Dialect}
-        self._vocabulary = Vocabulary(lexicon)
-        self._tagger = Tagger(lexicon)
-        self._name_recognizer = NameRecognizer(lexicon, self._tagger)
+        self._analyzer = EnglishAnalyzer(lexicon, known_words)
+        self._vocabulary = Vocabulary(lexicon, known_words)
         self._sense_rules = SenseRules(self._vocabulary)
-        self._typo_corrector = TypoCorrector(self._vocabulary.is_known_word)
         self._pattern_index = PatternIndex(lexicon, idioms)
         self._rewriter = IdiomRewriter(self._vocabulary, TemplateAdapter(lexicon, self._grammars))
 
     def translate_sentence(self, tokens: Sequence[Token], dialect: Dialect, addressee: Addressee) -> TranslationResult:
         target = Target(self._grammars[dialect], addressee)
-        words = self._analyze_words(tokens)
+        words = self._analyzer.analyze_tokens(tokens)
         has_second_person = any(PRONOUN_PERSONS.get(word.text) == "you" for word in words)
         self._rewrite_words(words, target)
         phrases = chunk_words(words)
@@ -51,21 +45,9 @@ class EnglishToKrioluTranslator:
         has_addressee = has_second_person or any(map(_is_command, phrases))
         return render_sentence(translate_phrases(phrases, target), has_addressee=has_addressee)
 
-    def _analyze_words(self, tokens: Sequence[Token]) -> list[Word]:
-        words = split_words(tokens)
-        for index, word in enumerate(words):
-            may_be_name = (word.is_capitalized and index > 0) or self._vocabulary.is_kriolu_word(word.text)
-            if not word.copied_unit and not may_be_name:
-                word.text = self._typo_corrector.correct_word(word.text, is_capitalized=word.is_capitalized)
-        words = self._tagger.tag_words(words)
-        self._name_recognizer.mark_names(words)
-        repair_tags(words)
-        mark_adjectival_participles(words, self._lexicon)
-        apply_rules(words, (*NOMINAL_RULES, *CLAUSE_RULES))
-        return words
-
     def _rewrite_words(self, words: list[Word], target: Target) -> None:
         """Match fixed clauses as they were typed, and the other patterns once questions are in declarative order."""
+        apply_rules(words, (*NOMINAL_RULES, *CLAUSE_RULES))
         self._vocabulary.assign_senses(words, target.grammar)
         clauses = [each for each in self._pattern_index.find_candidates(words) if each.kind is IdiomKind.CLAUSE]
         self._rewriter.rewrite_patterns(words, clauses, target)

@@ -194,3 +194,9 @@ def apply_rules(words: list[Word], rules: Sequence[Callable[[list[Word], int], N
         while index < len(words):
             rule(words, index)
             index += 1
+
+
+def is_verb_modifier(word: Word) -> bool:
+    """Return whether the word can stand inside a verb group, as "not", "still" and "quickly" can."""
+    is_modifier = word.is_in("fronted_adverb", "preverbal_adverb") or word.text.endswith("ly")
+    return word.category is Category.NEGATION or (word.category is Category.ADVERB and is_modifier)

@@ -154,6 +154,23 @@ def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
     return Category.ADVERB if previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep") else None
 
 
+def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adjective of "the phone is off"."""
+    verb_index = skip_adverbs(words, index - 1, -1)
+    is_predicate = get_word(words, verb_index).lemma == "be" and not get_word(words, verb_index - 1).is_in(
+        "human_pronoun"
+    )
+    return Category.ADJECTIVE if is_predicate and not starts_noun_phrase(words, index + 1) else None
+
+
+def _resolve_time_modifier(words: Sequence[Word], index: int) -> Category | None:
+    return Category.ADJECTIVE if get_word(words, index + 1).is_in("time_noun", "weekday", "month") else None
+
+
+def _resolve_enough(words: Sequence[Word], index: int) -> Category:
+    return Category.DETERMINER if get_word(words, index + 1).category is Category.NOUN else Category.ADVERB
+
+
 def _resolve_only(words: Sequence[Word], index: int) -> Category | None:
     previous = get_word(words, index - 1)
     return Category.ADJECTIVE if previous.category in (*SPECIFIER_CATEGORIES, Category.GENITIVE) else None
@@ -165,6 +182,7 @@ def _resolve_please(words: Sequence[Word], index: int) -> Category | None:
 
 RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
     "either": _resolve_either,
+    "enough": _resolve_enough,
     "home": _resolve_home,
     "like": _resolve_like,
     "neither": _resolve_neither,
@@ -176,6 +194,8 @@ RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
     "there": _resolve_there,
     "to": _resolve_to,
     "when": _resolve_when,
+    **dict.fromkeys(("on", "off"), _resolve_switch_state),
+    **dict.fromkeys(("last", "next"), _resolve_time_modifier),
     **dict.fromkeys(("her", "his"), _resolve_possessive),
     **dict.fromkeys(("left", "right", "straight"), _resolve_direction),
     **dict.fromkeys(("today", "tomorrow", "yesterday", "tonight"), _resolve_day_adverb),

@@ -31,7 +31,7 @@ def repair_participle(words: Sequence[Word], index: int) -> None:
         is_invariant = auxiliary == "have" and word.is_in("invariant_participle")
         if auxiliary in ("be", "have") and (word.inflection is Inflection.PAST or is_invariant):
             word.inflection = Inflection.PARTICIPLE
-    elif auxiliary == "have" and word.text.endswith("ed") and following.category is not Category.NOUN:
+    elif auxiliary == "have" and word.text.endswith(("ed", "own", "en")) and following.category is not Category.NOUN:
         set_category(word, Category.VERB, Inflection.PARTICIPLE)
     elif auxiliary == "be" and word.text.endswith("ing"):
         is_adjective = previous.is_in("degree_adverb") or word.is_in("gerund_adjective")

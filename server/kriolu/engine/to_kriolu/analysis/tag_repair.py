@@ -6,7 +6,7 @@ from kriolu.engine.to_kriolu.analysis.homographs import determines_noun, resolve
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
-from kriolu.engine.to_kriolu.analysis.verb_repair import repair_predicate, repair_verb
+from kriolu.engine.to_kriolu.analysis.verb_repair import has_base_form, repair_predicate, repair_verb
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
@@ -20,6 +20,7 @@ from kriolu.engine.to_kriolu.words import (
     find_earlier_verb,
     get_neighbors,
     get_word,
+    has_finite_verb,
     skip_adverbs,
     starts_clause,
 )
@@ -64,12 +65,16 @@ def _resolve_clitic(words: Sequence[Word], index: int) -> None:
     following = get_word(words, verb_index)
     is_participle = following.category is Category.VERB and following.inflection in PAST_INFLECTIONS
     has_object = get_word(words, verb_index + 1).category in OBJECT_START_CATEGORIES
+    is_progressive = (
+        following.text.endswith("ing") and Category.VERB in following.readings and not has_finite_verb(words)
+    )
     if word.text == "would":
-        if is_participle and following.text != following.lemma:
+        if Category.VERB in following.readings and not has_base_form(following) and following.text != "better":
             _set_auxiliary(word, "had")
+            set_category(following, Category.VERB, Inflection.PARTICIPLE)
     elif following.is_in("perfect_participle") or (is_participle and has_object):
         _set_auxiliary(word, "has")
-    elif not determines_noun(words, index) and following.category not in CLAUSE_SEPARATORS:
+    elif is_progressive or not (determines_noun(words, index) or following.category in CLAUSE_SEPARATORS):
         _set_auxiliary(word, "is")
 
 

@@ -150,7 +150,11 @@ def _constrain_category(word: Word, category: Category) -> Category:
         return Category.POSSESSIVE if word.is_in("possessive_determiner") else Category.PRONOUN
     if is_number_word(word.text) or word.text in ("million", "billion"):
         return Category.NUMBER
+    category = Category.NOUN if category in (Category.POSSESSIVE, Category.GENITIVE) else category
     categories = FUNCTION_WORD_CATEGORIES.get(word.text)
+    is_unlisted_reading = category in OPEN_CATEGORIES and word.readings and category not in word.readings
+    if not categories and is_unlisted_reading and not word.text.endswith(("ed", "ing", "en", "wn")):
+        return max(word.readings, key=word.readings.__getitem__)
     if not categories or category in categories or category is Category.EXISTENTIAL:
         return category
     if category in OPEN_CATEGORIES and word.text in OPEN_CLASS_HOMOGRAPHS:

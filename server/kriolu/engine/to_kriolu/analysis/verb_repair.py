@@ -31,16 +31,17 @@ from kriolu.engine.to_kriolu.words import (
 # How far, in nats, a word's verb reading may trail its best reading.
 LIKELY_VERB_MARGIN = 2.5
 USUAL_VERB_MARGIN = 1.25
-TEMPORAL_CONJUNCTIONS = ("before", "after", "until", "till", "since")
+EMBEDDING_WORDS = ("before", "after", "until", "till", "since", "where", "when", "why", "how", "how much", "what time")
 
 
 def repair_verb(words: Sequence[Word], index: int) -> None:
     word = words[index]
-    if _can_be_verb(word):
+    lacks_verb = get_word(words, index - 1).is_in("nominative_pronoun") and not has_finite_verb(words)
+    if _can_be_verb(word) or (lacks_verb and Category.VERB in word.readings):
         if _follows_subject_pronoun(words, index):
             _set_finite_verb(words, index)
         elif (
-            _has_base_form(word) and (_follows_auxiliary(words, index) or _starts_command(words, index))
+            has_base_form(word) and (_follows_auxiliary(words, index) or _starts_command(words, index))
         ) or _continues_present_verb(words, index):
             set_category(word, Category.VERB)
     if _is_inverted_auxiliary(words, index):
@@ -50,12 +51,13 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
 def repair_predicate(words: Sequence[Word], start: int) -> None:
     """Find the verb of "the boat leaves at six" and "my feet hurt" in a clause that has none."""
     opener = get_word(words, start - 1)
-    if not starts_clause(words, start) and opener.text not in TEMPORAL_CONJUNCTIONS:
+    is_embedded = start > 1 and opener.text in EMBEDDING_WORDS
+    if not starts_clause(words, start) and not is_embedded:
         return
     end, subject_end = find_clause_end(words, start), find_extended_phrase_end(words, start)
     if subject_end == start or has_finite_verb(words[start:end]):
         return
-    is_subordinate = opener.category is Category.SUBORDINATOR or opener.text in TEMPORAL_CONJUNCTIONS
+    is_subordinate = opener.category is Category.SUBORDINATOR or is_embedded
     needs_verb = is_subordinate or find_earlier_verb(words, start).category is Category.BOUNDARY
     for index in range(min(skip_adverbs(words, subject_end), end - 1), start, -1):
         word, subject = words[index], get_word(words, skip_adverbs(words, index - 1, -1))
@@ -83,7 +85,7 @@ def _is_likely_verb(word: Word, margin: float = LIKELY_VERB_MARGIN) -> bool:
     return Category.VERB in word.readings and word.readings[Category.VERB] >= max(word.readings.values()) - margin
 
 
-def _has_base_form(word: Word) -> bool:
+def has_base_form(word: Word) -> bool:
     probe = Word(word.text)
     set_category(probe, Category.VERB)
     return probe.inflection is Inflection.BASE
@@ -191,13 +193,13 @@ def _restore_question_verb(words: Sequence[Word], auxiliary_index: int) -> None:
     subject_index = skip_adverbs(words, auxiliary_index + 1)
     predicate_index = skip_adverbs(words, find_extended_phrase_end(words, subject_index))
     predicate = get_word(words, predicate_index)
-    if predicate.category is Category.VERB and _has_base_form(predicate):
+    if predicate.category is Category.VERB and has_base_form(predicate):
         set_category(predicate, Category.VERB)
         return
     candidates = [
         word
         for previous, word in pairwise(words[subject_index : predicate_index + 1])
-        if _can_be_verb(word) and _has_base_form(word) and not previous.is_in("article", "possessive_determiner")
+        if _can_be_verb(word) and has_base_form(word) and not previous.is_in("article", "possessive_determiner")
     ]
     if candidates:
         set_category(max(candidates, key=lambda word: word.readings[Category.VERB]), Category.VERB)

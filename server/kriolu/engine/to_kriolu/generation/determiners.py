@@ -29,6 +29,8 @@ def translate_specifiers(
         if word.category is Category.POSSESSIVE:
             form = target.get_pronoun(word.text).possessive
             (trailing if " " in form else leading).append(word.create_unit(form))
+        elif word.text == "enough":
+            trailing.append(word.create_unit())
         elif word.text not in INDEFINITE_ARTICLES or not _omits_indefinite_article(parts, phrase):
             leading.append(target.translate_in_context(word, _list_contexts(word, parts, phrase)))
             is_pointed_at = bool(parts.nouns) and not _is_restricted(phrase) and not parts.head.is_in("time_noun")
@@ -95,7 +97,7 @@ def _is_standalone(word: Word, parts: NounPhraseParts, phrase: Phrase) -> bool:
     if parts.nouns or word is not parts.specifiers[-1]:
         return False
     if word.text == "the":
-        return phrase.head.text == "one" or phrase.head.category is Category.ADJECTIVE
+        return phrase.head.text == "one" or phrase.head.category is Category.ADJECTIVE or len(phrase.sentence) == 1
     if word.text == "what":
         return phrase.next.first.text not in INDEFINITE_ARTICLES
     return not parts.modifiers and not (word.text == "those" and _is_restricted(phrase))

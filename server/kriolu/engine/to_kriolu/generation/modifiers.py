@@ -42,17 +42,14 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     adverb, previous = phrase.head, phrase.previous
     if len(phrase.words) > 1 or adverb.inflection is not Inflection.BASE:
         return translate_graded_word(phrase.words, target)
-    contexts = ["negative" if is_negative_context(phrase) else "question"]
-    if (
-        find_previous_verb(phrase).head.is_in("motion_verb")
-        or previous.category is Category.PREPOSITION
-        or previous.head.text == "back"
-    ):
-        contexts.append("destination")
-    if adverb.text == "yet" and not any(each.category is Category.VERB for each in phrase.list_preceding_in_clause()):
-        contexts = []
-    if phrase.next.first.text.startswith(("far ", "close ")):
-        contexts.append("distance")
-    if phrase.next.first.category is Category.NUMBER:
-        contexts.append("number")
-    return [target.translate_in_context(adverb, contexts)]
+    has_verb = any(each.category is Category.VERB for each in phrase.list_preceding_in_clause())
+    conditions = {
+        "negative": is_negative_context(phrase),
+        "question": has_verb and not is_negative_context(phrase),
+        "goal": previous.category is Category.PREPOSITION or previous.head.lemma in ("go", "come"),
+        "destination": find_previous_verb(phrase).head.is_in("motion_verb")
+        or previous.head.text.endswith(("back", "way")),
+        "distance": phrase.next.first.text.startswith(("far ", "close ")),
+        "number": phrase.next.first.category is Category.NUMBER,
+    }
+    return [target.translate_in_context(adverb, (context for context, holds in conditions.items() if holds))]

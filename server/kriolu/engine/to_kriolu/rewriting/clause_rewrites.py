@@ -12,6 +12,9 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import (
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
+    PAST_INFLECTIONS,
+    VERBAL_CATEGORIES,
     Category,
     Inflection,
     Word,
@@ -23,6 +26,7 @@ from kriolu.engine.to_kriolu.words import (
     has_finite_verb,
     join_source_text,
     matches_texts,
+    skip_adverbs,
     starts_clause,
 )
 
@@ -44,13 +48,44 @@ def _separate_vocative(words: list[Word], index: int) -> None:
 
 
 def _restore_subject(words: list[Word], index: int) -> None:
-    """Supply the "I" that messages omit in "miss you" and "hope you are well"."""
-    previous, word, following = get_neighbors(words, index)
-    if word.category is not Category.VERB or word.text != word.lemma or not word.is_in("subjectless_verb"):
+    """Supply the "I" that messages omit in "miss you", "just landed" and "can't talk"."""
+    previous = get_word(words, index - 1)
+    follows_elliptical_clause = previous.text == "," and words[0].text == "i" and not words[0].source_text
+    is_start = previous.category in (Category.BOUNDARY, Category.LITERAL) or follows_elliptical_clause
+    verb_index = index + (words[index].text in ("just", "already", "finally", "still"))
+    verb = get_word(words, verb_index)
+    if verb.category not in VERBAL_CATEGORIES or not starts_clause(words, index):
         return
-    lacks_subject = starts_clause(words, index) and previous.category is not Category.CONJUNCTION
-    if lacks_subject and (following.text == "you" or word.text == "hope"):
+    is_wish = verb.text == "hope" or (
+        verb.text in ("miss", "love", "wish") and get_word(words, verb_index + 1).text == "you"
+    )
+    if is_wish and previous.category is not Category.CONJUNCTION:
         words.insert(index, create_word("i", Category.PRONOUN))
+    elif (
+        is_start
+        and matches_texts(words, verb_index, "going", "to")
+        and not has_finite_verb(words[verb_index + 3 : find_clause_end(words, index)])
+    ):
+        auxiliary = create_word("am", Category.VERB)
+        set_category(auxiliary, Category.VERB)
+        words[index:index] = [create_word("i", Category.PRONOUN), auxiliary]
+    elif is_start and _is_elliptical_statement(words, verb_index):
+        verb.inflection = Inflection.PAST if verb.inflection in PAST_INFLECTIONS else verb.inflection
+        words.insert(index, create_word("i", Category.PRONOUN))
+
+
+def _is_elliptical_statement(words: Sequence[Word], verb_index: int) -> bool:
+    verb, following = words[verb_index], get_word(words, skip_adverbs(words, verb_index + 1))
+    if ends_with_question_mark(words) or len(words) == 1:
+        return False
+    if verb.category is Category.MODAL:
+        return following.category is Category.VERB
+    is_report = verb.inflection in PAST_INFLECTIONS and verb.is_in("status_verb")
+    return (
+        is_report
+        and following.text != "by"
+        and not has_finite_verb(words[verb_index + 1 : find_clause_end(words, verb_index)])
+    )
 
 
 def _rewrite_optative(words: list[Word], index: int) -> None:
@@ -71,8 +106,13 @@ def _rewrite_what_like(words: list[Word], index: int) -> None:
 
 
 def _rewrite_whose(words: list[Word], index: int) -> None:
-    """Turn "whose phone is this" into "whose is this phone"."""
+    """Turn "whose phone is this" into "whose is this phone", and "the man whose" into "the man that his"."""
     if words[index].text != "whose":
+        return
+    antecedent = get_word(words, index - 1 - (get_word(words, index - 1).text == ","))
+    if antecedent.category in NOMINAL_CATEGORIES:
+        possessive = create_word("their" if antecedent.is_plural else "his", Category.POSSESSIVE, [words[index]])
+        words[index : index + 1] = [create_word("who", Category.QUESTION_WORD), possessive]
         return
     end = find_noun_phrase_end(words, index)
     copula, subject, following = (get_word(words, end + offset) for offset in range(3))

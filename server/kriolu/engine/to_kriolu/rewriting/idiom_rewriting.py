@@ -98,8 +98,7 @@ class IdiomRewriter:
                 )
             elif part and not has_head:
                 head = _create_head(match, replace(template, text=part), is_first=position == 0)
-                preverbal_adverbs = [word for word in match.adverbs if word.is_in("preverbal_adverb")]
-                result += [*preverbal_adverbs, head, *(word for word in match.adverbs if word not in preverbal_adverbs)]
+                result += [*match.adverbs, head]
                 has_head = True
             elif part:
                 result.append(_create_literal(part))

@@ -14,6 +14,7 @@ from kriolu.engine.to_kriolu.words import (
     Word,
     find_clause_end,
     get_word,
+    is_verb_modifier,
     skip_adverbs,
 )
 from kriolu.idioms import IdiomKind, Slot
@@ -52,7 +53,7 @@ def _match_literal(match: Match, position: int, words: Sequence[Word]) -> int:
     element = pattern.elements[position]
     if position == 1 and pattern.is_verbal and pattern.elements[0] == "be":
         adverbs = words[match.end : skip_adverbs(words, match.end)]
-        match.adverbs += takewhile(lambda adverb: adverb.text != element, adverbs)
+        match.adverbs += takewhile(lambda adverb: adverb.text != element and _is_movable_adverb(adverb), adverbs)
         match.end += len(match.adverbs)
     word = get_word(words, match.end)
     parts = tuple(word.text.split())
@@ -68,6 +69,10 @@ def _match_literal(match: Match, position: int, words: Sequence[Word]) -> int:
     match.literal_words.append(word)
     match.end += 1
     return len(parts)
+
+
+def _is_movable_adverb(word: Word) -> bool:
+    return is_verb_modifier(word) or word.is_in("intensifier")
 
 
 def _match_slot(match: Match, position: int, words: Sequence[Word]) -> bool:

@@ -53,6 +53,13 @@ def _rewrite_ought_to(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
 
 
+def _rewrite_had_better(words: list[Word], index: int) -> None:
+    verb = get_word(words, index + 2 + (get_word(words, index + 2).category is Category.NEGATION))
+    is_advice = words[index].text in ("had", "would") and get_word(words, index + 1).text == "better"
+    if is_advice and verb.category is Category.VERB:
+        words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
+
+
 def _rewrite_have_got(words: list[Word], index: int) -> None:
     """Turn "have got" into "have" and "got to" into "have to"."""
     got_index = skip_adverbs(words, index + 1)
@@ -125,6 +132,7 @@ PERIPHRASIS_RULES = (
     _rewrite_going_to,
     _rewrite_used_to,
     _rewrite_ought_to,
+    _rewrite_had_better,
     _rewrite_have_got,
     _rewrite_been_to,
     _rewrite_let_us,

@@ -123,7 +123,8 @@ def intensify_verb(text: str, grammar: DialectGrammar) -> str:
     words = text.split()
     irregular = grammar.irregular_verbs.get(words[0])
     has_attribute_marker = words[1:2] == [grammar.markers["attribute"]]
-    is_copular = irregular is not None and words[0] != "ten" and len(words) > 1 and not has_attribute_marker
+    is_copula = (irregular is not None and words[0] != "ten") or words[0] == grammar.markers["change_of_state"]
+    is_copular = is_copula and len(words) > 1 and not has_attribute_marker
     degree = grammar.function_words["very", Category.ADVERB, ""] if is_copular else grammar.markers["intensifier"]
     words.insert(1 + has_attribute_marker, degree)
     return " ".join(words)

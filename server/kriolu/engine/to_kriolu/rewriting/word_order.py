@@ -125,6 +125,12 @@ def _front_stranded_preposition(words: list[Word], start: int) -> None:
     is_stranded = (
         last.text in ("from", "with", "to", "for", "about", "of") and words[start].category is not Category.PREPOSITION
     )
+    has_question_noun = (
+        words[start].category is Category.DETERMINER and get_word(words, start + 1).category is Category.NOUN
+    )
+    is_stranded = is_stranded or (
+        last.text in ("on", "in", "at") and has_question_noun and previous.is_in("locative_verb")
+    )
     if is_stranded and last_index > start and not previous.is_in("prepositional_verb"):
         last.category = Category.PREPOSITION
         words.insert(start, words.pop(last_index))

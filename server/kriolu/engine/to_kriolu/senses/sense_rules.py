@@ -21,6 +21,7 @@ WORD_CLASS_PREFIX = "@"
 PERSON = "@person"
 NAME = "@name"
 NUMBER = "@number"
+INFINITIVE = "@infinitive"
 
 
 class Relation(StrEnum):
@@ -52,7 +53,12 @@ class SenseRule:
         if related is None:
             return False
         is_name = related.category is Category.NAME or (related.is_capitalized and not related.is_person)
-        classes = {PERSON: related.is_person, NAME: is_name, NUMBER: related.category is Category.NUMBER}
+        classes = {
+            PERSON: related.is_person,
+            NAME: is_name,
+            NUMBER: related.category is Category.NUMBER,
+            INFINITIVE: related.category is Category.INFINITIVE,
+        }
         has_class = any(is_member and name in self.words for name, is_member in classes.items())
         return not self.words or has_class or related.lemma in self.words or related.text in self.words
 
@@ -79,7 +85,7 @@ class SenseRules:
 
 
 def _expand_word_class(item: str) -> frozenset[str]:
-    if item in (PERSON, NAME, NUMBER) or not item.startswith(WORD_CLASS_PREFIX):
+    if item in (PERSON, NAME, NUMBER, INFINITIVE) or not item.startswith(WORD_CLASS_PREFIX):
         return frozenset({item})
     return WORD_CLASSES[item.removeprefix(WORD_CLASS_PREFIX)]
 

@@ -2,13 +2,12 @@
 
 from collections.abc import Sequence
 
-from lemminflect import getAllLemmas
-
 from kriolu.contracts import Dialect, Language
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_kriolu.analysis.known_words import KnownWords
 from kriolu.engine.to_kriolu.analysis.numerals import is_number_word, parse_number_words
-from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES, PRONOUN_PERSONS, DialectGrammar
+from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, DialectGrammar
 from kriolu.engine.to_kriolu.senses.derivation import SenseDeriver
 from kriolu.engine.to_kriolu.senses.entries import (
     CATEGORY_PARTS_OF_SPEECH,
@@ -20,27 +19,17 @@ from kriolu.engine.to_kriolu.words import NO_SENSE, Category, Inflection, Sense,
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
 from kriolu.pronunciation.numbers import spell_number
 from kriolu.sentence_pairs import load_sentence_pairs
-from kriolu.text import fold_text
 
 # Chosen on sentence pairs that were held out from the statistics.
 USAGE_WEIGHT = 2.0
 
 
 class Vocabulary:
-    def __init__(self, lexicon: Lexicon) -> None:
+    def __init__(self, lexicon: Lexicon, known_words: KnownWords) -> None:
         self._lexicon = lexicon
         self._statistics = SenseStatistics(lexicon, load_sentence_pairs(), Language.ENGLISH, usage_weight=USAGE_WEIGHT)
         self._derivers = {dialect: SenseDeriver(lexicon, dialect) for dialect in Dialect}
-        self._kriolu_words = frozenset(
-            fold_text(form) for entry in lexicon.entries for form in (entry.santiago, *entry.variants)
-        )
-
-    def is_known_word(self, text: str) -> bool:
-        is_listed = text in FUNCTION_WORD_CATEGORIES or text in PRONOUN_PERSONS or self._lexicon.find_senses(text)
-        return bool(is_listed or getAllLemmas(text) or self._lexicon.find_senses(text.removesuffix("s")))
-
-    def is_kriolu_word(self, text: str) -> bool:
-        return fold_text(text) in self._kriolu_words
+        self._known_words = known_words
 
     def assign_senses(self, words: Sequence[Word], grammar: DialectGrammar) -> None:
         """Give a sense to each word that has none yet."""
@@ -93,7 +82,7 @@ class Vocabulary:
 
     def _derive_or_copy_word(self, word: Word, dialect: Dialect) -> Sense:
         """A Kriolu word, a letter and a unit symbol pass through without being reported as unknown."""
-        is_foreign = self.is_kriolu_word(word.text) and not self.is_known_word(word.text)
+        is_foreign = self._known_words.is_kriolu_word(word.text) and not self._known_words.is_english_word(word.text)
         needs_translation = not (is_foreign or len(word.text) == 1 or word.is_in("unit_symbol"))
         sense = self._derivers[dialect].derive_sense(word) if needs_translation else None
         if sense:

@@ -13,6 +13,7 @@ from kriolu.engine.to_kriolu.words import (
     Word,
     ends_with_question_mark,
     get_word,
+    is_verb_modifier,
     skip_adverbs,
 )
 
@@ -132,28 +133,22 @@ def _find_verb_group_end(words: Sequence[Word], start: int) -> int:
     while _governs_verb(words[index], get_word(words, skip_adverbs(words, index + 1))):
         index = skip_adverbs(words, index + 1)
     verb, end = words[index], index + 1
-    if verb.is_in("auxiliary") or verb.category is Category.MODAL or verb.is_replacement:
+    if verb.is_in("auxiliary") or verb.category is Category.MODAL:
         while _is_postverbal_word(words, end, verb):
             end += 1
     return end
 
 
 def _is_preverbal_word(words: Sequence[Word], index: int, start: int) -> bool:
+    """An adverb that starts the sentence is no part of the verb group, but a negation is."""
     word = get_word(words, index)
-    if word.category is Category.NEGATION or word.text == "never":
-        return True
-    is_verb_modifier = word.is_in("fronted_adverb") or word.is_in("preverbal_adverb") or word.text.endswith("ly")
-    return (
-        word.category is Category.ADVERB
-        and is_verb_modifier
-        and get_word(words, start - 1).category is not Category.BOUNDARY
-    )
+    return is_verb_modifier(word) and (start > 0 or word.category is Category.NEGATION or word.text == "never")
 
 
 def _is_postverbal_word(words: Sequence[Word], index: int, verb: Word) -> bool:
-    """Recognize the "not" and "still" that follow "be", "have" or an idiom that replaced them."""
+    """Recognize the "not" and "still" that follow "be" or "have" as a main verb."""
     word = get_word(words, index)
-    follows_copula = verb.lemma == "be" or verb.lemma.startswith("be ")
+    follows_copula = verb.lemma == "be"
     is_sentence_adverb = (
         word.category is Category.ADVERB
         and word.is_in("fronted_adverb")

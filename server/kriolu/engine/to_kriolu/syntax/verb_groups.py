@@ -12,7 +12,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     is_subject_pronoun,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, VERBAL_CATEGORIES, Category, Inflection, Word
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, VERBAL_CATEGORIES, WORD_CLASSES, Category, Inflection, Word
 
 
 class Mood(Enum):
@@ -78,7 +78,7 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
         mood=_get_mood(phrase, verbs),
         tense=tense,
         modal=first if first.category is Category.MODAL and first.text not in MODAL_TENSES else None,
-        is_perfect=is_perfect,
+        is_perfect=is_perfect or (tense is Tense.PAST and _is_counterfactual(phrase)),
         is_progressive=is_progressive,
         is_passive=("be", Inflection.PARTICIPLE) in pairs,
         is_negative=is_negative,
@@ -86,10 +86,17 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
     )
 
 
+def _is_counterfactual(phrase: Phrase) -> bool:
+    """Recognize "if you came, I would cook", whose condition Kriolu marks like a past perfect."""
+    has_conditional = any(word.text == "would" for each in phrase.sentence for word in each.words)
+    return has_conditional and find_clause_opener(phrase).head.text == "if"
+
+
 def _is_resultative(phrase: Phrase) -> bool:
     """Recognize "is back" and "is over", which Kriolu says as the past of "return" and "end"."""
     is_habitual = any(word.is_in("frequency_adverb") for word in phrase.words)
-    return phrase.head.is_replacement and phrase.head.lemma.startswith("be ") and not is_habitual
+    verb, _, complement = phrase.head.lemma.partition(" ")
+    return verb == "be" and complement in WORD_CLASSES["resultative_complement"] and not is_habitual
 
 
 def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bool) -> Tense:

@@ -1,0 +1,79 @@
+import pytest
+
+from kriolu.contracts import Addressee, Dialect
+from kriolu.engine.segmentation import split_sentences
+from kriolu.engine.to_kriolu.translator import EnglishToKrioluTranslator
+from kriolu.idioms import Direction, Idiom, IdiomKind
+from kriolu.lexicon import load_lexicon
+
+IDIOMS = [
+    Idiom(english, kind, santiago, None, Direction.BOTH)
+    for english, kind, santiago in [
+        ("long for {person}", IdiomKind.STATIVE, "ten sodadi di {person}"),
+        ("be famished", IdiomKind.STATIVE, "tene fómi"),
+        ("walk {person} over", IdiomKind.VERB, "bai leba {person}"),
+        ("wish {person} rain", IdiomKind.VERB, "dizeja {person} txuba"),
+        ("mind {possessive} step", IdiomKind.VERB, "djobe {possessive} kaminhu"),
+        ("be dying to {verb}", IdiomKind.STATIVE, "sta dodu pa {verb}"),
+        ("have zero to say", IdiomKind.STATIVE, "ka ten nada pa fla"),
+        ("{number} sharp", IdiomKind.ADVERB, "{number} óra sertu"),
+        ("where did {subject} get to", IdiomKind.CLAUSE, "undi ki {subject} bai"),
+        ("bless your house", IdiomKind.CLAUSE, "Deus djuda-bu ku bu kaza"),
+    ]
+] + [Idiom("eat bread", IdiomKind.VERB, "ganha vida", None, Direction.TO_ENGLISH)]
+
+
+@pytest.fixture(scope="module")
+def translate_with_idioms():
+    translator = EnglishToKrioluTranslator(load_lexicon(), IDIOMS)
+
+    def translate(text, dialect=Dialect.SANTIAGO, addressee=Addressee.INFORMAL):
+        return translator.translate_sentence(split_sentences(text)[0].tokens, dialect, addressee).target_text
+
+    return translate
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("I long for you", "N ten sodadi di bo"),
+        ("He walked me over", "El bai leba-m"),
+        ("I wished my sister rain", "N dizeja nha irman txuba"),
+        ("She minded her step", "El djobe se kaminhu"),
+        ("We are dying to sleep", "Nu sta dodu pa durmi"),
+        ("Come at 6 sharp", "Ben 6 óra sertu"),
+        ("Where did they get to?", "Undi ki es bai?"),
+    ],
+)
+def test_each_slot_is_translated_in_place(translate_with_idioms, text, expected_text):
+    assert translate_with_idioms(text) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("Are you famished?", "Bu tene fómi?"),
+        ("I am not famished", "N ka tene fómi"),
+        ("I am very famished", "N tene txeu fómi"),
+        ("I longed for him", "N tinha sodadi di el"),
+        ("I had zero to say", "N ka tinha nada pa fla"),
+    ],
+)
+def test_verb_idiom_takes_the_grammar_of_its_clause(translate_with_idioms, text, expected_text):
+    assert translate_with_idioms(text) == expected_text
+
+
+def test_person_slot_rejects_a_thing(translate_with_idioms):
+    assert "sodadi" not in translate_with_idioms("I long for a car")
+
+
+def test_idiom_of_the_other_direction_is_ignored(translate_with_idioms):
+    assert translate_with_idioms("I eat bread") == "N ta kume pon"
+
+
+def test_fixed_clause_takes_the_addressee(translate_with_idioms):
+    assert translate_with_idioms("Bless your house", addressee=Addressee.ELDER_MAN) == "Deus djuda nho ku kaza di nho"
+
+
+def test_idiom_without_a_barlavento_form_is_converted(translate_with_idioms):
+    assert translate_with_idioms("Where did we get to?", Dialect.BARLAVENTO) == "Ondê k no bá?"

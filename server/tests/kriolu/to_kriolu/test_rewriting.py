@@ -1,0 +1,67 @@
+import pytest
+
+from kriolu.engine.to_kriolu.rewriting.clause_rewrites import CLAUSE_RULES
+from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
+from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
+from kriolu.engine.to_kriolu.rewriting.word_order import undo_inversion
+from kriolu.engine.to_kriolu.words import apply_rules
+
+
+@pytest.fixture
+def rewrite_text(analyze_text):
+    def apply_to_text(text, rules):
+        words = analyze_text(text)
+        apply_rules(words, rules)
+        return " ".join(word.text for word in words)
+
+    return apply_to_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("Where does your sister live", "where your sister does live"),
+        ("Isn't the road to the port open", "the road to the port is not open"),
+        ("Who are you going with", "with who you are going"),
+        ("Who is that man", "who is that man"),
+        ("Do your homework", "do your homework"),
+    ],
+)
+def test_questions_take_declarative_order(rewrite_text, text, expected_text):
+    assert rewrite_text(text, [undo_inversion]) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("I am going to sing", "i will sing"),
+        ("I am going to the port", "i am going to the port"),
+        ("We used to sing", "we would sing"),
+        ("I've got a car", "i have a car"),
+        ("You'd better sleep", "you should sleep"),
+        ("Give the key to me", "give me the key"),
+    ],
+)
+def test_verb_periphrases_are_simplified(rewrite_text, text, expected_text):
+    assert rewrite_text(text, PERIPHRASIS_RULES) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("just landed", "i just landed"),
+        ("mom can you call", "mom , can you call"),
+        ("Yes, I do", "yes"),
+        ("He is older than I am", "he is older than i"),
+    ],
+)
+def test_elliptical_clauses_become_regular(rewrite_text, text, expected_text):
+    assert rewrite_text(text, CLAUSE_RULES) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [("on May 5", "on 5 of may"), ("two more towels", "more two towels"), ("a 5-year-old boy", "a boy of 5 year")],
+)
+def test_dates_and_measures_take_kriolu_order(rewrite_text, text, expected_text):
+    assert rewrite_text(text, NOMINAL_RULES) == expected_text
