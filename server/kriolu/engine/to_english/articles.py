@@ -62,6 +62,7 @@ def _takes_no_article(chunk: Chunk) -> bool:
     return (
         (is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())))
         or previous.is_a(Category.NUMBER, Category.FIXED)
+        or (head.english in ("school", "class") and previous.head.english == "have" and len(chunk.words) == 1)
         or (head.english == "part" and previous.is_a(Category.COPULA))
         or is_label
         or head.has(Feature.BARE)
@@ -108,6 +109,7 @@ def _list_governor_forms(chunk: Chunk) -> list[str]:
 
 def _choose_for_uncountable(chunk: Chunk, noun: str, model: EnglishModel) -> str | None:
     governor, verb = _get_governor(chunk), chunk.after
+    noun = noun.partition(" of ")[0].rpartition(" ")[2]
     definite_count, *indefinite_counts = (model.get_count(article, noun) for article in ARTICLES)
     min_count = max(
         MIN_ABSTRACT_RATIO * (definite_count + sum(indefinite_counts)),

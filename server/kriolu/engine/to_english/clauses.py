@@ -93,7 +93,7 @@ class _ClauseReader:
             verb.before.is_hidden = True
             current.is_serial = not current.opener.is_a(Category.CONJUNCTION)
         if verb.head.has(Feature.IMPERATIVE):
-            current.form, current.subject_kind = VerbForm.IMPERATIVE, SubjectKind.NONE
+            current.form, current.subject_kind, current.is_serial = VerbForm.IMPERATIVE, SubjectKind.NONE, False
         if current.subject and current.subject_kind is SubjectKind.OVERT:
             current.subject.is_subject = True
         self.clauses.append(current)
@@ -155,7 +155,7 @@ class _ClauseReader:
         if verb.head.has(Feature.MODAL):
             preposition.set_english("so that")
             return None
-        controllers = [preposition.before, *([parent.subject] if parent and parent.subject else [])]
+        controllers = [preposition.before, *([parent.subject, parent.verb.next] if parent and parent.subject else [])]
         pronoun.is_hidden = any(is_same_person(chunk.head, pronoun.head) for chunk in controllers) or (
             parent is not None
             and parent.subject is not None

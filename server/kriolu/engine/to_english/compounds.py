@@ -14,28 +14,8 @@ RELATIONAL_NOUN_SHARE = 0.2
 MIN_COMPOUND_ASSOCIATION = 2.0
 MEASURE_NOUNS = frozenset(
     {"cup", "glass", "bottle", "kilo", "liter", "piece", "plate", "bag", "box", "can", "slice", "spoon", "pot", "pair"}
-    | {
-        "bucket",
-        "dozen",
-        "group",
-        "bowl",
-        "pack",
-        "package",
-        "photo",
-        "picture",
-        "set",
-        "kilometer",
-        "meter",
-        "mile",
-        "ton",
-        "gram",
-        "percent",
-        "map",
-        "news",
-        "year",
-        "hour",
-        "day",
-    }
+    | {"bucket", "dozen", "group", "bowl", "pack", "package", "set", "kilometer", "meter", "mile", "ton", "gram"}
+    | {"percent", "year", "hour", "day", "minute", "photo", "picture", "map", "news", "answer", "letter", "message"}
 )
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})

@@ -7,7 +7,7 @@ STRONG = 3.0
 DECISIVE = 9.0
 INFINITIVE_BONUSES = {"pa": 1.5, "a": 0.9, "sen": 0.9, "antis di": 0.9, "dipos di": 0.9, "di": -0.4, "ku": -STRONG}
 POSSESSOR_BONUSES = {
-    **dict.fromkeys((Category.COPULA, Category.PREPOSITION, Category.RELATIVE), STRONG),
+    **dict.fromkeys((Category.COPULA, Category.NEGATION, Category.PREPOSITION, Category.RELATIVE), STRONG),
     **dict.fromkeys((Category.NOUN, Category.NAME), 2 * WEAK),
     Category.VERB: -STRONG,
 }
@@ -88,7 +88,7 @@ def _score_after_verb(verb: Word, word: Word) -> float:
     if verb.lemma in LINKING_VERBS and word.is_a(Category.ADJECTIVE, Category.DEGREE):
         return WEAK
     if verb.is_a(Category.COPULA):
-        return 0
+        return WEAK if word.is_a(Category.NOUN) and word.has(Feature.PERSON) and not verb.has(Feature.TEMPORARY) else 0
     if word.is_a(*VERBS):
         return WEAK if verb.english in CHAINING_VERBS else -STRONG if verb.english == "have" else -WEAK / 2
     if word.is_a(Category.PREPOSITION):

@@ -10,6 +10,8 @@ from kriolu.engine.segmentation import Token, TokenKind
 ELIDED_WORDS = {"d": "di", "k": "k", "q": "k", "n": "na", "t": "ta", "p": "pa", "s": "si", "m": "ma", "dj": "dja"}
 SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "pa", "ma", "undi", "modi", "kantu"})
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
+# Removing their diacritics would change the sound of these letters.
+FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
 PART_SEPARATOR = re.compile("['-]")
 
 
@@ -49,12 +51,12 @@ def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
 
 
 def _split_word(text: str, is_known: Callable[[str], bool]) -> list[tuple[str, str]]:
-    form = text.lower().replace("ç", "s")
+    form = text.lower().translate(FOREIGN_LETTERS)
     separator = PART_SEPARATOR.search(text)
     if separator is None:
         return [(text, form)]
     head, rest = text[: separator.start()], text[separator.end() :]
-    head_form = head.lower().replace("ç", "s")
+    head_form = head.lower().translate(FOREIGN_LETTERS)
     if head_form in ELIDED_WORDS and (rest[0].islower() or separator[0] == "'" or rest == "N"):
         if len(rest) > 3 and not is_known(rest.lower()) and is_known(form):
             return [(text, form)]

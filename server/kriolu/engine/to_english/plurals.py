@@ -38,8 +38,16 @@ def mark_number(chunk: Chunk) -> None:
 def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     """Return whether the noun is generic ("N gosta di banana") or usually plural ("sapatu")."""
     english, governor = chunk.head.english, chunk.before
-    if chunk.find_word(Category.DETERMINER, Category.NUMBER) or governor.is_a(Category.COPULA):
+    if chunk.find_word(Category.DETERMINER, Category.NUMBER):
         return False
+    if governor.is_a(Category.COPULA):
+        subject = governor.before
+        return (
+            chunk.head.has(Feature.PERSON)
+            and subject.is_subject
+            and subject.is_plural
+            and subject.head.english != "you"
+        )
     is_member = governor.is_a(Category.PREPOSITION) and governor.before.head.english in COLLECTION_WORDS
     if is_member and chunk.is_bare:
         return plural_advantage > MIN_COUNTABLE_ADVANTAGE

@@ -19,6 +19,7 @@ DURATIVE_VERBS = frozenset(
 )
 PATH_VERBS = MOTION_VERBS | {"walk", "take", "go down", "go up", "run", "swim", "drive", "follow", "continue"}
 REGION_NOUNS = frozenset({"world", "city", "town", "country", "class", "family"})
+COMMON_DESTINATIONS = frozenset({"hospital", "airport", "school", "beach", "market", "church", "doctor", "port"})
 BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
 
 
@@ -117,6 +118,9 @@ def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
 def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
     if governor.head.lemma == "e" and governor.next.next is target and target.head.has(Feature.MASS):
         return "made of"
+    if governor.before.head.lemma == "a" and governor.before.before.is_a(Category.COPULA) and governor.is_nominal:
+        governor.before.is_hidden = True
+        return "from"
     if governor.has(Feature.COMPARATIVE) and target.head.english in REGION_NOUNS:
         return "in"
     end = target.next.next if target.next.is_a(Category.NUMBER) else target.after
@@ -177,7 +181,10 @@ def _list_omitted_prepositions(chunk: Chunk) -> list[Chunk]:
         is_arrival = chunk.previous.head.english == "arrive"
         word = Word(Category.PREPOSITION, "in", "na") if is_arrival else Word(Category.PREPOSITION, "for", "pa")
     elif _is_bare_duration(chunk):
-        word = Word(Category.FIXED, "for")
+        is_state = any(
+            other.head.english == "live" and other.has(Feature.STATIVE) for other in chunk.iterate_backward()
+        )
+        word = Word(Category.PREPOSITION, "for", features=frozenset({Feature.DURATION} if is_state else ()))
     else:
         return []
     return [Chunk([word], word)]
@@ -186,6 +193,8 @@ def _list_omitted_prepositions(chunk: Chunk) -> list[Chunk]:
 def _is_destination(chunk: Chunk) -> bool:
     """bai merkadu -> go to the market"""
     verb, head = chunk.previous, chunk.head
+    if verb.is_a(Category.OBJECT) and verb.previous.head.english in ("take", "bring", "drive"):
+        return chunk.head.has(Feature.PLACE) or head.english in COMMON_DESTINATIONS
     is_motion = verb.is_a(Category.VERB) and verb.head.english in (*MOTION_VERBS, "arrive")
     is_time = chunk.has(Feature.TIME, Feature.QUANTIFIER) or head.english in RECURRING_NOUNS | DURATION_NOUNS
     is_person = head.has(Feature.PERSON) and head.english not in ("doctor", "dentist")

@@ -32,6 +32,7 @@ PRESENT_VERBS = frozenset(
         "agree",
     }
 )
+PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear"})
 # English has no progressive or "used to" form of these.
 STATE_VERBS = frozenset({"be", "have", "know", "want", "like", "need", "understand", "seem", "believe", "mean", "love"})
 
@@ -107,7 +108,8 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_event = (is_pronoun and (verb.head.english in EVENT_VERBS or verb.head.has(Feature.EVENTIVE))) or (
         is_speaker and verb.head.english in INTENTION_VERBS
     )
-    is_event &= clause.opener.english not in ("how", "why") and not clause.opener.is_a(Category.RELATIVE)
+    is_event &= clause.opener.english not in ("how", "why", "where") and not clause.opener.is_a(Category.RELATIVE)
+    is_event |= is_pronoun and not verb.has(Feature.STATIVE) and _is_prediction(clause)
     is_scheduled = is_pronoun and _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
     if _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause):
         return Tense(modal="will")
@@ -145,6 +147,15 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if is_experience and (verb.find_word(Category.NEGATION) or verb.has(Feature.NEGATIVE)):
         return Tense(is_past, is_perfect=True)
     return Tense(is_past=True)
+
+
+def _is_prediction(clause: Clause) -> bool:
+    """N atxa ma el ta seta -> I think that he will accept; ka bu kore, bu ta kai -> don't run, you will fall"""
+    parent = clause.parent
+    if parent is None:
+        return False
+    is_expected = clause.opener.is_a(Category.COMPLEMENTIZER) and parent.verb.head.english in PREDICTING_VERBS
+    return is_expected or (parent.form is VerbForm.IMPERATIVE and clause.opener.is_a(Category.BOUNDARY))
 
 
 def _is_completed(clause: Clause) -> bool:

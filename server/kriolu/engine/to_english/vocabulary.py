@@ -18,6 +18,8 @@ QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did
 COMPARATIVE_FORM = re.compile(r"más \w+")
 DERIVED_FOGO_PENALTY = 1.0
 VARIANT_PENALTY = 2.0
+# Many speakers say and type a verb's final -e as -i: "sabi", "fazi".
+RAISED_VOWEL_PENALTY = 0.8
 MISSING_PREPOSITION_PENALTY = 1.5
 SENSE_RANK_PENALTY = 1.8
 LATER_POS_PENALTY = 0.6
@@ -187,6 +189,8 @@ def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Fo
     yield from (form for form in forms if not (word.is_a(Category.ADJECTIVE) and COMPARATIVE_FORM.fullmatch(form.text)))
     for form in forms if word.is_a(Category.VERB) else ():
         verb, _, rest = form.text.partition(" ")
+        if verb.endswith("e") and not rest:
+            yield replace(form, text=f"{verb[:-1]}i", penalty=form.penalty + RAISED_VOWEL_PENALTY)
         if rest in GOVERNED_PREPOSITIONS and verb not in LIGHT_VERBS:
             yield replace(form, text=verb, penalty=form.penalty + MISSING_PREPOSITION_PENALTY)
 

@@ -110,6 +110,27 @@ def _convert_century(cursor: Cursor) -> Rewrite:
     return 2, [convert_word(cursor[1], Category.ADJECTIVE, ordinal, Feature.ORDINAL), cursor[0]]
 
 
+@define_rule(lemmas={"di"})
+def _convert_morning_hour(cursor: Cursor) -> Rewrite:
+    """oitu óra di manhan -> eight o'clock in the morning"""
+    if cursor[-1].lemma != "ora" or cursor[1].lemma != "manhan":
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "in the morning"), cursor[1])]
+
+
+@define_rule(Category.ADVERB, english={"tonight", "then"})
+def _convert_relative_adverb(cursor: Cursor) -> Rewrite:
+    """N sunha es noti -> I dreamed last night; ti dipôs -> until later"""
+    word = cursor[0]
+    if word.source.lower() in ("dipôs", "dipos", "dpos") and cursor.index > 0 and cursor[1].is_a(Category.BOUNDARY):
+        return 1, [convert_word(word, Category.ADVERB, "later", Feature.SCHEDULED)]
+    has_subject = any(each.is_a(Category.SUBJECT) for each in cursor.words)
+    is_completed = has_subject and not any(each.has(*ONGOING_FEATURES) for each in cursor.words)
+    if word.source.lower() == "es noti" and is_completed:
+        return 1, [convert_word(word, Category.ADVERB, "last night", Feature.TIME, Feature.PAST)]
+    return None
+
+
 @define_rule(Category.NUMBER, Category.DETERMINER)
 def _convert_clock_time(cursor: Cursor) -> Rewrite:
     """(na) tres óra -> at three o'clock; tres (óra) y meia -> at three thirty"""
@@ -148,7 +169,9 @@ def _convert_relative_period(cursor: Cursor) -> Rewrite:
 @define_rule(english=WEEKDAYS)
 def _convert_weekday(cursor: Cursor) -> Rewrite:
     """sábadu (di noti) -> on Saturday (night)"""
-    governors = (Category.PREPOSITION, Category.CONJUNCTION, Category.ADJECTIVE, *SPECIFIERS)
+    governors = (Category.PREPOSITION, Category.CONJUNCTION, *SPECIFIERS)
+    if cursor[-1].is_a(Category.ADJECTIVE) and not cursor[-2].is_a(Category.NOUN, Category.COPULA):
+        return None
     is_predicate = cursor[-1].lemma == "e" and not cursor[-2].is_a(Category.NOUN)
     if cursor[-1].is_a(*governors) or is_predicate or cursor[1].lemma == "e" or len(cursor.words) <= 2:
         return None
@@ -194,6 +217,8 @@ TIME_RULES = (
     _convert_date,
     _shorten_month,
     _convert_century,
+    _convert_morning_hour,
+    _convert_relative_adverb,
     _convert_clock_time,
     _convert_relative_period,
     _convert_weekday,

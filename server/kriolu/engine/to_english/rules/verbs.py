@@ -171,8 +171,15 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
         return 2, [merge_sources(replace(verb, english=verb.english.replace("be ", "be very ", 1)), adverb)]
     if cursor[2 + (cursor[2].lemma == "di")].is_a(*VERBS):
         return 2, [convert_word(adverb, Category.ADVERB, "really", Feature.PREVERBAL), verb]
-    lacks_object = verb.english == "like" and cursor[2].is_a(Category.BOUNDARY)
-    return (1, [verb, Word(Category.FIXED, "it")]) if lacks_object else None
+    return None
+
+
+@define_rule(Category.VERB, english={"like", "love"})
+def _complete_like(cursor: Cursor) -> Rewrite:
+    """N gosta (txeu) -> I like it (a lot)"""
+    has_fronted_object = cursor.find_previous(Category.QUESTION, Category.RELATIVE) is not None
+    is_final = cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+    return (1, [cursor[0], Word(Category.FIXED, "it")]) if is_final and not has_fronted_object else None
 
 
 @define_rule(Category.VERB)
@@ -236,6 +243,7 @@ VERB_RULES = (
     _convert_introduction,
     _convert_naming_verb,
     _convert_intensifier,
+    _complete_like,
     _move_adverb_after_object,
     _insert_copula_after_pronoun,
     _insert_copula_in_verbless_sentence,
