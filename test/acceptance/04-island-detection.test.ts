@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createLocatedDevice, findDialectChip, MINDELO, openDialectPicker } from '../support/location';
+import { openDialectPicker } from '../support/actions';
+import { createLocatedDevice, findDialectChip, MINDELO } from '../support/location';
 import { renderApp } from '../support/renderApp';
 
 test('acceptance check 4: a launch in Mindelo selects Barlavento with the source auto', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createLocatedDevice, LISBON, openDialectPicker } from '../support/location';
+import { openDialectPicker } from '../support/actions';
+import { createLocatedDevice, LISBON } from '../support/location';
 import { renderApp } from '../support/renderApp';
 
 test('acceptance check 5: a launch in Lisbon shows the city and selects Santiago', async () => {

@@ -1,14 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { chooseDialect, pressButton } from '../support/actions';
-import {
-  createLocatedDevice,
-  findDialectChip,
-  LISBON,
-  MINDELO,
-  openDialectPicker,
-} from '../support/location';
+import { chooseDialect, openDialectPicker, pressButton } from '../support/actions';
+import { createLocatedDevice, findDialectChip, LISBON, MINDELO } from '../support/location';
 import { relaunchApp, renderApp } from '../support/renderApp';
 
 const getAutoSwitch = () => screen.getByRole('switch', { name: 'Auto by location' });

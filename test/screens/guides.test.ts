@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as dictionaryModule from '../../src/dictionary/dictionary';
 import { listLessons, listPhrases } from '../../src/guides/guides';
 import { getWordOfTheDay } from '../../src/guides/wordOfTheDay';
-import { chooseDialect, pressButton } from '../support/actions';
+import { chooseDialect, openTab, pressButton } from '../support/actions';
 import { createDevice, loadStores } from '../support/device';
 import { relaunchApp, renderApp } from '../support/renderApp';
 
@@ -12,10 +12,6 @@ const phrases = listPhrases(firstLesson.id);
 const sharedPhrase = phrases.find(({ kriolu }) => kriolu.barlavento === kriolu.santiago);
 const distinctPhrase = phrases.find(({ kriolu, note }) => note && kriolu.barlavento !== kriolu.santiago);
 const getRow = (phrase) => within(screen.getByTestId(phrase.id));
-
-async function openTab(name) {
-  await fireEvent.press(screen.getByRole('tab', { name }));
-}
 
 async function openGuides() {
   await openTab('Guides');
@@ -97,6 +93,19 @@ test('the star saves a phrase in the current dialect', async () => {
   expect((await loadStores(device)).favorites.getState().records).toMatchObject([
     { refId: distinctPhrase.id, snapshotTarget: distinctPhrase.kriolu.barlavento, dialect: 'barlavento' },
   ]);
+});
+
+test('a phrase saved in another dialect reopens in that dialect with its star', async () => {
+  await renderGuide({ dialect: { current: 'barlavento' } });
+  await fireEvent.press(getRow(distinctPhrase).getByLabelText('Add to favorites'));
+  await pressButton('Back');
+  await chooseDialect('Santiago');
+  await openTab('Favorites');
+
+  await fireEvent.press(await screen.findByText(distinctPhrase.kriolu.barlavento));
+
+  expect(await screen.findByText('Shown in Barlavento, as you saved it.')).toBeOnTheScreen();
+  expect(getRow(distinctPhrase).getByLabelText('Remove from favorites')).toBeOnTheScreen();
 });
 
 test('after a finished round and a relaunch, the guide resumes at the next lesson', async () => {

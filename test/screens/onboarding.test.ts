@@ -14,7 +14,7 @@ test('Next goes through three cards without a permission prompt', async () => {
   const { location } = await renderFirstLaunch();
   expect(screen.getByRole('heading')).toHaveTextContent('Say it in Kriolu');
   await pressButton('Next');
-  expect(screen.getByRole('heading')).toHaveTextContent('Words to go');
+  expect(screen.getByRole('heading')).toHaveTextContent('A pocket dictionary');
   await pressButton('Next');
   expect(screen.getByRole('heading')).toHaveTextContent('Speak like the island');
   expect(location.promptCount).toBe(0);

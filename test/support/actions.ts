@@ -27,8 +27,12 @@ export async function submitText(text: string): Promise<void> {
   await pressButton('Translate');
 }
 
-export async function chooseDialect(name: string): Promise<void> {
+export async function openDialectPicker(): Promise<void> {
   await pressButton(/\((default|auto|manual)\)$/);
+}
+
+export async function chooseDialect(name: string): Promise<void> {
+  await openDialectPicker();
   await pressRadio(name);
 }
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './actions';
 import { createDevice, type Device } from './device';
 
 export const MINDELO = { latitude: 16.886, longitude: -24.988 };
@@ -15,8 +14,4 @@ export function createLocatedDevice(fields: Partial<Device['location']> = {}, st
 
 export function findDialectChip(name: string) {
   return screen.findByRole('button', { name });
-}
-
-export function openDialectPicker(): Promise<void> {
-  return pressButton(/\((default|auto|manual)\)$/);
 }

@@ -31,7 +31,6 @@ export function GuideDetailScreen({ navigation, route: { params } }: RootScreenP
       params.lessonId ?? findStartLesson(params.guideId, stores.progress.getState().practicedLessonIds).id,
   );
   const dialect = savedDialect ?? currentDialect;
-  const dialectName = t(`dialect.names.${dialect}`);
   const lessons = listLessons(params.guideId);
   const lesson = getLesson(lessonId);
   const lessonIndex = lessons.indexOf(lesson);
@@ -40,19 +39,13 @@ export function GuideDetailScreen({ navigation, route: { params } }: RootScreenP
   useAnnouncement(lesson.title);
 
   return (
-    <Screen
-      header={
-        <StackHeader title={t(`guides.${params.guideId}.name`)}>
-          <DialectChip />
-        </StackHeader>
-      }
-    >
+    <Screen header={<StackHeader title={t(`guides.${params.guideId}.name`)} />}>
       <LessonTabs lessons={lessons} selectedId={lessonId} onSelect={setLessonId} />
       <ScreenScrollView key={lessonId}>
-        {dialect !== currentDialect && (
+        {savedDialect && (
           <Banner
             tone="info"
-            message={t('guides.savedDialect', { dialect: dialectName })}
+            message={t('guides.savedDialect', { dialect: t(`dialect.names.${savedDialect}`) })}
             action={{
               label: t('guides.showDialect', { dialect: t(`dialect.names.${currentDialect}`) }),
               onPress: () => setSavedDialect(undefined),
@@ -66,7 +59,10 @@ export function GuideDetailScreen({ navigation, route: { params } }: RootScreenP
           onPress={() => navigation.navigate('Practice', { source: 'lesson', lessonId, dialect })}
         />
         <View style={styles.phrases}>
-          <SectionLabel>{t('guides.phrases', { count: phrases.length, dialect: dialectName })}</SectionLabel>
+          <View style={styles.phrasesHeader}>
+            <SectionLabel>{t('guides.phrases', { count: phrases.length })}</SectionLabel>
+            {!savedDialect && <DialectChip />}
+          </View>
           {phrases.map((phrase) => (
             <PhraseRow key={phrase.id} phrase={phrase} dialect={dialect} />
           ))}

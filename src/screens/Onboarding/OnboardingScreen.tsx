@@ -23,6 +23,7 @@ export function OnboardingScreen() {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<(typeof TOPICS)[number]>>(null);
   const [pageIndex, setPageIndex] = useState(0);
+  const [height, setHeight] = useState<number>();
   const topic = TOPICS[pageIndex];
   useAnnouncement(topic && t(`onboarding.${topic}.title`));
 
@@ -55,10 +56,13 @@ export function OnboardingScreen() {
         showsHorizontalScrollIndicator={false}
         data={TOPICS}
         keyExtractor={(item) => item}
-        renderItem={({ item }) => <OnboardingCard topic={item} width={width} isCurrent={item === topic} />}
+        renderItem={({ item }) => (
+          <OnboardingCard topic={item} size={{ width, height }} isCurrent={item === topic} />
+        )}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={trackVisiblePage}
-        style={{ marginTop: insets.top }}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={[styles.pages, { marginTop: insets.top }]}
       />
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
         <View

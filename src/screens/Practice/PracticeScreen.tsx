@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewInstance } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/Header';
@@ -21,6 +22,11 @@ export function PracticeScreen({ navigation, route: { params } }: RootScreenProp
   const { round, isRevealed, revealAnswer, gradeAnswer, restartRound } = usePractice(params);
   const [firstLanguage, setFirstLanguage] = useState<Language>('en');
   const otherLanguage = getOtherLanguage(firstLanguage);
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  // After a long question, the answer appears below the visible area.
+  const scrollToAnswer = () => {
+    if (isRevealed) scrollRef.current?.scrollToEnd({ animated: false });
+  };
   const [card] = round.queue;
   const title = params.source === 'lesson' ? getLesson(params.lessonId).title : t('practice.favoritesTitle');
 
@@ -55,7 +61,12 @@ export function PracticeScreen({ navigation, route: { params } }: RootScreenProp
         </StackHeader>
       }
     >
-      <ScreenScrollView key={card.id} contentContainerStyle={styles.content}>
+      <ScreenScrollView
+        key={card.id}
+        ref={scrollRef}
+        onContentSizeChange={scrollToAnswer}
+        contentContainerStyle={styles.content}
+      >
         <RoundProgress round={round} />
         <Flashcard
           card={card}

@@ -1,13 +1,13 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton } from '../harness/actions';
+import { openTab, pressButton } from '../harness/actions';
 import type { Scenario } from '../harness/scenario';
 
 const FOGO = { dialect: { current: 'fogo', source: 'manual', auto: false } };
 const PROGRESS = { progress: { practicedLessonIds: ['manny-pronouns', 'manny-being'] } };
 
 async function openGuides(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Guides' }).click();
+  await openTab(page, 'Guides');
   await page.getByTestId('word-of-the-day').waitFor();
 }
 

@@ -6,5 +6,12 @@ export const styles = StyleSheet.create({
   introduction: { gap: spacing.md, borderRadius: radii.featureCard },
   introductionHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1, gap: 2 },
-  phrases: { gap: spacing.sm, marginVertical: spacing.sm },
+  phrasesHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  phrases: { gap: spacing.sm, marginVertical: spacing.xxs },
 });

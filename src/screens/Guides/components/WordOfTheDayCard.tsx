@@ -9,6 +9,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { Skeleton } from '../../../components/Skeleton';
 import { SpeakerButton } from '../../../components/SpeakerButton';
 import { Touchable } from '../../../components/Touchable';
+import { getKrioluForm } from '../../../dictionary/forms';
 import type { DictionaryEntry } from '../../../dictionary/types';
 import { useStores } from '../../../stores/StoresContext';
 import { colors } from '../../../theme';
@@ -19,7 +20,7 @@ function Word({ entry }: { entry: DictionaryEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialect = useStore(useStores().dialect, (state) => state.current);
-  const word = entry.kriolu[dialect] ?? entry.kriolu.santiago;
+  const word = getKrioluForm(entry, dialect);
   return (
     <>
       <View style={styles.row}>

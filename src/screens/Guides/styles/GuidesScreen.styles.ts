@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.lg,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderRadius: radii.featureCard,
     overflow: 'hidden',

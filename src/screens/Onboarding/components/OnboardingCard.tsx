@@ -14,18 +14,18 @@ const ART = { translation: ConversationArt, dictionary: BookArt, dialects: Islan
 
 interface OnboardingCardProps {
   topic: (typeof TOPICS)[number];
-  width: number;
+  size: { width: number; height: number | undefined };
   isCurrent: boolean;
 }
 
-export function OnboardingCard({ topic, width, isCurrent }: OnboardingCardProps) {
+export function OnboardingCard({ topic, size, isCurrent }: OnboardingCardProps) {
   const { t } = useTranslation();
   const Art = ART[topic];
   return (
     <ScrollView
       aria-hidden={!isCurrent}
       alwaysBounceVertical={false}
-      style={{ width }}
+      style={size}
       contentContainerStyle={styles.card}
     >
       <View aria-hidden style={styles.artFrame}>

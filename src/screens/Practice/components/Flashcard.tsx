@@ -13,7 +13,7 @@ import { getOtherLanguage, type Language } from '../../../text/languages';
 import { colors } from '../../../theme';
 import { styles } from '../styles/Flashcard.styles';
 
-const MAX_HERO_LENGTH = 40;
+const MAX_HERO_LENGTH = 20;
 
 interface FlashcardProps {
   card: PracticeCard;
@@ -33,7 +33,7 @@ function CardSide({ card, language }: { card: PracticeCard; language: Language }
       </AppText>
       <AppText
         testID={`flashcard-${language}`}
-        variant={text.length > MAX_HERO_LENGTH ? 'heading' : 'hero'}
+        variant={text.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
         color={isKriolu ? colors.accentLight : colors.text}
         isCentered
       >
@@ -54,10 +54,12 @@ export function Flashcard({ card, firstLanguage, isRevealed, isRetry }: Flashcar
       </View>
       <View style={styles.divider} />
       <View style={styles.half}>
-        {isRevealed && <CardSide card={card} language={getOtherLanguage(firstLanguage)} />}
-        <AppText variant="bodySmall" color={colors.textSecondary} isCentered>
-          {isRevealed ? card.note : t(`practice.prompts.${firstLanguage}`)}
-        </AppText>
+        <View style={styles.answer}>
+          {isRevealed && <CardSide card={card} language={getOtherLanguage(firstLanguage)} />}
+          <AppText variant="bodySmall" color={colors.textSecondary} isCentered>
+            {isRevealed ? card.note : t(`practice.prompts.${firstLanguage}`)}
+          </AppText>
+        </View>
       </View>
     </Card>
   );

@@ -18,7 +18,11 @@ export function RoundSummary({ round: { cardCount, missedCards } }: { round: Pra
   return (
     <>
       <EmptyState icon="trophy" color={colors.warning} title={t('practice.finishTitle')} message={message} />
-      {missedCards.length > 0 && <SectionLabel>{t('practice.review')}</SectionLabel>}
+      {missedCards.length > 0 && (
+        <View style={styles.reviewLabel}>
+          <SectionLabel>{t('practice.review')}</SectionLabel>
+        </View>
+      )}
       {missedCards.map(({ id, english, kriolu, dialect }) => (
         <Card key={id} variant="tinted" style={styles.missedCard}>
           <View accessible style={styles.missedTexts}>
