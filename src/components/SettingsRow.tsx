@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeFont } from '../hooks/useHasLargeFont';
 import { applyOpacity, colors, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -29,9 +30,11 @@ export function SettingsRow({
   toggle,
   children,
 }: SettingsRowProps) {
+  // At a large font size, the title needs the icon's width to avoid breaking inside a word.
+  const hasLargeFont = useHasLargeFont();
   const content = (
     <>
-      {icon && (
+      {icon && !hasLargeFont && (
         <View style={[styles.iconTile, { backgroundColor: applyOpacity(color, 0.12) }]}>
           <Icon name={icon} size={22} color={color} />
         </View>

@@ -50,7 +50,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>) {
           windowSize={SWIPEABLE_LIST_WINDOW_SIZE}
           renderSectionHeader={({ section }) => <SectionLabel>{section.key}</SectionLabel>}
           renderItem={({ item }) => <HistoryRow item={item} />}
-          ListHeaderComponent={isEnabled ? null : <Banner tone="info" {...disabledNotice} />}
+          ListHeaderComponent={isEnabled ? undefined : <Banner tone="info" {...disabledNotice} />}
           ListFooterComponent={
             <AppText variant="caption" color={colors.textMuted} isCentered>
               {t('history.limit', { limit: MAX_HISTORY_ITEM_COUNT })}
