@@ -7,9 +7,8 @@ from collections.abc import Iterable, Sequence
 
 from kriolu.contracts import Language
 from kriolu.lexicon import Entry, Example, Lexicon
-from kriolu.text import fold_text
+from kriolu.ngrams import split_words
 
-WORD = re.compile(r"[^\W\d_]+")
 ENGLISH_SUFFIX = re.compile(r"(?<=\w{3})(?:ing|ed|es|e|s)$")
 KRIOLU_SUFFIX = re.compile(r"(?<=\w{2}[aeiou])(?:ba|du|s)$")
 # A word in a larger share of the sentences is a grammar word, which says little about a sense.
@@ -81,4 +80,4 @@ class SenseStatistics:
 
 
 def _extract_stems(text: str, suffix: re.Pattern[str]) -> set[str]:
-    return {suffix.sub("", word) for word in WORD.findall(fold_text(text))}
+    return {suffix.sub("", word) for word in split_words(text)}

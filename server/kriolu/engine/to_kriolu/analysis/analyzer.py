@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from kriolu.engine.segmentation import Token
+from kriolu.engine.to_kriolu.analysis.homophones import expand_homophone
 from kriolu.engine.to_kriolu.analysis.inflection_repair import mark_adjectival_participles
 from kriolu.engine.to_kriolu.analysis.known_words import KnownWords
 from kriolu.engine.to_kriolu.analysis.names import NameRecognizer
@@ -10,7 +11,7 @@ from kriolu.engine.to_kriolu.analysis.normalization import split_words
 from kriolu.engine.to_kriolu.analysis.tag_repair import repair_tags
 from kriolu.engine.to_kriolu.analysis.tagging import Tagger
 from kriolu.engine.to_kriolu.analysis.typos import TypoCorrector
-from kriolu.engine.to_kriolu.words import Word
+from kriolu.engine.to_kriolu.words import Word, apply_rules
 from kriolu.lexicon import Lexicon
 
 
@@ -24,6 +25,7 @@ class EnglishAnalyzer:
 
     def analyze_tokens(self, tokens: Sequence[Token]) -> list[Word]:
         words = split_words(tokens)
+        apply_rules(words, [expand_homophone])
         for index, word in enumerate(words):
             may_be_name = (word.is_capitalized and index > 0) or self._known_words.is_kriolu_word(word.text)
             if not word.copied_unit and not may_be_name:

@@ -171,6 +171,10 @@ def _resolve_enough(words: Sequence[Word], index: int) -> Category:
     return Category.DETERMINER if get_word(words, index + 1).category is Category.NOUN else Category.ADVERB
 
 
+def _resolve_path_preposition(words: Sequence[Word], index: int) -> Category | None:
+    return Category.PREPOSITION if get_word(words, index + 1).category in SPECIFIER_CATEGORIES else None
+
+
 def _resolve_only(words: Sequence[Word], index: int) -> Category | None:
     previous = get_word(words, index - 1)
     return Category.ADJECTIVE if previous.category in (*SPECIFIER_CATEGORIES, Category.GENITIVE) else None
@@ -196,6 +200,7 @@ RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
     "when": _resolve_when,
     **dict.fromkeys(("on", "off"), _resolve_switch_state),
     **dict.fromkeys(("last", "next"), _resolve_time_modifier),
+    **dict.fromkeys(("past", "round", "opposite"), _resolve_path_preposition),
     **dict.fromkeys(("her", "his"), _resolve_possessive),
     **dict.fromkeys(("left", "right", "straight"), _resolve_direction),
     **dict.fromkeys(("today", "tomorrow", "yesterday", "tonight"), _resolve_day_adverb),

@@ -3,15 +3,11 @@
 from collections.abc import Sequence
 from itertools import groupby
 
-from wordfreq import zipf_frequency
-
 from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, Tagger, set_category
 from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES
 from kriolu.engine.to_kriolu.words import Category, Word, get_word
 from kriolu.lexicon import Entry, Lexicon, Tag
 
-# A word in lower case is a name only if English text uses it at least this often.
-MIN_NAME_ZIPF = 2.0
 SENTENCE_START_CATEGORIES = (Category.BOUNDARY, Category.PUNCTUATION, Category.LITERAL)
 
 
@@ -40,10 +36,7 @@ class NameRecognizer:
         ):
             return False
         if not senses and not word.readings:
-            is_attested_name = (
-                self._tagger.is_likely_name(word.text) and zipf_frequency(word.text, "en") > MIN_NAME_ZIPF
-            )
-            return word.is_capitalized or (is_attested_name and not previous.is_in("article"))
+            return word.is_capitalized or (self._tagger.is_likely_name(word.text) and not previous.is_in("article"))
         if not word.is_capitalized:
             return False
         is_tagged_name = word.category is Category.NAME

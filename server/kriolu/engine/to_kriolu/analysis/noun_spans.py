@@ -87,6 +87,8 @@ def _is_modifier(words: Sequence[Word], index: int, start: int) -> bool:
     follows_adjective = index > start and previous.category is Category.ADJECTIVE
     if word.category is Category.NUMBER:
         return not (index == start + 1 and _is_predicative(words, start))
+    if word.text == "only":
+        return previous.category in SPECIFIER_CATEGORIES
     if word.category is Category.ADJECTIVE:
         return not (follows_adjective and _starts_time_adverbial(words, index))
     if word.text == "," and following.text == "and":

@@ -5,13 +5,15 @@ from collections.abc import Sequence
 from kriolu.engine.to_kriolu.analysis.homographs import determines_noun, resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.predicate_repair import remove_second_predicate, restore_predicate
 from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
-from kriolu.engine.to_kriolu.analysis.verb_repair import has_base_form, repair_predicate, repair_verb
+from kriolu.engine.to_kriolu.analysis.verb_repair import has_base_form, repair_verb
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
+    PAUSE_CATEGORIES,
     Category,
     Inflection,
     Word,
@@ -32,9 +34,16 @@ def repair_tags(words: list[Word]) -> None:
     """Settle the nouns first, then the verbs, then the closed-class words whose reading depends on both."""
     apply_rules(
         words,
-        (_merge_plural_you, _resolve_clitic, _resolve_modal, _repair_determined_word, _repair_attributive_participle),
+        (
+            _merge_plural_you,
+            _resolve_clitic,
+            _resolve_modal,
+            _repair_determined_word,
+            _repair_gerund,
+            _repair_attributive_participle,
+        ),
     )
-    apply_rules(words, (repair_verb, repair_predicate, repair_participle, repair_past_tense))
+    apply_rules(words, (repair_verb, restore_predicate, remove_second_predicate, repair_participle, repair_past_tense))
     apply_rules(words, (_repair_object_noun, resolve_homograph, _repair_flat_adverb))
 
 
@@ -61,12 +70,15 @@ def _resolve_clitic(words: Sequence[Word], index: int) -> None:
     word = words[index]
     if word.source_text or word.text not in ("'s", "is", "would"):
         return
-    verb_index = skip_adverbs(words, index + 1)
+    verb_index = index + 1 if get_word(words, index + 1).text == "left" else skip_adverbs(words, index + 1)
     following = get_word(words, verb_index)
     is_participle = following.category is Category.VERB and following.inflection in PAST_INFLECTIONS
     has_object = get_word(words, verb_index + 1).category in OBJECT_START_CATEGORIES
     is_progressive = (
-        following.text.endswith("ing") and Category.VERB in following.readings and not has_finite_verb(words)
+        following.text.endswith("ing")
+        and Category.VERB in following.readings
+        and not any(each.is_finite or each.category is Category.PREPOSITION for each in words[:index])
+        and not has_finite_verb(words[index:])
     )
     if word.text == "would":
         if Category.VERB in following.readings and not has_base_form(following) and following.text != "better":
@@ -87,13 +99,24 @@ def _resolve_modal(words: Sequence[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     if word.text not in ("may", "will", "can"):
         return
-    is_noun = previous.is_in("article") or previous.category in (Category.POSSESSIVE, Category.PREPOSITION)
+    is_noun = (
+        previous.is_in("article")
+        or previous.category in (Category.POSSESSIVE, Category.PREPOSITION)
+        or _ends_modified_phrase(words, index)
+    )
     is_date = word.text == "may" and Category.NUMBER in (previous.category, following.category)
     may_be_name = word.is_capitalized and not starts_clause(words, index)
     if is_noun or is_date:
         set_category(word, Category.NOUN)
     elif len(words) > 1 and not may_be_name:
         set_category(word, Category.MODAL)
+
+
+def _ends_modified_phrase(words: Sequence[Word], index: int) -> bool:
+    """Recognize the noun in "a strong will" and "an empty can"."""
+    previous, _, following = get_neighbors(words, index)
+    is_modified = previous.category is Category.ADJECTIVE or previous.text == "no"
+    return is_modified and following.category in (*PAUSE_CATEGORIES, Category.PREPOSITION)
 
 
 def _requires_noun(word: Word) -> bool:
@@ -113,17 +136,21 @@ def _repair_determined_word(words: Sequence[Word], index: int) -> None:
         set_category(word, Category.NOUN)
 
 
+def _repair_gerund(words: Sequence[Word], index: int) -> None:
+    """Read the -ing form as a verb in "of changing jobs", "while peeling potatoes" and "something burning"."""
+    previous, word, following = get_neighbors(words, index)
+    if not word.text.endswith("ing") or Category.VERB not in word.readings or word.is_in("gerund_adjective"):
+        return
+    is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for")
+    has_object = word.category is Category.ADJECTIVE or following.category in OBJECT_START_CATEGORIES
+    if (is_governed and has_object) or previous.text in ("while", "when", "something", "someone", "somebody"):
+        set_category(word, Category.VERB)
+
+
 def _repair_attributive_participle(words: Sequence[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
-    is_ing_modifier = (
-        word.category is Category.ADJECTIVE and word.text.endswith("ing") and not word.is_in("gerund_adjective")
-    )
-    if (
-        is_ing_modifier
-        and previous.text in ("of", "about", "without", "before", "after", "by", "for")
-        and Category.VERB in word.readings
-    ):
-        set_category(word, Category.VERB)
+    if word.category is Category.ADJECTIVE and word.is_capitalized and following.is_in("language_noun"):
+        set_category(word, Category.NOUN)  # An English class is a class of English.
     if word.category is not Category.VERB or word.inflection in (Inflection.BASE, Inflection.PRESENT):
         return
     is_gerund = word.inflection is Inflection.GERUND

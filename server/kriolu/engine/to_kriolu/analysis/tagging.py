@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from HanTa.HanoverTagger import HanoverTagger
 from lemminflect import getAllLemmas, getAllLemmasOOV
+from wordfreq import zipf_frequency
 
 from kriolu.engine.to_kriolu.analysis.numerals import is_number_word
 from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES, PRONOUN_PERSONS
@@ -46,6 +47,8 @@ OPEN_CATEGORIES = {
 }
 # The log probability of a reading that a dictionary lists and the tagger's corpus lacks.
 UNSEEN_READING_SCORE = -15.0
+# The tagger takes any unseen word for a name, so a name must also be this frequent in English text.
+MIN_NAME_ZIPF = 2.0
 MAX_FUNCTION_WORD_LENGTH = 3
 PLURALS_WITHOUT_SUFFIX = frozenset({"people", "police"})
 # These keep the tagger's category when it is an open one, as in "my home" and "I like".
@@ -71,7 +74,7 @@ class Tagger:
 
     def is_likely_name(self, text: str) -> bool:
         tag, _ = self._tagger.tag_word(text, casesensitive=False)[0]
-        return bool(tag == "NP0")
+        return bool(tag == "NP0" and zipf_frequency(text, "en") > MIN_NAME_ZIPF)
 
     def _get_tagger_input(self, word: Word) -> str:
         if word.copied_unit:

@@ -3,15 +3,10 @@
 from collections.abc import Sequence
 from itertools import pairwise
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import (
-    find_extended_phrase_end,
-    find_noun_phrase_end,
-    starts_noun_phrase,
-)
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, starts_noun_phrase
 from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
-    NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
     PAUSE_CATEGORIES,
@@ -31,13 +26,12 @@ from kriolu.engine.to_kriolu.words import (
 # How far, in nats, a word's verb reading may trail its best reading.
 LIKELY_VERB_MARGIN = 2.5
 USUAL_VERB_MARGIN = 1.25
-EMBEDDING_WORDS = ("before", "after", "until", "till", "since", "where", "when", "why", "how", "how much", "what time")
 
 
 def repair_verb(words: Sequence[Word], index: int) -> None:
     word = words[index]
     lacks_verb = get_word(words, index - 1).is_in("nominative_pronoun") and not has_finite_verb(words)
-    if _can_be_verb(word) or (lacks_verb and Category.VERB in word.readings):
+    if can_be_verb(word) or (lacks_verb and Category.VERB in word.readings):
         if _follows_subject_pronoun(words, index):
             _set_finite_verb(words, index)
         elif (
@@ -48,34 +42,7 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
         _restore_question_verb(words, index)
 
 
-def repair_predicate(words: Sequence[Word], start: int) -> None:
-    """Find the verb of "the boat leaves at six" and "my feet hurt" in a clause that has none."""
-    opener = get_word(words, start - 1)
-    is_embedded = start > 1 and opener.text in EMBEDDING_WORDS
-    if not starts_clause(words, start) and not is_embedded:
-        return
-    end, subject_end = find_clause_end(words, start), find_extended_phrase_end(words, start)
-    if subject_end == start or has_finite_verb(words[start:end]):
-        return
-    is_subordinate = opener.category is Category.SUBORDINATOR or is_embedded
-    needs_verb = is_subordinate or find_earlier_verb(words, start).category is Category.BOUNDARY
-    for index in range(min(skip_adverbs(words, subject_end), end - 1), start, -1):
-        word, subject = words[index], get_word(words, skip_adverbs(words, index - 1, -1))
-        if not _can_be_verb(word) or subject.category not in (*NOMINAL_CATEGORIES, Category.PRONOUN):
-            continue
-        if word.inflection is Inflection.PARTICIPLE or word.text.endswith("ed"):
-            if get_word(words, index + 1).text != "by" and not has_finite_verb(words[end : end + 2]):
-                set_category(word, Category.VERB, Inflection.PAST)
-            return
-        head = words[min(find_noun_phrase_end(words, start), index) - 1]
-        agrees = word.text.endswith("s") != head.is_plural and not word.text.endswith("ing")
-        has_complement = index + 1 < end and words[index + 1].text != "of"
-        if agrees and needs_verb and (has_complement or is_subordinate or _is_likely_verb(word)):
-            set_category(word, Category.VERB)
-            return
-
-
-def _can_be_verb(word: Word) -> bool:
+def can_be_verb(word: Word) -> bool:
     is_retaggable = word.category in OPEN_CATEGORIES or word.text == "like"
     is_adverb = word.category is Category.ADVERB and word.inflection is Inflection.BASE and not _is_likely_verb(word)
     return is_retaggable and Category.VERB in word.readings and not is_adverb
@@ -102,6 +69,8 @@ def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
     subject, word = get_word(words, subject_index), words[index]
     if auxiliary.lemma in ("be", "have") or word.text.endswith("ing"):
         return False
+    if subject.text in ("you", "it") and auxiliary.lemma in ("hope", "think", "guess", "suppose", "bet"):
+        return _is_likely_verb(word) or word.text == "like"
     if subject.text in ("this", "that"):
         return subject_index == 0 and word.is_plural
     return subject.is_in("nominative_pronoun") or (
@@ -150,7 +119,12 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
         governor.category in (Category.NOUN, Category.PRONOUN) and get_word(words, index - 3).text != "from"
     )
     ends_purpose = (
-        follows_object and following.category in PAUSE_CATEGORIES and not word.is_in("destination_noun", "bare_noun")
+        follows_object
+        and (
+            following.category in PAUSE_CATEGORIES
+            or (following.category is Category.NOUN and find_earlier_verb(words, index).is_in("motion_verb"))
+        )
+        and not word.is_in("destination_noun", "bare_noun")
     )
     return (
         (takes_infinitive and not governor.is_in("motion_verb"))
@@ -172,6 +146,8 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
         return False
     if following.category is Category.PREPOSITION and get_word(words, index + 2).is_in("object_pronoun"):
         return following.text not in ("to", "for", "from", "of") or _is_likely_verb(word)
+    if following.is_in("question_word") and word.is_in("question_taking_verb", "interrogative_verb"):
+        return True
     if following.is_in("command_adverb") or following.text == ",":
         return _is_likely_verb(word, USUAL_VERB_MARGIN if following.text == "," else LIKELY_VERB_MARGIN)
     has_complement = following.category not in CLAUSE_SEPARATORS and following.text != "of"
@@ -199,7 +175,7 @@ def _restore_question_verb(words: Sequence[Word], auxiliary_index: int) -> None:
     candidates = [
         word
         for previous, word in pairwise(words[subject_index : predicate_index + 1])
-        if _can_be_verb(word) and has_base_form(word) and not previous.is_in("article", "possessive_determiner")
+        if can_be_verb(word) and has_base_form(word) and not previous.is_in("article", "possessive_determiner")
     ]
     if candidates:
         set_category(max(candidates, key=lambda word: word.readings[Category.VERB]), Category.VERB)

@@ -13,6 +13,7 @@ IDENTITY_COPULA = "ser"
 EVENT_COPULA = "foi"
 STATE_COPULA = "sta"
 EXISTENTIAL_VERB = "ten"
+EVENT_EXISTENTIAL_VERB = "tevi"
 PARTICIPLE_SUFFIXES = ("adu", "edu", "idu", "ód", "id")
 CIRCUMSTANCE_PREPOSITIONS = ("ku ", "k ", "sen ", "na ", "sob ")
 TEMPORARY_POSSESSION_VERB = "tene"
@@ -37,6 +38,8 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
     if verb.lemma == "be":
         return replace(verb.sense, text=_choose_copula(phrase), tags=(Tag.STATIVE,))
     if verb.lemma == "have" and verb.sense.text == EXISTENTIAL_VERB:
+        if phrase.next.head.is_in("event_noun"):
+            return replace(verb.sense, text=EVENT_EXISTENTIAL_VERB)
         is_carried = phrase.next.next.head.text in ("with", "on") and is_personal_pronoun(phrase.next.next.next)
         text = TEMPORARY_POSSESSION_VERB if is_carried and not target.is_barlavento else EXISTENTIAL_VERB
         return replace(verb.sense, text=text, tags=(Tag.STATIVE,))
@@ -49,7 +52,7 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
 
 def _choose_copula(phrase: Phrase) -> str:
     if phrase.previous.head.category is Category.EXISTENTIAL:
-        return EXISTENTIAL_VERB
+        return EVENT_EXISTENTIAL_VERB if phrase.next.head.is_in("event_noun") else EXISTENTIAL_VERB
     is_event = _describes_past_event(phrase)
     asks_about_event = is_event and phrase.next.category in CLAUSE_SEPARATORS
     if _describes_state(phrase) and not asks_about_event:
@@ -77,7 +80,8 @@ def _describes_state(phrase: Phrase) -> bool:
         complement = complement.next
     subject = find_subject(phrase).head
     if complement.category is Category.ADJECTIVE:
-        return _is_temporary(complement, subject)
+        is_recent_state = phrase.head.text == "been" and complement.head.is_in("condition_adjective")
+        return is_recent_state or _is_temporary(complement, subject)
     if complement.category is Category.ADVERB:
         return True
     if complement.category is Category.PREPOSITION and complement.head.is_in("place_preposition"):

@@ -5,6 +5,7 @@ from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, Target
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_previous_verb,
     find_subject,
+    introduces_clause,
     is_negative_context,
     is_subject_pronoun,
 )
@@ -69,7 +70,7 @@ def _omits_indefinite_article(parts: NounPhraseParts, phrase: Phrase) -> bool:
 def _list_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[str]:
     """Return the contexts of function_words.tsv that hold, the most specific first."""
     is_standalone = _is_standalone(word, parts, phrase)
-    is_object = phrase.previous.category in (Category.VERB, Category.PREPOSITION)
+    is_object = phrase.previous.category in (Category.VERB, Category.PREPOSITION, Category.NOUN)
     precedes_definite_subject = phrase.next.head.lemma == "be" and (
         phrase.next.next.first.text == "the" or phrase.next.next.first.category is Category.POSSESSIVE
     )
@@ -77,6 +78,7 @@ def _list_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[s
     conditions = {
         "result": phrase.next.category is Category.SUBORDINATOR and phrase.next.head.text == "that",
         "collective": phrase.head.text == "ones",
+        "free_relative": is_standalone and _is_free_relative(phrase),
         "selection": is_standalone and precedes_definite_subject,
         "standalone": is_standalone,
         "number": parts.is_counted,
@@ -110,3 +112,11 @@ def _is_partitive(parts: NounPhraseParts, phrase: Phrase) -> bool:
     return is_whole or any(
         group[-1].inflection is Inflection.SUPERLATIVE or group[0].text == "most" for group in parts.modifiers
     )
+
+
+def _is_free_relative(phrase: Phrase) -> bool:
+    """Recognize the "what" of "I like what you did", which asks no question."""
+    is_inverted = phrase.head.ends_phrase
+    is_asked = find_previous_verb(phrase).head.is_in("interrogative_verb", "question_taking_verb")
+    is_declarative = phrase.index > 0 or not phrase.is_in_question
+    return introduces_clause(phrase) and is_declarative and not is_inverted and not is_asked

@@ -42,13 +42,16 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     adverb, previous = phrase.head, phrase.previous
     if len(phrase.words) > 1 or adverb.inflection is not Inflection.BASE:
         return translate_graded_word(phrase.words, target)
+    verb = find_previous_verb(phrase).head
+    is_aspectual = adverb.text in ("up", "out", "off") and verb.category is Category.VERB
+    if is_aspectual and not verb.is_in("motion_verb", "directional_verb"):
+        return []  # A particle without an idiom, as in "burn out", adds nothing that its literal sense would convey.
     has_verb = any(each.category is Category.VERB for each in phrase.list_preceding_in_clause())
     conditions = {
         "negative": is_negative_context(phrase),
         "question": has_verb and not is_negative_context(phrase),
         "goal": previous.category is Category.PREPOSITION or previous.head.lemma in ("go", "come"),
-        "destination": find_previous_verb(phrase).head.is_in("motion_verb")
-        or previous.head.text.endswith(("back", "way")),
+        "destination": verb.is_in("motion_verb") or previous.head.text.endswith(("back", "way")),
         "distance": phrase.next.first.text.startswith(("far ", "close ")),
         "number": phrase.next.first.category is Category.NUMBER,
     }

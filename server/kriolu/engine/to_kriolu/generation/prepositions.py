@@ -110,7 +110,7 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "elapsed": lambda phrase: _has_duration(phrase) and _find_verb_group(phrase).is_perfect,
     "duration": _has_upcoming_duration,
     "range": _ends_range,
-    "number": _has_number,
+    "number": lambda phrase: _has_number(phrase) or (phrase.head.text in ("about", "around") and _has_duration(phrase)),
     "apology": lambda phrase: phrase.previous.head.text == "sorry",
     "relation": lambda phrase: phrase.previous.head.is_in("relational_word"),
     "deadline": lambda phrase: phrase.next.head.text in ("end", "then", "noon") or phrase.next.head.is_in("month"),

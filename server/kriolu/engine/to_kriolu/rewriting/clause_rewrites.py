@@ -30,6 +30,7 @@ from kriolu.engine.to_kriolu.words import (
     starts_clause,
 )
 
+OBJECT_PRONOUNS_BY_POSSESSIVE = {"my": "me", "your": "you", "his": "him", "her": "her", "our": "us", "their": "them"}
 COMMA = OutputUnit(",", kind=TokenKind.PUNCTUATION, has_space_before=False)
 
 
@@ -183,6 +184,43 @@ def _starts_proportion(words: Sequence[Word], index: int) -> bool:
     return words[index].text == "the" and is_comparative and get_word(words, index + 2).category is not Category.NOUN
 
 
+def _rewrite_degree_that(words: list[Word], index: int) -> None:
+    """Turn "not that far" into "not so far"."""
+    previous, word, following = get_neighbors(words, index)
+    is_graded = (
+        following.category in (Category.ADJECTIVE, Category.ADVERB)
+        and get_word(words, index + 2).category in CLAUSE_SEPARATORS
+    )
+    if word.text == "that" and previous.category is Category.NEGATION and is_graded:
+        words[index] = create_word("very", Category.ADVERB, [word])
+
+
+def _rewrite_purpose_so(words: list[Word], index: int) -> None:
+    """Turn "call me so I can hear you" into "call me so that I can hear you"."""
+    if words[index].text != "so" or words[index].category is not Category.SUBORDINATOR or index == 0:
+        return
+    verb = get_word(words, find_extended_phrase_end(words, index + 1))
+    is_command = words[0].category is Category.VERB and words[0].inflection is Inflection.BASE
+    follows_pause = words[index - 1].category is Category.PUNCTUATION
+    if (is_command and verb.text in ("can", "do", "does", "will")) or (
+        not follows_pause and verb.text in ("can", "could")
+    ):
+        words[index] = create_word("so that", Category.SUBORDINATOR, [words[index]])
+
+
+def _add_experiencer(words: list[Word], index: int) -> None:
+    """Turn "my head hurts" into "my head hurts me"."""
+    if words[index].text not in OBJECT_PRONOUNS_BY_POSSESSIVE or not starts_clause(words, index):
+        return
+    end = find_noun_phrase_end(words, index)
+    verb_index = next(
+        (each for each in range(end, find_clause_end(words, end)) if words[each].lemma in ("hurt", "ache", "itch")),
+        None,
+    )
+    if words[end - 1].is_in("body_part") and verb_index and not get_word(words, verb_index + 1).is_in("object_pronoun"):
+        words.insert(verb_index + 1, create_word(OBJECT_PRONOUNS_BY_POSSESSIVE[words[index].text], Category.PRONOUN))
+
+
 def _remove_anticipatory_it(words: list[Word], index: int) -> None:
     """Turn "I like it when" into "I like when"."""
     if words[index].lemma in ("like", "love", "hate") and matches_texts(words, index + 1, "it", "when"):
@@ -225,6 +263,9 @@ CLAUSE_RULES = (
     _rewrite_wish,
     _rewrite_resultative_color,
     _rewrite_proportion,
+    _rewrite_degree_that,
+    _rewrite_purpose_so,
+    _add_experiencer,
     _remove_anticipatory_it,
     _remove_comparison_verb,
     _rewrite_final_echo,

@@ -12,6 +12,7 @@ from kriolu.engine.to_kriolu.analysis.numerals import (
     rewrite_date,
 )
 from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
     Category,
     Word,
     create_word,
@@ -35,8 +36,10 @@ def _rewrite_all_of(words: list[Word], index: int) -> None:
 
 
 def _rewrite_remainder(words: list[Word], index: int) -> None:
-    """Turn "there is food left" into "there is still food"."""
-    if words[index].category is Category.EXISTENTIAL and get_word(words, index + 1).lemma == "be":
+    """Turn "there is food left" into "there is still food", and likewise after "have"."""
+    subject, verb = words[index], get_word(words, index + 1)
+    is_possession = subject.is_in("subject_pronoun") and verb.lemma == "have" and starts_noun_phrase(words, index + 2)
+    if is_possession or (subject.category is Category.EXISTENTIAL and verb.lemma == "be"):
         end = find_extended_phrase_end(words, skip_adverbs(words, index + 2))
         end -= words[end - 1].text == "left"
         if get_word(words, end).text == "left":
@@ -44,8 +47,22 @@ def _rewrite_remainder(words: list[Word], index: int) -> None:
                 word.category is Category.NEGATION or word.is_in("negative_word") for word in words[index:end]
             )
             words.insert(
-                index + 2, create_word("already" if is_exhausted else "still", Category.ADVERB, [words.pop(end)])
+                index + 1, create_word("already" if is_exhausted else "still", Category.ADVERB, [words.pop(end)])
             )
+
+
+def _rewrite_manner_demonstrative(words: list[Word], index: int) -> None:
+    """Turn the final "like that" of "cook like that" into "so"."""
+    _, word, following = get_neighbors(words, index)
+    is_manner = word.text == "like" and word.category is Category.PREPOSITION and following.text in ("this", "that")
+    if is_manner and get_word(words, index + 2).category in CLAUSE_SEPARATORS:
+        words[index : index + 2] = [create_word("so", Category.ADVERB, [word, following])]
+
+
+def _rewrite_with_no(words: list[Word], index: int) -> None:
+    """Turn "with no sugar" and "for no reason" into "without"."""
+    if matches_texts(words, index, "with", "no") or matches_texts(words, index, "for", "no", "reason"):
+        words[index : index + 2] = [create_word("without", Category.PREPOSITION, words[index : index + 2])]
 
 
 def _rewrite_both_and(words: list[Word], index: int) -> None:
@@ -107,6 +124,8 @@ def _move_delay(words: list[Word], index: int) -> None:
 NOMINAL_RULES = (
     _rewrite_all_of,
     _rewrite_remainder,
+    _rewrite_manner_demonstrative,
+    _rewrite_with_no,
     _rewrite_both_and,
     _restore_house,
     _rewrite_age_modifier,

@@ -18,7 +18,7 @@ from kriolu.engine.to_kriolu.words import (
 )
 from kriolu.idioms import IdiomKind, Slot
 
-AMBIGUOUS_PARTICLES = ("in", "on", "over", "through", "around", "at", "by", "for")
+AMBIGUOUS_PARTICLES = ("in", "on", "over", "through", "around", "at", "by", "for", "out")
 
 
 def fits_context(match: Match, words: Sequence[Word]) -> bool:
@@ -109,7 +109,8 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
     if match.pattern.literals[0] == "be" and last.is_in("personal_state") and not _has_human_subject(match, words):
         return False
     if isinstance(match.pattern.elements[-1], Slot):
-        return True
+        is_date = last.is_in("weekday", "month") and match.pattern.literals[-1] in ("in", "on")
+        return not is_date
     if Slot.OBJECT in match.slots and last.is_in("particle") and starts_noun_phrase(words, match.end):
         return get_word(words, match.end).is_in("deictic_time", "nominative_pronoun")
     if last.category in (Category.NOUN, Category.ADJECTIVE):
@@ -141,6 +142,8 @@ def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
         return False
     particle, head = words[match.end - 1].text, words[object_end - 1]
     is_time = head.is_in("time_noun", "weekday", "month") or head.category is Category.NUMBER
-    is_place = particle in ("in", "on") and words[match.start].is_in("locative_verb")
+    is_place = (particle in ("in", "on") and words[match.start].is_in("locative_verb")) or (
+        particle == "out" and head.lemma in ("window", "door")
+    )
     is_means = particle == "by" and head.is_in("vehicle")
     return is_time or is_place or is_means

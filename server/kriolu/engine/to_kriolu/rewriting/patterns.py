@@ -83,6 +83,8 @@ def _list_lexicon_patterns(lexicon: Lexicon) -> Iterator[Pattern]:
             groups[english, kind].append(entry)
     for (english, kind), entries in groups.items():
         elements = _parse_elements(english)
+        if " ".join(elements) != english and len(elements) == 1:
+            continue  # A chat spelling, such as "yeah", must not take over the word that it expands to.
         yield Pattern(elements, kind, entries=tuple(entries))
         if kind is IdiomKind.VERB and len(elements) == 2 and elements[1] in WORD_CLASSES["particle"]:
             yield Pattern((elements[0], Slot.OBJECT, elements[1]), kind, entries=tuple(entries))

@@ -1,5 +1,7 @@
 """Rewriting of English verb constructions into simpler ones, once questions are in declarative order."""
 
+from itertools import takewhile
+
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.numerals import is_whole_number
 from kriolu.engine.to_kriolu.words import (
@@ -89,7 +91,7 @@ def _rewrite_let_us(words: list[Word], index: int) -> None:
 
 def _rewrite_bare_age(words: list[Word], index: int) -> None:
     """Turn "she is 90" into "she is 90 years old"."""
-    subject = get_word(words, index - 1)
+    subject = get_word(words, index - 1 - (get_word(words, index - 1).category is Category.MODAL))
     if words[index].lemma != "be" or not subject.is_person or subject.text in ("we", "they"):
         return
     end = skip_adverbs(words, index + 1) + 1
@@ -97,6 +99,27 @@ def _rewrite_bare_age(words: list[Word], index: int) -> None:
     is_final = following.category in CLAUSE_SEPARATORS or following.is_in("deictic_time")
     if is_whole_number(number) and is_final:
         words[end:end] = [create_word("years", Category.NOUN), create_word("old", Category.ADJECTIVE)]
+
+
+def _rewrite_posture(words: list[Word], index: int) -> None:
+    """Read "is sitting" and "is lying on" as states."""
+    word, following = words[index], get_word(words, index + 1)
+    is_posture = word.text in ("sitting", "standing") or (
+        word.text == "lying" and following.text in ("down", "in", "on")
+    )
+    if is_posture and get_word(words, skip_adverbs(words, index - 1, -1)).lemma == "be":
+        end = index + 1 + (following.text in ("down", "up"))
+        words[index:end] = [create_word(f"{word.text} (posture)", Category.ADJECTIVE, words[index:end])]
+
+
+def _move_final_already(words: list[Word], index: int) -> None:
+    """Turn "you ate already" into "you already ate"."""
+    if words[index].text != "already" or get_word(words, index + 1).category not in CLAUSE_SEPARATORS:
+        return
+    clause_indexes = takewhile(lambda each: words[each].category not in CLAUSE_SEPARATORS, range(index - 1, 0, -1))
+    verb_index = min((each for each in clause_indexes if words[each].is_finite), default=None)
+    if verb_index:
+        words.insert(verb_index, words.pop(index))
 
 
 def _move_infinitive_negation(words: list[Word], index: int) -> None:
@@ -123,7 +146,11 @@ def _move_floating_quantifier(words: list[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     if word.text not in ("all", "both") or find_noun_phrase_end(words, index) != index + 1:
         return
-    has_predicate = following.category not in CLAUSE_SEPARATORS and following.text != "of"
+    has_predicate = (
+        following.category not in CLAUSE_SEPARATORS
+        and following.text != "of"
+        and not following.is_in("subject_pronoun")
+    )
     if has_predicate and (previous.lemma in ("be", "have") or previous.category is Category.MODAL):
         words[index - 1 : index + 1] = [word, previous]
 
@@ -137,6 +164,8 @@ PERIPHRASIS_RULES = (
     _rewrite_been_to,
     _rewrite_let_us,
     _rewrite_bare_age,
+    _rewrite_posture,
+    _move_final_already,
     _move_infinitive_negation,
     _move_dative_pronoun,
     _move_floating_quantifier,

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    NO_SENSE,
     NOMINAL_CATEGORIES,
     Category,
     Inflection,
@@ -132,5 +133,5 @@ def _front_stranded_preposition(words: list[Word], start: int) -> None:
         last.text in ("on", "in", "at") and has_question_noun and previous.is_in("locative_verb")
     )
     if is_stranded and last_index > start and not previous.is_in("prepositional_verb"):
-        last.category = Category.PREPOSITION
+        last.category, last.sense = Category.PREPOSITION, NO_SENSE
         words.insert(start, words.pop(last_index))

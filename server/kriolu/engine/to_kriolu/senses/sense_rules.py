@@ -12,6 +12,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     find_subject,
     introduces_clause,
     is_time_adverbial,
+    is_time_phrase,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import GRAMMAR_DIRECTORY, WORD_CLASSES, Category, Inflection, Word, get_word
@@ -21,6 +22,7 @@ WORD_CLASS_PREFIX = "@"
 PERSON = "@person"
 NAME = "@name"
 NUMBER = "@number"
+THING = "@thing"
 INFINITIVE = "@infinitive"
 
 
@@ -55,6 +57,7 @@ class SenseRule:
         is_name = related.category is Category.NAME or (related.is_capitalized and not related.is_person)
         classes = {
             PERSON: related.is_person,
+            THING: related.category is Category.NOUN and not related.is_person,
             NAME: is_name,
             NUMBER: related.category is Category.NUMBER,
             INFINITIVE: related.category is Category.INFINITIVE,
@@ -85,19 +88,21 @@ class SenseRules:
 
 
 def _expand_word_class(item: str) -> frozenset[str]:
-    if item in (PERSON, NAME, NUMBER, INFINITIVE) or not item.startswith(WORD_CLASS_PREFIX):
+    if item in (PERSON, THING, NAME, NUMBER, INFINITIVE) or not item.startswith(WORD_CLASS_PREFIX):
         return frozenset({item})
     return WORD_CLASSES[item.removeprefix(WORD_CLASS_PREFIX)]
 
 
 def _find_object_phrase(verb: Phrase) -> Phrase:
     """Return the direct object, which follows a recipient and may have been fronted in a question."""
-    complement = verb.next
+    is_approximate = verb.next.head.text in ("about", "around", "almost") and is_time_phrase(verb.next.next)
+    complement = verb.next.next if is_approximate else verb.next
     if complement.category is not Category.NOUN or introduces_clause(verb):
         fronted = verb.previous.previous
         is_fronted = fronted.category is Category.NOUN and (
             fronted.first.is_in("question_word") or fronted.first.text == "the"
         )
+        is_fronted = is_fronted and fronted.previous.category is not Category.PREPOSITION
         return fronted if is_fronted and verb.previous.category is Category.NOUN else BOUNDARY_PHRASE
     if (
         complement.head.is_person

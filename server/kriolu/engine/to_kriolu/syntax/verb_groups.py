@@ -184,6 +184,8 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
     if previous.category is Category.NOUN:
         if is_causative_infinitive(phrase):
             return Mood.INFINITIVE
+        if _runs_on(phrase):
+            return Mood.IMPERATIVE
         is_vocative = (
             len(previous.words) == 1
             and previous.head.is_person
@@ -201,6 +203,18 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
         return Mood.INFINITIVE
     is_clause_start = previous.category in CLAUSE_SEPARATORS or previous.category is Category.LITERAL
     return Mood.IMPERATIVE if is_clause_start and previous.head.text != "that" else Mood.INDICATIVE
+
+
+def _runs_on(verb: Phrase) -> bool:
+    """Recognize the unpunctuated command in "we are at the beach come meet us"."""
+    follows_place = verb.previous.previous.category is Category.PREPOSITION and not verb.previous.head.is_plural
+    earlier_verbs = [each for each in verb.list_preceding_in_clause() if each.is_finite]
+    return (
+        follows_place
+        and len(earlier_verbs) == 1
+        and earlier_verbs[0].head.lemma == "be"
+        and earlier_verbs[0].index == 1
+    )
 
 
 def _get_coordinated_mood(phrase: Phrase) -> Mood:

@@ -1,0 +1,30 @@
+"""Words typed for a contraction that looks or sounds the same, such as "ill" for "I'll" and "your" for "you're"."""
+
+from lemminflect import getAllLemmas
+
+from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Word, get_neighbors, get_word
+
+BEFORE_BASE_VERB = {"ill": ("i", "will"), "id": ("i", "would")}
+BEFORE_PREDICATE = {"its": ("it", "is"), "your": ("you", "are")}
+
+
+def expand_homophone(words: list[Word], index: int) -> None:
+    """Run before tagging, so only the words' texts are known."""
+    previous, word, following = get_neighbors(words, index)
+    expansion = None
+    if word.text in BEFORE_BASE_VERB:
+        is_base_verb = following.text in getAllLemmas(following.text).get("VERB", ()) or following.text == "never"
+        is_content_word = (
+            previous.is_in("possessive_determiner", "article", "word_before_ill") or word.source_text == "ID"
+        )
+        expansion = BEFORE_BASE_VERB[word.text] if is_base_verb and not is_content_word else None
+    elif word.text in BEFORE_PREDICATE:
+        is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES
+        is_predicate = following.is_in("predicate_start") or (
+            is_final and index == 0 and following.is_in("temporary_adjective")
+        )
+        expansion = BEFORE_PREDICATE[word.text] if is_predicate else None
+    elif word.text == "to" and following.category in PAUSE_CATEGORIES and previous.is_in("word_before_too"):
+        word.text = "too"
+    if expansion:
+        words[index : index + 1] = [Word(expansion[0], word.source_text), Word(expansion[1])]

@@ -1,0 +1,129 @@
+"""Rules that give each clause one finite verb, where the tagger found none or two."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
+from kriolu.engine.to_kriolu.analysis.verb_repair import can_be_verb, has_base_form
+from kriolu.engine.to_kriolu.words import (
+    NOMINAL_CATEGORIES,
+    OBJECT_START_CATEGORIES,
+    PAST_INFLECTIONS,
+    Category,
+    Inflection,
+    Word,
+    find_clause_end,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    skip_adverbs,
+    starts_clause,
+)
+
+EMBEDDING_WORDS = frozenset(
+    {"before", "after", "until", "till", "since", "where", "when", "why", "how", "how much", "what time"}
+)
+# Scores are log odds of the verb reading, in nats. A clause that must have a verb accepts a less likely one.
+MIN_SENTENCE_SCORE = -5.0
+MIN_FRAGMENT_SCORE = -1.5
+OBJECT_BONUS = 4.0
+ADVERBIAL_BONUS = 1.5
+COMMAND_PENALTY = 1.5
+MIN_BARE_CLAUSE_LENGTH = 3
+
+
+def restore_predicate(words: Sequence[Word], start: int) -> None:
+    """Find the verb of "the boat leaves at six" and "spray water on it" in a clause that has none."""
+    opener = get_word(words, start - 1)
+    is_embedded = start > 1 and opener.text in EMBEDDING_WORDS
+    if not starts_clause(words, start) and not is_embedded:
+        return
+    end = find_clause_end(words, start)
+    is_subordinate = is_embedded or opener.category is Category.SUBORDINATOR
+    is_main_clause = not has_finite_verb(words[:start]) and not has_finite_verb(words[end : end + 2])
+    if has_finite_verb(words[start:end]) or not (is_subordinate or is_main_clause):
+        return
+    is_sentence = get_word(words, end).text in (".", "!") and end - start >= MIN_BARE_CLAUSE_LENGTH
+    if not (is_sentence or words[start].category in OBJECT_START_CATEGORIES or end - start >= MIN_BARE_CLAUSE_LENGTH):
+        return
+    scores = {
+        index: _score_verb(words, index, start) for index in range(start, end) if _may_be_predicate(words, index, start)
+    }
+    index = max(scores, key=scores.__getitem__, default=None)
+    if index is not None and scores[index] >= (
+        MIN_SENTENCE_SCORE if is_sentence or is_subordinate else MIN_FRAGMENT_SCORE
+    ):
+        previous = get_word(words, index - 1)
+        if previous.category is Category.ADJECTIVE:
+            set_category(previous, Category.NOUN)
+        is_past = index > start and _has_past_form(words[index])
+        set_category(words[index], Category.VERB, Inflection.PAST if is_past else None)
+
+
+def remove_second_predicate(words: Sequence[Word], index: int) -> None:
+    """Read one of two adjacent finite verbs as a noun, as in "I hate lies" and "her wish is"."""
+    previous, word, following = get_neighbors(words, index)
+    if (
+        word.category is not Category.VERB
+        or not word.is_finite
+        or Category.NOUN not in word.readings
+        or word.is_in("auxiliary")
+    ):
+        return
+    is_subject = previous.text == "her" and starts_clause(words, index - 1)
+    has_own_subject = (
+        previous.is_finite and get_word(words, index - 2).is_in("subject_pronoun") and starts_clause(words, index - 2)
+    )
+    is_object = has_own_subject and word.inflection is Inflection.PRESENT and not previous.is_finite_auxiliary
+    if (is_subject and following.is_finite) or is_object:
+        set_category(word, Category.NOUN)
+
+
+def _has_past_form(word: Word) -> bool:
+    return (
+        word.inflection in PAST_INFLECTIONS
+        or (word.text.endswith("ed") and not has_base_form(word))
+        or word.is_in("invariant_past_verb")
+    )
+
+
+def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
+    word, following = words[index], get_word(words, index + 1)
+    if not can_be_verb(word) or word.text.endswith("ing") or following.text in ("of", "by"):
+        return False
+    if word.readings[Category.VERB] <= UNSEEN_READING_SCORE and following.category not in OBJECT_START_CATEGORIES:
+        return False
+    if index == start:
+        return start == 0 and has_base_form(word) and word.text != "like"
+    previous = get_word(words, skip_adverbs(words, index - 1, -1))
+    is_gerund = previous.inflection is Inflection.GERUND and previous is words[start]
+    ends_subject = previous.category in (*NOMINAL_CATEGORIES, Category.PRONOUN) or previous.text in (
+        "all",
+        "both",
+        "this",
+        "that",
+    )
+    is_nominalized = (
+        Category.NOUN in previous.readings
+        and get_word(words, index - 2).is_in("article")
+        and previous.category is Category.ADJECTIVE
+    )
+    if not (ends_subject or is_gerund or is_nominalized):
+        return False
+    head = words[max(min(find_noun_phrase_end(words, start), index) - 1, start)]
+    is_plural = (
+        head.is_plural
+        or head.text in ("i", "you", "we", "they")
+        or (head.category is Category.NAME and head.text.endswith("s"))
+    )
+    return _has_past_form(word) or has_base_form(word) == is_plural
+
+
+def _score_verb(words: Sequence[Word], index: int, start: int) -> float:
+    word, following = words[index], get_word(words, index + 1)
+    score = word.readings[Category.VERB] - max(word.readings.values())
+    if following.category in OBJECT_START_CATEGORIES or following.is_in("question_word"):
+        score += OBJECT_BONUS
+    elif following.category in (Category.ADVERB, Category.PREPOSITION) or following.is_in("flat_adverb"):
+        score += ADVERBIAL_BONUS
+    return score - COMMAND_PENALTY * (index == start)
