@@ -19,12 +19,10 @@ let bundledDictionary: Dictionary | undefined;
 
 /** Returns the bundled dictionary. Its data is evaluated on the first call, so that it does not delay launch. */
 export function loadDictionary(): Dictionary {
-  /* eslint-disable @typescript-eslint/no-require-imports -- a static import would be evaluated at launch */
   bundledDictionary ??= createDictionary(
     require('../../assets/data/dictionary.json') as DictionaryEntry[],
     require('../../assets/data/search-index.json') as SearchIndex,
   );
-  /* eslint-enable @typescript-eslint/no-require-imports */
   return bundledDictionary;
 }
 

@@ -46,13 +46,16 @@ export const deviceAudioOutput: AudioOutput = {
     await new Promise<void>((resolve, reject) => {
       let hasStarted = false;
       signal.addEventListener('abort', () => resolve());
-      player.addListener('playbackStatusUpdate', ({ error, didJustFinish, playing, isBuffering }) => {
-        // A call, or unplugged headphones, pause the player without finishing it.
-        const isInterrupted = hasStarted && !playing && !isBuffering;
-        hasStarted ||= playing;
-        if (error) reject(new Error(`Playback failed: ${error}`));
-        else if (didJustFinish || isInterrupted) resolve();
-      });
+      player.addListener(
+        'playbackStatusUpdate',
+        ({ error, didJustFinish, playing, isBuffering, currentTime }) => {
+          // A call, or unplugged headphones, pause the player without finishing it.
+          const isInterrupted = hasStarted && !playing && !isBuffering;
+          hasStarted ||= playing && currentTime > 0;
+          if (error) reject(new Error(`Playback failed: ${error}`));
+          else if (didJustFinish || isInterrupted) resolve();
+        },
+      );
       player.setPlaybackRate(rate);
       player.play();
     }).finally(() => {

@@ -50,7 +50,10 @@ test('a file plays at the given rate', async () => {
 
 test.each([
   ['the end', ({ emitStatus }) => emitStatus({ didJustFinish: true })],
-  ['an interruption', ({ emitStatus }) => [true, false].forEach((playing) => emitStatus({ playing }))],
+  [
+    'an interruption',
+    ({ emitStatus }) => [true, false].forEach((playing) => emitStatus({ playing, currentTime: 0.5 })),
+  ],
   ['an abort', ({ controller }) => controller.abort()],
 ])('%s resolves playFile and releases the player', async (_name, endPlayback) => {
   const started = await startFile();

@@ -27,11 +27,11 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-// The navigators set state from their own timers after each transition, which no test can wrap in act.
-const NAVIGATOR_VIEWS = ['BottomTabView', 'StackView'];
+// Navigators and lists set state from their own timers, which no test can wrap in act.
+const TIMER_DRIVEN_VIEWS = ['BottomTabView', 'StackView', 'VirtualizedList'];
 const logError = console.error;
 console.error = (...args) => {
-  if (!(String(args[0]).includes('not wrapped in act') && NAVIGATOR_VIEWS.includes(args[1])))
+  if (!(String(args[0]).includes('not wrapped in act') && TIMER_DRIVEN_VIEWS.includes(args[1])))
     logError(...args);
 };
 

@@ -27,6 +27,12 @@ export function LargeTextScreen({ route }: RootScreenProps<'LargeText'>) {
     <Screen
       header={
         <StackHeader title={languageLabel}>
+          <SpeakerButton
+            text={text}
+            language={language}
+            dialect={dialect}
+            label={t('speech.listenToTranslation')}
+          />
           <IconButton
             icon="sync"
             label={t('translate.flip')}
@@ -44,16 +50,7 @@ export function LargeTextScreen({ route }: RootScreenProps<'LargeText'>) {
           </AppText>
         </View>
         <View style={styles.source}>
-          <AppText color={colors.textSecondary} style={styles.sourceText}>
-            {sourceText}
-          </AppText>
-          <SpeakerButton
-            text={text}
-            language={language}
-            dialect={dialect}
-            variant="solid"
-            label={t('speech.listenToTranslation')}
-          />
+          <AppText color={colors.textSecondary}>{sourceText}</AppText>
         </View>
       </ScreenScrollView>
     </Screen>
