@@ -190,10 +190,12 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     takes_complement = word.english in COMPLEMENT_ADJECTIVES or word.english.endswith("ed")
     if not word.is_a(Category.ADJECTIVE) or following.english == "than":
         return []
-    if takes_complement and following.is_a(Category.PREPOSITION):
+    if takes_complement and following.is_a(Category.PREPOSITION) and following.lemma != "ku":
         return []
     is_predicate = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.QUESTION)
-    is_predicate |= cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY)
+    is_predicate |= (
+        cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in ("keep", "leave") and word.lemma.endswith("du")
+    ) or (cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY))
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):
         return []
     return [*cursor.list_words(start, offset), word]

@@ -44,6 +44,7 @@ class Clause:
     @property
     def is_main(self) -> bool:
         is_subordinate = self.opener.is_a(Category.SUBORDINATOR, Category.RELATIVE, Category.COMPLEMENTIZER)
+        is_subordinate |= self.opener.has(Feature.SUBORDINATING, Feature.PURPOSE)
         return not is_subordinate or self.opener.has(Feature.COORDINATING)
 
 
@@ -51,10 +52,13 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     if opener.is_a(Category.CONJUNCTION):
         return not (verb.head.lemma == "e" and not parent.verb.is_a(Category.COPULA))
     is_coordinated = opener.has(Feature.COORDINATING) or (
-        opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR)
+        opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR, Category.PREPOSITION)
     )
     is_impersonal = verb.head.english in IMPERSONAL_VERBS or verb.head.english == "have" or verb.is_a(Category.COPULA)
-    is_command = may_be_command(verb) and not is_bare_verb(parent.verb)
+    is_request = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.FIRST)
+    is_command = may_be_command(verb) and (
+        is_request or not is_bare_verb(parent.verb) or parent.verb.has(Feature.STATIVE)
+    )
     return is_coordinated and not is_impersonal and not is_command and parent.subject is not None
 
 
@@ -104,6 +108,8 @@ def continues_narrative(clause: Clause, parent: Clause) -> bool:
 
 def has_postverbal_subject(verb: Chunk) -> bool:
     """ta papiadu kriolu -> Kriolu is spoken; falta un dia -> a day is left"""
+    if verb.next.head.english == "everything" and (verb.is_a(Category.COPULA) or verb.has(Feature.PERFECT)):
+        return True
     is_unaccusative = verb.head.english in UNACCUSATIVE_VERBS or (
         verb.head.english in ("come", "arrive") and verb.next.has(Feature.INDEFINITE)
     )

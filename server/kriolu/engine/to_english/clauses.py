@@ -25,7 +25,9 @@ from kriolu.engine.to_english.complements import VerbForm, choose_complement_for
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
-CONTROL_VERBS = frozenset({"want", "ask", "tell", "need", "say", "ask for", "order", "allow", "prefer"})
+CONTROL_VERBS = frozenset(
+    {"want", "ask", "tell", "need", "say", "ask for", "order", "allow", "prefer", "like", "wait", "hope"}
+)
 
 
 class _ClauseReader:
@@ -59,7 +61,7 @@ class _ClauseReader:
             self._interrupted = None
         self._opener_chunk = chunk
         opener = chunk.find_word(Category.QUESTION) or chunk.head
-        self._current = Clause(opener.add_features(Feature.IRREALIS) if opener.lemma == "antis di" else opener)
+        self._current = Clause(opener)
 
     def _read_nominal(self, chunk: Chunk) -> None:
         current, previous = self._current, chunk.before
@@ -103,6 +105,8 @@ class _ClauseReader:
         parent = self.clauses[-1] if self.clauses else None
         if verb.head.has(Feature.GERUND):
             return VerbForm.GERUND
+        if previous.head.has(Feature.TAKES_VERB):
+            return choose_complement_form(verb, previous)
         if previous.is_a(Category.PREPOSITION, Category.FIXED, *VERBS) or (
             previous.is_a(Category.ADJECTIVE) and parent
         ):
@@ -164,8 +168,13 @@ class _ClauseReader:
         )
         if preposition.head.lemma == "sen":
             return VerbForm.GERUND
+        is_controlled = pronoun.is_hidden or preposition.before.head.english in CONTROL_VERBS
+        if not is_controlled and parent and not parent.verb.is_a(Category.COPULA):
+            preposition.set_english("so that")
+            self._current.opener = self._current.opener.add_features(Feature.PURPOSE)
+            return None
         preposition.set_english("for")
-        preposition.is_hidden = pronoun.is_hidden or preposition.before.head.english in CONTROL_VERBS
+        preposition.is_hidden = is_controlled
         return VerbForm.INFINITIVE
 
     def _start_unmarked_clause(self, verb: Chunk) -> Clause:

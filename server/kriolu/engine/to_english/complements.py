@@ -10,6 +10,7 @@ GERUND_VERBS = frozenset(
     {"stop", "finish", "keep", "enjoy", "avoid", "give up", "quit", "miss", "mind", "suggest", "consider", "end up"}
     | {"include", "involve", "risk", "practice", "imagine", "recommend", "feel like", "be worth", "spend"}
 )
+GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
 INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
 BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
 INFINITIVE_OBJECT_VERBS = frozenset(
@@ -65,7 +66,7 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     ):
         return None
     is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
-    if english in GERUND_VERBS or english.rpartition(" ")[2] in PREPOSITIONS:
+    if english in GERUND_VERBS or english.rpartition(" ")[2] in GERUND_GOVERNORS:
         return VerbForm.GERUND
     if is_marked and english not in INFINITIVE_VERBS:
         return VerbForm.GERUND if governor.is_a(*VERBS) or governor.before.is_a(*VERBS) else None
@@ -100,7 +101,7 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
     if preposition.head.english.endswith("to") and lemma != "dividu a":
         preposition.is_hidden = preposition.head.english == "to"
         return VerbForm.INFINITIVE if preposition.is_hidden else VerbForm.BASE
-    if lemma == "di" and governor_english in GERUND_VERBS:
+    if lemma == "di" and governor_english in GERUND_VERBS | {"regret"}:
         preposition.is_hidden = True
         return VerbForm.GERUND
     takes_infinitive = governor.is_a(Category.VERB, Category.ADJECTIVE) or governor_english in INFINITIVE_NOUNS

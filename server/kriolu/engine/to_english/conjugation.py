@@ -6,7 +6,14 @@ from enum import Enum, auto
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.tense import Tense
 
-MODAL_PAST_FORMS = {"can": "could", "should": "should", "must": "had to", "may": "might", "might": "might"}
+MODAL_PAST_FORMS = {
+    "can": "could",
+    "could": "could",
+    "should": "should",
+    "must": "had to",
+    "may": "might",
+    "might": "might",
+}
 NONFINITE_MODALS = {"can": "be able to", "should": "have to", "must": "have to", "may": "be able to"}
 NEGATIVE_AUXILIARIES = {"will": "won't", "can": "can't", "am": "am not", "may": "may not", "might": "might not"}
 

@@ -52,6 +52,14 @@ def _score_word(previous: Word, word: Word, *, is_question: bool) -> float:
         return _score_adjective(previous, word)
     if word.is_a(Category.PRONOUN) and word.has(Feature.POSSESSOR):
         return POSSESSOR_BONUSES.get(previous.category, 0)
+    if (word.lemma == "di ki" and previous.is_a(Category.BOUNDARY)) or (
+        word.english == "even if" and previous.is_a(Category.TONIC)
+    ):
+        return -2 * STRONG
+    if previous.is_a(Category.DEGREE) and word.has(Feature.PREVERBAL, Feature.TIME, Feature.PLACE):
+        return -STRONG
+    if previous.is_a(Category.NOUN) and word.english == "too much":
+        return -1.5 * WEAK
     is_initial_ma = previous.is_a(Category.BOUNDARY) and word.source.lower() in ("ma", "má")
     return -STRONG if is_initial_ma and word.english in ("with", "more") else 0
 
@@ -81,21 +89,25 @@ def _score_slot_filler(idiom: Word, word: Word) -> float:
     if not word.is_a(*NOUN_PHRASE_STARTS, Category.ADJECTIVE):
         return -DECISIVE
     is_thing = word.is_a(Category.NOUN) and not word.has(Feature.PERSON)
-    return -WEAK if is_thing and idiom.has(Feature.TAKES_PERSON) else 0
+    return -STRONG if is_thing and idiom.has(Feature.TAKES_PERSON) else 0
 
 
 def _score_after_verb(verb: Word, word: Word) -> float:
     if verb.lemma in LINKING_VERBS and word.is_a(Category.ADJECTIVE, Category.DEGREE):
         return WEAK
     if verb.is_a(Category.COPULA):
-        return WEAK if word.is_a(Category.NOUN) and word.has(Feature.PERSON) and not verb.has(Feature.TEMPORARY) else 0
+        return (
+            1.5 * WEAK
+            if word.is_a(Category.NOUN) and word.has(Feature.PERSON) and not verb.has(Feature.TEMPORARY)
+            else 0
+        )
     if word.is_a(*VERBS):
-        return WEAK if verb.english in CHAINING_VERBS else -STRONG if verb.english == "have" else -WEAK / 2
+        return 1.5 * WEAK if verb.english in CHAINING_VERBS else -STRONG if verb.english == "have" else -WEAK / 2
     if word.is_a(Category.PREPOSITION):
         return {("want", "pa"): WEAK}.get((verb.english, word.lemma), -WEAK / 2 * (word.lemma == "di"))
     if word.english in ("afternoon", "each other"):
         return STRONG if word.is_a(Category.PRONOUN) else -STRONG
-    return -WEAK if verb.has(Feature.MODAL) and word.is_a(*NOUN_PHRASE_STARTS) else 0
+    return -STRONG if verb.has(Feature.MODAL) and word.is_a(*NOUN_PHRASE_STARTS) else 0
 
 
 def _score_after_preposition(preposition: Word, word: Word) -> float:
@@ -120,4 +132,6 @@ def _score_after_question_word(question: Word, word: Word, *, is_question: bool)
         return WEAK if word.is_a(Category.NOUN, Category.ADJECTIVE) else -STRONG
     if question.source.lower() == "ki dia" and word.is_a(Category.COPULA):
         return -2 * STRONG
+    if question.has(Feature.QUANTIFIER) and word.is_a(Category.PRONOUN):
+        return -WEAK
     return WEAK if word.is_a(Category.NOUN) and question.has(Feature.QUANTIFIER) and is_question else 0

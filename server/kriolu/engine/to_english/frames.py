@@ -43,6 +43,7 @@ class Frame(StrEnum):
     AFTER_MOTION = auto()  # The verb follows "bai" or "ben".
     TASK = auto()  # An object that English "does" rather than "makes".
     MONEY = auto()
+    MASS_SUBJECT = auto()
     APPEARANCE = auto()
     TIME = auto()
     QUANTITY = auto()
@@ -66,6 +67,7 @@ SYNTACTIC_FRAMES = frozenset(
         Frame.POSSESSED,
         Frame.PLURAL,
         Frame.QUANTITY,
+        Frame.END,
     }
 )
 
@@ -117,6 +119,8 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         Frame.TIME: any(word.english in TIME_NOUNS for word in following[:3]),
         Frame.FOOD: head.english.rpartition(" ")[2] in FOOD_NOUNS,
         Frame.APPEARANCE: any(word.english in ("beautiful", "pretty", "ugly") for word in (first, second)),
+        Frame.MASS_SUBJECT: not has_object
+        and any(word.has(Feature.MASS) or word.english in FOOD_NOUNS for word in words[:index][-2:]),
         Frame.TASK: head.english in TASK_NOUNS,
         Frame.MONEY: any(word.english in MONEY_WORDS for word in words),
         Frame.QUANTITY: first.is_a(Category.NUMBER) or first.has(Feature.INDEFINITE, Feature.QUANTIFIER),

@@ -22,7 +22,9 @@ POLARITY_FORMS = {
     "a lot": "much",
     "never again": "ever again",
 }
-NEGATIVE_WORDS = frozenset({"nothing", "nobody", "no one", "no", "none", "never", "never again", "neither"})
+NEGATIVE_WORDS = frozenset(
+    {"nothing", "nobody", "no one", "no", "none", "never", "never again", "neither", "hardly ever", "almost never"}
+)
 SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)
 
 
@@ -56,7 +58,11 @@ def _is_negative_existential(clause: Clause) -> bool:
 
 
 def _has_negative_word_before_verb(clause: Clause) -> bool:
-    neighbours = [clause.verb, *([clause.subject, clause.subject.previous] if clause.subject else [])]
+    neighbours = [
+        clause.verb,
+        clause.verb.previous,
+        *([clause.subject, clause.subject.previous] if clause.subject else []),
+    ]
     words = (word for chunk in neighbours for word in chunk.words if not word.is_a(Category.PHRASE))
     return any(word.english in NEGATIVE_WORDS for word in words)
 

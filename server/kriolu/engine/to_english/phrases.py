@@ -25,11 +25,13 @@ MAX_GREETING_LENGTH = 3
 GREETING = re.compile("good|happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course")
 PHRASE_VARIANT_WEIGHT = 2
 DIFFERENT_WORD_RESPELLING_COUNT = 5
+SPLIT_NOUN_PHRASE_PENALTY = 4.0
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
 PREPOSITIONS = frozenset({"di", "de", "d", "ku", "na", "pa"})
-CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi"})
+CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
+ADJUNCT_STARTS = frozenset({"na", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
 STATIVE_HEADS = frozenset({"ten", "tene", "sta", "ta", "e"})
 INTENSIFIERS = frozenset({"txeu", "mutu", "muitu", "mut", "tantu", "tcheu"})
 IRREGULAR_PAST_STEMS = {"tinha": "ten", "tevi": "ten", "tava": "ta", "era": "e", "foi": "e", "baba": "bai"}
@@ -80,7 +82,9 @@ class PhraseIndex:
                     word = inflection.inflect(word) if isinstance(inflection, SuffixRule) else word
                     word = word.add_features(Feature.PAST) if inflection is Feature.PAST else word
                     if _is_valid_match(start, match, word, sources):
-                        yield _create_edge(start, match, word, sources)
+                        edge = _create_edge(start, match, word, sources)
+                        is_split = _splits_noun_phrase(word, match, readings)
+                        yield replace(edge, score=edge.score - SPLIT_NOUN_PHRASE_PENALTY * is_split)
 
     def _list_candidates(
         self, source: SourceWord, sentence_keys: set[str]
@@ -170,7 +174,8 @@ def _shorten_key(sound_key: str) -> str:
 
 def _count_respellings(typed: str, known: str) -> int:
     """The phrase key ignores a final vowel, but "partu" for "parti" is another word rather than a dropped vowel."""
-    if {typed[-1:], known[-1]} == {"i", "u"}:
+    is_other_vowel = {typed[-1:], known[-1]} == {"i", "u"} or (len(known) > 2 and typed in (f"{known}i", f"{known}u"))
+    if is_other_vowel or {typed, known} == {"si", "se"}:
         return DIFFERENT_WORD_RESPELLING_COUNT
     return len(known) > 1 and not typed.startswith(known)
 
@@ -198,9 +203,22 @@ def _is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sour
     if word.has(Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
         return starts_clause and _fits_final_mark(word, sources[-1].text)
     ends_clause = following is None or (following.copied_unit is not None and not following.text[0].isdigit())
+    if word.has(Feature.IDIOMATIC) and following and not word.has(Feature.INTERROGATIVE):
+        ends_clause |= following.form in ADJUNCT_STARTS
     is_addressed = following is not None and is_greeting and (following.is_capitalized or following.form == "nha")
     is_delimited = (starts_clause or is_greeting) and (ends_clause or is_addressed or (is_greeting and starts_clause))
     return is_delimited and _fits_final_mark(word, following.text if following else "")
+
+
+def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Reading]]) -> bool:
+    """Return whether the idiom ends in a noun that the next word modifies, as in "korta dedu grandi"."""
+    if not word.is_a(Category.VERB, Category.ADVERB) or match.end >= len(readings):
+        return False
+    last_word, next_word = (
+        max((reading[0] for reading in readings[index]), key=lambda each: each.score)
+        for index in (match.end - 1, match.end)
+    )
+    return last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di")
 
 
 def _fits_final_mark(phrase: Word, mark: str) -> bool:

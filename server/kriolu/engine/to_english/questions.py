@@ -25,6 +25,8 @@ def mark_inverted_clause(clauses: Sequence[Clause]) -> Clause | None:
     clause = direct_questions[0] if direct_questions else yes_no_questions[-1] if yes_no_questions else None
     if clause is None or clause.subject_kind is SubjectKind.SHARED:
         return None
+    if not direct_questions and any(_is_separate_question(chunk) for chunk in clause.verb.iterate_forward()):
+        return None
     clause.is_inverted = True
     return clause
 
@@ -74,6 +76,12 @@ def _has_fronted_question_word(clause: Clause) -> bool:
     return (before.before if before.is_a(Category.PREPOSITION) else before).is_a(
         *CLAUSE_STARTS
     ) or clause.parent is None
+
+
+def _is_separate_question(chunk: Chunk) -> bool:
+    """Return whether `chunk` starts a later clause or tag that the question mark belongs to."""
+    is_tag = chunk.is_a(Category.PHRASE) and chunk.head.english != "please"
+    return chunk.previous.head.english == "," and (is_tag or chunk.is_a(Category.QUESTION, Category.CONJUNCTION))
 
 
 def _starts_after_punctuation(clause: Clause) -> bool:

@@ -136,7 +136,9 @@ def _is_spelled_as_lemma(form: str, word: Word) -> bool:
 
 
 def _penalize_lower_case_name(word: Word) -> Word:
-    is_listed_name = word.is_a(Category.NAME) and not word.lemma and word.english != "Kriolu"
+    is_listed_name = word.is_a(Category.NAME) and (
+        word.entry.santiago[0].isupper() if word.entry else word.english != "Kriolu"
+    )
     return replace(word, score=word.score - RESPELLING_PENALTY) if is_listed_name else word
 
 

@@ -1,5 +1,6 @@
 """Choose he, she or it for the genderless third-person pronouns, and the relative pronoun for its antecedent."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -7,11 +8,12 @@ from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
-from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.word_classes import BODY_NOUNS, PREPOSITIONS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
 # "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
 PERSON_OBJECT_RATIO = 0.3
+FEMALE_CUE = re.compile("husband|boyfriend|pregnant|give birth|breastfeed")
 PERSON_OBJECT_VERBS = frozenset({"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit"})
 IMPERSONAL_ADJECTIVES = frozenset(
     {"possible", "easy", "difficult", "hard", "important", "necessary", "expensive", "cheap", "true", "far", "broken"}
@@ -83,7 +85,7 @@ def _list_antecedents(chunk: Chunk) -> list[Chunk]:
         for other in chunk.iterate_backward()
         if other.is_a(Category.NOUN, Category.NAME, *PERSONAL_PRONOUNS)
         and _get_pronoun(other) in ("he", "she", "it")
-        and not other.has(Feature.TIME)
+        and not (other.has(Feature.TIME) or other.head.english in RECURRING_NOUNS)
         and (_is_person(other) or not other.before.is_a(Category.PREPOSITION))
     ]
     return sorted(candidates, key=lambda other: not other.is_subject)
@@ -97,7 +99,7 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
     antecedents = _list_antecedents(pronoun)
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
         antecedents = [other for other in antecedents if other is not _find_subject(pronoun)]
-    person = next((_get_pronoun(other) for other in antecedents if _is_person(other)), "he")
+    person = next((_get_pronoun(other) for other in antecedents if _is_person(other)), _guess_gender(pronoun))
     if pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
         return person
     if pronoun.is_subject:
@@ -108,6 +110,7 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
         is_thing = antecedents and not has_second_object and pronoun.before.head.lemma != "pa"
         return _get_pronoun(antecedents[0]) if is_thing else person
     prefers_person = model.get_count(verb, "him") > PERSON_OBJECT_RATIO * model.get_count(verb, "it")
+    prefers_person |= not antecedents and verb.rpartition(" ")[2] in PREPOSITIONS - {"about", "of", "on"}
     if antecedents and not prefers_person:
         return _get_pronoun(antecedents[0])
     return person if prefers_person or verb in PERSON_OBJECT_VERBS else "it"
@@ -130,15 +133,19 @@ def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, 
     return "it" if verb.has(Feature.PASSIVE) and verb.has(Feature.IMPERFECTIVE) else person
 
 
+def _guess_gender(chunk: Chunk) -> str:
+    """Return "she" when the sentence mentions a husband or a pregnancy, and otherwise "he"."""
+    words = (word for other in (chunk, *chunk.iterate_forward()) for word in other.words)
+    return "she" if any(FEMALE_CUE.search(word.english) for word in words) else "he"
+
+
 def _resolve_possessive(word: Word, chunk: Chunk) -> Word:
     if not word.is_a(Category.POSSESSIVE) or word.english != "he":
         return word
-    antecedents = _list_antecedents(chunk)
-    return (
-        replace(word, english=_get_pronoun(antecedents[0]))
-        if antecedents and not chunk.head.has(Feature.PERSON)
-        else (replace(word, english=next((_get_pronoun(other) for other in antecedents if _is_person(other)), "he")))
-    )
+    antecedents = [
+        other for other in _list_antecedents(chunk) if _is_person(other) or not chunk.head.has(Feature.PERSON)
+    ]
+    return replace(word, english=_get_pronoun(antecedents[0]) if antecedents else _guess_gender(chunk))
 
 
 def _choose_relative_pronoun(relative: Chunk) -> str:

@@ -10,7 +10,6 @@ from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.frames import SYNTACTIC_FRAMES, Frame, list_frames
 from kriolu.engine.to_english.future_statistics import find_eventive_verbs
 from kriolu.engine.to_english.vocabulary import list_grammar_words
-from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import (
     Category,
     Feature,
@@ -66,7 +65,7 @@ class SenseChooser:
             best = self._collocations.choose_sense([word, *word.alternatives], words, index)
         if best is None and framed:
             best = self._find_sense(word, framed.english)
-        best = best or self._choose_by_scores(words, index, defaults, frames)
+        best = best or self._choose_by_scores(words, index, defaults)
         features = [feature for sense in defaults if sense.english == best.english for feature in sense.features]
         return best.add_features(*features, *([Feature.EVENTIVE] if best.lemma in self._eventive_verbs else []))
 
@@ -75,9 +74,7 @@ class SenseChooser:
         keys = [] if word.has(Feature.CAPITALIZED) else [(fold_text(word.source), category), (word.lemma, category)]
         return next((self._default_senses[key] for key in keys if key in self._default_senses), [])
 
-    def _choose_by_scores(
-        self, words: Sequence[Word], index: int, defaults: Sequence[DefaultSense], frames: set[Frame]
-    ) -> Word:
+    def _choose_by_scores(self, words: Sequence[Word], index: int, defaults: Sequence[DefaultSense]) -> Word:
         word = words[index]
         candidates = [word, *word.alternatives]
         if usual := next((sense.english for sense in defaults if not sense.frames), None):
@@ -91,7 +88,7 @@ class SenseChooser:
         if best.entry and len(entries) > 1:
             entry = self._statistics.choose_sense(entries, (other.lemma for other in words if other is not word))
             best = next(other for other in candidates if other.entry is entry)
-        return _fit_preposition(best, candidates, frames) if word.is_a(Category.VERB) else best
+        return best
 
     def _find_sense(self, word: Word, english: str) -> Word:
         known_sense = next((other for other in (word, *word.alternatives) if other.english == english), None)
@@ -114,13 +111,3 @@ class SenseChooser:
             nouns = [other for other in words[index + 1 : index + NEIGHBOUR_DISTANCE] if other.is_a(Category.NOUN)]
             pairs += [(english, noun.english) for noun in nouns if not following.is_a(Category.PREPOSITION)]
         return ASSOCIATION_WEIGHT * max((self._english_model.score_association(*pair) for pair in pairs), default=0)
-
-
-def _fit_preposition(verb: Word, candidates: Sequence[Word], frames: set[Frame]) -> Word:
-    """Prefer "listen to" before an object, and "listen" elsewhere."""
-    stem, _, last_word = verb.english.rpartition(" ")
-    if Frame.OBJECT in frames:
-        longer_senses = (other for other in candidates if other.english in {f"{verb.english} to", f"{verb.english} at"})
-        return next(longer_senses, verb)
-    is_stranded = last_word in PREPOSITIONS and not frames & {Frame.VERB, Frame.QUESTION}
-    return next((other for other in candidates if other.english == stem), verb) if is_stranded else verb

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 # With "ta" and no time adverb, these verbs describe a single future event rather than a habit.
 EVENT_VERBS = frozenset(
@@ -32,6 +32,7 @@ PRESENT_VERBS = frozenset(
         "agree",
     }
 )
+FEELING_VERBS = frozenset({"miss", "thank", "adore", "respect", "admire", "wish", "hear", "promise", "remember"})
 PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear"})
 # English has no progressive or "used to" form of these.
 STATE_VERBS = frozenset({"be", "have", "know", "want", "like", "need", "understand", "seem", "believe", "mean", "love"})
@@ -55,7 +56,10 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if verb.has(Feature.PROGRESSIVE):
         return Tense(is_past, is_progressive=not _is_state(clause))
     if verb.head.has(Feature.MODAL):
-        return Tense(is_past)
+        return Tense(is_past or _has_time_cue(clause, Feature.PAST))
+    if clause.opener.has(Feature.PURPOSE) and clause.parent:
+        is_past = _is_completed(clause.parent)
+        return Tense(is_past) if verb.find_word(Category.NEGATION) else Tense(modal="could" if is_past else "can")
     if verb.has(Feature.FUTURE):
         return Tense(modal="would" if is_past else "will")
     if verb.has(Feature.IMPERFECTIVE):
@@ -77,7 +81,8 @@ def _is_continuing(clause: Clause) -> bool:
 
 def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     has_condition = any(other.opener.has(Feature.CONDITIONAL) for other in clauses)
-    if (has_condition and clause.is_main) or clause.opener.is_a(Category.COMPLEMENTIZER):
+    is_wish = clause.verb.head.english == "like" and clause.verb.after.is_a(*VERBS, Category.PREPOSITION)
+    if (has_condition and clause.is_main) or is_wish or clause.opener.is_a(Category.COMPLEMENTIZER):
         return Tense(modal="would")
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
     if (
@@ -90,38 +95,56 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
 
 
 def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
-    verb, subject = clause.verb, clause.subject
+    verb, parent = clause.verb, clause.parent
     if clause.opener.has(Feature.IRREALIS) and not _is_indirect_question(clause):
         return Tense()
     if _has_time_cue(clause, Feature.HABITUAL) and not _has_time_cue(clause, Feature.FUTURE):
         is_promise = verb.has(Feature.NEGATIVE) and verb.head.english in ("forget", "leave")
         return Tense(modal="will" if is_promise else None)
-    parent = clause.parent
     if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
         return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
-    is_speaker = subject is not None and subject.head.has(Feature.FIRST)
-    is_pronoun = subject is not None and subject.is_a(Category.SUBJECT)
-    has_condition = clause.is_main and any(
-        other.opener.has(Feature.IRREALIS) and not other.verb.has(Feature.IMPERFECTIVE) for other in clauses
-    )
-    is_conditional = has_condition and (is_pronoun or any(other.opener.has(Feature.CONDITIONAL) for other in clauses))
-    is_event = (is_pronoun and (verb.head.english in EVENT_VERBS or verb.head.has(Feature.EVENTIVE))) or (
-        is_speaker and verb.head.english in INTENTION_VERBS
-    )
-    is_event &= clause.opener.english not in ("how", "why", "where") and not clause.opener.is_a(Category.RELATIVE)
-    is_event |= is_pronoun and not verb.has(Feature.STATIVE) and _is_prediction(clause)
-    is_scheduled = is_pronoun and _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
-    if _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause):
+    if _has_future_context(clause, clauses):
         return Tense(modal="will")
-    is_asked_when = is_pronoun and clause.opener.is_a(Category.QUESTION) and clause.opener.english == "when"
-    if (
-        verb.head.english.partition(" ")[0] in ("go", "come")
-        and verb.head.english != "come back"
-        and is_pronoun
-        and not clause.opener.is_a(Category.RELATIVE)
-    ):
+    is_motion = verb.head.english.partition(" ")[0] in ("go", "come") and verb.head.english != "come back"
+    if is_motion and _has_pronoun_subject(clause) and not clause.opener.is_a(Category.RELATIVE):
         return Tense(is_progressive=True)
-    return Tense(modal="will" if is_event or is_asked_when or verb.head.lemma in ("ser", "sta") else None)
+    return Tense(modal="will" if _is_single_event(clause) or verb.head.lemma in ("ser", "sta") else None)
+
+
+def _has_pronoun_subject(clause: Clause) -> bool:
+    return clause.subject is not None and clause.subject.is_a(Category.SUBJECT)
+
+
+def _has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    is_personal = _has_pronoun_subject(clause) or clause.subject_kind is SubjectKind.EXPLETIVE
+    conditions = [
+        other.opener
+        for other in clauses
+        if other.opener.has(Feature.IRREALIS) and not other.verb.has(Feature.IMPERFECTIVE)
+    ]
+    is_conditional = clause.is_main and any(is_personal or opener.has(Feature.CONDITIONAL) for opener in conditions)
+    is_scheduled = is_personal and not _is_state(clause) and _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
+    return _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause)
+
+
+def _is_single_event(clause: Clause) -> bool:
+    """Return whether a verb with "ta" and no time adverb is more likely a promise than a habit."""
+    verb, opener = clause.verb, clause.opener
+    if not _has_pronoun_subject(clause) or opener.english in ("how", "why", "where") or opener.is_a(Category.RELATIVE):
+        return False
+    if verb.head.english in EVENT_VERBS or verb.head.has(Feature.EVENTIVE):
+        return True
+    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    is_offer = (
+        verb.next.is_a(Category.OBJECT)
+        and not verb.find_word(Category.NEGATION)
+        and verb.head.english not in FEELING_VERBS
+    )
+    is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
+    is_likely = (
+        is_asked_when or _is_prediction(clause) or (is_speaker and (is_offer or verb.head.english in INTENTION_VERBS))
+    )
+    return is_likely and not verb.has(Feature.STATIVE) and not _is_state(clause)
 
 
 def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:

@@ -16,11 +16,21 @@ from kriolu.engine.to_english.conjugation import (
 )
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.tense import choose_tense
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
 PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
-INSEPARABLE_VERBS = frozenset({"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step"})
+OBJECT_PREPOSITIONS = {
+    **dict.fromkeys(("listen", "belong", "reply", "lie", "talk", "happen"), "to"),
+    **dict.fromkeys(("wait", "yearn", "long", "pray"), "for"),
+    **dict.fromkeys(("look", "laugh", "stare", "shout", "yell"), "at"),
+    **dict.fromkeys(("knock", "depend", "operate", "step"), "on"),
+}
+STRANDABLE_PREPOSITIONS = frozenset({"for", "at", "of", "with", "about"})
+INSEPARABLE_VERBS = frozenset(
+    {"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step", "operate", "knock"}
+)
 FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "do", "has": "have", "have": "have"}
 
 
@@ -45,7 +55,7 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
         )
     subject = [OutputUnit(DUMMY_SUBJECTS[clause.subject_kind])] if clause.subject_kind in DUMMY_SUBJECTS else []
     adverbs = [word.create_unit() for word in verb.words if _is_spoken_adverb(word, clause)]
-    main_verb = verb.head.create_unit(_move_particle(verb, rest))
+    main_verb = verb.head.create_unit(_move_particle(verb, _fit_preposition(clause, rest)))
     conjunction = [OutputUnit("and")] if clause.is_serial else []
     if clause.is_inverted and clause.subject_start:
         clause.subject_start.units.insert(0, auxiliary)
@@ -110,6 +120,22 @@ def _is_spoken_adverb(word: Word, clause: Clause) -> bool:
     if word.is_a(Category.MARKER) and word.has(Feature.PERFECT):
         return bool(word.english) and not clause.verb.find_word(Category.NEGATION) and not clause.is_inverted
     return word.is_a(Category.ADVERB)
+
+
+def _fit_preposition(clause: Clause, text: str) -> str:
+    """Add the preposition that the English verb needs before an object, or drop one that has no object."""
+    verb, english = clause.verb, clause.verb.head.english
+    if english in OBJECT_PREPOSITIONS and verb.next.is_nominal and not verb.next.is_subject and text:
+        return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
+    has_gap = clause.is_inverted or any(
+        chunk.find_word(Category.QUESTION, Category.RELATIVE) for chunk in verb.iterate_backward()
+    )
+    lacks_object = (
+        verb.after.is_a(Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR) and not verb.after.is_hidden
+    )
+    stem, _, last_word = text.rpartition(" ")
+    is_stranded = last_word in STRANDABLE_PREPOSITIONS and lacks_object and not has_gap
+    return stem if stem and is_stranded and not verb.head.has(Feature.PASSIVE) else text
 
 
 def _move_particle(verb: Chunk, text: str) -> str:

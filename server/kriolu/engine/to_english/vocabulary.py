@@ -12,6 +12,7 @@ from kriolu.text import fold_text
 
 FUNCTION_WORD_COLUMNS = ("category", "english", "forms", "barlavento", "features", "weight")
 FINAL_MARKS = ".!?…"
+ALWAYS_CAPITALIZED = re.compile(r"\b(?:i|god)\b")
 PROPER_FIRST_WORD = re.compile(r"(?:I|God|Cabo|Cape|Kriolu|English|Merry)\b")
 QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did|can|may|could|would)\b(?! a | not )")
 # The grammar produces comparatives, such as "older", from "más" and the adjective.
@@ -25,6 +26,7 @@ SENSE_RANK_PENALTY = 1.8
 LATER_POS_PENALTY = 0.6
 TAG_PENALTIES = {Tag.VULGAR: 6.0, Tag.SLANG: 1.0}
 GOVERNED_PREPOSITIONS = frozenset({"di", "ku", "na", "pa", "d'", "k", "ma", "a"})
+MODAL_VERBS = frozenset({"can", "could", "may", "might", "must", "should"})
 LIGHT_VERBS = frozenset({"ten", "tene", "sta", "da", "faze", "bai", "ben", "fika"})
 CATEGORIES_BY_POS = {
     PartOfSpeech.NOUN: Category.NOUN,
@@ -67,7 +69,7 @@ SUBORDINATOR_FEATURES = {
     **dict.fromkeys(("so", "yet", "that is why", "otherwise", "or else"), (Feature.COORDINATING,)),
 }
 # The grammar produces reflexive pronouns from "kabésa", which can be a literal head, and "there is" from "ten".
-GRAMMAR_HEADWORD = re.compile(r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)")
+GRAMMAR_HEADWORD = re.compile(r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)|the|this|that|these|those")
 
 
 @dataclass(frozen=True, slots=True)
@@ -153,6 +155,8 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
     penalty += sum(TAG_PENALTIES.get(tag, 0) for tag in entry.tags)
     features = frozenset(FEATURES_BY_TAG[tag] for tag in entry.tags if tag in FEATURES_BY_TAG)
     category = CATEGORIES_BY_POS[entry.pos]
+    if category is Category.VERB and entry.english in MODAL_VERBS:
+        features |= {Feature.MODAL, Feature.STATIVE}
     if category is Category.SUBORDINATOR:
         features = features.union(SUBORDINATOR_FEATURES.get(entry.english, ()))
     if category is Category.NOUN and entry.english[0].isupper() and Feature.PERSON not in features:
@@ -163,7 +167,7 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
 
 def _convert_phrase(word: Word) -> Word:
     """Remove a phrase's own sentence case and final mark, since the source sentence supplies both."""
-    english = word.english.rstrip(FINAL_MARKS)
+    english = ALWAYS_CAPITALIZED.sub(lambda match: match[0].capitalize(), word.english.rstrip(FINAL_MARKS))
     if not PROPER_FIRST_WORD.match(english):
         english = english[:1].lower() + english[1:]
     is_question = word.english.endswith("?") or QUESTION_START.match(english)
@@ -186,7 +190,11 @@ def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Fo
     forms.extend(Form(variant.lower(), word, penalty=VARIANT_PENALTY) for variant in entry.variants)
     if word.is_a(Category.PHRASE):
         forms = [replace(form, text=form.text.rstrip(FINAL_MARKS)) for form in forms]
-    yield from (form for form in forms if not (word.is_a(Category.ADJECTIVE) and COMPARATIVE_FORM.fullmatch(form.text)))
+    yield from (
+        form
+        for form in forms
+        if not (word.is_a(Category.ADJECTIVE, Category.NOUN) and COMPARATIVE_FORM.fullmatch(form.text))
+    )
     for form in forms if word.is_a(Category.VERB) else ():
         verb, _, rest = form.text.partition(" ")
         if verb.endswith("e") and not rest:

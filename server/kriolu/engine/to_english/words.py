@@ -82,6 +82,7 @@ class Feature(StrEnum):
     EMPHATIC = auto()
     IRREALIS = auto()  # A subordinator after which a bare verb is not past.
     CONDITIONAL = auto()
+    PURPOSE = auto()
     COORDINATING = auto()
     SUBORDINATING = auto()  # A preposition that can also introduce a clause.
     NOMINAL = auto()  # A question word that can be a subject.

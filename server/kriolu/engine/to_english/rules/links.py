@@ -4,7 +4,9 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import (
+    NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
     PREDICATE_STARTS,
     VERBS,
@@ -14,6 +16,7 @@ from kriolu.engine.to_english.words import (
 )
 
 AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
+CONJUNCTIONS_BY_PREPOSITION = {"despite": "although", "like": "as", "until": "until"}
 INQUIRY_VERBS = frozenset({"know", "tell", "ask", "understand", "explain", "say"})
 
 
@@ -47,11 +50,17 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]) if is_temporal else None
 
 
-@define_rule(english={"despite"})
-def _convert_concession(cursor: Cursor) -> Rewrite:
-    """apezar di el sta duenti -> although he is sick"""
-    has_clause = any(word.is_a(*PREDICATE_STARTS) for word in _list_clause(cursor)[1:])
-    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "although")]) if has_clause else None
+@define_rule(Category.PREPOSITION, english=CONJUNCTIONS_BY_PREPOSITION)
+def _convert_clausal_preposition(cursor: Cursor) -> Rewrite:
+    """apezar di el sta duenti -> although he is sick; sima algen ta pensa -> as people think"""
+    has_clause = cursor[cursor.skip(1, *NOUN_PHRASE_STARTS, Category.ADJECTIVE)].is_a(*PREDICATE_STARTS)
+    is_postmodifier = cursor[0].english == "like" and cursor[-1].is_a(Category.NOUN)
+    if not has_clause or is_postmodifier or cursor[1].is_a(*PREDICATE_STARTS):
+        return None
+    english = CONJUNCTIONS_BY_PREPOSITION[cursor[0].english]
+    return 1, [
+        convert_word(cursor[0], Category.SUBORDINATOR, english, *([Feature.IRREALIS] if english == "until" else []))
+    ]
 
 
 @define_rule(Category.SUBORDINATOR, english={"if"})
@@ -117,8 +126,9 @@ def _drop_repeated_preposition(cursor: Cursor) -> Rewrite:
 def _drop_doubled_preposition(cursor: Cursor) -> Rewrite:
     """parse sima -> look like; pasa na -> stop by"""
     particle = cursor[0].english.rpartition(" ")[2]
-    is_doubled = cursor[1].english == particle or (
-        particle in ("by", "at", "for", "with", "to") and cursor[1].lemma in ("na", "ku")
+    is_doubled = cursor[1].english == particle or (particle in PREPOSITIONS and cursor[1].lemma in ("na", "ku"))
+    is_doubled &= " " not in cursor[0].source and (
+        cursor[0].lemma.endswith(f" {cursor[1].lemma}") or particle in ("by", "like", "about", "at")
     )
     is_governed = " " in cursor[0].english and cursor[1].is_a(Category.PREPOSITION)
     return (2, [merge_sources(cursor[0], cursor[1])]) if is_governed and is_doubled else None
@@ -127,7 +137,7 @@ def _drop_doubled_preposition(cursor: Cursor) -> Rewrite:
 LINK_RULES = (
     _convert_cause,
     _convert_amount_or_time,
-    _convert_concession,
+    _convert_clausal_preposition,
     _convert_possessive_si,
     _choose_what_or_which,
     _convert_generic_who,

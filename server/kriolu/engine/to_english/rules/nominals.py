@@ -26,6 +26,7 @@ FAMILY_NAMES = {
     **dict.fromkeys(("grandmother", "grandma"), "Grandma"),
     **dict.fromkeys(("grandfather", "grandpa"), "Grandpa"),
 }
+LISTING_VERBS = frozenset({"buy", "need", "bring", "send", "sell", "have", "eat", "plant", "order", "ask for"})
 # With these verbs, a possessive and "kabésa" is the literal head.
 BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn", "lower", "cover", "scratch", "put"})
 
@@ -120,6 +121,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma)
         or (are_people and first.category is second.category)
         or cursor[start - 1].lemma == "entri"
+        or (are_bare_things and cursor[-2].english in LISTING_VERBS and cursor[end].lemma not in ("pa", "di"))
     )
     return (1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]) if is_coordination else None
 

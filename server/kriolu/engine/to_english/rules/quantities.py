@@ -149,7 +149,7 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
 @define_rule(lemmas={"kantu"})
 def _convert_correlative(cursor: Cursor) -> Rewrite:
     """kantu más sedu, midjor -> the earlier, the better"""
-    if cursor[1].english not in COMPARATIVES:
+    if cursor[1].english not in COMPARATIVES and not cursor[1].lemma.startswith("mas "):
         return None
     words = [convert_word(cursor[0], Category.FIXED, "the"), cursor[1]]
     for previous, word in pairwise(cursor.words_after):

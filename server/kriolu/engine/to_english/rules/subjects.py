@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -15,7 +16,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-FRONTED_ADVERBS = frozenset({"still", "never", "always", "also"})
+FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly"})
 REPORTING_VERBS = frozenset({"fla", "djobe", "odja", "lenbra"})
 
 
@@ -46,7 +47,10 @@ def _drop_question_particle(cursor: Cursor) -> Rewrite:
         end = cursor.skip(end + 1, Category.NOUN, Category.ADJECTIVE)
     has_cleft_copula = cursor[end].lemma == "e" and cursor[end + 1].is_a(Category.RELATIVE)
     if cursor[end].is_a(Category.RELATIVE) or has_cleft_copula:
-        return end + 1 + has_cleft_copula, cursor.list_words(0, end)
+        words = cursor.list_words(0, end)
+        if end == 1:
+            words = [replace(cursor[0], features=cursor[0].features - {Feature.QUANTIFIER})]
+        return end + 1 + has_cleft_copula, words
     return None
 
 
@@ -149,6 +153,28 @@ def _mark_wish(cursor: Cursor) -> Rewrite:
     return verb_offset + 1, [opener, verb.add_features(Feature.IMPERATIVE)]
 
 
+@define_rule(Category.VERB, lemmas={"ten"})
+def _mark_good_wish(cursor: Cursor) -> Rewrite:
+    """ten un bon dia -> have a good day"""
+    is_wish = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].lemma == "un" and cursor[2].lemma == "bon"
+    if not is_wish or cursor[3].english not in RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}:
+        return None
+    return 1, [cursor[0].add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.ADJECTIVE)
+def _mark_evaluated_clause(cursor: Cursor) -> Rewrite:
+    """é midjor bu fika -> it is better for you to stay"""
+    is_impersonal = cursor[-1].lemma == "e" and cursor[-2].is_a(*CLAUSE_OPENERS, Category.NEGATION)
+    if (
+        not is_impersonal
+        or not cursor[1].is_a(Category.SUBJECT)
+        or not cursor[2].is_a(Category.VERB, Category.NEGATION)
+    ):
+        return None
+    return 1, [cursor[0], Word(Category.PREPOSITION, "for", "pa")]
+
+
 @define_rule(Category.COPULA, lemmas={"e"})
 def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
     """é so txoma-m -> just call me"""
@@ -168,5 +194,7 @@ SUBJECT_RULES = (
     _mark_command,
     _mark_proposal,
     _mark_wish,
+    _mark_good_wish,
+    _mark_evaluated_clause,
     _mark_simple_instruction,
 )

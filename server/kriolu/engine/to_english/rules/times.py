@@ -14,6 +14,7 @@ from kriolu.engine.to_english.word_classes import (
 )
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
+    COPULA,
     SPECIFIERS,
     VERBS,
     Category,
@@ -22,10 +23,21 @@ from kriolu.engine.to_english.words import (
 )
 
 RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
-PUNCTUAL_VERBS = frozenset(
-    {"txiga", "sai", "kumesa", "abri", "fitxa", "korda", "ben", "deta", "kaba", "bai", "volta", "labanta", "txoma"}
-    | {"kontra", "djanta", "almosa", "parti", "buska", "ser"}
+DURATIVE_VERBS = frozenset(
+    {"ten", "dura", "leba", "pasa", "falta", "meste", "trabadja", "spera", "fika", "anda", "durmi", "atraza", "studa"}
+    | {"viaja", "dimora", "gasta", "papia", "txobe", "perde", "badja", "brinka", "kuzinha", "ferve", "sta"}
 )
+IRREGULAR_ORDINALS = {
+    "one": "first",
+    "two": "second",
+    "three": "third",
+    "five": "fifth",
+    "eight": "eighth",
+    "nine": "ninth",
+    "twelve": "twelfth",
+    "twenty": "twentieth",
+    "thirty": "thirtieth",
+}
 TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
 ROMAN_UNITS = ("", "I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX")
 ROMAN_NUMERAL = re.compile(f"(?=.)(X{{0,2}})({'|'.join(ROMAN_UNITS)})")
@@ -90,6 +102,35 @@ def _convert_date(cursor: Cursor) -> Rewrite:
     return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME, Feature.SCHEDULED), day]
 
 
+@define_rule(Category.NOUN, lemmas={"dia"})
+def _convert_day_of_month(cursor: Cursor) -> Rewrite:
+    """dia sinku -> on the fifth"""
+    number = cursor[1]
+    if not number.is_a(Category.NUMBER) or cursor[-1].is_a(*SPECIFIERS) or cursor[2].is_a(Category.NOUN):
+        return None
+    tens, hyphen, units = number.english.rpartition("-")
+    day = f"the {tens}{hyphen}{IRREGULAR_ORDINALS.get(units, f'{units}th')}"
+    is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
+    if number.copied_unit:
+        return (2, [Word(Category.FIXED, "on"), cursor[0], number]) if is_adjunct else None
+    date = merge_sources(replace(cursor[0], english=f"on {day}" if is_adjunct else day), number)
+    return 2, [convert_word(date, Category.ADVERB, date.english, Feature.TIME, Feature.SCHEDULED)]
+
+
+@define_rule(Category.VERB, lemmas={"falta"})
+def _convert_minutes_to_hour(cursor: Cursor) -> Rewrite:
+    """falta dés (minutu) pa novi -> it is ten to nine"""
+    offset = 3 if cursor[2].english == "minute" else 2
+    if (
+        not cursor[1].is_a(Category.NUMBER)
+        or cursor[offset].lemma != "pa"
+        or not cursor[offset + 1].is_a(Category.NUMBER)
+    ):
+        return None
+    to = replace(convert_word(cursor[offset], Category.FIXED, "to"), lemma="")
+    return offset + 1, [replace(COPULA, source=cursor[0].source), *cursor.list_words(1, offset), to]
+
+
 @define_rule(english=MONTHS | {"month"})
 def _shorten_month(cursor: Cursor) -> Rewrite:
     """mes di agostu -> August; agostu di 2004 -> August 2004"""
@@ -140,10 +181,13 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     if not (hour.is_a(Category.NUMBER) or hour.lemma == "un") or (end == 1 and not minutes):
         return None
     has_day_part = any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
-    is_punctual = any(word.lemma in PUNCTUAL_VERBS for word in cursor.words_before) and cursor[2].lemma != "di"
+    verb = cursor.find_previous(*VERBS)
+    is_punctual = verb is not None and verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_VERBS
+    is_punctual &= cursor[2].lemma != "di" and hour.lemma != "un" and not cursor[2].english.startswith(("ago", "per "))
     is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)
     is_timed_event = is_adjunct and (has_day_part or is_punctual or previous.has(Feature.TIME))
-    if not (is_timed_event or previous.lemma in (*TIME_PREPOSITIONS, "e") or end == 1):
+    is_adjunct |= previous.lemma == "e" and cursor[-2].is_a(Category.NOUN, Category.NAME)
+    if not (is_timed_event or has_day_part or previous.lemma in (*TIME_PREPOSITIONS, "e") or end == 1):
         return None
     hour = convert_word(hour, Category.NUMBER, "one" if hour.lemma == "un" else hour.english, Feature.TIME)
     suffix = Word(Category.FIXED, minutes or "o'clock", source=cursor[end - 1 + 2 * bool(minutes)].source)
@@ -215,6 +259,8 @@ TIME_RULES = (
     _convert_time_without_event,
     _convert_elapsed_time,
     _convert_date,
+    _convert_day_of_month,
+    _convert_minutes_to_hour,
     _shorten_month,
     _convert_century,
     _convert_morning_hour,

@@ -15,6 +15,9 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
+TRANSITIVE_VERBS = frozenset(
+    {"like", "love", "do", "solve", "fix", "believe", "find", "make", "bring", "deserve", "use", "need", "buy", "send"}
+)
 DISTANCE_WORDS = ("lonji", "pertu", "li", "la")
 
 
@@ -137,7 +140,8 @@ def _convert_motion_future(cursor: Cursor) -> Rewrite:
     """ta ba kume -> be going to eat; ta ben txobe -> will rain"""
     if not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[1].is_a(*VERBS):
         return None
-    if cursor[0].lemma == "bai":
+    subject = cursor.find_previous(Category.SUBJECT)
+    if cursor[0].lemma == "bai" or (subject and cursor[1].is_a(Category.VERB) and not cursor[0].has(Feature.PAST)):
         return 1, [cursor[0].add_features(Feature.PROGRESSIVE)]
     return 1, [convert_word(cursor[0], Category.MARKER, "", Feature.FUTURE)]
 
@@ -174,10 +178,14 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
     return None
 
 
-@define_rule(Category.VERB, english={"like", "love"})
-def _complete_like(cursor: Cursor) -> Rewrite:
+@define_rule(Category.VERB, english=TRANSITIVE_VERBS)
+def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     """N gosta (txeu) -> I like it (a lot)"""
-    has_fronted_object = cursor.find_previous(Category.QUESTION, Category.RELATIVE) is not None
+    has_fronted_object = cursor.find_previous(Category.QUESTION, Category.RELATIVE) or cursor[-1].lemma in (
+        "pa",
+        "di",
+        "a",
+    )
     is_final = cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     return (1, [cursor[0], Word(Category.FIXED, "it")]) if is_final and not has_fronted_object else None
 
@@ -243,7 +251,7 @@ VERB_RULES = (
     _convert_introduction,
     _convert_naming_verb,
     _convert_intensifier,
-    _complete_like,
+    _complete_transitive_verb,
     _move_adverb_after_object,
     _insert_copula_after_pronoun,
     _insert_copula_in_verbless_sentence,
