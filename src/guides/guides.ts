@@ -22,7 +22,7 @@ export interface Lesson {
   introduction: string;
 }
 
-/* eslint-disable @typescript-eslint/no-require-imports -- a static import would be evaluated at launch */
+// The data is required on first use, because a static import would be evaluated at launch.
 export function loadPhrases(): GuidePhrase[] {
   return require('../../assets/data/guides.json') as GuidePhrase[];
 }
@@ -30,7 +30,6 @@ export function loadPhrases(): GuidePhrase[] {
 function loadLessons(): Lesson[] {
   return require('../../assets/data/lessons.json') as Lesson[];
 }
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 export function listLessons(guideId: GuideId): Lesson[] {
   return loadLessons().filter((lesson) => lesson.guide === guideId);

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { loadDictionary } from '../dictionary/dictionary';
+import { splitWords } from '../dictionary/normalize';
 import type { DictionaryEntry, PartOfSpeech } from '../dictionary/types';
 import { type GuidePhrase, loadPhrases } from './guides';
 
@@ -11,15 +12,12 @@ const DAY_STRIDE = 7919;
 
 let bundledCandidates: DictionaryEntry[] | undefined;
 
-function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[a-zà-ú]+/g) ?? [];
-}
-
 /**
  * Lists the neutral content words that have an example and that a lesson teaches in the same sense, which
  * means that one phrase contains both the English and the Kriolu word. Each Kriolu word appears once.
  */
 export function listCandidates(entries: DictionaryEntry[], phrases: GuidePhrase[]): DictionaryEntry[] {
+  const taughtWords = new Set(phrases.flatMap(({ english }) => splitWords(english)));
   const taughtPairs = new Set(
     phrases.flatMap(({ english, kriolu }) => {
       const krioluWords = splitWords(kriolu.santiago).filter((word) => word.length >= MIN_WORD_LENGTH);
@@ -28,13 +26,13 @@ export function listCandidates(entries: DictionaryEntry[], phrases: GuidePhrase[
       );
     }),
   );
-  const candidates = entries.filter(
-    ({ english, kriolu, pos, register, example }) =>
-      register === null &&
-      CONTENT_WORD_CLASSES.includes(pos) &&
-      taughtPairs.has(`${english}:${kriolu.santiago}`) &&
-      splitWords(example?.kriolu ?? '').includes(kriolu.santiago),
-  );
+  const candidates = entries.filter(({ english, kriolu, pos, register, example }) => {
+    if (register !== null || !example || !CONTENT_WORD_CLASSES.includes(pos)) return false;
+    // Spares most entries the normalization below, which is slow on Hermes.
+    if (!taughtWords.has(english)) return false;
+    const word = splitWords(kriolu.santiago).join(' ');
+    return taughtPairs.has(`${english}:${word}`) && splitWords(example.kriolu).includes(word);
+  });
   return [...new Map(candidates.map((entry) => [entry.kriolu.santiago, entry])).values()];
 }
 
