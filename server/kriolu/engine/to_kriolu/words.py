@@ -87,6 +87,7 @@ class Word:
     inflection: Inflection = Inflection.BASE
     is_capitalized: bool = False
     is_replacement: bool = False  # The word stands for a matched pattern.
+    is_inverted: bool = False  # The auxiliary preceded its subject, as in a question.
     ends_phrase: bool = False  # No noun phrase continues after the word.
     is_command: bool = False  # The word stands for a fixed clause that is a command.
     copied_unit: OutputUnit | None = None
@@ -168,7 +169,7 @@ def find_earlier_verb(words: Sequence[Word], index: int) -> Word:
 
 
 def has_finite_verb(words: Sequence[Word]) -> bool:
-    return any(word.is_finite for word in words)
+    return any(word.is_finite and get_word(words, index - 1).text != "to" for index, word in enumerate(words))
 
 
 def ends_with_question_mark(words: Sequence[Word]) -> bool:

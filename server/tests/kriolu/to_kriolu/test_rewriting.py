@@ -1,6 +1,7 @@
 import pytest
 
 from kriolu.engine.to_kriolu.rewriting.clause_rewrites import CLAUSE_RULES
+from kriolu.engine.to_kriolu.rewriting.ellipses import ELLIPSIS_RULES
 from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
 from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
 from kriolu.engine.to_kriolu.rewriting.word_order import undo_inversion
@@ -56,7 +57,7 @@ def test_verb_periphrases_are_simplified(rewrite_text, text, expected_text):
     ],
 )
 def test_elliptical_clauses_become_regular(rewrite_text, text, expected_text):
-    assert rewrite_text(text, CLAUSE_RULES) == expected_text
+    assert rewrite_text(text, ELLIPSIS_RULES) == expected_text
 
 
 @pytest.mark.parametrize(
@@ -65,3 +66,16 @@ def test_elliptical_clauses_become_regular(rewrite_text, text, expected_text):
 )
 def test_dates_and_measures_take_kriolu_order(rewrite_text, text, expected_text):
     assert rewrite_text(text, NOMINAL_RULES) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("the man whose boat sank", "the man who his boat sank"),
+        ("My head hurts", "my head hurts me"),
+        ("Call so I can hear you", "call so that i can hear you"),
+        ("We painted the wall yellow", "we painted the wall of yellow"),
+    ],
+)
+def test_idiomatic_clauses_become_regular(rewrite_text, text, expected_text):
+    assert rewrite_text(text, CLAUSE_RULES) == expected_text

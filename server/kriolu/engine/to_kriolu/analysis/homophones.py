@@ -19,9 +19,10 @@ def expand_homophone(words: list[Word], index: int) -> None:
         )
         expansion = BEFORE_BASE_VERB[word.text] if is_base_verb and not is_content_word else None
     elif word.text in BEFORE_PREDICATE:
+        may_be_subject = previous.text in ("", ",", "when", "if") or previous.is_in("complement_verb")
         is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES
         is_predicate = following.is_in("predicate_start") or (
-            is_final and index == 0 and following.is_in("temporary_adjective")
+            is_final and may_be_subject and following.is_in("temporary_adjective", "wellbeing_adjective")
         )
         expansion = BEFORE_PREDICATE[word.text] if is_predicate else None
     elif word.text == "to" and following.category in PAUSE_CATEGORIES and previous.is_in("word_before_too"):

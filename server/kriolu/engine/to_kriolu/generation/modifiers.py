@@ -50,6 +50,9 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     conditions = {
         "negative": is_negative_context(phrase),
         "question": has_verb and not is_negative_context(phrase),
+        "superlative": any(
+            word.inflection is Inflection.SUPERLATIVE or word.text in ("best", "worst") for word in previous.words
+        ),
         "goal": previous.category is Category.PREPOSITION or previous.head.lemma in ("go", "come"),
         "destination": verb.is_in("motion_verb") or previous.head.text.endswith(("back", "way")),
         "distance": phrase.next.first.text.startswith(("far ", "close ")),

@@ -1,9 +1,7 @@
-"""Rewriting of elliptical and idiomatic English clauses into regular ones."""
+"""Rewriting of idiomatic English clauses into regular ones."""
 
 from collections.abc import Sequence
 
-from kriolu.engine.rendering import OutputUnit
-from kriolu.engine.segmentation import TokenKind
 from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_extended_phrase_end,
     find_noun_phrase_end,
@@ -13,80 +11,21 @@ from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
-    PAST_INFLECTIONS,
-    VERBAL_CATEGORIES,
     Category,
     Inflection,
     Word,
     create_word,
     ends_with_question_mark,
     find_clause_end,
+    find_earlier_verb,
     get_neighbors,
     get_word,
-    has_finite_verb,
     join_source_text,
     matches_texts,
-    skip_adverbs,
     starts_clause,
 )
 
 OBJECT_PRONOUNS_BY_POSSESSIVE = {"my": "me", "your": "you", "his": "him", "her": "her", "our": "us", "their": "them"}
-COMMA = OutputUnit(",", kind=TokenKind.PUNCTUATION, has_space_before=False)
-
-
-def _separate_vocative(words: list[Word], index: int) -> None:
-    """Supply the comma that messages omit in "mom can you call" and "I miss you so much grandpa"."""
-    previous, word, following = get_neighbors(words, index)
-    if word.category is not Category.NAME and (not word.is_in("address_noun") or word.is_plural):
-        return
-    precedes_question = following.is_finite_auxiliary and get_word(words, index + 2).text in ("you", "i", "we")
-    precedes_clause = following.is_in("nominative_pronoun") or following.text in ("how", "where", "what", "please")
-    comma = Word(",", "", Category.PUNCTUATION, ",", copied_unit=COMMA)
-    if index == 0 and (precedes_question or precedes_clause):
-        words.insert(index + 1, comma)
-    elif previous.text in ("so much", "very much", "a lot", "you") and following.category in CLAUSE_SEPARATORS:
-        words.insert(index, comma)
-
-
-def _restore_subject(words: list[Word], index: int) -> None:
-    """Supply the "I" that messages omit in "miss you", "just landed" and "can't talk"."""
-    previous = get_word(words, index - 1)
-    follows_elliptical_clause = previous.text == "," and words[0].text == "i" and not words[0].source_text
-    is_start = previous.category in (Category.BOUNDARY, Category.LITERAL) or follows_elliptical_clause
-    verb_index = index + (words[index].text in ("just", "already", "finally", "still"))
-    verb = get_word(words, verb_index)
-    if verb.category not in VERBAL_CATEGORIES or not starts_clause(words, index):
-        return
-    is_wish = verb.text == "hope" or (
-        verb.text in ("miss", "love", "wish") and get_word(words, verb_index + 1).text == "you"
-    )
-    if is_wish and previous.category is not Category.CONJUNCTION:
-        words.insert(index, create_word("i", Category.PRONOUN))
-    elif (
-        is_start
-        and matches_texts(words, verb_index, "going", "to")
-        and not has_finite_verb(words[verb_index + 3 : find_clause_end(words, index)])
-    ):
-        auxiliary = create_word("am", Category.VERB)
-        set_category(auxiliary, Category.VERB)
-        words[index:index] = [create_word("i", Category.PRONOUN), auxiliary]
-    elif is_start and _is_elliptical_statement(words, verb_index):
-        verb.inflection = Inflection.PAST if verb.inflection in PAST_INFLECTIONS else verb.inflection
-        words.insert(index, create_word("i", Category.PRONOUN))
-
-
-def _is_elliptical_statement(words: Sequence[Word], verb_index: int) -> bool:
-    verb, following = words[verb_index], get_word(words, skip_adverbs(words, verb_index + 1))
-    if ends_with_question_mark(words) or len(words) == 1:
-        return False
-    if verb.category is Category.MODAL:
-        return following.category is Category.VERB
-    is_report = verb.inflection in PAST_INFLECTIONS and verb.is_in("status_verb")
-    return (
-        is_report
-        and following.text != "by"
-        and not has_finite_verb(words[verb_index + 1 : find_clause_end(words, verb_index)])
-    )
 
 
 def _rewrite_optative(words: list[Word], index: int) -> None:
@@ -221,40 +160,40 @@ def _add_experiencer(words: list[Word], index: int) -> None:
         words.insert(verb_index + 1, create_word(OBJECT_PRONOUNS_BY_POSSESSIVE[words[index].text], Category.PRONOUN))
 
 
+def _rewrite_elapsed_time(words: list[Word], index: int) -> None:
+    """Turn "it has been ten years" into "there already is ten years"."""
+    if not matches_texts(words, index, "it", "has", "been"):
+        return
+    end = find_noun_phrase_end(words, index + 3)
+    is_counted = get_word(words, index + 3).category is Category.NUMBER and words[end - 1].is_in("time_noun")
+    if is_counted and get_word(words, end).text != "since":
+        copula = create_word("is", Category.VERB, words[index : index + 3])
+        set_category(copula, Category.VERB)
+        words[index : index + 3] = [
+            create_word("there", Category.EXISTENTIAL),
+            create_word("already", Category.ADVERB),
+            copula,
+        ]
+
+
+def _rewrite_like_best(words: list[Word], index: int) -> None:
+    """Turn "like best" and "like better" into "like more"."""
+    is_preference = words[index].text in ("best", "better") and get_word(words, index + 1).category is not Category.NOUN
+    if (
+        is_preference
+        and find_earlier_verb(words, index).lemma == "like"
+        and not get_word(words, index - 1).is_in("article")
+    ):
+        words[index] = create_word("more", Category.DETERMINER, [words[index]])
+
+
 def _remove_anticipatory_it(words: list[Word], index: int) -> None:
     """Turn "I like it when" into "I like when"."""
     if words[index].lemma in ("like", "love", "hate") and matches_texts(words, index + 1, "it", "when"):
         del words[index + 1]
 
 
-def _remove_comparison_verb(words: list[Word], index: int) -> None:
-    """Turn "older than I am" into "older than I"."""
-    end = find_noun_phrase_end(words, index + 1) if words[index].text == "than" else index + 1
-    is_elliptical = get_word(words, end).is_in("auxiliary") and get_word(words, end + 1).category in CLAUSE_SEPARATORS
-    if end > index + 1 and is_elliptical:
-        del words[end]
-
-
-def _rewrite_final_echo(words: list[Word], index: int) -> None:
-    """Replace ", isn't it?" by the invariant tag, and drop the echo in "yes, I do"."""
-    if words[index].text != ",":
-        return
-    end = len(words) - (words[-1].category is Category.PUNCTUATION)
-    echo = [word for word in words[index + 1 : end] if word.category is not Category.NEGATION]
-    answer = get_word(words, index - 1)
-    match echo:
-        case [verb, subject] if verb.is_finite_auxiliary and subject.is_in("subject_pronoun"):
-            if has_finite_verb(words[:index]):
-                words[index + 1 : end] = [create_word("is it not", Category.INTERJECTION, words[index + 1 : end])]
-        case [subject, verb] if verb.is_finite_auxiliary and subject.is_in("subject_pronoun"):
-            if answer.text in ("yes", "no") and verb.lemma not in ("can", "have"):
-                answer.source_text = join_source_text([answer, *words[index + 1 : end]])
-                del words[index:end]
-
-
 CLAUSE_RULES = (
-    _separate_vocative,
-    _restore_subject,
     _rewrite_optative,
     _rewrite_what_like,
     _rewrite_whose,
@@ -266,7 +205,7 @@ CLAUSE_RULES = (
     _rewrite_degree_that,
     _rewrite_purpose_so,
     _add_experiencer,
+    _rewrite_elapsed_time,
+    _rewrite_like_best,
     _remove_anticipatory_it,
-    _remove_comparison_verb,
-    _rewrite_final_echo,
 )

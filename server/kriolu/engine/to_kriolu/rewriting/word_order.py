@@ -63,6 +63,7 @@ def _move_auxiliary(words: list[Word], start: int, auxiliary_index: int) -> None
         words, start, auxiliary_index, range(subject_start, subject_end)
     ):
         return
+    auxiliary.is_inverted = True
     if auxiliary_index > start:
         words[auxiliary_index - 1].ends_phrase = True
     words[auxiliary_index:subject_end] = [*words[subject_start:subject_end], *words[auxiliary_index:subject_start]]

@@ -63,7 +63,7 @@ def has_complement(verb: Phrase) -> bool:
             return not complement.is_finite
         case Category.ADVERB:
             return complement.head.text in ("here", "there", "home", "far", "far away", "abroad", "outside", "inside")
-        case Category.INFINITIVE | Category.LITERAL | Category.ADJECTIVE:
+        case Category.INFINITIVE | Category.LITERAL:
             return not complement.head.copied_unit
         case _:
             return absorbs_preposition(verb)

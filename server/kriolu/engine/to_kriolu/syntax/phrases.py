@@ -49,7 +49,8 @@ class Phrase:
 
     @property
     def is_in_question(self) -> bool:
-        return ends_with_question_mark(self.sentence[-1].words)
+        is_inverted = any(word.is_inverted for phrase in self.sentence for word in phrase.words)
+        return is_inverted or ends_with_question_mark(self.sentence[-1].words)
 
     @property
     def is_finite(self) -> bool:
