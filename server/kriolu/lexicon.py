@@ -6,6 +6,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
+from itertools import product
 from pathlib import Path
 
 from kriolu.contracts import Dialect
@@ -41,6 +42,9 @@ class PartOfSpeech(StrEnum):
     CONJUNCTION = "conj"
     INTERJECTION = "interj"
     PHRASE = "phrase"
+
+
+CLOSED_CLASSES = frozenset({PartOfSpeech.PRONOUN, PartOfSpeech.PREPOSITION, PartOfSpeech.CONJUNCTION})
 
 
 class Tag(StrEnum):
@@ -98,8 +102,12 @@ class Lexicon:
         self._entries_by_english: dict[str, list[Entry]] = defaultdict(list)
         for entry in self.entries:
             self._entries_by_english[fold_text(entry.english)].append(entry)
-        self._non_verb_words = {entry.santiago for entry in self.entries if entry.pos is not PartOfSpeech.VERB}
-        self._written_words = {dialect: self._index_written_words(dialect) for dialect in Dialect}
+        verbs = [entry for entry in self.entries if entry.pos is PartOfSpeech.VERB]
+        non_verbs = [entry for entry in self.entries if entry.pos is not PartOfSpeech.VERB]
+        self._non_verb_words = {entry.santiago for entry in non_verbs}
+        self._verb_forms = _index_written_forms(verbs)
+        self._non_verb_forms = _index_written_forms(non_verbs)
+        self._function_word_forms = _index_written_forms(entry for entry in non_verbs if entry.pos in CLOSED_CLASSES)
 
     def find_senses(self, english: str) -> list[Entry]:
         return self._entries_by_english.get(fold_text(english), [])
@@ -125,27 +133,31 @@ class Lexicon:
     def convert_form(self, santiago_form: str, dialect: Dialect, *, is_verb: bool = False) -> str:
         """Convert a form word by word, by another entry's written form or else by sound rule.
 
-        With `is_verb`, the first word is a verb. Slots such as {object} are left as they are.
+        With `is_verb`, the first word is a verb. In a form of several words, a function word takes precedence over
+        its homographs. Slots such as {object} are left as they are.
         """
 
         def convert_word(match: re.Match[str]) -> str:
             word, is_head_verb = match[0], is_verb and match.start() == 0
-            written_words = self._written_words[dialect]
-            written_word = written_words.get((word, is_head_verb))
-            if match.start() > 0 and word not in self._non_verb_words:
-                written_word = written_words.get((word, True))
-            return written_word or derive_form(word, dialect, is_verb=is_head_verb)
+            if is_head_verb or (match.start() > 0 and word not in self._non_verb_words):
+                written_forms = self._verb_forms
+            elif " " in santiago_form and (word, dialect) in self._function_word_forms:
+                written_forms = self._function_word_forms
+            else:
+                written_forms = self._non_verb_forms
+            return written_forms.get((word, dialect)) or derive_form(word, dialect, is_verb=is_head_verb)
 
         return santiago_form if dialect is Dialect.SANTIAGO else PHRASE_WORD.sub(convert_word, santiago_form)
 
-    def _index_written_words(self, dialect: Dialect) -> dict[tuple[str, bool], str]:
-        """Map (Santiago word, is a verb) to the single-word form that most entries write for it."""
-        counts: dict[tuple[str, bool], Counter[str]] = defaultdict(Counter)
-        for entry in self.entries if dialect is not Dialect.SANTIAGO else ():
-            form = entry.santiago if Tag.LOAN in entry.tags else entry.get_written_form(dialect)
-            if form and " " not in form and " " not in entry.santiago:
-                counts[entry.santiago, entry.pos is PartOfSpeech.VERB][form] += 1
-        return {key: form_counts.most_common(1)[0][0] for key, form_counts in counts.items()}
+
+def _index_written_forms(entries: Iterable[Entry]) -> dict[tuple[str, Dialect], str]:
+    """Map (Santiago word, dialect) to the single-word form that most of `entries` write for it."""
+    counts: dict[tuple[str, Dialect], Counter[str]] = defaultdict(Counter)
+    for entry, dialect in product(entries, (Dialect.FOGO, Dialect.BARLAVENTO)):
+        form = entry.santiago if Tag.LOAN in entry.tags else entry.get_written_form(dialect)
+        if form and " " not in form and " " not in entry.santiago:
+            counts[entry.santiago, dialect][form] += 1
+    return {key: form_counts.most_common(1)[0][0] for key, form_counts in counts.items()}
 
 
 def read_lexicon(directory: Path) -> Lexicon:

@@ -1,22 +1,19 @@
-"""A Kriolu bigram language model, learned from the project's own sentence pairs."""
+"""A bigram language model."""
 
 import math
-import re
 from collections import Counter
 from collections.abc import Iterable, Sequence
-from functools import cache
 from itertools import pairwise
 
-from kriolu.sentence_pairs import load_sentence_pairs
-from kriolu.text import fold_text
+from kriolu.text import WORD, fold_text
 
-WORD = re.compile(r"[^\W\d_]+")
 SENTENCE_BOUNDARY = ""
 # The number of pseudo-observations that the unigram distribution adds to each word's successors.
 SMOOTHING_COUNT = 8
 
 
 def split_words(text: str) -> list[str]:
+    """Return the runs of letters in `text`, without case or accents."""
     return WORD.findall(fold_text(text))
 
 
@@ -47,8 +44,3 @@ class BigramModel:
     def score_words(self, words: Sequence[str]) -> float:
         """Return the log probability of `words[1:]` after `words[0]`."""
         return sum(self.score_bigram(previous_word, word) for previous_word, word in pairwise(words))
-
-
-@cache
-def load_kriolu_model() -> BigramModel:
-    return BigramModel(pair.kriolu for pair in load_sentence_pairs())

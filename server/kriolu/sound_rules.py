@@ -3,11 +3,11 @@
 import re
 
 from kriolu.contracts import Dialect
+from kriolu.text import WORD
 
 VOWELS = "aeiouáéíóúâêôã"
 CONSONANT = "[bdfgjklmnprstvxzh]"
 ACCENTED_VOWEL = re.compile("[áéíóúâêôã]")
-WORD = re.compile(r"[^\W\d_]+")
 FINAL_VOWEL_ACCENTS = {"a": "á", "e": "ê", "i": "í", "o": "ô", "u": "ú"}
 # These words end in -on without deriving from Portuguese -ão.
 STABLE_ON_WORDS = frozenset({"bon", "son", "ton", "don", "kon", "baton", "bonbon", "maron", "kupon", "nailon"})
@@ -38,9 +38,10 @@ def _derive_barlavento_word(word: str, *, is_verb: bool) -> str:
     if _derives_from_ao(word):
         word = word[:-2] + "ãu"
     word = re.sub("^dj", "j", word)
+    # Before the final vowel drops: the n of Líban, from Líbanu, stays a consonant.
+    word = re.sub("an$", "ã", word)
     word = _stress_final_vowel(word) if is_verb else _drop_final_vowel(word)
-    word = re.sub("(?<=[aeoáéóêô])dj(?!i)", "i", word)
-    return re.sub("an$", "ã", word)
+    return re.sub("(?<=[aeoáéóêô])dj(?!i)", "i", word)
 
 
 def _stress_final_vowel(verb: str) -> str:

@@ -4,6 +4,7 @@ import re
 import unicodedata
 
 COMBINING_MARKS = re.compile("[\u0300-\u036f]")
+WORD = re.compile(r"[^\W\d_]+")
 APOSTROPHES = str.maketrans("’‘ʼ`´", "'''''")
 
 

@@ -1,12 +1,12 @@
 import logging
 from collections.abc import Mapping
 
-from kriolu.correction.corrector import BuiltInTranscriptCorrector
-
 from kriolu.contracts import Dialect, Language
+from kriolu.correction.corrector import BuiltInTranscriptCorrector
+from kriolu.ngrams import split_words
 from language_model.client import ChatClient, LanguageModelError
 from language_model.prompts import build_correction_instructions
-from language_model.references import ReferenceIndex, split_folded_words
+from language_model.references import ReferenceIndex
 from language_model.validation import validate_revision
 
 logger = logging.getLogger(__name__)
@@ -48,6 +48,6 @@ class RevisingTranscriptCorrector:
 
 
 def _validate_learned_words(revision: str, *, draft: str, word_corrections: Mapping[str, str]) -> None:
-    learned_words = set(split_folded_words(" ".join(word_corrections.values())))
-    if not learned_words.intersection(split_folded_words(draft)).issubset(split_folded_words(revision)):
+    learned_words = set(split_words(" ".join(word_corrections.values())))
+    if not learned_words.intersection(split_words(draft)).issubset(split_words(revision)):
         raise LanguageModelError("the revision undoes a learned word correction")

@@ -4,22 +4,16 @@ from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import asdict
 
-import regex
 from rapidfuzz import fuzz, process
 
 from kriolu.contracts import Dialect, Language
 from kriolu.lexicon import Entry, load_lexicon
+from kriolu.ngrams import split_words
 from kriolu.sentence_pairs import load_sentence_pairs
 from kriolu.text import fold_text
 
 MAX_ENTRY_COUNT = 30
 MAX_EXAMPLE_COUNT = 5
-
-_WORD = regex.compile(r"\p{L}+")
-
-
-def split_folded_words(text: str) -> list[str]:
-    return _WORD.findall(fold_text(text))
 
 
 class ReferenceIndex:
@@ -37,7 +31,7 @@ class ReferenceIndex:
             for form in {fold_text(self._lexicon.get_form(entry, dialect)) for dialect in Dialect}:
                 self._entry_ids_by_headword[Language.KRIOLU, form].append(entry.id)
         kriolu_forms = [form for language, form in self._entry_ids_by_headword if language is Language.KRIOLU]
-        self._kriolu_words = frozenset(split_folded_words(" ".join([*kriolu_forms, *self._sentences[Language.KRIOLU]])))
+        self._kriolu_words = frozenset(split_words(" ".join([*kriolu_forms, *self._sentences[Language.KRIOLU]])))
 
     def is_kriolu_word(self, folded_word: str) -> bool:
         return folded_word in self._kriolu_words
@@ -47,7 +41,7 @@ class ReferenceIndex:
     ) -> list[dict[str, str]]:
         """Return the entries that the draft used, then the other senses of the words of `text`."""
         entry_ids = list(used_entry_ids)
-        for word in split_folded_words(text):
+        for word in split_words(text):
             entry_ids += self._entry_ids_by_headword.get((language, word), [])
         entries = [self._entries_by_id[entry_id] for entry_id in dict.fromkeys(entry_ids)]
         return [self._describe_entry(entry, dialect) for entry in entries[:MAX_ENTRY_COUNT]]

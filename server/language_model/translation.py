@@ -5,9 +5,10 @@ from wordfreq import zipf_frequency
 
 from kriolu.contracts import Language, TranslationRequest, TranslationResult
 from kriolu.engine.model import BuiltInTranslationModel
+from kriolu.ngrams import split_words
 from language_model.client import ChatClient, LanguageModelError
 from language_model.prompts import build_translation_instructions
-from language_model.references import ReferenceIndex, split_folded_words
+from language_model.references import ReferenceIndex
 from language_model.validation import validate_revision
 
 logger = logging.getLogger(__name__)
@@ -58,10 +59,10 @@ def _is_english_word(word: str) -> bool:
 
 def _apply_revision(draft: TranslationResult, revision: str) -> TranslationResult:
     """Keep only the annotations of words that the revision still contains."""
-    revised_words = set(split_folded_words(revision))
+    revised_words = set(split_words(revision))
 
     def is_retained(text: str) -> bool:
-        return revised_words.issuperset(split_folded_words(text))
+        return revised_words.issuperset(split_words(text))
 
     return replace(
         draft,

@@ -7,9 +7,9 @@ import regex
 from rapidfuzz import fuzz
 
 from kriolu.engine.segmentation import find_protected_spans
+from kriolu.ngrams import split_words
 from kriolu.text import fold_text
 from language_model.client import LanguageModelError
-from language_model.references import split_folded_words
 
 MAX_LENGTH_RATIO = 1.6
 LENGTH_TOLERANCE = 10
@@ -52,7 +52,7 @@ def _count_commentary_characters(text: str) -> Counter[str]:
 
 def _compute_known_word_share(revision: str, is_known_word: Callable[[str], bool], source: str, draft: str) -> float:
     """Words that the draft copied from the source, such as names, count for neither language."""
-    draft_words = set(split_folded_words(draft))
-    copied_words = draft_words.intersection(split_folded_words(source))
-    words = [word for word in split_folded_words(revision) if word not in copied_words]
+    draft_words = set(split_words(draft))
+    copied_words = draft_words.intersection(split_words(source))
+    words = [word for word in split_words(revision) if word not in copied_words]
     return sum(word in draft_words or is_known_word(word) for word in words) / len(words) if words else 1

@@ -6,11 +6,13 @@ from dataclasses import dataclass
 
 from kriolu.contracts import Dialect
 from kriolu.correction.candidates import Candidate, CandidateFinder
-from kriolu.correction.vocabulary import WORD, Vocabulary
+from kriolu.correction.names import is_name
+from kriolu.correction.vocabulary import Vocabulary
 from kriolu.engine.segmentation import Token, TokenKind, split_sentences
 from kriolu.lexicon import load_lexicon
 from kriolu.ngrams import SENTENCE_BOUNDARY, BigramModel, split_words
 from kriolu.sentence_pairs import load_sentence_pairs
+from kriolu.text import WORD
 
 ALUPEC_SPELLING = re.compile(r"k|tx|dj|\bN\b")
 PORTUGUESE_SPELLING = re.compile(r"[cçqõ]|ss|rr|ão|[aeiou]m\b|m[pb]|\bh")
@@ -65,7 +67,7 @@ class BuiltInTranscriptCorrector:
 
     def _is_spelled_as_kriolu(self, tokens: Sequence[Token], dialect: Dialect) -> bool:
         text = " ".join(token.text for token in tokens if token.kind is TokenKind.WORD)
-        words = [word.lower() for index, word in enumerate(WORD.findall(text)) if not _is_name(word, index)]
+        words = [word.lower() for index, word in enumerate(WORD.findall(text)) if not is_name(word, index)]
         unknown_words = [word for word in words if not self._candidate_finder.is_known_word(word, dialect)]
         has_portuguese_word = any(
             PORTUGUESE_SPELLING.search(word) or self._candidate_finder.is_recognized_function_word(word)
@@ -78,7 +80,7 @@ class BuiltInTranscriptCorrector:
     ) -> Iterator[tuple[int, Candidate]]:
         """Yield each reading that starts at `tokens[start]`, with the index of the token after it."""
         token = tokens[start]
-        if is_kriolu or token.kind is not TokenKind.WORD or _is_name(token.text, start):
+        if is_kriolu or token.kind is not TokenKind.WORD or is_name(token.text, start):
             yield start + 1, Candidate(token.text, token.text, cost=0)
             return
         for end, recognized in _list_word_spans(tokens, start, MAX_MERGED_WORDS):
@@ -88,10 +90,6 @@ class BuiltInTranscriptCorrector:
 def _mark_clitics(text: str) -> str:
     """Give object pronouns their own words in the language model: the -bu of txoma-bu is not the bu of bu mai."""
     return CLITIC.sub(r" clitic\1", text)
-
-
-def _is_name(word: str, index: int) -> bool:
-    return index > 0 and word[0].isupper()
 
 
 def _list_word_spans(tokens: Sequence[Token], start: int, max_word_count: int) -> Iterator[tuple[int, str]]:

@@ -1,6 +1,5 @@
 """The Kriolu words that a transcript can be corrected to, indexed by sound."""
 
-import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
@@ -11,8 +10,8 @@ from rapidfuzz.distance import Levenshtein
 from kriolu.contracts import Dialect
 from kriolu.lexicon import Entry, Example, Lexicon, PartOfSpeech, Tag
 from kriolu.spelling import KeyLevel, get_spelling_keys
+from kriolu.text import WORD
 
-WORD = re.compile(r"[^\W\d_]+")
 MAX_SIMILAR_KEYS = 12
 
 

@@ -76,3 +76,24 @@ def test_noun_in_a_compound_does_not_take_the_form_of_a_verb(create_lexicon):
 
 def test_both_parts_of_a_hyphenated_word_are_converted(create_lexicon):
     assert create_lexicon().convert_form("poku-poku", Dialect.BARLAVENTO) == "pok-pok"
+
+
+@pytest.mark.parametrize(
+    ("santiago", "expected_form"),
+    [
+        ("purgunta si el sta", "purgunta se el sta"),
+        ("kafé ku leti", "kafé ma let"),
+        ("si bo kre", "se bo kre"),
+        ("si", "asin"),
+    ],
+)
+def test_function_word_in_a_phrase_does_not_take_the_form_of_a_homograph(create_lexicon, santiago, expected_form):
+    lexicon = create_lexicon(
+        {"id": "like-this", "pos": "adv", "santiago": "si", "barlavento": "asin"},
+        {"id": "that-much", "pos": "adv", "santiago": "si", "barlavento": "asin"},
+        {"id": "if", "pos": "conj", "santiago": "si", "barlavento": "se"},
+        {"id": "bottom", "pos": "noun", "santiago": "ku", "barlavento": "ku"},
+        {"id": "with", "pos": "prep", "santiago": "ku", "barlavento": "ma"},
+    )
+
+    assert lexicon.convert_form(santiago, Dialect.BARLAVENTO) == expected_form

@@ -20,6 +20,10 @@ def test_barlavento_rules_apply_to_other_words(santiago, expected):
     assert derive_form(santiago, Dialect.BARLAVENTO) == expected
 
 
+def test_n_before_a_dropped_vowel_stays_a_consonant():
+    assert derive_form("Líbanu", Dialect.BARLAVENTO) == "Líban"
+
+
 @pytest.mark.parametrize(
     ("santiago", "expected"),
     [("kurason", "kurasan"), ("altu", "artu"), ("mudjer", "mudjê"), ("bon", "bon"), ("ilha", "ilha"), ("sal", "sal")],
