@@ -24,6 +24,8 @@ SPLIT_COST = 1.5
 UNKNOWN_WORD_COST = 10.0
 MAX_CANDIDATES = 12
 MAX_FUNCTION_WORD_LENGTH = 4
+# The keys would drop these from a merged word: "nome é" would be read as "nómi", and "h de" as "di".
+UNMERGEABLE_WORDS = frozenset({"é", "h"})
 
 # How a recognizer attaches an object pronoun to a verb, and the pronoun in Sotavento and in Barlavento.
 CLITIC_ENDINGS = (
@@ -60,7 +62,7 @@ RESPELLING_RULES = tuple(
         ("qu(?=[eiéêí])|[cq]", "k"),
         ("g(?=[eiéêí])", "j"),
         ("rr", "r"),
-        ("^h", ""),
+        ("^h(?=.)", ""),
         ("ão$", "on"),
         ("m(?=[pb]|$)", "n"),
         ("o(?=s?$)", "u"),
@@ -94,14 +96,15 @@ class CandidateFinder:
     def find_candidates(self, recognized: str, dialect: Dialect) -> list[Candidate]:
         """Return the cheapest readings of one lower-case word, or of two separated by a space."""
         candidates = [*self._read_function_word(recognized, dialect), *self._read_with_clitic(recognized, dialect)]
-        if " " in recognized:
-            candidates += self._read_word(recognized.replace(" ", ""), dialect, extra_cost=MERGE_COST)
-        else:
+        words = recognized.split()
+        if len(words) == 1:
             max_edits = min(2, (len(recognized) - 1) // 3)
             candidates += self._read_word(recognized, dialect, max_edits=max_edits)
             candidates += self._read_as_two_words(recognized, dialect)
             respelled = apply_rules(recognized, RESPELLING_RULES)
             candidates.append(Candidate(respelled, respelled, UNKNOWN_WORD_COST))
+        elif UNMERGEABLE_WORDS.isdisjoint(words):
+            candidates += self._read_word("".join(words), dialect, extra_cost=MERGE_COST)
         cheapest: dict[tuple[str, str], Candidate] = {}
         for candidate in sorted(candidates, key=lambda each: each.cost):
             cheapest.setdefault((candidate.text, candidate.santiago_text), candidate)

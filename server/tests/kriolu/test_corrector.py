@@ -21,6 +21,9 @@ def corrector():
         pytest.param("bu pode ajudam", "Bu pode djuda-m", id="merged object pronoun"),
         pytest.param("um gosta de cachu pa", "N gosta di katxupa", id="split word"),
         pytest.param("bom dia, Joaquim!", "Bon dia, Joaquim!", id="name and punctuation"),
+        pytest.param("João cre bai casa", "João kre bai kaza", id="name as the first word"),
+        pytest.param("nha nome é Pedro", "Nha nómi é Pedro", id="copula after a vowel"),
+        pytest.param("2 h de tempo", "2 h di ténpu", id="silent letter"),
     ],
 )
 def test_transcript_is_respelled_as_santiago_kriolu(corrector, transcript, expected_text):
