@@ -72,11 +72,15 @@ class NothingToSpeakError(ValueError):
     """The text has no pronounceable word."""
 
 
+class SpeechTooLongError(ValueError):
+    """The text expands to more speech than one request may synthesize, as a long list of numbers does."""
+
+
 class VoiceEngineError(RuntimeError):
     """The speech synthesizer failed or timed out."""
 
 
 class VoiceEngine(Protocol):
     def synthesize(self, text: str, dialect: Dialect) -> bytes:
-        """Return MP3 audio of Kriolu `text`, or raise `NothingToSpeakError` or `VoiceEngineError`."""
+        """Return MP3 audio of Kriolu `text`, or raise one of the three errors above."""
         ...

@@ -6,7 +6,7 @@ from rest_framework.exceptions import ValidationError
 from common.exceptions import ServiceUnavailable
 from common.implementations import get_transcript_corrector, get_voice_engine
 from feedback.services.corrections import get_word_corrections
-from kriolu.contracts import Dialect, NothingToSpeakError, VoiceEngineError
+from kriolu.contracts import Dialect, NothingToSpeakError, SpeechTooLongError, VoiceEngineError
 
 
 def synthesize_speech(*, text: str, dialect: Dialect) -> bytes:
@@ -14,6 +14,8 @@ def synthesize_speech(*, text: str, dialect: Dialect) -> bytes:
         return get_voice_engine().synthesize(text, dialect)
     except NothingToSpeakError as error:
         raise ValidationError({"text": "Contains no pronounceable word."}, code="nothing_to_speak") from error
+    except SpeechTooLongError as error:
+        raise ValidationError({"text": "Too long once its numbers are spelled out."}, code="max_length") from error
     except VoiceEngineError as error:
         raise ServiceUnavailable("The voice engine failed. Retry later.") from error
 

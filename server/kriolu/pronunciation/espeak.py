@@ -7,10 +7,11 @@ in users' text as commands, so no character of the text itself reaches it.
 import io
 import shutil
 import subprocess
+from itertools import chain
 
 import soundfile
 
-from kriolu.contracts import Dialect, NothingToSpeakError, VoiceEngineError
+from kriolu.contracts import Dialect, NothingToSpeakError, SpeechTooLongError, VoiceEngineError
 from kriolu.engine.segmentation import Sentence, split_sentences
 from kriolu.lexicon import load_lexicon
 from kriolu.pronunciation.exceptions import EXCEPTIONS_PATH, read_exceptions
@@ -22,6 +23,10 @@ TIMEOUT_SECONDS = 10
 PAUSE_MARKS = frozenset(",;:")
 # A long phoneme block is garbled, and a very long one crashes espeak-ng.
 MAX_BLOCK_PHONEMES = 40
+# espeak-ng cuts a clause near 725 characters, inside a block, and spells out the rest of that block.
+MAX_CLAUSE_LENGTH = 650
+# About 3 minutes. 1,000 characters of prose make a script of 2,600, but 1,000 of numbers make one of 23,000.
+MAX_SCRIPT_LENGTH = 6000
 # About 40 kbit/s. A variable bit rate encodes in 60% of the time of a constant one.
 MP3_COMPRESSION_LEVEL = 0.85
 
@@ -38,6 +43,10 @@ class EspeakVoiceEngine:
         script = build_script(text, dialect, self._transcriber)
         if not script:
             raise NothingToSpeakError("text has no pronounceable word")
+        if len(script) > MAX_SCRIPT_LENGTH:
+            raise SpeechTooLongError(
+                f"the phoneme script has {len(script)} characters; the limit is {MAX_SCRIPT_LENGTH}"
+            )
         try:
             process = subprocess.run(
                 [self._executable, *ESPEAK_ARGUMENTS],
@@ -57,24 +66,28 @@ def build_script(text: str, dialect: Dialect, transcriber: Transcriber) -> str:
 
 
 def _build_line(sentence: Sentence, dialect: Dialect, transcriber: Transcriber) -> str:
-    line = ""
+    clauses = [""]
     for token in sentence.tokens:
-        line += "".join(_format_blocks(ipa) for ipa in transcriber.transcribe_token(token, dialect))
-        if token.text in PAUSE_MARKS and line.endswith("]"):
-            line += ","
+        for block in chain.from_iterable(map(_format_blocks, transcriber.transcribe_token(token, dialect))):
+            if len(clauses[-1]) + len(block) > MAX_CLAUSE_LENGTH:
+                clauses.append("")
+            clauses[-1] += f" {block}"
+        if token.text in PAUSE_MARKS:
+            clauses.append("")
+    line = ",".join(filter(None, clauses)).strip()
     if not line:
         return ""
     ending = "".join(token.text for token in sentence.tokens[-2:])
     terminator = next((mark for mark in "?!" if mark in ending), ".")
     # Without the newline, a final question loses its intonation.
-    return f"{line.strip(' ,')}{terminator}\n"
+    return f"{line}{terminator}\n"
 
 
-def _format_blocks(ipa: str) -> str:
+def _format_blocks(ipa: str) -> list[str]:
     mnemonics = [MNEMONICS[phoneme] for phoneme in split_phonemes(ipa)]
     starts = range(0, len(mnemonics), MAX_BLOCK_PHONEMES)
     # The bar keeps neighbouring mnemonics, such as t and S, from being read as one.
-    return "".join(f" [[{'|'.join(mnemonics[start : start + MAX_BLOCK_PHONEMES])}]]" for start in starts)
+    return [f"[[{'|'.join(mnemonics[start : start + MAX_BLOCK_PHONEMES])}]]" for start in starts]
 
 
 def _encode_mp3(wav: bytes) -> bytes:

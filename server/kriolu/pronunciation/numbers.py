@@ -22,11 +22,16 @@ SYMBOL_WORDS = {"€": "euru", "$": "dóla", "£": "libra", "%": "pur sentu", "�
 MAX_CARDINAL_DIGITS = 6
 GROUPED_INTEGER = re.compile(r"[1-9][0-9]{0,2}(?:[.,][0-9]{3}){1,2}(?![0-9])")
 NUMBER_PART = re.compile(rf"{GROUPED_INTEGER.pattern}|:00|[0-9]+|[.,:]|[^\W\d_]+")
+# Cabo Verde writes $ as the decimal separator of an amount in escudos: 500$00.
+ESCUDO_AMOUNT = re.compile(r"(?P<escudos>[0-9][0-9.,]*)\$(?P<centavos>[0-9]{2})")
 SEPARATOR_WORDS = {".": "pontu", ",": "vírgula", ":": "y", ":00": "óra"}
 
 
 def spell_number(text: str) -> list[str]:
     """Return the words for a number token such as 25, €1,500, 18:45 or 5km."""
+    if amount := ESCUDO_AMOUNT.fullmatch(text):
+        centavos = int(amount["centavos"])
+        return [*spell_number(amount["escudos"]), *_append_remainder("skudu", centavos).split()]
     phrases = [_spell_part(part) for part in NUMBER_PART.findall(text)]
     phrases += [word for symbol, word in SYMBOL_WORDS.items() if symbol in text]
     return " ".join(phrases).split()

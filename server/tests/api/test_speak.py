@@ -3,7 +3,7 @@ from unittest.mock import Mock
 import pytest
 
 from dev.fakes import FakeVoiceEngine
-from kriolu.contracts import VoiceEngineError
+from kriolu.contracts import SpeechTooLongError, VoiceEngineError
 from tests.support.assertions import get_error
 from tests.support.factories import build_speech
 
@@ -29,3 +29,9 @@ def test_a_voice_engine_failure_is_retryable(api, monkeypatch):
     monkeypatch.setattr(FakeVoiceEngine, "synthesize", Mock(side_effect=VoiceEngineError))
 
     assert get_error(api.post_json("/speak", build_speech())) == (503, "service_unavailable", None)
+
+
+def test_text_that_expands_too_far_is_a_length_error(api, monkeypatch):
+    monkeypatch.setattr(FakeVoiceEngine, "synthesize", Mock(side_effect=SpeechTooLongError))
+
+    assert get_error(api.post_json("/speak", build_speech())) == (400, "max_length", "text")

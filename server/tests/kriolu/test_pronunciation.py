@@ -1,13 +1,14 @@
 import io
 import re
 import subprocess
+import unicodedata
 
 import pytest
 import soundfile
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from kriolu.contracts import Dialect
+from kriolu.contracts import Dialect, SpeechTooLongError
 from kriolu.guides import read_guide_phrases
 from kriolu.lexicon import load_lexicon
 from kriolu.pronunciation.espeak import EspeakVoiceEngine, build_script
@@ -21,6 +22,16 @@ from kriolu.tsv import DATA_DIRECTORY, DataError
 @pytest.fixture(scope="module")
 def transcriber():
     return Transcriber(load_lexicon(), read_exceptions(EXCEPTIONS_PATH))
+
+
+@pytest.fixture(scope="module")
+def engine():
+    return EspeakVoiceEngine()
+
+
+def list_spoken_words(script):
+    output = subprocess.check_output(["espeak-ng", "-v", "pt", "-q", "--ipa", "--stdin"], input=script, text=True)
+    return unicodedata.normalize("NFD", output).split()
 
 
 @pytest.mark.parametrize(
@@ -53,6 +64,8 @@ def test_form_is_transcribed_for_its_dialect(transcriber, form, dialect, expecte
         ("1,500", "mil y kinhentus"),
         ("2025", "dôs mil y vinti y sinku"),
         ("€3", "três euru"),
+        ("1.500$00", "mil y kinhentus skudu"),
+        ("2$50", "dôs skudu y sinkuenta"),
         ("8:00", "oitu óra"),
         ("007", "zéru zéru séti"),
     ],
@@ -84,12 +97,16 @@ def test_every_bundled_form_has_phonemes_of_the_inventory(transcriber, dialect):
 
 @pytest.mark.parametrize("phoneme", sorted(MNEMONICS.keys() - {STRESS_MARK}))
 def test_voice_knows_the_phoneme(phoneme):
-    script = f"[[p|'|i|{MNEMONICS[phoneme]}|u|f]]\n"
-
-    output = subprocess.check_output(["espeak-ng", "-v", "pt", "-q", "--ipa", "--stdin"], input=script, text=True)
+    spoken_words = list_spoken_words(f"[[p|'|i|{MNEMONICS[phoneme]}|u|f]]\n")
 
     # An unknown mnemonic silently cuts the rest of the word.
-    assert output.strip().endswith("f")
+    assert spoken_words[-1].endswith("f")
+
+
+def test_long_sentence_without_commas_is_spoken_word_for_word(transcriber):
+    script = build_script("kazamentu " * 100, Dialect.SANTIAGO, transcriber)
+
+    assert list_spoken_words(script) == ["kɐzɐmˈe\u0303tu"] * 100
 
 
 @settings(derandomize=True, deadline=None)
@@ -100,13 +117,16 @@ def test_script_holds_only_phoneme_blocks_and_punctuation(transcriber, text, dia
     assert re.fullmatch(r"(\[\[[^\[\]\s]+\]\]|[ ,.?!\n])*", script)
 
 
-def test_voice_is_audible():
-    samples, _ = soundfile.read(io.BytesIO(EspeakVoiceEngine().synthesize("Bon dia", Dialect.SANTIAGO)))
+def test_voice_is_audible(engine):
+    samples, _ = soundfile.read(io.BytesIO(engine.synthesize("Bon dia", Dialect.SANTIAGO)))
 
     assert abs(samples).max() > 0.1
 
 
-def test_voice_differs_by_dialect():
-    engine = EspeakVoiceEngine()
-
+def test_voice_differs_by_dialect(engine):
     assert len({engine.synthesize("Nos família sta na fésta", dialect) for dialect in Dialect}) == len(Dialect)
+
+
+def test_text_that_expands_to_many_minutes_is_refused(engine):
+    with pytest.raises(SpeechTooLongError):
+        engine.synthesize("444444 " * 140, Dialect.SANTIAGO)
