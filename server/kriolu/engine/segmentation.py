@@ -13,22 +13,27 @@ from kriolu.text import APOSTROPHES
 MAX_WORD_LENGTH = 40
 SENTENCE_TERMINATORS = frozenset(".!?…")
 CLOSING_MARKS = frozenset("\"'”’»)]")
-ABBREVIATIONS = "mr|mrs|ms|dr|dra|sr|sra|st|prof|jr|vs|etc|mt|gov|sen|inc"
+# In lower case, sen (hundred, without) and mt (chat spelling of mutu) are Kriolu words.
+ABBREVIATIONS = "(?i:mr|mrs|ms|dr|dra|sr|sra|st|prof|jr|vs|etc|gov|inc)|Mt|Sen"
+# A name that ends otherwise is a link only if a path follows: "home.Come" is two sentences.
+DOMAIN_AND_FILE_SUFFIXES = "com|org|net|gov|edu|info|io|cv|pt|br|fr|nl|uk|jpg|jpeg|png|pdf|docx|mp3|mp4"
+URL_REMAINDER = r"""\S*[^\s.,;:!?)\]"'”’]"""
 TOKEN_PATTERN = regex.compile(
     rf"""
     (?P<space_before>\s*)
     (?:
         (?P<protected>
-            (?i:https?://|www\.)\S*[^\s.,;:!?)\]"'”’]
+            (?i:https?://|www\.){URL_REMAINDER}
           | [\w.+-]{{1,64}}@[\w-]+(?:\.[\w-]+)+
-          | (?:[\w-]{{1,63}}\.){{1,4}}(?:com|org|net|gov|edu|io|cv|pt)\b(?:/\S*[^\s.,;:!?)\]"'”’])?
+          | (?:[\w-]{{1,63}}\.){{1,4}}(?:{DOMAIN_AND_FILE_SUFFIXES})\b(?:(?:/|:\d|\?(?=\w+=)){URL_REMAINDER})?
+          | (?:[\w-]{{2,63}}\.){{1,4}}[a-z]{{2,6}}/{URL_REMAINDER}
           | [@\#]\w+
           | (?:(?=[\p{{Extended_Pictographic}}\p{{Regional_Indicator}}]|[0-9\#*]\ufe0f?\u20e3)\X)+
           | [:;]-?[()DP](?!\w)
         )
       | (?P<number>[\p{{Sc}}+]?\d+(?:[.,:/–-]\d+)*(?:[\p{{Sc}}%°º]|[\p{{L}}\d])*)
       | (?P<word>
-            (?i:{ABBREVIATIONS})\.(?=\s)
+            (?:{ABBREVIATIONS})\.(?=\s)
           | (?:\p{{Latin}}\.){{2,}}
           | \p{{Latin}}[\p{{Latin}}\p{{M}}\d]*(?:['’‘ʼ`´-][\p{{Latin}}\p{{M}}\d]+)*
         )
@@ -38,7 +43,8 @@ TOKEN_PATTERN = regex.compile(
     """,
     regex.VERBOSE,
 )
-INVISIBLE_CHARACTERS = regex.compile("[\u00ad\u200b\u200e\u200f\u2060\ufeff]")
+# Chat apps wrap names and phone numbers in bidirectional controls. Joiners matter only in emoji and other scripts.
+INVISIBLE_CHARACTERS = regex.compile(r"[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]|(?<=\p{Latin})[\u200c\u200d]+")
 LINE_BREAK = regex.compile("[\n\r\v\f\x85\u2028\u2029]")
 
 

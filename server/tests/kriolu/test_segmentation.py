@@ -15,6 +15,8 @@ def list_token_texts(text):
         ("I am home. Come!", [["I", "am", "home", "."], ["Come", "!"]]),
         ("Hello\n\nGood night", [["Hello"], ["Good", "night"]]),
         ("Ask Mr. Lopes.", [["Ask", "Mr.", "Lopes", "."]]),
+        ("Kusta sen. Bu kre?", [["Kusta", "sen", "."], ["Bu", "kre", "?"]]),
+        ("Go home.Come back", [["Go", "home", "."], ["Come", "back"]]),
         ("“Go.” Now", [["“", "Go", ".", "”"], ["Now"]]),
     ],
 )
@@ -23,7 +25,15 @@ def test_sentences_end_at_terminators_and_line_breaks(text, expected_tokens):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_word"), [("don’t", "don't"), ("kafe\u0301", "kafé"), ("ka\u00adza", "kaza")]
+    ("text", "expected_word"),
+    [
+        ("don’t", "don't"),
+        ("kafe\u0301", "kafé"),
+        ("ka\u00adza", "kaza"),
+        ("ka\u200dza", "kaza"),
+        ("\u2068kaza\u2069", "kaza"),
+        ("\u202akaza\u202c", "kaza"),
+    ],
 )
 def test_words_are_normalized(text, expected_word):
     assert list_token_texts(text) == [[expected_word]]
@@ -34,6 +44,14 @@ def test_words_are_normalized(text, expected_word):
 )
 def test_span_is_protected_whole(span):
     assert find_protected_spans(f"See {span}, please.") == [span]
+
+
+@pytest.mark.parametrize(
+    "link",
+    ["example.me/house", "example.co.uk", "example.com.br", "example.com?q=house", "example.cv:8000/a", "my.jpg"],
+)
+def test_link_without_a_scheme_is_protected_whole(link):
+    assert find_protected_spans(f"See {link}, please.") == [link]
 
 
 @settings(derandomize=True, deadline=None)
