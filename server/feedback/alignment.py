@@ -13,6 +13,8 @@ from kriolu.text import APOSTROPHES
 
 MAX_SPAN_WORD_COUNT = 3
 MAX_SPAN_LENGTH = 60
+# Alignment is quadratic and runs while the install is locked. The app's 500 characters hold about 110 words.
+MAX_WORD_COUNT = 200
 # Below this character similarity, the user rewrote the sentence instead of fixing words.
 MIN_SENTENCE_SIMILARITY = 0.4
 
@@ -35,7 +37,7 @@ def derive_word_corrections(*, raw_transcript: str, ai_transcript: str, final_te
     """Map lower-case recognized words to the words that the user typed in place of the displayed ones."""
     recognized_words = split_words(raw_transcript.lower())
     final_words = split_words(_SENTENCE_INITIAL_CAPITAL.sub(lambda match: match[0].lower(), final_text))
-    if _is_rewrite(recognized_words, final_words):
+    if max(len(recognized_words), len(final_words)) > MAX_WORD_COUNT or _is_rewrite(recognized_words, final_words):
         return {}
     edited_indexes = _find_edited_indexes(split_words(ai_transcript or raw_transcript), final_words)
     corrections = {}

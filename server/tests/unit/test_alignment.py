@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from feedback.alignment import derive_word_corrections, split_words
+from feedback.alignment import MAX_WORD_COUNT, derive_word_corrections, split_words
 
 texts = st.lists(st.sampled_from(["um", "N", "cre", "kre", "bai", "casa", "djunta-mon", "25", "🙏", "?"])).map(" ".join)
 
@@ -33,6 +33,12 @@ def test_only_the_words_that_the_user_edited_are_learned(
     )
 
     assert corrections == expected_corrections
+
+
+def test_a_transcript_above_the_word_limit_is_not_aligned():
+    prefix = "a " * MAX_WORD_COUNT
+
+    assert not derive_word_corrections(raw_transcript=f"{prefix}casa", ai_transcript="", final_text=f"{prefix}kaza")
 
 
 @settings(derandomize=True, deadline=None)
