@@ -6,7 +6,7 @@ from typing import TYPE_CHECKING, Any
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
 from django.db.models import QuerySet
-from django.http import HttpRequest, HttpResponse
+from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404
 from django.urls import URLPattern, path, reverse
 from django.utils.html import format_html, format_html_join
@@ -49,6 +49,10 @@ class WordCorrectionAdmin(ContributionAdmin):
 
     def has_delete_permission(self, request: HttpRequest, obj: object = None) -> bool:
         return False
+
+    def save_model(self, request: HttpRequest, obj: WordCorrection, form: object, change: bool) -> None:
+        # save() would insert the row again if a deletion has just removed it.
+        WordCorrection.objects.filter(pk=obj.pk).update(status=obj.status)
 
     @admin.display(description="Installs that agree", ordering="install_count")
     def get_install_count(self, correction: Any) -> int:
@@ -107,8 +111,11 @@ class VoiceFeedbackAdmin(ContributionAdmin):
             raise PermissionDenied
         feedback = get_object_or_404(VoiceFeedback.objects.exclude(clip=""), pk=feedback_id)
         content_type = CONTENT_TYPE_BY_SUFFIX[PurePosixPath(str(feedback.clip)).suffix]
-        with feedback.clip.open() as clip:
-            return HttpResponse(clip.read(), content_type=content_type)
+        try:
+            with feedback.clip.open() as clip:
+                return HttpResponse(clip.read(), content_type=content_type)
+        except FileNotFoundError as error:
+            raise Http404 from error
 
 
 @admin.register(Message)

@@ -1,7 +1,10 @@
+from pathlib import Path
+
 import pytest
 from django.contrib.admin.models import CHANGE, LogEntry
 from django.contrib.auth.models import User
 
+from feedback.admin import WordCorrectionAdmin
 from feedback.models import Message, VoiceFeedback, WordCorrection
 from tests.support.assertions import dump_database
 from tests.support.factories import M4A_TONE
@@ -39,6 +42,27 @@ def test_a_reviewer_decides_on_the_selected_corrections(install, admin_client, a
     assert statuses == {"kasa": expected_status, "káza": "pending"}
 
 
+def test_a_reviewer_decides_on_a_correction_in_its_form(install, admin_client):
+    install.send_feedback()
+
+    admin_client.post(f"{CORRECTIONS_URL}{WordCorrection.objects.get().pk}/change/", {"status": "approved"})
+
+    assert WordCorrection.objects.get().status == "approved"
+
+
+def test_saving_the_form_does_not_restore_a_correction_deleted_meanwhile(install, admin_client, monkeypatch):
+    install.send_feedback()
+
+    def delete_before_save(self, request, form, change):
+        WordCorrection.objects.all().delete()
+        return form.save(commit=False)
+
+    monkeypatch.setattr(WordCorrectionAdmin, "save_form", delete_before_save)
+    admin_client.post(f"{CORRECTIONS_URL}{WordCorrection.objects.get().pk}/change/", {"status": "approved"})
+
+    assert not WordCorrection.objects.exists()
+
+
 def test_the_correction_list_has_a_player_for_the_clip(clip_url, admin_client):
     assert f'<audio controls preload="none" src="{clip_url}">' in admin_client.get(CORRECTIONS_URL).text
 
@@ -48,6 +72,12 @@ def test_a_reviewer_receives_the_clip_uncached(clip_url, admin_client):
 
     assert (response.content, response["Content-Type"]) == (M4A_TONE, "audio/mp4")
     assert "no-store" in response["Cache-Control"]
+
+
+def test_a_clip_that_the_storage_lacks_is_not_found(clip_url, admin_client):
+    Path(VoiceFeedback.objects.get().clip.path).unlink()
+
+    assert admin_client.get(clip_url).status_code == 404
 
 
 def test_a_clip_is_not_served_to_an_install(clip_url, install):

@@ -1,4 +1,5 @@
 import logging
+from uuid import uuid4
 
 from celery.app.trace import LOG_FAILURE
 
@@ -30,3 +31,9 @@ def test_a_celery_failure_loses_the_exception_repr():
     context = {"name": "task", "id": "1", "description": "raised unexpected", "exc": USER_TEXT}
 
     assert USER_TEXT not in format_failure(LOG_FAILURE, (context,))
+
+
+def test_a_logged_path_loses_its_install_id():
+    output = format_failure("Service Unavailable: %s", (f"/clips/{uuid4()}",))
+
+    assert output.startswith("Service Unavailable: /clips/{installId}\n")
