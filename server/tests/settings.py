@@ -15,6 +15,8 @@ os.environ.update(
     LANGUAGE_MODEL_URL="",
     NUM_PROXIES="0",
     THROTTLE_RATES="",
+    # On a loaded machine the default expires, and /installs then answers 503. Child processes inherit this value.
+    THROTTLE_TIMEOUT_SECONDS="10",
 )
 set_default_variables()
 

@@ -1,6 +1,9 @@
 """Django REST framework, tokens, throttle rates and the OpenAPI schema."""
 
+import re
 from datetime import timedelta
+
+from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.environment import env
 
@@ -18,8 +21,14 @@ THROTTLE_RATES = {
     "messages_per_install": "20/hour",
     "clips": "600/min",
     "admin_login": "10/min",
-    **env.dict("THROTTLE_RATES", default={}),
 }
+for _override in env.list("THROTTLE_RATES", default=[]):
+    _scope, _, _rate = (part.strip() for part in _override.partition("="))
+    if _scope not in THROTTLE_RATES or not re.fullmatch(r"\d+/(s|sec|second|m|min|minute|h|hour|d|day)", _rate):
+        raise ImproperlyConfigured(
+            f"THROTTLE_RATES has {_override!r}; expected SCOPE=COUNT/min, with a scope of {', '.join(THROTTLE_RATES)}."
+        )
+    THROTTLE_RATES[_scope] = _rate
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTStatelessUserAuthentication"],

@@ -1,5 +1,6 @@
 """PostgreSQL, Redis, clip storage and mail."""
 
+from botocore.config import Config
 from celery.schedules import crontab
 
 from config.settings.environment import BASE_DIR, env, get_required_variable
@@ -20,6 +21,7 @@ DATABASES = {
 
 REDIS_URL = get_required_variable("REDIS_URL")
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="mantenha")
+THROTTLE_TIMEOUT_SECONDS = env.float("THROTTLE_TIMEOUT_SECONDS", default=0.2)
 
 CACHES = {
     "default": {
@@ -28,8 +30,8 @@ CACHES = {
         "KEY_PREFIX": REDIS_KEY_PREFIX,
         "OPTIONS": {
             "IGNORE_EXCEPTIONS": True,
-            "SOCKET_CONNECT_TIMEOUT": 0.2,
-            "SOCKET_TIMEOUT": 0.2,
+            "SOCKET_CONNECT_TIMEOUT": THROTTLE_TIMEOUT_SECONDS,
+            "SOCKET_TIMEOUT": THROTTLE_TIMEOUT_SECONDS,
             # One connection for each concurrent request; an exhausted pool would disable the throttles.
             "CONNECTION_POOL_KWARGS": {"max_connections": 1000},
         },
@@ -74,10 +76,15 @@ CELERY_BEAT_SCHEDULE = {
 
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 _clip_bucket = env.str("CLIP_BUCKET", default="")
+# An upload holds a database connection, and boto3's defaults wait 60 s on each of 5 attempts.
+_bucket_client_config = Config(connect_timeout=3, read_timeout=10, retries={"total_max_attempts": 2})
 STORAGES = {
     # A clip's name is derived from its record id, so a repeated upload overwrites an orphaned file.
     "default": (
-        {"BACKEND": "storages.backends.s3.S3Storage", "OPTIONS": {"bucket_name": _clip_bucket}}
+        {
+            "BACKEND": "storages.backends.s3.S3Storage",
+            "OPTIONS": {"bucket_name": _clip_bucket, "client_config": _bucket_client_config},
+        }
         if _clip_bucket
         else {"BACKEND": "django.core.files.storage.FileSystemStorage", "OPTIONS": {"allow_overwrite": True}}
     ),

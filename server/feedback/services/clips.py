@@ -2,6 +2,7 @@ from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
+from botocore.exceptions import BotoCoreError, ClientError
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.utils import timezone
@@ -17,7 +18,7 @@ def save_clip(*, feedback: VoiceFeedback, clip: Clip) -> None:
     name = f"{_get_clip_directory(feedback.install_id)}/{feedback.record_id}{clip.suffix}"
     try:
         feedback.clip.save(name, ContentFile(clip.content))
-    except OSError as error:
+    except (OSError, BotoCoreError, ClientError) as error:
         raise ServiceUnavailable("The clip storage is unavailable. Retry later.") from error
 
 

@@ -12,6 +12,13 @@ def test_production_refuses_to_start_without_a_required_variable(name):
     assert f"ImproperlyConfigured: Set the {name} environment variable" in result.stderr
 
 
+@pytest.mark.parametrize("override", ["translation=10/min", "translate=10", "translate"])
+def test_production_refuses_to_start_with_an_invalid_throttle_rate(override):
+    result = run_python("-c", "import config.settings.production", variables={"THROTTLE_RATES": override})
+
+    assert f"ImproperlyConfigured: THROTTLE_RATES has '{override}'" in result.stderr
+
+
 def test_the_deployment_checks_are_clean():
     result = run_management_command("check", "--deploy", "--fail-level", "WARNING", variables=PRODUCTION)
 

@@ -34,6 +34,8 @@ def serve_browser_tests():
     with create_environment() as production_environment:
         # The development settings allow the preview's cross-origin requests over plain HTTP.
         environment = {**production_environment, "DJANGO_SETTINGS_MODULE": "dev.settings"}
+        # On a loaded machine the default expires, and /installs then answers 503.
+        environment["THROTTLE_TIMEOUT_SECONDS"] = "10"
         with run_worker(environment), run_web_server(environment) as web_server:
             sys.stdout.write(f"{web_server.url}\n")
             for _ in sys.stdin:

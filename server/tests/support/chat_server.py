@@ -4,10 +4,9 @@ import json
 import time
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
-from threading import Thread
+from http.server import BaseHTTPRequestHandler
 
-from dev.deployment import HOST
+from tests.support.http_server import run_http_server
 
 
 @dataclass
@@ -47,11 +46,7 @@ class ChatHandler(BaseHTTPRequestHandler):
 @contextmanager
 def run_chat_server(settings):
     """Point `settings` at a server that returns the draft until the test sets its `reply`."""
-    with ThreadingHTTPServer((HOST, 0), ChatHandler) as server:
+    with run_http_server(ChatHandler) as server:
         server.reply = None
-        settings.LANGUAGE_MODEL_URL = f"http://{HOST}:{server.server_port}/v1"
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
-        try:
-            yield server
-        finally:
-            server.shutdown()
+        settings.LANGUAGE_MODEL_URL = f"{server.url}/v1"
+        yield server
