@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { pressButton } from '../support/actions';
 import { createLocatedDevice, findDialectChip } from '../support/location';
@@ -18,6 +19,30 @@ test('Next goes through three cards without a permission prompt', async () => {
   await pressButton('Next');
   expect(screen.getByRole('heading')).toHaveTextContent('Speak like the island');
   expect(location.promptCount).toBe(0);
+});
+
+async function scrollToPage(pageOffset) {
+  const { width, height } = Dimensions.get('window');
+  await fireEvent.scroll(screen.getByTestId('onboarding-pages'), {
+    nativeEvent: {
+      contentOffset: { x: pageOffset * width, y: 0 },
+      contentSize: { width: 3 * width, height },
+      layoutMeasurement: { width, height },
+    },
+  });
+}
+
+test('swiping past the last card keeps it current', async () => {
+  await renderFirstLaunch();
+  await scrollToPage(2.6);
+  expect(screen.getByLabelText('Page 3 of 3')).toBeOnTheScreen();
+});
+
+test('the first frames of the scroll that Next starts do not undo it', async () => {
+  await renderFirstLaunch();
+  await pressButton('Next');
+  await scrollToPage(0.1);
+  expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
 });
 
 test('Allow opens Translate with the local dialect', async () => {

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -13,7 +13,6 @@ import { OnboardingCard, TOPICS } from './components/OnboardingCard';
 import { styles } from './styles/OnboardingScreen.styles';
 
 const LAST_INDEX = TOPICS.length - 1;
-const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 51 };
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
@@ -22,17 +21,18 @@ export function OnboardingScreen() {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<(typeof TOPICS)[number]>>(null);
+  const visibleIndexRef = useRef(0);
   const [pageIndex, setPageIndex] = useState(0);
   const [height, setHeight] = useState<number>();
   const topic = TOPICS[pageIndex];
   useAnnouncement(topic && t(`onboarding.${topic}.title`));
 
-  const trackVisiblePage = useCallback(
-    ({ viewableItems }: { viewableItems: { index?: number | null }[] }) => {
-      setPageIndex((previousIndex) => viewableItems[0]?.index ?? previousIndex);
-    },
-    [],
-  );
+  const trackScrollOffset = (offset: number) => {
+    const index = Math.min(LAST_INDEX, Math.max(0, Math.round(offset / width)));
+    // The first frames of the scroll that Next starts still show the previous page, and must not undo it.
+    if (index !== visibleIndexRef.current) setPageIndex(index);
+    visibleIndexRef.current = index;
+  };
   const showPage = (index: number, animated: boolean) => {
     setPageIndex(index);
     listRef.current?.scrollToOffset({ offset: index * width, animated });
@@ -59,8 +59,8 @@ export function OnboardingScreen() {
         renderItem={({ item }) => (
           <OnboardingCard topic={item} size={{ width, height }} isCurrent={item === topic} />
         )}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={trackVisiblePage}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => trackScrollOffset(nativeEvent.contentOffset.x)}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={[styles.pages, { marginTop: insets.top }]}
       />
