@@ -55,34 +55,33 @@ def guess_kriolu_word(english_lemma: str, pos: PartOfSpeech) -> str | None:
 
 
 class EnglishCognateIndex:
-    """Finds the word of `english_words`, most frequent first, that a Kriolu word is a cognate of."""
+    """Lists the words of `english_words`, which is sorted by frequency, that a Kriolu word may be a cognate of."""
 
     def __init__(self, english_words: Sequence[str]) -> None:
         respelled_words = apply_rules("\n".join(english_words), load_letter_rules()).split("\n")
-        self._words_by_key: dict[str, str] = {}
-        self._keys_by_initial: dict[str, list[str]] = defaultdict(list)
+        self._words_by_key: dict[str, tuple[str, ...]] = {}
         for word, key in zip(english_words, get_spelling_keys(respelled_words, KeyLevel.SOUND), strict=True):
-            if key not in self._words_by_key:
-                self._words_by_key[key] = word
-                self._keys_by_initial[key[:1]].append(key)
+            self._words_by_key[key] = (*self._words_by_key.get(key, ()), word)
+        self._keys_by_initial: dict[str, list[str]] = defaultdict(list)
+        for key in self._words_by_key:
+            self._keys_by_initial[key[:1]].append(key)
 
-    def find_word(self, kriolu_word: str) -> str | None:
-        """Return the English word that the suffix and letter rules give."""
-        keys = _list_english_keys(fold_text(kriolu_word))
-        return next((self._words_by_key[key] for key in keys if key in self._words_by_key), None)
+    def find_words(self, kriolu_word: str) -> list[str]:
+        """Return the English words that the suffix and letter rules give, most likely first."""
+        return [word for key in _list_english_keys(fold_text(kriolu_word)) for word in self._words_by_key.get(key, ())]
 
-    def find_similar_word(self, kriolu_word: str) -> str | None:
-        """Return the English word that is closest to a result of the rules, if any is close enough."""
-        if len(kriolu_word) < MIN_FUZZY_WORD_LENGTH:
-            return None
+    def find_similar_words(self, kriolu_word: str) -> list[str]:
+        """Return the English words that are close to a result of the rules, closest first."""
+        keys = _list_english_keys(fold_text(kriolu_word)) if len(kriolu_word) >= MIN_FUZZY_WORD_LENGTH else []
         matches = [
-            process.extractOne(
+            match
+            for key in keys
+            for match in process.extract(
                 key, self._keys_by_initial.get(key[:1], []), scorer=fuzz.ratio, score_cutoff=MIN_FUZZY_SIMILARITY
             )
-            for key in _list_english_keys(fold_text(kriolu_word))
         ]
-        best_match = max(filter(None, matches), key=lambda match: match[1], default=None)
-        return self._words_by_key[best_match[0]] if best_match else None
+        matches.sort(key=lambda match: -match[1])
+        return [word for key, *_ in matches for word in self._words_by_key[key]]
 
 
 def _list_english_keys(word: str) -> list[str]:

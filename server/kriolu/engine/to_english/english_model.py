@@ -1,10 +1,12 @@
 """English statistics: the counts that wordfreq and symspellpy ship, and noun usage in the sentence pairs."""
 
 import math
+from array import array
 from collections import Counter
 from collections.abc import Iterable
 from importlib.resources import files
 
+import numpy as np
 from wordfreq import zipf_frequency
 
 from kriolu.engine.to_english.noun_usage import NounUsage
@@ -25,18 +27,24 @@ def get_zipf_frequency(text: str) -> float:
 class EnglishModel:
     def __init__(self, pairs: Iterable[Example]) -> None:
         self.noun_usage = NounUsage(pairs)
-        self._bigram_counts: dict[str, int] = {}
         self._first_word_counts: Counter[str] = Counter()
+        hashes, counts = array("q"), array("q")
         with files("symspellpy").joinpath(BIGRAM_FILE_NAME).open(encoding="utf-8") as lines:
             for line in lines:
-                bigram, _, count_text = line.rpartition(" ")
-                count = self._bigram_counts[bigram] = int(count_text)
-                self._first_word_counts[bigram.partition(" ")[0]] += count
+                first, second, count_text = line.split()
+                hashes.append(hash((first, second)))
+                counts.append(int(count_text))
+                self._first_word_counts[first] += counts[-1]
+        # Sorted arrays of hashes and counts take a tenth of the memory of a dictionary of bigrams.
+        order = np.argsort(hashes)
+        self._bigram_hashes, self._bigram_counts = np.asarray(hashes)[order], np.asarray(counts)[order]
         self._total_count = self._first_word_counts.total()
 
     def get_count(self, first: str, second: str) -> int:
         """Return the count of the last word of `first` before the first word of `second`."""
-        return self._bigram_counts.get(f"{first.rpartition(' ')[2]} {second.partition(' ')[0]}".lower(), 0)
+        bigram_hash = hash((first.rpartition(" ")[2].lower(), second.partition(" ")[0].lower()))
+        index = min(int(self._bigram_hashes.searchsorted(bigram_hash)), len(self._bigram_hashes) - 1)
+        return int(self._bigram_counts[index]) if self._bigram_hashes[index] == bigram_hash else 0
 
     def get_successor_share(self, first: str, second: str) -> float:
         """Return the estimated P(`second` | `first`), which is 0 for an unseen bigram."""

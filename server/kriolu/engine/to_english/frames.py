@@ -68,6 +68,8 @@ SYNTACTIC_FRAMES = frozenset(
         Frame.PLURAL,
         Frame.QUANTITY,
         Frame.END,
+        Frame.INTRANSITIVE,
+        Frame.PRONOUN,
     }
 )
 
@@ -77,7 +79,7 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
     has_infinitive = get_word(words, index + 1).lemma in ("di", "pa") and get_word(words, index + 2).is_a(*VERBS)
     if word.is_a(Category.NOUN):
         conditions = {
-            Frame.POSSESSED: previous.is_a(Category.POSSESSIVE),
+            Frame.POSSESSED: previous.is_a(Category.POSSESSIVE) or _has_personal_possessor(Cursor(words, index)),
             Frame.STATE: get_word(words, index + 1).has(Feature.TEMPORARY) or previous.has(Feature.TEMPORARY),
             Frame.QUANTITY: previous.has(Feature.QUANTIFIER),
             Frame.COUNTED: previous.has(Feature.INDEFINITE) or previous.is_a(Category.NUMBER),
@@ -136,6 +138,13 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         Frame.QUESTION: any(word.is_a(Category.QUESTION) and word.english == "what" for word in words),
         Frame.END: first.is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.NEGATION, Category.SUBJECT),
     }
+
+
+def _has_personal_possessor(cursor: Cursor) -> bool:
+    """anu di nha pai -> my father's birthday"""
+    possessor = cursor[cursor.skip(2, Category.POSSESSIVE)]
+    is_specific = cursor[2].is_a(Category.POSSESSIVE, Category.NAME) and possessor.has(Feature.PERSON)
+    return cursor[1].lemma == "di" and is_specific and not cursor[-1].is_a(*COUNTERS)
 
 
 def _has_relativized_object(words: Sequence[Word], verb_index: int) -> bool:

@@ -15,6 +15,7 @@ from kriolu.text import fold_text
 ENGLISH_WORD_COUNT = 40_000
 COGNATE_SCORE = -7.0
 MIN_COGNATE_LENGTH = 5
+MAX_ABBREVIATION_LENGTH = 3
 MIN_NAME_LENGTH = 7
 KRIOLU_NAME_SPELLING = re.compile("(?:[káéíóúâêô].*ia|son|ismu|dadi|burgu|[áéíóú]\\w+ik[ua]|mentu)$")
 NAME_SUFFIXES = ("ia", "ion", "ism", "ity", "burg", "burgh", "ic", "ical", "ment")
@@ -31,9 +32,7 @@ class CognateGuesser:
     def __init__(self) -> None:
         words = [word for word in top_n_list("en", ENGLISH_WORD_COUNT) if word.isascii() and word.isalpha()]
         self._english_words = frozenset(words)
-        is_common = {word: bool(getAllInflections(word)) or word.endswith(DERIVED_SUFFIXES) for word in words}
-        self._index = EnglishCognateIndex([word for word in words if len(word) > 3 and is_common[word]])
-        self._name_index = EnglishCognateIndex([word for word in words if word.endswith(NAME_SUFFIXES)])
+        self._index = EnglishCognateIndex([word for word in words if len(word) > MAX_ABBREVIATION_LENGTH])
 
     def is_english_word(self, form: str) -> bool:
         return form in self._english_words
@@ -41,30 +40,41 @@ class CognateGuesser:
     def guess_words(self, form: str) -> list[Word]:
         """Return the readings that the cognate rules give, or else `form` itself when it is an English word."""
         if self.is_english_word(form):
-            return _create_words(form, form) if len(form) > 3 else [Word(Category.NAME, form, score=COGNATE_SCORE)]
-        return self._guess_inflected_words(form, self._index.find_word)
+            return (
+                _create_words(form, form)
+                if len(form) > MAX_ABBREVIATION_LENGTH
+                else [Word(Category.NAME, form, score=COGNATE_SCORE)]
+            )
+        return self._guess_inflected_words(form, self._index.find_words)
 
     def guess_similar_words(self, form: str) -> list[Word]:
-        return self._guess_inflected_words(form, self._index.find_similar_word)
+        return self._guess_inflected_words(form, self._index.find_similar_words)
 
     def guess_name(self, form: str) -> str | None:
         """Return the English spelling of a long name in Kriolu spelling, such as "Kalifórnia"."""
         if len(form) < MIN_NAME_LENGTH or self.is_english_word(form) or not KRIOLU_NAME_SPELLING.search(form):
             return None
-        english = self._name_index.find_word(form)
+        english = next((word for word in self._index.find_words(form) if word.endswith(NAME_SUFFIXES)), None)
         return english.capitalize() if english and english != fold_text(form) else None
 
-    def _guess_inflected_words(self, form: str, find_word: Callable[[str], str | None]) -> list[Word]:
+    def _guess_inflected_words(self, form: str, find_words: Callable[[str], list[str]]) -> list[Word]:
         folded_form = fold_text(form)
         if len(folded_form) < MIN_COGNATE_LENGTH:
             return []
-        english = find_word(folded_form)
+        english = _find_common_word(find_words(folded_form))
         words = _create_words(english, folded_form) if english else []
         for stem, rule in list_stems(folded_form):
-            stem_english = find_word(stem) if rule.penalty <= 1 and len(stem) >= MIN_COGNATE_LENGTH else None
+            stem_english = (
+                _find_common_word(find_words(stem)) if rule.penalty <= 1 and len(stem) >= MIN_COGNATE_LENGTH else None
+            )
             stem_words = _create_words(stem_english, stem) if stem_english else []
             words.extend(rule.inflect(word) for word in stem_words if word.is_a(*rule.categories))
         return words
+
+
+def _find_common_word(candidates: list[str]) -> str | None:
+    """The frequency list also holds names, which have neither inflections nor a derivational suffix."""
+    return next((word for word in candidates if word.endswith(DERIVED_SUFFIXES) or getAllInflections(word)), None)
 
 
 def _create_words(english: str, lemma: str) -> list[Word]:

@@ -26,7 +26,7 @@ IRREGULAR_FORMS = {
 }
 MIN_ADVERB_ZIPF = 2.8
 FLAT_ADVERBS = frozenset({"hard", "high", "late", "low", "near", "short", "large", "new", "first"})
-IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "fine": "well", "delicious": "well"}
+IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "great": "well", "fine": "well", "delicious": "well"}
 PLURAL_NOUNS = frozenset({"people", "police", "children", "clothes", "cattle", "men", "women", "teeth", "feet"})
 LAST_NOUN = re.compile(r"\w+(?=-in-law$)|child$|\b(?!\w+child$)\w+$")
 SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")

@@ -43,7 +43,9 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
                 Feature.STATIVE, Feature.IMPERFECTIVE
             ):
                 no_longer = Word(Category.ADVERB, "no longer", source="dja ka")
-                kept_words = (word for word in verb.words if word.lemma not in ("dja", "ka"))
+                kept_words = (
+                    word for word in verb.words if not word.has(Feature.PERFECT) and not word.is_a(Category.NEGATION)
+                )
                 verb.words = [no_longer, *kept_words]
     for chunk in chunks:
         if chunk.head.english == "without":

@@ -104,8 +104,9 @@ def _generate_modifiers(words: Sequence[Word], *, is_superlative: bool) -> list[
     units: list[OutputUnit] = []
     for index, word in enumerate(words):
         degree = words[index - 1] if index else None
-        if degree and degree.english == "more" and not word.is_a(Category.DEGREE):
-            unit = word.create_unit(compare_adjective(word.english, is_superlative=is_superlative))
+        if degree and degree.english in ("more", "even more") and not word.is_a(Category.DEGREE):
+            comparative = compare_adjective(word.english, is_superlative=is_superlative and degree.english == "more")
+            unit = word.create_unit(degree.english.removesuffix("more") + comparative)
             units[-1] = replace(unit, source_text=f"{degree.source} {word.source}")
         elif word.english == "very" and words[index + 1 : index + 2] and words[index + 1].english in ("more", "better"):
             units.append(word.create_unit("much"))

@@ -177,7 +177,9 @@ def _count_respellings(typed: str, known: str) -> int:
     is_other_vowel = {typed[-1:], known[-1]} == {"i", "u"} or (len(known) > 2 and typed in (f"{known}i", f"{known}u"))
     if is_other_vowel or {typed, known} == {"si", "se"}:
         return DIFFERENT_WORD_RESPELLING_COUNT
-    return len(known) > 1 and not typed.startswith(known)
+    if len(known) == 1 or typed.startswith(known):
+        return 0
+    return 1 if get_spelling_key(typed).rstrip("iu") == get_spelling_key(known).rstrip("iu") else 2
 
 
 def _list_variants(form: Form) -> list[Form]:
@@ -203,7 +205,7 @@ def _is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sour
     if word.has(Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
         return starts_clause and _fits_final_mark(word, sources[-1].text)
     ends_clause = following is None or (following.copied_unit is not None and not following.text[0].isdigit())
-    if word.has(Feature.IDIOMATIC) and following and not word.has(Feature.INTERROGATIVE):
+    if word.has(Feature.IDIOMATIC) and following and not word.has(Feature.INTERROGATIVE) and word.english[:2] != "I ":
         ends_clause |= following.form in ADJUNCT_STARTS
     is_addressed = following is not None and is_greeting and (following.is_capitalized or following.form == "nha")
     is_delimited = (starts_clause or is_greeting) and (ends_clause or is_addressed or (is_greeting and starts_clause))

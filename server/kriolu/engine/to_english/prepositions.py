@@ -60,7 +60,8 @@ class PrepositionChooser:
     def _choose_by_rule(self, chunk: Chunk) -> str | None:
         lemma, governor, target = chunk.head.lemma, chunk.before, chunk.after
         if governor_rule := self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english)):
-            return governor_rule.english
+            is_recipient = governor.is_a(Category.PHRASE) and target.head.has(Feature.PERSON)
+            return "to" if is_recipient and governor_rule.english == "on" else governor_rule.english
         verb = _find_verb(chunk)
         verb_rule = (
             self._rules.get((lemma, Trigger.VERB, verb.head.english)) if verb and _may_modify_verb(chunk) else None
@@ -68,9 +69,11 @@ class PrepositionChooser:
         object_rule = self._rules.get((lemma, Trigger.OBJECT, target.head.english.lower()))
         if lemma == "di" and not _may_be_adverbial(chunk, object_rule):
             object_rule = None
+        if lemma == "na" and target.head.english in DURATION_NOUNS and _is_counted(target):
+            return "in"
         if verb_rule and not (lemma == "di" and object_rule):
             return verb_rule.english
-        if object_rule and object_rule.omits_article:
+        if object_rule and object_rule.omits_article and len(target.words) == 1 and target.next.head.lemma != "di":
             target.head = target.head.add_features(Feature.BARE)
         return object_rule.english if object_rule else None
 
@@ -206,13 +209,20 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     """el trabadja la dos anu -> he worked there for two years"""
     if chunk.head.english not in DURATION_NOUNS - {"time"} or chunk.is_subject:
         return False
-    is_counted = chunk.find_word(Category.NUMBER) is not None or chunk.words[0].english in ("many", "a", "some")
     is_governed = chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.FIXED, Category.BOUNDARY)
     is_measure = chunk.next.head.english in ("ago", "later", "after", "before", "then") or chunk.next.head.lemma == "di"
     verb = _find_verb(chunk)
     return (
-        is_counted and not is_governed and not is_measure and verb is not None and verb.head.english in DURATIVE_VERBS
+        _is_counted(chunk)
+        and not is_governed
+        and not is_measure
+        and verb is not None
+        and verb.head.english in DURATIVE_VERBS
     )
+
+
+def _is_counted(chunk: Chunk) -> bool:
+    return chunk.find_word(Category.NUMBER) is not None or chunk.words[0].english in ("many", "few", "a", "some")
 
 
 def _is_end_of_path(preposition: Chunk) -> bool:

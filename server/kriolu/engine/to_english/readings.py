@@ -27,6 +27,7 @@ JOINED_CLITIC_PENALTY = 3.0
 JOINED_CLITIC = re.compile(r"(\w*[aeiouáêéíô])(m|bu|bo|b|u|l|nu|nos|nhos|s)")
 NAME_SCORE = -3.0
 INITIAL_NAME_SCORE = -10.0
+MAX_SHORT_NAME_LENGTH = 3
 UNKNOWN_SCORE = -8.0
 MIN_TRANSLATED_TITLE_LENGTH = 6
 CLAUSE_PUNCTUATION = frozenset(",;:.!?…–—()-")
@@ -95,6 +96,8 @@ class WordReader:
                 words = self._index.find_similar_words(source.form, dialect) if len(source.form) > 4 else []
                 words += self._guesser.guess_words(source.form) if len(source.form) > 6 else []
                 return [*words, replace(name, score=INITIAL_NAME_SCORE)]
+            if words and len(source.form) <= MAX_SHORT_NAME_LENGTH:
+                return [*words, replace(name, score=max(word.score for word in words) + NAME_SCORE - 1)]
             return [*words, replace(name, score=2 * INITIAL_NAME_SCORE if is_common_word else INITIAL_NAME_SCORE / 1.5)]
         if proper_words:
             return [replace(word, score=max(word.score, NAME_SCORE) if word.lemma else 0) for word in proper_words]

@@ -109,6 +109,8 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
     if not pronoun.before.is_a(*VERBS) or (has_second_object and not pronoun.after.is_a(Category.SUBJECT)):
         is_thing = antecedents and not has_second_object and pronoun.before.head.lemma != "pa"
         return _get_pronoun(antecedents[0]) if is_thing else person
+    if verb in ("do", "make"):
+        return "it"
     prefers_person = model.get_count(verb, "him") > PERSON_OBJECT_RATIO * model.get_count(verb, "it")
     prefers_person |= not antecedents and verb.rpartition(" ")[2] in PREPOSITIONS - {"about", "of", "on"}
     if antecedents and not prefers_person:

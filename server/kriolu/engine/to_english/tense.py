@@ -64,6 +64,8 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(modal="would" if is_past else "will")
     if verb.has(Feature.IMPERFECTIVE):
         return _choose_past_imperfective(clause, clauses) if is_past else _choose_imperfective(clause, clauses)
+    if is_stative and clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
+        return Tense(is_past or any(other.is_main and _is_completed(other) for other in clauses))
     if is_stative:
         return Tense(is_past or (_has_time_cue(clause, Feature.PAST) and not verb.find_word(Category.COPULA)))
     return _choose_perfective(clause, clauses)

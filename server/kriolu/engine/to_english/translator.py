@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 
 from kriolu.contracts import Dialect, Language, TranslationResult
 from kriolu.engine.rendering import render_sentence
-from kriolu.engine.segmentation import Token
+from kriolu.engine.segmentation import Token, split_sentences
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.normalization import SourceWord, split_source_words
@@ -22,6 +22,8 @@ from kriolu.sentence_pairs import load_sentence_pairs
 
 # The text's own dialect replaces the selected one when it has this many more words of its own.
 MIN_DIALECT_EVIDENCE = 1
+# lemminflect and wordfreq load their tables on first use, which must not happen during a request.
+WARM_UP_TEXT = "Mininus kalibraba spektrómetrus."
 
 
 class KrioluToEnglishTranslator:
@@ -35,6 +37,7 @@ class KrioluToEnglishTranslator:
         self._tagger = Tagger()
         self._sense_chooser = SenseChooser(lexicon, statistics, english_model)
         self._transfer = GrammarTransfer(english_model)
+        self.translate_sentence(split_sentences(WARM_UP_TEXT)[0].tokens, Dialect.SANTIAGO)
 
     def translate_sentence(self, tokens: Sequence[Token], dialect: Dialect) -> TranslationResult:
         return render_sentence(self._transfer.generate_units(self.analyse_sentence(tokens, dialect)))

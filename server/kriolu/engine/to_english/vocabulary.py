@@ -17,7 +17,7 @@ PROPER_FIRST_WORD = re.compile(r"(?:I|God|Cabo|Cape|Kriolu|English|Merry)\b")
 QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did|can|may|could|would)\b(?! a | not )")
 # The grammar produces comparatives, such as "older", from "más" and the adjective.
 COMPARATIVE_FORM = re.compile(r"más \w+")
-DERIVED_FOGO_PENALTY = 1.0
+DERIVED_FORM_PENALTY = 1.0
 VARIANT_PENALTY = 2.0
 # Many speakers say and type a verb's final -e as -i: "sabi", "fazi".
 RAISED_VOWEL_PENALTY = 0.8
@@ -184,9 +184,11 @@ def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Fo
     barlavento, fogo = lexicon.get_form(entry, Dialect.BARLAVENTO), lexicon.get_form(entry, Dialect.FOGO)
     forms = [Form(entry.santiago.lower(), word, None if barlavento == entry.santiago else Dialect.SANTIAGO)]
     if barlavento != entry.santiago:
-        forms.append(Form(barlavento.lower(), word, Dialect.BARLAVENTO))
+        forms.append(
+            Form(barlavento.lower(), word, Dialect.BARLAVENTO, 0 if entry.barlavento else DERIVED_FORM_PENALTY)
+        )
     if fogo != entry.santiago:
-        forms.append(Form(fogo.lower(), word, Dialect.FOGO, 0 if entry.fogo else DERIVED_FOGO_PENALTY))
+        forms.append(Form(fogo.lower(), word, Dialect.FOGO, 0 if entry.fogo else DERIVED_FORM_PENALTY))
     forms.extend(Form(variant.lower(), word, penalty=VARIANT_PENALTY) for variant in entry.variants)
     if word.is_a(Category.PHRASE):
         forms = [replace(form, text=form.text.rstrip(FINAL_MARKS)) for form in forms]

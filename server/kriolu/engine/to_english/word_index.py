@@ -38,6 +38,8 @@ MAX_PAIR_COUNT_BONUS = 2.0
 MIN_SKELETON_LENGTH = 3
 MIN_TYPO_WORD_LENGTH = 6
 OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.VERB, Category.ADJECTIVE)
+# Some writers mark every stressed a, which distinguishes no words except in the last syllable.
+STRESS_MARK = re.compile("á(?=.*[aeiou])")
 UNSTRESSED_VOWEL = re.compile("(?<=[^aiu])[iu]")
 
 
@@ -159,7 +161,8 @@ def _get_spelling_penalty(typed_text: str, known_text: str) -> float:
         return 0
     folded_text = fold_text(typed_text)
     if folded_text == fold_text(known_text):
-        return MISSING_ACCENT_PENALTY if folded_text == typed_text else WRONG_ACCENT_PENALTY
+        is_neutral = STRESS_MARK.sub("a", typed_text) in (folded_text, known_text)
+        return MISSING_ACCENT_PENALTY if is_neutral else WRONG_ACCENT_PENALTY
     is_respelling = get_spelling_key(typed_text) == get_spelling_key(known_text)
     return RESPELLING_PENALTY if is_respelling else SOUND_CHANGE_PENALTY
 

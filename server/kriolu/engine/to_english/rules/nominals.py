@@ -21,6 +21,8 @@ MAX_CONVERSATION_LENGTH = 10
 MODIFIED_NOUN_PARTS = (Category.NOUN, Category.ADJECTIVE, Category.NUMBER, Category.NAME)
 DEMONSTRATIVES = {("li", False): "this", ("li", True): "these", ("la", False): "that", ("la", True): "those"}
 FAMILY_NAMES = {
+    "aunt": "Auntie",
+    "uncle": "Uncle",
     **dict.fromkeys(("mother", "mom"), "Mom"),
     **dict.fromkeys(("father", "dad"), "Dad"),
     **dict.fromkeys(("grandmother", "grandma"), "Grandma"),
@@ -141,6 +143,16 @@ def _convert_title(cursor: Cursor) -> Rewrite:
     return None
 
 
+@define_rule(Category.SUBJECT, Category.TONIC, english={"you"})
+def _convert_honorific(cursor: Cursor) -> Rewrite:
+    """nhu Djon -> Mr. Djon"""
+    is_named = cursor[1].is_a(Category.NAME) or cursor[1].has(Feature.CAPITALIZED)
+    if cursor[0].source.lower() not in ("nhu", "nho") or not is_named:
+        return None
+    name = convert_word(cursor[1], Category.NAME, cursor[1].source, Feature.PERSON)
+    return 2, [convert_word(cursor[0], Category.NAME, "Mr.", Feature.PERSON), name]
+
+
 @define_rule(lemmas={"ki"})
 def _convert_exclamation(cursor: Cursor) -> Rewrite:
     """ki kaza bunitu! -> what a beautiful house!; ki sabi! -> how nice!"""
@@ -164,5 +176,6 @@ NOMINAL_RULES = (
     _convert_final_only,
     _convert_comitative,
     _convert_title,
+    _convert_honorific,
     _convert_exclamation,
 )

@@ -17,7 +17,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-COMPARATIVES = frozenset({"more", "less", "better", "worse", "bigger", "larger", "smaller", "greater"})
+COMPARATIVES = frozenset({"more", "even more", "less", "better", "worse", "bigger", "larger", "smaller", "greater"})
 COUNTED_UNITS = frozenset({"escudo", "dollar", "euro", "meter", "kilo", "kilometer", "gram", "thousand", "percent"})
 WHOLE_NOUNS = frozenset({"family", "world", "body", "house", "city", "life", "truth", "neighborhood", "planet"})
 NONASSERTIVE_FORMS = {"something": "anything", "someone": "anyone", "some": "any"}
@@ -75,16 +75,25 @@ def _convert_manner_phrase(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(2, end), adverb]
 
 
+@define_rule(lemmas={"tudu"})
+def _convert_recurrence(cursor: Cursor) -> Rewrite:
+    """tudu sábadu -> every Saturday"""
+    if cursor[1].english not in RECURRING_NOUNS:
+        return None
+    noun = replace(cursor[1], features=cursor[1].features - {Feature.PLURAL})
+    return 2, [convert_word(cursor[0], Category.DETERMINER, "every", Feature.QUANTIFIER), noun]
+
+
 @define_rule(Category.DETERMINER, english={"all"})
 def _convert_universal_quantifier(cursor: Cursor) -> Rewrite:
-    """tudu dia -> every day; tudu família -> the whole family; tudu dretu -> everything is fine"""
+    """tudu família -> the whole family; tudu dretu -> everything is fine"""
     word, noun = cursor[0], cursor[1]
     if not cursor[cursor.skip(1, Category.ADJECTIVE, Category.DEGREE)].is_a(*NOUN_PHRASE_STARTS):
         if cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.NOUN):
             return 1, [convert_word(word, Category.PRONOUN, "everything"), COPULA]
         is_subject = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.BOUNDARY)
         return 1, [convert_word(word, *((Category.PRONOUN, "everything") if is_subject else (Category.ADVERB, "all")))]
-    english = "every" if noun.english in RECURRING_NOUNS else "the whole" if noun.english in WHOLE_NOUNS else "all"
+    english = "the whole" if noun.english in WHOLE_NOUNS else "all"
     if noun.has(Feature.PLURAL) or (english == "all" and not noun.is_a(Category.POSSESSIVE)):
         return None
     return 1, [convert_word(word, Category.DETERMINER, english, Feature.QUANTIFIER)]
@@ -164,6 +173,7 @@ QUANTITY_RULES = (
     _complete_scale_word,
     _move_degree_word,
     _convert_manner_phrase,
+    _convert_recurrence,
     _convert_universal_quantifier,
     _move_additive_more,
     _mark_count_question,

@@ -1,10 +1,13 @@
 """Auxiliaries, verbs with special complements, and omitted copulas."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
+    BOUNDARY,
     COPULA,
     OBJECT_PARTS,
     PREDICATE_STARTS,
@@ -56,8 +59,10 @@ def _convert_ability(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.MARKER)
 def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
-    """N sa ta obi-bu -> I can hear you"""
-    if not cursor[0].has(Feature.PROGRESSIVE) or cursor[1].english not in ("hear", "see"):
+    """N sa ta obi-bu -> I can hear you; N ka ta atxa -> I can't find"""
+    is_perceiving = cursor[0].has(Feature.PROGRESSIVE) and cursor[1].english in ("hear", "see")
+    is_searching = cursor[-1].is_a(Category.NEGATION) and cursor[1].english == "find"
+    if not (is_perceiving or is_searching):
         return None
     tense_features = cursor[0].features & {Feature.PAST}
     return 1, [convert_word(cursor[0], Category.VERB, "can", Feature.MODAL, Feature.STATIVE, *tense_features)]
@@ -87,7 +92,9 @@ def _convert_wish(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, english={"want"})
 def _complete_want(cursor: Cursor) -> Rewrite:
-    """si bu ka kre -> if you don't want to"""
+    """N kre ki bu ben -> I want you to come; si bu ka kre -> if you don't want to"""
+    if cursor[1].is_a(Category.RELATIVE, Category.COMPLEMENTIZER) and cursor[2].is_a(Category.SUBJECT):
+        return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "for"), lemma="pa")]
     has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
     is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object
     return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_final else None
@@ -114,6 +121,15 @@ def _drop_cognate_subject(cursor: Cursor) -> Rewrite:
     """txuba sa ta txobe -> it is raining"""
     is_subject = cursor[cursor.skip(1, Category.MARKER, Category.NEGATION)].english == "rain"
     return (1, []) if is_subject and not cursor[-1].is_a(*SPECIFIERS) else None
+
+
+@define_rule(Category.VERB, lemmas={"kustuma"})
+def _convert_custom(cursor: Cursor) -> Rewrite:
+    """N (ta) kustuma bai -> I usually go"""
+    if not cursor[1].is_a(*VERBS):
+        return None
+    usually = convert_word(cursor[0], Category.ADVERB, "usually", Feature.PREVERBAL, Feature.HABITUAL)
+    return 2, [usually, cursor[1].add_features(Feature.IMPERFECTIVE, *cursor[0].features & {Feature.PAST})]
 
 
 @define_rule(Category.VERB, lemmas={"torna"})
@@ -181,10 +197,10 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english=TRANSITIVE_VERBS)
 def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     """N gosta (txeu) -> I like it (a lot)"""
-    has_fronted_object = cursor.find_previous(Category.QUESTION, Category.RELATIVE) or cursor[-1].lemma in (
-        "pa",
-        "di",
-        "a",
+    has_fronted_object = cursor[-1].lemma in ("pa", "di", "a") or any(
+        word.is_a(Category.QUESTION)
+        or (word.is_a(Category.RELATIVE) and not previous.is_a(Category.ADJECTIVE, Category.VERB))
+        for previous, word in pairwise([BOUNDARY, *cursor.words_before])
     )
     is_final = cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     return (1, [cursor[0], Word(Category.FIXED, "it")]) if is_final and not has_fronted_object else None
@@ -199,6 +215,7 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
     end = cursor.skip(start, *OBJECT_PARTS)
     is_whole_object = cursor[end].lemma not in ("di", "ki") and not cursor[end].is_a(*PREDICATE_STARTS)
+    is_whole_object &= not any(word.english in RECURRING_NOUNS for word in cursor.list_words(start, end))
     if end == start or not is_whole_object or cursor[start].is_a(Category.NUMBER):
         return start, [verb, adverb]
     return end, [verb, *cursor.list_words(start, end), adverb]
@@ -245,6 +262,7 @@ VERB_RULES = (
     _convert_request,
     _complete_reciprocal,
     _drop_cognate_subject,
+    _convert_custom,
     _convert_repetition,
     _convert_recent_past,
     _convert_motion_future,
