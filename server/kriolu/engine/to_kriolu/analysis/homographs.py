@@ -14,6 +14,7 @@ from kriolu.engine.to_kriolu.words import (
     Category,
     Inflection,
     Word,
+    find_earlier_verb,
     get_neighbors,
     get_word,
     has_finite_verb,
@@ -175,6 +176,22 @@ def _resolve_path_preposition(words: Sequence[Word], index: int) -> Category | N
     return Category.PREPOSITION if get_word(words, index + 1).category in SPECIFIER_CATEGORIES else None
 
 
+def _resolve_before(words: Sequence[Word], index: int) -> Category | None:
+    return Category.ADVERB if get_word(words, index + 1).category in PAUSE_CATEGORIES else None
+
+
+def _resolve_well(words: Sequence[Word], index: int) -> Category | None:
+    has_article = get_word(words, index - 1).is_in("article") and not determines_noun(words, index - 1)
+    return Category.NOUN if has_article else None
+
+
+def _resolve_okay(words: Sequence[Word], index: int) -> Category | None:
+    verb = find_earlier_verb(words, index)
+    if starts_clause(words, index) or verb.category is not Category.VERB:
+        return None
+    return Category.ADJECTIVE if verb.lemma == "be" else Category.ADVERB
+
+
 def _resolve_only(words: Sequence[Word], index: int) -> Category | None:
     previous = get_word(words, index - 1)
     return Category.ADJECTIVE if previous.category in (*SPECIFIER_CATEGORIES, Category.GENITIVE) else None
@@ -201,6 +218,9 @@ RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
     **dict.fromkeys(("on", "off"), _resolve_switch_state),
     **dict.fromkeys(("last", "next"), _resolve_time_modifier),
     **dict.fromkeys(("past", "round", "opposite"), _resolve_path_preposition),
+    "well": _resolve_well,
+    **dict.fromkeys(("before", "after"), _resolve_before),
+    "okay": _resolve_okay,
     **dict.fromkeys(("her", "his"), _resolve_possessive),
     **dict.fromkeys(("left", "right", "straight"), _resolve_direction),
     **dict.fromkeys(("today", "tomorrow", "yesterday", "tonight"), _resolve_day_adverb),

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
@@ -100,4 +100,13 @@ def _is_misread_past(words: Sequence[Word], index: int) -> bool:
         return False
     has_object = following.category in (*OBJECT_START_CATEGORIES, Category.NOUN, Category.SUBORDINATOR)
     is_only_verb = not has_finite_verb(words) and following.text != "by"
-    return (has_object or is_only_verb) and not _find_governing_word(words, index).is_in("auxiliary")
+    ends_contact_clause = following.is_finite and _has_two_noun_phrases(words, index)
+    return (has_object or is_only_verb or ends_contact_clause) and not _find_governing_word(words, index).is_in(
+        "auxiliary"
+    )
+
+
+def _has_two_noun_phrases(words: Sequence[Word], end: int) -> bool:
+    """Return whether the words before `end` are two noun phrases, as in "the car my father bought"."""
+    first_end = find_noun_phrase_end(words, 0)
+    return 0 < first_end < end and find_noun_phrase_end(words, first_end) == end

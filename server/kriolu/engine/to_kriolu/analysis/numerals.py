@@ -7,6 +7,14 @@ SMALL_NUMBERS = (
     *("eleven", "twelve", "thirteen", "fourteen", "fifteen", "sixteen", "seventeen", "eighteen", "nineteen"),
 )
 TENS = ("twenty", "thirty", "forty", "fifty", "sixty", "seventy", "eighty", "ninety")
+ORDINALS = (
+    *("first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth", "eleventh"),
+    *("twelfth", "thirteenth", "fourteenth", "fifteenth", "sixteenth", "seventeenth", "eighteenth", "nineteenth"),
+)
+CARDINALS_BY_ORDINAL = dict(zip(ORDINALS, SMALL_NUMBERS[1:], strict=True)) | {
+    "twentieth": "twenty",
+    "thirtieth": "thirty",
+}
 MULTIPLIERS = {"hundred": 100, "thousand": 1000}
 NUMBER_VALUES = {word: value for value, word in enumerate(SMALL_NUMBERS)} | {
     word: 10 * value for value, word in enumerate(TENS, start=2)
@@ -74,3 +82,20 @@ def rewrite_clock_time(words: list[Word], index: int) -> None:
 
 def is_whole_number(word: Word) -> bool:
     return word.category is Category.NUMBER and (word.text.isdecimal() or is_number_word(word.text))
+
+
+def rewrite_day_of_month(words: list[Word], index: int) -> None:
+    """Turn "on the tenth" into "day ten", and "until the tenth" into "until day ten"."""
+    preposition, ordinal, following = words[index], get_word(words, index + 2), get_word(words, index + 3)
+    if preposition.text not in ("on", "until", "by", "before", "after") or get_word(words, index + 1).text != "the":
+        return
+    *tens, unit = ordinal.text.split("-")
+    is_dated = following.text == "of" and get_word(words, index + 4).is_in("month")
+    is_final = (
+        following.category not in (Category.NOUN, Category.NAME, Category.ADJECTIVE, Category.NUMBER)
+        and following.text != "of"
+    )
+    if unit in CARDINALS_BY_ORDINAL and (is_dated or is_final):
+        start = index + (preposition.text != "on")
+        number = create_word("-".join([*tens, CARDINALS_BY_ORDINAL[unit]]), Category.NUMBER, [ordinal])
+        words[start : index + 3] = [create_word("day", Category.NOUN, words[start : index + 2]), number]

@@ -36,6 +36,7 @@ def repair_tags(words: list[Word]) -> None:
         words,
         (
             _merge_plural_you,
+            _front_please,
             _resolve_clitic,
             _resolve_modal,
             _repair_determined_word,
@@ -63,6 +64,16 @@ def _merge_plural_you(words: list[Word], index: int) -> None:
     is_plural = following.text == "guys" or (following.text in ("all", "both") and (is_subject or not is_quantifier))
     if is_plural or (following.text == "two" and is_subject):
         words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
+
+
+def _front_please(words: list[Word], index: int) -> None:
+    """Turn "can you please help" into "please can you help", which keeps the verb group whole."""
+    has_inverted_subject = get_word(words, index - 2).category is Category.MODAL and get_word(words, index - 1).is_in(
+        "subject_pronoun"
+    )
+    if words[index].text == "please" and has_inverted_subject:
+        set_category(words[index], Category.INTERJECTION)
+        words.insert(index - 2, words.pop(index))
 
 
 def _resolve_clitic(words: Sequence[Word], index: int) -> None:

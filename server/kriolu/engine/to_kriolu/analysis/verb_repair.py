@@ -34,12 +34,14 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
     if can_be_verb(word) or (lacks_verb and Category.VERB in word.readings):
         if _follows_subject_pronoun(words, index):
             _set_finite_verb(words, index)
-        elif (
-            has_base_form(word) and (_follows_auxiliary(words, index) or _starts_command(words, index))
-        ) or _continues_present_verb(words, index):
+        elif _continues_present_verb(words, index) or (has_base_form(word) and _expects_base_form(words, index)):
             set_category(word, Category.VERB)
     if _is_inverted_auxiliary(words, index):
         _restore_question_verb(words, index)
+
+
+def _expects_base_form(words: Sequence[Word], index: int) -> bool:
+    return _follows_auxiliary(words, index) or _starts_command(words, index) or _continues_command(words, index)
 
 
 def can_be_verb(word: Word) -> bool:
@@ -89,16 +91,23 @@ def _set_finite_verb(words: Sequence[Word], index: int) -> None:
 def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
     """Recognize "cries" in "he sleeps all day and cries at night"."""
     previous, word, _ = get_neighbors(words, index)
-    earlier_verb = find_earlier_verb(words, index)
+    if previous.text != "and" or not word.is_plural:
+        return False
+    earlier_verb, conjunct = find_earlier_verb(words, index), get_word(words, index - 2)
     follows_main_verb = earlier_verb.inflection is Inflection.PRESENT and not earlier_verb.is_in("auxiliary")
-    ends_noun_list = get_word(words, index - 2).is_plural
+    follows_adverbial = conjunct.category is Category.ADVERB or conjunct.is_in("time_noun")
     return (
-        previous.text == "and"
-        and word.is_plural
-        and follows_main_verb
-        and not ends_noun_list
-        and _is_likely_verb(word, USUAL_VERB_MARGIN)
+        follows_main_verb and not conjunct.is_plural and (follows_adverbial or _is_likely_verb(word, USUAL_VERB_MARGIN))
     )
+
+
+def _continues_command(words: Sequence[Word], index: int) -> bool:
+    """Recognize "rest" in "go home and rest", where a bare singular noun could not stand."""
+    previous, word, following = get_neighbors(words, index)
+    is_command = words[0].category is Category.VERB and words[0].inflection is Inflection.BASE
+    if not is_command or previous.text != "and" or word.category is not Category.NOUN:
+        return False
+    return word.is_in("serial_complement") and following.category is not Category.NOUN
 
 
 def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:

@@ -1,6 +1,6 @@
 """The particles that start a Kriolu clause where English has none: ki, ma and pa."""
 
-from kriolu.engine.to_kriolu.syntax.clauses import introduces_clause
+from kriolu.engine.to_kriolu.syntax.clauses import introduces_clause, is_time_phrase
 from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Inflection
@@ -75,7 +75,8 @@ def _starts_complement_clause(subject: Phrase) -> bool:
 def _starts_contact_clause(subject: Phrase) -> bool:
     """Recognize the relative clause of "the book you gave me"."""
     antecedent = subject.previous
-    if antecedent.category is not Category.NOUN or not subject.head.is_in("subject_pronoun"):
+    is_topic = antecedent.first.text == "the" and (antecedent.index == 0 or is_time_phrase(antecedent))
+    if antecedent.category is not Category.NOUN or not (subject.head.is_in("subject_pronoun") or is_topic):
         return False
     if antecedent.head.category is Category.PRONOUN:
         return not antecedent.head.is_in("human_pronoun", "subject_pronoun")

@@ -21,7 +21,7 @@ def translate_graded_word(
     trailing = [target.translate_in_context(word, contexts) for word in degree_words if word.text == "too"]
     text = head.sense.text
     intensifier, companion = target.grammar.markers["intensifier"], target.grammar.markers["attribute"]
-    if degree_words and degree_words[-1].is_in("intensifier") and text.startswith((f"{companion} ", f"{intensifier} ")):
+    if degree_words and degree_words[-1].is_in("intensifier") and text.partition(" ")[0] in (companion, intensifier):
         leading, trailing = [], []
         text = text.replace(f"{companion} ", f"{companion} {intensifier} ", 1)
     if is_feminine and head.has_tag(Tag.GENDERED):

@@ -1,6 +1,7 @@
 """Generation of prepositions, whose form depends on their complement, and of clock times."""
 
 from collections.abc import Callable
+from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.analysis.numerals import is_number_word, is_whole_number, parse_number_words
@@ -15,7 +16,7 @@ from kriolu.lexicon import Tag
 MAX_CLOCK_HOUR = 24
 MAX_HOUR_DIGITS = 2
 COUNTING_DETERMINERS = frozenset({"a", "an", "a few", "many", "several"})
-CLOCK_PREPOSITIONS = frozenset({"at", "until", "till", "before", "after"})
+CLOCK_PREPOSITIONS = frozenset({"at", "by", "until", "till", "before", "after"})
 
 
 def translate_preposition(phrase: Phrase, target: Target) -> list[OutputUnit]:
@@ -25,6 +26,8 @@ def translate_preposition(phrase: Phrase, target: Target) -> list[OutputUnit]:
     if absorbs_preposition(phrase.previous) or is_partitive or is_reflexive:
         return []
     unit = target.translate_in_context(preposition, (name for name, holds in CONTEXTS.items() if holds(phrase)))
+    if phrase.next.category is Category.CONJUNCTION and " " in unit.text:
+        return [replace(unit, text=unit.text.rpartition(" ")[0])]  # "Before or after" says di only once.
     return [unit, OutputUnit(target.get_pronoun("it").stressed)] if _is_stranded(phrase) else [unit]
 
 

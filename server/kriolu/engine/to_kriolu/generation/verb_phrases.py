@@ -41,7 +41,7 @@ def translate_verb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     group = analyze_verb_group(phrase)
     sense = choose_verb_sense(phrase, group, target)
     if phrase.head.category is Category.MODAL:
-        sense = Sense(target.grammar.modals.get(phrase.head.text, ""), sense.entry_id, (Tag.STATIVE,))
+        sense = Sense(target.grammar.modals[phrase.head.text], sense.entry_id, (Tag.STATIVE,))
         group = replace(group, modal=None)
     conjugation = conjugate_verb(sense, group, target.grammar)
     adverbs = place_adverbs(phrase, group, sense, target)

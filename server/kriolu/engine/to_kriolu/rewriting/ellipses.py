@@ -50,7 +50,11 @@ def _restore_subject(words: list[Word], index: int) -> None:
     is_start = previous.category in (Category.BOUNDARY, Category.LITERAL) or follows_elliptical_clause
     verb_index = index + (words[index].text in ("just", "already", "finally", "still"))
     verb = get_word(words, verb_index)
-    if verb.category not in VERBAL_CATEGORIES or not starts_clause(words, index):
+    lacks_agreement = (
+        previous.category is Category.NOUN and not previous.is_plural and not previous.is_person
+    ) or previous.text == "everything"
+    runs_on = verb.text in ("love", "miss") and lacks_agreement
+    if verb.category not in VERBAL_CATEGORIES or not (starts_clause(words, index) or runs_on):
         return
     is_wish = verb.text == "hope" or (
         verb.text in ("miss", "love", "wish") and get_word(words, verb_index + 1).text == "you"

@@ -10,6 +10,7 @@ from kriolu.engine.to_kriolu.analysis.numerals import (
     merge_number_words,
     rewrite_clock_time,
     rewrite_date,
+    rewrite_day_of_month,
 )
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -132,6 +133,7 @@ NOMINAL_RULES = (
     rewrite_date,
     merge_number_words,
     rewrite_clock_time,
+    rewrite_day_of_month,
     _move_more,
     _rewrite_rate,
     _move_delay,

@@ -114,7 +114,10 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
     if Slot.OBJECT in match.slots and last.is_in("particle") and starts_noun_phrase(words, match.end):
         return get_word(words, match.end).is_in("deictic_time", "nominative_pronoun")
     if last.category in (Category.NOUN, Category.ADJECTIVE):
-        return following.category not in (Category.NOUN, Category.GENITIVE)
+        has_relative_clause = "the" in match.pattern.literals and (
+            following.is_in("relative_word") or following.text in ("i", "you")
+        )
+        return following.category not in (Category.NOUN, Category.GENITIVE) and not has_relative_clause
     if last.text == "to":
         return last.category is Category.PREPOSITION
     return last.text not in AMBIGUOUS_PARTICLES or not _heads_adverbial(match, words)

@@ -15,6 +15,8 @@ def is_subject_pronoun(phrase: Phrase) -> bool:
     pronoun, verb = phrase.head, phrase.next
     if not is_personal_pronoun(phrase) or not pronoun.is_in("subject_pronoun") or verb.category is not Category.VERB:
         return False
+    if phrase.previous.head.text == "of":
+        return False
     if phrase.previous.head.text == "and" and is_companion_conjunction(phrase.previous):
         return False
     if pronoun.is_in("nominative_pronoun"):
@@ -58,9 +60,10 @@ def introduces_clause(phrase: Phrase) -> bool:
 def find_subject(verb: Phrase) -> Phrase:
     """Return the nearest earlier noun phrase that is not the object of a preposition."""
     for phrase in verb.list_preceding():
-        if phrase.category is Category.NOUN and (
-            phrase.previous.category is not Category.PREPOSITION or phrase.head.is_in("nominative_pronoun")
-        ):
+        governor = phrase.previous
+        is_clause_subject = governor.head.is_in("clausal_preposition") and introduces_clause(governor)
+        is_governed = governor.category is Category.PREPOSITION and not is_clause_subject
+        if phrase.category is Category.NOUN and (not is_governed or phrase.head.is_in("nominative_pronoun")):
             return phrase
         if phrase.category in CLAUSE_SEPARATORS and phrase.head.text not in ("that", "and"):
             break

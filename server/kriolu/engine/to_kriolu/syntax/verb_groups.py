@@ -65,25 +65,32 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
     tense = _get_tense(phrase, first, is_perfect=is_perfect, is_negative=is_negative)
     if is_progressive and tense is Tense.PRESENT and _has_future_adverb(phrase):
         tense = Tense.FUTURE
-    if (
-        first.text == "must"
-        and phrase.head.lemma == "be"
-        and phrase.next.category is not Category.PREPOSITION
-        and len(verbs) == 2
-    ):
-        first = replace(first, text="should")  # A deduction, not an obligation.
-    if first.text == "could" and is_negative and not is_perfect and len(verbs) > 1:
-        first = replace(first, text="could (failed)")
     return VerbGroup(
         mood=_get_mood(phrase, verbs),
         tense=tense,
-        modal=first if first.category is Category.MODAL and first.text not in MODAL_TENSES else None,
+        modal=_get_modal(phrase, verbs, is_negative=is_negative),
         is_perfect=is_perfect or (tense is Tense.PAST and _is_counterfactual(phrase)),
         is_progressive=is_progressive,
         is_passive=("be", Inflection.PARTICIPLE) in pairs,
         is_negative=is_negative,
         is_resultative=_is_resultative(phrase),
     )
+
+
+def _get_modal(phrase: Phrase, verbs: list[Word], *, is_negative: bool) -> Word | None:
+    """Return the modal with the text of its row in modals.tsv, which tells "must be tired" from "must go"."""
+    modal = verbs[0]
+    if modal.category is not Category.MODAL or modal.text in MODAL_TENSES:
+        return None
+    is_simple = len(verbs) == 2
+    if (
+        modal.text == "must"
+        and is_simple
+        and phrase.head.lemma == "be"
+        and phrase.next.category is not Category.PREPOSITION
+    ):
+        return replace(modal, text="must (deduction)")
+    return replace(modal, text="could (failed)") if modal.text == "could" and is_simple and is_negative else modal
 
 
 def _is_counterfactual(phrase: Phrase) -> bool:
@@ -195,12 +202,6 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
         return Mood.IMPERATIVE if is_vocative and previous.previous.category is Category.BOUNDARY else Mood.INDICATIVE
     if previous.category is Category.CONJUNCTION:
         return _get_coordinated_mood(phrase)
-    if (
-        previous.head.text == "please"
-        and previous.previous.category is Category.NOUN
-        and previous.previous.head.text == "you"
-    ):
-        return Mood.INFINITIVE
     is_clause_start = previous.category in CLAUSE_SEPARATORS or previous.category is Category.LITERAL
     return Mood.IMPERATIVE if is_clause_start and previous.head.text != "that" else Mood.INDICATIVE
 
