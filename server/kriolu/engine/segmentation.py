@@ -15,6 +15,8 @@ SENTENCE_TERMINATORS = frozenset(".!?…")
 CLOSING_MARKS = frozenset("\"'”’»)]")
 # In lower case, sen (hundred, without) and mt (chat spelling of mutu) are Kriolu words.
 ABBREVIATIONS = "(?i:mr|mrs|ms|dr|dra|sr|sra|st|prof|jr|vs|etc|gov|inc)|Mt|Sen"
+# Before a capital, the period of one of these also ends the sentence.
+FINAL_ABBREVIATIONS = frozenset({"etc.", "a.m.", "p.m."})
 # A name that ends otherwise is a link only if a path follows: "home.Come" is two sentences.
 DOMAIN_AND_FILE_SUFFIXES = "com|org|net|gov|edu|info|io|cv|pt|br|fr|nl|uk|jpg|jpeg|png|pdf|docx|mp3|mp4"
 URL_REMAINDER = r"""\S*[^\s.,;:!?)\]"'”’]"""
@@ -25,13 +27,14 @@ TOKEN_PATTERN = regex.compile(
         (?P<protected>
             (?i:https?://|www\.){URL_REMAINDER}
           | [\w.+-]{{1,64}}@[\w-]+(?:\.[\w-]+)+
-          | (?:[\w-]{{1,63}}\.){{1,4}}(?:{DOMAIN_AND_FILE_SUFFIXES})\b(?:(?:/|:\d|\?(?=\w+=)){URL_REMAINDER})?
+          | (?:[\w-]{{1,63}}\.){{1,4}}(?:{DOMAIN_AND_FILE_SUFFIXES}|{DOMAIN_AND_FILE_SUFFIXES.upper()})\b
+            (?:(?:/|:\d|\?(?=\w+=)){URL_REMAINDER})?
           | (?:[\w-]{{2,63}}\.){{1,4}}[a-z]{{2,6}}/{URL_REMAINDER}
           | [@\#]\w+
           | (?:(?=[\p{{Extended_Pictographic}}\p{{Regional_Indicator}}]|[0-9\#*]\ufe0f?\u20e3)\X)+
           | [:;]-?[()DP](?!\w)
         )
-      | (?P<number>[\p{{Sc}}+]?\d+(?:[.,:/–-]\d+)*(?:[\p{{Sc}}%°º]|[\p{{L}}\d])*)
+      | (?P<number>(?:[A-Z]{{1,3}}\$|[\p{{Sc}}+])?\d+(?:[.,:/–-]\d+)*(?:[\p{{Sc}}%°º]|[\p{{L}}\d])*)
       | (?P<word>
             (?:{ABBREVIATIONS})\.(?=\s)
           | (?:\p{{Latin}}\.){{2,}}
@@ -44,7 +47,7 @@ TOKEN_PATTERN = regex.compile(
     regex.VERBOSE,
 )
 # Chat apps wrap names and phone numbers in bidirectional controls. Joiners matter only in emoji and other scripts.
-INVISIBLE_CHARACTERS = regex.compile(r"[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]|(?<=\p{Latin})[\u200c\u200d]+")
+INVISIBLE_CHARACTERS = regex.compile(r"[\u00ad\u200b\u2060\ufeff\p{Bidi_Control}]|(?<=\p{Latin})[\u200c\u200d\ufe0f]+")
 LINE_BREAK = regex.compile("[\n\r\v\f\x85\u2028\u2029]")
 
 
@@ -99,5 +102,7 @@ def _scan_tokens(text: str) -> Iterator[tuple[str, Token]]:
 def _starts_sentence(previous_tokens: list[Token], token: Token) -> bool:
     if token.kind is TokenKind.PUNCTUATION and not token.has_space_before:
         return False
+    if previous_tokens[-1].text in FINAL_ABBREVIATIONS:
+        return token.text[0].isupper()
     last_token = next((each for each in reversed(previous_tokens) if each.text not in CLOSING_MARKS), None)
     return last_token is not None and set(last_token.text) <= SENTENCE_TERMINATORS

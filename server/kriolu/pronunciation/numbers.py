@@ -32,7 +32,7 @@ def spell_number(text: str) -> list[str]:
     if amount := ESCUDO_AMOUNT.fullmatch(text):
         centavos = int(amount["centavos"])
         return [*spell_number(amount["escudos"]), *_append_remainder("skudu", centavos).split()]
-    phrases = [_spell_part(part) for part in NUMBER_PART.findall(text)]
+    phrases = [_spell_part(part) for part in NUMBER_PART.findall(text.removeprefix("US"))]
     phrases += [word for symbol, word in SYMBOL_WORDS.items() if symbol in text]
     return " ".join(phrases).split()
 

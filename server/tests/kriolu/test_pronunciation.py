@@ -66,6 +66,7 @@ def test_form_is_transcribed_for_its_dialect(transcriber, form, dialect, expecte
         ("€3", "três euru"),
         ("1.500$00", "mil y kinhentus skudu"),
         ("2$50", "dôs skudu y sinkuenta"),
+        ("US$5", "sinku dóla"),
         ("8:00", "oitu óra"),
         ("007", "zéru zéru séti"),
     ],

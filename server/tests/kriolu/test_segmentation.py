@@ -16,6 +16,8 @@ def list_token_texts(text):
         ("Hello\n\nGood night", [["Hello"], ["Good", "night"]]),
         ("Ask Mr. Lopes.", [["Ask", "Mr.", "Lopes", "."]]),
         ("Kusta sen. Bu kre?", [["Kusta", "sen", "."], ["Bu", "kre", "?"]]),
+        ("At 5 p.m. We eat", [["At", "5", "p.m."], ["We", "eat"]]),
+        ("At 5 p.m. today", [["At", "5", "p.m.", "today"]]),
         ("Go home.Come back", [["Go", "home", "."], ["Come", "back"]]),
         ("“Go.” Now", [["“", "Go", ".", "”"], ["Now"]]),
     ],
@@ -31,6 +33,7 @@ def test_sentences_end_at_terminators_and_line_breaks(text, expected_tokens):
         ("kafe\u0301", "kafé"),
         ("ka\u00adza", "kaza"),
         ("ka\u200dza", "kaza"),
+        ("kaza\ufe0f", "kaza"),
         ("\u2068kaza\u2069", "kaza"),
         ("\u202akaza\u202c", "kaza"),
     ],
@@ -40,7 +43,19 @@ def test_words_are_normalized(text, expected_word):
 
 
 @pytest.mark.parametrize(
-    "span", ["€25", "18:45", "https://example.org/house", "ana@example.org", "🙏🏽", "👨‍👩‍👧", "🇨🇻", "#festa", "a" * 41]
+    "span",
+    [
+        "€25",
+        "US$5",
+        "18:45",
+        "https://example.org/house",
+        "ana@example.org",
+        "🙏🏽",
+        "👨‍👩‍👧",
+        "🇨🇻",
+        "#festa",
+        "a" * 41,
+    ],
 )
 def test_span_is_protected_whole(span):
     assert find_protected_spans(f"See {span}, please.") == [span]
@@ -48,7 +63,15 @@ def test_span_is_protected_whole(span):
 
 @pytest.mark.parametrize(
     "link",
-    ["example.me/house", "example.co.uk", "example.com.br", "example.com?q=house", "example.cv:8000/a", "my.jpg"],
+    [
+        "example.me/house",
+        "example.co.uk",
+        "Example.CV",
+        "example.com.br",
+        "example.com?q=house",
+        "example.cv:8000/a",
+        "my.jpg",
+    ],
 )
 def test_link_without_a_scheme_is_protected_whole(link):
     assert find_protected_spans(f"See {link}, please.") == [link]
