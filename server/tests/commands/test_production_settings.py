@@ -5,6 +5,13 @@ from tests.support.commands import run_management_command, run_python
 PRODUCTION = {"DJANGO_SETTINGS_MODULE": "config.settings.production"}
 
 
+@pytest.fixture(scope="module")
+def web_module_names():
+    result = run_python("-c", "import config.asgi, sys; print(*sys.modules)", variables=PRODUCTION)
+    assert result.returncode == 0, result.stderr
+    return set(result.stdout.split())
+
+
 @pytest.mark.parametrize("name", ["SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL"])
 def test_production_refuses_to_start_without_a_required_variable(name):
     result = run_python("-c", "import config.asgi", variables={**PRODUCTION, name: ""})
@@ -25,12 +32,12 @@ def test_the_deployment_checks_are_clean():
     assert result.returncode == 0, result.stderr
 
 
-def test_the_web_process_loads_its_views_and_language_data_at_start_up_and_nothing_from_dev():
-    result = run_python("-c", "import config.asgi, sys; print(*sys.modules)", variables=PRODUCTION)
+def test_the_web_process_loads_its_views_and_language_data_at_start_up(web_module_names):
+    assert {"translation.views", "kriolu.engine.model", "kriolu.correction.corrector"} <= web_module_names
 
-    module_names = set(result.stdout.split())
-    assert {"translation.views", "kriolu.engine.model", "kriolu.correction.corrector"} <= module_names
-    assert not {"dev", "tests", "corsheaders"} & module_names
+
+def test_the_web_process_imports_no_development_code(web_module_names):
+    assert not {"dev", "tests", "corsheaders"} & web_module_names
 
 
 def test_the_worker_loads_no_language_data():
