@@ -30,7 +30,7 @@ export function createStores(services: Services) {
   const settings = createSettingsStore(persistence);
   const dialect = createDialectStore(persistence);
   const speech = createSpeechStore(services, { settings, toast });
-  const translation = createTranslationStore(services, { dialect, settings });
+  const translation = createTranslationStore(services, { dialect, settings, toast });
   const favorites = createFavoritesStore(persistence);
   const history = createHistoryStore(persistence, { settings, translation });
   // An exported file is a copy of the favorites, so a reset deletes it too.

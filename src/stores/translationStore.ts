@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { type FailureReason, getFailureReason } from '../api/failureReason';
 import { type Addressee, requestTranslation, type TranslationResult } from '../api/translation';
 import type { Dialect } from '../dialect/dialects';
+import { i18n } from '../locales/i18n';
 import type { Services } from '../services/Services';
 import { limitEdit, truncateText } from '../text/characterLimit';
 import { getOtherLanguage, type Language } from '../text/languages';
@@ -10,6 +11,7 @@ import type { DialectStore } from './dialectStore';
 import type { ReadonlyStore } from './readonlyStore';
 import { createRecordIdentity } from './recordIdentity';
 import type { SettingsStore } from './settingsStore';
+import type { ToastStore } from './toastStore';
 
 /** A request together with its own result, whatever the input holds by now. */
 export interface Translation extends TranslationResult {
@@ -32,13 +34,14 @@ interface TranslationState {
 export interface TranslationStore extends ReadonlyStore<TranslationState> {
   /** Applies the user's edit within the character limit. An empty input removes the result. */
   editInput: (text: string) => void;
-  /** Replaces the input and removes the result, without sending a request. */
+  /** Replaces the input and removes the result, without a request. Offers Undo if that loses typed text. */
   fillInput: (text: string, sourceLang?: Language) => void;
+  clearInput: () => void;
   /** Translates the input, unless it is blank or the phone is offline. */
   translate: () => void;
   swapDirection: () => void;
   chooseAddressee: (addressee: Addressee) => void;
-  /** Shows a stored translation without sending a request. */
+  /** Fills the input with a stored translation and shows its result, without a request. */
   reopen: (stored: Pick<Translation, 'sourceText' | 'sourceLang' | 'targetText' | 'dialect'>) => void;
   /** Calls `listener` when a request succeeds or fails, and returns the function that unsubscribes it. */
   onSettled: (listener: (translation: Translation) => void) => () => void;
@@ -52,9 +55,13 @@ const EMPTY_RESULT: TranslationResult = {
   hasAddressee: false,
 };
 
+function isInputTranslated({ inputText, current }: TranslationState): boolean {
+  return current?.status === 'done' && current.sourceText === inputText.trim();
+}
+
 export function createTranslationStore(
   { httpClient, connectivity }: Services,
-  { dialect, settings }: { dialect: DialectStore; settings: SettingsStore },
+  { dialect, settings, toast }: { dialect: DialectStore; settings: SettingsStore; toast: ToastStore },
 ): TranslationStore {
   const getDefaultLanguage = () => (settings.getState().defaultDirection === 'en-kea' ? 'en' : 'kea');
   const store = createStore<TranslationState>(() => ({
@@ -64,6 +71,7 @@ export function createTranslationStore(
     current: null,
   }));
   let activeRequest: AbortController | undefined;
+  let reopenedId: string | undefined;
 
   async function translateText(sourceText: string): Promise<void> {
     if (!sourceText || !connectivity.isOnline()) return;
@@ -93,17 +101,34 @@ export function createTranslationStore(
   const translate = () => void translateText(store.getState().inputText.trim());
   const translateCurrentAgain = () => void translateText(store.getState().current?.sourceText ?? '');
 
-  function fillInput(text: string, sourceLang = store.getState().sourceLang): void {
+  function setInput(text: string, sourceLang = store.getState().sourceLang): void {
     activeRequest?.abort();
     store.setState({ inputText: truncateText(text), sourceLang, current: null });
   }
 
+  function fillInput(text: string, sourceLang?: Language): void {
+    const previous = store.getState();
+    setInput(text, sourceLang);
+    // History or Favorites can bring such an input back.
+    const isStored =
+      isInputTranslated(previous) &&
+      (settings.getState().historyEnabled || previous.current?.id === reopenedId);
+    if (isStored || ['', text].includes(previous.inputText.trim())) return;
+    toast.show({
+      message: i18n.t('translate.replaced'),
+      action: {
+        label: i18n.t('common.undo'),
+        onPress: () => setInput(previous.inputText, previous.sourceLang),
+      },
+    });
+  }
+
   function swapDirection(): void {
-    const { inputText, sourceLang, current } = store.getState();
+    const state = store.getState();
     // The result replaces the input only if it translates that input, so that no typed text is lost.
-    const hasResult = current?.status === 'done' && current.sourceText === inputText.trim();
-    fillInput(hasResult ? current.targetText : inputText, getOtherLanguage(sourceLang));
-    if (hasResult) translate();
+    const resultText = isInputTranslated(state) ? state.current?.targetText : undefined;
+    setInput(resultText ?? state.inputText, getOtherLanguage(state.sourceLang));
+    if (resultText) translate();
   }
 
   dialect.subscribe((state, previousState) => {
@@ -111,18 +136,19 @@ export function createTranslationStore(
   });
   settings.subscribe((state, previousState) => {
     if (state.defaultDirection !== previousState.defaultDirection && !store.getState().inputText) {
-      fillInput('', getDefaultLanguage());
+      setInput('', getDefaultLanguage());
     }
   });
 
   return {
     ...store,
     fillInput,
+    clearInput: () => setInput(''),
     translate,
     swapDirection,
     editInput: (text) => {
       if (text) store.setState({ inputText: limitEdit(store.getState().inputText, text) });
-      else fillInput('');
+      else setInput('');
     },
     chooseAddressee: (addressee) => {
       store.setState({ addressee });
@@ -130,7 +156,9 @@ export function createTranslationStore(
     },
     reopen: (stored) => {
       fillInput(stored.sourceText, stored.sourceLang);
-      store.setState({ current: { ...EMPTY_RESULT, ...stored, ...createRecordIdentity(), status: 'done' } });
+      const current: Translation = { ...EMPTY_RESULT, ...stored, ...createRecordIdentity(), status: 'done' };
+      reopenedId = current.id;
+      store.setState({ current });
     },
     onSettled: (listener) =>
       store.subscribe(({ current }, { current: previous }) => {

@@ -4,7 +4,7 @@ import { createRecordIdentity } from '../stores/recordIdentity';
 /** Resolves to whether the wipe is written to storage. The app continues with a new installId. */
 async function wipeLocalData({ persistence, speech, translation, voiceFeedback }: Stores): Promise<boolean> {
   // Cleared first, because resetting the dialect would send the current text for translation again.
-  translation.fillInput('');
+  translation.clearInput();
   const isWritten = await persistence.reset();
   voiceFeedback.deleteUnusedAudio();
   speech.clearCache();

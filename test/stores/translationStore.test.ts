@@ -6,13 +6,13 @@ const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
 async function createFixture() {
   const device = createDevice();
-  const { translation, dialect } = await loadStores(device);
+  const { translation, dialect, settings, toast } = await loadStores(device);
   const translateText = (text: string) => {
     translation.editInput(text);
     translation.translate();
     return flushPromises();
   };
-  return { ...device, translation, dialect, translateText };
+  return { ...device, translation, dialect, settings, toast, translateText };
 }
 
 test('a slow request is cancelled by a newer one and never replaces its result', async () => {
@@ -116,4 +116,56 @@ test('onSettled reports a request once, and no reopened translation', async () =
   await translateText('fish');
   translation.reopen({ sourceText: 'rice', sourceLang: 'en', targetText: 'aros', dialect: 'fogo' });
   expect(listener.mock.calls).toMatchObject([[{ sourceText: 'fish', status: 'done' }]]);
+});
+
+describe('replacing the input', () => {
+  const STORED = { sourceText: 'pexi', sourceLang: 'kea', targetText: 'fish', dialect: 'fogo' };
+
+  test.each([
+    ['reopen', [STORED]],
+    ['fillInput', ['pexi', 'kea']],
+  ])('typed text that %s replaces comes back with Undo, in its language', async (action, parameters) => {
+    const { translation, toast } = await createFixture();
+    translation.editInput('Dear grandmother');
+    translation[action](...parameters);
+
+    toast.getState().current.action.onPress();
+
+    expect(translation.getState()).toMatchObject({ inputText: 'Dear grandmother', sourceLang: 'en' });
+  });
+
+  test.each([
+    [true, false],
+    [false, true],
+  ])(
+    'with historyEnabled %s, Undo for a translated input is offered: %s',
+    async (historyEnabled, expected) => {
+      const { translation, settings, toast, translateText } = await createFixture();
+      settings.update({ historyEnabled });
+      await translateText('rice');
+
+      translation.reopen(STORED);
+
+      expect(toast.getState().current !== null).toBe(expected);
+    },
+  );
+
+  test('a second reopening keeps the Undo of the typed text', async () => {
+    const { translation, settings, toast } = await createFixture();
+    settings.update({ historyEnabled: false });
+    translation.editInput('Dear grandmother');
+    translation.reopen(STORED);
+    translation.reopen({ ...STORED, sourceText: 'aros' });
+
+    toast.getState().current.action.onPress();
+
+    expect(translation.getState().inputText).toBe('Dear grandmother');
+  });
+
+  test('a blank input needs no Undo', async () => {
+    const { translation, toast } = await createFixture();
+    translation.editInput(' ');
+    translation.reopen(STORED);
+    expect(toast.getState().current).toBeNull();
+  });
 });

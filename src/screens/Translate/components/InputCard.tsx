@@ -56,7 +56,7 @@ export function InputCard() {
           variant="plain"
           icon="close-circle"
           label={t('translate.clear')}
-          onPress={() => translation.fillInput('')}
+          onPress={translation.clearInput}
           style={styles.clearButton}
         />
       )}

@@ -24,18 +24,7 @@ export function useCaptureActions(capture: VoiceCapture): CaptureActions & { dia
 
   function fillInput(): void {
     Keyboard.dismiss();
-    const previousText = translation.getState().inputText;
-    const text = capture.getState().finalText.trim();
-    translation.fillInput(text, capture.language);
-    if (previousText.trim() && previousText !== text) {
-      toast.show({
-        message: t('voice.replaced'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => translation.fillInput(previousText, capture.language),
-        },
-      });
-    }
+    translation.fillInput(capture.getState().finalText.trim(), capture.language);
   }
 
   return {
