@@ -192,7 +192,7 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
         return []
     if takes_complement and following.is_a(Category.PREPOSITION) and following.lemma != "ku":
         return []
-    is_predicate = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.QUESTION)
+    is_predicate = cursor[-1].is_a(Category.COPULA) and cursor[-2].english == "why"
     is_predicate |= (
         cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in ("keep", "leave") and word.lemma.endswith("du")
     ) or (cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY))

@@ -23,6 +23,7 @@ from kriolu.engine.to_english.clause_structure import (
 )
 from kriolu.engine.to_english.complements import VerbForm, choose_complement_form, choose_form_after_object
 from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 CONTROL_VERBS = frozenset(
@@ -113,7 +114,7 @@ class _ClauseReader:
             awaits_verb = self._interrupted or (current.subject and not current.has_verb)
             is_main_verb = (
                 awaits_verb
-                and is_clearly_finite(verb)
+                and (is_clearly_finite(verb) or self._ends_relative_clause(previous))
                 and not (previous.is_a(Category.PREPOSITION) and verb.previous is previous)
             )
             if (
@@ -148,6 +149,11 @@ class _ClauseReader:
         if current.has_verb and parent and not self._interrupted:
             return choose_form_after_object(verb, parent.verb, is_parent_main=current.is_main)
         return None
+
+    def _ends_relative_clause(self, previous: Chunk) -> bool:
+        """ramédi ki bu manda djuda-l -> the medicine that you sent helped him"""
+        is_relative = self._current.opener.is_a(Category.RELATIVE) and previous is self._current.verb
+        return is_relative and previous.head.english not in CHAINING_VERBS and not previous.head.has(Feature.TAKES_VERB)
 
     def _follows_comma(self) -> bool:
         return bool(self.clauses) and self._current.subject is None and self._current.opener.english == ","

@@ -33,7 +33,7 @@ class CollocationIndex:
         stems_after = self._list_neighbour_stems(words[index + 1 : index + 4])[:1]
         keys = [*zip(stems_before, stems[:1], strict=False), *zip(stems[-1:], stems_after, strict=False)]
         sentences = [split_words(english) for key in keys for english in self._english_by_stems.get(key, ())]
-        if not sentences:
+        if not sentences or not candidates:
             return None
         votes = [sum(_uses_sense(sentence, candidate) for sentence in sentences) for candidate in candidates]
         # Of "put" and "put out", which the same examples use, the longer is the real match.

@@ -6,6 +6,7 @@ from dataclasses import replace
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
@@ -35,7 +36,9 @@ def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chun
         elif chunk.is_a(Category.NOUN) and len(result) > 1 and result[-1].head.lemma == "di":
             complement = result[-2]
             has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki")
-            if _is_possessor(chunk, complement) and not has_own_complement:
+            if len(complement.words) == 1 and chunk.head.english.startswith(f"{complement.head.english} "):
+                chunk.head = merge_sources(chunk.head, result[-1].head, complement.head)
+            elif _is_possessor(chunk, complement) and not has_own_complement:
                 chunk.possessor = complement
             elif _is_modifier(chunk, complement, model, has_own_complement=has_own_complement):
                 chunk.modifiers.append(complement)

@@ -1,11 +1,21 @@
 """The tagger's preferences that depend on particular words rather than on their categories."""
 
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS
 from kriolu.engine.to_english.words import NOUN_PHRASE_STARTS, PREDICATE_STARTS, VERBS, Category, Feature, Word
 
 WEAK = 1.2
 STRONG = 3.0
 DECISIVE = 9.0
-INFINITIVE_BONUSES = {"pa": 1.5, "a": 0.9, "sen": 0.9, "antis di": 0.9, "dipos di": 0.9, "di": -0.4, "ku": -STRONG}
+INFINITIVE_BONUSES = {
+    "pa": 1.5,
+    "a": 0.9,
+    "sen": 0.9,
+    "antis di": 0.9,
+    "dipos di": 0.9,
+    "ti": 0.0,
+    "di": -0.4,
+    "ku": -STRONG,
+}
 POSSESSOR_BONUSES = {
     **dict.fromkeys((Category.COPULA, Category.NEGATION, Category.PREPOSITION, Category.RELATIVE), STRONG),
     **dict.fromkeys((Category.NOUN, Category.NAME), 2 * WEAK),
@@ -15,10 +25,6 @@ PRENOMINAL_ADJECTIVES = frozenset(
     {"good", "bad", "big", "great", "large", "small", "first", "second", "third", "last", "next", "new", "old"}
     | {"best", "better", "only", "main", "former", "certain", "bigger", "high", "different", "poor", "real", "true"}
     | {"fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth", "worse", "smaller", "dear", "simple"}
-)
-CHAINING_VERBS = frozenset(
-    {"go", "come", "want", "can", "should", "have to", "need", "try", "start", "begin", "know", "manage", "like"}
-    | {"decide", "continue", "prefer", "learn", "help", "let", "leave", "get"}
 )
 LINKING_VERBS = frozenset({"fika", "bira", "torna", "parse", "xinti", "sta", "staba"})
 REPORTING_VERBS = frozenset({"fla", "sabe", "atxa", "pensa", "pergunta", "odja", "lenbra", "spera", "kridita"})
@@ -40,6 +46,8 @@ def score_context(previous: Word, word: Word, *, is_question: bool) -> float:
             return score + _score_after_question_word(previous, word, is_question=is_question)
         case Category.ADVERB if " " in previous.source and word.lemma == "di":
             return score - 1.5 * WEAK
+        case Category.ADJECTIVE if word.source.lower() == "mas" and word.is_a(Category.SUBORDINATOR):
+            return score + 2 * WEAK
         case Category.ADJECTIVE if word.is_a(Category.NOUN):
             return score + (WEAK if previous.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK)
     return score
@@ -86,6 +94,8 @@ def _score_adjective(previous: Word, adjective: Word) -> float:
 def _score_slot_filler(idiom: Word, word: Word) -> float:
     if idiom.has(Feature.TAKES_VERB):
         return WEAK if word.is_a(*VERBS) else -DECISIVE
+    if word.is_a(Category.VERB) and idiom.lemma.endswith(" di {object}"):
+        return WEAK
     if not word.is_a(*NOUN_PHRASE_STARTS, Category.ADJECTIVE):
         return -DECISIVE
     is_thing = word.is_a(Category.NOUN) and not word.has(Feature.PERSON)
@@ -95,6 +105,8 @@ def _score_slot_filler(idiom: Word, word: Word) -> float:
 def _score_after_verb(verb: Word, word: Word) -> float:
     if verb.lemma in LINKING_VERBS and word.is_a(Category.ADJECTIVE, Category.DEGREE):
         return WEAK
+    if verb.is_a(Category.COPULA) and verb.lemma == "ta":
+        return -STRONG * word.is_a(Category.NOUN)
     if verb.is_a(Category.COPULA):
         return (
             1.5 * WEAK
@@ -102,6 +114,8 @@ def _score_after_verb(verb: Word, word: Word) -> float:
             else 0
         )
     if word.is_a(*VERBS):
+        if verb.english == "need":
+            return WEAK / 2
         return 1.5 * WEAK if verb.english in CHAINING_VERBS else -STRONG if verb.english == "have" else -WEAK / 2
     if word.is_a(Category.PREPOSITION):
         return {("want", "pa"): WEAK}.get((verb.english, word.lemma), -WEAK / 2 * (word.lemma == "di"))

@@ -70,6 +70,8 @@ SYNTACTIC_FRAMES = frozenset(
         Frame.END,
         Frame.INTRANSITIVE,
         Frame.PRONOUN,
+        Frame.APPEARANCE,
+        Frame.EMOTION,
     }
 )
 
@@ -110,7 +112,7 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT)
     is_person = (
         head.is_a(Category.OBJECT, Category.TONIC)
-        or head.has(Feature.PERSON)
+        or (head.has(Feature.PERSON) and (head.english.islower() or head.is_a(Category.NAME)))
         or (head.is_a(Category.NAME) and not head.entry)
     )
     return {

@@ -16,10 +16,12 @@ class NounUsage:
         self._governor_counts: Counter[tuple[str, str]] = Counter()
         for pair in pairs:
             words = [SENTENCE_BOUNDARY, SENTENCE_BOUNDARY, *split_words(pair.english)]
+            # Where Kriolu has "un", English "a" translates it and says nothing about a bare noun.
+            skipped_words = OTHER_DETERMINERS | ({"a", "an"} if "un" in split_words(pair.kriolu) else set())
             for first, second, word in zip(words, words[1:], words[2:], strict=False):
                 governor = first if second in ARTICLES or second in OTHER_DETERMINERS else second
                 self._governor_counts[governor, word] += 1
-                if second not in OTHER_DETERMINERS:
+                if second not in skipped_words:
                     self._article_counts[governor, ARTICLES.get(second, ""), word] += 1
 
     def choose_article(self, governor_forms: Sequence[str], noun: str) -> str | None:

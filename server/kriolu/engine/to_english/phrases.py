@@ -20,12 +20,13 @@ from kriolu.text import fold_text
 
 CACHE_SIZE = 8192
 PATTERN_PART = re.compile(r"\{\w+\}|[^\W_]+")
+COMPOUND_HYPHEN = re.compile(r"-(?=\w{4}|mon\b|dia\b)(?!nhos|bzot|bosê)")
 FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_GREETING_LENGTH = 3
 GREETING = re.compile("good|happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course")
 PHRASE_VARIANT_WEIGHT = 2
 DIFFERENT_WORD_RESPELLING_COUNT = 5
-SPLIT_NOUN_PHRASE_PENALTY = 4.0
+SPLIT_NOUN_PHRASE_PENALTY = 6.0
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
@@ -112,10 +113,11 @@ class PhraseIndex:
             score = 2 * word.score
         else:
             score = self._word_index.score_sense(word) if word.entry and not word.is_a(Category.PHRASE) else IDIOM_SCORE
-        typed_parts = [fold_text(sources[index].form).lstrip("-") for index in match.literal_indexes]
+        typed_parts = [fold_text(sources[index].form).replace("-", "") for index in match.literal_indexes]
         known_parts = [part for part in pattern.parts if not part.startswith("{")]
         respelled_count = sum(map(_count_respellings, typed_parts, known_parts))
         is_prepositional_verb = word.is_a(Category.VERB) and len(known_parts) == 2 and known_parts[1] in PREPOSITIONS
+        is_prepositional_verb &= not word.has(Feature.TAKES_PERSON)
         score += (
             0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)
         ) - RESPELLING_PENALTY * respelled_count
@@ -183,8 +185,10 @@ def _count_respellings(typed: str, known: str) -> int:
 
 
 def _list_variants(form: Form) -> list[Form]:
-    """A state such as hunger is expressed with "ten", "tene" or "sta ku"."""
+    """A hyphenated compound may be one source word, and a state such as hunger takes "ten", "tene" or "sta ku"."""
     verb, _, rest = form.text.partition(" ")
+    if rest and COMPOUND_HYPHEN.search(form.text):
+        return [form, replace(form, text=COMPOUND_HYPHEN.sub("", form.text))]
     if verb in ("ten", "tene") and not form.is_grammar_word:
         return [form, replace(form, text=f"sta ku {rest}"), replace(form, text=f"ta k {rest}", penalty=1)]
     return [form]

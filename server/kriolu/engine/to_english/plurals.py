@@ -1,5 +1,7 @@
 """Supply the grammatical number that a Kriolu noun leaves unmarked."""
 
+import math
+
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import get_zipf_frequency
 from kriolu.engine.to_english.inflection import pluralize_noun
@@ -28,7 +30,8 @@ def mark_number(chunk: Chunk) -> None:
         return
     if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
         return
-    advantage = get_zipf_frequency(pluralize_noun(head.english)) - get_zipf_frequency(head.english)
+    plural_frequency = get_zipf_frequency(pluralize_noun(head.english))
+    advantage = plural_frequency - get_zipf_frequency(head.english) if plural_frequency > 0 else -math.inf
     if chunk.words[0].english in QUANTIFIERS and advantage < MIN_COUNTABLE_ADVANTAGE and not head.has(Feature.PERSON):
         chunk.head = head.add_features(Feature.MASS)
     elif _is_implicitly_plural(chunk, advantage):
@@ -48,7 +51,8 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
             and subject.is_plural
             and subject.head.english != "you"
         )
-    is_member = governor.is_a(Category.PREPOSITION) and governor.before.head.english in COLLECTION_WORDS
+    is_member = governor.head.lemma in ("di", "a") and governor.before.head.english in COLLECTION_WORDS
+    is_member |= governor.head.english in ("be allergic to", "be afraid of")
     if is_member and chunk.is_bare:
         return plural_advantage > MIN_COUNTABLE_ADVANTAGE
     if english in PAIRED_NOUNS and governor.head.english in GROOMING_VERBS:

@@ -7,7 +7,7 @@ from enum import StrEnum, auto
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, MOTION_VERBS, RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, MOTION_VERBS, RECURRING_NOUNS, WEEKDAYS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word, read_grammar_rows
 
 NO_PREPOSITION = "-"
@@ -59,7 +59,13 @@ class PrepositionChooser:
 
     def _choose_by_rule(self, chunk: Chunk) -> str | None:
         lemma, governor, target = chunk.head.lemma, chunk.before, chunk.after
-        if governor_rule := self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english)):
+        if lemma == "pa" and (chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS):
+            return "for"
+        governor_rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
+        is_manner = (
+            lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not target.head.has(Feature.PERSON)
+        )
+        if governor_rule and not (is_manner and governor_rule.english == "to"):
             is_recipient = governor.is_a(Category.PHRASE) and target.head.has(Feature.PERSON)
             return "to" if is_recipient and governor_rule.english == "on" else governor_rule.english
         verb = _find_verb(chunk)
@@ -143,7 +149,11 @@ def _may_modify_verb(preposition: Chunk) -> bool:
         case "di":
             return not governor.is_a(Category.NOUN, Category.NAME) or _is_place(target)
         case "na":
-            is_time = target.head.english in MONTHS | RECURRING_NOUNS or target.is_a(Category.NUMBER)
+            is_time = (
+                target.head.english in MONTHS | RECURRING_NOUNS
+                or target.is_a(Category.NUMBER)
+                or target.head.english in ("vacation", "holiday")
+            )
             return governor.is_a(*VERBS) and not is_time
     has_goal = governor.is_nominal and (governor.before.head.english == "to" or governor.before.is_nominal)
     return not has_goal
@@ -200,7 +210,7 @@ def _is_destination(chunk: Chunk) -> bool:
         return chunk.head.has(Feature.PLACE) or head.english in COMMON_DESTINATIONS
     is_motion = verb.is_a(Category.VERB) and verb.head.english in (*MOTION_VERBS, "arrive")
     is_time = chunk.has(Feature.TIME, Feature.QUANTIFIER) or head.english in RECURRING_NOUNS | DURATION_NOUNS
-    is_person = head.has(Feature.PERSON) and head.english not in ("doctor", "dentist")
+    is_person = head.has(Feature.PERSON) and head.english not in ("doctor", "dentist", "hairdresser", "barber")
     is_place = chunk.is_a(Category.NAME, Category.NOUN) and not is_person and not chunk.find_word(Category.NUMBER)
     return is_motion and is_place and not is_time and not chunk.is_subject
 

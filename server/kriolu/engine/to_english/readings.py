@@ -96,7 +96,11 @@ class WordReader:
                 words = self._index.find_similar_words(source.form, dialect) if len(source.form) > 4 else []
                 words += self._guesser.guess_words(source.form) if len(source.form) > 6 else []
                 return [*words, replace(name, score=INITIAL_NAME_SCORE)]
-            if words and len(source.form) <= MAX_SHORT_NAME_LENGTH:
+            if (
+                words
+                and len(source.form) <= MAX_SHORT_NAME_LENGTH
+                and all(word.is_a(*OPEN_CATEGORIES) for word in words)
+            ):
                 return [*words, replace(name, score=max(word.score for word in words) + NAME_SCORE - 1)]
             return [*words, replace(name, score=2 * INITIAL_NAME_SCORE if is_common_word else INITIAL_NAME_SCORE / 1.5)]
         if proper_words:

@@ -12,7 +12,11 @@ from kriolu.engine.to_english.word_classes import BODY_NOUNS, PREPOSITIONS, RECU
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
 # "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
-PERSON_OBJECT_RATIO = 0.3
+PERSON_OBJECT_RATIO = 0.5
+INANIMATE_SUBJECT_VERBS = frozenset(
+    {"cost", "taste", "smell", "mean", "last", "contain", "consist of", "break down", "spoil", "swell", "stick"}
+    | {"melt", "expire", "leak", "be worth", "happen", "boil", "function", "come with", "come off"}
+)
 FEMALE_CUE = re.compile("husband|boyfriend|pregnant|give birth|breastfeed")
 PERSON_OBJECT_VERBS = frozenset({"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit"})
 IMPERSONAL_ADJECTIVES = frozenset(
@@ -120,10 +124,13 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
 
 def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, model: EnglishModel) -> str:
     complement = verb.after
-    if verb.head.english in ("cost", "taste", "smell", "mean", "last", "contain", "consist of"):
+    if verb.head.english in INANIMATE_SUBJECT_VERBS or (
+        complement.head.english == "ready" and verb.head.lemma == "fika"
+    ):
         return "it"
     if verb.is_a(Category.COPULA) and complement.is_a(Category.NOUN, Category.ADJECTIVE):
-        if complement.head.has(Feature.FEMALE):
+        has_feminine_ending = complement.head.source.endswith("a") and not complement.head.lemma.endswith("a")
+        if complement.head.has(Feature.FEMALE) or (has_feminine_ending and complement.head.has(Feature.PERSON)):
             return "she"
         is_thing = complement.is_a(Category.NOUN) and complement.head.entry and not _is_person(complement)
         if is_thing or complement.head.english in IMPERSONAL_ADJECTIVES:

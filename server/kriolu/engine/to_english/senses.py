@@ -1,5 +1,6 @@
 """Choose each word's English sense from its syntactic frame, its neighbours and the sentence pairs."""
 
+import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -25,6 +26,8 @@ ASSOCIATION_WEIGHT = 0.55
 DEFAULT_SENSE_BONUS = 1.5
 MAX_SCORE_GAP = 2.2
 NEIGHBOUR_DISTANCE = 3
+GRAMMATICAL_VERBS = frozenset({"ten", "tenba", "pode", "podeba"})
+INTRANSITIVE_PHRASE = re.compile(r"(?:get|be) (?!to$|off$|on$|into$|worth$|called$|left$|missing$)\w+")
 
 
 @dataclass(frozen=True, slots=True)
@@ -58,11 +61,15 @@ class SenseChooser:
     def _choose_sense(self, words: Sequence[Word], index: int) -> Word:
         """A syntactic frame decides first, then an example of the collocation, then a semantic frame, then scores."""
         word, frames = words[index], list_frames(words, index)
+        word = _drop_unfit_senses(word, frames)
         defaults = self._list_default_senses(word)
         framed = next((sense for sense in defaults if sense.frames & frames), None)
         best = None
         if word.alternatives and not (framed and framed.frames & frames & SYNTACTIC_FRAMES):
-            best = self._collocations.choose_sense([word, *word.alternatives], words, index)
+            unfit = {sense.english for sense in defaults if sense.frames and sense.frames <= SYNTACTIC_FRAMES}
+            unfit -= {sense.english for sense in defaults if not sense.frames}
+            candidates = [sense for sense in (word, *word.alternatives) if sense.english not in unfit]
+            best = self._collocations.choose_sense(candidates, words, index)
         if best is None and framed:
             best = self._find_sense(word, framed.english)
         best = best or self._choose_by_scores(words, index, defaults)
@@ -111,3 +118,13 @@ class SenseChooser:
             nouns = [other for other in words[index + 1 : index + NEIGHBOUR_DISTANCE] if other.is_a(Category.NOUN)]
             pairs += [(english, noun.english) for noun in nouns if not following.is_a(Category.PREPOSITION)]
         return ASSOCIATION_WEIGHT * max((self._english_model.score_association(*pair) for pair in pairs), default=0)
+
+
+def _drop_unfit_senses(word: Word, frames: set[Frame]) -> Word:
+    """A verb with an object is not "get lost" or "be born", and "ten" and "pode" keep their grammatical sense."""
+    if word.lemma in GRAMMATICAL_VERBS:
+        return replace(word, alternatives=())
+    if Frame.OBJECT not in frames:
+        return word
+    senses = [sense for sense in (word, *word.alternatives) if not INTRANSITIVE_PHRASE.fullmatch(sense.english)]
+    return replace(senses[0], alternatives=tuple(senses[1:])) if senses else word

@@ -100,7 +100,9 @@ class Tagger:
             last_word=edge.words[-1],
             last_category=edge.last_category,
             clause_has_verb=has_verb or (path.clause_has_verb and not opens_clause),
-            sentence_has_verb=path.sentence_has_verb or has_verb or category is Category.PHRASE,
+            sentence_has_verb=has_verb
+            or category is Category.PHRASE
+            or (path.sentence_has_verb and category is not Category.COMPLEMENTIZER),
         )
 
 

@@ -157,9 +157,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if clause.opener.has(Feature.IRREALIS) and not is_past and not _is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and _is_completed(other) for other in clauses)
         return Tense(is_past=has_past_main_clause and not clause.opener.has(Feature.CONDITIONAL))
-    if clause.opener.english in ("when", "after") and any(
-        other.is_main and _is_prospective(other) for other in clauses
-    ):
+    if clause.opener.english == "when" and any(other.is_main and _is_prospective(other) for other in clauses):
         return Tense(is_past)
     is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
     if parent and is_coordinated and parent.form is VerbForm.FINITE and not parent.verb.has(Feature.STATIVE):

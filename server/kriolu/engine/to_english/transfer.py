@@ -16,6 +16,7 @@ from kriolu.engine.to_english.plurals import mark_number
 from kriolu.engine.to_english.prepositions import PrepositionChooser
 from kriolu.engine.to_english.questions import is_question, mark_inverted_clause, order_chunks
 from kriolu.engine.to_english.reference import resolve_references
+from kriolu.engine.to_english.rules.copulas import COPULA_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
 from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
 from kriolu.engine.to_english.rules.quantities import QUANTITY_RULES
@@ -26,7 +27,7 @@ from kriolu.engine.to_english.rules.verbs import VERB_RULES
 from kriolu.engine.to_english.verb_groups import agree_idiom_with_subject, generate_verb_group
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
-REWRITE_RULES = (*QUANTITY_RULES, *TIME_RULES, *NOMINAL_RULES, *SUBJECT_RULES, *LINK_RULES, *VERB_RULES)
+REWRITE_RULES = (*QUANTITY_RULES, *TIME_RULES, *NOMINAL_RULES, *SUBJECT_RULES, *LINK_RULES, *VERB_RULES, *COPULA_RULES)
 CLAUSE_ENDS = (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION, *VERBS)
 OPENING_QUOTES = frozenset('"“«')
 

@@ -69,7 +69,7 @@ SUBORDINATOR_FEATURES = {
     **dict.fromkeys(("so", "yet", "that is why", "otherwise", "or else"), (Feature.COORDINATING,)),
 }
 # The grammar produces reflexive pronouns from "kabésa", which can be a literal head, and "there is" from "ten".
-GRAMMAR_HEADWORD = re.compile(r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)|the|this|that|these|those")
+GRAMMAR_HEADWORD = re.compile(r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)|the|every|this|that|these|those")
 
 
 @dataclass(frozen=True, slots=True)

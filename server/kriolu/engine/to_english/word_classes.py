@@ -19,3 +19,8 @@ FOOD_NOUNS = frozenset(
 MOTION_VERBS = frozenset({"go", "come", "come back", "go back", "return", "travel", "emigrate"})
 IMPERSONAL_VERBS = frozenset({"rain", "snow", "thunder", "drizzle", "seem", "depend", "get dark", "happen"})
 PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "to", "into"})
+# Verbs that another verb often follows directly.
+CHAINING_VERBS = frozenset(
+    {"go", "come", "want", "can", "should", "have to", "try", "start", "begin", "know", "manage", "like"}
+    | {"decide", "continue", "prefer", "learn", "help", "let", "leave", "get", "need"}
+)

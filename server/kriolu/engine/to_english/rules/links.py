@@ -107,7 +107,10 @@ def _convert_barlavento_complementizer(cursor: Cursor) -> Rewrite:
 
 @define_rule(english={"nor"})
 def _convert_neither(cursor: Cursor) -> Rewrite:
-    """nen mi nen el -> neither he nor I"""
+    """nen mi nen el -> neither he nor I; ka fla nen txau -> didn't even say bye"""
+    is_only_nor = sum(word.lemma == "nen" for word in cursor.words) == 1
+    if is_only_nor and cursor[-1].is_a(*VERBS, Category.OBJECT) and not cursor[1].is_a(*PREDICATE_STARTS):
+        return 1, [convert_word(cursor[0], Category.ADVERB, "even")]
     is_first = not any(word.lemma == "nen" or word.is_a(Category.NEGATION) for word in cursor.words_before)
     if not is_first or not any(word.english == "nor" for word in cursor.words_after):
         return None

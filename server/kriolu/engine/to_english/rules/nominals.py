@@ -103,7 +103,7 @@ def _convert_emphatic_pronoun(cursor: Cursor) -> Rewrite:
 @define_rule(Category.ADVERB, lemmas={"so"})
 def _convert_final_only(cursor: Cursor) -> Rewrite:
     """el mora sô -> he lives alone"""
-    is_final = cursor[-1].is_a(*VERBS) and cursor[1].is_a(Category.BOUNDARY)
+    is_final = cursor[-1].is_a(*VERBS) and cursor[1].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     return (1, [convert_word(cursor[0], Category.ADVERB, "alone")]) if is_final else None
 
 
@@ -121,7 +121,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     is_coordination = (
         (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
         or (cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma)
-        or (are_people and first.category is second.category)
+        or (are_people and first.category is second.category and not cursor[start - 1].is_a(Category.COPULA))
         or cursor[start - 1].lemma == "entri"
         or (are_bare_things and cursor[-2].english in LISTING_VERBS and cursor[end].lemma not in ("pa", "di"))
     )
@@ -143,7 +143,7 @@ def _convert_title(cursor: Cursor) -> Rewrite:
     return None
 
 
-@define_rule(Category.SUBJECT, Category.TONIC, english={"you"})
+@define_rule(Category.SUBJECT, Category.TONIC, Category.NOUN)
 def _convert_honorific(cursor: Cursor) -> Rewrite:
     """nhu Djon -> Mr. Djon"""
     is_named = cursor[1].is_a(Category.NAME) or cursor[1].has(Feature.CAPITALIZED)
@@ -175,7 +175,7 @@ NOMINAL_RULES = (
     _convert_emphatic_pronoun,
     _convert_final_only,
     _convert_comitative,
-    _convert_title,
     _convert_honorific,
+    _convert_title,
     _convert_exclamation,
 )

@@ -99,6 +99,13 @@ def _convert_universal_quantifier(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(word, Category.DETERMINER, english, Feature.QUANTIFIER)]
 
 
+@define_rule(Category.PRONOUN, lemmas={"tudu"})
+def _convert_floating_quantifier(cursor: Cursor) -> Rewrite:
+    """nu sta tudu djuntu -> we are all together"""
+    has_plural_subject = cursor[-1].is_a(Category.COPULA) and cursor[-2].has(Feature.PLURAL)
+    return (1, [convert_word(cursor[0], Category.ADVERB, "all")]) if has_plural_subject else None
+
+
 @define_rule(english={"more"})
 def _move_additive_more(cursor: Cursor) -> Rewrite:
     """más dos dia -> two more days"""
@@ -175,6 +182,7 @@ QUANTITY_RULES = (
     _convert_manner_phrase,
     _convert_recurrence,
     _convert_universal_quantifier,
+    _convert_floating_quantifier,
     _move_additive_more,
     _mark_count_question,
     _convert_only_one,

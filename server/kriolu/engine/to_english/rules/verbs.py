@@ -1,4 +1,4 @@
-"""Auxiliaries, verbs with special complements, and omitted copulas."""
+"""Auxiliaries and verbs with special complements."""
 
 from dataclasses import replace
 from itertools import pairwise
@@ -21,6 +21,7 @@ from kriolu.engine.to_english.words import (
 TRANSITIVE_VERBS = frozenset(
     {"like", "love", "do", "solve", "fix", "believe", "find", "make", "bring", "deserve", "use", "need", "buy", "send"}
 )
+EVENT_NOUNS = frozenset({"accident", "attack", "stroke", "nightmare", "crash", "argument"})
 DISTANCE_WORDS = ("lonji", "pertu", "li", "la")
 
 
@@ -32,6 +33,13 @@ def _convert_state_with_noun(cursor: Cursor) -> Rewrite:
     if not is_state or not noun.is_a(Category.NOUN) or noun.has(Feature.PERSON):
         return None
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="have"), cursor[1])]
+
+
+@define_rule(Category.VERB, lemmas={"ten"})
+def _convert_past_event(cursor: Cursor) -> Rewrite:
+    """N ten un asidenti -> I had an accident"""
+    is_event = cursor[1].lemma == "un" and cursor[2].english.rpartition(" ")[2] in EVENT_NOUNS
+    return (1, [cursor[0].add_features(Feature.PAST)]) if is_event and not cursor[-1].is_a(Category.MARKER) else None
 
 
 @define_rule(Category.VERB, lemmas={"fika"})
@@ -61,7 +69,7 @@ def _convert_ability(cursor: Cursor) -> Rewrite:
 def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
     """N sa ta obi-bu -> I can hear you; N ka ta atxa -> I can't find"""
     is_perceiving = cursor[0].has(Feature.PROGRESSIVE) and cursor[1].english in ("hear", "see")
-    is_searching = cursor[-1].is_a(Category.NEGATION) and cursor[1].english == "find"
+    is_searching = cursor[-1].is_a(Category.NEGATION) and cursor[1].english in ("find", "bear", "stand", "afford")
     if not (is_perceiving or is_searching):
         return None
     tense_features = cursor[0].features & {Feature.PAST}
@@ -111,7 +119,9 @@ def _convert_request(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"odja", "konxe"})
 def _complete_reciprocal(cursor: Cursor) -> Rewrite:
     """nu ta odja manhan -> we will see each other tomorrow"""
-    has_object = not cursor[1].is_a(Category.BOUNDARY, Category.ADVERB) or cursor.find_previous(Category.RELATIVE)
+    has_object = not cursor[1].is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION) or cursor.find_previous(
+        Category.RELATIVE
+    )
     is_reciprocal = cursor.words[0].english == "we" and not has_object
     return (1, [cursor[0], Word(Category.PRONOUN, "each other")]) if is_reciprocal else None
 
@@ -221,38 +231,9 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     return end, [verb, *cursor.list_words(start, end), adverb]
 
 
-@define_rule(Category.SUBJECT)
-def _insert_copula_after_pronoun(cursor: Cursor) -> Rewrite:
-    """N kansadu -> I am tired; mi ka dotor -> I am not a doctor"""
-    end = cursor.skip(1, Category.NEGATION, Category.MARKER, Category.ADVERB)
-    is_subject = not cursor[0].has(Feature.SLOT_SUBJECT) and not cursor[-1].is_a(Category.PREPOSITION, Category.VERB)
-    has_complement = cursor[end].is_a(*OBJECT_PARTS, Category.DEGREE, Category.PREPOSITION)
-    return (end, [*cursor.list_words(0, end), COPULA]) if is_subject and has_complement else None
-
-
-@define_rule(Category.QUESTION, Category.NOUN, Category.NAME)
-def _insert_copula_in_verbless_sentence(cursor: Cursor) -> Rewrite:
-    """undi bu mai? -> where is your mother?; karu stragadu. -> the car is broken."""
-    if cursor[0].is_a(Category.QUESTION):
-        has_predicate = cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE, Category.NAME)
-    else:
-        has_predicate = (
-            cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma.endswith("du") and cursor[2].english == "."
-        )
-    is_verbless = has_predicate and not any(word.is_a(*VERBS, Category.PHRASE) for word in cursor.words)
-    return (1, [cursor[0], COPULA]) if is_verbless else None
-
-
-@define_rule(Category.MARKER)
-def _convert_stranded_marker(cursor: Cursor) -> Rewrite:
-    """N ta bon -> I am fine, where Barlavento "ta" is typed with another dialect selected"""
-    if cursor[cursor.skip(1, Category.NEGATION, Category.MARKER, Category.ADVERB)].is_a(*VERBS):
-        return None
-    return 1, [replace(COPULA, source=cursor[0].source).add_features(*cursor[0].features & {Feature.PAST})]
-
-
 VERB_RULES = (
     _convert_state_with_noun,
+    _convert_past_event,
     _convert_location_verb,
     _convert_ability,
     _convert_ongoing_perception,
@@ -271,7 +252,4 @@ VERB_RULES = (
     _convert_intensifier,
     _complete_transitive_verb,
     _move_adverb_after_object,
-    _insert_copula_after_pronoun,
-    _insert_copula_in_verbless_sentence,
-    _convert_stranded_marker,
 )

@@ -1,0 +1,46 @@
+"""The copulas that Kriolu omits."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule
+from kriolu.engine.to_english.words import (
+    COPULA,
+    OBJECT_PARTS,
+    VERBS,
+    Category,
+    Feature,
+)
+
+
+@define_rule(Category.SUBJECT)
+def _insert_copula_after_pronoun(cursor: Cursor) -> Rewrite:
+    """N kansadu -> I am tired; mi ka dotor -> I am not a doctor"""
+    end = cursor.skip(1, Category.NEGATION, Category.MARKER, Category.ADVERB)
+    is_subject = not cursor[0].has(Feature.SLOT_SUBJECT) and not cursor[-1].is_a(Category.PREPOSITION, Category.VERB)
+    has_complement = cursor[end].is_a(*OBJECT_PARTS, Category.DEGREE, Category.PREPOSITION)
+    return (end, [*cursor.list_words(0, end), COPULA]) if is_subject and has_complement else None
+
+
+@define_rule(Category.QUESTION, Category.NOUN, Category.NAME)
+def _insert_copula_in_verbless_sentence(cursor: Cursor) -> Rewrite:
+    """undi bu mai? -> where is your mother?; karu stragadu. -> the car is broken."""
+    if cursor[0].is_a(Category.QUESTION):
+        has_predicate = cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE, Category.NAME)
+    else:
+        has_predicate = (
+            cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma.endswith("du") and cursor[2].english == "."
+        )
+    is_verbless = has_predicate and not any(word.is_a(*VERBS, Category.PHRASE) for word in cursor.words)
+    return (1, [cursor[0], COPULA]) if is_verbless else None
+
+
+@define_rule(Category.MARKER)
+def _convert_stranded_marker(cursor: Cursor) -> Rewrite:
+    """N ta bon -> I am fine, where Barlavento "ta" is typed with another dialect selected"""
+    if cursor[cursor.skip(1, Category.NEGATION, Category.MARKER, Category.ADVERB)].is_a(*VERBS):
+        return None
+    return 1, [replace(COPULA, source=cursor[0].source).add_features(*cursor[0].features & {Feature.PAST})]
+
+
+COPULA_RULES = (_insert_copula_after_pronoun, _insert_copula_in_verbless_sentence, _convert_stranded_marker)
