@@ -16,6 +16,8 @@ import type {
 const LEVEL_INTERVAL_MS = 80;
 /** `volumechange` ranges from -2 to 10, and anything below 0 is inaudible. */
 const MAX_VOLUME = 10;
+/** After `stop`, the microphone stays open until the system's service answers, which it may never do. */
+const STOP_TIMEOUT_MS = 5000;
 
 const FAILURES: Partial<Record<ExpoSpeechRecognitionErrorCode, RecognitionFailure>> = {
   'no-speech': 'noSpeech',
@@ -36,6 +38,12 @@ function createOptions({ locale, contextualStrings }: RecognitionRequest): ExpoS
     interimResults: true,
     maxAlternatives: 1,
     addsPunctuation: true,
+    // The default mode, `measurement`, lowers the volume of later playback, and expo-audio does not reset it.
+    iosCategory: {
+      category: 'playAndRecord',
+      categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+      mode: 'default',
+    },
     volumeChangeEventOptions: { enabled: true, intervalMillis: LEVEL_INTERVAL_MS },
     recordingOptions: {
       persist: nativeRecognizer.supportsRecording(),
@@ -105,6 +113,10 @@ export function createDeviceSpeechRecognizer(): SpeechRecognizer {
       lastRecognition = recognition.catch(() => undefined);
       return recognition;
     },
-    stop: () => nativeRecognizer.stop(),
+    stop: () => {
+      nativeRecognizer.stop();
+      const timer = setTimeout(() => nativeRecognizer.abort(), STOP_TIMEOUT_MS);
+      void lastRecognition.then(() => clearTimeout(timer));
+    },
   };
 }

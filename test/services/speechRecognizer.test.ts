@@ -58,6 +58,35 @@ test.each([true, false])('recordingOptions.persist follows supportsRecording() =
   });
 });
 
+test('iOS records in the default session mode, which keeps later playback at full volume', async () => {
+  await startRecognition();
+  expect(nativeModule.start.mock.lastCall[0].iosCategory.mode).toBe('default');
+});
+
+test('a stop that the system never answers is aborted, and keeps the transcript', async () => {
+  const { recognizer, result } = await startRecognition();
+  nativeModule.abort.mockImplementationOnce(() => emitter.emit('end'));
+  jest.useFakeTimers();
+  emitResult('um cre');
+
+  recognizer.stop();
+  await jest.runAllTimersAsync();
+
+  expect(await result).toMatchObject({ transcript: 'um cre' });
+});
+
+test('a stop that the system answers aborts no later recognition', async () => {
+  const { recognizer } = await startRecognition();
+  jest.useFakeTimers();
+  recognizer.stop();
+  emitter.emit('end');
+
+  await startRecognition(recognizer);
+  await jest.runAllTimersAsync();
+
+  expect(nativeModule.abort).not.toHaveBeenCalled();
+});
+
 test('the result joins final segments, holds the recording and removes every listener', async () => {
   const { result } = await startRecognition();
   emitResult('um');
@@ -122,7 +151,7 @@ test('a start that follows the abort is aborted again', async () => {
   expect(request.onStart).not.toHaveBeenCalled();
 });
 
-test.each([true, false])('the dev recognizer is available unless isRunningInExpoGo() = %s', (isExpoGo) => {
+test.each([true, false])('the dev recognizer is unavailable only in Expo Go (%s)', (isExpoGo) => {
   jest.requireMock('expo').isRunningInExpoGo.mockReturnValueOnce(isExpoGo);
   expect(createDevSpeechRecognizer().isAvailable()).toBe(!isExpoGo);
 });
