@@ -7,4 +7,17 @@ export interface KeyValueStorage {
   multiRemove: (keys: string[]) => Promise<void>;
 }
 
-export const deviceStorage: KeyValueStorage = AsyncStorage;
+/** AsyncStorage's `multiGet` compares each key with every other, so one call takes quadratic time. */
+export const MAX_KEYS_PER_READ = 250;
+
+export const deviceStorage: KeyValueStorage = {
+  ...AsyncStorage,
+  multiGet: async (keys) => {
+    const entries = [];
+    // Sequential, because AsyncStorage merges concurrent calls into one.
+    for (let startIndex = 0; startIndex < keys.length; startIndex += MAX_KEYS_PER_READ) {
+      entries.push(...(await AsyncStorage.multiGet(keys.slice(startIndex, startIndex + MAX_KEYS_PER_READ))));
+    }
+    return entries;
+  },
+};

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync, notificationAsync } from 'expo-haptics';
@@ -8,7 +9,7 @@ import { deviceClipboard } from '../../src/services/clipboard';
 import { createDeviceConnectivity } from '../../src/services/connectivity';
 import { deviceHaptics } from '../../src/services/haptics';
 import { deviceSharing } from '../../src/services/sharing';
-import { deviceStorage } from '../../src/services/storage';
+import { deviceStorage, MAX_KEYS_PER_READ } from '../../src/services/storage';
 import { createDevice, loadStores } from '../support/device';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
@@ -67,6 +68,22 @@ test('the stores reload from AsyncStorage', async () => {
   stores.dialect.chooseDialect('fogo');
   await stores.persistence.flush();
   expect((await loadStores(device)).dialect.getState().current).toBe('fogo');
+});
+
+test('a read of many keys returns every row, in batches of bounded size', async () => {
+  const entries = Array.from({ length: 2 * MAX_KEYS_PER_READ + 1 }, (_, index) => [
+    `key${index}`,
+    `${index}`,
+  ]);
+  await deviceStorage.multiSet(entries);
+  AsyncStorage.multiGet.mockClear();
+
+  expect(await deviceStorage.multiGet(entries.map(([key]) => key))).toEqual(entries);
+  expect(AsyncStorage.multiGet.mock.calls.map(([keys]) => keys.length)).toEqual([
+    MAX_KEYS_PER_READ,
+    MAX_KEYS_PER_READ,
+    1,
+  ]);
 });
 
 test.each(['https://api.test/v1', 'https://api.test/v1/'])(

@@ -74,7 +74,7 @@ export function createCollectionStore<Item extends StoredRecord>(
   async function load(): Promise<void> {
     const keys = (await persistence.storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
     const storedRecords: Item[] = [];
-    for (const [key, row] of keys.length > 0 ? await persistence.storage.multiGet(keys) : []) {
+    for (const [key, row] of await persistence.storage.multiGet(keys)) {
       const result = schema.safeParse(decodeRow(row, migrations));
       if (result.success) storedRecords.push(result.data);
       else invalidKeys.push(key);
