@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import { requestCorrection } from '../api/correction';
+import { getFailureReason } from '../api/failureReason';
 import type { Dialect } from '../dialect/dialects';
 import type { Services } from '../services/Services';
 import type { RecognitionFailure } from '../services/speechRecognizer';
@@ -117,9 +118,14 @@ export function createVoiceCapture(services: Services, stores: Stores): VoiceCap
     const hasFixes = voiceFeedback
       .getState()
       .records.some(({ verdict, synced }) => verdict === 'fixed' && synced);
-    return hasFixes
-      ? installSession.runAuthorized(settings.getState().installId, sendRequest)
-      : sendRequest();
+    if (!hasFixes) return sendRequest();
+    return installSession
+      .runAuthorized(settings.getState().installId, sendRequest)
+      .catch((error: unknown) => {
+        // An anonymous request needs neither the install's secret nor the server's database.
+        if (getFailureReason(error) === 'server') return sendRequest();
+        throw error;
+      });
   }
 
   async function correctTranscript(rawTranscript: string, signal: AbortSignal): Promise<void> {
