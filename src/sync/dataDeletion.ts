@@ -2,12 +2,15 @@ import type { Stores } from '../stores/createStores';
 import { createRecordIdentity } from '../stores/recordIdentity';
 
 /** Resolves to whether the wipe is written to storage. The app continues with a new installId. */
-async function wipeLocalData({ persistence, speech, translation, voiceFeedback }: Stores): Promise<boolean> {
+async function wipeLocalData(stores: Stores): Promise<boolean> {
+  const { detection, persistence, speech, translation, voiceFeedback } = stores;
   // Cleared first, because resetting the dialect would send the current text for translation again.
   translation.clearInput();
   const isWritten = await persistence.reset();
   voiceFeedback.deleteUnusedAudio();
   speech.clearCache();
+  // The reset turns auto on, whose switch must show whether the location permission is granted.
+  void detection.detectIsland();
   return isWritten;
 }
 

@@ -160,3 +160,13 @@ test('a wipe that was interrupted after storing the request finishes at the next
   expect(getStoredRecords(device, 'favorites')).toEqual([]);
   expect(stores.settings.getState().installId).not.toBe(INSTALL_ID);
 });
+
+test('after a deletion, auto reports a missing location permission instead of appearing to work', async () => {
+  const device = createInstalledDevice({ dialect: { auto: false } });
+  device.location.permission = 'blocked';
+  const stores = await launchSync(device);
+
+  await deleteData(stores);
+
+  expect(stores.detection.getState().status).toBe('blocked');
+});
