@@ -28,7 +28,7 @@ export function startDeletionQueue(
     const status = await installSession
       .runAuthorized(installId, (accessToken) => fetchStatus(installId, accessToken))
       .catch((error: unknown) => {
-        // Without its secret, as after a restore from an Android backup, no retry can succeed.
+        // If the keystore has lost the secret, no retry can succeed.
         if (getErrorCode(error) === 'secret_mismatch') return 'refused' as const;
         throw error;
       });

@@ -10,7 +10,7 @@ import type { CollectionStore } from '../stores/persistence/collectionStore';
 import { isFeedbackQueued, type VoiceFeedback } from '../stores/voiceFeedbackStore';
 import { type Job, startRetryLoop } from './retryLoop';
 
-/** An Android backup restores the installId, but not its secret. */
+/** The keystore can lose the secret while the installId stays in storage. */
 const UNUSABLE_INSTALL_CODES: unknown[] = ['secret_mismatch', 'install_deleted'];
 
 interface Uploader<Item> {

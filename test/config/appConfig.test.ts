@@ -54,6 +54,15 @@ describe('introspected native configuration', () => {
     ]);
   });
 
+  // expo-secure-store's rules back up shared preferences only, and iOS excludes AsyncStorage by default.
+  test('no system backup holds the installId, which would be restored without its secret', () => {
+    expect(modResults.android.manifest.manifest.application[0].$).toMatchObject({
+      'android:fullBackupContent': '@xml/secure_store_backup_rules',
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
+    expect(modResults.ios.infoPlist).not.toHaveProperty('RCTAsyncStorageExcludeFromBackup');
+  });
+
   test('Android raises the size limit of AsyncStorage', () => {
     expect(modResults.android.gradleProperties).toContainEqual(
       expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '100' }),

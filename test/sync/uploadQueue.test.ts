@@ -166,7 +166,7 @@ test.each([createErrorResponse(400, 'invalid_audio', 'audio'), { status: 413 }])
   },
 );
 
-test('an installId restored without its secret is replaced, and the record is sent', async () => {
+test('an installId whose secret is lost is replaced, and the record is sent', async () => {
   const { server, stores, queueMessage, getSentTexts } = await setUp();
   server.setHandler('POST /installs', ({ body }) =>
     body.installId === INSTALL_ID
