@@ -1,6 +1,9 @@
-// The fixture is what installed apps hold. Never edit it: when a format changes, add a migration.
+// The fixture is what installed apps hold. Never edit a row: when a format changes, add a migration.
 import rows from '../fixtures/storageVersion1.json';
 import { createDevice, loadStores } from '../support/device';
+
+const VALUE_STORE_NAMES = ['dialect', 'onboarding', 'progress', 'settings', 'voiceConsent'];
+const COLLECTION_STORE_NAMES = ['deletions', 'favorites', 'history', 'messages', 'voiceFeedback'];
 
 const getStoredData = (keyPrefix: string) =>
   Object.entries(rows)
@@ -13,12 +16,19 @@ function loadFixture(extraRows = {}) {
   return loadStores(device);
 }
 
-test('version 1 settings load with every field', async () => {
-  const { settings } = await loadFixture();
-  expect([settings.getState()]).toMatchObject(getStoredData('settings'));
+test('the fixture covers every persisted store', async () => {
+  const persistedNames = Object.entries(await loadStores())
+    .filter(([, store]) => 'update' in store || 'put' in store)
+    .map(([name]) => name);
+  expect(new Set(persistedNames)).toEqual(new Set([...VALUE_STORE_NAMES, ...COLLECTION_STORE_NAMES]));
 });
 
-describe.each(['favorites', 'history'])('%s', (storeName) => {
+test.each(VALUE_STORE_NAMES)('the version 1 row of %s loads with every field', async (storeName) => {
+  const stores = await loadFixture();
+  expect([stores[storeName].getState()]).toMatchObject(getStoredData(storeName));
+});
+
+describe.each(COLLECTION_STORE_NAMES)('%s', (storeName) => {
   test('every version 1 record loads with every field', async () => {
     const { records } = (await loadFixture())[storeName].getState();
     expect(records).toHaveLength(3);
