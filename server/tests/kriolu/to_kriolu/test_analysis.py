@@ -36,7 +36,7 @@ def test_typo_is_corrected(analyze_text, typo, expected_text):
     assert analyze_text(typo)[0].text == expected_text
 
 
-@pytest.mark.parametrize("text", ["Tati", "katxupa", "fjord"])
+@pytest.mark.parametrize("text", ["Tati", "katxupa", "fjord", "ninetieth"])
 def test_names_kriolu_and_rare_words_are_not_corrected(analyze_text, text):
     assert analyze_text(text)[0].text == text.lower()
 

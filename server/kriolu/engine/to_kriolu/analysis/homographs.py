@@ -165,7 +165,9 @@ def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
 
 
 def _resolve_time_modifier(words: Sequence[Word], index: int) -> Category | None:
-    return Category.ADJECTIVE if get_word(words, index + 1).is_in("time_noun", "weekday", "month") else None
+    previous, _, following = get_neighbors(words, index)
+    is_attribute = previous.text == "the" or following.is_in("time_noun", "weekday", "month")
+    return Category.ADJECTIVE if is_attribute else None
 
 
 def _resolve_enough(words: Sequence[Word], index: int) -> Category:

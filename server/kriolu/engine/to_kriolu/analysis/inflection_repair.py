@@ -57,7 +57,7 @@ def mark_adjectival_participles(words: Sequence[Word], lexicon: Lexicon) -> None
         has_agent_or_object = following.text == "by" or following.category in SPECIFIER_CATEGORIES
         if not entries or not verb.is_in("linking_verb") or has_agent_or_object:
             continue
-        is_temporary = (Tag.TEMPORARY in entries[0].tags and verb.text != "been") or word.is_in("temporary_adjective")
+        is_temporary = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
         is_state = is_temporary and not word.is_in("event_participle")
         if is_state or verb.inflection is Inflection.PRESENT or verb.lemma != "be":
             set_category(word, Category.ADJECTIVE)

@@ -89,7 +89,11 @@ def _has_past_form(word: Word) -> bool:
 
 def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
     word, following = words[index], get_word(words, index + 1)
-    if not can_be_verb(word) or word.text.endswith("ing") or following.text in ("of", "by"):
+    if (
+        not can_be_verb(word)
+        or word.text.endswith("ing")
+        or (following.text in ("of", "by") and not word.is_in("prepositional_verb"))
+    ):
         return False
     if word.readings[Category.VERB] <= UNSEEN_READING_SCORE and following.category not in OBJECT_START_CATEGORIES:
         return False

@@ -40,6 +40,7 @@ def repair_tags(words: list[Word]) -> None:
             _resolve_clitic,
             _resolve_modal,
             _repair_determined_word,
+            _repair_question_noun,
             _repair_gerund,
             _repair_attributive_participle,
         ),
@@ -97,7 +98,9 @@ def _resolve_clitic(words: Sequence[Word], index: int) -> None:
             set_category(following, Category.VERB, Inflection.PARTICIPLE)
     elif following.is_in("perfect_participle") or (is_participle and has_object):
         _set_auxiliary(word, "has")
-    elif is_progressive or not (determines_noun(words, index) or following.category in CLAUSE_SEPARATORS):
+    elif is_progressive or not (
+        determines_noun(words, index) or get_word(words, index + 1).category in CLAUSE_SEPARATORS
+    ):
         _set_auxiliary(word, "is")
 
 
@@ -147,6 +150,14 @@ def _repair_determined_word(words: Sequence[Word], index: int) -> None:
         set_category(word, Category.NOUN)
 
 
+def _repair_question_noun(words: Sequence[Word], index: int) -> None:
+    """Read "counter" as a noun in "which counter should I"."""
+    previous, word, following = get_neighbors(words, index)
+    precedes_inversion = following.is_finite_auxiliary and get_word(words, index + 2).is_in("subject_pronoun")
+    if previous.text in ("which", "what", "how many") and precedes_inversion and Category.NOUN in word.readings:
+        set_category(word, Category.NOUN)
+
+
 def _repair_gerund(words: Sequence[Word], index: int) -> None:
     """Read the -ing form as a verb in "of changing jobs", "while peeling potatoes" and "something burning"."""
     previous, word, following = get_neighbors(words, index)
@@ -154,7 +165,17 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
         return
     is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for")
     has_object = word.category is Category.ADJECTIVE or following.category in OBJECT_START_CATEGORIES
-    if (is_governed and has_object) or previous.text in ("while", "when", "something", "someone", "somebody"):
+    is_depictive = (
+        previous.category is Category.NOUN
+        and (following.is_plural or following.is_in("lexical_plural"))
+        and find_earlier_verb(words, index).lemma in ("spend", "be")
+        and get_word(words, index - 2).text == "the"
+    )
+    if (
+        (is_governed and has_object)
+        or is_depictive
+        or previous.text in ("while", "when", "something", "someone", "somebody")
+    ):
         set_category(word, Category.VERB)
 
 

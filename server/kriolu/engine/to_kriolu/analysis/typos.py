@@ -14,6 +14,7 @@ MIN_LENGTH_FOR_TWO_EDITS = 8
 # A correction must be this much more frequent than the typed word, on the logarithmic Zipf scale.
 MIN_ZIPF_GAIN = 1.4
 MAX_TYPO_ZIPF = 3.3
+MAX_ZIPF_FOR_TWO_EDITS = 1.5
 REPEATED_LETTER = re.compile(r"(.)\1+")
 
 
@@ -41,16 +42,16 @@ class TypoCorrector:
             return text
         candidates = (
             candidate
-            for candidate in self._find_neighbors(text)
+            for candidate in self._find_neighbors(text, frequency)
             if zipf_frequency(candidate, "en") >= frequency + MIN_ZIPF_GAIN and self._is_known_word(candidate)
         )
         correction = next(candidates, text)
         is_ambiguous = len(text) == MIN_WORD_LENGTH or (is_capitalized and len(text) < MIN_LENGTH_FOR_TWO_EDITS)
         return text if is_ambiguous and set(correction) != set(text) else correction
 
-    def _find_neighbors(self, text: str) -> list[str]:
+    def _find_neighbors(self, text: str, frequency: float) -> list[str]:
         """Order by edit distance, then transpositions and doubling errors first, then frequency."""
-        max_distance = 2 if len(text) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+        max_distance = 2 if len(text) >= MIN_LENGTH_FOR_TWO_EDITS and frequency < MAX_ZIPF_FOR_TWO_EDITS else 1
         candidates = self._candidates_by_initial.get(text[0], [])
         matches = process.extract(text, candidates, scorer=OSA.distance, score_cutoff=max_distance, limit=None)
         matches.sort(key=lambda match: (match[1], set(match[0]) != set(text), match[2]))

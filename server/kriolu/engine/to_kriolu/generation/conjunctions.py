@@ -2,7 +2,7 @@
 
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.grammar import Target
-from kriolu.engine.to_kriolu.syntax.clauses import is_companion_conjunction, is_negative_context
+from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_companion_conjunction, is_negative_context
 from kriolu.engine.to_kriolu.syntax.complements import has_own_preposition, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Tense, analyze_verb_group
@@ -30,6 +30,11 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     if word.text != "to":
         return [word.create_unit()]
     if governor.category is Category.NOUN and governor.previous.head.is_in("bare_object_infinitive_verb"):
+        return []
+    if governor.category is Category.NOUN and governor.head.text in ("first", "last"):
+        return [word.create_unit(target.grammar.markers["relative"])]
+    is_extraposed = governor.category is Category.ADJECTIVE and find_subject(governor).head.text == "it"
+    if is_extraposed and governor.first.text != "too":
         return []
     is_verb = governor.category is Category.VERB
     is_bare = governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective")

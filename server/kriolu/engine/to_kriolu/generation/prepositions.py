@@ -15,7 +15,7 @@ from kriolu.lexicon import Tag
 
 MAX_CLOCK_HOUR = 24
 MAX_HOUR_DIGITS = 2
-COUNTING_DETERMINERS = frozenset({"a", "an", "a few", "many", "several"})
+COUNTING_DETERMINERS = frozenset({"a", "an", "half", "half a", "a few", "many", "several"})
 CLOCK_PREPOSITIONS = frozenset({"at", "by", "until", "till", "before", "after"})
 
 
@@ -115,6 +115,9 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "range": _ends_range,
     "number": lambda phrase: _has_number(phrase) or (phrase.head.text in ("about", "around") and _has_duration(phrase)),
     "apology": lambda phrase: phrase.previous.head.text == "sorry",
+    "possession": lambda phrase: (
+        phrase.previous.head.category is Category.NOUN and phrase.previous.head.is_in("possessed_noun")
+    ),
     "relation": lambda phrase: phrase.previous.head.is_in("relational_word"),
     "deadline": lambda phrase: phrase.next.head.text in ("end", "then", "noon") or phrase.next.head.is_in("month"),
     "vehicle": lambda phrase: phrase.next.first.is_in("vehicle"),

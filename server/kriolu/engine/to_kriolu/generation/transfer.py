@@ -27,7 +27,7 @@ def translate_phrases(phrases: Sequence[Phrase], target: Target) -> list[OutputU
         particle = find_leading_particle(phrase)
         units += [target.create_marker(particle)] if particle else []
         units += [unit for unit in _translate_phrase(phrase, target) if unit.text]
-    return _capitalize_quotations(_contract_prepositions(units), phrases)
+    return _capitalize_inner_sentences(_contract_prepositions(units), phrases)
 
 
 def _translate_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
@@ -84,10 +84,14 @@ def _contract_prepositions(units: Sequence[OutputUnit]) -> list[OutputUnit]:
     return result
 
 
-def _capitalize_quotations(units: list[OutputUnit], phrases: Sequence[Phrase]) -> list[OutputUnit]:
+def _capitalize_inner_sentences(units: list[OutputUnit], phrases: Sequence[Phrase]) -> list[OutputUnit]:
+    """Keep the capital that starts a quotation or follows an emoji."""
     for phrase in phrases:
-        quote = phrase.head.copied_unit
-        if quote and quote.text in OPENING_QUOTES and not quote.has_space_after and phrase.next.first.is_capitalized:
-            start = next(index for index, unit in enumerate(units) if unit is quote)
+        mark = phrase.head.copied_unit
+        if not mark or not phrase.next.first.is_capitalized:
+            continue
+        opens_quotation = mark.text in OPENING_QUOTES and not mark.has_space_after
+        if opens_quotation or mark.kind is TokenKind.PROTECTED:
+            start = next(index for index, unit in enumerate(units) if unit is mark)
             units[start:] = capitalize_first_word(units[start:])
     return units

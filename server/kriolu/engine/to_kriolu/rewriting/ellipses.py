@@ -37,7 +37,8 @@ def _separate_vocative(words: list[Word], index: int) -> None:
     precedes_question = following.is_finite_auxiliary and get_word(words, index + 2).text in ("you", "i", "we")
     precedes_clause = following.is_in("nominative_pronoun") or following.text in ("how", "where", "what", "please")
     comma = Word(",", "", Category.PUNCTUATION, ",", copied_unit=COMMA)
-    if index == 0 and (precedes_question or precedes_clause):
+    follows_greeting = previous.is_in("greeting") or previous.text in ("morning", "afternoon", "evening", "night")
+    if (index == 0 or follows_greeting) and (precedes_question or precedes_clause):
         words.insert(index + 1, comma)
     elif previous.text in ("so much", "very much", "a lot", "you") and following.category in CLAUSE_SEPARATORS:
         words.insert(index, comma)

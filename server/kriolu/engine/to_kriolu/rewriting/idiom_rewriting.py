@@ -142,6 +142,7 @@ def _create_head(match: Match, sense: Sense, *, is_first: bool) -> Word:
         text = " ".join(pattern.elements)  # Later stages must not take "have {object}" for the auxiliary.
     head = create_word(text, Category.LITERAL if is_literal else KIND_CATEGORIES[pattern.kind], match.literal_words)
     head.sense, head.is_replacement, head.is_command = sense, True, _is_command(match)
+    head.is_capitalized = first.is_capitalized and pattern.kind is IdiomKind.CLAUSE
     if pattern.is_verbal:
         head.inflection = first.inflection if first.category is Category.VERB else Inflection.PRESENT
     elif pattern.kind is IdiomKind.NOUN and not text.endswith(last.text):

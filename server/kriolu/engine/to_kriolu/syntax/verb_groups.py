@@ -222,13 +222,15 @@ def _get_coordinated_mood(phrase: Phrase) -> Mood:
     previous_verb = find_previous_verb(phrase)
     if previous_verb.category is Category.BOUNDARY:
         return Mood.IMPERATIVE
+    if previous_verb is phrase.previous.previous and previous_verb.head.lemma in ("go", "come"):
+        return Mood.INFINITIVE
     has_auxiliary = sum(word.category in VERBAL_CATEGORIES for word in phrase.words) > 1
     earlier_verbs = [word for word in previous_verb.words if word.category in VERBAL_CATEGORIES]
     if has_auxiliary or phrase.previous.previous.head.text == ",":
         is_present = earlier_verbs[0].inflection is Inflection.BASE and is_subject_pronoun(previous_verb.previous)
         return Mood.INDICATIVE if is_present and phrase.previous.head.text == "and" else Mood.IMPERATIVE
     is_simple_present = (
-        (len(earlier_verbs) == 1 or earlier_verbs[0].text in ("do", "does"))
+        (len(earlier_verbs) == 1 or earlier_verbs[0].text in ("do", "does", "will"))
         and previous_verb.is_finite
         and previous_verb.previous.category is Category.NOUN
     )
