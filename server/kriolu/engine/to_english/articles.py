@@ -24,7 +24,7 @@ CLASSIFYING_NOUNS = frozenset({"type", "kind", "form", "lack"})
 MEMBER_NOUNS = frozenset({"member", "friend", "resident", "kind", "type", "form"})
 UNIQUE_NOUNS = frozenset({"sun", "moon", "sea", "sky", "world", "internet", "police", "weather", "truth", "rain"})
 ARTICLELESS_NOUNS = frozenset(
-    {"breakfast", "lunch", "dinner", "home", "mom", "dad", "percent", "dawn", "noon", "midnight"}
+    {"high school", "breakfast", "lunch", "dinner", "home", "mom", "dad", "percent", "dawn", "noon", "midnight"}
 )
 NAMES_WITH_ARTICLE = ("United ", "Netherlands", "Philippines", "European Union", "Soviet Union", "USA", "Atlantic")
 # A noun that follows "of" this often, relative to the articles and to "a" alone, is uncountable or abstract.

@@ -135,6 +135,12 @@ def is_addressed_command(verb: Chunk, interrupted: Clause) -> bool:
     return follows_subject and (may_be_command(verb) or verb.head.english == "have" or verb.is_a(Category.COPULA))
 
 
+def is_day_predicate(verb: Chunk) -> bool:
+    """oji é feriadu -> today is a holiday"""
+    follows_day = verb.previous.head.english in ("today", "tomorrow", "yesterday")
+    return follows_day and verb.head.lemma in ("e", "era", "foi") and verb.next.is_a(Category.NOUN, Category.NAME)
+
+
 def is_time_adjunct(chunk: Chunk) -> bool:
     """es anu ka txobe -> this year it did not rain"""
     is_period = chunk.head.english in RECURRING_NOUNS and chunk.words[0].english in ("this", "every", "each")

@@ -14,6 +14,7 @@ from kriolu.engine.to_english.clause_structure import (
     is_addressed_command,
     is_bare_verb,
     is_clearly_finite,
+    is_day_predicate,
     is_gerund_subject,
     is_governed,
     is_time_adjunct,
@@ -214,6 +215,8 @@ class _ClauseReader:
         elif parent and shares_subject(opener, verb, parent):
             clause.subject, clause.has_compound_subject = parent.subject, parent.has_compound_subject
             clause.form = choose_coordinated_form(verb, parent)
+        elif is_day_predicate(verb):
+            clause.subject, clause.subject_start, clause.subject_kind = verb.previous, verb.previous, SubjectKind.OVERT
         elif has_postverbal_subject(verb):
             clause.subject, clause.subject_start, clause.subject_kind = verb.next, verb.next, SubjectKind.OVERT
         elif is_existential:

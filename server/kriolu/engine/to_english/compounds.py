@@ -16,7 +16,22 @@ MIN_COMPOUND_ASSOCIATION = 2.0
 MEASURE_NOUNS = frozenset(
     {"cup", "glass", "bottle", "kilo", "liter", "piece", "plate", "bag", "box", "can", "slice", "spoon", "pot", "pair"}
     | {"bucket", "dozen", "group", "bowl", "pack", "package", "set", "kilometer", "meter", "mile", "ton", "gram"}
-    | {"percent", "year", "hour", "day", "minute", "photo", "picture", "map", "news", "answer", "letter", "message"}
+    | {
+        "percent",
+        "month",
+        "week",
+        "year",
+        "hour",
+        "day",
+        "minute",
+        "photo",
+        "picture",
+        "map",
+        "news",
+        "answer",
+        "letter",
+        "message",
+    }
 )
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})

@@ -25,6 +25,7 @@ POLARITY_FORMS = {
 NEGATIVE_WORDS = frozenset(
     {"nothing", "nobody", "no one", "no", "none", "never", "never again", "neither", "hardly ever", "almost never"}
 )
+INTRANSITIVE_VERBS = frozenset({"sleep", "rain", "rest", "grow", "improve", "get better", "hurt"})
 SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)
 
 
@@ -73,6 +74,8 @@ def _use_polarity_forms(negated: Chunk) -> None:
     for chunk in negated.iterate_forward():
         if chunk.is_a(*SCOPE_ENDS):
             return
+        if chunk.head.english == "nothing" and chunk.previous.head.english in INTRANSITIVE_VERBS:
+            chunk.set_english("at all")
         is_final = chunk.next.is_a(*SCOPE_ENDS)
         chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
         chunk.head = _get_polarity_word(chunk.head, is_final=is_final)

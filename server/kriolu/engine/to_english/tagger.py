@@ -59,8 +59,14 @@ class Tagger:
             edges_by_start[edge.start].append(edge)
         final_edge = Edge(source_count, source_count + 1, (BOUNDARY,), 0, Category.BOUNDARY, Category.BOUNDARY)
         edges_by_start[source_count] = [final_edge]
+        # A single word, with or without a final mark, is not expected to be a verb.
+        is_single_word = (
+            all(edge.first_category is Category.BOUNDARY for edge in edges_by_start[1]) and source_count <= 2
+        )
         paths: dict[int, dict[object, _Path]] = defaultdict(dict)
-        paths[0][None] = _Path(0, replace(final_edge, words=()), None, BOUNDARY, Category.BOUNDARY, False, False)
+        paths[0][None] = _Path(
+            0, replace(final_edge, words=()), None, BOUNDARY, Category.BOUNDARY, False, is_single_word
+        )
         for start in range(source_count + 1):
             for path in sorted(paths[start].values(), key=lambda path: -path.score)[:BEAM_WIDTH]:
                 for edge in edges_by_start[start]:

@@ -108,7 +108,8 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if _has_future_context(clause, clauses):
         return Tense(modal="will")
     is_motion = verb.head.english.partition(" ")[0] in ("go", "come") and verb.head.english != "come back"
-    if is_motion and _has_pronoun_subject(clause) and not clause.opener.is_a(Category.RELATIVE):
+    is_personal = _has_pronoun_subject(clause) or clause.opener.english == "who"
+    if is_motion and is_personal and not clause.opener.is_a(Category.RELATIVE):
         return Tense(is_progressive=True)
     return Tense(modal="will" if _is_single_event(clause) or verb.head.lemma in ("ser", "sta") else None)
 

@@ -134,7 +134,8 @@ def _fit_preposition(clause: Clause, text: str) -> str:
         verb.after.is_a(Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR) and not verb.after.is_hidden
     )
     stem, _, last_word = text.rpartition(" ")
-    is_stranded = last_word in STRANDABLE_PREPOSITIONS and lacks_object and not has_gap
+    is_preposition = last_word in STRANDABLE_PREPOSITIONS or english in ("talk to", "speak to", "listen to")
+    is_stranded = is_preposition and lacks_object and not has_gap
     return stem if stem and is_stranded and not verb.head.has(Feature.PASSIVE) else text
 
 

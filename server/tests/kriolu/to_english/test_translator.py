@@ -69,3 +69,11 @@ def test_any_word_sequence_keeps_its_protected_spans(translate, words, dialect):
 @given(text=st.text(max_size=60))
 def test_any_text_with_a_digit_gets_an_answer(translate, text):
     assert "7" in translate(f"{text} 7").target_text
+
+
+def test_every_grammar_word_has_a_translation_of_its_own(translate):
+    assert [word for word in list_grammar_words() if not translate(word).target_text] == []
+
+
+def test_single_word_gets_its_exact_reading_rather_than_a_verb(translate):
+    assert translate("sabi").target_text in ("Nice", "Good", "Delicious", "Tasty")

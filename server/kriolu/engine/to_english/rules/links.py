@@ -17,6 +17,7 @@ from kriolu.engine.to_english.words import (
 
 AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
 CONJUNCTIONS_BY_PREPOSITION = {"despite": "although", "like": "as", "until": "until"}
+PUNCTUAL_VERBS = frozenset({"txiga", "ben", "bai", "volta", "sai", "kumesa", "nase", "kaza", "viaja"})
 INQUIRY_VERBS = frozenset({"know", "tell", "ask", "understand", "explain", "say"})
 
 
@@ -46,6 +47,8 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
         return None
     if has_amount_verb and cursor.has_question_mark:
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
+    if cursor.has_question_mark and any(word.lemma in PUNCTUAL_VERBS for word in clause[:4]):
+        return 1, [convert_word(cursor[0], Category.QUESTION, "when")]
     is_temporal = not has_amount_verb and not cursor.has_question_mark
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]) if is_temporal else None
 

@@ -195,6 +195,8 @@ def _convert_naming_verb(cursor: Cursor) -> Rewrite:
 def _convert_intensifier(cursor: Cursor) -> Rewrite:
     """ten txeu fómi -> be very hungry; gosta txeu di badja -> really like to dance"""
     verb, adverb = cursor[0], cursor[1]
+    if adverb.english == "too much" and verb.english.startswith("be "):
+        return 2, [merge_sources(replace(verb, english=verb.english.replace("be ", "be too ", 1)), adverb)]
     if adverb.english != "a lot":
         return None
     if verb.english.startswith("be "):
