@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { applyOpacity, colors, radii, spacing } from '../theme';
@@ -13,6 +13,9 @@ const DEFAULT_ICONS = {
   error: 'alert-circle',
 } as const satisfies Record<string, IconName>;
 
+/** A message up to this length still reads well in a narrow column beside the action. */
+const MAX_SHORT_MESSAGE_LENGTH = 50;
+
 interface BannerProps {
   tone: keyof typeof DEFAULT_ICONS;
   message: string;
@@ -24,6 +27,8 @@ interface BannerProps {
 /** A status message. A screen reader announces a warning or an error when it appears. */
 export function Banner({ tone, message, title, icon = DEFAULT_ICONS[tone], action }: BannerProps) {
   const color = colors[tone];
+  const { fontScale } = useWindowDimensions();
+  const minContentWidth = message.length > MAX_SHORT_MESSAGE_LENGTH ? 200 : 160;
   const tintStyle = { backgroundColor: applyOpacity(color, 0.12), borderColor: applyOpacity(color, 0.3) };
   useAnnouncement(
     tone === 'warning' || tone === 'error' ? [title, message].filter(Boolean).join('. ') : undefined,
@@ -31,7 +36,7 @@ export function Banner({ tone, message, title, icon = DEFAULT_ICONS[tone], actio
 
   return (
     <View style={[styles.banner, tintStyle]}>
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: minContentWidth * fontScale }]}>
         <Icon name={icon} color={color} />
         <View style={styles.text}>
           {title && <AppText variant="control">{title}</AppText>}
@@ -51,8 +56,6 @@ export function Banner({ tone, message, title, icon = DEFAULT_ICONS[tone], actio
   );
 }
 
-const MIN_CONTENT_WIDTH = 200;
-
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
@@ -64,13 +67,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   // The large `flexGrow` leaves the action its own width on a shared line, and the full width once it wraps.
-  content: { flexGrow: 1000, flexBasis: MIN_CONTENT_WIDTH, flexDirection: 'row', gap: spacing.sm },
+  content: { flexGrow: 1000, flexShrink: 1, flexDirection: 'row', gap: spacing.sm },
   text: { flex: 1, gap: 2 },
   action: {
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.control,
   },

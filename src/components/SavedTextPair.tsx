@@ -21,9 +21,7 @@ export function SavedTextPair({ source, target, dialect, icon, caption }: SavedT
   const { t } = useTranslation();
   return (
     <>
-      <AppText variant="row" numberOfLines={MAX_LINE_COUNT}>
-        {source}
-      </AppText>
+      <AppText numberOfLines={MAX_LINE_COUNT}>{source}</AppText>
       <AppText variant="row" color={colors.accentLight} numberOfLines={MAX_LINE_COUNT}>
         {target}
       </AppText>

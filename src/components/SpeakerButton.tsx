@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import { subscribeToAppState } from '../services/appState';
 import type { Utterance } from '../stores/speechStore';
 import { useStores } from '../stores/StoresContext';
 import { IconButton } from './IconButton';
@@ -25,11 +25,9 @@ export function SpeakerButton({ text, language, dialect, variant = 'tinted', lab
   useFocusEffect(
     useCallback(() => {
       if (!isActive) return;
-      const subscription = AppState.addEventListener('change', (appState) => {
-        if (appState === 'background') speech.stop();
-      });
+      const unsubscribe = subscribeToAppState('background', speech.stop);
       return () => {
-        subscription.remove();
+        unsubscribe();
         if (speech.getState().activeId === id) speech.stop();
       };
     }, [id, isActive, speech]),

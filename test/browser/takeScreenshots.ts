@@ -1,28 +1,11 @@
 /** Writes screenshots/<width>/<feature>-<state>.png for each scenario whose name matches the argument. */
-import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { type Harness, PHONES, startHarness } from './harness/harness';
 import { ROOT_DIRECTORY } from './harness/paths';
-import type { Scenario } from './harness/scenario';
+import { loadScenarios, type Scenario } from './harness/scenario';
 
-const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const SETTLE_DELAY_MS = 300;
-
-async function loadScenarios(namePattern: RegExp): Promise<[string, Scenario][]> {
-  const features = await Promise.all(
-    readdirSync(SCENARIO_DIRECTORY).map(async (fileName) => {
-      const { scenarios }: { scenarios: Record<string, Scenario> } = await import(
-        path.join(SCENARIO_DIRECTORY, fileName)
-      );
-      return Object.entries(scenarios).map(([state, scenario]): [string, Scenario] => [
-        `${path.parse(fileName).name}-${state}`,
-        scenario,
-      ]);
-    }),
-  );
-  return features.flat().filter(([name]) => namePattern.test(name));
-}
 
 async function captureScenario(harness: Harness, name: string, scenario: Scenario): Promise<void> {
   for (const phone of Object.values(PHONES)) {
@@ -43,7 +26,6 @@ async function captureScenario(harness: Harness, name: string, scenario: Scenari
 
 async function takeScreenshots(namePattern: RegExp): Promise<void> {
   const scenarios = await loadScenarios(namePattern);
-  if (scenarios.length === 0) throw new Error(`No scenario name matches ${namePattern}.`);
   const harness = await startHarness();
   try {
     for (const [name, scenario] of scenarios) await captureScenario(harness, name, scenario);

@@ -7,20 +7,20 @@ import { useStore } from 'zustand';
 import { DialectChip } from '../../components/DialectChip';
 import { DictionarySkeleton } from '../../components/DictionarySkeleton';
 import { TabHeader } from '../../components/Header';
+import { OtherLanguageOffer } from '../../components/OtherLanguageOffer';
 import { Screen } from '../../components/Screen';
 import { useDictionary } from '../../hooks/useDictionary';
+import { useOpenEntry } from '../../hooks/useOpenEntry';
 import { useScrollContentProps } from '../../hooks/useScrollContentProps';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useStores } from '../../stores/StoresContext';
 import { getOtherLanguage } from '../../text/languages';
 import { FilterControls } from './components/FilterControls';
 import { ListRow } from './components/ListRow';
-import { OtherLanguageOffer } from './components/OtherLanguageOffer';
 import { SizeCaption } from './components/SizeCaption';
 import { TranslateOffer } from './components/TranslateOffer';
 import { useDictionaryFilter } from './hooks/useDictionaryFilter';
 import { useDictionaryList } from './hooks/useDictionaryList';
-import { useOpenResult } from './hooks/useOpenResult';
 import type { ListItem } from './listItems';
 import { styles } from './styles/DictionaryScreen.styles';
 
@@ -35,7 +35,7 @@ export function DictionaryScreen(props: TabScreenProps<'Dictionary'>) {
   // The field shows a keystroke before the rows for it render.
   const listedFilter = useDeferredValue(filter);
   const { items, result } = useDictionaryList(dictionary, listedFilter, dialect);
-  const openResult = useOpenResult(dialect);
+  const openEntry = useOpenEntry(dialect);
   const contentProps = useScrollContentProps();
   const { height, fontScale } = useWindowDimensions();
   const isPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_CONTROLS;
@@ -52,7 +52,13 @@ export function DictionaryScreen(props: TabScreenProps<'Dictionary'>) {
     <View style={styles.group}>
       {!isPinned && controls}
       {isStartState && <SizeCaption entryCount={dictionary.entries.length} />}
-      {otherLanguage && <OtherLanguageOffer language={otherLanguage} onAccept={actions.chooseLanguage} />}
+      {otherLanguage && (
+        <OtherLanguageOffer
+          language={otherLanguage}
+          actionLabel={t(`dictionary.searchLabel.${otherLanguage}`)}
+          onAccept={() => actions.chooseLanguage(otherLanguage)}
+        />
+      )}
     </View>
   );
   const listFooter = (
@@ -82,7 +88,7 @@ export function DictionaryScreen(props: TabScreenProps<'Dictionary'>) {
         ref={listRef}
         testID="dictionary-list"
         data={items}
-        renderItem={({ item }) => <ListRow item={item} dialect={dialect} onOpen={openResult} />}
+        renderItem={({ item }) => <ListRow item={item} dialect={dialect} onOpen={openEntry} />}
         ListHeaderComponent={listHeader}
         ListFooterComponent={listFooter}
         ListFooterComponentStyle={styles.footer}

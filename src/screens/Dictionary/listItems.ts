@@ -4,6 +4,7 @@ import type { Dialect } from '../../dialect/dialects';
 import type { Dictionary } from '../../dictionary/dictionary';
 import { findMatchedForm, getHeadword } from '../../dictionary/forms';
 import { normalizeText } from '../../dictionary/normalize';
+import { findSimilarPhrases } from '../../dictionary/phrases';
 import type { DictionaryEntry, SearchResult } from '../../dictionary/types';
 import type { HistoryItem } from '../../stores/historyStore';
 import type { Language } from '../../text/languages';
@@ -66,6 +67,7 @@ export function listLetterItems(
 }
 
 export function listResultItems(
+  dictionary: Dictionary,
   { matches, similar, words }: SearchResult,
   query: string,
   { t, language, dialect }: ListContext,
@@ -86,9 +88,12 @@ export function listResultItems(
   }
 
   const hasKnownWord = words.some(({ entry }) => entry);
+  const phrases = words.length > 0 ? findSimilarPhrases(dictionary.entries, query, language) : [];
+  const otherSimilar = similar.filter((entry) => !phrases.includes(entry));
   return [
     ...createSection(null, matches.map(createMatchItem)),
+    ...createSection(t('dictionary.sections.phrases'), phrases.map(createMatchItem)),
     ...createSection(t('dictionary.sections.words'), hasKnownWord ? words.map(createWordItem) : []),
-    ...createSection(t('dictionary.sections.similar'), similar.map(createMatchItem)),
+    ...createSection(t('dictionary.sections.similar'), otherSimilar.map(createMatchItem)),
   ];
 }

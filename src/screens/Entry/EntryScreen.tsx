@@ -5,6 +5,7 @@ import { DictionarySkeleton } from '../../components/DictionarySkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { FavoriteButton } from '../../components/FavoriteButton';
 import { StackHeader } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { getKrioluForm } from '../../dictionary/forms';
@@ -23,6 +24,20 @@ export function EntryScreen({ route: { params }, navigation }: RootScreenProps<'
     <Screen
       header={
         <StackHeader title={t('dictionary.entry.title')}>
+          {entry && (
+            <IconButton
+              icon="expand"
+              label={t('translate.showLarge')}
+              onPress={() =>
+                navigation.navigate('LargeText', {
+                  text: getKrioluForm(entry, dialect),
+                  language: 'kea',
+                  dialect,
+                  sourceText: entry.english,
+                })
+              }
+            />
+          )}
           {entry && (
             <FavoriteButton
               kind="entry"

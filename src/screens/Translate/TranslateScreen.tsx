@@ -10,11 +10,13 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStores } from '../../stores/StoresContext';
 import { AddresseeControl } from './components/AddresseeControl';
+import { DirectionOffer } from './components/DirectionOffer';
 import { DirectionToggle } from './components/DirectionToggle';
 import { ExamplePhrases } from './components/ExamplePhrases';
 import { HistoryButton } from './components/HistoryButton';
 import { InputCard } from './components/InputCard';
 import { OfflineBanner } from './components/OfflineBanner';
+import { OfflinePhrases } from './components/OfflinePhrases';
 import { SuggestCorrectionButton } from './components/SuggestCorrectionButton';
 import { TranslationOutput } from './components/TranslationOutput';
 import { WordByWord } from './components/WordByWord';
@@ -49,6 +51,7 @@ export function TranslateScreen() {
       <ScreenScrollView ref={scrollViewRef} onLayout={onViewportLayout}>
         <DirectionToggle />
         <InputCard />
+        <DirectionOffer />
         <Button
           label={t('translate.submit')}
           trailingIcon="arrow-forward"
@@ -66,6 +69,7 @@ export function TranslateScreen() {
         {current?.status === 'done' && <WordNotices translation={current} />}
         {current && <WordByWord translation={current} />}
         {current?.status === 'done' && <SuggestCorrectionButton translation={current} />}
+        {(current?.status === 'failed' || !isOnline) && <OfflinePhrases />}
         {!current && isInputBlank && isOnline && <ExamplePhrases />}
       </ScreenScrollView>
     </Screen>

@@ -62,6 +62,11 @@ export const scenarios: Record<string, Scenario> = {
       await page.getByText('Word by word').waitFor();
     },
   },
+  phrases: { run: (page) => search(page, 'how much does it cost') },
+  'no-matches-offline': {
+    prepare: ({ connectivity }) => connectivity.setOnline(false),
+    run: (page) => search(page, 'xqzwv'),
+  },
   entry: { run: (page) => openEntry(page, 'woman') },
   'entry-long': { run: (page) => openEntry(page, 'Congratulations on your wedding') },
   'entry-senses': {

@@ -8,13 +8,13 @@ import type { Scenario } from '../harness/scenario';
 const FAVORITE_FIELDS: Partial<Favorite>[] = [
   {
     snapshotSource: 'I miss you, Grandma. I will call you tomorrow, when the boat arrives in Praia.',
-    snapshotTarget: 'N ten sodadi di bo, Vovó. N ta txoma-bu manhan, óra ki barku txiga na Praia.',
+    snapshotTarget: 'N tene sodadi di bo, Dóna. N ta txoma-bu manhan, óras ki barku txiga na Praia.',
   },
   { kind: 'entry', snapshotSource: 'woman', snapshotTarget: 'amdjer', dialect: 'barlavento' },
   { kind: 'guidePhrase', snapshotSource: 'Good morning', snapshotTarget: 'Bon dia', dialect: 'fogo' },
   { snapshotSource: 'Modi ki bu sta?', snapshotTarget: 'How are you?', sourceLang: 'kea' },
   { kind: 'entry', snapshotSource: 'fish', snapshotTarget: 'pexi' },
-  { snapshotSource: 'Where is the market?', snapshotTarget: 'Undi ki merkadu sta?' },
+  { snapshotSource: 'Where is the market?', snapshotTarget: 'Undi ki merkadu ta fika?' },
 ];
 
 const storedData = createStoredData(
@@ -29,7 +29,7 @@ function createScenario(run?: (page: Page) => Promise<unknown>): Scenario {
 export const scenarios: Record<string, Scenario> = {
   empty: { run: (page) => openTab(page, 'Favorites') },
   list: createScenario(),
-  search: createScenario((page) => page.getByLabel('Search favorites').fill('vovo')),
+  search: createScenario((page) => page.getByLabel('Search favorites').fill('dona')),
   'no-matches': createScenario((page) => page.getByLabel('Search favorites').fill('airport')),
   swiping: createScenario((page) => dragLeft(page, /^woman,/)),
   deleted: createScenario((page) => dragLeft(page, /^woman,/).then(() => page.mouse.up())),

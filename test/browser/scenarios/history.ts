@@ -10,7 +10,7 @@ const FIELDS_BY_AGE_HOURS: [number, Partial<HistoryItem>][] = [
   [0, { query: 'I will call you tomorrow.', resultPreview: 'N ta txoma-bu manhan.' }],
   [0.4, { kind: 'dictionary', query: 'woman', resultPreview: 'amdjer', dialect: 'barlavento' }],
   [24, { query: 'Modi ki bu sta?', resultPreview: 'How are you?', lang: 'kea' }],
-  [75, { query: 'Where is the market?', resultPreview: 'Undi ki merkadu sta?' }],
+  [75, { query: 'Where is the market?', resultPreview: 'Undi ki merkadu ta fika?' }],
   [75.2, { kind: 'dictionary', query: 'fish', resultPreview: 'pexi', dialect: 'fogo' }],
 ];
 

@@ -9,6 +9,7 @@ async function showDetection(page: Page): Promise<void> {
 }
 
 export const scenarios: Record<string, Scenario> = {
+  default: { run: openDialectPicker },
   manual: {
     storedData: { dialect: { current: 'fogo', source: 'manual', auto: false } },
     run: openDialectPicker,

@@ -6,6 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useStores } from '../../../stores/StoresContext';
 import type { Language } from '../../../text/languages';
 import { colors } from '../../../theme';
@@ -22,6 +23,7 @@ export function TranslateOffer({ query, language, isListEmpty }: TranslateOfferP
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { translation } = useStores();
+  const isOnline = useIsOnline();
   useAnnouncement(isListEmpty ? t('dictionary.noMatches') : undefined);
 
   const translateQuery = () => {
@@ -38,7 +40,8 @@ export function TranslateOffer({ query, language, isListEmpty }: TranslateOfferP
       onPress={translateQuery}
     />
   );
-  if (!isListEmpty) return button;
+  // Offline, Translate would only link back to these rows.
+  if (!isListEmpty) return isOnline && button;
 
   // An `EmptyState` is so tall that the keyboard, which is open here, would cover its button.
   return (
@@ -48,7 +51,7 @@ export function TranslateOffer({ query, language, isListEmpty }: TranslateOfferP
           {t('dictionary.noMatches')}
         </AppText>
         <AppText variant="bodySmall" color={colors.textSecondary} isCentered>
-          {t('dictionary.noMatchesHint')}
+          {t(isOnline ? 'dictionary.noMatchesHint' : 'dictionary.noMatchesOfflineHint')}
         </AppText>
       </View>
       {button}

@@ -23,6 +23,6 @@ export function useDictionaryList(
     if (letter) return { items: listLetterItems(dictionary, letter, context) };
     if (query.trim() === '') return { items: listStartItems(dictionary, history, context) };
     const result = dictionary.search(query, language);
-    return { items: listResultItems(result, query, context), result };
+    return { items: listResultItems(dictionary, result, query, context), result };
   }, [dialect, dictionary, history, language, letter, query, t]);
 }

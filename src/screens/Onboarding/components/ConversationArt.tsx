@@ -74,7 +74,7 @@ export function ConversationArt() {
         y={237}
         textAnchor="middle"
         fontFamily={fonts.bold}
-        fontSize={17}
+        fontSize={16}
         fill={colors.textOnAccent}
       >
         {t('onboarding.translation.kriolu')}

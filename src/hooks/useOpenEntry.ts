@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { Dialect } from '../../../dialect/dialects';
-import { getHeadword } from '../../../dictionary/forms';
-import type { DictionaryEntry } from '../../../dictionary/types';
-import { useStores } from '../../../stores/StoresContext';
-import { getOtherLanguage, type Language } from '../../../text/languages';
+import type { Dialect } from '../dialect/dialects';
+import { getHeadword } from '../dictionary/forms';
+import type { DictionaryEntry } from '../dictionary/types';
+import { useStores } from '../stores/StoresContext';
+import { getOtherLanguage, type Language } from '../text/languages';
 
 /** Returns the action that opens an entry. Only this records a look-up, so keystrokes leave no history. */
-export function useOpenResult(dialect: Dialect): (entry: DictionaryEntry, language: Language) => void {
+export function useOpenEntry(dialect: Dialect): (entry: DictionaryEntry, language: Language) => void {
   const navigation = useNavigation();
   const { history } = useStores();
   return useCallback(
