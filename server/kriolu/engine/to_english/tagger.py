@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
+from kriolu.engine.to_english.collocations import CONTENT_CATEGORIES
 from kriolu.engine.to_english.context_scores import score_context
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word, read_grammar_rows
 
@@ -59,14 +60,11 @@ class Tagger:
             edges_by_start[edge.start].append(edge)
         final_edge = Edge(source_count, source_count + 1, (BOUNDARY,), 0, Category.BOUNDARY, Category.BOUNDARY)
         edges_by_start[source_count] = [final_edge]
-        # A single word, with or without a final mark, is not expected to be a verb.
-        is_single_word = (
-            all(edge.first_category is Category.BOUNDARY for edge in edges_by_start[1]) and source_count <= 2
-        )
+        # A single word, with or without a final mark, has no context, so only its likeliest content reading competes.
+        if 0 < source_count <= 2 and all(edge.first_category is Category.BOUNDARY for edge in edges_by_start[1]):
+            edges_by_start[0] = _keep_best_content_edge(edges_by_start[0])
         paths: dict[int, dict[object, _Path]] = defaultdict(dict)
-        paths[0][None] = _Path(
-            0, replace(final_edge, words=()), None, BOUNDARY, Category.BOUNDARY, False, is_single_word
-        )
+        paths[0][None] = _Path(0, replace(final_edge, words=()), None, BOUNDARY, Category.BOUNDARY, False, False)
         for start in range(source_count + 1):
             for path in sorted(paths[start].values(), key=lambda path: -path.score)[:BEAM_WIDTH]:
                 for edge in edges_by_start[start]:
@@ -110,6 +108,12 @@ class Tagger:
             or category is Category.PHRASE
             or (path.sentence_has_verb and category is not Category.COMPLEMENTIZER),
         )
+
+
+def _keep_best_content_edge(edges: list[Edge]) -> list[Edge]:
+    content_edges = [edge for edge in edges if edge.first_category in CONTENT_CATEGORIES]
+    best_edge = max(content_edges, key=lambda edge: edge.score, default=None)
+    return [edge for edge in edges if edge is best_edge or edge.first_category not in CONTENT_CATEGORIES]
 
 
 def _list_words(last_path: _Path) -> list[Word]:
