@@ -1,3 +1,4 @@
+import gc
 import warnings
 from typing import Any, cast
 
@@ -20,6 +21,8 @@ warnings.filterwarnings("ignore", "StreamingHttpResponse must consume synchronou
 # Without these two calls, the first request pays for the imports and the language data.
 get_resolver().check()
 load_implementations()
+# The language data lives as long as the process. Frozen, it is not traversed by collections during requests.
+gc.freeze()
 
 websocket_routes: list[Any] = [
     re_path(r"^events$", cast("Any", EventConsumer.as_asgi())),
