@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToAppState } from '../services/appState';
 import { isPermissionMissing } from '../stores/detectionStore';
 import { useStores } from '../stores/StoresContext';
 
@@ -9,11 +9,8 @@ export function useIslandDetection(): void {
   const { detection } = useStores();
   useEffect(() => {
     void detection.detectIsland();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active' && isPermissionMissing(detection.getState().status)) {
-        void detection.detectIsland();
-      }
+    return subscribeToAppState('active', () => {
+      if (isPermissionMissing(detection.getState().status)) void detection.detectIsland();
     });
-    return () => subscription.remove();
   }, [detection]);
 }

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { type CollectionStore, createCollectionStore } from './persistence/collectionStore';
 import type { Persistence } from './persistence/persistence';
-
-const identityShape = { id: z.string(), createdAt: z.iso.datetime() };
+import { identityShape } from './recordIdentity';
 
 // A request that has ended no longer holds the old installId.
 const deletionSchema = z.discriminatedUnion('status', [

@@ -4,17 +4,16 @@ import { DIALECTS } from '../dialect/dialects';
 import { LANGUAGES } from '../text/languages';
 import { type CollectionStore, createCollectionStore } from './persistence/collectionStore';
 import type { Persistence } from './persistence/persistence';
-import { createRecordIdentity } from './recordIdentity';
+import { createRecordIdentity, identityShape } from './recordIdentity';
 
 const favoriteSchema = z.object({
-  id: z.string(),
+  ...identityShape,
   kind: z.enum(['translation', 'entry', 'guidePhrase']),
   refId: z.string(),
   snapshotSource: z.string(),
   snapshotTarget: z.string(),
   sourceLang: z.enum(LANGUAGES),
   dialect: z.enum(DIALECTS),
-  createdAt: z.iso.datetime(),
 });
 
 export type Favorite = z.infer<typeof favoriteSchema>;

@@ -5,14 +5,14 @@ import { DIALECTS } from '../dialect/dialects';
 import { LANGUAGES } from '../text/languages';
 import { type CollectionStore, createCollectionStore } from './persistence/collectionStore';
 import type { Persistence } from './persistence/persistence';
-import { createRecordIdentity } from './recordIdentity';
+import { createRecordIdentity, identityShape } from './recordIdentity';
 import type { SettingsStore } from './settingsStore';
 import type { TranslationStore } from './translationStore';
 
 export const MAX_HISTORY_ITEM_COUNT = 500;
 
 const historyItemSchema = z.object({
-  id: z.string(),
+  ...identityShape,
   kind: z.enum(['translate', 'dictionary']),
   query: z.string(),
   lang: z.enum(LANGUAGES),
@@ -20,7 +20,6 @@ const historyItemSchema = z.object({
   /** The whole result, so that a translation reopens without a request. */
   resultPreview: z.string(),
   entryId: z.string().optional(),
-  createdAt: z.iso.datetime(),
 });
 
 export type HistoryItem = z.infer<typeof historyItemSchema>;

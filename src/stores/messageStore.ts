@@ -4,7 +4,7 @@ import { DIALECTS } from '../dialect/dialects';
 import { truncateText } from '../text/characterLimit';
 import { type CollectionStore, createCollectionStore } from './persistence/collectionStore';
 import type { Persistence } from './persistence/persistence';
-import { createRecordIdentity } from './recordIdentity';
+import { createRecordIdentity, identityShape } from './recordIdentity';
 
 /** The server's limits, in Unicode code points. */
 export const MESSAGE_LIMITS = { text: 2000, sourceText: 1000, targetText: 2000 } as const;
@@ -18,8 +18,7 @@ const subjectSchema = z.discriminatedUnion('kind', [
 ]);
 
 const messageSchema = z.object({
-  id: z.string(),
-  createdAt: z.iso.datetime(),
+  ...identityShape,
   subject: subjectSchema,
   text: z.string(),
   /** The server rejected the message. It stays until the user sends it again or discards it. */

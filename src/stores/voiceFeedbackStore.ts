@@ -5,14 +5,13 @@ import type { Services } from '../services/Services';
 import { LANGUAGES } from '../text/languages';
 import { type CollectionStore, createCollectionStore } from './persistence/collectionStore';
 import type { Persistence } from './persistence/persistence';
-import { createRecordIdentity } from './recordIdentity';
+import { createRecordIdentity, identityShape } from './recordIdentity';
 
 /** Records that have left the queue are kept only as the source of the recognizer's vocabulary. */
 const MAX_SETTLED_COUNT = 200;
 
 const voiceFeedbackSchema = z.object({
-  id: z.string(),
-  createdAt: z.iso.datetime(),
+  ...identityShape,
   lang: z.enum(LANGUAGES),
   dialect: z.enum(DIALECTS),
   rawTranscript: z.string(),

@@ -1,6 +1,5 @@
-import { AppState } from 'react-native';
-
 import { getRetryAfterMs } from '../api/apiError';
+import { subscribeToAppState } from '../services/appState';
 import type { Connectivity } from '../services/connectivity';
 
 const INITIAL_DELAY_MS = 2_000;
@@ -66,10 +65,7 @@ export function startRetryLoop(connectivity: Connectivity, listJobs: () => Job[]
     else void runPasses();
   }
 
-  const unsubscribe = connectivity.subscribe(trigger);
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') trigger();
-  });
+  const unsubscribers = [connectivity.subscribe(trigger), subscribeToAppState('active', trigger)];
   trigger();
 
   return {
@@ -77,8 +73,7 @@ export function startRetryLoop(connectivity: Connectivity, listJobs: () => Job[]
     stop: () => {
       isStopped = true;
       clearTimeout(timer);
-      unsubscribe();
-      appStateSubscription.remove();
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
   };
 }

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { DictionaryEntry } from '../../../dictionary/types';
 import { getWordOfTheDay } from '../../../guides/wordOfTheDay';
+import { subscribeToAppState } from '../../../services/appState';
 
 /** Returns today's entry, or undefined until the dictionary is loaded. */
 export function useWordOfTheDay(): DictionaryEntry | undefined {
@@ -13,10 +13,10 @@ export function useWordOfTheDay(): DictionaryEntry | undefined {
       const updateEntry = () => setEntry(getWordOfTheDay(new Date()));
       // Deferred, so that the screen appears before the dictionary is evaluated.
       const timer = setTimeout(updateEntry);
-      const subscription = AppState.addEventListener('change', updateEntry);
+      const unsubscribe = subscribeToAppState('active', updateEntry);
       return () => {
         clearTimeout(timer);
-        subscription.remove();
+        unsubscribe();
       };
     }, []),
   );

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { subscribeToAppState } from '../../../services/appState';
 import { useServices } from '../../../services/ServicesContext';
 import { useStores } from '../../../stores/StoresContext';
 import { createVoiceCapture, type VoiceCapture } from '../../../voice/voiceCapture';
@@ -15,12 +15,9 @@ export function useVoiceCapture(): VoiceCapture {
   useFocusEffect(
     useCallback(() => {
       capture.start();
-      // Not on `inactive`, which iOS also reports under its permission prompt.
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'background') capture.stop();
-      });
+      const unsubscribe = subscribeToAppState('background', capture.stop);
       return () => {
-        subscription.remove();
+        unsubscribe();
         capture.discard();
       };
     }, [capture]),
