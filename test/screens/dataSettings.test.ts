@@ -1,17 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, setOnline, submitText } from '../support/actions';
+import { openTab, pressButton, setOnline, submitText } from '../support/actions';
 import { createErrorResponse, createInstalledDevice, getStoredRecords } from '../support/installApi';
 import { createFavorite, createStoredData } from '../support/records';
 import { relaunchApp, renderApp } from '../support/renderApp';
 
 const FAVORITES = createStoredData('favorites', [createFavorite(1)]);
 
-const openSettings = async () => fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
-
 async function launchInSettings(storedData = {}) {
   const device = await renderApp(createInstalledDevice(storedData));
-  await openSettings();
+  await openTab('Settings');
   return device;
 }
 
@@ -115,7 +113,7 @@ test('Settings shows a deletion as pending, also after a relaunch, and then as c
   await screen.findByText('Your data was erased from this phone.');
 
   await relaunchApp(device);
-  await openSettings();
+  await openTab('Settings');
   await screen.findByText('Deletion pending');
   await setOnline(device, true);
   expect(await screen.findByText('Deletion completed')).toBeOnTheScreen();

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
-import { chooseDialect, openDialectPicker, pressButton } from '../support/actions';
+import { chooseDialect, openDialectPicker, pressButton, setAppState } from '../support/actions';
 import { createLocatedDevice, findDialectChip, LISBON, MINDELO } from '../support/location';
 import { relaunchApp, renderApp } from '../support/renderApp';
 
@@ -58,11 +57,10 @@ test('a blocked permission links to the system settings', async () => {
 });
 
 test('returning from the system settings with the permission detects the island', async () => {
-  AppState.addEventListener.mockClear();
   const { location } = await renderPicker({ permission: 'blocked' });
 
   location.permission = 'granted';
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await setAppState('active');
 
   expect(await screen.findByText('Mindelo, São Vicente')).toBeOnTheScreen();
 });

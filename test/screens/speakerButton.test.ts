@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
-import { pressButton, setOnline, submitText, typeInput } from '../support/actions';
+import { pressButton, setAppState, setOnline, submitText, typeInput } from '../support/actions';
 import { renderApp } from '../support/renderApp';
 import { createClipResponse, listPlayingSounds, serveClips } from '../support/speech';
 
@@ -59,9 +58,7 @@ test('a clip that arrives after the screen was left does not play', async () => 
 test('going to the background stops the voice', async () => {
   const device = await showTranslation();
   await playTranslation(device);
-  const [, listener] = AppState.addEventListener.mock.lastCall;
-
-  await act(async () => listener('background'));
+  await setAppState('background');
 
   expect(listPlayingSounds(device)).toEqual([]);
 });

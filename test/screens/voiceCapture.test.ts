@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
-import { getInput, pressButton, setOnline, typeInput } from '../support/actions';
+import { getInput, pressButton, setAppState, setOnline, typeInput } from '../support/actions';
 import { respondNever } from '../support/fakeServer';
 import {
   createInstalledDevice,
@@ -235,9 +234,8 @@ test.each([
   ['inactive', true],
 ])('the app state %s leaves isListening %s', async (appState, isListening) => {
   const { speechRecognizer } = await launchApp();
-  AppState.addEventListener.mockClear();
   await startListening();
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
+  await setAppState(appState);
   expect(speechRecognizer.isListening).toBe(isListening);
 });
 

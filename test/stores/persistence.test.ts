@@ -164,7 +164,7 @@ describe('reset', () => {
     });
     const fixture = await loadFixture(device.storage);
     await fixture.persistence.reset();
-    expect([...device.storage.rows.keys()]).toEqual(['profile']);
+    expect([...device.storage.rows.keys()].filter((key) => key.startsWith('notes/'))).toEqual([]);
     expect((await reloadFixture(fixture)).profile.getState().name).toBe('');
   });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Device } from './device';
 
@@ -12,6 +13,13 @@ export async function pressRadio(name: string | RegExp): Promise<void> {
 
 export async function setOnline(device: Device, isOnline: boolean): Promise<void> {
   await act(async () => device.connectivity.setOnline(isOnline));
+}
+
+/** Notifies every listener that is still subscribed. The preset's AppState mock emits nothing itself. */
+export async function setAppState(state: AppStateStatus): Promise<void> {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  await act(async () => activeCalls.forEach(([, listener]) => listener(state)));
 }
 
 export function getInput() {
