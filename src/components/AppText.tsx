@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
 
-import { colors, typography } from '../theme';
+import { colors, MAX_SCALED_FONT_SIZE, typography } from '../theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -16,6 +16,10 @@ export function AppText({
   ...props
 }: AppTextProps) {
   return (
-    <Text {...props} style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]} />
+    <Text
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography[variant].fontSize}
+      {...props}
+      style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useHasLargeFont } from '../hooks/useHasLargeFont';
 import { colors, createGlow, fonts, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -36,6 +37,8 @@ export function Button({
   style,
 }: ButtonProps) {
   const color = LABEL_COLORS[variant];
+  // At a large font size, the label needs the icons' width.
+  const hasIcons = !useHasLargeFont();
   const isPrimary = variant === 'primary';
   return (
     <Touchable
@@ -54,7 +57,7 @@ export function Button({
           style={styles.gradient}
         />
       )}
-      {icon && !isBusy && <Icon name={icon} color={color} />}
+      {hasIcons && icon && !isBusy && <Icon name={icon} color={color} />}
       <AppText
         variant={variant === 'text' ? 'control' : 'button'}
         color={color}
@@ -66,7 +69,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={color} />
       ) : (
-        trailingIcon && <Icon name={trailingIcon} color={color} />
+        hasIcons && trailingIcon && <Icon name={trailingIcon} color={color} />
       )}
     </Touchable>
   );
@@ -74,6 +77,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeFont } from '../hooks/useHasLargeFont';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -16,6 +17,7 @@ interface ChoiceRowProps {
 
 /** One option of a list. Put the rows in a view with `role="radiogroup"`. */
 export function ChoiceRow({ title, subtitle, isSelected, onPress, leading }: ChoiceRowProps) {
+  const hasLargeFont = useHasLargeFont();
   return (
     <Touchable
       role="radio"
@@ -26,7 +28,7 @@ export function ChoiceRow({ title, subtitle, isSelected, onPress, leading }: Cho
       onPress={onPress}
       style={[styles.row, isSelected && styles.selected]}
     >
-      {leading}
+      {!hasLargeFont && leading}
       <View style={styles.text}>
         <AppText variant="row">{title}</AppText>
         <AppText variant="caption" color={isSelected ? colors.textSecondary : colors.textMuted}>

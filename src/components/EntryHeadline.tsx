@@ -35,5 +35,5 @@ export function EntryHeadline({ entry: { pos, register }, headword, variant }: E
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs, rowGap: 2 },
-  headword: { flexShrink: 1 },
+  headword: { maxWidth: '100%' },
 });

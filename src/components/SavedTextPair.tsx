@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Dialect } from '../dialect/dialects';
+import { useHasLargeFont } from '../hooks/useHasLargeFont';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-
-const MAX_LINE_COUNT = 2;
 
 interface SavedTextPairProps {
   source: string;
@@ -19,10 +18,11 @@ interface SavedTextPairProps {
 /** The content of a row in Favorites or History: both texts, then a caption with the dialect. */
 export function SavedTextPair({ source, target, dialect, icon, caption }: SavedTextPairProps) {
   const { t } = useTranslation();
+  const maxLineCount = useHasLargeFont() ? 4 : 2;
   return (
     <>
-      <AppText numberOfLines={MAX_LINE_COUNT}>{source}</AppText>
-      <AppText variant="row" color={colors.accentLight} numberOfLines={MAX_LINE_COUNT}>
+      <AppText numberOfLines={maxLineCount}>{source}</AppText>
+      <AppText variant="row" color={colors.accentLight} numberOfLines={maxLineCount}>
         {target}
       </AppText>
       <View style={styles.details}>

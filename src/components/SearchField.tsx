@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeFont } from '../hooks/useHasLargeFont';
 import { colors, radii, spacing } from '../theme';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
@@ -16,9 +17,10 @@ interface SearchFieldProps extends ComponentProps<typeof AppTextInput> {
 
 export function SearchField({ label, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
+  const hasLargeFont = useHasLargeFont();
   return (
     <View style={styles.field}>
-      <Icon name="search" color={colors.textMuted} />
+      {!hasLargeFont && <Icon name="search" color={colors.textMuted} />}
       <AppTextInput
         role="searchbox"
         aria-label={label}

@@ -21,9 +21,9 @@ export function Segments<Value extends string | number>({
   onChange,
   disabled = false,
 }: SegmentsProps<Value>) {
-  const hasLargeFont = useHasLargeFont();
+  const isStacked = useHasLargeFont() && options.some(({ caption }) => caption);
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, hasLargeFont && styles.wrappingGroup]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, isStacked && styles.stackedGroup]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,7 +34,7 @@ export function Segments<Value extends string | number>({
             aria-label={option.caption ? `${option.label}, ${option.caption}` : option.label}
             disabled={disabled}
             onPress={() => !isSelected && onChange(option.value)}
-            style={[styles.segment, hasLargeFont && styles.wrappingSegment, isSelected && styles.selected]}
+            style={[styles.segment, !isStacked && styles.rowSegment, isSelected && styles.selected]}
           >
             <AppText
               variant={option.caption ? 'row' : 'control'}
@@ -67,17 +67,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceNeutral,
   },
-  wrappingGroup: { flexWrap: 'wrap' },
+  stackedGroup: { flexDirection: 'column' },
   segment: {
-    flexGrow: 1,
-    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
-  wrappingSegment: { flexBasis: '50%' },
+  rowSegment: { flexGrow: 1, flexBasis: 0 },
   selected: { backgroundColor: colors.accent, ...createGlow('button') },
   caption: { fontFamily: fonts.regular },
 });

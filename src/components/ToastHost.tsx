@@ -3,9 +3,10 @@ import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useHasLargeFont } from '../hooks/useHasLargeFont';
 import { useServices } from '../services/ServicesContext';
 import { useStores } from '../stores/StoresContext';
-import { colors, createGlow, radii, sizes, spacing } from '../theme';
+import { colors, createGlow, MAX_HEADER_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
@@ -20,6 +21,7 @@ export function ToastHost() {
   const { toast } = useStores();
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
+  const hasLargeFont = useHasLargeFont();
   const current = useStore(toast, (state) => state.current);
 
   useEffect(() => {
@@ -38,9 +40,17 @@ export function ToastHost() {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
       {current && (
-        <FadeIn style={[styles.toast, { marginBottom: insets.bottom + sizes.tabBar + spacing.md }]}>
-          {current.tone && <Icon name={TONE_ICONS[current.tone]} color={colors[current.tone]} />}
-          <AppText variant="bodySmall" style={styles.message}>
+        <FadeIn
+          style={[
+            styles.toast,
+            hasLargeFont && styles.stackedToast,
+            { marginBottom: insets.bottom + sizes.tabBar + spacing.md },
+          ]}
+        >
+          {current.tone && !hasLargeFont && (
+            <Icon name={TONE_ICONS[current.tone]} color={colors[current.tone]} />
+          )}
+          <AppText variant="bodySmall" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.message}>
             {current.message}
           </AppText>
           {current.action && <Button variant="text" label={current.action.label} onPress={runAction} />}
@@ -66,5 +76,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
     ...createGlow('hero', colors.shadow),
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  stackedToast: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingRight: spacing.lg },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -37,5 +37,8 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** Text stops growing at this size, so that large styles scale less than body text, as the systems' own do. */
+export const MAX_SCALED_FONT_SIZE = 36;
+
 /** Headers stop growing here, as the system's bars do, so that content keeps its room at 200%. */
 export const MAX_HEADER_FONT_SCALE = 1.4;

@@ -13,6 +13,7 @@ import { SpeakerButton } from '../../../components/SpeakerButton';
 import { type Dialect, DIALECTS } from '../../../dialect/dialects';
 import { getKrioluForm } from '../../../dictionary/forms';
 import type { DictionaryEntry } from '../../../dictionary/types';
+import { useHasLargeFont } from '../../../hooks/useHasLargeFont';
 import { colors } from '../../../theme';
 import { styles } from '../styles/EntryScreen.styles';
 import { FormRow } from './FormRow';
@@ -40,6 +41,9 @@ export function EntryDetails({ entry, dialect, otherSenses, onOpenSense }: Entry
   const { id, english, notes, variants, example } = entry;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isStacked = useHasLargeFont();
+  const summaryRowStyle = isStacked ? styles.stack : styles.row;
+  const summaryTextStyle = isStacked ? styles.stackedText : styles.text;
   const form = getKrioluForm(entry, dialect);
 
   const suggestCorrection = () =>
@@ -54,8 +58,8 @@ export function EntryDetails({ entry, dialect, otherSenses, onOpenSense }: Entry
   return (
     <>
       <Card variant="featured" style={styles.summary}>
-        <View style={styles.row}>
-          <View style={styles.text}>
+        <View style={summaryRowStyle}>
+          <View style={summaryTextStyle}>
             <EntryHeadline
               entry={entry}
               headword={english}
@@ -64,12 +68,12 @@ export function EntryDetails({ entry, dialect, otherSenses, onOpenSense }: Entry
           </View>
           <SpeakerButton text={english} language="en" dialect={dialect} />
         </View>
-        <View style={styles.row}>
+        <View style={summaryRowStyle}>
           <AppText
             variant={form.length > MAX_HERO_LENGTH ? 'heading' : 'result'}
             color={colors.accentLight}
             selectable
-            style={styles.text}
+            style={summaryTextStyle}
           >
             {form}
           </AppText>

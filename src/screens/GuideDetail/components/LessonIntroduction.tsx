@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { GuideAvatar } from '../../../components/GuideAvatar/GuideAvatar';
 import type { Lesson } from '../../../guides/guides';
+import { useHasLargeFont } from '../../../hooks/useHasLargeFont';
 import { applyOpacity, colors, guideHues } from '../../../theme';
 import { styles } from '../styles/GuideDetailScreen.styles';
 
@@ -16,6 +17,7 @@ interface LessonIntroductionProps {
 
 export function LessonIntroduction({ lesson, lessonNumber, lessonCount }: LessonIntroductionProps) {
   const { t } = useTranslation();
+  const hasLargeFont = useHasLargeFont();
   const hue = guideHues[lesson.guide];
   const tintStyle = {
     backgroundColor: applyOpacity(hue.base, 0.08),
@@ -23,7 +25,7 @@ export function LessonIntroduction({ lesson, lessonNumber, lessonCount }: Lesson
   };
   return (
     <Card style={[styles.introduction, tintStyle]}>
-      <View style={styles.introductionHeader}>
+      <View style={[styles.introductionHeader, !hasLargeFont && styles.introductionRow]}>
         <GuideAvatar guideId={lesson.guide} size={68} />
         <View style={styles.titles}>
           <AppText variant="label" color={hue.light}>

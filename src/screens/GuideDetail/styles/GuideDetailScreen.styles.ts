@@ -4,8 +4,9 @@ import { radii, spacing } from '../../../theme';
 
 export const styles = StyleSheet.create({
   introduction: { gap: spacing.md, borderRadius: radii.featureCard },
-  introductionHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1, gap: 2 },
+  introductionHeader: { gap: spacing.md },
+  introductionRow: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flexShrink: 1, gap: 2 },
   phrasesHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',

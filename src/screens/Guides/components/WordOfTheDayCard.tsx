@@ -32,8 +32,12 @@ function Word({ entry }: { entry: DictionaryEntry }) {
           onPress={() => navigation.navigate('Entry', { entryId: entry.id })}
           style={styles.word}
         >
-          <AppText variant="hero">{word}</AppText>
-          <AppText color={colors.textSecondary}>{entry.english}</AppText>
+          <AppText variant="hero" style={styles.text}>
+            {word}
+          </AppText>
+          <AppText color={colors.textSecondary} style={styles.text}>
+            {entry.english}
+          </AppText>
         </Touchable>
         <SpeakerButton text={word} language="kea" dialect={dialect} variant="solid" />
       </View>

@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.sm,
   },
+  text: { maxWidth: '100%' },
   example: { gap: 2 },
   skeleton: { gap: spacing.xs, paddingTop: 3 },
 });

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import type { Dialect } from '../../../dialect/dialects';
+import { useHasLargeFont } from '../../../hooks/useHasLargeFont';
 import type { Translation } from '../../../stores/translationStore';
 import { colors } from '../../../theme';
 import { styles } from '../styles/WordByWord.styles';
@@ -16,13 +17,17 @@ function GlossRow({ gloss, dialect }: { gloss: Translation['glosses'][number]; d
   const { sourceText, targetText, entryId } = gloss;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isStacked = useHasLargeFont();
+  const textStyle = !isStacked && styles.text;
   const rowProps = { 'aria-label': `${sourceText}: ${targetText}`, style: [styles.row, styles.gloss] };
   const content = (
     <>
-      <AppText style={styles.text}>{sourceText}</AppText>
-      <AppText variant="row" color={colors.accentLight} style={styles.text}>
-        {targetText}
-      </AppText>
+      <View style={[styles.text, !isStacked && styles.columns]}>
+        <AppText style={textStyle}>{sourceText}</AppText>
+        <AppText variant="row" color={colors.accentLight} style={textStyle}>
+          {targetText}
+        </AppText>
+      </View>
       <Icon name="chevron-forward" size={16} color={entryId ? colors.textMuted : colors.transparent} />
     </>
   );
