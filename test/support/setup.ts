@@ -28,7 +28,7 @@ jest.mock('expo-crypto', () => {
 });
 
 // Navigators and lists set state from their own timers, which no test can wrap in act.
-const TIMER_DRIVEN_VIEWS = ['BottomTabView', 'StackView', 'VirtualizedList'];
+const TIMER_DRIVEN_VIEWS = ['Animated(View)', 'BottomTabView', 'StackView', 'VirtualizedList'];
 const logError = console.error;
 console.error = (...args) => {
   if (!(String(args[0]).includes('not wrapped in act') && TIMER_DRIVEN_VIEWS.includes(args[1])))
@@ -39,3 +39,6 @@ afterEach(() => {
   jest.useRealTimers();
   jest.restoreAllMocks();
 });
+
+// The last unmount queues an animation frame in Reanimated, which must run before Jest removes the globals.
+afterAll(() => new Promise(requestAnimationFrame));
