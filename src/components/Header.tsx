@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,9 +38,11 @@ export function TabHeader({ title, children }: HeaderProps) {
 export function StackHeader({ title, children }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <HeaderBar>
-      <View style={styles.side}>
+      {/* Mirroring the actions' width centers the title. A long title takes that width back. */}
+      <View style={[styles.side, styles.backSide, { flexBasis: Math.max(actionsWidth, sizes.touchTarget) }]}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
       </View>
       <AppText
@@ -53,7 +55,14 @@ export function StackHeader({ title, children }: HeaderProps) {
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.stackActions]}>{children}</View>
+      <View style={[styles.side, styles.actionsSide]}>
+        <View
+          onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+          style={styles.stackActions}
+        >
+          {children}
+        </View>
+      </View>
     </HeaderBar>
   );
 }
@@ -73,5 +82,7 @@ const styles = StyleSheet.create({
   tabActions: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   side: { flexGrow: 1, flexDirection: 'row', minWidth: sizes.touchTarget },
   stackTitle: { flexShrink: 1 },
-  stackActions: { justifyContent: 'flex-end', gap: spacing.xs },
+  backSide: { flexShrink: 1000 },
+  actionsSide: { justifyContent: 'flex-end' },
+  stackActions: { flexDirection: 'row', gap: spacing.xs },
 });
