@@ -1,7 +1,10 @@
 """The built-in `TranslationModel`, which translates sentence by sentence."""
 
+from collections.abc import Sequence
+
 from kriolu.contracts import Language, TranslationRequest, TranslationResult
 from kriolu.engine.segmentation import Sentence, split_sentences
+from kriolu.engine.to_english.reference import Discourse
 from kriolu.engine.to_english.translator import KrioluToEnglishTranslator
 from kriolu.engine.to_kriolu.translator import EnglishToKrioluTranslator
 from kriolu.idioms import load_idioms
@@ -17,7 +20,7 @@ class BuiltInTranslationModel:
 
     def translate(self, request: TranslationRequest) -> TranslationResult:
         sentences = split_sentences(request.text)
-        results = [self._translate_sentence(sentence, request) for sentence in sentences]
+        results = self._translate_sentences(sentences, request)
         target_text = "".join(
             sentence.leading_whitespace + result.target_text
             for sentence, result in zip(sentences, results, strict=True)
@@ -30,7 +33,11 @@ class BuiltInTranslationModel:
             has_addressee=any(result.has_addressee for result in results),
         )
 
-    def _translate_sentence(self, sentence: Sentence, request: TranslationRequest) -> TranslationResult:
+    def _translate_sentences(
+        self, sentences: Sequence[Sentence], request: TranslationRequest
+    ) -> list[TranslationResult]:
+        dialect = request.dialect
         if request.source_lang is Language.ENGLISH:
-            return self._to_kriolu.translate_sentence(sentence.tokens, request.dialect, request.addressee)
-        return self._to_english.translate_sentence(sentence.tokens, request.dialect)
+            return [self._to_kriolu.translate_sentence(each.tokens, dialect, request.addressee) for each in sentences]
+        discourse = Discourse()
+        return [self._to_english.translate_sentence(each.tokens, dialect, discourse) for each in sentences]

@@ -50,7 +50,10 @@ class Clause:
 
 def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     if opener.is_a(Category.CONJUNCTION):
-        return not (verb.head.lemma == "e" and not parent.verb.is_a(Category.COPULA))
+        is_existential = (
+            verb.head.lemma == "ten" and verb.find_word(Category.NEGATION) and verb.after.has(Feature.NEGATIVE)
+        )
+        return not is_existential and not (verb.head.lemma == "e" and not parent.verb.is_a(Category.COPULA))
     is_coordinated = opener.has(Feature.COORDINATING) or (
         opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR, Category.PREPOSITION)
     )

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import takewhile
 
-from kriolu.engine.to_english.words import Category, Word, get_word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Word, get_word
 
 
 @dataclass(frozen=True, slots=True)
@@ -32,6 +32,16 @@ class Cursor:
 
     def find_previous(self, *categories: Category) -> Word | None:
         return next((word for word in reversed(self.words_before) if word.is_a(*categories)), None)
+
+    def list_clause_before(self) -> list[Word]:
+        """Return the words between the last clause opener or conjunction and `index`."""
+        starts = (*CLAUSE_OPENERS, Category.CONJUNCTION)
+        return list(takewhile(lambda word: not word.is_a(*starts), reversed(self.words_before)))[::-1]
+
+    @property
+    def has_final_mark(self) -> bool:
+        """Whether a period or an exclamation mark ends the sentence, which chat messages omit."""
+        return any(word.is_a(Category.BOUNDARY) and word.english[0] in ".!" for word in self.words[-2:])
 
     @property
     def words_before(self) -> Sequence[Word]:

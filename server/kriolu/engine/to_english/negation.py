@@ -48,6 +48,8 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
                     word for word in verb.words if not word.has(Feature.PERFECT) and not word.is_a(Category.NEGATION)
                 )
                 verb.words = [no_longer, *kept_words]
+        elif verb.has(Feature.NEGATIVE) or (clause.subject and clause.subject.has(Feature.NEGATIVE)):
+            _use_polarity_forms(verb)
     for chunk in chunks:
         if chunk.head.english == "without":
             _use_polarity_forms(chunk)

@@ -18,6 +18,9 @@ DURATIVE_VERBS = frozenset(
     {"work", "stay", "live", "walk", "wait", "sleep", "study", "talk", "fight", "rain", "play", "travel", "dance"}
 )
 PATH_VERBS = MOTION_VERBS | {"walk", "take", "go down", "go up", "run", "swim", "drive", "follow", "continue"}
+RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
+COMPLETION_VERBS = frozenset({"finish", "deliver", "hand in", "pay", "send", "return", "come back", "answer", "decide"})
+VEHICLE_NOUNS = frozenset({"plane", "airplane", "flight", "boat", "bus", "ship", "train", "ferry"})
 REGION_NOUNS = frozenset({"world", "city", "town", "country", "class", "family"})
 COMMON_DESTINATIONS = frozenset({"hospital", "airport", "school", "beach", "market", "church", "doctor", "port"})
 BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
@@ -49,6 +52,8 @@ class PrepositionChooser:
         for chunk in result:
             if chunk.head.lemma == "ti" and _is_end_of_path(chunk):
                 _set_preposition(chunk, "to")
+            elif chunk.head.lemma == "ti" and _is_deadline(chunk):
+                chunk.set_english("by")
             candidates = CANDIDATES.get(chunk.head.lemma, ()) if chunk.is_a(Category.PREPOSITION) else ()
             is_clausal = chunk.after.is_a(Category.SUBJECT) and chunk.after.after.is_a(Category.VERB)
             if candidates and chunk.head.english == candidates[0] and not chunk.is_hidden and not is_clausal:
@@ -60,7 +65,11 @@ class PrepositionChooser:
     def _choose_by_rule(self, chunk: Chunk) -> str | None:
         lemma, governor, target = chunk.head.lemma, chunk.before, chunk.after
         if lemma == "pa" and (chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS):
-            return "for"
+            return "to" if _get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
+        if target.is_a(Category.QUESTION):
+            governor = next((other for other in chunk.iterate_forward() if other.is_a(*VERBS)), governor)
+        elif lemma == "pa" and chunk.previous.head.english.endswith(" way"):
+            return "to"
         governor_rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
         is_manner = (
             lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not target.head.has(Feature.PERSON)
@@ -77,7 +86,8 @@ class PrepositionChooser:
             object_rule = None
         if lemma == "na" and target.head.english in DURATION_NOUNS and _is_counted(target):
             return "in"
-        if verb_rule and not (lemma == "di" and object_rule):
+        is_vehicle = lemma == "na" and target.head.english in VEHICLE_NOUNS
+        if verb_rule and not ((lemma == "di" or is_vehicle) and object_rule):
             return verb_rule.english
         if object_rule and object_rule.omits_article and len(target.words) == 1 and target.next.head.lemma != "di":
             target.head = target.head.add_features(Feature.BARE)
@@ -182,7 +192,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     is_place_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PLACE)
     english = "from" if is_place_adverb and chunk.head.lemma == "di" else english
     is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"
-    if english in ("to", "from") and is_bare and target.head.english in BARE_DESTINATIONS:
+    if english in ("to", "from", NO_PREPOSITION) and is_bare and target.head.english in BARE_DESTINATIONS:
         target.head = target.head.add_features(Feature.BARE)
     is_homeward = target.head.english == "home" and (english == "to" or chunk.before.head.english == "arrive")
     chunk.is_hidden = english == NO_PREPOSITION or is_homeward or (is_place_adverb and english != "from")
@@ -240,6 +250,19 @@ def _is_end_of_path(preposition: Chunk) -> bool:
     verb, target = _find_verb(preposition), preposition.next
     is_time = target.has(Feature.TIME) or not target.is_a(Category.NOUN, Category.NAME)
     return verb is not None and not is_time and (verb.head.english in PATH_VERBS or verb.head.english.startswith("go "))
+
+
+def _is_deadline(preposition: Chunk) -> bool:
+    """kaba ti sésta-fera -> finish by Friday"""
+    verb = _find_verb(preposition)
+    is_time = preposition.is_a(Category.PREPOSITION) and not preposition.next.is_a(Category.SUBJECT)
+    is_completion = _get_verb_english(preposition) in COMPLETION_VERBS or preposition.before.head.english == "ready"
+    return is_time and is_completion and verb is not None and not verb.find_word(Category.NEGATION)
+
+
+def _get_verb_english(chunk: Chunk) -> str:
+    verb = _find_verb(chunk)
+    return verb.head.english if verb else ""
 
 
 def _is_place(chunk: Chunk) -> bool:

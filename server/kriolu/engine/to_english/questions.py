@@ -5,33 +5,53 @@ from collections.abc import Sequence
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
-from kriolu.engine.to_english.words import Category, Word
+from kriolu.engine.to_english.words import Category, Feature, Word
 
 CLAUSE_STARTS = (Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR, Category.PHRASE)
+INQUIRY_VERBS = frozenset(
+    {"can", "want", "know", "have", "see", "hear", "like", "need", "come", "go", "remember", "receive", "get"}
+    | {"arrive", "eat", "sleep", "understand", "hear about", "find", "think", "manage"}
+)
 
 
-def is_question(words: Sequence[Word]) -> bool:
-    """A sentence with no final mark is a question when it starts with a question word."""
+def mark_inverted_clauses(words: Sequence[Word], clauses: Sequence[Clause]) -> None:
+    """Set `is_inverted` on the direct questions. A sentence with no final mark can contain several."""
     marks = [word.english for word in words if word.is_a(Category.BOUNDARY) and word.english[0] in ".?!"]
-    if marks:
-        return "?" in marks[-1]
-    return bool(words) and words[0].is_a(Category.QUESTION)
+    main_clauses = [clause for clause in clauses if clause.form is VerbForm.FINITE and clause.is_main]
+    if not marks:
+        questions = [clause for clause in main_clauses if _is_unmarked_question(clause)]
+    else:
+        questions = _list_marked_questions(main_clauses) if "?" in marks[-1] else []
+    for clause in questions:
+        clause.is_inverted = clause.subject_kind is not SubjectKind.SHARED
 
 
-def mark_inverted_clause(clauses: Sequence[Clause]) -> Clause | None:
-    finite_clauses = [clause for clause in clauses if clause.form is VerbForm.FINITE and clause.is_main]
-    direct_questions = [clause for clause in finite_clauses if _has_fronted_question_word(clause)]
-    yes_no_questions = [clause for clause in finite_clauses if _starts_after_punctuation(clause)]
-    clause = direct_questions[0] if direct_questions else yes_no_questions[-1] if yes_no_questions else None
-    if clause is None or clause.subject_kind is SubjectKind.SHARED:
-        return None
-    if not direct_questions and any(_is_separate_question(chunk) for chunk in clause.verb.iterate_forward()):
-        return None
-    clause.is_inverted = True
-    return clause
+def _list_marked_questions(clauses: Sequence[Clause]) -> list[Clause]:
+    if direct_questions := [clause for clause in clauses if _has_fronted_question_word(clause)]:
+        return direct_questions
+    last_clauses = [clause for clause in clauses if _starts_after_punctuation(clause)][-1:]
+    return [clause for clause in last_clauses if not any(map(_is_separate_question, clause.verb.iterate_forward()))]
 
 
-def order_chunks(chunks: Sequence[Chunk], clauses: Sequence[Clause], inverted: Clause | None) -> list[Chunk]:
+def _is_unmarked_question(clause: Clause) -> bool:
+    """bu pode ben -> can you come; a message rarely states what its reader did, has or wants"""
+    verb, subject = clause.verb, clause.subject
+    if clause.opener.is_a(Category.QUESTION):
+        return _has_fronted_question_word(clause)
+    if subject is None or not subject.is_a(Category.SUBJECT) or not subject.head.has(Feature.SECOND):
+        return False
+    is_location = verb.is_a(Category.COPULA) and verb.next.head.lemma in ("na", "li", "la")
+    is_inquiry = verb.head.english in INQUIRY_VERBS or verb.has(Feature.PERFECT) or is_location
+    follows_condition = clause.parent is not None and not clause.parent.is_main
+    return (
+        is_inquiry
+        and _starts_after_punctuation(clause)
+        and not follows_condition
+        and not verb.find_word(Category.NEGATION)
+    )
+
+
+def order_chunks(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> list[Chunk]:
     """Move a subject that follows its verb before it, and a question word that stays in place to the front."""
     result = list(chunks)
     for clause in clauses:
@@ -45,8 +65,8 @@ def order_chunks(chunks: Sequence[Chunk], clauses: Sequence[Clause], inverted: C
         if subject and clause.has_compound_subject and subject.head.english == "I" and subject.next.next is verb.before:
             index = result.index(subject)
             result[index], result[index + 2] = result[index + 2], result[index]
-    if inverted:
-        _front_question_word(result, inverted)
+        if clause.is_inverted:
+            _front_question_word(result, clause)
     return result
 
 
@@ -56,7 +76,9 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
         question = next(chunk for chunk in clause.verb.iterate_backward() if chunk.find_word(Category.QUESTION))
         preposition = question.previous
         end = next((chunk for chunk in clause.verb.iterate_forward() if chunk.is_a(Category.BOUNDARY)), None)
-        if preposition.is_a(Category.PREPOSITION) and preposition.head.lemma in ("di", "ku", "pa"):
+        if preposition.is_a(Category.PREPOSITION) and (
+            preposition.head.lemma in ("di", "ku", "pa") or question.head.has(Feature.PERSON)
+        ):
             chunks.remove(preposition)
             chunks.insert(chunks.index(end) if end else len(chunks), preposition)
         return

@@ -2,7 +2,8 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import replace
+from dataclasses import dataclass, replace
+from itertools import dropwhile
 
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
@@ -38,10 +39,19 @@ IMPERSONAL_ADJECTIVES = frozenset(
 )
 
 
-def resolve_references(chunks: Sequence[Chunk], model: EnglishModel) -> None:
+@dataclass(slots=True)
+class Discourse:
+    """`person_pronoun` is "he" or "she", for the last person that the earlier sentences of a text were about."""
+
+    person_pronoun: str = "he"
+
+
+def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: Discourse) -> None:
+    """Resolve the pronouns of one sentence, and update `discourse` for the next."""
+    default_person = "she" if _has_female_cue(chunks) else discourse.person_pronoun
     for chunk in chunks:
         if chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english == "he":
-            chunk.set_english(_choose_pronoun(chunk, model))
+            chunk.set_english(_choose_pronoun(chunk, model, default_person))
             chunk.is_hidden |= _is_resumptive(chunk)
         elif chunk.is_a(Category.RELATIVE) and chunk.head.english:
             chunk.set_english(_choose_relative_pronoun(chunk))
@@ -49,7 +59,22 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel) -> None:
             subject = _find_subject(chunk)
             chunk.set_english(get_pronoun_forms(_get_pronoun(subject) if subject else "you").possessive)
         chunk.is_hidden |= _is_possessive_dative(chunk)
-        chunk.words = [_resolve_possessive(word, chunk) for word in chunk.words]
+        chunk.words = [_resolve_possessive(word, chunk, default_person) for word in chunk.words]
+    people = [chunk for chunk in chunks if _is_third_person(chunk) and _is_person(chunk) and not _is_vocative(chunk)]
+    if people:
+        discourse.person_pronoun = _get_pronoun(max(people, key=lambda chunk: chunk.is_subject))
+
+
+def _is_third_person(chunk: Chunk) -> bool:
+    return chunk.is_a(Category.NOUN, Category.NAME, *PERSONAL_PRONOUNS) and _get_pronoun(chunk) in ("he", "she", "it")
+
+
+def _is_vocative(chunk: Chunk) -> bool:
+    return (
+        chunk.previous.is_a(Category.BOUNDARY, Category.PHRASE)
+        and chunk.next.is_a(Category.BOUNDARY)
+        and not chunk.is_subject
+    )
 
 
 def _is_possessive_dative(pronoun: Chunk) -> bool:
@@ -87,8 +112,8 @@ def _list_antecedents(chunk: Chunk) -> list[Chunk]:
     candidates = [
         other
         for other in chunk.iterate_backward()
-        if other.is_a(Category.NOUN, Category.NAME, *PERSONAL_PRONOUNS)
-        and _get_pronoun(other) in ("he", "she", "it")
+        if _is_third_person(other)
+        and not _is_vocative(other)
         and not (other.has(Feature.TIME) or other.head.english in RECURRING_NOUNS)
         and (_is_person(other) or not other.before.is_a(Category.PREPOSITION))
     ]
@@ -99,11 +124,11 @@ def _find_subject(chunk: Chunk) -> Chunk | None:
     return next((other for other in chunk.iterate_backward() if other.is_subject), None)
 
 
-def _choose_pronoun(pronoun: Chunk, model: EnglishModel) -> str:
+def _choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str) -> str:
     antecedents = _list_antecedents(pronoun)
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
         antecedents = [other for other in antecedents if other is not _find_subject(pronoun)]
-    person = next((_get_pronoun(other) for other in antecedents if _is_person(other)), _guess_gender(pronoun))
+    person = next((_get_pronoun(other) for other in antecedents if _is_person(other)), default_person)
     if pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
         return person
     if pronoun.is_subject:
@@ -133,28 +158,32 @@ def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, 
         if complement.head.has(Feature.FEMALE) or (has_feminine_ending and complement.head.has(Feature.PERSON)):
             return "she"
         is_thing = complement.is_a(Category.NOUN) and complement.head.entry and not _is_person(complement)
-        if is_thing or complement.head.english in IMPERSONAL_ADJECTIVES:
+        if (
+            is_thing and complement.head.english not in RECURRING_NOUNS
+        ) or complement.head.english in IMPERSONAL_ADJECTIVES:
             return "it"
     inflected_verbs = [inflect_verb(verb.head.english, tag) for tag in ("VBZ", "VBD")] if verb.is_a(*VERBS) else []
     person_count, thing_count = (sum(model.get_count(each, form) for form in inflected_verbs) for each in ("he", "it"))
-    if antecedents and (_is_person(antecedents[0]) or person_count < 2 * thing_count or verb.has(Feature.STATIVE)):
+    may_be_thing = person_count < 2 * thing_count or verb.is_a(Category.COPULA)
+    may_be_thing &= verb.after.head.english not in ("breathe", "walk", "talk", "speak", "sleep", "eat")
+    if antecedents and (_is_person(antecedents[0]) or antecedents[0].is_subject or may_be_thing):
         return _get_pronoun(antecedents[0])
     return "it" if verb.has(Feature.PASSIVE) and verb.has(Feature.IMPERFECTIVE) else person
 
 
-def _guess_gender(chunk: Chunk) -> str:
-    """Return "she" when the sentence mentions a husband or a pregnancy, and otherwise "he"."""
-    words = (word for other in (chunk, *chunk.iterate_forward()) for word in other.words)
-    return "she" if any(FEMALE_CUE.search(word.english) for word in words) else "he"
+def _has_female_cue(chunks: Sequence[Chunk]) -> bool:
+    """Return whether a husband or a pregnancy follows the first genderless pronoun or possessive."""
+    words = dropwhile(lambda word: word.english != "he", (word for chunk in chunks for word in chunk.words))
+    return any(FEMALE_CUE.search(word.english) for word in words)
 
 
-def _resolve_possessive(word: Word, chunk: Chunk) -> Word:
+def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
     if not word.is_a(Category.POSSESSIVE) or word.english != "he":
         return word
     antecedents = [
         other for other in _list_antecedents(chunk) if _is_person(other) or not chunk.head.has(Feature.PERSON)
     ]
-    return replace(word, english=_get_pronoun(antecedents[0]) if antecedents else _guess_gender(chunk))
+    return replace(word, english=_get_pronoun(antecedents[0]) if antecedents else default_person)
 
 
 def _choose_relative_pronoun(relative: Chunk) -> str:

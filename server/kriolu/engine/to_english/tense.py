@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
+from kriolu.engine.to_english.word_classes import MONTHS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 # With "ta" and no time adverb, these verbs describe a single future event rather than a habit.
@@ -13,7 +14,36 @@ EVENT_VERBS = frozenset(
     | {"show", "explain", "try", "lend", "meet", "marry", "forget", "die", "pick up", "stay", "ask", "answer", "be"}
 )
 # With a first-person subject, these announce an intention too.
-INTENTION_VERBS = frozenset({"go", "come", "take", "do", "buy", "see", "write", "put", "leave", "look for", "get"})
+INTENTION_VERBS = frozenset(
+    {
+        "go",
+        "come",
+        "take",
+        "do",
+        "buy",
+        "see",
+        "write",
+        "put",
+        "leave",
+        "look for",
+        "get",
+        "stop by",
+        "pass",
+        "pass by",
+        "check",
+        "fix",
+        "solve",
+        "keep",
+        "save",
+        "carry",
+        "think about",
+        "prepare",
+        "drop",
+        "let know",
+        "start",
+        "finish",
+    }
+)
 # The bare forms of these are present tense even where the lexicon does not mark them as stative.
 PRESENT_VERBS = frozenset(
     {
@@ -48,15 +78,17 @@ class Tense:
 
 def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb = clause.verb
-    is_past = verb.has(Feature.PAST)
+    is_past = verb.has(Feature.PAST) or _is_past_belief(clause)
     is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
     if _has_time_cue(clause, Feature.DURATION) and not verb.head.has(Feature.MODAL) and _is_continuing(clause):
         is_activity = verb.has(Feature.PROGRESSIVE) and not _is_state(clause)
         return Tense(is_past, is_perfect=True, is_progressive=is_activity)
-    if verb.has(Feature.PROGRESSIVE):
-        return Tense(is_past, is_progressive=not _is_state(clause))
     if verb.head.has(Feature.MODAL):
         return Tense(is_past or _has_time_cue(clause, Feature.PAST))
+    if verb.has(Feature.PROGRESSIVE):
+        return Tense(is_past, is_progressive=not _is_state(clause))
+    if _is_past_counterfactual(clause):
+        return Tense(is_past=True, is_perfect=True)
     if clause.opener.has(Feature.PURPOSE) and clause.parent:
         is_past = _is_completed(clause.parent)
         return Tense(is_past) if verb.find_word(Category.NEGATION) else Tense(modal="could" if is_past else "can")
@@ -69,6 +101,13 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if is_stative:
         return Tense(is_past or (_has_time_cue(clause, Feature.PAST) and not verb.find_word(Category.COPULA)))
     return _choose_perfective(clause, clauses)
+
+
+def _is_past_counterfactual(clause: Clause) -> bool:
+    """si N sabeba -> if I had known"""
+    is_condition = clause.opener.has(Feature.CONDITIONAL) and not _is_indirect_question(clause)
+    is_informed = clause.verb.head.english in ("know", "tell", "warn", "say", "listen", "let know", "ask")
+    return is_condition and is_informed and clause.verb.has(Feature.PAST)
 
 
 def _is_state(clause: Clause) -> bool:
@@ -85,7 +124,7 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
     has_condition = any(other.opener.has(Feature.CONDITIONAL) for other in clauses)
     is_wish = clause.verb.head.english == "like" and clause.verb.after.is_a(*VERBS, Category.PREPOSITION)
     if (has_condition and clause.is_main) or is_wish or clause.opener.is_a(Category.COMPLEMENTIZER):
-        return Tense(modal="would")
+        return Tense(modal="would", is_perfect=any(map(_is_past_counterfactual, clauses)))
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
     if (
         is_simple
@@ -126,7 +165,11 @@ def _has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
         if other.opener.has(Feature.IRREALIS) and not other.verb.has(Feature.IMPERFECTIVE)
     ]
     is_conditional = clause.is_main and any(is_personal or opener.has(Feature.CONDITIONAL) for opener in conditions)
-    is_scheduled = is_personal and not _is_state(clause) and _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
+    has_date = _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME) or any(
+        word.english in MONTHS for word in _list_clause_words(clause)
+    )
+    is_person = clause.subject is not None and clause.subject.head.has(Feature.PERSON)
+    is_scheduled = (is_personal or is_person) and has_date and not _is_state(clause)
     return _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause)
 
 
@@ -154,6 +197,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb, parent = clause.verb, clause.parent
     is_past = verb.has(Feature.PAST)
     if verb.has(Feature.PERFECT):
+        is_past |= _is_past_belief(clause)
         return Tense(is_past=True) if _has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
     if clause.opener.has(Feature.IRREALIS) and not is_past and not _is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and _is_completed(other) for other in clauses)
@@ -171,6 +215,15 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if is_experience and (verb.find_word(Category.NEGATION) or verb.has(Feature.NEGATIVE)):
         return Tense(is_past, is_perfect=True)
     return Tense(is_past=True)
+
+
+def _is_past_belief(clause: Clause) -> bool:
+    """N pensa ma bu sta li -> I thought that you were here"""
+    parent = clause.parent
+    is_belief = (
+        parent is not None and clause.opener.is_a(Category.COMPLEMENTIZER) and parent.verb.head.english == "think"
+    )
+    return is_belief and parent is not None and _is_completed(parent) and parent.verb.head.lemma.startswith("pensa")
 
 
 def _is_prediction(clause: Clause) -> bool:

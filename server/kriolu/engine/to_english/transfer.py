@@ -14,20 +14,36 @@ from kriolu.engine.to_english.negation import resolve_negation
 from kriolu.engine.to_english.noun_phrases import generate_phrase
 from kriolu.engine.to_english.plurals import mark_number
 from kriolu.engine.to_english.prepositions import PrepositionChooser
-from kriolu.engine.to_english.questions import is_question, mark_inverted_clause, order_chunks
-from kriolu.engine.to_english.reference import resolve_references
+from kriolu.engine.to_english.questions import mark_inverted_clauses, order_chunks
+from kriolu.engine.to_english.reference import Discourse, resolve_references
+from kriolu.engine.to_english.rules.coordination import COORDINATION_RULES
 from kriolu.engine.to_english.rules.copulas import COPULA_RULES
+from kriolu.engine.to_english.rules.dates import DATE_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
 from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
+from kriolu.engine.to_english.rules.objects import OBJECT_RULES
 from kriolu.engine.to_english.rules.quantities import QUANTITY_RULES
 from kriolu.engine.to_english.rules.rewriting import apply_rewrite_rules
+from kriolu.engine.to_english.rules.run_ons import RUN_ON_RULES
 from kriolu.engine.to_english.rules.subjects import SUBJECT_RULES
 from kriolu.engine.to_english.rules.times import TIME_RULES
 from kriolu.engine.to_english.rules.verbs import VERB_RULES
 from kriolu.engine.to_english.verb_groups import agree_idiom_with_subject, generate_verb_group
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
-REWRITE_RULES = (*QUANTITY_RULES, *TIME_RULES, *NOMINAL_RULES, *SUBJECT_RULES, *LINK_RULES, *VERB_RULES, *COPULA_RULES)
+REWRITE_RULES = (
+    *QUANTITY_RULES,
+    *RUN_ON_RULES,
+    *DATE_RULES,
+    *TIME_RULES,
+    *COORDINATION_RULES,
+    *NOMINAL_RULES,
+    *SUBJECT_RULES,
+    *LINK_RULES,
+    *VERB_RULES,
+    *OBJECT_RULES,
+    *COPULA_RULES,
+)
 CLAUSE_ENDS = (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION, *VERBS)
 OPENING_QUOTES = frozenset('"“«')
 
@@ -37,7 +53,7 @@ class GrammarTransfer:
         self._model = model
         self._preposition_chooser = PrepositionChooser(model)
 
-    def generate_units(self, words: Sequence[Word]) -> list[OutputUnit]:
+    def generate_units(self, words: Sequence[Word], discourse: Discourse) -> list[OutputUnit]:
         words = apply_rewrite_rules(words, REWRITE_RULES)
         chunks = merge_complements(build_chunks(words), self._model)
         clauses = find_clauses(chunks)
@@ -49,14 +65,14 @@ class GrammarTransfer:
                 chunk.is_subject = True
                 agree_idiom_with_subject(chunk)
         resolve_negation(chunks, clauses)
-        resolve_references(chunks, self._model)
-        inverted_clause = mark_inverted_clause(clauses) if is_question(words) else None
+        resolve_references(chunks, self._model, discourse)
+        mark_inverted_clauses(words, clauses)
         for chunk in chunks:
             if not chunk.is_a(*VERBS):
                 chunk.units = generate_phrase(chunk, self._model)
         for clause in clauses:
             generate_verb_group(clause, clauses)
-        units = [unit for chunk in order_chunks(chunks, clauses, inverted_clause) for unit in chunk.units if unit.text]
+        units = [unit for chunk in order_chunks(chunks, clauses) for unit in chunk.units if unit.text]
         return _capitalize_quotations(units)
 
 

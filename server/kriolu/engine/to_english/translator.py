@@ -10,6 +10,7 @@ from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.normalization import SourceWord, split_source_words
 from kriolu.engine.to_english.phrases import PhraseIndex
 from kriolu.engine.to_english.readings import WordReader
+from kriolu.engine.to_english.reference import Discourse
 from kriolu.engine.to_english.senses import SenseChooser
 from kriolu.engine.to_english.tagger import Tagger
 from kriolu.engine.to_english.transfer import GrammarTransfer
@@ -39,8 +40,12 @@ class KrioluToEnglishTranslator:
         self._transfer = GrammarTransfer(english_model)
         self.translate_sentence(split_sentences(WARM_UP_TEXT)[0].tokens, Dialect.SANTIAGO)
 
-    def translate_sentence(self, tokens: Sequence[Token], dialect: Dialect) -> TranslationResult:
-        return render_sentence(self._transfer.generate_units(self.analyse_sentence(tokens, dialect)))
+    def translate_sentence(
+        self, tokens: Sequence[Token], dialect: Dialect, discourse: Discourse | None = None
+    ) -> TranslationResult:
+        """Pass the same `discourse` for each sentence of a text, so that pronouns refer to earlier sentences."""
+        words = self.analyse_sentence(tokens, dialect)
+        return render_sentence(self._transfer.generate_units(words, discourse or Discourse()))
 
     def analyse_sentence(self, tokens: Sequence[Token], dialect: Dialect) -> list[Word]:
         """Return the sentence's words, each with its category and English sense."""

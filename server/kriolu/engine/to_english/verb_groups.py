@@ -22,7 +22,7 @@ from kriolu.engine.to_english.words import Category, Feature, Word
 DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
 PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
 OBJECT_PREPOSITIONS = {
-    **dict.fromkeys(("listen", "belong", "reply", "lie", "talk", "happen"), "to"),
+    **dict.fromkeys(("listen", "belong", "reply", "lie", "talk", "happen", "give birth", "apologize", "respond"), "to"),
     **dict.fromkeys(("wait", "yearn", "long", "pray"), "for"),
     **dict.fromkeys(("look", "laugh", "stare", "shout", "yell"), "at"),
     **dict.fromkeys(("knock", "depend", "operate", "step"), "on"),

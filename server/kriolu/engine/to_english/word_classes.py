@@ -1,5 +1,8 @@
 """Classes of English words that several stages refer to."""
 
+import re
+
+DAY_PART = re.compile("morning|afternoon|evening|night|dawn")
 MONTHS = frozenset(
     {"January", "February", "March", "April", "May", "June", "July", "August", "September", "October"}
     | {"November", "December"}

@@ -148,6 +148,7 @@ class Word:
 
 BOUNDARY = Word(Category.BOUNDARY, "")
 COPULA = Word(Category.COPULA, "be", "sta", frozenset({Feature.STATIVE}))
+PERFECT_MARKER = Word(Category.MARKER, "", "dja", frozenset({Feature.PERFECT}))
 
 
 def get_word(words: Sequence[Word], index: int) -> Word:

@@ -1,10 +1,11 @@
-"""The copulas that Kriolu omits."""
+"""The copulas that Kriolu omits or that English replaces."""
 
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
     COPULA,
     OBJECT_PARTS,
     VERBS,
@@ -31,7 +32,11 @@ def _insert_copula_in_verbless_sentence(cursor: Cursor) -> Rewrite:
         has_predicate = (
             cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma.endswith("du") and cursor[2].english == "."
         )
-    is_verbless = has_predicate and not any(word.is_a(*VERBS, Category.PHRASE) for word in cursor.words)
+    main_clause = [*cursor.words_before, *cursor.list_words_until(1, Category.RELATIVE)]
+    verb_count = sum(word.is_a(*VERBS) for word in cursor.words)
+    is_verbless = (
+        has_predicate and verb_count < 2 and not any(word.is_a(*VERBS, Category.PHRASE) for word in main_clause)
+    )
     return (1, [cursor[0], COPULA]) if is_verbless else None
 
 
@@ -43,4 +48,20 @@ def _convert_stranded_marker(cursor: Cursor) -> Rewrite:
     return 1, [replace(COPULA, source=cursor[0].source).add_features(*cursor[0].features & {Feature.PAST})]
 
 
-COPULA_RULES = (_insert_copula_after_pronoun, _insert_copula_in_verbless_sentence, _convert_stranded_marker)
+@define_rule(Category.NOUN)
+def _convert_abundance(cursor: Cursor) -> Rewrite:
+    """trabadju sta txeu -> there is a lot of work"""
+    noun, copula, amount = cursor.list_words(0, 3)
+    is_clause = cursor[-1].is_a(*CLAUSE_OPENERS, Category.ADVERB) and cursor[3].is_a(*CLAUSE_OPENERS, Category.ADVERB)
+    if not is_clause or not copula.is_a(Category.COPULA) or amount.lemma != "txeu":
+        return None
+    quantifier = convert_word(amount, Category.DETERMINER, "many", Feature.QUANTIFIER, Feature.PLURAL)
+    return 3, [replace(copula, category=Category.VERB, english="have", lemma="ten"), quantifier, noun]
+
+
+COPULA_RULES = (
+    _insert_copula_after_pronoun,
+    _insert_copula_in_verbless_sentence,
+    _convert_stranded_marker,
+    _convert_abundance,
+)

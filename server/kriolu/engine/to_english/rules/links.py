@@ -45,7 +45,11 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     has_amount_verb = any(word.lemma in AMOUNT_VERBS for word in clause)
     if cursor[1].is_a(Category.NOUN) or not any(word.is_a(*VERBS) for word in clause):
         return None
-    if has_amount_verb and cursor.has_question_mark:
+    verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
+    if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INQUIRY_VERBS:
+        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
+    is_only_clause = cursor.index == 0 and sum(word.is_a(*VERBS) for word in cursor.words) == 1
+    if has_amount_verb and (cursor.has_question_mark or is_only_clause):
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
     if cursor.has_question_mark and any(word.lemma in PUNCTUAL_VERBS for word in clause[:4]):
         return 1, [convert_word(cursor[0], Category.QUESTION, "when")]
@@ -140,6 +144,14 @@ def _drop_doubled_preposition(cursor: Cursor) -> Rewrite:
     return (2, [merge_sources(cursor[0], cursor[1])]) if is_governed and is_doubled else None
 
 
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_owner_question(cursor: Cursor) -> Rewrite:
+    """karu é di kenha? -> whose is the car?"""
+    if cursor[1].english != "who" or "e" not in (cursor[-1].lemma, cursor[2].lemma):
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.QUESTION, "whose", Feature.NOMINAL), cursor[1])]
+
+
 LINK_RULES = (
     _convert_cause,
     _convert_amount_or_time,
@@ -151,4 +163,5 @@ LINK_RULES = (
     _convert_neither,
     _drop_repeated_preposition,
     _drop_doubled_preposition,
+    _convert_owner_question,
 )

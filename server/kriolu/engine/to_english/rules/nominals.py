@@ -28,7 +28,6 @@ FAMILY_NAMES = {
     **dict.fromkeys(("grandmother", "grandma"), "Grandma"),
     **dict.fromkeys(("grandfather", "grandpa"), "Grandpa"),
 }
-LISTING_VERBS = frozenset({"buy", "need", "bring", "send", "sell", "have", "eat", "plant", "order", "ask for"})
 # With these verbs, a possessive and "kabésa" is the literal head.
 BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn", "lower", "cover", "scratch", "put"})
 
@@ -103,29 +102,8 @@ def _convert_emphatic_pronoun(cursor: Cursor) -> Rewrite:
 @define_rule(Category.ADVERB, lemmas={"so"})
 def _convert_final_only(cursor: Cursor) -> Rewrite:
     """el mora sô -> he lives alone"""
-    is_final = cursor[-1].is_a(*VERBS) and cursor[1].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+    is_final = cursor[-1].is_a(*VERBS) and cursor[1].is_a(Category.BOUNDARY)
     return (1, [convert_word(cursor[0], Category.ADVERB, "alone")]) if is_final else None
-
-
-@define_rule(Category.PREPOSITION, english={"with"})
-def _convert_comitative(cursor: Cursor) -> Rewrite:
-    """mi ku bo -> you and I; nha mai ku nha pai -> my mother and my father"""
-    if not cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC):
-        return None
-    start = -2 if cursor[-2].is_a(Category.POSSESSIVE, Category.DETERMINER) else -1
-    end = cursor.skip(1, Category.POSSESSIVE, Category.DETERMINER, Category.NOUN, Category.NAME, Category.TONIC)
-    first, second = cursor[-1], cursor[end - 1]
-    are_people = all(side.has(Feature.PERSON) or not side.is_a(Category.NOUN) for side in (first, second))
-    are_bare_things = (start, end) == (-1, 2) and not first.has(Feature.PERSON) and not second.has(Feature.PERSON)
-    is_subject = cursor[start - 1].is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS, Category.SUBJECT)
-    is_coordination = (
-        (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
-        or (cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma)
-        or (are_people and first.category is second.category and not cursor[start - 1].is_a(Category.COPULA))
-        or cursor[start - 1].lemma == "entri"
-        or (are_bare_things and cursor[-2].english in LISTING_VERBS and cursor[end].lemma not in ("pa", "di"))
-    )
-    return (1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]) if is_coordination else None
 
 
 @define_rule(Category.NOUN)
@@ -174,7 +152,6 @@ NOMINAL_RULES = (
     _convert_reflexive,
     _convert_emphatic_pronoun,
     _convert_final_only,
-    _convert_comitative,
     _convert_honorific,
     _convert_title,
     _convert_exclamation,

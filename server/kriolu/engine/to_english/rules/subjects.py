@@ -17,6 +17,8 @@ from kriolu.engine.to_english.words import (
 )
 
 FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly"})
+OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
+VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
 REPORTING_VERBS = frozenset({"fla", "djobe", "odja", "lenbra"})
 
 
@@ -83,9 +85,10 @@ def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
     while cursor[start].is_a(*OBJECT_PARTS, Category.CONJUNCTION) and not cursor[start].has(Feature.TIME):
         start -= 1
     topic = cursor.list_words(start + 1, 0)
-    if cursor[0].english == "we" and not any(word.is_a(Category.TONIC) for word in topic):
+    if cursor[0].english == "we" and not any(word.is_a(Category.TONIC, Category.PRONOUN) for word in topic):
         return None
     is_person = any(word.has(Feature.PERSON) or word.is_a(Category.NAME, Category.TONIC) for word in topic)
+    is_person |= cursor[-1].english.startswith("all of ")
     is_plural = any(word.has(Feature.PLURAL) or word.is_a(Category.CONJUNCTION) for word in topic)
     agrees = is_plural == cursor[0].has(Feature.PLURAL) and not cursor[-1].is_a(Category.CONJUNCTION)
     return (1, []) if is_person and agrees and cursor[start].is_a(*CLAUSE_OPENERS) else None
@@ -123,7 +126,8 @@ def _mark_command(cursor: Cursor) -> Rewrite:
 def _mark_proposal(cursor: Cursor) -> Rewrite:
     """nu bai! -> let's go!"""
     verb = cursor[1]
-    if not _is_bare_dynamic_verb(verb) or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE):
+    is_recent_past = verb.lemma.startswith("kaba") and (cursor[2].lemma == "di" or cursor[2].is_a(*VERBS))
+    if not _is_bare_dynamic_verb(verb) or is_recent_past or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE):
         return None
     is_exclaimed = cursor.words[-1].english.startswith("!")
     is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in cursor.words)
@@ -155,9 +159,10 @@ def _mark_wish(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, lemmas={"ten"})
 def _mark_good_wish(cursor: Cursor) -> Rewrite:
-    """ten un bon dia -> have a good day"""
-    is_wish = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].lemma == "un" and cursor[2].lemma == "bon"
-    if not is_wish or cursor[3].english not in RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}:
+    """ten un bon dia -> have a good day; ten paxénxa -> have patience"""
+    is_wish = cursor[1].lemma == "un" and cursor[2].lemma == "bon" and cursor[3].english in OCCASION_NOUNS
+    is_advice = cursor[1].english in VIRTUE_NOUNS and not cursor.has_question_mark
+    if not cursor[-1].is_a(Category.BOUNDARY) or not (is_wish or is_advice):
         return None
     return 1, [cursor[0].add_features(Feature.IMPERATIVE)]
 
@@ -183,6 +188,16 @@ def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
     return 3, [convert_word(cursor[1], Category.FIXED, "just"), cursor[2].add_features(Feature.IMPERATIVE)]
 
 
+@define_rule(Category.SUBJECT, english={"you"})
+def _drop_thanked_subject(cursor: Cursor) -> Rewrite:
+    """obrigadu pa bu (ter) ben -> thank you for coming"""
+    if cursor[-1].lemma not in ("pa", "pur", "di") or not cursor[-2].english.startswith("thank"):
+        return None
+    if cursor[1].english == "have" and cursor[2].is_a(Category.PARTICIPLE):
+        return 3, [convert_word(cursor[2], Category.VERB, cursor[2].english)]
+    return 1, []
+
+
 SUBJECT_RULES = (
     _move_preverbal_word,
     _move_copula_negation,
@@ -191,6 +206,7 @@ SUBJECT_RULES = (
     _drop_topic_pronoun,
     _drop_resumptive_subject,
     _mark_prohibition,
+    _drop_thanked_subject,
     _mark_command,
     _mark_proposal,
     _mark_wish,

@@ -1,21 +1,16 @@
 """Dates, clock times and durations."""
 
-import re
 from dataclasses import replace
-from itertools import takewhile
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import (
+    DAY_PART,
     DURATION_NOUNS,
-    MONTHS,
-    PERIOD_NOUNS,
-    WEEKDAYS,
 )
 from kriolu.engine.to_english.words import (
-    CLAUSE_OPENERS,
     COPULA,
-    SPECIFIERS,
+    PERFECT_MARKER,
     VERBS,
     Category,
     Feature,
@@ -25,24 +20,9 @@ from kriolu.engine.to_english.words import (
 RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
 DURATIVE_VERBS = frozenset(
     {"ten", "dura", "leba", "pasa", "falta", "meste", "trabadja", "spera", "fika", "anda", "durmi", "atraza", "studa"}
-    | {"viaja", "dimora", "gasta", "papia", "txobe", "perde", "badja", "brinka", "kuzinha", "ferve", "sta"}
+    | {"viaja", "dimora", "gasta", "papia", "txobe", "perde", "badja", "brinka", "kuzinha", "ferve"}
 )
-IRREGULAR_ORDINALS = {
-    "one": "first",
-    "two": "second",
-    "three": "third",
-    "five": "fifth",
-    "eight": "eighth",
-    "nine": "ninth",
-    "twelve": "twelfth",
-    "twenty": "twentieth",
-    "thirty": "thirtieth",
-}
 TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
-ROMAN_UNITS = ("", "I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX")
-ROMAN_NUMERAL = re.compile(f"(?=.)(X{{0,2}})({'|'.join(ROMAN_UNITS)})")
-ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd", 21: "st", 22: "nd", 23: "rd"}
-DAY_PART = re.compile("morning|afternoon|evening|night|dawn")
 MINUTES = {"meia": "thirty", "meiu": "thirty"}
 ONGOING_FEATURES = (Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
 
@@ -68,8 +48,7 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     if not amount or not verb.source.lower().startswith(("ten", "tem", "faze")):
         return None
     duration = [replace(convert_word(verb, Category.PREPOSITION, "for", Feature.DURATION), lemma=""), *amount]
-    ends = (*CLAUSE_OPENERS, Category.CONJUNCTION)
-    clause = list(takewhile(lambda word: not word.is_a(*ends), reversed(cursor.words_before)))
+    clause = cursor.list_clause_before()
     if not clause and cursor[start + 3].is_a(Category.RELATIVE):
         rest = cursor.list_words_until(start + 4, Category.BOUNDARY)
         return start + 4 + len(rest), [*rest, *duration]
@@ -89,34 +68,6 @@ def _read_duration(quantity: Word, unit: Word) -> list[Word]:
     return [quantity, unit] if is_duration else []
 
 
-@define_rule(Category.NOUN, Category.NUMBER)
-def _convert_date(cursor: Cursor) -> Rewrite:
-    """(dia) 5 di julhu (di 1975) -> July 5 (1975)"""
-    start = 1 if cursor[0].lemma == "dia" else 0
-    day, month = cursor[start], cursor[start + 2]
-    if not day.is_a(Category.NUMBER) or cursor[start + 1].lemma != "di" or month.english not in MONTHS:
-        return None
-    is_adjunct = start and not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
-    preposition = [Word(Category.FIXED, "on")] if is_adjunct else []
-    has_year = cursor[start + 3].lemma == "di" and cursor[start + 4].is_a(Category.NUMBER)
-    return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME, Feature.SCHEDULED), day]
-
-
-@define_rule(Category.NOUN, lemmas={"dia"})
-def _convert_day_of_month(cursor: Cursor) -> Rewrite:
-    """dia sinku -> on the fifth"""
-    number = cursor[1]
-    if not number.is_a(Category.NUMBER) or cursor[-1].is_a(*SPECIFIERS) or cursor[2].is_a(Category.NOUN):
-        return None
-    tens, hyphen, units = number.english.rpartition("-")
-    day = f"the {tens}{hyphen}{IRREGULAR_ORDINALS.get(units, f'{units}th')}"
-    is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
-    if number.copied_unit:
-        return (2, [Word(Category.FIXED, "on"), cursor[0], number]) if is_adjunct else None
-    date = merge_sources(replace(cursor[0], english=f"on {day}" if is_adjunct else day), number)
-    return 2, [convert_word(date, Category.ADVERB, date.english, Feature.TIME, Feature.SCHEDULED)]
-
-
 @define_rule(Category.VERB, lemmas={"falta"})
 def _convert_minutes_to_hour(cursor: Cursor) -> Rewrite:
     """falta dés (minutu) pa novi -> it is ten to nine"""
@@ -129,26 +80,6 @@ def _convert_minutes_to_hour(cursor: Cursor) -> Rewrite:
         return None
     to = replace(convert_word(cursor[offset], Category.FIXED, "to"), lemma="")
     return offset + 1, [replace(COPULA, source=cursor[0].source), *cursor.list_words(1, offset), to]
-
-
-@define_rule(english=MONTHS | {"month"})
-def _shorten_month(cursor: Cursor) -> Rewrite:
-    """mes di agostu -> August; agostu di 2004 -> August 2004"""
-    if cursor[1].lemma == "di" and cursor[0].english == "month" and cursor[2].english in MONTHS:
-        return 3, [cursor[2]]
-    is_year = cursor[0].english in MONTHS and cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER)
-    return (2, [cursor[0]]) if is_year else None
-
-
-@define_rule(english={"century", "Century"})
-def _convert_century(cursor: Cursor) -> Rewrite:
-    """sékulu XIX -> 19th century"""
-    match = ROMAN_NUMERAL.fullmatch(cursor[1].source)
-    if not match:
-        return None
-    number = 10 * len(match[1]) + ROMAN_UNITS.index(match[2])
-    ordinal = f"{number}{ORDINAL_SUFFIXES.get(number, 'th')}"
-    return 2, [convert_word(cursor[1], Category.ADJECTIVE, ordinal, Feature.ORDINAL), cursor[0]]
 
 
 @define_rule(lemmas={"di"})
@@ -183,6 +114,7 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     has_day_part = any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
     verb = cursor.find_previous(*VERBS)
     is_punctual = verb is not None and verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_VERBS
+    is_punctual |= verb is not None and verb.english == "have" and previous.is_a(Category.NOUN, Category.ADJECTIVE)
     is_punctual &= cursor[2].lemma != "di" and hour.lemma != "un" and not cursor[2].english.startswith(("ago", "per "))
     is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)
     is_timed_event = is_adjunct and (has_day_part or is_punctual or previous.has(Feature.TIME))
@@ -192,38 +124,6 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     hour = convert_word(hour, Category.NUMBER, "one" if hour.lemma == "un" else hour.english, Feature.TIME)
     suffix = Word(Category.FIXED, minutes or "o'clock", source=cursor[end - 1 + 2 * bool(minutes)].source)
     return end + 2 * bool(minutes), [*([Word(Category.FIXED, "at")] if is_adjunct else []), hour, suffix]
-
-
-@define_rule(Category.PREPOSITION, Category.NOUN, Category.NAME)
-def _convert_relative_period(cursor: Cursor) -> Rewrite:
-    """(na) simana pasadu -> last week; mes ki ta ben -> next month"""
-    start = 1 if cursor[0].lemma == "na" else 0
-    noun, following = cursor[start], cursor.list_words(start + 1, start + 4)
-    if noun.english not in PERIOD_NOUNS or cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE):
-        return None
-    if following[0].source.lower().startswith(("pasad", "pasód", "passad")):
-        adverb = convert_word(noun, Category.ADVERB, f"last {noun.english}", Feature.TIME, Feature.PAST)
-        return start + 2, [merge_sources(adverb, following[0])]
-    if [word.lemma for word in following] == ["ki", "ta", "ben"]:
-        adverb = convert_word(noun, Category.ADVERB, f"next {noun.english}", Feature.TIME, Feature.FUTURE)
-        return start + 4, [merge_sources(adverb, *following)]
-    return None
-
-
-@define_rule(english=WEEKDAYS)
-def _convert_weekday(cursor: Cursor) -> Rewrite:
-    """sábadu (di noti) -> on Saturday (night)"""
-    governors = (Category.PREPOSITION, Category.CONJUNCTION, *SPECIFIERS)
-    if cursor[-1].is_a(Category.ADJECTIVE) and not cursor[-2].is_a(Category.NOUN, Category.COPULA):
-        return None
-    is_predicate = cursor[-1].lemma == "e" and not cursor[-2].is_a(Category.NOUN)
-    if cursor[-1].is_a(*governors) or is_predicate or cursor[1].lemma == "e" or len(cursor.words) <= 2:
-        return None
-    part_offset = 2 if cursor[1].lemma == "di" else 1
-    day_part = DAY_PART.search(cursor[part_offset].english)
-    english = f"on {cursor[0].english} {day_part[0] if day_part else ''}".strip()
-    adverb = convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.SCHEDULED)
-    return part_offset + 1 if day_part else 1, [adverb]
 
 
 @define_rule(Category.PREPOSITION, lemmas={"pur", "pa"})
@@ -246,29 +146,24 @@ def _convert_duration_preposition(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="for")]) if not cursor[1].has(Feature.DEFINITE) else None
 
 
-@define_rule(Category.NOUN)
-def _convert_day_possessor(cursor: Cursor) -> Rewrite:
-    """jornal di onti -> yesterday's newspaper"""
-    is_bare = not cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE)
-    if is_bare and cursor[1].lemma == "di" and cursor[2].english in ("today", "yesterday", "tomorrow"):
-        return 3, [convert_word(cursor[2], Category.DETERMINER, f"{cursor[2].english}'s"), cursor[0]]
-    return None
+@define_rule(Category.ADVERB, lemmas={"so"})
+def _convert_only_now(cursor: Cursor) -> Rewrite:
+    """sô gósi ki N odja -> I have only just seen"""
+    start = 3 if cursor[2].is_a(Category.RELATIVE) else 2
+    if cursor[1].english != "now" or not cursor[start].is_a(Category.SUBJECT) or not cursor[start + 1].is_a(*VERBS):
+        return None
+    adverb = merge_sources(convert_word(cursor[0], Category.ADVERB, "only just", Feature.PREVERBAL), cursor[1])
+    return start + 1, [cursor[start], PERFECT_MARKER, adverb]
 
 
 TIME_RULES = (
     _convert_time_without_event,
     _convert_elapsed_time,
-    _convert_date,
-    _convert_day_of_month,
     _convert_minutes_to_hour,
-    _shorten_month,
-    _convert_century,
     _convert_morning_hour,
     _convert_relative_adverb,
     _convert_clock_time,
-    _convert_relative_period,
-    _convert_weekday,
     _convert_rate,
     _convert_duration_preposition,
-    _convert_day_possessor,
+    _convert_only_now,
 )

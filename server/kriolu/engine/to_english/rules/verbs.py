@@ -1,16 +1,12 @@
 """Auxiliaries and verbs with special complements."""
 
 from dataclasses import replace
-from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
-    BOUNDARY,
     COPULA,
-    OBJECT_PARTS,
-    PREDICATE_STARTS,
+    PERFECT_MARKER,
     SPECIFIERS,
     VERBS,
     Category,
@@ -18,9 +14,6 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-TRANSITIVE_VERBS = frozenset(
-    {"like", "love", "do", "solve", "fix", "believe", "find", "make", "bring", "deserve", "use", "need", "buy", "send"}
-)
 EVENT_NOUNS = frozenset({"accident", "attack", "stroke", "nightmare", "crash", "argument"})
 DISTANCE_WORDS = ("lonji", "pertu", "li", "la")
 
@@ -98,34 +91,6 @@ def _convert_wish(cursor: Cursor) -> Rewrite:
     return 1, [Word(Category.MARKER, "", features=frozenset({Feature.FUTURE})), replace(cursor[0], english="like")]
 
 
-@define_rule(Category.VERB, english={"want"})
-def _complete_want(cursor: Cursor) -> Rewrite:
-    """N kre ki bu ben -> I want you to come; si bu ka kre -> if you don't want to"""
-    if cursor[1].is_a(Category.RELATIVE, Category.COMPLEMENTIZER) and cursor[2].is_a(Category.SUBJECT):
-        return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "for"), lemma="pa")]
-    has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
-    is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object
-    return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_final else None
-
-
-@define_rule(Category.VERB, lemmas={"pidi"})
-def _convert_request(cursor: Cursor) -> Rewrite:
-    """pidi-m dinheru -> ask me for money"""
-    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(Category.NOUN, Category.DETERMINER, Category.PRONOUN):
-        return None
-    return 2, [replace(cursor[0], english="ask"), cursor[1], Word(Category.FIXED, "for")]
-
-
-@define_rule(Category.VERB, lemmas={"odja", "konxe"})
-def _complete_reciprocal(cursor: Cursor) -> Rewrite:
-    """nu ta odja manhan -> we will see each other tomorrow"""
-    has_object = not cursor[1].is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION) or cursor.find_previous(
-        Category.RELATIVE
-    )
-    is_reciprocal = cursor.words[0].english == "we" and not has_object
-    return (1, [cursor[0], Word(Category.PRONOUN, "each other")]) if is_reciprocal else None
-
-
 @define_rule(Category.NOUN, lemmas={"txuba"})
 def _drop_cognate_subject(cursor: Cursor) -> Rewrite:
     """txuba sa ta txobe -> it is raining"""
@@ -157,8 +122,7 @@ def _convert_recent_past(cursor: Cursor) -> Rewrite:
     is_marked = cursor[-1].is_a(Category.MARKER, Category.NEGATION) or cursor.find_previous(Category.SUBORDINATOR)
     if is_marked or not cursor[verb_offset].is_a(*VERBS) or (verb_offset == 1 and " " not in cursor[0].source):
         return None
-    perfect = Word(Category.MARKER, "", "dja", frozenset({Feature.PERFECT}))
-    return verb_offset, [perfect, convert_word(cursor[0], Category.ADVERB, "just", Feature.PREVERBAL)]
+    return verb_offset, [PERFECT_MARKER, convert_word(cursor[0], Category.ADVERB, "just", Feature.PREVERBAL)]
 
 
 @define_rule(Category.VERB, lemmas={"bai", "ben"})
@@ -206,31 +170,12 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
     return None
 
 
-@define_rule(Category.VERB, english=TRANSITIVE_VERBS)
-def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
-    """N gosta (txeu) -> I like it (a lot)"""
-    has_fronted_object = cursor[-1].lemma in ("pa", "di", "a") or any(
-        word.is_a(Category.QUESTION)
-        or (word.is_a(Category.RELATIVE) and not previous.is_a(Category.ADJECTIVE, Category.VERB))
-        for previous, word in pairwise([BOUNDARY, *cursor.words_before])
-    )
-    is_final = cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
-    return (1, [cursor[0], Word(Category.FIXED, "it")]) if is_final and not has_fronted_object else None
-
-
-@define_rule(Category.VERB)
-def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
-    """gosta txeu di pexi -> like fish a lot"""
-    verb, adverb = cursor[0], cursor[1]
-    if not adverb.is_a(Category.ADVERB) or adverb.has(Feature.PREVERBAL) or adverb.lemma.endswith(" di"):
+@define_rule(Category.COPULA)
+def _convert_imminence(cursor: Cursor) -> Rewrite:
+    """N staba pa liga-u -> I was about to call you"""
+    if not cursor[0].has(Feature.TEMPORARY) or cursor[1].lemma != "pa" or not cursor[2].is_a(Category.VERB):
         return None
-    start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
-    end = cursor.skip(start, *OBJECT_PARTS)
-    is_whole_object = cursor[end].lemma not in ("di", "ki") and not cursor[end].is_a(*PREDICATE_STARTS)
-    is_whole_object &= not any(word.english in RECURRING_NOUNS for word in cursor.list_words(start, end))
-    if end == start or not is_whole_object or cursor[start].is_a(Category.NUMBER):
-        return start, [verb, adverb]
-    return end, [verb, *cursor.list_words(start, end), adverb]
+    return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="be about to"), cursor[1])]
 
 
 VERB_RULES = (
@@ -241,9 +186,6 @@ VERB_RULES = (
     _convert_ongoing_perception,
     _convert_swim,
     _convert_wish,
-    _complete_want,
-    _convert_request,
-    _complete_reciprocal,
     _drop_cognate_subject,
     _convert_custom,
     _convert_repetition,
@@ -252,6 +194,5 @@ VERB_RULES = (
     _convert_introduction,
     _convert_naming_verb,
     _convert_intensifier,
-    _complete_transitive_verb,
-    _move_adverb_after_object,
+    _convert_imminence,
 )

@@ -1,0 +1,151 @@
+"""Dates, weekdays and periods relative to today."""
+
+import re
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.word_classes import (
+    DAY_PART,
+    MONTHS,
+    PERIOD_NOUNS,
+    WEEKDAYS,
+)
+from kriolu.engine.to_english.words import (
+    SPECIFIERS,
+    Category,
+    Feature,
+    Word,
+)
+
+IRREGULAR_ORDINALS = {
+    "one": "first",
+    "two": "second",
+    "three": "third",
+    "five": "fifth",
+    "eight": "eighth",
+    "nine": "ninth",
+    "twelve": "twelfth",
+    "twenty": "twentieth",
+    "thirty": "thirtieth",
+}
+ROMAN_UNITS = ("", "I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX")
+ROMAN_NUMERAL = re.compile(f"(?=.)(X{{0,2}})({'|'.join(ROMAN_UNITS)})")
+ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd", 21: "st", 22: "nd", 23: "rd"}
+
+
+def _get_ordinal(number: str) -> str:
+    tens, hyphen, units = number.rpartition("-")
+    return tens + hyphen + IRREGULAR_ORDINALS.get(units, f"{units}th")
+
+
+@define_rule(Category.NOUN, Category.NUMBER)
+def _convert_date(cursor: Cursor) -> Rewrite:
+    """(dia) 5 di julhu (di 1975) -> July 5 (1975)"""
+    start = 1 if cursor[0].lemma == "dia" else 0
+    day, month = cursor[start], cursor[start + 2]
+    if not day.is_a(Category.NUMBER) or cursor[start + 1].lemma != "di" or month.english not in MONTHS:
+        return None
+    is_adjunct = start and not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
+    preposition = [Word(Category.FIXED, "on")] if is_adjunct else []
+    day = day if day.copied_unit else replace(day, english=_get_ordinal(day.english))
+    has_year = cursor[start + 3].lemma == "di" and cursor[start + 4].is_a(Category.NUMBER)
+    return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME, Feature.SCHEDULED), day]
+
+
+@define_rule(Category.NOUN, lemmas={"dia"})
+def _convert_day_of_month(cursor: Cursor) -> Rewrite:
+    """dia sinku -> on the fifth"""
+    number = cursor[1]
+    if not number.is_a(Category.NUMBER) or cursor[-1].is_a(*SPECIFIERS) or cursor[2].is_a(Category.NOUN):
+        return None
+    day = f"the {_get_ordinal(number.english)}"
+    is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
+    if number.copied_unit:
+        return (2, [Word(Category.FIXED, "on"), cursor[0], number]) if is_adjunct else None
+    date = merge_sources(replace(cursor[0], english=f"on {day}" if is_adjunct else day), number)
+    return 2, [convert_word(date, Category.ADVERB, date.english, Feature.TIME, Feature.SCHEDULED)]
+
+
+@define_rule(english=MONTHS | {"month"})
+def _shorten_month(cursor: Cursor) -> Rewrite:
+    """mes di agostu -> August; agostu di 2004 -> August 2004"""
+    if cursor[1].lemma == "di" and cursor[0].english == "month" and cursor[2].english in MONTHS:
+        return 3, [cursor[2]]
+    is_year = cursor[0].english in MONTHS and cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER)
+    return (2, [cursor[0]]) if is_year else None
+
+
+@define_rule(english={"century", "Century"})
+def _convert_century(cursor: Cursor) -> Rewrite:
+    """sékulu XIX -> 19th century"""
+    match = ROMAN_NUMERAL.fullmatch(cursor[1].source)
+    if not match:
+        return None
+    number = 10 * len(match[1]) + ROMAN_UNITS.index(match[2])
+    ordinal = f"{number}{ORDINAL_SUFFIXES.get(number, 'th')}"
+    return 2, [convert_word(cursor[1], Category.ADJECTIVE, ordinal, Feature.ORDINAL), cursor[0]]
+
+
+@define_rule(Category.PREPOSITION, Category.NOUN, Category.NAME)
+def _convert_relative_period(cursor: Cursor) -> Rewrite:
+    """(na) simana pasadu -> last week; mes ki ta ben -> next month"""
+    start = 1 if cursor[0].lemma == "na" else 0
+    noun, following = cursor[start], cursor.list_words(start + 1, start + 4)
+    if noun.english not in PERIOD_NOUNS or cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE):
+        return None
+    if following[0].source.lower().startswith(("pasad", "pasód", "passad")):
+        adverb = convert_word(noun, Category.ADVERB, f"last {noun.english}", Feature.TIME, Feature.PAST)
+        return start + 2, [merge_sources(adverb, following[0])]
+    following = following if following[1].is_a(Category.MARKER) else following[:2]
+    if (following[0].lemma, following[-1].lemma) == ("ki", "ben"):
+        adverb = convert_word(noun, Category.ADVERB, f"next {noun.english}", Feature.TIME, Feature.FUTURE)
+        return start + 1 + len(following), [merge_sources(adverb, *following)]
+    return None
+
+
+@define_rule(english=WEEKDAYS)
+def _convert_weekday(cursor: Cursor) -> Rewrite:
+    """sábadu (di noti) -> on Saturday (night)"""
+    governors = (Category.PREPOSITION, Category.CONJUNCTION, *SPECIFIERS)
+    if cursor[-1].is_a(Category.ADJECTIVE) and not cursor[-2].is_a(Category.NOUN, Category.COPULA):
+        return None
+    is_predicate = cursor[-1].lemma == "e" and not cursor[-2].is_a(Category.NOUN)
+    if cursor[-1].is_a(*governors) or is_predicate or cursor[1].lemma == "e" or len(cursor.words) <= 2:
+        return None
+    part_offset = 2 if cursor[1].lemma == "di" else 1
+    day_part = DAY_PART.search(cursor[part_offset].english)
+    english = f"on {cursor[0].english} {day_part[0] if day_part else ''}".strip()
+    adverb = convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.SCHEDULED)
+    return part_offset + 1 if day_part else 1, [adverb]
+
+
+@define_rule(Category.NOUN, Category.DETERMINER)
+def _convert_day_possessor(cursor: Cursor) -> Rewrite:
+    """jornal di onti -> yesterday's newspaper"""
+    start = 1 if cursor[0].has(Feature.DEFINITE) else 0
+    noun, day = cursor[start], cursor[start + 2]
+    is_bare = noun.is_a(Category.NOUN) and not cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE)
+    if is_bare and cursor[start + 1].lemma == "di" and day.english in ("today", "yesterday", "tomorrow", "last night"):
+        number_features = cursor[0].features & {Feature.PLURAL}
+        return start + 3, [convert_word(day, Category.DETERMINER, f"{day.english}'s", *number_features), noun]
+    return None
+
+
+@define_rule(Category.POSSESSIVE, lemmas={"nos", "bu", "nhos"})
+def _convert_pronoun_before_weekday(cursor: Cursor) -> Rewrite:
+    """ku nos dumingu -> with us on Sunday"""
+    is_object = cursor[-1].english == "with" and cursor[1].english in WEEKDAYS
+    return (1, [replace(cursor[0], category=Category.TONIC)]) if is_object else None
+
+
+DATE_RULES = (
+    _convert_date,
+    _convert_day_of_month,
+    _shorten_month,
+    _convert_century,
+    _convert_relative_period,
+    _convert_pronoun_before_weekday,
+    _convert_weekday,
+    _convert_day_possessor,
+)

@@ -1,0 +1,94 @@
+"""Restore the commas of a message typed without punctuation."""
+
+from dataclasses import replace
+
+from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+COMMA = Word(Category.BOUNDARY, ",", copied_unit=OutputUnit(",", has_space_before=False))
+# A clause can follow these verbs with no complementizer.
+CLAUSAL_VERBS = frozenset({"think", "know", "say", "tell", "hope", "believe", "seem", "want", "let", "wish", "see"})
+CLAUSE_LINKS = (*CLAUSE_OPENERS, Category.CONJUNCTION)
+INCOMPLETE_ENDS = (*CLAUSE_LINKS, Category.PREPOSITION, Category.MARKER, Category.NEGATION, *SPECIFIERS)
+
+
+def _follows_complete_clause(cursor: Cursor) -> bool:
+    """Return whether the sentence has no final mark, and the words before `cursor` can end a clause."""
+    if cursor.has_final_mark or cursor[-1].is_a(*INCOMPLETE_ENDS) or cursor[-1].has(Feature.TAKES_VERB):
+        return False
+    clause = cursor.list_clause_before()
+    verbs = [word for word in clause if word.is_a(*VERBS)]
+    has_clausal_verb = cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in CLAUSAL_VERBS
+    is_evaluation = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].lemma == "e" and len(clause) == 2
+    return bool(verbs) and not has_clausal_verb and not is_evaluation
+
+
+@define_rule(Category.SUBJECT, Category.TONIC, Category.MARKER, Category.NEGATION, Category.ADVERB)
+def _separate_pronoun_clause(cursor: Cursor) -> Rewrite:
+    """N sta na trabadju N ka pode papia -> I am at work, I can't talk"""
+    word = cursor[0]
+    is_fronted = word.has(Feature.PERFECT, Feature.FUTURE) or word.english in ("not", "still", "then", "never")
+    is_topic = word.is_a(Category.TONIC) and is_same_person(word, cursor[1])
+    starts_clause = word.is_a(Category.SUBJECT) or ((is_fronted or is_topic) and cursor[1].is_a(Category.SUBJECT))
+    return (1, [COMMA, word]) if starts_clause and _follows_complete_clause(cursor) else None
+
+
+@define_rule(Category.COPULA)
+def _separate_copular_clause(cursor: Cursor) -> Rewrite:
+    """N meste papia ku bo é inportanti -> I need to talk to you, it is important"""
+    is_finite = cursor[0].lemma in ("e", "foi", "era")
+    opener = cursor.find_previous(*CLAUSE_LINKS)
+    follows_pronoun_clause = any(word.is_a(Category.SUBJECT) for word in cursor.list_clause_before()[:2])
+    is_main = follows_pronoun_clause and not (opener and opener.is_a(Category.RELATIVE, Category.QUESTION))
+    return (1, [COMMA, cursor[0]]) if is_finite and is_main and _follows_complete_clause(cursor) else None
+
+
+@define_rule(Category.QUESTION)
+def _separate_question(cursor: Cursor) -> Rewrite:
+    """N sta li undi bu sta -> I am here, where are you"""
+    verb = cursor.find_previous(*VERBS)
+    is_direct = verb is not None and verb.is_a(Category.COPULA) and not cursor[-1].is_a(Category.NOUN, *VERBS)
+    return (1, [COMMA, cursor[0]]) if is_direct and _follows_complete_clause(cursor) else None
+
+
+@define_rule(Category.PHRASE)
+def _separate_phrase(cursor: Cursor) -> Rewrite:
+    """diskulpa N staba ta durmi -> sorry, I was sleeping"""
+    starts_clause = cursor[1].is_a(Category.SUBJECT, Category.QUESTION, Category.PHRASE, *PREDICATE_STARTS)
+    has_slot = cursor[1].has(Feature.SLOT_SUBJECT) or cursor[0].has(Feature.TAKES_VERB)
+    if cursor.has_final_mark or has_slot or cursor[0].english == "please":
+        return None
+    before = [COMMA] if _follows_complete_clause(cursor) else []
+    return 1, [*before, cursor[0], *([COMMA] if starts_clause else [])]
+
+
+@define_rule(Category.COPULA, lemmas={"e"})
+def _convert_unaccented_copula(cursor: Cursor) -> Rewrite:
+    """e ka ten nada -> and there is nothing; a finite verb never follows the copula"""
+    is_marked = cursor[1].is_a(Category.MARKER, Category.NEGATION)
+    verb = cursor[cursor.skip(1, Category.MARKER, Category.NEGATION)]
+    if cursor[0].source.lower() != "e" or not is_marked or not verb.is_a(*VERBS):
+        return None
+    if any(word.is_a(*VERBS) for word in cursor.list_clause_before()):
+        return 1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]
+    return 1, [replace(convert_word(cursor[0], Category.SUBJECT, "he"), lemma="el")]
+
+
+RUN_ON_RULES = (
+    _convert_unaccented_copula,
+    _separate_phrase,
+    _separate_pronoun_clause,
+    _separate_copular_clause,
+    _separate_question,
+)
