@@ -33,6 +33,6 @@ export function EmptyState({ icon, color = colors.accentLight, title, message, a
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   title: { marginTop: spacing.md },
-  message: { maxWidth: 264 },
+  message: { maxWidth: 250 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.section },
 });

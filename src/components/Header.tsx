@@ -41,8 +41,7 @@ export function StackHeader({ title, children }: HeaderProps) {
   const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <HeaderBar>
-      {/* Mirroring the actions' width centers the title. A long title takes that width back. */}
-      <View style={[styles.side, styles.backSide, { flexBasis: Math.max(actionsWidth, sizes.touchTarget) }]}>
+      <View style={styles.side}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={() => navigation.goBack()} />
       </View>
       <AppText
@@ -55,7 +54,10 @@ export function StackHeader({ title, children }: HeaderProps) {
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.actionsSide]}>
+      {/* The sides are equal, which centers the title, until this one would be narrower than its actions. */}
+      <View
+        style={[styles.side, styles.actionsSide, { minWidth: Math.max(actionsWidth, sizes.touchTarget) }]}
+      >
         <View
           onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
           style={styles.stackActions}
@@ -80,9 +82,8 @@ const styles = StyleSheet.create({
   },
   wrappingRow: { flexWrap: 'wrap' },
   tabActions: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  side: { flexGrow: 1, flexDirection: 'row', minWidth: sizes.touchTarget },
+  side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: sizes.touchTarget },
   stackTitle: { flexShrink: 1 },
-  backSide: { flexShrink: 1000 },
   actionsSide: { justifyContent: 'flex-end' },
   stackActions: { flexDirection: 'row', gap: spacing.xs },
 });

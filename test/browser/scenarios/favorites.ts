@@ -11,7 +11,13 @@ const FAVORITE_FIELDS: Partial<Favorite>[] = [
     snapshotTarget: 'N tene sodadi di bo, Dóna. N ta txoma-bu manhan, óras ki barku txiga na Praia.',
   },
   { kind: 'entry', snapshotSource: 'woman', snapshotTarget: 'amdjer', dialect: 'barlavento' },
-  { kind: 'guidePhrase', snapshotSource: 'Good morning', snapshotTarget: 'Bon dia', dialect: 'fogo' },
+  {
+    kind: 'guidePhrase',
+    refId: 'tereza-good-morning',
+    snapshotSource: 'Good morning',
+    snapshotTarget: 'Bon dia',
+    dialect: 'fogo',
+  },
   { snapshotSource: 'Modi ki bu sta?', snapshotTarget: 'How are you?', sourceLang: 'kea' },
   { kind: 'entry', snapshotSource: 'fish', snapshotTarget: 'pexi' },
   { snapshotSource: 'Where is the market?', snapshotTarget: 'Undi ki merkadu ta fika?' },
@@ -33,5 +39,7 @@ export const scenarios: Record<string, Scenario> = {
   'no-matches': createScenario((page) => page.getByLabel('Search favorites').fill('airport')),
   swiping: createScenario((page) => dragLeft(page, /^woman,/)),
   deleted: createScenario((page) => dragLeft(page, /^woman,/).then(() => page.mouse.up())),
+  practice: createScenario((page) => pressButton(page, 'Practice')),
+  'other-dialect': createScenario((page) => pressButton(page, /^Good morning,/)),
   snapshot: createScenario((page) => pressButton(page, /^woman,/)),
 };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { colors } from '../../../theme';
@@ -12,6 +12,9 @@ export const TOPICS = ['translation', 'dictionary', 'dialects'] as const;
 
 const ART = { translation: ConversationArt, dictionary: BookArt, dialects: IslandsArt };
 
+/** In a shorter window, or at a larger font, the drawing would push the text out of view. */
+const MIN_HEIGHT_FOR_ART = 420;
+
 interface OnboardingCardProps {
   topic: (typeof TOPICS)[number];
   size: { width: number; height: number | undefined };
@@ -20,6 +23,7 @@ interface OnboardingCardProps {
 
 export function OnboardingCard({ topic, size, isCurrent }: OnboardingCardProps) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const Art = ART[topic];
   return (
     <ScrollView
@@ -28,11 +32,13 @@ export function OnboardingCard({ topic, size, isCurrent }: OnboardingCardProps) 
       style={size}
       contentContainerStyle={styles.card}
     >
-      <View aria-hidden style={styles.artFrame}>
-        <View style={styles.art}>
-          <Art />
+      {height / fontScale >= MIN_HEIGHT_FOR_ART && (
+        <View aria-hidden style={styles.artFrame}>
+          <View style={styles.art}>
+            <Art />
+          </View>
         </View>
-      </View>
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="hero" isCentered>
           {t(`onboarding.${topic}.title`)}

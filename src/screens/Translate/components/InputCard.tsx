@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppTextInput } from '../../../components/AppTextInput';
@@ -14,6 +14,9 @@ import { styles } from '../styles/InputCard.styles';
 import { CharacterCounter } from './CharacterCounter';
 import { MicrophoneButton } from './MicrophoneButton';
 
+/** In a shorter window, a third empty line would push the offline banner's link out of view. */
+const MIN_HEIGHT_FOR_TALL_INPUT = 640;
+
 export function InputCard() {
   const { t } = useTranslation();
   const { translation, dialect } = useStores();
@@ -21,6 +24,7 @@ export function InputCard() {
   const currentDialect = useStore(dialect).current;
   const languageLabel = useLanguageLabel(sourceLang, currentDialect);
   const [isFocused, setIsFocused] = useState(false);
+  const isTall = useWindowDimensions().height >= MIN_HEIGHT_FOR_TALL_INPUT;
   // Phones have no Kriolu keyboard, and autocorrect would turn Kriolu into English or Portuguese.
   const isEnglish = sourceLang === 'en';
 
@@ -37,7 +41,7 @@ export function InputCard() {
         onChangeText={translation.editInput}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={styles.input}
+        style={[styles.input, isTall && styles.tallInput]}
       />
       <View style={styles.footer}>
         <CharacterCounter text={inputText} />

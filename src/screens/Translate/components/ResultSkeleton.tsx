@@ -21,8 +21,12 @@ export function ResultSkeleton() {
       <Skeleton height={24} />
       <Skeleton width="65%" height={24} />
       <View style={styles.actions}>
-        {button}
         <View style={styles.actionGroup}>
+          {button}
+          {button}
+        </View>
+        <View style={styles.actionGroup}>
+          {button}
           {button}
           {button}
         </View>
