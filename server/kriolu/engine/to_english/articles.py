@@ -4,6 +4,7 @@ from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb, pluralize_noun
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 ARTICLES = ("the", "a", "an")
@@ -11,8 +12,26 @@ INDEFINITE_GOVERNORS = frozenset(
     {"have", "want", "need", "be", "become", "as", "like", "without", "look like", "look for", "buy", "build", "make"}
 )
 DEFINITE_GOVERNORS = frozenset(
-    {"open", "close", "wash", "clean", "turn on", "turn off", "pass", "pay", "lose", "forget", "find", "fix", "cut"}
-    | {"on", "under", "inside", "into", "near", "break", "sweep", "see", "during"}
+    {
+        "open",
+        "close",
+        "wash",
+        "clean",
+        "turn on",
+        "turn off",
+        "pass",
+        "miss",
+        "turn down",
+        "turn up",
+        "pay",
+        "lose",
+        "forget",
+        "find",
+        "fix",
+        "cut",
+    }
+    | {"on", "under", "inside", "into", "near", "break", "sweep", "see", "during", "because of", "due to"}
+    | {"behind", "in front of", "next to"}
 )
 SUBSTANCE_VERBS = frozenset({"eat", "drink", "sell", "like"})
 DEFINITE_ADJECTIVES = frozenset(
@@ -23,9 +42,6 @@ QUALITY_ADJECTIVES = frozenset({"high", "low", "good", "big", "great"})
 CLASSIFYING_NOUNS = frozenset({"type", "kind", "form", "lack"})
 MEMBER_NOUNS = frozenset({"member", "friend", "resident", "kind", "type", "form"})
 UNIQUE_NOUNS = frozenset({"sun", "moon", "sea", "sky", "world", "internet", "police", "weather", "truth", "rain"})
-ARTICLELESS_NOUNS = frozenset(
-    {"high school", "breakfast", "lunch", "dinner", "home", "mom", "dad", "percent", "dawn", "noon", "midnight"}
-)
 NAMES_WITH_ARTICLE = ("United ", "Netherlands", "Philippines", "European Union", "Soviet Union", "USA", "Atlantic")
 # A noun that follows "of" this often, relative to the articles and to "a" alone, is uncountable or abstract.
 MIN_ABSTRACT_RATIO = 0.5
@@ -69,7 +85,8 @@ def _takes_no_article(chunk: Chunk) -> bool:
         or (head.english == "part" and previous.is_a(Category.COPULA))
         or is_label
         or head.has(Feature.BARE)
-        or head.english in ARTICLELESS_NOUNS
+        or is_in_class(head, "articleless")
+        or (previous.head.english == "without" and is_in_class(head, "ingredient"))
         or head.status is WordStatus.UNKNOWN
     )
 
@@ -87,7 +104,9 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
         return "the"
     if following.head.lemma in ("di", "ki") and not following.is_hidden and previous.head.english != "have":
         is_specific = following.head.lemma == "di" and (
-            not following.next.is_bare or following.next.is_a(Category.NAME)
+            not following.next.is_bare
+            or following.next.is_a(Category.NAME)
+            or (chunk.is_subject and not following.next.is_plural and not following.next.has(Feature.MASS))
         )
         return "" if chunk.is_plural and not is_specific else "the"
     return None if not head.has(Feature.CAPITALIZED) else "" if chunk.is_plural else "the"
@@ -120,6 +139,8 @@ def _choose_for_uncountable(chunk: Chunk, noun: str, model: EnglishModel) -> str
     )
     is_abstract = model.get_count("of", noun) > min_count and not chunk.head.has(Feature.PERSON)
     is_abstract |= governor.is_a(Category.VERB) and governor.head.english in SUBSTANCE_VERBS
+    if noun in ("fish", "chicken") and not chunk.is_subject and governor.head.english in INDEFINITE_GOVERNORS:
+        return ""
     if not (chunk.is_plural or chunk.head.has(Feature.MASS) or (is_abstract and len(chunk.words) == 1)):
         return None
     is_generic = verb.has(Feature.IMPERFECTIVE, Feature.MODAL) or noun == "people"

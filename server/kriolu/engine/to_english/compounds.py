@@ -7,35 +7,15 @@ from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.rules.rewriting import merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
 RELATIONAL_NOUN_SHARE = 0.2
 MIN_COMPOUND_ASSOCIATION = 2.0
-MEASURE_NOUNS = frozenset(
-    {"cup", "glass", "bottle", "kilo", "liter", "piece", "plate", "bag", "box", "can", "slice", "spoon", "pot", "pair"}
-    | {"bucket", "dozen", "group", "bowl", "pack", "package", "set", "kilometer", "meter", "mile", "ton", "gram"}
-    | {
-        "percent",
-        "month",
-        "week",
-        "year",
-        "hour",
-        "day",
-        "minute",
-        "photo",
-        "picture",
-        "map",
-        "news",
-        "answer",
-        "letter",
-        "message",
-    }
-)
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
-VEHICLES = frozenset({"car", "bus", "boat", "plane", "ship", "train", "taxi", "bicycle", "bike", "ferry"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {"mine": "I", "yours": "you", "his": "he", "ours": "we", "theirs": "they"}
 
@@ -55,6 +35,8 @@ def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chun
                 chunk.head = merge_sources(chunk.head, result[-1].head, complement.head)
             elif _is_possessor(chunk, complement) and not has_own_complement:
                 chunk.possessor = complement
+            elif _is_measurement(chunk, complement) and not has_own_complement:
+                chunk.modifiers.append(_hyphenate_measurement(chunk, complement))
             elif _is_modifier(chunk, complement, model, has_own_complement=has_own_complement):
                 chunk.modifiers.append(complement)
             else:
@@ -99,11 +81,7 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
     if noun.before.head.english in SOURCE_VERBS:
         return False
-    if (
-        (specifier and specifier.english != "the")
-        or noun.head.english in MEASURE_NOUNS
-        or noun.has(Feature.CAPITALIZED)
-    ):
+    if (specifier and specifier.english != "the") or is_in_class(noun.head, "measure") or noun.has(Feature.CAPITALIZED):
         return False
     head = complement.head
     if complement.is_a(Category.NAME):
@@ -117,6 +95,21 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     )
 
 
+def _is_measurement(noun: Chunk, complement: Chunk) -> bool:
+    is_counted = len(complement.words) == 2 and complement.words[0].is_a(Category.NUMBER)
+    is_word = is_counted and not complement.words[0].copied_unit and " " not in complement.words[0].english
+    return is_word and is_in_class(complement.head, "unit") and not noun.before.is_a(Category.PREPOSITION)
+
+
+def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
+    """kontratu di sais mes -> six-month contract; mininu di sinku anu -> five-year-old child"""
+    number, unit = measurement.words
+    is_age = noun.head.has(Feature.PERSON) and unit.english in DURATION_NOUNS
+    english = f"{number.english}-{unit.english}{'-old' if is_age else ''}"
+    word = merge_sources(replace(unit, english=english, source=number.source), unit)
+    return Chunk([word], word)
+
+
 def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
     head, modifier = noun.head.english, complement.head.english
     if not complement.is_a(Category.NOUN) or len(complement.words) > 1 or complement.possessor:
@@ -125,9 +118,11 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
         return False
     if noun.has(Feature.COMPARATIVE) or noun.find_word(Category.DEGREE) or noun.before.head.english in SOURCE_VERBS:
         return False
-    if modifier in VEHICLES and any(chunk.head.english in MOTION_VERBS for chunk in noun.iterate_backward()):
+    if is_in_class(complement.head, "vehicle") and any(
+        chunk.head.english in MOTION_VERBS for chunk in noun.iterate_backward()
+    ):
         return False
-    if head in MEASURE_NOUNS or (modifier in NON_MODIFIERS and not model.get_count(modifier, head)):
+    if is_in_class(noun.head, "measure") or (modifier in NON_MODIFIERS and not model.get_count(modifier, head)):
         return False
     if noun.has(Feature.CAPITALIZED) != complement.has(Feature.CAPITALIZED) or complement.head.has(Feature.PERSON):
         return False
@@ -135,4 +130,4 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     if model.score_association(modifier, head) > MIN_COMPOUND_ASSOCIATION + 3 * of_share:
         return not complement.modifiers or not has_own_complement
     is_simple = not complement.is_plural and not complement.modifiers and not has_own_complement
-    return is_simple and of_share < RELATIONAL_NOUN_SHARE / 2 and " " not in head + modifier
+    return is_simple and of_share < RELATIONAL_NOUN_SHARE / 2 and " " not in head

@@ -1,6 +1,6 @@
 """The tagger's preferences that depend on particular words rather than on their categories."""
 
-from kriolu.engine.to_english.word_classes import CHAINING_VERBS
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS, DURATION_NOUNS
 from kriolu.engine.to_english.words import NOUN_PHRASE_STARTS, PREDICATE_STARTS, VERBS, Category, Feature, Word
 
 WEAK = 1.2
@@ -27,6 +27,7 @@ PRENOMINAL_ADJECTIVES = frozenset(
     | {"fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth", "worse", "smaller", "dear", "simple"}
 )
 LINKING_VERBS = frozenset({"fika", "bira", "torna", "parse", "xinti", "sta", "staba"})
+AUXILIARY_LEMMAS = frozenset({"torna", "kustuma", "falta"})
 REPORTING_VERBS = frozenset({"fla", "sabe", "atxa", "pensa", "pergunta", "odja", "lenbra", "spera", "kridita"})
 
 
@@ -46,6 +47,8 @@ def score_context(previous: Word, word: Word, *, is_question: bool) -> float:
             return score + _score_after_question_word(previous, word, is_question=is_question)
         case Category.ADVERB if " " in previous.source and word.lemma == "di":
             return score - 1.5 * WEAK
+        case Category.NOUN if word.is_a(Category.NOUN) and word.english in DURATION_NOUNS:
+            return score + WEAK
         case Category.ADJECTIVE if word.source.lower() == "mas" and word.is_a(Category.SUBORDINATOR):
             return score + 2 * WEAK
         case Category.ADJECTIVE if word.is_a(Category.NOUN):
@@ -64,6 +67,8 @@ def _score_word(previous: Word, word: Word, *, is_question: bool) -> float:
         word.english == "even if" and previous.is_a(Category.TONIC)
     ):
         return -2 * STRONG
+    if word.is_a(Category.PARTICIPLE) and previous.lemma in ("bai", "ben"):
+        return -WEAK
     if previous.is_a(Category.DEGREE) and word.has(Feature.PREVERBAL, Feature.TIME, Feature.PLACE):
         return -STRONG
     if previous.is_a(Category.NOUN) and word.english == "too much":
@@ -114,6 +119,8 @@ def _score_after_verb(verb: Word, word: Word) -> float:
             else 0
         )
     if word.is_a(*VERBS):
+        if verb.lemma in AUXILIARY_LEMMAS:
+            return STRONG
         if verb.english == "need":
             return WEAK / 2
         return 1.5 * WEAK if verb.english in CHAINING_VERBS else -STRONG if verb.english == "have" else -WEAK / 2
@@ -121,6 +128,8 @@ def _score_after_verb(verb: Word, word: Word) -> float:
         return {("want", "pa"): WEAK}.get((verb.english, word.lemma), -WEAK / 2 * (word.lemma == "di"))
     if word.english in ("afternoon", "each other"):
         return STRONG if word.is_a(Category.PRONOUN) else -STRONG
+    if verb.english == "want" and word.is_a(Category.NOUN) and not word.has(Feature.MASS):
+        return -WEAK
     return -STRONG if verb.has(Feature.MODAL) and word.is_a(*NOUN_PHRASE_STARTS) else 0
 
 

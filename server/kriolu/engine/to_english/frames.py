@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, FOOD_NOUNS, RECURRING_NOUNS
+from kriolu.engine.to_english.relations import find_fronted_object
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PERSONAL_PRONOUNS,
@@ -17,14 +17,6 @@ from kriolu.engine.to_english.words import (
 
 COUNTERS = (Category.NUMBER, Category.DETERMINER, Category.QUESTION)
 ADJECTIVE_HEADS = (Category.NOUN, Category.SUBJECT, Category.TONIC)
-EMOTION_ADJECTIVES = frozenset(
-    {"glad", "happy", "sad", "surprised", "calm", "quiet", "still", "pleased", "satisfied", "shocked", "grateful"}
-)
-TASK_NOUNS = frozenset(
-    {"homework", "work", "job", "exercise", "shopping", "favor", "thing", "business", "research", "test", "housework"}
-)
-TIME_NOUNS = DURATION_NOUNS | RECURRING_NOUNS | {"Christmas", "vacation", "holiday", "life", "Easter"}
-MONEY_WORDS = frozenset({"money", "escudo", "dollar", "euro", "salary", "how much", "month"})
 
 
 class Frame(StrEnum):
@@ -40,21 +32,15 @@ class Frame(StrEnum):
     QUESTION = auto()
     END = auto()
     INTRANSITIVE = auto()
+    RECIPROCAL = auto()  # No object, and a subject of several people.
     AFTER_MOTION = auto()  # The verb follows "bai" or "ben".
-    TASK = auto()  # An object that English "does" rather than "makes".
-    MONEY = auto()
-    MASS_SUBJECT = auto()
-    APPEARANCE = auto()
-    TIME = auto()
     QUANTITY = auto()
-    EMOTION = auto()  # An adjective of feeling.
     INFINITIVE = auto()  # "di" or "pa" and then a verb.
     PASSIVE = auto()
     POSSESSED = auto()
     STATE = auto()  # The noun is the subject of "sta".
     COUNTED = auto()
     PLURAL = auto()
-    FOOD = auto()
 
 
 SYNTACTIC_FRAMES = frozenset(
@@ -69,9 +55,9 @@ SYNTACTIC_FRAMES = frozenset(
         Frame.QUANTITY,
         Frame.END,
         Frame.INTRANSITIVE,
+        Frame.RECIPROCAL,
+        Frame.QUESTION,
         Frame.PRONOUN,
-        Frame.APPEARANCE,
-        Frame.EMOTION,
     }
 )
 
@@ -92,7 +78,6 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
         head = next((other for other in reversed(words[:index]) if other.is_a(*ADJECTIVE_HEADS)), word)
         conditions = {
             Frame.PERSON: (head.has(Feature.PERSON) or head.is_a(*PERSONAL_PRONOUNS)) and head is not previous,
-            Frame.FOOD: head.english in FOOD_NOUNS,
         }
     else:
         conditions = _test_verb_frames(words, index)
@@ -115,29 +100,28 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         or (head.has(Feature.PERSON) and (head.english.islower() or head.is_a(Category.NAME)))
         or (head.is_a(Category.NAME) and not head.entry)
     )
+    cursor = Cursor(words, index)
+    fronted_object = find_fronted_object(cursor)
+    is_intransitive = not (
+        has_object
+        or (fronted_object and fronted_object.is_a(Category.NOUN) and fronted_object.lemma != "kuza")
+        or cursor[0].has(Feature.PASSIVE)
+        or first.is_a(Category.ADJECTIVE, Category.COMPLEMENTIZER)
+    )
     return {
         Frame.PERSON: has_object and is_person,
         Frame.PRONOUN: first.is_a(Category.PRONOUN, *PERSONAL_PRONOUNS)
         and not after_head.is_a(*VERBS, *NOUN_PHRASE_STARTS),
         Frame.OBJECT: has_object,
-        Frame.TIME: any(word.english in TIME_NOUNS for word in following[:3]),
-        Frame.FOOD: head.english.rpartition(" ")[2] in FOOD_NOUNS,
-        Frame.APPEARANCE: any(word.english in ("beautiful", "pretty", "ugly") for word in (first, second)),
-        Frame.MASS_SUBJECT: not has_object
-        and any(word.has(Feature.MASS) or word.english in FOOD_NOUNS for word in words[:index][-2:]),
-        Frame.TASK: head.english in TASK_NOUNS,
-        Frame.MONEY: any(word.english in MONEY_WORDS for word in words),
         Frame.QUANTITY: first.is_a(Category.NUMBER) or first.has(Feature.INDEFINITE, Feature.QUANTIFIER),
-        Frame.INTRANSITIVE: not has_object
-        and not _has_relativized_object(words, index)
-        and not words[index].has(Feature.PASSIVE)
-        and not first.is_a(Category.ADJECTIVE, Category.COMPLEMENTIZER),
-        Frame.EMOTION: any(word.english in EMOTION_ADJECTIVES for word in (first, second)),
+        Frame.INTRANSITIVE: is_intransitive,
+        Frame.RECIPROCAL: not has_object and _has_plural_subject(cursor),
         Frame.ADJECTIVE: first.is_a(Category.ADJECTIVE, Category.DEGREE, Category.PARTICIPLE),
         Frame.VERB: first.is_a(Category.VERB, Category.COPULA, Category.MARKER),
         Frame.CAUSATIVE: first.is_a(*NOUN_PHRASE_STARTS) and after_head.is_a(Category.VERB, Category.COPULA),
         Frame.CLAUSE: first.is_a(Category.COMPLEMENTIZER, Category.RELATIVE) or first.has(Feature.CONDITIONAL),
-        Frame.QUESTION: any(word.is_a(Category.QUESTION) and word.english == "what" for word in words),
+        Frame.QUESTION: any(word.is_a(Category.QUESTION) and word.english == "what" for word in words)
+        and not has_object,
         Frame.END: first.is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.NEGATION, Category.SUBJECT),
     }
 
@@ -149,11 +133,9 @@ def _has_personal_possessor(cursor: Cursor) -> bool:
     return cursor[1].lemma == "di" and is_specific and not cursor[-1].is_a(*COUNTERS)
 
 
-def _has_relativized_object(words: Sequence[Word], verb_index: int) -> bool:
-    """bolu ki bu faze -> the cake that you made"""
-    cursor = Cursor(words, verb_index)
-    offset = -1
-    while cursor[offset].is_a(Category.MARKER, Category.NEGATION):
-        offset -= 1
-    is_relative = cursor[offset].is_a(Category.SUBJECT) and cursor[offset - 1].is_a(Category.RELATIVE)
-    return is_relative and cursor[offset - 2].is_a(Category.NOUN) and cursor[offset - 2].lemma != "kuza"
+def _has_plural_subject(cursor: Cursor) -> bool:
+    """nu konxe; nha pai ku nha mai konxe"""
+    is_coordinated = cursor[-1].has(Feature.PERSON) and any(
+        word.lemma in ("ku", "y") for word in cursor.list_words(-3, -1)
+    )
+    return is_coordinated or (cursor[-1].is_a(Category.SUBJECT) and cursor[-1].has(Feature.PLURAL))

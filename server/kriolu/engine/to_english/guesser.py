@@ -38,13 +38,12 @@ class CognateGuesser:
         return form in self._english_words
 
     def guess_words(self, form: str) -> list[Word]:
-        """Return the readings that the cognate rules give, or else `form` itself when it is an English word."""
+        """Return the readings that the cognate rules give, or else `form` itself when it is an English word or name."""
         if self.is_english_word(form):
-            return (
-                _create_words(form, form)
-                if len(form) > MAX_ABBREVIATION_LENGTH
-                else [Word(Category.NAME, form, score=COGNATE_SCORE)]
-            )
+            is_long = len(form) > MAX_ABBREVIATION_LENGTH
+            if is_long and (getAllLemmas(form) or form.endswith(DERIVED_SUFFIXES)):
+                return _create_words(form, form)
+            return [Word(Category.NAME, form.capitalize() if is_long else form, score=COGNATE_SCORE)]
         return self._guess_inflected_words(form, self._index.find_words)
 
     def guess_similar_words(self, form: str) -> list[Word]:

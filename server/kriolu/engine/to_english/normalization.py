@@ -12,6 +12,8 @@ SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
 # Removing their diacritics would change the sound of these letters.
 FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
+# Chat text omits the cedilla of "praça" and keeps the x of "exame", which sounds like z.
+PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])")
 PART_SEPARATOR = re.compile("['-]")
 
 
@@ -42,6 +44,16 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
     return words
 
 
+def list_spellings(form: str) -> list[str]:
+    """Return `form` and, if it has a letter that may stand for a sibilant, the spelling with s."""
+    return list(dict.fromkeys([form, PORTUGUESE_SIBILANT.sub("s", form, count=1)]))
+
+
+def restore_verb_vowel(form: str) -> str:
+    """Barlavento rounds a verb's final á before the clitic -b: "oió-b"."""
+    return re.sub("ó$", "á", form)
+
+
 def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
     """Return whether the token is an apostrophe for a dropped final vowel, as in "d' noti"."""
     if index == 0 or tokens[index].text not in "'’" or tokens[index].has_space_before:
@@ -60,13 +72,14 @@ def _split_word(text: str, is_known: Callable[[str], bool]) -> list[tuple[str, s
     if head_form in ELIDED_WORDS and (rest[0].islower() or separator[0] == "'" or rest == "N"):
         if len(rest) > 3 and not is_known(rest.lower()) and is_known(form):
             return [(text, form)]
+        if head_form == "n" and rest.lower() in ("é", "éra", "era"):
+            return [(head, "ka"), (rest, rest.lower())]
         is_subject = head_form in ("n", "m") and rest.lower() in ("ta", "ka", "sta", "ten", "kre", "sabe")
         return [(head, "n" if is_subject else ELIDED_WORDS[head_form]), *_split_word(rest, is_known)]
     if head_form in SUBJECT_ELISION_HOSTS:
         return [(head, head_form), *_split_word(rest, is_known)]
     if CLITIC.fullmatch(rest) and (separator[0] == "-" or is_known(head_form)):
-        # Barlavento rounds a verb's final á before the clitic -b.
-        verb_form = re.sub("ó$", "á", head_form) if rest.lower().startswith("b") else head_form
+        verb_form = restore_verb_vowel(head_form) if rest.lower().startswith("b") else head_form
         return [(head, verb_form), (f"-{rest}", f"-{rest.lower()}")]
     if is_known(form) or not all(is_known(part) or CLITIC.fullmatch(part) for part in PART_SEPARATOR.split(form)):
         return [(text, form)]

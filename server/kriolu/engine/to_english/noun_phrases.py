@@ -14,6 +14,7 @@ from kriolu.engine.to_english.inflection import (
     pluralize_noun,
 )
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import BODY_NOUNS
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, SPECIFIERS, Category, Feature, Word
 
@@ -26,6 +27,7 @@ MASS_QUANTIFIERS = {
     "those": "that",
 }
 PLURAL_QUANTIFIERS = {"this": "these", "that": "those", "how much": "how many", "less": "fewer", "a": "some"}
+NEVER_COUNTED_NOUNS = frozenset({"money", "advice", "information", "news", "bread", "help", "work", "credit", "music"})
 SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smaller": "smallest"}
 LINKING_VERBS = frozenset(
     {"be", "get", "become", "seem", "look", "feel", "stay", "keep", "smell", "taste", "sound", "turn", "remain"}
@@ -138,6 +140,8 @@ def _choose_body_possessive(chunk: Chunk) -> str:
         return ""
     candidates = chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward()
     owner = next((other for other in candidates if other.is_a(Category.SUBJECT, Category.OBJECT)), None)
+    if chunk.before.is_a(Category.PREPOSITION) and chunk.before.before.has(Feature.PERSON):
+        return "the"
     is_command = chunk.before.is_a(Category.VERB) and chunk.before.before.is_a(Category.BOUNDARY)
     return get_pronoun_forms(owner.head.english).possessive if owner else "your" if is_command else ""
 
@@ -162,8 +166,18 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
         return "all the"
     if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
         return "one"
-    if english == "a" and chunk.head.english in ("money", "advice", "information", "news", "bread", "help", "work"):
+    if english == "a" and chunk.head.english.rpartition(" ")[2] in NEVER_COUNTED_NOUNS:
         return "some"
     if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (chunk.head.english == "fish" and english == "many"):
         return MASS_QUANTIFIERS.get(english, english)
+    if english in ("any", "some") and _is_indefinite_singular(word, chunk):
+        return "a"
     return PLURAL_QUANTIFIERS.get(english, english) if chunk.is_plural and not chunk.has(Feature.SCALE) else english
+
+
+def _is_indefinite_singular(determiner: Word, chunk: Chunk) -> bool:
+    """ten algun farmásia? -> is there a pharmacy?"""
+    is_countable = (
+        chunk.is_a(Category.NOUN) and not chunk.is_plural and not is_in_class(chunk.head, "uncountable_amount")
+    )
+    return determiner.lemma == "algun" and is_countable and chunk.words[1].english != "other"

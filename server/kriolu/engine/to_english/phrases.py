@@ -8,7 +8,7 @@ from functools import lru_cache
 
 from kriolu.contracts import Dialect
 from kriolu.engine.to_english.morphology import SuffixRule, list_stems
-from kriolu.engine.to_english.normalization import SourceWord
+from kriolu.engine.to_english.normalization import SourceWord, list_spellings
 from kriolu.engine.to_english.readings import Reading
 from kriolu.engine.to_english.slots import build_words, list_fillers, strip_final_slot
 from kriolu.engine.to_english.tagger import Edge
@@ -23,9 +23,13 @@ PATTERN_PART = re.compile(r"\{\w+\}|[^\W_]+")
 COMPOUND_HYPHEN = re.compile(r"-(?=\w{4}|mon\b|dia\b)(?!nhos|bzot|bosê)")
 FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_GREETING_LENGTH = 3
-GREETING = re.compile("good|happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course")
+GREETING = re.compile(
+    "good |happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course|all the best|please$"
+)
 PHRASE_VARIANT_WEIGHT = 2
 DIFFERENT_WORD_RESPELLING_COUNT = 5
+SAME_SOUND_RESPELLING_COUNT = 0.3
+GREETING_BONUS = 4.0
 SPLIT_NOUN_PHRASE_PENALTY = 6.0
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
@@ -92,7 +96,7 @@ class PhraseIndex:
     ) -> Iterator[tuple[Pattern, SuffixRule | Feature | None]]:
         """Yield the patterns that can start at `source`, each with the inflection of its first word."""
         form = fold_text(source.form)
-        for key in (get_phrase_key(form), *self._slot_keys):
+        for key in (*map(get_phrase_key, list_spellings(form)), *self._slot_keys):
             yield from ((pattern, None) for pattern in self._find_patterns(key, sentence_keys))
         stems: list[tuple[str, SuffixRule | Feature | None]] = [*list_stems(form)]
         stems += [(IRREGULAR_PAST_STEMS[form], Feature.PAST)] if form in IRREGULAR_PAST_STEMS else []
@@ -121,6 +125,7 @@ class PhraseIndex:
         score += (
             0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)
         ) - RESPELLING_PENALTY * respelled_count
+        score += GREETING_BONUS * bool(word.is_a(Category.PHRASE) and GREETING.match(word.english))
         score -= PHRASE_VARIANT_WEIGHT * form.penalty + get_dialect_penalty(form, dialect)
         if word.is_a(Category.VERB) and pattern.parts[0] in STATIVE_HEADS:
             word = word.add_features(Feature.STATIVE)
@@ -161,7 +166,7 @@ class _Matcher:
 
 def _list_word_keys(form: str) -> set[str]:
     is_plural = len(form) > 4 and form.endswith("s")
-    return {get_phrase_key(form), get_phrase_key(form[:-1] if is_plural else form)}
+    return {get_phrase_key(spelling) for spelling in (*list_spellings(form), form[:-1] if is_plural else form)}
 
 
 @lru_cache(CACHE_SIZE)
@@ -174,14 +179,17 @@ def _shorten_key(sound_key: str) -> str:
     return re.sub("m$", "n", FINAL_VOWEL.sub("", sound_key))
 
 
-def _count_respellings(typed: str, known: str) -> int:
+def _count_respellings(typed: str, known: str) -> float:
     """The phrase key ignores a final vowel, but "partu" for "parti" is another word rather than a dropped vowel."""
     is_other_vowel = {typed[-1:], known[-1]} == {"i", "u"} or (len(known) > 2 and typed in (f"{known}i", f"{known}u"))
     if is_other_vowel or {typed, known} == {"si", "se"}:
         return DIFFERENT_WORD_RESPELLING_COUNT
     if len(known) == 1 or typed.startswith(known):
         return 0
-    return 1 if get_spelling_key(typed).rstrip("iu") == get_spelling_key(known).rstrip("iu") else 2
+    typed_keys = {get_spelling_key(spelling) for spelling in list_spellings(typed)}
+    if get_spelling_key(known) in typed_keys:
+        return SAME_SOUND_RESPELLING_COUNT
+    return 1 if get_spelling_key(known).rstrip("iu") in {key.rstrip("iu") for key in typed_keys} else 2
 
 
 def _list_variants(form: Form) -> list[Form]:
@@ -196,6 +204,8 @@ def _list_variants(form: Form) -> list[Form]:
 
 def _is_valid_match(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> bool:
     """A clause idiom must be a whole clause, and a question only where the source may be one."""
+    if word.is_a(Category.VERB) and word.lemma.partition(" ")[0].endswith("e") and sources[start].form[-1] in "rlst":
+        return False  # Barlavento drops the final vowel of a noun or adjective, but never of a verb.
     if match.intensifier_index is not None:
         return word.is_a(Category.VERB)
     if word.lemma.startswith("e ") and word.is_a(Category.ADVERB, Category.SUBORDINATOR):

@@ -5,18 +5,16 @@ import math
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import get_zipf_frequency
 from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import BODY_NOUNS
 from kriolu.engine.to_english.words import Category, Feature
 
 GENERIC_GOVERNORS = frozenset(
     {"like", "love", "sell", "eat", "hate", "raise", "grow", "plant", "prefer", "drink", "accept"}
 )
-COLLECTION_WORDS = frozenset(
-    {"full", "set", "group", "number", "list", "collection", "bag", "box", "kilo", "pair", "dozen", "variety", "lack"}
-    | {"allergy", "allergic", "afraid", "fear"}
-)
 PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
 GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
+PARTITIVES = frozenset({"which", "one", "none", "each one"})
 QUANTIFIERS = frozenset({"many", "few", "so many", "more", "how much"})
 # The Zipf frequency of a noun's plural minus that of its singular must exceed these.
 MIN_COUNTABLE_ADVANTAGE = -0.75
@@ -28,6 +26,9 @@ def mark_number(chunk: Chunk) -> None:
     head = chunk.head
     if not chunk.is_a(Category.NOUN) or not head.entry:
         return
+    if chunk.words[0].english in QUANTIFIERS and is_in_class(head, "uncountable_amount"):
+        chunk.head = head.add_features(Feature.MASS)
+        return
     if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
         return
     plural_frequency = get_zipf_frequency(pluralize_noun(head.english))
@@ -38,11 +39,22 @@ def mark_number(chunk: Chunk) -> None:
         chunk.head = head.add_features(Feature.PLURAL)
 
 
+def _is_plural_after_determiner(chunk: Chunk) -> bool:
+    """es sapatu -> these shoes; kal di es bistidu -> which of these dresses; ninhun ovu -> any eggs"""
+    determiner = chunk.words[0].english
+    if determiner in ("this", "that", "the"):
+        is_partitive = chunk.previous.head.lemma == "di" and chunk.previous.previous.head.english in PARTITIVES
+        return is_partitive or is_in_class(chunk.head, "paired")
+    return determiner in ("no", "any", "some") and is_in_class(chunk.head, "usually_plural", "paired")
+
+
 def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     """Return whether the noun is generic ("N gosta di banana") or usually plural ("sapatu")."""
     english, governor = chunk.head.english, chunk.before
     if chunk.find_word(Category.DETERMINER, Category.NUMBER):
-        return False
+        return _is_plural_after_determiner(chunk)
+    if chunk.is_bare and is_in_class(chunk.head, "usually_plural", "paired") and not governor.is_a(Category.COPULA):
+        return True
     if governor.is_a(Category.COPULA):
         subject = governor.before
         return (
@@ -51,8 +63,8 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
             and subject.is_plural
             and subject.head.english != "you"
         )
-    is_member = governor.head.lemma in ("di", "a") and governor.before.head.english in COLLECTION_WORDS
-    is_member |= governor.head.english in ("be allergic to", "be afraid of")
+    is_member = governor.head.lemma in ("di", "a") and is_in_class(governor.before.head, "collection")
+    is_member |= governor.is_a(Category.VERB) and is_in_class(governor.head, "collection")
     if is_member and chunk.is_bare:
         return plural_advantage > MIN_COUNTABLE_ADVANTAGE
     if english in PAIRED_NOUNS and governor.head.english in GROOMING_VERBS:

@@ -22,9 +22,11 @@ MAX_ALTERNATIVE_COUNT = 14
 CONTRACTION_PENALTY = 1.5
 # These contractions are spelled like much more frequent words.
 RARE_CONTRACTION_PENALTY = 6.0
-RARE_CONTRACTIONS = frozenset({"kel", "kes", "sin", "sim", "sel"})
+RARE_CONTRACTIONS = frozenset({"kel", "kes", "sin", "sim", "sel", "pon"})
 JOINED_CLITIC_PENALTY = 3.0
-JOINED_CLITIC = re.compile(r"(\w*[aeiouáêéíô])(m|bu|bo|b|u|l|nu|nos|nhos|s)")
+JOINED_CLITIC = re.compile(r"(\w*[aeiouáêéíô])(m|n|bu|bo|b|u|l|nu|nos|nhos|s)")
+LAUGHTER = re.compile(r"k{3,}|(?:ha){2,}h?|(?:he){2,}|(?:rs){2,}|lol")
+PORTUGUESE_SPELLING = re.compile("[cq]|ss|rr|[eo]s?$|m$")
 NAME_SCORE = -3.0
 INITIAL_NAME_SCORE = -10.0
 MAX_SHORT_NAME_LENGTH = 3
@@ -47,6 +49,8 @@ class WordReader:
     def list_readings(self, source: SourceWord, dialect: Dialect) -> Sequence[Reading]:
         """Return at least one reading. A reading has several words when `source` is a contraction."""
         unit = source.copied_unit
+        if unit is None and LAUGHTER.fullmatch(source.form):
+            return [(Word(Category.SYMBOL, "haha", source=source.text),)]
         if unit is None:
             return self._read_word(source, dialect)
         if unit.kind is TokenKind.NUMBER:
@@ -138,8 +142,9 @@ def _attach_source(word: Word, source_text: str, penalty: float) -> Word:
 
 def _is_spelled_as_lemma(form: str, word: Word) -> bool:
     """A name such as "Zapatero" can resemble a common noun in another spelling."""
-    singular = fold_text(form).removesuffix("s")
-    return not word.has(Feature.DIMINUTIVE) and singular[:3] == word.lemma[:3] and not singular.endswith("o")
+    folded_form = fold_text(form)
+    is_portuguese = PORTUGUESE_SPELLING.search(folded_form) and folded_form.removesuffix("s") != word.lemma
+    return not word.has(Feature.DIMINUTIVE) and folded_form[:3] == word.lemma[:3] and not is_portuguese
 
 
 def _penalize_lower_case_name(word: Word) -> Word:

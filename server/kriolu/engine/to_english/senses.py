@@ -10,6 +10,8 @@ from kriolu.engine.to_english.collocations import CONTENT_CATEGORIES, Collocatio
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.frames import SYNTACTIC_FRAMES, Frame, list_frames
 from kriolu.engine.to_english.future_statistics import find_eventive_verbs
+from kriolu.engine.to_english.normalization import restore_verb_vowel
+from kriolu.engine.to_english.sense_rules import SenseRules
 from kriolu.engine.to_english.vocabulary import list_grammar_words
 from kriolu.engine.to_english.words import (
     Category,
@@ -45,6 +47,7 @@ class SenseChooser:
         self._statistics = statistics
         self._english_model = english_model
         self._collocations = CollocationIndex(load_sentence_pairs(), list_grammar_words())
+        self._rules = SenseRules()
         self._eventive_verbs = find_eventive_verbs(load_sentence_pairs())
         self._default_senses: dict[tuple[str, Category], list[DefaultSense]] = defaultdict(list)
         for row in read_grammar_rows("default_senses.tsv", ("kriolu", "category", "context", "english", "features")):
@@ -53,10 +56,11 @@ class SenseChooser:
             self._default_senses[key].append(DefaultSense(frames, row.get_required("english"), features))
 
     def choose_senses(self, words: Sequence[Word]) -> list[Word]:
-        return [
+        chosen_words = [
             self._choose_sense(words, index) if word.is_a(*CONTENT_CATEGORIES) and word.entry else word
             for index, word in enumerate(words)
         ]
+        return self._rules.override_senses(words, chosen_words)
 
     def _choose_sense(self, words: Sequence[Word], index: int) -> Word:
         """A syntactic frame decides first, then an example of the collocation, then a semantic frame, then scores."""
@@ -78,7 +82,8 @@ class SenseChooser:
 
     def _list_default_senses(self, word: Word) -> Sequence[DefaultSense]:
         category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
-        keys = [] if word.has(Feature.CAPITALIZED) else [(fold_text(word.source), category), (word.lemma, category)]
+        typed_form = fold_text(restore_verb_vowel(word.source))
+        keys = [] if word.has(Feature.CAPITALIZED) else [(typed_form, category), (word.lemma, category)]
         return next((self._default_senses[key] for key in keys if key in self._default_senses), [])
 
     def _choose_by_scores(self, words: Sequence[Word], index: int, defaults: Sequence[DefaultSense]) -> Word:

@@ -201,13 +201,15 @@ def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Fo
         verb, _, rest = form.text.partition(" ")
         if verb.endswith("e") and not rest:
             yield replace(form, text=f"{verb[:-1]}i", penalty=form.penalty + RAISED_VOWEL_PENALTY)
-        if rest in GOVERNED_PREPOSITIONS and verb not in LIGHT_VERBS:
+        if rest in GOVERNED_PREPOSITIONS and word.lemma.partition(" ")[0] not in LIGHT_VERBS:
             yield replace(form, text=verb, penalty=form.penalty + MISSING_PREPOSITION_PENALTY)
 
 
 def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
     category = CATEGORIES_BY_IDIOM_KIND[idiom.kind]
     features = {Feature.IDIOMATIC, Feature.STATIVE} if idiom.kind is IdiomKind.STATIVE else {Feature.IDIOMATIC}
+    if category is Category.NOUN:
+        features |= _list_head_noun_features(idiom.english, lexicon)
     word = Word(category, idiom.english, fold_text(idiom.santiago), frozenset(features))
     word = _convert_phrase(word) if category is Category.PHRASE else word
     word = word.add_features(*SUBORDINATOR_FEATURES.get(idiom.english, ()), *_list_time_features(word))
@@ -217,3 +219,10 @@ def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
     yield Form(idiom.santiago.lower(), word)
     if barlavento != idiom.santiago:
         yield Form(barlavento.lower(), word, Dialect.BARLAVENTO)
+
+
+def _list_head_noun_features(english: str, lexicon: Lexicon) -> set[Feature]:
+    """A "dock worker" is a person, as a "worker" is."""
+    senses = lexicon.find_senses(english.partition(" of ")[0].rpartition(" ")[2])
+    tags = next((entry.tags for entry in senses if entry.pos is PartOfSpeech.NOUN), ())
+    return {FEATURES_BY_TAG[tag] for tag in tags if tag in FEATURES_BY_TAG}

@@ -2,6 +2,8 @@
 
 import re
 
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+
 DAY_PART = re.compile("morning|afternoon|evening|night|dawn")
 MONTHS = frozenset(
     {"January", "February", "March", "April", "May", "June", "July", "August", "September", "October"}
@@ -11,14 +13,8 @@ WEEKDAYS = frozenset({"Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "S
 PERIOD_NOUNS = WEEKDAYS | {"week", "month", "year", "weekend", "night", "summer", "winter", "time"}
 RECURRING_NOUNS = PERIOD_NOUNS | {"day", "morning", "afternoon"}
 DURATION_NOUNS = frozenset({"minute", "hour", "day", "week", "month", "year", "time", "night", "century", "decade"})
-BODY_NOUNS = frozenset(
-    {"hand", "head", "foot", "leg", "arm", "eye", "face", "hair", "mouth", "tooth", "back", "belly", "finger", "knee"}
-    | {"toe", "thumb", "stomach", "chest", "ear", "nose", "neck", "throat", "pocket"}
-)
-FOOD_NOUNS = frozenset(
-    {"food", "fish", "meat", "soup", "cake", "bread", "rice", "lunch", "dinner", "coffee", "stew", "cachupa", "fruit"}
-    | {"chicken", "cheese", "dish", "meal", "mango", "wine", "juice", "katxupa"}
-)
+BODY_NOUNS = SEMANTIC_CLASSES["body"] | {"pocket"}
+FOOD_NOUNS = SEMANTIC_CLASSES["food"]
 MOTION_VERBS = frozenset({"go", "come", "come back", "go back", "return", "travel", "emigrate"})
 IMPERSONAL_VERBS = frozenset({"rain", "snow", "thunder", "drizzle", "seem", "depend", "get dark", "happen"})
 PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "to", "into"})

@@ -15,6 +15,7 @@ from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.english_model import get_zipf_frequency
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.morphology import list_stems
+from kriolu.engine.to_english.normalization import list_spellings
 from kriolu.engine.to_english.vocabulary import Form
 from kriolu.engine.to_english.words import Category, Feature, Word
 from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
@@ -100,7 +101,8 @@ class WordIndex:
         is_verb = any(form.word.is_a(Category.VERB) for form in exact_forms)
         for stem, rule in list_stems(fold_text(text)) if not has_grammar_word else ():
             forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
-            if is_verb and Feature.PAST in rule.features:
+            # A listed word is neither the past of another verb nor a Portuguese infinitive: "kolar" is "necklace".
+            if (is_verb and Feature.PAST in rule.features) or (exact_forms and not rule.features):
                 continue
             if Feature.FEMALE in rule.features:
                 forms = [form for form in forms if form.word.is_a(Category.ADJECTIVE) or form.word.has(Feature.PERSON)]
@@ -108,7 +110,9 @@ class WordIndex:
         return words
 
     def _find_spelled_forms(self, text: str) -> list[Form]:
-        return self._forms_by_key.get(("-" if text.startswith("-") else "") + get_spelling_key(text), [])
+        prefix = "-" if text.startswith("-") else ""
+        keys = (prefix + get_spelling_key(spelling) for spelling in list_spellings(text))
+        return [form for key in keys for form in self._forms_by_key.get(key, ())]
 
     def _find_similar_forms(self, text: str) -> list[Form]:
         sound_key = get_spelling_key(text, KeyLevel.SOUND)
@@ -163,7 +167,7 @@ def _get_spelling_penalty(typed_text: str, known_text: str) -> float:
     if folded_text == fold_text(known_text):
         is_neutral = STRESS_MARK.sub("a", typed_text) in (folded_text, known_text)
         return MISSING_ACCENT_PENALTY if is_neutral else WRONG_ACCENT_PENALTY
-    is_respelling = get_spelling_key(typed_text) == get_spelling_key(known_text)
+    is_respelling = get_spelling_key(known_text) in map(get_spelling_key, list_spellings(typed_text))
     return RESPELLING_PENALTY if is_respelling else SOUND_CHANGE_PENALTY
 
 

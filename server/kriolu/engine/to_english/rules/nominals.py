@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PERSONAL_PRONOUNS,
@@ -141,10 +142,34 @@ def _convert_exclamation(cursor: Cursor) -> Rewrite:
     noun = next((word for word in cursor.list_words(1, end) if word.is_a(Category.NOUN)), None)
     opener = convert_word(cursor[0], Category.FIXED, "what" if noun else "how")
     article = Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE}))
-    return 1, [opener, article] if noun and not noun.has(Feature.MASS, Feature.PLURAL) else [opener]
+    is_countable = noun and (noun.english in ("pity", "shame") or not noun.has(Feature.MASS, Feature.PLURAL))
+    return 1, [opener, article] if is_countable else [opener]
+
+
+@define_rule(Category.PRONOUN, lemmas={"algen"})
+def _convert_counted_person(cursor: Cursor) -> Rewrite:
+    """úniku algen -> the only person; milharis di algen -> thousands of people; vida di algen -> someone's life"""
+    word, head = cursor[0], cursor[-2] if cursor[-1].lemma == "di" else None
+    if cursor[-1].is_a(Category.ADJECTIVE) and cursor[-1].english in ("only", "first", "last", "good", "best"):
+        return 1, [convert_word(word, Category.NOUN, "person", Feature.PERSON)]
+    if head and (head.has(Feature.PLURAL) or is_in_class(head, "collection")):
+        return 1, [convert_word(word, Category.NOUN, "person", Feature.PERSON, Feature.PLURAL)]
+    is_possessor = head is not None and head.is_a(Category.NOUN) and not cursor[1].is_a(Category.RELATIVE)
+    return (1, [replace(word, category=Category.NAME)]) if is_possessor else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _keep_name_particle(cursor: Cursor) -> Rewrite:
+    """Chã de Alecrim"""
+    are_names = all(cursor[offset].is_a(Category.NAME) and not cursor[offset].entry for offset in (-1, 1))
+    if cursor[0].source != "de" or not are_names or cursor[1].has(Feature.PLACE):
+        return None
+    return 1, [convert_word(cursor[0], Category.NAME, "de")]
 
 
 NOMINAL_RULES = (
+    _convert_counted_person,
+    _keep_name_particle,
     _merge_demonstrative,
     _convert_deictic_article,
     _convert_free_relative,

@@ -4,8 +4,9 @@ from dataclasses import replace
 from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.inflection import derive_adverb
+from kriolu.engine.to_english.inflection import choose_indefinite_article, derive_adverb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
@@ -174,7 +175,19 @@ def _convert_correlative(cursor: Cursor) -> Rewrite:
     return 1 + len(cursor.words_after), words
 
 
+@define_rule(Category.NOUN, english={"escudo", "euro", "dollar"})
+def _convert_unit_price(cursor: Cursor) -> Rewrite:
+    """sen skudu kilu -> a hundred escudos a kilo"""
+    if not cursor[1].is_a(Category.NOUN) or not is_in_class(cursor[1], "unit"):
+        return None
+    return 2, [
+        cursor[0],
+        convert_word(cursor[1], Category.ADVERB, f"{choose_indefinite_article(cursor[1].english)} {cursor[1].english}"),
+    ]
+
+
 QUANTITY_RULES = (
+    _convert_unit_price,
     _convert_hundred,
     _merge_tens_and_units,
     _complete_scale_word,

@@ -1,0 +1,92 @@
+"""Find the words that are grammatically related to a word, before the sentence is parsed."""
+
+from collections.abc import Callable
+from enum import StrEnum, auto
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.words import NOMINALS, PERSONAL_PRONOUNS, SPECIFIERS, VERBS, Category, Feature, Word
+
+NOUN_PREFIXES = (*SPECIFIERS, Category.ADJECTIVE, Category.DEGREE)
+PREDICATE_PREFIXES = (Category.MARKER, Category.NEGATION, Category.ADVERB, Category.DEGREE, Category.COPULA)
+OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME)
+
+
+class Relation(StrEnum):
+    OBJECT = auto()  # Also an object that precedes its verb, in a relative clause, question or passive.
+    SUBJECT = auto()  # The subject of a verb, or the noun that an adjective describes.
+    INTRANSITIVE_SUBJECT = auto()
+    GOVERNOR = auto()  # The verb before a noun phrase, or the noun before its "di".
+    MODIFIER = auto()  # The adjective or "di" phrase after a noun.
+    NEXT = auto()
+    SENTENCE = auto()
+
+
+def list_related_words(cursor: Cursor, relation: Relation) -> list[Word]:
+    return FINDERS[relation](cursor)
+
+
+def find_fronted_object(cursor: Cursor) -> Word | None:
+    """bolu ki bu faze -> bolu; ki ropa bu ta bisti -> ropa"""
+    offset = _skip_backward(cursor, -1, Category.MARKER, Category.NEGATION)
+    if not cursor[offset].is_a(Category.SUBJECT):
+        return None
+    antecedent_offset = _skip_backward(cursor, offset - 1, Category.RELATIVE)
+    antecedent = cursor[antecedent_offset]
+    is_fronted = antecedent_offset < offset - 1 or cursor[antecedent_offset - 1].is_a(Category.QUESTION)
+    return antecedent if is_fronted and antecedent.is_a(Category.NOUN, Category.PRONOUN) else None
+
+
+def _list_objects(cursor: Cursor) -> list[Word]:
+    if cursor[0].has(Feature.PASSIVE):
+        return _list_subjects(cursor)
+    has_clitic = cursor[1].is_a(Category.OBJECT)
+    head = cursor[cursor.skip(1 + has_clitic, Category.ADVERB, *NOUN_PREFIXES)]
+    if head.is_a(*OBJECTS) and not head.has(Feature.TIME):
+        return [head]
+    fronted_object = find_fronted_object(cursor)
+    return [fronted_object] if fronted_object else [cursor[1]] if has_clitic else []
+
+
+def _list_subjects(cursor: Cursor) -> list[Word]:
+    """Of "présu di arôs subi", the subject is the first noun."""
+    offset = _skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
+    if cursor[offset].lemma in ("torna", "kumesa", "pode"):
+        offset = _skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES)
+    if not cursor[offset].is_a(*NOMINALS):
+        return []
+    link_offset = _skip_backward(cursor, offset - 1, *SPECIFIERS)
+    has_head = cursor[link_offset].lemma == "di" and cursor[link_offset - 1].is_a(Category.NOUN)
+    return [cursor[link_offset - 1] if has_head and not cursor[offset].is_a(*PERSONAL_PRONOUNS) else cursor[offset]]
+
+
+def _list_intransitive_subjects(cursor: Cursor) -> list[Word]:
+    return [] if _list_objects(cursor) else _list_subjects(cursor)
+
+
+def _list_governors(cursor: Cursor) -> list[Word]:
+    governor = cursor[_skip_backward(cursor, -1, *NOUN_PREFIXES, Category.OBJECT, Category.PREPOSITION)]
+    return [governor] if governor.is_a(*VERBS, Category.NOUN) else []
+
+
+def _list_modifiers(cursor: Cursor) -> list[Word]:
+    if cursor[1].lemma == "di":
+        return [cursor[cursor.skip(2, *SPECIFIERS)]]
+    adjective = cursor[cursor.skip(1, *PREDICATE_PREFIXES)]
+    return [adjective] if adjective.is_a(Category.ADJECTIVE, Category.PARTICIPLE) else []
+
+
+def _skip_backward(cursor: Cursor, offset: int, *categories: Category) -> int:
+    while cursor[offset].is_a(*categories):
+        offset -= 1
+    return offset
+
+
+FINDERS: dict[Relation, Callable[[Cursor], list[Word]]] = {
+    Relation.OBJECT: _list_objects,
+    Relation.SUBJECT: _list_subjects,
+    Relation.INTRANSITIVE_SUBJECT: _list_intransitive_subjects,
+    Relation.GOVERNOR: _list_governors,
+    Relation.MODIFIER: _list_modifiers,
+    Relation.NEXT: lambda cursor: [cursor[1]],
+    Relation.SENTENCE: lambda cursor: [*cursor.words_before, *cursor.words_after],
+}
