@@ -65,6 +65,12 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     return is_coordinated and not is_impersonal and not is_command and parent.subject is not None
 
 
+def has_extracted_subject(opener: Word, parent: Clause) -> bool:
+    """kel ki bu atxa ma é midjor -> what you think is best"""
+    is_extraction = parent.opener.is_a(Category.RELATIVE) or parent.opener.english in ("what", "who", "which")
+    return opener.is_a(Category.COMPLEMENTIZER) and is_extraction and parent.verb.head.english in ("think", "say")
+
+
 def choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
     if not is_bare_verb(verb) or verb.head.has(Feature.MODAL):
         return VerbForm.FINITE
@@ -114,7 +120,7 @@ def has_postverbal_subject(verb: Chunk) -> bool:
     if verb.next.head.english == "everything" and (verb.is_a(Category.COPULA) or verb.has(Feature.PERFECT)):
         return True
     is_unaccusative = verb.head.english in UNACCUSATIVE_VERBS or (
-        verb.head.english in ("come", "arrive") and verb.next.has(Feature.INDEFINITE)
+        verb.head.english in ("come", "arrive") and verb.next.has(Feature.INDEFINITE, Feature.QUANTIFIER)
     )
     return (verb.is_a(Category.PARTICIPLE) or is_unaccusative) and verb.next.is_a(
         Category.NOUN, Category.NAME, Category.PRONOUN

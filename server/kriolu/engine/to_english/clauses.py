@@ -9,6 +9,7 @@ from kriolu.engine.to_english.clause_structure import (
     choose_coordinated_form,
     continues_narrative,
     find_phrase_head,
+    has_extracted_subject,
     has_later_main_verb,
     has_postverbal_subject,
     is_addressed_command,
@@ -23,13 +24,9 @@ from kriolu.engine.to_english.clause_structure import (
     starts_clause,
 )
 from kriolu.engine.to_english.complements import VerbForm, choose_complement_form, choose_form_after_object
-from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.control import CONTROL_VERBS, choose_controlled_form
 from kriolu.engine.to_english.word_classes import CHAINING_VERBS
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
-
-CONTROL_VERBS = frozenset(
-    {"want", "ask", "tell", "need", "say", "ask for", "order", "allow", "prefer", "like", "wait", "hope"}
-)
 
 
 class _ClauseReader:
@@ -129,7 +126,7 @@ class _ClauseReader:
             and not current.has_verb
             and current.opener.lemma in ("pa", "sen", "di")
         ):
-            return self._read_controlled_clause(verb, parent)
+            return choose_controlled_form(current, verb, parent)
         if (
             previous.is_nominal
             and previous.before.head.lemma == "pa"
@@ -159,31 +156,6 @@ class _ClauseReader:
     def _follows_comma(self) -> bool:
         return bool(self.clauses) and self._current.subject is None and self._current.opener.english == ","
 
-    def _read_controlled_clause(self, verb: Chunk, parent: Clause | None) -> VerbForm | None:
-        """N ben pa N odja-bu -> I came to see you; N kre pa bu ben -> I want you to come"""
-        pronoun = verb.before
-        preposition = pronoun.before
-        if verb.head.has(Feature.MODAL):
-            preposition.set_english("so that")
-            return None
-        controllers = [preposition.before, *([parent.subject, parent.verb.next] if parent and parent.subject else [])]
-        pronoun.is_hidden = any(is_same_person(chunk.head, pronoun.head) for chunk in controllers) or (
-            parent is not None
-            and parent.subject is not None
-            and parent.subject.is_a(Category.NOUN, Category.NAME)
-            and pronoun.head.english == ("they" if parent.subject.is_plural else "he")
-        )
-        if preposition.head.lemma == "sen":
-            return VerbForm.GERUND
-        is_controlled = pronoun.is_hidden or preposition.before.head.english in CONTROL_VERBS
-        if not is_controlled and parent and not parent.verb.is_a(Category.COPULA):
-            preposition.set_english("so that")
-            self._current.opener = self._current.opener.add_features(Feature.PURPOSE)
-            return None
-        preposition.set_english("for")
-        preposition.is_hidden = is_controlled
-        return VerbForm.INFINITIVE
-
     def _start_unmarked_clause(self, verb: Chunk) -> Clause:
         """Return the clause of a finite verb that follows another with no conjunction between them."""
         if self._interrupted:
@@ -202,24 +174,28 @@ class _ClauseReader:
     def _find_missing_subject(self, verb: Chunk, parent: Clause | None) -> Clause:
         clause, opener, opener_chunk = self._current, self._current.opener, self._opener_chunk
         clause.subject_kind = SubjectKind.SHARED
-        is_existential = verb.head.english == "have" or (
-            verb.head.has(Feature.MODAL) and verb.after.head.english == "have"
-        )
         if opener.is_a(Category.RELATIVE) and opener_chunk:
             antecedent = opener_chunk.before
             clause.subject = antecedent.before if antecedent.head.english == "," else antecedent
         elif opener.is_a(Category.QUESTION) and opener_chunk:
             _attach_question_subject(clause, verb, opener_chunk)
+        elif parent and opener_chunk and has_extracted_subject(opener, parent):
+            opener_chunk.is_hidden = True
         elif self._interrupted and opener.is_a(Category.BOUNDARY) and not is_addressed_command(verb, self._interrupted):
             clause, self._interrupted = self._interrupted, None
         elif parent and shares_subject(opener, verb, parent):
             clause.subject, clause.has_compound_subject = parent.subject, parent.has_compound_subject
             clause.form = choose_coordinated_form(verb, parent)
-        elif is_day_predicate(verb):
-            clause.subject, clause.subject_start, clause.subject_kind = verb.previous, verb.previous, SubjectKind.OVERT
-        elif has_postverbal_subject(verb):
-            clause.subject, clause.subject_start, clause.subject_kind = verb.next, verb.next, SubjectKind.OVERT
-        elif is_existential:
+        elif is_day_predicate(verb) or has_postverbal_subject(verb):
+            subject = verb.previous if is_day_predicate(verb) else verb.next
+            clause.subject, clause.subject_start, clause.subject_kind = subject, subject, SubjectKind.OVERT
+        else:
+            self._complete_subjectless_clause(verb, parent)
+        return clause
+
+    def _complete_subjectless_clause(self, verb: Chunk, parent: Clause | None) -> None:
+        clause = self._current
+        if verb.head.english == "have" or (verb.head.has(Feature.MODAL) and verb.after.head.english == "have"):
             clause.subject_kind = SubjectKind.EXISTENTIAL
         elif not parent and may_be_command(verb) and is_gerund_subject(verb):
             clause.form, clause.subject_kind = VerbForm.GERUND, SubjectKind.NONE
@@ -228,7 +204,6 @@ class _ClauseReader:
             clause.form, clause.subject_kind = VerbForm.IMPERATIVE, SubjectKind.NONE
         else:
             clause.subject_kind = SubjectKind.EXPLETIVE
-        return clause
 
 
 def find_clauses(chunks: Sequence[Chunk]) -> list[Clause]:

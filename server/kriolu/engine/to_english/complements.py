@@ -3,13 +3,14 @@
 from enum import Enum, auto
 
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.word_classes import PREPOSITIONS
+from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 GERUND_VERBS = frozenset(
     {"stop", "finish", "keep", "enjoy", "avoid", "give up", "quit", "miss", "mind", "suggest", "consider", "end up"}
     | {"include", "involve", "risk", "practice", "imagine", "recommend", "feel like", "be worth", "spend"}
 )
+OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike"})
 GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
 INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
 BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
@@ -65,11 +66,13 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
         or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA))
     ):
         return None
+    if english == "go" and verb.head.english in OUTING_VERBS and not verb.next.is_nominal:
+        return VerbForm.GERUND
     is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
     if english in GERUND_VERBS or english.rpartition(" ")[2] in GERUND_GOVERNORS:
         return VerbForm.GERUND
     if is_marked and english not in INFINITIVE_VERBS:
-        return VerbForm.GERUND if governor.is_a(*VERBS) or governor.before.is_a(*VERBS) else None
+        return VerbForm.GERUND if governor.is_a(*VERBS, Category.FIXED) or governor.before.is_a(*VERBS) else None
     is_motion_command = english in ("go", "come") and governor.before.is_a(Category.BOUNDARY, Category.FIXED)
     is_motion_command |= (
         english in ("go", "come") and not governor.is_a(Category.FIXED) and governor.before.before.head.lemma == "pa"
@@ -89,6 +92,8 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
             VerbForm.GERUND if is_perceived or (is_parent_main and parent.head.english not in REPORTING_VERBS) else None
         )
     if parent.is_a(Category.COPULA) and is_parent_main and verb.is_a(Category.VERB):
+        return VerbForm.INFINITIVE
+    if is_parent_main and parent.head.english in MOTION_VERBS and not verb.before.is_a(Category.SUBJECT):
         return VerbForm.INFINITIVE
     if parent.head.english in BARE_OBJECT_VERBS:
         return VerbForm.BASE

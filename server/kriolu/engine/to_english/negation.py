@@ -9,6 +9,7 @@ from kriolu.engine.to_english.words import Category, Feature, Word
 
 POLARITY_FORMS = {
     "nothing": "anything",
+    "something": "anything",
     "nobody": "anyone",
     "no one": "anyone",
     "no": "any",
@@ -35,7 +36,9 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
         if verb.find_word(Category.NEGATION) and _is_negative_existential(clause):
             verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
             if not verb.after.has(Feature.NEGATIVE):
-                verb.after.words.insert(0, Word(Category.DETERMINER, "no", source="ka"))
+                determiner = "no more" if verb.has(Feature.PERFECT) else "no"
+                verb.after.words.insert(0, Word(Category.DETERMINER, determiner, source="ka"))
+            verb.words = [word for word in verb.words if not word.has(Feature.PERFECT)]
         elif verb.find_word(Category.NEGATION):
             _use_polarity_forms(verb)
             if _has_negative_word_before_verb(clause):
@@ -43,7 +46,7 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
             elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(
                 Feature.STATIVE, Feature.IMPERFECTIVE
             ):
-                no_longer = Word(Category.ADVERB, "no longer", source="dja ka")
+                no_longer = Word(Category.ADVERB, "no longer", features=frozenset({Feature.HABITUAL}), source="dja ka")
                 kept_words = (
                     word for word in verb.words if not word.has(Feature.PERFECT) and not word.is_a(Category.NEGATION)
                 )

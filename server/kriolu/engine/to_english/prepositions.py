@@ -7,22 +7,32 @@ from enum import StrEnum, auto
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, MOTION_VERBS, RECURRING_NOUNS, WEEKDAYS
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word, read_grammar_rows
+from kriolu.engine.to_english.preposition_contexts import (
+    find_verb,
+    get_verb_english,
+    is_counted,
+    is_deadline,
+    is_end_of_path,
+    is_place,
+    list_omitted_prepositions,
+)
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import (
+    DURATION_NOUNS,
+    MONTHS,
+    MOTION_VERBS,
+    RECURRING_NOUNS,
+    WEEKDAYS,
+)
+from kriolu.engine.to_english.words import VERBS, Category, Feature, read_grammar_rows
 
 NO_PREPOSITION = "-"
 CANDIDATES = {"na": ("in", "on", "at"), "pa": ("for", "to"), "di": ("of", "from"), "ku": ("with",)}
 # The share of a governor's occurrences that a preposition must follow to replace the default one.
 MIN_GOVERNED_SHARE = 0.12
-DURATIVE_VERBS = frozenset(
-    {"work", "stay", "live", "walk", "wait", "sleep", "study", "talk", "fight", "rain", "play", "travel", "dance"}
-)
-PATH_VERBS = MOTION_VERBS | {"walk", "take", "go down", "go up", "run", "swim", "drive", "follow", "continue"}
 RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
-COMPLETION_VERBS = frozenset({"finish", "deliver", "hand in", "pay", "send", "return", "come back", "answer", "decide"})
-VEHICLE_NOUNS = frozenset({"plane", "airplane", "flight", "boat", "bus", "ship", "train", "ferry"})
+ROUTE_NOUNS = frozenset({"flight", "road", "street", "corner", "way"})
 REGION_NOUNS = frozenset({"world", "city", "town", "country", "class", "family"})
-COMMON_DESTINATIONS = frozenset({"hospital", "airport", "school", "beach", "market", "church", "doctor", "port"})
 BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
 
 
@@ -48,46 +58,53 @@ class PrepositionChooser:
                 self._rules[key] = PrepositionRule(row.get_required("english"), row["article"] == "none")
 
     def choose_prepositions(self, chunks: Sequence[Chunk]) -> list[Chunk]:
-        result = link_chunks([each for chunk in chunks for each in (*_list_omitted_prepositions(chunk), chunk)])
+        result = link_chunks([each for chunk in chunks for each in (*list_omitted_prepositions(chunk), chunk)])
         for chunk in result:
-            if chunk.head.lemma == "ti" and _is_end_of_path(chunk):
+            if chunk.head.lemma == "ti" and is_end_of_path(chunk):
                 _set_preposition(chunk, "to")
-            elif chunk.head.lemma == "ti" and _is_deadline(chunk):
+            elif chunk.head.lemma == "ti" and is_deadline(chunk):
                 chunk.set_english("by")
+            elif (
+                chunk.head.english == "like"
+                and chunk.before.head.english == "work"
+                and chunk.after.head.has(Feature.PERSON)
+            ):
+                chunk.set_english("as")
             candidates = CANDIDATES.get(chunk.head.lemma, ()) if chunk.is_a(Category.PREPOSITION) else ()
             is_clausal = chunk.after.is_a(Category.SUBJECT) and chunk.after.after.is_a(Category.VERB)
             if candidates and chunk.head.english == candidates[0] and not chunk.is_hidden and not is_clausal:
                 _convert_house_to_home(chunk)
-                english = self._choose_by_rule(chunk) or _choose_by_structure(chunk) or self._choose_by_counts(chunk)
+                english = (
+                    _choose_fixed_use(chunk)
+                    or self._choose_by_governor(chunk)
+                    or self._choose_by_verb_or_object(chunk)
+                    or _choose_by_structure(chunk)
+                    or self._choose_by_counts(chunk)
+                )
                 _set_preposition(chunk, english)
         return result
 
-    def _choose_by_rule(self, chunk: Chunk) -> str | None:
+    def _choose_by_governor(self, chunk: Chunk) -> str | None:
         lemma, governor, target = chunk.head.lemma, chunk.before, chunk.after
-        if lemma == "pa" and (chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS):
-            return "to" if _get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
-        if target.is_a(Category.QUESTION):
+        if target.is_a(Category.QUESTION) and governor.is_a(Category.BOUNDARY):
             governor = next((other for other in chunk.iterate_forward() if other.is_a(*VERBS)), governor)
-        elif lemma == "pa" and chunk.previous.head.english.endswith(" way"):
-            return "to"
-        governor_rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
-        is_manner = (
-            lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not target.head.has(Feature.PERSON)
-        )
-        if governor_rule and not (is_manner and governor_rule.english == "to"):
-            is_recipient = governor.is_a(Category.PHRASE) and target.head.has(Feature.PERSON)
-            return "to" if is_recipient and governor_rule.english == "on" else governor_rule.english
-        verb = _find_verb(chunk)
+        rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
+        is_person = target.head.has(Feature.PERSON)
+        is_manner = lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not is_person
+        if rule is None or (is_manner and rule.english == "to"):
+            return None
+        return "to" if governor.is_a(Category.PHRASE) and is_person and rule.english == "on" else rule.english
+
+    def _choose_by_verb_or_object(self, chunk: Chunk) -> str | None:
+        lemma, verb, target = chunk.head.lemma, find_verb(chunk), chunk.after
         verb_rule = (
             self._rules.get((lemma, Trigger.VERB, verb.head.english)) if verb and _may_modify_verb(chunk) else None
         )
         object_rule = self._rules.get((lemma, Trigger.OBJECT, target.head.english.lower()))
-        if lemma == "di" and not _may_be_adverbial(chunk, object_rule):
+        if (lemma == "di" and not _may_be_adverbial(chunk, object_rule)) or (lemma == "pa" and not target.is_bare):
             object_rule = None
-        if lemma == "na" and target.head.english in DURATION_NOUNS and _is_counted(target):
-            return "in"
-        is_vehicle = lemma == "na" and target.head.english in VEHICLE_NOUNS
-        if verb_rule and not ((lemma == "di" or is_vehicle) and object_rule):
+        is_route = is_in_class(target.head, "vehicle") or target.head.english in ROUTE_NOUNS
+        if verb_rule and not (object_rule and (lemma != "na" or is_route)):
             return verb_rule.english
         if object_rule and object_rule.omits_article and len(target.words) == 1 and target.next.head.lemma != "di":
             target.head = target.head.add_features(Feature.BARE)
@@ -109,6 +126,23 @@ class PrepositionChooser:
         return candidates[shares.index(max(shares)) if is_governed else 0]
 
 
+def _choose_fixed_use(chunk: Chunk) -> str | None:
+    """Return the preposition of the constructions that override prepositions.tsv."""
+    governor, target = chunk.before.head, chunk.after
+    match chunk.head.lemma:
+        case "pa" if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
+            return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
+        case "pa" if chunk.previous.head.english.endswith(" way"):
+            return "to"
+        case "di" if governor.english == "leave" and target.find_word(Category.QUESTION):
+            return "from"
+        case "na" if governor.lemma == "txiga" and governor.english == "get":
+            return "to"
+        case "na" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
+            return "in"
+    return None
+
+
 def _choose_by_structure(chunk: Chunk) -> str | None:
     choosers = {"na": _choose_location_preposition, "pa": _choose_goal_preposition, "di": _choose_source_preposition}
     chooser = choosers.get(chunk.head.lemma)
@@ -121,20 +155,32 @@ def _choose_location_preposition(_governor: Chunk, target: Chunk) -> str | None:
         target.head.english == "house" and (target.possessor or target.find_word(Category.POSSESSIVE))
     ):
         return "at"
+    if target.head.english == "time" and len(target.words) > 1 and not target.find_word(Category.QUESTION):
+        return "at"
     return "on" if target.head.has(Feature.TIME) else None
 
 
 def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
     is_participle = (
-        governor.is_a(Category.ADJECTIVE) and governor.head.lemma.endswith("du") and len(governor.words) == 1
+        governor.is_a(Category.ADJECTIVE)
+        and governor.head.english.endswith(("ed", "en", "wn"))
+        and len(governor.words) == 1
     )
+    if governor.is_a(Category.PARTICIPLE) and is_place(target):
+        return "to"
     if governor.is_a(Category.PARTICIPLE) or (is_participle and not governor.before.head.has(Feature.TEMPORARY)):
         return "by"
     is_greeting = governor.is_a(Category.PHRASE) and "thank" not in governor.head.english
-    return "to" if is_greeting or _is_place(target) or governor.head.english.endswith(" way") else None
+    is_range_end = governor.before.head.lemma == "di" and governor.before.before.is_a(Category.BOUNDARY)
+    is_route = is_in_class(governor.head, "vehicle") and target.is_a(Category.NAME)
+    return "to" if is_greeting or is_route or is_range_end or is_place(target) else None
 
 
 def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
+    if governor.head.english in ("road", "way", "path") and is_place(target):
+        return "to"
+    if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):
+        return NO_PREPOSITION
     if governor.head.lemma == "e" and governor.next.next is target and target.head.has(Feature.MASS):
         return "made of"
     if governor.before.head.lemma == "a" and governor.before.before.is_a(Category.COPULA) and governor.is_nominal:
@@ -142,22 +188,34 @@ def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
         return "from"
     if governor.has(Feature.COMPARATIVE) and target.head.english in REGION_NOUNS:
         return "in"
-    end = target.next.next if target.next.is_a(Category.NUMBER) else target.after
+    end = target.next.next if target.next.is_a(Category.NUMBER, Category.FIXED) else target.after
     is_range = end.head.lemma in ("pa", "ti", "a") and end.after.head.category is target.head.category
     if is_range and (target.is_a(Category.NUMBER, Category.NAME) or target.next.is_a(Category.NUMBER)):
         end.set_english("to")
         return "from"
     is_origin = governor.is_a(Category.COPULA, Category.BOUNDARY) and (
-        _is_place(target) or (target.find_word(Category.POSSESSIVE) and not target.head.has(Feature.PERSON))
+        is_place(target) or (target.find_word(Category.POSSESSIVE) is not None and not target.head.has(Feature.PERSON))
     )
-    return "from" if is_origin or target.find_word(Category.QUESTION) else None
+    is_origin |= governor.is_a(Category.BOUNDARY) and end.head.lemma in ("pa", "ti")
+    is_origin |= governor.is_a(Category.NOUN) and _names_origin(governor, target)
+    if governor.has(Feature.COMPARATIVE) and is_place(target):
+        return "in"
+    return "from" if is_origin or (target.find_word(Category.QUESTION) and target.head.english != "what") else None
+
+
+def _names_origin(noun: Chunk, target: Chunk) -> bool:
+    """vinhu di Fogo -> wine from Fogo; un kantor di nos vila -> a singer from our town"""
+    is_region = is_place(target) or target.head.english in ("town", "village", "island", "neighborhood", "country")
+    return is_region and (
+        is_in_class(noun.head, "food", "drink") or (noun.head.has(Feature.PERSON) and noun.has(Feature.INDEFINITE))
+    )
 
 
 def _may_modify_verb(preposition: Chunk) -> bool:
     governor, target = preposition.before, preposition.after
     match preposition.head.lemma:
         case "di":
-            return not governor.is_a(Category.NOUN, Category.NAME) or _is_place(target)
+            return not governor.is_a(Category.NOUN, Category.NAME) or is_place(target)
         case "na":
             is_time = (
                 target.head.english in MONTHS | RECURRING_NOUNS
@@ -173,9 +231,9 @@ def _may_be_adverbial(preposition: Chunk, rule: PrepositionRule | None) -> bool:
     """bai di karu -> go by car, but txabi di karu -> the key of the car"""
     if rule is None or preposition.after.find_word(Category.DETERMINER, Category.POSSESSIVE):
         return False
-    verb = _find_verb(preposition)
+    verb = find_verb(preposition)
     is_travel = verb is not None and verb.head.english in MOTION_VERBS
-    return rule.english != "by" or is_travel or not preposition.before.is_a(Category.NOUN)
+    return rule.english not in ("by", "on") or is_travel or not preposition.before.is_a(Category.NOUN)
 
 
 def _convert_house_to_home(preposition: Chunk) -> None:
@@ -195,82 +253,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     if english in ("to", "from", NO_PREPOSITION) and is_bare and target.head.english in BARE_DESTINATIONS:
         target.head = target.head.add_features(Feature.BARE)
     is_homeward = target.head.english == "home" and (english == "to" or chunk.before.head.english == "arrive")
+    is_repeated = chunk.previous.is_a(Category.VERB) and chunk.previous.head.english.endswith(f" {english}")
+    english = "to" if is_repeated and english == "in" else english
     chunk.is_hidden = english == NO_PREPOSITION or is_homeward or (is_place_adverb and english != "from")
     chunk.set_english(english)
-
-
-def _list_omitted_prepositions(chunk: Chunk) -> list[Chunk]:
-    if _is_destination(chunk):
-        is_arrival = chunk.previous.head.english == "arrive"
-        word = Word(Category.PREPOSITION, "in", "na") if is_arrival else Word(Category.PREPOSITION, "for", "pa")
-    elif _is_bare_duration(chunk):
-        is_state = any(
-            other.head.english == "live" and other.has(Feature.STATIVE) for other in chunk.iterate_backward()
-        )
-        word = Word(Category.PREPOSITION, "for", features=frozenset({Feature.DURATION} if is_state else ()))
-    else:
-        return []
-    return [Chunk([word], word)]
-
-
-def _is_destination(chunk: Chunk) -> bool:
-    """bai merkadu -> go to the market"""
-    verb, head = chunk.previous, chunk.head
-    if verb.is_a(Category.OBJECT) and verb.previous.head.english in ("take", "bring", "drive"):
-        return chunk.head.has(Feature.PLACE) or head.english in COMMON_DESTINATIONS
-    is_motion = verb.is_a(Category.VERB) and verb.head.english in (*MOTION_VERBS, "arrive")
-    is_time = chunk.has(Feature.TIME, Feature.QUANTIFIER) or head.english in RECURRING_NOUNS | DURATION_NOUNS
-    is_person = head.has(Feature.PERSON) and head.english not in ("doctor", "dentist", "hairdresser", "barber")
-    is_place = chunk.is_a(Category.NAME, Category.NOUN) and not is_person and not chunk.find_word(Category.NUMBER)
-    return is_motion and is_place and not is_time and not chunk.is_subject
-
-
-def _is_bare_duration(chunk: Chunk) -> bool:
-    """el trabadja la dos anu -> he worked there for two years"""
-    if chunk.head.english not in DURATION_NOUNS - {"time"} or chunk.is_subject:
-        return False
-    is_governed = chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.FIXED, Category.BOUNDARY)
-    is_measure = chunk.next.head.english in ("ago", "later", "after", "before", "then") or chunk.next.head.lemma == "di"
-    verb = _find_verb(chunk)
-    return (
-        _is_counted(chunk)
-        and not is_governed
-        and not is_measure
-        and verb is not None
-        and verb.head.english in DURATIVE_VERBS
-    )
-
-
-def _is_counted(chunk: Chunk) -> bool:
-    return chunk.find_word(Category.NUMBER) is not None or chunk.words[0].english in ("many", "few", "a", "some")
-
-
-def _is_end_of_path(preposition: Chunk) -> bool:
-    """anda ti prasa -> walk to the square"""
-    verb, target = _find_verb(preposition), preposition.next
-    is_time = target.has(Feature.TIME) or not target.is_a(Category.NOUN, Category.NAME)
-    return verb is not None and not is_time and (verb.head.english in PATH_VERBS or verb.head.english.startswith("go "))
-
-
-def _is_deadline(preposition: Chunk) -> bool:
-    """kaba ti sésta-fera -> finish by Friday"""
-    verb = _find_verb(preposition)
-    is_time = preposition.is_a(Category.PREPOSITION) and not preposition.next.is_a(Category.SUBJECT)
-    is_completion = _get_verb_english(preposition) in COMPLETION_VERBS or preposition.before.head.english == "ready"
-    return is_time and is_completion and verb is not None and not verb.find_word(Category.NEGATION)
-
-
-def _get_verb_english(chunk: Chunk) -> str:
-    verb = _find_verb(chunk)
-    return verb.head.english if verb else ""
-
-
-def _is_place(chunk: Chunk) -> bool:
-    is_known_place = chunk.head.has(Feature.PLACE) or chunk.head.entry is not None
-    is_origin = chunk.before.before.is_a(Category.COPULA)
-    return chunk.is_a(Category.NAME) and not chunk.head.has(Feature.PERSON) and (is_known_place or is_origin)
-
-
-def _find_verb(chunk: Chunk) -> Chunk | None:
-    other = next((other for other in chunk.iterate_backward() if other.is_a(*VERBS, *CLAUSE_OPENERS)), None)
-    return other if other and other.is_a(*VERBS) else None

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.clause_structure import Clause, SubjectKind, is_bare_verb
 from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.words import Category, Feature, Word
 
@@ -30,7 +30,10 @@ def _list_marked_questions(clauses: Sequence[Clause]) -> list[Clause]:
     if direct_questions := [clause for clause in clauses if _has_fronted_question_word(clause)]:
         return direct_questions
     last_clauses = [clause for clause in clauses if _starts_after_punctuation(clause)][-1:]
-    return [clause for clause in last_clauses if not any(map(_is_separate_question, clause.verb.iterate_forward()))]
+    questions = [
+        clause for clause in last_clauses if not any(map(_is_separate_question, clause.verb.iterate_forward()))
+    ]
+    return questions + [clause for clause in clauses if clause.opener.english == "or" and questions]
 
 
 def _is_unmarked_question(clause: Clause) -> bool:
@@ -38,10 +41,14 @@ def _is_unmarked_question(clause: Clause) -> bool:
     verb, subject = clause.verb, clause.subject
     if clause.opener.is_a(Category.QUESTION):
         return _has_fronted_question_word(clause)
-    if subject is None or not subject.is_a(Category.SUBJECT) or not subject.head.has(Feature.SECOND):
+    if _find_final_question(clause):
+        return clause.parent is None and verb.is_a(Category.COPULA)
+    if subject is None or not subject.is_a(Category.SUBJECT):
         return False
     is_location = verb.is_a(Category.COPULA) and verb.next.head.lemma in ("na", "li", "la")
     is_inquiry = verb.head.english in INQUIRY_VERBS or verb.has(Feature.PERFECT) or is_location
+    is_inquiry &= subject.head.has(Feature.SECOND) and not (verb.head.english in ("go", "come") and is_bare_verb(verb))
+    is_inquiry |= subject.head.english == "I" and verb.head.english == "can" and clause.parent is not None
     follows_condition = clause.parent is not None and not clause.parent.is_main
     return (
         is_inquiry
@@ -82,12 +89,14 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
             chunks.remove(preposition)
             chunks.insert(chunks.index(end) if end else len(chunks), preposition)
         return
-    final_question = next(
-        (chunk for chunk in clause.verb.iterate_forward() if chunk.find_word(Category.QUESTION)), None
-    )
-    if final_question and final_question.after.is_a(Category.BOUNDARY):
+    if final_question := _find_final_question(clause):
         chunks.remove(final_question)
         chunks.insert(chunks.index(start), final_question)
+
+
+def _find_final_question(clause: Clause) -> Chunk | None:
+    question = next((chunk for chunk in clause.verb.iterate_forward() if chunk.find_word(Category.QUESTION)), None)
+    return question if question and question.after.is_a(Category.BOUNDARY) else None
 
 
 def _has_fronted_question_word(clause: Clause) -> bool:

@@ -7,7 +7,7 @@ from itertools import dropwhile
 
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.word_classes import BODY_NOUNS, PREPOSITIONS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
@@ -19,24 +19,35 @@ INANIMATE_SUBJECT_VERBS = frozenset(
     | {"melt", "expire", "leak", "be worth", "happen", "boil", "function", "come with", "come off"}
 )
 FEMALE_CUE = re.compile("husband|boyfriend|pregnant|give birth|breastfeed")
-PERSON_OBJECT_VERBS = frozenset({"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit"})
-IMPERSONAL_ADJECTIVES = frozenset(
-    {"possible", "easy", "difficult", "hard", "important", "necessary", "expensive", "cheap", "true", "far", "broken"}
+PERSON_OBJECT_VERBS = frozenset(
+    {"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit", "bury", "meet", "invite"}
+    | {"hug", "kiss", "thank", "forgive", "greet", "arrest", "fire", "evacuate", "operate", "admit", "marry", "wake up"}
     | {
-        "delicious",
-        "open",
-        "closed",
-        "empty",
-        "full",
-        "dangerous",
-        "common",
-        "available",
-        "located",
-        "likely",
-        "used",
-        "made",
+        "hire",
+        "sentence",
+        "condemn",
+        "accuse",
+        "examine",
+        "punish",
+        "warn",
+        "let know",
+        "scold",
+        "baptize",
+        "elect",
+        "treat",
+        "raise",
+        "teach",
+        "help",
+        "trust",
+        "ask",
     }
 )
+IMPERSONAL_ADJECTIVES = frozenset(
+    {"possible", "easy", "difficult", "hard", "important", "necessary", "expensive", "cheap", "true", "far", "broken"}
+    | {"delicious", "open", "closed", "empty", "full", "dangerous", "common", "available", "located", "likely", "used"}
+    | {"made", "spoiled", "rotten", "ripe", "salty", "spicy", "tight", "deep", "sharp", "slippery", "locked", "faulty"}
+)
+THING_ADJECTIVES = IMPERSONAL_ADJECTIVES | {"dirty", "wet", "hot", "cold", "clean", "new", "big", "small", "heavy"}
 
 
 @dataclass(slots=True)
@@ -59,14 +70,22 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: 
             subject = _find_subject(chunk)
             chunk.set_english(get_pronoun_forms(_get_pronoun(subject) if subject else "you").possessive)
         chunk.is_hidden |= _is_possessive_dative(chunk)
-        chunk.words = [_resolve_possessive(word, chunk, default_person) for word in chunk.words]
+        for phrase in filter(None, (chunk, chunk.possessor)):
+            phrase.words = [_resolve_possessive(word, chunk, default_person) for word in phrase.words]
     people = [chunk for chunk in chunks if _is_third_person(chunk) and _is_person(chunk) and not _is_vocative(chunk)]
     if people:
         discourse.person_pronoun = _get_pronoun(max(people, key=lambda chunk: chunk.is_subject))
 
 
 def _is_third_person(chunk: Chunk) -> bool:
-    return chunk.is_a(Category.NOUN, Category.NAME, *PERSONAL_PRONOUNS) and _get_pronoun(chunk) in ("he", "she", "it")
+    is_demonstrative = chunk.is_a(Category.PRONOUN) and chunk.head.english in ("this", "that")
+    is_plural_in_english_only = (
+        chunk.is_a(Category.NOUN) and is_plural_noun(chunk.head.english) and not _is_person(chunk)
+    )
+    return is_plural_in_english_only or (
+        (is_demonstrative or chunk.is_a(Category.NOUN, Category.NAME, *PERSONAL_PRONOUNS))
+        and _get_pronoun(chunk) in ("he", "she", "it")
+    )
 
 
 def _is_vocative(chunk: Chunk) -> bool:
@@ -79,15 +98,27 @@ def _is_vocative(chunk: Chunk) -> bool:
 
 def _is_possessive_dative(pronoun: Chunk) -> bool:
     """perta-m mon -> squeeze my hand; pé ta due-m -> my foot hurts"""
-    is_pain = pronoun.previous.head.english in ("hurt", "ache") and pronoun.previous.before.head.english in BODY_NOUNS
-    has_body_object = pronoun.next.head.english in BODY_NOUNS and len(pronoun.next.words) == 1
-    return pronoun.is_a(Category.OBJECT) and (is_pain or (has_body_object and pronoun.previous.head.english != "give"))
+    verb, following = pronoun.previous, pronoun.next
+    is_body_subject = (
+        verb.before.head.english in BODY_NOUNS
+        and verb.before.is_subject
+        and not following.is_nominal
+        and verb.head.english != "tell"
+    )
+    body_part = following.next if following.head.lemma in ("di", "na") and verb.head.english == "fall" else following
+    has_body_object = body_part.head.english in BODY_NOUNS and not body_part.find_word(
+        Category.POSSESSIVE, Category.DETERMINER
+    )
+    return pronoun.is_a(Category.OBJECT) and (is_body_subject or (has_body_object and verb.head.english != "give"))
 
 
 def _is_resumptive(pronoun: Chunk) -> bool:
     """faka ki N korta pon ku el -> the knife that I cut bread with"""
     opener = next((chunk for chunk in pronoun.iterate_backward() if chunk.is_a(*CLAUSE_OPENERS)), pronoun)
-    return opener.is_a(Category.RELATIVE) and opener.after.is_subject and pronoun.previous.is_a(Category.PREPOSITION)
+    is_oblique = pronoun.previous.is_a(Category.PREPOSITION) or pronoun.previous.head.lemma.endswith(
+        (" na", " di", " ku")
+    )
+    return opener.is_a(Category.RELATIVE) and opener.after.is_subject and is_oblique
 
 
 def _is_person(chunk: Chunk) -> bool:
@@ -115,9 +146,18 @@ def _list_antecedents(chunk: Chunk) -> list[Chunk]:
         if _is_third_person(other)
         and not _is_vocative(other)
         and not (other.has(Feature.TIME) or other.head.english in RECURRING_NOUNS)
-        and (_is_person(other) or not other.before.is_a(Category.PREPOSITION))
+        and (_is_person(other) or not other.before.is_a(Category.PREPOSITION) or _is_described_place(chunk))
     ]
     return sorted(candidates, key=lambda other: not other.is_subject)
+
+
+def _is_described_place(pronoun: Chunk) -> bool:
+    """ka bu xinta na txon, el sta xuxu -> don't sit on the floor, it is dirty"""
+    return (
+        pronoun.is_subject
+        and pronoun.after.is_a(Category.COPULA)
+        and pronoun.after.after.head.english in THING_ADJECTIVES
+    )
 
 
 def _find_subject(chunk: Chunk) -> Chunk | None:
@@ -142,7 +182,7 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str) ->
         return "it"
     prefers_person = model.get_count(verb, "him") > PERSON_OBJECT_RATIO * model.get_count(verb, "it")
     prefers_person |= not antecedents and verb.rpartition(" ")[2] in PREPOSITIONS - {"about", "of", "on"}
-    if antecedents and not prefers_person:
+    if antecedents and (not prefers_person or (antecedents[0].is_subject and verb not in PERSON_OBJECT_VERBS)):
         return _get_pronoun(antecedents[0])
     return person if prefers_person or verb in PERSON_OBJECT_VERBS else "it"
 
@@ -168,7 +208,8 @@ def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, 
     may_be_thing &= verb.after.head.english not in ("breathe", "walk", "talk", "speak", "sleep", "eat")
     if antecedents and (_is_person(antecedents[0]) or antecedents[0].is_subject or may_be_thing):
         return _get_pronoun(antecedents[0])
-    return "it" if verb.has(Feature.PASSIVE) and verb.has(Feature.IMPERFECTIVE) else person
+    is_general_passive = verb.has(Feature.PASSIVE) and verb.has(Feature.IMPERFECTIVE)
+    return "it" if is_general_passive and verb.head.english not in PERSON_OBJECT_VERBS else person
 
 
 def _has_female_cue(chunks: Sequence[Chunk]) -> bool:
@@ -189,6 +230,8 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
 def _choose_relative_pronoun(relative: Chunk) -> str:
     is_appositive = relative.previous.head.english == ","
     antecedent = relative.previous.before if is_appositive else relative.before
+    if antecedent.head.english == "the one":
+        antecedent = _find_subject(antecedent) or antecedent
     if antecedent.head.english in ("those", "the one") or (antecedent.is_nominal and _is_person(antecedent)):
         return "who" if relative.after.is_a(*VERBS) or is_appositive else "that"
     return "which" if is_appositive else "that"

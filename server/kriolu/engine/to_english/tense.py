@@ -5,67 +5,20 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
-from kriolu.engine.to_english.word_classes import MONTHS
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
-
-# With "ta" and no time adverb, these verbs describe a single future event rather than a habit.
-EVENT_VERBS = frozenset(
-    {"call", "send", "bring", "give", "tell", "come back", "return", "arrive", "wait", "wait for", "pay", "help"}
-    | {"show", "explain", "try", "lend", "meet", "marry", "forget", "die", "pick up", "stay", "ask", "answer", "be"}
+from kriolu.engine.to_english.future_cues import (
+    PRESENT_VERBS,
+    STATE_VERBS,
+    has_future_context,
+    has_pronoun_subject,
+    is_future_state,
+    is_indirect_question,
+    is_repetition,
+    is_single_event,
+    is_state,
 )
-# With a first-person subject, these announce an intention too.
-INTENTION_VERBS = frozenset(
-    {
-        "go",
-        "come",
-        "take",
-        "do",
-        "buy",
-        "see",
-        "write",
-        "put",
-        "leave",
-        "look for",
-        "get",
-        "stop by",
-        "pass",
-        "pass by",
-        "check",
-        "fix",
-        "solve",
-        "keep",
-        "save",
-        "carry",
-        "think about",
-        "prepare",
-        "drop",
-        "let know",
-        "start",
-        "finish",
-    }
-)
-# The bare forms of these are present tense even where the lexicon does not mark them as stative.
-PRESENT_VERBS = frozenset(
-    {
-        "prefer",
-        "love",
-        "hate",
-        "mean",
-        "depend",
-        "belong",
-        "exist",
-        "deserve",
-        "contain",
-        "adore",
-        "believe",
-        "remember",
-        "agree",
-    }
-)
-FEELING_VERBS = frozenset({"miss", "thank", "adore", "respect", "admire", "wish", "hear", "promise", "remember"})
-PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear"})
-# English has no progressive or "used to" form of these.
-STATE_VERBS = frozenset({"be", "have", "know", "want", "like", "need", "understand", "seem", "believe", "mean", "love"})
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
+from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 
 @dataclass(frozen=True, slots=True)
@@ -80,13 +33,13 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb = clause.verb
     is_past = verb.has(Feature.PAST) or _is_past_belief(clause)
     is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
-    if _has_time_cue(clause, Feature.DURATION) and not verb.head.has(Feature.MODAL) and _is_continuing(clause):
-        is_activity = verb.has(Feature.PROGRESSIVE) and not _is_state(clause)
+    if has_time_cue(clause, Feature.DURATION) and verb.head.english != "should" and _is_continuing(clause):
+        is_activity = verb.has(Feature.PROGRESSIVE) and not is_state(clause) and not verb.head.has(Feature.MODAL)
         return Tense(is_past, is_perfect=True, is_progressive=is_activity)
     if verb.head.has(Feature.MODAL):
-        return Tense(is_past or _has_time_cue(clause, Feature.PAST))
+        return Tense(is_past or has_time_cue(clause, Feature.PAST))
     if verb.has(Feature.PROGRESSIVE):
-        return Tense(is_past, is_progressive=not _is_state(clause))
+        return _choose_progressive(clause, is_past=is_past)
     if _is_past_counterfactual(clause):
         return Tense(is_past=True, is_perfect=True)
     if clause.opener.has(Feature.PURPOSE) and clause.parent:
@@ -96,28 +49,32 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(modal="would" if is_past else "will")
     if verb.has(Feature.IMPERFECTIVE):
         return _choose_past_imperfective(clause, clauses) if is_past else _choose_imperfective(clause, clauses)
-    if is_stative and clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
+    return _choose_stative(clause, clauses, is_past=is_past) if is_stative else _choose_perfective(clause, clauses)
+
+
+def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
+    if clause.verb.head.english == "stop" and clause.verb.find_word(Category.NEGATION):
+        return Tense(modal="would" if is_past else "will")
+    return Tense(is_past, is_progressive=not is_state(clause))
+
+
+def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
+    if clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
         return Tense(is_past or any(other.is_main and _is_completed(other) for other in clauses))
-    if is_stative:
-        return Tense(is_past or (_has_time_cue(clause, Feature.PAST) and not verb.find_word(Category.COPULA)))
-    return _choose_perfective(clause, clauses)
+    return Tense(is_past or (has_time_cue(clause, Feature.PAST) and not clause.verb.find_word(Category.COPULA)))
 
 
 def _is_past_counterfactual(clause: Clause) -> bool:
     """si N sabeba -> if I had known"""
-    is_condition = clause.opener.has(Feature.CONDITIONAL) and not _is_indirect_question(clause)
+    is_condition = clause.opener.has(Feature.CONDITIONAL) and not is_indirect_question(clause)
     is_informed = clause.verb.head.english in ("know", "tell", "warn", "say", "listen", "let know", "ask")
     return is_condition and is_informed and clause.verb.has(Feature.PAST)
 
 
-def _is_state(clause: Clause) -> bool:
-    english = clause.verb.head.english
-    return english in STATE_VERBS or english.startswith("be ")
-
-
 def _is_continuing(clause: Clause) -> bool:
     is_ongoing = clause.verb.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
-    return is_ongoing or clause.verb.find_word(Category.NEGATION) is not None
+    has_starting_point = any(word.english == "since" for word in list_clause_words(clause))
+    return is_ongoing or has_starting_point or clause.verb.find_word(Category.NEGATION) is not None
 
 
 def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
@@ -137,60 +94,24 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
 
 def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb, parent = clause.verb, clause.parent
-    if clause.opener.has(Feature.IRREALIS) and not _is_indirect_question(clause):
+    if (clause.opener.has(Feature.IRREALIS) or clause.opener.english == "while") and not is_indirect_question(clause):
         return Tense()
-    if _has_time_cue(clause, Feature.HABITUAL) and not _has_time_cue(clause, Feature.FUTURE):
+    if has_time_cue(clause, Feature.HABITUAL) and not has_time_cue(clause, Feature.FUTURE):
         is_promise = verb.has(Feature.NEGATIVE) and verb.head.english in ("forget", "leave")
         return Tense(modal="will" if is_promise else None)
     if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
         return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
-    if _has_future_context(clause, clauses):
+    if has_future_context(clause, clauses) or is_repetition(clause):
         return Tense(modal="will")
-    is_motion = verb.head.english.partition(" ")[0] in ("go", "come") and verb.head.english != "come back"
-    is_personal = _has_pronoun_subject(clause) or clause.opener.english == "who"
+    is_motion = verb.head.lemma.partition(" ")[0] in ("bai", "ben") and verb.head.english.startswith(("go", "come"))
+    is_motion &= not any(
+        word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")
+        for word in list_clause_words(clause)
+    )
+    is_personal = has_pronoun_subject(clause) or clause.opener.english == "who"
     if is_motion and is_personal and not clause.opener.is_a(Category.RELATIVE):
         return Tense(is_progressive=True)
-    return Tense(modal="will" if _is_single_event(clause) or verb.head.lemma in ("ser", "sta") else None)
-
-
-def _has_pronoun_subject(clause: Clause) -> bool:
-    return clause.subject is not None and clause.subject.is_a(Category.SUBJECT)
-
-
-def _has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
-    is_personal = _has_pronoun_subject(clause) or clause.subject_kind is SubjectKind.EXPLETIVE
-    conditions = [
-        other.opener
-        for other in clauses
-        if other.opener.has(Feature.IRREALIS) and not other.verb.has(Feature.IMPERFECTIVE)
-    ]
-    is_conditional = clause.is_main and any(is_personal or opener.has(Feature.CONDITIONAL) for opener in conditions)
-    has_date = _has_time_cue(clause, Feature.SCHEDULED, Feature.TIME) or any(
-        word.english in MONTHS for word in _list_clause_words(clause)
-    )
-    is_person = clause.subject is not None and clause.subject.head.has(Feature.PERSON)
-    is_scheduled = (is_personal or is_person) and has_date and not _is_state(clause)
-    return _has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or _is_indirect_question(clause)
-
-
-def _is_single_event(clause: Clause) -> bool:
-    """Return whether a verb with "ta" and no time adverb is more likely a promise than a habit."""
-    verb, opener = clause.verb, clause.opener
-    if not _has_pronoun_subject(clause) or opener.english in ("how", "why", "where") or opener.is_a(Category.RELATIVE):
-        return False
-    if verb.head.english in EVENT_VERBS or verb.head.has(Feature.EVENTIVE):
-        return True
-    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
-    is_offer = (
-        verb.next.is_a(Category.OBJECT)
-        and not verb.find_word(Category.NEGATION)
-        and verb.head.english not in FEELING_VERBS
-    )
-    is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
-    is_likely = (
-        is_asked_when or _is_prediction(clause) or (is_speaker and (is_offer or verb.head.english in INTENTION_VERBS))
-    )
-    return is_likely and not verb.has(Feature.STATIVE) and not _is_state(clause)
+    return Tense(modal="will" if is_single_event(clause) or is_future_state(clause) else None)
 
 
 def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
@@ -198,10 +119,12 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_past = verb.has(Feature.PAST)
     if verb.has(Feature.PERFECT):
         is_past |= _is_past_belief(clause)
-        return Tense(is_past=True) if _has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
-    if clause.opener.has(Feature.IRREALIS) and not is_past and not _is_indirect_question(clause):
+        return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
+    if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and _is_completed(other) for other in clauses)
         return Tense(is_past=has_past_main_clause and not clause.opener.has(Feature.CONDITIONAL))
+    if clause.subject and clause.subject.head.english == "whoever":
+        return Tense(is_past)
     if clause.opener.english == "when" and any(other.is_main and _is_prospective(other) for other in clauses):
         return Tense(is_past)
     is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
@@ -211,7 +134,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
             if (parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS))
             else Tense(is_past=True)
         )
-    is_experience = any(word.lemma in ("inda", "nunka") for word in _list_clause_words(clause))
+    is_experience = any(word.lemma in ("inda", "nunka") for word in list_clause_words(clause))
     if is_experience and (verb.find_word(Category.NEGATION) or verb.has(Feature.NEGATIVE)):
         return Tense(is_past, is_perfect=True)
     return Tense(is_past=True)
@@ -226,15 +149,6 @@ def _is_past_belief(clause: Clause) -> bool:
     return is_belief and parent is not None and _is_completed(parent) and parent.verb.head.lemma.startswith("pensa")
 
 
-def _is_prediction(clause: Clause) -> bool:
-    """N atxa ma el ta seta -> I think that he will accept; ka bu kore, bu ta kai -> don't run, you will fall"""
-    parent = clause.parent
-    if parent is None:
-        return False
-    is_expected = clause.opener.is_a(Category.COMPLEMENTIZER) and parent.verb.head.english in PREDICTING_VERBS
-    return is_expected or (parent.form is VerbForm.IMPERATIVE and clause.opener.is_a(Category.BOUNDARY))
-
-
 def _is_completed(clause: Clause) -> bool:
     is_unmarked = not clause.verb.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.FUTURE)
     return clause.form is VerbForm.FINITE and (is_unmarked or clause.verb.has(Feature.PAST))
@@ -242,26 +156,3 @@ def _is_completed(clause: Clause) -> bool:
 
 def _is_prospective(clause: Clause) -> bool:
     return clause.form is VerbForm.IMPERATIVE or (clause.verb.has(Feature.IMPERFECTIVE) and not _is_completed(clause))
-
-
-def _is_indirect_question(clause: Clause) -> bool:
-    parent = clause.parent
-    is_reporting = parent is not None and parent.verb.head.english in ("know", "ask", "see", "wonder")
-    return is_reporting and clause.opener.has(Feature.CONDITIONAL)
-
-
-def _list_clause_words(clause: Clause) -> list[Word]:
-    words = list(clause.verb.words)
-    for chunks in (clause.verb.iterate_backward(), clause.verb.iterate_forward()):
-        for chunk in chunks:
-            if chunk.is_a(*CLAUSE_OPENERS) and not (chunk.head.english == "," and chunk.previous.is_a(Category.ADVERB)):
-                break
-            words.extend(chunk.words)
-    return words
-
-
-def _has_time_cue(clause: Clause, *features: Feature) -> bool:
-    words = _list_clause_words(clause)
-    if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
-        return True
-    return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION, Category.NAME))

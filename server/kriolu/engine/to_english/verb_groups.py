@@ -14,6 +14,7 @@ from kriolu.engine.to_english.conjugation import (
     get_nonfinite_phrase,
     inflect_finite_verb,
 )
+from kriolu.engine.to_english.control import CONTROL_VERBS
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.tense import choose_tense
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
@@ -23,10 +24,11 @@ DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
 PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
 OBJECT_PREPOSITIONS = {
     **dict.fromkeys(("listen", "belong", "reply", "lie", "talk", "happen", "give birth", "apologize", "respond"), "to"),
-    **dict.fromkeys(("wait", "yearn", "long", "pray"), "for"),
+    **dict.fromkeys(("wait", "yearn", "long", "pray", "be enough"), "for"),
     **dict.fromkeys(("look", "laugh", "stare", "shout", "yell"), "at"),
     **dict.fromkeys(("knock", "depend", "operate", "step"), "on"),
 }
+SPLIT_VERBS = frozenset({"let know", "let go", "put to bed", "put to sleep", "take home", "keep company", "set free"})
 STRANDABLE_PREPOSITIONS = frozenset({"for", "at", "of", "with", "about"})
 INSEPARABLE_VERBS = frozenset(
     {"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step", "operate", "knock"}
@@ -39,7 +41,8 @@ def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreem
         return Agreement.THIRD_SINGULAR
     if is_compound or subject.is_plural or subject.head.english == "you":
         return Agreement.OTHER
-    return Agreement.FIRST_SINGULAR if subject.head.english == "I" else Agreement.THIRD_SINGULAR
+    is_speaker = subject.head.english == "I" and not subject.next.is_a(Category.RELATIVE)
+    return Agreement.FIRST_SINGULAR if is_speaker else Agreement.THIRD_SINGULAR
 
 
 def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
@@ -62,6 +65,13 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
         verb.units = [*adverbs, main_verb]
     elif clause.is_inverted:
         verb.units = [auxiliary, *subject, *adverbs, main_verb]
+    elif auxiliary.text.endswith(" not") and any(unit.text == "still" for unit in adverbs):
+        verb.units = [
+            *conjunction,
+            *subject,
+            replace(auxiliary, text=auxiliary.text.replace(" not", " still not")),
+            main_verb,
+        ]
     elif "n't" in auxiliary.text and any(unit.text in ("still", "also", "really", "just") for unit in adverbs):
         verb.units = [*conjunction, *subject, *adverbs, auxiliary, main_verb]
     else:
@@ -89,6 +99,10 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         if clause.subject_kind is SubjectKind.EXISTENTIAL:
             agreement = get_agreement(verb.after if verb.after.is_nominal else None)
         tense = choose_tense(clause, clauses)
+        is_subjunctive = (
+            clause.opener.has(Feature.CONDITIONAL) and phrase == "be" and tense.is_past and clause.parent is None
+        )
+        agreement = Agreement.OTHER if is_subjunctive else agreement
         return conjugate_verb(
             phrase, tense, agreement, is_passive=is_passive, is_negative=is_negative, is_inverted=clause.is_inverted
         )
@@ -100,7 +114,15 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         case VerbForm.BASE if verb.before.head.english == "should" and verb.before.head.has(Feature.PAST):
             return Conjugation(negation, f"have {inflect_verb(base, 'VBN')}")
         case VerbForm.INFINITIVE:
-            return Conjugation(f"{negation} to".strip(), base)
+            is_avoidance = (
+                is_negative
+                and clause.opener.lemma == "pa"
+                and clause.parent
+                and clause.parent.verb.head.english not in CONTROL_VERBS
+            )
+            return Conjugation(
+                "so as not to" if is_avoidance and verb.before.is_hidden else f"{negation} to".strip(), base
+            )
         case VerbForm.GERUND:
             return Conjugation(negation, inflect_verb(base, "VBG"))
         case VerbForm.PARTICIPLE if not verb.before.head.has(Feature.MODAL):
@@ -142,9 +164,12 @@ def _fit_preposition(clause: Clause, text: str) -> str:
 def _move_particle(verb: Chunk, text: str) -> str:
     """Return `text` without a particle that has to follow the object pronoun, as in "pick him up"."""
     stem, _, particle = text.rpartition(" ")
+    if verb.head.english in SPLIT_VERBS:
+        particle = verb.head.english.partition(" ")[2]
+        stem = text.removesuffix(particle).strip()
     is_separable = particle in PARTICLES and verb.head.english.partition(" ")[0] not in INSEPARABLE_VERBS
-    is_causative = verb.head.english in ("let know", "let go") and verb.next.is_nominal
-    if stem and (is_causative or (is_separable and verb.next.is_a(Category.OBJECT))):
+    is_causative = verb.head.english in SPLIT_VERBS and verb.next.is_nominal
+    if stem and (is_causative or (is_separable and verb.next.is_a(Category.OBJECT, Category.TONIC))):
         verb.next.units.append(OutputUnit(particle))
         return stem
     return text

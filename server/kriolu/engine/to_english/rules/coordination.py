@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -16,12 +17,25 @@ from kriolu.engine.to_english.words import (
 
 LISTING_VERBS = frozenset(
     {"buy", "need", "bring", "send", "sell", "have", "eat", "plant", "order", "ask for", "want", "give", "take"}
-    | {"sow", "pay", "like", "forget", "lose", "mix", "grow", "raise", "carry", "study", "speak", "be missing"}
-)
-# "ku" after these nouns introduces a part or an ingredient.
-CONTAINING_NOUNS = frozenset(
-    {"room", "house", "car", "table", "apartment", "hotel", "coffee", "tea", "bread", "sandwich", "cachupa", "photo"}
-    | {"picture", "bag", "box", "message", "problem", "appointment", "meeting", "suitcase", "letter", "lunch", "dinner"}
+    | {
+        "sow",
+        "pay",
+        "like",
+        "forget",
+        "lose",
+        "look for",
+        "visit",
+        "get",
+        "wash",
+        "pack",
+        "cook",
+        "grow",
+        "raise",
+        "carry",
+        "study",
+        "speak",
+        "be missing",
+    }
 )
 CONJUNCT_PARTS = (*SPECIFIERS, Category.NOUN, Category.NAME, Category.TONIC, Category.ADJECTIVE)
 
@@ -29,6 +43,8 @@ CONJUNCT_PARTS = (*SPECIFIERS, Category.NOUN, Category.NAME, Category.TONIC, Cat
 @define_rule(Category.PREPOSITION, english={"with"})
 def _convert_comitative(cursor: Cursor) -> Rewrite:
     """mi ku bo -> you and I; nha mai ku nha pai -> my mother and my father"""
+    if cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].is_a(Category.NOUN) and cursor[-3].is_a(Category.NUMBER):
+        return (1, [_convert_to_and(cursor[0])]) if cursor[1].lemma == "un" or cursor[1].is_a(Category.NUMBER) else None
     if not cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC):
         return None
     start = -2 if cursor[-2].is_a(Category.POSSESSIVE, Category.DETERMINER) else -1
@@ -44,18 +60,32 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or cursor[start - 1].lemma == "entri"
         or _joins_listed_objects(cursor, second)
     )
-    return (1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]) if is_coordination else None
+    return (1, [_convert_to_and(cursor[0])]) if is_coordination else None
+
+
+def _convert_to_and(preposition: Word) -> Word:
+    return replace(convert_word(preposition, Category.CONJUNCTION, "and"), lemma="y")
 
 
 def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     """N kre dos pon ku un litru di leti -> I want two loaves and a liter of milk"""
     start = -1
-    while cursor[start].is_a(*OBJECT_PARTS) or cursor[start].lemma == "di":
+    while cursor[start].is_a(*OBJECT_PARTS) or cursor[start].lemma == "di" or cursor[start].english == ",":
         start -= 1
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (cursor[-1], second))
-    is_part = cursor[-1].english in CONTAINING_NOUNS and not cursor[1].is_a(Category.NUMBER, Category.DETERMINER)
-    is_part |= cursor[-1].english in ("room", "house", "apartment") or second.english in ("hand", "card", "money")
-    return cursor[start].english in LISTING_VERBS and are_things and not is_part
+    is_served = is_in_class(cursor[-1], "food", "drink") and is_in_class(cursor[1], "ingredient")
+    is_part = is_in_class(cursor[-1], "equipped") and not cursor[1].has(Feature.INDEFINITE)
+    is_instrument = second.english in ("hand", "card", "money") or cursor[1].is_a(Category.POSSESSIVE)
+    return cursor[start].english in LISTING_VERBS and are_things and not (is_served or is_part or is_instrument)
 
 
-COORDINATION_RULES = (_convert_comitative,)
+@define_rule(Category.PREPOSITION, english={"with"})
+def _normalize_comitative(cursor: Cursor) -> Rewrite:
+    """sunhá ma -> sunha ku, so that Barlavento "ma" shares the rules of the Santiago form"""
+    return 1, [replace(cursor[0], lemma="ku")]
+
+
+COORDINATION_RULES = (
+    _normalize_comitative,
+    _convert_comitative,
+)

@@ -30,9 +30,11 @@ def _insert_copula_in_verbless_sentence(cursor: Cursor) -> Rewrite:
         has_predicate = cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE, Category.NAME)
     else:
         has_predicate = (
-            cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma.endswith("du") and cursor[2].english == "."
+            cursor[1].is_a(Category.ADJECTIVE)
+            and cursor[1].lemma.endswith("du")
+            and (cursor[2].english == "." or cursor[2].is_a(Category.SUBORDINATOR))
         )
-    main_clause = [*cursor.words_before, *cursor.list_words_until(1, Category.RELATIVE)]
+    main_clause = [*cursor.words_before, *cursor.list_words_until(1, Category.RELATIVE, Category.SUBORDINATOR)]
     verb_count = sum(word.is_a(*VERBS) for word in cursor.words)
     is_verbless = (
         has_predicate and verb_count < 2 and not any(word.is_a(*VERBS, Category.PHRASE) for word in main_clause)
@@ -59,9 +61,17 @@ def _convert_abundance(cursor: Cursor) -> Rewrite:
     return 3, [replace(copula, category=Category.VERB, english="have", lemma="ten"), quantifier, noun]
 
 
+@define_rule(Category.SUBJECT)
+def _front_identity_question(cursor: Cursor) -> Rewrite:
+    """abo é kenha pa papia? -> who are you to talk?"""
+    is_identity = cursor[1].is_a(Category.COPULA) and cursor[2].english == "who" and cursor[3].lemma == "pa"
+    return (3, [cursor[2], cursor[0], cursor[1]]) if is_identity else None
+
+
 COPULA_RULES = (
     _insert_copula_after_pronoun,
     _insert_copula_in_verbless_sentence,
     _convert_stranded_marker,
     _convert_abundance,
+    _front_identity_question,
 )

@@ -18,6 +18,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
+POSSESSOR_DAYS = WEEKDAYS | {"today", "yesterday", "tomorrow", "last night", "tonight"}
 IRREGULAR_ORDINALS = {
     "one": "first",
     "two": "second",
@@ -126,7 +127,7 @@ def _convert_day_possessor(cursor: Cursor) -> Rewrite:
     start = 1 if cursor[0].has(Feature.DEFINITE) else 0
     noun, day = cursor[start], cursor[start + 2]
     is_bare = noun.is_a(Category.NOUN) and not cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE)
-    if is_bare and cursor[start + 1].lemma == "di" and day.english in ("today", "yesterday", "tomorrow", "last night"):
+    if is_bare and cursor[start + 1].lemma == "di" and day.english in POSSESSOR_DAYS and noun.english != "day":
         number_features = cursor[0].features & {Feature.PLURAL}
         return start + 3, [convert_word(day, Category.DETERMINER, f"{day.english}'s", *number_features), noun]
     return None
@@ -139,6 +140,18 @@ def _convert_pronoun_before_weekday(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], category=Category.TONIC)]) if is_object else None
 
 
+@define_rule(Category.NOUN, lemmas={"dia"})
+def _convert_recurring_weekday(cursor: Cursor) -> Rewrite:
+    """dia di sábadu -> on Saturdays"""
+    if (
+        cursor[1].lemma != "di"
+        or cursor[2].english not in WEEKDAYS
+        or cursor[-1].is_a(Category.PREPOSITION, *SPECIFIERS)
+    ):
+        return None
+    return 3, [convert_word(cursor[2], Category.ADVERB, f"on {cursor[2].english}s", Feature.HABITUAL)]
+
+
 DATE_RULES = (
     _convert_date,
     _convert_day_of_month,
@@ -146,6 +159,7 @@ DATE_RULES = (
     _convert_century,
     _convert_relative_period,
     _convert_pronoun_before_weekday,
+    _convert_recurring_weekday,
     _convert_weekday,
     _convert_day_possessor,
 )

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import (
@@ -18,6 +19,9 @@ from kriolu.engine.to_english.words import (
 AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
 CONJUNCTIONS_BY_PREPOSITION = {"despite": "although", "like": "as", "until": "until"}
 PUNCTUAL_VERBS = frozenset({"txiga", "ben", "bai", "volta", "sai", "kumesa", "nase", "kaza", "viaja"})
+CLAUSAL_ADJECTIVES = frozenset(
+    {"sure", "certain", "convinced", "happy", "glad", "sad", "aware", "confident", "worried"}
+)
 INQUIRY_VERBS = frozenset({"know", "tell", "ask", "understand", "explain", "say"})
 
 
@@ -152,6 +156,87 @@ def _convert_owner_question(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(convert_word(cursor[0], Category.QUESTION, "whose", Feature.NOMINAL), cursor[1])]
 
 
+@define_rule(Category.SUBORDINATOR, english={"while"})
+def _convert_negated_while(cursor: Cursor) -> Rewrite:
+    """timenti bu ka ben -> until you come"""
+    end = cursor.skip(1, *NOUN_PHRASE_STARTS)
+    if not cursor[end].is_a(Category.NEGATION) or cursor[end + 1].is_a(Category.MARKER):
+        return None
+    until = convert_word(merge_sources(cursor[0], cursor[end]), Category.SUBORDINATOR, "until", Feature.IRREALIS)
+    return end + 1, [until, *cursor.list_words(1, end)]
+
+
+@define_rule(Category.ADVERB, lemmas={"nton"})
+def _convert_consequence(cursor: Cursor) -> Rewrite:
+    """N sta duenti, nton N ka bai -> I am sick, so I didn't go"""
+    has_condition = any(word.has(Feature.IRREALIS) for word in cursor.words_before)
+    is_sequence = cursor[0].source.lower().startswith(("dip", "dis", "dp"))
+    is_consequence = (
+        cursor[-1].english == "," and not is_sequence and cursor.find_previous(*VERBS) and not has_condition
+    )
+    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "so", Feature.COORDINATING)]) if is_consequence else None
+
+
+@define_rule(lemmas={"ki"})
+def _convert_comparison_particle(cursor: Cursor) -> Rewrite:
+    """mésmu idadi ki mi -> the same age as me; nada midjor ki durmi -> nothing better than sleeping"""
+    has_clause = any(word.is_a(*VERBS) for word in _list_clause(cursor))
+    if not has_clause and any(word.lemma.startswith("mesmu") for word in cursor.list_words(-2, 0)):
+        return 1, [convert_word(cursor[0], Category.PREPOSITION, "as")]
+    if not has_clause and cursor[0].is_a(Category.RELATIVE) and cursor[1].is_a(*OBJECT_PARTS, Category.ADVERB):
+        return 1, [convert_word(cursor[0], Category.PREPOSITION, "than")]
+    is_comparison = cursor[-2].english == "nothing" and cursor[-1].has(Feature.COMPARATIVE) and cursor[1].is_a(*VERBS)
+    return (1, [convert_word(cursor[0], Category.PREPOSITION, "than")]) if is_comparison else None
+
+
+@define_rule(Category.CONJUNCTION)
+def _convert_initial_conjunction(cursor: Cursor) -> Rewrite:
+    """ô bu ben ô N bai -> either you come or I go; y si txobe? -> what if it rains?"""
+    if cursor.index > 0:
+        return None
+    if cursor[0].english == "or" and any(word.english == "or" for word in cursor.words_after):
+        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "either", Feature.COORDINATING)]
+    is_supposition = (
+        cursor[1].has(Feature.CONDITIONAL)
+        and cursor.has_question_mark
+        and not any(word.english == "," for word in cursor.words)
+    )
+    return (2, [replace(cursor[1], english="what if")]) if is_supposition else None
+
+
+@define_rule(Category.QUESTION, english={"how", "what", "where"})
+def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
+    """N ka sabe modi N ta faze -> I don't know how to do it"""
+    subject, verb = cursor.find_previous(Category.SUBJECT), cursor[-1]
+    has_same_subject = subject is not None and cursor[1].is_a(Category.SUBJECT) and is_same_person(subject, cursor[1])
+    if (
+        not has_same_subject
+        or verb.english not in ("know", "have")
+        or not cursor[2].has(Feature.IMPERFECTIVE)
+        or not cursor[3].is_a(Category.VERB)
+    ):
+        return None
+    pronouns = {"where": "anywhere", "what": "anything", "how": "any way"}
+    english = pronouns[cursor[0].english] if verb.english == "have" else cursor[0].english
+    return 3, [replace(cursor[0], english=english), Word(Category.PREPOSITION, "for", "pa")]
+
+
+@define_rule(Category.COMPLEMENTIZER)
+def _convert_contrast(cursor: Cursor) -> Rewrite:
+    """kuartu é pikinoti ma el sta linpu -> the room is small but it is clean"""
+    is_description = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-1].english not in CLAUSAL_ADJECTIVES
+    has_subject = any(word.is_a(Category.NOUN, Category.NAME, Category.SUBJECT) for word in cursor.list_clause_before())
+    verb = cursor.find_previous(*VERBS)
+    if (
+        cursor[0].source.lower() != "ma"
+        or not is_description
+        or not has_subject
+        or not (verb and verb.is_a(Category.COPULA))
+    ):
+        return None
+    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]
+
+
 LINK_RULES = (
     _convert_cause,
     _convert_amount_or_time,
@@ -164,4 +249,10 @@ LINK_RULES = (
     _drop_repeated_preposition,
     _drop_doubled_preposition,
     _convert_owner_question,
+    _convert_negated_while,
+    _convert_consequence,
+    _convert_comparison_particle,
+    _convert_initial_conjunction,
+    _convert_infinitive_question,
+    _convert_contrast,
 )

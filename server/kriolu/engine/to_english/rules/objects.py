@@ -6,12 +6,14 @@ from itertools import pairwise
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import BODY_NOUNS, DURATION_NOUNS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
     BOUNDARY,
+    CLAUSE_OPENERS,
     OBJECT_PARTS,
     PREDICATE_STARTS,
     SPECIFIERS,
+    VERBS,
     Category,
     Feature,
     Word,
@@ -22,7 +24,22 @@ TRANSITIVE_VERBS = frozenset(
 )
 # The object pronoun of these verbs owns the noun after it.
 DEPRIVING_VERBS = frozenset({"steal", "rob", "break", "cut", "measure", "tear", "spoil", "damage", "hide", "lose"})
-EXAM_NOUNS = frozenset({"exam", "test", "interview"})
+# The verbs that take no indirect object without a preposition in English.
+INDIRECT_OBJECT_PREPOSITIONS = {
+    **dict.fromkeys(
+        ("explain", "introduce", "present", "describe", "return", "deliver", "say", "recommend", "transfer"), "to"
+    ),
+    **dict.fromkeys(
+        ("heat", "heat up", "open", "close", "fix", "repair", "wash", "clean", "carry", "hold", "keep", "change"), "for"
+    ),
+    **dict.fromkeys(
+        ("translate", "sign", "check", "prepare", "iron", "print", "wrap", "weigh", "solve", "turn on", "turn off"),
+        "for",
+    ),
+    **dict.fromkeys(
+        ("pick up", "fill", "peel", "sew", "put", "lower", "exchange", "repeat", "choose", "look for"), "for"
+    ),
+}
 
 
 @define_rule(Category.VERB, english={"want"})
@@ -31,16 +48,20 @@ def _complete_want(cursor: Cursor) -> Rewrite:
     if cursor[1].is_a(Category.RELATIVE, Category.COMPLEMENTIZER) and cursor[2].is_a(Category.SUBJECT):
         return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "for"), lemma="pa")]
     has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
-    is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object
+    is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object and not cursor[-2].has(Feature.CONDITIONAL)
     return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_final else None
 
 
 @define_rule(Category.VERB, lemmas={"pidi"})
 def _convert_request(cursor: Cursor) -> Rewrite:
-    """pidi-m dinheru -> ask me for money"""
-    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(Category.NOUN, Category.DETERMINER, Category.PRONOUN):
+    """pidi-m dinheru -> ask me for money; pidi más -> ask for more"""
+    if cursor[1].english == "more" and cursor[0].english == "ask":
+        return 1, [replace(cursor[0], english="ask for")]
+    end = cursor.skip(1, Category.POSSESSIVE) + 1
+    is_person = cursor[end - 1].is_a(Category.OBJECT, Category.NAME) or cursor[end - 1].has(Feature.PERSON)
+    if not is_person or not cursor[end].is_a(Category.NOUN, Category.PRONOUN, *SPECIFIERS):
         return None
-    return 2, [replace(cursor[0], english="ask"), cursor[1], Word(Category.FIXED, "for")]
+    return end, [replace(cursor[0], english="ask"), *cursor.list_words(1, end), Word(Category.FIXED, "for")]
 
 
 @define_rule(Category.VERB, english=TRANSITIVE_VERBS)
@@ -93,20 +114,82 @@ def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
     return 2 + has_possessive, [cursor[0], replace(owner, category=Category.POSSESSIVE)]
 
 
-@define_rule(Category.VERB, lemmas={"lenbra"})
+@define_rule(Category.VERB, english={"remember", "remind"})
 def _convert_reminder(cursor: Cursor) -> Rewrite:
     """lenbra-m nha téra -> remind me of my country"""
-    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(*OBJECT_PARTS, Category.PREPOSITION):
+    end = cursor.skip(2, Category.FIXED, Category.PREPOSITION)
+    if not cursor[1].is_a(Category.OBJECT) or not cursor[end].is_a(*OBJECT_PARTS, Category.VERB):
         return None
-    preposition = [] if cursor[2].is_a(Category.PREPOSITION) else [Word(Category.FIXED, "of")]
-    return 2, [replace(cursor[0], english="remind"), cursor[1], *preposition]
+    link = Word(Category.PREPOSITION, "for", "pa") if cursor[end].is_a(Category.VERB) else Word(Category.FIXED, "of")
+    return end, [replace(cursor[0], english="remind"), cursor[1], link]
 
 
-@define_rule(Category.VERB, english={"pass", "fail"})
-def _drop_exam_preposition(cursor: Cursor) -> Rewrite:
-    """pasa na izami -> pass the exam"""
-    is_exam = cursor[1].lemma == "na" and cursor[cursor.skip(2, *SPECIFIERS)].english.split(" ")[-1] in EXAM_NOUNS
-    return (2, [cursor[0]]) if is_exam else None
+@define_rule(Category.VERB)
+def _move_beneficiary(cursor: Cursor) -> Rewrite:
+    """kenta-m kumida -> heat the food for me; splika-m kel-li -> explain this to me"""
+    verb, pronoun = cursor[0], cursor[1]
+    preposition = INDIRECT_OBJECT_PREPOSITIONS.get(verb.english)
+    end = cursor.skip(2, *OBJECT_PARTS, Category.DEGREE)
+    head = cursor[cursor.skip(2, *SPECIFIERS)]
+    is_object = head.is_a(Category.NOUN, Category.PRONOUN) and head.english not in BODY_NOUNS | DURATION_NOUNS
+    if (
+        not preposition
+        or not pronoun.is_a(Category.OBJECT)
+        or not is_object
+        or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE)
+    ):
+        return None
+    if cursor[end].lemma == "di":
+        end = cursor.skip(end + 1, *OBJECT_PARTS)
+    recipient = [
+        Word(Category.FIXED, preposition),
+        replace(pronoun, category=Category.TONIC).add_features(Feature.PERSON),
+    ]
+    return end, [verb, *cursor.list_words(2, end), *recipient]
+
+
+@define_rule(Category.VERB, lemmas={"konxe"})
+def _convert_acquaintance(cursor: Cursor) -> Rewrite:
+    """N nunka ka konxe-l -> I have never met him; Ana ku Rui konxe na skola -> Ana and Rui met at school"""
+    clause = cursor.list_clause_before()
+    is_event = any(word.english == "never" for word in clause) or (
+        cursor[1].lemma == "na" and cursor[-1].is_a(Category.NOUN, Category.NAME)
+    )
+    is_event |= any(word.has(Feature.PAST) and word.is_a(Category.ADVERB) for word in cursor.words)
+    head = cursor[cursor.skip(1, *SPECIFIERS)]
+    is_infinitive = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and not cursor[-1].has(Feature.MODAL)
+    is_place = head.is_a(Category.NOUN, Category.NAME) and not head.has(Feature.PERSON) and head.entry is not None
+    english = "see" if is_place else "meet"
+    return (1, [convert_word(cursor[0], Category.VERB, english)]) if is_event or is_infinitive else None
+
+
+@define_rule(Category.VERB, lemmas={"falta"})
+def _convert_lacking_person(cursor: Cursor) -> Rewrite:
+    """falta-m dos dia -> I have two days left"""
+    end = cursor.skip(2, *OBJECT_PARTS)
+    if (
+        not cursor[1].is_a(Category.OBJECT)
+        or end == 2
+        or cursor[-1].is_a(Category.NOUN, Category.SUBJECT, Category.MARKER, Category.NEGATION)
+    ):
+        return None
+    subject = replace(cursor[1], category=Category.SUBJECT)
+    verb = convert_word(
+        cursor[0], Category.VERB, "have" if cursor[2].is_a(Category.NUMBER) else "need", Feature.STATIVE
+    )
+    return end, [
+        subject,
+        verb,
+        *cursor.list_words(2, end),
+        *([Word(Category.FIXED, "left")] if verb.english == "have" else []),
+    ]
+
+
+@define_rule(Category.DETERMINER, lemmas={"txeu"})
+def _convert_stranded_quantifier(cursor: Cursor) -> Rewrite:
+    """el ta papia txeu mas ... -> he talks a lot but ..."""
+    is_stranded = cursor[1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[-1].is_a(*VERBS)
+    return (1, [convert_word(cursor[0], Category.ADVERB, "a lot")]) if is_stranded else None
 
 
 OBJECT_RULES = (
@@ -115,7 +198,10 @@ OBJECT_RULES = (
     _complete_reciprocal,
     _convert_deprived_owner,
     _convert_reminder,
-    _drop_exam_preposition,
+    _move_beneficiary,
+    _convert_acquaintance,
+    _convert_lacking_person,
+    _convert_stranded_quantifier,
     _complete_transitive_verb,
     _move_adverb_after_object,
 )

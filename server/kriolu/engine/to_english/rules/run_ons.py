@@ -6,6 +6,7 @@ from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS, MOTION_VERBS
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PREDICATE_STARTS,
@@ -19,8 +20,20 @@ from kriolu.engine.to_english.words import (
 COMMA = Word(Category.BOUNDARY, ",", copied_unit=OutputUnit(",", has_space_before=False))
 # A clause can follow these verbs with no complementizer.
 CLAUSAL_VERBS = frozenset({"think", "know", "say", "tell", "hope", "believe", "seem", "want", "let", "wish", "see"})
+INQUIRY_VERBS = frozenset({"ask", "understand", "explain", "remember", "forget", "show", "look", "decide", "check"})
+# A bare verb after the object of these verbs is their complement.
+GOVERNING_VERBS = (
+    CHAINING_VERBS | MOTION_VERBS | {"make", "see", "hear", "tell", "send", "ask", "teach", "take", "order"}
+)
 CLAUSE_LINKS = (*CLAUSE_OPENERS, Category.CONJUNCTION)
-INCOMPLETE_ENDS = (*CLAUSE_LINKS, Category.PREPOSITION, Category.MARKER, Category.NEGATION, *SPECIFIERS)
+INCOMPLETE_ENDS = (
+    *CLAUSE_LINKS,
+    Category.SUBJECT,
+    Category.PREPOSITION,
+    Category.MARKER,
+    Category.NEGATION,
+    *SPECIFIERS,
+)
 
 
 def _follows_complete_clause(cursor: Cursor) -> bool:
@@ -31,7 +44,8 @@ def _follows_complete_clause(cursor: Cursor) -> bool:
     verbs = [word for word in clause if word.is_a(*VERBS)]
     has_clausal_verb = cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in CLAUSAL_VERBS
     is_evaluation = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].lemma == "e" and len(clause) == 2
-    return bool(verbs) and not has_clausal_verb and not is_evaluation
+    is_greeted = len(clause) <= 2 and cursor[-1].has(Feature.PERSON) and cursor[-1 - len(clause)].is_a(Category.PHRASE)
+    return (bool(verbs) or is_greeted) and not has_clausal_verb and not is_evaluation
 
 
 @define_rule(Category.SUBJECT, Category.TONIC, Category.MARKER, Category.NEGATION, Category.ADVERB)
@@ -47,9 +61,9 @@ def _separate_pronoun_clause(cursor: Cursor) -> Rewrite:
 @define_rule(Category.COPULA)
 def _separate_copular_clause(cursor: Cursor) -> Rewrite:
     """N meste papia ku bo é inportanti -> I need to talk to you, it is important"""
-    is_finite = cursor[0].lemma in ("e", "foi", "era")
+    is_finite = cursor[0].lemma in ("e", "foi", "era") or cursor[1].lemma == "tudu"
     opener = cursor.find_previous(*CLAUSE_LINKS)
-    follows_pronoun_clause = any(word.is_a(Category.SUBJECT) for word in cursor.list_clause_before()[:2])
+    follows_pronoun_clause = any(word.is_a(Category.SUBJECT) for word in cursor.list_clause_before()[:3])
     is_main = follows_pronoun_clause and not (opener and opener.is_a(Category.RELATIVE, Category.QUESTION))
     return (1, [COMMA, cursor[0]]) if is_finite and is_main and _follows_complete_clause(cursor) else None
 
@@ -58,7 +72,10 @@ def _separate_copular_clause(cursor: Cursor) -> Rewrite:
 def _separate_question(cursor: Cursor) -> Rewrite:
     """N sta li undi bu sta -> I am here, where are you"""
     verb = cursor.find_previous(*VERBS)
-    is_direct = verb is not None and verb.is_a(Category.COPULA) and not cursor[-1].is_a(Category.NOUN, *VERBS)
+    is_indirect = verb is not None and verb.english in CLAUSAL_VERBS | INQUIRY_VERBS
+    has_clause = any(word.is_a(*VERBS) for word in cursor.list_words_until(1, Category.BOUNDARY))
+    is_direct = has_clause and not is_indirect and cursor[0].lemma not in ("kel ki", "kel", "kantu", "pamodi", "ki")
+    is_direct &= not cursor[-1].is_a(Category.COPULA) and cursor[-1].english not in ("place", "house", "do", "go")
     return (1, [COMMA, cursor[0]]) if is_direct and _follows_complete_clause(cursor) else None
 
 
@@ -67,7 +84,8 @@ def _separate_phrase(cursor: Cursor) -> Rewrite:
     """diskulpa N staba ta durmi -> sorry, I was sleeping"""
     starts_clause = cursor[1].is_a(Category.SUBJECT, Category.QUESTION, Category.PHRASE, *PREDICATE_STARTS)
     has_slot = cursor[1].has(Feature.SLOT_SUBJECT) or cursor[0].has(Feature.TAKES_VERB)
-    if cursor.has_final_mark or has_slot or cursor[0].english == "please":
+    is_opening_request = cursor[0].english == "please" and not cursor[1].is_a(Category.SUBJECT)
+    if cursor.has_final_mark or has_slot or is_opening_request:
         return None
     before = [COMMA] if _follows_complete_clause(cursor) else []
     return 1, [*before, cursor[0], *([COMMA] if starts_clause else [])]
@@ -85,10 +103,32 @@ def _convert_unaccented_copula(cursor: Cursor) -> Rewrite:
     return 1, [replace(convert_word(cursor[0], Category.SUBJECT, "he"), lemma="el")]
 
 
+@define_rule(Category.VERB)
+def _separate_command(cursor: Cursor) -> Rewrite:
+    """N sta na pórta ben abri -> I am at the door, come open; si bu bai aviza-m -> if you go, let me know"""
+    verb, clause = cursor[0], cursor.list_clause_before()
+    verbs = [word for word in clause if word.is_a(*VERBS)]
+    has_pronoun_subject = any(word.is_a(Category.SUBJECT) for word in clause[:2])
+    if verb.has(Feature.STATIVE, Feature.PAST) or not has_pronoun_subject or not _follows_complete_clause(cursor):
+        return None
+    opener = cursor[-1 - len(clause)]
+    is_request = opener.has(Feature.IRREALIS) and cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST)
+    is_request &= not any(word.is_a(*VERBS) for word in cursor.words_after) and cursor.words[0] is opener
+    is_governed = cursor[-1].is_a(*VERBS) or any(
+        word.lemma == "e" or word.english in GOVERNING_VERBS for word in verbs[-1:]
+    )
+    is_narrative = not any(
+        word.is_a(Category.MARKER) or word.has(Feature.STATIVE) or word.lemma.startswith("kaba") for word in clause
+    )
+    is_command = not is_governed and not is_narrative and not opener.is_a(Category.RELATIVE)
+    return (1, [COMMA, verb.add_features(Feature.IMPERATIVE)]) if is_request or is_command else None
+
+
 RUN_ON_RULES = (
     _convert_unaccented_copula,
     _separate_phrase,
     _separate_pronoun_clause,
     _separate_copular_clause,
     _separate_question,
+    _separate_command,
 )

@@ -26,7 +26,9 @@ REPORTING_VERBS = frozenset({"fla", "djobe", "odja", "lenbra"})
 def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     """dja N kume -> N dja kume; inda N sta -> N inda sta"""
     word = cursor[0]
-    is_fronted = word.english in FRONTED_ADVERBS and cursor[-1].is_a(*CLAUSE_OPENERS, Category.NOUN, Category.PRONOUN)
+    is_fronted = word.english in FRONTED_ADVERBS and cursor[-1].is_a(
+        *CLAUSE_OPENERS, Category.CONJUNCTION, Category.NOUN, Category.PRONOUN
+    )
     if (word.has(Feature.PERFECT) or is_fronted) and cursor[1].is_a(Category.SUBJECT):
         return 2, [cursor[1], word]
     if word.has(Feature.PERFECT) and not cursor[cursor.skip(1, Category.ADVERB)].is_a(*PREDICATE_STARTS):
@@ -45,8 +47,8 @@ def _move_copula_negation(cursor: Cursor) -> Rewrite:
 def _drop_question_particle(cursor: Cursor) -> Rewrite:
     """undi (é) ki -> undi; kantu anu ki -> kantu anu"""
     end = cursor.skip(1, Category.NOUN, Category.ADJECTIVE) if cursor[0].has(Feature.QUANTIFIER) else 1
-    if end > 1 and cursor[end].lemma == "di":
-        end = cursor.skip(end + 1, Category.NOUN, Category.ADJECTIVE)
+    if (end > 1 or cursor[0].english == "which") and cursor[end].lemma == "di":
+        end = cursor.skip(end + 1, *OBJECT_PARTS)
     has_cleft_copula = cursor[end].lemma == "e" and cursor[end + 1].is_a(Category.RELATIVE)
     if cursor[end].is_a(Category.RELATIVE) or has_cleft_copula:
         words = cursor.list_words(0, end)
@@ -59,9 +61,13 @@ def _drop_question_particle(cursor: Cursor) -> Rewrite:
 @define_rule(Category.RELATIVE)
 def _drop_focus_particle(cursor: Cursor) -> Rewrite:
     """nha pai ki faze-l -> my father did it"""
-    is_focused = cursor[-1].is_a(Category.NAME, Category.TONIC, Category.ADVERB) or cursor[-2].is_a(Category.POSSESSIVE)
+    is_focused = cursor[-1].is_a(Category.NAME, Category.TONIC, Category.ADVERB) or (
+        cursor[-2].is_a(Category.POSSESSIVE) and cursor.index == 2
+    )
     is_only_clause = sum(word.is_a(*VERBS) for word in cursor.words_after) == 1
-    return (1, []) if is_focused and is_only_clause and not cursor.find_previous(*VERBS, Category.PHRASE) else None
+    starts_clause = cursor[-1].is_a(Category.TONIC) and cursor[-2].is_a(Category.BOUNDARY)
+    is_first_clause = starts_clause or not cursor.find_previous(*VERBS, Category.PHRASE)
+    return (1, []) if is_focused and is_only_clause and is_first_clause else None
 
 
 @define_rule(Category.TONIC, Category.SUBJECT)
@@ -99,6 +105,8 @@ def _mark_prohibition(cursor: Cursor) -> Rewrite:
     """ka bu bai -> don't go; ka nu bai -> let's not go"""
     if not cursor[1].is_a(Category.SUBJECT) or not cursor[2].is_a(*VERBS):
         return None
+    if cursor[-1].lemma == "pa":
+        return 2, [cursor[1], cursor[0]]
     prefix = [convert_word(cursor[1], Category.FIXED, "let's")] if cursor[1].has(Feature.FIRST) else []
     return 3, [*prefix, cursor[0], cursor[2].add_features(Feature.IMPERATIVE)]
 
@@ -112,7 +120,9 @@ def _mark_command(cursor: Cursor) -> Rewrite:
     is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
     if _is_bare_dynamic_verb(first_word) and first_word.lemma not in REPORTING_VERBS and not is_linked:
         return 1, [] if cursor[-1].is_a(Category.CONJUNCTION) else [Word(Category.CONJUNCTION, "and", "y")]
-    is_request = any(word.english == "please" or word.english.startswith("!") for word in cursor.words)
+    is_request = not cursor.has_question_mark and not any(
+        word.has(Feature.PAST, Feature.PERFECT) for word in cursor.words
+    )
     if (
         pronoun.has(Feature.POLITE, Feature.PLURAL)
         and is_request
@@ -161,7 +171,11 @@ def _mark_wish(cursor: Cursor) -> Rewrite:
 def _mark_good_wish(cursor: Cursor) -> Rewrite:
     """ten un bon dia -> have a good day; ten paxénxa -> have patience"""
     is_wish = cursor[1].lemma == "un" and cursor[2].lemma == "bon" and cursor[3].english in OCCASION_NOUNS
-    is_advice = cursor[1].english in VIRTUE_NOUNS and not cursor.has_question_mark
+    is_advice = (
+        cursor[1].english in VIRTUE_NOUNS
+        and not cursor.has_question_mark
+        and not cursor.find_previous(Category.SUBORDINATOR)
+    )
     if not cursor[-1].is_a(Category.BOUNDARY) or not (is_wish or is_advice):
         return None
     return 1, [cursor[0].add_features(Feature.IMPERATIVE)]
@@ -198,11 +212,29 @@ def _drop_thanked_subject(cursor: Cursor) -> Rewrite:
     return 1, []
 
 
+@define_rule(Category.SUBJECT, Category.TONIC, english={"you"})
+def _convert_polite_vocative(cursor: Cursor) -> Rewrite:
+    """obrigadu, nhu -> thank you, sir"""
+    title = {"nhu": "sir", "nho": "sir", "nha": "ma'am"}.get(cursor[0].source.lower())
+    is_vocative = cursor[-1].english == "," and cursor[1].is_a(Category.BOUNDARY)
+    return (1, [convert_word(cursor[0], Category.FIXED, title)]) if title and is_vocative else None
+
+
+@define_rule(Category.COPULA, lemmas={"e"})
+def _drop_cleft_copula(cursor: Cursor) -> Rewrite:
+    """Ana é ki sabe -> Ana knows"""
+    is_focused = cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC, Category.SUBJECT, Category.ADVERB)
+    has_gap = cursor[2].is_a(*PREDICATE_STARTS) or cursor[-1].is_a(Category.ADVERB)
+    return (2, []) if is_focused and cursor[1].is_a(Category.RELATIVE) and has_gap else None
+
+
 SUBJECT_RULES = (
     _move_preverbal_word,
     _move_copula_negation,
     _drop_question_particle,
+    _drop_cleft_copula,
     _drop_focus_particle,
+    _convert_polite_vocative,
     _drop_topic_pronoun,
     _drop_resumptive_subject,
     _mark_prohibition,

@@ -7,10 +7,12 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
     DURATION_NOUNS,
+    WEEKDAYS,
 )
 from kriolu.engine.to_english.words import (
     COPULA,
     PERFECT_MARKER,
+    SPECIFIERS,
     VERBS,
     Category,
     Feature,
@@ -23,6 +25,7 @@ DURATIVE_VERBS = frozenset(
     | {"viaja", "dimora", "gasta", "papia", "txobe", "perde", "badja", "brinka", "kuzinha", "ferve"}
 )
 TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
+TIME_OF_DAY_ADVERBS = {"morning": "in the morning", "noon": "at noon", "midnight": "at midnight"}
 MINUTES = {"meia": "thirty", "meiu": "thirty"}
 ONGOING_FEATURES = (Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
 
@@ -118,8 +121,16 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_punctual &= cursor[2].lemma != "di" and hour.lemma != "un" and not cursor[2].english.startswith(("ago", "per "))
     is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)
     is_timed_event = is_adjunct and (has_day_part or is_punctual or previous.has(Feature.TIME))
-    is_adjunct |= previous.lemma == "e" and cursor[-2].is_a(Category.NOUN, Category.NAME)
-    if not (is_timed_event or has_day_part or previous.lemma in (*TIME_PREPOSITIONS, "e") or end == 1):
+    is_event_time = previous.lemma in ("e", "ser", "foi", "era") and cursor[-2].is_a(
+        Category.NOUN, Category.NAME, Category.MARKER
+    )
+    is_adjunct |= is_event_time
+    is_range_start = (
+        previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and cursor[end + 1].is_a(Category.NUMBER)
+    )
+    if not (
+        is_timed_event or is_range_start or has_day_part or previous.lemma in (*TIME_PREPOSITIONS, "e") or end == 1
+    ):
         return None
     hour = convert_word(hour, Category.NUMBER, "one" if hour.lemma == "un" else hour.english, Feature.TIME)
     suffix = Word(Category.FIXED, minutes or "o'clock", source=cursor[end - 1 + 2 * bool(minutes)].source)
@@ -156,8 +167,83 @@ def _convert_only_now(cursor: Cursor) -> Rewrite:
     return start + 1, [cursor[start], PERFECT_MARKER, adverb]
 
 
+@define_rule(Category.VERB)
+def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
+    """dja N ten dos óra ta spera -> I have been waiting for two hours"""
+    amount, following = _read_duration(cursor[1], cursor[2]), cursor[3]
+    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    is_activity = following.has(Feature.IMPERFECTIVE) and cursor[4].is_a(Category.VERB)
+    is_stay = following.lemma in ("na", "li", "la") and (
+        cursor[-2].has(Feature.PERFECT) or cursor[2].english.startswith("year")
+    )
+    if (
+        not amount
+        or not has_subject
+        or not cursor[0].source.lower().startswith(("ten", "tem"))
+        or not (is_activity or is_stay)
+    ):
+        return None
+    predicate = cursor.list_words_until(3 + is_activity, Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
+    auxiliary = convert_word(following, Category.MARKER, "", Feature.PROGRESSIVE) if is_activity else COPULA
+    duration = replace(convert_word(cursor[0], Category.PREPOSITION, "for", Feature.DURATION), lemma="")
+    return 3 + is_activity + len(predicate), [auxiliary, *predicate, duration, *amount]
+
+
+@define_rule(Category.ADJECTIVE, Category.PARTICIPLE, english={"late", "delayed", "delay", "early"})
+def _convert_delay(cursor: Cursor) -> Rewrite:
+    """sta atrazadu tres óra -> is three hours late"""
+    amount = _read_duration(cursor[1], cursor[2])
+    lateness = convert_word(cursor[0], Category.FIXED, "early" if cursor[0].english == "early" else "late")
+    return (
+        (3, [*amount, lateness])
+        if amount and cursor[-1].is_a(Category.COPULA, Category.VERB) and cursor[3].lemma != "di"
+        else None
+    )
+
+
+@define_rule(Category.NOUN, english=TIME_OF_DAY_ADVERBS)
+def _convert_time_of_day(cursor: Cursor) -> Rewrite:
+    """el ta volta meiudia -> he will come back at noon"""
+    previous = cursor[-1]
+    is_governed = previous.is_a(Category.PREPOSITION, Category.COPULA, *SPECIFIERS) or previous.english in (
+        "spend",
+        "good",
+    )
+    is_modified = cursor[1].is_a(Category.ADJECTIVE, Category.COPULA, Category.RELATIVE) or cursor[1].lemma == "di"
+    if (
+        is_governed
+        or is_modified
+        or previous.english in WEEKDAYS
+        or not any(word.is_a(*VERBS) for word in cursor.words)
+    ):
+        return None
+    return 1, [convert_word(cursor[0], Category.ADVERB, TIME_OF_DAY_ADVERBS[cursor[0].english])]
+
+
+@define_rule(Category.NOUN, english={"kilo", "liter", "meter", "dozen", "night", "hour", "day", "month"})
+def _convert_unit_price(cursor: Cursor) -> Rewrite:
+    """duzentus skudu kilu -> two hundred escudos per kilo"""
+    is_price = cursor[-1].english in ("escudo", "euro", "dollar") and cursor[1].is_a(Category.BOUNDARY)
+    return (1, [convert_word(cursor[0], Category.ADVERB, f"per {cursor[0].english}")]) if is_price else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ku", "di"})
+def _convert_age(cursor: Cursor) -> Rewrite:
+    """kaza ku vinti anu -> marry at twenty; un minina di sais anu -> a girl aged six"""
+    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].lemma != "di"
+    if not is_age or (cursor[0].lemma == "di" and not cursor[-1].has(Feature.PERSON)):
+        return None
+    english = "aged" if cursor[-1].has(Feature.PERSON) else "at the age of"
+    return 3, [
+        replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""),
+        merge_sources(cursor[1], cursor[2]),
+    ]
+
+
 TIME_RULES = (
     _convert_time_without_event,
+    _convert_ongoing_duration,
+    _convert_delay,
     _convert_elapsed_time,
     _convert_minutes_to_hour,
     _convert_morning_hour,
@@ -166,4 +252,7 @@ TIME_RULES = (
     _convert_rate,
     _convert_duration_preposition,
     _convert_only_now,
+    _convert_time_of_day,
+    _convert_unit_price,
+    _convert_age,
 )

@@ -4,7 +4,9 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
     COPULA,
     PERFECT_MARKER,
     SPECIFIERS,
@@ -15,6 +17,7 @@ from kriolu.engine.to_english.words import (
 )
 
 EVENT_NOUNS = frozenset({"accident", "attack", "stroke", "nightmare", "crash", "argument"})
+CUSTOM_FORMS = ("kustuma", "kostuma", "kustumá", "kostumá", "costuma", "custuma")
 DISTANCE_WORDS = ("lonji", "pertu", "li", "la")
 
 
@@ -41,6 +44,12 @@ def _convert_location_verb(cursor: Cursor) -> Rewrite:
     subject = next((word for word in cursor.words if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME)), None)
     if subject is None or subject.is_a(Category.SUBJECT) or subject.has(Feature.PERSON):
         return None
+    if (
+        cursor.words[0].is_a(Category.POSSESSIVE)
+        and not is_in_class(subject, "building", "business")
+        and cursor[1].lemma == "na"
+    ):
+        return None
     is_asked_where = any(word.english == "where" for word in cursor.words_before)
     is_distance = cursor[cursor.skip(1, Category.DEGREE)].lemma.partition(" ")[0] in DISTANCE_WORDS
     has_place = cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen")
@@ -62,7 +71,11 @@ def _convert_ability(cursor: Cursor) -> Rewrite:
 def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
     """N sa ta obi-bu -> I can hear you; N ka ta atxa -> I can't find"""
     is_perceiving = cursor[0].has(Feature.PROGRESSIVE) and cursor[1].english in ("hear", "see")
-    is_searching = cursor[-1].is_a(Category.NEGATION) and cursor[1].english in ("find", "bear", "stand", "afford")
+    is_searching = (
+        cursor[-1].is_a(Category.NEGATION)
+        and cursor[1].english.split(" ")[0] in ("find", "bear", "stand", "afford")
+        and cursor[1].english not in ("find out", "stand up")
+    )
     if not (is_perceiving or is_searching):
         return None
     tense_features = cursor[0].features & {Feature.PAST}
@@ -98,10 +111,10 @@ def _drop_cognate_subject(cursor: Cursor) -> Rewrite:
     return (1, []) if is_subject and not cursor[-1].is_a(*SPECIFIERS) else None
 
 
-@define_rule(Category.VERB, lemmas={"kustuma"})
+@define_rule(Category.VERB)
 def _convert_custom(cursor: Cursor) -> Rewrite:
     """N (ta) kustuma bai -> I usually go"""
-    if not cursor[1].is_a(*VERBS):
+    if cursor[0].source.lower().removesuffix("ba") not in CUSTOM_FORMS or not cursor[1].is_a(*VERBS):
         return None
     usually = convert_word(cursor[0], Category.ADVERB, "usually", Feature.PREVERBAL, Feature.HABITUAL)
     return 2, [usually, cursor[1].add_features(Feature.IMPERFECTIVE, *cursor[0].features & {Feature.PAST})]
@@ -110,7 +123,7 @@ def _convert_custom(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"torna"})
 def _convert_repetition(cursor: Cursor) -> Rewrite:
     """torna ben -> come again"""
-    if not cursor[1].is_a(Category.VERB):
+    if not cursor[1].is_a(Category.VERB, Category.PARTICIPLE):
         return None
     return 2, [cursor[1].add_features(*cursor[0].features), convert_word(cursor[0], Category.ADVERB, "again")]
 
@@ -120,7 +133,13 @@ def _convert_recent_past(cursor: Cursor) -> Rewrite:
     """N kaba di txiga -> I have just arrived"""
     verb_offset = 2 if cursor[1].lemma == "di" else 1
     is_marked = cursor[-1].is_a(Category.MARKER, Category.NEGATION) or cursor.find_previous(Category.SUBORDINATOR)
-    if is_marked or not cursor[verb_offset].is_a(*VERBS) or (verb_offset == 1 and " " not in cursor[0].source):
+    is_dated = any(word.is_a(Category.ADVERB) and word.has(Feature.PAST) for word in cursor.words)
+    if (
+        is_marked
+        or is_dated
+        or not cursor[verb_offset].is_a(*VERBS)
+        or (verb_offset == 1 and " " not in cursor[0].source)
+    ):
         return None
     return verb_offset, [PERFECT_MARKER, convert_word(cursor[0], Category.ADVERB, "just", Feature.PREVERBAL)]
 
@@ -150,6 +169,12 @@ def _convert_naming_verb(cursor: Cursor) -> Rewrite:
     """un lugar ki txoma Fonti -> a place that is called Fonti"""
     is_relative = any(word.is_a(Category.RELATIVE) for word in cursor.list_words(-2, 0))
     is_named = is_relative and cursor[1].is_a(Category.NAME, Category.SYMBOL) and not cursor[-1].is_a(Category.SUBJECT)
+    is_named |= (
+        cursor[-1].has(Feature.IMPERFECTIVE)
+        and cursor[-2].english == "he"
+        and cursor[1].is_a(Category.NAME)
+        and cursor[2].is_a(Category.BOUNDARY)
+    )
     if is_named or any(word.lemma == "modi" for word in cursor.words_before):
         return 1, [replace(cursor[0], english="be called").add_features(Feature.STATIVE)]
     return None
@@ -178,6 +203,18 @@ def _convert_imminence(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="be about to"), cursor[1])]
 
 
+@define_rule(Category.VERB, english={"can", "should", "have to"})
+def _convert_impersonal_modal(cursor: Cursor) -> Rewrite:
+    """pode fumadu li? -> can you smoke here?"""
+    if (
+        not cursor[-1].is_a(*CLAUSE_OPENERS)
+        or cursor[-1].is_a(Category.RELATIVE)
+        or not cursor[1].is_a(Category.PARTICIPLE)
+    ):
+        return None
+    return 2, [Word(Category.SUBJECT, "you"), cursor[0], convert_word(cursor[1], Category.VERB, cursor[1].english)]
+
+
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
@@ -195,4 +232,5 @@ VERB_RULES = (
     _convert_naming_verb,
     _convert_intensifier,
     _convert_imminence,
+    _convert_impersonal_modal,
 )

@@ -1,0 +1,26 @@
+"""The adverbs and prepositions of a clause that say when it happens."""
+
+from kriolu.engine.to_english.clause_structure import Clause
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature, Word
+
+
+def list_clause_words(clause: Clause) -> list[Word]:
+    words = list(clause.verb.words)
+    for chunks in (clause.verb.iterate_backward(), clause.verb.iterate_forward()):
+        for chunk in chunks:
+            if chunk.is_a(*CLAUSE_OPENERS) and not (chunk.head.english == "," and chunk.previous.is_a(Category.ADVERB)):
+                break
+            words.extend(chunk.words)
+    return words
+
+
+def has_time_cue(clause: Clause, *features: Feature) -> bool:
+    words = list_clause_words(clause)
+    if clause.opener.is_a(Category.QUESTION) and Feature.DURATION in features and clause.opener.has(Feature.DURATION):
+        return True
+    if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
+        return True
+    next_opener = next((chunk for chunk in clause.verb.iterate_forward() if chunk.is_a(*CLAUSE_OPENERS)), None)
+    if Feature.DURATION in features and next_opener and next_opener.head.lemma == "desdi ki":
+        return True
+    return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION, Category.NAME))
