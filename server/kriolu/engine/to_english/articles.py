@@ -75,6 +75,7 @@ def _get_governor(chunk: Chunk) -> Chunk:
 def _takes_no_article(chunk: Chunk) -> bool:
     head, previous = chunk.head, chunk.before
     is_isolated = previous.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
+    is_isolated &= not previous.has(Feature.TAKES_OBJECT)
     is_set_off = chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or previous.is_a(Category.PHRASE)
     is_vocative = head.has(Feature.PERSON) and is_set_off and len(chunk.words) == 1
     is_label = chunk.next.is_a(Category.NUMBER) or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME))
@@ -82,7 +83,9 @@ def _takes_no_article(chunk: Chunk) -> bool:
         (is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())))
         or previous.is_a(Category.NUMBER, Category.FIXED)
         or (head.english in ("school", "class") and previous.head.english == "have" and len(chunk.words) == 1)
-        or (head.english == "part" and previous.is_a(Category.COPULA))
+        or (head.english in ("part", "time") and previous.is_a(Category.COPULA) and len(chunk.words) == 1)
+        or head.english.startswith("the ")
+        or (head.english == "half" and len(chunk.words) == 1)
         or is_label
         or head.has(Feature.BARE)
         or is_in_class(head, "articleless")

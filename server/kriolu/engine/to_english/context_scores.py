@@ -1,5 +1,6 @@
 """The tagger's preferences that depend on particular words rather than on their categories."""
 
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import CHAINING_VERBS, DURATION_NOUNS
 from kriolu.engine.to_english.words import NOUN_PHRASE_STARTS, PREDICATE_STARTS, VERBS, Category, Feature, Word
 
@@ -67,6 +68,8 @@ def _score_word(previous: Word, word: Word, *, is_question: bool) -> float:
         word.english == "even if" and previous.is_a(Category.TONIC)
     ):
         return -2 * STRONG
+    if word.is_a(Category.NOUN) and word.lemma == "algen" and previous.is_a(Category.ADJECTIVE):
+        return STRONG
     if word.is_a(Category.PARTICIPLE) and previous.lemma in ("bai", "ben"):
         return -WEAK
     if previous.is_a(Category.DEGREE) and word.has(Feature.PREVERBAL, Feature.TIME, Feature.PLACE):
@@ -89,6 +92,8 @@ def _score_question_word(previous: Word, word: Word, *, is_question: bool) -> fl
 def _score_adjective(previous: Word, adjective: Word) -> float:
     if previous.is_a(Category.SUBJECT) and adjective.lemma.endswith("du"):
         return STRONG
+    if previous.lemma in ("kel", "kes") and is_in_class(adjective, "color"):
+        return 2 * STRONG
     if previous.is_a(Category.DETERMINER, Category.POSSESSIVE, Category.PREPOSITION):
         return WEAK / 2 if adjective.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK / 2
     if previous.lemma in ("bai", "ben") or (previous.is_a(Category.NOUN) and adjective.english in ("first", "last")):
@@ -136,6 +141,8 @@ def _score_after_verb(verb: Word, word: Word) -> float:
 def _score_after_preposition(preposition: Word, word: Word) -> float:
     if word.is_a(Category.VERB, Category.COPULA, Category.SUBJECT):
         bonus = INFINITIVE_BONUSES.get(preposition.lemma, -WEAK / 2)
+        if word.is_a(Category.SUBJECT) and preposition.lemma in ("antis di", "dipos di"):
+            return 2 * bonus
         return -STRONG if word.is_a(Category.SUBJECT) and bonus < 0 else bonus
     takes_number = preposition.english in ("more than", "less than") and not preposition.source.endswith("ki")
     return -STRONG if takes_number and not word.is_a(Category.NUMBER, Category.DETERMINER) else 0

@@ -71,7 +71,9 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
             Frame.STATE: get_word(words, index + 1).has(Feature.TEMPORARY) or previous.has(Feature.TEMPORARY),
             Frame.QUANTITY: previous.has(Feature.QUANTIFIER),
             Frame.COUNTED: previous.has(Feature.INDEFINITE) or previous.is_a(Category.NUMBER),
-            Frame.PLURAL: word.has(Feature.PLURAL) or (previous.has(Feature.PLURAL) and previous.is_a(*COUNTERS)),
+            Frame.PLURAL: word.has(Feature.PLURAL)
+            or previous.has(Feature.PLURAL_HEAD)
+            or (previous.has(Feature.PLURAL) and previous.is_a(*COUNTERS)),
             Frame.INFINITIVE: has_infinitive and not previous.is_a(*COUNTERS),
         }
     elif word.is_a(Category.ADJECTIVE):

@@ -30,7 +30,7 @@ PHRASE_VARIANT_WEIGHT = 2
 DIFFERENT_WORD_RESPELLING_COUNT = 5
 SAME_SOUND_RESPELLING_COUNT = 0.3
 GREETING_BONUS = 4.0
-SPLIT_NOUN_PHRASE_PENALTY = 6.0
+UNLIKELY_END_PENALTY = 6.0
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
@@ -88,8 +88,9 @@ class PhraseIndex:
                     word = word.add_features(Feature.PAST) if inflection is Feature.PAST else word
                     if _is_valid_match(start, match, word, sources):
                         edge = _create_edge(start, match, word, sources)
-                        is_split = _splits_noun_phrase(word, match, readings)
-                        yield replace(edge, score=edge.score - SPLIT_NOUN_PHRASE_PENALTY * is_split)
+                        is_unlikely = _splits_noun_phrase(word, match, readings)
+                        is_unlikely |= _ends_in_stressed_verb(word, sources[match.end - 1], readings[match.end - 1])
+                        yield replace(edge, score=edge.score - UNLIKELY_END_PENALTY * is_unlikely)
 
     def _list_candidates(
         self, source: SourceWord, sentence_keys: set[str]
@@ -235,6 +236,12 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
         for index in (match.end - 1, match.end)
     )
     return last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di")
+
+
+def _ends_in_stressed_verb(word: Word, last_source: SourceWord, last_readings: Sequence[Reading]) -> bool:
+    """The phrase key ignores the accent that tells "pa kazá" (to marry) from "pa kaza" (home)."""
+    best_word = max((reading[0] for reading in last_readings), key=lambda each: each.score)
+    return word.is_a(Category.ADVERB, Category.NOUN) and last_source.form[-1] in "áêí" and best_word.is_a(Category.VERB)
 
 
 def _fits_final_mark(phrase: Word, mark: str) -> bool:

@@ -39,6 +39,10 @@ def mark_number(chunk: Chunk) -> None:
         chunk.head = head.add_features(Feature.PLURAL)
 
 
+def _has_plural_owner(chunk: Chunk) -> bool:
+    return chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english in ("we", "they")
+
+
 def _is_plural_after_determiner(chunk: Chunk) -> bool:
     """es sapatu -> these shoes; kal di es bistidu -> which of these dresses; ninhun ovu -> any eggs"""
     determiner = chunk.words[0].english
@@ -53,7 +57,9 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     english, governor = chunk.head.english, chunk.before
     if chunk.find_word(Category.DETERMINER, Category.NUMBER):
         return _is_plural_after_determiner(chunk)
-    if chunk.is_bare and is_in_class(chunk.head, "usually_plural", "paired") and not governor.is_a(Category.COPULA):
+    if is_in_class(chunk.head, "paired") or (
+        chunk.is_bare and is_in_class(chunk.head, "usually_plural") and not governor.is_a(Category.COPULA)
+    ):
         return True
     if governor.is_a(Category.COPULA):
         subject = governor.before
@@ -67,7 +73,7 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     is_member |= governor.is_a(Category.VERB) and is_in_class(governor.head, "collection")
     if is_member and chunk.is_bare:
         return plural_advantage > MIN_COUNTABLE_ADVANTAGE
-    if english in PAIRED_NOUNS and governor.head.english in GROOMING_VERBS:
+    if english in PAIRED_NOUNS and (governor.head.english in GROOMING_VERBS or _has_plural_owner(chunk)):
         return True
     if (
         chunk.head.has(Feature.PERSON)
@@ -78,4 +84,4 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     is_generic = chunk.is_bare and governor.is_a(Category.VERB) and governor.head.english in GENERIC_GOVERNORS
     if is_generic and chunk.next.head.lemma not in ("di", "ki"):
         return plural_advantage > MIN_GENERIC_ADVANTAGE
-    return plural_advantage > MIN_USUALLY_PLURAL_ADVANTAGE
+    return chunk.next.head.lemma != "di" and plural_advantage > MIN_USUALLY_PLURAL_ADVANTAGE

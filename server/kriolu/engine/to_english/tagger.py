@@ -91,6 +91,12 @@ class Tagger:
             and path.last_category in (Category.NOUN, Category.ADJECTIVE, Category.ADVERB)
         ):
             score -= SECOND_VERB_PENALTY
+        if (
+            category is Category.SUBORDINATOR
+            and path.last_category is Category.ADJECTIVE
+            and not path.sentence_has_verb
+        ):
+            score -= VERBLESS_SENTENCE_PENALTY
         has_verb = any(word.is_a(*VERBS) for word in edge.words)
         if edge.words[0] is BOUNDARY and not path.sentence_has_verb:
             score -= VERBLESS_SENTENCE_PENALTY

@@ -5,6 +5,7 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, replace
 
 from kriolu.contracts import Dialect
+from kriolu.engine.to_english.english_model import get_zipf_frequency
 from kriolu.engine.to_english.words import Category, Feature, Word, read_grammar_rows
 from kriolu.idioms import Direction, Idiom, IdiomKind
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
@@ -17,6 +18,11 @@ PROPER_FIRST_WORD = re.compile(r"(?:I|God|Cabo|Cape|Kriolu|English|Merry)\b")
 QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did|can|may|could|would)\b(?! a | not )")
 # The grammar produces comparatives, such as "older", from "más" and the adjective.
 COMPARATIVE_FORM = re.compile(r"más \w+")
+# An entry such as "torna abri" for "reopen" is a paraphrase, whose words give more natural English one by one.
+PARAPHRASE_FORM = re.compile(r"(?:torna|ka|xeiu di|mutu|poku|fásil di|ki|bira) .+|.+ dimás")
+MIN_PARAPHRASED_ZIPF = 3.8
+MODIFIER_AND_VERB_POS = (PartOfSpeech.ADJECTIVE, PartOfSpeech.ADVERB, PartOfSpeech.VERB)
+PARAPHRASE_PENALTY = 3.0
 DERIVED_FORM_PENALTY = 1.0
 VARIANT_PENALTY = 2.0
 # Many speakers say and type a verb's final -e as -i: "sabi", "fazi".
@@ -69,7 +75,9 @@ SUBORDINATOR_FEATURES = {
     **dict.fromkeys(("so", "yet", "that is why", "otherwise", "or else"), (Feature.COORDINATING,)),
 }
 # The grammar produces reflexive pronouns from "kabésa", which can be a literal head, and "there is" from "ten".
-GRAMMAR_HEADWORD = re.compile(r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)|the|every|this|that|these|those")
+GRAMMAR_HEADWORD = re.compile(
+    r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)|the|every|this|that|these|those|a lot of|lots of|much|my|your"
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -152,6 +160,7 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
     senses = lexicon.find_senses(entry.english)
     rank = [sense.id for sense in senses if sense.pos is entry.pos].index(entry.id)
     penalty = SENSE_RANK_PENALTY * min(rank, 1.5) + LATER_POS_PENALTY * (senses[0].pos is not entry.pos)
+    penalty += PARAPHRASE_PENALTY * _is_paraphrase(entry)
     penalty += sum(TAG_PENALTIES.get(tag, 0) for tag in entry.tags)
     features = frozenset(FEATURES_BY_TAG[tag] for tag in entry.tags if tag in FEATURES_BY_TAG)
     category = CATEGORIES_BY_POS[entry.pos]
@@ -163,6 +172,13 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
         category = Category.NAME
     word = Word(category, entry.english, fold_text(entry.santiago), features, entry, -penalty)
     return _convert_phrase(word) if entry.pos is PartOfSpeech.PHRASE else word
+
+
+def _is_paraphrase(entry: Entry) -> bool:
+    if " " not in entry.santiago or " " in entry.english or entry.pos not in MODIFIER_AND_VERB_POS:
+        return False
+    is_rare_adjective = entry.pos is PartOfSpeech.ADJECTIVE and get_zipf_frequency(entry.english) < MIN_PARAPHRASED_ZIPF
+    return is_rare_adjective or PARAPHRASE_FORM.fullmatch(entry.santiago) is not None
 
 
 def _convert_phrase(word: Word) -> Word:

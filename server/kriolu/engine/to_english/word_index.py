@@ -22,6 +22,7 @@ from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
 from kriolu.text import fold_text
 
 MISSING_ACCENT_PENALTY = 0.4
+MISSING_FINAL_ACCENT_PENALTY = 0.8
 WRONG_ACCENT_PENALTY = 1.5
 RESPELLING_PENALTY = 2.5
 UNNEEDED_RESPELLING_PENALTY = 2.0
@@ -39,8 +40,9 @@ MAX_PAIR_COUNT_BONUS = 2.0
 MIN_SKELETON_LENGTH = 3
 MIN_TYPO_WORD_LENGTH = 6
 OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.VERB, Category.ADJECTIVE)
-# Some writers mark every stressed a, which distinguishes no words except in the last syllable.
-STRESS_MARK = re.compile("á(?=.*[aeiou])")
+# Some writers mark every stressed open vowel, which distinguishes few words except in the last syllable.
+STRESS_MARK = re.compile("[áéó](?=.*[aeiou])")
+FINAL_ACCENT = re.compile("(?<=.{3})[éóáô]$")
 UNSTRESSED_VOWEL = re.compile("(?<=[^aiu])[iu]")
 
 
@@ -129,11 +131,14 @@ class WordIndex:
             form.word.category for form, penalty in matches if form.is_grammar_word and penalty < RESPELLING_PENALTY
         }
         has_exact_match = any(penalty <= MISSING_ACCENT_PENALTY and not form.penalty for form, penalty in matches)
+        has_identical_form = any(form.text == text and not form.penalty for form, _ in matches)
         words = []
         for form, spelling_penalty in matches:
             word = form.word
             if has_exact_match and spelling_penalty >= WRONG_ACCENT_PENALTY:
                 spelling_penalty += UNNEEDED_RESPELLING_PENALTY
+            elif has_identical_form and FINAL_ACCENT.search(form.text) and form.text != text:
+                spelling_penalty += MISSING_FINAL_ACCENT_PENALTY
             penalty = spelling_penalty + form.penalty + get_dialect_penalty(form, dialect)
             if form.is_grammar_word:
                 if not word.has(Feature.ACCENTED) or form.text == text:
@@ -165,7 +170,7 @@ def _get_spelling_penalty(typed_text: str, known_text: str) -> float:
         return 0
     folded_text = fold_text(typed_text)
     if folded_text == fold_text(known_text):
-        is_neutral = STRESS_MARK.sub("a", typed_text) in (folded_text, known_text)
+        is_neutral = STRESS_MARK.sub(lambda match: fold_text(match[0]), typed_text) in (folded_text, known_text)
         return MISSING_ACCENT_PENALTY if is_neutral else WRONG_ACCENT_PENALTY
     is_respelling = get_spelling_key(known_text) in map(get_spelling_key, list_spellings(typed_text))
     return RESPELLING_PENALTY if is_respelling else SOUND_CHANGE_PENALTY

@@ -117,7 +117,11 @@ def _convert_title(cursor: Cursor) -> Rewrite:
     if cursor[1].is_a(Category.NAME) and not cursor[1].entry:
         return 1, [replace(word, category=Category.NAME, english=word.english.title())]
     is_unmodified = not cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma != "di"
-    if word.english in FAMILY_NAMES and is_unmodified and cursor[-1].english not in ("have", "without", "as", "like"):
+    if (
+        word.english in FAMILY_NAMES
+        and is_unmodified
+        and cursor[-1].english not in ("have", "without", "as", "like", "become")
+    ):
         return 1, [replace(word, category=Category.NAME, english=FAMILY_NAMES[word.english])]
     return None
 
@@ -148,10 +152,8 @@ def _convert_exclamation(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.PRONOUN, lemmas={"algen"})
 def _convert_counted_person(cursor: Cursor) -> Rewrite:
-    """úniku algen -> the only person; milharis di algen -> thousands of people; vida di algen -> someone's life"""
+    """milharis di algen -> thousands of people; vida di algen -> someone's life"""
     word, head = cursor[0], cursor[-2] if cursor[-1].lemma == "di" else None
-    if cursor[-1].is_a(Category.ADJECTIVE) and cursor[-1].english in ("only", "first", "last", "good", "best"):
-        return 1, [convert_word(word, Category.NOUN, "person", Feature.PERSON)]
     if head and (head.has(Feature.PLURAL) or is_in_class(head, "collection")):
         return 1, [convert_word(word, Category.NOUN, "person", Feature.PERSON, Feature.PLURAL)]
     is_possessor = head is not None and head.is_a(Category.NOUN) and not cursor[1].is_a(Category.RELATIVE)

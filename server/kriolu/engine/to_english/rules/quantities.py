@@ -56,11 +56,13 @@ def _complete_scale_word(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.ADJECTIVE, Category.ADVERB)
 def _move_degree_word(cursor: Cursor) -> Rewrite:
-    """kenti dimás -> too hot; fáxi fáxi -> very fast; sabi própi -> really nice"""
+    """kenti dimás -> too hot; fáxi fáxi -> very fast; sabi própi -> really nice; sédu asi? -> so early?"""
     word, degree = cursor[0], cursor[1]
     english = {"too much": "too"}.get(degree.english) or ("very" if word.source == degree.source != "" else None)
     if word.is_a(Category.ADJECTIVE) and not cursor[2].is_a(Category.NOUN):
         english = english or {"txeu": "very", "propi": "really", "me": "really"}.get(degree.lemma)
+    if degree.english == "like this" and (cursor.has_question_mark or cursor.find_previous(Category.NEGATION)):
+        english = "so"
     if not english or cursor[-1].is_a(Category.DEGREE):
         return None
     return 2, [convert_word(degree, Category.DEGREE, english), word]
@@ -155,7 +157,12 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
     word = cursor[0]
     if word.lemma == "ku" and word.source.lower() != "k":
         return None
-    has_comparative = any(each.english in COMPARATIVES for each in cursor.list_words(-5, 0))
+    if cursor[-1].english == "the same" or cursor[-2].english == "same":
+        is_noun_phrase = not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
+        return (1, [convert_word(word, Category.PREPOSITION, "as")]) if is_noun_phrase else None
+    has_comparative = any(
+        each.english in COMPARATIVES or each.lemma.startswith("mas ") for each in cursor.list_words(-5, 0)
+    )
     is_standard = word.lemma == "di ki" or not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
     if has_comparative and is_standard:
         than = replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")
@@ -186,7 +193,15 @@ def _convert_unit_price(cursor: Cursor) -> Rewrite:
     ]
 
 
+@define_rule(Category.ADVERB, lemmas={"mas o menus"})
+def _convert_approximation(cursor: Cursor) -> Rewrite:
+    """más o ménus un óra -> about an hour"""
+    is_quantity = cursor[1].is_a(Category.NUMBER) or cursor[1].has(Feature.INDEFINITE) or cursor[1].lemma == "meia ora"
+    return (1, [convert_word(cursor[0], Category.DETERMINER, "about")]) if is_quantity else None
+
+
 QUANTITY_RULES = (
+    _convert_approximation,
     _convert_unit_price,
     _convert_hundred,
     _merge_tens_and_units,
