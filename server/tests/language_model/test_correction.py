@@ -1,7 +1,7 @@
 import pytest
-from kriolu.correction.corrector import BuiltInTranscriptCorrector
 
 from kriolu.contracts import Dialect
+from kriolu.correction.corrector import BuiltInTranscriptCorrector
 from language_model.correction import RevisingTranscriptCorrector
 from tests.support.chat_server import Reply, build_revision
 
