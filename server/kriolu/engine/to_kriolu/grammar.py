@@ -30,13 +30,17 @@ PRONOUN_PERSONS = {
 
 @dataclass(frozen=True, slots=True)
 class PronounForms:
-    """A clitic `object` starts with a hyphen, and a `possessive` of two words follows its noun."""
+    """A clitic `object` starts with a hyphen, and a `possessive` of two words follows its noun.
+
+    `plural_possessive` is empty where the noun carries the plural.
+    """
 
     subject: str
     stressed: str
     object: str
     possessive: str
     independent: str
+    plural_possessive: str
 
 
 @dataclass(frozen=True, slots=True)
@@ -63,8 +67,13 @@ class DialectGrammar:
             for row in read_rows(GRAMMAR_DIRECTORY / "modals.tsv", ("english", "santiago", "barlavento"))
         }
         self.pronouns = {
-            row["person"]: PronounForms(*(row.get_required(role) for role in KRIOLU_PRONOUN_ROLES))
-            for row in self._read_dialect_rows("kriolu_pronouns.tsv", ("person", *KRIOLU_PRONOUN_ROLES))
+            row["person"]: PronounForms(
+                **{role: row.get_required(role) for role in KRIOLU_PRONOUN_ROLES},
+                plural_possessive=row["plural_possessive"],
+            )
+            for row in self._read_dialect_rows(
+                "kriolu_pronouns.tsv", ("person", *KRIOLU_PRONOUN_ROLES, "plural_possessive")
+            )
         }
         self.irregular_verbs = {
             row["verb"]: IrregularVerb(*(row.get_required(form) for form in VERB_FORMS))

@@ -44,7 +44,7 @@ def prepare_clitic_host(verb: str, clitic: str) -> str:
     """Barlavento turns a verb's final á into ó before -b, and "poi" loses its i."""
     if clitic == "-b":
         return re.sub("á$", "ó", verb)
-    return "po" if verb == "poi" else verb
+    return re.sub(r"\bpoi$", "po", verb)
 
 
 def join_object(verb: str, pronoun: str) -> str:

@@ -16,6 +16,7 @@ from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
 from kriolu.engine.to_kriolu.rewriting.patterns import PatternIndex
 from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
 from kriolu.engine.to_kriolu.rewriting.templates import TemplateAdapter
+from kriolu.engine.to_kriolu.rewriting.voice import VOICE_RULES
 from kriolu.engine.to_kriolu.rewriting.word_order import undo_inversion
 from kriolu.engine.to_kriolu.senses.sense_rules import SenseRules
 from kriolu.engine.to_kriolu.senses.vocabulary import Vocabulary
@@ -52,7 +53,7 @@ class EnglishToKrioluTranslator:
         self._vocabulary.assign_senses(words, target.grammar)
         clauses = [each for each in self._pattern_index.find_candidates(words) if each.kind is IdiomKind.CLAUSE]
         self._rewriter.rewrite_patterns(words, clauses, target)
-        apply_rules(words, (undo_inversion, *PERIPHRASIS_RULES))
+        apply_rules(words, (undo_inversion, *PERIPHRASIS_RULES, *VOICE_RULES))
         self._vocabulary.assign_senses(words, target.grammar)
         phrases = [each for each in self._pattern_index.find_candidates(words) if each.kind is not IdiomKind.CLAUSE]
         self._rewriter.rewrite_patterns(words, phrases, target)

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from enum import Enum, StrEnum, auto
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
+from kriolu.engine.segmentation import TokenKind
 from kriolu.lexicon import Tag
 from kriolu.tsv import DATA_DIRECTORY, read_rows
 
@@ -182,6 +183,11 @@ def join_source_text(words: Sequence[Word]) -> str:
 
 def create_word(text: str, category: Category, source_words: Sequence[Word] = ()) -> Word:
     return Word(text, join_source_text(source_words), category, text)
+
+
+def create_comma() -> Word:
+    unit = OutputUnit(",", kind=TokenKind.PUNCTUATION, has_space_before=False)
+    return Word(",", "", Category.PUNCTUATION, ",", copied_unit=unit)
 
 
 def matches_texts(words: Sequence[Word], index: int, *texts: str) -> bool:

@@ -44,23 +44,39 @@ def determines_noun(words: Sequence[Word], index: int) -> bool:
     end = find_noun_phrase_end(words, index + 1)
     following = get_word(words, index + 1)
     has_determiner = following.category is Category.POSSESSIVE or following.is_in("article")
-    return end > index + 1 and words[end - 1].category in NOMINAL_CATEGORIES and not has_determiner
+    return (
+        end > index + 1 and words[end - 1].category in (*NOMINAL_CATEGORIES, Category.GENITIVE) and not has_determiner
+    )
 
 
 def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
     previous, word, following = get_neighbors(words, index)
     precedes_adverbial = following.is_in("deictic_time") and following.text != "last"
-    is_recipient = (
-        word.text == "her" and previous.lemma == "give" and following.text in ("money", "food", "water", "time")
-    )
+    is_gift = following.text in ("money", "food", "water", "time") or following.category is Category.NUMBER
+    is_recipient = word.text == "her" and is_gift and previous.lemma in ("give", "lend", "owe", "pay", "send")
+    is_moved = word.text == "her" and previous.is_in("motion_verb") and following.text == "home"
     has_noun = determines_noun(words, index) and following.category is not Category.DETERMINER
-    return Category.POSSESSIVE if has_noun and not precedes_adverbial and not is_recipient else Category.PRONOUN
+    return (
+        Category.POSSESSIVE if has_noun and not (precedes_adverbial or is_recipient or is_moved) else Category.PRONOUN
+    )
 
 
 def _resolve_to(words: Sequence[Word], index: int) -> Category:
     previous, following = get_word(words, index - 1), get_word(words, skip_adverbs(words, index + 1))
     is_directional = previous.is_in("motion_verb") or previous.text in ("close", "next", "back", "way", "late")
-    if is_directional and following.is_in("destination_noun"):
+    is_employment = (
+        following.text == "work"
+        and get_word(words, index + 2).text in ("in", "as", "abroad")
+        and get_word(words, index + 3).text != "the"
+    )
+    is_function = (
+        following.text == "work"
+        and previous.text == "going"
+        and any(each.text in ("it", "this", "that") for each in words[max(index - 4, 0) : index])
+    )
+    if is_employment or is_function:
+        set_category(following, Category.VERB)
+    elif is_directional and following.is_in("destination_noun"):
         set_category(following, Category.NOUN)
     is_infinitive = following.category is Category.VERB and following.inflection is Inflection.BASE
     return Category.INFINITIVE if is_infinitive else Category.PREPOSITION
@@ -94,7 +110,8 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
     is_inverted = is_inverted or (index == 2 and words[0].text == "what" and previous.lemma == "be")
     is_presentational = following.lemma == "be" and get_word(words, index + 2).is_in("indefinite_determiner")
     is_modifier = not is_presentational and (
-        previous.category in NOMINAL_CATEGORIES or previous.category is Category.PREPOSITION
+        previous.category in NOMINAL_CATEGORIES
+        or (previous.category is Category.PREPOSITION and not previous.is_in("clausal_preposition"))
     )
     is_subject = get_word(words, skip_adverbs(words, index + 1)).is_finite and not is_modifier
     return Category.EXISTENTIAL if starts_question or is_inverted or is_subject else Category.ADVERB
@@ -156,12 +173,18 @@ def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
 
 
 def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
-    """Recognize the adjective of "the phone is off"."""
+    """Recognize the adjective of "the phone is off" and "leave the light on"."""
     verb_index = skip_adverbs(words, index - 1, -1)
-    is_predicate = get_word(words, verb_index).lemma == "be" and not get_word(words, verb_index - 1).is_in(
-        "human_pronoun"
+    is_kept = (
+        words[index].text == "on" and verb_index > 1 and find_earlier_verb(words, index).lemma in ("leave", "keep")
     )
-    return Category.ADJECTIVE if is_predicate and not starts_noun_phrase(words, index + 1) else None
+    is_predicate = get_word(words, verb_index).lemma == "be" or (
+        is_kept and words[verb_index].category is not Category.VERB
+    )
+    following = get_word(words, index + 1)
+    has_object = starts_noun_phrase(words, index + 1) and not following.is_in("deictic_time")
+    is_departure = following.text in ("to", "there", "here")
+    return Category.ADJECTIVE if is_predicate and not has_object and not is_departure else None
 
 
 def _resolve_time_modifier(words: Sequence[Word], index: int) -> Category | None:
@@ -176,6 +199,19 @@ def _resolve_enough(words: Sequence[Word], index: int) -> Category:
 
 def _resolve_path_preposition(words: Sequence[Word], index: int) -> Category | None:
     return Category.PREPOSITION if get_word(words, index + 1).category in SPECIFIER_CATEGORIES else None
+
+
+def _resolve_place_adverb(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize "come outside", where the word governs no noun phrase."""
+    following = get_word(words, index + 1)
+    has_object = starts_noun_phrase(words, index + 1) and not following.is_in("nominative_pronoun")
+    is_preposition = words[index].category is Category.PREPOSITION
+    return Category.ADVERB if is_preposition and not has_object and following.text != "of" else None
+
+
+def _resolve_still(words: Sequence[Word], index: int) -> Category | None:
+    previous, _, following = get_neighbors(words, index)
+    return None if following.category in PAUSE_CATEGORIES or previous.is_in("article") else Category.ADVERB
 
 
 def _resolve_before(words: Sequence[Word], index: int) -> Category | None:
@@ -213,13 +249,15 @@ RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
     "only": _resolve_only,
     "please": _resolve_please,
     "so": _resolve_so,
+    "still": _resolve_still,
     "that": _resolve_that,
     "there": _resolve_there,
     "to": _resolve_to,
     "when": _resolve_when,
-    **dict.fromkeys(("on", "off"), _resolve_switch_state),
+    **dict.fromkeys(("on", "off", "down"), _resolve_switch_state),
     **dict.fromkeys(("last", "next"), _resolve_time_modifier),
     **dict.fromkeys(("past", "round", "opposite"), _resolve_path_preposition),
+    **dict.fromkeys(("inside", "outside", "behind", "below", "above", "underneath"), _resolve_place_adverb),
     "well": _resolve_well,
     **dict.fromkeys(("before", "after"), _resolve_before),
     "okay": _resolve_okay,

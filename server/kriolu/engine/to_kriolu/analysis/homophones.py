@@ -1,10 +1,13 @@
 """Words typed for a contraction that looks or sounds the same, such as "ill" for "I'll" and "your" for "you're"."""
 
 from lemminflect import getAllLemmas
+from wordfreq import zipf_frequency
 
 from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Word, get_neighbors, get_word
 
 BEFORE_BASE_VERB = {"ill": ("i", "will"), "id": ("i", "would")}
+# "Janices" lacks an apostrophe and "Carlos" does not: only the first is far rarer than its stem, on the Zipf scale.
+MIN_NAME_ZIPF_GAIN = 1.0
 BEFORE_PREDICATE = {"its": ("it", "is"), "your": ("you", "are")}
 
 
@@ -25,7 +28,22 @@ def expand_homophone(words: list[Word], index: int) -> None:
             is_final and may_be_subject and following.is_in("temporary_adjective", "wellbeing_adjective")
         )
         expansion = BEFORE_PREDICATE[word.text] if is_predicate else None
+    elif _lacks_apostrophe(word, following):
+        expansion = (word.text.removesuffix("s"), "'s")
     elif word.text == "to" and following.category in PAUSE_CATEGORIES and previous.is_in("word_before_too"):
         word.text = "too"
     if expansion:
         words[index : index + 1] = [Word(expansion[0], word.source_text), Word(expansion[1])]
+
+
+def _lacks_apostrophe(word: Word, following: Word) -> bool:
+    """Recognize "moms sick" and "my sisters house", where the s is no plural."""
+    singular = Word(word.text.removesuffix("s"))
+    if singular.text == word.text or word.copied_unit or following.category in PAUSE_CATEGORIES:
+        return False
+    if singular.is_in("address_noun"):
+        return following.text not in ("are", "were", "have", "do", "and", "who", "of")
+    is_name = zipf_frequency(singular.text, "en") - zipf_frequency(
+        word.text, "en"
+    ) > MIN_NAME_ZIPF_GAIN and not getAllLemmas(word.text)
+    return (singular.is_in("title") or is_name) and following.is_in("owned_noun")

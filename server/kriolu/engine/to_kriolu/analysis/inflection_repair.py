@@ -86,7 +86,13 @@ def _is_invariant_past(words: Sequence[Word], index: int) -> bool:
     if words[index].inflection is not Inflection.BASE or not words[index].is_in("invariant_past_verb"):
         return False
     previous, earlier_verb = get_word(words, skip_adverbs(words, index - 1, -1)), find_earlier_verb(words, index)
-    is_singular = previous.text in ("he", "she", "it") or previous.category is Category.NAME
+    is_singular_subject = (
+        previous.category is Category.NOUN
+        and not previous.is_plural
+        and earlier_verb.category is Category.BOUNDARY
+        and not previous.is_in("address_noun")
+    )
+    is_singular = previous.text in ("he", "she", "it") or previous.category is Category.NAME or is_singular_subject
     continues_past = previous.text == "and" and earlier_verb.inflection is Inflection.PAST
     is_infinitive = earlier_verb.category is Category.MODAL or earlier_verb.lemma in ("do", "let")
     return (is_singular or continues_past) and not is_infinitive

@@ -35,9 +35,16 @@ class NameRecognizer:
             map(Word(word.text.removesuffix("s"), lemma=word.text).is_in, ("title", "weekday", "month"))
         ):
             return False
+        if is_name_particle(word) and previous.is_capitalized:
+            return True
         if not senses and not word.readings:
-            return word.is_capitalized or (self._tagger.is_likely_name(word.text) and not previous.is_in("article"))
-        if not word.is_capitalized:
+            is_likely_name = self._tagger.is_likely_name(word.text) and not previous.is_in("article")
+            return (
+                word.is_capitalized
+                or is_likely_name
+                or (previous.category is Category.NAME and not previous.is_capitalized)
+            )
+        if not word.is_capitalized or word.is_in("address_noun"):
             return False
         is_tagged_name = word.category is Category.NAME
         if previous.category in SENTENCE_START_CATEGORIES and previous.text != ",":
@@ -58,6 +65,11 @@ class NameRecognizer:
     def _find_senses(self, word: Word) -> list[Entry]:
         forms = (word.text, word.lemma, word.text.removesuffix("s"))
         return next(filter(None, map(self._lexicon.find_senses, forms)), [])
+
+
+def is_name_particle(word: Word) -> bool:
+    """Recognize the lower-case part of "Rua de Lisboa" and "Ponta d'Água"."""
+    return word.text in ("de", "da", "dos", "das") or word.text.startswith("d'")
 
 
 def _may_be_name(word: Word) -> bool:

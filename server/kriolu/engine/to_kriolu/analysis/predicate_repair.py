@@ -75,8 +75,35 @@ def remove_second_predicate(words: Sequence[Word], index: int) -> None:
         previous.is_finite and get_word(words, index - 2).is_in("subject_pronoun") and starts_clause(words, index - 2)
     )
     is_object = has_own_subject and word.inflection is Inflection.PRESENT and not previous.is_finite_auxiliary
-    if (is_subject and following.is_finite) or is_object:
+    if (
+        (is_subject and following.is_finite)
+        or is_object
+        or _is_command_object(words, index)
+        or _heads_subject(words, index)
+    ):
         set_category(word, Category.NOUN)
+
+
+def _is_command_object(words: Sequence[Word], index: int) -> bool:
+    """Recognize "promises" in "don't make promises"."""
+    previous = get_word(words, index - 1)
+    follows_main_verb = (
+        previous.category is Category.VERB
+        and previous.inflection is Inflection.BASE
+        and not previous.is_in("auxiliary")
+    )
+    is_first_clause = not any(word.category in (*NOMINAL_CATEGORIES, Category.DETERMINER) for word in words[:index])
+    return follows_main_verb and is_first_clause and words[index].inflection is Inflection.PRESENT
+
+
+def _heads_subject(words: Sequence[Word], index: int) -> bool:
+    """Recognize "work" in "work on the road will start"."""
+    if index > 0 or get_word(words, 1).category is not Category.PREPOSITION:
+        return False
+    end = find_noun_phrase_end(words, 2)
+    return (
+        end > 2 and get_word(words, end).is_finite_auxiliary and not get_word(words, end + 1).is_in("subject_pronoun")
+    )
 
 
 def _has_past_form(word: Word) -> bool:

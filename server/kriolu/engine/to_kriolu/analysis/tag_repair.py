@@ -2,6 +2,12 @@
 
 from collections.abc import Sequence
 
+from kriolu.engine.to_kriolu.analysis.chat_repair import (
+    expand_plural_subject,
+    expand_possessive,
+    restore_copula,
+    separate_run_on_question,
+)
 from kriolu.engine.to_kriolu.analysis.homographs import determines_noun, resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
@@ -14,6 +20,8 @@ from kriolu.engine.to_kriolu.words import (
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
     PAUSE_CATEGORIES,
+    SPECIFIER_CATEGORIES,
+    WORD_CLASSES,
     Category,
     Inflection,
     Word,
@@ -38,6 +46,10 @@ def repair_tags(words: list[Word]) -> None:
             _merge_plural_you,
             _front_please,
             _resolve_clitic,
+            expand_possessive,
+            expand_plural_subject,
+            restore_copula,
+            separate_run_on_question,
             _resolve_modal,
             _repair_determined_word,
             _repair_question_noun,
@@ -96,12 +108,17 @@ def _resolve_clitic(words: Sequence[Word], index: int) -> None:
         if Category.VERB in following.readings and not has_base_form(following) and following.text != "better":
             _set_auxiliary(word, "had")
             set_category(following, Category.VERB, Inflection.PARTICIPLE)
-    elif following.is_in("perfect_participle") or (is_participle and has_object):
+    elif following.text in WORD_CLASSES["perfect_participle"] or (is_participle and has_object):
         _set_auxiliary(word, "has")
-    elif is_progressive or not (
-        determines_noun(words, index) or get_word(words, index + 1).category in CLAUSE_SEPARATORS
-    ):
+    elif is_progressive or not _is_genitive(words, index):
         _set_auxiliary(word, "is")
+
+
+def _is_genitive(words: Sequence[Word], index: int) -> bool:
+    """A genitive precedes its noun, or lacks one at a pause and in "at Ana's with the kids"."""
+    start = index - 2 - (get_word(words, index - 2).category in SPECIFIER_CATEGORIES)
+    is_place = get_word(words, start).text in ("at", "to") or get_word(words, index - 1).text == "year"
+    return is_place or determines_noun(words, index) or get_word(words, index + 1).category in CLAUSE_SEPARATORS
 
 
 def _set_auxiliary(word: Word, text: str) -> None:
@@ -145,7 +162,9 @@ def _repair_determined_word(words: Sequence[Word], index: int) -> None:
     is_final = following.category not in ATTRIBUTE_CATEGORIES and following.text not in (",", "and", "or")
     is_present_form = word.inflection in (Inflection.BASE, Inflection.PRESENT)
     is_misread_verb = word.category is Category.VERB and (is_final or is_present_form)
-    is_misread_modifier = word.category in (Category.ADVERB, Category.ADJECTIVE) and is_final and is_present_form
+    is_misread_modifier = (
+        word.category in (Category.ADVERB, Category.ADJECTIVE, Category.PREPOSITION) and is_final and is_present_form
+    )
     if is_misread_verb or is_misread_modifier:
         set_category(word, Category.NOUN)
 
@@ -174,6 +193,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
     if (
         (is_governed and has_object)
         or is_depictive
+        or (previous.is_in("phase_verb") and previous.category is Category.VERB and not word.is_in("event_noun"))
         or previous.text in ("while", "when", "something", "someone", "somebody")
     ):
         set_category(word, Category.VERB)
@@ -237,5 +257,6 @@ def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:
         return
     verb = find_earlier_verb(words, index)
     if verb.category is Category.VERB:
-        is_complement = previous is verb or previous.is_in("degree_adverb") or verb.lemma == "be"
+        governor = get_word(words, index - 2) if previous.is_in("degree_adverb") else previous
+        is_complement = governor is verb or verb.lemma == "be"
         set_category(word, Category.ADJECTIVE if verb.is_in("linking_verb") and is_complement else Category.ADVERB)

@@ -50,6 +50,8 @@ UNSEEN_READING_SCORE = -15.0
 # The tagger takes any unseen word for a name, so a name must also be this frequent in English text.
 MIN_NAME_ZIPF = 2.0
 MAX_FUNCTION_WORD_LENGTH = 3
+# These are also the base forms of rarer verbs.
+USUAL_PAST_FORMS = frozenset({"fell", "felt", "saw"})
 PLURALS_WITHOUT_SUFFIX = frozenset({"people", "police"})
 # These keep the tagger's category when it is an open one, as in "my home" and "I like".
 OPEN_CLASS_HOMOGRAPHS = frozenset({"home", "like", "please", "still", "even", "only", "just", "half", "till", "while"})
@@ -104,10 +106,17 @@ def set_category(word: Word, category: Category, verb_inflection: Inflection | N
     if category is Category.VERB:
         word.inflection = _get_verb_inflection(word, verb_inflection)
     elif category is Category.NOUN:
-        is_plural = word.lemma != word.text or word.text in PLURALS_WITHOUT_SUFFIX
+        is_plural = (word.lemma != word.text and not word.text.endswith("bus")) or word.text in PLURALS_WITHOUT_SUFFIX
         word.inflection = Inflection.PLURAL if is_plural else Inflection.BASE
     elif word.lemma != word.text:
         word.inflection = Inflection.SUPERLATIVE if word.text.endswith("st") else Inflection.COMPARATIVE
+
+
+def create_verb(text: str, source_words: Sequence[Word] = ()) -> Word:
+    """Return a verb with the lemma and inflection of `text`."""
+    verb = Word(text, join_source_text(source_words))
+    set_category(verb, Category.VERB)
+    return verb
 
 
 def _find_lemma(text: str, category: Category, *, prefers_inflected: bool) -> str:
@@ -117,7 +126,11 @@ def _find_lemma(text: str, category: Category, *, prefers_inflected: bool) -> st
         lemmas = getAllLemmasOOV(text, universal_tag).get(universal_tag, ())
     if not lemmas and category is Category.NOUN and text.endswith("s") and not text.endswith(("ss", "us", "is")):
         lemmas = getAllLemmasOOV(text, universal_tag).get(universal_tag, ())
-    inflected_lemmas = [lemma for lemma in lemmas if lemma != text and (prefers_inflected or text.endswith("s"))]
+    inflected_lemmas = [
+        lemma
+        for lemma in lemmas
+        if lemma != text and (prefers_inflected or text.endswith("s") or text in USUAL_PAST_FORMS)
+    ]
     if text == "lay" and not prefers_inflected:
         return text
     inflected_lemmas.sort(key=lambda lemma: not lemma.endswith("f"))  # "Leaves" is the plural of "leaf".
@@ -153,6 +166,8 @@ def _constrain_category(word: Word, category: Category) -> Category:
         return Category.POSSESSIVE if word.is_in("possessive_determiner") else Category.PRONOUN
     if is_number_word(word.text) or word.text in ("million", "billion"):
         return Category.NUMBER
+    if category is Category.INTERJECTION and word.text == "say":
+        return Category.VERB
     category = Category.NOUN if category in (Category.POSSESSIVE, Category.GENITIVE) else category
     categories = FUNCTION_WORD_CATEGORIES.get(word.text)
     is_unlisted_reading = category in OPEN_CATEGORIES and word.readings and category not in word.readings

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, starts_noun_phrase
-from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, set_category
+from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, create_verb, set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     OBJECT_START_CATEGORIES,
@@ -41,7 +41,17 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
 
 
 def _expects_base_form(words: Sequence[Word], index: int) -> bool:
-    return _follows_auxiliary(words, index) or _starts_command(words, index) or _continues_command(words, index)
+    is_phrasal = (
+        words[index].category is Category.ADJECTIVE
+        and words[index].text in ("calm", "slow", "cool")
+        and get_word(words, index + 1).text == "down"
+    )
+    return (
+        is_phrasal
+        or _follows_auxiliary(words, index)
+        or _starts_command(words, index)
+        or _continues_command(words, index)
+    )
 
 
 def can_be_verb(word: Word) -> bool:
@@ -55,9 +65,7 @@ def _is_likely_verb(word: Word, margin: float = LIKELY_VERB_MARGIN) -> bool:
 
 
 def has_base_form(word: Word) -> bool:
-    probe = Word(word.text)
-    set_category(probe, Category.VERB)
-    return probe.inflection is Inflection.BASE
+    return create_verb(word.text).inflection is Inflection.BASE
 
 
 def _find_subject_and_auxiliary(words: Sequence[Word], index: int) -> tuple[int, Word]:
@@ -146,6 +154,14 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
     previous, word, following = get_neighbors(words, index)
     if not starts_clause(words, index) or previous.category is Category.SUBORDINATOR or word.text == "like":
         return False
+    if (
+        word.text == "come"
+        and following.category in (Category.ADVERB, Category.PREPOSITION)
+        and previous.category is not Category.CONJUNCTION
+    ):
+        return True
+    if word.text == "put" and following.is_in("particle"):
+        return previous.text == "," or previous.category is Category.BOUNDARY
     if previous.text == "please":
         return word.category is not Category.ADVERB
     starts_relative_clause = following.is_in("nominative_pronoun") or following.text in ("that", "which")

@@ -3,9 +3,9 @@
 from kriolu.engine.to_kriolu.syntax.clauses import introduces_clause, is_time_phrase
 from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Inflection
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, Category, Inflection
 
-DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "that", "those"})
+DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "that", "those", "any"})
 
 
 def is_relative_pronoun(phrase: Phrase) -> bool:
@@ -45,7 +45,11 @@ def _follows_question_phrase(phrase: Phrase) -> bool:
     is_degree = previous.category in (Category.ADJECTIVE, Category.ADVERB) and previous.previous.head.text == "how"
     if previous.head.text == "else" or is_degree:
         previous = previous.previous
-    elif previous.category is Category.NOUN and previous.previous.head.text in ("of", "per"):
+    elif (
+        previous.category is Category.NOUN
+        and previous.previous.head.text in ("of", "per")
+        and not previous.first.is_in("question_word")
+    ):
         previous = previous.previous.previous
     is_fixed_text = previous.head.is_replacement and previous.category is not Category.NOUN
     if previous.category is Category.SUBORDINATOR or is_fixed_text:
@@ -76,10 +80,17 @@ def _starts_contact_clause(subject: Phrase) -> bool:
     """Recognize the relative clause of "the book you gave me"."""
     antecedent = subject.previous
     is_topic = antecedent.first.text == "the" and (antecedent.index == 0 or is_time_phrase(antecedent))
+    if subject.head.text in ("all", "both"):
+        return False
     if antecedent.category is not Category.NOUN or not (subject.head.is_in("subject_pronoun") or is_topic):
         return False
     if antecedent.head.category is Category.PRONOUN:
-        return not antecedent.head.is_in("human_pronoun", "subject_pronoun")
+        is_indefinite = antecedent.head.text.startswith(
+            ("any", "every", "some")
+        ) and not antecedent.previous.head.is_in("informing_verb")
+        return is_indefinite or not antecedent.head.is_in("human_pronoun", "subject_pronoun")
+    if antecedent.head.is_plural and antecedent.first.category not in SPECIFIER_CATEGORIES:
+        return antecedent.previous.category is Category.VERB and subject.next.next.category in CLAUSE_SEPARATORS
     is_fronted_adverbial = antecedent.index == 1 and antecedent.previous.category is Category.PREPOSITION
     opener = next(
         each for each in (*antecedent.list_preceding(), BOUNDARY_PHRASE) if each.category in CLAUSE_SEPARATORS

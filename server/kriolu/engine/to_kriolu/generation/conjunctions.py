@@ -37,7 +37,10 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     if is_extraposed and governor.first.text != "too":
         return []
     is_verb = governor.category is Category.VERB
-    is_bare = governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective")
+    describes_noun = governor.category is Category.ADJECTIVE and find_subject(governor).head.category is Category.NOUN
+    is_bare = (
+        governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective") and not describes_noun
+    )
     if is_bare or has_own_preposition(governor) or is_infinitive_subject(governor):
         return []
     if governor.head.is_in("genitive_infinitive_verb") and governor.first.text != "too":
@@ -55,7 +58,14 @@ def _joins_serial_verbs(phrase: Phrase) -> bool:
 
 def _is_relative_that(phrase: Phrase) -> bool:
     antecedent = phrase.previous
-    if phrase.next.category is Category.VERB or antecedent.first.text == "so":
+    if phrase.next.category is Category.VERB or _follows_degree(phrase):
         return True
     is_recipient = antecedent.previous.head.is_in("informing_verb")
     return antecedent.category is Category.NOUN and not is_recipient and not antecedent.head.is_in("complement_noun")
+
+
+def _follows_degree(conjunction: Phrase) -> bool:
+    """Recognize the "that" of a result, also where an idiom has absorbed its "so"."""
+    antecedent = conjunction.previous
+    is_absorbed = antecedent.head.is_replacement and "so" in antecedent.head.source_text.split()
+    return antecedent.first.text in ("so", "so much") or (is_absorbed and not antecedent.head.is_in("complement_verb"))

@@ -6,7 +6,7 @@ from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener, find_subject, is_personal_pronoun, is_time_phrase
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Inflection, Sense, Word
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, PAUSE_CATEGORIES, Category, Inflection, Sense, Word
 from kriolu.lexicon import Tag
 
 IDENTITY_COPULA = "ser"
@@ -14,6 +14,7 @@ EVENT_COPULA = "foi"
 STATE_COPULA = "sta"
 EXISTENTIAL_VERB = "ten"
 EVENT_EXISTENTIAL_VERB = "tevi"
+EVENT_VERBS = {IDENTITY_COPULA: EVENT_COPULA, EXISTENTIAL_VERB: EVENT_EXISTENTIAL_VERB}
 PARTICIPLE_SUFFIXES = ("adu", "edu", "idu", "ód", "id")
 CIRCUMSTANCE_PREPOSITIONS = ("ku ", "k ", "sen ", "na ", "sob ")
 TEMPORARY_POSSESSION_VERB = "tene"
@@ -38,11 +39,15 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
     if verb.lemma == "be":
         return replace(verb.sense, text=_choose_copula(phrase), tags=(Tag.STATIVE,))
     if verb.lemma == "have" and verb.sense.text == EXISTENTIAL_VERB:
-        if phrase.next.head.is_in("event_noun"):
+        if phrase.next.head.is_in("event_noun", "event_object"):
             return replace(verb.sense, text=EVENT_EXISTENTIAL_VERB)
         is_carried = phrase.next.next.head.text in ("with", "on") and is_personal_pronoun(phrase.next.next.next)
         text = TEMPORARY_POSSESSION_VERB if is_carried and not target.is_barlavento else EXISTENTIAL_VERB
         return replace(verb.sense, text=text, tags=(Tag.STATIVE,))
+    head, _, tail = verb.sense.text.partition(" ")
+    is_event_idiom = verb.is_replacement and not verb.has_tag(Tag.STATIVE) and verb.lemma != "have to"
+    if is_event_idiom and tail and head in EVENT_VERBS and group.tense is Tense.PAST:
+        return replace(verb.sense, text=f"{EVENT_VERBS[head]} {tail}")
     if verb.lemma in ("like", "love") and group.tense is Tense.PAST:
         return replace(verb.sense, tags=())  # "I liked the food" reports an event.
     if verb.is_in("stative_verb") and verb.lemma != "have":
@@ -85,14 +90,21 @@ def _describes_state(phrase: Phrase) -> bool:
     if complement.category is Category.ADVERB:
         return True
     if complement.category is Category.PREPOSITION and complement.head.is_in("place_preposition"):
-        is_time = is_time_phrase(complement.next) or complement.next.head.category is Category.NUMBER
+        is_time = not subject.is_person and (
+            is_time_phrase(complement.next) or complement.next.head.category is Category.NUMBER
+        )
         return not is_time and not subject.is_in("event_noun")
     return complement.category is not Category.NOUN and _asks_about_state(find_clause_opener(phrase))
 
 
 def _is_temporary(adjective: Phrase, subject: Word) -> bool:
     head = adjective.head
-    is_evaluation = subject.text == "it" and adjective.next.category is Category.INFINITIVE
+    has_clause = adjective.next.category is Category.INFINITIVE or (
+        head.text == "better"
+        and adjective.next.category is not Category.ADVERB
+        and adjective.next.category not in PAUSE_CATEGORIES
+    )
+    is_evaluation = subject.text == "it" and has_clause
     if adjective.next.head.text == "than" or (is_evaluation and not head.is_in("weather_adjective")):
         return False
     is_wellbeing = head.is_in("wellbeing_adjective") and subject.text in ("i", "we")
@@ -117,7 +129,7 @@ def _asks_about_state(question: Phrase) -> bool:
     """Recognize "where", "how" and "with whom", but not "from where" or "how big"."""
     preposition = question.previous.head.text
     asks_degree = question.next.category is Category.ADJECTIVE
-    return preposition == "with" or (
+    return preposition in ("with", "in", "on") or (
         question.head.text in ("where", "how") and preposition != "from" and not asks_degree
     )
 

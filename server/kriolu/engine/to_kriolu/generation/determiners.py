@@ -28,7 +28,7 @@ def translate_specifiers(
         if word.category is Category.POSSESSIVE and _is_own_body_part(word, parts, phrase):
             continue
         if word.category is Category.POSSESSIVE:
-            form = target.get_pronoun(word.text).possessive
+            form = find_plural_possessive(parts, target) or target.get_pronoun(word.text).possessive
             (trailing if " " in form else leading).append(word.create_unit(form))
         elif word.text == "enough":
             trailing.append(word.create_unit())
@@ -38,6 +38,14 @@ def translate_specifiers(
             if word.text in DEICTIC_MARKERS and is_pointed_at:
                 trailing.append(target.create_marker(DEICTIC_MARKERS[word.text]))
     return leading, trailing
+
+
+def find_plural_possessive(parts: NounPhraseParts, target: Target) -> str:
+    """Return the possessive that carries the phrase's plural, as Barlavento's nhas does, or an empty string."""
+    if not parts.head.is_plural or parts.is_counted or parts.head.is_in("collective_noun"):
+        return ""
+    possessives = (word for word in parts.specifiers if word.category is Category.POSSESSIVE)
+    return next((target.get_pronoun(word.text).plural_possessive for word in possessives), "")
 
 
 def _is_own_body_part(possessive: Word, parts: NounPhraseParts, phrase: Phrase) -> bool:
@@ -80,8 +88,16 @@ def _list_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[s
         "collective": phrase.head.text == "ones",
         "free_relative": is_standalone and _is_free_relative(phrase),
         "selection": is_standalone and precedes_definite_subject,
+        "standalone_object": is_standalone
+        and is_object
+        and phrase.previous.head.text != "of"
+        and phrase.next.head.text != "of"
+        and not phrase.next.is_finite,
         "standalone": is_standalone,
         "number": parts.is_counted,
+        "refusal": phrase.index == 0
+        and not any(each.is_finite for each in phrase.sentence)
+        and phrase.next.head.text in ("for", ",", "please"),
         "partitive": parts.head.is_plural and _is_partitive(parts, phrase),
         "restricted_plural": is_restricted and parts.head.is_plural,
         "restricted": is_restricted,

@@ -5,10 +5,19 @@ from collections.abc import Sequence
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.morphology import feminize
-from kriolu.engine.to_kriolu.syntax.clauses import find_previous_verb, find_subject, is_female, is_negative_context
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    find_previous_verb,
+    find_subject,
+    is_female,
+    is_negative_context,
+    is_time_phrase,
+)
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.words import Category, Inflection, Word
 from kriolu.lexicon import Tag
+
+# After these verbs the particle only marks completion, as in "burn out", or repeats what the verb says.
+COMPLETIVE_VERB_CLASSES = {"up": "verb_before_up", "out": "verb_before_out", "off": "verb_before_off"}
 
 
 def translate_graded_word(
@@ -43,9 +52,8 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     if len(phrase.words) > 1 or adverb.inflection is not Inflection.BASE:
         return translate_graded_word(phrase.words, target)
     verb = find_previous_verb(phrase).head
-    is_aspectual = adverb.text in ("up", "out", "off") and verb.category is Category.VERB
-    if is_aspectual and not verb.is_in("motion_verb", "directional_verb"):
-        return []  # A particle without an idiom, as in "burn out", adds nothing that its literal sense would convey.
+    if adverb.text in COMPLETIVE_VERB_CLASSES and verb.is_in(COMPLETIVE_VERB_CLASSES[adverb.text]):
+        return []
     has_verb = any(each.category is Category.VERB for each in phrase.list_preceding_in_clause())
     conditions = {
         "negative": is_negative_context(phrase),
@@ -53,6 +61,9 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         "superlative": any(
             word.inflection is Inflection.SUPERLATIVE or word.text in ("best", "worst") for word in previous.words
         ),
+        "leisure": is_time_phrase(previous),
+        "sequence": previous.head.text == "and",
+        "direction": verb.category is Category.VERB and not verb.is_in("position_verb"),
         "goal": previous.category is Category.PREPOSITION or previous.head.lemma in ("go", "come"),
         "destination": verb.is_in("motion_verb") or previous.head.text.endswith(("back", "way")),
         "distance": phrase.next.first.text.startswith(("far ", "close ")),

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import groupby
 
 from kriolu.engine.rendering import OutputUnit
-from kriolu.engine.to_kriolu.generation.determiners import translate_specifiers
+from kriolu.engine.to_kriolu.generation.determiners import find_plural_possessive, translate_specifiers
 from kriolu.engine.to_kriolu.generation.modifiers import translate_graded_word
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.morphology import feminize, pluralize
@@ -75,15 +75,16 @@ def _inflect_noun(noun: Word, parts: NounPhraseParts, phrase: Phrase, target: Ta
     text = noun.sense.text
     if noun.has_tag(Tag.GENDERED) and phrase.previous.head.lemma == "be" and is_female(find_subject(phrase.previous)):
         text = feminize(text, target.grammar.dialect)
-    if noun.is_plural and _marks_plural(noun, parts, phrase, is_barlavento=target.is_barlavento):
+    if noun.is_plural and _marks_plural(noun, parts, phrase, target):
         text = pluralize(text, target.grammar.dialect)
     is_title = noun.is_capitalized and noun is not phrase.sentence[0].first and not noun.is_in("weekday", "month")
     return text[:1].upper() + text[1:] if is_title and noun.category is Category.NOUN else text
 
 
-def _marks_plural(noun: Word, parts: NounPhraseParts, phrase: Phrase, *, is_barlavento: bool) -> bool:
+def _marks_plural(noun: Word, parts: NounPhraseParts, phrase: Phrase, target: Target) -> bool:
     """The plural is marked once in a phrase, and not on a generic object, as in "I like dogs"."""
     is_quantified = parts.is_counted or any(word.is_in("plural_determiner") for word in parts.specifiers)
     is_generic_object = len(phrase.words) == 1 and phrase.previous.category is Category.VERB
-    is_quantified = is_quantified or (is_barlavento and any(word.text == "the" for word in parts.specifiers))
-    return not (is_quantified or is_generic_object or noun.is_in("collective_noun") or noun.has_tag(Tag.LOAN))
+    has_plural_article = target.is_barlavento and any(word.text == "the" for word in parts.specifiers)
+    is_marked = is_quantified or has_plural_article or find_plural_possessive(parts, target)
+    return not (is_marked or is_generic_object or noun.is_in("collective_noun") or noun.has_tag(Tag.LOAN))

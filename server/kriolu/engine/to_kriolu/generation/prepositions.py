@@ -15,7 +15,8 @@ from kriolu.lexicon import Tag
 
 MAX_CLOCK_HOUR = 24
 MAX_HOUR_DIGITS = 2
-COUNTING_DETERMINERS = frozenset({"a", "an", "half", "half a", "a few", "many", "several"})
+COUNTING_DETERMINERS = frozenset({"a", "an", "half", "half a", "half an hour", "a few", "many", "several"})
+APPROXIMATORS = frozenset({"about", "around", "almost", "over", "more than", "less than"})
 CLOCK_PREPOSITIONS = frozenset({"at", "by", "until", "till", "before", "after"})
 
 
@@ -44,7 +45,14 @@ def _is_stranded(phrase: Phrase) -> bool:
     verb = phrase.previous
     lacks_complement = phrase.next.head.text in ("", ".", "?", "!") and phrase.next.category in PAUSE_CATEGORIES
     has_antecedent = verb.previous.previous.category in (Category.NOUN, Category.SUBORDINATOR)
-    return verb.category is Category.VERB and has_antecedent and (lacks_complement or phrase.next.is_finite)
+    precedes_main_verb = phrase.next.is_finite and phrase.head.text != "than"
+    follows_object = (
+        verb.category is Category.NOUN
+        and verb.previous.category is Category.VERB
+        and phrase.head.text in ("with", "about")
+    )
+    follows_verb = verb.category is Category.VERB and has_antecedent
+    return (follows_verb or follows_object) and (lacks_complement or precedes_main_verb)
 
 
 def _is_clock_time(phrase: Phrase) -> bool:
@@ -64,6 +72,8 @@ def _find_verb_group(phrase: Phrase) -> VerbGroup:
 
 
 def _has_duration(phrase: Phrase) -> bool:
+    if phrase.next.head.text in APPROXIMATORS:
+        return _has_duration(phrase.next)
     complement = phrase.next
     is_counted = _has_number(phrase) or complement.first.text in COUNTING_DETERMINERS or complement.first.is_plural
     return complement.head.is_in("time_noun") and is_counted
@@ -99,7 +109,7 @@ def _has_topic(phrase: Phrase) -> bool:
 def _completes_equative(phrase: Phrase) -> bool:
     previous = phrase.previous
     return (previous.first.text == "as" and len(previous.words) > 1) or any(
-        word.text == "same" for word in previous.words
+        "same" in word.text.split() for word in previous.words
     )
 
 
@@ -119,7 +129,17 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
         phrase.previous.head.category is Category.NOUN and phrase.previous.head.is_in("possessed_noun")
     ),
     "relation": lambda phrase: phrase.previous.head.is_in("relational_word"),
-    "deadline": lambda phrase: phrase.next.head.text in ("end", "then", "noon") or phrase.next.head.is_in("month"),
+    "deadline": lambda phrase: (
+        phrase.next.head.text in ("end", "then", "noon")
+        or phrase.next.head.is_in("month")
+        or phrase.next.head.text == "day (date)"
+    ),
+    "onset": lambda phrase: (
+        phrase.previous.head.lemma != "be"
+        and phrase.previous.category is not Category.NOUN
+        and phrase.next.first.text in ("tomorrow", "next")
+    ),
+    "period": lambda phrase: phrase.next.head.lemma in ("holiday", "vacation", "summer", "winter", "christmas"),
     "vehicle": lambda phrase: phrase.next.first.is_in("vehicle"),
     "destination": _has_destination,
     "gerund": lambda phrase: phrase.next.category is Category.VERB,

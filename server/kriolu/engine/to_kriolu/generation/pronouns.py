@@ -27,7 +27,11 @@ def translate_pronoun(phrase: Phrase, target: Target) -> list[OutputUnit]:
     if pronoun.text not in PRONOUN_PERSONS:
         is_question = phrase.is_in_question or find_clause_opener(phrase).head.text == "if"
         is_negated_subject = phrase.next.is_finite and analyze_verb_group(phrase.next).is_negative
-        conditions = {"negative": is_negative_context(phrase) or is_negated_subject, "question": is_question}
+        conditions = {
+            "negative": is_negative_context(phrase) or is_negated_subject,
+            "question": is_question,
+            "specific": is_clitic_object(phrase.previous) and phrase.previous.previous.head.is_in("speech_verb"),
+        }
         return [target.translate_in_context(pronoun, (context for context, holds in conditions.items() if holds))]
     forms = target.get_pronoun(pronoun.text)
     if pronoun.is_in("independent_possessive"):
@@ -46,7 +50,8 @@ def _translate_reflexive(phrase: Phrase, target: Target) -> str:
         return f"{forms.stressed} {markers['alone']}"
     if is_personal_pronoun(phrase.previous) and not is_clitic_object(phrase.previous):
         return markers["self"]
-    if phrase.previous.category not in (Category.VERB, Category.PREPOSITION):
+    has_gap = phrase.previous.previous.previous.first.text == "which"
+    if has_gap or phrase.previous.category not in (Category.VERB, Category.PREPOSITION):
         return f"{forms.stressed} {markers['self']}"
     if " " in forms.possessive:
         return f"{markers['reflexive']} {forms.possessive}"

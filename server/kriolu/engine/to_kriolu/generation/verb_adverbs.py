@@ -6,7 +6,7 @@ from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.generation.conjugation import is_stative
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
-from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup
+from kriolu.engine.to_kriolu.syntax.verb_groups import FINITE_MOODS, Mood, Tense, VerbGroup
 from kriolu.engine.to_kriolu.words import Category, Sense, Word
 from kriolu.lexicon import Tag
 
@@ -25,10 +25,13 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
     for adverb in (word for word in phrase.words if word.category is Category.ADVERB):
         if _marks_recent_past(adverb, group, sense):
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["recent_past"]))
+        elif adverb.text == "usually" and _is_plain_habit(group, sense):
+            placement.before_verb.append(adverb.create_unit(target.grammar.markers["habit"]))
         elif adverb.text == "ever" and not group.is_negative:
             placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
         elif adverb.is_in("fronted_adverb", "preverbal_adverb"):
-            contexts = ["negative"] if group.is_negative else []
+            conditions = {"negative": group.is_negative, "sequence": phrase.previous.head.text == "and"}
+            contexts = (context for context, holds in conditions.items() if holds)
             placement.before_subject.append(target.translate_in_context(adverb, contexts))
         else:
             placement.after_verb.append(adverb.create_unit())
@@ -47,9 +50,14 @@ def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:
     return adverb.text == "just" and is_completed and is_simple
 
 
+def _is_plain_habit(group: VerbGroup, sense: Sense) -> bool:
+    is_simple = not (group.is_passive or group.is_progressive or group.is_perfect or group.modal)
+    return is_simple and group.tense is Tense.PRESENT and Tag.STATIVE not in sense.tags
+
+
 def _takes_perfect_marker(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target) -> bool:
     following_texts = {each.head.text for each in phrase.list_following_in_clause()}
-    if group.is_negative or "already" in following_texts:
+    if group.is_negative or group.mood not in FINITE_MOODS or "already" in following_texts:
         return False
     is_present_perfect = group.is_perfect and group.tense is Tense.PRESENT and not group.modal
     is_state = (group.is_progressive or is_stative(sense, target.grammar)) and not group.is_passive

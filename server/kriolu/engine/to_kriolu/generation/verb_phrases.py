@@ -25,6 +25,7 @@ from kriolu.engine.to_kriolu.words import (
     PAUSE_CATEGORIES,
     WORD_CLASSES,
     Category,
+    Inflection,
     Sense,
     Word,
     join_source_text,
@@ -47,7 +48,8 @@ def translate_verb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     adverbs = place_adverbs(phrase, group, sense, target)
     subject = _translate_subject(phrase, group, conjugation, target)
     markers = _create_marker_unit(phrase, group, conjugation, target)
-    is_prohibition = group.mood is Mood.IMPERATIVE and not conjugation.markers
+    is_suggestion = phrase.head.inflection is Inflection.BARE and phrase.previous.head.text == "we"
+    is_prohibition = (group.mood is Mood.IMPERATIVE or is_suggestion) and not conjugation.markers
     return [
         *adverbs.before_subject,
         *([markers, *subject] if is_prohibition else [*subject, markers]),
@@ -112,9 +114,11 @@ def _is_impersonal(phrase: Phrase, conjugation: Conjugation) -> bool:
     verb, complement = phrase.head, phrase.next
     if verb.lemma == "be":
         is_location = complement.category in (Category.PREPOSITION, Category.ADVERB)
-        is_located = is_location and complement.head.text not in ("far", "near", "close")
+        is_located = is_location and complement.head.text not in ("far", "near", "close", "just", "only", "almost")
         is_identified = conjugation.verb in IDENTITY_COPULA_FORMS
         return complement.category not in CLAUSE_SEPARATORS and (is_identified or not is_located)
+    if verb.lemma.partition(" ")[0] in ("cost", "take"):
+        return True
     if complement.category is Category.VERB or complement.category is Category.INFINITIVE:
         verb = complement.head if complement.category is Category.VERB else complement.next.head
     lemmas = [*verb.lemma.split(), complement.head.lemma if complement.category is Category.ADJECTIVE else ""]

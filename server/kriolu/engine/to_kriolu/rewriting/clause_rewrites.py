@@ -7,7 +7,7 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_noun_phrase_end,
     starts_noun_phrase,
 )
-from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
@@ -22,6 +22,7 @@ from kriolu.engine.to_kriolu.words import (
     get_word,
     join_source_text,
     matches_texts,
+    skip_adverbs,
     starts_clause,
 )
 
@@ -56,7 +57,11 @@ def _rewrite_whose(words: list[Word], index: int) -> None:
         return
     end = find_noun_phrase_end(words, index)
     copula, subject, following = (get_word(words, end + offset) for offset in range(3))
-    if copula.lemma == "be" and subject.is_in("demonstrative") and following.category in CLAUSE_SEPARATORS:
+    if (
+        copula.lemma == "be"
+        and subject.is_in("demonstrative")
+        and following.category not in (Category.NOUN, Category.ADJECTIVE)
+    ):
         words[index + 1 : end + 2] = [copula, subject, *words[index + 1 : end]]
 
 
@@ -120,7 +125,11 @@ def _rewrite_proportion(words: list[Word], index: int) -> None:
 def _starts_proportion(words: Sequence[Word], index: int) -> bool:
     following = get_word(words, index + 1)
     is_comparative = following.text in ("more", "less") or following.inflection is Inflection.COMPARATIVE
-    return words[index].text == "the" and is_comparative and get_word(words, index + 2).category is not Category.NOUN
+    has_noun = get_word(words, index + 2).category is Category.NOUN or get_word(words, index + 2).text in (
+        "one",
+        "ones",
+    )
+    return words[index].text == "the" and is_comparative and not has_noun
 
 
 def _rewrite_degree_that(words: list[Word], index: int) -> None:
@@ -167,8 +176,7 @@ def _rewrite_elapsed_time(words: list[Word], index: int) -> None:
     end = find_noun_phrase_end(words, index + 3)
     is_counted = get_word(words, index + 3).category is Category.NUMBER and words[end - 1].is_in("time_noun")
     if is_counted and get_word(words, end).text != "since":
-        copula = create_word("is", Category.VERB, words[index : index + 3])
-        set_category(copula, Category.VERB)
+        copula = create_verb("is", words[index : index + 3])
         words[index : index + 3] = [
             create_word("there", Category.EXISTENTIAL),
             create_word("already", Category.ADVERB),
@@ -193,6 +201,26 @@ def _remove_anticipatory_it(words: list[Word], index: int) -> None:
         del words[index + 1]
 
 
+def _restore_result_conjunction(words: list[Word], index: int) -> None:
+    """Turn "so tired I fell asleep" into "so tired that I fell asleep"."""
+    word, following = words[index], get_word(words, index + 1)
+    is_graded = word.text == "so" and following.category in (Category.ADJECTIVE, Category.ADVERB)
+    takes_clause = following.is_in("complement_verb", "emotion_adjective")
+    if index == 0 or not ((is_graded and not takes_clause) or word.text == "so much"):
+        return
+    end = index + 1 + is_graded
+    if get_word(words, end).is_in("nominative_pronoun") and get_word(words, skip_adverbs(words, end + 1)).is_finite:
+        words.insert(end, create_word("that", Category.SUBORDINATOR))
+
+
+def _rewrite_every_time(words: list[Word], index: int) -> None:
+    """Turn "every time it rains" into "whenever it rains"."""
+    if words[index].text in ("every", "each", "any") and get_word(words, index + 1).text == "time":
+        end = find_noun_phrase_end(words, index + 2)
+        if end > index + 2 and get_word(words, end).is_finite:
+            words[index : index + 2] = [create_word("whenever", Category.SUBORDINATOR, words[index : index + 2])]
+
+
 CLAUSE_RULES = (
     _rewrite_optative,
     _rewrite_what_like,
@@ -208,4 +236,6 @@ CLAUSE_RULES = (
     _rewrite_elapsed_time,
     _rewrite_like_best,
     _remove_anticipatory_it,
+    _restore_result_conjunction,
+    _rewrite_every_time,
 )

@@ -2,18 +2,18 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.rendering import OutputUnit
-from kriolu.engine.segmentation import TokenKind
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
-from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
     PAUSE_CATEGORIES,
     VERBAL_CATEGORIES,
     Category,
     Inflection,
     Word,
+    create_comma,
     create_word,
     ends_with_question_mark,
     find_clause_end,
@@ -26,8 +26,6 @@ from kriolu.engine.to_kriolu.words import (
     starts_clause,
 )
 
-COMMA = OutputUnit(",", kind=TokenKind.PUNCTUATION, has_space_before=False)
-
 
 def _separate_vocative(words: list[Word], index: int) -> None:
     """Supply the comma that messages omit in "mom can you call" and "I miss you so much grandpa"."""
@@ -36,18 +34,21 @@ def _separate_vocative(words: list[Word], index: int) -> None:
         return
     precedes_question = following.is_finite_auxiliary and get_word(words, index + 2).text in ("you", "i", "we")
     precedes_clause = following.is_in("nominative_pronoun") or following.text in ("how", "where", "what", "please")
-    comma = Word(",", "", Category.PUNCTUATION, ",", copied_unit=COMMA)
     follows_greeting = previous.is_in("greeting") or previous.text in ("morning", "afternoon", "evening", "night")
     if (index == 0 or follows_greeting) and (precedes_question or precedes_clause):
-        words.insert(index + 1, comma)
+        words.insert(index + 1, create_comma())
     elif previous.text in ("so much", "very much", "a lot", "you") and following.category in CLAUSE_SEPARATORS:
-        words.insert(index, comma)
+        words.insert(index, create_comma())
 
 
 def _restore_subject(words: list[Word], index: int) -> None:
     """Supply the "I" that messages omit in "miss you", "just landed" and "can't talk"."""
     previous = get_word(words, index - 1)
-    follows_elliptical_clause = previous.text == "," and words[0].text == "i" and not words[0].source_text
+    follows_elliptical_clause = (
+        previous.text == ","
+        and words[0].text == "i"
+        and (not words[0].source_text or words[index].category is Category.MODAL)
+    )
     is_start = previous.category in (Category.BOUNDARY, Category.LITERAL) or follows_elliptical_clause
     verb_index = index + (words[index].text in ("just", "already", "finally", "still"))
     verb = get_word(words, verb_index)
@@ -62,17 +63,22 @@ def _restore_subject(words: list[Word], index: int) -> None:
     )
     if is_wish and previous.category is not Category.CONJUNCTION:
         words.insert(index, create_word("i", Category.PRONOUN))
-    elif (
-        is_start
-        and matches_texts(words, verb_index, "going", "to")
-        and not has_finite_verb(words[verb_index + 3 : find_clause_end(words, index)])
-    ):
-        auxiliary = create_word("am", Category.VERB)
-        set_category(auxiliary, Category.VERB)
-        words[index:index] = [create_word("i", Category.PRONOUN), auxiliary]
+    elif is_start and _is_elliptical_progressive(words, verb_index):
+        words[index:index] = [create_word("i", Category.PRONOUN), create_verb("am")]
     elif is_start and _is_elliptical_statement(words, verb_index):
         verb.inflection = Inflection.PAST if verb.inflection in PAST_INFLECTIONS else verb.inflection
         words.insert(index, create_word("i", Category.PRONOUN))
+
+
+def _is_elliptical_progressive(words: Sequence[Word], verb_index: int) -> bool:
+    """Recognize "going to church" and "still packing", but not "swimming is fun"."""
+    verb = words[verb_index]
+    is_status = verb.is_in("status_verb") or get_word(words, verb_index - 1).text in ("still", "just")
+    if verb.inflection is not Inflection.GERUND or not is_status or len(words) == 1 or ends_with_question_mark(words):
+        return False
+    rest_start = verb_index + (3 if matches_texts(words, verb_index, "going", "to") else 1)
+    has_main_clause = get_word(words, find_clause_end(words, verb_index)).text == "," and words[-1].text == "."
+    return not has_finite_verb(words[rest_start : find_clause_end(words, verb_index)]) and not has_main_clause
 
 
 def _is_elliptical_statement(words: Sequence[Word], verb_index: int) -> bool:
@@ -81,7 +87,16 @@ def _is_elliptical_statement(words: Sequence[Word], verb_index: int) -> bool:
         return False
     if verb.category is Category.MODAL:
         return following.category is Category.VERB
-    is_report = verb.inflection in PAST_INFLECTIONS and verb.is_in("status_verb")
+    if verb.text in ("have", "do", "did") and get_word(words, verb_index + 1).category is Category.NEGATION:
+        return following.category is Category.VERB and (verb.text != "do" or following.is_in("mental_verb"))
+    if verb.text == "need" or (
+        verb.inflection in PAST_INFLECTIONS and verb.is_in("complement_verb") and following.is_in("subject_pronoun")
+    ):
+        return True
+    has_object = following.category in OBJECT_START_CATEGORIES
+    is_report = verb.inflection in PAST_INFLECTIONS and (
+        verb.is_in("status_verb") or (has_object and not verb.is_in("auxiliary"))
+    )
     return (
         is_report
         and following.text != "by"
@@ -128,10 +143,31 @@ def _rewrite_agreement(words: list[Word], index: int) -> None:
             words[index:end] = [create_word("nor", Category.CONJUNCTION, source_words), *subject]
 
 
+def _rewrite_contrast(words: list[Word], index: int) -> None:
+    """Turn "but he doesn't" into "but he no", and "but he does" into "but he yes"."""
+    end = find_noun_phrase_end(words, index + 1) if words[index].text in ("but", "and") else index + 1
+    is_negative = get_word(words, end + 1).category is Category.NEGATION
+    echo_end = end + 1 + is_negative
+    is_echo = get_word(words, end).lemma == "do" and get_word(words, echo_end).category in PAUSE_CATEGORIES
+    if end > index + 1 and is_echo and (is_negative or words[index].text == "but"):
+        words[end:echo_end] = [create_word("no" if is_negative else "yes", Category.INTERJECTION, words[end:echo_end])]
+
+
+def _restore_compared_period(words: list[Word], index: int) -> None:
+    """Turn "more this month than last" into "more this month than last month"."""
+    if matches_texts(words, index, "than", "last") and get_word(words, index + 2).category in PAUSE_CATEGORIES:
+        period = next((word for word in reversed(words[:index]) if word.is_in("time_noun")), None)
+        if period:
+            set_category(words[index + 1], Category.ADJECTIVE)
+            words.insert(index + 2, create_word(period.lemma, Category.NOUN))
+
+
 ELLIPSIS_RULES = (
     _separate_vocative,
     _restore_subject,
     _remove_comparison_verb,
     _rewrite_final_echo,
     _rewrite_agreement,
+    _rewrite_contrast,
+    _restore_compared_period,
 )

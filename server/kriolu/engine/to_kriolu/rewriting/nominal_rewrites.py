@@ -8,17 +8,23 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import (
 from kriolu.engine.to_kriolu.analysis.numerals import (
     is_number_word,
     merge_number_words,
+    rewrite_age,
     rewrite_clock_time,
     rewrite_date,
     rewrite_day_of_month,
+    rewrite_evening_hour,
 )
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     Category,
+    Inflection,
     Word,
     create_word,
+    find_clause_end,
     get_neighbors,
     get_word,
+    has_finite_verb,
+    join_source_text,
     matches_texts,
     skip_adverbs,
 )
@@ -43,6 +49,8 @@ def _rewrite_remainder(words: list[Word], index: int) -> None:
     if is_possession or (subject.category is Category.EXISTENTIAL and verb.lemma == "be"):
         end = find_extended_phrase_end(words, skip_adverbs(words, index + 2))
         end -= words[end - 1].text == "left"
+        if matches_texts(words, end, "left", "over"):
+            words[end].source_text = join_source_text([words[end], words.pop(end + 1)])
         if get_word(words, end).text == "left":
             is_exhausted = any(
                 word.category is Category.NEGATION or word.is_in("negative_word") for word in words[index:end]
@@ -64,6 +72,10 @@ def _rewrite_with_no(words: list[Word], index: int) -> None:
     """Turn "with no sugar" and "for no reason" into "without"."""
     if matches_texts(words, index, "with", "no") or matches_texts(words, index, "for", "no", "reason"):
         words[index : index + 2] = [create_word("without", Category.PREPOSITION, words[index : index + 2])]
+    elif words[index].text == "with":
+        end = find_noun_phrase_end(words, index + 1)
+        if matches_texts(words, end, "and", "no") and not has_finite_verb(words[end : find_clause_end(words, end + 1)]):
+            words[end + 1] = create_word("without", Category.PREPOSITION, [words[end + 1]])
 
 
 def _rewrite_both_and(words: list[Word], index: int) -> None:
@@ -74,11 +86,15 @@ def _rewrite_both_and(words: list[Word], index: int) -> None:
         words[end] = create_word("and (correlative)", Category.CONJUNCTION, [words[end]])
 
 
-def _restore_house(words: list[Word], index: int) -> None:
-    """Turn "at Maria's" into "at Maria's house"."""
-    if words[index].text in ("at", "to"):
+def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
+    """Turn "at Maria's" into "at Maria's house", and "New Year's" into "New Year"."""
+    if matches_texts(words, index, "new", "year", "'s") and get_word(words, index + 3).category is not Category.NOUN:
+        del words[index + 2]
+    elif words[index].text in ("at", "to"):
         end = find_noun_phrase_end(words, index + 1)
-        if words[end - 1].category is Category.GENITIVE and words[end - 2].is_person:
+        if words[end - 1].category is Category.GENITIVE and (
+            words[end - 2].is_person or words[end - 2].is_in("title", "relative_noun")
+        ):
             words.insert(end, create_word("house", Category.NOUN))
 
 
@@ -109,7 +125,7 @@ def _move_more(words: list[Word], index: int) -> None:
 def _rewrite_rate(words: list[Word], index: int) -> None:
     """Turn "three times a day" into "three times per day"."""
     previous, word, following = get_neighbors(words, index)
-    if word.text in ("a", "an") and following.is_in("time_noun") and previous.is_plural:
+    if word.text in ("a", "an") and following.is_in("time_noun", "measure_noun") and previous.is_plural:
         is_counted = get_word(words, index - 2).category is Category.NUMBER or previous.text == "times"
         words[index] = create_word("per", Category.PREPOSITION, [word]) if is_counted else word
 
@@ -122,19 +138,122 @@ def _move_delay(words: list[Word], index: int) -> None:
         words.insert(index - 1, words.pop(index + 1))
 
 
+def _rewrite_dozen(words: list[Word], index: int) -> None:
+    """Turn "a dozen eggs" into "a dozen of eggs"."""
+    if words[index].text == "dozen" and get_word(words, index + 1).category in (Category.NOUN, Category.ADJECTIVE):
+        words.insert(index + 1, create_word("of", Category.PREPOSITION))
+
+
+def _move_measure(words: list[Word], index: int) -> None:
+    """Turn "a five liter bottle" into "a bottle of five liter"."""
+    if words[index].text not in ("a", "an") or get_word(words, index + 1).category is not Category.NUMBER:
+        return
+    end = find_noun_phrase_end(words, index)
+    measure, head = words[index + 1 : end - 1], words[end - 1]
+    is_measure = all(word.category in (Category.NUMBER, Category.NOUN) for word in measure)
+    if measure and is_measure and head.category is Category.NOUN and not head.is_plural:
+        words[index + 1 : end] = [head, create_word("of", Category.PREPOSITION), *measure]
+
+
+def _rewrite_such(words: list[Word], index: int) -> None:
+    """Turn "such a nice day" into "a very nice day", and "such a thing" into "a thing so"."""
+    end = find_noun_phrase_end(words, index) if words[index].text == "such a" else index
+    if end > index + 1 and get_word(words, end).text not in ("that", "as"):
+        if words[index + 1].category is Category.ADJECTIVE:
+            words.insert(index + 1, create_word("very", Category.ADVERB))
+        elif not words[end - 1].is_person:
+            words.insert(end, create_word("so", Category.ADVERB))
+
+
+def _rewrite_excess(words: list[Word], index: int) -> None:
+    """Turn "for over an hour" into "for more than one hour"."""
+    previous, word, following = get_neighbors(words, index)
+    takes_duration = previous.lemma in ("for", "take", "be", "last", "spend", "wait")
+    precedes_duration = following.text in ("a", "an") and get_word(words, index + 2).is_in("time_noun")
+    if word.text == "over" and takes_duration and precedes_duration:
+        words[index : index + 2] = [
+            create_word("more than", Category.PREPOSITION, [word]),
+            create_word("one", Category.NUMBER, [following]),
+        ]
+
+
+def _separate_demonstrative(words: list[Word], index: int) -> None:
+    """End the object after "this" in "take this three times"."""
+    is_counted = get_word(words, index + 1).category is Category.NUMBER
+    if words[index].text in ("this", "that") and is_counted and get_word(words, index + 2).is_in("time_noun"):
+        words[index].ends_phrase = True
+
+
+def _rewrite_generic_one(words: list[Word], index: int) -> None:
+    """Turn "one can travel" into "someone can travel"."""
+    if index == 0 and words[0].text == "one" and get_word(words, 1).text in ("can", "should", "must", "may", "never"):
+        words[0] = create_word("someone", Category.PRONOUN, [words[0]])
+
+
+def _rewrite_day_part(words: list[Word], index: int) -> None:
+    """Turn "Monday morning" into "Monday in the morning", and "in the evenings" into "in the evening"."""
+    previous, word, _ = get_neighbors(words, index)
+    if not word.is_in("day_part") or word.category is not Category.NOUN:
+        return
+    if previous.is_in("weekday"):
+        adverbial = ("at",) if word.lemma == "night" else ("in", "the")
+        words[index:index] = [
+            create_word(text, Category.DETERMINER if text == "the" else Category.PREPOSITION) for text in adverbial
+        ]
+    if previous.is_in("weekday") or matches_texts(words, index - 2, "in", "the"):
+        word.text, word.inflection = word.lemma, Inflection.BASE
+
+
+def _rewrite_half(words: list[Word], index: int) -> None:
+    """Turn "half the class" into "half of the class"."""
+    following = get_word(words, index + 1)
+    if words[index].text == "half" and (following.text == "the" or following.category is Category.POSSESSIVE):
+        words.insert(index + 1, create_word("of", Category.PREPOSITION))
+
+
+def _rewrite_partitive_you(words: list[Word], index: int) -> None:
+    """Read the "you" of "each of you" as a plural."""
+    quantifier = words[index]
+    is_quantifier = quantifier.category in (Category.DETERMINER, Category.NUMBER) or quantifier.text in (
+        "none",
+        "which one",
+    )
+    if is_quantifier and matches_texts(words, index + 1, "of", "you"):
+        words[index + 2] = create_word("you all", Category.PRONOUN, [words[index + 2]])
+
+
+def _rewrite_repeated_comparative(words: list[Word], index: int) -> None:
+    """Turn "colder and colder" into "each time colder"."""
+    word = words[index]
+    if word.inflection is Inflection.COMPARATIVE and matches_texts(words, index + 1, "and", word.text):
+        words[index : index + 2] = [create_word("ever (comparative)", Category.ADVERB, words[index : index + 2])]
+
+
 NOMINAL_RULES = (
     _rewrite_all_of,
     _rewrite_remainder,
     _rewrite_manner_demonstrative,
     _rewrite_with_no,
     _rewrite_both_and,
-    _restore_house,
+    _rewrite_bare_genitive,
     _rewrite_age_modifier,
     rewrite_date,
     merge_number_words,
+    rewrite_age,
     rewrite_clock_time,
     rewrite_day_of_month,
     _move_more,
     _rewrite_rate,
     _move_delay,
+    rewrite_evening_hour,
+    _rewrite_dozen,
+    _move_measure,
+    _rewrite_such,
+    _rewrite_excess,
+    _separate_demonstrative,
+    _rewrite_generic_one,
+    _rewrite_day_part,
+    _rewrite_half,
+    _rewrite_partitive_you,
+    _rewrite_repeated_comparative,
 )

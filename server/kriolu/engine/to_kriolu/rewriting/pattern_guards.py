@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS
 from kriolu.engine.to_kriolu.rewriting.pattern_matching import Match
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -89,7 +90,9 @@ def _fits_as_clause(match: Match, words: Sequence[Word]) -> bool:
             return True
     is_final_vocative = is_vocative and get_word(words, match.end + 1).category in CLAUSE_SEPARATORS
     is_time_adverb = following.category is Category.ADVERB and following.is_in("deictic_time")
-    return not takes_object and (is_final_vocative or is_time_adverb)
+    is_adverbial = following.is_in("deictic_time", "place_preposition") or following.text in ("all", "since")
+    is_circumstance = is_adverbial and following.text != "at" and match.pattern.elements[0] == "the"
+    return not takes_object and (is_final_vocative or is_time_adverb or is_circumstance)
 
 
 def _fits_as_interjection(match: Match, words: Sequence[Word]) -> bool:
@@ -108,6 +111,8 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         return False
     if match.pattern.literals[0] == "be" and last.is_in("personal_state") and not _has_human_subject(match, words):
         return False
+    if _loses_owner(match, words):
+        return False
     if isinstance(match.pattern.elements[-1], Slot):
         is_date = last.is_in("weekday", "month") and match.pattern.literals[-1] in ("in", "on")
         return not is_date
@@ -118,9 +123,21 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
             following.is_in("relative_word") or following.text in ("i", "you")
         )
         return following.category not in (Category.NOUN, Category.GENITIVE) and not has_relative_clause
+    if last.text == "how":
+        return following.category is Category.INFINITIVE or following.category in CLAUSE_SEPARATORS
     if last.text == "to":
         return last.category is Category.PREPOSITION
     return last.text not in AMBIGUOUS_PARTICLES or not _heads_adverbial(match, words)
+
+
+def _loses_owner(match: Match, words: Sequence[Word]) -> bool:
+    """Recognize "you braid my hair" where the idiom leaves the owner implicit, which only the subject may be."""
+    idiom, possessives = match.pattern.idiom, match.slots.get(Slot.POSSESSIVE)
+    if not idiom or not possessives or f"{{{Slot.POSSESSIVE}}}" in idiom.santiago:
+        return False
+    subject = next((word for word in reversed(words[: match.start]) if word.text in PRONOUN_PERSONS), None)
+    is_own = subject is not None and PRONOUN_PERSONS[subject.text] == "i"
+    return is_own != (possessives[0].text == "my")
 
 
 def _has_human_subject(match: Match, words: Sequence[Word]) -> bool:
@@ -141,7 +158,7 @@ def _has_human_subject(match: Match, words: Sequence[Word]) -> bool:
 def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
     """Return whether the pattern's final particle is a preposition of time, place or means."""
     object_end = find_noun_phrase_end(words, match.end)
-    if object_end == match.end:
+    if object_end == match.end or words[match.end].text in ("last", "next"):
         return False
     particle, head = words[match.end - 1].text, words[object_end - 1]
     is_time = head.is_in("time_noun", "weekday", "month") or head.category is Category.NUMBER
@@ -149,4 +166,4 @@ def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
         particle == "out" and head.lemma in ("window", "door")
     )
     is_means = particle == "by" and head.is_in("vehicle")
-    return is_time or is_place or is_means
+    return (is_time and particle != "out") or is_place or is_means

@@ -37,6 +37,8 @@ def match_pattern(pattern: Pattern, words: Sequence[Word], start: int) -> Match 
     position = 0
     while position < len(pattern.elements):
         element = pattern.elements[position]
+        if position == 1 and pattern.is_verbal and pattern.elements[0] == "be":
+            _collect_adverbs(match, words)
         if isinstance(element, Slot):
             length = int(_match_slot(match, position, words))
         else:
@@ -47,14 +49,17 @@ def match_pattern(pattern: Pattern, words: Sequence[Word], start: int) -> Match 
     return match
 
 
+def _collect_adverbs(match: Match, words: Sequence[Word]) -> None:
+    """Consume the adverbs after "be", up to one that is the pattern's next element."""
+    element, adverbs = match.pattern.elements[1], words[match.end : skip_adverbs(words, match.end)]
+    match.adverbs += takewhile(lambda adverb: adverb.text != element and _is_movable_adverb(adverb), adverbs)
+    match.end += len(match.adverbs)
+
+
 def _match_literal(match: Match, position: int, words: Sequence[Word]) -> int:
     """Return the number of elements that the next word matches, which exceeds 1 for a merged function word."""
     pattern = match.pattern
     element = pattern.elements[position]
-    if position == 1 and pattern.is_verbal and pattern.elements[0] == "be":
-        adverbs = words[match.end : skip_adverbs(words, match.end)]
-        match.adverbs += takewhile(lambda adverb: adverb.text != element and _is_movable_adverb(adverb), adverbs)
-        match.end += len(match.adverbs)
     word = get_word(words, match.end)
     parts = tuple(word.text.split())
     if pattern.is_verbal and position == 0:

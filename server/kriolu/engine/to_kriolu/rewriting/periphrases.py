@@ -2,14 +2,16 @@
 
 from itertools import takewhile
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.numerals import is_whole_number
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     Category,
     Inflection,
     Word,
     create_word,
+    find_earlier_verb,
     get_neighbors,
     get_word,
     join_source_text,
@@ -96,7 +98,9 @@ def _rewrite_bare_age(words: list[Word], index: int) -> None:
         return
     end = skip_adverbs(words, index + 1) + 1
     number, following = get_word(words, end - 1), get_word(words, end)
-    is_final = following.category in CLAUSE_SEPARATORS or following.is_in("deictic_time")
+    is_final = (
+        following.category in CLAUSE_SEPARATORS or following.is_in("deictic_time") or following.text in ("in", "on")
+    )
     if is_whole_number(number) and is_final:
         words[end:end] = [create_word("years", Category.NOUN), create_word("old", Category.ADJECTIVE)]
 
@@ -132,7 +136,9 @@ def _move_infinitive_negation(words: list[Word], index: int) -> None:
 
 def _move_dative_pronoun(words: list[Word], index: int) -> None:
     """Turn "give the book to me" into "give me the book", since the recipient is the clitic."""
-    if words[index].category is not Category.VERB or not words[index].is_in("dative_verb"):
+    if words[index].category is not Category.VERB or not (
+        words[index].is_in("dative_verb") or words[index].lemma == "do"
+    ):
         return
     object_end = find_noun_phrase_end(words, index + 1)
     recipient = get_word(words, object_end + 1)
@@ -155,6 +161,87 @@ def _move_floating_quantifier(words: list[Word], index: int) -> None:
         words[index - 1 : index + 1] = [word, previous]
 
 
+def _remove_stranded_to(words: list[Word], index: int) -> None:
+    """Turn "I don't want to" into "I don't want"."""
+    previous, word, following = get_neighbors(words, index)
+    takes_infinitive = previous.is_in("bare_infinitive_verb") and not previous.is_in("motion_verb")
+    if word.text == "to" and takes_infinitive and following.category in CLAUSE_SEPARATORS:
+        del words[index]
+
+
+def _remove_just_before_finish(words: list[Word], index: int) -> None:
+    """Turn "just finished eating" into "finished eating", since Kriolu says both words as kaba di."""
+    if matches_texts(words, index, "just", "finished") and get_word(words, index + 2).inflection is Inflection.GERUND:
+        words[index].source_text = join_source_text([words.pop(index), words[index]])
+
+
+def _move_reflexive_recipient(words: list[Word], index: int) -> None:
+    """Turn "buy yourself a coat" into "buy a coat for yourself"."""
+    previous, word, following = get_neighbors(words, index)
+    if (
+        previous.is_in("benefactive_verb")
+        and word.is_in("reflexive_pronoun")
+        and following.text in ("a", "an", "some", "something")
+    ):
+        end = find_noun_phrase_end(words, index + 1)
+        words[index:end] = [*words[index + 1 : end], create_word("for", Category.PREPOSITION), word]
+
+
+def _rewrite_intensive_bad(words: list[Word], index: int) -> None:
+    """Turn "it hurts so bad" into "it hurts a lot"."""
+    is_intensified = words[index].is_in("intensifier") and get_word(words, index + 1).text in ("bad", "badly")
+    is_felt = find_earlier_verb(words, index).lemma in ("hurt", "ache", "itch", "want", "miss", "need")
+    if is_intensified and is_felt and get_word(words, index + 2).category is not Category.NOUN:
+        words[index : index + 2] = [create_word("a lot", Category.ADVERB, words[index : index + 2])]
+
+
+def _rewrite_requested_object(words: list[Word], index: int) -> None:
+    """Turn the question "I can have a towel?" into "you can give me a towel?"."""
+    subject, modal, verb = get_neighbors(words, index)
+    is_request = modal.is_inverted and modal.text in ("can", "could", "may") and subject.text in ("i", "we")
+    object_end = find_noun_phrase_end(words, index + 2)
+    is_thing = object_end > index + 2 and not words[object_end - 1].is_in("event_noun", "activity_noun")
+    if (
+        is_request
+        and verb.text in ("have", "get")
+        and is_thing
+        and get_word(words, object_end).text not in ("at", "in", "here", "to")
+        and index == 1
+    ):
+        recipient = create_word("me" if subject.text == "i" else "us", Category.PRONOUN, [subject])
+        words[index - 1 : index + 2] = [
+            create_word("you", Category.PRONOUN),
+            modal,
+            create_verb("give", [verb]),
+            recipient,
+        ]
+
+
+def _rewrite_presentation(words: list[Word], index: int) -> None:
+    """Turn "here is your key" into "your key is here", and "there she is" into "she is there"."""
+    place, following = words[index], get_word(words, index + 1)
+    if place.text not in ("here", "there") or place.category is not Category.ADVERB or not starts_clause(words, index):
+        return
+    is_inverted = following.lemma == "be"
+    subject_start = index + 1 + is_inverted
+    subject_end = find_extended_phrase_end(words, subject_start)
+    copula, end = (following, subject_end) if is_inverted else (get_word(words, subject_end), subject_end + 1)
+    if subject_end > subject_start and copula.lemma == "be" and get_word(words, end).category in CLAUSE_SEPARATORS:
+        words[index:end] = [*words[subject_start:subject_end], copula, place]
+
+
+def _rewrite_good_wish(words: list[Word], index: int) -> None:
+    """Turn the command "have a nice weekend" into "good weekend"."""
+    adjective, noun = get_word(words, index + 2), get_word(words, index + 3)
+    is_wish = (
+        index == 0
+        and matches_texts(words, 0, "have", "a")
+        and adjective.text in ("nice", "good", "great", "lovely", "wonderful")
+    )
+    if is_wish and noun.is_in("event_noun", "time_noun", "weekday") and noun.text != "time":
+        words[:3] = [create_word("good", Category.ADJECTIVE, words[:3])]
+
+
 PERIPHRASIS_RULES = (
     _rewrite_going_to,
     _rewrite_used_to,
@@ -169,4 +256,11 @@ PERIPHRASIS_RULES = (
     _move_infinitive_negation,
     _move_dative_pronoun,
     _move_floating_quantifier,
+    _remove_stranded_to,
+    _remove_just_before_finish,
+    _move_reflexive_recipient,
+    _rewrite_intensive_bad,
+    _rewrite_requested_object,
+    _rewrite_presentation,
+    _rewrite_good_wish,
 )

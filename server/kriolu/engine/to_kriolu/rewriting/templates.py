@@ -10,7 +10,9 @@ from kriolu.engine.to_kriolu.words import Category
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech
 
 TEMPLATE_WORD = re.compile(r"\{\w+\}|\bsa ta\b|(?P<word>[^\W\d_]+)(?P<clitic>-(?:m|bu|l|nu|nhos|s)\b)?")
-VERB_CONTEXT_WORDS = frozenset({"n", "bu", "nu", "el", "ta", "ka", "pa", "bai", "{subject}"})
+VERB_CONTEXT_WORDS = frozenset(
+    {"n", "bu", "nu", "el", "ta", "ka", "pa", "bai", "ben", "torna", "kre", "pode", "manda", "{subject}"}
+)
 PREVERBAL_WORDS = frozenset({"ta", "sa", "ka", "dja", "é", "éra", "sta", "staba", "tinha", "{verb}"})
 # These are verbs too, but in a template they are nearly always grammar words or nouns.
 NON_VERBS = frozenset({"ta", "ka", "na", "pa", "ma", "di", "ku", "ki", "la", "li", "se", "sa"})
@@ -22,6 +24,8 @@ class TemplateAdapter:
         verb_entries = [entry for entry in lexicon.entries if entry.pos is PartOfSpeech.VERB]
         written_forms = (form for entry in verb_entries for form in (entry.santiago, entry.barlavento) if form)
         self._verbs = frozenset(form.split()[0] for form in written_forms) - NON_VERBS
+        homographs = {entry.santiago for entry in lexicon.entries if entry.pos is not PartOfSpeech.VERB}
+        self._unambiguous_verbs = self._verbs - homographs
         self._closed_class_forms = {
             dialect: _map_closed_class_forms(grammars[Dialect.SANTIAGO], grammar)
             for dialect, grammar in grammars.items()
@@ -57,7 +61,7 @@ class TemplateAdapter:
                 previous_words[-1] in VERB_CONTEXT_WORDS and word in self._verbs if previous_words else is_verb
             )
             form = forms.get(word.lower()) or self._lexicon.convert_form(
-                word, dialect, is_verb=bool(clitic) or has_verb_context
+                word, dialect, is_verb=bool(clitic) or has_verb_context or word in self._unambiguous_verbs
             )
             return join_object(form, forms[clitic]) if clitic else form
 
@@ -114,7 +118,8 @@ def _map_closed_class_forms(santiago: DialectGrammar, grammar: DialectGrammar) -
     pairs += [(verb.present, grammar.irregular_verbs[name].present) for name, verb in santiago.irregular_verbs.items()]
     pairs += [(verb.past, grammar.irregular_verbs[name].past) for name, verb in santiago.irregular_verbs.items()]
     pairs += [(form, grammar.markers[name]) for name, form in santiago.markers.items()]
-    pairs += [(form, grammar.function_words[key]) for key, form in santiago.function_words.items()]
+    function_words = ((form, grammar.function_words[key]) for key, form in santiago.function_words.items())
+    pairs += [(source, form) for source, form in function_words if form.split()[1:] != [source]]  # Not kaza, pa kaza.
     return {source: form for source, form in reversed(pairs) if source and form}
 
 

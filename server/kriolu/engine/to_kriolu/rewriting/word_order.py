@@ -82,6 +82,10 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
         complement_end = find_extended_phrase_end(words, end + 1)
         if get_word(words, complement_end).category is Category.ADJECTIVE and complement_end > end + 1:
             return complement_end
+    if auxiliary.lemma == "do" and end > start and get_word(words, end).category is Category.PREPOSITION:
+        complement_end = find_extended_phrase_end(words, end + 1)
+        if get_word(words, complement_end).category is Category.VERB and first.category is not Category.PRONOUN:
+            return complement_end
     lacks_predicate = auxiliary.lemma == "be" and get_word(words, end).category in CLAUSE_SEPARATORS
     has_question_word = any(word.is_in("question_word") for word in words[:start])
     if lacks_predicate and not has_question_word and end > start + 1:

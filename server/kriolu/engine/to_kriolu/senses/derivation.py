@@ -50,6 +50,7 @@ class SenseDeriver:
     def derive_sense(self, word: Word) -> Sense | None:
         """Try the derivations from the most to the least reliable. One of them may change the word's category."""
         derivations = (
+            self._split_closed_compound,
             self._derive_from_verb,
             self._derive_by_affix,
             self._convert_category,
@@ -61,6 +62,13 @@ class SenseDeriver:
     def _find_sense(self, word: Word) -> Sense | None:
         entries = find_entries(self._lexicon, word.lemma, CATEGORY_PARTS_OF_SPEECH.get(word.category))
         return create_sense(self._lexicon, entries[0], self._dialect) if entries else self.derive_sense(word)
+
+    def _split_closed_compound(self, word: Word) -> Sense | None:
+        """Find "lightbulb" and "light-bulb" under the entry "light bulb"."""
+        lemma, pos = word.lemma.replace("-", ""), CATEGORY_PARTS_OF_SPEECH.get(word.category)
+        spellings = (f"{lemma[:index]} {lemma[index:]}" for index in range(1, len(lemma)))
+        entries = next(filter(None, (find_entries(self._lexicon, spelling, pos) for spelling in spellings)), None)
+        return create_sense(self._lexicon, entries[0], self._dialect) if entries else None
 
     def _derive_from_verb(self, word: Word) -> Sense | None:
         """Translate a participle or an -ing form that is used as an adjective or a noun."""

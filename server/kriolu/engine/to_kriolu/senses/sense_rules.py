@@ -30,7 +30,7 @@ class Relation(StrEnum):
     """Selects the neighbouring word that a rule tests."""
 
     OBJECT = auto()
-    REQUESTED_OBJECT = auto()  # The object of a command, a future or a modal.
+    REQUESTED_OBJECT = auto()  # The object of a command, a future or a modal, or a counted drink.
     SUBJECT = auto()
     INTRANSITIVE_SUBJECT = auto()  # The subject of a verb that has no object.
     ADJECTIVE = auto()  # The adjective that complements a verb.
@@ -39,6 +39,8 @@ class Relation(StrEnum):
     NOUN = auto()  # The noun that an adjective describes.
     MODIFIER = auto()  # The word directly before a noun.
     OWNER = auto()  # A noun's possessive, genitive or verb "have".
+    CONTEXT = auto()  # Any word of the sentence.
+    FORM = auto()  # The word itself, as inflected.
     VERB = auto()  # The verb whose object a noun is.
 
 
@@ -51,10 +53,15 @@ class SenseRule:
     santiago: str
 
     def is_applicable(self, word: Word, phrase: Phrase) -> bool:
+        if self.relation is Relation.CONTEXT:
+            return any(self._accepts_word(each) for other in phrase.sentence for each in other.words)
         related = RELATED_WORD_FINDERS[self.relation](word, phrase)
-        if related is None:
-            return False
-        is_name = related.category is Category.NAME or (related.is_capitalized and not related.is_person)
+        return related is not None and self._accepts_word(related)
+
+    def _accepts_word(self, related: Word) -> bool:
+        is_name = related.category is Category.NAME or (
+            related.is_capitalized and not related.is_person and not related.is_in("question_word")
+        )
         classes = {
             PERSON: related.is_person,
             THING: related.category is Category.NOUN and not related.is_person,
@@ -100,7 +107,9 @@ def _find_object_phrase(verb: Phrase) -> Phrase:
     if complement.category is not Category.NOUN or introduces_clause(verb):
         fronted = verb.previous.previous
         is_fronted = fronted.category is Category.NOUN and (
-            fronted.first.is_in("question_word") or fronted.first.text == "the"
+            fronted.first.is_in("question_word")
+            or fronted.first.text == "the"
+            or fronted.first.text.startswith(("any", "every", "some"))
         )
         is_fronted = is_fronted and fronted.previous.category is not Category.PREPOSITION
         return fronted if is_fronted and verb.previous.category is Category.NOUN else BOUNDARY_PHRASE
@@ -120,7 +129,12 @@ def _find_object(_: Word, verb: Phrase) -> Word | None:
 
 def _find_requested_object(word: Word, verb: Phrase) -> Word | None:
     is_request = verb.first.category is Category.MODAL or verb.previous.category is not Category.NOUN
-    return _find_object(word, verb) if is_request else None
+    is_consumed = (
+        word.inflection is Inflection.PAST
+        and (verb.next.first.text == "a" or verb.next.first.category is Category.NUMBER)
+        and verb.next.head.is_in("drink")
+    )
+    return _find_object(word, verb) if is_request or is_consumed else None
 
 
 def _find_intransitive_subject(word: Word, verb: Phrase) -> Word | None:
@@ -174,5 +188,6 @@ RELATED_WORD_FINDERS: dict[Relation, Callable[[Word, Phrase], Word | None]] = {
     Relation.NOUN: _find_described_noun,
     Relation.MODIFIER: lambda noun, phrase: get_word(phrase.words, phrase.words.index(noun) - 1),
     Relation.OWNER: _find_owner,
+    Relation.FORM: lambda word, _: word,
     Relation.VERB: lambda _, phrase: find_previous_verb(phrase).head,
 }

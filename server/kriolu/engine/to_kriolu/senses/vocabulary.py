@@ -6,6 +6,7 @@ from kriolu.contracts import Dialect, Language
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_kriolu.analysis.known_words import KnownWords
+from kriolu.engine.to_kriolu.analysis.names import is_name_particle
 from kriolu.engine.to_kriolu.analysis.numerals import is_number_word, parse_number_words
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, DialectGrammar
 from kriolu.engine.to_kriolu.senses.derivation import SenseDeriver
@@ -57,7 +58,8 @@ class Vocabulary:
     def _find_closed_class_sense(self, word: Word, grammar: DialectGrammar) -> Sense | None:
         """Pronouns and modals get no text here, since their form depends on the clause."""
         if word.category is Category.NAME:
-            return Sense(word.source_text[: len(word.text)] if word.is_capitalized else word.text.title())
+            keeps_case = word.is_capitalized or is_name_particle(word)
+            return Sense(word.source_text[: len(word.text)] if keeps_case else word.text.title())
         if "-" in word.text and is_number_word(word.text):
             santiago_form = " ".join(spell_number(str(parse_number_words(word.text))))
             return Sense(self._lexicon.convert_form(santiago_form, grammar.dialect))

@@ -90,7 +90,11 @@ def find_previous_verb(phrase: Phrase) -> Phrase:
 
 
 def is_female(phrase: Phrase) -> bool:
-    return phrase.head.text == "she" or phrase.head.has_tag(Tag.FEMALE)
+    head = phrase.head
+    is_female_name = phrase.first.category is Category.NAME and (
+        phrase.first.text.endswith("a") or phrase.first.is_in("female_name")
+    )
+    return head.text == "she" or head.has_tag(Tag.FEMALE) or (is_female_name and head.category is Category.NAME)
 
 
 def is_negative_context(phrase: Phrase) -> bool:

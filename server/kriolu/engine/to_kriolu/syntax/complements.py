@@ -47,7 +47,14 @@ def absorbs_preposition(verb: Phrase) -> bool:
     preposition = verb.next
     if not has_own_preposition(verb) or preposition.category is not Category.PREPOSITION:
         return False
-    is_governed = preposition.head.text in GOVERNED_PREPOSITIONS and not is_time_phrase(preposition.next)
+    is_place = (
+        preposition.head.text in ("in", "on")
+        and not verb.head.sense.text.endswith(" na")
+        and verb.head.is_in("reciprocal_verb")
+    )
+    is_governed = (
+        preposition.head.text in GOVERNED_PREPOSITIONS and not is_time_phrase(preposition.next) and not is_place
+    )
     return is_governed and not verb.head.is_in("stative_verb") and not analyze_verb_group(verb).is_passive
 
 

@@ -1,6 +1,6 @@
 """Analysis of an English verb group: mood, tense, aspect, voice and polarity."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from enum import Enum, auto
 from itertools import pairwise, takewhile
 
@@ -12,7 +12,15 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     is_subject_pronoun,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, VERBAL_CATEGORIES, WORD_CLASSES, Category, Inflection, Word
+from kriolu.engine.to_kriolu.syntax.verb_readings import get_modal, is_past_habit, is_past_state
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    VERBAL_CATEGORIES,
+    WORD_CLASSES,
+    Category,
+    Inflection,
+    Word,
+)
 
 
 class Mood(Enum):
@@ -68,29 +76,13 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
     return VerbGroup(
         mood=_get_mood(phrase, verbs),
         tense=tense,
-        modal=_get_modal(phrase, verbs, is_negative=is_negative),
+        modal=get_modal(phrase, verbs, is_negative=is_negative),
         is_perfect=is_perfect or (tense is Tense.PAST and _is_counterfactual(phrase)),
         is_progressive=is_progressive,
         is_passive=("be", Inflection.PARTICIPLE) in pairs,
         is_negative=is_negative,
         is_resultative=_is_resultative(phrase),
     )
-
-
-def _get_modal(phrase: Phrase, verbs: list[Word], *, is_negative: bool) -> Word | None:
-    """Return the modal with the text of its row in modals.tsv, which tells "must be tired" from "must go"."""
-    modal = verbs[0]
-    if modal.category is not Category.MODAL or modal.text in MODAL_TENSES:
-        return None
-    is_simple = len(verbs) == 2
-    if (
-        modal.text == "must"
-        and is_simple
-        and phrase.head.lemma == "be"
-        and phrase.next.category is not Category.PREPOSITION
-    ):
-        return replace(modal, text="must (deduction)")
-    return replace(modal, text="could (failed)") if modal.text == "could" and is_simple and is_negative else modal
 
 
 def _is_counterfactual(phrase: Phrase) -> bool:
@@ -108,13 +100,17 @@ def _is_resultative(phrase: Phrase) -> bool:
 
 def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bool) -> Tense:
     if first.category is not Category.MODAL:
-        return Tense.PAST if first.inflection is Inflection.PAST else Tense.PRESENT
+        if first.inflection is not Inflection.PAST:
+            return Tense.PAST if is_perfect and is_past_state(phrase) else Tense.PRESENT
+        return Tense.CONDITIONAL if is_past_habit(phrase) else Tense.PAST
     if first.text in MODAL_TENSES:
         if find_clause_opener(phrase).head.text == "so that":
             return Tense.PRESENT
         is_request = phrase.is_in_question and phrase.index == 1 and phrase.previous.head.text == "you"
         return Tense.FUTURE if is_request else MODAL_TENSES[first.text]
-    has_past_verb = any(word.inflection is Inflection.PAST for each in phrase.sentence for word in each.words)
+    has_past_verb = _is_counterfactual(phrase) or any(
+        word.inflection is Inflection.PAST for each in phrase.sentence for word in each.words
+    )
     is_past_ability = first.text == "could" and (is_negative or has_past_verb)
     return Tense.PAST if is_past_ability or (is_perfect and first.text in ("could", "should")) else Tense.PRESENT
 
@@ -131,7 +127,9 @@ def _is_negative(phrase: Phrase) -> bool:
     """Kriolu also negates the verb whose subject or object is a negative word."""
     if any(word.category is Category.NEGATION or word.is_in("negative_word") for word in phrase.words):
         return True
-    is_indirect = phrase.next.category is Category.PREPOSITION or phrase.next.head.is_in("object_pronoun")
+    is_indirect = (
+        phrase.next.category is Category.PREPOSITION and phrase.next.head.text not in ("for", "over", "from")
+    ) or phrase.next.head.is_in("object_pronoun")
     complement = phrase.next.next if is_indirect else phrase.next
     has_negative_complement = _is_negative_phrase(complement) and not complement.next.is_finite
     return has_negative_complement or (phrase.is_finite and _is_negative_phrase(find_subject(phrase)))
@@ -186,7 +184,7 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
     previous = phrase.previous
     while previous.category is Category.ADVERB:
         previous = previous.previous
-    if previous.category is Category.VERB:
+    if previous.category is Category.VERB or previous.head.text.endswith("than"):
         return Mood.INFINITIVE
     if previous.category is Category.NOUN:
         if is_causative_infinitive(phrase):

@@ -1,0 +1,81 @@
+"""Rules that restore what messages omit: the verb "be", its apostrophe and the comma between clauses."""
+
+from kriolu.engine.to_kriolu.analysis.homographs import determines_noun
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    WORD_CLASSES,
+    Category,
+    Inflection,
+    Word,
+    create_comma,
+    create_word,
+    ends_with_question_mark,
+    find_clause_end,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    skip_adverbs,
+    starts_clause,
+)
+
+SUBJECTS_BY_POSSESSIVE = {"its": "it", "your": "you"}
+
+
+def expand_possessive(words: list[Word], index: int) -> None:
+    """Read "its cheaper here" as "it is cheaper here", since the possessive has no noun."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text not in SUBJECTS_BY_POSSESSIVE or determines_noun(words, index):
+        return
+    may_be_subject = starts_clause(words, index) or previous.is_in("complement_verb")
+    predicate_index = skip_adverbs(words, index + 1)
+    is_predicate = following.category in (Category.ADJECTIVE, Category.ADVERB, Category.PREPOSITION, Category.NUMBER)
+    has_own_verb = get_word(words, predicate_index + 1).is_finite
+    if may_be_subject and (is_predicate or following.inflection is Inflection.GERUND) and not has_own_verb:
+        subject = create_word(SUBJECTS_BY_POSSESSIVE[word.text], Category.PRONOUN, [word])
+        words[index : index + 1] = [subject, create_verb("is")]
+
+
+def restore_copula(words: list[Word], index: int) -> None:
+    """Supply the verb of "we going out" and "you ready?"."""
+    previous, subject, _ = get_neighbors(words, index)
+    if not subject.is_in("subject_pronoun") or subject.text == "it":
+        return
+    ends_question = ends_with_question_mark(words) and previous.category in (Category.NOUN, Category.ADVERB)
+    is_run_on = ends_question and subject.text == "you" and not words[0].is_in("question_word")
+    is_coordinated = previous.text in ("and", "or")
+    if is_coordinated or not (starts_clause(words, index) or is_run_on):
+        return
+    predicate_index = skip_adverbs(words, index + 1)
+    predicate = get_word(words, predicate_index)
+    is_progressive = predicate.text.endswith("ing") and Category.VERB in predicate.readings
+    is_final = get_word(words, predicate_index + 1).category in CLAUSE_SEPARATORS
+    is_state = subject.text == "you" and predicate.text in WORD_CLASSES["brief_state"] and is_final
+    if (is_progressive or is_state) and not has_finite_verb(words[predicate_index + 1 : find_clause_end(words, index)]):
+        set_category(predicate, Category.VERB if is_progressive else Category.ADJECTIVE)
+        words.insert(index + 1, create_verb("are"))
+
+
+def expand_plural_subject(words: list[Word], index: int) -> None:
+    """Read "my sons driving me crazy" as "my son is driving me crazy", since the clause has no other verb."""
+    word, predicate = words[index], get_word(words, skip_adverbs(words, index + 1))
+    is_subject = index == 1 and words[0].category is Category.POSSESSIVE and word.is_plural
+    if is_subject and predicate.inflection is Inflection.GERUND and not has_finite_verb(words):
+        word.text, word.inflection = word.lemma, Inflection.BASE
+        words.insert(index + 1, create_verb("is"))
+
+
+def separate_run_on_question(words: list[Word], index: int) -> None:
+    """Supply the comma of "these are too small can I change them"."""
+    previous, word, subject = get_neighbors(words, index)
+    is_inverted = word.text in ("can", "could", "do", "did", "are", "will") and subject.text in ("i", "you", "we")
+    ends_clause = previous.category in (Category.ADJECTIVE, Category.ADVERB, Category.NOUN) and previous.text not in (
+        "so",
+        "only",
+    )
+    start = next(start for start in range(index, -1, -1) if starts_clause(words, start))
+    is_statement = has_finite_verb(words[start:index]) and not any(
+        each.is_in("question_word") for each in words[start:index]
+    )
+    if is_inverted and ends_clause and is_statement and get_word(words, index + 2).category not in CLAUSE_SEPARATORS:
+        words.insert(index, create_comma())

@@ -1,0 +1,54 @@
+"""Rewriting of passives and causatives that Kriolu says with a plain active verb."""
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import starts_noun_phrase
+from kriolu.engine.to_kriolu.words import (
+    Category,
+    Inflection,
+    Word,
+    create_word,
+    find_clause_end,
+    get_neighbors,
+    get_word,
+)
+
+OBJECT_PRONOUNS_BY_SUBJECT = {"i": "me", "you": "you", "he": "him", "she": "her", "we": "us", "they": "them"}
+
+
+def _rewrite_recipient_passive(words: list[Word], index: int) -> None:
+    """Turn "I was told to wait" into "they told me to wait", since a Kriolu recipient is never a passive subject."""
+    subject, auxiliary, verb = get_neighbors(words, index)
+    is_passive = auxiliary.text in ("was", "were") and verb.inflection is Inflection.PARTICIPLE
+    if not is_passive or subject.text not in OBJECT_PRONOUNS_BY_SUBJECT or not verb.is_in("recipient_verb"):
+        return
+    has_theme = starts_noun_phrase(words, index + 2) or get_word(words, index + 2).category in (
+        Category.INFINITIVE,
+        Category.SUBORDINATOR,
+        Category.NEGATION,
+    )
+    has_agent = any(word.text == "by" for word in words[index : find_clause_end(words, index)])
+    if has_theme and not has_agent:
+        verb.inflection = Inflection.PAST
+        recipient = create_word(OBJECT_PRONOUNS_BY_SUBJECT[subject.text], Category.PRONOUN, [subject])
+        words[index - 1 : index + 2] = [create_word("they", Category.PRONOUN, [auxiliary]), verb, recipient]
+
+
+def _rewrite_causative(words: list[Word], index: int) -> None:
+    """Turn "had him wash it" into "asked him to wash it", and "got him to come" into "convinced him to come"."""
+    verb = words[index]
+    if verb.lemma not in ("have", "get") or get_word(words, index + 1).text not in ("me", "him", "her", "us", "them"):
+        return
+    complement = get_word(words, index + 2)
+    if verb.lemma == "get" and complement.category is Category.INFINITIVE:
+        _replace_verb(words, index, "convince")
+    elif verb.lemma == "have" and complement.category is Category.VERB and complement.inflection is Inflection.BASE:
+        _replace_verb(words, index, "ask")
+        words.insert(index + 2, create_word("to", Category.INFINITIVE))
+
+
+def _replace_verb(words: list[Word], index: int, lemma: str) -> None:
+    inflection = words[index].inflection
+    words[index] = create_word(lemma, Category.VERB, [words[index]])
+    words[index].inflection = inflection
+
+
+VOICE_RULES = (_rewrite_recipient_passive, _rewrite_causative)

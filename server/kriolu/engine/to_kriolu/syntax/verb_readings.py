@@ -1,0 +1,63 @@
+"""Readings of a modal or a tense that English leaves open and Kriolu tells apart."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener
+from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, WORD_CLASSES, Category, Inflection, Word
+
+
+def get_modal(phrase: Phrase, verbs: list[Word], *, is_negative: bool) -> Word | None:
+    """Return the modal with the text of its row in modals.tsv, which tells "must be tired" from "must go"."""
+    modal = verbs[0]
+    if modal.category is not Category.MODAL or modal.text in ("will", "shall", "would"):
+        return None
+    if modal.text == "must" and len(verbs) > 1 and _is_deduction(phrase, verbs):
+        return replace(modal, text="must (deduction)")
+    if len(verbs) != 2:
+        return modal
+    if modal.text in ("can", "could") and _is_skill(phrase):
+        return replace(modal, text="can (skill)")
+    return replace(modal, text="could (failed)") if modal.text == "could" and is_negative else modal
+
+
+def _is_deduction(phrase: Phrase, verbs: list[Word]) -> bool:
+    """Tell "he must be at work" and "he must have left" from "you must be at work"."""
+    if len(verbs) > 2:
+        return verbs[1].lemma == "have" or verbs[2].inflection is Inflection.GERUND
+    is_located = phrase.next.category is Category.PREPOSITION
+    return phrase.head.lemma == "be" and not (is_located and phrase.previous.head.text in ("i", "you", "we"))
+
+
+def _is_skill(phrase: Phrase) -> bool:
+    """Recognize "I can't swim", where nothing ties the verb to one occasion."""
+    is_request = phrase.is_in_question and phrase.previous.head.text in ("i", "we")
+    is_general = phrase.next.category in (*PAUSE_CATEGORIES, Category.CONJUNCTION) or phrase.next.head.text == "well"
+    is_main_clause = find_clause_opener(phrase).head.text not in ("so that", "if", "where", "when")
+    return phrase.head.is_in("skill_verb") and is_general and is_main_clause and not is_request
+
+
+def is_past_habit(phrase: Phrase) -> bool:
+    """Recognize "she swam every day" and "when we were little, we played outside"."""
+    if phrase.first.lemma in ("be", "have") or not phrase.head.is_in("habit_verb"):
+        return False
+    has_frequency = any(word.text in ("usually", "often", "sometimes", "always") for word in phrase.words)
+    is_in_childhood = any(
+        each.head.is_in("childhood_word") and each.previous.head.text in ("was", "were") for each in phrase.sentence
+    )
+    return has_frequency or is_in_childhood or any(map(_is_recurring_time, phrase.list_following_in_clause()))
+
+
+def is_past_state(perfect: Phrase) -> bool:
+    """Recognize "have never been" and "have never had", which do not describe the present."""
+    adverbs = {word.text for word in perfect.words}
+    is_experience = not adverbs.isdisjoint({"ever", "never"})
+    return (perfect.head.lemma == "be" and (is_experience or "already" in adverbs)) or (
+        perfect.head.lemma == "have" and is_experience
+    )
+
+
+def _is_recurring_time(phrase: Phrase) -> bool:
+    """An idiom may have merged "every day" into one word."""
+    texts = " ".join(word.text for word in phrase.words).split()
+    return texts[:1] == ["every"] and texts[-1] in WORD_CLASSES["time_noun"] | WORD_CLASSES["weekday"]
