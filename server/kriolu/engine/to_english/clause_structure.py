@@ -65,6 +65,21 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     return is_coordinated and not is_impersonal and not is_command and parent.subject is not None
 
 
+def follows_fronted_clause(verb: Chunk, clause: Clause) -> bool:
+    """si bu ten ténpu txoma-m -> if you have time call me; the noun before `verb` is not its subject"""
+    is_fronted = (
+        clause.has_verb and clause.parent is None and clause.opener.is_a(Category.SUBORDINATOR) and not clause.is_main
+    )
+    needs_complement = clause.verb.is_a(Category.COPULA) or clause.verb.head.english in (
+        "have",
+        "need",
+        "see",
+        "want",
+        "find",
+    )
+    return is_fronted and needs_complement and clause.verb.after is verb.before
+
+
 def has_extracted_subject(opener: Word, parent: Clause) -> bool:
     """kel ki bu atxa ma é midjor -> what you think is best"""
     is_extraction = parent.opener.is_a(Category.RELATIVE) or parent.opener.english in ("what", "who", "which")

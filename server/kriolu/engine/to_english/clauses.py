@@ -9,6 +9,7 @@ from kriolu.engine.to_english.clause_structure import (
     choose_coordinated_form,
     continues_narrative,
     find_phrase_head,
+    follows_fronted_clause,
     has_extracted_subject,
     has_later_main_verb,
     has_postverbal_subject,
@@ -85,7 +86,10 @@ class _ClauseReader:
             self.clauses.append(Clause(current.opener, parent, verb, form, subject, None, SubjectKind.NONE))
             current.verb = verb if current.opener.is_a(Category.PREPOSITION) else current.verb
             return
-        if current.has_verb:
+        if follows_fronted_clause(verb, current):
+            self._current, self._opener_chunk = Clause(), None
+            current = self._find_missing_subject(verb, None)
+        elif current.has_verb:
             current = self._current = self._start_unmarked_clause(verb)
         elif current.subject is None:
             current = self._current = self._find_missing_subject(verb, parent)
@@ -195,12 +199,19 @@ class _ClauseReader:
 
     def _complete_subjectless_clause(self, verb: Chunk, parent: Clause | None) -> None:
         clause = self._current
+        is_negated_report = (
+            parent
+            and parent.form is VerbForm.FINITE
+            and parent.is_main
+            and verb.find_word(Category.NEGATION)
+            and clause.opener.english in ("but", "and")
+        )
         if verb.head.english == "have" or (verb.head.has(Feature.MODAL) and verb.after.head.english == "have"):
             clause.subject_kind = SubjectKind.EXISTENTIAL
         elif not parent and may_be_command(verb) and is_gerund_subject(verb):
             clause.form, clause.subject_kind = VerbForm.GERUND, SubjectKind.NONE
             self._interrupted = Clause(subject_kind=SubjectKind.SHARED)
-        elif may_be_command(verb) and clause.is_main:
+        elif may_be_command(verb) and clause.is_main and not is_negated_report:
             clause.form, clause.subject_kind = VerbForm.IMPERATIVE, SubjectKind.NONE
         else:
             clause.subject_kind = SubjectKind.EXPLETIVE

@@ -20,22 +20,12 @@ INFINITIVE_OBJECT_VERBS = frozenset(
 REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", "seem", "mean"})
 INFINITIVE_NOUNS = frozenset(
     {"time", "chance", "opportunity", "right", "ability", "way", "need", "desire", "decision", "attempt", "courage"}
-    | {
-        "thing",
-        "something",
-        "nothing",
-        "anything",
-        "place",
-        "permission",
-        "tendency",
-        "plan",
-        "obligation",
-        "freedom",
-        "power",
-        "reason",
-    }
+    | {"thing", "something", "nothing", "anything", "place", "permission", "tendency", "plan", "obligation", "freedom"}
+    | {"power", "reason", "turn", "strength", "patience"}
 )
-GERUND_ADJECTIVES = frozenset({"tired", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"})
+GERUND_PREDICATES = frozenset(
+    {"tired", "hurt", "ache", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"}
+)
 
 
 class VerbForm(Enum):
@@ -109,9 +99,12 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
     if lemma == "di" and governor_english in GERUND_VERBS | {"regret"}:
         preposition.is_hidden = True
         return VerbForm.GERUND
-    takes_infinitive = governor.is_a(Category.VERB, Category.ADJECTIVE) or governor_english in INFINITIVE_NOUNS
+    is_manner = governor_english == "way" and governor.find_word(Category.POSSESSIVE) is not None
+    takes_infinitive = governor.is_a(Category.VERB, Category.ADJECTIVE) or (
+        governor_english in INFINITIVE_NOUNS and not is_manner
+    )
     if (lemma == "pa" and not governor_english.startswith("thank")) or (
-        lemma == "di" and takes_infinitive and governor_english not in GERUND_ADJECTIVES
+        lemma == "di" and takes_infinitive and governor_english not in GERUND_PREDICATES
     ):
         preposition.is_hidden = True
         return VerbForm.INFINITIVE

@@ -1,11 +1,12 @@
 """Decide whether a verb with "ta" is future rather than habitual."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
-from kriolu.engine.to_english.word_classes import MONTHS
+from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS
 from kriolu.engine.to_english.words import Category, Feature
 
 # With "ta" and no time adverb, these verbs describe a single future event rather than a habit.
@@ -51,6 +52,9 @@ def is_future_state(clause: Clause) -> bool:
     is_outcome = any(word.lemma in ("ser", "sta") and word.is_a(Category.COPULA) for word in clause.verb.words) or (
         clause.verb.after.head.english in ("ready", "closed") and clause.verb.head.lemma == "fika"
     )
+    is_outcome |= clause.verb.head.english == "be ready" or (
+        clause.subject is clause.verb.next and clause.verb.head.english == "come"
+    )
     return is_outcome or is_possession or is_forecast
 
 
@@ -70,9 +74,7 @@ def has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_conditional = clause.is_main and any(
         (is_personal and not _is_reaction(clause)) or opener.has(Feature.CONDITIONAL) for opener in conditions
     )
-    has_date = has_time_cue(clause, Feature.SCHEDULED, Feature.TIME) or any(
-        word.english in MONTHS for word in list_clause_words(clause)
-    )
+    has_date = has_time_cue(clause, Feature.SCHEDULED, Feature.TIME) or _names_date(clause)
     has_date &= clause.verb.before.before.head.english != "now"
     is_person = clause.subject is not None and clause.subject.head.has(Feature.PERSON) and clause.is_main
     is_scheduled = (is_personal or is_person) and has_date and not is_state(clause)
@@ -82,6 +84,9 @@ def has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
 def is_single_event(clause: Clause) -> bool:
     """Return whether a verb with "ta" and no time adverb is more likely a promise than a habit."""
     verb, opener = clause.verb, clause.opener
+    is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
+    if (is_asked_when or _is_prediction(clause)) and not verb.has(Feature.STATIVE) and not is_state(clause):
+        return True
     if (
         not has_pronoun_subject(clause)
         or opener.english in ("how", "why", "where", "how much")
@@ -100,10 +105,9 @@ def is_single_event(clause: Clause) -> bool:
         and not verb.find_word(Category.NEGATION)
         and verb.head.english not in FEELING_VERBS
     )
-    is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
     is_routine = not {verb.head.english, verb.head.english.partition(" ")[0]}.isdisjoint(ROUTINE_VERBS | FEELING_VERBS)
     is_intention = not is_routine and not verb.find_word(Category.NEGATION) and verb.head.english not in PRESENT_VERBS
-    is_likely = is_asked_when or (is_speaker and (is_offer or is_intention))
+    is_likely = is_speaker and (is_offer or is_intention)
     return is_likely and not verb.has(Feature.STATIVE) and not is_state(clause)
 
 
@@ -116,6 +120,15 @@ def is_indirect_question(clause: Clause) -> bool:
     parent = clause.parent
     is_reporting = parent is not None and parent.verb.head.english in ("know", "ask", "see", "wonder")
     return is_reporting and clause.opener.has(Feature.CONDITIONAL)
+
+
+def _names_date(clause: Clause) -> bool:
+    """Return whether the clause has a month, a holiday or a period such as "this week"."""
+    words = list_clause_words(clause)
+    is_current_period = any(
+        first.english == "this" and second.english in PERIOD_NOUNS for first, second in pairwise(words)
+    )
+    return is_current_period or any(word.english in MONTHS | HOLIDAYS for word in words)
 
 
 def _is_reaction(clause: Clause) -> bool:

@@ -84,6 +84,8 @@ def _use_polarity_forms(negated: Chunk) -> None:
         is_final = chunk.next.is_a(*SCOPE_ENDS)
         chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
         chunk.head = _get_polarity_word(chunk.head, is_final=is_final)
+        if chunk.head.english == "or" and chunk.previous is negated:
+            chunk.set_english("either")
 
 
 def _get_polarity_word(word: Word, *, is_final: bool) -> Word:

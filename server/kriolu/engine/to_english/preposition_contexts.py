@@ -2,7 +2,7 @@
 
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, HOLIDAYS, MOTION_VERBS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 DURATIVE_VERBS = frozenset(
@@ -32,7 +32,6 @@ MEASURED_VERBS = frozenset({"take", "give", "last", "spend", "cost", "postpone",
 PATH_VERBS = MOTION_VERBS | {"walk", "take", "go down", "go up", "run", "swim", "drive", "follow", "continue"}
 COMPLETION_VERBS = frozenset({"finish", "deliver", "hand in", "pay", "send", "return", "come back", "answer", "decide"})
 COMMON_DESTINATIONS = frozenset({"hospital", "airport", "school", "beach", "market", "church", "doctor", "port"})
-HOLIDAYS = frozenset({"Christmas", "Easter", "Carnival", "New Year", "New Year's Eve", "Christmas Eve"})
 
 
 def list_omitted_prepositions(chunk: Chunk) -> list[Chunk]:
@@ -54,7 +53,8 @@ def list_omitted_prepositions(chunk: Chunk) -> list[Chunk]:
 def _is_destination(chunk: Chunk) -> bool:
     """bai merkadu -> go to the market"""
     verb, head = chunk.previous, chunk.head
-    if verb.is_a(Category.OBJECT) and verb.previous.head.english in ("take", "bring", "drive"):
+    is_passenger = verb.is_a(Category.OBJECT) or verb.head.has(Feature.PERSON)
+    if is_passenger and verb.previous.head.english in ("take", "bring", "drive", "send"):
         return chunk.head.has(Feature.PLACE) or head.english in COMMON_DESTINATIONS
     is_motion = verb.is_a(Category.VERB) and verb.head.english in (*MOTION_VERBS, "arrive")
     is_time = chunk.has(Feature.TIME, Feature.QUANTIFIER) or head.english in RECURRING_NOUNS | DURATION_NOUNS

@@ -19,6 +19,7 @@ from kriolu.engine.to_english.preposition_contexts import (
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
+    HOLIDAYS,
     MONTHS,
     MOTION_VERBS,
     RECURRING_NOUNS,
@@ -91,7 +92,11 @@ class PrepositionChooser:
         rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
         is_person = target.head.has(Feature.PERSON)
         is_manner = lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not is_person
-        if rule is None or (is_manner and rule.english == "to"):
+        if (
+            rule is None
+            or (is_manner and rule.english == "to")
+            or (governor.is_a(Category.NOUN) and lemma == "ku" and rule.english == NO_PREPOSITION)
+        ):
             return None
         return "to" if governor.is_a(Category.PHRASE) and is_person and rule.english == "on" else rule.english
 
@@ -136,11 +141,25 @@ def _choose_fixed_use(chunk: Chunk) -> str | None:
             return "to"
         case "di" if governor.english == "leave" and target.find_word(Category.QUESTION):
             return "from"
+        case "di" if _is_range_start(target):
+            _find_range_end(target).set_english("to")
+            return "from"
         case "na" if governor.lemma == "txiga" and governor.english == "get":
             return "to"
         case "na" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
             return "in"
     return None
+
+
+def _find_range_end(start: Chunk) -> Chunk:
+    return start.next.next if start.next.is_a(Category.NUMBER, Category.FIXED) else start.after
+
+
+def _is_range_start(start: Chunk) -> bool:
+    """di dés ti vinti -> from ten to twenty"""
+    end = _find_range_end(start)
+    is_range = end.head.lemma in ("pa", "ti", "a") and end.after.head.category is start.head.category
+    return is_range and (start.is_a(Category.NUMBER, Category.NAME) or start.next.is_a(Category.NUMBER))
 
 
 def _choose_by_structure(chunk: Chunk) -> str | None:
@@ -172,13 +191,17 @@ def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
         return "by"
     is_greeting = governor.is_a(Category.PHRASE) and "thank" not in governor.head.english
     is_range_end = governor.before.head.lemma == "di" and governor.before.before.is_a(Category.BOUNDARY)
-    is_route = is_in_class(governor.head, "vehicle") and target.is_a(Category.NAME)
+    is_route = (
+        is_in_class(governor.head, "vehicle") and target.is_a(Category.NAME) and target.head.english not in HOLIDAYS
+    )
     return "to" if is_greeting or is_route or is_range_end or is_place(target) else None
 
 
 def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
     if governor.head.english in ("road", "way", "path") and is_place(target):
         return "to"
+    if governor.head.has(Feature.PERSON) and is_in_class(target.head, "clothing"):
+        return "in"
     if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):
         return NO_PREPOSITION
     if governor.head.lemma == "e" and governor.next.next is target and target.head.has(Feature.MASS):
@@ -188,11 +211,7 @@ def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
         return "from"
     if governor.has(Feature.COMPARATIVE) and target.head.english in REGION_NOUNS:
         return "in"
-    end = target.next.next if target.next.is_a(Category.NUMBER, Category.FIXED) else target.after
-    is_range = end.head.lemma in ("pa", "ti", "a") and end.after.head.category is target.head.category
-    if is_range and (target.is_a(Category.NUMBER, Category.NAME) or target.next.is_a(Category.NUMBER)):
-        end.set_english("to")
-        return "from"
+    end = _find_range_end(target)
     is_origin = governor.is_a(Category.COPULA, Category.BOUNDARY) and (
         is_place(target) or (target.find_word(Category.POSSESSIVE) is not None and not target.head.has(Feature.PERSON))
     )

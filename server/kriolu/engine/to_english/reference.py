@@ -16,9 +16,24 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VE
 PERSON_OBJECT_RATIO = 0.5
 INANIMATE_SUBJECT_VERBS = frozenset(
     {"cost", "taste", "smell", "mean", "last", "contain", "consist of", "break down", "spoil", "swell", "stick"}
-    | {"melt", "expire", "leak", "be worth", "happen", "boil", "function", "come with", "come off"}
+    | {
+        "melt",
+        "expire",
+        "leak",
+        "be worth",
+        "happen",
+        "boil",
+        "function",
+        "come with",
+        "come off",
+        "run out",
+        "turn on",
+    }
 )
 FEMALE_CUE = re.compile("husband|boyfriend|pregnant|give birth|breastfeed")
+THING_OBJECT_VERBS = frozenset(
+    {"do", "make", "save", "keep", "order", "buy", "sell", "wrap", "fix", "read", "open", "eat"}
+)
 PERSON_OBJECT_VERBS = frozenset(
     {"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit", "bury", "meet", "invite"}
     | {"hug", "kiss", "thank", "forgive", "greet", "arrest", "fire", "evacuate", "operate", "admit", "marry", "wake up"}
@@ -148,7 +163,9 @@ def _list_antecedents(chunk: Chunk) -> list[Chunk]:
         and not (other.has(Feature.TIME) or other.head.english in RECURRING_NOUNS)
         and (_is_person(other) or not other.before.is_a(Category.PREPOSITION) or _is_described_place(chunk))
     ]
-    return sorted(candidates, key=lambda other: not other.is_subject)
+    return sorted(
+        candidates, key=lambda other: (not other.is_subject, not (chunk.is_subject and other.is_a(Category.OBJECT)))
+    )
 
 
 def _is_described_place(pronoun: Chunk) -> bool:
@@ -176,13 +193,14 @@ def _choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str) ->
     verb = pronoun.before.head.english
     has_second_object = pronoun.after.is_nominal or pronoun.after.is_a(Category.COMPLEMENTIZER, *VERBS)
     if not pronoun.before.is_a(*VERBS) or (has_second_object and not pronoun.after.is_a(Category.SUBJECT)):
-        is_thing = antecedents and not has_second_object and pronoun.before.head.lemma != "pa"
-        return _get_pronoun(antecedents[0]) if is_thing else person
-    if verb in ("do", "make"):
+        has_antecedent = antecedents and not has_second_object and pronoun.before.head.lemma != "pa"
+        return _get_pronoun(antecedents[0]) if has_antecedent else person
+    is_thing = verb in THING_OBJECT_VERBS or pronoun.next.head.english in IMPERSONAL_ADJECTIVES
+    if is_thing and not (antecedents and antecedents[0].is_plural):
         return "it"
     prefers_person = model.get_count(verb, "him") > PERSON_OBJECT_RATIO * model.get_count(verb, "it")
     prefers_person |= not antecedents and verb.rpartition(" ")[2] in PREPOSITIONS - {"about", "of", "on"}
-    if antecedents and (not prefers_person or (antecedents[0].is_subject and verb not in PERSON_OBJECT_VERBS)):
+    if antecedents and (not prefers_person or verb not in PERSON_OBJECT_VERBS):
         return _get_pronoun(antecedents[0])
     return person if prefers_person or verb in PERSON_OBJECT_VERBS else "it"
 
@@ -221,8 +239,11 @@ def _has_female_cue(chunks: Sequence[Chunk]) -> bool:
 def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
     if not word.is_a(Category.POSSESSIVE) or word.english != "he":
         return word
+    has_verb_before = any(other.is_a(*VERBS) for other in chunk.iterate_backward())
     antecedents = [
-        other for other in _list_antecedents(chunk) if _is_person(other) or not chunk.head.has(Feature.PERSON)
+        other
+        for other in _list_antecedents(chunk)
+        if _is_person(other) or (has_verb_before and not chunk.head.has(Feature.PERSON))
     ]
     return replace(word, english=_get_pronoun(antecedents[0]) if antecedents else default_person)
 

@@ -20,6 +20,9 @@ from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
+PAST_ERAS = frozenset({"back then", "long ago", "in the old days", "formerly", "in the past", "at that time"})
+BELIEF_VERBS = ("pensa", "finji", "sunha", "imajina")
+
 
 @dataclass(frozen=True, slots=True)
 class Tense:
@@ -37,7 +40,8 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         is_activity = verb.has(Feature.PROGRESSIVE) and not is_state(clause) and not verb.head.has(Feature.MODAL)
         return Tense(is_past, is_perfect=True, is_progressive=is_activity)
     if verb.head.has(Feature.MODAL):
-        return Tense(is_past or has_time_cue(clause, Feature.PAST))
+        has_past_cause = any(other.opener.english == "because" and other.verb.has(Feature.PAST) for other in clauses)
+        return Tense(is_past or has_time_cue(clause, Feature.PAST) or (has_past_cause and verb.head.english == "can"))
     if verb.has(Feature.PROGRESSIVE):
         return _choose_progressive(clause, is_past=is_past)
     if _is_past_counterfactual(clause):
@@ -46,13 +50,18 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         is_past = _is_completed(clause.parent)
         return Tense(is_past) if verb.find_word(Category.NEGATION) else Tense(modal="could" if is_past else "can")
     if verb.has(Feature.FUTURE):
-        return Tense(modal="would" if is_past else "will")
+        is_guess = _is_conjecture(clause) and verb.has(Feature.STATIVE) and not verb.find_word(Category.NEGATION)
+        return Tense(modal="must", is_perfect=is_past) if is_guess else Tense(modal="would" if is_past else "will")
     if verb.has(Feature.IMPERFECTIVE):
+        is_past |= clause.is_main and any(word.english in PAST_ERAS for word in list_clause_words(clause))
         return _choose_past_imperfective(clause, clauses) if is_past else _choose_imperfective(clause, clauses)
     return _choose_stative(clause, clauses, is_past=is_past) if is_stative else _choose_perfective(clause, clauses)
 
 
 def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
+    if _is_conjecture(clause):
+        modal = "should" if clause.verb.find_word(Category.NEGATION) else "must"
+        return Tense(modal=modal, is_perfect=is_past, is_progressive=not is_state(clause))
     if clause.verb.head.english == "stop" and clause.verb.find_word(Category.NEGATION):
         return Tense(modal="would" if is_past else "will")
     return Tense(is_past, is_progressive=not is_state(clause))
@@ -60,8 +69,14 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
 
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
     if clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
-        return Tense(is_past or any(other.is_main and _is_completed(other) for other in clauses))
+        is_narrative = clause.opener.source.lower() in ("kantu", "kántu") and not any(map(_is_prospective, clauses))
+        return Tense(is_past or is_narrative or any(other.is_main and _is_completed(other) for other in clauses))
     return Tense(is_past or (has_time_cue(clause, Feature.PAST) and not clause.verb.find_word(Category.COPULA)))
+
+
+def _is_conjecture(clause: Clause) -> bool:
+    """el al sta na kaza -> he must be at home"""
+    return any(word.is_a(Category.MARKER) and word.lemma == "al" for word in clause.verb.words)
 
 
 def _is_past_counterfactual(clause: Clause) -> bool:
@@ -101,6 +116,8 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(modal="will" if is_promise else None)
     if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
         return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
+    if clause.is_inverted and clause.opener.english in ("what", "which") and _is_deliberation(clause):
+        return Tense(modal="should")
     if has_future_context(clause, clauses) or is_repetition(clause):
         return Tense(modal="will")
     is_motion = verb.head.lemma.partition(" ")[0] in ("bai", "ben") and verb.head.english.startswith(("go", "come"))
@@ -108,10 +125,17 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")
         for word in list_clause_words(clause)
     )
-    is_personal = has_pronoun_subject(clause) or clause.opener.english == "who"
+    is_personal = (
+        has_pronoun_subject(clause) or clause.opener.english == "who" or clause.opener.is_a(Category.COMPLEMENTIZER)
+    )
     if is_motion and is_personal and not clause.opener.is_a(Category.RELATIVE):
         return Tense(is_progressive=True)
     return Tense(modal="will" if is_single_event(clause) or is_future_state(clause) else None)
+
+
+def _is_deliberation(clause: Clause) -> bool:
+    """kuze ki N ta faze? -> what should I do?"""
+    return clause.subject is not None and clause.subject.head.english == "I" and not is_state(clause)
 
 
 def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
@@ -125,7 +149,14 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(is_past=has_past_main_clause and not clause.opener.has(Feature.CONDITIONAL))
     if clause.subject and clause.subject.head.english == "whoever":
         return Tense(is_past)
-    if clause.opener.english == "when" and any(other.is_main and _is_prospective(other) for other in clauses):
+    is_universal = (
+        clause.opener.is_a(Category.RELATIVE)
+        and clause.subject is not None
+        and clause.subject.previous.previous.head.english in ("everything", "anything")
+    )
+    if (clause.opener.english == "when" or is_universal) and any(
+        other.is_main and _is_prospective(other) for other in clauses
+    ):
         return Tense(is_past)
     is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
     if parent and is_coordinated and parent.form is VerbForm.FINITE and not parent.verb.has(Feature.STATIVE):
@@ -134,19 +165,26 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
             if (parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS))
             else Tense(is_past=True)
         )
-    is_experience = any(word.lemma in ("inda", "nunka") for word in list_clause_words(clause))
-    if is_experience and (verb.find_word(Category.NEGATION) or verb.has(Feature.NEGATIVE)):
-        return Tense(is_past, is_perfect=True)
-    return Tense(is_past=True)
+    return Tense(is_past, is_perfect=True) if _is_experience(clause) else Tense(is_past=True)
+
+
+def _is_experience(clause: Clause) -> bool:
+    """N nunka ka bai -> I have never gone; é purmeru bês ki N bai -> it is the first time that I have gone"""
+    verb, parent = clause.verb, clause.parent
+    is_negative = verb.find_word(Category.NEGATION) is not None or verb.has(Feature.NEGATIVE)
+    if is_negative and any(word.lemma in ("inda", "nunka") for word in list_clause_words(clause)):
+        return True
+    if parent is None or parent.verb.head.lemma != "e" or not clause.opener.is_a(Category.RELATIVE):
+        return False
+    return any(word.english.endswith("time") for word in parent.verb.next.words)
 
 
 def _is_past_belief(clause: Clause) -> bool:
     """N pensa ma bu sta li -> I thought that you were here"""
     parent = clause.parent
-    is_belief = (
-        parent is not None and clause.opener.is_a(Category.COMPLEMENTIZER) and parent.verb.head.english == "think"
-    )
-    return is_belief and parent is not None and _is_completed(parent) and parent.verb.head.lemma.startswith("pensa")
+    if parent is None or not clause.opener.is_a(Category.COMPLEMENTIZER):
+        return False
+    return parent.verb.head.lemma.startswith(BELIEF_VERBS) and _is_completed(parent)
 
 
 def _is_completed(clause: Clause) -> bool:

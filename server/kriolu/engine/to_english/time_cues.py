@@ -20,6 +20,13 @@ def has_time_cue(clause: Clause, *features: Feature) -> bool:
         return True
     if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
         return True
+    if (
+        Feature.DURATION in features
+        and clause.verb.has(Feature.PERFECT)
+        and clause.verb.head.english.endswith(" for")
+        and clause.verb.next.is_a(Category.NUMBER)
+    ):
+        return True
     next_opener = next((chunk for chunk in clause.verb.iterate_forward() if chunk.is_a(*CLAUSE_OPENERS)), None)
     if Feature.DURATION in features and next_opener and next_opener.head.lemma == "desdi ki":
         return True

@@ -154,7 +154,7 @@ def _fit_preposition(clause: Clause, text: str) -> str:
     )
     lacks_object = (
         verb.after.is_a(Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR) and not verb.after.is_hidden
-    )
+    ) or verb.next.head.english in ("everywhere", "anywhere")
     stem, _, last_word = text.rpartition(" ")
     is_preposition = last_word in STRANDABLE_PREPOSITIONS or english in ("talk to", "speak to", "listen to")
     is_stranded = is_preposition and lacks_object and not has_gap

@@ -10,6 +10,7 @@ MONTHS = frozenset(
     | {"November", "December"}
 )
 WEEKDAYS = frozenset({"Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"})
+HOLIDAYS = frozenset({"Christmas", "Easter", "Carnival", "New Year", "New Year's Eve", "Christmas Eve"})
 PERIOD_NOUNS = WEEKDAYS | {"week", "month", "year", "weekend", "night", "summer", "winter", "time"}
 RECURRING_NOUNS = PERIOD_NOUNS | {"day", "morning", "afternoon"}
 DURATION_NOUNS = frozenset({"minute", "hour", "day", "week", "month", "year", "time", "night", "century", "decade"})

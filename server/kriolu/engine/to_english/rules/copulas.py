@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -68,10 +68,36 @@ def _front_identity_question(cursor: Cursor) -> Rewrite:
     return (3, [cursor[2], cursor[0], cursor[1]]) if is_identity else None
 
 
+@define_rule(Category.COPULA, lemmas={"e", "era"})
+def _convert_ownership(cursor: Cursor) -> Rewrite:
+    """kaza éra di nha avô -> the house belonged to my grandfather"""
+    subject = cursor.find_previous(Category.NOUN, Category.PRONOUN)
+    is_owner = cursor[2].is_a(Category.POSSESSIVE) and cursor[3].has(Feature.PERSON) and cursor[3].english != "family"
+    if cursor[1].lemma != "di" or not is_owner or subject is None or subject.has(Feature.PERSON):
+        return None
+    return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="belong"), cursor[1])]
+
+
+@define_rule(Category.ADVERB, english={"here", "there"})
+def _convert_fronted_place(cursor: Cursor) -> Rewrite:
+    """li é nha kaza -> this is my house; la ka ten loja -> there is no shop there"""
+    if not cursor[-1].is_a(*CLAUSE_OPENERS):
+        return None
+    if cursor[1].lemma == "e" and cursor[2].is_a(
+        Category.DETERMINER, Category.POSSESSIVE, Category.NOUN, Category.NAME
+    ):
+        return 1, [convert_word(cursor[0], Category.PRONOUN, "this" if cursor[0].english == "here" else "that")]
+    clause = cursor.list_words_until(1, *CLAUSE_OPENERS, Category.CONJUNCTION)
+    is_existential = cursor[cursor.skip(1, Category.NEGATION, Category.MARKER)].english == "have"
+    return (1 + len(clause), [*clause, cursor[0]]) if is_existential and clause else None
+
+
 COPULA_RULES = (
     _insert_copula_after_pronoun,
     _insert_copula_in_verbless_sentence,
     _convert_stranded_marker,
     _convert_abundance,
     _front_identity_question,
+    _convert_ownership,
+    _convert_fronted_place,
 )

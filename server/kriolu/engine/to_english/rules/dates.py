@@ -7,6 +7,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
+    DURATION_NOUNS,
     MONTHS,
     PERIOD_NOUNS,
     WEEKDAYS,
@@ -134,9 +135,10 @@ def _convert_day_possessor(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.POSSESSIVE, lemmas={"nos", "bu", "nhos"})
-def _convert_pronoun_before_weekday(cursor: Cursor) -> Rewrite:
+def _convert_pronoun_before_time(cursor: Cursor) -> Rewrite:
     """ku nos dumingu -> with us on Sunday"""
-    is_object = cursor[-1].english == "with" and cursor[1].english in WEEKDAYS
+    is_time = cursor[1].english in WEEKDAYS or (cursor[1].is_a(*SPECIFIERS) and cursor[2].english in DURATION_NOUNS)
+    is_object = cursor[-1].english == "with" and is_time
     return (1, [replace(cursor[0], category=Category.TONIC)]) if is_object else None
 
 
@@ -158,7 +160,7 @@ DATE_RULES = (
     _shorten_month,
     _convert_century,
     _convert_relative_period,
-    _convert_pronoun_before_weekday,
+    _convert_pronoun_before_time,
     _convert_recurring_weekday,
     _convert_weekday,
     _convert_day_possessor,

@@ -34,6 +34,8 @@ def _convert_cause(cursor: Cursor) -> Rewrite:
     """N ka sabe pamodi -> I don't know why; pamodi txuba -> because of the rain"""
     word, clause = cursor[0], _list_clause(cursor)
     verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
+    if cursor[-1].english.endswith("sorry") and cursor[1].is_a(Category.SUBJECT):
+        return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
     if verb.english in INQUIRY_VERBS:
         return 1, [convert_word(word, Category.QUESTION, "why")]
     if clause and clause[0].is_a(*OBJECT_PARTS) and not any(each.is_a(*VERBS) for each in clause):
@@ -214,6 +216,7 @@ def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
         or verb.english not in ("know", "have")
         or not cursor[2].has(Feature.IMPERFECTIVE)
         or not cursor[3].is_a(Category.VERB)
+        or cursor[3].has(Feature.PAST)
     ):
         return None
     pronouns = {"where": "anywhere", "what": "anything", "how": "any way"}
@@ -237,6 +240,42 @@ def _convert_contrast(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]
 
 
+@define_rule(Category.SUBORDINATOR, lemmas={"desdi ki"})
+def _convert_proviso(cursor: Cursor) -> Rewrite:
+    """bu pode bai desdi ki bu volta sédu -> you can go as long as you come back early"""
+    clause = cursor.list_clause_before()
+    if not any(word.has(Feature.MODAL) for word in clause) or any(word.is_a(Category.NEGATION) for word in clause):
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as long as", Feature.IRREALIS), lemma="")]
+
+
+@define_rule(Category.SUBORDINATOR, english={"as"})
+def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
+    """sima N txiga, N ta txoma -> as soon as I arrive, I will call"""
+    is_unmarked = cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.VERB) and not cursor[2].has(Feature.PAST)
+    main_clause = cursor.words_after[len(_list_clause(cursor)) :]
+    if cursor.index > 0 or not is_unmarked or not any(word.has(Feature.IMPERFECTIVE) for word in main_clause):
+        return None
+    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "as soon as", Feature.IRREALIS)]
+
+
+@define_rule(english={"less"})
+def _convert_exception(cursor: Cursor) -> Rewrite:
+    """tudu dia ménus dumingu -> every day except Sunday"""
+    is_universal = any(word.lemma.startswith("tudu") for word in cursor.list_words(-3, 0))
+    has_exception = cursor[1].is_a(*NOUN_PHRASE_STARTS) or cursor[1].has(Feature.TIME)
+    return (1, [convert_word(cursor[0], Category.PREPOSITION, "except")]) if is_universal and has_exception else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_excess_cause(cursor: Cursor) -> Rewrite:
+    """kansadu di tantu badja -> tired from dancing so much"""
+    if cursor[1].lemma != "tantu" or not cursor[2].is_a(Category.VERB):
+        return None
+    cause = replace(cursor[0], english="from", lemma="")
+    return 3, [cause, cursor[2], convert_word(cursor[1], Category.ADVERB, "so much")]
+
+
 LINK_RULES = (
     _convert_cause,
     _convert_amount_or_time,
@@ -255,4 +294,8 @@ LINK_RULES = (
     _convert_initial_conjunction,
     _convert_infinitive_question,
     _convert_contrast,
+    _convert_proviso,
+    _convert_immediate_sequence,
+    _convert_exception,
+    _convert_excess_cause,
 )

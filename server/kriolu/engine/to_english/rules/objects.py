@@ -67,10 +67,15 @@ def _convert_request(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english=TRANSITIVE_VERBS)
 def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     """N gosta (txeu) -> I like it (a lot)"""
-    has_fronted_object = cursor[-1].lemma in ("pa", "di", "a") or any(
-        word.is_a(Category.QUESTION)
-        or (word.is_a(Category.RELATIVE) and not previous.is_a(Category.ADJECTIVE, Category.VERB))
-        for previous, word in pairwise([BOUNDARY, *cursor.words_before])
+    is_amount = cursor[1].english in ("a lot", "more", "so much") and cursor[0].english not in ("like", "love")
+    has_fronted_object = (
+        is_amount
+        or cursor[-1 - cursor[-1].is_a(Category.SUBJECT)].lemma in ("pa", "di", "a")
+        or any(
+            word.is_a(Category.QUESTION)
+            or (word.is_a(Category.RELATIVE) and not previous.is_a(Category.ADJECTIVE, Category.VERB))
+            for previous, word in pairwise([BOUNDARY, *cursor.words_before])
+        )
     )
     is_final = cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     return (1, [cursor[0], Word(Category.FIXED, "it")]) if is_final and not has_fronted_object else None
@@ -157,7 +162,8 @@ def _convert_acquaintance(cursor: Cursor) -> Rewrite:
     )
     is_event |= any(word.has(Feature.PAST) and word.is_a(Category.ADVERB) for word in cursor.words)
     head = cursor[cursor.skip(1, *SPECIFIERS)]
-    is_infinitive = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and not cursor[-1].has(Feature.MODAL)
+    governor = cursor[-1 - (cursor[-2].lemma == "pa")]
+    is_infinitive = governor.is_a(Category.VERB, Category.PREPOSITION) and not governor.has(Feature.MODAL)
     is_place = head.is_a(Category.NOUN, Category.NAME) and not head.has(Feature.PERSON) and head.entry is not None
     english = "see" if is_place else "meet"
     return (1, [convert_word(cursor[0], Category.VERB, english)]) if is_event or is_infinitive else None

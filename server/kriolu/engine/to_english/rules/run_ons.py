@@ -124,8 +124,20 @@ def _separate_command(cursor: Cursor) -> Rewrite:
     return (1, [COMMA, verb.add_features(Feature.IMPERATIVE)]) if is_request or is_command else None
 
 
+@define_rule(Category.PHRASE)
+def _convert_farewell_to_deadline(cursor: Cursor) -> Rewrite:
+    """fika li ti manhan -> stay here until tomorrow, where the same words alone are a farewell"""
+    is_farewell = cursor[0].english.startswith("see you ") and cursor[0].source.lower().startswith(
+        ("ti ", "té ", "te ")
+    )
+    if not is_farewell or not any(word.is_a(*VERBS) for word in cursor.list_clause_before()):
+        return None
+    return 1, [convert_word(cursor[0], Category.ADVERB, cursor[0].english.replace("see you", "until"))]
+
+
 RUN_ON_RULES = (
     _convert_unaccented_copula,
+    _convert_farewell_to_deadline,
     _separate_phrase,
     _separate_pronoun_clause,
     _separate_copular_clause,

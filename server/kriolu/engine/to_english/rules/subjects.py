@@ -65,6 +65,7 @@ def _drop_focus_particle(cursor: Cursor) -> Rewrite:
         cursor[-2].is_a(Category.POSSESSIVE) and cursor.index == 2
     )
     is_only_clause = sum(word.is_a(*VERBS) for word in cursor.words_after) == 1
+    is_focused |= cursor.words[0].lemma == "so"
     starts_clause = cursor[-1].is_a(Category.TONIC) and cursor[-2].is_a(Category.BOUNDARY)
     is_first_clause = starts_clause or not cursor.find_previous(*VERBS, Category.PHRASE)
     return (1, []) if is_focused and is_only_clause and is_first_clause else None
@@ -119,7 +120,8 @@ def _mark_command(cursor: Cursor) -> Rewrite:
         return None
     is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
     if _is_bare_dynamic_verb(first_word) and first_word.lemma not in REPORTING_VERBS and not is_linked:
-        return 1, [] if cursor[-1].is_a(Category.CONJUNCTION) else [Word(Category.CONJUNCTION, "and", "y")]
+        conjunction = [] if cursor[-1].is_a(Category.CONJUNCTION) else [Word(Category.CONJUNCTION, "and", "y")]
+        return 2, [*conjunction, verb.add_features(Feature.IMPERATIVE)]
     is_request = not cursor.has_question_mark and not any(
         word.has(Feature.PAST, Feature.PERFECT) for word in cursor.words
     )
@@ -222,7 +224,12 @@ def _convert_polite_vocative(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.COPULA, lemmas={"e"})
 def _drop_cleft_copula(cursor: Cursor) -> Rewrite:
-    """Ana é ki sabe -> Ana knows"""
+    """Ana é ki sabe -> Ana knows; é mi ki ta paga -> I will pay"""
+    is_pronoun_cleft = (
+        cursor[1].is_a(Category.TONIC) and cursor[2].is_a(Category.RELATIVE) and cursor[3].has(Feature.IMPERFECTIVE)
+    )
+    if is_pronoun_cleft and not cursor[-1].is_a(Category.NEGATION):
+        return 3, [replace(cursor[1], category=Category.SUBJECT)]
     is_focused = cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC, Category.SUBJECT, Category.ADVERB)
     has_gap = cursor[2].is_a(*PREDICATE_STARTS) or cursor[-1].is_a(Category.ADVERB)
     return (2, []) if is_focused and cursor[1].is_a(Category.RELATIVE) and has_gap else None

@@ -118,6 +118,7 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     verb = cursor.find_previous(*VERBS)
     is_punctual = verb is not None and verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_VERBS
     is_punctual |= verb is not None and verb.english == "have" and previous.is_a(Category.NOUN, Category.ADJECTIVE)
+    is_punctual |= previous.lemma == "pasa" and cursor[end].is_a(Category.BOUNDARY)
     is_punctual &= cursor[2].lemma != "di" and hour.lemma != "un" and not cursor[2].english.startswith(("ago", "per "))
     is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)
     is_timed_event = is_adjunct and (has_day_part or is_punctual or previous.has(Feature.TIME))
@@ -129,7 +130,12 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
         previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and cursor[end + 1].is_a(Category.NUMBER)
     )
     if not (
-        is_timed_event or is_range_start or has_day_part or previous.lemma in (*TIME_PREPOSITIONS, "e") or end == 1
+        is_timed_event
+        or is_event_time
+        or is_range_start
+        or has_day_part
+        or previous.lemma in (*TIME_PREPOSITIONS, "e")
+        or end == 1
     ):
         return None
     hour = convert_word(hour, Category.NUMBER, "one" if hour.lemma == "un" else hour.english, Feature.TIME)
@@ -157,13 +163,20 @@ def _convert_duration_preposition(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="for")]) if not cursor[1].has(Feature.DEFINITE) else None
 
 
-@define_rule(Category.ADVERB, lemmas={"so"})
+@define_rule(english={"only", "only now"})
 def _convert_only_now(cursor: Cursor) -> Rewrite:
     """sô gósi ki N odja -> I have only just seen"""
-    start = 3 if cursor[2].is_a(Category.RELATIVE) else 2
-    if cursor[1].english != "now" or not cursor[start].is_a(Category.SUBJECT) or not cursor[start + 1].is_a(*VERBS):
+    end = 1 if cursor[0].english == "only now" else 2
+    start = cursor.skip(end, Category.RELATIVE)
+    if (
+        not cursor[end - 1].english.endswith("now")
+        or not cursor[start].is_a(Category.SUBJECT)
+        or not cursor[start + 1].is_a(*VERBS)
+    ):
         return None
-    adverb = merge_sources(convert_word(cursor[0], Category.ADVERB, "only just", Feature.PREVERBAL), cursor[1])
+    adverb = merge_sources(
+        convert_word(cursor[0], Category.ADVERB, "only just", Feature.PREVERBAL), *cursor.list_words(1, end)
+    )
     return start + 1, [cursor[start], PERFECT_MARKER, adverb]
 
 
@@ -230,6 +243,9 @@ def _convert_unit_price(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PREPOSITION, lemmas={"ku", "di"})
 def _convert_age(cursor: Cursor) -> Rewrite:
     """kaza ku vinti anu -> marry at twenty; un minina di sais anu -> a girl aged six"""
+    limit = {"less than": "under", "more than": "over"}.get(cursor[1].english)
+    if limit and cursor[-1].has(Feature.PERSON) and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "anu":
+        return 4, [convert_word(cursor[1], Category.PREPOSITION, limit), merge_sources(cursor[2], cursor[3])]
     is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].lemma != "di"
     if not is_age or (cursor[0].lemma == "di" and not cursor[-1].has(Feature.PERSON)):
         return None
@@ -238,6 +254,15 @@ def _convert_age(cursor: Cursor) -> Rewrite:
         replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""),
         merge_sources(cursor[1], cursor[2]),
     ]
+
+
+@define_rule(Category.VERB, english={"have"})
+def _convert_stated_age(cursor: Cursor) -> Rewrite:
+    """el tinha dozi anu -> he was twelve years old"""
+    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].is_a(Category.BOUNDARY)
+    if not is_age or not (cursor[-1].is_a(Category.SUBJECT) or cursor[-1].has(Feature.PERSON)):
+        return None
+    return 3, [replace(cursor[0], english="be"), cursor[1], convert_word(cursor[2], Category.FIXED, "years old")]
 
 
 TIME_RULES = (
@@ -255,4 +280,5 @@ TIME_RULES = (
     _convert_time_of_day,
     _convert_unit_price,
     _convert_age,
+    _convert_stated_age,
 )
