@@ -31,7 +31,23 @@ DEFINITE_GOVERNORS = frozenset(
         "cut",
     }
     | {"on", "under", "inside", "into", "near", "break", "sweep", "see", "during", "because of", "due to"}
-    | {"behind", "in front of", "next to"}
+    | {
+        "finish",
+        "heat",
+        "let",
+        "hide",
+        "leave",
+        "soak",
+        "dry",
+        "deliver",
+        "put away",
+        "tie up",
+        "fold",
+        "lock",
+        "behind",
+        "in front of",
+        "next to",
+    }
 )
 SUBSTANCE_VERBS = frozenset({"eat", "drink", "sell", "like"})
 DEFINITE_ADJECTIVES = frozenset(
@@ -48,6 +64,7 @@ MIN_ABSTRACT_RATIO = 0.5
 MIN_ABSTRACT_INDEFINITE_RATIO = 4
 # A bare noun is often the modifier of a compound, so its bigram must be this much likelier than with an article.
 MIN_BARE_RATIO = 3
+MAX_CONVERSATION_CHUNK_COUNT = 8
 INSTRUMENT_INDEFINITE_WEIGHT = 3
 
 
@@ -86,6 +103,7 @@ def _takes_no_article(chunk: Chunk) -> bool:
         or (head.english in ("part", "time") and previous.is_a(Category.COPULA) and len(chunk.words) == 1)
         or head.english.startswith("the ")
         or (head.english == "half" and len(chunk.words) == 1)
+        or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
         or is_label
         or head.has(Feature.BARE)
         or is_in_class(head, "articleless")
@@ -98,6 +116,8 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
     head, previous, following = chunk.head, chunk.before, chunk.next
     if previous.is_a(Category.COPULA) and head.english in MEMBER_NOUNS and len(chunk.words) == 1:
         return "" if chunk.is_plural else "a"
+    if following.is_a(Category.ADJECTIVE) and is_in_class(following.head, "state"):
+        return "the"
     if previous.is_a(Category.CONJUNCTION) and previous.before.is_a(Category.NOUN) and not chunk.is_subject:
         return "" if previous.before.is_bare or chunk.is_plural or head.has(Feature.MASS) else "the"
     adjectives = {word.english for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE)}
@@ -105,7 +125,7 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
         return "" if chunk.is_plural else "the" if is_superlative(chunk) else "" if head.has(Feature.MASS) else "a"
     if adjectives & DEFINITE_ADJECTIVES or chunk.has(Feature.ORDINAL) or head.english in UNIQUE_NOUNS:
         return "the"
-    if following.head.lemma in ("di", "ki") and not following.is_hidden and previous.head.english != "have":
+    if following.head.lemma in ("di", "ki") and not following.is_hidden and previous.head.english not in ("have", "as"):
         is_specific = following.head.lemma == "di" and (
             not following.next.is_bare
             or following.next.is_a(Category.NAME)
@@ -142,13 +162,27 @@ def _choose_for_uncountable(chunk: Chunk, noun: str, model: EnglishModel) -> str
     )
     is_abstract = model.get_count("of", noun) > min_count and not chunk.head.has(Feature.PERSON)
     is_abstract |= governor.is_a(Category.VERB) and governor.head.english in SUBSTANCE_VERBS
-    if noun in ("fish", "chicken") and not chunk.is_subject and governor.head.english in INDEFINITE_GOVERNORS:
+    if (
+        noun in ("fish", "chicken")
+        and not chunk.is_subject
+        and governor.head.english in INDEFINITE_GOVERNORS | SUBSTANCE_VERBS
+    ):
         return ""
     if not (chunk.is_plural or chunk.head.has(Feature.MASS) or (is_abstract and len(chunk.words) == 1)):
         return None
+    if _is_marked_plural_in_conversation(chunk):
+        return "the"
     is_generic = verb.has(Feature.IMPERFECTIVE, Feature.MODAL) or noun == "people"
     is_generic |= verb.head.lemma == "e" and (chunk.is_plural or is_abstract)
     return "the" if (chunk.is_subject and not is_generic) or governor.head.english in DEFINITE_GOVERNORS else ""
+
+
+def _is_marked_plural_in_conversation(chunk: Chunk) -> bool:
+    """Everyday Kriolu adds -s to a noun only when it is definite, while formal prose marks every plural."""
+    chunk_count = len([*chunk.iterate_backward(), *chunk.iterate_forward()])
+    is_marked = chunk.head.has(Feature.PLURAL) and chunk.head.source.endswith("s") and not chunk.is_subject
+    is_wanted = _get_governor(chunk).head.english in INDEFINITE_GOVERNORS | SUBSTANCE_VERBS
+    return is_marked and chunk_count <= MAX_CONVERSATION_CHUNK_COUNT and not is_wanted
 
 
 def _choose_for_singular(chunk: Chunk, model: EnglishModel) -> str:
@@ -162,7 +196,9 @@ def _choose_for_singular(chunk: Chunk, model: EnglishModel) -> str:
     indefinite_share = sum(indefinite_shares)
     is_instrument = english == "with" and not chunk.head.has(Feature.PERSON)
     is_any_instrument = " " in noun or INSTRUMENT_INDEFINITE_WEIGHT * indefinite_share > definite_share
-    if english in INDEFINITE_GOVERNORS or (is_instrument and is_any_instrument):
+    is_described = any(word.is_a(Category.ADJECTIVE) for word in chunk.words)
+    is_new = is_described and (governor.is_a(Category.VERB) or chunk.words[0].english in QUALITY_ADJECTIVES)
+    if english in INDEFINITE_GOVERNORS or is_new or (is_instrument and is_any_instrument):
         return "a"
     is_indefinite = model.get_count(english, "a") * indefinite_share > model.get_count(english, "the") * definite_share
     return "a" if is_indefinite and not governor.is_a(Category.PREPOSITION) else "the"

@@ -7,6 +7,7 @@ from itertools import pairwise
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     NOMINALS,
@@ -196,6 +197,7 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate |= (
         cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in ("keep", "leave") and word.lemma.endswith("du")
     ) or (cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY))
+    is_predicate |= cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state")
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):
         return []
     return [*cursor.list_words(start, offset), word]

@@ -81,7 +81,11 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
     if noun.before.head.english in SOURCE_VERBS:
         return False
-    if (specifier and specifier.english != "the") or is_in_class(noun.head, "measure") or noun.has(Feature.CAPITALIZED):
+    if (
+        (specifier and specifier.english != "the")
+        or is_in_class(noun.head, "container", "measure")
+        or noun.has(Feature.CAPITALIZED)
+    ):
         return False
     head = complement.head
     if complement.is_a(Category.NAME):
@@ -98,7 +102,11 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
 def _is_measurement(noun: Chunk, complement: Chunk) -> bool:
     is_counted = len(complement.words) == 2 and complement.words[0].is_a(Category.NUMBER)
     is_word = is_counted and not complement.words[0].copied_unit and " " not in complement.words[0].english
-    return is_word and is_in_class(complement.head, "unit") and not noun.before.is_a(Category.PREPOSITION)
+    return (
+        is_word
+        and is_in_class(complement.head, "unit")
+        and (noun.head.has(Feature.PERSON) or not noun.before.is_a(Category.PREPOSITION))
+    )
 
 
 def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
@@ -110,9 +118,24 @@ def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
     return Chunk([word], word)
 
 
+def _is_classifier(noun: Chunk, complement: Chunk) -> bool:
+    """lus di kuzinha -> kitchen light; árvi di Natal -> Christmas tree"""
+    is_source = any(chunk.head.english in SOURCE_VERBS | MOTION_VERBS for chunk in noun.iterate_backward())
+    is_free = (
+        is_in_class(noun.head, "container", "measure", "relational")
+        or noun.head.has(Feature.PERSON)
+        or complement.is_plural
+    )
+    return is_in_class(complement.head, "classifier") and not is_source and not is_free
+
+
 def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
     head, modifier = noun.head.english, complement.head.english
-    if not complement.is_a(Category.NOUN) or len(complement.words) > 1 or complement.possessor:
+    if len(complement.words) > 1 or complement.possessor:
+        return False
+    if _is_classifier(noun, complement):
+        return True
+    if not complement.is_a(Category.NOUN):
         return False
     if noun.head.has(Feature.PERSON) and not model.get_count(modifier, head):
         return False
@@ -122,7 +145,9 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
         chunk.head.english in MOTION_VERBS for chunk in noun.iterate_backward()
     ):
         return False
-    if is_in_class(noun.head, "measure") or (modifier in NON_MODIFIERS and not model.get_count(modifier, head)):
+    if is_in_class(noun.head, "container", "measure") or (
+        modifier in NON_MODIFIERS and not model.get_count(modifier, head)
+    ):
         return False
     if noun.has(Feature.CAPITALIZED) != complement.has(Feature.CAPITALIZED) or complement.head.has(Feature.PERSON):
         return False

@@ -92,7 +92,7 @@ def _score_question_word(previous: Word, word: Word, *, is_question: bool) -> fl
 def _score_adjective(previous: Word, adjective: Word) -> float:
     if previous.is_a(Category.SUBJECT) and adjective.lemma.endswith("du"):
         return STRONG
-    if previous.lemma in ("kel", "kes") and is_in_class(adjective, "color"):
+    if previous.lemma in ("kel", "kes", "tudu") and is_in_class(adjective, "color"):
         return 2 * STRONG
     if previous.is_a(Category.DETERMINER, Category.POSSESSIVE, Category.PREPOSITION):
         return WEAK / 2 if adjective.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK / 2

@@ -5,6 +5,7 @@ from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.relations import find_fronted_object
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PERSONAL_PRONOUNS,
@@ -16,6 +17,8 @@ from kriolu.engine.to_english.words import (
 )
 
 COUNTERS = (Category.NUMBER, Category.DETERMINER, Category.QUESTION)
+CLAUSE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION, Category.NEGATION, Category.SUBJECT)
+FINITE_COPULAS = frozenset({"é", "e", "éra", "era", "foi", "staba"})
 ADJECTIVE_HEADS = (Category.NOUN, Category.SUBJECT, Category.TONIC)
 
 
@@ -96,7 +99,8 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     first, second = get_word(following, 0), get_word(following, 1)
     head = second if first.is_a(Category.POSSESSIVE, Category.DETERMINER) else first
     after_head = get_word(following, 2 if head is second else 1)
-    has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT)
+    is_time_adjunct = first.is_a(Category.NUMBER) and second.english in DURATION_NOUNS
+    has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT) and not is_time_adjunct
     is_person = (
         head.is_a(Category.OBJECT, Category.TONIC)
         or (head.has(Feature.PERSON) and (head.english.islower() or head.is_a(Category.NAME)))
@@ -120,11 +124,13 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         Frame.RECIPROCAL: not has_object and _has_plural_subject(cursor),
         Frame.ADJECTIVE: first.is_a(Category.ADJECTIVE, Category.DEGREE, Category.PARTICIPLE),
         Frame.VERB: first.is_a(Category.VERB, Category.COPULA, Category.MARKER),
-        Frame.CAUSATIVE: first.is_a(*NOUN_PHRASE_STARTS) and after_head.is_a(Category.VERB, Category.COPULA),
+        Frame.CAUSATIVE: first.is_a(*NOUN_PHRASE_STARTS)
+        and after_head.is_a(Category.VERB, Category.COPULA)
+        and after_head.source not in FINITE_COPULAS,
         Frame.CLAUSE: first.is_a(Category.COMPLEMENTIZER, Category.RELATIVE) or first.has(Feature.CONDITIONAL),
         Frame.QUESTION: any(word.is_a(Category.QUESTION) and word.english == "what" for word in words)
         and not has_object,
-        Frame.END: first.is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.NEGATION, Category.SUBJECT),
+        Frame.END: first.is_a(*CLAUSE_ENDS) or is_time_adjunct,
     }
 
 

@@ -13,9 +13,9 @@ from kriolu.engine.to_english.inflection import (
     derive_adverb,
     pluralize_noun,
 )
+from kriolu.engine.to_english.possessives import choose_implied_possessive
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import BODY_NOUNS
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, SPECIFIERS, Category, Feature, Word
 
 MASS_QUANTIFIERS = {
@@ -75,7 +75,7 @@ def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]
     if chunk.possessor:
         specifiers = _generate_possessor(chunk.possessor, model)
     elif chunk.is_bare:
-        specifiers = [OutputUnit(_choose_body_possessive(chunk) or choose_article(chunk, model))]
+        specifiers = [OutputUnit(choose_implied_possessive(chunk) or choose_article(chunk, model))]
     else:
         specifiers = _generate_specifiers(chunk)
     if specifiers[-1].text == "a":
@@ -127,23 +127,6 @@ def _generate_possessor(possessor: Chunk, model: EnglishModel) -> list[OutputUni
     *units, last_unit = _generate_noun_phrase(possessor, model)
     ends_with_plural = possessor.is_plural and last_unit.text.endswith("s")
     return [*units, last_unit, OutputUnit("'" if ends_with_plural else "'s", has_space_before=False)]
-
-
-def _choose_body_possessive(chunk: Chunk) -> str:
-    """laba mon -> wash your hands"""
-    if (
-        chunk.head.english not in BODY_NOUNS
-        or chunk.before.head.english == "have"
-        or chunk.next.head.lemma == "di"
-        or chunk.modifiers
-    ):
-        return ""
-    candidates = chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward()
-    owner = next((other for other in candidates if other.is_a(Category.SUBJECT, Category.OBJECT)), None)
-    if chunk.before.is_a(Category.PREPOSITION) and chunk.before.before.has(Feature.PERSON):
-        return "the"
-    is_command = chunk.before.is_a(Category.VERB) and chunk.before.before.is_a(Category.BOUNDARY)
-    return get_pronoun_forms(owner.head.english).possessive if owner else "your" if is_command else ""
 
 
 def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:

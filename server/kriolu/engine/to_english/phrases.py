@@ -30,7 +30,7 @@ PHRASE_VARIANT_WEIGHT = 2
 DIFFERENT_WORD_RESPELLING_COUNT = 5
 SAME_SOUND_RESPELLING_COUNT = 0.3
 GREETING_BONUS = 4.0
-UNLIKELY_END_PENALTY = 6.0
+UNLIKELY_END_PENALTY = 8.0
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
@@ -190,7 +190,7 @@ def _count_respellings(typed: str, known: str) -> float:
     typed_keys = {get_spelling_key(spelling) for spelling in list_spellings(typed)}
     if get_spelling_key(known) in typed_keys:
         return SAME_SOUND_RESPELLING_COUNT
-    return 1 if get_spelling_key(known).rstrip("iu") in {key.rstrip("iu") for key in typed_keys} else 2
+    return 1 if get_spelling_key(known).rstrip("iu") in {key.rstrip("iu") for key in typed_keys} else 2.5
 
 
 def _list_variants(form: Form) -> list[Form]:
@@ -240,8 +240,10 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
 
 def _ends_in_stressed_verb(word: Word, last_source: SourceWord, last_readings: Sequence[Reading]) -> bool:
     """The phrase key ignores the accent that tells "pa kazá" (to marry) from "pa kaza" (home)."""
-    best_word = max((reading[0] for reading in last_readings), key=lambda each: each.score)
-    return word.is_a(Category.ADVERB, Category.NOUN) and last_source.form[-1] in "áêí" and best_word.is_a(Category.VERB)
+    is_stressed_verb = last_source.form[-1] in "áêí" and any(
+        reading[0].is_a(Category.VERB) for reading in last_readings
+    )
+    return word.is_a(Category.ADVERB, Category.NOUN) and is_stressed_verb
 
 
 def _fits_final_mark(phrase: Word, mark: str) -> bool:

@@ -69,6 +69,12 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
             and subject.is_plural
             and subject.head.english != "you"
         )
+    if (
+        governor.is_a(Category.CONJUNCTION)
+        and governor.before.is_a(Category.NOUN)
+        and governor.before.words[0].english in QUANTIFIERS
+    ):
+        return chunk.is_bare and not chunk.is_subject and plural_advantage > MIN_COUNTABLE_ADVANTAGE
     is_member = governor.head.lemma in ("di", "a") and is_in_class(governor.before.head, "collection")
     is_member |= governor.is_a(Category.VERB) and is_in_class(governor.head, "collection")
     if is_member and chunk.is_bare:
@@ -84,4 +90,5 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     is_generic = chunk.is_bare and governor.is_a(Category.VERB) and governor.head.english in GENERIC_GOVERNORS
     if is_generic and chunk.next.head.lemma not in ("di", "ki"):
         return plural_advantage > MIN_GENERIC_ADVANTAGE
-    return chunk.next.head.lemma != "di" and plural_advantage > MIN_USUALLY_PLURAL_ADVANTAGE
+    is_single = chunk.next.head.lemma == "di" or is_in_class(chunk.head, "machine")
+    return not is_single and plural_advantage > MIN_USUALLY_PLURAL_ADVANTAGE

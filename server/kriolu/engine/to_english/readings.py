@@ -30,6 +30,8 @@ PORTUGUESE_SPELLING = re.compile("[cq]|ss|rr|[eo]s?$|m$")
 NAME_SCORE = -3.0
 INITIAL_NAME_SCORE = -10.0
 MAX_SHORT_NAME_LENGTH = 3
+# The unstressed vowels of a long word vary, also between the noun and the verb of one stem.
+MIN_VARIABLE_WORD_LENGTH = 7
 UNKNOWN_SCORE = -8.0
 MIN_TRANSLATED_TITLE_LENGTH = 6
 CLAUSE_PUNCTUATION = frozenset(",;:.!?…–—()-")
@@ -65,7 +67,7 @@ class WordReader:
         words = self._index.find_words(source.form, dialect)
         sequences = self._expand_contraction(source, dialect)
         may_be_verb = source.is_initial or not source.is_capitalized
-        if may_be_verb and all(word.score < -2 * RESPELLING_PENALTY for word in words):
+        if may_be_verb and _are_unlikely(words):
             sequences += self._split_joined_clitic(source, dialect)
         if source.is_capitalized and source.form != "n":
             words = self._read_capitalized_word(source, words, dialect, has_contraction=bool(sequences))
@@ -73,7 +75,7 @@ class WordReader:
             words = [_penalize_lower_case_name(word) for word in words]
             if not words and not sequences:
                 words = self._guess_words(source, dialect)
-            elif all(word.score < -2 * RESPELLING_PENALTY for word in words):
+            elif len(source.form) >= MIN_VARIABLE_WORD_LENGTH or _are_unlikely(words):
                 words += self._index.find_similar_words(source.form, dialect)
         return [*((word,) for word in _group_by_category(words, source.text)), *sequences]
 
@@ -133,6 +135,10 @@ class WordReader:
     def _combine_parts(self, parts: list[str], text: str, dialect: Dialect, penalty: float) -> list[Reading]:
         part_words = (_group_by_category(self._index.find_words(part, dialect), "") for part in parts)
         return [(_attach_source(first, text, penalty), *others) for first, *others in product(*part_words)]
+
+
+def _are_unlikely(words: Sequence[Word]) -> bool:
+    return all(word.score < -2 * RESPELLING_PENALTY for word in words)
 
 
 def _attach_source(word: Word, source_text: str, penalty: float) -> Word:

@@ -49,6 +49,8 @@ def _list_objects(cursor: Cursor) -> list[Word]:
 
 def _list_subjects(cursor: Cursor) -> list[Word]:
     """Of "présu di arôs subi", the subject is the first noun."""
+    if cursor[0].is_a(Category.ADJECTIVE) and cursor[1].is_a(Category.NOUN):
+        return [cursor[1]]
     offset = _skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
     if cursor[offset].lemma in ("torna", "kumesa", "pode"):
         offset = _skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES)

@@ -126,9 +126,12 @@ class SenseChooser:
 
 
 def _drop_unfit_senses(word: Word, frames: set[Frame]) -> Word:
-    """A verb with an object is not "get lost" or "be born", and "ten" and "pode" keep their grammatical sense."""
+    """A verb with an object is not "get lost", a person keeps their gender, and "ten" and "pode" keep their grammatical sense."""
     if word.lemma in GRAMMATICAL_VERBS:
         return replace(word, alternatives=())
+    if word.has(Feature.PERSON):
+        senses = [other for other in word.alternatives if other.has(Feature.FEMALE) == word.has(Feature.FEMALE)]
+        return replace(word, alternatives=tuple(senses))
     if Frame.OBJECT not in frames:
         return word
     senses = [sense for sense in (word, *word.alternatives) if not INTRANSITIVE_PHRASE.fullmatch(sense.english)]

@@ -170,7 +170,9 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
         features = features.union(SUBORDINATOR_FEATURES.get(entry.english, ()))
     if category is Category.NOUN and entry.english[0].isupper() and Feature.PERSON not in features:
         category = Category.NAME
-    word = Word(category, entry.english, fold_text(entry.santiago), features, entry, -penalty)
+    word = Word(
+        category, entry.english.replace("one's", "{possessive}"), fold_text(entry.santiago), features, entry, -penalty
+    )
     return _convert_phrase(word) if entry.pos is PartOfSpeech.PHRASE else word
 
 

@@ -3,9 +3,9 @@ from pathlib import Path
 import pytest
 
 from kriolu.contracts import Dialect
-from kriolu.tsv import read_rows
+from kriolu.tsv import read_directory_rows
 
-ROWS = list(read_rows(Path(__file__).with_name("regression_sentences.tsv"), ("topic", "dialect", "kriolu", "english")))
+ROWS = list(read_directory_rows(Path(__file__).parent, ("topic", "dialect", "kriolu", "english")))
 
 
 @pytest.mark.parametrize("row", ROWS, ids=lambda row: f"{row['topic']}: {row['kriolu']}")

@@ -91,7 +91,7 @@ def _convert_reflexive(cursor: Cursor) -> Rewrite:
 def _convert_emphatic_pronoun(cursor: Cursor) -> Rewrite:
     """mi própi -> myself; bai bo sô -> go alone"""
     pronoun, starts_clause = cursor[0], cursor[-1].is_a(*CLAUSE_OPENERS)
-    if cursor[1].lemma in ("me", "propi", "mesmu"):
+    if cursor[1].lemma in ("me", "propi", "mesmu") or cursor[1].source.lower() in ("mésmu", "mesmu"):
         reflexive = convert_word(cursor[1], Category.ADVERB, get_reflexive_form(pronoun))
         return 2, [pronoun, reflexive] if starts_clause or cursor[-1].is_a(Category.CONJUNCTION) else [reflexive]
     is_adjunct = not starts_clause and not pronoun.is_a(Category.OBJECT) and not cursor[2].is_a(*PREDICATE_STARTS)
@@ -140,7 +140,10 @@ def _convert_honorific(cursor: Cursor) -> Rewrite:
 def _convert_exclamation(cursor: Cursor) -> Rewrite:
     """ki kaza bunitu! -> what a beautiful house!; ki sabi! -> how nice!"""
     end = cursor.skip(1, Category.NOUN, Category.ADJECTIVE, Category.DEGREE)
-    is_delimited = cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE) and cursor[end].is_a(Category.BOUNDARY)
+    has_clause = cursor[end].is_a(Category.RELATIVE) and cursor.words[-1].english.startswith("!")
+    is_delimited = cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE) and (
+        has_clause or cursor[end].is_a(Category.BOUNDARY)
+    )
     if end == 1 or not is_delimited or cursor.has_question_mark:
         return None
     noun = next((word for word in cursor.list_words(1, end) if word.is_a(Category.NOUN)), None)
@@ -154,7 +157,8 @@ def _convert_exclamation(cursor: Cursor) -> Rewrite:
 def _convert_counted_person(cursor: Cursor) -> Rewrite:
     """milharis di algen -> thousands of people; vida di algen -> someone's life"""
     word, head = cursor[0], cursor[-2] if cursor[-1].lemma == "di" else None
-    if head and (head.has(Feature.PLURAL) or is_in_class(head, "collection")):
+    is_generic = cursor[1].lemma == "ta" and cursor[-1].is_a(Category.RELATIVE, Category.QUESTION)
+    if is_generic or (head and (head.has(Feature.PLURAL) or is_in_class(head, "collection"))):
         return 1, [convert_word(word, Category.NOUN, "person", Feature.PERSON, Feature.PLURAL)]
     is_possessor = head is not None and head.is_a(Category.NOUN) and not cursor[1].is_a(Category.RELATIVE)
     return (1, [replace(word, category=Category.NAME)]) if is_possessor else None
@@ -169,7 +173,21 @@ def _keep_name_particle(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.NAME, "de")]
 
 
+@define_rule(Category.PRONOUN, english={"this", "that"})
+def _add_pro_form(cursor: Cursor) -> Rewrite:
+    """un lánpada sima kel-li -> a bulb like this one"""
+    noun = cursor.find_previous(Category.NOUN)
+    has_antecedent = (
+        noun is not None and not noun.has(Feature.PERSON, Feature.MASS) and not is_in_class(noun, "duration")
+    )
+    is_contrast = cursor[-1].english in ("like", "than", "not") or (
+        cursor[-1].english == "," and cursor[1].is_a(Category.VERB)
+    )
+    return (1, [replace(cursor[0], english=f"{cursor[0].english} one")]) if has_antecedent and is_contrast else None
+
+
 NOMINAL_RULES = (
+    _add_pro_form,
     _convert_counted_person,
     _keep_name_particle,
     _merge_demonstrative,

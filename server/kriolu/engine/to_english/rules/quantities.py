@@ -4,7 +4,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.inflection import choose_indefinite_article, derive_adverb
+from kriolu.engine.to_english.inflection import choose_indefinite_article, derive_adverb, inflect_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
@@ -200,7 +200,21 @@ def _convert_approximation(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.DETERMINER, "about")]) if is_quantity else None
 
 
+@define_rule(lemmas={"di tantu"})
+def _convert_cause_of_excess(cursor: Cursor) -> Rewrite:
+    """di tantu kanta -> from singing so much"""
+    if not cursor[1].is_a(Category.VERB):
+        return None
+    return 2, [
+        merge_sources(
+            convert_word(cursor[0], Category.ADVERB, f"from {inflect_verb(cursor[1].english, 'VBG')} so much"),
+            cursor[1],
+        )
+    ]
+
+
 QUANTITY_RULES = (
+    _convert_cause_of_excess,
     _convert_approximation,
     _convert_unit_price,
     _convert_hundred,

@@ -1,0 +1,42 @@
+import pytest
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.relations import Relation, list_related_words
+from kriolu.engine.to_english.sense_rules import COLUMNS
+from kriolu.engine.to_english.words import read_grammar_rows
+from kriolu.lexicon import load_lexicon
+from kriolu.text import fold_text
+
+
+@pytest.mark.parametrize(
+    ("text", "source_text", "relation", "expected"),
+    [
+        ("N kunpra kel dôs livru.", "kunpra", Relation.OBJECT, ["livru"]),
+        ("N kunpra-bu un livru.", "kunpra", Relation.OBJECT, ["livru"]),
+        ("Kel livru ki N kunpra é bon.", "kunpra", Relation.OBJECT, ["livru"]),
+        ("Livru kunpradu onti.", "kunpradu", Relation.OBJECT, ["Livru"]),
+        ("Motor di karu ka ta funsiona.", "funsiona", Relation.SUBJECT, ["Motor"]),
+        ("Mininu kume pon.", "kume", Relation.INTRANSITIVE_SUBJECT, []),
+        ("N kunpra un livru.", "livru", Relation.GOVERNOR, ["kunpra"]),
+        ("N odja pórta di nha karu.", "pórta", Relation.MODIFIER, ["karu"]),
+    ],
+)
+def test_relation_finds_the_head_of_the_related_phrase(analyse, text, source_text, relation, expected):
+    words = analyse(text)
+    index = [word.source for word in words].index(source_text)
+
+    assert [word.source for word in list_related_words(Cursor(words, index), relation)] == expected
+
+
+def test_rule_for_a_prepositional_verb_glosses_both_source_words(analyse):
+    verb = analyse("El kai di mótu.")[1]
+
+    assert (verb.source, verb.english) == ("kai di", "fall off")
+
+
+def test_every_rule_names_a_lemma_of_the_lexicon():
+    lemmas = {fold_text(entry.santiago) for entry in load_lexicon().entries}
+    rows = read_grammar_rows("sense_rules.tsv", COLUMNS)
+    rule_lemmas = {form.split()[0] for row in rows for form in row.get_list("kriolu")}
+
+    assert rule_lemmas - lemmas == set()
