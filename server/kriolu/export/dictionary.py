@@ -16,8 +16,13 @@ def sort_entries(entries: Iterable[Entry]) -> list[Entry]:
     return sorted(entries, key=lambda entry: fold_text(entry.english))
 
 
+def get_display_form(entry: Entry, dialect: Dialect, lexicon: Lexicon) -> str:
+    """Join an elided word to the next: the data files write d' as a word of its own, for the engine."""
+    return lexicon.get_form(entry, dialect).replace("' ", "'")
+
+
 def serialize_entry(entry: Entry, lexicon: Lexicon, transcriber: Transcriber) -> dict[str, object]:
-    forms = {dialect: lexicon.get_form(entry, dialect) for dialect in Dialect}
+    forms = {dialect: get_display_form(entry, dialect, lexicon) for dialect in Dialect}
     provenances = {dialect: lexicon.get_provenance(entry, dialect) for dialect in Dialect}
     is_verb = entry.pos is PartOfSpeech.VERB
     return {

@@ -8,6 +8,7 @@ from lemminflect import getAllInflections
 from wordfreq import zipf_frequency
 
 from kriolu.contracts import Dialect
+from kriolu.export.dictionary import get_display_form
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
 from kriolu.spelling import KeyLevel, get_spelling_key, load_spelling_rules
 from kriolu.text import fold_text
@@ -28,13 +29,13 @@ def build_search_index(entries: Sequence[Entry], lexicon: Lexicon) -> dict[str, 
     inflection_rows = [(form, index) for index, entry in ranked for form in _list_inflections(entry)]
     kriolu_rows = [
         *(
-            (_make_search_key(lexicon.get_form(entry, dialect)), index)
+            (_make_search_key(get_display_form(entry, dialect, lexicon)), index)
             for dialect in Dialect
             for index, entry in ranked
         ),
         *((_make_search_key(variant), index) for index, entry in ranked for variant in entry.variants),
     ]
-    headwords = {dialect.value: [lexicon.get_form(entry, dialect) for entry in entries] for dialect in Dialect}
+    headwords = {dialect.value: [get_display_form(entry, dialect, lexicon) for entry in entries] for dialect in Dialect}
     headwords["en"] = [entry.english for entry in entries]
     return {
         "keys": {"en": _format_key_table(english_rows), "kea": _format_key_table(kriolu_rows)},
