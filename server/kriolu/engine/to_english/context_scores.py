@@ -2,7 +2,15 @@
 
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import CHAINING_VERBS, DURATION_NOUNS
-from kriolu.engine.to_english.words import NOUN_PHRASE_STARTS, PREDICATE_STARTS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    NOUN_PHRASE_STARTS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
 
 WEAK = 1.2
 STRONG = 3.0
@@ -72,6 +80,8 @@ def _score_word(previous: Word, word: Word, *, is_question: bool) -> float:
         return STRONG
     if word.is_a(Category.PARTICIPLE) and previous.lemma in ("bai", "ben"):
         return -WEAK
+    if word.source == "anos" and word.is_a(Category.TONIC) and not previous.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION):
+        return -2 * STRONG
     if previous.is_a(Category.DEGREE) and word.has(Feature.PREVERBAL, Feature.TIME, Feature.PLACE):
         return -STRONG
     if previous.is_a(Category.NOUN) and word.english == "too much":

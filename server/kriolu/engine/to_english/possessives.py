@@ -7,9 +7,7 @@ from kriolu.engine.to_english.word_classes import BODY_NOUNS
 from kriolu.engine.to_english.words import Category, Feature
 
 # The object of these verbs is the subject's own belonging, while that of "buy" or "find" need not be.
-OWNER_VERBS = frozenset(
-    {"lose", "forget", "put on", "take off", "charge", "renew", "show", "pack", "lift"}
-)
+OWNER_VERBS = frozenset({"lose", "forget", "put on", "take off", "charge", "renew", "show", "pack", "lift"})
 # With these verbs, the object pronoun is not the owner: "da-m mon" is "give me your hand".
 RECIPIENT_VERBS = frozenset({"give", "show", "lend"})
 

@@ -75,7 +75,7 @@ class WordReader:
             words = [_penalize_lower_case_name(word) for word in words]
             if not words and not sequences:
                 words = self._guess_words(source, dialect)
-            elif len(source.form) >= MIN_VARIABLE_WORD_LENGTH or _are_unlikely(words):
+            elif words and (len(source.form) >= MIN_VARIABLE_WORD_LENGTH or _are_unlikely(words)):
                 words += self._index.find_similar_words(source.form, dialect)
         return [*((word,) for word in _group_by_category(words, source.text)), *sequences]
 

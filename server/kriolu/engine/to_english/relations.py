@@ -54,7 +54,7 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     offset = _skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
     if cursor[offset].lemma in ("torna", "kumesa", "pode"):
         offset = _skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES)
-    if not cursor[offset].is_a(*NOMINALS):
+    if not cursor[offset].is_a(*NOMINALS, Category.QUESTION):
         return []
     link_offset = _skip_backward(cursor, offset - 1, *SPECIFIERS)
     has_head = cursor[link_offset].lemma == "di" and cursor[link_offset - 1].is_a(Category.NOUN)

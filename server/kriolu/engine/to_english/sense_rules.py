@@ -97,7 +97,10 @@ def _parse_rule(row: Row) -> SenseRule:
 
 
 def _list_likely_senses(word: Word) -> list[str]:
-    return [sense.english for sense in (word, *word.alternatives) if sense.score >= word.score - MAX_SCORE_GAP]
+    """A compound such as "test results" also counts as its singular head noun."""
+    senses = [sense.english for sense in (word, *word.alternatives) if sense.score >= word.score - MAX_SCORE_GAP]
+    is_compound = word.is_a(Category.NOUN) and " " in word.english
+    return [*senses, word.english.rpartition(" ")[2].removesuffix("s")] if is_compound else senses
 
 
 def _apply_rule(rule: SenseRule, word: Word, alternatives: Sequence[Word]) -> Word:

@@ -26,7 +26,7 @@ from kriolu.text import fold_text
 
 ASSOCIATION_WEIGHT = 0.55
 DEFAULT_SENSE_BONUS = 1.5
-MAX_SCORE_GAP = 2.2
+MAX_SCORE_GAP = 1.5
 NEIGHBOUR_DISTANCE = 3
 GRAMMATICAL_VERBS = frozenset({"ten", "tenba", "pode", "podeba"})
 INTRANSITIVE_PHRASE = re.compile(r"(?:get|be) (?!to$|off$|on$|into$|worth$|called$|left$|missing$)\w+")
@@ -126,7 +126,7 @@ class SenseChooser:
 
 
 def _drop_unfit_senses(word: Word, frames: set[Frame]) -> Word:
-    """A verb with an object is not "get lost", a person keeps their gender, and "ten" and "pode" keep their grammatical sense."""
+    """A verb with an object is not "get lost", a person keeps its gender, and "ten" and "pode" keep their sense."""
     if word.lemma in GRAMMATICAL_VERBS:
         return replace(word, alternatives=())
     if word.has(Feature.PERSON):

@@ -14,6 +14,7 @@ from kriolu.text import fold_text
 FUNCTION_WORD_COLUMNS = ("category", "english", "forms", "barlavento", "features", "weight")
 FINAL_MARKS = ".!?…"
 ALWAYS_CAPITALIZED = re.compile(r"\b(?:i|god)\b")
+LAST_WORD_CAPITALIZED = re.compile(r"[A-ZÀ-Ý][^ -]*$")
 PROPER_FIRST_WORD = re.compile(r"(?:I|God|Cabo|Cape|Kriolu|English|Merry)\b")
 QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did|can|may|could|would)\b(?! a | not )")
 # The grammar produces comparatives, such as "older", from "más" and the adjective.
@@ -168,7 +169,7 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
         features |= {Feature.MODAL, Feature.STATIVE}
     if category is Category.SUBORDINATOR:
         features = features.union(SUBORDINATOR_FEATURES.get(entry.english, ()))
-    if category is Category.NOUN and entry.english[0].isupper() and Feature.PERSON not in features:
+    if category is Category.NOUN and LAST_WORD_CAPITALIZED.search(entry.english) and Feature.PERSON not in features:
         category = Category.NAME
     word = Word(
         category, entry.english.replace("one's", "{possessive}"), fold_text(entry.santiago), features, entry, -penalty

@@ -49,7 +49,8 @@ def _merge_demonstrative(cursor: Cursor) -> Rewrite:
 def _convert_deictic_article(cursor: Cursor) -> Rewrite:
     """da-m kel saku -> give me that bag"""
     following = cursor[cursor.skip(1, *MODIFIED_NOUN_PARTS)]
-    is_modified = following.lemma in ("ki", "di") or following.is_a(Category.DEGREE, Category.SUBJECT)
+    is_kind = cursor[1].english in ("kind", "type") and following.lemma == "di"
+    is_modified = (following.lemma in ("ki", "di") and not is_kind) or following.is_a(Category.DEGREE, Category.SUBJECT)
     if len(cursor.words) > MAX_CONVERSATION_LENGTH or is_modified or not cursor[1].is_a(Category.NOUN):
         return None
     return 1, [replace(cursor[0], english=DEMONSTRATIVES["la", cursor[0].has(Feature.PLURAL)])]
@@ -186,7 +187,16 @@ def _add_pro_form(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english=f"{cursor[0].english} one")]) if has_antecedent and is_contrast else None
 
 
+@define_rule(Category.POSSESSIVE, Category.NOUN)
+def _singularize_birthday(cursor: Cursor) -> Rewrite:
+    """nhas anu -> my birthday"""
+    if "birthday" not in (cursor[0].english, cursor[1].english):
+        return None
+    return 1, [replace(cursor[0], features=cursor[0].features - {Feature.PLURAL, Feature.PLURAL_HEAD})]
+
+
 NOMINAL_RULES = (
+    _singularize_birthday,
     _add_pro_form,
     _convert_counted_person,
     _keep_name_particle,

@@ -1,0 +1,99 @@
+"""Match the pattern of a multi-word form against the words of a sentence."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+from functools import lru_cache
+
+from kriolu.engine.to_english.normalization import SourceWord, list_spellings
+from kriolu.engine.to_english.readings import Reading
+from kriolu.engine.to_english.slots import list_fillers
+from kriolu.engine.to_english.vocabulary import Form
+from kriolu.engine.to_english.words import Category, Feature
+from kriolu.spelling import KeyLevel, get_spelling_key
+
+CACHE_SIZE = 8192
+FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
+MAX_LEMMA_SCORE_GAP = 1.0
+INFLECTIONS = (Feature.PAST, Feature.PASSIVE, Feature.GERUND, Feature.DIMINUTIVE)
+INTENSIFIERS = frozenset({"txeu", "mutu", "muitu", "mut", "tantu", "tcheu"})
+
+
+@dataclass(frozen=True, slots=True)
+class Pattern:
+    """`keys` holds the phrase key of each word and the text of each slot, such as "{person}"."""
+
+    keys: tuple[str, ...]
+    parts: tuple[str, ...]
+    form: Form
+
+
+@dataclass(frozen=True, slots=True)
+class Match:
+    end: int
+    allows_comma: bool
+    fillers: tuple[tuple[str, Reading], ...] = ()
+    literal_indexes: tuple[int, ...] = ()
+    intensifier_index: int | None = None
+
+
+class Matcher:
+    def __init__(
+        self, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]], lemmas: Sequence[set[str]]
+    ) -> None:
+        self._sources = sources
+        self._readings = readings
+        self._keys = [
+            _list_word_keys(source.form) | {*map(get_phrase_key, word_lemmas)} if not source.copied_unit else set()
+            for source, word_lemmas in zip(sources, lemmas, strict=True)
+        ]
+        self.sentence_keys: set[str] = set().union(*self._keys)
+
+    def match(self, pattern: Pattern, start: int) -> Iterator[Match]:
+        keys, allows_comma = pattern.keys, "," in pattern.form.text
+        if keys[0].startswith("{"):
+            return self._extend(keys, Match(start, allows_comma))
+        return self._extend(keys[1:], Match(start + 1, allows_comma, literal_indexes=(start,)))
+
+    def _extend(self, keys: Sequence[str], match: Match) -> Iterator[Match]:
+        index = match.end
+        if not keys:
+            yield match
+        elif index == len(self._sources):
+            return
+        elif keys[0].startswith("{"):
+            for end, filler in list_fillers(keys[0], self._readings, index):
+                yield from self._extend(keys[1:], replace(match, end=end, fillers=(*match.fillers, (keys[0], filler))))
+        elif keys[0] in self._keys[index]:
+            next_match = replace(match, end=index + 1, literal_indexes=(*match.literal_indexes, index))
+            yield from self._extend(keys[1:], next_match)
+        elif self._sources[index].form == "," and match.allows_comma:
+            yield from self._extend(keys, replace(match, end=index + 1))
+        elif self._sources[index].form in INTENSIFIERS and match.literal_indexes and match.intensifier_index is None:
+            yield from self._extend(keys, replace(match, end=index + 1, intensifier_index=index))
+
+
+def list_likely_lemmas(readings: Sequence[Reading]) -> set[str]:
+    """A pattern also matches a variant of its word, such as "noite" for "noti", through the variant's lemma."""
+    min_score = max(reading[0].score for reading in readings) - MAX_LEMMA_SCORE_GAP
+    words = (reading[0] for reading in readings if len(reading) == 1 and reading[0].score >= min_score)
+    return {
+        word.lemma
+        for word in words
+        if word.is_a(Category.NOUN, Category.VERB) and word.lemma.isalpha() and not word.has(*INFLECTIONS)
+    }
+
+
+def _list_word_keys(form: str) -> set[str]:
+    is_plural = len(form) > 4 and form.endswith("s")
+    return {get_phrase_key(spelling) for spelling in (*list_spellings(form), form[:-1] if is_plural else form)}
+
+
+@lru_cache(CACHE_SIZE)
+def get_phrase_key(form: str) -> str:
+    """Return a key that also ignores the final vowels that Barlavento drops."""
+    return shorten_key(get_spelling_key(form, KeyLevel.SOUND))
+
+
+def shorten_key(sound_key: str) -> str:
+    return re.sub("m$", "n", FINAL_VOWEL.sub("", sound_key))
