@@ -15,6 +15,7 @@ from kriolu.engine.to_kriolu.rewriting.idiom_rewriting import IdiomRewriter
 from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
 from kriolu.engine.to_kriolu.rewriting.patterns import PatternIndex
 from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
+from kriolu.engine.to_kriolu.rewriting.speech_acts import SPEECH_ACT_RULES
 from kriolu.engine.to_kriolu.rewriting.templates import TemplateAdapter
 from kriolu.engine.to_kriolu.rewriting.voice import VOICE_RULES
 from kriolu.engine.to_kriolu.rewriting.word_order import undo_inversion
@@ -53,7 +54,7 @@ class EnglishToKrioluTranslator:
         self._vocabulary.assign_senses(words, target.grammar)
         clauses = [each for each in self._pattern_index.find_candidates(words) if each.kind is IdiomKind.CLAUSE]
         self._rewriter.rewrite_patterns(words, clauses, target)
-        apply_rules(words, (undo_inversion, *PERIPHRASIS_RULES, *VOICE_RULES))
+        apply_rules(words, (undo_inversion, *PERIPHRASIS_RULES, *SPEECH_ACT_RULES, *VOICE_RULES))
         self._vocabulary.assign_senses(words, target.grammar)
         phrases = [each for each in self._pattern_index.find_candidates(words) if each.kind is not IdiomKind.CLAUSE]
         self._rewriter.rewrite_patterns(words, phrases, target)

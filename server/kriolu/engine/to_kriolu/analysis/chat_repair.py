@@ -15,6 +15,7 @@ from kriolu.engine.to_kriolu.words import (
     get_neighbors,
     get_word,
     has_finite_verb,
+    matches_texts,
     skip_adverbs,
     starts_clause,
 )
@@ -44,7 +45,8 @@ def restore_copula(words: list[Word], index: int) -> None:
     ends_question = ends_with_question_mark(words) and previous.category in (Category.NOUN, Category.ADVERB)
     is_run_on = ends_question and subject.text == "you" and not words[0].is_in("question_word")
     is_coordinated = previous.text in ("and", "or")
-    if is_coordinated or not (starts_clause(words, index) or is_run_on):
+    follows_question_word = previous.is_in("question_word") and starts_clause(words, index - 1)
+    if is_coordinated or not (starts_clause(words, index) or is_run_on or follows_question_word):
         return
     predicate_index = skip_adverbs(words, index + 1)
     predicate = get_word(words, predicate_index)
@@ -53,6 +55,16 @@ def restore_copula(words: list[Word], index: int) -> None:
     is_state = subject.text == "you" and predicate.text in WORD_CLASSES["brief_state"] and is_final
     if (is_progressive or is_state) and not has_finite_verb(words[predicate_index + 1 : find_clause_end(words, index)]):
         set_category(predicate, Category.VERB if is_progressive else Category.ADJECTIVE)
+        words.insert(index + (not follows_question_word), create_verb("are"))
+
+
+def restore_locative_copula(words: list[Word], index: int) -> None:
+    """Supply the verb of "you home?", and turn "where you at" into "where are you"."""
+    if matches_texts(words, index, "where", "you", "at"):
+        words[index + 1 : index + 3] = [create_verb("are", [words[index + 2]]), words[index + 1]]
+    precedes_place = words[index].text == "you" and get_word(words, index + 1).text in ("home", "there", "here", "at")
+    is_verbless_question = ends_with_question_mark(words) and not has_finite_verb(words[index:])
+    if precedes_place and is_verbless_question and starts_clause(words, index):
         words.insert(index + 1, create_verb("are"))
 
 
@@ -78,4 +90,28 @@ def separate_run_on_question(words: list[Word], index: int) -> None:
         each.is_in("question_word") for each in words[start:index]
     )
     if is_inverted and ends_clause and is_statement and get_word(words, index + 2).category not in CLAUSE_SEPARATORS:
+        words.insert(index, create_comma())
+
+
+def separate_run_on_command(words: list[Word], index: int) -> None:
+    """Supply the comma of "it is fine do not worry" and "too tired to cook let us order"."""
+    previous, following = get_word(words, index - 1), get_word(words, index + 2)
+    if starts_clause(words, index):
+        return
+    is_suggestion = matches_texts(words, index, "let", "us") and words[index].source_text.lower() != "let"
+    is_prohibition = (
+        matches_texts(words, index, "do", "not")
+        and previous.category is Category.ADJECTIVE
+        and following.text in ("worry", "forget")
+    )
+    is_affection = (
+        words[index].text in ("love", "miss")
+        and matches_texts(words, index + 1, "you")
+        and previous.text in ("okay", "bye", "care", "night", "soon")
+    )
+    if (
+        (is_suggestion and previous.text not in ("he", "she", "it") and previous.category is not Category.NOUN)
+        or is_prohibition
+        or is_affection
+    ):
         words.insert(index, create_comma())

@@ -54,16 +54,25 @@ def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
     precedes_adverbial = following.is_in("deictic_time") and following.text != "last"
     is_gift = following.text in ("money", "food", "water", "time") or following.category is Category.NUMBER
     is_recipient = word.text == "her" and is_gift and previous.lemma in ("give", "lend", "owe", "pay", "send")
+    is_appointed = previous.lemma in ("elect", "appoint", "name", "nominate") and following.is_in("title")
     is_moved = word.text == "her" and previous.is_in("motion_verb") and following.text == "home"
     has_noun = determines_noun(words, index) and following.category is not Category.DETERMINER
     return (
-        Category.POSSESSIVE if has_noun and not (precedes_adverbial or is_recipient or is_moved) else Category.PRONOUN
+        Category.POSSESSIVE
+        if has_noun and not (precedes_adverbial or is_recipient or is_moved or is_appointed)
+        else Category.PRONOUN
     )
 
 
 def _resolve_to(words: Sequence[Word], index: int) -> Category:
     previous, following = get_word(words, index - 1), get_word(words, skip_adverbs(words, index + 1))
-    is_directional = previous.is_in("motion_verb") or previous.text in ("close", "next", "back", "way", "late")
+    ends_journey = find_earlier_verb(words, index).is_in("motion_verb") and get_word(words, index + 2).category not in (
+        *OBJECT_START_CATEGORIES,
+        Category.NOUN,
+    )
+    is_directional = (
+        ends_journey or previous.is_in("motion_verb") or previous.text in ("close", "next", "back", "way", "late")
+    )
     is_employment = (
         following.text == "work"
         and get_word(words, index + 2).text in ("in", "as", "abroad")
@@ -168,8 +177,12 @@ def _resolve_day_adverb(words: Sequence[Word], index: int) -> Category:
 
 
 def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
-    previous = get_word(words, index - 1)
-    return Category.ADVERB if previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep") else None
+    previous, word, following = get_neighbors(words, index)
+    is_direction = previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep")
+    is_exact = (
+        word.text == "right" and following.is_in("word_after_right") and previous.category not in SPECIFIER_CATEGORIES
+    )
+    return Category.ADVERB if is_direction or is_exact else None
 
 
 def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
@@ -198,15 +211,17 @@ def _resolve_enough(words: Sequence[Word], index: int) -> Category:
 
 
 def _resolve_path_preposition(words: Sequence[Word], index: int) -> Category | None:
-    return Category.PREPOSITION if get_word(words, index + 1).category in SPECIFIER_CATEGORIES else None
+    following = get_word(words, index + 1)
+    has_object = following.category in SPECIFIER_CATEGORIES or following.text in ("midnight", "noon")
+    return Category.PREPOSITION if has_object else None
 
 
 def _resolve_place_adverb(words: Sequence[Word], index: int) -> Category | None:
     """Recognize "come outside", where the word governs no noun phrase."""
     following = get_word(words, index + 1)
     has_object = starts_noun_phrase(words, index + 1) and not following.is_in("nominative_pronoun")
-    is_preposition = words[index].category is Category.PREPOSITION
-    return Category.ADVERB if is_preposition and not has_object and following.text != "of" else None
+    is_determined = get_word(words, index - 1).category in SPECIFIER_CATEGORIES
+    return Category.ADVERB if not is_determined and not has_object and following.text != "of" else None
 
 
 def _resolve_still(words: Sequence[Word], index: int) -> Category | None:
@@ -256,7 +271,7 @@ RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
     "when": _resolve_when,
     **dict.fromkeys(("on", "off", "down"), _resolve_switch_state),
     **dict.fromkeys(("last", "next"), _resolve_time_modifier),
-    **dict.fromkeys(("past", "round", "opposite"), _resolve_path_preposition),
+    **dict.fromkeys(("past", "round", "opposite", "along"), _resolve_path_preposition),
     **dict.fromkeys(("inside", "outside", "behind", "below", "above", "underneath"), _resolve_place_adverb),
     "well": _resolve_well,
     **dict.fromkeys(("before", "after"), _resolve_before),

@@ -8,6 +8,7 @@ from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Word, get_neighbors,
 BEFORE_BASE_VERB = {"ill": ("i", "will"), "id": ("i", "would")}
 # "Janices" lacks an apostrophe and "Carlos" does not: only the first is far rarer than its stem, on the Zipf scale.
 MIN_NAME_ZIPF_GAIN = 1.0
+CLAUSE_INITIAL = {"well": ("we", "will"), "were": ("we", "are")}
 BEFORE_PREDICATE = {"its": ("it", "is"), "your": ("you", "are")}
 
 
@@ -25,15 +26,30 @@ def expand_homophone(words: list[Word], index: int) -> None:
         may_be_subject = previous.text in ("", ",", "when", "if") or previous.is_in("complement_verb")
         is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES
         is_predicate = following.is_in("predicate_start") or (
-            is_final and may_be_subject and following.is_in("temporary_adjective", "wellbeing_adjective")
+            (is_final or word.text == "its")
+            and may_be_subject
+            and following.is_in("temporary_adjective", "wellbeing_adjective")
         )
         expansion = BEFORE_PREDICATE[word.text] if is_predicate else None
+    elif previous.category in PAUSE_CATEGORIES and _starts_with_we(word, following, get_word(words, index + 2)):
+        expansion = CLAUSE_INITIAL[word.text]
+    elif word.text == "were" and following.text in ("are", "is", "did", "do"):
+        word.text = "where"
     elif _lacks_apostrophe(word, following):
         expansion = (word.text.removesuffix("s"), "'s")
     elif word.text == "to" and following.category in PAUSE_CATEGORIES and previous.is_in("word_before_too"):
         word.text = "too"
     if expansion:
         words[index : index + 1] = [Word(expansion[0], word.source_text), Word(expansion[1])]
+
+
+def _starts_with_we(word: Word, following: Word, after: Word) -> bool:
+    """Recognize "well see" and "were leaving" at the start of a clause."""
+    if word.text == "well":
+        return following.is_in("future_plan_verb") and after.text not in ("i", "me")
+    return word.text == "were" and (
+        following.text.endswith("ing") or following.text in ("here", "at", "in", "on", "not", "almost", "so")
+    )
 
 
 def _lacks_apostrophe(word: Word, following: Word) -> bool:
@@ -46,4 +62,4 @@ def _lacks_apostrophe(word: Word, following: Word) -> bool:
     is_name = zipf_frequency(singular.text, "en") - zipf_frequency(
         word.text, "en"
     ) > MIN_NAME_ZIPF_GAIN and not getAllLemmas(word.text)
-    return (singular.is_in("title") or is_name) and following.is_in("owned_noun")
+    return (singular.is_in("title", "relative_noun") or is_name) and following.is_in("owned_noun")

@@ -7,6 +7,7 @@ from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
+    PAST_INFLECTIONS,
     SPECIFIER_CATEGORIES,
     Category,
     Inflection,
@@ -15,6 +16,7 @@ from kriolu.engine.to_kriolu.words import (
     get_neighbors,
     get_word,
     has_finite_verb,
+    matches_texts,
     skip_adverbs,
     starts_clause,
 )
@@ -50,17 +52,29 @@ def repair_past_tense(words: Sequence[Word], index: int) -> None:
 def mark_adjectival_participles(words: Sequence[Word], lexicon: Lexicon) -> None:
     """Read "is closed" as a state, and leave "was stolen" and "is closed by" as passives."""
     for index, word in enumerate(words):
-        if word.inflection is not Inflection.PARTICIPLE:
+        if word.inflection not in PAST_INFLECTIONS:
             continue
         entries = [entry for entry in lexicon.find_senses(word.text) if entry.pos is PartOfSpeech.ADJECTIVE]
         verb, following = find_earlier_verb(words, index), get_word(words, index + 1)
         has_agent_or_object = following.text == "by" or following.category in SPECIFIER_CATEGORIES
-        if not entries or not verb.is_in("linking_verb") or has_agent_or_object:
+        if not entries or has_agent_or_object:
+            continue
+        if _describes_object(words, index, verb):
+            set_category(word, Category.ADJECTIVE)
+        if word.inflection is not Inflection.PARTICIPLE or not verb.is_in("linking_verb"):
             continue
         is_temporary = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
         is_state = is_temporary and not word.is_in("event_participle")
         if is_state or verb.inflection is Inflection.PRESENT or verb.lemma != "be":
             set_category(word, Category.ADJECTIVE)
+
+
+def _describes_object(words: Sequence[Word], index: int, verb: Word) -> bool:
+    """Recognize "closed" in "keep the door closed"."""
+    if verb.lemma not in ("keep", "leave", "want", "prefer"):
+        return False
+    object_start = words.index(verb) + 1
+    return object_start < index == find_noun_phrase_end(words, object_start)
 
 
 def _find_governing_word(words: Sequence[Word], index: int) -> Word:
@@ -95,7 +109,12 @@ def _is_invariant_past(words: Sequence[Word], index: int) -> bool:
     is_singular = previous.text in ("he", "she", "it") or previous.category is Category.NAME or is_singular_subject
     continues_past = previous.text == "and" and earlier_verb.inflection is Inflection.PAST
     is_infinitive = earlier_verb.category is Category.MODAL or earlier_verb.lemma in ("do", "let")
-    return (is_singular or continues_past) and not is_infinitive
+    is_dated = previous.is_in("subject_pronoun") and any(
+        word.text in ("yesterday", "ago", "last") or matches_texts(words, each, "this", "morning")
+        for each, word in enumerate(words)
+        if each > index
+    )
+    return (is_singular or continues_past or is_dated) and not is_infinitive
 
 
 def _is_misread_past(words: Sequence[Word], index: int) -> bool:

@@ -71,6 +71,11 @@ def remove_second_predicate(words: Sequence[Word], index: int) -> None:
     ):
         return
     is_subject = previous.text == "her" and starts_clause(words, index - 1)
+    is_possessed = (
+        previous.text == "her"
+        and word.inflection is Inflection.PRESENT
+        and get_word(words, index - 2).is_in("dative_verb")
+    )
     has_own_subject = (
         previous.is_finite and get_word(words, index - 2).is_in("subject_pronoun") and starts_clause(words, index - 2)
     )
@@ -78,6 +83,7 @@ def remove_second_predicate(words: Sequence[Word], index: int) -> None:
     if (
         (is_subject and following.is_finite)
         or is_object
+        or is_possessed
         or _is_command_object(words, index)
         or _heads_subject(words, index)
     ):

@@ -6,22 +6,21 @@ from kriolu.engine.to_kriolu.analysis.chat_repair import (
     expand_plural_subject,
     expand_possessive,
     restore_copula,
+    restore_locative_copula,
+    separate_run_on_command,
     separate_run_on_question,
 )
-from kriolu.engine.to_kriolu.analysis.homographs import determines_noun, resolve_homograph
+from kriolu.engine.to_kriolu.analysis.clitics import resolve_clitic
+from kriolu.engine.to_kriolu.analysis.homographs import resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.predicate_repair import remove_second_predicate, restore_predicate
 from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
-from kriolu.engine.to_kriolu.analysis.verb_repair import has_base_form, repair_verb
+from kriolu.engine.to_kriolu.analysis.verb_repair import move_preverbal_last, repair_verb
 from kriolu.engine.to_kriolu.words import (
-    CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
-    PAST_INFLECTIONS,
     PAUSE_CATEGORIES,
-    SPECIFIER_CATEGORIES,
-    WORD_CLASSES,
     Category,
     Inflection,
     Word,
@@ -31,7 +30,6 @@ from kriolu.engine.to_kriolu.words import (
     get_neighbors,
     get_word,
     has_finite_verb,
-    skip_adverbs,
     starts_clause,
 )
 
@@ -45,11 +43,14 @@ def repair_tags(words: list[Word]) -> None:
         (
             _merge_plural_you,
             _front_please,
-            _resolve_clitic,
+            move_preverbal_last,
+            resolve_clitic,
             expand_possessive,
             expand_plural_subject,
             restore_copula,
+            restore_locative_copula,
             separate_run_on_question,
+            separate_run_on_command,
             _resolve_modal,
             _repair_determined_word,
             _repair_question_noun,
@@ -58,7 +59,7 @@ def repair_tags(words: list[Word]) -> None:
         ),
     )
     apply_rules(words, (repair_verb, restore_predicate, remove_second_predicate, repair_participle, repair_past_tense))
-    apply_rules(words, (_repair_object_noun, resolve_homograph, _repair_flat_adverb))
+    apply_rules(words, (_repair_object_noun, _repair_quantified_noun, resolve_homograph, _repair_flat_adverb))
 
 
 def _merge_plural_you(words: list[Word], index: int) -> None:
@@ -87,43 +88,6 @@ def _front_please(words: list[Word], index: int) -> None:
     if words[index].text == "please" and has_inverted_subject:
         set_category(words[index], Category.INTERJECTION)
         words.insert(index - 2, words.pop(index))
-
-
-def _resolve_clitic(words: Sequence[Word], index: int) -> None:
-    """Resolve 's as a genitive, "is" or "has", and 'd as "would" or "had"."""
-    word = words[index]
-    if word.source_text or word.text not in ("'s", "is", "would"):
-        return
-    verb_index = index + 1 if get_word(words, index + 1).text == "left" else skip_adverbs(words, index + 1)
-    following = get_word(words, verb_index)
-    is_participle = following.category is Category.VERB and following.inflection in PAST_INFLECTIONS
-    has_object = get_word(words, verb_index + 1).category in OBJECT_START_CATEGORIES
-    is_progressive = (
-        following.text.endswith("ing")
-        and Category.VERB in following.readings
-        and not any(each.is_finite or each.category is Category.PREPOSITION for each in words[:index])
-        and not has_finite_verb(words[index:])
-    )
-    if word.text == "would":
-        if Category.VERB in following.readings and not has_base_form(following) and following.text != "better":
-            _set_auxiliary(word, "had")
-            set_category(following, Category.VERB, Inflection.PARTICIPLE)
-    elif following.text in WORD_CLASSES["perfect_participle"] or (is_participle and has_object):
-        _set_auxiliary(word, "has")
-    elif is_progressive or not _is_genitive(words, index):
-        _set_auxiliary(word, "is")
-
-
-def _is_genitive(words: Sequence[Word], index: int) -> bool:
-    """A genitive precedes its noun, or lacks one at a pause and in "at Ana's with the kids"."""
-    start = index - 2 - (get_word(words, index - 2).category in SPECIFIER_CATEGORIES)
-    is_place = get_word(words, start).text in ("at", "to") or get_word(words, index - 1).text == "year"
-    return is_place or determines_noun(words, index) or get_word(words, index + 1).category in CLAUSE_SEPARATORS
-
-
-def _set_auxiliary(word: Word, text: str) -> None:
-    word.text = text
-    set_category(word, Category.VERB)
 
 
 def _resolve_modal(words: Sequence[Word], index: int) -> None:
@@ -193,6 +157,9 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
     if (
         (is_governed and has_object)
         or is_depictive
+        or (
+            index == 0 and following.is_capitalized and not get_word(words, 2).is_capitalized and has_finite_verb(words)
+        )
         or (previous.is_in("phase_verb") and previous.category is Category.VERB and not word.is_in("event_noun"))
         or previous.text in ("while", "when", "something", "someone", "somebody")
     ):
@@ -203,10 +170,14 @@ def _repair_attributive_participle(words: Sequence[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     if word.category is Category.ADJECTIVE and word.is_capitalized and following.is_in("language_noun"):
         set_category(word, Category.NOUN)  # An English class is a class of English.
+    if word.text == "kind" and following.category is Category.NOUN:
+        set_category(word, Category.ADJECTIVE)
     if word.category is not Category.VERB or word.inflection in (Inflection.BASE, Inflection.PRESENT):
         return
     is_gerund = word.inflection is Inflection.GERUND
-    follows_modifier = previous.category in (Category.ADJECTIVE, Category.PREPOSITION) and not is_gerund
+    follows_modifier = (
+        previous.category in (Category.ADJECTIVE, Category.PREPOSITION) and not is_gerund and previous.text != "sorry"
+    )
     if (_requires_noun(previous) or follows_modifier) and following.category in ATTRIBUTE_CATEGORIES:
         set_category(word, Category.ADJECTIVE)
     elif _requires_noun(previous) and is_gerund:
@@ -250,6 +221,17 @@ def _ends_object_compound(words: Sequence[Word], index: int) -> bool:
     )
 
 
+def _repair_quantified_noun(words: Sequence[Word], index: int) -> None:
+    """Read "light" as a noun in "the plant needs more light"."""
+    previous, word, following = get_neighbors(words, index)
+    is_quantified = (
+        previous.text in ("more", "some", "any", "enough", "much") and following.category in PAUSE_CATEGORIES
+    )
+    is_object = get_word(words, index - 2).lemma in ("need", "want", "have", "add", "give", "bring")
+    if is_quantified and is_object and word.category is Category.ADJECTIVE and Category.NOUN in word.readings:
+        set_category(word, Category.NOUN)
+
+
 def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:
     """Decide between the adjective and the adverb of "early", "late" and "fast" by the verb before it."""
     previous, word, following = get_neighbors(words, index)
@@ -258,5 +240,5 @@ def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:
     verb = find_earlier_verb(words, index)
     if verb.category is Category.VERB:
         governor = get_word(words, index - 2) if previous.is_in("degree_adverb") else previous
-        is_complement = governor is verb or verb.lemma == "be"
+        is_complement = (governor is verb and (word.text, verb.lemma) != ("long", "stay")) or verb.lemma == "be"
         set_category(word, Category.ADJECTIVE if verb.is_in("linking_verb") and is_complement else Category.ADVERB)

@@ -166,7 +166,7 @@ def _constrain_category(word: Word, category: Category) -> Category:
         return Category.POSSESSIVE if word.is_in("possessive_determiner") else Category.PRONOUN
     if is_number_word(word.text) or word.text in ("million", "billion"):
         return Category.NUMBER
-    if category is Category.INTERJECTION and word.text == "say":
+    if word.text == "fell" or (category is Category.INTERJECTION and word.text == "say"):
         return Category.VERB
     category = Category.NOUN if category in (Category.POSSESSIVE, Category.GENITIVE) else category
     categories = FUNCTION_WORD_CATEGORIES.get(word.text)

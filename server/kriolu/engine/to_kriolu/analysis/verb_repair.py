@@ -13,6 +13,7 @@ from kriolu.engine.to_kriolu.words import (
     Category,
     Inflection,
     Word,
+    create_word,
     ends_with_question_mark,
     find_clause_end,
     find_earlier_verb,
@@ -31,19 +32,39 @@ USUAL_VERB_MARGIN = 1.25
 def repair_verb(words: Sequence[Word], index: int) -> None:
     word = words[index]
     lacks_verb = get_word(words, index - 1).is_in("nominative_pronoun") and not has_finite_verb(words)
-    if can_be_verb(word) or (lacks_verb and Category.VERB in word.readings):
+    precedes_object = (
+        index == 0 and get_word(words, 1).is_in("article", "possessive_determiner") and word.is_in("adjectival_verb")
+    )
+    if can_be_verb(word) or ((lacks_verb or precedes_object) and Category.VERB in word.readings):
         if _follows_subject_pronoun(words, index):
             _set_finite_verb(words, index)
-        elif _continues_present_verb(words, index) or (has_base_form(word) and _expects_base_form(words, index)):
+        elif (
+            _names_sensation(words, index)
+            or _continues_present_verb(words, index)
+            or (has_base_form(word) and _expects_base_form(words, index))
+        ):
             set_category(word, Category.VERB)
     if _is_inverted_auxiliary(words, index):
         _restore_question_verb(words, index)
 
 
+def move_preverbal_last(words: list[Word], index: int) -> None:
+    """Turn "when did you last see him" into "when did you see him last time", so that "last" is not the verb."""
+    previous, word, following = get_neighbors(words, index)
+    if (
+        word.text == "last"
+        and previous.is_in("subject_pronoun")
+        and _is_likely_verb(following)
+        and not following.is_in("time_noun")
+    ):
+        adverb = create_word("last (occasion)", Category.ADVERB, [words.pop(index)])
+        words.insert(find_clause_end(words, index), adverb)
+
+
 def _expects_base_form(words: Sequence[Word], index: int) -> bool:
     is_phrasal = (
         words[index].category is Category.ADJECTIVE
-        and words[index].text in ("calm", "slow", "cool")
+        and words[index].is_in("adjectival_verb")
         and get_word(words, index + 1).text == "down"
     )
     return (
@@ -94,6 +115,14 @@ def _set_finite_verb(words: Sequence[Word], index: int) -> None:
     is_infinitive = auxiliary.lemma == "do" or auxiliary.category is Category.MODAL
     is_past = word.inflection in PAST_INFLECTIONS and word.text not in ("come", "run", "become")
     set_category(word, Category.VERB, Inflection.PAST if is_past and not is_infinitive else None)
+
+
+def _names_sensation(words: Sequence[Word], index: int) -> bool:
+    """Recognize "aches" in "my whole body aches"."""
+    is_sensation = words[index].text in ("aches", "itches", "burns", "stings") and get_word(words, index - 1).is_in(
+        "body_part"
+    )
+    return is_sensation and not has_finite_verb(words)
 
 
 def _continues_present_verb(words: Sequence[Word], index: int) -> bool:

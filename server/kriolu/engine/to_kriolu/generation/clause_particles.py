@@ -68,6 +68,8 @@ def _starts_complement_clause(subject: Phrase) -> bool:
     previous = subject.previous
     follows_recipient = previous.category is Category.NOUN and previous.previous.head.is_in("informing_verb")
     governor = previous.previous if follows_recipient else previous
+    if governor.index == 0 and governor.head.inflection is Inflection.GERUND:
+        return False
     is_infinitive = subject.next.first.inflection is Inflection.BASE and not subject.head.is_in("nominative_pronoun")
     if governor.category not in (Category.VERB, Category.ADJECTIVE) or (
         governor.head.is_in("causative_verb") and is_infinitive
@@ -79,7 +81,9 @@ def _starts_complement_clause(subject: Phrase) -> bool:
 def _starts_contact_clause(subject: Phrase) -> bool:
     """Recognize the relative clause of "the book you gave me"."""
     antecedent = subject.previous
-    is_topic = antecedent.first.text == "the" and (antecedent.index == 0 or is_time_phrase(antecedent))
+    is_topic = antecedent.first.text == "the" and (
+        antecedent.index == 0 or is_time_phrase(antecedent) or antecedent.previous.category is Category.VERB
+    )
     if subject.head.text in ("all", "both"):
         return False
     if antecedent.category is not Category.NOUN or not (subject.head.is_in("subject_pronoun") or is_topic):

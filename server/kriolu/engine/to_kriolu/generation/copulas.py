@@ -48,8 +48,8 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
     is_event_idiom = verb.is_replacement and not verb.has_tag(Tag.STATIVE) and verb.lemma != "have to"
     if is_event_idiom and tail and head in EVENT_VERBS and group.tense is Tense.PAST:
         return replace(verb.sense, text=f"{EVENT_VERBS[head]} {tail}")
-    if verb.lemma in ("like", "love") and group.tense is Tense.PAST:
-        return replace(verb.sense, tags=())  # "I liked the food" reports an event.
+    if verb.is_in("dynamic_verb") or (verb.lemma in ("like", "love") and group.tense is Tense.PAST):
+        return replace(verb.sense, tags=())  # "I liked the food" reports an event, and "it hurts" needs ta.
     if verb.is_in("stative_verb") and verb.lemma != "have":
         return replace(verb.sense, tags=(*verb.sense.tags, Tag.STATIVE))
     return verb.sense
@@ -105,10 +105,17 @@ def _is_temporary(adjective: Phrase, subject: Word) -> bool:
         and adjective.next.category not in PAUSE_CATEGORIES
     )
     is_evaluation = subject.text == "it" and has_clause
-    if adjective.next.head.text == "than" or (is_evaluation and not head.is_in("weather_adjective")):
+    is_choice = head.text in ("better", "worse") and subject.text.startswith(("which", "what", "this", "that"))
+    if is_choice or adjective.next.head.text == "than" or (is_evaluation and not head.is_in("weather_adjective")):
         return False
-    is_wellbeing = head.is_in("wellbeing_adjective") and subject.text in ("i", "we")
-    is_changeable = subject.is_in("state_noun") and head.is_in("condition_adjective")
+    is_wellbeing = (
+        head.is_in("wellbeing_adjective")
+        and subject.text in ("i", "we")
+        and adjective.next.head.text not in ("at", "with")
+    )
+    is_changeable = (subject.is_in("state_noun") and head.is_in("condition_adjective")) or (
+        subject.is_in("body_part") and head.is_in("symptom_adjective")
+    )
     is_result = (
         head.sense.text.endswith(PARTICIPLE_SUFFIXES)
         and head.text.endswith(("ed", "out"))
@@ -135,7 +142,11 @@ def _asks_about_state(question: Phrase) -> bool:
 
 
 def _is_place_adverb(adverb: Word) -> bool:
-    return adverb.is_in("place_adverb") or (
-        adverb.text.startswith(("at ", "in ", "on ", "out ", "under ", "inside ", "upside "))
-        and not adverb.is_in("sentence_adverb")
+    return (
+        adverb.is_in("place_adverb")
+        or adverb.text.endswith((" here", " there"))
+        or (
+            adverb.text.startswith(("at ", "in ", "on ", "out ", "under ", "inside ", "upside "))
+            and not adverb.is_in("sentence_adverb")
+        )
     )

@@ -61,6 +61,7 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         "superlative": any(
             word.inflection is Inflection.SUPERLATIVE or word.text in ("best", "worst") for word in previous.words
         ),
+        "exact": phrase.next.first.is_in("word_after_right") and previous.head.lemma not in ("turn", "go", "keep"),
         "leisure": is_time_phrase(previous),
         "sequence": previous.head.text == "and",
         "direction": verb.category is Category.VERB and not verb.is_in("position_verb"),

@@ -15,7 +15,9 @@ from kriolu.lexicon import Tag
 
 MAX_CLOCK_HOUR = 24
 MAX_HOUR_DIGITS = 2
-COUNTING_DETERMINERS = frozenset({"a", "an", "half", "half a", "half an hour", "a few", "many", "several"})
+COUNTING_DETERMINERS = frozenset(
+    {"a", "an", "half", "half a", "half an hour", "a few", "a couple of", "many", "several"}
+)
 APPROXIMATORS = frozenset({"about", "around", "almost", "over", "more than", "less than"})
 CLOCK_PREPOSITIONS = frozenset({"at", "by", "until", "till", "before", "after"})
 
@@ -49,7 +51,7 @@ def _is_stranded(phrase: Phrase) -> bool:
     follows_object = (
         verb.category is Category.NOUN
         and verb.previous.category is Category.VERB
-        and phrase.head.text in ("with", "about")
+        and phrase.head.text in ("with", "about", "from")
     )
     follows_verb = verb.category is Category.VERB and has_antecedent
     return (follows_verb or follows_object) and (lacks_complement or precedes_main_verb)

@@ -135,11 +135,15 @@ def _starts_proportion(words: Sequence[Word], index: int) -> bool:
 def _rewrite_degree_that(words: list[Word], index: int) -> None:
     """Turn "not that far" into "not so far"."""
     previous, word, following = get_neighbors(words, index)
-    is_graded = (
-        following.category in (Category.ADJECTIVE, Category.ADVERB)
-        and get_word(words, index + 2).category in CLAUSE_SEPARATORS
+    is_graded = following.category in (Category.ADJECTIVE, Category.ADVERB) and get_word(words, index + 2).category in (
+        *CLAUSE_SEPARATORS,
+        Category.PREPOSITION,
     )
-    if word.text == "that" and previous.category is Category.NEGATION and is_graded:
+    if (
+        word.text in ("this", "that")
+        and (previous.category is Category.NEGATION or previous.text in ("be", "been"))
+        and is_graded
+    ):
         words[index] = create_word("very", Category.ADVERB, [word])
 
 
@@ -221,6 +225,18 @@ def _rewrite_every_time(words: list[Word], index: int) -> None:
             words[index : index + 2] = [create_word("whenever", Category.SUBORDINATOR, words[index : index + 2])]
 
 
+def _separate_embedded_what(words: list[Word], index: int) -> None:
+    """End the phrase after "what" in "I know what people say", where the noun is the subject."""
+    subject = get_word(words, index + 1)
+    is_embedded = words[index].text == "what" and get_word(words, index - 1).category in (
+        Category.VERB,
+        Category.PREPOSITION,
+    )
+    is_agent = subject.text == "people" or subject.category is Category.NAME or subject.is_in("address_noun")
+    if is_embedded and is_agent and get_word(words, index + 2).is_finite:
+        words[index].ends_phrase = True
+
+
 CLAUSE_RULES = (
     _rewrite_optative,
     _rewrite_what_like,
@@ -238,4 +254,5 @@ CLAUSE_RULES = (
     _remove_anticipatory_it,
     _restore_result_conjunction,
     _rewrite_every_time,
+    _separate_embedded_what,
 )

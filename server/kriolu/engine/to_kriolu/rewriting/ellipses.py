@@ -26,6 +26,9 @@ from kriolu.engine.to_kriolu.words import (
     starts_clause,
 )
 
+# The verb that each first word stands for in a question with no subject, such as "got any change?".
+ELLIPTICAL_QUESTION_VERBS = {"want": "want", "need": "need", "got": "have", "seen": "saw", "remember": "remember"}
+
 
 def _separate_vocative(words: list[Word], index: int) -> None:
     """Supply the comma that messages omit in "mom can you call" and "I miss you so much grandpa"."""
@@ -49,7 +52,11 @@ def _restore_subject(words: list[Word], index: int) -> None:
         and words[0].text == "i"
         and (not words[0].source_text or words[index].category is Category.MODAL)
     )
-    is_start = previous.category in (Category.BOUNDARY, Category.LITERAL) or follows_elliptical_clause
+    is_start = (
+        previous.category in (Category.BOUNDARY, Category.LITERAL)
+        or follows_elliptical_clause
+        or (index == 1 and previous.text == "sorry")
+    )
     verb_index = index + (words[index].text in ("just", "already", "finally", "still"))
     verb = get_word(words, verb_index)
     lacks_agreement = (
@@ -63,6 +70,13 @@ def _restore_subject(words: list[Word], index: int) -> None:
     )
     if is_wish and previous.category is not Category.CONJUNCTION:
         words.insert(index, create_word("i", Category.PRONOUN))
+    elif is_start and verb.text == "been":
+        words[index:index] = [
+            create_word("you" if ends_with_question_mark(words) else "i", Category.PRONOUN),
+            create_verb("have"),
+        ]
+    elif verb_index == 0 and ends_with_question_mark(words) and verb.text in ELLIPTICAL_QUESTION_VERBS:
+        words[:1] = [create_word("you", Category.PRONOUN), create_verb(ELLIPTICAL_QUESTION_VERBS[verb.text], [verb])]
     elif is_start and _is_elliptical_progressive(words, verb_index):
         words[index:index] = [create_word("i", Category.PRONOUN), create_verb("am")]
     elif is_start and _is_elliptical_statement(words, verb_index):
@@ -86,12 +100,16 @@ def _is_elliptical_statement(words: Sequence[Word], verb_index: int) -> bool:
     if ends_with_question_mark(words) or len(words) == 1:
         return False
     if verb.category is Category.MODAL:
-        return following.category is Category.VERB
+        return following.category is Category.VERB and not (verb.text == "must" and following.text == "be")
     if verb.text in ("have", "do", "did") and get_word(words, verb_index + 1).category is Category.NEGATION:
-        return following.category is Category.VERB and (verb.text != "do" or following.is_in("mental_verb"))
+        return following.category is Category.VERB and (
+            verb.text != "do" or following.is_in("mental_verb") or matches_texts(words, verb_index + 2, "think", "i")
+        )
     if verb.text == "need" or (
         verb.inflection in PAST_INFLECTIONS and verb.is_in("complement_verb") and following.is_in("subject_pronoun")
     ):
+        return True
+    if verb.inflection in PAST_INFLECTIONS and verb.is_in("status_verb") and following.text in ("your", "my"):
         return True
     has_object = following.category in OBJECT_START_CATEGORIES
     is_report = verb.inflection in PAST_INFLECTIONS and (

@@ -11,6 +11,7 @@ from kriolu.engine.to_kriolu.words import (
     SPECIFIER_CATEGORIES,
     VERBAL_CATEGORIES,
     Category,
+    Inflection,
     Word,
     get_neighbors,
     get_word,
@@ -44,8 +45,27 @@ def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
     previous, first, _ = get_neighbors(words, match.start)
     negates_verb = first.category is Category.NEGATION and previous.category in VERBAL_CATEGORIES
     is_direction = first.text in ("left", "right") and previous.lemma == "turn"
+    is_predicate = (
+        previous.lemma == "be"
+        and match.pattern.literals == ["so", "far"]
+        and get_word(words, match.end).category is not Category.VERB
+    )
     return (
-        negates_verb or is_direction or (first.category is Category.NOUN and previous.category in SPECIFIER_CATEGORIES)
+        negates_verb
+        or is_direction
+        or is_predicate
+        or _is_elapsed_period(match, words)
+        or (first.category is Category.NOUN and previous.category in SPECIFIER_CATEGORIES)
+    )
+
+
+def _is_elapsed_period(match: Match, words: Sequence[Word]) -> bool:
+    """Recognize the "in three months" of "it has not rained in three months", which is no time from now."""
+    if match.pattern.elements[:2] != ("in", Slot.NUMBER):
+        return False
+    return any(
+        word.lemma == "have" and get_word(words, index + 1).category is Category.NEGATION
+        for index, word in enumerate(words[: match.start])
     )
 
 
@@ -107,27 +127,41 @@ def _fits_as_interjection(match: Match, words: Sequence[Word]) -> bool:
 
 def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
     last, following = words[match.end - 1], get_word(words, match.end)
-    if get_word(words, match.start - 1).category is Category.EXISTENTIAL:
+    if get_word(words, match.start - 1).category is Category.EXISTENTIAL or _loses_owner(match, words):
         return False
     if match.pattern.literals[0] == "be" and last.is_in("personal_state") and not _has_human_subject(match, words):
-        return False
-    if _loses_owner(match, words):
         return False
     if isinstance(match.pattern.elements[-1], Slot):
         is_date = last.is_in("weekday", "month") and match.pattern.literals[-1] in ("in", "on")
         return not is_date
-    if Slot.OBJECT in match.slots and last.is_in("particle") and starts_noun_phrase(words, match.end):
-        return get_word(words, match.end).is_in("deictic_time", "nominative_pronoun")
+    if (
+        Slot.OBJECT in match.slots
+        and last.is_in("particle")
+        and (starts_noun_phrase(words, match.end) or following.is_capitalized)
+    ):
+        return following.is_in("deictic_time", "nominative_pronoun", "degree_adverb")
+    return not _ends_inside_phrase(match, words)
+
+
+def _ends_inside_phrase(match: Match, words: Sequence[Word]) -> bool:
+    """Recognize "be right behind", "take a shower curtain", "know how you feel" and "fall behind the sofa"."""
+    last, following = words[match.end - 1], get_word(words, match.end)
+    if last.text == "right" and following.is_in("word_after_right"):
+        return match.pattern.literals[0] == "be"
     if last.category in (Category.NOUN, Category.ADJECTIVE):
         has_relative_clause = "the" in match.pattern.literals and (
             following.is_in("relative_word") or following.text in ("i", "you")
         )
-        return following.category not in (Category.NOUN, Category.GENITIVE) and not has_relative_clause
+        return following.category in (Category.NOUN, Category.GENITIVE) or has_relative_clause
+    if last.text == "behind" and not match.slots:
+        return following.is_in("article", "possessive_determiner") and words[match.start].lemma != "leave"
+    if last.inflection is Inflection.GERUND and len(match.literal_words) > 1:
+        return following.text in ("up", "down", "out", "back")
     if last.text == "how":
-        return following.category is Category.INFINITIVE or following.category in CLAUSE_SEPARATORS
+        return following.category not in (Category.INFINITIVE, *CLAUSE_SEPARATORS)
     if last.text == "to":
-        return last.category is Category.PREPOSITION
-    return last.text not in AMBIGUOUS_PARTICLES or not _heads_adverbial(match, words)
+        return last.category is not Category.PREPOSITION
+    return last.text in AMBIGUOUS_PARTICLES and _heads_adverbial(match, words)
 
 
 def _loses_owner(match: Match, words: Sequence[Word]) -> bool:
@@ -158,7 +192,7 @@ def _has_human_subject(match: Match, words: Sequence[Word]) -> bool:
 def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
     """Return whether the pattern's final particle is a preposition of time, place or means."""
     object_end = find_noun_phrase_end(words, match.end)
-    if object_end == match.end or words[match.end].text in ("last", "next"):
+    if object_end == match.end or words[match.end].text in ("last", "next", "a little", "a bit"):
         return False
     particle, head = words[match.end - 1].text, words[object_end - 1]
     is_time = head.is_in("time_noun", "weekday", "month") or head.category is Category.NUMBER

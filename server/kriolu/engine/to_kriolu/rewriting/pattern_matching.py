@@ -109,7 +109,11 @@ def _find_noun_slot_end(slot: Slot, words: Sequence[Word], start: int, next_elem
     if slot is Slot.SUBJECT:
         return find_extended_phrase_end(words, start)
     is_next_subject = head.is_in("nominative_pronoun") or (not next_elements and get_word(words, end).is_finite)
-    is_time = head.is_in("time_noun") and words[start].is_in("deictic_time")
+    is_time = head.is_in("time_noun") and (words[start].is_in("deictic_time") or "for" in next_elements[:1])
     if is_next_subject or is_time or (slot is Slot.PERSON and not head.is_person):
         return start
-    return find_extended_phrase_end(words, start) if get_word(words, end).text == "of" else end
+    extended_end = find_extended_phrase_end(words, start)
+    precedes_next_element = (
+        get_word(words, extended_end).text in next_elements[:1] and get_word(words, end).text not in next_elements[:1]
+    )
+    return extended_end if get_word(words, end).text == "of" or precedes_next_element else end

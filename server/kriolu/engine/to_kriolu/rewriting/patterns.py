@@ -59,7 +59,7 @@ class PatternIndex:
 
     def find_candidates(self, words: Sequence[Word]) -> list[Pattern]:
         """Return the patterns whose words all occur in the sentence, the most specific first."""
-        forms = {part for word in words for part in (*word.text.split(), word.lemma)}
+        forms = {part for word in words for part in (*word.text.split(), word.lemma, word.text.removesuffix("s"))}
         entries = (entry for form in forms for entry in self._patterns_by_word.get(form, ()))
         return [pattern for _, literals, pattern in sorted(entries, key=lambda each: each[0]) if literals <= forms]
 

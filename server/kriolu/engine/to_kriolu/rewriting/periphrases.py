@@ -2,9 +2,8 @@
 
 from itertools import takewhile
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.numerals import is_whole_number
-from kriolu.engine.to_kriolu.analysis.tagging import create_verb
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     Category,
@@ -17,7 +16,6 @@ from kriolu.engine.to_kriolu.words import (
     join_source_text,
     matches_texts,
     skip_adverbs,
-    starts_clause,
 )
 
 
@@ -81,16 +79,6 @@ def _rewrite_been_to(words: list[Word], index: int) -> None:
         words[index].inflection = Inflection.PARTICIPLE
 
 
-def _rewrite_let_us(words: list[Word], index: int) -> None:
-    """Turn "let's go" into "we go", with a verb that takes no marker."""
-    if not matches_texts(words, index, "let", "us") or not starts_clause(words, index):
-        return
-    verb = get_word(words, skip_adverbs(words, index + 2))
-    if verb.category is Category.VERB and verb.text != "know":
-        verb.inflection = Inflection.BARE
-        words[index : index + 2] = [create_word("we", Category.PRONOUN, words[index : index + 2])]
-
-
 def _rewrite_bare_age(words: list[Word], index: int) -> None:
     """Turn "she is 90" into "she is 90 years old"."""
     subject = get_word(words, index - 1 - (get_word(words, index - 1).category is Category.MODAL))
@@ -111,7 +99,9 @@ def _rewrite_posture(words: list[Word], index: int) -> None:
     is_posture = word.text in ("sitting", "standing") or (
         word.text == "lying" and following.text in ("down", "in", "on")
     )
-    if is_posture and get_word(words, skip_adverbs(words, index - 1, -1)).lemma == "be":
+    host = get_word(words, skip_adverbs(words, index - 1, -1))
+    is_attribute = host.category in (Category.NOUN, Category.PRONOUN) and word.category is Category.VERB
+    if is_posture and (host.lemma == "be" or is_attribute):
         end = index + 1 + (following.text in ("down", "up"))
         words[index:end] = [create_word(f"{word.text} (posture)", Category.ADJECTIVE, words[index:end])]
 
@@ -143,7 +133,7 @@ def _move_dative_pronoun(words: list[Word], index: int) -> None:
     object_end = find_noun_phrase_end(words, index + 1)
     recipient = get_word(words, object_end + 1)
     is_pronoun = recipient.category is Category.PRONOUN and recipient.is_in("object_pronoun")
-    if get_word(words, object_end).text == "to" and is_pronoun:
+    if get_word(words, object_end).text == "to" and is_pronoun and not words[object_end - 1].is_in("relational_word"):
         words[index + 1 : object_end + 2] = [recipient, *words[index + 1 : object_end]]
 
 
@@ -195,53 +185,6 @@ def _rewrite_intensive_bad(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("a lot", Category.ADVERB, words[index : index + 2])]
 
 
-def _rewrite_requested_object(words: list[Word], index: int) -> None:
-    """Turn the question "I can have a towel?" into "you can give me a towel?"."""
-    subject, modal, verb = get_neighbors(words, index)
-    is_request = modal.is_inverted and modal.text in ("can", "could", "may") and subject.text in ("i", "we")
-    object_end = find_noun_phrase_end(words, index + 2)
-    is_thing = object_end > index + 2 and not words[object_end - 1].is_in("event_noun", "activity_noun")
-    if (
-        is_request
-        and verb.text in ("have", "get")
-        and is_thing
-        and get_word(words, object_end).text not in ("at", "in", "here", "to")
-        and index == 1
-    ):
-        recipient = create_word("me" if subject.text == "i" else "us", Category.PRONOUN, [subject])
-        words[index - 1 : index + 2] = [
-            create_word("you", Category.PRONOUN),
-            modal,
-            create_verb("give", [verb]),
-            recipient,
-        ]
-
-
-def _rewrite_presentation(words: list[Word], index: int) -> None:
-    """Turn "here is your key" into "your key is here", and "there she is" into "she is there"."""
-    place, following = words[index], get_word(words, index + 1)
-    if place.text not in ("here", "there") or place.category is not Category.ADVERB or not starts_clause(words, index):
-        return
-    is_inverted = following.lemma == "be"
-    subject_start = index + 1 + is_inverted
-    subject_end = find_extended_phrase_end(words, subject_start)
-    copula, end = (following, subject_end) if is_inverted else (get_word(words, subject_end), subject_end + 1)
-    if subject_end > subject_start and copula.lemma == "be" and get_word(words, end).category in CLAUSE_SEPARATORS:
-        words[index:end] = [*words[subject_start:subject_end], copula, place]
-
-
-def _rewrite_good_wish(words: list[Word], index: int) -> None:
-    """Turn the command "have a nice weekend" into "good weekend"."""
-    adjective, noun = get_word(words, index + 2), get_word(words, index + 3)
-    is_wish = (
-        index == 0
-        and matches_texts(words, 0, "have", "a")
-        and adjective.text in ("nice", "good", "great", "lovely", "wonderful")
-    )
-    if is_wish and noun.is_in("event_noun", "time_noun", "weekday") and noun.text != "time":
-        words[:3] = [create_word("good", Category.ADJECTIVE, words[:3])]
-
-
 PERIPHRASIS_RULES = (
     _rewrite_going_to,
     _rewrite_used_to,
@@ -249,7 +192,6 @@ PERIPHRASIS_RULES = (
     _rewrite_had_better,
     _rewrite_have_got,
     _rewrite_been_to,
-    _rewrite_let_us,
     _rewrite_bare_age,
     _rewrite_posture,
     _move_final_already,
@@ -260,7 +202,4 @@ PERIPHRASIS_RULES = (
     _remove_just_before_finish,
     _move_reflexive_recipient,
     _rewrite_intensive_bad,
-    _rewrite_requested_object,
-    _rewrite_presentation,
-    _rewrite_good_wish,
 )

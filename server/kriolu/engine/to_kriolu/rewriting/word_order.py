@@ -78,6 +78,8 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
         and get_word(words, end + 1).category is Category.VERB
     ):
         return end + 1
+    if end > start and get_word(words, end).text == "o'clock":
+        return end + 1
     if auxiliary.lemma == "be" and get_word(words, end).category is Category.PREPOSITION:
         complement_end = find_extended_phrase_end(words, end + 1)
         if get_word(words, complement_end).category is Category.ADJECTIVE and complement_end > end + 1:

@@ -64,9 +64,9 @@ class SenseDeriver:
         return create_sense(self._lexicon, entries[0], self._dialect) if entries else self.derive_sense(word)
 
     def _split_closed_compound(self, word: Word) -> Sense | None:
-        """Find "lightbulb" and "light-bulb" under the entry "light bulb"."""
+        """Find "lightbulb" under the entry "light bulb", and "hardworking" under "hard-working"."""
         lemma, pos = word.lemma.replace("-", ""), CATEGORY_PARTS_OF_SPEECH.get(word.category)
-        spellings = (f"{lemma[:index]} {lemma[index:]}" for index in range(1, len(lemma)))
+        spellings = (lemma[:index] + joiner + lemma[index:] for joiner in " -" for index in range(1, len(lemma)))
         entries = next(filter(None, (find_entries(self._lexicon, spelling, pos) for spelling in spellings)), None)
         return create_sense(self._lexicon, entries[0], self._dialect) if entries else None
 

@@ -24,6 +24,7 @@ NAME = "@name"
 NUMBER = "@number"
 THING = "@thing"
 INFINITIVE = "@infinitive"
+ADJECTIVE = "@adjective"
 
 
 class Relation(StrEnum):
@@ -31,6 +32,7 @@ class Relation(StrEnum):
 
     OBJECT = auto()
     REQUESTED_OBJECT = auto()  # The object of a command, a future or a modal, or a counted drink.
+    RECIPIENT = auto()  # The person in "leave me the house" and "leave the house to me".
     SUBJECT = auto()
     INTRANSITIVE_SUBJECT = auto()  # The subject of a verb that has no object.
     ADJECTIVE = auto()  # The adjective that complements a verb.
@@ -67,6 +69,7 @@ class SenseRule:
             THING: related.category is Category.NOUN and not related.is_person,
             NAME: is_name,
             NUMBER: related.category is Category.NUMBER,
+            ADJECTIVE: related.category is Category.ADJECTIVE,
             INFINITIVE: related.category is Category.INFINITIVE,
         }
         has_class = any(is_member and name in self.words for name, is_member in classes.items())
@@ -95,7 +98,7 @@ class SenseRules:
 
 
 def _expand_word_class(item: str) -> frozenset[str]:
-    if item in (PERSON, THING, NAME, NUMBER, INFINITIVE) or not item.startswith(WORD_CLASS_PREFIX):
+    if item in (PERSON, THING, NAME, NUMBER, INFINITIVE, ADJECTIVE) or not item.startswith(WORD_CLASS_PREFIX):
         return frozenset({item})
     return WORD_CLASSES[item.removeprefix(WORD_CLASS_PREFIX)]
 
@@ -135,6 +138,30 @@ def _find_requested_object(word: Word, verb: Phrase) -> Word | None:
         and verb.next.head.is_in("drink")
     )
     return _find_object(word, verb) if is_request or is_consumed else None
+
+
+def _find_recipient(_: Word, verb: Phrase) -> Word | None:
+    first, second = verb.next, verb.next.next
+    if first.category is not Category.NOUN:
+        return None
+    if second.head.text == "to" and second.category is Category.PREPOSITION and second.next.head.is_person:
+        return second.next.head
+    return first.head if first.head.is_person and _find_object_phrase(verb) is second else None
+
+
+def _find_agent(_: Word, verb: Phrase) -> Word:
+    """In "she left school to work", the infinitive's agent is the subject of the earlier verb."""
+    subject = find_subject(verb)
+    is_purpose = verb.previous.category is Category.INFINITIVE and subject.previous.category is Category.VERB
+    is_inanimate = subject.head.category is Category.NOUN and not subject.head.is_person
+    if (
+        is_purpose
+        and is_inanimate
+        and not subject.previous.head.is_in("directive_verb")
+        and subject.previous.head.lemma != "get"
+    ):
+        return find_subject(subject.previous).head
+    return subject.head
 
 
 def _find_intransitive_subject(word: Word, verb: Phrase) -> Word | None:
@@ -180,7 +207,8 @@ def _find_owner(noun: Word, phrase: Phrase) -> Word | None:
 RELATED_WORD_FINDERS: dict[Relation, Callable[[Word, Phrase], Word | None]] = {
     Relation.OBJECT: _find_object,
     Relation.REQUESTED_OBJECT: _find_requested_object,
-    Relation.SUBJECT: lambda _, verb: find_subject(verb).head,
+    Relation.RECIPIENT: _find_recipient,
+    Relation.SUBJECT: _find_agent,
     Relation.INTRANSITIVE_SUBJECT: _find_intransitive_subject,
     Relation.ADJECTIVE: _find_adjective,
     Relation.NEXT: _find_next_word,

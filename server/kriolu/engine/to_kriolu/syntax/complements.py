@@ -88,7 +88,7 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
             takes_bare_verb = previous.head.is_in("bare_infinitive_verb", "gerund_object_verb") or has_own_preposition(
                 previous
             )
-            is_linked = previous.head.is_in("continuative_verb") or not takes_bare_verb
+            is_linked = previous.head.is_in("continuative_verb") or previous.head.lemma == "come" or not takes_bare_verb
         case Category.NOUN:
             is_antecedent = previous.head.category is Category.NOUN and not is_time_phrase(previous)
             if is_antecedent and not previous_verb.head.is_in("depictive_verb"):

@@ -120,7 +120,8 @@ def _has_future_adverb(phrase: Phrase) -> bool:
     following = takewhile(lambda each: not each.is_finite, phrase.list_following_in_clause())
     texts = [word.text for each in following for word in each.words if word.text != "next to"]
     is_dated = any(text.partition(" ")[0] in FUTURE_ADVERBS for text in texts)
-    return is_dated or find_clause_opener(phrase).head.text in ("when", "what time")
+    is_planned = phrase.head.lemma.startswith("have") and not WORD_CLASSES["month"].isdisjoint(texts)
+    return is_dated or is_planned or find_clause_opener(phrase).head.text in ("when", "what time")
 
 
 def _is_negative(phrase: Phrase) -> bool:
@@ -223,6 +224,8 @@ def _get_coordinated_mood(phrase: Phrase) -> Mood:
     if previous_verb is phrase.previous.previous and previous_verb.head.lemma in ("go", "come"):
         return Mood.INFINITIVE
     has_auxiliary = sum(word.category in VERBAL_CATEGORIES for word in phrase.words) > 1
+    if has_auxiliary and phrase.first.lemma == "have":
+        return Mood.INDICATIVE
     earlier_verbs = [word for word in previous_verb.words if word.category in VERBAL_CATEGORIES]
     if has_auxiliary or phrase.previous.previous.head.text == ",":
         is_present = earlier_verbs[0].inflection is Inflection.BASE and is_subject_pronoun(previous_verb.previous)

@@ -26,7 +26,10 @@ def _is_deduction(phrase: Phrase, verbs: list[Word]) -> bool:
     if len(verbs) > 2:
         return verbs[1].lemma == "have" or verbs[2].inflection is Inflection.GERUND
     is_located = phrase.next.category is Category.PREPOSITION
-    return phrase.head.lemma == "be" and not (is_located and phrase.previous.head.text in ("i", "you", "we"))
+    is_state = phrase.head.lemma.partition(" ")[0] == "be" and not phrase.head.lemma.endswith(
+        ("careful", "patient", "quiet")
+    )
+    return is_state and not (is_located and phrase.previous.head.text in ("i", "you", "we"))
 
 
 def _is_skill(phrase: Phrase) -> bool:
@@ -52,9 +55,9 @@ def is_past_state(perfect: Phrase) -> bool:
     """Recognize "have never been" and "have never had", which do not describe the present."""
     adverbs = {word.text for word in perfect.words}
     is_experience = not adverbs.isdisjoint({"ever", "never"})
-    return (perfect.head.lemma == "be" and (is_experience or "already" in adverbs)) or (
-        perfect.head.lemma == "have" and is_experience
-    )
+    if perfect.head.lemma == "be":
+        return is_experience or "already" in adverbs or find_clause_opener(perfect).head.text == "where"
+    return perfect.head.lemma == "have" and is_experience
 
 
 def _is_recurring_time(phrase: Phrase) -> bool:
