@@ -94,6 +94,11 @@ def choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
     return VerbForm.BASE if parent.form is VerbForm.INFINITIVE else parent.form
 
 
+def is_possession_verb(verb: Chunk) -> bool:
+    """Return whether `verb` is "ten", which means "there is" without a subject."""
+    return verb.head.english == "have" or verb.head.english.startswith("have no")
+
+
 def is_bare_verb(verb: Chunk) -> bool:
     return not verb.has(*TENSE_FEATURES) and (not verb.find_word(Category.COPULA) or verb.words[0].lemma == "ser")
 
@@ -104,6 +109,7 @@ def is_clearly_finite(verb: Chunk) -> bool:
 
 def may_be_command(verb: Chunk) -> bool:
     is_impersonal = verb.head.english in IMPERSONAL_VERBS or verb.head.has(Feature.MODAL, Feature.IMPERSONAL)
+    is_impersonal |= verb.head.lemma.startswith("e ")
     is_impersonal |= verb.after.head.english in IMPERSONAL_VERBS or any(
         chunk.has(Feature.PAST) for chunk in verb.iterate_backward()
     )

@@ -19,6 +19,7 @@ from kriolu.engine.to_english.clause_structure import (
     is_day_predicate,
     is_gerund_subject,
     is_governed,
+    is_possession_verb,
     is_time_adjunct,
     may_be_command,
     shares_subject,
@@ -84,7 +85,8 @@ class _ClauseReader:
         if form:
             subject = current.subject or (parent.subject if parent else None)
             self.clauses.append(Clause(current.opener, parent, verb, form, subject, None, SubjectKind.NONE))
-            current.verb = verb if current.opener.is_a(Category.PREPOSITION) else current.verb
+            if current.opener.is_a(Category.PREPOSITION) and not current.has_verb:
+                current.verb = verb
             return
         if follows_fronted_clause(verb, current):
             self._current, self._opener_chunk = Clause(), None
@@ -165,6 +167,8 @@ class _ClauseReader:
         if self._interrupted:
             clause, self._interrupted = self._interrupted, None
             return clause
+        if self._current.opener.is_a(Category.QUESTION) and len(self.clauses) == 1 and verb.is_a(Category.COPULA):
+            return Clause(subject_kind=SubjectKind.SHARED)
         subject = find_phrase_head(verb.before)
         parent_subject = self._current.subject
         is_serial = (
@@ -206,7 +210,7 @@ class _ClauseReader:
             and verb.find_word(Category.NEGATION)
             and clause.opener.english in ("but", "and")
         )
-        if verb.head.english == "have" or (verb.head.has(Feature.MODAL) and verb.after.head.english == "have"):
+        if is_possession_verb(verb) or (verb.head.has(Feature.MODAL) and verb.after.head.english == "have"):
             clause.subject_kind = SubjectKind.EXISTENTIAL
         elif not parent and may_be_command(verb) and is_gerund_subject(verb):
             clause.form, clause.subject_kind = VerbForm.GERUND, SubjectKind.NONE

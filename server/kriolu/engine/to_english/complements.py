@@ -3,26 +3,18 @@
 from enum import Enum, auto
 
 from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
-GERUND_VERBS = frozenset(
-    {"stop", "finish", "keep", "enjoy", "avoid", "give up", "quit", "miss", "mind", "suggest", "consider", "end up"}
-    | {"include", "involve", "risk", "practice", "imagine", "recommend", "feel like", "be worth", "spend"}
-)
+GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"]
 OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike"})
 GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
 INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
 BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
-INFINITIVE_OBJECT_VERBS = frozenset(
-    {"tell", "ask", "send", "order", "allow", "force", "want", "teach", "advise", "invite", "lead", "oblige", "get"}
-)
+INFINITIVE_OBJECT_VERBS = SEMANTIC_CLASSES["infinitive_object_verb"]
 REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", "seem", "mean"})
-INFINITIVE_NOUNS = frozenset(
-    {"time", "chance", "opportunity", "right", "ability", "way", "need", "desire", "decision", "attempt", "courage"}
-    | {"thing", "something", "nothing", "anything", "place", "permission", "tendency", "plan", "obligation", "freedom"}
-    | {"power", "reason", "turn", "strength", "patience"}
-)
+INFINITIVE_NOUNS = SEMANTIC_CLASSES["infinitive_noun"]
 GERUND_PREDICATES = frozenset(
     {"tired", "hurt", "ache", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"}
 )
@@ -45,8 +37,11 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
         governor.set_english("know how")
     english = governor.head.english
     if verb.find_word(Category.NEGATION) and governor.is_a(Category.ADJECTIVE):
-        return None
-    if governor.head.has(Feature.MODAL) or english.endswith((" to", "let's", "let me", "better", "rather")):
+        is_evaluation = governor.before.is_a(Category.COPULA) and governor.before.before.is_a(Category.BOUNDARY)
+        return VerbForm.INFINITIVE if is_evaluation else None
+    if governor.head.has(Feature.MODAL) or english.endswith(
+        (" to", "let's", "let me", "better", "rather", "rather than")
+    ):
         return VerbForm.BASE
     if verb.is_a(Category.PARTICIPLE) and not verb.find_word(Category.COPULA):
         return VerbForm.PARTICIPLE

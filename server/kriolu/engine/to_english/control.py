@@ -9,6 +9,8 @@ from kriolu.engine.to_english.words import Category, Feature
 CONTROL_VERBS = frozenset(
     {"want", "ask", "tell", "need", "say", "ask for", "order", "allow", "prefer", "like", "wait", "hope"}
 )
+# The object of these verbs is not the one who is asked to act.
+NOTIFYING_VERBS = frozenset({"call", "let know", "wake", "wake up", "wait for", "text"})
 
 
 def choose_controlled_form(clause: Clause, verb: Chunk, parent: Clause | None) -> VerbForm | None:
@@ -19,9 +21,9 @@ def choose_controlled_form(clause: Clause, verb: Chunk, parent: Clause | None) -
     if verb.head.has(Feature.MODAL):
         preposition.set_english("so that")
         return None
-    pronoun.is_hidden = is_same_person(governor.head, pronoun.head) or (
-        parent is not None and _is_implied(pronoun, parent)
-    )
+    pronoun.is_hidden = (
+        is_same_person(governor.head, pronoun.head) and governor.previous.head.english not in NOTIFYING_VERBS
+    ) or (parent is not None and _is_implied(pronoun, parent))
     if preposition.head.lemma == "sen":
         return VerbForm.GERUND
     if governor.head.english == "say":
@@ -51,4 +53,4 @@ def _is_implied(pronoun: Chunk, parent: Clause) -> bool:
 def _takes_infinitive_subject(parent: Clause, governor: Chunk) -> bool:
     """ten un lugar pa N xinta -> there is a place for me to sit"""
     has_means = parent.verb.head.english in ("have", "need") and governor.is_nominal
-    return has_means or parent.verb.is_a(Category.COPULA)
+    return has_means or (parent.verb.is_a(Category.COPULA) and (governor is not parent.verb or parent.subject is None))

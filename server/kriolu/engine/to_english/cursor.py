@@ -38,6 +38,10 @@ class Cursor:
         starts = (*CLAUSE_OPENERS, Category.CONJUNCTION)
         return list(takewhile(lambda word: not word.is_a(*starts), reversed(self.words_before)))[::-1]
 
+    def list_clause_after(self) -> list[Word]:
+        """Return the words between `index` and the next punctuation mark or relative pronoun."""
+        return self.list_words_until(1, Category.BOUNDARY, Category.RELATIVE)
+
     @property
     def has_final_mark(self) -> bool:
         """Whether a period or an exclamation mark ends the sentence, which chat messages omit."""

@@ -5,37 +5,24 @@ from itertools import pairwise
 
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS
 from kriolu.engine.to_english.words import Category, Feature
 
 # With "ta" and no time adverb, these verbs describe a single future event rather than a habit.
-EVENT_VERBS = frozenset(
-    {"call", "send", "bring", "give", "tell", "come back", "return", "arrive", "wait", "wait for", "pay", "help"}
-    | {"show", "explain", "try", "lend", "meet", "marry", "forget", "die", "pick up", "stay", "ask", "answer", "be"}
-)
+EVENT_VERBS = SEMANTIC_CLASSES["event_verb"]
 # With a first-person subject, any verb but these announces an intention.
-ROUTINE_VERBS = frozenset(
-    {"work", "live", "study", "speak", "eat", "drink", "smoke", "play", "sleep", "wake up", "get up", "teach", "wear"}
-    | {"use", "think", "hope", "trust", "feel", "swear", "accept", "walk", "earn", "suffer", "read", "dance", "sing"}
-    | {"pray", "have lunch", "have dinner", "go to bed", "get off work", "weigh", "spend", "run", "grow", "raise"}
-    | {"fish", "drive", "open", "close", "support", "recommend", "imagine", "doubt", "worry", "depend", "owe", "root"}
-)
+ROUTINE_VERBS = SEMANTIC_CLASSES["routine_verb"]
 # The bare forms of these are present tense even where the lexicon does not mark them as stative.
-PRESENT_VERBS = frozenset(
-    {"prefer", "love", "hate", "mean", "depend", "belong", "exist", "deserve", "contain", "adore", "believe"}
-    | {"remember", "agree"}
-)
-FEELING_VERBS = frozenset(
-    {"miss", "thank", "adore", "respect", "admire", "wish", "hear", "promise", "remember", "appreciate", "care"}
-    | {"consider", "value", "lament", "intend", "listen", "associate"}
-)
+PRESENT_VERBS = SEMANTIC_CLASSES["present_verb"]
+FEELING_VERBS = SEMANTIC_CLASSES["feeling_verb"]
 # Negated, with a subject other than the speaker, these describe a habit.
 HABITUAL_REFUSALS = frozenset({"pay", "give", "call", "help", "answer", "send", "tell", "lend", "ask", "explain"})
 REACTION_VERBS = frozenset(
     {"remember", "think", "cry", "feel", "laugh", "cough", "get seasick", "get angry", "get tired"}
 )
-PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear"})
+PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear", "be sure", "bet"})
 # English has no progressive or "used to" form of these.
 STATE_VERBS = frozenset({"be", "have", "know", "want", "like", "need", "understand", "seem", "believe", "mean", "love"})
 
@@ -113,7 +100,11 @@ def is_single_event(clause: Clause) -> bool:
 
 def is_state(clause: Clause) -> bool:
     english = clause.verb.head.english
-    return english in STATE_VERBS or english.startswith("be ")
+    return (
+        english in STATE_VERBS
+        or english.startswith("be ")
+        or (clause.verb.head.lemma == "parse" and english.startswith("look"))
+    )
 
 
 def is_indirect_question(clause: Clause) -> bool:
@@ -135,7 +126,7 @@ def _is_reaction(clause: Clause) -> bool:
     """N ta fika nervozu -> I get nervous"""
     verb = clause.verb
     is_change_of_state = verb.head.lemma == "fika" and verb.after.is_a(Category.ADJECTIVE, Category.PARTICIPLE)
-    return is_change_of_state or verb.head.english in REACTION_VERBS
+    return is_change_of_state or verb.head.english in REACTION_VERBS or verb.head.english.startswith("feel ")
 
 
 def _is_prediction(clause: Clause) -> bool:

@@ -11,6 +11,8 @@ POLARITY_FORMS = {
     "nothing": "anything",
     "something": "anything",
     "nobody": "anyone",
+    "nobody else": "anyone else",
+    "nothing else": "anything else",
     "no one": "anyone",
     "no": "any",
     "none": "any",
@@ -77,15 +79,17 @@ def _has_negative_word_before_verb(clause: Clause) -> bool:
 
 def _use_polarity_forms(negated: Chunk) -> None:
     for chunk in negated.iterate_forward():
-        if chunk.is_a(*SCOPE_ENDS):
+        if chunk.is_a(*SCOPE_ENDS) and not chunk.is_hidden:
             return
         if chunk.head.english == "nothing" and chunk.previous.head.english in INTRANSITIVE_VERBS:
             chunk.set_english("at all")
         is_final = chunk.next.is_a(*SCOPE_ENDS)
         chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
         chunk.head = _get_polarity_word(chunk.head, is_final=is_final)
-        if chunk.head.english == "or" and chunk.previous is negated:
+        if chunk.previous is negated and chunk.head.english == "or":
             chunk.set_english("either")
+        elif chunk.head.english == "anymore" and chunk.previous.head.english in ("want", "have", "need", "eat", "buy"):
+            chunk.set_english("any more")
 
 
 def _get_polarity_word(word: Word, *, is_final: bool) -> Word:

@@ -1,36 +1,15 @@
 """Tests on the chunks around a preposition, and the prepositions that Kriolu omits."""
 
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, HOLIDAYS, MOTION_VERBS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
-DURATIVE_VERBS = frozenset(
-    {
-        "work",
-        "stay",
-        "live",
-        "walk",
-        "wait",
-        "sleep",
-        "study",
-        "talk",
-        "fight",
-        "rain",
-        "play",
-        "travel",
-        "dance",
-        "rest",
-        "cry",
-        "boil",
-        "be hospitalized",
-        "stay awake",
-    }
-)
+DURATIVE_VERBS = SEMANTIC_CLASSES["durative_verb"]
 # The duration after these verbs is their object.
 MEASURED_VERBS = frozenset({"take", "give", "last", "spend", "cost", "postpone", "extend", "owe", "ask", "ask for"})
 PATH_VERBS = MOTION_VERBS | {"walk", "take", "go down", "go up", "run", "swim", "drive", "follow", "continue"}
-COMPLETION_VERBS = frozenset({"finish", "deliver", "hand in", "pay", "send", "return", "come back", "answer", "decide"})
+COMPLETION_VERBS = SEMANTIC_CLASSES["completion_verb"]
 COMMON_DESTINATIONS = frozenset({"hospital", "airport", "school", "beach", "market", "church", "doctor", "port"})
 
 
@@ -56,7 +35,9 @@ def _is_destination(chunk: Chunk) -> bool:
     is_passenger = verb.is_a(Category.OBJECT) or verb.head.has(Feature.PERSON)
     if is_passenger and verb.previous.head.english in ("take", "bring", "drive", "send"):
         return chunk.head.has(Feature.PLACE) or head.english in COMMON_DESTINATIONS
-    is_motion = verb.is_a(Category.VERB) and verb.head.english in (*MOTION_VERBS, "arrive")
+    is_motion = (
+        verb.is_a(Category.VERB) and verb.head.lemma != "divolve" and verb.head.english in (*MOTION_VERBS, "arrive")
+    )
     is_time = chunk.has(Feature.TIME, Feature.QUANTIFIER) or head.english in RECURRING_NOUNS | DURATION_NOUNS
     is_person = (
         head.has(Feature.PERSON)

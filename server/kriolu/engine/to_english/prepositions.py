@@ -61,16 +61,7 @@ class PrepositionChooser:
     def choose_prepositions(self, chunks: Sequence[Chunk]) -> list[Chunk]:
         result = link_chunks([each for chunk in chunks for each in (*list_omitted_prepositions(chunk), chunk)])
         for chunk in result:
-            if chunk.head.lemma == "ti" and is_end_of_path(chunk):
-                _set_preposition(chunk, "to")
-            elif chunk.head.lemma == "ti" and is_deadline(chunk):
-                chunk.set_english("by")
-            elif (
-                chunk.head.english == "like"
-                and chunk.before.head.english == "work"
-                and chunk.after.head.has(Feature.PERSON)
-            ):
-                chunk.set_english("as")
+            _adjust_minor_preposition(chunk)
             candidates = CANDIDATES.get(chunk.head.lemma, ()) if chunk.is_a(Category.PREPOSITION) else ()
             is_clausal = chunk.after.is_a(Category.SUBJECT) and chunk.after.after.is_a(Category.VERB)
             if candidates and chunk.head.english == candidates[0] and not chunk.is_hidden and not is_clausal:
@@ -131,6 +122,19 @@ class PrepositionChooser:
         return candidates[shares.index(max(shares)) if is_governed else 0]
 
 
+def _adjust_minor_preposition(chunk: Chunk) -> None:
+    target = chunk.after.head
+    match chunk.head.lemma:
+        case "ti" if is_end_of_path(chunk):
+            _set_preposition(chunk, "to")
+        case "ti" if is_deadline(chunk):
+            chunk.set_english("by")
+        case "riba di" if is_in_class(target, "business") and target.english != "house":
+            chunk.set_english("above")
+        case "sima" if chunk.before.head.english == "work" and target.has(Feature.PERSON):
+            chunk.set_english("as")
+
+
 def _choose_fixed_use(chunk: Chunk) -> str | None:
     """Return the preposition of the constructions that override prepositions.tsv."""
     governor, target = chunk.before.head, chunk.after
@@ -144,11 +148,19 @@ def _choose_fixed_use(chunk: Chunk) -> str | None:
         case "di" if _is_range_start(target):
             _find_range_end(target).set_english("to")
             return "from"
+        case "na" if target.head.english == "table" and _is_seated(chunk.before):
+            return "at"
         case "na" if governor.lemma == "txiga" and governor.english == "get":
             return "to"
         case "na" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
             return "in"
     return None
+
+
+def _is_seated(verb: Chunk) -> bool:
+    subject = verb.before.head
+    is_person = subject.has(Feature.PERSON, Feature.FIRST, Feature.SECOND) or subject.english.startswith("all of")
+    return verb.head.english in ("sit", "sit down", "eat") or (verb.is_a(Category.COPULA) and is_person)
 
 
 def _find_range_end(start: Chunk) -> Chunk:

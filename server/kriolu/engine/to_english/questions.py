@@ -5,13 +5,11 @@ from collections.abc import Sequence
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind, is_bare_verb
 from kriolu.engine.to_english.complements import VerbForm
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 CLAUSE_STARTS = (Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR, Category.PHRASE)
-INQUIRY_VERBS = frozenset(
-    {"can", "want", "know", "have", "see", "hear", "like", "need", "come", "go", "remember", "receive", "get"}
-    | {"arrive", "eat", "sleep", "understand", "hear about", "find", "think", "manage"}
-)
+INQUIRY_VERBS = SEMANTIC_CLASSES["yes_no_question_verb"]
 
 
 def mark_inverted_clauses(words: Sequence[Word], clauses: Sequence[Clause]) -> None:
@@ -45,7 +43,7 @@ def _is_unmarked_question(clause: Clause) -> bool:
         return clause.parent is None and verb.is_a(Category.COPULA)
     if subject is None or not subject.is_a(Category.SUBJECT):
         return False
-    is_location = verb.is_a(Category.COPULA) and verb.next.head.lemma in ("na", "li", "la")
+    is_location = verb.is_a(Category.COPULA) and verb.next.head.lemma.partition(" ")[0] in ("na", "li", "la")
     is_inquiry = verb.head.english in INQUIRY_VERBS or verb.has(Feature.PERFECT) or is_location
     is_inquiry &= subject.head.has(Feature.SECOND) and not (verb.head.english in ("go", "come") and is_bare_verb(verb))
     is_inquiry |= subject.head.english == "I" and verb.head.english == "can" and clause.parent is not None
@@ -96,7 +94,8 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
 
 def _find_final_question(clause: Clause) -> Chunk | None:
     question = next((chunk for chunk in clause.verb.iterate_forward() if chunk.find_word(Category.QUESTION)), None)
-    return question if question and question.after.is_a(Category.BOUNDARY) else None
+    is_existential = clause.subject_kind is SubjectKind.EXISTENTIAL and question is clause.verb.next
+    return question if question and (is_existential or question.after.is_a(Category.BOUNDARY)) else None
 
 
 def _has_fronted_question_word(clause: Clause) -> bool:
@@ -112,7 +111,9 @@ def _has_fronted_question_word(clause: Clause) -> bool:
 def _is_separate_question(chunk: Chunk) -> bool:
     """Return whether `chunk` starts a later clause or tag that the question mark belongs to."""
     is_tag = chunk.is_a(Category.PHRASE) and chunk.head.english != "please"
-    return chunk.previous.head.english == "," and (is_tag or chunk.is_a(Category.QUESTION, Category.CONJUNCTION))
+    return chunk.previous.head.english == "," and (
+        is_tag or chunk.is_a(Category.QUESTION) or chunk.head.english == "and"
+    )
 
 
 def _starts_after_punctuation(clause: Clause) -> bool:

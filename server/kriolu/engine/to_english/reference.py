@@ -9,66 +9,36 @@ from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.word_classes import BODY_NOUNS, PREPOSITIONS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
 # "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
 PERSON_OBJECT_RATIO = 0.5
-INANIMATE_SUBJECT_VERBS = frozenset(
-    {"cost", "taste", "smell", "mean", "last", "contain", "consist of", "break down", "spoil", "swell", "stick"}
-    | {
-        "melt",
-        "expire",
-        "leak",
-        "be worth",
-        "happen",
-        "boil",
-        "function",
-        "come with",
-        "come off",
-        "run out",
-        "turn on",
-    }
-)
+INANIMATE_SUBJECT_VERBS = SEMANTIC_CLASSES["inanimate_subject_verb"]
 FEMALE_CUE = re.compile("husband|boyfriend|pregnant|give birth|breastfeed")
-THING_OBJECT_VERBS = frozenset(
-    {"do", "make", "save", "keep", "order", "buy", "sell", "wrap", "fix", "read", "open", "eat"}
-)
-PERSON_OBJECT_VERBS = frozenset(
-    {"see", "know", "call", "love", "miss", "wait for", "find", "bite", "give", "visit", "bury", "meet", "invite"}
-    | {"hug", "kiss", "thank", "forgive", "greet", "arrest", "fire", "evacuate", "operate", "admit", "marry", "wake up"}
-    | {
-        "hire",
-        "sentence",
-        "condemn",
-        "accuse",
-        "examine",
-        "punish",
-        "warn",
-        "let know",
-        "scold",
-        "baptize",
-        "elect",
-        "treat",
-        "raise",
-        "teach",
-        "help",
-        "trust",
-        "ask",
-    }
-)
-IMPERSONAL_ADJECTIVES = frozenset(
-    {"possible", "easy", "difficult", "hard", "important", "necessary", "expensive", "cheap", "true", "far", "broken"}
-    | {"delicious", "open", "closed", "empty", "full", "dangerous", "common", "available", "located", "likely", "used"}
-    | {"made", "spoiled", "rotten", "ripe", "salty", "spicy", "tight", "deep", "sharp", "slippery", "locked", "faulty"}
-)
-THING_ADJECTIVES = IMPERSONAL_ADJECTIVES | {"dirty", "wet", "hot", "cold", "clean", "new", "big", "small", "heavy"}
+THING_OBJECT_VERBS = SEMANTIC_CLASSES["thing_object_verb"]
+PERSON_OBJECT_VERBS = SEMANTIC_CLASSES["person_object_verb"]
+IMPERSONAL_ADJECTIVES = SEMANTIC_CLASSES["impersonal_adjective"]
+THING_ADJECTIVES = IMPERSONAL_ADJECTIVES | {
+    "dirty",
+    "wet",
+    "hot",
+    "cold",
+    "clean",
+    "new",
+    "big",
+    "small",
+    "heavy",
+    "good",
+}
 
 
 @dataclass(slots=True)
 class Discourse:
-    """`person_pronoun` is "he" or "she", for the last person that the earlier sentences of a text were about."""
+    """What the earlier sentences of a text were about: the last topic, and "he" or "she" for the last person."""
 
+    topic: Chunk | None = None
     person_pronoun: str = "he"
 
 
@@ -77,7 +47,7 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: 
     default_person = "she" if _has_female_cue(chunks) else discourse.person_pronoun
     for chunk in chunks:
         if chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english == "he":
-            chunk.set_english(_choose_pronoun(chunk, model, default_person))
+            chunk.set_english(_choose_pronoun(chunk, model, default_person, discourse.topic))
             chunk.is_hidden |= _is_resumptive(chunk)
         elif chunk.is_a(Category.RELATIVE) and chunk.head.english:
             chunk.set_english(_choose_relative_pronoun(chunk))
@@ -87,9 +57,20 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: 
         chunk.is_hidden |= _is_possessive_dative(chunk)
         for phrase in filter(None, (chunk, chunk.possessor)):
             phrase.words = [_resolve_possessive(word, chunk, default_person) for word in phrase.words]
-    people = [chunk for chunk in chunks if _is_third_person(chunk) and _is_person(chunk) and not _is_vocative(chunk)]
-    if people:
-        discourse.person_pronoun = _get_pronoun(max(people, key=lambda chunk: chunk.is_subject))
+    _update_discourse(discourse, chunks)
+
+
+def _update_discourse(discourse: Discourse, chunks: Sequence[Chunk]) -> None:
+    topics = [chunk for chunk in chunks if _may_be_antecedent(chunk)]
+    if topics:
+        discourse.topic = max(topics, key=lambda chunk: (_is_person(chunk), chunk.is_subject))
+        if _is_person(discourse.topic):
+            discourse.person_pronoun = _get_pronoun(discourse.topic)
+
+
+def _may_be_antecedent(chunk: Chunk) -> bool:
+    is_time = chunk.has(Feature.TIME) or chunk.head.english in RECURRING_NOUNS
+    return _is_third_person(chunk) and not _is_vocative(chunk) and not is_time
 
 
 def _is_third_person(chunk: Chunk) -> bool:
@@ -133,7 +114,8 @@ def _is_resumptive(pronoun: Chunk) -> bool:
     is_oblique = pronoun.previous.is_a(Category.PREPOSITION) or pronoun.previous.head.lemma.endswith(
         (" na", " di", " ku")
     )
-    return opener.is_a(Category.RELATIVE) and opener.after.is_subject and is_oblique
+    has_gap = opener.is_a(Category.RELATIVE) or opener.head.english == "who"
+    return has_gap and opener.after.is_subject and is_oblique and not opener.previous.is_a(Category.PREPOSITION)
 
 
 def _is_person(chunk: Chunk) -> bool:
@@ -158,17 +140,15 @@ def _list_antecedents(chunk: Chunk) -> list[Chunk]:
     candidates = [
         other
         for other in chunk.iterate_backward()
-        if _is_third_person(other)
-        and not _is_vocative(other)
-        and not (other.has(Feature.TIME) or other.head.english in RECURRING_NOUNS)
-        and (_is_person(other) or not other.before.is_a(Category.PREPOSITION) or _is_described_place(chunk))
+        if _may_be_antecedent(other)
+        and (_is_person(other) or not other.before.is_a(Category.PREPOSITION) or _is_described_thing(chunk))
     ]
     return sorted(
         candidates, key=lambda other: (not other.is_subject, not (chunk.is_subject and other.is_a(Category.OBJECT)))
     )
 
 
-def _is_described_place(pronoun: Chunk) -> bool:
+def _is_described_thing(pronoun: Chunk) -> bool:
     """ka bu xinta na txon, el sta xuxu -> don't sit on the floor, it is dirty"""
     return (
         pronoun.is_subject
@@ -181,8 +161,10 @@ def _find_subject(chunk: Chunk) -> Chunk | None:
     return next((other for other in chunk.iterate_backward() if other.is_subject), None)
 
 
-def _choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str) -> str:
+def _choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, topic: Chunk | None) -> str:
     antecedents = _list_antecedents(pronoun)
+    if topic and not antecedents and (not pronoun.is_subject or _is_described_thing(pronoun)):
+        antecedents = [topic]
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
         antecedents = [other for other in antecedents if other is not _find_subject(pronoun)]
     person = next((_get_pronoun(other) for other in antecedents if _is_person(other)), default_person)

@@ -18,7 +18,7 @@ from kriolu.engine.to_english.future_cues import (
 )
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
-from kriolu.engine.to_english.words import VERBS, Category, Feature
+from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
 
 PAST_ERAS = frozenset({"back then", "long ago", "in the old days", "formerly", "in the past", "at that time"})
 BELIEF_VERBS = ("pensa", "finji", "sunha", "imajina")
@@ -68,10 +68,26 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
 
 
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
+    if clause.verb.head.source.lower() in ("tevi", "tiv", "foi") and _is_experience(clause):
+        return Tense(is_perfect=True)
     if clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
         is_narrative = clause.opener.source.lower() in ("kantu", "kántu") and not any(map(_is_prospective, clauses))
         return Tense(is_past or is_narrative or any(other.is_main and _is_completed(other) for other in clauses))
-    return Tense(is_past or (has_time_cue(clause, Feature.PAST) and not clause.verb.find_word(Category.COPULA)))
+    if clause.verb.find_word(Category.COPULA):
+        is_dated = clause.verb.head.has(Feature.TEMPORARY) and (clause.subject or clause.verb).previous.head.has(
+            Feature.PAST
+        )
+        return Tense(is_past or is_dated or _is_past_cleft(clause, clauses))
+    return Tense(is_past or has_time_cue(clause, Feature.PAST))
+
+
+def _is_past_cleft(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """é Ana ki faze-l -> it was Ana who did it"""
+    focus = clause.verb.next
+    is_cleft = clause.subject_kind is SubjectKind.EXPLETIVE and (
+        focus.is_a(Category.TONIC, Category.NAME) or focus.head.has(Feature.PERSON)
+    )
+    return is_cleft and any(other.subject is focus and _is_completed(other) for other in clauses)
 
 
 def _is_conjecture(clause: Clause) -> bool:
@@ -87,7 +103,7 @@ def _is_past_counterfactual(clause: Clause) -> bool:
 
 
 def _is_continuing(clause: Clause) -> bool:
-    is_ongoing = clause.verb.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
+    is_ongoing = clause.verb.has(*ONGOING_FEATURES)
     has_starting_point = any(word.english == "since" for word in list_clause_words(clause))
     return is_ongoing or has_starting_point or clause.verb.find_word(Category.NEGATION) is not None
 
@@ -111,7 +127,10 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb, parent = clause.verb, clause.parent
     if (clause.opener.has(Feature.IRREALIS) or clause.opener.english == "while") and not is_indirect_question(clause):
         return Tense()
-    if has_time_cue(clause, Feature.HABITUAL) and not has_time_cue(clause, Feature.FUTURE):
+    is_recurring = has_time_cue(clause, Feature.HABITUAL) or any(
+        other.opener.english == "every time" for other in clauses
+    )
+    if is_recurring and not has_time_cue(clause, Feature.FUTURE):
         is_promise = verb.has(Feature.NEGATIVE) and verb.head.english in ("forget", "leave")
         return Tense(modal="will" if is_promise else None)
     if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
@@ -147,14 +166,14 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and _is_completed(other) for other in clauses)
         return Tense(is_past=has_past_main_clause and not clause.opener.has(Feature.CONDITIONAL))
-    if clause.subject and clause.subject.head.english == "whoever":
-        return Tense(is_past)
+    if _is_subjunctive(clause):
+        return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
     is_universal = (
         clause.opener.is_a(Category.RELATIVE)
         and clause.subject is not None
         and clause.subject.previous.previous.head.english in ("everything", "anything")
     )
-    if (clause.opener.english == "when" or is_universal) and any(
+    if (clause.opener.english in ("when", "after") or is_universal) and any(
         other.is_main and _is_prospective(other) for other in clauses
     ):
         return Tense(is_past)
@@ -166,6 +185,21 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
             else Tense(is_past=True)
         )
     return Tense(is_past, is_perfect=True) if _is_experience(clause) else Tense(is_past=True)
+
+
+def _is_subjunctive(clause: Clause) -> bool:
+    """talvês N bai manhan -> maybe I will go tomorrow; a bare verb in a wish or a guess is not past"""
+    words = {word.english for word in list_clause_words(clause)}
+    is_guess = "maybe" in words and has_time_cue(clause, Feature.FUTURE)
+    is_wished = (
+        clause.parent is not None and clause.parent.verb.previous.head.english.startswith("may ") and not clause.is_main
+    )
+    return (
+        is_guess
+        or is_wished
+        or "hopefully" in words
+        or (clause.subject is not None and clause.subject.head.english == "whoever")
+    )
 
 
 def _is_experience(clause: Clause) -> bool:
@@ -193,4 +227,6 @@ def _is_completed(clause: Clause) -> bool:
 
 
 def _is_prospective(clause: Clause) -> bool:
-    return clause.form is VerbForm.IMPERATIVE or (clause.verb.has(Feature.IMPERFECTIVE) and not _is_completed(clause))
+    return clause.form is VerbForm.IMPERATIVE or (
+        clause.verb.has(Feature.IMPERFECTIVE, Feature.MODAL) and not _is_completed(clause)
+    )

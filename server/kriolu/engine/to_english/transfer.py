@@ -19,10 +19,12 @@ from kriolu.engine.to_english.reference import Discourse, resolve_references
 from kriolu.engine.to_english.rules.coordination import COORDINATION_RULES
 from kriolu.engine.to_english.rules.copulas import COPULA_RULES
 from kriolu.engine.to_english.rules.dates import DATE_RULES
+from kriolu.engine.to_english.rules.durations import DURATION_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
 from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
 from kriolu.engine.to_english.rules.objects import OBJECT_RULES
 from kriolu.engine.to_english.rules.quantities import QUANTITY_RULES
+from kriolu.engine.to_english.rules.question_words import QUESTION_WORD_RULES
 from kriolu.engine.to_english.rules.rewriting import apply_rewrite_rules
 from kriolu.engine.to_english.rules.run_ons import RUN_ON_RULES
 from kriolu.engine.to_english.rules.subjects import SUBJECT_RULES
@@ -35,10 +37,12 @@ REWRITE_RULES = (
     *QUANTITY_RULES,
     *RUN_ON_RULES,
     *DATE_RULES,
+    *DURATION_RULES,
     *TIME_RULES,
     *COORDINATION_RULES,
     *NOMINAL_RULES,
     *SUBJECT_RULES,
+    *QUESTION_WORD_RULES,
     *LINK_RULES,
     *VERB_RULES,
     *OBJECT_RULES,
@@ -80,7 +84,7 @@ def _attach_frequency_adverbs(clauses: Sequence[Clause]) -> None:
     """el ta odja jogu senpri -> he always watches the game"""
     for clause in clauses:
         for chunk in takewhile(lambda chunk: not chunk.is_a(*CLAUSE_ENDS), clause.verb.iterate_forward()):
-            is_frequency_adverb = chunk.head.english in ("always", "usually", "still") and len(chunk.words) == 1
+            is_frequency_adverb = chunk.head.english in ("always", "usually", "still", "ever") and len(chunk.words) == 1
             if is_frequency_adverb and clause.form is VerbForm.FINITE and not clause.verb.find_word(Category.NEGATION):
                 clause.verb.words.append(chunk.head)
                 chunk.is_hidden = True

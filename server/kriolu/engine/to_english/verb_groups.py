@@ -1,11 +1,12 @@
 """Generate the English text of each verb group."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.clause_structure import Clause, SubjectKind, is_possession_verb
 from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.conjugation import (
     Agreement,
@@ -28,6 +29,8 @@ OBJECT_PREPOSITIONS = {
     **dict.fromkeys(("look", "laugh", "stare", "shout", "yell"), "at"),
     **dict.fromkeys(("knock", "depend", "operate", "step"), "on"),
 }
+# "come get" is English only in its base form.
+MOTION_SERIAL = re.compile(r"^(come|go) (?=(?:pick|get|see|visit|fetch)\b)")
 SPLIT_VERBS = frozenset({"let know", "let go", "put to bed", "put to sleep", "take home", "keep company", "set free"})
 STRANDABLE_PREPOSITIONS = frozenset({"for", "at", "of", "with", "about"})
 INSEPARABLE_VERBS = frozenset(
@@ -60,6 +63,13 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
     adverbs = [word.create_unit() for word in verb.words if _is_spoken_adverb(word, clause)]
     main_verb = verb.head.create_unit(_move_particle(verb, _fit_preposition(clause, rest)))
     conjunction = [OutputUnit("and")] if clause.is_serial else []
+    if (
+        clause.is_inverted
+        and "n't" in auxiliary.text
+        and verb.next.is_a(Category.BOUNDARY)
+        and [unit.text for unit in adverbs] == ["still"]
+    ):
+        main_verb, adverbs = replace(main_verb, text=f"{main_verb.text} yet"), []
     if clause.is_inverted and clause.subject_start:
         clause.subject_start.units.insert(0, auxiliary)
         verb.units = [*adverbs, main_verb]
@@ -93,11 +103,14 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     verb = clause.verb
     is_negative = verb.find_word(Category.NEGATION) is not None
     is_passive = verb.head.has(Feature.PASSIVE)
-    phrase = "be" if _is_existential(clause) else verb.head.english
+    phrase = verb.head.english.replace("have", "be", 1) if _is_existential(clause) else verb.head.english
     if clause.form is VerbForm.FINITE:
+        phrase = MOTION_SERIAL.sub(r"\1 to ", phrase)
         agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
         if clause.subject_kind is SubjectKind.EXISTENTIAL:
-            agreement = get_agreement(verb.after if verb.after.is_nominal else None)
+            agreement = get_agreement(
+                verb.after if verb.after.is_nominal or verb.after.is_a(Category.QUESTION) else None
+            )
         tense = choose_tense(clause, clauses)
         is_subjunctive = (
             clause.opener.has(Feature.CONDITIONAL) and phrase == "be" and tense.is_past and clause.parent is None
@@ -134,7 +147,7 @@ def _is_existential(clause: Clause) -> bool:
     parent = clause.parent
     follows_modal = parent is not None and parent.verb.head.has(Feature.MODAL) and clause.form is VerbForm.BASE
     subject_kind = parent.subject_kind if parent and follows_modal else clause.subject_kind
-    return subject_kind is SubjectKind.EXISTENTIAL and clause.verb.head.english == "have"
+    return subject_kind is SubjectKind.EXISTENTIAL and is_possession_verb(clause.verb)
 
 
 def _is_spoken_adverb(word: Word, clause: Clause) -> bool:
@@ -150,7 +163,8 @@ def _fit_preposition(clause: Clause, text: str) -> str:
     if english in OBJECT_PREPOSITIONS and verb.next.is_nominal and not verb.next.is_subject and text:
         return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
     has_gap = clause.is_inverted or any(
-        chunk.find_word(Category.QUESTION, Category.RELATIVE) for chunk in verb.iterate_backward()
+        chunk.find_word(Category.QUESTION) or (chunk.is_a(Category.RELATIVE) and chunk.previous.is_nominal)
+        for chunk in verb.iterate_backward()
     )
     lacks_object = (
         verb.after.is_a(Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR) and not verb.after.is_hidden

@@ -97,6 +97,7 @@ class Feature(StrEnum):
     ACCENTED = auto()  # A reading that requires the accent as written.
 
 
+ONGOING_FEATURES = (Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
 PERSONAL_PRONOUNS = (Category.SUBJECT, Category.OBJECT, Category.TONIC)
 NOMINALS = (*PERSONAL_PRONOUNS, Category.PRONOUN, Category.NOUN, Category.NAME, Category.NUMBER)
 NOUN_PHRASE_STARTS = (*NOMINALS, Category.DETERMINER, Category.POSSESSIVE)

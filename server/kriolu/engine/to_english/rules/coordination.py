@@ -1,10 +1,11 @@
-"""The preposition "ku" as the conjunction "and"."""
+"""Prepositions that coordinate noun phrases."""
 
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -15,28 +16,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-LISTING_VERBS = frozenset(
-    {"buy", "need", "bring", "send", "sell", "have", "eat", "plant", "order", "ask for", "want", "give", "take"}
-    | {
-        "sow",
-        "pay",
-        "like",
-        "forget",
-        "lose",
-        "look for",
-        "visit",
-        "get",
-        "wash",
-        "pack",
-        "cook",
-        "grow",
-        "raise",
-        "carry",
-        "study",
-        "speak",
-        "be missing",
-    }
-)
+LISTING_VERBS = SEMANTIC_CLASSES["listing_verb"]
 CONJUNCT_PARTS = (*SPECIFIERS, Category.NOUN, Category.NAME, Category.TONIC, Category.ADJECTIVE)
 
 
@@ -53,9 +33,13 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     are_people = all(side.has(Feature.PERSON) or not side.is_a(Category.NOUN) for side in (first, second))
     are_bare_things = (start, end) == (-1, 2) and not first.has(Feature.PERSON) and not second.has(Feature.PERSON)
     is_subject = cursor[start - 1].is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS, Category.SUBJECT)
+    has_same_owner = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
+    if is_in_class(first, "food", "drink") and is_in_class(cursor[1], "ingredient"):
+        return None
     is_coordination = (
         (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
-        or (cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma)
+        or (has_same_owner and first.has(Feature.PERSON) == second.has(Feature.PERSON))
+        or (first.is_a(Category.TONIC) and cursor[-2].lemma == "pa" and is_same_person(first, cursor[1]))
         or (are_people and first.category is second.category and not cursor[start - 1].is_a(Category.COPULA))
         or cursor[start - 1].lemma == "entri"
         or _joins_listed_objects(cursor, second)
@@ -73,10 +57,9 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     while cursor[start].is_a(*OBJECT_PARTS) or cursor[start].lemma == "di" or cursor[start].english == ",":
         start -= 1
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (cursor[-1], second))
-    is_served = is_in_class(cursor[-1], "food", "drink") and is_in_class(cursor[1], "ingredient")
     is_part = is_in_class(cursor[-1], "equipped") and not cursor[1].has(Feature.INDEFINITE)
     is_instrument = second.english in ("hand", "card", "money") or cursor[1].is_a(Category.POSSESSIVE)
-    return cursor[start].english in LISTING_VERBS and are_things and not (is_served or is_part or is_instrument)
+    return cursor[start].english in LISTING_VERBS and are_things and not (is_part or is_instrument)
 
 
 @define_rule(Category.PREPOSITION, english={"with"})
@@ -85,7 +68,21 @@ def _normalize_comitative(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], lemma="ku")]
 
 
+@define_rule(lemmas={"tantu"})
+def _convert_correlative(cursor: Cursor) -> Rewrite:
+    """tantu mi sima bo -> both you and I"""
+    end = cursor.skip(1, *CONJUNCT_PARTS)
+    if end == 1 or cursor[end].lemma not in ("sima", "komu") or not cursor[-1].is_a(*CLAUSE_OPENERS):
+        return None
+    return end + 1, [
+        convert_word(cursor[0], Category.FIXED, "both"),
+        *cursor.list_words(1, end),
+        _convert_to_and(cursor[end]),
+    ]
+
+
 COORDINATION_RULES = (
     _normalize_comitative,
     _convert_comitative,
+    _convert_correlative,
 )

@@ -59,6 +59,11 @@ def _convert_date(cursor: Cursor) -> Rewrite:
 def _convert_day_of_month(cursor: Cursor) -> Rewrite:
     """dia sinku -> on the fifth"""
     number = cursor[1]
+    number = (
+        convert_word(number, Category.NUMBER, "one")
+        if number.lemma == "un" and cursor[2].is_a(Category.BOUNDARY)
+        else number
+    )
     if not number.is_a(Category.NUMBER) or cursor[-1].is_a(*SPECIFIERS) or cursor[2].is_a(Category.NOUN):
         return None
     day = f"the {_get_ordinal(number.english)}"

@@ -6,6 +6,7 @@ from itertools import pairwise
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.word_classes import BODY_NOUNS, DURATION_NOUNS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
     BOUNDARY,
@@ -26,19 +27,8 @@ TRANSITIVE_VERBS = frozenset(
 DEPRIVING_VERBS = frozenset({"steal", "rob", "break", "cut", "measure", "tear", "spoil", "damage", "hide", "lose"})
 # The verbs that take no indirect object without a preposition in English.
 INDIRECT_OBJECT_PREPOSITIONS = {
-    **dict.fromkeys(
-        ("explain", "introduce", "present", "describe", "return", "deliver", "say", "recommend", "transfer"), "to"
-    ),
-    **dict.fromkeys(
-        ("heat", "heat up", "open", "close", "fix", "repair", "wash", "clean", "carry", "hold", "keep", "change"), "for"
-    ),
-    **dict.fromkeys(
-        ("translate", "sign", "check", "prepare", "iron", "print", "wrap", "weigh", "solve", "turn on", "turn off"),
-        "for",
-    ),
-    **dict.fromkeys(
-        ("pick up", "fill", "peel", "sew", "put", "lower", "exchange", "repeat", "choose", "look for"), "for"
-    ),
+    **dict.fromkeys(SEMANTIC_CLASSES["recipient_verb"], "to"),
+    **dict.fromkeys(SEMANTIC_CLASSES["beneficiary_verb"], "for"),
 }
 
 
@@ -55,7 +45,8 @@ def _complete_want(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"pidi"})
 def _convert_request(cursor: Cursor) -> Rewrite:
     """pidi-m dinheru -> ask me for money; pidi más -> ask for more"""
-    if cursor[1].english == "more" and cursor[0].english == "ask":
+    has_gap = cursor[1].is_a(Category.BOUNDARY) and cursor.find_previous(Category.RELATIVE, Category.QUESTION)
+    if (cursor[1].english == "more" or has_gap) and cursor[0].english == "ask":
         return 1, [replace(cursor[0], english="ask for")]
     end = cursor.skip(1, Category.POSSESSIVE) + 1
     is_person = cursor[end - 1].is_a(Category.OBJECT, Category.NAME) or cursor[end - 1].has(Feature.PERSON)
@@ -162,6 +153,12 @@ def _convert_acquaintance(cursor: Cursor) -> Rewrite:
     )
     is_event |= any(word.has(Feature.PAST) and word.is_a(Category.ADVERB) for word in cursor.words)
     head = cursor[cursor.skip(1, *SPECIFIERS)]
+    is_person = head.is_a(Category.OBJECT) or head.has(Feature.PERSON)
+    is_event |= (
+        is_person
+        and cursor[cursor.skip(1, *OBJECT_PARTS)].lemma == "na"
+        and not any(word.is_a(Category.NEGATION) for word in clause)
+    )
     governor = cursor[-1 - (cursor[-2].lemma == "pa")]
     is_infinitive = governor.is_a(Category.VERB, Category.PREPOSITION) and not governor.has(Feature.MODAL)
     is_place = head.is_a(Category.NOUN, Category.NAME) and not head.has(Feature.PERSON) and head.entry is not None
@@ -198,6 +195,31 @@ def _convert_stranded_quantifier(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.ADVERB, "a lot")]) if is_stranded else None
 
 
+@define_rule(Category.OBJECT)
+def _convert_double_pronoun(cursor: Cursor) -> Rewrite:
+    """da-m el -> give it to me"""
+    theme = {"he": "it", "they": "them"}.get(cursor[1].english)
+    is_final = cursor[2].is_a(Category.BOUNDARY, Category.ADVERB) and not cursor[3].is_a(*PREDICATE_STARTS)
+    if (
+        not theme
+        or not cursor[1].is_a(Category.TONIC, Category.SUBJECT)
+        or not is_final
+        or cursor[2].lemma in ("so", "me")
+    ):
+        return None
+    recipient = replace(cursor[0], category=Category.TONIC).add_features(Feature.PERSON)
+    return 2, [replace(cursor[1], category=Category.OBJECT, english=theme), Word(Category.FIXED, "to"), recipient]
+
+
+@define_rule(english={"more"})
+def _move_preverbal_superlative(cursor: Cursor) -> Rewrite:
+    """kuza ki N más gosta -> the thing that I like most"""
+    end = cursor.skip(1, Category.MARKER)
+    if not cursor[end].is_a(Category.VERB) or not cursor[-1].is_a(Category.SUBJECT, Category.RELATIVE):
+        return None
+    return end + 1, [*cursor.list_words(1, end + 1), convert_word(cursor[0], Category.ADVERB, "most")]
+
+
 OBJECT_RULES = (
     _complete_want,
     _convert_request,
@@ -208,6 +230,8 @@ OBJECT_RULES = (
     _convert_acquaintance,
     _convert_lacking_person,
     _convert_stranded_quantifier,
+    _convert_double_pronoun,
+    _move_preverbal_superlative,
     _complete_transitive_verb,
     _move_adverb_after_object,
 )

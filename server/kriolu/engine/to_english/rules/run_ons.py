@@ -43,8 +43,14 @@ def _follows_complete_clause(cursor: Cursor) -> bool:
     clause = cursor.list_clause_before()
     verbs = [word for word in clause if word.is_a(*VERBS)]
     has_clausal_verb = cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in CLAUSAL_VERBS
+    has_clausal_verb &= not (cursor[-1].english == "want" and cursor[-1 - len(clause)].has(Feature.CONDITIONAL))
     is_evaluation = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].lemma == "e" and len(clause) == 2
     is_greeted = len(clause) <= 2 and cursor[-1].has(Feature.PERSON) and cursor[-1 - len(clause)].is_a(Category.PHRASE)
+    is_greeted |= (
+        cursor.index == 1
+        and cursor[0].has(Feature.FIRST, Feature.SECOND)
+        and (cursor[-1].has(Feature.PERSON) or cursor[-1].english == "love")
+    )
     return (bool(verbs) or is_greeted) and not has_clausal_verb and not is_evaluation
 
 
@@ -105,23 +111,40 @@ def _convert_unaccented_copula(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB)
 def _separate_command(cursor: Cursor) -> Rewrite:
-    """N sta na pórta ben abri -> I am at the door, come open; si bu bai aviza-m -> if you go, let me know"""
+    """N sta na pórta ben abri -> I am at the door, come open"""
     verb, clause = cursor[0], cursor.list_clause_before()
-    verbs = [word for word in clause if word.is_a(*VERBS)]
     has_pronoun_subject = any(word.is_a(Category.SUBJECT) for word in clause[:2])
     if verb.has(Feature.STATIVE, Feature.PAST) or not has_pronoun_subject or not _follows_complete_clause(cursor):
         return None
-    opener = cursor[-1 - len(clause)]
-    is_request = opener.has(Feature.IRREALIS) and cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST)
-    is_request &= not any(word.is_a(*VERBS) for word in cursor.words_after) and cursor.words[0] is opener
-    is_governed = cursor[-1].is_a(*VERBS) or any(
-        word.lemma == "e" or word.english in GOVERNING_VERBS for word in verbs[-1:]
-    )
-    is_narrative = not any(
+    last_verb = cursor.find_previous(*VERBS) or verb
+    is_governed = cursor[-1] is last_verb or last_verb.lemma == "e" or last_verb.english in GOVERNING_VERBS
+    is_present = any(
         word.is_a(Category.MARKER) or word.has(Feature.STATIVE) or word.lemma.startswith("kaba") for word in clause
     )
-    is_command = not is_governed and not is_narrative and not opener.is_a(Category.RELATIVE)
-    return (1, [COMMA, verb.add_features(Feature.IMPERATIVE)]) if is_request or is_command else None
+    is_command = is_present and not is_governed and not cursor[-1 - len(clause)].is_a(Category.RELATIVE)
+    return (1, [COMMA, verb.add_features(Feature.IMPERATIVE)]) if is_command else None
+
+
+@define_rule(Category.VERB)
+def _separate_conditional_request(cursor: Cursor) -> Rewrite:
+    """si bu bai aviza-m -> if you go, let me know; the last verb after an initial condition is the main one"""
+    clause = cursor.list_clause_before()
+    follows_condition = (
+        cursor.index == len(clause) + 1
+        and cursor.words[0].has(Feature.IRREALIS)
+        and cursor.words[0].is_a(Category.SUBORDINATOR)
+    )
+    is_last_verb = any(word.is_a(*VERBS) for word in clause) and not any(
+        word.is_a(*VERBS) for word in cursor.words_after
+    )
+    is_request = (
+        cursor[1].is_a(Category.OBJECT) and not cursor[-1].is_a(*INCOMPLETE_ENDS) and not cursor.has_question_mark
+    )
+    return (
+        (1, [COMMA, cursor[0].add_features(Feature.IMPERATIVE)])
+        if follows_condition and is_last_verb and is_request
+        else None
+    )
 
 
 @define_rule(Category.PHRASE)
@@ -142,5 +165,6 @@ RUN_ON_RULES = (
     _separate_pronoun_clause,
     _separate_copular_clause,
     _separate_question,
+    _separate_conditional_request,
     _separate_command,
 )

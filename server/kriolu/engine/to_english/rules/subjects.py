@@ -19,6 +19,9 @@ from kriolu.engine.to_english.words import (
 FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly"})
 OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
 VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
+PROPOSAL_VERBS = frozenset(
+    {"stop", "sit", "sit down", "wait", "rest", "eat", "go", "start", "go in", "go back", "talk"}
+)
 REPORTING_VERBS = frozenset({"fla", "djobe", "odja", "lenbra"})
 
 
@@ -66,7 +69,7 @@ def _drop_focus_particle(cursor: Cursor) -> Rewrite:
     )
     is_only_clause = sum(word.is_a(*VERBS) for word in cursor.words_after) == 1
     is_focused |= cursor.words[0].lemma == "so"
-    starts_clause = cursor[-1].is_a(Category.TONIC) and cursor[-2].is_a(Category.BOUNDARY)
+    starts_clause = cursor[-1].is_a(Category.TONIC) and (cursor[-2].is_a(Category.BOUNDARY) or cursor[-2].lemma == "so")
     is_first_clause = starts_clause or not cursor.find_previous(*VERBS, Category.PHRASE)
     return (1, []) if is_focused and is_only_clause and is_first_clause else None
 
@@ -143,11 +146,19 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
         return None
     is_exclaimed = cursor.words[-1].english.startswith("!")
     is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in cursor.words)
+    is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
     if any(word.has(Feature.PAST) for word in cursor.words) or not (is_departure or is_planned):
         return None
     english = "shall we" if cursor.has_question_mark else "let's"
     return 2, [convert_word(cursor[0], Category.FIXED, english), verb.add_features(Feature.IMPERATIVE)]
+
+
+def _states_present_situation(cursor: Cursor) -> bool:
+    """N sta kansadu, nu para -> I am tired, let's stop"""
+    verbs = [word for word in cursor.words_before if word.is_a(*VERBS)]
+    is_brief = len(cursor.list_clause_after()) <= 3 and cursor[1].english in PROPOSAL_VERBS
+    return is_brief and bool(verbs) and all(word.is_a(Category.COPULA) for word in verbs)
 
 
 def _is_bare_dynamic_verb(word: Word) -> bool:
@@ -218,7 +229,7 @@ def _drop_thanked_subject(cursor: Cursor) -> Rewrite:
 def _convert_polite_vocative(cursor: Cursor) -> Rewrite:
     """obrigadu, nhu -> thank you, sir"""
     title = {"nhu": "sir", "nho": "sir", "nha": "ma'am"}.get(cursor[0].source.lower())
-    is_vocative = cursor[-1].english == "," and cursor[1].is_a(Category.BOUNDARY)
+    is_vocative = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.BOUNDARY) and len(cursor.words) > 2
     return (1, [convert_word(cursor[0], Category.FIXED, title)]) if title and is_vocative else None
 
 

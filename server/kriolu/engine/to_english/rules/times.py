@@ -1,4 +1,4 @@
-"""Dates, clock times and durations."""
+"""Clock times, times of day and rates."""
 
 from dataclasses import replace
 
@@ -11,6 +11,7 @@ from kriolu.engine.to_english.word_classes import (
 )
 from kriolu.engine.to_english.words import (
     COPULA,
+    ONGOING_FEATURES,
     PERFECT_MARKER,
     SPECIFIERS,
     VERBS,
@@ -27,48 +28,6 @@ DURATIVE_VERBS = frozenset(
 TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
 TIME_OF_DAY_ADVERBS = {"morning": "in the morning", "noon": "at noon", "midnight": "at midnight"}
 MINUTES = {"meia": "thirty", "meiu": "thirty"}
-ONGOING_FEATURES = (Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
-
-
-@define_rule(Category.ADVERB)
-def _convert_time_without_event(cursor: Cursor) -> Rewrite:
-    """dja ten txeu ténpu ki N ka odja-bu -> I have not seen you for a long time"""
-    if not cursor[0].english.endswith(" ago") or not cursor[1].is_a(Category.RELATIVE, Category.SUBJECT):
-        return None
-    start = 2 if cursor[1].is_a(Category.RELATIVE) else 1
-    clause = cursor.list_words_until(start, Category.BOUNDARY)
-    if start == 1 and not any(word.is_a(Category.NEGATION) for word in clause):
-        return None
-    english = f"for {cursor[0].english.removesuffix(' ago')}".replace("for long", "for a long time")
-    return start + len(clause), [*clause, convert_word(cursor[0], Category.ADVERB, english, Feature.DURATION)]
-
-
-@define_rule(Category.MARKER, Category.VERB)
-def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
-    """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
-    start = 1 if cursor[0].has(Feature.PERFECT) else 0
-    verb, amount = cursor[start], _read_duration(cursor[start + 1], cursor[start + 2])
-    if not amount or not verb.source.lower().startswith(("ten", "tem", "faze")):
-        return None
-    duration = [replace(convert_word(verb, Category.PREPOSITION, "for", Feature.DURATION), lemma=""), *amount]
-    clause = cursor.list_clause_before()
-    if not clause and cursor[start + 3].is_a(Category.RELATIVE):
-        rest = cursor.list_words_until(start + 4, Category.BOUNDARY)
-        return start + 4 + len(rest), [*rest, *duration]
-    has_predicate = any(word.is_a(*VERBS) or word.lemma.endswith("du") for word in clause)
-    if not has_predicate or cursor[-1].is_a(Category.SUBJECT, Category.MARKER):
-        return None
-    if any(word.has(*ONGOING_FEATURES) or word.is_a(Category.NEGATION, Category.ADJECTIVE) for word in clause):
-        return start + 3, duration
-    return start + 3, [*amount, convert_word(verb, Category.ADVERB, "ago", Feature.PAST)]
-
-
-def _read_duration(quantity: Word, unit: Word) -> list[Word]:
-    """The unit may have been read as part of the idiom for age, "years old"."""
-    if unit.english.endswith(" old"):
-        unit = convert_word(unit, Category.NOUN, unit.english.removesuffix(" old").removesuffix("s"))
-    is_duration = quantity.is_a(Category.NUMBER, Category.DETERMINER) and unit.english in DURATION_NOUNS
-    return [quantity, unit] if is_duration else []
 
 
 @define_rule(Category.VERB, lemmas={"falta"})
@@ -156,7 +115,7 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PREPOSITION, lemmas={"dentu di", "dali", "pur", "duranti"})
 def _convert_duration_preposition(cursor: Cursor) -> Rewrite:
     """dentu di dos dia -> in two days; duranti dos dia -> for two days"""
-    if not _read_duration(cursor[1], cursor[2]):
+    if not cursor[1].is_a(Category.NUMBER, Category.DETERMINER) or cursor[2].english not in DURATION_NOUNS:
         return None
     if cursor[0].lemma in ("dentu di", "dali"):
         return 1, [convert_word(cursor[0], Category.PREPOSITION, "in", Feature.FUTURE)]
@@ -178,40 +137,6 @@ def _convert_only_now(cursor: Cursor) -> Rewrite:
         convert_word(cursor[0], Category.ADVERB, "only just", Feature.PREVERBAL), *cursor.list_words(1, end)
     )
     return start + 1, [cursor[start], PERFECT_MARKER, adverb]
-
-
-@define_rule(Category.VERB)
-def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
-    """dja N ten dos óra ta spera -> I have been waiting for two hours"""
-    amount, following = _read_duration(cursor[1], cursor[2]), cursor[3]
-    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
-    is_activity = following.has(Feature.IMPERFECTIVE) and cursor[4].is_a(Category.VERB)
-    is_stay = following.lemma in ("na", "li", "la") and (
-        cursor[-2].has(Feature.PERFECT) or cursor[2].english.startswith("year")
-    )
-    if (
-        not amount
-        or not has_subject
-        or not cursor[0].source.lower().startswith(("ten", "tem"))
-        or not (is_activity or is_stay)
-    ):
-        return None
-    predicate = cursor.list_words_until(3 + is_activity, Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
-    auxiliary = convert_word(following, Category.MARKER, "", Feature.PROGRESSIVE) if is_activity else COPULA
-    duration = replace(convert_word(cursor[0], Category.PREPOSITION, "for", Feature.DURATION), lemma="")
-    return 3 + is_activity + len(predicate), [auxiliary, *predicate, duration, *amount]
-
-
-@define_rule(Category.ADJECTIVE, Category.PARTICIPLE, english={"late", "delayed", "delay", "early"})
-def _convert_delay(cursor: Cursor) -> Rewrite:
-    """sta atrazadu tres óra -> is three hours late"""
-    amount = _read_duration(cursor[1], cursor[2])
-    lateness = convert_word(cursor[0], Category.FIXED, "early" if cursor[0].english == "early" else "late")
-    return (
-        (3, [*amount, lateness])
-        if amount and cursor[-1].is_a(Category.COPULA, Category.VERB) and cursor[3].lemma != "di"
-        else None
-    )
 
 
 @define_rule(Category.NOUN, english=TIME_OF_DAY_ADVERBS)
@@ -240,45 +165,34 @@ def _convert_unit_price(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.ADVERB, f"per {cursor[0].english}")]) if is_price else None
 
 
-@define_rule(Category.PREPOSITION, lemmas={"ku", "di"})
-def _convert_age(cursor: Cursor) -> Rewrite:
-    """kaza ku vinti anu -> marry at twenty; un minina di sais anu -> a girl aged six"""
-    limit = {"less than": "under", "more than": "over"}.get(cursor[1].english)
-    if limit and cursor[-1].has(Feature.PERSON) and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "anu":
-        return 4, [convert_word(cursor[1], Category.PREPOSITION, limit), merge_sources(cursor[2], cursor[3])]
-    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].lemma != "di"
-    if not is_age or (cursor[0].lemma == "di" and not cursor[-1].has(Feature.PERSON)):
+@define_rule(Category.NUMBER)
+def _convert_hour_less_minutes(cursor: Cursor) -> Rewrite:
+    """kuatu (óra) ménus dés -> ten to four"""
+    end = 2 if cursor[1].lemma == "ora" else 1
+    minutes = cursor[end + 1]
+    if (
+        not cursor[end].source.lower().startswith(("ménus", "menus"))
+        or not minutes.is_a(Category.NUMBER)
+        or minutes.copied_unit
+    ):
         return None
-    english = "aged" if cursor[-1].has(Feature.PERSON) else "at the age of"
-    return 3, [
-        replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""),
-        merge_sources(cursor[1], cursor[2]),
-    ]
-
-
-@define_rule(Category.VERB, english={"have"})
-def _convert_stated_age(cursor: Cursor) -> Rewrite:
-    """el tinha dozi anu -> he was twelve years old"""
-    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].is_a(Category.BOUNDARY)
-    if not is_age or not (cursor[-1].is_a(Category.SUBJECT) or cursor[-1].has(Feature.PERSON)):
-        return None
-    return 3, [replace(cursor[0], english="be"), cursor[1], convert_word(cursor[2], Category.FIXED, "years old")]
+    preposition = (
+        []
+        if cursor[-1].is_a(Category.COPULA, Category.PREPOSITION, Category.BOUNDARY)
+        else [Word(Category.FIXED, "at")]
+    )
+    return end + 2, [*preposition, minutes, convert_word(cursor[end], Category.FIXED, "to"), cursor[0]]
 
 
 TIME_RULES = (
-    _convert_time_without_event,
-    _convert_ongoing_duration,
-    _convert_delay,
-    _convert_elapsed_time,
     _convert_minutes_to_hour,
     _convert_morning_hour,
     _convert_relative_adverb,
+    _convert_hour_less_minutes,
     _convert_clock_time,
     _convert_rate,
     _convert_duration_preposition,
     _convert_only_now,
     _convert_time_of_day,
     _convert_unit_price,
-    _convert_age,
-    _convert_stated_age,
 )

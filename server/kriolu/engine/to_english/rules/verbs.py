@@ -5,9 +5,11 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
+    OBJECT_PARTS,
     PERFECT_MARKER,
     SPECIFIERS,
     VERBS,
@@ -18,6 +20,7 @@ from kriolu.engine.to_english.words import (
 
 EVENT_NOUNS = frozenset({"accident", "attack", "stroke", "nightmare", "crash", "argument"})
 CUSTOM_FORMS = ("kustuma", "kostuma", "kustumá", "kostumá", "costuma", "custuma")
+SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "cost", "cause", "help"}
 DISTANCE_WORDS = ("lonji", "pertu", "li", "la")
 
 
@@ -85,7 +88,10 @@ def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PRONOUN, lemmas={"nada"})
 def _convert_swim(cursor: Cursor) -> Rewrite:
     """el sabe nada -> he knows how to swim; as "nothing", the word needs a negation"""
-    is_negated = any(word.is_a(Category.NEGATION) or word.english == "without" for word in cursor.words_before)
+    is_negated = any(
+        word.is_a(Category.NEGATION) or word.has(Feature.NEGATIVE) or word.english == "without"
+        for word in cursor.words_before
+    )
     if is_negated or cursor[-1].lemma == "e" or not cursor[-1].is_a(*VERBS, Category.MARKER, Category.ADJECTIVE):
         return None
     return 1, [Word(Category.VERB, "swim", "nada", source=cursor[0].source)]
@@ -99,7 +105,10 @@ def _convert_wish(cursor: Cursor) -> Rewrite:
     if cursor[1].lemma == "staba":
         wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
         return 2, [wish, convert_word(cursor[1], Category.FIXED, f"{cursor[-1].english} were")]
-    if any(word.is_a(Category.SUBORDINATOR) or word.has(Feature.PAST) for word in cursor.words_after):
+    is_inquiry = cursor[1].english in ("know", "ask")
+    if not is_inquiry and any(
+        word.is_a(Category.SUBORDINATOR) or word.has(Feature.PAST) for word in cursor.words_after
+    ):
         return None
     return 1, [Word(Category.MARKER, "", features=frozenset({Feature.FUTURE})), replace(cursor[0], english="like")]
 
@@ -107,7 +116,10 @@ def _convert_wish(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN, lemmas={"txuba"})
 def _drop_cognate_subject(cursor: Cursor) -> Rewrite:
     """txuba sa ta txobe -> it is raining"""
-    is_subject = cursor[cursor.skip(1, Category.MARKER, Category.NEGATION)].english == "rain"
+    is_subject = any(
+        word.english == "rain"
+        for word in cursor.list_words_until(1, *CLAUSE_OPENERS, Category.NOUN, Category.CONJUNCTION, Category.SUBJECT)
+    )
     return (1, []) if is_subject and not cursor[-1].is_a(*SPECIFIERS) else None
 
 
@@ -149,8 +161,13 @@ def _convert_motion_future(cursor: Cursor) -> Rewrite:
     """ta ba kume -> be going to eat; ta ben txobe -> will rain"""
     if not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[1].is_a(*VERBS):
         return None
-    subject = cursor.find_previous(Category.SUBJECT)
-    if cursor[0].lemma == "bai" or (subject and cursor[1].is_a(Category.VERB) and not cursor[0].has(Feature.PAST)):
+    has_personal_subject = any(
+        word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) or word.english == "how many people"
+        for word in cursor.words_before
+    )
+    if cursor[0].lemma == "bai" or (
+        has_personal_subject and cursor[1].is_a(Category.VERB) and not cursor[0].has(Feature.PAST)
+    ):
         return 1, [cursor[0].add_features(Feature.PROGRESSIVE)]
     return 1, [convert_word(cursor[0], Category.MARKER, "", Feature.FUTURE)]
 
@@ -175,7 +192,8 @@ def _convert_naming_verb(cursor: Cursor) -> Rewrite:
         and cursor[1].is_a(Category.NAME)
         and cursor[2].is_a(Category.BOUNDARY)
     )
-    if is_named or any(word.lemma == "modi" for word in cursor.words_before):
+    has_object = cursor[-2].is_a(Category.SUBJECT) and cursor[1].is_a(*OBJECT_PARTS, Category.OBJECT)
+    if is_named or (not has_object and any(word.lemma == "modi" for word in cursor.words_before)):
         return 1, [replace(cursor[0], english="be called").add_features(Feature.STATIVE)]
     return None
 
@@ -203,16 +221,16 @@ def _convert_imminence(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="be about to"), cursor[1])]
 
 
-@define_rule(Category.VERB, english={"can", "should", "have to"})
-def _convert_impersonal_modal(cursor: Cursor) -> Rewrite:
-    """pode fumadu li? -> can you smoke here?"""
-    if (
-        not cursor[-1].is_a(*CLAUSE_OPENERS)
-        or cursor[-1].is_a(Category.RELATIVE)
-        or not cursor[1].is_a(Category.PARTICIPLE)
-    ):
+@define_rule(Category.VERB, Category.NEGATION)
+def _insert_generic_subject(cursor: Cursor) -> Rewrite:
+    """ka pode fuma li -> you can't smoke here; pode bebedu agu? -> can you drink the water?"""
+    end = cursor.skip(0, Category.NEGATION) + 1
+    modal, verb = cursor[end - 1], cursor[end]
+    is_action = verb.is_a(Category.VERB, Category.PARTICIPLE) and verb.english not in SUBJECTLESS_VERBS
+    if cursor.index > 0 or modal.english not in ("can", "should", "have to") or not is_action:
         return None
-    return 2, [Word(Category.SUBJECT, "you"), cursor[0], convert_word(cursor[1], Category.VERB, cursor[1].english)]
+    active_verb = convert_word(verb, Category.VERB, verb.english) if verb.is_a(Category.PARTICIPLE) else verb
+    return end + 1, [Word(Category.SUBJECT, "you"), *cursor.list_words(0, end), active_verb]
 
 
 VERB_RULES = (
@@ -232,5 +250,5 @@ VERB_RULES = (
     _convert_naming_verb,
     _convert_intensifier,
     _convert_imminence,
-    _convert_impersonal_modal,
+    _insert_generic_subject,
 )

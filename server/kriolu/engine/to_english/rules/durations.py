@@ -1,0 +1,161 @@
+"""Elapsed time, delays and ages."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.words import (
+    COPULA,
+    ONGOING_FEATURES,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+
+def _read_duration(quantity: Word, unit: Word) -> list[Word]:
+    """The unit may have been read as part of the idiom for age, "years old"."""
+    if unit.english.endswith(" old"):
+        unit = convert_word(unit, Category.NOUN, unit.english.removesuffix(" old").removesuffix("s"))
+    if unit.lemma == "tenpu":
+        unit = replace(unit, english="time")
+    is_duration = quantity.is_a(Category.NUMBER, Category.DETERMINER) and unit.english in DURATION_NOUNS
+    is_long = quantity.english == "many" and unit.english == "time"
+    return [convert_word(quantity, Category.DETERMINER, "a long") if is_long else quantity, unit] if is_duration else []
+
+
+@define_rule(Category.PRONOUN, english={"half an hour"})
+def _split_half_hour(cursor: Cursor) -> Rewrite:
+    """meia óra -> a quantity and a unit, as the duration rules expect"""
+    return 1, [convert_word(cursor[0], Category.DETERMINER, "half an", Feature.QUANTIFIER), Word(Category.NOUN, "hour")]
+
+
+@define_rule(Category.VERB)
+def _convert_anniversary(cursor: Cursor) -> Rewrite:
+    """manhan ta faze un anu ki el bai -> tomorrow it will be a year since he left"""
+    amount = _read_duration(cursor[1], cursor[2])
+    is_anniversary = cursor[0].source.lower().startswith("faz") and cursor[-1].has(Feature.IMPERFECTIVE)
+    if not amount or not is_anniversary or not cursor[3].is_a(Category.RELATIVE):
+        return None
+    copula = replace(COPULA, source=cursor[0].source)
+    return 4, [copula, *amount, convert_word(cursor[3], Category.SUBORDINATOR, "since")]
+
+
+@define_rule(Category.ADVERB)
+def _convert_time_without_event(cursor: Cursor) -> Rewrite:
+    """dja ten txeu ténpu ki N ka odja-bu -> I have not seen you for a long time"""
+    if not cursor[0].english.endswith(" ago") or not cursor[1].is_a(Category.RELATIVE, Category.SUBJECT):
+        return None
+    start = 2 if cursor[1].is_a(Category.RELATIVE) else 1
+    clause = cursor.list_words_until(start, Category.BOUNDARY)
+    if start == 1 and not any(word.is_a(Category.NEGATION) for word in clause):
+        return None
+    english = f"for {cursor[0].english.removesuffix(' ago')}".replace("for long", "for a long time")
+    return start + len(clause), [*clause, convert_word(cursor[0], Category.ADVERB, english, Feature.DURATION)]
+
+
+@define_rule(Category.VERB)
+def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
+    """dja N ten dos óra ta spera -> I have been waiting for two hours"""
+    amount, following = _read_duration(cursor[1], cursor[2]), cursor[3]
+    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    is_activity = following.has(Feature.IMPERFECTIVE) and cursor[4].is_a(Category.VERB)
+    is_stay = following.lemma in ("na", "li", "la") and (
+        cursor[-2].has(Feature.PERFECT) or cursor[2].english.startswith("year")
+    )
+    if (
+        not amount
+        or not has_subject
+        or not cursor[0].source.lower().startswith(("ten", "tem"))
+        or not (is_activity or is_stay)
+    ):
+        return None
+    predicate = cursor.list_words_until(3 + is_activity, Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
+    auxiliary = convert_word(following, Category.MARKER, "", Feature.PROGRESSIVE) if is_activity else COPULA
+    duration = replace(convert_word(cursor[0], Category.PREPOSITION, "for", Feature.DURATION), lemma="")
+    return 3 + is_activity + len(predicate), [auxiliary, *predicate, duration, *amount]
+
+
+@define_rule(Category.ADJECTIVE, Category.PARTICIPLE, english={"late", "delayed", "delay", "early"})
+def _convert_delay(cursor: Cursor) -> Rewrite:
+    """sta atrazadu tres óra -> is three hours late"""
+    amount = _read_duration(cursor[1], cursor[2])
+    lateness = convert_word(cursor[0], Category.FIXED, "early" if cursor[0].english == "early" else "late")
+    return (
+        (3, [*amount, lateness])
+        if amount and cursor[-1].is_a(Category.COPULA, Category.VERB) and cursor[3].lemma != "di"
+        else None
+    )
+
+
+@define_rule(Category.MARKER, Category.VERB)
+def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
+    """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
+    start = 1 if cursor[0].has(Feature.PERFECT) else 0
+    verb, amount = cursor[start], _read_duration(cursor[start + 1], cursor[start + 2])
+    is_elapsed = verb.source.lower().startswith(("ten", "tem", "faze")) or (start and verb.lemma == "pasa")
+    if not amount or not is_elapsed:
+        return None
+    duration = [replace(convert_word(verb, Category.PREPOSITION, "for", Feature.DURATION), lemma=""), *amount]
+    time_ago = [*amount, convert_word(verb, Category.ADVERB, "ago", Feature.PAST)]
+    clause = cursor.list_clause_before()
+    if not clause and cursor[start + 3].is_a(Category.RELATIVE):
+        rest = cursor.list_words_until(start + 4, Category.BOUNDARY)
+        return start + 4 + len(rest), [*rest, *(duration if _is_ongoing(rest) else time_ago)]
+    has_predicate = any(word.is_a(*VERBS) or word.lemma.endswith("du") for word in clause)
+    if not has_predicate or cursor[-1].is_a(Category.SUBJECT, Category.MARKER):
+        return None
+    return start + 3, duration if _is_ongoing(clause) else time_ago
+
+
+def _is_ongoing(clause: list[Word]) -> bool:
+    return any(word.has(*ONGOING_FEATURES) or word.is_a(Category.NEGATION, Category.ADJECTIVE) for word in clause)
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ku", "di"})
+def _convert_age(cursor: Cursor) -> Rewrite:
+    """kaza ku vinti anu -> marry at twenty; un minina di sais anu -> a girl aged six"""
+    limit = {"less than": "under", "more than": "over"}.get(cursor[1].english)
+    if limit and cursor[-1].has(Feature.PERSON) and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "anu":
+        return 4, [convert_word(cursor[1], Category.PREPOSITION, limit), merge_sources(cursor[2], cursor[3])]
+    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].lemma != "di"
+    if not is_age or (cursor[0].lemma == "di" and not cursor[-1].has(Feature.PERSON)):
+        return None
+    english = "aged" if cursor[-1].has(Feature.PERSON) else "at the age of"
+    return 3, [
+        replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""),
+        merge_sources(cursor[1], cursor[2]),
+    ]
+
+
+@define_rule(Category.VERB, english={"have"})
+def _convert_stated_age(cursor: Cursor) -> Rewrite:
+    """el tinha dozi anu -> he was twelve years old"""
+    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].is_a(Category.BOUNDARY)
+    if not is_age or not (cursor[-1].is_a(Category.SUBJECT) or cursor[-1].has(Feature.PERSON)):
+        return None
+    return 3, [replace(cursor[0], english="be"), cursor[1], convert_word(cursor[2], Category.FIXED, "years old")]
+
+
+@define_rule(Category.VERB)
+def _release_age_preposition(cursor: Cursor) -> Rewrite:
+    """kaza ku trinta anu: "ku" introduces an age here, and is not part of the verb"""
+    stem, _, preposition = cursor[0].source.rpartition(" ")
+    if preposition != "ku" or not cursor[1].is_a(Category.NUMBER) or cursor[2].lemma != "anu":
+        return None
+    return 1, [replace(cursor[0], source=stem), Word(Category.PREPOSITION, "with", "ku", source=preposition)]
+
+
+DURATION_RULES = (
+    _split_half_hour,
+    _convert_anniversary,
+    _convert_time_without_event,
+    _convert_ongoing_duration,
+    _convert_delay,
+    _convert_elapsed_time,
+    _release_age_preposition,
+    _convert_age,
+    _convert_stated_age,
+)

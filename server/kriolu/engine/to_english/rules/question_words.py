@@ -1,0 +1,156 @@
+"""Question words whose sense depends on their clause."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.words import (
+    NOUN_PHRASE_STARTS,
+    OBJECT_PARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+from kriolu.text import fold_text
+
+QUESTION_TAGS = frozenset(
+    {"ka si", "ka e", "e ka", "ka e si", "e ka si", "ka e sin", "e ka sin", "ka e asin", "n e", "ne"}
+)
+AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
+PUNCTUAL_VERBS = frozenset({"txiga", "ben", "bai", "volta", "sai", "kumesa", "nase", "kaza", "viaja"})
+INQUIRY_VERBS = frozenset({"know", "tell", "ask", "understand", "explain", "say"})
+
+
+@define_rule(lemmas={"pamodi"})
+def _convert_cause(cursor: Cursor) -> Rewrite:
+    """N ka sabe pamodi -> I don't know why; pamodi txuba -> because of the rain"""
+    word, clause = cursor[0], cursor.list_clause_after()
+    verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
+    if cursor[-1].english.endswith("sorry") and cursor[1].is_a(Category.SUBJECT):
+        return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
+    if verb.english in INQUIRY_VERBS:
+        return 1, [convert_word(word, Category.QUESTION, "why")]
+    if clause and clause[0].is_a(*OBJECT_PARTS) and not any(each.is_a(*VERBS) for each in clause):
+        return 1, [convert_word(word, Category.PREPOSITION, "because of")]
+    is_answer = cursor[1].has(Feature.FIRST) and not cursor.has_question_mark and " " not in word.source
+    return (1, [convert_word(word, Category.SUBORDINATOR, "because")]) if is_answer else None
+
+
+@define_rule(lemmas={"kantu"}, english={"when", "how much"})
+def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
+    """kantu el ta ganha? -> how much does he earn?; kantu el txiga -> when he arrived"""
+    clause = cursor.list_clause_after()
+    has_amount_verb = any(word.lemma in AMOUNT_VERBS for word in clause)
+    if cursor[1].is_a(Category.NOUN) or not any(word.is_a(*VERBS) for word in clause):
+        return None
+    verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
+    if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INQUIRY_VERBS:
+        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
+    is_only_clause = cursor.index == 0 and sum(word.is_a(*VERBS) for word in cursor.words) == 1
+    if has_amount_verb and (cursor.has_question_mark or is_only_clause):
+        return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
+    if cursor.has_question_mark and any(word.lemma in PUNCTUAL_VERBS for word in clause[:4]):
+        return 1, [convert_word(cursor[0], Category.QUESTION, "when")]
+    is_temporal = not has_amount_verb and not cursor.has_question_mark
+    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]) if is_temporal else None
+
+
+@define_rule(Category.QUESTION, english={"which", "what", "how"})
+def _choose_what_or_which(cursor: Cursor) -> Rewrite:
+    """kal é bu númeru -> what is your number; modi é se nómi -> what is his name; ..., u ki -> ..., which"""
+    word = cursor[0]
+    if word.source.lower() == "u ki" and cursor[-1].english == ",":
+        return 1, [replace(word, english="which")]
+    asks_name = word.english == "how" and any(each.lemma in ("txoma", "nomi") for each in cursor.words_after)
+    asks_identity = word.english == "which" and cursor[1].is_a(Category.COPULA)
+    if asks_name or (asks_identity and cursor[2].is_a(Category.POSSESSIVE, Category.NOUN)):
+        return 1, [replace(word, english="what")]
+    return None
+
+
+@define_rule(Category.QUESTION, english={"who"})
+def _convert_generic_who(cursor: Cursor) -> Rewrite:
+    """kenha ki kre ta ben -> whoever wants to will come"""
+    has_two_verbs = sum(word.is_a(*VERBS) for word in cursor.words_after) > 1
+    if cursor.index > 0 or not has_two_verbs or cursor.words[-1].english not in (".", "!"):
+        return None
+    return 1, [convert_word(cursor[0], Category.PRONOUN, "whoever"), Word(Category.RELATIVE, "")]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_owner_question(cursor: Cursor) -> Rewrite:
+    """karu é di kenha? -> whose is the car?"""
+    if cursor[1].english != "who" or "e" not in (cursor[-1].lemma, cursor[2].lemma):
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.QUESTION, "whose", Feature.NOMINAL), cursor[1])]
+
+
+@define_rule(Category.QUESTION, english={"how", "what", "where"})
+def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
+    """N ka sabe modi N ta faze -> I don't know how to do it"""
+    subject, verb = cursor.find_previous(Category.SUBJECT), cursor[-1]
+    has_same_subject = subject is not None and cursor[1].is_a(Category.SUBJECT) and is_same_person(subject, cursor[1])
+    if (
+        not has_same_subject
+        or verb.english not in ("know", "have")
+        or not cursor[2].has(Feature.IMPERFECTIVE)
+        or not cursor[3].is_a(Category.VERB)
+        or cursor[3].has(Feature.PAST)
+    ):
+        return None
+    pronouns = {"where": "anywhere", "what": "anything", "how": "any way"}
+    english = pronouns[cursor[0].english] if verb.english == "have" else cursor[0].english
+    return 3, [replace(cursor[0], english=english), Word(Category.PREPOSITION, "for", "pa")]
+
+
+@define_rule(Category.SUBORDINATOR, english={"but"})
+def _convert_comitative_question(cursor: Cursor) -> Rewrite:
+    """ma kenhê k bo bai? -> who did you go with?"""
+    is_comitative = (
+        cursor[0].source.lower() == "ma"
+        and cursor[1].source.lower().startswith("kenhê")
+        and cursor[2].is_a(Category.SUBJECT)
+    )
+    return (1, [Word(Category.PREPOSITION, "with", "ku", source=cursor[0].source)]) if is_comitative else None
+
+
+@define_rule(english={"how", "so that"})
+def _convert_manner_clause(cursor: Cursor) -> Rewrite:
+    """N gosta di manera ki el ta papia -> I like the way he talks"""
+    is_object = cursor[-1].english in ("like", "love") and cursor[1].is_a(Category.SUBJECT)
+    return (1, [convert_word(cursor[0], Category.COMPLEMENTIZER, "the way")]) if is_object else None
+
+
+@define_rule(Category.QUESTION, english={"why"})
+def _convert_purpose_question(cursor: Cursor) -> Rewrite:
+    """pa kuze ki kel-li ta sirbi? -> what is this for?"""
+    end = cursor.skip(1, *NOUN_PHRASE_STARTS)
+    if not cursor[0].source.lower().startswith("pa ") or cursor[end + 1].lemma != "sirbi":
+        return None
+    purpose = [convert_word(cursor[end + 1], Category.COPULA, "be", Feature.STATIVE), Word(Category.FIXED, "for")]
+    return end + 2, [replace(cursor[0], english="what"), *cursor.list_words(1, end), *purpose]
+
+
+@define_rule(Category.BOUNDARY, english={","})
+def _convert_question_tag(cursor: Cursor) -> Rewrite:
+    """bu ta ben, ka é? -> you are coming, right?"""
+    tag = cursor.list_clause_after()
+    if fold_text(" ".join(word.source for word in tag)) not in QUESTION_TAGS or not cursor.has_question_mark:
+        return None
+    return 1 + len(tag), [cursor[0], merge_sources(Word(Category.PHRASE, "right"), *tag)]
+
+
+QUESTION_WORD_RULES = (
+    _convert_cause,
+    _convert_amount_or_time,
+    _choose_what_or_which,
+    _convert_generic_who,
+    _convert_owner_question,
+    _convert_infinitive_question,
+    _convert_comitative_question,
+    _convert_manner_clause,
+    _convert_purpose_question,
+    _convert_question_tag,
+)
