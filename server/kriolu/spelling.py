@@ -3,12 +3,15 @@
 import re
 from collections.abc import Sequence
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 
 from kriolu.text import fold_text
 from kriolu.tsv import DATA_DIRECTORY, read_rows
 
 SubstitutionRule = tuple[re.Pattern[str], str]
+
+
+KEY_CACHE_SIZE = 4096
 
 
 class KeyLevel(StrEnum):
@@ -33,6 +36,7 @@ def apply_rules(text: str, rules: Sequence[SubstitutionRule]) -> str:
     return text
 
 
+@lru_cache(KEY_CACHE_SIZE)
 def get_spelling_key(text: str, level: KeyLevel = KeyLevel.SPELLING) -> str:
     return apply_rules(fold_text(text), load_spelling_rules(level))
 

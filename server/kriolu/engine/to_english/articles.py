@@ -104,6 +104,7 @@ def _takes_no_article(chunk: Chunk) -> bool:
         or head.english.startswith("the ")
         or (head.english == "half" and len(chunk.words) == 1)
         or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
+        or (chunk.is_subject and is_in_class(head, "abstract") and chunk.next.head.lemma not in ("di", "ki"))
         or is_label
         or head.has(Feature.BARE)
         or is_in_class(head, "articleless")
@@ -161,7 +162,11 @@ def _choose_for_uncountable(chunk: Chunk, noun: str, model: EnglishModel) -> str
         MIN_ABSTRACT_INDEFINITE_RATIO * sum(indefinite_counts),
     )
     is_abstract = model.get_count("of", noun) > min_count and not chunk.head.has(Feature.PERSON)
-    is_abstract |= governor.is_a(Category.VERB) and governor.head.english in SUBSTANCE_VERBS
+    is_abstract |= (
+        governor.head.english in SUBSTANCE_VERBS
+        and not governor.head.lemma.startswith("kre")
+        and governor.is_a(Category.VERB)
+    )
     if (
         noun in ("fish", "chicken")
         and not chunk.is_subject

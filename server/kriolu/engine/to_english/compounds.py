@@ -154,5 +154,5 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     of_share = model.get_successor_share(head, "of")
     if model.score_association(modifier, head) > MIN_COMPOUND_ASSOCIATION + 3 * of_share:
         return not complement.modifiers or not has_own_complement
-    is_simple = not complement.is_plural and not complement.modifiers and not has_own_complement
+    is_simple = not complement.head.has(Feature.PLURAL) and not complement.modifiers and not has_own_complement
     return is_simple and of_share < RELATIONAL_NOUN_SHARE / 2 and " " not in head

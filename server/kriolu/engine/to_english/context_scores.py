@@ -37,6 +37,7 @@ PRENOMINAL_ADJECTIVES = frozenset(
 )
 LINKING_VERBS = frozenset({"fika", "bira", "torna", "parse", "xinti", "sta", "staba"})
 AUXILIARY_LEMMAS = frozenset({"torna", "kustuma", "falta"})
+PARTITIVE_VERBS = frozenset({"want", "eat", "drink", "take", "try", "buy", "bring", "keep", "leave", "put"})
 REPORTING_VERBS = frozenset({"fla", "sabe", "atxa", "pensa", "pergunta", "odja", "lenbra", "spera", "kridita"})
 
 
@@ -58,6 +59,8 @@ def score_context(previous: Word, word: Word, *, is_question: bool) -> float:
             return score - 1.5 * WEAK
         case Category.NOUN if word.is_a(Category.NOUN) and word.english in DURATION_NOUNS:
             return score + WEAK
+        case Category.NAME if previous.english in ("Mr.", "Mrs.") and not word.is_a(Category.NAME):
+            return score - STRONG * (not word.has(Feature.CAPITALIZED))
         case Category.ADJECTIVE if word.source.lower() == "mas" and word.is_a(Category.SUBORDINATOR):
             return score + 2 * WEAK
         case Category.ADJECTIVE if word.is_a(Category.NOUN):
@@ -82,6 +85,8 @@ def _score_word(previous: Word, word: Word, *, is_question: bool) -> float:
         return -WEAK
     if word.source == "anos" and word.is_a(Category.TONIC) and not previous.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION):
         return -2 * STRONG
+    if word.lemma == "un bokadu" and word.is_a(Category.PRONOUN):
+        return STRONG * (previous.is_a(Category.OBJECT, Category.NOUN) or previous.english in PARTITIVE_VERBS)
     if previous.is_a(Category.DEGREE) and word.has(Feature.PREVERBAL, Feature.TIME, Feature.PLACE):
         return -STRONG
     if previous.is_a(Category.NOUN) and word.english == "too much":
@@ -100,6 +105,10 @@ def _score_question_word(previous: Word, word: Word, *, is_question: bool) -> fl
 
 
 def _score_adjective(previous: Word, adjective: Word) -> float:
+    if adjective.english == "same" and previous.is_a(Category.NOUN):
+        return -STRONG
+    if adjective.english == "whole" and previous.is_a(Category.BOUNDARY):
+        return -STRONG
     if previous.is_a(Category.SUBJECT) and adjective.lemma.endswith("du"):
         return STRONG
     if previous.lemma in ("kel", "kes", "tudu") and is_in_class(adjective, "color"):

@@ -145,7 +145,12 @@ def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:
 
 def _inflect_specifier(word: Word, chunk: Chunk) -> str:
     english = word.english
-    if english == "all" and len(chunk.words) == 2 and chunk.is_a(Category.NOUN) and not chunk.is_subject:
+    if (
+        english == "all"
+        and len(chunk.words) == 2
+        and chunk.is_a(Category.NOUN)
+        and not (chunk.is_subject and chunk.is_plural)
+    ):
         return "all the"
     if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
         return "one"

@@ -49,6 +49,7 @@ def is_unlikely_match(
         _splits_noun_phrase(form.word, match, readings)
         or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
         or _displaces_quantifier(form.word, match, readings)
+        or _starts_with_conjunction(form, match, sources)
     )
 
 
@@ -77,6 +78,12 @@ def _displaces_quantifier(word: Word, match: Match, readings: Sequence[Sequence[
         return False
     english_words = {*word.english.split()[1:], *(part.removesuffix("s") for part in word.english.split()[1:])}
     return any(reading[0].english in english_words for reading in readings[match.intensifier_index + 1])
+
+
+def _starts_with_conjunction(form: Form, match: Match, sources: Sequence[SourceWord]) -> bool:
+    """Without its accent, the "mas" of "mas ningen ka ben" is "but" rather than the "más" of "nobody else"."""
+    is_subject = match.end < len(sources) and sources[match.end].form == "ka"
+    return is_subject and form.text.startswith("más ") and sources[match.literal_indexes[0]].form == "mas"
 
 
 def _fits_final_mark(phrase: Word, mark: str) -> bool:

@@ -154,7 +154,8 @@ def _create_edge(start: int, match: Match, word: Word, sources: Sequence[SourceW
     words = build_words(word, dict(match.fillers))
     if match.intensifier_index is not None:
         source_text = sources[match.intensifier_index].text
-        intensifier = Word(Category.ADVERB, "a lot", "txeu", frozenset({Feature.EMPHATIC}), source=source_text)
+        english, lemma = ("so much", "tantu") if source_text.lower() == "tantu" else ("a lot", "txeu")
+        intensifier = Word(Category.ADVERB, english, lemma, frozenset({Feature.EMPHATIC}), source=source_text)
         words = (*words, intensifier)
     score = word.score + WORD_BONUS * len(match.fillers) / 2
     last_source = sources[match.end - 1]

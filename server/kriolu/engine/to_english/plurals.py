@@ -15,7 +15,7 @@ GENERIC_GOVERNORS = frozenset(
 PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
 GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
 PARTITIVES = frozenset({"which", "one", "none", "each one"})
-QUANTIFIERS = frozenset({"many", "few", "so many", "more", "how much"})
+QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "how much"})
 # The Zipf frequency of a noun's plural minus that of its singular must exceed these.
 MIN_COUNTABLE_ADVANTAGE = -0.75
 MIN_GENERIC_ADVANTAGE = -0.5
@@ -72,7 +72,8 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     if (
         governor.is_a(Category.CONJUNCTION)
         and governor.before.is_a(Category.NOUN)
-        and governor.before.words[0].english in QUANTIFIERS
+        and governor.before.is_plural
+        and not governor.before.find_word(Category.NUMBER)
     ):
         return chunk.is_bare and not chunk.is_subject and plural_advantage > MIN_COUNTABLE_ADVANTAGE
     is_member = governor.head.lemma in ("di", "a") and is_in_class(governor.before.head, "collection")

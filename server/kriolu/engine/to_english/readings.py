@@ -115,7 +115,9 @@ class WordReader:
         common_words = [
             replace(word, english=word.english.title(), score=word.score / 2).add_features(Feature.CAPITALIZED)
             for word in words
-            if is_title and word.is_a(Category.NOUN, Category.ADJECTIVE) and _is_spelled_as_lemma(source.form, word)
+            if (is_title or word.has(Feature.PERSON))
+            and word.is_a(Category.NOUN, Category.ADJECTIVE)
+            and _is_spelled_as_lemma(source.form, word)
         ]
         if not words and (guessed_name := self._guesser.guess_name(source.form)):
             return [replace(name, english=guessed_name, status=WordStatus.GUESSED)]

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import NOMINALS, PERSONAL_PRONOUNS, SPECIFIERS, VERBS, Category, Feature, Word
 
 NOUN_PREFIXES = (*SPECIFIERS, Category.ADJECTIVE, Category.DEGREE)
@@ -17,6 +18,7 @@ class Relation(StrEnum):
     INTRANSITIVE_SUBJECT = auto()
     GOVERNOR = auto()  # The verb before a noun phrase, or the noun before its "di".
     MODIFIER = auto()  # The adjective or "di" phrase after a noun.
+    PREVIOUS = auto()
     NEXT = auto()
     SENTENCE = auto()
 
@@ -62,7 +64,8 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
 
 
 def _list_intransitive_subjects(cursor: Cursor) -> list[Word]:
-    return [] if _list_objects(cursor) else _list_subjects(cursor)
+    has_object = any(not is_in_class(word, "duration") for word in _list_objects(cursor))
+    return [] if has_object else _list_subjects(cursor)
 
 
 def _list_governors(cursor: Cursor) -> list[Word]:
@@ -89,6 +92,7 @@ FINDERS: dict[Relation, Callable[[Cursor], list[Word]]] = {
     Relation.INTRANSITIVE_SUBJECT: _list_intransitive_subjects,
     Relation.GOVERNOR: _list_governors,
     Relation.MODIFIER: _list_modifiers,
+    Relation.PREVIOUS: lambda cursor: [cursor[-1]],
     Relation.NEXT: lambda cursor: [cursor[1]],
     Relation.SENTENCE: lambda cursor: [*cursor.words_before, *cursor.words_after],
 }

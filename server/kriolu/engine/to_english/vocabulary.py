@@ -13,7 +13,7 @@ from kriolu.text import fold_text
 
 FUNCTION_WORD_COLUMNS = ("category", "english", "forms", "barlavento", "features", "weight")
 FINAL_MARKS = ".!?…"
-ALWAYS_CAPITALIZED = re.compile(r"\b(?:i|god)\b")
+ALWAYS_CAPITALIZED = re.compile(r"\b(?:i|god|english)\b")
 LAST_WORD_CAPITALIZED = re.compile(r"[A-ZÀ-Ý][^ -]*$")
 PROPER_FIRST_WORD = re.compile(r"(?:I|God|Cabo|Cape|Kriolu|English|Merry)\b")
 QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did|can|may|could|would)\b(?! a | not )")
@@ -24,6 +24,8 @@ PARAPHRASE_FORM = re.compile(r"(?:torna|ka|xeiu di|mutu|poku|fásil di|ki|bira) 
 MIN_PARAPHRASED_ZIPF = 3.8
 MODIFIER_AND_VERB_POS = (PartOfSpeech.ADJECTIVE, PartOfSpeech.ADVERB, PartOfSpeech.VERB)
 PARAPHRASE_PENALTY = 3.0
+BRITISH_SPELLING = re.compile(r"(?<=\w\w)(?:our|is(?=e$|ation$)|tre$|ence$|mme$)|^petrol\b")
+AMERICAN_SPELLINGS = {"our": "or", "is": "iz", "tre": "ter", "ence": "ense", "mme": "m", "petrol": "gas"}
 DERIVED_FORM_PENALTY = 1.0
 VARIANT_PENALTY = 2.0
 # Many speakers say and type a verb's final -e as -i: "sabi", "fazi".
@@ -77,7 +79,7 @@ SUBORDINATOR_FEATURES = {
 }
 # The grammar produces reflexive pronouns from "kabésa", which can be a literal head, and "there is" from "ten".
 GRAMMAR_HEADWORD = re.compile(
-    r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)|the|every|this|that|these|those|a lot of|lots of|much|my|your"
+    r"\w+sel(?:f|ves)|there (?:is|are|was|were|be)|one|the|every|this|that|these|those|a lot of|lots of|much|my|your"
 )
 
 
@@ -115,7 +117,7 @@ def list_forms(lexicon: Lexicon, idioms: Iterable[Idiom]) -> list[Form]:
         closed_word = closed_classes.get(entry.english) if word.is_a(Category.ADJECTIVE) else None
         if closed_word and not closed_word.has(Feature.ORDINAL):
             word = replace(word, category=closed_word.category, features=closed_word.features)
-        if not GRAMMAR_HEADWORD.fullmatch(entry.english):
+        if not GRAMMAR_HEADWORD.fullmatch(entry.english) and not _has_american_spelling(entry, lexicon):
             forms.extend(_list_entry_forms(entry, word, lexicon))
     for idiom in idioms:
         if idiom.direction is not Direction.TO_KRIOLU:
@@ -177,6 +179,14 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
     return _convert_phrase(word) if entry.pos is PartOfSpeech.PHRASE else word
 
 
+def _has_american_spelling(entry: Entry, lexicon: Lexicon) -> bool:
+    """Return whether `entry` is the British twin of another entry, since the output is American English."""
+    american = BRITISH_SPELLING.sub(lambda match: AMERICAN_SPELLINGS[match[0]], entry.english)
+    return american != entry.english and any(
+        sense.santiago == entry.santiago for sense in lexicon.find_senses(american)
+    )
+
+
 def _is_paraphrase(entry: Entry) -> bool:
     if " " not in entry.santiago or " " in entry.english or entry.pos not in MODIFIER_AND_VERB_POS:
         return False
@@ -186,11 +196,15 @@ def _is_paraphrase(entry: Entry) -> bool:
 
 def _convert_phrase(word: Word) -> Word:
     """Remove a phrase's own sentence case and final mark, since the source sentence supplies both."""
-    english = ALWAYS_CAPITALIZED.sub(lambda match: match[0].capitalize(), word.english.rstrip(FINAL_MARKS))
+    english = _capitalize_proper_words(word.english.rstrip(FINAL_MARKS))
     if not PROPER_FIRST_WORD.match(english):
         english = english[:1].lower() + english[1:]
     is_question = word.english.endswith("?") or QUESTION_START.match(english)
     return replace(word, english=english).add_features(*([Feature.INTERROGATIVE] if is_question else []))
+
+
+def _capitalize_proper_words(english: str) -> str:
+    return ALWAYS_CAPITALIZED.sub(lambda match: match[0].capitalize(), english)
 
 
 def _list_time_features(word: Word) -> list[Feature]:
@@ -229,7 +243,7 @@ def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
     features = {Feature.IDIOMATIC, Feature.STATIVE} if idiom.kind is IdiomKind.STATIVE else {Feature.IDIOMATIC}
     if category is Category.NOUN:
         features |= _list_head_noun_features(idiom.english, lexicon)
-    word = Word(category, idiom.english, fold_text(idiom.santiago), frozenset(features))
+    word = Word(category, _capitalize_proper_words(idiom.english), fold_text(idiom.santiago), frozenset(features))
     word = _convert_phrase(word) if category is Category.PHRASE else word
     word = word.add_features(*SUBORDINATOR_FEATURES.get(idiom.english, ()), *_list_time_features(word))
     barlavento = idiom.barlavento or lexicon.convert_form(

@@ -127,14 +127,16 @@ def _convert_title(cursor: Cursor) -> Rewrite:
     return None
 
 
-@define_rule(Category.SUBJECT, Category.TONIC, Category.NOUN)
+@define_rule(Category.SUBJECT, Category.TONIC, Category.POSSESSIVE, Category.NOUN)
 def _convert_honorific(cursor: Cursor) -> Rewrite:
-    """nhu Djon -> Mr. Djon"""
+    """nhu Djon -> Mr. Djon; Nha Maria -> Mrs. Maria"""
     is_named = cursor[1].is_a(Category.NAME) or cursor[1].has(Feature.CAPITALIZED)
-    if cursor[0].source.lower() not in ("nhu", "nho") or not is_named:
+    is_woman = cursor[0].source == "Nha" and cursor[1].has(Feature.FEMALE) and not cursor[1].entry
+    if not is_named or not (is_woman or cursor[0].source.lower() in ("nhu", "nho")):
         return None
-    name = convert_word(cursor[1], Category.NAME, cursor[1].source, Feature.PERSON)
-    return 2, [convert_word(cursor[0], Category.NAME, "Mr.", Feature.PERSON), name]
+    features = (Feature.PERSON, Feature.FEMALE) if is_woman else (Feature.PERSON,)
+    name = convert_word(cursor[1], Category.NAME, cursor[1].source, *features)
+    return 2, [convert_word(cursor[0], Category.NAME, "Mrs." if is_woman else "Mr.", *features), name]
 
 
 @define_rule(lemmas={"ki"})
@@ -195,7 +197,30 @@ def _singularize_birthday(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], features=cursor[0].features - {Feature.PLURAL, Feature.PLURAL_HEAD})]
 
 
+@define_rule(Category.PRONOUN, lemmas={"kel", "kes"})
+def _convert_headless_possession(cursor: Cursor) -> Rewrite:
+    """kel di meu -> mine; kel di Djon -> Djon's; kel di Fogo -> the one from Fogo"""
+    if cursor[1].has(Feature.POSSESSOR):
+        return 2, [merge_sources(replace(cursor[1], source=cursor[0].source), cursor[1])]
+    if cursor[1].lemma != "di":
+        return None
+    is_owner = cursor[2].is_a(Category.NAME) and not cursor[2].entry and not cursor[2].has(Feature.PLACE)
+    if is_owner and not cursor[3].is_a(Category.NAME) and not cursor[2].copied_unit:
+        owner = convert_word(cursor[0], Category.PRONOUN, f"{cursor[2].english}'s")
+        return 3, [merge_sources(owner, cursor[1], cursor[2])]
+    return 1, [replace(cursor[0], english="the ones" if cursor[0].has(Feature.PLURAL) else "the one")]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_physical_trait(cursor: Cursor) -> Rewrite:
+    """mininu di odju azul -> a child with blue eyes"""
+    is_trait = cursor[-1].has(Feature.PERSON) and is_in_class(cursor[1], "body") and cursor[2].is_a(Category.ADJECTIVE)
+    return (1, [replace(cursor[0], english="with", lemma="ku")]) if is_trait else None
+
+
 NOMINAL_RULES = (
+    _convert_headless_possession,
+    _convert_physical_trait,
     _singularize_birthday,
     _add_pro_form,
     _convert_counted_person,

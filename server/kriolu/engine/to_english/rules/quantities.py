@@ -13,6 +13,7 @@ from kriolu.engine.to_english.words import (
     COPULA,
     NOUN_PHRASE_STARTS,
     PREDICATE_STARTS,
+    SPECIFIERS,
     Category,
     Feature,
     Word,
@@ -193,9 +194,9 @@ def _convert_unit_price(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.ADVERB, lemmas={"mas o menus"})
+@define_rule(lemmas={"mas o menus", "uns"})
 def _convert_approximation(cursor: Cursor) -> Rewrite:
-    """más o ménus un óra -> about an hour"""
+    """más o ménus un óra -> about an hour; uns vinti -> about twenty"""
     is_quantity = cursor[1].is_a(Category.NUMBER) or cursor[1].has(Feature.INDEFINITE) or cursor[1].lemma == "meia ora"
     return (1, [convert_word(cursor[0], Category.DETERMINER, "about")]) if is_quantity else None
 
@@ -213,7 +214,38 @@ def _convert_cause_of_excess(cursor: Cursor) -> Rewrite:
     ]
 
 
+@define_rule(Category.CONJUNCTION, lemmas={"y"})
+def _convert_added_half(cursor: Cursor) -> Rewrite:
+    """un kilu y meiu -> a kilo and a half"""
+    is_measured = cursor[-1].is_a(Category.NOUN) and cursor[-2].is_a(Category.NUMBER, Category.DETERMINER)
+    if cursor[1].source.lower() not in ("meiu", "meio", "mei") or not is_measured:
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "and a half"), cursor[1])]
+
+
+@define_rule(Category.NOUN, Category.PRONOUN)
+def _move_excess_word(cursor: Cursor) -> Rewrite:
+    """kafé dimás -> too much coffee; algen dimás -> too many people"""
+    noun = convert_word(cursor[0], Category.NOUN, "person", Feature.PERSON) if cursor[0].lemma == "algen" else cursor[0]
+    if cursor[1].english != "too much" or not cursor[-1].is_a(Category.VERB) or not noun.is_a(Category.NOUN):
+        return None
+    return 2, [convert_word(cursor[1], Category.DETERMINER, "too many", Feature.PLURAL, Feature.QUANTIFIER), noun]
+
+
+@define_rule(Category.NOUN)
+def _move_universal_quantifier(cursor: Cursor) -> Rewrite:
+    """dinheru tudu -> all the money; kaza tudu -> the whole house"""
+    noun = cursor[0]
+    is_final = cursor[1].lemma == "tudu" and cursor[2].is_a(Category.BOUNDARY, Category.PREPOSITION, *PREDICATE_STARTS)
+    if not is_final or noun.has(Feature.PERSON, Feature.PLURAL) or cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE):
+        return None
+    english = "all" if noun.has(Feature.MASS) else "the whole"
+    return 2, [convert_word(cursor[1], Category.DETERMINER, english, Feature.QUANTIFIER), noun]
+
+
 QUANTITY_RULES = (
+    _convert_added_half,
+    _move_excess_word,
     _convert_cause_of_excess,
     _convert_approximation,
     _convert_unit_price,
@@ -223,6 +255,7 @@ QUANTITY_RULES = (
     _move_degree_word,
     _convert_manner_phrase,
     _convert_recurrence,
+    _move_universal_quantifier,
     _convert_universal_quantifier,
     _convert_floating_quantifier,
     _move_additive_more,
