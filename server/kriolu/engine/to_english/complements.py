@@ -80,6 +80,8 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
         return VerbForm.INFINITIVE
     if is_parent_main and parent.head.english in MOTION_VERBS and not verb.before.is_a(Category.SUBJECT):
         return VerbForm.INFINITIVE
+    if parent.head.english in ("cost", "take") and not parent.before.is_nominal:
+        return VerbForm.INFINITIVE
     if parent.head.english in BARE_OBJECT_VERBS:
         return VerbForm.BASE
     return VerbForm.INFINITIVE if parent.head.english in INFINITIVE_OBJECT_VERBS else None

@@ -71,8 +71,13 @@ def has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
 def is_single_event(clause: Clause) -> bool:
     """Return whether a verb with "ta" and no time adverb is more likely a promise than a habit."""
     verb, opener = clause.verb, clause.opener
+    is_novelty = verb.next.has(Feature.INDEFINITE) and any(word.english == "new" for word in verb.next.words)
     is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
-    if (is_asked_when or _is_prediction(clause)) and not verb.has(Feature.STATIVE) and not is_state(clause):
+    if (
+        (is_asked_when or is_novelty or _is_prediction(clause))
+        and not verb.has(Feature.STATIVE)
+        and not is_state(clause)
+    ):
         return True
     if (
         not has_pronoun_subject(clause)

@@ -168,12 +168,13 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(is_past=has_past_main_clause and not clause.opener.has(Feature.CONDITIONAL))
     if _is_subjunctive(clause):
         return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
+    is_destination = clause.opener.english == "where" and parent is not None and parent.verb.head.english == "go"
     is_universal = (
         clause.opener.is_a(Category.RELATIVE)
         and clause.subject is not None
         and clause.subject.previous.previous.head.english in ("everything", "anything")
     )
-    if (clause.opener.english in ("when", "after") or is_universal) and any(
+    if (clause.opener.english in ("when", "after") or is_universal or is_destination) and any(
         other.is_main and _is_prospective(other) for other in clauses
     ):
         return Tense(is_past)
@@ -206,7 +207,9 @@ def _is_experience(clause: Clause) -> bool:
     """N nunka ka bai -> I have never gone; é purmeru bês ki N bai -> it is the first time that I have gone"""
     verb, parent = clause.verb, clause.parent
     is_negative = verb.find_word(Category.NEGATION) is not None or verb.has(Feature.NEGATIVE)
-    if is_negative and any(word.lemma in ("inda", "nunka") for word in list_clause_words(clause)):
+    if is_negative and any(
+        word.lemma in ("inda", "nunka") or word.english == "so far" for word in list_clause_words(clause)
+    ):
         return True
     if parent is None or parent.verb.head.lemma != "e" or not clause.opener.is_a(Category.RELATIVE):
         return False

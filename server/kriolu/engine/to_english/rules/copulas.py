@@ -11,6 +11,7 @@ from kriolu.engine.to_english.words import (
     VERBS,
     Category,
     Feature,
+    Word,
 )
 
 
@@ -92,6 +93,33 @@ def _convert_fronted_place(cursor: Cursor) -> Rewrite:
     return (1 + len(clause), [*clause, cursor[0]]) if is_existential and clause else None
 
 
+@define_rule(Category.COPULA)
+def _complete_presence(cursor: Cursor) -> Rewrite:
+    """bu mai ka sta -> your mother is not there"""
+    subject = cursor[-1 - cursor[-1].is_a(Category.NEGATION)]
+    is_person = subject.is_a(Category.SUBJECT, Category.NAME) or subject.has(Feature.PERSON)
+    has_other_predicate = any(
+        word.is_a(
+            Category.QUESTION,
+            Category.RELATIVE,
+            Category.COPULA,
+            Category.ADJECTIVE,
+            Category.ADVERB,
+            Category.PREPOSITION,
+        )
+        or word.english == "as"
+        for word in cursor.words_before
+    )
+    if (
+        not cursor[0].has(Feature.TEMPORARY)
+        or not cursor[1].is_a(Category.BOUNDARY)
+        or not is_person
+        or has_other_predicate
+    ):
+        return None
+    return 1, [cursor[0], Word(Category.FIXED, "there")]
+
+
 COPULA_RULES = (
     _insert_copula_after_pronoun,
     _insert_copula_in_verbless_sentence,
@@ -100,4 +128,5 @@ COPULA_RULES = (
     _front_identity_question,
     _convert_ownership,
     _convert_fronted_place,
+    _complete_presence,
 )

@@ -148,7 +148,19 @@ def _release_age_preposition(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], source=stem), Word(Category.PREPOSITION, "with", "ku", source=preposition)]
 
 
+@define_rule(Category.NOUN, english=DURATION_NOUNS)
+def _quantify_plural_duration(cursor: Cursor) -> Rewrite:
+    """dja ten dias ki -> a quantity and a unit, as the duration rules expect"""
+    if not cursor[0].has(Feature.PLURAL) or cursor[-1].lemma != "ten" or not cursor[1].is_a(Category.RELATIVE):
+        return None
+    return 1, [
+        Word(Category.DETERMINER, "several", features=frozenset({Feature.QUANTIFIER, Feature.PLURAL})),
+        cursor[0],
+    ]
+
+
 DURATION_RULES = (
+    _quantify_plural_duration,
     _split_half_hour,
     _convert_anniversary,
     _convert_time_without_event,

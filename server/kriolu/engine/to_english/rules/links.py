@@ -48,10 +48,11 @@ def _convert_possessive_si(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PREPOSITION, lemmas={"ku"})
 def _convert_barlavento_complementizer(cursor: Cursor) -> Rewrite:
     """el dzê k el ta ben -> he said that he is coming"""
-    if cursor[0].source.lower() != "k" or not cursor[1].is_a(Category.TONIC) or not cursor[2].is_a(*PREDICATE_STARTS):
+    verb = replace(cursor[2], category=Category.VERB, english="come") if cursor[2].source == "ben" else cursor[2]
+    if cursor[0].source.lower() != "k" or not cursor[1].is_a(Category.TONIC) or not verb.is_a(*PREDICATE_STARTS):
         return None
     relative = replace(convert_word(cursor[0], Category.RELATIVE, "that"), lemma="ki")
-    return 2, [relative, replace(cursor[1], category=Category.SUBJECT)]
+    return 3, [relative, replace(cursor[1], category=Category.SUBJECT), verb]
 
 
 @define_rule(english={"nor"})

@@ -220,7 +220,21 @@ def _move_preverbal_superlative(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(1, end + 1), convert_word(cursor[0], Category.ADVERB, "most")]
 
 
+@define_rule(Category.NOUN)
+def _move_topic_object(cursor: Cursor) -> Rewrite:
+    """dinheru N ka ten -> I don't have money"""
+    end = cursor.skip(2, Category.NEGATION, Category.MARKER)
+    is_topic = cursor.index == 0 and not cursor[0].has(Feature.PERSON) and cursor[0].english not in RECURRING_NOUNS
+    lacks_object = cursor[end].english in TRANSITIVE_VERBS | {"have", "want", "eat", "drink"} and cursor[
+        cursor.skip(end + 1, Category.ADVERB)
+    ].is_a(Category.BOUNDARY)
+    if not is_topic or not cursor[1].is_a(Category.SUBJECT) or not lacks_object:
+        return None
+    return end + 1, [*cursor.list_words(1, end + 1), cursor[0]]
+
+
 OBJECT_RULES = (
+    _move_topic_object,
     _complete_want,
     _convert_request,
     _complete_reciprocal,

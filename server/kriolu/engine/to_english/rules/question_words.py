@@ -8,6 +8,7 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
+    SPECIFIERS,
     VERBS,
     Category,
     Feature,
@@ -17,6 +18,9 @@ from kriolu.text import fold_text
 
 QUESTION_TAGS = frozenset(
     {"ka si", "ka e", "e ka", "ka e si", "e ka si", "ka e sin", "e ka sin", "ka e asin", "n e", "ne"}
+)
+DELIBERATE_VERBS = frozenset(
+    {"do", "make", "say", "go", "eat", "buy", "wear", "think", "give", "put", "choose", "start"}
 )
 AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
 PUNCTUAL_VERBS = frozenset({"txiga", "ben", "bai", "volta", "sai", "kumesa", "nase", "kaza", "viaja"})
@@ -43,7 +47,8 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     """kantu el ta ganha? -> how much does he earn?; kantu el txiga -> when he arrived"""
     clause = cursor.list_clause_after()
     has_amount_verb = any(word.lemma in AMOUNT_VERBS for word in clause)
-    if cursor[1].is_a(Category.NOUN) or not any(word.is_a(*VERBS) for word in clause):
+    is_determiner = cursor[1].is_a(Category.NOUN) and cursor[0].has(Feature.QUANTIFIER)
+    if is_determiner or not any(word.is_a(*VERBS) for word in clause):
         return None
     verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
     if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INQUIRY_VERBS:
@@ -92,17 +97,14 @@ def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     """N ka sabe modi N ta faze -> I don't know how to do it"""
     subject, verb = cursor.find_previous(Category.SUBJECT), cursor[-1]
     has_same_subject = subject is not None and cursor[1].is_a(Category.SUBJECT) and is_same_person(subject, cursor[1])
-    if (
-        not has_same_subject
-        or verb.english not in ("know", "have")
-        or not cursor[2].has(Feature.IMPERFECTIVE)
-        or not cursor[3].is_a(Category.VERB)
-        or cursor[3].has(Feature.PAST)
-    ):
+    end = 3 if has_same_subject and cursor[2].has(Feature.IMPERFECTIVE) else 1
+    is_action = cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.PAST, Feature.STATIVE)
+    is_action &= end > 1 or cursor[end].english in DELIBERATE_VERBS
+    if verb.english not in ("know", "have") or not is_action:
         return None
     pronouns = {"where": "anywhere", "what": "anything", "how": "any way"}
     english = pronouns[cursor[0].english] if verb.english == "have" else cursor[0].english
-    return 3, [replace(cursor[0], english=english), Word(Category.PREPOSITION, "for", "pa")]
+    return end, [replace(cursor[0], english=english), Word(Category.PREPOSITION, "for", "pa")]
 
 
 @define_rule(Category.SUBORDINATOR, english={"but"})
@@ -142,6 +144,31 @@ def _convert_question_tag(cursor: Cursor) -> Rewrite:
     return 1 + len(tag), [cursor[0], merge_sources(Word(Category.PHRASE, "right"), *tag)]
 
 
+@define_rule(Category.NOUN)
+def _convert_owned_noun_question(cursor: Cursor) -> Rewrite:
+    """bu é fidju di kenha? -> whose son are you?"""
+    if (
+        cursor[1].lemma != "di"
+        or cursor[2].english != "who"
+        or not cursor.has_question_mark
+        or cursor[-1].is_a(*SPECIFIERS)
+    ):
+        return None
+    whose = merge_sources(
+        convert_word(cursor[1], Category.QUESTION, "whose", Feature.NOMINAL, Feature.QUANTIFIER), cursor[2]
+    )
+    return 3, [whose, cursor[0]]
+
+
+@define_rule(Category.COPULA, lemmas={"e"})
+def _convert_turn_question(cursor: Cursor) -> Rewrite:
+    """é bês di kenha paga? -> whose turn is it to pay?"""
+    if cursor.index > 0 or cursor[1].english != "whose" or not cursor[2].is_a(Category.NOUN):
+        return None
+    preposition = [Word(Category.PREPOSITION, "for", "pa")] if cursor[3].is_a(Category.VERB) else []
+    return 3, [cursor[1], cursor[2], cursor[0], Word(Category.FIXED, "it"), *preposition]
+
+
 QUESTION_WORD_RULES = (
     _convert_cause,
     _convert_amount_or_time,
@@ -153,4 +180,6 @@ QUESTION_WORD_RULES = (
     _convert_manner_clause,
     _convert_purpose_question,
     _convert_question_tag,
+    _convert_owned_noun_question,
+    _convert_turn_question,
 )

@@ -45,13 +45,25 @@ def _follows_complete_clause(cursor: Cursor) -> bool:
     has_clausal_verb = cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in CLAUSAL_VERBS
     has_clausal_verb &= not (cursor[-1].english == "want" and cursor[-1 - len(clause)].has(Feature.CONDITIONAL))
     is_evaluation = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].lemma == "e" and len(clause) == 2
-    is_greeted = len(clause) <= 2 and cursor[-1].has(Feature.PERSON) and cursor[-1 - len(clause)].is_a(Category.PHRASE)
-    is_greeted |= (
-        cursor.index == 1
-        and cursor[0].has(Feature.FIRST, Feature.SECOND)
-        and (cursor[-1].has(Feature.PERSON) or cursor[-1].english == "love")
+    return (bool(verbs) or _follows_vocative(cursor)) and not has_clausal_verb and not is_evaluation
+
+
+def _follows_vocative(cursor: Cursor) -> bool:
+    """nha fidju N sta li -> my son, I am here"""
+    is_addressed = cursor[-1].has(Feature.PERSON) or cursor[-1].english == "love"
+    is_dialogue = cursor[cursor.skip(0, Category.MARKER, Category.NEGATION)].has(Feature.FIRST, Feature.SECOND)
+    return is_addressed and (is_dialogue or cursor[0].is_a(Category.PHRASE)) and len(cursor.list_clause_before()) <= 2
+
+
+@define_rule(Category.POSSESSIVE, Category.DETERMINER)
+def _separate_noun_clause(cursor: Cursor) -> Rewrite:
+    """N ka pode bai oji nha mai sta duenti -> I can't go today, my mother is sick"""
+    has_predicate = cursor[1].is_a(Category.NOUN) and cursor[2].is_a(
+        Category.COPULA, Category.MARKER, Category.NEGATION
     )
-    return (bool(verbs) or is_greeted) and not has_clausal_verb and not is_evaluation
+    follows_complement = cursor[-1].is_a(Category.ADVERB, Category.NOUN, Category.ADJECTIVE, Category.NAME)
+    is_main = not cursor.find_previous(Category.RELATIVE) and _follows_complete_clause(cursor)
+    return (1, [COMMA, cursor[0]]) if has_predicate and follows_complement and is_main else None
 
 
 @define_rule(Category.SUBJECT, Category.TONIC, Category.MARKER, Category.NEGATION, Category.ADVERB)
@@ -155,7 +167,8 @@ def _convert_farewell_to_deadline(cursor: Cursor) -> Rewrite:
     )
     if not is_farewell or not any(word.is_a(*VERBS) for word in cursor.list_clause_before()):
         return None
-    return 1, [convert_word(cursor[0], Category.ADVERB, cursor[0].english.replace("see you", "until"))]
+    deadline = convert_word(cursor[0], Category.ADVERB, cursor[0].english.removeprefix("see you "), Feature.TIME)
+    return 1, [Word(Category.PREPOSITION, "until", "ti"), deadline]
 
 
 RUN_ON_RULES = (
@@ -163,6 +176,7 @@ RUN_ON_RULES = (
     _convert_farewell_to_deadline,
     _separate_phrase,
     _separate_pronoun_clause,
+    _separate_noun_clause,
     _separate_copular_clause,
     _separate_question,
     _separate_conditional_request,

@@ -16,7 +16,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly"})
+FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly", "only"})
 OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
 VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
 PROPOSAL_VERBS = frozenset(
@@ -34,6 +34,12 @@ def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     )
     if (word.has(Feature.PERFECT) or is_fronted) and cursor[1].is_a(Category.SUBJECT):
         return 2, [cursor[1], word]
+    if (
+        word.has(Feature.PERFECT)
+        and cursor[1].is_a(Category.BOUNDARY)
+        and any(each.has(Feature.PERFECT) for each in cursor.list_clause_before())
+    ):
+        return 1, []
     if word.has(Feature.PERFECT) and not cursor[cursor.skip(1, Category.ADVERB)].is_a(*PREDICATE_STARTS):
         return 1, [convert_word(word, Category.ADVERB, word.english, Feature.PREVERBAL)]
     return None
@@ -148,7 +154,10 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in cursor.words)
     is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
-    if any(word.has(Feature.PAST) for word in cursor.words) or not (is_departure or is_planned):
+    is_narrative = any(
+        word.has(Feature.PAST) or word.english in ("despite", "although", "even so") for word in cursor.words
+    )
+    if is_narrative or not (is_departure or is_planned):
         return None
     english = "shall we" if cursor.has_question_mark else "let's"
     return 2, [convert_word(cursor[0], Category.FIXED, english), verb.add_features(Feature.IMPERATIVE)]

@@ -233,6 +233,18 @@ def _insert_generic_subject(cursor: Cursor) -> Rewrite:
     return end + 1, [Word(Category.SUBJECT, "you"), *cursor.list_words(0, end), active_verb]
 
 
+@define_rule(Category.VERB, english={"have"})
+def _convert_compound_perfect(cursor: Cursor) -> Rewrite:
+    """N ten oiód bo irmãu -> I have seen your brother"""
+    participle = cursor[1]
+    if not participle.is_a(Category.PARTICIPLE) or not cursor[-1 - cursor[-1].is_a(Category.NEGATION)].is_a(
+        Category.SUBJECT
+    ):
+        return None
+    verb = convert_word(participle, Category.VERB, participle.english, *cursor[0].features & {Feature.PAST})
+    return 2, [replace(PERFECT_MARKER, source=cursor[0].source), verb]
+
+
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
@@ -242,6 +254,7 @@ VERB_RULES = (
     _convert_swim,
     _convert_wish,
     _drop_cognate_subject,
+    _convert_compound_perfect,
     _convert_custom,
     _convert_repetition,
     _convert_recent_past,
