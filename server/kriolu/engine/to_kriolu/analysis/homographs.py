@@ -100,7 +100,10 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
         is_relative = previous.category in NOMINAL_CATEGORIES or is_indefinite_pronoun
         return Category.SUBORDINATOR if is_relative else Category.DETERMINER
     subject_end = find_noun_phrase_end(words, index + 1)
-    if not has_finite_verb(words[subject_end:]):
+    ends_clause = (
+        get_word(words, subject_end).text == "," and following.category is Category.NOUN and not following.is_plural
+    )
+    if ends_clause or not has_finite_verb(words[subject_end:]):
         return Category.DETERMINER
     starts_list = previous.is_in("complement_verb") and get_word(words, subject_end).text == ","
     has_own_subject = following.category in SELF_CONTAINED_CATEGORIES or following.is_plural or starts_list
@@ -128,7 +131,14 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
 
 def _resolve_when(words: Sequence[Word], index: int) -> Category:
     previous, _, following = get_neighbors(words, index)
-    is_embedded = previous.is_in("interrogative_verb") and get_word(words, index - 3).lemma != "let"
+    follows_addressee = previous.is_in("object_pronoun") and get_word(words, index - 2).text in (
+        "asked",
+        "asks",
+        "asking",
+    )
+    is_embedded = follows_addressee or (
+        previous.is_in("interrogative_verb") and get_word(words, index - 3).lemma != "let"
+    )
     is_question = following.is_finite_auxiliary or is_embedded or following.category in PAUSE_CATEGORIES
     return Category.QUESTION_WORD if is_question else Category.SUBORDINATOR
 

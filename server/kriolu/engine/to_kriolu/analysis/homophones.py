@@ -35,7 +35,7 @@ def expand_homophone(words: list[Word], index: int) -> None:
         expansion = CLAUSE_INITIAL[word.text]
     elif word.text == "were" and following.text in ("are", "is", "did", "do"):
         word.text = "where"
-    elif _lacks_apostrophe(word, following):
+    elif _lacks_apostrophe(previous, word, following):
         expansion = (word.text.removesuffix("s"), "'s")
     elif word.text == "to" and following.category in PAUSE_CATEGORIES and previous.is_in("word_before_too"):
         word.text = "too"
@@ -52,13 +52,14 @@ def _starts_with_we(word: Word, following: Word, after: Word) -> bool:
     )
 
 
-def _lacks_apostrophe(word: Word, following: Word) -> bool:
+def _lacks_apostrophe(previous: Word, word: Word, following: Word) -> bool:
     """Recognize "moms sick" and "my sisters house", where the s is no plural."""
     singular = Word(word.text.removesuffix("s"))
     if singular.text == word.text or word.copied_unit or following.category in PAUSE_CATEGORIES:
         return False
     if singular.is_in("address_noun"):
-        return following.text not in ("are", "were", "have", "do", "and", "who", "of")
+        is_predicate = following.is_in("predicate_start", "temporary_adjective") or following.text.endswith("ing")
+        return previous.text != "the" and (is_predicate or following.is_in("owned_noun", "food", "event_noun"))
     is_name = zipf_frequency(singular.text, "en") - zipf_frequency(
         word.text, "en"
     ) > MIN_NAME_ZIPF_GAIN and not getAllLemmas(word.text)

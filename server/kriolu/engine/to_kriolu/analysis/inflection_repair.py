@@ -124,7 +124,8 @@ def _is_misread_past(words: Sequence[Word], index: int) -> bool:
     if word.inflection is not Inflection.PARTICIPLE or not follows_subject or word.lemma in ("call", "name"):
         return False
     has_object = following.category in (*OBJECT_START_CATEGORIES, Category.NOUN, Category.SUBORDINATOR)
-    is_only_verb = not has_finite_verb(words) and following.text != "by"
+    clause = words[:index] if following.text in ("and", "but") else words
+    is_only_verb = not has_finite_verb(clause) and following.text != "by"
     ends_contact_clause = following.is_finite and _has_two_noun_phrases(words, index)
     return (has_object or is_only_verb or ends_contact_clause) and not _find_governing_word(words, index).is_in(
         "auxiliary"

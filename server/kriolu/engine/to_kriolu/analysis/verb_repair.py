@@ -142,6 +142,8 @@ def _continues_command(words: Sequence[Word], index: int) -> bool:
     """Recognize "rest" in "go home and rest", where a bare singular noun could not stand."""
     previous, word, following = get_neighbors(words, index)
     is_command = words[0].category is Category.VERB and words[0].inflection is Inflection.BASE
+    if previous.text == "then" and following.category in PAUSE_CATEGORIES:
+        return word.is_in("serial_complement")
     if not is_command or previous.text != "and" or word.category is not Category.NOUN:
         return False
     return word.is_in("serial_complement") and following.category is not Category.NOUN
@@ -156,7 +158,14 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
     if auxiliary.lemma == "do":
         return get_word(words, auxiliary_index + 1).category is Category.NEGATION
     if previous.text in ("go", "come") and previous.category is Category.VERB:
-        return word.is_in("serial_complement")
+        has_object = following.is_in("article", "possessive_determiner", "object_pronoun") and word.text not in (
+            "home",
+            "back",
+            "round",
+            "near",
+            "close",
+        )
+        return word.is_in("serial_complement") or (has_object and not get_word(words, index + 2).is_in("time_noun"))
     if previous.text != "to":
         return previous.is_in("object_pronoun") and governor.lemma == "let"
     takes_infinitive = governor.is_in("bare_infinitive_verb") or governor.lemma in ("have", "forget", "how")

@@ -16,9 +16,11 @@ def translate_conjunction(phrase: Phrase, target: Target) -> list[OutputUnit]:
     if _joins_serial_verbs(phrase):
         return []
     verb = next((each for each in phrase.list_following_in_clause() if each.category is Category.VERB), None)
+    joins_verbs = phrase.previous.category is Category.VERB and verb is phrase.next
     conditions = {
         "companion": word.text == "and" and is_companion_conjunction(phrase),
-        "negative": is_negative_context(phrase) and phrase.next.category is Category.NOUN and verb is None,
+        "negative": is_negative_context(phrase)
+        and (joins_verbs or (phrase.next.category is Category.NOUN and verb is None)),
         "past": verb is not None and analyze_verb_group(verb).tense in (Tense.PAST, Tense.CONDITIONAL),
     }
     return [target.translate_in_context(word, (context for context, holds in conditions.items() if holds))]

@@ -86,7 +86,14 @@ def _describes_state(phrase: Phrase) -> bool:
     subject = find_subject(phrase).head
     if complement.category is Category.ADJECTIVE:
         is_recent_state = phrase.head.text == "been" and complement.head.is_in("condition_adjective")
-        return is_recent_state or _is_temporary(complement, subject)
+        is_current = complement.next.head.is_in("present_adverb") or (
+            not subject.is_person and any(word.text == "still" for word in phrase.words)
+        )
+        return (
+            is_recent_state
+            or (is_current and not complement.head.is_in("lasting_adjective"))
+            or _is_temporary(complement, subject)
+        )
     if complement.category is Category.ADVERB:
         return True
     if complement.category is Category.PREPOSITION and complement.head.is_in("place_preposition"):

@@ -77,7 +77,12 @@ def _move_degree_adjective(words: list[Word], index: int) -> None:
 def _remove_adverb_before_like(words: list[Word], index: int) -> None:
     """Turn "looks just like" into "looks like", which is a pattern."""
     previous, word, following = get_neighbors(words, index)
-    if previous.category is Category.VERB and word.text in ("just", "exactly", "a lot") and following.text == "like":
+    if (
+        previous.category is Category.VERB
+        and word.text in ("just", "exactly", "a lot")
+        and following.text in ("like", "as")
+        and get_word(words, index + 2).category is not Category.ADJECTIVE
+    ):
         following.source_text = join_source_text([words.pop(index), following])
 
 

@@ -63,7 +63,7 @@ def _restore_subject(words: list[Word], index: int) -> None:
         previous.category is Category.NOUN and not previous.is_plural and not previous.is_person
     ) or previous.text == "everything"
     runs_on = verb.text in ("love", "miss") and lacks_agreement
-    if verb.category not in VERBAL_CATEGORIES or not (starts_clause(words, index) or runs_on):
+    if verb.category not in VERBAL_CATEGORIES or not (is_start or starts_clause(words, index) or runs_on):
         return
     is_wish = verb.text == "hope" or (
         verb.text in ("miss", "love", "wish") and get_word(words, verb_index + 1).text == "you"

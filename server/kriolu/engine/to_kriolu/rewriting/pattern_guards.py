@@ -169,9 +169,13 @@ def _loses_owner(match: Match, words: Sequence[Word]) -> bool:
     idiom, possessives = match.pattern.idiom, match.slots.get(Slot.POSSESSIVE)
     if not idiom or not possessives or f"{{{Slot.POSSESSIVE}}}" in idiom.santiago:
         return False
-    subject = next((word for word in reversed(words[: match.start]) if word.text in PRONOUN_PERSONS), None)
-    is_own = subject is not None and PRONOUN_PERSONS[subject.text] == "i"
-    return is_own != (possessives[0].text == "my")
+    subjects = (
+        word.text for word in reversed(words[: match.start]) if word.text in PRONOUN_PERSONS or word.text == "who"
+    )
+    subject, owner = next(subjects, None), PRONOUN_PERSONS[possessives[0].text]
+    if subject is None:
+        return owner == "i"
+    return owner != PRONOUN_PERSONS.get(subject) and (owner in ("i", "you") or subject == "i")
 
 
 def _has_human_subject(match: Match, words: Sequence[Word]) -> bool:

@@ -86,7 +86,7 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
             return complement_end
     if auxiliary.lemma == "do" and end > start and get_word(words, end).category is Category.PREPOSITION:
         complement_end = find_extended_phrase_end(words, end + 1)
-        if get_word(words, complement_end).category is Category.VERB and first.category is not Category.PRONOUN:
+        if get_word(words, complement_end).category is Category.VERB and not first.is_in("subject_pronoun"):
             return complement_end
     lacks_predicate = auxiliary.lemma == "be" and get_word(words, end).category in CLAUSE_SEPARATORS
     has_question_word = any(word.is_in("question_word") for word in words[:start])
