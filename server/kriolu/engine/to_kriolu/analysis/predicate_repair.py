@@ -43,7 +43,9 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
     is_main_clause = not has_finite_verb(words[:start]) and not has_finite_verb(words[end : end + 2])
     if has_finite_verb(words[start:end]) or not (is_subordinate or is_main_clause):
         return
-    is_sentence = get_word(words, end).text in (".", "!") and end - start >= MIN_BARE_CLAUSE_LENGTH
+    is_sentence = get_word(words, end).text in (".", "!") and (
+        end - start >= MIN_BARE_CLAUSE_LENGTH or words[start].category is Category.NAME
+    )
     if not (is_sentence or words[start].category in OBJECT_START_CATEGORIES or end - start >= MIN_BARE_CLAUSE_LENGTH):
         return
     scores = {
