@@ -59,6 +59,7 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     )
     is_impersonal = verb.head.english in IMPERSONAL_VERBS or verb.head.english == "have" or verb.is_a(Category.COPULA)
     is_request = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.FIRST)
+    is_request |= verb.head.english in ("go", "come") and verb.next.is_a(Category.VERB) and opener.english == ","
     is_command = may_be_command(verb) and (
         is_request or not is_bare_verb(parent.verb) or parent.verb.has(Feature.STATIVE)
     )

@@ -240,7 +240,7 @@ def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> No
         and (verb.is_a(Category.COPULA) or not is_nominal)
     ):
         clause.subject, clause.subject_start, clause.subject_kind = verb.after, verb.after, SubjectKind.OVERT
-    elif is_nominal:
+    elif is_nominal and not (verb.head.lemma == "e" and verb.next.is_a(Category.BOUNDARY)):
         clause.subject = question
     else:
         clause.subject_kind = SubjectKind.EXPLETIVE

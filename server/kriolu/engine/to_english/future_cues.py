@@ -94,7 +94,7 @@ def is_single_event(clause: Clause) -> bool:
         return True
     is_offer = (
         verb.next.is_a(Category.OBJECT)
-        and not verb.find_word(Category.NEGATION)
+        and (verb.next.head.has(Feature.SECOND) or not verb.find_word(Category.NEGATION))
         and verb.head.english not in FEELING_VERBS
     )
     is_routine = not {verb.head.english, verb.head.english.partition(" ")[0]}.isdisjoint(ROUTINE_VERBS | FEELING_VERBS)

@@ -81,7 +81,7 @@ class PrepositionChooser:
         if target.is_a(Category.QUESTION) and governor.is_a(Category.BOUNDARY):
             governor = next((other for other in chunk.iterate_forward() if other.is_a(*VERBS)), governor)
         rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
-        is_person = target.head.has(Feature.PERSON)
+        is_person = target.head.has(Feature.PERSON, Feature.SECOND)
         is_manner = lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not is_person
         if (
             rule is None
@@ -249,7 +249,7 @@ def _may_modify_verb(preposition: Chunk) -> bool:
             return not governor.is_a(Category.NOUN, Category.NAME) or is_place(target)
         case "na":
             is_time = (
-                target.head.english in MONTHS | RECURRING_NOUNS
+                target.head.english in MONTHS | RECURRING_NOUNS | HOLIDAYS
                 or target.is_a(Category.NUMBER)
                 or target.head.english in ("vacation", "holiday")
             )

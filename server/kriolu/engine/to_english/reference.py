@@ -137,9 +137,17 @@ def _get_pronoun(chunk: Chunk) -> str:
 
 def _list_antecedents(chunk: Chunk) -> list[Chunk]:
     """Return the earlier third-person singular noun phrases, subjects first and otherwise nearest first."""
+    earlier = chunk.iterate_backward()
+    if (
+        chunk.is_a(Category.SUBJECT)
+        and chunk.previous.head.english != ","
+        and not any(other.is_a(*VERBS) for other in chunk.iterate_backward())
+    ):
+        earlier = (other for other in earlier if _is_person(other))
     candidates = [
         other
-        for other in chunk.iterate_backward()
+        for phrase in earlier
+        for other in filter(None, (phrase.possessor, phrase))
         if _may_be_antecedent(other)
         and (_is_person(other) or not other.before.is_a(Category.PREPOSITION) or _is_described_thing(chunk))
     ]

@@ -147,7 +147,8 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_personal = (
         has_pronoun_subject(clause) or clause.opener.english == "who" or clause.opener.is_a(Category.COMPLEMENTIZER)
     )
-    if is_motion and is_personal and not clause.opener.is_a(Category.RELATIVE):
+    is_suggestion = clause.opener.english == "why" and verb.find_word(Category.NEGATION) is not None
+    if is_motion and not is_suggestion and is_personal and not clause.opener.is_a(Category.RELATIVE):
         return Tense(is_progressive=True)
     return Tense(modal="will" if is_single_event(clause) or is_future_state(clause) else None)
 

@@ -124,7 +124,7 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     match clause.form:
         case VerbForm.IMPERATIVE:
             return Conjugation("don't" if is_negative and verb.previous.head.english != "let's" else negation, base)
-        case VerbForm.BASE if verb.before.head.english == "should" and verb.before.head.has(Feature.PAST):
+        case VerbForm.BASE if _is_unrealized(verb):
             return Conjugation(negation, f"have {inflect_verb(base, 'VBN')}")
         case VerbForm.INFINITIVE:
             is_avoidance = (
@@ -141,6 +141,14 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         case VerbForm.PARTICIPLE if not verb.before.head.has(Feature.MODAL):
             return Conjugation(negation, base.removeprefix("be "))
     return Conjugation(negation, base)
+
+
+def _is_unrealized(verb: Chunk) -> bool:
+    """N debeba bai -> I should have gone; N podeba bai, mas ... -> I could have gone, but ..."""
+    modal = verb.before
+    has_contrast = any(chunk.head.english == "but" for chunk in verb.iterate_forward())
+    is_forgone = modal.head.english == "can" and has_contrast and not modal.find_word(Category.NEGATION)
+    return modal.head.has(Feature.PAST) and (modal.head.english == "should" or is_forgone)
 
 
 def _is_existential(clause: Clause) -> bool:

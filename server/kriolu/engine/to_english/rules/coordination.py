@@ -17,6 +17,7 @@ from kriolu.engine.to_english.words import (
 )
 
 LISTING_VERBS = SEMANTIC_CLASSES["listing_verb"]
+RELATIONAL_NOUNS = frozenset({"care", "patience", "contact", "trouble", "difficulty", "experience", "luck", "debt"})
 CONJUNCT_PARTS = (*SPECIFIERS, Category.NOUN, Category.NAME, Category.TONIC, Category.ADJECTIVE)
 
 
@@ -59,6 +60,9 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (cursor[-1], second))
     is_part = is_in_class(cursor[-1], "equipped") and not cursor[1].has(Feature.INDEFINITE)
     is_instrument = second.english in ("hand", "card", "money") or cursor[1].is_a(Category.POSSESSIVE)
+    is_part |= cursor[start].english == "have" and (
+        cursor[1].has(Feature.DEFINITE) or cursor[-1].english in RELATIONAL_NOUNS
+    )
     return cursor[start].english in LISTING_VERBS and are_things and not (is_part or is_instrument)
 
 

@@ -16,6 +16,9 @@ from kriolu.engine.to_english.words import (
 )
 
 CONJUNCTIONS_BY_PREPOSITION = {"despite": "although", "like": "as", "until": "until"}
+LIMITING_ADJECTIVES = frozenset(
+    {"young", "old", "late", "early", "tired", "far", "heavy", "small", "big", "hot", "cold"}
+)
 CLAUSAL_ADJECTIVES = frozenset(
     {"sure", "certain", "convinced", "happy", "glad", "sad", "aware", "confident", "worried"}
 )
@@ -216,6 +219,22 @@ def _convert_averted_condition(cursor: Cursor) -> Rewrite:
     return 3, [*cursor.list_words(0, 3), Word(Category.PREPOSITION, "for")]
 
 
+@define_rule(Category.DEGREE, english={"very"})
+def _convert_excess(cursor: Cursor) -> Rewrite:
+    """mutu sédu pa bai -> too early to go"""
+    verb = cursor[3 + cursor[3].is_a(Category.SUBJECT)]
+    is_excess = cursor[1].english in LIMITING_ADJECTIVES and cursor[2].lemma == "pa" and verb.is_a(*VERBS)
+    return (1, [replace(cursor[0], english="too")]) if is_excess else None
+
+
+@define_rule(Category.PHRASE, english={"congratulations on"})
+def _convert_congratulated_person(cursor: Cursor) -> Rewrite:
+    """parabéns pa bo -> congratulations to you"""
+    head = cursor[cursor.skip(1, Category.POSSESSIVE)]
+    is_person = head.is_a(Category.TONIC, Category.NAME) or head.has(Feature.PERSON)
+    return (1, [replace(cursor[0], english="congratulations to")]) if is_person and head.english != "baby" else None
+
+
 LINK_RULES = (
     _convert_clausal_preposition,
     _convert_possessive_si,
@@ -235,4 +254,6 @@ LINK_RULES = (
     _convert_preference,
     _convert_possessive_relative,
     _convert_averted_condition,
+    _convert_excess,
+    _convert_congratulated_person,
 )

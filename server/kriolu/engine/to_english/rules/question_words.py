@@ -169,6 +169,24 @@ def _convert_turn_question(cursor: Cursor) -> Rewrite:
     return 3, [cursor[1], cursor[2], cursor[0], Word(Category.FIXED, "it"), *preposition]
 
 
+@define_rule(lemmas={"tudu"})
+def _convert_universal_relative(cursor: Cursor) -> Rewrite:
+    """tudu kel ki N ten -> everything that I have"""
+    if not cursor[1].is_a(Category.QUESTION) or cursor[1].english != "what":
+        return None
+    return 2, [
+        convert_word(cursor[0], Category.PRONOUN, "everything"),
+        convert_word(cursor[1], Category.RELATIVE, "that"),
+    ]
+
+
+@define_rule(Category.PHRASE, english={"no"})
+def _convert_negative_alternative(cursor: Cursor) -> Rewrite:
+    """bu ta ben ô nau? -> are you coming or not?"""
+    is_alternative = cursor[-1].english == "or" and cursor[-2].english != "yes"
+    return (1, [convert_word(cursor[0], Category.FIXED, "not")]) if is_alternative else None
+
+
 QUESTION_WORD_RULES = (
     _convert_cause,
     _convert_amount_or_time,
@@ -182,4 +200,6 @@ QUESTION_WORD_RULES = (
     _convert_question_tag,
     _convert_owned_noun_question,
     _convert_turn_question,
+    _convert_universal_relative,
+    _convert_negative_alternative,
 )

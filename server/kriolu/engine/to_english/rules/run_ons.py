@@ -52,7 +52,9 @@ def _follows_vocative(cursor: Cursor) -> bool:
     """nha fidju N sta li -> my son, I am here"""
     is_addressed = cursor[-1].has(Feature.PERSON) or cursor[-1].english == "love"
     is_dialogue = cursor[cursor.skip(0, Category.MARKER, Category.NEGATION)].has(Feature.FIRST, Feature.SECOND)
-    return is_addressed and (is_dialogue or cursor[0].is_a(Category.PHRASE)) and len(cursor.list_clause_before()) <= 2
+    length = len(cursor.list_clause_before())
+    is_isolated = length <= 2 and cursor[-1 - length].is_a(Category.BOUNDARY, Category.PHRASE)
+    return is_addressed and is_isolated and (is_dialogue or cursor[0].is_a(Category.PHRASE))
 
 
 @define_rule(Category.POSSESSIVE, Category.DETERMINER)
@@ -114,26 +116,45 @@ def _convert_unaccented_copula(cursor: Cursor) -> Rewrite:
     """e ka ten nada -> and there is nothing; a finite verb never follows the copula"""
     is_marked = cursor[1].is_a(Category.MARKER, Category.NEGATION)
     verb = cursor[cursor.skip(1, Category.MARKER, Category.NEGATION)]
-    if cursor[0].source.lower() != "e" or not is_marked or not verb.is_a(*VERBS):
+    is_return_question = (
+        cursor[1].has(Feature.SECOND) and cursor[2].is_a(Category.BOUNDARY) and not cursor[-1].is_a(*INCOMPLETE_ENDS)
+    )
+    if cursor[0].source.lower() != "e" or not (is_return_question or (is_marked and verb.is_a(*VERBS))):
         return None
     if any(word.is_a(*VERBS) for word in cursor.list_clause_before()):
-        return 1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]
-    return 1, [replace(convert_word(cursor[0], Category.SUBJECT, "he"), lemma="el")]
+        return 1, [
+            *([COMMA] if is_return_question else []),
+            replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y"),
+        ]
+    return None if is_return_question else (1, [replace(convert_word(cursor[0], Category.SUBJECT, "he"), lemma="el")])
 
 
 @define_rule(Category.VERB)
 def _separate_command(cursor: Cursor) -> Rewrite:
     """N sta na pórta ben abri -> I am at the door, come open"""
     verb, clause = cursor[0], cursor.list_clause_before()
-    has_pronoun_subject = any(word.is_a(Category.SUBJECT) for word in clause[:2])
-    if verb.has(Feature.STATIVE, Feature.PAST) or not has_pronoun_subject or not _follows_complete_clause(cursor):
+    has_subject = any(word.is_a(Category.SUBJECT) for word in clause[:2]) or any(
+        word.has(Feature.PROGRESSIVE) for word in clause
+    )
+    if verb.has(Feature.STATIVE, Feature.PAST) or not has_subject or not _follows_complete_clause(cursor):
         return None
     last_verb = cursor.find_previous(*VERBS) or verb
     is_governed = cursor[-1] is last_verb or last_verb.lemma == "e" or last_verb.english in GOVERNING_VERBS
-    is_present = any(
-        word.is_a(Category.MARKER) or word.has(Feature.STATIVE) or word.lemma.startswith("kaba") for word in clause
+    # The speaker is not the subject of a verb whose object is "me".
+    is_request = (
+        clause[0].english == "I"
+        and cursor[1].is_a(Category.OBJECT)
+        and cursor[1].english == "I"
+        and cursor[-1] is last_verb
+        and last_verb.english not in CHAINING_VERBS - {"leave"}
     )
-    is_command = is_present and not is_governed and not cursor[-1 - len(clause)].is_a(Category.RELATIVE)
+    is_narrative = not any(
+        word.is_a(Category.MARKER, Category.NEGATION) or word.has(Feature.STATIVE) or word.lemma.startswith("kaba")
+        for word in clause
+    )
+    is_command = (
+        (is_request or not is_governed) and not is_narrative and not cursor[-1 - len(clause)].is_a(Category.RELATIVE)
+    )
     return (1, [COMMA, verb.add_features(Feature.IMPERATIVE)]) if is_command else None
 
 
@@ -165,7 +186,8 @@ def _convert_farewell_to_deadline(cursor: Cursor) -> Rewrite:
     is_farewell = cursor[0].english.startswith("see you ") and cursor[0].source.lower().startswith(
         ("ti ", "té ", "te ")
     )
-    if not is_farewell or not any(word.is_a(*VERBS) for word in cursor.list_clause_before()):
+    verbs = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
+    if not is_farewell or not verbs or verbs[0].english.startswith("go"):
         return None
     deadline = convert_word(cursor[0], Category.ADVERB, cursor[0].english.removeprefix("see you "), Feature.TIME)
     return 1, [Word(Category.PREPOSITION, "until", "ti"), deadline]

@@ -16,7 +16,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly", "only"})
+FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly", "only", "never again"})
 OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
 VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
 PROPOSAL_VERBS = frozenset(
@@ -183,7 +183,9 @@ def _mark_wish(cursor: Cursor) -> Rewrite:
     verb = cursor[verb_offset]
     is_blessing = subject.english == "God" and _is_bare_dynamic_verb(verb)
     is_wish = cursor[0].lemma == "ki" and cursor.index == 0 and subject.is_a(Category.SUBJECT) and verb.is_a(*VERBS)
-    if not (is_blessing or is_wish) or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION):
+    if not (is_blessing or is_wish) or not cursor[-1].is_a(
+        Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION, Category.TONIC
+    ):
         return None
     opener = convert_word(subject, Category.FIXED, f"may {subject.english}")
     return verb_offset + 1, [opener, verb.add_features(Feature.IMPERATIVE)]

@@ -65,13 +65,24 @@ def _convert_relative_adverb(cursor: Cursor) -> Rewrite:
     return None
 
 
+def _precedes_day_part(cursor: Cursor) -> bool:
+    """sais di tardi -> six in the afternoon"""
+    day_part = cursor[2] if cursor[1].lemma == "di" else cursor[1]
+    is_adverbial = cursor[1].lemma == "di" or (
+        day_part.is_a(Category.ADVERB) and day_part.source.lower().startswith("di ")
+    )
+    return cursor[0].is_a(Category.NUMBER) and is_adverbial and DAY_PART.search(day_part.english) is not None
+
+
 @define_rule(Category.NUMBER, Category.DETERMINER)
 def _convert_clock_time(cursor: Cursor) -> Rewrite:
     """(na) tres óra -> at three o'clock; tres (óra) y meia -> at three thirty"""
     hour, previous = cursor[0], cursor[-1]
     end = 2 if cursor[1].lemma == "ora" else 1
     minutes = MINUTES.get(cursor[end + 1].source.lower()) if cursor[end].lemma == "y" else None
-    if not (hour.is_a(Category.NUMBER) or hour.lemma == "un") or (end == 1 and not minutes):
+    if not (hour.is_a(Category.NUMBER) or hour.lemma == "un") or (
+        end == 1 and not minutes and not _precedes_day_part(cursor)
+    ):
         return None
     has_day_part = any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
     verb = cursor.find_previous(*VERBS)
@@ -98,7 +109,11 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     ):
         return None
     hour = convert_word(hour, Category.NUMBER, "one" if hour.lemma == "un" else hour.english, Feature.TIME)
-    suffix = Word(Category.FIXED, minutes or "o'clock", source=cursor[end - 1 + 2 * bool(minutes)].source)
+    suffix = Word(
+        Category.FIXED,
+        minutes or "o'clock",
+        source=cursor[end - 1 + 2 * bool(minutes)].source if minutes or end > 1 else "",
+    )
     return end + 2 * bool(minutes), [*([Word(Category.FIXED, "at")] if is_adjunct else []), hour, suffix]
 
 
