@@ -186,8 +186,11 @@ def _is_marked_plural_in_conversation(chunk: Chunk) -> bool:
     """Everyday Kriolu adds -s to a noun only when it is definite, while formal prose marks every plural."""
     chunk_count = len([*chunk.iterate_backward(), *chunk.iterate_forward()])
     is_marked = chunk.head.has(Feature.PLURAL) and chunk.head.source.endswith("s") and not chunk.is_subject
-    is_wanted = _get_governor(chunk).head.english in INDEFINITE_GOVERNORS | SUBSTANCE_VERBS
-    return is_marked and chunk_count <= MAX_CONVERSATION_CHUNK_COUNT and not is_wanted
+    governor = _get_governor(chunk).head
+    is_generic = governor.english in INDEFINITE_GOVERNORS | SUBSTANCE_VERBS or is_in_class(chunk.head, "usually_plural")
+    is_generic |= len(chunk.words) > 1 or (governor.lemma == "di" and not chunk.head.has(Feature.PERSON))
+    is_generic |= is_in_class(chunk.before.before.head, "collection")
+    return is_marked and chunk_count <= MAX_CONVERSATION_CHUNK_COUNT and not is_generic
 
 
 def _choose_for_singular(chunk: Chunk, model: EnglishModel) -> str:
@@ -201,8 +204,7 @@ def _choose_for_singular(chunk: Chunk, model: EnglishModel) -> str:
     indefinite_share = sum(indefinite_shares)
     is_instrument = english == "with" and not chunk.head.has(Feature.PERSON)
     is_any_instrument = " " in noun or INSTRUMENT_INDEFINITE_WEIGHT * indefinite_share > definite_share
-    is_described = any(word.is_a(Category.ADJECTIVE) for word in chunk.words)
-    is_new = is_described and (governor.is_a(Category.VERB) or chunk.words[0].english in QUALITY_ADJECTIVES)
+    is_new = chunk.words[0].english in QUALITY_ADJECTIVES
     if english in INDEFINITE_GOVERNORS or is_new or (is_instrument and is_any_instrument):
         return "a"
     is_indefinite = model.get_count(english, "a") * indefinite_share > model.get_count(english, "the") * definite_share

@@ -55,17 +55,23 @@ def score_context(previous: Word, word: Word, *, is_question: bool) -> float:
             return score + _score_after_marker(previous, word)
         case Category.QUESTION:
             return score + _score_after_question_word(previous, word, is_question=is_question)
+    return score + _score_after_content_word(previous, word)
+
+
+def _score_after_content_word(previous: Word, word: Word) -> float:
+    match previous.category:
         case Category.ADVERB if " " in previous.source and word.lemma == "di":
-            return score - 1.5 * WEAK
+            return -1.5 * WEAK
         case Category.NOUN if word.is_a(Category.NOUN) and word.english in DURATION_NOUNS:
-            return score + WEAK
+            return WEAK
         case Category.NAME if previous.english in ("Mr.", "Mrs.") and not word.is_a(Category.NAME):
-            return score - STRONG * (not word.has(Feature.CAPITALIZED))
+            return 0 if word.has(Feature.CAPITALIZED) else -STRONG
         case Category.ADJECTIVE if word.source.lower() == "mas" and word.is_a(Category.SUBORDINATOR):
-            return score + 2 * WEAK
+            return 2 * WEAK
         case Category.ADJECTIVE if word.is_a(Category.NOUN):
-            return score + (WEAK if previous.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK)
-    return score
+            bonus = WEAK if previous.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK
+            return bonus + STRONG * (word.lemma == "algen")
+    return 0
 
 
 def _score_word(previous: Word, word: Word, *, is_question: bool) -> float:
@@ -73,26 +79,30 @@ def _score_word(previous: Word, word: Word, *, is_question: bool) -> float:
         return _score_question_word(previous, word, is_question=is_question)
     if word.is_a(Category.ADJECTIVE):
         return _score_adjective(previous, word)
-    if word.is_a(Category.PRONOUN) and word.has(Feature.POSSESSOR):
-        return POSSESSOR_BONUSES.get(previous.category, 0)
+    if word.is_a(Category.PRONOUN, Category.TONIC):
+        return _score_pronoun(previous, word)
     if (word.lemma == "di ki" and previous.is_a(Category.BOUNDARY)) or (
         word.english == "even if" and previous.is_a(Category.TONIC)
     ):
         return -2 * STRONG
-    if word.is_a(Category.NOUN) and word.lemma == "algen" and previous.is_a(Category.ADJECTIVE):
-        return STRONG
     if word.is_a(Category.PARTICIPLE) and previous.lemma in ("bai", "ben"):
         return -WEAK
-    if word.source == "anos" and word.is_a(Category.TONIC) and not previous.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION):
-        return -2 * STRONG
-    if word.lemma == "un bokadu" and word.is_a(Category.PRONOUN):
-        return STRONG * (previous.is_a(Category.OBJECT, Category.NOUN) or previous.english in PARTITIVE_VERBS)
     if previous.is_a(Category.DEGREE) and word.has(Feature.PREVERBAL, Feature.TIME, Feature.PLACE):
         return -STRONG
     if previous.is_a(Category.NOUN) and word.english == "too much":
         return -1.5 * WEAK
     is_initial_ma = previous.is_a(Category.BOUNDARY) and word.source.lower() in ("ma", "má")
     return -STRONG if is_initial_ma and word.english in ("with", "more") else 0
+
+
+def _score_pronoun(previous: Word, pronoun: Word) -> float:
+    """The pronoun "anos" is a topic, and elsewhere the same spelling is "years"."""
+    if pronoun.has(Feature.POSSESSOR):
+        return POSSESSOR_BONUSES.get(previous.category, 0)
+    if pronoun.source == "anos" and not previous.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION):
+        return -2 * STRONG
+    is_partitive = previous.is_a(Category.OBJECT, Category.NOUN) or previous.english in PARTITIVE_VERBS
+    return STRONG if pronoun.lemma == "un bokadu" and is_partitive else 0
 
 
 def _score_question_word(previous: Word, word: Word, *, is_question: bool) -> float:

@@ -58,7 +58,6 @@ SYNTACTIC_FRAMES = frozenset(
         Frame.QUANTITY,
         Frame.END,
         Frame.INTRANSITIVE,
-        Frame.RECIPROCAL,
         Frame.QUESTION,
         Frame.PRONOUN,
     }
@@ -69,14 +68,17 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
     word, previous = words[index], get_word(words, index - 1)
     has_infinitive = get_word(words, index + 1).lemma in ("di", "pa") and get_word(words, index + 2).is_a(*VERBS)
     if word.is_a(Category.NOUN):
+        cursor = Cursor(words, index)
+        is_counted = previous.has(Feature.PLURAL) or previous.english == "how much"
         conditions = {
-            Frame.POSSESSED: previous.is_a(Category.POSSESSIVE) or _has_personal_possessor(Cursor(words, index)),
-            Frame.STATE: get_word(words, index + 1).has(Feature.TEMPORARY) or previous.has(Feature.TEMPORARY),
+            Frame.POSSESSED: previous.is_a(Category.POSSESSIVE) or _has_personal_possessor(cursor),
+            Frame.STATE: cursor[cursor.skip(1, Category.MARKER)].has(Feature.TEMPORARY)
+            or previous.has(Feature.TEMPORARY),
             Frame.QUANTITY: previous.has(Feature.QUANTIFIER),
             Frame.COUNTED: previous.has(Feature.INDEFINITE) or previous.is_a(Category.NUMBER),
             Frame.PLURAL: word.has(Feature.PLURAL)
             or previous.has(Feature.PLURAL_HEAD)
-            or (previous.has(Feature.PLURAL) and previous.is_a(*COUNTERS)),
+            or (is_counted and previous.is_a(*COUNTERS)),
             Frame.INFINITIVE: has_infinitive and not previous.is_a(*COUNTERS),
         }
     elif word.is_a(Category.ADJECTIVE):

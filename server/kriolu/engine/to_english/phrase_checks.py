@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 
+from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.normalization import SourceWord
 from kriolu.engine.to_english.phrase_matching import Match
 from kriolu.engine.to_english.readings import Reading
@@ -74,8 +75,10 @@ def _ends_in_stressed_verb(form: Form, last_source: SourceWord, last_readings: S
 
 def _displaces_quantifier(word: Word, match: Match, readings: Sequence[Sequence[Reading]]) -> bool:
     """In "poi txeu sal", "txeu" quantifies a noun that the idiom's English keeps: "add a lot of salt"."""
-    if match.intensifier_index is None or word.has(Feature.STATIVE):
+    if match.intensifier_index is None:
         return False
+    if word.has(Feature.STATIVE):
+        return word.english.startswith("have ") and is_plural_noun(word.english)
     english_words = {*word.english.split()[1:], *(part.removesuffix("s") for part in word.english.split()[1:])}
     return any(reading[0].english in english_words for reading in readings[match.intensifier_index + 1])
 

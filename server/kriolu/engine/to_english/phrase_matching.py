@@ -15,7 +15,7 @@ from kriolu.spelling import KeyLevel, get_spelling_key
 CACHE_SIZE = 8192
 FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_LEMMA_SCORE_GAP = 1.0
-INFLECTIONS = (Feature.PAST, Feature.PASSIVE, Feature.GERUND, Feature.DIMINUTIVE)
+INFLECTIONS = (Feature.PLURAL, Feature.PAST, Feature.PASSIVE, Feature.GERUND, Feature.DIMINUTIVE)
 INTENSIFIERS = frozenset({"txeu", "mutu", "muitu", "mut", "tantu", "tcheu"})
 
 

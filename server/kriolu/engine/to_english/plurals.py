@@ -39,6 +39,15 @@ def mark_number(chunk: Chunk) -> None:
         chunk.head = head.add_features(Feature.PLURAL)
 
 
+def _is_plural_by_class(chunk: Chunk) -> bool:
+    """kunpra sabóla -> buy onions; nha sapatu -> my shoes"""
+    if is_in_class(chunk.head, "paired"):
+        return not any(word.english in ("right", "left") for word in chunk.words)
+    is_portion = chunk.before.head.lemma == "di" and chunk.before.before.head.english in ("half", "piece", "slice")
+    is_single = is_portion or chunk.before.is_a(Category.COPULA) or chunk.next.head.lemma == "di"
+    return chunk.is_bare and is_in_class(chunk.head, "usually_plural") and not is_single
+
+
 def _has_plural_owner(chunk: Chunk) -> bool:
     return chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english in ("we", "they")
 
@@ -57,9 +66,7 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     english, governor = chunk.head.english, chunk.before
     if chunk.find_word(Category.DETERMINER, Category.NUMBER):
         return _is_plural_after_determiner(chunk)
-    if is_in_class(chunk.head, "paired") or (
-        chunk.is_bare and is_in_class(chunk.head, "usually_plural") and not governor.is_a(Category.COPULA)
-    ):
+    if _is_plural_by_class(chunk):
         return True
     if governor.is_a(Category.COPULA):
         subject = governor.before
@@ -77,7 +84,7 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     ):
         return chunk.is_bare and not chunk.is_subject and plural_advantage > MIN_COUNTABLE_ADVANTAGE
     is_member = governor.head.lemma in ("di", "a") and is_in_class(governor.before.head, "collection")
-    is_member |= governor.is_a(Category.VERB) and is_in_class(governor.head, "collection")
+    is_member |= governor.head.english.startswith("be ") and is_in_class(governor.head, "collection")
     if is_member and chunk.is_bare:
         return plural_advantage > MIN_COUNTABLE_ADVANTAGE
     if english in PAIRED_NOUNS and (governor.head.english in GROOMING_VERBS or _has_plural_owner(chunk)):

@@ -9,7 +9,7 @@ from kriolu.engine.to_english.words import NOMINALS, PERSONAL_PRONOUNS, SPECIFIE
 
 NOUN_PREFIXES = (*SPECIFIERS, Category.ADJECTIVE, Category.DEGREE)
 PREDICATE_PREFIXES = (Category.MARKER, Category.NEGATION, Category.ADVERB, Category.DEGREE, Category.COPULA)
-OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME)
+OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME, Category.QUESTION)
 
 
 class Relation(StrEnum):

@@ -29,6 +29,9 @@ def strip_final_slot(form: Form) -> Form:
     kriolu_slot, english_slot = FINAL_SLOT.search(form.text), FINAL_SLOT.search(form.word.english)
     if not kriolu_slot or not english_slot or kriolu_slot[1] != english_slot[1]:
         return form
+    # The tagger checks only the word after a pattern's literal end, so a slot after another slot is matched here.
+    if kriolu_slot[1] != "verb" and form.text[: kriolu_slot.start()].endswith("}"):
+        return form
     features = {"verb": Feature.TAKES_VERB, "person": Feature.TAKES_PERSON, "object": Feature.TAKES_OBJECT}
     word = replace(form.word, english=form.word.english[: english_slot.start()]).add_features(features[kriolu_slot[1]])
     return replace(form, text=form.text[: kriolu_slot.start()], word=word)
@@ -45,7 +48,11 @@ def list_fillers(slot: str, readings: Sequence[Sequence[Reading]], start: int) -
         has_head = any(word.is_a(Category.NOUN, Category.NAME) for word in words)
         categories = (Category.ADJECTIVE, Category.NAME) if has_head else (*SPECIFIERS, Category.NOUN, Category.NAME)
         word = _find_word(readings[index], categories)
-        if word is None or (slot == "{person}" and word.is_a(Category.NOUN) and not word.has(Feature.PERSON)):
+        if (
+            word is None
+            or _is_time_adverb(readings[index])
+            or (slot == "{person}" and word.is_a(Category.NOUN) and not word.has(Feature.PERSON))
+        ):
             return
         words.append(word)
         if not word.is_a(*SPECIFIERS):
@@ -84,6 +91,10 @@ def _list_compound_numbers(
     if start + 2 < len(readings) and (conjunction := _find_word(readings[start + 1], (Category.CONJUNCTION,))):
         units = [word for word, *_ in readings[start + 2] if word.is_a(Category.NUMBER)]
         yield from ((start + 3, (tens, conjunction, word)) for word in units)
+
+
+def _is_time_adverb(readings: Sequence[Reading]) -> bool:
+    return any(reading[0].is_a(Category.ADVERB) and reading[0].has(Feature.TIME) for reading in readings)
 
 
 def _find_word(readings: Sequence[Reading], categories: Sequence[Category]) -> Word | None:

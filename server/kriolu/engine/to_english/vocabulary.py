@@ -64,7 +64,8 @@ FEATURES_BY_TAG = {
     Tag.FEMALE: Feature.FEMALE,
     Tag.MASS: Feature.MASS,
 }
-TIME_ADVERBS = {
+ADVERB_FEATURES = {
+    Feature.PLACE: re.compile(r"^on the (?:corner|right|left|roof|outskirts)$|^downtown$|street$|^up ahead$"),
     Feature.FUTURE: re.compile(r"^next |tomorrow|tonight|later|soon|^in a (?:while|moment|minute)|one day|right away"),
     Feature.PAST: re.compile(r"^last |yesterday|\bago$|the other day|back then"),
     Feature.HABITUAL: re.compile(r"^every |^all the time|sometimes|often|usually|rarely|daily|a (?:day|week)$"),
@@ -113,7 +114,7 @@ def list_forms(lexicon: Lexicon, idioms: Iterable[Idiom]) -> list[Form]:
     forms = grammar_forms
     for entry in lexicon.entries:
         word = _create_entry_word(entry, lexicon)
-        word = word.add_features(*_list_time_features(word))
+        word = word.add_features(*_list_adverb_features(word))
         closed_word = closed_classes.get(entry.english) if word.is_a(Category.ADJECTIVE) else None
         if closed_word and not closed_word.has(Feature.ORDINAL):
             word = replace(word, category=closed_word.category, features=closed_word.features)
@@ -207,10 +208,10 @@ def _capitalize_proper_words(english: str) -> str:
     return ALWAYS_CAPITALIZED.sub(lambda match: match[0].capitalize(), english)
 
 
-def _list_time_features(word: Word) -> list[Feature]:
+def _list_adverb_features(word: Word) -> list[Feature]:
     if not word.is_a(Category.ADVERB):
         return []
-    return [feature for feature, pattern in TIME_ADVERBS.items() if pattern.search(word.english)]
+    return [feature for feature, pattern in ADVERB_FEATURES.items() if pattern.search(word.english)]
 
 
 def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Form]:
@@ -245,7 +246,7 @@ def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
         features |= _list_head_noun_features(idiom.english, lexicon)
     word = Word(category, _capitalize_proper_words(idiom.english), fold_text(idiom.santiago), frozenset(features))
     word = _convert_phrase(word) if category is Category.PHRASE else word
-    word = word.add_features(*SUBORDINATOR_FEATURES.get(idiom.english, ()), *_list_time_features(word))
+    word = word.add_features(*SUBORDINATOR_FEATURES.get(idiom.english, ()), *_list_adverb_features(word))
     barlavento = idiom.barlavento or lexicon.convert_form(
         idiom.santiago, Dialect.BARLAVENTO, is_verb=category is Category.VERB
     )

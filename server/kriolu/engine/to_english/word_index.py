@@ -22,7 +22,7 @@ from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
 from kriolu.text import fold_text
 
 MISSING_ACCENT_PENALTY = 0.4
-MISSING_FINAL_ACCENT_PENALTY = 0.8
+DISTINCTIVE_ACCENT_PENALTY = 1.2
 WRONG_ACCENT_PENALTY = 1.5
 RESPELLING_PENALTY = 2.5
 UNNEEDED_RESPELLING_PENALTY = 2.0
@@ -137,8 +137,8 @@ class WordIndex:
             word = form.word
             if has_exact_match and spelling_penalty >= WRONG_ACCENT_PENALTY:
                 spelling_penalty += UNNEEDED_RESPELLING_PENALTY
-            elif has_identical_form and FINAL_ACCENT.search(form.text) and form.text != text:
-                spelling_penalty += MISSING_FINAL_ACCENT_PENALTY
+            elif has_identical_form and form.text != text and (FINAL_ACCENT.search(form.text) or not text.isascii()):
+                spelling_penalty += DISTINCTIVE_ACCENT_PENALTY
             penalty = spelling_penalty + form.penalty + get_dialect_penalty(form, dialect)
             if form.is_grammar_word:
                 if not word.has(Feature.ACCENTED) or form.text == text:

@@ -199,9 +199,7 @@ def _singularize_birthday(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.PRONOUN, lemmas={"kel", "kes"})
 def _convert_headless_possession(cursor: Cursor) -> Rewrite:
-    """kel di meu -> mine; kel di Djon -> Djon's; kel di Fogo -> the one from Fogo"""
-    if cursor[1].has(Feature.POSSESSOR):
-        return 2, [merge_sources(replace(cursor[1], source=cursor[0].source), cursor[1])]
+    """kel di Djon -> Djon's; kel di Fogo -> the one from Fogo"""
     if cursor[1].lemma != "di":
         return None
     is_owner = cursor[2].is_a(Category.NAME) and not cursor[2].entry and not cursor[2].has(Feature.PLACE)

@@ -236,8 +236,14 @@ def _move_excess_word(cursor: Cursor) -> Rewrite:
 def _move_universal_quantifier(cursor: Cursor) -> Rewrite:
     """dinheru tudu -> all the money; kaza tudu -> the whole house"""
     noun = cursor[0]
-    is_final = cursor[1].lemma == "tudu" and cursor[2].is_a(Category.BOUNDARY, Category.PREPOSITION, *PREDICATE_STARTS)
+    is_final = (
+        cursor[1].lemma == "tudu"
+        and " " not in cursor[1].source
+        and cursor[2].is_a(Category.BOUNDARY, Category.PREPOSITION, *PREDICATE_STARTS)
+    )
     if not is_final or noun.has(Feature.PERSON, Feature.PLURAL) or cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE):
+        return None
+    if cursor[-1].is_a(Category.VERB) and not noun.has(Feature.MASS):
         return None
     english = "all" if noun.has(Feature.MASS) else "the whole"
     return 2, [convert_word(cursor[1], Category.DETERMINER, english, Feature.QUANTIFIER), noun]
