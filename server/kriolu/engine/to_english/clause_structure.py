@@ -11,6 +11,7 @@ from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Cate
 
 UNACCUSATIVE_VERBS = frozenset({"be left", "be missing", "happen", "appear", "exist", "remain", "occur"})
 ASPECT_VERBS = frozenset({"kumesa", "kontinua", "fika", "bai", "ben", "bira", "odja", "djobe", "dexa"})
+OBJECT_REQUIRING_VERBS = frozenset({"have", "need", "see", "want", "find"})
 TENSE_FEATURES = (Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT, Feature.PAST, Feature.FUTURE)
 
 
@@ -71,13 +72,7 @@ def follows_fronted_clause(verb: Chunk, clause: Clause) -> bool:
     is_fronted = (
         clause.has_verb and clause.parent is None and clause.opener.is_a(Category.SUBORDINATOR) and not clause.is_main
     )
-    needs_complement = clause.verb.is_a(Category.COPULA) or clause.verb.head.english in (
-        "have",
-        "need",
-        "see",
-        "want",
-        "find",
-    )
+    needs_complement = clause.verb.is_a(Category.COPULA) or clause.verb.head.english in OBJECT_REQUIRING_VERBS
     return is_fronted and needs_complement and clause.verb.after is verb.before
 
 

@@ -20,18 +20,7 @@ FEMALE_CUE = re.compile("husband|boyfriend|pregnant|give birth|breastfeed")
 THING_OBJECT_VERBS = SEMANTIC_CLASSES["thing_object_verb"]
 PERSON_OBJECT_VERBS = SEMANTIC_CLASSES["person_object_verb"]
 IMPERSONAL_ADJECTIVES = SEMANTIC_CLASSES["impersonal_adjective"]
-THING_ADJECTIVES = IMPERSONAL_ADJECTIVES | {
-    "dirty",
-    "wet",
-    "hot",
-    "cold",
-    "clean",
-    "new",
-    "big",
-    "small",
-    "heavy",
-    "good",
-}
+THING_ADJECTIVES = IMPERSONAL_ADJECTIVES | SEMANTIC_CLASSES["thing_adjective"]
 
 
 @dataclass(slots=True)
@@ -61,11 +50,14 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: 
 
 
 def _update_discourse(discourse: Discourse, chunks: Sequence[Chunk]) -> None:
-    topics = [chunk for chunk in chunks if _may_be_antecedent(chunk)]
-    if topics:
-        discourse.topic = max(topics, key=lambda chunk: (_is_person(chunk), chunk.is_subject))
-        if _is_person(discourse.topic):
-            discourse.person_pronoun = _get_pronoun(discourse.topic)
+    topics = [
+        chunk
+        for chunk in chunks
+        if _may_be_antecedent(chunk) and (_is_person(chunk) or not chunk.before.is_a(Category.PREPOSITION))
+    ]
+    discourse.topic = max(topics, key=lambda chunk: (_is_person(chunk), chunk.is_subject), default=discourse.topic)
+    if discourse.topic and _is_person(discourse.topic):
+        discourse.person_pronoun = _get_pronoun(discourse.topic)
 
 
 def _may_be_antecedent(chunk: Chunk) -> bool:
@@ -138,11 +130,7 @@ def _get_pronoun(chunk: Chunk) -> str:
 def _list_antecedents(chunk: Chunk) -> list[Chunk]:
     """Return the earlier third-person singular noun phrases, subjects first and otherwise nearest first."""
     earlier = chunk.iterate_backward()
-    if (
-        chunk.is_a(Category.SUBJECT)
-        and chunk.previous.head.english != ","
-        and not any(other.is_a(*VERBS) for other in chunk.iterate_backward())
-    ):
+    if _is_first_subject(chunk):
         earlier = (other for other in earlier if _is_person(other))
     candidates = [
         other
@@ -154,6 +142,12 @@ def _list_antecedents(chunk: Chunk) -> list[Chunk]:
     return sorted(
         candidates, key=lambda other: (not other.is_subject, not (chunk.is_subject and other.is_a(Category.OBJECT)))
     )
+
+
+def _is_first_subject(pronoun: Chunk) -> bool:
+    """ki trabadju ki el ta faze -> a thing before the first subject is its fronted object, not its antecedent"""
+    has_earlier_verb = any(other.is_a(*VERBS) for other in pronoun.iterate_backward())
+    return pronoun.is_a(Category.SUBJECT) and pronoun.previous.head.english != "," and not has_earlier_verb
 
 
 def _is_described_thing(pronoun: Chunk) -> bool:

@@ -15,7 +15,6 @@ PERIOD_NOUNS = WEEKDAYS | {"week", "month", "year", "weekend", "night", "summer"
 RECURRING_NOUNS = PERIOD_NOUNS | {"day", "morning", "afternoon"}
 DURATION_NOUNS = frozenset({"minute", "hour", "day", "week", "month", "year", "time", "night", "century", "decade"})
 BODY_NOUNS = SEMANTIC_CLASSES["body"] | {"pocket"}
-FOOD_NOUNS = SEMANTIC_CLASSES["food"]
 MOTION_VERBS = frozenset({"go", "come", "come back", "go back", "return", "travel", "emigrate"})
 IMPERSONAL_VERBS = frozenset({"rain", "snow", "thunder", "drizzle", "seem", "depend", "get dark", "happen"})
 PREPOSITIONS = frozenset({"of", "in", "at", "on", "for", "about", "with", "from", "without", "by", "to", "into"})
