@@ -79,7 +79,8 @@ def choose_article(chunk: Chunk, model: EnglishModel) -> str:
         article = model.noun_usage.choose_article(_list_governor_forms(chunk), noun)
         # A sentence that starts with the same word and no article may be a command: "Cut the bread".
         is_countable_subject = chunk.is_subject and not chunk.is_plural and not chunk.head.has(Feature.MASS)
-        article = None if article == "" and is_countable_subject else article
+        is_owned = chunk.before.head.english == "have" and article == "the" and not is_in_class(chunk.head, "belonging")
+        article = None if is_owned or (article == "" and is_countable_subject) else article
     if article is None:
         article = _choose_for_uncountable(chunk, noun, model)
     return _choose_for_singular(chunk, model) if article is None else article

@@ -39,7 +39,10 @@ def strip_final_slot(form: Form) -> Form:
 
 def list_fillers(slot: str, readings: Sequence[Sequence[Reading]], start: int) -> Iterator[tuple[int, Reading]]:
     """Yield the end index and the words of each filler of `slot` that begins at `start`."""
-    if word := _find_word(readings[start], SINGLE_WORD_FILLERS.get(slot, ())):
+    word = _find_word(readings[start], SINGLE_WORD_FILLERS.get(slot, ()))
+    if word and not (
+        slot == "{person}" and word.is_a(Category.PRONOUN) and not word.has(Feature.PERSON, Feature.PLURAL)
+    ):
         yield start + 1, (word,)
     if slot == "{number}" and word:
         yield from _list_compound_numbers(readings, start, word)

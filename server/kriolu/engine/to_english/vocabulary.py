@@ -20,7 +20,7 @@ QUESTION_START = re.compile(r"(?:how|what|where|who|why|which|is|are|do|does|did
 # The grammar produces comparatives, such as "older", from "más" and the adjective.
 COMPARATIVE_FORM = re.compile(r"más \w+")
 # An entry such as "torna abri" for "reopen" is a paraphrase, whose words give more natural English one by one.
-PARAPHRASE_FORM = re.compile(r"(?:torna|ka|xeiu di|mutu|poku|fásil di|ki|bira) .+|.+ dimás")
+PARAPHRASE_FORM = re.compile(r"(?:torna|ka|xeiu di|mutu|poku|fásil di|ki|bira|tudu) .+|.+ dimás")
 MIN_PARAPHRASED_ZIPF = 3.8
 MODIFIER_AND_VERB_POS = (PartOfSpeech.ADJECTIVE, PartOfSpeech.ADVERB, PartOfSpeech.VERB)
 PARAPHRASE_PENALTY = 3.0
