@@ -43,6 +43,18 @@ def copy_token(tokens: Sequence[Token], index: int) -> OutputUnit:
     return OutputUnit(token.text, kind=token.kind, has_space_before=token.has_space_before or not follows_word)
 
 
+def restore_dropped_words(units: Sequence[OutputUnit], tokens: Sequence[Token]) -> Sequence[OutputUnit]:
+    """Return `units`, or `tokens` with each word marked unknown if `units` has no text but punctuation."""
+    if any(unit.text and unit.kind is not TokenKind.PUNCTUATION for unit in units):
+        return units
+    return [
+        OutputUnit(token.text, token.text, status=WordStatus.UNKNOWN)
+        if token.kind is TokenKind.WORD
+        else copy_token(tokens, index)
+        for index, token in enumerate(tokens)
+    ]
+
+
 def capitalize_first_word(units: Sequence[OutputUnit]) -> list[OutputUnit]:
     """Capitalize the first word, unless a number precedes it or it has an inner capital, as "iPhone" has."""
     result = list(units)

@@ -1,7 +1,7 @@
 import pytest
 
 from kriolu.contracts import Gloss
-from kriolu.engine.rendering import OutputUnit, WordStatus, copy_token, render_sentence
+from kriolu.engine.rendering import OutputUnit, WordStatus, copy_token, render_sentence, restore_dropped_words
 from kriolu.engine.segmentation import TokenKind, split_sentences
 
 
@@ -48,3 +48,17 @@ def test_guessed_and_unknown_words_are_listed_once():
     result = render_sentence([guessed, unknown, guessed, unknown])
 
     assert (result.guessed_words, result.unknown_words) == (("nation",), ("zorb",))
+
+
+def test_sentence_with_only_punctuation_left_is_copied_as_unknown():
+    tokens = split_sentences("The the.")[0].tokens
+
+    result = render_sentence(restore_dropped_words([OutputUnit("", "The"), copy_token(tokens, 2)], tokens))
+
+    assert (result.target_text, result.unknown_words) == ("The the.", ("The", "the"))
+
+
+def test_dropped_word_is_not_restored_beside_a_number():
+    tokens = split_sentences("The 5")[0].tokens
+
+    assert render_sentence(restore_dropped_words([copy_token(tokens, 1)], tokens)).target_text == "5"

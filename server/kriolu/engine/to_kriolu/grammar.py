@@ -1,6 +1,6 @@
 """The closed-class forms of each dialect, read from data/grammar/to_kriolu."""
 
-from collections.abc import Iterable
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from kriolu.contracts import Addressee, Dialect
@@ -107,10 +107,10 @@ class Target:
         person = PRONOUN_PERSONS[english_pronoun]
         return self.grammar.pronouns[self.addressee.value if person == "you" else person]
 
-    def translate_in_context(self, word: Word, contexts: Iterable[str]) -> OutputUnit:
-        """Use the form that function_words.tsv gives for the first of `contexts` that has one, else the sense."""
-        for context in contexts:
+    def translate_in_context(self, word: Word, conditions: Mapping[str, bool]) -> OutputUnit:
+        """Use the row of function_words.tsv for the first true context in `conditions`, else the sense."""
+        for context, is_true in conditions.items():
             form = self.grammar.function_words.get((word.text, word.category, context))
-            if form is not None:
+            if is_true and form is not None:
                 return word.create_unit(form)
         return word.create_unit()

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 
 from kriolu.contracts import Addressee, Dialect, TranslationResult
-from kriolu.engine.rendering import render_sentence
+from kriolu.engine.rendering import render_sentence, restore_dropped_words
 from kriolu.engine.segmentation import Token
 from kriolu.engine.to_kriolu.analysis.analyzer import EnglishAnalyzer
 from kriolu.engine.to_kriolu.analysis.known_words import KnownWords
@@ -46,7 +46,8 @@ class EnglishToKrioluTranslator:
         phrases = chunk_words(words)
         self._sense_rules.refine_senses(phrases, dialect)
         has_addressee = has_second_person or any(map(_is_command, phrases))
-        return render_sentence(translate_phrases(phrases, target), has_addressee=has_addressee)
+        units = restore_dropped_words(translate_phrases(phrases, target), tokens)
+        return render_sentence(units, has_addressee=has_addressee)
 
     def _rewrite_words(self, words: list[Word], target: Target) -> None:
         """Match fixed clauses as they were typed, and the other patterns once questions are in declarative order."""

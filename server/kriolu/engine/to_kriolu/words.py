@@ -159,6 +159,10 @@ def get_neighbors(words: Sequence[Word], index: int) -> tuple[Word, Word, Word]:
     return get_word(words, index - 1), words[index], get_word(words, index + 1)
 
 
+def find_clause_start(words: Sequence[Word], index: int) -> int:
+    return next(start for start in range(index, -1, -1) if starts_clause(words, start))
+
+
 def find_clause_end(words: Sequence[Word], index: int) -> int:
     while get_word(words, index).category not in CLAUSE_SEPARATORS:
         index += 1
@@ -183,6 +187,10 @@ def join_source_text(words: Sequence[Word]) -> str:
 
 def create_word(text: str, category: Category, source_words: Sequence[Word] = ()) -> Word:
     return Word(text, join_source_text(source_words), category, text)
+
+
+def replace_verb(words: list[Word], index: int, lemma: str, inflection: Inflection) -> None:
+    words[index] = Word(lemma, words[index].source_text, Category.VERB, lemma, inflection)
 
 
 def create_comma() -> Word:

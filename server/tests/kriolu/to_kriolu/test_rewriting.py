@@ -4,6 +4,8 @@ from kriolu.engine.to_kriolu.rewriting.clause_rewrites import CLAUSE_RULES
 from kriolu.engine.to_kriolu.rewriting.ellipses import ELLIPSIS_RULES
 from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
 from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
+from kriolu.engine.to_kriolu.rewriting.speech_acts import SPEECH_ACT_RULES
+from kriolu.engine.to_kriolu.rewriting.voice import VOICE_RULES
 from kriolu.engine.to_kriolu.rewriting.word_order import undo_inversion
 from kriolu.engine.to_kriolu.words import apply_rules
 
@@ -79,3 +81,19 @@ def test_dates_and_measures_take_kriolu_order(rewrite_text, text, expected_text)
 )
 def test_idiomatic_clauses_become_regular(rewrite_text, text, expected_text):
     assert rewrite_text(text, CLAUSE_RULES) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [("Let's sing", "we sing"), ("Have a nice weekend", "good weekend"), ("Still no water", "there is still no water")],
+)
+def test_speech_acts_become_plain_clauses(rewrite_text, text, expected_text):
+    assert rewrite_text(text, SPEECH_ACT_RULES) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [("I was told to wait", "they told me to wait"), ("We got him to come", "we convince him to come")],
+)
+def test_recipient_passives_and_causatives_become_active(rewrite_text, text, expected_text):
+    assert rewrite_text(text, VOICE_RULES) == expected_text

@@ -63,6 +63,11 @@ def test_unknown_word_passes_through_and_is_reported(translate_text):
     assert (result.target_text, result.unknown_words) == ("N kunpra un zorblax", ("zorblax",))
 
 
+@pytest.mark.parametrize("text", ["The the the", "The the the.", "(The the)"])
+def test_sentence_whose_words_are_all_dropped_passes_through(translate_text, text):
+    assert translate_text(text).target_text == text
+
+
 def test_cognate_is_reported_as_guessed(translate_text):
     assert translate_text("They study sedimentation").guessed_words == ("sedimentation",)
 

@@ -1,6 +1,6 @@
 """Rules that restore what messages omit: the verb "be", its apostrophe and the comma between clauses."""
 
-from kriolu.engine.to_kriolu.analysis.homographs import determines_noun
+from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -12,6 +12,7 @@ from kriolu.engine.to_kriolu.words import (
     create_word,
     ends_with_question_mark,
     find_clause_end,
+    find_clause_start,
     get_neighbors,
     get_word,
     has_finite_verb,
@@ -85,7 +86,7 @@ def separate_run_on_question(words: list[Word], index: int) -> None:
         "so",
         "only",
     )
-    start = next(start for start in range(index, -1, -1) if starts_clause(words, start))
+    start = find_clause_start(words, index)
     is_statement = has_finite_verb(words[start:index]) and not any(
         each.is_in("question_word") for each in words[start:index]
     )

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_kriolu.analysis.homographs import determines_noun
+from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.analysis.verb_repair import has_base_form
 from kriolu.engine.to_kriolu.words import (

@@ -97,6 +97,7 @@ def _find_governing_word(words: Sequence[Word], index: int) -> Word:
 
 
 def _is_invariant_past(words: Sequence[Word], index: int) -> bool:
+    """Recognize "put" in "she put it there", where the present would be "puts"."""
     if words[index].inflection is not Inflection.BASE or not words[index].is_in("invariant_past_verb"):
         return False
     previous, earlier_verb = get_word(words, skip_adverbs(words, index - 1, -1)), find_earlier_verb(words, index)
@@ -118,6 +119,7 @@ def _is_invariant_past(words: Sequence[Word], index: int) -> bool:
 
 
 def _is_misread_past(words: Sequence[Word], index: int) -> bool:
+    """Recognize "damaged" in "the storm damaged the roof"."""
     word, following = words[index], get_word(words, index + 1)
     previous = get_word(words, skip_adverbs(words, index - 1, -1))
     follows_subject = previous.category in NOMINAL_CATEGORIES or previous.text in (")", "]")

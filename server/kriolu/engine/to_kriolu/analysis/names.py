@@ -30,10 +30,8 @@ class NameRecognizer:
                 self._extend_name([word for word in run if word is not words[0] or word.category is Category.NAME])
 
     def _is_name(self, word: Word, previous: Word, following: Word) -> bool:
-        senses = self._find_senses(word)
-        if _has_proper_sense(senses) or any(
-            map(Word(word.text.removesuffix("s"), lemma=word.text).is_in, ("title", "weekday", "month"))
-        ):
+        senses, singular = self._find_senses(word), Word(word.text.removesuffix("s"), lemma=word.text)
+        if _has_proper_sense(senses) or singular.is_in("title", "weekday", "month"):
             return False
         if is_name_particle(word) and previous.is_capitalized:
             return True
@@ -58,7 +56,7 @@ class NameRecognizer:
         has_name = any(word.category is Category.NAME for word in run)
         if has_name and not run[-1].is_in("institution_noun"):
             for word in run:
-                is_translatable = any(map(word.is_in, ("title", "institution_noun", "weekday", "month")))
+                is_translatable = word.is_in("title", "institution_noun", "weekday", "month")
                 if not is_translatable and not _has_proper_sense(self._find_senses(word)):
                     set_category(word, Category.NAME)
 

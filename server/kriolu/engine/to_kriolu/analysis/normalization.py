@@ -22,7 +22,7 @@ APOSTROPHES = ("'", "’")
 
 
 def split_words(tokens: Sequence[Token]) -> list[Word]:
-    is_caseless = has_uninformative_capitals(tokens)
+    is_caseless = _has_uninformative_capitals(tokens)
     words: list[Word] = []
     for index, token in enumerate(tokens):
         if _is_plural_genitive(tokens, index):
@@ -50,7 +50,7 @@ def expand_contraction(text: str) -> list[str]:
     return [text]
 
 
-def has_uninformative_capitals(tokens: Sequence[Token]) -> bool:
+def _has_uninformative_capitals(tokens: Sequence[Token]) -> bool:
     """Return whether the sentence is in capitals or in title case, so that a capital does not mark a name."""
     texts = [token.text for token in tokens if token.kind is TokenKind.WORD]
     if not all(text[0].isupper() for text in texts):

@@ -28,6 +28,16 @@ def starts_noun_phrase(words: Sequence[Word], index: int) -> bool:
     return find_noun_phrase_end(words, index) > index
 
 
+def determines_noun(words: Sequence[Word], index: int) -> bool:
+    """Return whether a noun follows the word at `index`, with no determiner of its own."""
+    end = find_noun_phrase_end(words, index + 1)
+    following = get_word(words, index + 1)
+    has_determiner = following.category is Category.POSSESSIVE or following.is_in("article")
+    return (
+        end > index + 1 and words[end - 1].category in (*NOMINAL_CATEGORIES, Category.GENITIVE) and not has_determiner
+    )
+
+
 def find_extended_phrase_end(words: Sequence[Word], start: int) -> int:
     """Like `find_noun_phrase_end`, but include coordinated phrases and complements with "of"."""
     end = find_noun_phrase_end(words, start)
@@ -127,4 +137,4 @@ def _continues_proper_name(words: Sequence[Word], index: int) -> bool:
 
 def _starts_time_adverbial(words: Sequence[Word], index: int) -> bool:
     following = get_word(words, index + 1)
-    return words[index].text in ("last", "next") and (following.is_in("time_noun") or following.is_in("weekday"))
+    return words[index].text in ("last", "next") and following.is_in("time_noun", "weekday")

@@ -55,6 +55,7 @@ def repair_tags(words: list[Word]) -> None:
             _repair_determined_word,
             _repair_question_noun,
             _repair_gerund,
+            _repair_noun_modifier,
             _repair_attributive_participle,
         ),
     )
@@ -91,6 +92,7 @@ def _front_please(words: list[Word], index: int) -> None:
 
 
 def _resolve_modal(words: Sequence[Word], index: int) -> None:
+    """Tell the modal of "she may come" from the noun of "in May" and "a can"."""
     previous, word, following = get_neighbors(words, index)
     if word.text not in ("may", "will", "can"):
         return
@@ -166,12 +168,18 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
         set_category(word, Category.VERB)
 
 
-def _repair_attributive_participle(words: Sequence[Word], index: int) -> None:
-    previous, word, following = get_neighbors(words, index)
+def _repair_noun_modifier(words: Sequence[Word], index: int) -> None:
+    """Read "English" as a noun in "English class", and "kind" as an adjective in "kind people"."""
+    word, following = words[index], get_word(words, index + 1)
     if word.category is Category.ADJECTIVE and word.is_capitalized and following.is_in("language_noun"):
-        set_category(word, Category.NOUN)  # An English class is a class of English.
+        set_category(word, Category.NOUN)
     if word.text == "kind" and following.category is Category.NOUN:
         set_category(word, Category.ADJECTIVE)
+
+
+def _repair_attributive_participle(words: Sequence[Word], index: int) -> None:
+    """Read "broken" as an adjective in "the broken chair", and "cooking" as a noun in "my cooking"."""
+    previous, word, following = get_neighbors(words, index)
     if word.category is not Category.VERB or word.inflection in (Inflection.BASE, Inflection.PRESENT):
         return
     is_gerund = word.inflection is Inflection.GERUND

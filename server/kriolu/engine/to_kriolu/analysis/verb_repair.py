@@ -16,6 +16,7 @@ from kriolu.engine.to_kriolu.words import (
     create_word,
     ends_with_question_mark,
     find_clause_end,
+    find_clause_start,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -30,6 +31,7 @@ USUAL_VERB_MARGIN = 1.25
 
 
 def repair_verb(words: Sequence[Word], index: int) -> None:
+    """Read the noun as a verb in "we fish", "text me" and "does the boat leave"."""
     word = words[index]
     lacks_verb = get_word(words, index - 1).is_in("nominative_pronoun") and not has_finite_verb(words)
     precedes_object = (
@@ -96,6 +98,7 @@ def _find_subject_and_auxiliary(words: Sequence[Word], index: int) -> tuple[int,
 
 
 def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
+    """Recognize "fish" in "we fish"."""
     subject_index, auxiliary = _find_subject_and_auxiliary(words, index)
     subject, word = get_word(words, subject_index), words[index]
     if auxiliary.lemma in ("be", "have") or word.text.endswith("ing"):
@@ -150,6 +153,7 @@ def _continues_command(words: Sequence[Word], index: int) -> bool:
 
 
 def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
+    """Recognize "text" in "will text", "do not text" and "want to text"."""
     previous, word, following = get_neighbors(words, index)
     auxiliary_index = skip_adverbs(words, index - 1, -1)
     auxiliary, governor = get_word(words, auxiliary_index), get_word(words, index - 2)
@@ -189,6 +193,7 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
 
 
 def _starts_command(words: Sequence[Word], index: int) -> bool:
+    """Recognize "text" in "text me" and "please text"."""
     previous, word, following = get_neighbors(words, index)
     if not starts_clause(words, index) or previous.category is Category.SUBORDINATOR or word.text == "like":
         return False
@@ -218,11 +223,12 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
 
 
 def _is_inverted_auxiliary(words: Sequence[Word], index: int) -> bool:
+    """Recognize "does" in "when does the boat leave"."""
     word = words[index]
     is_auxiliary_do = word.text in ("does", "did") or (word.text == "do" and ends_with_question_mark(words))
     if word.category is not Category.MODAL and not is_auxiliary_do:
         return False
-    start = next(start for start in range(index, -1, -1) if starts_clause(words, start))
+    start = find_clause_start(words, index)
     follows_question_phrase = words[start].is_in("question_word") and get_word(words, index - 1).text != "who"
     return (start == index or follows_question_phrase) and starts_noun_phrase(words, skip_adverbs(words, index + 1))
 

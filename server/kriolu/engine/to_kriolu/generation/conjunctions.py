@@ -23,7 +23,7 @@ def translate_conjunction(phrase: Phrase, target: Target) -> list[OutputUnit]:
         and (joins_verbs or (phrase.next.category is Category.NOUN and verb is None)),
         "past": verb is not None and analyze_verb_group(verb).tense in (Tense.PAST, Tense.CONDITIONAL),
     }
-    return [target.translate_in_context(word, (context for context, holds in conditions.items() if holds))]
+    return [target.translate_in_context(word, conditions)]
 
 
 def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUnit]:
@@ -59,6 +59,7 @@ def _joins_serial_verbs(phrase: Phrase) -> bool:
 
 
 def _is_relative_that(phrase: Phrase) -> bool:
+    """Tell "the boat that sank" from "tell her that it sank"."""
     antecedent = phrase.previous
     if phrase.next.category is Category.VERB or _follows_degree(phrase):
         return True

@@ -105,6 +105,7 @@ def _describes_state(phrase: Phrase) -> bool:
 
 
 def _is_temporary(adjective: Phrase, subject: Word) -> bool:
+    """Tell "she is tired", which takes sta, from "she is tall"."""
     head = adjective.head
     has_clause = adjective.next.category is Category.INFINITIVE or (
         head.text == "better"

@@ -33,7 +33,7 @@ def translate_specifiers(
         elif word.text == "enough":
             trailing.append(word.create_unit())
         elif word.text not in INDEFINITE_ARTICLES or not _omits_indefinite_article(parts, phrase):
-            leading.append(target.translate_in_context(word, _list_contexts(word, parts, phrase)))
+            leading.append(target.translate_in_context(word, _evaluate_contexts(word, parts, phrase)))
             is_pointed_at = bool(parts.nouns) and not _is_restricted(phrase) and not parts.head.is_in("time_noun")
             if word.text in DEICTIC_MARKERS and is_pointed_at:
                 trailing.append(target.create_marker(DEICTIC_MARKERS[word.text]))
@@ -76,16 +76,16 @@ def _omits_indefinite_article(parts: NounPhraseParts, phrase: Phrase) -> bool:
     return not parts.modifiers and (is_profession or is_negated or is_instrument)
 
 
-def _list_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[str]:
-    """Return the contexts of function_words.tsv that hold, the most specific first."""
+def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> dict[str, bool]:
+    """Return whether each context of function_words.tsv applies, the most specific first."""
     is_standalone = _is_standalone(word, parts, phrase)
     is_object = phrase.previous.category in (Category.VERB, Category.PREPOSITION, Category.NOUN)
     precedes_definite_subject = phrase.next.head.lemma == "be" and (
         phrase.next.next.first.text == "the" or phrase.next.next.first.category is Category.POSSESSIVE
     )
     is_restricted = phrase.next.first.is_in("relative_word") or is_subject_pronoun(phrase.next)
-    conditions = {
-        "result": phrase.next.category is Category.SUBORDINATOR and phrase.next.head.text == "that",
+    return {
+        "result": phrase.next.is_subordinator_that,
         "collective": phrase.head.text == "ones",
         "free_relative": is_standalone and _is_free_relative(phrase),
         "selection": is_standalone and precedes_definite_subject,
@@ -108,7 +108,6 @@ def _list_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> list[s
         "object": phrase.previous.category is Category.VERB,
         "plural": parts.head.is_plural,
     }
-    return [context for context, holds in conditions.items() if holds]
 
 
 def _is_standalone(word: Word, parts: NounPhraseParts, phrase: Phrase) -> bool:

@@ -25,9 +25,9 @@ def translate_graded_word(
 ) -> list[OutputUnit]:
     """Translate an adjective or adverb, the last of `words`, with the degree words before it."""
     *degree_words, head = words
-    contexts = ["result", "degree"] if has_result_clause else ["degree"]
-    leading = [target.translate_in_context(word, contexts) for word in degree_words if word.text not in ("too", "as")]
-    trailing = [target.translate_in_context(word, contexts) for word in degree_words if word.text == "too"]
+    conditions = {"result": has_result_clause, "degree": True}
+    leading = [target.translate_in_context(word, conditions) for word in degree_words if word.text not in ("too", "as")]
+    trailing = [target.translate_in_context(word, conditions) for word in degree_words if word.text == "too"]
     text = head.sense.text
     intensifier, companion = target.grammar.markers["intensifier"], target.grammar.markers["attribute"]
     if degree_words and degree_words[-1].is_in("intensifier") and text.partition(" ")[0] in (companion, intensifier):
@@ -43,7 +43,7 @@ def translate_graded_word(
 def translate_adjective_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     verb = find_previous_verb(phrase)
     is_feminine = verb.head.is_in("linking_verb") and is_female(find_subject(verb))
-    has_result_clause = phrase.next.category is Category.SUBORDINATOR and phrase.next.head.text == "that"
+    has_result_clause = phrase.next.is_subordinator_that
     return translate_graded_word(phrase.words, target, is_feminine=is_feminine, has_result_clause=has_result_clause)
 
 
@@ -70,4 +70,4 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         "distance": phrase.next.first.text.startswith(("far ", "close ")),
         "number": phrase.next.first.category is Category.NUMBER,
     }
-    return [target.translate_in_context(adverb, (context for context, holds in conditions.items() if holds))]
+    return [target.translate_in_context(adverb, conditions)]

@@ -28,7 +28,7 @@ def translate_preposition(phrase: Phrase, target: Target) -> list[OutputUnit]:
     is_reflexive = preposition.text == "by" and phrase.next.head.is_in("reflexive_pronoun")
     if absorbs_preposition(phrase.previous) or is_partitive or is_reflexive:
         return []
-    unit = target.translate_in_context(preposition, (name for name, holds in CONTEXTS.items() if holds(phrase)))
+    unit = target.translate_in_context(preposition, {name: test(phrase) for name, test in CONTEXTS.items()})
     if phrase.next.category is Category.CONJUNCTION and " " in unit.text:
         return [replace(unit, text=unit.text.rpartition(" ")[0])]  # "Before or after" says di only once.
     return [unit, OutputUnit(target.get_pronoun("it").stressed)] if _is_stranded(phrase) else [unit]
@@ -92,16 +92,19 @@ def _has_upcoming_duration(phrase: Phrase) -> bool:
 
 
 def _ends_range(phrase: Phrase) -> bool:
+    """Recognize the "to" of "from Monday to Friday"."""
     return phrase.previous.previous.head.text == "from" and (is_time_phrase(phrase.next) or _has_number(phrase))
 
 
 def _has_destination(phrase: Phrase) -> bool:
+    """Recognize the "to" of "go to the market"."""
     place = phrase.next
     is_place = place.category is Category.NOUN and place.head.category is not Category.PRONOUN
     return phrase.previous.head.lemma == "go" and is_place and not place.head.has_tag(Tag.PERSON)
 
 
 def _has_topic(phrase: Phrase) -> bool:
+    """Recognize the preposition of "a book on fishing" and "talk to her"."""
     if phrase.head.text != "to":
         return phrase.previous.head.is_in("topic_noun")
     is_fronted = phrase.index == 0
@@ -109,6 +112,7 @@ def _has_topic(phrase: Phrase) -> bool:
 
 
 def _completes_equative(phrase: Phrase) -> bool:
+    """Recognize the last "as" of "as tall as" and "the same as"."""
     previous = phrase.previous
     return (previous.first.text == "as" and len(previous.words) > 1) or any(
         "same" in word.text.split() for word in previous.words

@@ -35,7 +35,7 @@ def translate_pronoun(phrase: Phrase, target: Target) -> list[OutputUnit]:
             "question": is_question,
             "specific": is_clitic_object(phrase.previous) and phrase.previous.previous.head.is_in("speech_verb"),
         }
-        return [target.translate_in_context(pronoun, (context for context, holds in conditions.items() if holds))]
+        return [target.translate_in_context(pronoun, conditions)]
     forms = target.get_pronoun(pronoun.text)
     if pronoun.is_in("independent_possessive"):
         if phrase.previous.head.text == "of":
@@ -53,8 +53,7 @@ def _translate_reflexive(phrase: Phrase, target: Target) -> str:
         return f"{forms.stressed} {markers['alone']}"
     if is_personal_pronoun(phrase.previous) and not is_clitic_object(phrase.previous):
         return markers["self"]
-    has_gap = phrase.previous.previous.previous.first.text == "which"
-    if has_gap or phrase.previous.category not in (Category.VERB, Category.PREPOSITION):
+    if phrase.previous.category not in (Category.VERB, Category.PREPOSITION):
         return f"{forms.stressed} {markers['self']}"
     if " " in forms.possessive:
         return f"{markers['reflexive']} {forms.possessive}"

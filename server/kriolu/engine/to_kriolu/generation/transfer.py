@@ -43,10 +43,9 @@ def _translate_nominal(phrase: Phrase, target: Target) -> list[OutputUnit]:
 
 
 def _translate_single_word(phrase: Phrase, target: Target) -> list[OutputUnit]:
-    contexts = ["standalone"] if phrase.next.category in CLAUSE_SEPARATORS else []
-    if phrase.next.category is Category.ADJECTIVE:
-        contexts.append("degree")
-    return [target.translate_in_context(phrase.head, contexts)]
+    next_category = phrase.next.category
+    conditions = {"standalone": next_category in CLAUSE_SEPARATORS, "degree": next_category is Category.ADJECTIVE}
+    return [target.translate_in_context(phrase.head, conditions)]
 
 
 PHRASE_TRANSLATORS: dict[Category, Callable[[Phrase, Target], list[OutputUnit]]] = {

@@ -31,8 +31,7 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
             placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
         elif adverb.is_in("fronted_adverb", "preverbal_adverb"):
             conditions = {"negative": group.is_negative, "sequence": phrase.previous.head.text == "and"}
-            contexts = (context for context, holds in conditions.items() if holds)
-            placement.before_subject.append(target.translate_in_context(adverb, contexts))
+            placement.before_subject.append(target.translate_in_context(adverb, conditions))
         else:
             placement.after_verb.append(adverb.create_unit())
     if (
@@ -45,6 +44,7 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
 
 
 def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:
+    """Recognize the "just" of "she just arrived"."""
     is_completed = (group.is_perfect or group.tense is Tense.PAST) and Tag.STATIVE not in sense.tags
     is_simple = not (group.is_passive or group.is_progressive or group.is_negative)
     return adverb.text == "just" and is_completed and is_simple
@@ -56,6 +56,7 @@ def _is_plain_habit(group: VerbGroup, sense: Sense) -> bool:
 
 
 def _takes_perfect_marker(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target) -> bool:
+    """Recognize "I have paid" and "did you pay yet", which take dja."""
     following_texts = {each.head.text for each in phrase.list_following_in_clause()}
     if group.is_negative or group.mood not in FINITE_MOODS or "already" in following_texts:
         return False

@@ -123,7 +123,7 @@ def _is_impersonal(phrase: Phrase, conjugation: Conjugation) -> bool:
         verb = complement.head if complement.category is Category.VERB else complement.next.head
     lemmas = [*verb.lemma.split(), complement.head.lemma if complement.category is Category.ADJECTIVE else ""]
     is_weather = not WORD_CLASSES["weather_adjective"].isdisjoint(lemmas)
-    is_extraposed = complement.category is Category.SUBORDINATOR and complement.head.text == "that"
+    is_extraposed = complement.is_subordinator_that
     return verb.is_in("impersonal_verb") or lemmas[0] in WORD_CLASSES["impersonal_verb"] or is_weather or is_extraposed
 
 

@@ -22,6 +22,7 @@ from kriolu.engine.to_kriolu.words import (
     get_word,
     join_source_text,
     matches_texts,
+    replace_verb,
     skip_adverbs,
     starts_clause,
 )
@@ -93,8 +94,7 @@ def _rewrite_wish(words: list[Word], index: int) -> None:
     subject_end = find_noun_phrase_end(words, index + 1)
     verb = get_word(words, subject_end)
     if subject_end > index + 1 and (verb.inflection is Inflection.PAST or verb.text in ("could", "would")):
-        words[index] = create_word("want", Category.VERB, [words[index]])
-        words[index].inflection = Inflection.PAST
+        replace_verb(words, index, "want", Inflection.PAST)
 
 
 def _rewrite_resultative_color(words: list[Word], index: int) -> None:

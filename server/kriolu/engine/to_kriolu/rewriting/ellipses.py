@@ -96,6 +96,7 @@ def _is_elliptical_progressive(words: Sequence[Word], verb_index: int) -> bool:
 
 
 def _is_elliptical_statement(words: Sequence[Word], verb_index: int) -> bool:
+    """Recognize "can not talk", "have not paid" and "just landed"."""
     verb, following = words[verb_index], get_word(words, skip_adverbs(words, verb_index + 1))
     if ends_with_question_mark(words) or len(words) == 1:
         return False

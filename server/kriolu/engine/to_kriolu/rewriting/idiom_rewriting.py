@@ -91,13 +91,13 @@ class IdiomRewriter:
             match.slots.setdefault(Slot.POSSESSIVE, [subject])
         result: list[Word] = []
         has_head = False
-        for position, part in enumerate(parts):
-            if position % 2:
+        for part_index, part in enumerate(parts):
+            if part_index % 2:
                 result += self._fill_slot(
-                    Slot(part), match, get_word(result, len(result) - 1), parts[position + 1], target
+                    Slot(part), match, get_word(result, len(result) - 1), parts[part_index + 1], target
                 )
             elif part and not has_head:
-                head = _create_head(match, replace(template, text=part), is_first=position == 0)
+                head = _create_head(match, replace(template, text=part), is_first=part_index == 0)
                 result += [*match.adverbs, head]
                 has_head = True
             elif part:

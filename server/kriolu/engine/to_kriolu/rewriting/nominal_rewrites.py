@@ -5,8 +5,8 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_noun_phrase_end,
     starts_noun_phrase,
 )
-from kriolu.engine.to_kriolu.analysis.numerals import (
-    is_number_word,
+from kriolu.engine.to_kriolu.analysis.numerals import is_number_word
+from kriolu.engine.to_kriolu.rewriting.number_rewrites import (
     merge_number_words,
     rewrite_age,
     rewrite_clock_time,
@@ -185,7 +185,7 @@ def _separate_demonstrative(words: list[Word], index: int) -> None:
 
 
 def _rewrite_generic_one(words: list[Word], index: int) -> None:
-    """Turn "one can travel" into "someone can travel"."""
+    """Turn "one should rest" into "someone should rest"."""
     if index == 0 and words[0].text == "one" and get_word(words, 1).text in ("can", "should", "must", "may", "never"):
         words[0] = create_word("someone", Category.PRONOUN, [words[0]])
 

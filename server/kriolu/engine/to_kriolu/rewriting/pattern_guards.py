@@ -34,6 +34,7 @@ def fits_context(match: Match, words: Sequence[Word]) -> bool:
 
 
 def _fits_as_noun(match: Match, words: Sequence[Word]) -> bool:
+    """Reject a match that starts with a finite verb, or that ends before the head of its noun phrase."""
     first, last = words[match.start], words[match.end - 1]
     is_inside_name = first.is_capitalized and not starts_clause(words, match.start)
     lacks_head = last.category is not Category.NOUN and find_noun_phrase_end(words, match.start) > match.end

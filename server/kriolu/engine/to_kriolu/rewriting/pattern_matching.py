@@ -34,18 +34,18 @@ class Match:
 
 def match_pattern(pattern: Pattern, words: Sequence[Word], start: int) -> Match | None:
     match = Match(pattern, start, start)
-    position = 0
-    while position < len(pattern.elements):
-        element = pattern.elements[position]
-        if position == 1 and pattern.is_verbal and pattern.elements[0] == "be":
+    element_index = 0
+    while element_index < len(pattern.elements):
+        element = pattern.elements[element_index]
+        if element_index == 1 and pattern.is_verbal and pattern.elements[0] == "be":
             _collect_adverbs(match, words)
         if isinstance(element, Slot):
-            length = int(_match_slot(match, position, words))
+            length = int(_match_slot(match, element_index, words))
         else:
-            length = _match_literal(match, position, words)
+            length = _match_literal(match, element_index, words)
         if not length:
             return None
-        position += length
+        element_index += length
     return match
 
 
@@ -56,19 +56,19 @@ def _collect_adverbs(match: Match, words: Sequence[Word]) -> None:
     match.end += len(match.adverbs)
 
 
-def _match_literal(match: Match, position: int, words: Sequence[Word]) -> int:
+def _match_literal(match: Match, element_index: int, words: Sequence[Word]) -> int:
     """Return the number of elements that the next word matches, which exceeds 1 for a merged function word."""
     pattern = match.pattern
-    element = pattern.elements[position]
+    element = pattern.elements[element_index]
     word = get_word(words, match.end)
     parts = tuple(word.text.split())
-    if pattern.is_verbal and position == 0:
+    if pattern.is_verbal and element_index == 0:
         is_match = word.lemma == element and word.category in VERBAL_CATEGORIES
     else:
         is_plural_form = pattern.kind is IdiomKind.NOUN and (
             word.text == f"{element}s" or (word.is_plural and word.lemma == element)
         )
-        is_match = is_plural_form or pattern.elements[position : position + len(parts)] == parts
+        is_match = is_plural_form or pattern.elements[element_index : element_index + len(parts)] == parts
     if not is_match or word.is_replacement or not parts:
         return 0
     match.literal_words.append(word)
@@ -80,8 +80,8 @@ def _is_movable_adverb(word: Word) -> bool:
     return is_verb_modifier(word) or word.is_in("intensifier")
 
 
-def _match_slot(match: Match, position: int, words: Sequence[Word]) -> bool:
-    slot, start = Slot(match.pattern.elements[position]), match.end
+def _match_slot(match: Match, element_index: int, words: Sequence[Word]) -> bool:
+    slot, start = Slot(match.pattern.elements[element_index]), match.end
     word = get_word(words, start)
     if slot is Slot.VERB:
         is_verb = word.category is Category.VERB and word.inflection in (Inflection.BASE, Inflection.GERUND)
@@ -93,7 +93,7 @@ def _match_slot(match: Match, position: int, words: Sequence[Word]) -> bool:
     elif slot is Slot.NUMBER:
         end = start + (word.category is Category.NUMBER)
     else:
-        end = _find_noun_slot_end(slot, words, start, match.pattern.elements[position + 1 :])
+        end = _find_noun_slot_end(slot, words, start, match.pattern.elements[element_index + 1 :])
     match.slots[slot], match.end = list(words[start:end]), end
     return end > start
 

@@ -15,6 +15,7 @@ from kriolu.engine.to_kriolu.words import (
     get_word,
     join_source_text,
     matches_texts,
+    replace_verb,
     skip_adverbs,
 )
 
@@ -51,11 +52,13 @@ def _rewrite_used_to(words: list[Word], index: int) -> None:
 
 
 def _rewrite_ought_to(words: list[Word], index: int) -> None:
+    """Turn "ought to rest" into "should rest"."""
     if matches_texts(words, index, "ought", "to"):
         words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
 
 
 def _rewrite_had_better(words: list[Word], index: int) -> None:
+    """Turn "had better rest" into "should rest"."""
     verb = get_word(words, index + 2 + (get_word(words, index + 2).category is Category.NEGATION))
     is_advice = words[index].text in ("had", "would") and get_word(words, index + 1).text == "better"
     if is_advice and verb.category is Category.VERB:
@@ -75,8 +78,7 @@ def _rewrite_have_got(words: list[Word], index: int) -> None:
 def _rewrite_been_to(words: list[Word], index: int) -> None:
     """Turn "have been to" into "have gone to"."""
     if matches_texts(words, index, "been", "to") and words[index + 1].category is Category.PREPOSITION:
-        words[index] = create_word("go", Category.VERB, [words[index]])
-        words[index].inflection = Inflection.PARTICIPLE
+        replace_verb(words, index, "go", Inflection.PARTICIPLE)
 
 
 def _rewrite_bare_age(words: list[Word], index: int) -> None:

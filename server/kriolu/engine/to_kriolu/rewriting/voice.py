@@ -9,6 +9,7 @@ from kriolu.engine.to_kriolu.words import (
     find_clause_end,
     get_neighbors,
     get_word,
+    replace_verb,
 )
 
 OBJECT_PRONOUNS_BY_SUBJECT = {"i": "me", "you": "you", "he": "him", "she": "her", "we": "us", "they": "them"}
@@ -39,16 +40,10 @@ def _rewrite_causative(words: list[Word], index: int) -> None:
         return
     complement = get_word(words, index + 2)
     if verb.lemma == "get" and complement.category is Category.INFINITIVE:
-        _replace_verb(words, index, "convince")
+        replace_verb(words, index, "convince", verb.inflection)
     elif verb.lemma == "have" and complement.category is Category.VERB and complement.inflection is Inflection.BASE:
-        _replace_verb(words, index, "ask")
+        replace_verb(words, index, "ask", verb.inflection)
         words.insert(index + 2, create_word("to", Category.INFINITIVE))
-
-
-def _replace_verb(words: list[Word], index: int, lemma: str) -> None:
-    inflection = words[index].inflection
-    words[index] = create_word(lemma, Category.VERB, [words[index]])
-    words[index].inflection = inflection
 
 
 VOICE_RULES = (_rewrite_recipient_passive, _rewrite_causative)

@@ -182,9 +182,7 @@ def _find_next_word(_: Word, phrase: Phrase) -> Word:
 
 
 def _find_clause_start(_: Word, verb: Phrase) -> Word | None:
-    has_clause = introduces_clause(verb) or (
-        verb.next.category is Category.SUBORDINATOR and verb.next.head.text == "that"
-    )
+    has_clause = introduces_clause(verb) or verb.next.is_subordinator_that
     return verb.next.first if has_clause else None
 
 

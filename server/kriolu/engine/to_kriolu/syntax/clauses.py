@@ -1,4 +1,4 @@
-"""Questions about a phrase's place in its clause."""
+"""Predicates and searches for a phrase's role in its clause."""
 
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Inflection
@@ -7,7 +7,7 @@ from kriolu.lexicon import Tag
 
 def is_personal_pronoun(phrase: Phrase) -> bool:
     is_pronoun = len(phrase.words) == 1 and phrase.head.category is Category.PRONOUN
-    return is_pronoun and (phrase.head.is_in("subject_pronoun") or phrase.head.is_in("object_pronoun"))
+    return is_pronoun and phrase.head.is_in("subject_pronoun", "object_pronoun")
 
 
 def is_subject_pronoun(phrase: Phrase) -> bool:

@@ -1,4 +1,4 @@
-"""Questions about what a verb governs: clitic objects, infinitives with a subject, and prepositions."""
+"""Predicates for what a verb governs: clitic objects, infinitives with a subject, and prepositions."""
 
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_previous_verb,

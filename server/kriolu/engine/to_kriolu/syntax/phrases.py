@@ -58,6 +58,10 @@ class Phrase:
             return False
         return next(word for word in self.words if word.category in VERBAL_CATEGORIES).is_finite
 
+    @property
+    def is_subordinator_that(self) -> bool:
+        return self.category is Category.SUBORDINATOR and self.head.text == "that"
+
     def list_preceding(self) -> Sequence["Phrase"]:
         """Return the earlier phrases of the sentence, the nearest first."""
         return self.sentence[: self.index][::-1]

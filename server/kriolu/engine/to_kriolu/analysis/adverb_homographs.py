@@ -1,0 +1,136 @@
+"""The category of adverbs that are also nouns, adjectives or prepositions, such as "home", "off" and "outside"."""
+
+from collections.abc import Callable, Sequence
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun, starts_noun_phrase
+from kriolu.engine.to_kriolu.words import (
+    PAUSE_CATEGORIES,
+    SPECIFIER_CATEGORIES,
+    Category,
+    Word,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    skip_adverbs,
+    starts_clause,
+)
+
+NOUN_CONTEXT_CATEGORIES = SPECIFIER_CATEGORIES | {
+    Category.PREPOSITION,
+    Category.ADJECTIVE,
+    Category.GENITIVE,
+    Category.BOUNDARY,
+}
+
+
+def _resolve_home(words: Sequence[Word], index: int) -> Category | None:
+    """Tell "my home" from "go home"."""
+    previous, _, following = get_neighbors(words, index)
+    if following.category is Category.NOUN and not following.is_in("deictic_time"):
+        return None
+    return Category.NOUN if previous.category in NOUN_CONTEXT_CATEGORIES else Category.ADVERB
+
+
+def _resolve_day_adverb(words: Sequence[Word], index: int) -> Category:
+    """Tell "today's news" from "come today"."""
+    return Category.NOUN if get_word(words, index + 1).category is Category.GENITIVE else Category.ADVERB
+
+
+def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adverb of "turn left" and "right behind the church"."""
+    previous, word, following = get_neighbors(words, index)
+    is_direction = previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep")
+    is_exact = (
+        word.text == "right" and following.is_in("word_after_right") and previous.category not in SPECIFIER_CATEGORIES
+    )
+    return Category.ADVERB if is_direction or is_exact else None
+
+
+def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adjective of "the phone is off" and "leave the light on"."""
+    verb_index = skip_adverbs(words, index - 1, -1)
+    is_kept = (
+        words[index].text == "on" and verb_index > 1 and find_earlier_verb(words, index).lemma in ("leave", "keep")
+    )
+    is_predicate = get_word(words, verb_index).lemma == "be" or (
+        is_kept and words[verb_index].category is not Category.VERB
+    )
+    following = get_word(words, index + 1)
+    has_object = starts_noun_phrase(words, index + 1) and not following.is_in("deictic_time")
+    is_departure = following.text in ("to", "there", "here")
+    return Category.ADJECTIVE if is_predicate and not has_object and not is_departure else None
+
+
+def _resolve_time_modifier(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adjective of "the last bus" and "next week"."""
+    previous, _, following = get_neighbors(words, index)
+    is_attribute = previous.text == "the" or following.is_in("time_noun", "weekday", "month")
+    return Category.ADJECTIVE if is_attribute else None
+
+
+def _resolve_enough(words: Sequence[Word], index: int) -> Category:
+    """Tell "enough water" from "big enough"."""
+    return Category.DETERMINER if get_word(words, index + 1).category is Category.NOUN else Category.ADVERB
+
+
+def _resolve_path_preposition(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the preposition of "past the church"."""
+    following = get_word(words, index + 1)
+    has_object = following.category in SPECIFIER_CATEGORIES or following.text in ("midnight", "noon")
+    return Category.PREPOSITION if has_object else None
+
+
+def _resolve_place_adverb(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize "come outside", where the word governs no noun phrase."""
+    following = get_word(words, index + 1)
+    has_object = starts_noun_phrase(words, index + 1) and not following.is_in("nominative_pronoun")
+    is_determined = get_word(words, index - 1).category in SPECIFIER_CATEGORIES
+    return Category.ADVERB if not is_determined and not has_object and following.text != "of" else None
+
+
+def _resolve_still(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adverb of "she is still here"."""
+    previous, _, following = get_neighbors(words, index)
+    return None if following.category in PAUSE_CATEGORIES or previous.is_in("article") else Category.ADVERB
+
+
+def _resolve_before(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adverb of "we have met before"."""
+    return Category.ADVERB if get_word(words, index + 1).category in PAUSE_CATEGORIES else None
+
+
+def _resolve_well(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the noun of "water from the well"."""
+    has_article = get_word(words, index - 1).is_in("article") and not determines_noun(words, index - 1)
+    return Category.NOUN if has_article else None
+
+
+def _resolve_okay(words: Sequence[Word], index: int) -> Category | None:
+    """Tell "she is okay" from "she slept okay"."""
+    verb = find_earlier_verb(words, index)
+    if starts_clause(words, index) or verb.category is not Category.VERB:
+        return None
+    return Category.ADJECTIVE if verb.lemma == "be" else Category.ADVERB
+
+
+def _resolve_only(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adjective of "my only son"."""
+    previous = get_word(words, index - 1)
+    return Category.ADJECTIVE if previous.category in (*SPECIFIER_CATEGORIES, Category.GENITIVE) else None
+
+
+ADVERB_RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
+    "enough": _resolve_enough,
+    "home": _resolve_home,
+    "only": _resolve_only,
+    "still": _resolve_still,
+    **dict.fromkeys(("on", "off", "down"), _resolve_switch_state),
+    **dict.fromkeys(("last", "next"), _resolve_time_modifier),
+    **dict.fromkeys(("past", "round", "opposite", "along"), _resolve_path_preposition),
+    **dict.fromkeys(("inside", "outside", "behind", "below", "above", "underneath"), _resolve_place_adverb),
+    "well": _resolve_well,
+    **dict.fromkeys(("before", "after"), _resolve_before),
+    "okay": _resolve_okay,
+    **dict.fromkeys(("left", "right", "straight"), _resolve_direction),
+    **dict.fromkeys(("today", "tomorrow", "yesterday", "tonight"), _resolve_day_adverb),
+}
