@@ -204,6 +204,7 @@ def _choose_for_singular(chunk: Chunk, model: EnglishModel) -> str:
     definite_share, *indefinite_shares = (model.get_predecessor_share(article, noun) for article in ARTICLES)
     indefinite_share = sum(indefinite_shares)
     is_instrument = english == "with" and not chunk.head.has(Feature.PERSON)
+    is_instrument &= not governor.before.is_a(Category.ADJECTIVE)
     is_any_instrument = " " in noun or INSTRUMENT_INDEFINITE_WEIGHT * indefinite_share > definite_share
     is_new = chunk.words[0].english in QUALITY_ADJECTIVES
     if english in INDEFINITE_GOVERNORS or is_new or (is_instrument and is_any_instrument):

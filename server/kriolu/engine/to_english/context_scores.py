@@ -68,6 +68,8 @@ def _score_after_content_word(previous: Word, word: Word) -> float:
             return 0 if word.has(Feature.CAPITALIZED) else -STRONG
         case Category.ADJECTIVE if word.source.lower() == "mas" and word.is_a(Category.SUBORDINATOR):
             return 2 * WEAK
+        case Category.ADJECTIVE if previous.english in ("fourth", "fifth", "sixth") and word.is_a(Category.BOUNDARY):
+            return -STRONG  # Without a noun, these are "room", "farm" and "basket".
         case Category.ADJECTIVE if word.is_a(Category.NOUN):
             bonus = WEAK if previous.english.lower() in PRENOMINAL_ADJECTIVES else -WEAK
             return bonus + STRONG * (word.lemma == "algen")
