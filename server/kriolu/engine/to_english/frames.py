@@ -69,6 +69,7 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
     has_infinitive = get_word(words, index + 1).lemma in ("di", "pa") and get_word(words, index + 2).is_a(*VERBS)
     if word.is_a(Category.NOUN):
         cursor = Cursor(words, index)
+        is_group = word.has(Feature.PERSON) and previous.is_a(Category.POSSESSIVE) and cursor[1].source == "tudu"
         is_counted = previous.has(Feature.PLURAL) or previous.english == "how much"
         conditions = {
             Frame.POSSESSED: previous.is_a(Category.POSSESSIVE) or _has_personal_possessor(cursor),
@@ -78,6 +79,7 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
             Frame.COUNTED: previous.has(Feature.INDEFINITE) or previous.is_a(Category.NUMBER),
             Frame.PLURAL: word.has(Feature.PLURAL)
             or previous.has(Feature.PLURAL_HEAD)
+            or is_group
             or (is_counted and previous.is_a(*COUNTERS)),
             Frame.INFINITIVE: has_infinitive and not previous.is_a(*COUNTERS),
         }

@@ -249,6 +249,15 @@ def _move_universal_quantifier(cursor: Cursor) -> Rewrite:
     return 2, [convert_word(cursor[1], Category.DETERMINER, english, Feature.QUANTIFIER), noun]
 
 
+@define_rule(Category.POSSESSIVE)
+def _move_quantifier_before_possessive(cursor: Cursor) -> Rewrite:
+    """ses fidju tudu ta studa -> all their children study"""
+    if not cursor[1].has(Feature.PERSON) or cursor[2].source != "tudu" or not cursor[3].is_a(*PREDICATE_STARTS):
+        return None
+    quantifier = convert_word(cursor[2], Category.DETERMINER, "all", Feature.QUANTIFIER, Feature.PLURAL)
+    return 3, [quantifier, cursor[0], cursor[1].add_features(Feature.PLURAL)]
+
+
 QUANTITY_RULES = (
     _convert_added_half,
     _move_excess_word,
@@ -263,6 +272,7 @@ QUANTITY_RULES = (
     _convert_recurrence,
     _move_universal_quantifier,
     _convert_universal_quantifier,
+    _move_quantifier_before_possessive,
     _convert_floating_quantifier,
     _move_additive_more,
     _mark_count_question,
