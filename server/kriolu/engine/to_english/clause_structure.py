@@ -148,9 +148,10 @@ def is_gerund_subject(verb: Chunk) -> bool:
     """papia kriolu é fásil -> speaking Kriolu is easy"""
     ends = (*CLAUSE_OPENERS, Category.SUBJECT, *VERBS)
     following = next((chunk for chunk in verb.iterate_forward() if chunk.is_a(*ends)), verb)
+    is_request = verb.next.is_a(Category.OBJECT) and verb.next.next is not following
     return (
         following.is_a(*VERBS)
-        and (following.head.lemma == "e" or following.has(Feature.IMPERFECTIVE))
+        and (following.head.lemma == "e" or (following.has(Feature.IMPERFECTIVE) and not is_request))
         and verb.head.lemma not in ASPECT_VERBS
     )
 

@@ -58,8 +58,10 @@ def has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
         and other.opener.english not in ("even if", "every time")
         and not other.verb.has(Feature.IMPERFECTIVE)
     ]
+    is_attitude = clause.verb.head.english in ("like", "love", "hate", "prefer")
     is_conditional = clause.is_main and any(
-        (is_personal and not _is_reaction(clause)) or opener.has(Feature.CONDITIONAL) for opener in conditions
+        (is_personal and not _is_reaction(clause) and not is_attitude) or opener.has(Feature.CONDITIONAL)
+        for opener in conditions
     )
     has_date = has_time_cue(clause, Feature.SCHEDULED, Feature.TIME) or _names_date(clause)
     has_date &= clause.verb.before.before.head.english != "now"

@@ -74,11 +74,18 @@ def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool)
         is_narrative = clause.opener.source.lower() in ("kantu", "kántu") and not any(map(_is_prospective, clauses))
         return Tense(is_past or is_narrative or any(other.is_main and _is_completed(other) for other in clauses))
     if clause.verb.find_word(Category.COPULA):
+        if clause.verb.head.has(Feature.TEMPORARY) and clause.is_main and not is_past and _has_future_delay(clause):
+            return Tense(modal="will")
         is_dated = clause.verb.head.has(Feature.TEMPORARY) and (clause.subject or clause.verb).previous.head.has(
             Feature.PAST
         )
         return Tense(is_past or is_dated or _is_past_cleft(clause, clauses))
     return Tense(is_past or has_time_cue(clause, Feature.PAST))
+
+
+def _has_future_delay(clause: Clause) -> bool:
+    """di li a un óra N sta la -> in an hour I will be there"""
+    return any(word.has(Feature.FUTURE) and word.english.split(" ")[0] == "in" for word in list_clause_words(clause))
 
 
 def _is_past_cleft(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -145,7 +152,9 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         for word in list_clause_words(clause)
     )
     is_personal = (
-        has_pronoun_subject(clause) or clause.opener.english == "who" or clause.opener.is_a(Category.COMPLEMENTIZER)
+        has_pronoun_subject(clause)
+        or clause.opener.english in ("who", "how many people")
+        or clause.opener.is_a(Category.COMPLEMENTIZER)
     )
     is_suggestion = clause.opener.english == "why" and verb.find_word(Category.NEGATION) is not None
     if is_motion and not is_suggestion and is_personal and not clause.opener.is_a(Category.RELATIVE):
@@ -166,7 +175,8 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and _is_completed(other) for other in clauses)
-        return Tense(is_past=has_past_main_clause and not clause.opener.has(Feature.CONDITIONAL))
+        is_pending = clause.opener.has(Feature.CONDITIONAL) or clause.opener.english == "for when"
+        return Tense(is_past=has_past_main_clause and not is_pending)
     if _is_subjunctive(clause):
         return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
     is_destination = clause.opener.english == "where" and parent is not None and parent.verb.head.english == "go"

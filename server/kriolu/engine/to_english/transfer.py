@@ -19,6 +19,7 @@ from kriolu.engine.to_english.reference import Discourse, resolve_references
 from kriolu.engine.to_english.rules.coordination import COORDINATION_RULES
 from kriolu.engine.to_english.rules.copulas import COPULA_RULES
 from kriolu.engine.to_english.rules.dates import DATE_RULES
+from kriolu.engine.to_english.rules.degrees import DEGREE_RULES
 from kriolu.engine.to_english.rules.durations import DURATION_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
 from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
@@ -45,6 +46,7 @@ REWRITE_RULES = (
     *QUESTION_WORD_RULES,
     *LINK_RULES,
     *VERB_RULES,
+    *DEGREE_RULES,
     *OBJECT_RULES,
     *COPULA_RULES,
 )

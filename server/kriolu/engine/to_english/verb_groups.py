@@ -190,6 +190,7 @@ def _move_particle(verb: Chunk, text: str) -> str:
         particle = verb.head.english.partition(" ")[2]
         stem = text.removesuffix(particle).strip()
     is_separable = particle in PARTICLES and verb.head.english.partition(" ")[0] not in INSEPARABLE_VERBS
+    is_separable &= verb.head.english.count(" ") == 1
     is_causative = verb.head.english in SPLIT_VERBS and verb.next.is_nominal
     if stem and (is_causative or (is_separable and verb.next.is_a(Category.OBJECT, Category.TONIC))):
         verb.next.units.append(OutputUnit(particle))

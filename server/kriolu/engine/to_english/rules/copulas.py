@@ -120,6 +120,14 @@ def _complete_presence(cursor: Cursor) -> Rewrite:
     return 1, [cursor[0], Word(Category.FIXED, "there")]
 
 
+@define_rule(Category.ADJECTIVE, english={"fine"})
+def _convert_negated_health(cursor: Cursor) -> Rewrite:
+    """el ka sta dretu -> he is not well"""
+    is_negated = cursor[-1].has(Feature.TEMPORARY) and cursor[-2].is_a(Category.NEGATION)
+    is_person = cursor[-3].is_a(Category.SUBJECT) or cursor[-3].has(Feature.PERSON)
+    return (1, [replace(cursor[0], english="well" if is_person else "right")]) if is_negated else None
+
+
 COPULA_RULES = (
     _insert_copula_after_pronoun,
     _insert_copula_in_verbless_sentence,
@@ -129,4 +137,5 @@ COPULA_RULES = (
     _convert_ownership,
     _convert_fronted_place,
     _complete_presence,
+    _convert_negated_health,
 )

@@ -159,6 +159,13 @@ def _quantify_plural_duration(cursor: Cursor) -> Rewrite:
     ]
 
 
+@define_rule(Category.VERB, english={"be married for"})
+def _mark_duration_idiom(cursor: Cursor) -> Rewrite:
+    """es ten dés anu kazadu -> they have been married for ten years"""
+    duration = Word(Category.PREPOSITION, "for", features=frozenset({Feature.DURATION}))
+    return 1, [replace(cursor[0], english=cursor[0].english.removesuffix(" for")), duration]
+
+
 DURATION_RULES = (
     _quantify_plural_duration,
     _split_half_hour,
@@ -170,4 +177,5 @@ DURATION_RULES = (
     _release_age_preposition,
     _convert_age,
     _convert_stated_age,
+    _mark_duration_idiom,
 )

@@ -16,9 +16,6 @@ from kriolu.engine.to_english.words import (
 )
 
 CONJUNCTIONS_BY_PREPOSITION = {"despite": "although", "like": "as", "until": "until"}
-LIMITING_ADJECTIVES = frozenset(
-    {"young", "old", "late", "early", "tired", "far", "heavy", "small", "big", "hot", "cold"}
-)
 CLAUSAL_ADJECTIVES = frozenset(
     {"sure", "certain", "convinced", "happy", "glad", "sad", "aware", "confident", "worried"}
 )
@@ -219,14 +216,6 @@ def _convert_averted_condition(cursor: Cursor) -> Rewrite:
     return 3, [*cursor.list_words(0, 3), Word(Category.PREPOSITION, "for")]
 
 
-@define_rule(Category.DEGREE, english={"very"})
-def _convert_excess(cursor: Cursor) -> Rewrite:
-    """mutu sédu pa bai -> too early to go"""
-    verb = cursor[3 + cursor[3].is_a(Category.SUBJECT)]
-    is_excess = cursor[1].english in LIMITING_ADJECTIVES and cursor[2].lemma == "pa" and verb.is_a(*VERBS)
-    return (1, [replace(cursor[0], english="too")]) if is_excess else None
-
-
 @define_rule(Category.PHRASE, english={"congratulations on"})
 def _convert_congratulated_person(cursor: Cursor) -> Rewrite:
     """parabéns pa bo -> congratulations to you"""
@@ -235,7 +224,35 @@ def _convert_congratulated_person(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="congratulations to")]) if is_person and head.english != "baby" else None
 
 
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _convert_awaited_time(cursor: Cursor) -> Rewrite:
+    """pa óra ki bu ben -> for when you come"""
+    if cursor[1].lemma != "ora" or not cursor[2].is_a(Category.RELATIVE):
+        return None
+    conjunction = convert_word(cursor[0], Category.SUBORDINATOR, "for when", Feature.IRREALIS)
+    return 3, [replace(merge_sources(conjunction, cursor[1], cursor[2]), lemma="")]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"na"})
+def _convert_adjacency(cursor: Cursor) -> Rewrite:
+    """xinta na nha ladu -> sit next to me"""
+    is_side = cursor[1].is_a(Category.POSSESSIVE) and cursor[2].lemma == "ladu"
+    if not is_side or cursor[3].is_a(Category.ADJECTIVE) or cursor[-1].english in ("pain", "hurt", "lie", "turn"):
+        return None
+    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "next to"), lemma="")
+    person = replace(cursor[1], category=Category.TONIC).add_features(Feature.PERSON)
+    return 3, [merge_sources(preposition, cursor[2]), person]
+
+
+@define_rule(Category.PHRASE, english={"good evening"})
+def _convert_farewell(cursor: Cursor) -> Rewrite:
+    """N sa ta bai durmi, boa noti -> I am going to sleep, good night"""
+    is_closing = cursor.find_previous(*VERBS) is not None and not any(word.is_a(*VERBS) for word in cursor.words_after)
+    return (1, [replace(cursor[0], english="good night")]) if is_closing else None
+
+
 LINK_RULES = (
+    _convert_awaited_time,
     _convert_clausal_preposition,
     _convert_possessive_si,
     _convert_barlavento_complementizer,
@@ -254,6 +271,7 @@ LINK_RULES = (
     _convert_preference,
     _convert_possessive_relative,
     _convert_averted_condition,
-    _convert_excess,
     _convert_congratulated_person,
+    _convert_adjacency,
+    _convert_farewell,
 )

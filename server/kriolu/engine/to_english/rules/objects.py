@@ -5,7 +5,7 @@ from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.word_classes import BODY_NOUNS, DURATION_NOUNS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
@@ -24,7 +24,24 @@ TRANSITIVE_VERBS = frozenset(
     {"like", "love", "do", "solve", "fix", "believe", "find", "make", "bring", "deserve", "use", "need", "buy", "send"}
 )
 # The object pronoun of these verbs owns the noun after it.
-DEPRIVING_VERBS = frozenset({"steal", "rob", "break", "cut", "measure", "tear", "spoil", "damage", "hide", "lose"})
+DEPRIVING_VERBS = frozenset(
+    {
+        "steal",
+        "rob",
+        "break",
+        "cut",
+        "measure",
+        "tear",
+        "spoil",
+        "damage",
+        "hide",
+        "lose",
+        "pull out",
+        "pull",
+        "extract",
+        "remove",
+    }
+)
 # The verbs that take no indirect object without a preposition in English.
 INDIRECT_OBJECT_PREPOSITIONS = {
     **dict.fromkeys(SEMANTIC_CLASSES["recipient_verb"], "to"),
@@ -102,9 +119,12 @@ def _complete_reciprocal(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, english=DEPRIVING_VERBS)
 def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
-    """furta-m (nha) kartera -> steal my wallet"""
+    """furta-m (nha) kartera -> steal my wallet; tra-m un denti -> pull out one of my teeth"""
     owner, following = cursor[1], cursor[2]
     has_possessive = following.is_a(Category.POSSESSIVE) and is_same_person(owner, following)
+    if owner.is_a(Category.OBJECT) and following.lemma == "un" and cursor[3].english in BODY_NOUNS:
+        body_parts = [replace(owner, category=Category.POSSESSIVE), cursor[3].add_features(Feature.PLURAL)]
+        return 4, [cursor[0], convert_word(following, Category.FIXED, "one of"), *body_parts]
     if not owner.is_a(Category.OBJECT) or not (has_possessive or following.is_a(Category.NOUN)):
         return None
     return 2 + has_possessive, [cursor[0], replace(owner, category=Category.POSSESSIVE)]
@@ -113,6 +133,8 @@ def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english={"remember", "remind"})
 def _convert_reminder(cursor: Cursor) -> Rewrite:
     """lenbra-m nha téra -> remind me of my country"""
+    if cursor[0].english == "remind" and cursor[1].lemma == "di":
+        return 2, [merge_sources(replace(cursor[0], english="remember"), cursor[1])]
     end = cursor.skip(2, Category.FIXED, Category.PREPOSITION)
     if not cursor[1].is_a(Category.OBJECT) or not cursor[end].is_a(*OBJECT_PARTS, Category.VERB):
         return None
@@ -233,12 +255,19 @@ def _move_topic_object(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(1, end + 1), cursor[0]]
 
 
+@define_rule(Category.VERB, english={"run out", "die", "break down"})
+def _drop_affected_pronoun(cursor: Cursor) -> Rewrite:
+    """gas kaba-nu -> the gas ran out"""
+    return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].is_a(Category.OBJECT) else None
+
+
 OBJECT_RULES = (
     _move_topic_object,
     _complete_want,
     _convert_request,
     _complete_reciprocal,
     _convert_deprived_owner,
+    _drop_affected_pronoun,
     _convert_reminder,
     _move_beneficiary,
     _convert_acquaintance,

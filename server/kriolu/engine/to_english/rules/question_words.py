@@ -187,7 +187,19 @@ def _convert_negative_alternative(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.FIXED, "not")]) if is_alternative else None
 
 
+@define_rule(Category.NOUN, Category.NAME, *SPECIFIERS)
+def _front_distance_question(cursor: Cursor) -> Rewrite:
+    """ilha sta a ki distánsia? -> how far is the island?"""
+    end = cursor.skip(cursor.skip(0, *OBJECT_PARTS), Category.MARKER, *VERBS)
+    phrase = cursor.list_words(end, end + 3)
+    if not phrase[1].is_a(Category.QUESTION) or phrase[2].english != "distance" or not cursor[end - 1].is_a(*VERBS):
+        return None
+    question = merge_sources(convert_word(phrase[0], Category.QUESTION, "how far"), *phrase[1:])
+    return end + 3, [question, *cursor.list_words(0, end)]
+
+
 QUESTION_WORD_RULES = (
+    _front_distance_question,
     _convert_cause,
     _convert_amount_or_time,
     _choose_what_or_which,

@@ -16,7 +16,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly", "only", "never again"})
+FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly", "only", "never again", "finally"})
 OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
 VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
 PROPOSAL_VERBS = frozenset(
@@ -151,7 +151,8 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     if not _is_bare_dynamic_verb(verb) or is_recent_past or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE):
         return None
     is_exclaimed = cursor.words[-1].english.startswith("!")
-    is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in cursor.words)
+    clause = cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR, Category.SUBJECT)
+    is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in (*cursor.words_before, *clause))
     is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
     is_narrative = any(
@@ -179,7 +180,7 @@ def _mark_wish(cursor: Cursor) -> Rewrite:
     """(pa) Deus da-bu saúdi -> may God give you health; ki bu ten sórti -> may you have luck"""
     start = 1 if cursor[0].lemma in ("pa", "ki") else 0
     subject = cursor[start]
-    verb_offset = start + 1 + (cursor[start + 1].lemma == "al")
+    verb_offset = start + 1 + (cursor[start + 1].lemma == "al" or cursor[start + 2].lemma == "abensua")
     verb = cursor[verb_offset]
     is_blessing = subject.english == "God" and _is_bare_dynamic_verb(verb)
     is_wish = cursor[0].lemma == "ki" and cursor.index == 0 and subject.is_a(Category.SUBJECT) and verb.is_a(*VERBS)

@@ -95,6 +95,7 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_event_time = previous.lemma in ("e", "ser", "foi", "era") and cursor[-2].is_a(
         Category.NOUN, Category.NAME, Category.MARKER
     )
+    is_event_time &= not cursor[-2].has(Feature.PERFECT)
     is_adjunct |= is_event_time
     is_range_start = (
         previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and cursor[end + 1].is_a(Category.NUMBER)
@@ -127,12 +128,12 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(rate, cursor[1])]
 
 
-@define_rule(Category.PREPOSITION, lemmas={"dentu di", "dali", "pur", "duranti"})
+@define_rule(Category.PREPOSITION, lemmas={"dentu di", "dentu", "dali", "pur", "duranti"})
 def _convert_duration_preposition(cursor: Cursor) -> Rewrite:
     """dentu di dos dia -> in two days; duranti dos dia -> for two days"""
     if not cursor[1].is_a(Category.NUMBER, Category.DETERMINER) or cursor[2].english not in DURATION_NOUNS:
         return None
-    if cursor[0].lemma in ("dentu di", "dali"):
+    if cursor[0].lemma in ("dentu di", "dentu", "dali"):
         return 1, [convert_word(cursor[0], Category.PREPOSITION, "in", Feature.FUTURE)]
     return (1, [replace(cursor[0], english="for")]) if not cursor[1].has(Feature.DEFINITE) else None
 

@@ -19,6 +19,7 @@ from kriolu.engine.to_english.words import (
 )
 
 EVENT_NOUNS = frozenset({"accident", "attack", "stroke", "nightmare", "crash", "argument"})
+NEWBORN_NOUNS = frozenset({"baby", "girl", "boy", "child", "son", "daughter", "twin"})
 CUSTOM_FORMS = ("kustuma", "kostuma", "kustumá", "kostumá", "costuma", "custuma")
 SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "cost", "cause", "help"}
 DISTANCE_WORDS = ("lonji", "pertu", "li", "la")
@@ -36,8 +37,10 @@ def _convert_state_with_noun(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, lemmas={"ten"})
 def _convert_past_event(cursor: Cursor) -> Rewrite:
-    """N ten un asidenti -> I had an accident"""
+    """N ten un asidenti -> I had an accident; el ten un minina oji -> she had a girl today"""
     is_event = cursor[1].lemma == "un" and cursor[2].english.rpartition(" ")[2] in EVENT_NOUNS
+    end = cursor.skip(1, *SPECIFIERS)
+    is_event |= cursor[end].english in NEWBORN_NOUNS and cursor[end + 1].english.startswith(("today", "this "))
     return (1, [cursor[0].add_features(Feature.PAST)]) if is_event and not cursor[-1].is_a(Category.MARKER) else None
 
 
@@ -53,7 +56,7 @@ def _convert_location_verb(cursor: Cursor) -> Rewrite:
         and cursor[1].lemma == "na"
     ):
         return None
-    is_asked_where = any(word.english == "where" for word in cursor.words_before)
+    is_asked_where = any(word.english in ("where", "how far") for word in cursor.words_before)
     is_distance = cursor[cursor.skip(1, Category.DEGREE)].lemma.partition(" ")[0] in DISTANCE_WORDS
     has_place = cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen")
     copula = replace(cursor[0], category=Category.COPULA, english="be").add_features(Feature.STATIVE)
@@ -92,7 +95,8 @@ def _convert_swim(cursor: Cursor) -> Rewrite:
         word.is_a(Category.NEGATION) or word.has(Feature.NEGATIVE) or word.english == "without"
         for word in cursor.words_before
     )
-    if is_negated or cursor[-1].lemma == "e" or not cursor[-1].is_a(*VERBS, Category.MARKER, Category.ADJECTIVE):
+    governor = cursor[-2] if cursor[-1].lemma == "pa" and cursor[-2].is_a(Category.ADJECTIVE) else cursor[-1]
+    if is_negated or governor.lemma == "e" or not governor.is_a(*VERBS, Category.MARKER, Category.ADJECTIVE):
         return None
     return 1, [Word(Category.VERB, "swim", "nada", source=cursor[0].source)]
 
@@ -159,7 +163,8 @@ def _convert_recent_past(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"bai", "ben"})
 def _convert_motion_future(cursor: Cursor) -> Rewrite:
     """ta ba kume -> be going to eat; ta ben txobe -> will rain"""
-    if not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[1].is_a(*VERBS):
+    is_suggestion = cursor[-2].is_a(Category.NEGATION) and cursor[-4].english == "why"
+    if is_suggestion or not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[1].is_a(*VERBS):
         return None
     has_personal_subject = any(
         word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) or word.english == "how many people"
@@ -195,21 +200,6 @@ def _convert_naming_verb(cursor: Cursor) -> Rewrite:
     has_object = cursor[-2].is_a(Category.SUBJECT) and cursor[1].is_a(*OBJECT_PARTS, Category.OBJECT)
     if is_named or (not has_object and any(word.lemma == "modi" for word in cursor.words_before)):
         return 1, [replace(cursor[0], english="be called").add_features(Feature.STATIVE)]
-    return None
-
-
-@define_rule(Category.VERB)
-def _convert_intensifier(cursor: Cursor) -> Rewrite:
-    """ten txeu fómi -> be very hungry; gosta txeu di badja -> really like to dance"""
-    verb, adverb = cursor[0], cursor[1]
-    if adverb.english == "too much" and verb.english.startswith("be "):
-        return 2, [merge_sources(replace(verb, english=verb.english.replace("be ", "be too ", 1)), adverb)]
-    if adverb.english != "a lot":
-        return None
-    if verb.english.startswith("be "):
-        return 2, [merge_sources(replace(verb, english=verb.english.replace("be ", "be very ", 1)), adverb)]
-    if cursor[2 + (cursor[2].lemma == "di")].is_a(*VERBS):
-        return 2, [convert_word(adverb, Category.ADVERB, "really", Feature.PREVERBAL), verb]
     return None
 
 
@@ -261,7 +251,6 @@ VERB_RULES = (
     _convert_motion_future,
     _convert_introduction,
     _convert_naming_verb,
-    _convert_intensifier,
     _convert_imminence,
     _insert_generic_subject,
 )
