@@ -148,11 +148,14 @@ def is_gerund_subject(verb: Chunk) -> bool:
     """papia kriolu é fásil -> speaking Kriolu is easy"""
     ends = (*CLAUSE_OPENERS, Category.SUBJECT, *VERBS)
     following = next((chunk for chunk in verb.iterate_forward() if chunk.is_a(*ends)), verb)
-    is_request = verb.next.is_a(Category.OBJECT) and verb.next.next is not following
+    has_clitic = verb.next.is_a(Category.OBJECT)
+    # The addressee is never the object of a command.
+    has_addressee = has_clitic and verb.next.head.has(Feature.SECOND)
+    is_request = has_clitic and not has_addressee and verb.next.next is not following
     return (
         following.is_a(*VERBS)
         and (following.head.lemma == "e" or (following.has(Feature.IMPERFECTIVE) and not is_request))
-        and verb.head.lemma not in ASPECT_VERBS
+        and (has_addressee or verb.head.lemma not in ASPECT_VERBS)
     )
 
 

@@ -83,10 +83,11 @@ class PrepositionChooser:
         rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
         is_person = target.head.has(Feature.PERSON, Feature.SECOND)
         is_manner = lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not is_person
+        may_take_object = not governor.is_a(Category.NOUN if lemma == "ku" else Category.PARTICIPLE)
         if (
             rule is None
             or (is_manner and rule.english == "to")
-            or (governor.is_a(Category.NOUN) and lemma == "ku" and rule.english == NO_PREPOSITION)
+            or (rule.english == NO_PREPOSITION and not may_take_object)
         ):
             return None
         return "to" if governor.is_a(Category.PHRASE) and is_person and rule.english == "on" else rule.english

@@ -45,7 +45,8 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
     verb, adverb = cursor[0], cursor[end]
     degree = {"a lot": "very", "too much": "too"}.get(adverb.english)
     if degree and GRADABLE_IDIOM.match(verb.english):
-        graded_verb = replace(verb, english=verb.english.replace(" ", f" {degree} ", 1))
+        is_graded = " too " in verb.english
+        graded_verb = verb if is_graded else replace(verb, english=verb.english.replace(" ", f" {degree} ", 1))
         return end + 1, [merge_sources(graded_verb, adverb), *cursor.list_words(1, end)]
     if degree == "very" and end == 1 and cursor[2 + (cursor[2].lemma == "di")].is_a(*VERBS):
         return 2, [convert_word(adverb, Category.ADVERB, "really", Feature.PREVERBAL), verb]
@@ -76,11 +77,13 @@ def _move_final_only(cursor: Cursor) -> Rewrite:
 
 @define_rule(*VERBS)
 def _move_final_adverb(cursor: Cursor) -> Rewrite:
-    """el txiga finalmenti -> he finally arrived; N kre djuda so -> I only want to help"""
+    """el txiga finalmenti -> he finally arrived; N ta bebe agu so -> I only drink water"""
     rest = cursor.list_words_until(1, *CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION)
     has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME, Category.MARKER)
     if not rest or not has_subject or not rest[-1].is_a(Category.ADVERB):
         return None
+    if rest[-1].english == "only" and len(rest) > 1 and rest[-2].english.endswith(("home", "here", "there")):
+        return len(rest) + 1, [cursor[0], *rest[:-1], replace(rest[-1], english="alone")]
     is_limiter = rest[-1].english == "only" and len(rest) > 1 and not rest[-2].is_a(Category.TONIC)
     if not is_limiter and rest[-1].english != "finally":
         return None
@@ -123,6 +126,14 @@ def _convert_compliment(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english="so")]
 
 
+@define_rule(Category.DEGREE, english={"so"})
+def _convert_demonstrated_amount(cursor: Cursor) -> Rewrite:
+    """ri tantu asi -> laugh so much"""
+    if cursor[1].english != "like this":
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "so much"), cursor[1])]
+
+
 DEGREE_RULES = (
     _convert_excess,
     _convert_intensifier,
@@ -132,4 +143,5 @@ DEGREE_RULES = (
     _convert_asked_superlative,
     _convert_margin,
     _convert_compliment,
+    _convert_demonstrated_amount,
 )

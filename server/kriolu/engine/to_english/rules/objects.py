@@ -261,6 +261,16 @@ def _drop_affected_pronoun(cursor: Cursor) -> Rewrite:
     return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].is_a(Category.OBJECT) else None
 
 
+@define_rule(Category.VERB, english={"hide", "steal"})
+def _convert_deprived_person(cursor: Cursor) -> Rewrite:
+    """nada pa sukundi-u -> nothing to hide from you"""
+    is_person = cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST, Feature.SECOND)
+    has_fronted_object = any(word.english in ("nothing", "something", "what", "thing") for word in cursor.words_before)
+    if not is_person or not has_fronted_object or not cursor[2].is_a(Category.BOUNDARY):
+        return None
+    return 2, [cursor[0], Word(Category.FIXED, "from"), replace(cursor[1], category=Category.TONIC)]
+
+
 OBJECT_RULES = (
     _move_topic_object,
     _complete_want,
@@ -268,6 +278,7 @@ OBJECT_RULES = (
     _complete_reciprocal,
     _convert_deprived_owner,
     _drop_affected_pronoun,
+    _convert_deprived_person,
     _convert_reminder,
     _move_beneficiary,
     _convert_acquaintance,

@@ -153,6 +153,8 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_exclaimed = cursor.words[-1].english.startswith("!")
     clause = cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR, Category.SUBJECT)
     is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in (*cursor.words_before, *clause))
+    has_contrast = any(word.english == "but" for word in cursor.words_after)
+    is_planned |= not has_contrast and any(word.has(Feature.FUTURE) for word in cursor.words_after)
     is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
     is_narrative = any(

@@ -25,6 +25,7 @@ DURATIVE_VERBS = frozenset(
     {"ten", "dura", "leba", "pasa", "falta", "meste", "trabadja", "spera", "fika", "anda", "durmi", "atraza", "studa"}
     | {"viaja", "dimora", "gasta", "papia", "txobe", "perde", "badja", "brinka", "kuzinha", "ferve"}
 )
+SCHEDULED_VERBS = frozenset({"e", "korda", "sai", "txiga", "ben", "bai", "kumesa", "kaba", "abri", "fitxa", "labanta"})
 TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
 TIME_OF_DAY_ADVERBS = {"morning": "in the morning", "noon": "at noon", "midnight": "at midnight"}
 MINUTES = {"meia": "thirty", "meiu": "thirty"}
@@ -128,12 +129,12 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(rate, cursor[1])]
 
 
-@define_rule(Category.PREPOSITION, lemmas={"dentu di", "dentu", "dali", "pur", "duranti"})
+@define_rule(Category.PREPOSITION, lemmas={"dentu di", "dali", "pur", "duranti"})
 def _convert_duration_preposition(cursor: Cursor) -> Rewrite:
     """dentu di dos dia -> in two days; duranti dos dia -> for two days"""
     if not cursor[1].is_a(Category.NUMBER, Category.DETERMINER) or cursor[2].english not in DURATION_NOUNS:
         return None
-    if cursor[0].lemma in ("dentu di", "dentu", "dali"):
+    if cursor[0].lemma in ("dentu di", "dali"):
         return 1, [convert_word(cursor[0], Category.PREPOSITION, "in", Feature.FUTURE)]
     return (1, [replace(cursor[0], english="for")]) if not cursor[1].has(Feature.DEFINITE) else None
 
@@ -200,11 +201,33 @@ def _convert_hour_less_minutes(cursor: Cursor) -> Rewrite:
     return end + 2, [*preposition, minutes, convert_word(cursor[end], Category.FIXED, "to"), cursor[0]]
 
 
+@define_rule(english={"inside"})
+def _convert_delay_adverb(cursor: Cursor) -> Rewrite:
+    """(la) dentu sinku minutu -> (there) in five minutes"""
+    if not cursor[1].is_a(Category.NUMBER) or cursor[2].english not in DURATION_NOUNS:
+        return None
+    place = [Word(Category.ADVERB, "there")] if cursor[0].source.lower().startswith("la ") else []
+    return 1, [*place, convert_word(cursor[0], Category.PREPOSITION, "in", Feature.FUTURE)]
+
+
+@define_rule(lemmas={"un"})
+def _convert_quarter_to_hour(cursor: Cursor) -> Rewrite:
+    """sai un kuartu pa sais -> leave at a quarter to six; after other verbs, "kuartu" is a room"""
+    verb = cursor.find_previous(*VERBS)
+    is_hour = cursor[2].lemma == "pa" and cursor[3].is_a(Category.NUMBER) and not cursor[4].has(Feature.PERSON)
+    if cursor[1].lemma != "kuartu" or not is_hour or verb is None or verb.lemma not in SCHEDULED_VERBS:
+        return None
+    english = "a quarter to" if cursor[-1].is_a(Category.COPULA, Category.PREPOSITION) else "at a quarter to"
+    return 3, [merge_sources(convert_word(cursor[0], Category.FIXED, english), cursor[1], cursor[2])]
+
+
 TIME_RULES = (
     _convert_minutes_to_hour,
     _convert_morning_hour,
     _convert_relative_adverb,
     _convert_hour_less_minutes,
+    _convert_delay_adverb,
+    _convert_quarter_to_hour,
     _convert_clock_time,
     _convert_rate,
     _convert_duration_preposition,

@@ -235,6 +235,15 @@ def _convert_compound_perfect(cursor: Cursor) -> Rewrite:
     return 2, [replace(PERFECT_MARKER, source=cursor[0].source), verb]
 
 
+@define_rule(Category.VERB, english={"do"})
+def _convert_causative(cursor: Cursor) -> Rewrite:
+    """faze-m kontenti -> make me happy"""
+    has_result = cursor[1].is_a(Category.OBJECT) and cursor[cursor.skip(2, Category.DEGREE)].is_a(Category.ADJECTIVE)
+    is_person = cursor[1].has(Feature.FIRST, Feature.SECOND)
+    is_effect = cursor[2].english in ("good", "bad", "well")
+    return (1, [replace(cursor[0], english="make")]) if has_result and is_person and not is_effect else None
+
+
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
@@ -253,4 +262,5 @@ VERB_RULES = (
     _convert_naming_verb,
     _convert_imminence,
     _insert_generic_subject,
+    _convert_causative,
 )
