@@ -120,6 +120,12 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
         return "" if chunk.is_plural else "a"
     if following.is_a(Category.ADJECTIVE) and is_in_class(following.head, "state"):
         return "the"
+    is_thanked_for = previous.head.english == "for" and previous.before.head.english.startswith("thank")
+    is_fetched_person = (
+        previous.head.lemma.endswith("buska") and previous.head.english != "look for" and head.has(Feature.PERSON)
+    )
+    if is_thanked_for or is_fetched_person:
+        return "the"
     if previous.is_a(Category.CONJUNCTION) and previous.before.is_a(Category.NOUN) and not chunk.is_subject:
         return "" if previous.before.is_bare or chunk.is_plural or head.has(Feature.MASS) else "the"
     adjectives = {word.english for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE)}

@@ -244,6 +244,14 @@ def _convert_causative(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="make")]) if has_result and is_person and not is_effect else None
 
 
+@define_rule(Category.VERB, english={"remember", "remember to"})
+def _convert_remembered_task(cursor: Cursor) -> Rewrite:
+    """bu lenbra di fitxa porta? -> did you remember to close the door?"""
+    has_task = cursor[1 + (cursor[1].lemma == "di")].is_a(Category.VERB)
+    is_unmarked = cursor[-1].is_a(Category.SUBJECT) and not cursor[-2].is_a(Category.SUBORDINATOR, Category.PREPOSITION)
+    return (1, [cursor[0].add_features(Feature.PAST)]) if has_task and is_unmarked else None
+
+
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
@@ -263,4 +271,5 @@ VERB_RULES = (
     _convert_imminence,
     _insert_generic_subject,
     _convert_causative,
+    _convert_remembered_task,
 )
