@@ -1,6 +1,7 @@
 """A bigram language model."""
 
 import math
+import sys
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from itertools import pairwise
@@ -14,7 +15,8 @@ SMOOTHING_COUNT = 8
 
 def split_words(text: str) -> list[str]:
     """Return the runs of letters in `text`, without case or accents."""
-    return WORD.findall(fold_text(text))
+    # Interned, because the count tables hold each word many times over.
+    return [sys.intern(word) for word in WORD.findall(fold_text(text))]
 
 
 class BigramModel:

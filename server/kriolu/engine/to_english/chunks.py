@@ -1,4 +1,4 @@
-"""Group words into noun phrases, adjective phrases and verb groups, linked to their neighbours."""
+"""Group words into noun phrases, adjective phrases and verb groups, linked to their neighbors."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field, replace

@@ -1,4 +1,4 @@
-"""Sense choice by example: how the sentence pairs translate a Kriolu word beside a given neighbour."""
+"""Sense choice by example: how the sentence pairs translate a Kriolu word beside a given neighbor."""
 
 import re
 from collections import defaultdict
@@ -29,8 +29,8 @@ class CollocationIndex:
     def choose_sense(self, candidates: Sequence[Word], words: Sequence[Word], index: int) -> Word | None:
         """Return the candidate that most examples of the collocations of `words[index]` use, if any does."""
         stems = self._list_stems(words[index].lemma)
-        stems_before = self._list_neighbour_stems(words[:index][-3:])[-1:]
-        stems_after = self._list_neighbour_stems(words[index + 1 : index + 4])[:1]
+        stems_before = self._list_neighbor_stems(words[:index][-3:])[-1:]
+        stems_after = self._list_neighbor_stems(words[index + 1 : index + 4])[:1]
         keys = [*zip(stems_before, stems[:1], strict=False), *zip(stems[-1:], stems_after, strict=False)]
         sentences = [split_words(english) for key in keys for english in self._english_by_stems.get(key, ())]
         if not sentences or not candidates:
@@ -40,7 +40,7 @@ class CollocationIndex:
         best_index = max(range(len(candidates)), key=lambda each: (votes[each], candidates[each].english.count(" ")))
         return candidates[best_index] if votes[best_index] else None
 
-    def _list_neighbour_stems(self, words: Sequence[Word]) -> list[str]:
+    def _list_neighbor_stems(self, words: Sequence[Word]) -> list[str]:
         return self._list_stems(" ".join(word.lemma for word in words if word.is_a(*CONTENT_CATEGORIES)))
 
     def _list_stems(self, kriolu_text: str) -> list[str]:

@@ -68,12 +68,12 @@ def _is_negative_existential(clause: Clause) -> bool:
 
 
 def _has_negative_word_before_verb(clause: Clause) -> bool:
-    neighbours = [
+    neighbors = [
         clause.verb,
         clause.verb.previous,
         *([clause.subject, clause.subject.previous] if clause.subject else []),
     ]
-    words = (word for chunk in neighbours for word in chunk.words if not word.is_a(Category.PHRASE))
+    words = (word for chunk in neighbors for word in chunk.words if not word.is_a(Category.PHRASE))
     return any(word.english in NEGATIVE_WORDS for word in words)
 
 

@@ -17,7 +17,7 @@ from kriolu.text import fold_text
 
 Reading = tuple[Word, ...]
 
-CACHE_SIZE = 4096
+CACHE_SIZE = 2048
 MAX_ALTERNATIVE_COUNT = 14
 CONTRACTION_PENALTY = 1.5
 # These contractions are spelled like much more frequent words.

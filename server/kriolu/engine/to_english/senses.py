@@ -1,4 +1,4 @@
-"""Choose each word's English sense from its syntactic frame, its neighbours and the sentence pairs."""
+"""Choose each word's English sense from its syntactic frame, its neighbors and the sentence pairs."""
 
 import re
 from collections import defaultdict
@@ -92,7 +92,7 @@ class SenseChooser:
         if usual := next((sense.english for sense in defaults if not sense.frames), None):
             default = replace(self._find_sense(word, usual), score=word.score + DEFAULT_SENSE_BONUS)
             candidates = [default, *(other for other in candidates if other.english != usual)]
-        scored = [(other.score + self._score_neighbours(other, words, index), other) for other in candidates]
+        scored = [(other.score + self._score_neighbors(other, words, index), other) for other in candidates]
         scored.sort(key=lambda pair: -pair[0])
         candidates = [other for score, other in scored if score >= scored[0][0] - MAX_SCORE_GAP]
         best = candidates[0]
@@ -107,7 +107,7 @@ class SenseChooser:
         entries = (entry for entry in self._lexicon.find_senses(english) if fold_text(entry.santiago) == word.lemma)
         return known_sense or replace(word, english=english, entry=next(entries, word.entry))
 
-    def _score_neighbours(self, candidate: Word, words: Sequence[Word], index: int) -> float:
+    def _score_neighbors(self, candidate: Word, words: Sequence[Word], index: int) -> float:
         """Score the English bigrams that `candidate` would form with the content words that it modifies or heads."""
         english, pairs = candidate.english, []
         previous, following = get_word(words, index - 1), get_word(words, index + 1)

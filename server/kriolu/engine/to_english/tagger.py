@@ -18,7 +18,7 @@ BEAM_WIDTH = 12
 
 @dataclass(frozen=True, slots=True)
 class Edge:
-    """A reading of the source words from `start` to `end`, with the categories that its neighbours see."""
+    """A reading of the source words from `start` to `end`, with the categories that its neighbors see."""
 
     start: int
     end: int

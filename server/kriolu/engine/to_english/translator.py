@@ -44,10 +44,10 @@ class KrioluToEnglishTranslator:
         self, tokens: Sequence[Token], dialect: Dialect, discourse: Discourse | None = None
     ) -> TranslationResult:
         """Pass the same `discourse` for each sentence of a text, so that pronouns refer to earlier sentences."""
-        words = self.analyse_sentence(tokens, dialect)
+        words = self.analyze_sentence(tokens, dialect)
         return render_sentence(self._transfer.generate_units(words, discourse or Discourse()))
 
-    def analyse_sentence(self, tokens: Sequence[Token], dialect: Dialect) -> list[Word]:
+    def analyze_sentence(self, tokens: Sequence[Token], dialect: Dialect) -> list[Word]:
         """Return the sentence's words, each with its category and English sense."""
         sources = split_source_words(tokens, self._word_index.is_known)
         dialect = self._detect_dialect(sources, dialect)

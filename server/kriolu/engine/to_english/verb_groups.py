@@ -91,11 +91,11 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
 def agree_idiom_with_subject(subject: Chunk) -> None:
     """Make the verb beside the subject slot of a clause idiom agree with the words in that slot."""
     agreement = get_agreement(subject)
-    for neighbour, index in ((subject.previous, -1), (subject.next, 0)):
-        words = neighbour.head.english.split()
-        if neighbour.is_a(Category.PHRASE, Category.FIXED) and words and words[index] in FINITE_AUXILIARIES:
+    for neighbor, index in ((subject.previous, -1), (subject.next, 0)):
+        words = neighbor.head.english.split()
+        if neighbor.is_a(Category.PHRASE, Category.FIXED) and words and words[index] in FINITE_AUXILIARIES:
             words[index] = inflect_finite_verb(FINITE_AUXILIARIES[words[index]], agreement, is_past=False)
-            neighbour.set_english(" ".join(words))
+            neighbor.set_english(" ".join(words))
             return
 
 

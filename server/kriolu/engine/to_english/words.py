@@ -1,4 +1,4 @@
-"""The analysed word that every stage passes to the next."""
+"""The analyzed word that every stage passes to the next."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace

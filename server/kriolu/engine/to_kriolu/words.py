@@ -120,6 +120,11 @@ class Word:
         )
 
     @property
+    def has_gerund_suffix(self) -> bool:
+        """The -ing of "sing" and "bring" is no suffix, since no vowel precedes it."""
+        return self.text.endswith("ing") and not set(self.text.removesuffix("ing")).isdisjoint("aeiouy")
+
+    @property
     def is_plural(self) -> bool:
         return self.inflection is Inflection.PLURAL
 

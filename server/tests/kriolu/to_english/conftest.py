@@ -22,8 +22,8 @@ def translate(to_english_translator):
 
 
 @pytest.fixture(scope="session")
-def analyse(to_english_translator):
-    def analyse_text(text, dialect=Dialect.SANTIAGO):
-        return to_english_translator.analyse_sentence(split_sentences(text)[0].tokens, dialect)
+def analyze(to_english_translator):
+    def analyze_text(text, dialect=Dialect.SANTIAGO):
+        return to_english_translator.analyze_sentence(split_sentences(text)[0].tokens, dialect)
 
-    return analyse_text
+    return analyze_text

@@ -21,8 +21,8 @@ def find_word(words, source_text):
         ("N odja Rosa onti.", "Rosa", Category.NAME),
     ],
 )
-def test_context_decides_the_category(analyse, text, source_text, expected):
-    assert find_word(analyse(text), source_text).category is expected
+def test_context_decides_the_category(analyze, text, source_text, expected):
+    assert find_word(analyze(text), source_text).category is expected
 
 
 @pytest.mark.parametrize(
@@ -33,12 +33,12 @@ def test_context_decides_the_category(analyse, text, source_text, expected):
         ("Nha janélas é novu.", "janélas", Feature.PLURAL),
     ],
 )
-def test_suffix_becomes_a_feature(analyse, text, source_text, expected):
-    assert find_word(analyse(text), source_text).has(expected)
+def test_suffix_becomes_a_feature(analyze, text, source_text, expected):
+    assert find_word(analyze(text), source_text).has(expected)
 
 
-def test_ta_is_a_copula_before_a_place_in_barlavento(analyse):
-    assert find_word(analyse("Pedro ta na mar.", Dialect.BARLAVENTO), "ta").is_a(Category.COPULA)
+def test_ta_is_a_copula_before_a_place_in_barlavento(analyze):
+    assert find_word(analyze("Pedro ta na mar.", Dialect.BARLAVENTO), "ta").is_a(Category.COPULA)
 
 
 def test_clause_idiom_does_not_match_part_of_a_clause(translate):

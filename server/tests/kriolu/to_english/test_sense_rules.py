@@ -21,15 +21,15 @@ from kriolu.text import fold_text
         ("N odja pórta di nha karu.", "pórta", Relation.MODIFIER, ["karu"]),
     ],
 )
-def test_relation_finds_the_head_of_the_related_phrase(analyse, text, source_text, relation, expected):
-    words = analyse(text)
+def test_relation_finds_the_head_of_the_related_phrase(analyze, text, source_text, relation, expected):
+    words = analyze(text)
     index = [word.source for word in words].index(source_text)
 
     assert [word.source for word in list_related_words(Cursor(words, index), relation)] == expected
 
 
-def test_rule_for_a_prepositional_verb_glosses_both_source_words(analyse):
-    verb = analyse("El kai di mótu.")[1]
+def test_rule_for_a_prepositional_verb_glosses_both_source_words(analyze):
+    verb = analyze("El kai di mótu.")[1]
 
     assert (verb.source, verb.english) == ("kai di", "fall off")
 

@@ -51,7 +51,7 @@ def restore_copula(words: list[Word], index: int) -> None:
         return
     predicate_index = skip_adverbs(words, index + 1)
     predicate = get_word(words, predicate_index)
-    is_progressive = predicate.text.endswith("ing") and Category.VERB in predicate.readings
+    is_progressive = predicate.has_gerund_suffix and Category.VERB in predicate.readings
     is_final = get_word(words, predicate_index + 1).category in CLAUSE_SEPARATORS
     is_state = subject.text == "you" and predicate.text in WORD_CLASSES["brief_state"] and is_final
     if (is_progressive or is_state) and not has_finite_verb(words[predicate_index + 1 : find_clause_end(words, index)]):

@@ -30,7 +30,7 @@ def resolve_clitic(words: Sequence[Word], index: int) -> None:
     is_participle = following.category is Category.VERB and following.inflection in PAST_INFLECTIONS
     has_object = get_word(words, verb_index + 1).category in OBJECT_START_CATEGORIES
     is_progressive = (
-        following.text.endswith("ing")
+        following.has_gerund_suffix
         and Category.VERB in following.readings
         and not any(each.is_finite or each.category is Category.PREPOSITION for each in words[:index])
         and not has_finite_verb(words[index:])

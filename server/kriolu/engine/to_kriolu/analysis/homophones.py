@@ -48,7 +48,7 @@ def _starts_with_we(word: Word, following: Word, after: Word) -> bool:
     if word.text == "well":
         return following.is_in("future_plan_verb") and after.text not in ("i", "me")
     return word.text == "were" and (
-        following.text.endswith("ing") or following.text in ("here", "at", "in", "on", "not", "almost", "so")
+        following.has_gerund_suffix or following.text in ("here", "at", "in", "on", "not", "almost", "so")
     )
 
 
@@ -58,7 +58,7 @@ def _lacks_apostrophe(previous: Word, word: Word, following: Word) -> bool:
     if singular.text == word.text or word.copied_unit or following.category in PAUSE_CATEGORIES:
         return False
     if singular.is_in("address_noun"):
-        is_predicate = following.is_in("predicate_start", "temporary_adjective") or following.text.endswith("ing")
+        is_predicate = following.is_in("predicate_start", "temporary_adjective") or following.has_gerund_suffix
         return previous.text != "the" and (is_predicate or following.is_in("owned_noun", "food", "event_noun"))
     is_name = zipf_frequency(singular.text, "en") - zipf_frequency(
         word.text, "en"

@@ -35,7 +35,7 @@ def repair_participle(words: Sequence[Word], index: int) -> None:
             word.inflection = Inflection.PARTICIPLE
     elif auxiliary == "have" and word.text.endswith(("ed", "own", "en")) and following.category is not Category.NOUN:
         set_category(word, Category.VERB, Inflection.PARTICIPLE)
-    elif auxiliary == "be" and word.text.endswith("ing"):
+    elif auxiliary == "be" and word.has_gerund_suffix:
         is_adjective = previous.is_in("degree_adverb") or word.is_in("gerund_adjective")
         if following.category in OBJECT_START_CATEGORIES or not is_adjective:
             set_category(word, Category.VERB)
@@ -82,7 +82,7 @@ def _find_governing_word(words: Sequence[Word], index: int) -> Word:
     previous_index = skip_adverbs(words, index - 1, -1)
     previous = get_word(words, previous_index)
     # In "is the baby sleeping", the -ing form may have been read as the end of the subject.
-    may_end_subject = words[index].text.endswith("ing") and previous.category in NOMINAL_CATEGORIES
+    may_end_subject = words[index].has_gerund_suffix and previous.category in NOMINAL_CATEGORIES
     subject_ends = (previous_index + 1, index + 1) if may_end_subject else (previous_index + 1,)
     for auxiliary_index in range(previous_index):
         auxiliary = words[auxiliary_index]

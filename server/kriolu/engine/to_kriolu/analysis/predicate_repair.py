@@ -126,7 +126,7 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
     word, following = words[index], get_word(words, index + 1)
     if (
         not can_be_verb(word)
-        or word.text.endswith("ing")
+        or word.has_gerund_suffix
         or (following.text in ("of", "by") and not word.is_in("prepositional_verb"))
     ):
         return False

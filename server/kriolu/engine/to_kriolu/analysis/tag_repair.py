@@ -146,7 +146,7 @@ def _repair_question_noun(words: Sequence[Word], index: int) -> None:
 def _repair_gerund(words: Sequence[Word], index: int) -> None:
     """Read the -ing form as a verb in "of changing jobs", "while peeling potatoes" and "something burning"."""
     previous, word, following = get_neighbors(words, index)
-    if not word.text.endswith("ing") or Category.VERB not in word.readings or word.is_in("gerund_adjective"):
+    if not word.has_gerund_suffix or Category.VERB not in word.readings or word.is_in("gerund_adjective"):
         return
     is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for")
     has_object = word.category is Category.ADJECTIVE or following.category in OBJECT_START_CATEGORIES

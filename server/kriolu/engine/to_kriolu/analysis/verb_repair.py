@@ -101,7 +101,7 @@ def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
     """Recognize "fish" in "we fish"."""
     subject_index, auxiliary = _find_subject_and_auxiliary(words, index)
     subject, word = get_word(words, subject_index), words[index]
-    if auxiliary.lemma in ("be", "have") or word.text.endswith("ing"):
+    if auxiliary.lemma in ("be", "have") or word.has_gerund_suffix:
         return False
     if subject.text in ("you", "it") and auxiliary.lemma in ("hope", "think", "guess", "suppose", "bet"):
         return _is_likely_verb(word) or word.text == "like"
