@@ -27,16 +27,12 @@ def build_search_index(entries: Sequence[Entry], lexicon: Lexicon) -> dict[str, 
     ranked = [(index, entries[index]) for index in _rank_entries(entries)]
     english_rows = [(_make_search_key(entry.english), index) for index, entry in ranked]
     inflection_rows = [(form, index) for index, entry in ranked for form in _list_inflections(entry)]
-    kriolu_rows = [
-        *(
-            (_make_search_key(get_display_form(entry, dialect, lexicon)), index)
-            for dialect in Dialect
-            for index, entry in ranked
-        ),
-        *((_make_search_key(variant), index) for index, entry in ranked for variant in entry.variants),
-    ]
     headwords = {dialect.value: [get_display_form(entry, dialect, lexicon) for entry in entries] for dialect in Dialect}
     headwords["en"] = [entry.english for entry in entries]
+    kriolu_rows = [
+        *((_make_search_key(headwords[dialect][index]), index) for dialect in Dialect for index, _ in ranked),
+        *((_make_search_key(variant), index) for index, entry in ranked for variant in entry.variants),
+    ]
     return {
         "keys": {"en": _format_key_table(english_rows), "kea": _format_key_table(kriolu_rows)},
         "looseKeys": {
