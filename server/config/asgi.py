@@ -7,6 +7,9 @@ from django.core.asgi import get_asgi_application
 from django.urls import get_resolver, re_path
 from starlette.types import ASGIApp
 
+# Start-up allocates millions of objects and almost no garbage, so collections would only slow it.
+gc.disable()
+
 django_application = cast("ASGIApp", get_asgi_application())
 
 # These modules require the app registry, which get_asgi_application() populates.
@@ -23,6 +26,7 @@ get_resolver().check()
 load_implementations()
 # The language data lives as long as the process. Frozen, it is not traversed by collections during requests.
 gc.freeze()
+gc.enable()
 
 websocket_routes: list[Any] = [
     re_path(r"^events$", cast("Any", EventConsumer.as_asgi())),

@@ -20,7 +20,7 @@ def split_words(text: str) -> list[str]:
 
 
 class BigramModel:
-    """A bigram model with Dirichlet smoothing over words without case or accents."""
+    """A bigram model with Dirichlet smoothing over words as `split_words` returns them."""
 
     def __init__(self, sentences: Iterable[str]) -> None:
         self._word_counts: Counter[str] = Counter()
@@ -31,17 +31,11 @@ class BigramModel:
             self._bigram_counts.update(pairwise([*words, SENTENCE_BOUNDARY]))
         self._total_count = self._word_counts.total() + len(self._word_counts) + 1
 
-    def get_word_count(self, word: str) -> int:
-        return self._word_counts[fold_text(word)]
-
-    def get_bigram_count(self, previous_word: str, word: str) -> int:
-        return self._bigram_counts[fold_text(previous_word), fold_text(word)]
-
     def score_bigram(self, previous_word: str, word: str) -> float:
         """Return the natural logarithm of P(`word` | `previous_word`). Either may be `SENTENCE_BOUNDARY`."""
-        unigram_probability = (self.get_word_count(word) + 1) / self._total_count
-        smoothed_count = self.get_bigram_count(previous_word, word) + SMOOTHING_COUNT * unigram_probability
-        return math.log(smoothed_count / (self.get_word_count(previous_word) + SMOOTHING_COUNT))
+        unigram_probability = (self._word_counts[word] + 1) / self._total_count
+        smoothed_count = self._bigram_counts[previous_word, word] + SMOOTHING_COUNT * unigram_probability
+        return math.log(smoothed_count / (self._word_counts[previous_word] + SMOOTHING_COUNT))
 
     def score_words(self, words: Sequence[str]) -> float:
         """Return the log probability of `words[1:]` after `words[0]`."""

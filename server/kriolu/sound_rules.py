@@ -1,10 +1,12 @@
 """Derivation of Barlavento and Fogo forms from Santiago forms, by the rules in docs/spelling.md."""
 
 import re
+from functools import lru_cache
 
 from kriolu.contracts import Dialect
 from kriolu.text import WORD
 
+CACHE_SIZE = 4096
 VOWELS = "aeiouáéíóúâêôã"
 CONSONANT = "[bdfgjklmnprstvxzh]"
 ACCENTED_VOWEL = re.compile("[áéíóúâêôã]")
@@ -13,6 +15,7 @@ FINAL_VOWEL_ACCENTS = {"a": "á", "e": "ê", "i": "í", "o": "ô", "u": "ú"}
 STABLE_ON_WORDS = frozenset({"bon", "son", "ton", "don", "kon", "baton", "bonbon", "maron", "kupon", "nailon"})
 
 
+@lru_cache(CACHE_SIZE)
 def derive_form(santiago_word: str, dialect: Dialect, *, is_verb: bool = False) -> str:
     """Apply the sound rules of `dialect` to one word, or to each part of a hyphenated word."""
     if dialect is Dialect.FOGO:

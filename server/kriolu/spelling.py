@@ -1,6 +1,7 @@
 """Spelling keys: one key for the ways in which people type the same Kriolu word."""
 
 import re
+import sys
 from collections.abc import Sequence
 from enum import StrEnum
 from functools import cache, lru_cache
@@ -44,4 +45,6 @@ def get_spelling_key(text: str, level: KeyLevel = KeyLevel.SPELLING) -> str:
 def get_spelling_keys(texts: Sequence[str], level: KeyLevel = KeyLevel.SPELLING) -> list[str]:
     """Return the key of each single-line text, several times faster than one `get_spelling_key` call for each."""
     joined_text = "\n".join(fold_text(text) for text in texts)
-    return apply_rules(joined_text, load_spelling_rules(level)).split("\n") if texts else []
+    keys = apply_rules(joined_text, load_spelling_rules(level)).split("\n") if texts else []
+    # Interned, because several indexes hold the same keys.
+    return [sys.intern(key) for key in keys]

@@ -14,4 +14,6 @@ def strip_accents(text: str) -> str:
 
 def fold_text(text: str) -> str:
     """Return `text` in lower case, trimmed, without accents and with ASCII apostrophes."""
+    if text.isascii():
+        return text.replace("`", "'").lower().strip()
     return strip_accents(text.translate(APOSTROPHES).lower()).strip()

@@ -1,11 +1,10 @@
 import logging
 from dataclasses import replace
 
-from wordfreq import zipf_frequency
-
 from kriolu.contracts import Language, TranslationRequest, TranslationResult
 from kriolu.engine.model import BuiltInTranslationModel
 from kriolu.ngrams import split_words
+from kriolu.word_frequencies import get_zipf_frequency
 from language_model.client import ChatClient, LanguageModelError
 from language_model.prompts import build_translation_instructions
 from language_model.references import ReferenceIndex
@@ -54,7 +53,7 @@ class RevisingTranslationModel:
 
 
 def _is_english_word(word: str) -> bool:
-    return bool(zipf_frequency(word, "en") >= MIN_ENGLISH_ZIPF_FREQUENCY)
+    return get_zipf_frequency(word) >= MIN_ENGLISH_ZIPF_FREQUENCY
 
 
 def _apply_revision(draft: TranslationResult, revision: str) -> TranslationResult:

@@ -9,12 +9,15 @@ from kriolu.engine.to_english.translator import KrioluToEnglishTranslator
 from kriolu.engine.to_kriolu.translator import EnglishToKrioluTranslator
 from kriolu.idioms import load_idioms
 from kriolu.lexicon import load_lexicon
+from kriolu.word_frequencies import load_word_frequencies
 
 
 class BuiltInTranslationModel:
     """Loads all its data on construction. `translate` keeps no state and is safe to call from several threads."""
 
     def __init__(self) -> None:
+        # First, so that the later tables reuse the memory in which this one is unpacked.
+        load_word_frequencies()
         self._to_kriolu = EnglishToKrioluTranslator(load_lexicon(), load_idioms())
         self._to_english = KrioluToEnglishTranslator(load_lexicon(), load_idioms())
 

@@ -5,13 +5,13 @@ from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 
 from lemminflect import getAllInflections
-from wordfreq import zipf_frequency
 
 from kriolu.contracts import Dialect
 from kriolu.export.dictionary import get_display_form
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
 from kriolu.spelling import KeyLevel, get_spelling_key, load_spelling_rules
 from kriolu.text import fold_text
+from kriolu.word_frequencies import get_zipf_frequency
 
 INFLECTED_CLASSES = {PartOfSpeech.NOUN: "NOUN", PartOfSpeech.VERB: "VERB", PartOfSpeech.ADJECTIVE: "ADJ"}
 # In Zipf units: a step of 1 is a tenfold difference in frequency.
@@ -55,7 +55,7 @@ def _rank_entries(entries: Sequence[Entry]) -> list[int]:
     for entry in entries:
         headword = fold_text(entry.english)
         penalty = LATER_SENSE_PENALTY * sense_counts[headword] + EXTRA_WORD_PENALTY * len(re.findall("[ -]", headword))
-        scores.append(zipf_frequency(headword, "en") - penalty - VULGAR_PENALTY * (Tag.VULGAR in entry.tags))
+        scores.append(get_zipf_frequency(headword) - penalty - VULGAR_PENALTY * (Tag.VULGAR in entry.tags))
         sense_counts[headword] += 1
     return sorted(range(len(entries)), key=lambda index: -scores[index])
 

@@ -4,15 +4,14 @@ import re
 from collections.abc import Callable
 
 from lemminflect import getAllInflections, getAllLemmas
-from wordfreq import top_n_list
 
 from kriolu.engine.cognates import EnglishCognateIndex
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.morphology import list_stems
 from kriolu.engine.to_english.words import Category, Word
 from kriolu.text import fold_text
+from kriolu.word_frequencies import load_word_frequencies
 
-ENGLISH_WORD_COUNT = 40_000
 COGNATE_SCORE = -7.0
 MIN_COGNATE_LENGTH = 5
 MAX_ABBREVIATION_LENGTH = 3
@@ -30,7 +29,7 @@ CATEGORIES_BY_UPOS = {
 
 class CognateGuesser:
     def __init__(self) -> None:
-        words = [word for word in top_n_list("en", ENGLISH_WORD_COUNT) if word.isascii() and word.isalpha()]
+        words = [word for word in load_word_frequencies().common_words if word.isascii() and word.isalpha()]
         self._english_words = frozenset(words)
         self._index = EnglishCognateIndex([word for word in words if len(word) > MAX_ABBREVIATION_LENGTH])
 

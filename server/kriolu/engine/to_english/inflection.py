@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from lemminflect import getAllInflections, getInflection
 
-from kriolu.engine.to_english.english_model import get_zipf_frequency
+from kriolu.engine.to_english.english_model import get_phrase_frequency
 
 CACHE_SIZE = 8192
 IRREGULAR_FORMS = {
@@ -81,7 +81,7 @@ def compare_adjective(adjective: str, *, is_superlative: bool) -> str:
 def derive_adverb(adjective: str) -> str:
     """kuzinha sabi -> cook well; papia klaru -> speak clearly"""
     adverb = re.sub("(?<=[^aeiou])le$", "", re.sub("ic$", "ical", re.sub("y$", "i", adjective))) + "ly"
-    is_regular = get_zipf_frequency(adverb) > MIN_ADVERB_ZIPF and adjective not in FLAT_ADVERBS
+    is_regular = get_phrase_frequency(adverb) > MIN_ADVERB_ZIPF and adjective not in FLAT_ADVERBS
     return IRREGULAR_ADVERBS.get(adjective, adverb if is_regular else adjective)
 
 

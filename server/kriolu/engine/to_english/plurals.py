@@ -3,7 +3,7 @@
 import math
 
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.english_model import get_zipf_frequency
+from kriolu.engine.to_english.english_model import get_phrase_frequency
 from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import BODY_NOUNS
@@ -31,8 +31,8 @@ def mark_number(chunk: Chunk) -> None:
         return
     if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
         return
-    plural_frequency = get_zipf_frequency(pluralize_noun(head.english))
-    advantage = plural_frequency - get_zipf_frequency(head.english) if plural_frequency > 0 else -math.inf
+    plural_frequency = get_phrase_frequency(pluralize_noun(head.english))
+    advantage = plural_frequency - get_phrase_frequency(head.english) if plural_frequency > 0 else -math.inf
     if chunk.words[0].english in QUANTIFIERS and advantage < MIN_COUNTABLE_ADVANTAGE and not head.has(Feature.PERSON):
         chunk.head = head.add_features(Feature.MASS)
     elif _is_implicitly_plural(chunk, advantage):

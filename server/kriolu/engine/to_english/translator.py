@@ -3,7 +3,8 @@
 from collections.abc import Iterable, Sequence
 
 from kriolu.contracts import Dialect, Language, TranslationResult
-from kriolu.engine.rendering import render_sentence
+from kriolu.engine.pair_index import load_pair_index
+from kriolu.engine.rendering import render_sentence, restore_dropped_words
 from kriolu.engine.segmentation import Token, split_sentences
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.english_model import EnglishModel
@@ -23,13 +24,13 @@ from kriolu.sentence_pairs import load_sentence_pairs
 
 # The text's own dialect replaces the selected one when it has this many more words of its own.
 MIN_DIALECT_EVIDENCE = 1
-# lemminflect and wordfreq load their tables on first use, which must not happen during a request.
+# lemminflect loads its tables on first use, which must not happen during a request.
 WARM_UP_TEXT = "Mininus kalibraba spektrómetrus."
 
 
 class KrioluToEnglishTranslator:
     def __init__(self, lexicon: Lexicon, idioms: Iterable[Idiom]) -> None:
-        statistics = SenseStatistics(lexicon, load_sentence_pairs(), Language.KRIOLU)
+        statistics = SenseStatistics(load_pair_index(), Language.KRIOLU)
         english_model = EnglishModel(load_sentence_pairs())
         forms = list_forms(lexicon, idioms)
         self._word_index = WordIndex([form for form in forms if not form.is_phrase], statistics)
@@ -45,7 +46,8 @@ class KrioluToEnglishTranslator:
     ) -> TranslationResult:
         """Pass the same `discourse` for each sentence of a text, so that pronouns refer to earlier sentences."""
         words = self.analyze_sentence(tokens, dialect)
-        return render_sentence(self._transfer.generate_units(words, discourse or Discourse()))
+        units = self._transfer.generate_units(words, discourse or Discourse())
+        return render_sentence(restore_dropped_words(units, tokens))
 
     def analyze_sentence(self, tokens: Sequence[Token], dialect: Dialect) -> list[Word]:
         """Return the sentence's words, each with its category and English sense."""

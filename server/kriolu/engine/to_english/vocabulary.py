@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, replace
 
 from kriolu.contracts import Dialect
-from kriolu.engine.to_english.english_model import get_zipf_frequency
+from kriolu.engine.to_english.english_model import get_phrase_frequency
 from kriolu.engine.to_english.words import Category, Feature, Word, read_grammar_rows
 from kriolu.idioms import Direction, Idiom, IdiomKind
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
@@ -191,8 +191,9 @@ def _has_american_spelling(entry: Entry, lexicon: Lexicon) -> bool:
 def _is_paraphrase(entry: Entry) -> bool:
     if " " not in entry.santiago or " " in entry.english or entry.pos not in MODIFIER_AND_VERB_POS:
         return False
-    is_rare_adjective = entry.pos is PartOfSpeech.ADJECTIVE and get_zipf_frequency(entry.english) < MIN_PARAPHRASED_ZIPF
-    return is_rare_adjective or PARAPHRASE_FORM.fullmatch(entry.santiago) is not None
+    if entry.pos is PartOfSpeech.ADJECTIVE and get_phrase_frequency(entry.english) < MIN_PARAPHRASED_ZIPF:
+        return True
+    return PARAPHRASE_FORM.fullmatch(entry.santiago) is not None
 
 
 def _convert_phrase(word: Word) -> Word:

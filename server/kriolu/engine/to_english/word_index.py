@@ -12,7 +12,7 @@ from rapidfuzz.distance import OSA
 from kriolu.contracts import Dialect
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
-from kriolu.engine.to_english.english_model import get_zipf_frequency
+from kriolu.engine.to_english.english_model import get_phrase_frequency
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.morphology import list_stems
 from kriolu.engine.to_english.normalization import list_spellings
@@ -152,10 +152,10 @@ class WordIndex:
 
 def _get_sense_frequency(word: Word) -> float:
     """A verb such as "lunch" is much rarer than the noun that shares its spelling, as its inflected forms show."""
-    frequency = get_zipf_frequency(word.english)
+    frequency = get_phrase_frequency(word.english)
     if not word.is_a(Category.VERB):
         return frequency
-    inflected_frequency = max(get_zipf_frequency(inflect_verb(word.english, tag)) for tag in ("VBD", "VBG"))
+    inflected_frequency = max(get_phrase_frequency(inflect_verb(word.english, tag)) for tag in ("VBD", "VBG"))
     return min(frequency, inflected_frequency + BASE_FORM_ADVANTAGE)
 
 

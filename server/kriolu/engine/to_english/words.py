@@ -138,7 +138,7 @@ class Word:
         return not self.features.isdisjoint(features)
 
     def add_features(self, *features: Feature) -> Self:
-        return replace(self, features=self.features.union(features))
+        return self if self.features.issuperset(features) else replace(self, features=self.features.union(features))
 
     def create_unit(self, text: str | None = None) -> OutputUnit:
         if self.copied_unit:

@@ -1,9 +1,9 @@
 """Words typed for a contraction that looks or sounds the same, such as "ill" for "I'll" and "your" for "you're"."""
 
 from lemminflect import getAllLemmas
-from wordfreq import zipf_frequency
 
 from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Word, get_neighbors, get_word
+from kriolu.word_frequencies import get_zipf_frequency
 
 BEFORE_BASE_VERB = {"ill": ("i", "will"), "id": ("i", "would")}
 # "Janices" lacks an apostrophe and "Carlos" does not: only the first is far rarer than its stem, on the Zipf scale.
@@ -60,7 +60,6 @@ def _lacks_apostrophe(previous: Word, word: Word, following: Word) -> bool:
     if singular.is_in("address_noun"):
         is_predicate = following.is_in("predicate_start", "temporary_adjective") or following.has_gerund_suffix
         return previous.text != "the" and (is_predicate or following.is_in("owned_noun", "food", "event_noun"))
-    is_name = zipf_frequency(singular.text, "en") - zipf_frequency(
-        word.text, "en"
-    ) > MIN_NAME_ZIPF_GAIN and not getAllLemmas(word.text)
+    zipf_gain = get_zipf_frequency(singular.text) - get_zipf_frequency(word.text)
+    is_name = zipf_gain > MIN_NAME_ZIPF_GAIN and not getAllLemmas(word.text)
     return (singular.is_in("title", "relative_noun") or is_name) and following.is_in("owned_noun")

@@ -4,12 +4,12 @@ from collections.abc import Sequence
 
 from HanTa.HanoverTagger import HanoverTagger
 from lemminflect import getAllLemmas, getAllLemmasOOV
-from wordfreq import zipf_frequency
 
 from kriolu.engine.to_kriolu.analysis.numerals import is_number_word
 from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES, PRONOUN_PERSONS
 from kriolu.engine.to_kriolu.words import Category, Inflection, Word, get_word, join_source_text
 from kriolu.lexicon import Lexicon, PartOfSpeech
+from kriolu.word_frequencies import get_zipf_frequency
 
 # BNC tags, by their longest listed prefix.
 TAG_CATEGORIES = {
@@ -76,7 +76,7 @@ class Tagger:
 
     def is_likely_name(self, text: str) -> bool:
         tag, _ = self._tagger.tag_word(text, casesensitive=False)[0]
-        return bool(tag == "NP0" and zipf_frequency(text, "en") > MIN_NAME_ZIPF)
+        return bool(tag == "NP0" and get_zipf_frequency(text) > MIN_NAME_ZIPF)
 
     def _get_tagger_input(self, word: Word) -> str:
         if word.copied_unit:

@@ -6,7 +6,8 @@ from collections.abc import Callable
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
-from wordfreq import top_n_list, zipf_frequency
+
+from kriolu.word_frequencies import get_zipf_frequency, load_word_frequencies
 
 CANDIDATE_COUNT = 20_000
 MIN_WORD_LENGTH = 3
@@ -22,10 +23,9 @@ class TypoCorrector:
     def __init__(self, is_known_word: Callable[[str], bool]) -> None:
         self._is_known_word = is_known_word
         self._candidates_by_initial: dict[str, list[str]] = defaultdict(list)
-        for word in top_n_list("en", CANDIDATE_COUNT):
+        for word in load_word_frequencies().common_words[:CANDIDATE_COUNT]:
             if word.isalpha():
                 self._candidates_by_initial[word[0]].append(word)
-        zipf_frequency("the", "en")  # Loads the frequency table before the first request.
 
     def correct_word(self, text: str, *, is_capitalized: bool = False) -> str:
         """Return the most likely known word for lower-case `text`, or `text` if it is no typo.
@@ -36,14 +36,14 @@ class TypoCorrector:
             return text
         if re.search(r"(.)\1\1", text):
             shortened = (REPEATED_LETTER.sub(r"\1\1", text), REPEATED_LETTER.sub(r"\1", text))
-            return max(shortened, key=lambda candidate: zipf_frequency(candidate, "en"))
-        frequency = zipf_frequency(text, "en")
+            return max(shortened, key=get_zipf_frequency)
+        frequency = get_zipf_frequency(text)
         if frequency > MAX_TYPO_ZIPF:
             return text
         candidates = (
             candidate
             for candidate in self._find_neighbors(text, frequency)
-            if zipf_frequency(candidate, "en") >= frequency + MIN_ZIPF_GAIN and self._is_known_word(candidate)
+            if get_zipf_frequency(candidate) >= frequency + MIN_ZIPF_GAIN and self._is_known_word(candidate)
         )
         correction = next(candidates, text)
         is_ambiguous = len(text) == MIN_WORD_LENGTH or (is_capitalized and len(text) < MIN_LENGTH_FOR_TWO_EDITS)

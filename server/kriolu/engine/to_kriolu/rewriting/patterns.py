@@ -51,17 +51,18 @@ class PatternIndex:
             if idiom.direction is not Direction.TO_ENGLISH
         ]
         patterns = sorted([*idiom_patterns, *_list_lexicon_patterns(lexicon)], key=_get_priority)
-        self._patterns_by_word: dict[str, list[tuple[int, frozenset[str], Pattern]]] = defaultdict(list)
+        self._patterns_by_word: dict[str, list[tuple[int, tuple[str, ...], Pattern]]] = defaultdict(list)
         for rank, pattern in enumerate(patterns):
             if pattern.literals:
-                entry = (rank, frozenset(pattern.literals), pattern)
+                entry = (rank, tuple(pattern.literals), pattern)
                 self._patterns_by_word[max(pattern.literals, key=len)].append(entry)
 
     def find_candidates(self, words: Sequence[Word]) -> list[Pattern]:
         """Return the patterns whose words all occur in the sentence, the most specific first."""
         forms = {part for word in words for part in (*word.text.split(), word.lemma, word.text.removesuffix("s"))}
         entries = (entry for form in forms for entry in self._patterns_by_word.get(form, ()))
-        return [pattern for _, literals, pattern in sorted(entries, key=lambda each: each[0]) if literals <= forms]
+        matches = {rank: pattern for rank, literals, pattern in entries if forms.issuperset(literals)}
+        return [matches[rank] for rank in sorted(matches)]
 
 
 def _get_priority(pattern: Pattern) -> tuple[int, int, bool]:

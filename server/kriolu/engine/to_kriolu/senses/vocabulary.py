@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from kriolu.contracts import Dialect, Language
+from kriolu.engine.pair_index import load_pair_index
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_kriolu.analysis.known_words import KnownWords
@@ -19,7 +20,6 @@ from kriolu.engine.to_kriolu.senses.entries import (
 from kriolu.engine.to_kriolu.words import NO_SENSE, Category, Inflection, Sense, Word
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
 from kriolu.pronunciation.numbers import spell_number
-from kriolu.sentence_pairs import load_sentence_pairs
 
 # Chosen on sentence pairs that were held out from the statistics.
 USAGE_WEIGHT = 2.0
@@ -28,7 +28,7 @@ USAGE_WEIGHT = 2.0
 class Vocabulary:
     def __init__(self, lexicon: Lexicon, known_words: KnownWords) -> None:
         self._lexicon = lexicon
-        self._statistics = SenseStatistics(lexicon, load_sentence_pairs(), Language.ENGLISH, usage_weight=USAGE_WEIGHT)
+        self._statistics = SenseStatistics(load_pair_index(), Language.ENGLISH, usage_weight=USAGE_WEIGHT)
         self._derivers = {dialect: SenseDeriver(lexicon, dialect) for dialect in Dialect}
         self._known_words = known_words
 
