@@ -19,6 +19,11 @@ class Rule:
     lemmas: Collection[str]
     english: Collection[str]
 
+    def may_apply(self, triggers: set[str]) -> bool:
+        """`triggers` holds the categories, lemmas and English texts of a sentence's words."""
+        required = self.lemmas or self.english or self.categories
+        return not required or not triggers.isdisjoint(required)
+
     def is_triggered_by(self, word: Word) -> bool:
         return (
             (not self.categories or word.category in self.categories)
@@ -36,14 +41,22 @@ def define_rule(
 def apply_rewrite_rules(words: Sequence[Word], rules: Sequence[Rule]) -> list[Word]:
     """Apply each rule in one pass from left to right. A rule does not see its own replacement again."""
     result = list(words)
+    triggers = _collect_triggers(result)
     for rule in rules:
+        if not rule.may_apply(triggers):
+            continue
         index = 0
         while index < len(result):
             rewrite = rule.rewrite(Cursor(result, index)) if rule.is_triggered_by(result[index]) else None
             if rewrite:
                 result[index : index + rewrite[0]] = rewrite[1]
+                triggers |= _collect_triggers(rewrite[1])
             index += len(rewrite[1]) if rewrite else 1
     return result
+
+
+def _collect_triggers(words: Sequence[Word]) -> set[str]:
+    return {trigger for word in words for trigger in (word.category, word.lemma, word.english)}
 
 
 def convert_word(word: Word, category: Category, english: str, *features: Feature) -> Word:
