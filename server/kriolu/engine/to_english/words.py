@@ -9,6 +9,8 @@ from kriolu.engine.rendering import OutputUnit, WordStatus
 from kriolu.lexicon import Entry
 from kriolu.tsv import DATA_DIRECTORY, Row, read_rows
 
+GRAMMAR_DIRECTORY = DATA_DIRECTORY / "grammar" / "to_english"
+
 
 class Category(StrEnum):
     BOUNDARY = auto()  # Punctuation between clauses, and both ends of the sentence.
@@ -158,4 +160,4 @@ def get_word(words: Sequence[Word], index: int) -> Word:
 
 
 def read_grammar_rows(file_name: str, columns: Sequence[str]) -> Iterator[Row]:
-    return read_rows(DATA_DIRECTORY / "grammar" / "to_english" / file_name, columns)
+    return read_rows(GRAMMAR_DIRECTORY / file_name, columns)
