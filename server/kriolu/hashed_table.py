@@ -8,16 +8,19 @@ import numpy as np
 
 
 class HashedTable:
-    """Keys are compared by their 64-bit hashes, so a table is valid only in the process that built it."""
+    """Keys are compared by their 64-bit hashes, so a table is valid only in the process that built it.
+
+    Values are 32-bit floats, with seven significant digits.
+    """
 
     def __init__(self, items: Iterable[tuple[Hashable, float]]) -> None:
-        hashes, values = array("q"), array("d")
+        hashes, values = array("q"), array("f")
         for key, value in items:
             hashes.append(hash(key))
             values.append(value)
         order = np.argsort(hashes)
         self._hashes = array("q", np.asarray(hashes)[order].tobytes())
-        self._values = array("d", np.asarray(values)[order].tobytes())
+        self._values = array("f", np.asarray(values)[order].tobytes())
 
     def get_value(self, key: Hashable) -> float:
         """Return the value of `key`, or 0 when the table lacks it."""

@@ -6,6 +6,7 @@ from collections import Counter
 from collections.abc import Iterable, Sequence
 from itertools import pairwise
 
+from kriolu.hashed_table import HashedTable
 from kriolu.text import WORD, fold_text
 
 SENTENCE_BOUNDARY = ""
@@ -24,17 +25,18 @@ class BigramModel:
 
     def __init__(self, sentences: Iterable[str]) -> None:
         self._word_counts: Counter[str] = Counter()
-        self._bigram_counts: Counter[tuple[str, str]] = Counter()
+        bigram_counts: Counter[tuple[str, str]] = Counter()
         for sentence in sentences:
             words = [SENTENCE_BOUNDARY, *split_words(sentence)]
             self._word_counts.update(words)
-            self._bigram_counts.update(pairwise([*words, SENTENCE_BOUNDARY]))
+            bigram_counts.update(pairwise([*words, SENTENCE_BOUNDARY]))
+        self._bigram_counts = HashedTable(bigram_counts.items())
         self._total_count = self._word_counts.total() + len(self._word_counts) + 1
 
     def score_bigram(self, previous_word: str, word: str) -> float:
         """Return the natural logarithm of P(`word` | `previous_word`). Either may be `SENTENCE_BOUNDARY`."""
         unigram_probability = (self._word_counts[word] + 1) / self._total_count
-        smoothed_count = self._bigram_counts[previous_word, word] + SMOOTHING_COUNT * unigram_probability
+        smoothed_count = self._bigram_counts.get_value((previous_word, word)) + SMOOTHING_COUNT * unigram_probability
         return math.log(smoothed_count / (self._word_counts[previous_word] + SMOOTHING_COUNT))
 
     def score_words(self, words: Sequence[str]) -> float:

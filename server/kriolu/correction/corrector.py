@@ -31,8 +31,8 @@ class Hypothesis:
 
 class BuiltInTranscriptCorrector:
     def __init__(self) -> None:
-        self._candidate_finder = CandidateFinder(Vocabulary(load_lexicon(), load_sentence_pairs()))
         self._language_model = BigramModel(_mark_clitics(pair.kriolu) for pair in load_sentence_pairs())
+        self._candidate_finder = CandidateFinder(Vocabulary(load_lexicon(), load_sentence_pairs()))
 
     def correct(self, raw_transcript: str, dialect: Dialect, word_corrections: Mapping[str, str]) -> str:
         sentences = split_sentences(raw_transcript)

@@ -5,8 +5,10 @@ in users' text as commands, so no character of the text itself reaches it.
 """
 
 import io
+import os
 import shutil
 import subprocess
+from concurrent.futures import ThreadPoolExecutor
 from itertools import chain
 
 import soundfile
@@ -38,6 +40,8 @@ class EspeakVoiceEngine:
             raise VoiceEngineError("espeak-ng is not on PATH; install it to synthesize speech")
         self._executable = executable
         self._transcriber = Transcriber(load_lexicon(), read_exceptions(EXCEPTIONS_PATH))
+        # Synthesis is CPU-bound, and the allocator retains audio buffers for each thread that has run it.
+        self._executor = ThreadPoolExecutor(os.cpu_count(), thread_name_prefix="espeak")
 
     def synthesize(self, text: str, dialect: Dialect) -> bytes:
         script = build_script(text, dialect, self._transcriber)
@@ -47,6 +51,9 @@ class EspeakVoiceEngine:
             raise SpeechTooLongError(
                 f"the phoneme script has {len(script)} characters; the limit is {MAX_SCRIPT_LENGTH}"
             )
+        return self._executor.submit(self._synthesize_script, script).result()
+
+    def _synthesize_script(self, script: str) -> bytes:
         try:
             process = subprocess.run(
                 [self._executable, *ESPEAK_ARGUMENTS],
