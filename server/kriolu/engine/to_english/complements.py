@@ -7,7 +7,8 @@ from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
-GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"]
+GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit"}
+GERUND_IDIOM_ENDINGS = ("get used to", "be used to", "look forward to")
 OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike"})
 GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
 INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
@@ -39,12 +40,11 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     if verb.find_word(Category.NEGATION) and governor.is_a(Category.ADJECTIVE):
         is_evaluation = governor.before.is_a(Category.COPULA) and governor.before.before.is_a(Category.BOUNDARY)
         return VerbForm.INFINITIVE if is_evaluation else None
-    if governor.head.has(Feature.MODAL) or english.endswith(
-        (" to", "let's", "let me", "better", "rather", "rather than")
-    ):
-        return VerbForm.BASE
+    is_auxiliary = english.endswith((" to", "let's", "let me", "better", "rather", "rather than"))
+    if governor.head.has(Feature.MODAL) or (is_auxiliary and not governor.is_a(Category.ADJECTIVE)):
+        return VerbForm.GERUND if english.endswith(GERUND_IDIOM_ENDINGS) else VerbForm.BASE
     if verb.is_a(Category.PARTICIPLE) and not verb.find_word(Category.COPULA):
-        return VerbForm.PARTICIPLE
+        return VerbForm.INFINITIVE if english in ("need", "want", "deserve", "like") else VerbForm.PARTICIPLE
     if (
         verb.has(Feature.PERFECT)
         or (english == "seem" and verb.has(Feature.PAST))
@@ -93,19 +93,29 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
     if preposition.head.english.endswith("to") and lemma != "dividu a":
         preposition.is_hidden = preposition.head.english == "to"
         return VerbForm.INFINITIVE if preposition.is_hidden else VerbForm.BASE
-    if lemma == "di" and governor_english in GERUND_VERBS | {"regret"}:
+    if (lemma == "di" and governor_english in GERUND_VERBS) or governor_english == "end up":
         preposition.is_hidden = True
         return VerbForm.GERUND
     is_manner = governor_english == "way" and governor.find_word(Category.POSSESSIVE) is not None
     takes_infinitive = governor.is_a(Category.VERB, Category.ADJECTIVE) or (
         governor_english in INFINITIVE_NOUNS and not is_manner
     )
-    if (lemma == "pa" and not governor_english.startswith("thank")) or (
+    is_reason = any(
+        chunk.head.english.startswith(("thank", "apologize", "forgive")) for chunk in (governor, governor.before)
+    )
+    if (lemma == "pa" and not is_reason) or (
         lemma == "di" and takes_infinitive and governor_english not in GERUND_PREDICATES
     ):
         preposition.is_hidden = True
+        return VerbForm.INFINITIVE
+    if preposition.head.english == "than" and _follows_evaluation(preposition):
         return VerbForm.INFINITIVE
     if lemma == "na" and governor_english in ("agree", "tend", "hesitate"):
         preposition.is_hidden = True
         return VerbForm.INFINITIVE
     return VerbForm.GERUND
+
+
+def _follows_evaluation(chunk: Chunk) -> bool:
+    """é más baratu kunpra di ki konpo -> it is cheaper to buy than to fix"""
+    return any(each.is_a(Category.ADJECTIVE) and each.next.is_a(Category.VERB) for each in chunk.iterate_backward())

@@ -7,7 +7,23 @@ from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.words import Category, Feature
 
 CONTROL_VERBS = frozenset(
-    {"want", "ask", "tell", "need", "say", "ask for", "order", "allow", "prefer", "like", "wait", "hope"}
+    {
+        "want",
+        "ask",
+        "tell",
+        "need",
+        "say",
+        "ask for",
+        "order",
+        "allow",
+        "prefer",
+        "like",
+        "wait",
+        "wait for",
+        "hope",
+        "advise",
+        "beg",
+    }
 )
 # The object of these verbs is not the one who is asked to act.
 NOTIFYING_VERBS = frozenset({"call", "let know", "wake", "wake up", "wait for", "text"})
@@ -34,7 +50,10 @@ def choose_controlled_form(clause: Clause, verb: Chunk, parent: Clause | None) -
         clause.opener = clause.opener.add_features(Feature.PURPOSE)
         return None
     preposition.set_english("for")
-    preposition.is_hidden = is_controlled
+    is_awaited = governor.head.english in ("wait", "wait for")
+    if is_awaited:
+        governor.set_english("wait")
+    preposition.is_hidden = pronoun.is_hidden or (is_controlled and not is_awaited)
     return VerbForm.INFINITIVE
 
 

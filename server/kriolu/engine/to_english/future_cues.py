@@ -5,8 +5,8 @@ from itertools import pairwise
 
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
-from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS
 from kriolu.engine.to_english.words import Category, Feature
 
@@ -22,9 +22,9 @@ HABITUAL_REFUSALS = frozenset({"pay", "give", "call", "help", "answer", "send", 
 REACTION_VERBS = frozenset(
     {"remember", "think", "cry", "feel", "laugh", "cough", "get seasick", "get angry", "get tired"}
 )
-PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear", "be sure", "bet"})
+PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear", "be sure", "bet", "seem", "guarantee", "decide"})
 # English has no progressive or "used to" form of these.
-STATE_VERBS = frozenset({"be", "have", "know", "want", "like", "need", "understand", "seem", "believe", "mean", "love"})
+STATE_VERBS = SEMANTIC_CLASSES["nonprogressive_verb"]
 
 
 def is_repetition(clause: Clause) -> bool:
@@ -35,6 +35,7 @@ def is_repetition(clause: Clause) -> bool:
 def is_future_state(clause: Clause) -> bool:
     """festa ta ten múzika -> the party will have music; a present state takes no marker"""
     is_possession = clause.verb.head.english in ("have", "have to") and not has_time_cue(clause, Feature.SCHEDULED)
+    is_possession &= not any(word.english == "left" for word in list_clause_words(clause))
     is_forecast = clause.verb.head.english == "rain" and clause.verb.next.is_a(Category.BOUNDARY)
     is_outcome = any(word.lemma in ("ser", "sta") and word.is_a(Category.COPULA) for word in clause.verb.words) or (
         clause.verb.after.head.english in ("ready", "closed") and clause.verb.head.lemma == "fika"
@@ -42,7 +43,28 @@ def is_future_state(clause: Clause) -> bool:
     is_outcome |= clause.verb.head.english == "be ready" or (
         clause.subject is clause.verb.next and clause.verb.head.english == "come"
     )
-    return is_outcome or is_possession or is_forecast
+    return is_outcome or is_possession or is_forecast or _is_reassurance(clause)
+
+
+def _is_reassurance(clause: Clause) -> bool:
+    """tudu ta fika dretu -> everything will be fine; bu ta gosta -> you will like it"""
+    verb = clause.verb
+    if (
+        clause.subject is None
+        or clause.opener.is_a(Category.RELATIVE)
+        or clause.is_inverted
+        or verb.find_word(Category.NEGATION)
+    ):
+        return False
+    is_recovery = verb.head.english in ("be all right", "be fine", "go well", "work out")
+    is_feeling = (
+        verb.head.english.startswith("be") and verb.head.lemma.startswith("fika") and has_pronoun_subject(clause)
+    )
+    is_feeling &= verb.head.is_a(Category.VERB) and not any(
+        chunk.head.english in ("when", "every time") for chunk in (*verb.iterate_forward(), *verb.iterate_backward())
+    )
+    is_enjoyment = clause.subject.head.has(Feature.SECOND) and verb.head.english.startswith(("like", "love", "see"))
+    return is_recovery or is_feeling or (is_enjoyment and verb.next.is_a(Category.BOUNDARY))
 
 
 def has_pronoun_subject(clause: Clause) -> bool:
@@ -60,13 +82,22 @@ def has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
     ]
     is_attitude = clause.verb.head.english in ("like", "love", "hate", "prefer")
     is_conditional = clause.is_main and any(
-        (is_personal and not _is_reaction(clause) and not is_attitude) or opener.has(Feature.CONDITIONAL)
+        (
+            (is_personal or is_in_class(clause.verb.head, "promised_verb"))
+            and not _is_reaction(clause)
+            and not is_attitude
+        )
+        or opener.has(Feature.CONDITIONAL)
         for opener in conditions
     )
     has_date = has_time_cue(clause, Feature.SCHEDULED, Feature.TIME) or _names_date(clause)
     has_date &= clause.verb.before.before.head.english != "now"
     is_person = clause.subject is not None and clause.subject.head.has(Feature.PERSON) and clause.is_main
-    is_scheduled = (is_personal or is_person) and has_date and not is_state(clause)
+    is_today = any(word.english in ("today", "God willing") for word in list_clause_words(clause))
+    is_scheduled = ((is_personal or is_person) and has_date) or (
+        is_today and clause.verb.find_word(Category.NEGATION) is not None
+    )
+    is_scheduled &= not is_state(clause) or clause.verb.head.english == "know"
     return has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or is_indirect_question(clause)
 
 
@@ -80,6 +111,10 @@ def is_single_event(clause: Clause) -> bool:
         and not verb.has(Feature.STATIVE)
         and not is_state(clause)
     ):
+        return True
+    if verb.head.lemma == "fika" and verb.is_a(Category.COPULA):
+        return False
+    if _is_arrangement(clause):
         return True
     if (
         not has_pronoun_subject(clause)
@@ -109,7 +144,7 @@ def is_state(clause: Clause) -> bool:
     english = clause.verb.head.english
     return (
         english in STATE_VERBS
-        or english.startswith("be ")
+        or (english.startswith("be ") and english != "be born")
         or (clause.verb.head.lemma == "parse" and english.startswith("look"))
     )
 
@@ -129,18 +164,38 @@ def _names_date(clause: Clause) -> bool:
     return is_current_period or any(word.english in MONTHS | HOLIDAYS for word in words)
 
 
+def _is_arrangement(clause: Clause) -> bool:
+    """nha tiu ta leba-bu -> my uncle will take you; kenha ki ta paga? -> who will pay?"""
+    verb = clause.verb
+    if verb.find_word(Category.NEGATION) or clause.opener.is_a(Category.RELATIVE) or clause.opener.english == "what":
+        return False
+    if clause.opener.english == "who" and clause.subject_kind is SubjectKind.SHARED:
+        return is_in_class(verb.head, "assigned_verb")
+    is_stay = clause.opener.english.startswith(("how many", "how long")) and verb.head.english == "stay"
+    has_addressee = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.SECOND)
+    return is_stay or (has_addressee and clause.is_main and is_in_class(verb.head, "promised_verb"))
+
+
 def _is_reaction(clause: Clause) -> bool:
     """N ta fika nervozu -> I get nervous"""
     verb = clause.verb
     is_change_of_state = verb.head.lemma == "fika" and verb.after.is_a(Category.ADJECTIVE, Category.PARTICIPLE)
+    is_change_of_state |= verb.head.lemma.startswith("fika ") and verb.head.english.startswith("get ")
     return is_change_of_state or verb.head.english in REACTION_VERBS or verb.head.english.startswith("feel ")
 
 
 def _is_prediction(clause: Clause) -> bool:
     """N atxa ma el ta seta -> I think that he will accept; ka bu kore, bu ta kai -> don't run, you will fall"""
-    parent = clause.parent
+    parent = find_finite_parent(clause)
+    if any(word.english == "maybe" for word in list_clause_words(clause)):
+        return True
     if parent is None:
         return False
-    is_expected = clause.opener.is_a(Category.COMPLEMENTIZER) and parent.verb.head.english in PREDICTING_VERBS
+    is_embedded = clause.opener.is_a(Category.COMPLEMENTIZER, Category.QUESTION)
+    is_expected = is_embedded and parent.verb.head.english in PREDICTING_VERBS
+    is_announced = clause.opener.is_a(Category.COMPLEMENTIZER) and parent.verb.head.english in ("say", "tell")
+    is_announced &= clause.verb.head.english not in ROUTINE_VERBS | FEELING_VERBS and not parent.verb.has(
+        Feature.IMPERFECTIVE
+    )
     is_warning = parent.form is VerbForm.IMPERATIVE and clause.opener.is_a(Category.BOUNDARY)
-    return is_expected or is_warning or clause.opener.english == "otherwise"
+    return is_expected or is_announced or is_warning or clause.opener.english == "otherwise"

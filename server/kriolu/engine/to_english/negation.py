@@ -42,7 +42,7 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
                 verb.after.words.insert(0, Word(Category.DETERMINER, determiner, source="ka"))
             verb.words = [word for word in verb.words if not word.has(Feature.PERFECT)]
         elif verb.find_word(Category.NEGATION):
-            _use_polarity_forms(verb)
+            _use_polarity_forms(verb.next if clause.subject is verb.next else verb)
             if _has_negative_word_before_verb(clause):
                 verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
             elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(

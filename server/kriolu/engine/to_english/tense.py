@@ -16,12 +16,23 @@ from kriolu.engine.to_english.future_cues import (
     is_single_event,
     is_state,
 )
+from kriolu.engine.to_english.habit_cues import is_habit
+from kriolu.engine.to_english.past_cues import (
+    is_completed,
+    is_experience,
+    is_hypothetical,
+    is_lifelong_attitude,
+    is_narrated_state,
+    is_past_belief,
+    is_past_cleft,
+    is_past_counterfactual,
+    is_prospective,
+)
 from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
-from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
+from kriolu.engine.to_english.time_cues import has_starting_point, has_time_cue, list_clause_words
+from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
 PAST_ERAS = frozenset({"back then", "long ago", "in the old days", "formerly", "in the past", "at that time"})
-BELIEF_VERBS = ("pensa", "finji", "sunha", "imajina")
 
 
 @dataclass(frozen=True, slots=True)
@@ -34,21 +45,26 @@ class Tense:
 
 def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb = clause.verb
-    is_past = verb.has(Feature.PAST) or _is_past_belief(clause)
+    is_past = verb.has(Feature.PAST) or is_past_belief(clause)
     is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
+    is_starting_point = clause.opener.lemma.startswith("desdi") and not verb.has(
+        Feature.IMPERFECTIVE, Feature.PROGRESSIVE
+    )
+    if is_starting_point or _is_correlative(clause):
+        return Tense(is_past or is_starting_point)
     if has_time_cue(clause, Feature.DURATION) and verb.head.english != "should" and _is_continuing(clause):
         is_activity = verb.has(Feature.PROGRESSIVE) and not is_state(clause) and not verb.head.has(Feature.MODAL)
         return Tense(is_past, is_perfect=True, is_progressive=is_activity)
     if verb.head.has(Feature.MODAL):
         has_past_cause = any(other.opener.english == "because" and other.verb.has(Feature.PAST) for other in clauses)
+        is_past |= is_narrated_state(clause, clauses)
         return Tense(is_past or has_time_cue(clause, Feature.PAST) or (has_past_cause and verb.head.english == "can"))
     if verb.has(Feature.PROGRESSIVE):
         return _choose_progressive(clause, is_past=is_past)
-    if _is_past_counterfactual(clause):
+    if is_past_counterfactual(clause):
         return Tense(is_past=True, is_perfect=True)
     if clause.opener.has(Feature.PURPOSE) and clause.parent:
-        is_past = _is_completed(clause.parent)
-        return Tense(is_past) if verb.find_word(Category.NEGATION) else Tense(modal="could" if is_past else "can")
+        return _choose_purpose(clause, is_past=is_completed(clause.parent))
     if verb.has(Feature.FUTURE):
         is_guess = _is_conjecture(clause) and verb.has(Feature.STATIVE) and not verb.find_word(Category.NEGATION)
         return Tense(modal="must", is_perfect=is_past) if is_guess else Tense(modal="would" if is_past else "will")
@@ -56,6 +72,17 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         is_past |= clause.is_main and any(word.english in PAST_ERAS for word in list_clause_words(clause))
         return _choose_past_imperfective(clause, clauses) if is_past else _choose_imperfective(clause, clauses)
     return _choose_stative(clause, clauses, is_past=is_past) if is_stative else _choose_perfective(clause, clauses)
+
+
+def _is_correlative(clause: Clause) -> bool:
+    """kantu más sedu bu bai, midjor -> the earlier you go, the better"""
+    return any(chunk.is_a(Category.FIXED) and chunk.head.english == "the" for chunk in clause.verb.iterate_backward())
+
+
+def _choose_purpose(clause: Clause, *, is_past: bool) -> Tense:
+    if clause.verb.find_word(Category.NEGATION):
+        return Tense(modal="would" if is_past else None)
+    return Tense(modal="could" if is_past else "can")
 
 
 def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
@@ -68,33 +95,28 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
 
 
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
-    if clause.verb.head.source.lower() in ("tevi", "tiv", "foi") and _is_experience(clause):
+    if clause.verb.head.source.lower() in ("tevi", "tiv", "foi") and is_experience(clause):
+        return Tense(is_perfect=True)
+    if not is_past and is_lifelong_attitude(clause):
         return Tense(is_perfect=True)
     if clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
-        is_narrative = clause.opener.source.lower() in ("kantu", "kántu") and not any(map(_is_prospective, clauses))
-        return Tense(is_past or is_narrative or any(other.is_main and _is_completed(other) for other in clauses))
+        is_narrative = clause.opener.source.lower() in ("kantu", "kántu") and not any(map(is_prospective, clauses))
+        return Tense(is_past or is_narrative or any(other.is_main and is_completed(other) for other in clauses))
     if clause.verb.find_word(Category.COPULA):
         if clause.verb.head.has(Feature.TEMPORARY) and clause.is_main and not is_past and _has_future_delay(clause):
             return Tense(modal="will")
         is_dated = clause.verb.head.has(Feature.TEMPORARY) and (clause.subject or clause.verb).previous.head.has(
             Feature.PAST
         )
-        return Tense(is_past or is_dated or _is_past_cleft(clause, clauses))
-    return Tense(is_past or has_time_cue(clause, Feature.PAST))
+        return Tense(is_past or is_dated or is_past_cleft(clause, clauses))
+    return Tense(is_past or has_time_cue(clause, Feature.PAST) or is_narrated_state(clause, clauses))
 
 
 def _has_future_delay(clause: Clause) -> bool:
     """di li a un óra N sta la -> in an hour I will be there"""
-    return any(word.has(Feature.FUTURE) and word.english.split(" ")[0] == "in" for word in list_clause_words(clause))
-
-
-def _is_past_cleft(clause: Clause, clauses: Sequence[Clause]) -> bool:
-    """é Ana ki faze-l -> it was Ana who did it"""
-    focus = clause.verb.next
-    is_cleft = clause.subject_kind is SubjectKind.EXPLETIVE and (
-        focus.is_a(Category.TONIC, Category.NAME) or focus.head.has(Feature.PERSON)
-    )
-    return is_cleft and any(other.subject is focus and _is_completed(other) for other in clauses)
+    words = list_clause_words(clause)
+    is_anticipated = any(word.has(Feature.PERFECT) for word in words)
+    return any(word.has(Feature.FUTURE) and (is_anticipated or word.english.split(" ")[0] == "in") for word in words)
 
 
 def _is_conjecture(clause: Clause) -> bool:
@@ -102,24 +124,14 @@ def _is_conjecture(clause: Clause) -> bool:
     return any(word.is_a(Category.MARKER) and word.lemma == "al" for word in clause.verb.words)
 
 
-def _is_past_counterfactual(clause: Clause) -> bool:
-    """si N sabeba -> if I had known"""
-    is_condition = clause.opener.has(Feature.CONDITIONAL) and not is_indirect_question(clause)
-    is_informed = clause.verb.head.english in ("know", "tell", "warn", "say", "listen", "let know", "ask")
-    return is_condition and is_informed and clause.verb.has(Feature.PAST)
-
-
 def _is_continuing(clause: Clause) -> bool:
     is_ongoing = clause.verb.has(*ONGOING_FEATURES)
-    has_starting_point = any(word.english == "since" for word in list_clause_words(clause))
-    return is_ongoing or has_starting_point or clause.verb.find_word(Category.NEGATION) is not None
+    return is_ongoing or has_starting_point(clause) or clause.verb.find_word(Category.NEGATION) is not None
 
 
 def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
-    has_condition = any(other.opener.has(Feature.CONDITIONAL) for other in clauses)
-    is_wish = clause.verb.head.english == "like" and clause.verb.after.is_a(*VERBS, Category.PREPOSITION)
-    if (has_condition and clause.is_main) or is_wish or clause.opener.is_a(Category.COMPLEMENTIZER):
-        return Tense(modal="would", is_perfect=any(map(_is_past_counterfactual, clauses)))
+    if is_hypothetical(clause, clauses):
+        return Tense(modal="would", is_perfect=any(map(is_past_counterfactual, clauses)))
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
     if (
         is_simple
@@ -139,11 +151,18 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     )
     if is_recurring and not has_time_cue(clause, Feature.FUTURE):
         is_promise = verb.has(Feature.NEGATIVE) and verb.head.english in ("forget", "leave")
+        is_promise |= any(word.english == "always" for word in list_clause_words(clause)) and (
+            verb.head.lemma == "ser" or (verb.head.english == "be" and verb.head.lemma == "fika")
+        )
         return Tense(modal="will" if is_promise else None)
     if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
         return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
     if clause.is_inverted and clause.opener.english in ("what", "which") and _is_deliberation(clause):
         return Tense(modal="should")
+    is_suggestion = clause.opener.english == "why" and verb.find_word(Category.NEGATION) is not None
+    is_method = clause.opener.english == "how" and (verb.has(Feature.PASSIVE) or verb.head.english in ("go", "get"))
+    if is_suggestion or is_method or is_habit(clause, clauses):
+        return Tense()
     if has_future_context(clause, clauses) or is_repetition(clause):
         return Tense(modal="will")
     is_motion = verb.head.lemma.partition(" ")[0] in ("bai", "ben") and verb.head.english.startswith(("go", "come"))
@@ -156,8 +175,11 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         or clause.opener.english in ("who", "how many people")
         or clause.opener.is_a(Category.COMPLEMENTIZER)
     )
-    is_suggestion = clause.opener.english == "why" and verb.find_word(Category.NEGATION) is not None
-    if is_motion and not is_suggestion and is_personal and not clause.opener.is_a(Category.RELATIVE):
+    is_personal |= (
+        clause.subject is not None and clause.subject.head.has(Feature.PERSON) and verb.next.is_a(Category.OBJECT)
+    )
+    is_personal |= verb.next.head.english in ("now", "soon", "right now")
+    if is_motion and is_personal and not clause.opener.is_a(Category.RELATIVE):
         return Tense(is_progressive=True)
     return Tense(modal="will" if is_single_event(clause) or is_future_state(clause) else None)
 
@@ -171,12 +193,14 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb, parent = clause.verb, clause.parent
     is_past = verb.has(Feature.PAST)
     if verb.has(Feature.PERFECT):
-        is_past |= _is_past_belief(clause)
+        is_past |= is_past_belief(clause)
         return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
-        has_past_main_clause = any(other.is_main and _is_completed(other) for other in clauses)
+        has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
         is_pending = clause.opener.has(Feature.CONDITIONAL) or clause.opener.english == "for when"
         return Tense(is_past=has_past_main_clause and not is_pending)
+    if _is_performative(clause):
+        return Tense(is_past)
     if _is_subjunctive(clause):
         return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
     is_destination = clause.opener.english == "where" and parent is not None and parent.verb.head.english == "go"
@@ -186,7 +210,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         and clause.subject.previous.previous.head.english in ("everything", "anything")
     )
     if (clause.opener.english in ("when", "after") or is_universal or is_destination) and any(
-        other.is_main and _is_prospective(other) for other in clauses
+        other.is_main and is_prospective(other) for other in clauses
     ):
         return Tense(is_past)
     is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
@@ -196,7 +220,15 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
             if (parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS))
             else Tense(is_past=True)
         )
-    return Tense(is_past, is_perfect=True) if _is_experience(clause) else Tense(is_past=True)
+    return Tense(is_past, is_perfect=True) if is_experience(clause) else Tense(is_past=True)
+
+
+def _is_performative(clause: Clause) -> bool:
+    """el manda mantenha -> he sends his regards"""
+    verb = clause.verb
+    return (verb.head.english == "regret" or verb.head.lemma.startswith("manda mantenha")) and not has_time_cue(
+        clause, Feature.PAST
+    )
 
 
 def _is_subjunctive(clause: Clause) -> bool:
@@ -211,36 +243,4 @@ def _is_subjunctive(clause: Clause) -> bool:
         or is_wished
         or "hopefully" in words
         or (clause.subject is not None and clause.subject.head.english == "whoever")
-    )
-
-
-def _is_experience(clause: Clause) -> bool:
-    """N nunka ka bai -> I have never gone; é purmeru bês ki N bai -> it is the first time that I have gone"""
-    verb, parent = clause.verb, clause.parent
-    is_negative = verb.find_word(Category.NEGATION) is not None or verb.has(Feature.NEGATIVE)
-    if is_negative and any(
-        word.lemma in ("inda", "nunka") or word.english == "so far" for word in list_clause_words(clause)
-    ):
-        return True
-    if parent is None or parent.verb.head.lemma != "e" or not clause.opener.is_a(Category.RELATIVE):
-        return False
-    return any(word.english.endswith("time") for word in parent.verb.next.words)
-
-
-def _is_past_belief(clause: Clause) -> bool:
-    """N pensa ma bu sta li -> I thought that you were here"""
-    parent = clause.parent
-    if parent is None or not clause.opener.is_a(Category.COMPLEMENTIZER):
-        return False
-    return parent.verb.head.lemma.startswith(BELIEF_VERBS) and _is_completed(parent)
-
-
-def _is_completed(clause: Clause) -> bool:
-    is_unmarked = not clause.verb.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.FUTURE)
-    return clause.form is VerbForm.FINITE and (is_unmarked or clause.verb.has(Feature.PAST))
-
-
-def _is_prospective(clause: Clause) -> bool:
-    return clause.form is VerbForm.IMPERATIVE or (
-        clause.verb.has(Feature.IMPERFECTIVE, Feature.MODAL) and not _is_completed(clause)
     )

@@ -1,6 +1,7 @@
 """The adverbs and prepositions of a clause that say when it happens."""
 
 from kriolu.engine.to_english.clause_structure import Clause
+from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature, Word
 
 
@@ -12,6 +13,25 @@ def list_clause_words(clause: Clause) -> list[Word]:
                 break
             words.extend(chunk.words)
     return words
+
+
+def find_finite_parent(clause: Clause) -> Clause | None:
+    """Return the nearest earlier clause that is finite or imperative."""
+    parent = clause.parent
+    while parent and parent.form not in (VerbForm.FINITE, VerbForm.IMPERATIVE):
+        parent = parent.parent
+    return parent
+
+
+def has_starting_point(clause: Clause) -> bool:
+    """desdi ki N txiga, N sta duenti -> since I arrived, I have been sick"""
+    if clause.opener.lemma.startswith("desdi"):
+        return False
+    next_opener = next((chunk for chunk in clause.verb.iterate_forward() if chunk.is_a(*CLAUSE_OPENERS)), None)
+    parent = find_finite_parent(clause)
+    is_fronted = parent is not None and parent.parent is None and parent.opener.lemma == "desdi ki" and clause.is_main
+    has_phrase = any(word.english.startswith(("since", "ever since")) for word in list_clause_words(clause))
+    return is_fronted or has_phrase or (next_opener is not None and next_opener.head.lemma == "desdi ki")
 
 
 def has_time_cue(clause: Clause, *features: Feature) -> bool:
@@ -27,7 +47,6 @@ def has_time_cue(clause: Clause, *features: Feature) -> bool:
         and clause.verb.next.is_a(Category.NUMBER)
     ):
         return True
-    next_opener = next((chunk for chunk in clause.verb.iterate_forward() if chunk.is_a(*CLAUSE_OPENERS)), None)
-    if Feature.DURATION in features and next_opener and next_opener.head.lemma == "desdi ki":
+    if Feature.DURATION in features and (has_starting_point(clause) or any(word.english == "lately" for word in words)):
         return True
     return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION, Category.NAME))

@@ -17,6 +17,7 @@ from kriolu.engine.to_english.conjugation import (
 )
 from kriolu.engine.to_english.control import CONTROL_VERBS
 from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.tense import choose_tense
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import Category, Feature, Word
@@ -31,11 +32,15 @@ OBJECT_PREPOSITIONS = {
 }
 # "come get" is English only in its base form.
 MOTION_SERIAL = re.compile(r"^(come|go) (?=(?:pick|get|see|visit|fetch)\b)")
-SPLIT_VERBS = frozenset({"let know", "let go", "put to bed", "put to sleep", "take home", "keep company", "set free"})
+CAUSED_STATES = frozenset({"get worse", "get angry", "get tired", "get sick", "get nervous", "get sad"})
+SPLIT_VERBS = CAUSED_STATES | frozenset(
+    {"let know", "let go", "put to bed", "put to sleep", "take home", "keep company", "set free"}
+)
 STRANDABLE_PREPOSITIONS = frozenset({"for", "at", "of", "with", "about"})
 INSEPARABLE_VERBS = frozenset(
     {"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step", "operate", "knock"}
 )
+APPROXIMATORS = frozenset({"more than", "less than", "fewer than", "about", "around", "over"})
 FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "do", "has": "have", "have": "have"}
 
 
@@ -60,7 +65,11 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
             verb.head.create_unit(conjugation.auxiliary), source_text=auxiliary.source_text or verb.head.source
         )
     subject = [OutputUnit(DUMMY_SUBJECTS[clause.subject_kind])] if clause.subject_kind in DUMMY_SUBJECTS else []
-    adverbs = [word.create_unit() for word in verb.words if _is_spoken_adverb(word, clause)]
+    adverbs = [
+        word.create_unit("ever" if _follows_superlative(word, clause) else None)
+        for word in verb.words
+        if _is_spoken_adverb(word, clause)
+    ]
     main_verb = verb.head.create_unit(_move_particle(verb, _fit_preposition(clause, rest)))
     conjunction = [OutputUnit("and")] if clause.is_serial else []
     if (
@@ -104,13 +113,14 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     is_negative = verb.find_word(Category.NEGATION) is not None
     is_passive = verb.head.has(Feature.PASSIVE)
     phrase = verb.head.english.replace("have", "be", 1) if _is_existential(clause) else verb.head.english
+    if phrase in CAUSED_STATES and verb.next.is_nominal and not verb.next.is_subject:
+        phrase = phrase.replace("get", "make", 1)
     if clause.form is VerbForm.FINITE:
         phrase = MOTION_SERIAL.sub(r"\1 to ", phrase)
         agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
         if clause.subject_kind is SubjectKind.EXISTENTIAL:
-            agreement = get_agreement(
-                verb.after if verb.after.is_nominal or verb.after.is_a(Category.QUESTION) else None
-            )
+            pivot = verb.after.after if verb.after.head.english in APPROXIMATORS else verb.after
+            agreement = get_agreement(pivot if pivot.is_nominal or pivot.is_a(Category.QUESTION) else None)
         tense = choose_tense(clause, clauses)
         is_subjunctive = (
             clause.opener.has(Feature.CONDITIONAL) and phrase == "be" and tense.is_past and clause.parent is None
@@ -138,6 +148,8 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
             )
         case VerbForm.GERUND:
             return Conjugation(negation, inflect_verb(base, "VBG"))
+        case VerbForm.PARTICIPLE if is_in_class(verb.head, "posture_verb"):
+            return Conjugation(negation, inflect_verb(phrase, "VBG"))
         case VerbForm.PARTICIPLE if not verb.before.head.has(Feature.MODAL):
             return Conjugation(negation, base.removeprefix("be "))
     return Conjugation(negation, base)
@@ -147,6 +159,9 @@ def _is_unrealized(verb: Chunk) -> bool:
     """N debeba bai -> I should have gone; N podeba bai, mas ... -> I could have gone, but ..."""
     modal = verb.before
     has_contrast = any(chunk.head.english == "but" for chunk in verb.iterate_forward())
+    has_contrast |= verb.head.has(Feature.PAST) or any(
+        chunk.head.english == "earlier" for chunk in verb.iterate_forward()
+    )
     is_forgone = modal.head.english == "can" and has_contrast and not modal.find_word(Category.NEGATION)
     return modal.head.has(Feature.PAST) and (modal.head.english == "should" or is_forgone)
 
@@ -165,11 +180,21 @@ def _is_spoken_adverb(word: Word, clause: Clause) -> bool:
     return word.is_a(Category.ADVERB)
 
 
+def _follows_superlative(word: Word, clause: Clause) -> bool:
+    """midjor filmi ki dja N odja -> the best film that I have ever seen"""
+    if word.english != "already" or not clause.opener.is_a(Category.RELATIVE):
+        return False
+    earlier_words = (each for chunk in clause.verb.iterate_backward() for each in chunk.words)
+    return any(each.has(Feature.COMPARATIVE) or each.english in ("more", "most") for each in earlier_words)
+
+
 def _fit_preposition(clause: Clause, text: str) -> str:
     """Add the preposition that the English verb needs before an object, or drop one that has no object."""
     verb, english = clause.verb, clause.verb.head.english
     if english in OBJECT_PREPOSITIONS and verb.next.is_nominal and not verb.next.is_subject and text:
         return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
+    if english in ("stand", "bear", "afford") and verb.before.head.english == "can" and not verb.after.is_nominal:
+        return f"{text} it" if verb.after.is_a(Category.BOUNDARY) and verb.head.lemma != "sakedu" else text
     has_gap = clause.is_inverted or any(
         chunk.find_word(Category.QUESTION) or (chunk.is_a(Category.RELATIVE) and chunk.previous.is_nominal)
         for chunk in verb.iterate_backward()

@@ -3,9 +3,10 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.linking_verbs import LINKING_VERB_RULES
+from kriolu.engine.to_english.rules.modals import MODAL_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -21,8 +22,6 @@ from kriolu.engine.to_english.words import (
 EVENT_NOUNS = frozenset({"accident", "attack", "stroke", "nightmare", "crash", "argument"})
 NEWBORN_NOUNS = frozenset({"baby", "girl", "boy", "child", "son", "daughter", "twin"})
 CUSTOM_FORMS = ("kustuma", "kostuma", "kustumá", "kostumá", "costuma", "custuma")
-SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "cost", "cause", "help"}
-DISTANCE_WORDS = ("lonji", "pertu", "li", "la")
 
 
 @define_rule(Category.COPULA)
@@ -40,37 +39,9 @@ def _convert_past_event(cursor: Cursor) -> Rewrite:
     """N ten un asidenti -> I had an accident; el ten un minina oji -> she had a girl today"""
     is_event = cursor[1].lemma == "un" and cursor[2].english.rpartition(" ")[2] in EVENT_NOUNS
     end = cursor.skip(1, *SPECIFIERS)
-    is_event |= cursor[end].english in NEWBORN_NOUNS and cursor[end + 1].english.startswith(("today", "this "))
+    is_dated = any(word.english.startswith(("today", "this ", "early today")) for word in cursor.list_clause_after())
+    is_event |= cursor[end].english.rpartition(" ")[2] in NEWBORN_NOUNS and is_dated
     return (1, [cursor[0].add_features(Feature.PAST)]) if is_event and not cursor[-1].is_a(Category.MARKER) else None
-
-
-@define_rule(Category.VERB, lemmas={"fika"})
-def _convert_location_verb(cursor: Cursor) -> Rewrite:
-    """banku fika lonji -> the bank is far"""
-    subject = next((word for word in cursor.words if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME)), None)
-    if subject is None or subject.is_a(Category.SUBJECT) or subject.has(Feature.PERSON):
-        return None
-    if (
-        cursor.words[0].is_a(Category.POSSESSIVE)
-        and not is_in_class(subject, "building", "business")
-        and cursor[1].lemma == "na"
-    ):
-        return None
-    is_asked_where = any(word.english in ("where", "how far") for word in cursor.words_before)
-    is_distance = cursor[cursor.skip(1, Category.DEGREE)].lemma.partition(" ")[0] in DISTANCE_WORDS
-    has_place = cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen")
-    copula = replace(cursor[0], category=Category.COPULA, english="be").add_features(Feature.STATIVE)
-    return (1, [copula]) if is_asked_where or is_distance or has_place else None
-
-
-@define_rule(Category.VERB, english={"manage", "manage to"})
-def _convert_ability(cursor: Cursor) -> Rewrite:
-    """N ka ta konsigi -> I can't; N ka konsigi -> I couldn't"""
-    if cursor[-1].has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
-        return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.STATIVE)]
-    if cursor[-1].is_a(Category.NEGATION):
-        return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.PAST)]
-    return None
 
 
 @define_rule(Category.MARKER)
@@ -110,6 +81,8 @@ def _convert_wish(cursor: Cursor) -> Rewrite:
         wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
         return 2, [wish, convert_word(cursor[1], Category.FIXED, f"{cursor[-1].english} were")]
     is_inquiry = cursor[1].english in ("know", "ask")
+    if cursor[1].english == "only":
+        return 2, [convert_word(cursor[1], Category.ADVERB, "just", Feature.PREVERBAL), cursor[0]]
     if not is_inquiry and any(
         word.is_a(Category.SUBORDINATOR) or word.has(Feature.PAST) for word in cursor.words_after
     ):
@@ -132,6 +105,8 @@ def _convert_custom(cursor: Cursor) -> Rewrite:
     """N (ta) kustuma bai -> I usually go"""
     if cursor[0].source.lower().removesuffix("ba") not in CUSTOM_FORMS or not cursor[1].is_a(*VERBS):
         return None
+    if any(word.has(Feature.PERFECT) for word in cursor.list_words(-2, 0)):
+        return 1, [replace(cursor[0], english="get used to")]
     usually = convert_word(cursor[0], Category.ADVERB, "usually", Feature.PREVERBAL, Feature.HABITUAL)
     return 2, [usually, cursor[1].add_features(Feature.IMPERFECTIVE, *cursor[0].features & {Feature.PAST})]
 
@@ -166,8 +141,13 @@ def _convert_motion_future(cursor: Cursor) -> Rewrite:
     is_suggestion = cursor[-2].is_a(Category.NEGATION) and cursor[-4].english == "why"
     if is_suggestion or not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[1].is_a(*VERBS):
         return None
+    words = (*cursor.list_clause_before(), *cursor.list_clause_after())
+    is_habit = any(word.has(Feature.HABITUAL) or word.english in ("every", "at night", "per") for word in words)
+    is_conditional = cursor[-1].has(Feature.PAST) and any(word.has(Feature.CONDITIONAL) for word in cursor.words)
+    if (is_habit and not any(word.has(Feature.FUTURE) for word in words)) or is_conditional:
+        return None
     has_personal_subject = any(
-        word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) or word.english == "how many people"
+        word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) or word.english in ("how many people", "everyone")
         for word in cursor.words_before
     )
     if cursor[0].lemma == "bai" or (
@@ -211,18 +191,6 @@ def _convert_imminence(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="be about to"), cursor[1])]
 
 
-@define_rule(Category.VERB, Category.NEGATION)
-def _insert_generic_subject(cursor: Cursor) -> Rewrite:
-    """ka pode fuma li -> you can't smoke here; pode bebedu agu? -> can you drink the water?"""
-    end = cursor.skip(0, Category.NEGATION) + 1
-    modal, verb = cursor[end - 1], cursor[end]
-    is_action = verb.is_a(Category.VERB, Category.PARTICIPLE) and verb.english not in SUBJECTLESS_VERBS
-    if cursor.index > 0 or modal.english not in ("can", "should", "have to") or not is_action:
-        return None
-    active_verb = convert_word(verb, Category.VERB, verb.english) if verb.is_a(Category.PARTICIPLE) else verb
-    return end + 1, [Word(Category.SUBJECT, "you"), *cursor.list_words(0, end), active_verb]
-
-
 @define_rule(Category.VERB, english={"have"})
 def _convert_compound_perfect(cursor: Cursor) -> Rewrite:
     """N ten oiód bo irmãu -> I have seen your brother"""
@@ -252,11 +220,37 @@ def _convert_remembered_task(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0].add_features(Feature.PAST)]) if has_task and is_unmarked else None
 
 
+@define_rule(Category.PHRASE, english={"sorry"})
+def _convert_apology(cursor: Cursor) -> Rewrite:
+    """diskulpa inkomoda-bu -> sorry to bother you"""
+    is_offense = cursor[1].is_a(Category.VERB) and not cursor[1].has(Feature.MODAL) and not cursor[2].has(Feature.FIRST)
+    return (1, [convert_word(cursor[0], Category.FIXED, "sorry to", Feature.TAKES_VERB)]) if is_offense else None
+
+
+@define_rule(Category.VERB, english={"be worth it", "be worth"})
+def _mark_impersonal_worth(cursor: Cursor) -> Rewrite:
+    """vale pena -> it is worth it"""
+    return 1, [cursor[0].add_features(Feature.IMPERSONAL)]
+
+
+@define_rule(Category.MARKER, lemmas={"ta"})
+def _convert_accompanying_action(cursor: Cursor) -> Rewrite:
+    """N ka durmi, ta pensa na bo -> I didn't sleep, thinking about you"""
+    has_subject = any(word.is_a(Category.SUBJECT) for word in cursor.words_before)
+    is_marked = any(word.is_a(Category.MARKER, Category.SUBORDINATOR) for word in cursor.words_before)
+    if cursor[-1].english != "," or not has_subject or is_marked or not is_in_class(cursor[1], "accompanying_verb"):
+        return None
+    return 2, [merge_sources(cursor[1].add_features(Feature.GERUND), cursor[0])]
+
+
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
-    _convert_location_verb,
-    _convert_ability,
+    *LINKING_VERB_RULES,
+    *MODAL_RULES,
+    _convert_apology,
+    _mark_impersonal_worth,
+    _convert_accompanying_action,
     _convert_ongoing_perception,
     _convert_swim,
     _convert_wish,
@@ -269,7 +263,6 @@ VERB_RULES = (
     _convert_introduction,
     _convert_naming_verb,
     _convert_imminence,
-    _insert_generic_subject,
     _convert_causative,
     _convert_remembered_task,
 )

@@ -1,0 +1,122 @@
+"""The uses of "fika" and "anda" with a predicate."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERFECT_MARKER, SPECIFIERS, Category, Feature, Word
+
+FIKA_LEMMAS = frozenset({"fika", "fikaba"})
+DISTANCE_WORDS = ("lonji", "pertu")
+LANDMARK_PREPOSITIONS = ("next to", "beside", "behind", "in front of", "across from", "opposite", "between")
+
+
+def _find_subject(cursor: Cursor) -> Word | None:
+    """Return the first pronoun or noun of the clause, which may follow the verb in a question."""
+    words = (*cursor.list_clause_before(), *cursor.list_clause_after())
+    return next((word for word in words if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME)), None)
+
+
+def _is_inanimate(subject: Word) -> bool:
+    return not subject.is_a(Category.SUBJECT) and not subject.has(Feature.PERSON)
+
+
+@define_rule(Category.VERB, lemmas=FIKA_LEMMAS)
+def _convert_location(cursor: Cursor) -> Rewrite:
+    """banku fika lonji -> the bank is far; kaza ta fika dôs minutu di li -> the house is two minutes from here"""
+    subject = _find_subject(cursor)
+    if any(word.english == "how long" for word in cursor.words_before):
+        return None
+    if subject is None or cursor[-1].is_a(Category.VERB, Category.PREPOSITION) or cursor[-1].has(Feature.PROGRESSIVE):
+        return None
+    copula = replace(cursor[0], category=Category.COPULA, english="be").add_features(Feature.STATIVE)
+    complement = cursor[cursor.skip(1, Category.DEGREE)]
+    is_distance = complement.lemma.partition(" ")[0] in DISTANCE_WORDS or complement.english in LANDMARK_PREPOSITIONS
+    if subject.english == "he" and is_distance and cursor[-1].has(Feature.IMPERFECTIVE):
+        return 1, [copula]
+    if not _is_inanimate(subject):
+        return None
+    unit_offset = cursor.skip(2 if cursor[1].lemma == "a" else 1, *SPECIFIERS)
+    if is_in_class(cursor[unit_offset], "distance_unit") and cursor[unit_offset + 1].lemma == "di":
+        origin = convert_word(cursor[unit_offset + 1], Category.FIXED, "from")
+        measure = [word for word in cursor.list_words(1, unit_offset + 1) if word.lemma != "a"]
+        return unit_offset + 2, [copula, *measure, origin]
+    is_belonging = any(word.is_a(Category.POSSESSIVE) for word in cursor.list_clause_before())
+    is_fixed = cursor[-1].has(Feature.IMPERFECTIVE) or is_in_class(subject, "building", "business")
+    if is_belonging and not is_fixed and cursor[1].lemma == "na":
+        return None
+    is_asked_where = any(word.english in ("where", "how far") for word in cursor.words_before)
+    has_place = cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen")
+    return (1, [copula]) if is_asked_where or is_distance or has_place or complement.lemma in ("li", "la") else None
+
+
+@define_rule(Category.VERB, lemmas=FIKA_LEMMAS)
+def _convert_state(cursor: Cursor) -> Rewrite:
+    """fika abertu -> stay open; fika mutu kontenti -> be very happy; fika tardi -> get late"""
+    offset = 1
+    while cursor[offset].is_a(Category.DEGREE) or cursor[offset].has(Feature.PREVERBAL):
+        offset += 1
+    state = cursor[offset]
+    if state.is_a(Category.PARTICIPLE) and state.english.startswith(("get ", "be ")) and offset == 1:
+        tense_features = cursor[0].features & {Feature.PAST, Feature.IMPERATIVE}
+        return 2, [merge_sources(convert_word(state, Category.VERB, state.english, *tense_features), cursor[0])]
+    if is_in_class(state, "maintained_state") or is_in_class(state, "posture_verb"):
+        english = "stay" if state.is_a(Category.ADJECTIVE, Category.PARTICIPLE, Category.ADVERB) else None
+    elif is_in_class(state, "resulting_state") and state.is_a(Category.ADJECTIVE):
+        is_reaction = cursor[-1].has(Feature.IMPERFECTIVE) and any(word.english == "when" for word in cursor.words)
+        english = "get" if cursor[-1].has(Feature.PROGRESSIVE) or (is_reaction and state.english == "sad") else "be"
+    elif state.english in ("like this", "like that") and cursor[offset + 1].is_a(Category.BOUNDARY):
+        english = "be" if any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before()) else "stay"
+    else:
+        english = "get" if state.english in ("late", "worse", "better") or _is_gradual(cursor) else None
+    return (1, [replace(cursor[0], english=english)]) if english else None
+
+
+def _is_gradual(cursor: Cursor) -> bool:
+    """más bedju el ta fika -> the older he gets"""
+    if cursor[-1].has(Feature.PROGRESSIVE) and cursor[1].lemma.startswith("kada"):
+        return True
+    has_fronted_predicate = any(word.is_a(Category.ADJECTIVE) for word in cursor.list_words(-3, 0))
+    has_comparison = any(word.lemma.startswith(("kantu", "kuantu")) for word in cursor.words_before)
+    return has_fronted_predicate and has_comparison and cursor[1].is_a(Category.BOUNDARY)
+
+
+@define_rule(Category.VERB, lemmas=FIKA_LEMMAS | {"falta", "sobra", "resta"})
+def _convert_remainder(cursor: Cursor) -> Rewrite:
+    """fika so dôs ovu -> only two eggs are left"""
+    has_subject = any(word.is_a(Category.SUBJECT, Category.TONIC) for word in cursor.list_clause_before())
+    has_subject |= cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NOUN, Category.NAME) and not any(
+        word.is_a(Category.PREPOSITION) for word in cursor.list_clause_before()
+    )
+    end = cursor.skip(2, *SPECIFIERS, Category.NOUN, Category.ADJECTIVE)
+    is_duration = cursor[0].lemma in FIKA_LEMMAS and is_in_class(cursor[end - 1], "distance_unit")
+    if has_subject or cursor[1].english != "only" or end == 2 or is_duration or cursor[-1].is_a(Category.VERB):
+        return None
+    existential = replace(cursor[0], english="have", lemma="ten").add_features(Feature.STATIVE)
+    remainder = [existential, *cursor.list_words(1, end), Word(Category.FIXED, "left")]
+    return end, remainder
+
+
+@define_rule(Category.MARKER)
+def _convert_recent_state(cursor: Cursor) -> Rewrite:
+    """el ta anda tristi -> he has been sad"""
+    state = cursor[cursor.skip(2, Category.DEGREE)]
+    is_state = is_in_class(state, "emotion", "recent_state") and state.is_a(Category.ADJECTIVE)
+    if cursor[1].lemma != "anda" or not is_state or cursor[0].has(Feature.PAST):
+        return None
+    return 2, [replace(PERFECT_MARKER, source=cursor[0].source), replace(cursor[1], english="be", lemma="fika")]
+
+
+@define_rule(Category.COPULA)
+def _convert_near_event(cursor: Cursor) -> Rewrite:
+    """avion sta kuazi ta sai -> the plane is about to leave"""
+    has_link = cursor[2].has(Feature.IMPERFECTIVE) or cursor[2].lemma in ("pa", "a")
+    if cursor[1].english != "almost" or not has_link or not cursor[3].is_a(Category.VERB):
+        return None
+    if cursor[3].english == "arrive" and cursor[4].is_a(*CLAUSE_OPENERS) and cursor[-1].has(Feature.FIRST):
+        return 4, [cursor[0], merge_sources(Word(Category.FIXED, "almost there"), *cursor.list_words(1, 4))]
+    return 3, [merge_sources(replace(cursor[0], category=Category.VERB, english="be about to"), cursor[1], cursor[2])]
+
+
+LINKING_VERB_RULES = (_convert_remainder, _convert_location, _convert_state, _convert_recent_state, _convert_near_event)

@@ -1,0 +1,107 @@
+"""Ability, possibility, probability and the generic subject."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
+
+SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "cost", "cause", "help"}
+
+
+@define_rule(Category.VERB)
+def _convert_negated_minimum(cursor: Cursor) -> Rewrite:
+    """N ka pode nen anda -> I can't even walk"""
+    is_negated = cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NEGATION)
+    is_auxiliary = cursor[0].has(Feature.MODAL) or cursor[0].lemma in ("konsigi", "kre", "sabe")
+    has_alternative = any(word.lemma == "nen" for word in cursor.words_after[1:])
+    if not (is_negated and is_auxiliary) or cursor[1].lemma != "nen" or not cursor[2].is_a(*VERBS) or has_alternative:
+        return None
+    return 2, [convert_word(cursor[1], Category.ADVERB, "even", Feature.PREVERBAL), cursor[0]]
+
+
+@define_rule(Category.VERB, english={"manage", "manage to", "succeed"})
+def _convert_ability(cursor: Cursor) -> Rewrite:
+    """N ka ta konsigi -> I can't; N ka konsigi -> I couldn't"""
+    previous = cursor[-1 - cursor[-1].is_a(Category.ADVERB)]
+    if cursor[0].english == "succeed" and not cursor[1].is_a(*VERBS):
+        return None
+    if previous.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
+        return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.STATIVE)]
+    if previous.is_a(Category.NEGATION):
+        return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.PAST)]
+    return None
+
+
+@define_rule(Category.VERB, english={"can"})
+def _convert_possibility(cursor: Cursor) -> Rewrite:
+    """bu pode kai -> you might fall; el pode sta ta durmi -> he might be sleeping"""
+    verb = cursor[1]
+    is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION, Category.MARKER)
+    is_uncontrolled = is_in_class(verb, "involuntary_verb") or verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE)
+    is_uncontrolled |= verb.is_a(Category.NEGATION) and cursor[2].is_a(*VERBS)
+    if not is_asserted or not is_uncontrolled or cursor[0].has(Feature.PAST) or cursor[-1].english == "I":
+        return None
+    return 1, [replace(cursor[0], english="might")]
+
+
+@define_rule(Category.VERB, english={"should"})
+def _convert_probability(cursor: Cursor) -> Rewrite:
+    """bu debe sta kansadu -> you must be tired"""
+    verb = cursor[1]
+    is_state = verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE) or verb.lemma.startswith(("sta ", "tene"))
+    is_state |= verb.english in ("cost", "know", "weigh") or (verb.lemma == "ten" and cursor[2].is_a(Category.NUMBER))
+    is_state |= verb.lemma == "ser" and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
+    is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION)
+    if not is_state or not is_asserted or cursor[0].has(Feature.PAST) or cursor[2].is_a(Category.PARTICIPLE):
+        return None
+    return 1, [replace(cursor[0], english="must")]
+
+
+@define_rule(Category.VERB, english={"should"})
+def _complete_past_obligation(cursor: Cursor) -> Rewrite:
+    """kuza ki N ka debeba -> things that I shouldn't have"""
+    is_elliptical = cursor[0].has(Feature.PAST) and cursor[1].is_a(Category.BOUNDARY)
+    return (1, [cursor[0], Word(Category.FIXED, "have")]) if is_elliptical else None
+
+
+@define_rule(Category.VERB, Category.NEGATION)
+def _insert_generic_subject(cursor: Cursor) -> Rewrite:
+    """ka pode fuma li -> you can't smoke here; pode bebedu agu? -> can you drink the water?"""
+    end = cursor.skip(0, Category.NEGATION) + 1
+    modal, verb = cursor[end - 1], cursor[end]
+    is_action = verb.is_a(Category.VERB, Category.PARTICIPLE) and verb.english not in SUBJECTLESS_VERBS
+    if cursor.index > 0 or modal.english not in ("can", "should", "have to") or not is_action:
+        return None
+    active_verb = convert_word(verb, Category.VERB, verb.english) if verb.is_a(Category.PARTICIPLE) else verb
+    return end + 1, [Word(Category.SUBJECT, "you"), *cursor.list_words(0, end), active_verb]
+
+
+@define_rule(Category.MARKER, Category.NEGATION)
+def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
+    """li ka ta fumadu -> you don't smoke here; modi ki ta txigadu la? -> how do you get there?"""
+    end = cursor.skip(0, Category.NEGATION) + 1
+    verb = cursor[end]
+    is_subjectless = all(word.is_a(Category.ADVERB) for word in cursor.list_clause_before())
+    is_subjectless &= cursor[-1].is_a(*CLAUSE_OPENERS, Category.ADVERB) and not cursor[-2].is_a(Category.NOUN)
+    has_no_passive = is_in_class(verb, "objectless_verb") or " the " in verb.english
+    if not (is_subjectless and has_no_passive and verb.is_a(Category.PARTICIPLE)):
+        return None
+    if not cursor[end - 1].has(Feature.IMPERFECTIVE):
+        return None
+    active_verb = convert_word(verb, Category.VERB, verb.english, Feature.STATIVE)
+    negation = cursor.list_words(0, end - 1)
+    return end + 1, [Word(Category.SUBJECT, "you"), *negation, merge_sources(active_verb, cursor[end - 1])]
+
+
+MODAL_RULES = (
+    _convert_negated_minimum,
+    _convert_ability,
+    _convert_possibility,
+    _convert_probability,
+    _complete_past_obligation,
+    _insert_generic_subject,
+    _convert_impersonal_passive,
+)
