@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 
 from kriolu.engine.to_english.inflection import is_plural_noun
+from kriolu.engine.to_english.intensifiers import can_intensify, find_inner_modifier
 from kriolu.engine.to_english.normalization import SourceWord
 from kriolu.engine.to_english.phrase_matching import Match
 from kriolu.engine.to_english.readings import Reading
@@ -22,8 +23,8 @@ def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sourc
     """A clause idiom must be a whole clause, and a question only where the source may be one."""
     if word.is_a(Category.VERB) and word.lemma.partition(" ")[0].endswith("e") and sources[start].form[-1] in "rlst":
         return False  # Barlavento drops the final vowel of a noun or adjective, but never of a verb.
-    if match.intensifier_index is not None:
-        return word.is_a(Category.VERB)
+    if match.intensifier:
+        return can_intensify(word, match.intensifier)
     if word.lemma.startswith("e ") and word.is_a(Category.ADVERB, Category.SUBORDINATOR):
         return sources[-1].text != "?"
     if not word.is_a(Category.PHRASE) or word.english == "please" or not (word.entry or word.has(Feature.IDIOMATIC)):
@@ -49,7 +50,7 @@ def is_unlikely_match(
     return (
         _splits_noun_phrase(form.word, match, readings)
         or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
-        or _displaces_quantifier(form.word, match, readings)
+        or _displaces_quantifier(form.word, match)
         or _starts_with_conjunction(form, match, sources)
     )
 
@@ -73,14 +74,14 @@ def _ends_in_stressed_verb(form: Form, last_source: SourceWord, last_readings: S
     return is_stressed_verb and has_other_reading and not form.text.endswith(last_source.form)
 
 
-def _displaces_quantifier(word: Word, match: Match, readings: Sequence[Sequence[Reading]]) -> bool:
-    """In "poi txeu sal", "txeu" quantifies a noun that the idiom's English keeps: "add a lot of salt"."""
-    if match.intensifier_index is None:
+def _displaces_quantifier(word: Word, match: Match) -> bool:
+    """In "laba txeu losa", "txeu" quantifies a noun that the idiom's English keeps: "wash a lot of dishes"."""
+    if match.intensifier is None or find_inner_modifier(word, match.intensifier):
         return False
     if word.has(Feature.STATIVE):
         return word.english.startswith("have ") and is_plural_noun(word.english)
     english_words = {*word.english.split()[1:], *(part.removesuffix("s") for part in word.english.split()[1:])}
-    return any(reading[0].english in english_words for reading in readings[match.intensifier_index + 1])
+    return not english_words.isdisjoint(match.intensifier.next_word_senses)
 
 
 def _starts_with_conjunction(form: Form, match: Match, sources: Sequence[SourceWord]) -> bool:

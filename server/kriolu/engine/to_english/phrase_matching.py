@@ -5,9 +5,10 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from functools import lru_cache
 
+from kriolu.engine.to_english.intensifiers import IntensifierMatch, find_intensifiers
 from kriolu.engine.to_english.normalization import SourceWord, list_spellings
 from kriolu.engine.to_english.readings import Reading
-from kriolu.engine.to_english.slots import list_fillers
+from kriolu.engine.to_english.slot_fillers import FillerFinder
 from kriolu.engine.to_english.vocabulary import Form
 from kriolu.engine.to_english.words import Category, Feature
 from kriolu.spelling import KeyLevel, get_spelling_key
@@ -16,7 +17,6 @@ CACHE_SIZE = 8192
 FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_LEMMA_SCORE_GAP = 1.0
 INFLECTIONS = (Feature.PLURAL, Feature.PAST, Feature.PASSIVE, Feature.GERUND, Feature.DIMINUTIVE)
-INTENSIFIERS = frozenset({"txeu", "mutu", "muitu", "mut", "tantu", "tcheu"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,6 +27,10 @@ class Pattern:
     parts: tuple[str, ...]
     form: Form
 
+    @property
+    def has_slot(self) -> bool:
+        return "{" in self.form.text
+
 
 @dataclass(frozen=True, slots=True)
 class Match:
@@ -34,15 +38,20 @@ class Match:
     allows_comma: bool
     fillers: tuple[tuple[str, Reading], ...] = ()
     literal_indexes: tuple[int, ...] = ()
-    intensifier_index: int | None = None
+    intensifier: IntensifierMatch | None = None
 
 
 class Matcher:
     def __init__(
-        self, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]], lemmas: Sequence[set[str]]
+        self,
+        sources: Sequence[SourceWord],
+        readings: Sequence[Sequence[Reading]],
+        lemmas: Sequence[set[str]],
+        filler_finder: FillerFinder,
     ) -> None:
         self._sources = sources
         self._readings = readings
+        self._filler_finder = filler_finder
         self._keys = [
             _list_word_keys(source.form) | {*map(get_phrase_key, word_lemmas)} if not source.copied_unit else set()
             for source, word_lemmas in zip(sources, lemmas, strict=True)
@@ -62,15 +71,16 @@ class Matcher:
         elif index == len(self._sources):
             return
         elif keys[0].startswith("{"):
-            for end, filler in list_fillers(keys[0], self._readings, index):
+            for end, filler in self._filler_finder.list_fillers(keys[0], index):
                 yield from self._extend(keys[1:], replace(match, end=end, fillers=(*match.fillers, (keys[0], filler))))
         elif keys[0] in self._keys[index]:
             next_match = replace(match, end=index + 1, literal_indexes=(*match.literal_indexes, index))
             yield from self._extend(keys[1:], next_match)
         elif self._sources[index].form == "," and match.allows_comma:
             yield from self._extend(keys, replace(match, end=index + 1))
-        elif self._sources[index].form in INTENSIFIERS and match.literal_indexes and match.intensifier_index is None:
-            yield from self._extend(keys, replace(match, end=index + 1, intensifier_index=index))
+        elif match.literal_indexes and match.intensifier is None:
+            for intensifier in find_intensifiers(self._sources, self._readings, index):
+                yield from self._extend(keys, replace(match, end=intensifier.end, intensifier=intensifier))
 
 
 def list_likely_lemmas(readings: Sequence[Reading]) -> set[str]:

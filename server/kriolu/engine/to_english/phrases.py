@@ -6,9 +6,11 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
 from kriolu.contracts import Dialect
+from kriolu.engine.to_english.intensifiers import add_intensifier
 from kriolu.engine.to_english.morphology import SuffixRule, list_stems
 from kriolu.engine.to_english.normalization import SourceWord, list_spellings
 from kriolu.engine.to_english.phrase_checks import GREETING, is_unlikely_match, is_valid_match
+from kriolu.engine.to_english.phrase_contexts import fits_context, is_literal_phrase
 from kriolu.engine.to_english.phrase_matching import (
     Match,
     Matcher,
@@ -18,7 +20,8 @@ from kriolu.engine.to_english.phrase_matching import (
     shorten_key,
 )
 from kriolu.engine.to_english.readings import Reading
-from kriolu.engine.to_english.slots import build_words, strip_final_slot
+from kriolu.engine.to_english.slot_fillers import Filler, FillerFinder
+from kriolu.engine.to_english.slots import MARKERS_SLOT, add_markers_slot, build_words, strip_final_slot
 from kriolu.engine.to_english.tagger import Edge
 from kriolu.engine.to_english.vocabulary import Form
 from kriolu.engine.to_english.word_index import WordIndex, get_dialect_penalty
@@ -37,6 +40,7 @@ UNLIKELY_MATCH_PENALTY = 8.0
 WORD_BONUS = 1.6
 RESPELLING_PENALTY = 1.2
 IDIOM_SCORE = -2.0
+MIN_FILLER_SCORE = -2.0
 PREPOSITIONS = frozenset({"di", "de", "d", "ku", "na", "pa"})
 STATIVE_HEADS = frozenset({"ten", "tene", "sta", "ta", "e"})
 IRREGULAR_PAST_STEMS = {"tinha": "ten", "tevi": "ten", "tava": "ta", "era": "e", "foi": "e", "baba": "bai"}
@@ -48,7 +52,8 @@ class PhraseIndex:
         self._word_index = word_index
         # Indexed by the first key and then by the last literal key, which the sentence must contain.
         self._patterns_by_key: dict[str, dict[str, list[Pattern]]] = defaultdict(lambda: defaultdict(list))
-        forms = [variant for form in forms for variant in _list_variants(strip_final_slot(form))]
+        forms = [add_markers_slot(strip_final_slot(form)) for form in forms if not is_literal_phrase(form)]
+        forms = [variant for form in forms for variant in _list_variants(form)]
         parts = [tuple(PATTERN_PART.findall(fold_text(form.text))) for form in forms]
         words = list({part for form_parts in parts for part in form_parts if not part.startswith("{")})
         keys = dict(zip(words, map(shorten_key, get_spelling_keys(words, KeyLevel.SOUND)), strict=True))
@@ -62,17 +67,27 @@ class PhraseIndex:
         self, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]], dialect: Dialect
     ) -> Iterator[Edge]:
         lemmas = [list_likely_lemmas(word_readings) for word_readings in readings]
-        matcher = Matcher(sources, readings, lemmas)
-        for start, source in enumerate(sources):
-            for pattern, inflection in self._list_candidates(source, lemmas[start], matcher.sentence_keys):
-                for match in matcher.match(pattern, start):
-                    word = self._create_word(pattern, match, sources, lemmas, dialect)
-                    word = inflection.inflect(word) if isinstance(inflection, SuffixRule) else word
-                    word = word.add_features(Feature.PAST) if inflection is Feature.PAST else word
-                    if is_valid_match(start, match, word, sources):
-                        edge = _create_edge(start, match, word, sources)
-                        is_unlikely = is_unlikely_match(pattern.form, match, sources, readings)
-                        yield replace(edge, score=edge.score - UNLIKELY_MATCH_PENALTY * is_unlikely)
+        filler_phrases: dict[int, list[Filler]] = defaultdict(list)
+        matcher = Matcher(sources, readings, lemmas, FillerFinder(readings, filler_phrases))
+        candidates = [
+            (start, pattern, inflection)
+            for start, source in enumerate(sources)
+            for pattern, inflection in self._list_candidates(source, lemmas[start], matcher.sentence_keys)
+        ]
+        # Patterns without slots are matched first, since their matches can fill the slots of the others.
+        for start, pattern, inflection in sorted(candidates, key=lambda candidate: candidate[1].has_slot):
+            for match in matcher.match(pattern, start):
+                word = self._create_word(pattern, match, sources, lemmas, dialect)
+                word = inflection.inflect(word) if isinstance(inflection, SuffixRule) else word
+                word = word.add_features(Feature.PAST) if inflection is Feature.PAST else word
+                if not is_valid_match(start, match, word, sources) or not fits_context(word, start, match, readings):
+                    continue
+                edge = _create_edge(start, match, word, sources)
+                if is_unlikely_match(pattern.form, match, sources, readings):
+                    edge = replace(edge, score=edge.score - UNLIKELY_MATCH_PENALTY)
+                elif len(edge.words) == 1 and word.score >= MIN_FILLER_SCORE:
+                    filler_phrases[start].append((match.end, edge.words))
+                yield edge
 
     def _list_candidates(
         self, source: SourceWord, lemmas: set[str], sentence_keys: set[str]
@@ -127,6 +142,8 @@ class PhraseIndex:
 
 def _count_respellings(typed: str, known: str, lemmas: set[str]) -> float:
     """The phrase key ignores a final vowel, but "partu" for "parti" is another word rather than a dropped vowel."""
+    if IRREGULAR_PAST_STEMS.get(typed) in (known, known.removesuffix("e")) or STEM_ALIASES.get(typed) == known:
+        return 0
     if typed != known and known in lemmas and not typed.startswith(known):
         return VARIANT_RESPELLING_COUNT
     is_other_vowel = {typed[-1:], known[-1]} == {"i", "u"} or (len(known) > 2 and typed in (f"{known}i", f"{known}u"))
@@ -147,20 +164,21 @@ def _list_variants(form: Form) -> list[Form]:
         return [form, replace(form, text=COMPOUND_HYPHEN.sub("", form.text))]
     if verb in ("ten", "tene") and not form.is_grammar_word:
         return [form, replace(form, text=f"sta ku {rest}"), replace(form, text=f"ta k {rest}", penalty=1)]
+    if form.text.startswith("sta ku ") and form.word.has(Feature.IDIOMATIC):
+        return [form, replace(form, text=form.text.replace("sta ku", "tene", 1), penalty=1)]
     return [form]
 
 
 def _create_edge(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> Edge:
     words = build_words(word, dict(match.fillers))
-    if match.intensifier_index is not None:
-        source_text = sources[match.intensifier_index].text
-        english, lemma = ("so much", "tantu") if source_text.lower() == "tantu" else ("a lot", "txeu")
-        intensifier = Word(Category.ADVERB, english, lemma, frozenset({Feature.EMPHATIC}), source=source_text)
-        words = (*words, intensifier)
     score = word.score + WORD_BONUS * len(match.fillers) / 2
+    if match.intensifier:
+        words = add_intensifier(words, match.intensifier)
+        score += WORD_BONUS * match.intensifier.source.count(" ")
     last_source = sources[match.end - 1]
     ends_with_object = word.is_a(Category.VERB) and word.lemma.count(" ") > 0 and len(last_source.form) > 2
     last_category = Category.NOUN if ends_with_object and word.has(Feature.IDIOMATIC) else word.category
     if word.is_a(Category.VERB) and last_source.form in PREPOSITIONS:
         last_category = Category.PREPOSITION
-    return Edge(start, match.end, words, score, word.category, last_category)
+    first_category = Category.SUBJECT if MARKERS_SLOT in word.english else word.category
+    return Edge(start, match.end, words, score, first_category, last_category)
