@@ -119,8 +119,27 @@ def _resolve_only(words: Sequence[Word], index: int) -> Category | None:
     return Category.ADJECTIVE if previous.category in (*SPECIFIER_CATEGORIES, Category.GENITIVE) else None
 
 
+def _resolve_little(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adjective of "when I was little"."""
+    is_predicate = get_word(words, skip_adverbs(words, index - 1, -1)).lemma == "be"
+    return Category.ADJECTIVE if is_predicate and get_word(words, index + 1).category is not Category.NOUN else None
+
+
+def _resolve_even(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adverb of "even bread", unlike "an even number"."""
+    return None if get_word(words, index - 1).is_in("article", "linking_verb") else Category.ADVERB
+
+
+def _resolve_open(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adjective of "the shop stays open"."""
+    return Category.ADJECTIVE if get_word(words, index - 1).lemma in ("stay", "remain") else None
+
+
 ADVERB_RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
     "enough": _resolve_enough,
+    "even": _resolve_even,
+    "little": _resolve_little,
+    "open": _resolve_open,
     "home": _resolve_home,
     "only": _resolve_only,
     "still": _resolve_still,

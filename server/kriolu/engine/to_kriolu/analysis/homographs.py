@@ -63,7 +63,7 @@ def _resolve_to(words: Sequence[Word], index: int) -> Category:
         following.text == "work"
         and get_word(words, index + 2).text in ("in", "as", "abroad")
         and get_word(words, index + 3).text != "the"
-    )
+    ) or (following.text == "work" and previous.category is Category.NAME and get_word(words, index - 2).text == "to")
     is_function = (
         following.text == "work"
         and previous.text == "going"
@@ -82,9 +82,19 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
     previous, _, following = get_neighbors(words, index)
     if previous.category in (Category.BOUNDARY, Category.PREPOSITION) or following.category in PAUSE_CATEGORIES:
         return Category.DETERMINER
+    if following.text in ("because", "and", "but", "for", "to", "before", "again"):
+        return Category.DETERMINER
+    is_dated_clause = following.text in ("today", "tomorrow", "tonight", "yesterday") and has_finite_verb(
+        words[index + 2 : index + 4]
+    )
+    is_reported = previous.is_in("object_pronoun") and get_word(words, index - 2).is_in("informing_verb")
+    if (is_dated_clause and previous.is_in("complement_verb")) or (
+        is_reported and following.is_in("relative_noun", "title")
+    ):
+        return Category.SUBORDINATOR
     if get_word(words, skip_adverbs(words, index + 1)).category in VERBAL_CATEGORIES:
         is_indefinite_pronoun = previous.category is Category.PRONOUN and not previous.is_in("object_pronoun")
-        is_relative = previous.category in NOMINAL_CATEGORIES or is_indefinite_pronoun
+        is_relative = previous.category in NOMINAL_CATEGORIES or previous.text == "this" or is_indefinite_pronoun
         return Category.SUBORDINATOR if is_relative else Category.DETERMINER
     subject_end = find_noun_phrase_end(words, index + 1)
     ends_clause = (
@@ -128,6 +138,7 @@ def _resolve_when(words: Sequence[Word], index: int) -> Category:
     is_embedded = follows_addressee or (
         previous.is_in("interrogative_verb") and get_word(words, index - 3).lemma != "let"
     )
+    is_embedded = is_embedded and not (previous.lemma == "remember" and following.is_in("subject_pronoun"))
     is_question = following.is_finite_auxiliary or is_embedded or following.category in PAUSE_CATEGORIES
     return Category.QUESTION_WORD if is_question else Category.SUBORDINATOR
 

@@ -4,14 +4,17 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.analysis.verb_repair import has_base_form
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
+    PAUSE_CATEGORIES,
     SPECIFIER_CATEGORIES,
     Category,
     Inflection,
     Word,
+    find_clause_start,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -33,7 +36,7 @@ def repair_participle(words: Sequence[Word], index: int) -> None:
         is_invariant = auxiliary == "have" and word.is_in("invariant_participle")
         if auxiliary in ("be", "have") and (word.inflection is Inflection.PAST or is_invariant):
             word.inflection = Inflection.PARTICIPLE
-    elif auxiliary == "have" and word.text.endswith(("ed", "own", "en")) and following.category is not Category.NOUN:
+    elif auxiliary == "have" and _has_participle_form(word) and following.category is not Category.NOUN:
         set_category(word, Category.VERB, Inflection.PARTICIPLE)
     elif auxiliary == "be" and word.has_gerund_suffix:
         is_adjective = previous.is_in("degree_adverb") or word.is_in("gerund_adjective")
@@ -41,11 +44,18 @@ def repair_participle(words: Sequence[Word], index: int) -> None:
             set_category(word, Category.VERB)
 
 
+def _has_participle_form(word: Word) -> bool:
+    return word.text.endswith(("ed", "own", "en")) and not has_base_form(word)
+
+
 def repair_past_tense(words: Sequence[Word], index: int) -> None:
     """Find the past tense in "she cut" and in "the storm damaged the roof", read as a present or a participle."""
     word = words[index]
     is_main_verb = word.category is Category.VERB and not word.is_in("auxiliary")
-    if is_main_verb and (_is_invariant_past(words, index) or _is_misread_past(words, index)):
+    is_present = word.text in ("come", "run", "become") and get_word(words, index - 1).is_plural
+    if is_main_verb and is_present and not _find_governing_word(words, index).is_in("auxiliary"):
+        word.inflection = Inflection.BASE
+    elif is_main_verb and (_is_invariant_past(words, index) or _is_misread_past(words, index)):
         word.inflection = Inflection.PAST
 
 
@@ -90,6 +100,8 @@ def _find_governing_word(words: Sequence[Word], index: int) -> Word:
             continue
         subject_start = skip_adverbs(words, auxiliary_index + 1)
         subject_end = find_extended_phrase_end(words, subject_start)
+        if auxiliary.lemma == "have" and get_word(words, subject_end).category is Category.PREPOSITION:
+            subject_end = find_extended_phrase_end(words, subject_end + 1)
         is_inverted = starts_clause(words, auxiliary_index) or words[0].is_in("question_word")
         if is_inverted and subject_end > subject_start and subject_end in subject_ends:
             return auxiliary
@@ -123,15 +135,27 @@ def _is_misread_past(words: Sequence[Word], index: int) -> bool:
     word, following = words[index], get_word(words, index + 1)
     previous = get_word(words, skip_adverbs(words, index - 1, -1))
     follows_subject = previous.category in NOMINAL_CATEGORIES or previous.text in (")", "]")
-    if word.inflection is not Inflection.PARTICIPLE or not follows_subject or word.lemma in ("call", "name"):
+    if word.inflection is Inflection.PARTICIPLE and _follows_relative_clause(words, index):
+        return True
+    is_naming = word.lemma in ("call", "name") and following.category not in PAUSE_CATEGORIES
+    if word.inflection is not Inflection.PARTICIPLE or not follows_subject or is_naming:
         return False
     has_object = following.category in (*OBJECT_START_CATEGORIES, Category.NOUN, Category.SUBORDINATOR)
+    start = find_clause_start(words, index)
     clause = words[:index] if following.text in ("and", "but") else words
+    clause = words[start:] if get_word(words, start - 1).text in ("and", "but", "because", "that") else clause
     is_only_verb = not has_finite_verb(clause) and following.text != "by"
     ends_contact_clause = following.is_finite and _has_two_noun_phrases(words, index)
     return (has_object or is_only_verb or ends_contact_clause) and not _find_governing_word(words, index).is_in(
         "auxiliary"
     )
+
+
+def _follows_relative_clause(words: Sequence[Word], index: int) -> bool:
+    """Recognize "arrived" in "the barrel you sent arrived"."""
+    previous = get_word(words, index - 1)
+    is_main_verb = previous.category is Category.VERB and not previous.is_in("auxiliary", "linking_verb")
+    return is_main_verb and _has_two_noun_phrases(words, index - 1)
 
 
 def _has_two_noun_phrases(words: Sequence[Word], end: int) -> bool:

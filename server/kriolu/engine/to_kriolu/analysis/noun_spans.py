@@ -97,9 +97,13 @@ def _is_modifier(words: Sequence[Word], index: int, start: int) -> bool:
     follows_adjective = index > start and previous.category is Category.ADJECTIVE
     if word.category is Category.NUMBER:
         return not (index == start + 1 and _is_predicative(words, start))
+    if word.text == "even" and word.category is Category.ADVERB:
+        return False
     if word.text == "only":
         return previous.category in SPECIFIER_CATEGORIES
     if word.category is Category.ADJECTIVE:
+        if following.is_in("weekday") and word.is_in("brief_state", "temporary_adjective") and word.text != "good":
+            return previous.category in SPECIFIER_CATEGORIES
         return not (follows_adjective and _starts_time_adverbial(words, index))
     if word.text == "," and following.text == "and":
         return follows_adjective and get_word(words, index + 2).category is Category.ADJECTIVE

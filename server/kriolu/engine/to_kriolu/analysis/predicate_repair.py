@@ -21,7 +21,21 @@ from kriolu.engine.to_kriolu.words import (
 )
 
 EMBEDDING_WORDS = frozenset(
-    {"before", "after", "until", "till", "since", "where", "when", "why", "how", "how much", "what time"}
+    {
+        "as soon as",
+        "as",
+        "before",
+        "after",
+        "until",
+        "till",
+        "since",
+        "where",
+        "when",
+        "why",
+        "how",
+        "how much",
+        "what time",
+    }
 )
 # Scores are log odds of the verb reading, in nats. A clause that must have a verb accepts a less likely one.
 MIN_SENTENCE_SCORE = -5.0
@@ -38,7 +52,7 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
     is_embedded = start > 1 and opener.text in EMBEDDING_WORDS
     if not starts_clause(words, start) and not is_embedded:
         return
-    end = find_clause_end(words, start)
+    end = _find_matrix_clause_end(words, start)
     is_subordinate = is_embedded or opener.category is Category.SUBORDINATOR
     is_main_clause = not has_finite_verb(words[:start]) and not has_finite_verb(words[end : end + 2])
     if has_finite_verb(words[start:end]) or not (is_subordinate or is_main_clause):
@@ -60,6 +74,17 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
             set_category(previous, Category.NOUN)
         is_past = index > start and _has_past_form(words[index])
         set_category(words[index], Category.VERB, Inflection.PAST if is_past else None)
+
+
+def _find_matrix_clause_end(words: Sequence[Word], start: int) -> int:
+    """Return the end of the clause at `start`, before an embedded one such as "when it rains"."""
+    end = find_clause_end(words, start)
+    embedded_starts = (
+        index
+        for index in range(start + 2, end)
+        if words[index].text in EMBEDDING_WORDS and get_word(words, index + 1).is_in("subject_pronoun")
+    )
+    return next(embedded_starts, end)
 
 
 def remove_second_predicate(words: Sequence[Word], index: int) -> None:
@@ -130,7 +155,8 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
         or (following.text in ("of", "by") and not word.is_in("prepositional_verb"))
     ):
         return False
-    if word.readings[Category.VERB] <= UNSEEN_READING_SCORE and following.category not in OBJECT_START_CATEGORIES:
+    is_unseen = word.readings[Category.VERB] <= UNSEEN_READING_SCORE and not word.is_in("usual_predicate")
+    if is_unseen and following.category not in OBJECT_START_CATEGORIES:
         return False
     if index == start:
         return start == 0 and has_base_form(word) and word.text != "like"
@@ -160,6 +186,8 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
 
 def _score_verb(words: Sequence[Word], index: int, start: int) -> float:
     word, following = words[index], get_word(words, index + 1)
+    if word.is_in("usual_predicate") and index > start:
+        return 0.0
     score = word.readings[Category.VERB] - max(word.readings.values())
     if following.category in OBJECT_START_CATEGORIES or following.is_in("question_word"):
         score += OBJECT_BONUS

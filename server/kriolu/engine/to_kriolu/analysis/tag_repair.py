@@ -15,6 +15,11 @@ from kriolu.engine.to_kriolu.analysis.homographs import resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.predicate_repair import remove_second_predicate, restore_predicate
+from kriolu.engine.to_kriolu.analysis.run_ons import (
+    separate_final_command,
+    separate_final_question,
+    separate_final_statement,
+)
 from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
 from kriolu.engine.to_kriolu.analysis.verb_repair import move_preverbal_last, repair_verb
 from kriolu.engine.to_kriolu.words import (
@@ -51,6 +56,9 @@ def repair_tags(words: list[Word]) -> None:
             restore_locative_copula,
             separate_run_on_question,
             separate_run_on_command,
+            separate_final_question,
+            separate_final_command,
+            separate_final_statement,
             _resolve_modal,
             _repair_determined_word,
             _repair_question_noun,
@@ -77,7 +85,8 @@ def _merge_plural_you(words: list[Word], index: int) -> None:
     )
     is_subject = previous.is_finite_auxiliary and (starts_clause(words, index - 1) or words[0].is_in("question_word"))
     is_plural = following.text == "guys" or (following.text in ("all", "both") and (is_subject or not is_quantifier))
-    if is_plural or (following.text == "two" and is_subject):
+    is_pair = following.text == "two" and after.category is not Category.NOUN and not previous.is_in("dative_verb")
+    if is_plural or (is_pair and previous.lemma != "owe") or (following.text == "two" and is_subject):
         words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
 
 
@@ -123,9 +132,12 @@ def _requires_noun(word: Word) -> bool:
 def _repair_determined_word(words: Sequence[Word], index: int) -> None:
     """A word after an article or possessive is no finite verb, and one that ends the phrase is a noun."""
     previous, word, following = get_neighbors(words, index)
-    if not _requires_noun(previous) or Category.NOUN not in word.readings or word.is_in("auxiliary"):
+    is_determined = _requires_noun(previous) or (previous.text == "this" and word.is_in("time_noun"))
+    if not is_determined or Category.NOUN not in word.readings or word.is_in("auxiliary"):
         return
-    is_final = following.category not in ATTRIBUTE_CATEGORIES and following.text not in (",", "and", "or")
+    is_final = following.is_in("place_adverb") or (
+        following.category not in ATTRIBUTE_CATEGORIES and following.text not in (",", "and", "or")
+    )
     is_present_form = word.inflection in (Inflection.BASE, Inflection.PRESENT)
     is_misread_verb = word.category is Category.VERB and (is_final or is_present_form)
     is_misread_modifier = (
@@ -156,9 +168,13 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
         and find_earlier_verb(words, index).lemma in ("spend", "be")
         and get_word(words, index - 2).text == "the"
     )
+    is_activity = previous.is_in("time_noun", "body_part") and find_earlier_verb(words, index).is_in("activity_verb")
+    is_witnessed = previous.is_in("age_group_noun") and find_earlier_verb(words, index).is_in("depictive_verb")
     if (
         (is_governed and has_object)
         or is_depictive
+        or is_activity
+        or is_witnessed
         or (
             index == 0 and following.is_capitalized and not get_word(words, 2).is_capitalized and has_finite_verb(words)
         )

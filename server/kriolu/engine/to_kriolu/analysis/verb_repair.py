@@ -7,6 +7,7 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, create_verb, set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
     PAUSE_CATEGORIES,
@@ -67,14 +68,27 @@ def _expects_base_form(words: Sequence[Word], index: int) -> bool:
     is_phrasal = (
         words[index].category is Category.ADJECTIVE
         and words[index].is_in("adjectival_verb")
-        and get_word(words, index + 1).text == "down"
+        and get_word(words, index + 1).text in ("down", "up")
     )
     return (
         is_phrasal
         or _follows_auxiliary(words, index)
         or _starts_command(words, index)
         or _continues_command(words, index)
+        or _follows_causative_object(words, index)
     )
+
+
+def _follows_causative_object(words: Sequence[Word], index: int) -> bool:
+    """Recognize "play" in "let the boy play" and "ring" in "hear the phone ring"."""
+    previous, word, _ = get_neighbors(words, index)
+    verb = find_earlier_verb(words, index)
+    if previous.category not in NOMINAL_CATEGORIES or not verb.is_in("causative_verb"):
+        return False
+    end = find_extended_phrase_end(words, words.index(verb) + 1)
+    if end <= index or get_word(words, end).category is Category.VERB:
+        return False
+    return word.is_in("usual_predicate") or (verb.lemma == "let" and (end == index + 1 or _is_likely_verb(word)))
 
 
 def can_be_verb(word: Word) -> bool:
@@ -94,6 +108,8 @@ def has_base_form(word: Word) -> bool:
 def _find_subject_and_auxiliary(words: Sequence[Word], index: int) -> tuple[int, Word]:
     """Return the index of the word that may be the subject of `index`, and the word before that subject."""
     subject_index = skip_adverbs(words, index - 1, -1)
+    is_quantified = get_word(words, subject_index).text in ("all", "both")
+    subject_index -= is_quantified and get_word(words, subject_index - 1).text in ("we", "they")
     return subject_index, get_word(words, skip_adverbs(words, subject_index - 1, -1))
 
 
@@ -105,6 +121,8 @@ def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
         return False
     if subject.text in ("you", "it") and auxiliary.lemma in ("hope", "think", "guess", "suppose", "bet"):
         return _is_likely_verb(word) or word.text == "like"
+    if subject.text == "you" and auxiliary.text in ("more", "less"):
+        return True
     if subject.text in ("this", "that"):
         return subject_index == 0 and word.is_plural
     return subject.is_in("nominative_pronoun") or (
@@ -131,23 +149,30 @@ def _names_sensation(words: Sequence[Word], index: int) -> bool:
 def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
     """Recognize "cries" in "he sleeps all day and cries at night"."""
     previous, word, _ = get_neighbors(words, index)
-    if previous.text != "and" or not word.is_plural:
+    if not word.is_plural:
+        return False
+    if previous.text in ("still", "always", "never", "often"):
+        return get_word(words, index - 2).text in ("and", "but")
+    if previous.text != "and":
         return False
     earlier_verb, conjunct = find_earlier_verb(words, index), get_word(words, index - 2)
     follows_main_verb = earlier_verb.inflection is Inflection.PRESENT and not earlier_verb.is_in("auxiliary")
     follows_adverbial = conjunct.category is Category.ADVERB or conjunct.is_in("time_noun")
     return (
-        follows_main_verb and not conjunct.is_plural and (follows_adverbial or _is_likely_verb(word, USUAL_VERB_MARGIN))
+        follows_main_verb
+        and (not conjunct.is_plural or get_word(words, index + 1).category is Category.NUMBER)
+        and (follows_adverbial or _is_likely_verb(word, USUAL_VERB_MARGIN))
     )
 
 
 def _continues_command(words: Sequence[Word], index: int) -> bool:
     """Recognize "rest" in "go home and rest", where a bare singular noun could not stand."""
     previous, word, following = get_neighbors(words, index)
-    is_command = words[0].category is Category.VERB and words[0].inflection is Inflection.BASE
+    verb = find_earlier_verb(words, index)
+    is_command = verb.category is Category.VERB and verb.inflection is Inflection.BASE
     if previous.text == "then" and following.category in PAUSE_CATEGORIES:
         return word.is_in("serial_complement")
-    if not is_command or previous.text != "and" or word.category is not Category.NOUN:
+    if not is_command or previous.text != "and" or word.category is not Category.NOUN or word.is_in("food"):
         return False
     return word.is_in("serial_complement") and following.category is not Category.NOUN
 
@@ -173,6 +198,7 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
     if previous.text != "to":
         return previous.is_in("object_pronoun") and governor.lemma == "let"
     takes_infinitive = governor.is_in("bare_infinitive_verb") or governor.lemma in ("have", "forget", "how")
+    is_habit = governor.text == "used" and get_word(words, index - 3).is_in("subject_pronoun")
     has_object = following.category in OBJECT_START_CATEGORIES
     follows_object = (
         governor.category in (Category.NOUN, Category.PRONOUN) and get_word(words, index - 3).text != "from"
@@ -185,8 +211,11 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
         )
         and not word.is_in("destination_noun", "bare_noun")
     )
+    follows_destination = governor.category is Category.NAME and get_word(words, index - 3).text == "to"
     return (
         (takes_infinitive and not governor.is_in("motion_verb"))
+        or follows_destination
+        or is_habit
         or (has_object and _is_likely_verb(word))
         or ends_purpose
     )
@@ -197,11 +226,8 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
     previous, word, following = get_neighbors(words, index)
     if not starts_clause(words, index) or previous.category is Category.SUBORDINATOR or word.text == "like":
         return False
-    if (
-        word.text == "come"
-        and following.category in (Category.ADVERB, Category.PREPOSITION)
-        and previous.category is not Category.CONJUNCTION
-    ):
+    is_advice = index == 0 and word.is_in("serial_complement") and following.text in ("so", "so that", "hard", "more")
+    if is_advice or (word.text == "come" and previous.category is not Category.CONJUNCTION):
         return True
     if word.text == "put" and following.is_in("particle"):
         return previous.text == "," or previous.category is Category.BOUNDARY
@@ -237,6 +263,10 @@ def _restore_question_verb(words: Sequence[Word], auxiliary_index: int) -> None:
     """Find the main verb in "does the boat leave", where it was read as the end of the subject."""
     subject_index = skip_adverbs(words, auxiliary_index + 1)
     predicate_index = skip_adverbs(words, find_extended_phrase_end(words, subject_index))
+    is_verbless = not has_finite_verb(words[subject_index : find_clause_end(words, subject_index)])
+    is_priced = words[0].text == "how much" and get_word(words, predicate_index).category is Category.PREPOSITION
+    if is_verbless and is_priced:
+        predicate_index = find_extended_phrase_end(words, predicate_index + 1)
     predicate = get_word(words, predicate_index)
     if predicate.category is Category.VERB and has_base_form(predicate):
         set_category(predicate, Category.VERB)

@@ -14,6 +14,7 @@ def is_relative_pronoun(phrase: Phrase) -> bool:
     previous = phrase.previous
     follows_comma = previous.head.text == ","
     antecedent = previous.previous if follows_comma or previous.category is Category.PREPOSITION else previous
+    antecedent = antecedent.previous if antecedent.head.text in ("here", "there") else antecedent
     is_embedded_question = antecedent.previous.head.is_in("interrogative_verb") and antecedent.head.is_in(
         "object_pronoun"
     )
@@ -84,6 +85,7 @@ def _starts_contact_clause(subject: Phrase) -> bool:
     is_topic = antecedent.first.text == "the" and (
         antecedent.index == 0 or is_time_phrase(antecedent) or antecedent.previous.category is Category.VERB
     )
+    is_topic = is_topic or antecedent.head.text in ("everything", "anything", "nothing", "something")
     if subject.head.text in ("all", "both"):
         return False
     if antecedent.category is not Category.NOUN or not (subject.head.is_in("subject_pronoun") or is_topic):

@@ -33,6 +33,8 @@ def conjugate_verb(sense: Sense, group: VerbGroup, grammar: DialectGrammar) -> C
             VerbGroup(group.mood, group.tense),
             grammar,
         )
+        if modal_verb == verb and modal_verb in DYNAMIC_MODALS:
+            return modal  # "Could not get" says konsigi once.
         main = conjugate_verb(sense, replace(group, mood=Mood.INFINITIVE, modal=None), grammar)
         return replace(main, markers=(*modal.markers, modal.verb, *particles, *main.markers))
     if group.is_passive or group.mood is Mood.PARTICIPLE:

@@ -6,7 +6,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_companion_co
 from kriolu.engine.to_kriolu.syntax.complements import has_own_preposition, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Tense, analyze_verb_group
-from kriolu.engine.to_kriolu.words import Category, Inflection
+from kriolu.engine.to_kriolu.words import SPECIFIER_CATEGORIES, Category, Inflection
 
 
 def translate_conjunction(phrase: Phrase, target: Target) -> list[OutputUnit]:
@@ -38,6 +38,10 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     is_extraposed = governor.category is Category.ADJECTIVE and find_subject(governor).head.text == "it"
     if is_extraposed and governor.first.text != "too":
         return []
+    if _states_purpose_of_need(phrase):
+        return [word.create_unit()]
+    if governor.head.text == "than":
+        return []
     is_verb = governor.category is Category.VERB
     describes_noun = governor.category is Category.ADJECTIVE and find_subject(governor).head.category is Category.NOUN
     is_bare = (
@@ -50,6 +54,13 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     if is_verb and governor.head.is_in("continuative_verb"):
         return [word.create_unit(target.grammar.markers["imperfective"])]
     return [word.create_unit()]
+
+
+def _states_purpose_of_need(marker: Phrase) -> bool:
+    """Recognize "what do I need to open an account", where "what" is the object of "need"."""
+    verb = marker.previous
+    has_fronted_object = verb.previous.previous.first.text in ("what", "which", "how much", "how many")
+    return verb.head.lemma == "need" and has_fronted_object and marker.next.next.first.category in SPECIFIER_CATEGORIES
 
 
 def _joins_serial_verbs(phrase: Phrase) -> bool:

@@ -24,6 +24,9 @@ def choose_verb_sense(phrase: Phrase, group: VerbGroup, target: Target) -> Sense
     """A state that is commanded or predicted is a change of state: "don't be sad" takes fika and not sta."""
     sense = _choose_lexical_sense(phrase, group, target)
     verb, separator, tail = sense.text.partition(" ")
+    governor = phrase.previous.previous if phrase.previous.category is Category.INFINITIVE else phrase.previous
+    if verb in ("bai", "bá") and tail.startswith(("buska", "bská", "buská")) and governor.head.lemma in ("go", "come"):
+        return replace(sense, text=tail)  # "Come to pick up" has one verb of motion.
     irregular_verbs = target.grammar.irregular_verbs
     is_state = irregular_verbs.get(verb) == irregular_verbs[STATE_COPULA]
     has_attribute = bool(tail) or (
@@ -48,7 +51,8 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
     is_event_idiom = verb.is_replacement and not verb.has_tag(Tag.STATIVE) and verb.lemma != "have to"
     if is_event_idiom and tail and head in EVENT_VERBS and group.tense is Tense.PAST:
         return replace(verb.sense, text=f"{EVENT_VERBS[head]} {tail}")
-    if verb.is_in("dynamic_verb") or (verb.lemma in ("like", "love") and group.tense is Tense.PAST):
+    is_reaction = verb.lemma in ("like", "love") and group.tense is Tense.PAST and not phrase.next.head.is_person
+    if verb.is_in("dynamic_verb") or is_reaction:
         return replace(verb.sense, tags=())  # "I liked the food" reports an event, and "it hurts" needs ta.
     if verb.is_in("stative_verb") and verb.lemma != "have":
         return replace(verb.sense, tags=(*verb.sense.tags, Tag.STATIVE))
@@ -132,6 +136,8 @@ def _is_temporary(adjective: Phrase, subject: Word) -> bool:
     is_circumstance = head.sense.text.startswith(CIRCUMSTANCE_PREPOSITIONS)
     return (
         is_result
+        or adjective.first.text == "all (degree)"
+        or (head.text == "free" and subject.is_person)
         or is_circumstance
         or head.has_tag(Tag.TEMPORARY)
         or head.is_in("temporary_adjective")

@@ -25,7 +25,12 @@ def translate_graded_word(
 ) -> list[OutputUnit]:
     """Translate an adjective or adverb, the last of `words`, with the degree words before it."""
     *degree_words, head = words
-    conditions = {"result": has_result_clause, "degree": True}
+    is_comparative = (
+        head.inflection is Inflection.COMPARATIVE
+        or words[-2:][0].text in ("more", "less")
+        or head.is_in("irregular_comparative")
+    )
+    conditions = {"result": has_result_clause, "concession": not is_comparative, "degree": True}
     leading = [target.translate_in_context(word, conditions) for word in degree_words if word.text not in ("too", "as")]
     trailing = [target.translate_in_context(word, conditions) for word in degree_words if word.text == "too"]
     text = head.sense.text
@@ -62,6 +67,7 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
             word.inflection is Inflection.SUPERLATIVE or word.text in ("best", "worst") for word in previous.words
         ),
         "exact": phrase.next.first.is_in("word_after_right") and previous.head.lemma not in ("turn", "go", "keep"),
+        "concession": phrase.next.category is not Category.NOUN and phrase.next.category is not Category.VERB,
         "leisure": is_time_phrase(previous),
         "sequence": previous.head.text == "and",
         "direction": verb.category is Category.VERB and not verb.is_in("position_verb"),

@@ -10,7 +10,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import find_previous_verb, introduce
 from kriolu.engine.to_kriolu.syntax.complements import absorbs_preposition
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup, analyze_verb_group
-from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Category, Inflection
+from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, WORD_CLASSES, Category, Inflection
 from kriolu.lexicon import Tag
 
 MAX_CLOCK_HOUR = 24
@@ -55,6 +55,13 @@ def _is_stranded(phrase: Phrase) -> bool:
     )
     follows_verb = verb.category is Category.VERB and has_antecedent
     return (follows_verb or follows_object) and (lacks_complement or precedes_main_verb)
+
+
+def _is_particle(phrase: Phrase) -> bool:
+    """Recognize the "in" of "put the pepper in", which has no complement."""
+    following = phrase.next
+    lacks_complement = following.head.text in ("", ".", ",", "?", "!", "for", "before", "because", "when")
+    return lacks_complement and not _is_stranded(phrase)
 
 
 def _is_clock_time(phrase: Phrase) -> bool:
@@ -107,7 +114,7 @@ def _has_topic(phrase: Phrase) -> bool:
     """Recognize the preposition of "a book on fishing" and "talk to her"."""
     if phrase.head.text != "to":
         return phrase.previous.head.is_in("topic_noun")
-    is_fronted = phrase.index == 0
+    is_fronted = phrase.next.first.is_in("question_word")
     return (phrase.next.next.next if is_fronted else phrase.previous).head.is_in("topic_verb")
 
 
@@ -127,6 +134,10 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "weekday": lambda phrase: phrase.next.head.is_in("weekday", "deictic_time"),
     "date": lambda phrase: _has_number(phrase) and phrase.next.next.next.head.is_in("month"),
     "elapsed": lambda phrase: _has_duration(phrase) and _find_verb_group(phrase).is_perfect,
+    "planned": lambda phrase: (
+        _has_duration(phrase)
+        and find_previous_verb(phrase).head.lemma.partition(" ")[0] in WORD_CLASSES["booking_verb"]
+    ),
     "duration": _has_upcoming_duration,
     "range": _ends_range,
     "number": lambda phrase: _has_number(phrase) or (phrase.head.text in ("about", "around") and _has_duration(phrase)),
@@ -148,6 +159,11 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "period": lambda phrase: phrase.next.head.lemma in ("holiday", "vacation", "summer", "winter", "christmas"),
     "vehicle": lambda phrase: phrase.next.first.is_in("vehicle"),
     "destination": _has_destination,
+    "emotion": lambda phrase: phrase.previous.head.is_in("anger_adjective"),
+    "simile": lambda phrase: phrase.previous.category is Category.ADJECTIVE and phrase.next.first.text in ("a", "an"),
+    "particle": _is_particle,
+    "attachment": lambda phrase: find_previous_verb(phrase).head.is_in("attachment_verb"),
+    "omission": lambda phrase: phrase.next.category is Category.VERB and phrase.next.first.text == "not",
     "gerund": lambda phrase: phrase.next.category is Category.VERB,
     "topic": _has_topic,
     "equative": _completes_equative,

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.generation.conjugation import is_stative
 from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.syntax.clauses import is_subject_pronoun
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import FINITE_MOODS, Mood, Tense, VerbGroup
 from kriolu.engine.to_kriolu.words import Category, Sense, Word
@@ -29,6 +30,8 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["habit"]))
         elif adverb.text == "ever" and not group.is_negative:
             placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
+        elif adverb.is_in("preverbal_adverb") and _has_personal_subject(phrase):
+            placement.after_verb.append(adverb.create_unit())
         elif adverb.is_in("fronted_adverb", "preverbal_adverb"):
             conditions = {"negative": group.is_negative, "sequence": phrase.previous.head.text == "and"}
             placement.before_subject.append(target.translate_in_context(adverb, conditions))
@@ -41,6 +44,11 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
     ):
         placement.before_subject.append(target.create_marker("perfect"))
     return placement
+
+
+def _has_personal_subject(phrase: Phrase) -> bool:
+    """Before such a subject, so would restrict the subject: "so bu ta txoma" means "only you call"."""
+    return is_subject_pronoun(phrase.previous) and phrase.previous.head.text != "it"
 
 
 def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:

@@ -35,7 +35,8 @@ def _rewrite_optative(words: list[Word], index: int) -> None:
     _, word, following = get_neighbors(words, index)
     if word.text != "may" or word.category is not Category.MODAL or ends_with_question_mark(words):
         return
-    if starts_clause(words, index) and starts_noun_phrase(words, index + 1) and following.text != "i":
+    is_blessing = following.text == "god"
+    if (is_blessing or starts_clause(words, index)) and starts_noun_phrase(words, index + 1) and following.text != "i":
         words[index] = create_word("so that", Category.SUBORDINATOR, [word])
 
 
@@ -122,7 +123,7 @@ def _rewrite_proportion(words: list[Word], index: int) -> None:
     )
     if len(articles) == 2:
         for article_index in articles:
-            words[article_index + 1].ends_phrase = True
+            words[article_index + 1].ends_phrase = get_word(words, article_index + 2).category is not Category.NOUN
         del words[articles[1]]
         words[index] = create_word("the (correlative)", Category.CONJUNCTION, [words[index]])
 
@@ -134,7 +135,8 @@ def _starts_proportion(words: Sequence[Word], index: int) -> bool:
         "one",
         "ones",
     )
-    return words[index].text == "the" and is_comparative and not has_noun
+    is_quantity = following.text in ("more", "less") and get_word(words, index + 3).is_in("subject_pronoun")
+    return words[index].text == "the" and is_comparative and (is_quantity or not has_noun)
 
 
 def _rewrite_degree_that(words: list[Word], index: int) -> None:
@@ -159,8 +161,14 @@ def _rewrite_purpose_so(words: list[Word], index: int) -> None:
     verb = get_word(words, find_extended_phrase_end(words, index + 1))
     is_command = words[0].category is Category.VERB and words[0].inflection is Inflection.BASE
     follows_pause = words[index - 1].category is Category.PUNCTUATION
-    if (is_command and verb.text in ("can", "do", "does", "will")) or (
-        not follows_pause and verb.text in ("can", "could")
+    if (
+        (is_command and verb.text in ("can", "do", "does", "will"))
+        or (not follows_pause and verb.text in ("can", "could"))
+        or (
+            not follows_pause
+            and verb.text in ("would", "will", "do", "does")
+            and get_word(words, words.index(verb) + 1).text == "not"
+        )
     ):
         words[index] = create_word("so that", Category.SUBORDINATOR, [words[index]])
 

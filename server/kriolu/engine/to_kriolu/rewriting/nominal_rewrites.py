@@ -60,6 +60,34 @@ def _rewrite_remainder(words: list[Word], index: int) -> None:
             )
 
 
+def _rewrite_remainder_question(words: list[Word], index: int) -> None:
+    """Turn "is there any food left" into "is there still any food"."""
+    if words[index].lemma == "be" and get_word(words, index + 1).category is Category.EXISTENTIAL:
+        end = find_extended_phrase_end(words, index + 2)
+        end -= words[end - 1].text == "left"
+        if get_word(words, end).text == "left":
+            words.insert(index + 2, create_word("still", Category.ADVERB, [words.pop(end)]))
+
+
+def _rewrite_plural_addressee(words: list[Word], index: int) -> None:
+    """Read the "you" of "you are brothers" and "you are all invited" as a plural."""
+    if not matches_texts(words, index, "you", "are"):
+        return
+    start = skip_adverbs(words, index + 2)
+    end = find_noun_phrase_end(words, start)
+    is_quantified = get_word(words, start).text in ("all", "both") and get_word(words, start + 1).text not in (
+        "i",
+        "alone",
+        "wet",
+        "dirty",
+        "right",
+        "set",
+        "that",
+    )
+    if is_quantified or (end > start and words[end - 1].is_plural):
+        words[index] = create_word("you all", Category.PRONOUN, [words[index]])
+
+
 def _rewrite_manner_demonstrative(words: list[Word], index: int) -> None:
     """Turn the final "like that" of "cook like that" into "so"."""
     _, word, following = get_neighbors(words, index)
@@ -122,22 +150,6 @@ def _move_more(words: list[Word], index: int) -> None:
         words[index : index + 2] = [following, word]
 
 
-def _rewrite_rate(words: list[Word], index: int) -> None:
-    """Turn "three times a day" into "three times per day"."""
-    previous, word, following = get_neighbors(words, index)
-    if word.text in ("a", "an") and following.is_in("time_noun", "measure_noun") and previous.is_plural:
-        is_counted = get_word(words, index - 2).category is Category.NUMBER or previous.text == "times"
-        words[index] = create_word("per", Category.PREPOSITION, [word]) if is_counted else word
-
-
-def _move_delay(words: list[Word], index: int) -> None:
-    """Turn "two hours late" into "late two hours"."""
-    previous, word, following = get_neighbors(words, index)
-    is_counted = previous.category is Category.NUMBER or previous.text in ("a", "an")
-    if following.text in ("late", "early") and word.is_in("time_noun") and is_counted:
-        words.insert(index - 1, words.pop(index + 1))
-
-
 def _rewrite_dozen(words: list[Word], index: int) -> None:
     """Turn "a dozen eggs" into "a dozen of eggs"."""
     if words[index].text == "dozen" and get_word(words, index + 1).category in (Category.NOUN, Category.ADJECTIVE):
@@ -159,7 +171,8 @@ def _rewrite_such(words: list[Word], index: int) -> None:
     """Turn "such a nice day" into "a very nice day", and "such a thing" into "a thing so"."""
     end = find_noun_phrase_end(words, index) if words[index].text == "such a" else index
     if end > index + 1 and get_word(words, end).text not in ("that", "as"):
-        if words[index + 1].category is Category.ADJECTIVE:
+        is_compared = any(word.text == "never" for word in words[:index])
+        if words[index + 1].category is Category.ADJECTIVE and not is_compared:
             words.insert(index + 1, create_word("very", Category.ADVERB))
         elif not words[end - 1].is_person:
             words.insert(end, create_word("so", Category.ADVERB))
@@ -232,6 +245,8 @@ def _rewrite_repeated_comparative(words: list[Word], index: int) -> None:
 NOMINAL_RULES = (
     _rewrite_all_of,
     _rewrite_remainder,
+    _rewrite_remainder_question,
+    _rewrite_plural_addressee,
     _rewrite_manner_demonstrative,
     _rewrite_with_no,
     _rewrite_both_and,
@@ -243,8 +258,6 @@ NOMINAL_RULES = (
     rewrite_clock_time,
     rewrite_day_of_month,
     _move_more,
-    _rewrite_rate,
-    _move_delay,
     rewrite_evening_hour,
     _rewrite_dozen,
     _move_measure,

@@ -59,7 +59,9 @@ def rewrite_day_of_month(words: list[Word], index: int) -> None:
     preposition, ordinal, following = words[index], get_word(words, index + 2), get_word(words, index + 3)
     if preposition.text not in DATE_PREPOSITIONS or get_word(words, index + 1).text != "the":
         return
-    is_dated = following.text == "of" and get_word(words, index + 4).is_in("month")
+    is_dated = following.text == "of" and (
+        get_word(words, index + 4).is_in("month") or get_word(words, index + 5).text == "month"
+    )
     is_final = (
         following.category not in (Category.NOUN, Category.NAME, Category.ADJECTIVE, Category.NUMBER)
         and following.text != "of"

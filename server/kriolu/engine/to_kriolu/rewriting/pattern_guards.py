@@ -8,11 +8,13 @@ from kriolu.engine.to_kriolu.rewriting.pattern_matching import Match
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
+    PAUSE_CATEGORIES,
     SPECIFIER_CATEGORIES,
     VERBAL_CATEGORIES,
     Category,
     Inflection,
     Word,
+    find_earlier_verb,
     get_neighbors,
     get_word,
     matches_texts,
@@ -38,7 +40,10 @@ def _fits_as_noun(match: Match, words: Sequence[Word]) -> bool:
     first, last = words[match.start], words[match.end - 1]
     is_inside_name = first.is_capitalized and not starts_clause(words, match.start)
     lacks_head = last.category is not Category.NOUN and find_noun_phrase_end(words, match.start) > match.end
-    return (not first.is_finite or is_inside_name) and not lacks_head
+    is_negated = first.text.startswith("any") and any(
+        word.category is Category.NEGATION for word in words[: match.start]
+    )
+    return (not first.is_finite or is_inside_name) and not lacks_head and not is_negated
 
 
 def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
@@ -64,6 +69,8 @@ def _is_elapsed_period(match: Match, words: Sequence[Word]) -> bool:
     """Recognize the "in three months" of "it has not rained in three months", which is no time from now."""
     if match.pattern.elements[:2] != ("in", Slot.NUMBER):
         return False
+    if find_earlier_verb(words, match.start).inflection is Inflection.PAST:
+        return True
     return any(
         word.lemma == "have" and get_word(words, index + 1).category is Category.NEGATION
         for index, word in enumerate(words[: match.start])
@@ -75,7 +82,7 @@ def _starts_following_phrase(match: Match, words: Sequence[Word]) -> bool:
     kind = match.pattern.kind
     first, last, following = words[match.start], words[match.end - 1], get_word(words, match.end)
     if kind is IdiomKind.CONJUNCTION:
-        return following.category is Category.BOUNDARY
+        return following.category in PAUSE_CATEGORIES and following.text != ","
     if not match.slots and any(word.is_finite_auxiliary for word in match.literal_words[1:]):
         return following.category not in CLAUSE_SEPARATORS or not starts_clause(words, match.start)
     if kind is not IdiomKind.ADVERB:
@@ -132,6 +139,8 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         return False
     if match.pattern.literals[0] == "be" and last.is_in("personal_state") and not _has_human_subject(match, words):
         return False
+    if match.slots and last.text in ("up", "down") and following.text in ("there", "here"):
+        return words[match.start].lemma != "get"
     if isinstance(match.pattern.elements[-1], Slot):
         is_date = last.is_in("weekday", "month") and match.pattern.literals[-1] in ("in", "on")
         return not is_date

@@ -19,6 +19,8 @@ from kriolu.engine.to_kriolu.words import (
     skip_adverbs,
 )
 
+DIMENSIONS_BY_ADJECTIVE = {"high": "height", "tall": "height", "long": "length", "wide": "width", "deep": "depth"}
+
 
 def _rewrite_going_to(words: list[Word], index: int) -> None:
     """Turn "is going to" into "will" and "was going to" into "would"."""
@@ -187,7 +189,22 @@ def _rewrite_intensive_bad(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("a lot", Category.ADVERB, words[index : index + 2])]
 
 
+def _rewrite_dimension(words: list[Word], index: int) -> None:
+    """Turn "is three meters high" into "has three meters of height", and mark the distance in "is a mile from"."""
+    if words[index].lemma != "be" or get_word(words, index + 1).category is not Category.NUMBER:
+        return
+    unit, following = get_word(words, index + 2), get_word(words, index + 3)
+    if unit.is_in("length_noun") and following.text in DIMENSIONS_BY_ADJECTIVE:
+        replace_verb(words, index, "have", words[index].inflection)
+        dimension = create_word(DIMENSIONS_BY_ADJECTIVE[following.text], Category.NOUN, [following])
+        words[index + 3 : index + 4] = [create_word("of", Category.PREPOSITION), dimension]
+    elif unit.is_in("length_noun", "time_noun") and following.text == "from":
+        replace_verb(words, index, "stay", words[index].inflection)
+        words.insert(index + 1, create_word("away (distance)", Category.PREPOSITION))
+
+
 PERIPHRASIS_RULES = (
+    _rewrite_dimension,
     _rewrite_going_to,
     _rewrite_used_to,
     _rewrite_ought_to,

@@ -29,6 +29,17 @@ def _rewrite_let_us(words: list[Word], index: int) -> None:
     if verb.category is Category.VERB and verb.text != "know":
         verb.inflection = Inflection.BARE
         words[index : index + 2] = [create_word("we", Category.PRONOUN, words[index : index + 2])]
+        _extend_suggestion(words, index)
+
+
+def _extend_suggestion(words: list[Word], start: int) -> None:
+    """Give "rest" its own "we" in "let's eat something and rest"."""
+    end = find_clause_end(words, start)
+    verb = get_word(words, end + 1)
+    is_coordinated = get_word(words, end).text == "and" and words[end - 1].lemma not in ("go", "come")
+    if is_coordinated and verb.category is Category.VERB and verb.inflection is Inflection.BASE:
+        verb.inflection = Inflection.BARE
+        words.insert(end + 1, create_word("we", Category.PRONOUN))
 
 
 def _rewrite_requested_object(words: list[Word], index: int) -> None:
@@ -106,7 +117,12 @@ def _rewrite_absence(words: list[Word], index: int) -> None:
 
 def _rewrite_attendance(words: list[Word], index: int) -> None:
     """Turn "I can't make it" into "I can't go"."""
-    has_modal = get_word(words, skip_adverbs(words, index - 1, -1)).text in ("can", "could")
+    modal = get_word(words, skip_adverbs(words, index - 1, -1))
+    if modal.text == "will" and matches_texts(words, index - 1, "not", "make", "it"):
+        if get_word(words, index + 2).category in (*CLAUSE_SEPARATORS, Category.PREPOSITION):
+            words[index : index + 2] = [create_verb("arrive", words[index : index + 2])]
+        return
+    has_modal = modal.text in ("can", "could")
     following = get_word(words, index + 2)
     is_complete = (
         following.category in CLAUSE_SEPARATORS
@@ -130,7 +146,16 @@ def _rewrite_wellbeing_question(words: list[Word], index: int) -> None:
         words[copula_index].source_text = join_source_text([words[copula_index], words.pop(copula_index + 1)])
 
 
+def _rewrite_thanks(words: list[Word], index: int) -> None:
+    """Read a "thank you" that has no subject as a formula, as in "I got it thank you"."""
+    previous = get_word(words, skip_adverbs(words, index - 1, -1))
+    has_subject = previous.text in ("i", "we", "to", "and") or previous.category is Category.MODAL
+    if matches_texts(words, index, "thank", "you") and not has_subject:
+        words[index : index + 2] = [create_word("thank you (formula)", Category.INTERJECTION, words[index : index + 2])]
+
+
 SPEECH_ACT_RULES = (
+    _rewrite_thanks,
     _rewrite_wellbeing_question,
     _rewrite_absence,
     _rewrite_attendance,

@@ -46,4 +46,14 @@ def _rewrite_causative(words: list[Word], index: int) -> None:
         words.insert(index + 2, create_word("to", Category.INFINITIVE))
 
 
-VOICE_RULES = (_rewrite_recipient_passive, _rewrite_causative)
+def _rewrite_naming(words: list[Word], index: int) -> None:
+    """Turn "name her Maria" into "put her name of Maria"."""
+    verb, recipient, name = words[index], get_word(words, index + 1), get_word(words, index + 2)
+    is_naming = verb.lemma == "name" and verb.category is Category.VERB
+    if is_naming and recipient.text in ("him", "her", "it") and name.is_capitalized:
+        replace_verb(words, index, "put", verb.inflection)
+        recipient.category = Category.PRONOUN
+        words[index + 2 : index + 2] = [create_word("name", Category.NOUN), create_word("of", Category.PREPOSITION)]
+
+
+VOICE_RULES = (_rewrite_naming, _rewrite_recipient_passive, _rewrite_causative)

@@ -82,9 +82,14 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
         return end + 1
     if auxiliary.lemma == "be" and get_word(words, end).category is Category.PREPOSITION:
         complement_end = find_extended_phrase_end(words, end + 1)
-        if get_word(words, complement_end).category is Category.ADJECTIVE and complement_end > end + 1:
+        predicate = get_word(words, complement_end)
+        is_predicate = predicate.category is Category.ADJECTIVE or predicate.inflection in (
+            Inflection.PARTICIPLE,
+            Inflection.PAST,
+        )
+        if is_predicate and complement_end > end + 1 and not first.is_in("subject_pronoun"):
             return complement_end
-    if auxiliary.lemma == "do" and end > start and get_word(words, end).category is Category.PREPOSITION:
+    if auxiliary.lemma != "be" and end > start and get_word(words, end).category is Category.PREPOSITION:
         complement_end = find_extended_phrase_end(words, end + 1)
         if get_word(words, complement_end).category is Category.VERB and not first.is_in("subject_pronoun"):
             return complement_end
@@ -129,6 +134,10 @@ def _is_copula_inversion(words: Sequence[Word], start: int, subject_span: range)
 def _front_stranded_preposition(words: list[Word], start: int) -> None:
     """Turn "where you are from" into "from where you are"."""
     last_index = find_clause_end(words, start) - 1
+    if words[last_index].is_in("time_noun") and get_word(words, last_index - 1).text in ("last", "this"):
+        last_index -= 2 * (get_word(words, last_index - 2).text in ("to", "with"))
+    elif words[last_index].category is Category.ADVERB and get_word(words, last_index - 1).text in ("to", "with"):
+        last_index -= 1
     last, previous = words[last_index], get_word(words, last_index - 1)
     is_stranded = (
         last.text in ("from", "with", "to", "for", "about", "of") and words[start].category is not Category.PREPOSITION

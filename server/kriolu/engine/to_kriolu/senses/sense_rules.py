@@ -114,7 +114,9 @@ def _find_object_phrase(verb: Phrase) -> Phrase:
             or fronted.first.text == "the"
             or fronted.first.text.startswith(("any", "every", "some"))
         )
-        is_fronted = is_fronted and fronted.previous.category is not Category.PREPOSITION
+        is_fronted = (
+            is_fronted and fronted.previous.category is not Category.PREPOSITION and not is_time_adverbial(fronted)
+        )
         return fronted if is_fronted and verb.previous.category is Category.NOUN else BOUNDARY_PHRASE
     if (
         complement.head.is_person
@@ -166,7 +168,12 @@ def _find_agent(_: Word, verb: Phrase) -> Word:
 
 def _find_intransitive_subject(word: Word, verb: Phrase) -> Word | None:
     is_passive = word.inflection is Inflection.PARTICIPLE and not any(each.lemma == "have" for each in verb.words)
-    has_gap = verb.previous.previous.first.is_in("relative_word") and verb.previous.category is Category.NOUN
+    relative = verb.previous.previous
+    is_complement = relative.is_subordinator_that and (
+        relative.previous.category is not Category.NOUN
+        or relative.previous.head.is_in("complement_noun", "object_pronoun")
+    )
+    has_gap = relative.first.is_in("relative_word") and verb.previous.category is Category.NOUN and not is_complement
     return None if is_passive or has_gap or _find_object(word, verb) else find_subject(verb).head
 
 

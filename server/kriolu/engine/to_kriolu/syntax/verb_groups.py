@@ -10,6 +10,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     find_subject,
     is_causative_infinitive,
     is_subject_pronoun,
+    is_time_adverbial,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_readings import get_modal, is_past_habit, is_past_state
@@ -190,7 +191,7 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
     if previous.category is Category.NOUN:
         if is_causative_infinitive(phrase):
             return Mood.INFINITIVE
-        if _runs_on(phrase):
+        if _runs_on(phrase) or (is_time_adverbial(previous) and previous.previous.category in CLAUSE_SEPARATORS):
             return Mood.IMPERATIVE
         is_vocative = (
             len(previous.words) == 1

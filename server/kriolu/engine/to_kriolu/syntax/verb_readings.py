@@ -16,7 +16,8 @@ def get_modal(phrase: Phrase, verbs: list[Word], *, is_negative: bool) -> Word |
         return replace(modal, text="must (deduction)")
     if len(verbs) != 2:
         return modal
-    if modal.text in ("can", "could") and _is_skill(phrase):
+    is_occasion = modal.text == "could" and phrase.previous.category is Category.CONJUNCTION
+    if modal.text in ("can", "could") and _is_skill(phrase) and not is_occasion:
         return replace(modal, text="can (skill)")
     return replace(modal, text="could (failed)") if modal.text == "could" and is_negative else modal
 

@@ -1,0 +1,200 @@
+"""Rewriting of English adverbials of time, manner and degree into the forms that Kriolu uses."""
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    PAST_INFLECTIONS,
+    SPECIFIER_CATEGORIES,
+    VERBAL_CATEGORIES,
+    Category,
+    Word,
+    create_comma,
+    create_word,
+    find_clause_end,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    matches_texts,
+)
+
+
+def _negate_lapsed_activity(words: list[Word], index: int) -> None:
+    """Turn "it has been years since I saw you" into "it has been years since I not saw you"."""
+    if words[index].text != "since" or not any(matches_texts(words, each, "has", "been") for each in range(index)):
+        return
+    verb_index = find_noun_phrase_end(words, index + 1)
+    verb = get_word(words, verb_index + (get_word(words, verb_index).text in ("have", "has")))
+    if words[0].text == "it" and verb.inflection in PAST_INFLECTIONS and verb.is_in("repeatable_verb"):
+        words.insert(words.index(verb), create_word("not", Category.NEGATION))
+
+
+def _rewrite_time_offset(words: list[Word], index: int) -> None:
+    """Turn "came two hours late" into "came with two hours of delay", and "is an hour late" into "is late an hour"."""
+    count, unit, offset = get_neighbors(words, index)
+    if not unit.is_in("time_noun") or not (count.category is Category.NUMBER or count.text in ("a", "an")):
+        return
+    if offset.text == "early":
+        words[index + 1] = create_word("early (offset)", Category.ADVERB, [offset])
+    elif offset.text == "late" and find_earlier_verb(words, index).lemma in ("be", "run"):
+        words.insert(index - 1, words.pop(index + 1))
+    elif offset.text == "late":
+        delay = [create_word("of", Category.PREPOSITION), create_word("delay", Category.NOUN, [offset])]
+        words[index - 1 : index + 2] = [create_word("with", Category.PREPOSITION), count, unit, *delay]
+
+
+def _rewrite_rate(words: list[Word], index: int) -> None:
+    """Turn "three times a day" and "fifty a kilo" into "three times per day" and "fifty per kilo"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text not in ("a", "an") or not following.is_in("time_noun", "measure_noun"):
+        return
+    count = get_word(words, index - 2)
+    is_counted = previous.is_plural and (
+        count.category is Category.NUMBER or count.text == "how many" or previous.text == "times"
+    )
+    is_price = previous.category is Category.NUMBER or (
+        words[0].text == "how much" and previous.lemma in ("make", "earn", "pay", "charge", "spend", "cost")
+    )
+    if (is_counted or is_price) and get_word(words, index + 2).text != "ago":
+        words[index] = create_word("per", Category.PREPOSITION, [word])
+
+
+def _rewrite_manner_clause(words: list[Word], index: int) -> None:
+    """Turn "do it the way I showed you" into "do it as I showed you"."""
+    follows_object = get_word(words, index - 1).category in (Category.PRONOUN, Category.NOUN)
+    if (
+        follows_object
+        and matches_texts(words, index, "the", "way")
+        and get_word(words, index + 2).is_in("subject_pronoun")
+    ):
+        words[index : index + 2] = [create_word("as", Category.PREPOSITION, words[index : index + 2])]
+
+
+def _rewrite_nothing_but(words: list[Word], index: int) -> None:
+    """Turn "eats nothing but rice" into "eats only rice", and "does nothing but sleep" into "only sleeps"."""
+    if not matches_texts(words, index, "nothing", "but") or get_word(words, index + 2).is_in("subject_pronoun"):
+        return
+    auxiliary, following = get_word(words, index - 1), get_word(words, index + 2)
+    adverb = create_word("only", Category.ADVERB, words[index : index + 2])
+    if auxiliary.lemma == "do" and Category.VERB in following.readings:
+        verb = create_verb(following.text, [following])
+        verb.inflection = auxiliary.inflection
+        words[index - 1 : index + 3] = [adverb, verb]
+    else:
+        words[index : index + 2] = [adverb]
+
+
+def _rewrite_degree_all(words: list[Word], index: int) -> None:
+    """Read the "all" of "my shirt is all wet" as an adverb, since it counts no people."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text != "all" or previous.lemma != "be" or following.category is not Category.ADJECTIVE:
+        return
+    is_predicate = find_noun_phrase_end(words, index) == index + 1
+    if is_predicate and following.is_in("color", "symptom_adjective", "surface_adjective"):
+        words[index] = create_word("all (degree)", Category.ADVERB, [word])
+
+
+def _rewrite_small_quantity(words: list[Word], index: int) -> None:
+    """Turn "a little more salt" into "more, a little of salt", and "very little milk" into "very few milk"."""
+    previous, word, following = get_neighbors(words, index)
+    is_addition = word.text in ("a little", "a bit") and following.text == "more"
+    is_scarce = word.text == "little" and previous.text in ("very", "so", "too") and following.category is Category.NOUN
+    if is_addition and get_word(words, index + 2).category is Category.NOUN:
+        words[index : index + 2] = [create_word("a little more (quantity)", Category.DETERMINER, [word, following])]
+    elif is_scarce and get_word(words, index - 2).category not in SPECIFIER_CATEGORIES:
+        words[index - 1 : index + 1] = [create_word("very little (quantity)", Category.DETERMINER, [previous, word])]
+
+
+def _rewrite_that_much(words: list[Word], index: int) -> None:
+    """Turn "that much weight" into "so much weight"."""
+    word, following = words[index], get_word(words, index + 1)
+    if word.text in ("this", "that") and word.category is Category.DETERMINER and following.text in ("much", "many"):
+        words[index : index + 2] = [create_word(f"so {following.text}", Category.DETERMINER, [word, following])]
+
+
+def _move_half(words: list[Word], index: int) -> None:
+    """Turn "three and a half kilos" into "three kilos and half"."""
+    has_half = words[index].category is Category.NUMBER and matches_texts(words, index + 1, "and", "a", "half")
+    if has_half and get_word(words, index + 4).is_plural:
+        half = create_word("and a half (measure)", Category.ADVERB, words[index + 1 : index + 4])
+        words[index + 1 : index + 5] = [words[index + 4], half]
+
+
+def _rewrite_percentage(words: list[Word], index: int) -> None:
+    """Turn "ten percent interest" into "ten percent of interest"."""
+    if words[index].text == "percent" and get_word(words, index + 1).category is Category.NOUN:
+        words.insert(index + 1, create_word("of", Category.PREPOSITION))
+
+
+def _rewrite_age_limit(words: list[Word], index: int) -> None:
+    """Turn "children under five" into "children with under five years"."""
+    previous, word, number = get_neighbors(words, index)
+    is_limit = word.text in ("under", "over") and number.category is Category.NUMBER
+    if is_limit and previous.is_in("age_group_noun") and get_word(words, index + 2).category is not Category.NOUN:
+        set_category(word, Category.PREPOSITION)
+        words[index : index + 2] = [
+            create_word("with", Category.PREPOSITION),
+            word,
+            number,
+            create_word("year", Category.NOUN),
+        ]
+
+
+def _rewrite_final_okay(words: list[Word], index: int) -> None:
+    """Turn the tag of "I will call later ok" into an interjection."""
+    previous, word, following = get_neighbors(words, index)
+    follows_adverbial = previous.is_in("deictic_time") and find_earlier_verb(words, index).lemma != "be"
+    if word.text in ("ok", "okay") and follows_adverbial and following.category in CLAUSE_SEPARATORS:
+        words[index : index + 1] = [create_comma(), create_word("okay (tag)", Category.INTERJECTION, [word])]
+
+
+def _move_only_before_time(words: list[Word], index: int) -> None:
+    """Turn "we only eat meat on Sundays" into "we eat meat only on Sundays"."""
+    if words[index].text != "only" or get_word(words, index + 1).category not in VERBAL_CATEGORIES:
+        return
+    for position in range(index + 2, find_clause_end(words, index)):
+        word, following = words[position], get_word(words, position + 1)
+        is_time = word.text in ("on", "at", "in") and following.is_in("weekday", "month", "day_part")
+        if is_time or word.text in ("after", "today", "tomorrow", "yesterday"):
+            words.insert(position - 1, words.pop(index))
+            return
+
+
+def _rewrite_sharp(words: list[Word], index: int) -> None:
+    """Read the "sharp" of "at nine sharp" as an adverb of time."""
+    previous = get_word(words, index - 1)
+    if words[index].text == "sharp" and (previous.category is Category.NUMBER or previous.text == "o'clock"):
+        words[index] = create_word("sharp (time)", Category.ADVERB, [words[index]])
+
+
+def _rewrite_clause_opener(words: list[Word], index: int) -> None:
+    """Read "too bad" and "could it be that" as conjunctions where a clause follows."""
+    if (
+        matches_texts(words, index, "could", "it", "be", "that")
+        and get_word(words, index + 4).category not in CLAUSE_SEPARATORS
+    ):
+        words[index : index + 4] = [create_word("could it be (doubt)", Category.SUBORDINATOR, words[index : index + 4])]
+    elif matches_texts(words, index, "too", "bad") and get_word(words, index - 1).lemma != "be":
+        start = index + 2 + (get_word(words, index + 2).text == "that")
+        subject_end = find_noun_phrase_end(words, start)
+        if subject_end > start and get_word(words, subject_end).is_finite:
+            words[index:start] = [create_word("too bad (regret)", Category.SUBORDINATOR, words[index:start])]
+
+
+ADVERBIAL_RULES = (
+    _move_only_before_time,
+    _rewrite_sharp,
+    _rewrite_clause_opener,
+    _negate_lapsed_activity,
+    _rewrite_time_offset,
+    _rewrite_rate,
+    _rewrite_manner_clause,
+    _rewrite_nothing_but,
+    _rewrite_degree_all,
+    _rewrite_small_quantity,
+    _rewrite_that_much,
+    _move_half,
+    _rewrite_percentage,
+    _rewrite_age_limit,
+    _rewrite_final_okay,
+)
