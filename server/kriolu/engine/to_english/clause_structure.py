@@ -6,6 +6,7 @@ from enum import Enum, auto
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
@@ -50,6 +51,8 @@ class Clause:
 
 
 def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
+    if is_in_class(verb.head, "clause_weather_verb") and not (parent.subject and parent.subject.is_a(Category.SUBJECT)):
+        return False
     if opener.is_a(Category.CONJUNCTION):
         is_existential = (
             verb.head.lemma == "ten" and verb.find_word(Category.NEGATION) and verb.after.has(Feature.NEGATIVE)

@@ -115,7 +115,7 @@ class _ClauseReader:
         if previous.is_a(Category.PREPOSITION, Category.FIXED, *VERBS) or (
             previous.is_a(Category.ADJECTIVE) and parent
         ):
-            awaits_verb = self._interrupted or (current.subject and not current.has_verb)
+            awaits_verb = self._interrupted or (current.subject and not current.has_verb) or self._is_subject_clause()
             is_main_verb = (
                 awaits_verb
                 and (is_clearly_finite(verb) or self._ends_relative_clause(previous))
@@ -150,9 +150,13 @@ class _ClauseReader:
             return (
                 VerbForm.PARTICIPLE if current.has_verb or has_later_main_verb(verb) or self._follows_comma() else None
             )
-        if current.has_verb and parent and not self._interrupted:
+        if current.has_verb and parent and not self._interrupted and not self._is_subject_clause():
             return choose_form_after_object(verb, parent.verb, is_parent_main=current.is_main)
         return None
+
+    def _is_subject_clause(self) -> bool:
+        """kel ki bu disidi sta dretu -> what you decide is fine"""
+        return self._current.opener.lemma == "kel ki" and len(self.clauses) == 1
 
     def _ends_relative_clause(self, previous: Chunk) -> bool:
         """ramédi ki bu manda djuda-l -> the medicine that you sent helped him"""
@@ -168,6 +172,8 @@ class _ClauseReader:
             clause, self._interrupted = self._interrupted, None
             return clause
         if self._current.opener.is_a(Category.QUESTION) and len(self.clauses) == 1 and verb.is_a(Category.COPULA):
+            return Clause(subject_kind=SubjectKind.SHARED)
+        if self._is_subject_clause() and is_clearly_finite(verb):
             return Clause(subject_kind=SubjectKind.SHARED)
         subject = find_phrase_head(verb.before)
         parent_subject = self._current.subject
@@ -238,9 +244,10 @@ def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> No
         verb.after.is_nominal
         and not verb.after.is_a(Category.OBJECT)
         and (verb.is_a(Category.COPULA) or not is_nominal)
+        and not (clause.opener.has(Feature.PERSON) and verb.head.lemma == "ser")
     ):
         clause.subject, clause.subject_start, clause.subject_kind = verb.after, verb.after, SubjectKind.OVERT
-    elif is_nominal and not (verb.head.lemma == "e" and verb.next.is_a(Category.BOUNDARY)):
+    elif is_nominal and not (verb.head.lemma in ("e", "era", "foi") and verb.next.is_a(Category.BOUNDARY)):
         clause.subject = question
     else:
         clause.subject_kind = SubjectKind.EXPLETIVE

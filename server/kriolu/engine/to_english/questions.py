@@ -47,6 +47,8 @@ def _is_unmarked_question(clause: Clause) -> bool:
     is_inquiry = verb.head.english in INQUIRY_VERBS or verb.has(Feature.PERFECT) or is_location
     is_inquiry &= subject.head.has(Feature.SECOND) and not (verb.head.english in ("go", "come") and is_bare_verb(verb))
     is_inquiry |= subject.head.english == "I" and verb.head.english == "can" and clause.parent is not None
+    is_inquiry |= verb.head.english == "be sure" and subject.head.has(Feature.SECOND)
+    is_inquiry &= subject.previous.head.english not in ("only", "even") and not verb.has(Feature.NEGATIVE)
     follows_condition = clause.parent is not None and not clause.parent.is_main
     return (
         is_inquiry
@@ -70,7 +72,7 @@ def order_chunks(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> list[Chu
         if subject and clause.has_compound_subject and subject.head.english == "I" and subject.next.next is verb.before:
             index = result.index(subject)
             result[index], result[index + 2] = result[index + 2], result[index]
-        if clause.is_inverted:
+        if clause.is_inverted or _is_embedded_question(clause):
             _front_question_word(result, clause)
     return result
 
@@ -80,9 +82,11 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
     if clause.opener.is_a(Category.QUESTION):
         question = next(chunk for chunk in clause.verb.iterate_backward() if chunk.find_word(Category.QUESTION))
         preposition = question.previous
-        end = next((chunk for chunk in clause.verb.iterate_forward() if chunk.is_a(Category.BOUNDARY)), None)
-        if preposition.is_a(Category.PREPOSITION) and (
-            preposition.head.lemma in ("di", "ku", "pa") or question.head.has(Feature.PERSON)
+        end = next(filter(_follows_stranded_preposition, clause.verb.iterate_forward()), None)
+        if (
+            preposition in chunks
+            and preposition.is_a(Category.PREPOSITION)
+            and (preposition.head.lemma in ("di", "ku", "pa") or question.head.has(Feature.PERSON))
         ):
             chunks.remove(preposition)
             chunks.insert(chunks.index(end) if end else len(chunks), preposition)
@@ -90,6 +94,25 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
     if final_question := _find_final_question(clause):
         chunks.remove(final_question)
         chunks.insert(chunks.index(start), final_question)
+
+
+def _follows_stranded_preposition(chunk: Chunk) -> bool:
+    is_time = chunk.is_a(Category.ADVERB) and chunk.head.has(Feature.TIME, Feature.PAST, Feature.FUTURE)
+    return chunk.is_a(Category.BOUNDARY, Category.SUBORDINATOR) or (
+        is_time and not chunk.previous.is_a(Category.PREPOSITION)
+    )
+
+
+def _is_embedded_question(clause: Clause) -> bool:
+    """N sabe di kuze ki bu sa ta papia -> I know what you are talking about"""
+    is_governed = clause.parent is not None and clause.parent.verb.head.english in (
+        "know",
+        "tell",
+        "understand",
+        "remember",
+    )
+    is_question = clause.opener.is_a(Category.QUESTION) and clause.opener.lemma != "kel ki"
+    return is_governed and is_question and clause.form is VerbForm.FINITE and clause.subject_kind is SubjectKind.OVERT
 
 
 def _find_final_question(clause: Clause) -> Chunk | None:

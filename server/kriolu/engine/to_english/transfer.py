@@ -19,13 +19,19 @@ from kriolu.engine.to_english.reference import Discourse, resolve_references
 from kriolu.engine.to_english.rules.coordination import COORDINATION_RULES
 from kriolu.engine.to_english.rules.copulas import COPULA_RULES
 from kriolu.engine.to_english.rules.dates import DATE_RULES
+from kriolu.engine.to_english.rules.datives import DATIVE_RULES
 from kriolu.engine.to_english.rules.degrees import DEGREE_RULES
 from kriolu.engine.to_english.rules.durations import DURATION_RULES
+from kriolu.engine.to_english.rules.focus import FLOATING_QUANTIFIER_RULES, SCALAR_FOCUS_RULES
+from kriolu.engine.to_english.rules.impersonals import IMPERSONAL_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
+from kriolu.engine.to_english.rules.moods import MOOD_RULES
 from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
 from kriolu.engine.to_english.rules.objects import OBJECT_RULES
+from kriolu.engine.to_english.rules.purposes import PURPOSE_RULES
 from kriolu.engine.to_english.rules.quantities import QUANTITY_RULES
 from kriolu.engine.to_english.rules.question_words import QUESTION_WORD_RULES
+from kriolu.engine.to_english.rules.relatives import RELATIVE_RULES
 from kriolu.engine.to_english.rules.rewriting import apply_rewrite_rules
 from kriolu.engine.to_english.rules.run_ons import RUN_ON_RULES
 from kriolu.engine.to_english.rules.subjects import SUBJECT_RULES
@@ -40,13 +46,20 @@ REWRITE_RULES = (
     *DATE_RULES,
     *DURATION_RULES,
     *TIME_RULES,
+    *SCALAR_FOCUS_RULES,
+    *RELATIVE_RULES,
     *COORDINATION_RULES,
     *NOMINAL_RULES,
     *SUBJECT_RULES,
+    *IMPERSONAL_RULES,
+    *MOOD_RULES,
+    *PURPOSE_RULES,
+    *FLOATING_QUANTIFIER_RULES,
     *QUESTION_WORD_RULES,
     *LINK_RULES,
     *VERB_RULES,
     *DEGREE_RULES,
+    *DATIVE_RULES,
     *OBJECT_RULES,
     *COPULA_RULES,
 )

@@ -1,13 +1,14 @@
-"""Objects that English requires, reorders or turns into possessives."""
+"""Objects that English requires or reorders."""
 
 from dataclasses import replace
 from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.pronouns import get_reflexive_form
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
-from kriolu.engine.to_english.word_classes import BODY_NOUNS, DURATION_NOUNS, RECURRING_NOUNS
+from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     CLAUSE_OPENERS,
@@ -22,31 +23,8 @@ from kriolu.engine.to_english.words import (
 
 TRANSITIVE_VERBS = frozenset(
     {"like", "love", "do", "solve", "fix", "believe", "find", "make", "bring", "deserve", "use", "need", "buy", "send"}
+    | {"enjoy"}
 )
-# The object pronoun of these verbs owns the noun after it.
-DEPRIVING_VERBS = frozenset(
-    {
-        "steal",
-        "rob",
-        "break",
-        "cut",
-        "measure",
-        "tear",
-        "spoil",
-        "damage",
-        "hide",
-        "lose",
-        "pull out",
-        "pull",
-        "extract",
-        "remove",
-    }
-)
-# The verbs that take no indirect object without a preposition in English.
-INDIRECT_OBJECT_PREPOSITIONS = {
-    **dict.fromkeys(SEMANTIC_CLASSES["recipient_verb"], "to"),
-    **dict.fromkeys(SEMANTIC_CLASSES["beneficiary_verb"], "for"),
-}
 
 
 @define_rule(Category.VERB, english={"want"})
@@ -86,6 +64,7 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
         )
     )
     is_final = cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+    has_fronted_object &= not any(word.english == "whoever" for word in cursor.list_words(-3, 0))
     return (1, [cursor[0], Word(Category.FIXED, "it")]) if is_final and not has_fronted_object else None
 
 
@@ -96,9 +75,16 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     if not adverb.is_a(Category.ADVERB) or adverb.has(Feature.PREVERBAL) or adverb.lemma.endswith(" di"):
         return None
     start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
-    end = cursor.skip(start, *OBJECT_PARTS)
+    end = max(
+        cursor.skip(start, *OBJECT_PARTS), skip_noun_phrase(cursor, start) if cursor[start].is_a(*OBJECT_PARTS) else 0
+    )
+    if adverb.english == "a lot" and verb.english in ("like", "love") and cursor[end].lemma == "ki" and end > start:
+        return start, [convert_word(adverb, Category.ADVERB, "really", Feature.PREVERBAL), verb]
     is_whole_object = cursor[end].lemma not in ("di", "ki") and not cursor[end].is_a(*PREDICATE_STARTS)
-    is_whole_object &= not any(word.english in RECURRING_NOUNS for word in cursor.list_words(start, end))
+    is_whole_object |= cursor[start].is_a(Category.TONIC) and cursor[end].lemma == "ki"
+    is_whole_object &= adverb.english != "even" and not any(
+        word.english in RECURRING_NOUNS for word in cursor.list_words(start, end)
+    )
     if end == start or not is_whole_object or cursor[start].is_a(Category.NUMBER):
         return start, [verb, adverb]
     return end, [verb, *cursor.list_words(start, end), adverb]
@@ -117,19 +103,6 @@ def _complete_reciprocal(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0], Word(Category.PRONOUN, "each other")]) if subject.has(Feature.FIRST) else None
 
 
-@define_rule(Category.VERB, english=DEPRIVING_VERBS)
-def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
-    """furta-m (nha) kartera -> steal my wallet; tra-m un denti -> pull out one of my teeth"""
-    owner, following = cursor[1], cursor[2]
-    has_possessive = following.is_a(Category.POSSESSIVE) and is_same_person(owner, following)
-    if owner.is_a(Category.OBJECT) and following.lemma == "un" and cursor[3].english in BODY_NOUNS:
-        body_parts = [replace(owner, category=Category.POSSESSIVE), cursor[3].add_features(Feature.PLURAL)]
-        return 4, [cursor[0], convert_word(following, Category.FIXED, "one of"), *body_parts]
-    if not owner.is_a(Category.OBJECT) or not (has_possessive or following.is_a(Category.NOUN)):
-        return None
-    return 2 + has_possessive, [cursor[0], replace(owner, category=Category.POSSESSIVE)]
-
-
 @define_rule(Category.VERB, english={"remember", "remind"})
 def _convert_reminder(cursor: Cursor) -> Rewrite:
     """lenbra-m nha téra -> remind me of my country"""
@@ -140,30 +113,6 @@ def _convert_reminder(cursor: Cursor) -> Rewrite:
         return None
     link = Word(Category.PREPOSITION, "for", "pa") if cursor[end].is_a(Category.VERB) else Word(Category.FIXED, "of")
     return end, [replace(cursor[0], english="remind"), cursor[1], link]
-
-
-@define_rule(Category.VERB)
-def _move_beneficiary(cursor: Cursor) -> Rewrite:
-    """kenta-m kumida -> heat the food for me; splika-m kel-li -> explain this to me"""
-    verb, pronoun = cursor[0], cursor[1]
-    preposition = INDIRECT_OBJECT_PREPOSITIONS.get(verb.english)
-    end = cursor.skip(2, *OBJECT_PARTS, Category.DEGREE)
-    head = cursor[cursor.skip(2, *SPECIFIERS)]
-    is_object = head.is_a(Category.NOUN, Category.PRONOUN) and head.english not in BODY_NOUNS | DURATION_NOUNS
-    if (
-        not preposition
-        or not pronoun.is_a(Category.OBJECT)
-        or not is_object
-        or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE)
-    ):
-        return None
-    if cursor[end].lemma == "di":
-        end = cursor.skip(end + 1, *OBJECT_PARTS)
-    recipient = [
-        Word(Category.FIXED, preposition),
-        replace(pronoun, category=Category.TONIC).add_features(Feature.PERSON),
-    ]
-    return end, [verb, *cursor.list_words(2, end), *recipient]
 
 
 @define_rule(Category.VERB, lemmas={"konxe"})
@@ -217,22 +166,6 @@ def _convert_stranded_quantifier(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.ADVERB, "a lot")]) if is_stranded else None
 
 
-@define_rule(Category.OBJECT)
-def _convert_double_pronoun(cursor: Cursor) -> Rewrite:
-    """da-m el -> give it to me"""
-    theme = {"he": "it", "they": "them"}.get(cursor[1].english)
-    is_final = cursor[2].is_a(Category.BOUNDARY, Category.ADVERB) and not cursor[3].is_a(*PREDICATE_STARTS)
-    if (
-        not theme
-        or not cursor[1].is_a(Category.TONIC, Category.SUBJECT)
-        or not is_final
-        or cursor[2].lemma in ("so", "me")
-    ):
-        return None
-    recipient = replace(cursor[0], category=Category.TONIC).add_features(Feature.PERSON)
-    return 2, [replace(cursor[1], category=Category.OBJECT, english=theme), Word(Category.FIXED, "to"), recipient]
-
-
 @define_rule(english={"more"})
 def _move_preverbal_superlative(cursor: Cursor) -> Rewrite:
     """kuza ki N más gosta -> the thing that I like most"""
@@ -255,36 +188,82 @@ def _move_topic_object(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(1, end + 1), cursor[0]]
 
 
-@define_rule(Category.VERB, english={"run out", "die", "break down"})
-def _drop_affected_pronoun(cursor: Cursor) -> Rewrite:
-    """gas kaba-nu -> the gas ran out"""
-    return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].is_a(Category.OBJECT) else None
-
-
-@define_rule(Category.VERB, english={"hide", "steal"})
-def _convert_deprived_person(cursor: Cursor) -> Rewrite:
-    """nada pa sukundi-u -> nothing to hide from you"""
-    is_person = cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST, Feature.SECOND)
-    has_fronted_object = any(word.english in ("nothing", "something", "what", "thing") for word in cursor.words_before)
-    if not is_person or not has_fronted_object or not cursor[2].is_a(Category.BOUNDARY):
+@define_rule(Category.VERB, english={"put", "have", "open", "close"})
+def _complete_understood_object(cursor: Cursor) -> Rewrite:
+    """N ta po na bolsa -> I will put it in the bag; si bu tene -> if you have any; ben abri -> come open it"""
+    if cursor.find_previous(Category.RELATIVE, Category.QUESTION):
         return None
-    return 2, [cursor[0], Word(Category.FIXED, "from"), replace(cursor[1], category=Category.TONIC)]
+    if cursor[0].english == "have":
+        is_condition = cursor[-2].has(Feature.CONDITIONAL) and cursor[1].is_a(Category.BOUNDARY)
+        return (1, [cursor[0], Word(Category.FIXED, "any")]) if is_condition else None
+    if cursor[0].english == "put":
+        lacks_object = cursor[1].lemma == "na" and cursor[skip_noun_phrase(cursor, 2)].is_a(
+            *CLAUSE_OPENERS, Category.CONJUNCTION
+        )
+    else:
+        lacks_object = cursor[-1].english in ("come", "go") and cursor[1].is_a(Category.BOUNDARY)
+    is_plural = any(
+        word.has(Feature.PLURAL) and word.is_a(Category.NOUN, Category.DETERMINER) for word in cursor.words_before
+    )
+    return (1, [cursor[0], Word(Category.FIXED, "them" if is_plural else "it")]) if lacks_object else None
+
+
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_separable_verb"])
+def _move_particle_after_object(cursor: Cursor) -> Rewrite:
+    """rezolve kel-li -> sort this out; torna poi leti na jelera -> put the milk back in the fridge"""
+    stem, _, particle = cursor[0].english.partition(" ")
+    end = skip_noun_phrase(cursor, 1)
+    is_demonstrative = cursor[1].is_a(Category.PRONOUN) and cursor[1].english in ("this", "that")
+    has_destination = particle == "back" and end > 1 and cursor[end].is_a(Category.PREPOSITION)
+    if not (is_demonstrative or has_destination) or cursor[end].is_a(Category.RELATIVE):
+        return None
+    return end, [replace(cursor[0], english=stem), *cursor.list_words(1, end), Word(Category.FIXED, particle)]
+
+
+@define_rule(Category.VERB, english={"leave", "keep", "make", "put", "cut", "get", "arrive", "come back"})
+def _separate_object_predicate(cursor: Cursor) -> Rewrite:
+    """dexa pórta di karu abertu -> leave the car door open; an empty word ends the noun phrase"""
+    verb = cursor[0]
+    end = skip_noun_phrase(cursor, 1)
+    end -= cursor[end - 1].is_a(Category.ADJECTIVE)
+    adjective = cursor[cursor.skip(end, Category.DEGREE)]
+    if not cursor[end - 1].is_a(Category.NOUN) or not adjective.is_a(Category.ADJECTIVE) or cursor[1].lemma == "un":
+        return None
+    is_result = is_in_class(adjective, "clause_result_adjective") and cursor[end + 1].lemma != "na"
+    match verb.english:
+        case "make" | "put":
+            is_result = verb.lemma in ("po", "poi") and cursor[end].is_a(Category.DEGREE)
+            verb = replace(verb, english="make")
+        case "cut":
+            is_result = adjective.english in ("thin", "thick")
+        case "get" | "arrive" | "come back":
+            is_result &= cursor[1].english == "home"
+    return (end, [verb, *cursor.list_words(1, end), Word(Category.FIXED, "")]) if is_result else None
+
+
+@define_rule(Category.TONIC, english={"you"})
+def _convert_commanded_reflexive(cursor: Cursor) -> Rewrite:
+    """kuida di bo -> take care of yourself"""
+    is_command = cursor[-1].english in ("take care of", "look after", "think about") and is_clause_start(cursor, -1)
+    has_subject = cursor.find_previous(Category.SUBJECT, Category.RELATIVE, Category.QUESTION) is not None
+    if not is_command or has_subject or any(word.is_a(Category.COPULA) for word in cursor.words_after):
+        return None
+    return 1, [convert_word(cursor[0], Category.PRONOUN, get_reflexive_form(cursor[0]))]
 
 
 OBJECT_RULES = (
+    _convert_commanded_reflexive,
+    _complete_understood_object,
+    _move_particle_after_object,
+    _separate_object_predicate,
     _move_topic_object,
     _complete_want,
     _convert_request,
     _complete_reciprocal,
-    _convert_deprived_owner,
-    _drop_affected_pronoun,
-    _convert_deprived_person,
     _convert_reminder,
-    _move_beneficiary,
     _convert_acquaintance,
     _convert_lacking_person,
     _convert_stranded_quantifier,
-    _convert_double_pronoun,
     _move_preverbal_superlative,
     _complete_transitive_verb,
     _move_adverb_after_object,

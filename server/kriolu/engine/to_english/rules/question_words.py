@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import skip_noun_phrase
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
@@ -54,7 +55,9 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INQUIRY_VERBS:
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
     is_only_clause = cursor.index == 0 and sum(word.is_a(*VERBS) for word in cursor.words) == 1
-    if has_amount_verb and (cursor.has_question_mark or is_only_clause):
+    is_embedded = bool(verbs_before) and verbs_before[-1].english in INQUIRY_VERBS
+    is_embedded &= not any(word.lemma in ("e", "kre") for word in clause)
+    if has_amount_verb and (cursor.has_question_mark or is_only_clause or is_embedded):
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
     if cursor.has_question_mark and any(word.lemma in PUNCTUAL_VERBS for word in clause[:4]):
         return 1, [convert_word(cursor[0], Category.QUESTION, "when")]
@@ -198,7 +201,34 @@ def _front_distance_question(cursor: Cursor) -> Rewrite:
     return end + 3, [question, *cursor.list_words(0, end)]
 
 
+@define_rule(english={"how old", "how much"})
+def _convert_age_question(cursor: Cursor) -> Rewrite:
+    """kantu anu bu fidju ten gosi -> how old is your son now"""
+    start = 1 + (cursor[0].english == "how much")
+    end = skip_noun_phrase(cursor, start)
+    if (start == 2 and cursor[1].english != "year") or end == start or cursor[end].english != "have":
+        return None
+    if not cursor[cursor.skip(end + 1, Category.ADVERB)].is_a(Category.BOUNDARY) or cursor[end + 1].lemma in (
+        "li",
+        "la",
+    ):
+        return None
+    question = merge_sources(convert_word(cursor[0], Category.QUESTION, "how old"), *cursor.list_words(1, start))
+    copula = replace(cursor[end], category=Category.COPULA, english="be", lemma="e")
+    return end + 1, [replace(question, lemma=""), *cursor.list_words(start, end), copula]
+
+
+@define_rule(Category.SUBORDINATOR, english={"how"})
+def _convert_question_after_greeting(cursor: Cursor) -> Rewrite:
+    """bon dia mana modi ki bu sta -> good morning sis how are you"""
+    if cursor.find_previous(*VERBS) or not cursor.find_previous(Category.PHRASE):
+        return None
+    return 1, [convert_word(cursor[0], Category.QUESTION, "how")]
+
+
 QUESTION_WORD_RULES = (
+    _convert_age_question,
+    _convert_question_after_greeting,
     _front_distance_question,
     _convert_cause,
     _convert_amount_or_time,

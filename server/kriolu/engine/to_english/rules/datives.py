@@ -1,0 +1,165 @@
+"""Object pronouns that name an owner, a source or a beneficiary."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import (
+    skip_noun_phrase,
+)
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import (
+    BODY_NOUNS,
+    DURATION_NOUNS,
+    RECURRING_NOUNS,
+)
+from kriolu.engine.to_english.words import (
+    OBJECT_PARTS,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    Category,
+    Feature,
+    Word,
+)
+
+# The verbs that take no indirect object without a preposition in English.
+INDIRECT_OBJECT_PREPOSITIONS = {
+    **dict.fromkeys(SEMANTIC_CLASSES["recipient_verb"], "to"),
+    **dict.fromkeys(SEMANTIC_CLASSES["beneficiary_verb"], "for"),
+}
+
+
+def _create_oblique(preposition: str, pronoun: Word) -> list[Word]:
+    return [Word(Category.FIXED, preposition), replace(pronoun, category=Category.TONIC).add_features(Feature.PERSON)]
+
+
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_depriving_verb"])
+def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
+    """furta-m (nha) kartera -> steal my wallet; tra-m un denti -> pull out one of my teeth"""
+    owner, following = cursor[1], cursor[2]
+    if not owner.is_a(Category.OBJECT) or (cursor[0].lemma == "leba" and not following.is_a(Category.POSSESSIVE)):
+        return None
+    has_possessive = following.is_a(Category.POSSESSIVE) and is_same_person(owner, following)
+    if following.lemma == "un" and cursor[3].english in BODY_NOUNS:
+        body_parts = [replace(owner, category=Category.POSSESSIVE), cursor[3].add_features(Feature.PLURAL)]
+        return 4, [cursor[0], convert_word(following, Category.FIXED, "one of"), *body_parts]
+    if not (has_possessive or following.is_a(Category.NOUN)) or following.english in RECURRING_NOUNS | {"home"}:
+        return None
+    return 2 + has_possessive, [cursor[0], replace(owner, category=Category.POSSESSIVE)]
+
+
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_source_verb"])
+def _move_source(cursor: Cursor) -> Rewrite:
+    """furta-nu três galinha -> steal three chickens from us"""
+    end = skip_noun_phrase(cursor, 2)
+    is_theme = cursor[2].is_a(*SPECIFIERS, Category.PRONOUN) and cursor[end - 1].english not in DURATION_NOUNS
+    if not cursor[1].is_a(Category.OBJECT) or not is_theme or cursor[0].lemma == "leba":
+        return None
+    if cursor[end].is_a(Category.RELATIVE) or cursor[end - 1].english in ("picture", "photo"):
+        return None
+    verb = replace(cursor[0], english="steal") if cursor[0].english == "rob" else cursor[0]
+    return end, [verb, *cursor.list_words(2, end), *_create_oblique("from", cursor[1])]
+
+
+@define_rule(Category.VERB, lemmas={"fika"})
+def _convert_lodged_object(cursor: Cursor) -> Rewrite:
+    """spinha fika-m na garganta -> a bone got stuck in my throat"""
+    if not cursor[1].is_a(Category.OBJECT) or cursor[2].lemma != "na" or cursor[3].english not in BODY_NOUNS:
+        return None
+    verb = replace(cursor[0], english="get stuck", lemma="")
+    return 3, [verb, cursor[2], replace(cursor[1], category=Category.POSSESSIVE)]
+
+
+@define_rule(Category.VERB, english={"put", "put on"})
+def _move_application_target(cursor: Cursor) -> Rewrite:
+    """po-l jélu -> put ice on it"""
+    end = skip_noun_phrase(cursor, 2)
+    if not cursor[1].is_a(Category.OBJECT) or not is_in_class(cursor[end - 1], "clause_applied_noun"):
+        return None
+    if not cursor[end].is_a(Category.BOUNDARY):
+        return None
+    target = replace(cursor[1], english="it") if cursor[1].english == "he" else cursor[1]
+    return end, [replace(cursor[0], english="put"), *cursor.list_words(2, end), *_create_oblique("on", target)]
+
+
+@define_rule(Category.VERB, english={"explain", "give", "buy", "describe", "lend"})
+def _complete_missing_theme(cursor: Cursor) -> Rewrite:
+    """splika-m otu bês -> explain it to me again; N ta kunpra-bu -> I will buy it for you"""
+    verb, recipient = cursor[0], cursor[1]
+    if not recipient.is_a(Category.OBJECT) or not recipient.has(Feature.FIRST, Feature.SECOND):
+        return None
+    oblique = _create_oblique("for" if verb.english == "buy" else "to", recipient)
+    if verb.english == "explain" and cursor[2].is_a(Category.QUESTION, Category.COMPLEMENTIZER):
+        return 2, [verb, *oblique]
+    has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
+    has_gap |= any(word.lemma == "pa" for word in cursor.list_words(-2, 0))
+    if has_gap or not cursor[cursor.skip(2, Category.ADVERB)].is_a(Category.BOUNDARY):
+        return None
+    is_amount = cursor[2].english in ("more", "a little", "a lot", "less", "so much", "too much")
+    return None if is_amount else (2, [verb, Word(Category.FIXED, "it"), *oblique])
+
+
+@define_rule(Category.VERB, english={"run out", "die", "break down"})
+def _drop_affected_pronoun(cursor: Cursor) -> Rewrite:
+    """gas kaba-nu -> the gas ran out"""
+    return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].is_a(Category.OBJECT) else None
+
+
+@define_rule(Category.VERB, english={"hide", "steal"})
+def _convert_deprived_person(cursor: Cursor) -> Rewrite:
+    """nada pa sukundi-u -> nothing to hide from you"""
+    is_person = cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST, Feature.SECOND)
+    has_fronted_object = any(word.english in ("nothing", "something", "what", "thing") for word in cursor.words_before)
+    if not is_person or not has_fronted_object or not cursor[2].is_a(Category.BOUNDARY):
+        return None
+    return 2, [cursor[0], Word(Category.FIXED, "from"), replace(cursor[1], category=Category.TONIC)]
+
+
+@define_rule(Category.VERB)
+def _move_beneficiary(cursor: Cursor) -> Rewrite:
+    """kenta-m kumida -> heat the food for me; splika-m kel-li -> explain this to me"""
+    verb, pronoun = cursor[0], cursor[1]
+    preposition = INDIRECT_OBJECT_PREPOSITIONS.get(verb.english)
+    end = cursor.skip(2, *OBJECT_PARTS, Category.DEGREE)
+    head = cursor[cursor.skip(2, *SPECIFIERS)]
+    is_object = head.is_a(Category.NOUN, Category.PRONOUN) and head.english not in BODY_NOUNS | DURATION_NOUNS
+    if (
+        not preposition
+        or not pronoun.is_a(Category.OBJECT)
+        or not is_object
+        or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE)
+    ):
+        return None
+    if cursor[end].lemma == "di":
+        end = cursor.skip(end + 1, *OBJECT_PARTS)
+    return end, [verb, *cursor.list_words(2, end), *_create_oblique(preposition, pronoun)]
+
+
+@define_rule(Category.OBJECT)
+def _convert_double_pronoun(cursor: Cursor) -> Rewrite:
+    """da-m el -> give it to me"""
+    theme = {"he": "it", "they": "them"}.get(cursor[1].english)
+    is_final = cursor[2].is_a(Category.BOUNDARY, Category.ADVERB) and not cursor[3].is_a(*PREDICATE_STARTS)
+    if (
+        not theme
+        or not cursor[1].is_a(Category.TONIC, Category.SUBJECT)
+        or not is_final
+        or cursor[2].lemma in ("so", "me")
+    ):
+        return None
+    recipient = replace(cursor[0], category=Category.TONIC).add_features(Feature.PERSON)
+    return 2, [replace(cursor[1], category=Category.OBJECT, english=theme), Word(Category.FIXED, "to"), recipient]
+
+
+DATIVE_RULES = (
+    _convert_deprived_owner,
+    _move_source,
+    _convert_lodged_object,
+    _move_application_target,
+    _drop_affected_pronoun,
+    _convert_deprived_person,
+    _complete_missing_theme,
+    _move_beneficiary,
+    _convert_double_pronoun,
+)

@@ -1,0 +1,228 @@
+"""Commands, proposals and wishes."""
+
+from dataclasses import replace
+from itertools import pairwise
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.spans import (
+    is_bare_dynamic_verb,
+    skip_noun_phrase,
+)
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import (
+    IMPERSONAL_VERBS,
+    RECURRING_NOUNS,
+)
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
+VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
+PROPOSAL_VERBS = SEMANTIC_CLASSES["clause_proposal_verb"]
+REPORTING_VERBS = frozenset({"fla", "djobe", "odja", "lenbra"})
+
+
+@define_rule(Category.VERB)
+def _mark_command_after_statement(cursor: Cursor) -> Rewrite:
+    """lánpada kema, kunpra otu -> the bulb burned out, buy another; a narrative repeats its subject"""
+    verb = cursor[0]
+    if cursor[-1].english != "," or not is_bare_dynamic_verb(verb) or verb.has(Feature.MODAL, Feature.IMPERSONAL):
+        return None
+    if verb.english in IMPERSONAL_VERBS or is_in_class(verb, "clause_involuntary_verb") or cursor.has_question_mark:
+        return None
+    statement = Cursor(cursor.words, cursor.index - 1).list_clause_before()
+    subject = next((word for word in statement if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME)), verb)
+    is_third_person = (
+        subject.english in ("he", "they")
+        or subject.is_a(Category.NAME)
+        or (subject.is_a(Category.NOUN) and subject.has(Feature.PERSON))
+    )
+    is_series = any(
+        word.english in ("and", ",") and following.is_a(Category.VERB, Category.SUBJECT)
+        for word, following in pairwise(cursor.words_after)
+    )
+    is_whole_statement = len(statement) == cursor.index - 1 and any(word.is_a(*VERBS) for word in statement)
+    has_later_predicate = any(
+        word.is_a(Category.COPULA, Category.MARKER)
+        for word in cursor.list_words_until(1, *CLAUSE_OPENERS, Category.SUBJECT)
+    )
+    if not is_whole_statement or is_third_person or is_series or has_later_predicate:
+        return None
+    command = replace(verb, lemma="") if verb.english == "stay" else verb
+    return 1, [command.add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.PREPOSITION, Category.RELATIVE, Category.QUESTION, lemmas={"pa", "ki"})
+def _mark_optative_clause(cursor: Cursor) -> Rewrite:
+    """pa se alma diskansa -> may his soul rest; a purpose clause would need a main clause"""
+    end = skip_noun_phrase(cursor, 1)
+    verb = cursor[end]
+    is_bare = (verb.is_a(Category.VERB) and not verb.has(Feature.PAST, Feature.MODAL)) or verb.lemma == "ser"
+    if end == 1 or not is_bare or not cursor[-1].is_a(Category.BOUNDARY) or cursor.has_question_mark:
+        return None
+    has_other_clause = cursor.find_previous(*VERBS) or any(
+        word.is_a(*PREDICATE_STARTS) or word.english == "," for word in cursor.words_after[end:]
+    )
+    is_speaker = cursor[1].is_a(Category.SUBJECT) and cursor[1].english == "I"
+    is_question = cursor[0].lemma == "ki" and cursor[1].is_a(Category.NOUN)
+    if has_other_clause or is_speaker or is_question:
+        return None
+    if cursor[1].is_a(Category.SUBJECT):
+        return 3, [
+            convert_word(cursor[1], Category.FIXED, f"may {cursor[1].english}"),
+            verb.add_features(Feature.IMPERATIVE),
+        ]
+    may = replace(convert_word(cursor[0], Category.FIXED, "may"), lemma="")
+    return end + 1, [may, *cursor.list_words(1, end), verb.add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.SUBJECT, english={"we"})
+def _continue_proposal(cursor: Cursor) -> Rewrite:
+    """nu xinta y nu papia -> let's sit down and talk"""
+    follows_proposal = any(word.english == "let's" for word in cursor.words_before)
+    if not follows_proposal or not cursor[-1].is_a(Category.CONJUNCTION) or not is_bare_dynamic_verb(cursor[1]):
+        return None
+    return 2, [cursor[1].add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.NEGATION)
+def _mark_prohibition(cursor: Cursor) -> Rewrite:
+    """ka bu bai -> don't go; ka nu bai -> let's not go"""
+    if not cursor[1].is_a(Category.SUBJECT) or not cursor[2].is_a(*VERBS):
+        return None
+    if cursor[-1].lemma == "pa":
+        return 2, [cursor[1], cursor[0]]
+    prefix = [convert_word(cursor[1], Category.FIXED, "let's")] if cursor[1].has(Feature.FIRST) else []
+    return 3, [*prefix, cursor[0], cursor[2].add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.SUBJECT, english={"you"})
+def _mark_command(cursor: Cursor) -> Rewrite:
+    """nhu xinta! -> sit down!; xinta bu diskansa -> sit down and rest"""
+    pronoun, verb, first_word = cursor[0], cursor[1], cursor.words[0]
+    first_word = next((word for word in cursor.list_clause_before()[:1] if word.has(Feature.IMPERATIVE)), first_word)
+    if not is_bare_dynamic_verb(verb):
+        return None
+    is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
+    if is_bare_dynamic_verb(first_word) and first_word.lemma not in REPORTING_VERBS and not is_linked:
+        has_conjunction = cursor[-1 - cursor[-1].is_a(Category.ADVERB)].is_a(Category.CONJUNCTION)
+        conjunction = [] if has_conjunction else [Word(Category.CONJUNCTION, "and", "y")]
+        return 2, [*conjunction, verb.add_features(Feature.IMPERATIVE)]
+    is_request = not cursor.has_question_mark and not any(
+        word.has(Feature.PAST, Feature.PERFECT) for word in cursor.words
+    )
+    if (
+        pronoun.has(Feature.POLITE, Feature.PLURAL)
+        and is_request
+        and not is_in_class(verb, "clause_involuntary_verb")
+        and cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)
+    ):
+        return 2, [verb.add_features(Feature.IMPERATIVE)]
+    return None
+
+
+@define_rule(Category.SUBJECT, english={"we"})
+def _mark_proposal(cursor: Cursor) -> Rewrite:
+    """nu bai! -> let's go!"""
+    verb = cursor[1]
+    is_recent_past = verb.lemma.startswith("kaba") and (cursor[2].lemma == "di" or cursor[2].is_a(*VERBS))
+    if not is_bare_dynamic_verb(verb) or is_recent_past or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE):
+        return None
+    is_exclaimed = cursor.words[-1].english.startswith("!")
+    clause = cursor.list_words_until(
+        1, Category.BOUNDARY, Category.SUBORDINATOR, Category.SUBJECT, Category.CONJUNCTION
+    )
+    is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in (*cursor.words_before, *clause))
+    has_contrast = any(word.english == "but" for word in cursor.words_after)
+    is_planned |= not has_contrast and any(word.has(Feature.FUTURE) for word in cursor.words_after)
+    is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
+    is_planned |= verb.english in PROPOSAL_VERBS and cursor[2].english == "here" and not has_contrast
+    is_planned |= verb.english in ("forget", "wait", "wait for") and _has_clausal_object(cursor) and not has_contrast
+    is_planned |= verb.lemma.partition(" ")[0] == "bai" and cursor.has_question_mark
+    is_planned |= verb.english in ("change the subject", "start over") and not has_contrast
+    is_planned |= verb.english == "leave" and any(
+        word.english.startswith(("for another", "for later")) for word in clause
+    )
+    is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
+    is_narrative = any(
+        word.has(Feature.PAST) or word.english in ("despite", "although", "even so") for word in cursor.words
+    )
+    if is_narrative or not (is_departure or is_planned):
+        return None
+    english = "shall we" if cursor.has_question_mark else "let's"
+    return 2, [convert_word(cursor[0], Category.FIXED, english), verb.add_features(Feature.IMPERATIVE)]
+
+
+def _has_clausal_object(cursor: Cursor) -> bool:
+    """nu spera txuba pasa -> let's wait for the rain to pass; nu skese kel ki kontise -> let's forget what happened"""
+    return cursor[2].lemma == "kel ki" or is_bare_dynamic_verb(cursor[skip_noun_phrase(cursor, 2)])
+
+
+def _states_present_situation(cursor: Cursor) -> bool:
+    """N sta kansadu, nu para -> I am tired, let's stop"""
+    verbs = [word for word in cursor.words_before if word.is_a(*VERBS)]
+    is_brief = len(cursor.list_clause_after()) <= 4 and cursor[1].english in PROPOSAL_VERBS
+    return (
+        is_brief
+        and (bool(verbs) or cursor[-2].english.startswith(("I am ", "it is ")))
+        and all(word.is_a(Category.COPULA) for word in verbs)
+    )
+
+
+@define_rule(Category.NAME, Category.PREPOSITION, Category.RELATIVE, Category.QUESTION)
+def _mark_wish(cursor: Cursor) -> Rewrite:
+    """(pa) Deus da-bu saúdi -> may God give you health; ki bu ten sórti -> may you have luck"""
+    start = 1 if cursor[0].lemma in ("pa", "ki") else 0
+    subject = cursor[start]
+    verb_offset = start + 1 + (cursor[start + 1].lemma == "al" or cursor[start + 2].lemma == "abensua")
+    verb = cursor[verb_offset]
+    is_blessing = subject.english == "God" and is_bare_dynamic_verb(verb)
+    is_wish = cursor[0].lemma == "ki" and cursor.index == 0 and subject.is_a(Category.SUBJECT) and verb.is_a(*VERBS)
+    is_initial = cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION, Category.TONIC)
+    follows_vocative = cursor[-1].has(Feature.PERSON) and cursor[-2].is_a(Category.PHRASE)
+    if not (is_blessing or is_wish) or not (is_initial or follows_vocative):
+        return None
+    opener = convert_word(subject, Category.FIXED, f"may {subject.english}")
+    return verb_offset + 1, [opener, verb.add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.VERB, lemmas={"ten"})
+def _mark_good_wish(cursor: Cursor) -> Rewrite:
+    """ten un bon dia -> have a good day; ten paxénxa -> have patience"""
+    is_wish = cursor[1].lemma == "un" and cursor[2].lemma == "bon" and cursor[3].english in OCCASION_NOUNS
+    is_advice = (
+        cursor[1].english in VIRTUE_NOUNS
+        and not cursor.has_question_mark
+        and not cursor.find_previous(Category.SUBORDINATOR)
+    )
+    if not cursor[-1].is_a(Category.BOUNDARY) or not (is_wish or is_advice):
+        return None
+    return 1, [cursor[0].add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.COPULA, lemmas={"e"})
+def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
+    """é so txoma-m -> just call me"""
+    if not cursor[-1].is_a(Category.BOUNDARY) or cursor[1].lemma != "so" or not cursor[2].is_a(Category.VERB):
+        return None
+    return 3, [convert_word(cursor[1], Category.FIXED, "just"), cursor[2].add_features(Feature.IMPERATIVE)]
+
+
+MOOD_RULES = (
+    _mark_prohibition,
+    _mark_command_after_statement,
+    _mark_command,
+    _mark_proposal,
+    _continue_proposal,
+    _mark_wish,
+    _mark_optative_clause,
+    _mark_good_wish,
+    _mark_simple_instruction,
+)

@@ -1,0 +1,111 @@
+"""Clauses of purpose, waiting, evaluation and thanks."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.control import CONTROL_VERBS
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import (
+    is_bare_dynamic_verb,
+    is_clause_start,
+    skip_noun_phrase,
+)
+from kriolu.engine.to_english.word_classes import (
+    DURATION_NOUNS,
+)
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _convert_negative_purpose(cursor: Cursor) -> Rewrite:
+    """fitxa porton pa baka ka sai -> close the gate so that the cow doesn't get out"""
+    end = skip_noun_phrase(cursor, 1)
+    governor = cursor.find_previous(*VERBS)
+    if end == 1 or not cursor[end].is_a(Category.NEGATION) or not cursor[end + 1].is_a(Category.VERB):
+        return None
+    if governor is None or governor.english in CONTROL_VERBS or governor.is_a(Category.COPULA):
+        return None
+    if cursor[1].is_a(Category.SUBJECT, Category.TONIC):
+        subject = cursor.find_previous(Category.SUBJECT)
+        if is_same_person(subject, cursor[1]) if subject else cursor[1].has(Feature.SECOND):
+            return None
+    return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "so that", Feature.PURPOSE), lemma="pa ki")]
+
+
+@define_rule(Category.VERB, english={"wait", "wait for"})
+def _convert_awaited_event(cursor: Cursor) -> Rewrite:
+    """spera txuba pasa -> wait for the rain to pass"""
+    end = skip_noun_phrase(cursor, 1)
+    is_duration = cursor[end - 1].english in DURATION_NOUNS
+    if end == 1 or is_duration or not is_bare_dynamic_verb(cursor[end]):
+        return None
+    awaited = [
+        replace(word, category=Category.OBJECT) if word.is_a(Category.SUBJECT) else word
+        for word in cursor.list_words(1, end)
+    ]
+    return end, [replace(cursor[0], english="wait for"), *awaited, Word(Category.PREPOSITION, "for", "pa")]
+
+
+@define_rule(Category.ADJECTIVE)
+def _mark_evaluated_clause(cursor: Cursor) -> Rewrite:
+    """é midjor bu fika -> it is better for you to stay; é midjor fika -> it is better to stay"""
+    start = -2 - cursor[-2].is_a(Category.ADVERB)
+    is_impersonal = cursor[-1].lemma == "e" and cursor[start].is_a(*CLAUSE_OPENERS, Category.NEGATION)
+    has_clause = cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.VERB, Category.NEGATION)
+    has_infinitive = cursor[0].english == "better" and cursor[1].is_a(Category.VERB)
+    if not is_impersonal or not (has_clause or has_infinitive):
+        return None
+    return 1, [cursor[0], Word(Category.PREPOSITION, "for", "pa")]
+
+
+@define_rule(Category.PHRASE)
+def _drop_thanked_subject(cursor: Cursor) -> Rewrite:
+    """obrigadu pa bu (ter) ben -> thank you for coming; obrigadu pamodi bu ben"""
+    if not cursor[0].english.startswith("thank"):
+        return None
+    has_group = cursor[1].english == "all of you"
+    link, subject, verb, participle = cursor.list_words(1 + has_group, 5 + has_group)
+    is_linked = link.lemma in ("pa", "pur", "di") or (link.lemma == "pamodi" and is_bare_dynamic_verb(verb))
+    if not is_linked or not subject.is_a(Category.SUBJECT) or not subject.has(Feature.SECOND):
+        return None
+    thanks = merge_sources(replace(cursor[0], english="thank you all"), cursor[1]) if has_group else cursor[0]
+    preposition = (
+        replace(convert_word(link, Category.PREPOSITION, "for"), lemma="pa") if link.lemma == "pamodi" else link
+    )
+    if verb.english == "have" and participle.is_a(Category.PARTICIPLE):
+        return 5 + has_group, [thanks, preposition, convert_word(participle, Category.VERB, participle.english)]
+    return 3 + has_group, [thanks, preposition]
+
+
+@define_rule(Category.PHRASE, english={"enough"})
+def _convert_sufficient_condition(cursor: Cursor) -> Rewrite:
+    """basta nu ten saúdi, ... -> as long as we have health, ..."""
+    end = skip_noun_phrase(cursor, 1)
+    if not is_clause_start(cursor) or end == 1 or not cursor[end].is_a(*PREDICATE_STARTS):
+        return None
+    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "as long as", Feature.IRREALIS)]
+
+
+@define_rule(Category.SUBJECT)
+def _convert_viewpoint_pronoun(cursor: Cursor) -> Rewrite:
+    """pa nhos é fásil -> for you it is easy"""
+    is_viewpoint = cursor[-1].lemma == "pa" and cursor[1].lemma in ("e", "era", "foi")
+    return (1, [replace(cursor[0], category=Category.TONIC)]) if is_viewpoint else None
+
+
+PURPOSE_RULES = (
+    _convert_viewpoint_pronoun,
+    _convert_negative_purpose,
+    _convert_awaited_event,
+    _mark_evaluated_clause,
+    _drop_thanked_subject,
+    _convert_sufficient_condition,
+)

@@ -1,0 +1,176 @@
+"""Free relatives, embedded questions, and the uses of ki that are not an English relative pronoun."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import (
+    is_bare_dynamic_verb,
+    skip_noun_phrase,
+    skip_verb_particles,
+)
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.words import (
+    VERBS,
+    Category,
+    Feature,
+)
+
+
+def _is_embedded_question(cursor: Cursor) -> bool:
+    verb = cursor.find_previous(*VERBS)
+    return verb is not None and is_in_class(verb, "clause_embedding_verb")
+
+
+@define_rule(Category.PHRASE, english={"thank you for everything"})
+def _convert_thanked_relative(cursor: Cursor) -> Rewrite:
+    """obrigadu pa tudu kel ki bu faze -> thank you for everything that you did"""
+    if cursor[1].english == "someone":
+        thanks = replace(cursor[0], english="thank you to")
+        return 2, [thanks, convert_word(cursor[1], Category.PRONOUN, "everyone", Feature.PERSON)]
+    is_free_relative = cursor[1].is_a(Category.QUESTION) and cursor[1].english == "what"
+    return (2, [cursor[0], convert_word(cursor[1], Category.RELATIVE, "that")]) if is_free_relative else None
+
+
+@define_rule(Category.PRONOUN, lemmas={"kel"})
+def _convert_inanimate_relative(cursor: Cursor) -> Rewrite:
+    """skese kel ki kontise -> forget what happened"""
+    is_event = is_in_class(cursor[skip_verb_particles(cursor, 2)], "clause_event_verb")
+    if not cursor[1].is_a(Category.RELATIVE) or not (is_event or cursor[-1].lemma == "tudu"):
+        return None
+    what = replace(convert_word(cursor[0], Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki")
+    return 2, [merge_sources(what, cursor[1])]
+
+
+@define_rule(Category.QUESTION, english={"who"})
+def _convert_free_who(cursor: Cursor) -> Rewrite:
+    """da-l pa kenha ki meste -> give it to whoever needs it"""
+    is_complement = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and cursor.find_previous(*VERBS) is not None
+    if not is_complement or _is_embedded_question(cursor) or cursor.has_question_mark:
+        return None
+    return (1, [replace(cursor[0], english="whoever")]) if cursor[1].is_a(Category.RELATIVE) else None
+
+
+@define_rule(Category.QUESTION, Category.PREPOSITION)
+def _convert_free_where(cursor: Cursor) -> Rewrite:
+    """N ta bai pa undi ki bu bai -> I will go wherever you go"""
+    start = int(cursor[0].lemma in ("pa", "na"))
+    if cursor[start].english != "where" or _is_embedded_question(cursor) or cursor.has_question_mark:
+        return None
+    end = cursor.skip(start + 1, Category.RELATIVE)
+    is_unmarked = cursor[end].is_a(Category.SUBJECT) and cursor[end + 1].english in ("go", "want", "pass", "arrive")
+    is_general = any(word.has(Feature.IMPERFECTIVE, Feature.MODAL) for word in cursor.words)
+    if not is_unmarked or not is_general or cursor[end + 1].has(Feature.PAST) or cursor[-1].is_a(Category.NOUN):
+        return None
+    return end, [convert_word(cursor[start], Category.SUBORDINATOR, "wherever", Feature.IRREALIS)]
+
+
+@define_rule(Category.RELATIVE)
+def _convert_place_relative(cursor: Cursor) -> Rewrite:
+    """un kau ki ningen ka konxe-m -> a place where nobody knows me"""
+    if not is_in_class(cursor[-1], "clause_place_noun") or not cursor.find_previous(*VERBS):
+        return None
+    subject_end = skip_noun_phrase(cursor, 1)
+    verb_offset = skip_verb_particles(cursor, subject_end)
+    verb, following = cursor[verb_offset], cursor[verb_offset + 1]
+    has_object = following.is_a(Category.OBJECT) and verb.english in ("know", "see", "meet", "find", "bother", "leave")
+    is_located = is_in_class(verb, "clause_located_verb")
+    has_resumptive = any(word.is_a(Category.TONIC) for word in cursor.list_clause_after())
+    if subject_end == 1 or has_resumptive or not (has_object or is_located):
+        return None
+    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "where")]
+
+
+@define_rule(Category.TONIC, english={"they"})
+def _drop_plural_resumptive(cursor: Cursor) -> Rewrite:
+    """kes amigu ki el ta anda ku es -> the friends that he walks with"""
+    clause = cursor.list_clause_before()
+    start = -len(clause)
+    is_relative = cursor[start - 1].is_a(Category.RELATIVE) and cursor[start].is_a(Category.SUBJECT)
+    has_plural_antecedent = any(word.has(Feature.PLURAL) for word in cursor.list_words(start - 4, start - 1))
+    is_oblique = cursor[-1].lemma.rpartition(" ")[2] in ("ku", "na", "di") or cursor[-1].english.endswith(" with")
+    is_single_clause = sum(word.is_a(*VERBS) and not word.has(Feature.MODAL) for word in clause) == 1
+    return (1, []) if is_relative and has_plural_antecedent and is_oblique and is_single_clause else None
+
+
+@define_rule(Category.RELATIVE)
+def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
+    """manda-m reseta ki N ta kunpra-l -> send me the prescription and I will buy it"""
+    is_command = is_bare_dynamic_verb(cursor.words[0]) and not _is_embedded_question(cursor)
+    is_promise = cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)
+    may_have_gap = cursor[-1].is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE, Category.QUESTION)
+    has_object = cursor[4].is_a(Category.OBJECT) and not cursor[4].has(Feature.FIRST, Feature.SECOND)
+    if not is_command or not is_promise or (may_have_gap and not has_object) or cursor[-1].is_a(Category.SUBORDINATOR):
+        return None
+    conjunction = replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")
+    return 3, [conjunction, cursor[1], cursor[2].add_features(Feature.FUTURE)]
+
+
+@define_rule(Category.COPULA, lemmas={"e", "era", "foi"})
+def _front_embedded_question_word(cursor: Cursor) -> Rewrite:
+    """bai odja é kenha -> go see who it is"""
+    is_final_question = cursor[1].is_a(Category.QUESTION) and cursor[2].is_a(Category.BOUNDARY)
+    is_embedded = _is_embedded_question(cursor) and cursor[-1].is_a(Category.VERB, Category.OBJECT)
+    return (2, [cursor[1], cursor[0]]) if is_final_question and is_embedded else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ku"})
+def _convert_barlavento_relative(cursor: Cursor) -> Rewrite:
+    """terren k vovô txá -> the land that Grandpa left; N ka sabê k dia k ... -> I don't know what day ..."""
+    end = skip_noun_phrase(cursor, 1)
+    if cursor[0].source.lower() != "k" or end == 1:
+        return None
+    if cursor[-1].english in ("know", "ask") and cursor[1].is_a(Category.NOUN) and cursor[end].is_a(Category.RELATIVE):
+        what = convert_word(cursor[0], Category.QUESTION, "what", Feature.QUANTIFIER, Feature.NOMINAL)
+        return 1, [replace(what, lemma="ki")]
+    verb_offset = skip_verb_particles(cursor, end)
+    has_gap = cursor[verb_offset].is_a(Category.VERB) and cursor[verb_offset + 1].is_a(Category.BOUNDARY)
+    is_relative = cursor[-1].is_a(Category.NOUN) and cursor.find_previous(*VERBS, Category.QUESTION) is not None
+    relative = replace(convert_word(cursor[0], Category.RELATIVE, "that"), lemma="ki")
+    return (1, [relative]) if has_gap and is_relative else None
+
+
+@define_rule(Category.QUESTION, lemmas={"kel ki"})
+def _convert_agent_relative(cursor: Cursor) -> Rewrite:
+    """kel ki txiga purmeru ta ganha -> whoever arrives first wins"""
+    verb = cursor[skip_verb_particles(cursor, 1)]
+    if cursor.index > 0 or not is_in_class(verb, "clause_agent_verb"):
+        return None
+    return 1, [convert_word(cursor[0], Category.PRONOUN, "whoever"), Word(Category.RELATIVE, "")]
+
+
+@define_rule(Category.RELATIVE)
+def _convert_superlative_existential(cursor: Cursor) -> Rewrite:
+    """é midjor ki ten -> it is the best there is"""
+    is_final = cursor[1].lemma == "ten" and cursor[2].is_a(Category.BOUNDARY)
+    has_superlative = any(word.has(Feature.COMPARATIVE) or word.lemma == "mas" for word in cursor.list_words(-3, 0))
+    if not is_final or not has_superlative:
+        return None
+    return 2, [replace(cursor[0], english=""), convert_word(cursor[1], Category.FIXED, "there is")]
+
+
+@define_rule(Category.VERB, lemmas={"kontise"})
+def _convert_concessive_repetition(cursor: Cursor) -> Rewrite:
+    """kontise kel ki kontise -> whatever happens"""
+    end = cursor.skip(2, Category.RELATIVE)
+    if not cursor[1].is_a(Category.QUESTION, Category.PRONOUN) or cursor[end].lemma != cursor[0].lemma:
+        return None
+    return end + 1, [
+        merge_sources(convert_word(cursor[0], Category.PHRASE, "whatever happens"), *cursor.list_words(1, end + 1))
+    ]
+
+
+RELATIVE_RULES = (
+    _convert_concessive_repetition,
+    _convert_agent_relative,
+    _convert_superlative_existential,
+    _convert_barlavento_relative,
+    _convert_thanked_relative,
+    _convert_inanimate_relative,
+    _convert_free_who,
+    _convert_free_where,
+    _convert_promise_after_command,
+    _convert_place_relative,
+    _drop_plural_resumptive,
+    _front_embedded_question_word,
+)

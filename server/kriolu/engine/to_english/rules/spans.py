@@ -1,0 +1,43 @@
+"""Find where phrases and clauses start and end, before the words are chunked."""
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    OBJECT_PARTS,
+    PERSONAL_PRONOUNS,
+    SPECIFIERS,
+    Category,
+    Feature,
+    Word,
+)
+
+
+def skip_noun_phrase(cursor: Cursor, offset: int) -> int:
+    """Return the offset after the noun phrase at `offset` and its "di" phrases, or `offset` if there is none."""
+    end = _skip_simple_phrase(cursor, offset)
+    while end > offset and cursor[end].lemma == "di" and cursor[end + 1].is_a(*OBJECT_PARTS):
+        end = _skip_simple_phrase(cursor, end + 1)
+    return end
+
+
+def _skip_simple_phrase(cursor: Cursor, offset: int) -> int:
+    if cursor[offset].is_a(*PERSONAL_PRONOUNS):
+        return offset + 1
+    end = cursor.skip(cursor.skip(offset, *SPECIFIERS), Category.NOUN, Category.NAME, Category.PRONOUN)
+    if end == offset:
+        return offset
+    end = cursor.skip(end, Category.ADJECTIVE)
+    return end + (cursor[offset].is_a(Category.DETERMINER) and cursor[end].lemma in ("li", "la"))
+
+
+def skip_verb_particles(cursor: Cursor, offset: int) -> int:
+    """Return the offset after the negation and tense markers at `offset`."""
+    return cursor.skip(offset, Category.NEGATION, Category.MARKER)
+
+
+def is_clause_start(cursor: Cursor, offset: int = 0) -> bool:
+    return cursor[offset - 1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION)
+
+
+def is_bare_dynamic_verb(word: Word) -> bool:
+    return word.is_a(Category.VERB) and not word.has(Feature.STATIVE, Feature.PAST)
