@@ -238,6 +238,7 @@ def find_clauses(chunks: Sequence[Chunk]) -> list[Clause]:
 def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> None:
     """undi ki sta banku -> where is the bank; kenha ki ben -> who came"""
     is_nominal = clause.opener.has(Feature.NOMINAL) or question.is_nominal
+    is_nominal |= clause.opener.english == "how much" and verb.head.english in ("be left", "be missing")
     if verb.head.english == "have" and not clause.opener.has(Feature.PERSON):
         clause.subject_kind = SubjectKind.EXISTENTIAL
     elif (

@@ -22,7 +22,7 @@ from kriolu.engine.to_english.rules.dates import DATE_RULES
 from kriolu.engine.to_english.rules.datives import DATIVE_RULES
 from kriolu.engine.to_english.rules.degrees import DEGREE_RULES
 from kriolu.engine.to_english.rules.durations import DURATION_RULES
-from kriolu.engine.to_english.rules.focus import FLOATING_QUANTIFIER_RULES, SCALAR_FOCUS_RULES
+from kriolu.engine.to_english.rules.focus import FLOATING_QUANTIFIER_RULES, FOCUS_RULES
 from kriolu.engine.to_english.rules.impersonals import IMPERSONAL_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
 from kriolu.engine.to_english.rules.moods import MOOD_RULES
@@ -46,7 +46,7 @@ REWRITE_RULES = (
     *DATE_RULES,
     *DURATION_RULES,
     *TIME_RULES,
-    *SCALAR_FOCUS_RULES,
+    *FOCUS_RULES,
     *RELATIVE_RULES,
     *COORDINATION_RULES,
     *NOMINAL_RULES,

@@ -206,7 +206,32 @@ def _move_floating_quantifier(cursor: Cursor) -> Rewrite:
     return 2, [convert_word(cursor[1], Category.ADVERB, "all", Feature.PREVERBAL), cursor[0]]
 
 
-SCALAR_FOCUS_RULES = (
+@define_rule(english={"nor"})
+def _convert_clausal_nor(cursor: Cursor) -> Rewrite:
+    """N ka kume nen N ka bebe -> I didn't eat and I didn't drink"""
+    follows_negation = any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before())
+    if not follows_negation or not cursor[1].is_a(Category.SUBJECT) or not cursor[2].is_a(Category.NEGATION):
+        return None
+    return 1, [replace(cursor[0], english="and", lemma="y")]
+
+
+@define_rule(Category.VERB)
+def _move_object_not_even(cursor: Cursor) -> Rewrite:
+    """N ka ten nen pon -> I don't even have bread"""
+    end = 1 + cursor[1].is_a(Category.OBJECT)
+    is_negated = cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NEGATION)
+    has_subject = any(word.is_a(Category.SUBJECT, Category.NOUN) for word in cursor.list_clause_before())
+    if cursor[end].english != "nor" or not is_negated or not has_subject or not cursor[end + 1].is_a(Category.NOUN):
+        return None
+    if sum(word.english == "nor" for word in cursor.words) > 1:
+        return None
+    return end + 1, [convert_word(cursor[end], Category.ADVERB, "even"), *cursor.list_words(0, end)]
+
+
+FOCUS_RULES = (
+    _convert_reflexive_cleft,
+    _convert_clausal_nor,
+    _move_object_not_even,
     _convert_initial_not_even,
     _convert_preverbal_not_even,
     _move_complement_focus,
@@ -216,7 +241,6 @@ SCALAR_FOCUS_RULES = (
 CLEFT_RULES = (
     _convert_demonstrative_cleft,
     _move_cleft_negation,
-    _convert_reflexive_cleft,
     _convert_pronoun_cleft,
     _convert_restrictive_cleft,
     _convert_adjective_subject,

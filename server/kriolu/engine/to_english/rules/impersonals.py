@@ -9,6 +9,7 @@ from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
     skip_verb_particles,
 )
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
 )
@@ -167,7 +168,42 @@ def _convert_topic_existential(cursor: Cursor) -> Rewrite:
     return verb_offset + 1, [*cursor.list_words(0, verb_offset), replace(verb, english="be available", lemma="")]
 
 
+@define_rule(Category.MARKER, Category.VERB)
+def _front_affected_subject(cursor: Cursor) -> Rewrite:
+    """kai-m telemóvel -> my phone fell; dja kaba agu -> the water has run out"""
+    verb_offset = cursor.skip(0, Category.MARKER)
+    verb, owner = cursor[verb_offset], cursor[verb_offset + 1]
+    has_owner = owner.is_a(Category.OBJECT)
+    end = verb_offset + 1 + has_owner
+    if not cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR) or not cursor[end].is_a(Category.NOUN):
+        return None
+    markers = cursor.list_words(0, verb_offset)
+    if verb.lemma == "kaba" and is_in_class(cursor[end], "clause_supply_noun"):
+        return end + 1, [cursor[end], *markers, replace(verb, english="run out")]
+    if not has_owner or verb.lemma not in ("kai", "more", "due", "fuji"):
+        return None
+    return end + 1, [replace(owner, category=Category.POSSESSIVE), cursor[end], *markers, verb]
+
+
+@define_rule(Category.VERB, lemmas={"kusta"})
+def _convert_effort(cursor: Cursor) -> Rewrite:
+    """kusta-m kridita -> it is hard for me to believe"""
+    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(Category.VERB) or not _lacks_subject(cursor):
+        return None
+    verb = convert_word(
+        cursor[0],
+        Category.VERB,
+        "be hard for",
+        Feature.STATIVE,
+        Feature.IMPERSONAL,
+        *cursor[0].features & {Feature.PAST},
+    )
+    return 2, [verb, cursor[1], Word(Category.PREPOSITION, "for", "pa")]
+
+
 IMPERSONAL_RULES = (
+    _front_affected_subject,
+    _convert_effort,
     _convert_asked_remainder,
     _convert_topic_existential,
     _convert_marked_lack,

@@ -62,7 +62,13 @@ def _mark_command_after_statement(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PREPOSITION, Category.RELATIVE, Category.QUESTION, lemmas={"pa", "ki"})
 def _mark_optative_clause(cursor: Cursor) -> Rewrite:
     """pa se alma diskansa -> may his soul rest; a purpose clause would need a main clause"""
-    end = skip_noun_phrase(cursor, 1)
+    is_universal = cursor[1].lemma == "tudu" and cursor[2].is_a(Category.VERB)
+    subject = (
+        [convert_word(cursor[1], Category.PRONOUN, "everything")]
+        if is_universal
+        else cursor.list_words(1, skip_noun_phrase(cursor, 1))
+    )
+    end = 1 + len(subject)
     verb = cursor[end]
     is_bare = (verb.is_a(Category.VERB) and not verb.has(Feature.PAST, Feature.MODAL)) or verb.lemma == "ser"
     if end == 1 or not is_bare or not cursor[-1].is_a(Category.BOUNDARY) or cursor.has_question_mark:
@@ -80,7 +86,7 @@ def _mark_optative_clause(cursor: Cursor) -> Rewrite:
             verb.add_features(Feature.IMPERATIVE),
         ]
     may = replace(convert_word(cursor[0], Category.FIXED, "may"), lemma="")
-    return end + 1, [may, *cursor.list_words(1, end), verb.add_features(Feature.IMPERATIVE)]
+    return end + 1, [may, *subject, verb.add_features(Feature.IMPERATIVE)]
 
 
 @define_rule(Category.SUBJECT, english={"we"})
@@ -108,7 +114,7 @@ def _mark_command(cursor: Cursor) -> Rewrite:
     """nhu xinta! -> sit down!; xinta bu diskansa -> sit down and rest"""
     pronoun, verb, first_word = cursor[0], cursor[1], cursor.words[0]
     first_word = next((word for word in cursor.list_clause_before()[:1] if word.has(Feature.IMPERATIVE)), first_word)
-    if not is_bare_dynamic_verb(verb):
+    if not is_bare_dynamic_verb(verb) or _is_recent_past(cursor):
         return None
     is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
     if is_bare_dynamic_verb(first_word) and first_word.lemma not in REPORTING_VERBS and not is_linked:
@@ -132,8 +138,11 @@ def _mark_command(cursor: Cursor) -> Rewrite:
 def _mark_proposal(cursor: Cursor) -> Rewrite:
     """nu bai! -> let's go!"""
     verb = cursor[1]
-    is_recent_past = verb.lemma.startswith("kaba") and (cursor[2].lemma == "di" or cursor[2].is_a(*VERBS))
-    if not is_bare_dynamic_verb(verb) or is_recent_past or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE):
+    if (
+        not is_bare_dynamic_verb(verb)
+        or _is_recent_past(cursor)
+        or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)
+    ):
         return None
     is_exclaimed = cursor.words[-1].english.startswith("!")
     clause = cursor.list_words_until(
@@ -145,8 +154,8 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
     is_planned |= verb.english in PROPOSAL_VERBS and cursor[2].english == "here" and not has_contrast
     is_planned |= verb.english in ("forget", "wait", "wait for") and _has_clausal_object(cursor) and not has_contrast
-    is_planned |= verb.lemma.partition(" ")[0] == "bai" and cursor.has_question_mark
-    is_planned |= verb.english in ("change the subject", "start over") and not has_contrast
+    is_planned |= (verb.lemma.partition(" ")[0] == "bai" or verb.english in PROPOSAL_VERBS) and cursor.has_question_mark
+    is_planned |= verb.english in ("change the subject", "start over", "take a break") and not has_contrast
     is_planned |= verb.english == "leave" and any(
         word.english.startswith(("for another", "for later")) for word in clause
     )
@@ -158,6 +167,11 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
         return None
     english = "shall we" if cursor.has_question_mark else "let's"
     return 2, [convert_word(cursor[0], Category.FIXED, english), verb.add_features(Feature.IMPERATIVE)]
+
+
+def _is_recent_past(cursor: Cursor) -> bool:
+    """nu kaba di txiga -> we have just arrived"""
+    return cursor[1].lemma.startswith("kaba") and (cursor[2].lemma == "di" or cursor[2].is_a(*VERBS))
 
 
 def _has_clausal_object(cursor: Cursor) -> bool:
@@ -215,7 +229,18 @@ def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
     return 3, [convert_word(cursor[1], Category.FIXED, "just"), cursor[2].add_features(Feature.IMPERATIVE)]
 
 
+@define_rule(lemmas={"ben"})
+def _mark_invitation(cursor: Cursor) -> Rewrite:
+    """ben nu kume -> come on, let's eat"""
+    is_proposal = cursor[1].is_a(Category.SUBJECT) and cursor[1].english == "we" and is_bare_dynamic_verb(cursor[2])
+    if not is_proposal or not cursor[-1].is_a(Category.BOUNDARY):
+        return None
+    invitation = convert_word(cursor[0], Category.PHRASE, "come on,")
+    return 3, [invitation, convert_word(cursor[1], Category.FIXED, "let's"), cursor[2].add_features(Feature.IMPERATIVE)]
+
+
 MOOD_RULES = (
+    _mark_invitation,
     _mark_prohibition,
     _mark_command_after_statement,
     _mark_command,

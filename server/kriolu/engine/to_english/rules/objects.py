@@ -169,8 +169,10 @@ def _convert_stranded_quantifier(cursor: Cursor) -> Rewrite:
 @define_rule(english={"more"})
 def _move_preverbal_superlative(cursor: Cursor) -> Rewrite:
     """kuza ki N más gosta -> the thing that I like most"""
-    end = cursor.skip(1, Category.MARKER)
-    if not cursor[end].is_a(Category.VERB) or not cursor[-1].is_a(Category.SUBJECT, Category.RELATIVE):
+    end = cursor.skip(1, Category.SUBJECT, Category.MARKER)
+    if not cursor[end].is_a(Category.VERB) or not cursor[-1].is_a(
+        Category.SUBJECT, Category.RELATIVE, Category.QUESTION
+    ):
         return None
     return end + 1, [*cursor.list_words(1, end + 1), convert_word(cursor[0], Category.ADVERB, "most")]
 

@@ -11,9 +11,11 @@ from kriolu.engine.to_english.rules.spans import (
 )
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
+    PREDICATE_STARTS,
     VERBS,
     Category,
     Feature,
+    Word,
 )
 
 
@@ -68,7 +70,7 @@ def _convert_free_where(cursor: Cursor) -> Rewrite:
 @define_rule(Category.RELATIVE)
 def _convert_place_relative(cursor: Cursor) -> Rewrite:
     """un kau ki ningen ka konxe-m -> a place where nobody knows me"""
-    if not is_in_class(cursor[-1], "clause_place_noun") or not cursor.find_previous(*VERBS):
+    if not is_in_class(cursor[-1], "clause_place_noun"):
         return None
     subject_end = skip_noun_phrase(cursor, 1)
     verb_offset = skip_verb_particles(cursor, subject_end)
@@ -78,7 +80,12 @@ def _convert_place_relative(cursor: Cursor) -> Rewrite:
     has_resumptive = any(word.is_a(Category.TONIC) for word in cursor.list_clause_after())
     if subject_end == 1 or has_resumptive or not (has_object or is_located):
         return None
-    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "where")]
+    if cursor.find_previous(*VERBS):
+        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "where")]
+    is_stranded = is_located and following.is_a(*PREDICATE_STARTS)
+    return (
+        (verb_offset + 1, [*cursor.list_words(0, verb_offset + 1), Word(Category.FIXED, "in")]) if is_stranded else None
+    )
 
 
 @define_rule(Category.TONIC, english={"they"})
@@ -160,6 +167,26 @@ def _convert_concessive_repetition(cursor: Cursor) -> Rewrite:
     ]
 
 
+@define_rule(Category.RELATIVE)
+def _drop_resumptive_object(cursor: Cursor) -> Rewrite:
+    """rapas ki bu odja-l -> the boy that you saw; mininu ki N da-l livru -> the child that I gave the book to"""
+    verb_offset = skip_verb_particles(cursor, 2)
+    pronoun = cursor[verb_offset + 1]
+    has_antecedent = cursor[-1].is_a(Category.NOUN) and cursor[-1].has(Feature.PERSON) and cursor[-2].lemma != "tantu"
+    is_resumptive = pronoun.is_a(Category.OBJECT) and pronoun.english == (
+        "they" if cursor[-1].has(Feature.PLURAL) else "he"
+    )
+    if not has_antecedent or not cursor[1].is_a(Category.SUBJECT) or not is_resumptive:
+        return None
+    if any(word.english in ("tell", "say", "promise") for word in cursor.list_clause_before()):
+        return None
+    end = skip_noun_phrase(cursor, verb_offset + 2)
+    theme = cursor.list_words(verb_offset + 2, end)
+    if theme and cursor[verb_offset].english not in ("give", "send", "lend", "sell", "show"):
+        return None
+    return end, [*cursor.list_words(0, verb_offset + 1), *theme, *([Word(Category.FIXED, "to")] if theme else [])]
+
+
 RELATIVE_RULES = (
     _convert_concessive_repetition,
     _convert_agent_relative,
@@ -172,5 +199,6 @@ RELATIVE_RULES = (
     _convert_promise_after_command,
     _convert_place_relative,
     _drop_plural_resumptive,
+    _drop_resumptive_object,
     _front_embedded_question_word,
 )
