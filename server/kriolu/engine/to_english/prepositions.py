@@ -2,45 +2,35 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from enum import StrEnum, auto
 
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.preposition_contexts import (
+    BARE_DESTINATIONS,
     find_verb,
-    get_verb_english,
-    is_counted,
     is_deadline,
     is_end_of_path,
     is_place,
     list_omitted_prepositions,
 )
+from kriolu.engine.to_english.preposition_counts import PrepositionCounts
+from kriolu.engine.to_english.preposition_pairs import PrepositionPairs, Trigger
+from kriolu.engine.to_english.preposition_structures import NO_PREPOSITION, choose_by_structure, choose_fixed_use
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import (
-    DURATION_NOUNS,
     HOLIDAYS,
     MONTHS,
     MOTION_VERBS,
     RECURRING_NOUNS,
-    WEEKDAYS,
 )
-from kriolu.engine.to_english.words import VERBS, Category, Feature, read_grammar_rows
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_grammar_rows
+from kriolu.sentence_pairs import load_sentence_pairs
 
-NO_PREPOSITION = "-"
 CANDIDATES = {"na": ("in", "on", "at"), "pa": ("for", "to"), "di": ("of", "from"), "ku": ("with",)}
 # The share of a governor's occurrences that a preposition must follow to replace the default one.
 MIN_GOVERNED_SHARE = 0.12
-RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
 ROUTE_NOUNS = frozenset({"flight", "road", "street", "corner", "way"})
-REGION_NOUNS = frozenset({"world", "city", "town", "country", "class", "family"})
-BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
-
-
-class Trigger(StrEnum):
-    GOVERNOR = auto()  # The word right before the preposition.
-    OBJECT = auto()
-    VERB = auto()  # The clause's verb, at any distance.
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,6 +42,8 @@ class PrepositionRule:
 class PrepositionChooser:
     def __init__(self, model: EnglishModel) -> None:
         self._model = model
+        self._counts = PrepositionCounts(load_sentence_pairs())
+        self._pairs = PrepositionPairs()
         self._rules: dict[tuple[str, Trigger, str], PrepositionRule] = {}
         for row in read_grammar_rows("prepositions.tsv", ("kriolu", "trigger", "words", "english", "article")):
             for word in row.get_list("words"):
@@ -67,13 +59,18 @@ class PrepositionChooser:
             if candidates and chunk.head.english == candidates[0] and not chunk.is_hidden and not is_clausal:
                 _convert_house_to_home(chunk)
                 english = (
-                    _choose_fixed_use(chunk)
+                    choose_fixed_use(chunk)
+                    or self._pairs.choose_preposition(chunk)
                     or self._choose_by_governor(chunk)
                     or self._choose_by_verb_or_object(chunk)
-                    or _choose_by_structure(chunk)
+                    or choose_by_structure(chunk)
                     or self._choose_by_counts(chunk)
                 )
                 _set_preposition(chunk, english)
+            elif (
+                chunk.is_a(Category.PREPOSITION) and not candidates and (pair := self._pairs.choose_preposition(chunk))
+            ):
+                _set_preposition(chunk, pair)
         return result
 
     def _choose_by_governor(self, chunk: Chunk) -> str | None:
@@ -94,6 +91,8 @@ class PrepositionChooser:
 
     def _choose_by_verb_or_object(self, chunk: Chunk) -> str | None:
         lemma, verb, target = chunk.head.lemma, find_verb(chunk), chunk.after
+        if target.is_a(Category.QUESTION) or target.find_word(Category.QUESTION):
+            verb = verb or _find_questioned_verb(chunk)
         verb_rule = (
             self._rules.get((lemma, Trigger.VERB, verb.head.english)) if verb and _may_modify_verb(chunk) else None
         )
@@ -112,6 +111,8 @@ class PrepositionChooser:
         example = self._model.noun_usage.choose_preposition(candidates, chunk.after.head.english.lower())
         if lemma == "na" and example:
             return example
+        if counted := self._counts.choose_preposition(lemma, _list_governor_forms(governor)):
+            return counted
         # After a verb or noun, the counts for "to" are mostly infinitives.
         governors = (Category.ADJECTIVE,) if lemma == "pa" else (*VERBS, Category.ADJECTIVE, Category.NOUN)
         if not governor.is_a(*governors) or governor.is_a(Category.COPULA):
@@ -121,6 +122,23 @@ class PrepositionChooser:
         shares = [max(self._model.get_successor_share(form, candidate) for form in forms) for candidate in candidates]
         is_governed = max(shares) > max(MIN_GOVERNED_SHARE, 2 * shares[0])
         return candidates[shares.index(max(shares)) if is_governed else 0]
+
+
+def _find_questioned_verb(preposition: Chunk) -> Chunk | None:
+    """pa kal pórta ki nu debe bai? -> "bai", the last verb"""
+    verbs = [chunk for chunk in preposition.iterate_forward() if chunk.is_a(Category.VERB)]
+    return (
+        verbs[-1]
+        if verbs and preposition.before.is_a(Category.BOUNDARY) and preposition.after.is_a(Category.NOUN)
+        else None
+    )
+
+
+def _list_governor_forms(governor: Chunk) -> list[str]:
+    english = governor.head.english
+    if governor.is_a(Category.VERB, Category.PARTICIPLE):
+        return [english, *(inflect_verb(english, tag) for tag in ("VBD", "VBG"))]
+    return [english] if governor.is_a(Category.ADJECTIVE) else []
 
 
 def _adjust_minor_preposition(chunk: Chunk) -> None:
@@ -134,113 +152,6 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             chunk.set_english("above")
         case "sima" if chunk.before.head.english == "work" and target.has(Feature.PERSON):
             chunk.set_english("as")
-
-
-def _choose_fixed_use(chunk: Chunk) -> str | None:
-    """Return the preposition of the constructions that override prepositions.tsv."""
-    governor, target = chunk.before.head, chunk.after
-    match chunk.head.lemma:
-        case "pa" if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
-            return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
-        case "pa" if chunk.previous.head.english.endswith(" way"):
-            return "to"
-        case "di" if governor.english == "leave" and target.find_word(Category.QUESTION):
-            return "from"
-        case "di" if _is_range_start(target):
-            _find_range_end(target).set_english("to")
-            return "from"
-        case "na" if target.head.english == "table" and _is_seated(chunk.before):
-            return "at"
-        case "na" if governor.lemma == "txiga" and governor.english == "get":
-            return "to"
-        case "na" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
-            return "in"
-    return None
-
-
-def _is_seated(verb: Chunk) -> bool:
-    subject = verb.before.head
-    is_person = subject.has(Feature.PERSON, Feature.FIRST, Feature.SECOND) or subject.english.startswith("all of")
-    return verb.head.english in ("sit", "sit down", "eat") or (verb.is_a(Category.COPULA) and is_person)
-
-
-def _find_range_end(start: Chunk) -> Chunk:
-    return start.next.next if start.next.is_a(Category.NUMBER, Category.FIXED) else start.after
-
-
-def _is_range_start(start: Chunk) -> bool:
-    """di dés ti vinti -> from ten to twenty"""
-    end = _find_range_end(start)
-    is_range = end.head.lemma in ("pa", "ti", "a") and end.after.head.category is start.head.category
-    return is_range and (start.is_a(Category.NUMBER, Category.NAME) or start.next.is_a(Category.NUMBER))
-
-
-def _choose_by_structure(chunk: Chunk) -> str | None:
-    choosers = {"na": _choose_location_preposition, "pa": _choose_goal_preposition, "di": _choose_source_preposition}
-    chooser = choosers.get(chunk.head.lemma)
-    return chooser(chunk.before, chunk.after) if chooser else None
-
-
-def _choose_location_preposition(_governor: Chunk, target: Chunk) -> str | None:
-    is_clock_time = target.is_a(Category.NUMBER) and (target.head.has(Feature.TIME) or ":" in target.head.english)
-    if is_clock_time or (
-        target.head.english == "house" and (target.possessor or target.find_word(Category.POSSESSIVE))
-    ):
-        return "at"
-    if target.head.english == "time" and len(target.words) > 1 and not target.find_word(Category.QUESTION):
-        return "at"
-    return "on" if target.head.has(Feature.TIME) else None
-
-
-def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
-    is_participle = (
-        governor.is_a(Category.ADJECTIVE)
-        and governor.head.english.endswith(("ed", "en", "wn"))
-        and len(governor.words) == 1
-    )
-    if governor.is_a(Category.PARTICIPLE) and is_place(target):
-        return "to"
-    if governor.is_a(Category.PARTICIPLE) or (is_participle and not governor.before.head.has(Feature.TEMPORARY)):
-        return "by"
-    is_greeting = governor.is_a(Category.PHRASE) and "thank" not in governor.head.english
-    is_range_end = governor.before.head.lemma == "di" and governor.before.before.is_a(Category.BOUNDARY)
-    is_route = (
-        is_in_class(governor.head, "vehicle") and target.is_a(Category.NAME) and target.head.english not in HOLIDAYS
-    )
-    return "to" if is_greeting or is_route or is_range_end or is_place(target) else None
-
-
-def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
-    if governor.head.english in ("road", "way", "path") and is_place(target):
-        return "to"
-    if governor.head.has(Feature.PERSON) and is_in_class(target.head, "clothing"):
-        return "in"
-    if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):
-        return NO_PREPOSITION
-    if governor.head.lemma == "e" and governor.next.next is target and target.head.has(Feature.MASS):
-        return "made of"
-    if governor.before.head.lemma == "a" and governor.before.before.is_a(Category.COPULA) and governor.is_nominal:
-        governor.before.is_hidden = True
-        return "from"
-    if governor.has(Feature.COMPARATIVE) and target.head.english in REGION_NOUNS:
-        return "in"
-    end = _find_range_end(target)
-    is_origin = governor.is_a(Category.COPULA, Category.BOUNDARY) and (
-        is_place(target) or (target.find_word(Category.POSSESSIVE) is not None and not target.head.has(Feature.PERSON))
-    )
-    is_origin |= governor.is_a(Category.BOUNDARY) and end.head.lemma in ("pa", "ti")
-    is_origin |= governor.is_a(Category.NOUN) and _names_origin(governor, target)
-    if governor.has(Feature.COMPARATIVE) and is_place(target):
-        return "in"
-    return "from" if is_origin or (target.find_word(Category.QUESTION) and target.head.english != "what") else None
-
-
-def _names_origin(noun: Chunk, target: Chunk) -> bool:
-    """vinhu di Fogo -> wine from Fogo; un kantor di nos vila -> a singer from our town"""
-    is_region = is_place(target) or target.head.english in ("town", "village", "island", "neighborhood", "country")
-    return is_region and (
-        is_in_class(noun.head, "food", "drink") or (noun.head.has(Feature.PERSON) and noun.has(Feature.INDEFINITE))
-    )
 
 
 def _may_modify_verb(preposition: Chunk) -> bool:
@@ -271,7 +182,12 @@ def _may_be_adverbial(preposition: Chunk, rule: PrepositionRule | None) -> bool:
 def _convert_house_to_home(preposition: Chunk) -> None:
     target = preposition.after
     is_unmodified = len(target.words) == 1 and not target.modifiers and not target.possessor
-    is_attribute = preposition.head.lemma == "di" and preposition.before.is_a(Category.NOUN)
+    is_graded = preposition.before.find_word(Category.DEGREE) and preposition.before.head.english not in (
+        "far",
+        "near",
+        "close",
+    )
+    is_attribute = preposition.head.lemma == "di" and (preposition.before.is_a(Category.NOUN) or is_graded)
     if target.head.lemma == "kaza":
         is_home = is_unmodified and target.next.head.lemma != "di" and not is_attribute
         target.set_english("home" if is_home else "house")
@@ -280,10 +196,15 @@ def _convert_house_to_home(preposition: Chunk) -> None:
 def _set_preposition(chunk: Chunk, english: str) -> None:
     target = chunk.next
     is_place_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PLACE)
-    english = "from" if is_place_adverb and chunk.head.lemma == "di" else english
+    is_past_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PAST) and english == "of"
+    english = "from" if (is_place_adverb or is_past_adverb) and chunk.head.lemma == "di" else english
     is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"
     if english in ("to", "from", NO_PREPOSITION) and is_bare and target.head.english in BARE_DESTINATIONS:
         target.head = target.head.add_features(Feature.BARE)
+    if english == "by" and is_bare and target.head.english == "hand":
+        target.head = target.head.add_features(Feature.BARE)
+    if english == "by" and is_bare and is_in_class(target.head, "unit") and chunk.head.lemma == "pa":
+        target.words.insert(0, Word(Category.DETERMINER, "the"))
     is_homeward = target.head.english == "home" and (english == "to" or chunk.before.head.english == "arrive")
     is_repeated = chunk.previous.is_a(Category.VERB) and chunk.previous.head.english.endswith(f" {english}")
     english = "to" if is_repeated and english == "in" else english

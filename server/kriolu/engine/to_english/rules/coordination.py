@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.rules.adpositions import ADPOSITION_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
@@ -16,7 +17,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-LISTING_VERBS = SEMANTIC_CLASSES["listing_verb"]
+LISTING_VERBS = SEMANTIC_CLASSES["listing_verb"] | SEMANTIC_CLASSES["coordinating_verb"]
 RELATIONAL_NOUNS = frozenset({"care", "patience", "contact", "trouble", "difficulty", "experience", "luck", "debt"})
 CONJUNCT_PARTS = (*SPECIFIERS, Category.NOUN, Category.NAME, Category.TONIC, Category.ADJECTIVE)
 
@@ -26,6 +27,10 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     """mi ku bo -> you and I; nha mai ku nha pai -> my mother and my father"""
     if cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].is_a(Category.NOUN) and cursor[-3].is_a(Category.NUMBER):
         return (1, [_convert_to_and(cursor[0])]) if cursor[1].lemma == "un" or cursor[1].is_a(Category.NUMBER) else None
+    if cursor[-1].is_a(Category.VERB):
+        verb, _, included_object = cursor[-1].english.partition(" ")
+        is_food_list = included_object in SEMANTIC_CLASSES["food"] and is_in_class(cursor[1], "food")
+        return (1, [_convert_to_and(cursor[0])]) if verb in LISTING_VERBS and is_food_list else None
     if not cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC):
         return None
     start = -2 if cursor[-2].is_a(Category.POSSESSIVE, Category.DETERMINER) else -1
@@ -35,7 +40,9 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     are_bare_things = (start, end) == (-1, 2) and not first.has(Feature.PERSON) and not second.has(Feature.PERSON)
     is_subject = cursor[start - 1].is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS, Category.SUBJECT)
     has_same_owner = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
-    if is_in_class(first, "food", "drink") and is_in_class(cursor[1], "ingredient"):
+    is_shopping = cursor[start - 1].english in ("buy", "bring") and not is_in_class(first, "drink")
+    is_topping = cursor[end].lemma in ("riba", "riba di", "dentu di") and cursor[end + 1].is_a(Category.BOUNDARY)
+    if is_topping or (is_in_class(first, "food", "drink") and is_in_class(cursor[1], "ingredient") and not is_shopping):
         return None
     is_coordination = (
         (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
@@ -59,7 +66,9 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
         start -= 1
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (cursor[-1], second))
     is_part = is_in_class(cursor[-1], "equipped") and not cursor[1].has(Feature.INDEFINITE)
-    is_instrument = second.english in ("hand", "card", "money") or cursor[1].is_a(Category.POSSESSIVE)
+    is_acquired = cursor[start].english in ("buy", "bring", "need", "want", "sell", "have", "pass", "pay for")
+    is_acquired &= second.english not in ("hand", "card", "money", "cash")
+    is_instrument = (is_in_class(second, "means_noun") and not is_acquired) or cursor[1].is_a(Category.POSSESSIVE)
     is_part |= cursor[start].english == "have" and (
         cursor[1].has(Feature.DEFINITE) or cursor[-1].english in RELATIONAL_NOUNS
     )
@@ -89,4 +98,5 @@ COORDINATION_RULES = (
     _normalize_comitative,
     _convert_comitative,
     _convert_correlative,
+    *ADPOSITION_RULES,
 )

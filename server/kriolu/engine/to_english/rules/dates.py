@@ -71,7 +71,10 @@ def _convert_day_of_month(cursor: Cursor) -> Rewrite:
     if number.copied_unit:
         return (2, [Word(Category.FIXED, "on"), cursor[0], number]) if is_adjunct else None
     date = merge_sources(replace(cursor[0], english=f"on {day}" if is_adjunct else day), number)
-    return 2, [convert_word(date, Category.ADVERB, date.english, Feature.TIME, Feature.SCHEDULED)]
+    adverb = convert_word(date, Category.ADVERB, date.english, Feature.TIME, Feature.SCHEDULED)
+    if cursor[2].lemma == "di":
+        return 3, [adverb, replace(convert_word(cursor[2], Category.PREPOSITION, "of"), lemma="")]
+    return 2, [adverb]
 
 
 @define_rule(english=MONTHS | {"month"})
@@ -115,6 +118,8 @@ def _convert_relative_period(cursor: Cursor) -> Rewrite:
 def _convert_weekday(cursor: Cursor) -> Rewrite:
     """sábadu (di noti) -> on Saturday (night)"""
     governors = (Category.PREPOSITION, Category.CONJUNCTION, *SPECIFIERS)
+    if cursor[-1].english in ("first", "last") and cursor[1].lemma == "di" and cursor[2].english in MONTHS:
+        return None
     if cursor[-1].is_a(Category.ADJECTIVE) and not cursor[-2].is_a(Category.NOUN, Category.COPULA):
         return None
     is_predicate = cursor[-1].lemma == "e" and not cursor[-2].is_a(Category.NOUN)
@@ -149,14 +154,55 @@ def _convert_pronoun_before_time(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.NOUN, lemmas={"dia"})
 def _convert_recurring_weekday(cursor: Cursor) -> Rewrite:
-    """dia di sábadu -> on Saturdays"""
-    if (
-        cursor[1].lemma != "di"
-        or cursor[2].english not in WEEKDAYS
-        or cursor[-1].is_a(Category.PREPOSITION, *SPECIFIERS)
-    ):
+    """dia (di) sábadu -> on Saturdays"""
+    end = 3 if cursor[1].lemma == "di" else 2
+    weekday = cursor[end - 1]
+    if weekday.english not in WEEKDAYS or cursor[-1].is_a(*SPECIFIERS):
         return None
-    return 3, [convert_word(cursor[2], Category.ADVERB, f"on {cursor[2].english}s", Feature.HABITUAL)]
+    is_habit = end == 3 or any(word.has(Feature.IMPERFECTIVE) for word in cursor.words)
+    if not is_habit or cursor[-1].is_a(Category.PREPOSITION):
+        return end, [weekday]
+    return end, [convert_word(weekday, Category.ADVERB, f"on {weekday.english}s", Feature.HABITUAL)]
+
+
+@define_rule(lemmas={"di"})
+def _convert_calendar_range(cursor: Cursor) -> Rewrite:
+    """di sigunda a sábadu -> from Monday to Saturday"""
+    start, end = cursor[1], cursor[3]
+    if cursor[2].lemma not in ("a", "ti", "pa") or not {start.english, end.english} <= WEEKDAYS | MONTHS:
+        return None
+    adverb = convert_word(cursor[0], Category.ADVERB, f"from {start.english} to {end.english}", Feature.HABITUAL)
+    return 4, [merge_sources(replace(adverb, lemma=""), *cursor.list_words(1, 4))]
+
+
+@define_rule(english=WEEKDAYS)
+def _merge_weekday_pair(cursor: Cursor) -> Rewrite:
+    """térsa ku kinta -> on Tuesday and Thursday"""
+    if cursor[1].english not in ("with", "and") or cursor[2].english not in WEEKDAYS:
+        return None
+    preposition = "" if cursor[-1].is_a(Category.PREPOSITION) else "on "
+    english = f"{preposition}{cursor[0].english} and {cursor[2].english}"
+    return 3, [merge_sources(convert_word(cursor[0], Category.ADVERB, english, Feature.TIME), cursor[1], cursor[2])]
+
+
+@define_rule(Category.ADJECTIVE, english={"next"})
+def _convert_next_period(cursor: Cursor) -> Rewrite:
+    """viaja prósimu mês -> travel next month"""
+    is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, *SPECIFIERS) and not cursor[2].is_a(Category.COPULA)
+    if not is_adjunct or cursor[1].english not in PERIOD_NOUNS - {"night"} or cursor[1].has(Feature.PLURAL):
+        return None
+    adverb = convert_word(cursor[0], Category.ADVERB, f"next {cursor[1].english}", Feature.TIME, Feature.FUTURE)
+    return 2, [merge_sources(adverb, cursor[1])]
+
+
+@define_rule(Category.PRONOUN, lemmas={"kel", "kes"})
+def _convert_elliptical_possessor(cursor: Cursor) -> Rewrite:
+    """kel di ónti -> yesterday's"""
+    time = cursor[2]
+    is_time = time.english in POSSESSOR_DAYS or (time.has(Feature.TIME) and time.english.startswith(("last ", "next ")))
+    if cursor[1].lemma != "di" or not is_time:
+        return None
+    return 3, [merge_sources(replace(cursor[0], english=f"{time.english}'s", lemma=""), cursor[1], time)]
 
 
 DATE_RULES = (
@@ -166,6 +212,10 @@ DATE_RULES = (
     _convert_century,
     _convert_relative_period,
     _convert_pronoun_before_time,
+    _convert_next_period,
+    _convert_elliptical_possessor,
+    _convert_calendar_range,
+    _merge_weekday_pair,
     _convert_recurring_weekday,
     _convert_weekday,
     _convert_day_possessor,

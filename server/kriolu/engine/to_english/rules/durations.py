@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.inflection import choose_indefinite_article
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import (
@@ -30,6 +31,56 @@ def _read_duration(quantity: Word, unit: Word) -> list[Word]:
 def _split_half_hour(cursor: Cursor) -> Rewrite:
     """meia óra -> a quantity and a unit, as the duration rules expect"""
     return 1, [convert_word(cursor[0], Category.DETERMINER, "half an", Feature.QUANTIFIER), Word(Category.NOUN, "hour")]
+
+
+@define_rule(Category.NOUN, english={"an hour and a half"})
+def _split_hour_and_half(cursor: Cursor) -> Rewrite:
+    """un óra y meia -> a quantity, a unit and the half, as the duration rules expect"""
+    quantity = Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE}))
+    return 1, [quantity, replace(cursor[0], english="hour", lemma=""), Word(Category.ADVERB, "and a half")]
+
+
+@define_rule(english={"half a"})
+def _convert_half_hour(cursor: Cursor) -> Rewrite:
+    """mei ora -> half an hour"""
+    if cursor[1].lemma != "ora":
+        return None
+    return 2, [replace(cursor[0], english="half an"), replace(cursor[1], english="hour", lemma="")]
+
+
+@define_rule(english={"almost", "more than", "less than", "about", "at least"})
+def _merge_qualified_duration(cursor: Cursor) -> Rewrite:
+    """kuazi dôs óra -> one quantity and a unit, as the duration rules expect"""
+    quantity, unit = cursor[1], cursor[2]
+    is_quantity = quantity.is_a(Category.NUMBER) or quantity.lemma == "un" or quantity.english == "half an"
+    if (
+        not is_quantity
+        or quantity.copied_unit
+        or unit.english not in DURATION_NOUNS
+        or cursor[-1].lemma in ("di", "ku")
+    ):
+        return None
+    amount = choose_indefinite_article(unit.english) if quantity.english == "a" else quantity.english
+    source = f"{cursor[0].source} {quantity.source}"
+    return 2, [replace(quantity, english=f"{cursor[0].english} {amount}", source=source)]
+
+
+@define_rule(Category.NUMBER, Category.DETERMINER)
+def _convert_leading_delay(cursor: Cursor) -> Rewrite:
+    """txiga un óra atrazadu -> arrive an hour late"""
+    amount = _read_duration(cursor[0], cursor[1])
+    if not amount or cursor[2].english not in ("late", "delayed", "early") or not cursor[2].is_a(Category.ADJECTIVE):
+        return None
+    return 3, [*amount, convert_word(cursor[2], Category.FIXED, "early" if cursor[2].english == "early" else "late")]
+
+
+@define_rule(lemmas={"nen"})
+def _convert_minimal_duration(cursor: Cursor) -> Rewrite:
+    """ka para nen un minutu -> doesn't stop even for a minute"""
+    is_intransitive = cursor[-1].english in ("stop", "keep still", "sleep", "rest", "stay", "sit", "wait", "shut up")
+    if not is_intransitive or cursor[1].lemma != "un" or cursor[2].english not in DURATION_NOUNS | {"second"}:
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.PREPOSITION, "even for"), lemma="")]
 
 
 @define_rule(Category.VERB)
@@ -95,7 +146,7 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
     start = 1 if cursor[0].has(Feature.PERFECT) else 0
     verb, amount = cursor[start], _read_duration(cursor[start + 1], cursor[start + 2])
-    is_elapsed = verb.source.lower().startswith(("ten", "tem", "faze")) or (start and verb.lemma == "pasa")
+    is_elapsed = verb.source.lower().startswith(("ten", "tem", "tinha", "faze")) or (start and verb.lemma == "pasa")
     if not amount or not is_elapsed:
         return None
     duration = [replace(convert_word(verb, Category.PREPOSITION, "for", Feature.DURATION), lemma=""), *amount]
@@ -104,8 +155,8 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     if not clause and cursor[start + 3].is_a(Category.RELATIVE):
         rest = cursor.list_words_until(start + 4, Category.BOUNDARY)
         return start + 4 + len(rest), [*rest, *(duration if _is_ongoing(rest) else time_ago)]
-    has_predicate = any(word.is_a(*VERBS) or word.lemma.endswith("du") for word in clause)
-    if not has_predicate or cursor[-1].is_a(Category.SUBJECT, Category.MARKER):
+    has_predicate = any(word.is_a(*VERBS) or word.source.endswith("du") or word.lemma.endswith("du") for word in clause)
+    if not has_predicate or cursor[-1].is_a(Category.SUBJECT, Category.MARKER) or cursor[-1].has(Feature.MODAL):
         return None
     return start + 3, duration if _is_ongoing(clause) else time_ago
 
@@ -169,6 +220,11 @@ def _mark_duration_idiom(cursor: Cursor) -> Rewrite:
 DURATION_RULES = (
     _quantify_plural_duration,
     _split_half_hour,
+    _convert_half_hour,
+    _split_hour_and_half,
+    _merge_qualified_duration,
+    _convert_leading_delay,
+    _convert_minimal_duration,
     _convert_anniversary,
     _convert_time_without_event,
     _convert_ongoing_duration,

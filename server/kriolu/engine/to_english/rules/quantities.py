@@ -1,10 +1,11 @@
 """Numbers, quantifiers, degree and comparison."""
 
 from dataclasses import replace
-from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import choose_indefinite_article, derive_adverb, inflect_verb
+from kriolu.engine.to_english.rules.amounts import AMOUNT_RULES
+from kriolu.engine.to_english.rules.comparisons import COMPARISON_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
@@ -16,10 +17,8 @@ from kriolu.engine.to_english.words import (
     SPECIFIERS,
     Category,
     Feature,
-    Word,
 )
 
-COMPARATIVES = frozenset({"more", "even more", "less", "better", "worse", "bigger", "larger", "smaller", "greater"})
 COUNTED_UNITS = frozenset({"escudo", "dollar", "euro", "meter", "kilo", "kilometer", "gram", "thousand", "percent"})
 WHOLE_NOUNS = frozenset({"family", "world", "body", "house", "city", "life", "truth", "neighborhood", "planet"})
 NONASSERTIVE_FORMS = {"something": "anything", "someone": "anyone", "some": "any"}
@@ -31,6 +30,14 @@ def _convert_hundred(cursor: Cursor) -> Rewrite:
     """sen dóla -> a hundred dollars"""
     hundred = convert_word(cursor[0], Category.NUMBER, "a hundred", Feature.PLURAL)
     return (1, [hundred]) if cursor[1].english.removesuffix("s") in COUNTED_UNITS else None
+
+
+@define_rule(Category.ADJECTIVE, english={"hundred"})
+def _convert_hundred_prefix(cursor: Cursor) -> Rewrite:
+    """sentu y sinkuenta -> a hundred and fifty"""
+    if cursor[1].lemma != "y" or not cursor[2].is_a(Category.NUMBER):
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.NUMBER, "a hundred and", Feature.PLURAL), cursor[1])]
 
 
 @define_rule(Category.NUMBER)
@@ -144,45 +151,6 @@ def _use_nonassertive_form(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=NONASSERTIVE_FORMS[cursor[0].english])]
 
 
-@define_rule(Category.DEGREE, english={"so"})
-def _convert_equality(cursor: Cursor) -> Rewrite:
-    """tan grandi sima -> as big as"""
-    if cursor[2].lemma not in ("sima", "komu", "kantu"):
-        return None
-    return 3, [replace(cursor[0], english="as"), cursor[1], convert_word(cursor[2], Category.FIXED, "as")]
-
-
-@define_rule(lemmas={"ki", "di ki", "ku"})
-def _convert_comparison(cursor: Cursor) -> Rewrite:
-    """más grandi ki -> bigger than"""
-    word = cursor[0]
-    if word.lemma == "ku" and word.source.lower() != "k":
-        return None
-    if cursor[-1].english == "the same" or cursor[-2].english == "same":
-        is_noun_phrase = not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
-        return (1, [convert_word(word, Category.PREPOSITION, "as")]) if is_noun_phrase else None
-    has_comparative = any(
-        each.english in COMPARATIVES or each.lemma.startswith("mas ") for each in cursor.list_words(-5, 0)
-    )
-    is_standard = word.lemma == "di ki" or not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
-    if has_comparative and is_standard:
-        than = replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")
-        return 1 + (cursor[1].lemma == "di"), [than]
-    return (1, [convert_word(word, Category.COMPLEMENTIZER, "that")]) if word.english == "than" else None
-
-
-@define_rule(lemmas={"kantu"})
-def _convert_correlative(cursor: Cursor) -> Rewrite:
-    """kantu más sedu, midjor -> the earlier, the better"""
-    if cursor[1].english not in COMPARATIVES and not cursor[1].lemma.startswith("mas "):
-        return None
-    words = [convert_word(cursor[0], Category.FIXED, "the"), cursor[1]]
-    for previous, word in pairwise(cursor.words_after):
-        words += [Word(Category.FIXED, "the")] if previous.english == "," and word.english in COMPARATIVES else []
-        words.append(word)
-    return 1 + len(cursor.words_after), words
-
-
 @define_rule(Category.NOUN, english={"escudo", "euro", "dollar"})
 def _convert_unit_price(cursor: Cursor) -> Rewrite:
     """sen skudu kilu -> a hundred escudos a kilo"""
@@ -259,12 +227,14 @@ def _move_quantifier_before_possessive(cursor: Cursor) -> Rewrite:
 
 
 QUANTITY_RULES = (
+    *AMOUNT_RULES,
     _convert_added_half,
     _move_excess_word,
     _convert_cause_of_excess,
     _convert_approximation,
     _convert_unit_price,
     _convert_hundred,
+    _convert_hundred_prefix,
     _merge_tens_and_units,
     _complete_scale_word,
     _move_degree_word,
@@ -278,7 +248,5 @@ QUANTITY_RULES = (
     _mark_count_question,
     _convert_only_one,
     _use_nonassertive_form,
-    _convert_equality,
-    _convert_comparison,
-    _convert_correlative,
+    *COMPARISON_RULES,
 )

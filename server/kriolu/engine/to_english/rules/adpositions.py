@@ -1,0 +1,241 @@
+"""Prepositions that English adds, strands or replaces with an adverb."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.preposition_contexts import COMPLETION_VERBS, DURATIVE_VERBS, PATH_VERBS
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import DAY_PART, DURATION_NOUNS
+from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Category, Feature, Word
+
+OBJECTLESS_FORMS = {"on": "on top", "under": "underneath", "near": "nearby", "in front of": "in front"}
+TOPIC_VERBS = frozenset({"talk", "talk to", "worry", "think", "complain"})
+RELATIVE_POSITIONS = {"front": "in front of", "behind": "behind"}
+
+
+@define_rule(Category.PREPOSITION, english=OBJECTLESS_FORMS)
+def _convert_objectless_preposition(cursor: Cursor) -> Rewrite:
+    """un ovu riba -> an egg on top; nómi skrebedu riba -> a name written on it"""
+    if not cursor[1].is_a(Category.BOUNDARY) or cursor.find_previous(Category.QUESTION, Category.RELATIVE):
+        return None
+    english = "on it" if cursor[-1].english == "write" else OBJECTLESS_FORMS[cursor[0].english]
+    return 1, [replace(convert_word(cursor[0], Category.ADVERB, english), lemma="")]
+
+
+@define_rule(english={"far"})
+def _convert_distant_place(cursor: Cursor) -> Rewrite:
+    """panha agu lonji -> fetch water far away"""
+    is_adjunct = cursor[-1].is_a(Category.VERB) and cursor[-1].english not in PATH_VERBS
+    is_final = cursor[1].is_a(Category.BOUNDARY, Category.CONJUNCTION)
+    return (1, [convert_word(cursor[0], Category.ADVERB, "far away")]) if is_adjunct and is_final else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _strand_origin(cursor: Cursor) -> Rewrite:
+    """skese di undi bu ben -> forget where you came from"""
+    if cursor[1].english != "where" or not cursor[-1].is_a(Category.VERB):
+        return None
+    rest = cursor.list_words_until(1, Category.BOUNDARY)
+    if rest[-1].english not in ("come", "be", "leave"):
+        return None
+    return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "from"), lemma="")]
+
+
+@define_rule(Category.VERB, english=TOPIC_VERBS)
+def _strand_topic(cursor: Cursor) -> Rewrite:
+    """txeu kuza pa papia -> many things to talk about"""
+    is_topic = cursor[-2].english in ("thing", "something", "nothing", "anything", "a lot", "subject", "matter")
+    if cursor[-1].lemma != "pa" or not is_topic or not (cursor[1].is_a(Category.BOUNDARY) or cursor[1].lemma == "ku"):
+        return None
+    return 1, [replace(cursor[0], english=cursor[0].english.removesuffix(" to")), Word(Category.FIXED, "about")]
+
+
+@define_rule(Category.VERB, english={"do", "charge", "hide"})
+def _mark_affected_person(cursor: Cursor) -> Rewrite:
+    """kuze ki N faze-bu? -> what did I do to you?; kobra-nu un sumu -> charge us for a juice"""
+    verb, person, head = cursor[0], cursor[1], cursor[cursor.skip(2, *SPECIFIERS)]
+    if not person.is_a(Category.OBJECT):
+        return None
+    tonic = replace(person, category=Category.TONIC).add_features(Feature.PERSON)
+    end = cursor.skip(2, *OBJECT_PARTS)
+    match verb.english:
+        case "do" if end == 2 and any(word.english == "what" for word in cursor.words_before):
+            return 2, [verb, Word(Category.FIXED, "to"), tonic]
+        case "do" if head.is_a(Category.PRONOUN):
+            return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "to"), tonic]
+        case "charge" if is_in_class(head, "food", "drink", "paid_service"):
+            return 2, [verb, person, Word(Category.FIXED, "for")]
+        case "hide" if cursor[end].lemma != "di" and (
+            head.is_a(Category.PRONOUN) or head.english in ("truth", "secret")
+        ):
+            return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "from"), tonic]
+    return None
+
+
+@define_rule(Category.VERB, english={"pay"})
+def _mark_paid_service(cursor: Cursor) -> Rewrite:
+    """paga skóla -> pay for school"""
+    offset = cursor.skip(1, Category.DETERMINER, Category.POSSESSIVE)
+    is_service = is_in_class(cursor[offset], "paid_service") and cursor[offset].is_a(Category.NOUN)
+    has_amount = cursor[offset + 1].is_a(Category.NUMBER)
+    return (1, [replace(cursor[0], english="pay for")]) if is_service and not has_amount else None
+
+
+@define_rule(Category.VERB, english={"withdraw", "steal", "borrow", "collect", "fetch", "receive"})
+def _mark_source(cursor: Cursor) -> Rewrite:
+    """tra dinheru di banku -> withdraw money from the bank"""
+    end = cursor.skip(1, *OBJECT_PARTS)
+    source = cursor[cursor.skip(end + 1, *SPECIFIERS)]
+    is_source = is_in_class(source, "business", "enclosure") or source.english in ("account", "well", "fountain")
+    if end == 1 or cursor[end].lemma != "di" or not is_source:
+        return None
+    return end + 1, [*cursor.list_words(0, end), replace(cursor[end], english="from", lemma="")]
+
+
+@define_rule(Category.VERB, english={"take long"})
+def _convert_measured_delay(cursor: Cursor) -> Rewrite:
+    """dimora dôs óra -> take two hours"""
+    return (1, [replace(cursor[0], english="take")]) if cursor[2].english in DURATION_NOUNS else None
+
+
+@define_rule(Category.VERB, english={"take out"})
+def _release_particle(cursor: Cursor) -> Rewrite:
+    """tra frangu di arka -> take the chicken out of the freezer"""
+    end = cursor.skip(1, *OBJECT_PARTS)
+    if end == 1 or cursor[end].lemma != "di":
+        return None
+    source = cursor[cursor.skip(end + 1, *SPECIFIERS)]
+    if not is_in_class(source, "enclosure", "surface"):
+        return None
+    english = "out of" if is_in_class(source, "enclosure") else "off"
+    preposition = replace(cursor[end], english=english, lemma="")
+    return end + 1, [replace(cursor[0], english="take"), *cursor.list_words(1, end), preposition]
+
+
+@define_rule(Category.VERB, english={"fall off"})
+def _convert_fall_source(cursor: Cursor) -> Rewrite:
+    """kai di séu -> fall from the sky"""
+    is_surface = is_in_class(cursor[cursor.skip(1, *SPECIFIERS)], "surface", "vehicle")
+    return (1, [replace(cursor[0], english="fall from")]) if cursor[1].is_a(*OBJECT_PARTS) and not is_surface else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"na"})
+def _convert_relative_position(cursor: Cursor) -> Rewrite:
+    """na nha frenti -> in front of me; três pontu na nos frenti -> three points ahead of us"""
+    if not cursor[1].is_a(Category.POSSESSIVE) or cursor[2].english not in RELATIVE_POSITIONS:
+        return None
+    english = "ahead of" if cursor[-2].is_a(Category.NUMBER) else RELATIVE_POSITIONS[cursor[2].english]
+    preposition = merge_sources(replace(cursor[0], english=english, lemma=""), cursor[2])
+    return 3, [preposition, replace(cursor[1], category=Category.TONIC)]
+
+
+@define_rule(english={"first"})
+def _convert_precedence(cursor: Cursor) -> Rewrite:
+    """txiga prumeru ki bo -> arrive before you"""
+    is_compared = cursor[1].lemma in ("ki", "di ki") or cursor[1].source.lower() == "k"
+    end = cursor.skip(2, *OBJECT_PARTS)
+    if not is_compared or end == 2 or cursor[-1].is_a(Category.COPULA, *SPECIFIERS) or cursor[end].is_a(*VERBS):
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.PREPOSITION, "before"), lemma=""), cursor[1])]
+
+
+@define_rule(english={"than"})
+def _convert_preference(cursor: Cursor) -> Rewrite:
+    """prefiri xá di ki kafé -> prefer tea to coffee"""
+    verb = cursor.find_previous(*VERBS)
+    if verb is None or verb.english != "prefer" or not cursor[1].is_a(*OBJECT_PARTS):
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.PREPOSITION, "to"), lemma="")]
+
+
+@define_rule(english={"until then", "see you tomorrow"})
+def _release_limit(cursor: Cursor) -> Rewrite:
+    """konpanha-bu ti la -> go with you there; paga ti manhan -> pay by tomorrow"""
+    verb = next((word for word in reversed(cursor.list_clause_before()) if word.is_a(*VERBS)), None)
+    if verb is None:
+        return None
+    if cursor[0].english == "until then":
+        is_path = verb.english.partition(" ")[0] in PATH_VERBS or is_in_class(cursor[-1], "route_noun")
+        return (1, [convert_word(cursor[0], Category.ADVERB, "there", Feature.PLACE)]) if is_path else None
+    is_deadline = verb.english in COMPLETION_VERBS or is_in_class(verb, "deadline_verb")
+    if not is_deadline and verb.english not in DURATIVE_VERBS:
+        return None
+    english = "by tomorrow" if is_deadline else "until tomorrow"
+    return 1, [convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.FUTURE)]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ti", "desdi", "pa"})
+def _drop_inner_preposition(cursor: Cursor) -> Rewrite:
+    """ti di tardi -> until the afternoon"""
+    english = cursor[1].english
+    if not english.startswith("in the ") or not DAY_PART.search(english):
+        return None
+    return 2, [cursor[0], replace(cursor[1], english=english.removeprefix("in "))]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ti"})
+def _convert_upper_limit(cursor: Cursor) -> Rewrite:
+    """peza ti vinti kilu -> weigh up to twenty kilos; mama ti dôs anu -> nurse until the age of two"""
+    end = cursor.skip(1, Category.NUMBER)
+    unit, verb = cursor[end], cursor.find_previous(*VERBS)
+    is_range = cursor[-1].is_a(Category.NUMBER) or cursor[-2].is_a(Category.NUMBER)
+    if end == 1 or is_range or not unit.is_a(Category.NOUN) or unit.lemma == "ora" or verb is None:
+        return None
+    is_measure = verb.english in ("last", "take", "take long", "cost")
+    if unit.lemma == "anu" and not is_measure:
+        age = merge_sources(cursor[end - 1], unit)
+        return end + 1, [replace(cursor[0], english="until the age of", lemma=""), *cursor.list_words(1, end - 1), age]
+    if unit.english in DURATION_NOUNS and not is_measure:
+        return None
+    return 1, [replace(cursor[0], english="up to", lemma="")]
+
+
+@define_rule(Category.SUBORDINATOR, english={"since"})
+def _convert_period_start(cursor: Cursor) -> Rewrite:
+    """desdi ki nu sai ti nu txiga -> from the time we left until we arrived"""
+    has_end = any(word.lemma in ("ti", "ti ki") for word in cursor.list_words_until(1, Category.BOUNDARY))
+    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "from the time")]) if has_end else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_night_adjunct(cursor: Cursor) -> Rewrite:
+    """faze xixi na kama di noti -> pee in bed at night"""
+    is_adjunct = cursor[-1].is_a(Category.NOUN) and not is_in_class(cursor[-1], "night_compound_head")
+    is_bare = cursor[1].english == "night" and not cursor[2].is_a(Category.ADJECTIVE) and cursor[2].lemma != "di"
+    if not is_adjunct or not is_bare or not cursor.find_previous(*VERBS):
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "at night"), lemma=""), cursor[1])]
+
+
+@define_rule(english={"amid", "online"})
+def _convert_location_idiom(cursor: Cursor) -> Rewrite:
+    """na meiu di strada -> in the middle of the road; kunpra bilheti na internet -> buy the ticket online"""
+    if cursor[0].english == "amid":
+        is_group = cursor[1].has(Feature.PLURAL) or cursor[2].has(Feature.PLURAL)
+        return 1, [replace(cursor[0], english="among" if is_group else "in the middle of")]
+    is_adjunct = cursor[0].source.startswith("na ") and cursor[-1].is_a(Category.NOUN)
+    return (1, [convert_word(cursor[0], Category.ADVERB, "online")]) if is_adjunct else None
+
+
+ADPOSITION_RULES = (
+    _convert_objectless_preposition,
+    _convert_distant_place,
+    _strand_origin,
+    _strand_topic,
+    _mark_affected_person,
+    _mark_paid_service,
+    _mark_source,
+    _convert_measured_delay,
+    _release_particle,
+    _convert_fall_source,
+    _convert_relative_position,
+    _convert_precedence,
+    _convert_preference,
+    _release_limit,
+    _drop_inner_preposition,
+    _convert_upper_limit,
+    _convert_period_start,
+    _convert_night_adjunct,
+    _convert_location_idiom,
+)

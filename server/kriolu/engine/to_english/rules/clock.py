@@ -1,0 +1,202 @@
+"""Clock times."""
+
+import re
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import (
+    DAY_PART,
+)
+from kriolu.engine.to_english.words import (
+    COPULA,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+DURATIVE_VERBS = frozenset(
+    {"ten", "dura", "leba", "pasa", "falta", "meste", "trabadja", "spera", "fika", "anda", "durmi", "atraza", "studa"}
+    | {"viaja", "dimora", "gasta", "papia", "txobe", "perde", "badja", "brinka", "kuzinha", "ferve"}
+)
+SCHEDULED_VERBS = frozenset({"e", "korda", "sai", "txiga", "ben", "bai", "kumesa", "kaba", "abri", "fitxa", "labanta"})
+TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
+BOOKING_VERBS = frozenset({"marka", "muda", "adia", "konbina", "rizerva", "pasa", "poi"})
+HALF_HOUR_FORMS = frozenset({"meia", "meiu", "mea"})
+DAY_PARTS = {
+    **dict.fromkeys(("manhan", "palmanhan", "sedu", "madrugada"), "in the morning"),
+    "tardi": "in the afternoon",
+    "noti": "at night",
+}
+# A number of hours before these words is a duration.
+MEASURED_WORDS = ("ago", "late", "earlier", "before", "after", "ahead", "behind", "more", "less")
+
+
+@define_rule(Category.VERB, lemmas={"falta"})
+def _convert_minutes_to_hour(cursor: Cursor) -> Rewrite:
+    """falta dés (minutu) pa novi -> it is ten to nine"""
+    if (cursor[1].lemma, cursor[2].lemma, cursor[3].lemma) == ("un", "kuartu", "pa"):
+        return 1, [replace(COPULA, lemma="e", source=cursor[0].source)]
+    offset = 3 if cursor[2].english == "minute" else 2
+    if (
+        not cursor[1].is_a(Category.NUMBER)
+        or cursor[offset].lemma != "pa"
+        or not cursor[offset + 1].is_a(Category.NUMBER)
+    ):
+        return None
+    to = replace(convert_word(cursor[offset], Category.FIXED, "to"), lemma="")
+    return offset + 1, [replace(COPULA, source=cursor[0].source), *cursor.list_words(1, offset), to]
+
+
+def _read_minutes(cursor: Cursor, offset: int) -> tuple[str, int]:
+    """Return the minutes of "y meia", "y un kuartu" or "y dés" at `offset`, and their word count."""
+    first, second = cursor[offset + 1], cursor[offset + 2]
+    if cursor[offset].lemma != "y":
+        return "", 0
+    if first.source.lower() in HALF_HOUR_FORMS:
+        return "thirty", 2
+    if first.lemma == "un" and second.lemma == "kuartu" and (offset > 1 or cursor[offset + 3].lemma == "di"):
+        return "fifteen", 3
+    is_minutes = offset > 1 and first.is_a(Category.NUMBER) and not second.is_a(Category.NOUN)
+    return ("oh five" if first.english == "five" else first.english, 2) if is_minutes else ("", 0)
+
+
+def _read_day_part(cursor: Cursor, offset: int) -> tuple[list[Word], int]:
+    """Return the adverb for "di tardi" at `offset`, and its word count."""
+    word, following = cursor[offset], cursor[offset + 1]
+    if word.lemma == "di" and following.lemma in DAY_PARTS:
+        adverb = replace(convert_word(word, Category.ADVERB, DAY_PARTS[following.lemma]), lemma="")
+        return [merge_sources(adverb, following)], 2
+    is_adverb = word.is_a(Category.ADVERB) and DAY_PART.search(word.english) and "di" in word.source.lower().split()
+    return ([word], 1) if is_adverb else ([], 0)
+
+
+def _is_punctual(cursor: Cursor, end: int) -> bool:
+    """Return whether the verb before the cursor names an event, so that the hours up to `end` are a clock time."""
+    verb, previous = cursor.find_previous(*VERBS), cursor[-1]
+    if verb is None or cursor[0].lemma == "un" or cursor[2].lemma == "di":
+        return False
+    return (
+        verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_VERBS
+        or verb.english.startswith(("get ", "be ready"))
+        or (verb.english == "have" and previous.is_a(Category.NOUN, Category.ADJECTIVE))
+        or (previous.lemma == "pasa" and cursor[end].is_a(Category.BOUNDARY))
+    )
+
+
+def _is_governed_time(cursor: Cursor, end: int) -> bool:
+    """ti três óra; di dôs óra ti kuatu; entri dôs y três óra"""
+    previous = cursor[-1]
+    if previous.lemma == "pa" and cursor[0].lemma == "un":
+        return any(word.lemma in BOOKING_VERBS for word in cursor.words_before)
+    is_range_start = (
+        previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and cursor[end + 1].is_a(Category.NUMBER)
+    )
+    verb = cursor.find_previous(*VERBS)
+    is_range_end = previous.lemma == "y" and cursor[-3].lemma == "entri" and not (verb and verb.lemma in DURATIVE_VERBS)
+    return is_range_start or is_range_end or previous.lemma in (*TIME_PREPOSITIONS, "e")
+
+
+@define_rule(Category.NUMBER, Category.DETERMINER)
+def _convert_clock_time(cursor: Cursor) -> Rewrite:
+    """(na) tres óra -> at three o'clock; tres (óra) y meia -> at three thirty"""
+    hour, previous = cursor[0], cursor[-1]
+    if (not hour.is_a(Category.NUMBER) and hour.lemma != "un") or " than " in hour.english:
+        return None
+    hour_end = 2 if cursor[1].lemma == "ora" else 1
+    minutes, minute_count = _read_minutes(cursor, hour_end)
+    end = hour_end + minute_count
+    day_part, day_part_count = _read_day_part(cursor, end)
+    is_short = hour_end == 1
+    if (is_short and not minutes and not (day_part and hour.is_a(Category.NUMBER))) or _is_measure(cursor, end):
+        return None
+    has_day_part = bool(day_part) or any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
+    is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)
+    is_timed_event = is_adjunct and (_is_punctual(cursor, hour_end) or previous.has(Feature.TIME))
+    is_event_time = (
+        previous.lemma in ("e", "ser", "foi", "era")
+        and cursor[-2].is_a(Category.NOUN, Category.NAME, Category.MARKER)
+        and not cursor[-2].has(Feature.PERFECT)
+    )
+    is_fronted = previous.is_a(Category.BOUNDARY) and cursor[end + day_part_count].is_a(Category.SUBJECT)
+    is_event_time |= is_fronted and hour.lemma != "un"
+    if not (is_timed_event or is_event_time or has_day_part or is_short or _is_governed_time(cursor, hour_end)):
+        return None
+    english = re.sub(r"\ban?$", "one", hour.english)
+    suffix = merge_sources(Word(Category.FIXED, minutes or ("" if day_part else "o'clock")), *cursor.list_words(1, end))
+    preposition = [Word(Category.FIXED, "at")] if is_adjunct or is_event_time else []
+    return end + day_part_count, [
+        *preposition,
+        convert_word(hour, Category.NUMBER, english, Feature.TIME),
+        suffix,
+        *day_part,
+    ]
+
+
+def _is_measure(cursor: Cursor, end: int) -> bool:
+    """três óra antis di vôu -> three hours before the flight"""
+    following = cursor[end]
+    is_clausal = following.english in ("before", "after") and cursor[end + 1].is_a(Category.SUBJECT, Category.VERB)
+    is_measured = following.english.startswith(MEASURED_WORDS) or following.lemma == "pur"
+    return is_measured and not is_clausal and not cursor[-1].is_a(Category.PREPOSITION)
+
+
+@define_rule(Category.NOUN)
+def _convert_timetabled_noun(cursor: Cursor) -> Rewrite:
+    """misa di séti óra -> the seven o'clock mass"""
+    is_timed = cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "ora"
+    if not is_timed or not is_in_class(cursor[0], "timetabled_noun") or cursor[-1].is_a(*SPECIFIERS):
+        return None
+    time = convert_word(cursor[2], Category.DETERMINER, f"the {cursor[2].english} o'clock")
+    return 4, [merge_sources(time, cursor[3]), cursor[0]]
+
+
+@define_rule(Category.NUMBER)
+def _convert_hour_less_minutes(cursor: Cursor) -> Rewrite:
+    """kuatu (óra) ménus dés -> ten to four"""
+    end = 2 if cursor[1].lemma == "ora" else 1
+    minutes = cursor[end + 1]
+    if (
+        not cursor[end].source.lower().startswith(("ménus", "menus"))
+        or not minutes.is_a(Category.NUMBER)
+        or minutes.copied_unit
+    ):
+        return None
+    preposition = (
+        []
+        if cursor[-1].is_a(Category.COPULA, Category.PREPOSITION, Category.BOUNDARY)
+        else [Word(Category.FIXED, "at")]
+    )
+    return end + 2, [*preposition, minutes, convert_word(cursor[end], Category.FIXED, "to"), cursor[0]]
+
+
+@define_rule(lemmas={"un"})
+def _convert_quarter_to_hour(cursor: Cursor) -> Rewrite:
+    """sai un kuartu pa sais -> leave at a quarter to six; after other verbs, "kuartu" is a room"""
+    verb = cursor.find_previous(*VERBS)
+    is_hour = cursor[2].lemma == "pa" and cursor[3].is_a(Category.NUMBER) and not cursor[4].has(Feature.PERSON)
+    if cursor[1].lemma != "kuartu" or not is_hour or verb is None or verb.lemma not in SCHEDULED_VERBS:
+        return None
+    english = "a quarter to" if cursor[-1].is_a(Category.COPULA, Category.PREPOSITION) else "at a quarter to"
+    return 3, [merge_sources(convert_word(cursor[0], Category.FIXED, english), cursor[1], cursor[2])]
+
+
+@define_rule(Category.NOUN, lemmas={"ora"})
+def _convert_added_half_hour(cursor: Cursor) -> Rewrite:
+    """dura dôs óra y meia -> last two hours and a half"""
+    if cursor[1].lemma != "y" or cursor[2].source.lower() not in HALF_HOUR_FORMS:
+        return None
+    return 3, [cursor[0], merge_sources(convert_word(cursor[1], Category.ADVERB, "and a half"), cursor[2])]
+
+
+CLOCK_RULES = (
+    _convert_minutes_to_hour,
+    _convert_hour_less_minutes,
+    _convert_quarter_to_hour,
+    _convert_timetabled_noun,
+    _convert_clock_time,
+    _convert_added_half_hour,
+)

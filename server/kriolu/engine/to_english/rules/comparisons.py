@@ -1,0 +1,102 @@
+"""Comparatives, superlatives and comparisons of equality."""
+
+from dataclasses import replace
+from itertools import pairwise
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.words import (
+    NOUN_PHRASE_STARTS,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    Category,
+    Feature,
+    Word,
+)
+
+COMPARATIVES = frozenset(
+    {"more", "even more", "less", "better", "worse", "bigger", "larger", "smaller", "greater", "longer"}
+)
+SUPERLATIVES = {"better": "the best", "worse": "the worst"}
+
+
+@define_rule(Category.DEGREE, english={"so"})
+def _convert_equality(cursor: Cursor) -> Rewrite:
+    """tan grandi sima -> as big as"""
+    if cursor[2].lemma not in ("sima", "komu", "kantu"):
+        return None
+    return 3, [replace(cursor[0], english="as"), cursor[1], convert_word(cursor[2], Category.FIXED, "as")]
+
+
+@define_rule(lemmas={"ki", "di ki", "ku"})
+def _convert_comparison(cursor: Cursor) -> Rewrite:
+    """más grandi ki -> bigger than"""
+    word = cursor[0]
+    if word.lemma == "ku" and word.source.lower() != "k":
+        return None
+    if cursor[-1].english == "the same" or cursor[-2].english == "same":
+        is_noun_phrase = not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
+        return (1, [convert_word(word, Category.PREPOSITION, "as")]) if is_noun_phrase else None
+    has_comparative = any(
+        each.english in COMPARATIVES or each.english.endswith(" more") or each.lemma.startswith("mas ")
+        for each in cursor.list_words(-5, 0)
+    )
+    is_standard = word.lemma == "di ki" or not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
+    if has_comparative and is_standard and cursor[-1].english != "first":
+        than = replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")
+        return 1 + (cursor[1].lemma == "di"), [than]
+    is_preference = any(each.english == "prefer" for each in cursor.words_before)
+    if word.english != "than" or (is_preference and cursor[1].is_a(Category.NOUN, *SPECIFIERS)):
+        return None
+    return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
+
+
+@define_rule(lemmas={"kantu"})
+def _convert_correlative(cursor: Cursor) -> Rewrite:
+    """kantu más sedu, midjor -> the earlier, the better"""
+    if cursor[1].english not in COMPARATIVES and not cursor[1].lemma.startswith("mas "):
+        return None
+    words = [convert_word(cursor[0], Category.FIXED, "the"), cursor[1]]
+    for previous, word in pairwise(cursor.words_after):
+        is_misread = previous.english == "," and word.english == "but" and word.lemma == "mas"
+        comparative = convert_word(word, Category.ADVERB, "more") if is_misread else word
+        words += (
+            [Word(Category.FIXED, "the")] if previous.english == "," and comparative.english in COMPARATIVES else []
+        )
+        words.append(comparative)
+    return 1 + len(cursor.words_after), words
+
+
+@define_rule(Category.DEGREE, english={"more"})
+def _move_difference(cursor: Cursor) -> Rewrite:
+    """más bédju ki mi dôs anu -> two years older than me"""
+    end = cursor.skip(3, Category.TONIC, Category.NAME, Category.POSSESSIVE, Category.NOUN)
+    is_difference = (cursor[end].is_a(Category.NUMBER) or cursor[end].lemma == "un") and is_in_class(
+        cursor[end + 1], "unit"
+    )
+    if cursor[2].english != "than" or end == 3 or not is_difference or not cursor[end + 2].is_a(Category.BOUNDARY):
+        return None
+    number, unit = cursor[end], cursor[end + 1]
+    english = (
+        f"{number.english} {pluralize_noun(unit.english)}" if number.has(Feature.PLURAL) else f"one {unit.english}"
+    )
+    return end + 2, [merge_sources(convert_word(number, Category.ADVERB, english), unit), *cursor.list_words(0, end)]
+
+
+@define_rule(Category.ADJECTIVE, english=SUPERLATIVES)
+def _convert_irregular_superlative(cursor: Cursor) -> Rewrite:
+    """é midjór di mundu -> is the best in the world"""
+    if not cursor[-1].is_a(Category.COPULA) or cursor[1].lemma != "di" or not cursor[2].is_a(*NOUN_PHRASE_STARTS):
+        return None
+    return 1, [replace(cursor[0], english=SUPERLATIVES[cursor[0].english])]
+
+
+COMPARISON_RULES = (
+    _convert_equality,
+    _convert_comparison,
+    _convert_correlative,
+    _move_difference,
+    _convert_irregular_superlative,
+)
