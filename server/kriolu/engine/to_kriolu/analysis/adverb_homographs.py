@@ -121,8 +121,18 @@ def _resolve_only(words: Sequence[Word], index: int) -> Category | None:
 
 def _resolve_little(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the adjective of "when I was little"."""
+    if get_word(words, index - 1).text == "a" and get_word(words, index + 1).text == "present":
+        return Category.ADJECTIVE
     is_predicate = get_word(words, skip_adverbs(words, index - 1, -1)).lemma == "be"
     return Category.ADJECTIVE if is_predicate and get_word(words, index + 1).category is not Category.NOUN else None
+
+
+def _resolve_present(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the noun of "a nice present"."""
+    previous, _, following = get_neighbors(words, index)
+    return (
+        Category.NOUN if previous.category is Category.ADJECTIVE and following.category is not Category.NOUN else None
+    )
 
 
 def _resolve_even(words: Sequence[Word], index: int) -> Category | None:
@@ -139,6 +149,7 @@ ADVERB_RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = 
     "enough": _resolve_enough,
     "even": _resolve_even,
     "little": _resolve_little,
+    "present": _resolve_present,
     "open": _resolve_open,
     "home": _resolve_home,
     "only": _resolve_only,

@@ -4,6 +4,8 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
+    OBJECT_START_CATEGORIES,
     WORD_CLASSES,
     Category,
     Inflection,
@@ -36,6 +38,15 @@ def expand_possessive(words: list[Word], index: int) -> None:
     if may_be_subject and (is_predicate or following.inflection is Inflection.GERUND) and not has_own_verb:
         subject = create_word(SUBJECTS_BY_POSSESSIVE[word.text], Category.PRONOUN, [word])
         words[index : index + 1] = [subject, create_verb("is")]
+
+
+def restore_lets(words: list[Word], index: int) -> None:
+    """Undo the expansion to "let us" in "my boss lets me leave", where the verb has a subject."""
+    previous, word, _ = get_neighbors(words, index)
+    has_subject = previous.category in NOMINAL_CATEGORIES or previous.text in ("he", "she", "it", "never", "always")
+    has_object = get_word(words, index + 2).category in OBJECT_START_CATEGORIES
+    if word.source_text.lower() == "lets" and matches_texts(words, index, "let", "us") and has_subject and has_object:
+        words[index : index + 2] = [create_verb("lets", [word])]
 
 
 def restore_copula(words: list[Word], index: int) -> None:

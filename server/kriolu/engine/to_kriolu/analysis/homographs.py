@@ -36,7 +36,9 @@ def resolve_homograph(words: Sequence[Word], index: int) -> None:
 def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
     """Tell "I saw her sister" from "I saw her yesterday"."""
     previous, word, following = get_neighbors(words, index)
-    precedes_adverbial = following.is_in("deictic_time") and following.text != "last"
+    precedes_adverbial = (following.is_in("deictic_time") and following.text != "last") or (
+        following.text == "right" and get_word(words, index + 2).text in ("now", "away")
+    )
     is_gift = following.text in ("money", "food", "water", "time") or following.category is Category.NUMBER
     is_recipient = word.text == "her" and is_gift and previous.lemma in ("give", "lend", "owe", "pay", "send")
     is_appointed = previous.lemma in ("elect", "appoint", "name", "nominate") and following.is_in("title")
@@ -98,7 +100,9 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
         return Category.SUBORDINATOR if is_relative else Category.DETERMINER
     subject_end = find_noun_phrase_end(words, index + 1)
     ends_clause = (
-        get_word(words, subject_end).text == "," and following.category is Category.NOUN and not following.is_plural
+        get_word(words, subject_end).text == ","
+        and following.category in (Category.NOUN, Category.ADJECTIVE)
+        and not words[subject_end - 1].is_plural
     )
     if ends_clause or not has_finite_verb(words[subject_end:]):
         return Category.DETERMINER
@@ -182,7 +186,10 @@ def _resolve_like(words: Sequence[Word], index: int) -> Category | None:
 
 def _resolve_please(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the interjection everywhere except in "hard to please"."""
-    return None if get_word(words, index - 1).text == "to" else Category.INTERJECTION
+    previous, _, following = get_neighbors(words, index)
+    if previous.text in ("can", "not") and following.category is Category.PRONOUN:
+        return Category.VERB
+    return None if previous.text == "to" else Category.INTERJECTION
 
 
 RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {

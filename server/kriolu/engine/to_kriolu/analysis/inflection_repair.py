@@ -71,7 +71,7 @@ def mark_adjectival_participles(words: Sequence[Word], lexicon: Lexicon) -> None
             continue
         if _describes_object(words, index, verb):
             set_category(word, Category.ADJECTIVE)
-        if word.inflection is not Inflection.PARTICIPLE or not verb.is_in("linking_verb"):
+        if word.inflection is not Inflection.PARTICIPLE or not verb.is_in("linking_verb") or verb.text == "being":
             continue
         is_temporary = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
         is_state = is_temporary and not word.is_in("event_participle")
@@ -100,7 +100,8 @@ def _find_governing_word(words: Sequence[Word], index: int) -> Word:
             continue
         subject_start = skip_adverbs(words, auxiliary_index + 1)
         subject_end = find_extended_phrase_end(words, subject_start)
-        if auxiliary.lemma == "have" and get_word(words, subject_end).category is Category.PREPOSITION:
+        has_modifier = get_word(words, subject_end).category is Category.PREPOSITION and subject_end < index
+        if has_modifier and not words[index].has_gerund_suffix:
             subject_end = find_extended_phrase_end(words, subject_end + 1)
         is_inverted = starts_clause(words, auxiliary_index) or words[0].is_in("question_word")
         if is_inverted and subject_end > subject_start and subject_end in subject_ends:

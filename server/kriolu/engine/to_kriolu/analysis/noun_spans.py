@@ -43,7 +43,9 @@ def find_extended_phrase_end(words: Sequence[Word], start: int) -> int:
     end = find_noun_phrase_end(words, start)
     while end > start and get_word(words, end).text in ("of", "and", "per"):
         next_end = find_noun_phrase_end(words, end + 1)
-        starts_new_clause = words[end].text == "and" and get_word(words, end + 1).is_in("nominative_pronoun")
+        starts_new_clause = words[end].text == "and" and get_word(words, end + 1).is_in(
+            "nominative_pronoun", "question_word"
+        )
         if next_end == end + 1 or starts_new_clause:
             break
         end = next_end

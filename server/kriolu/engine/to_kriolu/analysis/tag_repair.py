@@ -6,6 +6,7 @@ from kriolu.engine.to_kriolu.analysis.chat_repair import (
     expand_plural_subject,
     expand_possessive,
     restore_copula,
+    restore_lets,
     restore_locative_copula,
     separate_run_on_command,
     separate_run_on_question,
@@ -50,6 +51,7 @@ def repair_tags(words: list[Word]) -> None:
             _front_please,
             move_preverbal_last,
             resolve_clitic,
+            restore_lets,
             expand_possessive,
             expand_plural_subject,
             restore_copula,
@@ -162,6 +164,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
         return
     is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for")
     has_object = word.category is Category.ADJECTIVE or following.category in OBJECT_START_CATEGORIES
+    is_bare_clause = previous.text in ("before", "without") and following.category in PAUSE_CATEGORIES
     is_depictive = (
         previous.category is Category.NOUN
         and (following.is_plural or following.is_in("lexical_plural"))
@@ -172,6 +175,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
     is_witnessed = previous.is_in("age_group_noun") and find_earlier_verb(words, index).is_in("depictive_verb")
     if (
         (is_governed and has_object)
+        or is_bare_clause
         or is_depictive
         or is_activity
         or is_witnessed

@@ -200,7 +200,7 @@ def _has_literal_reading(text: str, words: Sequence[Word], end: int) -> bool:
     """Recognize "a little boy" and "any more rice", where the words do not form a unit."""
     following = get_word(words, end)
     if text == "a little" and following.category is Category.ADJECTIVE:
-        return get_word(words, end + 1).category is Category.NOUN
+        return following.text == "present" or get_word(words, end + 1).category is Category.NOUN
     if text == "a little":
         return following.category is Category.NOUN and following.is_in("little_noun")
     return text in ("any more", "this one", "that one") and following.category is Category.NOUN

@@ -36,7 +36,9 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
     word = words[index]
     lacks_verb = get_word(words, index - 1).is_in("nominative_pronoun") and not has_finite_verb(words)
     precedes_object = (
-        index == 0 and get_word(words, 1).is_in("article", "possessive_determiner") and word.is_in("adjectival_verb")
+        index == 0
+        and get_word(words, 1).is_in("article", "possessive_determiner", "demonstrative")
+        and word.is_in("adjectival_verb")
     )
     if can_be_verb(word) or ((lacks_verb or precedes_object) and Category.VERB in word.readings):
         if _follows_subject_pronoun(words, index):
@@ -154,7 +156,7 @@ def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
     if previous.text in ("still", "always", "never", "often"):
         return get_word(words, index - 2).text in ("and", "but")
     if previous.text != "and":
-        return False
+        return words[0].text == "whoever" and previous.text in ("first", "last", "late") and _is_likely_verb(word)
     earlier_verb, conjunct = find_earlier_verb(words, index), get_word(words, index - 2)
     follows_main_verb = earlier_verb.inflection is Inflection.PRESENT and not earlier_verb.is_in("auxiliary")
     follows_adverbial = conjunct.category is Category.ADVERB or conjunct.is_in("time_noun")
@@ -226,7 +228,11 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
     previous, word, following = get_neighbors(words, index)
     if not starts_clause(words, index) or previous.category is Category.SUBORDINATOR or word.text == "like":
         return False
-    is_advice = index == 0 and word.is_in("serial_complement") and following.text in ("so", "so that", "hard", "more")
+    is_advice = (
+        index == 0
+        and word.is_in("serial_complement")
+        and (following.text in ("so", "so that", "hard", "more") or following.text.endswith("ly"))
+    )
     if is_advice or (word.text == "come" and previous.category is not Category.CONJUNCTION):
         return True
     if word.text == "put" and following.is_in("particle"):
@@ -255,7 +261,10 @@ def _is_inverted_auxiliary(words: Sequence[Word], index: int) -> bool:
     if word.category is not Category.MODAL and not is_auxiliary_do:
         return False
     start = find_clause_start(words, index)
-    follows_question_phrase = words[start].is_in("question_word") and get_word(words, index - 1).text != "who"
+    follows_question_phrase = words[start].is_in("question_word") and get_word(words, index - 1).text not in (
+        "who",
+        "to",
+    )
     return (start == index or follows_question_phrase) and starts_noun_phrase(words, skip_adverbs(words, index + 1))
 
 

@@ -5,7 +5,7 @@ from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infi
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, Category, Inflection
 
-DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "that", "those", "any"})
+DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "that", "those", "any", "some"})
 
 
 def is_relative_pronoun(phrase: Phrase) -> bool:
@@ -86,6 +86,11 @@ def _starts_contact_clause(subject: Phrase) -> bool:
         antecedent.index == 0 or is_time_phrase(antecedent) or antecedent.previous.category is Category.VERB
     )
     is_topic = is_topic or antecedent.head.text in ("everything", "anything", "nothing", "something")
+    is_topic = is_topic or (
+        antecedent.first.text in ("a", "an", "some")
+        and subject.first.category is Category.POSSESSIVE
+        and subject.next.next.category in CLAUSE_SEPARATORS
+    )
     if subject.head.text in ("all", "both"):
         return False
     if antecedent.category is not Category.NOUN or not (subject.head.is_in("subject_pronoun") or is_topic):

@@ -72,7 +72,11 @@ def _joins_serial_verbs(phrase: Phrase) -> bool:
 def _is_relative_that(phrase: Phrase) -> bool:
     """Tell "the boat that sank" from "tell her that it sank"."""
     antecedent = phrase.previous
-    if phrase.next.category is Category.VERB or _follows_degree(phrase):
+    if (
+        phrase.next.category is Category.VERB
+        or _follows_degree(phrase)
+        or antecedent.head.text in ("happy", "glad", "sad", "fault", "shame", "pity")
+    ):
         return True
     is_recipient = antecedent.previous.head.is_in("informing_verb")
     return antecedent.category is Category.NOUN and not is_recipient and not antecedent.head.is_in("complement_noun")

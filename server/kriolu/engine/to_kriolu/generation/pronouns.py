@@ -25,10 +25,9 @@ def translate_pronoun(phrase: Phrase, target: Target) -> list[OutputUnit]:
     ):
         return []
     if pronoun.text not in PRONOUN_PERSONS:
-        is_question = (
-            phrase.is_in_question
-            or find_clause_opener(phrase.previous if phrase.previous.is_finite else phrase).head.text == "if"
-        )
+        is_question = phrase.is_in_question or find_clause_opener(
+            phrase.previous if phrase.previous.is_finite else phrase
+        ).head.text in ("if", "as soon as", "in case", "when", "before")
         is_negated_subject = phrase.next.is_finite and analyze_verb_group(phrase.next).is_negative
         conditions = {
             "negative": is_negative_context(phrase) or is_negated_subject,

@@ -8,6 +8,7 @@ from kriolu.engine.to_kriolu.words import (
     SPECIFIER_CATEGORIES,
     VERBAL_CATEGORIES,
     Category,
+    Inflection,
     Word,
     create_comma,
     create_word,
@@ -61,13 +62,15 @@ def _rewrite_rate(words: list[Word], index: int) -> None:
 
 def _rewrite_manner_clause(words: list[Word], index: int) -> None:
     """Turn "do it the way I showed you" into "do it as I showed you"."""
-    follows_object = get_word(words, index - 1).category in (Category.PRONOUN, Category.NOUN)
+    previous = get_word(words, index - 1)
+    follows_object = previous.category in (Category.PRONOUN, Category.NOUN) or previous.text in ("just", "exactly")
     if (
         follows_object
         and matches_texts(words, index, "the", "way")
         and get_word(words, index + 2).is_in("subject_pronoun")
     ):
-        words[index : index + 2] = [create_word("as", Category.PREPOSITION, words[index : index + 2])]
+        start = index - (previous.text == "just")
+        words[start : index + 2] = [create_word("as", Category.PREPOSITION, words[start : index + 2])]
 
 
 def _rewrite_nothing_but(words: list[Word], index: int) -> None:
@@ -181,7 +184,28 @@ def _rewrite_clause_opener(words: list[Word], index: int) -> None:
             words[index:start] = [create_word("too bad (regret)", Category.SUBORDINATOR, words[index:start])]
 
 
+def _rewrite_long_elapsed_time(words: list[Word], index: int) -> None:
+    """Mark the "for a long time" of a perfect, which reaches the present."""
+    if not matches_texts(words, index, "for", "a", "long", "time"):
+        return
+    is_perfect = any(word.text in ("have", "has") for word in words[:index]) and any(
+        word.inflection is Inflection.PARTICIPLE for word in words[:index]
+    )
+    if is_perfect:
+        words[index : index + 4] = [create_word("for long (elapsed)", Category.ADVERB, words[index : index + 4])]
+
+
+def _move_quantity_after_gerund(words: list[Word], index: int) -> None:
+    """Turn "from so much walking" into "from walking so much"."""
+    previous, word, following = get_neighbors(words, index)
+    is_quantity = word.text in ("so much", "too much") and previous.category is Category.PREPOSITION
+    if is_quantity and following.inflection is Inflection.GERUND:
+        words[index : index + 2] = [following, word]
+
+
 ADVERBIAL_RULES = (
+    _rewrite_long_elapsed_time,
+    _move_quantity_after_gerund,
     _move_only_before_time,
     _rewrite_sharp,
     _rewrite_clause_opener,

@@ -130,7 +130,7 @@ def _rewrite_proportion(words: list[Word], index: int) -> None:
 
 def _starts_proportion(words: Sequence[Word], index: int) -> bool:
     following = get_word(words, index + 1)
-    is_comparative = following.text in ("more", "less") or following.inflection is Inflection.COMPARATIVE
+    is_comparative = following.text in ("more", "less", "sooner") or following.inflection is Inflection.COMPARATIVE
     has_noun = get_word(words, index + 2).category is Category.NOUN or get_word(words, index + 2).text in (
         "one",
         "ones",
@@ -247,6 +247,14 @@ def _separate_embedded_what(words: list[Word], index: int) -> None:
     )
     is_agent = subject.text == "people" or subject.category is Category.NAME or subject.is_in("address_noun")
     if is_embedded and is_agent and get_word(words, index + 2).is_finite:
+        words[index].ends_phrase = True
+    is_defined = subject.category is Category.NOUN and get_word(words, index + 2).text == "is"
+    if (
+        words[index].text == "what"
+        and index > 0
+        and is_defined
+        and get_word(words, index + 3).category in CLAUSE_SEPARATORS
+    ):
         words[index].ends_phrase = True
 
 

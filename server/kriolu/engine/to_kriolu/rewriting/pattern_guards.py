@@ -50,6 +50,13 @@ def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
     """Recognize "am not yet", "turn right after" and "this kind of"."""
     previous, first, _ = get_neighbors(words, match.start)
     negates_verb = first.category is Category.NEGATION and previous.category in VERBAL_CATEGORIES
+    has_subject = previous.is_in("nominative_pronoun") or previous.text in ("all", "both")
+    is_predicate_verb = (
+        has_subject
+        and first.category is Category.VERB
+        and not first.is_in("auxiliary")
+        and first.inflection is not Inflection.GERUND
+    )
     is_direction = first.text in ("left", "right") and previous.lemma == "turn"
     is_predicate = (
         previous.lemma == "be"
@@ -58,6 +65,7 @@ def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
     )
     return (
         negates_verb
+        or is_predicate_verb
         or is_direction
         or is_predicate
         or _is_elapsed_period(match, words)

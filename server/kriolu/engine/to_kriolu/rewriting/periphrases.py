@@ -124,7 +124,12 @@ def _move_infinitive_negation(words: list[Word], index: int) -> None:
     """Turn "told me not to go" into "told me to not go"."""
     previous, word, following = get_neighbors(words, index)
     is_negated = word.category is Category.NEGATION and following.category is Category.INFINITIVE
-    if is_negated and not previous.is_in("auxiliary"):
+    if is_negated and (matches_texts(words, index - 2, "so", "as") or matches_texts(words, index - 2, "in", "order")):
+        words[index - 2 : index + 2] = [
+            create_word("in order to", Category.INFINITIVE, [*words[index - 2 : index], following]),
+            word,
+        ]
+    elif is_negated and not previous.is_in("auxiliary"):
         words[index : index + 2] = [following, word]
 
 
@@ -158,6 +163,10 @@ def _move_floating_quantifier(words: list[Word], index: int) -> None:
 def _remove_stranded_to(words: list[Word], index: int) -> None:
     """Turn "I don't want to" into "I don't want"."""
     previous, word, following = get_neighbors(words, index)
+    if word.text == "to" and previous.lemma == "have" and following.category in CLAUSE_SEPARATORS:
+        replace_verb(words, index - 1, "need", previous.inflection)
+        del words[index]
+        return
     takes_infinitive = previous.is_in("bare_infinitive_verb") and not previous.is_in("motion_verb")
     if word.text == "to" and takes_infinitive and following.category in CLAUSE_SEPARATORS:
         del words[index]

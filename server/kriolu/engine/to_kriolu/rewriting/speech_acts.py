@@ -25,6 +25,10 @@ def _rewrite_let_us(words: list[Word], index: int) -> None:
     """Turn "let's go" into "we go", with a verb that takes no marker."""
     if not matches_texts(words, index, "let", "us") or not starts_clause(words, index):
         return
+    if get_word(words, index + 2).text == "all" and get_word(words, index + 3).category is Category.VERB:
+        adverb = create_word("together", Category.ADVERB, [words.pop(index + 2)])
+        if all(word.text != "together" for word in words):
+            words.insert(find_clause_end(words, index), adverb)
     verb = get_word(words, skip_adverbs(words, index + 2))
     if verb.category is Category.VERB and verb.text != "know":
         verb.inflection = Inflection.BARE
@@ -154,7 +158,15 @@ def _rewrite_thanks(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("thank you (formula)", Category.INTERJECTION, words[index : index + 2])]
 
 
+def _rewrite_proposal(words: list[Word], index: int) -> None:
+    """Turn "how about tomorrow morning" into "and tomorrow morning"."""
+    is_proposal = words[index].text in ("how", "what") and get_word(words, index + 1).text == "about"
+    if is_proposal and starts_clause(words, index):
+        words[index : index + 2] = [create_word("and", Category.CONJUNCTION, words[index : index + 2])]
+
+
 SPEECH_ACT_RULES = (
+    _rewrite_proposal,
     _rewrite_thanks,
     _rewrite_wellbeing_question,
     _rewrite_absence,

@@ -1,7 +1,9 @@
 """Rewriting of passives and causatives that Kriolu says with a plain active verb."""
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb
 from kriolu.engine.to_kriolu.words import (
+    WORD_CLASSES,
     Category,
     Inflection,
     Word,
@@ -9,6 +11,7 @@ from kriolu.engine.to_kriolu.words import (
     find_clause_end,
     get_neighbors,
     get_word,
+    matches_texts,
     replace_verb,
 )
 
@@ -56,4 +59,27 @@ def _rewrite_naming(words: list[Word], index: int) -> None:
         words[index + 2 : index + 2] = [create_word("name", Category.NOUN), create_word("of", Category.PREPOSITION)]
 
 
-VOICE_RULES = (_rewrite_naming, _rewrite_recipient_passive, _rewrite_causative)
+def _rewrite_get_passive(words: list[Word], index: int) -> None:
+    """Turn "got robbed" into "was robbed"."""
+    verb, participle = words[index], get_word(words, index + 1)
+    if verb.text == "got" and participle.text in WORD_CLASSES["undergone_participle"]:
+        words[index : index + 2] = [create_verb("was", [verb]), create_verb(participle.text, [participle])]
+        words[index + 1].inflection = Inflection.PARTICIPLE
+
+
+def _rewrite_pseudo_cleft(words: list[Word], index: int) -> None:
+    """Turn "she was the one who called" into "it was her who called"."""
+    subject, copula = words[index], get_word(words, index + 1)
+    is_cleft = copula.lemma == "be" and matches_texts(words, index + 2, "the", "one", "who")
+    if is_cleft and subject.text in OBJECT_PRONOUNS_BY_SUBJECT:
+        focus = create_word(OBJECT_PRONOUNS_BY_SUBJECT[subject.text], Category.PRONOUN, [subject])
+        words[index : index + 4] = [create_word("it", Category.PRONOUN), copula, focus]
+
+
+VOICE_RULES = (
+    _rewrite_get_passive,
+    _rewrite_pseudo_cleft,
+    _rewrite_naming,
+    _rewrite_recipient_passive,
+    _rewrite_causative,
+)

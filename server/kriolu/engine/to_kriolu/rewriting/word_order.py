@@ -110,7 +110,7 @@ def _is_inversion(words: Sequence[Word], start: int, auxiliary_index: int, subje
     has_question_word = auxiliary_index > start
     is_question = has_question_word or ends_with_question_mark(words)
     is_coordinated = get_word(words, start - 1).text in ("and", "but", "or", ",")
-    if is_coordinated and not is_question and not subject.is_in("subject_pronoun"):
+    if is_coordinated and not is_question and not subject.is_in("subject_pronoun") and subject.text != "there":
         return False
     if auxiliary.lemma == "be":
         return _is_copula_inversion(words, start, subject_span) if has_question_word else auxiliary.text != "be"
@@ -125,6 +125,7 @@ def _is_copula_inversion(words: Sequence[Word], start: int, subject_span: range)
     """Kriolu keeps the English order of "who is that man", but not of "where is he" or "why is it open"."""
     subject, predicate = words[subject_span.start], get_word(words, skip_adverbs(words, subject_span.stop))
     has_predicate = predicate.category in (Category.VERB, Category.ADJECTIVE) and not predicate.is_finite
+    has_predicate = has_predicate and not (words[start].text == "who" and predicate.text == "next")
     is_final = get_word(words, subject_span.stop + 1).category in CLAUSE_SEPARATORS
     is_stranded = predicate.category is Category.PREPOSITION and is_final
     is_pronoun = subject.category is Category.EXISTENTIAL or (subject.is_in("subject_pronoun") and subject.text != "it")

@@ -15,7 +15,15 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     is_time_phrase,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
-from kriolu.engine.to_kriolu.words import GRAMMAR_DIRECTORY, WORD_CLASSES, Category, Inflection, Word, get_word
+from kriolu.engine.to_kriolu.words import (
+    GRAMMAR_DIRECTORY,
+    WORD_CLASSES,
+    Category,
+    Inflection,
+    Word,
+    create_word,
+    get_word,
+)
 from kriolu.tsv import read_rows
 
 WORD_CLASS_PREFIX = "@"
@@ -73,7 +81,13 @@ class SenseRule:
             INFINITIVE: related.category is Category.INFINITIVE,
         }
         has_class = any(is_member and name in self.words for name, is_member in classes.items())
-        return not self.words or has_class or related.lemma in self.words or related.text in self.words
+        is_adverbial = related.is_replacement and related.category is Category.ADVERB
+        forms = (
+            related.lemma,
+            related.text,
+            *(related.text.split()[:1] if is_adverbial and self.relation is Relation.NEXT else ()),
+        )
+        return not self.words or has_class or not self.words.isdisjoint(forms)
 
 
 class SenseRules:
@@ -117,6 +131,7 @@ def _find_object_phrase(verb: Phrase) -> Phrase:
         is_fronted = (
             is_fronted and fronted.previous.category is not Category.PREPOSITION and not is_time_adverbial(fronted)
         )
+        is_fronted = is_fronted and verb.previous.head.text not in ("all", "both")
         return fronted if is_fronted and verb.previous.category is Category.NOUN else BOUNDARY_PHRASE
     if (
         complement.head.is_person
@@ -154,6 +169,8 @@ def _find_recipient(_: Word, verb: Phrase) -> Word | None:
 def _find_agent(_: Word, verb: Phrase) -> Word:
     """In "she left school to work", the infinitive's agent is the subject of the earlier verb."""
     subject = find_subject(verb)
+    if subject.head.text == "it" and verb.previous.previous.category is Category.ADJECTIVE:
+        return create_word("someone", Category.PRONOUN)  # "It is too hot to work."
     is_purpose = verb.previous.category is Category.INFINITIVE and subject.previous.category is Category.VERB
     is_inanimate = subject.head.category is Category.NOUN and not subject.head.is_person
     if (

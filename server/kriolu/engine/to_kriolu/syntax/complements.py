@@ -34,7 +34,8 @@ def is_infinitive_subject(phrase: Phrase) -> bool:
     governor = phrase.previous
     is_directed = governor.category is Category.VERB and governor.head.is_in("directive_verb")
     is_definite_agent = (phrase.head.is_person or phrase.head.text == "it") and not is_indefinite_pronoun(phrase)
-    return (is_directed or governor.head.text == "for") and is_definite_agent
+    is_sought = governor.head.lemma == "need" and phrase.first.text in ("a", "an", "one", "more", "another")
+    return (is_directed or governor.head.text == "for") and is_definite_agent and not is_sought
 
 
 def has_own_preposition(verb: Phrase) -> bool:
@@ -94,6 +95,8 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
             if is_antecedent and not previous_verb.head.is_in("depictive_verb"):
                 return ["relative", "imperfective"]
             is_linked = True
+        case Category.ADJECTIVE if previous.head.is_in("bare_infinitive_adjective"):
+            is_linked = False
         case Category.PUNCTUATION:
             is_linked = previous.head.text == "," and any(each.is_finite for each in gerund.list_preceding())
         case _:

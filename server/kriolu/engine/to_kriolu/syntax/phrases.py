@@ -166,6 +166,8 @@ def _is_postverbal_word(words: Sequence[Word], index: int, verb: Word) -> bool:
 def _governs_verb(auxiliary: Word, verb: Word) -> bool:
     if verb.category is not Category.VERB:
         return False
+    if auxiliary.lemma == "do" and verb.text in ("is", "was", "are"):
+        return False
     if auxiliary.category is Category.MODAL or auxiliary.lemma == "do":
         return verb.inflection not in NON_FINITE_INFLECTIONS or auxiliary.category is Category.MODAL
     if auxiliary.lemma == "have":

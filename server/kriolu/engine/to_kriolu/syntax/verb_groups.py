@@ -196,6 +196,7 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
         is_vocative = (
             len(previous.words) == 1
             and previous.head.is_person
+            and not previous.head.text.endswith("people")
             and previous.head.category is not Category.PRONOUN
             and previous.head.inflection is Inflection.BASE
         )
