@@ -101,7 +101,8 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
         governor_english in INFINITIVE_NOUNS and not is_manner
     )
     is_reason = any(
-        chunk.head.english.startswith(("thank", "apologize", "forgive")) for chunk in (governor, governor.before)
+        chunk.head.english.startswith(("thank", "apologize", "forgive", "sorry"))
+        for chunk in (governor, governor.before)
     )
     if (lemma == "pa" and not is_reason) or (
         lemma == "di" and takes_infinitive and governor_english not in GERUND_PREDICATES

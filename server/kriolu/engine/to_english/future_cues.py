@@ -29,7 +29,8 @@ STATE_VERBS = SEMANTIC_CLASSES["nonprogressive_verb"]
 
 def is_repetition(clause: Clause) -> bool:
     """ka ta torna kontise -> it won't happen again"""
-    return any(word.english.endswith("again") for word in list_clause_words(clause))
+    is_return = clause.verb.head.english in ("come right back", "be right back")
+    return is_return or any(word.english.endswith("again") for word in list_clause_words(clause))
 
 
 def is_future_state(clause: Clause) -> bool:
@@ -49,12 +50,7 @@ def is_future_state(clause: Clause) -> bool:
 def _is_reassurance(clause: Clause) -> bool:
     """tudu ta fika dretu -> everything will be fine; bu ta gosta -> you will like it"""
     verb = clause.verb
-    if (
-        clause.subject is None
-        or clause.opener.is_a(Category.RELATIVE)
-        or clause.is_inverted
-        or verb.find_word(Category.NEGATION)
-    ):
+    if clause.opener.is_a(Category.RELATIVE) or clause.is_inverted or verb.find_word(Category.NEGATION):
         return False
     is_recovery = verb.head.english in ("be all right", "be fine", "go well", "work out")
     is_feeling = (
@@ -63,8 +59,15 @@ def _is_reassurance(clause: Clause) -> bool:
     is_feeling &= verb.head.is_a(Category.VERB) and not any(
         chunk.head.english in ("when", "every time") for chunk in (*verb.iterate_forward(), *verb.iterate_backward())
     )
-    is_enjoyment = clause.subject.head.has(Feature.SECOND) and verb.head.english.startswith(("like", "love", "see"))
-    return is_recovery or is_feeling or (is_enjoyment and verb.next.is_a(Category.BOUNDARY))
+    is_recovery |= verb.head.lemma == "pasa" and verb.next.is_a(Category.BOUNDARY) and clause.opener.english == ","
+    is_recovery |= verb.head.lemma.startswith("fika") and verb.head.english == "miss"
+    is_enjoyment = (
+        clause.subject is not None
+        and clause.subject.head.english == "you"
+        and verb.head.english.startswith(("like", "love", "see"))
+    )
+    has_no_object = verb.next.is_a(Category.BOUNDARY) or verb.next.head.english == "it"
+    return is_recovery or is_feeling or (is_enjoyment and has_no_object)
 
 
 def has_pronoun_subject(clause: Clause) -> bool:
@@ -170,10 +173,12 @@ def _is_arrangement(clause: Clause) -> bool:
     if verb.find_word(Category.NEGATION) or clause.opener.is_a(Category.RELATIVE) or clause.opener.english == "what":
         return False
     if clause.opener.english == "who" and clause.subject_kind is SubjectKind.SHARED:
-        return is_in_class(verb.head, "assigned_verb")
-    is_stay = clause.opener.english.startswith(("how many", "how long")) and verb.head.english == "stay"
+        return is_in_class(verb.head, "assigned_verb") or verb.head.english.startswith(("stay ", "take "))
+    is_stay = clause.opener.english.startswith("how") and verb.head.lemma == "fika" and has_pronoun_subject(clause)
     has_addressee = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.SECOND)
-    return is_stay or (has_addressee and clause.is_main and is_in_class(verb.head, "promised_verb"))
+    is_offer = clause.is_inverted and clause.subject is not None and clause.subject.head.has(Feature.SECOND)
+    is_offer &= verb.head.english in ("drink", "eat", "have", "take") and verb.next.has(Feature.INDEFINITE)
+    return is_stay or is_offer or (has_addressee and clause.is_main and is_in_class(verb.head, "promised_verb"))
 
 
 def _is_reaction(clause: Clause) -> bool:

@@ -8,7 +8,9 @@ from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import Category, Feature
 
-GENERIC_TIMES = frozenset({"at night", "during the day", "during the week", "the night before", "nowadays"})
+GENERIC_TIMES = frozenset(
+    {"at night", "during the day", "during the week", "the night before", "here and there", "in turns", "nowadays"}
+)
 RESTRICTIVE_ADVERBS = frozenset({"only", "even"})
 # These describe an ability or a lasting arrangement.
 DISPOSITION_VERBS = ("get along", "share", "advise", "recommend", "bite", "be in charge")
@@ -27,13 +29,17 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     has_generic_time = any(word.english in GENERIC_TIMES for word in words) and not has_time_cue(
         clause, Feature.SCHEDULED
     )
-    is_local_custom = clause.subject is not None and clause.subject.previous.head.english == "here"
+    is_local_custom = clause.subject is not None and (
+        clause.subject.previous.head.english == "here"
+        or (clause.subject.previous.head.english == "now" and clause.subject.head.english in ("he", "she", "they"))
+    )
     is_disposition = clause.verb.head.english.startswith(DISPOSITION_VERBS) and not (
         clause.verb.next.head.has(Feature.SECOND) and clause.verb.head.english == "share"
     )
     is_negated = clause.verb.find_word(Category.NEGATION) is not None
     is_disposition |= is_negated and clause.verb.head.english in ("hear", "see") and not clause.verb.next.is_nominal
     is_disposition |= not is_negated and not clause.is_inverted and any(word.english == "still" for word in words)
+    is_disposition |= clause.opener.lemma == "modi" and clause.verb.head.lemma == "txoma"
     return has_rate or has_generic_time or is_local_custom or is_disposition or _is_restricted(clause, clauses)
 
 

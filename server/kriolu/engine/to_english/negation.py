@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
-from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 POLARITY_FORMS = {
     "nothing": "anything",
@@ -86,7 +86,7 @@ def _use_polarity_forms(negated: Chunk) -> None:
         is_final = chunk.next.is_a(*SCOPE_ENDS)
         chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
         chunk.head = _get_polarity_word(chunk.head, is_final=is_final)
-        if chunk.previous is negated and chunk.head.english == "or":
+        if chunk.previous is negated and chunk.head.english == "or" and not chunk.next.is_a(*VERBS):
             chunk.set_english("either")
         elif chunk.head.english == "anymore" and chunk.previous.head.english in ("want", "have", "need", "eat", "buy"):
             chunk.set_english("any more")

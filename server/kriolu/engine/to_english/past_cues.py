@@ -7,7 +7,7 @@ from kriolu.engine.to_english.complements import VerbForm
 from kriolu.engine.to_english.future_cues import is_indirect_question
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.time_cues import find_finite_parent, has_time_cue, list_clause_words
-from kriolu.engine.to_english.words import VERBS, Category, Feature
+from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
 
 BELIEF_VERBS = ("pensa", "finji", "sunha", "imajina")
 PRESENT_ADVERBS = frozenset({"now", "still", "today", "yet", "anymore", "no longer", "already", "always"})
@@ -29,7 +29,21 @@ def is_past_belief(clause: Clause) -> bool:
     parent = clause.parent
     if parent is None or not clause.opener.is_a(Category.COMPLEMENTIZER):
         return False
-    return parent.verb.head.lemma.startswith(BELIEF_VERBS) and is_completed(parent)
+    is_past_knowledge = parent.verb.head.english == "know" and clause.verb.has(*ONGOING_FEATURES)
+    return (parent.verb.head.lemma.startswith(BELIEF_VERBS) or is_past_knowledge) and is_completed(parent)
+
+
+def precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """kantu N txiga, dja el bai -> when I arrived, he had already gone"""
+    return clause.is_main and any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses)
+
+
+def has_past_frame(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """kantu N era mininu nu ka ten karu -> when I was a child we didn't have a car"""
+    is_current = any(word.english in ("now", "today") for word in list_clause_words(clause))
+    parent = find_finite_parent(clause)
+    is_framed = parent is not None and parent is clauses[0] and parent.opener.lemma == "kantu"
+    return is_framed and clause.is_main and not is_current and clauses[0].verb.has(Feature.PAST)
 
 
 def is_past_cleft(clause: Clause, clauses: Sequence[Clause]) -> bool:

@@ -18,6 +18,7 @@ from kriolu.engine.to_english.future_cues import (
 )
 from kriolu.engine.to_english.habit_cues import is_habit
 from kriolu.engine.to_english.past_cues import (
+    has_past_frame,
     is_completed,
     is_experience,
     is_hypothetical,
@@ -27,6 +28,7 @@ from kriolu.engine.to_english.past_cues import (
     is_past_cleft,
     is_past_counterfactual,
     is_prospective,
+    precedes_past_event,
 )
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.time_cues import has_starting_point, has_time_cue, list_clause_words
@@ -95,19 +97,21 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
 
 
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
-    if clause.verb.head.source.lower() in ("tevi", "tiv", "foi") and is_experience(clause):
+    if any(word.source.lower() in ("tevi", "tiv", "foi") for word in clause.verb.words) and is_experience(clause):
         return Tense(is_perfect=True)
     if not is_past and is_lifelong_attitude(clause):
         return Tense(is_perfect=True)
     if clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
         is_narrative = clause.opener.source.lower() in ("kantu", "kántu") and not any(map(is_prospective, clauses))
         return Tense(is_past or is_narrative or any(other.is_main and is_completed(other) for other in clauses))
+    is_past |= has_past_frame(clause, clauses)
     if clause.verb.find_word(Category.COPULA):
         if clause.verb.head.has(Feature.TEMPORARY) and clause.is_main and not is_past and _has_future_delay(clause):
             return Tense(modal="will")
-        is_dated = clause.verb.head.has(Feature.TEMPORARY) and (clause.subject or clause.verb).previous.head.has(
-            Feature.PAST
+        is_dated = (clause.subject or clause.verb).previous.head.has(Feature.PAST) and clause.verb.head.has(
+            Feature.TEMPORARY
         )
+        is_dated |= clause.verb.previous.head.english in ("yesterday", "last night")
         return Tense(is_past or is_dated or is_past_cleft(clause, clauses))
     return Tense(is_past or has_time_cue(clause, Feature.PAST) or is_narrated_state(clause, clauses))
 
@@ -116,6 +120,7 @@ def _has_future_delay(clause: Clause) -> bool:
     """di li a un óra N sta la -> in an hour I will be there"""
     words = list_clause_words(clause)
     is_anticipated = any(word.has(Feature.PERFECT) for word in words)
+    is_anticipated |= clause.subject is not None and clause.subject.previous.head.has(Feature.FUTURE)
     return any(word.has(Feature.FUTURE) and (is_anticipated or word.english.split(" ")[0] == "in") for word in words)
 
 
@@ -193,7 +198,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb, parent = clause.verb, clause.parent
     is_past = verb.has(Feature.PAST)
     if verb.has(Feature.PERFECT):
-        is_past |= is_past_belief(clause)
+        is_past |= is_past_belief(clause) or precedes_past_event(clause, clauses)
         return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
@@ -226,6 +231,9 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
 def _is_performative(clause: Clause) -> bool:
     """el manda mantenha -> he sends his regards"""
     verb = clause.verb
+    if verb.head.english == "see" and verb.next.is_a(Category.COMPLEMENTIZER) and clause.subject is not None:
+        state = verb.next.next.after
+        return clause.subject.head.english == "I" and state.has(Feature.STATIVE) and not state.has(Feature.PAST)
     return (verb.head.english == "regret" or verb.head.lemma.startswith("manda mantenha")) and not has_time_cue(
         clause, Feature.PAST
     )

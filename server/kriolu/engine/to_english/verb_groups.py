@@ -16,6 +16,7 @@ from kriolu.engine.to_english.conjugation import (
     inflect_finite_verb,
 )
 from kriolu.engine.to_english.control import CONTROL_VERBS
+from kriolu.engine.to_english.future_cues import is_state
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.tense import choose_tense
@@ -115,7 +116,7 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     phrase = verb.head.english.replace("have", "be", 1) if _is_existential(clause) else verb.head.english
     if phrase in CAUSED_STATES and verb.next.is_nominal and not verb.next.is_subject:
         phrase = phrase.replace("get", "make", 1)
-    if clause.form is VerbForm.FINITE:
+    if clause.form is VerbForm.FINITE and not _shares_negated_auxiliary(clause):
         phrase = MOTION_SERIAL.sub(r"\1 to ", phrase)
         agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
         if clause.subject_kind is SubjectKind.EXISTENTIAL:
@@ -129,13 +130,20 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         return conjugate_verb(
             phrase, tense, agreement, is_passive=is_passive, is_negative=is_negative, is_inverted=clause.is_inverted
         )
-    base = get_nonfinite_phrase(phrase, is_passive=is_passive)
+    return _conjugate_nonfinite_verb(clause, phrase, is_negative=is_negative)
+
+
+def _conjugate_nonfinite_verb(clause: Clause, phrase: str, *, is_negative: bool) -> Conjugation:
+    verb = clause.verb
+    base = get_nonfinite_phrase(phrase, is_passive=verb.head.has(Feature.PASSIVE))
     negation = "not" if is_negative else ""
     match clause.form:
         case VerbForm.IMPERATIVE:
             return Conjugation("don't" if is_negative and verb.previous.head.english != "let's" else negation, base)
         case VerbForm.BASE if _is_unrealized(verb):
             return Conjugation(negation, f"have {inflect_verb(base, 'VBN')}")
+        case VerbForm.BASE if verb.has(Feature.PROGRESSIVE) and verb.before.head.has(Feature.MODAL):
+            return Conjugation(negation, base if is_state(clause) else f"be {inflect_verb(base, 'VBG')}")
         case VerbForm.INFINITIVE:
             is_avoidance = (
                 is_negative
@@ -155,14 +163,26 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     return Conjugation(negation, base)
 
 
+def _shares_negated_auxiliary(clause: Clause) -> bool:
+    """el ka ta kume nen ta bebe -> he doesn't eat or drink"""
+    parent = clause.parent
+    is_coordinated = clause.opener.lemma == "nen" and clause.subject_kind is SubjectKind.SHARED
+    is_parent_negated = parent is not None and parent.verb.find_word(Category.NEGATION) is not None
+    return is_coordinated and is_parent_negated and not clause.verb.find_word(Category.NEGATION, Category.COPULA)
+
+
 def _is_unrealized(verb: Chunk) -> bool:
     """N debeba bai -> I should have gone; N podeba bai, mas ... -> I could have gone, but ..."""
     modal = verb.before
+    if verb.head.english == "have" and verb.next.is_a(Category.PARTICIPLE):
+        return False
     has_contrast = any(chunk.head.english == "but" for chunk in verb.iterate_forward())
     has_contrast |= verb.head.has(Feature.PAST) or any(
         chunk.head.english == "earlier" for chunk in verb.iterate_forward()
     )
     is_forgone = modal.head.english == "can" and has_contrast and not modal.find_word(Category.NEGATION)
+    if modal.head.english == "must" and is_in_class(verb.head, "involuntary_verb") and modal.head.lemma == "debe":
+        return True
     return modal.head.has(Feature.PAST) and (modal.head.english == "should" or is_forgone)
 
 

@@ -28,14 +28,14 @@ def _convert_location(cursor: Cursor) -> Rewrite:
     subject = _find_subject(cursor)
     if any(word.english == "how long" for word in cursor.words_before):
         return None
-    if subject is None or cursor[-1].is_a(Category.VERB, Category.PREPOSITION) or cursor[-1].has(Feature.PROGRESSIVE):
+    if cursor[-1].is_a(Category.VERB, Category.PREPOSITION) or cursor[-1].has(Feature.PROGRESSIVE):
         return None
     copula = replace(cursor[0], category=Category.COPULA, english="be").add_features(Feature.STATIVE)
     complement = cursor[cursor.skip(1, Category.DEGREE)]
     is_distance = complement.lemma.partition(" ")[0] in DISTANCE_WORDS or complement.english in LANDMARK_PREPOSITIONS
-    if subject.english == "he" and is_distance and cursor[-1].has(Feature.IMPERFECTIVE):
+    if (subject is None or subject.english == "he") and is_distance and cursor[-1].has(Feature.IMPERFECTIVE):
         return 1, [copula]
-    if not _is_inanimate(subject):
+    if subject is None or not _is_inanimate(subject):
         return None
     unit_offset = cursor.skip(2 if cursor[1].lemma == "a" else 1, *SPECIFIERS)
     if is_in_class(cursor[unit_offset], "distance_unit") and cursor[unit_offset + 1].lemma == "di":
@@ -48,6 +48,7 @@ def _convert_location(cursor: Cursor) -> Rewrite:
         return None
     is_asked_where = any(word.english in ("where", "how far") for word in cursor.words_before)
     has_place = cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("ku", "sen")
+    has_place &= not cursor[2].is_a(Category.TONIC)
     return (1, [copula]) if is_asked_where or is_distance or has_place or complement.lemma in ("li", "la") else None
 
 
@@ -61,6 +62,8 @@ def _convert_state(cursor: Cursor) -> Rewrite:
     if state.is_a(Category.PARTICIPLE) and state.english.startswith(("get ", "be ")) and offset == 1:
         tense_features = cursor[0].features & {Feature.PAST, Feature.IMPERATIVE}
         return 2, [merge_sources(convert_word(state, Category.VERB, state.english, *tense_features), cursor[0])]
+    if state.lemma == "dretu" and cursor[-1].has(Feature.IMPERFECTIVE) and offset == 1:
+        return 2, [merge_sources(replace(cursor[0], english="be fine"), state)]
     if is_in_class(state, "maintained_state") or is_in_class(state, "posture_verb"):
         english = "stay" if state.is_a(Category.ADJECTIVE, Category.PARTICIPLE, Category.ADVERB) else None
     elif is_in_class(state, "resulting_state") and state.is_a(Category.ADJECTIVE):
@@ -70,7 +73,8 @@ def _convert_state(cursor: Cursor) -> Rewrite:
         english = "be" if any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before()) else "stay"
     else:
         english = "get" if state.english in ("late", "worse", "better") or _is_gradual(cursor) else None
-    return (1, [replace(cursor[0], english=english)]) if english else None
+    features = [Feature.IMPERSONAL] if state.english == "late" else []
+    return (1, [replace(cursor[0], english=english).add_features(*features)]) if english else None
 
 
 def _is_gradual(cursor: Cursor) -> bool:
@@ -98,6 +102,41 @@ def _convert_remainder(cursor: Cursor) -> Rewrite:
     return end, remainder
 
 
+@define_rule(Category.VERB, lemmas=FIKA_LEMMAS)
+def _convert_amount(cursor: Cursor) -> Rewrite:
+    """ta fika mil skudu -> it comes to a thousand escudos; kantu ki fika? -> how much is left?"""
+    if any(word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) for word in cursor.list_clause_before()):
+        return None
+    is_asked = any(word.english in ("how much", "how many") for word in cursor.words_before)
+    if not cursor[-1].has(Feature.IMPERFECTIVE):
+        if is_asked and cursor[1].is_a(Category.BOUNDARY):
+            existential = replace(cursor[0], english="have", lemma="ten").add_features(Feature.STATIVE)
+            return 1, [existential, Word(Category.FIXED, "left")]
+        is_remainder = cursor[-1].is_a(Category.NEGATION) and cursor[1].lemma in ("nada", "ningen")
+        return (1, [replace(cursor[0], english="be left").add_features(Feature.STATIVE)]) if is_remainder else None
+    currency = cursor[cursor.skip(2 if cursor[1].lemma in ("pur", "na") else 1, Category.NUMBER)]
+    is_price = currency.english.endswith(("escudo", "euro", "dollar")) and cursor[1].is_a(Category.NUMBER)
+    if is_price or (is_asked and not cursor.find_previous(Category.NOUN, Category.SUBJECT)):
+        return 1, [replace(cursor[0], english="cost")]
+    is_valued = cursor[cursor.skip(1, Category.DEGREE)].english in ("expensive", "cheap", "cheaper")
+    return (1, [replace(cursor[0], english="be").add_features(Feature.STATIVE)]) if is_valued else None
+
+
+@define_rule(Category.VERB, english={"stay with", "stay"})
+def _convert_retention(cursor: Cursor) -> Rewrite:
+    """N ta fika ku kel livru -> I will keep that book"""
+    start = 2 if cursor[1].lemma == "ku" else 1
+    head = cursor[cursor.skip(start, *SPECIFIERS)]
+    is_chosen = (
+        cursor[start].is_a(Category.DETERMINER) and head.is_a(Category.ADJECTIVE) and not head.has(Feature.PERSON)
+    )
+    has_preposition = start == 2 or cursor[0].lemma == "fika ku"
+    if not has_preposition or not (is_chosen or is_in_class(head, "keepable_noun", "clothing")):
+        return None
+    verb = replace(cursor[0], english="take" if is_chosen else "keep")
+    return start, [merge_sources(verb, *cursor.list_words(1, start))]
+
+
 @define_rule(Category.MARKER)
 def _convert_recent_state(cursor: Cursor) -> Rewrite:
     """el ta anda tristi -> he has been sad"""
@@ -119,4 +158,12 @@ def _convert_near_event(cursor: Cursor) -> Rewrite:
     return 3, [merge_sources(replace(cursor[0], category=Category.VERB, english="be about to"), cursor[1], cursor[2])]
 
 
-LINKING_VERB_RULES = (_convert_remainder, _convert_location, _convert_state, _convert_recent_state, _convert_near_event)
+LINKING_VERB_RULES = (
+    _convert_remainder,
+    _convert_amount,
+    _convert_retention,
+    _convert_location,
+    _convert_state,
+    _convert_recent_state,
+    _convert_near_event,
+)

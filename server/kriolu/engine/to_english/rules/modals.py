@@ -41,6 +41,7 @@ def _convert_possibility(cursor: Cursor) -> Rewrite:
     verb = cursor[1]
     is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION, Category.MARKER)
     is_uncontrolled = is_in_class(verb, "involuntary_verb") or verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE)
+    is_uncontrolled |= verb.english in ("arrive", "come", "take") and cursor[2].english in ("late", "long")
     is_uncontrolled |= verb.is_a(Category.NEGATION) and cursor[2].is_a(*VERBS)
     if not is_asserted or not is_uncontrolled or cursor[0].has(Feature.PAST) or cursor[-1].english == "I":
         return None
@@ -54,8 +55,12 @@ def _convert_probability(cursor: Cursor) -> Rewrite:
     is_state = verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE) or verb.lemma.startswith(("sta ", "tene"))
     is_state |= verb.english in ("cost", "know", "weigh") or (verb.lemma == "ten" and cursor[2].is_a(Category.NUMBER))
     is_state |= verb.lemma == "ser" and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
+    is_state |= is_in_class(verb, "involuntary_verb") and verb.english not in ("rain", "need", "hurt", "be late")
+    is_state |= verb.english == "have" and cursor[2].lemma.endswith("du") and not cursor[-1].has(Feature.SECOND)
+    is_state |= verb.lemma == "sta"
     is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION)
-    if not is_state or not is_asserted or cursor[0].has(Feature.PAST) or cursor[2].is_a(Category.PARTICIPLE):
+    is_passive = verb.is_a(Category.COPULA) and cursor[2].is_a(Category.PARTICIPLE)
+    if not is_state or not is_asserted or cursor[0].has(Feature.PAST) or is_passive:
         return None
     return 1, [replace(cursor[0], english="must")]
 
@@ -65,6 +70,18 @@ def _complete_past_obligation(cursor: Cursor) -> Rewrite:
     """kuza ki N ka debeba -> things that I shouldn't have"""
     is_elliptical = cursor[0].has(Feature.PAST) and cursor[1].is_a(Category.BOUNDARY)
     return (1, [cursor[0], Word(Category.FIXED, "have")]) if is_elliptical else None
+
+
+@define_rule(Category.VERB, english={"like"})
+def _convert_polite_wish(cursor: Cursor) -> Rewrite:
+    """N gostaba di bai -> I would like to go"""
+    has_action = cursor[1 + (cursor[1].lemma == "di")].is_a(*VERBS)
+    is_recollection = any(
+        word.has(Feature.PAST) or word.english == "when" for word in (*cursor.words_before, *cursor.words_after)
+    )
+    if not cursor[0].has(Feature.PAST) or not cursor[-1].has(Feature.FIRST) or not has_action or is_recollection:
+        return None
+    return 1, [Word(Category.MARKER, "", features=frozenset({Feature.FUTURE})), cursor[0]]
 
 
 @define_rule(Category.VERB, Category.NEGATION)
@@ -86,12 +103,12 @@ def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
     verb = cursor[end]
     is_subjectless = all(word.is_a(Category.ADVERB) for word in cursor.list_clause_before())
     is_subjectless &= cursor[-1].is_a(*CLAUSE_OPENERS, Category.ADVERB) and not cursor[-2].is_a(Category.NOUN)
-    has_no_passive = is_in_class(verb, "objectless_verb") or " the " in verb.english
+    has_no_passive = is_in_class(verb, "objectless_verb") or verb.english == "can" or " the " in verb.english
     if not (is_subjectless and has_no_passive and verb.is_a(Category.PARTICIPLE)):
         return None
     if not cursor[end - 1].has(Feature.IMPERFECTIVE):
         return None
-    active_verb = convert_word(verb, Category.VERB, verb.english, Feature.STATIVE)
+    active_verb = convert_word(verb, Category.VERB, verb.english, Feature.STATIVE, *verb.features & {Feature.MODAL})
     negation = cursor.list_words(0, end - 1)
     return end + 1, [Word(Category.SUBJECT, "you"), *negation, merge_sources(active_verb, cursor[end - 1])]
 
@@ -102,6 +119,7 @@ MODAL_RULES = (
     _convert_possibility,
     _convert_probability,
     _complete_past_obligation,
+    _convert_polite_wish,
     _insert_generic_subject,
     _convert_impersonal_passive,
 )

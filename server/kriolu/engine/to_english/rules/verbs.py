@@ -107,6 +107,8 @@ def _convert_custom(cursor: Cursor) -> Rewrite:
         return None
     if any(word.has(Feature.PERFECT) for word in cursor.list_words(-2, 0)):
         return 1, [replace(cursor[0], english="get used to")]
+    if cursor[0].has(Feature.PAST) and not cursor[-2].is_a(Category.NEGATION):
+        return 2, [merge_sources(cursor[1].add_features(Feature.IMPERFECTIVE, Feature.PAST), cursor[0])]
     usually = convert_word(cursor[0], Category.ADVERB, "usually", Feature.PREVERBAL, Feature.HABITUAL)
     return 2, [usually, cursor[1].add_features(Feature.IMPERFECTIVE, *cursor[0].features & {Feature.PAST})]
 
@@ -227,10 +229,12 @@ def _convert_apology(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.FIXED, "sorry to", Feature.TAKES_VERB)]) if is_offense else None
 
 
-@define_rule(Category.VERB, english={"be worth it", "be worth"})
-def _mark_impersonal_worth(cursor: Cursor) -> Rewrite:
+@define_rule(Category.VERB, Category.MARKER, Category.NEGATION)
+def _insert_subject_of_worth(cursor: Cursor) -> Rewrite:
     """vale pena -> it is worth it"""
-    return 1, [cursor[0].add_features(Feature.IMPERSONAL)]
+    verb = cursor[cursor.skip(0, Category.NEGATION, Category.MARKER)]
+    is_subjectless = cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
+    return (1, [Word(Category.PRONOUN, "it"), cursor[0]]) if verb.english == "be worth it" and is_subjectless else None
 
 
 @define_rule(Category.MARKER, lemmas={"ta"})
@@ -243,13 +247,23 @@ def _convert_accompanying_action(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(cursor[1].add_features(Feature.GERUND), cursor[0])]
 
 
+@define_rule(Category.VERB, english={"know"})
+def _convert_discovery(cursor: Cursor) -> Rewrite:
+    """N sabe onti -> I found out yesterday; só oji ki N sabe -> only today I found out"""
+    is_bare = cursor[-1].is_a(Category.SUBJECT) and not cursor[0].has(Feature.PAST) and cursor[0].lemma == "sabe"
+    words = [word.english for word in (*cursor.words_before, cursor[1])]
+    is_dated = "yesterday" in words[-3:] or words[:2] in (["only", "today"], ["only", "now"], ["only", "yesterday"])
+    return (1, [convert_word(cursor[0], Category.VERB, "find out")]) if is_bare and is_dated else None
+
+
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
     *LINKING_VERB_RULES,
     *MODAL_RULES,
     _convert_apology,
-    _mark_impersonal_worth,
+    _convert_discovery,
+    _insert_subject_of_worth,
     _convert_accompanying_action,
     _convert_ongoing_perception,
     _convert_swim,
