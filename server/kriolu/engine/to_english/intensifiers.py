@@ -32,6 +32,7 @@ INTENSIFIERS = {
         ("un poku di", "un bokadu di", "un bokadinhu di"), Intensifier("un poku", "a little", "a little", "")
     ),
     **dict.fromkeys(("ninhun", "nenhun"), Intensifier("ninhun", "", "any", "at all")),
+    "un grandi": Intensifier("txeu", "very", "a lot of", ""),
     "mas": Intensifier("mas", "more", "more", ""),
 }
 NEGATED_MORE = Intensifier("mas", "", "any more", "anymore")

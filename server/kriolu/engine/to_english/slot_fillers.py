@@ -4,7 +4,7 @@ from collections.abc import Iterator, Mapping, Sequence
 
 from kriolu.engine.to_english.readings import Reading
 from kriolu.engine.to_english.slots import MARKERS_SLOT
-from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
+from kriolu.engine.to_english.words import BOUNDARY, SPECIFIERS, Category, Feature, Word
 
 # The end index of a filler in the sentence, and its words.
 Filler = tuple[int, Reading]
@@ -37,6 +37,8 @@ class FillerFinder:
             yield from self._list_markers(start, ())
             return
         for end, word in self._list_words(start, SINGLE_WORD_FILLERS.get(slot, ())):
+            if word.is_a(Category.TONIC) and self._is_specifier(start):
+                continue
             if slot != "{person}" or not word.is_a(Category.PRONOUN) or word.has(Feature.PERSON, Feature.PLURAL):
                 yield end, (word,)
             if slot == "{number}":
@@ -90,6 +92,14 @@ class FillerFinder:
             yield start + 1, max(candidates, key=lambda word: word.score)
         if phrases := [(end, word) for end, (word,) in self._phrases.get(start, ()) if word.is_a(*categories)]:
             yield max(phrases, key=lambda phrase: phrase[1].score)
+
+    def _is_specifier(self, index: int) -> bool:
+        """Before a noun, "es" and "bo" are "this" and "your" rather than pronouns, except after a verb in -ba."""
+        if index and any(word.has(Feature.PAST) for word, *_ in self._readings[index - 1]):
+            return False
+        next_readings = self._readings[index + 1] if index + 1 < len(self._readings) else ()
+        next_word = max((word for word, *_ in next_readings), key=lambda word: word.score, default=BOUNDARY)
+        return next_word.is_a(Category.NOUN) and any(self._list_words(index, SPECIFIERS))
 
     def _is_time_adverb(self, index: int) -> bool:
         return any(word.is_a(Category.ADVERB) and word.has(Feature.TIME) for word, *_ in self._readings[index])
