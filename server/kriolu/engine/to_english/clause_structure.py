@@ -103,7 +103,8 @@ def is_bare_verb(verb: Chunk) -> bool:
 
 
 def is_clearly_finite(verb: Chunk) -> bool:
-    return not is_bare_verb(verb) or verb.head.has(Feature.MODAL) or verb.find_word(Category.NEGATION) is not None
+    is_finite_only = verb.head.has(Feature.MODAL) or verb.head.lemma in ("e", "era")
+    return not is_bare_verb(verb) or is_finite_only or verb.find_word(Category.NEGATION) is not None
 
 
 def may_be_command(verb: Chunk) -> bool:

@@ -180,7 +180,7 @@ def _front_affected_subject(cursor: Cursor) -> Rewrite:
     markers = cursor.list_words(0, verb_offset)
     if verb.lemma == "kaba" and is_in_class(cursor[end], "clause_supply_noun"):
         return end + 1, [cursor[end], *markers, replace(verb, english="run out")]
-    if not has_owner or verb.lemma not in ("kai", "more", "due", "fuji"):
+    if not has_owner or verb.english not in ("fall", "die", "hurt", "run away"):
         return None
     return end + 1, [replace(owner, category=Category.POSSESSIVE), cursor[end], *markers, verb]
 

@@ -229,11 +229,11 @@ def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
     return 3, [convert_word(cursor[1], Category.FIXED, "just"), cursor[2].add_features(Feature.IMPERATIVE)]
 
 
-@define_rule(lemmas={"ben"})
+@define_rule(english={"come", "well"})
 def _mark_invitation(cursor: Cursor) -> Rewrite:
     """ben nu kume -> come on, let's eat"""
     is_proposal = cursor[1].is_a(Category.SUBJECT) and cursor[1].english == "we" and is_bare_dynamic_verb(cursor[2])
-    if not is_proposal or not cursor[-1].is_a(Category.BOUNDARY):
+    if cursor[0].source.lower() not in ("ben", "bem") or not is_proposal or not cursor[-1].is_a(Category.BOUNDARY):
         return None
     invitation = convert_word(cursor[0], Category.PHRASE, "come on,")
     return 3, [invitation, convert_word(cursor[1], Category.FIXED, "let's"), cursor[2].add_features(Feature.IMPERATIVE)]

@@ -43,6 +43,10 @@ def _convert_request(cursor: Cursor) -> Rewrite:
     has_gap = cursor[1].is_a(Category.BOUNDARY) and cursor.find_previous(Category.RELATIVE, Category.QUESTION)
     if (cursor[1].english == "more" or has_gap) and cursor[0].english == "ask":
         return 1, [replace(cursor[0], english="ask for")]
+    has_fronted_theme = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
+    has_fronted_theme &= any(word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in cursor.words_before)
+    if has_fronted_theme and cursor[1].is_a(Category.OBJECT) and cursor[2].is_a(Category.BOUNDARY, Category.COPULA):
+        return 2, [replace(cursor[0], english="ask"), cursor[1], Word(Category.FIXED, "for")]
     end = cursor.skip(1, Category.POSSESSIVE) + 1
     is_person = cursor[end - 1].is_a(Category.OBJECT, Category.NAME) or cursor[end - 1].has(Feature.PERSON)
     if not is_person or not cursor[end].is_a(Category.NOUN, Category.PRONOUN, *SPECIFIERS):
@@ -203,7 +207,8 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
             *CLAUSE_OPENERS, Category.CONJUNCTION
         )
     else:
-        lacks_object = cursor[-1].english in ("come", "go") and cursor[1].is_a(Category.BOUNDARY)
+        is_request = cursor[-1].english in ("come", "go") and is_clause_start(cursor, -1)
+        lacks_object = is_request and cursor[1].is_a(Category.BOUNDARY)
     is_plural = any(
         word.has(Feature.PLURAL) and word.is_a(Category.NOUN, Category.DETERMINER) for word in cursor.words_before
     )
@@ -216,6 +221,7 @@ def _move_particle_after_object(cursor: Cursor) -> Rewrite:
     stem, _, particle = cursor[0].english.partition(" ")
     end = skip_noun_phrase(cursor, 1)
     is_demonstrative = cursor[1].is_a(Category.PRONOUN) and cursor[1].english in ("this", "that")
+    end = 2 if is_demonstrative else end
     has_destination = particle == "back" and end > 1 and cursor[end].is_a(Category.PREPOSITION)
     if not (is_demonstrative or has_destination) or cursor[end].is_a(Category.RELATIVE):
         return None

@@ -27,7 +27,8 @@ def _skip_simple_phrase(cursor: Cursor, offset: int) -> int:
     if end == offset:
         return offset
     end = cursor.skip(end, Category.ADJECTIVE)
-    return end + (cursor[offset].is_a(Category.DETERMINER) and cursor[end].lemma in ("li", "la"))
+    is_demonstrative = cursor[offset].is_a(Category.DETERMINER) and cursor[offset].lemma != "un"
+    return end + (is_demonstrative and cursor[end].lemma in ("li", "la"))
 
 
 def skip_verb_particles(cursor: Cursor, offset: int) -> int:
