@@ -34,6 +34,7 @@ def _create_rule(
 SUFFIX_RULES = (
     _create_rule("(?<=[aeioun])ba", "", VERB, Feature.PAST),
     _create_rule("(?<=a)va", "", VERB, Feature.PAST, Feature.IMPERFECTIVE, penalty=1),
+    _create_rule("ia", "e|i", VERB, Feature.PAST, Feature.IMPERFECTIVE, penalty=4),
     _create_rule("(?<=[aeiou])d[uo]s?", "", VERB, Feature.PASSIVE),
     _create_rule("(?<=[aeiou])das?", "", VERB, Feature.PASSIVE, penalty=2.5),
     _create_rule("id[uo]?s?", "e|i", VERB, Feature.PASSIVE, penalty=1),

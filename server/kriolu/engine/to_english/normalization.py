@@ -14,6 +14,8 @@ CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nh
 FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
 # Chat text omits the cedilla of "praça" and keeps the x of "exame", which sounds like z.
 PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])")
+# Barlavento has i where Santiago has dj or lh: "oreia", "joei".
+BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeou]?$|[aeou]\w)")
 PART_SEPARATOR = re.compile("['-]")
 
 
@@ -47,6 +49,13 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
 def list_spellings(form: str) -> list[str]:
     """Return `form` and, if it has a letter that may stand for a sibilant, the spelling with s."""
     return list(dict.fromkeys([form, PORTUGUESE_SIBILANT.sub("s", form, count=1)]))
+
+
+def list_santiago_spellings(form: str) -> list[str]:
+    """Return the spellings that a Barlavento noun or adjective may have in Santiago: "bark" is "barku"."""
+    stems = dict.fromkeys([form, BARLAVENTO_GLIDE.sub("dj", form), BARLAVENTO_GLIDE.sub("lh", form)])
+    spellings = (stem + vowel for stem in stems for vowel in (("",) if stem[-1] in "aeiouáéêóã" else ("u", "i")))
+    return [spelling for spelling in spellings if spelling != form]
 
 
 def restore_verb_vowel(form: str) -> str:

@@ -24,7 +24,7 @@ CONTRACTION_PENALTY = 1.5
 RARE_CONTRACTION_PENALTY = 6.0
 RARE_CONTRACTIONS = frozenset({"kel", "kes", "sin", "sim", "sel", "pon"})
 JOINED_CLITIC_PENALTY = 3.0
-JOINED_CLITIC = re.compile(r"(\w*[aeiouáêéíô])(m|n|bu|bo|b|u|l|nu|nos|nhos|s)")
+JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíô])(m|n|bu|bo|b|u|l|nu|no|nos|nhos|s)")
 LAUGHTER = re.compile(r"k{3,}|(?:ha){2,}h?|(?:he){2,}|(?:rs){2,}|lol")
 PORTUGUESE_SPELLING = re.compile("[cq]|ss|rr|[eo]s?$|m$")
 NAME_SCORE = -3.0
@@ -67,7 +67,7 @@ class WordReader:
         words = self._index.find_words(source.form, dialect)
         sequences = self._expand_contraction(source, dialect)
         may_be_verb = source.is_initial or not source.is_capitalized
-        if may_be_verb and _are_unlikely(words):
+        if may_be_verb and _are_unlikely([word for word in words if not word.is_a(Category.PHRASE)]):
             sequences += self._split_joined_clitic(source, dialect)
         if source.is_capitalized and source.form != "n":
             words = self._read_capitalized_word(source, words, dialect, has_contraction=bool(sequences))

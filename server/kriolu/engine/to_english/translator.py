@@ -10,6 +10,7 @@ from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.normalization import SourceWord, split_source_words
 from kriolu.engine.to_english.phrases import PhraseIndex
+from kriolu.engine.to_english.reading_rules import ReadingRules
 from kriolu.engine.to_english.readings import WordReader
 from kriolu.engine.to_english.reference import Discourse
 from kriolu.engine.to_english.senses import SenseChooser
@@ -36,6 +37,7 @@ class KrioluToEnglishTranslator:
         self._word_index = WordIndex([form for form in forms if not form.is_phrase], statistics)
         self._phrase_index = PhraseIndex([form for form in forms if form.has_several_parts], self._word_index)
         self._word_reader = WordReader(self._word_index)
+        self._reading_rules = ReadingRules()
         self._tagger = Tagger()
         self._sense_chooser = SenseChooser(lexicon, statistics, english_model)
         self._transfer = GrammarTransfer(english_model)
@@ -56,6 +58,7 @@ class KrioluToEnglishTranslator:
         readings = [self._word_reader.list_readings(source, dialect) for source in sources]
         edges = [self._tagger.create_edge(index, reading) for index, each in enumerate(readings) for reading in each]
         edges += self._phrase_index.find_edges(sources, readings, dialect)
+        edges = self._reading_rules.rescore_edges(edges, sources, readings)
         may_be_question = not any(source.text in (".", "!") for source in sources[-2:])
         words = self._tagger.find_best_words(edges, len(sources), is_question=may_be_question)
         return self._sense_chooser.choose_senses(words)

@@ -15,7 +15,7 @@ from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.english_model import get_phrase_frequency
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.morphology import list_stems
-from kriolu.engine.to_english.normalization import list_spellings
+from kriolu.engine.to_english.normalization import list_santiago_spellings, list_spellings
 from kriolu.engine.to_english.vocabulary import Form
 from kriolu.engine.to_english.words import Category, Feature, Word
 from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
@@ -28,6 +28,7 @@ RESPELLING_PENALTY = 2.5
 UNNEEDED_RESPELLING_PENALTY = 2.0
 SOUND_CHANGE_PENALTY = 4.0
 OTHER_DIALECT_PENALTY = 2.0
+SANTIAGO_SPELLING_PENALTY = 2.0
 GRAMMAR_HOMONYM_PENALTY = 2.5
 LISTED_NAME_PENALTY = 2.0
 COGNATE_BONUS = 0.8
@@ -71,7 +72,10 @@ class WordIndex:
 
     def find_words(self, text: str, dialect: Dialect) -> list[Word]:
         """Return the readings of `text` and of its stems that differ from a known form only in spelling."""
-        return self._find_inflected_words(text, dialect, is_approximate=False)
+        words = self._find_inflected_words(text, dialect, is_approximate=False)
+        if dialect is Dialect.BARLAVENTO and len(text) >= MIN_SKELETON_LENGTH:
+            words += self._find_santiago_words(text)
+        return words
 
     def find_similar_words(self, text: str, dialect: Dialect) -> list[Word]:
         """Return the readings that differ from a known form in variable sounds or unstressed vowels."""
@@ -95,16 +99,34 @@ class WordIndex:
         is_cognate = fuzz.ratio(word.lemma.replace("k", "c"), word.english.lower()) >= MIN_COGNATE_SIMILARITY
         return word.score + count_bonus + frequency_bonus + COGNATE_BONUS * is_cognate - CONTENT_WORD_PENALTY
 
+    def _find_santiago_words(self, text: str) -> list[Word]:
+        """Return the nouns and adjectives of which `text` is a regular Barlavento form, unless it is a grammar word."""
+        if any(form.is_grammar_word for form in self._find_spelled_forms(text)):
+            return []
+        return [
+            replace(word, score=word.score - SANTIAGO_SPELLING_PENALTY)
+            for spelling in list_santiago_spellings(text)
+            for word in self._score_forms(spelling, self._find_spelled_forms(spelling), Dialect.SANTIAGO)
+            if word.is_a(Category.NOUN, Category.ADJECTIVE)
+        ]
+
     def _find_inflected_words(self, text: str, dialect: Dialect, *, is_approximate: bool) -> list[Word]:
         find_forms = self._find_similar_forms if is_approximate else self._find_spelled_forms
         words = self._score_forms(text, find_forms(text), dialect)
-        exact_forms = [form for form in self._find_spelled_forms(text) if form.text == text and not form.penalty]
+        spelled_forms = self._find_spelled_forms(text)
+        exact_forms = [form for form in spelled_forms if form.text == text and not form.penalty]
         has_grammar_word = any(form.is_grammar_word for form in exact_forms)
         is_verb = any(form.word.is_a(Category.VERB) for form in exact_forms)
+        nouns = [form.word for form in spelled_forms if form.text == text and form.word.is_a(Category.NOUN)]
+        is_listed_thing = any(not noun.has(Feature.PERSON) for noun in nouns)
         for stem, rule in list_stems(fold_text(text)) if not has_grammar_word else ():
             forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
             # A listed word is neither the past of another verb nor a Portuguese infinitive: "kolar" is "necklace".
             if (is_verb and Feature.PAST in rule.features) or (exact_forms and not rule.features):
+                continue
+            if (Feature.FEMALE in rule.features and text.endswith("á")) or (
+                Feature.DIMINUTIVE in rule.features and is_listed_thing
+            ):
                 continue
             if Feature.FEMALE in rule.features:
                 forms = [form for form in forms if form.word.is_a(Category.ADJECTIVE) or form.word.has(Feature.PERSON)]

@@ -3,9 +3,11 @@
 from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_english.context_scores import PRENOMINAL_ADJECTIVES
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import CHAINING_VERBS, MOTION_VERBS
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
@@ -18,9 +20,9 @@ from kriolu.engine.to_english.words import (
 )
 
 COMMA = Word(Category.BOUNDARY, ",", copied_unit=OutputUnit(",", has_space_before=False))
+THING_SUBJECT = Word(Category.PRONOUN, "it")
 # A clause can follow these verbs with no complementizer.
 CLAUSAL_VERBS = frozenset({"think", "know", "say", "tell", "hope", "believe", "seem", "want", "let", "wish", "see"})
-INQUIRY_VERBS = frozenset({"ask", "understand", "explain", "remember", "forget", "show", "look", "decide", "check"})
 # A bare verb after the object of these verbs is their complement.
 GOVERNING_VERBS = (
     CHAINING_VERBS | MOTION_VERBS | {"make", "see", "hear", "tell", "send", "ask", "teach", "take", "order"}
@@ -42,7 +44,8 @@ def _follows_complete_clause(cursor: Cursor) -> bool:
         return False
     clause = cursor.list_clause_before()
     verbs = [word for word in clause if word.is_a(*VERBS)]
-    has_clausal_verb = cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in CLAUSAL_VERBS
+    last_word = cursor[-1 - cursor[-1].is_a(Category.OBJECT)]
+    has_clausal_verb = last_word.english in CLAUSAL_VERBS and last_word.lemma != "konxe"
     has_clausal_verb &= not (cursor[-1].english == "want" and cursor[-1 - len(clause)].has(Feature.CONDITIONAL))
     is_evaluation = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].lemma == "e" and len(clause) == 2
     return (bool(verbs) or _follows_vocative(cursor)) and not has_clausal_verb and not is_evaluation
@@ -57,15 +60,70 @@ def _follows_vocative(cursor: Cursor) -> bool:
     return is_addressed and is_isolated and (is_dialogue or cursor[0].is_a(Category.PHRASE))
 
 
-@define_rule(Category.POSSESSIVE, Category.DETERMINER)
+def _follows_main_clause(cursor: Cursor) -> bool:
+    """The predicate after a relative clause belongs to the relative's head noun."""
+    return not cursor.find_previous(Category.RELATIVE) and _follows_complete_clause(cursor)
+
+
+@define_rule(Category.POSSESSIVE, Category.DETERMINER, Category.NOUN, Category.PRONOUN)
 def _separate_noun_clause(cursor: Cursor) -> Rewrite:
     """N ka pode bai oji nha mai sta duenti -> I can't go today, my mother is sick"""
-    has_predicate = cursor[1].is_a(Category.NOUN) and cursor[2].is_a(
-        Category.COPULA, Category.MARKER, Category.NEGATION
+    previous, head_offset = cursor[-1], int(cursor[0].is_a(*SPECIFIERS))
+    head, predicate = cursor[head_offset], cursor[head_offset + 1]
+    has_predicate = predicate.is_a(Category.COPULA, Category.MARKER, Category.NEGATION) or (
+        predicate.is_a(Category.VERB)
+        and (head.has(Feature.PERSON) or is_in_class(predicate, "run_on_intransitive_verb"))
     )
-    follows_complement = cursor[-1].is_a(Category.ADVERB, Category.NOUN, Category.ADJECTIVE, Category.NAME)
-    is_main = not cursor.find_previous(Category.RELATIVE) and _follows_complete_clause(cursor)
-    return (1, [COMMA, cursor[0]]) if has_predicate and follows_complement and is_main else None
+    follows_complement = previous.is_a(Category.ADVERB, Category.NOUN, Category.ADJECTIVE, Category.NAME)
+    follows_intransitive_verb = previous.is_a(Category.VERB) and is_in_class(previous, "run_on_intransitive_verb")
+    is_modified = not head_offset and previous.english in PRENOMINAL_ADJECTIVES - {"better", "worse"}
+    is_destination = not head_offset and previous.english in MOTION_VERBS
+    is_subject = head.is_a(Category.NOUN, Category.PRONOUN) and not is_modified and not is_destination
+    starts_clause = is_subject and has_predicate and (follows_complement or follows_intransitive_verb)
+    return (1, [COMMA, cursor[0]]) if starts_clause and _follows_main_clause(cursor) else None
+
+
+@define_rule(Category.MARKER, Category.NEGATION, Category.COPULA, Category.VERB)
+def _separate_impersonal_clause(cursor: Cursor) -> Rewrite:
+    """bai durmi dja sta tardi -> go to sleep, it is already late"""
+    word, previous = cursor[0], cursor[-1]
+    is_perfect = word.lemma == "dja" and cursor[1].is_a(*VERBS, Category.MARKER)
+    is_state = (word.is_a(Category.COPULA) and word.has(Feature.TEMPORARY)) or word.has(Feature.IMPERSONAL)
+    is_weather = word.has(Feature.PROGRESSIVE) and cursor[1].english == "rain" and previous.english != "rain"
+    is_existential = (word.lemma == "ten" and previous.is_a(Category.ADJECTIVE, Category.ADVERB)) or (
+        word.is_a(Category.NEGATION) and cursor[1].lemma == "ten"
+    )
+    follows_complement = previous.is_a(Category.NOUN, Category.ADJECTIVE, Category.ADVERB, Category.TONIC)
+    starts_clause = (is_perfect and (follows_complement or previous.is_a(Category.VERB, Category.OBJECT))) or (
+        (is_state or is_weather or is_existential) and follows_complement
+    )
+    has_subject = previous.has(Feature.PERSON) and previous.is_a(Category.NOUN)
+    if not starts_clause or has_subject or not _follows_main_clause(cursor):
+        return None
+    needs_subject = is_perfect and not cursor[1].is_a(Category.COPULA) and previous.is_a(Category.NOUN)
+    return 1, [COMMA, *([THING_SUBJECT] if needs_subject else []), word]
+
+
+@define_rule(Category.VERB, Category.ADVERB)
+def _separate_request(cursor: Cursor) -> Rewrite:
+    """kel-li é nha númeru guarda-l -> this is my number, save it"""
+    verb_offset = int(cursor[0].lemma == "so")
+    verb, previous = cursor[verb_offset], cursor[-1]
+    if not verb.is_a(Category.VERB) or verb.has(Feature.STATIVE, Feature.PAST, Feature.IMPERATIVE):
+        return None
+    is_request = cursor[verb_offset + 1].is_a(Category.OBJECT) or is_in_class(verb, "run_on_request_verb")
+    follows_complement = previous.is_a(Category.NOUN, Category.ADJECTIVE, Category.ADVERB) or previous.has(
+        Feature.POSSESSOR
+    )
+    last_verb = cursor.find_previous(*VERBS) or verb
+    is_governed = (is_in_class(last_verb, "run_on_governing_verb") and not previous.has(Feature.TIME)) or (
+        last_verb.lemma == "e" and cursor[-2] is last_verb and not previous.has(Feature.POSSESSOR)
+    )
+    has_subject = previous.has(Feature.PERSON, Feature.PREVERBAL)
+    if not is_request or not follows_complement or is_governed or has_subject or not _follows_main_clause(cursor):
+        return None
+    adverbs = [replace(cursor[0], english="just")] if verb_offset else []
+    return verb_offset + 1, [COMMA, *adverbs, verb.add_features(Feature.IMPERATIVE)]
 
 
 @define_rule(Category.SUBJECT, Category.TONIC, Category.MARKER, Category.NEGATION, Category.ADVERB)
@@ -84,7 +142,10 @@ def _separate_copular_clause(cursor: Cursor) -> Rewrite:
     is_finite = cursor[0].lemma in ("e", "foi", "era") or cursor[1].lemma == "tudu"
     opener = cursor.find_previous(*CLAUSE_LINKS)
     follows_pronoun_clause = any(word.is_a(Category.SUBJECT) for word in cursor.list_clause_before()[:3])
-    is_main = follows_pronoun_clause and not (opener and opener.is_a(Category.RELATIVE, Category.QUESTION))
+    follows_command = cursor.words[0].is_a(Category.VERB) and cursor[1].has(Feature.POSSESSOR)
+    is_main = (follows_pronoun_clause or follows_command) and not (
+        opener and opener.is_a(Category.RELATIVE, Category.QUESTION)
+    )
     return (1, [COMMA, cursor[0]]) if is_finite and is_main and _follows_complete_clause(cursor) else None
 
 
@@ -92,11 +153,17 @@ def _separate_copular_clause(cursor: Cursor) -> Rewrite:
 def _separate_question(cursor: Cursor) -> Rewrite:
     """N sta li undi bu sta -> I am here, where are you"""
     verb = cursor.find_previous(*VERBS)
-    is_indirect = verb is not None and verb.english in CLAUSAL_VERBS | INQUIRY_VERBS
+    is_indirect = verb is not None and (verb.english in CLAUSAL_VERBS or is_in_class(verb, "run_on_inquiry_verb"))
     has_clause = any(word.is_a(*VERBS) for word in cursor.list_words_until(1, Category.BOUNDARY))
     is_direct = has_clause and not is_indirect and cursor[0].lemma not in ("kel ki", "kel", "kantu", "pamodi", "ki")
     is_direct &= not cursor[-1].is_a(Category.COPULA) and cursor[-1].english not in ("place", "house", "do", "go")
     return (1, [COMMA, cursor[0]]) if is_direct and _follows_complete_clause(cursor) else None
+
+
+@define_rule(Category.SUBORDINATOR, Category.CONJUNCTION, english={"too bad", "nor"})
+def _separate_comment(cursor: Cursor) -> Rewrite:
+    """fésta foi sabi péna ki bu ka ben -> the party was nice, too bad you didn't come"""
+    return (1, [COMMA, cursor[0]]) if cursor[1].is_a(Category.SUBJECT) and _follows_complete_clause(cursor) else None
 
 
 @define_rule(Category.PHRASE)
@@ -105,7 +172,8 @@ def _separate_phrase(cursor: Cursor) -> Rewrite:
     starts_clause = cursor[1].is_a(Category.SUBJECT, Category.QUESTION, Category.PHRASE, *PREDICATE_STARTS)
     has_slot = cursor[1].has(Feature.SLOT_SUBJECT) or cursor[0].has(Feature.TAKES_VERB)
     is_opening_request = cursor[0].english == "please" and not cursor[1].is_a(Category.SUBJECT)
-    if cursor.has_final_mark or has_slot or is_opening_request:
+    is_inquiry = cursor[1].is_a(Category.QUESTION) and is_in_class(cursor[0], "run_on_inquiry_verb")
+    if cursor.has_final_mark or has_slot or is_opening_request or is_inquiry:
         return None
     before = [COMMA] if _follows_complete_clause(cursor) else []
     return 1, [*before, cursor[0], *([COMMA] if starts_clause else [])]
@@ -117,7 +185,10 @@ def _convert_unaccented_copula(cursor: Cursor) -> Rewrite:
     is_marked = cursor[1].is_a(Category.MARKER, Category.NEGATION)
     verb = cursor[cursor.skip(1, Category.MARKER, Category.NEGATION)]
     is_return_question = (
-        cursor[1].has(Feature.SECOND) and cursor[2].is_a(Category.BOUNDARY) and not cursor[-1].is_a(*INCOMPLETE_ENDS)
+        cursor[1].has(Feature.SECOND)
+        and not cursor[1].has(Feature.POSSESSOR)
+        and cursor[2].is_a(Category.BOUNDARY)
+        and not cursor[-1].is_a(*INCOMPLETE_ENDS)
     )
     if cursor[0].source.lower() != "e" or not (is_return_question or (is_marked and verb.is_a(*VERBS))):
         return None
@@ -168,7 +239,7 @@ def _separate_conditional_request(cursor: Cursor) -> Rewrite:
         and cursor.words[0].is_a(Category.SUBORDINATOR)
     )
     is_last_verb = any(word.is_a(*VERBS) for word in clause) and not any(
-        word.is_a(*VERBS) for word in cursor.words_after
+        word.is_a(*VERBS) for word in cursor.list_words_until(1, Category.PREPOSITION, *CLAUSE_OPENERS)
     )
     is_request = (
         cursor[1].is_a(Category.OBJECT) and not cursor[-1].is_a(*INCOMPLETE_ENDS) and not cursor.has_question_mark
@@ -197,10 +268,13 @@ RUN_ON_RULES = (
     _convert_unaccented_copula,
     _convert_farewell_to_deadline,
     _separate_phrase,
+    _separate_comment,
     _separate_pronoun_clause,
     _separate_noun_clause,
     _separate_copular_clause,
+    _separate_impersonal_clause,
     _separate_question,
     _separate_conditional_request,
+    _separate_request,
     _separate_command,
 )
