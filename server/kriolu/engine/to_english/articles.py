@@ -2,63 +2,43 @@
 
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.chunks import Chunk
+from kriolu.engine.to_english.classifiers import ARTICLE_CLASSIFIER, Decision
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.inflection import inflect_verb, pluralize_noun
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.noun_features import (
+    get_governor,
+    get_plural_advantage,
+    list_noun_features,
+    list_phrase_words,
+)
+from kriolu.engine.to_english.possessives import choose_implied_possessive, find_subject_possessive
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 ARTICLES = ("the", "a", "an")
-INDEFINITE_GOVERNORS = frozenset(
-    {"have", "want", "need", "be", "become", "as", "like", "without", "look like", "look for", "buy", "build", "make"}
-)
-DEFINITE_GOVERNORS = frozenset(
-    {
-        "open",
-        "close",
-        "wash",
-        "clean",
-        "turn on",
-        "turn off",
-        "pass",
-        "miss",
-        "turn down",
-        "turn up",
-        "pay",
-        "lose",
-        "forget",
-        "find",
-        "fix",
-        "cut",
-    }
-    | {"on", "under", "inside", "into", "near", "break", "sweep", "see", "during", "because of", "due to"}
-    | {
-        "finish",
-        "heat",
-        "let",
-        "hide",
-        "leave",
-        "soak",
-        "dry",
-        "deliver",
-        "put away",
-        "tie up",
-        "fold",
-        "lock",
-        "behind",
-        "in front of",
-        "next to",
-    }
+INDEFINITE_GOVERNORS = SEMANTIC_CLASSES["indefinite_governor"]
+DEFINITE_GOVERNORS = SEMANTIC_CLASSES["definite_governor"]
+DETERMINERS = frozenset(
+    {*ARTICLES, "what", "which", "no", "any", "some", "much", "many", "every", "this", "my", "your"}
 )
 SUBSTANCE_VERBS = frozenset({"eat", "drink", "sell", "like"})
-DEFINITE_ADJECTIVES = frozenset(
-    {"first", "second", "third", "last", "next", "only", "main", "best", "worst", "whole", "same", "following"}
-    | {"wrong", "right"}
-)
-QUALITY_ADJECTIVES = frozenset({"high", "low", "good", "big", "great"})
+UNIQUE_ADJECTIVES = frozenset({"only", "main", "best", "worst", "whole", "same", "following", "wrong"})
+DEFINITE_ADJECTIVES = frozenset({"first", "second", "third", "last", "next", "right"})
+QUALITY_ADJECTIVES = frozenset({"high", "low", "good", "big", "great", "new", "cheap", "nice", "true", "real"})
 CLASSIFYING_NOUNS = frozenset({"type", "kind", "form", "lack"})
 MEMBER_NOUNS = frozenset({"member", "friend", "resident", "kind", "type", "form"})
 UNIQUE_NOUNS = frozenset({"sun", "moon", "sea", "sky", "world", "internet", "police", "weather", "truth", "rain"})
-NAMES_WITH_ARTICLE = ("United ", "Netherlands", "Philippines", "European Union", "Soviet Union", "USA", "Atlantic")
+NAMES_WITH_ARTICLE = (
+    "United ",
+    "Netherlands",
+    "Philippines",
+    "European Union",
+    "Soviet Union",
+    "USA",
+    "Atlantic",
+    "DJ",
+)
 # A noun that follows "of" this often, relative to the articles and to "a" alone, is uncountable or abstract.
 MIN_ABSTRACT_RATIO = 0.5
 MIN_ABSTRACT_INDEFINITE_RATIO = 4
@@ -66,52 +46,100 @@ MIN_ABSTRACT_INDEFINITE_RATIO = 4
 MIN_BARE_RATIO = 3
 MAX_CONVERSATION_CHUNK_COUNT = 8
 INSTRUMENT_INDEFINITE_WEIGHT = 3
+# The plural of an uncountable noun is at least this much rarer than its singular, on the Zipf scale.
+MAX_UNCOUNTABLE_ADVANTAGE = -1.1
 
 
-def choose_article(chunk: Chunk, model: EnglishModel) -> str:
+def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
+    """Return "the", "a", "" or an implied possessive. The classifier has the last word over the choosers."""
     if chunk.is_a(Category.NAME):
         return "the" if chunk.head.english.startswith(NAMES_WITH_ARTICLE) else ""
+    if possessive := choose_implied_possessive(chunk):
+        return possessive
     if _takes_no_article(chunk):
         return ""
+    if any(word.english in UNIQUE_ADJECTIVES for word in chunk.words if word is not chunk.head):
+        return "the"
+    rule_label = _choose_by_rules(chunk, model) or "none"
+    if rule_label == "a" and get_governor(chunk).head.english in ("buy", "look for"):
+        return "a"
+    determiners = {"the": "the"}
+    if not chunk.is_plural and not is_in_class(chunk.head, "never_counted"):
+        determiners["a"] = "a"
+    if _may_be_bare(chunk, rule_label):
+        determiners["none"] = ""
+    if possessive := find_subject_possessive(chunk):
+        determiners["possessive"] = possessive
+    features = [*list_noun_features(chunk, rule_label), _describe_article_counts(chunk, model)]
+    decision = Decision(list_phrase_words(chunk), features, list(determiners), rule_label)
+    return determiners.get(ARTICLE_CLASSIFIER.choose_label(decision), "")
+
+
+def _describe_article_counts(chunk: Chunk, model: EnglishModel) -> str:
+    """Return the share of "a" among the noun's articles in English at large, in fifths, as a feature."""
+    noun = chunk.head.english.rpartition(" ")[2]
+    definite_count, *indefinite_counts = (model.get_count(each, noun) for each in ARTICLES)
+    total_count = definite_count + sum(indefinite_counts)
+    rank = round(5 * sum(indefinite_counts) / total_count) if total_count else "unseen"
+    return f"indefinite_rank={rank} plural={chunk.is_plural}"
+
+
+def _may_be_bare(chunk: Chunk, rule_label: str) -> bool:
+    """A singular count noun is bare only in fixed uses, such as "at school" and "by bus"."""
+    noun, governor = chunk.head.english, get_governor(chunk)
+    if chunk.is_plural or chunk.head.has(Feature.MASS) or is_in_class(chunk.head, "never_counted"):
+        return True
+    if is_in_class(chunk.head, "institution") and len(chunk.words) == 1:
+        return True
+    is_classifying = governor.head.english == "of" and governor.before.head.english in CLASSIFYING_NOUNS
+    if is_classifying or governor.head.english in ("per", "by"):
+        return True
+    is_uncountable = get_plural_advantage(noun) < MAX_UNCOUNTABLE_ADVANTAGE and not chunk.head.has(Feature.PERSON)
+    return is_in_class(chunk.head, "optionally_counted", "food", "drink") or (is_uncountable and rule_label == "none")
+
+
+def _choose_by_rules(chunk: Chunk, model: EnglishModel) -> str:
     noun = pluralize_noun(chunk.head.english) if chunk.is_plural else chunk.head.english
     article = _choose_by_modifiers(chunk)
-    if article is None and len(chunk.words) == 1 and not chunk.modifiers:
-        article = model.noun_usage.choose_article(_list_governor_forms(chunk), noun)
-        # A sentence that starts with the same word and no article may be a command: "Cut the bread".
-        is_countable_subject = chunk.is_subject and not chunk.is_plural and not chunk.head.has(Feature.MASS)
-        is_owned = chunk.before.head.english == "have" and article == "the" and not is_in_class(chunk.head, "belonging")
-        article = None if is_owned or (article == "" and is_countable_subject) else article
     if article is None:
         article = _choose_for_uncountable(chunk, noun, model)
     return _choose_for_singular(chunk, model) if article is None else article
 
 
-def _get_governor(chunk: Chunk) -> Chunk:
-    return chunk.before.before if chunk.before.is_a(Category.OBJECT) else chunk.before
-
-
 def _takes_no_article(chunk: Chunk) -> bool:
     head, previous = chunk.head, chunk.before
     is_isolated = previous.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
-    is_isolated &= not previous.has(Feature.TAKES_OBJECT)
+    is_isolated &= not previous.has(Feature.TAKES_OBJECT, Feature.TAKES_PERSON)
     is_set_off = chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or previous.is_a(Category.PHRASE)
     is_vocative = head.has(Feature.PERSON) and is_set_off and len(chunk.words) == 1
-    is_label = chunk.next.is_a(Category.NUMBER) or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME))
+    is_numbered = chunk.next.is_a(Category.NUMBER) and not is_in_class(head, "business")
+    is_label = is_numbered or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME))
     return (
         (is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())))
-        or previous.is_a(Category.NUMBER, Category.FIXED)
-        or (head.english in ("school", "class") and previous.head.english == "have" and len(chunk.words) == 1)
-        or (head.english in ("part", "time") and previous.is_a(Category.COPULA) and len(chunk.words) == 1)
-        or head.english.startswith("the ")
+        or previous.is_a(Category.NUMBER)
+        or (previous.is_a(Category.FIXED) and _has_determiner(previous))
+        or (
+            head.english in ("part", "time", "night", "morning")
+            and previous.is_a(Category.COPULA)
+            and len(chunk.words) == 1
+        )
+        or head.english.startswith(("the ", "a ", "an "))
         or (head.english == "half" and len(chunk.words) == 1)
         or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
         or (chunk.is_subject and is_in_class(head, "abstract") and chunk.next.head.lemma not in ("di", "ki"))
         or is_label
         or head.has(Feature.BARE)
-        or is_in_class(head, "articleless")
+        or (is_in_class(head, "articleless") and not chunk.next.is_a(Category.RELATIVE))
         or (previous.head.english == "without" and is_in_class(head, "ingredient"))
         or head.status is WordStatus.UNKNOWN
     )
+
+
+def _has_determiner(idiom_part: Chunk) -> bool:
+    """Return whether the fixed text before a noun ends in its determiner: "what", "a good"."""
+    words = idiom_part.head.english.split()
+    ends_phrase = not words or words[-1] in PREPOSITIONS
+    return idiom_part.has(Feature.POSSESSOR) or (not ends_phrase and not DETERMINERS.isdisjoint(words[-2:]))
 
 
 def _choose_by_modifiers(chunk: Chunk) -> str | None:
@@ -127,7 +155,10 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
     if is_thanked_for or is_fetched_person:
         return "the"
     if previous.is_a(Category.CONJUNCTION) and previous.before.is_a(Category.NOUN) and not chunk.is_subject:
-        return "" if previous.before.is_bare or chunk.is_plural or head.has(Feature.MASS) else "the"
+        if chunk.is_plural or head.has(Feature.MASS):
+            return ""
+        first_article = previous.before.units[0].text if previous.before.units else ""
+        return "a" if first_article in ("a", "an") else "the" if first_article else ""
     adjectives = {word.english for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE)}
     if "more" in adjectives or chunk.has(Feature.COMPARATIVE):
         return "" if chunk.is_plural else "the" if is_superlative(chunk) else "" if head.has(Feature.MASS) else "a"
@@ -139,6 +170,7 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
             or following.next.is_a(Category.NAME)
             or (chunk.is_subject and not following.next.is_plural and not following.next.has(Feature.MASS))
         )
+        is_specific |= following.head.lemma == "ki" and following.next.is_a(Category.SUBJECT)
         return "" if chunk.is_plural and not is_specific else "the"
     return None if not head.has(Feature.CAPITALIZED) else "" if chunk.is_plural else "the"
 
@@ -150,18 +182,8 @@ def is_superlative(chunk: Chunk) -> bool:
     return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or is_wanted))
 
 
-def _list_governor_forms(chunk: Chunk) -> list[str]:
-    governor = _get_governor(chunk)
-    english = governor.head.english
-    if chunk.is_subject:
-        return [""]
-    if governor.is_a(Category.VERB) and " " not in english:
-        return sorted({english, *(inflect_verb(english, tag) for tag in ("VBD", "VBG", "VBZ"))})
-    return [english] if governor.is_a(Category.PREPOSITION) and english != "of" else []
-
-
 def _choose_for_uncountable(chunk: Chunk, noun: str, model: EnglishModel) -> str | None:
-    governor, verb = _get_governor(chunk), chunk.after
+    governor, verb = get_governor(chunk), chunk.after
     noun = noun.partition(" of ")[0].rpartition(" ")[2]
     definite_count, *indefinite_counts = (model.get_count(article, noun) for article in ARTICLES)
     min_count = max(
@@ -193,7 +215,7 @@ def _is_marked_plural_in_conversation(chunk: Chunk) -> bool:
     """Everyday Kriolu adds -s to a noun only when it is definite, while formal prose marks every plural."""
     chunk_count = len([*chunk.iterate_backward(), *chunk.iterate_forward()])
     is_marked = chunk.head.has(Feature.PLURAL) and chunk.head.source.endswith("s") and not chunk.is_subject
-    governor = _get_governor(chunk).head
+    governor = get_governor(chunk).head
     is_generic = governor.english in INDEFINITE_GOVERNORS | SUBSTANCE_VERBS or is_in_class(chunk.head, "usually_plural")
     is_generic |= len(chunk.words) > 1 or (governor.lemma == "di" and not chunk.head.has(Feature.PERSON))
     is_generic |= is_in_class(chunk.before.before.head, "collection")
@@ -201,8 +223,10 @@ def _is_marked_plural_in_conversation(chunk: Chunk) -> bool:
 
 
 def _choose_for_singular(chunk: Chunk, model: EnglishModel) -> str:
-    governor, noun = _get_governor(chunk), chunk.head.english
+    governor, noun = get_governor(chunk), chunk.head.english
     english = governor.head.english
+    if chunk.is_subject and _is_generic_subject(chunk):
+        return "a"
     if chunk.is_subject or english in DEFINITE_GOVERNORS:
         return "the"
     if governor.is_a(Category.PREPOSITION) and _is_bare_after_preposition(chunk, model):
@@ -217,6 +241,12 @@ def _choose_for_singular(chunk: Chunk, model: EnglishModel) -> str:
         return "a"
     is_indefinite = model.get_count(english, "a") * indefinite_share > model.get_count(english, "the") * definite_share
     return "a" if is_indefinite and not governor.is_a(Category.PREPOSITION) else "the"
+
+
+def _is_generic_subject(chunk: Chunk) -> bool:
+    """amigu di verdadi ka ta faze kel-la -> a true friend doesn't do that"""
+    is_described = chunk.head.has(Feature.PERSON) and chunk.find_word(Category.ADJECTIVE) is not None
+    return is_described and chunk.after.has(Feature.IMPERFECTIVE, Feature.MODAL)
 
 
 def _is_bare_after_preposition(chunk: Chunk, model: EnglishModel) -> bool:

@@ -7,7 +7,7 @@ from itertools import pairwise
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     NOMINALS,
@@ -186,9 +186,11 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     offset = start + 1 if has_adjective and cursor[start].is_a(Category.CONJUNCTION) else start
     offset = cursor.skip(offset, Category.DEGREE)
     word, following = cursor[offset], cursor[offset + 1]
-    if word.is_a(Category.PARTICIPLE) and following.is_a(*PREDICATE_STARTS, Category.RELATIVE):
-        word = replace(word, category=Category.ADJECTIVE, english=inflect_verb(word.english, "VBN"))
-    takes_complement = word.english in COMPLEMENT_ADJECTIVES or word.english.endswith("ed")
+    english = inflect_verb(word.english, "VBN") if word.is_a(Category.PARTICIPLE) else word.english
+    is_attributive = english in SEMANTIC_CLASSES["attributive_participle"]
+    if word.is_a(Category.PARTICIPLE) and (is_attributive or following.is_a(*PREDICATE_STARTS, Category.RELATIVE)):
+        word = replace(word, category=Category.ADJECTIVE, english=english)
+    takes_complement = word.english in COMPLEMENT_ADJECTIVES or (word.english.endswith("ed") and not is_attributive)
     if not word.is_a(Category.ADJECTIVE) or following.english == "than":
         return []
     if takes_complement and following.is_a(Category.PREPOSITION) and following.lemma != "ku":
@@ -197,8 +199,9 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate |= (
         cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in ("keep", "leave") and word.lemma.endswith("du")
     ) or (cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY))
+    is_predicate &= cursor[-1].lemma != "guarda"
     is_predicate |= cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state")
-    is_predicate |= word.english in ("on", "off")
+    is_predicate |= word.english in ("on", "off") or word.english.startswith(("for ", "in ", "on ", "out of "))
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):
         return []
     return [*cursor.list_words(start, offset), word]

@@ -16,6 +16,7 @@ RELATIONAL_NOUN_SHARE = 0.2
 MIN_COMPOUND_ASSOCIATION = 2.0
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
+NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {"mine": "I", "yours": "you", "his": "he", "ours": "we", "theirs": "they"}
 
@@ -94,6 +95,15 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
         is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
         return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
     is_specific = complement.find_word(Category.POSSESSIVE) or complement.possessor or not complement.is_plural
+    is_group = complement.head.english == "person" or is_in_class(noun.head, "collection", "relational")
+    is_specific = is_specific or (len(complement.words) == 1 and not is_group and noun.head.english not in NUMBER_NOUNS)
+    if (
+        complement.is_bare
+        and not complement.is_plural
+        and len(complement.words) == 1
+        and is_in_class(complement.head, "role_modifier")
+    ):
+        return False
     return (
         complement.is_a(Category.NOUN) and head.has(Feature.PERSON) and bool(is_specific) and len(complement.words) < 4
     )
@@ -133,7 +143,13 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     head, modifier = noun.head.english, complement.head.english
     if len(complement.words) > 1 or complement.possessor:
         return False
-    if _is_classifier(noun, complement):
+    is_role = is_in_class(complement.head, "role_modifier") and not noun.head.has(Feature.PERSON)
+    is_role &= not complement.is_plural and not is_in_class(noun.head, "relational")
+    is_material = is_in_class(complement.head, "material") and not is_in_class(noun.head, "unit", "relational")
+    is_material &= head not in ("piece", "bit") and noun.before.head.english not in SOURCE_VERBS
+    is_identifier = head == "number" and is_in_class(complement.head, "numbered_noun") and not complement.is_plural
+    is_letter = head == "letter" and complement.is_a(Category.NOUN) and is_in_class(complement.head, "letter_topic")
+    if is_role or is_material or is_identifier or is_letter or _is_classifier(noun, complement):
         return True
     if not complement.is_a(Category.NOUN):
         return False

@@ -20,6 +20,8 @@ IRREGULAR_FORMS = {
     ("quit", "VBN"): "quit",
     ("babysit", "VBD"): "babysat",
     ("babysit", "VBN"): "babysat",
+    ("breastfeed", "VBD"): "breastfed",
+    ("breastfeed", "VBN"): "breastfed",
     ("broadcast", "VBD"): "broadcast",
     **{(verb, "VBN"): f"{verb}ed" for verb in ("dial", "lean", "smell", "spell", "spill", "spoil")},
     ("lie", "VBD"): "lied",
@@ -38,10 +40,14 @@ MIN_ADVERB_ZIPF = 2.8
 FLAT_ADVERBS = frozenset({"hard", "high", "late", "low", "near", "short", "large", "new", "first"})
 IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "great": "well", "fine": "well", "delicious": "well"}
 PLURAL_NOUNS = frozenset({"people", "police", "children", "clothes", "cattle", "men", "women", "teeth", "feet"})
+# The Kriolu masculine plural covers both sexes.
+GROUP_PLURALS = {"father": "parents", "grandfather": "grandparents", "father-in-law": "in-laws"}
 LAST_NOUN = re.compile(r"\w+(?=-in-law$)|child$|\b(?!\w+child$)\w+$")
 SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")
 SHORT_ADJECTIVE = re.compile(r"[^aeiouy]*[aeiouy]+[^aeiouy]*e?|[^aeiouy]*[aeiouy]+[^aeiouy]+y|simple|quiet|narrow")
-VOWEL_SOUND = re.compile(r"(?!uni|us[eu]|uti|eu|one\b|once|ura)[aeiou]|hour|honest|hono|heir|8|1[18]\b", re.IGNORECASE)
+VOWEL_SOUND = re.compile(
+    r"(?!uni|us[eu]|uti|eu|one\b|once|ura)[aeiou]|hour|honest|hono|heir|x-|8|1[18]\b", re.IGNORECASE
+)
 
 
 @lru_cache(CACHE_SIZE)
@@ -62,8 +68,10 @@ def is_plural_noun(phrase: str) -> bool:
 
 
 def pluralize_noun(phrase: str) -> str:
-    if is_plural_noun(phrase):
+    if is_plural_noun(phrase) or phrase.endswith(" each"):
         return phrase
+    if phrase in GROUP_PLURALS:
+        return GROUP_PLURALS[phrase]
     head, separator, complement = phrase.partition(" of ")
     return LAST_NOUN.sub(lambda match: inflect_word(match[0], "NNS"), head, count=1) + separator + complement
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
-from kriolu.engine.to_english.articles import choose_article, is_superlative
+from kriolu.engine.to_english.articles import choose_determiner, is_superlative
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import (
@@ -13,9 +13,8 @@ from kriolu.engine.to_english.inflection import (
     derive_adverb,
     pluralize_noun,
 )
-from kriolu.engine.to_english.possessives import choose_implied_possessive
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, SPECIFIERS, Category, Feature, Word
 
 MASS_QUANTIFIERS = {
@@ -27,7 +26,8 @@ MASS_QUANTIFIERS = {
     "those": "that",
 }
 PLURAL_QUANTIFIERS = {"this": "these", "that": "those", "how much": "how many", "less": "fewer", "a": "some"}
-NEVER_COUNTED_NOUNS = frozenset({"money", "advice", "information", "news", "bread", "help", "work", "credit", "music"})
+NEVER_COUNTED_NOUNS = SEMANTIC_CLASSES["never_counted"]
+TIME_GOVERNORS = frozenset({"need", "want", "spend", "take", "for", "after", "ask for"})
 SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smaller": "smallest"}
 LINKING_VERBS = frozenset(
     {"be", "get", "become", "seem", "look", "feel", "stay", "keep", "smell", "taste", "sound", "turn", "remain"}
@@ -75,12 +75,22 @@ def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]
     if chunk.possessor:
         specifiers = _generate_possessor(chunk.possessor, model)
     elif chunk.is_bare:
-        specifiers = [OutputUnit(choose_implied_possessive(chunk) or choose_article(chunk, model))]
+        specifiers = [OutputUnit(choose_determiner(chunk, model))]
     else:
         specifiers = _generate_specifiers(chunk)
+    if units[0].text == "so" and specifiers[-1].text in ("a", "some", "the", "") and len(units) > 2:
+        return _generate_such_phrase(chunk, units, specifiers[-1])
     if specifiers[-1].text == "a":
         specifiers[-1] = replace(specifiers[-1], text=choose_indefinite_article(units[0].text))
     return specifiers + units
+
+
+def _generate_such_phrase(chunk: Chunk, units: list[OutputUnit], specifier: OutputUnit) -> list[OutputUnit]:
+    """un vista bunitu si -> such a beautiful view"""
+    degree, *rest = units
+    is_countable = not chunk.is_plural and not chunk.head.has(Feature.MASS)
+    article = choose_indefinite_article(rest[0].text) if is_countable else ""
+    return [replace(degree, text="such"), replace(specifier, text=article), *rest]
 
 
 def _get_superlative(adjective: Word) -> Word:
@@ -137,7 +147,8 @@ def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:
         if word.is_a(Category.POSSESSIVE):
             units.append(word.create_unit(get_pronoun_forms(word.english).possessive))
         elif word.english == "other" and not chunk.is_plural and (not units or units[-1].text == "a"):
-            units = [word.create_unit("other" if chunk.head.has(Feature.MASS) else "another")]
+            is_uncountable = chunk.head.has(Feature.MASS) and not is_in_class(chunk.head, "drink")
+            units = [word.create_unit("other" if is_uncountable else "another")]
         elif not (has_possessive and word.english == "the"):
             units.append(word.create_unit(_inflect_specifier(word, chunk)))
     return units
@@ -154,8 +165,11 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
         return "all the"
     if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
         return "one"
-    if english == "a" and chunk.head.english.rpartition(" ")[2] in NEVER_COUNTED_NOUNS:
+    is_duration = chunk.head.english == "time" and len(chunk.words) == 2 and chunk.before.head.english in TIME_GOVERNORS
+    if english == "a" and (is_duration or chunk.head.english.rpartition(" ")[2] in NEVER_COUNTED_NOUNS):
         return "some"
+    if chunk.head.english == "clothes":
+        return PLURAL_QUANTIFIERS.get(english, "a lot of" if english == "many" else english)
     if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (chunk.head.english == "fish" and english == "many"):
         return MASS_QUANTIFIERS.get(english, english)
     if english in ("any", "some") and _is_indefinite_singular(word, chunk):

@@ -1,10 +1,8 @@
 """Supply the grammatical number that a Kriolu noun leaves unmarked."""
 
-import math
-
 from kriolu.engine.to_english.chunks import Chunk
-from kriolu.engine.to_english.english_model import get_phrase_frequency
-from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.classifiers import NUMBER_CLASSIFIER, Decision
+from kriolu.engine.to_english.noun_features import get_plural_advantage, list_noun_features, list_phrase_words
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import BODY_NOUNS
 from kriolu.engine.to_english.words import Category, Feature
@@ -15,6 +13,7 @@ GENERIC_GOVERNORS = frozenset(
 PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
 GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
 PARTITIVES = frozenset({"which", "one", "none", "each one"})
+SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
 QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "how much"})
 # The Zipf frequency of a noun's plural minus that of its singular must exceed these.
 MIN_COUNTABLE_ADVANTAGE = -0.75
@@ -24,19 +23,37 @@ MIN_USUALLY_PLURAL_ADVANTAGE = 0.1
 
 def mark_number(chunk: Chunk) -> None:
     head = chunk.head
-    if not chunk.is_a(Category.NOUN) or not head.entry:
+    if not chunk.is_a(Category.NOUN) or not (head.entry or head.english == "person"):
         return
     if chunk.words[0].english in QUANTIFIERS and is_in_class(head, "uncountable_amount"):
         chunk.head = head.add_features(Feature.MASS)
         return
     if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
         return
-    plural_frequency = get_phrase_frequency(pluralize_noun(head.english))
-    advantage = plural_frequency - get_phrase_frequency(head.english) if plural_frequency > 0 else -math.inf
-    if chunk.words[0].english in QUANTIFIERS and advantage < MIN_COUNTABLE_ADVANTAGE and not head.has(Feature.PERSON):
+    advantage = get_plural_advantage(head.english)
+    is_countable = advantage >= MIN_COUNTABLE_ADVANTAGE or head.has(Feature.PERSON)
+    is_countable |= is_in_class(head, "usually_plural", "unit", "vehicle", "animal_noun", "clothing", "event")
+    if is_in_class(head, "never_counted") or (chunk.words[0].english in QUANTIFIERS and not is_countable):
         chunk.head = head.add_features(Feature.MASS)
-    elif _is_implicitly_plural(chunk, advantage):
+    elif _choose_number(chunk, advantage) == "plural":
         chunk.head = head.add_features(Feature.PLURAL)
+
+
+def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
+    rule_label = "plural" if _is_implicitly_plural(chunk, plural_advantage) else "singular"
+    is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
+    is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
+    is_agreeing = rule_label == "plural" and chunk.before.is_a(Category.COPULA)
+    if (
+        is_isolated
+        or is_explicit
+        or is_agreeing
+        or is_in_class(chunk.head, "spouse", "articleless", "paired", "relational")
+    ):
+        return rule_label
+    features = list_noun_features(chunk, rule_label)
+    decision = Decision(list_phrase_words(chunk), features, NUMBER_CLASSIFIER.labels, rule_label)
+    return NUMBER_CLASSIFIER.choose_label(decision)
 
 
 def _is_plural_by_class(chunk: Chunk) -> bool:
@@ -70,12 +87,8 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
         return True
     if governor.is_a(Category.COPULA):
         subject = governor.before
-        return (
-            chunk.head.has(Feature.PERSON)
-            and subject.is_subject
-            and subject.is_plural
-            and subject.head.english != "you"
-        )
+        is_plural_subject = subject.is_subject and subject.is_plural
+        return chunk.head.has(Feature.PERSON) and is_plural_subject and not subject.has(Feature.POLITE)
     if (
         governor.is_a(Category.CONJUNCTION)
         and governor.before.is_a(Category.NOUN)
@@ -89,6 +102,8 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
         return plural_advantage > MIN_COUNTABLE_ADVANTAGE
     if english in PAIRED_NOUNS and (governor.head.english in GROOMING_VERBS or _has_plural_owner(chunk)):
         return True
+    if chunk.is_bare and governor.head.english in ("raise", "sell", "grow") and is_in_class(chunk.head, "animal_noun"):
+        return governor.has(Feature.IMPERFECTIVE)
     if (
         chunk.head.has(Feature.PERSON)
         or chunk.find_word(Category.ADJECTIVE)

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
+from kriolu.engine.to_english.rules.determiners import DETERMINER_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
@@ -118,6 +119,7 @@ def _convert_title(cursor: Cursor) -> Rewrite:
     if cursor[1].is_a(Category.NAME) and not cursor[1].entry:
         return 1, [replace(word, category=Category.NAME, english=word.english.title())]
     is_unmodified = not cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma != "di"
+    is_unmodified &= not (cursor[1].english == "and" and cursor[2].english in ("son", "daughter", "child", "baby"))
     if (
         word.english in FAMILY_NAMES
         and is_unmodified
@@ -217,6 +219,7 @@ def _convert_physical_trait(cursor: Cursor) -> Rewrite:
 
 
 NOMINAL_RULES = (
+    *DETERMINER_RULES,
     _convert_headless_possession,
     _convert_physical_trait,
     _singularize_birthday,

@@ -1,0 +1,50 @@
+"""Linear classifiers that weigh a rule's choice against the usage in the sentence pairs.
+
+`python -m training.noun_classifiers` writes their tables, which have one column of weights for each label.
+"""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+
+from kriolu.engine.to_english.words import GRAMMAR_DIRECTORY
+from kriolu.tsv import read_rows
+
+CLASSIFIER_DIRECTORY = GRAMMAR_DIRECTORY / "classifiers"
+# Another label must outweigh the rule's by this much. Weights are log odds, in tenths.
+RULE_MARGIN = 5
+
+
+@dataclass(frozen=True, slots=True)
+class Decision:
+    """`words` holds the English words of the phrase, with the head last, and `labels` the grammatical choices."""
+
+    words: Sequence[str]
+    features: Sequence[str]
+    labels: Sequence[str]
+    rule_label: str
+
+
+class Classifier:
+    def __init__(self, name: str, labels: tuple[str, ...]) -> None:
+        self.path = CLASSIFIER_DIRECTORY / f"{name}.tsv"
+        self.labels = labels
+        self._weights = {
+            row.get_required("feature"): tuple(int(row.get_required(label)) for label in labels)
+            for row in read_rows(self.path, ("feature", *labels))
+        }
+
+    def choose_label(self, decision: Decision) -> str:
+        return find_best_label(decision, self._weights, self.labels)
+
+
+def find_best_label(decision: Decision, weights: Mapping[str, Sequence[int]], labels: Sequence[str]) -> str:
+    """Return the allowed label with the highest total weight. `labels` names the columns of `weights`."""
+    rule_row = [RULE_MARGIN * (label == decision.rule_label) for label in labels]
+    rows = [weights[feature] for feature in decision.features if feature in weights]
+    scores = dict(zip(labels, map(sum, zip(rule_row, *rows, strict=True)), strict=True))
+    return max(decision.labels, key=scores.__getitem__)
+
+
+ARTICLE_CLASSIFIER = Classifier("articles", ("the", "a", "none", "possessive"))
+NUMBER_CLASSIFIER = Classifier("numbers", ("singular", "plural"))
+ANIMACY_CLASSIFIER = Classifier("animacy", ("person", "thing"))

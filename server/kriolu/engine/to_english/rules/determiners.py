@@ -1,0 +1,177 @@
+"""Determiners and pro-forms whose English differs from their parts: "whole", "every", "something"."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
+
+THING_PRONOUNS = {"a": "something", "some": "something", "any": "anything", "all": "everything"}
+TELLING_VERBS = frozenset({"tell", "give", "show", "explain", "send", "say", "teach"})
+DEFINITE_ARTICLE = Word(Category.DETERMINER, "the", features=frozenset({Feature.DEFINITE}))
+
+
+@define_rule(Category.DETERMINER, english=THING_PRONOUNS)
+def _convert_thing_pronoun(cursor: Cursor) -> Rewrite:
+    """da-m un kuza frésku -> give me something cold; tudu kuza -> everything"""
+    determiner, noun = cursor[0], cursor[1]
+    if noun.english != "thing" or (determiner.has(Feature.PLURAL) and determiner.english != "all"):
+        return None
+    end = cursor.skip(2, Category.DEGREE, Category.ADJECTIVE)
+    if (end == 2) != (determiner.english == "all") or cursor[-1].is_a(Category.COPULA, Category.FIXED):
+        return None
+    return 2, [merge_sources(convert_word(determiner, Category.PRONOUN, THING_PRONOUNS[determiner.english]), noun)]
+
+
+@define_rule(Category.DETERMINER, Category.ADVERB, english={"all"})
+def _convert_all(cursor: Cursor) -> Rewrite:
+    """el ta kume tudu ménus pexi -> he eats everything except fish; konta mamá tudu -> tell Mom everything"""
+    is_excepted = cursor[1].lemma == "menus" and cursor[-1].is_a(*VERBS)
+    recipient_offset = -2 if cursor[-2].is_a(Category.POSSESSIVE) else -1
+    is_told = cursor[recipient_offset - 1].english in TELLING_VERBS and cursor[1].is_a(*CLAUSE_OPENERS)
+    is_told &= cursor[-1].has(Feature.PERSON) and not cursor[-1].has(Feature.PLURAL)
+    return (1, [convert_word(cursor[0], Category.PRONOUN, "everything")]) if is_excepted or is_told else None
+
+
+@define_rule(Category.POSSESSIVE, Category.DETERMINER)
+def _convert_postnominal_all(cursor: Cursor) -> Rewrite:
+    """bu família tudu -> your whole family; nha amigus tudu -> all my friends"""
+    specifier, noun, quantifier = cursor.list_words(0, 3)
+    if not noun.is_a(Category.NOUN) or quantifier.english != "all" or not quantifier.is_a(Category.ADVERB):
+        return None
+    if specifier.has(Feature.INDEFINITE, Feature.QUANTIFIER) or cursor[3].is_a(Category.ADJECTIVE, Category.PARTICIPLE):
+        return None
+    if (
+        noun.has(Feature.PLURAL, Feature.MASS)
+        or is_in_class(noun, "never_counted")
+        or specifier.has(Feature.PLURAL_HEAD)
+    ):
+        return 3, [convert_word(quantifier, Category.DETERMINER, "all"), specifier, noun]
+    return 3, [specifier, convert_word(quantifier, Category.ADJECTIVE, "whole"), noun]
+
+
+@define_rule(Category.DETERMINER, english={"all"})
+def _convert_all_to_every(cursor: Cursor) -> Rewrite:
+    """el ten tudu razon -> he has every reason"""
+    if cursor[-1].english != "have" or cursor[1].english not in ("reason", "right", "chance", "opportunity"):
+        return None
+    return 1, [convert_word(cursor[0], Category.DETERMINER, "every")]
+
+
+@define_rule(Category.DETERMINER, english={"all"})
+def _mark_number_after_all(cursor: Cursor) -> Rewrite:
+    """tudu nha karton -> all my cards; tudu nha vida -> all my life; tudu kel pezu -> all that weight"""
+    specifier, noun = cursor[1], cursor[2]
+    if not specifier.is_a(Category.POSSESSIVE, Category.DETERMINER) or not noun.is_a(Category.NOUN):
+        return None
+    if noun.has(Feature.PLURAL) or specifier.has(Feature.PLURAL_HEAD) or specifier.lemma == "kes":
+        return None
+    is_whole = noun.has(Feature.MASS) or is_in_class(noun, "never_counted", "undivided_noun")
+    if is_whole or specifier.lemma == "kel":
+        return 1, [replace(cursor[0], features=cursor[0].features - {Feature.PLURAL})]
+    return 3, [cursor[0], specifier, noun.add_features(Feature.PLURAL)]
+
+
+@define_rule(Category.PRONOUN, english={"none", "any"})
+def _convert_dual_pronoun(cursor: Cursor) -> Rewrite:
+    """N ka kre ninhun di kes dôs -> I don't want either of the two"""
+    if cursor[1].lemma != "di" or cursor[3].english != "two":
+        return None
+    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before())
+    return (1, [convert_word(cursor[0], Category.PRONOUN, "either")]) if is_negated else None
+
+
+@define_rule(Category.POSSESSIVE, english={"we", "you"})
+def _convert_counted_pronoun(cursor: Cursor) -> Rewrite:
+    """entri nhos kuatu -> between the four of you"""
+    pronoun, number = cursor[0], cursor[1]
+    is_headless = not cursor[2].is_a(Category.NOUN, Category.NAME, Category.ADJECTIVE, Category.NUMBER)
+    if pronoun.lemma not in ("nos", "nhos") or not number.is_a(Category.NUMBER) or not is_headless:
+        return None
+    english = f"the {number.english} of {get_pronoun_forms(pronoun.english).object}"
+    end = 3 if cursor[2].is_a(Category.SUBJECT) and cursor[2].english == pronoun.english else 2
+    return end, [
+        merge_sources(convert_word(pronoun, Category.PRONOUN, english, Feature.PLURAL), *cursor.list_words(1, end))
+    ]
+
+
+@define_rule(Category.NOUN, english={"the two of us", "the two of you", "the three of us"})
+def _merge_repeated_subject(cursor: Cursor) -> Rewrite:
+    """nos dôs nu ta bai -> the two of us are going"""
+    if not cursor[-1].is_a(*CLAUSE_OPENERS) or not cursor[1].is_a(Category.SUBJECT):
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.PRONOUN, cursor[0].english, Feature.PLURAL), cursor[1])]
+
+
+@define_rule(Category.ADJECTIVE)
+def _convert_ordinal_subject(cursor: Cursor) -> Rewrite:
+    """tirseru é di grasa -> the third one is free"""
+    is_subject = cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[1].is_a(Category.COPULA)
+    if not is_subject or cursor[0].english not in ("first", "second", "third", "fourth", "last"):
+        return None
+    return 1, [DEFINITE_ARTICLE, cursor[0]]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_compared_possession(cursor: Cursor) -> Rewrite:
+    """se vos é igual a di se pai -> his voice is equal to his father's"""
+    owner_offset = cursor.skip(1, Category.POSSESSIVE)
+    owner = cursor[owner_offset]
+    is_compared = cursor[-1].english in ("than", "like") or (
+        cursor[-1].english == "to" and cursor[-2].is_a(Category.ADJECTIVE)
+    )
+    is_compared |= cursor[-1].lemma == "ki" and cursor[-3].english == "more"
+    is_owner = owner.has(Feature.PERSON) and not owner.has(Feature.PLURAL) and owner.is_a(Category.NOUN, Category.NAME)
+    if not is_compared or not is_owner or not cursor[owner_offset + 1].is_a(*CLAUSE_OPENERS):
+        return None
+    genitive = merge_sources(replace(owner, english=f"{owner.english}'s", entry=None), cursor[0])
+    return owner_offset + 1, [*cursor.list_words(1, owner_offset), genitive]
+
+
+@define_rule(Category.ADVERB, lemmas={"li"})
+def _absorb_demonstrative_adverb(cursor: Cursor) -> Rewrite:
+    """pasa es pumada li -> apply this cream, where an idiom has already taken the demonstrative"""
+    has_demonstrative = cursor[-1].english.split()[-2:-1] in (["this"], ["these"])
+    is_before_verb = cursor[1].is_a(*PREDICATE_STARTS)
+    return (1, [convert_word(cursor[0], Category.ADVERB, "")]) if has_demonstrative and not is_before_verb else None
+
+
+@define_rule(Category.PRONOUN, english={"the same"})
+def _add_same_thing(cursor: Cursor) -> Rewrite:
+    """N kre mésmu kuza ki el ta kume -> I want the same thing that he eats"""
+    has_clause = cursor[1].is_a(Category.RELATIVE) and cursor[2].is_a(Category.SUBJECT, *PREDICATE_STARTS)
+    return (1, [replace(cursor[0], english="the same thing")]) if has_clause else None
+
+
+@define_rule(Category.NOUN, english={"rest"})
+def _convert_rest_to_others(cursor: Cursor) -> Rewrite:
+    """tudu kes otu -> all the others"""
+    is_others = cursor[0].source.lower().startswith("kes ")
+    return (1, [replace(cursor[0], english="others")]) if is_others else None
+
+
+@define_rule(Category.PRONOUN, english={"others"})
+def _add_article_to_others(cursor: Cursor) -> Rewrite:
+    """spera kes otu -> wait for the others"""
+    is_definite = cursor[0].source.lower().startswith("kes") and not cursor[-1].is_a(*SPECIFIERS)
+    return (1, [replace(cursor[0], english="the others")]) if is_definite else None
+
+
+DETERMINER_RULES = (
+    _convert_thing_pronoun,
+    _convert_all,
+    _convert_postnominal_all,
+    _convert_all_to_every,
+    _mark_number_after_all,
+    _convert_dual_pronoun,
+    _convert_counted_pronoun,
+    _merge_repeated_subject,
+    _convert_ordinal_subject,
+    _convert_compared_possession,
+    _absorb_demonstrative_adverb,
+    _add_same_thing,
+    _convert_rest_to_others,
+    _add_article_to_others,
+)
