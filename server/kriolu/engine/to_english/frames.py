@@ -1,21 +1,27 @@
-"""The contexts that data/grammar/to_english/default_senses.tsv can require of a sense."""
+"""The contexts that default_senses.tsv and sense_rules.tsv can require of a sense."""
 
+import re
 from collections.abc import Sequence
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.relations import find_fronted_object
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
+    OBJECT_PARTS,
     PERSONAL_PRONOUNS,
+    SPECIFIERS,
     VERBS,
     Category,
     Feature,
     Word,
     get_word,
 )
+from kriolu.text import fold_text
 
+COMPARISON_LINK = re.compile(r"\b(?:di ?ki|(?:mas|menus) ki)\b")
 COUNTERS = (Category.NUMBER, Category.DETERMINER, Category.QUESTION)
 CLAUSE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION, Category.NEGATION, Category.SUBJECT)
 FINITE_COPULAS = frozenset({"é", "e", "éra", "era", "foi", "staba"})
@@ -40,28 +46,19 @@ class Frame(StrEnum):
     QUANTITY = auto()
     INFINITIVE = auto()  # "di" or "pa" and then a verb.
     PASSIVE = auto()
+    NEGATED = auto()
+    COMMAND = auto()
+    MARKED = auto()  # "ta" or another marker precedes the verb.
+    COMPARED = auto()  # The verb ends a comparison, as in "más di ki N spera".
+    LOCATION = auto()  # "na" or an adverb of place follows, after any object.
+    DESTINATION = auto()  # "pa" follows, after any object.
+    SOURCE = auto()  # "di" follows the object.
+    DURATION = auto()
+    BARE = auto()  # The noun is singular and has no specifier.
     POSSESSED = auto()
     STATE = auto()  # The noun is the subject of "sta".
     COUNTED = auto()
     PLURAL = auto()
-
-
-SYNTACTIC_FRAMES = frozenset(
-    {
-        Frame.PERSON,
-        Frame.ADJECTIVE,
-        Frame.VERB,
-        Frame.CAUSATIVE,
-        Frame.CLAUSE,
-        Frame.POSSESSED,
-        Frame.PLURAL,
-        Frame.QUANTITY,
-        Frame.END,
-        Frame.INTRANSITIVE,
-        Frame.QUESTION,
-        Frame.PRONOUN,
-    }
-)
 
 
 def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
@@ -75,6 +72,7 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
             Frame.POSSESSED: previous.is_a(Category.POSSESSIVE) or _has_personal_possessor(cursor),
             Frame.STATE: cursor[cursor.skip(1, Category.MARKER)].has(Feature.TEMPORARY)
             or previous.has(Feature.TEMPORARY),
+            Frame.BARE: not previous.is_a(*SPECIFIERS) and not word.has(Feature.PLURAL),
             Frame.QUANTITY: previous.has(Feature.QUANTIFIER),
             Frame.COUNTED: previous.has(Feature.INDEFINITE) or previous.is_a(Category.NUMBER),
             Frame.PLURAL: word.has(Feature.PLURAL)
@@ -89,7 +87,7 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
             Frame.PERSON: (head.has(Feature.PERSON) or head.is_a(*PERSONAL_PRONOUNS)) and head is not previous,
         }
     else:
-        conditions = _test_verb_frames(words, index)
+        conditions = _test_verb_frames(words, index) | _test_clause_frames(Cursor(words, index))
         conditions |= {
             Frame.INFINITIVE: has_infinitive,
             Frame.PASSIVE: word.has(Feature.PASSIVE),
@@ -103,7 +101,8 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     first, second = get_word(following, 0), get_word(following, 1)
     head = second if first.is_a(Category.POSSESSIVE, Category.DETERMINER) else first
     after_head = get_word(following, 2 if head is second else 1)
-    is_time_adjunct = first.is_a(Category.NUMBER) and second.english in DURATION_NOUNS
+    is_time_specifier = first.is_a(Category.NUMBER) or first.english == "this"
+    is_time_adjunct = is_time_specifier and (second.english in DURATION_NOUNS or is_in_class(second, "duration"))
     has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT) and not is_time_adjunct
     is_person = (
         head.is_a(Category.OBJECT, Category.TONIC)
@@ -136,6 +135,31 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         and not has_object,
         Frame.END: first.is_a(*CLAUSE_ENDS) or is_time_adjunct,
     }
+
+
+def _test_clause_frames(cursor: Cursor) -> dict[Frame, bool]:
+    before = cursor.list_clause_before()
+    object_end = cursor.skip(1, *OBJECT_PARTS)
+    link = cursor[object_end]
+    is_prohibition = cursor[-2].is_a(Category.NEGATION) and cursor[-1].has(Feature.SECOND)
+    is_clause_initial = all(word.is_a(Category.ADVERB) for word in before) and not cursor[-1].is_a(Category.RELATIVE)
+    complement = cursor[cursor.skip(1, *SPECIFIERS, Category.OBJECT, Category.ADVERB, Category.DEGREE)]
+    return {
+        Frame.NEGATED: any(word.is_a(Category.NEGATION) or word.has(Feature.NEGATIVE) for word in before),
+        Frame.COMMAND: is_prohibition or is_clause_initial,
+        Frame.MARKED: cursor[-1].is_a(Category.MARKER) and not cursor[-1].has(Feature.PERFECT),
+        Frame.COMPARED: cursor[1].is_a(Category.BOUNDARY) and _follows_comparison(cursor),
+        Frame.LOCATION: link.lemma == "na" or link.has(Feature.PLACE),
+        Frame.DESTINATION: link.lemma == "pa",
+        Frame.SOURCE: object_end > 1 and link.lemma == "di",
+        Frame.DURATION: complement.english in DURATION_NOUNS,
+    }
+
+
+def _follows_comparison(cursor: Cursor) -> bool:
+    """más di ki N staba ta spera"""
+    before = " ".join(word.source for word in cursor.list_words(-7, 0))
+    return bool(COMPARISON_LINK.search(fold_text(before)))
 
 
 def _has_personal_possessor(cursor: Cursor) -> bool:

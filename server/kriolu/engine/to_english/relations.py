@@ -9,6 +9,7 @@ from kriolu.engine.to_english.words import NOMINALS, PERSONAL_PRONOUNS, SPECIFIE
 
 NOUN_PREFIXES = (*SPECIFIERS, Category.ADJECTIVE, Category.DEGREE)
 PREDICATE_PREFIXES = (Category.MARKER, Category.NEGATION, Category.ADVERB, Category.DEGREE, Category.COPULA)
+AUXILIARY_VERBS = frozenset({"torna", "kumesa", "pode", "debe", "bai", "kaba", "kaba di", "para", "kontinua", "fika"})
 OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME, Category.QUESTION)
 
 
@@ -18,6 +19,7 @@ class Relation(StrEnum):
     INTRANSITIVE_SUBJECT = auto()
     GOVERNOR = auto()  # The verb before a noun phrase, or the noun before its "di".
     MODIFIER = auto()  # The adjective or "di" phrase after a noun.
+    PREDICATE = auto()  # The verb whose subject is the noun.
     PREVIOUS = auto()
     NEXT = auto()
     SENTENCE = auto()
@@ -30,8 +32,9 @@ def list_related_words(cursor: Cursor, relation: Relation) -> list[Word]:
 def find_fronted_object(cursor: Cursor) -> Word | None:
     """bolu ki bu faze -> bolu; ki ropa bu ta bisti -> ropa"""
     offset = _skip_backward(cursor, -1, Category.MARKER, Category.NEGATION)
-    if not cursor[offset].is_a(Category.SUBJECT):
+    if not (cursor[offset].is_a(Category.SUBJECT) or cursor[offset].has(Feature.PERSON)):
         return None
+    offset = _skip_backward(cursor, offset - 1, Category.POSSESSIVE) + 1
     antecedent_offset = _skip_backward(cursor, offset - 1, Category.RELATIVE)
     antecedent = cursor[antecedent_offset]
     is_fronted = antecedent_offset < offset - 1 or cursor[antecedent_offset - 1].is_a(Category.QUESTION)
@@ -43,19 +46,25 @@ def _list_objects(cursor: Cursor) -> list[Word]:
         return _list_subjects(cursor)
     has_clitic = cursor[1].is_a(Category.OBJECT)
     head = cursor[cursor.skip(1 + has_clitic, Category.ADVERB, *NOUN_PREFIXES)]
-    if head.is_a(*OBJECTS) and not head.has(Feature.TIME):
+    is_time_adjunct = head.has(Feature.TIME) or (has_clitic and is_in_class(head, "duration"))
+    if head.is_a(*OBJECTS) and not is_time_adjunct:
         return [head]
     fronted_object = find_fronted_object(cursor)
     return [fronted_object] if fronted_object else [cursor[1]] if has_clitic else []
 
 
 def _list_subjects(cursor: Cursor) -> list[Word]:
-    """Of "présu di arôs subi", the subject is the first noun."""
+    """Of "présu di arôs subi", the subject is the first noun, as it is of "bolu ki bu faze dja kaba"."""
     if cursor[0].is_a(Category.ADJECTIVE) and cursor[1].is_a(Category.NOUN):
         return [cursor[1]]
     offset = _skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
-    if cursor[offset].lemma in ("torna", "kumesa", "pode"):
+    if cursor[offset].lemma == "di" and cursor[offset - 1].lemma in AUXILIARY_VERBS:
+        offset -= 1
+    if cursor[offset].is_a(*VERBS) and cursor[offset].lemma in AUXILIARY_VERBS:
         offset = _skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES)
+    elif cursor[offset].is_a(Category.VERB):
+        antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset))
+        return [antecedent] if antecedent else []
     if not cursor[offset].is_a(*NOMINALS, Category.QUESTION):
         return []
     link_offset = _skip_backward(cursor, offset - 1, *SPECIFIERS)
@@ -80,6 +89,11 @@ def _list_modifiers(cursor: Cursor) -> list[Word]:
     return [adjective] if adjective.is_a(Category.ADJECTIVE, Category.PARTICIPLE) else []
 
 
+def _list_predicates(cursor: Cursor) -> list[Word]:
+    verb = cursor[cursor.skip(1, *PREDICATE_PREFIXES)]
+    return [verb] if verb.is_a(*VERBS) else []
+
+
 def _skip_backward(cursor: Cursor, offset: int, *categories: Category) -> int:
     while cursor[offset].is_a(*categories):
         offset -= 1
@@ -92,6 +106,7 @@ FINDERS: dict[Relation, Callable[[Cursor], list[Word]]] = {
     Relation.INTRANSITIVE_SUBJECT: _list_intransitive_subjects,
     Relation.GOVERNOR: _list_governors,
     Relation.MODIFIER: _list_modifiers,
+    Relation.PREDICATE: _list_predicates,
     Relation.PREVIOUS: lambda cursor: [cursor[-1]],
     Relation.NEXT: lambda cursor: [cursor[1]],
     Relation.SENTENCE: lambda cursor: [*cursor.words_before, *cursor.words_after],

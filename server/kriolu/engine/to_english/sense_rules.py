@@ -5,6 +5,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.frames import Frame, list_frames
 from kriolu.engine.to_english.relations import Relation, list_related_words
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
@@ -12,6 +13,7 @@ from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature,
 from kriolu.tsv import Row
 
 COLUMNS = ("kriolu", "category", "relation", "words", "english", "features")
+CONDITION_SEPARATOR = " & "
 # A related word also counts in its other senses, down to this far below its best score.
 MAX_SCORE_GAP = 2.5
 SENSE_FEATURES = frozenset({Feature.STATIVE, Feature.MASS, Feature.MODAL})
@@ -19,6 +21,7 @@ GRAMMATICAL_CLASSES: dict[str, Callable[[Word], bool]] = {
     "@person": lambda word: word.has(Feature.PERSON, Feature.FIRST, Feature.SECOND),
     "@pronoun": lambda word: word.is_a(*PERSONAL_PRONOUNS),
     "@thing": lambda word: word.is_a(Category.NOUN) and not (word.has(Feature.PERSON) or is_in_class(word, "duration")),
+    "@adjective": lambda word: word.is_a(Category.ADJECTIVE, Category.PARTICIPLE),
     "@mass": lambda word: word.has(Feature.MASS),
     "@name": lambda word: word.is_a(Category.NAME),
     "@number": lambda word: word.is_a(Category.NUMBER),
@@ -27,18 +30,36 @@ GRAMMATICAL_CLASSES: dict[str, Callable[[Word], bool]] = {
 
 
 @dataclass(frozen=True, slots=True)
-class SenseRule:
+class WordCondition:
     relation: Relation
     words: frozenset[str]
     class_tests: tuple[Callable[[Word], bool], ...]
-    english: str
-    features: tuple[Feature, ...]
 
     def is_met(self, cursor: Cursor) -> bool:
         return any(
             any(test(word) for test in self.class_tests) or not self.words.isdisjoint(_list_likely_senses(word))
             for word in list_related_words(cursor, self.relation)
         )
+
+
+@dataclass(frozen=True, slots=True)
+class FrameCondition:
+    frames: frozenset[Frame]
+
+    def is_met(self, cursor: Cursor) -> bool:
+        return not self.frames.isdisjoint(list_frames(cursor.words, cursor.index))
+
+
+@dataclass(frozen=True, slots=True)
+class SenseRule:
+    """A row joins several conditions with " & ", in the same order in `relation` and in `words`."""
+
+    conditions: tuple[WordCondition | FrameCondition, ...]
+    english: str
+    features: tuple[Feature, ...]
+
+    def is_met(self, cursor: Cursor) -> bool:
+        return all(condition.is_met(cursor) for condition in self.conditions)
 
 
 class SenseRules:
@@ -81,9 +102,24 @@ class SenseRules:
 
 
 def _parse_rule(row: Row) -> SenseRule:
+    relations, item_lists = (row.get_required(column).split(CONDITION_SEPARATOR) for column in ("relation", "words"))
+    if len(relations) != len(item_lists):
+        raise row.create_error(f"column 'relation' has {len(relations)} conditions and 'words' has {len(item_lists)}")
+    try:
+        conditions = tuple(
+            _parse_condition(relation, items.split(";")) for relation, items in zip(relations, item_lists, strict=True)
+        )
+    except ValueError as error:
+        raise row.create_error(str(error)) from error
+    return SenseRule(conditions, row.get_required("english"), row.get_choices("features", Feature))
+
+
+def _parse_condition(relation: str, items: Sequence[str]) -> WordCondition | FrameCondition:
+    if relation == "frame":
+        return FrameCondition(frozenset(map(Frame, items)))
     words: set[str] = set()
     class_tests = []
-    for item in row.get_list("words"):
+    for item in items:
         if item in GRAMMATICAL_CLASSES:
             class_tests.append(GRAMMATICAL_CLASSES[item])
         elif not item.startswith("@"):
@@ -91,14 +127,15 @@ def _parse_rule(row: Row) -> SenseRule:
         elif item[1:] in SEMANTIC_CLASSES:
             words |= SEMANTIC_CLASSES[item[1:]]
         else:
-            raise row.create_error(f"column 'words' has the undefined class {item!r}")
-    relation, features = row.get_choice("relation", Relation), row.get_choices("features", Feature)
-    return SenseRule(relation, frozenset(words), tuple(class_tests), row.get_required("english"), features)
+            raise ValueError(f"column 'words' has the undefined class {item!r}")
+    return WordCondition(Relation(relation), frozenset(words), tuple(class_tests))
 
 
 def _list_likely_senses(word: Word) -> list[str]:
-    """A compound such as "test results" also counts as its singular head noun."""
+    """A compound such as "test results" also counts as its singular head, and a clause idiom as its words."""
     senses = [sense.english for sense in (word, *word.alternatives) if sense.score >= word.score - MAX_SCORE_GAP]
+    if word.is_a(Category.PHRASE):
+        return word.english.split()
     is_compound = word.is_a(Category.NOUN) and " " in word.english
     return [*senses, word.english.rpartition(" ")[2].removesuffix("s")] if is_compound else senses
 

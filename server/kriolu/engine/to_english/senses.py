@@ -7,13 +7,15 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.collocations import CONTENT_CATEGORIES, CollocationIndex
+from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.frames import SYNTACTIC_FRAMES, Frame, list_frames
+from kriolu.engine.to_english.frames import Frame, list_frames
 from kriolu.engine.to_english.future_statistics import find_eventive_verbs
 from kriolu.engine.to_english.normalization import restore_verb_vowel
 from kriolu.engine.to_english.sense_rules import SenseRules
 from kriolu.engine.to_english.vocabulary import list_grammar_words
 from kriolu.engine.to_english.words import (
+    VERBS,
     Category,
     Feature,
     Word,
@@ -25,7 +27,6 @@ from kriolu.sentence_pairs import load_sentence_pairs
 from kriolu.text import fold_text
 
 ASSOCIATION_WEIGHT = 0.55
-DEFAULT_SENSE_BONUS = 1.5
 MAX_SCORE_GAP = 1.5
 NEIGHBOUR_DISTANCE = 3
 GRAMMATICAL_VERBS = frozenset({"ten", "tenba", "pode", "podeba"})
@@ -63,20 +64,19 @@ class SenseChooser:
         return self._rules.override_senses(words, chosen_words)
 
     def _choose_sense(self, words: Sequence[Word], index: int) -> Word:
-        """A syntactic frame decides first, then an example of the collocation, then a semantic frame, then scores."""
+        """A listed default precedes the scores. Examples of a collocation can overrule the weaker choices."""
         word, frames = words[index], list_frames(words, index)
         word = _drop_unfit_senses(word, frames)
         defaults = self._list_default_senses(word)
         framed = next((sense for sense in defaults if sense.frames & frames), None)
-        best = None
-        if word.alternatives and not (framed and framed.frames & frames & SYNTACTIC_FRAMES):
-            unfit = {sense.english for sense in defaults if sense.frames and sense.frames <= SYNTACTIC_FRAMES}
+        default = framed or next((sense for sense in defaults if not sense.frames), None)
+        best = self._find_sense(word, default.english) if default else self._choose_by_scores(word, words, index)
+        is_final = bool(framed and framed.frames & frames != {Frame.OBJECT}) or (default and not word.is_a(*VERBS))
+        if word.alternatives and not is_final:
+            unfit = {sense.english for sense in defaults if sense.frames}
             unfit -= {sense.english for sense in defaults if not sense.frames}
             candidates = [sense for sense in (word, *word.alternatives) if sense.english not in unfit]
-            best = self._collocations.choose_sense(candidates, words, index)
-        if best is None and framed:
-            best = self._find_sense(word, framed.english)
-        best = best or self._choose_by_scores(words, index, defaults)
+            best = self._collocations.choose_sense(best, candidates, Cursor(words, index))
         features = [feature for sense in defaults if sense.english == best.english for feature in sense.features]
         return best.add_features(*features, *([Feature.EVENTIVE] if best.lemma in self._eventive_verbs else []))
 
@@ -86,19 +86,17 @@ class SenseChooser:
         keys = [] if word.has(Feature.CAPITALIZED) else [(typed_form, category), (word.lemma, category)]
         return next((self._default_senses[key] for key in keys if key in self._default_senses), [])
 
-    def _choose_by_scores(self, words: Sequence[Word], index: int, defaults: Sequence[DefaultSense]) -> Word:
-        word = words[index]
+    def _choose_by_scores(self, word: Word, words: Sequence[Word], index: int) -> Word:
         candidates = [word, *word.alternatives]
-        if usual := next((sense.english for sense in defaults if not sense.frames), None):
-            default = replace(self._find_sense(word, usual), score=word.score + DEFAULT_SENSE_BONUS)
-            candidates = [default, *(other for other in candidates if other.english != usual)]
         scored = [(other.score + self._score_neighbors(other, words, index), other) for other in candidates]
         scored.sort(key=lambda pair: -pair[0])
         candidates = [other for score, other in scored if score >= scored[0][0] - MAX_SCORE_GAP]
         best = candidates[0]
         entries = [other.entry for other in candidates if other.entry]
         if best.entry and len(entries) > 1:
-            entry = self._statistics.choose_sense(entries, (other.lemma for other in words if other is not word))
+            entry = self._statistics.choose_sense(
+                entries, (other.lemma for other in words if other is not words[index])
+            )
             best = next(other for other in candidates if other.entry is entry)
         return best
 
