@@ -121,7 +121,9 @@ def is_experience(clause: Clause) -> bool:
     verb, parent = clause.verb, clause.parent
     words = list_clause_words(clause)
     is_negative = verb.find_word(Category.NEGATION) is not None or verb.has(Feature.NEGATIVE)
-    if is_negative and any(word.lemma in ("inda", "nunka") or word.english == "so far" for word in words):
+    if is_negative and any(
+        word.lemma in ("inda", "nunka", "ti inda") or word.english in ("so far", "until now") for word in words
+    ):
         return True
     if parent is None or parent.verb.head.lemma != "e" or not clause.opener.is_a(Category.RELATIVE):
         return False

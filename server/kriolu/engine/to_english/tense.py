@@ -36,6 +36,9 @@ from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
 PAST_ERAS = frozenset({"back then", "long ago", "in the old days", "formerly", "in the past", "at that time"})
 
+# "ka ta paraba" is "wouldn't stop", and "ka ta odjaba" is "couldn't see".
+NEGATED_PAST_MODALS = {"stop": "would", "let": "would", "start": "would", "see": "could", "hear": "could"}
+
 
 @dataclass(frozen=True, slots=True)
 class Tense:
@@ -93,7 +96,9 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
         return Tense(modal=modal, is_perfect=is_past, is_progressive=not is_state(clause))
     if clause.verb.head.english == "stop" and clause.verb.find_word(Category.NEGATION):
         return Tense(modal="would" if is_past else "will")
-    return Tense(is_past, is_progressive=not is_state(clause))
+    marker_sources = " ".join(word.source.lower() for word in clause.verb.words if word.is_a(Category.MARKER))
+    is_future = marker_sources.startswith("ta sta")
+    return Tense(is_past, "will" if is_future and not is_past else None, is_progressive=not is_state(clause))
 
 
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
@@ -137,6 +142,8 @@ def _is_continuing(clause: Clause) -> bool:
 def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if is_hypothetical(clause, clauses):
         return Tense(modal="would", is_perfect=any(map(is_past_counterfactual, clauses)))
+    if clause.verb.find_word(Category.NEGATION) and clause.verb.head.english in NEGATED_PAST_MODALS:
+        return Tense(modal=NEGATED_PAST_MODALS[clause.verb.head.english])
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
     if (
         is_simple

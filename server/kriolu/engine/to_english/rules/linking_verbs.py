@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERFECT_MARKER, SPECIFIERS, Category, Feature, Word
 
 FIKA_LEMMAS = frozenset({"fika", "fikaba"})
@@ -67,7 +68,9 @@ def _convert_state(cursor: Cursor) -> Rewrite:
     if is_in_class(state, "maintained_state") or is_in_class(state, "posture_verb"):
         english = "stay" if state.is_a(Category.ADJECTIVE, Category.PARTICIPLE, Category.ADVERB) else None
     elif is_in_class(state, "resulting_state") and state.is_a(Category.ADJECTIVE):
-        is_reaction = cursor[-1].has(Feature.IMPERFECTIVE) and any(word.english == "when" for word in cursor.words)
+        is_reaction = cursor[-1].has(Feature.IMPERFECTIVE) and any(
+            word.english in ("when", "every time") for word in cursor.words
+        )
         english = "get" if cursor[-1].has(Feature.PROGRESSIVE) or (is_reaction and state.english == "sad") else "be"
     elif state.english in ("like this", "like that") and cursor[offset + 1].is_a(Category.BOUNDARY):
         english = "be" if any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before()) else "stay"
@@ -150,12 +153,22 @@ def _convert_recent_state(cursor: Cursor) -> Rewrite:
 @define_rule(Category.COPULA)
 def _convert_near_event(cursor: Cursor) -> Rewrite:
     """avion sta kuazi ta sai -> the plane is about to leave"""
-    has_link = cursor[2].has(Feature.IMPERFECTIVE) or cursor[2].lemma in ("pa", "a")
-    if cursor[1].english != "almost" or not has_link or not cursor[3].is_a(Category.VERB):
+    end = 3 if cursor[2].has(Feature.IMPERFECTIVE) or cursor[2].lemma in ("pa", "a") else 2
+    is_arrival = cursor[end].lemma == "txiga"
+    if cursor[1].english != "almost" or not (is_arrival or cursor[end].is_a(Category.VERB)):
         return None
-    if cursor[3].english == "arrive" and cursor[4].is_a(*CLAUSE_OPENERS) and cursor[-1].has(Feature.FIRST):
-        return 4, [cursor[0], merge_sources(Word(Category.FIXED, "almost there"), *cursor.list_words(1, 4))]
-    return 3, [merge_sources(replace(cursor[0], category=Category.VERB, english="be about to"), cursor[1], cursor[2])]
+    if is_arrival and cursor[end + 1].is_a(*CLAUSE_OPENERS) and cursor[-1].has(Feature.FIRST):
+        return end + 1, [cursor[0], merge_sources(Word(Category.FIXED, "almost there"), *cursor.list_words(1, end + 1))]
+    auxiliary = replace(cursor[0], category=Category.VERB, english="be about to")
+    return end, [merge_sources(auxiliary, *cursor.list_words(1, end))]
+
+
+@define_rule(Category.VERB, lemmas=FIKA_LEMMAS)
+def _convert_deprivation(cursor: Cursor) -> Rewrite:
+    """N fika dôs dia sen kume -> I went two days without eating"""
+    end = cursor.skip(1, *SPECIFIERS)
+    has_duration = end > 1 and cursor[end].english in DURATION_NOUNS and cursor[end + 1].lemma == "sen"
+    return (1, [replace(cursor[0], english="spend").add_features(Feature.EVENTIVE)]) if has_duration else None
 
 
 LINKING_VERB_RULES = (
@@ -166,4 +179,5 @@ LINKING_VERB_RULES = (
     _convert_state,
     _convert_recent_state,
     _convert_near_event,
+    _convert_deprivation,
 )

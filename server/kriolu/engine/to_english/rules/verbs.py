@@ -252,7 +252,7 @@ def _convert_discovery(cursor: Cursor) -> Rewrite:
     """N sabe onti -> I found out yesterday; só oji ki N sabe -> only today I found out"""
     is_bare = cursor[-1].is_a(Category.SUBJECT) and not cursor[0].has(Feature.PAST) and cursor[0].lemma == "sabe"
     words = [word.english for word in (*cursor.words_before, cursor[1])]
-    is_dated = "yesterday" in words[-3:] or words[:2] in (["only", "today"], ["only", "now"], ["only", "yesterday"])
+    is_dated = "yesterday" in words[-3:] or " ".join(words).startswith(("only today", "only now", "only yesterday"))
     return (1, [convert_word(cursor[0], Category.VERB, "find out")]) if is_bare and is_dated else None
 
 
