@@ -121,7 +121,8 @@ def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, 
 
 def _is_thing_event(verb: Chunk) -> bool:
     """Return whether `verb` has no object and then happens only to things: "dry", "break"."""
-    return is_in_class(verb.head, "thing_event_verb") and not (verb.after.is_nominal or verb.after.is_a(Category.FIXED))
+    is_thing_verb = is_in_class(verb.head, "thing_event_verb") or verb.head.lemma == "funsiona"
+    return is_thing_verb and not (verb.after.is_nominal or verb.after.is_a(Category.FIXED))
 
 
 def _is_personal(verb: Chunk) -> bool:

@@ -27,6 +27,9 @@ def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chun
     for chunk in reversed(chunks):
         if chunk.is_a(Category.NOUN) and result and _merge_possessive_pronoun(chunk, result[-1]):
             result.pop()
+        elif result and _is_external_possessor(chunk, result[-1]):
+            result[-1].possessor = chunk
+            continue
         elif result and _is_juxtaposed_modifier(chunk, result[-1]):
             chunk.modifiers.append(result.pop())
         elif chunk.is_a(Category.NOUN) and len(result) > 1 and result[-1].head.lemma == "di":
@@ -59,6 +62,16 @@ def _merge_possessive_pronoun(noun: Chunk, pronoun: Chunk) -> bool:
     english = POSSESSIVE_DETERMINERS[pronoun.head.english]
     noun.words.insert(0, replace(pronoun.head, category=Category.POSSESSIVE, english=english, features=frozenset()))
     return True
+
+
+def _is_external_possessor(noun: Chunk, following: Chunk) -> bool:
+    """laba mininu rostu -> wash the child's face"""
+    is_owner = noun.is_a(Category.NOUN, Category.NAME) and noun.head.has(Feature.PERSON)
+    is_owned = following.is_a(Category.NOUN) and (
+        is_in_class(following.head, "body") or following.head.english == "diaper"
+    )
+    is_affected = noun.before.is_a(Category.VERB) and noun.before.head.english not in ("give", "show", "lend", "ask")
+    return is_owner and is_owned and is_affected and following.is_bare and not following.next.is_a(*VERBS)
 
 
 def _is_juxtaposed_modifier(noun: Chunk, following: Chunk) -> bool:

@@ -122,7 +122,6 @@ def _convert_compared_possession(cursor: Cursor) -> Rewrite:
     is_compared = cursor[-1].english in ("than", "like") or (
         cursor[-1].english == "to" and cursor[-2].is_a(Category.ADJECTIVE)
     )
-    is_compared |= cursor[-1].lemma == "ki" and cursor[-3].english == "more"
     is_owner = owner.has(Feature.PERSON) and not owner.has(Feature.PLURAL) and owner.is_a(Category.NOUN, Category.NAME)
     if not is_compared or not is_owner or not cursor[owner_offset + 1].is_a(*CLAUSE_OPENERS):
         return None
