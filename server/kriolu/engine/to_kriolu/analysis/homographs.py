@@ -120,7 +120,9 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
         and starts_clause(words, index - 1)
         and get_word(words, index - 2).text != "that"
     )
-    is_inverted = previous.is_finite and (following.text in ("be", "been") or words[0].text == "how many")
+    is_inverted = previous.is_finite and (
+        following.text in ("be", "been") or (words[0].text == "how many" and previous.lemma == "be")
+    )
     is_inverted = is_inverted or (index == 2 and words[0].text == "what" and previous.lemma == "be")
     is_presentational = following.lemma == "be" and get_word(words, index + 2).is_in("indefinite_determiner")
     is_modifier = not is_presentational and (

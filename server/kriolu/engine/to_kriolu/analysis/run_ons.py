@@ -6,7 +6,9 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, st
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
+    PAST_INFLECTIONS,
     VERBAL_CATEGORIES,
+    WORD_CLASSES,
     Category,
     Inflection,
     Word,
@@ -20,6 +22,24 @@ from kriolu.engine.to_kriolu.words import (
     skip_adverbs,
     starts_clause,
 )
+
+MAX_FORMULA_LENGTH = 4
+
+
+def separate_opening_formula(words: list[Word], index: int) -> None:
+    """Supply the comma of "good night sleep well" and "happy birthday god bless you"."""
+    following = words[index]
+    if (
+        not 1 < index <= MAX_FORMULA_LENGTH
+        or " ".join(word.text for word in words[:index]) not in WORD_CLASSES["opening_formula"]
+    ):
+        return
+    is_command = following.text == following.lemma and following.is_in("command_verb")
+    if is_command:
+        set_category(following, Category.VERB)
+    is_subject = following.is_in("subject_pronoun") or following.text in ("the", "god")
+    if is_command or is_subject or following.is_in("auxiliary", "modal"):
+        words.insert(index, create_comma())
 
 
 def separate_final_command(words: list[Word], index: int) -> None:
@@ -45,7 +65,7 @@ def separate_final_statement(words: list[Word], index: int) -> None:
         return
     takes_clause = (
         previous.is_in("complement_verb", "emotion_adjective", "complement_noun", "adverbial_antecedent", "time_noun")
-        or get_word(words, index - 2).is_in("informing_verb")
+        or _follows_recipient(words, index)
         or get_word(words, index - 2).text == "so"
     )
     is_antecedent = previous.category in (Category.NOUN, Category.PRONOUN) and not previous.is_in("object_pronoun")
@@ -77,7 +97,13 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
         return get_word(words, index + 2).category is Category.VERB
     if word.text != word.lemma or not word.is_in("command_verb"):
         return False
-    has_complement = following.is_in("object_pronoun") or following.text == "if"
+    if following.text == "you" and get_word(words, index + 2).is_finite:
+        return False
+    has_complement = (
+        following.is_in("object_pronoun")
+        or following.text == "if"
+        or (word.text == "stay" and following.is_in("place_adverb"))
+    )
     has_object = word.category is Category.ADJECTIVE and following.is_in("article", "possessive_determiner")
     return word.category is Category.VERB or has_complement or has_object
 
@@ -98,7 +124,8 @@ def _follows_complete_clause(words: Sequence[Word], index: int) -> bool:
             "saying",
             "thinking",
         )
-        return is_progressive or (previous.is_in("intransitive_verb") and not words[index].is_in("command_verb"))
+        starts_serial_verb = previous.lemma in ("go", "come") and words[index].is_in("command_verb")
+        return is_progressive or (previous.is_in("intransitive_verb") and not starts_serial_verb)
     if matches_texts(words, index - 2, "like", "that") or (
         previous.is_in("particle") and words[index].text in ("i", "it")
     ):
@@ -108,6 +135,7 @@ def _follows_complete_clause(words: Sequence[Word], index: int) -> bool:
         and not previous.is_in("fronted_adverb", "preverbal_adverb")
         and previous.text != "really"
     )
+    is_final_adverb = is_final_adverb or (previous.text == "now" and not verbs[-1].is_in("auxiliary"))
     is_object = previous.category is Category.PRONOUN and not previous.is_in("nominative_pronoun")
     return is_final_adverb or is_object or previous.category in (*NOMINAL_CATEGORIES, Category.ADJECTIVE)
 
@@ -127,6 +155,12 @@ def _may_follow_subject(words: Sequence[Word], index: int) -> bool:
     return not is_governed and not (is_object and not verb.is_in("complement_verb", "auxiliary"))
 
 
+def _follows_recipient(words: Sequence[Word], index: int) -> bool:
+    """Recognize "tell the kids I love them", where the clause at `index` is the message."""
+    verb = find_earlier_verb(words, index)
+    return verb.is_in("informing_verb") and find_noun_phrase_end(words, words.index(verb) + 1) == index
+
+
 def _has_embedded_subject(words: Sequence[Word], index: int) -> bool:
     """Recognize "I think the key is there now" and "the man I saw is there now"."""
     verb = find_earlier_verb(words, index)
@@ -144,9 +178,15 @@ def _has_gap(words: Sequence[Word], start: int) -> bool:
         elif words[index].category not in (Category.ADVERB, Category.NEGATION, Category.INFINITIVE):
             break
     verb = words[verb_index]
+    is_passive = verb.inflection in PAST_INFLECTIONS and words[verb_index - 1].lemma == "be"
     if words[end - 1].category is Category.PREPOSITION:
         return True
-    if verb.lemma == "be" or words[start + 1].text == "will" or verb.is_in("intransitive_verb"):
+    if (
+        is_passive
+        or verb.lemma == "be"
+        or (words[start + 1].text == "will" and not verb.is_in("stative_verb"))
+        or verb.is_in("intransitive_verb")
+    ):
         return False
     object_end = find_noun_phrase_end(words, verb_index + 1)
     if verb.is_in("dative_verb", "benefactive_verb") or verb.lemma in ("ask", "owe", "promise"):

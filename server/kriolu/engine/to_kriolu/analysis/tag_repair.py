@@ -20,6 +20,7 @@ from kriolu.engine.to_kriolu.analysis.run_ons import (
     separate_final_command,
     separate_final_question,
     separate_final_statement,
+    separate_opening_formula,
 )
 from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
 from kriolu.engine.to_kriolu.analysis.verb_repair import move_preverbal_last, repair_verb
@@ -56,6 +57,7 @@ def repair_tags(words: list[Word]) -> None:
             expand_plural_subject,
             restore_copula,
             restore_locative_copula,
+            separate_opening_formula,
             separate_run_on_question,
             separate_run_on_command,
             separate_final_question,

@@ -60,7 +60,8 @@ def _states_purpose_of_need(marker: Phrase) -> bool:
     """Recognize "what do I need to open an account", where "what" is the object of "need"."""
     verb = marker.previous
     has_fronted_object = verb.previous.previous.first.text in ("what", "which", "how much", "how many")
-    return verb.head.lemma == "need" and has_fronted_object and marker.next.next.first.category in SPECIFIER_CATEGORIES
+    has_own_object = marker.next.next.first.category in SPECIFIER_CATEGORIES or " a " in marker.next.head.lemma
+    return verb.head.lemma == "need" and has_fronted_object and has_own_object
 
 
 def _joins_serial_verbs(phrase: Phrase) -> bool:

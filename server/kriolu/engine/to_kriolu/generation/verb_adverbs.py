@@ -30,7 +30,11 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["habit"]))
         elif adverb.text == "ever" and not group.is_negative:
             placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
-        elif adverb.is_in("preverbal_adverb") and _has_personal_subject(phrase):
+        elif (
+            adverb.is_in("preverbal_adverb")
+            and _has_personal_subject(phrase)
+            and not (adverb.text == "just" and group.is_negative)
+        ):
             placement.after_verb.append(adverb.create_unit())
         elif adverb.is_in("fronted_adverb", "preverbal_adverb"):
             conditions = {"negative": group.is_negative, "sequence": phrase.previous.head.text == "and"}

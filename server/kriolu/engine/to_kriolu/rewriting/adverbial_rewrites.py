@@ -1,7 +1,7 @@
 """Rewriting of English adverbials of time, manner and degree into the forms that Kriolu uses."""
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
-from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     PAST_INFLECTIONS,
@@ -134,13 +134,9 @@ def _rewrite_age_limit(words: list[Word], index: int) -> None:
     previous, word, number = get_neighbors(words, index)
     is_limit = word.text in ("under", "over") and number.category is Category.NUMBER
     if is_limit and previous.is_in("age_group_noun") and get_word(words, index + 2).category is not Category.NOUN:
-        set_category(word, Category.PREPOSITION)
-        words[index : index + 2] = [
-            create_word("with", Category.PREPOSITION),
-            word,
-            number,
-            create_word("year", Category.NOUN),
-        ]
+        limit = create_word("less than" if word.text == "under" else "more than", Category.PREPOSITION, [word])
+        year = create_word("year", Category.NOUN)
+        words[index : index + 2] = [create_word("with", Category.PREPOSITION), limit, number, year]
 
 
 def _rewrite_final_okay(words: list[Word], index: int) -> None:

@@ -95,6 +95,8 @@ def _starts_following_phrase(match: Match, words: Sequence[Word]) -> bool:
         return following.category not in CLAUSE_SEPARATORS or not starts_clause(words, match.start)
     if kind is not IdiomKind.ADVERB:
         return last.category is Category.INFINITIVE and kind is IdiomKind.ADJECTIVE and first.category is Category.VERB
+    if last.text == "way" and following.text in ("is", "was") and starts_clause(words, match.start):
+        return True
     if last.text == "of":
         return starts_noun_phrase(words, match.end)
     if first.text == "the" and last.is_in("degree_adverb"):
