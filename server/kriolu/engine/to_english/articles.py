@@ -61,7 +61,7 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
     if any(word.english in UNIQUE_ADJECTIVES for word in chunk.words if word is not chunk.head):
         return "the"
     rule_label = _choose_by_rules(chunk, model) or "none"
-    if rule_label == "a" and get_governor(chunk).head.english in ("buy", "look for", "write"):
+    if rule_label == "a" and get_governor(chunk).head.english in ("buy", "look for"):
         return "a"
     determiners = {"the": "the"}
     if not chunk.is_plural and not is_in_class(chunk.head, "never_counted"):
