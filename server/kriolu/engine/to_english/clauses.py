@@ -110,7 +110,8 @@ class _ClauseReader:
         parent = self.clauses[-1] if self.clauses else None
         if verb.head.has(Feature.GERUND):
             return VerbForm.GERUND
-        if previous.head.has(Feature.TAKES_VERB):
+        follows_infinitive_marker = previous.is_a(Category.FIXED) and previous.head.english.endswith(" to")
+        if previous.head.has(Feature.TAKES_VERB) or (follows_infinitive_marker and is_bare_verb(verb)):
             return choose_complement_form(verb, previous)
         if previous.is_a(Category.PREPOSITION, Category.FIXED, *VERBS) or (
             previous.is_a(Category.ADJECTIVE) and parent

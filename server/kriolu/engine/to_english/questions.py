@@ -126,6 +126,8 @@ def _has_fronted_question_word(clause: Clause) -> bool:
         return False
     question = next(chunk for chunk in clause.verb.iterate_backward() if chunk.find_word(Category.QUESTION))
     before = question.before
+    if before.is_a(Category.PHRASE) and before.head.english == "look":
+        return False
     return (before.before if before.is_a(Category.PREPOSITION) else before).is_a(
         *CLAUSE_STARTS
     ) or clause.parent is None

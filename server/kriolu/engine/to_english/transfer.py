@@ -16,6 +16,7 @@ from kriolu.engine.to_english.plurals import mark_number
 from kriolu.engine.to_english.prepositions import PrepositionChooser
 from kriolu.engine.to_english.questions import mark_inverted_clauses, order_chunks
 from kriolu.engine.to_english.reference import Discourse, resolve_references
+from kriolu.engine.to_english.rules.clefts import REFLEXIVE_CLEFT_RULES
 from kriolu.engine.to_english.rules.coordination import COORDINATION_RULES
 from kriolu.engine.to_english.rules.copulas import COPULA_RULES
 from kriolu.engine.to_english.rules.dates import DATE_RULES
@@ -46,6 +47,7 @@ REWRITE_RULES = (
     *DATE_RULES,
     *DURATION_RULES,
     *TIME_RULES,
+    *REFLEXIVE_CLEFT_RULES,
     *FOCUS_RULES,
     *RELATIVE_RULES,
     *COORDINATION_RULES,

@@ -12,7 +12,6 @@ from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_cl
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
-    RECURRING_NOUNS,
 )
 from kriolu.engine.to_english.words import (
     OBJECT_PARTS,
@@ -44,7 +43,11 @@ def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
     if following.lemma == "un" and cursor[3].english in BODY_NOUNS:
         body_parts = [replace(owner, category=Category.POSSESSIVE), cursor[3].add_features(Feature.PLURAL)]
         return 4, [cursor[0], convert_word(following, Category.FIXED, "one of"), *body_parts]
-    if not (has_possessive or following.is_a(Category.NOUN)) or following.english in RECURRING_NOUNS | {"home"}:
+    if (
+        not (has_possessive or following.is_a(Category.NOUN))
+        or following.has(Feature.TIME)
+        or following.english == "home"
+    ):
         return None
     return 2 + has_possessive, [cursor[0], replace(owner, category=Category.POSSESSIVE)]
 

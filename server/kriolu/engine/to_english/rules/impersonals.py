@@ -201,7 +201,15 @@ def _convert_effort(cursor: Cursor) -> Rewrite:
     return 2, [verb, cursor[1], Word(Category.PREPOSITION, "for", "pa")]
 
 
+@define_rule(Category.VERB, english={"need"})
+def _insert_subject_of_need(cursor: Cursor) -> Rewrite:
+    """meste paga antis -> you need to pay before"""
+    is_impersonal = cursor.index == 0 and cursor[1].is_a(Category.VERB)
+    return (1, [Word(Category.SUBJECT, "you"), cursor[0]]) if is_impersonal else None
+
+
 IMPERSONAL_RULES = (
+    _insert_subject_of_need,
     _front_affected_subject,
     _convert_effort,
     _convert_asked_remainder,

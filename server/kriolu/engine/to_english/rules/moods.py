@@ -77,7 +77,7 @@ def _mark_optative_clause(cursor: Cursor) -> Rewrite:
         word.is_a(*PREDICATE_STARTS) or word.english == "," for word in cursor.words_after[end:]
     )
     is_speaker = cursor[1].is_a(Category.SUBJECT) and cursor[1].english == "I"
-    is_question = cursor[0].lemma == "ki" and cursor[1].is_a(Category.NOUN)
+    is_question = cursor[0].lemma == "ki" and cursor[1].is_a(Category.NOUN) and not is_universal
     if has_other_clause or is_speaker or is_question:
         return None
     if cursor[1].is_a(Category.SUBJECT):
@@ -152,7 +152,9 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     has_contrast = any(word.english == "but" for word in cursor.words_after)
     is_planned |= not has_contrast and any(word.has(Feature.FUTURE) for word in cursor.words_after)
     is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
-    is_planned |= verb.english in PROPOSAL_VERBS and cursor[2].english == "here" and not has_contrast
+    is_planned |= (
+        verb.english in PROPOSAL_VERBS and cursor[2].english in ("here", "a little", "already") and not has_contrast
+    )
     is_planned |= verb.english in ("forget", "wait", "wait for") and _has_clausal_object(cursor) and not has_contrast
     is_planned |= (verb.lemma.partition(" ")[0] == "bai" or verb.english in PROPOSAL_VERBS) and cursor.has_question_mark
     is_planned |= verb.english in ("change the subject", "start over", "take a break") and not has_contrast

@@ -226,7 +226,27 @@ def _convert_question_after_greeting(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.QUESTION, "how")]
 
 
+@define_rule(Category.QUESTION, Category.SUBORDINATOR, english={"how"})
+def _convert_generic_manner(cursor: Cursor) -> Rewrite:
+    """nxina-m modi ki ta faze katxupa -> teach me how to make cachupa"""
+    verb = cursor.find_previous(*VERBS)
+    is_generic = cursor[1].has(Feature.IMPERFECTIVE) and cursor[2].is_a(Category.VERB)
+    if verb is None or verb.english not in INQUIRY_VERBS | {"teach", "show", "learn"} or not is_generic:
+        return None
+    if cursor[2].english in ("be", "go", "work", "stay", "get", "become"):
+        return None
+    theme = [Word(Category.FIXED, "it")] if cursor[3].is_a(Category.BOUNDARY) and " " not in cursor[2].english else []
+    how = convert_word(cursor[0], Category.QUESTION, "how")
+    return 3, [
+        how,
+        Word(Category.PREPOSITION, "for", "pa"),
+        cursor[2],
+        *theme,
+    ]
+
+
 QUESTION_WORD_RULES = (
+    _convert_generic_manner,
     _convert_age_question,
     _convert_question_after_greeting,
     _front_distance_question,

@@ -97,7 +97,8 @@ def _drop_plural_resumptive(cursor: Cursor) -> Rewrite:
     has_plural_antecedent = any(word.has(Feature.PLURAL) for word in cursor.list_words(start - 4, start - 1))
     is_oblique = cursor[-1].lemma.rpartition(" ")[2] in ("ku", "na", "di") or cursor[-1].english.endswith(" with")
     is_single_clause = sum(word.is_a(*VERBS) and not word.has(Feature.MODAL) for word in clause) == 1
-    return (1, []) if is_relative and has_plural_antecedent and is_oblique and is_single_clause else None
+    is_resumptive = is_relative and has_plural_antecedent and is_oblique and is_single_clause
+    return (1, [convert_word(cursor[0], Category.FIXED, "")]) if is_resumptive else None
 
 
 @define_rule(Category.RELATIVE)

@@ -1,0 +1,108 @@
+"""Clauses that front a phrase in focus with "é" or "ki"."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import get_reflexive_form
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.spans import (
+    is_clause_start,
+    skip_noun_phrase,
+)
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+
+@define_rule(Category.COPULA, lemmas={"e", "foi"})
+def _convert_reflexive_cleft(cursor: Cursor) -> Rewrite:
+    """é bo mé ki faze-l? -> did you do it yourself?"""
+    is_cleft = cursor[1].is_a(Category.TONIC) and cursor[2].english == "really" and cursor[3].is_a(Category.RELATIVE)
+    if not is_cleft or not cursor[-1].is_a(Category.BOUNDARY) or not cursor[4].is_a(*PREDICATE_STARTS):
+        return None
+    predicate = cursor.list_words_until(4, *CLAUSE_OPENERS)
+    reflexive = convert_word(cursor[2], Category.ADVERB, get_reflexive_form(cursor[1]))
+    return 4 + len(predicate), [replace(cursor[1], category=Category.SUBJECT), *predicate, reflexive]
+
+
+@define_rule(Category.COPULA)
+def _convert_demonstrative_cleft(cursor: Cursor) -> Rewrite:
+    """ka é kel-la ki N fla -> that is not what I said"""
+    end = 2 + (cursor[2].english == "really")
+    is_demonstrative = cursor[1].is_a(Category.PRONOUN) and cursor[1].english in ("this", "that")
+    if not is_demonstrative or not cursor[end].is_a(Category.RELATIVE):
+        return None
+    if not is_clause_start(cursor, -cursor[-1].is_a(Category.NEGATION)):
+        return None
+    emphasis = [convert_word(cursor[2], Category.ADVERB, "exactly")] if end == 3 else []
+    what = replace(convert_word(cursor[end], Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki")
+    return end + 1, [cursor[1], cursor[0], *emphasis, what]
+
+
+@define_rule(Category.NEGATION)
+def _move_cleft_negation(cursor: Cursor) -> Rewrite:
+    """ka kel-la é -> kel-la ka é, after the demonstrative of a cleft was fronted"""
+    is_cleft = cursor[1].is_a(Category.PRONOUN) and cursor[2].is_a(Category.COPULA)
+    return (2, [cursor[1], cursor[0]]) if is_cleft and cursor[1].english in ("this", "that") else None
+
+
+@define_rule(Category.TONIC)
+def _convert_pronoun_cleft(cursor: Cursor) -> Rewrite:
+    """bo ki sabe kuze ki bu kre -> you are the one who knows what you want"""
+    if not cursor[-1].is_a(Category.BOUNDARY) or not cursor[1].is_a(Category.RELATIVE):
+        return None
+    predicate = cursor.list_words_until(2, Category.BOUNDARY)
+    is_complex = sum(word.is_a(*VERBS) for word in predicate) > 1
+    is_linked = any(word.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) for word in predicate)
+    if not is_complex or not is_linked or not cursor[2].is_a(*PREDICATE_STARTS):
+        return None
+    copula = Word(Category.COPULA, "be", "e", frozenset({Feature.STATIVE}))
+    is_plural = cursor[0].has(Feature.PLURAL)
+    features = frozenset({Feature.PERSON, Feature.PLURAL} if is_plural else {Feature.PERSON})
+    return 1, [cursor[0], copula, Word(Category.PRONOUN, "the ones" if is_plural else "the one", features=features)]
+
+
+@define_rule(Category.ADVERB, lemmas={"so"})
+def _convert_restrictive_cleft(cursor: Cursor) -> Rewrite:
+    """so nómi ki muda -> only the name changed; so di noti ki N ta volta -> I come back only at night"""
+    if not is_clause_start(cursor):
+        return None
+    is_adverbial = cursor[1].is_a(Category.ADVERB, Category.PREPOSITION)
+    end = max(skip_noun_phrase(cursor, 1 + cursor[1].is_a(Category.PREPOSITION)), cursor.skip(1, Category.ADVERB))
+    if end == 1 or not cursor[end].is_a(Category.RELATIVE):
+        return None
+    focus = cursor.list_words(0, end)
+    if is_adverbial and cursor[end + 1].is_a(Category.SUBJECT):
+        clause = cursor.list_words_until(end + 1, *CLAUSE_OPENERS)
+        return end + 1 + len(clause), [*clause, *focus]
+    if cursor[end + 1].lemma == "fika" and cursor[end + 2].is_a(Category.BOUNDARY):
+        subject = replace(focus[-1], category=Category.PRONOUN) if focus[-1].is_a(Category.ADVERB) else focus[-1]
+        return end + 2, [*focus[:-1], subject, convert_word(cursor[end + 1], Category.VERB, "be left", Feature.STATIVE)]
+    return (end + 1, focus) if cursor[end + 1].is_a(*PREDICATE_STARTS) else None
+
+
+@define_rule(Category.ADJECTIVE, english={"important", "bad", "good", "strange", "funny", "sad", "essential"})
+def _convert_adjective_subject(cursor: Cursor) -> Rewrite:
+    """inportanti é ki bu sta dretu -> the important thing is that you are fine"""
+    if not cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR) or cursor[1].lemma != "e":
+        return None
+    subject = convert_word(cursor[0], Category.PRONOUN, f"the {cursor[0].english} thing")
+    if cursor[2].is_a(Category.RELATIVE):
+        return 3, [subject, cursor[1], convert_word(cursor[2], Category.COMPLEMENTIZER, "that")]
+    return 1, [subject]
+
+
+# Applied before the noun phrase rules merge "bo mé" into a reflexive pronoun.
+REFLEXIVE_CLEFT_RULES = (_convert_reflexive_cleft,)
+CLEFT_RULES = (
+    _convert_demonstrative_cleft,
+    _move_cleft_negation,
+    _convert_pronoun_cleft,
+    _convert_restrictive_cleft,
+    _convert_adjective_subject,
+)
