@@ -1,7 +1,7 @@
 """Adjust the tagger's edges with the rules of reading_rules.tsv, which see further than the previous word.
 
-A rule adds `weight` to a reading in `category` whose typed form, lemma or English is in `words`, or to any reading
-in it if `words` is empty, when the patterns `before` and `after` match the neighboring source words.
+A rule adds `weight` to a reading in `category` whose lower-case source text, lemma or English is in `words`, or to any
+reading in it if `words` is empty, when the patterns `before` and `after` match the neighboring source words.
 A rule without `words` matches `after` from the second word of an idiom, so that it favors no verb over its idioms.
 
 A pattern is a space-separated sequence of tests, in text order. A test lists alternative labels with "|", is negated
@@ -9,8 +9,9 @@ by a leading "!" and matches zero or more words with a trailing "*". A word's la
 the lemmas and the upper-case categories and features of its likely readings. Outside the sentence is a BOUNDARY.
 """
 
-from collections import defaultdict
-from collections.abc import Iterable, Sequence
+import re
+from collections import Counter
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
 
@@ -23,7 +24,8 @@ from kriolu.text import fold_text
 COLUMNS = ("category", "words", "before", "after", "weight", "example")
 # A reading is likely when its score is within this distance of the word's best reading.
 MAX_SCORE_GAP = 3.2
-BOUNDARY_LABELS = frozenset({Category.BOUNDARY.name})
+BOUNDARY_LABELS = frozenset({Category.BOUNDARY})
+UPPER_CASE_LABEL = re.compile("[A-Z_]+")
 GRAMMAR_LABELS = frozenset({*Category.__members__, *Feature.__members__})
 
 
@@ -55,30 +57,38 @@ class _SourceReadings:
         labels = {fold_text(self.source.form)}
         for word, *_ in self.readings:
             if word.score >= min_score:
-                labels.update((word.lemma, word.category.name), (feature.name for feature in word.features))
+                labels.update((word.lemma, word.category), word.features)
         return labels
 
 
 class ReadingRules:
     def __init__(self) -> None:
-        self._rules: dict[tuple[Category, str | None], list[_ReadingRule]] = defaultdict(list)
+        self._rules: dict[Category, dict[str | None, list[_ReadingRule]]] = {each: {} for each in Category}
         for row in read_grammar_rows("reading_rules.tsv", COLUMNS):
             before, after = _parse_pattern(row["before"])[::-1], _parse_pattern(row["after"])
             rule = _ReadingRule(before, after, float(row["weight"]), is_lexical=bool(row["words"]))
             for word in row.get_list("words") or (None,):
                 for category in row.get_choices("category", Category):
-                    self._rules[category, word].append(rule)
+                    self._rules[category].setdefault(word, []).append(rule)
 
     def rescore_edges(
-        self, edges: Iterable[Edge], sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]]
+        self, edges: Sequence[Edge], sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]]
     ) -> list[Edge]:
         sentence = [_SourceReadings(*pair) for pair in zip(sources, readings, strict=True)]
-        return [self._rescore_edge(edge, sentence) for edge in edges]
+        edge_counts = Counter(edge.start for edge in edges)
+        covered_indexes = {index for edge in edges for index in range(edge.start + 1, edge.end)}
+        return [
+            self._rescore_edge(edge, sentence) if edge_counts[edge.start] > 1 or edge.start in covered_indexes else edge
+            for edge in edges
+        ]
 
     def _rescore_edge(self, edge: Edge, sentence: Sequence[_SourceReadings]) -> Edge:
         word = edge.words[0]
-        keys = (None, fold_text(word.source), word.lemma, word.english)
-        rules = dict.fromkeys(rule for key in keys for rule in self._rules.get((edge.first_category, key), ()))
+        rules_by_word = self._rules[edge.first_category]
+        keys = rules_by_word.keys() & (None, word.source.lower(), word.lemma, word.english)
+        if not keys:
+            return edge
+        rules = {rule for key in keys for rule in rules_by_word[key]}
         bonus = sum(
             rule.weight
             for rule in rules
@@ -89,13 +99,12 @@ class ReadingRules:
 
 
 def _parse_pattern(pattern: str) -> tuple[_WordTest, ...]:
-    tests = tuple(
-        _WordTest(frozenset(text.strip("!*").split("|")), text.startswith("!"), text.endswith("*"))
-        for text in pattern.split()
-    )
-    if unknown_labels := {label for test in tests for label in test.labels if label.isupper()} - GRAMMAR_LABELS:
+    if unknown_labels := set(UPPER_CASE_LABEL.findall(pattern)) - GRAMMAR_LABELS:
         raise ValueError(f"Pattern {pattern!r} has labels that are no Category or Feature: {sorted(unknown_labels)}")
-    return tests
+    return tuple(
+        _WordTest(frozenset(text.strip("!*").split("|")), text.startswith("!"), text.endswith("*"))
+        for text in pattern.lower().split()
+    )
 
 
 def _match_pattern(tests: Sequence[_WordTest], sentence: Sequence[_SourceReadings], index: int, step: int) -> bool:
