@@ -1,5 +1,7 @@
 """Tests on the chunks around a preposition, and the prepositions that Kriolu omits."""
 
+from collections.abc import Collection
+
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import (
@@ -12,7 +14,7 @@ from kriolu.engine.to_english.word_classes import (
 )
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
-DURATIVE_VERBS = SEMANTIC_CLASSES["durative_verb"]
+DURATIVE_VERBS = SEMANTIC_CLASSES["durative_verb"] | SEMANTIC_CLASSES["timed_activity_verb"]
 # The duration after these verbs is their object.
 MEASURED_VERBS = frozenset({"take", "give", "last", "spend", "cost", "postpone", "extend", "owe", "ask", "ask for"})
 PATH_VERBS = MOTION_VERBS | {
@@ -32,7 +34,7 @@ PATH_VERBS = MOTION_VERBS | {
     "push",
     "fly",
 }
-COMPLETION_VERBS = SEMANTIC_CLASSES["completion_verb"]
+DEADLINE_VERBS = SEMANTIC_CLASSES["completion_verb"] | SEMANTIC_CLASSES["deadline_verb"]
 DESTINATIONS = SEMANTIC_CLASSES["destination"]
 BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
 NON_DESTINATIONS = frozenset({"rest", "half", "part", "way"})
@@ -120,7 +122,7 @@ def _is_bare_duration(chunk: Chunk) -> bool:
         and not is_governed
         and not is_measure
         and verb is not None
-        and (verb.head.english in DURATIVE_VERBS or follows_complement)
+        and (verb.head.english.removeprefix("let it ") in DURATIVE_VERBS or follows_complement)
     )
 
 
@@ -147,6 +149,10 @@ def is_end_of_path(preposition: Chunk) -> bool:
     """anda ti prasa -> walk to the square"""
     verb, target = find_verb(preposition), preposition.next
     is_time = target.has(Feature.TIME) or not target.is_a(Category.NOUN, Category.NAME)
+    is_time |= target.head.english in CALENDAR_NAMES | RECURRING_NOUNS | {"noon", "midnight", "dawn"}
+    is_time |= target.head.english == "end" and get_verb_english(preposition) not in PATH_VERBS
+    if verb is None and not is_time:
+        return preposition.before.before.head.lemma == "di" and target.head.english in DESTINATIONS
     return (
         verb is not None
         and not is_time
@@ -162,12 +168,19 @@ def is_deadline(preposition: Chunk) -> bool:
     """kaba ti sésta-fera -> finish by Friday"""
     verb = find_verb(preposition)
     is_time = preposition.is_a(Category.PREPOSITION) and not preposition.next.is_a(Category.SUBJECT)
-    is_completion = get_verb_english(preposition) in COMPLETION_VERBS or preposition.before.head.english == "ready"
+    is_completion = (
+        starts_with_verb(get_verb_english(preposition), DEADLINE_VERBS) or preposition.before.head.english == "ready"
+    )
     if verb is None or not is_time or preposition.next.is_a(*VERBS):
         return False
-    is_completion |= is_in_class(verb.head, "deadline_verb")
     is_condition = any(chunk.has(Feature.CONDITIONAL) for chunk in verb.iterate_backward())
     return is_completion and (is_condition or not verb.find_word(Category.NEGATION))
+
+
+def starts_with_verb(english: str, verbs: Collection[str]) -> bool:
+    """Return whether `english` is in `verbs` or is an idiom that starts with one, as "pay taxes" does."""
+    parts = english.split()
+    return any(" ".join(parts[:end]) in verbs for end in (1, 2, len(parts)))
 
 
 def get_verb_english(chunk: Chunk) -> str:

@@ -67,8 +67,10 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
 
 
 def _is_superlative(chunk: Chunk) -> bool:
-    return chunk.has(Feature.COMPARATIVE) or any(
-        word.english == "more" and word.is_a(Category.DEGREE) for word in chunk.words
+    return (
+        chunk.has(Feature.COMPARATIVE)
+        or chunk.head.english.startswith(("best ", "worst "))
+        or any(word.english == "more" and word.is_a(Category.DEGREE) for word in chunk.words)
     )
 
 
@@ -127,6 +129,8 @@ def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
 def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
     if governor.head.english in ("road", "way", "path") and is_place(target):
         return "to"
+    if target.is_a(Category.VERB) and get_verb_english(target) in ("hurt", "ache"):
+        return "from"
     if governor.head.has(Feature.PERSON) and is_in_class(target.head, "clothing"):
         return "in"
     if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):

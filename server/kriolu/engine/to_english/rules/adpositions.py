@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.preposition_contexts import COMPLETION_VERBS, DURATIVE_VERBS, PATH_VERBS
+from kriolu.engine.to_english.preposition_contexts import DEADLINE_VERBS, DURATIVE_VERBS, PATH_VERBS, starts_with_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import DAY_PART, DURATION_NOUNS
@@ -51,7 +51,7 @@ def _strand_topic(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=cursor[0].english.removesuffix(" to")), Word(Category.FIXED, "about")]
 
 
-@define_rule(Category.VERB, english={"do", "charge", "hide"})
+@define_rule(Category.VERB, english={"do", "charge", "hide", "conceal"})
 def _mark_affected_person(cursor: Cursor) -> Rewrite:
     """kuze ki N faze-bu? -> what did I do to you?; kobra-nu un sumu -> charge us for a juice"""
     verb, person, head = cursor[0], cursor[1], cursor[cursor.skip(2, *SPECIFIERS)]
@@ -66,7 +66,7 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
             return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "to"), tonic]
         case "charge" if is_in_class(head, "food", "drink", "paid_service"):
             return 2, [verb, person, Word(Category.FIXED, "for")]
-        case "hide" if cursor[end].lemma != "di" and (
+        case "hide" | "conceal" if cursor[end].lemma != "di" and (
             head.is_a(Category.PRONOUN) or head.english in ("truth", "secret")
         ):
             return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "from"), tonic]
@@ -156,9 +156,9 @@ def _release_limit(cursor: Cursor) -> Rewrite:
     if verb is None:
         return None
     if cursor[0].english == "until then":
-        is_path = verb.english.partition(" ")[0] in PATH_VERBS or is_in_class(cursor[-1], "route_noun")
+        is_path = starts_with_verb(verb.english, PATH_VERBS) or is_in_class(cursor[-1], "route_noun")
         return (1, [convert_word(cursor[0], Category.ADVERB, "there", Feature.PLACE)]) if is_path else None
-    is_deadline = verb.english in COMPLETION_VERBS or is_in_class(verb, "deadline_verb")
+    is_deadline = starts_with_verb(verb.english, DEADLINE_VERBS)
     if not is_deadline and verb.english not in DURATIVE_VERBS:
         return None
     english = "by tomorrow" if is_deadline else "until tomorrow"

@@ -66,6 +66,16 @@ def _convert_small_amount(cursor: Cursor) -> Rewrite:
     return 2, [replace(cursor[1], english="very few", source=f"{cursor[0].source} {cursor[1].source}")]
 
 
+@define_rule(lemmas={"poku"})
+def _convert_insufficient_amount(cursor: Cursor) -> Rewrite:
+    """poku dimás -> too little; dinheru é poku -> the money is not enough"""
+    if cursor[1].english == "too much":
+        return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "too little"), cursor[1])]
+    is_predicate = cursor[-1].lemma == "e" and cursor[1].is_a(Category.BOUNDARY, Category.PREPOSITION)
+    is_affirmative = cursor[0].english == "little" and not cursor.find_previous(Category.NEGATION)
+    return (1, [replace(cursor[0], english="not enough")]) if is_predicate and is_affirmative else None
+
+
 @define_rule(Category.ADVERB, english={"too much"})
 def _convert_leading_excess(cursor: Cursor) -> Rewrite:
     """labanta dimás dipresa -> get up too fast"""
@@ -93,10 +103,10 @@ def _grade_idiom(cursor: Cursor) -> Rewrite:
     parts = idiom.english.split()
     start = 1 if idiom.is_a(Category.VERB) else 0
     for index, part in enumerate(parts[start:], start):
-        is_specified = index > 0 and parts[index - 1] in ("a", "the", "too", "very", "so", "of", "on", "in", "good")
+        is_specified = index > 0 and parts[index - 1] in ("a", "the", "too", "very", "so", "of", "in", "good")
         if part in SEMANTIC_CLASSES["gradable_ending"] and index == len(parts) - 1:
             degree = ADJECTIVE_DEGREES[amount.english]
-        elif part in SEMANTIC_CLASSES["idiom_mass_noun"] and index == 1:
+        elif part in SEMANTIC_CLASSES["idiom_mass_noun"] and (index == 1 or part == "weight"):
             degree = NOUN_QUANTIFIERS[amount.english]
         else:
             continue
@@ -133,7 +143,7 @@ def _convert_negated_more(cursor: Cursor) -> Rewrite:
     """ka ten más pon -> there isn't any more bread"""
     is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before())
     is_compared = any(word.english == "than" or word.lemma == "ki" for word in cursor.words_after)
-    is_object = cursor[-1].is_a(Category.VERB) and cursor[1].is_a(Category.NOUN)
+    is_object = cursor[-1].is_a(Category.VERB) and cursor[1].is_a(Category.NOUN) and cursor[-2].lemma != "di"
     return (1, [replace(cursor[0], english="any more")]) if is_negated and is_object and not is_compared else None
 
 
@@ -210,6 +220,7 @@ AMOUNT_RULES = (
     _merge_stacked_amounts,
     _convert_more_people,
     _convert_small_amount,
+    _convert_insufficient_amount,
     _convert_leading_excess,
     _convert_quantifier_before_time,
     _grade_idiom,

@@ -79,6 +79,8 @@ def _is_punctual(cursor: Cursor, end: int) -> bool:
     verb, previous = cursor.find_previous(*VERBS), cursor[-1]
     if verb is None or cursor[0].lemma == "un" or cursor[2].lemma == "di":
         return False
+    if previous is verb and verb.english in ("take", "last"):
+        return False
     return (
         verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_VERBS
         or verb.english.startswith(("get ", "be ready"))
@@ -184,6 +186,14 @@ def _convert_quarter_to_hour(cursor: Cursor) -> Rewrite:
     return 3, [merge_sources(convert_word(cursor[0], Category.FIXED, english), cursor[1], cursor[2])]
 
 
+@define_rule(english={"noon", "midnight"})
+def _convert_twelve(cursor: Cursor) -> Rewrite:
+    """meiudia y meia -> twelve thirty"""
+    if cursor[1].lemma != "y" or cursor[2].source.lower() not in HALF_HOUR_FORMS:
+        return None
+    return 1, [convert_word(cursor[0], Category.NUMBER, "twelve")]
+
+
 @define_rule(Category.NOUN, lemmas={"ora"})
 def _convert_added_half_hour(cursor: Cursor) -> Rewrite:
     """dura dôs óra y meia -> last two hours and a half"""
@@ -197,6 +207,7 @@ CLOCK_RULES = (
     _convert_hour_less_minutes,
     _convert_quarter_to_hour,
     _convert_timetabled_noun,
+    _convert_twelve,
     _convert_clock_time,
     _convert_added_half_hour,
 )

@@ -6,11 +6,11 @@ from itertools import pairwise
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PREDICATE_STARTS,
     SPECIFIERS,
+    VERBS,
     Category,
     Feature,
     Word,
@@ -46,7 +46,9 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
     is_standard = word.lemma == "di ki" or not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
     if has_comparative and is_standard and cursor[-1].english != "first":
         than = replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")
-        return 1 + (cursor[1].lemma == "di"), [than]
+        verb, standard = cursor.find_previous(*VERBS), cursor[cursor.skip(2, Category.POSSESSIVE)]
+        is_possession = verb is not None and verb.is_a(Category.COPULA) and standard.has(Feature.PERSON)
+        return 1 + (cursor[1].lemma == "di" and not is_possession), [than]
     is_preference = any(each.english == "prefer" for each in cursor.words_before)
     if word.english != "than" or (is_preference and cursor[1].is_a(Category.NOUN, *SPECIFIERS)):
         return None
@@ -58,6 +60,10 @@ def _convert_correlative(cursor: Cursor) -> Rewrite:
     """kantu más sedu, midjor -> the earlier, the better"""
     if cursor[1].english not in COMPARATIVES and not cursor[1].lemma.startswith("mas "):
         return None
+    if cursor.has_question_mark and not any(word.english == "," for word in cursor.words_after):
+        return 2, [
+            merge_sources(convert_word(cursor[0], Category.QUESTION, f"how much {cursor[1].english}"), cursor[1])
+        ]
     words = [convert_word(cursor[0], Category.FIXED, "the"), cursor[1]]
     for previous, word in pairwise(cursor.words_after):
         is_misread = previous.english == "," and word.english == "but" and word.lemma == "mas"
@@ -73,8 +79,8 @@ def _convert_correlative(cursor: Cursor) -> Rewrite:
 def _move_difference(cursor: Cursor) -> Rewrite:
     """más bédju ki mi dôs anu -> two years older than me"""
     end = cursor.skip(3, Category.TONIC, Category.NAME, Category.POSSESSIVE, Category.NOUN)
-    is_difference = (cursor[end].is_a(Category.NUMBER) or cursor[end].lemma == "un") and is_in_class(
-        cursor[end + 1], "unit"
+    is_difference = (cursor[end].is_a(Category.NUMBER) or cursor[end].lemma == "un") and cursor[end + 1].is_a(
+        Category.NOUN
     )
     if cursor[2].english != "than" or end == 3 or not is_difference or not cursor[end + 2].is_a(Category.BOUNDARY):
         return None

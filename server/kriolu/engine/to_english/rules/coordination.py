@@ -28,9 +28,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     if cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].is_a(Category.NOUN) and cursor[-3].is_a(Category.NUMBER):
         return (1, [_convert_to_and(cursor[0])]) if cursor[1].lemma == "un" or cursor[1].is_a(Category.NUMBER) else None
     if cursor[-1].is_a(Category.VERB):
-        verb, _, included_object = cursor[-1].english.partition(" ")
-        is_food_list = included_object in SEMANTIC_CLASSES["food"] and is_in_class(cursor[1], "food")
-        return (1, [_convert_to_and(cursor[0])]) if verb in LISTING_VERBS and is_food_list else None
+        return (1, [_convert_to_and(cursor[0])]) if _continues_idiom_object(cursor) else None
     if not cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC):
         return None
     start = -2 if cursor[-2].is_a(Category.POSSESSIVE, Category.DETERMINER) else -1
@@ -40,7 +38,8 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     are_bare_things = (start, end) == (-1, 2) and not first.has(Feature.PERSON) and not second.has(Feature.PERSON)
     is_subject = cursor[start - 1].is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS, Category.SUBJECT)
     has_same_owner = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
-    is_shopping = cursor[start - 1].english in ("buy", "bring") and not is_in_class(first, "drink")
+    is_mixed_drink = is_in_class(first, "drink") and cursor[1].english != "cheese"
+    is_shopping = cursor[start - 1].english in ("buy", "bring", "avoid") and not is_mixed_drink
     is_topping = cursor[end].lemma in ("riba", "riba di", "dentu di") and cursor[end + 1].is_a(Category.BOUNDARY)
     if is_topping or (is_in_class(first, "food", "drink") and is_in_class(cursor[1], "ingredient") and not is_shopping):
         return None
@@ -50,6 +49,8 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (first.is_a(Category.TONIC) and cursor[-2].lemma == "pa" and is_same_person(first, cursor[1]))
         or (are_people and first.category is second.category and not cursor[start - 1].is_a(Category.COPULA))
         or cursor[start - 1].lemma == "entri"
+        or (cursor[-2].english == "with" and are_bare_things and is_in_class(first, "means_noun"))
+        or (is_in_class(second, "container") and cursor[-2].lemma == "di" and is_in_class(cursor[-3], "container"))
         or _joins_listed_objects(cursor, second)
     )
     return (1, [_convert_to_and(cursor[0])]) if is_coordination else None
@@ -59,6 +60,14 @@ def _convert_to_and(preposition: Word) -> Word:
     return replace(convert_word(preposition, Category.CONJUNCTION, "and"), lemma="y")
 
 
+def _continues_idiom_object(cursor: Cursor) -> bool:
+    """simia midju ku fijon -> plant corn and beans, where "plant corn" is one idiom"""
+    verb, *rest = cursor[-1].english.split() or [""]
+    has_food = bool(rest) and any(rest[-1].removesuffix(suffix) in SEMANTIC_CLASSES["food"] for suffix in ("s", "es"))
+    is_thing = cursor[1].is_a(Category.NOUN) and not cursor[1].has(Feature.PERSON)
+    return verb in LISTING_VERBS and has_food and is_thing and not is_in_class(cursor[1], "means_noun", "ingredient")
+
+
 def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     """N kre dos pon ku un litru di leti -> I want two loaves and a liter of milk"""
     start = -1
@@ -66,13 +75,15 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
         start -= 1
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (cursor[-1], second))
     is_part = is_in_class(cursor[-1], "equipped") and not cursor[1].has(Feature.INDEFINITE)
+    is_listing = cursor[start].english in LISTING_VERBS or cursor[start].english.startswith("pay for")
     is_acquired = cursor[start].english in ("buy", "bring", "need", "want", "sell", "have", "pass", "pay for")
     is_acquired &= second.english not in ("hand", "card", "money", "cash")
     is_instrument = (is_in_class(second, "means_noun") and not is_acquired) or cursor[1].is_a(Category.POSSESSIVE)
+    is_part &= cursor[start].english != "pay for"
     is_part |= cursor[start].english == "have" and (
         cursor[1].has(Feature.DEFINITE) or cursor[-1].english in RELATIONAL_NOUNS
     )
-    return cursor[start].english in LISTING_VERBS and are_things and not (is_part or is_instrument)
+    return is_listing and are_things and not (is_part or is_instrument)
 
 
 @define_rule(Category.PREPOSITION, english={"with"})

@@ -20,6 +20,8 @@ from kriolu.engine.to_english.words import (
 )
 
 POSSESSOR_DAYS = WEEKDAYS | {"today", "yesterday", "tomorrow", "last night", "tonight"}
+# Without "-fera", these are also ordinals.
+SHORT_WEEKDAYS = {"sigunda": "Monday", "segunda": "Monday", "kuarta": "Wednesday", "kinta": "Thursday"}
 IRREGULAR_ORDINALS = {
     "one": "first",
     "two": "second",
@@ -48,9 +50,10 @@ def _convert_date(cursor: Cursor) -> Rewrite:
     day, month = cursor[start], cursor[start + 2]
     if not day.is_a(Category.NUMBER) or cursor[start + 1].lemma != "di" or month.english not in MONTHS:
         return None
-    is_adjunct = start and not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
+    is_subject = cursor[-1].is_a(Category.BOUNDARY) and cursor[start + 3].lemma == "e"
+    is_adjunct = start and not is_subject and not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
     preposition = [Word(Category.FIXED, "on")] if is_adjunct else []
-    day = day if day.copied_unit else replace(day, english=_get_ordinal(day.english))
+    day = day if day.copied_unit else convert_word(day, Category.NUMBER, _get_ordinal(day.english))
     has_year = cursor[start + 3].lemma == "di" and cursor[start + 4].is_a(Category.NUMBER)
     return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME, Feature.SCHEDULED), day]
 
@@ -117,7 +120,9 @@ def _convert_relative_period(cursor: Cursor) -> Rewrite:
 @define_rule(english=WEEKDAYS)
 def _convert_weekday(cursor: Cursor) -> Rewrite:
     """sábadu (di noti) -> on Saturday (night)"""
-    governors = (Category.PREPOSITION, Category.CONJUNCTION, *SPECIFIERS)
+    governors = (Category.PREPOSITION, Category.CONJUNCTION, Category.DETERMINER, Category.POSSESSIVE)
+    if cursor[-1].is_a(Category.NUMBER) and cursor[-2].english != "turn":
+        return None
     if cursor[-1].english in ("first", "last") and cursor[1].lemma == "di" and cursor[2].english in MONTHS:
         return None
     if cursor[-1].is_a(Category.ADJECTIVE) and not cursor[-2].is_a(Category.NOUN, Category.COPULA):
@@ -157,6 +162,8 @@ def _convert_recurring_weekday(cursor: Cursor) -> Rewrite:
     """dia (di) sábadu -> on Saturdays"""
     end = 3 if cursor[1].lemma == "di" else 2
     weekday = cursor[end - 1]
+    if weekday.source.lower() in SHORT_WEEKDAYS:
+        weekday = convert_word(weekday, Category.NAME, SHORT_WEEKDAYS[weekday.source.lower()], Feature.TIME)
     if weekday.english not in WEEKDAYS or cursor[-1].is_a(*SPECIFIERS):
         return None
     is_habit = end == 3 or any(word.has(Feature.IMPERFECTIVE) for word in cursor.words)

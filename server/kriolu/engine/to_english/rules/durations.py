@@ -40,6 +40,23 @@ def _split_hour_and_half(cursor: Cursor) -> Rewrite:
     return 1, [quantity, replace(cursor[0], english="hour", lemma=""), Word(Category.ADVERB, "and a half")]
 
 
+@define_rule(Category.NOUN, lemmas={"ora"})
+def _convert_counted_hours(cursor: Cursor) -> Rewrite:
+    """dôs óra antis -> two hours before, whichever sense "óra" was given"""
+    return (1, [replace(cursor[0], english="hour")]) if cursor[-1].is_a(Category.NUMBER) else None
+
+
+@define_rule(Category.ADVERB, english={"then", "after", "afterwards"})
+def _convert_later(cursor: Cursor) -> Rewrite:
+    """dôs dia dipôs -> two days later"""
+    is_measured = bool(_read_duration(cursor[-2], cursor[-1])) and not cursor[-3].is_a(*VERBS, Category.PREPOSITION)
+    return (
+        (1, [convert_word(cursor[0], Category.ADVERB, "later")])
+        if is_measured and cursor[0].source.lower().startswith("d")
+        else None
+    )
+
+
 @define_rule(english={"half a"})
 def _convert_half_hour(cursor: Cursor) -> Rewrite:
     """mei ora -> half an hour"""
@@ -219,6 +236,8 @@ def _mark_duration_idiom(cursor: Cursor) -> Rewrite:
 
 DURATION_RULES = (
     _quantify_plural_duration,
+    _convert_counted_hours,
+    _convert_later,
     _split_half_hour,
     _convert_half_hour,
     _split_hour_and_half,
