@@ -43,14 +43,14 @@ class Chunk:
         self.previous = self.next = self
 
     def is_a(self, *categories: Category) -> bool:
-        return self.head.is_a(*categories)
+        return self.head.category in categories
 
     def has(self, *features: Feature) -> bool:
         """Return whether any word of the chunk has any of `features`."""
-        return any(word.has(*features) for word in self.words) or self.head.has(*features)
+        return any(not word.features.isdisjoint(features) for word in (self.head, *self.words))
 
     def find_word(self, *categories: Category) -> Word | None:
-        return next((word for word in self.words if word.is_a(*categories)), None)
+        return next((word for word in self.words if word.category in categories), None)
 
     def set_english(self, english: str) -> None:
         self.head = replace(self.head, english=english)

@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import takewhile
 
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Word, get_word
+from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, Category, Word
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Cursor:
     """`cursor[0]` is the word at `index`, `cursor[-1]` the one before. Outside the sentence is a boundary."""
 
@@ -15,7 +15,8 @@ class Cursor:
     index: int
 
     def __getitem__(self, offset: int) -> Word:
-        return get_word(self.words, self.index + offset)
+        index = self.index + offset
+        return self.words[index] if 0 <= index < len(self.words) else BOUNDARY
 
     def skip(self, offset: int, *categories: Category) -> int:
         """Return the first offset, from `offset` on, of a word outside `categories`."""

@@ -2,8 +2,9 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from functools import lru_cache
+from typing import NamedTuple
 
 from kriolu.engine.to_english.intensifiers import IntensifierMatch, find_intensifiers
 from kriolu.engine.to_english.normalization import SourceWord, list_spellings
@@ -32,8 +33,7 @@ class Pattern:
         return "{" in self.form.text
 
 
-@dataclass(frozen=True, slots=True)
-class Match:
+class Match(NamedTuple):
     end: int
     allows_comma: bool
     fillers: tuple[tuple[str, Reading], ...] = ()
@@ -72,15 +72,15 @@ class Matcher:
             return
         elif keys[0].startswith("{"):
             for end, filler in self._filler_finder.list_fillers(keys[0], index):
-                yield from self._extend(keys[1:], replace(match, end=end, fillers=(*match.fillers, (keys[0], filler))))
+                yield from self._extend(keys[1:], match._replace(end=end, fillers=(*match.fillers, (keys[0], filler))))
         elif keys[0] in self._keys[index]:
-            next_match = replace(match, end=index + 1, literal_indexes=(*match.literal_indexes, index))
+            next_match = match._replace(end=index + 1, literal_indexes=(*match.literal_indexes, index))
             yield from self._extend(keys[1:], next_match)
         elif self._sources[index].form == "," and match.allows_comma:
-            yield from self._extend(keys, replace(match, end=index + 1))
+            yield from self._extend(keys, match._replace(end=index + 1))
         elif match.literal_indexes and match.intensifier is None:
             for intensifier in find_intensifiers(self._sources, self._readings, index):
-                yield from self._extend(keys, replace(match, end=intensifier.end, intensifier=intensifier))
+                yield from self._extend(keys, match._replace(end=intensifier.end, intensifier=intensifier))
 
 
 def list_likely_lemmas(readings: Sequence[Reading]) -> set[str]:

@@ -69,10 +69,12 @@ class PhraseIndex:
         lemmas = [list_likely_lemmas(word_readings) for word_readings in readings]
         filler_phrases: dict[int, list[Filler]] = defaultdict(list)
         matcher = Matcher(sources, readings, lemmas, FillerFinder(readings, filler_phrases))
+        sentence_keys = matcher.sentence_keys
+        slot_candidates = [(each, None) for key in self._slot_keys for each in self._find_patterns(key, sentence_keys)]
         candidates = [
             (start, pattern, inflection)
             for start, source in enumerate(sources)
-            for pattern, inflection in self._list_candidates(source, lemmas[start], matcher.sentence_keys)
+            for pattern, inflection in (*self._list_candidates(source, lemmas[start], sentence_keys), *slot_candidates)
         ]
         # Patterns without slots are matched first, since their matches can fill the slots of the others.
         for start, pattern, inflection in sorted(candidates, key=lambda candidate: candidate[1].has_slot):
@@ -92,9 +94,9 @@ class PhraseIndex:
     def _list_candidates(
         self, source: SourceWord, lemmas: set[str], sentence_keys: set[str]
     ) -> Iterator[tuple[Pattern, SuffixRule | Feature | None]]:
-        """Yield the patterns that can start at `source`, each with the inflection of its first word."""
+        """Yield the patterns whose first word can be `source`, each with the inflection of its first word."""
         form = fold_text(source.form)
-        for key in (*sorted({*map(get_phrase_key, (*list_spellings(form), *lemmas))}), *self._slot_keys):
+        for key in sorted({*map(get_phrase_key, (*list_spellings(form), *lemmas))}):
             yield from ((pattern, None) for pattern in self._find_patterns(key, sentence_keys))
         stems: list[tuple[str, SuffixRule | Feature | None]] = [*list_stems(form)]
         stems += [(IRREGULAR_PAST_STEMS[form], Feature.PAST)] if form in IRREGULAR_PAST_STEMS else []
@@ -107,7 +109,12 @@ class PhraseIndex:
 
     def _find_patterns(self, first_key: str, sentence_keys: set[str]) -> list[Pattern]:
         patterns = self._patterns_by_key.get(first_key, {})
-        return [pattern for key in sorted(sentence_keys & patterns.keys()) for pattern in patterns[key]]
+        return [
+            pattern
+            for key in sorted(sentence_keys & patterns.keys())
+            for pattern in patterns[key]
+            if all(each in sentence_keys or each.startswith("{") for each in pattern.keys[1:])
+        ]
 
     def _create_word(
         self,

@@ -14,6 +14,7 @@ READING_WEIGHT = 0.6
 VERBLESS_SENTENCE_PENALTY = 2.3
 SECOND_VERB_PENALTY = 1.5
 BEAM_WIDTH = 12
+CLAUSE_STARTS = (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION)
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,7 +29,7 @@ class Edge:
     last_category: Category
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class _Path:
     score: float
     edge: Edge
@@ -97,12 +98,10 @@ class Tagger:
             and not path.sentence_has_verb
         ):
             score -= VERBLESS_SENTENCE_PENALTY
-        has_verb = any(word.is_a(*VERBS) for word in edge.words)
+        has_verb = any(word.category in VERBS for word in edge.words)
         if edge.words[0] is BOUNDARY and not path.sentence_has_verb:
             score -= VERBLESS_SENTENCE_PENALTY
-        opens_clause = category in (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION) or edge.words[0].has(
-            Feature.SUBORDINATING
-        )
+        opens_clause = category in CLAUSE_STARTS or edge.words[0].has(Feature.SUBORDINATING)
         return _Path(
             score=score,
             edge=edge,

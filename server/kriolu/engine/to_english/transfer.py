@@ -33,7 +33,7 @@ from kriolu.engine.to_english.rules.purposes import PURPOSE_RULES
 from kriolu.engine.to_english.rules.quantities import QUANTITY_RULES
 from kriolu.engine.to_english.rules.question_words import QUESTION_WORD_RULES
 from kriolu.engine.to_english.rules.relatives import RELATIVE_RULES
-from kriolu.engine.to_english.rules.rewriting import apply_rewrite_rules
+from kriolu.engine.to_english.rules.rewriting import RuleSet
 from kriolu.engine.to_english.rules.run_ons import RUN_ON_RULES
 from kriolu.engine.to_english.rules.subjects import SUBJECT_RULES
 from kriolu.engine.to_english.rules.times import TIME_RULES
@@ -72,10 +72,11 @@ OPENING_QUOTES = frozenset('"“«')
 class GrammarTransfer:
     def __init__(self, model: EnglishModel) -> None:
         self._model = model
+        self._rules = RuleSet(REWRITE_RULES)
         self._preposition_chooser = PrepositionChooser(model)
 
     def generate_units(self, words: Sequence[Word], discourse: Discourse) -> list[OutputUnit]:
-        words = apply_rewrite_rules(words, REWRITE_RULES)
+        words = self._rules.rewrite_words(words)
         chunks = merge_complements(build_chunks(words), self._model)
         clauses = find_clauses(chunks)
         _attach_frequency_adverbs(clauses)
