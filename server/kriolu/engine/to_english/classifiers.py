@@ -1,9 +1,9 @@
 """Linear classifiers that weigh a rule's choice against the usage in the sentence pairs.
 
-`python -m training.noun_classifiers` writes their tables, which have one column of weights for each label.
+`python -m training` writes their tables, which have one column of weights for each label.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 
 from kriolu.engine.to_english.words import GRAMMAR_DIRECTORY
@@ -25,16 +25,19 @@ class Decision:
 
 
 class Classifier:
+    """Training sets `oracle`, which then chooses each label in place of the weights."""
+
     def __init__(self, name: str, labels: tuple[str, ...]) -> None:
         self.path = CLASSIFIER_DIRECTORY / f"{name}.tsv"
         self.labels = labels
+        self.oracle: Callable[[Decision], str] | None = None
         self._weights = {
             row.get_required("feature"): tuple(int(row.get_required(label)) for label in labels)
             for row in read_rows(self.path, ("feature", *labels))
         }
 
     def choose_label(self, decision: Decision) -> str:
-        return find_best_label(decision, self._weights, self.labels)
+        return self.oracle(decision) if self.oracle else find_best_label(decision, self._weights, self.labels)
 
 
 def find_best_label(decision: Decision, weights: Mapping[str, Sequence[int]], labels: Sequence[str]) -> str:

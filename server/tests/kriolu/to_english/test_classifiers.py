@@ -1,7 +1,7 @@
 import pytest
 
 from kriolu.engine.to_english.classifiers import RULE_MARGIN, Decision, find_best_label
-from training.noun_classifiers import Sample, fit_weights
+from training.fitting import Sample, fit_weights
 from training.reference_labels import read_animacy_label, read_article_label, read_number_label, split_tokens
 
 LABELS = ("the", "a", "none")

@@ -1,0 +1,45 @@
+"""Train the classifiers on the sentence pairs, rewrite their tables and print their validation accuracy.
+
+Run `python -m training [NAME ...]` after changing the pairs, the features or the rules that a classifier corrects.
+"""
+
+import argparse
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.classifiers import ANIMACY_CLASSIFIER, ARTICLE_CLASSIFIER, NUMBER_CLASSIFIER, Classifier
+from kriolu.sentence_pairs import load_sentence_pairs
+from training.fitting import Sample, fit_weights, measure_accuracy, write_table
+from training.reference_labels import read_animacy_label, read_article_label, read_number_label
+from training.samples import LabelReader, collect_samples
+
+LABEL_READERS: dict[Classifier, LabelReader] = {
+    ARTICLE_CLASSIFIER: read_article_label,
+    NUMBER_CLASSIFIER: read_number_label,
+    ANIMACY_CLASSIFIER: read_animacy_label,
+}
+VALIDATION_INTERVAL = 5
+
+
+def train_classifier(classifier: Classifier, samples: Sequence[Sample]) -> None:
+    validation = samples[::VALIDATION_INTERVAL]
+    training = [sample for index, sample in enumerate(samples) if index % VALIDATION_INTERVAL]
+    accuracy = measure_accuracy(validation, fit_weights(training, classifier.labels), classifier.labels)
+    rule_accuracy = sum(sample.label == sample.decision.rule_label for sample in validation) / len(validation)
+    write_table(classifier, fit_weights(samples, classifier.labels))
+    print(f"{classifier.path.name}: rules {rule_accuracy:.1%}, classifier {accuracy:.1%} of {len(validation)}")
+
+
+def main() -> None:
+    classifiers = {classifier.path.stem: classifier for classifier in LABEL_READERS}
+    parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
+    parser.add_argument("names", nargs="*", metavar="NAME", help=f"one of {', '.join(classifiers)} (default: all)")
+    names = parser.parse_args().names or list(classifiers)
+    if unknown_names := [name for name in names if name not in classifiers]:
+        parser.error(f"unknown classifier: {', '.join(unknown_names)}")
+    samples = collect_samples(load_sentence_pairs(), LABEL_READERS)
+    for name in names:
+        train_classifier(classifiers[name], samples[classifiers[name]])
+
+
+if __name__ == "__main__":
+    main()
