@@ -20,11 +20,12 @@ from kriolu.engine.to_kriolu.rewriting.speech_acts import SPEECH_ACT_RULES
 from kriolu.engine.to_kriolu.rewriting.templates import TemplateAdapter
 from kriolu.engine.to_kriolu.rewriting.voice import VOICE_RULES
 from kriolu.engine.to_kriolu.rewriting.word_order import undo_inversion
+from kriolu.engine.to_kriolu.rules import apply_rules
 from kriolu.engine.to_kriolu.senses.sense_rules import SenseRules
 from kriolu.engine.to_kriolu.senses.vocabulary import Vocabulary
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase, chunk_words
 from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, analyze_verb_group
-from kriolu.engine.to_kriolu.words import Category, Word, apply_rules
+from kriolu.engine.to_kriolu.words import Category, Word
 from kriolu.idioms import Idiom, IdiomKind
 from kriolu.lexicon import Lexicon
 

@@ -1,6 +1,6 @@
 """The analysed English word that every stage reads and annotates."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from enum import Enum, StrEnum, auto
 
@@ -98,7 +98,11 @@ class Word:
 
     def is_in(self, *word_classes: str) -> bool:
         """Test membership of any of the classes in word_classes.tsv."""
-        return any(self.text in WORD_CLASSES[name] or self.lemma in WORD_CLASSES[name] for name in word_classes)
+        for name in word_classes:
+            members = WORD_CLASSES[name]
+            if self.text in members or self.lemma in members:
+                return True
+        return False
 
     def has_tag(self, tag: Tag) -> bool:
         return tag in self.sense.tags
@@ -161,7 +165,9 @@ def starts_clause(words: Sequence[Word], index: int) -> bool:
 
 def get_neighbors(words: Sequence[Word], index: int) -> tuple[Word, Word, Word]:
     """Return the words before, at and after `index`."""
-    return get_word(words, index - 1), words[index], get_word(words, index + 1)
+    previous = words[index - 1] if index > 0 else BOUNDARY_WORD
+    following = words[index + 1] if index + 1 < len(words) else BOUNDARY_WORD
+    return previous, words[index], following
 
 
 def find_clause_start(words: Sequence[Word], index: int) -> int:
@@ -204,16 +210,9 @@ def create_comma() -> Word:
 
 
 def matches_texts(words: Sequence[Word], index: int, *texts: str) -> bool:
+    if get_word(words, index).text != texts[0]:
+        return False
     return all(get_word(words, index + offset).text == text for offset, text in enumerate(texts))
-
-
-def apply_rules(words: list[Word], rules: Sequence[Callable[[list[Word], int], None]]) -> None:
-    """Apply each rule at each index. A rule may change, insert, delete and move words."""
-    for rule in rules:
-        index = 0
-        while index < len(words):
-            rule(words, index)
-            index += 1
 
 
 def is_verb_modifier(word: Word) -> bool:

@@ -7,7 +7,7 @@ from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
 from kriolu.engine.to_kriolu.rewriting.speech_acts import SPEECH_ACT_RULES
 from kriolu.engine.to_kriolu.rewriting.voice import VOICE_RULES
 from kriolu.engine.to_kriolu.rewriting.word_order import undo_inversion
-from kriolu.engine.to_kriolu.words import apply_rules
+from kriolu.engine.to_kriolu.rules import apply_rules
 
 
 @pytest.fixture

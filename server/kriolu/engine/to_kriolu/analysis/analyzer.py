@@ -11,7 +11,8 @@ from kriolu.engine.to_kriolu.analysis.normalization import split_words
 from kriolu.engine.to_kriolu.analysis.tag_repair import repair_tags
 from kriolu.engine.to_kriolu.analysis.tagging import Tagger
 from kriolu.engine.to_kriolu.analysis.typos import TypoCorrector
-from kriolu.engine.to_kriolu.words import Word, apply_rules
+from kriolu.engine.to_kriolu.rules import apply_rules
+from kriolu.engine.to_kriolu.words import Word
 from kriolu.lexicon import Lexicon
 
 

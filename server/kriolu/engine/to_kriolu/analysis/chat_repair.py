@@ -2,6 +2,7 @@
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
@@ -26,6 +27,7 @@ from kriolu.engine.to_kriolu.words import (
 SUBJECTS_BY_POSSESSIVE = {"its": "it", "your": "you"}
 
 
+@triggered_by("its", "your")
 def expand_possessive(words: list[Word], index: int) -> None:
     """Read "its cheaper here" as "it is cheaper here", since the possessive has no noun."""
     previous, word, following = get_neighbors(words, index)
@@ -40,6 +42,7 @@ def expand_possessive(words: list[Word], index: int) -> None:
         words[index : index + 1] = [subject, create_verb("is")]
 
 
+@triggered_by("let")
 def restore_lets(words: list[Word], index: int) -> None:
     """Undo the expansion to "let us" in "my boss lets me leave", where the verb has a subject."""
     previous, word, _ = get_neighbors(words, index)
@@ -70,6 +73,7 @@ def restore_copula(words: list[Word], index: int) -> None:
         words.insert(index + (not follows_question_word), create_verb("are"))
 
 
+@triggered_by("you")
 def restore_locative_copula(words: list[Word], index: int) -> None:
     """Supply the verb of "you home?", and turn "where you at" into "where are you"."""
     if matches_texts(words, index, "where", "you", "at"):
@@ -89,6 +93,7 @@ def expand_plural_subject(words: list[Word], index: int) -> None:
         words.insert(index + 1, create_verb("is"))
 
 
+@triggered_by("can", "could", "do", "did", "are", "will")
 def separate_run_on_question(words: list[Word], index: int) -> None:
     """Supply the comma of "these are too small can I change them"."""
     previous, word, subject = get_neighbors(words, index)
@@ -105,6 +110,7 @@ def separate_run_on_question(words: list[Word], index: int) -> None:
         words.insert(index, create_comma())
 
 
+@triggered_by("let", "worry", "forget", "love", "miss")
 def separate_run_on_command(words: list[Word], index: int) -> None:
     """Supply the comma of "it is fine do not worry" and "too tired to cook let us order"."""
     previous, following = get_word(words, index - 1), get_word(words, index + 2)

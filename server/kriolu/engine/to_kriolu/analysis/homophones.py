@@ -1,7 +1,6 @@
 """Words typed for a contraction that looks or sounds the same, such as "ill" for "I'll" and "your" for "you're"."""
 
-from lemminflect import getAllLemmas
-
+from kriolu.engine.to_kriolu.analysis.lemmas import find_lemmas
 from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Word, get_neighbors, get_word
 from kriolu.word_frequencies import get_zipf_frequency
 
@@ -17,7 +16,7 @@ def expand_homophone(words: list[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     expansion = None
     if word.text in BEFORE_BASE_VERB:
-        is_base_verb = following.text in getAllLemmas(following.text).get("VERB", ()) or following.text == "never"
+        is_base_verb = following.text in find_lemmas(following.text).get("VERB", ()) or following.text == "never"
         is_content_word = (
             previous.is_in("possessive_determiner", "article", "word_before_ill") or word.source_text == "ID"
         )
@@ -61,5 +60,5 @@ def _lacks_apostrophe(previous: Word, word: Word, following: Word) -> bool:
         is_predicate = following.is_in("predicate_start", "temporary_adjective") or following.has_gerund_suffix
         return previous.text != "the" and (is_predicate or following.is_in("owned_noun", "food", "event_noun"))
     zipf_gain = get_zipf_frequency(singular.text) - get_zipf_frequency(word.text)
-    is_name = zipf_gain > MIN_NAME_ZIPF_GAIN and not getAllLemmas(word.text)
+    is_name = zipf_gain > MIN_NAME_ZIPF_GAIN and not find_lemmas(word.text)
     return (singular.is_in("title", "relative_noun") or is_name) and following.is_in("owned_noun")

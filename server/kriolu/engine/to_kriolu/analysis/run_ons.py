@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     PAST_INFLECTIONS,
@@ -42,6 +43,7 @@ def separate_opening_formula(words: list[Word], index: int) -> None:
         words.insert(index, create_comma())
 
 
+@triggered_by("not", classes=["command_verb"])
 def separate_final_command(words: list[Word], index: int) -> None:
     """Supply the comma of "it is my fault forgive me" and "I will take you do not worry"."""
     verb_index = index + (words[index].text == "just")
@@ -73,6 +75,7 @@ def separate_final_statement(words: list[Word], index: int) -> None:
         words.insert(index, create_comma())
 
 
+@triggered_by("is", "are", "was", "were", "did", "does", "have")
 def separate_final_question(words: list[Word], index: int) -> None:
     """Supply the comma of "how is your dad is he better" and "I am hungry is there any bread"."""
     word, subject = words[index], get_word(words, index + 1)

@@ -24,6 +24,7 @@ from kriolu.engine.to_kriolu.analysis.run_ons import (
 )
 from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
 from kriolu.engine.to_kriolu.analysis.verb_repair import move_preverbal_last, repair_verb
+from kriolu.engine.to_kriolu.rules import apply_rules, triggered_by
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
@@ -31,7 +32,6 @@ from kriolu.engine.to_kriolu.words import (
     Category,
     Inflection,
     Word,
-    apply_rules,
     create_word,
     find_earlier_verb,
     get_neighbors,
@@ -75,6 +75,7 @@ def repair_tags(words: list[Word]) -> None:
     apply_rules(words, (_repair_object_noun, _repair_quantified_noun, resolve_homograph, _repair_flat_adverb))
 
 
+@triggered_by("you")
 def _merge_plural_you(words: list[Word], index: int) -> None:
     """Merge "you all" and "you guys", but not the words of "I gave you all the money" or "I owe you two"."""
     previous, word, following = get_neighbors(words, index)
@@ -94,6 +95,7 @@ def _merge_plural_you(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
 
 
+@triggered_by("please")
 def _front_please(words: list[Word], index: int) -> None:
     """Turn "can you please help" into "please can you help", which keeps the verb group whole."""
     has_inverted_subject = get_word(words, index - 2).category is Category.MODAL and get_word(words, index - 1).is_in(
@@ -104,6 +106,7 @@ def _front_please(words: list[Word], index: int) -> None:
         words.insert(index - 2, words.pop(index))
 
 
+@triggered_by("may", "will", "can")
 def _resolve_modal(words: Sequence[Word], index: int) -> None:
     """Tell the modal of "she may come" from the noun of "in May" and "a can"."""
     previous, word, following = get_neighbors(words, index)
@@ -151,6 +154,7 @@ def _repair_determined_word(words: Sequence[Word], index: int) -> None:
         set_category(word, Category.NOUN)
 
 
+@triggered_by("which", "what", "how many")
 def _repair_question_noun(words: Sequence[Word], index: int) -> None:
     """Read "counter" as a noun in "which counter should I"."""
     previous, word, following = get_neighbors(words, index)
@@ -190,6 +194,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
         set_category(word, Category.VERB)
 
 
+@triggered_by("kind", classes=["language_noun"])
 def _repair_noun_modifier(words: Sequence[Word], index: int) -> None:
     """Read "English" as a noun in "English class", and "kind" as an adjective in "kind people"."""
     word, following = words[index], get_word(words, index + 1)
@@ -251,6 +256,7 @@ def _ends_object_compound(words: Sequence[Word], index: int) -> bool:
     )
 
 
+@triggered_by("more", "some", "any", "enough", "much")
 def _repair_quantified_noun(words: Sequence[Word], index: int) -> None:
     """Read "light" as a noun in "the plant needs more light"."""
     previous, word, following = get_neighbors(words, index)
@@ -262,6 +268,7 @@ def _repair_quantified_noun(words: Sequence[Word], index: int) -> None:
         set_category(word, Category.NOUN)
 
 
+@triggered_by(classes=["flat_adverb"])
 def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:
     """Decide between the adjective and the adverb of "early", "late" and "fast" by the verb before it."""
     previous, word, following = get_neighbors(words, index)

@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 
 from HanTa.HanoverTagger import HanoverTagger
-from lemminflect import getAllLemmas, getAllLemmasOOV
+from lemminflect import getAllLemmasOOV
 
+from kriolu.engine.to_kriolu.analysis.lemmas import find_lemmas
 from kriolu.engine.to_kriolu.analysis.numerals import is_number_word
 from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES, PRONOUN_PERSONS
 from kriolu.engine.to_kriolu.words import Category, Inflection, Word, get_word, join_source_text
@@ -62,7 +63,7 @@ class Tagger:
         self._lexicon = lexicon
         self._tagger = HanoverTagger("morphmodel_en.pgz")
         getAllLemmasOOV("loading", "VERB")  # Loads the models before the first request.
-        getAllLemmas("loading")
+        find_lemmas("loading")
 
     def tag_words(self, words: Sequence[Word]) -> list[Word]:
         """Set each word's category, lemma and inflection, and merge multi-word function words."""
@@ -85,7 +86,7 @@ class Tagger:
         return word.text.capitalize() if word.is_capitalized or word.text == "i" else word.text
 
     def _find_readings(self, text: str) -> dict[Category, float]:
-        listed_tags = getAllLemmas(text).keys() | {entry.pos.upper() for entry in self._lexicon.find_senses(text)}
+        listed_tags = find_lemmas(text).keys() | {entry.pos.upper() for entry in self._lexicon.find_senses(text)}
         readings = {
             category: UNSEEN_READING_SCORE for category, pos in OPEN_CATEGORIES.items() if pos.upper() in listed_tags
         }
@@ -121,7 +122,7 @@ def create_verb(text: str, source_words: Sequence[Word] = ()) -> Word:
 
 def _find_lemma(text: str, category: Category, *, prefers_inflected: bool) -> str:
     universal_tag = OPEN_CATEGORIES[category].upper()
-    lemmas = getAllLemmas(text).get(universal_tag, ())
+    lemmas = find_lemmas(text).get(universal_tag, ())
     if not lemmas and category is Category.VERB:
         lemmas = getAllLemmasOOV(text, universal_tag).get(universal_tag, ())
     if not lemmas and category is Category.NOUN and text.endswith("s") and not text.endswith(("ss", "us", "is")):

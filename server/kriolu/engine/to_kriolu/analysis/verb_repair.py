@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, starts_noun_phrase
 from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, create_verb, set_category
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
@@ -53,6 +54,7 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
         _restore_question_verb(words, index)
 
 
+@triggered_by("last")
 def move_preverbal_last(words: list[Word], index: int) -> None:
     """Turn "when did you last see him" into "when did you see him last time", so that "last" is not the verb."""
     previous, word, following = get_neighbors(words, index)

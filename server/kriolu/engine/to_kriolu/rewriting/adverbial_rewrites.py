@@ -2,6 +2,7 @@
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     PAST_INFLECTIONS,
@@ -20,6 +21,7 @@ from kriolu.engine.to_kriolu.words import (
 )
 
 
+@triggered_by("since")
 def _negate_lapsed_activity(words: list[Word], index: int) -> None:
     """Turn "it has been years since I saw you" into "it has been years since I not saw you"."""
     if words[index].text != "since" or not any(matches_texts(words, each, "has", "been") for each in range(index)):
@@ -30,6 +32,7 @@ def _negate_lapsed_activity(words: list[Word], index: int) -> None:
         words.insert(words.index(verb), create_word("not", Category.NEGATION))
 
 
+@triggered_by("early", "late")
 def _rewrite_time_offset(words: list[Word], index: int) -> None:
     """Turn "came two hours late" into "came with two hours of delay", and "is an hour late" into "is late an hour"."""
     count, unit, offset = get_neighbors(words, index)
@@ -44,6 +47,7 @@ def _rewrite_time_offset(words: list[Word], index: int) -> None:
         words[index - 1 : index + 2] = [create_word("with", Category.PREPOSITION), count, unit, *delay]
 
 
+@triggered_by(classes=["time_noun", "measure_noun"])
 def _rewrite_rate(words: list[Word], index: int) -> None:
     """Turn "three times a day" and "fifty a kilo" into "three times per day" and "fifty per kilo"."""
     previous, word, following = get_neighbors(words, index)
@@ -60,6 +64,7 @@ def _rewrite_rate(words: list[Word], index: int) -> None:
         words[index] = create_word("per", Category.PREPOSITION, [word])
 
 
+@triggered_by("way")
 def _rewrite_manner_clause(words: list[Word], index: int) -> None:
     """Turn "do it the way I showed you" into "do it as I showed you"."""
     previous = get_word(words, index - 1)
@@ -73,6 +78,7 @@ def _rewrite_manner_clause(words: list[Word], index: int) -> None:
         words[start : index + 2] = [create_word("as", Category.PREPOSITION, words[start : index + 2])]
 
 
+@triggered_by("nothing")
 def _rewrite_nothing_but(words: list[Word], index: int) -> None:
     """Turn "eats nothing but rice" into "eats only rice", and "does nothing but sleep" into "only sleeps"."""
     if not matches_texts(words, index, "nothing", "but") or get_word(words, index + 2).is_in("subject_pronoun"):
@@ -87,6 +93,7 @@ def _rewrite_nothing_but(words: list[Word], index: int) -> None:
         words[index : index + 2] = [adverb]
 
 
+@triggered_by("all")
 def _rewrite_degree_all(words: list[Word], index: int) -> None:
     """Read the "all" of "my shirt is all wet" as an adverb, since it counts no people."""
     previous, word, following = get_neighbors(words, index)
@@ -97,6 +104,7 @@ def _rewrite_degree_all(words: list[Word], index: int) -> None:
         words[index] = create_word("all (degree)", Category.ADVERB, [word])
 
 
+@triggered_by("a little", "a bit", "little")
 def _rewrite_small_quantity(words: list[Word], index: int) -> None:
     """Turn "a little more salt" into "more, a little of salt", and "very little milk" into "very few milk"."""
     previous, word, following = get_neighbors(words, index)
@@ -108,6 +116,7 @@ def _rewrite_small_quantity(words: list[Word], index: int) -> None:
         words[index - 1 : index + 1] = [create_word("very little (quantity)", Category.DETERMINER, [previous, word])]
 
 
+@triggered_by("much", "many")
 def _rewrite_that_much(words: list[Word], index: int) -> None:
     """Turn "that much weight" into "so much weight"."""
     word, following = words[index], get_word(words, index + 1)
@@ -115,6 +124,7 @@ def _rewrite_that_much(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word(f"so {following.text}", Category.DETERMINER, [word, following])]
 
 
+@triggered_by("half")
 def _move_half(words: list[Word], index: int) -> None:
     """Turn "three and a half kilos" into "three kilos and half"."""
     has_half = words[index].category is Category.NUMBER and matches_texts(words, index + 1, "and", "a", "half")
@@ -123,12 +133,14 @@ def _move_half(words: list[Word], index: int) -> None:
         words[index + 1 : index + 5] = [words[index + 4], half]
 
 
+@triggered_by("percent")
 def _rewrite_percentage(words: list[Word], index: int) -> None:
     """Turn "ten percent interest" into "ten percent of interest"."""
     if words[index].text == "percent" and get_word(words, index + 1).category is Category.NOUN:
         words.insert(index + 1, create_word("of", Category.PREPOSITION))
 
 
+@triggered_by("under", "over")
 def _rewrite_age_limit(words: list[Word], index: int) -> None:
     """Turn "children under five" into "children with under five years"."""
     previous, word, number = get_neighbors(words, index)
@@ -139,6 +151,7 @@ def _rewrite_age_limit(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("with", Category.PREPOSITION), limit, number, year]
 
 
+@triggered_by("ok", "okay")
 def _rewrite_final_okay(words: list[Word], index: int) -> None:
     """Turn the tag of "I will call later ok" into an interjection."""
     previous, word, following = get_neighbors(words, index)
@@ -147,6 +160,7 @@ def _rewrite_final_okay(words: list[Word], index: int) -> None:
         words[index : index + 1] = [create_comma(), create_word("okay (tag)", Category.INTERJECTION, [word])]
 
 
+@triggered_by("only")
 def _move_only_before_time(words: list[Word], index: int) -> None:
     """Turn "we only eat meat on Sundays" into "we eat meat only on Sundays"."""
     if words[index].text != "only" or get_word(words, index + 1).category not in VERBAL_CATEGORIES:
@@ -159,6 +173,7 @@ def _move_only_before_time(words: list[Word], index: int) -> None:
             return
 
 
+@triggered_by("sharp")
 def _rewrite_sharp(words: list[Word], index: int) -> None:
     """Read the "sharp" of "at nine sharp" as an adverb of time."""
     previous = get_word(words, index - 1)
@@ -166,6 +181,7 @@ def _rewrite_sharp(words: list[Word], index: int) -> None:
         words[index] = create_word("sharp (time)", Category.ADVERB, [words[index]])
 
 
+@triggered_by("could", "bad")
 def _rewrite_clause_opener(words: list[Word], index: int) -> None:
     """Read "too bad" and "could it be that" as conjunctions where a clause follows."""
     if (
@@ -180,6 +196,7 @@ def _rewrite_clause_opener(words: list[Word], index: int) -> None:
             words[index:start] = [create_word("too bad (regret)", Category.SUBORDINATOR, words[index:start])]
 
 
+@triggered_by("long")
 def _rewrite_long_elapsed_time(words: list[Word], index: int) -> None:
     """Mark the "for a long time" of a perfect, which reaches the present."""
     if not matches_texts(words, index, "for", "a", "long", "time"):
@@ -191,6 +208,7 @@ def _rewrite_long_elapsed_time(words: list[Word], index: int) -> None:
         words[index : index + 4] = [create_word("for long (elapsed)", Category.ADVERB, words[index : index + 4])]
 
 
+@triggered_by("so much", "too much")
 def _move_quantity_after_gerund(words: list[Word], index: int) -> None:
     """Turn "from so much walking" into "from walking so much"."""
     previous, word, following = get_neighbors(words, index)

@@ -8,6 +8,7 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import (
     starts_noun_phrase,
 )
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
@@ -30,6 +31,7 @@ from kriolu.engine.to_kriolu.words import (
 OBJECT_PRONOUNS_BY_POSSESSIVE = {"my": "me", "your": "you", "his": "him", "her": "her", "our": "us", "their": "them"}
 
 
+@triggered_by("may")
 def _rewrite_optative(words: list[Word], index: int) -> None:
     """Turn "may God help you" into "so that God help you"."""
     _, word, following = get_neighbors(words, index)
@@ -40,6 +42,7 @@ def _rewrite_optative(words: list[Word], index: int) -> None:
         words[index] = create_word("so that", Category.SUBORDINATOR, [word])
 
 
+@triggered_by("like")
 def _rewrite_what_like(words: list[Word], index: int) -> None:
     """Turn "what is the weather like" into "how is the weather"."""
     if words[index].text == "what" and get_word(words, index + 1).lemma == "be":
@@ -48,6 +51,7 @@ def _rewrite_what_like(words: list[Word], index: int) -> None:
             words[index] = create_word("how", Category.QUESTION_WORD, [words[index], words.pop(end)])
 
 
+@triggered_by("whose")
 def _rewrite_whose(words: list[Word], index: int) -> None:
     """Turn "whose phone is this" into "whose is this phone", and "the man whose" into "the man that his"."""
     if words[index].text != "whose":
@@ -67,6 +71,7 @@ def _rewrite_whose(words: list[Word], index: int) -> None:
         words[index + 1 : end + 2] = [copula, subject, *words[index + 1 : end]]
 
 
+@triggered_by("how")
 def _move_degree_adjective(words: list[Word], index: int) -> None:
     """Turn "how big he is" into "how he is big"."""
     _, word, following = get_neighbors(words, index)
@@ -76,6 +81,7 @@ def _move_degree_adjective(words: list[Word], index: int) -> None:
             words.insert(end, words.pop(index + 1))
 
 
+@triggered_by("like", "as")
 def _remove_adverb_before_like(words: list[Word], index: int) -> None:
     """Turn "looks just like" into "looks like", which is a pattern."""
     previous, word, following = get_neighbors(words, index)
@@ -88,6 +94,7 @@ def _remove_adverb_before_like(words: list[Word], index: int) -> None:
         following.source_text = join_source_text([words.pop(index), following])
 
 
+@triggered_by("wish")
 def _rewrite_wish(words: list[Word], index: int) -> None:
     """Turn "I wish you were here" into "I wanted you were here"."""
     if words[index].lemma != "wish" or words[index].category is not Category.VERB:
@@ -98,6 +105,7 @@ def _rewrite_wish(words: list[Word], index: int) -> None:
         replace_verb(words, index, "want", Inflection.PAST)
 
 
+@triggered_by("paint", "dye")
 def _rewrite_resultative_color(words: list[Word], index: int) -> None:
     """Turn "paint the kitchen yellow" into "paint the kitchen of yellow"."""
     if words[index].lemma not in ("paint", "dye") or words[index].category is not Category.VERB:
@@ -114,6 +122,7 @@ def _rewrite_resultative_color(words: list[Word], index: int) -> None:
         ]
 
 
+@triggered_by("the")
 def _rewrite_proportion(words: list[Word], index: int) -> None:
     """Turn "the more I think, the less I know" into "how more I think, less I know"."""
     articles = (
@@ -139,6 +148,7 @@ def _starts_proportion(words: Sequence[Word], index: int) -> bool:
     return words[index].text == "the" and is_comparative and (is_quantity or not has_noun)
 
 
+@triggered_by("this", "that")
 def _rewrite_degree_that(words: list[Word], index: int) -> None:
     """Turn "not that far" into "not so far"."""
     previous, word, following = get_neighbors(words, index)
@@ -154,6 +164,7 @@ def _rewrite_degree_that(words: list[Word], index: int) -> None:
         words[index] = create_word("very", Category.ADVERB, [word])
 
 
+@triggered_by("so")
 def _rewrite_purpose_so(words: list[Word], index: int) -> None:
     """Turn "call me so I can hear you" into "call me so that I can hear you"."""
     if words[index].text != "so" or words[index].category is not Category.SUBORDINATOR or index == 0:
@@ -173,6 +184,7 @@ def _rewrite_purpose_so(words: list[Word], index: int) -> None:
         words[index] = create_word("so that", Category.SUBORDINATOR, [words[index]])
 
 
+@triggered_by("hurt", "ache", "itch")
 def _add_experiencer(words: list[Word], index: int) -> None:
     """Turn "my head hurts" into "my head hurts me"."""
     if words[index].text not in OBJECT_PRONOUNS_BY_POSSESSIVE or not starts_clause(words, index):
@@ -186,6 +198,7 @@ def _add_experiencer(words: list[Word], index: int) -> None:
         words.insert(verb_index + 1, create_word(OBJECT_PRONOUNS_BY_POSSESSIVE[words[index].text], Category.PRONOUN))
 
 
+@triggered_by("been")
 def _rewrite_elapsed_time(words: list[Word], index: int) -> None:
     """Turn "it has been ten years" into "there already is ten years"."""
     if not matches_texts(words, index, "it", "has", "been"):
@@ -201,6 +214,7 @@ def _rewrite_elapsed_time(words: list[Word], index: int) -> None:
         ]
 
 
+@triggered_by("best", "better")
 def _rewrite_like_best(words: list[Word], index: int) -> None:
     """Turn "like best" and "like better" into "like more"."""
     is_preference = words[index].text in ("best", "better") and get_word(words, index + 1).category is not Category.NOUN
@@ -212,12 +226,14 @@ def _rewrite_like_best(words: list[Word], index: int) -> None:
         words[index] = create_word("more", Category.DETERMINER, [words[index]])
 
 
+@triggered_by("when")
 def _remove_anticipatory_it(words: list[Word], index: int) -> None:
     """Turn "I like it when" into "I like when"."""
     if words[index].lemma in ("like", "love", "hate") and matches_texts(words, index + 1, "it", "when"):
         del words[index + 1]
 
 
+@triggered_by("so", "so much")
 def _restore_result_conjunction(words: list[Word], index: int) -> None:
     """Turn "so tired I fell asleep" into "so tired that I fell asleep"."""
     word, following = words[index], get_word(words, index + 1)
@@ -230,6 +246,7 @@ def _restore_result_conjunction(words: list[Word], index: int) -> None:
         words.insert(end, create_word("that", Category.SUBORDINATOR))
 
 
+@triggered_by("time")
 def _rewrite_every_time(words: list[Word], index: int) -> None:
     """Turn "every time it rains" into "whenever it rains"."""
     if words[index].text in ("every", "each", "any") and get_word(words, index + 1).text == "time":
@@ -238,6 +255,7 @@ def _rewrite_every_time(words: list[Word], index: int) -> None:
             words[index : index + 2] = [create_word("whenever", Category.SUBORDINATOR, words[index : index + 2])]
 
 
+@triggered_by("what")
 def _separate_embedded_what(words: list[Word], index: int) -> None:
     """End the phrase after "what" in "I know what people say", where the noun is the subject."""
     subject = get_word(words, index + 1)

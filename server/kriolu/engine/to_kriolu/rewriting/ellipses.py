@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     OBJECT_START_CATEGORIES,
@@ -131,6 +132,7 @@ def _remove_comparison_verb(words: list[Word], index: int) -> None:
         del words[end]
 
 
+@triggered_by(",")
 def _rewrite_final_echo(words: list[Word], index: int) -> None:
     """Replace ", isn't it?" by the invariant tag, and drop the echo in "yes, I do"."""
     if words[index].text != ",":
@@ -148,6 +150,7 @@ def _rewrite_final_echo(words: list[Word], index: int) -> None:
                 del words[index:end]
 
 
+@triggered_by("so", "neither", "nor")
 def _rewrite_agreement(words: list[Word], index: int) -> None:
     """Turn "so does he" into "he too" and "neither does he" into "nor he"."""
     word = words[index]
@@ -162,6 +165,7 @@ def _rewrite_agreement(words: list[Word], index: int) -> None:
             words[index:end] = [create_word("nor", Category.CONJUNCTION, source_words), *subject]
 
 
+@triggered_by("but", "and")
 def _rewrite_contrast(words: list[Word], index: int) -> None:
     """Turn "but he doesn't" into "but he no", and "but he does" into "but he yes"."""
     end = find_noun_phrase_end(words, index + 1) if words[index].text in ("but", "and") else index + 1
@@ -172,6 +176,7 @@ def _rewrite_contrast(words: list[Word], index: int) -> None:
         words[end:echo_end] = [create_word("no" if is_negative else "yes", Category.INTERJECTION, words[end:echo_end])]
 
 
+@triggered_by("than")
 def _restore_compared_period(words: list[Word], index: int) -> None:
     """Turn "more this month than last" into "more this month than last month"."""
     if matches_texts(words, index, "than", "last") and get_word(words, index + 2).category in PAUSE_CATEGORIES:

@@ -10,6 +10,7 @@ from kriolu.engine.to_kriolu.rewriting.pattern_guards import fits_context
 from kriolu.engine.to_kriolu.rewriting.pattern_matching import Match, match_pattern
 from kriolu.engine.to_kriolu.rewriting.patterns import Pattern
 from kriolu.engine.to_kriolu.rewriting.templates import TemplateAdapter, intensify_verb
+from kriolu.engine.to_kriolu.rules import apply_rules
 from kriolu.engine.to_kriolu.senses.vocabulary import Vocabulary
 from kriolu.engine.to_kriolu.words import (
     BOUNDARY_WORD,
@@ -18,7 +19,6 @@ from kriolu.engine.to_kriolu.words import (
     Inflection,
     Sense,
     Word,
-    apply_rules,
     create_word,
     get_word,
 )
@@ -46,6 +46,8 @@ class IdiomRewriter:
 
     def rewrite_patterns(self, words: list[Word], patterns: Sequence[Pattern], target: Target) -> None:
         """Replace the first matching pattern at each index. Slot words stay, and may match a pattern themselves."""
+        if not patterns:
+            return
         context = [word.text for word in words]
 
         def rewrite_first_match(words: list[Word], index: int) -> None:

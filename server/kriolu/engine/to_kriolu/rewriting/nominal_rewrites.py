@@ -14,6 +14,7 @@ from kriolu.engine.to_kriolu.rewriting.number_rewrites import (
     rewrite_day_of_month,
     rewrite_evening_hour,
 )
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     Category,
@@ -30,6 +31,7 @@ from kriolu.engine.to_kriolu.words import (
 )
 
 
+@triggered_by("all", "both")
 def _rewrite_all_of(words: list[Word], index: int) -> None:
     """Turn "all of us" into "us all"."""
     pronoun = get_word(words, index + 2)
@@ -42,6 +44,7 @@ def _rewrite_all_of(words: list[Word], index: int) -> None:
         words[index : index + 3] = [plural_pronoun, words[index]]
 
 
+@triggered_by("left")
 def _rewrite_remainder(words: list[Word], index: int) -> None:
     """Turn "there is food left" into "there is still food", and likewise after "have"."""
     subject, verb = words[index], get_word(words, index + 1)
@@ -60,6 +63,7 @@ def _rewrite_remainder(words: list[Word], index: int) -> None:
             )
 
 
+@triggered_by("left")
 def _rewrite_remainder_question(words: list[Word], index: int) -> None:
     """Turn "is there any food left" into "is there still any food"."""
     if words[index].lemma == "be" and get_word(words, index + 1).category is Category.EXISTENTIAL:
@@ -69,6 +73,7 @@ def _rewrite_remainder_question(words: list[Word], index: int) -> None:
             words.insert(index + 2, create_word("still", Category.ADVERB, [words.pop(end)]))
 
 
+@triggered_by("are")
 def _rewrite_plural_addressee(words: list[Word], index: int) -> None:
     """Read the "you" of "you are brothers" and "you are all invited" as a plural."""
     if not matches_texts(words, index, "you", "are"):
@@ -88,6 +93,7 @@ def _rewrite_plural_addressee(words: list[Word], index: int) -> None:
         words[index] = create_word("you all", Category.PRONOUN, [words[index]])
 
 
+@triggered_by("like")
 def _rewrite_manner_demonstrative(words: list[Word], index: int) -> None:
     """Turn the final "like that" of "cook like that" into "so"."""
     _, word, following = get_neighbors(words, index)
@@ -96,6 +102,7 @@ def _rewrite_manner_demonstrative(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("so", Category.ADVERB, [word, following])]
 
 
+@triggered_by("no")
 def _rewrite_with_no(words: list[Word], index: int) -> None:
     """Turn "with no sugar" and "for no reason" into "without"."""
     if matches_texts(words, index, "with", "no") or matches_texts(words, index, "for", "no", "reason"):
@@ -106,6 +113,7 @@ def _rewrite_with_no(words: list[Word], index: int) -> None:
             words[end + 1] = create_word("without", Category.PREPOSITION, [words[end + 1]])
 
 
+@triggered_by("both")
 def _rewrite_both_and(words: list[Word], index: int) -> None:
     """Give the two words of "both rice and beans" their correlative forms."""
     end = find_noun_phrase_end(words, index) if words[index].text == "both" else index
@@ -114,6 +122,7 @@ def _rewrite_both_and(words: list[Word], index: int) -> None:
         words[end] = create_word("and (correlative)", Category.CONJUNCTION, [words[end]])
 
 
+@triggered_by("year", "at", "to")
 def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
     """Turn "at Maria's" into "at Maria's house", and "New Year's" into "New Year"."""
     if matches_texts(words, index, "new", "year", "'s") and get_word(words, index + 3).category is not Category.NOUN:
@@ -142,6 +151,7 @@ def _rewrite_age_modifier(words: list[Word], index: int) -> None:
         words[index:end] = [*words[noun_start:end], create_word("of", Category.PREPOSITION), words[index], year]
 
 
+@triggered_by("more")
 def _move_more(words: list[Word], index: int) -> None:
     """Turn "two more towels" into "more two towels"."""
     _, word, following = get_neighbors(words, index)
@@ -150,12 +160,14 @@ def _move_more(words: list[Word], index: int) -> None:
         words[index : index + 2] = [following, word]
 
 
+@triggered_by("dozen")
 def _rewrite_dozen(words: list[Word], index: int) -> None:
     """Turn "a dozen eggs" into "a dozen of eggs"."""
     if words[index].text == "dozen" and get_word(words, index + 1).category in (Category.NOUN, Category.ADJECTIVE):
         words.insert(index + 1, create_word("of", Category.PREPOSITION))
 
 
+@triggered_by("a", "an")
 def _move_measure(words: list[Word], index: int) -> None:
     """Turn "a five liter bottle" into "a bottle of five liter"."""
     if words[index].text not in ("a", "an") or get_word(words, index + 1).category is not Category.NUMBER:
@@ -167,6 +179,7 @@ def _move_measure(words: list[Word], index: int) -> None:
         words[index + 1 : end] = [head, create_word("of", Category.PREPOSITION), *measure]
 
 
+@triggered_by("such a")
 def _rewrite_such(words: list[Word], index: int) -> None:
     """Turn "such a nice day" into "a very nice day", and "such a thing" into "a thing so"."""
     end = find_noun_phrase_end(words, index) if words[index].text == "such a" else index
@@ -178,6 +191,7 @@ def _rewrite_such(words: list[Word], index: int) -> None:
             words.insert(end, create_word("so", Category.ADVERB))
 
 
+@triggered_by("over")
 def _rewrite_excess(words: list[Word], index: int) -> None:
     """Turn "for over an hour" into "for more than one hour"."""
     previous, word, following = get_neighbors(words, index)
@@ -190,6 +204,7 @@ def _rewrite_excess(words: list[Word], index: int) -> None:
         ]
 
 
+@triggered_by("this", "that")
 def _separate_demonstrative(words: list[Word], index: int) -> None:
     """End the object after "this" in "take this three times"."""
     is_counted = get_word(words, index + 1).category is Category.NUMBER
@@ -197,12 +212,14 @@ def _separate_demonstrative(words: list[Word], index: int) -> None:
         words[index].ends_phrase = True
 
 
+@triggered_by("one")
 def _rewrite_generic_one(words: list[Word], index: int) -> None:
     """Turn "one should rest" into "someone should rest"."""
     if index == 0 and words[0].text == "one" and get_word(words, 1).text in ("can", "should", "must", "may", "never"):
         words[0] = create_word("someone", Category.PRONOUN, [words[0]])
 
 
+@triggered_by(classes=["day_part"])
 def _rewrite_day_part(words: list[Word], index: int) -> None:
     """Turn "Monday morning" into "Monday in the morning", and "in the evenings" into "in the evening"."""
     previous, word, _ = get_neighbors(words, index)
@@ -217,6 +234,7 @@ def _rewrite_day_part(words: list[Word], index: int) -> None:
         word.text, word.inflection = word.lemma, Inflection.BASE
 
 
+@triggered_by("half")
 def _rewrite_half(words: list[Word], index: int) -> None:
     """Turn "half the class" into "half of the class"."""
     following = get_word(words, index + 1)
@@ -224,6 +242,7 @@ def _rewrite_half(words: list[Word], index: int) -> None:
         words.insert(index + 1, create_word("of", Category.PREPOSITION))
 
 
+@triggered_by("of")
 def _rewrite_partitive_you(words: list[Word], index: int) -> None:
     """Read the "you" of "each of you" as a plural."""
     quantifier = words[index]
@@ -235,6 +254,7 @@ def _rewrite_partitive_you(words: list[Word], index: int) -> None:
         words[index + 2] = create_word("you all", Category.PRONOUN, [words[index + 2]])
 
 
+@triggered_by("and")
 def _rewrite_repeated_comparative(words: list[Word], index: int) -> None:
     """Turn "colder and colder" into "each time colder"."""
     word = words[index]

@@ -7,6 +7,7 @@ from kriolu.engine.to_kriolu.analysis.numerals import (
     is_number_word,
     parse_number_words,
 )
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, Category, Word, create_word, get_word
 
 ORDINALS = (
@@ -35,6 +36,7 @@ def merge_number_words(words: list[Word], index: int) -> None:
     words[start:end] = [create_word(text, Category.NUMBER, words[start:end])]
 
 
+@triggered_by(classes=["month"])
 def rewrite_date(words: list[Word], index: int) -> None:
     """Turn "May 5", "May fifth" and "5 May" into "5 of May"."""
     word, following = words[index], get_word(words, index + 1)
@@ -47,6 +49,7 @@ def rewrite_date(words: list[Word], index: int) -> None:
         words.insert(index + 1, create_word("of", Category.PREPOSITION))
 
 
+@triggered_by(*SMALL_NUMBERS)
 def rewrite_clock_time(words: list[Word], index: int) -> None:
     """Turn "six thirty" into "six and thirty"."""
     following = get_word(words, index + 1)
@@ -54,6 +57,7 @@ def rewrite_clock_time(words: list[Word], index: int) -> None:
         words.insert(index + 1, create_word("and", Category.LITERAL))
 
 
+@triggered_by(*DATE_PREPOSITIONS)
 def rewrite_day_of_month(words: list[Word], index: int) -> None:
     """Turn "on the tenth" into "day ten", and "until the 10th" into "until day 10th"."""
     preposition, ordinal, following = words[index], get_word(words, index + 2), get_word(words, index + 3)
@@ -72,6 +76,7 @@ def rewrite_day_of_month(words: list[Word], index: int) -> None:
         words[start : index + 3] = [create_word("day (date)", Category.PREPOSITION, words[start : index + 2]), number]
 
 
+@triggered_by("pm", "p.m.")
 def rewrite_evening_hour(words: list[Word], index: int) -> None:
     """Mark the "pm" of "9 pm", since Kriolu tells the night from the afternoon."""
     hour = words[index].text
@@ -79,6 +84,7 @@ def rewrite_evening_hour(words: list[Word], index: int) -> None:
         words[index + 1] = create_word("pm (evening)", Category.ADVERB, [words[index + 1]])
 
 
+@triggered_by("at")
 def rewrite_age(words: list[Word], index: int) -> None:
     """Turn "at fourteen" into "with fourteen years", since nobody spells out an hour above twelve."""
     number, following = get_word(words, index + 1), get_word(words, index + 2)

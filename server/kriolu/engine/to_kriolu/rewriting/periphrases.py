@@ -4,6 +4,7 @@ from itertools import takewhile
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.numerals import is_whole_number
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     Category,
@@ -22,6 +23,7 @@ from kriolu.engine.to_kriolu.words import (
 DIMENSIONS_BY_ADJECTIVE = {"high": "height", "tall": "height", "long": "length", "wide": "width", "deep": "depth"}
 
 
+@triggered_by("going")
 def _rewrite_going_to(words: list[Word], index: int) -> None:
     """Turn "is going to" into "will" and "was going to" into "would"."""
     going_index = skip_adverbs(words, index + 1)
@@ -35,6 +37,7 @@ def _rewrite_going_to(words: list[Word], index: int) -> None:
         del words[going_index : going_index + 2]
 
 
+@triggered_by("used")
 def _rewrite_used_to(words: list[Word], index: int) -> None:
     """Turn "used to go" into "would go" and "used to be" into "was"."""
     if words[index].text != "used" or get_word(words, index + 1).category is not Category.INFINITIVE:
@@ -53,12 +56,14 @@ def _rewrite_used_to(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("would", Category.MODAL, words[index : index + 2])]
 
 
+@triggered_by("ought")
 def _rewrite_ought_to(words: list[Word], index: int) -> None:
     """Turn "ought to rest" into "should rest"."""
     if matches_texts(words, index, "ought", "to"):
         words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
 
 
+@triggered_by("better")
 def _rewrite_had_better(words: list[Word], index: int) -> None:
     """Turn "had better rest" into "should rest"."""
     verb = get_word(words, index + 2 + (get_word(words, index + 2).category is Category.NEGATION))
@@ -67,6 +72,7 @@ def _rewrite_had_better(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
 
 
+@triggered_by("got")
 def _rewrite_have_got(words: list[Word], index: int) -> None:
     """Turn "have got" into "have" and "got to" into "have to"."""
     got_index = skip_adverbs(words, index + 1)
@@ -77,12 +83,14 @@ def _rewrite_have_got(words: list[Word], index: int) -> None:
         words[index] = create_word("have", Category.VERB, [words[index]])
 
 
+@triggered_by("been")
 def _rewrite_been_to(words: list[Word], index: int) -> None:
     """Turn "have been to" into "have gone to"."""
     if matches_texts(words, index, "been", "to") and words[index + 1].category is Category.PREPOSITION:
         replace_verb(words, index, "go", Inflection.PARTICIPLE)
 
 
+@triggered_by("be")
 def _rewrite_bare_age(words: list[Word], index: int) -> None:
     """Turn "she is 90" into "she is 90 years old"."""
     subject = get_word(words, index - 1 - (get_word(words, index - 1).category is Category.MODAL))
@@ -97,6 +105,7 @@ def _rewrite_bare_age(words: list[Word], index: int) -> None:
         words[end:end] = [create_word("years", Category.NOUN), create_word("old", Category.ADJECTIVE)]
 
 
+@triggered_by("sitting", "standing", "lying")
 def _rewrite_posture(words: list[Word], index: int) -> None:
     """Read "is sitting" and "is lying on" as states."""
     word, following = words[index], get_word(words, index + 1)
@@ -110,6 +119,7 @@ def _rewrite_posture(words: list[Word], index: int) -> None:
         words[index:end] = [create_word(f"{word.text} (posture)", Category.ADJECTIVE, words[index:end])]
 
 
+@triggered_by("already")
 def _move_final_already(words: list[Word], index: int) -> None:
     """Turn "you ate already" into "you already ate"."""
     if words[index].text != "already" or get_word(words, index + 1).category not in CLAUSE_SEPARATORS:
@@ -120,6 +130,7 @@ def _move_final_already(words: list[Word], index: int) -> None:
         words.insert(verb_index, words.pop(index))
 
 
+@triggered_by("to", "in order to", "so as to")
 def _move_infinitive_negation(words: list[Word], index: int) -> None:
     """Turn "told me not to go" into "told me to not go"."""
     previous, word, following = get_neighbors(words, index)
@@ -133,6 +144,7 @@ def _move_infinitive_negation(words: list[Word], index: int) -> None:
         words[index : index + 2] = [following, word]
 
 
+@triggered_by("to")
 def _move_dative_pronoun(words: list[Word], index: int) -> None:
     """Turn "give the book to me" into "give me the book", since the recipient is the clitic."""
     if words[index].category is not Category.VERB or not (
@@ -146,6 +158,7 @@ def _move_dative_pronoun(words: list[Word], index: int) -> None:
         words[index + 1 : object_end + 2] = [recipient, *words[index + 1 : object_end]]
 
 
+@triggered_by("all", "both")
 def _move_floating_quantifier(words: list[Word], index: int) -> None:
     """Turn "we are all" into "we all are"."""
     previous, word, following = get_neighbors(words, index)
@@ -160,6 +173,7 @@ def _move_floating_quantifier(words: list[Word], index: int) -> None:
         words[index - 1 : index + 1] = [word, previous]
 
 
+@triggered_by("to")
 def _remove_stranded_to(words: list[Word], index: int) -> None:
     """Turn "I don't want to" into "I don't want"."""
     previous, word, following = get_neighbors(words, index)
@@ -172,12 +186,14 @@ def _remove_stranded_to(words: list[Word], index: int) -> None:
         del words[index]
 
 
+@triggered_by("finished")
 def _remove_just_before_finish(words: list[Word], index: int) -> None:
     """Turn "just finished eating" into "finished eating", since Kriolu says both words as kaba di."""
     if matches_texts(words, index, "just", "finished") and get_word(words, index + 2).inflection is Inflection.GERUND:
         words[index].source_text = join_source_text([words.pop(index), words[index]])
 
 
+@triggered_by(classes=["reflexive_pronoun"])
 def _move_reflexive_recipient(words: list[Word], index: int) -> None:
     """Turn "buy yourself a coat" into "buy a coat for yourself"."""
     previous, word, following = get_neighbors(words, index)
@@ -190,6 +206,7 @@ def _move_reflexive_recipient(words: list[Word], index: int) -> None:
         words[index:end] = [*words[index + 1 : end], create_word("for", Category.PREPOSITION), word]
 
 
+@triggered_by("bad", "badly")
 def _rewrite_intensive_bad(words: list[Word], index: int) -> None:
     """Turn "it hurts so bad" into "it hurts a lot"."""
     is_intensified = words[index].is_in("intensifier") and get_word(words, index + 1).text in ("bad", "badly")
@@ -198,6 +215,7 @@ def _rewrite_intensive_bad(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("a lot", Category.ADVERB, words[index : index + 2])]
 
 
+@triggered_by(classes=["length_noun", "time_noun"])
 def _rewrite_dimension(words: list[Word], index: int) -> None:
     """Turn "is three meters high" into "has three meters of height", and mark the distance in "is a mile from"."""
     if words[index].lemma != "be" or get_word(words, index + 1).category is not Category.NUMBER:

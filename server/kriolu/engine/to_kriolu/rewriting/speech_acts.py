@@ -2,6 +2,7 @@
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     OBJECT_START_CATEGORIES,
@@ -21,6 +22,7 @@ from kriolu.engine.to_kriolu.words import (
 )
 
 
+@triggered_by("let")
 def _rewrite_let_us(words: list[Word], index: int) -> None:
     """Turn "let's go" into "we go", with a verb that takes no marker."""
     if not matches_texts(words, index, "let", "us") or not starts_clause(words, index):
@@ -46,6 +48,7 @@ def _extend_suggestion(words: list[Word], start: int) -> None:
         words.insert(end + 1, create_word("we", Category.PRONOUN))
 
 
+@triggered_by("can", "could", "may")
 def _rewrite_requested_object(words: list[Word], index: int) -> None:
     """Turn the question "I can have a towel?" into "you can give me a towel?"."""
     subject, modal, verb = get_neighbors(words, index)
@@ -68,6 +71,7 @@ def _rewrite_requested_object(words: list[Word], index: int) -> None:
         ]
 
 
+@triggered_by("here", "there")
 def _rewrite_presentation(words: list[Word], index: int) -> None:
     """Turn "here is your key" into "your key is here", and "there she is" into "she is there"."""
     place, following = words[index], get_word(words, index + 1)
@@ -81,6 +85,7 @@ def _rewrite_presentation(words: list[Word], index: int) -> None:
         words[index:end] = [*words[subject_start:subject_end], copula, place]
 
 
+@triggered_by("nice", "good", "great", "lovely", "wonderful")
 def _rewrite_good_wish(words: list[Word], index: int) -> None:
     """Turn the command "have a nice weekend" into "good weekend"."""
     adjective, noun = get_word(words, index + 2), get_word(words, index + 3)
@@ -93,6 +98,7 @@ def _rewrite_good_wish(words: list[Word], index: int) -> None:
         words[:3] = [create_word("good", Category.ADJECTIVE, words[:3])]
 
 
+@triggered_by("see")
 def _rewrite_farewell(words: list[Word], index: int) -> None:
     """Turn "see you at the party" into "we will see each other at the party"."""
     following = get_word(words, index + 2)
@@ -108,6 +114,7 @@ def _rewrite_farewell(words: list[Word], index: int) -> None:
         words[index:index] = [create_word("we", Category.PRONOUN), create_word("will", Category.MODAL)]
 
 
+@triggered_by("no")
 def _rewrite_absence(words: list[Word], index: int) -> None:
     """Turn the verbless "still no water" into "there is still no water"."""
     start = index + (words[index].text == "still")
@@ -119,6 +126,7 @@ def _rewrite_absence(words: list[Word], index: int) -> None:
         words[:0] = [create_word("there", Category.EXISTENTIAL), create_verb("is")]
 
 
+@triggered_by("make")
 def _rewrite_attendance(words: list[Word], index: int) -> None:
     """Turn "I can't make it" into "I can't go"."""
     modal = get_word(words, skip_adverbs(words, index - 1, -1))
@@ -137,6 +145,7 @@ def _rewrite_attendance(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_verb("go", words[index : index + 2])]
 
 
+@triggered_by("doing")
 def _rewrite_wellbeing_question(words: list[Word], index: int) -> None:
     """Turn "how your mother is doing at work" into "how your mother is at work"."""
     copula_index = find_extended_phrase_end(words, index + 1) if words[index].text == "how" else index
@@ -150,6 +159,7 @@ def _rewrite_wellbeing_question(words: list[Word], index: int) -> None:
         words[copula_index].source_text = join_source_text([words[copula_index], words.pop(copula_index + 1)])
 
 
+@triggered_by("thank")
 def _rewrite_thanks(words: list[Word], index: int) -> None:
     """Read a "thank you" that has no subject as a formula, as in "I got it thank you"."""
     previous = get_word(words, skip_adverbs(words, index - 1, -1))
@@ -158,6 +168,7 @@ def _rewrite_thanks(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("thank you (formula)", Category.INTERJECTION, words[index : index + 2])]
 
 
+@triggered_by("about")
 def _rewrite_proposal(words: list[Word], index: int) -> None:
     """Turn "how about tomorrow morning" into "and tomorrow morning"."""
     is_proposal = words[index].text in ("how", "what") and get_word(words, index + 1).text == "about"

@@ -2,6 +2,7 @@
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import starts_noun_phrase
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb
+from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     WORD_CLASSES,
     Category,
@@ -18,6 +19,7 @@ from kriolu.engine.to_kriolu.words import (
 OBJECT_PRONOUNS_BY_SUBJECT = {"i": "me", "you": "you", "he": "him", "she": "her", "we": "us", "they": "them"}
 
 
+@triggered_by(classes=["recipient_verb"])
 def _rewrite_recipient_passive(words: list[Word], index: int) -> None:
     """Turn "I was told to wait" into "they told me to wait", since a Kriolu recipient is never a passive subject."""
     subject, auxiliary, verb = get_neighbors(words, index)
@@ -36,6 +38,7 @@ def _rewrite_recipient_passive(words: list[Word], index: int) -> None:
         words[index - 1 : index + 2] = [create_word("they", Category.PRONOUN, [auxiliary]), verb, recipient]
 
 
+@triggered_by("have", "get")
 def _rewrite_causative(words: list[Word], index: int) -> None:
     """Turn "had him wash it" into "asked him to wash it", and "got him to come" into "convinced him to come"."""
     verb = words[index]
@@ -49,6 +52,7 @@ def _rewrite_causative(words: list[Word], index: int) -> None:
         words.insert(index + 2, create_word("to", Category.INFINITIVE))
 
 
+@triggered_by("name")
 def _rewrite_naming(words: list[Word], index: int) -> None:
     """Turn "name her Maria" into "put her name of Maria"."""
     verb, recipient, name = words[index], get_word(words, index + 1), get_word(words, index + 2)
@@ -59,6 +63,7 @@ def _rewrite_naming(words: list[Word], index: int) -> None:
         words[index + 2 : index + 2] = [create_word("name", Category.NOUN), create_word("of", Category.PREPOSITION)]
 
 
+@triggered_by("got")
 def _rewrite_get_passive(words: list[Word], index: int) -> None:
     """Turn "got robbed" into "was robbed"."""
     verb, participle = words[index], get_word(words, index + 1)
@@ -67,6 +72,7 @@ def _rewrite_get_passive(words: list[Word], index: int) -> None:
         words[index + 1].inflection = Inflection.PARTICIPLE
 
 
+@triggered_by("who")
 def _rewrite_pseudo_cleft(words: list[Word], index: int) -> None:
     """Turn "she was the one who called" into "it was her who called"."""
     subject, copula = words[index], get_word(words, index + 1)
