@@ -53,10 +53,18 @@ class Clause:
 def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     if is_in_class(verb.head, "clause_weather_verb") and not (parent.subject and parent.subject.is_a(Category.SUBJECT)):
         return False
+    has_thing_subject = (
+        parent.subject is not None and parent.subject.is_a(Category.NOUN) and not parent.subject.has(Feature.PERSON)
+    )
+    if is_subjectless_verb(verb) and not (has_thing_subject and opener.is_a(Category.CONJUNCTION)):
+        return False
     if opener.is_a(Category.CONJUNCTION):
-        is_existential = (
-            verb.head.lemma == "ten" and verb.find_word(Category.NEGATION) and verb.after.has(Feature.NEGATIVE)
+        is_missing = verb.after.has(Feature.NEGATIVE) or (
+            parent.subject is not None
+            and has_thing_subject
+            and not is_in_class(parent.subject.head, "venue", "equipped")
         )
+        is_existential = verb.head.lemma == "ten" and verb.find_word(Category.NEGATION) and is_missing
         return not is_existential and not (verb.head.lemma == "e" and not parent.verb.is_a(Category.COPULA))
     is_coordinated = opener.has(Feature.COORDINATING) or (
         opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR, Category.PREPOSITION)
@@ -68,6 +76,13 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
         is_request or not is_bare_verb(parent.verb) or parent.verb.has(Feature.STATIVE)
     )
     return is_coordinated and not is_impersonal and not is_command and parent.subject is not None
+
+
+def is_subjectless_verb(verb: Chunk) -> bool:
+    """kore dretu -> it went well; debe ser -> it must be; da-m gana -> it makes me want"""
+    is_conjecture = verb.head.has(Feature.MODAL) and verb.after.head.lemma == "ser"
+    is_urge = verb.head.english == "make" and verb.next.next.head.english == "want to"
+    return is_conjecture or is_urge or is_in_class(verb.head, "clause_subjectless_verb")
 
 
 def follows_fronted_clause(verb: Chunk, clause: Clause) -> bool:
@@ -88,6 +103,11 @@ def has_extracted_subject(opener: Word, parent: Clause) -> bool:
 def choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
     if not is_bare_verb(verb) or verb.head.has(Feature.MODAL):
         return VerbForm.FINITE
+    if parent.form is VerbForm.INFINITIVE and verb.find_word(Category.NEGATION):
+        return VerbForm.FINITE
+    governor = parent.parent
+    if parent.form is VerbForm.GERUND and governor and governor.form is VerbForm.IMPERATIVE:
+        return VerbForm.IMPERATIVE
     if parent.form is VerbForm.PARTICIPLE and not verb.is_a(Category.PARTICIPLE):
         return VerbForm.FINITE
     return VerbForm.BASE if parent.form is VerbForm.INFINITIVE else parent.form
@@ -109,7 +129,7 @@ def is_clearly_finite(verb: Chunk) -> bool:
 
 def may_be_command(verb: Chunk) -> bool:
     is_impersonal = verb.head.english in IMPERSONAL_VERBS or verb.head.has(Feature.MODAL, Feature.IMPERSONAL)
-    is_impersonal |= verb.head.lemma.startswith("e ")
+    is_impersonal |= verb.head.lemma.startswith("e ") or is_subjectless_verb(verb)
     is_impersonal |= verb.after.head.english in IMPERSONAL_VERBS or any(
         chunk.has(Feature.PAST) for chunk in verb.iterate_backward()
     )
@@ -156,9 +176,10 @@ def is_gerund_subject(verb: Chunk) -> bool:
     # The addressee is never the object of a command.
     has_addressee = has_clitic and verb.next.head.has(Feature.SECOND)
     is_request = has_clitic and not has_addressee and verb.next.next is not following
+    is_evaluated = following.is_a(Category.COPULA) and following.next.head.english in ("easy", "difficult", "hard")
     return (
         following.is_a(*VERBS)
-        and (following.head.lemma == "e" or (following.has(Feature.IMPERFECTIVE) and not is_request))
+        and (following.head.lemma == "e" or is_evaluated or (following.has(Feature.IMPERFECTIVE) and not is_request))
         and (has_addressee or verb.head.lemma not in ASPECT_VERBS)
     )
 

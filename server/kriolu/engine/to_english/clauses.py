@@ -67,17 +67,24 @@ class _ClauseReader:
     def _read_nominal(self, chunk: Chunk) -> None:
         current, previous = self._current, chunk.before
         if chunk.is_a(Category.SUBJECT):
+            if current.opener.english == "," and chunk.head.has(Feature.FIRST, Feature.SECOND):
+                self._interrupted = None
             if current.has_verb or previous.is_a(Category.PREPOSITION):
                 current = self._current = Clause(previous.head if previous.is_a(Category.PREPOSITION) else BOUNDARY)
             if current.subject and previous.is_a(Category.CONJUNCTION):
                 current.has_compound_subject = chunk.is_subject = True
             else:
                 current.subject = current.subject_start = chunk
-        elif not current.has_verb and not is_governed(chunk) and not is_time_adjunct(chunk):
+        elif not current.has_verb and not self._is_oblique(chunk) and not is_time_adjunct(chunk):
             if current.subject and previous.is_a(Category.CONJUNCTION):
                 current.has_compound_subject = chunk.is_subject = True
             elif not (current.subject and previous is current.subject and chunk.is_a(Category.NAME, Category.NUMBER)):
                 current.subject = current.subject_start = chunk
+
+    def _is_oblique(self, chunk: Chunk) -> bool:
+        """N sta na banku y fila sta grandi: "fila" starts a clause, so "na" does not govern it"""
+        opens_clause = chunk.before is self._opener_chunk and chunk.before.is_a(Category.CONJUNCTION)
+        return is_governed(chunk) and not (opens_clause and is_clearly_finite(chunk.after))
 
     def _read_verb(self, verb: Chunk) -> None:
         current, parent = self._current, self.clauses[-1] if self.clauses else None
@@ -108,7 +115,8 @@ class _ClauseReader:
     def _choose_dependent_form(self, verb: Chunk) -> VerbForm | None:
         current, previous = self._current, verb.before
         parent = self.clauses[-1] if self.clauses else None
-        if verb.head.has(Feature.GERUND):
+        has_absent_subject = previous.is_a(Category.NOUN, Category.NAME) and previous.before.head.lemma == "sen"
+        if verb.head.has(Feature.GERUND) or (has_absent_subject and parent and is_bare_verb(verb)):
             return VerbForm.GERUND
         follows_infinitive_marker = previous.is_a(Category.FIXED) and previous.head.english.endswith(" to")
         if previous.head.has(Feature.TAKES_VERB) or (follows_infinitive_marker and is_bare_verb(verb)):
@@ -137,6 +145,7 @@ class _ClauseReader:
         if (
             previous.is_nominal
             and previous.before.head.lemma == "pa"
+            and not (self._interrupted and current.has_verb and verb.next.head.english in (".", "?", "!"))
             and is_bare_verb(verb)
             and verb.is_a(Category.VERB)
         ):
@@ -161,7 +170,8 @@ class _ClauseReader:
 
     def _ends_relative_clause(self, previous: Chunk) -> bool:
         """ramédi ki bu manda djuda-l -> the medicine that you sent helped him"""
-        is_relative = self._current.opener.is_a(Category.RELATIVE) and previous is self._current.verb
+        opener = self._current.opener
+        is_relative = (opener.is_a(Category.RELATIVE) or opener.english == "where") and previous is self._current.verb
         return is_relative and previous.head.english not in CHAINING_VERBS and not previous.head.has(Feature.TAKES_VERB)
 
     def _follows_comma(self) -> bool:
@@ -247,6 +257,7 @@ def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> No
         and not verb.after.is_a(Category.OBJECT)
         and (verb.is_a(Category.COPULA) or not is_nominal)
         and not (clause.opener.has(Feature.PERSON) and verb.head.lemma == "ser")
+        and not (clause.opener.lemma == "kel ki" and verb.after.is_a(Category.PRONOUN))
     ):
         clause.subject, clause.subject_start, clause.subject_kind = verb.after, verb.after, SubjectKind.OVERT
     elif is_nominal and not (verb.head.lemma in ("e", "era", "foi") and verb.next.is_a(Category.BOUNDARY)):

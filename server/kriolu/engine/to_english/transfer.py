@@ -16,12 +16,14 @@ from kriolu.engine.to_english.plurals import mark_number
 from kriolu.engine.to_english.prepositions import PrepositionChooser
 from kriolu.engine.to_english.questions import mark_inverted_clauses, order_chunks
 from kriolu.engine.to_english.reference import Discourse, resolve_references
+from kriolu.engine.to_english.rules.adverb_order import ADVERB_ORDER_RULES
 from kriolu.engine.to_english.rules.clefts import REFLEXIVE_CLEFT_RULES
 from kriolu.engine.to_english.rules.coordination import COORDINATION_RULES
 from kriolu.engine.to_english.rules.copulas import COPULA_RULES
 from kriolu.engine.to_english.rules.dates import DATE_RULES
 from kriolu.engine.to_english.rules.datives import DATIVE_RULES
 from kriolu.engine.to_english.rules.degrees import DEGREE_RULES
+from kriolu.engine.to_english.rules.directives import DIRECTIVE_RULES
 from kriolu.engine.to_english.rules.durations import DURATION_RULES
 from kriolu.engine.to_english.rules.focus import FLOATING_QUANTIFIER_RULES, FOCUS_RULES
 from kriolu.engine.to_english.rules.impersonals import IMPERSONAL_RULES
@@ -54,12 +56,14 @@ REWRITE_RULES = (
     *NOMINAL_RULES,
     *SUBJECT_RULES,
     *IMPERSONAL_RULES,
+    *DIRECTIVE_RULES,
     *MOOD_RULES,
     *PURPOSE_RULES,
     *FLOATING_QUANTIFIER_RULES,
     *QUESTION_WORD_RULES,
     *LINK_RULES,
     *VERB_RULES,
+    *ADVERB_ORDER_RULES,
     *DEGREE_RULES,
     *DATIVE_RULES,
     *OBJECT_RULES,

@@ -39,6 +39,8 @@ def _convert_demonstrative_cleft(cursor: Cursor) -> Rewrite:
         return None
     if not is_clause_start(cursor, -cursor[-1].is_a(Category.NEGATION)):
         return None
+    if cursor[end + 1].lemma == "e" and cursor[end + 2].is_a(Category.NOUN, Category.POSSESSIVE):
+        return end + 2, [cursor[1], cursor[0]]
     emphasis = [convert_word(cursor[2], Category.ADVERB, "exactly")] if end == 3 else []
     what = replace(convert_word(cursor[end], Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki")
     return end + 1, [cursor[1], cursor[0], *emphasis, what]
@@ -59,7 +61,8 @@ def _convert_pronoun_cleft(cursor: Cursor) -> Rewrite:
     predicate = cursor.list_words_until(2, Category.BOUNDARY)
     is_complex = sum(word.is_a(*VERBS) for word in predicate) > 1
     is_linked = any(word.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) for word in predicate)
-    if not is_complex or not is_linked or not cursor[2].is_a(*PREDICATE_STARTS):
+    is_habit = cursor[2].has(Feature.IMPERFECTIVE) and any(word.lemma in ("tudu", "senpri") for word in predicate)
+    if not ((is_complex and is_linked) or is_habit) or not cursor[2].is_a(*PREDICATE_STARTS):
         return None
     copula = Word(Category.COPULA, "be", "e", frozenset({Feature.STATIVE}))
     is_plural = cursor[0].has(Feature.PLURAL)

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.rules.omitted_objects import AMOUNT_ADVERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
@@ -12,6 +13,7 @@ from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_cl
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
+    RECURRING_NOUNS,
 )
 from kriolu.engine.to_english.words import (
     OBJECT_PARTS,
@@ -38,6 +40,9 @@ def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
     """furta-m (nha) kartera -> steal my wallet; tra-m un denti -> pull out one of my teeth"""
     owner, following = cursor[1], cursor[2]
     if not owner.is_a(Category.OBJECT) or (cursor[0].lemma == "leba" and not following.is_a(Category.POSSESSIVE)):
+        return None
+    is_request = cursor[-1].is_a(Category.BOUNDARY) and owner.has(Feature.FIRST) and cursor[0].lemma == "tra"
+    if is_request and cursor[cursor.skip(2, *SPECIFIERS)].english not in BODY_NOUNS:
         return None
     has_possessive = following.is_a(Category.POSSESSIVE) and is_same_person(owner, following)
     if following.lemma == "un" and cursor[3].english in BODY_NOUNS:
@@ -74,36 +79,7 @@ def _convert_lodged_object(cursor: Cursor) -> Rewrite:
     return 3, [verb, cursor[2], replace(cursor[1], category=Category.POSSESSIVE)]
 
 
-@define_rule(Category.VERB, english={"put", "put on"})
-def _move_application_target(cursor: Cursor) -> Rewrite:
-    """po-l jélu -> put ice on it"""
-    end = skip_noun_phrase(cursor, 2)
-    if not cursor[1].is_a(Category.OBJECT) or not is_in_class(cursor[end - 1], "clause_applied_noun"):
-        return None
-    if not cursor[end].is_a(Category.BOUNDARY):
-        return None
-    target = replace(cursor[1], english="it") if cursor[1].english == "he" else cursor[1]
-    return end, [replace(cursor[0], english="put"), *cursor.list_words(2, end), *_create_oblique("on", target)]
-
-
-@define_rule(Category.VERB, english={"explain", "give", "buy", "describe", "lend"})
-def _complete_missing_theme(cursor: Cursor) -> Rewrite:
-    """splika-m otu bês -> explain it to me again; N ta kunpra-bu -> I will buy it for you"""
-    verb, recipient = cursor[0], cursor[1]
-    if not recipient.is_a(Category.OBJECT) or not recipient.has(Feature.FIRST, Feature.SECOND):
-        return None
-    oblique = _create_oblique("for" if verb.english == "buy" else "to", recipient)
-    if verb.english == "explain" and cursor[2].is_a(Category.QUESTION, Category.COMPLEMENTIZER):
-        return 2, [verb, *oblique]
-    has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
-    has_gap |= any(word.lemma == "pa" for word in cursor.list_words(-2, 0))
-    if has_gap or not cursor[cursor.skip(2, Category.ADVERB)].is_a(Category.BOUNDARY):
-        return None
-    is_amount = cursor[2].english in ("more", "a little", "a lot", "less", "so much", "too much")
-    return None if is_amount else (2, [verb, Word(Category.FIXED, "it"), *oblique])
-
-
-@define_rule(Category.VERB, english={"run out", "die", "break down"})
+@define_rule(Category.VERB, english={"run out", "die", "break down", "itch", "fall", "come in"})
 def _drop_affected_pronoun(cursor: Cursor) -> Rewrite:
     """gas kaba-nu -> the gas ran out"""
     return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].is_a(Category.OBJECT) else None
@@ -119,31 +95,12 @@ def _convert_deprived_person(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], Word(Category.FIXED, "from"), replace(cursor[1], category=Category.TONIC)]
 
 
-@define_rule(Category.VERB)
-def _move_beneficiary(cursor: Cursor) -> Rewrite:
-    """kenta-m kumida -> heat the food for me; splika-m kel-li -> explain this to me"""
-    verb, pronoun = cursor[0], cursor[1]
-    preposition = INDIRECT_OBJECT_PREPOSITIONS.get(verb.english)
-    end = cursor.skip(2, *OBJECT_PARTS, Category.DEGREE)
-    head = cursor[cursor.skip(2, *SPECIFIERS)]
-    is_object = head.is_a(Category.NOUN, Category.PRONOUN) and head.english not in BODY_NOUNS | DURATION_NOUNS
-    if (
-        not preposition
-        or not pronoun.is_a(Category.OBJECT)
-        or not is_object
-        or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE)
-    ):
-        return None
-    if cursor[end].lemma == "di":
-        end = cursor.skip(end + 1, *OBJECT_PARTS)
-    return end, [verb, *cursor.list_words(2, end), *_create_oblique(preposition, pronoun)]
-
-
 @define_rule(Category.OBJECT)
 def _convert_double_pronoun(cursor: Cursor) -> Rewrite:
     """da-m el -> give it to me"""
     theme = {"he": "it", "they": "them"}.get(cursor[1].english)
     is_final = cursor[2].is_a(Category.BOUNDARY, Category.ADVERB) and not cursor[3].is_a(*PREDICATE_STARTS)
+    is_final |= cursor[2].is_a(Category.PREPOSITION, Category.SUBORDINATOR, Category.CONJUNCTION)
     if (
         not theme
         or not cursor[1].is_a(Category.TONIC, Category.SUBJECT)
@@ -151,11 +108,102 @@ def _convert_double_pronoun(cursor: Cursor) -> Rewrite:
         or cursor[2].lemma in ("so", "me")
     ):
         return None
-    recipient = replace(cursor[0], category=Category.TONIC).add_features(Feature.PERSON)
-    return 2, [replace(cursor[1], category=Category.OBJECT, english=theme), Word(Category.FIXED, "to"), recipient]
+    is_beneficiary = is_in_class(cursor[-1], "beneficiary_verb") or cursor[-1].english in (
+        "buy",
+        "make",
+        "do",
+        "write",
+        "save",
+    )
+    oblique = _create_oblique("for" if is_beneficiary else "to", cursor[0])
+    return 2, [replace(cursor[1], category=Category.OBJECT, english=theme), *oblique]
+
+
+@define_rule(Category.VERB, english={"put", "put on", "add"})
+def _move_application_target(cursor: Cursor) -> Rewrite:
+    """po-l jélu -> put ice on it; poi mininu txapéu -> put a hat on the child"""
+    target, end = cursor[1], skip_noun_phrase(cursor, 2)
+    is_clothing = is_in_class(cursor[end - 1], "clothing") or cursor[end - 1].english in ("diaper", "hat", "cap")
+    is_person = target.is_a(Category.NOUN, Category.NAME) and target.has(Feature.PERSON)
+    is_applied = is_clothing or is_in_class(cursor[end - 1], "clause_applied_noun", "seasoning")
+    if end == 2 or not is_applied or not (target.is_a(Category.OBJECT) or (is_person and is_clothing)):
+        return None
+    if not cursor[end].is_a(Category.BOUNDARY, Category.CONJUNCTION) and cursor[end].lemma != "pa":
+        return None
+    is_added = is_in_class(cursor[end - 1], "seasoning", "drink") and cursor[end - 1].english != "oil"
+    verb, preposition = ("add", "to") if is_added else ("put", "on")
+    if is_person:
+        oblique = [Word(Category.FIXED, preposition), target.add_features(Feature.DEFINITE)]
+    else:
+        is_thing = target.english == "he" and not is_clothing
+        oblique = _create_oblique(preposition, replace(target, english="it") if is_thing else target)
+    return end, [replace(cursor[0], english=verb), *cursor.list_words(2, end), *oblique]
+
+
+@define_rule(Category.VERB, english={"explain", "give", "give back", "buy", "describe", "lend"})
+def _complete_missing_theme(cursor: Cursor) -> Rewrite:
+    """splika-m otu bês -> explain it to me again; ka bu da mininus -> don't give it to the children"""
+    verb, recipient = cursor[0], cursor[1]
+    is_giving = verb.english.startswith("give")
+    is_pronoun = recipient.is_a(Category.OBJECT, Category.TONIC) and (
+        recipient.has(Feature.FIRST, Feature.SECOND) or (verb.english == "give" and recipient.english == "he")
+    )
+    is_noun = is_giving and recipient.is_a(Category.NOUN) and recipient.has(Feature.PERSON)
+    if not is_pronoun and not is_noun:
+        return None
+    oblique = _create_oblique("for" if verb.english == "buy" else "to", recipient)
+    if is_noun:
+        oblique[1] = recipient.add_features(Feature.DEFINITE)
+    if verb.english == "explain" and cursor[2].is_a(Category.QUESTION, Category.COMPLEMENTIZER):
+        return 2, [verb, *oblique]
+    has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
+    has_gap |= any(word.lemma == "pa" for word in cursor.list_words(-2, 0))
+    if has_gap or not cursor[cursor.skip(2, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR):
+        return None
+    return None if cursor[2].english in AMOUNT_ADVERBS else (2, [verb, Word(Category.OBJECT, "it"), *oblique])
+
+
+@define_rule(Category.OBJECT)
+def _move_beneficiary(cursor: Cursor) -> Rewrite:
+    """kenta-m kumida -> heat the food for me; splika-m kel-li -> explain this to me"""
+    verb, pronoun = cursor[-1], cursor[0]
+    end = cursor.skip(1, *OBJECT_PARTS, Category.DEGREE)
+    head = cursor[cursor.skip(1, *SPECIFIERS)]
+    is_object = head.is_a(Category.NOUN, Category.PRONOUN) and head.english not in BODY_NOUNS | DURATION_NOUNS
+    if not verb.is_a(Category.VERB) or not is_object or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE):
+        return None
+    has_source = verb.lemma == "tra" and cursor[end].english == "out of"
+    if cursor[end].lemma == "di" or has_source:
+        end = cursor.skip(end + 1, *OBJECT_PARTS)
+    preposition = "for" if has_source else INDIRECT_OBJECT_PREPOSITIONS.get(verb.english)
+    if not preposition and not _is_benefactive(verb, cursor.list_words(1, end), head):
+        return None
+    return end, [*cursor.list_words(1, end), *_create_oblique(preposition or "for", pronoun)]
+
+
+def _is_benefactive(verb: Word, theme: list[Word], head: Word) -> bool:
+    """Return whether English cannot put an indirect object between `verb` and `theme`."""
+    if head.has(Feature.PERSON, Feature.TIME) or head.english in RECURRING_NOUNS or head.is_a(Category.PRONOUN):
+        return False
+    if verb.english == "pay":
+        return head.english.endswith(("bill", "ticket", "fare"))
+    if verb.english == "leave":
+        return is_in_class(theme[-1], "state")
+    is_simple = " " not in verb.english or is_in_class(verb, "clause_separable_verb")
+    return is_simple and not is_in_class(verb, "clause_ditransitive_verb", "person_object_verb")
+
+
+@define_rule(Category.VERB, Category.COPULA, lemmas={"sta"})
+def _move_wearer(cursor: Cursor) -> Rewrite:
+    """kalsa sta-m pertadu -> the pants are tight on me"""
+    end = cursor.skip(2, Category.DEGREE)
+    if not cursor[1].is_a(Category.OBJECT) or not cursor[end].is_a(Category.ADJECTIVE):
+        return None
+    return end + 1, [cursor[0], *cursor.list_words(2, end + 1), *_create_oblique("on", cursor[1])]
 
 
 DATIVE_RULES = (
+    _move_wearer,
     _convert_deprived_owner,
     _move_source,
     _convert_lodged_object,

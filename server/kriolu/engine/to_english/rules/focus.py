@@ -17,6 +17,7 @@ from kriolu.engine.to_english.word_classes import (
 )
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
+    OBJECT_PARTS,
     PREDICATE_STARTS,
     VERBS,
     Category,
@@ -32,7 +33,7 @@ def _convert_initial_not_even(cursor: Cursor) -> Rewrite:
     follows_topic = cursor[-1].is_a(Category.TONIC) and is_same_person(cursor[-1], cursor[1])
     if not (is_clause_start(cursor) or follows_topic) or sum(word.english == "nor" for word in cursor.words) > 1:
         return None
-    end = skip_noun_phrase(cursor, 1)
+    end = cursor.skip(2, *OBJECT_PARTS) if cursor[1].is_a(Category.VERB) else skip_noun_phrase(cursor, 1)
     has_topic = end > 1 and cursor[end].is_a(Category.SUBJECT)
     verb_offset = skip_verb_particles(cursor, end + has_topic)
     if end == 1 or not cursor[end + has_topic].is_a(Category.NEGATION) or not cursor[verb_offset].is_a(*VERBS):
@@ -159,6 +160,9 @@ def _convert_scalar_afterthought(cursor: Cursor) -> Rewrite:
         return None
     if is_negative and cursor[1].lemma == "pa" and cursor[2].is_a(Category.VERB) and cursor[-1].is_a(Category.NOUN):
         return 1, [convert_word(cursor[0], Category.ADVERB, "even")]
+    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.words_before)
+    if is_negative and is_negated and cursor[-1].english == "," and cursor[1].is_a(Category.PREPOSITION):
+        return 1, [convert_word(cursor[0], Category.ADVERB, "not even")]
     end = skip_noun_phrase(cursor, 1)
     if cursor[-1].english != "," or end == 1 or not cursor[end].is_a(Category.BOUNDARY):
         return None

@@ -3,9 +3,11 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.remainders import REMAINDER_RULES
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     is_clause_start,
+    lacks_subject,
     skip_noun_phrase,
     skip_verb_particles,
 )
@@ -25,57 +27,6 @@ from kriolu.engine.to_english.words import (
 PRESENTATIVE_VERBS = frozenset({"be missing", "be left", "happen", "appear", "fit", "come", "arrive", "stay", "be"})
 
 
-def _lacks_subject(cursor: Cursor) -> bool:
-    """Return whether only adverbs, verb particles and a place phrase precede the cursor in its clause."""
-    clause = cursor.list_clause_before()
-    if cursor[-len(clause) - 1].is_a(Category.RELATIVE, Category.QUESTION):
-        return False
-    start = -len(clause)
-    if cursor[start].lemma == "na":
-        start = skip_noun_phrase(cursor, start + 1)
-    return all(word.is_a(Category.ADVERB, Category.MARKER, Category.NEGATION) for word in cursor.list_words(start, 0))
-
-
-@define_rule(Category.NOUN, Category.VERB, lemmas={"falta"})
-def _convert_remaining_amount(cursor: Cursor) -> Rewrite:
-    """falta so sinku dia pa bu ben -> there are only five days left until you come"""
-    start = 1 + (cursor[1].lemma == "so")
-    end = skip_noun_phrase(cursor, start)
-    if not _lacks_subject(cursor) or end == start or cursor[start].is_a(Category.OBJECT, Category.SUBJECT):
-        return None
-    if cursor[end - 1].english not in DURATION_NOUNS:
-        return 1, [
-            convert_word(cursor[0], Category.VERB, "be missing", Feature.STATIVE, *cursor[0].features & {Feature.PAST})
-        ]
-    verb = convert_word(cursor[0], Category.VERB, "have", Feature.STATIVE, *cursor[0].features & {Feature.PAST})
-    words = [replace(verb, lemma="ten"), *cursor.list_words(1, end), Word(Category.FIXED, "left")]
-    if start == 2:
-        words[:2] = [words[1].add_features(Feature.PREVERBAL), words[0]]
-    subject_end = skip_noun_phrase(cursor, end + 1)
-    if cursor[end].lemma != "pa" or subject_end == end + 1:
-        return end, words
-    category = Category.SUBORDINATOR if cursor[subject_end].is_a(*PREDICATE_STARTS) else Category.PREPOSITION
-    return end + 1, [*words, replace(convert_word(cursor[end], category, "until", Feature.IRREALIS), lemma="ti")]
-
-
-@define_rule(Category.MARKER, Category.NEGATION, Category.PRONOUN)
-def _convert_marked_lack(cursor: Cursor) -> Rewrite:
-    """sa ta falta-m dôs mil -> I need two thousand; nada ka ta falta-bu -> you won't lack anything"""
-    start = int(cursor[0].english == "nothing")
-    verb_offset = skip_verb_particles(cursor, start)
-    if not is_clause_start(cursor) or cursor[verb_offset].lemma != "falta":
-        return None
-    if not cursor[verb_offset + 1].is_a(Category.OBJECT):
-        return None
-    subject = replace(cursor[verb_offset + 1], category=Category.SUBJECT)
-    particles = cursor.list_words(start, verb_offset)
-    if not any(word.is_a(Category.NEGATION) for word in particles):
-        return verb_offset + 2, [subject, convert_word(cursor[verb_offset], Category.VERB, "need", Feature.STATIVE)]
-    is_future = any(word.has(Feature.IMPERFECTIVE) for word in particles)
-    verb = convert_word(cursor[verb_offset], Category.VERB, "lack", Feature.FUTURE if is_future else Feature.STATIVE)
-    return verb_offset + 2, [subject, *particles, verb, *cursor.list_words(0, start)]
-
-
 @define_rule(Category.ADVERB, Category.MARKER, Category.NEGATION, Category.VERB, Category.COPULA)
 def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     """ka kontise-nu nada -> nothing happened to us; ta kabe so kuatu algen -> only four people fit"""
@@ -88,7 +39,7 @@ def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     start = group_end + (cursor[group_end].lemma == "so")
     end = skip_noun_phrase(cursor, start)
     is_restricted = group_start > 0 or start > group_end
-    if end == start or cursor[start].is_a(Category.OBJECT, Category.SUBJECT) or not _lacks_subject(cursor):
+    if end == start or cursor[start].is_a(Category.OBJECT, Category.SUBJECT) or not lacks_subject(cursor):
         return None
     if cursor[end].is_a(Category.RELATIVE) or not _may_be_subject(
         verb, cursor.list_words(start, end), is_restricted=is_restricted
@@ -149,14 +100,6 @@ def _split_embedded_existential(cursor: Cursor) -> Rewrite:
     return 1, [verb, Word(Category.SUBORDINATOR, "if", "si")]
 
 
-@define_rule(Category.NOUN, lemmas={"falta"})
-def _convert_asked_remainder(cursor: Cursor) -> Rewrite:
-    """kantu ki inda falta? -> how much is still left?"""
-    clause = cursor.list_clause_before()
-    is_asked = cursor[-len(clause) - 1].is_a(Category.QUESTION) and all(word.is_a(Category.ADVERB) for word in clause)
-    return (1, [convert_word(cursor[0], Category.VERB, "be left", Feature.STATIVE)]) if is_asked else None
-
-
 @define_rule(Category.NOUN)
 def _convert_topic_existential(cursor: Cursor) -> Rewrite:
     """kel ramédi ka ten li -> that medicine is not available here"""
@@ -188,7 +131,7 @@ def _front_affected_subject(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"kusta"})
 def _convert_effort(cursor: Cursor) -> Rewrite:
     """kusta-m kridita -> it is hard for me to believe"""
-    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(Category.VERB) or not _lacks_subject(cursor):
+    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(Category.VERB) or not lacks_subject(cursor):
         return None
     verb = convert_word(
         cursor[0],
@@ -208,14 +151,60 @@ def _insert_subject_of_need(cursor: Cursor) -> Rewrite:
     return (1, [Word(Category.SUBJECT, "you"), cursor[0]]) if is_impersonal else None
 
 
+@define_rule(Category.NEGATION)
+def _convert_absent_need(cursor: Cursor) -> Rewrite:
+    """ka meste -> there is no need"""
+    if (
+        cursor[1].english != "need"
+        or not cursor[-1].is_a(Category.BOUNDARY)
+        or cursor[2].english not in (",", ".", "!", "")
+    ):
+        return None
+    english = "there was no need" if cursor[1].has(Feature.PAST) else "there is no need"
+    return 2, [convert_word(merge_sources(cursor[0], cursor[1]), Category.PHRASE, english)]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _front_purpose_subject(cursor: Cursor) -> Rewrite:
+    """abri janéla pa entra ar -> open the window to let air in"""
+    end = skip_noun_phrase(cursor, 2)
+    particle = {"entra": "in", "sai": "out"}.get(cursor[1].lemma)
+    if not particle or cursor[end - 1].english not in ("air", "light", "sun", "wind", "smoke", "smell", "heat"):
+        return None
+    let = replace(cursor[1], english="let", lemma="dexa")
+    return end, [cursor[0], let, *cursor.list_words(2, end), Word(Category.FIXED, particle)]
+
+
+@define_rule(Category.VERB, english={"look good on", "look bad on"})
+def _mark_present_appearance(cursor: Cursor) -> Rewrite:
+    """fika-bu bunitu -> it looks good on you"""
+    return (1, [cursor[0].add_features(Feature.STATIVE)]) if cursor[-1].is_a(Category.BOUNDARY) else None
+
+
+@define_rule(Category.MARKER)
+def _front_arriving_amount(cursor: Cursor) -> Rewrite:
+    """ta ben más manhan -> more will come tomorrow"""
+    is_amount = cursor[2].english == "more" and (cursor[3].is_a(Category.BOUNDARY) or cursor[3].has(Feature.FUTURE))
+    if (
+        not is_clause_start(cursor)
+        or not lacks_subject(cursor)
+        or cursor[1].english not in ("come", "arrive")
+        or not is_amount
+    ):
+        return None
+    return 3, [convert_word(cursor[2], Category.PRONOUN, "more"), cursor[0], cursor[1]]
+
+
 IMPERSONAL_RULES = (
+    _front_arriving_amount,
+    _front_purpose_subject,
+    _mark_present_appearance,
+    _convert_absent_need,
     _insert_subject_of_need,
     _front_affected_subject,
     _convert_effort,
-    _convert_asked_remainder,
     _convert_topic_existential,
-    _convert_marked_lack,
-    _convert_remaining_amount,
+    *REMAINDER_RULES,
     _front_postverbal_subject,
     _insert_generic_seller,
     _convert_subjectless_manner,

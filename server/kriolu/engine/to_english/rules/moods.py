@@ -93,9 +93,15 @@ def _mark_optative_clause(cursor: Cursor) -> Rewrite:
 def _continue_proposal(cursor: Cursor) -> Rewrite:
     """nu xinta y nu papia -> let's sit down and talk"""
     follows_proposal = any(word.english == "let's" for word in cursor.words_before)
-    if not follows_proposal or not cursor[-1].is_a(Category.CONJUNCTION) or not is_bare_dynamic_verb(cursor[1]):
+    is_serial = cursor[-1].has(Feature.IMPERATIVE)
+    if (
+        not follows_proposal
+        or not (is_serial or cursor[-1].is_a(Category.CONJUNCTION))
+        or not is_bare_dynamic_verb(cursor[1])
+    ):
         return None
-    return 2, [cursor[1].add_features(Feature.IMPERATIVE)]
+    conjunction = [Word(Category.CONJUNCTION, "and", "y")] if is_serial else []
+    return 2, [*conjunction, cursor[1].add_features(Feature.IMPERATIVE)]
 
 
 @define_rule(Category.NEGATION)
@@ -119,6 +125,7 @@ def _mark_command(cursor: Cursor) -> Rewrite:
     is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
     if is_bare_dynamic_verb(first_word) and first_word.lemma not in REPORTING_VERBS and not is_linked:
         has_conjunction = cursor[-1 - cursor[-1].is_a(Category.ADVERB)].is_a(Category.CONJUNCTION)
+        has_conjunction |= cursor[-1].english == "then"
         conjunction = [] if has_conjunction else [Word(Category.CONJUNCTION, "and", "y")]
         return 2, [*conjunction, verb.add_features(Feature.IMPERATIVE)]
     is_request = not cursor.has_question_mark and not any(
@@ -158,10 +165,12 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned |= verb.english in ("forget", "wait", "wait for") and _has_clausal_object(cursor) and not has_contrast
     is_planned |= (verb.lemma.partition(" ")[0] == "bai" or verb.english in PROPOSAL_VERBS) and cursor.has_question_mark
     is_planned |= verb.english in ("change the subject", "start over", "take a break") and not has_contrast
-    is_planned |= verb.english == "leave" and any(
-        word.english.startswith(("for another", "for later")) for word in clause
+    is_planned |= verb.lemma.startswith("dexa") and any(
+        marker in " ".join(word.english for word in clause) for marker in ("for another", "for later")
     )
+    is_planned |= not has_contrast and not cursor.has_question_mark and _has_proposal_cue(cursor)
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
+    is_departure &= not any(word.english == "and" for word in cursor.words_after) or is_exclaimed
     is_narrative = any(
         word.has(Feature.PAST) or word.english in ("despite", "although", "even so") for word in cursor.words
     )
@@ -169,6 +178,20 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
         return None
     english = "shall we" if cursor.has_question_mark else "let's"
     return 2, [convert_word(cursor[0], Category.FIXED, english), verb.add_features(Feature.IMPERATIVE)]
+
+
+def _has_proposal_cue(cursor: Cursor) -> bool:
+    """nu volta antis di fika sukuru -> let's go back before it gets dark; nu bai kaza, sa ta txobe -> let's go home"""
+    if not is_in_class(cursor[1], "clause_plan_verb"):
+        return False
+    rest = cursor.words_after
+    has_deadline = any(word.english.startswith(("before it", "while")) or word.lemma == "antis ki" for word in rest)
+    has_condition = any(word.has(Feature.CONDITIONAL) for word in cursor.words)
+    reason = rest[len(cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR)) :]
+    has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma == "sta" for word in reason)
+    is_toast = cursor[1].english in ("drink", "toast", "celebrate") and cursor.words[-1].english.startswith("!")
+    is_repeated = cursor[1].english in ("sit", "sit down") and cursor[2].english == "we"
+    return is_repeated or has_deadline or has_condition or has_present_reason or is_toast
 
 
 def _is_recent_past(cursor: Cursor) -> bool:

@@ -1,16 +1,15 @@
-"""Objects that English requires or reorders."""
+"""Objects that English reorders or introduces differently."""
 
 from dataclasses import replace
-from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import get_reflexive_form
+from kriolu.engine.to_english.rules.omitted_objects import OMITTED_OBJECT_RULES, TRANSITIVE_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
-    BOUNDARY,
     CLAUSE_OPENERS,
     OBJECT_PARTS,
     PREDICATE_STARTS,
@@ -21,30 +20,18 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-TRANSITIVE_VERBS = frozenset(
-    {"like", "love", "do", "solve", "fix", "believe", "find", "make", "bring", "deserve", "use", "need", "buy", "send"}
-    | {"enjoy"}
-)
-
-
-@define_rule(Category.VERB, english={"want"})
-def _complete_want(cursor: Cursor) -> Rewrite:
-    """N kre ki bu ben -> I want you to come; si bu ka kre -> if you don't want to"""
-    if cursor[1].is_a(Category.RELATIVE, Category.COMPLEMENTIZER) and cursor[2].is_a(Category.SUBJECT):
-        return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "for"), lemma="pa")]
-    has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
-    is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object and not cursor[-2].has(Feature.CONDITIONAL)
-    return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_final else None
-
 
 @define_rule(Category.VERB, lemmas={"pidi"})
 def _convert_request(cursor: Cursor) -> Rewrite:
     """pidi-m dinheru -> ask me for money; pidi más -> ask for more"""
+    if cursor[-1].lemma == "sen" and cursor[1].is_a(Category.BOUNDARY):
+        return 1, [replace(cursor[0], english="ask")]
     has_gap = cursor[1].is_a(Category.BOUNDARY) and cursor.find_previous(Category.RELATIVE, Category.QUESTION)
     if (cursor[1].english == "more" or has_gap) and cursor[0].english == "ask":
         return 1, [replace(cursor[0], english="ask for")]
     has_fronted_theme = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
     has_fronted_theme &= any(word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in cursor.words_before)
+    has_fronted_theme |= cursor[-2].lemma == "kel ki"
     if has_fronted_theme and cursor[1].is_a(Category.OBJECT) and cursor[2].is_a(Category.BOUNDARY, Category.COPULA):
         return 2, [replace(cursor[0], english="ask"), cursor[1], Word(Category.FIXED, "for")]
     end = cursor.skip(1, Category.POSSESSIVE) + 1
@@ -54,29 +41,13 @@ def _convert_request(cursor: Cursor) -> Rewrite:
     return end, [replace(cursor[0], english="ask"), *cursor.list_words(1, end), Word(Category.FIXED, "for")]
 
 
-@define_rule(Category.VERB, english=TRANSITIVE_VERBS)
-def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
-    """N gosta (txeu) -> I like it (a lot)"""
-    is_amount = cursor[1].english in ("a lot", "more", "so much") and cursor[0].english not in ("like", "love")
-    has_fronted_object = (
-        is_amount
-        or cursor[-1 - cursor[-1].is_a(Category.SUBJECT)].lemma in ("pa", "di", "a")
-        or any(
-            word.is_a(Category.QUESTION)
-            or (word.is_a(Category.RELATIVE) and not previous.is_a(Category.ADJECTIVE, Category.VERB))
-            for previous, word in pairwise([BOUNDARY, *cursor.words_before])
-        )
-    )
-    is_final = cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
-    has_fronted_object &= not any(word.english == "whoever" for word in cursor.list_words(-3, 0))
-    return (1, [cursor[0], Word(Category.FIXED, "it")]) if is_final and not has_fronted_object else None
-
-
 @define_rule(Category.VERB)
 def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     """gosta txeu di pexi -> like fish a lot"""
     verb, adverb = cursor[0], cursor[1]
     if not adverb.is_a(Category.ADVERB) or adverb.has(Feature.PREVERBAL) or adverb.lemma.endswith(" di"):
+        return None
+    if adverb.english == "almost" or (adverb.lemma == "tudu" and cursor[2].is_a(Category.ADJECTIVE)):
         return None
     start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
     end = max(
@@ -85,13 +56,16 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     if adverb.english == "a lot" and verb.english in ("like", "love") and cursor[end].lemma == "ki" and end > start:
         return start, [convert_word(adverb, Category.ADVERB, "really", Feature.PREVERBAL), verb]
     is_whole_object = cursor[end].lemma not in ("di", "ki") and not cursor[end].is_a(*PREDICATE_STARTS)
-    is_whole_object |= cursor[start].is_a(Category.TONIC) and cursor[end].lemma == "ki"
+    is_whole_object |= (cursor[start].is_a(Category.TONIC) or adverb.english == "so much") and cursor[end].lemma == "ki"
     is_whole_object &= adverb.english != "even" and not any(
         word.english in RECURRING_NOUNS for word in cursor.list_words(start, end)
     )
     if end == start or not is_whole_object or cursor[start].is_a(Category.NUMBER):
         return start, [verb, adverb]
-    return end, [verb, *cursor.list_words(start, end), adverb]
+    theme = cursor.list_words(start, end)
+    if adverb.english == "so much" and cursor[end].lemma == "ki" and theme[0].is_a(Category.NOUN):
+        theme[0] = theme[0].add_features(Feature.DEFINITE)
+    return end, [verb, *theme, adverb]
 
 
 @define_rule(Category.VERB, lemmas={"odja", "konxe"})
@@ -194,27 +168,6 @@ def _move_topic_object(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(1, end + 1), cursor[0]]
 
 
-@define_rule(Category.VERB, english={"put", "have", "open", "close"})
-def _complete_understood_object(cursor: Cursor) -> Rewrite:
-    """N ta po na bolsa -> I will put it in the bag; si bu tene -> if you have any; ben abri -> come open it"""
-    if cursor.find_previous(Category.RELATIVE, Category.QUESTION):
-        return None
-    if cursor[0].english == "have":
-        is_condition = cursor[-2].has(Feature.CONDITIONAL) and cursor[1].is_a(Category.BOUNDARY)
-        return (1, [cursor[0], Word(Category.FIXED, "any")]) if is_condition else None
-    if cursor[0].english == "put":
-        lacks_object = cursor[1].lemma == "na" and cursor[skip_noun_phrase(cursor, 2)].is_a(
-            *CLAUSE_OPENERS, Category.CONJUNCTION
-        )
-    else:
-        is_request = cursor[-1].english in ("come", "go") and is_clause_start(cursor, -1)
-        lacks_object = is_request and cursor[1].is_a(Category.BOUNDARY)
-    is_plural = any(
-        word.has(Feature.PLURAL) and word.is_a(Category.NOUN, Category.DETERMINER) for word in cursor.words_before
-    )
-    return (1, [cursor[0], Word(Category.FIXED, "them" if is_plural else "it")]) if lacks_object else None
-
-
 @define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_separable_verb"])
 def _move_particle_after_object(cursor: Cursor) -> Rewrite:
     """rezolve kel-li -> sort this out; torna poi leti na jelera -> put the milk back in the fridge"""
@@ -228,7 +181,7 @@ def _move_particle_after_object(cursor: Cursor) -> Rewrite:
     return end, [replace(cursor[0], english=stem), *cursor.list_words(1, end), Word(Category.FIXED, particle)]
 
 
-@define_rule(Category.VERB, english={"leave", "keep", "make", "put", "cut", "get", "arrive", "come back"})
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_resultative_verb"])
 def _separate_object_predicate(cursor: Cursor) -> Rewrite:
     """dexa pórta di karu abertu -> leave the car door open; an empty word ends the noun phrase"""
     verb = cursor[0]
@@ -244,6 +197,10 @@ def _separate_object_predicate(cursor: Cursor) -> Rewrite:
             verb = replace(verb, english="make")
         case "cut":
             is_result = adjective.english in ("thin", "thick")
+        case "write" | "spell":
+            is_result = adjective.english == "wrong"
+        case "see" | "want" | "like" | "prefer":
+            is_result &= cursor[1].is_a(Category.POSSESSIVE) and adjective.english != "small"
         case "get" | "arrive" | "come back":
             is_result &= cursor[1].english == "home"
     return (end, [verb, *cursor.list_words(1, end), Word(Category.FIXED, "")]) if is_result else None
@@ -261,11 +218,9 @@ def _convert_commanded_reflexive(cursor: Cursor) -> Rewrite:
 
 OBJECT_RULES = (
     _convert_commanded_reflexive,
-    _complete_understood_object,
     _move_particle_after_object,
     _separate_object_predicate,
     _move_topic_object,
-    _complete_want,
     _convert_request,
     _complete_reciprocal,
     _convert_reminder,
@@ -273,6 +228,6 @@ OBJECT_RULES = (
     _convert_lacking_person,
     _convert_stranded_quantifier,
     _move_preverbal_superlative,
-    _complete_transitive_verb,
+    *OMITTED_OBJECT_RULES,
     _move_adverb_after_object,
 )

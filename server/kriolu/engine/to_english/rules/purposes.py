@@ -31,6 +31,10 @@ def _convert_negative_purpose(cursor: Cursor) -> Rewrite:
     governor = cursor.find_previous(*VERBS)
     if end == 1 or not cursor[end].is_a(Category.NEGATION) or not cursor[end + 1].is_a(Category.VERB):
         return None
+    if governor is not None and governor.english in ("be afraid", "fear"):
+        future = Word(Category.MARKER, "", "ta", frozenset({Feature.IMPERFECTIVE, Feature.FUTURE}))
+        complementizer = convert_word(merge_sources(cursor[0], cursor[end]), Category.COMPLEMENTIZER, "that")
+        return end + 1, [replace(complementizer, lemma="ma"), *cursor.list_words(1, end), future]
     if governor is None or governor.english in CONTROL_VERBS or governor.is_a(Category.COPULA):
         return None
     if cursor[1].is_a(Category.SUBJECT, Category.TONIC):

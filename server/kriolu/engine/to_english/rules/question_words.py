@@ -39,6 +39,9 @@ def _convert_cause(cursor: Cursor) -> Rewrite:
         return 1, [convert_word(word, Category.QUESTION, "why")]
     if clause and clause[0].is_a(*OBJECT_PARTS) and not any(each.is_a(*VERBS) for each in clause):
         return 1, [convert_word(word, Category.PREPOSITION, "because of")]
+    is_asked = cursor.index == 0 and not cursor.has_final_mark and sum(each.is_a(*VERBS) for each in cursor.words) == 1
+    if is_asked and any(each.is_a(Category.SUBJECT) and each.has(Feature.SECOND) for each in clause):
+        return 1, [convert_word(word, Category.QUESTION, "why")]
     is_answer = cursor[1].has(Feature.FIRST) and not cursor.has_question_mark and " " not in word.source
     return (1, [convert_word(word, Category.SUBORDINATOR, "because")]) if is_answer else None
 
@@ -102,7 +105,7 @@ def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     has_same_subject = subject is not None and cursor[1].is_a(Category.SUBJECT) and is_same_person(subject, cursor[1])
     end = 3 if has_same_subject and cursor[2].has(Feature.IMPERFECTIVE) else 1
     is_action = cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.PAST, Feature.STATIVE)
-    is_action &= end > 1 or cursor[end].english in DELIBERATE_VERBS
+    is_action &= end > 1 or cursor[end].english in DELIBERATE_VERBS or verb.english == "have"
     if verb.english not in ("know", "have") or not is_action:
         return None
     pronouns = {"where": "anywhere", "what": "anything", "how": "any way"}

@@ -11,6 +11,7 @@ from kriolu.engine.to_english.rules.spans import (
 )
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
     PREDICATE_STARTS,
     VERBS,
     Category,
@@ -108,6 +109,7 @@ def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
     is_promise = cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)
     may_have_gap = cursor[-1].is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE, Category.QUESTION)
     has_object = cursor[4].is_a(Category.OBJECT) and not cursor[4].has(Feature.FIRST, Feature.SECOND)
+    has_object |= cursor[1].has(Feature.FIRST) and cursor[3].english in ("pay", "wait", "go", "come", "help")
     if not is_command or not is_promise or (may_have_gap and not has_object) or cursor[-1].is_a(Category.SUBORDINATOR):
         return None
     conjunction = replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")
@@ -188,7 +190,35 @@ def _drop_resumptive_object(cursor: Cursor) -> Rewrite:
     return end, [*cursor.list_words(0, verb_offset + 1), *theme, *([Word(Category.FIXED, "to")] if theme else [])]
 
 
+@define_rule(Category.PREPOSITION, lemmas={"ku", "pa"})
+def _convert_infinitive_relative(cursor: Cursor) -> Rewrite:
+    """N ka ten ku kenha papia -> I don't have anyone to talk with"""
+    start = cursor.skip(2, Category.RELATIVE)
+    if cursor[-1].english != "have" or cursor[1].english != "who" or not cursor[start].is_a(Category.VERB):
+        return None
+    predicate = cursor.list_words_until(start, *CLAUSE_OPENERS)
+    return start + len(predicate), [
+        convert_word(cursor[1], Category.PRONOUN, "anyone"),
+        Word(Category.PREPOSITION, "for", "pa"),
+        *predicate,
+        convert_word(cursor[0], Category.FIXED, cursor[0].english),
+    ]
+
+
+@define_rule(Category.QUESTION, english={"what"})
+def _convert_meal_question(cursor: Cursor) -> Rewrite:
+    """kuzé ki bu djanta? -> what did you eat for dinner?"""
+    end = cursor.skip(1, Category.RELATIVE, Category.SUBJECT, Category.MARKER)
+    end += cursor[end].english in ("want", "go")
+    if cursor[end].english not in ("have dinner", "have lunch", "have breakfast"):
+        return None
+    meal = Word(Category.FIXED, cursor[end].english.replace("have", "for"))
+    return end + 1, [*cursor.list_words(0, end), replace(cursor[end], english="eat"), meal]
+
+
 RELATIVE_RULES = (
+    _convert_meal_question,
+    _convert_infinitive_relative,
     _convert_concessive_repetition,
     _convert_agent_relative,
     _convert_superlative_existential,

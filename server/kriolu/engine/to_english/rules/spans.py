@@ -42,3 +42,14 @@ def is_clause_start(cursor: Cursor, offset: int = 0) -> bool:
 
 def is_bare_dynamic_verb(word: Word) -> bool:
     return word.is_a(Category.VERB) and not word.has(Feature.STATIVE, Feature.PAST)
+
+
+def lacks_subject(cursor: Cursor) -> bool:
+    """Return whether only adverbs, verb particles and a place phrase precede the cursor in its clause."""
+    clause = cursor.list_clause_before()
+    if cursor[-len(clause) - 1].is_a(Category.RELATIVE, Category.QUESTION):
+        return False
+    start = -len(clause)
+    if cursor[start].lemma == "na":
+        start = skip_noun_phrase(cursor, start + 1)
+    return all(word.is_a(Category.ADVERB, Category.MARKER, Category.NEGATION) for word in cursor.list_words(start, 0))

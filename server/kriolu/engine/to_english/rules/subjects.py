@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import is_same_person
 from kriolu.engine.to_english.rules.clefts import CLEFT_RULES
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
@@ -14,6 +14,7 @@ from kriolu.engine.to_english.words import (
     VERBS,
     Category,
     Feature,
+    Word,
 )
 
 FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly", "only", "never again", "finally"})
@@ -29,7 +30,8 @@ def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     subject_end = skip_noun_phrase(cursor, 1)
     has_noun_subject = subject_end > 1 and cursor[subject_end].is_a(*PREDICATE_STARTS)
     has_noun_subject &= not cursor[1].has(Feature.NEGATIVE)
-    if word.english in ("still", "never", "always") and is_clause_start(cursor) and has_noun_subject:
+    is_movable = word.english in ("still", "never", "always") or word.has(Feature.PERFECT)
+    if is_movable and is_clause_start(cursor) and has_noun_subject:
         return subject_end, [*cursor.list_words(1, subject_end), word]
     if (word.has(Feature.PERFECT) or is_fronted) and cursor[1].is_a(Category.SUBJECT):
         return 2, [cursor[1], word]
@@ -84,6 +86,8 @@ def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
     """ami N sta -> N sta; mi é -> N é"""
     if cursor[-1].is_a(Category.PREPOSITION, Category.VERB):
         return None
+    if cursor[-1].is_a(Category.COPULA) and cursor[1].english == ",":
+        return None
     start = 2 if cursor[1].english == "," else 1
     end = cursor.skip(start, Category.ADVERB)
     if cursor[end].is_a(Category.SUBJECT) and is_same_person(cursor[0], cursor[end]):
@@ -133,7 +137,31 @@ def _drop_cleft_copula(cursor: Cursor) -> Rewrite:
     return (2, []) if is_focused and cursor[1].is_a(Category.RELATIVE) and has_gap else None
 
 
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _merge_fronted_source(cursor: Cursor) -> Rewrite:
+    """di li bu ta odja mar -> from here you see the sea"""
+    if not is_clause_start(cursor) or cursor[1].lemma not in ("li", "la") or not cursor[2].is_a(Category.SUBJECT):
+        return None
+    return 2, [
+        convert_word(
+            replace(merge_sources(cursor[0], cursor[1]), lemma=""), Category.ADVERB, f"from {cursor[1].english}"
+        )
+    ]
+
+
+@define_rule(Category.COPULA, lemmas={"e"})
+def _front_asked_price(cursor: Cursor) -> Rewrite:
+    """é kantu ti sentru? -> how much is it to the center?"""
+    is_asked = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].english == "how much"
+    if not is_asked or not cursor[2].is_a(Category.PREPOSITION):
+        return None
+    link = replace(cursor[2], english="to", lemma="") if cursor[2].english == "until" else cursor[2]
+    return 3, [cursor[1], Word(Category.SUBJECT, "it"), cursor[0], link]
+
+
 SUBJECT_RULES = (
+    _front_asked_price,
+    _merge_fronted_source,
     _move_preverbal_word,
     _move_copula_negation,
     *CLEFT_RULES,

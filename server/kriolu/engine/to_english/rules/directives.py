@@ -1,0 +1,80 @@
+"""Permissions, third-person commands and vocatives."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.run_ons import COMMA
+from kriolu.engine.to_english.rules.spans import (
+    is_bare_dynamic_verb,
+    skip_noun_phrase,
+)
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.words import (
+    OBJECT_PARTS,
+    Category,
+    Feature,
+)
+
+
+@define_rule(Category.VERB, lemmas={"dexa"}, english={"leave"})
+def _convert_permission(cursor: Cursor) -> Rewrite:
+    """dexa kes más novu faze trabadju -> let the youngest ones do the work"""
+    end = cursor.skip(1, *OBJECT_PARTS, Category.DEGREE)
+    is_permission = end > 1 and cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.MODAL, Feature.PAST)
+    if not is_permission or cursor.find_previous(Category.RELATIVE):
+        return None
+    return 1, [replace(cursor[0], english="let")]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _convert_jussive(cursor: Cursor) -> Rewrite:
+    """si el kre, pa el ben -> if he wants, let him come"""
+    is_third_person = cursor[1].is_a(Category.SUBJECT) and cursor[1].english in ("he", "they")
+    follows_condition = cursor[-1].english == "," and cursor.words[0].has(Feature.CONDITIONAL)
+    has_main_clause = any(word.english == "," for word in cursor.words if word is not cursor[-1])
+    if not is_third_person or not follows_condition or has_main_clause or not is_bare_dynamic_verb(cursor[2]):
+        return None
+    let = replace(convert_word(cursor[0], Category.VERB, "let", Feature.IMPERATIVE), lemma="dexa")
+    return 2, [let, replace(cursor[1], category=Category.OBJECT).add_features(Feature.PERSON)]
+
+
+@define_rule(Category.VERB, english={"put"})
+def _convert_started_process(cursor: Cursor) -> Rewrite:
+    """poi agu ta ferbe -> put the water on to boil"""
+    end = skip_noun_phrase(cursor, 1)
+    if end == 1 or not cursor[end].has(Feature.IMPERFECTIVE) or not is_in_class(cursor[end + 1], "clause_process_verb"):
+        return None
+    link = "out to" if cursor[end + 1].english == "dry" else "on to"
+    process = convert_word(
+        merge_sources(cursor[end], cursor[end + 1]), Category.FIXED, f"{link} {cursor[end + 1].english}"
+    )
+    return end + 2, [*cursor.list_words(0, end), process]
+
+
+@define_rule(Category.POSSESSIVE, english={"I"})
+def _separate_final_vocative(cursor: Cursor) -> Rewrite:
+    """N tene sodadi di bo nha fidju -> I miss you, my son"""
+    is_person = cursor[1].has(Feature.PERSON) or cursor[1].english == "love"
+    if not cursor[1].is_a(Category.NOUN) or not is_person or not cursor[2].is_a(Category.BOUNDARY):
+        return None
+    previous = cursor[-1 - (cursor[-1].english == "also")]
+    is_recipient = is_in_class(cursor[-2], "recipient_verb", "clause_transfer_verb")
+    follows_you = previous.has(Feature.SECOND) and (
+        previous.is_a(Category.TONIC) or (previous.is_a(Category.OBJECT) and not is_recipient)
+    )
+    is_state = previous.is_a(Category.ADJECTIVE) or previous.lemma == "sta"
+    follows_predicate = is_state and any(
+        word.is_a(Category.SUBJECT) and word.has(Feature.SECOND) for word in cursor.list_clause_before()
+    )
+    follows_summons = previous.lemma == "li" and cursor[-2].english in ("come", "sit", "stay")
+    follows_greeting = previous.is_a(Category.PHRASE) and not previous.has(Feature.TAKES_OBJECT, Feature.TAKES_PERSON)
+    follows_greeting &= previous.english.startswith(
+        ("thank", "good ", "hello", "hi")
+    ) and not previous.english.endswith((" to", " for"))
+    if not (follows_you or follows_predicate or follows_summons or follows_greeting):
+        return None
+    return 1, [COMMA, cursor[0]]
+
+
+DIRECTIVE_RULES = (_convert_permission, _convert_jussive, _convert_started_process, _separate_final_vocative)

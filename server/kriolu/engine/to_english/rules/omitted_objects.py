@@ -1,0 +1,128 @@
+"""Objects that Kriolu omits and English requires."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.inflection import is_plural_noun
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, Category, Feature, Word
+
+TRANSITIVE_VERBS = SEMANTIC_CLASSES["clause_transitive_verb"]
+# Verbs that take "it" only when an earlier clause supplies an antecedent.
+ANAPHORIC_VERBS = SEMANTIC_CLASSES["clause_anaphoric_verb"]
+AMOUNT_ADVERBS = frozenset({"a lot", "more", "so much", "a little", "a little more", "less", "too much"})
+
+
+def _find_antecedent(cursor: Cursor) -> Word | None:
+    """Return the last inanimate noun of an earlier clause that no preposition governs."""
+    for offset in range(-len(cursor.list_clause_before()) - 1, -cursor.index - 1, -1):
+        word = cursor[offset]
+        is_thing = word.is_a(Category.NOUN) and not word.has(Feature.PERSON, Feature.TIME)
+        is_governed = cursor[offset - 1].is_a(Category.PREPOSITION)
+        if is_thing and not is_governed and word.english not in RECURRING_NOUNS:
+            return word
+    return None
+
+
+def _is_plural(word: Word) -> bool:
+    return word.has(Feature.PLURAL) or is_plural_noun(word.english) or is_in_class(word, "paired", "usually_plural")
+
+
+def _create_object_pronoun(verb: Word, antecedent: Word | None) -> Word:
+    """The pronoun is fixed text, so that it is no antecedent, unless a particle of `verb` must follow it."""
+    is_plural = antecedent is not None and _is_plural(antecedent)
+    return Word(Category.OBJECT if " " in verb.english else Category.FIXED, "them" if is_plural else "it")
+
+
+def _has_object_gap(cursor: Cursor) -> bool:
+    """Return whether a relative pronoun or a question word may be the object of the verb at the cursor."""
+    for offset in range(-1, -cursor.index - 1, -1):
+        word, previous = cursor[offset], cursor[offset - 1]
+        if word.is_a(Category.BOUNDARY) or word.english == "whoever":
+            return False
+        if word.is_a(Category.QUESTION):
+            return True
+        if word.is_a(Category.RELATIVE):
+            is_predicate = previous.is_a(Category.ADJECTIVE) and not cursor[offset - 2].is_a(Category.NOUN)
+            is_subject = cursor[offset + 1].is_a(*PREDICATE_STARTS) and (
+                previous.has(Feature.PERSON) or is_in_class(previous, "livestock") or previous.english == "someone"
+            )
+            if not (is_predicate or is_subject or previous.is_a(Category.VERB)):
+                return True
+    return False
+
+
+@define_rule(Category.VERB, english={"want"})
+def _complete_want(cursor: Cursor) -> Rewrite:
+    """N kre ki bu ben -> I want you to come; si bu ka kre -> if you don't want to"""
+    if cursor[1].is_a(Category.RELATIVE, Category.COMPLEMENTIZER) and cursor[2].is_a(Category.SUBJECT):
+        return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "for"), lemma="pa")]
+    has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
+    is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object and not cursor[-2].has(Feature.CONDITIONAL)
+    antecedent = _find_antecedent(cursor)
+    is_offer = antecedent is not None and cursor.has_question_mark and cursor[-2].english == ","
+    is_offer &= any(word.english in ("have", "buy", "make", "bring", "be left") for word in cursor.words_before)
+    if is_final and is_offer:
+        return 1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]
+    return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_final else None
+
+
+@define_rule(Category.VERB, english=TRANSITIVE_VERBS | ANAPHORIC_VERBS | {"say", "forget", "speak"})
+def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
+    """N gosta (txeu) -> I like it (a lot); dexa losa, N ta laba -> leave the dishes, I will wash them"""
+    verb = cursor[0]
+    is_final = cursor[cursor.skip(1, Category.ADVERB, Category.DEGREE)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+    is_final |= cursor[1].english == "and" and cursor[2].is_a(Category.SUBJECT)
+    is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
+    is_infinitive = cursor[-1 - cursor[-1].is_a(Category.SUBJECT)].lemma in ("pa", "di", "a")
+    is_generic = verb.english in ("buy", "sell") and any(
+        word.english == "nobody" for word in cursor.list_clause_before()
+    )
+    if not is_final or is_generic or is_amount or is_infinitive or _has_object_gap(cursor):
+        return None
+    antecedent = _find_antecedent(cursor)
+    match verb.english:
+        case "read" if cursor[-1].is_a(Category.SUBJECT):
+            needs_object = True
+        case "speak":
+            needs_object = any(
+                word.english in ("Kriolu", "English", "Portuguese", "French") for word in cursor.words_before
+            )
+        case "say":
+            needs_object = cursor[1].english == "again"
+        case "forget":
+            needs_object = cursor.index == 0 and cursor[1].is_a(Category.BOUNDARY)
+        case _:
+            has_thing_subject = any(
+                word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in cursor.list_clause_before()
+            )
+            is_anaphoric = antecedent is not None and not has_thing_subject and cursor[1].english != "if"
+            is_intransitive = has_thing_subject and is_in_class(verb, "clause_ergative_verb")
+            needs_object = (verb.english in TRANSITIVE_VERBS and not is_intransitive) or is_anaphoric
+    return (1, [verb, _create_object_pronoun(verb, antecedent)]) if needs_object else None
+
+
+@define_rule(Category.VERB, english={"put", "have", "open", "close"})
+def _complete_understood_object(cursor: Cursor) -> Rewrite:
+    """N ta po na bolsa -> I will put it in the bag; si bu tene -> if you have any; ben abri -> come open it"""
+    if cursor.find_previous(Category.RELATIVE, Category.QUESTION):
+        return None
+    if cursor[0].english == "have":
+        is_condition = cursor[-2].has(Feature.CONDITIONAL) and cursor[1].is_a(Category.BOUNDARY)
+        return (1, [cursor[0], Word(Category.FIXED, "any")]) if is_condition else None
+    if cursor[0].english == "put":
+        lacks_object = cursor[1].lemma == "na" and cursor[skip_noun_phrase(cursor, 2)].is_a(
+            *CLAUSE_OPENERS, Category.CONJUNCTION
+        )
+    else:
+        is_request = cursor[-1].english in ("come", "go") and is_clause_start(cursor, -1)
+        lacks_object = is_request and cursor[1].is_a(Category.BOUNDARY)
+    nouns = [word for word in cursor.words_before if word.is_a(Category.NOUN, Category.DETERMINER)]
+    antecedent = next(filter(_is_plural, nouns), None)
+    return (1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]) if lacks_object else None
+
+
+OMITTED_OBJECT_RULES = (_complete_understood_object, _complete_want, _complete_transitive_verb)

@@ -1,0 +1,104 @@
+"""What is left or missing, with "falta" and "sobra"."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.spans import (
+    is_clause_start,
+    lacks_subject,
+    skip_noun_phrase,
+    skip_verb_particles,
+)
+from kriolu.engine.to_english.word_classes import (
+    DURATION_NOUNS,
+)
+from kriolu.engine.to_english.words import (
+    PREDICATE_STARTS,
+    Category,
+    Feature,
+    Word,
+)
+
+
+@define_rule(Category.NOUN, Category.VERB, lemmas={"falta"})
+def _convert_remaining_amount(cursor: Cursor) -> Rewrite:
+    """falta so sinku dia pa bu ben -> there are only five days left until you come"""
+    start = 1 + (cursor[1].lemma == "so")
+    end = skip_noun_phrase(cursor, start)
+    if not lacks_subject(cursor) or end == start or cursor[start].is_a(Category.OBJECT, Category.SUBJECT):
+        return None
+    if cursor[end - 1].english not in DURATION_NOUNS:
+        return 1, [
+            convert_word(cursor[0], Category.VERB, "be missing", Feature.STATIVE, *cursor[0].features & {Feature.PAST})
+        ]
+    verb = convert_word(cursor[0], Category.VERB, "have", Feature.STATIVE, *cursor[0].features & {Feature.PAST})
+    words = [replace(verb, lemma="ten"), *cursor.list_words(1, end), Word(Category.FIXED, "left")]
+    if start == 2:
+        words[:2] = [words[1].add_features(Feature.PREVERBAL), words[0]]
+    subject_end = skip_noun_phrase(cursor, end + 1)
+    if cursor[end].lemma != "pa" or subject_end == end + 1:
+        return end, words
+    category = Category.SUBORDINATOR if cursor[subject_end].is_a(*PREDICATE_STARTS) else Category.PREPOSITION
+    return end + 1, [*words, replace(convert_word(cursor[end], category, "until", Feature.IRREALIS), lemma="ti")]
+
+
+@define_rule(Category.MARKER, Category.NEGATION, Category.PRONOUN)
+def _convert_marked_lack(cursor: Cursor) -> Rewrite:
+    """sa ta falta-m dôs mil -> I need two thousand; nada ka ta falta-bu -> you won't lack anything"""
+    start = int(cursor[0].english == "nothing")
+    verb_offset = skip_verb_particles(cursor, start)
+    if not is_clause_start(cursor) or cursor[verb_offset].lemma != "falta":
+        return None
+    if not cursor[verb_offset + 1].is_a(Category.OBJECT):
+        return None
+    subject = replace(cursor[verb_offset + 1], category=Category.SUBJECT)
+    particles = cursor.list_words(start, verb_offset)
+    if not any(word.is_a(Category.NEGATION) for word in particles):
+        return verb_offset + 2, [subject, convert_word(cursor[verb_offset], Category.VERB, "need", Feature.STATIVE)]
+    is_future = any(word.has(Feature.IMPERFECTIVE) for word in particles)
+    verb = convert_word(cursor[verb_offset], Category.VERB, "lack", Feature.FUTURE if is_future else Feature.STATIVE)
+    return verb_offset + 2, [subject, *particles, verb, *cursor.list_words(0, start)]
+
+
+@define_rule(Category.NOUN, lemmas={"falta"})
+def _convert_asked_remainder(cursor: Cursor) -> Rewrite:
+    """kantu ki inda falta? -> how much is still left?"""
+    clause = cursor.list_clause_before()
+    is_asked = cursor[-len(clause) - 1].is_a(Category.QUESTION) and all(word.is_a(Category.ADVERB) for word in clause)
+    return (1, [convert_word(cursor[0], Category.VERB, "be left", Feature.STATIVE)]) if is_asked else None
+
+
+@define_rule(Category.VERB, english={"be left", "be missing"})
+def _convert_remainder(cursor: Cursor) -> Rewrite:
+    """sobra-m dôs skudu -> I have two escudos left; falta-m so kume -> I just have to eat"""
+    has_owner = cursor[1].is_a(Category.OBJECT)
+    start = 1 + has_owner + (cursor[1 + has_owner].lemma == "so")
+    if not lacks_subject(cursor) or cursor[-1].is_a(Category.MARKER, Category.NEGATION):
+        return None
+    subject = [replace(cursor[1], category=Category.SUBJECT)] if has_owner else []
+    adverbs = [word.add_features(Feature.PREVERBAL) for word in cursor.list_words(1 + has_owner, start)]
+    verb = convert_word(cursor[0], Category.VERB, "have", Feature.STATIVE, *cursor[0].features & {Feature.PAST})
+    if has_owner and cursor[start].is_a(Category.VERB):
+        return start, [*subject, *adverbs, replace(verb, english="need", lemma="meste")]
+    is_amount = cursor[start].is_a(Category.ADVERB) and cursor[start].english in ("a little", "a lot")
+    end = start + 1 if is_amount else skip_noun_phrase(cursor, start)
+    if cursor[0].english != "be left" or end == start or not (has_owner or is_amount):
+        return None
+    amount = [replace(cursor[start], category=Category.PRONOUN)] if is_amount else cursor.list_words(start, end)
+    return end, [*subject, *adverbs, replace(verb, lemma="ten"), *amount, Word(Category.FIXED, "left")]
+
+
+@define_rule(Category.ADVERB, english={"still"})
+def _move_still_after_owner(cursor: Cursor) -> Rewrite:
+    """inda falta-nu pinta -> we still need to paint, after the owner became the subject"""
+    return (2, [cursor[1], cursor[0]]) if cursor[1].is_a(Category.SUBJECT) and is_clause_start(cursor) else None
+
+
+REMAINDER_RULES = (
+    _convert_asked_remainder,
+    _convert_marked_lack,
+    _convert_remaining_amount,
+    _convert_remainder,
+    _move_still_after_owner,
+)
