@@ -101,8 +101,9 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     first, second = get_word(following, 0), get_word(following, 1)
     head = second if first.is_a(Category.POSSESSIVE, Category.DETERMINER) else first
     after_head = get_word(following, 2 if head is second else 1)
-    is_time_specifier = first.is_a(Category.NUMBER) or first.english == "this"
+    is_time_specifier = first.is_a(Category.NUMBER) or first.english in ("this", "another")
     is_time_adjunct = is_time_specifier and (second.english in DURATION_NOUNS or is_in_class(second, "duration"))
+    is_time_adjunct = is_time_adjunct or (first.is_a(Category.NAME) and is_in_class(first, "duration"))
     has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT) and not is_time_adjunct
     is_person = (
         head.is_a(Category.OBJECT, Category.TONIC)

@@ -58,9 +58,13 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     if cursor[0].is_a(Category.ADJECTIVE) and cursor[1].is_a(Category.NOUN):
         return [cursor[1]]
     offset = _skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
+    if cursor[offset].is_a(Category.OBJECT) and cursor[offset - 1].is_a(Category.VERB) and offset < -1:
+        antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset - 1))
+        if antecedent:
+            return [antecedent]
     if cursor[offset].lemma == "di" and cursor[offset - 1].lemma in AUXILIARY_VERBS:
         offset -= 1
-    if cursor[offset].is_a(*VERBS) and cursor[offset].lemma in AUXILIARY_VERBS:
+    if cursor[offset].is_a(*VERBS) and cursor[offset].lemma.removesuffix(" di {verb}") in AUXILIARY_VERBS:
         offset = _skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES)
     elif cursor[offset].is_a(Category.VERB):
         antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset))

@@ -6,10 +6,12 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.frames import Frame, list_frames
+from kriolu.engine.to_english.normalization import restore_verb_vowel
 from kriolu.engine.to_english.relations import Relation, list_related_words
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word, read_grammar_rows
+from kriolu.text import fold_text
 from kriolu.tsv import Row
 
 COLUMNS = ("kriolu", "category", "relation", "words", "english", "features")
@@ -55,6 +57,7 @@ class SenseRule:
     """A row joins several conditions with " & ", in the same order in `relation` and in `words`."""
 
     conditions: tuple[WordCondition | FrameCondition, ...]
+    category: Category
     english: str
     features: tuple[Feature, ...]
 
@@ -70,7 +73,7 @@ class SenseRules:
         for row in read_grammar_rows("sense_rules.tsv", COLUMNS):
             rule = _parse_rule(row)
             for lemma in row.get_list("kriolu"):
-                self._rules[lemma, row.get_choice("category", Category)].append(rule)
+                self._rules[lemma, rule.category].append(rule)
 
     def override_senses(self, tagged_words: Sequence[Word], chosen_words: Sequence[Word]) -> list[Word]:
         """Return `chosen_words` with the senses that the rules find for the parallel `tagged_words`."""
@@ -91,14 +94,21 @@ class SenseRules:
         cursor = Cursor(words, index)
         if not cursor[1].is_a(Category.PREPOSITION):
             return None
-        phrase = replace(cursor[0], lemma=f"{cursor[0].lemma} {cursor[1].lemma}")
+        lemma = f"{cursor[0].lemma} {cursor[1].lemma}"
+        phrase = replace(cursor[0], source=lemma, lemma=lemma)
         return self._find_rule(Cursor([*words[:index], phrase, *words[index + 2 :]], index))
 
     def _find_rule(self, cursor: Cursor) -> SenseRule | None:
+        """The rules of the typed form precede those of the lemma, which can be a synonym: "baxa" for "dixi"."""
         word = cursor[0]
-        category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
-        rules = () if word.has(Feature.CAPITALIZED) else self._rules.get((word.lemma.partition(" {")[0], category), ())
-        return next((rule for rule in rules if rule.is_met(cursor)), None)
+        if word.has(Feature.CAPITALIZED):
+            return None
+        typed_form, lemma = fold_text(restore_verb_vowel(word.source)), word.lemma.partition(" {")[0]
+        is_participle = word.is_a(Category.PARTICIPLE)
+        category = Category.VERB if is_participle else word.category
+        rules = self._rules.get((typed_form, category)) or self._rules.get((lemma, category), [])
+        adjective_rules = self._rules.get((typed_form, Category.ADJECTIVE), []) if is_participle else []
+        return next((rule for rule in (*adjective_rules, *rules) if rule.is_met(cursor)), None)
 
 
 def _parse_rule(row: Row) -> SenseRule:
@@ -111,7 +121,8 @@ def _parse_rule(row: Row) -> SenseRule:
         )
     except ValueError as error:
         raise row.create_error(str(error)) from error
-    return SenseRule(conditions, row.get_required("english"), row.get_choices("features", Feature))
+    category = row.get_choice("category", Category)
+    return SenseRule(conditions, category, row.get_required("english"), row.get_choices("features", Feature))
 
 
 def _parse_condition(relation: str, items: Sequence[str]) -> WordCondition | FrameCondition:
@@ -141,6 +152,8 @@ def _list_likely_senses(word: Word) -> list[str]:
 
 
 def _apply_rule(rule: SenseRule, word: Word, alternatives: Sequence[Word]) -> Word:
+    if word.is_a(Category.PARTICIPLE) and rule.category is Category.ADJECTIVE:
+        word = replace(word, category=Category.ADJECTIVE, features=word.features - {Feature.PASSIVE})
     sense = next((other for other in (word, *alternatives) if other.english == rule.english), None)
     features = (word.features - SENSE_FEATURES).union(rule.features, sense.features if sense else ())
     return replace(word, english=rule.english, features=features, entry=(sense or word).entry)
