@@ -49,7 +49,7 @@ SUFFIX_RULES = (
     _create_rule("as", "u|", (Category.ADJECTIVE,), Feature.FEMALE, Feature.PLURAL, penalty=1.5),
     _create_rule("a", "u|", (Category.NOUN,), Feature.FEMALE, penalty=2.5),
     _create_rule("as", "u|", (Category.NOUN,), Feature.FEMALE, Feature.PLURAL, penalty=3.5),
-    _create_rule("z?inh[ua]|z?in", "|u|a|i", NOMINAL, Feature.DIMINUTIVE, penalty=3.5),
+    _create_rule(r"(?<=\w\w)(?:z?inh[ua]|z?in)", "|u|a|i", NOMINAL, Feature.DIMINUTIVE, penalty=3.5),
 )
 
 

@@ -9,6 +9,8 @@ from kriolu.engine.segmentation import Token, TokenKind
 
 ELIDED_WORDS = {"d": "di", "k": "k", "q": "k", "n": "na", "t": "ta", "p": "pa", "s": "si", "m": "ma", "dj": "dja"}
 SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "pa", "ma", "undi", "modi", "kantu"})
+# These are split before look-up, so that "ki" can end a phrase such as "óra ki".
+RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
 # Removing their diacritics would change the sound of these letters.
 FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
@@ -73,6 +75,8 @@ def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
 
 def _split_word(text: str, is_known: Callable[[str], bool]) -> list[tuple[str, str]]:
     form = text.lower().translate(FOREIGN_LETTERS)
+    if text in RELATIVE_CONTRACTIONS:
+        return [(text[:-1], "ki"), (text[-1], "n")]
     separator = PART_SEPARATOR.search(text)
     if separator is None:
         return [(text, form)]

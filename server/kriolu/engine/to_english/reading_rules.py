@@ -2,6 +2,7 @@
 
 A rule adds `weight` to a reading in `category` whose lower-case source text, lemma or English is in `words`, or to any
 reading in it if `words` is empty, when the patterns `before` and `after` match the neighboring source words.
+A rule that names the English of an alternative sense selects that sense when `weight` lifts it above the best one.
 A rule without `words` matches `after` from the second word of an idiom, so that it favors no verb over its idioms.
 
 A pattern is a space-separated sequence of tests, in text order. A test lists alternative labels with "|", is negated
@@ -11,7 +12,7 @@ the lemmas and the upper-case categories and features of its likely readings. Ou
 
 import re
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
 
@@ -78,24 +79,35 @@ class ReadingRules:
         edge_counts = Counter(edge.start for edge in edges)
         covered_indexes = {index for edge in edges for index in range(edge.start + 1, edge.end)}
         return [
-            self._rescore_edge(edge, sentence) if edge_counts[edge.start] > 1 or edge.start in covered_indexes else edge
+            self._rescore_edge(edge, sentence)
+            if edge_counts[edge.start] > 1 or edge.start in covered_indexes or edge.words[0].alternatives
+            else edge
             for edge in edges
         ]
 
     def _rescore_edge(self, edge: Edge, sentence: Sequence[_SourceReadings]) -> Edge:
         word = edge.words[0]
         rules_by_word = self._rules[edge.first_category]
+        for sense in word.alternatives:
+            rules = rules_by_word.get(sense.english)
+            if rules and sense.score + _sum_weights(rules, edge, sentence) > word.score:
+                edge = replace(edge, words=(sense, *edge.words[1:]), score=edge.score + sense.score - word.score)
+                word = sense
+                break
         keys = rules_by_word.keys() & (None, word.source.lower(), word.lemma, word.english)
         if not keys:
             return edge
-        rules = {rule for key in keys for rule in rules_by_word[key]}
-        bonus = sum(
-            rule.weight
-            for rule in rules
-            if _match_pattern(rule.before, sentence, edge.start - 1, -1)
-            and _match_pattern(rule.after, sentence, edge.end if rule.is_lexical else edge.start + 1, 1)
-        )
+        bonus = _sum_weights({rule for key in keys for rule in rules_by_word[key]}, edge, sentence)
         return replace(edge, score=edge.score + bonus) if bonus else edge
+
+
+def _sum_weights(rules: Iterable[_ReadingRule], edge: Edge, sentence: Sequence[_SourceReadings]) -> float:
+    return sum(
+        rule.weight
+        for rule in rules
+        if _match_pattern(rule.before, sentence, edge.start - 1, -1)
+        and _match_pattern(rule.after, sentence, edge.end if rule.is_lexical else edge.start + 1, 1)
+    )
 
 
 def _parse_pattern(pattern: str) -> tuple[_WordTest, ...]:

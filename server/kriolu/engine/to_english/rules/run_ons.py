@@ -75,6 +75,7 @@ def _separate_noun_clause(cursor: Cursor) -> Rewrite:
         and (head.has(Feature.PERSON) or is_in_class(predicate, "run_on_intransitive_verb"))
     )
     follows_complement = previous.is_a(Category.ADVERB, Category.NOUN, Category.ADJECTIVE, Category.NAME)
+    follows_complement |= previous.is_a(Category.OBJECT) and is_in_class(cursor[-2], "run_on_monotransitive_verb")
     follows_intransitive_verb = previous.is_a(Category.VERB) and is_in_class(previous, "run_on_intransitive_verb")
     is_modified = not head_offset and previous.english in PRENOMINAL_ADJECTIVES - {"better", "worse"}
     is_destination = not head_offset and previous.english in MOTION_VERBS
