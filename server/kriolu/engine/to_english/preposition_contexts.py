@@ -68,7 +68,10 @@ def _is_implied_goal(chunk: Chunk) -> bool:
         return is_goal
     purpose = verb.previous.previous if verb.previous.is_a(Category.SUBJECT) else verb.previous
     has_fronted_object = purpose.head.lemma == "pa" and purpose.previous.has(Feature.INDEFINITE)
-    is_thing = not is_in_class(purpose.previous.head, "vehicle") and not purpose.previous.head.has(Feature.PERSON)
+    has_fronted_object |= purpose.head.lemma == "pa" and chunk.head.english in ("work", "school")
+    is_thing = not is_in_class(purpose.previous.head, "vehicle") and (
+        not purpose.previous.head.has(Feature.PERSON) or chunk.head.english in ("work", "school")
+    )
     is_final = chunk.next.is_a(Category.BOUNDARY) and (is_goal or chunk.head.has(Feature.PERSON))
     return verb.head.english == "take" and has_fronted_object and is_thing and is_final
 
@@ -84,6 +87,10 @@ def _is_destination(chunk: Chunk) -> bool:
     is_passenger = verb.is_a(Category.OBJECT) or verb.head.has(Feature.PERSON)
     if verb.is_a(Category.OBJECT) and verb.previous.head.english in ("bring", "send") and not chunk.is_bare:
         return False
+    if verb.is_a(Category.TONIC) and verb.previous.head.lemma == "ku":
+        is_goal = chunk.is_a(Category.NAME) or head.english in DESTINATIONS
+        is_goal &= not head.has(Feature.PERSON, Feature.TIME) and head.english not in CALENDAR_NAMES
+        return is_goal and verb.previous.previous.head.english in MOTION_VERBS and not chunk.is_subject
     if is_passenger and verb.previous.head.english in ("take", "bring", "drive", "send"):
         return chunk.head.has(Feature.PLACE) or head.english in DESTINATIONS - {"house", "place", "bed"}
     is_motion = (
@@ -112,8 +119,9 @@ def _is_bare_duration(chunk: Chunk) -> bool:
         or chunk.next.head.lemma == "di"
     )
     verb = find_verb(chunk)
+    is_limited = chunk.previous.head.english == "only" and get_verb_english(chunk) in MOTION_VERBS
     follows_complement = (
-        chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE)
+        (chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE) or is_limited)
         and verb is not None
         and verb.head.english not in MEASURED_VERBS
     )
@@ -128,7 +136,7 @@ def _is_bare_duration(chunk: Chunk) -> bool:
 
 def is_counted(chunk: Chunk) -> bool:
     quantity = chunk.words[0].english.rpartition(" ")[2]
-    return chunk.find_word(Category.NUMBER) is not None or quantity in ("many", "few", "a", "an", "some")
+    return chunk.find_word(Category.NUMBER) is not None or quantity in ("many", "few", "a", "an", "some", "several")
 
 
 def is_amount(chunk: Chunk) -> bool:
@@ -151,6 +159,9 @@ def is_end_of_path(preposition: Chunk) -> bool:
     is_time = target.has(Feature.TIME) or not target.is_a(Category.NOUN, Category.NAME)
     is_time |= target.head.english in CALENDAR_NAMES | RECURRING_NOUNS | {"noon", "midnight", "dawn"}
     is_time |= target.head.english == "end" and get_verb_english(preposition) not in PATH_VERBS
+    is_routed = is_in_class(preposition.before.head, "route_noun") or preposition.before.head.english.endswith(" ride")
+    if not is_time and (is_routed or is_in_class(target.head, "landmark")):
+        return True
     if verb is None and not is_time:
         return preposition.before.before.head.lemma == "di" and target.head.english in DESTINATIONS
     return (

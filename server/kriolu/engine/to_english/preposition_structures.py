@@ -42,14 +42,8 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
     """Return the preposition of the constructions that override prepositions.tsv."""
     governor, target = chunk.before.head, chunk.after
     match chunk.head.lemma:
-        case "pa" if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
-            return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
-        case "pa" if chunk.previous.head.english.endswith(" way"):
-            return "to"
-        case "pa" if (
-            is_person(target) and chunk.before.previous.head.english == "like" and governor.has(Feature.PERSON)
-        ):
-            return "to"
+        case "pa" if english := _choose_fixed_goal(chunk):
+            return english
         case "di" if _is_superlative(chunk.before) and target.head.english in REGION_NOUNS | {"island", "street"}:
             return "on" if target.head.english in ("island", "street", "team") else "in"
         case "di" if governor.english == "leave" and target.find_word(Category.QUESTION):
@@ -64,6 +58,24 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
         case "na" | "pa" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
             return "in" if chunk.head.lemma == "na" else "for"
     return None
+
+
+def _choose_fixed_goal(chunk: Chunk) -> str | None:
+    governor, target = chunk.before, chunk.after
+    if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
+        return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
+    if chunk.previous.head.english.endswith(" way") or _ends_distance(chunk):
+        return "to"
+    if any(word.english == "too" for word in chunk.previous.words) or " too " in governor.head.english:
+        return "for"
+    is_likeness = governor.previous.head.english == "like" and governor.head.has(Feature.PERSON)
+    return "to" if is_likeness and is_person(target) else None
+
+
+def _ends_distance(preposition: Chunk) -> bool:
+    """lonji di skóla pa kaza -> far from the school to the house"""
+    start = preposition.previous.previous
+    return start.head.english == "far from" or (start.head.lemma == "di" and start.previous.head.english == "far")
 
 
 def _is_superlative(chunk: Chunk) -> bool:
@@ -87,7 +99,8 @@ def _find_range_end(start: Chunk) -> Chunk:
 def _is_range_start(start: Chunk) -> bool:
     """di dés ti vinti -> from ten to twenty"""
     end = _find_range_end(start)
-    is_range = end.head.lemma in ("pa", "ti", "a") and end.after.head.category is start.head.category
+    is_parallel = end.after.head.category is start.head.category or end.next.head.english in ("noon", "midnight")
+    is_range = end.head.lemma in ("pa", "ti", "a") and is_parallel
     return is_range and (start.is_a(Category.NUMBER, Category.NAME) or start.next.is_a(Category.NUMBER))
 
 

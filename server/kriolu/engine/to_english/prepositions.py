@@ -6,15 +6,16 @@ from dataclasses import dataclass
 from kriolu.engine.to_english.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.preposition_classifier import classify_preposition
 from kriolu.engine.to_english.preposition_contexts import (
     BARE_DESTINATIONS,
     find_verb,
+    get_verb_english,
     is_deadline,
     is_end_of_path,
     is_place,
     list_omitted_prepositions,
 )
-from kriolu.engine.to_english.preposition_counts import PrepositionCounts
 from kriolu.engine.to_english.preposition_pairs import PrepositionPairs, Trigger
 from kriolu.engine.to_english.preposition_structures import NO_PREPOSITION, choose_by_structure, choose_fixed_use
 from kriolu.engine.to_english.semantic_classes import is_in_class
@@ -25,7 +26,6 @@ from kriolu.engine.to_english.word_classes import (
     RECURRING_NOUNS,
 )
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_grammar_rows
-from kriolu.sentence_pairs import load_sentence_pairs
 
 CANDIDATES = {"na": ("in", "on", "at"), "pa": ("for", "to"), "di": ("of", "from"), "ku": ("with",)}
 # The share of a governor's occurrences that a preposition must follow to replace the default one.
@@ -42,7 +42,6 @@ class PrepositionRule:
 class PrepositionChooser:
     def __init__(self, model: EnglishModel) -> None:
         self._model = model
-        self._counts = PrepositionCounts(load_sentence_pairs())
         self._pairs = PrepositionPairs()
         self._rules: dict[tuple[str, Trigger, str], PrepositionRule] = {}
         for row in read_grammar_rows("prepositions.tsv", ("kriolu", "trigger", "words", "english", "article")):
@@ -58,20 +57,21 @@ class PrepositionChooser:
             is_clausal = chunk.after.is_a(Category.SUBJECT) and chunk.after.after.is_a(Category.VERB)
             if candidates and chunk.head.english == candidates[0] and not chunk.is_hidden and not is_clausal:
                 _convert_house_to_home(chunk)
-                english = (
-                    choose_fixed_use(chunk)
-                    or self._pairs.choose_preposition(chunk)
-                    or self._choose_by_governor(chunk)
-                    or self._choose_by_verb_or_object(chunk)
-                    or choose_by_structure(chunk)
-                    or self._choose_by_counts(chunk)
-                )
-                _set_preposition(chunk, english)
+                _set_preposition(chunk, choose_fixed_use(chunk) or self._choose_by_usage(chunk))
             elif (
                 chunk.is_a(Category.PREPOSITION) and not candidates and (pair := self._pairs.choose_preposition(chunk))
             ):
                 _set_preposition(chunk, pair)
         return result
+
+    def _choose_by_usage(self, chunk: Chunk) -> str:
+        return (
+            self._pairs.choose_preposition(chunk)
+            or self._choose_by_governor(chunk)
+            or self._choose_by_verb_or_object(chunk)
+            or choose_by_structure(chunk)
+            or classify_preposition(chunk, self._choose_by_counts(chunk))
+        )
 
     def _choose_by_governor(self, chunk: Chunk) -> str | None:
         lemma, governor, target = chunk.head.lemma, chunk.before, chunk.after
@@ -108,11 +108,6 @@ class PrepositionChooser:
 
     def _choose_by_counts(self, chunk: Chunk) -> str:
         lemma, governor, candidates = chunk.head.lemma, chunk.before, CANDIDATES[chunk.head.lemma]
-        example = self._model.noun_usage.choose_preposition(candidates, chunk.after.head.english.lower())
-        if lemma == "na" and example:
-            return example
-        if counted := self._counts.choose_preposition(lemma, _list_governor_forms(governor)):
-            return counted
         # After a verb or noun, the counts for "to" are mostly infinitives.
         governors = (Category.ADJECTIVE,) if lemma == "pa" else (*VERBS, Category.ADJECTIVE, Category.NOUN)
         if not governor.is_a(*governors) or governor.is_a(Category.COPULA):
@@ -134,16 +129,13 @@ def _find_questioned_verb(preposition: Chunk) -> Chunk | None:
     )
 
 
-def _list_governor_forms(governor: Chunk) -> list[str]:
-    english = governor.head.english
-    if governor.is_a(Category.VERB, Category.PARTICIPLE):
-        return [english, *(inflect_verb(english, tag) for tag in ("VBD", "VBG"))]
-    return [english] if governor.is_a(Category.ADJECTIVE) else []
-
-
 def _adjust_minor_preposition(chunk: Chunk) -> None:
     target = chunk.after.head
     match chunk.head.lemma:
+        case "ti" if is_in_class(target, "body") and not chunk.after.next.is_a(*VERBS):
+            chunk.set_english("up to")
+            if chunk.previous.head.english == "arrive":
+                chunk.previous.set_english("come")
         case "ti" if is_end_of_path(chunk):
             _set_preposition(chunk, "to")
         case "ti" if is_deadline(chunk):
@@ -205,7 +197,14 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
         target.head = target.head.add_features(Feature.BARE)
     if english == "by" and is_bare and is_in_class(target.head, "unit") and chunk.head.lemma == "pa":
         target.words.insert(0, Word(Category.DETERMINER, "the"))
-    is_homeward = target.head.english == "home" and (english == "to" or chunk.before.head.english == "arrive")
+    if english == "as" and target.is_bare and not target.is_plural:
+        target.words.insert(0, Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE})))
+    is_expense = english == "in" and chunk.head.lemma == "di" and get_verb_english(chunk) == "pay"
+    if is_expense or (english == "to" and target.head.english == "downtown"):
+        target.head = target.head.add_features(Feature.BARE)
+    is_homeward = target.head.english in ("home", "downtown") and (
+        english == "to" or chunk.before.head.english == "arrive"
+    )
     is_repeated = chunk.previous.is_a(Category.VERB) and chunk.previous.head.english.endswith(f" {english}")
     english = "to" if is_repeated and english == "in" else english
     chunk.is_hidden = english == NO_PREPOSITION or is_homeward or (is_place_adverb and english != "from")

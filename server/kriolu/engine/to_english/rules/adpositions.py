@@ -99,16 +99,16 @@ def _convert_measured_delay(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="take")]) if cursor[2].english in DURATION_NOUNS else None
 
 
-@define_rule(Category.VERB, english={"take out"})
+@define_rule(Category.VERB, english={"take out", "remove"})
 def _release_particle(cursor: Cursor) -> Rewrite:
     """tra frangu di arka -> take the chicken out of the freezer"""
     end = cursor.skip(1, *OBJECT_PARTS)
-    if end == 1 or cursor[end].lemma != "di":
-        return None
     source = cursor[cursor.skip(end + 1, *SPECIFIERS)]
-    if not is_in_class(source, "enclosure", "surface"):
+    is_enclosed = is_in_class(source, "enclosure") or source.english == "customs"
+    is_source = cursor[end].lemma == "di" or (cursor[end].lemma == "na" and is_enclosed)
+    if end == 1 or not is_source or not (is_enclosed or is_in_class(source, "surface")):
         return None
-    english = "out of" if is_in_class(source, "enclosure") else "off"
+    english = "out of" if is_enclosed else "off"
     preposition = replace(cursor[end], english=english, lemma="")
     return end + 1, [replace(cursor[0], english="take"), *cursor.list_words(1, end), preposition]
 
@@ -169,6 +169,9 @@ def _release_limit(cursor: Cursor) -> Rewrite:
 def _drop_inner_preposition(cursor: Cursor) -> Rewrite:
     """ti di tardi -> until the afternoon"""
     english = cursor[1].english
+    if english == "at night" and cursor[0].lemma != "desdi":
+        is_habit = any(word.has(Feature.HABITUAL, Feature.IMPERFECTIVE) for word in cursor.words)
+        return 2, [cursor[0], replace(cursor[1], english="the evening" if is_habit else "tonight")]
     if not english.startswith("in the ") or not DAY_PART.search(english):
         return None
     return 2, [cursor[0], replace(cursor[1], english=english.removeprefix("in "))]
@@ -218,9 +221,51 @@ def _convert_location_idiom(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.ADVERB, "online")]) if is_adjunct else None
 
 
+@define_rule(Category.ADVERB, english={"near", "nearby", "close"})
+def _convert_bare_proximity(cursor: Cursor) -> Rewrite:
+    """mora pertu aeroportu -> live near the airport"""
+    has_object = is_in_class(cursor[cursor.skip(1, Category.POSSESSIVE)], "destination", "venue")
+    return (
+        (1, [replace(convert_word(cursor[0], Category.PREPOSITION, "near"), lemma="pertu di")]) if has_object else None
+    )
+
+
+@define_rule(Category.PHRASE, english={"sorry"})
+def _mark_apology_cause(cursor: Cursor) -> Rewrite:
+    """diskulpa atrazu -> sorry for the delay"""
+    end = cursor.skip(1, Category.POSSESSIVE, Category.DETERMINER)
+    is_cause = cursor[end].is_a(Category.NOUN) and not cursor[end].has(Feature.PERSON)
+    is_final = cursor[end + 1].is_a(Category.BOUNDARY, Category.SUBJECT)
+    if not is_cause or not is_final:
+        return None
+    if end > 1:
+        return 1, [cursor[0], Word(Category.PREPOSITION, "for")]
+    return 2, [cursor[0], Word(Category.FIXED, "for the"), cursor[1].add_features(Feature.BARE)]
+
+
+@define_rule(Category.VERB, english={"go out with"})
+def _release_circumstance(cursor: Cursor) -> Rewrite:
+    """sai ku es txuba -> go out in this rain"""
+    if not is_in_class(cursor[cursor.skip(1, *SPECIFIERS)], "weather_condition"):
+        return None
+    return 1, [replace(cursor[0], english="go out"), Word(Category.PREPOSITION, "in")]
+
+
+@define_rule(Category.ADVERB, english={"at work", "at home", "at school"})
+def _release_topic(cursor: Cursor) -> Rewrite:
+    """pensa so na trabadju -> think only about work"""
+    verb = cursor[-2] if cursor[-1].is_a(Category.ADVERB) else cursor[-1]
+    topic = replace(cursor[0], english=cursor[0].english.replace("at ", "about ", 1))
+    return (1, [topic]) if verb.english == "think" else None
+
+
 ADPOSITION_RULES = (
     _convert_objectless_preposition,
     _convert_distant_place,
+    _convert_bare_proximity,
+    _mark_apology_cause,
+    _release_circumstance,
+    _release_topic,
     _strand_origin,
     _strand_topic,
     _mark_affected_person,

@@ -24,10 +24,16 @@ def _convert_greater_amount(cursor: Cursor) -> Rewrite:
         each.english in ("which", "who") or (each.lemma == "kel" and following.is_a(Category.RELATIVE))
         for each, following in zip(cursor.words_before, cursor.words[1:], strict=False)
     )
+    is_selection |= cursor[end].lemma == "e" and any(each.english == "what" for each in cursor.words_before)
     is_selection &= not any(each.english in ("two", "both", "or") for each in cursor.words)
     is_negated = cursor.find_previous(Category.NEGATION) is not None
     is_final = cursor[end].is_a(Category.BOUNDARY, Category.COPULA) and cursor[-1].is_a(Category.VERB, Category.OBJECT)
-    if is_selection and is_final and not is_negated and (end == 2 or cursor[-1].english in ("like", "love", "hurt")):
+    if (
+        is_selection
+        and is_final
+        and not is_negated
+        and (end == 2 or cursor[-1].english in ("like", "love", "hurt", "need", "want"))
+    ):
         return end, [convert_word(word, Category.ADVERB, "the most")]
     return (2, [convert_word(word, Category.ADVERB, "more")]) if end == 2 else None
 
@@ -100,7 +106,7 @@ def _grade_idiom(cursor: Cursor) -> Rewrite:
     idiom, amount = cursor[0], cursor[1]
     if amount.english not in ADJECTIVE_DEGREES or not amount.is_a(Category.ADVERB):
         return None
-    parts = idiom.english.split()
+    parts = idiom.english.replace(" some ", " ").split()
     start = 1 if idiom.is_a(Category.VERB) else 0
     for index, part in enumerate(parts[start:], start):
         is_specified = index > 0 and parts[index - 1] in ("a", "the", "too", "very", "so", "of", "in", "good")

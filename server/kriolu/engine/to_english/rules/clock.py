@@ -23,6 +23,8 @@ DURATIVE_VERBS = frozenset(
     | {"viaja", "dimora", "gasta", "papia", "txobe", "perde", "badja", "brinka", "kuzinha", "ferve"}
 )
 SCHEDULED_VERBS = frozenset({"e", "korda", "sai", "txiga", "ben", "bai", "kumesa", "kaba", "abri", "fitxa", "labanta"})
+# After other verbs, "un óra" is a duration.
+ONE_O_CLOCK_VERBS = frozenset({"close", "open", "start", "begin", "end", "finish", "arrive", "leave", "have lunch"})
 TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
 BOOKING_VERBS = frozenset({"marka", "muda", "adia", "konbina", "rizerva", "pasa", "poi"})
 HALF_HOUR_FORMS = frozenset({"meia", "meiu", "mea"})
@@ -32,6 +34,7 @@ DAY_PARTS = {
     "noti": "at night",
 }
 # A number of hours before these words is a duration.
+MEASURED_NOUNS = frozenset({"difference", "trip", "flight", "delay", "work", "wait", "sleep", "way", "road", "class"})
 MEASURED_WORDS = ("ago", "late", "earlier", "before", "after", "ahead", "behind", "more", "less")
 
 
@@ -77,8 +80,10 @@ def _read_day_part(cursor: Cursor, offset: int) -> tuple[list[Word], int]:
 def _is_punctual(cursor: Cursor, end: int) -> bool:
     """Return whether the verb before the cursor names an event, so that the hours up to `end` are a clock time."""
     verb, previous = cursor.find_previous(*VERBS), cursor[-1]
-    if verb is None or cursor[0].lemma == "un" or cursor[2].lemma == "di":
+    if verb is None or cursor[2].lemma == "di":
         return False
+    if cursor[0].lemma == "un":
+        return previous is verb and verb.english in ONE_O_CLOCK_VERBS
     if previous is verb and verb.english in ("take", "last"):
         return False
     return (
@@ -94,9 +99,8 @@ def _is_governed_time(cursor: Cursor, end: int) -> bool:
     previous = cursor[-1]
     if previous.lemma == "pa" and cursor[0].lemma == "un":
         return any(word.lemma in BOOKING_VERBS for word in cursor.words_before)
-    is_range_start = (
-        previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and cursor[end + 1].is_a(Category.NUMBER)
-    )
+    has_end = cursor[end + 1].is_a(Category.NUMBER) or cursor[end + 1].english.endswith(("noon", "midnight"))
+    is_range_start = previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and has_end
     verb = cursor.find_previous(*VERBS)
     is_range_end = previous.lemma == "y" and cursor[-3].lemma == "entri" and not (verb and verb.lemma in DURATIVE_VERBS)
     return is_range_start or is_range_end or previous.lemma in (*TIME_PREPOSITIONS, "e")
@@ -143,6 +147,7 @@ def _is_measure(cursor: Cursor, end: int) -> bool:
     following = cursor[end]
     is_clausal = following.english in ("before", "after") and cursor[end + 1].is_a(Category.SUBJECT, Category.VERB)
     is_measured = following.english.startswith(MEASURED_WORDS) or following.lemma == "pur"
+    is_measured |= following.lemma == "di" and cursor[end + 1].english in MEASURED_NOUNS
     return is_measured and not is_clausal and not cursor[-1].is_a(Category.PREPOSITION)
 
 
@@ -186,7 +191,7 @@ def _convert_quarter_to_hour(cursor: Cursor) -> Rewrite:
     return 3, [merge_sources(convert_word(cursor[0], Category.FIXED, english), cursor[1], cursor[2])]
 
 
-@define_rule(english={"noon", "midnight"})
+@define_rule(english={"noon", "midnight", "at noon", "at midnight"})
 def _convert_twelve(cursor: Cursor) -> Rewrite:
     """meiudia y meia -> twelve thirty"""
     if cursor[1].lemma != "y" or cursor[2].source.lower() not in HALF_HOUR_FORMS:
@@ -202,11 +207,19 @@ def _convert_added_half_hour(cursor: Cursor) -> Rewrite:
     return 3, [cursor[0], merge_sources(convert_word(cursor[1], Category.ADVERB, "and a half"), cursor[2])]
 
 
+@define_rule(Category.ADVERB, english={"quarter past", "half past"})
+def _mark_clock_idiom(cursor: Cursor) -> Rewrite:
+    """sai sinku y un kuartu -> leave at quarter past five"""
+    is_adjunct = cursor[-1].is_a(Category.VERB, Category.NOUN, Category.OBJECT, Category.ADVERB)
+    return (1, [Word(Category.FIXED, "at"), cursor[0]]) if is_adjunct else None
+
+
 CLOCK_RULES = (
     _convert_minutes_to_hour,
     _convert_hour_less_minutes,
     _convert_quarter_to_hour,
     _convert_timetabled_noun,
+    _mark_clock_idiom,
     _convert_twelve,
     _convert_clock_time,
     _convert_added_half_hour,

@@ -6,6 +6,7 @@ from itertools import pairwise
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PREDICATE_STARTS,
@@ -25,7 +26,8 @@ SUPERLATIVES = {"better": "the best", "worse": "the worst"}
 @define_rule(Category.DEGREE, english={"so"})
 def _convert_equality(cursor: Cursor) -> Rewrite:
     """tan grandi sima -> as big as"""
-    if cursor[2].lemma not in ("sima", "komu", "kantu"):
+    is_temporal = cursor[2].lemma == "kantu" and cursor[3].is_a(Category.SUBJECT) and cursor[-1].is_a(Category.NOUN)
+    if cursor[2].lemma not in ("sima", "komu", "kantu") or is_temporal:
         return None
     return 3, [replace(cursor[0], english="as"), cursor[1], convert_word(cursor[2], Category.FIXED, "as")]
 
@@ -48,7 +50,8 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
         than = replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")
         verb, standard = cursor.find_previous(*VERBS), cursor[cursor.skip(2, Category.POSSESSIVE)]
         is_possession = verb is not None and verb.is_a(Category.COPULA) and standard.has(Feature.PERSON)
-        return 1 + (cursor[1].lemma == "di" and not is_possession), [than]
+        is_means = is_in_class(cursor[2], "vehicle") and is_in_class(cursor[-1], "vehicle") and cursor[-2].lemma == "di"
+        return 1 + (cursor[1].lemma == "di" and not is_possession and not is_means), [than]
     is_preference = any(each.english == "prefer" for each in cursor.words_before)
     if word.english != "than" or (is_preference and cursor[1].is_a(Category.NOUN, *SPECIFIERS)):
         return None
@@ -99,10 +102,19 @@ def _convert_irregular_superlative(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=SUPERLATIVES[cursor[0].english])]
 
 
+@define_rule(Category.DEGREE, english={"more"})
+def _move_comparative_still(cursor: Cursor) -> Rewrite:
+    """más sabi inda -> even nicer"""
+    if cursor[2].english != "still" or not cursor[3].is_a(Category.BOUNDARY):
+        return None
+    return 3, [convert_word(cursor[2], Category.ADVERB, "even"), cursor[0], cursor[1]]
+
+
 COMPARISON_RULES = (
     _convert_equality,
     _convert_comparison,
     _convert_correlative,
+    _move_comparative_still,
     _move_difference,
     _convert_irregular_superlative,
 )

@@ -49,6 +49,12 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (first.is_a(Category.TONIC) and cursor[-2].lemma == "pa" and is_same_person(first, cursor[1]))
         or (are_people and first.category is second.category and not cursor[start - 1].is_a(Category.COPULA))
         or cursor[start - 1].lemma == "entri"
+        or (
+            are_bare_things
+            and (cursor[-2].english == "," or cursor[-3].english == "full")
+            and cursor[-3].is_a(Category.NOUN, Category.ADJECTIVE)
+        )
+        or (are_bare_things and cursor[-2].lemma == "e" and any(word.english == "what" for word in cursor.words_before))
         or (cursor[-2].english == "with" and are_bare_things and is_in_class(first, "means_noun"))
         or (is_in_class(second, "container") and cursor[-2].lemma == "di" and is_in_class(cursor[-3], "container"))
         or _joins_listed_objects(cursor, second)
@@ -65,21 +71,28 @@ def _continues_idiom_object(cursor: Cursor) -> bool:
     verb, *rest = cursor[-1].english.split() or [""]
     has_food = bool(rest) and any(rest[-1].removesuffix(suffix) in SEMANTIC_CLASSES["food"] for suffix in ("s", "es"))
     is_thing = cursor[1].is_a(Category.NOUN) and not cursor[1].has(Feature.PERSON)
+    if verb == "buy" and rest and rest[-1] != "for":
+        return is_thing and not is_in_class(cursor[1], "means_noun", "money")
     return verb in LISTING_VERBS and has_food and is_thing and not is_in_class(cursor[1], "means_noun", "ingredient")
 
 
 def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     """N kre dos pon ku un litru di leti -> I want two loaves and a liter of milk"""
     start = -1
-    while cursor[start].is_a(*OBJECT_PARTS) or cursor[start].lemma == "di" or cursor[start].english == ",":
+    while cursor[start].is_a(*OBJECT_PARTS) or cursor[start].lemma == "di" or cursor[start].english in (",", "only"):
         start -= 1
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (cursor[-1], second))
-    is_part = is_in_class(cursor[-1], "equipped") and not cursor[1].has(Feature.INDEFINITE)
+    is_part = (
+        is_in_class(cursor[-1], "equipped")
+        and not is_in_class(second, "document")
+        and not cursor[1].has(Feature.INDEFINITE)
+    )
     is_listing = cursor[start].english in LISTING_VERBS or cursor[start].english.startswith("pay for")
     is_acquired = cursor[start].english in ("buy", "bring", "need", "want", "sell", "have", "pass", "pay for")
     is_acquired &= second.english not in ("hand", "card", "money", "cash")
     is_instrument = (is_in_class(second, "means_noun") and not is_acquired) or cursor[1].is_a(Category.POSSESSIVE)
     is_part &= cursor[start].english != "pay for"
+    is_part |= is_in_class(cursor[-1], "content_holder") or is_in_class(second, "body")
     is_part |= cursor[start].english == "have" and (
         cursor[1].has(Feature.DEFINITE) or cursor[-1].english in RELATIONAL_NOUNS
     )

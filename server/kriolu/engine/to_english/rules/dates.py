@@ -9,6 +9,7 @@ from kriolu.engine.to_english.word_classes import (
     DAY_PART,
     DURATION_NOUNS,
     MONTHS,
+    MOTION_VERBS,
     PERIOD_NOUNS,
     WEEKDAYS,
 )
@@ -70,7 +71,8 @@ def _convert_day_of_month(cursor: Cursor) -> Rewrite:
     if not number.is_a(Category.NUMBER) or cursor[-1].is_a(*SPECIFIERS) or cursor[2].is_a(Category.NOUN):
         return None
     day = f"the {_get_ordinal(number.english)}"
-    is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
+    is_event_date = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.NOUN)
+    is_adjunct = is_event_date or not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
     if number.copied_unit:
         return (2, [Word(Category.FIXED, "on"), cursor[0], number]) if is_adjunct else None
     date = merge_sources(replace(cursor[0], english=f"on {day}" if is_adjunct else day), number)
@@ -153,7 +155,8 @@ def _convert_day_possessor(cursor: Cursor) -> Rewrite:
 def _convert_pronoun_before_time(cursor: Cursor) -> Rewrite:
     """ku nos dumingu -> with us on Sunday"""
     is_time = cursor[1].english in WEEKDAYS or (cursor[1].is_a(*SPECIFIERS) and cursor[2].english in DURATION_NOUNS)
-    is_object = cursor[-1].english == "with" and is_time
+    is_place = cursor[1].is_a(Category.NAME) and cursor[-2].english in MOTION_VERBS
+    is_object = cursor[-1].english == "with" and (is_time or is_place)
     return (1, [replace(cursor[0], category=Category.TONIC)]) if is_object else None
 
 

@@ -6,6 +6,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import compare_adjective
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     SPECIFIERS,
@@ -57,6 +58,7 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
 def _complete_negated_equality(cursor: Cursor) -> Rewrite:
     """ka é fásil sima bu ta pensa -> is not as easy as you think"""
     is_negated = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.NEGATION)
+    is_negated |= cursor[-1].lemma == "fika" and any(word.is_a(Category.NEGATION) for word in cursor.list_words(-3, -1))
     if not is_negated or cursor[1].lemma != "sima":
         return None
     return 2, [Word(Category.DEGREE, "as"), cursor[0], replace(cursor[1], english="as", lemma="")]
@@ -134,7 +136,27 @@ def _convert_demonstrated_amount(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "so much"), cursor[1])]
 
 
+@define_rule(Category.DEGREE, english={"very"})
+def _convert_thoroughness(cursor: Cursor) -> Rewrite:
+    """pexi ben fritu -> well fried fish"""
+    is_thorough = cursor[0].source.lower() in ("ben", "bem") and is_in_class(cursor[1], "process_participle")
+    return (1, [replace(cursor[0], english="well")]) if is_thorough else None
+
+
+@define_rule(Category.PRONOUN, lemmas={"nada"})
+def _convert_adverbial_nothing(cursor: Cursor) -> Rewrite:
+    """ka gosta di mi nada -> doesn't like me at all"""
+    verb = cursor.find_previous(*VERBS)
+    has_object = cursor[-1].is_a(Category.TONIC, Category.OBJECT, Category.NOUN, Category.NAME)
+    is_graded = verb is not None and is_in_class(verb, "degree_verb") and verb.english not in ("need", "want")
+    if not has_object or not is_graded or not cursor.find_previous(Category.NEGATION):
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.ADVERB, "at all"), lemma="")]
+
+
 DEGREE_RULES = (
+    _convert_thoroughness,
+    _convert_adverbial_nothing,
     _convert_excess,
     _convert_intensifier,
     _complete_negated_equality,

@@ -234,6 +234,21 @@ def _mark_duration_idiom(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=cursor[0].english.removesuffix(" for")), duration]
 
 
+@define_rule(Category.VERB, lemmas={"ten"})
+def _convert_subject_duration(cursor: Cursor) -> Rewrite:
+    """el ten dôs mês ki (el) ka paga -> he has not paid for two months"""
+    amount = _read_duration(cursor[1], cursor[2])
+    start = cursor.skip(4, Category.SUBJECT)
+    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    if not amount or not has_subject or not cursor[3].is_a(Category.RELATIVE):
+        return None
+    if not cursor[start].is_a(Category.NEGATION):
+        return None
+    predicate = cursor.list_words_until(start, Category.BOUNDARY, Category.CONJUNCTION)
+    duration = replace(convert_word(cursor[0], Category.PREPOSITION, "for", Feature.DURATION), lemma="")
+    return start + len(predicate), [*predicate, duration, *amount]
+
+
 DURATION_RULES = (
     _quantify_plural_duration,
     _convert_counted_hours,
@@ -247,6 +262,7 @@ DURATION_RULES = (
     _convert_anniversary,
     _convert_time_without_event,
     _convert_ongoing_duration,
+    _convert_subject_duration,
     _convert_delay,
     _convert_elapsed_time,
     _release_age_preposition,

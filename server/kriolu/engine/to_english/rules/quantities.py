@@ -17,6 +17,7 @@ from kriolu.engine.to_english.words import (
     SPECIFIERS,
     Category,
     Feature,
+    Word,
 )
 
 COUNTED_UNITS = frozenset({"escudo", "dollar", "euro", "meter", "kilo", "kilometer", "gram", "thousand", "percent"})
@@ -59,6 +60,8 @@ def _complete_scale_word(cursor: Cursor) -> Rewrite:
     if not word.has(Feature.SCALE) or cursor[-1].is_a(Category.NUMBER, Category.DETERMINER):
         return None
     is_plural = word.source.partition(" ")[0].endswith("s")
+    if cursor[1].lemma == "y" and cursor[2].english.endswith(" hundred"):
+        return 2, [merge_sources(replace(word, english=f"one {word.english}"), cursor[1])]
     return 1, [replace(word, english=f"{word.english}s of" if is_plural else f"a {word.english}")]
 
 
@@ -174,6 +177,10 @@ def _convert_cause_of_excess(cursor: Cursor) -> Rewrite:
     """di tantu kanta -> from singing so much"""
     if not cursor[1].is_a(Category.VERB):
         return None
+    if cursor[2].is_a(Category.NOUN):
+        cause = convert_word(cursor[0], Category.FIXED, f"from {inflect_verb(cursor[1].english, 'VBG')}")
+        amount = Word(Category.DETERMINER, "so many", features=frozenset({Feature.QUANTIFIER, Feature.PLURAL}))
+        return 2, [merge_sources(cause, cursor[1]), amount]
     return 2, [
         merge_sources(
             convert_word(cursor[0], Category.ADVERB, f"from {inflect_verb(cursor[1].english, 'VBG')} so much"),
@@ -195,7 +202,8 @@ def _convert_added_half(cursor: Cursor) -> Rewrite:
 def _move_excess_word(cursor: Cursor) -> Rewrite:
     """kafé dimás -> too much coffee; algen dimás -> too many people"""
     noun = convert_word(cursor[0], Category.NOUN, "person", Feature.PERSON) if cursor[0].lemma == "algen" else cursor[0]
-    if cursor[1].english != "too much" or not cursor[-1].is_a(Category.VERB) or not noun.is_a(Category.NOUN):
+    is_object = cursor[-1].is_a(Category.VERB, Category.OBJECT) or cursor[-1].english == "with"
+    if cursor[1].english != "too much" or not is_object or not noun.is_a(Category.NOUN):
         return None
     return 2, [convert_word(cursor[1], Category.DETERMINER, "too many", Feature.PLURAL, Feature.QUANTIFIER), noun]
 

@@ -4,9 +4,11 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import choose_indefinite_article
+from kriolu.engine.to_english.preposition_contexts import DURATIVE_VERBS, MEASURED_VERBS
 from kriolu.engine.to_english.rules.clock import CLOCK_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import (
+    DAY_PART,
     DURATION_NOUNS,
     WEEKDAYS,
 )
@@ -21,6 +23,9 @@ from kriolu.engine.to_english.words import (
 )
 
 RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
+PERIOD_LIMITS = frozenset(
+    f"{limit} of the {period}" for limit in ("end", "beginning") for period in ("day", "week", "month", "year")
+)
 TIME_OF_DAY_ADVERBS = {"morning": "in the morning", "noon": "at noon", "midnight": "at midnight"}
 
 
@@ -93,7 +98,7 @@ def _convert_only_now(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN, english=TIME_OF_DAY_ADVERBS)
 def _convert_time_of_day(cursor: Cursor) -> Rewrite:
     """el ta volta meiudia -> he will come back at noon"""
-    previous = cursor[-1]
+    previous = cursor[-2] if cursor[-1].english in ("almost", "already", "still") else cursor[-1]
     is_governed = previous.is_a(Category.PREPOSITION, Category.COPULA, *SPECIFIERS) or previous.english in (
         "spend",
         "good",
@@ -123,13 +128,35 @@ def _convert_time_limit_question(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.QUESTION, "when")]) if is_time else None
 
 
+def _is_awaited(cursor: Cursor) -> bool:
+    """Return whether the clause of "li" is a future event, so that a duration after "li" is a delay and not a stay."""
+    clause = cursor.list_clause_before()
+    verb = next((word for word in reversed(clause) if word.is_a(*VERBS)), None)
+    if verb is None:
+        return cursor[-1].is_a(Category.BOUNDARY) and cursor[4].has(Feature.IMPERFECTIVE)
+    is_past = clause[0].is_a(Category.SUBJECT, Category.NOUN) and not any(
+        word.has(Feature.IMPERFECTIVE, Feature.MODAL) for word in clause
+    )
+    is_stay = verb.english in DURATIVE_VERBS | {"be", "spend", "have", "leave"} and not cursor[-1].has(Feature.PLACE)
+    has_demonstrative = cursor[-2].lemma in ("es", "kel", "kes") and cursor[-1].is_a(Category.NOUN)
+    is_modified = cursor[3].lemma in ("pur", "di") or DAY_PART.search(cursor[3].english)
+    return not (is_past or is_stay or has_demonstrative or is_modified)
+
+
 @define_rule(english={"here"})
 def _convert_delay_from_now(cursor: Cursor) -> Rewrite:
-    """li a vinti minutu -> in twenty minutes"""
-    if cursor[1].lemma != "a" or cursor[3].english not in DURATION_NOUNS:
+    """li a vinti minutu, ta volta li vinti minutu -> in twenty minutes"""
+    end = 2 if cursor[1].lemma == "a" else 1
+    is_short_delay = cursor[end].english in ("a while", "a little", "a little while", "a bit")
+    is_counted = cursor[end].is_a(Category.NUMBER, Category.DETERMINER) and not cursor[end].has(Feature.DEFINITE)
+    is_delay = is_short_delay or (is_counted and cursor[end + 1].english in DURATION_NOUNS - {"time", "night"})
+    if not is_delay or cursor[end].english in ("every", "all", "each") or (end == 1 and not _is_awaited(cursor)):
         return None
-    start = merge_sources(cursor[0], cursor[1])
-    return 2, [replace(convert_word(start, Category.PREPOSITION, "in", Feature.FUTURE), lemma="dali")]
+    start = merge_sources(cursor[0], *cursor.list_words(1, end))
+    if is_short_delay:
+        adverb = convert_word(start, Category.ADVERB, "in a little while", Feature.FUTURE)
+        return end + 1, [merge_sources(replace(adverb, lemma=""), cursor[end])]
+    return end, [replace(convert_word(start, Category.PREPOSITION, "in", Feature.FUTURE), lemma="dali")]
 
 
 @define_rule(english={"inside"})
@@ -141,10 +168,69 @@ def _convert_delay_adverb(cursor: Cursor) -> Rewrite:
     return 1, [*place, convert_word(cursor[0], Category.PREPOSITION, "in", Feature.FUTURE)]
 
 
+@define_rule(Category.DETERMINER, lemmas={"un"})
+def _convert_indefinite_day(cursor: Cursor) -> Rewrite:
+    """N kre bai la un dia -> I want to go there one day"""
+    verb = cursor.find_previous(*VERBS)
+    is_adjunct = cursor[-1].is_a(Category.ADVERB, Category.NOUN, Category.NAME, Category.OBJECT, Category.VERB)
+    if cursor[1].english != "day" or not cursor[2].is_a(Category.BOUNDARY) or not is_adjunct or verb is None:
+        return None
+    is_measured = verb.english in DURATIVE_VERBS | MEASURED_VERBS | {"need", "have", "miss", "lose", "choose", "set"}
+    if is_measured or cursor[-1].english in ("only", "more"):
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "one day"), lemma=""), cursor[1])]
+
+
+@define_rule(Category.ADVERB, english={"tomorrow"})
+def _move_early(cursor: Cursor) -> Rewrite:
+    """manhan sédu -> early tomorrow"""
+    return (2, [cursor[1], cursor[0]]) if cursor[1].english == "early" else None
+
+
+@define_rule(Category.NOUN, english=PERIOD_LIMITS)
+def _mark_period_limit(cursor: Cursor) -> Rewrite:
+    """fin di mês N ta paga -> at the end of the month I will pay"""
+    is_fronted = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.SUBJECT)
+    is_final = cursor[-1].is_a(Category.OBJECT, Category.NOUN, Category.PRONOUN) and cursor[1].is_a(Category.BOUNDARY)
+    return (1, [Word(Category.FIXED, "at"), cursor[0]]) if is_fronted or is_final else None
+
+
+@define_rule(lemmas={"algun"})
+def _convert_ever(cursor: Cursor) -> Rewrite:
+    """dja bu pensa algun bês? -> have you ever thought?"""
+    if cursor[1].lemma != "bes" or not cursor.has_question_mark:
+        return None
+    ever = replace(convert_word(cursor[0], Category.ADVERB, "ever"), lemma="")
+    return 2, [merge_sources(ever, cursor[1])]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _drop_day_part_preposition(cursor: Cursor) -> Rewrite:
+    """é di palmanhan sédu -> it is early in the morning"""
+    is_redundant = cursor[1].english == "early in the morning" and not cursor[-1].is_a(Category.NOUN)
+    has_end = cursor[2].lemma in ("ti", "pa")
+    return (2, [merge_sources(cursor[1], cursor[0])]) if is_redundant and not has_end else None
+
+
+@define_rule(Category.ADVERB, english={"at noon", "at midnight"})
+def _convert_current_time(cursor: Cursor) -> Rewrite:
+    """dja é kuazi meiu-dia -> it is already almost noon"""
+    is_current = cursor[-1].english == "almost" or (cursor[-1].lemma == "e" and cursor[-2].has(Feature.PERFECT))
+    if not is_current or not any(word.lemma == "e" for word in cursor.list_words(-2, 0)):
+        return None
+    return 1, [replace(cursor[0], english=cursor[0].english.removeprefix("at "))]
+
+
 TIME_RULES = (
     _convert_relative_adverb,
     _convert_delay_from_now,
     _convert_delay_adverb,
+    _convert_indefinite_day,
+    _move_early,
+    _mark_period_limit,
+    _convert_ever,
+    _drop_day_part_preposition,
+    _convert_current_time,
     _convert_rate,
     *CLOCK_RULES,
     _convert_hours_question,
