@@ -37,8 +37,14 @@ def _resolve_day_adverb(words: Sequence[Word], index: int) -> Category:
 
 
 def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
-    """Recognize the adverb of "turn left" and "right behind the church"."""
+    """Recognize the adverb of "turn left" and "right behind the church", and the verb of "the money you left"."""
     previous, word, following = get_neighbors(words, index)
+    if (
+        word.text == "left"
+        and previous.is_in("subject_pronoun")
+        and get_word(words, index - 2).category is Category.NOUN
+    ):
+        return Category.VERB
     is_direction = previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep")
     is_exact = (
         word.text == "right" and following.is_in("word_after_right") and previous.category not in SPECIFIER_CATEGORIES
@@ -141,8 +147,10 @@ def _resolve_even(words: Sequence[Word], index: int) -> Category | None:
 
 
 def _resolve_open(words: Sequence[Word], index: int) -> Category | None:
-    """Recognize the adjective of "the shop stays open"."""
-    return Category.ADJECTIVE if get_word(words, index - 1).lemma in ("stay", "remain") else None
+    """Recognize the adjective of "the shop stays open" and "left the fridge open"."""
+    previous = get_word(words, index - 1)
+    is_kept = previous.category is Category.NOUN and find_earlier_verb(words, index).lemma in ("leave", "keep")
+    return Category.ADJECTIVE if previous.lemma in ("stay", "remain") or is_kept else None
 
 
 ADVERB_RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {

@@ -86,12 +86,15 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
         return Category.DETERMINER
     if following.text in ("because", "and", "but", "for", "to", "before", "again"):
         return Category.DETERMINER
+    is_object = previous.category is Category.VERB and not previous.is_in("complement_verb", "auxiliary")
+    if is_object and following.text in ("on", "in", "at", "with"):
+        return Category.DETERMINER
     is_dated_clause = following.text in ("today", "tomorrow", "tonight", "yesterday") and has_finite_verb(
         words[index + 2 : index + 4]
     )
     is_reported = previous.is_in("object_pronoun") and get_word(words, index - 2).is_in("informing_verb")
     if (is_dated_clause and previous.is_in("complement_verb")) or (
-        is_reported and following.is_in("relative_noun", "title")
+        is_reported and following.is_in("relative_noun", "title", "food", "bare_noun")
     ):
         return Category.SUBORDINATOR
     if get_word(words, skip_adverbs(words, index + 1)).category in VERBAL_CATEGORIES:
@@ -123,10 +126,13 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
     is_inverted = previous.is_finite and (
         following.text in ("be", "been") or (words[0].text == "how many" and previous.lemma == "be")
     )
-    is_inverted = is_inverted or (index == 2 and words[0].text == "what" and previous.lemma == "be")
+    is_inverted = is_inverted or (
+        index == 2 and words[0].text in ("what", "where", "when", "why") and previous.lemma == "be"
+    )
     is_presentational = following.lemma == "be" and get_word(words, index + 2).is_in("indefinite_determiner")
     is_modifier = not is_presentational and (
         previous.category in NOMINAL_CATEGORIES
+        or (previous.category is Category.VERB and previous.is_in("locative_verb") and previous.lemma != "be")
         or (previous.category is Category.PREPOSITION and not previous.is_in("clausal_preposition"))
     )
     is_subject = get_word(words, skip_adverbs(words, index + 1)).is_finite and not is_modifier

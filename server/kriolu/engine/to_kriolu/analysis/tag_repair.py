@@ -14,6 +14,7 @@ from kriolu.engine.to_kriolu.analysis.chat_repair import (
 from kriolu.engine.to_kriolu.analysis.clitics import resolve_clitic
 from kriolu.engine.to_kriolu.analysis.homographs import resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
+from kriolu.engine.to_kriolu.analysis.nominal_repair import NOMINAL_REPAIR_RULES
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.predicate_repair import remove_second_predicate, restore_predicate
 from kriolu.engine.to_kriolu.analysis.run_ons import (
@@ -73,6 +74,7 @@ def repair_tags(words: list[Word]) -> None:
     )
     apply_rules(words, (repair_verb, restore_predicate, remove_second_predicate, repair_participle, repair_past_tense))
     apply_rules(words, (_repair_object_noun, _repair_quantified_noun, resolve_homograph, _repair_flat_adverb))
+    apply_rules(words, NOMINAL_REPAIR_RULES)
 
 
 @triggered_by("you")
@@ -275,7 +277,7 @@ def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:
     if not word.is_in("flat_adverb") or following.category in NOMINAL_CATEGORIES or previous.is_in("article"):
         return
     verb = find_earlier_verb(words, index)
-    if verb.category is Category.VERB:
+    if verb.category is Category.VERB and previous.category is not Category.INFINITIVE:
         governor = get_word(words, index - 2) if previous.is_in("degree_adverb") else previous
         is_complement = (governor is verb and (word.text, verb.lemma) != ("long", "stay")) or verb.lemma == "be"
         set_category(word, Category.ADJECTIVE if verb.is_in("linking_verb") and is_complement else Category.ADVERB)

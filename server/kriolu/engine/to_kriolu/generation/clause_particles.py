@@ -1,6 +1,6 @@
 """The particles that start a Kriolu clause where English has none: ki, ma and pa."""
 
-from kriolu.engine.to_kriolu.syntax.clauses import introduces_clause, is_time_phrase
+from kriolu.engine.to_kriolu.syntax.clauses import introduces_clause, is_time_adverbial, is_time_phrase
 from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, Category, Inflection
@@ -18,7 +18,8 @@ def is_relative_pronoun(phrase: Phrase) -> bool:
     is_embedded_question = antecedent.previous.head.is_in("interrogative_verb") and antecedent.head.is_in(
         "object_pronoun"
     )
-    if is_embedded_question or (follows_comma and phrase.is_in_question):
+    is_named_object = antecedent.head.category is Category.NAME and antecedent.previous.category is Category.VERB
+    if is_embedded_question or (follows_comma and phrase.is_in_question and not is_named_object):
         return False
     refers_to_clause = phrase.head.text == "which" and phrase.index > 1 and previous.category is not Category.VERB
     return antecedent.category is Category.NOUN or refers_to_clause
@@ -91,7 +92,7 @@ def _starts_contact_clause(subject: Phrase) -> bool:
         and subject.first.category is Category.POSSESSIVE
         and subject.next.next.category in CLAUSE_SEPARATORS
     )
-    if subject.head.text in ("all", "both"):
+    if subject.head.text in ("all", "both") or is_time_adverbial(subject):
         return False
     if antecedent.category is not Category.NOUN or not (subject.head.is_in("subject_pronoun") or is_topic):
         return False

@@ -10,7 +10,9 @@ from kriolu.engine.to_kriolu.words import Sense
 from kriolu.lexicon import Tag
 
 PASSIVE_AUXILIARY = "ser"
+STATE_AUXILIARY = "sta"
 PERFECT_AUXILIARY = "ten"
+EPISTEMIC_MODALS = frozenset({"must (deduction)", "might", "may"})
 DYNAMIC_MODALS = frozenset({"konsigi", "konsegí"})
 
 
@@ -36,6 +38,8 @@ def conjugate_verb(sense: Sense, group: VerbGroup, grammar: DialectGrammar) -> C
         if modal_verb == verb and modal_verb in DYNAMIC_MODALS:
             return modal  # "Could not get" says konsigi once.
         main = conjugate_verb(sense, replace(group, mood=Mood.INFINITIVE, modal=None), grammar)
+        if group.is_progressive and group.modal.text in EPISTEMIC_MODALS and not is_stative(sense, grammar):
+            particles += [grammar.irregular_verbs[STATE_AUXILIARY].infinitive, grammar.markers["imperfective"]]
         return replace(main, markers=(*modal.markers, modal.verb, *particles, *main.markers))
     if group.is_passive or group.mood is Mood.PARTICIPLE:
         irregular = grammar.irregular_verbs.get(verb)
@@ -57,7 +61,7 @@ def _conjugate_passive_auxiliary(group: VerbGroup, grammar: DialectGrammar) -> t
         return grammar.markers["progressive"], PASSIVE_AUXILIARY
     if is_finite and (group.tense is Tense.PAST or (group.is_perfect and group.tense is Tense.PRESENT)):
         return (grammar.markers["past_passive"],)
-    auxiliary = _conjugate_active(Sense(PASSIVE_AUXILIARY), group, grammar)
+    auxiliary = _conjugate_active(Sense(STATE_AUXILIARY if group.is_resultative else PASSIVE_AUXILIARY), group, grammar)
     return *auxiliary.markers, auxiliary.verb
 
 

@@ -2,7 +2,12 @@
 
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.grammar import Target
-from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_companion_conjunction, is_negative_context
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    find_previous_verb,
+    find_subject,
+    is_companion_conjunction,
+    is_negative_context,
+)
 from kriolu.engine.to_kriolu.syntax.complements import has_own_preposition, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Tense, analyze_verb_group
@@ -17,11 +22,13 @@ def translate_conjunction(phrase: Phrase, target: Target) -> list[OutputUnit]:
         return []
     verb = next((each for each in phrase.list_following_in_clause() if each.category is Category.VERB), None)
     joins_verbs = phrase.previous.category is Category.VERB and verb is phrase.next
+    tensed_verb = verb or find_previous_verb(phrase)
+    is_verbal = tensed_verb.category is Category.VERB
     conditions = {
         "companion": word.text == "and" and is_companion_conjunction(phrase),
         "negative": is_negative_context(phrase)
         and (joins_verbs or (phrase.next.category is Category.NOUN and verb is None)),
-        "past": verb is not None and analyze_verb_group(verb).tense in (Tense.PAST, Tense.CONDITIONAL),
+        "past": is_verbal and analyze_verb_group(tensed_verb).tense in (Tense.PAST, Tense.CONDITIONAL),
     }
     return [target.translate_in_context(word, conditions)]
 
@@ -79,6 +86,8 @@ def _is_relative_that(phrase: Phrase) -> bool:
         or antecedent.head.text in ("happy", "glad", "sad", "fault", "shame", "pity")
     ):
         return True
+    if antecedent.previous.head.text in ("on", "in", "from") and antecedent.previous.previous.head.is_in("news_verb"):
+        return False
     is_recipient = antecedent.previous.head.is_in("informing_verb")
     return antecedent.category is Category.NOUN and not is_recipient and not antecedent.head.is_in("complement_noun")
 
@@ -86,5 +95,7 @@ def _is_relative_that(phrase: Phrase) -> bool:
 def _follows_degree(conjunction: Phrase) -> bool:
     """Recognize the "that" of a result, also where an idiom has absorbed its "so"."""
     antecedent = conjunction.previous
+    if antecedent.head.is_in("place_adverb", "present_adverb") and len(antecedent.words) == 1:
+        antecedent = antecedent.previous
     is_absorbed = antecedent.head.is_replacement and "so" in antecedent.head.source_text.split()
     return antecedent.first.text in ("so", "so much") or (is_absorbed and not antecedent.head.is_in("complement_verb"))

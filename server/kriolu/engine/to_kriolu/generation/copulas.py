@@ -85,6 +85,8 @@ def _describes_past_event(phrase: Phrase) -> bool:
 def _describes_state(phrase: Phrase) -> bool:
     """Return whether the complement is a place or a passing state."""
     complement = phrase.next
+    if phrase.head.text == "been" and complement.head.text == "so":
+        return True  # "Has been like this" is rewritten with "so".
     while complement.category is Category.ADVERB and not _is_place_adverb(complement.head):
         complement = complement.next
     subject = find_subject(phrase).head

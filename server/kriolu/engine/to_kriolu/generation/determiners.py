@@ -59,7 +59,9 @@ def _is_own_body_part(possessive: Word, parts: NounPhraseParts, phrase: Phrase) 
 
 
 def _is_restricted(phrase: Phrase) -> bool:
-    return phrase.next.first.is_in("relative_word") or phrase.next.head.text in ("of", "here", "there")
+    following = phrase.next.head.text
+    is_located = phrase.first.text in ("that", "those") and following.endswith(" there")
+    return is_located or phrase.next.first.is_in("relative_word") or following in ("of", "here", "there")
 
 
 def _omits_indefinite_article(parts: NounPhraseParts, phrase: Phrase) -> bool:

@@ -48,7 +48,8 @@ def translate_graded_word(
 def translate_adjective_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     verb = find_previous_verb(phrase)
     is_feminine = verb.head.is_in("linking_verb") and is_female(find_subject(verb))
-    has_result_clause = phrase.next.is_subordinator_that
+    following = phrase.next.next if phrase.next.head.is_in("place_adverb", "present_adverb") else phrase.next
+    has_result_clause = following.is_subordinator_that
     return translate_graded_word(phrase.words, target, is_feminine=is_feminine, has_result_clause=has_result_clause)
 
 

@@ -32,6 +32,7 @@ from kriolu.engine.to_kriolu.words import (
 )
 from kriolu.lexicon import Tag
 
+CAUSATIVE_SERIES = frozenset({"manda txoma", "manda buska", "mandá txmá", "mandá txomá"})
 SERIAL_VERBS = frozenset({"bai", "ben", "bá", "torna", "torná"})
 IDENTITY_COPULA_FORMS = frozenset({"é", "éra"})
 # Barlavento has a long form of "go" before a pause.
@@ -145,7 +146,7 @@ def _translate_verb(
     if preposition:
         stressed_pronoun = pronoun.create_unit(target.get_pronoun(pronoun.text).stressed)
         return [phrase.head.create_unit(" ".join([verb, *tail, preposition])), stressed_pronoun, *adverbs]
-    if tail and sense.text.split()[0] in SERIAL_VERBS:
+    if tail and (sense.text.split()[0] in SERIAL_VERBS or sense.text in CAUSATIVE_SERIES):
         conjugation = Conjugation((), f"{verb} {tail.pop(0)}")
     return [*_attach_object(phrase.head, conjugation, pronoun, target), OutputUnit(" ".join(tail)), *adverbs]
 

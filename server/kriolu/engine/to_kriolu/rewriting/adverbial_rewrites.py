@@ -168,7 +168,9 @@ def _move_only_before_time(words: list[Word], index: int) -> None:
     for position in range(index + 2, find_clause_end(words, index)):
         word, following = words[position], get_word(words, position + 1)
         is_time = word.text in ("on", "at", "in") and following.is_in("weekday", "month", "day_part")
-        if is_time or word.text in ("after", "today", "tomorrow", "yesterday"):
+        is_recent = word.text == "now" and words[index + 1].inflection is Inflection.PAST
+        is_day = word.is_in("weekday") and words[position - 1].category in (Category.VERB, Category.ADVERB)
+        if is_time or is_recent or is_day or word.text in ("once", "twice", "after", "today", "tomorrow", "yesterday"):
             words.insert(position - 1, words.pop(index))
             return
 

@@ -173,7 +173,7 @@ def _rewrite_purpose_so(words: list[Word], index: int) -> None:
     is_command = words[0].category is Category.VERB and words[0].inflection is Inflection.BASE
     follows_pause = words[index - 1].category is Category.PUNCTUATION
     if (
-        (is_command and verb.text in ("can", "do", "does", "will"))
+        (is_command and (not follows_pause or verb.text in ("can", "do", "does", "will")))
         or (not follows_pause and verb.text in ("can", "could"))
         or (
             not follows_pause
@@ -262,6 +262,7 @@ def _separate_embedded_what(words: list[Word], index: int) -> None:
     is_embedded = words[index].text == "what" and get_word(words, index - 1).category in (
         Category.VERB,
         Category.PREPOSITION,
+        Category.NEGATION,
     )
     is_agent = subject.text == "people" or subject.category is Category.NAME or subject.is_in("address_noun")
     if is_embedded and is_agent and get_word(words, index + 2).is_finite:

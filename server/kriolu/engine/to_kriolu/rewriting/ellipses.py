@@ -18,6 +18,7 @@ from kriolu.engine.to_kriolu.words import (
     create_word,
     ends_with_question_mark,
     find_clause_end,
+    find_earlier_verb,
     get_neighbors,
     get_word,
     has_finite_verb,
@@ -167,12 +168,20 @@ def _rewrite_agreement(words: list[Word], index: int) -> None:
 
 @triggered_by("but", "and")
 def _rewrite_contrast(words: list[Word], index: int) -> None:
-    """Turn "but he doesn't" into "but he no", and "but he does" into "but he yes"."""
+    """Turn "but he doesn't" into "but he no", and "but he does" into "but he yes".
+
+    The same subject repeats its verb: "he promised to come, but he did not come".
+    """
     end = find_noun_phrase_end(words, index + 1) if words[index].text in ("but", "and") else index + 1
     is_negative = get_word(words, end + 1).category is Category.NEGATION
     echo_end = end + 1 + is_negative
     is_echo = get_word(words, end).lemma == "do" and get_word(words, echo_end).category in PAUSE_CATEGORIES
-    if end > index + 1 and is_echo and (is_negative or words[index].text == "but"):
+    if end == index + 1 or not is_echo:
+        return
+    verb = find_earlier_verb(words, index)
+    if is_negative and words[index + 1].text == words[0].text and verb.inflection is Inflection.BASE and verb.lemma:
+        words.insert(echo_end, create_verb(verb.lemma))
+    elif is_negative or words[index].text == "but":
         words[end:echo_end] = [create_word("no" if is_negative else "yes", Category.INTERJECTION, words[end:echo_end])]
 
 

@@ -58,9 +58,9 @@ def _rewrite_remainder(words: list[Word], index: int) -> None:
             is_exhausted = any(
                 word.category is Category.NEGATION or word.is_in("negative_word") for word in words[index:end]
             )
-            words.insert(
-                index + 1, create_word("already" if is_exhausted else "still", Category.ADVERB, [words.pop(end)])
-            )
+            adverb = create_word("already" if is_exhausted else "still", Category.ADVERB, [words.pop(end)])
+            if not matches_texts(words, index + 2, adverb.text):
+                words.insert(index + 1, adverb)
 
 
 @triggered_by("left")

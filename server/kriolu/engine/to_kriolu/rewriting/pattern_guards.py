@@ -67,6 +67,7 @@ def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
         negates_verb
         or is_predicate_verb
         or is_direction
+        or (first.category is Category.NUMBER and previous.lemma in ("take", "give") and "in" in match.pattern.literals)
         or is_predicate
         or _is_elapsed_period(match, words)
         or (first.category is Category.NOUN and previous.category in SPECIFIER_CATEGORIES)
@@ -99,9 +100,10 @@ def _starts_following_phrase(match: Match, words: Sequence[Word]) -> bool:
         return True
     if last.text == "of":
         return starts_noun_phrase(words, match.end)
-    if first.text == "the" and last.is_in("degree_adverb"):
+    if (first.text == "the" and last.is_in("degree_adverb")) or (first.text.startswith("a ") and last.text == "more"):
         return following.category is Category.ADJECTIVE
-    continues_noun_phrase = following.category in (*NOMINAL_CATEGORIES, Category.GENITIVE) or following.text == "of"
+    precedes_noun = following.category in NOMINAL_CATEGORIES and not last.ends_phrase
+    continues_noun_phrase = precedes_noun or following.category is Category.GENITIVE or following.text == "of"
     return continues_noun_phrase and last.category in (Category.NOUN, Category.ADJECTIVE, Category.DETERMINER)
 
 
@@ -159,7 +161,8 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         and last.is_in("particle")
         and (starts_noun_phrase(words, match.end) or following.is_capitalized)
     ):
-        return following.is_in("deictic_time", "nominative_pronoun", "degree_adverb")
+        is_object = following.text == "this" and not get_word(words, match.end + 1).is_in("time_noun", "weekday")
+        return following.is_in("deictic_time", "nominative_pronoun", "degree_adverb") and not is_object
     return not _ends_inside_phrase(match, words)
 
 
@@ -223,5 +226,6 @@ def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
     is_place = (particle in ("in", "on") and words[match.start].is_in("locative_verb")) or (
         particle == "out" and head.lemma in ("window", "door")
     )
+    is_place = is_place and not (words[match.start].lemma == "put" and head.is_in("clothing"))
     is_means = particle == "by" and head.is_in("vehicle")
     return (is_time and particle != "out") or is_place or is_means

@@ -93,8 +93,13 @@ def _is_counterfactual(phrase: Phrase) -> bool:
 
 
 def _is_resultative(phrase: Phrase) -> bool:
-    """Recognize "is back" and "is over", which Kriolu says as the past of "return" and "end"."""
+    """Recognize "is back", which Kriolu says as the past of "return", and the state in "is already washed"."""
     is_habitual = any(word.is_in("frequency_adverb") for word in phrase.words)
+    has_copula = any(word.text in ("am", "is", "are") for word in phrase.words)
+    if has_copula and phrase.head.inflection is Inflection.PARTICIPLE:
+        is_current = any(word.text in ("already", "still") for word in phrase.words)
+        is_state = is_current or phrase.head.text in WORD_CLASSES["result_participle"]
+        return is_state and not is_habitual and phrase.next.head.text != "by"
     verb, _, complement = phrase.head.lemma.partition(" ")
     return verb == "be" and complement in WORD_CLASSES["resultative_complement"] and not is_habitual
 
@@ -230,7 +235,9 @@ def _get_coordinated_mood(phrase: Phrase) -> Mood:
         return Mood.INDICATIVE
     earlier_verbs = [word for word in previous_verb.words if word.category in VERBAL_CATEGORIES]
     if has_auxiliary or phrase.previous.previous.head.text == ",":
-        is_present = earlier_verbs[0].inflection is Inflection.BASE and is_subject_pronoun(previous_verb.previous)
+        subject = previous_verb.previous
+        has_subject = is_subject_pronoun(subject) or (subject.category is Category.NOUN and subject.head.is_plural)
+        is_present = earlier_verbs[0].inflection is Inflection.BASE and has_subject
         return Mood.INDICATIVE if is_present and phrase.previous.head.text == "and" else Mood.IMPERATIVE
     is_simple_present = (
         (len(earlier_verbs) == 1 or earlier_verbs[0].text in ("do", "does", "will"))

@@ -38,12 +38,16 @@ def _is_skill(phrase: Phrase) -> bool:
     is_request = phrase.is_in_question and phrase.previous.head.text in ("i", "we")
     is_general = phrase.next.category in (*PAUSE_CATEGORIES, Category.CONJUNCTION) or phrase.next.head.text == "well"
     is_main_clause = find_clause_opener(phrase).head.text not in ("so that", "if", "where", "when")
-    return phrase.head.is_in("skill_verb") and is_general and is_main_clause and not is_request
+    has_cause = any(
+        each.head.inflection is Inflection.PAST or each.head.text == "so" for each in phrase.list_preceding()
+    )
+    is_prevented = has_cause and find_clause_opener(phrase).head.text in ("and", "so")
+    return phrase.head.is_in("skill_verb") and is_general and is_main_clause and not is_request and not is_prevented
 
 
 def is_past_habit(phrase: Phrase) -> bool:
     """Recognize "she swam every day" and "when we were little, we played outside"."""
-    if phrase.first.lemma in ("be", "have") or not phrase.head.is_in("habit_verb"):
+    if phrase.first.lemma in ("be", "have") or phrase.head.lemma.partition(" ")[0] not in WORD_CLASSES["habit_verb"]:
         return False
     has_frequency = any(word.text in ("usually", "often", "sometimes", "always") for word in phrase.words)
     is_in_childhood = any(

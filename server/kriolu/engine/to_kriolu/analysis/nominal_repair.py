@@ -1,0 +1,112 @@
+"""Rules that correct where a noun phrase ends and which of its words are nouns."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.rules import triggered_by
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
+    SPECIFIER_CATEGORIES,
+    Category,
+    Inflection,
+    Word,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    starts_clause,
+)
+
+
+def _repair_counted_noun(words: Sequence[Word], index: int) -> None:
+    """Read "bars" as a noun in "bring two bars", since a plural subject takes no verb in -s."""
+    word = words[index]
+    if word.inflection is not Inflection.PRESENT or word.is_in("auxiliary"):
+        return
+    quantifier, governor = get_word(words, index - 1), get_word(words, index - 2)
+    is_count = quantifier.category is Category.NUMBER and quantifier.text not in ("one", "1")
+    is_object = governor.is_in("object_pronoun") or (
+        governor.category is Category.VERB and not governor.is_in("complement_verb")
+    )
+    if (is_count and is_object) or quantifier.text in ("some", "several", "many", "a few"):
+        set_category(word, Category.NOUN)
+
+
+@triggered_by(classes=["cooking_participle"])
+def _repair_dish_participle(words: Sequence[Word], index: int) -> None:
+    """Read "grilled" as an adjective in "we have grilled fish"."""
+    word, following = words[index], get_word(words, index + 1)
+    governor = get_word(words, index - 1 - (get_word(words, index - 1).text == "you"))
+    is_object = governor.lemma == "have" and following.category is Category.NOUN
+    if is_object and word.is_in("cooking_participle") and get_word(words, index + 2).text not in ("before", "yet"):
+        set_category(word, Category.ADJECTIVE)
+
+
+def _repair_depictive_gerund(words: Sequence[Word], index: int) -> None:
+    """Read the last word as a verb in "is in the field weeding" and "left the faucet running"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.category is not Category.NOUN or previous.category is not Category.NOUN or not word.has_gerund_suffix:
+        return
+    if word.is_in("noun_in_ing") or Category.VERB not in word.readings:
+        return
+    governor = get_word(words, index - 3)
+    is_located = governor.is_in("place_preposition") and find_earlier_verb(words, index).lemma == "be"
+    is_object = governor.lemma in ("leave", "keep", "hear", "see")
+    is_determined = get_word(words, index - 2).category in SPECIFIER_CATEGORIES
+    if (is_located or is_object) and is_determined and following.category in CLAUSE_SEPARATORS:
+        set_category(word, Category.VERB)
+
+
+@triggered_by(classes=["adjectival_verb"])
+def _repair_resultative_adjective(words: Sequence[Word], index: int) -> None:
+    """Read "clean" as an adjective in "bring it back clean"."""
+    previous, word, following = get_neighbors(words, index)
+    is_final = following.category in CLAUSE_SEPARATORS
+    if word.text == word.lemma and word.is_in("adjectival_verb") and previous.text in ("back", "home") and is_final:
+        set_category(word, Category.ADJECTIVE)
+
+
+@triggered_by("this", "last", "next", "every")
+def _end_fronted_time_phrase(words: Sequence[Word], index: int) -> None:
+    """End the phrase after "month" in "this month things are tight", and find the command in "next time call"."""
+    previous, word, following = get_neighbors(words, index)
+    is_time = previous.text in ("this", "last", "next", "every") and word.is_in("time_noun")
+    if is_time and following.category in NOMINAL_CATEGORIES and starts_clause(words, index - 1):
+        word.ends_phrase = True
+        if following.is_in("command_verb") and not following.is_plural and not get_word(words, index + 2).is_finite:
+            set_category(following, Category.VERB)
+
+
+@triggered_by("give")
+def _end_recipient_phrase(words: Sequence[Word], index: int) -> None:
+    """End the phrase after "dog" in "give the dog food", but not in "give the dog food to Ana"."""
+    specifier, recipient, theme = get_neighbors(words, index)
+    is_object = get_word(words, index - 2).lemma == "give" and specifier.category in SPECIFIER_CATEGORIES
+    has_other_argument = get_word(words, index + 2).category in SPECIFIER_CATEGORIES or any(
+        word.text in ("to", "away") for word in words[index + 2 : index + 3]
+    )
+    if is_object and recipient.is_in("dependent_noun") and theme.category is Category.NOUN and not has_other_argument:
+        recipient.ends_phrase = True
+
+
+@triggered_by("the")
+def _end_antecedent_phrase(words: Sequence[Word], index: int) -> None:
+    """End the phrase after "car" in "the car Djon bought"."""
+    article, noun, subject = get_neighbors(words, index)
+    if article.text != "the" or noun.category is not Category.NOUN or noun.is_capitalized or noun.is_in("title"):
+        return
+    is_named = subject.category is Category.NAME or subject.is_in("address_noun")
+    has_other_verb = sum(word.category is Category.VERB for word in words) > 1
+    if is_named and has_other_verb and get_word(words, index + 2).category is Category.VERB:
+        noun.ends_phrase = True
+
+
+NOMINAL_REPAIR_RULES = (
+    _repair_counted_noun,
+    _repair_dish_participle,
+    _repair_depictive_gerund,
+    _repair_resultative_adjective,
+    _end_fronted_time_phrase,
+    _end_recipient_phrase,
+    _end_antecedent_phrase,
+)
