@@ -7,13 +7,15 @@ from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
-GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit"}
+GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit", "stand", "bear"}
 GERUND_IDIOM_ENDINGS = ("get used to", "be used to", "look forward to")
 OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike"})
 GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
 INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
 BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
 INFINITIVE_OBJECT_VERBS = SEMANTIC_CLASSES["infinitive_object_verb"]
+PASSIVE_INFINITIVE_VERBS = frozenset({"need", "want", "deserve", "like", "wait", "wait for", "hope", "prefer", "ask"})
+PREVENTING_VERBS = frozenset({"ban", "forbid", "prohibit", "prevent", "stop", "keep"})
 REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", "seem", "mean"})
 INFINITIVE_NOUNS = SEMANTIC_CLASSES["infinitive_noun"]
 GERUND_PREDICATES = frozenset(
@@ -44,7 +46,7 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     if governor.head.has(Feature.MODAL) or (is_auxiliary and not governor.is_a(Category.ADJECTIVE)):
         return VerbForm.GERUND if english.endswith(GERUND_IDIOM_ENDINGS) else VerbForm.BASE
     if verb.is_a(Category.PARTICIPLE) and not verb.find_word(Category.COPULA):
-        return VerbForm.INFINITIVE if english in ("need", "want", "deserve", "like") else VerbForm.PARTICIPLE
+        return VerbForm.INFINITIVE if english in PASSIVE_INFINITIVE_VERBS else VerbForm.PARTICIPLE
     if (
         verb.has(Feature.PERFECT)
         or (english == "seem" and verb.has(Feature.PAST))
@@ -72,7 +74,10 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
     if verb.find_word(Category.COPULA) and verb.words[0].lemma != "ser":
         return None
     if verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
+        if parent.head.lemma == "poi" and verb.before.is_nominal and not verb.before.head.has(Feature.PERSON):
+            return VerbForm.INFINITIVE
         is_perceived = parent.head.english in ("see", "hear", "find", "spend", "stay")
+        is_perceived |= parent.head.has(Feature.TEMPORARY) and verb.head.english not in REPORTING_VERBS
         return (
             VerbForm.GERUND if is_perceived or (is_parent_main and parent.head.english not in REPORTING_VERBS) else None
         )
@@ -93,6 +98,14 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
     if preposition.head.english.endswith("to") and lemma != "dividu a":
         preposition.is_hidden = preposition.head.english == "to"
         return VerbForm.INFINITIVE if preposition.is_hidden else VerbForm.BASE
+    if lemma == "di" and governor.is_nominal and governor.before.head.english in PREVENTING_VERBS:
+        preposition.set_english("from")
+        return VerbForm.GERUND
+    if lemma == "pa" and governor.head.lemma == "e" and governor.before.is_a(Category.NOUN):
+        is_thing = not governor.before.head.has(Feature.PERSON)
+        if is_thing and preposition.next.next.is_a(Category.NOUN):
+            preposition.set_english("for")
+            return VerbForm.GERUND
     if (lemma == "di" and governor_english in GERUND_VERBS) or governor_english == "end up":
         preposition.is_hidden = True
         return VerbForm.GERUND

@@ -109,6 +109,8 @@ def is_single_event(clause: Clause) -> bool:
     verb, opener = clause.verb, clause.opener
     is_novelty = verb.next.has(Feature.INDEFINITE) and any(word.english == "new" for word in verb.next.words)
     is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
+    if _is_instructed_result(clause) or _is_expected_delay(clause):
+        return True
     if (
         (is_asked_when or is_novelty or _is_prediction(clause))
         and not verb.has(Feature.STATIVE)
@@ -147,6 +149,7 @@ def is_state(clause: Clause) -> bool:
     english = clause.verb.head.english
     return (
         english in STATE_VERBS
+        or english.startswith(("smell of", "taste of"))
         or (english.startswith("be ") and english != "be born")
         or (clause.verb.head.lemma == "parse" and english.startswith("look"))
     )
@@ -154,8 +157,15 @@ def is_state(clause: Clause) -> bool:
 
 def is_indirect_question(clause: Clause) -> bool:
     parent = clause.parent
+    if parent is not None and parent.opener.has(Feature.CONDITIONAL) and _is_alternative(clause):
+        return is_indirect_question(parent)
     is_reporting = parent is not None and parent.verb.head.english in ("know", "ask", "see", "wonder")
     return is_reporting and clause.opener.has(Feature.CONDITIONAL)
+
+
+def _is_alternative(clause: Clause) -> bool:
+    """si N ta bai ô si N ta fika -> if I will go or if I will stay"""
+    return clause.subject is not None and clause.subject.previous.previous.head.english == "or"
 
 
 def _names_date(clause: Clause) -> bool:
@@ -178,7 +188,26 @@ def _is_arrangement(clause: Clause) -> bool:
     has_addressee = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.SECOND)
     is_offer = clause.is_inverted and clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     is_offer &= verb.head.english in ("drink", "eat", "have", "take") and verb.next.has(Feature.INDEFINITE)
-    return is_stay or is_offer or (has_addressee and clause.is_main and is_in_class(verb.head, "promised_verb"))
+    has_addressee |= verb.next.head.english == "with" and verb.next.next.head.has(Feature.SECOND)
+    return (
+        is_stay
+        or is_offer
+        or (has_addressee and clause.is_main and (is_in_class(verb.head, "promised_verb") or verb.head.english == "go"))
+    )
+
+
+def _is_instructed_result(clause: Clause) -> bool:
+    """prova, bu ta gosta -> try it, you will like it"""
+    parent = find_finite_parent(clause)
+    is_outcome = clause.verb.head.english.startswith(("like", "love", "see", "understand")) and clause.is_main
+    return is_outcome and parent is not None and parent.form is VerbForm.IMPERATIVE
+
+
+def _is_expected_delay(clause: Clause) -> bool:
+    """inda bu ta dimora? -> will you still take long?"""
+    return clause.verb.head.lemma.startswith("dimora") and any(
+        word.lemma == "inda" for word in list_clause_words(clause)
+    )
 
 
 def _is_reaction(clause: Clause) -> bool:
@@ -202,5 +231,8 @@ def _is_prediction(clause: Clause) -> bool:
     is_announced &= clause.verb.head.english not in ROUTINE_VERBS | FEELING_VERBS and not parent.verb.has(
         Feature.IMPERFECTIVE
     )
-    is_warning = parent.form is VerbForm.IMPERATIVE and clause.opener.is_a(Category.BOUNDARY)
+    is_prohibition = parent.verb.head.english == "can" and parent.verb.find_word(Category.NEGATION) is not None
+    is_prohibition &= clause.verb.next.head.has(Feature.SECOND)
+    is_result = clause.opener.is_a(Category.BOUNDARY, Category.CONJUNCTION)
+    is_warning = (parent.form is VerbForm.IMPERATIVE or is_prohibition) and is_result
     return is_expected or is_announced or is_warning or clause.opener.english == "otherwise"

@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from kriolu.engine.to_english.clause_structure import Clause
-from kriolu.engine.to_english.time_cues import has_time_cue, list_clause_words
+from kriolu.engine.to_english.complements import VerbForm
+from kriolu.engine.to_english.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import Category, Feature
 
@@ -12,6 +13,8 @@ GENERIC_TIMES = frozenset(
     {"at night", "during the day", "during the week", "the night before", "here and there", "in turns", "nowadays"}
 )
 RESTRICTIVE_ADVERBS = frozenset({"only", "even"})
+DEGREE_ADVERBS = frozenset({"a lot", "little", "too much", "well", "badly", "better"})
+DISPOSITION_STATES = ("understand", "prefer", "like", "hate")
 # These describe an ability or a lasting arrangement.
 DISPOSITION_VERBS = ("get along", "share", "advise", "recommend", "bite", "be in charge")
 
@@ -39,8 +42,25 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_negated = clause.verb.find_word(Category.NEGATION) is not None
     is_disposition |= is_negated and clause.verb.head.english in ("hear", "see") and not clause.verb.next.is_nominal
     is_disposition |= not is_negated and not clause.is_inverted and any(word.english == "still" for word in words)
+    is_disposition |= clause.verb.head.english == "say" and clause.verb.next.is_a(Category.COMPLEMENTIZER)
+    is_disposition |= clause.verb.head.english.startswith(("live", "work", "wear")) and any(
+        word.english == "now" for word in words
+    )
     is_disposition |= clause.opener.lemma == "modi" and clause.verb.head.lemma == "txoma"
-    return has_rate or has_generic_time or is_local_custom or is_disposition or _is_restricted(clause, clauses)
+    is_explicit = has_rate or has_generic_time or is_local_custom or is_disposition
+    return is_explicit or _is_restricted(clause, clauses) or _is_characterizing(clause, clauses)
+
+
+def _is_characterizing(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """es ta paga poku -> they pay little; N ta intende, mas N ka ta papia -> I understand, but I don't speak"""
+    if any(other.form is VerbForm.IMPERATIVE or other.opener.has(Feature.IRREALIS) for other in clauses):
+        return False
+    parent = find_finite_parent(clause)
+    is_elaboration = parent is not None and parent.verb.head.english.startswith(DISPOSITION_STATES)
+    is_elaboration &= clause.opener.english in ("but", "because") and (parent or clause).verb.has(Feature.IMPERFECTIVE)
+    has_degree = any(word.english in DEGREE_ADVERBS for word in list_clause_words(clause))
+    is_personal = clause.subject is not None and clause.subject.head.has(Feature.FIRST, Feature.SECOND)
+    return is_elaboration or (has_degree and not is_personal and clause.verb.head.english != "like")
 
 
 def _is_restricted(clause: Clause, clauses: Sequence[Clause]) -> bool:

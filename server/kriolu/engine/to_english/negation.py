@@ -13,6 +13,7 @@ POLARITY_FORMS = {
     "nobody": "anyone",
     "nobody else": "anyone else",
     "nothing else": "anything else",
+    "for nothing": "for anything",
     "no one": "anyone",
     "no": "any",
     "none": "any",
@@ -26,7 +27,8 @@ POLARITY_FORMS = {
     "never again": "ever again",
 }
 NEGATIVE_WORDS = frozenset(
-    {"nothing", "nobody", "no one", "no", "none", "never", "never again", "neither", "hardly ever", "almost never"}
+    {"nothing", "nothing else", "nobody", "nobody else", "no one", "no", "none", "neither"}
+    | {"never", "never again", "hardly ever", "almost never"}
 )
 INTRANSITIVE_VERBS = frozenset({"sleep", "rain", "rest", "grow", "improve", "get better", "hurt"})
 SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)

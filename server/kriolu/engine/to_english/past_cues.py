@@ -20,7 +20,9 @@ def is_completed(clause: Clause) -> bool:
 
 
 def is_prospective(clause: Clause) -> bool:
-    is_marked = clause.form is VerbForm.FINITE and clause.verb.has(Feature.IMPERFECTIVE, Feature.MODAL)
+    is_marked = clause.form is VerbForm.FINITE and (
+        clause.verb.has(Feature.IMPERFECTIVE, Feature.MODAL) or clause.verb.head.english == "want"
+    )
     return clause.form is VerbForm.IMPERATIVE or (is_marked and not is_completed(clause))
 
 
@@ -74,8 +76,17 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return True
     if english == "cost":
         return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
+    if english == "know" and any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses):
+        return clause.is_main and verb.head.lemma == "konxe"
+    if verb.head.english.startswith("be enough") and verb.head.lemma.startswith("txiga"):
+        return verb.find_word(Category.NEGATION) is not None
     if english in ("like", "love") and _has_past_object(clause, clauses):
         return True
+    return _continues_past_event(clause)
+
+
+def _continues_past_event(clause: Clause) -> bool:
+    verb, english = clause.verb, clause.verb.head.english.partition(" ")[0]
     parent = find_finite_parent(clause)
     if (
         parent is None
@@ -83,12 +94,36 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
         or parent.verb.has(Feature.PERFECT, Feature.FUTURE, Feature.IMPERFECTIVE)
     ):
         return False
-    if english == "remember" or verb.head.english == "be worth it":
+    if english in ("remember", "believe", "agree") or verb.head.english == "be worth it":
         return clause.opener.english in ("and", "but", "because")
     is_negated = verb.find_word(Category.NEGATION) is not None
     if english == "like":
         return clause.opener.english in ("and", "but") and not verb.after.is_a(*VERBS)
     return english in ("want", "can") and is_negated and clause.opener.english == "but"
+
+
+def is_past_intention(clause: Clause) -> bool:
+    """el ka fla undi ki el ta baba -> he didn't say where he was going; for a past imperfective"""
+    verb, parent = clause.verb, clause.parent
+    if not verb.head.english.startswith("go") or has_time_cue(clause, Feature.HABITUAL):
+        return False
+    is_reported = parent is not None and parent.verb.head.english in ("say", "tell", "ask", "know")
+    is_abandoned = verb.next.is_a(Category.VERB) and any(
+        chunk.head.english == "but" for chunk in verb.iterate_forward()
+    )
+    return (is_reported and clause.opener.english == "where") or is_abandoned
+
+
+def _has_present_obstacle(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """N ta djudaba-bu, mas N ka ten ténpu -> I would help you, but I don't have time"""
+    return any(
+        other.parent is clause
+        and other.opener.english == "but"
+        and other.verb.has(Feature.STATIVE)
+        and not is_completed(other)
+        and PRESENT_ADVERBS.isdisjoint(word.english for word in list_clause_words(other))
+        for other in clauses
+    )
 
 
 def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -103,7 +138,10 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return False
     chunks = [*verb.iterate_backward(), *verb.iterate_forward()]
     has_supposition = any(
-        (chunk.head.english == "without" and chunk.next.is_a(Category.TONIC))
+        (
+            chunk.head.english == "without"
+            and (chunk.next.is_a(Category.TONIC) or chunk.next.find_word(Category.POSSESSIVE))
+        )
         or (chunk.head.english == "place" and chunk.find_word(Category.POSSESSIVE))
         for chunk in chunks
     )
@@ -113,18 +151,28 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_dilemma &= clause.parent is not None and clause.parent.verb.find_word(Category.NEGATION) is not None
     has_hypothesis_word = any(word.english in HYPOTHESIS_WORDS for word in list_clause_words(clause))
     is_free_choice = has_hypothesis_word and not verb.find_word(Category.NEGATION)
+    is_sacrifice |= verb.head.english.startswith("do") and any(
+        "same" in word.english.split() for word in (verb.head, *verb.next.words)
+    )
+    has_supposition |= _has_present_obstacle(clause, clauses)
     return has_supposition or is_sacrifice or is_feeling or is_dilemma or is_free_choice
 
 
 def is_experience(clause: Clause) -> bool:
-    """N nunka ka bai -> I have never gone; é purmeru bês ki N bai -> it is the first time that I have gone"""
-    verb, parent = clause.verb, clause.parent
+    """N nunka ka bai -> I have never gone"""
+    verb = clause.verb
     words = list_clause_words(clause)
     is_negative = verb.find_word(Category.NEGATION) is not None or verb.has(Feature.NEGATIVE)
     if is_negative and any(
         word.lemma in ("inda", "nunka", "ti inda") or word.english in ("so far", "until now") for word in words
     ):
         return True
+    return is_first_occurrence(clause)
+
+
+def is_first_occurrence(clause: Clause) -> bool:
+    """é purmeru bês ki N bai -> it is the first time that I have gone"""
+    parent = clause.parent
     if parent is None or parent.verb.head.lemma != "e" or not clause.opener.is_a(Category.RELATIVE):
         return False
     return any(word.english.endswith("time") for word in parent.verb.next.words)

@@ -5,33 +5,31 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.complements import VerbForm
+from kriolu.engine.to_english.future_choice import is_future, is_planned_motion
 from kriolu.engine.to_english.future_cues import (
     PRESENT_VERBS,
     STATE_VERBS,
     has_future_context,
-    has_pronoun_subject,
-    is_future_state,
     is_indirect_question,
     is_repetition,
-    is_single_event,
     is_state,
 )
-from kriolu.engine.to_english.habit_cues import is_habit
 from kriolu.engine.to_english.past_cues import (
     has_past_frame,
     is_completed,
     is_experience,
+    is_first_occurrence,
     is_hypothetical,
     is_lifelong_attitude,
     is_narrated_state,
     is_past_belief,
     is_past_cleft,
     is_past_counterfactual,
+    is_past_intention,
     is_prospective,
     precedes_past_event,
 )
-from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.time_cues import has_starting_point, has_time_cue, list_clause_words
+from kriolu.engine.to_english.time_cues import find_finite_parent, has_starting_point, has_time_cue, list_clause_words
 from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
 PAST_ERAS = frozenset({"back then", "long ago", "in the old days", "formerly", "in the past", "at that time"})
@@ -97,14 +95,15 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
     if clause.verb.head.english == "stop" and clause.verb.find_word(Category.NEGATION):
         return Tense(modal="would" if is_past else "will")
     marker_sources = " ".join(word.source.lower() for word in clause.verb.words if word.is_a(Category.MARKER))
-    is_future = marker_sources.startswith("ta sta")
-    return Tense(is_past, "will" if is_future and not is_past else None, is_progressive=not is_state(clause))
+    is_predicted = marker_sources.startswith("ta sta")
+    is_perfect = any(word.has(Feature.PERFECT) and word.source.lower().startswith("ten") for word in clause.verb.words)
+    return Tense(is_past, "will" if is_predicted and not is_past else None, is_perfect, not is_state(clause))
 
 
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
     if any(word.source.lower() in ("tevi", "tiv", "foi") for word in clause.verb.words) and is_experience(clause):
         return Tense(is_perfect=True)
-    if not is_past and is_lifelong_attitude(clause):
+    if not is_past and (is_lifelong_attitude(clause) or clause.verb.head.english.startswith("hear from")):
         return Tense(is_perfect=True)
     if clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
         is_narrative = clause.opener.source.lower() in ("kantu", "kántu") and not any(map(is_prospective, clauses))
@@ -113,12 +112,22 @@ def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool)
     if clause.verb.find_word(Category.COPULA):
         if clause.verb.head.has(Feature.TEMPORARY) and clause.is_main and not is_past and _has_future_delay(clause):
             return Tense(modal="will")
+        if clause.verb.head.has(Feature.TEMPORARY) and _spans_current_period(clause):
+            return Tense(is_past, is_perfect=not is_past)
         is_dated = (clause.subject or clause.verb).previous.head.has(Feature.PAST) and clause.verb.head.has(
             Feature.TEMPORARY
         )
         is_dated |= clause.verb.previous.head.english in ("yesterday", "last night")
         return Tense(is_past or is_dated or is_past_cleft(clause, clauses))
     return Tense(is_past or has_time_cue(clause, Feature.PAST) or is_narrated_state(clause, clauses))
+
+
+def _spans_current_period(clause: Clause) -> bool:
+    """sta nubladu dia interu -> it has been cloudy all day"""
+    state = clause.verb.next
+    is_condition = state.is_a(Category.ADJECTIVE) and state.head.english not in ("open", "closed", "free")
+    is_undated = not has_time_cue(clause, Feature.FUTURE, Feature.PAST, Feature.HABITUAL, Feature.SCHEDULED)
+    return is_condition and state.next.head.english in ("all day", "all week", "all morning") and is_undated
 
 
 def _has_future_delay(clause: Clause) -> bool:
@@ -140,6 +149,8 @@ def _is_continuing(clause: Clause) -> bool:
 
 
 def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    if is_past_intention(clause):
+        return Tense(is_past=True, is_progressive=True)
     if is_hypothetical(clause, clauses):
         return Tense(modal="would", is_perfect=any(map(is_past_counterfactual, clauses)))
     if clause.verb.find_word(Category.NEGATION) and clause.verb.head.english in NEGATED_PAST_MODALS:
@@ -155,50 +166,25 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
 
 
 def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
-    verb, parent = clause.verb, clause.parent
+    parent = clause.parent
     if (clause.opener.has(Feature.IRREALIS) or clause.opener.english == "while") and not is_indirect_question(clause):
         return Tense()
-    is_recurring = has_time_cue(clause, Feature.HABITUAL) or any(
-        other.opener.english == "every time" for other in clauses
-    )
-    if is_recurring and not has_time_cue(clause, Feature.FUTURE):
-        is_promise = verb.has(Feature.NEGATIVE) and verb.head.english in ("forget", "leave")
-        is_promise |= any(word.english == "always" for word in list_clause_words(clause)) and (
-            verb.head.lemma == "ser" or (verb.head.english == "be" and verb.head.lemma == "fika")
-        )
-        return Tense(modal="will" if is_promise else None)
     if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
         return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
+    if is_first_occurrence(clause) and any(word.english == "first" for word in (parent or clause).verb.next.words):
+        return Tense(is_perfect=True)
     if clause.is_inverted and clause.opener.english in ("what", "which") and _is_deliberation(clause):
         return Tense(modal="should")
-    is_suggestion = clause.opener.english == "why" and verb.find_word(Category.NEGATION) is not None
-    is_method = clause.opener.english == "how" and (verb.has(Feature.PASSIVE) or verb.head.english in ("go", "get"))
-    if is_suggestion or is_method or is_habit(clause, clauses):
+    if not is_future(clause, clauses):
         return Tense()
-    if has_future_context(clause, clauses) or is_repetition(clause):
-        return Tense(modal="will")
-    is_motion = verb.head.lemma.partition(" ")[0] in ("bai", "ben") and verb.head.english.startswith(("go", "come"))
-    is_motion &= not any(
-        word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")
-        for word in list_clause_words(clause)
-    )
-    is_personal = (
-        has_pronoun_subject(clause)
-        or clause.opener.english in ("who", "how many people")
-        or clause.opener.is_a(Category.COMPLEMENTIZER)
-    )
-    is_personal |= (
-        clause.subject is not None and clause.subject.head.has(Feature.PERSON) and verb.next.is_a(Category.OBJECT)
-    )
-    is_personal |= verb.next.head.english in ("now", "soon", "right now")
-    if is_motion and is_personal and not clause.opener.is_a(Category.RELATIVE):
-        return Tense(is_progressive=True)
-    return Tense(modal="will" if is_single_event(clause) or is_future_state(clause) else None)
+    is_arranged = is_planned_motion(clause) and not has_future_context(clause, clauses) and not is_repetition(clause)
+    return Tense(is_progressive=True) if is_arranged else Tense(modal="will")
 
 
 def _is_deliberation(clause: Clause) -> bool:
     """kuze ki N ta faze? -> what should I do?"""
-    return clause.subject is not None and clause.subject.head.english == "I" and not is_state(clause)
+    is_speaker = clause.subject is not None and clause.subject.head.english == "I"
+    return is_speaker and not is_state(clause) and not has_time_cue(clause, Feature.HABITUAL)
 
 
 def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
@@ -210,8 +196,9 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
         is_pending = clause.opener.has(Feature.CONDITIONAL) or clause.opener.english == "for when"
+        is_pending |= any(other.verb.has(Feature.FUTURE) for other in clauses)
         return Tense(is_past=has_past_main_clause and not is_pending)
-    if _is_performative(clause):
+    if _is_performative(clause) or _continues_command(clause):
         return Tense(is_past)
     if _is_subjunctive(clause):
         return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
@@ -221,6 +208,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         and clause.subject is not None
         and clause.subject.previous.previous.head.english in ("everything", "anything")
     )
+    is_universal |= clause.subject_kind is SubjectKind.SHARED and _has_generic_subject(clause)
     if (clause.opener.english in ("when", "after") or is_universal or is_destination) and any(
         other.is_main and is_prospective(other) for other in clauses
     ):
@@ -233,6 +221,18 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
             else Tense(is_past=True)
         )
     return Tense(is_past, is_perfect=True) if is_experience(clause) else Tense(is_past=True)
+
+
+def _has_generic_subject(clause: Clause) -> bool:
+    return clause.subject is not None and clause.subject.head.english in ("everyone", "everybody", "anyone")
+
+
+def _continues_command(clause: Clause) -> bool:
+    """djobe présu y dipôs bu fla-m -> look at the price and then you tell me"""
+    parent, subject = find_finite_parent(clause), clause.subject
+    if parent is None or subject is None or parent.form is not VerbForm.IMPERATIVE:
+        return False
+    return subject.head.english in ("you", "we") and subject.previous.head.english in ("then", "and then", "and")
 
 
 def _is_performative(clause: Clause) -> bool:

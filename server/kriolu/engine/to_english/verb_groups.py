@@ -116,11 +116,17 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     phrase = verb.head.english.replace("have", "be", 1) if _is_existential(clause) else verb.head.english
     if phrase in CAUSED_STATES and verb.next.is_nominal and not verb.next.is_subject:
         phrase = phrase.replace("get", "make", 1)
+    if _shares_copula(clause):
+        return Conjugation("", inflect_verb(phrase, "VBN"))
+    if phrase == "operate" and is_passive:
+        phrase = "operate on"
     if clause.form is VerbForm.FINITE and not _shares_negated_auxiliary(clause):
         phrase = MOTION_SERIAL.sub(r"\1 to ", phrase)
         agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
         if clause.subject_kind is SubjectKind.EXISTENTIAL:
             pivot = verb.after.after if verb.after.head.english in APPROXIMATORS else verb.after
+            if clause.opener.is_a(Category.QUESTION):
+                pivot = next((chunk for chunk in verb.iterate_backward() if chunk.find_word(Category.QUESTION)), pivot)
             agreement = get_agreement(pivot if pivot.is_nominal or pivot.is_a(Category.QUESTION) else None)
         tense = choose_tense(clause, clauses)
         is_subjunctive = (
@@ -169,6 +175,15 @@ def _shares_negated_auxiliary(clause: Clause) -> bool:
     is_coordinated = clause.opener.lemma == "nen" and clause.subject_kind is SubjectKind.SHARED
     is_parent_negated = parent is not None and parent.verb.find_word(Category.NEGATION) is not None
     return is_coordinated and is_parent_negated and not clause.verb.find_word(Category.NEGATION, Category.COPULA)
+
+
+def _shares_copula(clause: Clause) -> bool:
+    """ropa sta labadu y lizadu -> the clothes are washed and ironed"""
+    verb = clause.verb
+    is_coordinated = (
+        verb.is_a(Category.PARTICIPLE) and len(verb.words) == 1 and verb.previous.is_a(Category.CONJUNCTION)
+    )
+    return is_coordinated and verb.previous.previous.find_word(Category.COPULA) is not None and not clause.is_inverted
 
 
 def _is_unrealized(verb: Chunk) -> bool:

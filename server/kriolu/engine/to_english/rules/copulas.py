@@ -128,7 +128,20 @@ def _convert_negated_health(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="well" if is_person else "right")]) if is_negated else None
 
 
+@define_rule(Category.COPULA)
+def _convert_absence(cursor: Cursor) -> Rewrite:
+    """ka staba ningen -> there was nobody"""
+    is_subjectless = cursor[-1].is_a(Category.NEGATION) and cursor[-2].is_a(
+        Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION
+    )
+    if not (is_subjectless and cursor[0].has(Feature.TEMPORARY) and cursor[1].lemma in ("ningen", "nada")):
+        return None
+    is_predicated = cursor[2].is_a(Category.ADJECTIVE, Category.PARTICIPLE)
+    return None if is_predicated else (1, [replace(cursor[0], category=Category.VERB, english="have", lemma="ten")])
+
+
 COPULA_RULES = (
+    _convert_absence,
     _insert_copula_after_pronoun,
     _insert_copula_in_verbless_sentence,
     _convert_stranded_marker,

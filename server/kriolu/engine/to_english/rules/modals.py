@@ -28,7 +28,8 @@ def _convert_ability(cursor: Cursor) -> Rewrite:
     previous = cursor[-1 - cursor[-1].is_a(Category.ADVERB)]
     if cursor[0].english == "succeed" and not cursor[1].is_a(*VERBS):
         return None
-    if previous.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
+    is_supposed = cursor.words[0].lemma == "sen" and cursor[0].has(Feature.PAST)
+    if previous.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE) and not is_supposed:
         return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.STATIVE)]
     if previous.is_a(Category.NEGATION):
         return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.PAST)]
@@ -57,7 +58,7 @@ def _convert_probability(cursor: Cursor) -> Rewrite:
     is_state |= verb.lemma == "ser" and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
     is_state |= is_in_class(verb, "involuntary_verb") and verb.english not in ("rain", "need", "hurt", "be late")
     is_state |= verb.english == "have" and cursor[2].lemma.endswith("du") and not cursor[-1].has(Feature.SECOND)
-    is_state |= verb.lemma == "sta"
+    is_state |= verb.lemma == "sta" or (verb.english == "be" and cursor[2].has(Feature.IMPERFECTIVE))
     is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION)
     is_passive = verb.is_a(Category.COPULA) and cursor[2].is_a(Category.PARTICIPLE)
     if not is_state or not is_asserted or cursor[0].has(Feature.PAST) or is_passive:

@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.linking_verbs import LINKING_VERB_RULES
 from kriolu.engine.to_english.rules.modals import MODAL_RULES
+from kriolu.engine.to_english.rules.perfects import PERFECT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
@@ -80,10 +81,10 @@ def _convert_wish(cursor: Cursor) -> Rewrite:
     if cursor[1].lemma == "staba":
         wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
         return 2, [wish, convert_word(cursor[1], Category.FIXED, f"{cursor[-1].english} were")]
-    is_inquiry = cursor[1].english in ("know", "ask")
+    is_current = cursor[1].english in ("know", "ask") or any(word.lemma == "oras ki" for word in cursor.words_after)
     if cursor[1].english == "only":
         return 2, [convert_word(cursor[1], Category.ADVERB, "just", Feature.PREVERBAL), cursor[0]]
-    if not is_inquiry and any(
+    if not is_current and any(
         word.is_a(Category.SUBORDINATOR) or word.has(Feature.PAST) for word in cursor.words_after
     ):
         return None
@@ -261,6 +262,7 @@ VERB_RULES = (
     _convert_past_event,
     *LINKING_VERB_RULES,
     *MODAL_RULES,
+    *PERFECT_RULES,
     _convert_apology,
     _convert_discovery,
     _insert_subject_of_worth,
