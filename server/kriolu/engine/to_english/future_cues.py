@@ -39,7 +39,7 @@ def is_future_state(clause: Clause) -> bool:
     is_possession &= not any(word.english == "left" for word in list_clause_words(clause))
     is_forecast = clause.verb.head.english == "rain" and clause.verb.next.is_a(Category.BOUNDARY)
     is_outcome = any(word.lemma in ("ser", "sta") and word.is_a(Category.COPULA) for word in clause.verb.words) or (
-        clause.verb.after.head.english in ("ready", "closed") and clause.verb.head.lemma == "fika"
+        clause.verb.after.head.english in ("ready", "closed") and clause.verb.head.lemma.startswith("fika")
     )
     is_outcome |= clause.verb.head.english == "be ready" or (
         clause.subject is clause.verb.next and clause.verb.head.english == "come"

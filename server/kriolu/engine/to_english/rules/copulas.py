@@ -98,6 +98,9 @@ def _complete_presence(cursor: Cursor) -> Rewrite:
     """bu mai ka sta -> your mother is not there"""
     subject = cursor[-1 - cursor[-1].is_a(Category.NEGATION)]
     is_person = subject.is_a(Category.SUBJECT, Category.NAME) or subject.has(Feature.PERSON)
+    is_condition = cursor[-3].has(Feature.CONDITIONAL) and not any(
+        word.is_a(Category.COPULA) for word in cursor.words_before
+    )
     has_other_predicate = any(
         word.is_a(
             Category.QUESTION,
@@ -108,7 +111,7 @@ def _complete_presence(cursor: Cursor) -> Rewrite:
             Category.PREPOSITION,
         )
         or word.english == "as"
-        for word in cursor.words_before
+        for word in (cursor.list_clause_before() if is_condition else cursor.words_before)
     )
     if (
         not cursor[0].has(Feature.TEMPORARY)

@@ -72,6 +72,8 @@ def _convert_state(cursor: Cursor) -> Rewrite:
             word.english in ("when", "every time") for word in cursor.words
         )
         english = "get" if cursor[-1].has(Feature.PROGRESSIVE) or (is_reaction and state.english == "sad") else "be"
+    elif state.lemma == "tudu" and cursor[offset + 1].is_a(Category.ADJECTIVE):
+        english = None if is_in_class(cursor[offset + 1], "maintained_state") else "get"
     elif state.english in ("like this", "like that") and cursor[offset + 1].is_a(Category.BOUNDARY):
         english = "be" if any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before()) else "stay"
     else:
