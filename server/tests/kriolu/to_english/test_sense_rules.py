@@ -34,9 +34,13 @@ def test_rule_for_a_prepositional_verb_glosses_both_source_words(analyze):
     assert (verb.source, verb.english) == ("kai di", "fall off")
 
 
-def test_every_rule_names_a_lemma_of_the_lexicon():
-    lemmas = {fold_text(entry.santiago) for entry in load_lexicon().entries}
+def test_every_rule_names_a_form_of_the_lexicon():
+    entries = load_lexicon().entries
+    forms = {
+        fold_text(form) for entry in entries for form in (entry.santiago, entry.barlavento, *entry.variants) if form
+    }
+    participles = {stem + "du" for form in forms for stem in (form, form.removesuffix("e") + "i")}
     rows = read_grammar_rows("sense_rules.tsv", COLUMNS)
-    rule_lemmas = {form.split()[0] for row in rows for form in row.get_list("kriolu")}
+    rule_forms = {form.split()[0] for row in rows for form in row.get_list("kriolu")}
 
-    assert rule_lemmas - lemmas == set()
+    assert rule_forms - forms - participles == set()
