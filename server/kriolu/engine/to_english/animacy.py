@@ -2,11 +2,11 @@
 
 from collections.abc import Sequence
 
+from kriolu.engine.to_english.animacy_cues import is_personal, requires_person, requires_thing
 from kriolu.engine.to_english.antecedents import (
     IMPERSONAL_ADJECTIVES,
     find_subject,
     get_subject_pronoun,
-    has_thing_in_idiom,
     is_described_thing,
     is_female,
     is_person,
@@ -36,6 +36,7 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
         antecedents = [topic]
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
         antecedents = [other for other in antecedents if other is not find_subject(pronoun)]
+        antecedents.sort(key=lambda other: not other.is_a(Category.OBJECT))
     person = next((get_subject_pronoun(other) for other in antecedents if is_person(other)), default_person)
     is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE) and not antecedents
     if is_cleft or pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
@@ -45,10 +46,13 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     else:
         rule_choice = _choose_object_pronoun(pronoun, antecedents, person, model)
     rule_label = "person" if rule_choice in ("he", "she") else "thing"
-    if pronoun.is_subject and not antecedents and has_thing_in_idiom(pronoun) and not _is_personal(pronoun.after):
-        return "it"
+    if requires_person(pronoun, antecedents):
+        return person
+    if requires_thing(pronoun, antecedents):
+        return _get_thing_pronoun(antecedents)
     describes_thing = bool(antecedents) and rule_label == "thing" and pronoun.after.is_a(Category.COPULA)
-    if pronoun.is_subject and (describes_thing or _is_thing_event(pronoun.after)):
+    continues_person = rule_label == "person" and any(each.is_subject and is_person(each) for each in antecedents[:1])
+    if pronoun.is_subject and (describes_thing or continues_person or _is_thing_event(pronoun.after)):
         return rule_choice
     features = list_pronoun_features(pronoun, rule_label, _describe_antecedents(antecedents))
     label = ANIMACY_CLASSIFIER.choose_label(Decision(["he"], features, ANIMACY_CLASSIFIER.labels, rule_label))
@@ -100,7 +104,7 @@ def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, 
     if verb.head.english in INANIMATE_SUBJECT_VERBS or _is_thing_event(verb) or is_getting_ready or is_thing_state:
         return _get_thing_pronoun(antecedents)
     has_animal = bool(antecedents) and is_in_class(antecedents[0].head, "animal_noun")
-    if _is_personal(verb) and not has_animal:
+    if is_personal(verb) and not has_animal:
         return person
     if verb.is_a(Category.COPULA) and complement.is_a(Category.NOUN, Category.ADJECTIVE):
         if complement.head.has(Feature.FEMALE, Feature.PERSON) and is_female(complement.head):
@@ -123,9 +127,3 @@ def _is_thing_event(verb: Chunk) -> bool:
     """Return whether `verb` has no object and then happens only to things: "dry", "break"."""
     is_thing_verb = is_in_class(verb.head, "thing_event_verb") or verb.head.lemma == "funsiona"
     return is_thing_verb and not (verb.after.is_nominal or verb.after.is_a(Category.FIXED))
-
-
-def _is_personal(verb: Chunk) -> bool:
-    """Return whether only a person can be the subject of `verb`: "think", "can walk", "be sad"."""
-    predicate = verb.after if verb.has(Feature.MODAL) or verb.is_a(Category.COPULA) else verb
-    return is_in_class(predicate.head, "person_only_verb", "person_adjective") or predicate.head.has(Feature.PERSON)

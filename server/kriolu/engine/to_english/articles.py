@@ -1,6 +1,5 @@
 """Supply the article that a bare Kriolu noun lacks. Each chooser returns "the", "a", "" or, to pass, None."""
 
-from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.classifiers import ARTICLE_CLASSIFIER, Decision
 from kriolu.engine.to_english.english_model import EnglishModel
@@ -8,22 +7,19 @@ from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.noun_features import (
     get_governor,
     get_plural_advantage,
+    list_article_features,
     list_noun_features,
     list_phrase_words,
 )
 from kriolu.engine.to_english.possessives import choose_implied_possessive, find_subject_possessive
+from kriolu.engine.to_english.required_articles import choose_required_article, is_superlative, takes_no_article
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.word_classes import PREPOSITIONS
-from kriolu.engine.to_english.words import VERBS, Category, Feature
+from kriolu.engine.to_english.words import Category, Feature
 
 ARTICLES = ("the", "a", "an")
 INDEFINITE_GOVERNORS = SEMANTIC_CLASSES["indefinite_governor"]
 DEFINITE_GOVERNORS = SEMANTIC_CLASSES["definite_governor"]
-DETERMINERS = frozenset(
-    {*ARTICLES, "what", "which", "no", "any", "some", "much", "many", "every", "this", "my", "your"}
-)
 SUBSTANCE_VERBS = frozenset({"eat", "drink", "sell", "like"})
-UNIQUE_ADJECTIVES = frozenset({"only", "main", "best", "worst", "whole", "same", "following", "wrong"})
 DEFINITE_ADJECTIVES = frozenset({"first", "second", "third", "last", "next", "right"})
 QUALITY_ADJECTIVES = frozenset({"high", "low", "good", "big", "great", "new", "cheap", "nice", "true", "real"})
 CLASSIFYING_NOUNS = frozenset({"type", "kind", "form", "lack"})
@@ -56,13 +52,13 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
         return "the" if chunk.head.english.startswith(NAMES_WITH_ARTICLE) else ""
     if possessive := choose_implied_possessive(chunk):
         return possessive
-    if _takes_no_article(chunk):
+    if takes_no_article(chunk):
         return ""
-    if any(word.english in UNIQUE_ADJECTIVES for word in chunk.words if word is not chunk.head):
-        return "the"
+    if (article := choose_required_article(chunk)) is not None:
+        return article
     rule_label = _choose_by_rules(chunk, model) or "none"
-    if rule_label == "a" and get_governor(chunk).head.english in ("buy", "look for"):
-        return "a"
+    if _is_rule_reliable(chunk, rule_label):
+        return rule_label
     determiners = {"the": "the"}
     if not chunk.is_plural and not is_in_class(chunk.head, "never_counted"):
         determiners["a"] = "a"
@@ -70,18 +66,15 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
         determiners["none"] = ""
     if possessive := find_subject_possessive(chunk):
         determiners["possessive"] = possessive
-    features = [*list_noun_features(chunk, rule_label), _describe_article_counts(chunk, model)]
+    features = [*list_noun_features(chunk, rule_label), *list_article_features(chunk, model)]
     decision = Decision(list_phrase_words(chunk), features, list(determiners), rule_label)
     return determiners.get(ARTICLE_CLASSIFIER.choose_label(decision), "")
 
 
-def _describe_article_counts(chunk: Chunk, model: EnglishModel) -> str:
-    """Return the share of "a" among the noun's articles in English at large, in fifths, as a feature."""
-    noun = chunk.head.english.rpartition(" ")[2]
-    definite_count, *indefinite_counts = (model.get_count(each, noun) for each in ARTICLES)
-    total_count = definite_count + sum(indefinite_counts)
-    rank = round(5 * sum(indefinite_counts) / total_count) if total_count else "unseen"
-    return f"indefinite_rank={rank} plural={chunk.is_plural}"
+def _is_rule_reliable(chunk: Chunk, rule_label: str) -> bool:
+    if rule_label == "a":
+        return get_governor(chunk).head.english in ("buy", "look for")
+    return rule_label == "the" and chunk.is_subject and not chunk.is_plural and chunk.next.head.english == "of"
 
 
 def _may_be_bare(chunk: Chunk, rule_label: str) -> bool:
@@ -104,42 +97,6 @@ def _choose_by_rules(chunk: Chunk, model: EnglishModel) -> str:
     if article is None:
         article = _choose_for_uncountable(chunk, noun, model)
     return _choose_for_singular(chunk, model) if article is None else article
-
-
-def _takes_no_article(chunk: Chunk) -> bool:
-    head, previous = chunk.head, chunk.before
-    is_isolated = previous.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
-    is_isolated &= not previous.has(Feature.TAKES_OBJECT, Feature.TAKES_PERSON)
-    is_set_off = chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or previous.is_a(Category.PHRASE)
-    is_vocative = head.has(Feature.PERSON) and is_set_off and len(chunk.words) == 1
-    is_numbered = chunk.next.is_a(Category.NUMBER) and not is_in_class(head, "business")
-    is_label = is_numbered or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME))
-    return (
-        (is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())))
-        or previous.is_a(Category.NUMBER)
-        or (previous.is_a(Category.FIXED) and _has_determiner(previous))
-        or (
-            head.english in ("part", "time", "night", "morning")
-            and previous.is_a(Category.COPULA)
-            and len(chunk.words) == 1
-        )
-        or head.english.startswith(("the ", "a ", "an "))
-        or (head.english == "half" and len(chunk.words) == 1)
-        or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
-        or (chunk.is_subject and is_in_class(head, "abstract") and chunk.next.head.lemma not in ("di", "ki"))
-        or is_label
-        or head.has(Feature.BARE)
-        or (is_in_class(head, "articleless") and not chunk.next.is_a(Category.RELATIVE))
-        or (previous.head.english == "without" and is_in_class(head, "ingredient"))
-        or head.status is WordStatus.UNKNOWN
-    )
-
-
-def _has_determiner(idiom_part: Chunk) -> bool:
-    """Return whether the fixed text before a noun ends in its determiner: "what", "a good"."""
-    words = idiom_part.head.english.split()
-    ends_phrase = not words or words[-1] in PREPOSITIONS
-    return idiom_part.has(Feature.POSSESSOR) or (not ends_phrase and not DETERMINERS.isdisjoint(words[-2:]))
 
 
 def _choose_by_modifiers(chunk: Chunk) -> str | None:
@@ -173,13 +130,6 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
         is_specific |= following.head.lemma == "ki" and following.next.is_a(Category.SUBJECT)
         return "" if chunk.is_plural and not is_specific else "the"
     return None if not head.has(Feature.CAPITALIZED) else "" if chunk.is_plural else "the"
-
-
-def is_superlative(chunk: Chunk) -> bool:
-    """Return whether "más" or "midjor" in the noun phrase means "most" or "best"."""
-    is_indefinite = chunk.has(Feature.INDEFINITE, Feature.QUANTIFIER) or chunk.next.head.english == "than"
-    is_wanted = chunk.before.head.english in ("have", "want", "need", "look for")
-    return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or is_wanted))
 
 
 def _choose_for_uncountable(chunk: Chunk, noun: str, model: EnglishModel) -> str | None:

@@ -22,6 +22,7 @@ from kriolu.engine.to_english.words import (
 # These adjectives stay after their noun when a preposition follows.
 COMPLEMENT_ADJECTIVES = frozenset(
     {"full", "capable", "able", "responsible", "available", "similar", "close", "equal", "ready", "known", "made"}
+    | {"sitting", "standing", "lying", "hanging"}
 )
 
 
@@ -199,7 +200,7 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate |= (
         cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in ("keep", "leave") and word.lemma.endswith("du")
     ) or (cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY))
-    is_predicate &= cursor[-1].lemma != "guarda"
+    is_predicate &= cursor[-1].lemma not in ("guarda", "garda")
     is_predicate |= cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state")
     is_predicate |= word.english in ("on", "off") or word.english.startswith(("for ", "in ", "on ", "out of "))
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):

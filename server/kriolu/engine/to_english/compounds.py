@@ -102,6 +102,8 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     ):
         return False
     head = complement.head
+    if complement.words[0].english == "this" and head.english in ("week", "month", "year"):
+        return not is_in_class(noun.head, "relational", "duration")
     if complement.is_a(Category.NAME):
         is_unlisted_name = not head.entry and not head.has(Feature.PLACE) and head.status is WordStatus.KNOWN
         is_personal_noun = noun.head.has(Feature.PERSON) or noun.head.english in ("house", "car", "birthday", "name")

@@ -18,6 +18,8 @@ IRREGULAR_FORMS = {
     ("sting", "VBG"): "stinging",
     ("light", "VBN"): "lit",
     ("quit", "VBN"): "quit",
+    ("wet", "VBD"): "wet",
+    ("wet", "VBN"): "wet",
     ("babysit", "VBD"): "babysat",
     ("babysit", "VBN"): "babysat",
     ("breastfeed", "VBD"): "breastfed",
@@ -39,7 +41,10 @@ IRREGULAR_FORMS = {
 MIN_ADVERB_ZIPF = 2.8
 FLAT_ADVERBS = frozenset({"hard", "high", "late", "low", "near", "short", "large", "new", "first"})
 IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "great": "well", "fine": "well", "delicious": "well"}
-PLURAL_NOUNS = frozenset({"people", "police", "children", "clothes", "cattle", "men", "women", "teeth", "feet"})
+PLURAL_NOUNS = frozenset(
+    {"people", "police", "children", "clothes", "cattle", "men", "women", "teeth", "feet"}
+    | {"escudos", "euros", "kilos", "photos", "videos"}
+)
 # The Kriolu masculine plural covers both sexes.
 GROUP_PLURALS = {"father": "parents", "grandfather": "grandparents", "father-in-law": "in-laws"}
 LAST_NOUN = re.compile(r"\w+(?=-in-law$)|child$|\b(?!\w+child$)\w+$")

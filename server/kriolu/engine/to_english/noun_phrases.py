@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
-from kriolu.engine.to_english.articles import choose_determiner, is_superlative
+from kriolu.engine.to_english.articles import choose_determiner
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import (
@@ -14,6 +14,7 @@ from kriolu.engine.to_english.inflection import (
     pluralize_noun,
 )
 from kriolu.engine.to_english.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.required_articles import is_superlative
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, SPECIFIERS, Category, Feature, Word
 
@@ -160,7 +161,7 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
         english == "all"
         and len(chunk.words) == 2
         and chunk.is_a(Category.NOUN)
-        and not (chunk.is_subject and chunk.is_plural)
+        and not (chunk.is_subject and chunk.is_plural and _is_general_statement(chunk.after))
     ):
         return "all the"
     if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
@@ -175,6 +176,10 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
     if english in ("any", "some") and _is_indefinite_singular(word, chunk):
         return "a"
     return PLURAL_QUANTIFIERS.get(english, english) if chunk.is_plural and not chunk.has(Feature.SCALE) else english
+
+
+def _is_general_statement(verb: Chunk) -> bool:
+    return verb.has(Feature.IMPERFECTIVE, Feature.MODAL) or verb.head.lemma in ("e", "ten")
 
 
 def _is_indefinite_singular(determiner: Word, chunk: Chunk) -> bool:

@@ -1,5 +1,6 @@
 """Supply the grammatical number that a Kriolu noun leaves unmarked."""
 
+from kriolu.engine.to_english.antecedents import find_subject
 from kriolu.engine.to_english.chunks import Chunk
 from kriolu.engine.to_english.classifiers import NUMBER_CLASSIFIER, Decision
 from kriolu.engine.to_english.noun_features import get_plural_advantage, list_noun_features, list_phrase_words
@@ -12,6 +13,8 @@ GENERIC_GOVERNORS = frozenset(
 )
 PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
 GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
+DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport"})
+TRADE_VERBS = frozenset({"fix", "repair", "sell", "rent", "make", "build", "paint", "sew"})
 PARTITIVES = frozenset({"which", "one", "none", "each one"})
 SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
 QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "how much"})
@@ -35,6 +38,8 @@ def mark_number(chunk: Chunk) -> None:
     is_countable |= is_in_class(head, "usually_plural", "unit", "vehicle", "animal_noun", "clothing", "event")
     if is_in_class(head, "never_counted") or (chunk.words[0].english in QUANTIFIERS and not is_countable):
         chunk.head = head.add_features(Feature.MASS)
+    elif _is_object_of_trade(chunk, advantage):
+        chunk.head = head.add_features(Feature.PLURAL, Feature.BARE)
     elif _choose_number(chunk, advantage) == "plural":
         chunk.head = head.add_features(Feature.PLURAL)
 
@@ -43,6 +48,9 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     rule_label = "plural" if _is_implicitly_plural(chunk, plural_advantage) else "singular"
     is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
     is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
+    is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
+    if _is_distributed(chunk):
+        return "plural"
     is_agreeing = rule_label == "plural" and chunk.before.is_a(Category.COPULA)
     if (
         is_isolated
@@ -54,6 +62,25 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     features = list_noun_features(chunk, rule_label)
     decision = Decision(list_phrase_words(chunk), features, NUMBER_CLASSIFIER.labels, rule_label)
     return NUMBER_CLASSIFIER.choose_label(decision)
+
+
+def _is_distributed(chunk: Chunk) -> bool:
+    """nos nómi -> our names; es baxa kabésa -> they lowered their heads"""
+    if chunk.head.english not in DISTRIBUTED_NOUNS or chunk.next.head.lemma == "di" or chunk.is_subject:
+        return False
+    subject = find_subject(chunk)
+    is_implied = chunk.is_bare and chunk.head.english in BODY_NOUNS and bool(subject and subject.is_plural)
+    has_other_owner = any(other.is_a(Category.OBJECT) for other in chunk.iterate_backward())
+    return _has_plural_owner(chunk) or (is_implied and not has_other_owner and chunk.before.head.english != "have")
+
+
+def _is_object_of_trade(chunk: Chunk, plural_advantage: float) -> bool:
+    """un rapas ki ta konpo telemóvel -> a guy who fixes phones"""
+    verb = chunk.previous
+    is_habitual = verb.has(Feature.IMPERFECTIVE) and verb.previous.is_a(Category.RELATIVE)
+    is_countable = plural_advantage > MIN_COUNTABLE_ADVANTAGE or is_in_class(chunk.head, "machine")
+    is_simple = len(chunk.words) == 1 and chunk.next.head.lemma != "di"
+    return is_habitual and verb.head.english in TRADE_VERBS and is_countable and is_simple
 
 
 def _is_plural_by_class(chunk: Chunk) -> bool:

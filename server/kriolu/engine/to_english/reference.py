@@ -102,7 +102,8 @@ def _is_resumptive(pronoun: Chunk) -> bool:
 
 def _has_female_cue(chunks: Sequence[Chunk]) -> bool:
     """Return whether a husband, a pregnancy or a feminine predicate follows the first genderless pronoun."""
-    words = dropwhile(lambda word: word.english != "he", (word for chunk in chunks for word in chunk.words))
+    phrases = (chunk for chunk in chunks if not (chunk.before.is_a(Category.COPULA) and is_person(chunk)))
+    words = dropwhile(lambda word: word.english != "he", (word for chunk in phrases for word in chunk.words))
     return any(FEMALE_CUE.search(word.english) for word in words) or any(map(_has_feminine_predicate, chunks))
 
 
@@ -118,14 +119,17 @@ def _has_feminine_predicate(pronoun: Chunk) -> bool:
 def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
     if not word.is_a(Category.POSSESSIVE) or word.english != "he":
         return word
+    if chunk.head.english in ("wife", "girlfriend") and not any(map(is_person, list_antecedents(chunk))):
+        return word
     has_verb_before = any(other.is_a(*VERBS) for other in chunk.iterate_backward())
     is_personal = chunk.head.has(Feature.PERSON) or is_in_class(
         chunk.head, "belonging", "clothing", "business", "money"
     )
+    may_have_thing_owner = has_verb_before and not is_personal
     antecedents = [
         other
         for other in list_antecedents(chunk)
-        if is_person(other) or (has_verb_before and not is_personal and other.is_subject)
+        if is_person(other) or (may_have_thing_owner and other.is_subject and other.head.english != "one")
     ]
     return replace(word, english=get_subject_pronoun(antecedents[0]) if antecedents else default_person)
 

@@ -10,6 +10,11 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, SPE
 
 THING_PRONOUNS = {"a": "something", "some": "something", "any": "anything", "all": "everything"}
 TELLING_VERBS = frozenset({"tell", "give", "show", "explain", "send", "say", "teach"})
+COUNTED_FORMS = {
+    "bread": "bread roll",
+    "soap": "bar of soap",
+    **{noun: f"piece of {noun}" for noun in ("advice", "furniture", "news", "luggage")},
+}
 DEFINITE_ARTICLE = Word(Category.DETERMINER, "the", features=frozenset({Feature.DEFINITE}))
 
 
@@ -20,7 +25,9 @@ def _convert_thing_pronoun(cursor: Cursor) -> Rewrite:
     if noun.english != "thing" or (determiner.has(Feature.PLURAL) and determiner.english != "all"):
         return None
     end = cursor.skip(2, Category.DEGREE, Category.ADJECTIVE)
-    if (end == 2) != (determiner.english == "all") or cursor[-1].is_a(Category.COPULA, Category.FIXED):
+    is_complete = end > 2 if determiner.lemma != "kualker" and determiner.english != "all" else end == 2
+    is_predicate = cursor[-1].is_a(Category.COPULA, Category.FIXED) and determiner.english in ("a", "all")
+    if not is_complete or is_predicate:
         return None
     return 2, [merge_sources(convert_word(determiner, Category.PRONOUN, THING_PRONOUNS[determiner.english]), noun)]
 
@@ -32,7 +39,10 @@ def _convert_all(cursor: Cursor) -> Rewrite:
     recipient_offset = -2 if cursor[-2].is_a(Category.POSSESSIVE) else -1
     is_told = cursor[recipient_offset - 1].english in TELLING_VERBS and cursor[1].is_a(*CLAUSE_OPENERS)
     is_told &= cursor[-1].has(Feature.PERSON) and not cursor[-1].has(Feature.PLURAL)
-    return (1, [convert_word(cursor[0], Category.PRONOUN, "everything")]) if is_excepted or is_told else None
+    is_ordered = cursor[-1].is_a(Category.VERB) and cursor[-2].is_a(Category.BOUNDARY)
+    is_ordered &= cursor[1].is_a(Category.SUBJECT, Category.CONJUNCTION)
+    is_pronoun = is_excepted or is_told or is_ordered
+    return (1, [convert_word(cursor[0], Category.PRONOUN, "everything")]) if is_pronoun else None
 
 
 @define_rule(Category.POSSESSIVE, Category.DETERMINER)
@@ -50,6 +60,58 @@ def _convert_postnominal_all(cursor: Cursor) -> Rewrite:
     ):
         return 3, [convert_word(quantifier, Category.DETERMINER, "all"), specifier, noun]
     return 3, [specifier, convert_word(quantifier, Category.ADJECTIVE, "whole"), noun]
+
+
+@define_rule(Category.NOUN)
+def _convert_all_after_bare_noun(cursor: Cursor) -> Rewrite:
+    """linpa kuzinha tudu -> clean the whole kitchen; gasta dinheru tudu -> spend all the money"""
+    noun, quantifier = cursor[0], cursor[1]
+    if quantifier.english != "all" or not quantifier.is_a(Category.ADVERB) or noun.has(Feature.PERSON):
+        return None
+    if not cursor[-1].is_a(Category.VERB, Category.PREPOSITION) or cursor[2].is_a(Category.ADJECTIVE, *VERBS):
+        return None
+    if is_in_class(noun, "undivided_noun", "venue", "building") and not noun.has(Feature.PLURAL, Feature.MASS):
+        return 2, [DEFINITE_ARTICLE, convert_word(quantifier, Category.ADJECTIVE, "whole"), noun]
+    return 2, [convert_word(quantifier, Category.DETERMINER, "all"), noun]
+
+
+@define_rule(Category.VERB)
+def _insert_whole_in_idiom(cursor: Cursor) -> Rewrite:
+    """pasa tardi interu -> spend the whole afternoon"""
+    if cursor[1].english != "whole" or " the " not in cursor[0].english or cursor[2].is_a(Category.NOUN):
+        return None
+    return 2, [merge_sources(replace(cursor[0], english=cursor[0].english.replace(" the ", " the whole ")), cursor[1])]
+
+
+@define_rule(Category.DETERMINER, english={"other"})
+def _add_article_to_other(cursor: Cursor) -> Rewrite:
+    """otu ladu di monti -> the other side of the hill"""
+    is_one_of_two = cursor[1].english in ("side", "end", "half") and cursor[2].lemma == "di"
+    is_one_of_two |= cursor[1].english in ("hand", "arm", "leg", "foot", "eye", "ear", "half")
+    return (1, [DEFINITE_ARTICLE, cursor[0]]) if is_one_of_two and not cursor[-1].is_a(*SPECIFIERS) else None
+
+
+@define_rule(Category.NOUN, english=COUNTED_FORMS)
+def _convert_counted_mass_noun(cursor: Cursor) -> Rewrite:
+    """sais pon -> six bread rolls"""
+    noun = cursor[0]
+    if not cursor[-1].is_a(Category.NUMBER) or cursor[1].lemma == "di":
+        return None
+    return 1, [replace(noun, english=COUNTED_FORMS[noun.english], features=noun.features - {Feature.MASS})]
+
+
+@define_rule(Category.DETERMINER, english={"a"})
+def _convert_single_paper(cursor: Cursor) -> Rewrite:
+    """skrebe na un papel -> write on a piece of paper"""
+    is_document = cursor[2].is_a(Category.ADJECTIVE, Category.RELATIVE) or cursor[2].lemma in ("di", "pa")
+    return (1, [replace(cursor[0], english="a piece of")]) if cursor[1].english == "paper" and not is_document else None
+
+
+@define_rule(Category.NOUN, english={"home"})
+def _convert_specific_home(cursor: Cursor) -> Rewrite:
+    """kaza undi N nase -> the house where I was born"""
+    is_specific = cursor[1].english == "where" or cursor[-1].english == "keep"
+    return (1, [replace(cursor[0], english="house")]) if is_specific else None
 
 
 @define_rule(Category.DETERMINER, english={"all"})
@@ -162,6 +224,12 @@ DETERMINER_RULES = (
     _convert_thing_pronoun,
     _convert_all,
     _convert_postnominal_all,
+    _convert_all_after_bare_noun,
+    _insert_whole_in_idiom,
+    _add_article_to_other,
+    _convert_counted_mass_noun,
+    _convert_single_paper,
+    _convert_specific_home,
     _convert_all_to_every,
     _mark_number_after_all,
     _convert_dual_pronoun,

@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
 from kriolu.engine.to_english.rules.determiners import DETERMINER_RULES
+from kriolu.engine.to_english.rules.pro_forms import PRO_FORM_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
@@ -30,6 +31,7 @@ FAMILY_NAMES = {
     **dict.fromkeys(("grandmother", "grandma"), "Grandma"),
     **dict.fromkeys(("grandfather", "grandpa"), "Grandpa"),
 }
+SINGULAR_OCCASIONS = frozenset({"birthday", "vacation"})
 # With these verbs, a possessive and "kabésa" is the literal head.
 BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn", "lower", "cover", "scratch", "put"})
 
@@ -52,6 +54,8 @@ def _convert_deictic_article(cursor: Cursor) -> Rewrite:
     following = cursor[cursor.skip(1, *MODIFIED_NOUN_PARTS)]
     is_kind = cursor[1].english in ("kind", "type") and following.lemma == "di"
     is_modified = (following.lemma in ("ki", "di") and not is_kind) or following.is_a(Category.DEGREE, Category.SUBJECT)
+    is_plural_article = cursor[0].has(Feature.PLURAL) and cursor[1].has(Feature.PERSON)
+    is_modified |= is_plural_article or following.english == "where"
     if len(cursor.words) > MAX_CONVERSATION_LENGTH or is_modified or not cursor[1].is_a(Category.NOUN):
         return None
     return 1, [replace(cursor[0], english=DEMONSTRATIVES["la", cursor[0].has(Feature.PLURAL)])]
@@ -192,9 +196,9 @@ def _add_pro_form(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.POSSESSIVE, Category.NOUN)
-def _singularize_birthday(cursor: Cursor) -> Rewrite:
-    """nhas anu -> my birthday"""
-    if "birthday" not in (cursor[0].english, cursor[1].english):
+def _singularize_occasion(cursor: Cursor) -> Rewrite:
+    """nhas anu -> my birthday; nhas féria -> my vacation"""
+    if SINGULAR_OCCASIONS.isdisjoint((cursor[0].english, cursor[1].english)):
         return None
     return 1, [replace(cursor[0], features=cursor[0].features - {Feature.PLURAL, Feature.PLURAL_HEAD})]
 
@@ -220,9 +224,10 @@ def _convert_physical_trait(cursor: Cursor) -> Rewrite:
 
 NOMINAL_RULES = (
     *DETERMINER_RULES,
+    *PRO_FORM_RULES,
     _convert_headless_possession,
     _convert_physical_trait,
-    _singularize_birthday,
+    _singularize_occasion,
     _add_pro_form,
     _convert_counted_person,
     _keep_name_particle,

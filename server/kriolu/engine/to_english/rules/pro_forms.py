@@ -1,0 +1,129 @@
+"""Pronouns that stand for a whole noun phrase: "mine", "yourself", "someone", "the last one"."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.pronouns import get_reflexive_form
+from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.words import PREDICATE_STARTS, VERBS, Category, Feature, Word
+
+POSSESSIVE_PRONOUNS = {"I": "mine", "you": "yours", "he": "his", "we": "ours", "they": "theirs"}
+TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
+ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_possessive_pronoun(cursor: Cursor) -> Rewrite:
+    """pista-m di bo -> lend me yours; di nhos ô di nos -> yours or ours"""
+    if not cursor[1].is_a(Category.TONIC) or cursor[1].english not in POSSESSIVE_PRONOUNS:
+        return None
+    is_lent = cursor[-1].is_a(Category.OBJECT) and cursor[-2].english in TRANSFER_VERBS
+    is_conjunct = cursor[-1].is_a(Category.CONJUNCTION) and cursor[-2].has(Feature.POSSESSOR)
+    if not (is_lent or is_conjunct):
+        return None
+    pronoun = convert_word(cursor[0], Category.PRONOUN, POSSESSIVE_PRONOUNS[cursor[1].english], Feature.POSSESSOR)
+    return 2, [merge_sources(replace(pronoun, lemma=""), cursor[1])]
+
+
+@define_rule(Category.DETERMINER, english={"a", "some"})
+def _convert_double_genitive(cursor: Cursor) -> Rewrite:
+    """un nha koléga -> a colleague of mine"""
+    determiner, possessive, noun = cursor.list_words(0, 3)
+    if not possessive.is_a(Category.POSSESSIVE) or not noun.is_a(Category.NOUN):
+        return None
+    end = cursor.skip(3, Category.ADJECTIVE)
+    pronoun = convert_word(possessive, Category.PRONOUN, POSSESSIVE_PRONOUNS.get(possessive.english, "his"))
+    return end, [determiner, *cursor.list_words(2, end), pronoun]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _convert_reflexive_beneficiary(cursor: Cursor) -> Rewrite:
+    """kunpra un kuza pa bo -> buy something for yourself"""
+    pronoun, clause = cursor[1], cursor.list_clause_before()
+    if not pronoun.is_a(Category.TONIC) or pronoun.english not in ("I", "you") or not clause:
+        return None
+    verbs = [word for word in clause if word.is_a(*VERBS)]
+    if len(verbs) != 1 or verbs[0].english not in ACQUIRING_VERBS or cursor[2].is_a(Category.CONJUNCTION, *VERBS):
+        return None
+    is_command = clause[0] is verbs[0] and len(clause) == cursor.index
+    subject = "you" if is_command else next((word.english for word in clause if word.is_a(Category.SUBJECT)), "")
+    if subject != pronoun.english or cursor[2].lemma in ("me", "propi", "mesmu"):
+        return None
+    return 2, [cursor[0], convert_word(pronoun, Category.PRONOUN, get_reflexive_form(pronoun))]
+
+
+@define_rule(Category.DETERMINER, lemmas={"algun"})
+def _convert_some_person(cursor: Cursor) -> Rewrite:
+    """algun algen -> someone"""
+    if cursor[1].lemma != "algen" or cursor[0].has(Feature.PLURAL):
+        return None
+    return 2, [merge_sources(convert_word(cursor[1], Category.PRONOUN, "someone", Feature.PERSON), cursor[0])]
+
+
+@define_rule(Category.PRONOUN, english={"someone else", "somebody else"})
+def _convert_other_possessor(cursor: Cursor) -> Rewrite:
+    """mala di otu algen -> someone else's suitcase"""
+    is_possessor = cursor[-1].lemma == "di" and cursor[-2].is_a(Category.NOUN) and not cursor[1].is_a(Category.RELATIVE)
+    return (1, [convert_word(cursor[0], Category.NAME, cursor[0].english, Feature.PERSON)]) if is_possessor else None
+
+
+@define_rule(Category.ADJECTIVE, english={"first", "last", "only"})
+def _convert_ordinal_predicate(cursor: Cursor) -> Rewrite:
+    """nos foi últimu ki txiga -> we were the last ones who arrived"""
+    if not cursor[-1].is_a(Category.COPULA) or not cursor[1].is_a(Category.RELATIVE):
+        return None
+    features = cursor[-2].features & {Feature.PLURAL}
+    if cursor[-2].is_a(Category.SUBJECT, Category.TONIC):
+        features |= {Feature.PERSON}
+    return 1, [DEFINITE_ARTICLE, cursor[0], Word(Category.NOUN, "one", features=features)]
+
+
+@define_rule(Category.DETERMINER, english={"a"})
+def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
+    """un purtugês -> a Portuguese man"""
+    nationality = cursor[1]
+    if not nationality.is_a(Category.ADJECTIVE) or not nationality.english.istitle() or cursor[2].is_a(Category.NOUN):
+        return None
+    if cursor.find_previous(Category.NOUN):
+        return None
+    noun = "woman" if nationality.source.lower().endswith("a") else "man"
+    return 2, [cursor[0], nationality, Word(Category.NOUN, noun, features=frozenset({Feature.PERSON}))]
+
+
+@define_rule(Category.VERB, english=TRANSFER_VERBS)
+def _reorder_pronoun_objects(cursor: Cursor) -> Rewrite:
+    """manda-m el -> send it to me"""
+    verb, recipient, theme = cursor.list_words(0, 3)
+    if not recipient.is_a(Category.OBJECT) or not theme.is_a(Category.TONIC) or theme.english not in ("he", "they"):
+        return None
+    if cursor[3].is_a(*PREDICATE_STARTS):
+        return None
+    theme = replace(theme, category=Category.OBJECT, english="it" if theme.english == "he" else "they")
+    recipient = replace(recipient, category=Category.TONIC).add_features(Feature.PERSON)
+    return 3, [verb, theme, Word(Category.PREPOSITION, "to"), recipient]
+
+
+@define_rule(Category.POSSESSIVE, english={"they"})
+def _convert_plural_possession(cursor: Cursor) -> Rewrite:
+    """el sai ku ses amigu -> he went out with his friends"""
+    has_singular_subject = any(word.is_a(Category.SUBJECT) and word.english == "he" for word in cursor.words_before)
+    if not has_singular_subject or any(word.has(Feature.PLURAL) for word in cursor.words_before):
+        return None
+    if cursor[-1].english != "with" or not cursor[1].has(Feature.PERSON):
+        return None
+    return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he", Feature.PLURAL_HEAD)]
+
+
+PRO_FORM_RULES = (
+    _reorder_pronoun_objects,
+    _convert_plural_possession,
+    _convert_possessive_pronoun,
+    _convert_double_genitive,
+    _convert_reflexive_beneficiary,
+    _convert_some_person,
+    _convert_other_possessor,
+    _convert_ordinal_predicate,
+    _add_noun_to_nationality,
+)
