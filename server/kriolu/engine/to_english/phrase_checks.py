@@ -9,7 +9,7 @@ from kriolu.engine.to_english.normalization import SourceWord
 from kriolu.engine.to_english.phrase_matching import Match
 from kriolu.engine.to_english.readings import Reading
 from kriolu.engine.to_english.vocabulary import Form
-from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 MAX_GREETING_LENGTH = 3
 GREETING = re.compile(
@@ -49,6 +49,8 @@ def is_unlikely_match(
     """Return whether the words at the end of `match`, or inside it, speak for the literal reading."""
     return (
         _splits_noun_phrase(form.word, match, readings)
+        or _ends_in_determiner(sources[match.end - 1], readings[match.end : match.end + 1])
+        or _takes_thing_for_person(form.word, readings[match.end : match.end + 2])
         or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
         or _displaces_quantifier(form.word, match)
         or _starts_with_conjunction(form, match, sources)
@@ -64,6 +66,22 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
         for index in (match.end - 1, match.end)
     )
     return last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di")
+
+
+def _ends_in_determiner(last_source: SourceWord, next_readings: Sequence[Sequence[Reading]]) -> bool:
+    """In "obrigadu pa tudu kuza", "tudu" belongs to the noun after the idiom."""
+    best_words = (max((word for word, *_ in each), key=lambda word: word.score) for each in next_readings)
+    return last_source.form in ("tudu", "tud") and any(word.is_a(Category.NOUN) for word in best_words)
+
+
+def _takes_thing_for_person(word: Word, next_readings: Sequence[Sequence[Reading]]) -> bool:
+    """In "sai na es sol", the noun after the determiner cannot fill the final slot of "sai na {person}"."""
+    if not word.has(Feature.TAKES_PERSON) or len(next_readings) < 2:
+        return False
+    has_specifier = any(reading[0].is_a(*SPECIFIERS) for reading in next_readings[0])
+    head = max((reading[0] for reading in next_readings[1]), key=lambda each: each.score)
+    is_person = any(reading[0].has(Feature.PERSON) for reading in next_readings[1])
+    return has_specifier and head.is_a(Category.NOUN) and not is_person
 
 
 def _ends_in_stressed_verb(form: Form, last_source: SourceWord, last_readings: Sequence[Reading]) -> bool:

@@ -10,14 +10,23 @@ from kriolu.engine.to_english.intensifiers import IntensifierMatch, find_intensi
 from kriolu.engine.to_english.normalization import SourceWord, list_spellings
 from kriolu.engine.to_english.readings import Reading
 from kriolu.engine.to_english.slot_fillers import FillerFinder
+from kriolu.engine.to_english.slots import ADVERB_SLOT
 from kriolu.engine.to_english.vocabulary import Form
-from kriolu.engine.to_english.words import Category, Feature
+from kriolu.engine.to_english.words import Category, Feature, read_grammar_rows
 from kriolu.spelling import KeyLevel, get_spelling_key
+from kriolu.text import fold_text
 
 CACHE_SIZE = 8192
 FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_LEMMA_SCORE_GAP = 1.0
 INFLECTIONS = (Feature.PLURAL, Feature.PAST, Feature.PASSIVE, Feature.GERUND, Feature.DIMINUTIVE)
+INDEFINITE_ARTICLE = re.compile(r" an? ")
+COUNTED_NOUNS = frozenset({"anu", "on"})  # "Faze un anu" counts years, while "faze anu" is a birthday.
+# A source word also matches a pattern that has one of its synonyms.
+SYNONYMS = {
+    fold_text(row.get_required("word")): fold_text(row.get_required("synonyms")).split()
+    for row in read_grammar_rows("phrase_synonyms.tsv", ("word", "synonyms"))
+}
 
 
 @dataclass(frozen=True, slots=True)
@@ -62,7 +71,21 @@ class Matcher:
         keys, allows_comma = pattern.keys, "," in pattern.form.text
         if keys[0].startswith("{"):
             return self._extend(keys, Match(start, allows_comma))
-        return self._extend(keys[1:], Match(start + 1, allows_comma, literal_indexes=(start,)))
+        match = Match(start + 1, allows_comma, literal_indexes=(start,))
+        matches = [match, *self._skip_word_after_verb(pattern, match)]
+        return (result for each in matches for result in self._extend(keys[1:], each))
+
+    def _skip_word_after_verb(self, pattern: Pattern, match: Match) -> Iterator[Match]:
+        """Extend `match` over the article of "pasa un mau bokadu" or the adverb of "ten sénpri présa"."""
+        word, keys = pattern.form.word, pattern.keys
+        if not word.is_a(Category.VERB) or len(keys) == 1 or keys[1].startswith("{") or match.end == len(self._sources):
+            return
+        is_article = self._sources[match.end].form in ("un", "um") and pattern.parts[1] not in COUNTED_NOUNS
+        if is_article and INDEFINITE_ARTICLE.search(word.english):
+            yield match._replace(end=match.end + 1)
+        if word.has(Feature.IDIOMATIC):
+            for end, filler in self._filler_finder.list_fillers(ADVERB_SLOT, match.end):
+                yield match._replace(end=end, fillers=((ADVERB_SLOT, filler),))
 
     def _extend(self, keys: Sequence[str], match: Match) -> Iterator[Match]:
         index = match.end
@@ -83,15 +106,16 @@ class Matcher:
                 yield from self._extend(keys, match._replace(end=intensifier.end, intensifier=intensifier))
 
 
-def list_likely_lemmas(readings: Sequence[Reading]) -> set[str]:
+def list_likely_lemmas(source: SourceWord, readings: Sequence[Reading]) -> set[str]:
     """A pattern also matches a variant of its word, such as "noite" for "noti", through the variant's lemma."""
     min_score = max(reading[0].score for reading in readings) - MAX_LEMMA_SCORE_GAP
     words = (reading[0] for reading in readings if len(reading) == 1 and reading[0].score >= min_score)
-    return {
+    lemmas = {
         word.lemma
         for word in words
         if word.is_a(Category.NOUN, Category.VERB) and word.lemma.isalpha() and not word.has(*INFLECTIONS)
     }
+    return lemmas.union(SYNONYMS.get(fold_text(source.form), ()))
 
 
 def _list_word_keys(form: str) -> set[str]:

@@ -38,10 +38,15 @@ VARIANT_RESPELLING_COUNT = 0.7
 GREETING_BONUS = 4.0
 UNLIKELY_MATCH_PENALTY = 8.0
 WORD_BONUS = 1.6
+# The literal reading of a final verb, as in "manda txoma", earns a transition bonus that the idiom must match.
+FINAL_VERB_BONUS = 3.0
+FINAL_VERBS = frozenset({"txoma", "prokura", "kre", "debe", "kai"})
 RESPELLING_PENALTY = 1.2
+FILLER_WORD_PENALTY = 0.01  # Breaks the tie between "fidju fémia" as one noun and as two words.
 IDIOM_SCORE = -2.0
 MIN_FILLER_SCORE = -2.0
 PREPOSITIONS = frozenset({"di", "de", "d", "ku", "na", "pa"})
+SUBJECT_PRONOUNS = frozenset({"n", "bu", "bo", "el", "e", "nu", "no", "nhos", "es"})
 STATIVE_HEADS = frozenset({"ten", "tene", "sta", "ta", "e"})
 IRREGULAR_PAST_STEMS = {"tinha": "ten", "tevi": "ten", "tava": "ta", "era": "e", "foi": "e", "baba": "bai"}
 STEM_ALIASES = {"ba": "bai", "poi": "po", "po": "poi", "ser": "e", "e": "ser"}
@@ -66,7 +71,7 @@ class PhraseIndex:
     def find_edges(
         self, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]], dialect: Dialect
     ) -> Iterator[Edge]:
-        lemmas = [list_likely_lemmas(word_readings) for word_readings in readings]
+        lemmas = list(map(list_likely_lemmas, sources, readings))
         filler_phrases: dict[int, list[Filler]] = defaultdict(list)
         matcher = Matcher(sources, readings, lemmas, FillerFinder(readings, filler_phrases))
         sentence_keys = matcher.sentence_keys
@@ -84,7 +89,7 @@ class PhraseIndex:
                 word = word.add_features(Feature.PAST) if inflection is Feature.PAST else word
                 if not is_valid_match(start, match, word, sources) or not fits_context(word, start, match, readings):
                     continue
-                edge = _create_edge(start, match, word, sources)
+                edge = _create_edge(start, _skip_repeated_subject(start, match, word, sources), word, sources)
                 if is_unlikely_match(pattern.form, match, sources, readings):
                     edge = replace(edge, score=edge.score - UNLIKELY_MATCH_PENALTY)
                 elif len(edge.words) == 1 and word.score >= MIN_FILLER_SCORE:
@@ -139,6 +144,8 @@ class PhraseIndex:
         score += (
             0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)
         ) - RESPELLING_PENALTY * respelled_count
+        ends_in_verb = known_parts[-1] in FINAL_VERBS
+        score += FINAL_VERB_BONUS * (ends_in_verb and word.has(Feature.IDIOMATIC))
         score += GREETING_BONUS * bool(word.is_a(Category.PHRASE) and GREETING.match(word.english))
         score -= PHRASE_VARIANT_WEIGHT * form.penalty + get_dialect_penalty(form, dialect)
         if word.is_a(Category.VERB) and pattern.parts[0] in STATIVE_HEADS:
@@ -154,7 +161,7 @@ def _count_respellings(typed: str, known: str, lemmas: set[str]) -> float:
     if typed != known and known in lemmas and not typed.startswith(known):
         return VARIANT_RESPELLING_COUNT
     is_other_vowel = {typed[-1:], known[-1]} == {"i", "u"} or (len(known) > 2 and typed in (f"{known}i", f"{known}u"))
-    if is_other_vowel or {typed, known} == {"si", "se"}:
+    if is_other_vowel or {typed, known} in ({"si", "se"}, {"mi", "me"}):
         return DIFFERENT_WORD_RESPELLING_COUNT
     if len(known) == 1 or typed.startswith(known):
         return 0
@@ -176,15 +183,26 @@ def _list_variants(form: Form) -> list[Form]:
     return [form]
 
 
+def _skip_repeated_subject(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> Match:
+    """Extend `match` over the second "N" of "N sta dodu pa N bai", which the English infinitive omits."""
+    if not word.is_a(Category.VERB) or not word.has(Feature.TAKES_VERB) or match.end == len(sources):
+        return match
+    subjects = [each.form for each in sources[:start] if each.form in SUBJECT_PRONOUNS]
+    is_repeated = sources[match.end - 1].form in PREPOSITIONS and subjects[-1:] == [sources[match.end].form]
+    return match._replace(end=match.end + 1) if is_repeated else match
+
+
 def _create_edge(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> Edge:
     words = build_words(word, dict(match.fillers))
-    score = word.score + WORD_BONUS * len(match.fillers) / 2
+    score = word.score + WORD_BONUS * len(match.fillers) / 2 - FILLER_WORD_PENALTY * (len(words) - 1)
     if match.intensifier:
         words = add_intensifier(words, match.intensifier)
         score += WORD_BONUS * match.intensifier.source.count(" ")
     last_source = sources[match.end - 1]
     ends_with_object = word.is_a(Category.VERB) and word.lemma.count(" ") > 0 and len(last_source.form) > 2
     last_category = Category.NOUN if ends_with_object and word.has(Feature.IDIOMATIC) else word.category
+    if word.has(Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
+        last_category = word.category
     if word.is_a(Category.VERB) and last_source.form in PREPOSITIONS:
         last_category = Category.PREPOSITION
     first_category = Category.SUBJECT if MARKERS_SLOT in word.english else word.category

@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Mapping, Sequence
 
 from kriolu.engine.to_english.readings import Reading
-from kriolu.engine.to_english.slots import MARKERS_SLOT
+from kriolu.engine.to_english.slots import ADVERB_SLOT, MARKERS_SLOT
 from kriolu.engine.to_english.words import BOUNDARY, SPECIFIERS, Category, Feature, Word
 
 # The end index of a filler in the sentence, and its words.
@@ -23,6 +23,7 @@ SINGLE_WORD_FILLERS = {
 NOUN_PHRASE_SLOTS = ("{subject}", "{person}", "{object}")
 HEADS = (Category.NOUN, Category.NAME)
 DEMONSTRATIVE_PARTICLES = ("li", "la")
+INNER_ADVERBS = frozenset({"so", "kuazi", "senpri", "tanbe", "inda"})
 
 
 class FillerFinder:
@@ -35,6 +36,10 @@ class FillerFinder:
     def list_fillers(self, slot: str, start: int) -> Iterator[Filler]:
         if slot == MARKERS_SLOT:
             yield from self._list_markers(start, ())
+            return
+        if slot == ADVERB_SLOT:
+            adverbs = self._list_words(start, (Category.ADVERB,))
+            yield from ((end, (word,)) for end, word in adverbs if word.lemma in INNER_ADVERBS)
             return
         for end, word in self._list_words(start, SINGLE_WORD_FILLERS.get(slot, ())):
             if word.is_a(Category.TONIC) and self._is_specifier(start):
@@ -74,7 +79,10 @@ class FillerFinder:
             yield from self._list_noun_phrases(end, (*words, word), is_person=is_person)
 
     def _list_extensions(self, start: int, words: Reading, *, is_person: bool) -> Iterator[Filler]:
-        """Extend a noun phrase as in "kel livru li", "karu di nha pai" and "bu pai ku bu mai"."""
+        """Extend a noun phrase as in "kel livru li", "fidju más novu", "karu di nha pai" and "bu pai ku bu mai"."""
+        for index, degree in self._list_words(start, (Category.DEGREE,)):
+            for end, adjective in self._list_words(index, (Category.ADJECTIVE,)):
+                yield end, (*words, degree, adjective)
         for index, link in self._list_words(start, (Category.ADVERB, Category.PREPOSITION)):
             if link.lemma in DEMONSTRATIVE_PARTICLES and words[0].is_a(Category.DETERMINER):
                 yield index, (*words, link)
@@ -97,9 +105,14 @@ class FillerFinder:
         """Before a noun, "es" and "bo" are "this" and "your" rather than pronouns, except after a verb in -ba."""
         if index and any(word.has(Feature.PAST) for word, *_ in self._readings[index - 1]):
             return False
+        if index and self._has_lemma(index - 1, "da") and self._has_lemma(index, "nhos"):
+            return False  # "Nhos" has no clitic form, so "da nhos trabadju" has two objects.
         next_readings = self._readings[index + 1] if index + 1 < len(self._readings) else ()
         next_word = max((word for word, *_ in next_readings), key=lambda word: word.score, default=BOUNDARY)
         return next_word.is_a(Category.NOUN) and any(self._list_words(index, SPECIFIERS))
+
+    def _has_lemma(self, index: int, lemma: str) -> bool:
+        return any(word.lemma == lemma for word, *_ in self._readings[index])
 
     def _is_time_adverb(self, index: int) -> bool:
         return any(word.is_a(Category.ADVERB) and word.has(Feature.TIME) for word, *_ in self._readings[index])

@@ -14,6 +14,8 @@ INNER_SLOT = re.compile(r" \{\w+\}(?= )")
 FINAL_SLOT = re.compile(r"[ -]\{(person|object|verb)\}$")
 POSSESSIVE_SLOT = "{possessive}"
 MARKERS_SLOT = "{markers}"
+# No pattern spells this slot, which may follow the first word of any verb idiom.
+ADVERB_SLOT = "{adverb}"
 SUBJECT_OF_IDIOM = re.compile(r"(\{person\}|it) (.+)")
 
 
@@ -44,6 +46,9 @@ def add_markers_slot(form: Form) -> Form:
 
 def build_words(word: Word, fillers: Mapping[str, Reading]) -> Reading:
     """Split `word` at the slots of its English text. The first part keeps its category and gloss."""
+    if ADVERB_SLOT in fillers:
+        other_fillers = {slot: filler for slot, filler in fillers.items() if slot != ADVERB_SLOT}
+        return _add_adverb(build_words(word, other_fillers), fillers[ADVERB_SLOT][0])
     if not SLOT.search(word.english):
         return (word,)
     words: list[Word] = []
@@ -61,6 +66,16 @@ def build_words(word: Word, fillers: Mapping[str, Reading]) -> Reading:
     if MARKERS_SLOT in fillers and words[0].is_a(Category.OBJECT, Category.TONIC):
         words[0] = replace(words[0], category=Category.SUBJECT)
     return tuple(words)
+
+
+def _add_adverb(words: Reading, adverb: Word) -> Reading:
+    """Put `adverb` after the idiom's "be", as in "be just jealous", or else before its verb."""
+    verb = words[0]
+    english = "just" if adverb.lemma == "so" else adverb.english
+    if verb.english.startswith("be ") and adverb.lemma in ("so", "kuazi"):
+        source = f"{verb.source} {adverb.source}"
+        return replace(verb, english=verb.english.replace(" ", f" {english} ", 1), source=source), *words[1:]
+    return replace(adverb, english=english).add_features(Feature.PREVERBAL), *words
 
 
 def _convert_filler(word: Word, slot: str) -> Word:
