@@ -93,11 +93,10 @@ def _is_known_supply(chunk: Chunk) -> bool:
 
 def _is_unspecified_goods(chunk: Chunk) -> bool:
     """traze-bu pexi -> bring you fish; gasta dinheru na ropa -> spend money on clothes"""
-    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english == "fish"
+    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english in ("fish", "clothes")
     is_brought = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english in ("bring", "send")
-    is_bought = chunk.before.head.english == "on" and any(
-        each.head.lemma == "gasta" for each in chunk.iterate_backward()
-    )
+    is_spent = any(each.head.english.startswith("spend") for each in chunk.iterate_backward())
+    is_bought = is_spent and chunk.before.head.english == "on"
     is_simple = len(chunk.words) == 1 and chunk.next.head.lemma not in ("di", "ki")
     return is_uncounted and is_simple and (is_bought or (is_brought and is_in_class(chunk.head, "food")))
 
