@@ -7,8 +7,10 @@ import argparse
 from collections.abc import Sequence
 
 from kriolu.engine.to_english.classifiers import ANIMACY_CLASSIFIER, ARTICLE_CLASSIFIER, NUMBER_CLASSIFIER, Classifier
+from kriolu.engine.to_english.prepositions.classifier import PREPOSITION_CLASSIFIER
 from kriolu.sentence_pairs import load_sentence_pairs
 from training.fitting import Sample, fit_weights, measure_accuracy, write_table
+from training.preposition_labels import read_preposition_label
 from training.reference_labels import read_animacy_label, read_article_label, read_number_label
 from training.samples import LabelReader, collect_samples
 
@@ -16,6 +18,7 @@ LABEL_READERS: dict[Classifier, LabelReader] = {
     ARTICLE_CLASSIFIER: read_article_label,
     NUMBER_CLASSIFIER: read_number_label,
     ANIMACY_CLASSIFIER: read_animacy_label,
+    PREPOSITION_CLASSIFIER: read_preposition_label,
 }
 VALIDATION_INTERVAL = 5
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from kriolu.contracts import Language, TranslationRequest, TranslationResult
 from kriolu.engine.segmentation import Sentence, split_sentences
-from kriolu.engine.to_english.reference import Discourse
+from kriolu.engine.to_english.nouns.reference import Discourse
 from kriolu.engine.to_english.translator import KrioluToEnglishTranslator
 from kriolu.engine.to_kriolu.translator import EnglishToKrioluTranslator
 from kriolu.idioms import load_idioms

@@ -1,13 +1,11 @@
-"""English statistics: the counts that wordfreq and symspellpy ship, and noun usage in the sentence pairs."""
+"""English statistics: the counts that wordfreq and symspellpy ship."""
 
 import math
 from collections import Counter
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from importlib.resources import files
 
-from kriolu.engine.to_english.noun_usage import NounUsage
 from kriolu.hashed_table import HashedTable
-from kriolu.lexicon import Example
 from kriolu.word_frequencies import get_zipf_frequency
 
 BIGRAM_FILE_NAME = "frequency_bigramdictionary_en_243_342.txt"
@@ -23,8 +21,7 @@ def get_phrase_frequency(text: str) -> float:
 
 
 class EnglishModel:
-    def __init__(self, pairs: Iterable[Example]) -> None:
-        self.noun_usage = NounUsage(pairs)
+    def __init__(self) -> None:
         self._first_word_counts: Counter[str] = Counter()
         self._bigram_counts = HashedTable(self._read_bigrams())
         self._total_count = self._first_word_counts.total()

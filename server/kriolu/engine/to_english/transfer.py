@@ -4,18 +4,12 @@ from collections.abc import Sequence
 from itertools import takewhile
 
 from kriolu.engine.rendering import OutputUnit, capitalize_first_word
-from kriolu.engine.to_english.chunks import build_chunks
-from kriolu.engine.to_english.clause_structure import Clause
-from kriolu.engine.to_english.clauses import find_clauses
-from kriolu.engine.to_english.complements import VerbForm
-from kriolu.engine.to_english.compounds import merge_complements
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.negation import resolve_negation
-from kriolu.engine.to_english.noun_phrases import generate_phrase
-from kriolu.engine.to_english.plurals import mark_number
-from kriolu.engine.to_english.prepositions import PrepositionChooser
-from kriolu.engine.to_english.questions import mark_inverted_clauses, order_chunks
-from kriolu.engine.to_english.reference import Discourse, resolve_references
+from kriolu.engine.to_english.nouns.compounds import merge_complements
+from kriolu.engine.to_english.nouns.noun_phrases import generate_phrase
+from kriolu.engine.to_english.nouns.plurals import mark_number
+from kriolu.engine.to_english.nouns.reference import Discourse, resolve_references
+from kriolu.engine.to_english.prepositions.chooser import PrepositionChooser
 from kriolu.engine.to_english.rules.adverb_order import ADVERB_ORDER_RULES
 from kriolu.engine.to_english.rules.clefts import REFLEXIVE_CLEFT_RULES
 from kriolu.engine.to_english.rules.coordination import COORDINATION_RULES
@@ -40,7 +34,13 @@ from kriolu.engine.to_english.rules.run_ons import RUN_ON_RULES
 from kriolu.engine.to_english.rules.subjects import SUBJECT_RULES
 from kriolu.engine.to_english.rules.times import TIME_RULES
 from kriolu.engine.to_english.rules.verbs import VERB_RULES
-from kriolu.engine.to_english.verb_groups import agree_idiom_with_subject, generate_verb_group
+from kriolu.engine.to_english.syntax.chunks import build_chunks
+from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.syntax.clauses import find_clauses
+from kriolu.engine.to_english.syntax.questions import mark_inverted_clauses, order_chunks
+from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.verbs.negation import resolve_negation
+from kriolu.engine.to_english.verbs.verb_groups import agree_idiom_with_subject, generate_verb_group
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 REWRITE_RULES = (

@@ -7,21 +7,20 @@ from kriolu.engine.pair_index import load_pair_index
 from kriolu.engine.rendering import render_sentence, restore_dropped_words
 from kriolu.engine.segmentation import Token, split_sentences
 from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_english.analysis.normalization import SourceWord, split_source_words
+from kriolu.engine.to_english.analysis.reading_rules import ReadingRules
+from kriolu.engine.to_english.analysis.readings import WordReader
+from kriolu.engine.to_english.analysis.tagger import Tagger
+from kriolu.engine.to_english.analysis.vocabulary import list_forms
+from kriolu.engine.to_english.analysis.word_index import WordIndex
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.normalization import SourceWord, split_source_words
-from kriolu.engine.to_english.phrases import PhraseIndex
-from kriolu.engine.to_english.reading_rules import ReadingRules
-from kriolu.engine.to_english.readings import WordReader
-from kriolu.engine.to_english.reference import Discourse
-from kriolu.engine.to_english.senses import SenseChooser
-from kriolu.engine.to_english.tagger import Tagger
+from kriolu.engine.to_english.nouns.reference import Discourse
+from kriolu.engine.to_english.phrases.phrase_index import PhraseIndex
+from kriolu.engine.to_english.senses.sense_chooser import SenseChooser
 from kriolu.engine.to_english.transfer import GrammarTransfer
-from kriolu.engine.to_english.vocabulary import list_forms
-from kriolu.engine.to_english.word_index import WordIndex
 from kriolu.engine.to_english.words import Word
 from kriolu.idioms import Idiom
 from kriolu.lexicon import Lexicon
-from kriolu.sentence_pairs import load_sentence_pairs
 
 # The text's own dialect replaces the selected one when it has this many more words of its own.
 MIN_DIALECT_EVIDENCE = 1
@@ -32,7 +31,7 @@ WARM_UP_TEXT = "Mininus kalibraba spektrómetrus."
 class KrioluToEnglishTranslator:
     def __init__(self, lexicon: Lexicon, idioms: Iterable[Idiom]) -> None:
         statistics = SenseStatistics(load_pair_index(), Language.KRIOLU)
-        english_model = EnglishModel(load_sentence_pairs())
+        english_model = EnglishModel()
         forms = list_forms(lexicon, idioms)
         self._word_index = WordIndex([form for form in forms if not form.is_phrase], statistics)
         self._phrase_index = PhraseIndex([form for form in forms if form.has_several_parts], self._word_index)

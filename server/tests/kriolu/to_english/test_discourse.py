@@ -2,7 +2,7 @@ import pytest
 
 from kriolu.contracts import Dialect
 from kriolu.engine.segmentation import split_sentences
-from kriolu.engine.to_english.reference import Discourse
+from kriolu.engine.to_english.nouns.reference import Discourse
 
 
 @pytest.fixture

@@ -1,13 +1,13 @@
 import pytest
 
-from kriolu.engine.to_english.conjugation import Agreement, Conjugation, conjugate_verb
 from kriolu.engine.to_english.inflection import (
     choose_indefinite_article,
     compare_adjective,
     derive_adverb,
     pluralize_noun,
 )
-from kriolu.engine.to_english.tense import Tense
+from kriolu.engine.to_english.verbs.conjugation import Agreement, Conjugation, conjugate_verb
+from kriolu.engine.to_english.verbs.tense import Tense
 
 
 @pytest.mark.parametrize(

@@ -1,7 +1,7 @@
 import pytest
 
 from kriolu.engine.segmentation import split_sentences
-from kriolu.engine.to_english.normalization import split_source_words
+from kriolu.engine.to_english.analysis.normalization import split_source_words
 
 KNOWN_WORDS = {"djunta-mon", "txoma", "kaza", "kume", "fésta", "noti"}
 

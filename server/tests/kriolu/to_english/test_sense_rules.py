@@ -1,8 +1,8 @@
 import pytest
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.relations import Relation, list_related_words
-from kriolu.engine.to_english.sense_rules import COLUMNS
+from kriolu.engine.to_english.senses.relations import Relation, list_related_words
+from kriolu.engine.to_english.senses.sense_rules import COLUMNS
 from kriolu.engine.to_english.words import read_grammar_rows
 from kriolu.lexicon import load_lexicon
 from kriolu.text import fold_text

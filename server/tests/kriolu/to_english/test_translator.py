@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from kriolu.contracts import Dialect, Gloss
 from kriolu.engine.segmentation import find_protected_spans
-from kriolu.engine.to_english.vocabulary import list_grammar_words
+from kriolu.engine.to_english.analysis.vocabulary import list_grammar_words
 
 CONTENT_WORDS = ["kaza", "bai", "kume-l", "fazedu", "grandi", "mai", "óra", "anu", "sodadi", "txoma", "julhu", "Djon"]
 COPIED_TOKENS = ["12", "€25", "18:45", "https://example.org/kaza", "🙏🏽"]

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.pronouns import get_reflexive_form, is_same_person
+from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form, is_same_person
 from kriolu.engine.to_english.rules.determiners import DETERMINER_RULES
 from kriolu.engine.to_english.rules.pro_forms import PRO_FORM_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.pronouns import get_reflexive_form
+from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
 from kriolu.engine.to_english.rules.omitted_objects import OMITTED_OBJECT_RULES, TRANSITIVE_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.pronouns import get_reflexive_form
+from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES

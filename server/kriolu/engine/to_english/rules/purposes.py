@@ -2,15 +2,15 @@
 
 from dataclasses import replace
 
-from kriolu.engine.to_english.control import CONTROL_VERBS
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
     is_clause_start,
     skip_noun_phrase,
 )
+from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
 )

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.pronouns import is_same_person
+from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.clefts import CLEFT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import choose_indefinite_article
-from kriolu.engine.to_english.preposition_contexts import DURATIVE_VERBS, MEASURED_VERBS
+from kriolu.engine.to_english.prepositions.contexts import DURATIVE_VERBS, MEASURED_VERBS
 from kriolu.engine.to_english.rules.clock import CLOCK_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import (

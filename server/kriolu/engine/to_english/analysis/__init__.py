@@ -1,0 +1,1 @@
+"""Find the readings of each source word and choose the best sequence."""

@@ -1,0 +1,202 @@
+"""Look up one Kriolu word in any spelling, dialect and inflection."""
+
+import math
+import re
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
+
+from rapidfuzz import fuzz, process
+from rapidfuzz.distance import OSA
+
+from kriolu.contracts import Dialect
+from kriolu.engine.rendering import WordStatus
+from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_english.analysis.morphology import list_stems
+from kriolu.engine.to_english.analysis.normalization import list_santiago_spellings, list_spellings
+from kriolu.engine.to_english.analysis.vocabulary import Form
+from kriolu.engine.to_english.english_model import get_phrase_frequency
+from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
+from kriolu.text import fold_text
+
+MISSING_ACCENT_PENALTY = 0.4
+DISTINCTIVE_ACCENT_PENALTY = 1.2
+WRONG_ACCENT_PENALTY = 1.5
+RESPELLING_PENALTY = 2.5
+UNNEEDED_RESPELLING_PENALTY = 2.0
+SOUND_CHANGE_PENALTY = 4.0
+OTHER_DIALECT_PENALTY = 2.0
+SANTIAGO_SPELLING_PENALTY = 2.0
+GRAMMAR_HOMONYM_PENALTY = 2.5
+LISTED_NAME_PENALTY = 2.0
+COGNATE_BONUS = 0.8
+MIN_COGNATE_SIMILARITY = 66
+BASE_FORM_ADVANTAGE = 0.6
+MAX_USEFUL_ZIPF = 5.3
+CONTENT_WORD_PENALTY = 0.8
+PAIR_COUNT_WEIGHT = 0.7
+MAX_PAIR_COUNT_BONUS = 2.0
+MIN_SKELETON_LENGTH = 3
+MIN_TYPO_WORD_LENGTH = 6
+OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.VERB, Category.ADJECTIVE)
+# Some writers mark every stressed open vowel, which distinguishes few words except in the last syllable.
+STRESS_MARK = re.compile("[áéó](?=.*[aeiou])")
+FINAL_ACCENT = re.compile("(?<=.{3})[éóáô]$")
+UNSTRESSED_VOWEL = re.compile("(?<=[^aiu])[iu]")
+
+
+class WordIndex:
+    def __init__(self, forms: Sequence[Form], statistics: SenseStatistics) -> None:
+        self._statistics = statistics
+        self._forms_by_key: dict[str, list[Form]] = defaultdict(list)
+        self._keys_by_sound: dict[str, list[str]] = defaultdict(list)
+        self._keys_by_skeleton: dict[str, list[str]] = defaultdict(list)
+        self._keys_by_initial: dict[str, list[str]] = defaultdict(list)
+        for form, key in zip(forms, get_spelling_keys([form.text for form in forms]), strict=True):
+            self._forms_by_key[f"-{key}" if form.text.startswith("-") else key].append(form)
+        keys = [key for key in self._forms_by_key if not key.startswith("-")]
+        for key, sound_key in zip(keys, get_spelling_keys(keys, KeyLevel.SOUND), strict=True):
+            self._keys_by_sound[sound_key].append(key)
+            self._keys_by_initial[key[:1]].append(key)
+            self._keys_by_skeleton[_get_skeleton(sound_key)].append(key)
+
+    def is_known(self, text: str) -> bool:
+        stems = [text, *(stem for stem, _ in list_stems(fold_text(text)))]
+        return any(get_spelling_key(stem) in self._forms_by_key for stem in stems)
+
+    def list_dialects(self, text: str) -> set[Dialect | None]:
+        """Return the dialects of the forms that are spelled exactly as `text`."""
+        return {form.dialect for form in self._find_spelled_forms(text) if form.text == text and not form.penalty}
+
+    def find_words(self, text: str, dialect: Dialect) -> list[Word]:
+        """Return the readings of `text` and of its stems that differ from a known form only in spelling."""
+        words = self._find_inflected_words(text, dialect, is_approximate=False)
+        if dialect is Dialect.BARLAVENTO and len(text) >= MIN_SKELETON_LENGTH:
+            words += self._find_santiago_words(text)
+        return words
+
+    def find_similar_words(self, text: str, dialect: Dialect) -> list[Word]:
+        """Return the readings that differ from a known form in variable sounds or unstressed vowels."""
+        return self._find_inflected_words(text, dialect, is_approximate=True)
+
+    def find_misspelled_words(self, text: str, dialect: Dialect) -> list[Word]:
+        """Return the readings of a known form that is one typing error away from `text`."""
+        key = get_spelling_key(text)
+        candidates = self._keys_by_initial.get(key[:1], []) if len(key) >= MIN_TYPO_WORD_LENGTH else []
+        match = process.extractOne(key, candidates, scorer=OSA.distance, score_cutoff=1)
+        words = self._score_forms(text, self._forms_by_key[match[0]], dialect) if match else []
+        return [replace(word, status=WordStatus.GUESSED) for word in words]
+
+    def score_sense(self, word: Word) -> float:
+        """Return the log prior of a lexicon sense, from its rank, English frequency and uses in sentence pairs."""
+        if word.entry is None or not word.lemma:
+            return word.score - LISTED_NAME_PENALTY
+        count = self._statistics.get_entry_count(word.entry)
+        count_bonus = min(PAIR_COUNT_WEIGHT * math.log1p(count), MAX_PAIR_COUNT_BONUS) - MAX_PAIR_COUNT_BONUS
+        frequency_bonus = min(_get_sense_frequency(word) - MAX_USEFUL_ZIPF, 0)
+        is_cognate = fuzz.ratio(word.lemma.replace("k", "c"), word.english.lower()) >= MIN_COGNATE_SIMILARITY
+        return word.score + count_bonus + frequency_bonus + COGNATE_BONUS * is_cognate - CONTENT_WORD_PENALTY
+
+    def _find_santiago_words(self, text: str) -> list[Word]:
+        """Return the nouns and adjectives of which `text` is a regular Barlavento form, unless it is a grammar word."""
+        if any(form.is_grammar_word for form in self._find_spelled_forms(text)):
+            return []
+        return [
+            replace(word, score=word.score - SANTIAGO_SPELLING_PENALTY)
+            for spelling in list_santiago_spellings(text)
+            for word in self._score_forms(spelling, self._find_spelled_forms(spelling), Dialect.SANTIAGO)
+            if word.is_a(Category.NOUN, Category.ADJECTIVE)
+        ]
+
+    def _find_inflected_words(self, text: str, dialect: Dialect, *, is_approximate: bool) -> list[Word]:
+        find_forms = self._find_similar_forms if is_approximate else self._find_spelled_forms
+        words = self._score_forms(text, find_forms(text), dialect)
+        spelled_forms = self._find_spelled_forms(text)
+        exact_forms = [form for form in spelled_forms if form.text == text and not form.penalty]
+        has_grammar_word = any(form.is_grammar_word for form in exact_forms)
+        is_verb = any(form.word.is_a(Category.VERB) for form in exact_forms)
+        nouns = [form.word for form in spelled_forms if form.text == text and form.word.is_a(Category.NOUN)]
+        is_listed_thing = any(not noun.has(Feature.PERSON) for noun in nouns)
+        for stem, rule in list_stems(fold_text(text)) if not has_grammar_word else ():
+            forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
+            # A listed word is neither the past of another verb nor a Portuguese infinitive: "kolar" is "necklace".
+            if (is_verb and Feature.PAST in rule.features) or (exact_forms and not rule.features):
+                continue
+            if (Feature.FEMALE in rule.features and text.endswith("á")) or (
+                Feature.DIMINUTIVE in rule.features and is_listed_thing
+            ):
+                continue
+            if Feature.FEMALE in rule.features:
+                forms = [form for form in forms if form.word.is_a(Category.ADJECTIVE) or form.word.has(Feature.PERSON)]
+            words.extend(rule.inflect(word) for word in self._score_forms(stem, forms, dialect))
+        return words
+
+    def _find_spelled_forms(self, text: str) -> list[Form]:
+        prefix = "-" if text.startswith("-") else ""
+        keys = (prefix + get_spelling_key(spelling) for spelling in list_spellings(text))
+        return [form for key in keys for form in self._forms_by_key.get(key, ())]
+
+    def _find_similar_forms(self, text: str) -> list[Form]:
+        sound_key = get_spelling_key(text, KeyLevel.SOUND)
+        skeleton = _get_skeleton(sound_key)
+        keys = self._keys_by_sound.get(sound_key, [])
+        if not keys and len(skeleton) >= MIN_SKELETON_LENGTH:
+            full_keys = (*self._keys_by_skeleton.get(skeleton, ()), *self._keys_by_sound.get(f"a{sound_key}", ()))
+            keys = [key for key in full_keys if len(key) >= len(sound_key)]
+        return [form for key in keys for form in self._forms_by_key[key]]
+
+    def _score_forms(self, text: str, forms: Iterable[Form], dialect: Dialect) -> list[Word]:
+        matches = [(form, _get_spelling_penalty(text, form.text)) for form in forms]
+        grammar_categories = {
+            form.word.category for form, penalty in matches if form.is_grammar_word and penalty < RESPELLING_PENALTY
+        }
+        has_exact_match = any(penalty <= MISSING_ACCENT_PENALTY and not form.penalty for form, penalty in matches)
+        has_identical_form = any(form.text == text and not form.penalty for form, _ in matches)
+        words = []
+        for form, spelling_penalty in matches:
+            word = form.word
+            if has_exact_match and spelling_penalty >= WRONG_ACCENT_PENALTY:
+                spelling_penalty += UNNEEDED_RESPELLING_PENALTY
+            elif has_identical_form and form.text != text and (FINAL_ACCENT.search(form.text) or not text.isascii()):
+                spelling_penalty += DISTINCTIVE_ACCENT_PENALTY
+            penalty = spelling_penalty + form.penalty + get_dialect_penalty(form, dialect)
+            if form.is_grammar_word:
+                if not word.has(Feature.ACCENTED) or form.text == text:
+                    words.append(replace(word, score=2 * word.score - penalty))
+            elif not grammar_categories:
+                words.append(replace(word, score=self.score_sense(word) - penalty))
+            elif word.is_a(*OPEN_CATEGORIES):
+                words.append(replace(word, score=self.score_sense(word) - penalty - GRAMMAR_HOMONYM_PENALTY))
+        return words
+
+
+def _get_sense_frequency(word: Word) -> float:
+    """A verb such as "lunch" is much rarer than the noun that shares its spelling, as its inflected forms show."""
+    frequency = get_phrase_frequency(word.english)
+    if not word.is_a(Category.VERB):
+        return frequency
+    inflected_frequency = max(get_phrase_frequency(inflect_verb(word.english, tag)) for tag in ("VBD", "VBG"))
+    return min(frequency, inflected_frequency + BASE_FORM_ADVANTAGE)
+
+
+def get_dialect_penalty(form: Form, dialect: Dialect) -> float:
+    if form.dialect in (None, dialect) or (form.dialect is Dialect.SANTIAGO and dialect is Dialect.FOGO):
+        return 0
+    return OTHER_DIALECT_PENALTY * (2 if form.is_grammar_word else 1)
+
+
+def _get_spelling_penalty(typed_text: str, known_text: str) -> float:
+    if typed_text == known_text:
+        return 0
+    folded_text = fold_text(typed_text)
+    if folded_text == fold_text(known_text):
+        is_neutral = STRESS_MARK.sub(lambda match: fold_text(match[0]), typed_text) in (folded_text, known_text)
+        return MISSING_ACCENT_PENALTY if is_neutral else WRONG_ACCENT_PENALTY
+    is_respelling = get_spelling_key(known_text) in map(get_spelling_key, list_spellings(typed_text))
+    return RESPELLING_PENALTY if is_respelling else SOUND_CHANGE_PENALTY
+
+
+def _get_skeleton(sound_key: str) -> str:
+    return UNSTRESSED_VOWEL.sub("", sound_key)

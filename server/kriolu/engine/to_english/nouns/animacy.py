@@ -1,0 +1,129 @@
+"""Decide whether a genderless third-person pronoun stands for a person or a thing."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.classifiers import ANIMACY_CLASSIFIER, Decision
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.nouns.animacy_cues import is_personal, requires_person, requires_thing
+from kriolu.engine.to_english.nouns.antecedents import (
+    IMPERSONAL_ADJECTIVES,
+    find_subject,
+    get_subject_pronoun,
+    is_described_thing,
+    is_female,
+    is_person,
+    list_antecedents,
+)
+from kriolu.engine.to_english.nouns.noun_features import list_pronoun_features
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import PREPOSITIONS, RECURRING_NOUNS
+from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature
+
+# "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
+PERSON_OBJECT_RATIO = 0.5
+INANIMATE_SUBJECT_VERBS = SEMANTIC_CLASSES["inanimate_subject_verb"]
+INTERACTION_VERBS = SEMANTIC_CLASSES["interaction_verb"]
+CARE_NOUNS = SEMANTIC_CLASSES["care"]
+THING_OBJECT_VERBS = SEMANTIC_CLASSES["thing_object_verb"]
+PERSON_OBJECT_VERBS = SEMANTIC_CLASSES["person_object_verb"]
+
+
+def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, topic: Chunk | None) -> str:
+    antecedents = list_antecedents(pronoun)
+    if topic and not antecedents and (not pronoun.is_subject or is_described_thing(pronoun)):
+        antecedents = [topic]
+    if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
+        antecedents = [other for other in antecedents if other is not find_subject(pronoun)]
+        antecedents.sort(key=lambda other: not other.is_a(Category.OBJECT))
+    person = next((get_subject_pronoun(other) for other in antecedents if is_person(other)), default_person)
+    is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE) and not antecedents
+    if is_cleft or pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
+        return person
+    if pronoun.is_subject:
+        rule_choice = _choose_subject_pronoun(pronoun.after, antecedents, person, model)
+    else:
+        rule_choice = _choose_object_pronoun(pronoun, antecedents, person, model)
+    rule_label = "person" if rule_choice in ("he", "she") else "thing"
+    if requires_person(pronoun, antecedents):
+        return person
+    if requires_thing(pronoun, antecedents):
+        return _get_thing_pronoun(antecedents)
+    describes_thing = bool(antecedents) and rule_label == "thing" and pronoun.after.is_a(Category.COPULA)
+    continues_person = rule_label == "person" and any(each.is_subject and is_person(each) for each in antecedents[:1])
+    if pronoun.is_subject and (describes_thing or continues_person or _is_thing_event(pronoun.after)):
+        return rule_choice
+    features = list_pronoun_features(pronoun, rule_label, _describe_antecedents(antecedents))
+    label = ANIMACY_CLASSIFIER.choose_label(Decision(["he"], features, ANIMACY_CLASSIFIER.labels, rule_label))
+    if label == rule_label:
+        return rule_choice
+    return person if label == "person" else _get_thing_pronoun(antecedents)
+
+
+def _get_thing_pronoun(antecedents: Sequence[Chunk]) -> str:
+    return next((get_subject_pronoun(each) for each in antecedents if not is_person(each)), "it")
+
+
+def _describe_antecedents(antecedents: Sequence[Chunk]) -> str:
+    if not antecedents:
+        return "none"
+    first = antecedents[0]
+    is_owned = any(word.is_a(Category.POSSESSIVE) and word.english in ("he", "she") for word in first.words)
+    kind = "person" if is_person(first) else "owned" if is_owned else "thing"
+    form = "pronoun" if first.is_a(*PERSONAL_PRONOUNS) else "subject" if first.is_subject else "object"
+    return f"{kind} {form}"
+
+
+def _choose_object_pronoun(pronoun: Chunk, antecedents: list[Chunk], person: str, model: EnglishModel) -> str:
+    verb = pronoun.before.head.english
+    if verb.partition(" ")[0] in INTERACTION_VERBS or (
+        verb in ("to", "with") and pronoun.before.before.head.english in INTERACTION_VERBS
+    ):
+        return person
+    has_second_object = pronoun.after.is_nominal or pronoun.after.is_a(Category.COMPLEMENTIZER, *VERBS)
+    if not pronoun.before.is_a(*VERBS) or (has_second_object and not pronoun.after.is_a(Category.SUBJECT)):
+        has_antecedent = antecedents and not has_second_object and pronoun.before.head.lemma != "pa"
+        return get_subject_pronoun(antecedents[0]) if has_antecedent else person
+    is_thing = verb in THING_OBJECT_VERBS or pronoun.next.head.english in IMPERSONAL_ADJECTIVES
+    if is_thing and not (antecedents and antecedents[0].is_plural):
+        return "it"
+    prefers_person = model.get_count(verb, "him") > PERSON_OBJECT_RATIO * model.get_count(verb, "it")
+    prefers_person |= not antecedents and verb.rpartition(" ")[2] in PREPOSITIONS - {"about", "of", "on"}
+    if not antecedents and pronoun.after.after.head.english in CARE_NOUNS:
+        return person
+    if antecedents and (not prefers_person or verb not in PERSON_OBJECT_VERBS):
+        return get_subject_pronoun(antecedents[0])
+    return person if prefers_person or verb in PERSON_OBJECT_VERBS else "it"
+
+
+def _choose_subject_pronoun(verb: Chunk, antecedents: list[Chunk], person: str, model: EnglishModel) -> str:
+    complement = verb.after
+    is_getting_ready = complement.head.english == "ready" and verb.head.lemma == "fika"
+    is_thing_state = verb.is_a(Category.COPULA) and is_in_class(complement.head, "thing_state")
+    if verb.head.english in INANIMATE_SUBJECT_VERBS or _is_thing_event(verb) or is_getting_ready or is_thing_state:
+        return _get_thing_pronoun(antecedents)
+    has_animal = bool(antecedents) and is_in_class(antecedents[0].head, "animal_noun")
+    if is_personal(verb) and not has_animal:
+        return person
+    if verb.is_a(Category.COPULA) and complement.is_a(Category.NOUN, Category.ADJECTIVE):
+        if complement.head.has(Feature.FEMALE, Feature.PERSON) and is_female(complement.head):
+            return "she"
+        is_thing = complement.is_a(Category.NOUN) and complement.head.entry and not is_person(complement)
+        if (
+            is_thing and complement.head.english not in RECURRING_NOUNS
+        ) or complement.head.english in IMPERSONAL_ADJECTIVES:
+            return "it"
+    inflected_verbs = [inflect_verb(verb.head.english, tag) for tag in ("VBZ", "VBD")] if verb.is_a(*VERBS) else []
+    person_count, thing_count = (sum(model.get_count(each, form) for form in inflected_verbs) for each in ("he", "it"))
+    may_be_thing = person_count < 2 * thing_count or verb.is_a(Category.COPULA)
+    if antecedents and (is_person(antecedents[0]) or antecedents[0].is_subject or may_be_thing or has_animal):
+        return get_subject_pronoun(antecedents[0])
+    is_general_passive = verb.has(Feature.PASSIVE) and verb.has(Feature.IMPERFECTIVE)
+    return "it" if is_general_passive and verb.head.english not in PERSON_OBJECT_VERBS else person
+
+
+def _is_thing_event(verb: Chunk) -> bool:
+    """Return whether `verb` has no object and then happens only to things: "dry", "break"."""
+    is_thing_verb = is_in_class(verb.head, "thing_event_verb") or verb.head.lemma == "funsiona"
+    return is_thing_verb and not (verb.after.is_nominal or verb.after.is_a(Category.FIXED))

@@ -1,0 +1,189 @@
+"""Turn "X di Y" into an English compound or possessive where "X of Y" would be unnatural."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from kriolu.engine.rendering import WordStatus
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.rules.rewriting import merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS
+from kriolu.engine.to_english.words import VERBS, Category, Feature
+
+# A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
+RELATIONAL_NOUN_SHARE = 0.2
+MIN_COMPOUND_ASSOCIATION = 2.0
+NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
+SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
+NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
+NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
+POSSESSIVE_DETERMINERS = {"mine": "I", "yours": "you", "his": "he", "ours": "we", "theirs": "they"}
+
+
+def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chunk]:
+    """Merge from right to left, so that the possessor in "kaza di mai di Djon" is complete first."""
+    result: list[Chunk] = []
+    for chunk in reversed(chunks):
+        if chunk.is_a(Category.NOUN) and result and _merge_possessive_pronoun(chunk, result[-1]):
+            result.pop()
+        elif result and _is_external_possessor(chunk, result[-1]):
+            result[-1].possessor = chunk
+            continue
+        elif result and _is_juxtaposed_modifier(chunk, result[-1]):
+            chunk.modifiers.append(result.pop())
+        elif chunk.is_a(Category.NOUN) and len(result) > 1 and result[-1].head.lemma == "di":
+            complement = result[-2]
+            has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki")
+            if len(complement.words) == 1 and chunk.head.english.startswith(f"{complement.head.english} "):
+                chunk.head = merge_sources(chunk.head, result[-1].head, complement.head)
+            elif _is_possessor(chunk, complement) and not has_own_complement:
+                chunk.possessor = complement
+            elif _is_measurement(chunk, complement) and not has_own_complement:
+                chunk.modifiers.append(_hyphenate_measurement(chunk, complement))
+            elif _is_modifier(chunk, complement, model, has_own_complement=has_own_complement):
+                chunk.modifiers.append(complement)
+            else:
+                result.append(chunk)
+                continue
+            del result[-2:]
+        result.append(chunk)
+    return link_chunks(result[::-1])
+
+
+def _merge_possessive_pronoun(noun: Chunk, pronoun: Chunk) -> bool:
+    """kaza di meu -> my house; un amigu di meu -> a friend of mine"""
+    if pronoun.head.english not in POSSESSIVE_DETERMINERS or not pronoun.is_a(Category.PRONOUN):
+        return False
+    if noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER):
+        pronoun.set_english(f"of {pronoun.head.english}")
+        pronoun.head = replace(pronoun.head, category=Category.FIXED, features=frozenset())
+        return False
+    english = POSSESSIVE_DETERMINERS[pronoun.head.english]
+    noun.words.insert(0, replace(pronoun.head, category=Category.POSSESSIVE, english=english, features=frozenset()))
+    return True
+
+
+def _is_external_possessor(noun: Chunk, following: Chunk) -> bool:
+    """laba mininu rostu -> wash the child's face"""
+    is_owner = noun.is_a(Category.NOUN, Category.NAME) and noun.head.has(Feature.PERSON)
+    is_owned = following.is_a(Category.NOUN) and (
+        is_in_class(following.head, "body") or following.head.english == "diaper"
+    )
+    is_affected = noun.before.is_a(Category.VERB) and noun.before.head.english not in ("give", "show", "lend", "ask")
+    return is_owner and is_owned and is_affected and following.is_bare and not following.next.is_a(*VERBS)
+
+
+def _is_juxtaposed_modifier(noun: Chunk, following: Chunk) -> bool:
+    """fésta kazamentu -> wedding party; Fundason Komen -> Komen Foundation"""
+    if not noun.is_a(Category.NOUN) or noun.head.has(Feature.PERSON) or noun.words[-1] is not noun.head:
+        return False
+    if noun.find_word(Category.QUESTION) or noun.before.head.english in ("give", "send", "bring", "show"):
+        return False
+    if following.is_a(Category.NAME):
+        return noun.has(Feature.CAPITALIZED) and not following.head.entry and noun.head.english not in NAME_PREFIXES
+    is_new_subject = noun.before.is_a(Category.PREPOSITION) and following.next.is_a(*VERBS)
+    is_time = noun.head.english in DURATION_NOUNS or following.head.english in DURATION_NOUNS
+    return (
+        following.is_a(Category.NOUN)
+        and len(following.words) == 1
+        and not (is_new_subject or is_time or following.possessor)
+    )
+
+
+def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
+    specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
+    if noun.before.head.english in SOURCE_VERBS:
+        return False
+    if (
+        (specifier and specifier.english != "the")
+        or is_in_class(noun.head, "container", "measure")
+        or noun.has(Feature.CAPITALIZED)
+    ):
+        return False
+    head = complement.head
+    if complement.words[0].english == "this" and head.english in ("week", "month", "year"):
+        return not is_in_class(noun.head, "relational", "duration")
+    if complement.is_a(Category.NAME):
+        is_unlisted_name = not head.entry and not head.has(Feature.PLACE) and head.status is WordStatus.KNOWN
+        is_personal_noun = noun.head.has(Feature.PERSON) or noun.head.english in ("house", "car", "birthday", "name")
+        is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
+        return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
+    is_specific = complement.find_word(Category.POSSESSIVE) or complement.possessor or not complement.is_plural
+    is_group = complement.head.english == "person" or is_in_class(noun.head, "collection", "relational")
+    is_specific = is_specific or (len(complement.words) == 1 and not is_group and noun.head.english not in NUMBER_NOUNS)
+    if (
+        complement.is_bare
+        and not complement.is_plural
+        and len(complement.words) == 1
+        and is_in_class(complement.head, "role_modifier")
+    ):
+        return False
+    return (
+        complement.is_a(Category.NOUN) and head.has(Feature.PERSON) and bool(is_specific) and len(complement.words) < 4
+    )
+
+
+def _is_measurement(noun: Chunk, complement: Chunk) -> bool:
+    is_counted = len(complement.words) == 2 and complement.words[0].is_a(Category.NUMBER)
+    is_word = is_counted and not complement.words[0].copied_unit and " " not in complement.words[0].english
+    return (
+        is_word
+        and is_in_class(complement.head, "unit")
+        and (noun.head.has(Feature.PERSON) or not noun.before.is_a(Category.PREPOSITION))
+    )
+
+
+def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
+    """kontratu di sais mes -> six-month contract; mininu di sinku anu -> five-year-old child"""
+    number, unit = measurement.words
+    is_age = noun.head.has(Feature.PERSON) and unit.english in DURATION_NOUNS
+    english = f"{number.english}-{unit.english}{'-old' if is_age else ''}"
+    word = merge_sources(replace(unit, english=english, source=number.source), unit)
+    return Chunk([word], word)
+
+
+def _is_classifier(noun: Chunk, complement: Chunk) -> bool:
+    """lus di kuzinha -> kitchen light; árvi di Natal -> Christmas tree"""
+    is_source = any(chunk.head.english in SOURCE_VERBS | MOTION_VERBS for chunk in noun.iterate_backward())
+    is_free = (
+        is_in_class(noun.head, "container", "measure", "relational")
+        or noun.head.has(Feature.PERSON)
+        or complement.is_plural
+    )
+    return is_in_class(complement.head, "classifier") and not is_source and not is_free
+
+
+def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
+    head, modifier = noun.head.english, complement.head.english
+    if len(complement.words) > 1 or complement.possessor:
+        return False
+    is_role = is_in_class(complement.head, "role_modifier") and not noun.head.has(Feature.PERSON)
+    is_role &= not complement.is_plural and not is_in_class(noun.head, "relational")
+    is_material = is_in_class(complement.head, "material") and not is_in_class(noun.head, "unit", "relational")
+    is_material &= head not in ("piece", "bit") and noun.before.head.english not in SOURCE_VERBS
+    is_identifier = head == "number" and is_in_class(complement.head, "numbered_noun") and not complement.is_plural
+    is_letter = head == "letter" and complement.is_a(Category.NOUN) and is_in_class(complement.head, "letter_topic")
+    if is_role or is_material or is_identifier or is_letter or _is_classifier(noun, complement):
+        return True
+    if not complement.is_a(Category.NOUN):
+        return False
+    if noun.head.has(Feature.PERSON) and not model.get_count(modifier, head):
+        return False
+    if noun.has(Feature.COMPARATIVE) or noun.find_word(Category.DEGREE) or noun.before.head.english in SOURCE_VERBS:
+        return False
+    if is_in_class(complement.head, "vehicle") and any(
+        chunk.head.english in MOTION_VERBS for chunk in noun.iterate_backward()
+    ):
+        return False
+    if is_in_class(noun.head, "container", "measure") or (
+        modifier in NON_MODIFIERS and not model.get_count(modifier, head)
+    ):
+        return False
+    if noun.has(Feature.CAPITALIZED) != complement.has(Feature.CAPITALIZED) or complement.head.has(Feature.PERSON):
+        return False
+    of_share = model.get_successor_share(head, "of")
+    if model.score_association(modifier, head) > MIN_COMPOUND_ASSOCIATION + 3 * of_share:
+        return not complement.modifiers or not has_own_complement
+    is_simple = not complement.head.has(Feature.PLURAL) and not complement.modifiers and not has_own_complement
+    return is_simple and of_share < RELATIONAL_NOUN_SHARE / 2 and " " not in head

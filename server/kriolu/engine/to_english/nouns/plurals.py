@@ -1,0 +1,144 @@
+"""Supply the grammatical number that a Kriolu noun leaves unmarked."""
+
+from kriolu.engine.to_english.classifiers import NUMBER_CLASSIFIER, Decision
+from kriolu.engine.to_english.nouns.antecedents import find_subject
+from kriolu.engine.to_english.nouns.noun_features import get_plural_advantage, list_noun_features, list_phrase_words
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.words import Category, Feature
+
+GENERIC_GOVERNORS = frozenset(
+    {"like", "love", "sell", "eat", "hate", "raise", "grow", "plant", "prefer", "drink", "accept"}
+)
+PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
+GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
+DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport"})
+TRADE_VERBS = frozenset({"fix", "repair", "sell", "rent", "make", "build", "paint", "sew"})
+PARTITIVES = frozenset({"which", "one", "none", "each one"})
+SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
+QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "how much"})
+# The Zipf frequency of a noun's plural minus that of its singular must exceed these.
+MIN_COUNTABLE_ADVANTAGE = -0.75
+MIN_GENERIC_ADVANTAGE = -0.5
+MIN_USUALLY_PLURAL_ADVANTAGE = 0.1
+
+
+def mark_number(chunk: Chunk) -> None:
+    head = chunk.head
+    if not chunk.is_a(Category.NOUN) or not (head.entry or head.english == "person"):
+        return
+    if chunk.words[0].english in QUANTIFIERS and is_in_class(head, "uncountable_amount"):
+        chunk.head = head.add_features(Feature.MASS)
+        return
+    if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
+        return
+    advantage = get_plural_advantage(head.english)
+    is_countable = advantage >= MIN_COUNTABLE_ADVANTAGE or head.has(Feature.PERSON)
+    is_countable |= is_in_class(head, "usually_plural", "unit", "vehicle", "animal_noun", "clothing", "event")
+    if is_in_class(head, "never_counted") or (chunk.words[0].english in QUANTIFIERS and not is_countable):
+        chunk.head = head.add_features(Feature.MASS)
+    elif _is_object_of_trade(chunk, advantage):
+        chunk.head = head.add_features(Feature.PLURAL, Feature.BARE)
+    elif _choose_number(chunk, advantage) == "plural":
+        chunk.head = head.add_features(Feature.PLURAL)
+
+
+def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
+    rule_label = "plural" if _is_implicitly_plural(chunk, plural_advantage) else "singular"
+    is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
+    is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
+    is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
+    if _is_distributed(chunk):
+        return "plural"
+    is_agreeing = rule_label == "plural" and chunk.before.is_a(Category.COPULA)
+    if (
+        is_isolated
+        or is_explicit
+        or is_agreeing
+        or is_in_class(chunk.head, "spouse", "articleless", "paired", "relational")
+    ):
+        return rule_label
+    features = list_noun_features(chunk, rule_label)
+    decision = Decision(list_phrase_words(chunk), features, NUMBER_CLASSIFIER.labels, rule_label)
+    return NUMBER_CLASSIFIER.choose_label(decision)
+
+
+def _is_distributed(chunk: Chunk) -> bool:
+    """nos nómi -> our names; es baxa kabésa -> they lowered their heads"""
+    if chunk.head.english not in DISTRIBUTED_NOUNS or chunk.next.head.lemma == "di" or chunk.is_subject:
+        return False
+    subject = find_subject(chunk)
+    is_implied = chunk.is_bare and chunk.head.english in BODY_NOUNS and bool(subject and subject.is_plural)
+    has_other_owner = any(other.is_a(Category.OBJECT) for other in chunk.iterate_backward())
+    return _has_plural_owner(chunk) or (is_implied and not has_other_owner and chunk.before.head.english != "have")
+
+
+def _is_object_of_trade(chunk: Chunk, plural_advantage: float) -> bool:
+    """un rapas ki ta konpo telemóvel -> a guy who fixes phones"""
+    verb = chunk.previous
+    is_habitual = verb.has(Feature.IMPERFECTIVE) and verb.previous.is_a(Category.RELATIVE)
+    is_countable = plural_advantage > MIN_COUNTABLE_ADVANTAGE or is_in_class(chunk.head, "machine")
+    is_simple = len(chunk.words) == 1 and chunk.next.head.lemma != "di"
+    return is_habitual and verb.head.english in TRADE_VERBS and is_countable and is_simple
+
+
+def _is_plural_by_class(chunk: Chunk) -> bool:
+    """kunpra sabóla -> buy onions; nha sapatu -> my shoes"""
+    if is_in_class(chunk.head, "paired"):
+        return not any(word.english in ("right", "left") for word in chunk.words)
+    is_portion = chunk.before.head.lemma == "di" and chunk.before.before.head.english in ("half", "piece", "slice")
+    is_single = is_portion or chunk.before.is_a(Category.COPULA) or chunk.next.head.lemma == "di"
+    return chunk.is_bare and is_in_class(chunk.head, "usually_plural") and not is_single
+
+
+def _has_plural_owner(chunk: Chunk) -> bool:
+    return chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english in ("we", "they")
+
+
+def _is_plural_after_determiner(chunk: Chunk) -> bool:
+    """es sapatu -> these shoes; kal di es bistidu -> which of these dresses; ninhun ovu -> any eggs"""
+    determiner = chunk.words[0].english
+    if determiner in ("this", "that", "the"):
+        is_partitive = chunk.previous.head.lemma == "di" and chunk.previous.previous.head.english in PARTITIVES
+        return is_partitive or is_in_class(chunk.head, "paired")
+    return determiner in ("no", "any", "some") and is_in_class(chunk.head, "usually_plural", "paired")
+
+
+def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
+    """Return whether the noun is generic ("N gosta di banana") or usually plural ("sapatu")."""
+    english, governor = chunk.head.english, chunk.before
+    if chunk.find_word(Category.DETERMINER, Category.NUMBER):
+        return _is_plural_after_determiner(chunk)
+    if _is_plural_by_class(chunk):
+        return True
+    if governor.is_a(Category.COPULA):
+        subject = governor.before
+        is_plural_subject = subject.is_subject and subject.is_plural
+        return chunk.head.has(Feature.PERSON) and is_plural_subject and not subject.has(Feature.POLITE)
+    if (
+        governor.is_a(Category.CONJUNCTION)
+        and governor.before.is_a(Category.NOUN)
+        and governor.before.is_plural
+        and not governor.before.find_word(Category.NUMBER)
+    ):
+        return chunk.is_bare and not chunk.is_subject and plural_advantage > MIN_COUNTABLE_ADVANTAGE
+    is_member = governor.head.lemma in ("di", "a") and is_in_class(governor.before.head, "collection")
+    is_member |= governor.head.english.startswith("be ") and is_in_class(governor.head, "collection")
+    if is_member and chunk.is_bare:
+        return plural_advantage > MIN_COUNTABLE_ADVANTAGE
+    if english in PAIRED_NOUNS and (governor.head.english in GROOMING_VERBS or _has_plural_owner(chunk)):
+        return True
+    if chunk.is_bare and governor.head.english in ("raise", "sell", "grow") and is_in_class(chunk.head, "animal_noun"):
+        return governor.has(Feature.IMPERFECTIVE)
+    if (
+        chunk.head.has(Feature.PERSON)
+        or chunk.find_word(Category.ADJECTIVE)
+        or (chunk.is_subject and english in BODY_NOUNS)
+    ):
+        return False
+    is_generic = chunk.is_bare and governor.is_a(Category.VERB) and governor.head.english in GENERIC_GOVERNORS
+    if is_generic and chunk.next.head.lemma not in ("di", "ki"):
+        return plural_advantage > MIN_GENERIC_ADVANTAGE
+    is_single = chunk.next.head.lemma == "di" or is_in_class(chunk.head, "machine")
+    return not is_single and plural_advantage > MIN_USUALLY_PLURAL_ADVANTAGE

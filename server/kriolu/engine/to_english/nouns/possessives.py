@@ -1,0 +1,70 @@
+"""Supply the possessive that Kriolu omits before a body part, a spouse or a personal belonging."""
+
+from kriolu.engine.to_english.nouns.antecedents import get_subject_pronoun, is_person
+from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.words import Category, Feature
+
+# The object of these verbs is the subject's own belonging, while that of "buy" or "find" need not be.
+OWNER_VERBS = frozenset({"lose", "forget", "put on", "take off", "charge", "renew", "show", "pack", "lift"})
+# With these verbs, the object pronoun is not the owner: "da-m mon" is "give me your hand".
+RECIPIENT_VERBS = frozenset({"give", "show", "lend"})
+
+
+def choose_implied_possessive(chunk: Chunk) -> str:
+    """laba mon -> wash your hands; el larga maridu -> she left her husband. Return "" for any other noun."""
+    if chunk.before.head.english == "have" or chunk.next.head.lemma in ("di", "ki") or chunk.modifiers:
+        return ""
+    if chunk.head.english in BODY_NOUNS or is_in_class(chunk.head, "inalienable_noun"):
+        if chunk.before.head.lemma in ("ku", "i") and not chunk.is_subject and chunk.find_word(Category.ADJECTIVE):
+            return ""
+        has_named_owner = chunk.before.is_a(Category.PREPOSITION) and chunk.before.before.has(Feature.PERSON)
+        is_given = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english in RECIPIENT_VERBS
+        owners = (Category.SUBJECT,) if is_given else (Category.SUBJECT, Category.OBJECT)
+        return "the" if has_named_owner else _find_possessive(chunk, owners)
+    is_belonging = is_in_class(chunk.head, "belonging", "clothing") and chunk.before.head.english in OWNER_VERBS
+    is_spouse = is_in_class(chunk.head, "spouse") and chunk.before.head.english not in ("get", "find", "look for", "be")
+    is_owned = len(chunk.words) == 1 and not chunk.is_subject and (is_belonging or is_spouse)
+    return _find_possessive(chunk, (Category.SUBJECT,)) if is_owned else ""
+
+
+def find_subject_possessive(chunk: Chunk) -> str:
+    """Return the possessive of the subject pronoun before `chunk`, or "" when that subject cannot be its owner."""
+    if chunk.is_subject or chunk.next.head.lemma in ("di", "ki") or chunk.before.head.english == "have":
+        return ""
+    if (
+        not is_in_class(chunk.head, "belonging", "clothing", "document", "owned_noun")
+        or chunk.before.head.english == "on"
+    ):
+        return ""
+    if any(other.is_a(Category.OBJECT) for other in chunk.iterate_backward()):
+        return ""
+    subject = next((other for other in chunk.iterate_backward() if other.is_subject), None)
+    if subject and (not subject.is_a(Category.SUBJECT) or subject.head.english == "it"):
+        return ""
+    return _find_possessive(chunk, (Category.SUBJECT,))
+
+
+def _find_possessive(chunk: Chunk, owner_categories: tuple[Category, ...]) -> str:
+    candidates = list(chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward())
+    for other in candidates:
+        if other.is_a(*owner_categories) and other.head.english != "it":
+            return get_pronoun_forms(other.head.english).possessive
+        if (
+            other.is_subject
+            and other.is_a(Category.NOUN, Category.NAME)
+            and not chunk.is_subject
+            and _is_animate(other)
+        ):
+            return get_pronoun_forms(get_subject_pronoun(other)).possessive
+    if chunk.is_subject:
+        owners = (other.find_word(Category.POSSESSIVE, Category.SUBJECT) for other in chunk.iterate_backward())
+        owner = next(filter(None, owners), None)
+        return get_pronoun_forms(owner.english).possessive if owner and owner.english != "it" else ""
+    return "your" if candidates and candidates[-1].is_a(Category.VERB) else ""
+
+
+def _is_animate(chunk: Chunk) -> bool:
+    return is_person(chunk) or is_in_class(chunk.head, "animal_noun")

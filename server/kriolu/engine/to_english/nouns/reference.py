@@ -1,0 +1,144 @@
+"""Resolve the genderless third-person pronouns and possessives, and the relative pronoun for its antecedent."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import dropwhile, takewhile
+
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.nouns.animacy import choose_pronoun
+from kriolu.engine.to_english.nouns.antecedents import (
+    find_subject,
+    get_subject_pronoun,
+    is_female,
+    is_person,
+    list_antecedents,
+    may_be_antecedent,
+)
+from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
+
+FEMALE_CUE = re.compile("husband|boyfriend|pregnan|birth\\b|breastfe|C-section|miscarr|have a baby|in labor|twin")
+CAUSATIVE_VERBS = frozenset({"make", "let", "help", "tell", "order", "see"})
+
+
+@dataclass(slots=True)
+class Discourse:
+    """What the earlier sentences of a text were about: the last topic, and "he" or "she" for the last person."""
+
+    topic: Chunk | None = None
+    person_pronoun: str = "he"
+
+
+def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: Discourse) -> None:
+    """Resolve the pronouns of one sentence, and update `discourse` for the next."""
+    default_person = "she" if _has_female_cue(chunks) else discourse.person_pronoun
+    for chunk in chunks:
+        if chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english == "he":
+            chunk.set_english(choose_pronoun(chunk, model, default_person, discourse.topic))
+            if chunk.head.english == "they":
+                chunk.head = chunk.head.add_features(Feature.PLURAL)
+            chunk.is_hidden |= _is_resumptive(chunk)
+        elif chunk.is_a(Category.RELATIVE) and chunk.head.english:
+            chunk.set_english(_choose_relative_pronoun(chunk))
+        elif chunk.is_a(Category.FIXED) and chunk.head.has(Feature.POSSESSOR):
+            chunk.set_english(_choose_idiom_possessive(chunk))
+        chunk.is_hidden |= _is_possessive_dative(chunk)
+        for phrase in filter(None, (chunk, chunk.possessor)):
+            phrase.words = [_resolve_possessive(word, chunk, default_person) for word in phrase.words]
+    _update_discourse(discourse, chunks)
+
+
+def _choose_idiom_possessive(possessive: Chunk) -> str:
+    """djuda bu irman faze trabadju di kaza -> help your sister do her homework"""
+    causee = possessive.previous.previous
+    is_causative = (
+        causee.is_a(Category.OBJECT, Category.NOUN, Category.NAME) and causee.previous.head.english in CAUSATIVE_VERBS
+    )
+    owner = causee if is_causative else find_subject(possessive)
+    return get_pronoun_forms(get_subject_pronoun(owner) if owner else "you").possessive
+
+
+def _update_discourse(discourse: Discourse, chunks: Sequence[Chunk]) -> None:
+    topics = [
+        chunk
+        for chunk in chunks
+        if may_be_antecedent(chunk) and (is_person(chunk) or not chunk.before.is_a(Category.PREPOSITION))
+    ]
+    discourse.topic = max(topics, key=lambda chunk: (is_person(chunk), chunk.is_subject), default=discourse.topic)
+    if discourse.topic and is_person(discourse.topic):
+        discourse.person_pronoun = get_subject_pronoun(discourse.topic)
+
+
+def _is_possessive_dative(pronoun: Chunk) -> bool:
+    """perta-m mon -> squeeze my hand; pé ta due-m -> my foot hurts"""
+    verb, following = pronoun.previous, pronoun.next
+    is_body_subject = (
+        verb.before.head.english in BODY_NOUNS
+        and verb.before.is_subject
+        and not following.is_nominal
+        and verb.head.english != "tell"
+    )
+    body_part = following.next if following.head.lemma in ("di", "na") and verb.head.english == "fall" else following
+    is_body_part = body_part.is_a(Category.NOUN) and body_part.head.english in BODY_NOUNS
+    has_body_object = is_body_part and not body_part.find_word(Category.POSSESSIVE, Category.DETERMINER)
+    return pronoun.is_a(Category.OBJECT) and (is_body_subject or (has_body_object and verb.head.english != "give"))
+
+
+def _is_resumptive(pronoun: Chunk) -> bool:
+    """faka ki N korta pon ku el -> the knife that I cut bread with"""
+    opener = next((chunk for chunk in pronoun.iterate_backward() if chunk.is_a(*CLAUSE_OPENERS)), pronoun)
+    is_oblique = pronoun.previous.is_a(Category.PREPOSITION) or pronoun.previous.head.lemma.endswith(
+        (" na", " di", " ku")
+    )
+    earlier = takewhile(lambda chunk: chunk is not opener, pronoun.iterate_backward())
+    has_main_verb = any(chunk.is_a(Category.COPULA) and not chunk.before.is_a(Category.SUBJECT) for chunk in earlier)
+    has_gap = (opener.is_a(Category.RELATIVE) or opener.head.english == "who") and not has_main_verb
+    return has_gap and opener.after.is_subject and is_oblique and not opener.previous.is_a(Category.PREPOSITION)
+
+
+def _has_female_cue(chunks: Sequence[Chunk]) -> bool:
+    """Return whether a husband, a pregnancy or a feminine predicate follows the first genderless pronoun."""
+    phrases = (chunk for chunk in chunks if not (chunk.before.is_a(Category.COPULA) and is_person(chunk)))
+    words = dropwhile(lambda word: word.english != "he", (word for chunk in phrases for word in chunk.words))
+    return any(FEMALE_CUE.search(word.english) for word in words) or any(map(_has_feminine_predicate, chunks))
+
+
+def _has_feminine_predicate(pronoun: Chunk) -> bool:
+    """el é nóva -> she is young; el é sima un mai -> she is like a mother"""
+    if not pronoun.is_subject or pronoun.head.english != "he" or not pronoun.after.is_a(Category.COPULA):
+        return False
+    predicate = pronoun.after.after
+    predicate = predicate.next if predicate.head.english == "like" else predicate
+    return (predicate.is_a(Category.ADJECTIVE) or is_person(predicate)) and is_female(predicate.head)
+
+
+def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
+    if not word.is_a(Category.POSSESSIVE) or word.english != "he":
+        return word
+    if chunk.head.english in ("wife", "girlfriend") and not any(map(is_person, list_antecedents(chunk))):
+        return word
+    has_verb_before = any(other.is_a(*VERBS) for other in chunk.iterate_backward())
+    is_personal = chunk.head.has(Feature.PERSON) or is_in_class(
+        chunk.head, "belonging", "clothing", "business", "money"
+    )
+    may_have_thing_owner = has_verb_before and not is_personal
+    antecedents = [
+        other
+        for other in list_antecedents(chunk)
+        if is_person(other) or (may_have_thing_owner and other.is_subject and other.head.english != "one")
+    ]
+    return replace(word, english=get_subject_pronoun(antecedents[0]) if antecedents else default_person)
+
+
+def _choose_relative_pronoun(relative: Chunk) -> str:
+    is_appositive = relative.previous.head.english == ","
+    antecedent = relative.previous.before if is_appositive else relative.before
+    if antecedent.head.english == "the one":
+        antecedent = find_subject(antecedent) or antecedent
+    if antecedent.head.english in ("those", "the one") or (antecedent.is_nominal and is_person(antecedent)):
+        return "who" if relative.after.is_a(*VERBS) or is_appositive else "that"
+    return "which" if is_appositive else "that"

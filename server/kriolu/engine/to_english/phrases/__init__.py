@@ -1,0 +1,1 @@
+"""Match idioms and multi-word forms, with their slots."""

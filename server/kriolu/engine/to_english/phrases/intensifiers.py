@@ -1,0 +1,82 @@
+"""The words of degree that can stand inside a verb idiom, as in "tene un poku di fómi"."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+
+from kriolu.engine.to_english.analysis.normalization import SourceWord
+from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.text import fold_text
+
+MAX_INTENSIFIER_LENGTH = 3
+MAX_NEGATION_DISTANCE = 4
+COMPARISON_LINKS = frozenset({"di", "d", "ki", "k"})
+VERB_AND_ADJECTIVE = re.compile(r"(?:be|feel|get) (?!(?:an?|the|some|in|on|at|out|to|under|like|very|too)\b)\w.*")
+
+
+@dataclass(frozen=True, slots=True)
+class Intensifier:
+    """`degree` precedes an idiom's adjective, `quantifier` its noun, and `adverb` follows any other idiom."""
+
+    lemma: str
+    degree: str
+    quantifier: str
+    adverb: str
+
+
+INTENSIFIERS = {
+    **dict.fromkeys(("txeu", "tcheu", "mutu", "muitu", "mut", "txeu di"), Intensifier("txeu", "", "a lot of", "a lot")),
+    **dict.fromkeys(("tantu", "tont"), Intensifier("tantu", "so", "so much", "so much")),
+    **dict.fromkeys(
+        ("un poku di", "un bokadu di", "un bokadinhu di"), Intensifier("un poku", "a little", "a little", "")
+    ),
+    **dict.fromkeys(("ninhun", "nenhun"), Intensifier("ninhun", "", "any", "at all")),
+    "un grandi": Intensifier("txeu", "very", "a lot of", ""),
+    "mas": Intensifier("mas", "more", "more", ""),
+}
+NEGATED_MORE = Intensifier("mas", "", "any more", "anymore")
+FIRST_WORDS = frozenset(text.split()[0] for text in INTENSIFIERS)
+
+
+@dataclass(frozen=True, slots=True)
+class IntensifierMatch:
+    intensifier: Intensifier
+    source: str
+    end: int
+    next_word_senses: frozenset[str]
+
+
+def find_intensifiers(
+    sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]], start: int
+) -> Iterator[IntensifierMatch]:
+    if fold_text(sources[start].form) not in FIRST_WORDS:
+        return
+    is_negated = any(word.form == "ka" for word in sources[max(start - MAX_NEGATION_DISTANCE, 0) : start])
+    for end in range(start + 1, min(start + MAX_INTENSIFIER_LENGTH, len(sources) - 1) + 1):
+        source = " ".join(word.text for word in sources[start:end])
+        intensifier = INTENSIFIERS.get(fold_text(source))
+        if intensifier and (intensifier.lemma != "mas" or sources[end].form not in COMPARISON_LINKS):
+            intensifier = NEGATED_MORE if is_negated and intensifier.lemma == "mas" else intensifier
+            yield IntensifierMatch(intensifier, source, end, frozenset(word.english for word, *_ in readings[end]))
+
+
+def can_intensify(word: Word, match: IntensifierMatch) -> bool:
+    return word.is_a(Category.VERB) and bool(match.intensifier.adverb or find_inner_modifier(word, match))
+
+
+def find_inner_modifier(verb: Word, match: IntensifierMatch) -> str:
+    """Return the English that goes inside `verb`, as in "be so hungry" and "make more noise", or an empty string."""
+    if VERB_AND_ADJECTIVE.fullmatch(verb.english):
+        return match.intensifier.degree
+    return match.intensifier.quantifier if verb.english.partition(" ")[2] in match.next_word_senses else ""
+
+
+def add_intensifier(words: Reading, match: IntensifierMatch) -> Reading:
+    """Return the idiom's `words` with the intensifier of `match` in its English position."""
+    verb, intensifier = words[0], match.intensifier
+    if modifier := find_inner_modifier(verb, match):
+        english = verb.english.replace(" ", f" {modifier} ", 1)
+        return replace(verb, english=english, source=f"{verb.source} {match.source}"), *words[1:]
+    features = frozenset({Feature.EMPHATIC})
+    return *words, Word(Category.ADVERB, intensifier.adverb, intensifier.lemma, features, source=match.source)

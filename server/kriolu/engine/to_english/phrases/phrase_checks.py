@@ -1,0 +1,112 @@
+"""Reject or discount a phrase match that its context contradicts."""
+
+import re
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.analysis.normalization import SourceWord
+from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.analysis.vocabulary import Form
+from kriolu.engine.to_english.inflection import is_plural_noun
+from kriolu.engine.to_english.phrases.intensifiers import can_intensify, find_inner_modifier
+from kriolu.engine.to_english.phrases.phrase_matching import Match
+from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
+
+MAX_GREETING_LENGTH = 3
+GREETING = re.compile(
+    "good |happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course|all the best|please$"
+)
+CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
+ADJUNCT_STARTS = frozenset({"na", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
+
+
+def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> bool:
+    """A clause idiom must be a whole clause, and a question only where the source may be one."""
+    if word.is_a(Category.VERB) and word.lemma.partition(" ")[0].endswith("e") and sources[start].form[-1] in "rlst":
+        return False  # Barlavento drops the final vowel of a noun or adjective, but never of a verb.
+    if match.intensifier:
+        return can_intensify(word, match.intensifier)
+    if word.lemma.startswith("e ") and word.is_a(Category.ADVERB, Category.SUBORDINATOR):
+        return sources[-1].text != "?"
+    if not word.is_a(Category.PHRASE) or word.english == "please" or not (word.entry or word.has(Feature.IDIOMATIC)):
+        return True
+    previous = sources[start - 1] if start else None
+    following = sources[match.end] if match.end < len(sources) else None
+    is_greeting = match.end - start <= MAX_GREETING_LENGTH and GREETING.match(word.english) is not None
+    starts_clause = previous is None or previous.copied_unit is not None or previous.form in CLAUSE_LINKS
+    if word.has(Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
+        return starts_clause and _fits_final_mark(word, sources[-1].text)
+    ends_clause = following is None or (following.copied_unit is not None and not following.text[0].isdigit())
+    if word.has(Feature.IDIOMATIC) and following and not word.has(Feature.INTERROGATIVE) and word.english[:2] != "I ":
+        ends_clause |= following.form in ADJUNCT_STARTS
+    is_addressed = following is not None and is_greeting and (following.is_capitalized or following.form == "nha")
+    is_delimited = (starts_clause or is_greeting) and (ends_clause or is_addressed or (is_greeting and starts_clause))
+    return is_delimited and _fits_final_mark(word, following.text if following else "")
+
+
+def is_unlikely_match(
+    form: Form, match: Match, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]]
+) -> bool:
+    """Return whether the words at the end of `match`, or inside it, speak for the literal reading."""
+    return (
+        _splits_noun_phrase(form.word, match, readings)
+        or _ends_in_determiner(sources[match.end - 1], readings[match.end : match.end + 1])
+        or _takes_thing_for_person(form.word, readings[match.end : match.end + 2])
+        or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
+        or _displaces_quantifier(form.word, match)
+        or _starts_with_conjunction(form, match, sources)
+    )
+
+
+def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Reading]]) -> bool:
+    """Return whether the idiom ends in a noun that the next word modifies, as in "korta dedu grandi"."""
+    if not word.is_a(Category.VERB, Category.ADVERB) or match.end >= len(readings):
+        return False
+    last_word, next_word = (
+        max((reading[0] for reading in readings[index]), key=lambda each: each.score)
+        for index in (match.end - 1, match.end)
+    )
+    return last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di")
+
+
+def _ends_in_determiner(last_source: SourceWord, next_readings: Sequence[Sequence[Reading]]) -> bool:
+    """In "obrigadu pa tudu kuza", "tudu" belongs to the noun after the idiom."""
+    best_words = (max((word for word, *_ in each), key=lambda word: word.score) for each in next_readings)
+    return last_source.form in ("tudu", "tud") and any(word.is_a(Category.NOUN) for word in best_words)
+
+
+def _takes_thing_for_person(word: Word, next_readings: Sequence[Sequence[Reading]]) -> bool:
+    """In "sai na es sol", the noun after the determiner cannot fill the final slot of "sai na {person}"."""
+    if not word.has(Feature.TAKES_PERSON) or len(next_readings) < 2:
+        return False
+    has_specifier = any(reading[0].is_a(*SPECIFIERS) for reading in next_readings[0])
+    head = max((reading[0] for reading in next_readings[1]), key=lambda each: each.score)
+    is_person = any(reading[0].has(Feature.PERSON) for reading in next_readings[1])
+    return has_specifier and head.is_a(Category.NOUN) and not is_person
+
+
+def _ends_in_stressed_verb(form: Form, last_source: SourceWord, last_readings: Sequence[Reading]) -> bool:
+    """The phrase key ignores the accent that tells "pa kazá" (to marry) from "pa kaza" (home)."""
+    categories = {reading[0].category for reading in last_readings}
+    is_stressed_verb = last_source.form[-1] in "áêí" and Category.VERB in categories
+    has_other_reading = Category.NOUN in categories or not form.word.is_a(Category.VERB, Category.PHRASE)
+    return is_stressed_verb and has_other_reading and not form.text.endswith(last_source.form)
+
+
+def _displaces_quantifier(word: Word, match: Match) -> bool:
+    """In "laba txeu losa", "txeu" quantifies a noun that the idiom's English keeps: "wash a lot of dishes"."""
+    if match.intensifier is None or find_inner_modifier(word, match.intensifier):
+        return False
+    if word.has(Feature.STATIVE):
+        return word.english.startswith("have ") and is_plural_noun(word.english)
+    english_words = {*word.english.split()[1:], *(part.removesuffix("s") for part in word.english.split()[1:])}
+    return not english_words.isdisjoint(match.intensifier.next_word_senses)
+
+
+def _starts_with_conjunction(form: Form, match: Match, sources: Sequence[SourceWord]) -> bool:
+    """Without its accent, the "mas" of "mas ningen ka ben" is "but" rather than the "más" of "nobody else"."""
+    is_subject = match.end < len(sources) and sources[match.end].form == "ka"
+    return is_subject and form.text.startswith("más ") and sources[match.literal_indexes[0]].form == "mas"
+
+
+def _fits_final_mark(phrase: Word, mark: str) -> bool:
+    return mark != "." if phrase.has(Feature.INTERROGATIVE) else "?" not in mark or " " not in phrase.english

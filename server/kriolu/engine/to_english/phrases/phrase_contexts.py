@@ -1,0 +1,71 @@
+"""Restrict the multi-word forms that are also ordinary phrases, by the two tables that list them."""
+
+from collections.abc import Sequence
+from enum import StrEnum, auto
+
+from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.analysis.vocabulary import VARIANT_PENALTY, Form
+from kriolu.engine.to_english.phrases.phrase_matching import Match
+from kriolu.engine.to_english.words import (
+    BOUNDARY,
+    CLAUSE_OPENERS,
+    NOUN_PHRASE_STARTS,
+    SPECIFIERS,
+    Category,
+    Word,
+    read_grammar_rows,
+)
+from kriolu.text import fold_text
+
+CLAUSE_BOUNDARIES = (*CLAUSE_OPENERS, Category.CONJUNCTION, Category.SYMBOL)
+COMPLEMENT_LEMMAS = ("di", "ki")
+
+
+class PhraseContext(StrEnum):
+    CLAUSE_START = auto()
+    CLAUSE_END = auto()
+    BEFORE_NAME = auto()
+    BEFORE_SPECIFIER = auto()
+    NO_COMPLEMENT = auto()  # No object, modifier, "di" or "ki" follows.
+
+
+LITERAL_PHRASES = frozenset(
+    fold_text(row.get_required("kriolu")) for row in read_grammar_rows("literal_phrases.tsv", ("kriolu",))
+)
+CONTEXTS_BY_PHRASE = {
+    (fold_text(row.get_required("kriolu")), row.get_required("english")): row.get_choice("context", PhraseContext)
+    for row in read_grammar_rows("phrase_contexts.tsv", ("kriolu", "english", "context"))
+}
+
+
+def is_literal_phrase(form: Form) -> bool:
+    """Return whether a lexicon form, such as "fin di mês" for "payday", is better read word for word."""
+    if form.word.entry is None or form.is_grammar_word:
+        return False
+    is_variant = form.penalty >= VARIANT_PENALTY
+    return fold_text(form.text) in LITERAL_PHRASES or (form.word.lemma in LITERAL_PHRASES and not is_variant)
+
+
+def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequence[Reading]]) -> bool:
+    """Return whether `match` is in the context that phrase_contexts.tsv requires for `word`, if it lists one."""
+    context = CONTEXTS_BY_PHRASE.get((word.lemma, word.english))
+    if context is None:
+        return True
+    previous, following = _get_best_word(readings, start - 1), _get_best_word(readings, match.end)
+    if context is PhraseContext.CLAUSE_START:
+        return previous.is_a(*CLAUSE_BOUNDARIES)
+    if context is PhraseContext.BEFORE_NAME:
+        return following.is_a(Category.NAME)
+    if context is PhraseContext.BEFORE_SPECIFIER:
+        return following.is_a(*SPECIFIERS, Category.NOUN)
+    if following.lemma in COMPLEMENT_LEMMAS:
+        return False
+    if context is PhraseContext.CLAUSE_END:
+        return following.is_a(*CLAUSE_BOUNDARIES, Category.SUBJECT)
+    return following.is_a(Category.SUBJECT) or not following.is_a(*NOUN_PHRASE_STARTS, Category.ADJECTIVE)
+
+
+def _get_best_word(readings: Sequence[Sequence[Reading]], index: int) -> Word:
+    if not 0 <= index < len(readings):
+        return BOUNDARY
+    return max((reading[0] for reading in readings[index]), key=lambda word: word.score)

@@ -1,0 +1,1 @@
+"""Choose English prepositions."""

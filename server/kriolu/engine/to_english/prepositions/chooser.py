@@ -1,0 +1,211 @@
+"""Choose the English preposition for "na", "pa", "di" and "ku", and supply the ones that Kriolu omits."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.prepositions.classifier import classify_preposition
+from kriolu.engine.to_english.prepositions.contexts import (
+    BARE_DESTINATIONS,
+    find_verb,
+    get_verb_english,
+    is_deadline,
+    is_end_of_path,
+    is_place,
+    list_omitted_prepositions,
+)
+from kriolu.engine.to_english.prepositions.pairs import PrepositionPairs, Trigger
+from kriolu.engine.to_english.prepositions.structures import NO_PREPOSITION, choose_by_structure, choose_fixed_use
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
+from kriolu.engine.to_english.word_classes import (
+    HOLIDAYS,
+    MONTHS,
+    MOTION_VERBS,
+    RECURRING_NOUNS,
+)
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_grammar_rows
+
+CANDIDATES = {"na": ("in", "on", "at"), "pa": ("for", "to"), "di": ("of", "from"), "ku": ("with",)}
+# The share of a governor's occurrences that a preposition must follow to replace the default one.
+MIN_GOVERNED_SHARE = 0.12
+ROUTE_NOUNS = frozenset({"flight", "road", "street", "corner", "way"})
+
+
+@dataclass(frozen=True, slots=True)
+class PrepositionRule:
+    english: str
+    omits_article: bool
+
+
+class PrepositionChooser:
+    def __init__(self, model: EnglishModel) -> None:
+        self._model = model
+        self._pairs = PrepositionPairs()
+        self._rules: dict[tuple[str, Trigger, str], PrepositionRule] = {}
+        for row in read_grammar_rows("prepositions.tsv", ("kriolu", "trigger", "words", "english", "article")):
+            for word in row.get_list("words"):
+                key = (row.get_required("kriolu"), row.get_choice("trigger", Trigger), word)
+                self._rules[key] = PrepositionRule(row.get_required("english"), row["article"] == "none")
+
+    def choose_prepositions(self, chunks: Sequence[Chunk]) -> list[Chunk]:
+        result = link_chunks([each for chunk in chunks for each in (*list_omitted_prepositions(chunk), chunk)])
+        for chunk in result:
+            _adjust_minor_preposition(chunk)
+            candidates = CANDIDATES.get(chunk.head.lemma, ()) if chunk.is_a(Category.PREPOSITION) else ()
+            is_clausal = chunk.after.is_a(Category.SUBJECT) and chunk.after.after.is_a(Category.VERB)
+            if candidates and chunk.head.english == candidates[0] and not chunk.is_hidden and not is_clausal:
+                _convert_house_to_home(chunk)
+                _set_preposition(chunk, choose_fixed_use(chunk) or self._choose_by_usage(chunk))
+            elif (
+                chunk.is_a(Category.PREPOSITION) and not candidates and (pair := self._pairs.choose_preposition(chunk))
+            ):
+                _set_preposition(chunk, pair)
+        return result
+
+    def _choose_by_usage(self, chunk: Chunk) -> str:
+        return (
+            self._pairs.choose_preposition(chunk)
+            or self._choose_by_governor(chunk)
+            or self._choose_by_verb_or_object(chunk)
+            or choose_by_structure(chunk)
+            or classify_preposition(chunk, self._choose_by_counts(chunk))
+        )
+
+    def _choose_by_governor(self, chunk: Chunk) -> str | None:
+        lemma, governor, target = chunk.head.lemma, chunk.before, chunk.after
+        if target.is_a(Category.QUESTION) and governor.is_a(Category.BOUNDARY):
+            governor = next((other for other in chunk.iterate_forward() if other.is_a(*VERBS)), governor)
+        rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
+        is_person = target.head.has(Feature.PERSON, Feature.SECOND)
+        is_manner = lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not is_person
+        may_take_object = not governor.is_a(Category.NOUN if lemma == "ku" else Category.PARTICIPLE)
+        if (
+            rule is None
+            or (is_manner and rule.english == "to")
+            or (rule.english == NO_PREPOSITION and not may_take_object)
+        ):
+            return None
+        return "to" if governor.is_a(Category.PHRASE) and is_person and rule.english == "on" else rule.english
+
+    def _choose_by_verb_or_object(self, chunk: Chunk) -> str | None:
+        lemma, verb, target = chunk.head.lemma, find_verb(chunk), chunk.after
+        if target.is_a(Category.QUESTION) or target.find_word(Category.QUESTION):
+            verb = verb or _find_questioned_verb(chunk)
+        verb_rule = (
+            self._rules.get((lemma, Trigger.VERB, verb.head.english)) if verb and _may_modify_verb(chunk) else None
+        )
+        object_rule = self._rules.get((lemma, Trigger.OBJECT, target.head.english.lower()))
+        if (lemma == "di" and not _may_be_adverbial(chunk, object_rule)) or (lemma == "pa" and not target.is_bare):
+            object_rule = None
+        is_route = is_in_class(target.head, "vehicle") or target.head.english in ROUTE_NOUNS
+        if verb_rule and not (object_rule and (lemma != "na" or is_route)):
+            return verb_rule.english
+        if object_rule and object_rule.omits_article and len(target.words) == 1 and target.next.head.lemma != "di":
+            target.head = target.head.add_features(Feature.BARE)
+        return object_rule.english if object_rule else None
+
+    def _choose_by_counts(self, chunk: Chunk) -> str:
+        lemma, governor, candidates = chunk.head.lemma, chunk.before, CANDIDATES[chunk.head.lemma]
+        # After a verb or noun, the counts for "to" are mostly infinitives.
+        governors = (Category.ADJECTIVE,) if lemma == "pa" else (*VERBS, Category.ADJECTIVE, Category.NOUN)
+        if not governor.is_a(*governors) or governor.is_a(Category.COPULA):
+            return candidates[0]
+        english = governor.head.english
+        forms = [english, inflect_verb(english, "VBN")] if governor.is_a(*VERBS) else [english]
+        shares = [max(self._model.get_successor_share(form, candidate) for form in forms) for candidate in candidates]
+        is_governed = max(shares) > max(MIN_GOVERNED_SHARE, 2 * shares[0])
+        return candidates[shares.index(max(shares)) if is_governed else 0]
+
+
+def _find_questioned_verb(preposition: Chunk) -> Chunk | None:
+    """pa kal pórta ki nu debe bai? -> "bai", the last verb"""
+    verbs = [chunk for chunk in preposition.iterate_forward() if chunk.is_a(Category.VERB)]
+    return (
+        verbs[-1]
+        if verbs and preposition.before.is_a(Category.BOUNDARY) and preposition.after.is_a(Category.NOUN)
+        else None
+    )
+
+
+def _adjust_minor_preposition(chunk: Chunk) -> None:
+    target = chunk.after.head
+    match chunk.head.lemma:
+        case "ti" if is_in_class(target, "body") and not chunk.after.next.is_a(*VERBS):
+            chunk.set_english("up to")
+            if chunk.previous.head.english == "arrive":
+                chunk.previous.set_english("come")
+        case "ti" if is_end_of_path(chunk):
+            _set_preposition(chunk, "to")
+        case "ti" if is_deadline(chunk):
+            chunk.set_english("by")
+        case "riba di" if is_in_class(target, "business") and target.english != "house":
+            chunk.set_english("above")
+        case "sima" if chunk.before.head.english == "work" and target.has(Feature.PERSON):
+            chunk.set_english("as")
+
+
+def _may_modify_verb(preposition: Chunk) -> bool:
+    governor, target = preposition.before, preposition.after
+    match preposition.head.lemma:
+        case "di":
+            return not governor.is_a(Category.NOUN, Category.NAME) or is_place(target)
+        case "na":
+            is_time = (
+                target.head.english in MONTHS | RECURRING_NOUNS | HOLIDAYS
+                or target.is_a(Category.NUMBER)
+                or target.head.english in ("vacation", "holiday")
+            )
+            return governor.is_a(*VERBS) and not is_time
+    has_goal = governor.is_nominal and (governor.before.head.english == "to" or governor.before.is_nominal)
+    return not has_goal
+
+
+def _may_be_adverbial(preposition: Chunk, rule: PrepositionRule | None) -> bool:
+    """bai di karu -> go by car, but txabi di karu -> the key of the car"""
+    if rule is None or preposition.after.find_word(Category.DETERMINER, Category.POSSESSIVE):
+        return False
+    verb = find_verb(preposition)
+    is_travel = verb is not None and verb.head.english in MOTION_VERBS
+    return rule.english not in ("by", "on") or is_travel or not preposition.before.is_a(Category.NOUN)
+
+
+def _convert_house_to_home(preposition: Chunk) -> None:
+    target = preposition.after
+    is_unmodified = len(target.words) == 1 and not target.modifiers and not target.possessor
+    is_graded = preposition.before.find_word(Category.DEGREE) and preposition.before.head.english not in (
+        "far",
+        "near",
+        "close",
+    )
+    is_attribute = preposition.head.lemma == "di" and (preposition.before.is_a(Category.NOUN) or is_graded)
+    if target.head.lemma == "kaza":
+        is_home = is_unmodified and target.next.head.lemma != "di" and not is_attribute
+        target.set_english("home" if is_home else "house")
+
+
+def _set_preposition(chunk: Chunk, english: str) -> None:
+    target = chunk.next
+    is_place_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PLACE)
+    is_past_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PAST) and english == "of"
+    english = "from" if (is_place_adverb or is_past_adverb) and chunk.head.lemma == "di" else english
+    is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"
+    if english in ("to", "from", NO_PREPOSITION) and is_bare and target.head.english in BARE_DESTINATIONS:
+        target.head = target.head.add_features(Feature.BARE)
+    if english == "by" and is_bare and target.head.english == "hand":
+        target.head = target.head.add_features(Feature.BARE)
+    if english == "by" and is_bare and is_in_class(target.head, "unit") and chunk.head.lemma == "pa":
+        target.words.insert(0, Word(Category.DETERMINER, "the"))
+    if english == "as" and target.is_bare and not target.is_plural:
+        target.words.insert(0, Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE})))
+    is_expense = english == "in" and chunk.head.lemma == "di" and get_verb_english(chunk) == "pay"
+    if is_expense or (english == "to" and target.head.english == "downtown"):
+        target.head = target.head.add_features(Feature.BARE)
+    is_homeward = target.head.english in ("home", "downtown") and (
+        english == "to" or chunk.before.head.english == "arrive"
+    )
+    is_repeated = chunk.previous.is_a(Category.VERB) and chunk.previous.head.english.endswith(f" {english}")
+    english = "to" if is_repeated and english == "in" else english
+    chunk.is_hidden = english == NO_PREPOSITION or is_homeward or (is_place_adverb and english != "from")
+    chunk.set_english(english)

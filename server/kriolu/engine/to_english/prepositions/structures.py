@@ -1,0 +1,179 @@
+"""Prepositions that follow from the construction and not from one word."""
+
+from kriolu.engine.to_english.prepositions.contexts import (
+    get_verb_english,
+    is_counted,
+    is_person,
+    is_place,
+)
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import (
+    DURATION_NOUNS,
+    HOLIDAYS,
+    MONTHS,
+    WEEKDAYS,
+)
+from kriolu.engine.to_english.words import Category, Feature
+
+NO_PREPOSITION = "-"
+RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
+REGION_NOUNS = frozenset(
+    {
+        "world",
+        "city",
+        "town",
+        "country",
+        "class",
+        "family",
+        "house",
+        "school",
+        "village",
+        "neighborhood",
+        "team",
+        "group",
+        "market",
+        "area",
+    }
+)
+
+
+def choose_fixed_use(chunk: Chunk) -> str | None:
+    """Return the preposition of the constructions that override prepositions.tsv."""
+    governor, target = chunk.before.head, chunk.after
+    match chunk.head.lemma:
+        case "pa" if english := _choose_fixed_goal(chunk):
+            return english
+        case "di" if _is_superlative(chunk.before) and target.head.english in REGION_NOUNS | {"island", "street"}:
+            return "on" if target.head.english in ("island", "street", "team") else "in"
+        case "di" if governor.english == "leave" and target.find_word(Category.QUESTION):
+            return "from"
+        case "di" if _is_range_start(target):
+            _find_range_end(target).set_english("to")
+            return "from"
+        case "na" if target.head.english == "table" and _is_seated(chunk.before):
+            return "at"
+        case "na" if governor.lemma == "txiga" and governor.english == "get":
+            return "to"
+        case "na" | "pa" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
+            return "in" if chunk.head.lemma == "na" else "for"
+    return None
+
+
+def _choose_fixed_goal(chunk: Chunk) -> str | None:
+    governor, target = chunk.before, chunk.after
+    if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
+        return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
+    if chunk.previous.head.english.endswith(" way") or _ends_distance(chunk):
+        return "to"
+    if any(word.english == "too" for word in chunk.previous.words) or " too " in governor.head.english:
+        return "for"
+    is_likeness = governor.previous.head.english == "like" and governor.head.has(Feature.PERSON)
+    return "to" if is_likeness and is_person(target) else None
+
+
+def _ends_distance(preposition: Chunk) -> bool:
+    """lonji di skóla pa kaza -> far from the school to the house"""
+    start = preposition.previous.previous
+    return start.head.english == "far from" or (start.head.lemma == "di" and start.previous.head.english == "far")
+
+
+def _is_superlative(chunk: Chunk) -> bool:
+    return (
+        chunk.has(Feature.COMPARATIVE)
+        or chunk.head.english.startswith(("best ", "worst "))
+        or any(word.english == "more" and word.is_a(Category.DEGREE) for word in chunk.words)
+    )
+
+
+def _is_seated(verb: Chunk) -> bool:
+    subject = verb.before.head
+    is_human = subject.has(Feature.PERSON, Feature.FIRST, Feature.SECOND) or subject.english.startswith("all of")
+    return verb.head.english in ("sit", "sit down", "eat") or (verb.is_a(Category.COPULA) and is_human)
+
+
+def _find_range_end(start: Chunk) -> Chunk:
+    return start.next.next if start.next.is_a(Category.NUMBER, Category.FIXED) else start.after
+
+
+def _is_range_start(start: Chunk) -> bool:
+    """di dés ti vinti -> from ten to twenty"""
+    end = _find_range_end(start)
+    is_parallel = end.after.head.category is start.head.category or end.next.head.english in ("noon", "midnight")
+    is_range = end.head.lemma in ("pa", "ti", "a") and is_parallel
+    return is_range and (start.is_a(Category.NUMBER, Category.NAME) or start.next.is_a(Category.NUMBER))
+
+
+def choose_by_structure(chunk: Chunk) -> str | None:
+    choosers = {"na": _choose_location_preposition, "pa": _choose_goal_preposition, "di": _choose_source_preposition}
+    chooser = choosers.get(chunk.head.lemma)
+    return chooser(chunk.before, chunk.after) if chooser else None
+
+
+def _choose_location_preposition(_governor: Chunk, target: Chunk) -> str | None:
+    is_clock_time = target.is_a(Category.NUMBER) and (target.head.has(Feature.TIME) or ":" in target.head.english)
+    if is_clock_time or (
+        target.head.english == "house" and (target.possessor or target.find_word(Category.POSSESSIVE))
+    ):
+        return "at"
+    if target.head.english == "time" and len(target.words) > 1 and not target.find_word(Category.QUESTION):
+        return "at"
+    return "on" if target.head.has(Feature.TIME) else None
+
+
+def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
+    is_participle = (
+        governor.is_a(Category.ADJECTIVE)
+        and governor.head.english.endswith(("ed", "en", "wn"))
+        and len(governor.words) == 1
+    )
+    if governor.is_a(Category.PARTICIPLE) and is_place(target):
+        return "to"
+    if governor.is_a(Category.PARTICIPLE) or (is_participle and not governor.before.head.has(Feature.TEMPORARY)):
+        return "by"
+    is_greeting = governor.is_a(Category.PHRASE) and "thank" not in governor.head.english
+    is_range_end = governor.before.head.lemma == "di" and governor.before.before.is_a(Category.BOUNDARY)
+    is_route = (
+        is_in_class(governor.head, "vehicle") and target.is_a(Category.NAME) and target.head.english not in HOLIDAYS
+    )
+    return "to" if is_greeting or is_route or is_range_end or is_place(target) else None
+
+
+def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
+    if governor.head.english in ("road", "way", "path") and is_place(target):
+        return "to"
+    if target.is_a(Category.VERB) and get_verb_english(target) in ("hurt", "ache"):
+        return "from"
+    if governor.head.has(Feature.PERSON) and is_in_class(target.head, "clothing"):
+        return "in"
+    if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):
+        return NO_PREPOSITION
+    if governor.head.lemma == "e" and governor.next.next is target and _is_material(target):
+        target.head = target.head.add_features(Feature.BARE)
+        return "made of"
+    if governor.before.head.lemma == "a" and governor.before.before.is_a(Category.COPULA) and governor.is_nominal:
+        governor.before.is_hidden = True
+        return "from"
+    end = _find_range_end(target)
+    is_origin = governor.is_a(Category.COPULA, Category.BOUNDARY) and (
+        is_place(target) or (target.find_word(Category.POSSESSIVE) is not None and not target.head.has(Feature.PERSON))
+    )
+    is_origin |= governor.is_a(Category.BOUNDARY) and (
+        end.head.lemma in ("pa", "ti") or (end.is_a(Category.SUBJECT) and not is_person(target))
+    )
+    is_origin |= governor.is_a(Category.NOUN) and _names_origin(governor, target)
+    if _is_superlative(governor) and is_place(target):
+        return "in"
+    return "from" if is_origin or (target.find_word(Category.QUESTION) and target.head.english != "what") else None
+
+
+def _is_material(chunk: Chunk) -> bool:
+    return chunk.head.has(Feature.MASS) or (chunk.is_bare and is_in_class(chunk.head, "building_material"))
+
+
+def _names_origin(noun: Chunk, target: Chunk) -> bool:
+    """vinhu di Fogo -> wine from Fogo; un kantor di nos vila -> a singer from our town"""
+    is_region = is_place(target) or target.head.english in ("town", "village", "island", "neighborhood", "country")
+    return is_region and (
+        is_in_class(noun.head, "food", "drink") or (noun.head.has(Feature.PERSON) and noun.has(Feature.INDEFINITE))
+    )

@@ -1,0 +1,1 @@
+"""Choose each word's English sense."""

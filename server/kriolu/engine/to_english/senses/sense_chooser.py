@@ -1,0 +1,136 @@
+"""Choose each word's English sense from its syntactic frame, its neighbors and the sentence pairs."""
+
+import re
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from kriolu.engine.sense_statistics import SenseStatistics
+from kriolu.engine.to_english.analysis.normalization import restore_verb_vowel
+from kriolu.engine.to_english.analysis.vocabulary import list_grammar_words
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.senses.collocations import CONTENT_CATEGORIES, CollocationIndex
+from kriolu.engine.to_english.senses.frames import Frame, list_frames
+from kriolu.engine.to_english.senses.sense_rules import SenseRules
+from kriolu.engine.to_english.verbs.future_statistics import find_eventive_verbs
+from kriolu.engine.to_english.words import (
+    VERBS,
+    Category,
+    Feature,
+    Word,
+    get_word,
+    read_grammar_rows,
+)
+from kriolu.lexicon import Lexicon
+from kriolu.sentence_pairs import load_sentence_pairs
+from kriolu.text import fold_text
+
+ASSOCIATION_WEIGHT = 0.55
+MAX_SCORE_GAP = 1.5
+NEIGHBOUR_DISTANCE = 3
+GRAMMATICAL_VERBS = frozenset({"ten", "tenba", "pode", "podeba"})
+INTRANSITIVE_PHRASE = re.compile(r"(?:get|be) (?!to$|off$|on$|into$|worth$|called$|left$|missing$)\w+")
+
+
+@dataclass(frozen=True, slots=True)
+class DefaultSense:
+    """The sense of a frequent word in any of `frames`, or its usual sense when there are none."""
+
+    frames: frozenset[Frame]
+    english: str
+    features: tuple[Feature, ...]
+
+
+class SenseChooser:
+    def __init__(self, lexicon: Lexicon, statistics: SenseStatistics, english_model: EnglishModel) -> None:
+        self._lexicon = lexicon
+        self._statistics = statistics
+        self._english_model = english_model
+        self._collocations = CollocationIndex(load_sentence_pairs(), list_grammar_words())
+        self._rules = SenseRules()
+        self._eventive_verbs = find_eventive_verbs(load_sentence_pairs())
+        self._default_senses: dict[tuple[str, Category], list[DefaultSense]] = defaultdict(list)
+        for row in read_grammar_rows("default_senses.tsv", ("kriolu", "category", "context", "english", "features")):
+            key = (row.get_required("kriolu"), row.get_choice("category", Category))
+            frames, features = frozenset(row.get_choices("context", Frame)), row.get_choices("features", Feature)
+            self._default_senses[key].append(DefaultSense(frames, row.get_required("english"), features))
+
+    def choose_senses(self, words: Sequence[Word]) -> list[Word]:
+        chosen_words = [
+            self._choose_sense(words, index) if word.is_a(*CONTENT_CATEGORIES) and word.entry else word
+            for index, word in enumerate(words)
+        ]
+        return self._rules.override_senses(words, chosen_words)
+
+    def _choose_sense(self, words: Sequence[Word], index: int) -> Word:
+        """A listed default precedes the scores. Examples of a collocation can overrule the weaker choices."""
+        word, frames = words[index], list_frames(words, index)
+        word = _drop_unfit_senses(word, frames)
+        defaults = self._list_default_senses(word)
+        framed = next((sense for sense in defaults if sense.frames & frames), None)
+        default = framed or next((sense for sense in defaults if not sense.frames), None)
+        best = self._find_sense(word, default.english) if default else self._choose_by_scores(word, words, index)
+        is_final = bool(framed and framed.frames & frames != {Frame.OBJECT}) or (default and not word.is_a(*VERBS))
+        if word.alternatives and not is_final:
+            unfit = {sense.english for sense in defaults if sense.frames}
+            unfit -= {sense.english for sense in defaults if not sense.frames}
+            candidates = [sense for sense in (word, *word.alternatives) if sense.english not in unfit]
+            best = self._collocations.choose_sense(best, candidates, Cursor(words, index))
+        features = [feature for sense in defaults if sense.english == best.english for feature in sense.features]
+        return best.add_features(*features, *([Feature.EVENTIVE] if best.lemma in self._eventive_verbs else []))
+
+    def _list_default_senses(self, word: Word) -> Sequence[DefaultSense]:
+        category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
+        typed_form = fold_text(restore_verb_vowel(word.source))
+        keys = [] if word.has(Feature.CAPITALIZED) else [(typed_form, category), (word.lemma, category)]
+        return next((self._default_senses[key] for key in keys if key in self._default_senses), [])
+
+    def _choose_by_scores(self, word: Word, words: Sequence[Word], index: int) -> Word:
+        candidates = [word, *word.alternatives]
+        scored = [(other.score + self._score_neighbors(other, words, index), other) for other in candidates]
+        scored.sort(key=lambda pair: -pair[0])
+        candidates = [other for score, other in scored if score >= scored[0][0] - MAX_SCORE_GAP]
+        best = candidates[0]
+        entries = [other.entry for other in candidates if other.entry]
+        if best.entry and len(entries) > 1:
+            entry = self._statistics.choose_sense(
+                entries, (other.lemma for other in words if other is not words[index])
+            )
+            best = next(other for other in candidates if other.entry is entry)
+        return best
+
+    def _find_sense(self, word: Word, english: str) -> Word:
+        known_sense = next((other for other in (word, *word.alternatives) if other.english == english), None)
+        entries = (entry for entry in self._lexicon.find_senses(english) if fold_text(entry.santiago) == word.lemma)
+        return known_sense or replace(word, english=english, entry=next(entries, word.entry))
+
+    def _score_neighbors(self, candidate: Word, words: Sequence[Word], index: int) -> float:
+        """Score the English bigrams that `candidate` would form with the content words that it modifies or heads."""
+        english, pairs = candidate.english, []
+        previous, following = get_word(words, index - 1), get_word(words, index + 1)
+        if candidate.is_a(Category.NOUN):
+            modifier = get_word(words, index + 2) if following.lemma == "di" else following
+            pairs += [(modifier.english, english)] if modifier.is_a(Category.NOUN, Category.ADJECTIVE) else []
+            head = get_word(words, index - 2)
+            pairs += [(english, head.english)] if previous.lemma == "di" and head.is_a(Category.NOUN) else []
+            pairs += [(previous.english, english)] if previous.is_a(Category.VERB, Category.ADJECTIVE) else []
+        elif candidate.is_a(Category.ADJECTIVE):
+            pairs += [(english, other.english) for other in (previous, following) if other.is_a(Category.NOUN)]
+        else:
+            nouns = [other for other in words[index + 1 : index + NEIGHBOUR_DISTANCE] if other.is_a(Category.NOUN)]
+            pairs += [(english, noun.english) for noun in nouns if not following.is_a(Category.PREPOSITION)]
+        return ASSOCIATION_WEIGHT * max((self._english_model.score_association(*pair) for pair in pairs), default=0)
+
+
+def _drop_unfit_senses(word: Word, frames: set[Frame]) -> Word:
+    """A verb with an object is not "get lost", a person keeps its gender, and "ten" and "pode" keep their sense."""
+    if word.lemma in GRAMMATICAL_VERBS:
+        return replace(word, alternatives=())
+    if word.has(Feature.PERSON):
+        senses = [other for other in word.alternatives if other.has(Feature.FEMALE) == word.has(Feature.FEMALE)]
+        return replace(word, alternatives=tuple(senses))
+    if Frame.OBJECT not in frames:
+        return word
+    senses = [sense for sense in (word, *word.alternatives) if not INTRANSITIVE_PHRASE.fullmatch(sense.english)]
+    return replace(senses[0], alternatives=tuple(senses[1:])) if senses else word

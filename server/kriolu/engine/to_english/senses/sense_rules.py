@@ -1,0 +1,159 @@
+"""Select a sense by the meaning of a related word, as sense_rules.tsv lists them: "perde" a bus is "miss"."""
+
+from collections import defaultdict
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass, replace
+
+from kriolu.engine.to_english.analysis.normalization import restore_verb_vowel
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import merge_sources
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.senses.frames import Frame, list_frames
+from kriolu.engine.to_english.senses.relations import Relation, list_related_words
+from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word, read_grammar_rows
+from kriolu.text import fold_text
+from kriolu.tsv import Row
+
+COLUMNS = ("kriolu", "category", "relation", "words", "english", "features")
+CONDITION_SEPARATOR = " & "
+# A related word also counts in its other senses, down to this far below its best score.
+MAX_SCORE_GAP = 2.5
+SENSE_FEATURES = frozenset({Feature.STATIVE, Feature.MASS, Feature.MODAL})
+GRAMMATICAL_CLASSES: dict[str, Callable[[Word], bool]] = {
+    "@person": lambda word: word.has(Feature.PERSON, Feature.FIRST, Feature.SECOND),
+    "@pronoun": lambda word: word.is_a(*PERSONAL_PRONOUNS),
+    "@thing": lambda word: word.is_a(Category.NOUN) and not (word.has(Feature.PERSON) or is_in_class(word, "duration")),
+    "@adjective": lambda word: word.is_a(Category.ADJECTIVE, Category.PARTICIPLE),
+    "@mass": lambda word: word.has(Feature.MASS),
+    "@name": lambda word: word.is_a(Category.NAME),
+    "@number": lambda word: word.is_a(Category.NUMBER),
+    "@verb": lambda word: word.is_a(Category.VERB, Category.COPULA),
+}
+
+
+@dataclass(frozen=True, slots=True)
+class WordCondition:
+    relation: Relation
+    words: frozenset[str]
+    class_tests: tuple[Callable[[Word], bool], ...]
+
+    def is_met(self, cursor: Cursor) -> bool:
+        return any(
+            any(test(word) for test in self.class_tests) or not self.words.isdisjoint(_list_likely_senses(word))
+            for word in list_related_words(cursor, self.relation)
+        )
+
+
+@dataclass(frozen=True, slots=True)
+class FrameCondition:
+    frames: frozenset[Frame]
+
+    def is_met(self, cursor: Cursor) -> bool:
+        return not self.frames.isdisjoint(list_frames(cursor.words, cursor.index))
+
+
+@dataclass(frozen=True, slots=True)
+class SenseRule:
+    """A row joins several conditions with " & ", in the same order in `relation` and in `words`."""
+
+    conditions: tuple[WordCondition | FrameCondition, ...]
+    category: Category
+    english: str
+    features: tuple[Feature, ...]
+
+    def is_met(self, cursor: Cursor) -> bool:
+        return all(condition.is_met(cursor) for condition in self.conditions)
+
+
+class SenseRules:
+    """The first rule that is met wins. A rule for a verb with its preposition, such as "pasa na", replaces both."""
+
+    def __init__(self) -> None:
+        self._rules: dict[tuple[str, Category], list[SenseRule]] = defaultdict(list)
+        for row in read_grammar_rows("sense_rules.tsv", COLUMNS):
+            rule = _parse_rule(row)
+            for lemma in row.get_list("kriolu"):
+                self._rules[lemma, rule.category].append(rule)
+
+    def override_senses(self, tagged_words: Sequence[Word], chosen_words: Sequence[Word]) -> list[Word]:
+        """Return `chosen_words` with the senses that the rules find for the parallel `tagged_words`."""
+        result: list[Word] = []
+        index = 0
+        while index < len(tagged_words):
+            word, chosen = tagged_words[index], chosen_words[index]
+            if rule := self._find_prepositional_rule(tagged_words, index):
+                index += 1
+                chosen = merge_sources(chosen, tagged_words[index]).add_features(Feature.IDIOMATIC)
+            else:
+                rule = self._find_rule(Cursor(tagged_words, index))
+            result.append(_apply_rule(rule, chosen, word.alternatives) if rule else chosen)
+            index += 1
+        return result
+
+    def _find_prepositional_rule(self, words: Sequence[Word], index: int) -> SenseRule | None:
+        cursor = Cursor(words, index)
+        if not cursor[1].is_a(Category.PREPOSITION):
+            return None
+        lemma = f"{cursor[0].lemma} {cursor[1].lemma}"
+        phrase = replace(cursor[0], source=lemma, lemma=lemma)
+        return self._find_rule(Cursor([*words[:index], phrase, *words[index + 2 :]], index))
+
+    def _find_rule(self, cursor: Cursor) -> SenseRule | None:
+        """The rules of the typed form precede those of the lemma, which can be a synonym: "baxa" for "dixi"."""
+        word = cursor[0]
+        if word.has(Feature.CAPITALIZED):
+            return None
+        typed_form, lemma = fold_text(restore_verb_vowel(word.source)), word.lemma.partition(" {")[0]
+        is_participle = word.is_a(Category.PARTICIPLE)
+        category = Category.VERB if is_participle else word.category
+        rules = self._rules.get((typed_form, category)) or self._rules.get((lemma, category), [])
+        adjective_rules = self._rules.get((typed_form, Category.ADJECTIVE), []) if is_participle else []
+        return next((rule for rule in (*adjective_rules, *rules) if rule.is_met(cursor)), None)
+
+
+def _parse_rule(row: Row) -> SenseRule:
+    relations, item_lists = (row.get_required(column).split(CONDITION_SEPARATOR) for column in ("relation", "words"))
+    if len(relations) != len(item_lists):
+        raise row.create_error(f"column 'relation' has {len(relations)} conditions and 'words' has {len(item_lists)}")
+    try:
+        conditions = tuple(
+            _parse_condition(relation, items.split(";")) for relation, items in zip(relations, item_lists, strict=True)
+        )
+    except ValueError as error:
+        raise row.create_error(str(error)) from error
+    category = row.get_choice("category", Category)
+    return SenseRule(conditions, category, row.get_required("english"), row.get_choices("features", Feature))
+
+
+def _parse_condition(relation: str, items: Sequence[str]) -> WordCondition | FrameCondition:
+    if relation == "frame":
+        return FrameCondition(frozenset(map(Frame, items)))
+    words: set[str] = set()
+    class_tests = []
+    for item in items:
+        if item in GRAMMATICAL_CLASSES:
+            class_tests.append(GRAMMATICAL_CLASSES[item])
+        elif not item.startswith("@"):
+            words.add(item)
+        elif item[1:] in SEMANTIC_CLASSES:
+            words |= SEMANTIC_CLASSES[item[1:]]
+        else:
+            raise ValueError(f"column 'words' has the undefined class {item!r}")
+    return WordCondition(Relation(relation), frozenset(words), tuple(class_tests))
+
+
+def _list_likely_senses(word: Word) -> list[str]:
+    """A compound such as "test results" also counts as its singular head, and a clause idiom as its words."""
+    senses = [sense.english for sense in (word, *word.alternatives) if sense.score >= word.score - MAX_SCORE_GAP]
+    if word.is_a(Category.PHRASE):
+        return word.english.split()
+    is_compound = word.is_a(Category.NOUN) and " " in word.english
+    return [*senses, word.english.rpartition(" ")[2].removesuffix("s")] if is_compound else senses
+
+
+def _apply_rule(rule: SenseRule, word: Word, alternatives: Sequence[Word]) -> Word:
+    if word.is_a(Category.PARTICIPLE) and rule.category is Category.ADJECTIVE:
+        word = replace(word, category=Category.ADJECTIVE, features=word.features - {Feature.PASSIVE})
+    sense = next((other for other in (word, *alternatives) if other.english == rule.english), None)
+    features = (word.features - SENSE_FEATURES).union(rule.features, sense.features if sense else ())
+    return replace(word, english=rule.english, features=features, entry=(sense or word).entry)

@@ -1,0 +1,1 @@
+"""Find chunks and clauses, and order them as English does."""

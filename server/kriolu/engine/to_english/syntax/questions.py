@@ -1,0 +1,147 @@
+"""English word order in direct questions: the question word first, then the auxiliary, then the subject."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind, is_bare_verb
+from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.words import Category, Feature, Word
+
+CLAUSE_STARTS = (Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR, Category.PHRASE)
+INQUIRY_VERBS = SEMANTIC_CLASSES["yes_no_question_verb"]
+
+
+def mark_inverted_clauses(words: Sequence[Word], clauses: Sequence[Clause]) -> None:
+    """Set `is_inverted` on the direct questions. A sentence with no final mark can contain several."""
+    marks = [word.english for word in words if word.is_a(Category.BOUNDARY) and word.english[0] in ".?!"]
+    main_clauses = [clause for clause in clauses if clause.form is VerbForm.FINITE and clause.is_main]
+    if not marks:
+        questions = [clause for clause in main_clauses if _is_unmarked_question(clause)]
+    else:
+        questions = _list_marked_questions(main_clauses) if "?" in marks[-1] else []
+    for clause in questions:
+        clause.is_inverted = clause.subject_kind is not SubjectKind.SHARED
+
+
+def _list_marked_questions(clauses: Sequence[Clause]) -> list[Clause]:
+    if direct_questions := [clause for clause in clauses if _has_fronted_question_word(clause)]:
+        return direct_questions
+    last_clauses = [clause for clause in clauses if _starts_after_punctuation(clause)][-1:]
+    questions = [
+        clause for clause in last_clauses if not any(map(_is_separate_question, clause.verb.iterate_forward()))
+    ]
+    return questions + [clause for clause in clauses if clause.opener.english == "or" and questions]
+
+
+def _is_unmarked_question(clause: Clause) -> bool:
+    """bu pode ben -> can you come; a message rarely states what its reader did, has or wants"""
+    verb, subject = clause.verb, clause.subject
+    if clause.opener.is_a(Category.QUESTION):
+        return _has_fronted_question_word(clause)
+    if _find_final_question(clause):
+        return clause.parent is None and verb.is_a(Category.COPULA)
+    if subject is None or not subject.is_a(Category.SUBJECT):
+        return False
+    is_location = verb.is_a(Category.COPULA) and verb.next.head.lemma.partition(" ")[0] in ("na", "li", "la")
+    is_inquiry = verb.head.english in INQUIRY_VERBS or verb.has(Feature.PERFECT) or is_location
+    is_inquiry &= subject.head.has(Feature.SECOND) and not (verb.head.english in ("go", "come") and is_bare_verb(verb))
+    is_inquiry |= subject.head.english == "I" and verb.head.english == "can" and clause.parent is not None
+    is_inquiry |= verb.head.english == "be sure" and subject.head.has(Feature.SECOND)
+    is_inquiry &= subject.previous.head.english not in ("only", "even") and not verb.has(Feature.NEGATIVE)
+    follows_condition = clause.parent is not None and not clause.parent.is_main
+    return (
+        is_inquiry
+        and _starts_after_punctuation(clause)
+        and not follows_condition
+        and not verb.find_word(Category.NEGATION)
+    )
+
+
+def order_chunks(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> list[Chunk]:
+    """Move a subject that follows its verb before it, and a question word that stays in place to the front."""
+    result = list(chunks)
+    for clause in clauses:
+        subject, verb = clause.subject_start, clause.verb
+        if subject and result.index(subject) > result.index(verb):
+            last = subject
+            while last.next.head.lemma == "di" and last.next.next.is_nominal:
+                last = last.next.next
+            result.remove(verb)
+            result.insert(result.index(last) + 1, verb)
+        if subject and clause.has_compound_subject and subject.head.english == "I" and subject.next.next is verb.before:
+            index = result.index(subject)
+            result[index], result[index + 2] = result[index + 2], result[index]
+        if clause.is_inverted or _is_embedded_question(clause):
+            _front_question_word(result, clause)
+    return result
+
+
+def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
+    start = clause.subject_start or clause.verb
+    if clause.opener.is_a(Category.QUESTION):
+        question = next(chunk for chunk in clause.verb.iterate_backward() if chunk.find_word(Category.QUESTION))
+        preposition = question.previous
+        end = next(filter(_follows_stranded_preposition, clause.verb.iterate_forward()), None)
+        if (
+            preposition in chunks
+            and preposition.is_a(Category.PREPOSITION)
+            and (preposition.head.lemma in ("di", "ku", "pa") or question.head.has(Feature.PERSON))
+        ):
+            chunks.remove(preposition)
+            chunks.insert(chunks.index(end) if end else len(chunks), preposition)
+        return
+    if final_question := _find_final_question(clause):
+        chunks.remove(final_question)
+        chunks.insert(chunks.index(start), final_question)
+
+
+def _follows_stranded_preposition(chunk: Chunk) -> bool:
+    is_time = chunk.is_a(Category.ADVERB) and chunk.head.has(Feature.TIME, Feature.PAST, Feature.FUTURE)
+    return chunk.is_a(Category.BOUNDARY, Category.SUBORDINATOR) or (
+        is_time and not chunk.previous.is_a(Category.PREPOSITION)
+    )
+
+
+def _is_embedded_question(clause: Clause) -> bool:
+    """N sabe di kuze ki bu sa ta papia -> I know what you are talking about"""
+    is_governed = clause.parent is not None and clause.parent.verb.head.english in (
+        "know",
+        "tell",
+        "understand",
+        "remember",
+    )
+    is_question = clause.opener.is_a(Category.QUESTION) and clause.opener.lemma != "kel ki"
+    return is_governed and is_question and clause.form is VerbForm.FINITE and clause.subject_kind is SubjectKind.OVERT
+
+
+def _find_final_question(clause: Clause) -> Chunk | None:
+    question = next((chunk for chunk in clause.verb.iterate_forward() if chunk.find_word(Category.QUESTION)), None)
+    is_existential = clause.subject_kind is SubjectKind.EXISTENTIAL and question is clause.verb.next
+    return question if question and (is_existential or question.after.is_a(Category.BOUNDARY)) else None
+
+
+def _has_fronted_question_word(clause: Clause) -> bool:
+    if not clause.opener.is_a(Category.QUESTION):
+        return False
+    question = next(chunk for chunk in clause.verb.iterate_backward() if chunk.find_word(Category.QUESTION))
+    before = question.before
+    if before.is_a(Category.PHRASE) and before.head.english == "look":
+        return False
+    return (before.before if before.is_a(Category.PREPOSITION) else before).is_a(
+        *CLAUSE_STARTS
+    ) or clause.parent is None
+
+
+def _is_separate_question(chunk: Chunk) -> bool:
+    """Return whether `chunk` starts a later clause or tag that the question mark belongs to."""
+    is_tag = chunk.is_a(Category.PHRASE) and chunk.head.english != "please"
+    return chunk.previous.head.english == "," and (
+        is_tag or chunk.is_a(Category.QUESTION) or chunk.head.english == "and"
+    )
+
+
+def _starts_after_punctuation(clause: Clause) -> bool:
+    start = clause.subject_start or clause.verb
+    is_first = clause.parent is None and not clause.opener.is_a(Category.QUESTION)
+    return is_first or (start.before.is_a(Category.BOUNDARY) and clause.subject_kind is not SubjectKind.SHARED)

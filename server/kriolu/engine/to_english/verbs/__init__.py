@@ -1,0 +1,1 @@
+"""Generate verb groups, with their tense, negation and complements."""

@@ -1,0 +1,135 @@
+"""The English form of a verb that depends on a preposition, an adjective or another verb."""
+
+from enum import Enum, auto
+
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS
+from kriolu.engine.to_english.words import VERBS, Category, Feature
+
+GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit", "stand", "bear"}
+GERUND_IDIOM_ENDINGS = ("get used to", "be used to", "look forward to")
+OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike"})
+GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
+INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
+BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
+INFINITIVE_OBJECT_VERBS = SEMANTIC_CLASSES["infinitive_object_verb"]
+PASSIVE_INFINITIVE_VERBS = frozenset({"need", "want", "deserve", "like", "wait", "wait for", "hope", "prefer", "ask"})
+PREVENTING_VERBS = frozenset({"ban", "forbid", "prohibit", "prevent", "stop", "keep"})
+REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", "seem", "mean"})
+INFINITIVE_NOUNS = SEMANTIC_CLASSES["infinitive_noun"]
+GERUND_PREDICATES = frozenset(
+    {"tired", "hurt", "ache", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"}
+)
+
+
+class VerbForm(Enum):
+    FINITE = auto()
+    IMPERATIVE = auto()
+    BASE = auto()
+    INFINITIVE = auto()
+    GERUND = auto()
+    PARTICIPLE = auto()
+
+
+def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
+    """Return the form of `verb` right after `governor`, or None if it is finite. May hide a preposition."""
+    if governor.is_a(Category.PREPOSITION):
+        return _choose_form_after_preposition(governor)
+    if governor.head.english == "know":
+        governor.set_english("know how")
+    english = governor.head.english
+    if verb.find_word(Category.NEGATION) and governor.is_a(Category.ADJECTIVE):
+        is_evaluation = governor.before.is_a(Category.COPULA) and governor.before.before.is_a(Category.BOUNDARY)
+        return VerbForm.INFINITIVE if is_evaluation else None
+    is_auxiliary = english.endswith((" to", "let's", "let me", "better", "rather", "rather than"))
+    if governor.head.has(Feature.MODAL) or (is_auxiliary and not governor.is_a(Category.ADJECTIVE)):
+        return VerbForm.GERUND if english.endswith(GERUND_IDIOM_ENDINGS) else VerbForm.BASE
+    if verb.is_a(Category.PARTICIPLE) and not verb.find_word(Category.COPULA):
+        return VerbForm.INFINITIVE if english in PASSIVE_INFINITIVE_VERBS else VerbForm.PARTICIPLE
+    if (
+        verb.has(Feature.PERFECT)
+        or (english == "seem" and verb.has(Feature.PAST))
+        or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA))
+    ):
+        return None
+    if english == "go" and verb.head.english in OUTING_VERBS and not verb.next.is_nominal:
+        return VerbForm.GERUND
+    is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
+    if english in GERUND_VERBS or english.rpartition(" ")[2] in GERUND_GOVERNORS:
+        return VerbForm.GERUND
+    if is_marked and english not in INFINITIVE_VERBS:
+        return VerbForm.GERUND if governor.is_a(*VERBS, Category.FIXED) or governor.before.is_a(*VERBS) else None
+    is_motion_command = english in ("go", "come") and governor.before.is_a(Category.BOUNDARY, Category.FIXED)
+    is_motion_command |= (
+        english in ("go", "come") and not governor.is_a(Category.FIXED) and governor.before.before.head.lemma == "pa"
+    )
+    return VerbForm.BASE if is_motion_command or english == "help" else VerbForm.INFINITIVE
+
+
+def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool) -> VerbForm | None:
+    """Return the form of `verb` after the object of `parent`, or None if it is finite."""
+    if verb.find_word(Category.NEGATION) or verb.head.has(Feature.MODAL) or verb.has(Feature.PERFECT):
+        return None
+    if verb.find_word(Category.COPULA) and verb.words[0].lemma != "ser":
+        return None
+    if verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
+        if parent.head.lemma == "poi" and verb.before.is_nominal and not verb.before.head.has(Feature.PERSON):
+            return VerbForm.INFINITIVE
+        is_perceived = parent.head.english in ("see", "hear", "find", "spend", "stay")
+        is_perceived |= parent.head.has(Feature.TEMPORARY) and verb.head.english not in REPORTING_VERBS
+        return (
+            VerbForm.GERUND if is_perceived or (is_parent_main and parent.head.english not in REPORTING_VERBS) else None
+        )
+    if parent.is_a(Category.COPULA) and is_parent_main and verb.is_a(Category.VERB):
+        return VerbForm.INFINITIVE
+    if is_parent_main and parent.head.english in MOTION_VERBS and not verb.before.is_a(Category.SUBJECT):
+        return VerbForm.INFINITIVE
+    if parent.head.english in ("cost", "take") and not parent.before.is_nominal:
+        return VerbForm.INFINITIVE
+    if parent.head.english in BARE_OBJECT_VERBS:
+        return VerbForm.BASE
+    return VerbForm.INFINITIVE if parent.head.english in INFINITIVE_OBJECT_VERBS else None
+
+
+def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
+    governor = preposition.before
+    lemma, governor_english = preposition.head.lemma, governor.head.english
+    if preposition.head.english.endswith("to") and lemma != "dividu a":
+        preposition.is_hidden = preposition.head.english == "to"
+        return VerbForm.INFINITIVE if preposition.is_hidden else VerbForm.BASE
+    if lemma == "di" and governor.is_nominal and governor.before.head.english in PREVENTING_VERBS:
+        preposition.set_english("from")
+        return VerbForm.GERUND
+    if lemma == "pa" and governor.head.lemma == "e" and governor.before.is_a(Category.NOUN):
+        is_thing = not governor.before.head.has(Feature.PERSON)
+        if is_thing and preposition.next.next.is_a(Category.NOUN):
+            preposition.set_english("for")
+            return VerbForm.GERUND
+    if (lemma == "di" and governor_english in GERUND_VERBS) or governor_english == "end up":
+        preposition.is_hidden = True
+        return VerbForm.GERUND
+    is_manner = governor_english == "way" and governor.find_word(Category.POSSESSIVE) is not None
+    takes_infinitive = governor.is_a(Category.VERB, Category.ADJECTIVE) or (
+        governor_english in INFINITIVE_NOUNS and not is_manner
+    )
+    is_reason = any(
+        chunk.head.english.startswith(("thank", "apologize", "forgive", "sorry"))
+        for chunk in (governor, governor.before)
+    )
+    if (lemma == "pa" and not is_reason) or (
+        lemma == "di" and takes_infinitive and governor_english not in GERUND_PREDICATES
+    ):
+        preposition.is_hidden = True
+        return VerbForm.INFINITIVE
+    if preposition.head.english == "than" and _follows_evaluation(preposition):
+        return VerbForm.INFINITIVE
+    if lemma == "na" and governor_english in ("agree", "tend", "hesitate"):
+        preposition.is_hidden = True
+        return VerbForm.INFINITIVE
+    return VerbForm.GERUND
+
+
+def _follows_evaluation(chunk: Chunk) -> bool:
+    """é más baratu kunpra di ki konpo -> it is cheaper to buy than to fix"""
+    return any(each.is_a(Category.ADJECTIVE) and each.next.is_a(Category.VERB) for each in chunk.iterate_backward())

@@ -1,0 +1,59 @@
+"""Weigh the future cues of a verb with "ta" against its habit cues."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.verbs.future_cues import (
+    has_future_context,
+    has_pronoun_subject,
+    is_future_state,
+    is_repetition,
+    is_single_event,
+)
+from kriolu.engine.to_english.verbs.habit_cues import is_habit
+from kriolu.engine.to_english.verbs.time_cues import has_time_cue, list_clause_words
+from kriolu.engine.to_english.words import Category, Feature
+
+
+def is_planned_motion(clause: Clause) -> bool:
+    """N ta bai kaza -> I am going home"""
+    verb = clause.verb
+    is_motion = verb.head.lemma.partition(" ")[0] in ("bai", "ben") and verb.head.english.startswith(("go", "come"))
+    if not is_motion or clause.opener.is_a(Category.RELATIVE):
+        return False
+    is_routine = any(
+        word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")
+        for word in list_clause_words(clause)
+    )
+    is_personal = has_pronoun_subject(clause) or clause.opener.english in ("who", "how many people")
+    is_personal |= clause.opener.is_a(Category.COMPLEMENTIZER) or verb.next.head.english in ("now", "soon", "right now")
+    is_personal |= (
+        clause.subject is not None and clause.subject.head.has(Feature.PERSON) and verb.next.is_a(Category.OBJECT)
+    )
+    return is_personal and not is_routine
+
+
+def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """Return whether a verb with "ta" is future rather than habitual."""
+    verb = clause.verb
+    is_recurring = has_time_cue(clause, Feature.HABITUAL) or any(
+        other.opener.english == "every time" for other in clauses
+    )
+    if is_recurring and not has_time_cue(clause, Feature.FUTURE):
+        return _is_lasting_promise(clause)
+    is_suggestion = clause.opener.english == "why" and verb.find_word(Category.NEGATION) is not None
+    is_method = clause.opener.english == "how" and (verb.has(Feature.PASSIVE) or verb.head.english in ("go", "get"))
+    if is_suggestion or is_method or is_habit(clause, clauses):
+        return False
+    is_signaled = has_future_context(clause, clauses) or is_repetition(clause) or is_planned_motion(clause)
+    return is_signaled or is_single_event(clause) or is_future_state(clause)
+
+
+def _is_lasting_promise(clause: Clause) -> bool:
+    """nunka N ka ta skese-bu -> I will never forget you"""
+    head = clause.verb.head
+    is_copula = head.lemma == "ser" or (head.english == "be" and head.lemma == "fika")
+    is_permanent = is_copula and any(word.english == "always" for word in list_clause_words(clause))
+    is_excluded = head.english.startswith(("forget", "leave", "forgive", "get used")) or is_repetition(clause)
+    return is_permanent or (is_excluded and clause.verb.has(Feature.NEGATIVE))

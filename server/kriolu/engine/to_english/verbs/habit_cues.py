@@ -1,0 +1,79 @@
+"""The signs that a verb with "ta" is habitual rather than future."""
+
+from collections.abc import Sequence
+from itertools import pairwise
+
+from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.words import Category, Feature
+
+GENERIC_TIMES = frozenset(
+    {"at night", "during the day", "during the week", "the night before", "here and there", "in turns", "nowadays"}
+)
+RESTRICTIVE_ADVERBS = frozenset({"only", "even"})
+DEGREE_ADVERBS = frozenset({"a lot", "little", "too much", "well", "badly", "better"})
+DISPOSITION_STATES = ("understand", "prefer", "like", "hate")
+# These describe an ability or a lasting arrangement.
+DISPOSITION_VERBS = ("get along", "share", "advise", "recommend", "bite", "be in charge")
+
+
+def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """nu ta paga mil pur mês -> we pay a thousand a month"""
+    words = list_clause_words(clause)
+    is_dated = any(word.english.startswith(("today", "tonight", "this ")) for word in words)
+    if is_dated or has_time_cue(clause, Feature.FUTURE):
+        return False
+    if any(other.opener.has(Feature.CONDITIONAL) for other in clauses):
+        return False
+    has_rate = any(first.lemma == "pur" and second.english in DURATION_NOUNS for first, second in pairwise(words))
+    has_rate |= any(word.lemma.startswith("pur ") and word.english.split(" ")[-1] in DURATION_NOUNS for word in words)
+    has_generic_time = any(word.english in GENERIC_TIMES for word in words) and not has_time_cue(
+        clause, Feature.SCHEDULED
+    )
+    is_local_custom = clause.subject is not None and (
+        clause.subject.previous.head.english == "here"
+        or (clause.subject.previous.head.english == "now" and clause.subject.head.english in ("he", "she", "they"))
+    )
+    is_disposition = clause.verb.head.english.startswith(DISPOSITION_VERBS) and not (
+        clause.verb.next.head.has(Feature.SECOND) and clause.verb.head.english == "share"
+    )
+    is_negated = clause.verb.find_word(Category.NEGATION) is not None
+    is_disposition |= is_negated and clause.verb.head.english in ("hear", "see") and not clause.verb.next.is_nominal
+    is_disposition |= not is_negated and not clause.is_inverted and any(word.english == "still" for word in words)
+    is_disposition |= clause.verb.head.english == "say" and clause.verb.next.is_a(Category.COMPLEMENTIZER)
+    is_disposition |= clause.verb.head.english.startswith(("live", "work", "wear")) and any(
+        word.english == "now" for word in words
+    )
+    is_disposition |= clause.opener.lemma == "modi" and clause.verb.head.lemma == "txoma"
+    is_explicit = has_rate or has_generic_time or is_local_custom or is_disposition
+    return is_explicit or _is_restricted(clause, clauses) or _is_characterizing(clause, clauses)
+
+
+def _is_characterizing(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """es ta paga poku -> they pay little; N ta intende, mas N ka ta papia -> I understand, but I don't speak"""
+    if any(other.form is VerbForm.IMPERATIVE or other.opener.has(Feature.IRREALIS) for other in clauses):
+        return False
+    parent = find_finite_parent(clause)
+    is_elaboration = parent is not None and parent.verb.head.english.startswith(DISPOSITION_STATES)
+    is_elaboration &= clause.opener.english in ("but", "because") and (parent or clause).verb.has(Feature.IMPERFECTIVE)
+    has_degree = any(word.english in DEGREE_ADVERBS for word in list_clause_words(clause))
+    is_personal = clause.subject is not None and clause.subject.head.has(Feature.FIRST, Feature.SECOND)
+    return is_elaboration or (has_degree and not is_personal and clause.verb.head.english != "like")
+
+
+def _is_restricted(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """el ta txoma so óras ki el meste -> he only calls when he needs to"""
+    has_time_clause = any(other.opener.english.endswith("when") for other in clauses)
+    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    has_restriction = any(word.english in RESTRICTIVE_ADVERBS for word in list_clause_words(clause)) or any(
+        other.opener.english in ("even when", "only when") for other in clauses
+    )
+    is_weekly = any(
+        first.english == "only" and second.is_a(Category.NAME) and second.has(Feature.TIME)
+        for first, second in pairwise(list_clause_words(clause))
+    )
+    return (has_time_clause and has_restriction and not is_speaker) or (
+        is_weekly and not clause.verb.has(Feature.STATIVE)
+    )

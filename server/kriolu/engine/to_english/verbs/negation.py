@@ -1,0 +1,101 @@
+"""Reduce Kriolu negative concord to the single negation of standard English."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
+
+POLARITY_FORMS = {
+    "nothing": "anything",
+    "something": "anything",
+    "nobody": "anyone",
+    "nobody else": "anyone else",
+    "nothing else": "anything else",
+    "for nothing": "for anything",
+    "no one": "anyone",
+    "no": "any",
+    "none": "any",
+    "nowhere": "anywhere",
+    "nor": "or",
+    "still": "yet",
+    "also": "either",
+    "more": "anymore",
+    "never": "ever",
+    "a lot": "much",
+    "never again": "ever again",
+}
+NEGATIVE_WORDS = frozenset(
+    {"nothing", "nothing else", "nobody", "nobody else", "no one", "no", "none", "neither"}
+    | {"never", "never again", "hardly ever", "almost never"}
+)
+INTRANSITIVE_VERBS = frozenset({"sleep", "rain", "rest", "grow", "improve", "get better", "hurt"})
+SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)
+
+
+def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None:
+    for clause in clauses:
+        verb = clause.verb
+        if verb.find_word(Category.NEGATION) and _is_negative_existential(clause):
+            verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
+            if not verb.after.has(Feature.NEGATIVE):
+                determiner = "no more" if verb.has(Feature.PERFECT) else "no"
+                verb.after.words.insert(0, Word(Category.DETERMINER, determiner, source="ka"))
+            verb.words = [word for word in verb.words if not word.has(Feature.PERFECT)]
+        elif verb.find_word(Category.NEGATION):
+            _use_polarity_forms(verb.next if clause.subject is verb.next else verb)
+            if _has_negative_word_before_verb(clause):
+                verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
+            elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(
+                Feature.STATIVE, Feature.IMPERFECTIVE
+            ):
+                no_longer = Word(Category.ADVERB, "no longer", features=frozenset({Feature.HABITUAL}), source="dja ka")
+                kept_words = (
+                    word for word in verb.words if not word.has(Feature.PERFECT) and not word.is_a(Category.NEGATION)
+                )
+                verb.words = [no_longer, *kept_words]
+        elif verb.has(Feature.NEGATIVE) or (clause.subject and clause.subject.has(Feature.NEGATIVE)):
+            _use_polarity_forms(verb)
+    for chunk in chunks:
+        if chunk.head.english == "without":
+            _use_polarity_forms(chunk)
+
+
+def _is_negative_existential(clause: Clause) -> bool:
+    """ka ten agu -> there is no water; ka ten nada -> there is nothing"""
+    complement = clause.verb.after
+    is_bare_noun = complement.is_a(Category.NOUN) and complement.is_bare
+    return clause.subject_kind is SubjectKind.EXISTENTIAL and (is_bare_noun or complement.has(Feature.NEGATIVE))
+
+
+def _has_negative_word_before_verb(clause: Clause) -> bool:
+    neighbors = [
+        clause.verb,
+        clause.verb.previous,
+        *([clause.subject, clause.subject.previous] if clause.subject else []),
+    ]
+    words = (word for chunk in neighbors for word in chunk.words if not word.is_a(Category.PHRASE))
+    return any(word.english in NEGATIVE_WORDS for word in words)
+
+
+def _use_polarity_forms(negated: Chunk) -> None:
+    for chunk in negated.iterate_forward():
+        if chunk.is_a(*SCOPE_ENDS) and not chunk.is_hidden:
+            return
+        if chunk.head.english == "nothing" and chunk.previous.head.english in INTRANSITIVE_VERBS:
+            chunk.set_english("at all")
+        is_final = chunk.next.is_a(*SCOPE_ENDS)
+        chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
+        chunk.head = _get_polarity_word(chunk.head, is_final=is_final)
+        if chunk.previous is negated and chunk.head.english == "or" and not chunk.next.is_a(*VERBS):
+            chunk.set_english("either")
+        elif chunk.head.english == "anymore" and chunk.previous.head.english in ("want", "have", "need", "eat", "buy"):
+            chunk.set_english("any more")
+
+
+def _get_polarity_word(word: Word, *, is_final: bool) -> Word:
+    is_positional = word.english in ("more", "also", "still")
+    if is_positional and not (word.is_a(Category.ADVERB) and (is_final or word.english == "still")):
+        return word
+    return replace(word, english=POLARITY_FORMS.get(word.english, word.english))

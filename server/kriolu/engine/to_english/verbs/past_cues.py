@@ -1,0 +1,193 @@
+"""Decide whether a verb with no past marker is past, and whether a past imperfective is conditional."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.verbs.future_cues import is_indirect_question
+from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
+from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
+
+BELIEF_VERBS = ("pensa", "finji", "sunha", "imajina")
+PRESENT_ADVERBS = frozenset({"now", "still", "today", "yet", "anymore", "no longer", "already", "always"})
+HYPOTHESIS_WORDS = frozenset({"anything", "any", "maybe", "otherwise", "gladly"})
+
+
+def is_completed(clause: Clause) -> bool:
+    is_unmarked = not clause.verb.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.FUTURE)
+    return clause.form is VerbForm.FINITE and (is_unmarked or clause.verb.has(Feature.PAST))
+
+
+def is_prospective(clause: Clause) -> bool:
+    is_marked = clause.form is VerbForm.FINITE and (
+        clause.verb.has(Feature.IMPERFECTIVE, Feature.MODAL) or clause.verb.head.english == "want"
+    )
+    return clause.form is VerbForm.IMPERATIVE or (is_marked and not is_completed(clause))
+
+
+def is_past_belief(clause: Clause) -> bool:
+    """N pensa ma bu sta li -> I thought that you were here"""
+    parent = clause.parent
+    if parent is None or not clause.opener.is_a(Category.COMPLEMENTIZER):
+        return False
+    is_past_knowledge = parent.verb.head.english == "know" and clause.verb.has(*ONGOING_FEATURES)
+    return (parent.verb.head.lemma.startswith(BELIEF_VERBS) or is_past_knowledge) and is_completed(parent)
+
+
+def precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """kantu N txiga, dja el bai -> when I arrived, he had already gone"""
+    return clause.is_main and any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses)
+
+
+def has_past_frame(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """kantu N era mininu nu ka ten karu -> when I was a child we didn't have a car"""
+    is_current = any(word.english in ("now", "today") for word in list_clause_words(clause))
+    parent = find_finite_parent(clause)
+    is_framed = parent is not None and parent is clauses[0] and parent.opener.lemma == "kantu"
+    return is_framed and clause.is_main and not is_current and clauses[0].verb.has(Feature.PAST)
+
+
+def is_past_cleft(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """é Ana ki faze-l -> it was Ana who did it"""
+    focus = clause.verb.next
+    is_cleft = clause.subject_kind is SubjectKind.EXPLETIVE and (
+        focus.is_a(Category.TONIC, Category.NAME) or focus.head.has(Feature.PERSON)
+    )
+    return is_cleft and any(other.subject is focus and is_completed(other) for other in clauses)
+
+
+def is_past_counterfactual(clause: Clause) -> bool:
+    """si N sabeba -> if I had known"""
+    is_condition = clause.opener.has(Feature.CONDITIONAL) and not is_indirect_question(clause)
+    is_informed = clause.verb.head.english in ("know", "tell", "warn", "say", "listen", "let know", "ask")
+    return is_condition and is_informed and clause.verb.has(Feature.PAST)
+
+
+def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """N aviza-bu, mas bu ka kre obi -> I warned you, but you didn't want to listen; for an unmarked stative verb"""
+    verb, english = clause.verb, clause.verb.head.english.partition(" ")[0]
+    words = {word.english for word in list_clause_words(clause)}
+    if clause.opener.english == "and":
+        words.discard("today")
+    if words & PRESENT_ADVERBS or verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT):
+        return False
+    if "almost" in words and (verb.find_word(Category.NEGATION) and verb.next.is_a(Category.OBJECT)):
+        return True
+    if english == "cost":
+        return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
+    if english == "know" and any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses):
+        return clause.is_main and verb.head.lemma == "konxe"
+    if verb.head.english.startswith("be enough") and verb.head.lemma.startswith("txiga"):
+        return verb.find_word(Category.NEGATION) is not None
+    if english in ("like", "love") and _has_past_object(clause, clauses):
+        return True
+    return _continues_past_event(clause)
+
+
+def _continues_past_event(clause: Clause) -> bool:
+    verb, english = clause.verb, clause.verb.head.english.partition(" ")[0]
+    parent = find_finite_parent(clause)
+    if (
+        parent is None
+        or not is_completed(parent)
+        or parent.verb.has(Feature.PERFECT, Feature.FUTURE, Feature.IMPERFECTIVE)
+    ):
+        return False
+    if english in ("remember", "believe", "agree") or verb.head.english == "be worth it":
+        return clause.opener.english in ("and", "but", "because")
+    is_negated = verb.find_word(Category.NEGATION) is not None
+    if english == "like":
+        return clause.opener.english in ("and", "but") and not verb.after.is_a(*VERBS)
+    return english in ("want", "can") and is_negated and clause.opener.english == "but"
+
+
+def is_past_intention(clause: Clause) -> bool:
+    """el ka fla undi ki el ta baba -> he didn't say where he was going; for a past imperfective"""
+    verb, parent = clause.verb, clause.parent
+    if not verb.head.english.startswith("go") or has_time_cue(clause, Feature.HABITUAL):
+        return False
+    is_reported = parent is not None and parent.verb.head.english in ("say", "tell", "ask", "know")
+    is_abandoned = verb.next.is_a(Category.VERB) and any(
+        chunk.head.english == "but" for chunk in verb.iterate_forward()
+    )
+    return (is_reported and clause.opener.english == "where") or is_abandoned
+
+
+def _has_present_obstacle(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """N ta djudaba-bu, mas N ka ten ténpu -> I would help you, but I don't have time"""
+    return any(
+        other.parent is clause
+        and other.opener.english == "but"
+        and other.verb.has(Feature.STATIVE)
+        and not is_completed(other)
+        and PRESENT_ADVERBS.isdisjoint(word.english for word in list_clause_words(other))
+        for other in clauses
+    )
+
+
+def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """sen bo, kuze ki N ta fazeba? -> without you, what would I do?; for a past imperfective"""
+    verb = clause.verb
+    if clause.is_main and any(other.opener.has(Feature.CONDITIONAL) for other in clauses):
+        return True
+    is_wish = verb.head.english in ("like", "love", "prefer") and verb.after.is_a(*VERBS, Category.PREPOSITION)
+    if is_wish or clause.opener.is_a(Category.COMPLEMENTIZER):
+        return True
+    if has_time_cue(clause, Feature.PAST, Feature.HABITUAL) or any(other.opener.english == "when" for other in clauses):
+        return False
+    chunks = [*verb.iterate_backward(), *verb.iterate_forward()]
+    has_supposition = any(
+        (
+            chunk.head.english == "without"
+            and (chunk.next.is_a(Category.TONIC) or chunk.next.find_word(Category.POSSESSIVE))
+        )
+        or (chunk.head.english == "place" and chunk.find_word(Category.POSSESSIVE))
+        for chunk in chunks
+    )
+    is_sacrifice = verb.next.head.english == "everything" and verb.next.next.head.lemma == "pa"
+    is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser"))
+    is_dilemma = clause.opener.english == "what" and clause.parent is not None
+    is_dilemma &= clause.parent is not None and clause.parent.verb.find_word(Category.NEGATION) is not None
+    has_hypothesis_word = any(word.english in HYPOTHESIS_WORDS for word in list_clause_words(clause))
+    is_free_choice = has_hypothesis_word and not verb.find_word(Category.NEGATION)
+    is_sacrifice |= verb.head.english.startswith("do") and any(
+        "same" in word.english.split() for word in (verb.head, *verb.next.words)
+    )
+    has_supposition |= _has_present_obstacle(clause, clauses)
+    return has_supposition or is_sacrifice or is_feeling or is_dilemma or is_free_choice
+
+
+def is_experience(clause: Clause) -> bool:
+    """N nunka ka bai -> I have never gone"""
+    verb = clause.verb
+    words = list_clause_words(clause)
+    is_negative = verb.find_word(Category.NEGATION) is not None or verb.has(Feature.NEGATIVE)
+    if is_negative and any(
+        word.lemma in ("inda", "nunka", "ti inda") or word.english in ("so far", "until now") for word in words
+    ):
+        return True
+    return is_first_occurrence(clause)
+
+
+def is_first_occurrence(clause: Clause) -> bool:
+    """é purmeru bês ki N bai -> it is the first time that I have gone"""
+    parent = clause.parent
+    if parent is None or parent.verb.head.lemma != "e" or not clause.opener.is_a(Category.RELATIVE):
+        return False
+    return any(word.english.endswith("time") for word in parent.verb.next.words)
+
+
+def is_lifelong_attitude(clause: Clause) -> bool:
+    """nunka N ka gosta di pexi -> I have never liked fish"""
+    words = list_clause_words(clause)
+    has_frequency = any(word.lemma in ("nunka", "senpri") for word in words)
+    has_frequency &= not any(word.english.endswith(("than", "now")) for word in words)
+    return has_frequency and is_in_class(clause.verb.head, "attitude_verb") and clause.is_main
+
+
+def _has_past_object(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """N gosta di bolu ki bu faze -> I liked the cake that you made"""
+    return any(
+        other.parent is clause and other.opener.is_a(Category.RELATIVE) and is_completed(other) for other in clauses
+    )

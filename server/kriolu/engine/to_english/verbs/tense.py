@@ -1,0 +1,266 @@
+"""Map Kriolu tense and aspect markers to an English tense."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+
+from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.verbs.future_choice import is_future, is_planned_motion
+from kriolu.engine.to_english.verbs.future_cues import (
+    PRESENT_VERBS,
+    STATE_VERBS,
+    has_future_context,
+    is_indirect_question,
+    is_repetition,
+    is_state,
+)
+from kriolu.engine.to_english.verbs.past_cues import (
+    has_past_frame,
+    is_completed,
+    is_experience,
+    is_first_occurrence,
+    is_hypothetical,
+    is_lifelong_attitude,
+    is_narrated_state,
+    is_past_belief,
+    is_past_cleft,
+    is_past_counterfactual,
+    is_past_intention,
+    is_prospective,
+    precedes_past_event,
+)
+from kriolu.engine.to_english.verbs.time_cues import (
+    find_finite_parent,
+    has_starting_point,
+    has_time_cue,
+    list_clause_words,
+)
+from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
+
+PAST_ERAS = frozenset({"back then", "long ago", "in the old days", "formerly", "in the past", "at that time"})
+
+# "ka ta paraba" is "wouldn't stop", and "ka ta odjaba" is "couldn't see".
+NEGATED_PAST_MODALS = {"stop": "would", "let": "would", "start": "would", "see": "could", "hear": "could"}
+
+
+@dataclass(frozen=True, slots=True)
+class Tense:
+    is_past: bool = False
+    modal: str | None = None
+    is_perfect: bool = False
+    is_progressive: bool = False
+
+
+def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    verb = clause.verb
+    is_past = verb.has(Feature.PAST) or is_past_belief(clause)
+    is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
+    is_starting_point = clause.opener.lemma.startswith("desdi") and not verb.has(
+        Feature.IMPERFECTIVE, Feature.PROGRESSIVE
+    )
+    if is_starting_point or _is_correlative(clause):
+        return Tense(is_past or is_starting_point)
+    if has_time_cue(clause, Feature.DURATION) and verb.head.english != "should" and _is_continuing(clause):
+        is_activity = verb.has(Feature.PROGRESSIVE) and not is_state(clause) and not verb.head.has(Feature.MODAL)
+        return Tense(is_past, is_perfect=True, is_progressive=is_activity)
+    if verb.head.has(Feature.MODAL):
+        has_past_cause = any(other.opener.english == "because" and other.verb.has(Feature.PAST) for other in clauses)
+        is_past |= is_narrated_state(clause, clauses)
+        return Tense(is_past or has_time_cue(clause, Feature.PAST) or (has_past_cause and verb.head.english == "can"))
+    if verb.has(Feature.PROGRESSIVE):
+        return _choose_progressive(clause, is_past=is_past)
+    if is_past_counterfactual(clause):
+        return Tense(is_past=True, is_perfect=True)
+    if clause.opener.has(Feature.PURPOSE) and clause.parent:
+        return _choose_purpose(clause, is_past=is_completed(clause.parent))
+    if verb.has(Feature.FUTURE):
+        is_guess = _is_conjecture(clause) and verb.has(Feature.STATIVE) and not verb.find_word(Category.NEGATION)
+        return Tense(modal="must", is_perfect=is_past) if is_guess else Tense(modal="would" if is_past else "will")
+    if verb.has(Feature.IMPERFECTIVE):
+        is_past |= clause.is_main and any(word.english in PAST_ERAS for word in list_clause_words(clause))
+        return _choose_past_imperfective(clause, clauses) if is_past else _choose_imperfective(clause, clauses)
+    return _choose_stative(clause, clauses, is_past=is_past) if is_stative else _choose_perfective(clause, clauses)
+
+
+def _is_correlative(clause: Clause) -> bool:
+    """kantu más sedu bu bai, midjor -> the earlier you go, the better"""
+    return any(chunk.is_a(Category.FIXED) and chunk.head.english == "the" for chunk in clause.verb.iterate_backward())
+
+
+def _choose_purpose(clause: Clause, *, is_past: bool) -> Tense:
+    if clause.verb.find_word(Category.NEGATION):
+        return Tense(modal="would" if is_past else None)
+    return Tense(modal="could" if is_past else "can")
+
+
+def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
+    if _is_conjecture(clause):
+        modal = "should" if clause.verb.find_word(Category.NEGATION) else "must"
+        return Tense(modal=modal, is_perfect=is_past, is_progressive=not is_state(clause))
+    if clause.verb.head.english == "stop" and clause.verb.find_word(Category.NEGATION):
+        return Tense(modal="would" if is_past else "will")
+    marker_sources = " ".join(word.source.lower() for word in clause.verb.words if word.is_a(Category.MARKER))
+    is_predicted = marker_sources.startswith("ta sta")
+    is_perfect = any(word.has(Feature.PERFECT) and word.source.lower().startswith("ten") for word in clause.verb.words)
+    return Tense(is_past, "will" if is_predicted and not is_past else None, is_perfect, not is_state(clause))
+
+
+def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
+    if any(word.source.lower() in ("tevi", "tiv", "foi") for word in clause.verb.words) and is_experience(clause):
+        return Tense(is_perfect=True)
+    if not is_past and (is_lifelong_attitude(clause) or clause.verb.head.english.startswith("hear from")):
+        return Tense(is_perfect=True)
+    if clause.opener.lemma == "kantu" and clause.opener.is_a(Category.SUBORDINATOR):
+        is_narrative = clause.opener.source.lower() in ("kantu", "kántu") and not any(map(is_prospective, clauses))
+        return Tense(is_past or is_narrative or any(other.is_main and is_completed(other) for other in clauses))
+    is_past |= has_past_frame(clause, clauses)
+    if clause.verb.find_word(Category.COPULA):
+        if clause.verb.head.has(Feature.TEMPORARY) and clause.is_main and not is_past and _has_future_delay(clause):
+            return Tense(modal="will")
+        if clause.verb.head.has(Feature.TEMPORARY) and _spans_current_period(clause):
+            return Tense(is_past, is_perfect=not is_past)
+        is_dated = (clause.subject or clause.verb).previous.head.has(Feature.PAST) and clause.verb.head.has(
+            Feature.TEMPORARY
+        )
+        is_dated |= clause.verb.previous.head.english in ("yesterday", "last night")
+        return Tense(is_past or is_dated or is_past_cleft(clause, clauses))
+    return Tense(is_past or has_time_cue(clause, Feature.PAST) or is_narrated_state(clause, clauses))
+
+
+def _spans_current_period(clause: Clause) -> bool:
+    """sta nubladu dia interu -> it has been cloudy all day"""
+    state = clause.verb.next
+    is_condition = state.is_a(Category.ADJECTIVE) and state.head.english not in ("open", "closed", "free")
+    is_undated = not has_time_cue(clause, Feature.FUTURE, Feature.PAST, Feature.HABITUAL, Feature.SCHEDULED)
+    return is_condition and state.next.head.english in ("all day", "all week", "all morning") and is_undated
+
+
+def _has_future_delay(clause: Clause) -> bool:
+    """di li a un óra N sta la -> in an hour I will be there"""
+    words = list_clause_words(clause)
+    is_anticipated = any(word.has(Feature.PERFECT) for word in words)
+    is_anticipated |= clause.subject is not None and clause.subject.previous.head.has(Feature.FUTURE)
+    return any(word.has(Feature.FUTURE) and (is_anticipated or word.english.split(" ")[0] == "in") for word in words)
+
+
+def _is_conjecture(clause: Clause) -> bool:
+    """el al sta na kaza -> he must be at home"""
+    return any(word.is_a(Category.MARKER) and word.lemma == "al" for word in clause.verb.words)
+
+
+def _is_continuing(clause: Clause) -> bool:
+    is_ongoing = clause.verb.has(*ONGOING_FEATURES)
+    return is_ongoing or has_starting_point(clause) or clause.verb.find_word(Category.NEGATION) is not None
+
+
+def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    if is_past_intention(clause):
+        return Tense(is_past=True, is_progressive=True)
+    if is_hypothetical(clause, clauses):
+        return Tense(modal="would", is_perfect=any(map(is_past_counterfactual, clauses)))
+    if clause.verb.find_word(Category.NEGATION) and clause.verb.head.english in NEGATED_PAST_MODALS:
+        return Tense(modal=NEGATED_PAST_MODALS[clause.verb.head.english])
+    is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
+    if (
+        is_simple
+        or clause.verb.head.english.partition(" ")[0] in STATE_VERBS
+        or clause.opener.is_a(Category.SUBORDINATOR)
+    ):
+        return Tense(is_past=True)
+    return Tense(is_past=True, modal="used to")
+
+
+def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    parent = clause.parent
+    if (clause.opener.has(Feature.IRREALIS) or clause.opener.english == "while") and not is_indirect_question(clause):
+        return Tense()
+    if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
+        return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
+    if is_first_occurrence(clause) and any(word.english == "first" for word in (parent or clause).verb.next.words):
+        return Tense(is_perfect=True)
+    if clause.is_inverted and clause.opener.english in ("what", "which") and _is_deliberation(clause):
+        return Tense(modal="should")
+    if not is_future(clause, clauses):
+        return Tense()
+    is_arranged = is_planned_motion(clause) and not has_future_context(clause, clauses) and not is_repetition(clause)
+    return Tense(is_progressive=True) if is_arranged else Tense(modal="will")
+
+
+def _is_deliberation(clause: Clause) -> bool:
+    """kuze ki N ta faze? -> what should I do?"""
+    is_speaker = clause.subject is not None and clause.subject.head.english == "I"
+    return is_speaker and not is_state(clause) and not has_time_cue(clause, Feature.HABITUAL)
+
+
+def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    verb, parent = clause.verb, clause.parent
+    is_past = verb.has(Feature.PAST)
+    if verb.has(Feature.PERFECT):
+        is_past |= is_past_belief(clause) or precedes_past_event(clause, clauses)
+        return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
+    if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
+        has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
+        is_pending = clause.opener.has(Feature.CONDITIONAL) or clause.opener.english == "for when"
+        is_pending |= any(other.verb.has(Feature.FUTURE) for other in clauses)
+        return Tense(is_past=has_past_main_clause and not is_pending)
+    if _is_performative(clause) or _continues_command(clause):
+        return Tense(is_past)
+    if _is_subjunctive(clause):
+        return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
+    is_destination = clause.opener.english == "where" and parent is not None and parent.verb.head.english == "go"
+    is_universal = (
+        clause.opener.is_a(Category.RELATIVE)
+        and clause.subject is not None
+        and clause.subject.previous.previous.head.english in ("everything", "anything")
+    )
+    is_universal |= clause.subject_kind is SubjectKind.SHARED and _has_generic_subject(clause)
+    if (clause.opener.english in ("when", "after") or is_universal or is_destination) and any(
+        other.is_main and is_prospective(other) for other in clauses
+    ):
+        return Tense(is_past)
+    is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
+    if parent and is_coordinated and parent.form is VerbForm.FINITE and not parent.verb.has(Feature.STATIVE):
+        return (
+            replace(choose_tense(parent, clauses), is_progressive=False, is_perfect=False, modal=None)
+            if (parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS))
+            else Tense(is_past=True)
+        )
+    return Tense(is_past, is_perfect=True) if is_experience(clause) else Tense(is_past=True)
+
+
+def _has_generic_subject(clause: Clause) -> bool:
+    return clause.subject is not None and clause.subject.head.english in ("everyone", "everybody", "anyone")
+
+
+def _continues_command(clause: Clause) -> bool:
+    """djobe présu y dipôs bu fla-m -> look at the price and then you tell me"""
+    parent, subject = find_finite_parent(clause), clause.subject
+    if parent is None or subject is None or parent.form is not VerbForm.IMPERATIVE:
+        return False
+    return subject.head.english in ("you", "we") and subject.previous.head.english in ("then", "and then", "and")
+
+
+def _is_performative(clause: Clause) -> bool:
+    """el manda mantenha -> he sends his regards"""
+    verb = clause.verb
+    if verb.head.english == "see" and verb.next.is_a(Category.COMPLEMENTIZER) and clause.subject is not None:
+        state = verb.next.next.after
+        return clause.subject.head.english == "I" and state.has(Feature.STATIVE) and not state.has(Feature.PAST)
+    return (verb.head.english == "regret" or verb.head.lemma.startswith("manda mantenha")) and not has_time_cue(
+        clause, Feature.PAST
+    )
+
+
+def _is_subjunctive(clause: Clause) -> bool:
+    """talvês N bai manhan -> maybe I will go tomorrow; a bare verb in a wish or a guess is not past"""
+    words = {word.english for word in list_clause_words(clause)}
+    is_guess = "maybe" in words and has_time_cue(clause, Feature.FUTURE)
+    is_wished = (
+        clause.parent is not None and clause.parent.verb.previous.head.english.startswith("may ") and not clause.is_main
+    )
+    return (
+        is_guess
+        or is_wished
+        or "hopefully" in words
+        or (clause.subject is not None and clause.subject.head.english == "whoever")
+    )

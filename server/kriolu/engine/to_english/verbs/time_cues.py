@@ -1,0 +1,52 @@
+"""The adverbs and prepositions of a clause that say when it happens."""
+
+from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature, Word
+
+
+def list_clause_words(clause: Clause) -> list[Word]:
+    words = list(clause.verb.words)
+    for chunks in (clause.verb.iterate_backward(), clause.verb.iterate_forward()):
+        for chunk in chunks:
+            if chunk.is_a(*CLAUSE_OPENERS) and not (chunk.head.english == "," and chunk.previous.is_a(Category.ADVERB)):
+                break
+            words.extend(chunk.words)
+    return words
+
+
+def find_finite_parent(clause: Clause) -> Clause | None:
+    """Return the nearest earlier clause that is finite or imperative."""
+    parent = clause.parent
+    while parent and parent.form not in (VerbForm.FINITE, VerbForm.IMPERATIVE):
+        parent = parent.parent
+    return parent
+
+
+def has_starting_point(clause: Clause) -> bool:
+    """desdi ki N txiga, N sta duenti -> since I arrived, I have been sick"""
+    if clause.opener.lemma.startswith("desdi"):
+        return False
+    next_opener = next((chunk for chunk in clause.verb.iterate_forward() if chunk.is_a(*CLAUSE_OPENERS)), None)
+    parent = find_finite_parent(clause)
+    is_fronted = parent is not None and parent.parent is None and parent.opener.lemma == "desdi ki" and clause.is_main
+    has_phrase = any(word.english.startswith(("since", "ever since")) for word in list_clause_words(clause))
+    return is_fronted or has_phrase or (next_opener is not None and next_opener.head.lemma == "desdi ki")
+
+
+def has_time_cue(clause: Clause, *features: Feature) -> bool:
+    words = list_clause_words(clause)
+    if clause.opener.is_a(Category.QUESTION) and Feature.DURATION in features and clause.opener.has(Feature.DURATION):
+        return True
+    if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
+        return True
+    if (
+        Feature.DURATION in features
+        and clause.verb.has(Feature.PERFECT)
+        and clause.verb.head.english.endswith(" for")
+        and clause.verb.next.is_a(Category.NUMBER)
+    ):
+        return True
+    if Feature.DURATION in features and (has_starting_point(clause) or any(word.english == "lately" for word in words)):
+        return True
+    return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION, Category.NAME))

@@ -1,0 +1,258 @@
+"""Generate the English text of each verb group."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from kriolu.engine.rendering import OutputUnit, WordStatus
+from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind, is_possession_verb
+from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.verbs.conjugation import (
+    Agreement,
+    Conjugation,
+    conjugate_verb,
+    get_nonfinite_phrase,
+    inflect_finite_verb,
+)
+from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
+from kriolu.engine.to_english.verbs.future_cues import is_state
+from kriolu.engine.to_english.verbs.tense import choose_tense
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.words import Category, Feature, Word
+
+DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
+PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
+OBJECT_PREPOSITIONS = {
+    **dict.fromkeys(("listen", "belong", "reply", "lie", "talk", "happen", "give birth", "apologize", "respond"), "to"),
+    **dict.fromkeys(("wait", "yearn", "long", "pray", "be enough"), "for"),
+    **dict.fromkeys(("look", "laugh", "stare", "shout", "yell"), "at"),
+    **dict.fromkeys(("knock", "depend", "operate", "step"), "on"),
+}
+# "come get" is English only in its base form.
+MOTION_SERIAL = re.compile(r"^(come|go) (?=(?:pick|get|see|visit|fetch)\b)")
+CAUSED_STATES = frozenset({"get worse", "get angry", "get tired", "get sick", "get nervous", "get sad"})
+SPLIT_VERBS = CAUSED_STATES | frozenset(
+    {"let know", "let go", "put to bed", "put to sleep", "take home", "keep company", "set free"}
+)
+STRANDABLE_PREPOSITIONS = frozenset({"for", "at", "of", "with", "about"})
+INSEPARABLE_VERBS = frozenset(
+    {"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step", "operate", "knock"}
+)
+APPROXIMATORS = frozenset({"more than", "less than", "fewer than", "about", "around", "over"})
+FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "do", "has": "have", "have": "have"}
+
+
+def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreement:
+    if subject is None:
+        return Agreement.THIRD_SINGULAR
+    if is_compound or subject.is_plural or subject.head.english == "you":
+        return Agreement.OTHER
+    is_speaker = subject.head.english == "I" and not subject.next.is_a(Category.RELATIVE)
+    return Agreement.FIRST_SINGULAR if is_speaker else Agreement.THIRD_SINGULAR
+
+
+def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
+    """Fill the verb's units. The subject's units must be filled already, since a question's auxiliary joins them."""
+    verb = clause.verb
+    conjugation = _conjugate_clause(clause, clauses)
+    rest = verb.head.english if verb.head.status is WordStatus.UNKNOWN else conjugation.rest
+    grammar_words = [word for word in verb.words if word.is_a(Category.MARKER, Category.NEGATION, Category.COPULA)]
+    auxiliary = OutputUnit(conjugation.auxiliary, " ".join(word.source for word in grammar_words).strip())
+    if not rest:
+        auxiliary = replace(
+            verb.head.create_unit(conjugation.auxiliary), source_text=auxiliary.source_text or verb.head.source
+        )
+    subject = [OutputUnit(DUMMY_SUBJECTS[clause.subject_kind])] if clause.subject_kind in DUMMY_SUBJECTS else []
+    adverbs = [
+        word.create_unit("ever" if _follows_superlative(word, clause) else None)
+        for word in verb.words
+        if _is_spoken_adverb(word, clause)
+    ]
+    main_verb = verb.head.create_unit(_move_particle(verb, _fit_preposition(clause, rest)))
+    conjunction = [OutputUnit("and")] if clause.is_serial else []
+    if (
+        clause.is_inverted
+        and "n't" in auxiliary.text
+        and verb.next.is_a(Category.BOUNDARY)
+        and [unit.text for unit in adverbs] == ["still"]
+    ):
+        main_verb, adverbs = replace(main_verb, text=f"{main_verb.text} yet"), []
+    if clause.is_inverted and clause.subject_start:
+        clause.subject_start.units.insert(0, auxiliary)
+        verb.units = [*adverbs, main_verb]
+    elif clause.is_inverted:
+        verb.units = [auxiliary, *subject, *adverbs, main_verb]
+    elif auxiliary.text.endswith(" not") and any(unit.text == "still" for unit in adverbs):
+        verb.units = [
+            *conjunction,
+            *subject,
+            replace(auxiliary, text=auxiliary.text.replace(" not", " still not")),
+            main_verb,
+        ]
+    elif "n't" in auxiliary.text and any(unit.text in ("still", "also", "really", "just") for unit in adverbs):
+        verb.units = [*conjunction, *subject, *adverbs, auxiliary, main_verb]
+    else:
+        verb.units = [*conjunction, *subject, auxiliary, *adverbs, main_verb]
+
+
+def agree_idiom_with_subject(subject: Chunk) -> None:
+    """Make the verb beside the subject slot of a clause idiom agree with the words in that slot."""
+    agreement = get_agreement(subject)
+    for neighbor, index in ((subject.previous, -1), (subject.next, 0)):
+        words = neighbor.head.english.split()
+        if neighbor.is_a(Category.PHRASE, Category.FIXED) and words and words[index] in FINITE_AUXILIARIES:
+            words[index] = inflect_finite_verb(FINITE_AUXILIARIES[words[index]], agreement, is_past=False)
+            neighbor.set_english(" ".join(words))
+            return
+
+
+def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
+    verb = clause.verb
+    is_negative = verb.find_word(Category.NEGATION) is not None
+    is_passive = verb.head.has(Feature.PASSIVE)
+    phrase = verb.head.english.replace("have", "be", 1) if _is_existential(clause) else verb.head.english
+    if phrase in CAUSED_STATES and verb.next.is_nominal and not verb.next.is_subject:
+        phrase = phrase.replace("get", "make", 1)
+    if _shares_copula(clause):
+        return Conjugation("", inflect_verb(phrase, "VBN"))
+    if phrase == "operate" and is_passive:
+        phrase = "operate on"
+    if clause.form is VerbForm.FINITE and not _shares_negated_auxiliary(clause):
+        phrase = MOTION_SERIAL.sub(r"\1 to ", phrase)
+        agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
+        if clause.subject_kind is SubjectKind.EXISTENTIAL:
+            pivot = verb.after.after if verb.after.head.english in APPROXIMATORS else verb.after
+            if clause.opener.is_a(Category.QUESTION):
+                pivot = next((chunk for chunk in verb.iterate_backward() if chunk.find_word(Category.QUESTION)), pivot)
+            agreement = get_agreement(pivot if pivot.is_nominal or pivot.is_a(Category.QUESTION) else None)
+        tense = choose_tense(clause, clauses)
+        is_subjunctive = (
+            clause.opener.has(Feature.CONDITIONAL) and phrase == "be" and tense.is_past and clause.parent is None
+        )
+        agreement = Agreement.OTHER if is_subjunctive else agreement
+        return conjugate_verb(
+            phrase, tense, agreement, is_passive=is_passive, is_negative=is_negative, is_inverted=clause.is_inverted
+        )
+    return _conjugate_nonfinite_verb(clause, phrase, is_negative=is_negative)
+
+
+def _conjugate_nonfinite_verb(clause: Clause, phrase: str, *, is_negative: bool) -> Conjugation:
+    verb = clause.verb
+    base = get_nonfinite_phrase(phrase, is_passive=verb.head.has(Feature.PASSIVE))
+    negation = "not" if is_negative else ""
+    match clause.form:
+        case VerbForm.IMPERATIVE:
+            return Conjugation("don't" if is_negative and verb.previous.head.english != "let's" else negation, base)
+        case VerbForm.BASE if _is_unrealized(verb):
+            return Conjugation(negation, f"have {inflect_verb(base, 'VBN')}")
+        case VerbForm.BASE if verb.has(Feature.PROGRESSIVE) and verb.before.head.has(Feature.MODAL):
+            return Conjugation(negation, base if is_state(clause) else f"be {inflect_verb(base, 'VBG')}")
+        case VerbForm.INFINITIVE:
+            is_avoidance = (
+                is_negative
+                and clause.opener.lemma == "pa"
+                and clause.parent
+                and clause.parent.verb.head.english not in CONTROL_VERBS
+            )
+            return Conjugation(
+                "so as not to" if is_avoidance and verb.before.is_hidden else f"{negation} to".strip(), base
+            )
+        case VerbForm.GERUND:
+            return Conjugation(negation, inflect_verb(base, "VBG"))
+        case VerbForm.PARTICIPLE if is_in_class(verb.head, "posture_verb"):
+            return Conjugation(negation, inflect_verb(phrase, "VBG"))
+        case VerbForm.PARTICIPLE if not verb.before.head.has(Feature.MODAL):
+            return Conjugation(negation, base.removeprefix("be "))
+    return Conjugation(negation, base)
+
+
+def _shares_negated_auxiliary(clause: Clause) -> bool:
+    """el ka ta kume nen ta bebe -> he doesn't eat or drink"""
+    parent = clause.parent
+    is_coordinated = clause.opener.lemma == "nen" and clause.subject_kind is SubjectKind.SHARED
+    is_parent_negated = parent is not None and parent.verb.find_word(Category.NEGATION) is not None
+    return is_coordinated and is_parent_negated and not clause.verb.find_word(Category.NEGATION, Category.COPULA)
+
+
+def _shares_copula(clause: Clause) -> bool:
+    """ropa sta labadu y lizadu -> the clothes are washed and ironed"""
+    verb = clause.verb
+    is_coordinated = (
+        verb.is_a(Category.PARTICIPLE) and len(verb.words) == 1 and verb.previous.is_a(Category.CONJUNCTION)
+    )
+    return is_coordinated and verb.previous.previous.find_word(Category.COPULA) is not None and not clause.is_inverted
+
+
+def _is_unrealized(verb: Chunk) -> bool:
+    """N debeba bai -> I should have gone; N podeba bai, mas ... -> I could have gone, but ..."""
+    modal = verb.before
+    if verb.head.english == "have" and verb.next.is_a(Category.PARTICIPLE):
+        return False
+    has_contrast = any(chunk.head.english == "but" for chunk in verb.iterate_forward())
+    has_contrast |= verb.head.has(Feature.PAST) or any(
+        chunk.head.english == "earlier" for chunk in verb.iterate_forward()
+    )
+    is_forgone = modal.head.english == "can" and has_contrast and not modal.find_word(Category.NEGATION)
+    if modal.head.english == "must" and is_in_class(verb.head, "involuntary_verb") and modal.head.lemma == "debe":
+        return True
+    return modal.head.has(Feature.PAST) and (modal.head.english == "should" or is_forgone)
+
+
+def _is_existential(clause: Clause) -> bool:
+    parent = clause.parent
+    follows_modal = parent is not None and parent.verb.head.has(Feature.MODAL) and clause.form is VerbForm.BASE
+    subject_kind = parent.subject_kind if parent and follows_modal else clause.subject_kind
+    return subject_kind is SubjectKind.EXISTENTIAL and is_possession_verb(clause.verb)
+
+
+def _is_spoken_adverb(word: Word, clause: Clause) -> bool:
+    """The perfect tense alone translates "dja" before a dynamic verb."""
+    if word.is_a(Category.MARKER) and word.has(Feature.PERFECT):
+        return bool(word.english) and not clause.verb.find_word(Category.NEGATION) and not clause.is_inverted
+    return word.is_a(Category.ADVERB)
+
+
+def _follows_superlative(word: Word, clause: Clause) -> bool:
+    """midjor filmi ki dja N odja -> the best film that I have ever seen"""
+    if word.english != "already" or not clause.opener.is_a(Category.RELATIVE):
+        return False
+    earlier_words = (each for chunk in clause.verb.iterate_backward() for each in chunk.words)
+    return any(each.has(Feature.COMPARATIVE) or each.english in ("more", "most") for each in earlier_words)
+
+
+def _fit_preposition(clause: Clause, text: str) -> str:
+    """Add the preposition that the English verb needs before an object, or drop one that has no object."""
+    verb, english = clause.verb, clause.verb.head.english
+    if english in OBJECT_PREPOSITIONS and verb.next.is_nominal and not verb.next.is_subject and text:
+        return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
+    if english in ("stand", "bear", "afford") and verb.before.head.english == "can" and not verb.after.is_nominal:
+        return f"{text} it" if verb.after.is_a(Category.BOUNDARY) and verb.head.lemma != "sakedu" else text
+    has_gap = clause.is_inverted or any(
+        chunk.find_word(Category.QUESTION) or (chunk.is_a(Category.RELATIVE) and chunk.previous.is_nominal)
+        for chunk in verb.iterate_backward()
+    )
+    lacks_object = (
+        verb.after.is_a(Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR) and not verb.after.is_hidden
+    ) or verb.next.head.english in ("everywhere", "anywhere")
+    stem, _, last_word = text.rpartition(" ")
+    is_preposition = last_word in STRANDABLE_PREPOSITIONS or english in ("talk to", "speak to", "listen to")
+    is_stranded = is_preposition and lacks_object and not has_gap
+    return stem if stem and is_stranded and not verb.head.has(Feature.PASSIVE) else text
+
+
+def _move_particle(verb: Chunk, text: str) -> str:
+    """Return `text` without a particle that has to follow the object pronoun, as in "pick him up"."""
+    stem, _, particle = text.rpartition(" ")
+    if verb.head.english in SPLIT_VERBS:
+        particle = verb.head.english.partition(" ")[2]
+        stem = text.removesuffix(particle).strip()
+    is_separable = particle in PARTICLES and verb.head.english.partition(" ")[0] not in INSEPARABLE_VERBS
+    is_separable &= verb.head.english.count(" ") == 1
+    is_causative = verb.head.english in SPLIT_VERBS and verb.next.is_nominal
+    if stem and (is_causative or (is_separable and verb.next.is_a(Category.OBJECT, Category.TONIC))):
+        verb.next.units.append(OutputUnit(particle))
+        return stem
+    return text
