@@ -1,7 +1,8 @@
 """Choose the English preposition for "na", "pa", "di" and "ku", and supply the ones that Kriolu omits."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import takewhile
 
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import inflect_verb
@@ -20,6 +21,7 @@ from kriolu.engine.to_english.prepositions.structures import NO_PREPOSITION, cho
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.word_classes import (
+    DAY_PART,
     HOLIDAYS,
     MONTHS,
     MOTION_VERBS,
@@ -140,10 +142,18 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             _set_preposition(chunk, "to")
         case "ti" if is_deadline(chunk):
             chunk.set_english("by")
+        case "desdi" if _has_end_limit(chunk):
+            chunk.head = replace(chunk.head, english="from", features=frozenset())
         case "riba di" if is_in_class(target, "business") and target.english != "house":
             chunk.set_english("above")
         case "sima" if chunk.before.head.english == "work" and target.has(Feature.PERSON):
             chunk.set_english("as")
+
+
+def _has_end_limit(preposition: Chunk) -> bool:
+    """desdi seti óra ti meiu-dia -> from seven o'clock until noon"""
+    phrase = takewhile(lambda chunk: not chunk.is_a(Category.BOUNDARY, *VERBS), preposition.iterate_forward())
+    return any(chunk.head.lemma == "ti" and chunk.next.head.english not in ("now", "today") for chunk in phrase)
 
 
 def _may_modify_verb(preposition: Chunk) -> bool:
@@ -180,8 +190,9 @@ def _convert_house_to_home(preposition: Chunk) -> None:
         "close",
     )
     is_attribute = preposition.head.lemma == "di" and (preposition.before.is_a(Category.NOUN) or is_graded)
+    has_owner = target.next.head.lemma == "di" and not DAY_PART.fullmatch(target.next.next.head.english)
     if target.head.lemma == "kaza":
-        is_home = is_unmodified and target.next.head.lemma != "di" and not is_attribute
+        is_home = is_unmodified and not has_owner and not is_attribute
         target.set_english("home" if is_home else "house")
 
 
@@ -189,7 +200,8 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     target = chunk.next
     is_place_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PLACE)
     is_past_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PAST) and english == "of"
-    english = "from" if (is_place_adverb or is_past_adverb) and chunk.head.lemma == "di" else english
+    is_source = (is_place_adverb or is_past_adverb) and chunk.head.lemma == "di"
+    english = "from" if is_source and not (english == NO_PREPOSITION and chunk.previous.is_nominal) else english
     is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"
     if english in ("to", "from", NO_PREPOSITION) and is_bare and target.head.english in BARE_DESTINATIONS:
         target.head = target.head.add_features(Feature.BARE)

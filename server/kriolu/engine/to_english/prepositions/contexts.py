@@ -114,14 +114,16 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     if chunk.head.english not in DURATION_NOUNS - {"time"} or chunk.is_subject:
         return False
     is_governed = chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.FIXED, Category.BOUNDARY)
+    is_governed &= not chunk.before.head.english.endswith("house")
     is_measure = (
         chunk.next.head.english in ("ago", "later", "after", "before", "then", "late", "early", "earlier")
         or chunk.next.head.lemma == "di"
     )
     verb = find_verb(chunk)
     is_limited = chunk.previous.head.english == "only" and get_verb_english(chunk) in MOTION_VERBS
+    is_stay = get_verb_english(chunk) == "stay at"
     follows_complement = (
-        (chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE) or is_limited)
+        (chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE) or is_limited or is_stay)
         and verb is not None
         and verb.head.english not in MEASURED_VERBS
     )

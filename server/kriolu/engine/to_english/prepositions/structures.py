@@ -14,10 +14,11 @@ from kriolu.engine.to_english.word_classes import (
     MONTHS,
     WEEKDAYS,
 )
-from kriolu.engine.to_english.words import Category, Feature
+from kriolu.engine.to_english.words import Category, Feature, Word
 
 NO_PREPOSITION = "-"
 RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
+MEASURED_NOUNS = frozenset({"warranty", "difference", "salary", "rent", "experience", "notice"})
 REGION_NOUNS = frozenset(
     {
         "world",
@@ -44,14 +45,14 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
     match chunk.head.lemma:
         case "pa" if english := _choose_fixed_goal(chunk):
             return english
-        case "di" if _is_superlative(chunk.before) and target.head.english in REGION_NOUNS | {"island", "street"}:
-            return "on" if target.head.english in ("island", "street", "team") else "in"
-        case "di" if governor.english == "leave" and target.find_word(Category.QUESTION):
-            return "from"
-        case "di" if _is_range_start(target):
-            _find_range_end(target).set_english("to")
-            return "from"
+        case "di":
+            return _choose_fixed_source(chunk)
         case "na" if target.head.english == "table" and _is_seated(chunk.before):
+            return "at"
+        case "na" if target.head.english in ("neighbor", "aunt", "uncle") and _is_visited(chunk):
+            target.set_english(f"{target.head.english}'s")
+            if target.is_bare:
+                target.words.insert(0, Word(Category.DETERMINER, "the"))
             return "at"
         case "na" if governor.lemma == "txiga" and governor.english == "get":
             return "to"
@@ -60,14 +61,39 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
     return None
 
 
+def _choose_fixed_source(chunk: Chunk) -> str | None:
+    governor, target = chunk.before.head, chunk.after
+    if _is_superlative(chunk.before) and target.head.english in REGION_NOUNS | {"island", "street"}:
+        return "on" if target.head.english in ("island", "street", "team") else "in"
+    if governor.english == "leave" and target.find_word(Category.QUESTION):
+        return "from"
+    if _is_range_start(target):
+        _find_range_end(target).set_english("to")
+        return "from"
+    if governor.lemma == "e" and target.head.english in DURATION_NOUNS and is_counted(target):
+        return NO_PREPOSITION
+    if governor.english in DURATION_NOUNS and target.head.english in MEASURED_NOUNS:
+        target.head = target.head.add_features(Feature.BARE)
+        return "of"
+    if _is_attributive_place(chunk):
+        return NO_PREPOSITION
+    return None
+
+
 def _choose_fixed_goal(chunk: Chunk) -> str | None:
     governor, target = chunk.before, chunk.after
+    if target.head.english in MONTHS and get_verb_english(chunk) == "expect":
+        return "in"
     if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
         return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
+    if target.words and target.words[0].lemma == "tudu" and is_in_class(governor.head, "roaming_verb"):
+        return None if is_person(target) else "around"
     if chunk.previous.head.english.endswith(" way") or _ends_distance(chunk):
         return "to"
     if any(word.english == "too" for word in chunk.previous.words) or " too " in governor.head.english:
         return "for"
+    if governor.is_a(Category.BOUNDARY) and target.head.english in ("accent", "voice", "face", "smell", "look"):
+        return "from"
     is_likeness = governor.previous.head.english == "like" and governor.head.has(Feature.PERSON)
     return "to" if is_likeness and is_person(target) else None
 
@@ -89,7 +115,21 @@ def _is_superlative(chunk: Chunk) -> bool:
 def _is_seated(verb: Chunk) -> bool:
     subject = verb.before.head
     is_human = subject.has(Feature.PERSON, Feature.FIRST, Feature.SECOND) or subject.english.startswith("all of")
-    return verb.head.english in ("sit", "sit down", "eat") or (verb.is_a(Category.COPULA) and is_human)
+    is_present = verb.is_a(Category.COPULA) or verb.head.english == "be missing"
+    return verb.head.english in ("sit", "sit down", "eat") or (is_present and is_human)
+
+
+def _is_attributive_place(preposition: Chunk) -> bool:
+    """lójas di li -> the stores here"""
+    is_deictic = preposition.next.head.english in ("here", "there") and preposition.next.next.is_a(Category.BOUNDARY)
+    is_source = get_verb_english(preposition) in ("see", "take", "take out", "remove", "move", "bring")
+    return is_deictic and not is_source and is_in_class(preposition.previous.head, "business", "venue")
+
+
+def _is_visited(preposition: Chunk) -> bool:
+    """durmi na vizinhu -> sleep at the neighbor's"""
+    verbs = ("change", "sleep", "stay", "leave", "eat", "be", "have lunch", "have dinner")
+    return get_verb_english(preposition) in verbs and preposition.next.next.is_a(Category.BOUNDARY)
 
 
 def _find_range_end(start: Chunk) -> Chunk:
@@ -142,6 +182,8 @@ def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
 def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
     if governor.head.english in ("road", "way", "path") and is_place(target):
         return "to"
+    if governor.head.english == "job" and target.is_a(Category.VERB):
+        return NO_PREPOSITION
     if target.is_a(Category.VERB) and get_verb_english(target) in ("hurt", "ache"):
         return "from"
     if governor.head.has(Feature.PERSON) and is_in_class(target.head, "clothing"):

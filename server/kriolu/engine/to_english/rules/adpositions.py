@@ -76,8 +76,8 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english={"pay"})
 def _mark_paid_service(cursor: Cursor) -> Rewrite:
     """paga skóla -> pay for school"""
-    offset = cursor.skip(1, Category.DETERMINER, Category.POSSESSIVE)
-    is_service = is_in_class(cursor[offset], "paid_service") and cursor[offset].is_a(Category.NOUN)
+    offset = cursor.skip(1 + (cursor[1].english == "all"), Category.DETERMINER, Category.POSSESSIVE)
+    is_service = is_in_class(cursor[offset], "paid_service") and cursor[offset].is_a(Category.NOUN, Category.PRONOUN)
     has_amount = cursor[offset + 1].is_a(Category.NUMBER)
     return (1, [replace(cursor[0], english="pay for")]) if is_service and not has_amount else None
 
@@ -104,7 +104,7 @@ def _release_particle(cursor: Cursor) -> Rewrite:
     """tra frangu di arka -> take the chicken out of the freezer"""
     end = cursor.skip(1, *OBJECT_PARTS)
     source = cursor[cursor.skip(end + 1, *SPECIFIERS)]
-    is_enclosed = is_in_class(source, "enclosure") or source.english == "customs"
+    is_enclosed = is_in_class(source, "enclosure") or source.english in ("customs", "account")
     is_source = cursor[end].lemma == "di" or (cursor[end].lemma == "na" and is_enclosed)
     if end == 1 or not is_source or not (is_enclosed or is_in_class(source, "surface")):
         return None

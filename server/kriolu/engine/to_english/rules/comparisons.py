@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.prepositions.structures import REGION_NOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
@@ -102,6 +103,25 @@ def _convert_irregular_superlative(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=SUPERLATIVES[cursor[0].english])]
 
 
+@define_rule(Category.ADJECTIVE, english=SUPERLATIVES)
+def _convert_attributive_superlative(cursor: Cursor) -> Rewrite:
+    """midjór dias di nha vida -> the best days of my life"""
+    domain = cursor[cursor.skip(3, Category.POSSESSIVE)]
+    is_domain = domain.is_a(Category.NAME) or domain.english in REGION_NOUNS | {"life", "year", "island"}
+    is_specified = cursor[-1].is_a(*SPECIFIERS, Category.NOUN)
+    if is_specified or not cursor[1].is_a(Category.NOUN) or cursor[2].lemma != "di" or not is_domain:
+        return None
+    return 1, [Word(Category.DETERMINER, "the", features=frozenset({Feature.DEFINITE})), cursor[0]]
+
+
+@define_rule(english={"more than"})
+def _convert_longer_than(cursor: Cursor) -> Rewrite:
+    """dura más di ki nu pensaba -> last longer than we thought"""
+    is_lasting = cursor[-1].english in ("last", "stay", "wait", "take")
+    is_compared = cursor[1].is_a(Category.SUBJECT, Category.TONIC)
+    return (1, [replace(cursor[0], english="longer than")]) if is_lasting and is_compared else None
+
+
 @define_rule(Category.DEGREE, english={"more"})
 def _move_comparative_still(cursor: Cursor) -> Rewrite:
     """más sabi inda -> even nicer"""
@@ -117,4 +137,6 @@ COMPARISON_RULES = (
     _move_comparative_still,
     _move_difference,
     _convert_irregular_superlative,
+    _convert_attributive_superlative,
+    _convert_longer_than,
 )

@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.adpositions import ADPOSITION_RULES
+from kriolu.engine.to_english.rules.governed_prepositions import GOVERNED_PREPOSITION_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
@@ -18,7 +19,9 @@ from kriolu.engine.to_english.words import (
 )
 
 LISTING_VERBS = SEMANTIC_CLASSES["listing_verb"] | SEMANTIC_CLASSES["coordinating_verb"]
-RELATIONAL_NOUNS = frozenset({"care", "patience", "contact", "trouble", "difficulty", "experience", "luck", "debt"})
+RELATIONAL_NOUNS = frozenset(
+    {"help", "care", "patience", "contact", "trouble", "difficulty", "experience", "luck", "debt"}
+)
 CONJUNCT_PARTS = (*SPECIFIERS, Category.NOUN, Category.NAME, Category.TONIC, Category.ADJECTIVE)
 
 
@@ -57,6 +60,9 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (are_bare_things and cursor[-2].lemma == "e" and any(word.english == "what" for word in cursor.words_before))
         or (cursor[-2].english == "with" and are_bare_things and is_in_class(first, "means_noun"))
         or (is_in_class(second, "container") and cursor[-2].lemma == "di" and is_in_class(cursor[-3], "container"))
+        or (cursor[start - 1].english == "only" and cursor[1].english == "some")
+        or _joins_counted_things(cursor, start, second)
+        or (is_in_class(second, "body") and cursor[start - 1].lemma == "di" and is_in_class(cursor[start - 2], "body"))
         or _joins_listed_objects(cursor, second)
     )
     return (1, [_convert_to_and(cursor[0])]) if is_coordination else None
@@ -76,6 +82,16 @@ def _continues_idiom_object(cursor: Cursor) -> bool:
     return verb in LISTING_VERBS and has_food and is_thing and not is_in_class(cursor[1], "means_noun", "ingredient")
 
 
+def _joins_counted_things(cursor: Cursor, start: int, second: Word) -> bool:
+    """un garfu ku dôs kópu -> a fork and two glasses"""
+    first = cursor[-1]
+    are_counted = all(word.lemma == "un" or word.is_a(Category.NUMBER) for word in (cursor[-2], cursor[1]))
+    are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (first, second))
+    is_whole = is_in_class(first, "equipped", "container", "building", "venue", "vehicle", "event", "clothing")
+    is_listed = cursor[start - 1].lemma in ("e", "falta") and not is_in_class(second, "means_noun")
+    return are_counted and are_things and is_listed and not is_whole
+
+
 def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     """N kre dos pon ku un litru di leti -> I want two loaves and a liter of milk"""
     start = -1
@@ -90,12 +106,12 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     is_listing = cursor[start].english in LISTING_VERBS or cursor[start].english.startswith("pay for")
     is_acquired = cursor[start].english in ("buy", "bring", "need", "want", "sell", "have", "pass", "pay for")
     is_acquired &= second.english not in ("hand", "card", "money", "cash")
+    is_acquired |= cursor[1].english == "some"
     is_instrument = (is_in_class(second, "means_noun") and not is_acquired) or cursor[1].is_a(Category.POSSESSIVE)
     is_part &= cursor[start].english != "pay for"
     is_part |= is_in_class(cursor[-1], "content_holder") or is_in_class(second, "body")
-    is_part |= cursor[start].english == "have" and (
-        cursor[1].has(Feature.DEFINITE) or cursor[-1].english in RELATIONAL_NOUNS
-    )
+    is_part |= cursor[-1].english in RELATIONAL_NOUNS
+    is_part |= cursor[start].english == "have" and cursor[1].has(Feature.DEFINITE)
     return is_listing and are_things and not (is_part or is_instrument)
 
 
@@ -123,4 +139,5 @@ COORDINATION_RULES = (
     _convert_comitative,
     _convert_correlative,
     *ADPOSITION_RULES,
+    *GOVERNED_PREPOSITION_RULES,
 )

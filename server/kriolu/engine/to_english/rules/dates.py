@@ -4,6 +4,7 @@ import re
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.prepositions.structures import RESCHEDULING_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
@@ -15,6 +16,7 @@ from kriolu.engine.to_english.word_classes import (
 )
 from kriolu.engine.to_english.words import (
     SPECIFIERS,
+    VERBS,
     Category,
     Feature,
     Word,
@@ -36,10 +38,12 @@ IRREGULAR_ORDINALS = {
 }
 ROMAN_UNITS = ("", "I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX")
 ROMAN_NUMERAL = re.compile(f"(?=.)(X{{0,2}})({'|'.join(ROMAN_UNITS)})")
-ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd", 21: "st", 22: "nd", 23: "rd"}
+ORDINAL_SUFFIXES = {1: "st", 2: "nd", 3: "rd", 21: "st", 22: "nd", 23: "rd", 31: "st"}
 
 
 def _get_ordinal(number: str) -> str:
+    if number.isdecimal():
+        return f"{int(number)}{ORDINAL_SUFFIXES.get(int(number), 'th')}"
     tens, hyphen, units = number.rpartition("-")
     return tens + hyphen + IRREGULAR_ORDINALS.get(units, f"{units}th")
 
@@ -55,6 +59,7 @@ def _convert_date(cursor: Cursor) -> Rewrite:
     is_adjunct = start and not is_subject and not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
     preposition = [Word(Category.FIXED, "on")] if is_adjunct else []
     day = day if day.copied_unit else convert_word(day, Category.NUMBER, _get_ordinal(day.english))
+    day = replace(day, features=day.features - {Feature.PLURAL}) if is_subject else day
     has_year = cursor[start + 3].lemma == "di" and cursor[start + 4].is_a(Category.NUMBER)
     return start + 3 + has_year, [*preposition, month.add_features(Feature.TIME, Feature.SCHEDULED), day]
 
@@ -70,12 +75,14 @@ def _convert_day_of_month(cursor: Cursor) -> Rewrite:
     )
     if not number.is_a(Category.NUMBER) or cursor[-1].is_a(*SPECIFIERS) or cursor[2].is_a(Category.NOUN):
         return None
+    if number.copied_unit and not (number.english.isdecimal() and len(number.english) <= 2):
+        return None
     day = f"the {_get_ordinal(number.english)}"
     is_event_date = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.NOUN)
     is_adjunct = is_event_date or not cursor[-1].is_a(Category.PREPOSITION, Category.COPULA)
-    if number.copied_unit:
-        return (2, [Word(Category.FIXED, "on"), cursor[0], number]) if is_adjunct else None
     date = merge_sources(replace(cursor[0], english=f"on {day}" if is_adjunct else day), number)
+    if cursor[-1].is_a(Category.BOUNDARY) and cursor[2].lemma == "e":
+        return 2, [replace(convert_word(date, Category.PRONOUN, day), lemma="")]
     adverb = convert_word(date, Category.ADVERB, date.english, Feature.TIME, Feature.SCHEDULED)
     if cursor[2].lemma == "di":
         return 3, [adverb, replace(convert_word(cursor[2], Category.PREPOSITION, "of"), lemma="")]
@@ -137,6 +144,29 @@ def _convert_weekday(cursor: Cursor) -> Rewrite:
     english = f"on {cursor[0].english} {day_part[0] if day_part else ''}".strip()
     adverb = convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.SCHEDULED)
     return part_offset + 1 if day_part else 1, [adverb]
+
+
+@define_rule(english=WEEKDAYS)
+def _merge_day_part(cursor: Cursor) -> Rewrite:
+    """pa sésta-fera di tardi -> for Friday afternoon"""
+    end = 3 if cursor[1].lemma == "di" else 2
+    day_part = cursor[end - 1].english.removeprefix("at ").removeprefix("in the ")
+    if not cursor[-1].is_a(Category.PREPOSITION) or not DAY_PART.fullmatch(day_part):
+        return None
+    day = replace(cursor[0], english=f"{cursor[0].english} {day_part}").add_features(Feature.TIME)
+    return end, [merge_sources(day, *cursor.list_words(1, end))]
+
+
+@define_rule(Category.ADVERB, english={"next week"})
+def _release_new_date(cursor: Cursor) -> Rewrite:
+    """muda runion pa simana ki ta ben -> move the meeting to next week"""
+    verb = cursor.find_previous(*VERBS)
+    if not cursor[0].source.lower().startswith("pa ") or verb is None:
+        return None
+    if verb.english in RESCHEDULING_VERBS:
+        return 1, [replace(cursor[0], english="to next week")]
+    is_booking = verb.english in ("schedule", "book", "reserve", "make an appointment", "set")
+    return (1, [replace(cursor[0], english="for next week")]) if is_booking else None
 
 
 @define_rule(Category.NOUN, Category.DETERMINER)
@@ -228,5 +258,7 @@ DATE_RULES = (
     _merge_weekday_pair,
     _convert_recurring_weekday,
     _convert_weekday,
+    _merge_day_part,
+    _release_new_date,
     _convert_day_possessor,
 )

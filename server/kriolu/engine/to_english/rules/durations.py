@@ -1,10 +1,11 @@
-"""Elapsed time, delays and ages."""
+"""Elapsed time and delays."""
 
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import choose_indefinite_article
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.ages import AGE_RULES
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import (
     COPULA,
@@ -31,6 +32,18 @@ def _read_duration(quantity: Word, unit: Word) -> list[Word]:
 def _split_half_hour(cursor: Cursor) -> Rewrite:
     """meia óra -> a quantity and a unit, as the duration rules expect"""
     return 1, [convert_word(cursor[0], Category.DETERMINER, "half an", Feature.QUANTIFIER), Word(Category.NOUN, "hour")]
+
+
+@define_rule(Category.ADVERB, english={"a while", "a bit"})
+def _convert_short_duration(cursor: Cursor) -> Rewrite:
+    """dja ten un bokadu -> for some time; npresta-m kanéta un bokadu -> lend me the pen for a moment"""
+    if cursor[-1].lemma == "ten" and cursor[-2].has(Feature.PERFECT):
+        quantity = Word(Category.DETERMINER, "some", features=frozenset({Feature.QUANTIFIER}))
+        return 1, [quantity, replace(convert_word(cursor[0], Category.NOUN, "time", Feature.MASS), lemma="")]
+    verb = cursor.find_previous(*VERBS)
+    is_loan = verb is not None and verb.english in ("lend", "borrow", "hold", "use", "watch")
+    has_object = cursor[-1].is_a(Category.NOUN, Category.PRONOUN) and cursor[1].is_a(Category.BOUNDARY)
+    return (1, [replace(cursor[0], english="for a moment")]) if is_loan and has_object else None
 
 
 @define_rule(Category.NOUN, english={"an hour and a half"})
@@ -63,6 +76,17 @@ def _convert_half_hour(cursor: Cursor) -> Rewrite:
     if cursor[1].lemma != "ora":
         return None
     return 2, [replace(cursor[0], english="half an"), replace(cursor[1], english="hour", lemma="")]
+
+
+@define_rule(Category.SUBORDINATOR, english={"when"})
+def _release_elapsed_hours(cursor: Cursor) -> Rewrite:
+    """dja ten dôs óra ki: "óra ki" is a unit and a relative pronoun here, not a subordinator"""
+    unit, _, relative = cursor[0].source.partition(" ")
+    is_counted = cursor[-1].is_a(Category.NUMBER) or cursor[-1].lemma == "un"
+    is_elapsed = any(word.lemma == "ten" for word in cursor.list_words(-3, -1))
+    if unit.lower() not in ("ora", "óra") or not is_counted or not is_elapsed:
+        return None
+    return 1, [Word(Category.NOUN, "hour", "ora", source=unit), Word(Category.RELATIVE, "that", "ki", source=relative)]
 
 
 @define_rule(english={"almost", "more than", "less than", "about", "at least"})
@@ -128,10 +152,11 @@ def _convert_time_without_event(cursor: Cursor) -> Rewrite:
 def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
     """dja N ten dos óra ta spera -> I have been waiting for two hours"""
     amount, following = _read_duration(cursor[1], cursor[2]), cursor[3]
-    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    is_perfect = cursor[-1].has(Feature.PERFECT)
+    has_subject = cursor[-1 - is_perfect].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
     is_activity = following.has(Feature.IMPERFECTIVE) and cursor[4].is_a(Category.VERB)
     is_stay = following.lemma in ("na", "li", "la") and (
-        cursor[-2].has(Feature.PERFECT) or cursor[2].english.startswith("year")
+        cursor[-2].has(Feature.PERFECT) or is_perfect or cursor[2].english.startswith("year")
     )
     if (
         not amount
@@ -172,6 +197,10 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     if not clause and cursor[start + 3].is_a(Category.RELATIVE):
         rest = cursor.list_words_until(start + 4, Category.BOUNDARY)
         return start + 4 + len(rest), [*rest, *(duration if _is_ongoing(rest) else time_ago)]
+    is_relative = cursor[-len(clause) - 1].is_a(Category.RELATIVE) and cursor[-len(clause) - 2].has(Feature.PERSON)
+    is_age = amount[1].lemma == "anu" and not start and is_relative and cursor[-len(clause) - 3].is_a(Category.BOUNDARY)
+    if is_age or cursor[-1].english == "have to":
+        return None
     has_predicate = any(word.is_a(*VERBS) or word.source.endswith("du") or word.lemma.endswith("du") for word in clause)
     if not has_predicate or cursor[-1].is_a(Category.SUBJECT, Category.MARKER) or cursor[-1].has(Feature.MODAL):
         return None
@@ -180,40 +209,6 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
 
 def _is_ongoing(clause: list[Word]) -> bool:
     return any(word.has(*ONGOING_FEATURES) or word.is_a(Category.NEGATION, Category.ADJECTIVE) for word in clause)
-
-
-@define_rule(Category.PREPOSITION, lemmas={"ku", "di"})
-def _convert_age(cursor: Cursor) -> Rewrite:
-    """kaza ku vinti anu -> marry at twenty; un minina di sais anu -> a girl aged six"""
-    limit = {"less than": "under", "more than": "over"}.get(cursor[1].english)
-    if limit and cursor[-1].has(Feature.PERSON) and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "anu":
-        return 4, [convert_word(cursor[1], Category.PREPOSITION, limit), merge_sources(cursor[2], cursor[3])]
-    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].lemma != "di"
-    if not is_age or (cursor[0].lemma == "di" and not cursor[-1].has(Feature.PERSON)):
-        return None
-    english = "aged" if cursor[-1].has(Feature.PERSON) else "at the age of"
-    return 3, [
-        replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""),
-        merge_sources(cursor[1], cursor[2]),
-    ]
-
-
-@define_rule(Category.VERB, english={"have"})
-def _convert_stated_age(cursor: Cursor) -> Rewrite:
-    """el tinha dozi anu -> he was twelve years old"""
-    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].is_a(Category.BOUNDARY)
-    if not is_age or not (cursor[-1].is_a(Category.SUBJECT) or cursor[-1].has(Feature.PERSON)):
-        return None
-    return 3, [replace(cursor[0], english="be"), cursor[1], convert_word(cursor[2], Category.FIXED, "years old")]
-
-
-@define_rule(Category.VERB)
-def _release_age_preposition(cursor: Cursor) -> Rewrite:
-    """kaza ku trinta anu: "ku" introduces an age here, and is not part of the verb"""
-    stem, _, preposition = cursor[0].source.rpartition(" ")
-    if preposition != "ku" or not cursor[1].is_a(Category.NUMBER) or cursor[2].lemma != "anu":
-        return None
-    return 1, [replace(cursor[0], source=stem), Word(Category.PREPOSITION, "with", "ku", source=preposition)]
 
 
 @define_rule(Category.NOUN, english=DURATION_NOUNS)
@@ -251,9 +246,11 @@ def _convert_subject_duration(cursor: Cursor) -> Rewrite:
 
 DURATION_RULES = (
     _quantify_plural_duration,
+    _release_elapsed_hours,
     _convert_counted_hours,
     _convert_later,
     _split_half_hour,
+    _convert_short_duration,
     _convert_half_hour,
     _split_hour_and_half,
     _merge_qualified_duration,
@@ -265,8 +262,6 @@ DURATION_RULES = (
     _convert_subject_duration,
     _convert_delay,
     _convert_elapsed_time,
-    _release_age_preposition,
-    _convert_age,
-    _convert_stated_age,
+    *AGE_RULES,
     _mark_duration_idiom,
 )

@@ -55,8 +55,11 @@ def _merge_tens_and_units(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.NUMBER)
 def _complete_scale_word(cursor: Cursor) -> Rewrite:
-    """mil -> a thousand; milhons di -> millions of"""
+    """mil -> a thousand; milhons di -> millions of; mil kontu -> a million escudos"""
     word = cursor[0]
+    if word.english == "thousand" and cursor[1].english == "thousand escudo":
+        million = "million" if cursor[-1].is_a(Category.NUMBER) else "a million"
+        return 2, [replace(word, english=million), replace(cursor[1], english="escudo")]
     if not word.has(Feature.SCALE) or cursor[-1].is_a(Category.NUMBER, Category.DETERMINER):
         return None
     is_plural = word.source.partition(" ")[0].endswith("s")
@@ -72,6 +75,8 @@ def _move_degree_word(cursor: Cursor) -> Rewrite:
     english = {"too much": "too"}.get(degree.english) or ("very" if word.source == degree.source != "" else None)
     if word.is_a(Category.ADJECTIVE) and not cursor[2].is_a(Category.NOUN):
         english = english or {"txeu": "very", "propi": "really", "me": "really"}.get(degree.lemma)
+    if word.english in ("well", "fast", "badly", "early", "late", "far") and degree.english == "really":
+        english = "really"
     if degree.english == "like this" and (cursor.has_question_mark or cursor.find_previous(Category.NEGATION)):
         english = "so"
     if not english or cursor[-1].is_a(Category.DEGREE):
@@ -123,9 +128,22 @@ def _convert_floating_quantifier(cursor: Cursor) -> Rewrite:
 @define_rule(english={"more"})
 def _move_additive_more(cursor: Cursor) -> Rewrite:
     """más dos dia -> two more days"""
+    if cursor[1].english == "one day":
+        return 2, [merge_sources(replace(cursor[1], english="one more day"), cursor[0])]
     if cursor[1].is_a(Category.NUMBER) and cursor[2].is_a(Category.NOUN, Category.BOUNDARY):
         return 2, [cursor[1], convert_word(cursor[0], Category.DETERMINER, "more", Feature.QUANTIFIER)]
     return None
+
+
+@define_rule(english={"too much"})
+def _release_additive_more(cursor: Cursor) -> Rewrite:
+    """presizá d'más un kadera -> need one more chair"""
+    if "'" not in cursor[0].source or not cursor[2].is_a(Category.NOUN):
+        return None
+    if cursor[1].lemma != "un" and not cursor[1].is_a(Category.NUMBER):
+        return None
+    number = convert_word(cursor[1], Category.NUMBER, "one") if cursor[1].lemma == "un" else cursor[1]
+    return 2, [number, convert_word(cursor[0], Category.DETERMINER, "more", Feature.QUANTIFIER)]
 
 
 @define_rule(Category.QUESTION, english={"how much"})
@@ -202,7 +220,7 @@ def _convert_added_half(cursor: Cursor) -> Rewrite:
 def _move_excess_word(cursor: Cursor) -> Rewrite:
     """kafé dimás -> too much coffee; algen dimás -> too many people"""
     noun = convert_word(cursor[0], Category.NOUN, "person", Feature.PERSON) if cursor[0].lemma == "algen" else cursor[0]
-    is_object = cursor[-1].is_a(Category.VERB, Category.OBJECT) or cursor[-1].english == "with"
+    is_object = cursor[-1].is_a(Category.VERB, Category.OBJECT, Category.COPULA) or cursor[-1].english == "with"
     if cursor[1].english != "too much" or not is_object or not noun.is_a(Category.NOUN):
         return None
     return 2, [convert_word(cursor[1], Category.DETERMINER, "too many", Feature.PLURAL, Feature.QUANTIFIER), noun]
@@ -253,6 +271,7 @@ QUANTITY_RULES = (
     _move_quantifier_before_possessive,
     _convert_floating_quantifier,
     _move_additive_more,
+    _release_additive_more,
     _mark_count_question,
     _convert_only_one,
     _use_nonassertive_form,

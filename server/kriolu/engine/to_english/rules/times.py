@@ -47,6 +47,7 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
     """tres bês pur dia -> three times a day"""
     unit, previous = cursor[1].english, cursor[-1]
     is_counted = previous.is_a(Category.NOUN, Category.ADVERB) and cursor[-2].is_a(Category.NUMBER)
+    is_counted |= cursor[-2].lemma == "di" and cursor[-4].is_a(Category.NUMBER) and cursor[2].lemma != "di"
     is_counted |= previous.english in ("once", "twice", "how many times")
     is_asked = any(word.english.startswith(("how m", "what time")) for word in cursor.words_before)
     is_rate = is_counted or (cursor[0].lemma == "pur" and (is_asked or not previous.is_a(*VERBS)))
@@ -135,7 +136,7 @@ def _is_awaited(cursor: Cursor) -> bool:
     if verb is None:
         return cursor[-1].is_a(Category.BOUNDARY) and cursor[4].has(Feature.IMPERFECTIVE)
     is_past = clause[0].is_a(Category.SUBJECT, Category.NOUN) and not any(
-        word.has(Feature.IMPERFECTIVE, Feature.MODAL) for word in clause
+        word.has(Feature.IMPERFECTIVE, Feature.MODAL) or word.lemma == "pa" for word in clause
     )
     is_stay = verb.english in DURATIVE_VERBS | {"be", "spend", "have", "leave"} and not cursor[-1].has(Feature.PLACE)
     has_demonstrative = cursor[-2].lemma in ("es", "kel", "kes") and cursor[-1].is_a(Category.NOUN)
@@ -195,6 +196,34 @@ def _mark_period_limit(cursor: Cursor) -> Rewrite:
     return (1, [Word(Category.FIXED, "at"), cursor[0]]) if is_fronted or is_final else None
 
 
+@define_rule(Category.DETERMINER, lemmas={"kel"})
+def _convert_past_hour(cursor: Cursor) -> Rewrite:
+    """staba na rua kel óra -> was on the street at that hour"""
+    is_adjunct = cursor[-1].is_a(Category.NOUN, Category.ADVERB) and cursor[2].is_a(Category.BOUNDARY)
+    if cursor[1].lemma != "ora" or not is_adjunct:
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "at that hour"), lemma=""), cursor[1])]
+
+
+@define_rule(Category.ADVERB, english={"often"})
+def _convert_repetition(cursor: Cursor) -> Rewrite:
+    """N liga txeu bês -> I called many times"""
+    clause = cursor.list_clause_before()
+    is_completed = any(word.is_a(Category.VERB) for word in clause) and not any(
+        word.has(*ONGOING_FEATURES, Feature.PAST) for word in clause
+    )
+    return (1, [convert_word(cursor[0], Category.ADVERB, "many times")]) if is_completed else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _convert_coming_year(cursor: Cursor) -> Rewrite:
+    """pa anu é bu bês -> next year it is your turn"""
+    if cursor[1].lemma != "anu" or not cursor[-1].is_a(Category.BOUNDARY) or cursor[2].is_a(Category.ADJECTIVE):
+        return None
+    adverb = convert_word(cursor[0], Category.ADVERB, "next year", Feature.TIME, Feature.FUTURE)
+    return 2, [merge_sources(replace(adverb, lemma=""), cursor[1])]
+
+
 @define_rule(lemmas={"algun"})
 def _convert_ever(cursor: Cursor) -> Rewrite:
     """dja bu pensa algun bês? -> have you ever thought?"""
@@ -229,6 +258,9 @@ TIME_RULES = (
     _move_early,
     _mark_period_limit,
     _convert_ever,
+    _convert_coming_year,
+    _convert_past_hour,
+    _convert_repetition,
     _drop_day_part_preposition,
     _convert_current_time,
     _convert_rate,

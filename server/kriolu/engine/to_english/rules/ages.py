@@ -1,0 +1,51 @@
+"""Ages of people."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.words import Category, Feature, Word
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ku", "di"})
+def _convert_age(cursor: Cursor) -> Rewrite:
+    """kaza ku vinti anu -> marry at twenty; un minina di sais anu -> a girl aged six"""
+    limit = {"less than": "under", "more than": "over"}.get(cursor[1].english)
+    if limit and cursor[-1].has(Feature.PERSON) and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "anu":
+        return 4, [convert_word(cursor[1], Category.PREPOSITION, limit), merge_sources(cursor[2], cursor[3])]
+    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].lemma != "di"
+    if not is_age or (cursor[0].lemma == "di" and not cursor[-1].has(Feature.PERSON)):
+        return None
+    english = "aged" if cursor[-1].has(Feature.PERSON) else "at the age of"
+    return 3, [
+        replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""),
+        merge_sources(cursor[1], cursor[2]),
+    ]
+
+
+@define_rule(Category.VERB, english={"have"})
+def _convert_stated_age(cursor: Cursor) -> Rewrite:
+    """el tinha dozi anu -> he was twelve years old"""
+    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].is_a(Category.BOUNDARY)
+    subjects = [cursor[-2] if cursor[-1].english == "have to" else cursor[-1]]
+    if cursor.find_previous(Category.RELATIVE) and cursor.words[0].is_a(Category.NOUN):
+        subjects.append(cursor.words[0])
+    if not is_age or not any(word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) for word in subjects):
+        return None
+    return 3, [replace(cursor[0], english="be"), cursor[1], convert_word(cursor[2], Category.FIXED, "years old")]
+
+
+@define_rule(Category.VERB)
+def _release_age_preposition(cursor: Cursor) -> Rewrite:
+    """kaza ku trinta anu: "ku" introduces an age here, and is not part of the verb"""
+    stem, _, preposition = cursor[0].source.rpartition(" ")
+    if preposition != "ku" or not cursor[1].is_a(Category.NUMBER) or cursor[2].lemma != "anu":
+        return None
+    return 1, [replace(cursor[0], source=stem), Word(Category.PREPOSITION, "with", "ku", source=preposition)]
+
+
+AGE_RULES = (
+    _release_age_preposition,
+    _convert_age,
+    _convert_stated_age,
+)

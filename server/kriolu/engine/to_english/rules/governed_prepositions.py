@@ -1,0 +1,92 @@
+"""Verbs whose English depends on the preposition or object that follows them."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature
+
+CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
+IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to"}
+
+
+@define_rule(Category.VERB, lemmas={"djobe"}, english={"look"})
+def _strand_search_preposition(cursor: Cursor) -> Rewrite:
+    """tualha ki bu sa ta djobe -> the towel that you are looking for"""
+    has_gap = cursor[-3].is_a(Category.RELATIVE) or cursor[-3].english == "what"
+    is_ongoing = cursor[-1].has(Feature.PROGRESSIVE) and cursor[-2].is_a(Category.SUBJECT)
+    is_final = cursor[1].is_a(Category.BOUNDARY, Category.COPULA, Category.NEGATION)
+    return (1, [replace(cursor[0], english="look for")]) if has_gap and is_ongoing and is_final else None
+
+
+@define_rule(Category.VERB, english=IDIOM_PREPOSITIONS)
+def _add_object_preposition(cursor: Cursor) -> Rewrite:
+    """fika ta spera un prezenti -> keep waiting for a gift; obi kuzê ki N ta fla -> listen to what I say"""
+    english = cursor[0].english
+    has_noun = english != "listen" and cursor[1].is_a(*OBJECT_PARTS) and not cursor[1].is_a(Category.NUMBER)
+    if not has_noun and cursor[1].english != "what":
+        return None
+    return 1, [replace(cursor[0], english=f"{english} {IDIOM_PREPOSITIONS[english]}")]
+
+
+@define_rule(Category.VERB, english={"reduce", "finish", "stay", "go up", "go down", "come down"})
+def _absorb_preposition(cursor: Cursor) -> Rewrite:
+    """diminui na sal -> cut down on salt; subi pa skada -> take the stairs; fika ku kama -> keep the bed"""
+    noun = cursor[cursor.skip(2, *SPECIFIERS)]
+    match cursor[0].english, cursor[1].lemma:
+        case "reduce", "na" if is_in_class(noun, *CONSUMABLES):
+            english = "cut down on"
+        case "finish", "ku" if is_in_class(noun, *CONSUMABLES):
+            english = "finish"
+        case "stay", "ku" if is_in_class(noun, "keepable_noun", "furniture", "room_noun") or noun.english == "half":
+            english = "keep"
+        case "go up" | "go down" | "come down", "pa" if noun.english in ("stairs", "elevator"):
+            english = "take"
+        case _:
+            return None
+    return 2, [merge_sources(replace(cursor[0], english=english, lemma=""), cursor[1])]
+
+
+@define_rule(Category.VERB, english={"add salt", "add sugar"})
+def _mark_seasoned_food(cursor: Cursor) -> Rewrite:
+    """po sal na kafé -> add salt to the coffee"""
+    if cursor[1].lemma != "na":
+        return None
+    return 2, [cursor[0], replace(cursor[1], english="to", lemma="")]
+
+
+@define_rule(Category.VERB, english={"want", "need"})
+def _move_limiter(cursor: Cursor) -> Rewrite:
+    """N kre djuda so -> I just want to help"""
+    is_limited = cursor[1].english in ("help", "know", "ask", "look", "see", "talk", "rest", "understand", "try")
+    if not is_limited or cursor[2].lemma != "so" or not cursor[3].is_a(Category.BOUNDARY):
+        return None
+    return 3, [convert_word(cursor[2], Category.ADVERB, "just", Feature.PREVERBAL), cursor[0], cursor[1]]
+
+
+@define_rule(Category.PREPOSITION, english={"together with"})
+def _convert_adjacency(cursor: Cursor) -> Rewrite:
+    """xinta djuntu ku el -> sit next to him"""
+    verb = cursor.find_previous(Category.VERB, Category.COPULA)
+    is_seated = verb is not None and verb.english in ("sit", "sit down")
+    return (1, [replace(cursor[0], english="next to")]) if is_seated else None
+
+
+@define_rule(Category.NOUN, english={"side"})
+def _convert_side_predicate(cursor: Cursor) -> Rewrite:
+    """sta ladu di kama -> is next to the bed"""
+    if cursor[-1].lemma != "sta" or cursor[1].lemma != "di":
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.PREPOSITION, "next to"), lemma=""), cursor[1])]
+
+
+GOVERNED_PREPOSITION_RULES = (
+    _strand_search_preposition,
+    _add_object_preposition,
+    _absorb_preposition,
+    _mark_seasoned_food,
+    _move_limiter,
+    _convert_adjacency,
+    _convert_side_predicate,
+)
