@@ -12,6 +12,7 @@ from kriolu.text import fold_text
 MAX_INTENSIFIER_LENGTH = 3
 MAX_NEGATION_DISTANCE = 4
 COMPARISON_LINKS = frozenset({"di", "d", "ki", "k"})
+OBJECT_PRONOUNS = frozenset({"me", "you", "him", "her", "us", "them"})
 VERB_AND_ADJECTIVE = re.compile(r"(?:be|feel|get) (?!(?:an?|the|some|in|on|at|out|to|under|like|very|too)\b)\w.*")
 
 
@@ -69,7 +70,8 @@ def find_inner_modifier(verb: Word, match: IntensifierMatch) -> str:
     """Return the English that goes inside `verb`, as in "be so hungry" and "make more noise", or an empty string."""
     if VERB_AND_ADJECTIVE.fullmatch(verb.english):
         return match.intensifier.degree
-    return match.intensifier.quantifier if verb.english.partition(" ")[2] in match.next_word_senses else ""
+    complement = verb.english.partition(" ")[2]
+    return match.intensifier.quantifier if complement in match.next_word_senses - OBJECT_PRONOUNS else ""
 
 
 def add_intensifier(words: Reading, match: IntensifierMatch) -> Reading:

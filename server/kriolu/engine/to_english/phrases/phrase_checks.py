@@ -54,6 +54,7 @@ def is_unlikely_match(
         or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
         or _displaces_quantifier(form.word, match)
         or _starts_with_conjunction(form, match, sources)
+        or _lacks_subordinate_clause(form.word, sources[match.end : match.end + 1])
     )
 
 
@@ -106,6 +107,11 @@ def _starts_with_conjunction(form: Form, match: Match, sources: Sequence[SourceW
     """Without its accent, the "mas" of "mas ningen ka ben" is "but" rather than the "más" of "nobody else"."""
     is_subject = match.end < len(sources) and sources[match.end].form == "ka"
     return is_subject and form.text.startswith("más ") and sources[match.literal_indexes[0]].form == "mas"
+
+
+def _lacks_subordinate_clause(word: Word, next_sources: Sequence[SourceWord]) -> bool:
+    """Before a punctuation mark, "mésmu si" is "even so" rather than "even if"."""
+    return word.is_a(Category.SUBORDINATOR) and all(source.text in ",.!?" for source in next_sources)
 
 
 def _fits_final_mark(phrase: Word, mark: str) -> bool:

@@ -12,6 +12,7 @@ from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     SPECIFIERS,
     Category,
+    Feature,
     Word,
     read_grammar_rows,
 )
@@ -19,6 +20,7 @@ from kriolu.text import fold_text
 
 CLAUSE_BOUNDARIES = (*CLAUSE_OPENERS, Category.CONJUNCTION, Category.SYMBOL)
 COMPLEMENT_LEMMAS = ("di", "ki")
+NONPAST_MARKERS = ("ta", "sa", "al")
 
 
 class PhraseContext(StrEnum):
@@ -27,6 +29,9 @@ class PhraseContext(StrEnum):
     BEFORE_NAME = auto()
     BEFORE_SPECIFIER = auto()
     NO_COMPLEMENT = auto()  # No object, modifier, "di" or "ki" follows.
+    BEFORE_NEGATION = auto()  # A subject and "ka" follow.
+    AFTER_PAST_VERB = auto()
+    AFTER_NONPAST_VERB = auto()
 
 
 LITERAL_PHRASES = frozenset(
@@ -46,6 +51,11 @@ def is_literal_phrase(form: Form) -> bool:
     return fold_text(form.text) in LITERAL_PHRASES or (form.word.lemma in LITERAL_PHRASES and not is_variant)
 
 
+def requires_distinctive_context(word: Word) -> bool:
+    """NO_COMPLEMENT does not count, since the literal reading of a phrase often meets it too."""
+    return CONTEXTS_BY_PHRASE.get((word.lemma, word.english)) not in (None, PhraseContext.NO_COMPLEMENT)
+
+
 def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequence[Reading]]) -> bool:
     """Return whether `match` is in the context that phrase_contexts.tsv requires for `word`, if it lists one."""
     context = CONTEXTS_BY_PHRASE.get((word.lemma, word.english))
@@ -53,16 +63,36 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
         return True
     previous, following = _get_best_word(readings, start - 1), _get_best_word(readings, match.end)
     if context is PhraseContext.CLAUSE_START:
-        return previous.is_a(*CLAUSE_BOUNDARIES)
+        return previous.is_a(*CLAUSE_BOUNDARIES) and following.lemma != "di"
     if context is PhraseContext.BEFORE_NAME:
         return following.is_a(Category.NAME)
     if context is PhraseContext.BEFORE_SPECIFIER:
         return following.is_a(*SPECIFIERS, Category.NOUN)
+    if context is PhraseContext.BEFORE_NEGATION:
+        return _get_best_word(readings, match.end + 1).is_a(Category.NEGATION)
     if following.lemma in COMPLEMENT_LEMMAS:
         return False
+    if context in (PhraseContext.AFTER_PAST_VERB, PhraseContext.AFTER_NONPAST_VERB):
+        return start > 0 and _has_past_verb(readings, start) == (context is PhraseContext.AFTER_PAST_VERB)
     if context is PhraseContext.CLAUSE_END:
         return following.is_a(*CLAUSE_BOUNDARIES, Category.SUBJECT)
     return following.is_a(Category.SUBJECT) or not following.is_a(*NOUN_PHRASE_STARTS, Category.ADJECTIVE)
+
+
+def _has_past_verb(readings: Sequence[Sequence[Reading]], end: int) -> bool:
+    """Return whether the last clause before `end` has a verb in -ba, or a subject and an unmarked dynamic verb."""
+    is_past = False
+    for index in reversed(range(end)):
+        word = _get_best_word(readings, index)
+        if word.has(Feature.PAST):
+            return True
+        if word.lemma in NONPAST_MARKERS:
+            is_past = False
+        elif word.is_a(Category.VERB):
+            is_past = not word.has(Feature.STATIVE)
+        elif word.is_a(Category.SUBJECT):
+            return is_past
+    return is_past and not _get_best_word(readings, 0).is_a(Category.VERB, Category.NEGATION)
 
 
 def _get_best_word(readings: Sequence[Sequence[Reading]], index: int) -> Word:

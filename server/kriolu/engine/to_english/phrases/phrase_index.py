@@ -14,7 +14,11 @@ from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.analysis.word_index import WordIndex, get_dialect_penalty
 from kriolu.engine.to_english.phrases.intensifiers import add_intensifier
 from kriolu.engine.to_english.phrases.phrase_checks import GREETING, is_unlikely_match, is_valid_match
-from kriolu.engine.to_english.phrases.phrase_contexts import fits_context, is_literal_phrase
+from kriolu.engine.to_english.phrases.phrase_contexts import (
+    fits_context,
+    is_literal_phrase,
+    requires_distinctive_context,
+)
 from kriolu.engine.to_english.phrases.phrase_matching import (
     Match,
     Matcher,
@@ -36,6 +40,7 @@ DIFFERENT_WORD_RESPELLING_COUNT = 5
 SAME_SOUND_RESPELLING_COUNT = 0.3
 VARIANT_RESPELLING_COUNT = 0.7
 GREETING_BONUS = 4.0
+CONTEXT_BONUS = 3.0  # A phrase in its required context outranks the literal reading.
 UNLIKELY_MATCH_PENALTY = 8.0
 WORD_BONUS = 1.6
 # The literal reading of a final verb, as in "manda txoma", earns a transition bonus that the idiom must match.
@@ -147,6 +152,7 @@ class PhraseIndex:
         ends_in_verb = known_parts[-1] in FINAL_VERBS
         score += FINAL_VERB_BONUS * (ends_in_verb and word.has(Feature.IDIOMATIC))
         score += GREETING_BONUS * bool(word.is_a(Category.PHRASE) and GREETING.match(word.english))
+        score += CONTEXT_BONUS * requires_distinctive_context(word)
         score -= PHRASE_VARIANT_WEIGHT * form.penalty + get_dialect_penalty(form, dialect)
         if word.is_a(Category.VERB) and pattern.parts[0] in STATIVE_HEADS:
             word = word.add_features(Feature.STATIVE)

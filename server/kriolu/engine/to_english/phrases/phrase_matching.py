@@ -11,7 +11,7 @@ from kriolu.engine.to_english.analysis.readings import Reading
 from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.phrases.intensifiers import IntensifierMatch, find_intensifiers
 from kriolu.engine.to_english.phrases.slot_fillers import FillerFinder
-from kriolu.engine.to_english.phrases.slots import ADVERB_SLOT
+from kriolu.engine.to_english.phrases.slots import ADVERB_SLOT, POSSESSIVE_SLOT
 from kriolu.engine.to_english.words import Category, Feature, read_grammar_rows
 from kriolu.spelling import KeyLevel, get_spelling_key
 from kriolu.text import fold_text
@@ -96,13 +96,19 @@ class Matcher:
         elif keys[0].startswith("{"):
             for end, filler in self._filler_finder.list_fillers(keys[0], index):
                 yield from self._extend(keys[1:], match._replace(end=end, fillers=(*match.fillers, (keys[0], filler))))
+            if keys[0] == POSSESSIVE_SLOT:
+                yield from self._skip_intensifier(keys, match)
         elif keys[0] in self._keys[index]:
             next_match = match._replace(end=index + 1, literal_indexes=(*match.literal_indexes, index))
             yield from self._extend(keys[1:], next_match)
         elif self._sources[index].form == "," and match.allows_comma:
             yield from self._extend(keys, match._replace(end=index + 1))
-        elif match.literal_indexes and match.intensifier is None:
-            for intensifier in find_intensifiers(self._sources, self._readings, index):
+        else:
+            yield from self._skip_intensifier(keys, match)
+
+    def _skip_intensifier(self, keys: Sequence[str], match: Match) -> Iterator[Match]:
+        if match.literal_indexes and match.intensifier is None:
+            for intensifier in find_intensifiers(self._sources, self._readings, match.end):
                 yield from self._extend(keys, match._replace(end=intensifier.end, intensifier=intensifier))
 
 

@@ -23,7 +23,7 @@ SINGLE_WORD_FILLERS = {
 NOUN_PHRASE_SLOTS = ("{subject}", "{person}", "{object}")
 HEADS = (Category.NOUN, Category.NAME)
 DEMONSTRATIVE_PARTICLES = ("li", "la")
-INNER_ADVERBS = frozenset({"so", "kuazi", "senpri", "tanbe", "inda"})
+INNER_ADVERBS = frozenset({"so", "kuazi", "senpri", "tanbe", "inda", "nen"})
 
 
 class FillerFinder:
@@ -38,7 +38,7 @@ class FillerFinder:
             yield from self._list_markers(start, ())
             return
         if slot == ADVERB_SLOT:
-            adverbs = self._list_words(start, (Category.ADVERB,))
+            adverbs = self._list_words(start, (Category.ADVERB, Category.CONJUNCTION))
             yield from ((end, (word,)) for end, word in adverbs if word.lemma in INNER_ADVERBS)
             return
         for end, word in self._list_words(start, SINGLE_WORD_FILLERS.get(slot, ())):

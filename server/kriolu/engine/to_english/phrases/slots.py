@@ -16,6 +16,7 @@ POSSESSIVE_SLOT = "{possessive}"
 MARKERS_SLOT = "{markers}"
 # No pattern spells this slot, which may follow the first word of any verb idiom.
 ADVERB_SLOT = "{adverb}"
+INNER_ADVERB_SENSES = {"so": "just", "nen": "even"}
 SUBJECT_OF_IDIOM = re.compile(r"(\{person\}|it) (.+)")
 
 
@@ -71,11 +72,11 @@ def build_words(word: Word, fillers: Mapping[str, Reading]) -> Reading:
 def _add_adverb(words: Reading, adverb: Word) -> Reading:
     """Put `adverb` after the idiom's "be", as in "be just jealous", or else before its verb."""
     verb = words[0]
-    english = "just" if adverb.lemma == "so" else adverb.english
-    if verb.english.startswith("be ") and adverb.lemma in ("so", "kuazi"):
+    english = INNER_ADVERB_SENSES.get(adverb.lemma, adverb.english)
+    if verb.english.startswith("be ") and adverb.lemma in ("so", "kuazi", "nen"):
         source = f"{verb.source} {adverb.source}"
         return replace(verb, english=verb.english.replace(" ", f" {english} ", 1), source=source), *words[1:]
-    return replace(adverb, english=english).add_features(Feature.PREVERBAL), *words
+    return replace(adverb, category=Category.ADVERB, english=english).add_features(Feature.PREVERBAL), *words
 
 
 def _convert_filler(word: Word, slot: str) -> Word:
