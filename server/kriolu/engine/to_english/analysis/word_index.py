@@ -5,6 +5,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
+from typing import TypeVar
 
 from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
@@ -20,6 +21,8 @@ from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.words import Category, Feature, Word
 from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
 from kriolu.text import fold_text
+
+Value = TypeVar("Value")
 
 MISSING_ACCENT_PENALTY = 0.4
 DISTINCTIVE_ACCENT_PENALTY = 1.2
@@ -50,17 +53,16 @@ UNSTRESSED_VOWEL = re.compile("(?<=[^aiu])[iu]")
 class WordIndex:
     def __init__(self, forms: Sequence[Form], statistics: SenseStatistics) -> None:
         self._statistics = statistics
-        self._forms_by_key: dict[str, list[Form]] = defaultdict(list)
-        self._keys_by_sound: dict[str, list[str]] = defaultdict(list)
-        self._keys_by_skeleton: dict[str, list[str]] = defaultdict(list)
-        self._keys_by_initial: dict[str, list[str]] = defaultdict(list)
-        for form, key in zip(forms, get_spelling_keys([form.text for form in forms]), strict=True):
-            self._forms_by_key[f"-{key}" if form.text.startswith("-") else key].append(form)
+        spelling_keys = get_spelling_keys([form.text for form in forms])
+        form_keys = (
+            f"-{key}" if form.text.startswith("-") else key for form, key in zip(forms, spelling_keys, strict=True)
+        )
+        self._forms_by_key = _build_index(form_keys, forms)
         keys = [key for key in self._forms_by_key if not key.startswith("-")]
-        for key, sound_key in zip(keys, get_spelling_keys(keys, KeyLevel.SOUND), strict=True):
-            self._keys_by_sound[sound_key].append(key)
-            self._keys_by_initial[key[:1]].append(key)
-            self._keys_by_skeleton[_get_skeleton(sound_key)].append(key)
+        sound_keys = get_spelling_keys(keys, KeyLevel.SOUND)
+        self._keys_by_sound = _build_index(sound_keys, keys)
+        self._keys_by_skeleton = _build_index(map(_get_skeleton, sound_keys), keys)
+        self._keys_by_initial = _build_index((key[:1] for key in keys), keys)
 
     def is_known(self, text: str) -> bool:
         stems = [text, *(stem for stem, _ in list_stems(fold_text(text)))]
@@ -84,7 +86,7 @@ class WordIndex:
     def find_misspelled_words(self, text: str, dialect: Dialect) -> list[Word]:
         """Return the readings of a known form that is one typing error away from `text`."""
         key = get_spelling_key(text)
-        candidates = self._keys_by_initial.get(key[:1], []) if len(key) >= MIN_TYPO_WORD_LENGTH else []
+        candidates = self._keys_by_initial.get(key[:1], ()) if len(key) >= MIN_TYPO_WORD_LENGTH else ()
         match = process.extractOne(key, candidates, scorer=OSA.distance, score_cutoff=1)
         words = self._score_forms(text, self._forms_by_key[match[0]], dialect) if match else []
         return [replace(word, status=WordStatus.GUESSED) for word in words]
@@ -141,10 +143,10 @@ class WordIndex:
     def _find_similar_forms(self, text: str) -> list[Form]:
         sound_key = get_spelling_key(text, KeyLevel.SOUND)
         skeleton = _get_skeleton(sound_key)
-        keys = self._keys_by_sound.get(sound_key, [])
+        keys = self._keys_by_sound.get(sound_key, ())
         if not keys and len(skeleton) >= MIN_SKELETON_LENGTH:
             full_keys = (*self._keys_by_skeleton.get(skeleton, ()), *self._keys_by_sound.get(f"a{sound_key}", ()))
-            keys = [key for key in full_keys if len(key) >= len(sound_key)]
+            keys = tuple(key for key in full_keys if len(key) >= len(sound_key))
         return [form for key in keys for form in self._forms_by_key[key]]
 
     def _score_forms(self, text: str, forms: Iterable[Form], dialect: Dialect) -> list[Word]:
@@ -170,6 +172,14 @@ class WordIndex:
             elif word.is_a(*OPEN_CATEGORIES):
                 words.append(replace(word, score=self.score_sense(word) - penalty - GRAMMAR_HOMONYM_PENALTY))
         return words
+
+
+def _build_index(keys: Iterable[str], values: Iterable[Value]) -> dict[str, tuple[Value, ...]]:
+    """Group `values` by their parallel `keys`, in tuples, which take less memory than lists."""
+    groups: dict[str, list[Value]] = defaultdict(list)
+    for key, value in zip(keys, values, strict=True):
+        groups[key].append(value)
+    return {key: tuple(group) for key, group in groups.items()}
 
 
 def _get_sense_frequency(word: Word) -> float:
