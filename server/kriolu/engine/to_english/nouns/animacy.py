@@ -37,6 +37,12 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
         antecedents = [other for other in antecedents if other is not find_subject(pronoun)]
         antecedents.sort(key=lambda other: not other.is_a(Category.OBJECT))
+    if (
+        pronoun.is_a(Category.OBJECT)
+        and pronoun.previous.head.english in ("find", "see")
+        and _has_hidden_thing(pronoun)
+    ):
+        return "it"
     person = next((get_subject_pronoun(other) for other in antecedents if is_person(other)), default_person)
     is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE) and not antecedents
     if is_cleft or pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
@@ -59,6 +65,12 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     if label == rule_label:
         return rule_choice
     return person if label == "person" else _get_thing_pronoun(antecedents)
+
+
+def _has_hidden_thing(pronoun: Chunk) -> bool:
+    """el sukundi xokolati pa es ka atxa-l -> he hid the chocolate so that they wouldn't find it"""
+    objects = (other for other in pronoun.iterate_backward() if other.before.head.english in ("hide", "lose", "keep"))
+    return any(other.is_a(Category.NOUN) and not is_person(other) and not other.is_plural for other in objects)
 
 
 def _get_thing_pronoun(antecedents: Sequence[Chunk]) -> str:

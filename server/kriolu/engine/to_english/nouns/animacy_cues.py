@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.nouns.antecedents import has_thing_in_idiom, is_person
+from kriolu.engine.to_english.nouns.antecedents import find_subject, has_thing_in_idiom, is_person
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import VERBS, Category, Feature
@@ -10,11 +10,17 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature
 TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 # With a thing as subject, these mean "turn on", "move" and "work".
 MACHINE_VERB_LEMMAS = frozenset({"liga", "anda", "trabadja"})
+CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
+HUMAN_ACTIONS = frozenset({"go to bed", "run away", "cry", "laugh", "think", "pay", "pay for", "forget", "get angry"})
 
 
 def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """inskrebe-l na skóla -> enroll him in school; leba-l ôspital -> take him to the hospital"""
-    if any(_is_concrete_thing(other) for other in antecedents) or has_thing_in_idiom(pronoun):
+    is_wearer = not pronoun.is_subject and pronoun.previous.head.english in ("fit", "suit")
+    if is_wearer or _is_recipient(pronoun) or (pronoun.is_subject and _has_human_predicate(pronoun.after, antecedents)):
+        return True
+    things = [other for other in antecedents if _is_concrete_thing(other) and not is_in_class(other.head, "vehicle")]
+    if things or has_thing_in_idiom(pronoun):
         return False
     if pronoun.is_subject:
         verb = pronoun.after
@@ -26,18 +32,25 @@ def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     has_earlier_noun = any(other.is_a(Category.NOUN) for other in pronoun.iterate_backward())
     if verb.head.english == "think about" and has_earlier_noun:
         return False
-    return is_in_class(verb.head, "human_patient_verb") or (is_moved and has_person_goal)
+    is_answered = verb.head.english == "answer" and not has_earlier_noun
+    return is_answered or is_in_class(verb.head, "human_patient_verb") or (is_moved and has_person_goal)
 
 
 def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """fila é grandi y el ka ta anda -> the line is long and it doesn't move"""
     has_thing_topic = bool(antecedents) and antecedents[0].is_subject and all(map(_is_concrete_thing, antecedents))
     if not pronoun.is_subject:
+        if is_in_class(pronoun.before.head, "thing_patient_verb") and not pronoun.after.is_nominal:
+            return True
+        if pronoun.before.head.lemma.endswith("buska") and _is_owned_thing(find_subject(pronoun)):
+            return True
         takes_person = is_in_class(pronoun.before.head, "person_object_verb", "interaction_verb")
         is_direct_object = pronoun.before.is_a(*VERBS) and not pronoun.after.is_nominal
         return _is_thing_object(pronoun) or (has_thing_topic and is_direct_object and not takes_person)
     verb = pronoun.after
     if has_thing_topic and verb.head.lemma in MACHINE_VERB_LEMMAS:
+        return True
+    if _is_stored(verb) or _has_flavor(pronoun) or _continues_vehicle(pronoun, antecedents):
         return True
     is_located = verb.head.lemma == "fika" and verb.has(Feature.IMPERFECTIVE)
     is_located &= verb.next.head.english in ("between", "behind", "in front of", "next to", "near", "opposite")
@@ -50,6 +63,57 @@ def is_personal(verb: Chunk) -> bool:
     return is_in_class(predicate.head, "person_only_verb", "person_adjective") or predicate.head.has(Feature.PERSON)
 
 
+def _is_owned_thing(subject: Chunk | None) -> bool:
+    """pasaporti di mininu sta prontu, ba buska-l -> the antecedent is the passport, not its owner"""
+    return subject is not None and subject.possessor is not None and not is_person(subject)
+
+
+def _is_recipient(pronoun: Chunk) -> bool:
+    """faze-l un xá -> make him some tea"""
+    theme = pronoun.next
+    has_theme = theme.is_a(Category.NOUN) and not theme.is_subject and not theme.has(Feature.TIME)
+    has_theme &= not is_in_class(theme.head, "venue", "duration")
+    return pronoun.is_a(Category.OBJECT) and has_theme and is_in_class(pronoun.previous.head, "preparation_verb")
+
+
+def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """vistu negadu y el sta dizanimadu -> he is discouraged, although the antecedent is a thing"""
+    if any(is_in_class(other.head, "animal_noun", "machine", "vehicle") for other in antecedents):
+        return False
+    if verb.is_a(Category.COPULA):
+        return is_in_class(verb.after.head, "person_adjective") and verb.after.head.english not in (
+            "better",
+            "fine",
+            "busy",
+        )
+    is_recovering = verb.head.english == "walk" and any(other.head.english in CARE_EVENTS for other in antecedents)
+    return is_recovering or verb.head.english in HUMAN_ACTIONS
+
+
+def _is_stored(verb: Chunk) -> bool:
+    """el debe sta na gavéta -> it must be in the drawer"""
+    copula = verb.after if verb.has(Feature.MODAL) else verb
+    preposition = copula.after
+    is_located = copula.head.english == "be" and preposition.head.english in ("in", "on", "inside", "under")
+    return is_located and is_in_class(preposition.after.head, "thing_location")
+
+
+def _has_flavor(pronoun: Chunk) -> bool:
+    """kume un bokadu, el sta sabi -> eat some, it is great"""
+    verb = pronoun.after
+    is_praised = verb.is_a(Category.COPULA) and verb.after.head.lemma == "sabi"
+    is_tasted = any(other.head.english in ("eat", "taste", "try", "drink") for other in pronoun.iterate_backward())
+    is_served = verb.head.lemma.startswith("ben") and verb.next.head.english == "with"
+    return (is_praised and is_tasted) or (is_served and is_in_class(verb.next.next.head, "food"))
+
+
+def _continues_vehicle(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """tra bu karu, el sa ta tapa pórta -> move your car, it is blocking the door"""
+    has_vehicle = bool(antecedents) and all(is_in_class(other.head, "vehicle", "machine") for other in antecedents)
+    predicate = pronoun.after.after if pronoun.after.head.english == "want" else pronoun.after
+    return has_vehicle and pronoun.previous.head.english == "," and not is_personal(predicate)
+
+
 def _is_concrete_thing(antecedent: Chunk) -> bool:
     is_owned = any(word.is_a(Category.POSSESSIVE) and word.english in ("he", "she") for word in antecedent.words)
     is_abstract = is_in_class(antecedent.head, "illness", "emotion", "abstract", "duration")
@@ -59,6 +123,9 @@ def _is_concrete_thing(antecedent: Chunk) -> bool:
 def _is_thing_object(pronoun: Chunk) -> bool:
     """da-m el -> give it to me; lê-l pa mi -> read it to me"""
     previous = pronoun.previous
-    if previous.is_a(Category.OBJECT, Category.NOUN) and previous.previous.head.english in TRANSFER_VERBS:
+    if (
+        previous.is_a(Category.OBJECT, Category.NOUN, Category.PRONOUN)
+        and previous.previous.head.english in TRANSFER_VERBS
+    ):
         return not pronoun.next.is_a(*VERBS)
     return previous.head.english in ("read", "write") and pronoun.next.head.lemma == "pa"

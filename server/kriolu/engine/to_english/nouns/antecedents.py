@@ -27,6 +27,8 @@ def is_person(chunk: Chunk) -> bool:
     if chunk.is_a(Category.NAME):
         is_place = chunk.head.has(Feature.PLACE) or chunk.before.head.lemma in ("na", "di", "pa")
         return chunk.head.has(Feature.PERSON) or not (chunk.head.entry or is_place or chunk.head.english.isupper())
+    if chunk.is_a(Category.PRONOUN) and chunk.head.english in ("someone", "somebody"):
+        return True
     return chunk.head.has(Feature.PERSON) or (chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english != "it")
 
 

@@ -11,7 +11,12 @@ from kriolu.engine.to_english.nouns.noun_features import (
     list_phrase_words,
 )
 from kriolu.engine.to_english.nouns.possessives import choose_implied_possessive, find_subject_possessive
-from kriolu.engine.to_english.nouns.required_articles import choose_required_article, is_superlative, takes_no_article
+from kriolu.engine.to_english.nouns.required_articles import (
+    RANKING_ADJECTIVES,
+    choose_required_article,
+    is_superlative,
+    takes_no_article,
+)
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import Category, Feature
@@ -25,16 +30,23 @@ QUALITY_ADJECTIVES = frozenset({"high", "low", "good", "big", "great", "new", "c
 CLASSIFYING_NOUNS = frozenset({"type", "kind", "form", "lack"})
 MEMBER_NOUNS = frozenset({"member", "friend", "resident", "kind", "type", "form"})
 UNIQUE_NOUNS = frozenset({"sun", "moon", "sea", "sky", "world", "internet", "police", "weather", "truth", "rain"})
-NAMES_WITH_ARTICLE = (
-    "United ",
-    "Netherlands",
-    "Philippines",
-    "European Union",
-    "Soviet Union",
-    "USA",
-    "Atlantic",
-    "DJ",
-)
+NAME_PREFIXES_WITH_ARTICLE = ("United ", "European Union", "Soviet Union", "Atlantic ")
+# These count nouns are bare only after the listed governors.
+FIXED_USE_NOUNS = {
+    "part": ("be", "become", "as", "in"),
+    "place": ("in", "take", "out of"),
+    "person": ("in",),
+    "hand": ("at", "in", "on"),
+    "foot": ("on",),
+    "top": ("on",),
+    "front": ("in",),
+    "line": ("in",),
+    "sale": ("on", "for"),
+    "fact": ("in",),
+    "case": ("in",),
+    "vacation": ("on", "of", "for", "from", "during", "after", "before"),
+    "holiday": (),
+}
 # A noun that follows "of" this often, relative to the articles and to "a" alone, is uncountable or abstract.
 MIN_ABSTRACT_RATIO = 0.5
 MIN_ABSTRACT_INDEFINITE_RATIO = 4
@@ -49,7 +61,7 @@ MAX_UNCOUNTABLE_ADVANTAGE = -1.1
 def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
     """Return "the", "a", "" or an implied possessive. The classifier has the last word over the choosers."""
     if chunk.is_a(Category.NAME):
-        return "the" if chunk.head.english.startswith(NAMES_WITH_ARTICLE) else ""
+        return "the" if _is_name_with_article(chunk) else ""
     if possessive := choose_implied_possessive(chunk):
         return possessive
     if takes_no_article(chunk):
@@ -71,6 +83,15 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
     return determiners.get(ARTICLE_CLASSIFIER.choose_label(decision), "")
 
 
+def _is_name_with_article(chunk: Chunk) -> bool:
+    """Asoris -> the Azores; sugundu dumingu di maiu -> the second Sunday of May"""
+    name = chunk.head.english
+    if name == "TV":
+        return chunk.is_subject or chunk.before.head.english in DEFINITE_GOVERNORS - {"on", "see"}
+    is_ranked = chunk.words[0].english in RANKING_ADJECTIVES and chunk.next.head.lemma == "di"
+    return is_ranked or is_in_class(chunk.head, "name_with_article") or name.startswith(NAME_PREFIXES_WITH_ARTICLE)
+
+
 def _is_rule_reliable(chunk: Chunk, rule_label: str) -> bool:
     if rule_label == "a":
         return get_governor(chunk).head.english in ("buy", "look for")
@@ -87,6 +108,8 @@ def _may_be_bare(chunk: Chunk, rule_label: str) -> bool:
     is_classifying = governor.head.english == "of" and governor.before.head.english in CLASSIFYING_NOUNS
     if is_classifying or governor.head.english in ("per", "by"):
         return True
+    if noun in FIXED_USE_NOUNS:
+        return governor.head.english in FIXED_USE_NOUNS[noun] and len(chunk.words) == 1
     is_uncountable = get_plural_advantage(noun) < MAX_UNCOUNTABLE_ADVANTAGE and not chunk.head.has(Feature.PERSON)
     return is_in_class(chunk.head, "optionally_counted", "food", "drink") or (is_uncountable and rule_label == "none")
 

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
@@ -95,9 +96,11 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
     if noun.before.head.english in SOURCE_VERBS:
         return False
+    is_owned_container = complement.head.has(Feature.PERSON) and complement.find_word(Category.POSSESSIVE) is not None
     if (
         (specifier and specifier.english != "the")
-        or is_in_class(noun.head, "container", "measure")
+        or (is_in_class(noun.head, "container") and not is_owned_container)
+        or is_in_class(noun.head, "measure")
         or noun.has(Feature.CAPITALIZED)
     ):
         return False
@@ -156,7 +159,8 @@ def _is_classifier(noun: Chunk, complement: Chunk) -> bool:
 
 def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
     head, modifier = noun.head.english, complement.head.english
-    if len(complement.words) > 1 or complement.possessor:
+    is_ranked_in_period = noun.words[0].english in RANKING_ADJECTIVES and modifier in DURATION_NOUNS
+    if len(complement.words) > 1 or complement.possessor or is_ranked_in_period:
         return False
     is_role = is_in_class(complement.head, "role_modifier") and not noun.head.has(Feature.PERSON)
     is_role &= not complement.is_plural and not is_in_class(noun.head, "relational")
@@ -164,7 +168,10 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     is_material &= head not in ("piece", "bit") and noun.before.head.english not in SOURCE_VERBS
     is_identifier = head == "number" and is_in_class(complement.head, "numbered_noun") and not complement.is_plural
     is_letter = head == "letter" and complement.is_a(Category.NOUN) and is_in_class(complement.head, "letter_topic")
-    if is_role or is_material or is_identifier or is_letter or _is_classifier(noun, complement):
+    is_taught = head in ("teacher", "class", "lesson", "test", "exam") and is_in_class(
+        complement.head, "school_subject"
+    )
+    if is_role or is_material or is_identifier or is_letter or is_taught or _is_classifier(noun, complement):
         return True
     if not complement.is_a(Category.NOUN):
         return False

@@ -13,7 +13,7 @@ from kriolu.engine.to_english.inflection import (
 )
 from kriolu.engine.to_english.nouns.articles import choose_determiner
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
-from kriolu.engine.to_english.nouns.required_articles import is_superlative
+from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES, is_superlative
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, SPECIFIERS, Category, Feature, Word
@@ -29,6 +29,7 @@ MASS_QUANTIFIERS = {
 PLURAL_QUANTIFIERS = {"this": "these", "that": "those", "how much": "how many", "less": "fewer", "a": "some"}
 NEVER_COUNTED_NOUNS = SEMANTIC_CLASSES["never_counted"]
 TIME_GOVERNORS = frozenset({"need", "want", "spend", "take", "for", "after", "ask for"})
+ATTRIBUTIVE_FORMS = {"alive": "live", "asleep": "sleeping", "afraid": "frightened"}
 SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smaller": "smallest"}
 LINKING_VERBS = frozenset(
     {"be", "get", "become", "seem", "look", "feel", "stay", "keep", "smell", "taste", "sound", "turn", "remain"}
@@ -51,7 +52,7 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
     if chunk.is_a(Category.ADJECTIVE) and chunk.previous.is_a(Category.VERB) and len(chunk.words) == 1:
         is_manner = chunk.previous.head.english not in LINKING_VERBS and not chunk.previous.head.has(Feature.IDIOMATIC)
         return [head.create_unit(derive_adverb(head.english) if is_manner else head.english)]
-    if head.english in ("last", "past", "first", "next") and chunk.next.find_word(Category.NUMBER):
+    if _is_definite_adjective(chunk):
         return [OutputUnit("the"), head.create_unit()]
     if len(chunk.words) > 1:
         is_highest = (
@@ -64,12 +65,22 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
     return [head.create_unit()]
 
 
+def _is_definite_adjective(chunk: Chunk) -> bool:
+    """el é mésmu -> it is the same; el é purmeru di turma -> he is the first of the class"""
+    english = chunk.head.english
+    is_predicate = chunk.is_a(Category.ADJECTIVE) and len(chunk.words) == 1 and chunk.before.is_a(Category.COPULA)
+    if is_predicate and (english == "same" or (english in RANKING_ADJECTIVES and chunk.next.head.lemma == "di")):
+        return True
+    return english in ("last", "past", "first", "next") and chunk.next.find_word(Category.NUMBER) is not None
+
+
 def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
     nouns = [word for word in chunk.words if word.is_a(Category.NOUN, Category.NAME)]
     adjectives = [word for word in chunk.words if word.is_a(Category.ADJECTIVE, Category.DEGREE, Category.CONJUNCTION)]
     units = [OutputUnit("little")] if chunk.head.has(Feature.DIMINUTIVE) else []
     if is_superlative(chunk) and not chunk.find_word(Category.DEGREE):
         adjectives = [_get_superlative(word) for word in adjectives]
+    adjectives = [replace(word, english=ATTRIBUTIVE_FORMS.get(word.english, word.english)) for word in adjectives]
     units += _generate_modifiers(_order_adjectives(chunk, adjectives), is_superlative=is_superlative(chunk))
     units += [unit for modifier in chunk.modifiers for unit in _generate_compound_modifier(modifier)]
     units += [chunk.head.create_unit(_inflect_head(chunk)), *(noun.create_unit() for noun in nouns[1:])]
@@ -166,6 +177,10 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
         return "all the"
     if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
         return "one"
+    if english == "a" and _is_someday(chunk):
+        return "one"
+    if english == "any" and word.source.lower().startswith("nen ") and not chunk.is_plural:
+        return "any" if chunk.head.has(Feature.MASS) else "a single"
     is_duration = chunk.head.english == "time" and len(chunk.words) == 2 and chunk.before.head.english in TIME_GOVERNORS
     if english == "a" and (is_duration or chunk.head.english.rpartition(" ")[2] in NEVER_COUNTED_NOUNS):
         return "some"
@@ -176,6 +191,12 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
     if english in ("any", "some") and _is_indefinite_singular(word, chunk):
         return "a"
     return PLURAL_QUANTIFIERS.get(english, english) if chunk.is_plural and not chunk.has(Feature.SCALE) else english
+
+
+def _is_someday(chunk: Chunk) -> bool:
+    """un dia N ta bai -> one day I will go"""
+    is_fronted = chunk.previous.is_a(Category.BOUNDARY, Category.CONJUNCTION, Category.COMPLEMENTIZER)
+    return chunk.head.english == "day" and len(chunk.words) == 2 and is_fronted and not chunk.is_subject
 
 
 def _is_general_statement(verb: Chunk) -> bool:

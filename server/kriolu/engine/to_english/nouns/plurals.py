@@ -26,10 +26,13 @@ MIN_USUALLY_PLURAL_ADVANTAGE = 0.1
 
 def mark_number(chunk: Chunk) -> None:
     head = chunk.head
-    if not chunk.is_a(Category.NOUN) or not (head.entry or head.english == "person"):
+    if not chunk.is_a(Category.NOUN) or not (head.entry or head.english == "person" or " " in head.source):
         return
-    if chunk.words[0].english in QUANTIFIERS and is_in_class(head, "uncountable_amount"):
+    if chunk.words[0].english in QUANTIFIERS and is_in_class(head, "uncountable_amount", "mass_in_quantity"):
         chunk.head = head.add_features(Feature.MASS)
+        return
+    if is_in_class(head, "plural_by_default") and chunk.is_bare:
+        chunk.head = head.add_features(Feature.PLURAL)
         return
     if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
         return
@@ -49,8 +52,10 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
     is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
     is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
-    if _is_distributed(chunk):
+    if _is_distributed(chunk) or (not is_explicit and _is_generic_plural(chunk)):
         return "plural"
+    if chunk.head.english == "message" and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
+        return rule_label
     is_agreeing = rule_label == "plural" and chunk.before.is_a(Category.COPULA)
     if (
         is_isolated
@@ -64,8 +69,30 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     return NUMBER_CLASSIFIER.choose_label(decision)
 
 
+def _is_generic_plural(chunk: Chunk) -> bool:
+    """karni sen osu -> meat without bones; spanta korvu -> scare the crows"""
+    governor = chunk.before.head.english
+    is_absent = governor == "without" and chunk.head.english in ("bone", "seed", "spine", "stone")
+    is_pest = governor in ("scare", "chase away", "scare away") and chunk.head.english in ("crow", "bird", "fly")
+    is_disliked = governor in ("like", "hate") and chunk.head.english in (
+        "farewell",
+        "goodbye",
+        "surprise",
+        "lie",
+        "joke",
+    )
+    is_disliked &= chunk.before.find_word(Category.NEGATION) is not None and chunk.next.head.lemma not in ("di", "ki")
+    return chunk.is_bare and (is_absent or is_pest or is_disliked)
+
+
 def _is_distributed(chunk: Chunk) -> bool:
     """nos nómi -> our names; es baxa kabésa -> they lowered their heads"""
+    if chunk.is_subject and chunk.is_bare and chunk.head.english in BODY_NOUNS:
+        return chunk.after.next.is_a(Category.OBJECT) and chunk.after.next.is_plural
+    if chunk.possessor and chunk.possessor.head.english in ("other people", "everyone"):
+        return chunk.head.english in ("life", "problem", "thing")
+    if chunk.possessor and chunk.possessor.is_plural and is_in_class(chunk.head, "clothing"):
+        return True
     if chunk.head.english not in DISTRIBUTED_NOUNS or chunk.next.head.lemma == "di" or chunk.is_subject:
         return False
     subject = find_subject(chunk)
@@ -79,7 +106,9 @@ def _is_object_of_trade(chunk: Chunk, plural_advantage: float) -> bool:
     verb = chunk.previous
     is_habitual = verb.has(Feature.IMPERFECTIVE) and verb.previous.is_a(Category.RELATIVE)
     is_countable = plural_advantage > MIN_COUNTABLE_ADVANTAGE or is_in_class(chunk.head, "machine")
-    is_simple = len(chunk.words) == 1 and chunk.next.head.lemma != "di"
+    is_countable |= is_in_class(chunk.head, "vehicle")
+    is_simple = chunk.is_bare and chunk.next.head.lemma != "di"
+    is_habitual |= verb.has(Feature.IMPERFECTIVE) and chunk.next.next.head.english == "sell"
     return is_habitual and verb.head.english in TRADE_VERBS and is_countable and is_simple
 
 

@@ -11,13 +11,17 @@ from kriolu.engine.to_english.words import Category, Feature
 OWNER_VERBS = frozenset({"lose", "forget", "put on", "take off", "charge", "renew", "show", "pack", "lift"})
 # With these verbs, the object pronoun is not the owner: "da-m mon" is "give me your hand".
 RECIPIENT_VERBS = frozenset({"give", "show", "lend"})
+CORPSE_VERBS = frozenset({"send", "bury", "find", "transport", "identify", "bring"})
 
 
 def choose_implied_possessive(chunk: Chunk) -> str:
     """laba mon -> wash your hands; el larga maridu -> she left her husband. Return "" for any other noun."""
     if chunk.before.head.english == "have" or chunk.next.head.lemma in ("di", "ki") or chunk.modifiers:
         return ""
-    if chunk.head.english in BODY_NOUNS or is_in_class(chunk.head, "inalienable_noun"):
+    if chunk.head.english == "body" and chunk.before.head.english in CORPSE_VERBS:
+        return "the"
+    is_asleep = chunk.head.english == "sleep" and chunk.before.head.english == "in"
+    if is_asleep or chunk.head.english in BODY_NOUNS or is_in_class(chunk.head, "inalienable_noun"):
         if chunk.before.head.lemma in ("ku", "i") and not chunk.is_subject and chunk.find_word(Category.ADJECTIVE):
             return ""
         has_named_owner = chunk.before.is_a(Category.PREPOSITION) and chunk.before.before.has(Feature.PERSON)

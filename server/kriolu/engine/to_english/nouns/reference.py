@@ -21,7 +21,9 @@ from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import BODY_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
-FEMALE_CUE = re.compile("husband|boyfriend|pregnan|birth\\b|breastfe|C-section|miscarr|have a baby|in labor|twin")
+FEMALE_CUE = re.compile(
+    "husband|boyfriend|pregnan|birth\\b|breastfe|C-section|miscarr|a baby|in labor|twin|maternity|^be due"
+)
 CAUSATIVE_VERBS = frozenset({"make", "let", "help", "tell", "order", "see"})
 
 
@@ -59,7 +61,14 @@ def _choose_idiom_possessive(possessive: Chunk) -> str:
         causee.is_a(Category.OBJECT, Category.NOUN, Category.NAME) and causee.previous.head.english in CAUSATIVE_VERBS
     )
     owner = causee if is_causative else find_subject(possessive)
+    if not owner:
+        owner = next((other for other in possessive.iterate_backward() if _is_addressee(other)), None)
     return get_pronoun_forms(get_subject_pronoun(owner) if owner else "you").possessive
+
+
+def _is_addressee(chunk: Chunk) -> bool:
+    """fla-l pa faze trabadju di kaza -> tell him to do his homework"""
+    return chunk.is_nominal and is_person(chunk) and chunk.previous.head.english in ("tell", "ask", "remind")
 
 
 def _update_discourse(discourse: Discourse, chunks: Sequence[Chunk]) -> None:
@@ -104,7 +113,16 @@ def _has_female_cue(chunks: Sequence[Chunk]) -> bool:
     """Return whether a husband, a pregnancy or a feminine predicate follows the first genderless pronoun."""
     phrases = (chunk for chunk in chunks if not (chunk.before.is_a(Category.COPULA) and is_person(chunk)))
     words = dropwhile(lambda word: word.english != "he", (word for chunk in phrases for word in chunk.words))
-    return any(FEMALE_CUE.search(word.english) for word in words) or any(map(_has_feminine_predicate, chunks))
+    is_pitied = any(chunk.is_a(Category.PHRASE) and chunk.head.source.lower().endswith("oitada") for chunk in chunks)
+    has_cue = is_pitied or any(FEMALE_CUE.search(word.english) for word in words)
+    return has_cue or any(map(_has_feminine_predicate, chunks)) or any(map(_is_female_role, chunks))
+
+
+def _is_female_role(chunk: Chunk) -> bool:
+    """el ta trabadja komu prufesora -> she works as a teacher; el sa ta spera bebé -> she is expecting a baby"""
+    governor = chunk.before.head.english
+    is_expected = governor == "expect" and chunk.head.english in ("baby", "child")
+    return is_expected or (governor == "as" and is_person(chunk) and is_female(chunk.head))
 
 
 def _has_feminine_predicate(pronoun: Chunk) -> bool:
@@ -123,8 +141,9 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
         return word
     has_verb_before = any(other.is_a(*VERBS) for other in chunk.iterate_backward())
     is_personal = chunk.head.has(Feature.PERSON) or is_in_class(
-        chunk.head, "belonging", "clothing", "business", "money"
+        chunk.head, "belonging", "clothing", "business", "money", "owned_noun"
     )
+    is_personal |= chunk.head.english.endswith("land")
     may_have_thing_owner = has_verb_before and not is_personal
     antecedents = [
         other

@@ -1,7 +1,7 @@
 """The contexts in which English grammar allows a bare Kriolu noun only one article, or none."""
 
 from kriolu.engine.rendering import WordStatus
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
@@ -9,8 +9,15 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature
 DETERMINERS = frozenset(
     {"the", "a", "an", "what", "which", "no", "any", "some", "much", "many", "every", "this", "my", "your"}
 )
-DETERMINED_PREFIXES = ("the ", "a ", "an ", "anything", "something", "nothing", "everything")
+DETERMINED_PREFIXES = ("the ", "a ", "an ", "anything", "something", "nothing", "everything", "one more ", "another ")
 UNIQUE_ADJECTIVES = frozenset({"only", "main", "best", "worst", "whole", "same", "following", "wrong"})
+RANKING_ADJECTIVES = frozenset({"first", "second", "third", "fourth", "fifth", "last"})
+POSITION_ADJECTIVES = frozenset({"bottom", "top", "upper", "lower", "front", "back"})
+PORTION_NOUNS = frozenset({"half", "rest", "part", "most", "majority", "end", "beginning", "middle", "bottom", "top"})
+UTILITY_VERBS = frozenset({"connect", "disconnect", "cut off", "turn on", "turn off", "check", "shut off"})
+DAMAGE_ADJECTIVES = frozenset({"broken", "cracked", "torn", "flat"})
+AILMENTS = tuple(SEMANTIC_CLASSES["counted_ailment"])
+GENERAL_PREDICATES = frozenset({"everything", "important", "necessary"})
 
 
 def choose_required_article(chunk: Chunk) -> str | None:
@@ -20,17 +27,19 @@ def choose_required_article(chunk: Chunk) -> str | None:
     is_best = not modifiers.isdisjoint(("better", "worse")) and is_superlative(chunk)
     if is_best or not modifiers.isdisjoint(UNIQUE_ADJECTIVES) or chunk.next.head.english == "where":
         return "the"
-    if _is_known_supply(chunk):
+    if _is_known_supply(chunk) or _is_identified(chunk) or _is_specified_time(chunk):
         return "the"
+    if _is_marked_possessor(chunk):
+        return "the"
+    if _is_measured_substance(chunk) or _is_label_complement(chunk) or _is_generic_mass_subject(chunk):
+        return ""
     is_modified = bool(modifiers) or chunk.next.head.lemma in ("di", "ki")
     if head.english == "people" and not is_modified and chunk.after.has(Feature.IMPERFECTIVE):
         return ""
     is_lacking = previous.head.english == "of" and previous.before.head.english == "lack"
     if is_lacking or (head.english == "police" and previous.head.lemma == "ten"):
         return ""
-    if previous.head.english in ("with", "have") and is_in_class(head, "counted_ailment") and not chunk.is_plural:
-        return "a"
-    if _is_attribute(chunk) or _is_new_role(chunk):
+    if _is_ailment(chunk) or _is_attribute(chunk) or _is_new_role(chunk) or _is_missing_item(chunk):
         return "" if chunk.is_plural or head.has(Feature.MASS) else "a"
     return "" if _follows_bare_conjunct(chunk) or _is_unspecified_goods(chunk) else None
 
@@ -66,7 +75,7 @@ def takes_no_article(chunk: Chunk) -> bool:
         or is_label
         or (is_in_class(head, "color", "time_of_day") and len(chunk.words) == 1 and chunk.next.head.lemma != "di")
         or head.has(Feature.BARE)
-        or (is_in_class(head, "articleless") and not _has_relative_clause(chunk))
+        or (is_in_class(head, "articleless", "zero_article_noun") and not _has_relative_clause(chunk))
         or (previous.head.english == "without" and is_in_class(head, "ingredient"))
         or head.status is WordStatus.UNKNOWN
     )
@@ -83,11 +92,99 @@ def _has_relative_clause(chunk: Chunk) -> bool:
     return chunk.next.is_a(Category.RELATIVE) or chunk.next.head.english == "where"
 
 
+def _is_specified_time(chunk: Chunk) -> bool:
+    """muda óra di vôu -> change the time of the flight"""
+    is_object = chunk.before.is_a(Category.VERB) and chunk.before.head.english != "have"
+    has_complement = chunk.next.head.english == "of" and chunk.next.next.is_nominal
+    return chunk.head.english == "time" and is_object and has_complement
+
+
+def _is_identified(chunk: Chunk) -> bool:
+    """metadi di dinheru -> half of the money; xaropi ki dotor reseta -> the syrup that the doctor prescribed"""
+    head, previous, following = chunk.head, chunk.before, chunk.next
+    if is_in_class(head, "always_definite") and len(chunk.words) == 1:
+        return previous.head.english not in ("have", "without")
+    if previous.head.english == "of":
+        return previous.before.head.english in PORTION_NOUNS | RANKING_ADJECTIVES and not is_in_class(
+            head, "abstract", "institution"
+        )
+    adjectives = {word.english for word in chunk.words if word is not head}
+    is_ranked = not adjectives.isdisjoint(RANKING_ADJECTIVES) and following.head.lemma in ("di", "ki")
+    is_positioned = not adjectives.isdisjoint(POSITION_ADJECTIVES) and previous.head.english != "have"
+    is_utility = previous.head.english in UTILITY_VERBS and head.english in ("water", "oil", "gas", "electricity")
+    is_relative_object = (
+        following.head.lemma == "ki" and following.is_a(Category.RELATIVE) and following.after.is_subject
+    )
+    is_restricted = is_relative_object and not head.has(Feature.PERSON) and not _is_nonspecific_clause(following.after)
+    is_collected = previous.head.lemma.endswith("buska") and is_in_class(head, "clothing", "document")
+    is_collected &= previous.head.english != "look for"
+    return (
+        is_ranked
+        or is_positioned
+        or is_utility
+        or is_collected
+        or (is_restricted and not previous.is_a(Category.COPULA))
+    )
+
+
+def _is_nonspecific_clause(subject: Chunk) -> bool:
+    """kuzas ki N ka ta ntende -> things that I don't understand"""
+    verb, governor = subject.after, subject.before.before.before
+    is_existential = governor.head.lemma == "ten" and not governor.find_word(Category.NEGATION)
+    return is_existential or bool(verb.find_word(Category.NEGATION)) or verb.has(Feature.MODAL, Feature.IMPERFECTIVE)
+
+
+def _is_marked_possessor(chunk: Chunk) -> bool:
+    """farda di mininus -> the children's uniforms"""
+    is_possessor = chunk.previous.head.lemma == "di" and chunk.is_subject
+    return is_possessor and chunk.head.english == "child" and chunk.head.source.endswith("s")
+
+
+def _is_label_complement(chunk: Chunk) -> bool:
+    """es ta txoma-m merkanu -> they call me American"""
+    is_named = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english == "call"
+    return is_named and chunk.head.english.istitle()
+
+
+def _is_measured_substance(chunk: Chunk) -> bool:
+    """dôs mês di saláriu -> two months of salary"""
+    measure = chunk.before.before
+    is_counted = measure.has(Feature.INDEFINITE) or measure.find_word(Category.NUMBER) is not None
+    is_simple = len(chunk.words) == 1 and chunk.next.head.lemma not in ("di", "ki")
+    is_period = measure.head.english in ("hour", "day", "week", "month", "year") and is_counted
+    return chunk.before.head.english == "of" and is_period and is_simple and not is_in_class(chunk.head, "unit")
+
+
+def _is_generic_mass_subject(chunk: Chunk) -> bool:
+    """dinheru ka é tudu -> money is not everything"""
+    is_general = chunk.after.head.lemma == "e" and chunk.after.after.head.english in GENERAL_PREDICATES
+    return chunk.is_subject and is_general and is_in_class(chunk.head, "never_counted")
+
+
+def _is_ailment(chunk: Chunk) -> bool:
+    """el sta ku tósi y fébri -> he has a cough and a fever"""
+    previous = chunk.before
+    is_listed = previous.head.english == "and" and previous.before.head.english.endswith(AILMENTS)
+    is_located_pain = chunk.head.english == "pain" and chunk.next.head.lemma == "na"
+    is_ailment = is_in_class(chunk.head, "counted_ailment") or is_located_pain
+    return is_ailment and (is_listed or previous.head.english in ("with", "have"))
+
+
+def _is_missing_item(chunk: Chunk) -> bool:
+    """entra sen bilheti -> come in without a ticket"""
+    is_simple = len(chunk.words) == 1 and chunk.next.head.lemma not in ("di", "ki")
+    return chunk.before.head.english == "without" and is_simple and is_in_class(chunk.head, "document", "clothing")
+
+
 def _is_known_supply(chunk: Chunk) -> bool:
     """pon kaba -> the bread ran out; tra karni di frigorífiku -> take the meat out of the fridge"""
+    if chunk.before.head.english in ("in", "to") and is_in_class(chunk.head, "food", "drink"):
+        return any(each.head.english in ("put", "add") for each in chunk.iterate_backward())
     if chunk.is_subject:
-        return chunk.after.head.english == "run out"
+        return chunk.after.head.english == "run out" and chunk.previous.head.english != "and"
     is_removed = chunk.before.head.lemma == "tra" and chunk.next.is_a(Category.PREPOSITION)
+    is_heated = chunk.before.head.english in ("heat", "heat up") or chunk.next.next.head.english in ("oven", "fridge")
+    is_removed |= is_heated and chunk.before.is_a(Category.VERB) and chunk.before.head.english not in ("have", "be")
     return is_removed and is_in_class(chunk.head, "food")
 
 
@@ -98,19 +195,29 @@ def _is_unspecified_goods(chunk: Chunk) -> bool:
     is_spent = any(each.head.english.startswith("spend") for each in chunk.iterate_backward())
     is_bought = is_spent and chunk.before.head.english == "on"
     is_simple = len(chunk.words) == 1 and chunk.next.head.lemma not in ("di", "ki")
+    if (
+        is_simple
+        and chunk.before.head.english in ("put", "add")
+        and is_in_class(chunk.head, "ingredient", "mass_in_quantity")
+    ):
+        return chunk.before.find_word(Category.NEGATION) is not None
     return is_uncounted and is_simple and (is_bought or (is_brought and is_in_class(chunk.head, "food")))
 
 
 def _is_attribute(chunk: Chunk) -> bool:
     """un kaza ku pórta verdi -> a house with a green door"""
     owner = chunk.previous.previous
+    is_worn = chunk.previous.head.english == "in" and is_in_class(chunk.head, "clothing") and owner.has(Feature.PERSON)
     is_described = chunk.previous.head.english == "with" and owner.is_a(Category.NOUN) and owner.has(Feature.INDEFINITE)
+    is_described |= is_worn or (chunk.previous.head.english == "with" and chunk.words[-1].english in DAMAGE_ADJECTIVES)
     return is_described and chunk.find_word(Category.ADJECTIVE) is not None and not chunk.has(Feature.PERSON)
 
 
 def _is_new_role(chunk: Chunk) -> bool:
     """el vira sidadon -> he became a citizen"""
-    return chunk.before.head.lemma == "vira" and chunk.head.has(Feature.PERSON) and chunk.next.head.lemma != "di"
+    is_life_stage = chunk.before.is_a(Category.COPULA) and chunk.head.english in ("baby", "child", "teenager")
+    is_role = is_life_stage or (chunk.before.head.lemma == "vira" and chunk.head.has(Feature.PERSON))
+    return is_role and chunk.next.head.lemma not in ("di", "ki") and not chunk.find_word(Category.DEGREE)
 
 
 def _follows_bare_conjunct(chunk: Chunk) -> bool:
@@ -121,4 +228,5 @@ def _follows_bare_conjunct(chunk: Chunk) -> bool:
     is_first_bare = first.is_a(Category.NOUN) and first.is_bare and bool(first.units) and not first.units[0].text
     idiom_words = first.head.english.split() if first.is_a(Category.VERB) else []
     is_first_bare |= len(idiom_words) > 1 and DETERMINERS.isdisjoint(idiom_words)
-    return is_first_bare and (chunk.is_plural or chunk.head.has(Feature.MASS)) and chunk.next.head.lemma != "di"
+    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english in ("salad", "soup", "fish")
+    return is_first_bare and is_uncounted and chunk.next.head.lemma != "di"

@@ -126,6 +126,8 @@ def _convert_all_to_every(cursor: Cursor) -> Rewrite:
 def _mark_number_after_all(cursor: Cursor) -> Rewrite:
     """tudu nha karton -> all my cards; tudu nha vida -> all my life; tudu kel pezu -> all that weight"""
     specifier, noun = cursor[1], cursor[2]
+    if specifier.english in ("weight", "strength", "effort", "responsibility", "blame"):
+        return 1, [replace(cursor[0], features=cursor[0].features - {Feature.PLURAL})]
     if not specifier.is_a(Category.POSSESSIVE, Category.DETERMINER) or not noun.is_a(Category.NOUN):
         return None
     if noun.has(Feature.PLURAL) or specifier.has(Feature.PLURAL_HEAD) or specifier.lemma == "kes":
@@ -203,7 +205,8 @@ def _absorb_demonstrative_adverb(cursor: Cursor) -> Rewrite:
 def _add_same_thing(cursor: Cursor) -> Rewrite:
     """N kre mésmu kuza ki el ta kume -> I want the same thing that he eats"""
     has_clause = cursor[1].is_a(Category.RELATIVE) and cursor[2].is_a(Category.SUBJECT, *PREDICATE_STARTS)
-    return (1, [replace(cursor[0], english="the same thing")]) if has_clause else None
+    is_object = cursor[0].source.lower().endswith("kuza") and cursor[-1].is_a(Category.VERB, Category.OBJECT)
+    return (1, [replace(cursor[0], english="the same thing")]) if has_clause or is_object else None
 
 
 @define_rule(Category.NOUN, english={"rest"})

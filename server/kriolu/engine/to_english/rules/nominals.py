@@ -31,6 +31,7 @@ FAMILY_NAMES = {
     **dict.fromkeys(("grandmother", "grandma"), "Grandma"),
     **dict.fromkeys(("grandfather", "grandpa"), "Grandpa"),
 }
+GOSSIP_VERBS = frozenset({"talk", "say", "think", "comment", "gossip"})
 SINGULAR_OCCASIONS = frozenset({"birthday", "vacation"})
 # With these verbs, a possessive and "kabésa" is the literal head.
 BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn", "lower", "cover", "scratch", "put"})
@@ -48,13 +49,20 @@ def _merge_demonstrative(cursor: Cursor) -> Rewrite:
     return end + 1, [merge_sources(replace(cursor[0], english=english), cursor[end]), *cursor.list_words(1, end)]
 
 
+def _follows_barlavento_verb(cursor: Cursor) -> bool:
+    """N troká kes lensol -> I changed the sheets, where the verb has the final stress of Barlavento"""
+    return cursor[-1].is_a(Category.VERB) and cursor[-1].source.endswith(("á", "ê", "í")) and len(cursor[-1].source) > 3
+
+
 @define_rule(Category.DETERMINER, english={"the"})
 def _convert_deictic_article(cursor: Cursor) -> Rewrite:
     """da-m kel saku -> give me that bag"""
     following = cursor[cursor.skip(1, *MODIFIED_NOUN_PARTS)]
     is_kind = cursor[1].english in ("kind", "type") and following.lemma == "di"
     is_modified = (following.lemma in ("ki", "di") and not is_kind) or following.is_a(Category.DEGREE, Category.SUBJECT)
-    is_plural_article = cursor[0].has(Feature.PLURAL) and cursor[1].has(Feature.PERSON)
+    is_plural_article = cursor[0].has(Feature.PLURAL) and (
+        cursor[1].has(Feature.PERSON) or _follows_barlavento_verb(cursor)
+    )
     is_modified |= is_plural_article or following.english == "where"
     if len(cursor.words) > MAX_CONVERSATION_LENGTH or is_modified or not cursor[1].is_a(Category.NOUN):
         return None
@@ -117,7 +125,9 @@ def _convert_final_only(cursor: Cursor) -> Rewrite:
 def _convert_title(cursor: Cursor) -> Rewrite:
     """tia Ana -> Aunt Ana; mai sta dretu -> Mom is fine"""
     word = cursor[0]
-    is_bare = not cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE, Category.COPULA) and not word.has(Feature.PLURAL)
+    is_focused = cursor[-2].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.RELATIVE)
+    is_predicate = cursor[-1].is_a(Category.COPULA) and not is_focused
+    is_bare = not (cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE) or is_predicate or word.has(Feature.PLURAL))
     if not word.has(Feature.PERSON) or not is_bare:
         return None
     if cursor[1].is_a(Category.NAME) and not cursor[1].entry:
@@ -166,7 +176,15 @@ def _convert_exclamation(cursor: Cursor) -> Rewrite:
 def _convert_counted_person(cursor: Cursor) -> Rewrite:
     """milharis di algen -> thousands of people; vida di algen -> someone's life"""
     word, head = cursor[0], cursor[-2] if cursor[-1].lemma == "di" else None
-    is_generic = cursor[1].lemma == "ta" and cursor[-1].is_a(Category.RELATIVE, Category.QUESTION)
+    is_generic = cursor[1].lemma == "ta" and (
+        cursor[-1].is_a(Category.RELATIVE, Category.QUESTION)
+        or cursor[-1].lemma == "sima"
+        or cursor[2].english in GOSSIP_VERBS
+    )
+    is_generic |= cursor[1].english in ("old", "young", "poor", "rich") and cursor[1].is_a(Category.ADJECTIVE)
+    is_generic |= cursor[-1].english == "than" and cursor[1].lemma == "di"
+    if head and head.english in ("life", "thing", "business") and cursor[1].is_a(*CLAUSE_OPENERS):
+        return 1, [convert_word(word, Category.NAME, "other people", Feature.PERSON)]
     if is_generic or (head and (head.has(Feature.PLURAL) or is_in_class(head, "collection"))):
         return 1, [convert_word(word, Category.NOUN, "person", Feature.PERSON, Feature.PLURAL)]
     is_possessor = head is not None and head.is_a(Category.NOUN) and not cursor[1].is_a(Category.RELATIVE)

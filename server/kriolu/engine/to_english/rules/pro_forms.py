@@ -7,7 +7,7 @@ from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
-from kriolu.engine.to_english.words import PREDICATE_STARTS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 POSSESSIVE_PRONOUNS = {"I": "mine", "you": "yours", "he": "his", "we": "ours", "they": "theirs"}
 TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
@@ -21,7 +21,8 @@ def _convert_possessive_pronoun(cursor: Cursor) -> Rewrite:
         return None
     is_lent = cursor[-1].is_a(Category.OBJECT) and cursor[-2].english in TRANSFER_VERBS
     is_conjunct = cursor[-1].is_a(Category.CONJUNCTION) and cursor[-2].has(Feature.POSSESSOR)
-    if not (is_lent or is_conjunct):
+    is_brought = cursor[-1].english == "bring" and cursor[2].is_a(Category.BOUNDARY)
+    if not (is_lent or is_conjunct or is_brought):
         return None
     pronoun = convert_word(cursor[0], Category.PRONOUN, POSSESSIVE_PRONOUNS[cursor[1].english], Feature.POSSESSOR)
     return 2, [merge_sources(replace(pronoun, lemma=""), cursor[1])]
@@ -62,10 +63,11 @@ def _convert_some_person(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(convert_word(cursor[1], Category.PRONOUN, "someone", Feature.PERSON), cursor[0])]
 
 
-@define_rule(Category.PRONOUN, english={"someone else", "somebody else"})
+@define_rule(Category.PRONOUN, english={"someone else", "somebody else", "everyone", "everybody"})
 def _convert_other_possessor(cursor: Cursor) -> Rewrite:
     """mala di otu algen -> someone else's suitcase"""
     is_possessor = cursor[-1].lemma == "di" and cursor[-2].is_a(Category.NOUN) and not cursor[1].is_a(Category.RELATIVE)
+    is_possessor &= not cursor[-3].is_a(*SPECIFIERS) and cursor[-2].english not in ("front", "photo", "picture")
     return (1, [convert_word(cursor[0], Category.NAME, cursor[0].english, Feature.PERSON)]) if is_possessor else None
 
 
@@ -111,7 +113,7 @@ def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     has_singular_subject = any(word.is_a(Category.SUBJECT) and word.english == "he" for word in cursor.words_before)
     if not has_singular_subject or any(word.has(Feature.PLURAL) for word in cursor.words_before):
         return None
-    if cursor[-1].english != "with" or not cursor[1].has(Feature.PERSON):
+    if cursor[-1].lemma not in ("ku", "pa") or not cursor[1].has(Feature.PERSON):
         return None
     return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he", Feature.PLURAL_HEAD)]
 

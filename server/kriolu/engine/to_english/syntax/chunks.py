@@ -200,7 +200,7 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate |= (
         cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in ("keep", "leave") and word.lemma.endswith("du")
     ) or (cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY))
-    is_predicate &= cursor[-1].lemma not in ("guarda", "garda")
+    is_predicate &= cursor[-1].lemma not in ("guarda", "garda") and word.english not in ("little", "small", "young")
     is_predicate |= cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state")
     is_predicate |= word.english in ("on", "off") or word.english.startswith(("for ", "in ", "on ", "out of "))
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):
