@@ -39,6 +39,8 @@ class CollocationIndex:
         stems_after = self._list_neighbor_stems(cursor, 1)[:1]
         keys = [*zip(stems_before, stems[:1], strict=False), *zip(stems[-1:], stems_after, strict=False)]
         examples = {english for key in keys for english in self._english_by_stems.get(key, ())}
+        # Every example of "have lunch" would also count for its complement, "lunch".
+        candidates = [sense for sense in candidates if sense.english not in usual.english.split()[1:]]
         if len(examples) < MIN_VOTE_LEAD or not candidates:
             return usual
         sentences = [split_words(english) for english in examples]

@@ -25,6 +25,8 @@ COMPARISON_LINK = re.compile(r"\b(?:di ?ki|(?:mas|menus) ki)\b")
 COUNTERS = (Category.NUMBER, Category.DETERMINER, Category.QUESTION)
 CLAUSE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION, Category.NEGATION, Category.SUBJECT)
 FINITE_COPULAS = frozenset({"é", "e", "éra", "era", "foi", "staba"})
+PREVERBAL_PARTICLES = (Category.MARKER, Category.NEGATION, Category.RELATIVE)
+OBJECT_QUESTIONS = frozenset({"what", "who", "how much"})
 ADJECTIVE_HEADS = (Category.NOUN, Category.SUBJECT, Category.TONIC)
 
 
@@ -37,6 +39,10 @@ class Frame(StrEnum):
     ADJECTIVE = auto()
     VERB = auto()
     CAUSATIVE = auto()  # An object and then a verb.
+    RESULTATIVE = auto()  # An object pronoun and then an adjective.
+    OBSERVED = auto()  # An object and then "ta" with a verb.
+    DITRANSITIVE = auto()  # An object pronoun and then a noun phrase.
+    FRONTED = auto()  # The object precedes the verb, in a relative clause or a question.
     CLAUSE = auto()
     QUESTION = auto()
     END = auto()
@@ -125,6 +131,7 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         Frame.OBJECT: has_object,
         Frame.QUANTITY: first.is_a(Category.NUMBER) or first.has(Feature.INDEFINITE, Feature.QUANTIFIER),
         Frame.INTRANSITIVE: is_intransitive,
+        Frame.FRONTED: not has_object and (fronted_object is not None or _follows_object_question(cursor)),
         Frame.RECIPROCAL: not has_object and _has_plural_subject(cursor),
         Frame.ADJECTIVE: first.is_a(Category.ADJECTIVE, Category.DEGREE, Category.PARTICIPLE),
         Frame.VERB: first.is_a(Category.VERB, Category.COPULA, Category.MARKER),
@@ -145,7 +152,11 @@ def _test_clause_frames(cursor: Cursor) -> dict[Frame, bool]:
     is_prohibition = cursor[-2].is_a(Category.NEGATION) and cursor[-1].has(Feature.SECOND)
     is_clause_initial = all(word.is_a(Category.ADVERB) for word in before) and not cursor[-1].is_a(Category.RELATIVE)
     complement = cursor[cursor.skip(1, *SPECIFIERS, Category.OBJECT, Category.ADVERB, Category.DEGREE)]
+    has_clitic = cursor[1].is_a(Category.OBJECT)
     return {
+        Frame.RESULTATIVE: has_clitic and complement.is_a(Category.ADJECTIVE) and not cursor[2].is_a(*SPECIFIERS),
+        Frame.OBSERVED: object_end > 1 and link.is_a(Category.MARKER),
+        Frame.DITRANSITIVE: has_clitic and complement.is_a(Category.NOUN) and not is_in_class(complement, "duration"),
         Frame.NEGATED: any(word.is_a(Category.NEGATION) or word.has(Feature.NEGATIVE) for word in before),
         Frame.COMMAND: is_prohibition or is_clause_initial,
         Frame.MARKED: cursor[-1].is_a(Category.MARKER) and not cursor[-1].has(Feature.PERFECT),
@@ -153,8 +164,14 @@ def _test_clause_frames(cursor: Cursor) -> dict[Frame, bool]:
         Frame.LOCATION: link.lemma == "na" or link.has(Feature.PLACE),
         Frame.DESTINATION: link.lemma == "pa",
         Frame.SOURCE: object_end > 1 and link.lemma == "di",
-        Frame.DURATION: complement.english in DURATION_NOUNS,
+        Frame.DURATION: complement.english in DURATION_NOUNS or is_in_class(cursor[1], "time_span"),
     }
+
+
+def _follows_object_question(cursor: Cursor) -> bool:
+    """kuzé ki bu sa ta djobe"""
+    before = [word for word in cursor.list_words(-6, 0) if not word.is_a(*PREVERBAL_PARTICLES)]
+    return len(before) > 1 and before[-1].is_a(Category.SUBJECT) and before[-2].english in OBJECT_QUESTIONS
 
 
 def _follows_comparison(cursor: Cursor) -> bool:

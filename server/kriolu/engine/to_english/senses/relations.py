@@ -9,7 +9,11 @@ from kriolu.engine.to_english.words import NOMINALS, PERSONAL_PRONOUNS, SPECIFIE
 
 NOUN_PREFIXES = (*SPECIFIERS, Category.ADJECTIVE, Category.DEGREE)
 PREDICATE_PREFIXES = (Category.MARKER, Category.NEGATION, Category.ADVERB, Category.DEGREE, Category.COPULA)
-AUXILIARY_VERBS = frozenset({"torna", "kumesa", "pode", "debe", "bai", "kaba", "kaba di", "para", "kontinua", "fika"})
+AUXILIARY_VERBS = frozenset(
+    {"torna", "kumesa", "pode", "debe", "bai", "kaba", "kaba di", "para", "kontinua", "fika", "kre", "konsigi"}
+)
+PRO_FORMS = frozenset({"another", "another one", "the other one"})
+ACTIVE_THINGS = ("vehicle", "machine", "supply")
 OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME, Category.QUESTION)
 
 
@@ -22,6 +26,7 @@ class Relation(StrEnum):
     PREDICATE = auto()  # The verb whose subject is the noun.
     PREVIOUS = auto()
     NEXT = auto()
+    ANTECEDENT = auto()  # An earlier noun for a thing.
     SENTENCE = auto()
 
 
@@ -45,12 +50,20 @@ def _list_objects(cursor: Cursor) -> list[Word]:
     if cursor[0].has(Feature.PASSIVE):
         return _list_subjects(cursor)
     has_clitic = cursor[1].is_a(Category.OBJECT)
+    if cursor[1].english in PRO_FORMS and not cursor[2].is_a(Category.NOUN):
+        return _list_antecedents(cursor)
     head = cursor[cursor.skip(1 + has_clitic, Category.ADVERB, *NOUN_PREFIXES)]
     is_time_adjunct = head.has(Feature.TIME) or (has_clitic and is_in_class(head, "duration"))
     if head.is_a(*OBJECTS) and not is_time_adjunct:
         return [head]
     fronted_object = find_fronted_object(cursor)
     return [fronted_object] if fronted_object else [cursor[1]] if has_clitic else []
+
+
+def _list_antecedents(cursor: Cursor) -> list[Word]:
+    """Return the earlier nouns that a pronoun can refer to, unless one of them denotes a person."""
+    nouns = [word for word in cursor.words_before if word.is_a(Category.NOUN, Category.NAME)]
+    return [] if any(word.has(Feature.PERSON) for word in nouns) else nouns
 
 
 def _list_subjects(cursor: Cursor) -> list[Word]:
@@ -71,6 +84,8 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
         return [antecedent] if antecedent else []
     if not cursor[offset].is_a(*NOMINALS, Category.QUESTION):
         return []
+    if cursor[offset].is_a(Category.SUBJECT) and cursor[offset].english == "he":
+        return [cursor[offset], *(word for word in _list_antecedents(cursor) if is_in_class(word, *ACTIVE_THINGS))]
     link_offset = _skip_backward(cursor, offset - 1, *SPECIFIERS)
     has_head = cursor[link_offset].lemma == "di" and cursor[link_offset - 1].is_a(Category.NOUN)
     return [cursor[link_offset - 1] if has_head and not cursor[offset].is_a(*PERSONAL_PRONOUNS) else cursor[offset]]
@@ -113,5 +128,6 @@ FINDERS: dict[Relation, Callable[[Cursor], list[Word]]] = {
     Relation.PREDICATE: _list_predicates,
     Relation.PREVIOUS: lambda cursor: [cursor[-1]],
     Relation.NEXT: lambda cursor: [cursor[1]],
+    Relation.ANTECEDENT: _list_antecedents,
     Relation.SENTENCE: lambda cursor: [*cursor.words_before, *cursor.words_after],
 }
