@@ -17,7 +17,7 @@ from kriolu.engine.to_english.rules.copulas import COPULA_RULES
 from kriolu.engine.to_english.rules.dates import DATE_RULES
 from kriolu.engine.to_english.rules.datives import DATIVE_RULES
 from kriolu.engine.to_english.rules.degrees import DEGREE_RULES
-from kriolu.engine.to_english.rules.directives import DIRECTIVE_RULES
+from kriolu.engine.to_english.rules.directives import DIRECTIVE_RULES, INSTRUCTION_RULES
 from kriolu.engine.to_english.rules.durations import DURATION_RULES
 from kriolu.engine.to_english.rules.focus import FLOATING_QUANTIFIER_RULES, FOCUS_RULES
 from kriolu.engine.to_english.rules.impersonals import IMPERSONAL_RULES
@@ -32,6 +32,7 @@ from kriolu.engine.to_english.rules.relatives import RELATIVE_RULES
 from kriolu.engine.to_english.rules.rewriting import RuleSet
 from kriolu.engine.to_english.rules.run_ons import RUN_ON_RULES
 from kriolu.engine.to_english.rules.subjects import SUBJECT_RULES
+from kriolu.engine.to_english.rules.subordination import SUBORDINATION_RULES
 from kriolu.engine.to_english.rules.times import TIME_RULES
 from kriolu.engine.to_english.rules.verbs import VERB_RULES
 from kriolu.engine.to_english.syntax.chunks import build_chunks
@@ -45,6 +46,8 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feat
 
 REWRITE_RULES = (
     *QUANTITY_RULES,
+    *SUBORDINATION_RULES,
+    *INSTRUCTION_RULES,
     *RUN_ON_RULES,
     *DATE_RULES,
     *DURATION_RULES,

@@ -97,6 +97,15 @@ def _front_emphatic_adverb(cursor: Cursor) -> Rewrite:
     return end + 2, [convert_word(emphasis, Category.DEGREE, "really"), cursor[end]]
 
 
+@define_rule(Category.VERB)
+def _front_final_emphasis(cursor: Cursor) -> Rewrite:
+    """N meste mé -> I really need it"""
+    is_emphasized = cursor[1].english == "really" and cursor[2].is_a(Category.BOUNDARY)
+    if not is_emphasized or not cursor[-1].is_a(Category.SUBJECT, Category.MARKER):
+        return None
+    return 2, [convert_word(cursor[1], Category.ADVERB, "really", Feature.PREVERBAL), cursor[0]]
+
+
 @define_rule(english={"how"})
 def _front_exclaimed_adjective(cursor: Cursor) -> Rewrite:
     """djobe modi ki nos éra magru! -> look how thin we were!"""
@@ -145,5 +154,6 @@ ADVERB_ORDER_RULES = (
     _postpose_again,
     _split_never_again,
     _front_emphatic_adverb,
+    _front_final_emphasis,
     _front_exclaimed_adjective,
 )

@@ -48,6 +48,9 @@ def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
     if following.lemma == "un" and cursor[3].english in BODY_NOUNS:
         body_parts = [replace(owner, category=Category.POSSESSIVE), cursor[3].add_features(Feature.PLURAL)]
         return 4, [cursor[0], convert_word(following, Category.FIXED, "one of"), *body_parts]
+    if cursor[0].english == "kill" and following.is_a(Category.NUMBER) and cursor[3].is_a(Category.NOUN):
+        possessions = [replace(owner, category=Category.POSSESSIVE), cursor[3].add_features(Feature.PLURAL)]
+        return 4, [cursor[0], following, Word(Category.FIXED, "of"), *possessions]
     if (
         not (has_possessive or following.is_a(Category.NOUN))
         or following.has(Feature.TIME)
@@ -57,12 +60,48 @@ def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
     return 2 + has_possessive, [cursor[0], replace(owner, category=Category.POSSESSIVE)]
 
 
+@define_rule(Category.OBJECT)
+def _move_body_part_owner(cursor: Cursor) -> Rewrite:
+    """poi-l agu na kabésa -> put water on his head; ranka-l bolsa di mon -> snatch the bag from his hand"""
+    is_removal = cursor[-1].lemma in ("tra", "toma") or cursor[-1].english in ("snatch", "pull out")
+    if not is_removal and cursor[-1].lemma not in ("po", "poi", "bota", "pasa", "fitxa"):
+        return None
+    end = cursor.skip(1, *SPECIFIERS, Category.NOUN, Category.ADJECTIVE)
+    if end == 1 or cursor[end].lemma != ("di" if is_removal else "na") or cursor[end + 1].english not in BODY_NOUNS:
+        return None
+    link = convert_word(cursor[end], Category.FIXED, "from") if is_removal else cursor[end]
+    return end + 1, [*cursor.list_words(1, end), link, replace(cursor[0], category=Category.POSSESSIVE)]
+
+
+@define_rule(Category.VERB, english={"give", "send", "show", "introduce"})
+def _front_pronoun_theme(cursor: Cursor) -> Rewrite:
+    """da mininus el -> give it to the children; pa N da nha xéfi -> so that I can give it to my boss"""
+    end = skip_noun_phrase(cursor, 1)
+    recipient = cursor.list_words(1, end)
+    if not recipient or recipient[0].is_a(Category.OBJECT):
+        return None
+    is_person = recipient[-1].has(Feature.PERSON) or recipient[-1].is_a(Category.TONIC, Category.NAME)
+    is_person |= recipient[-1].english == "nobody"
+    has_theme = cursor[end].is_a(Category.TONIC) and cursor[end].english in ("he", "they")
+    is_implied = cursor[0].english == "give" and cursor[1].is_a(Category.POSSESSIVE)
+    is_implied &= cursor.find_previous(Category.RELATIVE, Category.QUESTION) is None
+    if not is_person or not (has_theme or is_implied) or not cursor[end + has_theme].is_a(Category.BOUNDARY):
+        return None
+    theme = Word(Category.OBJECT, "it")
+    if has_theme:
+        is_thing = cursor[end].english == "he" and cursor[0].english != "introduce"
+        theme = replace(cursor[end], category=Category.OBJECT, english="it" if is_thing else cursor[end].english)
+    return end + has_theme, [cursor[0], theme, Word(Category.FIXED, "to"), *recipient]
+
+
 @define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_source_verb"])
 def _move_source(cursor: Cursor) -> Rewrite:
     """furta-nu três galinha -> steal three chickens from us"""
     end = skip_noun_phrase(cursor, 2)
     is_theme = cursor[2].is_a(*SPECIFIERS, Category.PRONOUN) and cursor[end - 1].english not in DURATION_NOUNS
     if not cursor[1].is_a(Category.OBJECT) or not is_theme or cursor[0].lemma == "leba":
+        return None
+    if cursor[0].lemma == "toma" and cursor[1].has(Feature.FIRST) and cursor[-1].is_a(Category.BOUNDARY):
         return None
     if cursor[end].is_a(Category.RELATIVE) or cursor[end - 1].english in ("picture", "photo"):
         return None
@@ -79,9 +118,11 @@ def _convert_lodged_object(cursor: Cursor) -> Rewrite:
     return 3, [verb, cursor[2], replace(cursor[1], category=Category.POSSESSIVE)]
 
 
-@define_rule(Category.VERB, english={"run out", "die", "break down", "itch", "fall", "come in"})
+@define_rule(Category.VERB, english={"run out", "die", "break down", "itch", "fall", "come in", "start"})
 def _drop_affected_pronoun(cursor: Cursor) -> Rewrite:
     """gas kaba-nu -> the gas ran out"""
+    if cursor[0].english == "start" and (not cursor[-1].is_a(Category.NOUN) or cursor[-1].has(Feature.PERSON)):
+        return None
     return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].is_a(Category.OBJECT) else None
 
 
@@ -151,6 +192,9 @@ def _complete_missing_theme(cursor: Cursor) -> Rewrite:
     is_noun = is_giving and recipient.is_a(Category.NOUN) and recipient.has(Feature.PERSON)
     if not is_pronoun and not is_noun:
         return None
+    if verb.lemma == "intrega" and recipient.english == "he":
+        is_found = any(word.english == "find" for word in cursor.words_before)
+        return 1, [replace(verb, english="return" if is_found else "deliver")]
     oblique = _create_oblique("for" if verb.english == "buy" else "to", recipient)
     if is_noun:
         oblique[1] = recipient.add_features(Feature.DEFINITE)
@@ -204,6 +248,8 @@ def _move_wearer(cursor: Cursor) -> Rewrite:
 
 DATIVE_RULES = (
     _move_wearer,
+    _move_body_part_owner,
+    _front_pronoun_theme,
     _convert_deprived_owner,
     _move_source,
     _convert_lodged_object,

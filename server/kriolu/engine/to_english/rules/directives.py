@@ -77,4 +77,41 @@ def _separate_final_vocative(cursor: Cursor) -> Rewrite:
     return 1, [COMMA, cursor[0]]
 
 
-DIRECTIVE_RULES = (_convert_permission, _convert_jussive, _convert_started_process, _separate_final_vocative)
+@define_rule(Category.VERB, lemmas={"po", "poi"})
+def _convert_causative(cursor: Cursor) -> Rewrite:
+    """es poi-nu kume -> they made us eat"""
+    if not cursor[1].is_a(Category.OBJECT) or not is_bare_dynamic_verb(cursor[2]) or cursor[0].english != "put":
+        return None
+    is_person = cursor[1].has(Feature.FIRST, Feature.SECOND)
+    return (1, [replace(cursor[0], english="make", lemma="faze")]) if is_person else None
+
+
+@define_rule(Category.ADVERB, lemmas={"so"})
+def _mark_conditional_instruction(cursor: Cursor) -> Rewrite:
+    """si bu meste, so bu fla-m -> if you need it, just tell me"""
+    has_command = cursor[1].is_a(Category.SUBJECT) and cursor[1].has(Feature.SECOND) and is_bare_dynamic_verb(cursor[2])
+    if not has_command or not cursor.words[0].has(Feature.CONDITIONAL) or not cursor.find_previous(Category.VERB):
+        return None
+    separator = [] if cursor[-1].is_a(Category.BOUNDARY) else [COMMA]
+    just = replace(convert_word(cursor[0], Category.FIXED, "just"), lemma="")
+    return 3, [*separator, just, cursor[2].add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.TONIC, english={"you"})
+def _convert_emphatic_addressee(cursor: Cursor) -> Rewrite:
+    """txoma-m bo -> call me yourself"""
+    is_command = is_bare_dynamic_verb(cursor[-2]) and cursor[-3].is_a(Category.BOUNDARY)
+    is_emphatic = cursor[-1].is_a(Category.OBJECT) and cursor[1].is_a(Category.BOUNDARY)
+    return (1, [convert_word(cursor[0], Category.FIXED, "yourself")]) if is_command and is_emphatic else None
+
+
+# Applied before the subject rules move "so" after the subject.
+INSTRUCTION_RULES = (_mark_conditional_instruction,)
+DIRECTIVE_RULES = (
+    _convert_causative,
+    _convert_emphatic_addressee,
+    _convert_permission,
+    _convert_jussive,
+    _convert_started_process,
+    _separate_final_vocative,
+)

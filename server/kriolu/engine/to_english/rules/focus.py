@@ -58,6 +58,7 @@ def _convert_preverbal_not_even(cursor: Cursor) -> Rewrite:
     """el nen liga -> he didn't even call"""
     verb_offset = skip_verb_particles(cursor, 1)
     follows_subject = cursor[-1].is_a(Category.SUBJECT, Category.TONIC, Category.NOUN, Category.NAME)
+    follows_subject |= cursor[-1].english in (",", "that") and cursor[1].is_a(Category.NEGATION)
     is_first_verb = not any(word.is_a(*VERBS) for word in cursor.list_clause_before())
     if not follows_subject or not is_first_verb or not cursor[verb_offset].is_a(*VERBS):
         return None
@@ -120,7 +121,7 @@ def _move_negated_also(cursor: Cursor) -> Rewrite:
     return len(clause) + 1, [*clause, convert_word(cursor[0], Category.ADVERB, "either")]
 
 
-@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_intransitive_verb"])
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_intransitive_verb"] | {"fit"})
 def _move_floating_quantifier(cursor: Cursor) -> Rewrite:
     """es bai tudu -> they all went"""
     is_plural = any(word.has(Feature.PLURAL) or word.english.endswith("people") for word in cursor.list_clause_before())
@@ -145,7 +146,8 @@ def _move_object_not_even(cursor: Cursor) -> Rewrite:
     end = 1 + cursor[1].is_a(Category.OBJECT)
     is_negated = cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NEGATION)
     has_subject = any(word.is_a(Category.SUBJECT, Category.NOUN) for word in cursor.list_clause_before())
-    if cursor[end].english != "nor" or not is_negated or not has_subject or not cursor[end + 1].is_a(Category.NOUN):
+    has_object = cursor[end + 1].is_a(Category.NOUN, Category.POSSESSIVE)
+    if cursor[end].english != "nor" or not is_negated or not has_subject or not has_object:
         return None
     if sum(word.english == "nor" for word in cursor.words) > 1:
         return None

@@ -38,6 +38,9 @@ def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     group_end = verb_offset + 1 + (verb.english == "happen" and cursor[verb_offset + 1].is_a(Category.OBJECT))
     start = group_end + (cursor[group_end].lemma == "so")
     end = skip_noun_phrase(cursor, start)
+    if verb.english == "be missing" and cursor[end].is_a(Category.CONJUNCTION):
+        conjunct_end = skip_noun_phrase(cursor, end + 1)
+        end = conjunct_end if cursor[conjunct_end].is_a(Category.BOUNDARY) else end
     is_restricted = group_start > 0 or start > group_end
     if end == start or cursor[start].is_a(Category.OBJECT, Category.SUBJECT) or not lacks_subject(cursor):
         return None

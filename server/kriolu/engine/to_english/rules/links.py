@@ -1,6 +1,7 @@
 """Words whose category or sense depends on the clause that they introduce."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
@@ -40,7 +41,11 @@ def _convert_possessive_si(cursor: Cursor) -> Rewrite:
     verb_count = sum(word.is_a(*VERBS) and not word.has(Feature.MODAL) for word in cursor.words)
     is_narrative = cursor[1].has(Feature.PERSON) and not any(word.has(Feature.IMPERFECTIVE) for word in cursor.words)
     is_command = cursor.words[0].is_a(Category.VERB)
-    if not cursor[1].is_a(Category.NOUN) or is_command or not (verb_count == 1 or is_narrative):
+    has_main_clause = any(
+        word.english == "," and following.english not in ("but", "and")
+        for word, following in pairwise(cursor.words_after)
+    )
+    if not cursor[1].is_a(Category.NOUN) or is_command or has_main_clause or not (verb_count == 1 or is_narrative):
         return None
     return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he")]
 

@@ -73,7 +73,8 @@ def _mark_optative_clause(cursor: Cursor) -> Rewrite:
     is_bare = (verb.is_a(Category.VERB) and not verb.has(Feature.PAST, Feature.MODAL)) or verb.lemma == "ser"
     if end == 1 or not is_bare or not cursor[-1].is_a(Category.BOUNDARY) or cursor.has_question_mark:
         return None
-    has_other_clause = cursor.find_previous(*VERBS) or any(
+    is_blessing = verb.english == "rest in peace"
+    has_other_clause = (cursor.find_previous(*VERBS) and not is_blessing) or any(
         word.is_a(*PREDICATE_STARTS) or word.english == "," for word in cursor.words_after[end:]
     )
     is_speaker = cursor[1].is_a(Category.SUBJECT) and cursor[1].english == "I"
@@ -119,6 +120,7 @@ def _mark_prohibition(cursor: Cursor) -> Rewrite:
 def _mark_command(cursor: Cursor) -> Rewrite:
     """nhu xinta! -> sit down!; xinta bu diskansa -> sit down and rest"""
     pronoun, verb, first_word = cursor[0], cursor[1], cursor.words[0]
+    first_word = cursor.words[1] if first_word.english == "always" else first_word
     first_word = next((word for word in cursor.list_clause_before()[:1] if word.has(Feature.IMPERATIVE)), first_word)
     if not is_bare_dynamic_verb(verb) or _is_recent_past(cursor):
         return None

@@ -47,7 +47,7 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     verb, adverb = cursor[0], cursor[1]
     if not adverb.is_a(Category.ADVERB) or adverb.has(Feature.PREVERBAL) or adverb.lemma.endswith(" di"):
         return None
-    if adverb.english == "almost" or (adverb.lemma == "tudu" and cursor[2].is_a(Category.ADJECTIVE)):
+    if adverb.english in ("almost", "at least") or (adverb.lemma == "tudu" and cursor[2].is_a(Category.ADJECTIVE)):
         return None
     start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
     end = max(
@@ -106,11 +106,13 @@ def _convert_acquaintance(cursor: Cursor) -> Rewrite:
     is_event |= (
         is_person
         and cursor[cursor.skip(1, *OBJECT_PARTS)].lemma == "na"
-        and not any(word.is_a(Category.NEGATION) for word in clause)
+        and not any(word.is_a(Category.NEGATION) or word.english == "everyone" for word in clause)
     )
     governor = cursor[-1 - (cursor[-2].lemma == "pa")]
     is_infinitive = governor.is_a(Category.VERB, Category.PREPOSITION) and not governor.has(Feature.MODAL)
     is_place = head.is_a(Category.NOUN, Category.NAME) and not head.has(Feature.PERSON) and head.entry is not None
+    if cursor[-1].lemma == "sen":
+        return None
     english = "see" if is_place else "meet"
     return (1, [convert_word(cursor[0], Category.VERB, english)]) if is_event or is_infinitive else None
 
@@ -118,7 +120,7 @@ def _convert_acquaintance(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"falta"})
 def _convert_lacking_person(cursor: Cursor) -> Rewrite:
     """falta-m dos dia -> I have two days left"""
-    end = cursor.skip(2, *OBJECT_PARTS)
+    end = cursor.skip(2 + (cursor[2].lemma == "so"), *OBJECT_PARTS)
     if (
         not cursor[1].is_a(Category.OBJECT)
         or end == 2
@@ -131,7 +133,7 @@ def _convert_lacking_person(cursor: Cursor) -> Rewrite:
     )
     return end, [
         subject,
-        verb,
+        verb.add_features(*cursor[0].features & {Feature.PAST}),
         *cursor.list_words(2, end),
         *([Word(Category.FIXED, "left")] if verb.english == "have" else []),
     ]
@@ -190,13 +192,17 @@ def _separate_object_predicate(cursor: Cursor) -> Rewrite:
     adjective = cursor[cursor.skip(end, Category.DEGREE)]
     if not cursor[end - 1].is_a(Category.NOUN) or not adjective.is_a(Category.ADJECTIVE) or cursor[1].lemma == "un":
         return None
-    is_result = is_in_class(adjective, "clause_result_adjective") and cursor[end + 1].lemma != "na"
+    is_result = is_in_class(adjective, "clause_result_adjective") and (
+        cursor[end + 1].lemma != "na" or verb.english == "leave"
+    )
     match verb.english:
         case "make" | "put":
             is_result = verb.lemma in ("po", "poi") and cursor[end].is_a(Category.DEGREE)
             verb = replace(verb, english="make")
+        case "keep":
+            is_result &= not any(word.english == "where" for word in cursor.words_before)
         case "cut":
-            is_result = adjective.english in ("thin", "thick")
+            is_result = adjective.english in ("thin", "thick", "short", "small")
         case "write" | "spell":
             is_result = adjective.english == "wrong"
         case "see" | "want" | "like" | "prefer":

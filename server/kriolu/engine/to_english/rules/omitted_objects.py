@@ -8,7 +8,7 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, PREDICATE_STARTS, Category, Feature, Word
 
 TRANSITIVE_VERBS = SEMANTIC_CLASSES["clause_transitive_verb"]
 # Verbs that take "it" only when an earlier clause supplies an antecedent.
@@ -43,7 +43,9 @@ def _has_object_gap(cursor: Cursor) -> bool:
         word, previous = cursor[offset], cursor[offset - 1]
         if word.is_a(Category.BOUNDARY) or word.english == "whoever":
             return False
-        if word.is_a(Category.QUESTION):
+        if word.is_a(Category.QUESTION) or (
+            word.english.endswith("more") and cursor[offset + 1].is_a(Category.SUBJECT)
+        ):
             return True
         if word.is_a(Category.RELATIVE):
             is_predicate = previous.is_a(Category.ADJECTIVE) and not cursor[offset - 2].is_a(Category.NOUN)
@@ -62,6 +64,7 @@ def _complete_want(cursor: Cursor) -> Rewrite:
         return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "for"), lemma="pa")]
     has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
     is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object and not cursor[-2].has(Feature.CONDITIONAL)
+    is_final &= cursor[-2].english not in ("wherever", "whenever", "when", "as")
     antecedent = _find_antecedent(cursor)
     is_offer = antecedent is not None and cursor.has_question_mark and cursor[-2].english == ","
     is_offer &= any(word.english in ("have", "buy", "make", "bring", "be left") for word in cursor.words_before)
@@ -76,8 +79,10 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     verb = cursor[0]
     is_final = cursor[cursor.skip(1, Category.ADVERB, Category.DEGREE)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     is_final |= cursor[1].english == "and" and cursor[2].is_a(Category.SUBJECT)
+    is_final |= verb.english == "send" and cursor[1].lemma == "pa" and cursor[2].is_a(*OBJECT_PARTS)
     is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
     is_infinitive = cursor[-1 - cursor[-1].is_a(Category.SUBJECT)].lemma in ("pa", "di", "a")
+    is_final &= not (verb.english == "do" and cursor[1].english == "as")
     is_generic = verb.english in ("buy", "sell") and any(
         word.english == "nobody" for word in cursor.list_clause_before()
     )
@@ -91,6 +96,12 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
             needs_object = any(
                 word.english in ("Kriolu", "English", "Portuguese", "French") for word in cursor.words_before
             )
+        case "see" if cursor[1].english == "well":
+            needs_object = False
+        case "turn on" | "turn off" if cursor[-2].is_a(Category.NEGATION) and cursor[-3].english == "he":
+            needs_object = False
+        case "see" if any(word.english == "believe" for word in cursor.words_before):
+            needs_object = True
         case "say":
             needs_object = cursor[1].english == "again"
         case "forget":
@@ -111,8 +122,9 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
     if cursor.find_previous(Category.RELATIVE, Category.QUESTION):
         return None
     if cursor[0].english == "have":
-        is_condition = cursor[-2].has(Feature.CONDITIONAL) and cursor[1].is_a(Category.BOUNDARY)
-        return (1, [cursor[0], Word(Category.FIXED, "any")]) if is_condition else None
+        is_lack = cursor[-1].is_a(Category.NEGATION) and _find_antecedent(cursor) is not None
+        lacks_object = (cursor[-2].has(Feature.CONDITIONAL) or is_lack) and cursor[1].is_a(Category.BOUNDARY)
+        return (1, [cursor[0], Word(Category.FIXED, "any")]) if lacks_object else None
     if cursor[0].english == "put":
         lacks_object = cursor[1].lemma == "na" and cursor[skip_noun_phrase(cursor, 2)].is_a(
             *CLAUSE_OPENERS, Category.CONJUNCTION
@@ -125,4 +137,14 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]) if lacks_object else None
 
 
-OMITTED_OBJECT_RULES = (_complete_understood_object, _complete_want, _complete_transitive_verb)
+@define_rule(Category.VERB, english=TRANSITIVE_VERBS | ANAPHORIC_VERBS | {"eat", "drink"})
+def _complete_purpose_verb(cursor: Cursor) -> Rewrite:
+    """manga sta maduru y ka ten ningen pa kume -> the mangoes are ripe and there is nobody to eat them"""
+    has_agent = cursor[-1].lemma == "pa" and cursor[-2].english in ("nobody", "someone")
+    antecedent = _find_antecedent(cursor)
+    if not has_agent or antecedent is None or not cursor[1].is_a(Category.BOUNDARY):
+        return None
+    return 1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]
+
+
+OMITTED_OBJECT_RULES = (_complete_purpose_verb, _complete_understood_object, _complete_want, _complete_transitive_verb)

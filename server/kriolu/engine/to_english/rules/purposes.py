@@ -35,6 +35,10 @@ def _convert_negative_purpose(cursor: Cursor) -> Rewrite:
         future = Word(Category.MARKER, "", "ta", frozenset({Feature.IMPERFECTIVE, Feature.FUTURE}))
         complementizer = convert_word(merge_sources(cursor[0], cursor[end]), Category.COMPLEMENTIZER, "that")
         return end + 1, [replace(complementizer, lemma="ma"), *cursor.list_words(1, end), future]
+    is_second_request = cursor[-1].english == "and" and any(word.lemma == "pa" for word in cursor.words_before)
+    if is_second_request and cursor[1].is_a(Category.SUBJECT) and cursor.words[0].english in CONTROL_VERBS:
+        link = convert_word(merge_sources(*cursor.list_words(0, end + 1)), Category.FIXED, "not to")
+        return end + 1, [replace(link, lemma="")]
     if governor is None or governor.english in CONTROL_VERBS or governor.is_a(Category.COPULA):
         return None
     if cursor[1].is_a(Category.SUBJECT, Category.TONIC):
@@ -105,7 +109,27 @@ def _convert_viewpoint_pronoun(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], category=Category.TONIC)]) if is_viewpoint else None
 
 
+@define_rule(Category.VERB, english={"teach", "count the days", "want"})
+def _convert_purpose_complement(cursor: Cursor) -> Rewrite:
+    """konta dia pa bu ben -> count the days until you come; nxina-m pa N ka furta -> teach me not to steal"""
+    start = 1 + cursor[1].is_a(Category.OBJECT)
+    if cursor[start].lemma != "pa" or not cursor[start + 1].is_a(Category.SUBJECT):
+        return None
+    governed = cursor.list_words(0, start)
+    match cursor[0].english:
+        case "count the days":
+            until = convert_word(cursor[start], Category.SUBORDINATOR, "until", Feature.IRREALIS)
+            return start + 1, [*governed, replace(until, lemma="ti")]
+        case "teach" if cursor[start + 2].is_a(Category.NEGATION):
+            link = convert_word(merge_sources(*cursor.list_words(start, start + 3)), Category.FIXED, "not to")
+            return start + 3, [*governed, replace(link, lemma="")]
+        case "want" if cursor[start + 2].is_a(Category.ADJECTIVE):
+            return start + 2, [*cursor.list_words(0, start + 2), Word(Category.COPULA, "be", "ser")]
+    return None
+
+
 PURPOSE_RULES = (
+    _convert_purpose_complement,
     _convert_viewpoint_pronoun,
     _convert_negative_purpose,
     _convert_awaited_event,

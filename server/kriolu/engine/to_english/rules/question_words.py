@@ -6,6 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import skip_noun_phrase
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
@@ -22,6 +23,7 @@ QUESTION_TAGS = frozenset(
 )
 DELIBERATE_VERBS = frozenset(
     {"do", "make", "say", "go", "eat", "buy", "wear", "think", "give", "put", "choose", "start"}
+    | {"thank", "pay", "pay for", "explain", "tell", "answer", "help", "ask", "use", "cook", "solve", "fix", "write"}
 )
 AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
 PUNCTUAL_VERBS = frozenset({"txiga", "ben", "bai", "volta", "sai", "kumesa", "nase", "kaza", "viaja"})
@@ -64,7 +66,9 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
     if cursor.has_question_mark and any(word.lemma in PUNCTUAL_VERBS for word in clause[:4]):
         return 1, [convert_word(cursor[0], Category.QUESTION, "when")]
-    is_temporal = not has_amount_verb and not cursor.has_question_mark
+    is_known_degree = cursor[-1].english == "know" and cursor[0].english == "how much"
+    is_known_degree &= not any(word.lemma in PUNCTUAL_VERBS for word in clause)
+    is_temporal = not has_amount_verb and not cursor.has_question_mark and not is_known_degree
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]) if is_temporal else None
 
 
@@ -76,6 +80,7 @@ def _choose_what_or_which(cursor: Cursor) -> Rewrite:
         return 1, [replace(word, english="which")]
     asks_name = word.english == "how" and any(each.lemma in ("txoma", "nomi") for each in cursor.words_after)
     asks_identity = word.english == "which" and cursor[1].is_a(Category.COPULA)
+    asks_identity &= not is_in_class(cursor[3], "clause_selectable_noun")
     if asks_name or (asks_identity and cursor[2].is_a(Category.POSSESSIVE, Category.NOUN)):
         return 1, [replace(word, english="what")]
     return None

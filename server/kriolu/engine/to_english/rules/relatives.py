@@ -1,6 +1,7 @@
 """Free relatives, embedded questions, and the uses of ki that are not an English relative pronoun."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
@@ -105,11 +106,15 @@ def _drop_plural_resumptive(cursor: Cursor) -> Rewrite:
 @define_rule(Category.RELATIVE)
 def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
     """manda-m reseta ki N ta kunpra-l -> send me the prescription and I will buy it"""
+    is_instruction = cursor[-2].english == "tell" and cursor[-1].has(Feature.FIRST) and cursor[1].english == "I"
     is_command = is_bare_dynamic_verb(cursor.words[0]) and not _is_embedded_question(cursor)
+    is_command |= is_instruction and cursor[-3].is_a(Category.BOUNDARY)
     is_promise = cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)
     may_have_gap = cursor[-1].is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE, Category.QUESTION)
     has_object = cursor[4].is_a(Category.OBJECT) and not cursor[4].has(Feature.FIRST, Feature.SECOND)
     has_object |= cursor[1].has(Feature.FIRST) and cursor[3].english in ("pay", "wait", "go", "come", "help")
+    has_object |= cursor[3].english in ("sleep", "fall asleep", "calm down", "get better")
+    has_object |= cursor[1].has(Feature.FIRST) and cursor[-2].is_a(Category.OBJECT) and cursor[-2].has(Feature.FIRST)
     if not is_command or not is_promise or (may_have_gap and not has_object) or cursor[-1].is_a(Category.SUBORDINATOR):
         return None
     conjunction = replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")
@@ -187,7 +192,7 @@ def _drop_resumptive_object(cursor: Cursor) -> Rewrite:
     theme = cursor.list_words(verb_offset + 2, end)
     if theme and cursor[verb_offset].english not in ("give", "send", "lend", "sell", "show"):
         return None
-    return end, [*cursor.list_words(0, verb_offset + 1), *theme, *([Word(Category.FIXED, "to")] if theme else [])]
+    return end, [*cursor.list_words(0, verb_offset + 1), *theme, *([Word(Category.ADVERB, "to")] if theme else [])]
 
 
 @define_rule(Category.PREPOSITION, lemmas={"ku", "pa"})
@@ -216,7 +221,31 @@ def _convert_meal_question(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(0, end), replace(cursor[end], english="eat"), meal]
 
 
+@define_rule(Category.VERB, english={"give", "send", "lend", "sell"})
+def _strand_recipient_preposition(cursor: Cursor) -> Rewrite:
+    """ómi ki bu bende karu -> the man that you sold the car to"""
+    is_relative = cursor[-1].is_a(Category.SUBJECT) and cursor[-2].is_a(Category.RELATIVE)
+    has_recipient_gap = is_relative and cursor[-3].is_a(Category.NOUN) and cursor[-3].has(Feature.PERSON)
+    end = skip_noun_phrase(cursor, 1)
+    has_theme = cursor[end - 1].is_a(Category.NOUN) and not cursor[end - 1].has(Feature.PERSON, Feature.TIME)
+    if not has_recipient_gap or not has_theme or cursor[end].is_a(Category.PREPOSITION):
+        return None
+    return end, [*cursor.list_words(0, end), Word(Category.ADVERB, "to")]
+
+
+@define_rule(Category.TONIC, english={"he"})
+def _drop_infinitive_resumptive(cursor: Cursor) -> Rewrite:
+    """N ka ten ningen pa N papia ku el -> I don't have anyone to talk with"""
+    has_antecedent = any(
+        word.english == "nobody" and link.lemma == "pa" for word, link in pairwise(cursor.words_before)
+    )
+    is_resumptive = has_antecedent and cursor[-1].english.endswith("with") and cursor[1].is_a(Category.BOUNDARY)
+    return (1, [convert_word(cursor[0], Category.FIXED, "")]) if is_resumptive else None
+
+
 RELATIVE_RULES = (
+    _strand_recipient_preposition,
+    _drop_infinitive_resumptive,
     _convert_meal_question,
     _convert_infinitive_relative,
     _convert_concessive_repetition,

@@ -48,7 +48,8 @@ def _convert_marked_lack(cursor: Cursor) -> Rewrite:
     """sa ta falta-m dôs mil -> I need two thousand; nada ka ta falta-bu -> you won't lack anything"""
     start = int(cursor[0].english == "nothing")
     verb_offset = skip_verb_particles(cursor, start)
-    if not is_clause_start(cursor) or cursor[verb_offset].lemma != "falta":
+    is_initial = is_clause_start(cursor, -(cursor[-1].english in ("only", "still")))
+    if not is_initial or cursor[verb_offset].lemma != "falta":
         return None
     if not cursor[verb_offset + 1].is_a(Category.OBJECT):
         return None
@@ -89,10 +90,11 @@ def _convert_remainder(cursor: Cursor) -> Rewrite:
     return end, [*subject, *adverbs, replace(verb, lemma="ten"), *amount, Word(Category.FIXED, "left")]
 
 
-@define_rule(Category.ADVERB, english={"still"})
+@define_rule(Category.ADVERB, english={"still", "only"})
 def _move_still_after_owner(cursor: Cursor) -> Rewrite:
     """inda falta-nu pinta -> we still need to paint, after the owner became the subject"""
-    return (2, [cursor[1], cursor[0]]) if cursor[1].is_a(Category.SUBJECT) and is_clause_start(cursor) else None
+    has_owner = cursor[1].is_a(Category.SUBJECT) and (cursor[0].english == "still" or cursor[2].english == "need")
+    return (2, [cursor[1], cursor[0]]) if has_owner and is_clause_start(cursor) else None
 
 
 REMAINDER_RULES = (

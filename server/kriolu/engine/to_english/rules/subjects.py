@@ -27,6 +27,8 @@ def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     is_fronted = word.english in FRONTED_ADVERBS and cursor[-1].is_a(
         *CLAUSE_OPENERS, Category.CONJUNCTION, Category.NOUN, Category.PRONOUN, Category.ADVERB
     )
+    if word.english == "ever" and cursor[1].has(Feature.PERFECT) and cursor[2].is_a(Category.SUBJECT):
+        return 3, [cursor[2], cursor[1], word.add_features(Feature.PREVERBAL)]
     subject_end = skip_noun_phrase(cursor, 1)
     has_noun_subject = subject_end > 1 and cursor[subject_end].is_a(*PREDICATE_STARTS)
     has_noun_subject &= not cursor[1].has(Feature.NEGATIVE)
@@ -100,6 +102,8 @@ def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
 @define_rule(Category.SUBJECT, english={"he", "we", "they"})
 def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
     """nha mai el sta -> nha mai sta"""
+    if cursor[-1].english.startswith("all of ") and not cursor[-2].is_a(Category.PREPOSITION, *VERBS):
+        return 1, []
     start = -1
     while cursor[start].is_a(*OBJECT_PARTS, Category.CONJUNCTION) and not cursor[start].has(Feature.TIME):
         start -= 1
@@ -107,9 +111,9 @@ def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
     if cursor[0].english == "we" and not any(word.is_a(Category.TONIC, Category.PRONOUN) for word in topic):
         return None
     is_person = any(word.has(Feature.PERSON) or word.is_a(Category.NAME, Category.TONIC) for word in topic)
-    is_person |= cursor[-1].english.startswith("all of ")
     is_plural = any(word.has(Feature.PLURAL) or word.is_a(Category.CONJUNCTION) for word in topic)
     agrees = is_plural == cursor[0].has(Feature.PLURAL) and not cursor[-1].is_a(Category.CONJUNCTION)
+    is_person &= not cursor[start].is_a(Category.QUESTION) or not cursor[start].has(Feature.QUANTIFIER)
     return (1, []) if is_person and agrees and cursor[start].is_a(*CLAUSE_OPENERS) else None
 
 

@@ -53,6 +53,11 @@ class Clause:
 def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     if is_in_class(verb.head, "clause_weather_verb") and not (parent.subject and parent.subject.is_a(Category.SUBJECT)):
         return False
+    is_weather_onset = verb.after.is_a(Category.VERB) and verb.after.head.english in ("rain", "drizzle", "snow")
+    is_outcome = verb.next.head.english == "the same" and opener.english == "but"
+    has_pronoun_subject = parent.subject is not None and parent.subject.is_a(Category.SUBJECT)
+    if is_weather_onset or (is_outcome and has_pronoun_subject):
+        return False
     has_thing_subject = (
         parent.subject is not None and parent.subject.is_a(Category.NOUN) and not parent.subject.has(Feature.PERSON)
     )
@@ -64,12 +69,18 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
             and has_thing_subject
             and not is_in_class(parent.subject.head, "venue", "equipped")
         )
-        is_existential = verb.head.lemma == "ten" and verb.find_word(Category.NEGATION) and is_missing
+        is_missing |= parent.verb.head.english == "live"
+        is_existential = verb.head.lemma == "ten" and (
+            (verb.find_word(Category.NEGATION) and is_missing)
+            or verb.after.head.lemma == "algen"
+            or parent.verb.head.english == "run out"
+        )
         return not is_existential and not (verb.head.lemma == "e" and not parent.verb.is_a(Category.COPULA))
     is_coordinated = opener.has(Feature.COORDINATING) or (
         opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR, Category.PREPOSITION)
     )
     is_impersonal = verb.head.english in IMPERSONAL_VERBS or verb.head.english == "have" or verb.is_a(Category.COPULA)
+    is_impersonal |= verb.head.english.startswith("belong")
     is_request = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.FIRST)
     is_request |= verb.head.english in ("go", "come") and verb.next.is_a(Category.VERB) and opener.english == ","
     is_command = may_be_command(verb) and (
@@ -129,7 +140,9 @@ def is_clearly_finite(verb: Chunk) -> bool:
 
 def may_be_command(verb: Chunk) -> bool:
     is_impersonal = verb.head.english in IMPERSONAL_VERBS or verb.head.has(Feature.MODAL, Feature.IMPERSONAL)
-    is_impersonal |= verb.head.lemma.startswith("e ") or is_subjectless_verb(verb)
+    is_impersonal |= (
+        verb.head.lemma.startswith("e ") or verb.head.english.startswith("belong") or is_subjectless_verb(verb)
+    )
     is_impersonal |= verb.after.head.english in IMPERSONAL_VERBS or any(
         chunk.has(Feature.PAST) for chunk in verb.iterate_backward()
     )

@@ -220,12 +220,13 @@ class _ClauseReader:
 
     def _complete_subjectless_clause(self, verb: Chunk, parent: Clause | None) -> None:
         clause = self._current
+        finite_parent = parent.parent if parent and parent.form is VerbForm.INFINITIVE else parent
         is_negated_report = (
-            parent
-            and parent.form is VerbForm.FINITE
-            and parent.is_main
+            finite_parent
+            and finite_parent.form is VerbForm.FINITE
+            and finite_parent.is_main
             and verb.find_word(Category.NEGATION)
-            and clause.opener.english in ("but", "and")
+            and (clause.opener.english in ("but", "and") or verb.find_word(Category.ADVERB))
         )
         if is_possession_verb(verb) or (verb.head.has(Feature.MODAL) and verb.after.head.english == "have"):
             clause.subject_kind = SubjectKind.EXISTENTIAL

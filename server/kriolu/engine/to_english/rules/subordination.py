@@ -1,0 +1,162 @@
+"""Result, concessive and elliptical clauses, and the nouns that head a free relative."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, skip_noun_phrase
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.words import COPULA, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
+
+
+@define_rule(english={"what", "that"})
+def _convert_result_clause(cursor: Cursor) -> Rewrite:
+    """N sta tan kansadu ki nen N ka djanta -> I am so tired that I didn't even have dinner"""
+    clause = cursor.list_clause_before()
+    if cursor[0].source.lower() != "ki" or not any(word.english in ("so", "so much", "so many") for word in clause):
+        return None
+    lacks_subject = cursor[1].is_a(*PREDICATE_STARTS) and cursor[-1].is_a(Category.ADJECTIVE, Category.OBJECT)
+    if cursor[1].lemma != "nen" and not lacks_subject:
+        return None
+    return 1, [convert_word(cursor[0], Category.COMPLEMENTIZER, "that")]
+
+
+@define_rule(Category.DEGREE, english={"so"})
+def _convert_stranded_degree(cursor: Cursor) -> Rewrite:
+    """nu kume tantu ki ... -> we ate so much that ..."""
+    is_stranded = cursor[1].is_a(Category.COMPLEMENTIZER)
+    return (1, [convert_word(cursor[0], Category.ADVERB, "so much")]) if is_stranded else None
+
+
+@define_rule(Category.NOUN, english={"thing"})
+def _convert_thing_relative(cursor: Cursor) -> Rewrite:
+    """N ka skese kuza ki bu faze -> I didn't forget what you did"""
+    is_object = cursor[-1].is_a(Category.VERB) and is_in_class(cursor[-1], "clause_embedding_verb")
+    has_clause = cursor[1].is_a(Category.RELATIVE) and skip_noun_phrase(cursor, 2) > 2
+    if not is_object or not has_clause or cursor[0].has(Feature.PLURAL):
+        return None
+    what = replace(convert_word(cursor[0], Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki")
+    return 2, [merge_sources(what, cursor[1])]
+
+
+@define_rule(Category.QUESTION, english={"where"})
+def _convert_relative_where(cursor: Cursor) -> Rewrite:
+    """ten un bar undi nu pode xinta? -> is there a bar where we can sit?"""
+    has_antecedent = is_in_class(cursor[-1], "clause_place_noun") or cursor[-1].english == "address"
+    if not has_antecedent or not cursor.has_question_mark or not cursor.find_previous(*VERBS):
+        return None
+    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "where")]
+
+
+@define_rule(Category.RELATIVE)
+def _convert_embedded_determiner(cursor: Cursor) -> Rewrite:
+    """ka bu fla ningen ki dia ki N ta txiga -> don't tell anyone what day I arrive"""
+    has_noun = cursor[1].is_a(Category.NOUN) and cursor[2].is_a(Category.RELATIVE)
+    if not has_noun or not any(word.english in ("tell", "ask", "know") for word in cursor.list_words(-2, 0)):
+        return None
+    return 1, [convert_word(cursor[0], Category.QUESTION, "what", Feature.QUANTIFIER, Feature.NOMINAL)]
+
+
+@define_rule(Category.SUBORDINATOR, english={"but"})
+def _convert_negative_ellipsis(cursor: Cursor) -> Rewrite:
+    """N ta kume pexi mas karni nau -> I eat fish but not meat"""
+    start = 1 + cursor[1].is_a(Category.PREPOSITION)
+    end = max(skip_noun_phrase(cursor, start), cursor.skip(start, Category.ADVERB))
+    is_denial = cursor[end].is_a(Category.PHRASE) and cursor[end].english == "no"
+    if end == start or not is_denial or not cursor[end + 1].is_a(Category.BOUNDARY):
+        return None
+    return end + 1, [cursor[0], convert_word(cursor[end], Category.FIXED, "not"), *cursor.list_words(1, end)]
+
+
+@define_rule(Category.ADVERB, english={"even"})
+def _expand_concessive_adjective(cursor: Cursor) -> Rewrite:
+    """mésmu duenti, N ta bai -> even though I am sick, I will go"""
+    offset = 2 + (cursor[2].english == ",")
+    subject, verb = cursor[offset], cursor[cursor.skip(offset + 1, Category.NEGATION)]
+    if cursor.index > 0 or not cursor[1].is_a(Category.ADJECTIVE) or not subject.is_a(Category.SUBJECT):
+        return None
+    is_past = is_bare_dynamic_verb(verb) or verb.has(Feature.PAST)
+    conjunction = convert_word(cursor[0], Category.SUBORDINATOR, "even though")
+    return 1, [conjunction, replace(subject, source=""), COPULA.add_features(Feature.PAST) if is_past else COPULA]
+
+
+@define_rule(Category.QUESTION, english={"why"})
+def _convert_rhetorical_why(cursor: Cursor) -> Rewrite:
+    """pamodi paga más? -> why pay more?"""
+    verb = cursor[1]
+    is_deliberate = is_in_class(verb, "clause_plan_verb", "clause_transitive_verb") or verb.english.startswith("pay")
+    if cursor.index > 0 or not is_bare_dynamic_verb(verb) or not is_deliberate or "ki" in cursor[0].source.split():
+        return None
+    return 2, [convert_word(cursor[0], Category.FIXED, "why"), verb.add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.QUESTION, english={"how"})
+def _convert_name_question(cursor: Cursor) -> Rewrite:
+    """modi ki txoma kel ómi ki ben? -> what is the name of the man who came?"""
+    start = cursor.skip(1, Category.RELATIVE, Category.MARKER) + 1
+    end = skip_noun_phrase(cursor, start)
+    if cursor[start - 1].lemma != "txoma" or end == start or not cursor[end].is_a(Category.RELATIVE):
+        return None
+    question = convert_word(cursor[0], Category.FIXED, "what is the name of")
+    head = cursor[start]
+    if head.lemma == "algen":
+        head = replace(convert_word(head, Category.NOUN, "person", Feature.PERSON, Feature.DEFINITE), lemma="")
+    return start + 1, [merge_sources(question, *cursor.list_words(1, start)), head]
+
+
+@define_rule(Category.QUESTION, lemmas={"kel ki"})
+def _convert_identified_relative(cursor: Cursor) -> Rewrite:
+    """kenha ki é kel ki sta la? -> who is the one who is there?"""
+    question = cursor.find_previous(Category.QUESTION)
+    if not cursor[-1].is_a(Category.COPULA) or question is None or question.english != "who":
+        return None
+    return 1, [
+        convert_word(cursor[0], Category.PRONOUN, "the one", Feature.PERSON),
+        Word(Category.RELATIVE, "that", "ki"),
+    ]
+
+
+@define_rule(Category.COPULA, lemmas={"e"})
+def _convert_exclusive_cleft(cursor: Cursor) -> Rewrite:
+    """é so bo ki sabe -> only you know"""
+    end = skip_noun_phrase(cursor, 2)
+    is_person = cursor[end - 1].is_a(Category.TONIC, Category.NAME) or cursor[2].is_a(*SPECIFIERS)
+    is_cleft = cursor[1].lemma == "so" and cursor[end].is_a(Category.RELATIVE) and cursor[-1].is_a(Category.BOUNDARY)
+    if not is_cleft or not is_person or cursor[2].lemma == "un" or not cursor[end + 1].is_a(*PREDICATE_STARTS):
+        return None
+    only = replace(convert_word(merge_sources(cursor[1], cursor[0]), Category.FIXED, "only"), lemma="")
+    return end + 1, [only, *cursor.list_words(2, end)]
+
+
+@define_rule(Category.VERB, english={"forgive", "excuse"})
+def _convert_apology_reason(cursor: Cursor) -> Rewrite:
+    """diskulpa-m pamodi N txiga tardi -> I am sorry that I arrived late"""
+    if not cursor[1].is_a(Category.OBJECT) or cursor[2].lemma != "pamodi" or cursor[3].english != "I":
+        return None
+    apology = merge_sources(convert_word(cursor[0], Category.PHRASE, "I am sorry"), cursor[1])
+    return (2, [apology]) if cursor[-1].is_a(Category.BOUNDARY) else None
+
+
+@define_rule(Category.PREPOSITION, english={"than", "more than", "less than"})
+def _convert_comparative_clause(cursor: Cursor) -> Rewrite:
+    """el ta papia más di ki el ta trabadja -> he talks more than he works"""
+    end = skip_noun_phrase(cursor, 1)
+    has_clause = end > 1 and cursor[end].is_a(Category.MARKER) and cursor.find_previous(Category.VERB) is not None
+    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, cursor[0].english)]) if has_clause else None
+
+
+SUBORDINATION_RULES = (
+    _convert_comparative_clause,
+    _convert_apology_reason,
+    _convert_result_clause,
+    _convert_stranded_degree,
+    _convert_identified_relative,
+    _convert_thing_relative,
+    _convert_relative_where,
+    _convert_embedded_determiner,
+    _convert_negative_ellipsis,
+    _expand_concessive_adjective,
+    _convert_rhetorical_why,
+    _convert_name_question,
+    _convert_exclusive_cleft,
+)
