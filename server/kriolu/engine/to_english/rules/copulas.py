@@ -143,7 +143,18 @@ def _convert_absence(cursor: Cursor) -> Rewrite:
     return None if is_predicated else (1, [replace(cursor[0], category=Category.VERB, english="have", lemma="ten")])
 
 
+@define_rule(Category.COPULA, lemmas={"sta"})
+def _convert_coordinated_infinitive(cursor: Cursor) -> Rewrite:
+    """N kre bai y sta ku es -> I want to go and be with them"""
+    if not cursor[-1].is_a(Category.CONJUNCTION) or cursor[0].has(Feature.PAST):
+        return None
+    verbs = [word for word in Cursor(cursor.words, cursor.index - 1).list_clause_before() if word.is_a(*VERBS)]
+    has_infinitive = len(verbs) == 2 and verbs[0].english in ("want", "prefer", "like", "need", "have to", "can")
+    return (1, [convert_word(cursor[0], Category.VERB, "be")]) if has_infinitive else None
+
+
 COPULA_RULES = (
+    _convert_coordinated_infinitive,
     _convert_absence,
     _insert_copula_after_pronoun,
     _insert_copula_in_verbless_sentence,

@@ -16,7 +16,8 @@ LANDMARK_PREPOSITIONS = ("next to", "beside", "behind", "in front of", "across f
 def _find_subject(cursor: Cursor) -> Word | None:
     """Return the first pronoun or noun of the clause, which may follow the verb in a question."""
     words = (*cursor.list_clause_before(), *cursor.list_clause_after())
-    return next((word for word in words if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME)), None)
+    nominals = (word for word in words if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME))
+    return next((word for word in nominals if word.english not in DURATION_NOUNS), None)
 
 
 def _is_inanimate(subject: Word) -> bool:
@@ -44,6 +45,7 @@ def _convert_location(cursor: Cursor) -> Rewrite:
         measure = [word for word in cursor.list_words(1, unit_offset + 1) if word.lemma != "a"]
         return unit_offset + 2, [copula, *measure, origin]
     is_belonging = any(word.is_a(Category.POSSESSIVE) for word in cursor.list_clause_before())
+    is_belonging |= is_in_class(subject, "portable_noun", "clothing")
     is_fixed = cursor[-1].has(Feature.IMPERFECTIVE) or is_in_class(subject, "building", "business")
     if is_belonging and not is_fixed and cursor[1].lemma == "na":
         return None

@@ -56,6 +56,8 @@ def _convert_probability(cursor: Cursor) -> Rewrite:
     is_state = verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE) or verb.lemma.startswith(("sta ", "tene"))
     is_state |= verb.english in ("cost", "know", "weigh") or (verb.lemma == "ten" and cursor[2].is_a(Category.NUMBER))
     is_state |= verb.lemma == "ser" and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
+    is_state |= verb.lemma == "ser" and cursor[2].lemma == "di"
+    is_state |= verb.english == "have" and cursor[2].is_a(Category.PARTICIPLE) and not cursor[-1].has(Feature.SECOND)
     is_state |= is_in_class(verb, "involuntary_verb") and verb.english not in ("rain", "need", "hurt", "be late")
     is_state |= verb.english == "have" and cursor[2].lemma.endswith("du") and not cursor[-1].has(Feature.SECOND)
     is_state |= verb.lemma == "sta" or (verb.english == "be" and cursor[2].has(Feature.IMPERFECTIVE))
@@ -114,7 +116,25 @@ def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
     return end + 1, [Word(Category.SUBJECT, "you"), *negation, merge_sources(active_verb, cursor[end - 1])]
 
 
+@define_rule(Category.CONJUNCTION, english={"and", "or"})
+def _continue_advice_or_wish(cursor: Cursor) -> Rewrite:
+    """é midjór bu durmi y bu ben manhan -> it is better for you to sleep and come tomorrow"""
+    if not cursor[2].is_a(Category.VERB) or cursor[2].has(Feature.PAST, Feature.STATIVE):
+        return None
+    openers = [word.english for word in cursor.words_before if word.is_a(Category.PHRASE, Category.FIXED)]
+    is_advice = cursor[1].is_a(Category.SUBJECT) and any(
+        each.endswith(f"for {cursor[1].english} to") for each in openers
+    )
+    is_wish = cursor[1].has(Feature.IMPERFECTIVE) and any(each.startswith("may ") for each in openers)
+    return (
+        (3, [cursor[0], merge_sources(cursor[2], cursor[1]).add_features(Feature.IMPERATIVE)])
+        if is_advice or is_wish
+        else None
+    )
+
+
 MODAL_RULES = (
+    _continue_advice_or_wish,
     _convert_negated_minimum,
     _convert_ability,
     _convert_possibility,

@@ -5,6 +5,8 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.linking_verbs import LINKING_VERB_RULES
 from kriolu.engine.to_english.rules.modals import MODAL_RULES
+from kriolu.engine.to_english.rules.motion_auxiliaries import MOTION_AUXILIARY_RULES
+from kriolu.engine.to_english.rules.passives import PASSIVE_RULES
 from kriolu.engine.to_english.rules.perfects import PERFECT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
@@ -54,7 +56,8 @@ def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
         and cursor[1].english.split(" ")[0] in ("find", "bear", "stand", "afford")
         and cursor[1].english not in ("find out", "stand up")
     )
-    if not (is_perceiving or is_searching):
+    is_numb = cursor[-1].is_a(Category.NEGATION) and cursor[1].english == "feel" and cursor[2].is_a(Category.POSSESSIVE)
+    if not (is_perceiving or is_searching or is_numb):
         return None
     tense_features = cursor[0].features & {Feature.PAST}
     return 1, [convert_word(cursor[0], Category.VERB, "can", Feature.MODAL, Feature.STATIVE, *tense_features)]
@@ -76,7 +79,10 @@ def _convert_swim(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"kreba"})
 def _convert_wish(cursor: Cursor) -> Rewrite:
     """N kreba un kafé -> I would like a coffee; N kreba staba la -> I wish I were there"""
-    if not cursor[-1].has(Feature.FIRST):
+    is_recollection = cursor[-2].english == "because" or (
+        cursor[-2].is_a(Category.RELATIVE) and cursor[-3].is_a(Category.NOUN)
+    )
+    if not cursor[-1].has(Feature.FIRST) or is_recollection:
         return None
     if cursor[1].lemma == "staba":
         wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
@@ -136,28 +142,6 @@ def _convert_recent_past(cursor: Cursor) -> Rewrite:
     ):
         return None
     return verb_offset, [PERFECT_MARKER, convert_word(cursor[0], Category.ADVERB, "just", Feature.PREVERBAL)]
-
-
-@define_rule(Category.VERB, lemmas={"bai", "ben"})
-def _convert_motion_future(cursor: Cursor) -> Rewrite:
-    """ta ba kume -> be going to eat; ta ben txobe -> will rain"""
-    is_suggestion = cursor[-2].is_a(Category.NEGATION) and cursor[-4].english == "why"
-    if is_suggestion or not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[1].is_a(*VERBS):
-        return None
-    words = (*cursor.list_clause_before(), *cursor.list_clause_after())
-    is_habit = any(word.has(Feature.HABITUAL) or word.english in ("every", "at night", "per") for word in words)
-    is_conditional = cursor[-1].has(Feature.PAST) and any(word.has(Feature.CONDITIONAL) for word in cursor.words)
-    if (is_habit and not any(word.has(Feature.FUTURE) for word in words)) or is_conditional:
-        return None
-    has_personal_subject = any(
-        word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) or word.english in ("how many people", "everyone")
-        for word in cursor.words_before
-    )
-    if cursor[0].lemma == "bai" or (
-        has_personal_subject and cursor[1].is_a(Category.VERB) and not cursor[0].has(Feature.PAST)
-    ):
-        return 1, [cursor[0].add_features(Feature.PROGRESSIVE)]
-    return 1, [convert_word(cursor[0], Category.MARKER, "", Feature.FUTURE)]
 
 
 @define_rule(Category.SUBJECT)
@@ -275,7 +259,8 @@ VERB_RULES = (
     _convert_custom,
     _convert_repetition,
     _convert_recent_past,
-    _convert_motion_future,
+    *MOTION_AUXILIARY_RULES,
+    *PASSIVE_RULES,
     _convert_introduction,
     _convert_naming_verb,
     _convert_imminence,

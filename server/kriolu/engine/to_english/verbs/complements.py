@@ -2,7 +2,7 @@
 
 from enum import Enum, auto
 
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS
 from kriolu.engine.to_english.words import VERBS, Category, Feature
@@ -46,24 +46,36 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     if governor.head.has(Feature.MODAL) or (is_auxiliary and not governor.is_a(Category.ADJECTIVE)):
         return VerbForm.GERUND if english.endswith(GERUND_IDIOM_ENDINGS) else VerbForm.BASE
     if verb.is_a(Category.PARTICIPLE) and not verb.find_word(Category.COPULA):
-        return VerbForm.INFINITIVE if english in PASSIVE_INFINITIVE_VERBS else VerbForm.PARTICIPLE
+        is_planned = (
+            english == "go" and governor.has(Feature.PROGRESSIVE) and not is_in_class(verb.head, "posture_verb")
+        )
+        return VerbForm.INFINITIVE if is_planned or english in PASSIVE_INFINITIVE_VERBS else VerbForm.PARTICIPLE
     if (
         verb.has(Feature.PERFECT)
         or (english == "seem" and verb.has(Feature.PAST))
         or (verb.head.lemma in ("e", "foi", "era") and verb.is_a(Category.COPULA))
     ):
         return None
+    return _choose_nonfinite_form(verb, governor)
+
+
+def _choose_nonfinite_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
+    english = governor.head.english
     if english == "go" and verb.head.english in OUTING_VERBS and not verb.next.is_nominal:
         return VerbForm.GERUND
     is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
     if english in GERUND_VERBS or english.rpartition(" ")[2] in GERUND_GOVERNORS:
         return VerbForm.GERUND
+    if english in ("first", "last") and governor.is_a(Category.ADJECTIVE):
+        governor.set_english(f"the {english}" if governor.before.is_a(Category.COPULA) else english)
+        return VerbForm.INFINITIVE
     if is_marked and english not in INFINITIVE_VERBS:
         return VerbForm.GERUND if governor.is_a(*VERBS, Category.FIXED) or governor.before.is_a(*VERBS) else None
     is_motion_command = english in ("go", "come") and governor.before.is_a(Category.BOUNDARY, Category.FIXED)
     is_motion_command |= (
         english in ("go", "come") and not governor.is_a(Category.FIXED) and governor.before.before.head.lemma == "pa"
     )
+    is_motion_command &= not governor.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
     return VerbForm.BASE if is_motion_command or english == "help" else VerbForm.INFINITIVE
 
 
@@ -132,4 +144,7 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
 
 def _follows_evaluation(chunk: Chunk) -> bool:
     """é más baratu kunpra di ki konpo -> it is cheaper to buy than to fix"""
-    return any(each.is_a(Category.ADJECTIVE) and each.next.is_a(Category.VERB) for each in chunk.iterate_backward())
+    return any(
+        each.is_a(Category.ADJECTIVE) and each.next.is_a(Category.VERB, Category.COPULA)
+        for each in chunk.iterate_backward()
+    )

@@ -11,7 +11,7 @@ from kriolu.engine.to_english.verbs.future_cues import (
     is_repetition,
     is_single_event,
 )
-from kriolu.engine.to_english.verbs.habit_cues import is_habit
+from kriolu.engine.to_english.verbs.habit_cues import is_habit, is_present_attitude
 from kriolu.engine.to_english.verbs.time_cues import has_time_cue, list_clause_words
 from kriolu.engine.to_english.words import Category, Feature
 
@@ -27,6 +27,7 @@ def is_planned_motion(clause: Clause) -> bool:
         for word in list_clause_words(clause)
     )
     is_personal = has_pronoun_subject(clause) or clause.opener.english in ("who", "how many people")
+    is_personal |= clause.has_compound_subject and has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
     is_personal |= clause.opener.is_a(Category.COMPLEMENTIZER) or verb.next.head.english in ("now", "soon", "right now")
     is_personal |= (
         clause.subject is not None and clause.subject.head.has(Feature.PERSON) and verb.next.is_a(Category.OBJECT)
@@ -44,7 +45,7 @@ def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return _is_lasting_promise(clause)
     is_suggestion = clause.opener.english == "why" and verb.find_word(Category.NEGATION) is not None
     is_method = clause.opener.english == "how" and (verb.has(Feature.PASSIVE) or verb.head.english in ("go", "get"))
-    if is_suggestion or is_method or is_habit(clause, clauses):
+    if is_suggestion or is_method or is_present_attitude(clause) or is_habit(clause, clauses):
         return False
     is_signaled = has_future_context(clause, clauses) or is_repetition(clause) or is_planned_motion(clause)
     return is_signaled or is_single_event(clause) or is_future_state(clause)

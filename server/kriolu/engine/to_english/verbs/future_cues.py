@@ -20,7 +20,19 @@ FEELING_VERBS = SEMANTIC_CLASSES["feeling_verb"]
 # Negated, with a subject other than the speaker, these describe a habit.
 HABITUAL_REFUSALS = frozenset({"pay", "give", "call", "help", "answer", "send", "tell", "lend", "ask", "explain"})
 REACTION_VERBS = frozenset(
-    {"remember", "think", "cry", "feel", "laugh", "cough", "get seasick", "get angry", "get tired"}
+    {
+        "remember",
+        "think",
+        "cry",
+        "feel",
+        "laugh",
+        "cough",
+        "get seasick",
+        "get angry",
+        "get tired",
+        "get sleepy",
+        "get hungry",
+    }
 )
 PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear", "be sure", "bet", "seem", "guarantee", "decide"})
 # English has no progressive or "used to" form of these.
@@ -39,7 +51,8 @@ def is_future_state(clause: Clause) -> bool:
     is_possession &= not any(word.english == "left" for word in list_clause_words(clause))
     is_forecast = clause.verb.head.english == "rain" and clause.verb.next.is_a(Category.BOUNDARY)
     is_outcome = any(word.lemma in ("ser", "sta") and word.is_a(Category.COPULA) for word in clause.verb.words) or (
-        clause.verb.after.head.english in ("ready", "closed") and clause.verb.head.lemma.startswith("fika")
+        clause.verb.head.lemma.startswith("fika")
+        and any(word.english in ("ready", "closed", "finished") for word in clause.verb.after.words)
     )
     is_outcome |= clause.verb.head.english == "be ready" or (
         clause.subject is clause.verb.next and clause.verb.head.english == "come"
@@ -82,6 +95,7 @@ def has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
         if other.opener.has(Feature.IRREALIS)
         and other.opener.english not in ("even if", "every time")
         and not other.verb.has(Feature.IMPERFECTIVE)
+        and not (other.opener.english == "when" and other.verb.words[0].lemma == "sa ta")
     ]
     is_attitude = clause.verb.head.english in ("like", "love", "hate", "prefer")
     is_conditional = clause.is_main and any(
@@ -108,8 +122,10 @@ def is_single_event(clause: Clause) -> bool:
     """Return whether a verb with "ta" and no time adverb is more likely a promise than a habit."""
     verb, opener = clause.verb, clause.opener
     is_novelty = verb.next.has(Feature.INDEFINITE) and any(word.english == "new" for word in verb.next.words)
+    is_detained = verb.head.lemma.startswith("sai") and any(word.lemma == "sen" for word in list_clause_words(clause))
+    is_detained &= clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
-    if _is_instructed_result(clause) or _is_expected_delay(clause):
+    if is_detained or _is_instructed_result(clause) or _is_expected_delay(clause):
         return True
     if (
         (is_asked_when or is_novelty or _is_prediction(clause))
@@ -151,7 +167,7 @@ def is_state(clause: Clause) -> bool:
         english in STATE_VERBS
         or english.startswith(("smell of", "taste of"))
         or (english.startswith("be ") and english != "be born")
-        or (clause.verb.head.lemma == "parse" and english.startswith("look"))
+        or (clause.verb.head.lemma.startswith("parse") and english.startswith("look"))
     )
 
 
@@ -235,4 +251,11 @@ def _is_prediction(clause: Clause) -> bool:
     is_prohibition &= clause.verb.next.head.has(Feature.SECOND)
     is_result = clause.opener.is_a(Category.BOUNDARY, Category.CONJUNCTION)
     is_warning = (parent.form is VerbForm.IMPERATIVE or is_prohibition) and is_result
-    return is_expected or is_announced or is_warning or clause.opener.english == "otherwise"
+    is_relief = (
+        parent.verb.head.english == "can" and parent.subject is not None and parent.subject.head.has(Feature.SECOND)
+    )
+    is_relief &= clause.opener.english == "," and clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    is_alternative = clause.opener.english == "or" and parent.verb.has(Feature.PROGRESSIVE)
+    return (
+        is_expected or is_announced or is_warning or is_relief or is_alternative or clause.opener.english == "otherwise"
+    )

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from itertools import pairwise
 
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
@@ -15,14 +16,29 @@ GENERIC_TIMES = frozenset(
 RESTRICTIVE_ADVERBS = frozenset({"only", "even"})
 DEGREE_ADVERBS = frozenset({"a lot", "little", "too much", "well", "badly", "better"})
 DISPOSITION_STATES = ("understand", "prefer", "like", "hate")
+APPRAISAL_VERBS = ("like", "love", "hate", "listen", "hear", "understand", "believe", "care", "pay attention")
+SYMPTOM_NOUNS = ("pain", "ache", "allergy", "heartburn", "nausea")
 # These describe an ability or a lasting arrangement.
 DISPOSITION_VERBS = ("get along", "share", "advise", "recommend", "bite", "be in charge")
+
+
+def is_present_attitude(clause: Clause) -> bool:
+    """bu ta prifiri bai manhan? -> do you prefer to go tomorrow?; a time cue belongs to the complement"""
+    head = clause.verb.head
+    is_need = head.english == "need" and clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    is_need &= clause.parent is None or not clause.parent.opener.has(Feature.IRREALIS)
+    is_undated = not has_time_cue(clause, Feature.FUTURE)
+    is_performative = head.lemma.startswith("manda") and head.lemma.endswith("mantenha")
+    is_performative |= head.english in ("apologize", "thank", "wish") and clause.is_main
+    is_near_miss = any(word.english == "almost" for word in (*clause.verb.words, clause.verb.previous.head))
+    return head.english in ("prefer", "mind", "seem") or (is_undated and (is_need or is_performative or is_near_miss))
 
 
 def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """nu ta paga mil pur mês -> we pay a thousand a month"""
     words = list_clause_words(clause)
     is_dated = any(word.english.startswith(("today", "tonight", "this ")) for word in words)
+    is_dated &= not (clause.opener.english == "and" and any(word.english == "still" for word in clause.verb.words))
     if is_dated or has_time_cue(clause, Feature.FUTURE):
         return False
     if any(other.opener.has(Feature.CONDITIONAL) for other in clauses):
@@ -34,6 +50,7 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     )
     is_local_custom = clause.subject is not None and (
         clause.subject.previous.head.english == "here"
+        or (clause.subject.previous.head.english == "there" and _describes_place(clause))
         or (clause.subject.previous.head.english == "now" and clause.subject.head.english in ("he", "she", "they"))
     )
     is_disposition = clause.verb.head.english.startswith(DISPOSITION_VERBS) and not (
@@ -43,12 +60,62 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_disposition |= is_negated and clause.verb.head.english in ("hear", "see") and not clause.verb.next.is_nominal
     is_disposition |= not is_negated and not clause.is_inverted and any(word.english == "still" for word in words)
     is_disposition |= clause.verb.head.english == "say" and clause.verb.next.is_a(Category.COMPLEMENTIZER)
-    is_disposition |= clause.verb.head.english.startswith(("live", "work", "wear")) and any(
+    is_disposition |= clause.verb.head.english.startswith(("live", "work", "wear", "earn")) and any(
         word.english == "now" for word in words
     )
     is_disposition |= clause.opener.lemma == "modi" and clause.verb.head.lemma == "txoma"
     is_explicit = has_rate or has_generic_time or is_local_custom or is_disposition
-    return is_explicit or _is_restricted(clause, clauses) or _is_characterizing(clause, clauses)
+    is_explicit |= _is_routine(clause) or _is_general_object(clause)
+    return (
+        is_explicit
+        or _continues_habit(clause, clauses)
+        or _is_restricted(clause, clauses)
+        or _is_characterizing(clause, clauses)
+    )
+
+
+def _describes_place(clause: Clause) -> bool:
+    """la bu ta kume dretu -> there you eat well"""
+    is_generic = clause.subject is not None and clause.subject.head.english == "they"
+    return is_generic or any(word.english in DEGREE_ADVERBS for word in list_clause_words(clause))
+
+
+def _is_routine(clause: Clause) -> bool:
+    """N ta leba un óra pa txiga -> I take an hour to arrive; dja el ta papia -> he already talks"""
+    verb = clause.verb
+    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    is_commute = verb.head.english == "take" and (
+        verb.next.head.english in ("hour", "minute") or (verb.next.is_plural and is_in_class(verb.next.head, "vehicle"))
+    )
+    is_occupation = verb.head.english in ("take care of", "look after") and (
+        verb.next.has(Feature.INDEFINITE) or verb.next.head.english == "someone"
+    )
+    is_imminent = verb.head.english.partition(" ")[0] in SEMANTIC_CLASSES["imminent_verb"]
+    is_milestone = verb.has(Feature.PERFECT) and not is_speaker and not is_imminent
+    has_hours = any(
+        chunk.head.lemma == "di" and chunk.next.next.head.lemma == "ti" and chunk.next.is_a(Category.NUMBER)
+        for chunk in verb.iterate_forward()
+    )
+    is_symptom = verb.head.english == "give" and verb.next.next.head.english.endswith(SYMPTOM_NOUNS)
+    is_frequent = not is_speaker and verb.next.is_a(Category.NOUN) and verb.next.words[0].lemma == "txeu"
+    is_frequent &= verb.head.english in ("tell", "say", "make", "ask")
+    is_undated = not has_time_cue(clause, Feature.SCHEDULED) or has_hours
+    return is_undated and (is_commute or is_occupation or is_milestone or has_hours or is_symptom or is_frequent)
+
+
+def _is_general_object(clause: Clause) -> bool:
+    """N gosta di kel ki N ta faze -> I like what I do"""
+    parent = clause.parent
+    return (
+        clause.opener.english == "what" and parent is not None and parent.verb.head.english.startswith(APPRAISAL_VERBS)
+    )
+
+
+def _continues_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """la bu ta kume dretu y bu ta paga poku -> there you eat well and you pay little"""
+    parent = clause.parent
+    is_coordinated = parent is not None and clause.opener.english == "and" and parent.verb.has(Feature.IMPERFECTIVE)
+    return is_coordinated and not has_time_cue(clause, Feature.SCHEDULED) and is_habit(parent or clause, clauses)
 
 
 def _is_characterizing(clause: Clause, clauses: Sequence[Clause]) -> bool:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import takewhile
 
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
@@ -48,18 +49,23 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
             if _has_negative_word_before_verb(clause):
                 verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
             elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(
-                Feature.STATIVE, Feature.IMPERFECTIVE
+                Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE
             ):
-                no_longer = Word(Category.ADVERB, "no longer", features=frozenset({Feature.HABITUAL}), source="dja ka")
-                kept_words = (
-                    word for word in verb.words if not word.has(Feature.PERFECT) and not word.is_a(Category.NEGATION)
-                )
-                verb.words = [no_longer, *kept_words]
+                _use_no_longer(verb)
         elif verb.has(Feature.NEGATIVE) or (clause.subject and clause.subject.has(Feature.NEGATIVE)):
             _use_polarity_forms(verb)
     for chunk in chunks:
         if chunk.head.english == "without":
             _use_polarity_forms(chunk)
+
+
+def _use_no_longer(verb: Chunk) -> None:
+    """dja N ka ta fuma -> I no longer smoke"""
+    no_longer = Word(Category.ADVERB, "no longer", features=frozenset({Feature.HABITUAL}), source="dja ka")
+    kept_words = (word for word in verb.words if not word.has(Feature.PERFECT) and not word.is_a(Category.NEGATION))
+    verb.words = [no_longer, *kept_words]
+    for chunk in takewhile(lambda chunk: not chunk.is_a(*SCOPE_ENDS), verb.iterate_forward()):
+        chunk.is_hidden |= chunk.head.english == "anymore"
 
 
 def _is_negative_existential(clause: Clause) -> bool:

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.verbs.complements import VerbForm
-from kriolu.engine.to_english.verbs.future_cues import is_indirect_question
+from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS, is_indirect_question
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
 
@@ -29,7 +29,12 @@ def is_prospective(clause: Clause) -> bool:
 def is_past_belief(clause: Clause) -> bool:
     """N pensa ma bu sta li -> I thought that you were here"""
     parent = clause.parent
-    if parent is None or not clause.opener.is_a(Category.COMPLEMENTIZER):
+    if parent is None:
+        return False
+    if clause.opener.is_a(Category.QUESTION) or clause.opener.has(Feature.CONDITIONAL):
+        is_asked = parent.verb.head.english == "ask" and is_completed(parent) and not parent.verb.has(Feature.PERFECT)
+        return is_asked and clause.verb.has(Feature.PROGRESSIVE)
+    if not clause.opener.is_a(Category.COMPLEMENTIZER):
         return False
     is_past_knowledge = parent.verb.head.english == "know" and clause.verb.has(*ONGOING_FEATURES)
     return (parent.verb.head.lemma.startswith(BELIEF_VERBS) or is_past_knowledge) and is_completed(parent)
@@ -38,6 +43,26 @@ def is_past_belief(clause: Clause) -> bool:
 def precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """kantu N txiga, dja el bai -> when I arrived, he had already gone"""
     return clause.is_main and any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses)
+
+
+def is_background_action(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """kantu N txiga, es sa ta kume -> when I arrived, they were eating"""
+    is_state = clause.verb.has(Feature.TEMPORARY) or clause.verb.head.lemma.startswith("sta ")
+    is_ongoing = clause.verb.has(Feature.PROGRESSIVE) or (is_state and not clause.verb.has(Feature.IMPERFECTIVE))
+    return (
+        is_ongoing
+        and clause.is_main
+        and clause.opener.english not in ("but", "and")
+        and not any(word.english in ("now", "today") for word in list_clause_words(clause))
+        and any(
+            other.opener.source.lower() == "kantu"
+            and other.opener.english == "when"
+            and is_completed(other)
+            and (other is clause.parent or not other.verb.has(Feature.STATIVE))
+            and (other is clause.parent or other.parent is clause)
+            for other in clauses
+        )
+    )
 
 
 def has_past_frame(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -61,7 +86,11 @@ def is_past_counterfactual(clause: Clause) -> bool:
     """si N sabeba -> if I had known"""
     is_condition = clause.opener.has(Feature.CONDITIONAL) and not is_indirect_question(clause)
     is_informed = clause.verb.head.english in ("know", "tell", "warn", "say", "listen", "let know", "ask")
-    return is_condition and is_informed and clause.verb.has(Feature.PAST)
+    if not is_condition or not clause.verb.has(Feature.PAST):
+        return False
+    is_event = not clause.verb.has(*ONGOING_FEATURES) and clause.verb.head.english not in ROUTINE_VERBS
+    is_dated = any(word.english in ("earlier", "on time", "in time", "yesterday") for word in list_clause_words(clause))
+    return is_informed or (is_event and (is_dated or clause.verb.find_word(Category.NEGATION) is not None))
 
 
 def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -76,6 +105,8 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return True
     if english == "cost":
         return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
+    if english == "know" and clause.opener.english == "how":
+        return any(other.parent is clause and other.verb.has(Feature.PAST) for other in clauses)
     if english == "know" and any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses):
         return clause.is_main and verb.head.lemma == "konxe"
     if verb.head.english.startswith("be enough") and verb.head.lemma.startswith("txiga"):
@@ -88,6 +119,12 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
 def _continues_past_event(clause: Clause) -> bool:
     verb, english = clause.verb, clause.verb.head.english.partition(" ")[0]
     parent = find_finite_parent(clause)
+    is_negated = verb.find_word(Category.NEGATION) is not None
+    if parent is not None and parent.verb.has(Feature.PAST) and is_negated and not has_time_cue(clause, Feature.FUTURE):
+        is_consequence = parent.verb.has(Feature.TEMPORARY) and clause.opener.english in (",", "and", "so")
+        is_obstacle = clause.opener.english == "but" and is_past_intention(parent)
+        if (english == "can" and is_consequence) or (english in ("can", "have") and is_obstacle):
+            return True
     if (
         parent is None
         or not is_completed(parent)
@@ -96,7 +133,6 @@ def _continues_past_event(clause: Clause) -> bool:
         return False
     if english in ("remember", "believe", "agree") or verb.head.english == "be worth it":
         return clause.opener.english in ("and", "but", "because")
-    is_negated = verb.find_word(Category.NEGATION) is not None
     if english == "like":
         return clause.opener.english in ("and", "but") and not verb.after.is_a(*VERBS)
     return english in ("want", "can") and is_negated and clause.opener.english == "but"
@@ -134,8 +170,10 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_wish = verb.head.english in ("like", "love", "prefer") and verb.after.is_a(*VERBS, Category.PREPOSITION)
     if is_wish or clause.opener.is_a(Category.COMPLEMENTIZER):
         return True
-    if has_time_cue(clause, Feature.PAST, Feature.HABITUAL) or any(other.opener.english == "when" for other in clauses):
+    if has_time_cue(clause, Feature.PAST) or any(other.opener.english == "when" for other in clauses):
         return False
+    if has_time_cue(clause, Feature.HABITUAL):
+        return is_in_class(verb.head, "disavowed_verb") and any(word.english == "never" for word in verb.words)
     chunks = [*verb.iterate_backward(), *verb.iterate_forward()]
     has_supposition = any(
         (
@@ -145,6 +183,7 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
         or (chunk.head.english == "place" and chunk.find_word(Category.POSSESSIVE))
         for chunk in chunks
     )
+    has_supposition |= verb.head.english in ("want", "cost") and verb.after.is_a(*VERBS)
     is_sacrifice = verb.next.head.english == "everything" and verb.next.next.head.lemma == "pa"
     is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser"))
     is_dilemma = clause.opener.english == "what" and clause.parent is not None
@@ -162,6 +201,8 @@ def is_experience(clause: Clause) -> bool:
     """N nunka ka bai -> I have never gone"""
     verb = clause.verb
     words = list_clause_words(clause)
+    if verb.head.english in ("think", "imagine", "expect", "dream") and verb.next.is_a(Category.COMPLEMENTIZER):
+        return False
     is_negative = verb.find_word(Category.NEGATION) is not None or verb.has(Feature.NEGATIVE)
     if is_negative and any(
         word.lemma in ("inda", "nunka", "ti inda") or word.english in ("so far", "until now") for word in words

@@ -8,14 +8,23 @@ from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.future_choice import is_future, is_planned_motion
 from kriolu.engine.to_english.verbs.future_cues import (
     PRESENT_VERBS,
+    ROUTINE_VERBS,
     STATE_VERBS,
     has_future_context,
     is_indirect_question,
     is_repetition,
     is_state,
 )
+from kriolu.engine.to_english.verbs.mood_cues import (
+    continues_command,
+    has_generic_subject,
+    is_future_step,
+    is_performative,
+    is_subjunctive,
+)
 from kriolu.engine.to_english.verbs.past_cues import (
     has_past_frame,
+    is_background_action,
     is_completed,
     is_experience,
     is_first_occurrence,
@@ -30,13 +39,14 @@ from kriolu.engine.to_english.verbs.past_cues import (
     precedes_past_event,
 )
 from kriolu.engine.to_english.verbs.time_cues import (
-    find_finite_parent,
     has_starting_point,
     has_time_cue,
     list_clause_words,
 )
 from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
+CURRENT_PERIODS = frozenset({"all day", "all week", "all morning", "all afternoon"})
+COUNTING_ORDINALS = frozenset({"first", "second", "third", "fourth", "fifth"})
 PAST_ERAS = frozenset({"back then", "long ago", "in the old days", "formerly", "in the past", "at that time"})
 
 # "ka ta paraba" is "wouldn't stop", and "ka ta odjaba" is "couldn't see".
@@ -55,9 +65,12 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb = clause.verb
     is_past = verb.has(Feature.PAST) or is_past_belief(clause)
     is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
+    is_stative |= verb.head.english == "owe"
+    is_past |= is_background_action(clause, clauses)
     is_starting_point = clause.opener.lemma.startswith("desdi") and not verb.has(
         Feature.IMPERFECTIVE, Feature.PROGRESSIVE
     )
+    is_starting_point &= not clause.opener.is_a(Category.QUESTION)
     if is_starting_point or _is_correlative(clause):
         return Tense(is_past or is_starting_point)
     if has_time_cue(clause, Feature.DURATION) and verb.head.english != "should" and _is_continuing(clause):
@@ -101,7 +114,11 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
         return Tense(modal="would" if is_past else "will")
     marker_sources = " ".join(word.source.lower() for word in clause.verb.words if word.is_a(Category.MARKER))
     is_predicted = marker_sources.startswith("ta sta")
-    is_perfect = any(word.has(Feature.PERFECT) and word.source.lower().startswith("ten") for word in clause.verb.words)
+    is_perfect = any(
+        word.has(Feature.PERFECT) and (word.source.lower().startswith("ten") or word.lemma == "anda")
+        for word in clause.verb.words
+    )
+    is_perfect |= not is_past and not is_predicted and _has_current_period(clause)
     return Tense(is_past, "will" if is_predicted and not is_past else None, is_perfect, not is_state(clause))
 
 
@@ -131,8 +148,12 @@ def _spans_current_period(clause: Clause) -> bool:
     """sta nubladu dia interu -> it has been cloudy all day"""
     state = clause.verb.next
     is_condition = state.is_a(Category.ADJECTIVE) and state.head.english not in ("open", "closed", "free")
-    is_undated = not has_time_cue(clause, Feature.FUTURE, Feature.PAST, Feature.HABITUAL, Feature.SCHEDULED)
-    return is_condition and state.next.head.english in ("all day", "all week", "all morning") and is_undated
+    return is_condition and _has_current_period(clause)
+
+
+def _has_current_period(clause: Clause) -> bool:
+    has_period = any(word.english in CURRENT_PERIODS for word in list_clause_words(clause))
+    return has_period and not has_time_cue(clause, Feature.FUTURE, Feature.PAST, Feature.HABITUAL, Feature.SCHEDULED)
 
 
 def _has_future_delay(clause: Clause) -> bool:
@@ -156,8 +177,11 @@ def _is_continuing(clause: Clause) -> bool:
 def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if is_past_intention(clause):
         return Tense(is_past=True, is_progressive=True)
+    if _is_compared_expectation(clause) or _is_discovered_habit(clause):
+        return Tense(is_past=True)
     if is_hypothetical(clause, clauses):
-        return Tense(modal="would", is_perfect=any(map(is_past_counterfactual, clauses)))
+        is_current = any(word.english in ("now", "today", "like this") for word in list_clause_words(clause))
+        return Tense(modal="would", is_perfect=not is_current and any(map(is_past_counterfactual, clauses)))
     if clause.verb.find_word(Category.NEGATION) and clause.verb.head.english in NEGATED_PAST_MODALS:
         return Tense(modal=NEGATED_PAST_MODALS[clause.verb.head.english])
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
@@ -170,19 +194,36 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
     return Tense(is_past=True, modal="used to")
 
 
+def _is_compared_expectation(clause: Clause) -> bool:
+    """más fásil di ki N ta speraba -> easier than I expected"""
+    return clause.subject is not None and clause.subject.previous.head.english.endswith("than")
+
+
+def _is_discovered_habit(clause: Clause) -> bool:
+    """N ka sabeba ma bu ta fuma -> I didn't know that you smoked"""
+    is_known = clause.parent is not None and clause.parent.verb.head.english == "know"
+    is_routine = clause.verb.head.english in ROUTINE_VERBS or is_state(clause)
+    return is_known and is_routine and not clause.verb.has(Feature.PAST) and not has_time_cue(clause, Feature.FUTURE)
+
+
 def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     parent = clause.parent
-    if (clause.opener.has(Feature.IRREALIS) or clause.opener.english == "while") and not is_indirect_question(clause):
+    is_time_clause = clause.opener.english in ("while", "when") and clause.opener.is_a(Category.SUBORDINATOR)
+    is_time_clause &= parent is None or parent.verb.head.english not in ("know", "ask", "tell", "say")
+    if (clause.opener.has(Feature.IRREALIS) or is_time_clause) and not is_indirect_question(clause):
         return Tense()
     if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
         return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
-    if is_first_occurrence(clause) and any(word.english == "first" for word in (parent or clause).verb.next.words):
+    if is_first_occurrence(clause) and any(
+        word.english in COUNTING_ORDINALS for word in (parent or clause).verb.next.words
+    ):
         return Tense(is_perfect=True)
     if clause.is_inverted and clause.opener.english in ("what", "which") and _is_deliberation(clause):
         return Tense(modal="should")
     if not is_future(clause, clauses):
         return Tense()
     is_arranged = is_planned_motion(clause) and not has_future_context(clause, clauses) and not is_repetition(clause)
+    is_arranged &= not (parent is not None and parent.form is VerbForm.IMPERATIVE and clause.opener.english == "and")
     return Tense(is_progressive=True) if is_arranged else Tense(modal="will")
 
 
@@ -201,11 +242,13 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
         is_pending = clause.opener.has(Feature.CONDITIONAL) or clause.opener.english == "for when"
-        is_pending |= any(other.verb.has(Feature.FUTURE) for other in clauses)
+        is_pending |= any(other.verb.has(Feature.FUTURE) or other.verb.head.english == "postpone" for other in clauses)
         return Tense(is_past=has_past_main_clause and not is_pending)
-    if _is_performative(clause) or _continues_command(clause):
+    if is_performative(clause) or continues_command(clause):
         return Tense(is_past)
-    if _is_subjunctive(clause):
+    if not is_past and is_future_step(clause, clauses):
+        return Tense()
+    if is_subjunctive(clause):
         return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
     is_destination = clause.opener.english == "where" and parent is not None and parent.verb.head.english == "go"
     is_universal = (
@@ -213,12 +256,13 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         and clause.subject is not None
         and clause.subject.previous.previous.head.english in ("everything", "anything")
     )
-    is_universal |= clause.subject_kind is SubjectKind.SHARED and _has_generic_subject(clause)
+    is_universal |= clause.subject_kind is SubjectKind.SHARED and has_generic_subject(clause)
     if (clause.opener.english in ("when", "after") or is_universal or is_destination) and any(
         other.is_main and is_prospective(other) for other in clauses
     ):
         return Tense(is_past)
     is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
+    is_coordinated &= clause.opener.english != "what"
     if parent and is_coordinated and parent.form is VerbForm.FINITE and not parent.verb.has(Feature.STATIVE):
         return (
             replace(choose_tense(parent, clauses), is_progressive=False, is_perfect=False, modal=None)
@@ -226,41 +270,3 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
             else Tense(is_past=True)
         )
     return Tense(is_past, is_perfect=True) if is_experience(clause) else Tense(is_past=True)
-
-
-def _has_generic_subject(clause: Clause) -> bool:
-    return clause.subject is not None and clause.subject.head.english in ("everyone", "everybody", "anyone")
-
-
-def _continues_command(clause: Clause) -> bool:
-    """djobe présu y dipôs bu fla-m -> look at the price and then you tell me"""
-    parent, subject = find_finite_parent(clause), clause.subject
-    if parent is None or subject is None or parent.form is not VerbForm.IMPERATIVE:
-        return False
-    return subject.head.english in ("you", "we") and subject.previous.head.english in ("then", "and then", "and")
-
-
-def _is_performative(clause: Clause) -> bool:
-    """el manda mantenha -> he sends his regards"""
-    verb = clause.verb
-    if verb.head.english == "see" and verb.next.is_a(Category.COMPLEMENTIZER) and clause.subject is not None:
-        state = verb.next.next.after
-        return clause.subject.head.english == "I" and state.has(Feature.STATIVE) and not state.has(Feature.PAST)
-    return (verb.head.english == "regret" or verb.head.lemma.startswith("manda mantenha")) and not has_time_cue(
-        clause, Feature.PAST
-    )
-
-
-def _is_subjunctive(clause: Clause) -> bool:
-    """talvês N bai manhan -> maybe I will go tomorrow; a bare verb in a wish or a guess is not past"""
-    words = {word.english for word in list_clause_words(clause)}
-    is_guess = "maybe" in words and has_time_cue(clause, Feature.FUTURE)
-    is_wished = (
-        clause.parent is not None and clause.parent.verb.previous.head.english.startswith("may ") and not clause.is_main
-    )
-    return (
-        is_guess
-        or is_wished
-        or "hopefully" in words
-        or (clause.subject is not None and clause.subject.head.english == "whoever")
-    )

@@ -11,7 +11,8 @@ def list_clause_words(clause: Clause) -> list[Word]:
         for chunk in chunks:
             if chunk.is_a(*CLAUSE_OPENERS) and not (chunk.head.english == "," and chunk.previous.is_a(Category.ADVERB)):
                 break
-            words.extend(chunk.words)
+            if not (chunk.is_a(Category.ADVERB) and chunk.has(Feature.PAST) and chunk.previous.head.lemma == "pa"):
+                words.extend(chunk.words)
     return words
 
 
@@ -36,7 +37,11 @@ def has_starting_point(clause: Clause) -> bool:
 
 def has_time_cue(clause: Clause, *features: Feature) -> bool:
     words = list_clause_words(clause)
-    if clause.opener.is_a(Category.QUESTION) and Feature.DURATION in features and clause.opener.has(Feature.DURATION):
+    if (
+        clause.opener.is_a(Category.QUESTION)
+        and Feature.DURATION in features
+        and (clause.opener.has(Feature.DURATION) or clause.opener.english.startswith("since"))
+    ):
         return True
     if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
         return True

@@ -21,7 +21,7 @@ from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
 from kriolu.engine.to_english.verbs.future_cues import is_state
 from kriolu.engine.to_english.verbs.tense import choose_tense
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
-from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
 PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
@@ -48,7 +48,12 @@ FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "
 def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreement:
     if subject is None:
         return Agreement.THIRD_SINGULAR
-    if is_compound or subject.is_plural or subject.head.english == "you":
+    if (
+        is_compound
+        or subject.is_plural
+        or subject.head.english in ("you", "both")
+        or subject.head.english.endswith(" people")
+    ):
         return Agreement.OTHER
     is_speaker = subject.head.english == "I" and not subject.next.is_a(Category.RELATIVE)
     return Agreement.FIRST_SINGULAR if is_speaker else Agreement.THIRD_SINGULAR
@@ -80,6 +85,8 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
         and [unit.text for unit in adverbs] == ["still"]
     ):
         main_verb, adverbs = replace(main_verb, text=f"{main_verb.text} yet"), []
+    elif clause.is_inverted and "n't" in auxiliary.text and [unit.text for unit in adverbs] == ["still"]:
+        adverbs = _postpone_yet(verb, adverbs)
     if clause.is_inverted and clause.subject_start:
         clause.subject_start.units.insert(0, auxiliary)
         verb.units = [*adverbs, main_verb]
@@ -89,13 +96,21 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
         verb.units = [
             *conjunction,
             *subject,
-            replace(auxiliary, text=auxiliary.text.replace(" not", " still not")),
+            replace(auxiliary, text=auxiliary.text.replace(" not", f" {' '.join(unit.text for unit in adverbs)} not")),
             main_verb,
         ]
     elif "n't" in auxiliary.text and any(unit.text in ("still", "also", "really", "just") for unit in adverbs):
         verb.units = [*conjunction, *subject, *adverbs, auxiliary, main_verb]
     else:
         verb.units = [*conjunction, *subject, auxiliary, *adverbs, main_verb]
+
+
+def _postpone_yet(verb: Chunk, adverbs: list[OutputUnit]) -> list[OutputUnit]:
+    """inda bu ka sta prontu? -> aren't you ready yet?; return the adverbs that stay before the verb"""
+    if not verb.next.next.is_a(Category.BOUNDARY) or verb.next.is_a(*VERBS) or not verb.next.units:
+        return adverbs
+    verb.next.units.append(replace(adverbs[0], text="yet"))
+    return []
 
 
 def agree_idiom_with_subject(subject: Chunk) -> None:
@@ -125,7 +140,7 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
         if clause.subject_kind is SubjectKind.EXISTENTIAL:
             pivot = verb.after.after if verb.after.head.english in APPROXIMATORS else verb.after
-            if clause.opener.is_a(Category.QUESTION):
+            if clause.opener.is_a(Category.QUESTION) and clause.opener.english not in ("why", "where", "when"):
                 pivot = next((chunk for chunk in verb.iterate_backward() if chunk.find_word(Category.QUESTION)), pivot)
             agreement = get_agreement(pivot if pivot.is_nominal or pivot.is_a(Category.QUESTION) else None)
         tense = choose_tense(clause, clauses)
@@ -161,7 +176,7 @@ def _conjugate_nonfinite_verb(clause: Clause, phrase: str, *, is_negative: bool)
                 "so as not to" if is_avoidance and verb.before.is_hidden else f"{negation} to".strip(), base
             )
         case VerbForm.GERUND:
-            return Conjugation(negation, inflect_verb(base, "VBG"))
+            return Conjugation(negation, inflect_verb(MOTION_SERIAL.sub(r"\1 to ", base), "VBG"))
         case VerbForm.PARTICIPLE if is_in_class(verb.head, "posture_verb"):
             return Conjugation(negation, inflect_verb(phrase, "VBG"))
         case VerbForm.PARTICIPLE if not verb.before.head.has(Feature.MODAL):
@@ -189,7 +204,9 @@ def _shares_copula(clause: Clause) -> bool:
 def _is_unrealized(verb: Chunk) -> bool:
     """N debeba bai -> I should have gone; N podeba bai, mas ... -> I could have gone, but ..."""
     modal = verb.before
-    if verb.head.english == "have" and verb.next.is_a(Category.PARTICIPLE):
+    if verb.head.english == "have" and verb.next.is_a(Category.PARTICIPLE, Category.ADJECTIVE):
+        return False
+    if modal.before.words and modal.before.words[0].english in ("no", "nobody", "no one"):
         return False
     has_contrast = any(chunk.head.english == "but" for chunk in verb.iterate_forward())
     has_contrast |= verb.head.has(Feature.PAST) or any(
@@ -226,7 +243,10 @@ def _follows_superlative(word: Word, clause: Clause) -> bool:
 def _fit_preposition(clause: Clause, text: str) -> str:
     """Add the preposition that the English verb needs before an object, or drop one that has no object."""
     verb, english = clause.verb, clause.verb.head.english
-    if english in OBJECT_PREPOSITIONS and verb.next.is_nominal and not verb.next.is_subject and text:
+    if english == "seem" and verb.next.is_a(Category.NOUN, Category.PRONOUN) and not verb.next.is_subject:
+        return f"{text} like"
+    has_object = verb.next.is_nominal or (verb.next.head.english == "what" and english != "look")
+    if english in OBJECT_PREPOSITIONS and has_object and not verb.next.is_subject and text:
         return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
     if english in ("stand", "bear", "afford") and verb.before.head.english == "can" and not verb.after.is_nominal:
         return f"{text} it" if verb.after.is_a(Category.BOUNDARY) and verb.head.lemma != "sakedu" else text

@@ -1,0 +1,68 @@
+"""Passives that need an English auxiliary or an active verb."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.inflection import inflect_verb
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.words import COPULA, SPECIFIERS, VERBS, Category, Feature, Word
+
+
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["get_passive_verb"])
+def _convert_inchoative(cursor: Cursor) -> Rewrite:
+    """N distrai -> I got distracted"""
+    has_object = not cursor[1].is_a(
+        Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR, Category.CONJUNCTION
+    )
+    has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
+    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.ADJECTIVE) or cursor[-1].has(
+        Feature.PERFECT
+    )
+    if has_object or has_gap or not has_subject:
+        return None
+    return 1, [replace(cursor[0], english=f"get {inflect_verb(cursor[0].english, 'VBN')}")]
+
+
+@define_rule(Category.PARTICIPLE, Category.ADJECTIVE)
+def _insert_passive_auxiliary(cursor: Cursor) -> Rewrite:
+    """vôu kanseladu y nu fika -> the flight was canceled and we stayed; el kre interadu -> he wants to be buried"""
+    if not cursor[0].source.endswith("du"):
+        return None
+    if cursor[-1].lemma in ("kre", "kreba") and cursor[0].is_a(Category.ADJECTIVE) and cursor[0].english.endswith("ed"):
+        return (1, [replace(COPULA, lemma="ser"), cursor[0]]) if cursor[1].is_a(Category.PREPOSITION) else None
+    has_subject = cursor[-1].is_a(Category.NOUN) and all(word.is_a(*SPECIFIERS) for word in cursor.words_before[:-1])
+    if not has_subject or not cursor[1].is_a(Category.CONJUNCTION) or not cursor[2].is_a(Category.SUBJECT):
+        return None
+    return 1, [COPULA.add_features(Feature.PAST), cursor[0]]
+
+
+@define_rule(Category.PARTICIPLE, english={"say"})
+def _convert_hearsay(cursor: Cursor) -> Rewrite:
+    """fladu ma el bai -> they say that he left"""
+    if not cursor[-1].is_a(Category.BOUNDARY) or not cursor[1].is_a(Category.COMPLEMENTIZER):
+        return None
+    subject = Word(Category.SUBJECT, "they", features=frozenset({Feature.PLURAL}))
+    return 1, [subject, convert_word(cursor[0], Category.VERB, "say", Feature.STATIVE)]
+
+
+@define_rule(Category.RELATIVE, Category.COMPLEMENTIZER, Category.SUBORDINATOR, lemmas={"ki"})
+def _convert_impersonal_result(cursor: Cursor) -> Rewrite:
+    """tantu sukuru ki ka ta odjadu nada -> so dark that you can't see anything"""
+    end = cursor.skip(1, Category.NEGATION, Category.MARKER)
+    verb = cursor[end]
+    if cursor[-2].english != "so" or not verb.is_a(Category.PARTICIPLE):
+        return None
+    copula = cursor.find_previous(*VERBS)
+    tense_features = copula.features & {Feature.PAST} if copula else frozenset()
+    if verb.english == "need":
+        predicate = convert_word(verb, Category.VERB, "take", *(() if tense_features else (Feature.STATIVE,)))
+        return end + 1, [cursor[0], Word(Category.PRONOUN, "it"), *cursor.list_words(1, end), predicate]
+    if not cursor[end - 1].has(Feature.IMPERFECTIVE):
+        return None
+    modal = convert_word(cursor[end - 1], Category.VERB, "can", Feature.MODAL, Feature.STATIVE, *tense_features)
+    active_verb = convert_word(verb, Category.VERB, verb.english)
+    return end + 1, [cursor[0], Word(Category.SUBJECT, "you"), *cursor.list_words(1, end - 1), modal, active_verb]
+
+
+PASSIVE_RULES = (_convert_inchoative, _insert_passive_auxiliary, _convert_hearsay, _convert_impersonal_result)

@@ -1,0 +1,53 @@
+"""The signs that a dynamic verb with no marker is not past."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
+from kriolu.engine.to_english.words import Category, Feature
+
+
+def has_generic_subject(clause: Clause) -> bool:
+    return clause.subject is not None and clause.subject.head.english in ("everyone", "everybody", "anyone")
+
+
+def continues_command(clause: Clause) -> bool:
+    """djobe présu y dipôs bu fla-m -> look at the price and then you tell me"""
+    parent, subject = find_finite_parent(clause), clause.subject
+    if parent is None or subject is None or parent.form is not VerbForm.IMPERATIVE:
+        return False
+    return subject.head.english in ("you", "we") and subject.previous.head.english in ("then", "and then", "and")
+
+
+def is_performative(clause: Clause) -> bool:
+    """el manda mantenha -> he sends his regards"""
+    verb = clause.verb
+    if verb.head.english == "see" and verb.next.is_a(Category.COMPLEMENTIZER) and clause.subject is not None:
+        state = verb.next.next.after
+        return clause.subject.head.english == "I" and state.has(Feature.STATIVE) and not state.has(Feature.PAST)
+    return (verb.head.english == "regret" or verb.head.lemma.startswith("manda mantenha")) and not has_time_cue(
+        clause, Feature.PAST
+    )
+
+
+def is_subjunctive(clause: Clause) -> bool:
+    """talvês N bai manhan -> maybe I will go tomorrow; a bare verb in a wish or a guess is not past"""
+    words = {word.english for word in list_clause_words(clause)}
+    is_guess = "maybe" in words and has_time_cue(clause, Feature.FUTURE)
+    is_wished = (
+        clause.parent is not None and clause.parent.verb.previous.head.english.startswith("may ") and not clause.is_main
+    )
+    return (
+        is_guess
+        or is_wished
+        or "hopefully" in words
+        or (clause.subject is not None and clause.subject.head.english == "whoever")
+    )
+
+
+def is_future_step(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """kond bo txgá, txmá-m -> when you arrive, call me; the main clause is an idiom, so it has no verb group"""
+    is_addressee = clause.subject is not None and clause.subject.head.has(Feature.SECOND)
+    has_idiom = any(chunk.is_a(Category.PHRASE) for chunk in clause.verb.iterate_forward())
+    return clause.opener.english == "when" and len(clauses) == 1 and is_addressee and has_idiom
