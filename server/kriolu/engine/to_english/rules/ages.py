@@ -14,6 +14,9 @@ def _convert_age(cursor: Cursor) -> Rewrite:
     if limit and cursor[-1].has(Feature.PERSON) and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "anu":
         return 4, [convert_word(cursor[1], Category.PREPOSITION, limit), merge_sources(cursor[2], cursor[3])]
     is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].lemma != "di"
+    if is_age and cursor[0].lemma == "di" and cursor[-1].english.endswith("party"):
+        occasion = replace(convert_word(cursor[0], Category.FIXED, "for turning"), lemma="")
+        return 3, [occasion, merge_sources(cursor[1], cursor[2])]
     if not is_age or (cursor[0].lemma == "di" and not cursor[-1].has(Feature.PERSON)):
         return None
     english = "aged" if cursor[-1].has(Feature.PERSON) else "at the age of"
@@ -27,10 +30,8 @@ def _convert_age(cursor: Cursor) -> Rewrite:
 def _convert_stated_age(cursor: Cursor) -> Rewrite:
     """el tinha dozi anu -> he was twelve years old"""
     is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].is_a(Category.BOUNDARY)
-    subjects = [cursor[-2] if cursor[-1].english == "have to" else cursor[-1]]
-    if cursor.find_previous(Category.RELATIVE) and cursor.words[0].is_a(Category.NOUN):
-        subjects.append(cursor.words[0])
-    if not is_age or not any(word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) for word in subjects):
+    subject = cursor[-2] if cursor[-1].english == "have to" else cursor[-1]
+    if not is_age or not (subject.is_a(Category.SUBJECT) or subject.has(Feature.PERSON)):
         return None
     return 3, [replace(cursor[0], english="be"), cursor[1], convert_word(cursor[2], Category.FIXED, "years old")]
 

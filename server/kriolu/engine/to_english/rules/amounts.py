@@ -21,7 +21,7 @@ def _convert_greater_amount(cursor: Cursor) -> Rewrite:
         english = "much more" if cursor[2].has(Feature.MASS) else "many more"
         return 2, [convert_word(word, Category.DETERMINER, english, Feature.QUANTIFIER, Feature.PLURAL)]
     is_selection = any(
-        each.english in ("which", "who") or (each.lemma == "kel" and following.is_a(Category.RELATIVE))
+        each.english in ("which", "who", "where") or (each.lemma == "kel" and following.is_a(Category.RELATIVE))
         for each, following in zip(cursor.words_before, cursor.words[1:], strict=False)
     )
     is_selection |= cursor[end].lemma == "e" and any(each.english == "what" for each in cursor.words_before)

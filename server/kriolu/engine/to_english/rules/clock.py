@@ -119,6 +119,8 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_short = hour_end == 1
     if (is_short and not minutes and not (day_part and hour.is_a(Category.NUMBER))) or _is_measure(cursor, end):
         return None
+    if previous.english.startswith("let it ") and not day_part:
+        return None
     has_day_part = bool(day_part) or any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
     is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)
     is_timed_event = is_adjunct and (_is_punctual(cursor, hour_end) or previous.has(Feature.TIME))

@@ -8,6 +8,7 @@ from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.prepositions.structures import REGION_NOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import DAY_PART
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PREDICATE_STARTS,
@@ -99,6 +100,8 @@ def _move_difference(cursor: Cursor) -> Rewrite:
 def _convert_irregular_superlative(cursor: Cursor) -> Rewrite:
     """é midjór di mundu -> is the best in the world"""
     if not cursor[-1].is_a(Category.COPULA) or cursor[1].lemma != "di" or not cursor[2].is_a(*NOUN_PHRASE_STARTS):
+        return None
+    if DAY_PART.fullmatch(cursor[2].english) or is_in_class(cursor[2], "vehicle"):
         return None
     return 1, [replace(cursor[0], english=SUPERLATIVES[cursor[0].english])]
 

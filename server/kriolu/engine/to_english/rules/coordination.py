@@ -46,6 +46,8 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     is_topping = cursor[end].lemma in ("riba", "riba di", "dentu di") and cursor[end + 1].is_a(Category.BOUNDARY)
     if is_topping or (is_in_class(first, "food", "drink") and is_in_class(cursor[1], "ingredient") and not is_shopping):
         return None
+    if cursor[start - 1].english == "leave" and second.has(Feature.PERSON):
+        return None
     is_coordination = (
         (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
         or (has_same_owner and first.has(Feature.PERSON) == second.has(Feature.PERSON))

@@ -45,7 +45,7 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
     end = cursor.skip(1, Category.OBJECT)
     verb, adverb = cursor[0], cursor[end]
     degree = {"a lot": "very", "too much": "too"}.get(adverb.english)
-    if degree and GRADABLE_IDIOM.match(verb.english):
+    if degree and GRADABLE_IDIOM.match(verb.english) and verb.english != "be worth":
         is_graded = " too " in verb.english
         graded_verb = verb if is_graded else replace(verb, english=verb.english.replace(" ", f" {degree} ", 1))
         return end + 1, [merge_sources(graded_verb, adverb), *cursor.list_words(1, end)]

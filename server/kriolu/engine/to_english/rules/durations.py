@@ -198,7 +198,9 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
         rest = cursor.list_words_until(start + 4, Category.BOUNDARY)
         return start + 4 + len(rest), [*rest, *(duration if _is_ongoing(rest) else time_ago)]
     is_relative = cursor[-len(clause) - 1].is_a(Category.RELATIVE) and cursor[-len(clause) - 2].has(Feature.PERSON)
-    is_age = amount[1].lemma == "anu" and not start and is_relative and cursor[-len(clause) - 3].is_a(Category.BOUNDARY)
+    is_age = (
+        amount[1].english == "year" and not start and is_relative and cursor[-len(clause) - 3].is_a(Category.BOUNDARY)
+    )
     if is_age or cursor[-1].english == "have to":
         return None
     has_predicate = any(word.is_a(*VERBS) or word.source.endswith("du") or word.lemma.endswith("du") for word in clause)

@@ -1,10 +1,11 @@
-"""Verbs whose English depends on the preposition or object that follows them."""
+"""Prepositions that a verb requires, absorbs or strands in English."""
 
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import MONTHS
 from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature
 
 CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
@@ -81,7 +82,54 @@ def _convert_side_predicate(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.PREPOSITION, "next to"), lemma=""), cursor[1])]
 
 
+@define_rule(Category.FIXED, english={"on"})
+def _convert_spending_period(cursor: Cursor) -> Rewrite:
+    """gasta tudu na priméru simana -> spend everything in the first week"""
+    noun = cursor[cursor.skip(1, *SPECIFIERS, Category.ADJECTIVE)]
+    is_period = noun.english in MONTHS | {"week", "month", "year", "hour", "minute"}
+    verb = cursor.find_previous(Category.VERB)
+    is_spent = verb is not None and verb.english == "spend"
+    return (1, [replace(cursor[0], english="in")]) if is_period and is_spent else None
+
+
+@define_rule(Category.VERB, english={"smell"})
+def _mark_odor(cursor: Cursor) -> Rewrite:
+    """ta txera grogu -> smells of grogue"""
+    is_odor = cursor[1].english in ("grogue", "smoke", "gas", "sweat", "alcohol", "tobacco", "mold", "fish")
+    is_perceiver = any(word.has(Feature.FIRST) for word in cursor.list_clause_before())
+    return (1, [replace(cursor[0], english="smell of")]) if is_odor and not is_perceiver else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _strand_departure_point(cursor: Cursor) -> Rewrite:
+    """di undi ki iasi ta sai? -> where does the van leave from?"""
+    rest = cursor.list_words_until(1, Category.BOUNDARY)
+    if cursor[1].english != "where" or not cursor[-1].is_a(Category.BOUNDARY) or rest[-1].english != "leave":
+        return None
+    return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "from"), lemma="")]
+
+
+@define_rule(Category.COPULA, lemmas={"e", "era"})
+def _convert_ownership(cursor: Cursor) -> Rewrite:
+    """é di un imigranti -> it belongs to an immigrant"""
+    if cursor[1].lemma != "di" or cursor[2].lemma != "un" or not cursor[3].has(Feature.PERSON):
+        return None
+    return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="belong to"), cursor[1])]
+
+
+@define_rule(Category.ADVERB, english={"home"})
+def _mark_home_location(cursor: Cursor) -> Rewrite:
+    """tudu algen la kaza -> everyone there at home"""
+    is_attribute = cursor[-1].english in ("there", "here") and cursor[-2].is_a(Category.PRONOUN)
+    return (1, [replace(cursor[0], english="at home")]) if is_attribute else None
+
+
 GOVERNED_PREPOSITION_RULES = (
+    _convert_spending_period,
+    _mark_odor,
+    _strand_departure_point,
+    _convert_ownership,
+    _mark_home_location,
     _strand_search_preposition,
     _add_object_preposition,
     _absorb_preposition,

@@ -138,7 +138,7 @@ def _move_additive_more(cursor: Cursor) -> Rewrite:
 @define_rule(english={"too much"})
 def _release_additive_more(cursor: Cursor) -> Rewrite:
     """presizá d'más un kadera -> need one more chair"""
-    if "'" not in cursor[0].source or not cursor[2].is_a(Category.NOUN):
+    if cursor[-1].english != "need" or not cursor[2].is_a(Category.NOUN):
         return None
     if cursor[1].lemma != "un" and not cursor[1].is_a(Category.NUMBER):
         return None
