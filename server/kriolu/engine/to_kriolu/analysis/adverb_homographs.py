@@ -47,7 +47,9 @@ def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
         return Category.VERB
     is_direction = previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep")
     is_exact = (
-        word.text == "right" and following.is_in("word_after_right") and previous.category not in SPECIFIER_CATEGORIES
+        word.text == "right"
+        and (following.is_in("word_after_right") or following.text == "at")
+        and previous.category not in SPECIFIER_CATEGORIES
     )
     return Category.ADVERB if is_direction or is_exact else None
 

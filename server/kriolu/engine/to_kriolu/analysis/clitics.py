@@ -39,6 +39,9 @@ def resolve_clitic(words: Sequence[Word], index: int) -> None:
         if Category.VERB in following.readings and not has_base_form(following) and following.text != "better":
             _set_auxiliary(word, "had")
             set_category(following, Category.VERB, Inflection.PARTICIPLE)
+    elif following.text == "left" and get_word(words, index - 1).text == "what":
+        _set_auxiliary(word, "is")
+        set_category(following, Category.VERB, Inflection.PARTICIPLE)
     elif following.text in WORD_CLASSES["perfect_participle"] or (is_participle and has_object):
         _set_auxiliary(word, "has")
     elif is_progressive or not _is_genitive(words, index):

@@ -59,7 +59,9 @@ def _resolve_to(words: Sequence[Word], index: int) -> Category:
         Category.NOUN,
     )
     is_directional = (
-        ends_journey or previous.is_in("motion_verb") or previous.text in ("close", "next", "back", "way", "late")
+        ends_journey
+        or previous.is_in("motion_verb")
+        or previous.text in ("close", "closer", "next", "back", "way", "late")
     )
     is_employment = (
         following.text == "work"
@@ -89,6 +91,11 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
     is_object = previous.category is Category.VERB and not previous.is_in("complement_verb", "auxiliary")
     if is_object and following.text in ("on", "in", "at", "with"):
         return Category.DETERMINER
+    is_singular_noun = following.category is Category.NOUN and not following.is_plural
+    if previous.text == "," and is_singular_noun and not get_word(words, index - 2).is_in("complement_verb"):
+        return Category.DETERMINER
+    if previous.lemma in ("think", "say", "believe") and following.is_in("mass_subject"):
+        return Category.SUBORDINATOR if has_finite_verb(words[index + 2 :]) else Category.DETERMINER
     is_dated_clause = following.text in ("today", "tomorrow", "tonight", "yesterday") and has_finite_verb(
         words[index + 2 : index + 4]
     )
@@ -131,7 +138,7 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
     )
     is_presentational = following.lemma == "be" and get_word(words, index + 2).is_in("indefinite_determiner")
     is_modifier = not is_presentational and (
-        previous.category in NOMINAL_CATEGORIES
+        (previous.category in NOMINAL_CATEGORIES and previous.text not in ("goodness", "god"))
         or (previous.category is Category.VERB and previous.is_in("locative_verb") and previous.lemma != "be")
         or (previous.category is Category.PREPOSITION and not previous.is_in("clausal_preposition"))
     )
@@ -189,7 +196,8 @@ def _resolve_like(words: Sequence[Word], index: int) -> Category | None:
     previous = get_word(words, skip_adverbs(words, index - 1, -1))
     lacks_subject = previous.category in CLAUSE_SEPARATORS and previous.text not in ("and", "that")
     follows_main_verb = previous.category is Category.VERB and previous.lemma != "do"
-    return Category.PREPOSITION if lacks_subject or follows_main_verb else None
+    is_comparison = get_word(words, index + 1).text in ("before", "always", "usual")
+    return Category.PREPOSITION if lacks_subject or follows_main_verb or is_comparison else None
 
 
 def _resolve_please(words: Sequence[Word], index: int) -> Category | None:

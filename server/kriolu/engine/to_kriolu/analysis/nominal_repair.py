@@ -14,6 +14,7 @@ from kriolu.engine.to_kriolu.words import (
     find_earlier_verb,
     get_neighbors,
     get_word,
+    has_finite_verb,
     starts_clause,
 )
 
@@ -77,6 +78,18 @@ def _end_fronted_time_phrase(words: Sequence[Word], index: int) -> None:
             set_category(following, Category.VERB)
 
 
+@triggered_by("but")
+def _repair_contrasted_verb(words: Sequence[Word], index: int) -> None:
+    """Read "answer" as a verb in "they understand Kriolu but answer in English"."""
+    previous, word, following = get_neighbors(words, index)
+    if previous.text != "but" or word.category is not Category.NOUN or following.category is not Category.PREPOSITION:
+        return
+    verb = find_earlier_verb(words, index)
+    is_parallel = verb.inflection is word.inflection is Inflection.BASE and Category.VERB in word.readings
+    if is_parallel and following.text != "of" and not has_finite_verb(words[index:]):
+        set_category(word, Category.VERB)
+
+
 @triggered_by("give")
 def _end_recipient_phrase(words: Sequence[Word], index: int) -> None:
     """End the phrase after "dog" in "give the dog food", but not in "give the dog food to Ana"."""
@@ -108,5 +121,6 @@ NOMINAL_REPAIR_RULES = (
     _repair_resultative_adjective,
     _end_fronted_time_phrase,
     _end_recipient_phrase,
+    _repair_contrasted_verb,
     _end_antecedent_phrase,
 )

@@ -50,16 +50,21 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
     """Find the verb of "the boat leaves at six" and "spray water on it" in a clause that has none."""
     opener = get_word(words, start - 1)
     is_embedded = start > 1 and opener.text in EMBEDDING_WORDS
+    is_embedded = is_embedded or (opener.lemma in ("think", "say") and get_word(words, start).is_in("mass_subject"))
     if not starts_clause(words, start) and not is_embedded:
         return
     end = _find_matrix_clause_end(words, start)
-    is_subordinate = is_embedded or opener.category is Category.SUBORDINATOR
+    is_contrast = (opener.text == "but" and get_word(words, start - 2).text == ",") or (
+        opener.text == "," and words[start].text in ("this", "that") and words[end - 1].is_in("usual_predicate")
+    )
+    is_subordinate = is_embedded or is_contrast or opener.category is Category.SUBORDINATOR
     is_main_clause = not has_finite_verb(words[:start]) and not has_finite_verb(words[end : end + 2])
     if has_finite_verb(words[start:end]) or not (is_subordinate or is_main_clause):
         return
     is_sentence = get_word(words, end).text in (".", "!") and (
         end - start >= MIN_BARE_CLAUSE_LENGTH or words[start].category is Category.NAME
     )
+    is_sentence = is_sentence or (is_contrast and words[end - 1].is_in("usual_predicate"))
     if not (is_sentence or words[start].category in OBJECT_START_CATEGORIES or end - start >= MIN_BARE_CLAUSE_LENGTH):
         return
     scores = {

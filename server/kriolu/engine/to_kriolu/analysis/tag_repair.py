@@ -180,6 +180,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
         and get_word(words, index - 2).text == "the"
     )
     is_activity = previous.is_in("time_noun", "body_part") and find_earlier_verb(words, index).is_in("activity_verb")
+    is_activity = is_activity or (previous.text == "job" and following.category is Category.NOUN)
     is_witnessed = previous.is_in("age_group_noun") and find_earlier_verb(words, index).is_in("depictive_verb")
     if (
         (is_governed and has_object)
@@ -228,12 +229,13 @@ def _repair_object_noun(words: Sequence[Word], index: int) -> None:
     if not is_present_verb or Category.NOUN not in word.readings:
         return
     is_second_object = previous.text in ("me", "him", "us", "them") and get_word(words, index - 2).is_in("dative_verb")
+    is_second_object = is_second_object or (previous.text == "you" and get_word(words, index - 2).lemma == "give")
     is_governed = previous.category is Category.PREPOSITION and previous.text not in ("to", "like", "as", "than")
     if (
         is_second_object
         or _ends_object_compound(words, index)
         or is_governed
-        or previous.text in ("more", "much", "any", "no")
+        or previous.text in ("more", "much", "so much", "too much", "a lot of", "any", "no")
     ):
         set_category(word, Category.NOUN)
 
@@ -279,5 +281,13 @@ def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:
     verb = find_earlier_verb(words, index)
     if verb.category is Category.VERB and previous.category is not Category.INFINITIVE:
         governor = get_word(words, index - 2) if previous.is_in("degree_adverb") else previous
-        is_complement = (governor is verb and (word.text, verb.lemma) != ("long", "stay")) or verb.lemma == "be"
+        is_complement = (governor is verb and (word.text, verb.lemma) != ("long", "stay")) or (
+            verb.lemma == "be" and not _follows_location(words, index, verb)
+        )
         set_category(word, Category.ADJECTIVE if verb.is_in("linking_verb") and is_complement else Category.ADVERB)
+
+
+def _follows_location(words: Sequence[Word], index: int, copula: Word) -> bool:
+    """Recognize "early" in "be at the port early"."""
+    complement = get_word(words, words.index(copula) + 1)
+    return complement.is_in("place_preposition") and words[index - 1].category in NOMINAL_CATEGORIES

@@ -155,6 +155,8 @@ def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
     previous, word, _ = get_neighbors(words, index)
     if not word.is_plural:
         return False
+    if previous.text == "who" and get_word(words, index + 1).category in (Category.NOUN, *OBJECT_START_CATEGORIES):
+        return True
     if previous.text in ("still", "always", "never", "often"):
         return get_word(words, index - 2).text in ("and", "but")
     if previous.text != "and":
@@ -191,18 +193,20 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
     if auxiliary.lemma == "do":
         return get_word(words, auxiliary_index + 1).category is Category.NEGATION
     if previous.text in ("go", "come") and previous.category is Category.VERB:
-        has_object = following.is_in("article", "possessive_determiner", "object_pronoun") and word.text not in (
-            "home",
-            "back",
-            "round",
-            "near",
-            "close",
-        )
+        is_direction = word.text in ("home", "back", "round", "near", "close")
+        has_object = following.is_in("article", "possessive_determiner", "object_pronoun") and not is_direction
         return word.is_in("serial_complement") or (has_object and not get_word(words, index + 2).is_in("time_noun"))
     if previous.text != "to":
-        return previous.is_in("object_pronoun") and governor.lemma == "let"
-    takes_infinitive = governor.is_in("bare_infinitive_verb") or governor.lemma in ("have", "forget", "how")
-    is_habit = governor.text == "used" and get_word(words, index - 3).is_in("subject_pronoun")
+        follows_help = previous.lemma == "help" and previous.category is Category.VERB
+        return (previous.is_in("object_pronoun") and governor.lemma == "let") or (
+            follows_help and word.is_in("serial_complement")
+        )
+    is_turn = governor.text == "turn" and get_word(words, index - 3).text in ("my", "your", "his", "her", "our")
+    takes_infinitive = governor.is_in("bare_infinitive_verb") or governor.lemma in ("have", "forget", "how") or is_turn
+    is_habit = governor.text == "used" and get_word(words, skip_adverbs(words, index - 3, -1)).category in (
+        *NOMINAL_CATEGORIES,
+        Category.PRONOUN,
+    )
     has_object = following.category in OBJECT_START_CATEGORIES
     follows_object = (
         governor.category in (Category.NOUN, Category.PRONOUN) and get_word(words, index - 3).text != "from"
@@ -217,7 +221,7 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
     )
     follows_destination = governor.category is Category.NAME and get_word(words, index - 3).text == "to"
     return (
-        (takes_infinitive and not governor.is_in("motion_verb"))
+        (takes_infinitive and (word.text == "cost" or not governor.is_in("motion_verb")))
         or follows_destination
         or is_habit
         or (has_object and _is_likely_verb(word))
@@ -235,7 +239,8 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
         and word.is_in("serial_complement")
         and (following.text in ("so", "so that", "hard", "more") or following.text.endswith("ly"))
     )
-    if is_advice or (word.text == "come" and previous.category is not Category.CONJUNCTION):
+    is_command = index == 0 and word.is_in("command_verb") and following.text in ("everything", "everyone")
+    if is_advice or is_command or (word.text == "come" and previous.category is not Category.CONJUNCTION):
         return True
     if word.text == "put" and following.is_in("particle"):
         return previous.text == "," or previous.category is Category.BOUNDARY

@@ -102,7 +102,10 @@ def _starts_contact_clause(subject: Phrase) -> bool:
         ) and not antecedent.previous.head.is_in("informing_verb")
         return is_indefinite or not antecedent.head.is_in("human_pronoun", "subject_pronoun")
     if antecedent.head.is_plural and antecedent.first.category not in SPECIFIER_CATEGORIES:
-        return antecedent.previous.category is Category.VERB and subject.next.next.category in CLAUSE_SEPARATORS
+        is_governed = antecedent.previous.category is Category.VERB or (
+            antecedent.previous.category is Category.PREPOSITION and antecedent.head.is_person
+        )
+        return is_governed and subject.next.next.category in CLAUSE_SEPARATORS
     is_fronted_adverbial = antecedent.index == 1 and antecedent.previous.category is Category.PREPOSITION
     opener = next(
         each for each in (*antecedent.list_preceding(), BOUNDARY_PHRASE) if each.category in CLAUSE_SEPARATORS

@@ -89,7 +89,9 @@ def _is_relative_that(phrase: Phrase) -> bool:
     if antecedent.previous.head.text in ("on", "in", "from") and antecedent.previous.previous.head.is_in("news_verb"):
         return False
     is_recipient = antecedent.previous.head.is_in("informing_verb")
-    return antecedent.category is Category.NOUN and not is_recipient and not antecedent.head.is_in("complement_noun")
+    has_object_gap = phrase.next.next.head.lemma in ("have", "give") and phrase.next.next.next.head.text in ("", ".")
+    takes_complement = antecedent.head.is_in("complement_noun") and not has_object_gap
+    return antecedent.category is Category.NOUN and not is_recipient and not takes_complement
 
 
 def _follows_degree(conjunction: Phrase) -> bool:

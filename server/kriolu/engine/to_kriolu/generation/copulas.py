@@ -75,7 +75,8 @@ def _describes_past_event(phrase: Phrase) -> bool:
     is_cleft = subject.text == "it" and (
         phrase.next.next.first.is_in("relative_word") or is_personal_pronoun(phrase.next)
     )
-    is_event = subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
+    is_lifelong = phrase.head.text == "been" and any(word.text == "always" for word in phrase.words)
+    is_event = is_lifelong or subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
     is_evaluation = subject.text in ("it", "that") and phrase.next.category is Category.ADJECTIVE
     return phrase.head.inflection in (Inflection.PAST, Inflection.PARTICIPLE) and (
         is_cleft or is_event or is_evaluation
@@ -92,7 +93,7 @@ def _describes_state(phrase: Phrase) -> bool:
     subject = find_subject(phrase).head
     if complement.category is Category.ADJECTIVE:
         is_recent_state = phrase.head.text == "been" and complement.head.is_in("condition_adjective")
-        is_current = complement.next.head.is_in("present_adverb") or (
+        is_current = _is_present_adverbial(complement.next) or (
             not subject.is_person and any(word.text == "still" for word in phrase.words)
         )
         return (
@@ -102,12 +103,18 @@ def _describes_state(phrase: Phrase) -> bool:
         )
     if complement.category is Category.ADVERB:
         return True
+    if complement.head.text == "as" and complement.next.next.head.lemma == "leave":
+        return True  # "It is as you left it."
     if complement.category is Category.PREPOSITION and complement.head.is_in("place_preposition"):
         is_time = not subject.is_person and (
             is_time_phrase(complement.next) or complement.next.head.category is Category.NUMBER
         )
         return not is_time and not subject.is_in("event_noun")
     return complement.category is not Category.NOUN and _asks_about_state(find_clause_opener(phrase))
+
+
+def _is_present_adverbial(phrase: Phrase) -> bool:
+    return phrase.head.is_in("present_adverb") or (phrase.first.text == "this" and is_time_phrase(phrase))
 
 
 def _is_temporary(adjective: Phrase, subject: Word) -> bool:

@@ -86,6 +86,7 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
         phrase.next.next.first.text == "the" or phrase.next.next.first.category is Category.POSSESSIVE
     )
     is_restricted = phrase.next.first.is_in("relative_word") or is_subject_pronoun(phrase.next)
+    is_plural = parts.head.is_plural or (phrase.head.category is Category.NUMBER and phrase.head.text != "one")
     return {
         "result": phrase.next.is_subordinator_that,
         "collective": phrase.head.text == "ones",
@@ -101,7 +102,7 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
         "refusal": phrase.index == 0
         and not any(each.is_finite for each in phrase.sentence)
         and phrase.next.head.text in ("for", ",", "please"),
-        "partitive": parts.head.is_plural and _is_partitive(parts, phrase),
+        "partitive": is_plural and _is_partitive(parts, phrase),
         "restricted_plural": is_restricted and parts.head.is_plural,
         "restricted": is_restricted,
         "mass": is_object and (parts.head.has_tag(Tag.MASS) or parts.head.is_plural),

@@ -56,7 +56,7 @@ def translate_adjective_phrase(phrase: Phrase, target: Target) -> list[OutputUni
 def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     adverb, previous = phrase.head, phrase.previous
     if len(phrase.words) > 1 or adverb.inflection is not Inflection.BASE:
-        return translate_graded_word(phrase.words, target)
+        return translate_graded_word(phrase.words, target, has_result_clause=phrase.next.is_subordinator_that)
     verb = find_previous_verb(phrase).head
     if adverb.text in COMPLETIVE_VERB_CLASSES and verb.is_in(COMPLETIVE_VERB_CLASSES[adverb.text]):
         return []
@@ -67,7 +67,8 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         "superlative": any(
             word.inflection is Inflection.SUPERLATIVE or word.text in ("best", "worst") for word in previous.words
         ),
-        "exact": phrase.next.first.is_in("word_after_right") and previous.head.lemma not in ("turn", "go", "keep"),
+        "exact": (phrase.next.first.is_in("word_after_right") or phrase.next.first.text.startswith("at "))
+        and previous.head.lemma not in ("turn", "go", "keep"),
         "concession": phrase.next.category is not Category.NOUN and phrase.next.category is not Category.VERB,
         "leisure": is_time_phrase(previous),
         "sequence": previous.head.text == "and",

@@ -19,7 +19,7 @@ COUNTING_DETERMINERS = frozenset(
     {"a", "an", "half", "half a", "half an hour", "a few", "a couple of", "many", "several"}
 )
 APPROXIMATORS = frozenset({"about", "around", "almost", "over", "more than", "less than"})
-CLOCK_PREPOSITIONS = frozenset({"at", "by", "until", "till", "before", "after"})
+CLOCK_PREPOSITIONS = frozenset({"at", "by", "until", "till", "before", "after", "since"})
 
 
 def translate_preposition(phrase: Phrase, target: Target) -> list[OutputUnit]:
@@ -31,7 +31,11 @@ def translate_preposition(phrase: Phrase, target: Target) -> list[OutputUnit]:
     unit = target.translate_in_context(preposition, {name: test(phrase) for name, test in CONTEXTS.items()})
     if phrase.next.category is Category.CONJUNCTION and " " in unit.text:
         return [replace(unit, text=unit.text.rpartition(" ")[0])]  # "Before or after" says di only once.
-    return [unit, OutputUnit(target.get_pronoun("it").stressed)] if _is_stranded(phrase) else [unit]
+    if not _is_stranded(phrase):
+        return [unit]
+    antecedent = phrase.previous.previous.previous
+    antecedent = antecedent.previous if antecedent.first.is_in("relative_word") else antecedent
+    return [unit, OutputUnit(target.get_pronoun("they" if antecedent.head.is_plural else "it").stressed)]
 
 
 def list_hour_units(phrase: Phrase, target: Target) -> list[OutputUnit]:
@@ -114,7 +118,7 @@ def _has_topic(phrase: Phrase) -> bool:
     """Recognize the preposition of "a book on fishing" and "talk to her"."""
     if phrase.head.text != "to":
         return phrase.previous.head.is_in("topic_noun")
-    is_fronted = phrase.next.first.is_in("question_word")
+    is_fronted = phrase.next.first.is_in("question_word") and phrase.next.first.text != "whoever"
     return (phrase.next.next.next if is_fronted else phrase.previous).head.is_in("topic_verb")
 
 
@@ -130,6 +134,7 @@ def _completes_equative(phrase: Phrase) -> bool:
 CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "cause": lambda phrase: introduces_clause(phrase) and phrase.next.next.first.inflection is not Inflection.PAST,
     "clause": introduces_clause,
+    "occasion": lambda phrase: phrase.next.head.text == "when",
     "clock": lambda phrase: _is_clock_time(phrase.next),
     "weekday": lambda phrase: phrase.next.head.is_in("weekday", "deictic_time"),
     "date": lambda phrase: _has_number(phrase) and phrase.next.next.next.head.is_in("month"),

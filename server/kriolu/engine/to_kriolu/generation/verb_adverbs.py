@@ -26,6 +26,8 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
     for adverb in (word for word in phrase.words if word.category is Category.ADVERB):
         if _marks_recent_past(adverb, group, sense):
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["recent_past"]))
+        elif adverb.text == "just" and group.is_progressive and group.tense is Tense.PAST and _is_topical(phrase):
+            placement.after_verb.append(target.translate_in_context(adverb, {"recent": True}))
         elif adverb.text == "usually" and _is_plain_habit(group, sense):
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["habit"]))
         elif adverb.text == "ever" and not group.is_negative:
@@ -62,6 +64,11 @@ def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:
     return adverb.text == "just" and is_completed and is_simple
 
 
+def _is_topical(phrase: Phrase) -> bool:
+    """Recognize "just talking about you", where "just" is temporal, unlike in "just joking"."""
+    return phrase.head.lemma.startswith(("talk about", "think about", "think of", "leave"))
+
+
 def _is_plain_habit(group: VerbGroup, sense: Sense) -> bool:
     is_simple = not (group.is_passive or group.is_progressive or group.is_perfect or group.modal)
     return is_simple and group.tense is Tense.PRESENT and Tag.STATIVE not in sense.tags
@@ -72,6 +79,8 @@ def _takes_perfect_marker(phrase: Phrase, group: VerbGroup, sense: Sense, target
     following_texts = {each.head.text for each in phrase.list_following_in_clause()}
     if group.is_negative or group.mood not in FINITE_MOODS or "already" in following_texts:
         return False
+    if group.tense is Tense.PAST and any(each.is_finite for each in phrase.list_following_in_clause()):
+        return False  # The "yet" of "the money you sent has not arrived yet" belongs to the later verb.
     is_present_perfect = group.is_perfect and group.tense is Tense.PRESENT and not group.modal
     is_state = (group.is_progressive or is_stative(sense, target.grammar)) and not group.is_passive
     return "yet" in following_texts or (is_present_perfect and group.mood is Mood.INDICATIVE and not is_state)

@@ -57,10 +57,12 @@ def _rewrite_rate(words: list[Word], index: int) -> None:
     is_counted = previous.is_plural and (
         count.category is Category.NUMBER or count.text == "how many" or previous.text == "times"
     )
+    is_duration = previous.text.endswith("hour") and following.text in ("day", "week", "night")
+    governor = count if previous.is_in("object_pronoun") else previous
     is_price = previous.category is Category.NUMBER or (
-        words[0].text == "how much" and previous.lemma in ("make", "earn", "pay", "charge", "spend", "cost")
+        words[0].text == "how much" and governor.lemma in ("make", "earn", "pay", "charge", "spend", "cost")
     )
-    if (is_counted or is_price) and get_word(words, index + 2).text != "ago":
+    if (is_counted or is_duration or is_price) and get_word(words, index + 2).text != "ago":
         words[index] = create_word("per", Category.PREPOSITION, [word])
 
 
@@ -167,12 +169,29 @@ def _move_only_before_time(words: list[Word], index: int) -> None:
         return
     for position in range(index + 2, find_clause_end(words, index)):
         word, following = words[position], get_word(words, position + 1)
-        is_time = word.text in ("on", "at", "in") and following.is_in("weekday", "month", "day_part")
+        period = get_word(words, position + 2) if following.text == "the" else following
+        is_time = word.text in ("on", "at", "in") and period.is_in("weekday", "month", "day_part")
         is_recent = word.text == "now" and words[index + 1].inflection is Inflection.PAST
         is_day = word.is_in("weekday") and words[position - 1].category in (Category.VERB, Category.ADVERB)
-        if is_time or is_recent or is_day or word.text in ("once", "twice", "after", "today", "tomorrow", "yesterday"):
+        is_dated = word.text == "next" and following.is_in("time_noun", "weekday")
+        is_limit = word.text in ("until", "till") or (word.text == "at" and following.category is Category.NUMBER)
+        if (
+            is_time
+            or is_recent
+            or is_day
+            or is_dated
+            or is_limit
+            or word.text in ("once", "twice", "after", "today", "tomorrow", "yesterday")
+        ):
             words.insert(position - 1, words.pop(index))
             return
+
+
+@triggered_by("any")
+def _remove_any_before_more(words: list[Word], index: int) -> None:
+    """Turn "any more clothes" into "more clothes"."""
+    if matches_texts(words, index, "any", "more") and get_word(words, index + 2).category is Category.NOUN:
+        words[index : index + 2] = [create_word("more", Category.DETERMINER, words[index : index + 2])]
 
 
 @triggered_by("sharp")
@@ -183,7 +202,14 @@ def _rewrite_sharp(words: list[Word], index: int) -> None:
         words[index] = create_word("sharp (time)", Category.ADVERB, [words[index]])
 
 
-@triggered_by("could", "bad")
+def _get_regret_length(words: list[Word], index: int) -> int:
+    """Return the word count of "too bad" or "it is a shame" at `index`, or 0 if neither starts there."""
+    if matches_texts(words, index, "it", "is", "a") and get_word(words, index + 3).text in ("shame", "pity"):
+        return 4
+    return 2 if matches_texts(words, index, "too", "bad") and get_word(words, index - 1).lemma != "be" else 0
+
+
+@triggered_by("could", "bad", "shame", "pity")
 def _rewrite_clause_opener(words: list[Word], index: int) -> None:
     """Read "too bad" and "could it be that" as conjunctions where a clause follows."""
     if (
@@ -191,8 +217,8 @@ def _rewrite_clause_opener(words: list[Word], index: int) -> None:
         and get_word(words, index + 4).category not in CLAUSE_SEPARATORS
     ):
         words[index : index + 4] = [create_word("could it be (doubt)", Category.SUBORDINATOR, words[index : index + 4])]
-    elif matches_texts(words, index, "too", "bad") and get_word(words, index - 1).lemma != "be":
-        start = index + 2 + (get_word(words, index + 2).text == "that")
+    elif regret_length := _get_regret_length(words, index):
+        start = index + regret_length + (get_word(words, index + regret_length).text == "that")
         subject_end = find_noun_phrase_end(words, start)
         if subject_end > start and get_word(words, subject_end).is_finite:
             words[index:start] = [create_word("too bad (regret)", Category.SUBORDINATOR, words[index:start])]
@@ -223,6 +249,7 @@ ADVERBIAL_RULES = (
     _rewrite_long_elapsed_time,
     _move_quantity_after_gerund,
     _move_only_before_time,
+    _remove_any_before_more,
     _rewrite_sharp,
     _rewrite_clause_opener,
     _negate_lapsed_activity,

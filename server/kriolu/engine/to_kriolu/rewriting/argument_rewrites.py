@@ -16,6 +16,8 @@ from kriolu.engine.to_kriolu.words import (
     starts_clause,
 )
 
+VISIT_VERBS = ("stop", "drop", "swing", "go")
+
 
 @triggered_by("you all")
 def _extend_plural_addressee(words: list[Word], index: int) -> None:
@@ -96,7 +98,7 @@ def _rewrite_shortage(words: list[Word], index: int) -> None:
 def _rewrite_brief_visit(words: list[Word], index: int) -> None:
     """Turn "stop by the bakery" into "pass at the bakery"."""
     verb = get_word(words, skip_adverbs(words, index - 1, -1))
-    is_visit = words[index].text == "by" and verb.category is Category.VERB and verb.lemma in ("stop", "drop", "swing")
+    is_visit = words[index].text == "by" and verb.category is Category.VERB and verb.lemma in VISIT_VERBS
     if is_visit and verb.inflection is not Inflection.PARTICIPLE:
         end = find_noun_phrase_end(words, index + 1)
         if get_word(words, index + 1).category in SPECIFIER_CATEGORIES and not words[end - 1].is_in("time_noun"):

@@ -47,10 +47,11 @@ def _rewrite_all_of(words: list[Word], index: int) -> None:
 @triggered_by("left")
 def _rewrite_remainder(words: list[Word], index: int) -> None:
     """Turn "there is food left" into "there is still food", and likewise after "have"."""
-    subject, verb = words[index], get_word(words, index + 1)
-    is_possession = subject.is_in("subject_pronoun") and verb.lemma == "have" and starts_noun_phrase(words, index + 2)
+    start = index + 2 + (get_word(words, index + 1).text in ("only", "just"))
+    subject, verb = words[index], get_word(words, start - 1)
+    is_possession = subject.is_in("subject_pronoun") and verb.lemma == "have" and starts_noun_phrase(words, start)
     if is_possession or (subject.category is Category.EXISTENTIAL and verb.lemma == "be"):
-        end = find_extended_phrase_end(words, skip_adverbs(words, index + 2))
+        end = find_extended_phrase_end(words, skip_adverbs(words, start))
         end -= words[end - 1].text == "left"
         if matches_texts(words, end, "left", "over"):
             words[end].source_text = join_source_text([words[end], words.pop(end + 1)])

@@ -138,6 +138,8 @@ def _fits_as_clause(match: Match, words: Sequence[Word]) -> bool:
 def _fits_as_interjection(match: Match, words: Sequence[Word]) -> bool:
     """A greeting always fits. A word such as "right" fits only between pauses, and not when typed alone."""
     previous, word, following = get_neighbors(words, match.start)
+    if word.inflection is Inflection.BARE:
+        return False
     if word.is_in("greeting"):
         return not matches_texts(words, match.start, "welcome", "to")
     is_coordinated = Category.CONJUNCTION in (previous.category, following.category)
@@ -180,6 +182,8 @@ def _ends_inside_phrase(match: Match, words: Sequence[Word]) -> bool:
         return following.is_in("article", "possessive_determiner") and words[match.start].lemma != "leave"
     if last.inflection is Inflection.GERUND and len(match.literal_words) > 1:
         return following.text in ("up", "down", "out", "back")
+    if last.text == "to" and following.text == "whoever":
+        return True
     if last.text == "how":
         return following.category not in (Category.INFINITIVE, *CLAUSE_SEPARATORS)
     if last.text == "to":

@@ -125,12 +125,18 @@ def _find_object_phrase(verb: Phrase) -> Phrase:
         fronted = verb.previous.previous
         is_fronted = fronted.category is Category.NOUN and (
             fronted.first.is_in("question_word")
-            or fronted.first.text == "the"
+            or fronted.first.text in ("the", "people")
             or fronted.first.text.startswith(("any", "every", "some"))
         )
-        is_fronted = (
-            is_fronted and fronted.previous.category is not Category.PREPOSITION and not is_time_adverbial(fronted)
+        is_governed = fronted.previous.category is Category.PREPOSITION
+        has_gap = verb.next.head.text in ("", ".", "?") and fronted.previous.head.text in (
+            "with",
+            "to",
+            "for",
+            "about",
+            "from",
         )
+        is_fronted = is_fronted and (has_gap or not is_governed) and not is_time_adverbial(fronted)
         is_fronted = is_fronted and verb.previous.head.text not in ("all", "both")
         return fronted if is_fronted and verb.previous.category is Category.NOUN else BOUNDARY_PHRASE
     if (

@@ -6,6 +6,8 @@ from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, WORD_CLASSES, Category, Inflection, Word
 
+FORMER_ERA_ADVERBS = ("in my day", "in our day", "back then", "in those days", "in the old days")
+
 
 def get_modal(phrase: Phrase, verbs: list[Word], *, is_negative: bool) -> Word | None:
     """Return the modal with the text of its row in modals.tsv, which tells "must be tired" from "must go"."""
@@ -14,6 +16,8 @@ def get_modal(phrase: Phrase, verbs: list[Word], *, is_negative: bool) -> Word |
         return None
     if modal.text == "must" and len(verbs) > 1 and _is_deduction(phrase, verbs):
         return replace(modal, text="must (deduction)")
+    if modal.text == "must" and is_negative:
+        return replace(modal, text="must (prohibition)")
     if len(verbs) != 2:
         return modal
     is_occasion = modal.text == "could" and phrase.previous.category is Category.CONJUNCTION
@@ -41,7 +45,11 @@ def _is_skill(phrase: Phrase) -> bool:
     has_cause = any(
         each.head.inflection is Inflection.PAST or each.head.text == "so" for each in phrase.list_preceding()
     )
-    is_prevented = has_cause and find_clause_opener(phrase).head.text in ("and", "so")
+    opener = find_clause_opener(phrase)
+    follows_statement = opener.head.text == "," and any(each.is_finite for each in opener.list_preceding())
+    is_prevented = (has_cause and opener.head.text in ("and", "so")) or (
+        follows_statement and phrase.head.lemma in ("cook", "drive")
+    )
     return phrase.head.is_in("skill_verb") and is_general and is_main_clause and not is_request and not is_prevented
 
 
@@ -53,7 +61,10 @@ def is_past_habit(phrase: Phrase) -> bool:
     is_in_childhood = any(
         each.head.is_in("childhood_word") and each.previous.head.text in ("was", "were") for each in phrase.sentence
     )
-    return has_frequency or is_in_childhood or any(map(_is_recurring_time, phrase.list_following_in_clause()))
+    is_former_era = any(each.head.text in FORMER_ERA_ADVERBS for each in phrase.sentence)
+    is_background = phrase.head.lemma in ("work", "live") and find_clause_opener(phrase).head.text in ("when", "while")
+    is_period = is_in_childhood or is_former_era or is_background
+    return has_frequency or is_period or any(map(_is_recurring_time, phrase.list_following_in_clause()))
 
 
 def is_past_state(perfect: Phrase) -> bool:
@@ -61,7 +72,8 @@ def is_past_state(perfect: Phrase) -> bool:
     adverbs = {word.text for word in perfect.words}
     is_experience = not adverbs.isdisjoint({"ever", "never"})
     if perfect.head.lemma == "be":
-        return is_experience or "already" in adverbs or find_clause_opener(perfect).head.text == "where"
+        is_lifelong = "always" in adverbs and perfect.next.category is Category.NOUN
+        return is_experience or is_lifelong or "already" in adverbs or find_clause_opener(perfect).head.text == "where"
     return perfect.head.lemma == "have" and is_experience
 
 
