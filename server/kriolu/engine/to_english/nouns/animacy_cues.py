@@ -17,7 +17,9 @@ HUMAN_ACTIONS = frozenset({"go to bed", "run away", "cry", "laugh", "think", "pa
 def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """inskrebe-l na skóla -> enroll him in school; leba-l ôspital -> take him to the hospital"""
     is_wearer = not pronoun.is_subject and pronoun.previous.head.english in ("fit", "suit")
-    if is_wearer or _is_recipient(pronoun) or (pronoun.is_subject and _has_human_predicate(pronoun.after, antecedents)):
+    subject = find_subject(pronoun)
+    is_recipient = _is_recipient(pronoun) and not (subject and is_in_class(subject.head, "vehicle", "machine"))
+    if is_wearer or is_recipient or (pronoun.is_subject and _has_human_predicate(pronoun.after, antecedents)):
         return True
     things = [other for other in antecedents if _is_concrete_thing(other) and not is_in_class(other.head, "vehicle")]
     if things or has_thing_in_idiom(pronoun):

@@ -70,6 +70,7 @@ def takes_no_article(chunk: Chunk) -> bool:
         )
         or head.english.startswith(DETERMINED_PREFIXES)
         or (head.english == "half" and len(chunk.words) == 1)
+        or (head.english == "part" and len(chunk.words) == 1 and chunk.is_subject and chunk.next.head.english == "of")
         or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
         or (chunk.is_subject and is_in_class(head, "abstract") and chunk.next.head.lemma not in ("di", "ki"))
         or is_label
@@ -103,7 +104,7 @@ def _is_identified(chunk: Chunk) -> bool:
     """metadi di dinheru -> half of the money; xaropi ki dotor reseta -> the syrup that the doctor prescribed"""
     head, previous, following = chunk.head, chunk.before, chunk.next
     if is_in_class(head, "always_definite") and len(chunk.words) == 1:
-        return previous.head.english not in ("have", "without")
+        return previous.head.lemma not in ("ten", "sen")
     if previous.head.english == "of":
         return previous.before.head.english in PORTION_NOUNS | RANKING_ADJECTIVES and not is_in_class(
             head, "abstract", "institution"
@@ -152,7 +153,9 @@ def _is_measured_substance(chunk: Chunk) -> bool:
     is_counted = measure.has(Feature.INDEFINITE) or measure.find_word(Category.NUMBER) is not None
     is_simple = len(chunk.words) == 1 and chunk.next.head.lemma not in ("di", "ki")
     is_period = measure.head.english in ("hour", "day", "week", "month", "year") and is_counted
-    return chunk.before.head.english == "of" and is_period and is_simple and not is_in_class(chunk.head, "unit")
+    return (
+        chunk.before.head.english == "of" and is_period and is_simple and not is_in_class(chunk.head, "unit", "event")
+    )
 
 
 def _is_generic_mass_subject(chunk: Chunk) -> bool:

@@ -181,7 +181,9 @@ def _convert_counted_person(cursor: Cursor) -> Rewrite:
         or cursor[-1].lemma == "sima"
         or cursor[2].english in GOSSIP_VERBS
     )
-    is_generic |= cursor[1].english in ("old", "young", "poor", "rich") and cursor[1].is_a(Category.ADJECTIVE)
+    is_group = cursor[1].english in ("old", "young", "poor", "rich") and cursor[1].is_a(Category.ADJECTIVE)
+    has_generic_context = cursor[-1].lemma in ("di", "pa", "so") or cursor[-1].english.endswith(" of")
+    is_generic |= is_group and (has_generic_context or cursor[2].lemma in ("ta", "ka"))
     is_generic |= cursor[-1].english == "than" and cursor[1].lemma == "di"
     if head and head.english in ("life", "thing", "business") and cursor[1].is_a(*CLAUSE_OPENERS):
         return 1, [convert_word(word, Category.NAME, "other people", Feature.PERSON)]
