@@ -16,6 +16,7 @@ from kriolu.engine.to_english.word_classes import (
     RECURRING_NOUNS,
 )
 from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
     OBJECT_PARTS,
     PREDICATE_STARTS,
     SPECIFIERS,
@@ -66,8 +67,9 @@ def _move_body_part_owner(cursor: Cursor) -> Rewrite:
     is_removal = cursor[-1].lemma in ("tra", "toma") or cursor[-1].english in ("snatch", "pull out")
     if not is_removal and cursor[-1].lemma not in ("po", "poi", "bota", "pasa", "fitxa"):
         return None
-    end = cursor.skip(1, *SPECIFIERS, Category.NOUN, Category.ADJECTIVE)
-    if end == 1 or cursor[end].lemma != ("di" if is_removal else "na") or cursor[end + 1].english not in BODY_NOUNS:
+    end = cursor.skip(1, *SPECIFIERS, Category.NOUN, Category.ADJECTIVE) if is_removal else skip_noun_phrase(cursor, 1)
+    is_owned = cursor[end + 1].english in BODY_NOUNS or cursor[end + 1].english == "phone"
+    if end == 1 or cursor[end].lemma != ("di" if is_removal else "na") or not is_owned:
         return None
     link = convert_word(cursor[end], Category.FIXED, "from") if is_removal else cursor[end]
     return end + 1, [*cursor.list_words(1, end), link, replace(cursor[0], category=Category.POSSESSIVE)]
@@ -169,7 +171,10 @@ def _move_application_target(cursor: Cursor) -> Rewrite:
     is_applied = is_clothing or is_in_class(cursor[end - 1], "clause_applied_noun", "seasoning")
     if end == 2 or not is_applied or not (target.is_a(Category.OBJECT) or (is_person and is_clothing)):
         return None
-    if not cursor[end].is_a(Category.BOUNDARY, Category.CONJUNCTION) and cursor[end].lemma != "pa":
+    if (
+        not cursor[end].is_a(Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR)
+        and cursor[end].lemma != "pa"
+    ):
         return None
     is_added = is_in_class(cursor[end - 1], "seasoning", "drink") and cursor[end - 1].english != "oil"
     verb, preposition = ("add", "to") if is_added else ("put", "on")
@@ -246,7 +251,17 @@ def _move_wearer(cursor: Cursor) -> Rewrite:
     return end + 1, [cursor[0], *cursor.list_words(2, end + 1), *_create_oblique("on", cursor[1])]
 
 
+@define_rule(Category.VERB, english={"say hello to"})
+def _move_greeting_sender(cursor: Cursor) -> Rewrite:
+    """da-m mantenha pa bu mai -> say hello to your mother for me"""
+    if not cursor[1].is_a(Category.OBJECT) or not cursor[1].has(Feature.FIRST) or cursor[2].lemma != "pa":
+        return None
+    recipient = cursor.list_words_until(3, *CLAUSE_OPENERS)
+    return 3 + len(recipient), [merge_sources(cursor[0], cursor[2]), *recipient, *_create_oblique("for", cursor[1])]
+
+
 DATIVE_RULES = (
+    _move_greeting_sender,
     _move_wearer,
     _move_body_part_owner,
     _front_pronoun_theme,

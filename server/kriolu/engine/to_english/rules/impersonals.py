@@ -24,7 +24,9 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-PRESENTATIVE_VERBS = frozenset({"be missing", "be left", "happen", "appear", "fit", "come", "arrive", "stay", "be"})
+PRESENTATIVE_VERBS = frozenset(
+    {"be missing", "be left", "happen", "appear", "fit", "come", "arrive", "stay", "be", "fall"}
+)
 
 
 @define_rule(Category.ADVERB, Category.MARKER, Category.NEGATION, Category.VERB, Category.COPULA)
@@ -65,6 +67,8 @@ def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> b
             return is_restricted and not any(word.english in DURATION_NOUNS for word in phrase)
         case "fit":
             return phrase[0].is_a(*SPECIFIERS, Category.PRONOUN)
+        case "fall":
+            return any(word.english in ("drop", "rain") for word in phrase)
         case "come" | "arrive":
             return phrase[0].english in ("someone", "nobody", "people")
     return True

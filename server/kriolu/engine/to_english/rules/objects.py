@@ -111,6 +111,7 @@ def _convert_acquaintance(cursor: Cursor) -> Rewrite:
     governor = cursor[-1 - (cursor[-2].lemma == "pa")]
     is_infinitive = governor.is_a(Category.VERB, Category.PREPOSITION) and not governor.has(Feature.MODAL)
     is_place = head.is_a(Category.NOUN, Category.NAME) and not head.has(Feature.PERSON) and head.entry is not None
+    is_place &= head.english not in ("family", "people", "team", "group")
     if cursor[-1].lemma == "sen":
         return None
     english = "see" if is_place else "meet"

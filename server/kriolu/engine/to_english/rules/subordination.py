@@ -145,7 +145,18 @@ def _convert_comparative_clause(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, cursor[0].english)]) if has_clause else None
 
 
+@define_rule(Category.TONIC, english={"you"})
+def _convert_generic_alone(cursor: Cursor) -> Rewrite:
+    """vive bo so ka é fásil -> living alone is not easy"""
+    is_evaluated = cursor[cursor.skip(2, Category.NEGATION)].lemma == "e"
+    is_infinitive = is_bare_dynamic_verb(cursor.words[0]) and cursor[-1].is_a(Category.VERB, Category.NOUN)
+    if cursor[1].lemma != "so" or not is_evaluated or not is_infinitive:
+        return None
+    return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.ADVERB, "alone"), lemma="")]
+
+
 SUBORDINATION_RULES = (
+    _convert_generic_alone,
     _convert_comparative_clause,
     _convert_apology_reason,
     _convert_result_clause,

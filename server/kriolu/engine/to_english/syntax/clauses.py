@@ -125,9 +125,10 @@ class _ClauseReader:
             previous.is_a(Category.ADJECTIVE) and parent
         ):
             awaits_verb = self._interrupted or (current.subject and not current.has_verb) or self._is_subject_clause()
+            follows_place = previous.head.lemma == "di" and verb.previous.head.lemma in ("li", "la")
             is_main_verb = (
                 awaits_verb
-                and (is_clearly_finite(verb) or self._ends_relative_clause(previous))
+                and (is_clearly_finite(verb) or follows_place or self._ends_relative_clause(previous))
                 and not (previous.is_a(Category.PREPOSITION) and verb.previous is previous)
             )
             if (
