@@ -94,6 +94,8 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
         return "for"
     if governor.is_a(Category.BOUNDARY) and target.head.english in ("accent", "voice", "face", "smell", "look"):
         return "from"
+    if governor.is_a(Category.NEGATION) and any(other.head.english == "from" for other in chunk.iterate_backward()):
+        return "from"
     is_likeness = governor.previous.head.english == "like" and governor.head.has(Feature.PERSON)
     return "to" if is_likeness and is_person(target) else None
 

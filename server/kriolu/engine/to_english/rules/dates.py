@@ -132,7 +132,11 @@ def _convert_weekday(cursor: Cursor) -> Rewrite:
     governors = (Category.PREPOSITION, Category.CONJUNCTION, Category.DETERMINER, Category.POSSESSIVE)
     if cursor[-1].is_a(Category.NUMBER) and cursor[-2].english != "turn":
         return None
-    if cursor[-1].english in ("first", "last") and cursor[1].lemma == "di" and cursor[2].english in MONTHS:
+    if (
+        cursor[-1].english in ("first", "second", "third", "fourth", "last")
+        and cursor[1].lemma == "di"
+        and cursor[2].english in MONTHS
+    ):
         return None
     if cursor[-1].is_a(Category.ADJECTIVE) and not cursor[-2].is_a(Category.NOUN, Category.COPULA):
         return None

@@ -124,7 +124,14 @@ def _mark_home_location(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="at home")]) if is_attribute else None
 
 
+@define_rule(Category.VERB, lemmas={"fika"}, english={"get", "become"})
+def _convert_extended_stay(cursor: Cursor) -> Rewrite:
+    """fká más un dia -> stay one more day"""
+    return (1, [replace(cursor[0], english="stay")]) if cursor[1].english == "one more day" else None
+
+
 GOVERNED_PREPOSITION_RULES = (
+    _convert_extended_stay,
     _convert_spending_period,
     _mark_odor,
     _strand_departure_point,
