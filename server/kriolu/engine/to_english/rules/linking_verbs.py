@@ -28,12 +28,19 @@ def _is_inanimate(subject: Word) -> bool:
 def _convert_location(cursor: Cursor) -> Rewrite:
     """banku fika lonji -> the bank is far; kaza ta fika dôs minutu di li -> the house is two minutes from here"""
     subject = _find_subject(cursor)
-    if any(word.english == "how long" for word in cursor.words_before):
+    is_command = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].lemma in ("na", "pa", "li", "la")
+    is_command &= not cursor.has_question_mark
+    has_pronoun_subject = any(
+        word.lemma.startswith(("algen", "ningen")) or word.english.startswith("people") for word in cursor.words_before
+    )
+    if is_command or has_pronoun_subject or any(word.english == "how long" for word in cursor.words_before):
         return None
     if cursor[-1].is_a(Category.VERB, Category.PREPOSITION) or cursor[-1].has(Feature.PROGRESSIVE):
         return None
     copula = replace(cursor[0], category=Category.COPULA, english="be").add_features(Feature.STATIVE)
     complement = cursor[cursor.skip(1, Category.DEGREE)]
+    if complement.english == "between" and cursor[2].english.endswith(("us", "we")):
+        return None
     is_distance = complement.lemma.partition(" ")[0] in DISTANCE_WORDS or complement.english in LANDMARK_PREPOSITIONS
     if (subject is None or subject.english == "he") and is_distance and cursor[-1].has(Feature.IMPERFECTIVE):
         return 1, [copula]
@@ -163,6 +170,11 @@ def _convert_near_event(cursor: Cursor) -> Rewrite:
         return None
     if is_arrival and cursor[end + 1].is_a(*CLAUSE_OPENERS) and cursor[-1].has(Feature.FIRST):
         return end + 1, [cursor[0], merge_sources(Word(Category.FIXED, "almost there"), *cursor.list_words(1, end + 1))]
+    if cursor[end].lemma == "kaba" and cursor[end + 1].is_a(*CLAUSE_OPENERS):
+        subject = _find_subject(cursor)
+        english = "almost done" if subject and not _is_inanimate(subject) else "almost over"
+        if subject is None or not _is_inanimate(subject) or is_in_class(subject, "timed_event"):
+            return end + 1, [cursor[0], merge_sources(Word(Category.FIXED, english), *cursor.list_words(1, end + 1))]
     auxiliary = replace(cursor[0], category=Category.VERB, english="be about to")
     return end, [merge_sources(auxiliary, *cursor.list_words(1, end))]
 

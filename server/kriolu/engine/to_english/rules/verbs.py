@@ -24,16 +24,32 @@ from kriolu.engine.to_english.words import (
 
 EVENT_NOUNS = frozenset({"accident", "attack", "stroke", "nightmare", "crash", "argument"})
 NEWBORN_NOUNS = frozenset({"baby", "girl", "boy", "child", "son", "daughter", "twin"})
+COVERING_ADJECTIVES = {
+    "wind": "windy",
+    "rust": "rusty",
+    "mold": "moldy",
+    "dust": "dusty",
+    "fog": "foggy",
+    "mud": "muddy",
+}
 CUSTOM_FORMS = ("kustuma", "kostuma", "kustumá", "kostumá", "costuma", "custuma")
 
 
 @define_rule(Category.COPULA)
 def _convert_state_with_noun(cursor: Cursor) -> Rewrite:
-    """sta ku febri -> have a fever"""
+    """sta ku febri -> have a fever; sta ku feruja -> be rusty"""
     noun = cursor[cursor.skip(2, *SPECIFIERS)]
     is_state = cursor[0].has(Feature.TEMPORARY) and cursor[1].english == "with"
     if not is_state or not noun.is_a(Category.NOUN) or noun.has(Feature.PERSON):
         return None
+    if (
+        noun.english in COVERING_ADJECTIVES
+        and noun in (cursor[2], cursor[3])
+        and cursor[2].lemma in ("txeu", noun.lemma)
+    ):
+        degree = [convert_word(cursor[2], Category.DEGREE, "very")] if cursor[2].lemma == "txeu" else []
+        adjective = convert_word(noun, Category.ADJECTIVE, COVERING_ADJECTIVES[noun.english])
+        return 3 + len(degree), [merge_sources(cursor[0], cursor[1]), *degree, adjective]
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="have"), cursor[1])]
 
 
@@ -51,6 +67,7 @@ def _convert_past_event(cursor: Cursor) -> Rewrite:
 def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
     """N sa ta obi-bu -> I can hear you; N ka ta atxa -> I can't find"""
     is_perceiving = cursor[0].has(Feature.PROGRESSIVE) and cursor[1].english in ("hear", "see")
+    is_perceiving &= not cursor[1].lemma.startswith(("atende", "konsulta", "vizita"))
     is_searching = (
         cursor[-1].is_a(Category.NEGATION)
         and cursor[1].english.split(" ")[0] in ("find", "bear", "stand", "afford")

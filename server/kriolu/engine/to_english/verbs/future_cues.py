@@ -95,7 +95,6 @@ def has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
         if other.opener.has(Feature.IRREALIS)
         and other.opener.english not in ("even if", "every time")
         and not other.verb.has(Feature.IMPERFECTIVE)
-        and not (other.opener.english == "when" and other.verb.words[0].lemma == "sa ta")
     ]
     is_attitude = clause.verb.head.english in ("like", "love", "hate", "prefer")
     is_conditional = clause.is_main and any(

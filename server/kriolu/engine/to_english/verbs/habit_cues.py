@@ -65,6 +65,9 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     )
     is_disposition |= clause.opener.lemma == "modi" and clause.verb.head.lemma == "txoma"
     is_explicit = has_rate or has_generic_time or is_local_custom or is_disposition
+    is_explicit |= clause.is_main and any(
+        other.opener.english == "when" and other.verb.head.lemma == "sa ta" for other in clauses
+    )
     is_explicit |= _is_routine(clause) or _is_general_object(clause)
     return (
         is_explicit
