@@ -209,7 +209,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
         target.head = target.head.add_features(Feature.BARE)
     if english == "by" and is_bare and is_in_class(target.head, "unit") and chunk.head.lemma == "pa":
         target.words.insert(0, Word(Category.DETERMINER, "the"))
-    if english == "as" and target.is_bare and not target.is_plural:
+    if english == "as" and chunk.head.lemma == "di" and target.is_bare and not target.is_plural:
         target.words.insert(0, Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE})))
     is_expense = english == "in" and chunk.head.lemma == "di" and get_verb_english(chunk) == "pay"
     if is_expense or (english == "to" and target.head.english == "downtown"):

@@ -171,6 +171,8 @@ def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
     )
     if governor.is_a(Category.PARTICIPLE) and is_place(target):
         return "to"
+    if governor.head.english in ("schedule", "scheduled") and not is_person(target):
+        return "for"
     if governor.is_a(Category.PARTICIPLE) or (is_participle and not governor.before.head.has(Feature.TEMPORARY)):
         return "by"
     is_greeting = governor.is_a(Category.PHRASE) and "thank" not in governor.head.english
