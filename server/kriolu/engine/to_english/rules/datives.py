@@ -72,6 +72,8 @@ def _move_body_part_owner(cursor: Cursor) -> Rewrite:
     if end == 1 or cursor[end].lemma != ("di" if is_removal else "na") or not is_owned:
         return None
     link = convert_word(cursor[end], Category.FIXED, "from") if is_removal else cursor[end]
+    if cursor[-1].english == "put on":
+        link = convert_word(link, Category.FIXED, "on")
     return end + 1, [*cursor.list_words(1, end), link, replace(cursor[0], category=Category.POSSESSIVE)]
 
 
@@ -260,7 +262,19 @@ def _move_greeting_sender(cursor: Cursor) -> Rewrite:
     return 3 + len(recipient), [merge_sources(cursor[0], cursor[2]), *recipient, *_create_oblique("for", cursor[1])]
 
 
+@define_rule(Category.VERB, english={"do"})
+def _move_affected_person(cursor: Cursor) -> Rewrite:
+    """el faze-m kel-la -> he did that to me"""
+    is_demonstrative = cursor[2].is_a(Category.PRONOUN) and cursor[2].english in ("this", "that")
+    is_statement = any(word.is_a(Category.SUBJECT, Category.NOUN) for word in cursor.list_clause_before())
+    is_statement &= not cursor[-1].has(Feature.MODAL, Feature.IMPERFECTIVE)
+    if not cursor[1].is_a(Category.OBJECT, Category.TONIC) or not is_demonstrative or not is_statement:
+        return None
+    return 3, [cursor[0], cursor[2], *_create_oblique("to", cursor[1])]
+
+
 DATIVE_RULES = (
+    _move_affected_person,
     _move_greeting_sender,
     _move_wearer,
     _move_body_part_owner,

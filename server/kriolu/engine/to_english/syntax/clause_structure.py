@@ -212,6 +212,8 @@ def is_day_predicate(verb: Chunk) -> bool:
 def is_time_adjunct(chunk: Chunk) -> bool:
     """es anu ka txobe -> this year it did not rain"""
     is_period = chunk.head.english in RECURRING_NOUNS and chunk.words[0].english in ("this", "every", "each")
+    if is_period and chunk.after.head.english.startswith(("go by", "fly by")):
+        return False
     return chunk.head.has(Feature.TIME) or (is_period and not chunk.after.is_a(Category.COPULA))
 
 
