@@ -22,9 +22,10 @@ def get_phrase_frequency(text: str) -> float:
 
 class EnglishModel:
     def __init__(self) -> None:
-        self._first_word_counts: Counter[str] = Counter()
-        self._bigram_counts = HashedTable(self._read_bigrams())
-        self._total_count = self._first_word_counts.total()
+        first_word_counts: Counter[str] = Counter()
+        self._bigram_counts = HashedTable(_read_bigrams(first_word_counts))
+        self._first_word_counts = HashedTable(first_word_counts.items())
+        self._total_count = first_word_counts.total()
 
     def get_count(self, first: str, second: str) -> float:
         """Return the count of the last word of `first` before the first word of `second`."""
@@ -46,13 +47,14 @@ class EnglishModel:
 
     def _estimate_word_count(self, word: str) -> float:
         frequency = 10 ** (get_phrase_frequency(word) - ZIPF_OFFSET)
-        return max(self._first_word_counts[word.lower()], frequency * self._total_count, UNSEEN_BIGRAM_COUNT)
+        return max(self._first_word_counts.get_value(word.lower()), frequency * self._total_count, UNSEEN_BIGRAM_COUNT)
 
-    def _read_bigrams(self) -> Iterator[tuple[str, int]]:
-        """Yield each bigram with its count, and add the count to that of its first word."""
-        with files("symspellpy").joinpath(BIGRAM_FILE_NAME).open(encoding="utf-8") as lines:
-            for line in lines:
-                bigram, _, count_text = line.rpartition(" ")
-                count = int(count_text)
-                self._first_word_counts[bigram.partition(" ")[0]] += count
-                yield bigram, count
+
+def _read_bigrams(first_word_counts: Counter[str]) -> Iterator[tuple[str, int]]:
+    """Yield each bigram with its count, and add the count to `first_word_counts`."""
+    with files("symspellpy").joinpath(BIGRAM_FILE_NAME).open(encoding="utf-8") as lines:
+        for line in lines:
+            bigram, _, count_text = line.rpartition(" ")
+            count = int(count_text)
+            first_word_counts[bigram.partition(" ")[0]] += count
+            yield bigram, count

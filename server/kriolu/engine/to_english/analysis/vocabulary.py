@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, replace
+from functools import cache
 
 from kriolu.contracts import Dialect
 from kriolu.engine.to_english.english_model import get_phrase_frequency
@@ -174,10 +175,15 @@ def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
         features = features.union(SUBORDINATOR_FEATURES.get(entry.english, ()))
     if category is Category.NOUN and LAST_WORD_CAPITALIZED.search(entry.english) and Feature.PERSON not in features:
         category = Category.NAME
-    word = Word(
-        category, entry.english.replace("one's", "{possessive}"), fold_text(entry.santiago), features, entry, -penalty
-    )
+    english = entry.english.replace("one's", "{possessive}")
+    word = Word(category, english, fold_text(entry.santiago), _intern_features(features), entry, -penalty)
     return _convert_phrase(word) if entry.pos is PartOfSpeech.PHRASE else word
+
+
+@cache
+def _intern_features(features: frozenset[Feature]) -> frozenset[Feature]:
+    """Return the first equal set, so that the words share a few dozen sets rather than hold one each."""
+    return features
 
 
 def _has_american_spelling(entry: Entry, lexicon: Lexicon) -> bool:
@@ -245,7 +251,8 @@ def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
     features = {Feature.IDIOMATIC, Feature.STATIVE} if idiom.kind is IdiomKind.STATIVE else {Feature.IDIOMATIC}
     if category is Category.NOUN:
         features |= _list_head_noun_features(idiom.english, lexicon)
-    word = Word(category, _capitalize_proper_words(idiom.english), fold_text(idiom.santiago), frozenset(features))
+    english = _capitalize_proper_words(idiom.english)
+    word = Word(category, english, fold_text(idiom.santiago), _intern_features(frozenset(features)))
     word = _convert_phrase(word) if category is Category.PHRASE else word
     word = word.add_features(*SUBORDINATOR_FEATURES.get(idiom.english, ()), *_list_adverb_features(word))
     barlavento = idiom.barlavento or lexicon.convert_form(
