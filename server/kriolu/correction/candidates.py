@@ -26,6 +26,7 @@ MAX_CANDIDATES = 12
 MAX_FUNCTION_WORD_LENGTH = 4
 # The keys would drop these from a merged word: "nome é" would be read as "nómi", and "h de" as "di".
 UNMERGEABLE_WORDS = frozenset({"é", "h"})
+ELIDED_PREPOSITION = re.compile(r"d'(\w.*)")
 
 # How a recognizer attaches an object pronoun to a verb, and the pronoun in Sotavento and in Barlavento.
 CLITIC_ENDINGS = (
@@ -95,6 +96,10 @@ class CandidateFinder:
 
     def find_candidates(self, recognized: str, dialect: Dialect) -> list[Candidate]:
         """Return the cheapest readings of one lower-case word, or of two separated by a space."""
+        if match := ELIDED_PREPOSITION.fullmatch(recognized):
+            prefix = "d'" if dialect is Dialect.BARLAVENTO else "di "
+            candidates = self.find_candidates(match[1], dialect)
+            return [Candidate(prefix + each.text, f"di {each.santiago_text}", each.cost) for each in candidates]
         candidates = [*self._read_function_word(recognized, dialect), *self._read_with_clitic(recognized, dialect)]
         words = recognized.split()
         if len(words) == 1:
@@ -130,8 +135,9 @@ class CandidateFinder:
                         base_cost + SOUND_EDIT_COST * edit_count + _get_spelling_cost(spelling, spelling_key, dialect)
                     )
                     # The keys and the language model ignore accents and case, so the letters break their ties.
-                    cost += LETTER_EDIT_COST * Levenshtein.distance(text, spelling.text)
-                    yield Candidate(spelling.word.get_form(dialect), spelling.word.santiago, cost)
+                    form = spelling.word.get_form(dialect)
+                    cost += LETTER_EDIT_COST * Levenshtein.distance(text, form if is_original else spelling.text)
+                    yield Candidate(form, spelling.word.santiago, cost)
 
     def _read_with_clitic(self, recognized: str, dialect: Dialect) -> Iterator[Candidate]:
         for pattern, sotavento_clitic, barlavento_clitic in CLITIC_ENDINGS:

@@ -24,6 +24,7 @@ def corrector():
         pytest.param("João cre bai casa", "João kre bai kaza", id="name as the first word"),
         pytest.param("nha nome é Pedro", "Nha nómi é Pedro", id="copula after a vowel"),
         pytest.param("2 h de tempo", "2 h di ténpu", id="silent letter"),
+        pytest.param("um copo d'água", "Un kópu di agu", id="elided preposition"),
     ],
 )
 def test_transcript_is_respelled_as_santiago_kriolu(corrector, transcript, expected_text):
@@ -32,6 +33,14 @@ def test_transcript_is_respelled_as_santiago_kriolu(corrector, transcript, expec
 
 def test_transcript_takes_the_forms_of_the_dialect(corrector):
     assert corrector.correct("bo crê leite", Dialect.BARLAVENTO, {}) == "Bo krê leit"
+
+
+def test_barlavento_keeps_its_elided_preposition(corrector):
+    assert corrector.correct("carro d'bo pai", Dialect.BARLAVENTO, {}) == "Kór d'bo pai"
+
+
+def test_barlavento_noun_does_not_take_the_stress_of_its_verb(corrector):
+    assert corrector.correct("nha casa", Dialect.BARLAVENTO, {}) == "Nha kaza"
 
 
 @pytest.mark.parametrize("text", ["Nha mai sta na kaza.", "bu sta dretu?", "N kre kel zabunbinha."])
