@@ -21,6 +21,7 @@ from kriolu.engine.to_english.rules.directives import DIRECTIVE_RULES, INSTRUCTI
 from kriolu.engine.to_english.rules.durations import DURATION_RULES
 from kriolu.engine.to_english.rules.focus import FLOATING_QUANTIFIER_RULES, FOCUS_RULES
 from kriolu.engine.to_english.rules.impersonals import IMPERSONAL_RULES
+from kriolu.engine.to_english.rules.in_situ_questions import IN_SITU_QUESTION_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
 from kriolu.engine.to_english.rules.moods import MOOD_RULES
 from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
@@ -45,6 +46,7 @@ from kriolu.engine.to_english.verbs.verb_groups import agree_idiom_with_subject,
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 REWRITE_RULES = (
+    *IN_SITU_QUESTION_RULES,
     *QUANTITY_RULES,
     *SUBORDINATION_RULES,
     *INSTRUCTION_RULES,

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     is_clause_start,
     skip_noun_phrase,
@@ -83,9 +83,12 @@ def _convert_restrictive_cleft(cursor: Cursor) -> Rewrite:
     if is_adverbial and cursor[end + 1].is_a(Category.SUBJECT):
         clause = cursor.list_words_until(end + 1, *CLAUSE_OPENERS)
         return end + 1 + len(clause), [*clause, *focus]
-    if cursor[end + 1].lemma == "fika" and cursor[end + 2].is_a(Category.BOUNDARY):
+    english = {"fika": "be left", "falta": "be missing"}.get(cursor[end + 1].lemma)
+    if english and cursor[end + 2].is_a(Category.BOUNDARY):
         subject = replace(focus[-1], category=Category.PRONOUN) if focus[-1].is_a(Category.ADVERB) else focus[-1]
-        return end + 2, [*focus[:-1], subject, convert_word(cursor[end + 1], Category.VERB, "be left", Feature.STATIVE)]
+        tense = cursor[end + 1].features & {Feature.PAST}
+        verb = convert_word(cursor[end + 1], Category.VERB, english, Feature.STATIVE, *tense)
+        return end + 2, [*focus[:-1], subject, verb]
     return (end + 1, focus) if cursor[end + 1].is_a(*PREDICATE_STARTS) else None
 
 
@@ -100,9 +103,33 @@ def _convert_adjective_subject(cursor: Cursor) -> Rewrite:
     return 1, [subject]
 
 
+@define_rule(Category.COPULA, lemmas={"e", "era", "foi"})
+def _convert_manner_cleft(cursor: Cursor) -> Rewrite:
+    """é asi ki es ta prende -> that is how they learn"""
+    is_cleft = cursor[1].english in ("like this", "like that") and cursor[2].is_a(Category.RELATIVE)
+    if not is_cleft or not is_clause_start(cursor):
+        return None
+    how = replace(convert_word(cursor[2], Category.COMPLEMENTIZER, "how"), lemma="modi")
+    return 3, [replace(convert_word(cursor[1], Category.PRONOUN, "that"), lemma="kel-la"), cursor[0], how]
+
+
+@define_rule(Category.NEGATION)
+def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
+    """es ta paga pur óra, ka é pur mês -> they pay by the hour, not by the month"""
+    link = cursor[2]
+    is_parallel = link.is_a(Category.PREPOSITION) and any(word.lemma == link.lemma for word in cursor.words_before)
+    is_parallel |= link.is_a(Category.NUMBER) and cursor[-2].is_a(Category.NUMBER)
+    has_predicate = any(word.is_a(*VERBS) for word in cursor.words_after[1:])
+    if cursor[-1].english != "," or cursor[1].lemma != "e" or not is_parallel or has_predicate:
+        return None
+    return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, "not"), lemma="")]
+
+
 # Applied before the noun phrase rules merge "bo mé" into a reflexive pronoun.
 REFLEXIVE_CLEFT_RULES = (_convert_reflexive_cleft,)
 CLEFT_RULES = (
+    _convert_manner_cleft,
+    _convert_contrastive_denial,
     _convert_demonstrative_cleft,
     _move_cleft_negation,
     _convert_pronoun_cleft,

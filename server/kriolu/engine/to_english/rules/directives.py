@@ -107,7 +107,43 @@ def _convert_emphatic_addressee(cursor: Cursor) -> Rewrite:
 
 # Applied before the subject rules move "so" after the subject.
 INSTRUCTION_RULES = (_mark_conditional_instruction,)
+
+
+@define_rule(Category.COPULA, lemmas={"sta"})
+def _mark_state_command(cursor: Cursor) -> Rewrite:
+    """sta kétu! -> be quiet!"""
+    is_conduct = cursor[1].english in ("quiet", "calm", "still", "attentive", "alert", "silent", "prepared")
+    is_appointment = cursor[1].english in ("ready", "here", "there") and cursor.words[-1].english == "!"
+    is_appointment &= any(word.has(Feature.TIME, Feature.SCHEDULED) for word in cursor.list_clause_after())
+    if cursor.index > 0 or cursor[0].has(Feature.PAST) or cursor.has_question_mark:
+        return None
+    return (1, [cursor[0].add_features(Feature.IMPERATIVE)]) if is_conduct or is_appointment else None
+
+
+@define_rule(Category.PRONOUN, english={"someone"})
+def _mark_open_command(cursor: Cursor) -> Rewrite:
+    """algen txoma pulísia! -> someone call the police!"""
+    is_appeal = cursor[1].english in ("call", "help") and is_bare_dynamic_verb(cursor[1])
+    is_appeal &= cursor[1].english == "help" or not cursor[2].is_a(Category.OBJECT)
+    if not is_appeal or not cursor[-1].is_a(Category.BOUNDARY) or cursor.words[-1].english != "!":
+        return None
+    return 2, [convert_word(cursor[0], Category.FIXED, "someone"), cursor[1].add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.VERB, english={"give", "pay", "lend", "send", "owe"})
+def _separate_recipient_from_amount(cursor: Cursor) -> Rewrite:
+    """da vovó dôs mil -> give Grandma two thousand"""
+    end = cursor.skip(1, Category.POSSESSIVE) + 1
+    is_amount = cursor[end].is_a(Category.ADJECTIVE) and cursor[end].english.endswith(("thousand", "hundred"))
+    if not cursor[end - 1].has(Feature.PERSON) or not is_amount:
+        return None
+    return end + 1, [*cursor.list_words(0, end), replace(cursor[end], category=Category.NUMBER)]
+
+
 DIRECTIVE_RULES = (
+    _mark_state_command,
+    _mark_open_command,
+    _separate_recipient_from_amount,
     _convert_causative,
     _convert_emphatic_addressee,
     _convert_permission,

@@ -10,7 +10,7 @@ from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
     skip_verb_particles,
 )
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import (
     CHAINING_VERBS,
     RECURRING_NOUNS,
@@ -147,6 +147,7 @@ def _move_object_not_even(cursor: Cursor) -> Rewrite:
     is_negated = cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NEGATION)
     has_subject = any(word.is_a(Category.SUBJECT, Category.NOUN) for word in cursor.list_clause_before())
     has_object = cursor[end + 1].is_a(Category.NOUN, Category.POSSESSIVE)
+    has_object |= end == 1 and cursor[end + 1].lemma == "na"
     if cursor[end].english != "nor" or not is_negated or not has_subject or not has_object:
         return None
     if sum(word.english == "nor" for word in cursor.words) > 1:
@@ -194,6 +195,20 @@ def _drop_doubled_cessation(cursor: Cursor) -> Rewrite:
     return (1, []) if cursor[0].has(Feature.PERFECT) and is_negated and has_anymore else None
 
 
+@define_rule(Category.VERB, english={"spoil", "go bad", "rot", "melt", "get lost", "go"})
+def _move_mass_quantifier(cursor: Cursor) -> Rewrite:
+    """pexi straga tudu -> the fish all spoiled"""
+    subject = cursor[-1 - cursor[-1].is_a(Category.MARKER)]
+    is_mass = is_in_class(subject, "food", "clause_supply_noun") or (subject.english in ("win", "earn"))
+    if (
+        cursor[1].english not in ("all", "everything")
+        or not is_mass
+        or cursor[2].is_a(*OBJECT_PARTS, Category.RELATIVE)
+    ):
+        return None
+    return 2, [convert_word(cursor[1], Category.ADVERB, "all", Feature.PREVERBAL), cursor[0]]
+
+
 FOCUS_RULES = (
     _convert_scalar_afterthought,
     _convert_not_always,
@@ -206,4 +221,4 @@ FOCUS_RULES = (
     _convert_scalar_until,
     _move_negated_also,
 )
-FLOATING_QUANTIFIER_RULES = (_move_floating_quantifier,)
+FLOATING_QUANTIFIER_RULES = (_move_floating_quantifier, _move_mass_quantifier)

@@ -42,7 +42,7 @@ def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     end = skip_noun_phrase(cursor, start)
     if verb.english == "be missing" and cursor[end].is_a(Category.CONJUNCTION):
         conjunct_end = skip_noun_phrase(cursor, end + 1)
-        end = conjunct_end if cursor[conjunct_end].is_a(Category.BOUNDARY) else end
+        end = conjunct_end if cursor[cursor.skip(conjunct_end, Category.ADVERB)].is_a(Category.BOUNDARY) else end
     is_restricted = group_start > 0 or start > group_end
     if end == start or cursor[start].is_a(Category.OBJECT, Category.SUBJECT) or not lacks_subject(cursor):
         return None
@@ -193,8 +193,8 @@ def _front_arriving_amount(cursor: Cursor) -> Rewrite:
     """ta ben más manhan -> more will come tomorrow"""
     is_amount = cursor[2].english == "more" and (cursor[3].is_a(Category.BOUNDARY) or cursor[3].has(Feature.FUTURE))
     if (
-        not is_clause_start(cursor)
-        or not lacks_subject(cursor)
+        not lacks_subject(cursor)
+        or cursor[-1].is_a(Category.NEGATION, Category.MARKER)
         or cursor[1].english not in ("come", "arrive")
         or not is_amount
     ):
@@ -202,7 +202,52 @@ def _front_arriving_amount(cursor: Cursor) -> Rewrite:
     return 3, [convert_word(cursor[2], Category.PRONOUN, "more"), cursor[0], cursor[1]]
 
 
+@define_rule(Category.NEGATION)
+def _convert_exceptionless_period(cursor: Cursor) -> Rewrite:
+    """ka ta pasa un dia ki N ka ta lenbra -> not a day goes by that I don't remember"""
+    offset = skip_verb_particles(cursor, 0)
+    verb, article, period, link = cursor.list_words(offset, offset + 4)
+    is_period = verb.lemma == "pasa" and article.lemma == "un" and period.english in DURATION_NOUNS
+    if not is_period or not is_clause_start(cursor) or not (link.is_a(Category.RELATIVE) or link.lemma == "sen"):
+        return None
+    english = f"not a {period.english} {'goes' if offset > 1 else 'went'} by".replace("a hour", "an hour")
+    phrase = convert_word(merge_sources(*cursor.list_words(0, offset + 3)), Category.FIXED, english)
+    return offset + 3, [replace(phrase, lemma="")]
+
+
+@define_rule(Category.VERB, lemmas={"abri", "ben", "txiga"})
+def _front_new_subject(cursor: Cursor) -> Rewrite:
+    """abri un loja novu -> a new store opened; ben tantu algen -> so many people came"""
+    end = skip_noun_phrase(cursor, 1)
+    is_business = cursor[1].lemma == "un" and is_in_class(cursor[2], "clause_place_noun", "venue")
+    is_business |= cursor[1].lemma == "un" and cursor[2].english.endswith((" store", " shop"))
+    is_subject = is_business if cursor[0].lemma == "abri" else cursor[1].english.endswith(" people")
+    if cursor.index > 0 or not is_subject or cursor.words[-1].english == "!":
+        return None
+    result = [convert_word(cursor[end], Category.COMPLEMENTIZER, "that")] if cursor[end].is_a(Category.RELATIVE) else []
+    if result and not cursor[1].english.startswith("so "):
+        return None
+    return end + len(result), [*cursor.list_words(1, end), cursor[0], *result]
+
+
+@define_rule(Category.VERB, lemmas={"kaba"})
+def _convert_exhausted_supply(cursor: Cursor) -> Rewrite:
+    """simentu kaba-nu -> the cement ran out on us"""
+    is_supply = cursor[-1].is_a(Category.NOUN) and not cursor[-1].has(Feature.PERSON)
+    has_owner = cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST, Feature.SECOND)
+    if not is_supply or not has_owner or not cursor[2].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION, Category.ADVERB):
+        return None
+    return 2, [
+        replace(cursor[0], english="run out"),
+        Word(Category.FIXED, "on"),
+        replace(cursor[1], category=Category.TONIC),
+    ]
+
+
 IMPERSONAL_RULES = (
+    _convert_exceptionless_period,
+    _front_new_subject,
+    _convert_exhausted_supply,
     _front_arriving_amount,
     _front_purpose_subject,
     _mark_present_appearance,

@@ -26,6 +26,7 @@ from kriolu.engine.to_english.words import (
 OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
 VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
 PROPOSAL_VERBS = SEMANTIC_CLASSES["clause_proposal_verb"]
+PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit"})
 REPORTING_VERBS = frozenset({"fla", "djobe", "odja", "lenbra"})
 
 
@@ -53,6 +54,7 @@ def _mark_command_after_statement(cursor: Cursor) -> Rewrite:
         word.is_a(Category.COPULA, Category.MARKER)
         for word in cursor.list_words_until(1, *CLAUSE_OPENERS, Category.SUBJECT)
     )
+    is_third_person &= not (cursor[1].is_a(Category.OBJECT) and subject.english == cursor[1].english == "he")
     if not is_whole_statement or is_third_person or is_series or has_later_predicate:
         return None
     command = replace(verb, lemma="") if verb.english == "stay" else verb
@@ -125,11 +127,13 @@ def _mark_command(cursor: Cursor) -> Rewrite:
     if not is_bare_dynamic_verb(verb) or _is_recent_past(cursor):
         return None
     is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
+    is_linked |= cursor[-1].english == "," and cursor[2].is_a(Category.OBJECT) and cursor[3].english == "a lot"
     if is_bare_dynamic_verb(first_word) and first_word.lemma not in REPORTING_VERBS and not is_linked:
         has_conjunction = cursor[-1 - cursor[-1].is_a(Category.ADVERB)].is_a(Category.CONJUNCTION)
         has_conjunction |= cursor[-1].english == "then"
         conjunction = [] if has_conjunction else [Word(Category.CONJUNCTION, "and", "y")]
         return 2, [*conjunction, verb.add_features(Feature.IMPERATIVE)]
+    follows_permission = cursor[-1].english == "but" and any(word.english == "can" for word in cursor.words_before)
     is_request = not cursor.has_question_mark and not any(
         word.has(Feature.PAST, Feature.PERFECT) for word in cursor.words
     )
@@ -137,7 +141,7 @@ def _mark_command(cursor: Cursor) -> Rewrite:
         pronoun.has(Feature.POLITE, Feature.PLURAL)
         and is_request
         and not is_in_class(verb, "clause_involuntary_verb")
-        and cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)
+        and (cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE) or follows_permission)
     ):
         return 2, [verb.add_features(Feature.IMPERATIVE)]
     return None
@@ -184,16 +188,20 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
 
 def _has_proposal_cue(cursor: Cursor) -> bool:
     """nu volta antis di fika sukuru -> let's go back before it gets dark; nu bai kaza, sa ta txobe -> let's go home"""
-    if not is_in_class(cursor[1], "clause_plan_verb"):
+    if cursor[1].english.startswith(("split", "see if")) or (cursor[1].english, cursor[2].english) == ("see", "if"):
+        return True
+    if not is_in_class(cursor[1], "clause_plan_verb", "clause_shared_activity_verb"):
         return False
     rest = cursor.words_after
     has_deadline = any(word.english.startswith(("before it", "while")) or word.lemma == "antis ki" for word in rest)
     has_condition = any(word.has(Feature.CONDITIONAL) for word in cursor.words)
     reason = rest[len(cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR)) :]
     has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma == "sta" for word in reason)
+    has_present_reason |= any(word.english == "want" for word in reason)
+    is_tentative = any(word.english in PROPOSAL_CUES for word in cursor.list_clause_after())
     is_toast = cursor[1].english in ("drink", "toast", "celebrate") and cursor.words[-1].english.startswith("!")
     is_repeated = cursor[1].english in ("sit", "sit down") and cursor[2].english == "we"
-    return is_repeated or has_deadline or has_condition or has_present_reason or is_toast
+    return is_repeated or has_deadline or has_condition or has_present_reason or is_toast or is_tentative
 
 
 def _is_recent_past(cursor: Cursor) -> bool:

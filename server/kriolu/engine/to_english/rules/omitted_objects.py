@@ -67,6 +67,8 @@ def _complete_want(cursor: Cursor) -> Rewrite:
     is_final &= cursor[-2].english not in ("wherever", "whenever", "when", "as")
     antecedent = _find_antecedent(cursor)
     is_offer = antecedent is not None and cursor.has_question_mark and cursor[-2].english == ","
+    if is_final and is_offer and antecedent and is_in_class(antecedent, "food", "drink"):
+        return 1, [cursor[0], Word(Category.FIXED, "some")]
     is_offer &= any(word.english in ("have", "buy", "make", "bring", "be left") for word in cursor.words_before)
     if is_final and is_offer:
         return 1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]
@@ -79,6 +81,7 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     verb = cursor[0]
     is_final = cursor[cursor.skip(1, Category.ADVERB, Category.DEGREE)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     is_final |= cursor[1].english == "and" and cursor[2].is_a(Category.SUBJECT)
+    is_final |= cursor[1].english == "or" and cursor[2].english in ("no", "not")
     is_final |= verb.english == "send" and cursor[1].lemma == "pa" and cursor[2].is_a(*OBJECT_PARTS)
     is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
     is_infinitive = cursor[-1 - cursor[-1].is_a(Category.SUBJECT)].lemma in ("pa", "di", "a")
@@ -102,6 +105,8 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
             needs_object = False
         case "see" if any(word.english == "believe" for word in cursor.words_before):
             needs_object = True
+        case "give back":
+            needs_object = True
         case "say":
             needs_object = cursor[1].english == "again"
         case "forget":
@@ -122,7 +127,8 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
     if cursor.find_previous(Category.RELATIVE, Category.QUESTION):
         return None
     if cursor[0].english == "have":
-        is_lack = cursor[-1].is_a(Category.NEGATION) and _find_antecedent(cursor) is not None
+        is_reported = cursor[-3].is_a(Category.COMPLEMENTIZER)
+        is_lack = cursor[-1].is_a(Category.NEGATION) and (is_reported or _find_antecedent(cursor) is not None)
         lacks_object = (cursor[-2].has(Feature.CONDITIONAL) or is_lack) and cursor[1].is_a(Category.BOUNDARY)
         return (1, [cursor[0], Word(Category.FIXED, "any")]) if lacks_object else None
     if cursor[0].english == "put":

@@ -8,8 +8,10 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
     is_clause_start,
+    lacks_subject,
     skip_noun_phrase,
 )
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
@@ -128,7 +130,30 @@ def _convert_purpose_complement(cursor: Cursor) -> Rewrite:
     return None
 
 
+@define_rule(Category.PHRASE, english={"sorry", "I am sorry"})
+def _drop_apologizing_subject(cursor: Cursor) -> Rewrite:
+    """diskulpa pa N txiga tardi -> sorry for arriving late"""
+    has_subject = cursor[1].lemma in ("pa", "pur") and cursor[2].is_a(Category.SUBJECT) and cursor[2].has(Feature.FIRST)
+    if not has_subject or not is_bare_dynamic_verb(cursor[3]):
+        return None
+    return 4, [cursor[0], merge_sources(cursor[1], cursor[2]), cursor[3].add_features(Feature.GERUND)]
+
+
+@define_rule(Category.VERB, lemmas={"leba", "due"})
+def _mark_infinitive_after_object(cursor: Cursor) -> Rewrite:
+    """leba-nu piska -> take us to fish; due-m odja-l -> it hurt me to see him"""
+    end = 2 + (cursor[2].english in ("a lot", "so much"))
+    if not cursor[1].is_a(Category.OBJECT, Category.TONIC) or not cursor[end].is_a(Category.VERB):
+        return None
+    is_complement = (
+        lacks_subject(cursor) if cursor[0].lemma == "due" else is_in_class(cursor[end], "clause_leisure_verb")
+    )
+    return (end, [*cursor.list_words(0, end), Word(Category.PREPOSITION, "for", "pa")]) if is_complement else None
+
+
 PURPOSE_RULES = (
+    _drop_apologizing_subject,
+    _mark_infinitive_after_object,
     _convert_purpose_complement,
     _convert_viewpoint_pronoun,
     _convert_negative_purpose,

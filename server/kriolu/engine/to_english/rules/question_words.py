@@ -176,8 +176,9 @@ def _convert_turn_question(cursor: Cursor) -> Rewrite:
     """é bês di kenha paga? -> whose turn is it to pay?"""
     if cursor.index > 0 or cursor[1].english != "whose" or not cursor[2].is_a(Category.NOUN):
         return None
-    preposition = [Word(Category.PREPOSITION, "for", "pa")] if cursor[3].is_a(Category.VERB) else []
-    return 3, [cursor[1], cursor[2], cursor[0], Word(Category.FIXED, "it"), *preposition]
+    end = 3 + (cursor[3].lemma == "di")
+    preposition = [Word(Category.PREPOSITION, "for", "pa")] if cursor[end].is_a(Category.VERB) else []
+    return end if preposition else 3, [cursor[1], cursor[2], cursor[0], Word(Category.FIXED, "it"), *preposition]
 
 
 @define_rule(lemmas={"tudu"})

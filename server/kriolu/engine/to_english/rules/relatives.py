@@ -237,9 +237,12 @@ def _strand_recipient_preposition(cursor: Cursor) -> Rewrite:
 def _drop_infinitive_resumptive(cursor: Cursor) -> Rewrite:
     """N ka ten ningen pa N papia ku el -> I don't have anyone to talk with"""
     has_antecedent = any(
-        word.english == "nobody" and link.lemma == "pa" for word, link in pairwise(cursor.words_before)
+        word.english == "nobody" and link.lemma in ("pa", "li", "la") for word, link in pairwise(cursor.words_before)
     )
-    is_resumptive = has_antecedent and cursor[-1].english.endswith("with") and cursor[1].is_a(Category.BOUNDARY)
+    has_antecedent &= any(word.lemma == "pa" for word in cursor.words_before)
+    is_resumptive = (
+        has_antecedent and cursor[-1].english.endswith(("with", " to")) and cursor[1].is_a(Category.BOUNDARY)
+    )
     return (1, [convert_word(cursor[0], Category.FIXED, "")]) if is_resumptive else None
 
 

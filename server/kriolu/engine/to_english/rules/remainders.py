@@ -49,6 +49,7 @@ def _convert_marked_lack(cursor: Cursor) -> Rewrite:
     start = int(cursor[0].english == "nothing")
     verb_offset = skip_verb_particles(cursor, start)
     is_initial = is_clause_start(cursor, -(cursor[-1].english in ("only", "still")))
+    is_initial |= cursor[-1].english == "never" and cursor.find_previous(Category.SUBJECT) is None
     if not is_initial or cursor[verb_offset].lemma != "falta":
         return None
     if not cursor[verb_offset + 1].is_a(Category.OBJECT):
@@ -59,6 +60,8 @@ def _convert_marked_lack(cursor: Cursor) -> Rewrite:
         return verb_offset + 2, [subject, convert_word(cursor[verb_offset], Category.VERB, "need", Feature.STATIVE)]
     is_future = any(word.has(Feature.IMPERFECTIVE) for word in particles)
     verb = convert_word(cursor[verb_offset], Category.VERB, "lack", Feature.FUTURE if is_future else Feature.STATIVE)
+    if cursor[-1].english == "never" and not is_future:
+        verb = replace(verb, features=frozenset())
     return verb_offset + 2, [subject, *particles, verb, *cursor.list_words(0, start)]
 
 
@@ -90,14 +93,27 @@ def _convert_remainder(cursor: Cursor) -> Rewrite:
     return end, [*subject, *adverbs, replace(verb, lemma="ten"), *amount, Word(Category.FIXED, "left")]
 
 
-@define_rule(Category.ADVERB, english={"still", "only"})
+@define_rule(Category.ADVERB, english={"still", "only", "never"})
 def _move_still_after_owner(cursor: Cursor) -> Rewrite:
     """inda falta-nu pinta -> we still need to paint, after the owner became the subject"""
     has_owner = cursor[1].is_a(Category.SUBJECT) and (cursor[0].english == "still" or cursor[2].english == "need")
-    return (2, [cursor[1], cursor[0]]) if has_owner and is_clause_start(cursor) else None
+    is_lack = cursor[1].is_a(Category.SUBJECT) and cursor[skip_verb_particles(cursor, 2)].english == "lack"
+    return (2, [cursor[1], cursor[0]]) if is_lack or (has_owner and is_clause_start(cursor)) else None
+
+
+@define_rule(lemmas={"falta", "sobra"})
+def _front_asked_amount(cursor: Cursor) -> Rewrite:
+    """falta kantu dia pa nu txiga? -> how many days are left until we arrive?"""
+    if not cursor[-1].is_a(Category.BOUNDARY) or cursor[1].english != "how much" or not cursor[2].is_a(Category.NOUN):
+        return None
+    words = [cursor[1], cursor[2], convert_word(cursor[0], Category.VERB, "be left", Feature.STATIVE)]
+    if cursor[3].lemma != "pa" or not cursor[4].is_a(Category.SUBJECT):
+        return 3, words
+    return 4, [*words, replace(convert_word(cursor[3], Category.SUBORDINATOR, "until", Feature.IRREALIS), lemma="ti")]
 
 
 REMAINDER_RULES = (
+    _front_asked_amount,
     _convert_asked_remainder,
     _convert_marked_lack,
     _convert_remaining_amount,

@@ -77,6 +77,7 @@ def _drop_focus_particle(cursor: Cursor) -> Rewrite:
         cursor[-2].is_a(Category.POSSESSIVE) and cursor.index == 2
     )
     is_only_clause = sum(word.is_a(*VERBS) for word in cursor.words_after) == 1
+    is_only_clause |= cursor[-1].is_a(Category.TONIC) and cursor[-2].is_a(Category.BOUNDARY)
     is_focused |= cursor.words[0].lemma == "so"
     starts_clause = cursor[-1].is_a(Category.TONIC) and (cursor[-2].is_a(Category.BOUNDARY) or cursor[-2].lemma == "so")
     is_first_clause = starts_clause or not cursor.find_previous(*VERBS, Category.PHRASE)
@@ -102,7 +103,7 @@ def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
 @define_rule(Category.SUBJECT, english={"he", "we", "they"})
 def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
     """nha mai el sta -> nha mai sta"""
-    if cursor[-1].english.startswith("all of ") and not cursor[-2].is_a(Category.PREPOSITION, *VERBS):
+    if cursor[-1].english.startswith(("all of ", "both of ")) and not cursor[-2].is_a(Category.PREPOSITION, *VERBS):
         return 1, []
     start = -1
     while cursor[start].is_a(*OBJECT_PARTS, Category.CONJUNCTION) and not cursor[start].has(Feature.TIME):

@@ -43,6 +43,7 @@ def _convert_thing_relative(cursor: Cursor) -> Rewrite:
 def _convert_relative_where(cursor: Cursor) -> Rewrite:
     """ten un bar undi nu pode xinta? -> is there a bar where we can sit?"""
     has_antecedent = is_in_class(cursor[-1], "clause_place_noun") or cursor[-1].english == "address"
+    has_antecedent |= any(word.english.endswith(("cold", "hot", "rain")) for word in cursor.list_words(-2, 0))
     if not has_antecedent or not cursor.has_question_mark or not cursor.find_previous(*VERBS):
         return None
     return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "where")]
@@ -155,7 +156,46 @@ def _convert_generic_alone(cursor: Cursor) -> Rewrite:
     return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.ADVERB, "alone"), lemma="")]
 
 
+@define_rule(Category.QUESTION, english={"how much"})
+def _convert_barlavento_result(cursor: Cursor) -> Rewrite:
+    """no arí tont k no txorá -> we laughed so much that we cried"""
+    follows_verb = cursor[-1 - cursor[-1].is_a(Category.OBJECT)].is_a(Category.VERB)
+    is_embedded = any(is_in_class(word, "clause_embedding_verb") for word in cursor.list_words(-2, 0))
+    is_result = cursor[0].source.lower().startswith("t") and cursor[1].is_a(Category.RELATIVE)
+    if not is_result or not follows_verb or is_embedded or cursor.has_question_mark:
+        return None
+    degree = replace(convert_word(cursor[0], Category.ADVERB, "so much"), lemma="tantu")
+    return 2, [degree, convert_word(cursor[1], Category.COMPLEMENTIZER, "that")]
+
+
+@define_rule(Category.PREPOSITION, english={"before"})
+def _insert_changing_subject(cursor: Cursor) -> Rewrite:
+    """kume antis di fria -> eat before it gets cold"""
+    is_worsening = cursor[1].english == "get" and cursor[cursor.skip(2, Category.DEGREE)].english in (
+        "expensive",
+        "late",
+        "cold",
+        "hard",
+    )
+    if not cursor[1].is_a(Category.VERB) or not (is_worsening or is_in_class(cursor[1], "clause_change_verb")):
+        return None
+    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "before", Feature.IRREALIS), Word(Category.SUBJECT, "it")]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"sima"})
+def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
+    """sima txuba para, nu ta sai -> as soon as the rain stops, we will go out"""
+    end = skip_noun_phrase(cursor, 1)
+    is_punctual = cursor[end].english in ("stop", "arrive", "finish", "end", "leave", "wake up", "get home", "come in")
+    if cursor.index > 0 or end == 1 or not is_punctual or not is_bare_dynamic_verb(cursor[end]):
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as soon as", Feature.IRREALIS), lemma="")]
+
+
 SUBORDINATION_RULES = (
+    _convert_barlavento_result,
+    _insert_changing_subject,
+    _convert_immediate_sequence,
     _convert_generic_alone,
     _convert_comparative_clause,
     _convert_apology_reason,

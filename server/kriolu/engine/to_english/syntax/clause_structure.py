@@ -58,6 +58,8 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     has_pronoun_subject = parent.subject is not None and parent.subject.is_a(Category.SUBJECT)
     if is_weather_onset or (is_outcome and has_pronoun_subject):
         return False
+    if has_pronoun_subject and _is_impersonal_predicate(verb):
+        return False
     has_thing_subject = (
         parent.subject is not None and parent.subject.is_a(Category.NOUN) and not parent.subject.has(Feature.PERSON)
     )
@@ -75,7 +77,8 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
             or verb.after.head.lemma == "algen"
             or parent.verb.head.english == "run out"
         )
-        return not is_existential and not (verb.head.lemma == "e" and not parent.verb.is_a(Category.COPULA))
+        starts_own_clause = opener.english == "or" or not parent.verb.is_a(Category.COPULA)
+        return not is_existential and not (verb.head.lemma == "e" and starts_own_clause)
     is_coordinated = opener.has(Feature.COORDINATING) or (
         opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR, Category.PREPOSITION)
     )
@@ -87,6 +90,13 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
         is_request or not is_bare_verb(parent.verb) or parent.verb.has(Feature.STATIVE)
     )
     return is_coordinated and not is_impersonal and not is_command and parent.subject is not None
+
+
+def _is_impersonal_predicate(verb: Chunk) -> bool:
+    """N konta-l y sta sértu -> I counted it and it is right; y ta pasa -> and it will pass"""
+    is_outcome = verb.is_a(Category.COPULA) and is_in_class(verb.next.head, "clause_outcome_adjective")
+    is_passing = verb.head.english == "pass" and not is_bare_verb(verb) and verb.next.is_a(Category.BOUNDARY)
+    return is_outcome or is_passing or verb.head.english in ("get dark", "be hard for", "rain", "get late")
 
 
 def is_subjectless_verb(verb: Chunk) -> bool:
@@ -190,6 +200,11 @@ def is_gerund_subject(verb: Chunk) -> bool:
     has_addressee = has_clitic and verb.next.head.has(Feature.SECOND)
     is_request = has_clitic and not has_addressee and verb.next.next is not following
     is_evaluated = following.is_a(Category.COPULA) and following.next.head.english in ("easy", "difficult", "hard")
+    is_evaluated |= (
+        verb.head.english in ("hear", "see", "know", "talk to")
+        and following.next.is_a(Category.OBJECT, Category.NOUN)
+        and following.head.english in ("make", "fill", "calm")
+    )
     return (
         following.is_a(*VERBS)
         and (following.head.lemma == "e" or is_evaluated or (following.has(Feature.IMPERFECTIVE) and not is_request))

@@ -26,12 +26,21 @@ def mark_inverted_clauses(words: Sequence[Word], clauses: Sequence[Clause]) -> N
 
 def _list_marked_questions(clauses: Sequence[Clause]) -> list[Clause]:
     if direct_questions := [clause for clause in clauses if _has_fronted_question_word(clause)]:
-        return direct_questions
+        return direct_questions + [clause for clause in clauses if _is_follow_up_question(clause, direct_questions)]
     last_clauses = [clause for clause in clauses if _starts_after_punctuation(clause)][-1:]
     questions = [
         clause for clause in last_clauses if not any(map(_is_separate_question, clause.verb.iterate_forward()))
     ]
     return questions + [clause for clause in clauses if clause.opener.english == "or" and questions]
+
+
+def _is_follow_up_question(clause: Clause, questions: Sequence[Clause]) -> bool:
+    """modi ki bu sta, inda bu sta duenti? -> how are you, are you still sick?"""
+    subject = clause.subject_start
+    is_affirmative = not clause.verb.find_word(Category.NEGATION)
+    is_about_speaker = subject is not None and subject.head.has(Feature.FIRST)
+    follows_question = any(clause.parent is question and question.opener.english != "why" for question in questions)
+    return follows_question and clause.opener.english == "," and is_affirmative and not is_about_speaker
 
 
 def _is_unmarked_question(clause: Clause) -> bool:
@@ -110,6 +119,7 @@ def _is_embedded_question(clause: Clause) -> bool:
         "tell",
         "understand",
         "remember",
+        "guess",
     )
     is_question = clause.opener.is_a(Category.QUESTION) and clause.opener.lemma != "kel ki"
     return is_governed and is_question and clause.form is VerbForm.FINITE and clause.subject_kind is SubjectKind.OVERT
