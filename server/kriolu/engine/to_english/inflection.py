@@ -47,6 +47,7 @@ PLURAL_NOUNS = frozenset(
 )
 # The Kriolu masculine plural covers both sexes.
 GROUP_PLURALS = {"father": "parents", "grandfather": "grandparents", "father-in-law": "in-laws"}
+POSTMODIFIER = re.compile(r"(?= of | off$)")
 LAST_NOUN = re.compile(r"\w+(?=-in-law$)|child$|\b(?!\w+child$)\w+$")
 SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")
 SHORT_ADJECTIVE = re.compile(r"[^aeiouy]*[aeiouy]+[^aeiouy]*e?|[^aeiouy]*[aeiouy]+[^aeiouy]+y|simple|quiet|narrow")
@@ -77,8 +78,8 @@ def pluralize_noun(phrase: str) -> str:
         return phrase
     if phrase in GROUP_PLURALS:
         return GROUP_PLURALS[phrase]
-    head, separator, complement = phrase.partition(" of ")
-    return LAST_NOUN.sub(lambda match: inflect_word(match[0], "NNS"), head, count=1) + separator + complement
+    head, *complement = POSTMODIFIER.split(phrase, maxsplit=1)
+    return LAST_NOUN.sub(lambda match: inflect_word(match[0], "NNS"), head, count=1) + "".join(complement)
 
 
 def compare_adjective(adjective: str, *, is_superlative: bool) -> str:

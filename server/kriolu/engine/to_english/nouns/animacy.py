@@ -8,13 +8,14 @@ from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.nouns.animacy_cues import is_personal, requires_person, requires_thing
 from kriolu.engine.to_english.nouns.antecedents import (
     IMPERSONAL_ADJECTIVES,
-    find_subject,
+    find_clause_subject,
     get_subject_pronoun,
     is_described_thing,
     is_female,
     is_person,
     list_antecedents,
 )
+from kriolu.engine.to_english.nouns.discourse_cues import is_person_by_context, is_thing_by_context
 from kriolu.engine.to_english.nouns.noun_features import list_pronoun_features
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
@@ -31,17 +32,8 @@ PERSON_OBJECT_VERBS = SEMANTIC_CLASSES["person_object_verb"]
 
 
 def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, topic: Chunk | None) -> str:
-    antecedents = list_antecedents(pronoun)
-    if topic and not antecedents and (not pronoun.is_subject or is_described_thing(pronoun)):
-        antecedents = [topic]
-    if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
-        antecedents = [other for other in antecedents if other is not find_subject(pronoun)]
-        antecedents.sort(key=lambda other: not other.is_a(Category.OBJECT))
-    if (
-        pronoun.is_a(Category.OBJECT)
-        and pronoun.previous.head.english in ("find", "see")
-        and _has_hidden_thing(pronoun)
-    ):
+    antecedents = _rank_antecedents(pronoun, topic)
+    if _has_hidden_thing(pronoun):
         return "it"
     person = next((get_subject_pronoun(other) for other in antecedents if is_person(other)), default_person)
     is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE) and not antecedents
@@ -52,7 +44,9 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     else:
         rule_choice = _choose_object_pronoun(pronoun, antecedents, person, model)
     rule_label = "person" if rule_choice in ("he", "she") else "thing"
-    if requires_person(pronoun, antecedents):
+    if is_thing_by_context(pronoun, antecedents):
+        return _get_thing_pronoun(antecedents)
+    if is_person_by_context(pronoun, antecedents) or requires_person(pronoun, antecedents):
         return person
     if requires_thing(pronoun, antecedents):
         return _get_thing_pronoun(antecedents)
@@ -67,8 +61,21 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     return person if label == "person" else _get_thing_pronoun(antecedents)
 
 
+def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
+    antecedents = list_antecedents(pronoun)
+    is_dish = topic is not None and is_in_class(topic.head, "food", "drink") and pronoun.after.is_a(Category.COPULA)
+    if topic and not antecedents and (not pronoun.is_subject or is_described_thing(pronoun) or is_dish):
+        antecedents = [topic]
+    if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
+        antecedents = [other for other in antecedents if other is not find_clause_subject(pronoun)]
+        antecedents.sort(key=lambda other: not other.is_a(Category.OBJECT))
+    return antecedents
+
+
 def _has_hidden_thing(pronoun: Chunk) -> bool:
     """el sukundi xokolati pa es ka atxa-l -> he hid the chocolate so that they wouldn't find it"""
+    if not pronoun.is_a(Category.OBJECT) or pronoun.previous.head.english not in ("find", "see"):
+        return False
     objects = (other for other in pronoun.iterate_backward() if other.before.head.english in ("hide", "lose", "keep"))
     return any(other.is_a(Category.NOUN) and not is_person(other) and not other.is_plural for other in objects)
 

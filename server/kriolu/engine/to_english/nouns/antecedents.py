@@ -1,7 +1,7 @@
 """Find the earlier noun phrases that a third-person pronoun may refer to."""
 
 from kriolu.engine.to_english.inflection import is_plural_noun
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
@@ -58,6 +58,7 @@ def list_antecedents(chunk: Chunk) -> list[Chunk]:
         for phrase in earlier
         for other in filter(None, (phrase.possessor, phrase))
         if may_be_antecedent(other)
+        and not _is_disjoint(other, chunk)
         and (is_person(other) or not other.before.is_a(Category.PREPOSITION) or is_described_thing(chunk))
     ]
     return sorted(
@@ -67,7 +68,8 @@ def list_antecedents(chunk: Chunk) -> list[Chunk]:
 
 def may_be_antecedent(chunk: Chunk) -> bool:
     is_time = chunk.has(Feature.TIME) or chunk.head.english in RECURRING_NOUNS
-    return _is_third_person(chunk) and not _is_vocative(chunk) and not is_time
+    is_referential = not is_time and not is_in_class(chunk.head, "non_referential_noun")
+    return is_referential and _is_third_person(chunk) and not _is_vocative(chunk)
 
 
 def is_described_thing(pronoun: Chunk) -> bool:
@@ -89,6 +91,32 @@ def has_thing_in_idiom(pronoun: Chunk) -> bool:
 
 def find_subject(chunk: Chunk) -> Chunk | None:
     return next((other for other in chunk.iterate_backward() if other.is_subject), None)
+
+
+def find_clause_subject(chunk: Chunk) -> Chunk | None:
+    """Return the nearest earlier subject, or None when a comma and a command separate it from `chunk`."""
+    for other in chunk.iterate_backward():
+        if other.is_subject:
+            return other
+        if other.is_a(Category.VERB) and other.previous.head.english == ",":
+            break
+    return None
+
+
+def _is_disjoint(candidate: Chunk, pronoun: Chunk) -> bool:
+    """un mudjer pa kuida di el -> a woman to take care of him; se mai ka sabe ma el ta fuma -> that he smokes"""
+    if not pronoun.is_a(*PERSONAL_PRONOUNS):
+        return False
+    if pronoun.is_subject:
+        is_relative_head = pronoun.previous.is_a(Category.RELATIVE) and pronoun.previous.previous is candidate
+        possessive = candidate.find_word(Category.POSSESSIVE)
+        is_owned = possessive is not None and possessive.english in ("he", "she") and is_person(candidate)
+        is_unaware = candidate.after.head.english == "know" and candidate.after.next.next is pronoun
+        return is_relative_head or (is_owned and is_unaware)
+    verb = pronoun.previous.previous if pronoun.previous.is_a(Category.PREPOSITION) else pronoun.previous
+    return (
+        verb.previous.head.lemma == "pa" and verb.previous.previous is candidate and candidate.has(Feature.INDEFINITE)
+    )
 
 
 def _is_third_person(chunk: Chunk) -> bool:

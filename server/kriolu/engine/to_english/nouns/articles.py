@@ -3,6 +3,7 @@
 from kriolu.engine.to_english.classifiers import ARTICLE_CLASSIFIER, Decision
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
 from kriolu.engine.to_english.nouns.noun_features import (
     get_governor,
     get_plural_advantage,
@@ -22,6 +23,13 @@ from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import Category, Feature
 
 ARTICLES = ("the", "a", "an")
+FORM_ARTICLES = {
+    NounForm.MASS: "",
+    NounForm.PLURAL: "",
+    NounForm.INDEFINITE: "a",
+    NounForm.DEFINITE: "the",
+    NounForm.DEFINITE_PLURAL: "the",
+}
 INDEFINITE_GOVERNORS = SEMANTIC_CLASSES["indefinite_governor"]
 DEFINITE_GOVERNORS = SEMANTIC_CLASSES["definite_governor"]
 SUBSTANCE_VERBS = frozenset({"eat", "drink", "sell", "like"})
@@ -62,6 +70,8 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
     """Return "the", "a", "" or an implied possessive. The classifier has the last word over the choosers."""
     if chunk.is_a(Category.NAME):
         return "the" if _is_name_with_article(chunk) else ""
+    if form := find_noun_form(chunk):
+        return "" if form is NounForm.INDEFINITE and chunk.is_plural else FORM_ARTICLES[form]
     if possessive := choose_implied_possessive(chunk):
         return possessive
     if takes_no_article(chunk):

@@ -97,6 +97,7 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     if noun.before.head.english in SOURCE_VERBS:
         return False
     is_owned_container = complement.head.has(Feature.PERSON) and complement.find_word(Category.POSSESSIVE) is not None
+    is_owned_container |= complement.is_a(Category.NAME) and complement.head.has(Feature.PERSON)
     if (
         (specifier and specifier.english != "the")
         or (is_in_class(noun.head, "container") and not is_owned_container)
@@ -129,6 +130,7 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
 
 def _is_measurement(noun: Chunk, complement: Chunk) -> bool:
     is_counted = len(complement.words) == 2 and complement.words[0].is_a(Category.NUMBER)
+    is_counted |= len(complement.words) == 2 and complement.words[0].english == "a" and noun.has(Feature.INDEFINITE)
     is_word = is_counted and not complement.words[0].copied_unit and " " not in complement.words[0].english
     return (
         is_word
@@ -141,7 +143,8 @@ def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
     """kontratu di sais mes -> six-month contract; mininu di sinku anu -> five-year-old child"""
     number, unit = measurement.words
     is_age = noun.head.has(Feature.PERSON) and unit.english in DURATION_NOUNS
-    english = f"{number.english}-{unit.english}{'-old' if is_age else ''}"
+    count = "one" if number.english == "a" else number.english
+    english = f"{count}-{unit.english}{'-old' if is_age else ''}"
     word = merge_sources(replace(unit, english=english, source=number.source), unit)
     return Chunk([word], word)
 

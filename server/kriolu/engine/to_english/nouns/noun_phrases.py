@@ -16,7 +16,7 @@ from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES, is_superlative
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, SPECIFIERS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, SPECIFIERS, VERBS, Category, Feature, Word
 
 MASS_QUANTIFIERS = {
     "many": "a lot of",
@@ -174,10 +174,11 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
         and chunk.is_a(Category.NOUN)
         and not (chunk.is_subject and chunk.is_plural and _is_general_statement(chunk.after))
     ):
-        return "all the"
+        is_summed_up = chunk.before.is_a(Category.COPULA) and chunk.head.english in ("lie", "joke", "nonsense")
+        return "all" if is_summed_up and chunk.next.is_a(Category.BOUNDARY) else "all the"
     if english == "a" and (chunk.next.head.lemma == "di" and not chunk.is_a(Category.NOUN, Category.NUMBER)):
         return "one"
-    if english == "a" and _is_someday(chunk):
+    if english == "a" and (_is_someday(chunk) or _is_counted_one(chunk)):
         return "one"
     if english == "any" and word.source.lower().startswith("nen ") and not chunk.is_plural:
         return "any" if chunk.head.has(Feature.MASS) else "a single"
@@ -197,6 +198,14 @@ def _is_someday(chunk: Chunk) -> bool:
     """un dia N ta bai -> one day I will go"""
     is_fronted = chunk.previous.is_a(Category.BOUNDARY, Category.CONJUNCTION, Category.COMPLEMENTIZER)
     return chunk.head.english == "day" and len(chunk.words) == 2 and is_fronted and not chunk.is_subject
+
+
+def _is_counted_one(chunk: Chunk) -> bool:
+    """so un bóka ta funsiona -> only one burner works; di un kaza pa otu -> from one house to another"""
+    is_contrasted = chunk.next.is_a(Category.PREPOSITION) and chunk.next.next.head.english == "another"
+    is_exclusive = chunk.previous.head.english == "only" and chunk.previous.previous.is_a(*CLAUSE_OPENERS)
+    is_exclusive &= chunk.after.is_a(Category.RELATIVE, *VERBS)
+    return len(chunk.words) == 2 and not chunk.head.has(Feature.MASS) and (is_contrasted or is_exclusive)
 
 
 def _is_general_statement(verb: Chunk) -> bool:

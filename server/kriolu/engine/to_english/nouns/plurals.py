@@ -2,6 +2,8 @@
 
 from kriolu.engine.to_english.classifiers import NUMBER_CLASSIFIER, Decision
 from kriolu.engine.to_english.nouns.antecedents import find_subject
+from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
+from kriolu.engine.to_english.nouns.generic_subjects import is_generic_noun
 from kriolu.engine.to_english.nouns.noun_features import get_plural_advantage, list_noun_features, list_phrase_words
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
@@ -13,11 +15,17 @@ GENERIC_GOVERNORS = frozenset(
 )
 PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
 GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
-DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport"})
+DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport", "ID card", "backpack"})
 TRADE_VERBS = frozenset({"fix", "repair", "sell", "rent", "make", "build", "paint", "sew"})
 PARTITIVES = frozenset({"which", "one", "none", "each one"})
 SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
-QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "how much"})
+QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "any more", "how much"})
+FORM_FEATURES = {
+    NounForm.MASS: (Feature.BARE,),
+    NounForm.PLURAL: (Feature.PLURAL, Feature.BARE),
+    NounForm.DEFINITE_PLURAL: (Feature.PLURAL,),
+}
+SURFACE_ADJECTIVES = frozenset({"dirty", "wet", "clean", "cold", "empty", "bare", "muddy", "sweaty"})
 # The Zipf frequency of a noun's plural minus that of its singular must exceed these.
 MIN_COUNTABLE_ADVANTAGE = -0.75
 MIN_GENERIC_ADVANTAGE = -0.5
@@ -31,10 +39,17 @@ def mark_number(chunk: Chunk) -> None:
     if chunk.words[0].english in QUANTIFIERS and is_in_class(head, "uncountable_amount", "mass_in_quantity"):
         chunk.head = head.add_features(Feature.MASS)
         return
-    if is_in_class(head, "plural_by_default") and chunk.is_bare:
+    is_counted = chunk.words[0].english in QUANTIFIERS and is_in_class(head, "counted_in_quantity")
+    if is_counted or (is_in_class(head, "plural_by_default") and chunk.is_bare):
         chunk.head = head.add_features(Feature.PLURAL)
         return
+    if form := find_noun_form(chunk) or _find_generic_form(chunk):
+        chunk.head = head.add_features(*FORM_FEATURES.get(form, ()))
+        return
     if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
+        return
+    if _is_described_pair(chunk):
+        chunk.head = head.add_features(Feature.PLURAL, Feature.BARE)
         return
     advantage = get_plural_advantage(head.english)
     is_countable = advantage >= MIN_COUNTABLE_ADVANTAGE or head.has(Feature.PERSON)
@@ -54,6 +69,8 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
     if _is_distributed(chunk) or (not is_explicit and _is_generic_plural(chunk)):
         return "plural"
+    if _is_single_predicate(chunk):
+        return "singular"
     if chunk.head.english == "message" and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
         return rule_label
     is_agreeing = rule_label == "plural" and chunk.before.is_a(Category.COPULA)
@@ -69,6 +86,26 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     return NUMBER_CLASSIFIER.choose_label(decision)
 
 
+def _find_generic_form(chunk: Chunk) -> NounForm | None:
+    if not is_generic_noun(chunk):
+        return None
+    is_counted = is_in_class(chunk.head, "human_kind", "animal_noun", "usually_plural")
+    return NounForm.PLURAL if is_counted else NounForm.MASS
+
+
+def _is_described_pair(chunk: Chunk) -> bool:
+    """entra ku pé suju -> come in with dirty feet"""
+    is_described = chunk.is_bare and chunk.words[-1].english in SURFACE_ADJECTIVES
+    return is_described and chunk.head.english in ("hand", "foot", "shoe") and chunk.before.head.english == "with"
+
+
+def _is_single_predicate(chunk: Chunk) -> bool:
+    """bo é midjór kuza -> you are the best thing"""
+    subject = chunk.before.before
+    has_singular_subject = subject.is_a(Category.SUBJECT, Category.TONIC) and not subject.is_plural
+    return chunk.before.head.lemma == "e" and has_singular_subject and chunk.has(Feature.COMPARATIVE)
+
+
 def _is_generic_plural(chunk: Chunk) -> bool:
     """karni sen osu -> meat without bones; spanta korvu -> scare the crows"""
     governor = chunk.before.head.english
@@ -82,16 +119,27 @@ def _is_generic_plural(chunk: Chunk) -> bool:
         "joke",
     )
     is_disliked &= chunk.before.find_word(Category.NEGATION) is not None and chunk.next.head.lemma not in ("di", "ki")
-    return chunk.is_bare and (is_absent or is_pest or is_disliked)
+    subject = chunk.before.before.before
+    is_likened = governor == "like" and chunk.before.before.is_a(Category.COPULA) and subject.is_plural
+    is_likened &= chunk.head.has(Feature.PERSON) or is_in_class(chunk.head, "animal_noun")
+    is_organ = is_in_class(chunk.head, "plural_organ") and chunk.words[-1] is chunk.head
+    is_organ &= chunk.find_word(Category.POSSESSIVE) is not None
+    return is_organ or (chunk.is_bare and (is_absent or is_pest or is_disliked or is_likened))
 
 
 def _is_distributed(chunk: Chunk) -> bool:
     """nos nómi -> our names; es baxa kabésa -> they lowered their heads"""
+    if chunk.head.english == "tooth" and chunk.after.is_a(Category.COPULA) and not chunk.has(Feature.INDEFINITE):
+        return is_in_class(chunk.after.after.head, "teeth_adjective")
     if chunk.is_subject and chunk.is_bare and chunk.head.english in BODY_NOUNS:
         return chunk.after.next.is_a(Category.OBJECT) and chunk.after.next.is_plural
     if chunk.possessor and chunk.possessor.head.english in ("other people", "everyone"):
         return chunk.head.english in ("life", "problem", "thing")
-    if chunk.possessor and chunk.possessor.is_plural and is_in_class(chunk.head, "clothing"):
+    if (
+        chunk.possessor
+        and chunk.possessor.is_plural
+        and (is_in_class(chunk.head, "clothing") or chunk.head.english in DISTRIBUTED_NOUNS)
+    ):
         return True
     if chunk.head.english not in DISTRIBUTED_NOUNS or chunk.next.head.lemma == "di" or chunk.is_subject:
         return False

@@ -20,18 +20,35 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         return ""
     if chunk.head.english == "body" and chunk.before.head.english in CORPSE_VERBS:
         return "the"
+    if chunk.head.english == "hand" and chunk.before.head.english == "by":
+        return "the" if chunk.before.before.is_a(Category.OBJECT) and chunk.before.head.lemma != "ku" else ""
+    if owner := _find_asked_owner(chunk):
+        return get_pronoun_forms(owner.head.english).possessive
     is_asleep = chunk.head.english == "sleep" and chunk.before.head.english == "in"
     if is_asleep or chunk.head.english in BODY_NOUNS or is_in_class(chunk.head, "inalienable_noun"):
         if chunk.before.head.lemma in ("ku", "i") and not chunk.is_subject and chunk.find_word(Category.ADJECTIVE):
             return ""
         has_named_owner = chunk.before.is_a(Category.PREPOSITION) and chunk.before.before.has(Feature.PERSON)
         is_given = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english in RECIPIENT_VERBS
+        patient = chunk.previous.previous
+        has_named_owner |= (
+            chunk.previous.head.english == "on"
+            and patient.is_a(Category.OBJECT)
+            and patient.previous.head.english in ("sting", "bite", "hit", "kiss")
+        )
         owners = (Category.SUBJECT,) if is_given else (Category.SUBJECT, Category.OBJECT)
         return "the" if has_named_owner else _find_possessive(chunk, owners)
     is_belonging = is_in_class(chunk.head, "belonging", "clothing") and chunk.before.head.english in OWNER_VERBS
     is_spouse = is_in_class(chunk.head, "spouse") and chunk.before.head.english not in ("get", "find", "look for", "be")
     is_owned = len(chunk.words) == 1 and not chunk.is_subject and (is_belonging or is_spouse)
     return _find_possessive(chunk, (Category.SUBJECT,)) if is_owned else ""
+
+
+def _find_asked_owner(chunk: Chunk) -> Chunk | None:
+    """es pidi-m pasaporti -> they asked me for my passport"""
+    owner = chunk.before.before if chunk.before.head.english == "for" else chunk.before
+    is_asked = owner.is_a(Category.OBJECT) and owner.before.head.english.startswith("ask")
+    return owner if is_asked and is_in_class(chunk.head, "identity_document") else None
 
 
 def find_subject_possessive(chunk: Chunk) -> str:
@@ -53,6 +70,8 @@ def find_subject_possessive(chunk: Chunk) -> str:
 
 def _find_possessive(chunk: Chunk, owner_categories: tuple[Category, ...]) -> str:
     candidates = list(chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward())
+    if chunk.previous.is_a(Category.OBJECT) and chunk.previous.head.english == "it":
+        return "its"
     for other in candidates:
         if other.is_a(*owner_categories) and other.head.english != "it":
             return get_pronoun_forms(other.head.english).possessive

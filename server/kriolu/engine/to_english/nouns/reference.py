@@ -61,6 +61,10 @@ def _choose_idiom_possessive(possessive: Chunk) -> str:
         causee.is_a(Category.OBJECT, Category.NOUN, Category.NAME) and causee.previous.head.english in CAUSATIVE_VERBS
     )
     owner = causee if is_causative else find_subject(possessive)
+    if causee.head.lemma == "pa" and causee.previous.previous.head.english in ("take", "bring", "send"):
+        owner = causee.previous if is_person(causee.previous) else owner
+    if owner and owner.head.english.endswith((" of us", " of you")):
+        return "our" if owner.head.english.endswith("us") else "your"
     if not owner:
         owner = next((other for other in possessive.iterate_backward() if _is_addressee(other)), None)
     return get_pronoun_forms(get_subject_pronoun(owner) if owner else "you").possessive
@@ -127,9 +131,14 @@ def _is_female_role(chunk: Chunk) -> bool:
 
 def _has_feminine_predicate(pronoun: Chunk) -> bool:
     """el é nóva -> she is young; el é sima un mai -> she is like a mother"""
-    if not pronoun.is_subject or pronoun.head.english != "he" or not pronoun.after.is_a(Category.COPULA):
+    if not pronoun.is_subject or pronoun.head.english != "he":
         return False
-    predicate = pronoun.after.after
+    verb = pronoun.after
+    while verb.is_a(Category.VERB, Category.PREPOSITION) and verb.head.lemma != "vira":
+        verb = verb.after
+    if not verb.is_a(*VERBS):
+        return False
+    predicate = verb.after
     predicate = predicate.next if predicate.head.english == "like" else predicate
     return (predicate.is_a(Category.ADJECTIVE) or is_person(predicate)) and is_female(predicate.head)
 

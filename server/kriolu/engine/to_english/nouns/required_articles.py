@@ -1,6 +1,7 @@
 """The contexts in which English grammar allows a bare Kriolu noun only one article, or none."""
 
 from kriolu.engine.rendering import WordStatus
+from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import PREPOSITIONS
@@ -17,6 +18,7 @@ PORTION_NOUNS = frozenset({"half", "rest", "part", "most", "majority", "end", "b
 UTILITY_VERBS = frozenset({"connect", "disconnect", "cut off", "turn on", "turn off", "check", "shut off"})
 DAMAGE_ADJECTIVES = frozenset({"broken", "cracked", "torn", "flat"})
 AILMENTS = tuple(SEMANTIC_CLASSES["counted_ailment"])
+UNCOUNTED_GOODS = frozenset({"fish", "clothes", "soup", "salad", "candy", "fruit", "cheese", "lemon"})
 GENERAL_PREDICATES = frozenset({"everything", "important", "necessary"})
 
 
@@ -29,7 +31,12 @@ def choose_required_article(chunk: Chunk) -> str | None:
         return "the"
     if _is_known_supply(chunk) or _is_identified(chunk) or _is_specified_time(chunk):
         return "the"
-    if _is_marked_possessor(chunk):
+    if (
+        _is_marked_possessor(chunk)
+        or _is_local_group(chunk)
+        or _is_identified_by_complement(chunk)
+        or _is_contrasted_subject(chunk)
+    ):
         return "the"
     if _is_measured_substance(chunk) or _is_label_complement(chunk) or _is_generic_mass_subject(chunk):
         return ""
@@ -141,6 +148,33 @@ def _is_marked_possessor(chunk: Chunk) -> bool:
     return is_possessor and chunk.head.english == "child" and chunk.head.source.endswith("s")
 
 
+def _is_identified_by_complement(chunk: Chunk) -> bool:
+    """mudjer di nha vida -> the woman of my life; númeru di konta -> the account number"""
+    if chunk.head.english == "number" and chunk.modifiers:
+        return chunk.before.head.english not in ("have", "need", "without")
+    complement = chunk.next.next
+    if chunk.next.head.english != "of" or not complement.is_a(Category.NOUN):
+        return False
+    is_ideal = complement.head.english in ("life", "dream") and complement.find_word(Category.POSSESSIVE) is not None
+    return is_ideal or (chunk.head.english in ("work", "strength") and complement.head.has(Feature.PERSON))
+
+
+def _is_contrasted_subject(chunk: Chunk) -> bool:
+    """subida é duru, mas disida é fásil -> the climb is hard, but the descent is easy"""
+    if not chunk.is_subject or chunk.previous.head.english != "but" or chunk.head.has(Feature.MASS):
+        return False
+    first = find_subject(chunk)
+    return first is not None and first.is_bare and bool(first.units) and first.units[0].text == "the"
+
+
+def _is_local_group(chunk: Chunk) -> bool:
+    """gentis di li trata-nu dretu -> the people from here treated us well"""
+    is_local = chunk.next.head.english in ("from here", "from there") or (
+        chunk.next.head.lemma == "di" and chunk.next.next.head.lemma in ("li", "la")
+    )
+    return chunk.is_subject and chunk.head.has(Feature.PERSON) and is_local
+
+
 def _is_label_complement(chunk: Chunk) -> bool:
     """es ta txoma-m merkanu -> they call me American"""
     is_named = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english == "call"
@@ -160,6 +194,8 @@ def _is_measured_substance(chunk: Chunk) -> bool:
 
 def _is_generic_mass_subject(chunk: Chunk) -> bool:
     """dinheru ka é tudu -> money is not everything"""
+    if chunk.is_subject and chunk.head.english == "help" and chunk.is_bare and len(chunk.words) == 1:
+        return chunk.after.head.english in ("be", "come", "be on the way")
     is_general = chunk.after.head.lemma == "e" and chunk.after.after.head.english in GENERAL_PREDICATES
     return chunk.is_subject and is_general and is_in_class(chunk.head, "never_counted")
 
@@ -187,13 +223,14 @@ def _is_known_supply(chunk: Chunk) -> bool:
         return chunk.after.head.english == "run out" and chunk.previous.head.english != "and"
     is_removed = chunk.before.head.lemma == "tra" and chunk.next.is_a(Category.PREPOSITION)
     is_heated = chunk.before.head.english in ("heat", "heat up") or chunk.next.next.head.english in ("oven", "fridge")
+    is_heated |= chunk.before.head.english == "put" and chunk.next.head.english.endswith("to boil")
     is_removed |= is_heated and chunk.before.is_a(Category.VERB) and chunk.before.head.english not in ("have", "be")
-    return is_removed and is_in_class(chunk.head, "food")
+    return is_removed and (is_in_class(chunk.head, "food") or chunk.head.english == "milk")
 
 
 def _is_unspecified_goods(chunk: Chunk) -> bool:
     """traze-bu pexi -> bring you fish; gasta dinheru na ropa -> spend money on clothes"""
-    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english in ("fish", "clothes")
+    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english in UNCOUNTED_GOODS
     is_brought = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english in ("bring", "send")
     is_spent = any(each.head.english.startswith("spend") for each in chunk.iterate_backward())
     is_bought = is_spent and chunk.before.head.english == "on"
@@ -226,10 +263,11 @@ def _is_new_role(chunk: Chunk) -> bool:
 def _follows_bare_conjunct(chunk: Chunk) -> bool:
     """simia midju ku fijon -> plant corn and beans"""
     first = chunk.previous.previous
-    if chunk.previous.head.english != "and" or chunk.is_subject:
+    if chunk.previous.head.english not in ("and", ",") or chunk.is_subject:
         return False
     is_first_bare = first.is_a(Category.NOUN) and first.is_bare and bool(first.units) and not first.units[0].text
     idiom_words = first.head.english.split() if first.is_a(Category.VERB) else []
     is_first_bare |= len(idiom_words) > 1 and DETERMINERS.isdisjoint(idiom_words)
-    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english in ("salad", "soup", "fish")
+    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english in UNCOUNTED_GOODS
+    is_uncounted |= is_in_class(chunk.head, "never_counted", "mass_in_quantity")
     return is_first_bare and is_uncounted and chunk.next.head.lemma != "di"

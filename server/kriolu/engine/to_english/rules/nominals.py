@@ -64,6 +64,10 @@ def _convert_deictic_article(cursor: Cursor) -> Rewrite:
         cursor[1].has(Feature.PERSON) or _follows_barlavento_verb(cursor)
     )
     is_modified |= is_plural_article or following.english == "where"
+    if cursor[-1].english == "since" and cursor[1].english in ("day", "night", "time") and following.lemma != "ki":
+        is_modified = following.lemma == "di"
+    elif cursor[-1].is_a(Category.PREPOSITION) and cursor[-2].is_a(Category.BOUNDARY):
+        is_modified &= not following.is_a(Category.SUBJECT)
     if len(cursor.words) > MAX_CONVERSATION_LENGTH or is_modified or not cursor[1].is_a(Category.NOUN):
         return None
     return 1, [replace(cursor[0], english=DEMONSTRATIVES["la", cursor[0].has(Feature.PLURAL)])]
@@ -139,6 +143,9 @@ def _convert_title(cursor: Cursor) -> Rewrite:
         and is_unmodified
         and cursor[-1].english not in ("have", "without", "as", "like", "become")
     ):
+        subject = next((each for each in cursor.list_clause_before() if each.is_a(Category.SUBJECT)), None)
+        if subject and subject.english in ("he", "they") and cursor[-1].english in ("with", "help", "visit"):
+            return 1, [Word(Category.POSSESSIVE, subject.english), word]
         return 1, [replace(word, category=Category.NAME, english=FAMILY_NAMES[word.english])]
     return None
 

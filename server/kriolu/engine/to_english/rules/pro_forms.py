@@ -6,7 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 POSSESSIVE_PRONOUNS = {"I": "mine", "you": "yours", "he": "his", "we": "ours", "they": "theirs"}
@@ -39,6 +39,17 @@ def _convert_double_genitive(cursor: Cursor) -> Rewrite:
     return end, [determiner, *cursor.list_words(2, end), pronoun]
 
 
+@define_rule(Category.DETERMINER, lemmas={"kel", "kes"})
+def _convert_demonstrative_genitive(cursor: Cursor) -> Rewrite:
+    """kel bu amigu la -> that friend of yours"""
+    determiner, possessive, noun, adverb = cursor.list_words(0, 4)
+    if not possessive.is_a(Category.POSSESSIVE) or not noun.is_a(Category.NOUN) or adverb.lemma != "la":
+        return None
+    demonstrative = replace(determiner, english="those" if determiner.has(Feature.PLURAL) else "that")
+    pronoun = convert_word(possessive, Category.PRONOUN, POSSESSIVE_PRONOUNS.get(possessive.english, "his"))
+    return 4, [merge_sources(demonstrative, adverb), noun, pronoun]
+
+
 @define_rule(Category.PREPOSITION, lemmas={"pa"})
 def _convert_reflexive_beneficiary(cursor: Cursor) -> Rewrite:
     """kunpra un kuza pa bo -> buy something for yourself"""
@@ -63,12 +74,15 @@ def _convert_some_person(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(convert_word(cursor[1], Category.PRONOUN, "someone", Feature.PERSON), cursor[0])]
 
 
-@define_rule(Category.PRONOUN, english={"someone else", "somebody else", "everyone", "everybody"})
+@define_rule(Category.PRONOUN, english={"someone else", "somebody else", "everyone", "everybody", "nobody"})
 def _convert_other_possessor(cursor: Cursor) -> Rewrite:
     """mala di otu algen -> someone else's suitcase"""
     is_possessor = cursor[-1].lemma == "di" and cursor[-2].is_a(Category.NOUN) and not cursor[1].is_a(Category.RELATIVE)
     is_possessor &= not cursor[-3].is_a(*SPECIFIERS) and cursor[-2].english not in ("front", "photo", "picture")
-    return (1, [convert_word(cursor[0], Category.NAME, cursor[0].english, Feature.PERSON)]) if is_possessor else None
+    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before())
+    english = "anyone" if cursor[0].english == "nobody" and is_negated else cursor[0].english
+    is_possessor &= cursor[0].english != "nobody" or not is_in_class(cursor[-2], "emotion", "relational")
+    return (1, [convert_word(cursor[0], Category.NAME, english, Feature.PERSON)]) if is_possessor else None
 
 
 @define_rule(Category.ADJECTIVE, english={"first", "last", "only"})
@@ -118,11 +132,48 @@ def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he", Feature.PLURAL_HEAD)]
 
 
+@define_rule(Category.DETERMINER, english={"a", "the", "this", "that", "another"})
+def _add_one_to_color(cursor: Cursor) -> Rewrite:
+    """troka-l pa un azul -> exchange it for a blue one"""
+    color = cursor[1]
+    if not is_in_class(color, "color") or color.english == "orange" or not cursor[2].is_a(Category.BOUNDARY):
+        return None
+    if cursor[-1].is_a(Category.COPULA):
+        return None
+    return 2, [cursor[0], convert_word(color, Category.ADJECTIVE, color.english), Word(Category.NOUN, "one")]
+
+
+@define_rule(Category.NOUN, english={"thing"})
+def _convert_thing_to_what(cursor: Cursor) -> Rewrite:
+    """kridita na kuza ki el fla -> believe what he said"""
+    is_bare = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and not cursor[0].has(Feature.PLURAL)
+    if not is_bare or cursor[-1].english in ("have", "there be") or not cursor[1].is_a(Category.RELATIVE):
+        return None
+    verb = cursor[cursor.skip(3, Category.MARKER)]
+    if not cursor[2].is_a(Category.SUBJECT, Category.PRONOUN) or verb.english not in ("say", "tell", "do", "want"):
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.QUESTION, "what"), cursor[1])]
+
+
+@define_rule(Category.DEGREE, Category.ADVERB, english={"a little"})
+def _convert_small_gift(cursor: Cursor) -> Rewrite:
+    """N traze-bu un kuzinha -> I brought you a little something"""
+    verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
+    is_gift = verb.english in ("send", "bring", "buy") and cursor[0].source.lower().endswith("kuzinha")
+    if not is_gift or cursor[1].lemma == "di" or cursor[1].is_a(Category.NOUN, Category.ADJECTIVE, Category.DEGREE):
+        return None
+    return 1, [convert_word(cursor[0], Category.PRONOUN, "a little something")]
+
+
 PRO_FORM_RULES = (
+    _add_one_to_color,
+    _convert_thing_to_what,
+    _convert_small_gift,
     _reorder_pronoun_objects,
     _convert_plural_possession,
     _convert_possessive_pronoun,
     _convert_double_genitive,
+    _convert_demonstrative_genitive,
     _convert_reflexive_beneficiary,
     _convert_some_person,
     _convert_other_possessor,

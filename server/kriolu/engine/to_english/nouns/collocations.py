@@ -1,0 +1,67 @@
+"""Look up the number and article that English gives a bare noun after a verb or preposition: "watch videos"."""
+
+from collections import defaultdict
+from enum import StrEnum, auto
+from typing import NamedTuple
+
+from kriolu.engine.to_english.nouns.noun_features import get_governor
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.words import Category, Feature, read_grammar_rows
+
+
+class NounForm(StrEnum):
+    MASS = auto()
+    PLURAL = auto()
+    INDEFINITE = auto()
+    DEFINITE = auto()
+    DEFINITE_PLURAL = auto()
+
+
+class Condition(StrEnum):
+    ALWAYS = auto()
+    NEGATED = auto()
+    GENERIC = auto()  # The governor is an imperfective verb or an infinitive.
+
+
+class Collocation(NamedTuple):
+    nouns: frozenset[str]
+    condition: Condition
+    form: NounForm
+
+
+def _read_collocations() -> dict[str, list[Collocation]]:
+    """Index the rows by governor. An item of `nouns` that starts with "@" names a word class."""
+    collocations: dict[str, list[Collocation]] = defaultdict(list)
+    for row in read_grammar_rows("noun_collocations.tsv", ("governors", "nouns", "condition", "form")):
+        groups = (SEMANTIC_CLASSES[item[1:]] if item.startswith("@") else {item} for item in row.get_list("nouns"))
+        nouns = frozenset(noun for group in groups for noun in group)
+        collocation = Collocation(nouns, Condition(row.get_required("condition")), NounForm(row.get_required("form")))
+        for governor in row.get_list("governors"):
+            collocations[governor].append(collocation)
+    return dict(collocations)
+
+
+COLLOCATIONS = _read_collocations()
+
+
+def find_noun_form(chunk: Chunk) -> NounForm | None:
+    """Return the form of the first matching row, or None when `chunk` has a specifier, modifier or complement."""
+    is_simple = len(chunk.words) == 1 and not (chunk.possessor or chunk.modifiers or chunk.is_subject)
+    if not is_simple or chunk.next.head.lemma in ("di", "ki"):
+        return None
+    governor = get_governor(chunk)
+    if governor.head.english == "and" and governor.previous.is_a(Category.NOUN) and find_noun_form(governor.previous):
+        governor = get_governor(governor.previous)
+    for nouns, condition, form in COLLOCATIONS.get(governor.head.english, ()):
+        if chunk.head.english in nouns and _meets_condition(governor, condition):
+            return form
+    return None
+
+
+def _meets_condition(governor: Chunk, condition: Condition) -> bool:
+    if condition is Condition.NEGATED:
+        return governor.find_word(Category.NEGATION) is not None or governor.previous.head.english == "without"
+    if condition is Condition.GENERIC:
+        return governor.has(Feature.IMPERFECTIVE) or governor.previous.is_a(Category.VERB, Category.PREPOSITION)
+    return True

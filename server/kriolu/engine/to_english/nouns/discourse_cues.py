@@ -1,0 +1,101 @@
+"""Decide between person and thing from how a pronoun's clause relates to the other clauses of the sentence."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.nouns.animacy_cues import is_personal
+from kriolu.engine.to_english.nouns.antecedents import THING_ADJECTIVES, find_subject, is_person, may_be_antecedent
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category
+
+
+def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """pika-l na piskos -> sting him on the neck; se maridu dexa-l -> her husband left her"""
+    if pronoun.is_subject:
+        is_giver = is_in_class(pronoun.after.head, "transfer_of_thing_verb") and any(map(is_person, antecedents))
+        has_no_noun = not any(map(may_be_antecedent, filter(_is_noun, pronoun.iterate_backward())))
+        if is_giver or (has_no_noun and pronoun.after.head.english in ("show up", "come out of nowhere")):
+            return True
+        return pronoun.previous.is_a(Category.RELATIVE) and pronoun.after.head.english in ("do", "make")
+    subject = find_subject(pronoun)
+    if pronoun.previous.head.english == "than":
+        return subject is not None and (is_person(subject) or subject.head.english in ("nobody", "no one"))
+    is_touched = pronoun.next.head.lemma == "na" and is_in_class(pronoun.next.next.head, "body")
+    is_touched &= pronoun.previous.head.english not in ("put", "apply", "rub", "pass", "hold", "keep", "have", "carry")
+    is_left = pronoun.previous.head.english in ("leave", "abandon") and not is_in_class(
+        pronoun.next.next.head, "furniture"
+    )
+    return is_touched or (is_left and subject is not None and is_in_class(subject.head, "spouse"))
+
+
+def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    if not pronoun.is_subject:
+        is_returned = is_in_class(pronoun.previous.head, "returning_verb") and not pronoun.next.is_nominal
+        is_packed = pronoun.previous.head.english == "put" and pronoun.next.is_a(Category.BOUNDARY)
+        is_packed &= pronoun.previous.previous.head.lemma == "pa"
+        is_replaced = pronoun.previous.head.english == "change" and not pronoun.next.is_nominal
+        is_replaced &= not any(is_in_class(other.head, "minor") for other in antecedents)
+        return (
+            is_packed
+            or is_replaced
+            or (is_returned and _was_transferred(pronoun, antecedents))
+            or _is_cleaned_food(pronoun)
+        )
+    verb = pronoun.after
+    if is_personal(verb):
+        return False
+    if is_in_class(verb.head, "thing_subject_verb"):
+        return True
+    if verb.head.lemma == "txiga" and _was_transferred(pronoun, antecedents, verbs=("send", "mail", "order")):
+        return True
+    if any(map(is_person, antecedents)):
+        return False
+    return _explains_prohibition(pronoun) or (verb.is_a(Category.COPULA) and _has_thing_predicate(pronoun, antecedents))
+
+
+def _is_noun(chunk: Chunk) -> bool:
+    return chunk.is_a(Category.NOUN)
+
+
+def _was_transferred(pronoun: Chunk, antecedents: Sequence[Chunk], verbs: Sequence[str] = ("lend", "give")) -> bool:
+    """N inprista-l nha karu y el traze-l -> I lent him my car and he brought it"""
+    if pronoun.previous.head.english in ("when", "before", "after", "as soon as"):
+        return False
+    themes = (other for other in antecedents if other.is_a(Category.NOUN) and not is_person(other))
+    return any(theme.before.is_a(Category.OBJECT) and theme.before.before.head.english in verbs for theme in themes)
+
+
+def _is_cleaned_food(pronoun: Chunk) -> bool:
+    """linpa pexi y tra-l kabésa -> clean the fish and take off its head"""
+    is_part = pronoun.next.head.english in ("head", "skin", "tail") and pronoun.previous.head.lemma.startswith(
+        ("tra", "korta")
+    )
+    return is_part and any(other.head.english in ("fish", "chicken") for other in pronoun.iterate_backward())
+
+
+def _explains_prohibition(pronoun: Chunk) -> bool:
+    """ka bu xinta na kel kadera, el tene pé kebradu -> don't sit on that chair, it has a broken leg"""
+    noun = pronoun.previous.previous
+    verb = noun.before.before if noun.before.is_a(Category.PREPOSITION) else noun.before
+    is_thing = noun.is_a(Category.NOUN) and not is_person(noun) and noun.find_word(Category.DETERMINER) is not None
+    is_contact = verb.head.english.partition(" ")[0] in ("touch", "sit", "step", "use", "eat", "drink", "climb", "lean")
+    return pronoun.previous.head.english == "," and is_thing and is_contact
+
+
+def _has_thing_predicate(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """el sta kenti dimás -> it is too hot; el é bunitu, mas N ka ta kunpra-l -> it is nice, but I won't buy it"""
+    predicate = pronoun.after.after
+    is_excessive = predicate.head.english in THING_ADJECTIVES - {"good"} and predicate.words[0].english == "too"
+    is_dish = any(is_in_class(other.head, "food", "drink") for other in antecedents)
+    is_later_object = any(
+        other.is_a(*PERSONAL_PRONOUNS)
+        and other.head.english == "he"
+        and not other.next.is_nominal
+        and is_in_class(other.previous.head, "thing_patient_verb", "thing_object_verb")
+        and not other.is_subject
+        and (subject := find_subject(other)) is not None
+        and subject.head.english != "he"
+        for other in pronoun.iterate_forward()
+    )
+    is_tasty = is_dish and predicate.head.lemma == "sabi"
+    return predicate.is_a(Category.ADJECTIVE) and (is_excessive or is_tasty or is_later_object)
