@@ -13,6 +13,7 @@ from kriolu.engine.to_english.prepositions.contexts import (
     get_verb_english,
     is_deadline,
     is_end_of_path,
+    is_person,
     is_place,
     list_omitted_prepositions,
 )
@@ -138,13 +139,15 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             chunk.set_english("up to")
             if chunk.previous.head.english == "arrive":
                 chunk.previous.set_english("come")
-        case "ti" if is_end_of_path(chunk):
+        case "ti" if is_end_of_path(chunk) or (chunk.previous.head.english == "here" and is_place(chunk.next)):
             _set_preposition(chunk, "to")
         case "ti" if is_deadline(chunk):
             chunk.set_english("by")
         case "desdi" if _has_end_limit(chunk):
             chunk.head = replace(chunk.head, english="from", features=frozenset())
         case "riba di" if is_in_class(target, "business") and target.english != "house":
+            chunk.set_english("above")
+        case "riba di" if chunk.before.head.english == "live" and is_person(chunk.next):
             chunk.set_english("above")
         case "sima" if chunk.before.head.english == "work" and target.has(Feature.PERSON):
             chunk.set_english("as")
@@ -200,6 +203,8 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     target = chunk.next
     is_place_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PLACE)
     is_past_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PAST) and english == "of"
+    is_future_adverb = target.is_a(Category.ADVERB) and target.head.english.startswith("next ") and english == "of"
+    english = "for" if is_future_adverb and chunk.previous.is_a(Category.NOUN) else english
     is_source = (is_place_adverb or is_past_adverb) and chunk.head.lemma == "di"
     english = "from" if is_source and not (english == NO_PREPOSITION and chunk.previous.is_nominal) else english
     is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"

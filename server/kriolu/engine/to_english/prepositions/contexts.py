@@ -85,11 +85,14 @@ def _is_destination(chunk: Chunk) -> bool:
     """bai merkadu -> go to the market"""
     verb, head = chunk.previous, chunk.head
     is_passenger = verb.is_a(Category.OBJECT) or verb.head.has(Feature.PERSON)
+    if chunk.is_a(Category.NAME) and is_place(chunk) and verb.previous.head.english == "send":
+        return verb.is_a(Category.OBJECT) and not chunk.is_subject
     if verb.is_a(Category.OBJECT) and verb.previous.head.english in ("bring", "send") and not chunk.is_bare:
         return False
     if verb.is_a(Category.TONIC) and verb.previous.head.lemma == "ku":
         is_goal = chunk.is_a(Category.NAME) or head.english in DESTINATIONS
         is_goal &= not head.has(Feature.PERSON, Feature.TIME) and head.english not in CALENDAR_NAMES
+        is_goal |= head.english in ("doctor", "dentist", "appointment")
         return is_goal and verb.previous.previous.head.english in MOTION_VERBS and not chunk.is_subject
     if is_passenger and verb.previous.head.english in ("take", "bring", "drive", "send"):
         return chunk.head.has(Feature.PLACE) or head.english in DESTINATIONS - {"house", "place", "bed"}
@@ -120,8 +123,10 @@ def _is_bare_duration(chunk: Chunk) -> bool:
         or chunk.next.head.lemma == "di"
     )
     verb = find_verb(chunk)
-    is_limited = chunk.previous.head.english == "only" and get_verb_english(chunk) in MOTION_VERBS
-    is_stay = get_verb_english(chunk) == "stay at"
+    is_limited = get_verb_english(chunk) in MOTION_VERBS and any(
+        word.english == "only" for word in (*chunk.previous.words, *chunk.words)
+    )
+    is_stay = get_verb_english(chunk).startswith(("stay at", "save up", "run out of", "lose power", "come to "))
     follows_complement = (
         (chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE) or is_limited or is_stay)
         and verb is not None

@@ -65,6 +65,10 @@ def _choose_fixed_source(chunk: Chunk) -> str | None:
     governor, target = chunk.before.head, chunk.after
     if _is_superlative(chunk.before) and target.head.english in REGION_NOUNS | {"island", "street"}:
         return "on" if target.head.english in ("island", "street", "team") else "in"
+    if governor.english == "island" and target.is_a(Category.NAME):
+        return "of"
+    if governor.english in ("idea", "notion") and target.find_word(Category.QUESTION):
+        return NO_PREPOSITION
     if governor.english == "leave" and target.find_word(Category.QUESTION):
         return "from"
     if _is_range_start(target):

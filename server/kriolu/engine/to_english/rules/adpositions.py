@@ -55,7 +55,7 @@ def _strand_topic(cursor: Cursor) -> Rewrite:
 def _mark_affected_person(cursor: Cursor) -> Rewrite:
     """kuze ki N faze-bu? -> what did I do to you?; kobra-nu un sumu -> charge us for a juice"""
     verb, person, head = cursor[0], cursor[1], cursor[cursor.skip(2, *SPECIFIERS)]
-    if not person.is_a(Category.OBJECT):
+    if not person.is_a(Category.OBJECT, Category.TONIC):
         return None
     tonic = replace(person, category=Category.TONIC).add_features(Feature.PERSON)
     end = cursor.skip(2, *OBJECT_PARTS)

@@ -150,7 +150,10 @@ def _convert_negated_more(cursor: Cursor) -> Rewrite:
     is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before())
     is_compared = any(word.english == "than" or word.lemma == "ki" for word in cursor.words_after)
     is_object = cursor[-1].is_a(Category.VERB) and cursor[1].is_a(Category.NOUN) and cursor[-2].lemma != "di"
-    return (1, [replace(cursor[0], english="any more")]) if is_negated and is_object and not is_compared else None
+    if not is_negated or not is_object or is_compared:
+        return None
+    noun = cursor[1].add_features(Feature.MASS) if cursor[1].lemma == cursor[1].source == "papel" else cursor[1]
+    return 2, [replace(cursor[0], english="any more"), noun]
 
 
 @define_rule(Category.ADVERB, english={"more", "a little more"})

@@ -63,8 +63,16 @@ def _read_minutes(cursor: Cursor, offset: int) -> tuple[str, int]:
         return "thirty", 2
     if first.lemma == "un" and second.lemma == "kuartu" and (offset > 1 or cursor[offset + 3].lemma == "di"):
         return "fifteen", 3
-    is_minutes = offset > 1 and first.is_a(Category.NUMBER) and not second.is_a(Category.NOUN)
+    is_minutes = (
+        (offset > 1 or _is_timetabled(cursor)) and first.is_a(Category.NUMBER) and not second.is_a(Category.NOUN)
+    )
     return ("oh five" if first.english == "five" else first.english, 2) if is_minutes else ("", 0)
+
+
+def _is_timetabled(cursor: Cursor) -> bool:
+    """sai dés y vinti -> leave at ten twenty"""
+    is_hour = not cursor[0].has(Feature.TENS, Feature.SCALE) and "hundred" not in cursor[0].english
+    return is_hour and cursor[-1].lemma in SCHEDULED_VERBS - {"e"}
 
 
 def _read_day_part(cursor: Cursor, offset: int) -> tuple[list[Word], int]:
@@ -99,6 +107,8 @@ def _is_governed_time(cursor: Cursor, end: int) -> bool:
     previous = cursor[-1]
     if previous.lemma == "pa" and cursor[0].lemma == "un":
         return any(word.lemma in BOOKING_VERBS for word in cursor.words_before)
+    if previous.lemma == "pa" and cursor[-2].english.endswith(("go out", "stop", "wait", "stay", "rest", "sleep")):
+        return False
     has_end = cursor[end + 1].is_a(Category.NUMBER) or cursor[end + 1].english.endswith(("noon", "midnight"))
     is_range_start = previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and has_end
     verb = cursor.find_previous(*VERBS)
@@ -120,6 +130,11 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     if (is_short and not minutes and not (day_part and hour.is_a(Category.NUMBER))) or _is_measure(cursor, end):
         return None
     if previous.english.startswith("let it ") and not day_part:
+        return None
+    is_activity = is_in_class(previous, "durative_verb", "timed_activity_verb")
+    if is_activity and not minutes and cursor[end].lemma == "tudu":
+        return None
+    if cursor[end].lemma == "di" and is_in_class(cursor[end + 1], "vehicle") and previous.is_a(Category.COPULA):
         return None
     has_day_part = bool(day_part) or any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
     is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
+from kriolu.engine.to_english.rules.adjuncts import ADJUNCT_RULES
 from kriolu.engine.to_english.rules.adpositions import ADPOSITION_RULES
 from kriolu.engine.to_english.rules.governed_prepositions import GOVERNED_PREPOSITION_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
@@ -48,8 +49,13 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         return None
     if cursor[start - 1].english == "leave" and second.has(Feature.PERSON):
         return None
+    if first.english in ("child", "son", "daughter") and cursor[1].lemma == "otu":
+        return None
     is_coordination = (
-        (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
+        (is_in_class(first, "body") and is_in_class(second, "body") and cursor[start - 1].english == "have")
+        or (are_bare_things and cursor[-2].english == "be allergic to")
+        or (first.is_a(Category.TONIC) and are_people and cursor[-2].english in ("send for", "invite", "miss"))
+        or (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
         or (has_same_owner and first.has(Feature.PERSON) == second.has(Feature.PERSON))
         or (first.is_a(Category.TONIC) and cursor[-2].lemma == "pa" and is_same_person(first, cursor[1]))
         or (are_people and first.category is second.category and not cursor[start - 1].is_a(Category.COPULA))
@@ -140,6 +146,7 @@ COORDINATION_RULES = (
     _normalize_comitative,
     _convert_comitative,
     _convert_correlative,
+    *ADJUNCT_RULES,
     *ADPOSITION_RULES,
     *GOVERNED_PREPOSITION_RULES,
 )

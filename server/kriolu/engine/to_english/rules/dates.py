@@ -6,6 +6,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.prepositions.structures import RESCHEDULING_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
     DURATION_NOUNS,
@@ -73,7 +74,8 @@ def _convert_day_of_month(cursor: Cursor) -> Rewrite:
         if number.lemma == "un" and cursor[2].is_a(Category.BOUNDARY)
         else number
     )
-    if not number.is_a(Category.NUMBER) or cursor[-1].is_a(*SPECIFIERS) or cursor[2].is_a(Category.NOUN):
+    is_specified = cursor[-1].is_a(*SPECIFIERS) and cursor[-2].english != "turn"
+    if not number.is_a(Category.NUMBER) or is_specified or cursor[2].is_a(Category.NOUN):
         return None
     if number.copied_unit and not (number.english.isdecimal() and len(number.english) <= 2):
         return None
@@ -189,7 +191,8 @@ def _convert_day_possessor(cursor: Cursor) -> Rewrite:
 def _convert_pronoun_before_time(cursor: Cursor) -> Rewrite:
     """ku nos dumingu -> with us on Sunday"""
     is_time = cursor[1].english in WEEKDAYS or (cursor[1].is_a(*SPECIFIERS) and cursor[2].english in DURATION_NOUNS)
-    is_place = cursor[1].is_a(Category.NAME) and cursor[-2].english in MOTION_VERBS
+    is_goal = cursor[1].is_a(Category.NAME) or (cursor[0].source == "bo" and is_in_class(cursor[1], "destination"))
+    is_place = is_goal and cursor[-2].english in MOTION_VERBS
     is_object = cursor[-1].english == "with" and (is_time or is_place)
     return (1, [replace(cursor[0], category=Category.TONIC)]) if is_object else None
 

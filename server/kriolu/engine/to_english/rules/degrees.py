@@ -25,7 +25,24 @@ EVALUATIVE_ADJECTIVES = frozenset(
     {"good", "nice", "important", "easy", "useful", "happy", "glad", "grateful", "eager", "excited", "anxious"}
     | {"hard", "difficult", "simple", "practical", "comfortable", "beautiful", "well", "proud", "ready"}
 )
-PRAISING_ADJECTIVES = frozenset({"beautiful", "pretty", "handsome", "good", "nice", "delicious", "cute", "happy"})
+PRAISING_ADJECTIVES = frozenset(
+    {
+        "beautiful",
+        "pretty",
+        "handsome",
+        "good",
+        "nice",
+        "delicious",
+        "cute",
+        "happy",
+        "clean",
+        "tasty",
+        "kind",
+        "friendly",
+        "smart",
+        "funny",
+    }
+)
 GRADABLE_IDIOM = re.compile(r"^(?:be|(?:feel|look)(?= (?:good|bad|lonely|sad|sick|well|tired|ashamed)\b)) ")
 
 
@@ -100,7 +117,9 @@ def _convert_asked_superlative(cursor: Cursor) -> Rewrite:
     )
     is_pair = any(word.english in ("two", "both", "or", "than") or word.lemma == "o" for word in cursor.words)
     is_predicate = (
-        cursor[-1].lemma == "e" and cursor[1].is_a(Category.ADJECTIVE) and not cursor[2].is_a(Category.RELATIVE)
+        cursor[-1].lemma in ("e", "atxa")
+        and cursor[1].is_a(Category.ADJECTIVE)
+        and not cursor[2].is_a(Category.RELATIVE)
     )
     if not is_selection or is_pair or not is_predicate or not cursor.has_question_mark:
         return None

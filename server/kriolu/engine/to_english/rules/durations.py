@@ -56,7 +56,8 @@ def _split_hour_and_half(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN, lemmas={"ora"})
 def _convert_counted_hours(cursor: Cursor) -> Rewrite:
     """dôs óra antis -> two hours before, whichever sense "óra" was given"""
-    return (1, [replace(cursor[0], english="hour")]) if cursor[-1].is_a(Category.NUMBER) else None
+    is_counted = cursor[-1].is_a(Category.NUMBER) or (cursor[-1].lemma == "un" and cursor[1].lemma == "di")
+    return (1, [replace(cursor[0], english="hour")]) if is_counted else None
 
 
 @define_rule(Category.ADVERB, english={"then", "after", "afterwards"})
@@ -216,7 +217,8 @@ def _is_ongoing(clause: list[Word]) -> bool:
 @define_rule(Category.NOUN, english=DURATION_NOUNS)
 def _quantify_plural_duration(cursor: Cursor) -> Rewrite:
     """dja ten dias ki -> a quantity and a unit, as the duration rules expect"""
-    if not cursor[0].has(Feature.PLURAL) or cursor[-1].lemma != "ten" or not cursor[1].is_a(Category.RELATIVE):
+    is_plural = cursor[0].has(Feature.PLURAL) or cursor[0].source.lower().endswith(("zis", "zes", "ses"))
+    if not is_plural or cursor[-1].lemma != "ten" or not cursor[1].is_a(Category.RELATIVE):
         return None
     return 1, [
         Word(Category.DETERMINER, "several", features=frozenset({Feature.QUANTIFIER, Feature.PLURAL})),

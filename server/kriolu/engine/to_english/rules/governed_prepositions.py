@@ -77,7 +77,8 @@ def _convert_adjacency(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN, english={"side"})
 def _convert_side_predicate(cursor: Cursor) -> Rewrite:
     """sta ladu di kama -> is next to the bed"""
-    if cursor[-1].lemma != "sta" or cursor[1].lemma != "di":
+    is_adjunct = cursor[-1].lemma in ("sta", "fika") or cursor[-1].english == ","
+    if not is_adjunct or cursor[1].lemma != "di":
         return None
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.PREPOSITION, "next to"), lemma=""), cursor[1])]
 
@@ -104,6 +105,8 @@ def _mark_odor(cursor: Cursor) -> Rewrite:
 def _strand_departure_point(cursor: Cursor) -> Rewrite:
     """di undi ki iasi ta sai? -> where does the van leave from?"""
     rest = cursor.list_words_until(1, Category.BOUNDARY)
+    if cursor[1].english == "what" and any(word.english == "live" for word in rest):
+        return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "on"), lemma="")]
     if cursor[1].english != "where" or not cursor[-1].is_a(Category.BOUNDARY) or rest[-1].english != "leave":
         return None
     return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "from"), lemma="")]
@@ -112,7 +115,8 @@ def _strand_departure_point(cursor: Cursor) -> Rewrite:
 @define_rule(Category.COPULA, lemmas={"e", "era"})
 def _convert_ownership(cursor: Cursor) -> Rewrite:
     """é di un imigranti -> it belongs to an immigrant"""
-    if cursor[1].lemma != "di" or cursor[2].lemma != "un" or not cursor[3].has(Feature.PERSON):
+    is_owner = (cursor[2].lemma == "un" and cursor[3].has(Feature.PERSON)) or cursor[2].english.startswith("all of ")
+    if cursor[1].lemma != "di" or not (is_owner or cursor[2].english == "everyone"):
         return None
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="belong to"), cursor[1])]
 

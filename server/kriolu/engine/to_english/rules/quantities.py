@@ -6,6 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import choose_indefinite_article, derive_adverb, inflect_verb
 from kriolu.engine.to_english.rules.amounts import AMOUNT_RULES
 from kriolu.engine.to_english.rules.comparisons import COMPARISON_RULES
+from kriolu.engine.to_english.rules.measures import MEASURE_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
@@ -97,6 +98,9 @@ def _convert_manner_phrase(cursor: Cursor) -> Rewrite:
 @define_rule(lemmas={"tudu"})
 def _convert_recurrence(cursor: Cursor) -> Rewrite:
     """tudu sábadu -> every Saturday"""
+    if cursor[1].english.startswith("end of the "):
+        english = f"at the end of every {cursor[1].english.rpartition(' ')[2]}"
+        return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, english, Feature.HABITUAL), cursor[1])]
     if cursor[1].english not in RECURRING_NOUNS:
         return None
     noun = replace(cursor[1], features=cursor[1].features - {Feature.PLURAL})
@@ -253,6 +257,7 @@ def _move_quantifier_before_possessive(cursor: Cursor) -> Rewrite:
 
 
 QUANTITY_RULES = (
+    *MEASURE_RULES,
     *AMOUNT_RULES,
     _convert_added_half,
     _move_excess_word,

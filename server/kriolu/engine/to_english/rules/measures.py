@@ -1,0 +1,219 @@
+"""Prices, proportions, approximate times and the degree words of amounts."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
+
+CURRENCIES = frozenset({"escudo", "euro", "dollar", "thousand escudo"})
+AMOUNT_ROLES = {"entrada": "as a down payment", "sinal": "as a deposit", "febri": "degrees of fever"}
+
+
+@define_rule(Category.PREPOSITION, lemmas={"a"})
+def _convert_price_preposition(cursor: Cursor) -> Rewrite:
+    """sta a sen skudu -> is a hundred escudos; bende a sen skudu -> sell for a hundred escudos"""
+    end = cursor.skip(1, Category.NUMBER)
+    if end == 1 or cursor[end].english not in CURRENCIES or cursor[-1].is_a(Category.NUMBER):
+        return None
+    if cursor[-1].is_a(Category.COPULA):
+        return 2, [merge_sources(cursor[1], cursor[0])]
+    verb = cursor.find_previous(*VERBS)
+    is_trade = verb is not None and verb.english in ("sell", "buy", "rent")
+    return (1, [replace(cursor[0], english="for", lemma="")]) if is_trade else None
+
+
+@define_rule(Category.ADVERB, english={"like this"})
+def _convert_leading_degree(cursor: Cursor) -> Rewrite:
+    """sta asi altu -> is so high"""
+    is_graded = cursor[1].is_a(Category.ADJECTIVE) or cursor[1].english in ("early", "late", "fast", "far", "well")
+    if cursor[1].english == "so" and cursor[1].is_a(Category.DEGREE):
+        return 2, [merge_sources(cursor[1], cursor[0])]
+    return (1, [convert_word(cursor[0], Category.DEGREE, "so")]) if is_graded and cursor[-1].is_a(*VERBS) else None
+
+
+@define_rule(english={"so many"})
+def _convert_equal_quantity(cursor: Cursor) -> Rewrite:
+    """tantu dinheru sima bo -> as much money as you"""
+    if not cursor[1].is_a(Category.NOUN) or cursor[2].lemma not in ("sima", "komu"):
+        return None
+    quantifier = replace(cursor[0], english="as much" if cursor[1].has(Feature.MASS) else "as many")
+    return 3, [quantifier, cursor[1], replace(cursor[2], english="as", lemma="")]
+
+
+@define_rule(english={"twice"})
+def _convert_doubled_degree(cursor: Cursor) -> Rewrite:
+    """dôs bês más karu ki -> twice as expensive as"""
+    if cursor[1].english != "more" or not cursor[2].is_a(Category.ADJECTIVE):
+        return None
+    standard = [replace(convert_word(cursor[3], Category.PREPOSITION, "as"), lemma="")]
+    standard = standard if cursor[3].lemma in ("ki", "di ki") else []
+    return 3 + len(standard), [cursor[0], replace(cursor[1], english="as", lemma=""), cursor[2], *standard]
+
+
+@define_rule(english={"more than"})
+def _release_liked_object(cursor: Cursor) -> Rewrite:
+    """gosta más di xá di ki kafé -> like tea more than coffee"""
+    rest = cursor.list_words_until(1, Category.BOUNDARY)
+    end = next((index for index, word in enumerate(rest) if word.english == "than" or word.lemma == "ki"), 0)
+    if cursor[-1].english != "like" or not end or any(word.is_a(*VERBS) for word in rest[end:]):
+        return None
+    return end + 1, [*rest[:end], replace(convert_word(cursor[0], Category.ADVERB, "more"), lemma="mas")]
+
+
+@define_rule(english={"more", "a little more", "less"})
+def _drop_partitive_preposition(cursor: Cursor) -> Rewrite:
+    """un poku más di arôs -> a little more rice"""
+    is_partitive = cursor[0].english == "a little more" or cursor[-1].english in ("a little", "a bit")
+    if not is_partitive or cursor[1].lemma != "di" or not cursor[2].is_a(Category.NOUN):
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.DETERMINER, cursor[0].english), cursor[1])]
+
+
+@define_rule(lemmas={"volta"})
+def _convert_approximate_time(cursor: Cursor) -> Rewrite:
+    """djanta volta di oitu óra -> have dinner around eight o'clock"""
+    is_time = cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "ora"
+    if not is_time or cursor[-1].is_a(Category.SUBJECT, Category.MARKER, Category.NEGATION, *SPECIFIERS):
+        return None
+    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "around"), lemma="pa volta di")
+    return 2, [merge_sources(preposition, cursor[1])]
+
+
+@define_rule(english={"over"})
+def _convert_exceeded_hundred(cursor: Cursor) -> Rewrite:
+    """más di sen algen -> over a hundred people"""
+    if cursor[1].lemma != "sen" or not cursor[1].is_a(Category.PREPOSITION):
+        return None
+    number = merge_sources(convert_word(cursor[0], Category.NUMBER, "over a hundred", Feature.PLURAL), cursor[1])
+    if cursor[2].lemma == "algen":
+        return 3, [number, convert_word(cursor[2], Category.NOUN, "person", Feature.PERSON)]
+    return 2, [number]
+
+
+@define_rule(Category.RELATIVE)
+def _convert_sufficiency(cursor: Cursor) -> Rewrite:
+    """ka ten dinheru ki txiga -> doesn't have money enough"""
+    end = cursor.skip(1, Category.MARKER)
+    is_supply = cursor[-1].is_a(Category.NOUN) and cursor[-2].lemma in ("ten", "tene", "tinha")
+    is_final = cursor[end + 1].is_a(Category.BOUNDARY) or cursor[end + 1].lemma == "pa"
+    if cursor[end].lemma != "txiga" or not is_supply or not is_final or not cursor[-1].has(Feature.MASS):
+        return None
+    return end + 1, [merge_sources(convert_word(cursor[0], Category.ADJECTIVE, "enough"), cursor[end])]
+
+
+@define_rule(Category.VERB, english={"be enough for"})
+def _release_arrival(cursor: Cursor) -> Rewrite:
+    """txiga meia óra dipôs -> arrive half an hour later"""
+    is_offset = any(
+        word.english in ("then", "later", "after", "before", "earlier", "late") for word in cursor.list_words(2, 4)
+    )
+    return (1, [convert_word(cursor[0], Category.VERB, "arrive")]) if is_offset else None
+
+
+@define_rule(Category.VERB, lemmas={"pasa"})
+def _convert_time_since(cursor: Cursor) -> Rewrite:
+    """dja pasa un anu desdi ki el móre -> it has been a year since he died"""
+    is_impersonal = cursor[-1].has(Feature.PERFECT) and cursor[-2].is_a(Category.BOUNDARY)
+    if not is_impersonal or cursor[2].english not in DURATION_NOUNS or cursor[3].english != "since":
+        return None
+    return 1, [replace(cursor[0], english="be")]
+
+
+@define_rule(Category.VERB, english={"have"})
+def _convert_infant_age(cursor: Cursor) -> Rewrite:
+    """bebé ten sais mês -> the baby is six months old"""
+    subject = cursor[-2] if cursor[-1].is_a(Category.MARKER) else cursor[-1]
+    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].english in ("month", "week", "day")
+    if not is_age or not is_in_class(subject, "infant") or not cursor[3].is_a(Category.BOUNDARY):
+        return None
+    age = convert_word(cursor[2], Category.FIXED, f"{cursor[2].english}s old")
+    return 3, [replace(cursor[0], english="be"), cursor[1], age]
+
+
+@define_rule(Category.ADVERB, english={"almost"})
+def _convert_near_negation(cursor: Cursor) -> Rewrite:
+    """kuazi bu ka kume nada -> you hardly ate anything"""
+    offset = cursor.skip(1, Category.SUBJECT)
+    rest = cursor.list_words_until(offset + 1, Category.BOUNDARY, Category.CONJUNCTION)
+    if not cursor[offset].is_a(Category.NEGATION) or not rest or rest[-1].lemma not in ("nada", "ningen"):
+        return None
+    adverb = merge_sources(convert_word(cursor[0], Category.ADVERB, "hardly", Feature.PREVERBAL), cursor[offset])
+    english = "anything" if rest[-1].lemma == "nada" else "anyone"
+    english = "at all" if english == "anything" and rest[0].english in ("sleep", "rest", "rain") else english
+    pronoun = Word(Category.PRONOUN, english, source=rest[-1].source, entry=rest[-1].entry)
+    return offset + 1 + len(rest), [*cursor.list_words(1, offset), adverb, *rest[:-1], pronoun]
+
+
+@define_rule(Category.ADVERB, english={"before it is too late"})
+def _merge_repeated_excess(cursor: Cursor) -> Rewrite:
+    """antis di ser tardi dimás -> before it is too late"""
+    return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].english == "too much" else None
+
+
+@define_rule(english={"twice"})
+def _convert_doubled_quantity(cursor: Cursor) -> Rewrite:
+    """dôs bês más trabadju -> twice as much work"""
+    if cursor[1].english != "more" or not cursor[2].is_a(Category.NOUN):
+        return None
+    is_plural = cursor[2].has(Feature.PLURAL, Feature.PERSON)
+    english, number = ("twice as many", Feature.PLURAL) if is_plural else ("twice as much", Feature.MASS)
+    quantifier = merge_sources(convert_word(cursor[0], Category.DETERMINER, english, Feature.QUANTIFIER), cursor[1])
+    return 3, [quantifier, cursor[2].add_features(number)]
+
+
+@define_rule(Category.VERB, lemmas={"pasa", "da"})
+def _convert_amount_verb(cursor: Cursor) -> Rewrite:
+    """mala pasa di vinti kilu -> the suitcase is over twenty kilos; konta da mil -> the bill came to a thousand"""
+    end = cursor.skip(2, Category.NUMBER)
+    is_measure = is_in_class(cursor[end], "unit") and cursor[end + 1].is_a(Category.BOUNDARY)
+    if cursor[0].lemma == "pasa" and cursor[1].lemma == "di" and end > 2 and is_measure:
+        return 2, [merge_sources(replace(cursor[0], english="exceed", lemma=""), cursor[1])]
+    start = -2 if cursor[-1].is_a(Category.MARKER) else -1
+    is_total = cursor[start].lemma in ("konta", "total") or cursor[start].english == "altogether"
+    if cursor[0].lemma == "da" and is_total and cursor[1].is_a(Category.NUMBER):
+        return 1, [replace(cursor[0], english="come to", lemma="")]
+    return None
+
+
+@define_rule(Category.NOUN, english={"dozen"})
+def _merge_dozens(cursor: Cursor) -> Rewrite:
+    """dôs dúzia di ovu -> two dozen eggs"""
+    if not cursor[-1].is_a(Category.NUMBER) or cursor[1].lemma != "di" or not cursor[2].is_a(Category.NOUN):
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.NUMBER, "dozen", Feature.PLURAL), cursor[1])]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_amount_role(cursor: Cursor) -> Rewrite:
+    """sinku mil di entrada -> five thousand as a down payment"""
+    is_amount = cursor[-1].is_a(Category.NUMBER) or cursor[-1].english in CURRENCIES
+    verb = cursor.find_previous(*VERBS)
+    english = AMOUNT_ROLES.get(cursor[1].lemma)
+    if english is None or not is_amount or verb is None or verb.lemma not in ("da", "dexa", "ten", "tene"):
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, english), lemma=""), cursor[1])]
+
+
+MEASURE_RULES = (
+    _merge_repeated_excess,
+    _convert_doubled_quantity,
+    _convert_amount_verb,
+    _merge_dozens,
+    _convert_amount_role,
+    _convert_price_preposition,
+    _convert_leading_degree,
+    _convert_equal_quantity,
+    _convert_doubled_degree,
+    _release_liked_object,
+    _drop_partitive_preposition,
+    _convert_approximate_time,
+    _convert_exceeded_hundred,
+    _convert_sufficiency,
+    _release_arrival,
+    _convert_time_since,
+    _convert_infant_age,
+    _convert_near_negation,
+)
