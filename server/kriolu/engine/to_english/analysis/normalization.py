@@ -19,6 +19,8 @@ PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
 BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeou]?$|[aeou]\w)")
 PART_SEPARATOR = re.compile("['-]")
+# Elsewhere than after a number, these are chat spellings of grammar words.
+UNIT_SYMBOLS = frozenset({"cm", "mm"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -38,7 +40,7 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
     words: list[SourceWord] = []
     is_initial = True
     for index, token in enumerate(tokens):
-        if token.kind is TokenKind.WORD:
+        if token.kind is TokenKind.WORD and not _is_unit_symbol(tokens, index):
             for text, form in _split_word(token.text, is_known):
                 words.append(SourceWord(text, form, None, is_case_meaningful and text[0].isupper(), is_initial))
                 is_initial = False
@@ -63,6 +65,10 @@ def list_santiago_spellings(form: str) -> list[str]:
 def restore_verb_vowel(form: str) -> str:
     """Barlavento rounds a verb's final á before the clitic -b: "oió-b"."""
     return re.sub("ó$", "á", form)
+
+
+def _is_unit_symbol(tokens: Sequence[Token], index: int) -> bool:
+    return tokens[index].text in UNIT_SYMBOLS and index > 0 and tokens[index - 1].kind is TokenKind.NUMBER
 
 
 def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
