@@ -6,9 +6,10 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, NOUN_PHRASE_STARTS, VERBS, Category, Feature, Word
 
 SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "cost", "cause", "help"}
+OPTIONAL_OBJECT_VERBS = frozenset({"eat", "drink", "pay", "study", "fish", "play"})
 
 
 @define_rule(Category.VERB)
@@ -107,6 +108,10 @@ def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
     is_subjectless = all(word.is_a(Category.ADVERB) for word in cursor.list_clause_before())
     is_subjectless &= cursor[-1].is_a(*CLAUSE_OPENERS, Category.ADVERB) and not cursor[-2].is_a(Category.NOUN)
     has_no_passive = is_in_class(verb, "objectless_verb") or verb.english == "can" or " the " in verb.english
+    has_no_object = not cursor[end + 1].is_a(*NOUN_PHRASE_STARTS)
+    has_no_passive |= (
+        verb.english in OPTIONAL_OBJECT_VERBS and has_no_object and not cursor[-1].is_a(Category.CONJUNCTION)
+    )
     if not (is_subjectless and has_no_passive and verb.is_a(Category.PARTICIPLE)):
         return None
     if not cursor[end - 1].has(Feature.IMPERFECTIVE):

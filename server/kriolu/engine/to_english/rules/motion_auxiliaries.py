@@ -16,6 +16,7 @@ def _convert_prospective(cursor: Cursor) -> Rewrite:
         return None
     is_purposeless = is_in_class(verb, "involuntary_verb", "nonprogressive_verb", "purposeless_verb")
     is_purposeless &= verb.english not in ("know", "have") or verb.lemma == "ten"
+    is_purposeless |= verb.english == "miss"
     is_institution = is_in_class(cursor[-2 - cursor[-2].is_a(Category.NEGATION)], "governing_body")
     if not (is_purposeless or is_institution):
         return None

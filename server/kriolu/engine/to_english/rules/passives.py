@@ -16,9 +16,11 @@ def _convert_inchoative(cursor: Cursor) -> Rewrite:
         Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR, Category.CONJUNCTION
     )
     has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
+    has_gap &= not any(word.lemma.startswith("tantu") for word in cursor.words_before)
     has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.ADJECTIVE) or cursor[-1].has(
         Feature.PERFECT
     )
+    has_subject |= cursor[-1].is_a(Category.MARKER) and cursor[-2].has(Feature.FIRST, Feature.SECOND)
     if has_object or has_gap or not has_subject:
         return None
     return 1, [replace(cursor[0], english=f"get {inflect_verb(cursor[0].english, 'VBN')}")]
@@ -39,11 +41,14 @@ def _insert_passive_auxiliary(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.PARTICIPLE, english={"say"})
 def _convert_hearsay(cursor: Cursor) -> Rewrite:
-    """fladu ma el bai -> they say that he left"""
+    """fladu ma el bai -> they say that he left; N fladu ma el bai -> I was told that he left"""
+    subject = cursor[-1 - cursor[-1].is_a(Category.NEGATION, Category.MARKER)]
+    if subject.is_a(Category.SUBJECT) and (subject.english != "he" or cursor[1].lemma in ("ma", "pa")):
+        return 1, [replace(cursor[0], english="tell")]
     if not cursor[-1].is_a(Category.BOUNDARY) or not cursor[1].is_a(Category.COMPLEMENTIZER):
         return None
-    subject = Word(Category.SUBJECT, "they", features=frozenset({Feature.PLURAL}))
-    return 1, [subject, convert_word(cursor[0], Category.VERB, "say", Feature.STATIVE)]
+    speakers = Word(Category.SUBJECT, "they", features=frozenset({Feature.PLURAL}))
+    return 1, [speakers, convert_word(cursor[0], Category.VERB, "say", Feature.STATIVE)]
 
 
 @define_rule(Category.RELATIVE, Category.COMPLEMENTIZER, Category.SUBORDINATOR, lemmas={"ki"})
@@ -65,4 +70,36 @@ def _convert_impersonal_result(cursor: Cursor) -> Rewrite:
     return end + 1, [cursor[0], Word(Category.SUBJECT, "you"), *cursor.list_words(1, end - 1), modal, active_verb]
 
 
-PASSIVE_RULES = (_convert_inchoative, _insert_passive_auxiliary, _convert_hearsay, _convert_impersonal_result)
+@define_rule(Category.MARKER, lemmas={"ta"})
+def _mark_past_passive(cursor: Cursor) -> Rewrite:
+    """pexi ta bendeda li -> fish was sold here; -da is the past of the suffix -du"""
+    verb = cursor[1]
+    is_past = verb.is_a(Category.PARTICIPLE) and verb.source.lower().endswith("da") and not verb.has(Feature.PAST)
+    is_marker = cursor[0].has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
+    return (2, [cursor[0], verb.add_features(Feature.PAST)]) if is_past and is_marker else None
+
+
+@define_rule(Category.FIXED, english={"how to"})
+def _convert_instruction(cursor: Cursor) -> Rewrite:
+    """nxina-m modi ki ta fazedu pon -> teach me how to make bread"""
+    if not cursor[1].is_a(Category.PARTICIPLE):
+        return None
+    return 2, [cursor[0], convert_word(cursor[1], Category.VERB, cursor[1].english)]
+
+
+@define_rule(Category.NOUN, english={"prisoner"})
+def _convert_arrest(cursor: Cursor) -> Rewrite:
+    """el foi prezu -> he was arrested"""
+    is_passive = cursor[-1].source.lower() in ("foi", "ser")
+    return (1, [convert_word(cursor[0], Category.ADJECTIVE, "arrested")]) if is_passive else None
+
+
+PASSIVE_RULES = (
+    _convert_inchoative,
+    _insert_passive_auxiliary,
+    _convert_hearsay,
+    _convert_impersonal_result,
+    _mark_past_passive,
+    _convert_instruction,
+    _convert_arrest,
+)

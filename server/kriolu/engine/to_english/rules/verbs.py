@@ -63,6 +63,14 @@ def _convert_past_event(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0].add_features(Feature.PAST)]) if is_event and not cursor[-1].is_a(Category.MARKER) else None
 
 
+@define_rule(Category.VERB, english={f"have a {noun}" for noun in ("stroke", "heart attack", "nightmare")})
+def _convert_past_event_idiom(cursor: Cursor) -> Rewrite:
+    """el ten un AVC -> he had a stroke"""
+    is_unmarked = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    is_main = cursor.find_previous(Category.SUBORDINATOR, Category.PREPOSITION) is None
+    return (1, [cursor[0].add_features(Feature.PAST)]) if is_unmarked and is_main else None
+
+
 @define_rule(Category.MARKER)
 def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
     """N sa ta obi-bu -> I can hear you; N ka ta atxa -> I can't find"""
@@ -96,8 +104,10 @@ def _convert_swim(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"kreba"})
 def _convert_wish(cursor: Cursor) -> Rewrite:
     """N kreba un kafé -> I would like a coffee; N kreba staba la -> I wish I were there"""
-    is_recollection = cursor[-2].english == "because" or (
-        cursor[-2].is_a(Category.RELATIVE) and cursor[-3].is_a(Category.NOUN)
+    is_recollection = (
+        cursor[-2].lemma in ("pamodi", "sima")
+        or cursor[-2].english == "because"
+        or (cursor[-2].is_a(Category.RELATIVE) and cursor[-3].is_a(Category.NOUN))
     )
     if not cursor[-1].has(Feature.FIRST) or is_recollection:
         return None
@@ -127,14 +137,19 @@ def _drop_cognate_subject(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB)
 def _convert_custom(cursor: Cursor) -> Rewrite:
     """N (ta) kustuma bai -> I usually go"""
-    if cursor[0].source.lower().removesuffix("ba") not in CUSTOM_FORMS or not cursor[1].is_a(*VERBS):
+    if cursor[0].source.lower().removesuffix("ba") not in CUSTOM_FORMS:
         return None
-    if any(word.has(Feature.PERFECT) for word in cursor.list_words(-2, 0)):
-        return 1, [replace(cursor[0], english="get used to")]
+    verb = next((reading for reading in (cursor[1], *cursor[1].alternatives) if reading.is_a(*VERBS)), None)
+    if verb is None or cursor[1].is_a(Category.PREPOSITION):
+        return None
+    verb = replace(verb, source=cursor[1].source)
+    is_pending = cursor[-1].is_a(Category.NEGATION) and any(word.lemma == "inda" for word in cursor.list_words(-3, 0))
+    if is_pending or any(word.has(Feature.PERFECT) for word in cursor.list_words(-2, 0)):
+        return 2, [replace(cursor[0], english="get used to"), verb]
     if cursor[0].has(Feature.PAST) and not cursor[-2].is_a(Category.NEGATION):
-        return 2, [merge_sources(cursor[1].add_features(Feature.IMPERFECTIVE, Feature.PAST), cursor[0])]
+        return 2, [merge_sources(verb.add_features(Feature.IMPERFECTIVE, Feature.PAST), cursor[0])]
     usually = convert_word(cursor[0], Category.ADVERB, "usually", Feature.PREVERBAL, Feature.HABITUAL)
-    return 2, [usually, cursor[1].add_features(Feature.IMPERFECTIVE, *cursor[0].features & {Feature.PAST})]
+    return 2, [usually, verb.add_features(Feature.IMPERFECTIVE, *cursor[0].features & {Feature.PAST})]
 
 
 @define_rule(Category.VERB, lemmas={"torna"})
@@ -150,9 +165,11 @@ def _convert_recent_past(cursor: Cursor) -> Rewrite:
     """N kaba di txiga -> I have just arrived"""
     verb_offset = 2 if cursor[1].lemma == "di" else 1
     is_marked = cursor[-1].is_a(Category.MARKER, Category.NEGATION) or cursor.find_previous(Category.SUBORDINATOR)
+    is_governed = cursor[-2].is_a(Category.PREPOSITION) and cursor[-1].is_a(Category.SUBJECT)
     is_dated = any(word.is_a(Category.ADVERB) and word.has(Feature.PAST) for word in cursor.words)
     if (
         is_marked
+        or is_governed
         or is_dated
         or not cursor[verb_offset].is_a(*VERBS)
         or (verb_offset == 1 and " " not in cursor[0].source)
@@ -193,18 +210,6 @@ def _convert_imminence(cursor: Cursor) -> Rewrite:
     if not cursor[0].has(Feature.TEMPORARY) or cursor[1].lemma != "pa" or not cursor[2].is_a(Category.VERB):
         return None
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="be about to"), cursor[1])]
-
-
-@define_rule(Category.VERB, english={"have"})
-def _convert_compound_perfect(cursor: Cursor) -> Rewrite:
-    """N ten oiód bo irmãu -> I have seen your brother"""
-    participle = cursor[1]
-    if not participle.is_a(Category.PARTICIPLE) or not cursor[-1 - cursor[-1].is_a(Category.NEGATION)].is_a(
-        Category.SUBJECT
-    ):
-        return None
-    verb = convert_word(participle, Category.VERB, participle.english, *cursor[0].features & {Feature.PAST})
-    return 2, [replace(PERFECT_MARKER, source=cursor[0].source), verb]
 
 
 @define_rule(Category.VERB, english={"do"})
@@ -261,6 +266,7 @@ def _convert_discovery(cursor: Cursor) -> Rewrite:
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
+    _convert_past_event_idiom,
     *LINKING_VERB_RULES,
     *MODAL_RULES,
     *PERFECT_RULES,
@@ -272,7 +278,6 @@ VERB_RULES = (
     _convert_swim,
     _convert_wish,
     _drop_cognate_subject,
-    _convert_compound_perfect,
     _convert_custom,
     _convert_repetition,
     _convert_recent_past,

@@ -38,6 +38,12 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
         return _choose_form_after_preposition(governor)
     if governor.head.english == "know":
         governor.set_english("know how")
+    if governor.head.english in ("accustomed", "used") and governor.is_a(Category.ADJECTIVE):
+        governor.set_english("used to")
+        return VerbForm.GERUND
+    if governor.head.english == "go back" and verb.has(Feature.IMPERFECTIVE):
+        governor.set_english("go back to")
+        return VerbForm.GERUND
     english = governor.head.english
     if verb.find_word(Category.NEGATION) and governor.is_a(Category.ADJECTIVE):
         is_evaluation = governor.before.is_a(Category.COPULA) and governor.before.before.is_a(Category.BOUNDARY)
@@ -86,22 +92,34 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
     if verb.find_word(Category.COPULA) and verb.words[0].lemma != "ser":
         return None
     if verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
-        if parent.head.lemma == "poi" and verb.before.is_nominal and not verb.before.head.has(Feature.PERSON):
-            return VerbForm.INFINITIVE
-        is_perceived = parent.head.english in ("see", "hear", "find", "spend", "stay")
-        is_perceived |= parent.head.has(Feature.TEMPORARY) and verb.head.english not in REPORTING_VERBS
-        return (
-            VerbForm.GERUND if is_perceived or (is_parent_main and parent.head.english not in REPORTING_VERBS) else None
-        )
+        return _choose_marked_form_after_object(verb, parent, is_parent_main=is_parent_main)
     if parent.is_a(Category.COPULA) and is_parent_main and verb.is_a(Category.VERB):
         return VerbForm.INFINITIVE
     if is_parent_main and parent.head.english in MOTION_VERBS and not verb.before.is_a(Category.SUBJECT):
         return VerbForm.INFINITIVE
-    if parent.head.english in ("cost", "take") and not parent.before.is_nominal:
+    is_escort = parent.head.lemma in ("leba", "traze") and verb.before.is_a(Category.OBJECT)
+    if is_escort and verb.head.english == "know":
+        verb.set_english("meet" if verb.next.head.has(Feature.PERSON) else "see")
+    if is_escort or (parent.head.english in ("cost", "take") and not parent.before.is_nominal):
         return VerbForm.INFINITIVE
     if parent.head.english in BARE_OBJECT_VERBS:
         return VerbForm.BASE
     return VerbForm.INFINITIVE if parent.head.english in INFINITIVE_OBJECT_VERBS else None
+
+
+def _choose_marked_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool) -> VerbForm | None:
+    """N odja-l ta kore -> I saw him running; N po-s ta kore -> I made them run"""
+    is_animate = verb.before.head.has(Feature.PERSON, Feature.FIRST, Feature.SECOND) or (
+        verb.before.is_a(Category.OBJECT) and verb.before.is_plural
+    )
+    if parent.head.lemma == "poi" and verb.before.is_nominal and not is_animate:
+        return VerbForm.INFINITIVE
+    if parent.head.english == "put" and verb.before.is_nominal:
+        parent.set_english("make")
+        return VerbForm.BASE
+    is_perceived = parent.head.english in ("see", "hear", "find", "spend", "stay")
+    is_perceived |= parent.head.has(Feature.TEMPORARY) and verb.head.english not in REPORTING_VERBS
+    return VerbForm.GERUND if is_perceived or (is_parent_main and parent.head.english not in REPORTING_VERBS) else None
 
 
 def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:

@@ -10,9 +10,10 @@ from kriolu.engine.to_english.verbs.future_cues import (
     is_future_state,
     is_repetition,
     is_single_event,
+    is_state,
 )
 from kriolu.engine.to_english.verbs.habit_cues import is_habit, is_present_attitude
-from kriolu.engine.to_english.verbs.time_cues import has_time_cue, list_clause_words
+from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.words import Category, Feature
 
 
@@ -26,7 +27,8 @@ def is_planned_motion(clause: Clause) -> bool:
         word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")
         for word in list_clause_words(clause)
     )
-    is_personal = has_pronoun_subject(clause) or clause.opener.english in ("who", "how many people")
+    is_routine |= verb.next.head.english == "with" and is_in_class(verb.next.next.head, "food")
+    is_personal = has_pronoun_subject(clause) or clause.opener.english in ("who", "who else", "how many people")
     is_personal |= clause.has_compound_subject and has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
     is_personal |= clause.opener.is_a(Category.COMPLEMENTIZER) or verb.next.head.english in ("now", "soon", "right now")
     is_personal |= (
@@ -48,7 +50,19 @@ def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if is_suggestion or is_method or is_present_attitude(clause) or is_habit(clause, clauses):
         return False
     is_signaled = has_future_context(clause, clauses) or is_repetition(clause) or is_planned_motion(clause)
-    return is_signaled or is_single_event(clause) or is_future_state(clause)
+    return is_signaled or is_single_event(clause) or is_future_state(clause) or _is_consequence(clause)
+
+
+def _is_consequence(clause: Clause) -> bool:
+    """manhan é feriadu, pur isu N ka ta trabadja -> tomorrow is a holiday, so I won't work"""
+    parent = find_finite_parent(clause)
+    if parent is None or not has_pronoun_subject(clause) or is_state(clause):
+        return False
+    is_dated = any(word.english == "tomorrow" for word in list_clause_words(parent))
+    is_decision = parent.verb.has(Feature.PROGRESSIVE) or parent.verb.head.english.endswith(" mind")
+    is_decision &= clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    is_decision &= is_in_class(clause.verb.head, "promised_verb") or clause.verb.head.english == "sell"
+    return clause.opener.english in (",", "so") and (is_dated or is_decision)
 
 
 def _is_lasting_promise(clause: Clause) -> bool:
@@ -57,4 +71,5 @@ def _is_lasting_promise(clause: Clause) -> bool:
     is_copula = head.lemma == "ser" or (head.english == "be" and head.lemma == "fika")
     is_permanent = is_copula and any(word.english == "always" for word in list_clause_words(clause))
     is_excluded = head.english.startswith(("forget", "leave", "forgive", "get used")) or is_repetition(clause)
+    is_permanent |= clause.subject is not None and clause.subject.head.english == "nothing"
     return is_permanent or (is_excluded and clause.verb.has(Feature.NEGATIVE))

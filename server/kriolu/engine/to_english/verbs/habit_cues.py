@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
@@ -31,7 +32,8 @@ def is_present_attitude(clause: Clause) -> bool:
     is_performative = head.lemma.startswith("manda") and head.lemma.endswith("mantenha")
     is_performative |= head.english in ("apologize", "thank", "wish") and clause.is_main
     is_near_miss = any(word.english == "almost" for word in (*clause.verb.words, clause.verb.previous.head))
-    return head.english in ("prefer", "mind", "seem") or (is_undated and (is_need or is_performative or is_near_miss))
+    is_attitude = head.english in ("prefer", "mind", "seem", "care", "care about")
+    return is_attitude or (is_undated and (is_need or is_performative or is_near_miss))
 
 
 def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -51,7 +53,7 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_local_custom = clause.subject is not None and (
         clause.subject.previous.head.english == "here"
         or (clause.subject.previous.head.english == "there" and _describes_place(clause))
-        or (clause.subject.previous.head.english == "now" and clause.subject.head.english in ("he", "she", "they"))
+        or (clause.subject.previous.head.english == "now" and _is_third_person(clause.subject))
     )
     is_disposition = clause.verb.head.english.startswith(DISPOSITION_VERBS) and not (
         clause.verb.next.head.has(Feature.SECOND) and clause.verb.head.english == "share"
@@ -63,18 +65,55 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_disposition |= clause.verb.head.english.startswith(("live", "work", "wear", "earn")) and any(
         word.english == "now" for word in words
     )
+    is_disposition |= clause.verb.head.english == "keep" and clause.verb.next.head.english.startswith("ask")
     is_disposition |= clause.opener.lemma == "modi" and clause.verb.head.lemma == "txoma"
     is_explicit = has_rate or has_generic_time or is_local_custom or is_disposition
     is_explicit |= clause.is_main and any(
         other.opener.english == "when" and other.verb.head.lemma == "sa ta" for other in clauses
     )
-    is_explicit |= _is_routine(clause) or _is_general_object(clause)
+    is_explicit |= _is_routine(clause) or _is_general_object(clause) or _has_recurring_trigger(clause, clauses)
+    is_explicit |= _is_complaint(clause, clauses) or _qualifies_description(clause)
     return (
         is_explicit
         or _continues_habit(clause, clauses)
         or _is_restricted(clause, clauses)
         or _is_characterizing(clause, clauses)
     )
+
+
+def _is_third_person(subject: Chunk) -> bool:
+    is_person_noun = subject.is_a(Category.NOUN, Category.NAME) and subject.head.has(Feature.PERSON)
+    return is_person_noun or subject.head.english in ("he", "she", "they")
+
+
+def _has_recurring_trigger(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """ta due-m óras ki N anda -> it hurts when I walk; nu ta simia óras ki txobe -> we sow when it rains"""
+    triggers = [other.verb for other in clauses if other.opener.lemma == "oras ki" and other is not clause]
+    if not triggers or has_time_cue(clause, Feature.SCHEDULED):
+        return False
+    is_generic = any(verb.head.english == "rain" or verb.has(Feature.PASSIVE) for verb in triggers)
+    return is_generic or is_in_class(clause.verb.head, "stimulus_verb")
+
+
+def _is_complaint(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """N ta linpa y ningen ka ta djuda -> I clean and nobody helps"""
+    return any(
+        other.parent is clause
+        and other.opener.english in ("and", "but")
+        and other.verb.has(Feature.IMPERFECTIVE)
+        and other.subject is not None
+        and other.subject.head.english == "nobody"
+        and not is_in_class(other.verb.head, "nonprogressive_verb")
+        for other in clauses
+    )
+
+
+def _qualifies_description(clause: Clause) -> bool:
+    """otel é karu, mas es ta da kafé -> the hotel is expensive, but they give breakfast"""
+    parent, subject = clause.parent, clause.subject
+    if parent is None or subject is None or clause.opener.english != "but" or clause.verb.next.is_a(Category.OBJECT):
+        return False
+    return parent.verb.head.lemma == "e" and subject.head.english == "they"
 
 
 def _describes_place(clause: Clause) -> bool:
@@ -102,6 +141,7 @@ def _is_routine(clause: Clause) -> bool:
     is_symptom = verb.head.english == "give" and verb.next.next.head.english.endswith(SYMPTOM_NOUNS)
     is_frequent = not is_speaker and verb.next.is_a(Category.NOUN) and verb.next.words[0].lemma == "txeu"
     is_frequent &= verb.head.english in ("tell", "say", "make", "ask")
+    is_frequent |= verb.head.english in ("forget", "rent") and verb.next.is_plural and verb.next.is_bare
     is_undated = not has_time_cue(clause, Feature.SCHEDULED) or has_hours
     return is_undated and (is_commute or is_occupation or is_milestone or has_hours or is_symptom or is_frequent)
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
-from kriolu.engine.to_english.words import Category, Feature
+from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 
 def has_generic_subject(clause: Clause) -> bool:
@@ -51,3 +51,13 @@ def is_future_step(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_addressee = clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     has_idiom = any(chunk.is_a(Category.PHRASE) for chunk in clause.verb.iterate_forward())
     return clause.opener.english == "when" and len(clauses) == 1 and is_addressee and has_idiom
+
+
+def is_temporal_clause(clause: Clause) -> bool:
+    """dia ki bu txiga -> the day that you arrive; a question with "when" is not one"""
+    if clause.opener.is_a(Category.RELATIVE) and clause.subject is not None:
+        antecedent = clause.subject.previous.previous
+        is_adjunct = not antecedent.previous.is_a(Category.PREPOSITION, *VERBS) and antecedent.is_bare
+        return antecedent.head.english in ("day", "moment") and is_adjunct
+    is_conjunction = clause.opener.english in ("when", "after") or clause.opener.lemma == "sima"
+    return is_conjunction and not clause.is_inverted and (clause.opener.lemma != "sima" or clause.parent is None)

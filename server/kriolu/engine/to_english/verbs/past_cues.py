@@ -111,8 +111,10 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return clause.is_main and verb.head.lemma == "konxe"
     if verb.head.english.startswith("be enough") and verb.head.lemma.startswith("txiga"):
         return verb.find_word(Category.NEGATION) is not None
-    if english in ("like", "love") and _has_past_object(clause, clauses):
+    if english in ("like", "love") and (_has_past_object(clause, clauses) or _is_past_appraisal(clause, clauses)):
         return True
+    if english == "remember" and clause.subject is not None and clause.subject.head.english == "nobody":
+        return clause.parent is not None or clause.opener.english == "and"
     return _continues_past_event(clause)
 
 
@@ -133,6 +135,8 @@ def _continues_past_event(clause: Clause) -> bool:
         return False
     if english in ("remember", "believe", "agree") or verb.head.english == "be worth it":
         return clause.opener.english in ("and", "but", "because")
+    if verb.head.english == "be missing":
+        return clause.opener.english == "because"
     if english == "like":
         return clause.opener.english in ("and", "but") and not verb.after.is_a(*VERBS)
     return english in ("want", "can") and is_negated and clause.opener.english == "but"
@@ -167,7 +171,9 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     verb = clause.verb
     if clause.is_main and any(other.opener.has(Feature.CONDITIONAL) for other in clauses):
         return True
-    is_wish = verb.head.english in ("like", "love", "prefer") and verb.after.is_a(*VERBS, Category.PREPOSITION)
+    is_wish = verb.after.is_a(*VERBS, Category.PREPOSITION)
+    is_wish |= not verb.after.head.source and verb.after.after.after.head.english == "but"
+    is_wish &= verb.head.english in ("like", "love", "prefer")
     if is_wish or clause.opener.is_a(Category.COMPLEMENTIZER):
         return True
     if has_time_cue(clause, Feature.PAST) or any(other.opener.english == "when" for other in clauses):
@@ -193,8 +199,42 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_sacrifice |= verb.head.english.startswith("do") and any(
         "same" in word.english.split() for word in (verb.head, *verb.next.words)
     )
-    has_supposition |= _has_present_obstacle(clause, clauses)
+    has_supposition |= _has_present_obstacle(clause, clauses) or _is_disavowal(clause)
     return has_supposition or is_sacrifice or is_feeling or is_dilemma or is_free_choice
+
+
+def _is_disavowal(clause: Clause) -> bool:
+    """el ka ta fazeba kel-la -> he wouldn't do that; N ka ta perdeba pa nada -> I wouldn't miss it for anything"""
+    verb = clause.verb
+    is_emphatic = any(word.english == "for anything" for word in list_clause_words(clause)) or any(
+        chunk.head.english == "for" and chunk.next.head.english == "anything" for chunk in verb.iterate_forward()
+    )
+    is_deed = is_in_class(verb.head, "disavowed_verb") and verb.next.head.english in ("that", "this", "you", "it")
+    return verb.find_word(Category.NEGATION) is not None and (is_emphatic or is_deed)
+
+
+def is_past_rescue(clause: Clause) -> bool:
+    """si ka éra bo, N ta moreba -> if it weren't for you, I would have died; for a hypothetical clause"""
+    parent = clause.parent
+    has_cause = any(
+        (chunk.head.english == "without" and chunk.next.is_a(Category.NOUN))
+        or chunk.head.english.startswith("if it were")
+        for chunk in clause.verb.iterate_backward()
+    )
+    if parent is not None and parent.verb.head.lemma in ("e", "era"):
+        has_cause |= parent.verb.find_word(Category.NEGATION) is not None
+    is_achievement = clause.verb.head.english in ("succeed", "manage", "manage to", "finish", "arrive", "survive")
+    return has_cause and (is_achievement or is_in_class(clause.verb.head, "involuntary_verb"))
+
+
+def _is_past_appraisal(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """N gosta di festa, mas el foi kurtu -> I liked the party, but it was short"""
+    verb = clause.verb
+    if verb.after.is_a(*VERBS) or verb.after.after.is_a(Category.VERB):
+        return False
+    has_past_comment = any(other.parent is clause and other.verb.head.source.lower() == "foi" for other in clauses)
+    is_thanked = any(chunk.head.english.startswith("thank") for chunk in verb.iterate_backward())
+    return has_past_comment or (is_thanked and not verb.next.is_a(Category.PREPOSITION, Category.NOUN))
 
 
 def is_experience(clause: Clause) -> bool:

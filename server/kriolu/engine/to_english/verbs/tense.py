@@ -21,6 +21,7 @@ from kriolu.engine.to_english.verbs.mood_cues import (
     is_future_step,
     is_performative,
     is_subjunctive,
+    is_temporal_clause,
 )
 from kriolu.engine.to_english.verbs.past_cues import (
     has_past_frame,
@@ -35,10 +36,12 @@ from kriolu.engine.to_english.verbs.past_cues import (
     is_past_cleft,
     is_past_counterfactual,
     is_past_intention,
+    is_past_rescue,
     is_prospective,
     precedes_past_event,
 )
 from kriolu.engine.to_english.verbs.time_cues import (
+    has_closed_interval,
     has_starting_point,
     has_time_cue,
     list_clause_words,
@@ -73,6 +76,8 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_starting_point &= not clause.opener.is_a(Category.QUESTION)
     if is_starting_point or _is_correlative(clause):
         return Tense(is_past or is_starting_point)
+    if has_closed_interval(clause):
+        return Tense(is_past=True)
     if has_time_cue(clause, Feature.DURATION) and verb.head.english != "should" and _is_continuing(clause):
         is_activity = verb.has(Feature.PROGRESSIVE) and not is_state(clause) and not verb.head.has(Feature.MODAL)
         return Tense(is_past, is_perfect=True, is_progressive=is_activity)
@@ -181,7 +186,10 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
         return Tense(is_past=True)
     if is_hypothetical(clause, clauses):
         is_current = any(word.english in ("now", "today", "like this") for word in list_clause_words(clause))
-        return Tense(modal="would", is_perfect=not is_current and any(map(is_past_counterfactual, clauses)))
+        is_unrealized = any(map(is_past_counterfactual, clauses)) or is_past_rescue(clause)
+        return Tense(modal="would", is_perfect=is_unrealized and not is_current)
+    if clause.verb.has(Feature.PERFECT) and not is_state(clause) and not clause.verb.find_word(Category.NEGATION):
+        return Tense(is_past=True, is_progressive=clause.verb.head.english in ("work", "study", "live", "sleep"))
     if clause.verb.find_word(Category.NEGATION) and clause.verb.head.english in NEGATED_PAST_MODALS:
         return Tense(modal=NEGATED_PAST_MODALS[clause.verb.head.english])
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
@@ -233,6 +241,12 @@ def _is_deliberation(clause: Clause) -> bool:
     return is_speaker and not is_state(clause) and not has_time_cue(clause, Feature.HABITUAL)
 
 
+def _is_awaited_occasion(clause: Clause) -> bool:
+    """N guarda pa óras ki bu ben -> I saved it for when you come"""
+    has_preposition = clause.subject is not None and clause.subject.previous.previous.head.english == "for"
+    return has_preposition or clause.opener.english == "for when"
+
+
 def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb, parent = clause.verb, clause.parent
     is_past = verb.has(Feature.PAST)
@@ -241,8 +255,9 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
-        is_pending = clause.opener.has(Feature.CONDITIONAL) or clause.opener.english == "for when"
+        is_pending = clause.opener.has(Feature.CONDITIONAL) or _is_awaited_occasion(clause)
         is_pending |= any(other.verb.has(Feature.FUTURE) or other.verb.head.english == "postpone" for other in clauses)
+        is_pending |= clause.parent is not None and clause.parent.form is VerbForm.IMPERATIVE
         return Tense(is_past=has_past_main_clause and not is_pending)
     if is_performative(clause) or continues_command(clause):
         return Tense(is_past)
@@ -257,7 +272,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         and clause.subject.previous.previous.head.english in ("everything", "anything")
     )
     is_universal |= clause.subject_kind is SubjectKind.SHARED and has_generic_subject(clause)
-    if (clause.opener.english in ("when", "after") or is_universal or is_destination) and any(
+    if (is_temporal_clause(clause) or is_universal or is_destination) and any(
         other.is_main and is_prospective(other) for other in clauses
     ):
         return Tense(is_past)

@@ -1,5 +1,6 @@
 """The adverbs and prepositions of a clause that say when it happens."""
 
+from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature, Word
@@ -11,9 +12,16 @@ def list_clause_words(clause: Clause) -> list[Word]:
         for chunk in chunks:
             if chunk.is_a(*CLAUSE_OPENERS) and not (chunk.head.english == "," and chunk.previous.is_a(Category.ADVERB)):
                 break
-            if not (chunk.is_a(Category.ADVERB) and chunk.has(Feature.PAST) and chunk.previous.head.lemma == "pa"):
+            if not _is_past_reference_point(chunk):
                 words.extend(chunk.words)
     return words
+
+
+def _is_past_reference_point(chunk: Chunk) -> bool:
+    """más di ki onti -> more than yesterday; the adverb does not date the verb"""
+    governor = chunk.previous.head
+    is_governed = governor.lemma == "pa" or governor.english.rpartition(" ")[2] in ("than", "as")
+    return chunk.is_a(Category.ADVERB) and chunk.has(Feature.PAST) and is_governed
 
 
 def find_finite_parent(clause: Clause) -> Clause | None:
@@ -55,3 +63,17 @@ def has_time_cue(clause: Clause, *features: Feature) -> bool:
     if Feature.DURATION in features and (has_starting_point(clause) or any(word.english == "lately" for word in words)):
         return True
     return any(word.has(*features) for word in words if word.is_a(Category.ADVERB, Category.PREPOSITION, Category.NAME))
+
+
+def has_closed_interval(clause: Clause) -> bool:
+    """N mora la desdi 2010 ti 2015 -> I lived there from 2010 until 2015; N mora la dôs anu -> I lived there ..."""
+    if clause.verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT):
+        return False
+    words = list_clause_words(clause)
+    if any(word.english.endswith(("now", "today", "already")) for word in words):
+        return False
+    lemmas = {word.lemma for word in words}
+    is_residence = clause.verb.head.lemma in ("mora", "vive")
+    has_bare_duration = any(word.has(Feature.DURATION) and word.english == "for" and not word.source for word in words)
+    is_bounded = {"desdi", "ti"} <= lemmas and (is_residence or not clause.verb.has(Feature.STATIVE))
+    return is_bounded or (is_residence and has_bare_duration)

@@ -20,6 +20,7 @@ from kriolu.engine.to_english.verbs.conjugation import (
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
 from kriolu.engine.to_english.verbs.future_cues import is_state
 from kriolu.engine.to_english.verbs.tense import choose_tense
+from kriolu.engine.to_english.verbs.time_cues import list_clause_words
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
@@ -40,6 +41,7 @@ SPLIT_VERBS = CAUSED_STATES | frozenset(
 STRANDABLE_PREPOSITIONS = frozenset({"for", "at", "of", "with", "about"})
 INSEPARABLE_VERBS = frozenset(
     {"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step", "operate", "knock"}
+    | {"cheat"}
 )
 APPROXIMATORS = frozenset({"more than", "less than", "fewer than", "about", "around", "over"})
 FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "do", "has": "have", "have": "have"}
@@ -52,7 +54,7 @@ def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreem
         is_compound
         or subject.is_plural
         or subject.head.english in ("you", "both")
-        or subject.head.english.endswith(" people")
+        or subject.head.english.endswith((" people", "lyrics"))
     ):
         return Agreement.OTHER
     is_speaker = subject.head.english == "I" and not subject.next.is_a(Category.RELATIVE)
@@ -228,7 +230,11 @@ def _is_existential(clause: Clause) -> bool:
 def _is_spoken_adverb(word: Word, clause: Clause) -> bool:
     """The perfect tense alone translates "dja" before a dynamic verb."""
     if word.is_a(Category.MARKER) and word.has(Feature.PERFECT):
-        return bool(word.english) and not clause.verb.find_word(Category.NEGATION) and not clause.is_inverted
+        is_redundant = any(each.english in ("finally", "again") for each in list_clause_words(clause))
+        is_redundant |= clause.verb.head.english == "disappear"
+        return bool(word.english) and not (
+            clause.verb.find_word(Category.NEGATION) or clause.is_inverted or is_redundant
+        )
     return word.is_a(Category.ADVERB)
 
 
