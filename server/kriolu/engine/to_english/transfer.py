@@ -20,6 +20,7 @@ from kriolu.engine.to_english.rules.degrees import DEGREE_RULES
 from kriolu.engine.to_english.rules.directives import DIRECTIVE_RULES, INSTRUCTION_RULES
 from kriolu.engine.to_english.rules.durations import DURATION_RULES
 from kriolu.engine.to_english.rules.focus import FLOATING_QUANTIFIER_RULES, FOCUS_RULES
+from kriolu.engine.to_english.rules.fragments import FRAGMENT_RULES
 from kriolu.engine.to_english.rules.impersonals import IMPERSONAL_RULES
 from kriolu.engine.to_english.rules.in_situ_questions import IN_SITU_QUESTION_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
@@ -47,6 +48,7 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feat
 
 REWRITE_RULES = (
     *IN_SITU_QUESTION_RULES,
+    *FRAGMENT_RULES,
     *QUANTITY_RULES,
     *SUBORDINATION_RULES,
     *INSTRUCTION_RULES,

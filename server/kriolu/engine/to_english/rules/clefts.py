@@ -118,11 +118,15 @@ def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     """es ta paga pur óra, ka é pur mês -> they pay by the hour, not by the month"""
     link = cursor[2]
     is_parallel = link.is_a(Category.PREPOSITION) and any(word.lemma == link.lemma for word in cursor.words_before)
+    is_parallel |= link.source.lower().startswith("pur")
     is_parallel |= link.is_a(Category.NUMBER) and cursor[-2].is_a(Category.NUMBER)
     has_predicate = any(word.is_a(*VERBS) for word in cursor.words_after[1:])
     if cursor[-1].english != "," or cursor[1].lemma != "e" or not is_parallel or has_predicate:
         return None
-    return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, "not"), lemma="")]
+    denial = replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, "not"), lemma="")
+    if link.source.lower().startswith("pur") and link.english.startswith("a "):
+        return 3, [denial, replace(link, english=f"by the {link.english.removeprefix('a ')}")]
+    return 2, [denial]
 
 
 # Applied before the noun phrase rules merge "bo mé" into a reflexive pronoun.

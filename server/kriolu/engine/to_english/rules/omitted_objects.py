@@ -138,6 +138,8 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
     else:
         is_request = cursor[-1].english in ("come", "go") and is_clause_start(cursor, -1)
         lacks_object = is_request and cursor[1].is_a(Category.BOUNDARY)
+        if cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST) and cursor[2].is_a(Category.BOUNDARY):
+            return 2, [cursor[0], Word(Category.FIXED, "the door for"), replace(cursor[1], category=Category.TONIC)]
     nouns = [word for word in cursor.words_before if word.is_a(Category.NOUN, Category.DETERMINER)]
     antecedent = next(filter(_is_plural, nouns), None)
     return (1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]) if lacks_object else None
@@ -153,4 +155,21 @@ def _complete_purpose_verb(cursor: Cursor) -> Rewrite:
     return 1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]
 
 
-OMITTED_OBJECT_RULES = (_complete_purpose_verb, _complete_understood_object, _complete_want, _complete_transitive_verb)
+@define_rule(Category.VERB, english={"spend", "eat", "drink", "use", "pay", "take", "carry", "leave"})
+def _complete_universal_object(cursor: Cursor) -> Rewrite:
+    """gasta tudu di un bês -> spend it all at once; dexa tudu linpu -> leave everything clean"""
+    if cursor[1].english == "all at once":
+        return 1, [cursor[0], Word(Category.FIXED, "it")]
+    has_result = cursor[2].is_a(Category.ADJECTIVE) and not cursor[3].is_a(Category.NOUN)
+    if cursor[1].english != "all" or not has_result:
+        return None
+    return 2, [cursor[0], convert_word(cursor[1], Category.FIXED, "everything")]
+
+
+OMITTED_OBJECT_RULES = (
+    _complete_universal_object,
+    _complete_purpose_verb,
+    _complete_understood_object,
+    _complete_want,
+    _complete_transitive_verb,
+)

@@ -53,6 +53,7 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     """kantu el ta ganha? -> how much does he earn?; kantu el txiga -> when he arrived"""
     clause = cursor.list_clause_after()
     has_amount_verb = any(word.lemma in AMOUNT_VERBS for word in clause)
+    has_amount_verb |= cursor[0].english == "how much" and any(word.lemma in ("manda", "foi") for word in clause[:3])
     is_determiner = cursor[1].is_a(Category.NOUN) and cursor[0].has(Feature.QUANTIFIER)
     if is_determiner or not any(word.is_a(*VERBS) for word in clause):
         return None
@@ -60,7 +61,7 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INQUIRY_VERBS:
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
     is_only_clause = cursor.index == 0 and sum(word.is_a(*VERBS) for word in cursor.words) == 1
-    is_embedded = bool(verbs_before) and verbs_before[-1].english in INQUIRY_VERBS
+    is_embedded = bool(verbs_before) and verbs_before[-1].english in INQUIRY_VERBS | {"see"}
     is_embedded &= not any(word.lemma in ("e", "kre") for word in clause)
     if has_amount_verb and (cursor.has_question_mark or is_only_clause or is_embedded):
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
@@ -239,17 +240,18 @@ def _convert_question_after_greeting(cursor: Cursor) -> Rewrite:
 def _convert_generic_manner(cursor: Cursor) -> Rewrite:
     """nxina-m modi ki ta faze katxupa -> teach me how to make cachupa"""
     verb = cursor.find_previous(*VERBS)
-    is_generic = cursor[1].has(Feature.IMPERFECTIVE) and cursor[2].is_a(Category.VERB)
+    is_generic = cursor[1].has(Feature.IMPERFECTIVE) and cursor[2].is_a(Category.VERB, Category.PARTICIPLE)
     if verb is None or verb.english not in INQUIRY_VERBS | {"teach", "show", "learn"} or not is_generic:
         return None
     if cursor[2].english in ("be", "go", "work", "stay", "get", "become"):
         return None
-    theme = [Word(Category.FIXED, "it")] if cursor[3].is_a(Category.BOUNDARY) and " " not in cursor[2].english else []
+    is_simple = " " not in cursor[2].english and " " not in cursor[2].source
+    theme = [Word(Category.FIXED, "it")] if cursor[3].is_a(Category.BOUNDARY) and is_simple else []
     how = convert_word(cursor[0], Category.QUESTION, "how")
     return 3, [
         how,
         Word(Category.PREPOSITION, "for", "pa"),
-        cursor[2],
+        convert_word(cursor[2], Category.VERB, cursor[2].english),
         *theme,
     ]
 

@@ -40,6 +40,7 @@ def _convert_thanked_relative(cursor: Cursor) -> Rewrite:
 def _convert_inanimate_relative(cursor: Cursor) -> Rewrite:
     """skese kel ki kontise -> forget what happened"""
     is_event = is_in_class(cursor[skip_verb_particles(cursor, 2)], "clause_event_verb")
+    is_event |= cursor[skip_verb_particles(cursor, skip_noun_phrase(cursor, 2))].english in ("say", "think")
     if not cursor[1].is_a(Category.RELATIVE) or not (is_event or cursor[-1].lemma == "tudu"):
         return None
     what = replace(convert_word(cursor[0], Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki")

@@ -87,7 +87,8 @@ def _convert_remainder(cursor: Cursor) -> Rewrite:
         return start, [*subject, *adverbs, replace(verb, english="need", lemma="meste")]
     is_amount = cursor[start].is_a(Category.ADVERB) and cursor[start].english in ("a little", "a lot")
     end = start + 1 if is_amount else skip_noun_phrase(cursor, start)
-    if cursor[0].english != "be left" or end == start or not (has_owner or is_amount):
+    is_counted = has_owner and cursor[start].is_a(Category.NUMBER)
+    if not (cursor[0].english == "be left" or is_counted) or end == start or not (has_owner or is_amount):
         return None
     amount = [replace(cursor[start], category=Category.PRONOUN)] if is_amount else cursor.list_words(start, end)
     return end, [*subject, *adverbs, replace(verb, lemma="ten"), *amount, Word(Category.FIXED, "left")]

@@ -115,7 +115,8 @@ class _ClauseReader:
     def _choose_dependent_form(self, verb: Chunk) -> VerbForm | None:
         current, previous = self._current, verb.before
         parent = self.clauses[-1] if self.clauses else None
-        has_absent_subject = previous.is_a(Category.NOUN, Category.NAME) and previous.before.head.lemma == "sen"
+        has_absent_subject = previous.is_a(Category.NOUN, Category.NAME, Category.PRONOUN)
+        has_absent_subject &= previous.before.head.lemma == "sen"
         if verb.head.has(Feature.GERUND) or (has_absent_subject and parent and is_bare_verb(verb)):
             return VerbForm.GERUND
         follows_infinitive_marker = previous.is_a(Category.FIXED) and previous.head.english.endswith(" to")

@@ -92,6 +92,8 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
         question = next(chunk for chunk in clause.verb.iterate_backward() if chunk.find_word(Category.QUESTION))
         preposition = question.previous
         end = next(filter(_follows_stranded_preposition, clause.verb.iterate_forward()), None)
+        if clause.verb.head.english in ("meet", "talk", "speak") and clause.verb.next.head.lemma == "na":
+            end = clause.verb.next
         if (
             preposition in chunks
             and preposition.is_a(Category.PREPOSITION)

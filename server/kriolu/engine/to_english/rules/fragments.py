@@ -1,0 +1,139 @@
+"""Phrases that Kriolu puts beside a clause, and English has to link to it or move into it."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import skip_noun_phrase, skip_verb_particles
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, VERBS, Category, Feature, Word
+
+
+@define_rule(Category.ADVERB, lemmas={"li", "la"})
+def _move_fronted_location(cursor: Cursor) -> Rewrite:
+    """la tanbê sa ta txobe? -> is it also raining there?"""
+    clause = cursor.list_words_until(1, *CLAUSE_OPENERS)
+    is_weather = any(word.english in ("rain", "snow") and word.is_a(Category.VERB) for word in clause)
+    is_custom = cursor[1].lemma == "e" and cursor[2].english in ("custom", "normal", "forbidden", "allowed")
+    if cursor.index > 0 or not cursor.has_question_mark or not (is_weather or is_custom):
+        return None
+    return 1 + len(clause), [*clause, cursor[0]]
+
+
+@define_rule(lemmas={"mas"}, english={"more"})
+def _link_remaining_duration(cursor: Cursor) -> Rewrite:
+    """más dôs anu N ta reforma -> two more years and I will retire"""
+    is_duration = cursor[1].is_a(Category.NUMBER, Category.DETERMINER) and cursor[2].english in DURATION_NOUNS
+    has_clause = cursor[3].is_a(Category.SUBJECT) and cursor[4].has(Feature.IMPERFECTIVE)
+    if not cursor[-1].is_a(Category.BOUNDARY) or not is_duration or not has_clause:
+        return None
+    conjunction = Word(Category.SUBORDINATOR, "and", features=frozenset({Feature.COORDINATING}))
+    return 5, [*cursor.list_words(0, 3), conjunction, cursor[3], cursor[4].add_features(Feature.FUTURE)]
+
+
+@define_rule(Category.BOUNDARY, english={","})
+def _front_final_denial(cursor: Cursor) -> Rewrite:
+    """N ta kume pexi, karni nau -> I eat fish, not meat"""
+    *phrase, denial = cursor.list_words_until(1, Category.BOUNDARY) or [cursor[0]]
+    is_fragment = bool(phrase) and not any(word.is_a(*VERBS, *CLAUSE_OPENERS, Category.CONJUNCTION) for word in phrase)
+    if denial.lemma != "nau" or not is_fragment or cursor.has_question_mark or not cursor.find_previous(*VERBS):
+        return None
+    if not any(word.is_a(Category.NOUN, Category.PRONOUN) for word in phrase):
+        return None
+    return len(phrase) + 2, [cursor[0], replace(convert_word(denial, Category.FIXED, "not"), lemma=""), *phrase]
+
+
+@define_rule(Category.VERB, lemmas={"fika"})
+def _move_duration_after_posture(cursor: Cursor) -> Rewrite:
+    """fika txeu ténpu sakedu -> fika sakedu txeu ténpu"""
+    has_duration = cursor[1].is_a(Category.DETERMINER, Category.NUMBER) and cursor[2].english in DURATION_NOUNS
+    if not has_duration or not cursor[3].is_a(Category.ADJECTIVE, Category.PARTICIPLE):
+        return None
+    if cursor[3].english not in ("standing", "sitting", "seated", "lying", "awake", "closed", "quiet", "alone"):
+        return None
+    return 4, [cursor[0], cursor[3], Word(Category.FIXED, "for"), cursor[1], cursor[2]]
+
+
+@define_rule(Category.VERB, lemmas={"fika"})
+def _insert_outcome_subject(cursor: Cursor) -> Rewrite:
+    """fika más bunitu di ki N speraba -> it turned out nicer than I expected"""
+    adjective = cursor[cursor.skip(1, Category.DEGREE)]
+    is_appraisal = adjective.english in ("beautiful", "pretty", "perfect", "delicious", "ugly", "expensive", "cheap")
+    if cursor.index > 0 or not adjective.is_a(Category.ADJECTIVE) or not is_appraisal:
+        return None
+    return 1, [Word(Category.SUBJECT, "it"), replace(convert_word(cursor[0], Category.VERB, "turn out"), lemma="")]
+
+
+@define_rule(Category.PREPOSITION, english={"like"})
+def _split_result_not_even(cursor: Cursor) -> Rewrite:
+    """N sta tan kansadu ki nen kume N ka kume -> I am so tired that I didn't even eat"""
+    has_degree = any("tantu" in word.source or word.lemma == "tan" for word in cursor.words_before)
+    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_clause_after())
+    if cursor[0].source.lower() != "ki nen" or not has_degree or not is_negated:
+        return None
+    return 1, [convert_word(cursor[0], Category.COMPLEMENTIZER, "that"), Word(Category.CONJUNCTION, "nor", "nen")]
+
+
+@define_rule(Category.PREPOSITION, Category.CONJUNCTION, lemmas={"ku"})
+def _coordinate_infinitives(cursor: Cursor) -> Rewrite:
+    """el sabe lê ku skrebe -> he knows how to read and write"""
+    is_pair = cursor[-1].is_a(Category.VERB) and cursor[1].is_a(Category.VERB) and cursor[-2].is_a(Category.VERB)
+    return (1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]) if is_pair else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ku"})
+def _convert_lacking_instrument(cursor: Cursor) -> Rewrite:
+    """N ka tene ku kuzê ki N ta paga -> I don't have anything to pay with"""
+    start = skip_verb_particles(cursor, cursor.skip(2, Category.RELATIVE, Category.SUBJECT))
+    if cursor[-1].english != "have" or cursor[1].english != "what" or not cursor[start].is_a(Category.VERB):
+        return None
+    predicate = cursor.list_words_until(start, *CLAUSE_OPENERS)
+    pronoun = convert_word(merge_sources(*cursor.list_words(1, start)), Category.PRONOUN, "anything")
+    link = Word(Category.PREPOSITION, "for", "pa")
+    return start + len(predicate), [pronoun, link, *predicate, convert_word(cursor[0], Category.FIXED, "with")]
+
+
+@define_rule(Category.NOUN, lemmas={"kuza"})
+def _convert_pseudo_cleft(cursor: Cursor) -> Rewrite:
+    """kuza ki N gosta más foi mar -> what I liked most was the sea"""
+    offset = skip_verb_particles(cursor, skip_noun_phrase(cursor, 2))
+    verb, degree, copula = cursor.list_words(offset, offset + 3)
+    is_cleft = cursor[1].is_a(Category.RELATIVE) and degree.english == "more" and copula.is_a(Category.COPULA)
+    if cursor.index > 0 or not is_cleft or not verb.is_a(*PREDICATE_STARTS) or cursor[0].has(Feature.PLURAL):
+        return None
+    what = replace(
+        convert_word(merge_sources(cursor[0], cursor[1]), Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki"
+    )
+    verb = verb.add_features(*copula.features & {Feature.PAST})
+    return offset + 2, [what, *cursor.list_words(2, offset), verb, convert_word(degree, Category.ADVERB, "most")]
+
+
+@define_rule(Category.VERB, english={"look at"})
+def _convert_inspecting_verb(cursor: Cursor) -> Rewrite:
+    """ba djobe kenha ki sta la -> go see who is there"""
+    if cursor[1].english not in ("who", "whoever"):
+        return None
+    who = convert_word(cursor[1], Category.QUESTION, "who", Feature.NOMINAL, Feature.PERSON)
+    return 2, [replace(cursor[0], english="see"), who]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"na"})
+def _merge_time_preposition(cursor: Cursor) -> Rewrite:
+    """na ki ténpu? -> when?"""
+    is_question = cursor[1].is_a(Category.QUESTION) and cursor[1].english == "when"
+    return (2, [merge_sources(cursor[1], cursor[0])]) if is_question else None
+
+
+FRAGMENT_RULES = (
+    _merge_time_preposition,
+    _move_fronted_location,
+    _link_remaining_duration,
+    _front_final_denial,
+    _move_duration_after_posture,
+    _insert_outcome_subject,
+    _split_result_not_even,
+    _coordinate_infinitives,
+    _convert_lacking_instrument,
+    _convert_pseudo_cleft,
+    _convert_inspecting_verb,
+)

@@ -1,0 +1,116 @@
+"""Clauses with "nu" and a bare verb that propose an action instead of reporting it."""
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.spans import (
+    is_bare_dynamic_verb,
+    skip_noun_phrase,
+)
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.words import (
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+PROPOSAL_VERBS = SEMANTIC_CLASSES["clause_proposal_verb"]
+PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit"})
+
+
+@define_rule(Category.SUBJECT, english={"we"})
+def _mark_proposal(cursor: Cursor) -> Rewrite:
+    """nu bai! -> let's go!"""
+    verb = cursor[1]
+    if (
+        not is_bare_dynamic_verb(verb)
+        or is_recent_past(cursor)
+        or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)
+    ):
+        return None
+    is_exclaimed = cursor.words[-1].english.startswith("!")
+    clause = cursor.list_words_until(
+        1, Category.BOUNDARY, Category.SUBORDINATOR, Category.SUBJECT, Category.CONJUNCTION
+    )
+    is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in (*cursor.words_before, *clause))
+    has_contrast = any(word.english == "but" for word in cursor.words_after)
+    is_planned |= not has_contrast and any(word.has(Feature.FUTURE) for word in cursor.words_after)
+    is_planned |= cursor.words[0].english == "instead of" and cursor[-1].english == ","
+    is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
+    is_planned |= (
+        verb.english in PROPOSAL_VERBS and cursor[2].english in ("here", "a little", "already") and not has_contrast
+    )
+    is_planned |= verb.english in ("forget", "wait", "wait for") and _has_clausal_object(cursor) and not has_contrast
+    is_planned |= (verb.lemma.partition(" ")[0] == "bai" or verb.english in PROPOSAL_VERBS) and cursor.has_question_mark
+    is_planned |= verb.english in ("change the subject", "start over", "take a break") and not has_contrast
+    is_planned |= verb.lemma.startswith("dexa") and any(
+        marker in " ".join(word.english for word in clause) for marker in ("for another", "for later")
+    )
+    is_planned |= not has_contrast and not cursor.has_question_mark and _has_proposal_cue(cursor)
+    is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
+    is_departure &= not any(word.english == "and" for word in cursor.words_after) or is_exclaimed
+    is_narrative = any(
+        word.has(Feature.PAST) or word.english in ("despite", "although", "even so") for word in cursor.words
+    )
+    if is_narrative or not (is_departure or is_planned):
+        return None
+    english = "shall we" if cursor.has_question_mark else "let's"
+    return 2, [convert_word(cursor[0], Category.FIXED, english), verb.add_features(Feature.IMPERATIVE)]
+
+
+def _has_proposal_cue(cursor: Cursor) -> bool:
+    """nu volta antis di fika sukuru -> let's go back before it gets dark; nu bai kaza, sa ta txobe -> let's go home"""
+    if cursor[1].english.startswith(("split", "see if")) or (cursor[1].english, cursor[2].english) == ("see", "if"):
+        return True
+    if not is_in_class(cursor[1], "clause_plan_verb", "clause_shared_activity_verb"):
+        return False
+    rest = cursor.words_after
+    has_deadline = any(word.english.startswith(("before it", "while")) or word.lemma == "antis ki" for word in rest)
+    has_condition = any(word.has(Feature.CONDITIONAL) for word in cursor.words)
+    reason = rest[len(cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR)) :]
+    has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma == "sta" for word in reason)
+    has_present_reason |= any(word.english == "want" for word in reason)
+    is_tentative = any(word.english in PROPOSAL_CUES for word in cursor.list_clause_after())
+    is_toast = cursor[1].english in ("drink", "toast", "celebrate") and cursor.words[-1].english.startswith("!")
+    is_repeated = cursor[1].english in ("sit", "sit down") and cursor[2].english == "we"
+    return is_repeated or has_deadline or has_condition or has_present_reason or is_toast or is_tentative
+
+
+def is_recent_past(cursor: Cursor) -> bool:
+    """nu kaba di txiga -> we have just arrived"""
+    return cursor[1].lemma.startswith("kaba") and (cursor[2].lemma == "di" or cursor[2].is_a(*VERBS))
+
+
+def _has_clausal_object(cursor: Cursor) -> bool:
+    """nu spera txuba pasa -> let's wait for the rain to pass; nu skese kel ki kontise -> let's forget what happened"""
+    return cursor[2].lemma == "kel ki" or is_bare_dynamic_verb(cursor[skip_noun_phrase(cursor, 2)])
+
+
+def _states_present_situation(cursor: Cursor) -> bool:
+    """N sta kansadu, nu para -> I am tired, let's stop"""
+    verbs = [word for word in cursor.words_before if word.is_a(*VERBS)]
+    is_ongoing = any(word.has(Feature.PROGRESSIVE) for word in cursor.words_before)
+    is_brief = len(cursor.list_clause_after()) <= 4 and cursor[1].english in PROPOSAL_VERBS
+    return (
+        is_brief
+        and (bool(verbs) or cursor[-2].english.startswith(("I am ", "it is ")))
+        and (all(word.is_a(Category.COPULA) for word in verbs) or is_ongoing)
+    )
+
+
+@define_rule(Category.SUBJECT, english={"we"})
+def _continue_proposal(cursor: Cursor) -> Rewrite:
+    """nu xinta y nu papia -> let's sit down and talk"""
+    follows_proposal = any(word.english == "let's" for word in cursor.words_before)
+    is_serial = cursor[-1].has(Feature.IMPERATIVE)
+    if (
+        not follows_proposal
+        or not (is_serial or cursor[-1].is_a(Category.CONJUNCTION))
+        or not is_bare_dynamic_verb(cursor[1])
+    ):
+        return None
+    conjunction = [Word(Category.CONJUNCTION, "and", "y")] if is_serial else []
+    return 2, [*conjunction, cursor[1].add_features(Feature.IMPERATIVE)]
+
+
+PROPOSAL_RULES = (_mark_proposal, _continue_proposal)
