@@ -38,6 +38,8 @@ def repair_participle(words: Sequence[Word], index: int) -> None:
             word.inflection = Inflection.PARTICIPLE
     elif auxiliary == "have" and _has_participle_form(word) and following.category is not Category.NOUN:
         set_category(word, Category.VERB, Inflection.PARTICIPLE)
+    elif previous.text == "worth" and word.has_gerund_suffix:
+        set_category(word, Category.VERB)
     elif auxiliary == "be" and word.has_gerund_suffix:
         is_adjective = previous.is_in("degree_adverb") or word.is_in("gerund_adjective")
         if following.category in OBJECT_START_CATEGORIES or not is_adjective:
@@ -143,13 +145,21 @@ def _is_misread_past(words: Sequence[Word], index: int) -> bool:
         return False
     has_object = following.category in (*OBJECT_START_CATEGORIES, Category.NOUN, Category.SUBORDINATOR)
     start = find_clause_start(words, index)
-    clause = words[:index] if following.text in ("and", "but") else words
+    coordinators = (each for each in range(index + 1, len(words)) if _joins_clauses(words, each))
+    clause = words[:index] if following.text in ("and", "but") else words[: next(coordinators, len(words))]
     clause = words[start:] if get_word(words, start - 1).text in ("and", "but", "because", "that") else clause
     is_only_verb = not has_finite_verb(clause) and following.text != "by"
     ends_contact_clause = following.is_finite and _has_two_noun_phrases(words, index)
+    has_determined_subject = get_word(words, index - 2).text in ("the", "my", "your", "his", "our")
+    follows_antecedent = has_determined_subject and get_word(words, index - 3).category is Category.NOUN
+    ends_contact_clause = ends_contact_clause or (follows_antecedent and following.category in PAUSE_CATEGORIES)
     return (has_object or is_only_verb or ends_contact_clause) and not _find_governing_word(words, index).is_in(
         "auxiliary"
     )
+
+
+def _joins_clauses(words: Sequence[Word], index: int) -> bool:
+    return words[index].text in ("and", "but", "so") and get_word(words, index + 1).is_in("nominative_pronoun")
 
 
 def _follows_relative_clause(words: Sequence[Word], index: int) -> bool:

@@ -16,6 +16,7 @@ from kriolu.engine.to_kriolu.words import (
     get_neighbors,
     get_word,
     has_finite_verb,
+    matches_texts,
     skip_adverbs,
     starts_clause,
 )
@@ -54,10 +55,11 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
     if not starts_clause(words, start) and not is_embedded:
         return
     end = _find_matrix_clause_end(words, start)
+    has_numeral_subject = opener.text == "," and matches_texts(words, start, "only", "one")
     is_contrast = (opener.text == "but" and get_word(words, start - 2).text == ",") or (
         opener.text == "," and words[start].text in ("this", "that") and words[end - 1].is_in("usual_predicate")
     )
-    is_subordinate = is_embedded or is_contrast or opener.category is Category.SUBORDINATOR
+    is_subordinate = is_embedded or is_contrast or has_numeral_subject or opener.category is Category.SUBORDINATOR
     is_main_clause = not has_finite_verb(words[:start]) and not has_finite_verb(words[end : end + 2])
     if has_finite_verb(words[start:end]) or not (is_subordinate or is_main_clause):
         return
@@ -75,7 +77,7 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
         MIN_SENTENCE_SCORE if is_sentence or is_subordinate else MIN_FRAGMENT_SCORE
     ):
         previous = get_word(words, index - 1)
-        if previous.category is Category.ADJECTIVE:
+        if previous.category is Category.ADJECTIVE and previous.inflection is not Inflection.SUPERLATIVE:
             set_category(previous, Category.NOUN)
         is_past = index > start and _has_past_form(words[index])
         set_category(words[index], Category.VERB, Inflection.PAST if is_past else None)
@@ -99,6 +101,7 @@ def remove_second_predicate(words: Sequence[Word], index: int) -> None:
         word.category is not Category.VERB
         or not word.is_finite
         or Category.NOUN not in word.readings
+        or get_word(words, index - 3).text in ("everything", "all", "what", "whatever")
         or word.is_in("auxiliary")
     ):
         return
@@ -172,9 +175,10 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
         "both",
         "this",
         "that",
+        "one",
     )
     is_nominalized = (
-        Category.NOUN in previous.readings
+        (Category.NOUN in previous.readings or previous.inflection is Inflection.SUPERLATIVE)
         and get_word(words, index - 2).is_in("article")
         and previous.category is Category.ADJECTIVE
     )

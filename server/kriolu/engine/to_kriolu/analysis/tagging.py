@@ -203,5 +203,8 @@ def _has_literal_reading(text: str, words: Sequence[Word], end: int) -> bool:
     if text == "a little" and following.category is Category.ADJECTIVE:
         return following.text == "present" or get_word(words, end + 1).category is Category.NOUN
     if text == "a little":
-        return following.category is Category.NOUN and following.is_in("little_noun")
+        modifies_food = get_word(words, end + 1).is_in("food", "drink")
+        return following.category is Category.NOUN and following.is_in("little_noun") and not modifies_food
+    if text in ("this one", "that one") and following.text.endswith("s") and Category.VERB in following.readings:
+        return False
     return text in ("any more", "this one", "that one") and following.category is Category.NOUN

@@ -37,8 +37,8 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
     word = words[index]
     lacks_verb = get_word(words, index - 1).is_in("nominative_pronoun") and not has_finite_verb(words)
     precedes_object = (
-        index == 0
-        and get_word(words, 1).is_in("article", "possessive_determiner", "demonstrative")
+        (index == 0 or get_word(words, index - 1).text == ",")
+        and get_word(words, index + 1).is_in("article", "possessive_determiner", "demonstrative")
         and word.is_in("adjectival_verb")
     )
     if can_be_verb(word) or ((lacks_verb or precedes_object) and Category.VERB in word.readings):
@@ -247,10 +247,13 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
     if previous.text == "please":
         return word.category is not Category.ADVERB
     starts_relative_clause = following.is_in("nominative_pronoun") or following.text in ("that", "which")
+    starts_relative_clause = starts_relative_clause and not word.is_in("adjectival_verb")
     if following.category in OBJECT_START_CATEGORIES and not starts_relative_clause:
         return _is_likely_verb(word) or not has_finite_verb(words[index + 1 : find_clause_end(words, index + 1)])
     if previous.category is not Category.BOUNDARY and previous.text not in ("then", "just"):
-        return False
+        has_particle = following.text in ("on", "at", "of", "about", "for", "!")
+        is_verbless = not has_finite_verb(words[index + 1 : find_clause_end(words, index + 1)])
+        return previous.text == "," and word.is_in("command_verb") and has_particle and is_verbless
     if following.category is Category.PREPOSITION and get_word(words, index + 2).is_in("object_pronoun"):
         return following.text not in ("to", "for", "from", "of") or _is_likely_verb(word)
     if following.is_in("question_word") and word.is_in("question_taking_verb", "interrogative_verb"):

@@ -18,6 +18,12 @@ def translate_conjunction(phrase: Phrase, target: Target) -> list[OutputUnit]:
     word = phrase.head
     if word.text == "that" and _is_relative_that(phrase):
         return [word.create_unit(target.grammar.markers["relative"])]
+    if (
+        word.text == "when"
+        and phrase.previous.head.lemma in ("day", "time", "year")
+        and phrase.previous.first.text == "the"
+    ):
+        return [word.create_unit(target.grammar.markers["relative"])]
     if _joins_serial_verbs(phrase):
         return []
     verb = next((each for each in phrase.list_following_in_clause() if each.category is Category.VERB), None)
@@ -40,7 +46,8 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
         return [word.create_unit()]
     if governor.category is Category.NOUN and governor.previous.head.is_in("bare_object_infinitive_verb"):
         return []
-    if governor.category is Category.NOUN and governor.head.text in ("first", "last"):
+    ordinal = governor.words[-2:][0] if governor.head.text in ("one", "ones") else governor.head
+    if governor.category is Category.NOUN and ordinal.text in ("first", "last"):
         return [word.create_unit(target.grammar.markers["relative"])]
     is_extraposed = governor.category is Category.ADJECTIVE and find_subject(governor).head.text == "it"
     if is_extraposed and governor.first.text != "too":
@@ -99,5 +106,7 @@ def _follows_degree(conjunction: Phrase) -> bool:
     antecedent = conjunction.previous
     if antecedent.head.is_in("place_adverb", "present_adverb") and len(antecedent.words) == 1:
         antecedent = antecedent.previous
+    if antecedent.category is Category.VERB and antecedent.previous.category is Category.INFINITIVE:
+        antecedent = antecedent.previous.previous
     is_absorbed = antecedent.head.is_replacement and "so" in antecedent.head.source_text.split()
     return antecedent.first.text in ("so", "so much") or (is_absorbed and not antecedent.head.is_in("complement_verb"))

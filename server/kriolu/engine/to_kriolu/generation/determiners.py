@@ -67,7 +67,8 @@ def _is_restricted(phrase: Phrase) -> bool:
 def _omits_indefinite_article(parts: NounPhraseParts, phrase: Phrase) -> bool:
     """Omit "a" before a profession or an ailment, after "what", and in the object of a negated "have"."""
     governor = phrase.previous
-    if governor.head.text == "what" or (parts.head.is_in("ailment") and not parts.modifiers):
+    is_uncounted = parts.head.is_in("ailment") or parts.head.lemma == "vacation"
+    if governor.head.text == "what" or (is_uncounted and not parts.modifiers):
         return True
     is_predicate = (
         governor.head.lemma in ("be", "as", "become") and governor.previous.head.category is not Category.EXISTENTIAL
@@ -96,7 +97,7 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
         and is_object
         and phrase.previous.head.text != "of"
         and phrase.next.head.text != "of"
-        and not phrase.next.is_finite,
+        and (not phrase.next.is_finite or phrase.previous.head.lemma in ("like", "love", "miss", "want")),
         "standalone": is_standalone,
         "number": parts.is_counted,
         "refusal": phrase.index == 0

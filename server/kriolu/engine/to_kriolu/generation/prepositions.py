@@ -122,6 +122,11 @@ def _has_topic(phrase: Phrase) -> bool:
     return (phrase.next.next.next if is_fronted else phrase.previous).head.is_in("topic_verb")
 
 
+def _follows_have(phrase: Phrase) -> bool:
+    """Recognize the "on" of "I have no cash on me"."""
+    return phrase.previous.category is Category.NOUN and find_previous_verb(phrase).head.lemma in ("have", "carry")
+
+
 def _completes_equative(phrase: Phrase) -> bool:
     """Recognize the last "as" of "as tall as" and "the same as"."""
     previous = phrase.previous
@@ -162,6 +167,13 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
         and phrase.next.first.text in ("tomorrow", "next")
     ),
     "period": lambda phrase: phrase.next.head.lemma in ("holiday", "vacation", "summer", "winter", "christmas"),
+    "attire": lambda phrase: (
+        phrase.previous.head.is_person
+        and phrase.previous.category is Category.NOUN
+        and phrase.next.head.is_in("clothing")
+    ),
+    "carrier": lambda phrase: phrase.next.head.is_in("object_pronoun") and _follows_have(phrase),
+    "postponement": lambda phrase: find_previous_verb(phrase).head.lemma in ("postpone", "put off", "reschedule"),
     "vehicle": lambda phrase: phrase.next.first.is_in("vehicle"),
     "destination": _has_destination,
     "emotion": lambda phrase: phrase.previous.head.is_in("anger_adjective"),

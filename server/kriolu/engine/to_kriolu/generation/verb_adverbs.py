@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.generation.conjugation import is_stative
 from kriolu.engine.to_kriolu.grammar import Target
-from kriolu.engine.to_kriolu.syntax.clauses import is_subject_pronoun
+from kriolu.engine.to_kriolu.syntax.clauses import is_negative_context, is_subject_pronoun
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import FINITE_MOODS, Mood, Tense, VerbGroup
 from kriolu.engine.to_kriolu.words import Category, Sense, Word
@@ -83,4 +83,5 @@ def _takes_perfect_marker(phrase: Phrase, group: VerbGroup, sense: Sense, target
         return False  # The "yet" of "the money you sent has not arrived yet" belongs to the later verb.
     is_present_perfect = group.is_perfect and group.tense is Tense.PRESENT and not group.modal
     is_state = (group.is_progressive or is_stative(sense, target.grammar)) and not group.is_passive
-    return "yet" in following_texts or (is_present_perfect and group.mood is Mood.INDICATIVE and not is_state)
+    asks_completion = "yet" in following_texts and not is_negative_context(phrase)
+    return asks_completion or (is_present_perfect and group.mood is Mood.INDICATIVE and not is_state)

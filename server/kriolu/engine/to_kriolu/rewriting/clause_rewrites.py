@@ -87,7 +87,7 @@ def _remove_adverb_before_like(words: list[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     if (
         previous.category is Category.VERB
-        and word.text in ("just", "exactly", "a lot")
+        and (word.text in ("just", "exactly") or (word.text == "a lot" and previous.lemma != "look"))
         and following.text in ("like", "as")
         and get_word(words, index + 2).category is not Category.ADJECTIVE
     ):

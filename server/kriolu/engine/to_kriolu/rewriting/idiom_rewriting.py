@@ -55,6 +55,8 @@ class IdiomRewriter:
             match = next((match for match in matches if fits_context(match, words)), None)
             if match:
                 template = self._adapt_template(match, self._find_template(match, context, target), target)
+                if match.pattern.kind is IdiomKind.NOUN and words[index].category is Category.NUMBER and index > 0:
+                    words[index - 1].ends_phrase |= words[index - 1].category is Category.NOUN
                 words[index : match.end] = self._fill_template(match, template, _find_subject(words, index), target)
 
         apply_rules(words, [rewrite_first_match])

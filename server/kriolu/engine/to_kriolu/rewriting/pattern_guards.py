@@ -39,11 +39,12 @@ def _fits_as_noun(match: Match, words: Sequence[Word]) -> bool:
     """Reject a match that starts with a finite verb, or that ends before the head of its noun phrase."""
     first, last = words[match.start], words[match.end - 1]
     is_inside_name = first.is_capitalized and not starts_clause(words, match.start)
+    is_graded = get_word(words, match.start - 1).text == "very" and first.category is Category.ADJECTIVE
     lacks_head = last.category is not Category.NOUN and find_noun_phrase_end(words, match.start) > match.end
     is_negated = first.text.startswith("any") and any(
         word.category is Category.NEGATION for word in words[: match.start]
     )
-    return (not first.is_finite or is_inside_name) and not lacks_head and not is_negated
+    return (not first.is_finite or is_inside_name) and not (lacks_head or is_negated or is_graded)
 
 
 def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:

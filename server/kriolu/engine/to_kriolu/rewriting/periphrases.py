@@ -72,6 +72,28 @@ def _rewrite_had_better(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
 
 
+@triggered_by("might", "may")
+def _rewrite_possible_ability(words: list[Word], index: int) -> None:
+    """Turn "might not be able to come" into "maybe can not come", since Kriolu says both modals as pode."""
+    be_index = index + 1 + (get_word(words, index + 1).category is Category.NEGATION)
+    if words[index].text in ("might", "may") and matches_texts(words, be_index, "be", "able", "to"):
+        modal = create_word("can", Category.MODAL, words[be_index : be_index + 3])
+        del words[be_index : be_index + 3]
+        words[index : index + 1] = [create_word("maybe", Category.ADVERB, [words[index]]), modal]
+
+
+@triggered_by("should", "could")
+def _remove_stranded_have(words: list[Word], index: int) -> None:
+    """Turn "more than I should have" into "more than I should"."""
+    is_stranded = get_word(words, index + 1).text == "have" and get_word(words, index + 2).category in CLAUSE_SEPARATORS
+    if (
+        words[index].text in ("should", "could")
+        and is_stranded
+        and get_word(words, index - 2).text.endswith(("than", "as"))
+    ):
+        del words[index + 1]
+
+
 @triggered_by("got")
 def _rewrite_have_got(words: list[Word], index: int) -> None:
     """Turn "have got" into "have" and "got to" into "have to"."""
@@ -169,8 +191,13 @@ def _move_floating_quantifier(words: list[Word], index: int) -> None:
         and following.text != "of"
         and not following.is_in("subject_pronoun")
     )
-    if has_predicate and (previous.lemma in ("be", "have") or previous.category is Category.MODAL):
-        words[index - 1 : index + 1] = [word, previous]
+    follows_negated_modal = (
+        previous.category is Category.NEGATION and get_word(words, index - 2).category is Category.MODAL
+    )
+    start = index - 1 - follows_negated_modal
+    auxiliary = get_word(words, start)
+    if has_predicate and (auxiliary.lemma in ("be", "have") or auxiliary.category is Category.MODAL):
+        words.insert(start, words.pop(index))
 
 
 @triggered_by("to")
@@ -236,6 +263,8 @@ PERIPHRASIS_RULES = (
     _rewrite_used_to,
     _rewrite_ought_to,
     _rewrite_had_better,
+    _rewrite_possible_ability,
+    _remove_stranded_have,
     _rewrite_have_got,
     _rewrite_been_to,
     _rewrite_bare_age,

@@ -137,13 +137,14 @@ def _is_negative(phrase: Phrase) -> bool:
     is_indirect = (
         phrase.next.category is Category.PREPOSITION and phrase.next.head.text not in ("for", "over", "from")
     ) or phrase.next.head.is_in("object_pronoun")
-    complement = phrase.next.next if is_indirect else phrase.next
+    complement = phrase.next.next if is_indirect or phrase.next.head.text == "almost" else phrase.next
     has_negative_complement = _is_negative_phrase(complement) and not complement.next.is_finite
     return has_negative_complement or (phrase.is_finite and _is_negative_phrase(find_subject(phrase)))
 
 
 def _is_negative_phrase(phrase: Phrase) -> bool:
-    return phrase.category in (Category.NOUN, Category.ADVERB) and phrase.first.is_in("negative_word")
+    first = phrase.head if phrase.first.text == "almost" else phrase.first
+    return phrase.category in (Category.NOUN, Category.ADVERB) and first.is_in("negative_word")
 
 
 def _get_mood(phrase: Phrase, verbs: list[Word]) -> Mood:

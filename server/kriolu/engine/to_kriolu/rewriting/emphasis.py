@@ -1,0 +1,64 @@
+"""Rewriting of English emphasis and contrast into the forms that Kriolu uses."""
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end
+from kriolu.engine.to_kriolu.rules import triggered_by
+from kriolu.engine.to_kriolu.words import (
+    PAUSE_CATEGORIES,
+    Category,
+    Word,
+    create_word,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    join_source_text,
+    matches_texts,
+)
+
+INDEPENDENT_POSSESSIVES = {"my": "mine", "your": "yours", "her": "hers", "our": "ours", "their": "theirs"}
+
+
+@triggered_by("brand", "really")
+def _rewrite_attributive_degree(words: list[Word], index: int) -> None:
+    """Make one adjective of "brand new", and turn "a really cold beer" into "a very cold beer"."""
+    previous, word, following = get_neighbors(words, index)
+    if matches_texts(words, index, "brand", "new"):
+        words[index : index + 2] = [create_word("brand new (unused)", Category.ADJECTIVE, [word, following])]
+    elif word.text == "really" and previous.text in ("a", "an") and following.category is Category.ADJECTIVE:
+        words[index] = create_word("very", Category.ADVERB, [word])
+
+
+@triggered_by("alone")
+def _remove_all_before_alone(words: list[Word], index: int) -> None:
+    """Turn "she lives all alone" into "she lives alone"."""
+    if matches_texts(words, index, "all", "alone"):
+        words[index].source_text = join_source_text([words.pop(index), words[index]])
+
+
+@triggered_by("own")
+def _rewrite_predicative_own(words: list[Word], index: int) -> None:
+    """Turn "this boat is my own" into "this boat is mine"."""
+    previous, word, following = get_neighbors(words, index)
+    is_predicate = previous.lemma == "be" and get_word(words, index + 2).category in PAUSE_CATEGORIES
+    if is_predicate and word.text in INDEPENDENT_POSSESSIVES and following.text == "own":
+        words[index : index + 2] = [
+            create_word(INDEPENDENT_POSSESSIVES[word.text], Category.PRONOUN, [word, following])
+        ]
+
+
+@triggered_by("but")
+def _move_contrastive_negation(words: list[Word], index: int) -> None:
+    """Turn "I eat fish but not meat" into "I eat fish but meat no"."""
+    if not matches_texts(words, index, "but", "not") or not has_finite_verb(words[:index]):
+        return
+    end = find_extended_phrase_end(words, index + 2)
+    if end > index + 2 and words[end - 1].category is Category.NOUN and get_word(words, end).text in ("", ".", "!"):
+        negation = create_word("not (contrast)", Category.ADVERB, [words[index + 1]])
+        words[index + 1 : end] = [*words[index + 2 : end], negation]
+
+
+EMPHASIS_RULES = (
+    _rewrite_attributive_degree,
+    _remove_all_before_alone,
+    _rewrite_predicative_own,
+    _move_contrastive_negation,
+)
