@@ -24,6 +24,7 @@ class Relation(StrEnum):
     GOVERNOR = auto()  # The verb before a noun phrase, or the noun before its "di".
     MODIFIER = auto()  # The adjective or "di" phrase after a noun.
     PREDICATE = auto()  # The verb whose subject is the noun.
+    COMPLEMENT = auto()  # The head of the prepositional phrase after a word and its object.
     PREVIOUS = auto()
     NEXT = auto()
     ANTECEDENT = auto()  # An earlier noun for a thing.
@@ -71,6 +72,8 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     if cursor[0].is_a(Category.ADJECTIVE) and cursor[1].is_a(Category.NOUN):
         return [cursor[1]]
     offset = _skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
+    if cursor[offset].is_a(Category.PARTICIPLE) and not cursor[offset + 1].is_a(Category.ADJECTIVE):
+        offset = _skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES, Category.RELATIVE)
     if cursor[offset].is_a(Category.OBJECT) and cursor[offset - 1].is_a(Category.VERB) and offset < -1:
         antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset - 1))
         if antecedent:
@@ -87,7 +90,9 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     if cursor[offset].is_a(Category.SUBJECT) and cursor[offset].english == "he":
         return [cursor[offset], *(word for word in _list_antecedents(cursor) if is_in_class(word, *ACTIVE_THINGS))]
     link_offset = _skip_backward(cursor, offset - 1, *SPECIFIERS)
-    has_head = cursor[link_offset].lemma == "di" and cursor[link_offset - 1].is_a(Category.NOUN)
+    starts_clause = cursor[_skip_backward(cursor, link_offset - 2, *SPECIFIERS)].is_a(Category.BOUNDARY)
+    links = ("di", "na") if starts_clause else ("di",)
+    has_head = cursor[link_offset].lemma in links and cursor[link_offset - 1].is_a(Category.NOUN)
     return [cursor[link_offset - 1] if has_head and not cursor[offset].is_a(*PERSONAL_PRONOUNS) else cursor[offset]]
 
 
@@ -108,6 +113,12 @@ def _list_modifiers(cursor: Cursor) -> list[Word]:
     return [adjective] if adjective.is_a(Category.ADJECTIVE, Category.PARTICIPLE) else []
 
 
+def _list_complements(cursor: Cursor) -> list[Word]:
+    """mete dimás na nos vida -> vida"""
+    offset = cursor.skip(1, *NOUN_PREFIXES, Category.ADVERB, Category.OBJECT, Category.NOUN)
+    return [cursor[cursor.skip(offset + 1, *NOUN_PREFIXES)]] if cursor[offset].is_a(Category.PREPOSITION) else []
+
+
 def _list_predicates(cursor: Cursor) -> list[Word]:
     verb = cursor[cursor.skip(1, *PREDICATE_PREFIXES)]
     return [verb] if verb.is_a(*VERBS) else []
@@ -126,6 +137,7 @@ FINDERS: dict[Relation, Callable[[Cursor], list[Word]]] = {
     Relation.GOVERNOR: _list_governors,
     Relation.MODIFIER: _list_modifiers,
     Relation.PREDICATE: _list_predicates,
+    Relation.COMPLEMENT: _list_complements,
     Relation.PREVIOUS: lambda cursor: [cursor[-1]],
     Relation.NEXT: lambda cursor: [cursor[1]],
     Relation.ANTECEDENT: _list_antecedents,

@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.analysis.normalization import restore_verb_vowel
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import merge_sources
+from kriolu.engine.to_english.rules.rewriting import convert_word, merge_sources
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.senses.frames import Frame, list_frames
 from kriolu.engine.to_english.senses.relations import Relation, list_related_words
@@ -14,7 +14,7 @@ from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature,
 from kriolu.text import fold_text
 from kriolu.tsv import Row
 
-COLUMNS = ("kriolu", "category", "relation", "words", "english", "features")
+COLUMNS = ("kriolu", "category", "relation", "words", "english", "features", "english_category")
 CONDITION_SEPARATOR = " & "
 # A related word also counts in its other senses, down to this far below its best score.
 MAX_SCORE_GAP = 2.5
@@ -60,6 +60,7 @@ class SenseRule:
     category: Category
     english: str
     features: tuple[Feature, ...]
+    english_category: Category | None  # Set when `english` is another part of speech than `category`.
 
     def is_met(self, cursor: Cursor) -> bool:
         return all(condition.is_met(cursor) for condition in self.conditions)
@@ -122,7 +123,9 @@ def _parse_rule(row: Row) -> SenseRule:
     except ValueError as error:
         raise row.create_error(str(error)) from error
     category = row.get_choice("category", Category)
-    return SenseRule(conditions, category, row.get_required("english"), row.get_choices("features", Feature))
+    features = row.get_choices("features", Feature)
+    english_category = next(iter(row.get_choices("english_category", Category)), None)
+    return SenseRule(conditions, category, row.get_required("english"), features, english_category)
 
 
 def _parse_condition(relation: str, items: Sequence[str]) -> WordCondition | FrameCondition:
@@ -152,6 +155,8 @@ def _list_likely_senses(word: Word) -> list[str]:
 
 
 def _apply_rule(rule: SenseRule, word: Word, alternatives: Sequence[Word]) -> Word:
+    if rule.english_category:
+        return convert_word(word, rule.english_category, rule.english, *rule.features)
     if word.is_a(Category.PARTICIPLE) and rule.category is Category.ADJECTIVE:
         word = replace(word, category=Category.ADJECTIVE, features=word.features - {Feature.PASSIVE})
     sense = next((other for other in (word, *alternatives) if other.english == rule.english), None)
