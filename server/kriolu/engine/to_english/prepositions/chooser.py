@@ -201,7 +201,9 @@ def _convert_house_to_home(preposition: Chunk) -> None:
 
 def _set_preposition(chunk: Chunk, english: str) -> None:
     target = chunk.next
-    is_place_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PLACE)
+    is_place_adverb = target.is_a(Category.ADVERB) and (
+        target.head.has(Feature.PLACE) or (chunk.head.lemma == "pa" and target.head.english in ("outside", "inside"))
+    )
     is_past_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PAST) and english == "of"
     is_future_adverb = target.is_a(Category.ADVERB) and target.head.english.startswith("next ") and english == "of"
     english = "for" if is_future_adverb and chunk.previous.is_a(Category.NOUN) else english

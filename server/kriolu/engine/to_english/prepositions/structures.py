@@ -18,6 +18,8 @@ from kriolu.engine.to_english.words import Category, Feature, Word
 
 NO_PREPOSITION = "-"
 RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
+# After the participle of these verbs, a person after "pa" is the agent.
+AGENTIVE_VERBS = frozenset({"study", "praise", "punish", "train", "blame", "forgive", "thank"})
 MEASURED_NOUNS = frozenset({"warranty", "difference", "salary", "rent", "experience", "notice"})
 REGION_NOUNS = frozenset(
     {
@@ -72,7 +74,11 @@ def _choose_fixed_source(chunk: Chunk) -> str | None:
     if governor.english == "leave" and target.find_word(Category.QUESTION):
         return "from"
     if _is_range_start(target):
-        _find_range_end(target).set_english("to")
+        end = _find_range_end(target)
+        end.set_english("to")
+        if target.is_a(Category.NOUN) and target.is_bare and target.head.english == end.next.head.english:
+            target.head = target.head.add_features(Feature.BARE)
+            end.next.head = end.next.head.add_features(Feature.BARE)
         return "from"
     if governor.lemma == "e" and target.head.english in DURATION_NOUNS and is_counted(target):
         return NO_PREPOSITION
@@ -86,6 +92,8 @@ def _choose_fixed_source(chunk: Chunk) -> str | None:
 
 def _choose_fixed_goal(chunk: Chunk) -> str | None:
     governor, target = chunk.before, chunk.after
+    if governor.is_a(Category.PARTICIPLE) and governor.head.english in AGENTIVE_VERBS and is_person(target):
+        return "by"
     if target.head.english in MONTHS and get_verb_english(chunk) == "expect":
         return "in"
     if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
@@ -147,6 +155,10 @@ def _is_range_start(start: Chunk) -> bool:
     end = _find_range_end(start)
     is_parallel = end.after.head.category is start.head.category or end.next.head.english in ("noon", "midnight")
     is_range = end.head.lemma in ("pa", "ti", "a") and is_parallel
+    is_correlative = end.next.head.english in ("another", start.head.english) and start.is_a(Category.NOUN)
+    if is_correlative and end.head.lemma == "pa":
+        return True
+    is_range |= end.head.lemma == "ti" and start.is_a(Category.NUMBER) and bool(end.next.find_word(Category.NUMBER))
     return is_range and (start.is_a(Category.NUMBER, Category.NAME) or start.next.is_a(Category.NUMBER))
 
 

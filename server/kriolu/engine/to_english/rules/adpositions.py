@@ -82,12 +82,13 @@ def _mark_paid_service(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="pay for")]) if is_service and not has_amount else None
 
 
-@define_rule(Category.VERB, english={"withdraw", "steal", "borrow", "collect", "fetch", "receive"})
+@define_rule(Category.VERB, english={"withdraw", "steal", "borrow", "collect", "fetch", "receive", "distinguish"})
 def _mark_source(cursor: Cursor) -> Rewrite:
     """tra dinheru di banku -> withdraw money from the bank"""
     end = cursor.skip(1, *OBJECT_PARTS)
     source = cursor[cursor.skip(end + 1, *SPECIFIERS)]
     is_source = is_in_class(source, "business", "enclosure") or source.english in ("account", "well", "fountain")
+    is_source |= cursor[0].english == "distinguish"
     if end == 1 or cursor[end].lemma != "di" or not is_source:
         return None
     return end + 1, [*cursor.list_words(0, end), replace(cursor[end], english="from", lemma="")]

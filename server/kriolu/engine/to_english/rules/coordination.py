@@ -96,6 +96,7 @@ def _joins_counted_things(cursor: Cursor, start: int, second: Word) -> bool:
     are_counted = all(word.lemma == "un" or word.is_a(Category.NUMBER) for word in (cursor[-2], cursor[1]))
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (first, second))
     is_whole = is_in_class(first, "equipped", "container", "building", "venue", "vehicle", "event", "clothing")
+    is_whole |= first.english in ("archipelago", "country", "island", "city", "town", "region", "group", "book")
     is_listed = cursor[start - 1].lemma in ("e", "falta") and not is_in_class(second, "means_noun")
     return are_counted and are_things and is_listed and not is_whole
 

@@ -197,7 +197,36 @@ def _convert_amount_role(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, english), lemma=""), cursor[1])]
 
 
+@define_rule(Category.DETERMINER, english={"many"})
+def _convert_frequency(cursor: Cursor) -> Rewrite:
+    """é txeu bês uzadu -> is often used"""
+    is_predicate = cursor[-1].is_a(Category.COPULA) and cursor[2].is_a(Category.ADJECTIVE, Category.PARTICIPLE)
+    if cursor[1].lemma != "bes" or not is_predicate:
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "often"), lemma=""), cursor[1])]
+
+
+@define_rule(Category.NOUN, english={"double"})
+def _convert_doubled_standard(cursor: Cursor) -> Rewrite:
+    """ganha dobru di mi -> earn twice as much as me"""
+    if cursor[1].lemma != "di" or not cursor[2].is_a(Category.TONIC) or not cursor[-1].is_a(Category.VERB):
+        return None
+    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "twice as much as"), lemma="")
+    return 2, [merge_sources(preposition, cursor[1])]
+
+
+@define_rule(Category.ADVERB, english={"during the day"})
+def _release_first_day(cursor: Cursor) -> Rewrite:
+    """di dia un ti dia kinzi -> from the first until the fifteenth"""
+    if cursor[1].lemma != "un" or cursor[2].lemma not in ("ti", "a", "pa"):
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "from the first"), lemma=""), cursor[1])]
+
+
 MEASURE_RULES = (
+    _convert_frequency,
+    _convert_doubled_standard,
+    _release_first_day,
     _merge_repeated_excess,
     _convert_doubled_quantity,
     _convert_amount_verb,

@@ -66,6 +66,8 @@ def _complete_scale_word(cursor: Cursor) -> Rewrite:
     is_plural = word.source.partition(" ")[0].endswith("s")
     if cursor[1].lemma == "y" and cursor[2].english.endswith(" hundred"):
         return 2, [merge_sources(replace(word, english=f"one {word.english}"), cursor[1])]
+    if cursor[1].english.endswith(" hundred"):
+        return 1, [replace(word, english=f"one {word.english}")]
     return 1, [replace(word, english=f"{word.english}s of" if is_plural else f"a {word.english}")]
 
 
