@@ -82,7 +82,7 @@ def _has_negative_word_before_verb(clause: Clause) -> bool:
         *([clause.subject, clause.subject.previous] if clause.subject else []),
     ]
     words = (word for chunk in neighbors for word in chunk.words if not word.is_a(Category.PHRASE))
-    return any(word.english in NEGATIVE_WORDS for word in words)
+    return any(word.english.partition(" of ")[0] in NEGATIVE_WORDS for word in words)
 
 
 def _use_polarity_forms(negated: Chunk) -> None:

@@ -244,7 +244,7 @@ def _is_deliberation(clause: Clause) -> bool:
 def _is_awaited_occasion(clause: Clause) -> bool:
     """N guarda pa óras ki bu ben -> I saved it for when you come"""
     has_preposition = clause.subject is not None and clause.subject.previous.previous.head.english == "for"
-    return has_preposition or clause.opener.english == "for when"
+    return (has_preposition and clause.opener.has(Feature.IRREALIS)) or clause.opener.english == "for when"
 
 
 def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
@@ -253,9 +253,11 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if verb.has(Feature.PERFECT):
         is_past |= is_past_belief(clause) or precedes_past_event(clause, clauses)
         return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
+    if not is_past and _is_awaited_occasion(clause):
+        return Tense()
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
-        is_pending = clause.opener.has(Feature.CONDITIONAL) or _is_awaited_occasion(clause)
+        is_pending = clause.opener.has(Feature.CONDITIONAL)
         is_pending |= any(other.verb.has(Feature.FUTURE) or other.verb.head.english == "postpone" for other in clauses)
         is_pending |= clause.parent is not None and clause.parent.form is VerbForm.IMPERATIVE
         return Tense(is_past=has_past_main_clause and not is_pending)
