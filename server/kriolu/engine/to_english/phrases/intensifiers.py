@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.analysis.normalization import SourceWord
 from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import Category, Feature, Word
 from kriolu.text import fold_text
 
@@ -71,7 +72,7 @@ def find_inner_modifier(verb: Word, match: IntensifierMatch) -> str:
     if VERB_AND_ADJECTIVE.fullmatch(verb.english):
         return match.intensifier.degree
     complement = verb.english.partition(" ")[2]
-    return match.intensifier.quantifier if complement in match.next_word_senses - OBJECT_PRONOUNS else ""
+    return match.intensifier.quantifier if complement in match.next_word_senses - OBJECT_PRONOUNS - PREPOSITIONS else ""
 
 
 def add_intensifier(words: Reading, match: IntensifierMatch) -> Reading:

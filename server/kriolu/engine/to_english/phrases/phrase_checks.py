@@ -9,6 +9,7 @@ from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.phrases.intensifiers import can_intensify, find_inner_modifier
 from kriolu.engine.to_english.phrases.phrase_matching import Match
+from kriolu.engine.to_english.word_classes import DAY_PART
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 MAX_GREETING_LENGTH = 3
@@ -66,6 +67,10 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
         max((reading[0] for reading in readings[index]), key=lambda each: each.score)
         for index in (match.end - 1, match.end)
     )
+    complement_readings = readings[match.end + 1] if match.end + 1 < len(readings) else ()
+    has_day_part = next_word.lemma == "di" and any(DAY_PART.fullmatch(each.english) for each, *_ in complement_readings)
+    if has_day_part and "quarter" not in word.english:
+        return False  # "Di noti" is an adverbial, except after a clock time.
     return last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di")
 
 

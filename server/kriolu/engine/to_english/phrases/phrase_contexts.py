@@ -6,6 +6,7 @@ from enum import StrEnum, auto
 from kriolu.engine.to_english.analysis.readings import Reading
 from kriolu.engine.to_english.analysis.vocabulary import VARIANT_PENALTY, Form
 from kriolu.engine.to_english.phrases.phrase_matching import Match
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     CLAUSE_OPENERS,
@@ -21,6 +22,8 @@ from kriolu.text import fold_text
 CLAUSE_BOUNDARIES = (*CLAUSE_OPENERS, Category.CONJUNCTION, Category.SYMBOL)
 COMPLEMENT_LEMMAS = ("di", "ki")
 NONPAST_MARKERS = ("ta", "sa", "al")
+WISH_LEMMAS = ("kre", "gosta")  # Their past is also "would like".
+IRREALIS_LEMMAS = ("pa", "ka", "si")
 
 
 class PhraseContext(StrEnum):
@@ -30,8 +33,11 @@ class PhraseContext(StrEnum):
     BEFORE_SPECIFIER = auto()
     NO_COMPLEMENT = auto()  # No object, modifier, "di" or "ki" follows.
     BEFORE_NEGATION = auto()  # A subject and "ka" follow.
+    AFTER_NEGATION = auto()
     AFTER_PAST_VERB = auto()
     AFTER_NONPAST_VERB = auto()
+    BEFORE_CLOTHING = auto()
+    INANIMATE_SUBJECT = auto()  # The first slot holds a thing, and the second a first or second person.
 
 
 LITERAL_PHRASES = frozenset(
@@ -62,36 +68,67 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
     if context is None:
         return True
     previous, following = _get_best_word(readings, start - 1), _get_best_word(readings, match.end)
+    if context is PhraseContext.CLAUSE_END and following.is_a(Category.SUBJECT):
+        # A pronoun that ends its clause is an object, as in "ka ten nada kontra el".
+        return not _get_best_word(readings, match.end + 1).is_a(Category.BOUNDARY)
     if context is PhraseContext.CLAUSE_START:
         return previous.is_a(*CLAUSE_BOUNDARIES) and following.lemma != "di"
     if context is PhraseContext.BEFORE_NAME:
         return following.is_a(Category.NAME)
     if context is PhraseContext.BEFORE_SPECIFIER:
         return following.is_a(*SPECIFIERS, Category.NOUN)
+    if context is PhraseContext.AFTER_NEGATION:
+        return any(_get_best_word(readings, start - offset).is_a(Category.NEGATION) for offset in (1, 2))
+    if context is PhraseContext.BEFORE_CLOTHING:
+        return _is_worn_clothing(readings, match.end)
+    if context is PhraseContext.INANIMATE_SUBJECT:
+        return previous.is_a(*CLAUSE_BOUNDARIES, Category.ADVERB, Category.MARKER) and _has_inanimate_subject(match)
     if context is PhraseContext.BEFORE_NEGATION:
         return _get_best_word(readings, match.end + 1).is_a(Category.NEGATION)
+    return _fits_phrase_end(context, start, following, readings)
+
+
+def _fits_phrase_end(
+    context: PhraseContext, start: int, following: Word, readings: Sequence[Sequence[Reading]]
+) -> bool:
+    """Check the contexts that exclude a complement, where `following` is the word after the phrase."""
     if following.lemma in COMPLEMENT_LEMMAS:
         return False
     if context in (PhraseContext.AFTER_PAST_VERB, PhraseContext.AFTER_NONPAST_VERB):
         return start > 0 and _has_past_verb(readings, start) == (context is PhraseContext.AFTER_PAST_VERB)
     if context is PhraseContext.CLAUSE_END:
-        return following.is_a(*CLAUSE_BOUNDARIES, Category.SUBJECT)
+        return following.is_a(*CLAUSE_BOUNDARIES)
     return following.is_a(Category.SUBJECT) or not following.is_a(*NOUN_PHRASE_STARTS, Category.ADJECTIVE)
+
+
+def _is_worn_clothing(readings: Sequence[Sequence[Reading]], start: int) -> bool:
+    """Return whether a garment at `start` has no owner, purpose or location, unlike "ropa pa laba"."""
+    noun_index = start + _get_best_word(readings, start).is_a(Category.DETERMINER)
+    next_lemmas = {_get_best_word(readings, noun_index + offset).lemma for offset in (1, 2)}
+    return is_in_class(_get_best_word(readings, noun_index), "clothing") and next_lemmas.isdisjoint({"pa", "na"})
+
+
+def _has_inanimate_subject(match: Match) -> bool:
+    fillers = dict(match.fillers)
+    nouns = [word for word in fillers["{object}"] if word.is_a(Category.NOUN)]
+    is_thing = bool(nouns) and not nouns[0].has(Feature.PERSON)
+    return is_thing and fillers["{person}"][0].has(Feature.FIRST, Feature.SECOND)
 
 
 def _has_past_verb(readings: Sequence[Sequence[Reading]], end: int) -> bool:
     """Return whether the last clause before `end` has a verb in -ba, or a subject and an unmarked dynamic verb."""
-    is_past = False
+    is_past = has_verb = False
     for index in reversed(range(end)):
         word = _get_best_word(readings, index)
         if word.has(Feature.PAST):
-            return True
+            return word.lemma not in WISH_LEMMAS
         if word.lemma in NONPAST_MARKERS:
             is_past = False
         elif word.is_a(Category.VERB):
-            is_past = not word.has(Feature.STATIVE)
-        elif word.is_a(Category.SUBJECT):
-            return is_past
+            is_recent_past = word.lemma.startswith("kaba") and has_verb  # "Kaba di" already translates as "just".
+            is_past, has_verb = not word.has(Feature.STATIVE) and not is_recent_past, True
+        elif word.is_a(Category.SUBJECT) and has_verb:
+            return is_past and _get_best_word(readings, index - 1).lemma not in IRREALIS_LEMMAS
     return is_past and not _get_best_word(readings, 0).is_a(Category.VERB, Category.NEGATION)
 
 

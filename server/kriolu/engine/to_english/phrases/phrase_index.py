@@ -45,7 +45,7 @@ UNLIKELY_MATCH_PENALTY = 8.0
 WORD_BONUS = 1.6
 # The literal reading of a final verb, as in "manda txoma", earns a transition bonus that the idiom must match.
 FINAL_VERB_BONUS = 3.0
-FINAL_VERBS = frozenset({"txoma", "prokura", "kre", "debe", "kai"})
+FINAL_VERBS = frozenset({"txoma", "prokura", "kre", "debe", "kai", "kaba"})
 RESPELLING_PENALTY = 1.2
 FILLER_WORD_PENALTY = 0.01  # Breaks the tie between "fidju fémia" as one noun and as two words.
 IDIOM_SCORE = -2.0
@@ -167,7 +167,7 @@ def _count_respellings(typed: str, known: str, lemmas: set[str]) -> float:
     if typed != known and known in lemmas and not typed.startswith(known):
         return VARIANT_RESPELLING_COUNT
     is_other_vowel = {typed[-1:], known[-1]} == {"i", "u"} or (len(known) > 2 and typed in (f"{known}i", f"{known}u"))
-    if is_other_vowel or {typed, known} in ({"si", "se"}, {"mi", "me"}):
+    if is_other_vowel or {typed, known} in ({"si", "se"}, {"mi", "me"}, {"un", "on"}):
         return DIFFERENT_WORD_RESPELLING_COUNT
     if len(known) == 1 or typed.startswith(known):
         return 0

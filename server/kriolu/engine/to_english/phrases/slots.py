@@ -17,6 +17,7 @@ MARKERS_SLOT = "{markers}"
 # No pattern spells this slot, which may follow the first word of any verb idiom.
 ADVERB_SLOT = "{adverb}"
 INNER_ADVERB_SENSES = {"so": "just", "nen": "even"}
+LEADING_ADVERBS = frozenset({"always", "almost", "barely", "even", "really"})
 SUBJECT_OF_IDIOM = re.compile(r"(\{person\}|it) (.+)")
 
 
@@ -50,6 +51,12 @@ def build_words(word: Word, fillers: Mapping[str, Reading]) -> Reading:
     if ADVERB_SLOT in fillers:
         other_fillers = {slot: filler for slot, filler in fillers.items() if slot != ADVERB_SLOT}
         return _add_adverb(build_words(word, other_fillers), fillers[ADVERB_SLOT][0])
+    first_word, _, remainder = word.english.partition(" ")
+    if word.is_a(Category.VERB) and first_word in LEADING_ADVERBS and word.has(Feature.IDIOMATIC):
+        adverb = Word(Category.ADVERB, first_word, features=frozenset({Feature.PREVERBAL}))
+        return adverb, *build_words(replace(word, english=remainder), fillers)
+    if word.is_a(Category.NOUN) and first_word == "neither":
+        return (replace(word, category=Category.PRONOUN),)
     if not SLOT.search(word.english):
         return (word,)
     words: list[Word] = []
