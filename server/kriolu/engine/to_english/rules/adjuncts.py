@@ -100,7 +100,7 @@ def _mark_requested_amount(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(0, end), replace(cursor[end], english=f"for {cursor[end].english}")]
 
 
-@define_rule(Category.VERB, english={"talk to", "have to", "set foot in", "pay for", "be late"})
+@define_rule(Category.VERB, english={"talk to", "have to", "set foot in", "pay", "pay for", "be late"})
 def _replace_absorbed_preposition(cursor: Cursor) -> Rewrite:
     """papia kriolu -> speak Kriolu; ten di subriméza -> have for dessert; paga banku -> pay the bank"""
     verb, noun = cursor[0], cursor[1]
@@ -114,6 +114,9 @@ def _replace_absorbed_preposition(cursor: Cursor) -> Rewrite:
             return 1, [replace(verb, english="set foot on")]
         case "pay for" if noun.english == "bank" or noun.has(Feature.PERSON):
             return (1, [replace(verb, english="pay")]) if " " not in verb.source and noun.english != "dentist" else None
+        case "pay" if noun.is_a(Category.OBJECT) and cursor[2].english in ("last month", "last week"):
+            is_overdue = any(word.lemma == "inda" for word in cursor.words_before)
+            return (2, [verb, noun, Word(Category.FIXED, "for")]) if is_overdue else None
         case "be late" if noun.english in ("a little", "a bit"):
             return 2, [merge_sources(replace(verb, english=f"be {noun.english} late"), noun)]
     return None

@@ -62,6 +62,8 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
     end = cursor.skip(1, Category.OBJECT)
     verb, adverb = cursor[0], cursor[end]
     degree = {"a lot": "very", "too much": "too"}.get(adverb.english)
+    if degree == "very" and verb.english in ("suit", "fit") and end > 1:
+        return end + 1, [*cursor.list_words(0, end), replace(adverb, english="very well")]
     if degree and GRADABLE_IDIOM.match(verb.english) and verb.english != "be worth":
         is_graded = " too " in verb.english
         graded_verb = verb if is_graded else replace(verb, english=verb.english.replace(" ", f" {degree} ", 1))
