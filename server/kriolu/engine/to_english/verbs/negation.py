@@ -18,6 +18,7 @@ POLARITY_FORMS = {
     "no one": "anyone",
     "no": "any",
     "none": "any",
+    "neither": "either",
     "nowhere": "anywhere",
     "nor": "or",
     "still": "yet",
