@@ -22,7 +22,7 @@ from kriolu.text import fold_text
 CLAUSE_BOUNDARIES = (*CLAUSE_OPENERS, Category.CONJUNCTION, Category.SYMBOL)
 COMPLEMENT_LEMMAS = ("di", "ki")
 NONPAST_MARKERS = ("ta", "sa", "al")
-WISH_LEMMAS = ("kre", "gosta")  # Their past is also "would like".
+WISH_LEMMAS = ("kre", "kreba", "gosta")  # Their past is also "would like".
 IRREALIS_LEMMAS = ("pa", "ka", "si")
 
 
