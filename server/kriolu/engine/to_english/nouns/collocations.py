@@ -53,7 +53,12 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
     governor = get_governor(chunk)
     if governor.head.english == "and" and governor.previous.is_a(Category.NOUN) and find_noun_form(governor.previous):
         governor = get_governor(governor.previous)
-    for nouns, condition, form in COLLOCATIONS.get(governor.head.english, ()):
+    verb = governor.head.english
+    if verb == "and" and governor.previous.is_a(Category.VERB):
+        # The first conjunct is inside an idiom: "raise goats" and "pigs".
+        governor = governor.previous
+        verb = governor.head.english.rpartition(" ")[0]
+    for nouns, condition, form in COLLOCATIONS.get(verb, ()):
         if chunk.head.english in nouns and _meets_condition(governor, condition):
             return form
     return None

@@ -94,7 +94,8 @@ def _is_juxtaposed_modifier(noun: Chunk, following: Chunk) -> bool:
 
 def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
-    if noun.before.head.english in SOURCE_VERBS:
+    is_patient = complement.is_bare and is_in_class(noun.head, "objective_genitive_noun")
+    if noun.before.head.english in SOURCE_VERBS or is_patient:
         return False
     is_owned_container = complement.head.has(Feature.PERSON) and complement.find_word(Category.POSSESSIVE) is not None
     is_owned_container |= complement.is_a(Category.NAME) and complement.head.has(Feature.PERSON)

@@ -6,7 +6,7 @@ from kriolu.engine.to_english.nouns.animacy_cues import is_personal
 from kriolu.engine.to_english.nouns.antecedents import THING_ADJECTIVES, find_subject, is_person, may_be_antecedent
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category
+from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature
 
 
 def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
@@ -44,7 +44,10 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     verb = pronoun.after
     if is_personal(verb):
         return False
-    if is_in_class(verb.head, "thing_subject_verb"):
+    is_artifact = verb.is_a(Category.COPULA) and is_in_class(
+        verb.after.head, "building", "vehicle", "furniture", "dwelling"
+    )
+    if is_in_class(verb.head, "thing_subject_verb") or (is_artifact and verb.after.has(Feature.INDEFINITE)):
         return True
     if verb.head.lemma == "txiga" and _was_transferred(pronoun, antecedents, verbs=("send", "mail", "order")):
         return True

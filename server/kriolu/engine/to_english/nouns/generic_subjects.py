@@ -4,6 +4,7 @@ from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import Category, Feature
 
+MIN_PROSE_CHUNK_COUNT = 6
 ERA_WORDS = frozenset({"nowadays", "these days", "in the old days"})
 
 
@@ -15,6 +16,30 @@ def is_generic_noun(chunk: Chunk) -> bool:
         subject = next((other for other in chunk.iterate_backward() if other.is_subject), None)
         return subject is not None and subject.head.has(Feature.BARE) and subject.head.has(Feature.PLURAL)
     return chunk.is_subject and (_is_evaluated(chunk) or _is_compared_kind(chunk) or _is_kind_of_era(chunk))
+
+
+def is_generic_in_prose(chunk: Chunk) -> bool:
+    """opsons pa famílias -> options for families; múzika é un arti -> music is an art"""
+    if chunk.next.head.lemma in ("di", "ki") or chunk.has(Feature.CAPITALIZED, Feature.COMPARATIVE, Feature.ORDINAL):
+        return False
+    is_marked_plural = chunk.head.has(Feature.PLURAL) and chunk.head.source.endswith("s")
+    if chunk.is_subject:
+        verb = chunk.after
+        is_defined = verb.head.lemma == "e" and not verb.has(Feature.PAST)
+        is_defined &= verb.after.is_a(Category.NOUN) or verb.after.head.english == "used"
+        return is_defined and (is_marked_plural or is_in_class(chunk.head, "field_noun"))
+    governor = chunk.before
+    is_purpose = governor.is_a(Category.VERB) and governor.before.head.lemma == "pa"
+    is_open = is_purpose or governor.head.lemma in ("pa", "ku", "sima", "entri") or chunk.next.head.english == "and"
+    return is_marked_plural and is_open and _is_prose(chunk)
+
+
+def _is_prose(chunk: Chunk) -> bool:
+    """Return whether the sentence is long and has no first or second person."""
+    others = [*chunk.iterate_backward(), *chunk.iterate_forward()]
+    is_command = any(other.is_a(Category.VERB) and other.previous.is_a(Category.BOUNDARY) for other in others)
+    is_personal = is_command or any(other.has(Feature.FIRST, Feature.SECOND) for other in others)
+    return len(others) >= MIN_PROSE_CHUNK_COUNT and not is_personal
 
 
 def _is_simple_noun(chunk: Chunk) -> bool:

@@ -169,6 +169,12 @@ def _is_plural_by_class(chunk: Chunk) -> bool:
     return chunk.is_bare and is_in_class(chunk.head, "usually_plural") and not is_single
 
 
+def _is_second_conjunct(subject: Chunk) -> bool:
+    """mi ku el é amigu -> he and I are friends"""
+    first = subject.previous.previous
+    return subject.previous.head.english == "and" and first.is_nominal and first.previous.is_a(Category.BOUNDARY)
+
+
 def _has_plural_owner(chunk: Chunk) -> bool:
     return chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english in ("we", "they")
 
@@ -191,7 +197,7 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
         return True
     if governor.is_a(Category.COPULA):
         subject = governor.before
-        is_plural_subject = subject.is_subject and subject.is_plural
+        is_plural_subject = subject.is_subject and (subject.is_plural or _is_second_conjunct(subject))
         return chunk.head.has(Feature.PERSON) and is_plural_subject and not subject.has(Feature.POLITE)
     if (
         governor.is_a(Category.CONJUNCTION)

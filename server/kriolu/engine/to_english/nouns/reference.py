@@ -24,6 +24,7 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VE
 FEMALE_CUE = re.compile(
     "husband|boyfriend|pregnan|birth\\b|breastfe|C-section|miscarr|a baby|in labor|twin|maternity|^be due"
 )
+THING_PRONOUNS = frozenset({"everything", "all", "something", "anything", "nothing"})
 CAUSATIVE_VERBS = frozenset({"make", "let", "help", "tell", "order", "see"})
 
 
@@ -93,7 +94,7 @@ def _is_possessive_dative(pronoun: Chunk) -> bool:
         verb.before.head.english in BODY_NOUNS
         and verb.before.is_subject
         and not following.is_nominal
-        and verb.head.english != "tell"
+        and verb.head.english not in ("tell", "kill", "bother", "worry", "annoy", "fail", "betray", "let")
     )
     body_part = following.next if following.head.lemma in ("di", "na") and verb.head.english == "fall" else following
     is_body_part = body_part.is_a(Category.NOUN) and body_part.head.english in BODY_NOUNS
@@ -110,6 +111,7 @@ def _is_resumptive(pronoun: Chunk) -> bool:
     earlier = takewhile(lambda chunk: chunk is not opener, pronoun.iterate_backward())
     has_main_verb = any(chunk.is_a(Category.COPULA) and not chunk.before.is_a(Category.SUBJECT) for chunk in earlier)
     has_gap = (opener.is_a(Category.RELATIVE) or opener.head.english == "who") and not has_main_verb
+    has_gap &= not (opener.previous.head.english in THING_PRONOUNS and pronoun.previous.head.lemma == "pa")
     return has_gap and opener.after.is_subject and is_oblique and not opener.previous.is_a(Category.PREPOSITION)
 
 
@@ -153,7 +155,9 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
         chunk.head, "belonging", "clothing", "business", "money", "owned_noun"
     )
     is_personal |= chunk.head.english.endswith("land")
-    may_have_thing_owner = has_verb_before and not is_personal
+    subject = find_subject(chunk)
+    has_place_subject = subject is not None and is_in_class(subject.head, "territory")
+    may_have_thing_owner = has_verb_before and (has_place_subject or not is_personal)
     antecedents = [
         other
         for other in list_antecedents(chunk)

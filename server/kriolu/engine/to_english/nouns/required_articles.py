@@ -2,6 +2,7 @@
 
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.nouns.antecedents import find_subject
+from kriolu.engine.to_english.nouns.generic_subjects import is_generic_in_prose
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import PREPOSITIONS
@@ -38,7 +39,12 @@ def choose_required_article(chunk: Chunk) -> str | None:
         or _is_contrasted_subject(chunk)
     ):
         return "the"
-    if _is_measured_substance(chunk) or _is_label_complement(chunk) or _is_generic_mass_subject(chunk):
+    if (
+        is_generic_in_prose(chunk)
+        or _is_measured_substance(chunk)
+        or _is_label_complement(chunk)
+        or _is_generic_mass_subject(chunk)
+    ):
         return ""
     is_modified = bool(modifiers) or chunk.next.head.lemma in ("di", "ki")
     if head.english == "people" and not is_modified and chunk.after.has(Feature.IMPERFECTIVE):
@@ -117,7 +123,7 @@ def _is_identified(chunk: Chunk) -> bool:
             head, "abstract", "institution"
         )
     adjectives = {word.english for word in chunk.words if word is not head}
-    is_ranked = not adjectives.isdisjoint(RANKING_ADJECTIVES) and following.head.lemma in ("di", "ki")
+    is_ranked = not adjectives.isdisjoint(RANKING_ADJECTIVES) and following.head.lemma in ("di", "ki", "a")
     is_positioned = not adjectives.isdisjoint(POSITION_ADJECTIVES) and previous.head.english != "have"
     is_utility = previous.head.english in UTILITY_VERBS and head.english in ("water", "oil", "gas", "electricity")
     is_relative_object = (
