@@ -28,6 +28,7 @@ def choose_required_article(chunk: Chunk) -> str | None:
     head, previous = chunk.head, chunk.before
     modifiers = {word.english for word in chunk.words if word is not head}
     is_best = not modifiers.isdisjoint(("better", "worse")) and is_superlative(chunk)
+    is_best |= "more" in modifiers and chunk.next.head.lemma == "di" and is_superlative(chunk)
     if is_best or not modifiers.isdisjoint(UNIQUE_ADJECTIVES) or chunk.next.head.english == "where":
         return "the"
     if _is_known_supply(chunk) or _is_identified(chunk) or _is_specified_time(chunk):
