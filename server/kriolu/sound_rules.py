@@ -10,6 +10,13 @@ CACHE_SIZE = 4096
 VOWELS = "aeiouáéíóúâêôã"
 CONSONANT = "[bdfgjklmnprstvxzh]"
 ACCENTED_VOWEL = re.compile("[áéíóúâêôã]")
+SYLLABLE_NUCLEUS = re.compile(f"[{VOWELS}]+")
+FINAL_DIPHTHONG = re.compile("[aeou]i$")
+DROPPED_FINAL_VOWEL = re.compile(f"{CONSONANT}[ui]$")
+A_BEFORE_FINAL_U = re.compile(f"a(?={CONSONANT}+u$)")
+DJ_AFTER_VOWEL = re.compile("(?<=[aeoáéóêô])dj(?!i)")
+L_BEFORE_CONSONANT = re.compile(f"(?<=[{VOWELS}])l(?=[bdfgjkmnpstvxz])")
+FINAL_R = re.compile("[aeiou]r$")
 FINAL_VOWEL_ACCENTS = {"a": "á", "e": "ê", "i": "í", "o": "ô", "u": "ú"}
 # These words end in -on without deriving from Portuguese -ão.
 STABLE_ON_WORDS = frozenset({"bon", "son", "ton", "don", "kon", "baton", "bonbon", "maron", "kupon", "nailon"})
@@ -28,7 +35,7 @@ def derive_form(santiago_word: str, dialect: Dialect, *, is_verb: bool = False) 
 
 
 def _count_syllables(word: str) -> int:
-    return len(re.findall(f"[{VOWELS}]+", word.lower()))
+    return len(SYLLABLE_NUCLEUS.findall(word.lower()))
 
 
 def _derives_from_ao(word: str) -> bool:
@@ -40,33 +47,33 @@ def _derive_barlavento_word(word: str, *, is_verb: bool) -> str:
         return word
     if _derives_from_ao(word):
         word = word[:-2] + "ãu"
-    word = re.sub("^dj", "j", word)
+    word = word[1:] if word.startswith("dj") else word
     # Before the final vowel drops: the n of Líban, from Líbanu, stays a consonant.
-    word = re.sub("an$", "ã", word)
+    word = word[:-2] + "ã" if word.endswith("an") else word
     word = _stress_final_vowel(word) if is_verb else _drop_final_vowel(word)
-    return re.sub("(?<=[aeoáéóêô])dj(?!i)", "i", word)
+    return DJ_AFTER_VOWEL.sub("i", word)
 
 
 def _stress_final_vowel(verb: str) -> str:
-    if verb[-1] not in FINAL_VOWEL_ACCENTS or re.search("[aeou]i$", verb):
+    if verb[-1] not in FINAL_VOWEL_ACCENTS or FINAL_DIPHTHONG.search(verb):
         return verb
     return verb[:-1].translate(str.maketrans("áéíóúâêô", "aeiouaeo")) + FINAL_VOWEL_ACCENTS[verb[-1]]
 
 
 def _drop_final_vowel(word: str) -> str:
-    if not re.search(f"{CONSONANT}[ui]$", word):
+    if not DROPPED_FINAL_VOWEL.search(word):
         return word
     if word.endswith("u") and not ACCENTED_VOWEL.search(word):
-        word = re.sub(f"a(?={CONSONANT}+u$)", "ó", word)
+        word = A_BEFORE_FINAL_U.sub("ó", word)
     return word[:-1]
 
 
 def _derive_fogo_word(word: str) -> str:
-    word = re.sub(f"(?<=[{VOWELS}])l(?=[bdfgjkmnpstvxz])", "r", word)
+    word = L_BEFORE_CONSONANT.sub("r", word)
     if ACCENTED_VOWEL.search(word):
         return word
     if _derives_from_ao(word):
         return word[:-2] + "an"
-    if _count_syllables(word) > 1 and re.search("[aeiou]r$", word):
+    if FINAL_R.search(word) and _count_syllables(word) > 1:
         return word[:-2] + FINAL_VOWEL_ACCENTS[word[-2]]
     return word

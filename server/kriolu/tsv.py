@@ -6,6 +6,7 @@ import unicodedata
 from collections.abc import Container, Iterator, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from itertools import zip_longest
 from pathlib import Path
 from typing import TypeVar
 
@@ -70,7 +71,7 @@ def read_rows(path: Path, columns: Sequence[str]) -> Iterator[Row]:
     for line_number, cells in records:
         if len(cells) > len(header):
             raise DataError(path, line_number, f"row has {len(cells)} cells; expected at most {len(header)}")
-        yield Row(path, line_number, dict.fromkeys(header, "") | dict(zip(header, cells, strict=False)))
+        yield Row(path, line_number, dict(zip_longest(header, cells, fillvalue="")))
 
 
 def read_directory_rows(directory: Path, columns: Sequence[str]) -> Iterator[Row]:
@@ -84,7 +85,7 @@ def _read_records(path: Path) -> Iterator[tuple[int, list[str]]]:
     line_number = 1
     try:
         for record in reader:
-            if any("\t" in cell for cell in record):
+            if "\t" in "".join(record):
                 raise DataError(path, line_number, "a quoted cell contains a tab; check for an unclosed quotation mark")
             cells = [" ".join(cell.split()) for cell in record]
             while cells and not cells[-1]:

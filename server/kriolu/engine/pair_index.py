@@ -7,12 +7,12 @@ from functools import cache
 
 from kriolu.contracts import Language
 from kriolu.lexicon import Entry, Example
-from kriolu.ngrams import split_words
 from kriolu.sentence_pairs import load_sentence_pairs
+from kriolu.text import WORD, fold_text
 
 SUFFIXES = {
-    Language.ENGLISH: re.compile(r"(?<=\w{3})(?:ing|ed|es|e|s)$"),
-    Language.KRIOLU: re.compile(r"(?<=\w{2}[aeiou])(?:ba|du|s)$"),
+    Language.ENGLISH: re.compile(r"(?<=\w{3})(?:ing|ed|es|e|s)\b"),
+    Language.KRIOLU: re.compile(r"(?<=\w{2}[aeiou])(?:ba|du|s)\b"),
 }
 
 
@@ -47,5 +47,4 @@ def load_pair_index() -> PairIndex:
 
 
 def extract_stems(text: str, language: Language) -> set[str]:
-    suffix = SUFFIXES[language]
-    return {suffix.sub("", word) for word in split_words(text)}
+    return set(WORD.findall(SUFFIXES[language].sub("", fold_text(text))))
