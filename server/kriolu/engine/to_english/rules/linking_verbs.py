@@ -100,22 +100,6 @@ def _is_gradual(cursor: Cursor) -> bool:
     return has_fronted_predicate and has_comparison and cursor[1].is_a(Category.BOUNDARY)
 
 
-@define_rule(Category.VERB, lemmas=FIKA_LEMMAS | {"falta", "sobra", "resta"})
-def _convert_remainder(cursor: Cursor) -> Rewrite:
-    """fika so dôs ovu -> only two eggs are left"""
-    has_subject = any(word.is_a(Category.SUBJECT, Category.TONIC) for word in cursor.list_clause_before())
-    has_subject |= cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NOUN, Category.NAME) and not any(
-        word.is_a(Category.PREPOSITION) for word in cursor.list_clause_before()
-    )
-    end = cursor.skip(2, *SPECIFIERS, Category.NOUN, Category.ADJECTIVE)
-    is_duration = cursor[0].lemma in FIKA_LEMMAS and is_in_class(cursor[end - 1], "distance_unit")
-    if has_subject or cursor[1].english != "only" or end == 2 or is_duration or cursor[-1].is_a(Category.VERB):
-        return None
-    existential = replace(cursor[0], english="have", lemma="ten").add_features(Feature.STATIVE)
-    remainder = [existential, *cursor.list_words(1, end), Word(Category.FIXED, "left")]
-    return end, remainder
-
-
 @define_rule(Category.VERB, lemmas=FIKA_LEMMAS)
 def _convert_amount(cursor: Cursor) -> Rewrite:
     """ta fika mil skudu -> it comes to a thousand escudos; kantu ki fika? -> how much is left?"""
@@ -188,7 +172,6 @@ def _convert_deprivation(cursor: Cursor) -> Rewrite:
 
 
 LINKING_VERB_RULES = (
-    _convert_remainder,
     _convert_amount,
     _convert_retention,
     _convert_location,

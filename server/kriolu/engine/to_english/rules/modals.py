@@ -12,13 +12,12 @@ SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "c
 OPTIONAL_OBJECT_VERBS = frozenset({"eat", "drink", "pay", "study", "fish", "play"})
 
 
-@define_rule(Category.VERB)
+@define_rule(Category.VERB, lemmas={"konsigi"})
 def _convert_negated_minimum(cursor: Cursor) -> Rewrite:
-    """N ka pode nen anda -> I can't even walk"""
+    """N ka konsigi nen anda -> I couldn't even walk"""
     is_negated = cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NEGATION)
-    is_auxiliary = cursor[0].has(Feature.MODAL) or cursor[0].lemma in ("konsigi", "kre", "sabe")
     has_alternative = any(word.lemma == "nen" for word in cursor.words_after[1:])
-    if not (is_negated and is_auxiliary) or cursor[1].lemma != "nen" or not cursor[2].is_a(*VERBS) or has_alternative:
+    if not is_negated or cursor[1].lemma != "nen" or not cursor[2].is_a(*VERBS) or has_alternative:
         return None
     return 2, [convert_word(cursor[1], Category.ADVERB, "even", Feature.PREVERBAL), cursor[0]]
 
@@ -57,7 +56,7 @@ def _convert_probability(cursor: Cursor) -> Rewrite:
     is_state = verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE) or verb.lemma.startswith(("sta ", "tene"))
     is_state |= verb.english in ("cost", "know", "weigh") or (verb.lemma == "ten" and cursor[2].is_a(Category.NUMBER))
     is_state |= verb.lemma == "ser" and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
-    is_state |= verb.lemma == "ser" and cursor[2].lemma == "di"
+    is_state |= (verb.lemma == "ser" and cursor[2].lemma == "di") or verb.english.startswith("be from")
     is_state |= verb.english == "have" and cursor[2].is_a(Category.PARTICIPLE) and not cursor[-1].has(Feature.SECOND)
     is_state |= is_in_class(verb, "involuntary_verb") and verb.english not in ("rain", "need", "hurt", "be late")
     is_state |= verb.english == "have" and cursor[2].lemma.endswith("du") and not cursor[-1].has(Feature.SECOND)

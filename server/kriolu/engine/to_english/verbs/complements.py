@@ -97,10 +97,10 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
         return VerbForm.INFINITIVE
     if is_parent_main and parent.head.english in MOTION_VERBS and not verb.before.is_a(Category.SUBJECT):
         return VerbForm.INFINITIVE
-    is_escort = parent.head.lemma in ("leba", "traze") and verb.before.is_a(Category.OBJECT)
-    if is_escort and verb.head.english == "know":
+    is_caused_motion = parent.head.lemma in ("leba", "traze") and verb.before.is_a(Category.OBJECT)
+    if is_caused_motion and verb.head.english == "know":
         verb.set_english("meet" if verb.next.head.has(Feature.PERSON) else "see")
-    if is_escort or (parent.head.english in ("cost", "take") and not parent.before.is_nominal):
+    if is_caused_motion or (parent.head.english in ("cost", "take") and not parent.before.is_nominal):
         return VerbForm.INFINITIVE
     if parent.head.english in BARE_OBJECT_VERBS:
         return VerbForm.BASE

@@ -4,13 +4,13 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.verbs.clause_tests import is_state
 from kriolu.engine.to_english.verbs.future_cues import (
     has_future_context,
     has_pronoun_subject,
     is_future_state,
     is_repetition,
     is_single_event,
-    is_state,
 )
 from kriolu.engine.to_english.verbs.habit_cues import is_habit, is_present_attitude
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
@@ -61,7 +61,7 @@ def _is_consequence(clause: Clause) -> bool:
     is_dated = any(word.english == "tomorrow" for word in list_clause_words(parent))
     is_decision = parent.verb.has(Feature.PROGRESSIVE) or parent.verb.head.english.endswith(" mind")
     is_decision &= clause.subject is not None and clause.subject.head.has(Feature.FIRST)
-    is_decision &= is_in_class(clause.verb.head, "promised_verb") or clause.verb.head.english == "sell"
+    is_decision &= is_in_class(clause.verb.head, "promised_verb") or is_in_class(clause.verb.head, "decided_verb")
     return clause.opener.english in (",", "so") and (is_dated or is_decision)
 
 

@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.verbs.clause_tests import PRESENT_VERBS, is_indirect_question, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS
@@ -14,8 +15,6 @@ from kriolu.engine.to_english.words import Category, Feature
 EVENT_VERBS = SEMANTIC_CLASSES["event_verb"]
 # With a first-person subject, any verb but these announces an intention.
 ROUTINE_VERBS = SEMANTIC_CLASSES["routine_verb"]
-# The bare forms of these are present tense even where the lexicon does not mark them as stative.
-PRESENT_VERBS = SEMANTIC_CLASSES["present_verb"]
 FEELING_VERBS = SEMANTIC_CLASSES["feeling_verb"]
 # Negated, with a subject other than the speaker, these describe a habit.
 HABITUAL_REFUSALS = frozenset({"pay", "give", "call", "help", "answer", "send", "tell", "lend", "ask", "explain"})
@@ -35,8 +34,6 @@ REACTION_VERBS = frozenset(
     }
 )
 PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear", "be sure", "bet", "seem", "guarantee", "decide"})
-# English has no progressive or "used to" form of these.
-STATE_VERBS = SEMANTIC_CLASSES["nonprogressive_verb"]
 
 
 def is_repetition(clause: Clause) -> bool:
@@ -158,29 +155,6 @@ def is_single_event(clause: Clause) -> bool:
     is_intention = not is_routine and not verb.find_word(Category.NEGATION) and verb.head.english not in PRESENT_VERBS
     is_likely = is_speaker and (is_offer or is_intention)
     return is_likely and not verb.has(Feature.STATIVE) and not is_state(clause)
-
-
-def is_state(clause: Clause) -> bool:
-    english = clause.verb.head.english
-    return (
-        english in STATE_VERBS
-        or english.startswith(("smell of", "taste of"))
-        or (english.startswith("be ") and english != "be born")
-        or (clause.verb.head.lemma.startswith("parse") and english.startswith("look"))
-    )
-
-
-def is_indirect_question(clause: Clause) -> bool:
-    parent = clause.parent
-    if parent is not None and parent.opener.has(Feature.CONDITIONAL) and _is_alternative(clause):
-        return is_indirect_question(parent)
-    is_reporting = parent is not None and parent.verb.head.english in ("know", "ask", "see", "wonder")
-    return is_reporting and clause.opener.has(Feature.CONDITIONAL)
-
-
-def _is_alternative(clause: Clause) -> bool:
-    """si N ta bai ô si N ta fika -> if I will go or if I will stay"""
-    return clause.subject is not None and clause.subject.previous.previous.head.english == "or"
 
 
 def _names_date(clause: Clause) -> bool:

@@ -53,7 +53,7 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_local_custom = clause.subject is not None and (
         clause.subject.previous.head.english == "here"
         or (clause.subject.previous.head.english == "there" and _describes_place(clause))
-        or (clause.subject.previous.head.english == "now" and _is_third_person(clause.subject))
+        or (clause.subject.previous.head.english == "now" and _is_third_person_human(clause.subject))
     )
     is_disposition = clause.verb.head.english.startswith(DISPOSITION_VERBS) and not (
         clause.verb.next.head.has(Feature.SECOND) and clause.verb.head.english == "share"
@@ -81,7 +81,7 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     )
 
 
-def _is_third_person(subject: Chunk) -> bool:
+def _is_third_person_human(subject: Chunk) -> bool:
     is_person_noun = subject.is_a(Category.NOUN, Category.NAME) and subject.head.has(Feature.PERSON)
     return is_person_noun or subject.head.english in ("he", "she", "they")
 

@@ -6,7 +6,7 @@ from itertools import takewhile
 
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
-from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature, Word
 
 POLARITY_FORMS = {
     "nothing": "anything",
@@ -40,24 +40,34 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
     for clause in clauses:
         verb = clause.verb
         if verb.find_word(Category.NEGATION) and _is_negative_existential(clause):
-            verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
-            if not verb.after.has(Feature.NEGATIVE):
-                determiner = "no more" if verb.has(Feature.PERFECT) else "no"
-                verb.after.words.insert(0, Word(Category.DETERMINER, determiner, source="ka"))
-            verb.words = [word for word in verb.words if not word.has(Feature.PERFECT)]
+            _negate_existential(verb)
         elif verb.find_word(Category.NEGATION):
             _use_polarity_forms(verb.next if clause.subject is verb.next else verb)
             if _has_negative_word_before_verb(clause):
                 verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
-            elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(
-                Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE
-            ):
+            elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(*ONGOING_FEATURES):
                 _use_no_longer(verb)
         elif verb.has(Feature.NEGATIVE) or (clause.subject and clause.subject.has(Feature.NEGATIVE)):
             _use_polarity_forms(verb)
     for chunk in chunks:
         if chunk.head.english == "without":
             _use_polarity_forms(chunk)
+
+
+def _negate_existential(verb: Chunk) -> None:
+    """dja ka ten agu -> there is no more water; dja ka ten nada -> there is no longer anything"""
+    complement = verb.after
+    if complement.has(Feature.NEGATIVE) and verb.has(Feature.PERFECT):
+        _use_polarity_forms(verb)
+        _use_no_longer(verb)
+        return
+    if not complement.has(Feature.NEGATIVE):
+        determiner = "no more" if verb.has(Feature.PERFECT) else "no"
+        complement.words.insert(0, Word(Category.DETERMINER, determiner, source="ka"))
+    verb.words = [word for word in verb.words if not word.has(Feature.PERFECT) and not word.is_a(Category.NEGATION)]
+    for chunk in takewhile(lambda chunk: not chunk.is_a(*SCOPE_ENDS), complement.iterate_forward()):
+        if chunk.has(Feature.NEGATIVE) or chunk.head.english in NEGATIVE_WORDS:
+            _use_polarity_forms(chunk.previous)
 
 
 def _use_no_longer(verb: Chunk) -> None:

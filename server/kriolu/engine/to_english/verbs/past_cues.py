@@ -4,18 +4,20 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question
 from kriolu.engine.to_english.verbs.complements import VerbForm
-from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS, is_indirect_question
+from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
 
 BELIEF_VERBS = ("pensa", "finji", "sunha", "imajina")
 PRESENT_ADVERBS = frozenset({"now", "still", "today", "yet", "anymore", "no longer", "already", "always"})
+HYPOTHESIS_OBJECTS = frozenset({"everything", "same"})
 HYPOTHESIS_WORDS = frozenset({"anything", "any", "maybe", "otherwise", "gladly"})
 
 
 def is_completed(clause: Clause) -> bool:
-    is_unmarked = not clause.verb.has(Feature.STATIVE, Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.FUTURE)
+    is_unmarked = not clause.verb.has(*ONGOING_FEATURES, Feature.FUTURE)
     return clause.form is VerbForm.FINITE and (is_unmarked or clause.verb.has(Feature.PAST))
 
 
@@ -40,9 +42,13 @@ def is_past_belief(clause: Clause) -> bool:
     return (parent.verb.head.lemma.startswith(BELIEF_VERBS) or is_past_knowledge) and is_completed(parent)
 
 
+def _has_completed_time_clause(clauses: Sequence[Clause]) -> bool:
+    return any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses)
+
+
 def precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """kantu N txiga, dja el bai -> when I arrived, he had already gone"""
-    return clause.is_main and any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses)
+    return clause.is_main and _has_completed_time_clause(clauses)
 
 
 def is_background_action(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -107,7 +113,7 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
     if english == "know" and clause.opener.english == "how":
         return any(other.parent is clause and other.verb.has(Feature.PAST) for other in clauses)
-    if english == "know" and any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses):
+    if english == "know" and _has_completed_time_clause(clauses):
         return clause.is_main and verb.head.lemma == "konxe"
     if verb.head.english.startswith("be enough") and verb.head.lemma.startswith("txiga"):
         return verb.find_word(Category.NEGATION) is not None
@@ -172,7 +178,7 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if clause.is_main and any(other.opener.has(Feature.CONDITIONAL) for other in clauses):
         return True
     is_wish = verb.after.is_a(*VERBS, Category.PREPOSITION)
-    is_wish |= not verb.after.head.source and verb.after.after.after.head.english == "but"
+    is_wish |= not verb.after.head.source and any(chunk.head.english == "but" for chunk in verb.iterate_forward())
     is_wish &= verb.head.english in ("like", "love", "prefer")
     if is_wish or clause.opener.is_a(Category.COMPLEMENTIZER):
         return True
@@ -190,17 +196,19 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
         for chunk in chunks
     )
     has_supposition |= verb.head.english in ("want", "cost") and verb.after.is_a(*VERBS)
-    is_sacrifice = verb.next.head.english == "everything" and verb.next.next.head.lemma == "pa"
     is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser"))
-    is_dilemma = clause.opener.english == "what" and clause.parent is not None
-    is_dilemma &= clause.parent is not None and clause.parent.verb.find_word(Category.NEGATION) is not None
-    has_hypothesis_word = any(word.english in HYPOTHESIS_WORDS for word in list_clause_words(clause))
-    is_free_choice = has_hypothesis_word and not verb.find_word(Category.NEGATION)
-    is_sacrifice |= verb.head.english.startswith("do") and any(
-        "same" in word.english.split() for word in (verb.head, *verb.next.words)
+    is_embedded_deliberation = clause.opener.english == "what" and clause.parent is not None
+    is_embedded_deliberation &= (
+        clause.parent is not None and clause.parent.verb.find_word(Category.NEGATION) is not None
     )
+    has_hypothesis_word = any(word.english in HYPOTHESIS_WORDS for word in list_clause_words(clause))
+    has_hypothesis_word |= any(
+        is_in_class(verb.head, "hypothetical_action_verb") and not HYPOTHESIS_OBJECTS.isdisjoint(word.english.split())
+        for word in (verb.head, *verb.next.words)
+    )
+    is_free_choice = has_hypothesis_word and not verb.find_word(Category.NEGATION)
     has_supposition |= _has_present_obstacle(clause, clauses) or _is_disavowal(clause)
-    return has_supposition or is_sacrifice or is_feeling or is_dilemma or is_free_choice
+    return has_supposition or is_feeling or is_embedded_deliberation or is_free_choice
 
 
 def _is_disavowal(clause: Clause) -> bool:
@@ -213,7 +221,7 @@ def _is_disavowal(clause: Clause) -> bool:
     return verb.find_word(Category.NEGATION) is not None and (is_emphatic or is_deed)
 
 
-def is_past_rescue(clause: Clause) -> bool:
+def is_counterfactual_result(clause: Clause) -> bool:
     """si ka éra bo, N ta moreba -> if it weren't for you, I would have died; for a hypothetical clause"""
     parent = clause.parent
     has_cause = any(

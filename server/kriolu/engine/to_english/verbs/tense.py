@@ -3,18 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.verbs.clause_tests import PRESENT_VERBS, STATE_VERBS, is_indirect_question, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.future_choice import is_future, is_planned_motion
-from kriolu.engine.to_english.verbs.future_cues import (
-    PRESENT_VERBS,
-    ROUTINE_VERBS,
-    STATE_VERBS,
-    has_future_context,
-    is_indirect_question,
-    is_repetition,
-    is_state,
-)
+from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS, has_future_context, is_repetition
 from kriolu.engine.to_english.verbs.mood_cues import (
     continues_command,
     has_generic_subject,
@@ -27,6 +21,7 @@ from kriolu.engine.to_english.verbs.past_cues import (
     has_past_frame,
     is_background_action,
     is_completed,
+    is_counterfactual_result,
     is_experience,
     is_first_occurrence,
     is_hypothetical,
@@ -36,7 +31,6 @@ from kriolu.engine.to_english.verbs.past_cues import (
     is_past_cleft,
     is_past_counterfactual,
     is_past_intention,
-    is_past_rescue,
     is_prospective,
     precedes_past_event,
 )
@@ -68,7 +62,6 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb = clause.verb
     is_past = verb.has(Feature.PAST) or is_past_belief(clause)
     is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
-    is_stative |= verb.head.english == "owe"
     is_past |= is_background_action(clause, clauses)
     is_starting_point = clause.opener.lemma.startswith("desdi") and not verb.has(
         Feature.IMPERFECTIVE, Feature.PROGRESSIVE
@@ -186,7 +179,7 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
         return Tense(is_past=True)
     if is_hypothetical(clause, clauses):
         is_current = any(word.english in ("now", "today", "like this") for word in list_clause_words(clause))
-        is_unrealized = any(map(is_past_counterfactual, clauses)) or is_past_rescue(clause)
+        is_unrealized = any(map(is_past_counterfactual, clauses)) or is_counterfactual_result(clause)
         return Tense(modal="would", is_perfect=is_unrealized and not is_current)
     if clause.verb.has(Feature.PERFECT) and not is_state(clause) and not clause.verb.find_word(Category.NEGATION):
         return Tense(is_past=True, is_progressive=clause.verb.head.english in ("work", "study", "live", "sleep"))
@@ -258,7 +251,9 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
         has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
         is_pending = clause.opener.has(Feature.CONDITIONAL)
-        is_pending |= any(other.verb.has(Feature.FUTURE) or other.verb.head.english == "postpone" for other in clauses)
+        is_pending |= any(
+            other.verb.has(Feature.FUTURE) or is_in_class(other.verb.head, "deferring_verb") for other in clauses
+        )
         is_pending |= clause.parent is not None and clause.parent.form is VerbForm.IMPERATIVE
         return Tense(is_past=has_past_main_clause and not is_pending)
     if is_performative(clause) or continues_command(clause):

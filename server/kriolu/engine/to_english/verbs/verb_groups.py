@@ -9,6 +9,7 @@ from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind, is_possession_verb
+from kriolu.engine.to_english.verbs.clause_tests import is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.conjugation import (
     Agreement,
@@ -18,31 +19,14 @@ from kriolu.engine.to_english.verbs.conjugation import (
     inflect_finite_verb,
 )
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
-from kriolu.engine.to_english.verbs.future_cues import is_state
+from kriolu.engine.to_english.verbs.particles import CAUSED_STATES, adjust_object_preposition, move_particle
 from kriolu.engine.to_english.verbs.tense import choose_tense
 from kriolu.engine.to_english.verbs.time_cues import list_clause_words
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
-PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
-OBJECT_PREPOSITIONS = {
-    **dict.fromkeys(("listen", "belong", "reply", "lie", "talk", "happen", "give birth", "apologize", "respond"), "to"),
-    **dict.fromkeys(("wait", "yearn", "long", "pray", "be enough"), "for"),
-    **dict.fromkeys(("look", "laugh", "stare", "shout", "yell"), "at"),
-    **dict.fromkeys(("knock", "depend", "operate", "step"), "on"),
-}
 # "come get" is English only in its base form.
 MOTION_SERIAL = re.compile(r"^(come|go) (?=(?:pick|get|see|visit|fetch)\b)")
-CAUSED_STATES = frozenset({"get worse", "get angry", "get tired", "get sick", "get nervous", "get sad"})
-SPLIT_VERBS = CAUSED_STATES | frozenset(
-    {"let know", "let go", "put to bed", "put to sleep", "take home", "keep company", "set free"}
-)
-STRANDABLE_PREPOSITIONS = frozenset({"for", "at", "of", "with", "about"})
-INSEPARABLE_VERBS = frozenset(
-    {"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step", "operate", "knock"}
-    | {"cheat"}
-)
 APPROXIMATORS = frozenset({"more than", "less than", "fewer than", "about", "around", "over"})
 FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "do", "has": "have", "have": "have"}
 
@@ -76,9 +60,9 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
     adverbs = [
         word.create_unit("ever" if _follows_superlative(word, clause) else None)
         for word in verb.words
-        if _is_spoken_adverb(word, clause)
+        if _is_rendered_adverb(word, clause)
     ]
-    main_verb = verb.head.create_unit(_move_particle(verb, _fit_preposition(clause, rest)))
+    main_verb = verb.head.create_unit(move_particle(verb, adjust_object_preposition(clause, rest)))
     conjunction = [OutputUnit("and")] if clause.is_serial else []
     if (
         clause.is_inverted
@@ -227,11 +211,11 @@ def _is_existential(clause: Clause) -> bool:
     return subject_kind is SubjectKind.EXISTENTIAL and is_possession_verb(clause.verb)
 
 
-def _is_spoken_adverb(word: Word, clause: Clause) -> bool:
+def _is_rendered_adverb(word: Word, clause: Clause) -> bool:
     """The perfect tense alone translates "dja" before a dynamic verb."""
     if word.is_a(Category.MARKER) and word.has(Feature.PERFECT):
         is_redundant = any(each.english in ("finally", "again") for each in list_clause_words(clause))
-        is_redundant |= clause.verb.head.english == "disappear"
+        is_redundant |= is_in_class(clause.verb.head, "vanishing_verb")
         return bool(word.english) and not (
             clause.verb.find_word(Category.NEGATION) or clause.is_inverted or is_redundant
         )
@@ -244,41 +228,3 @@ def _follows_superlative(word: Word, clause: Clause) -> bool:
         return False
     earlier_words = (each for chunk in clause.verb.iterate_backward() for each in chunk.words)
     return any(each.has(Feature.COMPARATIVE) or each.english in ("more", "most") for each in earlier_words)
-
-
-def _fit_preposition(clause: Clause, text: str) -> str:
-    """Add the preposition that the English verb needs before an object, or drop one that has no object."""
-    verb, english = clause.verb, clause.verb.head.english
-    if english == "seem" and verb.next.is_a(Category.NOUN, Category.PRONOUN) and not verb.next.is_subject:
-        return f"{text} like"
-    has_object = verb.next.is_nominal or (verb.next.head.english == "what" and english != "look")
-    if english in OBJECT_PREPOSITIONS and has_object and not verb.next.is_subject and text:
-        return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
-    if english in ("stand", "bear", "afford") and verb.before.head.english == "can" and not verb.after.is_nominal:
-        return f"{text} it" if verb.after.is_a(Category.BOUNDARY) and verb.head.lemma != "sakedu" else text
-    has_gap = clause.is_inverted or any(
-        chunk.find_word(Category.QUESTION) or (chunk.is_a(Category.RELATIVE) and chunk.previous.is_nominal)
-        for chunk in verb.iterate_backward()
-    )
-    lacks_object = (
-        verb.after.is_a(Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR) and not verb.after.is_hidden
-    ) or verb.next.head.english in ("everywhere", "anywhere")
-    stem, _, last_word = text.rpartition(" ")
-    is_preposition = last_word in STRANDABLE_PREPOSITIONS or english in ("talk to", "speak to", "listen to")
-    is_stranded = is_preposition and lacks_object and not has_gap
-    return stem if stem and is_stranded and not verb.head.has(Feature.PASSIVE) else text
-
-
-def _move_particle(verb: Chunk, text: str) -> str:
-    """Return `text` without a particle that has to follow the object pronoun, as in "pick him up"."""
-    stem, _, particle = text.rpartition(" ")
-    if verb.head.english in SPLIT_VERBS:
-        particle = verb.head.english.partition(" ")[2]
-        stem = text.removesuffix(particle).strip()
-    is_separable = particle in PARTICLES and verb.head.english.partition(" ")[0] not in INSEPARABLE_VERBS
-    is_separable &= verb.head.english.count(" ") == 1
-    is_causative = verb.head.english in SPLIT_VERBS and verb.next.is_nominal
-    if stem and (is_causative or (is_separable and verb.next.is_a(Category.OBJECT, Category.TONIC))):
-        verb.next.units.append(OutputUnit(particle))
-        return stem
-    return text
