@@ -11,7 +11,8 @@ from kriolu.engine.to_english.analysis.vocabulary import list_grammar_words
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.senses.collocations import CONTENT_CATEGORIES, CollocationIndex
-from kriolu.engine.to_english.senses.frames import Frame, list_frames
+from kriolu.engine.to_english.senses.context import WordContext
+from kriolu.engine.to_english.senses.frames import Frame
 from kriolu.engine.to_english.senses.sense_rules import SenseRules
 from kriolu.engine.to_english.verbs.future_statistics import find_eventive_verbs
 from kriolu.engine.to_english.words import (
@@ -57,26 +58,28 @@ class SenseChooser:
             self._default_senses[key].append(DefaultSense(frames, row.get_required("english"), features))
 
     def choose_senses(self, words: Sequence[Word]) -> list[Word]:
+        contexts = [WordContext(Cursor(words, index)) for index in range(len(words))]
         chosen_words = [
-            self._choose_sense(words, index) if word.is_a(*CONTENT_CATEGORIES) and word.entry else word
-            for index, word in enumerate(words)
+            self._choose_sense(context) if word.is_a(*CONTENT_CATEGORIES) and word.entry else word
+            for word, context in zip(words, contexts, strict=True)
         ]
-        return self._rules.override_senses(words, chosen_words)
+        return self._rules.override_senses(contexts, chosen_words)
 
-    def _choose_sense(self, words: Sequence[Word], index: int) -> Word:
+    def _choose_sense(self, context: WordContext) -> Word:
         """A listed default precedes the scores. Examples of a collocation can overrule the weaker choices."""
-        word, frames = words[index], list_frames(words, index)
-        word = _drop_unfit_senses(word, frames)
+        words, index = context.cursor.words, context.cursor.index
+        word = _drop_unfit_senses(words[index], context)
         defaults = self._list_default_senses(word)
-        framed = next((sense for sense in defaults if sense.frames & frames), None)
+        framed = next((sense for sense in defaults if sense.frames and sense.frames & context.frames), None)
         default = framed or next((sense for sense in defaults if not sense.frames), None)
         best = self._find_sense(word, default.english) if default else self._choose_by_scores(word, words, index)
-        is_final = bool(framed and framed.frames & frames != {Frame.OBJECT}) or (default and not word.is_a(*VERBS))
+        has_specific_frame = framed is not None and framed.frames & context.frames != {Frame.OBJECT}
+        is_final = has_specific_frame or (default and not word.is_a(*VERBS))
         if word.alternatives and not is_final:
             unfit = {sense.english for sense in defaults if sense.frames}
             unfit -= {sense.english for sense in defaults if not sense.frames}
             candidates = [sense for sense in (word, *word.alternatives) if sense.english not in unfit]
-            best = self._collocations.choose_sense(best, candidates, Cursor(words, index))
+            best = self._collocations.choose_sense(best, candidates, context.cursor)
         features = [feature for sense in defaults if sense.english == best.english for feature in sense.features]
         return best.add_features(*features, *([Feature.EVENTIVE] if best.lemma in self._eventive_verbs else []))
 
@@ -87,6 +90,8 @@ class SenseChooser:
         return next((self._default_senses[key] for key in keys if key in self._default_senses), [])
 
     def _choose_by_scores(self, word: Word, words: Sequence[Word], index: int) -> Word:
+        if not word.alternatives:
+            return word
         candidates = [word, *word.alternatives]
         scored = [(other.score + self._score_neighbors(other, words, index), other) for other in candidates]
         scored.sort(key=lambda pair: -pair[0])
@@ -123,14 +128,17 @@ class SenseChooser:
         return ASSOCIATION_WEIGHT * max((self._english_model.score_association(*pair) for pair in pairs), default=0)
 
 
-def _drop_unfit_senses(word: Word, frames: set[Frame]) -> Word:
+def _drop_unfit_senses(word: Word, context: WordContext) -> Word:
     """A verb with an object is not "get lost", a person keeps its gender, and "ten" and "pode" keep their sense."""
+    if not word.alternatives:
+        return word
     if word.lemma in GRAMMATICAL_VERBS:
         return replace(word, alternatives=())
     if word.has(Feature.PERSON):
         senses = [other for other in word.alternatives if other.has(Feature.FEMALE) == word.has(Feature.FEMALE)]
         return replace(word, alternatives=tuple(senses))
-    if Frame.OBJECT not in frames:
-        return word
     senses = [sense for sense in (word, *word.alternatives) if not INTRANSITIVE_PHRASE.fullmatch(sense.english)]
-    return replace(senses[0], alternatives=tuple(senses[1:])) if senses else word
+    has_intransitive_sense = len(senses) <= len(word.alternatives)
+    if senses and has_intransitive_sense and Frame.OBJECT in context.frames:
+        return replace(senses[0], alternatives=tuple(senses[1:]))
+    return word

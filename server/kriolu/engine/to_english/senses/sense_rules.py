@@ -8,16 +8,15 @@ from kriolu.engine.to_english.analysis.normalization import restore_verb_vowel
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import convert_word, merge_sources
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.senses.frames import Frame, list_frames
-from kriolu.engine.to_english.senses.relations import Relation, list_related_words
+from kriolu.engine.to_english.senses.context import WordContext
+from kriolu.engine.to_english.senses.frames import Frame
+from kriolu.engine.to_english.senses.relations import Relation
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word, read_grammar_rows
 from kriolu.text import fold_text
 from kriolu.tsv import Row
 
 COLUMNS = ("kriolu", "category", "relation", "words", "english", "features", "english_category")
 CONDITION_SEPARATOR = " & "
-# A related word also counts in its other senses, down to this far below its best score.
-MAX_SCORE_GAP = 2.5
 SENSE_FEATURES = frozenset({Feature.STATIVE, Feature.MASS, Feature.MODAL})
 GRAMMATICAL_CLASSES: dict[str, Callable[[Word], bool]] = {
     "@person": lambda word: word.has(Feature.PERSON, Feature.FIRST, Feature.SECOND),
@@ -37,10 +36,9 @@ class WordCondition:
     words: frozenset[str]
     class_tests: tuple[Callable[[Word], bool], ...]
 
-    def is_met(self, cursor: Cursor) -> bool:
-        return any(
-            any(test(word) for test in self.class_tests) or not self.words.isdisjoint(_list_likely_senses(word))
-            for word in list_related_words(cursor, self.relation)
+    def is_met(self, context: WordContext) -> bool:
+        return not self.words.isdisjoint(context.get_related_senses(self.relation)) or any(
+            test(word) for test in self.class_tests for word in context.get_related_words(self.relation)
         )
 
 
@@ -48,8 +46,8 @@ class WordCondition:
 class FrameCondition:
     frames: frozenset[Frame]
 
-    def is_met(self, cursor: Cursor) -> bool:
-        return not self.frames.isdisjoint(list_frames(cursor.words, cursor.index))
+    def is_met(self, context: WordContext) -> bool:
+        return not self.frames.isdisjoint(context.frames)
 
 
 @dataclass(frozen=True, slots=True)
@@ -62,8 +60,8 @@ class SenseRule:
     features: tuple[Feature, ...]
     english_category: Category | None  # Set when `english` is another part of speech than `category`.
 
-    def is_met(self, cursor: Cursor) -> bool:
-        return all(condition.is_met(cursor) for condition in self.conditions)
+    def is_met(self, context: WordContext) -> bool:
+        return all(condition.is_met(context) for condition in self.conditions)
 
 
 class SenseRules:
@@ -76,32 +74,32 @@ class SenseRules:
             for lemma in row.get_list("kriolu"):
                 self._rules[lemma, rule.category].append(rule)
 
-    def override_senses(self, tagged_words: Sequence[Word], chosen_words: Sequence[Word]) -> list[Word]:
-        """Return `chosen_words` with the senses that the rules find for the parallel `tagged_words`."""
+    def override_senses(self, contexts: Sequence[WordContext], chosen_words: Sequence[Word]) -> list[Word]:
+        """Return `chosen_words` with the senses that the rules find for the parallel `contexts`."""
         result: list[Word] = []
         index = 0
-        while index < len(tagged_words):
-            word, chosen = tagged_words[index], chosen_words[index]
-            if rule := self._find_prepositional_rule(tagged_words, index):
+        while index < len(contexts):
+            cursor, chosen = contexts[index].cursor, chosen_words[index]
+            if rule := self._find_prepositional_rule(cursor):
                 index += 1
-                chosen = merge_sources(chosen, tagged_words[index]).add_features(Feature.IDIOMATIC)
+                chosen = merge_sources(chosen, cursor[1]).add_features(Feature.IDIOMATIC)
             else:
-                rule = self._find_rule(Cursor(tagged_words, index))
-            result.append(_apply_rule(rule, chosen, word.alternatives) if rule else chosen)
+                rule = self._find_rule(contexts[index])
+            result.append(_apply_rule(rule, chosen, cursor[0].alternatives) if rule else chosen)
             index += 1
         return result
 
-    def _find_prepositional_rule(self, words: Sequence[Word], index: int) -> SenseRule | None:
-        cursor = Cursor(words, index)
+    def _find_prepositional_rule(self, cursor: Cursor) -> SenseRule | None:
         if not cursor[1].is_a(Category.PREPOSITION):
             return None
         lemma = f"{cursor[0].lemma} {cursor[1].lemma}"
         phrase = replace(cursor[0], source=lemma, lemma=lemma)
-        return self._find_rule(Cursor([*words[:index], phrase, *words[index + 2 :]], index))
+        words = [*cursor.words[: cursor.index], phrase, *cursor.words[cursor.index + 2 :]]
+        return self._find_rule(WordContext(Cursor(words, cursor.index)))
 
-    def _find_rule(self, cursor: Cursor) -> SenseRule | None:
+    def _find_rule(self, context: WordContext) -> SenseRule | None:
         """The rules of the typed form precede those of the lemma, which can be a synonym: "baxa" for "dixi"."""
-        word = cursor[0]
+        word = context.cursor[0]
         if word.has(Feature.CAPITALIZED):
             return None
         typed_form, lemma = fold_text(restore_verb_vowel(word.source)), word.lemma.partition(" {")[0]
@@ -109,7 +107,7 @@ class SenseRules:
         category = Category.VERB if is_participle else word.category
         rules = self._rules.get((typed_form, category)) or self._rules.get((lemma, category), [])
         adjective_rules = self._rules.get((typed_form, Category.ADJECTIVE), []) if is_participle else []
-        return next((rule for rule in (*adjective_rules, *rules) if rule.is_met(cursor)), None)
+        return next((rule for rule in (*adjective_rules, *rules) if rule.is_met(context)), None)
 
 
 def _parse_rule(row: Row) -> SenseRule:
@@ -143,15 +141,6 @@ def _parse_condition(relation: str, items: Sequence[str]) -> WordCondition | Fra
         else:
             raise ValueError(f"column 'words' has the undefined class {item!r}")
     return WordCondition(Relation(relation), frozenset(words), tuple(class_tests))
-
-
-def _list_likely_senses(word: Word) -> list[str]:
-    """A compound such as "test results" also counts as its singular head, and a clause idiom as its words."""
-    senses = [sense.english for sense in (word, *word.alternatives) if sense.score >= word.score - MAX_SCORE_GAP]
-    if word.is_a(Category.PHRASE):
-        return word.english.split()
-    is_compound = word.is_a(Category.NOUN) and " " in word.english
-    return [*senses, word.english.rpartition(" ")[2].removesuffix("s")] if is_compound else senses
 
 
 def _apply_rule(rule: SenseRule, word: Word, alternatives: Sequence[Word]) -> Word:

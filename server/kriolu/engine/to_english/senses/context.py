@@ -1,0 +1,42 @@
+"""The frames and related words of one word, each computed on first use."""
+
+from functools import cached_property
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.senses.frames import Frame, list_frames
+from kriolu.engine.to_english.senses.relations import Relation, list_related_words
+from kriolu.engine.to_english.words import Category, Word
+
+# A related word also counts in its other senses, down to this far below its best score.
+MAX_SCORE_GAP = 2.5
+
+
+class WordContext:
+    def __init__(self, cursor: Cursor) -> None:
+        self.cursor = cursor
+        self._words_by_relation: dict[Relation, list[Word]] = {}
+        self._senses_by_relation: dict[Relation, set[str]] = {}
+
+    @cached_property
+    def frames(self) -> set[Frame]:
+        return list_frames(self.cursor.words, self.cursor.index)
+
+    def get_related_words(self, relation: Relation) -> list[Word]:
+        if relation not in self._words_by_relation:
+            self._words_by_relation[relation] = list_related_words(self.cursor, relation)
+        return self._words_by_relation[relation]
+
+    def get_related_senses(self, relation: Relation) -> set[str]:
+        if relation not in self._senses_by_relation:
+            words = self.get_related_words(relation)
+            self._senses_by_relation[relation] = {sense for word in words for sense in _list_likely_senses(word)}
+        return self._senses_by_relation[relation]
+
+
+def _list_likely_senses(word: Word) -> list[str]:
+    """A compound such as "test results" also counts as its singular head, and a clause idiom as its words."""
+    senses = [sense.english for sense in (word, *word.alternatives) if sense.score >= word.score - MAX_SCORE_GAP]
+    if word.is_a(Category.PHRASE):
+        return word.english.split()
+    is_compound = word.is_a(Category.NOUN) and " " in word.english
+    return [*senses, word.english.rpartition(" ")[2].removesuffix("s")] if is_compound else senses
