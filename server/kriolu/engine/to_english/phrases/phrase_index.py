@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from functools import lru_cache
 
 from kriolu.contracts import Dialect
 from kriolu.engine.to_english.analysis.morphology import SuffixRule, list_stems
@@ -20,6 +21,7 @@ from kriolu.engine.to_english.phrases.phrase_contexts import (
     requires_distinctive_context,
 )
 from kriolu.engine.to_english.phrases.phrase_matching import (
+    WORD_CACHE_SIZE,
     Match,
     Matcher,
     Pattern,
@@ -108,12 +110,9 @@ class PhraseIndex:
         form = fold_text(source.form)
         for key in sorted({*map(get_phrase_key, (*list_spellings(form), *lemmas))}):
             yield from ((pattern, None) for pattern in self._find_patterns(key, sentence_keys))
-        stems: list[tuple[str, SuffixRule | Feature | None]] = [*list_stems(form)]
-        stems += [(IRREGULAR_PAST_STEMS[form], Feature.PAST)] if form in IRREGULAR_PAST_STEMS else []
-        stems += [(STEM_ALIASES[form], None)] if form in STEM_ALIASES else []
-        for stem, inflection in stems:
+        for stem_key, inflection in _list_stem_keys(form):
             categories = inflection.categories if isinstance(inflection, SuffixRule) else (Category.VERB,)
-            for pattern in self._find_patterns(get_phrase_key(stem), sentence_keys | {get_phrase_key(stem)}):
+            for pattern in self._find_patterns(stem_key, sentence_keys | {stem_key}):
                 if pattern.form.word.is_a(*categories):
                     yield pattern, inflection
 
@@ -158,6 +157,15 @@ class PhraseIndex:
             word = word.add_features(Feature.STATIVE)
         source_text = " ".join(sources[index].text for index in match.literal_indexes).replace(" -", "-")
         return replace(word, score=score, source=source_text)
+
+
+@lru_cache(WORD_CACHE_SIZE)
+def _list_stem_keys(folded_form: str) -> tuple[tuple[str, SuffixRule | Feature | None], ...]:
+    """Return the phrase key of each possible stem of `folded_form`, with the inflection that the form adds to it."""
+    stems: list[tuple[str, SuffixRule | Feature | None]] = [*list_stems(folded_form)]
+    stems += [(IRREGULAR_PAST_STEMS[folded_form], Feature.PAST)] if folded_form in IRREGULAR_PAST_STEMS else []
+    stems += [(STEM_ALIASES[folded_form], None)] if folded_form in STEM_ALIASES else []
+    return tuple((get_phrase_key(stem), inflection) for stem, inflection in stems)
 
 
 def _count_respellings(typed: str, known: str, lemmas: set[str]) -> float:

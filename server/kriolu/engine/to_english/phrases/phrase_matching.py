@@ -17,6 +17,7 @@ from kriolu.spelling import KeyLevel, get_spelling_key
 from kriolu.text import fold_text
 
 CACHE_SIZE = 8192
+WORD_CACHE_SIZE = 1024
 FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_LEMMA_SCORE_GAP = 1.0
 INFLECTIONS = (Feature.PLURAL, Feature.PAST, Feature.PASSIVE, Feature.GERUND, Feature.DIMINUTIVE)
@@ -62,7 +63,7 @@ class Matcher:
         self._readings = readings
         self._filler_finder = filler_finder
         self._keys = [
-            _list_word_keys(source.form) | {*map(get_phrase_key, word_lemmas)} if not source.copied_unit else set()
+            {*_list_word_keys(source.form), *map(get_phrase_key, word_lemmas)} if not source.copied_unit else set()
             for source, word_lemmas in zip(sources, lemmas, strict=True)
         ]
         self.sentence_keys: set[str] = set().union(*self._keys)
@@ -124,9 +125,10 @@ def list_likely_lemmas(source: SourceWord, readings: Sequence[Reading]) -> set[s
     return lemmas.union(SYNONYMS.get(fold_text(source.form), ()))
 
 
-def _list_word_keys(form: str) -> set[str]:
+@lru_cache(WORD_CACHE_SIZE)
+def _list_word_keys(form: str) -> tuple[str, ...]:
     is_plural = len(form) > 4 and form.endswith("s")
-    return {get_phrase_key(spelling) for spelling in (*list_spellings(form), form[:-1] if is_plural else form)}
+    return tuple(map(get_phrase_key, (*list_spellings(form), form[:-1] if is_plural else form)))
 
 
 @lru_cache(CACHE_SIZE)
