@@ -113,7 +113,7 @@ def _convert_manner_cleft(cursor: Cursor) -> Rewrite:
     return 3, [replace(convert_word(cursor[1], Category.PRONOUN, "that"), lemma="kel-la"), cursor[0], how]
 
 
-@define_rule(Category.NEGATION)
+@define_rule(Category.NEGATION, Category.COPULA, lemmas={"ka", "e"})
 def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     """es ta paga pur óra, ka é pur mês -> they pay by the hour, not by the month"""
     link = cursor[2]
@@ -121,7 +121,8 @@ def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     is_parallel |= link.source.lower().startswith("pur")
     is_parallel |= link.is_a(Category.NUMBER) and cursor[-2].is_a(Category.NUMBER)
     has_predicate = any(word.is_a(*VERBS) for word in cursor.words_after[1:])
-    if cursor[-1].english != "," or cursor[1].lemma != "e" or not is_parallel or has_predicate:
+    is_denial = cursor[1].lemma == "e" if cursor[0].is_a(Category.NEGATION) else cursor[1].is_a(Category.NEGATION)
+    if cursor[-1].english != "," or not is_denial or not is_parallel or has_predicate:
         return None
     denial = replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, "not"), lemma="")
     if link.source.lower().startswith("pur") and link.english.startswith("a "):

@@ -1,11 +1,11 @@
-"""Object pronouns that name an owner, a source or a beneficiary."""
+"""Object pronouns that name a recipient or a beneficiary."""
 
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.omitted_objects import AMOUNT_ADVERBS
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.owners import OWNER_RULES, create_oblique
+from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
 )
@@ -32,51 +32,6 @@ INDIRECT_OBJECT_PREPOSITIONS = {
 }
 
 
-def _create_oblique(preposition: str, pronoun: Word) -> list[Word]:
-    return [Word(Category.FIXED, preposition), replace(pronoun, category=Category.TONIC).add_features(Feature.PERSON)]
-
-
-@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_depriving_verb"])
-def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
-    """furta-m (nha) kartera -> steal my wallet; tra-m un denti -> pull out one of my teeth"""
-    owner, following = cursor[1], cursor[2]
-    if not owner.is_a(Category.OBJECT) or (cursor[0].lemma == "leba" and not following.is_a(Category.POSSESSIVE)):
-        return None
-    is_request = cursor[-1].is_a(Category.BOUNDARY) and owner.has(Feature.FIRST) and cursor[0].lemma == "tra"
-    if is_request and cursor[cursor.skip(2, *SPECIFIERS)].english not in BODY_NOUNS:
-        return None
-    has_possessive = following.is_a(Category.POSSESSIVE) and is_same_person(owner, following)
-    if following.lemma == "un" and cursor[3].english in BODY_NOUNS:
-        body_parts = [replace(owner, category=Category.POSSESSIVE), cursor[3].add_features(Feature.PLURAL)]
-        return 4, [cursor[0], convert_word(following, Category.FIXED, "one of"), *body_parts]
-    if cursor[0].english == "kill" and following.is_a(Category.NUMBER) and cursor[3].is_a(Category.NOUN):
-        possessions = [replace(owner, category=Category.POSSESSIVE), cursor[3].add_features(Feature.PLURAL)]
-        return 4, [cursor[0], following, Word(Category.FIXED, "of"), *possessions]
-    if (
-        not (has_possessive or following.is_a(Category.NOUN))
-        or following.has(Feature.TIME)
-        or following.english == "home"
-    ):
-        return None
-    return 2 + has_possessive, [cursor[0], replace(owner, category=Category.POSSESSIVE)]
-
-
-@define_rule(Category.OBJECT)
-def _move_body_part_owner(cursor: Cursor) -> Rewrite:
-    """poi-l agu na kabésa -> put water on his head; ranka-l bolsa di mon -> snatch the bag from his hand"""
-    is_removal = cursor[-1].lemma in ("tra", "toma") or cursor[-1].english in ("snatch", "pull out")
-    if not is_removal and cursor[-1].lemma not in ("po", "poi", "bota", "pasa", "fitxa"):
-        return None
-    end = cursor.skip(1, *SPECIFIERS, Category.NOUN, Category.ADJECTIVE) if is_removal else skip_noun_phrase(cursor, 1)
-    is_owned = cursor[end + 1].english in BODY_NOUNS or cursor[end + 1].english == "phone"
-    if end == 1 or cursor[end].lemma != ("di" if is_removal else "na") or not is_owned:
-        return None
-    link = convert_word(cursor[end], Category.FIXED, "from") if is_removal else cursor[end]
-    if cursor[-1].english == "put on":
-        link = convert_word(link, Category.FIXED, "on")
-    return end + 1, [*cursor.list_words(1, end), link, replace(cursor[0], category=Category.POSSESSIVE)]
-
-
 @define_rule(Category.VERB, english={"give", "send", "show", "introduce"})
 def _front_pronoun_theme(cursor: Cursor) -> Rewrite:
     """da mininus el -> give it to the children; pa N da nha xéfi -> so that I can give it to my boss"""
@@ -96,48 +51,6 @@ def _front_pronoun_theme(cursor: Cursor) -> Rewrite:
         is_thing = cursor[end].english == "he" and cursor[0].english != "introduce"
         theme = replace(cursor[end], category=Category.OBJECT, english="it" if is_thing else cursor[end].english)
     return end + has_theme, [cursor[0], theme, Word(Category.FIXED, "to"), *recipient]
-
-
-@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_source_verb"])
-def _move_source(cursor: Cursor) -> Rewrite:
-    """furta-nu três galinha -> steal three chickens from us"""
-    end = skip_noun_phrase(cursor, 2)
-    is_theme = cursor[2].is_a(*SPECIFIERS, Category.PRONOUN) and cursor[end - 1].english not in DURATION_NOUNS
-    if not cursor[1].is_a(Category.OBJECT) or not is_theme or cursor[0].lemma == "leba":
-        return None
-    if cursor[0].lemma == "toma" and cursor[1].has(Feature.FIRST) and cursor[-1].is_a(Category.BOUNDARY):
-        return None
-    if cursor[end].is_a(Category.RELATIVE) or cursor[end - 1].english in ("picture", "photo"):
-        return None
-    verb = replace(cursor[0], english="steal") if cursor[0].english == "rob" else cursor[0]
-    return end, [verb, *cursor.list_words(2, end), *_create_oblique("from", cursor[1])]
-
-
-@define_rule(Category.VERB, lemmas={"fika"})
-def _convert_lodged_object(cursor: Cursor) -> Rewrite:
-    """spinha fika-m na garganta -> a bone got stuck in my throat"""
-    if not cursor[1].is_a(Category.OBJECT) or cursor[2].lemma != "na" or cursor[3].english not in BODY_NOUNS:
-        return None
-    verb = replace(cursor[0], english="get stuck", lemma="")
-    return 3, [verb, cursor[2], replace(cursor[1], category=Category.POSSESSIVE)]
-
-
-@define_rule(Category.VERB, english={"run out", "die", "break down", "itch", "fall", "come in", "start"})
-def _drop_affected_pronoun(cursor: Cursor) -> Rewrite:
-    """gas kaba-nu -> the gas ran out"""
-    if cursor[0].english == "start" and (not cursor[-1].is_a(Category.NOUN) or cursor[-1].has(Feature.PERSON)):
-        return None
-    return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].is_a(Category.OBJECT) else None
-
-
-@define_rule(Category.VERB, english={"hide", "steal"})
-def _convert_deprived_person(cursor: Cursor) -> Rewrite:
-    """nada pa sukundi-u -> nothing to hide from you"""
-    is_person = cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST, Feature.SECOND)
-    has_fronted_object = any(word.english in ("nothing", "something", "what", "thing") for word in cursor.words_before)
-    if not is_person or not has_fronted_object or not cursor[2].is_a(Category.BOUNDARY):
-        return None
-    return 2, [cursor[0], Word(Category.FIXED, "from"), replace(cursor[1], category=Category.TONIC)]
 
 
 @define_rule(Category.OBJECT)
@@ -160,7 +73,7 @@ def _convert_double_pronoun(cursor: Cursor) -> Rewrite:
         "write",
         "save",
     )
-    oblique = _create_oblique("for" if is_beneficiary else "to", cursor[0])
+    oblique = create_oblique("for" if is_beneficiary else "to", cursor[0])
     return 2, [replace(cursor[1], category=Category.OBJECT, english=theme), *oblique]
 
 
@@ -184,7 +97,7 @@ def _move_application_target(cursor: Cursor) -> Rewrite:
         oblique = [Word(Category.FIXED, preposition), target.add_features(Feature.DEFINITE)]
     else:
         is_thing = target.english == "he" and not is_clothing
-        oblique = _create_oblique(preposition, replace(target, english="it") if is_thing else target)
+        oblique = create_oblique(preposition, replace(target, english="it") if is_thing else target)
     return end, [replace(cursor[0], english=verb), *cursor.list_words(2, end), *oblique]
 
 
@@ -202,7 +115,7 @@ def _complete_missing_theme(cursor: Cursor) -> Rewrite:
     if verb.lemma == "intrega" and recipient.english == "he":
         is_found = any(word.english == "find" for word in cursor.words_before)
         return 1, [replace(verb, english="return" if is_found else "deliver")]
-    oblique = _create_oblique("for" if verb.english == "buy" else "to", recipient)
+    oblique = create_oblique("for" if verb.english == "buy" else "to", recipient)
     if is_noun:
         oblique[1] = recipient.add_features(Feature.DEFINITE)
     if verb.english == "explain" and cursor[2].is_a(Category.QUESTION, Category.COMPLEMENTIZER):
@@ -229,7 +142,7 @@ def _move_beneficiary(cursor: Cursor) -> Rewrite:
     preposition = "for" if has_source else INDIRECT_OBJECT_PREPOSITIONS.get(verb.english)
     if not preposition and not _is_benefactive(verb, cursor.list_words(1, end), head):
         return None
-    return end, [*cursor.list_words(1, end), *_create_oblique(preposition or "for", pronoun)]
+    return end, [*cursor.list_words(1, end), *create_oblique(preposition or "for", pronoun)]
 
 
 def _is_benefactive(verb: Word, theme: list[Word], head: Word) -> bool:
@@ -250,7 +163,7 @@ def _move_wearer(cursor: Cursor) -> Rewrite:
     end = cursor.skip(2, Category.DEGREE)
     if not cursor[1].is_a(Category.OBJECT) or not cursor[end].is_a(Category.ADJECTIVE):
         return None
-    return end + 1, [cursor[0], *cursor.list_words(2, end + 1), *_create_oblique("on", cursor[1])]
+    return end + 1, [cursor[0], *cursor.list_words(2, end + 1), *create_oblique("on", cursor[1])]
 
 
 @define_rule(Category.VERB, english={"say hello to"})
@@ -259,7 +172,7 @@ def _move_greeting_sender(cursor: Cursor) -> Rewrite:
     if not cursor[1].is_a(Category.OBJECT) or not cursor[1].has(Feature.FIRST) or cursor[2].lemma != "pa":
         return None
     recipient = cursor.list_words_until(3, *CLAUSE_OPENERS)
-    return 3 + len(recipient), [merge_sources(cursor[0], cursor[2]), *recipient, *_create_oblique("for", cursor[1])]
+    return 3 + len(recipient), [merge_sources(cursor[0], cursor[2]), *recipient, *create_oblique("for", cursor[1])]
 
 
 @define_rule(Category.VERB, english={"do"})
@@ -270,21 +183,16 @@ def _move_affected_person(cursor: Cursor) -> Rewrite:
     is_statement &= not cursor[-1].has(Feature.MODAL, Feature.IMPERFECTIVE)
     if not cursor[1].is_a(Category.OBJECT, Category.TONIC) or not is_demonstrative or not is_statement:
         return None
-    return 3, [cursor[0], cursor[2], *_create_oblique("to", cursor[1])]
+    return 3, [cursor[0], cursor[2], *create_oblique("to", cursor[1])]
 
 
 DATIVE_RULES = (
     _move_affected_person,
     _move_greeting_sender,
     _move_wearer,
-    _move_body_part_owner,
     _front_pronoun_theme,
-    _convert_deprived_owner,
-    _move_source,
-    _convert_lodged_object,
+    *OWNER_RULES,
     _move_application_target,
-    _drop_affected_pronoun,
-    _convert_deprived_person,
     _complete_missing_theme,
     _move_beneficiary,
     _convert_double_pronoun,

@@ -59,7 +59,7 @@ def _separate_final_vocative(cursor: Cursor) -> Rewrite:
     if not cursor[1].is_a(Category.NOUN) or not is_person or not cursor[2].is_a(Category.BOUNDARY):
         return None
     previous = cursor[-1 - (cursor[-1].english == "also")]
-    is_recipient = is_in_class(cursor[-2], "recipient_verb", "clause_transfer_verb")
+    is_recipient = is_in_class(cursor[-2], "recipient_verb", "transfer_of_thing_verb") or cursor[-2].english == "leave"
     follows_you = previous.has(Feature.SECOND) and (
         previous.is_a(Category.TONIC) or (previous.is_a(Category.OBJECT) and not is_recipient)
     )

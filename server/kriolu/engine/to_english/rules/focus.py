@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     is_clause_start,
     skip_noun_phrase,
@@ -39,7 +39,7 @@ def _convert_initial_not_even(cursor: Cursor) -> Rewrite:
     if end == 1 or not cursor[end + has_topic].is_a(Category.NEGATION) or not cursor[verb_offset].is_a(*VERBS):
         return None
     even = convert_word(cursor[0], Category.ADVERB, "even")
-    if cursor[1].is_a(Category.SUBJECT):
+    if cursor[1].is_a(Category.SUBJECT) or (cursor[-1].english == "that" and cursor[1].is_a(Category.TONIC)):
         return verb_offset, [*cursor.list_words(1, verb_offset), even]
     if not has_topic:
         return 1, [even]
@@ -68,6 +68,16 @@ def _convert_preverbal_not_even(cursor: Cursor) -> Rewrite:
         *markers,
         convert_word(cursor[0], Category.ADVERB, "even"),
     ]
+
+
+@define_rule(Category.COPULA, Category.MARKER, lemmas={"ta", "sta"})
+def _convert_marked_not_even(cursor: Cursor) -> Rewrite:
+    """es ka ta nen obi-bu -> they don't even hear you; "ta" before "nen" may be tagged as a copula"""
+    has_verb = cursor[1].english == "nor" and cursor[2].is_a(Category.VERB)
+    if not has_verb or not cursor[-1].is_a(Category.NEGATION) or cursor[0].source.lower() != "ta":
+        return None
+    marker = replace(convert_word(cursor[0], Category.MARKER, "", Feature.IMPERFECTIVE), lemma="ta")
+    return 2, [marker, convert_word(cursor[1], Category.ADVERB, "even")]
 
 
 @define_rule(Category.VERB)
@@ -111,6 +121,22 @@ def _convert_scalar_until(cursor: Cursor) -> Rewrite:
     return (2, [cursor[1], even]) if cursor[1].is_a(Category.SUBJECT) else (1, [replace(even, features=frozenset())])
 
 
+@define_rule(Category.ADVERB, english={"only", "almost"})
+def _move_adverb_into_negated_clause(cursor: Cursor) -> Rewrite:
+    """so N ka kre papia -> I just don't want to talk; kuazi ka txobe -> it hardly rained"""
+    end = 1 + cursor[1].is_a(Category.SUBJECT)
+    if not cursor[end].is_a(Category.NEGATION):
+        return None
+    if cursor[0].english == "only":
+        is_initial = end == 2 and is_clause_start(cursor)
+        opener = convert_word(cursor[0], Category.FIXED, "it is just that")
+        return (1, [replace(opener, lemma="")]) if is_initial else None
+    if cursor[end + 1].english != "rain":
+        return None
+    hardly = convert_word(merge_sources(cursor[0], cursor[end]), Category.ADVERB, "hardly", Feature.PREVERBAL)
+    return end + 1, [*cursor.list_words(1, end), hardly]
+
+
 @define_rule(Category.ADVERB, english={"also"})
 def _move_negated_also(cursor: Cursor) -> Rewrite:
     """mi tanbê N ka sabe -> I don't know either"""
@@ -121,7 +147,7 @@ def _move_negated_also(cursor: Cursor) -> Rewrite:
     return len(clause) + 1, [*clause, convert_word(cursor[0], Category.ADVERB, "either")]
 
 
-@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_intransitive_verb"] | {"fit"})
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_intransitive_verb"] | {"fit", "rot", "melt"})
 def _move_floating_quantifier(cursor: Cursor) -> Rewrite:
     """es bai tudu -> they all went"""
     is_plural = any(word.has(Feature.PLURAL) or word.english.endswith("people") for word in cursor.list_clause_before())
@@ -199,7 +225,7 @@ def _drop_doubled_cessation(cursor: Cursor) -> Rewrite:
 def _move_mass_quantifier(cursor: Cursor) -> Rewrite:
     """pexi straga tudu -> the fish all spoiled"""
     subject = cursor[-1 - cursor[-1].is_a(Category.MARKER)]
-    is_mass = is_in_class(subject, "food", "clause_supply_noun") or (subject.english in ("win", "earn"))
+    is_mass = is_in_class(subject, "food", "clause_supply_noun") or is_in_class(subject, "clause_earning_verb")
     if (
         cursor[1].english not in ("all", "everything")
         or not is_mass
@@ -217,8 +243,10 @@ FOCUS_RULES = (
     _move_object_not_even,
     _convert_initial_not_even,
     _convert_preverbal_not_even,
+    _convert_marked_not_even,
     _move_complement_focus,
     _convert_scalar_until,
     _move_negated_also,
+    _move_adverb_into_negated_clause,
 )
 FLOATING_QUANTIFIER_RULES = (_move_floating_quantifier, _move_mass_quantifier)

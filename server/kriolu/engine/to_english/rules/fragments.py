@@ -108,24 +108,7 @@ def _convert_pseudo_cleft(cursor: Cursor) -> Rewrite:
     return offset + 2, [what, *cursor.list_words(2, offset), verb, convert_word(degree, Category.ADVERB, "most")]
 
 
-@define_rule(Category.VERB, english={"look at"})
-def _convert_inspecting_verb(cursor: Cursor) -> Rewrite:
-    """ba djobe kenha ki sta la -> go see who is there"""
-    if cursor[1].english not in ("who", "whoever"):
-        return None
-    who = convert_word(cursor[1], Category.QUESTION, "who", Feature.NOMINAL, Feature.PERSON)
-    return 2, [replace(cursor[0], english="see"), who]
-
-
-@define_rule(Category.PREPOSITION, lemmas={"na"})
-def _merge_time_preposition(cursor: Cursor) -> Rewrite:
-    """na ki ténpu? -> when?"""
-    is_question = cursor[1].is_a(Category.QUESTION) and cursor[1].english == "when"
-    return (2, [merge_sources(cursor[1], cursor[0])]) if is_question else None
-
-
 FRAGMENT_RULES = (
-    _merge_time_preposition,
     _move_fronted_location,
     _link_remaining_duration,
     _front_final_denial,
@@ -135,5 +118,4 @@ FRAGMENT_RULES = (
     _coordinate_infinitives,
     _convert_lacking_instrument,
     _convert_pseudo_cleft,
-    _convert_inspecting_verb,
 )

@@ -70,7 +70,7 @@ def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> b
         case "fall":
             return any(word.english in ("drop", "rain") for word in phrase)
         case "come" | "arrive":
-            return phrase[0].english in ("someone", "nobody", "people")
+            return phrase[0].english in ("someone", "nobody", "people") or phrase[-1].english == "turn"
     return True
 
 
@@ -230,24 +230,9 @@ def _front_new_subject(cursor: Cursor) -> Rewrite:
     return end + len(result), [*cursor.list_words(1, end), cursor[0], *result]
 
 
-@define_rule(Category.VERB, lemmas={"kaba"})
-def _convert_exhausted_supply(cursor: Cursor) -> Rewrite:
-    """simentu kaba-nu -> the cement ran out on us"""
-    is_supply = cursor[-1].is_a(Category.NOUN) and not cursor[-1].has(Feature.PERSON)
-    has_owner = cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST, Feature.SECOND)
-    if not is_supply or not has_owner or not cursor[2].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION, Category.ADVERB):
-        return None
-    return 2, [
-        replace(cursor[0], english="run out"),
-        Word(Category.FIXED, "on"),
-        replace(cursor[1], category=Category.TONIC),
-    ]
-
-
 IMPERSONAL_RULES = (
     _convert_exceptionless_period,
     _front_new_subject,
-    _convert_exhausted_supply,
     _front_arriving_amount,
     _front_purpose_subject,
     _mark_present_appearance,

@@ -1,4 +1,4 @@
-"""Questions whose question word stays where the answer would be."""
+"""Question words that stay where the answer would be, or depend on the adjacent word."""
 
 from dataclasses import replace
 
@@ -50,4 +50,27 @@ def _front_asked_owner(cursor: Cursor) -> Rewrite:
     return 4, [replace(whose, lemma=""), cursor[0], cursor[1], Word(Category.FIXED, "it")]
 
 
-IN_SITU_QUESTION_RULES = (_mark_final_age_question, _front_group_size_question, _merge_asked_rate, _front_asked_owner)
+@define_rule(Category.VERB, english={"look at"})
+def _convert_inspecting_verb(cursor: Cursor) -> Rewrite:
+    """ba djobe kenha ki sta la -> go see who is there"""
+    if cursor[1].english not in ("who", "whoever"):
+        return None
+    who = convert_word(cursor[1], Category.QUESTION, "who", Feature.NOMINAL, Feature.PERSON)
+    return 2, [replace(cursor[0], english="see"), who]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"na"})
+def _merge_time_preposition(cursor: Cursor) -> Rewrite:
+    """na ki ténpu? -> when?"""
+    is_question = cursor[1].is_a(Category.QUESTION) and cursor[1].english == "when"
+    return (2, [merge_sources(cursor[1], cursor[0])]) if is_question else None
+
+
+IN_SITU_QUESTION_RULES = (
+    _mark_final_age_question,
+    _front_group_size_question,
+    _merge_asked_rate,
+    _front_asked_owner,
+    _merge_time_preposition,
+    _convert_inspecting_verb,
+)

@@ -159,20 +159,10 @@ def _convert_contrast(cursor: Cursor) -> Rewrite:
 @define_rule(Category.SUBORDINATOR, lemmas={"desdi ki"})
 def _convert_proviso(cursor: Cursor) -> Rewrite:
     """bu pode bai desdi ki bu volta sédu -> you can go as long as you come back early"""
-    clause = cursor.list_clause_before()
+    clause = Cursor(cursor.words, cursor.index - (cursor[-1].english == ",")).list_clause_before()
     if not any(word.has(Feature.MODAL) for word in clause) or any(word.is_a(Category.NEGATION) for word in clause):
         return None
     return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as long as", Feature.IRREALIS), lemma="")]
-
-
-@define_rule(Category.SUBORDINATOR, english={"as"})
-def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
-    """sima N txiga, N ta txoma -> as soon as I arrive, I will call"""
-    is_unmarked = cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.VERB) and not cursor[2].has(Feature.PAST)
-    main_clause = cursor.words_after[len(cursor.list_clause_after()) :]
-    if cursor.index > 0 or not is_unmarked or not any(word.has(Feature.IMPERFECTIVE) for word in main_clause):
-        return None
-    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "as soon as", Feature.IRREALIS)]
 
 
 @define_rule(english={"less"})
@@ -181,14 +171,6 @@ def _convert_exception(cursor: Cursor) -> Rewrite:
     is_universal = any(word.lemma.startswith("tudu") for word in cursor.list_words(-3, 0))
     has_exception = cursor[1].is_a(*NOUN_PHRASE_STARTS) or cursor[1].has(Feature.TIME)
     return (1, [convert_word(cursor[0], Category.PREPOSITION, "except")]) if is_universal and has_exception else None
-
-
-@define_rule(english={"from so much"})
-def _convert_excess_cause(cursor: Cursor) -> Rewrite:
-    """kansadu di tantu badja -> tired from dancing so much"""
-    if not cursor[1].is_a(Category.VERB):
-        return None
-    return 2, [convert_word(cursor[0], Category.PREPOSITION, "from"), cursor[1], Word(Category.ADVERB, "so much")]
 
 
 @define_rule(lemmas={"di ki"})
@@ -270,9 +252,7 @@ LINK_RULES = (
     _convert_initial_conjunction,
     _convert_contrast,
     _convert_proviso,
-    _convert_immediate_sequence,
     _convert_exception,
-    _convert_excess_cause,
     _convert_preference,
     _convert_possessive_relative,
     _convert_averted_condition,

@@ -5,7 +5,7 @@ from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.proposals import PROPOSAL_RULES, is_recent_past
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
     skip_noun_phrase,
@@ -26,7 +26,7 @@ from kriolu.engine.to_english.words import (
 
 OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
 VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
-REPORTING_VERBS = frozenset({"fla", "djobe", "odja", "lenbra"})
+CLAUSE_TAKING_LEMMAS = frozenset({"fla", "djobe", "odja", "lenbra"})
 
 
 @define_rule(Category.VERB)
@@ -80,6 +80,7 @@ def _mark_optative_clause(cursor: Cursor) -> Rewrite:
     )
     is_speaker = cursor[1].is_a(Category.SUBJECT) and cursor[1].english == "I"
     is_question = cursor[0].lemma == "ki" and cursor[1].is_a(Category.NOUN) and not is_universal
+    is_question &= not (cursor.has_final_mark and verb.english in ("bring", "give"))
     if has_other_clause or is_speaker or is_question:
         return None
     if cursor[1].is_a(Category.SUBJECT):
@@ -96,10 +97,23 @@ def _mark_prohibition(cursor: Cursor) -> Rewrite:
     """ka bu bai -> don't go; ka nu bai -> let's not go"""
     if not cursor[1].is_a(Category.SUBJECT) or not cursor[2].is_a(*VERBS):
         return None
-    if cursor[-1].lemma == "pa":
+    is_addressed = cursor[1].has(Feature.SECOND) or cursor[1].english == "we"
+    is_question = cursor[-1].is_a(Category.QUESTION) or cursor[len(cursor.list_clause_after()) + 1].english == "?"
+    is_question &= cursor[2].lemma not in ("fla", "skese")
+    if cursor[-1].lemma == "pa" or not is_addressed or is_question:
         return 2, [cursor[1], cursor[0]]
     prefix = [convert_word(cursor[1], Category.FIXED, "let's")] if cursor[1].has(Feature.FIRST) else []
     return 3, [*prefix, cursor[0], cursor[2].add_features(Feature.IMPERATIVE)]
+
+
+@define_rule(Category.PRONOUN, english={"all of you"})
+def _mark_group_command(cursor: Cursor) -> Rewrite:
+    """nhos tudu sai! -> all of you, leave!"""
+    if cursor.index > 0 or not is_bare_dynamic_verb(cursor[1]) or cursor.words[-1].english != "!":
+        return None
+    if not is_in_class(cursor[1], "clause_plan_verb"):
+        return None
+    return 2, [convert_word(cursor[0], Category.PHRASE, "all of you,"), cursor[1].add_features(Feature.IMPERATIVE)]
 
 
 @define_rule(Category.SUBJECT, english={"you"})
@@ -111,16 +125,15 @@ def _mark_command(cursor: Cursor) -> Rewrite:
     if not is_bare_dynamic_verb(verb) or is_recent_past(cursor):
         return None
     is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
-    is_linked |= cursor[-1].english == "," and cursor[2].is_a(Category.OBJECT) and cursor[3].english == "a lot"
-    if is_bare_dynamic_verb(first_word) and first_word.lemma not in REPORTING_VERBS and not is_linked:
+    is_linked |= cursor[-1].english == "," and is_in_class(verb, "clause_reported_act_verb")
+    if is_bare_dynamic_verb(first_word) and first_word.lemma not in CLAUSE_TAKING_LEMMAS and not is_linked:
         has_conjunction = cursor[-1 - cursor[-1].is_a(Category.ADVERB)].is_a(Category.CONJUNCTION)
         has_conjunction |= cursor[-1].english == "then"
         conjunction = [] if has_conjunction else [Word(Category.CONJUNCTION, "and", "y")]
         return 2, [*conjunction, verb.add_features(Feature.IMPERATIVE)]
     follows_permission = cursor[-1].english == "but" and any(word.english == "can" for word in cursor.words_before)
-    is_request = not cursor.has_question_mark and not any(
-        word.has(Feature.PAST, Feature.PERFECT) for word in cursor.words
-    )
+    is_request = not cursor.has_question_mark and not any(word.has(Feature.PAST) for word in cursor.words)
+    is_request &= not any(word.has(Feature.PERFECT) for word in (cursor[-1], *cursor.words_after))
     if (
         pronoun.has(Feature.POLITE, Feature.PLURAL)
         and is_request
@@ -136,16 +149,27 @@ def _mark_wish(cursor: Cursor) -> Rewrite:
     """(pa) Deus da-bu saúdi -> may God give you health; ki bu ten sórti -> may you have luck"""
     start = 1 if cursor[0].lemma in ("pa", "ki") else 0
     subject = cursor[start]
-    verb_offset = start + 1 + (cursor[start + 1].lemma == "al" or cursor[start + 2].lemma == "abensua")
+    title_end = start + 1 + (subject.english == "God" and cursor[start + 1].source.lower() == "pai")
+    negation_end = cursor.skip(title_end, Category.NEGATION)
+    has_habitual_blessing = (
+        cursor[title_end].lemma == "ta"
+        and is_in_class(cursor[title_end + 1], "clause_blessing_verb")
+        and cursor[title_end + 2].has(Feature.SECOND)
+        and not cursor.has_question_mark
+    )
+    verb_offset = negation_end + (cursor[negation_end].lemma == "al" or has_habitual_blessing)
     verb = cursor[verb_offset]
-    is_blessing = subject.english == "God" and is_bare_dynamic_verb(verb)
+    is_denied = negation_end > title_end and start == 0 and verb_offset == negation_end
+    is_blessing = subject.english == "God" and is_bare_dynamic_verb(verb) and not is_denied
     is_wish = cursor[0].lemma == "ki" and cursor.index == 0 and subject.is_a(Category.SUBJECT) and verb.is_a(*VERBS)
     is_initial = cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION, Category.TONIC)
     follows_vocative = cursor[-1].has(Feature.PERSON) and cursor[-2].is_a(Category.PHRASE)
     if not (is_blessing or is_wish) or not (is_initial or follows_vocative):
         return None
     opener = convert_word(subject, Category.FIXED, f"may {subject.english}")
-    return verb_offset + 1, [opener, verb.add_features(Feature.IMPERATIVE)]
+    title = [convert_word(word, Category.FIXED, "the Father") for word in cursor.list_words(start + 1, title_end)]
+    negation = [convert_word(word, Category.FIXED, "not") for word in cursor.list_words(title_end, negation_end)]
+    return verb_offset + 1, [opener, *title, *negation, verb.add_features(Feature.IMPERATIVE)]
 
 
 @define_rule(Category.VERB, lemmas={"ten"})
@@ -170,6 +194,16 @@ def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
     return 3, [convert_word(cursor[1], Category.FIXED, "just"), cursor[2].add_features(Feature.IMPERATIVE)]
 
 
+@define_rule(Category.COPULA, lemmas={"e"})
+def _convert_asked_instruction(cursor: Cursor) -> Rewrite:
+    """é pa N leba algun kuza? -> should I take anything?"""
+    has_clause = cursor[1].lemma == "pa" and cursor[2].is_a(Category.SUBJECT) and cursor[2].has(Feature.FIRST)
+    if cursor.index > 0 or not has_clause or not cursor[3].is_a(Category.VERB) or not cursor.has_question_mark:
+        return None
+    modal = convert_word(merge_sources(cursor[0], cursor[1]), Category.VERB, "should", Feature.MODAL, Feature.STATIVE)
+    return 3, [cursor[2], replace(modal, lemma="debe")]
+
+
 @define_rule(english={"come", "well"})
 def _mark_invitation(cursor: Cursor) -> Rewrite:
     """ben nu kume -> come on, let's eat"""
@@ -185,9 +219,11 @@ MOOD_RULES = (
     _mark_prohibition,
     _mark_command_after_statement,
     _mark_command,
+    _mark_group_command,
     *PROPOSAL_RULES,
     _mark_wish,
     _mark_optative_clause,
     _mark_good_wish,
     _mark_simple_instruction,
+    _convert_asked_instruction,
 )

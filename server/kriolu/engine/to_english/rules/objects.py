@@ -6,7 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
 from kriolu.engine.to_english.rules.omitted_objects import OMITTED_OBJECT_RULES, TRANSITIVE_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
+from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase, skip_verb_particles
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
@@ -68,7 +68,7 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     return end, [verb, *theme, adverb]
 
 
-@define_rule(Category.VERB, lemmas={"odja", "konxe"})
+@define_rule(Category.VERB, lemmas={"odja", "torna odja", "konxe"})
 def _complete_reciprocal(cursor: Cursor) -> Rewrite:
     """nu ta odja manhan -> we will see each other tomorrow; nu konxe na festa -> we met at the party"""
     subject, following = cursor.find_previous(Category.SUBJECT), cursor[1]
@@ -78,7 +78,11 @@ def _complete_reciprocal(cursor: Cursor) -> Rewrite:
         return None
     if cursor[0].lemma == "konxe" and cursor[-1] is subject and not following.has(Feature.DURATION):
         return 1, [convert_word(cursor[0], Category.VERB, "meet")]
-    return (1, [cursor[0], Word(Category.PRONOUN, "each other")]) if subject.has(Feature.FIRST) else None
+    if not subject.has(Feature.FIRST):
+        return None
+    if cursor[0].english == "see again":
+        return 1, [replace(cursor[0], english="see each other again")]
+    return 1, [cursor[0], Word(Category.PRONOUN, "each other")]
 
 
 @define_rule(Category.VERB, english={"remember", "remind"})
@@ -118,28 +122,6 @@ def _convert_acquaintance(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.VERB, english)]) if is_event or is_infinitive else None
 
 
-@define_rule(Category.VERB, lemmas={"falta"})
-def _convert_lacking_person(cursor: Cursor) -> Rewrite:
-    """falta-m dos dia -> I have two days left"""
-    end = cursor.skip(2 + (cursor[2].lemma == "so"), *OBJECT_PARTS)
-    if (
-        not cursor[1].is_a(Category.OBJECT)
-        or end == 2
-        or cursor[-1].is_a(Category.NOUN, Category.SUBJECT, Category.MARKER, Category.NEGATION)
-    ):
-        return None
-    subject = replace(cursor[1], category=Category.SUBJECT)
-    verb = convert_word(
-        cursor[0], Category.VERB, "have" if cursor[2].is_a(Category.NUMBER) else "need", Feature.STATIVE
-    )
-    return end, [
-        subject,
-        verb.add_features(*cursor[0].features & {Feature.PAST}),
-        *cursor.list_words(2, end),
-        *([Word(Category.FIXED, "left")] if verb.english == "have" else []),
-    ]
-
-
 @define_rule(Category.DETERMINER, lemmas={"txeu"})
 def _convert_stranded_quantifier(cursor: Cursor) -> Rewrite:
     """el ta papia txeu mas ... -> he talks a lot but ..."""
@@ -161,7 +143,7 @@ def _move_preverbal_superlative(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN)
 def _move_topic_object(cursor: Cursor) -> Rewrite:
     """dinheru N ka ten -> I don't have money"""
-    end = cursor.skip(2, Category.NEGATION, Category.MARKER)
+    end = skip_verb_particles(cursor, 2)
     is_topic = cursor.index == 0 and not cursor[0].has(Feature.PERSON) and cursor[0].english not in RECURRING_NOUNS
     lacks_object = cursor[end].english in TRANSITIVE_VERBS | {"have", "want", "eat", "drink"} and cursor[
         cursor.skip(end + 1, Category.ADVERB)
@@ -232,7 +214,6 @@ OBJECT_RULES = (
     _complete_reciprocal,
     _convert_reminder,
     _convert_acquaintance,
-    _convert_lacking_person,
     _convert_stranded_quantifier,
     _move_preverbal_superlative,
     *OMITTED_OBJECT_RULES,

@@ -43,15 +43,16 @@ def _has_object_gap(cursor: Cursor) -> bool:
         word, previous = cursor[offset], cursor[offset - 1]
         if word.is_a(Category.BOUNDARY) or word.english == "whoever":
             return False
+        if word.english == "where" and previous.english == ",":
+            return False
         if word.is_a(Category.QUESTION) or (
             word.english.endswith("more") and cursor[offset + 1].is_a(Category.SUBJECT)
         ):
             return True
-        if word.is_a(Category.RELATIVE):
+        if word.is_a(Category.RELATIVE) and previous.english != "where":
             is_predicate = previous.is_a(Category.ADJECTIVE) and not cursor[offset - 2].is_a(Category.NOUN)
-            is_subject = cursor[offset + 1].is_a(*PREDICATE_STARTS) and (
-                previous.has(Feature.PERSON) or is_in_class(previous, "livestock") or previous.english == "someone"
-            )
+            is_agent = previous.has(Feature.PERSON) or previous.is_a(Category.TONIC) or previous.english == "someone"
+            is_subject = cursor[offset + 1].is_a(*PREDICATE_STARTS) and (is_agent or is_in_class(previous, "livestock"))
             if not (is_predicate or is_subject or previous.is_a(Category.VERB)):
                 return True
     return False
@@ -82,7 +83,8 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     is_final = cursor[cursor.skip(1, Category.ADVERB, Category.DEGREE)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     is_final |= cursor[1].english == "and" and cursor[2].is_a(Category.SUBJECT)
     is_final |= cursor[1].english == "or" and cursor[2].english in ("no", "not")
-    is_final |= verb.english == "send" and cursor[1].lemma == "pa" and cursor[2].is_a(*OBJECT_PARTS)
+    is_final |= verb.english == "send" and cursor[1].lemma in ("pa", "na") and cursor[2].is_a(*OBJECT_PARTS)
+    is_final |= verb.english == "sell" and cursor[1].lemma == "na" and cursor[-3].english == "and"
     is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
     is_infinitive = cursor[-1 - cursor[-1].is_a(Category.SUBJECT)].lemma in ("pa", "di", "a")
     is_final &= not (verb.english == "do" and cursor[1].english == "as")
@@ -138,7 +140,9 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
     else:
         is_request = cursor[-1].english in ("come", "go") and is_clause_start(cursor, -1)
         lacks_object = is_request and cursor[1].is_a(Category.BOUNDARY)
-        if cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST) and cursor[2].is_a(Category.BOUNDARY):
+        has_beneficiary = cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST)
+        is_door_request = is_request or is_clause_start(cursor) or cursor[0].english == "open"
+        if has_beneficiary and is_door_request and cursor[2].is_a(Category.BOUNDARY):
             return 2, [cursor[0], Word(Category.FIXED, "the door for"), replace(cursor[1], category=Category.TONIC)]
     nouns = [word for word in cursor.words_before if word.is_a(Category.NOUN, Category.DETERMINER)]
     antecedent = next(filter(_is_plural, nouns), None)

@@ -1,7 +1,7 @@
 """Clauses with "nu" and a bare verb that propose an action instead of reporting it."""
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
     skip_noun_phrase,
@@ -69,6 +69,7 @@ def _has_proposal_cue(cursor: Cursor) -> bool:
     has_condition = any(word.has(Feature.CONDITIONAL) for word in cursor.words)
     reason = rest[len(cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR)) :]
     has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma == "sta" for word in reason)
+    has_present_reason |= any(word.has(Feature.IMPERFECTIVE) for word in reason[1:2])
     has_present_reason |= any(word.english == "want" for word in reason)
     is_tentative = any(word.english in PROPOSAL_CUES for word in cursor.list_clause_after())
     is_toast = cursor[1].english in ("drink", "toast", "celebrate") and cursor.words[-1].english.startswith("!")
@@ -113,4 +114,15 @@ def _continue_proposal(cursor: Cursor) -> Rewrite:
     return 2, [*conjunction, cursor[1].add_features(Feature.IMPERATIVE)]
 
 
-PROPOSAL_RULES = (_mark_proposal, _continue_proposal)
+@define_rule(Category.PHRASE, english={"how about"})
+def _mark_suggestion(cursor: Cursor) -> Rewrite:
+    """ki tal nu bai praia? -> how about we go to the beach?"""
+    start = 1 + (cursor[1].english in (",", "if"))
+    subject, verb = cursor[start], cursor[start + 1]
+    if not subject.is_a(Category.SUBJECT) or not is_bare_dynamic_verb(verb) or subject.english == "he":
+        return None
+    opener = convert_word(merge_sources(cursor[0], subject), Category.FIXED, f"how about {subject.english}")
+    return start + 2, [opener, verb.add_features(Feature.IMPERATIVE)]
+
+
+PROPOSAL_RULES = (_mark_suggestion, _mark_proposal, _continue_proposal)

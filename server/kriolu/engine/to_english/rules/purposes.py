@@ -50,6 +50,26 @@ def _convert_negative_purpose(cursor: Cursor) -> Rewrite:
     return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "so that", Feature.PURPOSE), lemma="pa ki")]
 
 
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _convert_subjectless_negative_purpose(cursor: Cursor) -> Rewrite:
+    """po jélu pa ka intxa -> put ice so that it doesn't swell; N kóre pa ka atraza -> I ran so as not to be late"""
+    verb, governor = cursor[2], cursor.find_previous(*VERBS)
+    if not cursor[1].is_a(Category.NEGATION) or not verb.is_a(Category.VERB) or governor is None:
+        return None
+    is_request = governor.english in CONTROL_VERBS or is_in_class(governor, "clause_embedding_verb")
+    if is_request or not governor.is_a(Category.VERB) or governor.english in ("be careful", "try", "do everything"):
+        return None
+    conjunction = replace(convert_word(cursor[0], Category.SUBORDINATOR, "so that", Feature.PURPOSE), lemma="pa ki")
+    end = skip_noun_phrase(cursor, 3)
+    if verb.lemma == "entra" and cursor[3].is_a(Category.NOUN):
+        return end, [conjunction, *cursor.list_words(3, end), cursor[1], verb]
+    is_change = is_in_class(verb, "clause_change_verb", "clause_damage_verb")
+    is_change |= verb.english == "get" and is_in_class(cursor[3], "clause_result_adjective") and governor.lemma == "po"
+    if is_change and end == 3:
+        return 1, [conjunction, Word(Category.SUBJECT, "it")]
+    return 1, [Word(Category.FIXED, "so as"), cursor[0]]
+
+
 @define_rule(Category.VERB, english={"wait", "wait for"})
 def _convert_awaited_event(cursor: Cursor) -> Rewrite:
     """spera txuba pasa -> wait for the rain to pass"""
@@ -83,7 +103,9 @@ def _drop_thanked_subject(cursor: Cursor) -> Rewrite:
         return None
     has_group = cursor[1].english == "all of you"
     link, subject, verb, participle = cursor.list_words(1 + has_group, 5 + has_group)
-    is_linked = link.lemma in ("pa", "pur", "di") or (link.lemma == "pamodi" and is_bare_dynamic_verb(verb))
+    is_linked = link.lemma in ("pa", "pur", "di") or (
+        link.lemma == "pamodi" and is_bare_dynamic_verb(participle if verb.is_a(Category.NEGATION) else verb)
+    )
     if not is_linked or not subject.is_a(Category.SUBJECT) or not subject.has(Feature.SECOND):
         return None
     thanks = merge_sources(replace(cursor[0], english="thank you all"), cursor[1]) if has_group else cursor[0]
@@ -157,6 +179,7 @@ PURPOSE_RULES = (
     _convert_purpose_complement,
     _convert_viewpoint_pronoun,
     _convert_negative_purpose,
+    _convert_subjectless_negative_purpose,
     _convert_awaited_event,
     _mark_evaluated_clause,
     _drop_thanked_subject,

@@ -27,7 +27,7 @@ DELIBERATE_VERBS = frozenset(
 )
 AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
 PUNCTUAL_VERBS = frozenset({"txiga", "ben", "bai", "volta", "sai", "kumesa", "nase", "kaza", "viaja"})
-INQUIRY_VERBS = frozenset({"know", "tell", "ask", "understand", "explain", "say"})
+INDIRECT_QUESTION_VERBS = frozenset({"know", "tell", "ask", "understand", "explain", "say"})
 
 
 @define_rule(lemmas={"pamodi"})
@@ -37,7 +37,7 @@ def _convert_cause(cursor: Cursor) -> Rewrite:
     verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
     if cursor[-1].english.endswith("sorry") and cursor[1].is_a(Category.SUBJECT):
         return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
-    if verb.english in INQUIRY_VERBS:
+    if verb.english in INDIRECT_QUESTION_VERBS:
         return 1, [convert_word(word, Category.QUESTION, "why")]
     if clause and clause[0].is_a(*OBJECT_PARTS) and not any(each.is_a(*VERBS) for each in clause):
         return 1, [convert_word(word, Category.PREPOSITION, "because of")]
@@ -58,10 +58,10 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     if is_determiner or not any(word.is_a(*VERBS) for word in clause):
         return None
     verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
-    if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INQUIRY_VERBS:
+    if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INDIRECT_QUESTION_VERBS:
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
     is_only_clause = cursor.index == 0 and sum(word.is_a(*VERBS) for word in cursor.words) == 1
-    is_embedded = bool(verbs_before) and verbs_before[-1].english in INQUIRY_VERBS | {"see"}
+    is_embedded = bool(verbs_before) and verbs_before[-1].english in INDIRECT_QUESTION_VERBS | {"see"}
     is_embedded &= not any(word.lemma in ("e", "kre") for word in clause)
     if has_amount_verb and (cursor.has_question_mark or is_only_clause or is_embedded):
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
@@ -241,7 +241,7 @@ def _convert_generic_manner(cursor: Cursor) -> Rewrite:
     """nxina-m modi ki ta faze katxupa -> teach me how to make cachupa"""
     verb = cursor.find_previous(*VERBS)
     is_generic = cursor[1].has(Feature.IMPERFECTIVE) and cursor[2].is_a(Category.VERB, Category.PARTICIPLE)
-    if verb is None or verb.english not in INQUIRY_VERBS | {"teach", "show", "learn"} or not is_generic:
+    if verb is None or verb.english not in INDIRECT_QUESTION_VERBS | {"teach", "show", "learn"} or not is_generic:
         return None
     if cursor[2].english in ("be", "go", "work", "stay", "get", "become"):
         return None

@@ -51,7 +51,15 @@ def _convert_inanimate_relative(cursor: Cursor) -> Rewrite:
 def _convert_free_who(cursor: Cursor) -> Rewrite:
     """da-l pa kenha ki meste -> give it to whoever needs it"""
     is_complement = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and cursor.find_previous(*VERBS) is not None
-    if not is_complement or _is_embedded_question(cursor) or cursor.has_question_mark:
+    is_beneficiary = cursor[-1].lemma == "pa" and cursor[-2].is_a(Category.NOUN, Category.ADJECTIVE, Category.COPULA)
+    is_beneficiary &= cursor[1].is_a(Category.RELATIVE) and cursor[2].is_a(*PREDICATE_STARTS)
+    is_beneficiary &= not cursor[-2].is_a(Category.COPULA) or not cursor.has_question_mark
+    verb_offset = skip_verb_particles(cursor, 2)
+    is_subject = cursor[-1].english == "," and cursor[verb_offset].is_a(Category.VERB)
+    is_subject &= cursor[verb_offset + 1].is_a(Category.MARKER) and not cursor.has_question_mark
+    if is_subject and cursor[1].is_a(Category.RELATIVE):
+        return 2, [convert_word(cursor[0], Category.PRONOUN, "whoever"), replace(cursor[1], english="")]
+    if not is_beneficiary and (not is_complement or _is_embedded_question(cursor) or cursor.has_question_mark):
         return None
     return (1, [replace(cursor[0], english="whoever")]) if cursor[1].is_a(Category.RELATIVE) else None
 

@@ -21,6 +21,11 @@ from kriolu.engine.to_english.words import (
 )
 
 
+def _is_duration(word: Word) -> bool:
+    """The last word decides, since "half an hour" is one word. Uncounted time is needed, not left."""
+    return word.english != "time" and word.english.rpartition(" ")[2] in DURATION_NOUNS
+
+
 @define_rule(Category.NOUN, Category.VERB, lemmas={"falta"})
 def _convert_remaining_amount(cursor: Cursor) -> Rewrite:
     """falta so sinku dia pa bu ben -> there are only five days left until you come"""
@@ -28,7 +33,7 @@ def _convert_remaining_amount(cursor: Cursor) -> Rewrite:
     end = skip_noun_phrase(cursor, start)
     if not lacks_subject(cursor) or end == start or cursor[start].is_a(Category.OBJECT, Category.SUBJECT):
         return None
-    if cursor[end - 1].english not in DURATION_NOUNS:
+    if not _is_duration(cursor[end - 1]):
         return 1, [
             convert_word(cursor[0], Category.VERB, "be missing", Feature.STATIVE, *cursor[0].features & {Feature.PAST})
         ]
@@ -56,10 +61,12 @@ def _convert_marked_lack(cursor: Cursor) -> Rewrite:
         return None
     subject = replace(cursor[verb_offset + 1], category=Category.SUBJECT)
     particles = cursor.list_words(start, verb_offset)
+    source_verb = cursor[verb_offset]
+    tense = {Feature.PAST} if any(word.has(Feature.PAST) for word in (*particles, source_verb)) else set()
     if not any(word.is_a(Category.NEGATION) for word in particles):
-        return verb_offset + 2, [subject, convert_word(cursor[verb_offset], Category.VERB, "need", Feature.STATIVE)]
-    is_future = any(word.has(Feature.IMPERFECTIVE) for word in particles)
-    verb = convert_word(cursor[verb_offset], Category.VERB, "lack", Feature.FUTURE if is_future else Feature.STATIVE)
+        return verb_offset + 2, [subject, convert_word(source_verb, Category.VERB, "need", Feature.STATIVE, *tense)]
+    is_future = not tense and any(word.has(Feature.IMPERFECTIVE) for word in particles)
+    verb = convert_word(source_verb, Category.VERB, "lack", Feature.FUTURE if is_future else Feature.STATIVE, *tense)
     if cursor[-1].english == "never" and not is_future:
         verb = replace(verb, features=frozenset())
     return verb_offset + 2, [subject, *particles, verb, *cursor.list_words(0, start)]
@@ -87,7 +94,9 @@ def _convert_remainder(cursor: Cursor) -> Rewrite:
         return start, [*subject, *adverbs, replace(verb, english="need", lemma="meste")]
     is_amount = cursor[start].is_a(Category.ADVERB) and cursor[start].english in ("a little", "a lot")
     end = start + 1 if is_amount else skip_noun_phrase(cursor, start)
-    is_counted = has_owner and cursor[start].is_a(Category.NUMBER)
+    is_counted = has_owner and (cursor[start].is_a(Category.NUMBER) or _is_duration(cursor[end - 1]))
+    if has_owner and end > start and not is_counted and cursor[0].english == "be missing":
+        return start, [*subject, *adverbs, replace(verb, english="need", lemma="meste")]
     if not (cursor[0].english == "be left" or is_counted) or end == start or not (has_owner or is_amount):
         return None
     amount = [replace(cursor[start], category=Category.PRONOUN)] if is_amount else cursor.list_words(start, end)

@@ -43,7 +43,7 @@ def _convert_thing_relative(cursor: Cursor) -> Rewrite:
 def _convert_relative_where(cursor: Cursor) -> Rewrite:
     """ten un bar undi nu pode xinta? -> is there a bar where we can sit?"""
     has_antecedent = is_in_class(cursor[-1], "clause_place_noun") or cursor[-1].english == "address"
-    has_antecedent |= any(word.english.endswith(("cold", "hot", "rain")) for word in cursor.list_words(-2, 0))
+    has_antecedent |= any(is_in_class(word, "clause_climate_predicate") for word in cursor.list_words(-2, 0))
     if not has_antecedent or not cursor.has_question_mark or not cursor.find_previous(*VERBS):
         return None
     return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "where")]
@@ -168,7 +168,7 @@ def _convert_barlavento_result(cursor: Cursor) -> Rewrite:
     return 2, [degree, convert_word(cursor[1], Category.COMPLEMENTIZER, "that")]
 
 
-@define_rule(Category.PREPOSITION, english={"before"})
+@define_rule(Category.PREPOSITION, english={"before", "until"})
 def _insert_changing_subject(cursor: Cursor) -> Rewrite:
     """kume antis di fria -> eat before it gets cold"""
     is_worsening = cursor[1].english == "get" and cursor[cursor.skip(2, Category.DEGREE)].english in (
@@ -176,18 +176,24 @@ def _insert_changing_subject(cursor: Cursor) -> Rewrite:
         "late",
         "cold",
         "hard",
+        "dark",
     )
     if not cursor[1].is_a(Category.VERB) or not (is_worsening or is_in_class(cursor[1], "clause_change_verb")):
         return None
-    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "before", Feature.IRREALIS), Word(Category.SUBJECT, "it")]
+    return 1, [
+        convert_word(cursor[0], Category.SUBORDINATOR, cursor[0].english, Feature.IRREALIS),
+        Word(Category.SUBJECT, "it"),
+    ]
 
 
-@define_rule(Category.PREPOSITION, lemmas={"sima"})
+@define_rule(Category.PREPOSITION, Category.SUBORDINATOR, english={"as", "like"})
 def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
     """sima txuba para, nu ta sai -> as soon as the rain stops, we will go out"""
     end = skip_noun_phrase(cursor, 1)
     is_punctual = cursor[end].english in ("stop", "arrive", "finish", "end", "leave", "wake up", "get home", "come in")
-    if cursor.index > 0 or end == 1 or not is_punctual or not is_bare_dynamic_verb(cursor[end]):
+    main_clause = cursor.words_after[len(cursor.list_clause_after()) :]
+    is_planned = cursor[1].is_a(Category.SUBJECT) and any(word.has(Feature.IMPERFECTIVE) for word in main_clause)
+    if cursor.index > 0 or end == 1 or not (is_punctual or is_planned) or not is_bare_dynamic_verb(cursor[end]):
         return None
     return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as soon as", Feature.IRREALIS), lemma="")]
 

@@ -2,14 +2,14 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind, is_bare_verb
 from kriolu.engine.to_english.verbs.complements import VerbForm
-from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.engine.to_english.words import BOUNDARY, Category, Feature, Word
 
 CLAUSE_STARTS = (Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR, Category.PHRASE)
-INQUIRY_VERBS = SEMANTIC_CLASSES["yes_no_question_verb"]
+YES_NO_QUESTION_VERBS = SEMANTIC_CLASSES["yes_no_question_verb"]
 
 
 def mark_inverted_clauses(words: Sequence[Word], clauses: Sequence[Clause]) -> None:
@@ -53,7 +53,7 @@ def _is_unmarked_question(clause: Clause) -> bool:
     if subject is None or not subject.is_a(Category.SUBJECT):
         return False
     is_location = verb.is_a(Category.COPULA) and verb.next.head.lemma.partition(" ")[0] in ("na", "li", "la")
-    is_inquiry = verb.head.english in INQUIRY_VERBS or verb.has(Feature.PERFECT) or is_location
+    is_inquiry = verb.head.english in YES_NO_QUESTION_VERBS or verb.has(Feature.PERFECT) or is_location
     is_inquiry &= subject.head.has(Feature.SECOND) and not (verb.head.english in ("go", "come") and is_bare_verb(verb))
     is_inquiry |= subject.head.english == "I" and verb.head.english == "can" and clause.parent is not None
     is_inquiry |= verb.head.english == "be sure" and subject.head.has(Feature.SECOND)
@@ -116,13 +116,8 @@ def _follows_stranded_preposition(chunk: Chunk) -> bool:
 
 def _is_embedded_question(clause: Clause) -> bool:
     """N sabe di kuze ki bu sa ta papia -> I know what you are talking about"""
-    is_governed = clause.parent is not None and clause.parent.verb.head.english in (
-        "know",
-        "tell",
-        "understand",
-        "remember",
-        "guess",
-    )
+    governor = clause.parent.verb.head if clause.parent else BOUNDARY
+    is_governed = governor.is_a(Category.VERB) and is_in_class(governor, "clause_embedding_verb")
     is_question = clause.opener.is_a(Category.QUESTION) and clause.opener.lemma != "kel ki"
     return is_governed and is_question and clause.form is VerbForm.FINITE and clause.subject_kind is SubjectKind.OVERT
 
