@@ -35,10 +35,10 @@ PRENOMINAL_ADJECTIVES = frozenset(
     | {"best", "better", "only", "main", "former", "certain", "bigger", "high", "different", "poor", "real", "true"}
     | {"fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth", "worse", "smaller", "dear", "simple"}
 )
-LINKING_VERBS = frozenset({"fika", "bira", "torna", "parse", "xinti", "sta", "staba"})
+LINKING_VERB_LEMMAS = frozenset({"fika", "bira", "torna", "parse", "xinti", "sta", "staba"})
 AUXILIARY_LEMMAS = frozenset({"torna", "kustuma", "falta"})
 PARTITIVE_VERBS = frozenset({"want", "eat", "drink", "take", "try", "buy", "bring", "keep", "leave", "put"})
-REPORTING_VERBS = frozenset({"fla", "sabe", "atxa", "pensa", "pergunta", "odja", "lenbra", "spera", "kridita"})
+REPORTING_VERB_LEMMAS = frozenset({"fla", "sabe", "atxa", "pensa", "pergunta", "odja", "lenbra", "spera", "kridita"})
 
 
 def score_context(previous: Word, word: Word, *, is_question: bool) -> float:
@@ -112,8 +112,8 @@ def _score_question_word(previous: Word, word: Word, *, is_question: bool) -> fl
     if (is_question and is_fronted) or (word.lemma == "ki" and not previous.english):
         return STRONG / 1.5
     if word.lemma == "ki":
-        return 0 if previous.lemma in REPORTING_VERBS else -WEAK
-    return WEAK / 2 if previous.lemma in REPORTING_VERBS or is_question else 0
+        return 0 if previous.lemma in REPORTING_VERB_LEMMAS else -WEAK
+    return WEAK / 2 if previous.lemma in REPORTING_VERB_LEMMAS or is_question else 0
 
 
 def _score_adjective(previous: Word, adjective: Word) -> float:
@@ -144,7 +144,7 @@ def _score_slot_filler(idiom: Word, word: Word) -> float:
 
 
 def _score_after_verb(verb: Word, word: Word) -> float:
-    if verb.lemma in LINKING_VERBS and word.is_a(Category.ADJECTIVE, Category.DEGREE):
+    if verb.lemma in LINKING_VERB_LEMMAS and word.is_a(Category.ADJECTIVE, Category.DEGREE):
         return WEAK
     if verb.is_a(Category.COPULA) and verb.lemma == "ta":
         return -STRONG * word.is_a(Category.NOUN)

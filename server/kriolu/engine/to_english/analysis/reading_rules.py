@@ -122,17 +122,14 @@ def _parse_pattern(pattern: str) -> tuple[_WordTest, ...]:
 def _match_pattern(tests: Sequence[_WordTest], sentence: Sequence[_SourceReadings], index: int, step: int) -> bool:
     """Return whether `tests` match the words from `index` on, in the direction of `step`."""
     for test_index, test in enumerate(tests):
-        while test.is_repeated and 0 <= index < len(sentence) and _match_word(test, sentence, index):
-            if _match_pattern(tests[test_index + 1 :], sentence, index, step):
-                return True
-            index += step
-        if not test.is_repeated:
-            if not _match_word(test, sentence, index):
-                return False
-            index += step
+        if test.is_repeated:
+            while 0 <= index < len(sentence) and test.labels.isdisjoint(sentence[index].labels) == test.is_negated:
+                if _match_pattern(tests[test_index + 1 :], sentence, index, step):
+                    return True
+                index += step
+            continue
+        labels = sentence[index].labels if 0 <= index < len(sentence) else BOUNDARY_LABELS
+        if test.labels.isdisjoint(labels) != test.is_negated:
+            return False
+        index += step
     return True
-
-
-def _match_word(test: _WordTest, sentence: Sequence[_SourceReadings], index: int) -> bool:
-    labels = sentence[index].labels if 0 <= index < len(sentence) else BOUNDARY_LABELS
-    return test.labels.isdisjoint(labels) == test.is_negated

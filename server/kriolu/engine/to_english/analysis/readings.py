@@ -168,6 +168,9 @@ def _group_by_category(words: Sequence[Word], source_text: str) -> list[Word]:
     for word in sorted(words, key=lambda word: -word.score):
         # The tagger chooses between grammar words of one category, such as "if" and "but".
         group_key = (word.category, "" if word.is_a(*OPEN_CATEGORIES, Category.PARTICIPLE) else fold_text(word.english))
-        groups.setdefault(group_key, {}).setdefault(word.english, replace(word, source=source_text))
+        groups.setdefault(group_key, {}).setdefault(word.english, word)
     senses = [list(group.values())[:MAX_ALTERNATIVE_COUNT] for group in groups.values()]
-    return [replace(best, alternatives=tuple(others)) for best, *others in senses]
+    return [
+        replace(best, source=source_text, alternatives=tuple(replace(other, source=source_text) for other in others))
+        for best, *others in senses
+    ]

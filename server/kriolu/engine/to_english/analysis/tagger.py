@@ -15,6 +15,10 @@ VERBLESS_SENTENCE_PENALTY = 2.3
 SECOND_VERB_PENALTY = 1.5
 BEAM_WIDTH = 12
 CLAUSE_STARTS = (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION)
+SECOND_VERB_TRANSITIONS = frozenset(
+    (category, Category.VERB) for category in (Category.NOUN, Category.ADJECTIVE, Category.ADVERB)
+)
+VERBLESS_CLAUSE_TRANSITION = (Category.ADJECTIVE, Category.SUBORDINATOR)
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,6 +31,18 @@ class Edge:
     score: float
     first_category: Category
     last_category: Category
+
+
+@dataclass(slots=True)
+class _Step:
+    """The properties of `edge` that are the same for every path that it extends."""
+
+    edge: Edge
+    is_transparent: bool
+    has_verb: bool
+    has_predicate: bool
+    opens_clause: bool
+    requires_predicate: bool
 
 
 @dataclass(slots=True)
@@ -51,6 +67,8 @@ class Tagger:
 
     def create_edge(self, index: int, words: tuple[Word, ...]) -> Edge:
         """Return the edge of one source word's reading."""
+        if len(words) == 1:
+            return Edge(index, index + 1, words, words[0].score, words[0].category, words[0].category)
         inner_score = sum(self._transition_scores[first.category, second.category] for first, second in pairwise(words))
         score = sum(word.score for word in words) + inner_score / READING_WEIGHT
         return Edge(index, index + 1, words, score, words[0].category, words[-1].category)
@@ -67,52 +85,53 @@ class Tagger:
         paths: dict[int, dict[object, _Path]] = defaultdict(dict)
         paths[0][None] = _Path(0, replace(final_edge, words=()), None, BOUNDARY, Category.BOUNDARY, False, False)
         for start in range(source_count + 1):
-            for path in sorted(paths[start].values(), key=lambda path: -path.score)[:BEAM_WIDTH]:
-                for edge in edges_by_start[start]:
-                    new_path = self._extend_path(path, edge, is_question=is_question)
-                    state = (
-                        new_path.last_category,
-                        new_path.last_word.lemma,
-                        new_path.clause_has_verb,
-                        new_path.sentence_has_verb,
-                    )
-                    if state not in paths[edge.end] or paths[edge.end][state].score < new_path.score:
-                        paths[edge.end][state] = new_path
+            beam = sorted(paths.pop(start, {}).values(), key=lambda path: -path.score)[:BEAM_WIDTH]
+            steps = [_create_step(edge) for edge in edges_by_start[start]] if beam else []
+            # Paths that end in the same word share their context scores, which are parallel to `steps`.
+            scores_by_word_id: dict[int, list[float]] = {}
+            for path in beam:
+                word = path.last_word
+                if id(word) not in scores_by_word_id:
+                    scores_by_word_id[id(word)] = [
+                        score_context(word, step.edge.words[0], is_question=is_question) for step in steps
+                    ]
+                for step, context_score in zip(steps, scores_by_word_id[id(word)], strict=True):
+                    _keep_best_path(paths[step.edge.end], self._extend_path(path, step, context_score))
         return _list_words(max(paths[source_count + 1].values(), key=lambda path: path.score))[:-1]
 
-    def _extend_path(self, path: _Path, edge: Edge, *, is_question: bool) -> _Path:
-        category = edge.first_category
-        if category is Category.SYMBOL:
+    def _extend_path(self, path: _Path, step: _Step, context_score: float) -> _Path:
+        edge = step.edge
+        if step.is_transparent:
             return replace(path, edge=edge, previous=path)
-        score = path.score + READING_WEIGHT * edge.score + self._transition_scores[path.last_category, category]
-        score += score_context(path.last_word, edge.words[0], is_question=is_question)
-        if (
-            category is Category.VERB
-            and path.clause_has_verb
-            and path.last_category in (Category.NOUN, Category.ADJECTIVE, Category.ADVERB)
-        ):
+        transition = (path.last_category, edge.first_category)
+        score = path.score + READING_WEIGHT * edge.score + self._transition_scores[transition] + context_score
+        if path.clause_has_verb and transition in SECOND_VERB_TRANSITIONS:
             score -= SECOND_VERB_PENALTY
-        if (
-            category is Category.SUBORDINATOR
-            and path.last_category is Category.ADJECTIVE
-            and not path.sentence_has_verb
-        ):
+        if not path.sentence_has_verb and (transition == VERBLESS_CLAUSE_TRANSITION or edge.words[0] is BOUNDARY):
             score -= VERBLESS_SENTENCE_PENALTY
-        has_verb = any(word.category in VERBS for word in edge.words)
-        if edge.words[0] is BOUNDARY and not path.sentence_has_verb:
-            score -= VERBLESS_SENTENCE_PENALTY
-        opens_clause = category in CLAUSE_STARTS or edge.words[0].has(Feature.SUBORDINATING)
-        return _Path(
-            score=score,
-            edge=edge,
-            previous=path,
-            last_word=edge.words[-1],
-            last_category=edge.last_category,
-            clause_has_verb=has_verb or (path.clause_has_verb and not opens_clause),
-            sentence_has_verb=has_verb
-            or category is Category.PHRASE
-            or (path.sentence_has_verb and category is not Category.COMPLEMENTIZER),
-        )
+        clause_has_verb = step.has_verb or (path.clause_has_verb and not step.opens_clause)
+        sentence_has_verb = step.has_predicate or (path.sentence_has_verb and not step.requires_predicate)
+        return _Path(score, edge, path, edge.words[-1], edge.last_category, clause_has_verb, sentence_has_verb)
+
+
+def _create_step(edge: Edge) -> _Step:
+    category = edge.first_category
+    has_verb = any(word.category in VERBS for word in edge.words)
+    return _Step(
+        edge=edge,
+        is_transparent=category is Category.SYMBOL,
+        has_verb=has_verb,
+        has_predicate=has_verb or category is Category.PHRASE,
+        opens_clause=category in CLAUSE_STARTS or Feature.SUBORDINATING in edge.words[0].features,
+        requires_predicate=category is Category.COMPLEMENTIZER,
+    )
+
+
+def _keep_best_path(paths_by_state: dict[object, _Path], path: _Path) -> None:
+    state = (path.last_category, path.last_word.lemma, path.clause_has_verb, path.sentence_has_verb)
+    best_path = paths_by_state.get(state)
+    if best_path is None or best_path.score < path.score:
+        paths_by_state[state] = path
 
 
 def _keep_best_content_edge(edges: list[Edge]) -> list[Edge]:

@@ -7,6 +7,7 @@ from functools import cache
 
 from kriolu.contracts import Dialect
 from kriolu.engine.to_english.english_model import get_phrase_frequency
+from kriolu.engine.to_english.verbs.conjugation import MODAL_PAST_FORMS
 from kriolu.engine.to_english.words import Category, Feature, Word, read_grammar_rows
 from kriolu.idioms import Direction, Idiom, IdiomKind
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
@@ -36,8 +37,7 @@ SENSE_RANK_PENALTY = 1.8
 LATER_POS_PENALTY = 0.6
 TAG_PENALTIES = {Tag.VULGAR: 6.0, Tag.SLANG: 1.0}
 GOVERNED_PREPOSITIONS = frozenset({"di", "ku", "na", "pa", "d'", "k", "ma", "a"})
-MODAL_VERBS = frozenset({"can", "could", "may", "might", "must", "should"})
-LIGHT_VERBS = frozenset({"ten", "tene", "sta", "da", "faze", "bai", "ben", "fika"})
+LIGHT_VERB_LEMMAS = frozenset({"ten", "tene", "sta", "da", "faze", "bai", "ben", "fika"})
 CATEGORIES_BY_POS = {
     PartOfSpeech.NOUN: Category.NOUN,
     PartOfSpeech.VERB: Category.VERB,
@@ -115,17 +115,22 @@ def list_forms(lexicon: Lexicon, idioms: Iterable[Idiom]) -> list[Form]:
     forms = grammar_forms
     for entry in lexicon.entries:
         word = _create_entry_word(entry, lexicon)
-        word = word.add_features(*_list_adverb_features(word))
-        closed_word = closed_classes.get(entry.english) if word.is_a(Category.ADJECTIVE) else None
-        if closed_word and not closed_word.has(Feature.ORDINAL):
+        closed_word = closed_classes.get(entry.english)
+        if entry.pos is PartOfSpeech.ADVERB:
+            word = word.add_features(*_list_adverb_features(word))
+        elif closed_word and word.is_a(Category.ADJECTIVE) and not closed_word.has(Feature.ORDINAL):
             word = replace(word, category=closed_word.category, features=closed_word.features)
         if not GRAMMAR_HEADWORD.fullmatch(entry.english) and not _has_american_spelling(entry, lexicon):
             forms.extend(_list_entry_forms(entry, word, lexicon))
     for idiom in idioms:
         if idiom.direction is not Direction.TO_KRIOLU:
             forms.extend(_list_idiom_forms(idiom, lexicon))
-    grammar_texts = {fold_text(form.text) for form in forms if form.is_grammar_word and form.is_phrase}
-    return [form for form in forms if form.is_grammar_word or fold_text(form.text) not in grammar_texts]
+    grammar_texts = {fold_text(form.text) for form in forms if form.is_grammar_word and " " in form.text}
+    return [
+        form
+        for form in forms
+        if form.is_grammar_word or " " not in form.text or fold_text(form.text) not in grammar_texts
+    ]
 
 
 def list_grammar_words() -> frozenset[str]:
@@ -163,13 +168,15 @@ def _read_names(lexicon: Lexicon) -> Iterator[Form]:
 
 def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
     senses = lexicon.find_senses(entry.english)
-    rank = [sense.id for sense in senses if sense.pos is entry.pos].index(entry.id)
+    rank = 0 if senses[0] is entry else [sense.id for sense in senses if sense.pos is entry.pos].index(entry.id)
     penalty = SENSE_RANK_PENALTY * min(rank, 1.5) + LATER_POS_PENALTY * (senses[0].pos is not entry.pos)
     penalty += PARAPHRASE_PENALTY * _is_paraphrase(entry)
-    penalty += sum(TAG_PENALTIES.get(tag, 0) for tag in entry.tags)
-    features = frozenset(FEATURES_BY_TAG[tag] for tag in entry.tags if tag in FEATURES_BY_TAG)
+    features: frozenset[Feature] = frozenset()
+    if entry.tags:
+        penalty += sum(TAG_PENALTIES.get(tag, 0) for tag in entry.tags)
+        features = frozenset(FEATURES_BY_TAG[tag] for tag in entry.tags if tag in FEATURES_BY_TAG)
     category = CATEGORIES_BY_POS[entry.pos]
-    if category is Category.VERB and entry.english in MODAL_VERBS:
+    if category is Category.VERB and entry.english in MODAL_PAST_FORMS:
         features |= {Feature.MODAL, Feature.STATIVE}
     if category is Category.SUBORDINATOR:
         features = features.union(SUBORDINATOR_FEATURES.get(entry.english, ()))
@@ -221,7 +228,7 @@ def _list_adverb_features(word: Word) -> list[Feature]:
     return [feature for feature, pattern in ADVERB_FEATURES.items() if pattern.search(word.english)]
 
 
-def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Form]:
+def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> list[Form]:
     barlavento, fogo = lexicon.get_form(entry, Dialect.BARLAVENTO), lexicon.get_form(entry, Dialect.FOGO)
     forms = [Form(entry.santiago.lower(), word, None if barlavento == entry.santiago else Dialect.SANTIAGO)]
     if barlavento != entry.santiago:
@@ -230,20 +237,25 @@ def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> Iterator[Fo
         )
     if fogo != entry.santiago:
         forms.append(Form(fogo.lower(), word, Dialect.FOGO, 0 if entry.fogo else DERIVED_FORM_PENALTY))
-    forms.extend(Form(variant.lower(), word, penalty=VARIANT_PENALTY) for variant in entry.variants)
-    if word.is_a(Category.PHRASE):
-        forms = [replace(form, text=form.text.rstrip(FINAL_MARKS)) for form in forms]
-    yield from (
-        form
-        for form in forms
-        if not (word.is_a(Category.ADJECTIVE, Category.NOUN) and COMPARATIVE_FORM.fullmatch(form.text))
-    )
-    for form in forms if word.is_a(Category.VERB) else ():
+    if entry.variants:
+        forms.extend(Form(variant.lower(), word, penalty=VARIANT_PENALTY) for variant in entry.variants)
+    match word.category:
+        case Category.ADJECTIVE | Category.NOUN:
+            return [form for form in forms if not COMPARATIVE_FORM.fullmatch(form.text)]
+        case Category.VERB:
+            return [*forms, *_list_verb_variants(forms, word)]
+        case Category.PHRASE:
+            return [replace(form, text=form.text.rstrip(FINAL_MARKS)) for form in forms]
+    return forms
+
+
+def _list_verb_variants(forms: Iterable[Form], word: Word) -> Iterator[Form]:
+    for form in forms:
         verb, _, rest = form.text.partition(" ")
         if verb.endswith("e") and not rest:
-            yield replace(form, text=f"{verb[:-1]}i", penalty=form.penalty + RAISED_VOWEL_PENALTY)
-        if rest in GOVERNED_PREPOSITIONS and word.lemma.partition(" ")[0] not in LIGHT_VERBS:
-            yield replace(form, text=verb, penalty=form.penalty + MISSING_PREPOSITION_PENALTY)
+            yield Form(f"{verb[:-1]}i", word, form.dialect, form.penalty + RAISED_VOWEL_PENALTY)
+        if rest in GOVERNED_PREPOSITIONS and word.lemma.partition(" ")[0] not in LIGHT_VERB_LEMMAS:
+            yield Form(verb, word, form.dialect, form.penalty + MISSING_PREPOSITION_PENALTY)
 
 
 def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:

@@ -97,7 +97,7 @@ class WordIndex:
             return word.score - LISTED_NAME_PENALTY
         count = self._statistics.get_entry_count(word.entry)
         count_bonus = min(PAIR_COUNT_WEIGHT * math.log1p(count), MAX_PAIR_COUNT_BONUS) - MAX_PAIR_COUNT_BONUS
-        frequency_bonus = min(_get_sense_frequency(word) - MAX_USEFUL_ZIPF, 0)
+        frequency_bonus = _get_sense_frequency(word) - MAX_USEFUL_ZIPF
         is_cognate = fuzz.ratio(word.lemma.replace("k", "c"), word.english.lower()) >= MIN_COGNATE_SIMILARITY
         return word.score + count_bonus + frequency_bonus + COGNATE_BONUS * is_cognate - CONTENT_WORD_PENALTY
 
@@ -114,15 +114,14 @@ class WordIndex:
 
     def _find_inflected_words(self, text: str, dialect: Dialect, *, is_approximate: bool) -> list[Word]:
         find_forms = self._find_similar_forms if is_approximate else self._find_spelled_forms
-        words = self._score_forms(text, find_forms(text), dialect)
         spelled_forms = self._find_spelled_forms(text)
+        words = self._score_forms(text, find_forms(text) if is_approximate else spelled_forms, dialect)
         exact_forms = [form for form in spelled_forms if form.text == text and not form.penalty]
         has_grammar_word = any(form.is_grammar_word for form in exact_forms)
         is_verb = any(form.word.is_a(Category.VERB) for form in exact_forms)
         nouns = [form.word for form in spelled_forms if form.text == text and form.word.is_a(Category.NOUN)]
         is_listed_thing = any(not noun.has(Feature.PERSON) for noun in nouns)
         for stem, rule in list_stems(fold_text(text)) if not has_grammar_word else ():
-            forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
             # A listed word is neither the past of another verb nor a Portuguese infinitive: "kolar" is "necklace".
             if (is_verb and Feature.PAST in rule.features) or (exact_forms and not rule.features):
                 continue
@@ -130,6 +129,7 @@ class WordIndex:
                 Feature.DIMINUTIVE in rule.features and is_listed_thing
             ):
                 continue
+            forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
             if Feature.FEMALE in rule.features:
                 forms = [form for form in forms if form.word.is_a(Category.ADJECTIVE) or form.word.has(Feature.PERSON)]
             words.extend(rule.inflect(word) for word in self._score_forms(stem, forms, dialect))
@@ -183,12 +183,18 @@ def _build_index(keys: Iterable[str], values: Iterable[Value]) -> dict[str, tupl
 
 
 def _get_sense_frequency(word: Word) -> float:
-    """A verb such as "lunch" is much rarer than the noun that shares its spelling, as its inflected forms show."""
-    frequency = get_phrase_frequency(word.english)
+    """Return the Zipf frequency of the English of `word`, up to `MAX_USEFUL_ZIPF`.
+
+    A verb such as "lunch" is much rarer than the noun that shares its spelling, as its inflected forms show.
+    """
+    frequency = min(get_phrase_frequency(word.english), MAX_USEFUL_ZIPF)
     if not word.is_a(Category.VERB):
         return frequency
-    inflected_frequency = max(get_phrase_frequency(inflect_verb(word.english, tag)) for tag in ("VBD", "VBG"))
-    return min(frequency, inflected_frequency + BASE_FORM_ADVANTAGE)
+    past_limit = get_phrase_frequency(inflect_verb(word.english, "VBD")) + BASE_FORM_ADVANTAGE
+    if past_limit >= frequency:
+        return frequency
+    gerund_limit = get_phrase_frequency(inflect_verb(word.english, "VBG")) + BASE_FORM_ADVANTAGE
+    return min(frequency, max(past_limit, gerund_limit))
 
 
 def get_dialect_penalty(form: Form, dialect: Dialect) -> float:
