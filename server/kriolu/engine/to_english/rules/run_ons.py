@@ -259,7 +259,7 @@ def _convert_farewell_to_deadline(cursor: Cursor) -> Rewrite:
         ("ti ", "té ", "te ")
     )
     verbs = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
-    if not is_farewell or not verbs or verbs[0].english.startswith("go"):
+    if not is_farewell or not verbs or verbs[0].lemma.partition(" ")[0] == "bai":
         return None
     deadline = convert_word(cursor[0], Category.ADVERB, cursor[0].english.removeprefix("see you "), Feature.TIME)
     return 1, [Word(Category.PREPOSITION, "until", "ti"), deadline]
