@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, NOUN_PHRASE_STARTS, VERBS, Category, Feature, Word
 
@@ -137,14 +137,65 @@ def _continue_advice_or_wish(cursor: Cursor) -> Rewrite:
     )
 
 
+@define_rule(Category.ADVERB, Category.ADJECTIVE, lemmas={"midjor"})
+def _convert_advice(cursor: Cursor) -> Rewrite:
+    """midjór nu txoma -> we should call"""
+    end = cursor.skip(2, Category.NEGATION)
+    is_bare_verb = cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.PAST, Feature.MODAL)
+    if not (cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.SUBJECT) and is_bare_verb):
+        return None
+    modal = convert_word(cursor[0], Category.VERB, "should", Feature.MODAL, Feature.STATIVE)
+    return end, [*cursor.list_words(1, end), modal]
+
+
+@define_rule(Category.COPULA, lemmas={"e", "era"})
+def _convert_past_arrangement(cursor: Cursor) -> Rewrite:
+    """éra pa nu baba oji -> we were supposed to go today"""
+    has_clause = cursor[1].lemma == "pa" and cursor[2].is_a(Category.SUBJECT) and cursor[3].is_a(*VERBS)
+    is_first_word = cursor[-1].is_a(Category.BOUNDARY) or cursor[-1].english == "but"
+    if not (cursor[0].has(Feature.PAST) and has_clause and is_first_word):
+        return None
+    auxiliary = convert_word(cursor[0], Category.VERB, "be supposed to", Feature.STATIVE, Feature.PAST)
+    verb = replace(cursor[3], features=cursor[3].features - {Feature.PAST})
+    return 4, [cursor[2], merge_sources(auxiliary, cursor[1]), verb]
+
+
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["capacity_verb"])
+def _convert_inability(cursor: Cursor) -> Rewrite:
+    """bu ka ta imajina -> you can't imagine"""
+    if not (cursor[-2].is_a(Category.NEGATION) and cursor[-1].has(Feature.IMPERFECTIVE)):
+        return None
+    features = cursor[0].features & {Feature.PAST}
+    modal = Word(Category.VERB, "can", "pode", features | {Feature.MODAL, Feature.STATIVE})
+    return 1, [modal, replace(cursor[0], features=cursor[0].features - features)]
+
+
+@define_rule(Category.VERB, english={"like"})
+def _convert_emphatic_dislike(cursor: Cursor) -> Rewrite:
+    """N ka gosta nada -> I don't like it at all; N ka gosta nada di pexi -> I really don't like fish"""
+    is_negated = cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NEGATION)
+    if not is_negated or cursor[1].lemma != "nada" or " " in cursor[0].source:
+        return None
+    if cursor[2].is_a(Category.BOUNDARY):
+        return 2, [cursor[0], Word(Category.PRONOUN, "it"), convert_word(cursor[1], Category.ADVERB, "at all")]
+    if cursor[2].lemma != "di":
+        return None
+    adverb = convert_word(cursor[1], Category.ADVERB, "really", Feature.PREVERBAL)
+    return 3, [adverb, merge_sources(cursor[0], cursor[2])]
+
+
 MODAL_RULES = (
     _continue_advice_or_wish,
     _convert_negated_minimum,
     _convert_ability,
     _convert_possibility,
     _convert_probability,
+    _convert_advice,
+    _convert_past_arrangement,
+    _convert_inability,
     _complete_past_obligation,
     _convert_polite_wish,
+    _convert_emphatic_dislike,
     _insert_generic_subject,
     _convert_impersonal_passive,
 )

@@ -8,6 +8,9 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import COPULA, SPECIFIERS, VERBS, Category, Feature, Word
 
+# Nouns and adjectives that are participles after a passive auxiliary.
+LEXICALIZED_PARTICIPLES = {"prezu": "arrest", "konvidadu": "invite", "abertu": "open"}
+
 
 @define_rule(Category.VERB, english=SEMANTIC_CLASSES["get_passive_verb"])
 def _convert_inchoative(cursor: Cursor) -> Rewrite:
@@ -39,9 +42,11 @@ def _insert_passive_auxiliary(cursor: Cursor) -> Rewrite:
     return 1, [COPULA.add_features(Feature.PAST), cursor[0]]
 
 
-@define_rule(Category.PARTICIPLE, english={"say"})
+@define_rule(Category.PARTICIPLE, english={"say", "tell"})
 def _convert_hearsay(cursor: Cursor) -> Rewrite:
     """fladu ma el bai -> they say that he left; N fladu ma el bai -> I was told that he left"""
+    if cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.TONIC, Category.OBJECT):
+        return 2, [replace(cursor[1], category=Category.SUBJECT), replace(cursor[0], english="tell")]
     subject = cursor[-1 - cursor[-1].is_a(Category.NEGATION, Category.MARKER)]
     if subject.is_a(Category.SUBJECT) and (subject.english != "he" or cursor[1].lemma in ("ma", "pa")):
         return 1, [replace(cursor[0], english="tell")]
@@ -87,11 +92,15 @@ def _convert_instruction(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], convert_word(cursor[1], Category.VERB, cursor[1].english)]
 
 
-@define_rule(Category.NOUN, english={"prisoner"})
-def _convert_arrest(cursor: Cursor) -> Rewrite:
-    """el foi prezu -> he was arrested"""
-    is_passive = cursor[-1].source.lower() in ("foi", "ser")
-    return (1, [convert_word(cursor[0], Category.ADJECTIVE, "arrested")]) if is_passive else None
+@define_rule(Category.NOUN, Category.ADJECTIVE, lemmas=LEXICALIZED_PARTICIPLES)
+def _convert_lexicalized_participle(cursor: Cursor) -> Rewrite:
+    """el foi prezu -> he was arrested; el tinha sidu konvidadu -> he had been invited"""
+    is_passive = cursor[-1].source.lower() in ("foi", "ser", "sidu")
+    return (
+        (1, [convert_word(cursor[0], Category.PARTICIPLE, LEXICALIZED_PARTICIPLES[cursor[0].lemma], Feature.PASSIVE)])
+        if is_passive
+        else None
+    )
 
 
 PASSIVE_RULES = (
@@ -101,5 +110,5 @@ PASSIVE_RULES = (
     _convert_impersonal_result,
     _mark_past_passive,
     _convert_instruction,
-    _convert_arrest,
+    _convert_lexicalized_participle,
 )

@@ -76,11 +76,13 @@ def _convert_dressing(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, english={"know"})
 def _convert_first_meeting(cursor: Cursor) -> Rewrite:
-    """dia ki nu konxe kunpanheru -> the day that we met each other"""
+    """dia ki nu konxe kunpanheru -> the day that we met; nu konxe kunpanheru na skóla -> we met at school"""
     is_occasion = any(word.english in ("day", "where", "when", "year") for word in cursor.list_words(-3, -1))
-    if cursor[1].english != "each other" or not cursor[-1].is_a(Category.SUBJECT) or not is_occasion:
+    is_occasion |= cursor[2].lemma == "na"
+    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    if cursor[1].english != "each other" or not has_subject or not is_occasion:
         return None
-    return 2, [merge_sources(convert_word(cursor[0], Category.VERB, "meet", Feature.PAST), cursor[1])]
+    return 2, [merge_sources(convert_word(cursor[0], Category.VERB, "meet"), cursor[1])]
 
 
 PERFECT_RULES = (

@@ -24,7 +24,7 @@ def is_indirect_question(clause: Clause) -> bool:
     parent = clause.parent
     if parent is not None and parent.opener.has(Feature.CONDITIONAL) and _is_alternative(clause):
         return is_indirect_question(parent)
-    is_reporting = parent is not None and parent.verb.head.english in ("know", "ask", "see", "wonder")
+    is_reporting = parent is not None and parent.verb.head.english in ("know", "ask", "see", "wonder", "decide")
     return is_reporting and clause.opener.has(Feature.CONDITIONAL)
 
 

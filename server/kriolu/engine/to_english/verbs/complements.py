@@ -36,6 +36,8 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     """Return the form of `verb` right after `governor`, or None if it is finite. May hide a preposition."""
     if governor.is_a(Category.PREPOSITION):
         return _choose_form_after_preposition(governor)
+    if governor.head.english == "accept":
+        governor.set_english("agree")
     if governor.head.english == "know":
         governor.set_english("know how")
     if governor.head.english in ("accustomed", "used") and governor.is_a(Category.ADJECTIVE):

@@ -21,7 +21,8 @@ def is_planned_motion(clause: Clause) -> bool:
     """N ta bai kaza -> I am going home"""
     verb = clause.verb
     is_motion = verb.head.lemma.partition(" ")[0] in ("bai", "ben") and verb.head.english.startswith(("go", "come"))
-    if not is_motion or clause.opener.is_a(Category.RELATIVE):
+    is_promised = clause.parent is not None and clause.parent.verb.head.english == "promise"
+    if not is_motion or is_promised or clause.opener.is_a(Category.RELATIVE):
         return False
     is_routine = any(
         word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")

@@ -54,7 +54,11 @@ def is_future_state(clause: Clause) -> bool:
     is_outcome |= clause.verb.head.english == "be ready" or (
         clause.subject is clause.verb.next and clause.verb.head.english == "come"
     )
-    return is_outcome or is_possession or is_forecast or _is_reassurance(clause)
+    is_surprise = clause.verb.head.english == "believe" and clause.verb.next.is_a(Category.QUESTION)
+    is_surprise &= clause.verb.find_word(Category.NEGATION) is not None and clause.verb.previous.head.has(
+        Feature.SECOND
+    )
+    return is_outcome or is_possession or is_forecast or is_surprise or _is_reassurance(clause)
 
 
 def _is_reassurance(clause: Clause) -> bool:
@@ -189,6 +193,7 @@ def _is_instructed_result(clause: Clause) -> bool:
     """prova, bu ta gosta -> try it, you will like it"""
     parent = find_finite_parent(clause)
     is_outcome = clause.verb.head.english.startswith(("like", "love", "see", "understand")) and clause.is_main
+    is_outcome |= clause.verb.head.english == "have" and clause.is_main
     return is_outcome and parent is not None and parent.form is VerbForm.IMPERATIVE
 
 
@@ -228,7 +233,10 @@ def _is_prediction(clause: Clause) -> bool:
         parent.verb.head.english == "can" and parent.subject is not None and parent.subject.head.has(Feature.SECOND)
     )
     is_relief &= clause.opener.english == "," and clause.subject is not None and clause.subject.head.has(Feature.FIRST)
-    is_alternative = clause.opener.english == "or" and parent.verb.has(Feature.PROGRESSIVE)
-    return (
-        is_expected or is_announced or is_warning or is_relief or is_alternative or clause.opener.english == "otherwise"
+    is_sequel = clause.opener.english == "or" and parent.verb.has(Feature.PROGRESSIVE)
+    is_sequel |= (
+        clause.opener.english == "and"
+        and parent.verb.has(Feature.PROGRESSIVE)
+        and parent.verb.head.lemma.startswith("bai")
     )
+    return is_expected or is_announced or is_warning or is_relief or is_sequel or clause.opener.english == "otherwise"

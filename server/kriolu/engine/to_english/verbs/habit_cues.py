@@ -32,7 +32,8 @@ def is_present_attitude(clause: Clause) -> bool:
     is_performative = head.lemma.startswith("manda") and head.lemma.endswith("mantenha")
     is_performative |= head.english in ("apologize", "thank", "wish") and clause.is_main
     is_near_miss = any(word.english == "almost" for word in (*clause.verb.words, clause.verb.previous.head))
-    is_attitude = head.english in ("prefer", "mind", "seem", "care", "care about")
+    is_attitude = head.english in ("prefer", "mind", "seem", "care", "care about", "plan", "intend", "trust")
+    is_attitude |= head.english in ("think", "believe") and clause.verb.next.is_a(Category.COMPLEMENTIZER)
     return is_attitude or (is_undated and (is_need or is_performative or is_near_miss))
 
 
@@ -92,7 +93,7 @@ def _has_recurring_trigger(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if not triggers or has_time_cue(clause, Feature.SCHEDULED):
         return False
     is_generic = any(verb.head.english == "rain" or verb.has(Feature.PASSIVE) for verb in triggers)
-    return is_generic or is_in_class(clause.verb.head, "stimulus_verb")
+    return is_generic or any(is_in_class(clause.verb.head, name) for name in ("stimulus_verb", "reflex_verb"))
 
 
 def _is_complaint(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -170,6 +171,7 @@ def _is_characterizing(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_elaboration &= clause.opener.english in ("but", "because") and (parent or clause).verb.has(Feature.IMPERFECTIVE)
     has_degree = any(word.english in DEGREE_ADVERBS for word in list_clause_words(clause))
     is_personal = clause.subject is not None and clause.subject.head.has(Feature.FIRST, Feature.SECOND)
+    is_personal &= clause.opener.english != "because" and not is_in_class(clause.verb.head, "reflex_verb")
     return is_elaboration or (has_degree and not is_personal and clause.verb.head.english != "like")
 
 

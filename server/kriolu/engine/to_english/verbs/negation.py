@@ -67,7 +67,7 @@ def _negate_existential(verb: Chunk) -> None:
     verb.words = [word for word in verb.words if not word.has(Feature.PERFECT) and not word.is_a(Category.NEGATION)]
     for chunk in takewhile(lambda chunk: not chunk.is_a(*SCOPE_ENDS), complement.iterate_forward()):
         if chunk.has(Feature.NEGATIVE) or chunk.head.english in NEGATIVE_WORDS:
-            _use_polarity_forms(chunk.previous)
+            _replace_polarity_words(chunk, is_final=False)
 
 
 def _use_no_longer(verb: Chunk) -> None:
@@ -83,6 +83,7 @@ def _is_negative_existential(clause: Clause) -> bool:
     """ka ten agu -> there is no water; ka ten nada -> there is nothing"""
     complement = clause.verb.after
     is_bare_noun = complement.is_a(Category.NOUN) and complement.is_bare
+    is_bare_noun &= not any("enough" in word.english.split() for word in (complement.head, *complement.words))
     return clause.subject_kind is SubjectKind.EXISTENTIAL and (is_bare_noun or complement.has(Feature.NEGATIVE))
 
 
@@ -102,13 +103,16 @@ def _use_polarity_forms(negated: Chunk) -> None:
             return
         if chunk.head.english == "nothing" and chunk.previous.head.english in INTRANSITIVE_VERBS:
             chunk.set_english("at all")
-        is_final = chunk.next.is_a(*SCOPE_ENDS)
-        chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
-        chunk.head = _get_polarity_word(chunk.head, is_final=is_final)
+        _replace_polarity_words(chunk, is_final=chunk.next.is_a(*SCOPE_ENDS))
         if chunk.previous is negated and chunk.head.english == "or" and not chunk.next.is_a(*VERBS):
             chunk.set_english("either")
         elif chunk.head.english == "anymore" and chunk.previous.head.english in ("want", "have", "need", "eat", "buy"):
             chunk.set_english("any more")
+
+
+def _replace_polarity_words(chunk: Chunk, *, is_final: bool) -> None:
+    chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
+    chunk.head = _get_polarity_word(chunk.head, is_final=is_final)
 
 
 def _get_polarity_word(word: Word, *, is_final: bool) -> Word:

@@ -39,6 +39,12 @@ def is_past_belief(clause: Clause) -> bool:
     if not clause.opener.is_a(Category.COMPLEMENTIZER):
         return False
     is_past_knowledge = parent.verb.head.english == "know" and clause.verb.has(*ONGOING_FEATURES)
+    if parent.verb.head.english in ("promise", "swear", "guarantee"):
+        return (
+            is_completed(parent)
+            and clause.verb.has(Feature.IMPERFECTIVE, Feature.FUTURE)
+            and not parent.verb.has(Feature.PERFECT)
+        )
     return (parent.verb.head.lemma.startswith(BELIEF_VERBS) or is_past_knowledge) and is_completed(parent)
 
 
@@ -180,8 +186,11 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_wish = verb.after.is_a(*VERBS, Category.PREPOSITION)
     is_wish |= not verb.after.head.source and any(chunk.head.english == "but" for chunk in verb.iterate_forward())
     is_wish &= verb.head.english in ("like", "love", "prefer")
-    if is_wish or clause.opener.is_a(Category.COMPLEMENTIZER):
+    is_past_state = verb.has(Feature.PAST) and verb.head.english in ("love", "live", "hate")
+    if is_wish or (clause.opener.is_a(Category.COMPLEMENTIZER) and not is_past_state):
         return True
+    if clause.opener.english == "where" and verb.head.lemma == "fika":
+        return False
     if has_time_cue(clause, Feature.PAST) or any(other.opener.english == "when" for other in clauses):
         return False
     if has_time_cue(clause, Feature.HABITUAL):

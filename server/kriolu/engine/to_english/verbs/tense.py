@@ -62,6 +62,7 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb = clause.verb
     is_past = verb.has(Feature.PAST) or is_past_belief(clause)
     is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
+    is_stative &= verb.head.lemma != "konbina" or verb.head.english != "agree"
     is_past |= is_background_action(clause, clauses)
     is_starting_point = clause.opener.lemma.startswith("desdi") and not verb.has(
         Feature.IMPERFECTIVE, Feature.PROGRESSIVE
@@ -262,7 +263,9 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense()
     if is_subjunctive(clause):
         return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
-    is_destination = clause.opener.english == "where" and parent is not None and parent.verb.head.english == "go"
+    is_destination = (
+        clause.opener.english == "where" and parent is not None and is_in_class(parent.verb.head, "destination_verb")
+    )
     is_universal = (
         clause.opener.is_a(Category.RELATIVE)
         and clause.subject is not None
@@ -274,7 +277,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     ):
         return Tense(is_past)
     is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
-    is_coordinated &= clause.opener.english != "what"
+    is_coordinated &= clause.opener.english not in ("what", "who") and not has_time_cue(clause, Feature.PAST)
     if parent and is_coordinated and parent.form is VerbForm.FINITE and not parent.verb.has(Feature.STATIVE):
         return (
             replace(choose_tense(parent, clauses), is_progressive=False, is_perfect=False, modal=None)

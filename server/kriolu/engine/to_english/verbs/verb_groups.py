@@ -27,6 +27,7 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
 # "come get" is English only in its base form.
 MOTION_SERIAL = re.compile(r"^(come|go) (?=(?:pick|get|see|visit|fetch)\b)")
+PASSIVE_PHRASES = {"operate": "operate on", "let know": "notify"}
 APPROXIMATORS = frozenset({"more than", "less than", "fewer than", "about", "around", "over"})
 FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "do", "has": "have", "have": "have"}
 
@@ -119,8 +120,8 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         phrase = phrase.replace("get", "make", 1)
     if _shares_copula(clause):
         return Conjugation("", inflect_verb(phrase, "VBN"))
-    if phrase == "operate" and is_passive:
-        phrase = "operate on"
+    if is_passive:
+        phrase = PASSIVE_PHRASES.get(phrase, phrase)
     if clause.form is VerbForm.FINITE and not _shares_negated_auxiliary(clause):
         phrase = MOTION_SERIAL.sub(r"\1 to ", phrase)
         agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
