@@ -13,10 +13,10 @@ from kriolu.engine.to_english.prepositions.contexts import (
     get_verb_english,
     is_deadline,
     is_end_of_path,
-    is_person,
+    is_human_object,
     is_place,
-    list_omitted_prepositions,
 )
+from kriolu.engine.to_english.prepositions.omitted import list_omitted_prepositions
 from kriolu.engine.to_english.prepositions.pairs import PrepositionPairs, Trigger
 from kriolu.engine.to_english.prepositions.structures import NO_PREPOSITION, choose_by_structure, choose_fixed_use
 from kriolu.engine.to_english.semantic_classes import is_in_class
@@ -147,7 +147,7 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             chunk.head = replace(chunk.head, english="from", features=frozenset())
         case "riba di" if is_in_class(target, "business") and target.english != "house":
             chunk.set_english("above")
-        case "riba di" if chunk.before.head.english == "live" and is_person(chunk.next):
+        case "riba di" if chunk.before.head.english == "live" and is_human_object(chunk.next):
             chunk.set_english("above")
         case "sima" if chunk.before.head.english == "work" and target.has(Feature.PERSON):
             chunk.set_english("as")
@@ -212,7 +212,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"
     if english in ("to", "from", NO_PREPOSITION) and is_bare and target.head.english in BARE_DESTINATIONS:
         target.head = target.head.add_features(Feature.BARE)
-    if english == "by" and is_bare and target.head.english == "hand":
+    if is_bare and (english, target.head.english) in (("by", "hand"), ("under", "warranty")):
         target.head = target.head.add_features(Feature.BARE)
     if english == "by" and is_bare and is_in_class(target.head, "unit") and chunk.head.lemma == "pa":
         target.words.insert(0, Word(Category.DETERMINER, "the"))

@@ -1,7 +1,7 @@
 """The classifier that chooses a preposition where no table row or construction does, and its features."""
 
 from kriolu.engine.to_english.classifiers import Classifier, Decision
-from kriolu.engine.to_english.prepositions.contexts import get_verb_english, is_person, is_place
+from kriolu.engine.to_english.prepositions.contexts import get_verb_english, is_human_object, is_place
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import SPECIFIERS, Category
@@ -31,7 +31,7 @@ def classify_preposition(preposition: Chunk, rule_label: str) -> str:
 
 def _list_features(preposition: Chunk) -> list[str]:
     governor, target, verb = preposition.before, preposition.next, get_verb_english(preposition)
-    kind = "person" if is_person(target) else "place" if is_place(target) else "thing"
+    kind = "person" if is_human_object(target) else "place" if is_place(target) else "thing"
     specifier = target.find_word(*SPECIFIERS)
     classes = [name for name in OBJECT_CLASSES if is_in_class(target.head, name)]
     return [

@@ -1,18 +1,17 @@
-"""Tests on the chunks around a preposition, and the prepositions that Kriolu omits."""
+"""Tests on the chunks around a preposition."""
 
 from collections.abc import Collection
 
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import (
-    DURATION_NOUNS,
     HOLIDAYS,
     MONTHS,
     MOTION_VERBS,
     RECURRING_NOUNS,
     WEEKDAYS,
 )
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature
 
 DURATIVE_VERBS = SEMANTIC_CLASSES["durative_verb"] | SEMANTIC_CLASSES["timed_activity_verb"]
 # The duration after these verbs is their object.
@@ -37,108 +36,7 @@ PATH_VERBS = MOTION_VERBS | {
 DEADLINE_VERBS = SEMANTIC_CLASSES["completion_verb"] | SEMANTIC_CLASSES["deadline_verb"]
 DESTINATIONS = SEMANTIC_CLASSES["destination"]
 BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
-NON_DESTINATIONS = frozenset({"rest", "half", "part", "way"})
 CALENDAR_NAMES = HOLIDAYS | MONTHS | WEEKDAYS
-
-
-def list_omitted_prepositions(chunk: Chunk) -> list[Chunk]:
-    if _is_implied_goal(chunk):
-        word = Word(Category.PREPOSITION, "to")
-        _drop_destination_article(chunk)
-    elif _is_destination(chunk):
-        is_arrival = chunk.previous.head.english == "arrive"
-        is_region = chunk.is_a(Category.NAME) or chunk.head.english in ("house", "home", "city", "town", "country")
-        arrival = Word(Category.PREPOSITION, "in" if is_region else "at", "na")
-        word = arrival if is_arrival else Word(Category.PREPOSITION, "for", "pa")
-    elif _is_bare_duration(chunk):
-        is_state = any(
-            other.head.english == "live" and other.has(Feature.STATIVE) for other in chunk.iterate_backward()
-        )
-        word = Word(Category.PREPOSITION, "for", features=frozenset({Feature.DURATION} if is_state else ()))
-    else:
-        return []
-    return [Chunk([word], word)]
-
-
-def _is_implied_goal(chunk: Chunk) -> bool:
-    """txiga skóla -> get to school; un lenbransa pa leba nha mai -> a souvenir to take to my mother"""
-    verb = chunk.previous
-    is_goal = chunk.head.english in DESTINATIONS - {"house"} and not chunk.is_subject
-    if verb.head.lemma == "txiga" and verb.head.english == "get":
-        return is_goal
-    purpose = verb.previous.previous if verb.previous.is_a(Category.SUBJECT) else verb.previous
-    has_fronted_object = purpose.head.lemma == "pa" and purpose.previous.has(Feature.INDEFINITE)
-    has_fronted_object |= purpose.head.lemma == "pa" and chunk.head.english in ("work", "school")
-    is_thing = not is_in_class(purpose.previous.head, "vehicle") and (
-        not purpose.previous.head.has(Feature.PERSON) or chunk.head.english in ("work", "school")
-    )
-    is_final = chunk.next.is_a(Category.BOUNDARY) and (is_goal or chunk.head.has(Feature.PERSON))
-    return verb.head.english == "take" and has_fronted_object and is_thing and is_final
-
-
-def _drop_destination_article(chunk: Chunk) -> None:
-    if chunk.head.english in BARE_DESTINATIONS and len(chunk.words) == 1:
-        chunk.head = chunk.head.add_features(Feature.BARE)
-
-
-def _is_destination(chunk: Chunk) -> bool:
-    """bai merkadu -> go to the market"""
-    verb, head = chunk.previous, chunk.head
-    is_passenger = verb.is_a(Category.OBJECT) or verb.head.has(Feature.PERSON)
-    if chunk.is_a(Category.NAME) and is_place(chunk) and verb.previous.head.english == "send":
-        return verb.is_a(Category.OBJECT) and not chunk.is_subject
-    if verb.is_a(Category.OBJECT) and verb.previous.head.english in ("bring", "send") and not chunk.is_bare:
-        return False
-    if verb.is_a(Category.TONIC) and verb.previous.head.lemma == "ku":
-        is_goal = chunk.is_a(Category.NAME) or head.english in DESTINATIONS
-        is_goal &= not head.has(Feature.PERSON, Feature.TIME) and head.english not in CALENDAR_NAMES
-        is_goal |= head.english in ("doctor", "dentist", "appointment")
-        return is_goal and verb.previous.previous.head.english in MOTION_VERBS and not chunk.is_subject
-    if is_passenger and verb.previous.head.english in ("take", "bring", "drive", "send"):
-        return chunk.head.has(Feature.PLACE) or head.english in DESTINATIONS - {"house", "place", "bed"}
-    is_motion = (
-        verb.is_a(Category.VERB) and verb.head.lemma != "divolve" and verb.head.english in (*MOTION_VERBS, "arrive")
-    )
-    is_time = chunk.has(Feature.TIME, Feature.QUANTIFIER) or head.english in RECURRING_NOUNS | DURATION_NOUNS
-    is_human = (
-        head.has(Feature.PERSON)
-        and not (chunk.is_a(Category.NAME) and verb.head.english == "go")
-        and head.english not in ("doctor", "dentist", "hairdresser", "barber")
-    )
-    is_distance = head.english in NON_DESTINATIONS or (
-        chunk.find_word(Category.NUMBER) and head.english not in DESTINATIONS
-    )
-    is_place_noun = chunk.is_a(Category.NAME, Category.NOUN) and not is_human and not is_distance
-    return is_motion and is_place_noun and not is_time and not chunk.is_subject
-
-
-def _is_bare_duration(chunk: Chunk) -> bool:
-    """el trabadja la dos anu -> he worked there for two years"""
-    if chunk.head.english not in DURATION_NOUNS - {"time"} or chunk.is_subject:
-        return False
-    is_governed = chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.FIXED, Category.BOUNDARY)
-    is_governed &= not chunk.before.head.english.endswith("house")
-    is_measure = (
-        chunk.next.head.english in ("ago", "later", "after", "before", "then", "late", "early", "earlier")
-        or chunk.next.head.lemma == "di"
-    )
-    verb = find_verb(chunk)
-    is_limited = get_verb_english(chunk) in MOTION_VERBS and any(
-        word.english == "only" for word in (*chunk.previous.words, *chunk.words)
-    )
-    is_stay = get_verb_english(chunk).startswith(("stay at", "save up", "run out of", "lose power", "come to "))
-    follows_complement = (
-        (chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE) or is_limited or is_stay)
-        and verb is not None
-        and verb.head.english not in MEASURED_VERBS
-    )
-    return (
-        is_counted(chunk)
-        and not is_governed
-        and not is_measure
-        and verb is not None
-        and (verb.head.english.removeprefix("let it ") in DURATIVE_VERBS or follows_complement)
-    )
 
 
 def is_counted(chunk: Chunk) -> bool:
@@ -156,7 +54,7 @@ def is_amount(chunk: Chunk) -> bool:
     )
 
 
-def is_person(chunk: Chunk) -> bool:
+def is_human_object(chunk: Chunk) -> bool:
     return chunk.is_a(Category.TONIC) or chunk.head.has(Feature.PERSON)
 
 
@@ -192,7 +90,9 @@ def is_deadline(preposition: Chunk) -> bool:
     if verb is None or not is_time or preposition.next.is_a(*VERBS):
         return False
     is_condition = any(chunk.has(Feature.CONDITIONAL) for chunk in verb.iterate_backward())
-    return is_completion and (is_condition or not verb.find_word(Category.NEGATION))
+    is_negated = verb.find_word(Category.NEGATION) is not None
+    is_completion |= is_condition and is_negated and verb.head.english in ("rain", "come", "answer", "show up")
+    return is_completion and (is_condition or not is_negated)
 
 
 def starts_with_verb(english: str, verbs: Collection[str]) -> bool:

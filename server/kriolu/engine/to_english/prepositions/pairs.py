@@ -5,7 +5,7 @@ from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
-from kriolu.engine.to_english.prepositions.contexts import get_verb_english, is_amount, is_person, is_place
+from kriolu.engine.to_english.prepositions.contexts import get_verb_english, is_amount, is_human_object, is_place
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import MONTHS, WEEKDAYS
@@ -14,9 +14,9 @@ from kriolu.engine.to_english.words import Category, read_grammar_rows
 WILDCARD = "*"
 # The "@name" values of the objects column that are not word classes.
 OBJECT_TESTS: dict[str, Callable[[Chunk], bool]] = {
-    "@person": is_person,
+    "@person": is_human_object,
     "@pronoun": lambda chunk: chunk.is_a(Category.TONIC),
-    "@thing": lambda chunk: chunk.is_a(Category.NOUN, Category.PRONOUN) and not is_person(chunk),
+    "@thing": lambda chunk: chunk.is_a(Category.NOUN, Category.PRONOUN) and not is_human_object(chunk),
     "@place": is_place,
     "@amount": is_amount,
     "@month": lambda chunk: chunk.head.english in MONTHS,

@@ -3,7 +3,7 @@
 from kriolu.engine.to_english.prepositions.contexts import (
     get_verb_english,
     is_counted,
-    is_person,
+    is_human_object,
     is_place,
 )
 from kriolu.engine.to_english.semantic_classes import is_in_class
@@ -19,7 +19,7 @@ from kriolu.engine.to_english.words import Category, Feature, Word
 NO_PREPOSITION = "-"
 RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
 # After the participle of these verbs, a person after "pa" is the agent.
-AGENTIVE_VERBS = frozenset({"study", "praise", "punish", "train", "blame", "forgive", "thank"})
+AGENTIVE_VERBS = frozenset({"study", "praise", "punish", "train", "blame", "forgive", "thank", "raise"})
 MEASURED_NOUNS = frozenset({"warranty", "difference", "salary", "rent", "experience", "notice"})
 REGION_NOUNS = frozenset(
     {
@@ -45,7 +45,7 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
     """Return the preposition of the constructions that override prepositions.tsv."""
     governor, target = chunk.before.head, chunk.after
     match chunk.head.lemma:
-        case "pa" if english := _choose_fixed_goal(chunk):
+        case "pa" if english := _choose_fixed_goal(chunk) or _choose_recipient_or_margin(chunk):
             return english
         case "di":
             return _choose_fixed_source(chunk)
@@ -65,7 +65,7 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
 
 def _choose_fixed_source(chunk: Chunk) -> str | None:
     governor, target = chunk.before.head, chunk.after
-    if _is_superlative(chunk.before) and target.head.english in REGION_NOUNS | {"island", "street"}:
+    if _has_degree_marker(chunk.before) and target.head.english in REGION_NOUNS | {"island", "street"}:
         return "on" if target.head.english in ("island", "street", "team") else "in"
     if governor.english == "island" and target.is_a(Category.NAME):
         return "of"
@@ -92,14 +92,14 @@ def _choose_fixed_source(chunk: Chunk) -> str | None:
 
 def _choose_fixed_goal(chunk: Chunk) -> str | None:
     governor, target = chunk.before, chunk.after
-    if governor.is_a(Category.PARTICIPLE) and governor.head.english in AGENTIVE_VERBS and is_person(target):
+    if governor.is_a(Category.PARTICIPLE) and governor.head.english in AGENTIVE_VERBS and is_human_object(target):
         return "by"
     if target.head.english in MONTHS and get_verb_english(chunk) == "expect":
         return "in"
     if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
         return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
-    if target.words and target.words[0].lemma == "tudu" and is_in_class(governor.head, "roaming_verb"):
-        return None if is_person(target) else "around"
+    if any(word.lemma in ("tudu", "interu") for word in target.words) and is_in_class(governor.head, "roaming_verb"):
+        return None if is_human_object(target) else "around"
     if chunk.previous.head.english.endswith(" way") or _ends_distance(chunk):
         return "to"
     if any(word.english == "too" for word in chunk.previous.words) or " too " in governor.head.english:
@@ -109,7 +109,22 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
     if governor.is_a(Category.NEGATION) and any(other.head.english == "from" for other in chunk.iterate_backward()):
         return "from"
     is_likeness = governor.previous.head.english == "like" and governor.head.has(Feature.PERSON)
-    return "to" if is_likeness and is_person(target) else None
+    return "to" if is_likeness and is_human_object(target) else None
+
+
+def _choose_recipient_or_margin(chunk: Chunk) -> str | None:
+    """aluga kuartu pa un prufesor -> rent the room to a teacher; reprova pa un valor -> fail by a point"""
+    theme, target, verb = chunk.before, chunk.after, get_verb_english(chunk)
+    if verb.startswith("fail") and target.head.english in ("point", "value"):
+        target.set_english("point")
+        return "by"
+    is_transfer = (
+        verb in ("rent", "rent out", "give") and theme.is_a(Category.NOUN) and theme.before.is_a(Category.VERB)
+    )
+    if not is_transfer or not is_human_object(target):
+        return None
+    is_beneficiary = verb == "rent" and theme.has(Feature.INDEFINITE) and not target.has(Feature.INDEFINITE)
+    return "for" if is_beneficiary else "to"
 
 
 def _ends_distance(preposition: Chunk) -> bool:
@@ -118,7 +133,7 @@ def _ends_distance(preposition: Chunk) -> bool:
     return start.head.english == "far from" or (start.head.lemma == "di" and start.previous.head.english == "far")
 
 
-def _is_superlative(chunk: Chunk) -> bool:
+def _has_degree_marker(chunk: Chunk) -> bool:
     return (
         chunk.has(Feature.COMPARATIVE)
         or chunk.head.english.startswith(("best ", "worst "))
@@ -187,7 +202,7 @@ def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
     )
     if governor.is_a(Category.PARTICIPLE) and is_place(target):
         return "to"
-    if governor.head.english in ("schedule", "scheduled") and not is_person(target):
+    if governor.head.english in ("schedule", "scheduled") and not is_human_object(target):
         return "for"
     if governor.is_a(Category.PARTICIPLE) or (is_participle and not governor.before.head.has(Feature.TEMPORARY)):
         return "by"
@@ -221,16 +236,16 @@ def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
         is_place(target) or (target.find_word(Category.POSSESSIVE) is not None and not target.head.has(Feature.PERSON))
     )
     is_origin |= governor.is_a(Category.BOUNDARY) and (
-        end.head.lemma in ("pa", "ti") or (end.is_a(Category.SUBJECT) and not is_person(target))
+        end.head.lemma in ("pa", "ti") or (end.is_a(Category.SUBJECT) and not is_human_object(target))
     )
     is_origin |= governor.is_a(Category.NOUN) and _names_origin(governor, target)
-    if _is_superlative(governor) and is_place(target):
+    if _has_degree_marker(governor) and is_place(target):
         return "in"
     return "from" if is_origin or (target.find_word(Category.QUESTION) and target.head.english != "what") else None
 
 
 def _is_material(chunk: Chunk) -> bool:
-    return chunk.head.has(Feature.MASS) or (chunk.is_bare and is_in_class(chunk.head, "building_material"))
+    return chunk.head.has(Feature.MASS) or (chunk.is_bare and is_in_class(chunk.head, "material", "building_material"))
 
 
 def _names_origin(noun: Chunk, target: Chunk) -> bool:

@@ -3,17 +3,18 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.pro_forms import POSSESSIVE_PRONOUNS
+from kriolu.engine.to_english.prepositions.structures import RESCHEDULING_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import OBJECT_PARTS, VERBS, Category, Feature, Word
 
 TRAVEL_VERBS = {"come from": "come", "get off": "go out", "get out of": "go out"}
-POSSESSIVE_PRONOUNS = {"you": "yours", "we": "ours", "he": "his", "they": "theirs"}
 TRANSPORT_VERBS = frozenset({"go", "take", "come", "bring", "go back", "come back", "arrive", "travel"})
 
 
 @define_rule(Category.VERB, english=TRAVEL_VERBS)
-def _release_means_of_travel(cursor: Cursor) -> Rewrite:
+def _restore_means_of_travel(cursor: Cursor) -> Rewrite:
     """ben di karu -> come by car; sai di bóti pa piska -> go out by boat to fish"""
     is_outing = cursor[0].source.lower().startswith("sai") and cursor[2].lemma == "pa"
     if not is_in_class(cursor[1], "vehicle") or not (cursor[0].english == "come from" or is_outing):
@@ -30,12 +31,26 @@ def _convert_adverbial_phrase(cursor: Cursor) -> Rewrite:
     noun, verb = cursor[1], cursor.find_previous(*VERBS)
     if verb is None or cursor[2].is_a(Category.ADJECTIVE) or cursor[2].lemma == "di":
         return None
-    is_trip = is_in_class(cursor[-1], "destination") and verb.english in TRANSPORT_VERBS
+    is_trip = (
+        is_in_class(cursor[-1], "destination") or cursor[-1].is_a(Category.NAME)
+    ) and verb.english in TRANSPORT_VERBS
     is_trip |= cursor[-1].english in ("hour", "minute") and verb.is_a(Category.COPULA)
-    if is_trip and is_in_class(noun, "vehicle"):
+    if is_trip and (is_in_class(noun, "vehicle") or noun.english in ("ambulance", "donkey", "horse")):
         english = f"by {noun.english}"
     elif noun.lemma == "kaza" and verb.english in ("take", "bring") and is_in_class(cursor[-1], "food", "meal_noun"):
         english = "from home"
+    elif is_in_class(noun, "clothing") and is_in_class(cursor[-1], "venue") and verb.english.startswith(("go", "come")):
+        return (
+            (1, [replace(cursor[0], english="in", lemma="")]) if cursor[-1].english not in ("store", "shop") else None
+        )
+    elif (
+        is_in_class(noun, "surface", "body")
+        and verb.english in ("shake", "blow away")
+        and cursor[-1].is_a(Category.NOUN)
+    ):
+        return 1, [replace(cursor[0], english="off", lemma="")]
+    elif noun.lemma == "dentu di":
+        return 2, [replace(cursor[0], english="from", lemma=""), replace(noun, lemma="")]
     elif noun.english == "punishment" and cursor[-1].is_a(Category.NOUN):
         english = "as a punishment"
     elif noun.lemma == "sedu" and cursor[-1].english == "day":
@@ -54,10 +69,12 @@ def _drop_hour_preposition(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.PREPOSITION, lemmas={"na"})
-def _drop_period_preposition(cursor: Cursor) -> Rewrite:
-    """na mês pasadu -> last month; na dia sinku -> on the fifth"""
+def _drop_redundant_preposition(cursor: Cursor) -> Rewrite:
+    """na mês pasadu -> last month; na dia sinku -> on the fifth; na riba -> on top"""
     if cursor[1].lemma == "dia" and cursor[1].is_a(Category.ADVERB) and cursor[1].english.startswith("the "):
         return 2, [merge_sources(replace(cursor[1], english=f"on {cursor[1].english}"), cursor[0])]
+    if cursor[1].lemma == "riba" and cursor[2].is_a(Category.BOUNDARY):
+        return 2, [merge_sources(convert_word(cursor[1], Category.ADVERB, "on top"), cursor[0])]
     is_relative = cursor[1].is_a(Category.ADVERB) and cursor[1].english.startswith(("last ", "next "))
     return (2, [merge_sources(cursor[1], cursor[0])]) if is_relative else None
 
@@ -86,7 +103,9 @@ def _convert_indefinite_period(cursor: Cursor) -> Rewrite:
 def _convert_affirmative_long(cursor: Cursor) -> Rewrite:
     """spera txeu ténpu -> wait a long time"""
     is_assertion = not cursor.find_previous(Category.NEGATION) and not cursor.has_question_mark
-    return (1, [replace(cursor[0], english="a long time")]) if is_assertion and cursor[-1].is_a(Category.VERB) else None
+    if not is_assertion or not cursor[-1].is_a(Category.VERB, Category.NOUN):
+        return None
+    return 1, [replace(cursor[0], english="a long time" if cursor[-1].is_a(Category.VERB) else "for a long time")]
 
 
 @define_rule(Category.VERB, english={"ask"})
@@ -113,7 +132,8 @@ def _replace_absorbed_preposition(cursor: Cursor) -> Rewrite:
         case "set foot in" if is_in_class(noun, "surface"):
             return 1, [replace(verb, english="set foot on")]
         case "pay for" if noun.english == "bank" or noun.has(Feature.PERSON):
-            return (1, [replace(verb, english="pay")]) if " " not in verb.source and noun.english != "dentist" else None
+            is_recipient = " " not in verb.source and not is_in_class(noun, "paid_service")
+            return (1, [replace(verb, english="pay")]) if is_recipient else None
         case "pay" if noun.is_a(Category.OBJECT) and cursor[2].english in ("last month", "last week"):
             is_overdue = any(word.lemma == "inda" for word in cursor.words_before)
             return (2, [verb, noun, Word(Category.FIXED, "for")]) if is_overdue else None
@@ -137,7 +157,7 @@ def _mark_paid_period(cursor: Cursor) -> Rewrite:
 def _convert_rescheduled_time(cursor: Cursor) -> Rewrite:
     """mudadu pa di noti -> changed to the evening"""
     verb = cursor.find_previous(*VERBS)
-    is_moved = verb is not None and verb.english in ("change", "move", "postpone", "put off")
+    is_moved = verb is not None and verb.english in RESCHEDULING_VERBS
     return (1, [replace(cursor[0], english=cursor[0].english.replace("for", "to", 1))]) if is_moved else None
 
 
@@ -153,15 +173,6 @@ def _convert_likeness(cursor: Cursor) -> Rewrite:
         possessor = convert_word(cursor[2], Category.PRONOUN, POSSESSIVE_PRONOUNS[cursor[2].english])
         return 3, [merge_sources(preposition, cursor[1]), possessor]
     return 2, [merge_sources(preposition, cursor[1])]
-
-
-@define_rule(Category.FIXED, english={"on"})
-def _convert_spending_venue(cursor: Cursor) -> Rewrite:
-    """gasta tudu na festival -> spend everything at the festival"""
-    verb = cursor.find_previous(Category.VERB)
-    noun = cursor[cursor.skip(1, *SPECIFIERS)]
-    is_venue = noun.english in ("festival", "bar", "market", "store", "casino", "fair", "supermarket", "restaurant")
-    return (1, [replace(cursor[0], english="at")]) if is_venue and verb and verb.english == "spend" else None
 
 
 @define_rule(english={"than", "that"}, lemmas={"di ki"})
@@ -192,10 +203,10 @@ def _drop_path_limit(cursor: Cursor) -> Rewrite:
 ADJUNCT_RULES = (
     _convert_owned_vehicle,
     _drop_path_limit,
-    _release_means_of_travel,
+    _restore_means_of_travel,
     _convert_adverbial_phrase,
     _drop_hour_preposition,
-    _drop_period_preposition,
+    _drop_redundant_preposition,
     _convert_occasion,
     _convert_indefinite_period,
     _convert_affirmative_long,
@@ -204,6 +215,5 @@ ADJUNCT_RULES = (
     _mark_paid_period,
     _convert_rescheduled_time,
     _convert_likeness,
-    _convert_spending_venue,
     _convert_preferred_state,
 )

@@ -62,8 +62,10 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
     match verb.english:
         case "do" if end == 2 and any(word.english == "what" for word in cursor.words_before):
             return 2, [verb, Word(Category.FIXED, "to"), tonic]
-        case "do" if head.is_a(Category.PRONOUN):
+        case "do" if head.is_a(Category.PRONOUN) and head.english not in ("this", "that"):
             return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "to"), tonic]
+        case "do" if head.is_a(Category.PRONOUN) and (cursor[-1].has(Feature.MODAL) or not cursor.list_clause_before()):
+            return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "for"), tonic]
         case "charge" if is_in_class(head, "food", "drink", "paid_service"):
             return 2, [verb, person, Word(Category.FIXED, "for")]
         case "hide" | "conceal" if cursor[end].lemma != "di" and (
@@ -101,7 +103,7 @@ def _convert_measured_delay(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.VERB, english={"take out", "remove"})
-def _release_particle(cursor: Cursor) -> Rewrite:
+def _restore_particle(cursor: Cursor) -> Rewrite:
     """tra frangu di arka -> take the chicken out of the freezer"""
     end = cursor.skip(1, *OBJECT_PARTS)
     source = cursor[cursor.skip(end + 1, *SPECIFIERS)]
@@ -151,7 +153,7 @@ def _convert_preference(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(english={"until then", "see you tomorrow"})
-def _release_limit(cursor: Cursor) -> Rewrite:
+def _restore_limit(cursor: Cursor) -> Rewrite:
     """konpanha-bu ti la -> go with you there; paga ti manhan -> pay by tomorrow"""
     verb = next((word for word in reversed(cursor.list_clause_before()) if word.is_a(*VERBS)), None)
     if verb is None:
@@ -245,7 +247,7 @@ def _mark_apology_cause(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.VERB, english={"go out with"})
-def _release_circumstance(cursor: Cursor) -> Rewrite:
+def _restore_circumstance(cursor: Cursor) -> Rewrite:
     """sai ku es txuba -> go out in this rain"""
     if not is_in_class(cursor[cursor.skip(1, *SPECIFIERS)], "weather_condition"):
         return None
@@ -253,7 +255,7 @@ def _release_circumstance(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.ADVERB, english={"at work", "at home", "at school"})
-def _release_topic(cursor: Cursor) -> Rewrite:
+def _restore_topic(cursor: Cursor) -> Rewrite:
     """pensa so na trabadju -> think only about work"""
     verb = cursor[-2] if cursor[-1].is_a(Category.ADVERB) else cursor[-1]
     topic = replace(cursor[0], english=cursor[0].english.replace("at ", "about ", 1))
@@ -265,20 +267,20 @@ ADPOSITION_RULES = (
     _convert_distant_place,
     _convert_bare_proximity,
     _mark_apology_cause,
-    _release_circumstance,
-    _release_topic,
+    _restore_circumstance,
+    _restore_topic,
     _strand_origin,
     _strand_topic,
     _mark_affected_person,
     _mark_paid_service,
     _mark_source,
     _convert_measured_delay,
-    _release_particle,
+    _restore_particle,
     _convert_fall_source,
     _convert_relative_position,
     _convert_precedence,
     _convert_preference,
-    _release_limit,
+    _restore_limit,
     _drop_inner_preposition,
     _convert_upper_limit,
     _convert_period_start,

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 
@@ -28,16 +29,26 @@ def _convert_age(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, english={"have"})
 def _convert_stated_age(cursor: Cursor) -> Rewrite:
-    """el tinha dozi anu -> he was twelve years old"""
-    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "anu" and cursor[3].is_a(Category.BOUNDARY)
-    subject = cursor[-2] if cursor[-1].english == "have to" else cursor[-1]
-    if not is_age or not (subject.is_a(Category.SUBJECT) or subject.has(Feature.PERSON)):
+    """el tinha dozi anu -> he was twelve years old; bebé ten sais mês -> the baby is six months old"""
+    count = convert_word(cursor[1], Category.NUMBER, "one") if cursor[1].lemma == "un" else cursor[1]
+    unit = "year" if cursor[2].lemma == "anu" else cursor[2].english
+    subject = cursor[-2] if cursor[-1].english == "have to" or cursor[-1].is_a(Category.MARKER) else cursor[-1]
+    is_age = is_in_class(subject, "infant") and unit in ("year", "month", "week", "day")
+    is_age |= unit == "year" and (subject.is_a(Category.SUBJECT) or subject.has(Feature.PERSON))
+    if not is_age or not count.is_a(Category.NUMBER) or not cursor[3].is_a(Category.BOUNDARY):
         return None
-    return 3, [replace(cursor[0], english="be"), cursor[1], convert_word(cursor[2], Category.FIXED, "years old")]
+    english = f"{unit} old" if count.english in ("1", "one") else f"{unit}s old"
+    return 3, [replace(cursor[0], english="be"), count, convert_word(cursor[2], Category.FIXED, english)]
+
+
+@define_rule(english={"years old"})
+def _singularize_age_unit(cursor: Cursor) -> Rewrite:
+    """ten 1 anu -> is 1 year old"""
+    return (1, [replace(cursor[0], english="year old")]) if cursor[-1].english in ("1", "one") else None
 
 
 @define_rule(Category.VERB)
-def _release_age_preposition(cursor: Cursor) -> Rewrite:
+def _restore_age_preposition(cursor: Cursor) -> Rewrite:
     """kaza ku trinta anu: "ku" introduces an age here, and is not part of the verb"""
     stem, _, preposition = cursor[0].source.rpartition(" ")
     if preposition != "ku" or not cursor[1].is_a(Category.NUMBER) or cursor[2].lemma != "anu":
@@ -46,7 +57,8 @@ def _release_age_preposition(cursor: Cursor) -> Rewrite:
 
 
 AGE_RULES = (
-    _release_age_preposition,
+    _restore_age_preposition,
     _convert_age,
     _convert_stated_age,
+    _singularize_age_unit,
 )

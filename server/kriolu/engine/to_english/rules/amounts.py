@@ -9,7 +9,6 @@ from kriolu.engine.to_english.words import OBJECT_PARTS, VERBS, Category, Featur
 
 ADJECTIVE_DEGREES = {"a lot": "very", "too much": "too", "so much": "so"}
 NOUN_QUANTIFIERS = {"a lot": "a lot of", "too much": "too much", "so much": "so much"}
-MULTIPLIERS = {"twice": "twice", "double": "twice", "triple": "three times"}
 
 
 @define_rule(english={"more"})
@@ -152,7 +151,11 @@ def _convert_negated_more(cursor: Cursor) -> Rewrite:
     is_object = cursor[-1].is_a(Category.VERB) and cursor[1].is_a(Category.NOUN) and cursor[-2].lemma != "di"
     if not is_negated or not is_object or is_compared:
         return None
-    noun = cursor[1].add_features(Feature.MASS) if cursor[1].lemma == cursor[1].source == "papel" else cursor[1]
+    noun = (
+        cursor[1].add_features(Feature.MASS)
+        if is_in_class(cursor[1], "material", "building_material") and not cursor[1].has(Feature.PLURAL)
+        else cursor[1]
+    )
     return 2, [replace(cursor[0], english="any more"), noun]
 
 
@@ -172,16 +175,6 @@ def _convert_equal_amount(cursor: Cursor) -> Rewrite:
         return None
     category = Category.PREPOSITION if cursor[1].is_a(Category.PREPOSITION) else Category.SUBORDINATOR
     return 2, [replace(cursor[0], english="as much"), replace(cursor[1], category=category, english="as", lemma="")]
-
-
-@define_rule(english=MULTIPLIERS)
-def _convert_multiple(cursor: Cursor) -> Rewrite:
-    """dôs bês más di ki mi -> twice as much as me; dobru di kel ki el kustaba -> twice what it cost"""
-    multiplier = convert_word(cursor[0], Category.ADVERB, MULTIPLIERS[cursor[0].english])
-    if cursor[1].english == "more than":
-        return 2, [multiplier, replace(cursor[1], english="as much as")]
-    is_clausal = cursor[1].lemma == "di" and (cursor[2].english == "what" or cursor[3].is_a(Category.RELATIVE))
-    return (2, [merge_sources(multiplier, cursor[1])]) if is_clausal and cursor[0].is_a(Category.NOUN) else None
 
 
 @define_rule(Category.NUMBER)
@@ -238,7 +231,6 @@ AMOUNT_RULES = (
     _convert_negated_more,
     _convert_longer,
     _convert_equal_amount,
-    _convert_multiple,
     _convert_surplus,
     _convert_such,
     _convert_unmatched_degree,

@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
 )
@@ -18,23 +18,23 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-DURATIVE_VERBS = frozenset(
-    {"ten", "dura", "leba", "pasa", "falta", "meste", "trabadja", "spera", "fika", "anda", "durmi", "atraza", "studa"}
-    | {"viaja", "dimora", "gasta", "papia", "txobe", "perde", "badja", "brinka", "kuzinha", "ferve"}
-)
+DURATIVE_LEMMAS = SEMANTIC_CLASSES["durative_lemma"]
 SCHEDULED_VERBS = frozenset({"e", "korda", "sai", "txiga", "ben", "bai", "kumesa", "kaba", "abri", "fitxa", "labanta"})
 # After other verbs, "un óra" is a duration.
 ONE_O_CLOCK_VERBS = frozenset({"close", "open", "start", "begin", "end", "finish", "arrive", "leave", "have lunch"})
 TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
 BOOKING_VERBS = frozenset({"marka", "muda", "adia", "konbina", "rizerva", "pasa", "poi"})
-HALF_HOUR_FORMS = frozenset({"meia", "meiu", "mea"})
+HALF_HOUR_FORMS = frozenset({"meia", "meiu", "mea", "meio", "mei"})
+MINUTE_DIGITS = {"oh five": "05", "ten": "10", "fifteen": "15", "twenty": "20", "thirty": "30"}
 DAY_PARTS = {
     **dict.fromkeys(("manhan", "palmanhan", "sedu", "madrugada"), "in the morning"),
     "tardi": "in the afternoon",
     "noti": "at night",
 }
 # A number of hours before these words is a duration.
-MEASURED_NOUNS = frozenset({"difference", "trip", "flight", "delay", "work", "wait", "sleep", "way", "road", "class"})
+DURATION_HEAD_NOUNS = frozenset(
+    {"difference", "trip", "flight", "delay", "work", "wait", "sleep", "way", "road", "class"}
+)
 MEASURED_WORDS = ("ago", "late", "earlier", "before", "after", "ahead", "behind", "more", "less")
 
 
@@ -66,7 +66,7 @@ def _read_minutes(cursor: Cursor, offset: int) -> tuple[str, int]:
     is_minutes = (
         (offset > 1 or _is_timetabled(cursor)) and first.is_a(Category.NUMBER) and not second.is_a(Category.NOUN)
     )
-    return ("oh five" if first.english == "five" else first.english, 2) if is_minutes else ("", 0)
+    return ("oh five" if first.english in ("five", "5") else first.english, 2) if is_minutes else ("", 0)
 
 
 def _is_timetabled(cursor: Cursor) -> bool:
@@ -95,7 +95,7 @@ def _is_punctual(cursor: Cursor, end: int) -> bool:
     if previous is verb and verb.english in ("take", "last"):
         return False
     return (
-        verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_VERBS
+        verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_LEMMAS
         or verb.english.startswith(("get ", "be ready"))
         or (verb.english == "have" and previous.is_a(Category.NOUN, Category.ADJECTIVE))
         or (previous.lemma == "pasa" and cursor[end].is_a(Category.BOUNDARY))
@@ -112,7 +112,9 @@ def _is_governed_time(cursor: Cursor, end: int) -> bool:
     has_end = cursor[end + 1].is_a(Category.NUMBER) or cursor[end + 1].english.endswith(("noon", "midnight"))
     is_range_start = previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and has_end
     verb = cursor.find_previous(*VERBS)
-    is_range_end = previous.lemma == "y" and cursor[-3].lemma == "entri" and not (verb and verb.lemma in DURATIVE_VERBS)
+    is_range_end = (
+        previous.lemma == "y" and cursor[-3].lemma == "entri" and not (verb and verb.lemma in DURATIVE_LEMMAS)
+    )
     return is_range_start or is_range_end or previous.lemma in (*TIME_PREPOSITIONS, "e")
 
 
@@ -134,6 +136,8 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_activity = is_in_class(previous, "durative_verb", "timed_activity_verb")
     if is_activity and not minutes and cursor[end].lemma == "tudu":
         return None
+    if hour.lemma == "un" and previous.lemma == "na" and cursor[end].lemma in ("sima", "asi"):
+        return 2, [hour, replace(cursor[1], english="moment", lemma="")]
     if cursor[end].lemma == "di" and is_in_class(cursor[end + 1], "vehicle") and previous.is_a(Category.COPULA):
         return None
     has_day_part = bool(day_part) or any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
@@ -148,14 +152,20 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_event_time |= is_fronted and hour.lemma != "un"
     if not (is_timed_event or is_event_time or has_day_part or is_short or _is_governed_time(cursor, hour_end)):
         return None
-    english = re.sub(r"\ban?$", "one", hour.english)
-    suffix = merge_sources(Word(Category.FIXED, minutes or ("" if day_part else "o'clock")), *cursor.list_words(1, end))
+    time = _format_time(cursor.list_words(0, end), minutes or ("" if day_part else "o'clock"))
     preposition = [Word(Category.FIXED, "at")] if is_adjunct or is_event_time else []
-    return end + day_part_count, [
-        *preposition,
+    return end + day_part_count, [*preposition, *time, *day_part]
+
+
+def _format_time(words: list[Word], suffix: str) -> list[Word]:
+    """três óra y sinku -> three oh five; 3 óra y 5 -> 3:05"""
+    hour, *rest = words
+    english, minutes = re.sub(r"\ban?$", "one", hour.english), MINUTE_DIGITS.get(suffix, suffix)
+    if english.isdigit() and minutes.isdigit():
+        hour, english, suffix = replace(hour, copied_unit=None), f"{english}:{minutes:0>2}", ""
+    return [
         convert_word(hour, Category.NUMBER, english, Feature.TIME),
-        suffix,
-        *day_part,
+        merge_sources(Word(Category.FIXED, suffix), *rest),
     ]
 
 
@@ -164,7 +174,7 @@ def _is_measure(cursor: Cursor, end: int) -> bool:
     following = cursor[end]
     is_clausal = following.english in ("before", "after") and cursor[end + 1].is_a(Category.SUBJECT, Category.VERB)
     is_measured = following.english.startswith(MEASURED_WORDS) or following.lemma == "pur"
-    is_measured |= following.lemma == "di" and cursor[end + 1].english in MEASURED_NOUNS
+    is_measured |= following.lemma == "di" and cursor[end + 1].english in DURATION_HEAD_NOUNS
     return is_measured and not is_clausal and not cursor[-1].is_a(Category.PREPOSITION)
 
 
@@ -174,7 +184,7 @@ def _convert_timetabled_noun(cursor: Cursor) -> Rewrite:
     is_timed = cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "ora"
     if not is_timed or not is_in_class(cursor[0], "timetabled_noun") or cursor[-1].is_a(*SPECIFIERS):
         return None
-    time = convert_word(cursor[2], Category.DETERMINER, f"the {cursor[2].english} o'clock")
+    time = replace(convert_word(cursor[2], Category.DETERMINER, f"the {cursor[2].english} o'clock"), copied_unit=None)
     return 4, [merge_sources(time, cursor[3]), cursor[0]]
 
 
@@ -186,7 +196,7 @@ def _convert_hour_less_minutes(cursor: Cursor) -> Rewrite:
     if (
         not cursor[end].source.lower().startswith(("ménus", "menus"))
         or not minutes.is_a(Category.NUMBER)
-        or minutes.copied_unit
+        or (minutes.copied_unit and end == 1)
     ):
         return None
     preposition = (
@@ -216,12 +226,14 @@ def _convert_twelve(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.NUMBER, "twelve")]
 
 
-@define_rule(Category.NOUN, lemmas={"ora"})
-def _convert_added_half_hour(cursor: Cursor) -> Rewrite:
-    """dura dôs óra y meia -> last two hours and a half"""
-    if cursor[1].lemma != "y" or cursor[2].source.lower() not in HALF_HOUR_FORMS:
+@define_rule(Category.CONJUNCTION, lemmas={"y"})
+def _convert_added_half(cursor: Cursor) -> Rewrite:
+    """un kilu y meiu -> a kilo and a half; dura dôs óra y meia -> last two hours and a half"""
+    is_measured = cursor[-1].is_a(Category.NOUN) and cursor[-2].is_a(Category.NUMBER, Category.DETERMINER)
+    is_sock = cursor[1].source.lower() == "meia" and is_in_class(cursor[-1], "clothing")
+    if cursor[1].source.lower() not in HALF_HOUR_FORMS or is_sock or not is_measured:
         return None
-    return 3, [cursor[0], merge_sources(convert_word(cursor[1], Category.ADVERB, "and a half"), cursor[2])]
+    return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "and a half"), cursor[1])]
 
 
 @define_rule(Category.ADVERB, english={"quarter past", "half past"})
@@ -239,5 +251,5 @@ CLOCK_RULES = (
     _mark_clock_idiom,
     _convert_twelve,
     _convert_clock_time,
-    _convert_added_half_hour,
+    _convert_added_half,
 )

@@ -47,6 +47,9 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
         each.english in COMPARATIVES or each.english.endswith(" more") or each.lemma.startswith("mas ")
         for each in cursor.list_words(-5, 0)
     )
+    has_comparative |= word.lemma == "di ki" and any(
+        {"más", "mas"} & set(each.source.split()) for each in cursor.words_before if each.is_a(Category.VERB)
+    )
     is_standard = word.lemma == "di ki" or not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
     if has_comparative and is_standard and cursor[-1].english != "first":
         than = replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")
@@ -90,10 +93,10 @@ def _move_difference(cursor: Cursor) -> Rewrite:
     if cursor[2].english != "than" or end == 3 or not is_difference or not cursor[end + 2].is_a(Category.BOUNDARY):
         return None
     number, unit = cursor[end], cursor[end + 1]
-    english = (
-        f"{number.english} {pluralize_noun(unit.english)}" if number.has(Feature.PLURAL) else f"one {unit.english}"
-    )
-    return end + 2, [merge_sources(convert_word(number, Category.ADVERB, english), unit), *cursor.list_words(0, end)]
+    count = "one" if number.lemma == "un" else number.english
+    unit_english = unit.english if count in ("1", "one") else pluralize_noun(unit.english)
+    difference = [convert_word(number, Category.ADVERB, count), convert_word(unit, Category.ADVERB, unit_english)]
+    return end + 2, [*difference, *cursor.list_words(0, end)]
 
 
 @define_rule(Category.ADJECTIVE, english=SUPERLATIVES)
@@ -118,8 +121,11 @@ def _convert_attributive_superlative(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(english={"more than"})
-def _convert_longer_than(cursor: Cursor) -> Rewrite:
-    """dura más di ki nu pensaba -> last longer than we thought"""
+def _convert_more_than(cursor: Cursor) -> Rewrite:
+    """dura más di ki nu pensaba -> last longer than we thought; kunfia na mi más di ki na el -> than him"""
+    verb = cursor.find_previous(*VERBS)
+    if cursor[1].lemma == "na" and verb is not None and verb.english in ("trust", "believe"):
+        return 2, [merge_sources(cursor[0], cursor[1])]
     is_lasting = cursor[-1].english in ("last", "stay", "wait", "take")
     is_compared = cursor[1].is_a(Category.SUBJECT, Category.TONIC)
     return (1, [replace(cursor[0], english="longer than")]) if is_lasting and is_compared else None
@@ -141,5 +147,5 @@ COMPARISON_RULES = (
     _move_difference,
     _convert_irregular_superlative,
     _convert_attributive_superlative,
-    _convert_longer_than,
+    _convert_more_than,
 )

@@ -9,6 +9,7 @@ from kriolu.engine.to_english.rules.adpositions import ADPOSITION_RULES
 from kriolu.engine.to_english.rules.governed_prepositions import GOVERNED_PREPOSITION_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -51,6 +52,9 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         return None
     if first.english in ("child", "son", "daughter") and cursor[1].lemma == "otu":
         return None
+    is_comitative = cursor[start - 1].is_a(Category.COPULA) or (
+        cursor[start - 2].lemma == "kaza" and cursor[start - 1].lemma == "di" and second.english == "child"
+    )
     is_coordination = (
         (is_in_class(first, "body") and is_in_class(second, "body") and cursor[start - 1].english == "have")
         or (are_bare_things and cursor[-2].english == "be allergic to")
@@ -58,8 +62,9 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
         or (has_same_owner and first.has(Feature.PERSON) == second.has(Feature.PERSON))
         or (first.is_a(Category.TONIC) and cursor[-2].lemma == "pa" and is_same_person(first, cursor[1]))
-        or (are_people and first.category is second.category and not cursor[start - 1].is_a(Category.COPULA))
+        or (are_people and first.category is second.category and not is_comitative)
         or cursor[start - 1].lemma == "entri"
+        or (first.english in DURATION_NOUNS and second.english in DURATION_NOUNS | {"night"})
         or (
             are_bare_things
             and (cursor[-2].english == "," or cursor[-3].english == "full")
@@ -85,6 +90,8 @@ def _continues_idiom_object(cursor: Cursor) -> bool:
     verb, *rest = cursor[-1].english.split() or [""]
     has_food = bool(rest) and any(rest[-1].removesuffix(suffix) in SEMANTIC_CLASSES["food"] for suffix in ("s", "es"))
     is_thing = cursor[1].is_a(Category.NOUN) and not cursor[1].has(Feature.PERSON)
+    if cursor[-1].english.startswith("cut down on "):
+        return is_in_class(cursor[1], "food", "drink", "seasoning", "ingredient")
     if verb == "buy" and rest and rest[-1] != "for":
         return is_thing and not is_in_class(cursor[1], "means_noun", "money")
     return verb in LISTING_VERBS and has_food and is_thing and not is_in_class(cursor[1], "means_noun", "ingredient")

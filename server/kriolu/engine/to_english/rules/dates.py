@@ -145,26 +145,31 @@ def _convert_weekday(cursor: Cursor) -> Rewrite:
     is_predicate = cursor[-1].lemma == "e" and not cursor[-2].is_a(Category.NOUN)
     if cursor[-1].is_a(*governors) or is_predicate or cursor[1].lemma == "e" or len(cursor.words) <= 2:
         return None
-    part_offset = 2 if cursor[1].lemma == "di" else 1
-    day_part = DAY_PART.search(cursor[part_offset].english)
-    english = f"on {cursor[0].english} {day_part[0] if day_part else ''}".strip()
+    day_part, end = _read_day_part(cursor)
+    english = f"on {cursor[0].english} {day_part}".strip()
     adverb = convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.SCHEDULED)
-    return part_offset + 1 if day_part else 1, [adverb]
+    return end, [merge_sources(adverb, *cursor.list_words(1, end))]
+
+
+def _read_day_part(cursor: Cursor) -> tuple[str, int]:
+    """Return the part of the day after the weekday at the cursor, or "", and the word count with the weekday."""
+    end = 3 if cursor[1].lemma == "di" else 2
+    day_part = cursor[end - 1].english.removeprefix("at ").removeprefix("in the ")
+    return (day_part, end) if DAY_PART.fullmatch(day_part) else ("", 1)
 
 
 @define_rule(english=WEEKDAYS)
 def _merge_day_part(cursor: Cursor) -> Rewrite:
     """pa sésta-fera di tardi -> for Friday afternoon"""
-    end = 3 if cursor[1].lemma == "di" else 2
-    day_part = cursor[end - 1].english.removeprefix("at ").removeprefix("in the ")
-    if not cursor[-1].is_a(Category.PREPOSITION) or not DAY_PART.fullmatch(day_part):
+    day_part, end = _read_day_part(cursor)
+    if not cursor[-1].is_a(Category.PREPOSITION) or not day_part:
         return None
     day = replace(cursor[0], english=f"{cursor[0].english} {day_part}").add_features(Feature.TIME)
     return end, [merge_sources(day, *cursor.list_words(1, end))]
 
 
 @define_rule(Category.ADVERB, english={"next week"})
-def _release_new_date(cursor: Cursor) -> Rewrite:
+def _restore_new_date(cursor: Cursor) -> Rewrite:
     """muda runion pa simana ki ta ben -> move the meeting to next week"""
     verb = cursor.find_previous(*VERBS)
     if not cursor[0].source.lower().startswith("pa ") or verb is None:
@@ -266,6 +271,6 @@ DATE_RULES = (
     _convert_recurring_weekday,
     _convert_weekday,
     _merge_day_part,
-    _release_new_date,
+    _restore_new_date,
     _convert_day_possessor,
 )

@@ -6,7 +6,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import compare_adjective
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     SPECIFIERS,
@@ -17,32 +17,10 @@ from kriolu.engine.to_english.words import (
 )
 
 # With these, "mutu" means "too" before any "pa" phrase.
-LIMITING_ADJECTIVES = frozenset(
-    {"young", "old", "late", "early", "far", "heavy", "small", "big", "hot", "cold", "expensive", "tight", "long"}
-)
+LIMITING_ADJECTIVES = SEMANTIC_CLASSES["limiting_adjective"]
 # With these, "mutu" means "very" even before "pa" and a verb.
-EVALUATIVE_ADJECTIVES = frozenset(
-    {"good", "nice", "important", "easy", "useful", "happy", "glad", "grateful", "eager", "excited", "anxious"}
-    | {"hard", "difficult", "simple", "practical", "comfortable", "beautiful", "well", "proud", "ready"}
-)
-PRAISING_ADJECTIVES = frozenset(
-    {
-        "beautiful",
-        "pretty",
-        "handsome",
-        "good",
-        "nice",
-        "delicious",
-        "cute",
-        "happy",
-        "clean",
-        "tasty",
-        "kind",
-        "friendly",
-        "smart",
-        "funny",
-    }
-)
+EVALUATIVE_ADJECTIVES = SEMANTIC_CLASSES["evaluative_adjective"]
+PRAISING_ADJECTIVES = SEMANTIC_CLASSES["praising_adjective"]
 GRADABLE_IDIOM = re.compile(r"^(?:be|(?:feel|look)(?= (?:good|bad|lonely|sad|sick|well|tired|ashamed)\b)) ")
 
 

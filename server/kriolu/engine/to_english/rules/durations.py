@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import choose_indefinite_article
 from kriolu.engine.to_english.rules.ages import AGE_RULES
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import (
     COPULA,
@@ -80,7 +80,7 @@ def _convert_half_hour(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.SUBORDINATOR, english={"when"})
-def _release_elapsed_hours(cursor: Cursor) -> Rewrite:
+def _restore_elapsed_hours(cursor: Cursor) -> Rewrite:
     """dja ten dôs óra ki: "óra ki" is a unit and a relative pronoun here, not a subordinator"""
     unit, _, relative = cursor[0].source.partition(" ")
     is_counted = cursor[-1].is_a(Category.NUMBER) or cursor[-1].lemma == "un"
@@ -90,21 +90,21 @@ def _release_elapsed_hours(cursor: Cursor) -> Rewrite:
     return 1, [Word(Category.NOUN, "hour", "ora", source=unit), Word(Category.RELATIVE, "that", "ki", source=relative)]
 
 
-@define_rule(english={"almost", "more than", "less than", "about", "at least"})
+@define_rule(english={"almost", "more than", "less than", "about", "at least", "only"})
 def _merge_qualified_duration(cursor: Cursor) -> Rewrite:
     """kuazi dôs óra -> one quantity and a unit, as the duration rules expect"""
     quantity, unit = cursor[1], cursor[2]
     is_quantity = quantity.is_a(Category.NUMBER) or quantity.lemma == "un" or quantity.english == "half an"
     if (
         not is_quantity
-        or quantity.copied_unit
         or unit.english not in DURATION_NOUNS
         or cursor[-1].lemma in ("di", "ku")
+        or (cursor[0].english == "only" and cursor[-1].lemma != "ten")
     ):
         return None
     amount = choose_indefinite_article(unit.english) if quantity.english == "a" else quantity.english
     source = f"{cursor[0].source} {quantity.source}"
-    return 2, [replace(quantity, english=f"{cursor[0].english} {amount}", source=source)]
+    return 2, [replace(quantity, english=f"{cursor[0].english} {amount}", source=source, copied_unit=None)]
 
 
 @define_rule(Category.NUMBER, Category.DETERMINER)
@@ -134,6 +134,17 @@ def _convert_anniversary(cursor: Cursor) -> Rewrite:
         return None
     copula = replace(COPULA, source=cursor[0].source)
     return 4, [copula, *amount, convert_word(cursor[3], Category.SUBORDINATOR, "since")]
+
+
+@define_rule(Category.MARKER, lemmas={"ta"})
+def _drop_elapsed_time_marker(cursor: Cursor) -> Rewrite:
+    """dja ta faze três dia ki ka txobe -> dja faze três dia ki ka txobe, as `_convert_elapsed_time` expects"""
+    is_elapsed = cursor[1].source.lower().startswith("faz") and bool(_read_duration(cursor[2], cursor[3]))
+    if not is_elapsed or not cursor[4].is_a(Category.RELATIVE):
+        return None
+    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words_until(5, Category.BOUNDARY))
+    is_initial = all(word.has(Feature.PERFECT) for word in cursor.list_clause_before())
+    return (2, [merge_sources(cursor[1], cursor[0])]) if is_negated and is_initial else None
 
 
 @define_rule(Category.ADVERB)
@@ -250,7 +261,7 @@ def _convert_subject_duration(cursor: Cursor) -> Rewrite:
 
 DURATION_RULES = (
     _quantify_plural_duration,
-    _release_elapsed_hours,
+    _restore_elapsed_hours,
     _convert_counted_hours,
     _convert_later,
     _split_half_hour,
@@ -260,6 +271,7 @@ DURATION_RULES = (
     _merge_qualified_duration,
     _convert_leading_delay,
     _convert_minimal_duration,
+    _drop_elapsed_time_marker,
     _convert_anniversary,
     _convert_time_without_event,
     _convert_ongoing_duration,

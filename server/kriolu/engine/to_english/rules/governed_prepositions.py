@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import MONTHS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS
 from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature
 
 CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
@@ -84,13 +84,14 @@ def _convert_side_predicate(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.FIXED, english={"on"})
-def _convert_spending_period(cursor: Cursor) -> Rewrite:
-    """gasta tudu na priméru simana -> spend everything in the first week"""
+def _convert_spending_adjunct(cursor: Cursor) -> Rewrite:
+    """gasta tudu na priméru simana -> spend everything in the first week; na festival -> at the festival"""
     noun = cursor[cursor.skip(1, *SPECIFIERS, Category.ADJECTIVE)]
     is_period = noun.english in MONTHS | {"week", "month", "year", "hour", "minute"}
     verb = cursor.find_previous(Category.VERB)
-    is_spent = verb is not None and verb.english == "spend"
-    return (1, [replace(cursor[0], english="in")]) if is_period and is_spent else None
+    if verb is None or verb.english != "spend" or not (is_period or is_in_class(noun, "spending_venue")):
+        return None
+    return 1, [replace(cursor[0], english="in" if is_period else "at")]
 
 
 @define_rule(Category.VERB, english={"smell"})
@@ -131,12 +132,14 @@ def _mark_home_location(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"fika"}, english={"get", "become"})
 def _convert_extended_stay(cursor: Cursor) -> Rewrite:
     """fká más un dia -> stay one more day"""
-    return (1, [replace(cursor[0], english="stay")]) if cursor[1].english == "one more day" else None
+    quantity, _, unit = cursor[1].english.rpartition(" ")
+    is_extension = quantity.endswith(" more") and unit.removesuffix("s") in DURATION_NOUNS
+    return (1, [replace(cursor[0], english="stay")]) if is_extension else None
 
 
 GOVERNED_PREPOSITION_RULES = (
     _convert_extended_stay,
-    _convert_spending_period,
+    _convert_spending_adjunct,
     _mark_odor,
     _strand_departure_point,
     _convert_ownership,

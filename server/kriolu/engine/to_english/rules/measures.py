@@ -1,12 +1,11 @@
-"""Prices, proportions, approximate times and the degree words of amounts."""
+"""Prices, proportions and the degree words of amounts."""
 
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS
-from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 CURRENCIES = frozenset({"escudo", "euro", "dollar", "thousand escudo"})
 AMOUNT_ROLES = {"entrada": "as a down payment", "sinal": "as a deposit", "febri": "degrees of fever"}
@@ -43,18 +42,8 @@ def _convert_equal_quantity(cursor: Cursor) -> Rewrite:
     return 3, [quantifier, cursor[1], replace(cursor[2], english="as", lemma="")]
 
 
-@define_rule(english={"twice"})
-def _convert_doubled_degree(cursor: Cursor) -> Rewrite:
-    """dôs bês más karu ki -> twice as expensive as"""
-    if cursor[1].english != "more" or not cursor[2].is_a(Category.ADJECTIVE):
-        return None
-    standard = [replace(convert_word(cursor[3], Category.PREPOSITION, "as"), lemma="")]
-    standard = standard if cursor[3].lemma in ("ki", "di ki") else []
-    return 3 + len(standard), [cursor[0], replace(cursor[1], english="as", lemma=""), cursor[2], *standard]
-
-
 @define_rule(english={"more than"})
-def _release_liked_object(cursor: Cursor) -> Rewrite:
+def _restore_liked_object(cursor: Cursor) -> Rewrite:
     """gosta más di xá di ki kafé -> like tea more than coffee"""
     rest = cursor.list_words_until(1, Category.BOUNDARY)
     end = next((index for index, word in enumerate(rest) if word.english == "than" or word.lemma == "ki"), 0)
@@ -70,16 +59,6 @@ def _drop_partitive_preposition(cursor: Cursor) -> Rewrite:
     if not is_partitive or cursor[1].lemma != "di" or not cursor[2].is_a(Category.NOUN):
         return None
     return 2, [merge_sources(convert_word(cursor[0], Category.DETERMINER, cursor[0].english), cursor[1])]
-
-
-@define_rule(lemmas={"volta"})
-def _convert_approximate_time(cursor: Cursor) -> Rewrite:
-    """djanta volta di oitu óra -> have dinner around eight o'clock"""
-    is_time = cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "ora"
-    if not is_time or cursor[-1].is_a(Category.SUBJECT, Category.MARKER, Category.NEGATION, *SPECIFIERS):
-        return None
-    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "around"), lemma="pa volta di")
-    return 2, [merge_sources(preposition, cursor[1])]
 
 
 @define_rule(english={"over"})
@@ -104,35 +83,6 @@ def _convert_sufficiency(cursor: Cursor) -> Rewrite:
     return end + 1, [merge_sources(convert_word(cursor[0], Category.ADJECTIVE, "enough"), cursor[end])]
 
 
-@define_rule(Category.VERB, english={"be enough for"})
-def _release_arrival(cursor: Cursor) -> Rewrite:
-    """txiga meia óra dipôs -> arrive half an hour later"""
-    is_offset = any(
-        word.english in ("then", "later", "after", "before", "earlier", "late") for word in cursor.list_words(2, 4)
-    )
-    return (1, [convert_word(cursor[0], Category.VERB, "arrive")]) if is_offset else None
-
-
-@define_rule(Category.VERB, lemmas={"pasa"})
-def _convert_time_since(cursor: Cursor) -> Rewrite:
-    """dja pasa un anu desdi ki el móre -> it has been a year since he died"""
-    is_impersonal = cursor[-1].has(Feature.PERFECT) and cursor[-2].is_a(Category.BOUNDARY)
-    if not is_impersonal or cursor[2].english not in DURATION_NOUNS or cursor[3].english != "since":
-        return None
-    return 1, [replace(cursor[0], english="be")]
-
-
-@define_rule(Category.VERB, english={"have"})
-def _convert_infant_age(cursor: Cursor) -> Rewrite:
-    """bebé ten sais mês -> the baby is six months old"""
-    subject = cursor[-2] if cursor[-1].is_a(Category.MARKER) else cursor[-1]
-    is_age = cursor[1].is_a(Category.NUMBER) and cursor[2].english in ("month", "week", "day")
-    if not is_age or not is_in_class(subject, "infant") or not cursor[3].is_a(Category.BOUNDARY):
-        return None
-    age = convert_word(cursor[2], Category.FIXED, f"{cursor[2].english}s old")
-    return 3, [replace(cursor[0], english="be"), cursor[1], age]
-
-
 @define_rule(Category.ADVERB, english={"almost"})
 def _convert_near_negation(cursor: Cursor) -> Rewrite:
     """kuazi bu ka kume nada -> you hardly ate anything"""
@@ -151,17 +101,6 @@ def _convert_near_negation(cursor: Cursor) -> Rewrite:
 def _merge_repeated_excess(cursor: Cursor) -> Rewrite:
     """antis di ser tardi dimás -> before it is too late"""
     return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].english == "too much" else None
-
-
-@define_rule(english={"twice"})
-def _convert_doubled_quantity(cursor: Cursor) -> Rewrite:
-    """dôs bês más trabadju -> twice as much work"""
-    if cursor[1].english != "more" or not cursor[2].is_a(Category.NOUN):
-        return None
-    is_plural = cursor[2].has(Feature.PLURAL, Feature.PERSON)
-    english, number = ("twice as many", Feature.PLURAL) if is_plural else ("twice as much", Feature.MASS)
-    quantifier = merge_sources(convert_word(cursor[0], Category.DETERMINER, english, Feature.QUANTIFIER), cursor[1])
-    return 3, [quantifier, cursor[2].add_features(number)]
 
 
 @define_rule(Category.VERB, lemmas={"pasa", "da"})
@@ -206,43 +145,18 @@ def _convert_frequency(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "often"), lemma=""), cursor[1])]
 
 
-@define_rule(Category.NOUN, english={"double"})
-def _convert_doubled_standard(cursor: Cursor) -> Rewrite:
-    """ganha dobru di mi -> earn twice as much as me"""
-    if cursor[1].lemma != "di" or not cursor[2].is_a(Category.TONIC) or not cursor[-1].is_a(Category.VERB):
-        return None
-    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "twice as much as"), lemma="")
-    return 2, [merge_sources(preposition, cursor[1])]
-
-
-@define_rule(Category.ADVERB, english={"during the day"})
-def _release_first_day(cursor: Cursor) -> Rewrite:
-    """di dia un ti dia kinzi -> from the first until the fifteenth"""
-    if cursor[1].lemma != "un" or cursor[2].lemma not in ("ti", "a", "pa"):
-        return None
-    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "from the first"), lemma=""), cursor[1])]
-
-
 MEASURE_RULES = (
     _convert_frequency,
-    _convert_doubled_standard,
-    _release_first_day,
     _merge_repeated_excess,
-    _convert_doubled_quantity,
     _convert_amount_verb,
     _merge_dozens,
     _convert_amount_role,
     _convert_price_preposition,
     _convert_leading_degree,
     _convert_equal_quantity,
-    _convert_doubled_degree,
-    _release_liked_object,
+    _restore_liked_object,
     _drop_partitive_preposition,
-    _convert_approximate_time,
     _convert_exceeded_hundred,
     _convert_sufficiency,
-    _release_arrival,
-    _convert_time_since,
-    _convert_infant_age,
     _convert_near_negation,
 )

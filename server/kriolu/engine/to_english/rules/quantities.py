@@ -6,8 +6,10 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import choose_indefinite_article, derive_adverb, inflect_verb
 from kriolu.engine.to_english.rules.amounts import AMOUNT_RULES
 from kriolu.engine.to_english.rules.comparisons import COMPARISON_RULES
-from kriolu.engine.to_english.rules.measures import MEASURE_RULES
+from kriolu.engine.to_english.rules.measures import CURRENCIES, MEASURE_RULES
+from kriolu.engine.to_english.rules.multiples import MULTIPLE_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.time_offsets import TIME_OFFSET_RULES
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
 from kriolu.engine.to_english.words import (
@@ -142,7 +144,7 @@ def _move_additive_more(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(english={"too much"})
-def _release_additive_more(cursor: Cursor) -> Rewrite:
+def _restore_additive_more(cursor: Cursor) -> Rewrite:
     """presizá d'más un kadera -> need one more chair"""
     if cursor[-1].english != "need" or not cursor[2].is_a(Category.NOUN):
         return None
@@ -178,10 +180,11 @@ def _use_nonassertive_form(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=NONASSERTIVE_FORMS[cursor[0].english])]
 
 
-@define_rule(Category.NOUN, english={"escudo", "euro", "dollar"})
+@define_rule(Category.NOUN, english=CURRENCIES)
 def _convert_unit_price(cursor: Cursor) -> Rewrite:
     """sen skudu kilu -> a hundred escudos a kilo"""
-    if not cursor[1].is_a(Category.NOUN) or not is_in_class(cursor[1], "unit"):
+    is_period = cursor[1].english in ("night", "hour", "day", "month") and cursor[2].is_a(Category.BOUNDARY)
+    if not cursor[1].is_a(Category.NOUN) or not (is_period or is_in_class(cursor[1], "unit")):
         return None
     return 2, [
         cursor[0],
@@ -211,15 +214,6 @@ def _convert_cause_of_excess(cursor: Cursor) -> Rewrite:
             cursor[1],
         )
     ]
-
-
-@define_rule(Category.CONJUNCTION, lemmas={"y"})
-def _convert_added_half(cursor: Cursor) -> Rewrite:
-    """un kilu y meiu -> a kilo and a half"""
-    is_measured = cursor[-1].is_a(Category.NOUN) and cursor[-2].is_a(Category.NUMBER, Category.DETERMINER)
-    if cursor[1].source.lower() not in ("meiu", "meio", "mei") or not is_measured:
-        return None
-    return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "and a half"), cursor[1])]
 
 
 @define_rule(Category.NOUN, Category.PRONOUN)
@@ -259,9 +253,10 @@ def _move_quantifier_before_possessive(cursor: Cursor) -> Rewrite:
 
 
 QUANTITY_RULES = (
+    *MULTIPLE_RULES,
+    *TIME_OFFSET_RULES,
     *MEASURE_RULES,
     *AMOUNT_RULES,
-    _convert_added_half,
     _move_excess_word,
     _convert_cause_of_excess,
     _convert_approximation,
@@ -278,7 +273,7 @@ QUANTITY_RULES = (
     _move_quantifier_before_possessive,
     _convert_floating_quantifier,
     _move_additive_more,
-    _release_additive_more,
+    _restore_additive_more,
     _mark_count_question,
     _convert_only_one,
     _use_nonassertive_form,

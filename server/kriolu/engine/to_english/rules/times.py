@@ -115,13 +115,6 @@ def _convert_time_of_day(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.ADVERB, TIME_OF_DAY_ADVERBS[cursor[0].english])]
 
 
-@define_rule(Category.NOUN, english={"kilo", "liter", "meter", "dozen", "night", "hour", "day", "month"})
-def _convert_unit_price(cursor: Cursor) -> Rewrite:
-    """duzentus skudu kilu -> two hundred escudos per kilo"""
-    is_price = cursor[-1].english in ("escudo", "euro", "dollar") and cursor[1].is_a(Category.BOUNDARY)
-    return (1, [convert_word(cursor[0], Category.ADVERB, f"per {cursor[0].english}")]) if is_price else None
-
-
 @define_rule(Category.QUESTION, english={"how much"})
 def _convert_time_limit_question(cursor: Cursor) -> Rewrite:
     """desdi kantu? -> since when?"""
@@ -270,5 +263,4 @@ TIME_RULES = (
     _convert_duration_preposition,
     _convert_only_now,
     _convert_time_of_day,
-    _convert_unit_price,
 )

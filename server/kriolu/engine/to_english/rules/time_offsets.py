@@ -1,0 +1,52 @@
+"""Times given relative to another time: approximations, offsets and range starts."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature
+
+
+@define_rule(Category.ADVERB, english={"during the day"})
+def _restore_first_day(cursor: Cursor) -> Rewrite:
+    """di dia un ti dia kinzi -> from the first until the fifteenth"""
+    if cursor[1].lemma != "un" or cursor[2].lemma not in ("ti", "a", "pa"):
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "from the first"), lemma=""), cursor[1])]
+
+
+@define_rule(lemmas={"volta"})
+def _convert_approximate_time(cursor: Cursor) -> Rewrite:
+    """djanta volta di oitu óra -> have dinner around eight o'clock"""
+    is_time = cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "ora"
+    if not is_time or cursor[-1].is_a(Category.SUBJECT, Category.MARKER, Category.NEGATION, *SPECIFIERS):
+        return None
+    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "around"), lemma="pa volta di")
+    return 2, [merge_sources(preposition, cursor[1])]
+
+
+@define_rule(Category.VERB, english={"be enough for"})
+def _restore_arrival(cursor: Cursor) -> Rewrite:
+    """txiga meia óra dipôs -> arrive half an hour later"""
+    is_offset = any(
+        word.english in ("then", "later", "after", "before", "earlier", "late") for word in cursor.list_words(2, 4)
+    )
+    return (1, [convert_word(cursor[0], Category.VERB, "arrive")]) if is_offset else None
+
+
+@define_rule(Category.VERB, lemmas={"pasa"})
+def _convert_time_since(cursor: Cursor) -> Rewrite:
+    """dja pasa un anu desdi ki el móre -> it has been a year since he died"""
+    is_impersonal = cursor[-1].has(Feature.PERFECT) and cursor[-2].is_a(Category.BOUNDARY)
+    if not is_impersonal or cursor[2].english not in DURATION_NOUNS or cursor[3].english != "since":
+        return None
+    return 1, [replace(cursor[0], english="be")]
+
+
+TIME_OFFSET_RULES = (
+    _restore_first_day,
+    _convert_approximate_time,
+    _restore_arrival,
+    _convert_time_since,
+)
