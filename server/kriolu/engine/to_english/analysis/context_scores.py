@@ -30,6 +30,7 @@ POSSESSOR_BONUSES = {
     **dict.fromkeys((Category.NOUN, Category.NAME), 2 * WEAK),
     Category.VERB: -STRONG,
 }
+SLOT_FEATURES = frozenset({Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT})
 PRENOMINAL_ADJECTIVES = frozenset(
     {"good", "bad", "big", "great", "large", "small", "first", "second", "third", "last", "next", "new", "old"}
     | {"best", "better", "only", "main", "former", "certain", "bigger", "high", "different", "poor", "real", "true"}
@@ -44,7 +45,7 @@ REPORTING_VERB_LEMMAS = frozenset({"fla", "sabe", "atxa", "pensa", "pergunta", "
 def score_context(previous: Word, word: Word, *, is_question: bool) -> float:
     """Return the bonus for `word` after `previous`, in a sentence that may be a question if `is_question`."""
     score = _score_word(previous, word, is_question=is_question)
-    if previous.has(Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
+    if not SLOT_FEATURES.isdisjoint(previous.features):
         return score + _score_slot_filler(previous, word)
     match previous.category:
         case Category.VERB | Category.COPULA:
@@ -62,7 +63,7 @@ def _score_after_content_word(previous: Word, word: Word) -> float:
     match previous.category:
         case Category.ADVERB if " " in previous.source and word.lemma == "di":
             return -1.5 * WEAK
-        case Category.NOUN if word.is_a(Category.NOUN) and word.english in DURATION_NOUNS:
+        case Category.NOUN if word.english in DURATION_NOUNS and word.is_a(Category.NOUN):
             return WEAK
         case Category.NAME if previous.english in ("Mr.", "Mrs.") and not word.is_a(Category.NAME):
             return 0 if word.has(Feature.CAPITALIZED) else -STRONG
@@ -77,24 +78,25 @@ def _score_after_content_word(previous: Word, word: Word) -> float:
 
 
 def _score_word(previous: Word, word: Word, *, is_question: bool) -> float:
-    if word.is_a(Category.QUESTION):
-        return _score_question_word(previous, word, is_question=is_question)
-    if word.is_a(Category.ADJECTIVE):
-        return _score_adjective(previous, word)
-    if word.is_a(Category.PRONOUN, Category.TONIC):
-        return _score_pronoun(previous, word)
+    match word.category:
+        case Category.QUESTION:
+            return _score_question_word(previous, word, is_question=is_question)
+        case Category.ADJECTIVE:
+            return _score_adjective(previous, word)
+        case Category.PRONOUN | Category.TONIC:
+            return _score_pronoun(previous, word)
     if (word.lemma == "di ki" and previous.is_a(Category.BOUNDARY)) or (
         word.english == "even if" and previous.is_a(Category.TONIC)
     ):
         return -2 * STRONG
-    if word.is_a(Category.PARTICIPLE) and previous.lemma in ("bai", "ben"):
+    if previous.lemma in ("bai", "ben") and word.is_a(Category.PARTICIPLE):
         return -WEAK
-    if previous.is_a(Category.DEGREE) and word.has(Feature.PREVERBAL, Feature.TIME, Feature.PLACE):
+    if previous.category is Category.DEGREE and word.has(Feature.PREVERBAL, Feature.TIME, Feature.PLACE):
         return -STRONG
-    if previous.is_a(Category.NOUN) and word.english == "too much":
+    if word.english == "too much" and previous.is_a(Category.NOUN):
         return -1.5 * WEAK
-    is_initial_ma = previous.is_a(Category.BOUNDARY) and word.source.lower() in ("ma", "má")
-    return -STRONG if is_initial_ma and word.english in ("with", "more") else 0
+    is_ma = word.english in ("with", "more") and word.source.lower() in ("ma", "má")
+    return -STRONG if is_ma and previous.is_a(Category.BOUNDARY) else 0
 
 
 def _score_pronoun(previous: Word, pronoun: Word) -> float:

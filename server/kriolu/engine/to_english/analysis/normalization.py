@@ -52,7 +52,8 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
 
 def list_spellings(form: str) -> list[str]:
     """Return `form` and, if it has a letter that may stand for a sibilant, the spelling with s."""
-    return list(dict.fromkeys([form, PORTUGUESE_SIBILANT.sub("s", form, count=1)]))
+    respelling = PORTUGUESE_SIBILANT.sub("s", form, count=1) if "c" in form or "x" in form else form
+    return [form] if respelling == form else [form, respelling]
 
 
 def list_santiago_spellings(form: str) -> list[str]:

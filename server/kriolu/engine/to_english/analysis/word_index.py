@@ -137,8 +137,10 @@ class WordIndex:
 
     def _find_spelled_forms(self, text: str) -> list[Form]:
         prefix = "-" if text.startswith("-") else ""
-        keys = (prefix + get_spelling_key(spelling) for spelling in list_spellings(text))
-        return [form for key in keys for form in self._forms_by_key.get(key, ())]
+        forms: list[Form] = []
+        for spelling in list_spellings(text):
+            forms += self._forms_by_key.get(prefix + get_spelling_key(spelling), ())
+        return forms
 
     def _find_similar_forms(self, text: str) -> list[Form]:
         sound_key = get_spelling_key(text, KeyLevel.SOUND)
@@ -149,7 +151,9 @@ class WordIndex:
             keys = tuple(key for key in full_keys if len(key) >= len(sound_key))
         return [form for key in keys for form in self._forms_by_key[key]]
 
-    def _score_forms(self, text: str, forms: Iterable[Form], dialect: Dialect) -> list[Word]:
+    def _score_forms(self, text: str, forms: Sequence[Form], dialect: Dialect) -> list[Word]:
+        if not forms:
+            return []
         matches = [(form, _get_spelling_penalty(text, form.text)) for form in forms]
         grammar_categories = {
             form.word.category for form, penalty in matches if form.is_grammar_word and penalty < RESPELLING_PENALTY
