@@ -12,6 +12,7 @@ PREDICATE_PREFIXES = (Category.MARKER, Category.NEGATION, Category.ADVERB, Categ
 AUXILIARY_VERBS = frozenset(
     {"torna", "kumesa", "pode", "debe", "bai", "kaba", "kaba di", "para", "kontinua", "fika", "kre", "konsigi"}
 )
+MODAL_VERBS = frozenset({"pode", "kre", "konsigi", "debe"})
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
 ACTIVE_THINGS = ("vehicle", "machine", "supply")
 OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME, Category.QUESTION)
@@ -36,8 +37,8 @@ def list_related_words(cursor: Cursor, relation: Relation) -> list[Word]:
 
 
 def find_fronted_object(cursor: Cursor) -> Word | None:
-    """bolu ki bu faze -> bolu; ki ropa bu ta bisti -> ropa"""
-    offset = _skip_backward(cursor, -1, Category.MARKER, Category.NEGATION)
+    """bolu ki bu faze -> bolu; ki ropa bu kre bisti -> ropa"""
+    offset = _skip_backward(cursor, -2 if cursor[-1].lemma in MODAL_VERBS else -1, Category.MARKER, Category.NEGATION)
     if not (cursor[offset].is_a(Category.SUBJECT) or cursor[offset].has(Feature.PERSON)):
         return None
     offset = _skip_backward(cursor, offset - 1, Category.POSSESSIVE) + 1
