@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 
 from kriolu.engine.to_english.classifiers import Decision
-from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.inflection import get_head_noun, pluralize_noun
 
 TOKEN = re.compile(r"'\w+|[\w-]+|[^\w\s]")
 ARTICLE_LABELS = {
@@ -53,7 +53,7 @@ def read_animacy_label(decision: Decision, tokens: Sequence[str]) -> str | None:
 
 
 def _get_head_word(noun: str) -> str:
-    return noun.lower().partition(" of ")[0].rpartition(" ")[2]
+    return get_head_noun(noun.lower())
 
 
 def _find_noun_index(decision: Decision, tokens: Sequence[str]) -> int | None:

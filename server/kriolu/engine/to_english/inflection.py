@@ -43,7 +43,7 @@ FLAT_ADVERBS = frozenset({"hard", "high", "late", "low", "near", "short", "large
 IRREGULAR_ADVERBS = {"good": "well", "nice": "well", "great": "well", "fine": "well", "delicious": "well"}
 PLURAL_NOUNS = frozenset(
     {"people", "police", "children", "clothes", "cattle", "men", "women", "teeth", "feet"}
-    | {"escudos", "euros", "kilos", "photos", "videos"}
+    | {"escudos", "euros", "kilos", "photos", "videos", "lyrics"}
 )
 # The Kriolu masculine plural covers both sexes.
 GROUP_PLURALS = {"father": "parents", "grandfather": "grandparents", "father-in-law": "in-laws"}
@@ -68,8 +68,13 @@ def inflect_verb(phrase: str, tag: str) -> str:
     return IRREGULAR_FORMS.get((phrase, tag)) or inflect_word(verb, tag) + space + rest
 
 
+def get_head_noun(phrase: str) -> str:
+    """Return the last word of `phrase` before any "of" complement."""
+    return phrase.partition(" of ")[0].rpartition(" ")[2]
+
+
 def is_plural_noun(phrase: str) -> bool:
-    noun = phrase.partition(" of ")[0].rpartition(" ")[2].lower()
+    noun = get_head_noun(phrase).lower()
     return noun in PLURAL_NOUNS or (noun.endswith("s") and not SINGULAR_S_ENDING.search(noun))
 
 

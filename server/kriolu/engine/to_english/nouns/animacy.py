@@ -10,6 +10,7 @@ from kriolu.engine.to_english.nouns.antecedents import (
     IMPERSONAL_ADJECTIVES,
     find_clause_subject,
     get_subject_pronoun,
+    has_third_person_possessive,
     is_described_thing,
     is_female,
     is_person,
@@ -39,17 +40,13 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE) and not antecedents
     if is_cleft or pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
         return person
+    if required_animacy := _find_required_animacy(pronoun, antecedents):
+        return person if required_animacy == "person" else _get_thing_pronoun(antecedents)
     if pronoun.is_subject:
         rule_choice = _choose_subject_pronoun(pronoun.after, antecedents, person, model)
     else:
         rule_choice = _choose_object_pronoun(pronoun, antecedents, person, model)
     rule_label = "person" if rule_choice in ("he", "she") else "thing"
-    if is_thing_by_context(pronoun, antecedents):
-        return _get_thing_pronoun(antecedents)
-    if is_person_by_context(pronoun, antecedents) or requires_person(pronoun, antecedents):
-        return person
-    if requires_thing(pronoun, antecedents):
-        return _get_thing_pronoun(antecedents)
     describes_thing = bool(antecedents) and rule_label == "thing" and pronoun.after.is_a(Category.COPULA)
     continues_person = rule_label == "person" and any(each.is_subject and is_person(each) for each in antecedents[:1])
     if pronoun.is_subject and (describes_thing or continues_person or _is_thing_event(pronoun.after)):
@@ -59,6 +56,15 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     if label == rule_label:
         return rule_choice
     return person if label == "person" else _get_thing_pronoun(antecedents)
+
+
+def _find_required_animacy(pronoun: Chunk, antecedents: Sequence[Chunk]) -> str | None:
+    """Return "person" or "thing" when a cue overrides the classifier, otherwise None."""
+    if is_thing_by_context(pronoun, antecedents):
+        return "thing"
+    if is_person_by_context(pronoun, antecedents) or requires_person(pronoun, antecedents):
+        return "person"
+    return "thing" if requires_thing(pronoun, antecedents) else None
 
 
 def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
@@ -88,8 +94,7 @@ def _describe_antecedents(antecedents: Sequence[Chunk]) -> str:
     if not antecedents:
         return "none"
     first = antecedents[0]
-    is_owned = any(word.is_a(Category.POSSESSIVE) and word.english in ("he", "she") for word in first.words)
-    kind = "person" if is_person(first) else "owned" if is_owned else "thing"
+    kind = "person" if is_person(first) else "owned" if has_third_person_possessive(first) else "thing"
     form = "pronoun" if first.is_a(*PERSONAL_PRONOUNS) else "subject" if first.is_subject else "object"
     return f"{kind} {form}"
 

@@ -2,7 +2,12 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.nouns.antecedents import find_subject, has_thing_in_idiom, is_person
+from kriolu.engine.to_english.nouns.antecedents import (
+    find_subject,
+    has_thing_in_idiom,
+    has_third_person_possessive,
+    is_person,
+)
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import VERBS, Category, Feature
@@ -11,7 +16,9 @@ TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 # With a thing as subject, these mean "turn on", "move" and "work".
 MACHINE_VERB_LEMMAS = frozenset({"liga", "anda", "trabadja"})
 CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
-HUMAN_ACTIONS = frozenset({"go to bed", "run away", "cry", "laugh", "think", "pay", "pay for", "forget", "get angry"})
+HUMAN_ACTIONS = frozenset(
+    {"go to bed", "run away", "cry", "laugh", "think", "pay", "pay for", "forget", "get angry", "be born"}
+)
 
 
 def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
@@ -34,6 +41,8 @@ def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     has_earlier_noun = any(other.is_a(Category.NOUN) for other in pronoun.iterate_backward())
     if verb.head.english == "think about" and has_earlier_noun:
         return False
+    if is_moved and subject is not None and is_in_class(subject.head, "symptom_noun"):
+        return True
     is_answered = verb.head.english == "answer" and not has_earlier_noun
     return is_answered or is_in_class(verb.head, "human_patient_verb") or (is_moved and has_person_goal)
 
@@ -50,6 +59,8 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         is_direct_object = pronoun.before.is_a(*VERBS) and not pronoun.after.is_nominal
         return _is_thing_object(pronoun) or (has_thing_topic and is_direct_object and not takes_person)
     verb = pronoun.after
+    if _continues_animal(pronoun, antecedents):
+        return True
     if has_thing_topic and verb.head.lemma in MACHINE_VERB_LEMMAS:
         return True
     if _is_stored(verb) or _has_flavor(pronoun) or _continues_vehicle(pronoun, antecedents):
@@ -109,6 +120,13 @@ def _has_flavor(pronoun: Chunk) -> bool:
     return (is_praised and is_tasted) or (is_served and is_in_class(verb.next.next.head, "food"))
 
 
+def _continues_animal(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """kabra entra na órta y el kume kovi -> the goat went into the garden and it ate the kale"""
+    subject = find_subject(pronoun)
+    has_animal_subject = subject is not None and subject in antecedents and is_in_class(subject.head, "animal_noun")
+    return has_animal_subject and pronoun.previous.head.english == "and"
+
+
 def _continues_vehicle(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """tra bu karu, el sa ta tapa pórta -> move your car, it is blocking the door"""
     has_vehicle = bool(antecedents) and all(is_in_class(other.head, "vehicle", "machine") for other in antecedents)
@@ -117,8 +135,8 @@ def _continues_vehicle(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
 
 
 def _is_concrete_thing(antecedent: Chunk) -> bool:
-    is_owned = any(word.is_a(Category.POSSESSIVE) and word.english in ("he", "she") for word in antecedent.words)
-    is_abstract = is_in_class(antecedent.head, "illness", "emotion", "abstract", "duration")
+    is_owned = has_third_person_possessive(antecedent)
+    is_abstract = is_in_class(antecedent.head, "illness", "emotion", "abstract", "duration", "symptom_noun")
     return not (is_person(antecedent) or is_owned or is_abstract)
 
 

@@ -32,6 +32,10 @@ def is_person(chunk: Chunk) -> bool:
     return chunk.head.has(Feature.PERSON) or (chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english != "it")
 
 
+def is_animate(chunk: Chunk) -> bool:
+    return is_person(chunk) or is_in_class(chunk.head, "animal_noun")
+
+
 def get_subject_pronoun(chunk: Chunk) -> str:
     if chunk.is_a(*PERSONAL_PRONOUNS):
         return chunk.head.english
@@ -59,7 +63,7 @@ def list_antecedents(chunk: Chunk) -> list[Chunk]:
         for other in filter(None, (phrase.possessor, phrase))
         if may_be_antecedent(other)
         and not _is_disjoint(other, chunk)
-        and (is_person(other) or not other.before.is_a(Category.PREPOSITION) or is_described_thing(chunk))
+        and (is_animate(other) or not other.before.is_a(Category.PREPOSITION) or is_described_thing(chunk))
     ]
     return sorted(
         candidates, key=lambda other: (not other.is_subject, not (chunk.is_subject and other.is_a(Category.OBJECT)))
@@ -89,6 +93,10 @@ def has_thing_in_idiom(pronoun: Chunk) -> bool:
     )
 
 
+def has_third_person_possessive(chunk: Chunk) -> bool:
+    return any(word.is_a(Category.POSSESSIVE) and word.english in ("he", "she") for word in chunk.words)
+
+
 def find_subject(chunk: Chunk) -> Chunk | None:
     return next((other for other in chunk.iterate_backward() if other.is_subject), None)
 
@@ -109,8 +117,7 @@ def _is_disjoint(candidate: Chunk, pronoun: Chunk) -> bool:
         return False
     if pronoun.is_subject:
         is_relative_head = pronoun.previous.is_a(Category.RELATIVE) and pronoun.previous.previous is candidate
-        possessive = candidate.find_word(Category.POSSESSIVE)
-        is_owned = possessive is not None and possessive.english in ("he", "she") and is_person(candidate)
+        is_owned = has_third_person_possessive(candidate) and is_person(candidate)
         is_unaware = candidate.after.head.english == "know" and candidate.after.next.next is pronoun
         return is_relative_head or (is_owned and is_unaware)
     verb = pronoun.previous.previous if pronoun.previous.is_a(Category.PREPOSITION) else pronoun.previous
@@ -121,7 +128,8 @@ def _is_disjoint(candidate: Chunk, pronoun: Chunk) -> bool:
 
 def _is_third_person(chunk: Chunk) -> bool:
     is_demonstrative = chunk.is_a(Category.PRONOUN) and chunk.head.english in ("this", "that")
-    is_unmarked = not chunk.head.source.endswith("s") and not chunk.find_word(Category.NUMBER, Category.DETERMINER)
+    specifier = chunk.find_word(Category.NUMBER, Category.DETERMINER)
+    is_unmarked = not chunk.head.source.endswith("s") and (specifier is None or specifier.lemma in ("es", "kel"))
     is_plural_in_english_only = is_plural_noun(chunk.head.english) or (chunk.is_plural and is_unmarked)
     is_plural_in_english_only &= chunk.is_a(Category.NOUN) and not is_person(chunk)
     return is_plural_in_english_only or (

@@ -2,7 +2,7 @@
 
 from kriolu.engine.to_english.classifiers import ARTICLE_CLASSIFIER, Decision
 from kriolu.engine.to_english.english_model import EnglishModel
-from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.inflection import get_head_noun, pluralize_noun
 from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
 from kriolu.engine.to_english.nouns.noun_features import (
     get_governor,
@@ -33,7 +33,7 @@ FORM_ARTICLES = {
 INDEFINITE_GOVERNORS = SEMANTIC_CLASSES["indefinite_governor"]
 DEFINITE_GOVERNORS = SEMANTIC_CLASSES["definite_governor"]
 SUBSTANCE_VERBS = frozenset({"eat", "drink", "sell", "like"})
-DEFINITE_ADJECTIVES = frozenset({"first", "second", "third", "last", "next", "right"})
+DEFINITE_ADJECTIVES = RANKING_ADJECTIVES | {"next", "right"}
 QUALITY_ADJECTIVES = frozenset({"high", "low", "good", "big", "great", "new", "cheap", "nice", "true", "real"})
 CLASSIFYING_NOUNS = frozenset({"type", "kind", "form", "lack"})
 MEMBER_NOUNS = frozenset({"member", "friend", "resident", "kind", "type", "form"})
@@ -67,7 +67,7 @@ MAX_UNCOUNTABLE_ADVANTAGE = -1.1
 
 
 def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
-    """Return "the", "a", "" or an implied possessive. The classifier has the last word over the choosers."""
+    """Return "the", "a", "" or an implied possessive. The classifier overrides the choosers."""
     if chunk.is_a(Category.NAME):
         return "the" if _is_name_with_article(chunk) else ""
     if form := find_noun_form(chunk):
@@ -98,7 +98,9 @@ def _is_name_with_article(chunk: Chunk) -> bool:
     name = chunk.head.english
     if name == "TV":
         return chunk.is_subject or chunk.before.head.english in DEFINITE_GOVERNORS - {"on", "see"}
-    is_ranked = chunk.words[0].english in RANKING_ADJECTIVES and chunk.next.head.lemma == "di"
+    is_ranked = chunk.words[0].english in RANKING_ADJECTIVES and (
+        chunk.next.head.lemma == "di" or chunk.before.is_a(Category.COPULA)
+    )
     return is_ranked or is_in_class(chunk.head, "name_with_article") or name.startswith(NAME_PREFIXES_WITH_ARTICLE)
 
 
@@ -154,7 +156,7 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
         return "" if chunk.is_plural else "the" if is_superlative(chunk) else "" if head.has(Feature.MASS) else "a"
     if adjectives & DEFINITE_ADJECTIVES or chunk.has(Feature.ORDINAL) or head.english in UNIQUE_NOUNS:
         return "the"
-    if following.head.lemma in ("di", "ki") and not following.is_hidden and previous.head.english not in ("have", "as"):
+    if chunk.has_complement and not following.is_hidden and previous.head.english not in ("have", "as"):
         is_specific = following.head.lemma == "di" and (
             not following.next.is_bare
             or following.next.is_a(Category.NAME)
@@ -167,7 +169,7 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
 
 def _choose_for_uncountable(chunk: Chunk, noun: str, model: EnglishModel) -> str | None:
     governor, verb = get_governor(chunk), chunk.after
-    noun = noun.partition(" of ")[0].rpartition(" ")[2]
+    noun = get_head_noun(noun)
     definite_count, *indefinite_counts = (model.get_count(article, noun) for article in ARTICLES)
     min_count = max(
         MIN_ABSTRACT_RATIO * (definite_count + sum(indefinite_counts)),

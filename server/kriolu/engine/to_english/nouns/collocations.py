@@ -48,9 +48,11 @@ COLLOCATIONS = _read_collocations()
 def find_noun_form(chunk: Chunk) -> NounForm | None:
     """Return the form of the first matching row, or None when `chunk` has a specifier, modifier or complement."""
     is_simple = len(chunk.words) == 1 and not (chunk.possessor or chunk.modifiers or chunk.is_subject)
-    if not is_simple or chunk.next.head.lemma in ("di", "ki"):
+    if not is_simple or chunk.has_complement:
         return None
     governor = get_governor(chunk)
+    if governor.is_a(Category.PREPOSITION) and (governor.is_hidden or not governor.head.english):
+        governor = governor.before
     if governor.head.english == "and" and governor.previous.is_a(Category.NOUN) and find_noun_form(governor.previous):
         governor = get_governor(governor.previous)
     verb = governor.head.english
@@ -58,6 +60,8 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
         # The first conjunct is inside an idiom: "raise goats" and "pigs".
         governor = governor.previous
         verb = governor.head.english.rpartition(" ")[0]
+    if verb == "send" and chunk.before.is_a(Category.OBJECT):
+        return None
     for nouns, condition, form in COLLOCATIONS.get(verb, ()):
         if chunk.head.english in nouns and _meets_condition(governor, condition):
             return form
@@ -66,7 +70,12 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
 
 def _meets_condition(governor: Chunk, condition: Condition) -> bool:
     if condition is Condition.NEGATED:
-        return governor.find_word(Category.NEGATION) is not None or governor.previous.head.english == "without"
+        return governor.is_negated or governor.previous.head.english == "without"
     if condition is Condition.GENERIC:
-        return governor.has(Feature.IMPERFECTIVE) or governor.previous.is_a(Category.VERB, Category.PREPOSITION)
+        is_taught = get_governor(governor).head.english == "teach"
+        return (
+            is_taught
+            or governor.has(Feature.IMPERFECTIVE)
+            or governor.previous.is_a(Category.VERB, Category.PREPOSITION)
+        )
     return True

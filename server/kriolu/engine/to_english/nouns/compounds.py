@@ -5,6 +5,8 @@ from dataclasses import replace
 
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.nouns.possessives import RECIPIENT_VERBS
+from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
@@ -19,7 +21,7 @@ NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill",
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
 NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
-POSSESSIVE_DETERMINERS = {"mine": "I", "yours": "you", "his": "he", "ours": "we", "theirs": "they"}
+POSSESSIVE_DETERMINERS = {independent: subject for subject, independent in POSSESSIVE_PRONOUNS.items()}
 
 
 def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chunk]:
@@ -48,8 +50,18 @@ def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chun
                 result.append(chunk)
                 continue
             del result[-2:]
+            _merge_outer_possessor(chunk, result)
         result.append(chunk)
     return link_chunks(result[::-1])
+
+
+def _merge_outer_possessor(noun: Chunk, following: list[Chunk]) -> None:
+    """ropa di Karnaval di nha fidju -> my son's Carnival clothes. `following` is in reverse order."""
+    if noun.possessor or not noun.modifiers or len(following) < 2 or following[-1].head.lemma != "di":
+        return
+    if not following[-2].has_complement and _is_possessor(noun, following[-2]):
+        noun.possessor = following[-2]
+        del following[-2:]
 
 
 def _merge_possessive_pronoun(noun: Chunk, pronoun: Chunk) -> bool:
@@ -71,7 +83,7 @@ def _is_external_possessor(noun: Chunk, following: Chunk) -> bool:
     is_owned = following.is_a(Category.NOUN) and (
         is_in_class(following.head, "body") or following.head.english == "diaper"
     )
-    is_affected = noun.before.is_a(Category.VERB) and noun.before.head.english not in ("give", "show", "lend", "ask")
+    is_affected = noun.before.is_a(Category.VERB) and noun.before.head.english not in RECIPIENT_VERBS | {"ask"}
     return is_owner and is_owned and is_affected and following.is_bare and not following.next.is_a(*VERBS)
 
 
@@ -150,7 +162,7 @@ def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
     return Chunk([word], word)
 
 
-def _is_classifier(noun: Chunk, complement: Chunk) -> bool:
+def _is_classifying_modifier(noun: Chunk, complement: Chunk) -> bool:
     """lus di kuzinha -> kitchen light; árvi di Natal -> Christmas tree"""
     is_source = any(chunk.head.english in SOURCE_VERBS | MOTION_VERBS for chunk in noun.iterate_backward())
     is_free = (
@@ -175,7 +187,7 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     is_taught = head in ("teacher", "class", "lesson", "test", "exam") and is_in_class(
         complement.head, "school_subject"
     )
-    if is_role or is_material or is_identifier or is_letter or is_taught or _is_classifier(noun, complement):
+    if is_role or is_material or is_identifier or is_letter or is_taught or _is_classifying_modifier(noun, complement):
         return True
     if not complement.is_a(Category.NOUN):
         return False

@@ -20,17 +20,22 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     subject = find_subject(pronoun)
     if pronoun.previous.head.english == "than":
         return subject is not None and (is_person(subject) or subject.head.english in ("nobody", "no one"))
+    if pronoun.previous.head.lemma == "pa" and is_in_class(pronoun.previous.previous.head, "preparation_verb"):
+        return True
     is_touched = pronoun.next.head.lemma == "na" and is_in_class(pronoun.next.next.head, "body")
     is_touched &= pronoun.previous.head.english not in ("put", "apply", "rub", "pass", "hold", "keep", "have", "carry")
     is_left = pronoun.previous.head.english in ("leave", "abandon") and not is_in_class(
         pronoun.next.next.head, "furniture"
     )
-    return is_touched or (is_left and subject is not None and is_in_class(subject.head, "spouse"))
+    is_registered = pronoun.previous.head.english == "register" and all(map(is_person, antecedents))
+    is_registered &= subject is not None and subject.head.english in ("father", "mother")
+    return is_touched or is_registered or (is_left and subject is not None and is_in_class(subject.head, "spouse"))
 
 
 def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if not pronoun.is_subject:
         is_returned = is_in_class(pronoun.previous.head, "returning_verb") and not pronoun.next.is_nominal
+        is_returned |= pronoun.previous.head.english == "see" and pronoun.next.head.english in ("again", ".", "anymore")
         is_packed = pronoun.previous.head.english == "put" and pronoun.next.is_a(Category.BOUNDARY)
         is_packed &= pronoun.previous.previous.head.lemma == "pa"
         is_replaced = pronoun.previous.head.english == "change" and not pronoun.next.is_nominal
@@ -40,6 +45,7 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
             or is_replaced
             or (is_returned and _was_transferred(pronoun, antecedents))
             or _is_cleaned_food(pronoun)
+            or _repeats_thing_object(pronoun, antecedents)
         )
     verb = pronoun.after
     if is_personal(verb):
@@ -47,6 +53,8 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     is_artifact = verb.is_a(Category.COPULA) and is_in_class(
         verb.after.head, "building", "vehicle", "furniture", "dwelling"
     )
+    if verb.head.english.startswith("taste") and not verb.after.is_nominal:
+        return True
     if is_in_class(verb.head, "thing_subject_verb") or (is_artifact and verb.after.has(Feature.INDEFINITE)):
         return True
     if verb.head.lemma == "txiga" and _was_transferred(pronoun, antecedents, verbs=("send", "mail", "order")):
@@ -60,12 +68,23 @@ def _is_noun(chunk: Chunk) -> bool:
     return chunk.is_a(Category.NOUN)
 
 
-def _was_transferred(pronoun: Chunk, antecedents: Sequence[Chunk], verbs: Sequence[str] = ("lend", "give")) -> bool:
+def _was_transferred(
+    pronoun: Chunk, antecedents: Sequence[Chunk], verbs: Sequence[str] = ("lend", "give", "buy")
+) -> bool:
     """N inprista-l nha karu y el traze-l -> I lent him my car and he brought it"""
     if pronoun.previous.head.english in ("when", "before", "after", "as soon as"):
         return False
     themes = (other for other in antecedents if other.is_a(Category.NOUN) and not is_person(other))
     return any(theme.before.is_a(Category.OBJECT) and theme.before.before.head.english in verbs for theme in themes)
+
+
+def _repeats_thing_object(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """guarda-m el, N ta ben buska-l -> save it for me, I will come to pick it up"""
+    has_thing_object = any(
+        other.is_a(Category.OBJECT) and other.head.english == "it" for other in pronoun.iterate_backward()
+    )
+    is_fetched = pronoun.previous.head.lemma.endswith(("buska", "toma", "panha"))
+    return has_thing_object and is_fetched and not any(map(is_person, antecedents))
 
 
 def _is_cleaned_food(pronoun: Chunk) -> bool:

@@ -1,5 +1,6 @@
 """Recognize a bare noun that names a whole kind in a general statement, where English uses a bare plural or mass."""
 
+from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import Category, Feature
@@ -13,14 +14,14 @@ def is_generic_noun(chunk: Chunk) -> bool:
     if not _is_simple_noun(chunk):
         return False
     if chunk.previous.head.english.endswith("than"):
-        subject = next((other for other in chunk.iterate_backward() if other.is_subject), None)
+        subject = find_subject(chunk)
         return subject is not None and subject.head.has(Feature.BARE) and subject.head.has(Feature.PLURAL)
     return chunk.is_subject and (_is_evaluated(chunk) or _is_compared_kind(chunk) or _is_kind_of_era(chunk))
 
 
 def is_generic_in_prose(chunk: Chunk) -> bool:
     """opsons pa famílias -> options for families; múzika é un arti -> music is an art"""
-    if chunk.next.head.lemma in ("di", "ki") or chunk.has(Feature.CAPITALIZED, Feature.COMPARATIVE, Feature.ORDINAL):
+    if chunk.has_complement or chunk.has(Feature.CAPITALIZED, Feature.COMPARATIVE, Feature.ORDINAL):
         return False
     is_marked_plural = chunk.head.has(Feature.PLURAL) and chunk.head.source.endswith("s")
     if chunk.is_subject:

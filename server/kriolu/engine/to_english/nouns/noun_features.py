@@ -6,6 +6,7 @@ from functools import lru_cache
 from kriolu.engine.to_english.english_model import UNSEEN_BIGRAM_COUNT, EnglishModel, get_phrase_frequency
 from kriolu.engine.to_english.inflection import CACHE_SIZE, pluralize_noun
 from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.senses.collocations import CONTENT_CATEGORIES
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature
 
@@ -20,7 +21,6 @@ VERB_CLASSES = (
 NOUN_FEATURES = (Feature.PERSON, Feature.MASS)
 ASPECT_FEATURES = (Feature.PROGRESSIVE, Feature.IMPERFECTIVE, Feature.MODAL, Feature.STATIVE)
 OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.NUMBER, Category.ADJECTIVE, Category.SUBJECT, Category.VERB)
-CONTENT_CATEGORIES = (Category.NOUN, Category.VERB, Category.PARTICIPLE, Category.ADJECTIVE)
 MIN_PLURAL_ADVANTAGE = -3.0
 
 

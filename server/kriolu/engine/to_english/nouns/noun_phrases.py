@@ -16,6 +16,7 @@ from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES, is_superlative
 from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import BODY_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, SPECIFIERS, VERBS, Category, Feature, Word
 
 MASS_QUANTIFIERS = {
@@ -52,7 +53,7 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
     if chunk.is_a(Category.ADJECTIVE) and chunk.previous.is_a(Category.VERB) and len(chunk.words) == 1:
         is_manner = chunk.previous.head.english not in LINKING_VERBS and not chunk.previous.head.has(Feature.IDIOMATIC)
         return [head.create_unit(derive_adverb(head.english) if is_manner else head.english)]
-    if _is_definite_adjective(chunk):
+    if _is_definite_adjective(chunk) or _is_ranked_weekday(chunk):
         return [OutputUnit("the"), head.create_unit()]
     if len(chunk.words) > 1:
         is_highest = (
@@ -72,6 +73,12 @@ def _is_definite_adjective(chunk: Chunk) -> bool:
     if is_predicate and (english == "same" or (english in RANKING_ADJECTIVES and chunk.next.head.lemma == "di")):
         return True
     return english in ("last", "past", "first", "next") and chunk.next.find_word(Category.NUMBER) is not None
+
+
+def _is_ranked_weekday(ordinal: Chunk) -> bool:
+    """pa purmeru sábadu di junhu -> for the first Saturday of June"""
+    is_ordinal = ordinal.is_a(Category.ADVERB) and ordinal.head.english in RANKING_ADJECTIVES
+    return is_ordinal and ordinal.next.is_a(Category.NAME) and ordinal.next.has_complement
 
 
 def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
@@ -163,7 +170,16 @@ def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:
             units = [word.create_unit("other" if is_uncountable else "another")]
         elif not (has_possessive and word.english == "the"):
             units.append(word.create_unit(_inflect_specifier(word, chunk)))
+    if _is_counted_body_part(chunk):
+        units.append(OutputUnit(f"of {get_pronoun_forms(chunk.previous.head.english).possessive}"))
     return units
+
+
+def _is_counted_body_part(chunk: Chunk) -> bool:
+    """tra-m dôs denti -> pull out two of my teeth"""
+    has_hidden_owner = chunk.previous.is_a(Category.OBJECT) and chunk.previous.is_hidden
+    is_counted = chunk.is_plural and chunk.words[0].is_a(Category.NUMBER)
+    return has_hidden_owner and is_counted and chunk.head.english in BODY_NOUNS
 
 
 def _inflect_specifier(word: Word, chunk: Chunk) -> str:
@@ -184,7 +200,7 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
         return "any" if chunk.head.has(Feature.MASS) else "a single"
     is_duration = chunk.head.english == "time" and len(chunk.words) == 2 and chunk.before.head.english in TIME_GOVERNORS
     if english == "a" and (is_duration or chunk.head.english.rpartition(" ")[2] in NEVER_COUNTED_NOUNS):
-        return "some"
+        return "a" if chunk.head.has(Feature.DIMINUTIVE) else "some"
     if chunk.head.english == "clothes":
         return PLURAL_QUANTIFIERS.get(english, "a lot of" if english == "many" else english)
     if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (chunk.head.english == "fish" and english == "many"):

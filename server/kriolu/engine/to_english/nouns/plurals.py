@@ -71,7 +71,7 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
         return "plural"
     if _is_single_predicate(chunk):
         return "singular"
-    if chunk.head.english == "message" and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
+    if is_in_class(chunk.head, "singular_by_default") and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
         return rule_label
     is_agreeing = rule_label == "plural" and chunk.before.is_a(Category.COPULA)
     if (
@@ -107,24 +107,14 @@ def _is_single_predicate(chunk: Chunk) -> bool:
 
 
 def _is_generic_plural(chunk: Chunk) -> bool:
-    """karni sen osu -> meat without bones; spanta korvu -> scare the crows"""
+    """es é sima mininu -> they are like children; nha rin -> my kidneys"""
     governor = chunk.before.head.english
-    is_absent = governor == "without" and chunk.head.english in ("bone", "seed", "spine", "stone")
-    is_pest = governor in ("scare", "chase away", "scare away") and chunk.head.english in ("crow", "bird", "fly")
-    is_disliked = governor in ("like", "hate") and chunk.head.english in (
-        "farewell",
-        "goodbye",
-        "surprise",
-        "lie",
-        "joke",
-    )
-    is_disliked &= chunk.before.find_word(Category.NEGATION) is not None and chunk.next.head.lemma not in ("di", "ki")
     subject = chunk.before.before.before
     is_likened = governor == "like" and chunk.before.before.is_a(Category.COPULA) and subject.is_plural
     is_likened &= chunk.head.has(Feature.PERSON) or is_in_class(chunk.head, "animal_noun")
     is_organ = is_in_class(chunk.head, "plural_organ") and chunk.words[-1] is chunk.head
     is_organ &= chunk.find_word(Category.POSSESSIVE) is not None
-    return is_organ or (chunk.is_bare and (is_absent or is_pest or is_disliked or is_likened))
+    return is_organ or (chunk.is_bare and is_likened)
 
 
 def _is_distributed(chunk: Chunk) -> bool:
@@ -221,7 +211,7 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     ):
         return False
     is_generic = chunk.is_bare and governor.is_a(Category.VERB) and governor.head.english in GENERIC_GOVERNORS
-    if is_generic and chunk.next.head.lemma not in ("di", "ki"):
+    if is_generic and not chunk.has_complement:
         return plural_advantage > MIN_GENERIC_ADVANTAGE
     is_single = chunk.next.head.lemma == "di" or is_in_class(chunk.head, "machine")
     return not is_single and plural_advantage > MIN_USUALLY_PLURAL_ADVANTAGE

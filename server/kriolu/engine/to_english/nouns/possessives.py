@@ -1,6 +1,6 @@
 """Supply the possessive that Kriolu omits before a body part, a spouse or a personal belonging."""
 
-from kriolu.engine.to_english.nouns.antecedents import get_subject_pronoun, is_person
+from kriolu.engine.to_english.nouns.antecedents import find_subject, get_subject_pronoun, is_animate
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
@@ -16,17 +16,20 @@ CORPSE_VERBS = frozenset({"send", "bury", "find", "transport", "identify", "brin
 
 def choose_implied_possessive(chunk: Chunk) -> str:
     """laba mon -> wash your hands; el larga maridu -> she left her husband. Return "" for any other noun."""
-    if chunk.before.head.english == "have" or chunk.next.head.lemma in ("di", "ki") or chunk.modifiers:
+    if chunk.before.head.english == "have" or chunk.has_complement or chunk.modifiers:
         return ""
     if chunk.head.english == "body" and chunk.before.head.english in CORPSE_VERBS:
         return "the"
     if chunk.head.english == "hand" and chunk.before.head.english == "by":
         return "the" if chunk.before.before.is_a(Category.OBJECT) and chunk.before.head.lemma != "ku" else ""
+    if _is_wrong_part(chunk) or _is_butchered_part(chunk):
+        return "the"
     if owner := _find_asked_owner(chunk):
         return get_pronoun_forms(owner.head.english).possessive
     is_asleep = chunk.head.english == "sleep" and chunk.before.head.english == "in"
     if is_asleep or chunk.head.english in BODY_NOUNS or is_in_class(chunk.head, "inalienable_noun"):
-        if chunk.before.head.lemma in ("ku", "i") and not chunk.is_subject and chunk.find_word(Category.ADJECTIVE):
+        is_listed = chunk.before.head.lemma in ("ku", "i") or chunk.before.head.english == "and"
+        if is_listed and not chunk.is_subject and chunk.find_word(Category.ADJECTIVE):
             return ""
         has_named_owner = chunk.before.is_a(Category.PREPOSITION) and chunk.before.before.has(Feature.PERSON)
         is_given = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english in RECIPIENT_VERBS
@@ -44,6 +47,18 @@ def choose_implied_possessive(chunk: Chunk) -> str:
     return _find_possessive(chunk, (Category.SUBJECT,)) if is_owned else ""
 
 
+def _is_wrong_part(chunk: Chunk) -> bool:
+    """rinka denti eradu -> pull out the wrong tooth"""
+    return chunk.head.english in BODY_NOUNS and chunk.words[-1].english == "wrong"
+
+
+def _is_butchered_part(chunk: Chunk) -> bool:
+    """linpa pexi y tra kabésa -> clean the fish and take off the head"""
+    if chunk.head.english not in ("head", "skin", "tail", "bone") or not chunk.previous.is_a(Category.VERB):
+        return False
+    return any(other.head.english in ("fish", "chicken", "shrimp", "tuna") for other in chunk.iterate_backward())
+
+
 def _find_asked_owner(chunk: Chunk) -> Chunk | None:
     """es pidi-m pasaporti -> they asked me for my passport"""
     owner = chunk.before.before if chunk.before.head.english == "for" else chunk.before
@@ -53,7 +68,7 @@ def _find_asked_owner(chunk: Chunk) -> Chunk | None:
 
 def find_subject_possessive(chunk: Chunk) -> str:
     """Return the possessive of the subject pronoun before `chunk`, or "" when that subject cannot be its owner."""
-    if chunk.is_subject or chunk.next.head.lemma in ("di", "ki") or chunk.before.head.english == "have":
+    if chunk.is_subject or chunk.has_complement or chunk.before.head.english == "have":
         return ""
     if (
         not is_in_class(chunk.head, "belonging", "clothing", "document", "owned_noun")
@@ -62,7 +77,7 @@ def find_subject_possessive(chunk: Chunk) -> str:
         return ""
     if any(other.is_a(Category.OBJECT) for other in chunk.iterate_backward()):
         return ""
-    subject = next((other for other in chunk.iterate_backward() if other.is_subject), None)
+    subject = find_subject(chunk)
     if subject and (not subject.is_a(Category.SUBJECT) or subject.head.english == "it"):
         return ""
     return _find_possessive(chunk, (Category.SUBJECT,))
@@ -75,19 +90,13 @@ def _find_possessive(chunk: Chunk, owner_categories: tuple[Category, ...]) -> st
     for other in candidates:
         if other.is_a(*owner_categories) and other.head.english != "it":
             return get_pronoun_forms(other.head.english).possessive
-        if (
-            other.is_subject
-            and other.is_a(Category.NOUN, Category.NAME)
-            and not chunk.is_subject
-            and _is_animate(other)
-        ):
+        if other.is_subject and other.is_a(Category.NOUN, Category.NAME) and not chunk.is_subject and is_animate(other):
             return get_pronoun_forms(get_subject_pronoun(other)).possessive
     if chunk.is_subject:
         owners = (other.find_word(Category.POSSESSIVE, Category.SUBJECT) for other in chunk.iterate_backward())
         owner = next(filter(None, owners), None)
         return get_pronoun_forms(owner.english).possessive if owner and owner.english != "it" else ""
-    return "your" if candidates and candidates[-1].is_a(Category.VERB) else ""
-
-
-def _is_animate(chunk: Chunk) -> bool:
-    return is_person(chunk) or is_in_class(chunk.head, "animal_noun")
+    is_generic_owner = chunk.previous.head.english in ("burn", "hurt", "cut") and chunk.previous.has(
+        Feature.IMPERFECTIVE
+    )
+    return "your" if is_generic_owner or (candidates and candidates[-1].is_a(Category.VERB)) else ""

@@ -9,21 +9,23 @@ class PronounForms(NamedTuple):
     object: str
     possessive: str
     reflexive: str
+    independent: str
 
 
 PRONOUN_FORMS = {
-    "I": PronounForms("me", "my", "myself"),
-    "you": PronounForms("you", "your", "yourself"),
-    "he": PronounForms("him", "his", "himself"),
-    "she": PronounForms("her", "her", "herself"),
-    "it": PronounForms("it", "its", "itself"),
-    "we": PronounForms("us", "our", "ourselves"),
-    "they": PronounForms("them", "their", "themselves"),
+    "I": PronounForms("me", "my", "myself", "mine"),
+    "you": PronounForms("you", "your", "yourself", "yours"),
+    "he": PronounForms("him", "his", "himself", "his"),
+    "she": PronounForms("her", "her", "herself", "hers"),
+    "it": PronounForms("it", "its", "itself", "its"),
+    "we": PronounForms("us", "our", "ourselves", "ours"),
+    "they": PronounForms("them", "their", "themselves", "theirs"),
 }
+POSSESSIVE_PRONOUNS = {subject: forms.independent for subject, forms in PRONOUN_FORMS.items() if subject != "it"}
 
 
 def get_pronoun_forms(subject_form: str) -> PronounForms:
-    return PRONOUN_FORMS.get(subject_form, PronounForms(subject_form, subject_form, subject_form))
+    return PRONOUN_FORMS.get(subject_form, PronounForms(subject_form, subject_form, subject_form, subject_form))
 
 
 def get_reflexive_form(pronoun: Word) -> str:

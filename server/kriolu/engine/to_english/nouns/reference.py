@@ -15,6 +15,7 @@ from kriolu.engine.to_english.nouns.antecedents import (
     list_antecedents,
     may_be_antecedent,
 )
+from kriolu.engine.to_english.nouns.possessives import RECIPIENT_VERBS
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
@@ -90,16 +91,24 @@ def _update_discourse(discourse: Discourse, chunks: Sequence[Chunk]) -> None:
 def _is_possessive_dative(pronoun: Chunk) -> bool:
     """perta-m mon -> squeeze my hand; pé ta due-m -> my foot hurts"""
     verb, following = pronoun.previous, pronoun.next
+    possessive = verb.before.find_word(Category.POSSESSIVE)
     is_body_subject = (
         verb.before.head.english in BODY_NOUNS
         and verb.before.is_subject
+        and (
+            possessive is None
+            or possessive.english == pronoun.head.english
+            or not pronoun.has(Feature.FIRST, Feature.SECOND)
+        )
         and not following.is_nominal
-        and verb.head.english not in ("tell", "kill", "bother", "worry", "annoy", "fail", "betray", "let")
+        and is_in_class(verb.head, "bodily_process_verb")
     )
     body_part = following.next if following.head.lemma in ("di", "na") and verb.head.english == "fall" else following
     is_body_part = body_part.is_a(Category.NOUN) and body_part.head.english in BODY_NOUNS
     has_body_object = is_body_part and not body_part.find_word(Category.POSSESSIVE, Category.DETERMINER)
-    return pronoun.is_a(Category.OBJECT) and (is_body_subject or (has_body_object and verb.head.english != "give"))
+    return pronoun.is_a(Category.OBJECT) and (
+        is_body_subject or (has_body_object and verb.head.english not in RECIPIENT_VERBS)
+    )
 
 
 def _is_resumptive(pronoun: Chunk) -> bool:
@@ -111,8 +120,17 @@ def _is_resumptive(pronoun: Chunk) -> bool:
     earlier = takewhile(lambda chunk: chunk is not opener, pronoun.iterate_backward())
     has_main_verb = any(chunk.is_a(Category.COPULA) and not chunk.before.is_a(Category.SUBJECT) for chunk in earlier)
     has_gap = (opener.is_a(Category.RELATIVE) or opener.head.english == "who") and not has_main_verb
-    has_gap &= not (opener.previous.head.english in THING_PRONOUNS and pronoun.previous.head.lemma == "pa")
+    has_gap &= not _has_object_gap(opener.previous, pronoun.previous)
     return has_gap and opener.after.is_subject and is_oblique and not opener.previous.is_a(Category.PREPOSITION)
+
+
+def _has_object_gap(antecedent: Chunk, preposition: Chunk) -> bool:
+    """tudu ki N faze pa el -> everything that I did for him, where `antecedent` is the object of the verb"""
+    is_generic_thing = antecedent.head.english in THING_PRONOUNS | {"thing"}
+    verb = preposition.previous.head
+    if preposition.head.lemma == "pa":
+        return is_generic_thing or (not is_person(antecedent) and is_in_class(verb, "preparation_verb"))
+    return is_generic_thing and preposition.head.lemma == "ku" and verb.english in ("do", "learn", "live", "share")
 
 
 def _has_female_cue(chunks: Sequence[Chunk]) -> bool:
@@ -170,7 +188,12 @@ def _choose_relative_pronoun(relative: Chunk) -> str:
     is_appositive = relative.previous.head.english == ","
     antecedent = relative.previous.before if is_appositive else relative.before
     if antecedent.head.english == "the one":
-        antecedent = find_subject(antecedent) or antecedent
+        nouns = (other for other in antecedent.iterate_backward() if other.is_a(Category.NOUN))
+        is_identifying = antecedent.before.is_a(Category.COPULA) and antecedent.before.previous.head.english in (
+            ",",
+            "it",
+        )
+        antecedent = (next(nouns, None) if is_identifying else None) or find_subject(antecedent) or antecedent
     if antecedent.head.english in ("those", "the one") or (antecedent.is_nominal and is_person(antecedent)):
         return "who" if relative.after.is_a(*VERBS) or is_appositive else "that"
     return "which" if is_appositive else "that"

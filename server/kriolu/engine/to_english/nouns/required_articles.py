@@ -47,7 +47,7 @@ def choose_required_article(chunk: Chunk) -> str | None:
         or _is_generic_mass_subject(chunk)
     ):
         return ""
-    is_modified = bool(modifiers) or chunk.next.head.lemma in ("di", "ki")
+    is_modified = bool(modifiers) or chunk.has_complement
     if head.english == "people" and not is_modified and chunk.after.has(Feature.IMPERFECTIVE):
         return ""
     is_lacking = previous.head.english == "of" and previous.before.head.english == "lack"
@@ -61,8 +61,8 @@ def choose_required_article(chunk: Chunk) -> str | None:
 def is_superlative(chunk: Chunk) -> bool:
     """Return whether "más" or "midjor" in the noun phrase means "most" or "best"."""
     is_indefinite = chunk.has(Feature.INDEFINITE, Feature.QUANTIFIER) or chunk.next.head.english == "than"
-    is_wanted = chunk.before.head.english in ("have", "want", "need", "look for")
-    return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or is_wanted))
+    has_indefinite_governor = chunk.before.head.english in ("have", "want", "need", "look for")
+    return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or has_indefinite_governor))
 
 
 def takes_no_article(chunk: Chunk) -> bool:
@@ -86,7 +86,7 @@ def takes_no_article(chunk: Chunk) -> bool:
         or (head.english == "half" and len(chunk.words) == 1)
         or (head.english == "part" and len(chunk.words) == 1 and chunk.is_subject and chunk.next.head.english == "of")
         or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
-        or (chunk.is_subject and is_in_class(head, "abstract") and chunk.next.head.lemma not in ("di", "ki"))
+        or (chunk.is_subject and is_in_class(head, "abstract") and not chunk.has_complement)
         or is_label
         or (is_in_class(head, "color", "time_of_day") and len(chunk.words) == 1 and chunk.next.head.lemma != "di")
         or head.has(Feature.BARE)
@@ -145,14 +145,14 @@ def _is_identified(chunk: Chunk) -> bool:
 def _is_nonspecific_clause(subject: Chunk) -> bool:
     """kuzas ki N ka ta ntende -> things that I don't understand"""
     verb, governor = subject.after, subject.before.before.before
-    is_existential = governor.head.lemma == "ten" and not governor.find_word(Category.NEGATION)
-    return is_existential or bool(verb.find_word(Category.NEGATION)) or verb.has(Feature.MODAL, Feature.IMPERFECTIVE)
+    is_existential = governor.head.lemma == "ten" and not governor.is_negated
+    return is_existential or verb.is_negated or verb.has(Feature.MODAL, Feature.IMPERFECTIVE)
 
 
 def _is_marked_possessor(chunk: Chunk) -> bool:
     """farda di mininus -> the children's uniforms"""
     is_possessor = chunk.previous.head.lemma == "di" and chunk.is_subject
-    return is_possessor and chunk.head.english == "child" and chunk.head.source.endswith("s")
+    return is_possessor and chunk.head.has(Feature.PERSON) and chunk.is_plural and chunk.head.source.endswith("s")
 
 
 def _is_identified_by_complement(chunk: Chunk) -> bool:
@@ -163,7 +163,7 @@ def _is_identified_by_complement(chunk: Chunk) -> bool:
     if chunk.next.head.english != "of" or not complement.is_a(Category.NOUN):
         return False
     is_ideal = complement.head.english in ("life", "dream") and complement.find_word(Category.POSSESSIVE) is not None
-    return is_ideal or (chunk.head.english in ("work", "strength") and complement.head.has(Feature.PERSON))
+    return is_ideal or (is_in_class(chunk.head, "personal_attribute") and complement.head.has(Feature.PERSON))
 
 
 def _is_contrasted_subject(chunk: Chunk) -> bool:
@@ -192,16 +192,18 @@ def _is_measured_substance(chunk: Chunk) -> bool:
     """dôs mês di saláriu -> two months of salary"""
     measure = chunk.before.before
     is_counted = measure.has(Feature.INDEFINITE) or measure.find_word(Category.NUMBER) is not None
-    is_simple = len(chunk.words) == 1 and chunk.next.head.lemma not in ("di", "ki")
     is_period = measure.head.english in ("hour", "day", "week", "month", "year") and is_counted
     return (
-        chunk.before.head.english == "of" and is_period and is_simple and not is_in_class(chunk.head, "unit", "event")
+        chunk.before.head.english == "of"
+        and is_period
+        and chunk.is_unmodified
+        and not is_in_class(chunk.head, "unit", "event")
     )
 
 
 def _is_generic_mass_subject(chunk: Chunk) -> bool:
     """dinheru ka é tudu -> money is not everything"""
-    if chunk.is_subject and chunk.head.english == "help" and chunk.is_bare and len(chunk.words) == 1:
+    if chunk.is_subject and is_in_class(chunk.head, "assistance_noun") and len(chunk.words) == 1:
         return chunk.after.head.english in ("be", "come", "be on the way")
     is_general = chunk.after.head.lemma == "e" and chunk.after.after.head.english in GENERAL_PREDICATES
     return chunk.is_subject and is_general and is_in_class(chunk.head, "never_counted")
@@ -212,14 +214,21 @@ def _is_ailment(chunk: Chunk) -> bool:
     previous = chunk.before
     is_listed = previous.head.english == "and" and previous.before.head.english.endswith(AILMENTS)
     is_located_pain = chunk.head.english == "pain" and chunk.next.head.lemma == "na"
+    is_described_part = is_in_class(chunk.head, "body") and chunk.find_word(Category.ADJECTIVE) is not None
+    if is_described_part and previous.head.english == "and" and not chunk.is_subject:
+        has_possession = any(other.head.english.startswith("have") for other in chunk.iterate_backward())
+        return has_possession and chunk.head.english not in ("hair", "skin")
     is_ailment = is_in_class(chunk.head, "counted_ailment") or is_located_pain
     return is_ailment and (is_listed or previous.head.english in ("with", "have"))
 
 
 def _is_missing_item(chunk: Chunk) -> bool:
     """entra sen bilheti -> come in without a ticket"""
-    is_simple = len(chunk.words) == 1 and chunk.next.head.lemma not in ("di", "ki")
-    return chunk.before.head.english == "without" and is_simple and is_in_class(chunk.head, "document", "clothing")
+    return (
+        chunk.before.head.english == "without"
+        and chunk.is_unmodified
+        and is_in_class(chunk.head, "document", "clothing")
+    )
 
 
 def _is_known_supply(chunk: Chunk) -> bool:
@@ -241,14 +250,13 @@ def _is_unspecified_goods(chunk: Chunk) -> bool:
     is_brought = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english in ("bring", "send")
     is_spent = any(each.head.english.startswith("spend") for each in chunk.iterate_backward())
     is_bought = is_spent and chunk.before.head.english == "on"
-    is_simple = len(chunk.words) == 1 and chunk.next.head.lemma not in ("di", "ki")
     if (
-        is_simple
+        chunk.is_unmodified
         and chunk.before.head.english in ("put", "add")
         and is_in_class(chunk.head, "ingredient", "mass_in_quantity")
     ):
-        return chunk.before.find_word(Category.NEGATION) is not None
-    return is_uncounted and is_simple and (is_bought or (is_brought and is_in_class(chunk.head, "food")))
+        return chunk.before.is_negated
+    return is_uncounted and chunk.is_unmodified and (is_bought or (is_brought and is_in_class(chunk.head, "food")))
 
 
 def _is_attribute(chunk: Chunk) -> bool:
@@ -264,7 +272,7 @@ def _is_new_role(chunk: Chunk) -> bool:
     """el vira sidadon -> he became a citizen"""
     is_life_stage = chunk.before.is_a(Category.COPULA) and chunk.head.english in ("baby", "child", "teenager")
     is_role = is_life_stage or (chunk.before.head.lemma == "vira" and chunk.head.has(Feature.PERSON))
-    return is_role and chunk.next.head.lemma not in ("di", "ki") and not chunk.find_word(Category.DEGREE)
+    return is_role and not chunk.has_complement and not chunk.find_word(Category.DEGREE)
 
 
 def _follows_bare_conjunct(chunk: Chunk) -> bool:

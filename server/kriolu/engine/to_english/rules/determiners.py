@@ -88,6 +88,9 @@ def _add_article_to_other(cursor: Cursor) -> Rewrite:
     """otu ladu di monti -> the other side of the hill"""
     is_one_of_two = cursor[1].english in ("side", "end", "half") and cursor[2].lemma == "di"
     is_one_of_two |= cursor[1].english in ("hand", "arm", "leg", "foot", "eye", "ear", "half")
+    is_one_of_two |= (
+        cursor[1].english in ("table", "room") and cursor[-1].lemma == "na" and cursor[-2].has(Feature.PERSON)
+    )
     return (1, [DEFINITE_ARTICLE, cursor[0]]) if is_one_of_two and not cursor[-1].is_a(*SPECIFIERS) else None
 
 
@@ -98,6 +101,14 @@ def _convert_counted_mass_noun(cursor: Cursor) -> Rewrite:
     if not cursor[-1].is_a(Category.NUMBER) or cursor[1].lemma == "di":
         return None
     return 1, [replace(noun, english=COUNTED_FORMS[noun.english], features=noun.features - {Feature.MASS})]
+
+
+@define_rule(Category.NOUN, english={"interest"})
+def _convert_financial_interest(cursor: Cursor) -> Rewrite:
+    """jurus sta altu -> the interest is high"""
+    noun = cursor[0]
+    features = (noun.features - {Feature.PLURAL}) | {Feature.MASS}
+    return (1, [replace(noun, features=features)]) if noun.lemma.startswith("jur") else None
 
 
 @define_rule(Category.DETERMINER, english={"a"})
@@ -209,18 +220,13 @@ def _add_same_thing(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="the same thing")]) if has_clause or is_object else None
 
 
-@define_rule(Category.NOUN, english={"rest"})
-def _convert_rest_to_others(cursor: Cursor) -> Rewrite:
-    """tudu kes otu -> all the others"""
-    is_others = cursor[0].source.lower().startswith("kes ")
-    return (1, [replace(cursor[0], english="others")]) if is_others else None
-
-
-@define_rule(Category.PRONOUN, english={"others"})
-def _add_article_to_others(cursor: Cursor) -> Rewrite:
-    """spera kes otu -> wait for the others"""
-    is_definite = cursor[0].source.lower().startswith("kes") and not cursor[-1].is_a(*SPECIFIERS)
-    return (1, [replace(cursor[0], english="the others")]) if is_definite else None
+@define_rule(Category.NOUN, Category.PRONOUN, english={"rest", "others"})
+def _convert_definite_others(cursor: Cursor) -> Rewrite:
+    """spera kes otu -> wait for the others; tudu kes otu -> all the others"""
+    if not cursor[0].source.lower().startswith("kes"):
+        return None
+    needs_article = cursor[0].is_a(Category.PRONOUN) and not cursor[-1].is_a(*SPECIFIERS)
+    return 1, [replace(cursor[0], english="the others" if needs_article else "others")]
 
 
 DETERMINER_RULES = (
@@ -231,6 +237,7 @@ DETERMINER_RULES = (
     _insert_whole_in_idiom,
     _add_article_to_other,
     _convert_counted_mass_noun,
+    _convert_financial_interest,
     _convert_single_paper,
     _convert_specific_home,
     _convert_all_to_every,
@@ -242,6 +249,5 @@ DETERMINER_RULES = (
     _convert_compared_possession,
     _absorb_demonstrative_adverb,
     _add_same_thing,
-    _convert_rest_to_others,
-    _add_article_to_others,
+    _convert_definite_others,
 )

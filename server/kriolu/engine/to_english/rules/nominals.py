@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.nouns.antecedents import is_female
 from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form, is_same_person
 from kriolu.engine.to_english.rules.determiners import DETERMINER_RULES
 from kriolu.engine.to_english.rules.pro_forms import PRO_FORM_RULES
@@ -24,6 +25,7 @@ MAX_CONVERSATION_LENGTH = 10
 MODIFIED_NOUN_PARTS = (Category.NOUN, Category.ADJECTIVE, Category.NUMBER, Category.NAME)
 DEMONSTRATIVES = {("li", False): "this", ("li", True): "these", ("la", False): "that", ("la", True): "those"}
 FAMILY_NAMES = {
+    "auntie": "Auntie",
     "aunt": "Auntie",
     "uncle": "Uncle",
     **dict.fromkeys(("mother", "mom"), "Mom"),
@@ -64,11 +66,19 @@ def _convert_deictic_article(cursor: Cursor) -> Rewrite:
         cursor[1].has(Feature.PERSON) or _follows_barlavento_verb(cursor)
     )
     is_modified |= is_plural_article or following.english == "where"
+    is_cleft = (
+        cursor[-1].is_a(Category.PREPOSITION)
+        and cursor[-2].is_a(Category.COPULA)
+        and cursor[-3].is_a(Category.BOUNDARY)
+    )
+    is_modified &= not (is_cleft and following.lemma == "ki")
     if cursor[-1].english == "since" and cursor[1].english in ("day", "night", "time") and following.lemma != "ki":
         is_modified = following.lemma == "di"
     elif cursor[-1].is_a(Category.PREPOSITION) and cursor[-2].is_a(Category.BOUNDARY):
         is_modified &= not following.is_a(Category.SUBJECT)
-    if len(cursor.words) > MAX_CONVERSATION_LENGTH or is_modified or not cursor[1].is_a(Category.NOUN):
+    is_personal = any(word.has(Feature.FIRST, Feature.SECOND) or word.english == "?" for word in cursor.words)
+    is_prose = len(cursor.words) > MAX_CONVERSATION_LENGTH and (not is_personal or cursor[0].has(Feature.PLURAL))
+    if is_prose or is_modified or not cursor[1].is_a(Category.NOUN):
         return None
     return 1, [replace(cursor[0], english=DEMONSTRATIVES["la", cursor[0].has(Feature.PLURAL)])]
 
@@ -110,7 +120,10 @@ def _convert_emphatic_pronoun(cursor: Cursor) -> Rewrite:
     """mi própi -> myself; bai bo sô -> go alone"""
     pronoun, starts_clause = cursor[0], cursor[-1].is_a(*CLAUSE_OPENERS)
     if cursor[1].lemma in ("me", "propi", "mesmu") or cursor[1].source.lower() in ("mésmu", "mesmu"):
-        reflexive = convert_word(cursor[1], Category.ADVERB, get_reflexive_form(pronoun))
+        person = next((word for word in cursor.list_clause_before() if word.has(Feature.PERSON)), None)
+        has_female_subject = person is not None and is_female(person) and not cursor.find_previous(Category.SUBJECT)
+        english = "herself" if pronoun.english == "he" and has_female_subject else get_reflexive_form(pronoun)
+        reflexive = convert_word(cursor[1], Category.ADVERB, english)
         return 2, [pronoun, reflexive] if starts_clause or cursor[-1].is_a(Category.CONJUNCTION) else [reflexive]
     is_adjunct = not starts_clause and not pronoun.is_a(Category.OBJECT) and not cursor[2].is_a(*PREDICATE_STARTS)
     if cursor[1].lemma == "so" and is_adjunct and not cursor[-1].is_a(Category.PREPOSITION):
@@ -219,6 +232,7 @@ def _add_pro_form(cursor: Cursor) -> Rewrite:
     is_contrast = cursor[-1].english in ("like", "than", "not") or (
         cursor[-1].english == "," and cursor[1].is_a(Category.VERB)
     )
+    is_contrast |= cursor[-1].english in ("leave", "take", "bring", "buy") and cursor[0].english == "this"
     return (1, [replace(cursor[0], english=f"{cursor[0].english} one")]) if has_antecedent and is_contrast else None
 
 

@@ -3,14 +3,13 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
+from kriolu.engine.to_english.nouns.animacy_cues import TRANSFER_VERBS
+from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS, get_reflexive_form
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
 
-POSSESSIVE_PRONOUNS = {"I": "mine", "you": "yours", "he": "his", "we": "ours", "they": "theirs"}
-TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})
 
 
@@ -108,19 +107,6 @@ def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], nationality, Word(Category.NOUN, noun, features=frozenset({Feature.PERSON}))]
 
 
-@define_rule(Category.VERB, english=TRANSFER_VERBS)
-def _reorder_pronoun_objects(cursor: Cursor) -> Rewrite:
-    """manda-m el -> send it to me"""
-    verb, recipient, theme = cursor.list_words(0, 3)
-    if not recipient.is_a(Category.OBJECT) or not theme.is_a(Category.TONIC) or theme.english not in ("he", "they"):
-        return None
-    if cursor[3].is_a(*PREDICATE_STARTS):
-        return None
-    theme = replace(theme, category=Category.OBJECT, english="it" if theme.english == "he" else "they")
-    recipient = replace(recipient, category=Category.TONIC).add_features(Feature.PERSON)
-    return 3, [verb, theme, Word(Category.PREPOSITION, "to"), recipient]
-
-
 @define_rule(Category.POSSESSIVE, english={"they"})
 def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     """el sai ku ses amigu -> he went out with his friends"""
@@ -169,7 +155,6 @@ PRO_FORM_RULES = (
     _add_one_to_color,
     _convert_thing_to_what,
     _convert_small_gift,
-    _reorder_pronoun_objects,
     _convert_plural_possession,
     _convert_possessive_pronoun,
     _convert_double_genitive,

@@ -93,6 +93,20 @@ class Chunk:
         return not self.possessor and not self.find_word(*SPECIFIERS, Category.QUESTION)
 
     @property
+    def is_negated(self) -> bool:
+        return self.find_word(Category.NEGATION) is not None
+
+    @property
+    def has_complement(self) -> bool:
+        """Whether a "di" phrase or a relative clause follows."""
+        return self.next.head.lemma in ("di", "ki")
+
+    @property
+    def is_unmodified(self) -> bool:
+        """Whether the chunk is one word with no complement."""
+        return len(self.words) == 1 and not self.has_complement
+
+    @property
     def is_plural(self) -> bool:
         if self.is_a(Category.NOUN) and self.head.has(Feature.MASS) and not self.head.has(Feature.PLURAL):
             return any(word.is_a(Category.NUMBER) and word.has(Feature.PLURAL) for word in self.words)
