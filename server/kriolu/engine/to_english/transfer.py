@@ -1,7 +1,6 @@
 """Turn tagged Kriolu words into English output units, one grammatical concern at a time."""
 
 from collections.abc import Sequence
-from itertools import takewhile
 
 from kriolu.engine.rendering import OutputUnit, capitalize_first_word
 from kriolu.engine.to_english.english_model import EnglishModel
@@ -38,13 +37,12 @@ from kriolu.engine.to_english.rules.subordination import SUBORDINATION_RULES
 from kriolu.engine.to_english.rules.times import TIME_RULES
 from kriolu.engine.to_english.rules.verbs import VERB_RULES
 from kriolu.engine.to_english.syntax.chunks import build_chunks
-from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.syntax.clauses import find_clauses
+from kriolu.engine.to_english.syntax.frequency_adverbs import attach_frequency_adverbs
 from kriolu.engine.to_english.syntax.questions import mark_inverted_clauses, order_chunks
-from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.negation import resolve_negation
 from kriolu.engine.to_english.verbs.verb_groups import agree_idiom_with_subject, generate_verb_group
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import VERBS, Feature, Word
 
 REWRITE_RULES = (
     *IN_SITU_QUESTION_RULES,
@@ -76,7 +74,6 @@ REWRITE_RULES = (
     *OBJECT_RULES,
     *COPULA_RULES,
 )
-CLAUSE_ENDS = (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION, *VERBS)
 OPENING_QUOTES = frozenset('"“«')
 
 
@@ -90,7 +87,7 @@ class GrammarTransfer:
         words = self._rules.rewrite_words(words)
         chunks = merge_complements(build_chunks(words), self._model)
         clauses = find_clauses(chunks)
-        _attach_frequency_adverbs(clauses)
+        attach_frequency_adverbs(clauses)
         chunks = self._preposition_chooser.choose_prepositions(chunks)
         for chunk in chunks:
             mark_number(chunk)
@@ -107,16 +104,6 @@ class GrammarTransfer:
             generate_verb_group(clause, clauses)
         units = [unit for chunk in order_chunks(chunks, clauses) for unit in chunk.units if unit.text]
         return _capitalize_quotations(units)
-
-
-def _attach_frequency_adverbs(clauses: Sequence[Clause]) -> None:
-    """el ta odja jogu senpri -> he always watches the game"""
-    for clause in clauses:
-        for chunk in takewhile(lambda chunk: not chunk.is_a(*CLAUSE_ENDS), clause.verb.iterate_forward()):
-            is_frequency_adverb = chunk.head.english in ("always", "usually", "still", "ever") and len(chunk.words) == 1
-            if is_frequency_adverb and clause.form is VerbForm.FINITE and not clause.verb.find_word(Category.NEGATION):
-                clause.verb.words.append(chunk.head)
-                chunk.is_hidden = True
 
 
 def _capitalize_quotations(units: Sequence[OutputUnit]) -> list[OutputUnit]:

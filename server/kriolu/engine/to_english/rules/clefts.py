@@ -118,7 +118,8 @@ def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     """es ta paga pur óra, ka é pur mês -> they pay by the hour, not by the month"""
     link = cursor[2]
     is_parallel = link.is_a(Category.PREPOSITION) and any(word.lemma == link.lemma for word in cursor.words_before)
-    is_parallel |= link.source.lower().startswith("pur")
+    is_rate = link.source.lower().startswith(("pur", "pa ")) and link.english.startswith(("a ", "per ", "by "))
+    is_parallel |= is_rate or link.source.lower().startswith("pur")
     is_parallel |= link.is_a(Category.NUMBER) and cursor[-2].is_a(Category.NUMBER)
     has_predicate = any(word.is_a(*VERBS) for word in cursor.words_after[1:])
     is_denial = cursor[1].lemma == "e" if cursor[0].is_a(Category.NEGATION) else cursor[1].is_a(Category.NEGATION)

@@ -221,10 +221,12 @@ def _drop_doubled_cessation(cursor: Cursor) -> Rewrite:
     return (1, []) if cursor[0].has(Feature.PERFECT) and is_negated and has_anymore else None
 
 
-@define_rule(Category.VERB, english={"spoil", "go bad", "rot", "melt", "get lost", "go"})
+@define_rule(Category.VERB, english={"spoil", "go bad", "rot", "melt", "break", "get lost", "go"})
 def _move_mass_quantifier(cursor: Cursor) -> Rewrite:
     """pexi straga tudu -> the fish all spoiled"""
     subject = cursor[-1 - cursor[-1].is_a(Category.MARKER)]
+    if subject.is_a(Category.VERB) and cursor[-3].is_a(Category.RELATIVE) and cursor[-4].is_a(Category.NOUN):
+        subject = cursor[-4]
     is_mass = is_in_class(subject, "food", "clause_supply_noun") or is_in_class(subject, "clause_earning_verb")
     if (
         cursor[1].english not in ("all", "everything")

@@ -6,7 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import skip_noun_phrase, skip_verb_particles
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, Category, Feature, Word
 
 
 @define_rule(Category.ADVERB, lemmas={"li", "la"})
@@ -29,18 +29,6 @@ def _link_remaining_duration(cursor: Cursor) -> Rewrite:
         return None
     conjunction = Word(Category.SUBORDINATOR, "and", features=frozenset({Feature.COORDINATING}))
     return 5, [*cursor.list_words(0, 3), conjunction, cursor[3], cursor[4].add_features(Feature.FUTURE)]
-
-
-@define_rule(Category.BOUNDARY, english={","})
-def _front_final_denial(cursor: Cursor) -> Rewrite:
-    """N ta kume pexi, karni nau -> I eat fish, not meat"""
-    *phrase, denial = cursor.list_words_until(1, Category.BOUNDARY) or [cursor[0]]
-    is_fragment = bool(phrase) and not any(word.is_a(*VERBS, *CLAUSE_OPENERS, Category.CONJUNCTION) for word in phrase)
-    if denial.lemma != "nau" or not is_fragment or cursor.has_question_mark or not cursor.find_previous(*VERBS):
-        return None
-    if not any(word.is_a(Category.NOUN, Category.PRONOUN) for word in phrase):
-        return None
-    return len(phrase) + 2, [cursor[0], replace(convert_word(denial, Category.FIXED, "not"), lemma=""), *phrase]
 
 
 @define_rule(Category.VERB, lemmas={"fika"})
@@ -111,7 +99,6 @@ def _convert_pseudo_cleft(cursor: Cursor) -> Rewrite:
 FRAGMENT_RULES = (
     _move_fronted_location,
     _link_remaining_duration,
-    _front_final_denial,
     _move_duration_after_posture,
     _insert_outcome_subject,
     _split_result_not_even,

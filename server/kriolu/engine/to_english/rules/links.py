@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import skip_verb_particles
 from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
@@ -25,8 +26,11 @@ CLAUSAL_ADJECTIVES = frozenset(
 @define_rule(Category.PREPOSITION, english=CONJUNCTIONS_BY_PREPOSITION)
 def _convert_clausal_preposition(cursor: Cursor) -> Rewrite:
     """apezar di el sta duenti -> although he is sick; sima algen ta pensa -> as people think"""
-    has_clause = cursor[cursor.skip(1, *NOUN_PHRASE_STARTS, Category.ADJECTIVE)].is_a(*PREDICATE_STARTS)
-    is_postmodifier = cursor[0].english == "like" and cursor[-1].is_a(Category.NOUN)
+    end = cursor.skip(1, *NOUN_PHRASE_STARTS, Category.ADJECTIVE)
+    has_clause = cursor[end].is_a(*PREDICATE_STARTS)
+    verb = cursor[skip_verb_particles(cursor, end)]
+    is_repeated = any(word.lemma == verb.lemma for word in cursor.list_clause_before() if word.is_a(Category.VERB))
+    is_postmodifier = cursor[0].english == "like" and cursor[-1].is_a(Category.NOUN) and not is_repeated
     if not has_clause or is_postmodifier or cursor[1].is_a(*PREDICATE_STARTS):
         return None
     english = CONJUNCTIONS_BY_PREPOSITION[cursor[0].english]

@@ -70,6 +70,18 @@ def _convert_subjectless_negative_purpose(cursor: Cursor) -> Rewrite:
     return 1, [Word(Category.FIXED, "so as"), cursor[0]]
 
 
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _convert_purpose_with_gap(cursor: Cursor) -> Rewrite:
+    """faze sandi pa nu leba -> make sandwiches for us to take"""
+    has_theme = cursor[-1].is_a(Category.NOUN, Category.PRONOUN) and not cursor[-1].has(Feature.PERSON, Feature.TIME)
+    has_theme &= not cursor[-2].is_a(Category.PREPOSITION)
+    has_gap = cursor[2].lemma == "leba" and cursor[3].is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION)
+    if not has_theme or not cursor[1].is_a(Category.SUBJECT) or not has_gap:
+        return None
+    beneficiary = replace(cursor[1], category=Category.TONIC).add_features(Feature.PERSON)
+    return 2, [Word(Category.FIXED, "for"), beneficiary, cursor[0]]
+
+
 @define_rule(Category.VERB, english={"wait", "wait for"})
 def _convert_awaited_event(cursor: Cursor) -> Rewrite:
     """spera txuba pasa -> wait for the rain to pass"""
@@ -81,7 +93,12 @@ def _convert_awaited_event(cursor: Cursor) -> Rewrite:
         replace(word, category=Category.OBJECT) if word.is_a(Category.SUBJECT) else word
         for word in cursor.list_words(1, end)
     ]
-    return end, [replace(cursor[0], english="wait for"), *awaited, Word(Category.PREPOSITION, "for", "pa")]
+    verb = replace(cursor[0], english="wait for")
+    return end, [
+        verb.add_features(Feature.IMPERATIVE) if cursor.index == 0 else verb,
+        *awaited,
+        Word(Category.PREPOSITION, "for", "pa"),
+    ]
 
 
 @define_rule(Category.ADJECTIVE)
@@ -179,6 +196,7 @@ PURPOSE_RULES = (
     _convert_purpose_complement,
     _convert_viewpoint_pronoun,
     _convert_negative_purpose,
+    _convert_purpose_with_gap,
     _convert_subjectless_negative_purpose,
     _convert_awaited_event,
     _mark_evaluated_clause,

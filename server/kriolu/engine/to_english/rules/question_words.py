@@ -82,6 +82,10 @@ def _choose_what_or_which(cursor: Cursor) -> Rewrite:
     asks_name = word.english == "how" and any(each.lemma in ("txoma", "nomi") for each in cursor.words_after)
     asks_identity = word.english == "which" and cursor[1].is_a(Category.COPULA)
     asks_identity &= not is_in_class(cursor[3], "clause_selectable_noun")
+    start = cursor.skip(1, Category.RELATIVE)
+    is_ordinal = cursor[start].is_a(Category.COPULA) and cursor[start + 1].english in ("last", "first")
+    if word.english == "which" and is_ordinal and cursor[start + 2].english == "time":
+        return 1, [replace(word, english="when")]
     if asks_name or (asks_identity and cursor[2].is_a(Category.POSSESSIVE, Category.NOUN)):
         return 1, [replace(word, english="what")]
     return None

@@ -99,6 +99,17 @@ def _convert_place_relative(cursor: Cursor) -> Rewrite:
     )
 
 
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _drop_beneficiary_resumptive(cursor: Cursor) -> Rewrite:
+    """ómi ki N ta trabadja pa el sta li -> the man that I work for is here"""
+    start = -len(cursor.list_clause_before())
+    is_relative = cursor[start - 1].is_a(Category.RELATIVE) and cursor[start - 2].has(Feature.PERSON)
+    is_resumptive = cursor[1].english == "he" and is_in_class(cursor[-1], "clause_service_verb")
+    if not is_relative or not is_resumptive or not cursor[start].is_a(Category.SUBJECT):
+        return None
+    return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.ADVERB, "for"), lemma="")]
+
+
 @define_rule(Category.TONIC, english={"they"})
 def _drop_plural_resumptive(cursor: Cursor) -> Rewrite:
     """kes amigu ki el ta anda ku es -> the friends that he walks with"""
@@ -271,6 +282,7 @@ RELATIVE_RULES = (
     _convert_promise_after_command,
     _convert_place_relative,
     _drop_plural_resumptive,
+    _drop_beneficiary_resumptive,
     _drop_resumptive_object,
     _front_embedded_question_word,
 )

@@ -6,7 +6,16 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, skip_noun_phrase
 from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.words import COPULA, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    COPULA,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
 
 
 @define_rule(english={"what", "that"})
@@ -58,15 +67,18 @@ def _convert_embedded_determiner(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.QUESTION, "what", Feature.QUANTIFIER, Feature.NOMINAL)]
 
 
-@define_rule(Category.SUBORDINATOR, english={"but"})
+@define_rule(Category.SUBORDINATOR, Category.BOUNDARY, english={"but", ","})
 def _convert_negative_ellipsis(cursor: Cursor) -> Rewrite:
-    """N ta kume pexi mas karni nau -> I eat fish but not meat"""
-    start = 1 + cursor[1].is_a(Category.PREPOSITION)
-    end = max(skip_noun_phrase(cursor, start), cursor.skip(start, Category.ADVERB))
-    is_denial = cursor[end].is_a(Category.PHRASE) and cursor[end].english == "no"
-    if end == start or not is_denial or not cursor[end + 1].is_a(Category.BOUNDARY):
+    """N ta kume pexi, (mas) karni nau -> I eat fish, (but) not meat"""
+    *phrase, denial = cursor.list_words_until(1, Category.BOUNDARY) or [cursor[0]]
+    is_fragment = bool(phrase) and not any(word.is_a(*VERBS, *CLAUSE_OPENERS, Category.CONJUNCTION) for word in phrase)
+    if denial.lemma != "nau" or not is_fragment:
         return None
-    return end + 1, [cursor[0], convert_word(cursor[end], Category.FIXED, "not"), *cursor.list_words(1, end)]
+    has_nominal = any(word.is_a(Category.NOUN, Category.PRONOUN) for word in phrase)
+    is_contrast = has_nominal and not cursor.has_question_mark and cursor.find_previous(*VERBS) is not None
+    if cursor[0].english == "," and not is_contrast:
+        return None
+    return len(phrase) + 2, [cursor[0], replace(convert_word(denial, Category.FIXED, "not"), lemma=""), *phrase]
 
 
 @define_rule(Category.ADVERB, english={"even"})
