@@ -48,8 +48,9 @@ def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
     is_direction = previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep")
     is_exact = (
         word.text == "right"
-        and (following.is_in("word_after_right") or following.text == "at")
+        and (following.is_in("word_after_right") or following.text in ("at", "in", "over", "on", "in front of"))
         and previous.category not in SPECIFIER_CATEGORIES
+        and not (previous.lemma == "be" and get_word(words, index - 2).is_person and following.text in ("in", "on"))
     )
     return Category.ADVERB if is_direction or is_exact else None
 
@@ -60,11 +61,19 @@ def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
     is_kept = (
         words[index].text == "on" and verb_index > 1 and find_earlier_verb(words, index).lemma in ("leave", "keep")
     )
-    is_predicate = get_word(words, verb_index).lemma == "be" or (
-        is_kept and words[verb_index].category is not Category.VERB
+    is_depictive = (
+        get_word(words, verb_index).is_in("appliance")
+        and words[index].text != "down"
+        and (get_word(words, verb_index - 2).text == "with" or find_earlier_verb(words, index).lemma in ("see", "find"))
+    )
+    is_predicate = (
+        is_depictive
+        or get_word(words, verb_index).lemma == "be"
+        or (is_kept and words[verb_index].category is not Category.VERB)
     )
     following = get_word(words, index + 1)
-    has_object = starts_noun_phrase(words, index + 1) and not following.is_in("deictic_time")
+    is_duration = following.text == "all" and get_word(words, index + 2).is_in("time_noun")
+    has_object = starts_noun_phrase(words, index + 1) and not following.is_in("deictic_time") and not is_duration
     is_departure = following.text in ("to", "there", "here")
     return Category.ADJECTIVE if is_predicate and not has_object and not is_departure else None
 
@@ -92,7 +101,8 @@ def _resolve_place_adverb(words: Sequence[Word], index: int) -> Category | None:
     """Recognize "come outside", where the word governs no noun phrase."""
     following = get_word(words, index + 1)
     has_object = starts_noun_phrase(words, index + 1) and not following.is_in("nominative_pronoun")
-    is_determined = get_word(words, index - 1).category in SPECIFIER_CATEGORIES
+    previous = get_word(words, index - 1)
+    is_determined = previous.category in SPECIFIER_CATEGORIES and not previous.is_in("demonstrative")
     return Category.ADVERB if not is_determined and not has_object and following.text != "of" else None
 
 

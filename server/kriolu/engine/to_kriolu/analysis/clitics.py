@@ -28,7 +28,8 @@ def resolve_clitic(words: Sequence[Word], index: int) -> None:
     verb_index = index + 1 if get_word(words, index + 1).text == "left" else skip_adverbs(words, index + 1)
     following = get_word(words, verb_index)
     is_participle = following.category is Category.VERB and following.inflection in PAST_INFLECTIONS
-    has_object = get_word(words, verb_index + 1).category in OBJECT_START_CATEGORIES
+    complement = get_word(words, verb_index + 1)
+    has_object = complement.category in OBJECT_START_CATEGORIES or complement.is_in("destination_noun")
     is_progressive = (
         following.has_gerund_suffix
         and Category.VERB in following.readings

@@ -89,7 +89,7 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
     if following.text in ("because", "and", "but", "for", "to", "before", "again"):
         return Category.DETERMINER
     is_object = previous.category is Category.VERB and not previous.is_in("complement_verb", "auxiliary")
-    if is_object and following.text in ("on", "in", "at", "with"):
+    if is_object and following.text in ("on", "in", "at", "with", "out", "off", "from", "into"):
         return Category.DETERMINER
     is_singular_noun = following.category is Category.NOUN and not following.is_plural
     if previous.text == "," and is_singular_noun and not get_word(words, index - 2).is_in("complement_verb"):
@@ -154,8 +154,11 @@ def _resolve_when(words: Sequence[Word], index: int) -> Category:
         "asks",
         "asking",
     )
-    is_embedded = follows_addressee or (
-        previous.is_in("interrogative_verb") and get_word(words, index - 3).lemma != "let"
+    follows_frequency = get_word(words, index - 3).lemma == "ask" and get_word(words, index - 2).text == "every"
+    is_embedded = (
+        follows_addressee
+        or follows_frequency
+        or (previous.is_in("interrogative_verb") and get_word(words, index - 3).lemma != "let")
     )
     is_embedded = is_embedded and not (previous.lemma == "remember" and following.is_in("subject_pronoun"))
     is_question = following.is_finite_auxiliary or is_embedded or following.category in PAUSE_CATEGORIES

@@ -130,7 +130,8 @@ def _is_invariant_past(words: Sequence[Word], index: int) -> bool:
         for each, word in enumerate(words)
         if each > index
     )
-    return (is_singular or continues_past or is_dated) and not is_infinitive
+    is_noticed = previous.is_in("nominative_pronoun") and earlier_verb.lemma in ("notice", "see", "realize")
+    return (is_singular or continues_past or is_dated or is_noticed) and not is_infinitive
 
 
 def _is_misread_past(words: Sequence[Word], index: int) -> bool:

@@ -20,7 +20,7 @@ from kriolu.engine.to_kriolu.words import (
 
 
 def _repair_counted_noun(words: Sequence[Word], index: int) -> None:
-    """Read "bars" as a noun in "bring two bars", since a plural subject takes no verb in -s."""
+    """Read "bars" as a noun in "bring two bars", "there is soap and bars" and "will the bars be open"."""
     word = words[index]
     if word.inflection is not Inflection.PRESENT or word.is_in("auxiliary"):
         return
@@ -29,7 +29,10 @@ def _repair_counted_noun(words: Sequence[Word], index: int) -> None:
     is_object = governor.is_in("object_pronoun") or (
         governor.category is Category.VERB and not governor.is_in("complement_verb")
     )
-    if (is_count and is_object) or quantifier.text in ("some", "several", "many", "a few"):
+    is_listed = quantifier.text == "and" and governor.category is Category.NOUN and words[0].text == "there"
+    is_listed = is_listed and find_earlier_verb(words, index).lemma == "be"
+    is_subject = get_word(words, index + 1).text == "be" and Category.NOUN in word.readings
+    if (is_count and is_object) or is_listed or is_subject or quantifier.text in ("some", "several", "many", "a few"):
         set_category(word, Category.NOUN)
 
 
@@ -114,7 +117,17 @@ def _end_antecedent_phrase(words: Sequence[Word], index: int) -> None:
         noun.ends_phrase = True
 
 
+@triggered_by("turn")
+def _repair_turn_command(words: Sequence[Word], index: int) -> None:
+    """Read "turn" as a verb and "left" as an adverb in "go down the street and turn left"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text == "turn" and following.text in ("left", "right") and previous.text in ("and", "then", ","):
+        set_category(word, Category.VERB)
+        set_category(following, Category.ADVERB)
+
+
 NOMINAL_REPAIR_RULES = (
+    _repair_turn_command,
     _repair_counted_noun,
     _repair_dish_participle,
     _repair_depictive_gerund,

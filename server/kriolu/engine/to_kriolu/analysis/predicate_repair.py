@@ -182,7 +182,8 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
         and get_word(words, index - 2).is_in("article")
         and previous.category is Category.ADJECTIVE
     )
-    if not (ends_subject or is_gerund or is_nominalized):
+    ends_infinitive = index - 2 > start and words[index - 2].text == "to" and words[index - 3].text in ("one", "last")
+    if not (ends_subject or is_gerund or is_nominalized or ends_infinitive):
         return False
     head = words[max(min(find_noun_phrase_end(words, start), index) - 1, start)]
     is_plural = (

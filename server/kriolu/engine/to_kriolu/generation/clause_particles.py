@@ -101,6 +101,9 @@ def _starts_contact_clause(subject: Phrase) -> bool:
             ("any", "every", "some")
         ) and not antecedent.previous.head.is_in("informing_verb")
         return is_indefinite or not antecedent.head.is_in("human_pronoun", "subject_pronoun")
+    is_counted = antecedent.first.category is Category.NUMBER and not is_time_phrase(antecedent)
+    if is_counted and antecedent.previous.head.lemma == "have" and subject.next.first.category is Category.MODAL:
+        return True
     if antecedent.head.is_plural and antecedent.first.category not in SPECIFIER_CATEGORIES:
         is_governed = antecedent.previous.category is Category.VERB or (
             antecedent.previous.category is Category.PREPOSITION and antecedent.head.is_person

@@ -52,7 +52,8 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     is_extraposed = governor.category is Category.ADJECTIVE and find_subject(governor).head.text == "it"
     if is_extraposed and governor.first.text != "too":
         return []
-    if _states_purpose_of_need(phrase):
+    is_instruction = governor.head.text == "times" and find_previous_verb(phrase).head.is_in("recipient_verb")
+    if is_instruction or _states_purpose_of_need(phrase):
         return [word.create_unit()]
     if governor.head.text == "than":
         return []

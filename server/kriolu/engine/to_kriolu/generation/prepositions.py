@@ -122,6 +122,13 @@ def _has_topic(phrase: Phrase) -> bool:
     return (phrase.next.next.next if is_fronted else phrase.previous).head.is_in("topic_verb")
 
 
+def _introduces_reason(phrase: Phrase) -> bool:
+    """Recognize the "for" of "fired for arriving late"."""
+    return phrase.next.category in (Category.VERB, Category.ADVERB) and find_previous_verb(phrase).head.is_in(
+        "judgment_verb"
+    )
+
+
 def _follows_have(phrase: Phrase) -> bool:
     """Recognize the "on" of "I have no cash on me"."""
     return phrase.previous.category is Category.NOUN and find_previous_verb(phrase).head.lemma in ("have", "carry")
@@ -152,6 +159,7 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "range": _ends_range,
     "number": lambda phrase: _has_number(phrase) or (phrase.head.text in ("about", "around") and _has_duration(phrase)),
     "apology": lambda phrase: phrase.previous.head.text == "sorry",
+    "reason": _introduces_reason,
     "possession": lambda phrase: (
         phrase.previous.head.category is Category.NOUN and phrase.previous.head.is_in("possessed_noun")
     ),

@@ -99,7 +99,10 @@ def _rewrite_nothing_but(words: list[Word], index: int) -> None:
 def _rewrite_degree_all(words: list[Word], index: int) -> None:
     """Read the "all" of "my shirt is all wet" as an adverb, since it counts no people."""
     previous, word, following = get_neighbors(words, index)
-    if word.text != "all" or previous.lemma != "be" or following.category is not Category.ADJECTIVE:
+    if word.text != "all" or following.category is not Category.ADJECTIVE:
+        return
+    is_singular_subject = previous.category is Category.NOUN and find_earlier_verb(words, index).text in ("is", "was")
+    if previous.lemma != "be" and not is_singular_subject:
         return
     is_predicate = find_noun_phrase_end(words, index) == index + 1
     if is_predicate and following.is_in("color", "symptom_adjective", "surface_adjective"):
@@ -167,7 +170,8 @@ def _move_only_before_time(words: list[Word], index: int) -> None:
     """Turn "we only eat meat on Sundays" into "we eat meat only on Sundays"."""
     if words[index].text != "only" or get_word(words, index + 1).category not in VERBAL_CATEGORIES:
         return
-    for position in range(index + 2, find_clause_end(words, index)):
+    end = find_clause_end(words, index)
+    for position in range(index + 2, end):
         word, following = words[position], get_word(words, position + 1)
         period = get_word(words, position + 2) if following.text == "the" else following
         is_time = word.text in ("on", "at", "in") and period.is_in("weekday", "month", "day_part")
@@ -185,6 +189,8 @@ def _move_only_before_time(words: list[Word], index: int) -> None:
         ):
             words.insert(position - 1, words.pop(index))
             return
+    if get_word(words, index - 1).text == "will" and get_word(words, end).text in ("if", "when"):
+        words.insert(end - 1, words.pop(index))
 
 
 @triggered_by("any")

@@ -26,15 +26,16 @@ def _extend_plural_addressee(words: list[Word], index: int) -> None:
         words[index] = create_word("you all", Category.PRONOUN, [words[index]])
 
 
-@triggered_by("their")
+@triggered_by("their", "each")
 def _rewrite_singular_their(words: list[Word], index: int) -> None:
-    """Turn "each child has their room" into "each child has his room"."""
-    if words[index].text != "their":
+    """Turn "each child has their room" into "each child has his room", and "what they ate" into "what he ate"."""
+    is_subject = words[index].text == "they" and get_word(words, index - 1).text == "what"
+    if words[index].text != "their" and not is_subject:
         return
     clause = words[find_clause_start(words, index) : index]
     has_singular_subject = any(word.is_in("distributive_subject") for word in clause[:2])
     if has_singular_subject and not any(word.is_plural or word.text in ("they", "them") for word in words[:index]):
-        words[index] = create_word("his", Category.POSSESSIVE, [words[index]])
+        words[index] = create_word("he" if is_subject else "his", words[index].category, [words[index]])
 
 
 @triggered_by("all")

@@ -1,12 +1,13 @@
 """Rewriting of English emphasis and contrast into the forms that Kriolu uses."""
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     PAUSE_CATEGORIES,
     Category,
     Word,
     create_word,
+    find_earlier_verb,
     get_neighbors,
     get_word,
     has_finite_verb,
@@ -21,10 +22,21 @@ INDEPENDENT_POSSESSIVES = {"my": "mine", "your": "yours", "her": "hers", "our": 
 def _rewrite_attributive_degree(words: list[Word], index: int) -> None:
     """Make one adjective of "brand new", and turn "a really cold beer" into "a very cold beer"."""
     previous, word, following = get_neighbors(words, index)
+    is_counted = previous.text in ("a", "an") or previous.category is Category.NUMBER
     if matches_texts(words, index, "brand", "new"):
         words[index : index + 2] = [create_word("brand new (unused)", Category.ADJECTIVE, [word, following])]
-    elif word.text == "really" and previous.text in ("a", "an") and following.category is Category.ADJECTIVE:
+    elif word.text == "really" and is_counted and following.category is Category.ADJECTIVE:
         words[index] = create_word("very", Category.ADVERB, [word])
+
+
+@triggered_by("such")
+def _postpose_such(words: list[Word], index: int) -> None:
+    """Turn "such good fish" into "good fish so"."""
+    if words[index].text != "such" or get_word(words, index + 1).category is not Category.ADJECTIVE:
+        return
+    end = find_noun_phrase_end(words, index)
+    if get_word(words, end).category in PAUSE_CATEGORIES:
+        words[index:end] = [*words[index + 1 : end], create_word("so", Category.ADVERB, [words[index]])]
 
 
 @triggered_by("alone")
@@ -35,14 +47,26 @@ def _remove_all_before_alone(words: list[Word], index: int) -> None:
 
 
 @triggered_by("own")
-def _rewrite_predicative_own(words: list[Word], index: int) -> None:
-    """Turn "this boat is my own" into "this boat is mine"."""
+def _rewrite_independent_own(words: list[Word], index: int) -> None:
+    """Turn "this boat is my own" into "this boat is mine", and "I brought my own" into "I brought mine"."""
     previous, word, following = get_neighbors(words, index)
-    is_predicate = previous.lemma == "be" and get_word(words, index + 2).category in PAUSE_CATEGORIES
-    if is_predicate and word.text in INDEPENDENT_POSSESSIVES and following.text == "own":
+    is_complement = previous.category is Category.VERB and get_word(words, index + 2).category in PAUSE_CATEGORIES
+    if is_complement and word.text in INDEPENDENT_POSSESSIVES and following.text == "own":
         words[index : index + 2] = [
             create_word(INDEPENDENT_POSSESSIVES[word.text], Category.PRONOUN, [word, following])
         ]
+
+
+@triggered_by("fastest", "hardest", "earliest", "loudest", "quickest")
+def _remove_article_before_adverb(words: list[Word], index: int) -> None:
+    """Turn "who runs the fastest" into "who runs fastest"."""
+    word, following = words[index], get_word(words, index + 1)
+    is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES
+    if word.text != "the" or not following.is_in("flat_adverb") or not is_final:
+        return
+    verb = find_earlier_verb(words, index)
+    if verb.is_in("intransitive_verb", "locative_verb") and not verb.is_in("linking_verb"):
+        following.source_text = join_source_text([words.pop(index), following])
 
 
 @triggered_by("but")
@@ -58,7 +82,9 @@ def _move_contrastive_negation(words: list[Word], index: int) -> None:
 
 EMPHASIS_RULES = (
     _rewrite_attributive_degree,
+    _postpose_such,
     _remove_all_before_alone,
-    _rewrite_predicative_own,
+    _rewrite_independent_own,
+    _remove_article_before_adverb,
     _move_contrastive_negation,
 )

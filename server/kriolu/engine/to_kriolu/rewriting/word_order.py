@@ -86,12 +86,15 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
         is_predicate = predicate.category is Category.ADJECTIVE or predicate.inflection in (
             Inflection.PARTICIPLE,
             Inflection.PAST,
+            Inflection.GERUND,
         )
         if is_predicate and complement_end > end + 1 and not first.is_in("subject_pronoun"):
             return complement_end
     if auxiliary.lemma != "be" and end > start and get_word(words, end).category is Category.PREPOSITION:
         complement_end = find_extended_phrase_end(words, end + 1)
-        if get_word(words, complement_end).category is Category.VERB and not first.is_in("subject_pronoun"):
+        complement_end += get_word(words, complement_end).text in ("here", "there")
+        predicate = get_word(words, skip_adverbs(words, complement_end))
+        if predicate.category is Category.VERB and not first.is_in("subject_pronoun"):
             return complement_end
     lacks_predicate = auxiliary.lemma == "be" and get_word(words, end).category in CLAUSE_SEPARATORS
     has_question_word = any(word.is_in("question_word") for word in words[:start])

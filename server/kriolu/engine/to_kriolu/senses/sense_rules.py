@@ -217,7 +217,9 @@ def _find_clause_start(_: Word, verb: Phrase) -> Word | None:
 
 
 def _find_described_noun(_: Word, phrase: Phrase) -> Word:
-    return phrase.head if phrase.category is Category.NOUN else find_subject(phrase).head
+    if phrase.category is Category.NOUN:
+        return phrase.head
+    return phrase.previous.head if phrase.previous.head.is_in("appliance") else find_subject(phrase).head
 
 
 def _find_owner(noun: Word, phrase: Phrase) -> Word | None:

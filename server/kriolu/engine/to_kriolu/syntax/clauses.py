@@ -39,7 +39,8 @@ def is_companion_conjunction(conjunction: Phrase) -> bool:
     if left.category is not Category.NOUN or right.category is not Category.NOUN:
         return False
     has_verb_before = any(phrase.category is Category.VERB for phrase in conjunction.list_preceding_in_clause())
-    if has_verb_before and right.next.is_finite:
+    predicate = right.next.next if right.next.head.text in ("all", "both") else right.next
+    if has_verb_before and predicate.is_finite:
         return False
     is_fragment = len(conjunction.sentence) <= 4 and not any(phrase.is_finite for phrase in conjunction.sentence)
     is_pair = left.previous.head.text != ","

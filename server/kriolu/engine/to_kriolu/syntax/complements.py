@@ -16,6 +16,7 @@ KRIOLU_PREPOSITIONS = frozenset(
     {"sen", "sima", "moda", "komu", "di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"}
 )
 GOVERNED_PREPOSITIONS = frozenset({"on", "of", "to", "with", "about", "in", "from"})
+PLACE_COMPLEMENTS = frozenset({"here", "there", "home", "far", "far away", "abroad", "outside", "inside"})
 QUANTITY_WORDS = frozenset({"much", "so much", "more", "too much"})
 
 
@@ -70,7 +71,8 @@ def has_complement(verb: Phrase) -> bool:
         case Category.VERB:
             return not complement.is_finite
         case Category.ADVERB:
-            return complement.head.text in ("here", "there", "home", "far", "far away", "abroad", "outside", "inside")
+            is_comitative = verb.head.sense.text.endswith((" ku", " k", " ma"))
+            return not is_comitative and complement.head.text in PLACE_COMPLEMENTS
         case Category.INFINITIVE | Category.LITERAL:
             return not complement.head.copied_unit
         case _:

@@ -139,7 +139,9 @@ def _is_negative(phrase: Phrase) -> bool:
     ) or phrase.next.head.is_in("object_pronoun")
     complement = phrase.next.next if is_indirect or phrase.next.head.text == "almost" else phrase.next
     has_negative_complement = _is_negative_phrase(complement) and not complement.next.is_finite
-    return has_negative_complement or (phrase.is_finite and _is_negative_phrase(find_subject(phrase)))
+    has_own_subject = phrase.previous.head.text == "who" and phrase.previous.previous.category is Category.VERB
+    has_negative_subject = phrase.is_finite and not has_own_subject and _is_negative_phrase(find_subject(phrase))
+    return has_negative_complement or has_negative_subject
 
 
 def _is_negative_phrase(phrase: Phrase) -> bool:
