@@ -21,6 +21,8 @@ INFINITIVE_NOUNS = SEMANTIC_CLASSES["infinitive_noun"]
 GERUND_PREDICATES = frozenset(
     {"tired", "hurt", "ache", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"}
 )
+# The English of a complement verb that has no object, keyed by its governor and its default English.
+OBJECTLESS_COMPLEMENTS = {("without", "let know"): "warn", ("need", "operate"): "have surgery"}
 
 
 class VerbForm(Enum):
@@ -34,12 +36,9 @@ class VerbForm(Enum):
 
 def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     """Return the form of `verb` right after `governor`, or None if it is finite. May hide a preposition."""
+    _adjust_complement_wording(verb, governor)
     if governor.is_a(Category.PREPOSITION):
         return _choose_form_after_preposition(governor)
-    if governor.head.english == "accept":
-        governor.set_english("agree")
-    if governor.head.english == "know":
-        governor.set_english("know how")
     if governor.head.english in ("accustomed", "used") and governor.is_a(Category.ADJECTIVE):
         governor.set_english("used to")
         return VerbForm.GERUND
@@ -47,7 +46,7 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
         governor.set_english("go back to")
         return VerbForm.GERUND
     english = governor.head.english
-    if verb.find_word(Category.NEGATION) and governor.is_a(Category.ADJECTIVE):
+    if verb.is_negated and governor.is_a(Category.ADJECTIVE):
         is_evaluation = governor.before.is_a(Category.COPULA) and governor.before.before.is_a(Category.BOUNDARY)
         return VerbForm.INFINITIVE if is_evaluation else None
     is_auxiliary = english.endswith((" to", "let's", "let me", "better", "rather", "rather than"))
@@ -65,6 +64,16 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     ):
         return None
     return _choose_nonfinite_form(verb, governor)
+
+
+def _adjust_complement_wording(verb: Chunk, governor: Chunk) -> None:
+    """seta ben -> agree to come; sabe nada -> know how to swim; sen aviza -> without warning"""
+    if governor.head.english == "accept":
+        governor.set_english("agree")
+    if governor.head.english == "know":
+        governor.set_english("know how")
+    if not verb.after.is_nominal and not verb.after.is_a(Category.COMPLEMENTIZER) and not verb.has(Feature.PASSIVE):
+        verb.set_english(OBJECTLESS_COMPLEMENTS.get((governor.head.english, verb.head.english), verb.head.english))
 
 
 def _choose_nonfinite_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
@@ -89,7 +98,7 @@ def _choose_nonfinite_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
 
 def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool) -> VerbForm | None:
     """Return the form of `verb` after the object of `parent`, or None if it is finite."""
-    if verb.find_word(Category.NEGATION) or verb.head.has(Feature.MODAL) or verb.has(Feature.PERFECT):
+    if verb.is_negated or verb.head.has(Feature.MODAL) or verb.has(Feature.PERFECT):
         return None
     if verb.find_word(Category.COPULA) and verb.words[0].lemma != "ser":
         return None

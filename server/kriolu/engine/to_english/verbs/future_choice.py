@@ -46,7 +46,7 @@ def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
     )
     if is_recurring and not has_time_cue(clause, Feature.FUTURE):
         return _is_lasting_promise(clause)
-    is_suggestion = clause.opener.english == "why" and verb.find_word(Category.NEGATION) is not None
+    is_suggestion = clause.opener.english == "why" and verb.is_negated
     is_method = clause.opener.english == "how" and (verb.has(Feature.PASSIVE) or verb.head.english in ("go", "get"))
     if is_suggestion or is_method or is_present_attitude(clause) or is_habit(clause, clauses):
         return False

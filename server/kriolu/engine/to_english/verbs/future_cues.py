@@ -55,16 +55,14 @@ def is_future_state(clause: Clause) -> bool:
         clause.subject is clause.verb.next and clause.verb.head.english == "come"
     )
     is_surprise = clause.verb.head.english == "believe" and clause.verb.next.is_a(Category.QUESTION)
-    is_surprise &= clause.verb.find_word(Category.NEGATION) is not None and clause.verb.previous.head.has(
-        Feature.SECOND
-    )
+    is_surprise &= clause.verb.is_negated and clause.verb.previous.head.has(Feature.SECOND)
     return is_outcome or is_possession or is_forecast or is_surprise or _is_reassurance(clause)
 
 
 def _is_reassurance(clause: Clause) -> bool:
     """tudu ta fika dretu -> everything will be fine; bu ta gosta -> you will like it"""
     verb = clause.verb
-    if clause.opener.is_a(Category.RELATIVE) or clause.is_inverted or verb.find_word(Category.NEGATION):
+    if clause.opener.is_a(Category.RELATIVE) or clause.is_inverted or verb.is_negated:
         return False
     is_recovery = verb.head.english in ("be all right", "be fine", "go well", "work out")
     is_feeling = (
@@ -111,9 +109,7 @@ def has_future_context(clause: Clause, clauses: Sequence[Clause]) -> bool:
     has_date &= clause.verb.before.before.head.english != "now"
     is_person = clause.subject is not None and clause.subject.head.has(Feature.PERSON) and clause.is_main
     is_today = any(word.english in ("today", "God willing") for word in list_clause_words(clause))
-    is_scheduled = ((is_personal or is_person) and has_date) or (
-        is_today and clause.verb.find_word(Category.NEGATION) is not None
-    )
+    is_scheduled = ((is_personal or is_person) and has_date) or (is_today and clause.verb.is_negated)
     is_scheduled &= not is_state(clause) or clause.verb.head.english == "know"
     return has_time_cue(clause, Feature.FUTURE) or is_conditional or is_scheduled or is_indirect_question(clause)
 
@@ -145,18 +141,18 @@ def is_single_event(clause: Clause) -> bool:
         return False
     is_opinion = verb.next.is_a(Category.COMPLEMENTIZER) and verb.head.english not in EVENT_VERBS
     is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
-    is_refusal = not is_speaker and verb.find_word(Category.NEGATION) and verb.head.english in HABITUAL_REFUSALS
+    is_refusal = not is_speaker and verb.is_negated and verb.head.english in HABITUAL_REFUSALS
     if _is_reaction(clause) or is_opinion or is_refusal:
         return False
     if verb.head.english in EVENT_VERBS or verb.head.has(Feature.EVENTIVE):
         return True
     is_offer = (
         verb.next.is_a(Category.OBJECT)
-        and (verb.next.head.has(Feature.SECOND) or not verb.find_word(Category.NEGATION))
+        and (verb.next.head.has(Feature.SECOND) or not verb.is_negated)
         and verb.head.english not in FEELING_VERBS
     )
     is_routine = not {verb.head.english, verb.head.english.partition(" ")[0]}.isdisjoint(ROUTINE_VERBS | FEELING_VERBS)
-    is_intention = not is_routine and not verb.find_word(Category.NEGATION) and verb.head.english not in PRESENT_VERBS
+    is_intention = not is_routine and not verb.is_negated and verb.head.english not in PRESENT_VERBS
     is_likely = is_speaker and (is_offer or is_intention)
     return is_likely and not verb.has(Feature.STATIVE) and not is_state(clause)
 
@@ -173,7 +169,7 @@ def _names_date(clause: Clause) -> bool:
 def _is_arrangement(clause: Clause) -> bool:
     """nha tiu ta leba-bu -> my uncle will take you; kenha ki ta paga? -> who will pay?"""
     verb = clause.verb
-    if verb.find_word(Category.NEGATION) or clause.opener.is_a(Category.RELATIVE) or clause.opener.english == "what":
+    if verb.is_negated or clause.opener.is_a(Category.RELATIVE) or clause.opener.english == "what":
         return False
     if clause.opener.english == "who" and clause.subject_kind is SubjectKind.SHARED:
         return is_in_class(verb.head, "assigned_verb") or verb.head.english.startswith(("stay ", "take "))
@@ -225,7 +221,7 @@ def _is_prediction(clause: Clause) -> bool:
     is_announced &= clause.verb.head.english not in ROUTINE_VERBS | FEELING_VERBS and not parent.verb.has(
         Feature.IMPERFECTIVE
     )
-    is_prohibition = parent.verb.head.english == "can" and parent.verb.find_word(Category.NEGATION) is not None
+    is_prohibition = parent.verb.head.english == "can" and parent.verb.is_negated
     is_prohibition &= clause.verb.next.head.has(Feature.SECOND)
     is_result = clause.opener.is_a(Category.BOUNDARY, Category.CONJUNCTION)
     is_warning = (parent.form is VerbForm.IMPERATIVE or is_prohibition) and is_result

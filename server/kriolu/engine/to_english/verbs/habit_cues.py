@@ -59,7 +59,7 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_disposition = clause.verb.head.english.startswith(DISPOSITION_VERBS) and not (
         clause.verb.next.head.has(Feature.SECOND) and clause.verb.head.english == "share"
     )
-    is_negated = clause.verb.find_word(Category.NEGATION) is not None
+    is_negated = clause.verb.is_negated
     is_disposition |= is_negated and clause.verb.head.english in ("hear", "see") and not clause.verb.next.is_nominal
     is_disposition |= not is_negated and not clause.is_inverted and any(word.english == "still" for word in words)
     is_disposition |= clause.verb.head.english == "say" and clause.verb.next.is_a(Category.COMPLEMENTIZER)

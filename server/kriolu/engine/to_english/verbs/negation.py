@@ -39,9 +39,9 @@ SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Categor
 def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None:
     for clause in clauses:
         verb = clause.verb
-        if verb.find_word(Category.NEGATION) and _is_negative_existential(clause):
+        if verb.is_negated and _is_negative_existential(clause):
             _negate_existential(verb)
-        elif verb.find_word(Category.NEGATION):
+        elif verb.is_negated:
             _use_polarity_forms(verb.next if clause.subject is verb.next else verb)
             if _has_negative_word_before_verb(clause):
                 verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]

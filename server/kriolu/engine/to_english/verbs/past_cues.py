@@ -102,7 +102,7 @@ def is_past_counterfactual(clause: Clause) -> bool:
         return False
     is_event = not clause.verb.has(*ONGOING_FEATURES) and clause.verb.head.english not in ROUTINE_VERBS
     is_dated = any(word.english in ("earlier", "on time", "in time", "yesterday") for word in list_clause_words(clause))
-    return is_informed or (is_event and (is_dated or clause.verb.find_word(Category.NEGATION) is not None))
+    return is_informed or (is_event and (is_dated or clause.verb.is_negated))
 
 
 def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -113,7 +113,7 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
         words.discard("today")
     if words & PRESENT_ADVERBS or verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT):
         return False
-    if "almost" in words and (verb.find_word(Category.NEGATION) and verb.next.is_a(Category.OBJECT)):
+    if "almost" in words and (verb.is_negated and verb.next.is_a(Category.OBJECT)):
         return True
     if english == "cost":
         return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
@@ -122,7 +122,7 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if english == "know" and _has_completed_time_clause(clauses):
         return clause.is_main and verb.head.lemma == "konxe"
     if verb.head.english.startswith("be enough") and verb.head.lemma.startswith("txiga"):
-        return verb.find_word(Category.NEGATION) is not None
+        return verb.is_negated
     if english in ("like", "love") and (_has_past_object(clause, clauses) or _is_past_appraisal(clause, clauses)):
         return True
     if english == "remember" and clause.subject is not None and clause.subject.head.english == "nobody":
@@ -133,7 +133,7 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
 def _continues_past_event(clause: Clause) -> bool:
     verb, english = clause.verb, clause.verb.head.english.partition(" ")[0]
     parent = find_finite_parent(clause)
-    is_negated = verb.find_word(Category.NEGATION) is not None
+    is_negated = verb.is_negated
     if parent is not None and parent.verb.has(Feature.PAST) and is_negated and not has_time_cue(clause, Feature.FUTURE):
         is_consequence = parent.verb.has(Feature.TEMPORARY) and clause.opener.english in (",", "and", "so")
         is_obstacle = clause.opener.english == "but" and is_past_intention(parent)
@@ -206,16 +206,14 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     )
     has_supposition |= verb.head.english in ("want", "cost") and verb.after.is_a(*VERBS)
     is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser"))
-    is_embedded_deliberation = clause.opener.english == "what" and clause.parent is not None
-    is_embedded_deliberation &= (
-        clause.parent is not None and clause.parent.verb.find_word(Category.NEGATION) is not None
-    )
+    is_embedded_deliberation = clause.opener.english == "what"
+    is_embedded_deliberation &= clause.parent is not None and clause.parent.verb.is_negated
     has_hypothesis_word = any(word.english in HYPOTHESIS_WORDS for word in list_clause_words(clause))
     has_hypothesis_word |= any(
         is_in_class(verb.head, "hypothetical_action_verb") and not HYPOTHESIS_OBJECTS.isdisjoint(word.english.split())
         for word in (verb.head, *verb.next.words)
     )
-    is_free_choice = has_hypothesis_word and not verb.find_word(Category.NEGATION)
+    is_free_choice = has_hypothesis_word and not verb.is_negated
     has_supposition |= _has_present_obstacle(clause, clauses) or _is_disavowal(clause)
     return has_supposition or is_feeling or is_embedded_deliberation or is_free_choice
 
@@ -227,7 +225,7 @@ def _is_disavowal(clause: Clause) -> bool:
         chunk.head.english == "for" and chunk.next.head.english == "anything" for chunk in verb.iterate_forward()
     )
     is_deed = is_in_class(verb.head, "disavowed_verb") and verb.next.head.english in ("that", "this", "you", "it")
-    return verb.find_word(Category.NEGATION) is not None and (is_emphatic or is_deed)
+    return verb.is_negated and (is_emphatic or is_deed)
 
 
 def is_counterfactual_result(clause: Clause) -> bool:
@@ -239,7 +237,7 @@ def is_counterfactual_result(clause: Clause) -> bool:
         for chunk in clause.verb.iterate_backward()
     )
     if parent is not None and parent.verb.head.lemma in ("e", "era"):
-        has_cause |= parent.verb.find_word(Category.NEGATION) is not None
+        has_cause |= parent.verb.is_negated
     is_achievement = clause.verb.head.english in ("succeed", "manage", "manage to", "finish", "arrive", "survive")
     return has_cause and (is_achievement or is_in_class(clause.verb.head, "involuntary_verb"))
 
@@ -260,7 +258,7 @@ def is_experience(clause: Clause) -> bool:
     words = list_clause_words(clause)
     if verb.head.english in ("think", "imagine", "expect", "dream") and verb.next.is_a(Category.COMPLEMENTIZER):
         return False
-    is_negative = verb.find_word(Category.NEGATION) is not None or verb.has(Feature.NEGATIVE)
+    is_negative = verb.is_negated or verb.has(Feature.NEGATIVE)
     if is_negative and any(
         word.lemma in ("inda", "nunka", "ti inda") or word.english in ("so far", "until now") for word in words
     ):

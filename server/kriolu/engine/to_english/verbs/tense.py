@@ -86,7 +86,7 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if clause.opener.has(Feature.PURPOSE) and clause.parent:
         return _choose_purpose(clause, is_past=is_completed(clause.parent))
     if verb.has(Feature.FUTURE):
-        is_guess = _is_conjecture(clause) and verb.has(Feature.STATIVE) and not verb.find_word(Category.NEGATION)
+        is_guess = _is_conjecture(clause) and verb.has(Feature.STATIVE) and not verb.is_negated
         return Tense(modal="must", is_perfect=is_past) if is_guess else Tense(modal="would" if is_past else "will")
     if verb.has(Feature.IMPERFECTIVE):
         is_past |= clause.is_main and any(word.english in PAST_ERAS for word in list_clause_words(clause))
@@ -100,16 +100,16 @@ def _is_correlative(clause: Clause) -> bool:
 
 
 def _choose_purpose(clause: Clause, *, is_past: bool) -> Tense:
-    if clause.verb.find_word(Category.NEGATION):
+    if clause.verb.is_negated:
         return Tense(modal="would" if is_past else None)
     return Tense(modal="could" if is_past else "can")
 
 
 def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
     if _is_conjecture(clause):
-        modal = "should" if clause.verb.find_word(Category.NEGATION) else "must"
+        modal = "should" if clause.verb.is_negated else "must"
         return Tense(modal=modal, is_perfect=is_past, is_progressive=not is_state(clause))
-    if clause.verb.head.english == "stop" and clause.verb.find_word(Category.NEGATION):
+    if clause.verb.head.english == "stop" and clause.verb.is_negated:
         return Tense(modal="would" if is_past else "will")
     marker_sources = " ".join(word.source.lower() for word in clause.verb.words if word.is_a(Category.MARKER))
     is_predicted = marker_sources.startswith("ta sta")
@@ -170,7 +170,7 @@ def _is_conjecture(clause: Clause) -> bool:
 
 def _is_continuing(clause: Clause) -> bool:
     is_ongoing = clause.verb.has(*ONGOING_FEATURES)
-    return is_ongoing or has_starting_point(clause) or clause.verb.find_word(Category.NEGATION) is not None
+    return is_ongoing or has_starting_point(clause) or clause.verb.is_negated
 
 
 def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
@@ -182,9 +182,9 @@ def _choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tens
         is_current = any(word.english in ("now", "today", "like this") for word in list_clause_words(clause))
         is_unrealized = any(map(is_past_counterfactual, clauses)) or is_counterfactual_result(clause)
         return Tense(modal="would", is_perfect=is_unrealized and not is_current)
-    if clause.verb.has(Feature.PERFECT) and not is_state(clause) and not clause.verb.find_word(Category.NEGATION):
+    if clause.verb.has(Feature.PERFECT) and not is_state(clause) and not clause.verb.is_negated:
         return Tense(is_past=True, is_progressive=clause.verb.head.english in ("work", "study", "live", "sleep"))
-    if clause.verb.find_word(Category.NEGATION) and clause.verb.head.english in NEGATED_PAST_MODALS:
+    if clause.verb.is_negated and clause.verb.head.english in NEGATED_PAST_MODALS:
         return Tense(modal=NEGATED_PAST_MODALS[clause.verb.head.english])
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
     if (

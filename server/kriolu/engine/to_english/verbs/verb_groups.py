@@ -39,7 +39,7 @@ def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreem
         is_compound
         or subject.is_plural
         or subject.head.english in ("you", "both")
-        or subject.head.english.endswith((" people", "lyrics"))
+        or subject.head.english.endswith(" people")
     ):
         return Agreement.OTHER
     is_speaker = subject.head.english == "I" and not subject.next.is_a(Category.RELATIVE)
@@ -113,7 +113,7 @@ def agree_idiom_with_subject(subject: Chunk) -> None:
 
 def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     verb = clause.verb
-    is_negative = verb.find_word(Category.NEGATION) is not None
+    is_negative = verb.is_negated
     is_passive = verb.head.has(Feature.PASSIVE)
     phrase = verb.head.english.replace("have", "be", 1) if _is_existential(clause) else verb.head.english
     if phrase in CAUSED_STATES and verb.next.is_nominal and not verb.next.is_subject:
@@ -175,7 +175,7 @@ def _shares_negated_auxiliary(clause: Clause) -> bool:
     """el ka ta kume nen ta bebe -> he doesn't eat or drink"""
     parent = clause.parent
     is_coordinated = clause.opener.lemma == "nen" and clause.subject_kind is SubjectKind.SHARED
-    is_parent_negated = parent is not None and parent.verb.find_word(Category.NEGATION) is not None
+    is_parent_negated = parent is not None and parent.verb.is_negated
     return is_coordinated and is_parent_negated and not clause.verb.find_word(Category.NEGATION, Category.COPULA)
 
 
@@ -199,7 +199,7 @@ def _is_unrealized(verb: Chunk) -> bool:
     has_contrast |= verb.head.has(Feature.PAST) or any(
         chunk.head.english == "earlier" for chunk in verb.iterate_forward()
     )
-    is_forgone = modal.head.english == "can" and has_contrast and not modal.find_word(Category.NEGATION)
+    is_forgone = modal.head.english == "can" and has_contrast and not modal.is_negated
     if modal.head.english == "must" and is_in_class(verb.head, "involuntary_verb") and modal.head.lemma == "debe":
         return True
     return modal.head.has(Feature.PAST) and (modal.head.english == "should" or is_forgone)
@@ -217,9 +217,7 @@ def _is_rendered_adverb(word: Word, clause: Clause) -> bool:
     if word.is_a(Category.MARKER) and word.has(Feature.PERFECT):
         is_redundant = any(each.english in ("finally", "again") for each in list_clause_words(clause))
         is_redundant |= is_in_class(clause.verb.head, "vanishing_verb")
-        return bool(word.english) and not (
-            clause.verb.find_word(Category.NEGATION) or clause.is_inverted or is_redundant
-        )
+        return bool(word.english) and not (clause.verb.is_negated or clause.is_inverted or is_redundant)
     return word.is_a(Category.ADVERB)
 
 
