@@ -7,6 +7,7 @@ from functools import cache
 
 from kriolu.contracts import Dialect
 from kriolu.engine.to_english.english_model import get_phrase_frequency
+from kriolu.engine.to_english.inflection import get_head_noun
 from kriolu.engine.to_english.verbs.conjugation import MODAL_PAST_FORMS
 from kriolu.engine.to_english.words import Category, Feature, Word, read_grammar_rows
 from kriolu.idioms import Direction, Idiom, IdiomKind
@@ -277,6 +278,6 @@ def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
 
 def _list_head_noun_features(english: str, lexicon: Lexicon) -> set[Feature]:
     """A "dock worker" is a person, as a "worker" is."""
-    senses = lexicon.find_senses(english.partition(" of ")[0].rpartition(" ")[2])
+    senses = lexicon.find_senses(get_head_noun(english))
     tags = next((entry.tags for entry in senses if entry.pos is PartOfSpeech.NOUN), ())
     return {FEATURES_BY_TAG[tag] for tag in tags if tag in FEATURES_BY_TAG}
