@@ -17,7 +17,7 @@ GREETING = re.compile(
     "good |happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course|all the best|please$"
 )
 CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
-ADJUNCT_STARTS = frozenset({"na", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
+ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
 
 
 def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> bool:

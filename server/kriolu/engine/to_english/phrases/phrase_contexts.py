@@ -29,6 +29,7 @@ IRREALIS_LEMMAS = ("pa", "ka", "si")
 class PhraseContext(StrEnum):
     CLAUSE_START = auto()
     CLAUSE_END = auto()
+    BEFORE_PUNCTUATION = auto()
     BEFORE_NAME = auto()
     BEFORE_SPECIFIER = auto()
     NO_COMPLEMENT = auto()  # No object, modifier, "di" or "ki" follows.
@@ -96,6 +97,8 @@ def _fits_phrase_end(
         return False
     if context in (PhraseContext.AFTER_PAST_VERB, PhraseContext.AFTER_NONPAST_VERB):
         return start > 0 and _has_past_verb(readings, start) == (context is PhraseContext.AFTER_PAST_VERB)
+    if context is PhraseContext.BEFORE_PUNCTUATION:
+        return following.is_a(Category.BOUNDARY)
     if context is PhraseContext.CLAUSE_END:
         return following.is_a(*CLAUSE_BOUNDARIES)
     return following.is_a(Category.SUBJECT) or not following.is_a(*NOUN_PHRASE_STARTS, Category.ADJECTIVE)
