@@ -32,12 +32,14 @@ def adjust_object_preposition(clause: Clause, text: str) -> str:
     has_object = verb.next.is_nominal or (verb.next.head.english == "what" and english != "look")
     if english in OBJECT_PREPOSITIONS and has_object and not verb.next.is_subject and text:
         return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
-    if english in ("stand", "bear", "afford") and verb.before.head.english == "can" and not verb.after.is_nominal:
-        return f"{text} it" if verb.after.is_a(Category.BOUNDARY) and verb.head.lemma != "sakedu" else text
     has_gap = clause.is_inverted or any(
         chunk.find_word(Category.QUESTION) or (chunk.is_a(Category.RELATIVE) and chunk.previous.is_nominal)
         for chunk in verb.iterate_backward()
     )
+    if english in ("stand", "bear", "afford") and verb.before.head.english == "can" and not verb.after.is_nominal:
+        has_antecedent = has_gap and not (clause.parent or clause).is_inverted
+        needs_object = verb.after.is_a(Category.BOUNDARY) and verb.head.lemma != "sakedu" and not has_antecedent
+        return f"{text} it" if needs_object else text
     lacks_object = (
         verb.after.is_a(Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR) and not verb.after.is_hidden
     ) or verb.next.head.english in ("everywhere", "anywhere")

@@ -35,8 +35,10 @@ FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "
 def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreement:
     if subject is None:
         return Agreement.THIRD_SINGULAR
+    whole = subject.possessor or (subject.next.next if subject.next.head.lemma == "di" else subject)
     if (
         is_compound
+        or (subject.head.english in ("half", "rest", "majority") and whole.is_plural)
         or subject.is_plural
         or subject.head.english in ("you", "both")
         or subject.head.english.endswith(" people")
