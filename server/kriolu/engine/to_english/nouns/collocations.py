@@ -55,7 +55,8 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
         governor = governor.before
     if governor.head.english == "and" and governor.previous.is_a(Category.NOUN) and find_noun_form(governor.previous):
         governor = get_governor(governor.previous)
-    verb = governor.head.english
+    is_out_of = governor.head.english == "of" and governor.previous.head.english.endswith(" out")
+    verb = "out of" if is_out_of else governor.head.english
     if verb == "and" and governor.previous.is_a(Category.VERB):
         # The first conjunct is inside an idiom: "raise goats" and "pigs".
         governor = governor.previous

@@ -45,7 +45,6 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
             or is_replaced
             or (is_returned and _was_transferred(pronoun, antecedents))
             or _is_cleaned_food(pronoun)
-            or _repeats_thing_object(pronoun, antecedents)
         )
     verb = pronoun.after
     if is_personal(verb):
@@ -53,8 +52,6 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     is_artifact = verb.is_a(Category.COPULA) and is_in_class(
         verb.after.head, "building", "vehicle", "furniture", "dwelling"
     )
-    if verb.head.english.startswith("taste") and not verb.after.is_nominal:
-        return True
     if is_in_class(verb.head, "thing_subject_verb") or (is_artifact and verb.after.has(Feature.INDEFINITE)):
         return True
     if verb.head.lemma == "txiga" and _was_transferred(pronoun, antecedents, verbs=("send", "mail", "order")):
@@ -76,15 +73,6 @@ def _was_transferred(
         return False
     themes = (other for other in antecedents if other.is_a(Category.NOUN) and not is_person(other))
     return any(theme.before.is_a(Category.OBJECT) and theme.before.before.head.english in verbs for theme in themes)
-
-
-def _repeats_thing_object(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
-    """guarda-m el, N ta ben buska-l -> save it for me, I will come to pick it up"""
-    has_thing_object = any(
-        other.is_a(Category.OBJECT) and other.head.english == "it" for other in pronoun.iterate_backward()
-    )
-    is_fetched = pronoun.previous.head.lemma.endswith(("buska", "toma", "panha"))
-    return has_thing_object and is_fetched and not any(map(is_person, antecedents))
 
 
 def _is_cleaned_food(pronoun: Chunk) -> bool:
