@@ -226,5 +226,6 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     )
     is_repeated = chunk.previous.is_a(Category.VERB) and chunk.previous.head.english.endswith(f" {english}")
     english = "to" if is_repeated and english == "in" else english
-    chunk.is_hidden = english == NO_PREPOSITION or is_homeward or (is_place_adverb and english != "from")
+    is_away = english == "to" and target.head.english == "far from"
+    chunk.is_hidden = english == NO_PREPOSITION or is_homeward or is_away or (is_place_adverb and english != "from")
     chunk.set_english(english)

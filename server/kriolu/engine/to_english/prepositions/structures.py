@@ -56,6 +56,8 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
             if target.is_bare:
                 target.words.insert(0, Word(Category.DETERMINER, "the"))
             return "at"
+        case "ku" if target.head.english == "age" and target.find_word(Category.POSSESSIVE):
+            return "at"
         case "na" if governor.lemma == "txiga" and governor.english == "get":
             return "to"
         case "na" | "pa" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.pro_forms import POSSESSIVE_PRONOUNS
+from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS
 from kriolu.engine.to_english.prepositions.structures import RESCHEDULING_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.semantic_classes import is_in_class
@@ -39,18 +39,6 @@ def _convert_adverbial_phrase(cursor: Cursor) -> Rewrite:
         english = f"by {noun.english}"
     elif noun.lemma == "kaza" and verb.english in ("take", "bring") and is_in_class(cursor[-1], "food", "meal_noun"):
         english = "from home"
-    elif is_in_class(noun, "clothing") and is_in_class(cursor[-1], "venue") and verb.english.startswith(("go", "come")):
-        return (
-            (1, [replace(cursor[0], english="in", lemma="")]) if cursor[-1].english not in ("store", "shop") else None
-        )
-    elif (
-        is_in_class(noun, "surface", "body")
-        and verb.english in ("shake", "blow away")
-        and cursor[-1].is_a(Category.NOUN)
-    ):
-        return 1, [replace(cursor[0], english="off", lemma="")]
-    elif noun.lemma == "dentu di":
-        return 2, [replace(cursor[0], english="from", lemma=""), replace(noun, lemma="")]
     elif noun.english == "punishment" and cursor[-1].is_a(Category.NOUN):
         english = "as a punishment"
     elif noun.lemma == "sedu" and cursor[-1].english == "day":
@@ -58,6 +46,20 @@ def _convert_adverbial_phrase(cursor: Cursor) -> Rewrite:
     else:
         return None
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, english), lemma=""), noun)]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_adverbial_preposition(cursor: Cursor) -> Rewrite:
+    """entra na igreja di kalson -> in shorts; sakudi areia di pé -> off your feet; di dentu di barku -> from inside"""
+    noun, verb = cursor[1], cursor.find_previous(*VERBS)
+    if noun.lemma == "dentu di":
+        return 2, [replace(cursor[0], english="from", lemma=""), replace(noun, lemma="")]
+    if verb is None or not cursor[-1].is_a(Category.NOUN) or cursor[2].lemma == "di":
+        return None
+    if is_in_class(noun, "clothing") and is_in_class(cursor[-1], "dress_code_venue"):
+        return 1, [replace(cursor[0], english="in", lemma="")]
+    is_removal = is_in_class(noun, "surface", "body") and verb.english in ("shake", "blow away")
+    return (1, [replace(cursor[0], english="off", lemma="")]) if is_removal else None
 
 
 @define_rule(Category.ADVERB, english={"at this hour", "at that hour", "at noon", "at midnight"})
@@ -73,7 +75,7 @@ def _drop_redundant_preposition(cursor: Cursor) -> Rewrite:
     """na mês pasadu -> last month; na dia sinku -> on the fifth; na riba -> on top"""
     if cursor[1].lemma == "dia" and cursor[1].is_a(Category.ADVERB) and cursor[1].english.startswith("the "):
         return 2, [merge_sources(replace(cursor[1], english=f"on {cursor[1].english}"), cursor[0])]
-    if cursor[1].lemma == "riba" and cursor[2].is_a(Category.BOUNDARY):
+    if cursor[1].english == "on" and cursor[2].is_a(Category.BOUNDARY):
         return 2, [merge_sources(convert_word(cursor[1], Category.ADVERB, "on top"), cursor[0])]
     is_relative = cursor[1].is_a(Category.ADVERB) and cursor[1].english.startswith(("last ", "next "))
     return (2, [merge_sources(cursor[1], cursor[0])]) if is_relative else None
@@ -205,6 +207,7 @@ ADJUNCT_RULES = (
     _drop_path_limit,
     _restore_means_of_travel,
     _convert_adverbial_phrase,
+    _convert_adverbial_preposition,
     _drop_hour_preposition,
     _drop_redundant_preposition,
     _convert_occasion,

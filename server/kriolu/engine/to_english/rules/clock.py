@@ -63,10 +63,10 @@ def _read_minutes(cursor: Cursor, offset: int) -> tuple[str, int]:
         return "thirty", 2
     if first.lemma == "un" and second.lemma == "kuartu" and (offset > 1 or cursor[offset + 3].lemma == "di"):
         return "fifteen", 3
-    is_minutes = (
-        (offset > 1 or _is_timetabled(cursor)) and first.is_a(Category.NUMBER) and not second.is_a(Category.NOUN)
-    )
-    return ("oh five" if first.english in ("five", "5") else first.english, 2) if is_minutes else ("", 0)
+    has_unit = offset > 1 and second.english == "minute"
+    is_minutes = (offset > 1 or _is_timetabled(cursor)) and first.is_a(Category.NUMBER)
+    is_minutes &= has_unit or not second.is_a(Category.NOUN)
+    return ("oh five" if first.english in ("five", "5") else first.english, 2 + has_unit) if is_minutes else ("", 0)
 
 
 def _is_timetabled(cursor: Cursor) -> bool:

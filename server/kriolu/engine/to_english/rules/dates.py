@@ -155,7 +155,7 @@ def _read_day_part(cursor: Cursor) -> tuple[str, int]:
     """Return the part of the day after the weekday at the cursor, or "", and the word count with the weekday."""
     end = 3 if cursor[1].lemma == "di" else 2
     day_part = cursor[end - 1].english.removeprefix("at ").removeprefix("in the ")
-    return (day_part, end) if DAY_PART.fullmatch(day_part) else ("", 1)
+    return (day_part, end) if DAY_PART.fullmatch(day_part) and day_part != "dawn" else ("", 1)
 
 
 @define_rule(english=WEEKDAYS)

@@ -133,7 +133,14 @@ def _convert_anniversary(cursor: Cursor) -> Rewrite:
     if not amount or not is_anniversary or not cursor[3].is_a(Category.RELATIVE):
         return None
     copula = replace(COPULA, source=cursor[0].source)
-    return 4, [copula, *amount, convert_word(cursor[3], Category.SUBORDINATOR, "since")]
+    since = [copula, *amount, convert_word(cursor[3], Category.SUBORDINATOR, "since")]
+    if cursor[4].is_a(Category.SUBJECT) and cursor[5].is_a(Category.NEGATION) and cursor[6].is_a(Category.VERB):
+        return 6, [
+            *since,
+            cursor[4],
+            replace(convert_word(cursor[5], Category.ADVERB, "last", Feature.PREVERBAL), lemma=""),
+        ]
+    return 4, since
 
 
 @define_rule(Category.MARKER, lemmas={"ta"})

@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
-from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature
+from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 
 @define_rule(Category.ADVERB, english={"during the day"})
@@ -44,7 +44,17 @@ def _convert_time_since(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english="be")]
 
 
+@define_rule(Category.VERB, english={"turn"})
+def _restore_elapsed_years(cursor: Cursor) -> Rewrite:
+    """ta faze dôs anu ki nu kaza: "faze dôs anu" is an elapsed time here, not the idiom for a birthday"""
+    is_elapsed = cursor[1].is_a(Category.NUMBER) and cursor[2].is_a(Category.RELATIVE)
+    if not is_elapsed or not cursor[0].source.lower().startswith("faz"):
+        return None
+    return 2, [replace(cursor[0], english="do", lemma="faze"), cursor[1], Word(Category.NOUN, "year", "anu")]
+
+
 TIME_OFFSET_RULES = (
+    _restore_elapsed_years,
     _restore_first_day,
     _convert_approximate_time,
     _restore_arrival,
