@@ -133,7 +133,8 @@ def _mark_command(cursor: Cursor) -> Rewrite:
         return 2, [*conjunction, verb.add_features(Feature.IMPERATIVE)]
     follows_permission = cursor[-1].english == "but" and any(word.english == "can" for word in cursor.words_before)
     is_request = not cursor.has_question_mark and not any(word.has(Feature.PAST) for word in cursor.words)
-    is_request &= not any(word.has(Feature.PERFECT) for word in (cursor[-1], *cursor.words_after))
+    follows_event = cursor[-1].english == "," and cursor.words[0].is_a(Category.NOUN)
+    is_request &= not any(word.has(Feature.PERFECT) for word in (cursor.words_after if follows_event else cursor.words))
     if (
         pronoun.has(Feature.POLITE, Feature.PLURAL)
         and is_request
@@ -159,7 +160,7 @@ def _mark_wish(cursor: Cursor) -> Rewrite:
     )
     verb_offset = negation_end + (cursor[negation_end].lemma == "al" or has_habitual_blessing)
     verb = cursor[verb_offset]
-    is_denied = negation_end > title_end and start == 0 and verb_offset == negation_end
+    is_denied = negation_end > title_end and start == 0 and verb_offset == negation_end and verb.english != "bless"
     is_blessing = subject.english == "God" and is_bare_dynamic_verb(verb) and not is_denied
     is_wish = cursor[0].lemma == "ki" and cursor.index == 0 and subject.is_a(Category.SUBJECT) and verb.is_a(*VERBS)
     is_initial = cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION, Category.TONIC)

@@ -141,7 +141,8 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
         is_request = cursor[-1].english in ("come", "go") and is_clause_start(cursor, -1)
         lacks_object = is_request and cursor[1].is_a(Category.BOUNDARY)
         has_beneficiary = cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST)
-        is_door_request = is_request or is_clause_start(cursor) or cursor[0].english == "open"
+        is_door_request = is_request or is_clause_start(cursor) or cursor.has_question_mark
+        is_door_request |= cursor[0].english == "open"
         if has_beneficiary and is_door_request and cursor[2].is_a(Category.BOUNDARY):
             return 2, [cursor[0], Word(Category.FIXED, "the door for"), replace(cursor[1], category=Category.TONIC)]
     nouns = [word for word in cursor.words_before if word.is_a(Category.NOUN, Category.DETERMINER)]

@@ -79,20 +79,22 @@ def _move_source(cursor: Cursor) -> Rewrite:
     end = skip_noun_phrase(cursor, 2)
     is_secret = cursor[0].english == "hide" and is_in_class(cursor[2], "clause_secret_noun")
     is_theme = (is_secret or cursor[2].is_a(*SPECIFIERS, Category.PRONOUN)) and (
-        cursor[end - 1].english not in DURATION_NOUNS or cursor[0].english == "deduct"
+        cursor[end - 1].english not in DURATION_NOUNS or cursor[0].lemma == "diskonta"
     )
     if not cursor[1].is_a(Category.OBJECT) or not is_theme or cursor[0].lemma == "leba":
         return None
     is_command = cursor[-1].is_a(Category.BOUNDARY)
-    is_discount = cursor[0].english == "deduct" and (is_command or cursor[-1].has(Feature.MODAL))
-    if cursor[1].has(Feature.FIRST) and (is_discount or (cursor[0].lemma == "toma" and is_command)):
+    is_discount = cursor[0].lemma == "diskonta" and (is_command or cursor[-1].has(Feature.MODAL))
+    verb = replace(cursor[0], english={"rob": "steal", "dock": "deduct"}.get(cursor[0].english, cursor[0].english))
+    if cursor[1].has(Feature.FIRST) and is_discount:
+        return end, [verb, *cursor.list_words(2, end), *create_oblique("for", cursor[1])]
+    if cursor[1].has(Feature.FIRST) and cursor[0].lemma == "toma" and is_command:
         return None
     if cursor[end].is_a(Category.RELATIVE) or cursor[end - 1].english in ("picture", "photo"):
         return None
-    if cursor[0].english == "deduct" and cursor[end].lemma == "na" and cursor[end + 1].is_a(Category.NOUN):
+    if cursor[0].lemma == "diskonta" and cursor[end].lemma == "na" and cursor[end + 1].is_a(Category.NOUN):
         source = [convert_word(cursor[end], Category.FIXED, "from"), replace(cursor[1], category=Category.POSSESSIVE)]
-        return end + 1, [cursor[0], *cursor.list_words(2, end), *source]
-    verb = replace(cursor[0], english="steal") if cursor[0].english == "rob" else cursor[0]
+        return end + 1, [verb, *cursor.list_words(2, end), *source]
     return end, [verb, *cursor.list_words(2, end), *create_oblique("from", cursor[1])]
 
 

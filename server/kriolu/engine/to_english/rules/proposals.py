@@ -1,5 +1,7 @@
 """Clauses with "nu" and a bare verb that propose an action instead of reporting it."""
 
+from dataclasses import replace
+
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
@@ -118,11 +120,14 @@ def _continue_proposal(cursor: Cursor) -> Rewrite:
 def _mark_suggestion(cursor: Cursor) -> Rewrite:
     """ki tal nu bai praia? -> how about we go to the beach?"""
     start = 1 + (cursor[1].english in (",", "if"))
-    subject, verb = cursor[start], cursor[start + 1]
-    if not subject.is_a(Category.SUBJECT) or not is_bare_dynamic_verb(verb) or subject.english == "he":
+    end = cursor.skip(start + 1, Category.NEGATION)
+    subject, verb = cursor[start], cursor[end]
+    if not subject.is_a(Category.SUBJECT) or not is_bare_dynamic_verb(verb):
         return None
+    if subject.english == "he":
+        return start, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "what if", Feature.IRREALIS), lemma="")]
     opener = convert_word(merge_sources(cursor[0], subject), Category.FIXED, f"how about {subject.english}")
-    return start + 2, [opener, verb.add_features(Feature.IMPERATIVE)]
+    return end + 1, [opener, *cursor.list_words(start + 1, end), verb.add_features(Feature.IMPERATIVE)]
 
 
 PROPOSAL_RULES = (_mark_suggestion, _mark_proposal, _continue_proposal)

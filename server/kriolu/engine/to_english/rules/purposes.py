@@ -57,6 +57,7 @@ def _convert_subjectless_negative_purpose(cursor: Cursor) -> Rewrite:
     if not cursor[1].is_a(Category.NEGATION) or not verb.is_a(Category.VERB) or governor is None:
         return None
     is_request = governor.english in CONTROL_VERBS or is_in_class(governor, "clause_embedding_verb")
+    is_request |= governor.lemma == "manda"
     if is_request or not governor.is_a(Category.VERB) or governor.english in ("be careful", "try", "do everything"):
         return None
     conjunction = replace(convert_word(cursor[0], Category.SUBORDINATOR, "so that", Feature.PURPOSE), lemma="pa ki")

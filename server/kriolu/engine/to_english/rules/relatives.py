@@ -100,13 +100,17 @@ def _convert_place_relative(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.PREPOSITION, lemmas={"pa"})
-def _drop_beneficiary_resumptive(cursor: Cursor) -> Rewrite:
+def _convert_relative_beneficiary(cursor: Cursor) -> Rewrite:
     """ómi ki N ta trabadja pa el sta li -> the man that I work for is here"""
     start = -len(cursor.list_clause_before())
-    is_relative = cursor[start - 1].is_a(Category.RELATIVE) and cursor[start - 2].has(Feature.PERSON)
-    is_resumptive = cursor[1].english == "he" and is_in_class(cursor[-1], "clause_service_verb")
-    if not is_relative or not is_resumptive or not cursor[start].is_a(Category.SUBJECT):
+    is_relative = cursor[start - 1].is_a(Category.RELATIVE) and cursor[start].is_a(Category.SUBJECT)
+    if not is_relative or cursor[1].english != "he":
         return None
+    if not cursor[start - 2].has(Feature.PERSON) or not is_in_class(cursor[-1], "clause_service_verb"):
+        lacks_main_verb = not any(word.is_a(*VERBS) for word in cursor.words_before[:start])
+        is_beneficiary = lacks_main_verb and cursor[2].is_a(Category.COPULA) and cursor[2].lemma != "ser"
+        beneficiary = convert_word(merge_sources(cursor[0], cursor[1]), Category.ADVERB, "for him")
+        return (2, [replace(beneficiary, lemma="")]) if is_beneficiary else None
     return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.ADVERB, "for"), lemma="")]
 
 
@@ -282,7 +286,7 @@ RELATIVE_RULES = (
     _convert_promise_after_command,
     _convert_place_relative,
     _drop_plural_resumptive,
-    _drop_beneficiary_resumptive,
+    _convert_relative_beneficiary,
     _drop_resumptive_object,
     _front_embedded_question_word,
 )
