@@ -1,9 +1,20 @@
-"""Classes of English words that several stages refer to."""
+"""Classes of English words: the tables in word_classes/, and the small sets that several stages share."""
 
 import re
 
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.words import GRAMMAR_DIRECTORY, Word
+from kriolu.tsv import read_directory_rows
 
+
+def _read_classes() -> dict[str, frozenset[str]]:
+    classes: dict[str, frozenset[str]] = {}
+    for row in read_directory_rows(GRAMMAR_DIRECTORY / "word_classes", ("name", "words")):
+        name = row.get_unique("name", classes)
+        classes[name] = frozenset(row.get_list("words"))
+    return classes
+
+
+SEMANTIC_CLASSES = _read_classes()
 DAY_PART = re.compile("morning|afternoon|evening|night|dawn")
 MONTHS = frozenset(
     {"January", "February", "March", "April", "May", "June", "July", "August", "September", "October"}
@@ -23,3 +34,7 @@ CHAINING_VERBS = frozenset(
     {"go", "come", "want", "can", "should", "have to", "try", "start", "begin", "know", "manage", "like"}
     | {"decide", "continue", "prefer", "learn", "help", "let", "leave", "get", "need"}
 )
+
+
+def is_in_class(word: Word, *class_names: str) -> bool:
+    return any(word.english in SEMANTIC_CLASSES[name] for name in class_names)

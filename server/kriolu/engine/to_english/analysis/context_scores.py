@@ -1,7 +1,6 @@
 """The tagger's preferences that depend on particular words rather than on their categories."""
 
-from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import CHAINING_VERBS, DURATION_NOUNS
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS, DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     NOUN_PHRASE_STARTS,

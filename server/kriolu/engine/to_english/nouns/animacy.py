@@ -18,9 +18,8 @@ from kriolu.engine.to_english.nouns.antecedents import (
 )
 from kriolu.engine.to_english.nouns.discourse_cues import is_person_by_context, is_thing_by_context
 from kriolu.engine.to_english.nouns.noun_features import list_pronoun_features
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import PREPOSITIONS, RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import PREPOSITIONS, RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature
 
 # "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.

@@ -8,8 +8,8 @@ from kriolu.engine.to_english.nouns.antecedents import (
     has_third_person_possessive,
     is_person,
 )
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]

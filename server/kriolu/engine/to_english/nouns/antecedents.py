@@ -1,9 +1,8 @@
 """Find the earlier noun phrases that a third-person pronoun may refer to."""
 
 from kriolu.engine.to_english.inflection import is_plural_noun
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
 IMPERSONAL_ADJECTIVES = SEMANTIC_CLASSES["impersonal_adjective"]

@@ -18,8 +18,8 @@ from kriolu.engine.to_english.nouns.required_articles import (
     is_superlative,
     takes_no_article,
 )
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 ARTICLES = ("the", "a", "an")

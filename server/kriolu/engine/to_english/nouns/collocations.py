@@ -5,8 +5,8 @@ from enum import StrEnum, auto
 from typing import NamedTuple
 
 from kriolu.engine.to_english.nouns.noun_features import get_governor
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import Category, Feature, read_grammar_rows
 
 

@@ -9,9 +9,8 @@ from kriolu.engine.to_english.nouns.possessives import RECIPIENT_VERBS
 from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.rules.rewriting import merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".

@@ -4,8 +4,8 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_english.nouns.animacy_cues import is_personal
 from kriolu.engine.to_english.nouns.antecedents import THING_ADJECTIVES, find_subject, is_person, may_be_antecedent
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature
 
 

@@ -1,8 +1,8 @@
 """Recognize a bare noun that names a whole kind in a general statement, where English uses a bare plural or mass."""
 
 from kriolu.engine.to_english.nouns.antecedents import find_subject
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 MIN_PROSE_CHUNK_COUNT = 6

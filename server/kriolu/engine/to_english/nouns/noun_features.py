@@ -5,9 +5,9 @@ from functools import lru_cache
 
 from kriolu.engine.to_english.english_model import UNSEEN_BIGRAM_COUNT, EnglishModel, get_phrase_frequency
 from kriolu.engine.to_english.inflection import CACHE_SIZE, pluralize_noun
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.senses.collocations import CONTENT_CATEGORIES
 from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature
 
 NOUN_CLASSES = (

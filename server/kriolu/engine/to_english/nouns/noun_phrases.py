@@ -14,9 +14,8 @@ from kriolu.engine.to_english.inflection import (
 from kriolu.engine.to_english.nouns.articles import choose_determiner
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES, is_superlative
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.word_classes import BODY_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, SPECIFIERS, VERBS, Category, Feature, Word
 
 MASS_QUANTIFIERS = {

@@ -5,9 +5,8 @@ from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_noun
 from kriolu.engine.to_english.nouns.noun_features import get_plural_advantage, list_noun_features, list_phrase_words
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.word_classes import BODY_NOUNS, is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 GENERIC_GOVERNORS = frozenset(

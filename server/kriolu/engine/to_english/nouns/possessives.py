@@ -2,9 +2,8 @@
 
 from kriolu.engine.to_english.nouns.antecedents import find_subject, get_subject_pronoun, is_animate
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.word_classes import BODY_NOUNS, is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 # The object of these verbs is the subject's own belonging, while that of "buy" or "find" need not be.

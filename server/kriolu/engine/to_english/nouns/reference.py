@@ -17,9 +17,8 @@ from kriolu.engine.to_english.nouns.antecedents import (
 )
 from kriolu.engine.to_english.nouns.possessives import RECIPIENT_VERBS
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import BODY_NOUNS
+from kriolu.engine.to_english.word_classes import BODY_NOUNS, is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
 FEMALE_CUE = re.compile(

@@ -3,9 +3,8 @@
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_in_prose
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import PREPOSITIONS
+from kriolu.engine.to_english.word_classes import PREPOSITIONS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 DETERMINERS = frozenset(

@@ -6,7 +6,7 @@ from enum import StrEnum, auto
 from kriolu.engine.to_english.analysis.readings import Reading
 from kriolu.engine.to_english.analysis.vocabulary import VARIANT_PENALTY, Form
 from kriolu.engine.to_english.phrases.phrase_matching import Match
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     CLAUSE_OPENERS,

@@ -19,7 +19,6 @@ from kriolu.engine.to_english.prepositions.contexts import (
 from kriolu.engine.to_english.prepositions.omitted import list_omitted_prepositions
 from kriolu.engine.to_english.prepositions.pairs import PrepositionPairs, Trigger
 from kriolu.engine.to_english.prepositions.structures import NO_PREPOSITION, choose_by_structure, choose_fixed_use
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
@@ -27,6 +26,7 @@ from kriolu.engine.to_english.word_classes import (
     MONTHS,
     MOTION_VERBS,
     RECURRING_NOUNS,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_grammar_rows
 

@@ -2,8 +2,8 @@
 
 from kriolu.engine.to_english.classifiers import Classifier, Decision
 from kriolu.engine.to_english.prepositions.contexts import get_verb_english, is_human_object, is_place
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, Category
 
 TRANSLATIONS = {

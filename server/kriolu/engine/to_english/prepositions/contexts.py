@@ -2,14 +2,15 @@
 
 from collections.abc import Collection
 
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import (
     HOLIDAYS,
     MONTHS,
     MOTION_VERBS,
     RECURRING_NOUNS,
+    SEMANTIC_CLASSES,
     WEEKDAYS,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature
 

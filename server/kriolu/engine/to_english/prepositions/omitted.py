@@ -11,9 +11,8 @@ from kriolu.engine.to_english.prepositions.contexts import (
     is_counted,
     is_place,
 )
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 NON_DESTINATIONS = frozenset({"rest", "half", "part", "way"})

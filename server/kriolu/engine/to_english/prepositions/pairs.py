@@ -6,9 +6,8 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.prepositions.contexts import get_verb_english, is_amount, is_human_object, is_place
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import MONTHS, WEEKDAYS
+from kriolu.engine.to_english.word_classes import MONTHS, SEMANTIC_CLASSES, WEEKDAYS
 from kriolu.engine.to_english.words import Category, read_grammar_rows
 
 WILDCARD = "*"

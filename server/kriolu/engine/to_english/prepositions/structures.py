@@ -6,13 +6,13 @@ from kriolu.engine.to_english.prepositions.contexts import (
     is_human_object,
     is_place,
 )
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
     HOLIDAYS,
     MONTHS,
     WEEKDAYS,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import Category, Feature, Word
 

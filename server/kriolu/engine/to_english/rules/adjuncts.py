@@ -6,7 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS
 from kriolu.engine.to_english.prepositions.structures import RESCHEDULING_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import OBJECT_PARTS, VERBS, Category, Feature, Word
 
 TRAVEL_VERBS = {"come from": "come", "get off": "go out", "get out of": "go out"}

@@ -5,8 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.prepositions.contexts import DEADLINE_VERBS, DURATIVE_VERBS, PATH_VERBS, starts_with_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import DAY_PART, DURATION_NOUNS
+from kriolu.engine.to_english.word_classes import DAY_PART, DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 OBJECTLESS_FORMS = {"on": "on top", "under": "underneath", "near": "nearby", "in front of": "in front"}

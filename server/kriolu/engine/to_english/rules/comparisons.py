@@ -7,8 +7,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.prepositions.structures import REGION_NOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import DAY_PART
+from kriolu.engine.to_english.word_classes import DAY_PART, is_in_class
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PREDICATE_STARTS,

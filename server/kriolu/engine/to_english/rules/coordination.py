@@ -8,8 +8,7 @@ from kriolu.engine.to_english.rules.adjuncts import ADJUNCT_RULES
 from kriolu.engine.to_english.rules.adpositions import ADPOSITION_RULES
 from kriolu.engine.to_english.rules.governed_prepositions import GOVERNED_PREPOSITION_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,

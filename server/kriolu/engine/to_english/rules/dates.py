@@ -6,7 +6,6 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.prepositions.structures import RESCHEDULING_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
     DURATION_NOUNS,
@@ -14,6 +13,7 @@ from kriolu.engine.to_english.word_classes import (
     MOTION_VERBS,
     PERIOD_NOUNS,
     WEEKDAYS,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import (
     SPECIFIERS,

@@ -9,11 +9,12 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule, merge
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
 )
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
     RECURRING_NOUNS,
+    SEMANTIC_CLASSES,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,

@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 THING_PRONOUNS = {"a": "something", "some": "something", "any": "anything", "all": "everything"}

@@ -9,7 +9,7 @@ from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
     skip_noun_phrase,
 )
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     OBJECT_PARTS,
     Category,

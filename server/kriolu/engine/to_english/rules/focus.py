@@ -10,10 +10,11 @@ from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
     skip_verb_particles,
 )
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import (
     CHAINING_VERBS,
     RECURRING_NOUNS,
+    SEMANTIC_CLASSES,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,

@@ -4,8 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS
+from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, NOUN_PHRASE_STARTS, VERBS, Category, Feature, Word
 
 SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "cost", "cause", "help"}

@@ -8,7 +8,7 @@ from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form, is_same_
 from kriolu.engine.to_english.rules.determiners import DETERMINER_RULES
 from kriolu.engine.to_english.rules.pro_forms import PRO_FORM_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PERSONAL_PRONOUNS,

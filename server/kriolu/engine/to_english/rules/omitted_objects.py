@@ -6,8 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, PREDICATE_STARTS, Category, Feature, Word
 
 TRANSITIVE_VERBS = SEMANTIC_CLASSES["clause_transitive_verb"]

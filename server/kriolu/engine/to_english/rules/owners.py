@@ -8,10 +8,11 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
 )
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
+    SEMANTIC_CLASSES,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import (
     SPECIFIERS,

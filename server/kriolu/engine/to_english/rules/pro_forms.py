@@ -7,7 +7,7 @@ from kriolu.engine.to_english.nouns.animacy_cues import TRANSFER_VERBS
 from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS, get_reflexive_form
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
 
 ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})

@@ -11,10 +11,10 @@ from kriolu.engine.to_english.rules.spans import (
     lacks_subject,
     skip_noun_phrase,
 )
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,

@@ -10,8 +10,7 @@ from kriolu.engine.to_english.rules.measures import CURRENCIES, MEASURE_RULES
 from kriolu.engine.to_english.rules.multiples import MULTIPLE_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.time_offsets import TIME_OFFSET_RULES
-from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,

@@ -10,7 +10,7 @@ from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
     skip_verb_particles,
 )
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PREDICATE_STARTS,

@@ -7,8 +7,7 @@ from kriolu.engine.to_english.analysis.context_scores import PRENOMINAL_ADJECTIV
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.semantic_classes import is_in_class
-from kriolu.engine.to_english.word_classes import CHAINING_VERBS, MOTION_VERBS
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS, MOTION_VERBS, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PREDICATE_STARTS,

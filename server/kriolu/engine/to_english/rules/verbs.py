@@ -9,7 +9,7 @@ from kriolu.engine.to_english.rules.motion_auxiliaries import MOTION_AUXILIARY_R
 from kriolu.engine.to_english.rules.passives import PASSIVE_RULES
 from kriolu.engine.to_english.rules.perfects import PERFECT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,

@@ -5,9 +5,8 @@ from collections.abc import Sequence
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.senses.relations import find_fronted_object
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     OBJECT_PARTS,

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.semantic_classes import is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import NOMINALS, PERSONAL_PRONOUNS, SPECIFIERS, VERBS, Category, Feature, Word
 
 NOUN_PREFIXES = (*SPECIFIERS, Category.ADJECTIVE, Category.DEGREE)

@@ -7,10 +7,10 @@ from dataclasses import dataclass, replace
 from kriolu.engine.to_english.analysis.normalization import restore_verb_vowel
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import convert_word, merge_sources
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.senses.context import WordContext
 from kriolu.engine.to_english.senses.frames import Frame
 from kriolu.engine.to_english.senses.relations import Relation
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word, read_grammar_rows
 from kriolu.text import fold_text
 from kriolu.tsv import Row

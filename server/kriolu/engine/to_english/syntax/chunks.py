@@ -7,7 +7,7 @@ from itertools import pairwise
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     NOMINALS,

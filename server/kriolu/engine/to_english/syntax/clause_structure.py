@@ -4,10 +4,9 @@ from dataclasses import dataclass, field
 from enum import Enum, auto
 
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.verbs.complements import VerbForm
-from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 UNACCUSATIVE_VERBS = frozenset({"be left", "be missing", "happen", "appear", "exist", "remain", "occur"})

@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind, is_bare_verb
 from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import BOUNDARY, Category, Feature, Word
 
 CLAUSE_STARTS = (Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR, Category.PHRASE)

@@ -1,7 +1,7 @@
 """Clause predicates that the tense, future and past cues share."""
 
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import Feature
 
 # The bare forms of these are present tense even where the lexicon does not mark them as stative.

@@ -2,9 +2,8 @@
 
 from enum import Enum, auto
 
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS
+from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit", "stand", "bear"}

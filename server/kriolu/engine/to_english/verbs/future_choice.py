@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.clause_tests import is_state
 from kriolu.engine.to_english.verbs.future_cues import (
@@ -14,6 +13,7 @@ from kriolu.engine.to_english.verbs.future_cues import (
 )
 from kriolu.engine.to_english.verbs.habit_cues import is_habit, is_present_attitude
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 

@@ -3,12 +3,11 @@
 from collections.abc import Sequence
 from itertools import pairwise
 
-from kriolu.engine.to_english.semantic_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.verbs.clause_tests import PRESENT_VERBS, is_indirect_question, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
-from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS
+from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 # With "ta" and no time adverb, these verbs describe a single future event rather than a habit.

@@ -2,12 +2,12 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
 
 BELIEF_VERBS = ("pensa", "finji", "sunha", "imajina")

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.verbs.clause_tests import PRESENT_VERBS, STATE_VERBS, is_indirect_question, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
@@ -40,6 +39,7 @@ from kriolu.engine.to_english.verbs.time_cues import (
     has_time_cue,
     list_clause_words,
 )
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
 CURRENT_PERIODS = frozenset({"all day", "all week", "all morning", "all afternoon"})

@@ -6,7 +6,6 @@ from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, WordStatus
 from kriolu.engine.to_english.inflection import inflect_verb
-from kriolu.engine.to_english.semantic_classes import is_in_class
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind, is_possession_verb
 from kriolu.engine.to_english.verbs.clause_tests import is_state
@@ -22,6 +21,7 @@ from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
 from kriolu.engine.to_english.verbs.particles import CAUSED_STATES, adjust_object_preposition, move_particle
 from kriolu.engine.to_english.verbs.tense import choose_tense
 from kriolu.engine.to_english.verbs.time_cues import list_clause_words
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
