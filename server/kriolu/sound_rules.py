@@ -6,7 +6,7 @@ from functools import lru_cache
 from kriolu.contracts import Dialect
 from kriolu.text import WORD
 
-CACHE_SIZE = 4096
+CACHE_SIZE = 1024
 VOWELS = "aeiouáéíóúâêôã"
 CONSONANT = "[bdfgjklmnprstvxzh]"
 ACCENTED_VOWEL = re.compile("[áéíóúâêôã]")

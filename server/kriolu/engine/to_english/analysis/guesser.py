@@ -9,6 +9,7 @@ from kriolu.engine.cognates import EnglishCognateIndex
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.analysis.morphology import list_stems
 from kriolu.engine.to_english.words import Category, Word
+from kriolu.hashed_table import HashedTable
 from kriolu.text import fold_text
 from kriolu.word_frequencies import load_word_frequencies
 
@@ -30,11 +31,11 @@ CATEGORIES_BY_UPOS = {
 class CognateGuesser:
     def __init__(self) -> None:
         words = [word for word in load_word_frequencies().common_words if word.isascii() and word.isalpha()]
-        self._english_words = frozenset(words)
+        self._english_words = HashedTable((word, 1) for word in words)
         self._index = EnglishCognateIndex([word for word in words if len(word) > MAX_ABBREVIATION_LENGTH])
 
     def is_english_word(self, form: str) -> bool:
-        return form in self._english_words
+        return bool(self._english_words.get_value(form))
 
     def guess_words(self, form: str) -> list[Word]:
         """Return the readings that the cognate rules give, or else `form` itself when it is an English word or name."""
