@@ -31,6 +31,7 @@ class Hypothesis:
 
 class BuiltInTranscriptCorrector:
     def __init__(self) -> None:
+        # First, so that the vocabulary reuses the memory in which the bigrams are counted.
         self._language_model = BigramModel(_mark_clitics(pair.kriolu) for pair in load_sentence_pairs())
         self._candidate_finder = CandidateFinder(Vocabulary(load_lexicon(), load_sentence_pairs()))
 
