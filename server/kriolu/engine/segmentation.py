@@ -90,7 +90,7 @@ def find_protected_spans(text: str) -> list[str]:
 
 def _scan_tokens(text: str) -> Iterator[tuple[str, Token]]:
     for match in TOKEN_PATTERN.finditer(INVISIBLE_CHARACTERS.sub("", text)):
-        kind = next(kind for kind in TokenKind if match[kind.value])
+        kind = TokenKind(str(match.lastgroup))
         token_text = match[kind.value]
         if kind is TokenKind.WORD and len(token_text) > MAX_WORD_LENGTH:
             kind = TokenKind.PROTECTED
