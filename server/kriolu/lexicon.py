@@ -11,7 +11,7 @@ from pathlib import Path
 
 from kriolu.contracts import Dialect
 from kriolu.sound_rules import derive_form
-from kriolu.text import fold_text
+from kriolu.text import OBJECT_CLITICS, fold_text
 from kriolu.tsv import DATA_DIRECTORY, Row, read_directory_rows
 
 LEXICON_COLUMNS = (
@@ -29,7 +29,7 @@ LEXICON_COLUMNS = (
     "attested",
 )
 # A word of a multi-word form, other than a slot name or a hyphenated object pronoun.
-PHRASE_WORD = re.compile(r"(?<![\w{])(?!(?<=-)(?:m|bu|u|l|nu|s|nhos)\b)[^\W\d_]+")
+PHRASE_WORD = re.compile(rf"(?<![\w{{])(?!(?<=-)(?:{OBJECT_CLITICS})\b)[^\W\d_]+")
 
 
 class PartOfSpeech(StrEnum):

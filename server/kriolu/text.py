@@ -5,6 +5,8 @@ import unicodedata
 
 COMBINING_MARKS = re.compile("[\u0300-\u036f]")
 WORD = re.compile(r"[^\W\d_]+")
+# The object pronouns that a hyphen joins to a verb, in any dialect, as alternatives of a regular expression.
+OBJECT_CLITICS = "m|n|bu|u|b|l|nu|nos|nhos|s"
 APOSTROPHES = str.maketrans("’‘ʼ`´", "'''''")
 
 

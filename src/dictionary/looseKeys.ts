@@ -12,7 +12,7 @@ const SUFFIX_RULES: Record<Language, Substitution[]> = {
     [/(n't|'s|'m|'re|'ve|'ll|'d)$/, ''],
   ],
   kea: [
-    [/[-'](m|bu|u|b|l|nu|n|s|nhos)$/, ''], // object pronoun
+    [/[-'](m|bu|u|b|l|nu|nos|n|s|nhos)$/, ''], // object pronoun
     [/(ba|du|da)$/, ''], // past and passive
     [/s$/, ''], // plural
     [/is$/, ''],

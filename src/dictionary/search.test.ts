@@ -50,6 +50,7 @@ describe('search', () => {
     ['obrigado', 'obrigadu'],
     ['dinheiro', 'dinheru'],
     ['djuda-m', 'djuda'],
+    ['djudá-nos', 'djuda'],
     ['kumeba', 'kume'],
     ['kazas', 'kaza'],
   ])('finds the Kriolu spelling or inflection %s as %s', (query, expectedForm) => {

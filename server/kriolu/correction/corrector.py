@@ -12,11 +12,11 @@ from kriolu.engine.segmentation import Token, TokenKind, split_sentences
 from kriolu.lexicon import load_lexicon
 from kriolu.ngrams import SENTENCE_BOUNDARY, BigramModel, split_words
 from kriolu.sentence_pairs import load_sentence_pairs
-from kriolu.text import WORD
+from kriolu.text import OBJECT_CLITICS, WORD
 
 ALUPEC_SPELLING = re.compile(r"k|tx|dj|\bN\b")
 PORTUGUESE_SPELLING = re.compile(r"[cçqõ]|ss|rr|ão|[aeiou]m\b|m[pb]|\bh")
-CLITIC = re.compile(r"-(m|bu|l|nu|s)\b")
+CLITIC = re.compile(rf"-({OBJECT_CLITICS})\b")
 MAX_MERGED_WORDS = 2
 MAX_CORRECTION_WORDS = 6
 # Lower than the cost of any other reading, so that a user's fix always wins.

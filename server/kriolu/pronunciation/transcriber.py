@@ -10,9 +10,10 @@ from kriolu.pronunciation.exceptions import LexiconItem
 from kriolu.pronunciation.numbers import spell_number
 from kriolu.pronunciation.spelling_rules import convert_to_ipa
 from kriolu.sound_rules import derive_form
+from kriolu.text import OBJECT_CLITICS
 
 UNSTRESSED_WORD = re.compile("bu|da|de|di|dja|ja|ka|ki|ku|ma|na|nha|nhu|no|nu|pa|sa|se|si|ta|te|y")
-VERB_WITH_CLITIC = re.compile(r"(?P<verb>\w+)-(?P<clitic>m|bu|u|b|l|nu|n|s)")
+VERB_WITH_CLITIC = re.compile(rf"(?P<verb>\w+)-(?P<clitic>{OBJECT_CLITICS})")
 
 
 class Transcriber:

@@ -44,12 +44,14 @@ def list_spoken_words(script):
         ("kurason", Dialect.SANTIAGO, "kuɾɐˈso\u0303"),
         ("abril", Dialect.SANTIAGO, "ɐˈbɾil"),
         ("txoma-bu", Dialect.SANTIAGO, "tʃoˈmabu"),
+        ("txoma-nhos", Dialect.SANTIAGO, "tʃoˈmaɲos"),
         ("djuda-m", Dialect.SANTIAGO, "dʒuˈdɐ\u0303"),
         ("N ka kre", Dialect.SANTIAGO, "n\u0329 kɐ ˈkɾe"),
         ("kabelu", Dialect.FOGO, "kɒˈbelu"),
         ("kunpra", Dialect.FOGO, "ku\u0303ˈpɾa"),
         ("fésta", Dialect.BARLAVENTO, "ˈfɛʃtɐ"),
         ("amdjer", Dialect.BARLAVENTO, "ɐmˈdʒeɾ"),
+        ("levá-nos", Dialect.BARLAVENTO, "leˈvanoʃ"),
     ],
 )
 def test_form_is_transcribed_for_its_dialect(transcriber, form, dialect, expected_ipa):
