@@ -5,9 +5,10 @@ from collections.abc import Sequence
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.senses.relations import find_fronted_object
+from kriolu.engine.to_english.senses.relations import find_fronted_object, skip_backward
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
+    NOMINALS,
     NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
     PERSONAL_PRONOUNS,
@@ -26,6 +27,7 @@ CLAUSE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION, C
 FINITE_COPULAS = frozenset({"é", "e", "éra", "era", "foi", "staba"})
 PREVERBAL_PARTICLES = (Category.MARKER, Category.NEGATION, Category.RELATIVE)
 OBJECT_QUESTIONS = frozenset({"what", "who", "how much"})
+TEMPORAL_SUBORDINATORS = frozenset({"when", "after", "as soon as", "before", "since"})
 ADJECTIVE_HEADS = (Category.NOUN, Category.SUBJECT, Category.TONIC)
 
 
@@ -54,6 +56,8 @@ class Frame(StrEnum):
     NEGATED = auto()
     COMMAND = auto()
     MARKED = auto()  # "ta" or another marker precedes the verb.
+    TEMPORAL = auto()  # The unmarked verb follows "kantu" or "dipos ki" and its subject.
+    CONDITIONAL = auto()  # The unmarked verb follows "si" and its subject.
     COMPARED = auto()  # The verb ends a comparison, as in "más di ki N spera".
     LOCATION = auto()  # "na" or an adverb of place follows, after any object.
     DESTINATION = auto()  # "pa" follows, after any object.
@@ -152,7 +156,10 @@ def _test_clause_frames(cursor: Cursor) -> dict[Frame, bool]:
     is_clause_initial = all(word.is_a(Category.ADVERB) for word in before) and not cursor[-1].is_a(Category.RELATIVE)
     complement = cursor[cursor.skip(1, *SPECIFIERS, Category.OBJECT, Category.ADVERB, Category.DEGREE)]
     has_clitic = cursor[1].is_a(Category.OBJECT)
+    opener = cursor[skip_backward(cursor, -1, *NOMINALS, *SPECIFIERS)]
     return {
+        Frame.TEMPORAL: opener.is_a(Category.SUBORDINATOR) and opener.english in TEMPORAL_SUBORDINATORS,
+        Frame.CONDITIONAL: opener.has(Feature.CONDITIONAL),
         Frame.RESULTATIVE: has_clitic and complement.is_a(Category.ADJECTIVE) and not cursor[2].is_a(*SPECIFIERS),
         Frame.OBSERVED: object_end > 1 and link.is_a(Category.MARKER),
         Frame.DITRANSITIVE: has_clitic and complement.is_a(Category.NOUN) and not is_in_class(complement, "duration"),

@@ -15,6 +15,7 @@ AUXILIARY_VERBS = frozenset(
 MODAL_VERBS = frozenset({"pode", "kre", "konsigi", "debe"})
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
 ACTIVE_THINGS = ("vehicle", "machine", "supply")
+REFERENT_CLASSES = ("machine", "light", "clothing", "food", "drink", "document", "computing", "belonging", "furniture")
 OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME, Category.QUESTION)
 
 
@@ -38,13 +39,15 @@ def list_related_words(cursor: Cursor, relation: Relation) -> list[Word]:
 
 def find_fronted_object(cursor: Cursor) -> Word | None:
     """bolu ki bu faze -> bolu; ki ropa bu kre bisti -> ropa"""
-    offset = _skip_backward(cursor, -2 if cursor[-1].lemma in MODAL_VERBS else -1, Category.MARKER, Category.NEGATION)
+    offset = skip_backward(cursor, -2 if cursor[-1].lemma in MODAL_VERBS else -1, Category.MARKER, Category.NEGATION)
     if not (cursor[offset].is_a(Category.SUBJECT) or cursor[offset].has(Feature.PERSON)):
         return None
-    offset = _skip_backward(cursor, offset - 1, Category.POSSESSIVE) + 1
-    antecedent_offset = _skip_backward(cursor, offset - 1, Category.RELATIVE)
+    offset = skip_backward(cursor, offset - 1, Category.POSSESSIVE, Category.MARKER, Category.ADVERB) + 1
+    antecedent_offset = skip_backward(cursor, offset - 1, Category.RELATIVE)
     antecedent = cursor[antecedent_offset]
     is_fronted = antecedent_offset < offset - 1 or cursor[antecedent_offset - 1].is_a(Category.QUESTION)
+    if antecedent.is_a(Category.ADJECTIVE):
+        antecedent = cursor[antecedent_offset - 1]
     return antecedent if is_fronted and antecedent.is_a(Category.NOUN, Category.PRONOUN) else None
 
 
@@ -58,8 +61,16 @@ def _list_objects(cursor: Cursor) -> list[Word]:
     is_time_adjunct = head.has(Feature.TIME) or (has_clitic and is_in_class(head, "duration"))
     if head.is_a(*OBJECTS) and not is_time_adjunct:
         return [head]
-    fronted_object = find_fronted_object(cursor)
-    return [fronted_object] if fronted_object else [cursor[1]] if has_clitic else []
+    if fronted_object := find_fronted_object(cursor):
+        return [fronted_object]
+    return [cursor[1], *_list_referents(cursor, cursor[1])] if has_clitic else []
+
+
+def _list_referents(cursor: Cursor, pronoun: Word) -> list[Word]:
+    """Of "es mala é lebi, N pode karega-l", the object pronoun refers to "mala"."""
+    if pronoun.has(Feature.FIRST, Feature.SECOND):
+        return []
+    return [word for word in _list_antecedents(cursor) if is_in_class(word, *REFERENT_CLASSES)][:1]
 
 
 def _list_antecedents(cursor: Cursor) -> list[Word]:
@@ -72,9 +83,9 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     """Of "présu di arôs subi", the subject is the first noun, as it is of "bolu ki bu faze dja kaba"."""
     if cursor[0].is_a(Category.ADJECTIVE) and cursor[1].is_a(Category.NOUN):
         return [cursor[1]]
-    offset = _skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
+    offset = skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
     if cursor[offset].is_a(Category.PARTICIPLE) and not cursor[offset + 1].is_a(Category.ADJECTIVE):
-        offset = _skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES, Category.RELATIVE)
+        offset = skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES, Category.RELATIVE)
     if cursor[offset].is_a(Category.OBJECT) and cursor[offset - 1].is_a(Category.VERB) and offset < -1:
         antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset - 1))
         if antecedent:
@@ -82,7 +93,7 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     if cursor[offset].lemma == "di" and cursor[offset - 1].lemma in AUXILIARY_VERBS:
         offset -= 1
     if cursor[offset].is_a(*VERBS) and cursor[offset].lemma.removesuffix(" di {verb}") in AUXILIARY_VERBS:
-        offset = _skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES)
+        offset = skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES)
     elif cursor[offset].is_a(Category.VERB):
         antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset))
         return [antecedent] if antecedent else []
@@ -90,8 +101,8 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
         return []
     if cursor[offset].is_a(Category.SUBJECT) and cursor[offset].english == "he":
         return [cursor[offset], *(word for word in _list_antecedents(cursor) if is_in_class(word, *ACTIVE_THINGS))]
-    link_offset = _skip_backward(cursor, offset - 1, *SPECIFIERS)
-    starts_clause = cursor[_skip_backward(cursor, link_offset - 2, *SPECIFIERS)].is_a(Category.BOUNDARY)
+    link_offset = skip_backward(cursor, offset - 1, *SPECIFIERS)
+    starts_clause = cursor[skip_backward(cursor, link_offset - 2, *SPECIFIERS)].is_a(Category.BOUNDARY)
     links = ("di", "na") if starts_clause else ("di",)
     has_head = cursor[link_offset].lemma in links and cursor[link_offset - 1].is_a(Category.NOUN)
     return [cursor[link_offset - 1] if has_head and not cursor[offset].is_a(*PERSONAL_PRONOUNS) else cursor[offset]]
@@ -103,7 +114,7 @@ def _list_intransitive_subjects(cursor: Cursor) -> list[Word]:
 
 
 def _list_governors(cursor: Cursor) -> list[Word]:
-    governor = cursor[_skip_backward(cursor, -1, *NOUN_PREFIXES, Category.OBJECT, Category.PREPOSITION)]
+    governor = cursor[skip_backward(cursor, -1, *NOUN_PREFIXES, Category.OBJECT, Category.PREPOSITION)]
     return [governor] if governor.is_a(*VERBS, Category.NOUN) else []
 
 
@@ -125,7 +136,7 @@ def _list_predicates(cursor: Cursor) -> list[Word]:
     return [verb] if verb.is_a(*VERBS) else []
 
 
-def _skip_backward(cursor: Cursor, offset: int, *categories: Category) -> int:
+def skip_backward(cursor: Cursor, offset: int, *categories: Category) -> int:
     while cursor[offset].is_a(*categories):
         offset -= 1
     return offset
