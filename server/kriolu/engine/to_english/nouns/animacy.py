@@ -73,8 +73,12 @@ def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
         antecedents = [topic]
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
         antecedents = [other for other in antecedents if other is not find_clause_subject(pronoun)]
-        antecedents.sort(key=lambda other: not other.is_a(Category.OBJECT))
+        antecedents.sort(key=lambda other: not (other.is_a(Category.OBJECT) or _is_new_person(other)))
     return antecedents
+
+
+def _is_new_person(chunk: Chunk) -> bool:
+    return chunk.has(Feature.INDEFINITE) and is_person(chunk) and not chunk.is_subject
 
 
 def _has_hidden_thing(pronoun: Chunk) -> bool:

@@ -16,9 +16,6 @@ TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 # With a thing as subject, these mean "turn on", "move" and "work".
 MACHINE_VERB_LEMMAS = frozenset({"liga", "anda", "trabadja"})
 CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
-HUMAN_ACTIONS = frozenset(
-    {"go to bed", "run away", "cry", "laugh", "think", "pay", "pay for", "forget", "get angry", "be born"}
-)
 
 
 def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
@@ -56,6 +53,7 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         if pronoun.before.head.lemma.endswith("buska") and _is_owned_thing(find_subject(pronoun)):
             return True
         takes_person = is_in_class(pronoun.before.head, "person_object_verb", "interaction_verb")
+        takes_person &= not (pronoun.before.head.english in ("know", "visit") and _are_places(antecedents))
         is_direct_object = pronoun.before.is_a(*VERBS) and not pronoun.after.is_nominal
         return _is_thing_object(pronoun) or (has_thing_topic and is_direct_object and not takes_person)
     verb = pronoun.after
@@ -76,6 +74,10 @@ def is_personal(verb: Chunk) -> bool:
     return is_in_class(predicate.head, "person_only_verb", "person_adjective") or predicate.head.has(Feature.PERSON)
 
 
+def _are_places(antecedents: Sequence[Chunk]) -> bool:
+    return any(is_in_class(other.head, "venue", "territory") for other in antecedents)
+
+
 def _is_owned_thing(subject: Chunk | None) -> bool:
     """pasaporti di mininu sta prontu, ba buska-l -> the antecedent is the passport, not its owner"""
     return subject is not None and subject.possessor is not None and not is_person(subject)
@@ -93,6 +95,11 @@ def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """vistu negadu y el sta dizanimadu -> he is discouraged, although the antecedent is a thing"""
     if any(is_in_class(other.head, "animal_noun", "machine", "vehicle") for other in antecedents):
         return False
+    is_patient = verb.head.english in ("have", "be", "get", "catch") and any(
+        is_in_class(other.head, "illness") for other in (verb.after, verb.after.after)
+    )
+    if is_patient or verb.next.head.english == "at home":
+        return True
     if verb.is_a(Category.COPULA):
         return is_in_class(verb.after.head, "person_adjective") and verb.after.head.english not in (
             "better",
@@ -100,7 +107,18 @@ def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
             "busy",
         )
     is_recovering = verb.head.english == "walk" and any(other.head.english in CARE_EVENTS for other in antecedents)
-    return is_recovering or verb.head.english in HUMAN_ACTIONS
+    is_death = verb.head.english == "die" and not any(is_in_class(other.head, "crop", "light") for other in antecedents)
+    is_death &= not any(other.head.english in ("battery", "fish") for other in antecedents)
+    has_owner = any(map(has_third_person_possessive, antecedents))
+    is_in_need = verb.head.english in ("need", "want") and (
+        verb.previous.previous.is_a(Category.RELATIVE)
+        or (has_owner and verb.after.head.english in ("another", "other"))
+    )
+    is_activity = f"{verb.head.english} {verb.next.head.english}" in SEMANTIC_CLASSES["human_action"]
+    is_activity |= verb.head.english == "go" and verb.next.next.head.english in ("school", "work", "bed")
+    is_paying_well = verb.head.english == "pay" and verb.next.head.english in ("well", "badly", "little", "better")
+    is_action = is_in_class(verb.head, "human_action") and not is_paying_well
+    return is_recovering or is_death or is_in_need or is_activity or is_action
 
 
 def _is_stored(verb: Chunk) -> bool:

@@ -103,7 +103,8 @@ def find_subject(chunk: Chunk) -> Chunk | None:
 def find_clause_subject(chunk: Chunk) -> Chunk | None:
     """Return the nearest earlier subject, or None when a comma and a command separate it from `chunk`."""
     for other in chunk.iterate_backward():
-        if other.is_subject:
+        is_controller = other.before.head.english in ("tell", "ask") and other.is_a(*PERSONAL_PRONOUNS)
+        if other.is_subject or (is_controller and other.next is not chunk):
             return other
         if other.is_a(Category.VERB) and other.previous.head.english == ",":
             break

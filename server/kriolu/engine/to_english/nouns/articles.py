@@ -115,7 +115,7 @@ def _may_be_bare(chunk: Chunk, rule_label: str) -> bool:
     noun, governor = chunk.head.english, get_governor(chunk)
     if chunk.is_plural or chunk.head.has(Feature.MASS) or is_in_class(chunk.head, "never_counted"):
         return True
-    if is_in_class(chunk.head, "institution") and len(chunk.words) == 1:
+    if is_in_class(chunk.head, "institution") and len(chunk.words) == 1 and not chunk.modifiers:
         return True
     is_classifying = governor.head.english == "of" and governor.before.head.english in CLASSIFYING_NOUNS
     if is_classifying or governor.head.english in ("per", "by"):

@@ -1,6 +1,7 @@
 """Look up the number and article that English gives a bare noun after a verb or preposition: "watch videos"."""
 
 from collections import defaultdict
+from collections.abc import Iterable
 from enum import StrEnum, auto
 from typing import NamedTuple
 
@@ -22,6 +23,7 @@ class Condition(StrEnum):
     ALWAYS = auto()
     NEGATED = auto()
     GENERIC = auto()  # The governor is an imperfective verb or an infinitive.
+    OWNED = auto()  # The noun has a possessive. The other conditions require a bare noun.
 
 
 class Collocation(NamedTuple):
@@ -30,14 +32,18 @@ class Collocation(NamedTuple):
     form: NounForm
 
 
+def expand_classes(items: Iterable[str]) -> frozenset[str]:
+    """Replace each item that starts with "@" by the words of that class."""
+    return frozenset().union(*(SEMANTIC_CLASSES[item[1:]] if item.startswith("@") else {item} for item in items))
+
+
 def _read_collocations() -> dict[str, list[Collocation]]:
-    """Index the rows by governor. An item of `nouns` that starts with "@" names a word class."""
+    """Index the rows by governor."""
     collocations: dict[str, list[Collocation]] = defaultdict(list)
     for row in read_grammar_rows("noun_collocations.tsv", ("governors", "nouns", "condition", "form")):
-        groups = (SEMANTIC_CLASSES[item[1:]] if item.startswith("@") else {item} for item in row.get_list("nouns"))
-        nouns = frozenset(noun for group in groups for noun in group)
+        nouns = expand_classes(row.get_list("nouns"))
         collocation = Collocation(nouns, Condition(row.get_required("condition")), NounForm(row.get_required("form")))
-        for governor in row.get_list("governors"):
+        for governor in expand_classes(row.get_list("governors")):
             collocations[governor].append(collocation)
     return dict(collocations)
 
@@ -46,9 +52,10 @@ COLLOCATIONS = _read_collocations()
 
 
 def find_noun_form(chunk: Chunk) -> NounForm | None:
-    """Return the form of the first matching row, or None when `chunk` has a specifier, modifier or complement."""
-    is_simple = len(chunk.words) == 1 and not (chunk.possessor or chunk.modifiers or chunk.is_subject)
-    if not is_simple or chunk.has_complement:
+    """Return the form of the first matching row, or None when `chunk` has a determiner, adjective or complement."""
+    is_owned = len(chunk.words) == 2 and chunk.words[0].is_a(Category.POSSESSIVE)
+    is_simple = (len(chunk.words) == 1 or is_owned) and not (chunk.possessor or chunk.is_subject)
+    if not is_simple or (chunk.has_complement and not is_owned):
         return None
     governor = get_governor(chunk)
     if governor.is_a(Category.PREPOSITION) and (governor.is_hidden or not governor.head.english):
@@ -64,7 +71,8 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
     if verb == "send" and chunk.before.is_a(Category.OBJECT):
         return None
     for nouns, condition, form in COLLOCATIONS.get(verb, ()):
-        if chunk.head.english in nouns and _meets_condition(governor, condition):
+        is_listed = chunk.head.english in nouns and is_owned == (condition is Condition.OWNED)
+        if is_listed and _meets_condition(governor, condition):
             return form
     return None
 

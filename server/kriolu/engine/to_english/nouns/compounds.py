@@ -19,6 +19,7 @@ MIN_COMPOUND_ASSOCIATION = 2.0
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
 NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
+SPATIAL_PARTS = frozenset({"back", "front", "bottom", "middle"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {independent: subject for subject, independent in POSSESSIVE_PRONOUNS.items()}
 
@@ -175,7 +176,8 @@ def _is_classifying_modifier(noun: Chunk, complement: Chunk) -> bool:
 def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
     head, modifier = noun.head.english, complement.head.english
     is_ranked_in_period = noun.words[0].english in RANKING_ADJECTIVES and modifier in DURATION_NOUNS
-    if len(complement.words) > 1 or complement.possessor or is_ranked_in_period:
+    keeps_preposition = head in SPATIAL_PARTS or (head == "allergy" and complement.next.head.english == "and")
+    if len(complement.words) > 1 or complement.possessor or is_ranked_in_period or keeps_preposition:
         return False
     is_role = is_in_class(complement.head, "role_modifier") and not noun.head.has(Feature.PERSON)
     is_role &= not complement.is_plural and not is_in_class(noun.head, "relational")

@@ -18,6 +18,10 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
             return True
         return pronoun.previous.is_a(Category.RELATIVE) and pronoun.after.head.english in ("do", "make")
     subject = find_subject(pronoun)
+    if not antecedents and is_personal(_find_next_predicate(pronoun)):
+        return True
+    if not antecedents and pronoun.previous.head.lemma == "ku" and pronoun.previous.previous.head.english == "stay":
+        return find_subject(pronoun) is not None
     if pronoun.previous.head.english == "than":
         return subject is not None and (is_person(subject) or subject.head.english in ("nobody", "no one"))
     if pronoun.previous.head.lemma == "pa" and is_in_class(pronoun.previous.previous.head, "preparation_verb"):
@@ -42,11 +46,14 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         is_replaced &= not any(is_in_class(other.head, "minor") for other in antecedents)
         return (
             is_packed
+            or (not antecedents and _is_thing_predicate(_find_next_predicate(pronoun)))
             or is_replaced
             or (is_returned and _was_transferred(pronoun, antecedents))
             or _is_cleaned_food(pronoun)
         )
     verb = pronoun.after
+    if _is_predicate_of_earlier_thing(pronoun):
+        return True
     if is_personal(verb):
         return False
     is_artifact = verb.is_a(Category.COPULA) and is_in_class(
@@ -59,6 +66,43 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if any(map(is_person, antecedents)):
         return False
     return _explains_prohibition(pronoun) or (verb.is_a(Category.COPULA) and _has_thing_predicate(pronoun, antecedents))
+
+
+def _find_next_predicate(pronoun: Chunk) -> Chunk:
+    """dexa-l, el sta kansadu -> "sta", whose subject has the same referent. Return `pronoun` when there is none."""
+    subject = find_subject(pronoun)
+    next_subject = next((other for other in pronoun.iterate_forward() if other.is_subject or _is_noun(other)), pronoun)
+    is_coreferent = next_subject.is_subject and next_subject.head.english == "he"
+    is_coreferent &= subject is None or subject.has(Feature.FIRST, Feature.SECOND)
+    return next_subject.after if is_coreferent else pronoun
+
+
+def _is_thing_predicate(verb: Chunk) -> bool:
+    if verb.is_a(Category.COPULA):
+        return is_in_class(verb.after.head, "thing_state") or verb.after.head.english in (
+            "expensive",
+            "cheap",
+            "broken",
+        )
+    return is_in_class(verb.head, "inanimate_subject_verb", "thing_event_verb") and not verb.after.is_nominal
+
+
+def _is_predicate_of_earlier_thing(pronoun: Chunk) -> bool:
+    """bai banku antis di el fitxa -> before it closes; un karta ... kuzê ki el ta fla -> what it says"""
+    verb = pronoun.after
+    has_object = verb.after.is_nominal
+    if verb.head.english in ("open", "close") and not has_object:
+        class_names = ["venue", "business"]
+    elif verb.head.english in ("say", "mean") and verb.has(Feature.IMPERFECTIVE):
+        class_names = ["content_holder", "document"]
+    elif verb.head.english == "pay" and verb.next.head.english in ("well", "badly", "little", "better"):
+        class_names = ["task"]
+    elif verb.has(Feature.PASSIVE) or verb.after.is_a(Category.PARTICIPLE):
+        class_names = ["food", "drink", "fruit"]
+    else:
+        return False
+    nouns = [other for other in pronoun.iterate_backward() if other.is_a(Category.NOUN, Category.NAME)]
+    return not any(map(is_person, nouns)) and any(is_in_class(noun.head, *class_names) for noun in nouns)
 
 
 def _is_noun(chunk: Chunk) -> bool:

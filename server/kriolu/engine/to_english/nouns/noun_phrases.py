@@ -204,7 +204,7 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
         return PLURAL_QUANTIFIERS.get(english, "a lot of" if english == "many" else english)
     if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (chunk.head.english == "fish" and english == "many"):
         return MASS_QUANTIFIERS.get(english, english)
-    if english in ("any", "some") and _is_indefinite_singular(word, chunk):
+    if english in ("any", "some") and not is_in_class(chunk.head, "dish") and _is_indefinite_singular(word, chunk):
         return "a"
     return PLURAL_QUANTIFIERS.get(english, english) if chunk.is_plural and not chunk.has(Feature.SCALE) else english
 

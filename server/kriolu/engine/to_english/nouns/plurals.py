@@ -15,7 +15,8 @@ GENERIC_GOVERNORS = frozenset(
 PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
 GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
 DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport", "ID card", "backpack"})
-TRADE_VERBS = frozenset({"fix", "repair", "sell", "rent", "make", "build", "paint", "sew"})
+TRADE_VERBS = frozenset({"fix", "repair", "sell", "rent", "make", "build", "paint", "sew", "clean"})
+SKILL_GOVERNORS = frozenset({"learn", "know how", "teach", "job", "work"})
 PARTITIVES = frozenset({"which", "one", "none", "each one"})
 SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
 QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "any more", "how much"})
@@ -47,7 +48,7 @@ def mark_number(chunk: Chunk) -> None:
         return
     if head.has(Feature.MASS, Feature.PLURAL, Feature.BARE, Feature.CAPITALIZED):
         return
-    if _is_described_pair(chunk):
+    if _is_described_pair(chunk) or _is_existential_subset(chunk):
         chunk.head = head.add_features(Feature.PLURAL, Feature.BARE)
         return
     advantage = get_plural_advantage(head.english)
@@ -66,7 +67,7 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
     is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
     is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
-    if _is_distributed(chunk) or (not is_explicit and _is_generic_plural(chunk)):
+    if _is_distributed(chunk) or _is_partitive_whole(chunk) or (not is_explicit and _is_generic_plural(chunk)):
         return "plural"
     if _is_single_predicate(chunk):
         return "singular"
@@ -92,6 +93,21 @@ def _find_generic_form(chunk: Chunk) -> NounForm | None:
     return NounForm.PLURAL if is_counted else NounForm.MASS
 
 
+def _is_partitive_whole(chunk: Chunk) -> bool:
+    """un di nha kamiza -> one of my shirts"""
+    part = chunk.previous.previous
+    is_part = part.head.english in PARTITIVES or (part.head.english == "a" and not part.is_a(Category.NOUN))
+    is_owned = chunk.words[0].is_a(Category.POSSESSIVE) and not is_in_class(chunk.head, "undivided_noun")
+    return chunk.previous.head.lemma == "di" and is_part and is_owned
+
+
+def _is_existential_subset(chunk: Chunk) -> bool:
+    """ten dia ki N ka ta kume -> there are days that I don't eat"""
+    is_introduced = chunk.previous.head.lemma == "ten" and not chunk.previous.previous.is_a(Category.SUBJECT)
+    is_subset = chunk.head.english in ("day", "night", "moment", "week", "month", "year", "thing")
+    return is_introduced and is_subset and len(chunk.words) == 1 and chunk.next.head.lemma == "ki"
+
+
 def _is_described_pair(chunk: Chunk) -> bool:
     """entra ku pé suju -> come in with dirty feet"""
     is_described = chunk.is_bare and chunk.words[-1].english in SURFACE_ADJECTIVES
@@ -113,7 +129,9 @@ def _is_generic_plural(chunk: Chunk) -> bool:
     is_likened &= chunk.head.has(Feature.PERSON) or is_in_class(chunk.head, "animal_noun")
     is_organ = is_in_class(chunk.head, "plural_organ") and chunk.words[-1] is chunk.head
     is_organ &= chunk.find_word(Category.POSSESSIVE) is not None
-    return is_organ or (chunk.is_bare and is_likened)
+    is_shared = chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english == "they"
+    is_shared &= is_in_class(chunk.head, "plural_when_shared") and not chunk.is_subject
+    return is_organ or is_shared or (chunk.is_bare and is_likened)
 
 
 def _is_distributed(chunk: Chunk) -> bool:
@@ -146,6 +164,8 @@ def _is_object_of_trade(chunk: Chunk, plural_advantage: float) -> bool:
     is_countable |= is_in_class(chunk.head, "vehicle")
     is_simple = chunk.is_bare and chunk.next.head.lemma != "di"
     is_habitual |= verb.has(Feature.IMPERFECTIVE) and chunk.next.next.head.english == "sell"
+    skill = verb.previous.previous if verb.previous.is_a(Category.PREPOSITION, Category.OBJECT) else verb.previous
+    is_habitual |= skill.head.english in SKILL_GOVERNORS
     return is_habitual and verb.head.english in TRADE_VERBS and is_countable and is_simple
 
 

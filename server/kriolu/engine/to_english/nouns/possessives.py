@@ -87,6 +87,8 @@ def _find_possessive(chunk: Chunk, owner_categories: tuple[Category, ...]) -> st
     if chunk.previous.is_a(Category.OBJECT) and chunk.previous.head.english == "it":
         return "its"
     for other in candidates:
+        if other.is_subject and other.head.english in ("everyone", "everybody", "nobody", "someone", "each one"):
+            return "their"
         if other.is_a(*owner_categories) and other.head.english != "it":
             return get_pronoun_forms(other.head.english).possessive
         if other.is_subject and other.is_a(Category.NOUN, Category.NAME) and not chunk.is_subject and is_animate(other):

@@ -3,8 +3,9 @@
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_in_prose
+from kriolu.engine.to_english.nouns.indefinite_articles import is_indefinite
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import PREPOSITIONS, SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import PREPOSITIONS, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 DETERMINERS = frozenset(
@@ -15,9 +16,8 @@ UNIQUE_ADJECTIVES = frozenset({"only", "main", "best", "worst", "whole", "same",
 RANKING_ADJECTIVES = frozenset({"first", "second", "third", "fourth", "fifth", "last"})
 POSITION_ADJECTIVES = frozenset({"bottom", "top", "upper", "lower", "front", "back"})
 PORTION_NOUNS = frozenset({"half", "rest", "part", "most", "majority", "end", "beginning", "middle", "bottom", "top"})
+SPECIFIC_PREDICATES = frozenset({"arrive", "work", "come in", "disappear", "get here"})
 UTILITY_VERBS = frozenset({"connect", "disconnect", "cut off", "turn on", "turn off", "check", "shut off"})
-DAMAGE_ADJECTIVES = frozenset({"broken", "cracked", "torn", "flat"})
-AILMENTS = tuple(SEMANTIC_CLASSES["counted_ailment"])
 UNCOUNTED_GOODS = frozenset({"fish", "clothes", "soup", "salad", "candy", "fruit", "cheese", "lemon"})
 GENERAL_PREDICATES = frozenset({"everything", "important", "necessary"})
 
@@ -37,6 +37,7 @@ def choose_required_article(chunk: Chunk) -> str | None:
         or _is_local_group(chunk)
         or _is_identified_by_complement(chunk)
         or _is_contrasted_subject(chunk)
+        or _is_specific_subject(chunk)
     ):
         return "the"
     if (
@@ -52,9 +53,9 @@ def choose_required_article(chunk: Chunk) -> str | None:
     is_lacking = previous.head.english == "of" and previous.before.head.english == "lack"
     if is_lacking or (head.english == "police" and previous.head.lemma == "ten"):
         return ""
-    if _is_ailment(chunk) or _is_attribute(chunk) or _is_new_role(chunk) or _is_missing_item(chunk):
+    if is_indefinite(chunk):
         return "" if chunk.is_plural or head.has(Feature.MASS) else "a"
-    return "" if _follows_bare_conjunct(chunk) or _is_unspecified_goods(chunk) else None
+    return "" if _follows_bare_conjunct(chunk) or _shares_specifier(chunk) or _is_unspecified_goods(chunk) else None
 
 
 def is_superlative(chunk: Chunk) -> bool:
@@ -119,11 +120,13 @@ def _is_identified(chunk: Chunk) -> bool:
     if is_in_class(head, "always_definite") and len(chunk.words) == 1:
         return previous.head.lemma not in ("ten", "sen")
     if previous.head.english == "of":
-        return previous.before.head.english in PORTION_NOUNS | RANKING_ADJECTIVES and not is_in_class(
+        return previous.before.head.english in PORTION_NOUNS | RANKING_ADJECTIVES | {"owner"} and not is_in_class(
             head, "abstract", "institution"
         )
     adjectives = {word.english for word in chunk.words if word is not head}
-    is_ranked = not adjectives.isdisjoint(RANKING_ADJECTIVES) and following.head.lemma in ("di", "ki", "a")
+    is_ranked = not adjectives.isdisjoint(RANKING_ADJECTIVES) and (
+        following.head.lemma in ("di", "ki", "a") or chunk.is_subject
+    )
     is_positioned = not adjectives.isdisjoint(POSITION_ADJECTIVES) and previous.head.english != "have"
     is_utility = previous.head.english in UTILITY_VERBS and head.english in ("water", "oil", "gas", "electricity")
     is_relative_object = (
@@ -208,28 +211,6 @@ def _is_generic_mass_subject(chunk: Chunk) -> bool:
     return chunk.is_subject and is_general and is_in_class(chunk.head, "never_counted")
 
 
-def _is_ailment(chunk: Chunk) -> bool:
-    """el sta ku tósi y fébri -> he has a cough and a fever"""
-    previous = chunk.before
-    is_listed = previous.head.english == "and" and previous.before.head.english.endswith(AILMENTS)
-    is_located_pain = chunk.head.english == "pain" and chunk.next.head.lemma == "na"
-    is_described_part = is_in_class(chunk.head, "body") and chunk.find_word(Category.ADJECTIVE) is not None
-    if is_described_part and previous.head.english == "and" and not chunk.is_subject:
-        has_possession = any(other.head.english.startswith("have") for other in chunk.iterate_backward())
-        return has_possession and chunk.head.english not in ("hair", "skin")
-    is_ailment = is_in_class(chunk.head, "counted_ailment") or is_located_pain
-    return is_ailment and (is_listed or previous.head.english in ("with", "have"))
-
-
-def _is_missing_item(chunk: Chunk) -> bool:
-    """entra sen bilheti -> come in without a ticket"""
-    return (
-        chunk.before.head.english == "without"
-        and chunk.is_unmodified
-        and is_in_class(chunk.head, "document", "clothing")
-    )
-
-
 def _is_known_supply(chunk: Chunk) -> bool:
     """pon kaba -> the bread ran out; tra karni di frigorífiku -> take the meat out of the fridge"""
     if chunk.before.head.english in ("in", "to") and is_in_class(chunk.head, "food", "drink"):
@@ -258,22 +239,6 @@ def _is_unspecified_goods(chunk: Chunk) -> bool:
     return is_uncounted and chunk.is_unmodified and (is_bought or (is_brought and is_in_class(chunk.head, "food")))
 
 
-def _is_attribute(chunk: Chunk) -> bool:
-    """un kaza ku pórta verdi -> a house with a green door"""
-    owner = chunk.previous.previous
-    is_worn = chunk.previous.head.english == "in" and is_in_class(chunk.head, "clothing") and owner.has(Feature.PERSON)
-    is_described = chunk.previous.head.english == "with" and owner.is_a(Category.NOUN) and owner.has(Feature.INDEFINITE)
-    is_described |= is_worn or (chunk.previous.head.english == "with" and chunk.words[-1].english in DAMAGE_ADJECTIVES)
-    return is_described and chunk.find_word(Category.ADJECTIVE) is not None and not chunk.has(Feature.PERSON)
-
-
-def _is_new_role(chunk: Chunk) -> bool:
-    """el vira sidadon -> he became a citizen"""
-    is_life_stage = chunk.before.is_a(Category.COPULA) and chunk.head.english in ("baby", "child", "teenager")
-    is_role = is_life_stage or (chunk.before.head.lemma == "vira" and chunk.head.has(Feature.PERSON))
-    return is_role and not chunk.has_complement and not chunk.find_word(Category.DEGREE)
-
-
 def _follows_bare_conjunct(chunk: Chunk) -> bool:
     """simia midju ku fijon -> plant corn and beans"""
     first = chunk.previous.previous
@@ -285,3 +250,30 @@ def _follows_bare_conjunct(chunk: Chunk) -> bool:
     is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english in UNCOUNTED_GOODS
     is_uncounted |= is_in_class(chunk.head, "never_counted", "mass_in_quantity")
     return is_first_bare and is_uncounted and chunk.next.head.lemma != "di"
+
+
+def _shares_specifier(chunk: Chunk) -> bool:
+    """nhos karinhu y amizadi -> your affection and friendship"""
+    first = chunk.previous.previous
+    if chunk.previous.head.english != "and" or chunk.is_subject or not first.is_a(Category.NOUN):
+        return False
+    is_specified = first.words[0].is_a(Category.POSSESSIVE) or first.words[0].english == "more"
+    is_parallel = (first.is_plural and chunk.is_plural) or first.words[0].english == "more"
+    is_parallel |= is_in_class(first.head, "never_counted", "abstract", "personal_detail") and is_in_class(
+        chunk.head, "never_counted", "abstract", "personal_detail"
+    )
+    return is_specified and is_parallel and not chunk.has_complement
+
+
+def _is_specific_subject(chunk: Chunk) -> bool:
+    """dinheru debe txiga -> the money should arrive; aros é pa mi -> the rice is for me"""
+    if not chunk.is_subject or is_in_class(chunk.head, "abstract", "assistance_noun") or chunk.head.english == "people":
+        return False
+    verb = chunk.after.after if chunk.after.has(Feature.MODAL) else chunk.after
+    predicate = verb.after
+    is_assigned = predicate.head.lemma == "pa" and predicate.next.is_a(Category.TONIC)
+    is_assigned |= predicate.head.has(Feature.POSSESSOR)
+    is_plural_or_mass = chunk.is_plural or chunk.head.has(Feature.MASS)
+    is_event = verb.head.english in SPECIFIC_PREDICATES and chunk.head.has(Feature.MASS)
+    is_scheduled = any(other.head.english in ("what time", "when") for other in chunk.iterate_backward())
+    return is_plural_or_mass and (is_event or is_scheduled or (verb.is_a(Category.COPULA) and is_assigned))

@@ -105,7 +105,7 @@ class PrepositionChooser:
         is_route = is_in_class(target.head, "vehicle") or target.head.english in ROUTE_NOUNS
         if verb_rule and not (object_rule and (lemma != "na" or is_route)):
             return verb_rule.english
-        if object_rule and object_rule.omits_article and len(target.words) == 1 and target.next.head.lemma != "di":
+        if object_rule and object_rule.omits_article and target.is_unmodified and not target.modifiers:
             target.head = target.head.add_features(Feature.BARE)
         return object_rule.english if object_rule else None
 
@@ -212,9 +212,9 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"
     if english in ("to", "from", NO_PREPOSITION) and is_bare and target.head.english in BARE_DESTINATIONS:
         target.head = target.head.add_features(Feature.BARE)
-    if is_bare and (english, target.head.english) in (("by", "hand"), ("under", "warranty")):
+    if is_bare and (english == "per" or (english, target.head.english) in (("by", "hand"), ("under", "warranty"))):
         target.head = target.head.add_features(Feature.BARE)
-    if english == "by" and is_bare and is_in_class(target.head, "unit") and chunk.head.lemma == "pa":
+    if english == "by" and is_bare and is_in_class(target.head, "unit") and chunk.head.lemma in ("pa", "pur"):
         target.words.insert(0, Word(Category.DETERMINER, "the"))
     if english == "as" and chunk.head.lemma == "di" and target.is_bare and not target.is_plural:
         target.words.insert(0, Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE})))

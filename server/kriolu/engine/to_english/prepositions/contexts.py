@@ -35,6 +35,7 @@ PATH_VERBS = MOTION_VERBS | {
     "fly",
 }
 DEADLINE_VERBS = SEMANTIC_CLASSES["completion_verb"] | SEMANTIC_CLASSES["deadline_verb"]
+COMPLETED_STATES = frozenset({"ready", "finished", "done", "paid", "fixed"})
 DESTINATIONS = SEMANTIC_CLASSES["destination"]
 BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
 CALENDAR_NAMES = HOLIDAYS | MONTHS | WEEKDAYS
@@ -86,10 +87,12 @@ def is_deadline(preposition: Chunk) -> bool:
     verb = find_verb(preposition)
     is_time = preposition.is_a(Category.PREPOSITION) and not preposition.next.is_a(Category.SUBJECT)
     is_completion = (
-        starts_with_verb(get_verb_english(preposition), DEADLINE_VERBS) or preposition.before.head.english == "ready"
+        starts_with_verb(get_verb_english(preposition), DEADLINE_VERBS)
+        or preposition.before.head.english in COMPLETED_STATES
     )
     if verb is None or not is_time or preposition.next.is_a(*VERBS):
         return False
+    is_completion |= verb.head.lemma == "sai" and verb.previous.head.english in ("have to", "must", "need")
     is_condition = any(chunk.has(Feature.CONDITIONAL) for chunk in verb.iterate_backward())
     is_negated = verb.find_word(Category.NEGATION) is not None
     is_completion |= is_condition and is_negated and verb.head.english in ("rain", "come", "answer", "show up")

@@ -6,6 +6,7 @@ from kriolu.engine.to_english.prepositions.contexts import (
     is_human_object,
     is_place,
 )
+from kriolu.engine.to_english.prepositions.locations import choose_fixed_location
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
@@ -14,7 +15,7 @@ from kriolu.engine.to_english.word_classes import (
     WEEKDAYS,
     is_in_class,
 )
-from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.engine.to_english.words import Category, Feature
 
 NO_PREPOSITION = "-"
 RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
@@ -43,32 +44,33 @@ REGION_NOUNS = frozenset(
 
 def choose_fixed_use(chunk: Chunk) -> str | None:
     """Return the preposition of the constructions that override prepositions.tsv."""
-    governor, target = chunk.before.head, chunk.after
+    target = chunk.after
     match chunk.head.lemma:
         case "pa" if english := _choose_fixed_goal(chunk) or _choose_recipient_or_margin(chunk):
             return english
         case "di":
-            return _choose_fixed_source(chunk)
-        case "na" if target.head.english == "table" and _is_seated(chunk.before):
-            return "at"
-        case "na" if target.head.english in ("neighbor", "aunt", "uncle") and _is_visited(chunk):
-            target.set_english(f"{target.head.english}'s")
-            if target.is_bare:
-                target.words.insert(0, Word(Category.DETERMINER, "the"))
-            return "at"
+            return _choose_superlative_domain(chunk) or _choose_fixed_source(chunk)
+        case "na" if english := choose_fixed_location(chunk):
+            return english
         case "ku" if target.head.english == "age" and target.find_word(Category.POSSESSIVE):
             return "at"
-        case "na" if governor.lemma == "txiga" and governor.english == "get":
-            return "to"
         case "na" | "pa" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
             return "in" if chunk.head.lemma == "na" else "for"
     return None
 
 
+def _choose_superlative_domain(chunk: Chunk) -> str | None:
+    """más altu di turma -> the tallest in the class"""
+    domain = chunk.after.head
+    if not _has_degree_marker(chunk.before):
+        return None
+    if domain.english in ("island", "street", "team"):
+        return "on"
+    return "in" if domain.english in REGION_NOUNS else "at" if is_in_class(domain, "event") else None
+
+
 def _choose_fixed_source(chunk: Chunk) -> str | None:
     governor, target = chunk.before.head, chunk.after
-    if _has_degree_marker(chunk.before) and target.head.english in REGION_NOUNS | {"island", "street"}:
-        return "on" if target.head.english in ("island", "street", "team") else "in"
     if governor.english == "island" and target.is_a(Category.NAME):
         return "of"
     if governor.english in ("idea", "notion") and target.find_word(Category.QUESTION):
@@ -143,24 +145,11 @@ def _has_degree_marker(chunk: Chunk) -> bool:
     )
 
 
-def _is_seated(verb: Chunk) -> bool:
-    subject = verb.before.head
-    is_human = subject.has(Feature.PERSON, Feature.FIRST, Feature.SECOND) or subject.english.startswith("all of")
-    is_present = verb.is_a(Category.COPULA) or verb.head.english == "be missing"
-    return verb.head.english in ("sit", "sit down", "eat") or (is_present and is_human)
-
-
 def _is_attributive_place(preposition: Chunk) -> bool:
     """lójas di li -> the stores here"""
     is_deictic = preposition.next.head.english in ("here", "there") and preposition.next.next.is_a(Category.BOUNDARY)
     is_source = get_verb_english(preposition) in ("see", "take", "take out", "remove", "move", "bring")
     return is_deictic and not is_source and is_in_class(preposition.previous.head, "business", "venue")
-
-
-def _is_visited(preposition: Chunk) -> bool:
-    """durmi na vizinhu -> sleep at the neighbor's"""
-    verbs = ("change", "sleep", "stay", "leave", "eat", "be", "have lunch", "have dinner")
-    return get_verb_english(preposition) in verbs and preposition.next.next.is_a(Category.BOUNDARY)
 
 
 def _find_range_end(start: Chunk) -> Chunk:

@@ -154,7 +154,7 @@ def _convert_title(cursor: Cursor) -> Rewrite:
     if (
         word.english in FAMILY_NAMES
         and is_unmodified
-        and cursor[-1].english not in ("have", "without", "as", "like", "become")
+        and cursor[-1].english not in ("have", "without", "as", "like", "become", "nor", "or")
     ):
         subject = next((each for each in cursor.list_clause_before() if each.is_a(Category.SUBJECT)), None)
         if subject and subject.english in ("he", "they") and cursor[-1].english in ("with", "help", "visit"):
@@ -232,6 +232,8 @@ def _add_pro_form(cursor: Cursor) -> Rewrite:
     is_contrast = cursor[-1].english in ("like", "than", "not") or (
         cursor[-1].english == "," and cursor[1].is_a(Category.VERB)
     )
+    is_contrast |= cursor[-1].english == "," and cursor[1].is_a(*PREDICATE_STARTS) and cursor[0].english == "this"
+    is_contrast |= cursor[-1].lemma == "na" and any(word.lemma == "na" for word in cursor.words_before[:-1])
     is_contrast |= cursor[-1].english in ("leave", "take", "bring", "buy") and cursor[0].english == "this"
     return (1, [replace(cursor[0], english=f"{cursor[0].english} one")]) if has_antecedent and is_contrast else None
 

@@ -110,10 +110,12 @@ def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
 @define_rule(Category.POSSESSIVE, english={"they"})
 def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     """el sai ku ses amigu -> he went out with his friends"""
-    has_singular_subject = any(word.is_a(Category.SUBJECT) and word.english == "he" for word in cursor.words_before)
+    subject = cursor.find_previous(Category.SUBJECT) or cursor.words[0]
+    has_singular_subject = subject.english == "he" or (subject.has(Feature.PERSON) and subject.is_a(Category.NOUN))
     if not has_singular_subject or any(word.has(Feature.PLURAL) for word in cursor.words_before):
         return None
-    if cursor[-1].lemma not in ("ku", "pa") or not cursor[1].has(Feature.PERSON):
+    is_counted = cursor[1].has(Feature.PERSON) or is_in_class(cursor[1], "clothing", "plural_when_shared", "paired")
+    if not is_counted or is_in_class(cursor[1], "spouse") or cursor[1].english in ("mother", "father", "boss"):
         return None
     return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he", Feature.PLURAL_HEAD)]
 
@@ -151,7 +153,21 @@ def _convert_small_gift(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.PRONOUN, "a little something")]
 
 
+@define_rule(Category.DETERMINER, english={"a"})
+def _convert_single_pair(cursor: Cursor) -> Rewrite:
+    """kunpra un sapatu -> buy a pair of shoes"""
+    verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
+    is_pair = is_in_class(cursor[1], "paired") and is_in_class(cursor[1], "clothing")
+    if not is_pair or verb.english not in ACQUIRING_VERBS | {"want", "need", "send", "bring", "give", "look for"}:
+        return None
+    return 2, [
+        convert_word(cursor[0], Category.FIXED, "a pair of"),
+        cursor[1].add_features(Feature.PLURAL, Feature.BARE),
+    ]
+
+
 PRO_FORM_RULES = (
+    _convert_single_pair,
     _add_one_to_color,
     _convert_thing_to_what,
     _convert_small_gift,

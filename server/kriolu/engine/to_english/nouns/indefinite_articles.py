@@ -1,0 +1,78 @@
+"""The contexts in which a bare Kriolu noun is indefinite in English."""
+
+from kriolu.engine.to_english.nouns.noun_features import get_governor
+from kriolu.engine.to_english.syntax.chunks import Chunk
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.words import Category, Feature
+
+DAMAGE_ADJECTIVES = frozenset({"broken", "cracked", "torn", "flat"})
+AILMENTS = tuple(SEMANTIC_CLASSES["counted_ailment"])
+AILMENT_GOVERNORS = frozenset({"with", "have", "give", "get", "cause", "for", "catch", "feel"})
+CORRELATIVES = frozenset({"either", "neither", "or", "nor", "even"})
+
+
+def is_indefinite(chunk: Chunk) -> bool:
+    return (
+        _is_ailment(chunk)
+        or _is_attribute(chunk)
+        or _is_new_role(chunk)
+        or _is_missing_item(chunk)
+        or _is_epithet(chunk)
+        or _is_outcome(chunk)
+    )
+
+
+def _is_ailment(chunk: Chunk) -> bool:
+    """el sta ku tósi y fébri -> he has a cough and a fever"""
+    previous = chunk.before
+    is_listed = previous.head.english == "and" and previous.before.head.english.endswith(AILMENTS)
+    is_located_pain = chunk.head.english == "pain" and chunk.next.head.lemma == "na"
+    is_described_part = is_in_class(chunk.head, "body") and chunk.find_word(Category.ADJECTIVE) is not None
+    if is_described_part and previous.head.english == "and" and not chunk.is_subject:
+        has_possession = any(other.head.english.startswith("have") for other in chunk.iterate_backward())
+        return has_possession and chunk.head.english not in ("hair", "skin")
+    is_ailment = is_in_class(chunk.head, "counted_ailment") or is_located_pain
+    return is_ailment and (is_listed or get_governor(chunk).head.english in AILMENT_GOVERNORS)
+
+
+def _is_attribute(chunk: Chunk) -> bool:
+    """un kaza ku pórta verdi -> a house with a green door"""
+    owner = chunk.previous.previous
+    is_worn = chunk.previous.head.english == "in" and is_in_class(chunk.head, "clothing") and owner.has(Feature.PERSON)
+    is_described = chunk.previous.head.english == "with" and owner.is_a(Category.NOUN) and owner.has(Feature.INDEFINITE)
+    is_described |= is_worn or (chunk.previous.head.english == "with" and chunk.words[-1].english in DAMAGE_ADJECTIVES)
+    is_fixture = is_in_class(owner.head, "room_noun", "venue", "vehicle", "clothing", "machine") and not is_worn
+    is_fixture &= not chunk.has_complement and not is_in_class(chunk.head, "optionally_counted", "money")
+    has_adjective = chunk.find_word(Category.ADJECTIVE) is not None
+    return is_described and (has_adjective or is_fixture) and not chunk.has(Feature.PERSON)
+
+
+def _is_new_role(chunk: Chunk) -> bool:
+    """el vira sidadon -> he became a citizen"""
+    is_life_stage = chunk.before.is_a(Category.COPULA) and chunk.head.english in ("baby", "child", "teenager")
+    is_role = is_life_stage or (chunk.before.head.lemma == "vira" and chunk.head.has(Feature.PERSON))
+    return is_role and not chunk.has_complement and not chunk.find_word(Category.DEGREE)
+
+
+def _is_missing_item(chunk: Chunk) -> bool:
+    """entra sen bilheti -> come in without a ticket; ka ten nen kaza -> has neither a house"""
+    if chunk.has_complement or chunk.is_subject or is_in_class(chunk.head, "optionally_counted", "food", "drink"):
+        return False
+    if chunk.before.head.english == "without":
+        return not chunk.head.has(Feature.PERSON) or is_in_class(chunk.head, "tradesperson")
+    if CORRELATIVES.isdisjoint((chunk.previous.head.english, chunk.next.head.english)):
+        return False
+    verb = next((other for other in chunk.iterate_backward() if other.is_a(Category.VERB)), chunk)
+    return verb.head.lemma in ("ten", "tene") or verb.head.english == "have"
+
+
+def _is_epithet(chunk: Chunk) -> bool:
+    """txoma-m di mintirozu -> call me a liar"""
+    link = chunk.previous
+    return link.head.lemma == "di" and link.is_hidden and get_governor(link).head.english == "call"
+
+
+def _is_outcome(chunk: Chunk) -> bool:
+    """fésta kaba na géra -> the party ended in a fight"""
+    is_result = chunk.previous.head.english == "in" and chunk.previous.previous.head.english in ("end", "result")
+    return is_result and chunk.head.english in ("fight", "argument", "draw", "tie", "brawl", "mess")
