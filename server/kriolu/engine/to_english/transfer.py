@@ -11,6 +11,7 @@ from kriolu.engine.to_english.nouns.reference import Discourse, resolve_referenc
 from kriolu.engine.to_english.prepositions.chooser import PrepositionChooser
 from kriolu.engine.to_english.rules.adverb_order import ADVERB_ORDER_RULES
 from kriolu.engine.to_english.rules.clefts import REFLEXIVE_CLEFT_RULES
+from kriolu.engine.to_english.rules.conjunctive_ki import CONJUNCTIVE_KI_RULES
 from kriolu.engine.to_english.rules.coordination import COORDINATION_RULES
 from kriolu.engine.to_english.rules.copulas import COPULA_RULES
 from kriolu.engine.to_english.rules.dates import DATE_RULES
@@ -18,11 +19,13 @@ from kriolu.engine.to_english.rules.datives import DATIVE_RULES
 from kriolu.engine.to_english.rules.degrees import DEGREE_RULES
 from kriolu.engine.to_english.rules.directives import DIRECTIVE_RULES, INSTRUCTION_RULES
 from kriolu.engine.to_english.rules.durations import DURATION_RULES
+from kriolu.engine.to_english.rules.exclamations import EXCLAMATION_RULES
 from kriolu.engine.to_english.rules.focus import FLOATING_QUANTIFIER_RULES, FOCUS_RULES
 from kriolu.engine.to_english.rules.fragments import FRAGMENT_RULES
 from kriolu.engine.to_english.rules.impersonals import IMPERSONAL_RULES
 from kriolu.engine.to_english.rules.in_situ_questions import IN_SITU_QUESTION_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
+from kriolu.engine.to_english.rules.manner_questions import MANNER_QUESTION_RULES
 from kriolu.engine.to_english.rules.moods import MOOD_RULES
 from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
 from kriolu.engine.to_english.rules.objects import OBJECT_RULES
@@ -48,6 +51,8 @@ REWRITE_RULES = (
     *IN_SITU_QUESTION_RULES,
     *FRAGMENT_RULES,
     *QUANTITY_RULES,
+    *EXCLAMATION_RULES,
+    *CONJUNCTIVE_KI_RULES,
     *SUBORDINATION_RULES,
     *INSTRUCTION_RULES,
     *RUN_ON_RULES,
@@ -65,6 +70,7 @@ REWRITE_RULES = (
     *MOOD_RULES,
     *PURPOSE_RULES,
     *FLOATING_QUANTIFIER_RULES,
+    *MANNER_QUESTION_RULES,
     *QUESTION_WORD_RULES,
     *LINK_RULES,
     *VERB_RULES,

@@ -136,8 +136,8 @@ def _replace_absorbed_preposition(cursor: Cursor) -> Rewrite:
         case "pay for" if noun.english == "bank" or noun.has(Feature.PERSON):
             is_recipient = " " not in verb.source and not is_in_class(noun, "paid_service")
             return (1, [replace(verb, english="pay")]) if is_recipient else None
-        case "pay" if noun.is_a(Category.OBJECT) and cursor[2].english in ("last month", "last week"):
-            is_overdue = any(word.lemma == "inda" for word in cursor.words_before)
+        case "pay" if noun.is_a(Category.OBJECT) and cursor[2].english.startswith("last "):
+            is_overdue = any(word.english == "still" or word.has(Feature.IMPERFECTIVE) for word in cursor.words_before)
             return (2, [verb, noun, Word(Category.FIXED, "for")]) if is_overdue else None
         case "be late" if noun.english in ("a little", "a bit"):
             return 2, [merge_sources(replace(verb, english=f"be {noun.english} late"), noun)]

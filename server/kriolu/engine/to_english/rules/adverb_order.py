@@ -6,7 +6,6 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
-    skip_verb_particles,
 )
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
@@ -37,28 +36,11 @@ def _front_restrictive_adverb(cursor: Cursor) -> Rewrite:
     return end + 1, [convert_word(adverb, Category.ADVERB, english, Feature.PREVERBAL), *cursor.list_words(0, end)]
 
 
-@define_rule(Category.NEGATION)
-def _convert_near_negation(cursor: Cursor) -> Rewrite:
-    """bu ka kume kuazi nada -> you hardly ate anything"""
-    verb_offset = skip_verb_particles(cursor, 0)
-    end = verb_offset + 1 + cursor[verb_offset + 1].is_a(Category.OBJECT)
-    pronoun = {"nothing": "anything", "nobody": "anyone"}.get(cursor[end + 1].english)
-    if cursor[end].english != "almost" or not pronoun or not cursor[verb_offset].is_a(Category.VERB):
-        return None
-    hardly = convert_word(merge_sources(cursor[0], cursor[end]), Category.ADVERB, "hardly", Feature.PREVERBAL)
-    return end + 2, [
-        *cursor.list_words(1, verb_offset),
-        hardly,
-        *cursor.list_words(verb_offset, end),
-        convert_word(cursor[end + 1], Category.PRONOUN, pronoun),
-    ]
-
-
 @define_rule(Category.ADVERB, english={"also"})
 def _convert_final_also(cursor: Cursor) -> Rewrite:
     """N ta bai tanbê -> I will go too; N ka sabe tanbê -> I don't know either"""
     clause = cursor.list_clause_before()
-    if not clause or not cursor[1].is_a(Category.BOUNDARY):
+    if not clause or not cursor[1].is_a(Category.BOUNDARY, Category.SUBORDINATOR):
         return None
     is_negated = any(word.is_a(Category.NEGATION) for word in clause)
     return 1, [convert_word(cursor[0], Category.ADVERB, "either" if is_negated else "too")]
@@ -144,16 +126,24 @@ def _merge_emphasized_day(cursor: Cursor) -> Rewrite:
     return (2, [merge_sources(cursor[0], cursor[1])]) if is_emphasized else None
 
 
+@define_rule(Category.ADVERB, english={"still", "never"})
+def _move_adverb_into_main_clause(cursor: Cursor) -> Rewrite:
+    """desdi ki N txiga inda N ka diskansa -> since I arrived I still haven't rested"""
+    return (
+        (2, [cursor[1], cursor[0]]) if cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.NEGATION) else None
+    )
+
+
 ADVERB_ORDER_RULES = (
     _front_additive_adverb,
     _convert_near_absence,
     _merge_emphasized_day,
     _front_restrictive_adverb,
-    _convert_near_negation,
     _convert_final_also,
     _postpose_again,
     _split_never_again,
     _front_emphatic_adverb,
     _front_final_emphasis,
     _front_exclaimed_adjective,
+    _move_adverb_into_main_clause,
 )

@@ -52,23 +52,16 @@ def _merge_stacked_amounts(cursor: Cursor) -> Rewrite:
 
 @define_rule(english={"more"})
 def _convert_more_people(cursor: Cursor) -> Rewrite:
-    """más algen di ki -> more people than"""
-    if cursor[1].lemma != "algen" or cursor[2].lemma not in ("ki", "di ki"):
+    """más algen di ki -> more people than; ten más algen? -> is there anyone else?"""
+    if cursor[1].lemma != "algen":
         return None
+    if cursor[2].lemma not in ("ki", "di ki"):
+        is_additional = cursor[1].is_a(Category.PRONOUN) and not cursor[-1].is_a(Category.NUMBER, Category.DEGREE)
+        is_open = cursor.has_question_mark or any(word.has(Feature.CONDITIONAL) for word in cursor.words_before)
+        pronoun = replace(merge_sources(cursor[1], cursor[0]), english="anyone else", lemma="")
+        return (2, [pronoun]) if is_additional and is_open else None
     quantifier = convert_word(cursor[0], Category.DETERMINER, "more", Feature.QUANTIFIER, Feature.PLURAL)
     return 2, [quantifier, convert_word(cursor[1], Category.NOUN, "person", Feature.PERSON)]
-
-
-@define_rule(english={"a lot", "very"})
-def _convert_small_amount(cursor: Cursor) -> Rewrite:
-    """mutu poku leti -> very little milk"""
-    if not cursor[1].is_a(Category.DETERMINER) or cursor[1].english != "few":
-        return None
-    if cursor[2].has(Feature.MASS):
-        return 2, [
-            convert_word(merge_sources(cursor[0], cursor[1]), Category.DETERMINER, "very little", Feature.QUANTIFIER)
-        ]
-    return 2, [replace(cursor[1], english="very few", source=f"{cursor[0].source} {cursor[1].source}")]
 
 
 @define_rule(lemmas={"poku"})
@@ -83,7 +76,9 @@ def _convert_insufficient_amount(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.ADVERB, english={"too much"})
 def _convert_leading_excess(cursor: Cursor) -> Rewrite:
-    """labanta dimás dipresa -> get up too fast"""
+    """labanta dimás dipresa -> get up too fast; an idiom with "too" absorbs it"""
+    if " too " in cursor[-1].english:
+        return 1, []
     is_graded = cursor[1].is_a(Category.ADJECTIVE, Category.ADVERB) and is_in_class(cursor[1], "gradable_ending")
     return (1, [convert_word(cursor[0], Category.DEGREE, "too")]) if is_graded else None
 
@@ -96,7 +91,7 @@ def _convert_quantifier_before_time(cursor: Cursor) -> Rewrite:
     adverb = convert_word(cursor[0], Category.ADVERB, "a lot")
     if cursor[0].source.endswith(" di") and cursor[1].english == "night":
         return 2, [adverb, convert_word(cursor[1], Category.ADVERB, "at night")]
-    return (1, [adverb]) if cursor[1].english == "this" else None
+    return (1, [adverb]) if cursor[1].english == "this" or cursor[2].english == "whole" else None
 
 
 @define_rule(Category.VERB, Category.FIXED)
@@ -177,16 +172,6 @@ def _convert_equal_amount(cursor: Cursor) -> Rewrite:
     return 2, [replace(cursor[0], english="as much"), replace(cursor[1], category=category, english="as", lemma="")]
 
 
-@define_rule(Category.NUMBER)
-def _convert_surplus(cursor: Cursor) -> Rewrite:
-    """sinku kilu a más -> five extra kilos; sen skudu a ménus -> a hundred escudos less"""
-    if not cursor[1].is_a(Category.NOUN) or cursor[2].lemma != "a" or cursor[3].english not in ("more", "less"):
-        return None
-    if cursor[3].english == "less":
-        return 4, [cursor[0], cursor[1], convert_word(cursor[3], Category.ADVERB, "less")]
-    return 4, [cursor[0], convert_word(cursor[3], Category.ADJECTIVE, "extra"), cursor[1]]
-
-
 @define_rule(Category.DETERMINER, lemmas={"un"})
 def _convert_such(cursor: Cursor) -> Rewrite:
     """un bóbra grandi asi -> such a big pumpkin"""
@@ -217,6 +202,18 @@ def _adjust_partitive(cursor: Cursor) -> Rewrite:
     return None
 
 
+@define_rule(english={"a lot", "very", "so", "so many", "so much"})
+def _convert_small_amount(cursor: Cursor) -> Rewrite:
+    """mutu poku leti -> very little milk; tantu poku dia -> so few days"""
+    if not cursor[1].is_a(Category.DETERMINER) or cursor[1].english != "few":
+        return None
+    degree = "so" if cursor[0].english.startswith("so") else "very"
+    quantifier = merge_sources(cursor[0], cursor[1])
+    if cursor[2].has(Feature.MASS):
+        return 2, [convert_word(quantifier, Category.DETERMINER, f"{degree} little", Feature.QUANTIFIER)]
+    return 2, [replace(cursor[1], english=f"{degree} few", source=quantifier.source)]
+
+
 AMOUNT_RULES = (
     _convert_greater_amount,
     _merge_stacked_amounts,
@@ -231,7 +228,6 @@ AMOUNT_RULES = (
     _convert_negated_more,
     _convert_longer,
     _convert_equal_amount,
-    _convert_surplus,
     _convert_such,
     _convert_unmatched_degree,
     _adjust_partitive,

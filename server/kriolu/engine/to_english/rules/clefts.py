@@ -8,7 +8,9 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import (
     is_clause_start,
     skip_noun_phrase,
+    skip_verb_particles,
 )
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PREDICATE_STARTS,
@@ -33,7 +35,7 @@ def _convert_reflexive_cleft(cursor: Cursor) -> Rewrite:
 @define_rule(Category.COPULA)
 def _convert_demonstrative_cleft(cursor: Cursor) -> Rewrite:
     """ka é kel-la ki N fla -> that is not what I said"""
-    end = 2 + (cursor[2].english == "really")
+    end = 2 + (cursor[2].english == "really" or cursor[2].lemma == "propi")
     is_demonstrative = cursor[1].is_a(Category.PRONOUN) and cursor[1].english in ("this", "that")
     if not is_demonstrative or not cursor[end].is_a(Category.RELATIVE):
         return None
@@ -92,17 +94,6 @@ def _convert_restrictive_cleft(cursor: Cursor) -> Rewrite:
     return (end + 1, focus) if cursor[end + 1].is_a(*PREDICATE_STARTS) else None
 
 
-@define_rule(Category.ADJECTIVE, english={"important", "bad", "good", "strange", "funny", "sad", "essential"})
-def _convert_adjective_subject(cursor: Cursor) -> Rewrite:
-    """inportanti é ki bu sta dretu -> the important thing is that you are fine"""
-    if not cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR) or cursor[1].lemma != "e":
-        return None
-    subject = convert_word(cursor[0], Category.PRONOUN, f"the {cursor[0].english} thing")
-    if cursor[2].is_a(Category.RELATIVE):
-        return 3, [subject, cursor[1], convert_word(cursor[2], Category.COMPLEMENTIZER, "that")]
-    return 1, [subject]
-
-
 @define_rule(Category.COPULA, lemmas={"e", "era", "foi"})
 def _convert_manner_cleft(cursor: Cursor) -> Rewrite:
     """é asi ki es ta prende -> that is how they learn"""
@@ -131,14 +122,66 @@ def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     return 2, [denial]
 
 
+@define_rule(Category.NOUN, Category.DETERMINER, Category.POSSESSIVE, Category.PRONOUN)
+def _convert_topicalized_cleft(cursor: Cursor) -> Rewrite:
+    """es bolu é nha mai ki faze -> my mother made this cake"""
+    if cursor.index > 0:
+        return None
+    topic_end = skip_noun_phrase(cursor, 0)
+    end = skip_noun_phrase(cursor, topic_end + 1)
+    topic, agent = cursor.list_words(0, topic_end), cursor.list_words(topic_end + 1, end)
+    if cursor[topic_end].lemma not in ("e", "foi") or not agent or not cursor[end].is_a(Category.RELATIVE):
+        return None
+    is_agent = agent[-1].is_a(Category.TONIC, Category.NAME) or (
+        agent[0].is_a(Category.POSSESSIVE) and agent[-1].has(Feature.PERSON)
+    )
+    is_thing = any(word.is_a(Category.NOUN) for word in topic) and not any(word.has(Feature.PERSON) for word in topic)
+    verb_end = skip_verb_particles(cursor, end + 1) + 1
+    clitic_end = cursor.skip(verb_end, Category.OBJECT)
+    if (
+        not is_agent
+        or not is_thing
+        or not cursor[verb_end - 1].is_a(Category.VERB)
+        or not cursor[clitic_end].is_a(Category.BOUNDARY)
+    ):
+        return None
+    recipient = [word for word in cursor.list_words(verb_end, clitic_end) if word.has(Feature.FIRST, Feature.SECOND)]
+    *particles, verb = cursor.list_words(end + 1, verb_end)
+    verb = replace(verb, english="make") if verb.english == "do" else verb
+    return clitic_end, [*agent, *particles, verb, *recipient, *topic]
+
+
+@define_rule(Category.ADJECTIVE, Category.ADVERB, Category.NOUN, english=SEMANTIC_CLASSES["clause_content_subject"])
+def _convert_content_subject(cursor: Cursor) -> Rewrite:
+    """inportanti é ki bu sta dretu -> the important thing is that you are fine; problema é ki -> the problem is that"""
+    if not cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR) or cursor[1].lemma != "e":
+        return None
+    subject = cursor[0]
+    if not subject.is_a(Category.NOUN):
+        adjective = {"better": "best", "worse": "worst"}.get(subject.english, subject.english)
+        subject = convert_word(subject, Category.PRONOUN, f"the {adjective} thing")
+    if cursor[2].is_a(Category.RELATIVE):
+        return 3, [subject, cursor[1], convert_word(cursor[2], Category.COMPLEMENTIZER, "that")]
+    return 1, [subject]
+
+
+@define_rule(Category.PRONOUN, english={"this", "that"})
+def _reorder_demonstrative_cleft(cursor: Cursor) -> Rewrite:
+    """kel-la é ki N kre -> é kel-la ki N kre, as `_convert_demonstrative_cleft` expects"""
+    is_cleft = is_clause_start(cursor) and cursor[1].lemma == "e" and cursor[2].is_a(Category.RELATIVE)
+    return (2, [cursor[1], cursor[0]]) if is_cleft else None
+
+
 # Applied before the noun phrase rules merge "bo mé" into a reflexive pronoun.
 REFLEXIVE_CLEFT_RULES = (_convert_reflexive_cleft,)
 CLEFT_RULES = (
+    _convert_topicalized_cleft,
     _convert_manner_cleft,
     _convert_contrastive_denial,
+    _reorder_demonstrative_cleft,
     _convert_demonstrative_cleft,
     _move_cleft_negation,
     _convert_pronoun_cleft,
     _convert_restrictive_cleft,
-    _convert_adjective_subject,
+    _convert_content_subject,
 )

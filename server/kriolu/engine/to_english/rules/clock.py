@@ -132,7 +132,8 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_short = hour_end == 1
     if (is_short and not minutes and not (day_part and hour.is_a(Category.NUMBER))) or _is_measure(cursor, end):
         return None
-    if previous.english.startswith("let it ") and not day_part:
+    is_route = cursor[-3].lemma in ("pa", "ti") and cursor[-5].lemma == "di" and previous.is_a(Category.COPULA)
+    if (is_route or previous.english.startswith("let it ")) and not day_part:
         return None
     is_activity = is_in_class(previous, "durative_verb", "timed_activity_verb")
     if is_activity and not minutes and cursor[end].lemma == "tudu":
@@ -183,7 +184,7 @@ def _is_measure(cursor: Cursor, end: int) -> bool:
 def _convert_timetabled_noun(cursor: Cursor) -> Rewrite:
     """misa di séti óra -> the seven o'clock mass"""
     is_timed = cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "ora"
-    if not is_timed or not is_in_class(cursor[0], "timetabled_noun") or cursor[-1].is_a(*SPECIFIERS):
+    if not is_timed or not is_in_class(cursor[0], "timetabled_noun", "vehicle") or cursor[-1].is_a(*SPECIFIERS):
         return None
     time = replace(convert_word(cursor[2], Category.DETERMINER, f"the {cursor[2].english} o'clock"), copied_unit=None)
     return 4, [merge_sources(time, cursor[3]), cursor[0]]

@@ -4,9 +4,10 @@ from dataclasses import replace
 from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.inflection import compare_adjective, pluralize_noun
 from kriolu.engine.to_english.prepositions.structures import REGION_NOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb
 from kriolu.engine.to_english.word_classes import DAY_PART, is_in_class
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
@@ -33,6 +34,14 @@ def _convert_equality(cursor: Cursor) -> Rewrite:
     return 3, [replace(cursor[0], english="as"), cursor[1], convert_word(cursor[2], Category.FIXED, "as")]
 
 
+def _is_infinitive_standard(cursor: Cursor) -> bool:
+    """é más difísil ki papia -> is harder than speaking"""
+    previous = cursor[-2 - cursor[-2].is_a(Category.DEGREE)]
+    is_predicate = previous.is_a(Category.COPULA, Category.NEGATION) or previous.english == "nothing"
+    is_infinitive = is_bare_dynamic_verb(cursor[1]) or cursor[1].source in ("sta", "ser", "ten")
+    return is_predicate and is_infinitive and cursor[-1].is_a(Category.ADJECTIVE, Category.ADVERB)
+
+
 @define_rule(lemmas={"ki", "di ki", "ku"})
 def _convert_comparison(cursor: Cursor) -> Rewrite:
     """más grandi ki -> bigger than"""
@@ -43,15 +52,18 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
         is_noun_phrase = not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
         return (1, [convert_word(word, Category.PREPOSITION, "as")]) if is_noun_phrase else None
     has_comparative = any(
-        each.english in COMPARATIVES or each.english.endswith(" more") or each.lemma.startswith("mas ")
+        each.english in COMPARATIVES or each.english.endswith(" more") or "mas" in each.lemma.split()[:-1]
         for each in cursor.list_words(-5, 0)
     )
     has_comparative |= word.lemma == "di ki" and any(
         {"más", "mas"} & set(each.source.split()) for each in cursor.words_before if each.is_a(Category.VERB)
     )
     is_standard = word.lemma == "di ki" or not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
+    is_standard |= _is_infinitive_standard(cursor)
     if has_comparative and is_standard and cursor[-1].english != "first":
-        than = replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")
+        is_clausal = cursor[1].is_a(*PREDICATE_STARTS) and cursor[1].has(Feature.PAST)
+        category = Category.SUBORDINATOR if is_clausal else Category.PREPOSITION
+        than = replace(convert_word(word, category, "than"), lemma="di ki")
         verb, standard = cursor.find_previous(*VERBS), cursor[cursor.skip(2, Category.POSSESSIVE)]
         is_possession = verb is not None and verb.is_a(Category.COPULA) and standard.has(Feature.PERSON)
         is_means = is_in_class(cursor[2], "vehicle") and is_in_class(cursor[-1], "vehicle") and cursor[-2].lemma == "di"
@@ -138,8 +150,38 @@ def _move_comparative_still(cursor: Cursor) -> Rewrite:
     return 3, [convert_word(cursor[2], Category.ADVERB, "even"), cursor[0], cursor[1]]
 
 
+@define_rule(Category.SUBORDINATOR, english={"now that"})
+def _split_compared_now(cursor: Cursor) -> Rewrite:
+    """más kalmu gósi ki antis -> calmer now than before"""
+    is_compared = any(word.english in COMPARATIVES for word in cursor.list_words(-3, 0))
+    if not is_compared or any(word.is_a(*VERBS) for word in cursor.list_clause_after()):
+        return None
+    return 1, [convert_word(cursor[0], Category.ADVERB, "now", Feature.TIME), Word(Category.RELATIVE, "that", "ki")]
+
+
+@define_rule(lemmas={"txeu", "mutu", "inda"})
+def _convert_comparative_degree(cursor: Cursor) -> Rewrite:
+    """xinti txeu midjór -> feel much better; inda midjór ki -> even better than"""
+    if not cursor[1].has(Feature.COMPARATIVE) or cursor[2].is_a(Category.NOUN) or not cursor[-1].is_a(*VERBS):
+        return None
+    english = "even" if cursor[0].lemma == "inda" else "much"
+    return 1, [replace(convert_word(cursor[0], Category.DEGREE, english), lemma="")]
+
+
+@define_rule(english={"more and more"})
+def _convert_growing_degree(cursor: Cursor) -> Rewrite:
+    """kada bês más fraku -> weaker and weaker"""
+    if not cursor[1].is_a(Category.ADJECTIVE):
+        return None
+    comparative = compare_adjective(cursor[1].english, is_superlative=False)
+    english = f"more and {comparative}" if comparative.startswith("more ") else f"{comparative} and {comparative}"
+    return 2, [merge_sources(replace(cursor[1], english=english), cursor[0])]
+
+
 COMPARISON_RULES = (
     _convert_equality,
+    _split_compared_now,
+    _convert_comparative_degree,
     _convert_comparison,
     _convert_correlative,
     _move_comparative_still,
@@ -147,4 +189,5 @@ COMPARISON_RULES = (
     _convert_irregular_superlative,
     _convert_attributive_superlative,
     _convert_more_than,
+    _convert_growing_degree,
 )

@@ -56,7 +56,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     )
     is_coordination = (
         (is_in_class(first, "body") and is_in_class(second, "body") and cursor[start - 1].english == "have")
-        or (are_bare_things and cursor[-2].english == "be allergic to")
+        or (are_bare_things and cursor[-2].english.endswith(("be allergic to", "without", "out of")))
         or (first.is_a(Category.TONIC) and are_people and cursor[-2].english in ("send for", "invite", "miss"))
         or (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
         or (has_same_owner and first.has(Feature.PERSON) == second.has(Feature.PERSON))

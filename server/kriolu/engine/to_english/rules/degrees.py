@@ -42,6 +42,8 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
     degree = {"a lot": "very", "too much": "too"}.get(adverb.english)
     if degree == "very" and verb.english in ("suit", "fit") and end > 1:
         return end + 1, [*cursor.list_words(0, end), replace(adverb, english="very well")]
+    if degree == "very" and verb.english in ("get better", "get worse", "feel better"):
+        return end + 1, [merge_sources(replace(verb, english=verb.english.replace(" ", " much ")), adverb)]
     if degree and GRADABLE_IDIOM.match(verb.english) and verb.english != "be worth":
         is_graded = " too " in verb.english
         graded_verb = verb if is_graded else replace(verb, english=verb.english.replace(" ", f" {degree} ", 1))
@@ -52,11 +54,11 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.ADJECTIVE)
-def _complete_negated_equality(cursor: Cursor) -> Rewrite:
+def _complete_equality(cursor: Cursor) -> Rewrite:
     """ka é fásil sima bu ta pensa -> is not as easy as you think"""
     is_negated = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.NEGATION)
     is_negated |= cursor[-1].lemma == "fika" and any(word.is_a(Category.NEGATION) for word in cursor.list_words(-3, -1))
-    if not is_negated or cursor[1].lemma != "sima":
+    if not (is_negated or cursor[-1].english == "almost") or cursor[1].lemma != "sima":
         return None
     return 2, [Word(Category.DEGREE, "as"), cursor[0], replace(cursor[1], english="as", lemma="")]
 
@@ -121,6 +123,7 @@ def _convert_margin(cursor: Cursor) -> Rewrite:
 def _convert_compliment(cursor: Cursor) -> Rewrite:
     """bu sta bunita dimás -> you are so beautiful"""
     is_praise = not PRAISING_ADJECTIVES.isdisjoint((cursor[-1].english, cursor[1].english))
+    is_praise |= cursor[1].english == "well"
     has_limit = any(word.lemma == "pa" for word in cursor.list_words(1, 3))
     if not is_praise or has_limit or not cursor[0].lemma.startswith("dimas"):
         return None
@@ -158,7 +161,7 @@ DEGREE_RULES = (
     _convert_adverbial_nothing,
     _convert_excess,
     _convert_intensifier,
-    _complete_negated_equality,
+    _complete_equality,
     _move_final_only,
     _move_final_adverb,
     _convert_asked_superlative,

@@ -214,7 +214,7 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     time_ago = [*amount, convert_word(verb, Category.ADVERB, "ago", Feature.PAST)]
     clause = cursor.list_clause_before()
     if not clause and cursor[start + 3].is_a(Category.RELATIVE):
-        rest = cursor.list_words_until(start + 4, Category.BOUNDARY)
+        rest = cursor.list_words_until(start + 4, Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR)
         return start + 4 + len(rest), [*rest, *(duration if _is_ongoing(rest) else time_ago)]
     is_relative = cursor[-len(clause) - 1].is_a(Category.RELATIVE) and cursor[-len(clause) - 2].has(Feature.PERSON)
     is_age = (

@@ -27,6 +27,8 @@ from kriolu.engine.to_english.words import (
 )
 from kriolu.text import fold_text
 
+NEGATIVE_POLARITY_FORMS = {"nothing": "anything", "nobody": "anyone"}
+
 
 @define_rule(english={"nor"})
 def _convert_initial_not_even(cursor: Cursor) -> Rewrite:
@@ -122,22 +124,6 @@ def _convert_scalar_until(cursor: Cursor) -> Rewrite:
     return (2, [cursor[1], even]) if cursor[1].is_a(Category.SUBJECT) else (1, [replace(even, features=frozenset())])
 
 
-@define_rule(Category.ADVERB, english={"only", "almost"})
-def _move_adverb_into_negated_clause(cursor: Cursor) -> Rewrite:
-    """so N ka kre papia -> I just don't want to talk; kuazi ka txobe -> it hardly rained"""
-    end = 1 + cursor[1].is_a(Category.SUBJECT)
-    if not cursor[end].is_a(Category.NEGATION):
-        return None
-    if cursor[0].english == "only":
-        is_initial = end == 2 and is_clause_start(cursor)
-        opener = convert_word(cursor[0], Category.FIXED, "it is just that")
-        return (1, [replace(opener, lemma="")]) if is_initial else None
-    if cursor[end + 1].english != "rain":
-        return None
-    hardly = convert_word(merge_sources(cursor[0], cursor[end]), Category.ADVERB, "hardly", Feature.PREVERBAL)
-    return end + 1, [*cursor.list_words(1, end), hardly]
-
-
 @define_rule(Category.ADVERB, english={"also"})
 def _move_negated_also(cursor: Cursor) -> Rewrite:
     """mi tanbê N ka sabe -> I don't know either"""
@@ -173,7 +159,8 @@ def _move_object_not_even(cursor: Cursor) -> Rewrite:
     end = 1 + cursor[1].is_a(Category.OBJECT)
     is_negated = cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NEGATION)
     has_subject = any(word.is_a(Category.SUBJECT, Category.NOUN) for word in cursor.list_clause_before())
-    has_object = cursor[end + 1].is_a(Category.NOUN, Category.POSSESSIVE)
+    has_object = cursor[end + 1].is_a(Category.NOUN, Category.POSSESSIVE, Category.PHRASE, Category.NAME)
+    has_object |= cursor[end + 1].is_a(Category.COMPLEMENTIZER, Category.QUESTION, Category.SUBORDINATOR)
     has_object |= end == 1 and cursor[end + 1].lemma == "na"
     if cursor[end].english != "nor" or not is_negated or not has_subject or not has_object:
         return None
@@ -214,12 +201,16 @@ def _convert_not_always(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.MARKER)
-def _drop_doubled_cessation(cursor: Cursor) -> Rewrite:
-    """dja el ka ta ben más -> he doesn't come anymore"""
+def _convert_cessation(cursor: Cursor) -> Rewrite:
+    """dja el ka ta ben más -> he doesn't come anymore; dja ningen ka ta ben -> nobody comes anymore"""
     is_negated = cursor[1 + cursor[1].is_a(Category.SUBJECT)].is_a(Category.NEGATION)
     clause = cursor.list_words_until(1, *CLAUSE_OPENERS)
     has_anymore = bool(clause) and clause[-1].english == "more" and clause[-1].is_a(Category.ADVERB)
-    return (1, []) if cursor[0].has(Feature.PERFECT) and is_negated and has_anymore else None
+    if not cursor[0].has(Feature.PERFECT):
+        return None
+    if cursor[1].english == "nobody" and cursor[3].has(Feature.IMPERFECTIVE, Feature.STATIVE) and not has_anymore:
+        return 1 + len(clause), [*clause, convert_word(cursor[0], Category.ADVERB, "anymore")]
+    return (1, []) if is_negated and has_anymore else None
 
 
 @define_rule(Category.VERB, english={"spoil", "go bad", "rot", "melt", "break", "get lost", "go"})
@@ -238,10 +229,46 @@ def _move_mass_quantifier(cursor: Cursor) -> Rewrite:
     return 2, [convert_word(cursor[1], Category.ADVERB, "all", Feature.PREVERBAL), cursor[0]]
 
 
+@define_rule(Category.ADVERB, english={"only"})
+def _convert_reservation(cursor: Cursor) -> Rewrite:
+    """so N ka kre papia -> it is just that I don't want to talk"""
+    if not (is_clause_start(cursor) and cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.NEGATION)):
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.FIXED, "it is just that"), lemma="")]
+
+
+@define_rule(Category.ADVERB, Category.NEGATION, english={"almost", "not"})
+def _convert_near_negation(cursor: Cursor) -> Rewrite:
+    """kuazi bu ka kume nada, bu ka kume kuazi nada -> you hardly ate anything; kuazi ka txobe -> it hardly rained"""
+    clause = [cursor[0], *cursor.list_words_until(1, *CLAUSE_OPENERS, Category.CONJUNCTION)]
+    start = cursor.skip(1, Category.SUBJECT) if cursor[0].is_a(Category.ADVERB) else 0
+    end = next((index + 1 for index, word in enumerate(clause) if word.english in NEGATIVE_POLARITY_FORMS), len(clause))
+    clause = clause[:end]
+    almost = next((word for word in (cursor[0], *clause[-2:-1]) if word.english == "almost"), None)
+    pronoun = NEGATIVE_POLARITY_FORMS.get(clause[-1].english)
+    verb_offset = skip_verb_particles(cursor, start)
+    verb = cursor[verb_offset]
+    is_graded = start > 0 and is_in_class(verb, "clause_graded_verb")
+    if (
+        not almost
+        or not cursor[start].is_a(Category.NEGATION)
+        or not verb.is_a(Category.VERB)
+        or not (pronoun or is_graded)
+    ):
+        return None
+    hardly = convert_word(merge_sources(almost, cursor[start]), Category.ADVERB, "hardly", Feature.PREVERBAL)
+    predicate = [word for word in clause[verb_offset:] if word is not almost]
+    if pronoun:
+        english = "at all" if pronoun == "anything" and verb.english in ("sleep", "rest", "rain") else pronoun
+        predicate[-1] = replace(convert_word(clause[-1], Category.PRONOUN, english), lemma="")
+    return len(clause), [*clause[1:start], *clause[start + 1 : verb_offset], hardly, *predicate]
+
+
 FOCUS_RULES = (
+    _convert_near_negation,
     _convert_scalar_afterthought,
     _convert_not_always,
-    _drop_doubled_cessation,
+    _convert_cessation,
     _convert_clausal_nor,
     _move_object_not_even,
     _convert_initial_not_even,
@@ -250,6 +277,6 @@ FOCUS_RULES = (
     _move_complement_focus,
     _convert_scalar_until,
     _move_negated_also,
-    _move_adverb_into_negated_clause,
+    _convert_reservation,
 )
 FLOATING_QUANTIFIER_RULES = (_move_floating_quantifier, _move_mass_quantifier)

@@ -4,6 +4,8 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import is_embedded_question, skip_noun_phrase, skip_verb_particles
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 
@@ -50,13 +52,13 @@ def _front_asked_owner(cursor: Cursor) -> Rewrite:
     return 4, [replace(whose, lemma=""), cursor[0], cursor[1], Word(Category.FIXED, "it")]
 
 
-@define_rule(Category.VERB, english={"look at"})
+@define_rule(Category.VERB, english={"look at", "see", "know", "ask"})
 def _convert_inspecting_verb(cursor: Cursor) -> Rewrite:
     """ba djobe kenha ki sta la -> go see who is there"""
     if cursor[1].english not in ("who", "whoever"):
         return None
     who = convert_word(cursor[1], Category.QUESTION, "who", Feature.NOMINAL, Feature.PERSON)
-    return 2, [replace(cursor[0], english="see"), who]
+    return 2, [replace(cursor[0], english=cursor[0].english.replace("look at", "see")), who]
 
 
 @define_rule(Category.PREPOSITION, lemmas={"na"})
@@ -66,11 +68,78 @@ def _merge_time_preposition(cursor: Cursor) -> Rewrite:
     return (2, [merge_sources(cursor[1], cursor[0])]) if is_question else None
 
 
+@define_rule(lemmas={"di ki"})
+def _split_asked_origin(cursor: Cursor) -> Rewrite:
+    """bo é di ki país? -> what country are you from?"""
+    is_asked = cursor[-1].is_a(Category.COPULA, Category.BOUNDARY) and cursor.has_question_mark
+    is_asked |= is_embedded_question(cursor) and cursor[-1].is_a(Category.VERB) and cursor[2].is_a(Category.RELATIVE)
+    if not is_asked or not cursor[1].is_a(Category.NOUN):
+        return None
+    is_place = is_in_class(cursor[1], "clause_place_noun")
+    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "from" if is_place else "of"), lemma="di")
+    return 1, [preposition, Word(Category.QUESTION, "what", "ki", frozenset({Feature.QUANTIFIER, Feature.NOMINAL}))]
+
+
+@define_rule(Category.QUESTION, english={"how long"})
+def _merge_further_duration(cursor: Cursor) -> Rewrite:
+    """kantu ténpu más -> how much longer"""
+    is_further = cursor[1].english == "more" and not cursor[2].is_a(Category.CONJUNCTION)
+    return (2, [merge_sources(replace(cursor[0], english="how much longer"), cursor[1])]) if is_further else None
+
+
+@define_rule(Category.COPULA, lemmas={"e"})
+def _drop_question_cleft(cursor: Cursor) -> Rewrite:
+    """é undi ki bu ta mora? -> where do you live?; é di kenha es saku? -> whose is this bag?"""
+    if not cursor[-1].is_a(Category.BOUNDARY) or not cursor.has_question_mark:
+        return None
+    start = 1 + cursor[1].is_a(Category.PREPOSITION)
+    question = cursor[start]
+    if question.english == "whoever":
+        question = convert_word(question, Category.QUESTION, "who", Feature.NOMINAL, Feature.PERSON)
+    if not (question.is_a(Category.QUESTION) or question.english == "how old") or question.lemma == "kel ki":
+        return None
+    if any(word.is_a(*VERBS) for word in cursor.list_words_until(start + 1, Category.BOUNDARY)):
+        return start + 1, [*cursor.list_words(1, start), question]
+    has_subject = cursor[start + 1].is_a(Category.DETERMINER, Category.POSSESSIVE, Category.PRONOUN)
+    return (start + 1, [*cursor.list_words(1, start), question, cursor[0]]) if has_subject else None
+
+
+@define_rule(Category.QUESTION, english={"when", "how long"})
+def _specify_time_question(cursor: Cursor) -> Rewrite:
+    """ki dia ki é oji? -> what day is it today?; kantu ténpu ki bu sta li? -> how long have you been here?"""
+    start = cursor.skip(1, Category.RELATIVE)
+    if cursor[0].english == "when":
+        is_date = cursor[start].is_a(Category.COPULA) and cursor[start + 1].english in ("today", "tomorrow")
+        return (1, [replace(cursor[0], english="what day")]) if is_date else None
+    verb_offset = skip_verb_particles(cursor, skip_noun_phrase(cursor, start))
+    verb = cursor[verb_offset]
+    is_ongoing = (
+        verb.has(Feature.TEMPORARY)
+        or verb.english in ("live", "know")
+        or cursor[verb_offset - 1].has(Feature.PROGRESSIVE)
+    )
+    is_past = any(word.has(Feature.PAST) for word in cursor.list_words(verb_offset - 1, verb_offset + 1))
+    is_bare = verb.english == "live" and not cursor[verb_offset - 1].is_a(Category.MARKER)
+    return (1, [cursor[0].add_features(Feature.DURATION)]) if is_ongoing and not is_past and not is_bare else None
+
+
+@define_rule(Category.PRONOUN, english={"both", "both of them"})
+def _convert_asked_pair(cursor: Cursor) -> Rewrite:
+    """kal di es dôs? -> which of the two?"""
+    is_partitive = cursor[-1].lemma == "di" and cursor[-2].english in ("which", "one", "a", "none")
+    return (1, [replace(cursor[0], english="the two")]) if is_partitive else None
+
+
 IN_SITU_QUESTION_RULES = (
+    _drop_question_cleft,
     _mark_final_age_question,
     _front_group_size_question,
     _merge_asked_rate,
     _front_asked_owner,
     _merge_time_preposition,
     _convert_inspecting_verb,
+    _split_asked_origin,
+    _merge_further_duration,
+    _specify_time_question,
+    _convert_asked_pair,
 )

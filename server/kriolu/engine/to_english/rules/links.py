@@ -119,14 +119,13 @@ def _convert_consequence(cursor: Cursor) -> Rewrite:
 
 @define_rule(lemmas={"ki"})
 def _convert_comparison_particle(cursor: Cursor) -> Rewrite:
-    """mésmu idadi ki mi -> the same age as me; nada midjor ki durmi -> nothing better than sleeping"""
+    """mésmu idadi ki mi -> the same age as me"""
     has_clause = any(word.is_a(*VERBS) for word in cursor.list_clause_after())
     if not has_clause and any(word.lemma.startswith("mesmu") for word in cursor.list_words(-2, 0)):
         return 1, [convert_word(cursor[0], Category.PREPOSITION, "as")]
     if not has_clause and cursor[0].is_a(Category.RELATIVE) and cursor[1].is_a(*OBJECT_PARTS, Category.ADVERB):
         return 1, [convert_word(cursor[0], Category.PREPOSITION, "than")]
-    is_comparison = cursor[-2].english == "nothing" and cursor[-1].has(Feature.COMPARATIVE) and cursor[1].is_a(*VERBS)
-    return (1, [convert_word(cursor[0], Category.PREPOSITION, "than")]) if is_comparison else None
+    return None
 
 
 @define_rule(Category.CONJUNCTION)

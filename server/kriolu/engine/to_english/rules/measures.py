@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import is_in_class
-from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 CURRENCIES = frozenset({"escudo", "euro", "dollar", "thousand escudo"})
 AMOUNT_ROLES = {"entrada": "as a down payment", "sinal": "as a deposit", "febri": "degrees of fever"}
@@ -28,8 +28,14 @@ def _convert_price_preposition(cursor: Cursor) -> Rewrite:
 def _convert_leading_degree(cursor: Cursor) -> Rewrite:
     """sta asi altu -> is so high"""
     is_graded = cursor[1].is_a(Category.ADJECTIVE) or cursor[1].english in ("early", "late", "fast", "far", "well")
-    if cursor[1].english == "so" and cursor[1].is_a(Category.DEGREE):
-        return 2, [merge_sources(cursor[1], cursor[0])]
+    if cursor[1].english in ("so", "so much") and not cursor[2].is_a(Category.BOUNDARY, Category.NOUN):
+        return 2, [
+            convert_word(
+                merge_sources(cursor[1], cursor[0]),
+                Category.FIXED if cursor[2].is_a(Category.PREPOSITION) else Category.DEGREE,
+                "so",
+            )
+        ]
     return (1, [convert_word(cursor[0], Category.DEGREE, "so")]) if is_graded and cursor[-1].is_a(*VERBS) else None
 
 
@@ -54,7 +60,9 @@ def _restore_liked_object(cursor: Cursor) -> Rewrite:
 
 @define_rule(english={"more", "a little more", "less"})
 def _drop_partitive_preposition(cursor: Cursor) -> Rewrite:
-    """un poku más di arôs -> a little more rice"""
+    """un poku más di arôs -> a little more rice; más di metadi -> more than half"""
+    if cursor[1].lemma == "di" and cursor[2].english == "half":
+        return 2, [merge_sources(convert_word(cursor[0], Category.FIXED, f"{cursor[0].english} than"), cursor[1])]
     is_partitive = cursor[0].english == "a little more" or cursor[-1].english in ("a little", "a bit")
     if not is_partitive or cursor[1].lemma != "di" or not cursor[2].is_a(Category.NOUN):
         return None
@@ -74,33 +82,22 @@ def _convert_exceeded_hundred(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.RELATIVE)
 def _convert_sufficiency(cursor: Cursor) -> Rewrite:
-    """ka ten dinheru ki txiga -> doesn't have money enough"""
+    """ka ten dinheru ki txiga -> doesn't have enough money; sta kenti ki txiga -> is hot enough"""
     end = cursor.skip(1, Category.MARKER)
     is_supply = cursor[-1].is_a(Category.NOUN) and cursor[-2].lemma in ("ten", "tene", "tinha")
     is_final = cursor[end + 1].is_a(Category.BOUNDARY) or cursor[end + 1].lemma == "pa"
-    if cursor[end].lemma != "txiga" or not is_supply or not is_final or not cursor[-1].has(Feature.MASS):
+    if cursor[end].lemma != "txiga" or not is_final:
+        return None
+    is_graded = (
+        cursor[-1].is_a(Category.ADJECTIVE)
+        and not cursor[-1].has(Feature.ORDINAL)
+        and cursor[-1].english not in ("first", "last", "only")
+    )
+    if is_graded and cursor[-2].is_a(Category.COPULA, Category.NEGATION):
+        return end + 1, [merge_sources(convert_word(cursor[0], Category.FIXED, "enough"), cursor[end])]
+    if not is_supply or not (cursor[-1].has(Feature.MASS) or cursor[end].english.startswith("be enough")):
         return None
     return end + 1, [merge_sources(convert_word(cursor[0], Category.ADJECTIVE, "enough"), cursor[end])]
-
-
-@define_rule(Category.ADVERB, english={"almost"})
-def _convert_near_negation(cursor: Cursor) -> Rewrite:
-    """kuazi bu ka kume nada -> you hardly ate anything"""
-    offset = cursor.skip(1, Category.SUBJECT)
-    rest = cursor.list_words_until(offset + 1, Category.BOUNDARY, Category.CONJUNCTION)
-    if not cursor[offset].is_a(Category.NEGATION) or not rest or rest[-1].lemma not in ("nada", "ningen"):
-        return None
-    adverb = merge_sources(convert_word(cursor[0], Category.ADVERB, "hardly", Feature.PREVERBAL), cursor[offset])
-    english = "anything" if rest[-1].lemma == "nada" else "anyone"
-    english = "at all" if english == "anything" and rest[0].english in ("sleep", "rest", "rain") else english
-    pronoun = Word(Category.PRONOUN, english, source=rest[-1].source, entry=rest[-1].entry)
-    return offset + 1 + len(rest), [*cursor.list_words(1, offset), adverb, *rest[:-1], pronoun]
-
-
-@define_rule(Category.ADVERB, english={"before it is too late"})
-def _merge_repeated_excess(cursor: Cursor) -> Rewrite:
-    """antis di ser tardi dimás -> before it is too late"""
-    return (2, [merge_sources(cursor[0], cursor[1])]) if cursor[1].english == "too much" else None
 
 
 @define_rule(Category.VERB, lemmas={"pasa", "da"})
@@ -145,9 +142,23 @@ def _convert_frequency(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "often"), lemma=""), cursor[1])]
 
 
+@define_rule(Category.NUMBER, Category.DETERMINER)
+def _convert_surplus(cursor: Cursor) -> Rewrite:
+    """sinku kilu a más -> five extra kilos; sen skudu a ménus -> a hundred escudos less; un pon di más -> too many"""
+    if not cursor[1].is_a(Category.NOUN) or not (cursor[0].is_a(Category.NUMBER) or cursor[0].lemma == "un"):
+        return None
+    number = convert_word(cursor[0], Category.NUMBER, "one") if cursor[0].lemma == "un" else cursor[0]
+    if cursor[2].english == "too much" and cursor[2].source.startswith("di ") and cursor[1].english not in CURRENCIES:
+        return 3, [number, cursor[1], replace(cursor[2], english="too many")]
+    if cursor[2].lemma != "a" or cursor[3].english not in ("more", "less"):
+        return None
+    if cursor[3].english == "less":
+        return 4, [number, cursor[1], convert_word(cursor[3], Category.ADVERB, "less")]
+    return 4, [number, convert_word(cursor[3], Category.ADJECTIVE, "extra"), cursor[1]]
+
+
 MEASURE_RULES = (
     _convert_frequency,
-    _merge_repeated_excess,
     _convert_amount_verb,
     _merge_dozens,
     _convert_amount_role,
@@ -158,5 +169,5 @@ MEASURE_RULES = (
     _drop_partitive_preposition,
     _convert_exceeded_hundred,
     _convert_sufficiency,
-    _convert_near_negation,
+    _convert_surplus,
 )

@@ -10,7 +10,7 @@ from kriolu.engine.to_english.rules.measures import CURRENCIES, MEASURE_RULES
 from kriolu.engine.to_english.rules.multiples import MULTIPLE_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.time_offsets import TIME_OFFSET_RULES
-from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -129,7 +129,8 @@ def _convert_universal_quantifier(cursor: Cursor) -> Rewrite:
 def _convert_floating_quantifier(cursor: Cursor) -> Rewrite:
     """nu sta tudu djuntu -> we are all together"""
     has_plural_subject = cursor[-1].is_a(Category.COPULA) and cursor[-2].has(Feature.PLURAL)
-    return (1, [convert_word(cursor[0], Category.ADVERB, "all")]) if has_plural_subject else None
+    is_graded = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.NOUN) and cursor[1].lemma == "di"
+    return (1, [convert_word(cursor[0], Category.ADVERB, "all")]) if has_plural_subject or is_graded else None
 
 
 @define_rule(english={"more"})
@@ -195,6 +196,8 @@ def _convert_unit_price(cursor: Cursor) -> Rewrite:
 def _convert_approximation(cursor: Cursor) -> Rewrite:
     """más o ménus un óra -> about an hour; uns vinti -> about twenty"""
     is_quantity = cursor[1].is_a(Category.NUMBER) or cursor[1].has(Feature.INDEFINITE) or cursor[1].lemma == "meia ora"
+    if cursor[0].english == "some" and cursor[1].english in DURATION_NOUNS - {"time"}:
+        return 1, [replace(cursor[0], english="a few")]
     return (1, [convert_word(cursor[0], Category.DETERMINER, "about")]) if is_quantity else None
 
 
@@ -220,6 +223,8 @@ def _move_excess_word(cursor: Cursor) -> Rewrite:
     """kafé dimás -> too much coffee; algen dimás -> too many people"""
     noun = convert_word(cursor[0], Category.NOUN, "person", Feature.PERSON) if cursor[0].lemma == "algen" else cursor[0]
     is_object = cursor[-1].is_a(Category.VERB, Category.OBJECT, Category.COPULA) or cursor[-1].english == "with"
+    if cursor[1].english == "too much" and noun.lemma == "tenpu" and cursor[-1].is_a(Category.NOUN, Category.ADVERB):
+        return 2, [merge_sources(replace(cursor[1], english="too long"), noun)]
     if cursor[1].english != "too much" or not is_object or not noun.is_a(Category.NOUN):
         return None
     return 2, [convert_word(cursor[1], Category.DETERMINER, "too many", Feature.PLURAL, Feature.QUANTIFIER), noun]

@@ -8,6 +8,7 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import skip_noun_phrase
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
+    COPULA,
     NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
     SPECIFIERS,
@@ -39,7 +40,11 @@ def _convert_cause(cursor: Cursor) -> Rewrite:
         return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
     if verb.english in INDIRECT_QUESTION_VERBS:
         return 1, [convert_word(word, Category.QUESTION, "why")]
-    if clause and clause[0].is_a(*OBJECT_PARTS) and not any(each.is_a(*VERBS) for each in clause):
+    if (
+        clause
+        and (clause[0].is_a(*OBJECT_PARTS) or clause[0].has(Feature.PAST))
+        and not any(each.is_a(*VERBS) for each in clause)
+    ):
         return 1, [convert_word(word, Category.PREPOSITION, "because of")]
     is_asked = cursor.index == 0 and not cursor.has_final_mark and sum(each.is_a(*VERBS) for each in cursor.words) == 1
     if is_asked and any(each.is_a(Category.SUBJECT) and each.has(Feature.SECOND) for each in clause):
@@ -58,6 +63,9 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     if is_determiner or not any(word.is_a(*VERBS) for word in clause):
         return None
     verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
+    is_graded = any(is_in_class(word, "clause_emotion_verb") for word in clause[:3])
+    if is_graded and verbs_before and verbs_before[-1].english in INDIRECT_QUESTION_VERBS | {"imagine", "show"}:
+        return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
     if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INDIRECT_QUESTION_VERBS:
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
     is_only_clause = cursor.index == 0 and sum(word.is_a(*VERBS) for word in cursor.words) == 1
@@ -79,7 +87,9 @@ def _choose_what_or_which(cursor: Cursor) -> Rewrite:
     word = cursor[0]
     if word.source.lower() == "u ki" and cursor[-1].english == ",":
         return 1, [replace(word, english="which")]
+    verb = next((each for each in cursor.words_after if each.is_a(*VERBS)), COPULA)
     asks_name = word.english == "how" and any(each.lemma in ("txoma", "nomi") for each in cursor.words_after)
+    asks_name &= verb.english not in ("write", "spell", "pronounce", "say", "know", "find out")
     asks_identity = word.english == "which" and cursor[1].is_a(Category.COPULA)
     asks_identity &= not is_in_class(cursor[3], "clause_selectable_noun")
     start = cursor.skip(1, Category.RELATIVE)
@@ -134,13 +144,6 @@ def _convert_comitative_question(cursor: Cursor) -> Rewrite:
     return (1, [Word(Category.PREPOSITION, "with", "ku", source=cursor[0].source)]) if is_comitative else None
 
 
-@define_rule(english={"how", "so that"})
-def _convert_manner_clause(cursor: Cursor) -> Rewrite:
-    """N gosta di manera ki el ta papia -> I like the way he talks"""
-    is_object = cursor[-1].english in ("like", "love") and cursor[1].is_a(Category.SUBJECT)
-    return (1, [convert_word(cursor[0], Category.COMPLEMENTIZER, "the way")]) if is_object else None
-
-
 @define_rule(Category.QUESTION, english={"why"})
 def _convert_purpose_question(cursor: Cursor) -> Rewrite:
     """pa kuze ki kel-li ta sirbi? -> what is this for?"""
@@ -155,7 +158,10 @@ def _convert_purpose_question(cursor: Cursor) -> Rewrite:
 def _convert_question_tag(cursor: Cursor) -> Rewrite:
     """bu ta ben, ka é? -> you are coming, right?"""
     tag = cursor.list_clause_after()
-    if fold_text(" ".join(word.source for word in tag)) not in QUESTION_TAGS or not cursor.has_question_mark:
+    verb = cursor.find_previous(*VERBS)
+    is_echo = verb is not None and cursor[1].is_a(Category.NEGATION) and len(tag) <= 3 and tag[-1].lemma == verb.lemma
+    is_tag = is_echo or fold_text(" ".join(word.source for word in tag)) in QUESTION_TAGS
+    if not is_tag or not cursor.has_question_mark:
         return None
     return 1 + len(tag), [cursor[0], merge_sources(Word(Category.PHRASE, "right"), *tag)]
 
@@ -218,9 +224,10 @@ def _front_distance_question(cursor: Cursor) -> Rewrite:
 @define_rule(english={"how old", "how much"})
 def _convert_age_question(cursor: Cursor) -> Rewrite:
     """kantu anu bu fidju ten gosi -> how old is your son now"""
-    start = 1 + (cursor[0].english == "how much")
+    is_split = cursor[0].english == "how much"
+    start = cursor.skip(1 + is_split, Category.RELATIVE)
     end = skip_noun_phrase(cursor, start)
-    if (start == 2 and cursor[1].english != "year") or end == start or cursor[end].english != "have":
+    if (is_split and cursor[1].english != "year") or end == start or cursor[end].english != "have":
         return None
     if not cursor[cursor.skip(end + 1, Category.ADVERB)].is_a(Category.BOUNDARY) or cursor[end + 1].lemma in (
         "li",
@@ -232,38 +239,8 @@ def _convert_age_question(cursor: Cursor) -> Rewrite:
     return end + 1, [replace(question, lemma=""), *cursor.list_words(start, end), copula]
 
 
-@define_rule(Category.SUBORDINATOR, english={"how"})
-def _convert_question_after_greeting(cursor: Cursor) -> Rewrite:
-    """bon dia mana modi ki bu sta -> good morning sis how are you"""
-    if cursor.find_previous(*VERBS) or not cursor.find_previous(Category.PHRASE):
-        return None
-    return 1, [convert_word(cursor[0], Category.QUESTION, "how")]
-
-
-@define_rule(Category.QUESTION, Category.SUBORDINATOR, english={"how"})
-def _convert_generic_manner(cursor: Cursor) -> Rewrite:
-    """nxina-m modi ki ta faze katxupa -> teach me how to make cachupa"""
-    verb = cursor.find_previous(*VERBS)
-    is_generic = cursor[1].has(Feature.IMPERFECTIVE) and cursor[2].is_a(Category.VERB, Category.PARTICIPLE)
-    if verb is None or verb.english not in INDIRECT_QUESTION_VERBS | {"teach", "show", "learn"} or not is_generic:
-        return None
-    if cursor[2].english in ("be", "go", "work", "stay", "get", "become"):
-        return None
-    is_simple = " " not in cursor[2].english and " " not in cursor[2].source
-    theme = [Word(Category.FIXED, "it")] if cursor[3].is_a(Category.BOUNDARY) and is_simple else []
-    how = convert_word(cursor[0], Category.QUESTION, "how")
-    return 3, [
-        how,
-        Word(Category.PREPOSITION, "for", "pa"),
-        convert_word(cursor[2], Category.VERB, cursor[2].english),
-        *theme,
-    ]
-
-
 QUESTION_WORD_RULES = (
-    _convert_generic_manner,
     _convert_age_question,
-    _convert_question_after_greeting,
     _front_distance_question,
     _convert_cause,
     _convert_amount_or_time,
@@ -272,7 +249,6 @@ QUESTION_WORD_RULES = (
     _convert_owner_question,
     _convert_infinitive_question,
     _convert_comitative_question,
-    _convert_manner_clause,
     _convert_purpose_question,
     _convert_question_tag,
     _convert_owned_noun_question,

@@ -6,7 +6,7 @@ from itertools import pairwise
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
-    is_bare_dynamic_verb,
+    is_embedded_question,
     skip_noun_phrase,
     skip_verb_particles,
 )
@@ -19,11 +19,6 @@ from kriolu.engine.to_english.words import (
     Feature,
     Word,
 )
-
-
-def _is_embedded_question(cursor: Cursor) -> bool:
-    verb = cursor.find_previous(*VERBS)
-    return verb is not None and is_in_class(verb, "clause_embedding_verb")
 
 
 @define_rule(Category.PHRASE, english={"thank you for everything"})
@@ -59,7 +54,7 @@ def _convert_free_who(cursor: Cursor) -> Rewrite:
     is_subject &= cursor[verb_offset + 1].is_a(Category.MARKER) and not cursor.has_question_mark
     if is_subject and cursor[1].is_a(Category.RELATIVE):
         return 2, [convert_word(cursor[0], Category.PRONOUN, "whoever"), replace(cursor[1], english="")]
-    if not is_beneficiary and (not is_complement or _is_embedded_question(cursor) or cursor.has_question_mark):
+    if not is_beneficiary and (not is_complement or is_embedded_question(cursor) or cursor.has_question_mark):
         return None
     return (1, [replace(cursor[0], english="whoever")]) if cursor[1].is_a(Category.RELATIVE) else None
 
@@ -68,11 +63,12 @@ def _convert_free_who(cursor: Cursor) -> Rewrite:
 def _convert_free_where(cursor: Cursor) -> Rewrite:
     """N ta bai pa undi ki bu bai -> I will go wherever you go"""
     start = int(cursor[0].lemma in ("pa", "na"))
-    if cursor[start].english != "where" or _is_embedded_question(cursor) or cursor.has_question_mark:
+    if cursor[start].english != "where" or is_embedded_question(cursor) or cursor.has_question_mark:
         return None
     end = cursor.skip(start + 1, Category.RELATIVE)
     is_unmarked = cursor[end].is_a(Category.SUBJECT) and cursor[end + 1].english in ("go", "want", "pass", "arrive")
     is_general = any(word.has(Feature.IMPERFECTIVE, Feature.MODAL) for word in cursor.words)
+    is_general |= cursor.index == 0 and cursor[end + 2].english == ","
     if not is_unmarked or not is_general or cursor[end + 1].has(Feature.PAST) or cursor[-1].is_a(Category.NOUN):
         return None
     return end, [convert_word(cursor[start], Category.SUBORDINATOR, "wherever", Feature.IRREALIS)]
@@ -127,29 +123,11 @@ def _drop_plural_resumptive(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.FIXED, "")]) if is_resumptive else None
 
 
-@define_rule(Category.RELATIVE)
-def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
-    """manda-m reseta ki N ta kunpra-l -> send me the prescription and I will buy it"""
-    is_instruction = cursor[-2].english == "tell" and cursor[-1].has(Feature.FIRST) and cursor[1].english == "I"
-    is_command = is_bare_dynamic_verb(cursor.words[0]) and not _is_embedded_question(cursor)
-    is_command |= is_instruction and cursor[-3].is_a(Category.BOUNDARY)
-    is_promise = cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)
-    may_have_gap = cursor[-1].is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE, Category.QUESTION)
-    has_object = cursor[4].is_a(Category.OBJECT) and not cursor[4].has(Feature.FIRST, Feature.SECOND)
-    has_object |= cursor[1].has(Feature.FIRST) and cursor[3].english in ("pay", "wait", "go", "come", "help")
-    has_object |= cursor[3].english in ("sleep", "fall asleep", "calm down", "get better")
-    has_object |= cursor[1].has(Feature.FIRST) and cursor[-2].is_a(Category.OBJECT) and cursor[-2].has(Feature.FIRST)
-    if not is_command or not is_promise or (may_have_gap and not has_object) or cursor[-1].is_a(Category.SUBORDINATOR):
-        return None
-    conjunction = replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")
-    return 3, [conjunction, cursor[1], cursor[2].add_features(Feature.FUTURE)]
-
-
 @define_rule(Category.COPULA, lemmas={"e", "era", "foi"})
 def _front_embedded_question_word(cursor: Cursor) -> Rewrite:
     """bai odja é kenha -> go see who it is"""
     is_final_question = cursor[1].is_a(Category.QUESTION) and cursor[2].is_a(Category.BOUNDARY)
-    is_embedded = _is_embedded_question(cursor) and cursor[-1].is_a(Category.VERB, Category.OBJECT)
+    is_embedded = is_embedded_question(cursor) and cursor[-1].is_a(Category.VERB, Category.OBJECT)
     return (2, [cursor[1], cursor[0]]) if is_final_question and is_embedded else None
 
 
@@ -261,7 +239,8 @@ def _strand_recipient_preposition(cursor: Cursor) -> Rewrite:
 def _drop_infinitive_resumptive(cursor: Cursor) -> Rewrite:
     """N ka ten ningen pa N papia ku el -> I don't have anyone to talk with"""
     has_antecedent = any(
-        word.english == "nobody" and link.lemma in ("pa", "li", "la") for word, link in pairwise(cursor.words_before)
+        word.english in ("nobody", "someone", "anyone") and link.lemma in ("pa", "li", "la")
+        for word, link in pairwise(cursor.words_before)
     )
     has_antecedent &= any(word.lemma == "pa" for word in cursor.words_before)
     is_resumptive = (
@@ -283,7 +262,6 @@ RELATIVE_RULES = (
     _convert_inanimate_relative,
     _convert_free_who,
     _convert_free_where,
-    _convert_promise_after_command,
     _convert_place_relative,
     _drop_plural_resumptive,
     _convert_relative_beneficiary,

@@ -26,6 +26,11 @@ def _is_duration(word: Word) -> bool:
     return word.english != "time" and word.english.rpartition(" ")[2] in DURATION_NOUNS
 
 
+def _convert_to_until(preposition: Word, word_after_object: Word) -> Word:
+    category = Category.SUBORDINATOR if word_after_object.is_a(*PREDICATE_STARTS) else Category.PREPOSITION
+    return replace(convert_word(preposition, category, "until", Feature.IRREALIS), lemma="ti")
+
+
 @define_rule(Category.NOUN, Category.VERB, lemmas={"falta"})
 def _convert_remaining_amount(cursor: Cursor) -> Rewrite:
     """falta so sinku dia pa bu ben -> there are only five days left until you come"""
@@ -44,8 +49,7 @@ def _convert_remaining_amount(cursor: Cursor) -> Rewrite:
     subject_end = skip_noun_phrase(cursor, end + 1)
     if cursor[end].lemma != "pa" or subject_end == end + 1:
         return end, words
-    category = Category.SUBORDINATOR if cursor[subject_end].is_a(*PREDICATE_STARTS) else Category.PREPOSITION
-    return end + 1, [*words, replace(convert_word(cursor[end], category, "until", Feature.IRREALIS), lemma="ti")]
+    return end + 1, [*words, _convert_to_until(cursor[end], cursor[subject_end])]
 
 
 @define_rule(Category.MARKER, Category.NEGATION, Category.PRONOUN)
@@ -97,7 +101,8 @@ def _convert_remainder(cursor: Cursor) -> Rewrite:
     is_counted = has_owner and (cursor[start].is_a(Category.NUMBER) or _is_duration(cursor[end - 1]))
     if has_owner and end > start and not is_counted and cursor[0].english == "be missing":
         return start, [*subject, *adverbs, replace(verb, english="need", lemma="meste")]
-    if not (cursor[0].english == "be left" or is_counted) or end == start or not (has_owner or is_amount):
+    is_existential = is_amount or (cursor.has_question_mark and not cursor[start].has(Feature.DEFINITE))
+    if not (cursor[0].english == "be left" or is_counted) or end == start or not (has_owner or is_existential):
         return None
     amount = [replace(cursor[start], category=Category.PRONOUN)] if is_amount else cursor.list_words(start, end)
     return end, [*subject, *adverbs, replace(verb, lemma="ten"), *amount, Word(Category.FIXED, "left")]
@@ -114,12 +119,16 @@ def _move_still_after_owner(cursor: Cursor) -> Rewrite:
 @define_rule(lemmas={"falta", "sobra"})
 def _front_asked_amount(cursor: Cursor) -> Rewrite:
     """falta kantu dia pa nu txiga? -> how many days are left until we arrive?"""
-    if not cursor[-1].is_a(Category.BOUNDARY) or cursor[1].english != "how much" or not cursor[2].is_a(Category.NOUN):
+    if not cursor[-1].is_a(Category.BOUNDARY) or cursor[1].english not in ("how much", "how long"):
         return None
-    words = [cursor[1], cursor[2], convert_word(cursor[0], Category.VERB, "be left", Feature.STATIVE)]
-    if cursor[3].lemma != "pa" or not cursor[4].is_a(Category.SUBJECT):
-        return 3, words
-    return 4, [*words, replace(convert_word(cursor[3], Category.SUBORDINATOR, "until", Feature.IRREALIS), lemma="ti")]
+    end = cursor.skip(2, Category.NOUN)
+    english = cursor[1].english.replace("long", "much time")
+    question = replace(cursor[1], english=english).add_features(Feature.NOMINAL)
+    words = [question, *cursor.list_words(2, end), convert_word(cursor[0], Category.VERB, "be left", Feature.STATIVE)]
+    subject_end = skip_noun_phrase(cursor, end + 1)
+    if cursor[end].lemma != "pa" or subject_end == end + 1:
+        return end, words
+    return end + 1, [*words, _convert_to_until(cursor[end], cursor[subject_end])]
 
 
 REMAINDER_RULES = (

@@ -157,6 +157,7 @@ def _separate_question(cursor: Cursor) -> Rewrite:
     has_clause = any(word.is_a(*VERBS) for word in cursor.list_words_until(1, Category.BOUNDARY))
     is_direct = has_clause and not is_indirect and cursor[0].lemma not in ("kel ki", "kel", "kantu", "pamodi", "ki")
     is_direct &= not cursor[-1].is_a(Category.COPULA) and cursor[-1].english not in ("place", "house", "do", "go")
+    is_direct &= not (cursor.index == 1 and cursor[0].english == "how long")
     return (1, [COMMA, cursor[0]]) if is_direct and _follows_complete_clause(cursor) else None
 
 
@@ -241,9 +242,10 @@ def _separate_conditional_request(cursor: Cursor) -> Rewrite:
     is_last_verb = any(word.is_a(*VERBS) for word in clause) and not any(
         word.is_a(*VERBS) for word in cursor.list_words_until(1, Category.PREPOSITION, *CLAUSE_OPENERS)
     )
-    is_request = (
-        cursor[1].is_a(Category.OBJECT) and not cursor[-1].is_a(*INCOMPLETE_ENDS) and not cursor.has_question_mark
-    )
+    is_addressed = cursor[-2].has(Feature.SECOND) and is_in_class(cursor[-1], "clause_intransitive_verb")
+    is_addressed &= cursor[-1].english not in MOTION_VERBS
+    is_request = cursor[1].is_a(Category.OBJECT) or is_addressed
+    is_request &= not cursor[-1].is_a(*INCOMPLETE_ENDS) and not cursor.has_question_mark
     return (
         (1, [COMMA, cursor[0].add_features(Feature.IMPERATIVE)])
         if follows_condition and is_last_verb and is_request

@@ -1,11 +1,13 @@
 """Find where phrases and clauses start and end, before the words are chunked."""
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
     PERSONAL_PRONOUNS,
     SPECIFIERS,
+    VERBS,
     Category,
     Feature,
     Word,
@@ -53,3 +55,8 @@ def lacks_subject(cursor: Cursor) -> bool:
     if cursor[start].lemma == "na":
         start = skip_noun_phrase(cursor, start + 1)
     return all(word.is_a(Category.ADVERB, Category.MARKER, Category.NEGATION) for word in cursor.list_words(start, 0))
+
+
+def is_embedded_question(cursor: Cursor) -> bool:
+    verb = cursor.find_previous(*VERBS)
+    return verb is not None and is_in_class(verb, "clause_embedding_verb")

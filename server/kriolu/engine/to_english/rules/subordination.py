@@ -4,8 +4,14 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, skip_noun_phrase
-from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.rules.spans import (
+    is_bare_dynamic_verb,
+    is_clause_start,
+    lacks_subject,
+    skip_noun_phrase,
+    skip_verb_particles,
+)
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -18,29 +24,12 @@ from kriolu.engine.to_english.words import (
 )
 
 
-@define_rule(english={"what", "that"})
-def _convert_result_clause(cursor: Cursor) -> Rewrite:
-    """N sta tan kansadu ki nen N ka djanta -> I am so tired that I didn't even have dinner"""
-    clause = cursor.list_clause_before()
-    if cursor[0].source.lower() != "ki" or not any(word.english in ("so", "so much", "so many") for word in clause):
-        return None
-    lacks_subject = cursor[1].is_a(*PREDICATE_STARTS) and cursor[-1].is_a(Category.ADJECTIVE, Category.OBJECT)
-    if cursor[1].lemma != "nen" and not lacks_subject:
-        return None
-    return 1, [convert_word(cursor[0], Category.COMPLEMENTIZER, "that")]
-
-
-@define_rule(Category.DEGREE, english={"so"})
-def _convert_stranded_degree(cursor: Cursor) -> Rewrite:
-    """nu kume tantu ki ... -> we ate so much that ..."""
-    is_stranded = cursor[1].is_a(Category.COMPLEMENTIZER)
-    return (1, [convert_word(cursor[0], Category.ADVERB, "so much")]) if is_stranded else None
-
-
 @define_rule(Category.NOUN, english={"thing"})
 def _convert_thing_relative(cursor: Cursor) -> Rewrite:
     """N ka skese kuza ki bu faze -> I didn't forget what you did"""
     is_object = cursor[-1].is_a(Category.VERB) and is_in_class(cursor[-1], "clause_embedding_verb")
+    is_reported = cursor[skip_verb_particles(cursor, 3)].english in ("say", "tell", "do", "want")
+    is_object |= is_reported and cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and cursor[-1].english != "have"
     has_clause = cursor[1].is_a(Category.RELATIVE) and skip_noun_phrase(cursor, 2) > 2
     if not is_object or not has_clause or cursor[0].has(Feature.PLURAL):
         return None
@@ -121,8 +110,15 @@ def _convert_name_question(cursor: Cursor) -> Rewrite:
 def _convert_identified_relative(cursor: Cursor) -> Rewrite:
     """kenha ki é kel ki sta la? -> who is the one who is there?"""
     question = cursor.find_previous(Category.QUESTION)
-    if not cursor[-1].is_a(Category.COPULA) or question is None or question.english != "who":
+    if not cursor[-1].is_a(Category.COPULA) or question is None:
         return None
+    if question.english != "who":
+        is_identified = cursor[-2].is_a(Category.NOUN) and cursor[-3] is question
+        return (
+            (1, [convert_word(cursor[0], Category.PRONOUN, "that"), Word(Category.RELATIVE, "that", "ki")])
+            if is_identified
+            else None
+        )
     return 1, [
         convert_word(cursor[0], Category.PRONOUN, "the one", Feature.PERSON),
         Word(Category.RELATIVE, "that", "ki"),
@@ -168,18 +164,6 @@ def _convert_generic_alone(cursor: Cursor) -> Rewrite:
     return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.ADVERB, "alone"), lemma="")]
 
 
-@define_rule(Category.QUESTION, english={"how much"})
-def _convert_barlavento_result(cursor: Cursor) -> Rewrite:
-    """no arí tont k no txorá -> we laughed so much that we cried"""
-    follows_verb = cursor[-1 - cursor[-1].is_a(Category.OBJECT)].is_a(Category.VERB)
-    is_embedded = any(is_in_class(word, "clause_embedding_verb") for word in cursor.list_words(-2, 0))
-    is_result = cursor[0].source.lower().startswith("t") and cursor[1].is_a(Category.RELATIVE)
-    if not is_result or not follows_verb or is_embedded or cursor.has_question_mark:
-        return None
-    degree = replace(convert_word(cursor[0], Category.ADVERB, "so much"), lemma="tantu")
-    return 2, [degree, convert_word(cursor[1], Category.COMPLEMENTIZER, "that")]
-
-
 @define_rule(Category.PREPOSITION, english={"before", "until"})
 def _insert_changing_subject(cursor: Cursor) -> Rewrite:
     """kume antis di fria -> eat before it gets cold"""
@@ -210,15 +194,54 @@ def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
     return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as soon as", Feature.IRREALIS), lemma="")]
 
 
+@define_rule(Category.QUESTION, Category.PRONOUN, lemmas={"kel ki", "kenha ki"})
+def _mark_subject_relative(cursor: Cursor) -> Rewrite:
+    """kel ki bu fla é verdadi? -> is what you said true?; ken ki da ta resebe -> whoever gives receives"""
+    if cursor[0].english == "whoever":
+        is_subject = is_clause_start(cursor) and cursor[1].is_a(Category.VERB) and cursor[2].is_a(Category.MARKER)
+    else:
+        has_copula = any(word.is_a(Category.COPULA) for word in cursor.words_after[2:])
+        is_subject = cursor.index == 0 and cursor.has_question_mark and has_copula
+    return (
+        (1, [replace(cursor[0], category=Category.PRONOUN, lemma=""), Word(Category.RELATIVE, "")])
+        if is_subject
+        else None
+    )
+
+
+@define_rule(lemmas={"pamodi"})
+def _convert_reason_for_thanks(cursor: Cursor) -> Rewrite:
+    """obrigadu pamodi bu djuda-m -> thank you for helping me"""
+    is_thanks = cursor.words[0].english.startswith("thank") and not cursor.find_previous(*VERBS)
+    verb_offset = cursor.skip(2, Category.MARKER)
+    if (
+        not is_thanks
+        or not cursor[1].has(Feature.SECOND)
+        or not cursor[1].is_a(Category.SUBJECT)
+        or not cursor[verb_offset].is_a(*VERBS)
+    ):
+        return None
+    preposition = replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.PREPOSITION, "for"), lemma="")
+    return verb_offset + 1, [preposition, cursor[verb_offset].add_features(Feature.GERUND)]
+
+
+@define_rule(Category.ADJECTIVE, english=SEMANTIC_CLASSES["clause_judging_adjective"])
+def _link_judged_clause(cursor: Cursor) -> Rewrite:
+    """ka é justu bu irman faze tudu -> it is not fair for your sister to do everything"""
+    end = skip_noun_phrase(cursor, 1)
+    is_judgment = cursor[-1].lemma in ("e", "parse") and lacks_subject(Cursor(cursor.words, cursor.index - 1))
+    has_agent = cursor[end - 1].has(Feature.PERSON) and cursor[end - 1].is_a(Category.NOUN)
+    if not is_judgment or not has_agent or not is_bare_dynamic_verb(cursor[end]):
+        return None
+    return 1, [cursor[0], Word(Category.PREPOSITION, "for", "pa")]
+
+
 SUBORDINATION_RULES = (
-    _convert_barlavento_result,
     _insert_changing_subject,
     _convert_immediate_sequence,
     _convert_generic_alone,
     _convert_comparative_clause,
     _convert_apology_reason,
-    _convert_result_clause,
-    _convert_stranded_degree,
     _convert_identified_relative,
     _convert_thing_relative,
     _convert_relative_where,
@@ -228,4 +251,7 @@ SUBORDINATION_RULES = (
     _convert_rhetorical_why,
     _convert_name_question,
     _convert_exclusive_cleft,
+    _mark_subject_relative,
+    _convert_reason_for_thanks,
+    _link_judged_clause,
 )

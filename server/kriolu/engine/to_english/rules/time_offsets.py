@@ -3,8 +3,9 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 
@@ -53,10 +54,22 @@ def _restore_elapsed_years(cursor: Cursor) -> Rewrite:
     return 2, [replace(cursor[0], english="do", lemma="faze"), cursor[1], Word(Category.NOUN, "year", "anu")]
 
 
+@define_rule(Category.NUMBER)
+def _convert_counted_past(cursor: Cursor) -> Rewrite:
+    """dôs simana pasadu -> two weeks ago"""
+    unit = cursor[1].english.removeprefix("last ")
+    is_counted = unit != cursor[1].english and unit in ("week", "month", "year")
+    if not is_counted or not is_in_class(cursor[-1], "clause_intransitive_verb"):
+        return None
+    adverb = replace(cursor[1], english=f"{cursor[0].english} {pluralize_noun(unit)} ago", lemma="")
+    return 2, [replace(adverb, source=merge_sources(cursor[0], cursor[1]).source)]
+
+
 TIME_OFFSET_RULES = (
     _restore_elapsed_years,
     _restore_first_day,
     _convert_approximate_time,
     _restore_arrival,
     _convert_time_since,
+    _convert_counted_past,
 )

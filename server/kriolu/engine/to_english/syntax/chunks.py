@@ -7,7 +7,7 @@ from itertools import pairwise
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     NOMINALS,
@@ -217,9 +217,19 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate &= cursor[-1].lemma not in ("guarda", "garda") and word.english not in ("little", "small", "young")
     is_predicate |= cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state")
     is_predicate |= word.english in ("on", "off") or word.english.startswith(("for ", "in ", "on ", "out of "))
+    is_predicate |= _is_depictive(cursor, cursor[start - 1], word)
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):
         return []
     return [*cursor.list_words(start, offset), word]
+
+
+def _is_depictive(cursor: Cursor, noun: Word, adjective: Word) -> bool:
+    """txiga igreja atrazadu -> arrive at the church late; the adjective describes the subject, not `noun`"""
+    if not is_in_class(adjective, "clause_depictive_adjective") or noun.has(Feature.PERSON):
+        return False
+    verb = cursor[-1 - cursor[-1].is_a(Category.PREPOSITION)]
+    is_motion = verb.lemma.partition(" ")[0] in ("txiga", "volta", "ben", "bai", "sai", "entra", "korda", "labanta")
+    return (is_motion and cursor[-1].lemma != "ku") or (verb.english == "spend" and noun.english in DURATION_NOUNS)
 
 
 def _read_degree_phrase(cursor: Cursor) -> Chunk | None:

@@ -57,7 +57,9 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     has_pronoun_subject = parent.subject is not None and parent.subject.is_a(Category.SUBJECT)
     if is_weather_onset or (is_outcome and has_pronoun_subject):
         return False
-    if has_pronoun_subject and _is_impersonal_predicate(verb):
+    if (has_pronoun_subject and _is_impersonal_predicate(verb)) or _describes_situation(verb):
+        return False
+    if parent.subject_kind is SubjectKind.EXISTENTIAL and not is_bare_verb(verb):
         return False
     has_thing_subject = (
         parent.subject is not None and parent.subject.is_a(Category.NOUN) and not parent.subject.has(Feature.PERSON)
@@ -96,6 +98,15 @@ def _is_impersonal_predicate(verb: Chunk) -> bool:
     is_outcome = verb.is_a(Category.COPULA) and is_in_class(verb.next.head, "clause_outcome_adjective")
     is_passing = verb.head.english == "pass" and not is_bare_verb(verb) and verb.next.is_a(Category.BOUNDARY)
     return is_outcome or is_passing or verb.head.english in ("get dark", "be hard for", "rain", "get late")
+
+
+def _describes_situation(verb: Chunk) -> bool:
+    """y dja sta sukuru -> and it is already dark; y gósi sta difísil -> and now it is hard"""
+    complement = verb.next.head.english if verb.is_a(Category.COPULA) else ""
+    is_late = complement == "dark" or verb.next.head.lemma == "tardi"
+    is_ambient = verb.head.has(Feature.IMPERSONAL) or verb.head.lemma in ("faze friu", "faze kalor")
+    is_delay = verb.has(Feature.PROGRESSIVE) and verb.head.lemma.startswith(("dimora", "dura"))
+    return (is_late and bool(complement)) or is_ambient or is_delay or complement in ("hard", "difficult", "easy")
 
 
 def is_subjectless_verb(verb: Chunk) -> bool:
@@ -197,6 +208,7 @@ def is_gerund_subject(verb: Chunk) -> bool:
     has_clitic = verb.next.is_a(Category.OBJECT)
     # The addressee is never the object of a command.
     has_addressee = has_clitic and verb.next.head.has(Feature.SECOND)
+    is_trip = verb.head.lemma == "bai" and (following.head.lemma == "e" or following.head.english.startswith("be "))
     is_request = has_clitic and not has_addressee and verb.next.next is not following
     is_evaluated = following.is_a(Category.COPULA) and following.next.head.english in ("easy", "difficult", "hard")
     is_evaluated |= (
@@ -207,7 +219,7 @@ def is_gerund_subject(verb: Chunk) -> bool:
     return (
         following.is_a(*VERBS)
         and (following.head.lemma == "e" or is_evaluated or (following.has(Feature.IMPERFECTIVE) and not is_request))
-        and (has_addressee or verb.head.lemma not in ASPECT_VERBS)
+        and (has_addressee or is_trip or verb.head.lemma not in ASPECT_VERBS)
     )
 
 

@@ -27,7 +27,7 @@ from kriolu.engine.to_english.syntax.clause_structure import (
 )
 from kriolu.engine.to_english.verbs.complements import VerbForm, choose_complement_form, choose_form_after_object
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS, choose_controlled_form
-from kriolu.engine.to_english.word_classes import CHAINING_VERBS
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 
@@ -253,13 +253,16 @@ def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> No
     """undi ki sta banku -> where is the bank; kenha ki ben -> who came"""
     is_nominal = clause.opener.has(Feature.NOMINAL) or question.is_nominal
     is_nominal |= clause.opener.english == "how much" and verb.head.english in ("be left", "be missing")
-    if verb.head.english == "have" and not clause.opener.has(Feature.PERSON):
+    is_owner = question.is_a(Category.NOUN) and verb.next.is_a(Category.NOUN) and not is_governed(question)
+    is_owner &= question.head.english not in RECURRING_NOUNS
+    if verb.head.english == "have" and not (is_owner or clause.opener.has(Feature.PERSON)):
         clause.subject_kind = SubjectKind.EXISTENTIAL
     elif (
         verb.after.is_nominal
         and not verb.after.is_a(Category.OBJECT)
         and (verb.is_a(Category.COPULA) or not is_nominal)
         and not (clause.opener.has(Feature.PERSON) and verb.head.lemma == "ser")
+        and not (is_nominal and verb.after.head.has(Feature.POSSESSOR))
         and not (clause.opener.lemma == "kel ki" and verb.after.is_a(Category.PRONOUN))
     ):
         clause.subject, clause.subject_start, clause.subject_kind = verb.after, verb.after, SubjectKind.OVERT

@@ -6,7 +6,7 @@ from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind, is_bare_verb
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import BOUNDARY, Category, Feature, Word
+from kriolu.engine.to_english.words import BOUNDARY, VERBS, Category, Feature, Word
 
 CLAUSE_STARTS = (Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR, Category.PHRASE)
 YES_NO_QUESTION_VERBS = SEMANTIC_CLASSES["yes_no_question_verb"]
@@ -19,9 +19,18 @@ def mark_inverted_clauses(words: Sequence[Word], clauses: Sequence[Clause]) -> N
     if not marks:
         questions = [clause for clause in main_clauses if _is_unmarked_question(clause)]
     else:
-        questions = _list_marked_questions(main_clauses) if "?" in marks[-1] else []
+        questions = _list_marked_questions(main_clauses) if "?" in marks[-1] else _list_leading_question(main_clauses)
     for clause in questions:
         clause.is_inverted = clause.subject_kind is not SubjectKind.SHARED
+
+
+def _list_leading_question(clauses: Sequence[Clause]) -> list[Clause]:
+    """undi bu sta, N sa ta spera-bu. -> where are you, I am waiting for you."""
+    if len(clauses) < 2 or clauses[0].parent or clauses[0].opener.english not in ("where", "why", "how", "what time"):
+        return []
+    has_own_subject = clauses[1].opener.english == "," and clauses[1].subject_kind is SubjectKind.OVERT
+    is_generic = clauses[0].subject_kind is SubjectKind.EXISTENTIAL or clauses[0].verb.has(Feature.IMPERFECTIVE)
+    return [clauses[0]] if has_own_subject and not is_generic and clauses[0].opener.is_a(Category.QUESTION) else []
 
 
 def _list_marked_questions(clauses: Sequence[Clause]) -> list[Clause]:
@@ -31,7 +40,14 @@ def _list_marked_questions(clauses: Sequence[Clause]) -> list[Clause]:
     questions = [
         clause for clause in last_clauses if not any(map(_is_separate_question, clause.verb.iterate_forward()))
     ]
-    return questions + [clause for clause in clauses if clause.opener.english == "or" and questions]
+    if not questions:
+        return []
+    return questions + [clause for clause in clauses if clause.opener.english == "or" or _is_completion_check(clause)]
+
+
+def _is_completion_check(clause: Clause) -> bool:
+    """dja bu kaba, N pode leba pratu? -> have you finished, can I take the plate?"""
+    return clause.parent is None and clause.verb.has(Feature.PERFECT) and _is_unmarked_question(clause)
 
 
 def _is_follow_up_question(clause: Clause, questions: Sequence[Clause]) -> bool:
@@ -124,8 +140,13 @@ def _is_embedded_question(clause: Clause) -> bool:
 
 def _find_final_question(clause: Clause) -> Chunk | None:
     question = next((chunk for chunk in clause.verb.iterate_forward() if chunk.find_word(Category.QUESTION)), None)
+    if question is None:
+        return None
     is_existential = clause.subject_kind is SubjectKind.EXISTENTIAL and question is clause.verb.next
-    return question if question and (is_existential or question.after.is_a(Category.BOUNDARY)) else None
+    has_adjunct = question.next.is_a(Category.PREPOSITION) and not any(
+        chunk.is_a(*VERBS) for chunk in question.iterate_forward()
+    )
+    return question if is_existential or has_adjunct or question.after.is_a(Category.BOUNDARY) else None
 
 
 def _has_fronted_question_word(clause: Clause) -> bool:

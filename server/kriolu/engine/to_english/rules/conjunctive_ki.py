@@ -1,0 +1,200 @@
+"""The uses of "ki" that link two clauses: result, cause and time."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.run_ons import COMMA
+from kriolu.engine.to_english.rules.spans import (
+    is_bare_dynamic_verb,
+    is_clause_start,
+    is_embedded_question,
+    skip_noun_phrase,
+    skip_verb_particles,
+)
+from kriolu.engine.to_english.word_classes import (
+    RECURRING_NOUNS,
+    is_in_class,
+)
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+ALERTS = {"spera": "wait", "kuidadu": "careful", "kalma": "calm down"}
+
+
+@define_rule(Category.QUESTION, english={"how much"})
+def _convert_barlavento_result(cursor: Cursor) -> Rewrite:
+    """no arí tont k no txorá -> we laughed so much that we cried"""
+    follows_verb = cursor[-1 - cursor[-1].is_a(Category.OBJECT)].is_a(Category.VERB)
+    is_embedded = any(is_in_class(word, "clause_embedding_verb") for word in cursor.list_words(-2, 0))
+    is_result = cursor[0].source.lower().startswith("t") and cursor[1].is_a(Category.RELATIVE)
+    if not is_result or not follows_verb or is_embedded or cursor.has_question_mark:
+        return None
+    degree = replace(convert_word(cursor[0], Category.ADVERB, "so much"), lemma="tantu")
+    return 2, [degree, convert_word(cursor[1], Category.COMPLEMENTIZER, "that")]
+
+
+@define_rule(english={"what", "that"})
+def _convert_result_clause(cursor: Cursor) -> Rewrite:
+    """N sta tan kansadu ki nen N ka djanta -> I am so tired that I didn't even have dinner"""
+    clause = cursor.list_clause_before()
+    if cursor[0].source.lower() != "ki" or not any(word.english in ("so", "so much", "so many") for word in clause):
+        return None
+    lacks_subject = cursor[1].is_a(*PREDICATE_STARTS) and cursor[-1].is_a(Category.ADJECTIVE, Category.OBJECT)
+    if cursor[1].lemma != "nen" and not lacks_subject and cursor[-1].english != "so":
+        return None
+    return 1, [convert_word(cursor[0], Category.COMPLEMENTIZER, "that")]
+
+
+@define_rule(Category.DEGREE, english={"so"})
+def _convert_stranded_degree(cursor: Cursor) -> Rewrite:
+    """nu kume tantu ki ... -> we ate so much that ..."""
+    is_stranded = cursor[1].is_a(Category.COMPLEMENTIZER)
+    return (1, [convert_word(cursor[0], Category.ADVERB, "so much")]) if is_stranded else None
+
+
+@define_rule(Category.RELATIVE)
+def _convert_weather_relative(cursor: Cursor) -> Rewrite:
+    """kel anu ki ka txobe -> the year when it didn't rain"""
+    verb = cursor[skip_verb_particles(cursor, 1)]
+    is_time = cursor[-1].english in RECURRING_NOUNS and not cursor[-2].is_a(Category.QUESTION, Category.NUMBER)
+    is_elapsed = any(word.lemma in ("ten", "faze") for word in cursor.list_words(-3, -1))
+    if not is_time or is_elapsed or not (verb.english == "rain" or verb.has(Feature.IMPERSONAL)):
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "when"), lemma="")]
+
+
+@define_rule(lemmas={"otu", "prosimu"})
+def _convert_next_occasion(cursor: Cursor) -> Rewrite:
+    """otu bês ki bu ben -> next time you come"""
+    if cursor[1].lemma != "bes" or not cursor[2].is_a(Category.RELATIVE) or not cursor[-1].is_a(Category.BOUNDARY):
+        return None
+    conjunction = convert_word(
+        merge_sources(*cursor.list_words(0, 3)), Category.SUBORDINATOR, "next time", Feature.IRREALIS
+    )
+    return 3, [replace(conjunction, lemma="")]
+
+
+@define_rule(Category.SUBORDINATOR, english={"after"})
+def _split_focused_afterwards(cursor: Cursor) -> Rewrite:
+    """so dipôs ki N sabe -> I knew only later; with no main clause, "dipôs" is the focus of a cleft"""
+    rest = cursor.list_words_until(2, Category.BOUNDARY)
+    has_main_clause = cursor[len(rest) + 2].english == "," or any(word.is_a(Category.SUBJECT) for word in rest)
+    if cursor.index != 1 or cursor[-1].lemma != "so" or not cursor[1].is_a(Category.SUBJECT) or has_main_clause:
+        return None
+    return 1, [convert_word(cursor[0], Category.ADVERB, "later"), Word(Category.RELATIVE, "that", "ki")]
+
+
+@define_rule(Category.RELATIVE)
+def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
+    """manda-m reseta ki N ta kunpra-l -> send me the prescription and I will buy it"""
+    is_instruction = cursor[-2].english == "tell" and cursor[-1].has(Feature.FIRST) and cursor[1].english == "I"
+    is_command = is_bare_dynamic_verb(cursor.words[0]) and not is_embedded_question(cursor)
+    is_command |= is_instruction and cursor[-3].is_a(Category.BOUNDARY)
+    is_promise = cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)
+    may_have_gap = cursor[-1].is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE, Category.QUESTION)
+    has_object = cursor[4].is_a(Category.OBJECT) and not cursor[4].has(Feature.FIRST, Feature.SECOND)
+    has_object |= cursor[1].has(Feature.FIRST) and cursor[3].english in ("pay", "wait", "go", "come", "help")
+    has_object |= cursor[3].english in ("sleep", "fall asleep", "calm down", "get better")
+    has_object |= cursor[1].has(Feature.FIRST) and cursor[-2].is_a(Category.OBJECT) and cursor[-2].has(Feature.FIRST)
+    if not is_command or not is_promise or (may_have_gap and not has_object) or cursor[-1].is_a(Category.SUBORDINATOR):
+        return None
+    conjunction = replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")
+    return 3, [conjunction, cursor[1], cursor[2].add_features(Feature.FUTURE)]
+
+
+def _follows_command(cursor: Cursor) -> bool:
+    first = cursor.words[0]
+    return is_bare_dynamic_verb(first) or (first.is_a(Category.NEGATION) and cursor.words[1].has(Feature.SECOND))
+
+
+def _is_ambient_predicate(cursor: Cursor, offset: int) -> bool:
+    """Return whether the subjectless verb at `offset` states the time or the weather."""
+    verb, complement = cursor[offset], cursor[cursor.skip(offset + 1, Category.DEGREE)]
+    is_cold = (
+        verb.is_a(Category.COPULA) and complement.english == "cold" and not is_in_class(cursor[-1], "food", "drink")
+    )
+    return (
+        is_cold
+        or verb.has(Feature.IMPERSONAL)
+        or "rain" in (verb.english, complement.english)
+        or complement.lemma in ("tardi", "sukuru")
+    )
+
+
+@define_rule(Category.RELATIVE)
+def _convert_reason(cursor: Cursor) -> Rewrite:
+    """anda faxi ki dja sta tardi -> hurry up because it is already late; ka bu kore ki bu ta kai -> or you will fall"""
+    verb, previous = cursor.find_previous(*VERBS), cursor[-1]
+    if verb is None or is_in_class(verb, "clause_embedding_verb", "clause_wishing_verb") or cursor.has_question_mark:
+        return None
+    if (
+        is_in_class(previous, "clause_place_noun")
+        or previous.english in RECURRING_NOUNS
+        or previous.is_a(*CLAUSE_OPENERS)
+    ):
+        return None
+    start = 1 + cursor[1].has(Feature.PERFECT)
+    subject_end = skip_noun_phrase(cursor, start)
+    verb_offset = skip_verb_particles(cursor, subject_end)
+    predicate = cursor[verb_offset]
+    if not predicate.is_a(*VERBS):
+        return None
+    because = replace(convert_word(cursor[0], Category.SUBORDINATOR, "because"), lemma="")
+    if subject_end == start and _is_ambient_predicate(cursor, verb_offset):
+        return 1, [because]
+    is_state = predicate.is_a(Category.COPULA) and cursor[verb_offset + 1].is_a(Category.ADJECTIVE, Category.DEGREE)
+    is_state |= predicate.english.startswith("be ") or is_in_class(predicate, "clause_intransitive_verb")
+    has_no_antecedent = previous.is_a(Category.VERB, Category.OBJECT, Category.ADVERB) and not cursor[-2].is_a(
+        Category.NOUN
+    )
+    if not _follows_command(cursor) or not (has_no_antecedent or (is_state and subject_end > start)):
+        return None
+    if not (cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)):
+        return 1, [because]
+    is_warning = cursor.words[0].is_a(Category.NEGATION)
+    return (
+        (3, [replace(because, english="or"), cursor[1], cursor[2].add_features(Feature.FUTURE)]) if is_warning else None
+    )
+
+
+@define_rule(Category.NOUN, lemmas=ALERTS)
+def _convert_alert(cursor: Cursor) -> Rewrite:
+    """kuidadu ki txon sta modjadu -> careful, the floor is wet"""
+    if cursor.index > 0 or not cursor[1].is_a(Category.RELATIVE):
+        return None
+    return 2, [convert_word(merge_sources(cursor[0], cursor[1]), Category.PHRASE, ALERTS[cursor[0].lemma]), COMMA]
+
+
+@define_rule(Category.NOUN, english={"day", "night", "time", "hour", "moment", "week"})
+def _convert_occasional_period(cursor: Cursor) -> Rewrite:
+    """ten dia ki N ka ta kume -> there are days when I don't eat"""
+    is_existential = cursor[-1].lemma == "ten" and is_clause_start(cursor, -1) and cursor[1].is_a(Category.RELATIVE)
+    if (
+        not is_existential
+        or cursor[0].lemma == "tenpu"
+        or not any(word.has(Feature.IMPERFECTIVE, Feature.STATIVE) for word in cursor.list_words(2, 5))
+    ):
+        return None
+    period = replace(cursor[0], english=cursor[0].english.replace("hour", "time")).add_features(Feature.PLURAL)
+    return 2, [period, replace(convert_word(cursor[1], Category.SUBORDINATOR, "when"), lemma="")]
+
+
+CONJUNCTIVE_KI_RULES = (
+    _convert_barlavento_result,
+    _convert_result_clause,
+    _convert_stranded_degree,
+    _convert_reason,
+    _convert_weather_relative,
+    _convert_next_occasion,
+    _split_focused_afterwards,
+    _convert_promise_after_command,
+    _convert_alert,
+    _convert_occasional_period,
+)
