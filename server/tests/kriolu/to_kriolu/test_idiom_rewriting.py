@@ -19,6 +19,9 @@ IDIOMS = [
         ("{number} sharp", IdiomKind.ADVERB, "{number} óra sertu"),
         ("where did {subject} get to", IdiomKind.CLAUSE, "undi ki {subject} bai"),
         ("bless your house", IdiomKind.CLAUSE, "Deus djuda-bu ku bu kaza"),
+        ("it is a pity", IdiomKind.CLAUSE, "é péna"),
+        ("go hungry", IdiomKind.VERB, "pasa fómi"),
+        ("fetch {person} back", IdiomKind.VERB, "bai buska {person}"),
     ]
 ] + [Idiom("eat bread", IdiomKind.VERB, "ganha vida", None, Direction.TO_ENGLISH)]
 
@@ -77,3 +80,15 @@ def test_fixed_clause_takes_the_addressee(translate_with_idioms):
 
 def test_idiom_without_a_barlavento_form_is_converted(translate_with_idioms):
     assert translate_with_idioms("Where did we get to?", Dialect.BARLAVENTO) == "Ondê k no bá?"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("She fetched back my sister", "El bai buska nha irman"),
+        ("That is a pity", "É péna"),
+        ("We went very hungry", "Nu pasa txeu fómi"),
+    ],
+)
+def test_idiom_matches_its_variants(translate_with_idioms, text, expected_text):
+    assert translate_with_idioms(text) == expected_text

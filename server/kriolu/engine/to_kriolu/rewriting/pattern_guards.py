@@ -158,7 +158,10 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         return words[match.start].lemma != "get"
     if isinstance(match.pattern.elements[-1], Slot):
         is_date = last.is_in("weekday", "month") and match.pattern.literals[-1] in ("in", "on")
-        return not is_date
+        is_duration = (
+            last.is_in("time_noun") and match.pattern.literals[-1] == "for" and words[match.start].is_in("motion_verb")
+        )
+        return not (is_date or is_duration)
     if (
         Slot.OBJECT in match.slots
         and last.is_in("particle")

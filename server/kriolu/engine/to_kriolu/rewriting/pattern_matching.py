@@ -22,7 +22,7 @@ from kriolu.idioms import IdiomKind, Slot
 
 @dataclass(slots=True)
 class Match:
-    """`adverbs` are the words, such as "not" and "very", that interrupt a pattern after its verb "be"."""
+    """`adverbs` are the words, such as "not" and "very", that interrupt a pattern after its verb."""
 
     pattern: Pattern
     start: int
@@ -39,6 +39,8 @@ def match_pattern(pattern: Pattern, words: Sequence[Word], start: int) -> Match 
         element = pattern.elements[element_index]
         if element_index == 1 and pattern.is_verbal and pattern.elements[0] == "be":
             _collect_adverbs(match, words)
+        elif element_index == 1 and pattern.is_verbal and len(pattern.elements) == 2:
+            _collect_intensifier(match, words)
         if isinstance(element, Slot):
             length = int(_match_slot(match, element_index, words))
         else:
@@ -54,6 +56,15 @@ def _collect_adverbs(match: Match, words: Sequence[Word]) -> None:
     element, adverbs = match.pattern.elements[1], words[match.end : skip_adverbs(words, match.end)]
     match.adverbs += takewhile(lambda adverb: adverb.text != element and _is_movable_adverb(adverb), adverbs)
     match.end += len(match.adverbs)
+
+
+def _collect_intensifier(match: Match, words: Sequence[Word]) -> None:
+    """Consume the "very" of "go very hungry"."""
+    word, following = get_word(words, match.end), get_word(words, match.end + 1)
+    is_graded = following.category is Category.ADJECTIVE and following.text == match.pattern.elements[1]
+    if is_graded and word.is_in("intensifier") and word.text != "too":
+        match.adverbs.append(word)
+        match.end += 1
 
 
 def _match_literal(match: Match, element_index: int, words: Sequence[Word]) -> int:

@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from kriolu.engine.to_kriolu.analysis.normalization import expand_contraction
 from kriolu.engine.to_kriolu.grammar import FUNCTION_WORD_CATEGORIES
@@ -12,6 +12,7 @@ from kriolu.idioms import Direction, Idiom, IdiomKind, Slot
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech
 
 PATTERN_ELEMENT = re.compile(r"\{\w+\}|[\w'-]+|,")
+SHIFTING_PARTICLES = ("up", "down", "out", "off", "away", "back", "aside")
 POS_KINDS = {
     PartOfSpeech.NOUN: IdiomKind.NOUN,
     PartOfSpeech.PRONOUN: IdiomKind.NOUN,
@@ -50,7 +51,8 @@ class PatternIndex:
             for idiom in idioms
             if idiom.direction is not Direction.TO_ENGLISH
         ]
-        patterns = sorted([*idiom_patterns, *_list_lexicon_patterns(lexicon)], key=_get_priority)
+        written_patterns = [*idiom_patterns, *_list_lexicon_patterns(lexicon)]
+        patterns = sorted([*written_patterns, *_list_variants(written_patterns)], key=_get_priority)
         self._patterns_by_word: dict[str, list[tuple[int, tuple[str, ...], Pattern]]] = defaultdict(list)
         for rank, pattern in enumerate(patterns):
             if pattern.literals:
@@ -74,6 +76,19 @@ def _parse_elements(english: str) -> tuple[str | Slot, ...]:
     for text in PATTERN_ELEMENT.findall(english.lower().replace("’", "'")):
         elements.extend([Slot(text[1:-1])] if text.startswith("{") else expand_contraction(text))
     return tuple(elements)
+
+
+def _list_variants(patterns: Sequence[Pattern]) -> Iterator[Pattern]:
+    """Derive "put up {object}" from "put {object} up", and "that is a shame" from "it is a shame"."""
+    written_elements = {pattern.elements for pattern in patterns}
+    for pattern in patterns:
+        match pattern.elements:
+            case (verb, Slot.OBJECT | Slot.PERSON as slot, particle) if pattern.idiom and pattern.is_verbal:
+                if particle in SHIFTING_PARTICLES and (verb, particle) not in written_elements:
+                    yield replace(pattern, elements=(verb, particle, slot))
+            case ("it", *predicate) if pattern.kind is IdiomKind.CLAUSE and len(predicate) > 2:
+                if ("that", *predicate) not in written_elements:
+                    yield replace(pattern, elements=("that", *predicate))
 
 
 def _list_lexicon_patterns(lexicon: Lexicon) -> Iterator[Pattern]:
