@@ -37,7 +37,10 @@ def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sourc
     if word.has(Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
         return starts_clause and _fits_final_mark(word, sources[-1].text)
     ends_clause = following is None or (following.copied_unit is not None and not following.text[0].isdigit())
-    if word.has(Feature.IDIOMATIC) and following and not word.has(Feature.INTERROGATIVE) and word.english[:2] != "I ":
+    if word.has(Feature.IDIOMATIC) and following and not word.has(Feature.INTERROGATIVE):
+        ends_clause |= sources[match.end - 1].form == "ma"
+        ends_clause |= following.form in ADJUNCT_STARTS and not word.english.startswith("I ")
+    elif word.has(Feature.IDIOMATIC) and following and word.english.startswith("what "):
         ends_clause |= following.form in ADJUNCT_STARTS
     is_addressed = following is not None and is_greeting and (following.is_capitalized or following.form == "nha")
     is_delimited = (starts_clause or is_greeting) and (ends_clause or is_addressed or (is_greeting and starts_clause))

@@ -20,6 +20,7 @@ from kriolu.engine.to_english.words import (
 from kriolu.text import fold_text
 
 CLAUSE_BOUNDARIES = (*CLAUSE_OPENERS, Category.CONJUNCTION, Category.SYMBOL)
+MAX_CLAUSE_HEAD_LENGTH = 2  # A subject pronoun and the verb or marker after it.
 COMPLEMENT_LEMMAS = ("di", "ki")
 NONPAST_MARKERS = ("ta", "sa", "al")
 WISH_LEMMAS = ("kre", "kreba", "gosta")  # Their past is also "would like".
@@ -31,7 +32,10 @@ class PhraseContext(StrEnum):
     CLAUSE_END = auto()
     BEFORE_PUNCTUATION = auto()
     BEFORE_NAME = auto()
+    BEFORE_NUMBER = auto()
     BEFORE_SPECIFIER = auto()
+    OUTSIDE_CLEFT = auto()  # No pronoun or copula precedes.
+    NO_LOCATION = auto()  # No "na" follows, and the sentence has no "undi".
     NO_COMPLEMENT = auto()  # No object, modifier, "di" or "ki" follows.
     BEFORE_NEGATION = auto()  # A subject and "ka" follow.
     AFTER_NEGATION = auto()
@@ -41,6 +45,13 @@ class PhraseContext(StrEnum):
     INANIMATE_SUBJECT = auto()  # The first slot holds a thing, and the second a first or second person.
 
 
+FOLLOWING_CATEGORIES = {
+    PhraseContext.BEFORE_NAME: (Category.NAME,),
+    PhraseContext.BEFORE_NUMBER: (Category.NUMBER,),
+    PhraseContext.BEFORE_SPECIFIER: (*SPECIFIERS, Category.NOUN),
+}
+# The literal reading of a phrase often meets these contexts too.
+COMMON_CONTEXTS = (PhraseContext.NO_COMPLEMENT, PhraseContext.OUTSIDE_CLEFT, PhraseContext.NO_LOCATION)
 LITERAL_PHRASES = frozenset(
     fold_text(row.get_required("kriolu")) for row in read_grammar_rows("literal_phrases.tsv", ("kriolu",))
 )
@@ -59,8 +70,7 @@ def is_literal_phrase(form: Form) -> bool:
 
 
 def requires_distinctive_context(word: Word) -> bool:
-    """NO_COMPLEMENT does not count, since the literal reading of a phrase often meets it too."""
-    return CONTEXTS_BY_PHRASE.get((word.lemma, word.english)) not in (None, PhraseContext.NO_COMPLEMENT)
+    return CONTEXTS_BY_PHRASE.get((word.lemma, word.english)) not in (None, *COMMON_CONTEXTS)
 
 
 def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequence[Reading]]) -> bool:
@@ -74,29 +84,32 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
         return not _get_best_word(readings, match.end + 1).is_a(Category.BOUNDARY)
     if context is PhraseContext.CLAUSE_START:
         return previous.is_a(*CLAUSE_BOUNDARIES) and following.lemma != "di"
-    if context is PhraseContext.BEFORE_NAME:
-        return following.is_a(Category.NAME)
-    if context is PhraseContext.BEFORE_SPECIFIER:
-        return following.is_a(*SPECIFIERS, Category.NOUN)
+    if context in FOLLOWING_CATEGORIES:
+        return following.is_a(*FOLLOWING_CATEGORIES[context])
+    if context is PhraseContext.OUTSIDE_CLEFT:
+        return not previous.is_a(Category.TONIC, Category.SUBJECT, Category.COPULA)
+    if context is PhraseContext.NO_LOCATION:
+        return following.lemma != "na" and not _get_best_word(readings, 0).lemma.startswith("undi")
     if context is PhraseContext.AFTER_NEGATION:
-        return any(_get_best_word(readings, start - offset).is_a(Category.NEGATION) for offset in (1, 2))
+        return any(_get_best_word(readings, start - offset).is_a(Category.NEGATION) for offset in (1, 2, 3))
     if context is PhraseContext.BEFORE_CLOTHING:
         return _is_worn_clothing(readings, match.end)
     if context is PhraseContext.INANIMATE_SUBJECT:
         return previous.is_a(*CLAUSE_BOUNDARIES, Category.ADVERB, Category.MARKER) and _has_inanimate_subject(match)
+    return _fits_phrase_end(context, start, match.end, readings)
+
+
+def _fits_phrase_end(context: PhraseContext, start: int, end: int, readings: Sequence[Sequence[Reading]]) -> bool:
+    """Check the contexts that depend on the words after the phrase from `start` to `end`."""
+    following = _get_best_word(readings, end)
     if context is PhraseContext.BEFORE_NEGATION:
-        return _get_best_word(readings, match.end + 1).is_a(Category.NEGATION)
-    return _fits_phrase_end(context, start, following, readings)
-
-
-def _fits_phrase_end(
-    context: PhraseContext, start: int, following: Word, readings: Sequence[Sequence[Reading]]
-) -> bool:
-    """Check the contexts that exclude a complement, where `following` is the word after the phrase."""
+        return _get_best_word(readings, end + 1).is_a(Category.NEGATION)
     if following.lemma in COMPLEMENT_LEMMAS:
         return False
     if context in (PhraseContext.AFTER_PAST_VERB, PhraseContext.AFTER_NONPAST_VERB):
-        return start > 0 and _has_past_verb(readings, start) == (context is PhraseContext.AFTER_PAST_VERB)
+        is_past = _has_past_verb(readings, start or min(end + MAX_CLAUSE_HEAD_LENGTH, len(readings)))
+        has_clause = start > 0 or (following.is_a(Category.SUBJECT) and is_past)
+        return has_clause and is_past == (context is PhraseContext.AFTER_PAST_VERB)
     if context is PhraseContext.BEFORE_PUNCTUATION:
         return following.is_a(Category.BOUNDARY)
     if context is PhraseContext.CLAUSE_END:

@@ -53,6 +53,8 @@ FILLER_WORD_PENALTY = 0.01  # Breaks the tie between "fidju fémia" as one noun 
 IDIOM_SCORE = -2.0
 MIN_FILLER_SCORE = -2.0
 PREPOSITIONS = frozenset({"di", "de", "d", "ku", "na", "pa"})
+CLAUSE_LINKS = frozenset({"ki", "ma", "si"})
+CLAUSE_LINK_ENDINGS = (" if", " that")
 SUBJECT_PRONOUNS = frozenset({"n", "bu", "bo", "el", "e", "nu", "no", "nhos", "es"})
 STATIVE_HEADS = frozenset({"ten", "tene", "sta", "ta", "e"})
 IRREGULAR_PAST_STEMS = {"tinha": "ten", "tevi": "ten", "tava": "ta", "era": "e", "foi": "e", "baba": "bai"}
@@ -219,5 +221,7 @@ def _create_edge(start: int, match: Match, word: Word, sources: Sequence[SourceW
         last_category = word.category
     if word.is_a(Category.VERB) and last_source.form in PREPOSITIONS:
         last_category = Category.PREPOSITION
+    if words[-1].english.endswith(CLAUSE_LINK_ENDINGS) and last_source.form in CLAUSE_LINKS:
+        last_category = Category.SUBORDINATOR
     first_category = Category.SUBJECT if MARKERS_SLOT in word.english else word.category
     return Edge(start, match.end, words, score, first_category, last_category)

@@ -84,7 +84,7 @@ class Matcher:
         is_article = self._sources[match.end].form in ("un", "um") and pattern.parts[1] not in COUNTED_NOUNS
         if is_article and INDEFINITE_ARTICLE.search(word.english):
             yield match._replace(end=match.end + 1)
-        if word.has(Feature.IDIOMATIC):
+        if word.has(Feature.IDIOMATIC) or pattern.parts[0] not in ("ten", "tene"):
             for end, filler in self._filler_finder.list_fillers(ADVERB_SLOT, match.end):
                 yield match._replace(end=end, fillers=((ADVERB_SLOT, filler),))
 

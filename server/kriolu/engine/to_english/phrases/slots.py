@@ -13,11 +13,14 @@ SLOT = re.compile(r"(\{\w+\})")
 INNER_SLOT = re.compile(r" \{\w+\}(?= )")
 FINAL_SLOT = re.compile(r"[ -]\{(person|object|verb)\}$")
 POSSESSIVE_SLOT = "{possessive}"
+SUBJECT_SLOT = "{subject}"
 MARKERS_SLOT = "{markers}"
 # No pattern spells this slot, which may follow the first word of any verb idiom.
 ADVERB_SLOT = "{adverb}"
 INNER_ADVERB_SENSES = {"so": "just", "nen": "even"}
 LEADING_ADVERBS = frozenset({"always", "almost", "barely", "even", "really"})
+# The Kriolu subject is an English object in "it is time for {subject} to" and "{person} miss {subject}".
+SUBJECT_AS_OBJECT = re.compile(r"(?:\bfor|\{markers\} .+) \{subject\}")
 SUBJECT_OF_IDIOM = re.compile(r"(\{person\}|it) (.+)")
 
 
@@ -59,10 +62,16 @@ def build_words(word: Word, fillers: Mapping[str, Reading]) -> Reading:
         return (replace(word, category=Category.PRONOUN),)
     if not SLOT.search(word.english):
         return (word,)
+    return _fill_slots(word, fillers)
+
+
+def _fill_slots(word: Word, fillers: Mapping[str, Reading]) -> Reading:
     words: list[Word] = []
     is_first_part = True
     for part in filter(None, (part.strip() for part in SLOT.split(word.english))):
-        if part in fillers:
+        if part == SUBJECT_SLOT and SUBJECT_AS_OBJECT.search(word.english):
+            words.extend(map(_convert_to_object, fillers[part]))
+        elif part in fillers:
             words.extend(_convert_filler(filler_word, part) for filler_word in fillers[part])
         elif part == POSSESSIVE_SLOT:
             words.append(Word(Category.FIXED, "", features=frozenset({Feature.POSSESSOR})))
@@ -71,6 +80,10 @@ def build_words(word: Word, fillers: Mapping[str, Reading]) -> Reading:
             is_first_part = False
         else:
             words.append(Word(Category.FIXED, part))
+    if word.has(Feature.TAKES_VERB) and words[-1].is_a(Category.FIXED):
+        # The complement supplies its own "to", which would otherwise be read as a preposition.
+        english = "" if words[-1].english == "to" else words[-1].english
+        words[-1] = replace(words[-1], english=english).add_features(Feature.TAKES_VERB)
     if MARKERS_SLOT in fillers and words[0].is_a(Category.OBJECT, Category.TONIC):
         words[0] = replace(words[0], category=Category.SUBJECT)
     return tuple(words)
@@ -86,8 +99,12 @@ def _add_adverb(words: Reading, adverb: Word) -> Reading:
     return replace(adverb, category=Category.ADVERB, english=english).add_features(Feature.PREVERBAL), *words
 
 
+def _convert_to_object(word: Word) -> Word:
+    return replace(word, category=Category.OBJECT) if word.is_a(Category.SUBJECT, Category.TONIC) else word
+
+
 def _convert_filler(word: Word, slot: str) -> Word:
-    if slot == "{subject}" and word.is_a(Category.TONIC):
+    if slot == SUBJECT_SLOT and word.is_a(Category.TONIC):
         word = replace(word, category=Category.SUBJECT)
-    features = {"{subject}": Feature.SLOT_SUBJECT, "{person}": Feature.PERSON}
+    features = {SUBJECT_SLOT: Feature.SLOT_SUBJECT, "{person}": Feature.PERSON}
     return word.add_features(features[slot]) if slot in features else word
