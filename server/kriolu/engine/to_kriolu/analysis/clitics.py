@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
-from kriolu.engine.to_kriolu.analysis.verb_repair import has_base_form
+from kriolu.engine.to_kriolu.analysis.verb_forms import has_base_form
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     OBJECT_START_CATEGORIES,
@@ -53,7 +53,13 @@ def _is_genitive(words: Sequence[Word], index: int) -> bool:
     """A genitive precedes its noun, or lacks one at a pause and in "at Ana's with the kids"."""
     start = index - 2 - (get_word(words, index - 2).category in SPECIFIER_CATEGORIES)
     is_place = get_word(words, start).text in ("at", "to") or get_word(words, index - 1).text == "year"
-    return is_place or determines_noun(words, index) or get_word(words, index + 1).category in CLAUSE_SEPARATORS
+    is_double = get_word(words, start).text == "of" and get_word(words, start - 1).is_in("person_noun")
+    return (
+        is_place
+        or is_double
+        or determines_noun(words, index)
+        or get_word(words, index + 1).category in CLAUSE_SEPARATORS
+    )
 
 
 def _set_auxiliary(word: Word, text: str) -> None:

@@ -39,7 +39,11 @@ def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
     precedes_adverbial = (following.is_in("deictic_time") and following.text != "last") or (
         following.text == "right" and get_word(words, index + 2).text in ("now", "away")
     )
-    is_gift = following.text in ("money", "food", "water", "time") or following.category is Category.NUMBER
+    after_object = get_word(words, find_noun_phrase_end(words, index))
+    is_sole_object = previous.lemma == "give" and after_object.category in CLAUSE_SEPARATORS
+    is_gift = (
+        following.text in ("money", "food", "water", "time") or following.category is Category.NUMBER or is_sole_object
+    )
     is_recipient = word.text == "her" and is_gift and previous.lemma in ("give", "lend", "owe", "pay", "send")
     is_appointed = previous.lemma in ("elect", "appoint", "name", "nominate") and following.is_in("title")
     is_moved = word.text == "her" and previous.is_in("motion_verb") and following.text == "home"
@@ -65,7 +69,7 @@ def _resolve_to(words: Sequence[Word], index: int) -> Category:
     )
     is_employment = (
         following.text == "work"
-        and get_word(words, index + 2).text in ("in", "as", "abroad")
+        and get_word(words, index + 2).text in ("in", "as", "abroad", "hard", "harder", "together")
         and get_word(words, index + 3).text != "the"
     ) or (following.text == "work" and previous.category is Category.NAME and get_word(words, index - 2).text == "to")
     is_function = (
@@ -100,13 +104,14 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
         words[index + 2 : index + 4]
     )
     is_reported = previous.is_in("object_pronoun") and get_word(words, index - 2).is_in("informing_verb")
-    if (is_dated_clause and previous.is_in("complement_verb")) or (
+    if (is_dated_clause and (is_reported or previous.is_in("complement_verb"))) or (
         is_reported and following.is_in("relative_noun", "title", "food", "bare_noun")
     ):
         return Category.SUBORDINATOR
     if get_word(words, skip_adverbs(words, index + 1)).category in VERBAL_CATEGORIES:
         is_indefinite_pronoun = previous.category is Category.PRONOUN and not previous.is_in("object_pronoun")
         is_relative = previous.category in NOMINAL_CATEGORIES or previous.text == "this" or is_indefinite_pronoun
+        is_relative = is_relative or (words[0].is_in("question_word") and previous.text in ("have", "it") and index > 2)
         return Category.SUBORDINATOR if is_relative else Category.DETERMINER
     subject_end = find_noun_phrase_end(words, index + 1)
     ends_clause = (
@@ -114,7 +119,8 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
         and following.category in (Category.NOUN, Category.ADJECTIVE)
         and not words[subject_end - 1].is_plural
     )
-    if ends_clause or not has_finite_verb(words[subject_end:]):
+    is_object = get_word(words, subject_end).text in ("and", "but") and get_word(words, subject_end + 1).is_finite
+    if ends_clause or is_object or not has_finite_verb(words[subject_end:]):
         return Category.DETERMINER
     starts_list = previous.is_in("complement_verb") and get_word(words, subject_end).text == ","
     has_own_subject = following.category in SELF_CONTAINED_CATEGORIES or following.is_plural or starts_list
@@ -136,9 +142,12 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
     is_inverted = is_inverted or (
         index == 2 and words[0].text in ("what", "where", "when", "why") and previous.lemma == "be"
     )
-    is_presentational = following.lemma == "be" and get_word(words, index + 2).is_in("indefinite_determiner")
+    is_presentational = following.lemma == "be" and (
+        get_word(words, index + 2).is_in("indefinite_determiner") or words[0].category is Category.PREPOSITION
+    )
     is_modifier = not is_presentational and (
         (previous.category in NOMINAL_CATEGORIES and previous.text not in ("goodness", "god"))
+        or previous.is_in("distributive_subject")
         or (previous.category is Category.VERB and previous.is_in("locative_verb") and previous.lemma != "be")
         or (previous.category is Category.PREPOSITION and not previous.is_in("clausal_preposition"))
     )

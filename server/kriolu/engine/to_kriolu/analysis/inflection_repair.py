@@ -4,13 +4,14 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
-from kriolu.engine.to_kriolu.analysis.verb_repair import has_base_form
+from kriolu.engine.to_kriolu.analysis.verb_forms import has_base_form
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
     PAUSE_CATEGORIES,
     SPECIFIER_CATEGORIES,
+    WORD_CLASSES,
     Category,
     Inflection,
     Word,
@@ -77,7 +78,12 @@ def mark_adjectival_participles(words: Sequence[Word], lexicon: Lexicon) -> None
             continue
         is_temporary = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
         is_state = is_temporary and not word.is_in("event_participle")
-        if is_state or verb.inflection is Inflection.PRESENT or verb.lemma != "be":
+        if (
+            is_state
+            or word.text in WORD_CLASSES["emotion_participle"]
+            or verb.inflection is Inflection.PRESENT
+            or verb.lemma != "be"
+        ):
             set_category(word, Category.ADJECTIVE)
 
 
@@ -105,7 +111,7 @@ def _find_governing_word(words: Sequence[Word], index: int) -> Word:
         has_modifier = get_word(words, subject_end).category is Category.PREPOSITION and subject_end < index
         if has_modifier and not words[index].has_gerund_suffix:
             subject_end = find_extended_phrase_end(words, subject_end + 1)
-        is_inverted = starts_clause(words, auxiliary_index) or words[0].is_in("question_word")
+        is_inverted = starts_clause(words, auxiliary_index) or any(word.is_in("question_word") for word in words[:2])
         if is_inverted and subject_end > subject_start and subject_end in subject_ends:
             return auxiliary
     return previous
@@ -144,11 +150,15 @@ def _is_misread_past(words: Sequence[Word], index: int) -> bool:
     is_naming = word.lemma in ("call", "name") and following.category not in PAUSE_CATEGORIES
     if word.inflection is not Inflection.PARTICIPLE or not follows_subject or is_naming:
         return False
-    has_object = following.category in (*OBJECT_START_CATEGORIES, Category.NOUN, Category.SUBORDINATOR)
+    has_object = word.lemma == "help" or following.category in (
+        *OBJECT_START_CATEGORIES,
+        Category.NOUN,
+        Category.SUBORDINATOR,
+    )
     start = find_clause_start(words, index)
     coordinators = (each for each in range(index + 1, len(words)) if _joins_clauses(words, each))
     clause = words[:index] if following.text in ("and", "but") else words[: next(coordinators, len(words))]
-    clause = words[start:] if get_word(words, start - 1).text in ("and", "but", "because", "that") else clause
+    clause = words[start:] if get_word(words, start - 1).text in ("and", "but", "because", "that", ",") else clause
     is_only_verb = not has_finite_verb(clause) and following.text != "by"
     ends_contact_clause = following.is_finite and _has_two_noun_phrases(words, index)
     has_determined_subject = get_word(words, index - 2).text in ("the", "my", "your", "his", "our")

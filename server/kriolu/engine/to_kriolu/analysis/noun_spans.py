@@ -5,10 +5,13 @@ from collections.abc import Sequence
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     SPECIFIER_CATEGORIES,
+    VERBAL_CATEGORIES,
     Category,
+    Inflection,
     Word,
     find_earlier_verb,
     get_word,
+    skip_adverbs,
 )
 
 STACKING_DETERMINERS = frozenset({"other", "more", "few", "many", "most", "least", "less"})
@@ -19,6 +22,8 @@ def find_noun_phrase_end(words: Sequence[Word], start: int) -> int:
     word = get_word(words, start)
     is_pronoun = word.category in (Category.PRONOUN, Category.EXISTENTIAL)
     end = start + 1 if is_pronoun else _find_simple_phrase_end(words, start)
+    if word.text in ("what time", "which one"):
+        return start + 1
     while end > start and get_word(words, end).category is Category.GENITIVE:
         end = _find_simple_phrase_end(words, end + 1)
     return next((index + 1 for index in range(start, end) if words[index].ends_phrase), end)
@@ -144,3 +149,44 @@ def _continues_proper_name(words: Sequence[Word], index: int) -> bool:
 def _starts_time_adverbial(words: Sequence[Word], index: int) -> bool:
     following = get_word(words, index + 1)
     return words[index].text in ("last", "next") and following.is_in("time_noun", "weekday")
+
+
+def find_modified_phrase_end(words: Sequence[Word], start: int) -> int:
+    """Like `find_extended_phrase_end`, but include prepositional phrases, "here" and relative clauses."""
+    end = find_extended_phrase_end(words, start)
+    if end == start or words[start].is_in("subject_pronoun") or words[start].text == "there":
+        return end
+    while True:
+        word = get_word(words, end)
+        if word.text in ("here", "there", "over there"):
+            end += 1
+        elif word.category is Category.PREPOSITION and get_word(words, end + 1).text in ("here", "there"):
+            end += 2
+        elif (word.category is Category.PREPOSITION or word.text == "to") and starts_noun_phrase(words, end + 1):
+            end = find_extended_phrase_end(words, end + 1)
+        elif (clause_end := find_relative_clause_end(words, end)) > end:
+            end = clause_end
+        else:
+            return end
+
+
+def find_relative_clause_end(words: Sequence[Word], start: int) -> int:
+    """Return the index after the verb and object of a relative clause at `start`, or `start` if none begins there."""
+    first = get_word(words, start)
+    has_marker = first.text in ("that", "who", "which")
+    if not (has_marker or first.is_in("subject_pronoun") or first.category is Category.POSSESSIVE):
+        return start
+    subject_end = find_noun_phrase_end(words, start + has_marker)
+    verb_index = skip_adverbs(words, subject_end)
+    if get_word(words, verb_index).category not in VERBAL_CATEGORIES:
+        return start
+    while words[verb_index].is_in("auxiliary", "modal"):
+        next_index = skip_adverbs(words, verb_index + 1)
+        following = get_word(words, next_index)
+        if following.category is not Category.VERB or following.inflection is Inflection.PRESENT:
+            break
+        verb_index = next_index
+    end = verb_index + 1
+    if subject_end == start + has_marker or get_word(words, end).is_in("object_pronoun"):
+        end = find_noun_phrase_end(words, end)
+    return end + get_word(words, end).is_in("deictic_time")

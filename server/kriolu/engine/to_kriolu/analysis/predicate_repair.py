@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_category
-from kriolu.engine.to_kriolu.analysis.verb_repair import can_be_verb, has_base_form
+from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb, has_base_form
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
@@ -66,7 +66,7 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
     is_sentence = get_word(words, end).text in (".", "!") and (
         end - start >= MIN_BARE_CLAUSE_LENGTH or words[start].category is Category.NAME
     )
-    is_sentence = is_sentence or (is_contrast and words[end - 1].is_in("usual_predicate"))
+    is_sentence = is_sentence or ((is_contrast or is_embedded) and words[end - 1].is_in("usual_predicate"))
     if not (is_sentence or words[start].category in OBJECT_START_CATEGORIES or end - start >= MIN_BARE_CLAUSE_LENGTH):
         return
     scores = {
@@ -89,7 +89,8 @@ def _find_matrix_clause_end(words: Sequence[Word], start: int) -> int:
     embedded_starts = (
         index
         for index in range(start + 2, end)
-        if words[index].text in EMBEDDING_WORDS and get_word(words, index + 1).is_in("subject_pronoun")
+        if (words[index].text in EMBEDDING_WORDS or words[index].text.endswith("than"))
+        and get_word(words, index + 1).is_in("subject_pronoun")
     )
     return next(embedded_starts, end)
 
@@ -176,6 +177,9 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
         "this",
         "that",
         "one",
+    )
+    ends_subject = ends_subject or (
+        previous.category is Category.NUMBER and get_word(words, index - 2).text in ("under", "over")
     )
     is_nominalized = (
         (Category.NOUN in previous.readings or previous.inflection is Inflection.SUPERLATIVE)

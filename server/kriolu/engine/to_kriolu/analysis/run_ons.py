@@ -113,7 +113,8 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
 
 def _follows_complete_clause(words: Sequence[Word], index: int) -> bool:
     """Return whether the sentence has no final period and a clause with a main verb may end before `index`."""
-    if starts_clause(words, index) or (words[-1].text in (".", "?") and words[0].is_capitalized):
+    starts_with_capital = words[0].source_text[:1].isupper()
+    if starts_clause(words, index) or (words[-1].text in (".", "?") and starts_with_capital):
         return False
     previous, clause = words[index - 1], words[find_clause_start(words, index) : index]
     verbs = [word for word in clause if word.category in VERBAL_CATEGORIES]

@@ -11,11 +11,13 @@ from kriolu.engine.to_kriolu.analysis.chat_repair import (
     separate_run_on_command,
     separate_run_on_question,
 )
+from kriolu.engine.to_kriolu.analysis.clause_repair import CLAUSE_REPAIR_RULES
 from kriolu.engine.to_kriolu.analysis.clitics import resolve_clitic
 from kriolu.engine.to_kriolu.analysis.homographs import resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
 from kriolu.engine.to_kriolu.analysis.nominal_repair import NOMINAL_REPAIR_RULES
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.plural_you import merge_floating_all, merge_plural_you
 from kriolu.engine.to_kriolu.analysis.predicate_repair import remove_second_predicate, restore_predicate
 from kriolu.engine.to_kriolu.analysis.run_ons import (
     separate_final_command,
@@ -33,7 +35,6 @@ from kriolu.engine.to_kriolu.words import (
     Category,
     Inflection,
     Word,
-    create_word,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -49,7 +50,8 @@ def repair_tags(words: list[Word]) -> None:
     apply_rules(
         words,
         (
-            _merge_plural_you,
+            merge_plural_you,
+            merge_floating_all,
             _front_please,
             move_preverbal_last,
             resolve_clitic,
@@ -74,27 +76,7 @@ def repair_tags(words: list[Word]) -> None:
     )
     apply_rules(words, (repair_verb, restore_predicate, remove_second_predicate, repair_participle, repair_past_tense))
     apply_rules(words, (_repair_object_noun, _repair_quantified_noun, resolve_homograph, _repair_flat_adverb))
-    apply_rules(words, NOMINAL_REPAIR_RULES)
-
-
-@triggered_by("you")
-def _merge_plural_you(words: list[Word], index: int) -> None:
-    """Merge "you all" and "you guys", but not the words of "I gave you all the money" or "I owe you two"."""
-    previous, word, following = get_neighbors(words, index)
-    if word.text != "you":
-        return
-    after = get_word(words, index + 2)
-    is_quantifier = after.category in (Category.POSSESSIVE, Category.NOUN) or after.text in (
-        "the",
-        "of",
-        "this",
-        "that",
-    )
-    is_subject = previous.is_finite_auxiliary and (starts_clause(words, index - 1) or words[0].is_in("question_word"))
-    is_plural = following.text == "guys" or (following.text in ("all", "both") and (is_subject or not is_quantifier))
-    is_pair = following.text == "two" and after.category is not Category.NOUN and not previous.is_in("dative_verb")
-    if is_plural or (is_pair and previous.lemma != "owe") or (following.text == "two" and is_subject):
-        words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
+    apply_rules(words, (*NOMINAL_REPAIR_RULES, *CLAUSE_REPAIR_RULES))
 
 
 @triggered_by("please")

@@ -200,6 +200,12 @@ def _merge_function_words(words: Sequence[Word]) -> list[Word]:
 def _has_literal_reading(text: str, words: Sequence[Word], end: int) -> bool:
     """Recognize "a little boy" and "any more rice", where the words do not form a unit."""
     following = get_word(words, end)
+    if text == "all right":
+        return (
+            following.text in ("now", "away", "here")
+            and get_word(words, end - 3).text == "you"
+            and get_word(words, end - 4).lemma != "be"
+        )
     if text == "a little" and following.category is Category.ADJECTIVE:
         return following.text == "present" or get_word(words, end + 1).category is Category.NOUN
     if text == "a little":

@@ -1,10 +1,19 @@
 """Rules that find the verbs which the tagger reads as nouns in commands, questions and short messages."""
 
 from collections.abc import Sequence
-from itertools import pairwise
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, starts_noun_phrase
-from kriolu.engine.to_kriolu.analysis.tagging import OPEN_CATEGORIES, create_verb, set_category
+from kriolu.engine.to_kriolu.analysis.noun_spans import (
+    find_extended_phrase_end,
+)
+from kriolu.engine.to_kriolu.analysis.question_repair import is_inverted_auxiliary, restore_question_verb
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.analysis.verb_forms import (
+    LIKELY_VERB_MARGIN,
+    USUAL_VERB_MARGIN,
+    can_be_verb,
+    has_base_form,
+    is_likely_verb,
+)
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -16,9 +25,7 @@ from kriolu.engine.to_kriolu.words import (
     Inflection,
     Word,
     create_word,
-    ends_with_question_mark,
     find_clause_end,
-    find_clause_start,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -26,10 +33,6 @@ from kriolu.engine.to_kriolu.words import (
     skip_adverbs,
     starts_clause,
 )
-
-# How far, in nats, a word's verb reading may trail its best reading.
-LIKELY_VERB_MARGIN = 2.5
-USUAL_VERB_MARGIN = 1.25
 
 
 def repair_verb(words: Sequence[Word], index: int) -> None:
@@ -50,8 +53,8 @@ def repair_verb(words: Sequence[Word], index: int) -> None:
             or (has_base_form(word) and _expects_base_form(words, index))
         ):
             set_category(word, Category.VERB)
-    if _is_inverted_auxiliary(words, index):
-        _restore_question_verb(words, index)
+    if is_inverted_auxiliary(words, index):
+        restore_question_verb(words, index)
 
 
 @triggered_by("last")
@@ -61,7 +64,7 @@ def move_preverbal_last(words: list[Word], index: int) -> None:
     if (
         word.text == "last"
         and previous.is_in("subject_pronoun")
-        and _is_likely_verb(following)
+        and is_likely_verb(following)
         and not following.is_in("time_noun")
     ):
         adverb = create_word("last (occasion)", Category.ADVERB, [words.pop(index)])
@@ -92,21 +95,7 @@ def _follows_causative_object(words: Sequence[Word], index: int) -> bool:
     end = find_extended_phrase_end(words, words.index(verb) + 1)
     if end <= index or get_word(words, end).category is Category.VERB:
         return False
-    return word.is_in("usual_predicate") or (verb.lemma == "let" and (end == index + 1 or _is_likely_verb(word)))
-
-
-def can_be_verb(word: Word) -> bool:
-    is_retaggable = word.category in OPEN_CATEGORIES or word.text == "like"
-    is_adverb = word.category is Category.ADVERB and word.inflection is Inflection.BASE and not _is_likely_verb(word)
-    return is_retaggable and Category.VERB in word.readings and not is_adverb
-
-
-def _is_likely_verb(word: Word, margin: float = LIKELY_VERB_MARGIN) -> bool:
-    return Category.VERB in word.readings and word.readings[Category.VERB] >= max(word.readings.values()) - margin
-
-
-def has_base_form(word: Word) -> bool:
-    return create_verb(word.text).inflection is Inflection.BASE
+    return word.is_in("usual_predicate") or (verb.lemma == "let" and (end == index + 1 or is_likely_verb(word)))
 
 
 def _find_subject_and_auxiliary(words: Sequence[Word], index: int) -> tuple[int, Word]:
@@ -124,7 +113,7 @@ def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
     if auxiliary.lemma in ("be", "have") or word.has_gerund_suffix:
         return False
     if subject.text in ("you", "it") and auxiliary.lemma in ("hope", "think", "guess", "suppose", "bet"):
-        return _is_likely_verb(word) or word.text == "like"
+        return is_likely_verb(word) or word.text == "like"
     if subject.text == "you" and auxiliary.text in ("more", "less"):
         return True
     if subject.text in ("this", "that"):
@@ -160,14 +149,14 @@ def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
     if previous.text in ("still", "always", "never", "often"):
         return get_word(words, index - 2).text in ("and", "but")
     if previous.text != "and":
-        return words[0].text == "whoever" and previous.text in ("first", "last", "late") and _is_likely_verb(word)
+        return words[0].text == "whoever" and previous.text in ("first", "last", "late") and is_likely_verb(word)
     earlier_verb, conjunct = find_earlier_verb(words, index), get_word(words, index - 2)
     follows_main_verb = earlier_verb.inflection is Inflection.PRESENT and not earlier_verb.is_in("auxiliary")
     follows_adverbial = conjunct.category is Category.ADVERB or conjunct.is_in("time_noun")
     return (
         follows_main_verb
         and (not conjunct.is_plural or get_word(words, index + 1).category is Category.NUMBER)
-        and (follows_adverbial or _is_likely_verb(word, USUAL_VERB_MARGIN))
+        and (follows_adverbial or is_likely_verb(word, USUAL_VERB_MARGIN))
     )
 
 
@@ -189,7 +178,7 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
     auxiliary_index = skip_adverbs(words, index - 1, -1)
     auxiliary, governor = get_word(words, auxiliary_index), get_word(words, index - 2)
     if auxiliary.category is Category.MODAL:
-        return not _is_inverted_auxiliary(words, auxiliary_index)
+        return not is_inverted_auxiliary(words, auxiliary_index)
     if auxiliary.lemma == "do":
         return get_word(words, auxiliary_index + 1).category is Category.NEGATION
     if previous.text in ("go", "come") and previous.category is Category.VERB:
@@ -224,7 +213,7 @@ def _follows_auxiliary(words: Sequence[Word], index: int) -> bool:
         (takes_infinitive and (word.text == "cost" or not governor.is_in("motion_verb")))
         or follows_destination
         or is_habit
-        or (has_object and _is_likely_verb(word))
+        or (has_object and is_likely_verb(word))
         or ends_purpose
     )
 
@@ -249,51 +238,16 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
     starts_relative_clause = following.is_in("nominative_pronoun") or following.text in ("that", "which")
     starts_relative_clause = starts_relative_clause and not word.is_in("adjectival_verb")
     if following.category in OBJECT_START_CATEGORIES and not starts_relative_clause:
-        return _is_likely_verb(word) or not has_finite_verb(words[index + 1 : find_clause_end(words, index + 1)])
+        return is_likely_verb(word) or not has_finite_verb(words[index + 1 : find_clause_end(words, index + 1)])
     if previous.category is not Category.BOUNDARY and previous.text not in ("then", "just"):
         has_particle = following.text in ("on", "at", "of", "about", "for", "!")
         is_verbless = not has_finite_verb(words[index + 1 : find_clause_end(words, index + 1)])
         return previous.text == "," and word.is_in("command_verb") and has_particle and is_verbless
     if following.category is Category.PREPOSITION and get_word(words, index + 2).is_in("object_pronoun"):
-        return following.text not in ("to", "for", "from", "of") or _is_likely_verb(word)
+        return following.text not in ("to", "for", "from", "of") or is_likely_verb(word)
     if following.is_in("question_word") and word.is_in("question_taking_verb", "interrogative_verb"):
         return True
     if following.is_in("command_adverb") or following.text == ",":
-        return _is_likely_verb(word, USUAL_VERB_MARGIN if following.text == "," else LIKELY_VERB_MARGIN)
+        return is_likely_verb(word, USUAL_VERB_MARGIN if following.text == "," else LIKELY_VERB_MARGIN)
     has_complement = following.category not in CLAUSE_SEPARATORS and following.text != "of"
-    return has_complement and _is_likely_verb(word, USUAL_VERB_MARGIN) and not has_finite_verb(words[index + 1 :])
-
-
-def _is_inverted_auxiliary(words: Sequence[Word], index: int) -> bool:
-    """Recognize "does" in "when does the boat leave"."""
-    word = words[index]
-    is_auxiliary_do = word.text in ("does", "did") or (word.text == "do" and ends_with_question_mark(words))
-    if word.category is not Category.MODAL and not is_auxiliary_do:
-        return False
-    start = find_clause_start(words, index)
-    follows_question_phrase = words[start].is_in("question_word") and get_word(words, index - 1).text not in (
-        "who",
-        "to",
-    )
-    return (start == index or follows_question_phrase) and starts_noun_phrase(words, skip_adverbs(words, index + 1))
-
-
-def _restore_question_verb(words: Sequence[Word], auxiliary_index: int) -> None:
-    """Find the main verb in "does the boat leave", where it was read as the end of the subject."""
-    subject_index = skip_adverbs(words, auxiliary_index + 1)
-    predicate_index = skip_adverbs(words, find_extended_phrase_end(words, subject_index))
-    is_verbless = not has_finite_verb(words[subject_index : find_clause_end(words, subject_index)])
-    is_priced = words[0].text == "how much" and get_word(words, predicate_index).category is Category.PREPOSITION
-    if is_verbless and is_priced:
-        predicate_index = find_extended_phrase_end(words, predicate_index + 1)
-    predicate = get_word(words, predicate_index)
-    if predicate.category is Category.VERB and has_base_form(predicate):
-        set_category(predicate, Category.VERB)
-        return
-    candidates = [
-        word
-        for previous, word in pairwise(words[subject_index : predicate_index + 1])
-        if can_be_verb(word) and has_base_form(word) and not previous.is_in("article", "possessive_determiner")
-    ]
-    if candidates:
-        set_category(max(candidates, key=lambda word: word.readings[Category.VERB]), Category.VERB)
+    return has_complement and is_likely_verb(word, USUAL_VERB_MARGIN) and not has_finite_verb(words[index + 1 :])

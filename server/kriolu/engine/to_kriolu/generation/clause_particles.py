@@ -5,7 +5,7 @@ from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infi
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, Category, Inflection
 
-DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "that", "those", "any", "some"})
+DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "this", "these", "that", "those", "any", "some"})
 
 
 def is_relative_pronoun(phrase: Phrase) -> bool:
@@ -31,6 +31,8 @@ def find_leading_particle(phrase: Phrase) -> str | None:
         return None if phrase.previous.head.text == "for" else "purpose"
     if _follows_question_phrase(phrase):
         return "relative" if _starts_question_body(phrase) else None
+    if phrase.is_finite and phrase.previous.head.lemma in ("think", "say") and phrase.sentence[0].head.ends_phrase:
+        return "complementizer"
     is_subject = phrase.index > 0 and introduces_clause(phrase.previous)
     if not is_subject or phrase.first.is_in("question_word") or is_clitic_object(phrase):
         return None
@@ -88,11 +90,12 @@ def _starts_contact_clause(subject: Phrase) -> bool:
     )
     is_topic = is_topic or antecedent.head.text in ("everything", "anything", "nothing", "something")
     is_topic = is_topic or (
-        antecedent.first.text in ("a", "an", "some")
+        antecedent.first.text in ("a", "an", "some", "this", "that", "these", "those")
         and subject.first.category is Category.POSSESSIVE
         and subject.next.next.category in CLAUSE_SEPARATORS
     )
-    if subject.head.text in ("all", "both") or is_time_adverbial(subject):
+    is_dated = antecedent.first.text in ("this", "these") and is_time_phrase(antecedent)
+    if subject.head.text in ("all", "both") or is_time_adverbial(subject) or is_dated:
         return False
     if antecedent.category is not Category.NOUN or not (subject.head.is_in("subject_pronoun") or is_topic):
         return False

@@ -59,7 +59,11 @@ def _conjugate_passive_auxiliary(group: VerbGroup, grammar: DialectGrammar) -> t
     is_finite = group.mood in FINITE_MOODS
     if is_finite and group.is_progressive:
         return grammar.markers["progressive"], PASSIVE_AUXILIARY
-    if is_finite and (group.tense is Tense.PAST or (group.is_perfect and group.tense is Tense.PRESENT)):
+    if (
+        is_finite
+        and not group.is_resultative
+        and (group.tense is Tense.PAST or (group.is_perfect and group.tense is Tense.PRESENT))
+    ):
         return (grammar.markers["past_passive"],)
     auxiliary = _conjugate_active(Sense(STATE_AUXILIARY if group.is_resultative else PASSIVE_AUXILIARY), group, grammar)
     return *auxiliary.markers, auxiliary.verb

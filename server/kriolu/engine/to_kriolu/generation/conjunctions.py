@@ -8,7 +8,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     is_companion_conjunction,
     is_negative_context,
 )
-from kriolu.engine.to_kriolu.syntax.complements import has_own_preposition, is_infinitive_subject
+from kriolu.engine.to_kriolu.syntax.complements import has_expletive_subject, has_own_preposition, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Tense, analyze_verb_group
 from kriolu.engine.to_kriolu.words import SPECIFIER_CATEGORIES, Category, Inflection
@@ -21,19 +21,20 @@ def translate_conjunction(phrase: Phrase, target: Target) -> list[OutputUnit]:
     if (
         word.text == "when"
         and phrase.previous.head.lemma in ("day", "time", "year")
-        and phrase.previous.first.text == "the"
+        and (phrase.previous.first.text == "the" or phrase.previous.previous.previous.head.text == "there")
     ):
         return [word.create_unit(target.grammar.markers["relative"])]
     if _joins_serial_verbs(phrase):
         return []
     verb = next((each for each in phrase.list_following_in_clause() if each.category is Category.VERB), None)
     joins_verbs = phrase.previous.category is Category.VERB and verb is phrase.next
+    continues_verb = verb is phrase.next and not verb.first.is_finite_auxiliary
     tensed_verb = verb or find_previous_verb(phrase)
     is_verbal = tensed_verb.category is Category.VERB
     conditions = {
         "companion": word.text == "and" and is_companion_conjunction(phrase),
         "negative": is_negative_context(phrase)
-        and (joins_verbs or (phrase.next.category is Category.NOUN and verb is None)),
+        and (joins_verbs or continues_verb or (phrase.next.category is Category.NOUN and verb is None)),
         "past": is_verbal and analyze_verb_group(tensed_verb).tense in (Tense.PAST, Tense.CONDITIONAL),
     }
     return [target.translate_in_context(word, conditions)]
@@ -44,7 +45,10 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     word, governor = phrase.head, phrase.previous
     if word.text != "to":
         return [word.create_unit()]
-    if governor.category is Category.NOUN and governor.previous.head.is_in("bare_object_infinitive_verb"):
+    if governor.head.text == "how":
+        return [word.create_unit(f"{target.grammar.markers['relative']} {target.grammar.markers['imperfective']}")]
+    follows_object = governor.category is Category.NOUN and governor.previous.head.is_in("bare_object_infinitive_verb")
+    if follows_object or governor.head.text == "than" or has_expletive_subject(find_previous_verb(phrase)):
         return []
     ordinal = governor.words[-2:][0] if governor.head.text in ("one", "ones") else governor.head
     if governor.category is Category.NOUN and ordinal.text in ("first", "last"):
@@ -55,14 +59,15 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     is_instruction = governor.head.text == "times" and find_previous_verb(phrase).head.is_in("recipient_verb")
     if is_instruction or _states_purpose_of_need(phrase):
         return [word.create_unit()]
-    if governor.head.text == "than":
-        return []
     is_verb = governor.category is Category.VERB
     describes_noun = governor.category is Category.ADJECTIVE and find_subject(governor).head.category is Category.NOUN
     is_bare = (
         governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective") and not describes_noun
     )
-    if is_bare or has_own_preposition(governor) or is_infinitive_subject(governor):
+    is_equated = governor.head.lemma == "be" and (
+        governor.previous.category is Category.VERB or find_subject(governor).head.is_in("equated_noun")
+    )
+    if is_bare or is_equated or has_own_preposition(governor) or is_infinitive_subject(governor):
         return []
     if governor.head.is_in("genitive_infinitive_verb") and governor.first.text != "too":
         return [word.create_unit(target.grammar.markers["genitive"])]
@@ -96,6 +101,10 @@ def _is_relative_that(phrase: Phrase) -> bool:
         return True
     if antecedent.previous.head.text in ("on", "in", "from") and antecedent.previous.previous.head.is_in("news_verb"):
         return False
+    if antecedent.head.text in ("here", "there") and antecedent.previous.category is Category.NOUN:
+        antecedent = antecedent.previous
+    if antecedent.category is Category.LITERAL and find_previous_verb(phrase).head.lemma.endswith(("story", "joke")):
+        return True
     is_recipient = antecedent.previous.head.is_in("informing_verb")
     has_object_gap = phrase.next.next.head.lemma in ("have", "give") and phrase.next.next.next.head.text in ("", ".")
     takes_complement = antecedent.head.is_in("complement_noun") and not has_object_gap

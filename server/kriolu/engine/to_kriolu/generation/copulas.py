@@ -3,7 +3,13 @@
 from dataclasses import replace
 
 from kriolu.engine.to_kriolu.grammar import Target
-from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener, find_subject, is_personal_pronoun, is_time_phrase
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    find_clause_opener,
+    find_previous_verb,
+    find_subject,
+    is_personal_pronoun,
+    is_time_phrase,
+)
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, PAUSE_CATEGORIES, Category, Inflection, Sense, Word
@@ -32,7 +38,12 @@ def choose_verb_sense(phrase: Phrase, group: VerbGroup, target: Target) -> Sense
     has_attribute = bool(tail) or (
         phrase.next.category is Category.ADJECTIVE and not phrase.next.head.is_in("place_adverb")
     )
-    if is_state and has_attribute and (group.mood is Mood.IMPERATIVE or group.tense is Tense.FUTURE):
+    is_reaction = group.tense is Tense.PAST and (
+        phrase.next.head.text in ("shocked", "surprised", "impressed", "disappointed", "amazed", "offended")
+        or (phrase.next.head.text in ("sad", "happy", "glad") and phrase.next.next.head.text in ("to", "when"))
+    )
+    is_predicted = group.tense in (Tense.FUTURE, Tense.CONDITIONAL) or governor.previous.head.lemma == "want"
+    if is_state and has_attribute and (group.mood is Mood.IMPERATIVE or is_predicted or is_reaction):
         return replace(sense, text=target.grammar.markers["change_of_state"] + separator + tail, tags=())
     return sense
 
@@ -42,7 +53,9 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
     if verb.lemma == "be":
         return replace(verb.sense, text=_choose_copula(phrase), tags=(Tag.STATIVE,))
     if verb.lemma == "have" and verb.sense.text == EXISTENTIAL_VERB:
-        if phrase.next.head.is_in("event_noun", "event_object"):
+        if phrase.next.head.is_in("event_noun", "event_object") or (
+            group.is_perfect and group.is_negative and phrase.next.head.text == "time"
+        ):
             return replace(verb.sense, text=EVENT_EXISTENTIAL_VERB)
         is_carried = phrase.next.next.head.text in ("with", "on") and is_personal_pronoun(phrase.next.next.next)
         text = TEMPORARY_POSSESSION_VERB if is_carried and not target.is_barlavento else EXISTENTIAL_VERB
@@ -52,7 +65,7 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
     if is_event_idiom and tail and head in EVENT_VERBS and group.tense is Tense.PAST:
         return replace(verb.sense, text=f"{EVENT_VERBS[head]} {tail}")
     is_reaction = verb.lemma in ("like", "love") and group.tense is Tense.PAST and not phrase.next.head.is_person
-    if verb.is_in("dynamic_verb") or is_reaction:
+    if verb.is_in("dynamic_verb") or verb.lemma.startswith("be enough") or is_reaction:
         return replace(verb.sense, tags=())  # "I liked the food" reports an event, and "it hurts" needs ta.
     if verb.is_in("stative_verb") and verb.lemma != "have":
         return replace(verb.sense, tags=(*verb.sense.tags, Tag.STATIVE))
@@ -72,8 +85,16 @@ def _choose_copula(phrase: Phrase) -> str:
 def _describes_past_event(phrase: Phrase) -> bool:
     """Recognize "the trip was long" and "it was my father who came", which take foi and not éra."""
     subject = find_subject(phrase).head
+    is_supposed = find_clause_opener(phrase).head.text == "if" or find_previous_verb(phrase).head.text in (
+        "thought",
+        "forgot",
+    )
+    if is_supposed:
+        return False
     is_cleft = subject.text == "it" and (
-        phrase.next.next.first.is_in("relative_word") or is_personal_pronoun(phrase.next)
+        phrase.next.next.first.is_in("relative_word")
+        or is_personal_pronoun(phrase.next)
+        or (phrase.next.category is Category.PREPOSITION and phrase.next.next.next.is_subordinator_that)
     )
     is_lifelong = phrase.head.text == "been" and any(word.text == "always" for word in phrase.words)
     is_event = is_lifelong or subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
@@ -86,6 +107,8 @@ def _describes_past_event(phrase: Phrase) -> bool:
 def _describes_state(phrase: Phrase) -> bool:
     """Return whether the complement is a place or a passing state."""
     complement = phrase.next
+    if phrase.previous.head.text == "where":
+        return True
     if phrase.head.text == "been" and complement.head.text == "so":
         return True  # "Has been like this" is rewritten with "so".
     while complement.category is Category.ADVERB and not _is_place_adverb(complement.head):
@@ -93,8 +116,14 @@ def _describes_state(phrase: Phrase) -> bool:
     subject = find_subject(phrase).head
     if complement.category is Category.ADJECTIVE:
         is_recent_state = phrase.head.text == "been" and complement.head.is_in("condition_adjective")
-        is_current = _is_present_adverbial(complement.next) or (
-            not subject.is_person and any(word.text == "still" for word in phrase.words)
+        is_continuing = any(word.text == "still" for word in phrase.words) and (
+            not subject.is_person or complement.head.is_in("symptom_adjective")
+        )
+        is_current = (
+            is_continuing
+            or _is_present_adverbial(complement.next)
+            or phrase.previous.previous.head.text in ("now", "today")
+            or _compares_with_earlier_state(complement)
         )
         return (
             is_recent_state
@@ -111,6 +140,15 @@ def _describes_state(phrase: Phrase) -> bool:
         )
         return not is_time and not subject.is_in("event_noun")
     return complement.category is not Category.NOUN and _asks_about_state(find_clause_opener(phrase))
+
+
+def _compares_with_earlier_state(adjective: Phrase) -> bool:
+    """Recognize "better than yesterday" and "thinner than the last time"."""
+    if adjective.next.head.text != "than":
+        return False
+    standard = adjective.next.next
+    is_time = standard.head.text in ("yesterday", "before", "ever", "usual") or is_time_phrase(standard)
+    return is_time or standard.first.text.startswith("last ") or standard.next.head.text in ("was", "were")
 
 
 def _is_present_adverbial(phrase: Phrase) -> bool:

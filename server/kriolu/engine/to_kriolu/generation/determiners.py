@@ -32,6 +32,8 @@ def translate_specifiers(
             (trailing if " " in form else leading).append(word.create_unit(form))
         elif word.text == "enough":
             trailing.append(word.create_unit())
+        elif word.text in ("too much", "too many") and parts.nouns and not is_negative_context(phrase):
+            trailing.append(target.translate_in_context(word, {"excess": True}))
         elif word.text not in INDEFINITE_ARTICLES or not _omits_indefinite_article(parts, phrase):
             leading.append(target.translate_in_context(word, _evaluate_contexts(word, parts, phrase)))
             is_pointed_at = bool(parts.nouns) and not _is_restricted(phrase) and not parts.head.is_in("time_noun")
@@ -74,7 +76,9 @@ def _omits_indefinite_article(parts: NounPhraseParts, phrase: Phrase) -> bool:
         governor.head.lemma in ("be", "as", "become") and governor.previous.head.category is not Category.EXISTENTIAL
     )
     is_profession = is_predicate and parts.head.has_tag(Tag.PERSON) and not _is_restricted(phrase)
-    is_negated = governor.head.lemma == "have" and is_negative_context(phrase)
+    is_negated = governor.head.text in ("neither", "nor") or (
+        governor.head.lemma == "have" and is_negative_context(phrase)
+    )
     is_instrument = governor.head.text == "with" and parts.head.is_in("tool")
     return not parts.modifiers and (is_profession or is_negated or is_instrument)
 
@@ -89,6 +93,8 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
     is_restricted = phrase.next.first.is_in("relative_word") or is_subject_pronoun(phrase.next)
     is_plural = parts.head.is_plural or (phrase.head.category is Category.NUMBER and phrase.head.text != "one")
     return {
+        "portion": phrase.next.head.text == "of" and is_standalone and not _is_plural_whole(phrase.next.next),
+        "negative_partitive": phrase.next.head.text == "of" and _has_negated_verb(phrase),
         "result": phrase.next.is_subordinator_that,
         "collective": phrase.head.text == "ones",
         "free_relative": is_standalone and _is_free_relative(phrase),
@@ -114,8 +120,20 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
     }
 
 
+def _is_plural_whole(phrase: Phrase) -> bool:
+    return phrase.head.is_plural or phrase.head.text in ("us", "them", "you all", "these", "those")
+
+
+def _has_negated_verb(phrase: Phrase) -> bool:
+    """Recognize "any of you did not call", the declarative order of a negative question."""
+    verb = phrase.next.next.next
+    return is_negative_context(phrase) or any(word.category is Category.NEGATION for word in verb.words)
+
+
 def _is_standalone(word: Word, parts: NounPhraseParts, phrase: Phrase) -> bool:
     """Return whether the determiner is used as a pronoun, as in "I want this" and "the red one"."""
+    if word.text == "the" and not parts.nouns and parts.specifiers[-1].text == "other":
+        return True
     if parts.nouns or word is not parts.specifiers[-1]:
         return False
     if word.text == "the":
@@ -139,4 +157,5 @@ def _is_free_relative(phrase: Phrase) -> bool:
     is_inverted = phrase.head.ends_phrase
     is_asked = find_previous_verb(phrase).head.is_in("interrogative_verb", "question_taking_verb")
     is_declarative = phrase.index > 0 or not phrase.is_in_question
-    return introduces_clause(phrase) and is_declarative and not is_inverted and not is_asked
+    is_subject = phrase.next.is_finite and phrase.previous.category in (Category.VERB, Category.PREPOSITION)
+    return (introduces_clause(phrase) or is_subject) and is_declarative and not is_inverted and not is_asked

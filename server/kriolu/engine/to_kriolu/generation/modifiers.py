@@ -1,6 +1,7 @@
 """Generation of adjectives and adverbs with their degree words."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.grammar import Target
@@ -38,6 +39,9 @@ def translate_graded_word(
     if degree_words and degree_words[-1].is_in("intensifier") and text.partition(" ")[0] in (companion, intensifier):
         leading, trailing = [], []
         text = text.replace(f"{companion} ", f"{companion} {intensifier} ", 1)
+    elif degree_words and degree_words[-1].text == "more" and text.startswith(f"{companion} "):
+        leading.pop()
+        text = text.replace(f"{companion} ", f"{companion} {target.grammar.markers['comparative']} ", 1)
     if is_feminine and head.has_tag(Tag.GENDERED):
         text = feminize(text, target.grammar.dialect)
     if head.inflection in (Inflection.COMPARATIVE, Inflection.SUPERLATIVE):
@@ -50,7 +54,10 @@ def translate_adjective_phrase(phrase: Phrase, target: Target) -> list[OutputUni
     is_feminine = verb.head.is_in("linking_verb") and is_female(find_subject(verb))
     following = phrase.next.next if phrase.next.head.is_in("place_adverb", "present_adverb") else phrase.next
     has_result_clause = following.is_subordinator_that
-    return translate_graded_word(phrase.words, target, is_feminine=is_feminine, has_result_clause=has_result_clause)
+    units = translate_graded_word(phrase.words, target, is_feminine=is_feminine, has_result_clause=has_result_clause)
+    if phrase.previous.head.lemma == "feel":  # "Feel afraid" is "feel fear", with no "with".
+        units[0] = replace(units[0], text=units[0].text.removeprefix(f"{target.grammar.markers['attribute']} "))
+    return units
 
 
 def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:

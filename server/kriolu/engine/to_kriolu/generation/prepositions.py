@@ -73,6 +73,8 @@ def _is_clock_time(phrase: Phrase) -> bool:
     number = phrase.head
     if number.category is not Category.NUMBER or phrase.next.head.text == "of":
         return False
+    if phrase.next.head.text == "or" and phrase.next.next.head.is_plural:
+        return False
     if not number.copied_unit:
         return is_number_word(number.text) and parse_number_words(number.text) <= MAX_CLOCK_HOUR
     hour = number.text.replace(".", ":").partition(":")[0].rstrip("apmh")
@@ -104,7 +106,8 @@ def _has_upcoming_duration(phrase: Phrase) -> bool:
 
 def _ends_range(phrase: Phrase) -> bool:
     """Recognize the "to" of "from Monday to Friday"."""
-    return phrase.previous.previous.head.text == "from" and (is_time_phrase(phrase.next) or _has_number(phrase))
+    has_start = phrase.previous.previous.head.text == "from" or phrase.previous.head.lemma == "count"
+    return has_start and (is_time_phrase(phrase.next) or _has_number(phrase))
 
 
 def _has_destination(phrase: Phrase) -> bool:
@@ -124,9 +127,30 @@ def _has_topic(phrase: Phrase) -> bool:
 
 def _introduces_reason(phrase: Phrase) -> bool:
     """Recognize the "for" of "fired for arriving late"."""
-    return phrase.next.category in (Category.VERB, Category.ADVERB) and find_previous_verb(phrase).head.is_in(
-        "judgment_verb"
+    if phrase.next.category not in (Category.VERB, Category.ADVERB) or phrase.next.head.is_in("deictic_time"):
+        return False
+    return any(
+        not WORD_CLASSES["judgment_verb"].isdisjoint(each.head.lemma.split()) for each in phrase.list_preceding()[:4]
     )
+
+
+def _introduces_owner(phrase: Phrase) -> bool:
+    """Recognize the "to" of "the key to the door", but not of "take the key to Ana"."""
+    if phrase.previous.head.category is not Category.NOUN or not phrase.previous.head.is_in("possessed_noun"):
+        return False
+    is_moved = phrase.head.text == "to" and find_previous_verb(phrase).head.is_in("motion_verb", "dative_verb")
+    has_door = phrase.previous.head.lemma == "key" and not phrase.next.head.is_person
+    return has_door or not (is_moved or phrase.next.head.is_person)
+
+
+def _introduces_source(phrase: Phrase) -> bool:
+    """Recognize "cry with joy", "laugh at the story" and "fed up with waiting"."""
+    if phrase.head.text == "at":
+        return find_previous_verb(phrase).head.lemma == "laugh" and not phrase.next.head.is_in(
+            "place_noun", "event_noun"
+        )
+    is_gerund = phrase.next.head.inflection is Inflection.GERUND and phrase.previous.head.lemma.startswith("be ")
+    return is_gerund or (phrase.next.first.is_in("sensation_noun") and phrase.previous.head.is_in("reflex_verb"))
 
 
 def _follows_have(phrase: Phrase) -> bool:
@@ -148,7 +172,8 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "clause": introduces_clause,
     "occasion": lambda phrase: phrase.next.head.text == "when",
     "clock": lambda phrase: _is_clock_time(phrase.next),
-    "weekday": lambda phrase: phrase.next.head.is_in("weekday", "deictic_time"),
+    "weekday": lambda phrase: phrase.next.head.is_in("weekday", "deictic_time") and phrase.next.head.text != "this",
+    "request": lambda phrase: phrase.previous.head.lemma == "ask" and not phrase.next.head.is_person,
     "date": lambda phrase: _has_number(phrase) and phrase.next.next.next.head.is_in("month"),
     "elapsed": lambda phrase: _has_duration(phrase) and _find_verb_group(phrase).is_perfect,
     "planned": lambda phrase: (
@@ -160,8 +185,18 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "number": lambda phrase: _has_number(phrase) or (phrase.head.text in ("about", "around") and _has_duration(phrase)),
     "apology": lambda phrase: phrase.previous.head.text == "sorry",
     "reason": _introduces_reason,
-    "possession": lambda phrase: (
-        phrase.previous.head.category is Category.NOUN and phrase.previous.head.is_in("possessed_noun")
+    "possession": _introduces_owner,
+    "source": _introduces_source,
+    "teacher": lambda phrase: (
+        phrase.next.head.is_person and any(each.head.lemma.startswith("learn") for each in phrase.list_preceding())
+    ),
+    "permit": lambda phrase: (
+        phrase.next.head.lemma.endswith(("visa", "scholarship", "passport"))
+        and phrase.previous.head.is_in("motion_verb")
+    ),
+    "unit": lambda phrase: phrase.next.first.text == "the" and phrase.next.head.is_in("measure_noun", "length_noun"),
+    "goal": lambda phrase: (
+        find_previous_verb(phrase).head.lemma in ("take", "bring", "carry", "move", "push", "translate")
     ),
     "relation": lambda phrase: phrase.previous.head.is_in("relational_word"),
     "deadline": lambda phrase: (
@@ -184,12 +219,22 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "postponement": lambda phrase: find_previous_verb(phrase).head.lemma in ("postpone", "put off", "reschedule"),
     "vehicle": lambda phrase: phrase.next.first.is_in("vehicle"),
     "destination": _has_destination,
-    "emotion": lambda phrase: phrase.previous.head.is_in("anger_adjective"),
+    "emotion": lambda phrase: (
+        phrase.previous.head.is_in("anger_adjective")
+        or (
+            phrase.head.text == "about"
+            and phrase.previous.head.is_in("concern_adjective")
+            and phrase.next.category is not Category.VERB
+        )
+    ),
     "simile": lambda phrase: phrase.previous.category is Category.ADJECTIVE and phrase.next.first.text in ("a", "an"),
     "particle": _is_particle,
     "attachment": lambda phrase: find_previous_verb(phrase).head.is_in("attachment_verb"),
     "omission": lambda phrase: phrase.next.category is Category.VERB and phrase.next.first.text == "not",
-    "gerund": lambda phrase: phrase.next.category is Category.VERB,
+    "gerund": lambda phrase: (
+        phrase.next.category is Category.VERB
+        and (phrase.head.text != "about" or phrase.previous.category is Category.ADJECTIVE)
+    ),
     "topic": _has_topic,
     "equative": _completes_equative,
     "person": lambda phrase: phrase.next.head.is_person,

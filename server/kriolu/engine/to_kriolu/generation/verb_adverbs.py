@@ -30,6 +30,8 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
             placement.after_verb.append(target.translate_in_context(adverb, {"recent": True}))
         elif adverb.text == "usually" and _is_plain_habit(group, sense):
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["habit"]))
+        elif adverb.text == "even" and group.is_negative and group.modal:
+            placement.before_verb.append(target.translate_in_context(adverb, {"negative": True}))
         elif adverb.text == "ever" and not group.is_negative:
             placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
         elif (
@@ -54,7 +56,8 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
 
 def _has_personal_subject(phrase: Phrase) -> bool:
     """Before such a subject, so would restrict the subject: "so bu ta txoma" means "only you call"."""
-    return is_subject_pronoun(phrase.previous) and phrase.previous.head.text != "it"
+    is_coordinated = phrase.previous.category is Category.CONJUNCTION
+    return is_coordinated or (is_subject_pronoun(phrase.previous) and phrase.previous.head.text != "it")
 
 
 def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:
@@ -79,7 +82,7 @@ def _takes_perfect_marker(phrase: Phrase, group: VerbGroup, sense: Sense, target
     following_texts = {each.head.text for each in phrase.list_following_in_clause()}
     if group.is_negative or group.mood not in FINITE_MOODS or "already" in following_texts:
         return False
-    if group.tense is Tense.PAST and any(each.is_finite for each in phrase.list_following_in_clause()):
+    if not group.is_perfect and any(each.is_finite for each in phrase.list_following_in_clause()):
         return False  # The "yet" of "the money you sent has not arrived yet" belongs to the later verb.
     is_present_perfect = group.is_perfect and group.tense is Tense.PRESENT and not group.modal
     is_state = (group.is_progressive or is_stative(sense, target.grammar)) and not group.is_passive

@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.contracts import Addressee
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.generation.conjugation import Conjugation, conjugate_verb
-from kriolu.engine.to_kriolu.generation.copulas import choose_verb_sense
+from kriolu.engine.to_kriolu.generation.copulas import EVENT_COPULA, choose_verb_sense
 from kriolu.engine.to_kriolu.generation.verb_adverbs import place_adverbs
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.morphology import accepts_clitic, prepare_clitic_host
@@ -13,6 +13,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_subject_pron
 from kriolu.engine.to_kriolu.syntax.complements import (
     KRIOLU_PREPOSITIONS,
     has_complement,
+    has_expletive_subject,
     is_clitic_object,
     list_gerund_linkers,
 )
@@ -117,14 +118,15 @@ def _is_impersonal(phrase: Phrase, conjugation: Conjugation) -> bool:
         is_location = complement.category in (Category.PREPOSITION, Category.ADVERB)
         is_located = is_location and complement.head.text not in ("far", "near", "close", "just", "only", "almost")
         is_identified = conjugation.verb in IDENTITY_COPULA_FORMS
-        return complement.category not in CLAUSE_SEPARATORS and (is_identified or not is_located)
+        has_predicate = complement.category not in CLAUSE_SEPARATORS or complement.category is Category.SUBORDINATOR
+        return has_predicate and (is_identified or conjugation.verb == EVENT_COPULA or not is_located)
     if verb.lemma.partition(" ")[0] in ("cost", "take"):
         return True
     if complement.category is Category.VERB or complement.category is Category.INFINITIVE:
         verb = complement.head if complement.category is Category.VERB else complement.next.head
     lemmas = [*verb.lemma.split(), complement.head.lemma if complement.category is Category.ADJECTIVE else ""]
     is_weather = not WORD_CLASSES["weather_adjective"].isdisjoint(lemmas)
-    is_extraposed = complement.is_subordinator_that
+    is_extraposed = complement.is_subordinator_that or has_expletive_subject(phrase)
     return verb.is_in("impersonal_verb") or lemmas[0] in WORD_CLASSES["impersonal_verb"] or is_weather or is_extraposed
 
 

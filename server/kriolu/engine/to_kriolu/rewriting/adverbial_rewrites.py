@@ -28,7 +28,13 @@ def _negate_lapsed_activity(words: list[Word], index: int) -> None:
         return
     verb_index = find_noun_phrase_end(words, index + 1)
     verb = get_word(words, verb_index + (get_word(words, verb_index).text in ("have", "has")))
-    if words[0].text == "it" and verb.inflection in PAST_INFLECTIONS and verb.is_in("repeatable_verb"):
+    follows_period = words[index - 1].is_in("time_noun") or words[index - 1].text in ("ages", "long", "forever")
+    if (
+        words[0].text == "it"
+        and follows_period
+        and verb.inflection in PAST_INFLECTIONS
+        and verb.is_in("repeatable_verb")
+    ):
         words.insert(words.index(verb), create_word("not", Category.NEGATION))
 
 
@@ -150,7 +156,11 @@ def _rewrite_age_limit(words: list[Word], index: int) -> None:
     """Turn "children under five" into "children with under five years"."""
     previous, word, number = get_neighbors(words, index)
     is_limit = word.text in ("under", "over") and number.category is Category.NUMBER
-    if is_limit and previous.is_in("age_group_noun") and get_word(words, index + 2).category is not Category.NOUN:
+    if (
+        is_limit
+        and previous.is_in("age_group_noun")
+        and not get_word(words, index + 2).is_in("time_noun", "measure_noun", "length_noun")
+    ):
         limit = create_word("less than" if word.text == "under" else "more than", Category.PREPOSITION, [word])
         year = create_word("year", Category.NOUN)
         words[index : index + 2] = [create_word("with", Category.PREPOSITION), limit, number, year]

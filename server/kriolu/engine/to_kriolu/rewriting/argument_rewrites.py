@@ -16,7 +16,7 @@ from kriolu.engine.to_kriolu.words import (
     starts_clause,
 )
 
-VISIT_VERBS = ("stop", "drop", "swing", "go")
+VISIT_VERBS = ("stop", "drop", "swing", "go", "come")
 
 
 @triggered_by("you all")

@@ -1,7 +1,5 @@
 """Rewriting of idiomatic English clauses into regular ones."""
 
-from collections.abc import Sequence
-
 from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_extended_phrase_end,
     find_noun_phrase_end,
@@ -21,6 +19,7 @@ from kriolu.engine.to_kriolu.words import (
     find_earlier_verb,
     get_neighbors,
     get_word,
+    has_finite_verb,
     join_source_text,
     matches_texts,
     replace_verb,
@@ -122,48 +121,6 @@ def _rewrite_resultative_color(words: list[Word], index: int) -> None:
         ]
 
 
-@triggered_by("the")
-def _rewrite_proportion(words: list[Word], index: int) -> None:
-    """Turn "the more I think, the less I know" into "how more I think, less I know"."""
-    articles = (
-        [each for each in range(index, len(words)) if _starts_proportion(words, each)]
-        if _starts_proportion(words, index)
-        else []
-    )
-    if len(articles) == 2:
-        for article_index in articles:
-            words[article_index + 1].ends_phrase = get_word(words, article_index + 2).category is not Category.NOUN
-        del words[articles[1]]
-        words[index] = create_word("the (correlative)", Category.CONJUNCTION, [words[index]])
-
-
-def _starts_proportion(words: Sequence[Word], index: int) -> bool:
-    following = get_word(words, index + 1)
-    is_comparative = following.text in ("more", "less", "sooner") or following.inflection is Inflection.COMPARATIVE
-    has_noun = get_word(words, index + 2).category is Category.NOUN or get_word(words, index + 2).text in (
-        "one",
-        "ones",
-    )
-    is_quantity = following.text in ("more", "less") and get_word(words, index + 3).is_in("subject_pronoun")
-    return words[index].text == "the" and is_comparative and (is_quantity or not has_noun)
-
-
-@triggered_by("this", "that")
-def _rewrite_degree_that(words: list[Word], index: int) -> None:
-    """Turn "not that far" into "not so far"."""
-    previous, word, following = get_neighbors(words, index)
-    is_graded = following.category in (Category.ADJECTIVE, Category.ADVERB) and get_word(words, index + 2).category in (
-        *CLAUSE_SEPARATORS,
-        Category.PREPOSITION,
-    )
-    if (
-        word.text in ("this", "that")
-        and (previous.category is Category.NEGATION or previous.text in ("be", "been"))
-        and is_graded
-    ):
-        words[index] = create_word("very", Category.ADVERB, [word])
-
-
 @triggered_by("so")
 def _rewrite_purpose_so(words: list[Word], index: int) -> None:
     """Turn "call me so I can hear you" into "call me so that I can hear you"."""
@@ -249,23 +206,29 @@ def _restore_result_conjunction(words: list[Word], index: int) -> None:
 @triggered_by("time")
 def _rewrite_every_time(words: list[Word], index: int) -> None:
     """Turn "every time it rains" into "whenever it rains"."""
-    if words[index].text in ("every", "each", "any") and get_word(words, index + 1).text == "time":
+    if words[index].text in ("every", "each", "any", "next") and get_word(words, index + 1).text == "time":
         end = find_noun_phrase_end(words, index + 2)
         if end > index + 2 and get_word(words, end).is_finite:
-            words[index : index + 2] = [create_word("whenever", Category.SUBORDINATOR, words[index : index + 2])]
+            is_next = words[index].text == "next"
+            if not is_next or (
+                get_word(words, index - 1).text != "the" and has_finite_verb(words[find_clause_end(words, end) :])
+            ):
+                text = "next time (occasion)" if is_next else "whenever"
+                words[index : index + 2] = [create_word(text, Category.SUBORDINATOR, words[index : index + 2])]
 
 
 @triggered_by("what")
 def _separate_embedded_what(words: list[Word], index: int) -> None:
     """End the phrase after "what" in "I know what people say", where the noun is the subject."""
-    subject = get_word(words, index + 1)
+    subject_index = index + 1 + (get_word(words, index + 1).text == "other")
+    subject = get_word(words, subject_index)
     is_embedded = words[index].text == "what" and get_word(words, index - 1).category in (
         Category.VERB,
         Category.PREPOSITION,
         Category.NEGATION,
     )
     is_agent = subject.text == "people" or subject.category is Category.NAME or subject.is_in("address_noun")
-    if is_embedded and is_agent and get_word(words, index + 2).is_finite:
+    if is_embedded and is_agent and get_word(words, subject_index + 1).is_finite:
         words[index].ends_phrase = True
     is_defined = subject.category is Category.NOUN and get_word(words, index + 2).text == "is"
     if (
@@ -285,8 +248,6 @@ CLAUSE_RULES = (
     _remove_adverb_before_like,
     _rewrite_wish,
     _rewrite_resultative_color,
-    _rewrite_proportion,
-    _rewrite_degree_that,
     _rewrite_purpose_so,
     _add_experiencer,
     _rewrite_elapsed_time,

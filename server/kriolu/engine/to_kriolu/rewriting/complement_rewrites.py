@@ -65,14 +65,22 @@ def _postpose_whose(words: list[Word], index: int) -> None:
         words[: end + 2] = [subject, copula, *words[1:end], *owner]
 
 
-@triggered_by("where")
+@triggered_by("from", "in", "on")
 def _front_origin_preposition(words: list[Word], index: int) -> None:
     """Turn "forget where you came from" into "forget from where you came"."""
-    if index == 0 or words[index].text != "where" or words[index - 1].text == "from":
+    if (
+        index == 0
+        or words[index].text not in ("where", "which", "what")
+        or words[index - 1].category is Category.PREPOSITION
+    ):
         return
-    end = find_noun_phrase_end(words, index + 1)
-    is_origin = end > index + 1 and get_word(words, end).lemma in ("come", "be")
-    if is_origin and get_word(words, end + 1).text == "from" and get_word(words, end + 2).category in CLAUSE_SEPARATORS:
+    start = max(find_noun_phrase_end(words, index), index + 1)
+    end = find_noun_phrase_end(words, start)
+    preposition = get_word(words, end + 1)
+    is_locative = end > start and get_word(words, end).is_in("locative_verb")
+    is_stranded = preposition.text == "from" or (preposition.text in ("in", "on") and start > index + 1)
+    if is_locative and is_stranded and get_word(words, end + 2).category in CLAUSE_SEPARATORS:
+        set_category(preposition, Category.PREPOSITION)
         words.insert(index, words.pop(end + 1))
 
 

@@ -127,8 +127,13 @@ def _is_elliptical_statement(words: Sequence[Word], verb_index: int) -> bool:
 
 def _remove_comparison_verb(words: list[Word], index: int) -> None:
     """Turn "older than I am" into "older than I"."""
-    end = find_noun_phrase_end(words, index + 1) if words[index].text.endswith("than") else index + 1
-    is_elliptical = get_word(words, end).is_in("auxiliary") and get_word(words, end + 1).category in CLAUSE_SEPARATORS
+    is_equative = words[index].text in ("as", "like") and words[index].category is not Category.VERB
+    if not is_equative and not words[index].text.endswith("than"):
+        return
+    end = find_noun_phrase_end(words, index + 1)
+    verb = get_word(words, end)
+    is_echo = verb.lemma == "do" or (not is_equative and any(word.lemma == verb.lemma for word in words[:index]))
+    is_elliptical = verb.is_in("auxiliary") and is_echo and get_word(words, end + 1).category in CLAUSE_SEPARATORS
     if end > index + 1 and is_elliptical:
         del words[end]
 
@@ -166,13 +171,16 @@ def _rewrite_agreement(words: list[Word], index: int) -> None:
             words[index:end] = [create_word("nor", Category.CONJUNCTION, source_words), *subject]
 
 
-@triggered_by("but", "and")
+@triggered_by("but", "and", "others")
 def _rewrite_contrast(words: list[Word], index: int) -> None:
     """Turn "but he doesn't" into "but he no", and "but he does" into "but he yes".
 
     The same subject repeats its verb: "he promised to come, but he did not come".
     """
-    end = find_noun_phrase_end(words, index + 1) if words[index].text in ("but", "and") else index + 1
+    is_contrast = words[index].text in ("but", "and") or matches_texts(words, index, ",", "others")
+    end = find_noun_phrase_end(words, index + 1) if is_contrast else index + 1
+    if matches_texts(words, end, "never", "did") and get_word(words, end + 2).category in PAUSE_CATEGORIES:
+        words[end : end + 2] = [words[end + 1], create_word("not", Category.NEGATION, [words[end]])]
     is_negative = get_word(words, end + 1).category is Category.NEGATION
     echo_end = end + 1 + is_negative
     is_echo = get_word(words, end).lemma == "do" and get_word(words, echo_end).category in PAUSE_CATEGORIES

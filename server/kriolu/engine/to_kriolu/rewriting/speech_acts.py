@@ -172,7 +172,14 @@ def _rewrite_thanks(words: list[Word], index: int) -> None:
 def _rewrite_proposal(words: list[Word], index: int) -> None:
     """Turn "how about tomorrow morning" into "and tomorrow morning"."""
     is_proposal = words[index].text in ("how", "what") and get_word(words, index + 1).text == "about"
-    if is_proposal and starts_clause(words, index):
+    if not is_proposal or not starts_clause(words, index):
+        return
+    verb = get_word(words, index + 3)
+    if get_word(words, index + 2).is_in("subject_pronoun") and verb.category is Category.VERB:
+        words[index : index + 2] = [
+            create_word("how about (proposal)", Category.SUBORDINATOR, words[index : index + 2])
+        ]
+    else:
         words[index : index + 2] = [create_word("and", Category.CONJUNCTION, words[index : index + 2])]
 
 

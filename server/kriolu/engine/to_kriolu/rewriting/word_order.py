@@ -2,7 +2,11 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end
+from kriolu.engine.to_kriolu.analysis.noun_spans import (
+    find_extended_phrase_end,
+    find_modified_phrase_end,
+    find_relative_clause_end,
+)
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NO_SENSE,
@@ -43,7 +47,7 @@ def _may_start_question(words: Sequence[Word], index: int) -> bool:
 def _find_question_phrase_end(words: Sequence[Word], start: int) -> int:
     index = start + (get_word(words, start).category is Category.PREPOSITION)
     word, following = get_word(words, index), get_word(words, index + 1)
-    if not word.is_in("question_word") or word.category is Category.SUBORDINATOR:
+    if not word.is_in("question_word") or (word.category is Category.SUBORDINATOR and index == start):
         return start
     if word.category is Category.DETERMINER and following.text != "else":
         return find_extended_phrase_end(words, index)
@@ -90,12 +94,16 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
         )
         if is_predicate and complement_end > end + 1 and not first.is_in("subject_pronoun"):
             return complement_end
-    if auxiliary.lemma != "be" and end > start and get_word(words, end).category is Category.PREPOSITION:
-        complement_end = find_extended_phrase_end(words, end + 1)
-        complement_end += get_word(words, complement_end).text in ("here", "there")
-        predicate = get_word(words, skip_adverbs(words, complement_end))
-        if predicate.category is Category.VERB and not first.is_in("subject_pronoun"):
-            return complement_end
+    modified_end = find_modified_phrase_end(words, start)
+    if auxiliary.lemma != "be" and get_word(words, skip_adverbs(words, modified_end)).category is Category.VERB:
+        return modified_end
+    has_relative_clause = find_relative_clause_end(words, end) > end
+    if (
+        auxiliary.lemma == "be"
+        and has_relative_clause
+        and get_word(words, skip_adverbs(words, modified_end)).category in (Category.ADJECTIVE, Category.VERB)
+    ):
+        return modified_end
     lacks_predicate = auxiliary.lemma == "be" and get_word(words, end).category in CLAUSE_SEPARATORS
     has_question_word = any(word.is_in("question_word") for word in words[:start])
     if lacks_predicate and not has_question_word and end > start + 1:
@@ -118,6 +126,9 @@ def _is_inversion(words: Sequence[Word], start: int, auxiliary_index: int, subje
     if auxiliary.lemma == "be":
         return _is_copula_inversion(words, start, subject_span) if has_question_word else auxiliary.text != "be"
     if auxiliary.lemma == "have":
+        is_complex = find_extended_phrase_end(words, subject_span.start) < subject_span.stop
+        if is_question and is_complex and predicate.inflection is Inflection.PAST:
+            predicate.inflection = Inflection.PARTICIPLE
         return predicate.inflection is Inflection.PARTICIPLE or predicate.text == "got"
     is_command = auxiliary.text == "do" and not is_question and subject.text not in ("you", "we", "they", "i")
     is_elliptical = subject.is_in("subject_pronoun") and not has_question_word
@@ -130,7 +141,10 @@ def _is_copula_inversion(words: Sequence[Word], start: int, subject_span: range)
     has_predicate = predicate.category in (Category.VERB, Category.ADJECTIVE) and not predicate.is_finite
     has_predicate = has_predicate and not (words[start].text == "who" and predicate.text == "next")
     is_final = get_word(words, subject_span.stop + 1).category in CLAUSE_SEPARATORS
-    is_stranded = predicate.category is Category.PREPOSITION and is_final
+    predicate = get_word(words, subject_span.stop) if is_final else predicate
+    is_stranded = (predicate.category is Category.PREPOSITION or predicate.text in ("in", "on")) and is_final
+    if words[start].text == "where" and find_relative_clause_end(words, subject_span.stop) > subject_span.stop:
+        return False
     is_pronoun = subject.category is Category.EXISTENTIAL or (subject.is_in("subject_pronoun") and subject.text != "it")
     return has_predicate or is_stranded or is_pronoun or words[start].is_in("circumstance_question")
 
@@ -150,7 +164,9 @@ def _front_stranded_preposition(words: list[Word], start: int) -> None:
         words[start].category is Category.DETERMINER and get_word(words, start + 1).category is Category.NOUN
     )
     is_stranded = is_stranded or (
-        last.text in ("on", "in", "at") and has_question_noun and previous.is_in("locative_verb")
+        last.text in ("on", "in", "at")
+        and (has_question_noun or words[start].text == "which one")
+        and previous.is_in("locative_verb")
     )
     if is_stranded and last_index > start and not previous.is_in("prepositional_verb"):
         last.category, last.sense = Category.PREPOSITION, NO_SENSE

@@ -15,7 +15,10 @@ def is_subject_pronoun(phrase: Phrase) -> bool:
     pronoun, verb = phrase.head, phrase.next
     if not is_personal_pronoun(phrase) or not pronoun.is_in("subject_pronoun") or verb.category is not Category.VERB:
         return False
-    if phrase.previous.head.text == "of":
+    ends_gerund_subject = phrase.index <= 2 and phrase.sentence[0].head.inflection is Inflection.GERUND
+    if phrase.previous.head.text == "of" or (
+        ends_gerund_subject and pronoun.text == "you" and verb.head.inflection is Inflection.PRESENT
+    ):
         return False
     if phrase.previous.head.text == "and" and is_companion_conjunction(phrase.previous):
         return False

@@ -10,14 +10,14 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import analyze_verb_group
-from kriolu.engine.to_kriolu.words import Category
+from kriolu.engine.to_kriolu.words import WORD_CLASSES, Category
 
 KRIOLU_PREPOSITIONS = frozenset(
     {"sen", "sima", "moda", "komu", "di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"}
 )
 GOVERNED_PREPOSITIONS = frozenset({"on", "of", "to", "with", "about", "in", "from"})
 PLACE_COMPLEMENTS = frozenset({"here", "there", "home", "far", "far away", "abroad", "outside", "inside"})
-QUANTITY_WORDS = frozenset({"much", "so much", "more", "too much"})
+QUANTITY_WORDS = frozenset({"much", "so much", "more", "most", "too much"})
 
 
 def is_clitic_object(phrase: Phrase) -> bool:
@@ -36,7 +36,12 @@ def is_infinitive_subject(phrase: Phrase) -> bool:
     is_directed = governor.category is Category.VERB and governor.head.is_in("directive_verb")
     is_definite_agent = (phrase.head.is_person or phrase.head.text == "it") and not is_indefinite_pronoun(phrase)
     is_sought = governor.head.lemma == "need" and phrase.first.text in ("a", "an", "one", "more", "another")
-    return (is_directed or governor.head.text == "for") and is_definite_agent and not is_sought
+    is_desired_event = governor.head.lemma in ("want", "expect") and (
+        phrase.next.next.head.is_in("intransitive_verb", "linking_verb", "phase_verb", "usual_predicate")
+        or (phrase.head.text in ("someone", "anyone") and phrase.next.next.next.category is Category.NOUN)
+    )
+    is_agent = is_definite_agent or (is_desired_event and not phrase.head.is_in("place_noun", "time_noun"))
+    return (is_directed or governor.head.text == "for") and is_agent and not is_sought
 
 
 def has_own_preposition(verb: Phrase) -> bool:
@@ -70,6 +75,8 @@ def has_complement(verb: Phrase) -> bool:
             return not (is_time_adverbial(complement) or is_quantity or is_subject)
         case Category.VERB:
             return not complement.is_finite
+        case Category.QUESTION_WORD:
+            return complement.head.text in ("how", "where", "who")
         case Category.ADVERB:
             is_comitative = verb.head.sense.text.endswith((" ku", " k", " ma"))
             return not is_comitative and complement.head.text in PLACE_COMPLEMENTS
@@ -107,3 +114,13 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
                 "when",
             )
     return ["imperfective"] if is_linked else []
+
+
+def has_expletive_subject(verb: Phrase) -> bool:
+    """Recognize the "it" of "it hurts to walk" and "it bothers me that he left", which anticipates a clause."""
+    if verb.previous.head.text != "it" or verb.head.lemma.partition(" ")[0] not in WORD_CLASSES["reaction_verb"]:
+        return False
+    return any(
+        each.category is Category.INFINITIVE or each.head.text in ("that", "when")
+        for each in verb.sentence[verb.index + 1 : verb.index + 5]
+    )

@@ -96,7 +96,10 @@ def _is_resultative(phrase: Phrase) -> bool:
     """Recognize "is back", which Kriolu says as the past of "return", and the state in "is already washed"."""
     is_habitual = any(word.is_in("frequency_adverb") for word in phrase.words)
     has_copula = any(word.text in ("am", "is", "are") for word in phrase.words)
-    if has_copula and phrase.head.inflection is Inflection.PARTICIPLE:
+    is_former_state = any(word.text in ("was", "were") for word in phrase.words) and any(
+        word.text in ("already", "still", "dressed", "parked", "covered", "hidden") for word in phrase.words
+    )
+    if (has_copula or is_former_state) and phrase.head.inflection is Inflection.PARTICIPLE:
         is_current = any(word.text in ("already", "still") for word in phrase.words)
         is_state = is_current or phrase.head.text in WORD_CLASSES["result_participle"]
         return is_state and not is_habitual and phrase.next.head.text != "by"
@@ -109,10 +112,13 @@ def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bo
         if first.inflection is not Inflection.PAST:
             return Tense.PAST if is_perfect and is_past_state(phrase) else Tense.PRESENT
         return Tense.CONDITIONAL if is_past_habit(phrase) else Tense.PAST
+    if first.text == "was going to":
+        return Tense.PAST
     if first.text in MODAL_TENSES:
         if find_clause_opener(phrase).head.text == "so that":
             return Tense.PRESENT
         is_request = phrase.is_in_question and phrase.index == 1 and phrase.previous.head.text == "you"
+        is_request = is_request and not any(each.head.text == "if" for each in phrase.sentence)
         return Tense.FUTURE if is_request else MODAL_TENSES[first.text]
     has_past_verb = _is_counterfactual(phrase) or any(
         word.inflection is Inflection.PAST for each in phrase.sentence for word in each.words
@@ -127,7 +133,9 @@ def _has_future_adverb(phrase: Phrase) -> bool:
     texts = [word.text for each in following for word in each.words if word.text != "next to"]
     is_dated = any(text.partition(" ")[0] in FUTURE_ADVERBS for text in texts)
     is_planned = phrase.head.lemma.startswith("have") and not WORD_CLASSES["month"].isdisjoint(texts)
-    return is_dated or is_planned or find_clause_opener(phrase).head.text in ("when", "what time")
+    opener = find_clause_opener(phrase)
+    asks_time = opener.head.text in ("when", "what time") and opener.category is not Category.SUBORDINATOR
+    return is_dated or is_planned or asks_time
 
 
 def _is_negative(phrase: Phrase) -> bool:
@@ -140,8 +148,19 @@ def _is_negative(phrase: Phrase) -> bool:
     complement = phrase.next.next if is_indirect or phrase.next.head.text == "almost" else phrase.next
     has_negative_complement = _is_negative_phrase(complement) and not complement.next.is_finite
     has_own_subject = phrase.previous.head.text == "who" and phrase.previous.previous.category is Category.VERB
-    has_negative_subject = phrase.is_finite and not has_own_subject and _is_negative_phrase(find_subject(phrase))
-    return has_negative_complement or has_negative_subject
+    subject = find_subject(phrase)
+    is_earlier_object = phrase.previous.category is Category.CONJUNCTION and subject.previous.category is Category.VERB
+    is_correlated = (
+        subject.previous.head.text == "nor"
+        and subject.next is phrase
+        and subject.previous.previous.previous.head.text == "neither"
+    )
+    has_negative_subject = (_is_negative_phrase(subject) and not is_earlier_object) or is_correlated
+    return (
+        has_negative_complement
+        or phrase.next.head.text == "neither"
+        or (phrase.is_finite and not has_own_subject and has_negative_subject)
+    )
 
 
 def _is_negative_phrase(phrase: Phrase) -> bool:
@@ -165,7 +184,8 @@ def _get_mood(phrase: Phrase, verbs: list[Word]) -> Mood:
             return mood
     is_coordinated = phrase.previous.category is Category.CONJUNCTION
     opener = find_clause_opener(find_previous_verb(phrase) if is_coordinated else phrase)
-    is_subordinate = opener.head.is_in("subjunctive_subordinator")
+    is_relative = opener.head.text == "when" and opener.previous.head.text in ("days", "times")
+    is_subordinate = opener.head.is_in("subjunctive_subordinator") and not is_relative
     return Mood.SUBJUNCTIVE if is_subordinate and not _is_embedded_question(phrase) else Mood.INDICATIVE
 
 
@@ -242,7 +262,7 @@ def _get_coordinated_mood(phrase: Phrase) -> Mood:
         has_subject = is_subject_pronoun(subject) or (subject.category is Category.NOUN and subject.head.is_plural)
         is_present = earlier_verbs[0].inflection is Inflection.BASE and has_subject
         return Mood.INDICATIVE if is_present and phrase.previous.head.text == "and" else Mood.IMPERATIVE
-    is_simple_present = (
+    is_simple_present = not is_time_adverbial(previous_verb.previous) and (
         (len(earlier_verbs) == 1 or earlier_verbs[0].text in ("do", "does", "will"))
         and previous_verb.is_finite
         and previous_verb.previous.category is Category.NOUN

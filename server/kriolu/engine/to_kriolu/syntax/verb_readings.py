@@ -2,11 +2,12 @@
 
 from dataclasses import replace
 
-from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener
+from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener, find_previous_verb
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, WORD_CLASSES, Category, Inflection, Word
 
-FORMER_ERA_ADVERBS = ("in my day", "in our day", "back then", "in those days", "in the old days")
+FORMER_ERA_ADVERBS = ("in my day", "in our day", "back then", "in those days", "in the old days", "in the past")
+PLURAL_WEEKDAYS = frozenset(f"{weekday}s" for weekday in WORD_CLASSES["weekday"])
 
 
 def get_modal(phrase: Phrase, verbs: list[Word], *, is_negative: bool) -> Word | None:
@@ -57,14 +58,27 @@ def is_past_habit(phrase: Phrase) -> bool:
     """Recognize "she swam every day" and "when we were little, we played outside"."""
     if phrase.first.lemma in ("be", "have") or phrase.head.lemma.partition(" ")[0] not in WORD_CLASSES["habit_verb"]:
         return False
-    has_frequency = any(word.text in ("usually", "often", "sometimes", "always") for word in phrase.words)
-    is_in_childhood = any(
-        each.head.is_in("childhood_word") and each.previous.head.text in ("was", "were") for each in phrase.sentence
+    if any(word.text in ("usually", "often", "sometimes", "always") for word in phrase.words):
+        return True
+    opener = find_clause_opener(phrase)
+    follows_present_verb = (
+        opener.is_subordinator_that and find_previous_verb(phrase).head.inflection is Inflection.PRESENT
     )
-    is_former_era = any(each.head.text in FORMER_ERA_ADVERBS for each in phrase.sentence)
-    is_background = phrase.head.lemma in ("work", "live") and find_clause_opener(phrase).head.text in ("when", "while")
-    is_period = is_in_childhood or is_former_era or is_background
-    return has_frequency or is_period or any(map(_is_recurring_time, phrase.list_following_in_clause()))
+    if not follows_present_verb and any(map(_is_recurring_time, phrase.list_following_in_clause())):
+        return True
+    if opener.head.text == "while" or (phrase.head.lemma in ("work", "live") and opener.head.text == "when"):
+        return True
+    is_single_event = phrase.head.lemma.startswith(("get ", "go through", "come to")) or opener.head.text == "but"
+    return not is_single_event and any(map(_sets_past_period, phrase.sentence))
+
+
+def _sets_past_period(phrase: Phrase) -> bool:
+    """Recognize "was little", "back then" and a fronted "on Sundays"."""
+    is_childhood = phrase.head.is_in("childhood_word") and phrase.previous.head.text in ("was", "were")
+    if is_childhood:
+        return find_clause_opener(phrase.previous).head.text == "when"
+    is_fronted = phrase.index <= 1 and _is_recurring_time(phrase)
+    return is_fronted or phrase.head.source_text.lower() in FORMER_ERA_ADVERBS
 
 
 def is_past_state(perfect: Phrase) -> bool:
@@ -74,10 +88,13 @@ def is_past_state(perfect: Phrase) -> bool:
     if perfect.head.lemma == "be":
         is_lifelong = "always" in adverbs and perfect.next.category is Category.NOUN
         return is_experience or is_lifelong or "already" in adverbs or find_clause_opener(perfect).head.text == "where"
-    return perfect.head.lemma == "have" and is_experience
+    is_negated = "not" in adverbs and find_clause_opener(perfect).head.text != "how long"
+    return perfect.head.lemma == "have" and (is_experience or is_negated)
 
 
 def _is_recurring_time(phrase: Phrase) -> bool:
     """An idiom may have merged "every day" into one word."""
     texts = " ".join(word.text for word in phrase.words).split()
+    if phrase.head.source_text.lower().removeprefix("on ") in PLURAL_WEEKDAYS:
+        return True
     return texts[:1] == ["every"] and texts[-1] in WORD_CLASSES["time_noun"] | WORD_CLASSES["weekday"]

@@ -1,0 +1,252 @@
+"""Rules that correct a verb's category or tense from the structure of the whole sentence."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import (
+    find_extended_phrase_end,
+    find_modified_phrase_end,
+    find_noun_phrase_end,
+    find_relative_clause_end,
+)
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb, has_base_form
+from kriolu.engine.to_kriolu.rules import triggered_by
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    PAST_INFLECTIONS,
+    SPECIFIER_CATEGORIES,
+    WORD_CLASSES,
+    Category,
+    Inflection,
+    Word,
+    create_word,
+    find_clause_end,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    matches_texts,
+    skip_adverbs,
+    starts_clause,
+)
+
+
+def _repair_verb_after_relative_clause(words: Sequence[Word], index: int) -> None:
+    """Find the main verb in "the car that we rented uses gas" and "the man who lived here left it"."""
+    if (
+        index > 0
+        or words[0].category not in (*SPECIFIER_CATEGORIES, Category.PRONOUN)
+        or words[0].is_in("question_word", "subject_pronoun")
+    ):
+        return
+    antecedent_end = find_extended_phrase_end(words, 0)
+    if find_relative_clause_end(words, antecedent_end) == antecedent_end:
+        return
+    verb_index = skip_adverbs(words, find_modified_phrase_end(words, 0))
+    verb = get_word(words, verb_index)
+    if (
+        not can_be_verb(verb)
+        or verb.has_gerund_suffix
+        or has_finite_verb(words[verb_index : find_clause_end(words, verb_index)])
+    ):
+        return
+    if verb.inflection in PAST_INFLECTIONS:
+        verb.inflection = Inflection.PAST
+    elif verb.is_plural and words[-1].text == "." and not words[antecedent_end - 1].is_plural:
+        set_category(verb, Category.VERB)
+
+
+@triggered_by(classes=["person_noun"])
+def _repair_verb_after_person(words: Sequence[Word], index: int) -> None:
+    """Read "needs" as the verb in "Mom needs travel insurance", and "study" in "help your sister study"."""
+    subject, word, following = get_neighbors(words, index)
+    if not subject.is_in("person_noun") or word.category is not Category.NOUN or Category.VERB not in word.readings:
+        return
+    start = index - 1 - (get_word(words, index - 2).category in SPECIFIER_CATEGORIES)
+    if get_word(words, start - 1).lemma in ("help", "let", "watch"):
+        if has_base_form(word) and not following.is_finite:
+            set_category(word, Category.VERB)
+        return
+    if not word.is_plural or subject.is_plural or not starts_clause(words, start) or following.is_finite_auxiliary:
+        return
+    if Category.NOUN in following.readings and following.inflection not in PAST_INFLECTIONS:
+        set_category(word, Category.VERB)
+        set_category(following, Category.NOUN if following.category is Category.VERB else following.category)
+
+
+@triggered_by("come", "run", "become", classes=["invariant_past_verb"])
+def _align_invariant_tense(words: Sequence[Word], index: int) -> None:
+    """Give "let" and "read" the tense of the sentence's other verbs, as in "I called and you let it ring"."""
+    word = words[index]
+    if word.category is not Category.VERB or word.text != word.lemma:
+        return
+    previous = get_word(words, skip_adverbs(words, index - 1, -1))
+    earlier_verb = find_earlier_verb(words, index)
+    opener = get_word(words, index - 2).text if previous.is_in("subject_pronoun") else ""
+    is_present = earlier_verb.inflection in (Inflection.BASE, Inflection.PRESENT) and earlier_verb.is_finite
+    if word.text in ("come", "run", "become"):
+        if previous.text in ("and", "but") and is_present:
+            word.inflection = Inflection.BASE
+    elif not word.is_in("invariant_past_verb"):
+        return
+    elif opener in ("and", "but", "so", "because", "when") and _is_past_clause(words, earlier_verb):
+        word.inflection = Inflection.PAST
+    elif opener in ("when", "if", "whenever") and not any(
+        each.inflection is Inflection.PAST for each in words if each is not word
+    ):
+        word.inflection = Inflection.BASE
+    elif (
+        word.text == "hurt"
+        and previous.is_plural
+        and previous.is_in("body_part")
+        and not has_finite_verb(words[index + 1 :])
+    ):
+        word.inflection = (
+            Inflection.PAST
+            if any(each.text in ("yesterday", "last") and each.category is not Category.NOUN for each in words)
+            else Inflection.BASE
+        )
+
+
+def _is_past_clause(words: Sequence[Word], verb: Word) -> bool:
+    is_participle = verb.inflection is Inflection.PARTICIPLE
+    return (find_earlier_verb(words, words.index(verb)) if is_participle else verb).inflection is Inflection.PAST
+
+
+@triggered_by("like")
+def _repair_conjunction_like(words: Sequence[Word], index: int) -> None:
+    """Read "like" as a preposition in "do it like I taught you"."""
+    previous, word, following = get_neighbors(words, index)
+    starts_comparison = following.is_in("nominative_pronoun") or (
+        following.text == "you" and get_word(words, index + 2).is_finite
+    )
+    if (
+        word.text == "like"
+        and starts_comparison
+        and not previous.is_in("nominative_pronoun")
+        and previous.text != "you"
+    ):
+        set_category(word, Category.PREPOSITION)
+
+
+@triggered_by(classes=["deverbal_noun"])
+def _repair_determined_base_form(words: Sequence[Word], index: int) -> None:
+    """Read "cook" and "transfer" as nouns in "we have one cook" and "for each transfer"."""
+    determiner, word, _ = get_neighbors(words, index)
+    is_determined = determiner.text in ("one", "each", "every", "another", "this", "that", "which")
+    is_object = get_word(words, index - 2).category in (Category.PREPOSITION, Category.VERB)
+    if word.is_finite and word.text == word.lemma and word.is_in("deverbal_noun") and is_determined and is_object:
+        set_category(word, Category.NOUN)
+
+
+@triggered_by(classes=["command_verb"])
+def _repair_later_command(words: Sequence[Word], index: int) -> None:
+    """Read "finish" as a verb in "if you can, finish school", and "rest" in "rest, sir"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.category is not Category.NOUN or word.is_plural or not word.is_in("command_verb"):
+        return
+    follows_condition = previous.text == "," and words[0].is_in("subjunctive_subordinator")
+    precedes_vocative = index == 0 and following.text == "," and get_word(words, 2).is_in("address_noun")
+    if precedes_vocative or (follows_condition and not has_finite_verb(words[index : find_clause_end(words, index)])):
+        set_category(word, Category.VERB)
+
+
+@triggered_by("by", "at")
+def _repair_emotion_cause(words: list[Word], index: int) -> None:
+    """Turn "shocked by the news" into "shocked with the news", which is no passive."""
+    if words[index].text in ("by", "at") and get_word(words, index - 1).text in WORD_CLASSES["emotion_participle"]:
+        words[index] = create_word("with", Category.PREPOSITION, [words[index]])
+
+
+@triggered_by("pretty", "downstairs", "upstairs")
+def _repair_adverb_as_adjective(words: Sequence[Word], index: int) -> None:
+    """Read the adjectives of "looks very pretty" and "the upstairs room"."""
+    previous, word, following = get_neighbors(words, index)
+    is_predicate = word.text == "pretty" and following.category in (*CLAUSE_SEPARATORS, Category.PREPOSITION)
+    if is_predicate or (word.text == "pretty" and following.is_in("present_adverb")):
+        set_category(word, Category.ADJECTIVE)
+    elif (
+        word.text in ("upstairs", "downstairs")
+        and previous.category in SPECIFIER_CATEGORIES
+        and following.category is Category.NOUN
+    ):
+        word.text = word.lemma = f"{word.text} (floor)"
+        word.category = Category.ADJECTIVE
+
+
+@triggered_by("and")
+def _repair_coordinated_past(words: Sequence[Word], index: int) -> None:
+    """Read "cracked" as a past tense in "the wall cracked and is about to fall"."""
+    subject, word, following = get_neighbors(words, index)
+    if following.text != "and" or subject.category is not Category.NOUN or not word.text.endswith("ed"):
+        return
+    if Category.VERB in word.readings and find_noun_phrase_end(words, 0) == index:
+        set_category(word, Category.VERB, Inflection.PAST)
+
+
+@triggered_by("rain", "snow")
+def _repair_weather_infinitive(words: Sequence[Word], index: int) -> None:
+    """Read "rain" as a verb in "it is about to rain"."""
+    if words[index].text in ("rain", "snow") and matches_texts(words, index - 2, "about", "to"):
+        set_category(words[index], Category.VERB)
+        set_category(words[index - 1], Category.INFINITIVE)
+
+
+@triggered_by("that", "who", "which")
+def _repair_relative_verb(words: Sequence[Word], index: int) -> None:
+    """A relative pronoun's verb is finite, so "comes" in "a dish that comes fast" is no participle."""
+    previous, word, _ = get_neighbors(words, index)
+    if (
+        previous.text in ("that", "who", "which")
+        and previous.category is not Category.DETERMINER
+        and word.inflection is Inflection.PARTICIPLE
+    ):
+        set_category(word, Category.VERB, Inflection.PAST)
+
+
+@triggered_by("old", "past", "morning", "afternoon", "evening", "night", "summer", "winter")
+def _end_fronted_period(words: Sequence[Word], index: int) -> None:
+    """End the phrase after "days" in "in the old days children walked"."""
+    word, following = words[index], get_word(words, index + 1)
+    if index <= 3 and words[0].text in ("in", "at") and word.is_in("time_noun") and following.is_plural:
+        word.ends_phrase = True
+
+
+@triggered_by("me", "him", "us", "them")
+def _repair_verb_before_pronoun(words: Sequence[Word], index: int) -> None:
+    """Read "texts" as a verb in "my son texts me", since no noun precedes an object pronoun."""
+    previous, word, following = get_neighbors(words, index)
+    is_transitive = following.text in ("me", "him", "us", "them") and Category.VERB in word.readings
+    if word.category is Category.NOUN and is_transitive and previous.category not in SPECIFIER_CATEGORIES:
+        set_category(word, Category.VERB)
+
+
+@triggered_by("her")
+def _repair_witnessed_action(words: Sequence[Word], index: int) -> None:
+    """Read "her" as the object and "dancing" as a verb in "I saw her dancing"."""
+    verb, word, following = get_neighbors(words, index)
+    is_action = (
+        following.has_gerund_suffix and Category.VERB in following.readings and not following.is_in("noun_in_ing")
+    )
+    is_perception = verb.lemma in ("see", "hear", "find", "catch", "watch", "leave")
+    if word.text == "her" and is_perception and is_action and get_word(words, index + 2).category is not Category.NOUN:
+        set_category(word, Category.PRONOUN)
+        set_category(following, Category.VERB)
+
+
+CLAUSE_REPAIR_RULES = (
+    _repair_verb_after_relative_clause,
+    _repair_verb_after_person,
+    _align_invariant_tense,
+    _repair_conjunction_like,
+    _repair_determined_base_form,
+    _repair_later_command,
+    _repair_emotion_cause,
+    _repair_adverb_as_adjective,
+    _repair_coordinated_past,
+    _repair_weather_infinitive,
+    _repair_relative_verb,
+    _end_fronted_period,
+    _repair_verb_before_pronoun,
+    _repair_witnessed_action,
+)

@@ -1,0 +1,177 @@
+"""Rewriting of English degree and comparison into the forms that Kriolu uses."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb
+from kriolu.engine.to_kriolu.rules import triggered_by
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    PAUSE_CATEGORIES,
+    Category,
+    Inflection,
+    Word,
+    create_word,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    join_source_text,
+    matches_texts,
+    replace_verb,
+)
+
+
+@triggered_by("this", "that")
+def _postpose_degree_demonstrative(words: list[Word], index: int) -> None:
+    """Turn "a fish this big" into "a fish big so"."""
+    previous, word, following = get_neighbors(words, index)
+    is_modified = previous.category is Category.NOUN or previous.text in ("anything", "something", "anyone")
+    is_graded = following.category is Category.ADJECTIVE or following.is_in("flat_adverb")
+    after = get_word(words, index + 2)
+    is_final = after.category in PAUSE_CATEGORIES or after.text in ("before", "in")
+    if word.text in ("this", "that") and is_modified and is_graded and is_final:
+        following.ends_phrase = True
+        words[index : index + 2] = [following, create_word("so", Category.ADVERB, [word])]
+
+
+@triggered_by("twice", "times")
+def _rewrite_multiple(words: list[Word], index: int) -> None:
+    """Turn "twice as big as" into "twice more big than"."""
+    is_multiple = words[index].text in ("twice", "times") and get_word(words, index + 1).text == "as"
+    is_graded = get_word(words, index + 2).category in (Category.ADJECTIVE, Category.ADVERB)
+    if is_multiple and is_graded and get_word(words, index + 3).text == "as":
+        words[index].ends_phrase = True
+        words[index + 1] = create_word("more", Category.DETERMINER, [words[index + 1]])
+        words[index + 3] = create_word("than", Category.PREPOSITION, [words[index + 3]])
+
+
+@triggered_by("longer")
+def _rewrite_longer(words: list[Word], index: int) -> None:
+    """Read "longer" as time in "stay longer", and turn "how much longer" into "how long else"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text != "longer" or following.category is Category.NOUN or previous.text.startswith("a "):
+        return
+    if previous.text == "how much":
+        words[index - 1 : index + 1] = [
+            create_word("how long", Category.QUESTION_WORD, [previous]),
+            create_word("else", Category.ADVERB, [word]),
+        ]
+    elif find_earlier_verb(words, index).lemma in ("stay", "wait", "sleep", "live", "work", "talk", "cook", "rest"):
+        words[index] = create_word("longer (time)", Category.ADVERB, [word])
+
+
+@triggered_by("age", "size")
+def _restore_measure_preposition(words: list[Word], index: int) -> None:
+    """Turn "someone my age" into "someone of my age"."""
+    previous, word, following = get_neighbors(words, index)
+    is_measure = word.category is Category.POSSESSIVE and following.text in ("age", "size")
+    is_antecedent = previous.category is Category.NOUN or previous.text in (
+        "someone",
+        "anyone",
+        "something",
+        "anything",
+    )
+    if is_measure and is_antecedent and not find_earlier_verb(words, index).is_in("dative_verb"):
+        words.insert(index, create_word("of", Category.PREPOSITION))
+
+
+@triggered_by("old")
+def _rewrite_approximate_age(words: list[Word], index: int) -> None:
+    """Turn "is over ninety years old" into "has over ninety years"."""
+    is_approximate = get_word(words, index + 1).text in ("over", "under", "about", "around", "more than", "less than")
+    has_age = get_word(words, index + 3).is_in("time_noun") and get_word(words, index + 4).text == "old"
+    if words[index].lemma == "be" and is_approximate and has_age:
+        words[index + 3].source_text = join_source_text([words[index + 3], words.pop(index + 4)])
+        limit = {"over": "more than", "under": "less than"}.get(words[index + 1].text, words[index + 1].text)
+        words[index + 1] = create_word(limit, Category.PREPOSITION, [words[index + 1]])
+        replace_verb(words, index, "have", words[index].inflection)
+
+
+@triggered_by("right", "ever")
+def _rewrite_temporal_intensifier(words: list[Word], index: int) -> None:
+    """Keep "right after" and "ever since" from matching their adverb patterns where a complement follows."""
+    word, following = words[index], get_word(words, index + 1)
+    if following.text not in ("after", "since") or not starts_noun_phrase(words, index + 2):
+        return
+    if word.text == "ever":
+        following.source_text = join_source_text([words.pop(index), following])
+    elif word.text == "right" and get_word(words, index - 1).lemma not in ("turn", "go", "the"):
+        words[index] = create_word("right (immediately)", Category.ADVERB, [word])
+
+
+@triggered_by("the")
+def _rewrite_proportion(words: list[Word], index: int) -> None:
+    """Turn "the more I think, the less I know" into "how more I think, less I know"."""
+    articles = (
+        [each for each in range(index, len(words)) if _starts_proportion(words, each)]
+        if _starts_proportion(words, index)
+        else []
+    )
+    if len(articles) == 2:
+        for article_index in articles:
+            words[article_index + 1].ends_phrase = get_word(words, article_index + 2).category is not Category.NOUN
+        del words[articles[1]]
+        words[index] = create_word("the (correlative)", Category.CONJUNCTION, [words[index]])
+
+
+def _starts_proportion(words: Sequence[Word], index: int) -> bool:
+    following = get_word(words, index + 1)
+    is_comparative = following.text in ("more", "less", "sooner") or following.inflection is Inflection.COMPARATIVE
+    noun, subject = get_word(words, index + 2), get_word(words, index + 3)
+    has_noun = noun.category is Category.NOUN or noun.text in ("one", "ones")
+    is_quantity = following.text in ("more", "less") and (subject.is_in("subject_pronoun") or subject.is_finite)
+    return words[index].text == "the" and is_comparative and (is_quantity or not has_noun)
+
+
+@triggered_by("this", "that")
+def _rewrite_degree_that(words: list[Word], index: int) -> None:
+    """Turn "not that far" into "not so far"."""
+    previous, word, following = get_neighbors(words, index)
+    is_graded = following.category in (Category.ADJECTIVE, Category.ADVERB) and get_word(words, index + 2).category in (
+        *CLAUSE_SEPARATORS,
+        Category.PREPOSITION,
+    )
+    if (
+        word.text in ("this", "that")
+        and (previous.category is Category.NEGATION or previous.text in ("be", "been"))
+        and is_graded
+    ):
+        words[index] = create_word("very", Category.ADVERB, [word])
+
+
+@triggered_by("look")
+def _rewrite_compared_appearance(words: list[Word], index: int) -> None:
+    """Turn "older than she looks" into "older than she seems"."""
+    is_compared = (
+        get_word(words, index - 2).text in ("as", "than") and get_word(words, index + 1).category in PAUSE_CATEGORIES
+    )
+    if words[index].lemma == "look" and is_compared:
+        replace_verb(words, index, "seem", words[index].inflection)
+
+
+@triggered_by("old")
+def _rewrite_past_age_question(words: list[Word], index: int) -> None:
+    """Turn "how old were you" into "how many years did you have"."""
+    if not matches_texts(words, index, "how", "old") or get_word(words, index + 2).text not in ("was", "were"):
+        return
+    end = find_noun_phrase_end(words, index + 3)
+    quantity = [
+        create_word("how many", Category.DETERMINER, [words[index]]),
+        create_word("year", Category.NOUN, [words[index + 1]]),
+    ]
+    quantity[-1].ends_phrase = True
+    words[index:end] = [*quantity, *words[index + 3 : end], create_verb("had", [words[index + 2]])]
+
+
+COMPARISON_RULES = (
+    _rewrite_proportion,
+    _rewrite_degree_that,
+    _postpose_degree_demonstrative,
+    _rewrite_multiple,
+    _rewrite_longer,
+    _restore_measure_preposition,
+    _rewrite_approximate_age,
+    _rewrite_temporal_intensifier,
+    _rewrite_compared_appearance,
+    _rewrite_past_age_question,
+)

@@ -1,0 +1,164 @@
+"""Rewriting of English predicates that Kriolu builds differently, once questions are in declarative order."""
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb
+from kriolu.engine.to_kriolu.rules import triggered_by
+from kriolu.engine.to_kriolu.words import (
+    WORD_CLASSES,
+    Category,
+    Inflection,
+    Word,
+    create_word,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    matches_texts,
+    skip_adverbs,
+    starts_clause,
+)
+
+
+@triggered_by("able")
+def _rewrite_past_ability(words: list[Word], index: int) -> None:
+    """Turn "was able to pay" into "did manage to pay"."""
+    able_index = skip_adverbs(words, index + 1)
+    if words[index].text in ("was", "were") and matches_texts(words, able_index, "able", "to"):
+        words[index], words[able_index] = create_verb("did", [words[index]]), create_verb("manage", [words[able_index]])
+
+
+@triggered_by("call")
+def _rewrite_name_question(words: list[Word], index: int) -> None:
+    """Turn "what you do call this" into "how you do call this"."""
+    is_naming = get_word(words, index + 2).is_inverted and get_word(words, index + 3).text == "call"
+    if words[index].text == "what" and is_naming and starts_noun_phrase(words, index + 4):
+        words[index] = create_word("how", Category.QUESTION_WORD, [words[index]])
+
+
+@triggered_by("that")
+def _remove_question_cleft(words: list[Word], index: int) -> None:
+    """Turn "who was it that called" into "who called"."""
+    if not words[index].is_in("question_word") or get_word(words, index + 3).text != "that":
+        return
+    is_cleft = {words[index + 1].lemma, words[index + 2].lemma} == {"be", "it"}
+    if is_cleft and has_finite_verb(words[index + 4 :]):
+        words[index].ends_phrase = True
+        del words[index + 1 : index + 4]
+
+
+@triggered_by(classes=["mandative_verb"])
+def _rewrite_mandative_clause(words: list[Word], index: int) -> None:
+    """Turn "I prefer that you stay" into "I prefer so that you stay"."""
+    verb, word, _ = get_neighbors(words, index)
+    if word.text == "that" and word.category is Category.SUBORDINATOR and verb.is_in("mandative_verb"):
+        words[index] = create_word("so that", Category.SUBORDINATOR, [word])
+
+
+@triggered_by("find", "think", "consider")
+def _remove_object_expletive(words: list[Word], index: int) -> None:
+    """Turn "I find it strange that" into "I find strange that"."""
+    if words[index].lemma not in ("find", "think", "consider") or get_word(words, index + 1).text != "it":
+        return
+    adjective_index = skip_adverbs(words, index + 2)
+    is_extraposed = get_word(words, adjective_index + 1).text in ("that", "to", "when")
+    if get_word(words, adjective_index).category is Category.ADJECTIVE and is_extraposed:
+        del words[index + 1]
+
+
+@triggered_by(classes=["equated_noun"])
+def _mark_equated_gerund(words: list[Word], index: int) -> None:
+    """Read the -ing form of "my dream is having a house" as an infinitive, since it is no progressive."""
+    subject, copula, verb = get_neighbors(words, index)
+    if (
+        subject.is_in("equated_noun")
+        and not subject.is_plural
+        and subject.text != "thing"
+        and copula.lemma == "be"
+        and verb.inflection is Inflection.GERUND
+    ):
+        is_progressive = get_word(words, index + 2).inflection is Inflection.COMPARATIVE or get_word(
+            words, index + 2
+        ).text in ("worse", "better", "true", "me")
+        verb.inflection = Inflection.GERUND if is_progressive else Inflection.BARE
+
+
+@triggered_by("get")
+def _rewrite_resultative_get(words: list[Word], index: int) -> None:
+    """Turn "get the roof fixed" into "fix the roof"."""
+    if words[index].lemma != "get":
+        return
+    end = find_noun_phrase_end(words, index + 1)
+    participle = get_word(words, end)
+    if end > index + 1 and participle.text in WORD_CLASSES["service_participle"]:
+        verb = create_verb(participle.text, [words[index], words.pop(end)])
+        verb.text, verb.inflection = verb.lemma, words[index].inflection
+        words[index] = verb
+
+
+@triggered_by("going")
+def _mark_past_intention(words: list[Word], index: int) -> None:
+    """Mark the unfulfilled plan in "I was going to call", but not the reported future in "he said he was going to"."""
+    is_plan = words[index].text in ("was", "were") and matches_texts(words, index + 1, "going", "to")
+    if is_plan and words[index + 2].category is Category.INFINITIVE and not has_finite_verb(words[:index]):
+        words[index : index + 3] = [create_word("was going to", Category.MODAL, words[index : index + 3])]
+
+
+@triggered_by("would")
+def _mark_refusal(words: list[Word], index: int) -> None:
+    """Turn "the car would not start" into "the car does not want to start"."""
+    verb = get_word(words, index + 2)
+    if not matches_texts(words, index, "would", "not") or not verb.is_in("malfunction_verb"):
+        return
+    is_thing = get_word(words, index - 1).category is Category.NOUN
+    if is_thing and not any(word.text in ("if", "without", "so that") for word in words):
+        words[index] = create_word("would (refusal)", Category.MODAL, [words[index]])
+
+
+@triggered_by("only")
+def _mark_focused_subject(words: list[Word], index: int) -> None:
+    """Turn "only you know" into "only you that know"."""
+    is_focused = words[index].text == "only" and get_word(words, index + 1).is_in("subject_pronoun")
+    if (
+        is_focused
+        and starts_clause(words, index)
+        and get_word(words, index + 2).is_finite
+        and get_word(words, index - 1).text != "if"
+    ):
+        words.insert(index + 2, create_word("that", Category.SUBORDINATOR))
+
+
+@triggered_by("never")
+def _move_infinitive_never(words: list[Word], index: int) -> None:
+    """Turn "told me never to lie" into "told me to never lie"."""
+    if words[index].text == "never" and get_word(words, index + 1).category is Category.INFINITIVE:
+        words.insert(index, words.pop(index + 1))
+
+
+@triggered_by("now")
+def _separate_now_from_complement(words: list[Word], index: int) -> None:
+    """Turn "I realize now that" into "I now realize that", which avoids the conjunction "now that"."""
+    if words[index].is_in("complement_verb") and matches_texts(words, index + 1, "now", "that"):
+        words.insert(index, words.pop(index + 1))
+
+
+@triggered_by("back")
+def _rewrite_homeland_origin(words: list[Word], index: int) -> None:
+    """Turn "from back home" into "from homeland"."""
+    if matches_texts(words, index, "from", "back", "home"):
+        words[index + 1 : index + 3] = [create_word("homeland", Category.NOUN, words[index + 1 : index + 3])]
+
+
+PREDICATE_RULES = (
+    _rewrite_past_ability,
+    _rewrite_name_question,
+    _remove_question_cleft,
+    _rewrite_mandative_clause,
+    _remove_object_expletive,
+    _mark_equated_gerund,
+    _rewrite_resultative_get,
+    _mark_past_intention,
+    _mark_refusal,
+    _mark_focused_subject,
+    _move_infinitive_never,
+    _separate_now_from_complement,
+    _rewrite_homeland_origin,
+)
