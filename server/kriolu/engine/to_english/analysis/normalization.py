@@ -17,7 +17,8 @@ FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
 # Chat text omits the cedilla of "praça" and keeps the x of "exame", which sounds like z.
 PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])")
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
-BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeou]?$|[aeou]\w)")
+BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeouáê]?$|[aeouó]\w)")
+BARLAVENTO_ENDINGS = {"ód": "adu", "od": "adu", "ãu": "on"}
 PART_SEPARATOR = re.compile("['-]")
 # Elsewhere than after a number, these are chat spellings of grammar words.
 UNIT_SYMBOLS = frozenset({"cm", "mm"})
@@ -57,9 +58,11 @@ def list_spellings(form: str) -> list[str]:
 
 
 def list_santiago_spellings(form: str) -> list[str]:
-    """Return the spellings that a Barlavento noun or adjective may have in Santiago: "bark" is "barku"."""
+    """Return the spellings that a Barlavento content word may have in Santiago: "bark" is "barku"."""
+    ending = BARLAVENTO_ENDINGS.get(form[-2:])
     stems = dict.fromkeys([form, BARLAVENTO_GLIDE.sub("dj", form), BARLAVENTO_GLIDE.sub("lh", form)])
-    spellings = (stem + vowel for stem in stems for vowel in (("",) if stem[-1] in "aeiouáéêóã" else ("u", "i")))
+    spellings = [stem + vowel for stem in stems for vowel in (("",) if stem[-1] in "aeiouáéêóã" else ("u", "i"))]
+    spellings += [stem[:-2] + ending for stem in stems] if ending else []
     return [spelling for spelling in spellings if spelling != form]
 
 

@@ -56,6 +56,8 @@ class _SourceReadings:
     def labels(self) -> set[str]:
         min_score = max(reading[0].score for reading in self.readings) - MAX_SCORE_GAP
         labels = {fold_text(self.source.form)}
+        if self.source.is_capitalized and not self.source.is_initial:
+            labels.add(Feature.CAPITALIZED)
         for word, *_ in self.readings:
             if word.score >= min_score:
                 labels.update((word.lemma, word.category), word.features)

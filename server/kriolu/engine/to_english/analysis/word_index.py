@@ -47,6 +47,8 @@ OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.VERB, Category.ADJECTI
 # Some writers mark every stressed open vowel, which distinguishes few words except in the last syllable.
 STRESS_MARK = re.compile("[áéó](?=.*[aeiou])")
 FINAL_ACCENT = re.compile("(?<=.{3})[éóáô]$")
+# Barlavento writers may end a word in an e that is not pronounced: "tude" is "tud".
+SILENT_FINAL_VOWEL = re.compile("(?<=..[^aeiou])e$")
 UNSTRESSED_VOWEL = re.compile("(?<=[^aiu])[iu]")
 
 
@@ -77,6 +79,9 @@ class WordIndex:
         words = self._find_inflected_words(text, dialect, is_approximate=False)
         if dialect is Dialect.BARLAVENTO and len(text) >= MIN_SKELETON_LENGTH:
             words += self._find_santiago_words(text)
+            if SILENT_FINAL_VOWEL.search(text):
+                short_words = self._find_inflected_words(text[:-1], dialect, is_approximate=False)
+                words += [replace(word, score=word.score - RESPELLING_PENALTY) for word in short_words]
         return words
 
     def find_similar_words(self, text: str, dialect: Dialect) -> list[Word]:
@@ -102,14 +107,15 @@ class WordIndex:
         return word.score + count_bonus + frequency_bonus + COGNATE_BONUS * is_cognate - CONTENT_WORD_PENALTY
 
     def _find_santiago_words(self, text: str) -> list[Word]:
-        """Return the nouns and adjectives of which `text` is a regular Barlavento form, unless it is a grammar word."""
+        """Return the content words of which `text` is a regular Barlavento form, unless it is a grammar word."""
         if any(form.is_grammar_word for form in self._find_spelled_forms(text)):
             return []
+        categories = (Category.VERB,) if text.endswith(("á", "ê")) else (Category.NOUN, Category.ADJECTIVE)
         return [
             replace(word, score=word.score - SANTIAGO_SPELLING_PENALTY)
             for spelling in list_santiago_spellings(text)
             for word in self._score_forms(spelling, self._find_spelled_forms(spelling), Dialect.SANTIAGO)
-            if word.is_a(Category.NOUN, Category.ADJECTIVE)
+            if word.is_a(*categories)
         ]
 
     def _find_inflected_words(self, text: str, dialect: Dialect, *, is_approximate: bool) -> list[Word]:
@@ -121,6 +127,7 @@ class WordIndex:
         is_verb = any(form.word.is_a(Category.VERB) for form in exact_forms)
         nouns = [form.word for form in spelled_forms if form.text == text and form.word.is_a(Category.NOUN)]
         is_listed_thing = any(not noun.has(Feature.PERSON) for noun in nouns)
+        is_listed_female = any(noun.has(Feature.FEMALE) for noun in nouns)
         for stem, rule in list_stems(fold_text(text)) if not has_grammar_word else ():
             # A listed word is neither the past of another verb nor a Portuguese infinitive: "kolar" is "necklace".
             if (is_verb and Feature.PAST in rule.features) or (exact_forms and not rule.features):
@@ -131,7 +138,11 @@ class WordIndex:
                 continue
             forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
             if Feature.FEMALE in rule.features:
-                forms = [form for form in forms if form.word.is_a(Category.ADJECTIVE) or form.word.has(Feature.PERSON)]
+                forms = [
+                    form
+                    for form in forms
+                    if form.word.is_a(Category.ADJECTIVE) or (form.word.has(Feature.PERSON) and not is_listed_female)
+                ]
             words.extend(rule.inflect(word) for word in self._score_forms(stem, forms, dialect))
         return words
 
@@ -149,6 +160,8 @@ class WordIndex:
         if not keys and len(skeleton) >= MIN_SKELETON_LENGTH:
             full_keys = (*self._keys_by_skeleton.get(skeleton, ()), *self._keys_by_sound.get(f"a{sound_key}", ()))
             keys = tuple(key for key in full_keys if len(key) >= len(sound_key))
+        if not keys and len(sound_key) >= MIN_TYPO_WORD_LENGTH and sound_key.startswith("a"):
+            keys = self._keys_by_sound.get(sound_key[1:], ())
         return [form for key in keys for form in self._forms_by_key[key]]
 
     def _score_forms(self, text: str, forms: Sequence[Form], dialect: Dialect) -> list[Word]:
