@@ -25,6 +25,7 @@ RARE_CONTRACTION_PENALTY = 6.0
 RARE_CONTRACTIONS = frozenset({"kel", "kes", "sin", "sim", "sel", "pon"})
 JOINED_CLITIC_PENALTY = 3.0
 JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíô])(m|n|bu|bo|b|u|l|nu|no|nos|nhos|s)")
+JOINED_SUBJECT = re.compile(r"[nm]([^aeiouh]\w{2,})")
 LAUGHTER = re.compile(r"k{3,}|(?:ha){2,}h?|(?:he){2,}|(?:rs){2,}|lol")
 PORTUGUESE_SPELLING = re.compile("[cq]|ss|rr|[eo]s?$|m$")
 NAME_SCORE = -3.0
@@ -68,7 +69,7 @@ class WordReader:
         sequences = self._expand_contraction(source, dialect)
         may_be_verb = source.is_initial or not source.is_capitalized
         if may_be_verb and _are_unlikely([word for word in words if not word.is_a(Category.PHRASE)]):
-            sequences += self._split_joined_clitic(source, dialect)
+            sequences += self._split_joined_clitic(source, dialect) + self._split_joined_subject(source, dialect)
         if source.is_capitalized and source.form != "n":
             words = self._read_capitalized_word(source, words, dialect, has_contraction=bool(sequences))
         else:
@@ -133,6 +134,17 @@ class WordReader:
         parts = [match[1], f"-{match[2]}"] if match else []
         readings = self._combine_parts(parts, source.text, dialect, JOINED_CLITIC_PENALTY) if parts else []
         return [reading for reading in readings if reading[0].is_a(*VERBS)]
+
+    def _split_joined_subject(self, source: SourceWord, dialect: Dialect) -> list[Reading]:
+        """Chat text joins the subject N to its verb: "ntxiga" is "N txiga"."""
+        match = JOINED_SUBJECT.fullmatch(source.form)
+        if match is None:
+            return []
+        readings = self._combine_parts(["n", match[1]], source.text, dialect, JOINED_CLITIC_PENALTY)
+        if clitic := JOINED_CLITIC.fullmatch(match[1]):
+            parts = ["n", clitic[1], f"-{clitic[2]}"]
+            readings += self._combine_parts(parts, source.text, dialect, JOINED_CLITIC_PENALTY)
+        return [reading for reading in readings if reading[0].is_a(Category.SUBJECT) and reading[1].is_a(*VERBS)]
 
     def _combine_parts(self, parts: list[str], text: str, dialect: Dialect, penalty: float) -> list[Reading]:
         part_words = (_group_by_category(self._index.find_words(part, dialect), "") for part in parts)
