@@ -8,6 +8,7 @@ from kriolu.engine.to_english.rules.owners import OWNER_RULES, create_oblique
 from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
+    skip_verb_particles,
 )
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
@@ -45,7 +46,11 @@ def _front_pronoun_theme(cursor: Cursor) -> Rewrite:
     has_theme = cursor[end].is_a(Category.TONIC) and cursor[end].english in ("he", "they")
     is_implied = cursor[0].english == "give" and cursor[1].is_a(Category.POSSESSIVE)
     is_implied &= cursor.find_previous(Category.RELATIVE, Category.QUESTION) is None
-    if not is_person or not (has_theme or is_implied) or not cursor[end + has_theme].is_a(Category.BOUNDARY):
+    if (
+        not is_person
+        or not (has_theme or is_implied)
+        or not cursor[end + has_theme].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+    ):
         return None
     theme = Word(Category.OBJECT, "it")
     if has_theme:
@@ -59,7 +64,9 @@ def _convert_double_pronoun(cursor: Cursor) -> Rewrite:
     """da-m el -> give it to me"""
     theme = {"he": "it", "they": "them"}.get(cursor[1].english)
     is_final = cursor[2].is_a(Category.BOUNDARY, Category.ADVERB) and not cursor[3].is_a(*PREDICATE_STARTS)
-    is_final |= cursor[2].is_a(Category.PREPOSITION, Category.SUBORDINATOR, Category.CONJUNCTION)
+    is_final |= cursor[2].is_a(
+        Category.DEGREE, Category.ADJECTIVE, Category.PREPOSITION, Category.SUBORDINATOR, Category.CONJUNCTION
+    )
     if (
         not theme
         or not cursor[1].is_a(Category.TONIC, Category.SUBJECT)
@@ -119,7 +126,9 @@ def _complete_missing_theme(cursor: Cursor) -> Rewrite:
     oblique = create_oblique("for" if verb.english == "buy" else "to", recipient)
     if is_noun:
         oblique[1] = recipient.add_features(Feature.DEFINITE)
-    if verb.english == "explain" and cursor[2].is_a(Category.QUESTION, Category.COMPLEMENTIZER):
+    if verb.english == "explain" and (
+        cursor[2].is_a(Category.QUESTION, Category.COMPLEMENTIZER) or cursor[2].english == "how"
+    ):
         return 2, [verb, *oblique]
     has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
     has_gap |= any(word.lemma == "pa" for word in cursor.list_words(-2, 0))
@@ -140,7 +149,10 @@ def _move_beneficiary(cursor: Cursor) -> Rewrite:
     has_source = verb.lemma == "tra" and cursor[end].english == "out of"
     if cursor[end].lemma == "di" or has_source:
         end = cursor.skip(end + 1, *OBJECT_PARTS)
-    preposition = "for" if has_source else INDIRECT_OBJECT_PREPOSITIONS.get(verb.english)
+    is_errand = verb.lemma == "leba" and head.has(Feature.PERSON) and pronoun.has(Feature.FIRST, Feature.SECOND)
+    if is_errand and cursor[end].lemma == "pa":
+        end = skip_noun_phrase(cursor, end + 1)
+    preposition = "for" if has_source or is_errand else INDIRECT_OBJECT_PREPOSITIONS.get(verb.english)
     if not preposition and not _is_benefactive(verb, cursor.list_words(1, end), head):
         return None
     return end, [*cursor.list_words(1, end), *create_oblique(preposition or "for", pronoun)]
@@ -187,7 +199,57 @@ def _move_affected_person(cursor: Cursor) -> Rewrite:
     return 3, [cursor[0], cursor[2], *create_oblique("to", cursor[1])]
 
 
+@define_rule(Category.VERB, english={"pass", "go by", "take", "take out", "knock", "hit"})
+def _convert_involved_person(cursor: Cursor) -> Rewrite:
+    """dór pasa-m -> the pain went away; fotu ki bu tra-nu -> the photo that you took of us; konko-m na pórta"""
+    verb, pronoun = cursor[0], cursor[1]
+    if not pronoun.is_a(Category.OBJECT):
+        return None
+    if cursor[2].lemma == "na" and cursor[3].english == "door" and verb.english in ("knock", "hit"):
+        return 3, [replace(verb, english="knock"), cursor[2], replace(pronoun, category=Category.POSSESSIVE)]
+    theme = cursor.find_previous(Category.NOUN)
+    if theme is None or cursor[2].is_a(*OBJECT_PARTS):
+        return None
+    if verb.lemma == "pasa" and is_in_class(theme, "illness", "symptom_noun", "emotion"):
+        return 2, [merge_sources(replace(verb, english="go away"), pronoun)]
+    is_portrait = (
+        verb.lemma == "tra" and theme.english in ("photo", "picture") and pronoun.has(Feature.FIRST, Feature.SECOND)
+    )
+    return (2, [verb, *create_oblique("of", pronoun)]) if is_portrait else None
+
+
+@define_rule(Category.NOUN, Category.PRONOUN, Category.POSSESSIVE, Category.DETERMINER)
+def _front_lacking_person(cursor: Cursor) -> Rewrite:
+    """dinheru ta falta-m -> I lack money"""
+    if not cursor[-1].is_a(*CLAUSE_OPENERS):
+        return None
+    end = skip_noun_phrase(cursor, 0)
+    verb_offset = skip_verb_particles(cursor, end)
+    verb, pronoun = cursor[verb_offset], cursor[verb_offset + 1]
+    if verb.english != "be missing" or not pronoun.is_a(Category.OBJECT):
+        return None
+    english = "miss" if cursor[end - 1].has(Feature.PERSON) else "lack"
+    return verb_offset + 2, [
+        replace(pronoun, category=Category.SUBJECT),
+        *(word for word in cursor.list_words(end, verb_offset) if not word.has(Feature.IMPERFECTIVE)),
+        replace(verb, english=english, lemma="").add_features(Feature.STATIVE),
+        *cursor.list_words(0, end),
+    ]
+
+
+@define_rule(Category.VERB, english={"explain", "describe", "say", "suggest", "confess"})
+def _mark_listener(cursor: Cursor) -> Rewrite:
+    """splika prufesor kuze ki kontise -> explain to the teacher what happened"""
+    end = skip_noun_phrase(cursor, 1)
+    is_person = cursor[end - 1].is_a(Category.NOUN) and cursor[end - 1].has(Feature.PERSON)
+    has_content = cursor[end].is_a(Category.QUESTION, Category.COMPLEMENTIZER) or cursor[end].english == "how"
+    return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_person and has_content else None
+
+
 DATIVE_RULES = (
+    _mark_listener,
+    _convert_involved_person,
+    _front_lacking_person,
     _move_affected_person,
     _move_greeting_sender,
     _move_wearer,

@@ -86,6 +86,24 @@ def _convert_causative(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="make", lemma="faze")]) if is_person else None
 
 
+@define_rule(Category.VERB, english={"let", "help", "make", "do"})
+def _mark_bare_infinitive(cursor: Cursor) -> Rewrite:
+    """djuda nha paga -> help you pay; faze-m lenbra -> make me remember"""
+    pronoun, verb = cursor[1], cursor[2]
+    is_object = pronoun.is_a(Category.OBJECT) or (
+        pronoun.is_a(Category.SUBJECT) and pronoun.has(Feature.SECOND) and pronoun.has(Feature.POLITE, Feature.PLURAL)
+    )
+    is_object |= pronoun.is_a(Category.SUBJECT) and cursor[0].english == "let"
+    if not is_object or not verb.is_a(Category.VERB) or verb.has(Feature.MODAL, Feature.PAST, Feature.IMPERATIVE):
+        return None
+    if cursor[0].english == "do" and pronoun.english == "he" and not verb.has(Feature.STATIVE):
+        return None
+    if pronoun.is_a(Category.OBJECT) and cursor.find_previous(Category.RELATIVE, Category.SUBORDINATOR):
+        return None
+    governor = replace(cursor[0], english="make") if cursor[0].english == "do" else cursor[0]
+    return 2, [governor, replace(pronoun, category=Category.OBJECT).add_features(Feature.TAKES_VERB)]
+
+
 @define_rule(Category.ADVERB, lemmas={"so"})
 def _mark_conditional_instruction(cursor: Cursor) -> Rewrite:
     """si bu meste, so bu fla-m -> if you need it, just tell me"""
@@ -120,14 +138,20 @@ def _mark_state_command(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0].add_features(Feature.IMPERATIVE)]) if is_conduct or is_appointment else None
 
 
-@define_rule(Category.PRONOUN, english={"someone"})
+@define_rule(Category.PRONOUN, english={"someone", "everyone", "nobody"})
 def _mark_open_command(cursor: Cursor) -> Rewrite:
     """algen txoma pulísia! -> someone call the police!"""
-    is_appeal = cursor[1].english in ("call", "help") and is_bare_dynamic_verb(cursor[1])
-    is_appeal &= cursor[1].english == "help" or not cursor[2].is_a(Category.OBJECT)
-    if not is_appeal or not cursor[-1].is_a(Category.BOUNDARY) or cursor.words[-1].english != "!":
+    end = cursor.skip(1, Category.NEGATION)
+    subject, verb = cursor[0], cursor[end]
+    if subject.english == "someone":
+        is_appeal = verb.english == "help" or (verb.english == "call" and not cursor[2].is_a(Category.OBJECT))
+    else:
+        is_appeal = is_in_class(verb, "group_command_verb")
+    is_urged = cursor.words[-1].english == "!" or any(word.english == "please" for word in cursor.words)
+    if not (is_appeal and is_urged and is_bare_dynamic_verb(verb) and cursor[-1].is_a(Category.BOUNDARY)):
         return None
-    return 2, [convert_word(cursor[0], Category.FIXED, "someone"), cursor[1].add_features(Feature.IMPERATIVE)]
+    opener = convert_word(merge_sources(*cursor.list_words(0, end)), Category.FIXED, subject.english)
+    return end + 1, [opener, verb.add_features(Feature.IMPERATIVE)]
 
 
 @define_rule(Category.VERB, english={"give", "pay", "lend", "send", "owe"})
@@ -147,6 +171,7 @@ DIRECTIVE_RULES = (
     _convert_causative,
     _convert_emphatic_addressee,
     _convert_permission,
+    _mark_bare_infinitive,
     _convert_jussive,
     _convert_started_process,
     _separate_final_vocative,

@@ -12,6 +12,7 @@ from kriolu.engine.to_english.rules.spans import (
     skip_verb_particles,
 )
 from kriolu.engine.to_english.word_classes import (
+    BODY_NOUNS,
     DURATION_NOUNS,
     is_in_class,
 )
@@ -130,7 +131,11 @@ def _front_affected_subject(cursor: Cursor) -> Rewrite:
     markers = cursor.list_words(0, verb_offset)
     if verb.lemma == "kaba" and is_in_class(cursor[end], "clause_supply_noun"):
         return end + 1, [cursor[end], *markers, replace(verb, english="run out")]
-    if not has_owner or verb.english not in ("fall", "die", "hurt", "run away"):
+    is_symptom = verb.english in ("go up", "go down", "swell", "itch", "burn") and (
+        cursor[end].english in BODY_NOUNS or cursor[end].english.endswith(("pressure", "fever", "sugar"))
+    )
+    is_delivery = verb.english == "arrive" and cursor[end + 1].lemma != "di"
+    if not has_owner or not (is_symptom or is_delivery or verb.english in ("fall", "die", "hurt", "run away")):
         return None
     return end + 1, [replace(owner, category=Category.POSSESSIVE), cursor[end], *markers, verb]
 
@@ -151,10 +156,12 @@ def _convert_effort(cursor: Cursor) -> Rewrite:
     return 2, [verb, cursor[1], Word(Category.PREPOSITION, "for", "pa")]
 
 
-@define_rule(Category.VERB, english={"need"})
+@define_rule(Category.VERB, english={"need", "have to"})
 def _insert_subject_of_need(cursor: Cursor) -> Rewrite:
-    """meste paga antis -> you need to pay before"""
-    is_impersonal = cursor.index == 0 and cursor[1].is_a(Category.VERB)
+    """meste paga antis -> you need to pay before; ten ki ser oji -> it has to be today"""
+    if cursor[1].is_a(Category.COPULA) and cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR):
+        return 1, [Word(Category.PRONOUN, "it"), cursor[0]]
+    is_impersonal = cursor.index == 0 and cursor[1].is_a(Category.VERB) and cursor[0].english == "need"
     return (1, [Word(Category.SUBJECT, "you"), cursor[0]]) if is_impersonal else None
 
 
@@ -230,7 +237,34 @@ def _front_new_subject(cursor: Cursor) -> Rewrite:
     return end + len(result), [*cursor.list_words(1, end), cursor[0], *result]
 
 
+@define_rule(Category.MARKER, Category.NEGATION)
+def _convert_feasibility(cursor: Cursor) -> Rewrite:
+    """ta da pa bai a pé -> it is possible to walk; ka da pa N bai -> it was not possible for me to go"""
+    end = skip_verb_particles(cursor, 0)
+    verb = cursor[end]
+    if verb.lemma != "da" or cursor[end + 1].lemma != "pa" or cursor[-1].is_a(Category.NEGATION, Category.MARKER):
+        return None
+    if not cursor[end + 2 + cursor[end + 2].is_a(Category.SUBJECT)].is_a(Category.VERB) or not lacks_subject(cursor):
+        return None
+    is_past = verb.has(Feature.PAST) or not cursor[end - 1].is_a(Category.MARKER)
+    copula = convert_word(verb, Category.COPULA, "be", Feature.STATIVE, *([Feature.PAST] if is_past else []))
+    negation = [word for word in cursor.list_words(0, end) if word.is_a(Category.NEGATION)]
+    return end + 1, [*negation, replace(copula, lemma="e"), Word(Category.ADJECTIVE, "possible")]
+
+
+@define_rule(Category.SUBJECT, english={"he"})
+def _convert_dummy_subject(cursor: Cursor) -> Rewrite:
+    """el parse ma el sta duenti -> it seems that he is sick"""
+    offset = skip_verb_particles(cursor, 1)
+    is_impersonal = cursor[offset].english == "seem" and cursor[offset + 1].is_a(Category.COMPLEMENTIZER)
+    if cursor[0].source.lower() == "é" and cursor[1].english == "need" and cursor[2].is_a(Category.VERB):
+        return 1, [replace(cursor[0], english="you")]
+    return (1, [replace(cursor[0], english="it")]) if is_impersonal else None
+
+
 IMPERSONAL_RULES = (
+    _convert_feasibility,
+    _convert_dummy_subject,
     _convert_exceptionless_period,
     _front_new_subject,
     _front_arriving_amount,

@@ -164,13 +164,32 @@ def _convert_near_event(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, lemmas=FIKA_LEMMAS)
 def _convert_deprivation(cursor: Cursor) -> Rewrite:
-    """N fika dôs dia sen kume -> I went two days without eating"""
+    """N fika dôs dia sen kume -> I spent two days without eating; N fika sen sabe -> I didn't know"""
+    if cursor[1].lemma == "sen" and cursor[2].is_a(Category.VERB) and cursor[-1].is_a(Category.SUBJECT, Category.NOUN):
+        if cursor[2].english not in ("know", "understand"):
+            return 1, [replace(cursor[0], english="go", lemma="")]
+        negation = convert_word(merge_sources(cursor[0], cursor[1]), Category.NEGATION, "not")
+        return 3, [negation, cursor[2].add_features(Feature.PAST)]
     end = cursor.skip(1, *SPECIFIERS)
     has_duration = end > 1 and cursor[end].english in DURATION_NOUNS and cursor[end + 1].lemma == "sen"
     return (1, [replace(cursor[0], english="spend").add_features(Feature.EVENTIVE)]) if has_duration else None
 
 
+@define_rule(Category.COPULA, lemmas={"sta"})
+def _convert_persistence(cursor: Cursor) -> Rewrite:
+    """el (ta) sta so ta txora -> he keeps crying"""
+    if cursor[1].lemma != "so" or cursor[2].lemma != "ta" or not cursor[3].is_a(Category.VERB):
+        return None
+    if not cursor[-1].has(Feature.IMPERFECTIVE):
+        return None
+    keep = convert_word(
+        merge_sources(cursor[0], cursor[1]), Category.VERB, "keep", *cursor[0].features & {Feature.PAST}
+    )
+    return 2, [replace(keep, lemma="kontinua")]
+
+
 LINKING_VERB_RULES = (
+    _convert_persistence,
     _convert_amount,
     _convert_retention,
     _convert_location,

@@ -5,7 +5,15 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, NOUN_PHRASE_STARTS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    NOUN_PHRASE_STARTS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
 
 SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "cost", "cause", "help"}
 OPTIONAL_OBJECT_VERBS = frozenset({"eat", "drink", "pay", "study", "fish", "play"})
@@ -42,6 +50,12 @@ def _convert_possibility(cursor: Cursor) -> Rewrite:
     is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION, Category.MARKER)
     is_uncontrolled = is_in_class(verb, "involuntary_verb") or verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE)
     is_uncontrolled |= verb.english in ("arrive", "come", "take") and cursor[2].english in ("late", "long")
+    is_uncontrolled |= (
+        verb.english == "arrive"
+        and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
+        and cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    )
+    is_uncontrolled |= verb.english == "have" and cursor[2].is_a(Category.PARTICIPLE)
     is_uncontrolled |= verb.is_a(Category.NEGATION) and cursor[2].is_a(*VERBS)
     if not is_asserted or not is_uncontrolled or cursor[0].has(Feature.PAST) or cursor[-1].english == "I":
         return None
@@ -53,7 +67,9 @@ def _convert_probability(cursor: Cursor) -> Rewrite:
     """bu debe sta kansadu -> you must be tired"""
     verb = cursor[1]
     is_state = verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE) or verb.lemma.startswith(("sta ", "tene"))
-    is_state |= verb.english in ("cost", "know", "weigh") or (verb.lemma == "ten" and cursor[2].is_a(Category.NUMBER))
+    is_state |= verb.english in ("cost", "know", "weigh") or (
+        verb.lemma == "ten" and any(word.is_a(Category.NUMBER) for word in cursor.list_words(2, 4))
+    )
     is_state |= verb.lemma == "ser" and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
     is_state |= (verb.lemma == "ser" and cursor[2].lemma == "di") or verb.english.startswith("be from")
     is_state |= verb.english == "have" and cursor[2].is_a(Category.PARTICIPLE) and not cursor[-1].has(Feature.SECOND)
@@ -159,10 +175,18 @@ def _convert_past_arrangement(cursor: Cursor) -> Rewrite:
     return 4, [cursor[2], merge_sources(auxiliary, cursor[1]), verb]
 
 
-@define_rule(Category.VERB, english=SEMANTIC_CLASSES["capacity_verb"])
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["capacity_verb"] | {"believe"})
 def _convert_inability(cursor: Cursor) -> Rewrite:
     """bu ka ta imajina -> you can't imagine"""
-    if not (cursor[-2].is_a(Category.NEGATION) and cursor[-1].has(Feature.IMPERFECTIVE)):
+    is_exclamation = (
+        cursor[0].english == "imagine" and cursor[-1].is_a(Category.NEGATION) and cursor[-2].has(Feature.SECOND)
+    )
+    if not is_exclamation and not (cursor[-2].is_a(Category.NEGATION) and cursor[-1].has(Feature.IMPERFECTIVE)):
+        return None
+    is_surprise = cursor[1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER) and any(
+        word.english == "I" for word in cursor.list_words(-4, -2)
+    )
+    if cursor[0].english == "believe" and not is_surprise:
         return None
     features = cursor[0].features & {Feature.PAST}
     modal = Word(Category.VERB, "can", "pode", features | {Feature.MODAL, Feature.STATIVE})
@@ -183,7 +207,21 @@ def _convert_emphatic_dislike(cursor: Cursor) -> Rewrite:
     return 3, [adverb, merge_sources(cursor[0], cursor[2])]
 
 
+@define_rule(Category.VERB, english={"like"})
+def _convert_enjoyment(cursor: Cursor) -> Rewrite:
+    """bu sa ta gosta di féria? -> are you enjoying the vacation?"""
+    head = cursor[cursor.skip(1, *SPECIFIERS)]
+    is_experience = is_in_class(head, "timed_event", "journey", "food") or head.english in (
+        "stay",
+        "job",
+        "work",
+        "school",
+    )
+    return (1, [replace(cursor[0], english="enjoy")]) if is_experience and cursor[-1].has(Feature.PROGRESSIVE) else None
+
+
 MODAL_RULES = (
+    _convert_enjoyment,
     _continue_advice_or_wish,
     _convert_negated_minimum,
     _convert_ability,

@@ -1,4 +1,4 @@
-"""Commands, proposals and wishes."""
+"""Commands, and the order of the rules for every mood."""
 
 from dataclasses import replace
 from itertools import pairwise
@@ -8,24 +8,21 @@ from kriolu.engine.to_english.rules.proposals import PROPOSAL_RULES, is_recent_p
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
-    skip_noun_phrase,
 )
+from kriolu.engine.to_english.rules.wishes import VIRTUE_NOUNS, WISH_RULES
 from kriolu.engine.to_english.word_classes import (
     IMPERSONAL_VERBS,
-    RECURRING_NOUNS,
     is_in_class,
 )
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
-    PREDICATE_STARTS,
     VERBS,
     Category,
     Feature,
     Word,
 )
 
-OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
-VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
+POSTURE_VERBS = {"standing": "stand", "sitting": "sit", "lying": "lie"}
 CLAUSE_TAKING_LEMMAS = frozenset({"fla", "djobe", "odja", "lenbra"})
 
 
@@ -33,10 +30,14 @@ CLAUSE_TAKING_LEMMAS = frozenset({"fla", "djobe", "odja", "lenbra"})
 def _mark_command_after_statement(cursor: Cursor) -> Rewrite:
     """lánpada kema, kunpra otu -> the bulb burned out, buy another; a narrative repeats its subject"""
     verb = cursor[0]
-    if cursor[-1].english != "," or not is_bare_dynamic_verb(verb) or verb.has(Feature.MODAL, Feature.IMPERSONAL):
+    if cursor[-1].english not in (",", "so") or not is_bare_dynamic_verb(verb):
+        return None
+    if verb.has(Feature.MODAL, Feature.IMPERSONAL):
         return None
     if verb.english in IMPERSONAL_VERBS or is_in_class(verb, "clause_involuntary_verb") or cursor.has_question_mark:
         return None
+    if cursor[-1].english == "so":
+        return (1, [verb.add_features(Feature.IMPERATIVE)]) if cursor[-1].has(Feature.COORDINATING) else None
     statement = Cursor(cursor.words, cursor.index - 1).list_clause_before()
     subject = next((word for word in statement if word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME)), verb)
     is_third_person = (
@@ -60,41 +61,17 @@ def _mark_command_after_statement(cursor: Cursor) -> Rewrite:
     return 1, [command.add_features(Feature.IMPERATIVE)]
 
 
-@define_rule(Category.PREPOSITION, Category.RELATIVE, Category.QUESTION, lemmas={"pa", "ki"})
-def _mark_optative_clause(cursor: Cursor) -> Rewrite:
-    """pa se alma diskansa -> may his soul rest; a purpose clause would need a main clause"""
-    is_universal = cursor[1].lemma == "tudu" and cursor[2].is_a(Category.VERB)
-    subject = (
-        [convert_word(cursor[1], Category.PRONOUN, "everything")]
-        if is_universal
-        else cursor.list_words(1, skip_noun_phrase(cursor, 1))
-    )
-    end = 1 + len(subject)
-    verb = cursor[end]
-    is_bare = (verb.is_a(Category.VERB) and not verb.has(Feature.PAST, Feature.MODAL)) or verb.lemma == "ser"
-    if end == 1 or not is_bare or not cursor[-1].is_a(Category.BOUNDARY) or cursor.has_question_mark:
-        return None
-    is_blessing = verb.english == "rest in peace"
-    has_other_clause = (cursor.find_previous(*VERBS) and not is_blessing) or any(
-        word.is_a(*PREDICATE_STARTS) or word.english == "," for word in cursor.words_after[end:]
-    )
-    is_speaker = cursor[1].is_a(Category.SUBJECT) and cursor[1].english == "I"
-    is_question = cursor[0].lemma == "ki" and cursor[1].is_a(Category.NOUN) and not is_universal
-    is_question &= not (cursor.has_final_mark and verb.english in ("bring", "give"))
-    if has_other_clause or is_speaker or is_question:
-        return None
-    if cursor[1].is_a(Category.SUBJECT):
-        return 3, [
-            convert_word(cursor[1], Category.FIXED, f"may {cursor[1].english}"),
-            verb.add_features(Feature.IMPERATIVE),
-        ]
-    may = replace(convert_word(cursor[0], Category.FIXED, "may"), lemma="")
-    return end + 1, [may, *subject, verb.add_features(Feature.IMPERATIVE)]
-
-
 @define_rule(Category.NEGATION)
 def _mark_prohibition(cursor: Cursor) -> Rewrite:
     """ka bu bai -> don't go; ka nu bai -> let's not go"""
+    if cursor[1].is_a(Category.SUBJECT) and cursor[1].has(Feature.SECOND) and cursor[2].english in POSTURE_VERBS:
+        return 3, [
+            cursor[0],
+            convert_word(cursor[2], Category.VERB, POSTURE_VERBS[cursor[2].english], Feature.IMPERATIVE),
+        ]
+    is_ongoing = cursor[2].has(Feature.PROGRESSIVE) and cursor[3].is_a(Category.VERB) and cursor[1].has(Feature.SECOND)
+    if cursor[1].is_a(Category.SUBJECT) and is_ongoing and not cursor.has_question_mark:
+        return 4, [cursor[0], merge_sources(cursor[3], cursor[2]).add_features(Feature.IMPERATIVE)]
     if not cursor[1].is_a(Category.SUBJECT) or not cursor[2].is_a(*VERBS):
         return None
     is_addressed = cursor[1].has(Feature.SECOND) or cursor[1].english == "we"
@@ -109,82 +86,84 @@ def _mark_prohibition(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PRONOUN, english={"all of you"})
 def _mark_group_command(cursor: Cursor) -> Rewrite:
     """nhos tudu sai! -> all of you, leave!"""
-    if cursor.index > 0 or not is_bare_dynamic_verb(cursor[1]) or cursor.words[-1].english != "!":
+    is_exclaimed = cursor.words[-1].english == "!" and is_in_class(cursor[1], "clause_plan_verb")
+    if not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE) or not cursor[1].is_a(Category.VERB):
         return None
-    if not is_in_class(cursor[1], "clause_plan_verb"):
+    if not (is_exclaimed or _has_please(cursor)) or cursor[1].has(Feature.MODAL, Feature.PAST):
         return None
     return 2, [convert_word(cursor[0], Category.PHRASE, "all of you,"), cursor[1].add_features(Feature.IMPERATIVE)]
 
 
+def _has_please(cursor: Cursor) -> bool:
+    return not cursor.has_question_mark and any(word.english == "please" for word in cursor.words)
+
+
 @define_rule(Category.SUBJECT, english={"you"})
-def _mark_command(cursor: Cursor) -> Rewrite:
-    """nhu xinta! -> sit down!; xinta bu diskansa -> sit down and rest"""
-    pronoun, verb, first_word = cursor[0], cursor[1], cursor.words[0]
+def _continue_command(cursor: Cursor) -> Rewrite:
+    """xinta bu diskansa -> sit down and rest"""
+    verb, first_word = cursor[1], cursor.words[0]
     first_word = cursor.words[1] if first_word.english == "always" else first_word
-    first_word = next((word for word in cursor.list_clause_before()[:1] if word.has(Feature.IMPERATIVE)), first_word)
+    start = cursor.index - len(cursor.list_clause_before())
+    follows_vocative = start == 2 and cursor.words[1].english == "," and not cursor.words[0].is_a(*VERBS)
+    if start < cursor.index and (follows_vocative or cursor.words[start].has(Feature.IMPERATIVE)):
+        first_word = cursor.words[start]
     if not is_bare_dynamic_verb(verb) or is_recent_past(cursor):
         return None
     is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
-    is_linked |= cursor[-1].english == "," and is_in_class(verb, "clause_reported_act_verb")
-    if is_bare_dynamic_verb(first_word) and first_word.lemma not in CLAUSE_TAKING_LEMMAS and not is_linked:
-        has_conjunction = cursor[-1 - cursor[-1].is_a(Category.ADVERB)].is_a(Category.CONJUNCTION)
-        has_conjunction |= cursor[-1].english == "then"
-        conjunction = [] if has_conjunction else [Word(Category.CONJUNCTION, "and", "y")]
-        return 2, [*conjunction, verb.add_features(Feature.IMPERATIVE)]
-    follows_permission = cursor[-1].english == "but" and any(word.english == "can" for word in cursor.words_before)
-    is_request = not cursor.has_question_mark and not any(word.has(Feature.PAST) for word in cursor.words)
-    follows_event = cursor[-1].english == "," and cursor.words[0].is_a(Category.NOUN)
-    is_request &= not any(word.has(Feature.PERFECT) for word in (cursor.words_after if follows_event else cursor.words))
-    if (
-        pronoun.has(Feature.POLITE, Feature.PLURAL)
-        and is_request
-        and not is_in_class(verb, "clause_involuntary_verb")
-        and (cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE) or follows_permission)
-    ):
-        return 2, [verb.add_features(Feature.IMPERATIVE)]
-    return None
+    is_linked |= cursor[-1].english == "," and (is_in_class(verb, "clause_reported_act_verb") or _is_praise(cursor, 1))
+    is_linked |= cursor[-1].is_a(Category.VERB) and cursor[-1].english in ("let", "help")
+    if not is_bare_dynamic_verb(first_word) or first_word.lemma in CLAUSE_TAKING_LEMMAS or is_linked:
+        return None
+    has_conjunction = cursor[-1 - cursor[-1].is_a(Category.ADVERB)].is_a(Category.CONJUNCTION)
+    has_conjunction |= cursor[-1].english == "then"
+    conjunction = [] if has_conjunction else [Word(Category.CONJUNCTION, "and", "y")]
+    return 2, [*conjunction, verb.add_features(Feature.IMPERATIVE)]
 
 
-@define_rule(Category.NAME, Category.PREPOSITION, Category.RELATIVE, Category.QUESTION)
-def _mark_wish(cursor: Cursor) -> Rewrite:
-    """(pa) Deus da-bu saúdi -> may God give you health; ki bu ten sórti -> may you have luck"""
-    start = 1 if cursor[0].lemma in ("pa", "ki") else 0
-    subject = cursor[start]
-    title_end = start + 1 + (subject.english == "God" and cursor[start + 1].source.lower() == "pai")
-    negation_end = cursor.skip(title_end, Category.NEGATION)
-    has_habitual_blessing = (
-        cursor[title_end].lemma == "ta"
-        and is_in_class(cursor[title_end + 1], "clause_blessing_verb")
-        and cursor[title_end + 2].has(Feature.SECOND)
-        and not cursor.has_question_mark
-    )
-    verb_offset = negation_end + (cursor[negation_end].lemma == "al" or has_habitual_blessing)
+def _is_praise(cursor: Cursor, verb_offset: int) -> bool:
+    """nhos djuda-nu txeu -> you helped us a lot"""
+    pronoun, adverb = cursor[verb_offset + 1], cursor[verb_offset + 2]
+    is_graded = adverb.english in ("a lot", "so much", "very well") or adverb.lemma == "mutu"
+    return pronoun.is_a(Category.OBJECT) and pronoun.has(Feature.FIRST) and is_graded
+
+
+@define_rule(Category.SUBJECT, english={"you"})
+def _mark_addressed_command(cursor: Cursor) -> Rewrite:
+    """nhu xinta -> sit down; nhos ka dexa mininus sai -> don't let the children go out"""
+    end = cursor.skip(1, Category.NEGATION)
+    verb, previous = cursor[end], cursor[-1]
+    is_usual_command = is_in_class(verb, "commanded_verb") or cursor[end + 1].english in VIRTUE_NOUNS
+    is_dynamic = is_bare_dynamic_verb(verb) or (verb.is_a(Category.VERB) and is_usual_command and end == 1)
+    if not is_dynamic or verb.has(Feature.PAST) or is_recent_past(cursor) or cursor.has_question_mark:
+        return None
+    is_initial = previous.is_a(Category.BOUNDARY, Category.PHRASE) or previous.english in ("so", "then")
+    is_initial |= previous.english == "but" and any(word.english == "can" for word in cursor.words_before)
+    if previous.english == "and":
+        is_initial = _is_command_at(cursor, -len(Cursor(cursor.words, cursor.index - 1).list_clause_before()) - 1)
+    if not is_initial or not cursor[0].has(Feature.POLITE, Feature.PLURAL):
+        return None
+    if not _has_please(cursor) and _is_report(cursor, end, is_usual_command=is_usual_command):
+        return None
+    return end + 1, [*cursor.list_words(1, end), verb.add_features(Feature.IMPERATIVE)]
+
+
+def _is_command_at(cursor: Cursor, offset: int) -> bool:
+    return cursor[offset + cursor[offset].is_a(Category.NEGATION)].has(Feature.IMPERATIVE)
+
+
+def _is_report(cursor: Cursor, verb_offset: int, *, is_usual_command: bool) -> bool:
+    """Return whether the bare verb at `verb_offset` tells what the addressee did."""
     verb = cursor[verb_offset]
-    is_denied = negation_end > title_end and start == 0 and verb_offset == negation_end and verb.english != "bless"
-    is_blessing = subject.english == "God" and is_bare_dynamic_verb(verb) and not is_denied
-    is_wish = cursor[0].lemma == "ki" and cursor.index == 0 and subject.is_a(Category.SUBJECT) and verb.is_a(*VERBS)
-    is_initial = cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.CONJUNCTION, Category.TONIC)
-    follows_vocative = cursor[-1].has(Feature.PERSON) and cursor[-2].is_a(Category.PHRASE)
-    if not (is_blessing or is_wish) or not (is_initial or follows_vocative):
-        return None
-    opener = convert_word(subject, Category.FIXED, f"may {subject.english}")
-    title = [convert_word(word, Category.FIXED, "the Father") for word in cursor.list_words(start + 1, title_end)]
-    negation = [convert_word(word, Category.FIXED, "not") for word in cursor.list_words(title_end, negation_end)]
-    return verb_offset + 1, [opener, *title, *negation, verb.add_features(Feature.IMPERATIVE)]
-
-
-@define_rule(Category.VERB, lemmas={"ten"})
-def _mark_good_wish(cursor: Cursor) -> Rewrite:
-    """ten un bon dia -> have a good day; ten paxénxa -> have patience"""
-    is_wish = cursor[1].lemma == "un" and cursor[2].lemma == "bon" and cursor[3].english in OCCASION_NOUNS
-    is_advice = (
-        cursor[1].english in VIRTUE_NOUNS
-        and not cursor.has_question_mark
-        and not cursor.find_previous(Category.SUBORDINATOR)
+    is_consequence = cursor[-1].english in ("so", "then") or (
+        cursor[-1].english == "," and cursor.words[0].is_a(Category.NOUN)
     )
-    if not cursor[-1].is_a(Category.BOUNDARY) or not (is_wish or is_advice):
-        return None
-    return 1, [cursor[0].add_features(Feature.IMPERATIVE)]
+    scope = cursor.list_clause_after() if is_usual_command else cursor.words_after if is_consequence else cursor.words
+    if any(word.has(Feature.PAST, Feature.PERFECT) for word in scope):
+        return True
+    if verb_offset > 1:
+        return is_in_class(verb, "omitted_act_verb")
+    is_mistake = any(word.english == "wrong" for word in cursor.list_clause_after())
+    return is_mistake or is_in_class(verb, "clause_involuntary_verb", "reported_act_verb") or _is_praise(cursor, 1)
 
 
 @define_rule(Category.COPULA, lemmas={"e"})
@@ -198,8 +177,10 @@ def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
 @define_rule(Category.COPULA, lemmas={"e"})
 def _convert_asked_instruction(cursor: Cursor) -> Rewrite:
     """é pa N leba algun kuza? -> should I take anything?"""
-    has_clause = cursor[1].lemma == "pa" and cursor[2].is_a(Category.SUBJECT) and cursor[2].has(Feature.FIRST)
-    if cursor.index > 0 or not has_clause or not cursor[3].is_a(Category.VERB) or not cursor.has_question_mark:
+    has_clause = cursor[1].lemma == "pa" and cursor[2].is_a(Category.SUBJECT) and cursor[3].is_a(Category.VERB)
+    is_asked = cursor[2].has(Feature.FIRST) and cursor.has_question_mark
+    is_relayed = is_in_class(cursor[3], "objectless_verb", "commanded_verb") and cursor[2].has(Feature.SECOND)
+    if cursor.index > 0 or not has_clause or not (is_asked or is_relayed):
         return None
     modal = convert_word(merge_sources(cursor[0], cursor[1]), Category.VERB, "should", Feature.MODAL, Feature.STATIVE)
     return 3, [cursor[2], replace(modal, lemma="debe")]
@@ -215,16 +196,27 @@ def _mark_invitation(cursor: Cursor) -> Rewrite:
     return 3, [invitation, convert_word(cursor[1], Category.FIXED, "let's"), cursor[2].add_features(Feature.IMPERATIVE)]
 
 
+@define_rule(Category.SUBJECT, english={"you"})
+def _mark_permanent_prohibition(cursor: Cursor) -> Rewrite:
+    """nunka más bu faze kel-li -> never do this again"""
+    adverb, verb = cursor[1], cursor[2]
+    if not cursor[-1].is_a(Category.BOUNDARY) or not adverb.english.startswith("never") or cursor.has_question_mark:
+        return None
+    is_deed = any(word.english in ("this", "that") and word.is_a(Category.PRONOUN) for word in cursor.list_words(3, 5))
+    is_deed |= verb.english.startswith(("forget", "give up", "trust"))
+    return (3, [adverb, verb.add_features(Feature.IMPERATIVE)]) if is_deed and is_bare_dynamic_verb(verb) else None
+
+
 MOOD_RULES = (
+    _mark_permanent_prohibition,
     _mark_invitation,
     _mark_prohibition,
     _mark_command_after_statement,
-    _mark_command,
+    _mark_addressed_command,
+    _continue_command,
     _mark_group_command,
     *PROPOSAL_RULES,
-    _mark_wish,
-    _mark_optative_clause,
-    _mark_good_wish,
+    *WISH_RULES,
     _mark_simple_instruction,
     _convert_asked_instruction,
 )

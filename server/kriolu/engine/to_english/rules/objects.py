@@ -26,7 +26,7 @@ def _convert_request(cursor: Cursor) -> Rewrite:
     if cursor[-1].lemma == "sen" and cursor[1].is_a(Category.BOUNDARY):
         return 1, [replace(cursor[0], english="ask")]
     has_gap = cursor[1].is_a(Category.BOUNDARY) and cursor.find_previous(Category.RELATIVE, Category.QUESTION)
-    if (cursor[1].english == "more" or has_gap) and cursor[0].english == "ask":
+    if (cursor[1].english in ("more", "another") or has_gap) and cursor[0].english == "ask":
         return 1, [replace(cursor[0], english="ask for")]
     has_fronted_theme = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
     has_fronted_theme &= any(word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in cursor.words_before)
@@ -35,6 +35,7 @@ def _convert_request(cursor: Cursor) -> Rewrite:
         return 2, [replace(cursor[0], english="ask"), cursor[1], Word(Category.FIXED, "for")]
     end = cursor.skip(1, Category.POSSESSIVE) + 1
     is_person = cursor[end - 1].is_a(Category.OBJECT, Category.NAME) or cursor[end - 1].has(Feature.PERSON)
+    is_person |= cursor[end].lemma == "un" and is_in_class(cursor[end - 1], "governing_body", "institution")
     if not is_person or not cursor[end].is_a(Category.NOUN, Category.PRONOUN, *SPECIFIERS):
         return None
     return end, [replace(cursor[0], english="ask"), *cursor.list_words(1, end), Word(Category.FIXED, "for")]
@@ -77,7 +78,7 @@ def _complete_reciprocal(cursor: Cursor) -> Rewrite:
         return None
     if cursor[0].lemma == "konxe" and cursor[-1] is subject and not following.has(Feature.DURATION):
         return 1, [convert_word(cursor[0], Category.VERB, "meet")]
-    if not subject.has(Feature.FIRST):
+    if not subject.has(Feature.FIRST) or (cursor[-1].lemma == "al" and following.is_a(Category.BOUNDARY)):
         return None
     if cursor[0].english == "see again":
         return 1, [replace(cursor[0], english="see each other again")]
@@ -181,6 +182,8 @@ def _separate_object_predicate(cursor: Cursor) -> Rewrite:
         case "make" | "put":
             is_result = verb.lemma in ("po", "poi") and cursor[end].is_a(Category.DEGREE)
             verb = replace(verb, english="make")
+        case "find":
+            is_result |= cursor[end].is_a(Category.DEGREE) and cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE)
         case "keep":
             is_result &= not any(word.english == "where" for word in cursor.words_before)
         case "cut":

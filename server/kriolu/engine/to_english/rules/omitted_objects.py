@@ -4,12 +4,12 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import is_plural_noun
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, PREDICATE_STARTS, Category, Feature, Word
 
-TRANSITIVE_VERBS = SEMANTIC_CLASSES["clause_transitive_verb"]
+TRANSITIVE_VERBS = SEMANTIC_CLASSES["clause_transitive_verb"] | SEMANTIC_CLASSES["object_requiring_verb"]
 # Verbs that take "it" only when an earlier clause supplies an antecedent.
 ANAPHORIC_VERBS = SEMANTIC_CLASSES["clause_anaphoric_verb"]
 AMOUNT_ADVERBS = frozenset({"a lot", "more", "so much", "a little", "a little more", "less", "too much"})
@@ -20,6 +20,7 @@ def _find_antecedent(cursor: Cursor) -> Word | None:
     for offset in range(-len(cursor.list_clause_before()) - 1, -cursor.index - 1, -1):
         word = cursor[offset]
         is_thing = word.is_a(Category.NOUN) and not word.has(Feature.PERSON, Feature.TIME)
+        is_thing &= not (cursor[0].english in ("read", "see", "watch") and word.english in ("eye", "glasses", "head"))
         is_governed = cursor[offset - 1].is_a(Category.PREPOSITION)
         if is_thing and not is_governed and word.english not in RECURRING_NOUNS:
             return word
@@ -63,7 +64,10 @@ def _complete_want(cursor: Cursor) -> Rewrite:
     if cursor[1].is_a(Category.RELATIVE, Category.COMPLEMENTIZER) and cursor[2].is_a(Category.SUBJECT):
         return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "for"), lemma="pa")]
     has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
-    is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object and not cursor[-2].has(Feature.CONDITIONAL)
+    is_condition = cursor[-2].has(Feature.CONDITIONAL) and not any(
+        word.english == "ask" for word in cursor.words_before
+    )
+    is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object and not is_condition
     is_final &= cursor[-2].english not in ("wherever", "whenever", "when", "as")
     antecedent = _find_antecedent(cursor)
     is_offer = antecedent is not None and cursor.has_question_mark and cursor[-2].english == ","
@@ -86,10 +90,14 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     is_final |= verb.english == "sell" and cursor[1].lemma == "na" and cursor[-3].english == "and"
     is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
     is_infinitive = cursor[-1 - cursor[-1].is_a(Category.SUBJECT)].lemma in ("pa", "di", "a")
-    is_final &= not (verb.english == "do" and cursor[1].english == "as")
+    is_infinitive &= cursor[-3].english != "want" or not cursor[-1].is_a(Category.SUBJECT)
+    is_final |= cursor[1].is_a(Category.ADVERB) and cursor[2].english == "or" and cursor[3].is_a(Category.ADVERB)
+    is_final &= not (verb.english == "do" and cursor[1].english in ("as", "well")) and cursor[1].english != "how"
+    is_final &= not any(word.english.endswith("than") for word in cursor.list_words(-3, 0))
     is_generic = verb.english in ("buy", "sell") and any(
         word.english == "nobody" for word in cursor.list_clause_before()
     )
+    is_generic &= cursor[-1 - len(cursor.list_clause_before())].english != "because"
     if not is_final or is_generic or is_amount or is_infinitive or _has_object_gap(cursor):
         return None
     antecedent = _find_antecedent(cursor)
@@ -128,6 +136,11 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
     if cursor.find_previous(Category.RELATIVE, Category.QUESTION):
         return None
     if cursor[0].english == "have":
+        has_place = cursor[1].lemma == "na" and cursor[skip_noun_phrase(cursor, 2)].is_a(Category.BOUNDARY)
+        if cursor[-1].english == "still" and (has_place or cursor[1].is_a(Category.BOUNDARY, Category.ADVERB)):
+            is_final = has_place or cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY)
+            is_final &= cursor[1].english not in AMOUNT_ADVERBS
+            return (1, [cursor[0], Word(Category.FIXED, "some")]) if is_final else None
         is_reported = cursor[-3].is_a(Category.COMPLEMENTIZER)
         is_lack = cursor[-1].is_a(Category.NEGATION) and (is_reported or _find_antecedent(cursor) is not None)
         lacks_object = (cursor[-2].has(Feature.CONDITIONAL) or is_lack) and cursor[1].is_a(Category.BOUNDARY)
@@ -177,7 +190,18 @@ def _complete_universal_object(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], convert_word(cursor[1], Category.FIXED, "everything")]
 
 
+@define_rule(Category.VERB, english={"thank"})
+def _convert_objectless_thanks(cursor: Cursor) -> Rewrite:
+    """nu ta gradise txeu -> we are very grateful"""
+    end = 1 + (cursor[1].english == "a lot")
+    if not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[end].is_a(Category.BOUNDARY):
+        return None
+    english = "be very grateful" if end > 1 else "be grateful"
+    return end, [merge_sources(replace(cursor[0], english=english), *cursor.list_words(1, end))]
+
+
 OMITTED_OBJECT_RULES = (
+    _convert_objectless_thanks,
     _complete_universal_object,
     _complete_purpose_verb,
     _complete_contact_verb,

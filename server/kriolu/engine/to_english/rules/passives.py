@@ -6,10 +6,11 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
-from kriolu.engine.to_english.words import COPULA, SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import COPULA, NOMINALS, SPECIFIERS, VERBS, Category, Feature, Word
 
 # Nouns and adjectives that are participles after a passive auxiliary.
 LEXICALIZED_PARTICIPLES = {"prezu": "arrest", "konvidadu": "invite", "abertu": "open"}
+UNACCUSATIVE_SENSES = {"lose": "get lost", "solve": "get solved", "save": "get saved", "cancel": "get canceled"}
 
 
 @define_rule(Category.VERB, english=SEMANTIC_CLASSES["get_passive_verb"])
@@ -27,6 +28,24 @@ def _convert_inchoative(cursor: Cursor) -> Rewrite:
     if has_object or has_gap or not has_subject:
         return None
     return 1, [replace(cursor[0], english=f"get {inflect_verb(cursor[0].english, 'VBN')}")]
+
+
+@define_rule(Category.VERB, english=UNACCUSATIVE_SENSES)
+def _convert_unaccusative(cursor: Cursor) -> Rewrite:
+    """mala perde -> the suitcase got lost; prubléma rizolve -> the problem got solved"""
+    clause = cursor.list_clause_before()
+    is_final = cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+    subject = next((word for word in reversed(clause) if word.is_a(*NOMINALS)), None)
+    if not (is_final or cursor[1].lemma == "na") or subject is None or cursor[-1].is_a(*VERBS, Category.PREPOSITION):
+        return None
+    if cursor.find_previous(Category.RELATIVE, Category.QUESTION):
+        return None
+    if cursor[0].lemma == "salva":
+        return (1, [replace(cursor[0], english="survive")]) if is_final else None
+    is_thing = subject.is_a(Category.NOUN) and not subject.has(Feature.PERSON)
+    if not is_thing or subject.english.endswith(("team", "party", "club", "side")):
+        return None
+    return 1, [replace(cursor[0], english=UNACCUSATIVE_SENSES[cursor[0].english])]
 
 
 @define_rule(Category.PARTICIPLE, Category.ADJECTIVE)
@@ -105,6 +124,7 @@ def _convert_lexicalized_participle(cursor: Cursor) -> Rewrite:
 
 PASSIVE_RULES = (
     _convert_inchoative,
+    _convert_unaccusative,
     _insert_passive_auxiliary,
     _convert_hearsay,
     _convert_impersonal_result,

@@ -1,6 +1,7 @@
 """Clauses with "nu" and a bare verb that propose an action instead of reporting it."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
@@ -10,6 +11,7 @@ from kriolu.engine.to_english.rules.spans import (
 )
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
+    OBJECT_PARTS,
     VERBS,
     Category,
     Feature,
@@ -17,7 +19,10 @@ from kriolu.engine.to_english.words import (
 )
 
 PROPOSAL_VERBS = SEMANTIC_CLASSES["clause_proposal_verb"]
-PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit"})
+PLAN_CLASSES = ("clause_proposal_verb", "clause_plan_verb", "clause_shared_activity_verb", "proposed_verb")
+PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit", "a while", "this weekend"})
+EFFORT_ADVERBS = frozenset({"a lot", "too much", "so much", "all day", "all night", "late", "everything"})
+PRESENT_PHRASES = ("i am ", "it is ", "the weather is ", "there is ")
 
 
 @define_rule(Category.SUBJECT, english={"we"})
@@ -64,13 +69,24 @@ def _has_proposal_cue(cursor: Cursor) -> bool:
     """nu volta antis di fika sukuru -> let's go back before it gets dark; nu bai kaza, sa ta txobe -> let's go home"""
     if cursor[1].english.startswith(("split", "see if")) or (cursor[1].english, cursor[2].english) == ("see", "if"):
         return True
+    is_dismissal = cursor[1].english.startswith("forget") and (
+        cursor[2 + (cursor[2].lemma == "di")].english in ("this", "that", "past")
+    )
+    is_appointment = cursor[1].lemma in ("kontra", "inkontra") and not cursor[2].is_a(*OBJECT_PARTS)
+    is_appointment &= cursor[2].lemma != "ku" and not any(word.is_a(*VERBS) for word in cursor.words_after[1:])
+    if is_dismissal or is_appointment or cursor[1].english.startswith(("go for a", "keep in touch", "stay in touch")):
+        return not any(word.english == "after" for word in cursor.words_after) or is_appointment
     if not is_in_class(cursor[1], "clause_plan_verb", "clause_shared_activity_verb"):
         return False
     rest = cursor.words_after
     has_deadline = any(word.english.startswith(("before it", "while")) or word.lemma == "antis ki" for word in rest)
+    has_deadline |= any(
+        word.english == "before" and following.is_a(Category.NOUN) for word, following in pairwise(rest)
+    ) and (is_in_class(cursor.words[-2], "clause_change_verb", "timetabled_verb"))
     has_condition = any(word.has(Feature.CONDITIONAL) for word in cursor.words)
     reason = rest[len(cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR)) :]
-    has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma == "sta" for word in reason)
+    has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma in ("sta", "e") for word in reason)
+    has_present_reason |= any(word.english.lower().startswith(PRESENT_PHRASES) for word in reason)
     has_present_reason |= any(word.has(Feature.IMPERFECTIVE) for word in reason[1:2])
     has_present_reason |= any(word.english == "want" for word in reason)
     is_tentative = any(word.english in PROPOSAL_CUES for word in cursor.list_clause_after())
@@ -93,11 +109,17 @@ def _states_present_situation(cursor: Cursor) -> bool:
     """N sta kansadu, nu para -> I am tired, let's stop"""
     verbs = [word for word in cursor.words_before if word.is_a(*VERBS)]
     is_ongoing = any(word.has(Feature.PROGRESSIVE) for word in cursor.words_before)
-    is_brief = len(cursor.list_clause_after()) <= 4 and cursor[1].english in PROPOSAL_VERBS
-    return (
-        is_brief
-        and (bool(verbs) or cursor[-2].english.startswith(("I am ", "it is ")))
-        and (all(word.is_a(Category.COPULA) for word in verbs) or is_ongoing)
+    has_speaker = any(word.english == "we" for word in cursor.words_before)
+    is_ongoing |= not has_speaker and any(
+        word.has(Feature.PERFECT, Feature.IMPERFECTIVE) for word in cursor.words_before
+    )
+    clause = cursor.list_clause_after()
+    is_plan = is_in_class(cursor[1], *PLAN_CLASSES) or cursor[1].english.startswith("go ")
+    if not is_plan or len(clause) > 6 or any(word.english in EFFORT_ADVERBS for word in clause):
+        return False
+    has_statement = bool(verbs) or any(word.english.lower().startswith(PRESENT_PHRASES) for word in cursor.words_before)
+    return has_statement and (
+        is_ongoing or all(word.has(Feature.STATIVE) or word.is_a(Category.COPULA) for word in verbs)
     )
 
 
@@ -105,7 +127,9 @@ def _states_present_situation(cursor: Cursor) -> bool:
 def _continue_proposal(cursor: Cursor) -> Rewrite:
     """nu xinta y nu papia -> let's sit down and talk"""
     follows_proposal = any(word.english == "let's" for word in cursor.words_before)
-    is_serial = cursor[-1].has(Feature.IMPERATIVE)
+    is_serial = cursor[-1].has(Feature.IMPERATIVE) or (
+        cursor[-2].has(Feature.IMPERATIVE) and cursor[-1].is_a(Category.NOUN)
+    )
     if (
         not follows_proposal
         or not (is_serial or cursor[-1].is_a(Category.CONJUNCTION))
@@ -130,4 +154,18 @@ def _mark_suggestion(cursor: Cursor) -> Rewrite:
     return end + 1, [opener, *cursor.list_words(start + 1, end), verb.add_features(Feature.IMPERATIVE)]
 
 
-PROPOSAL_RULES = (_mark_suggestion, _mark_proposal, _continue_proposal)
+@define_rule(Category.SUBJECT, english={"we"})
+def _mark_negative_proposal(cursor: Cursor) -> Rewrite:
+    """nu ka papia di kel-li gosi -> let's not talk about this now"""
+    if not cursor[-1].is_a(Category.BOUNDARY) or not cursor[1].is_a(Category.NEGATION) or cursor.has_question_mark:
+        return None
+    if not is_bare_dynamic_verb(cursor[2]) or any(word.has(Feature.PAST) for word in cursor.words):
+        return None
+    cues = {word.english for word in cursor.words}
+    is_quarrel = cursor[2].english.startswith(("talk", "speak", "fight", "argue", "waste", "think"))
+    if "please" not in cues and not (is_quarrel and cues & {"this", "now", "time"} and not cues & {"still", "yet"}):
+        return None
+    return 3, [convert_word(cursor[0], Category.FIXED, "let's"), cursor[1], cursor[2].add_features(Feature.IMPERATIVE)]
+
+
+PROPOSAL_RULES = (_mark_suggestion, _mark_negative_proposal, _mark_proposal, _continue_proposal)

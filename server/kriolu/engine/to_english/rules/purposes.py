@@ -34,14 +34,17 @@ def _convert_negative_purpose(cursor: Cursor) -> Rewrite:
     if end == 1 or not cursor[end].is_a(Category.NEGATION) or not cursor[end + 1].is_a(Category.VERB):
         return None
     if governor is not None and governor.english in ("be afraid", "fear"):
-        future = Word(Category.MARKER, "", "ta", frozenset({Feature.IMPERFECTIVE, Feature.FUTURE}))
+        future = Word(
+            Category.MARKER, "", "ta", governor.features & {Feature.PAST} | {Feature.IMPERFECTIVE, Feature.FUTURE}
+        )
         complementizer = convert_word(merge_sources(cursor[0], cursor[end]), Category.COMPLEMENTIZER, "that")
         return end + 1, [replace(complementizer, lemma="ma"), *cursor.list_words(1, end), future]
     is_second_request = cursor[-1].english == "and" and any(word.lemma == "pa" for word in cursor.words_before)
     if is_second_request and cursor[1].is_a(Category.SUBJECT) and cursor.words[0].english in CONTROL_VERBS:
         link = convert_word(merge_sources(*cursor.list_words(0, end + 1)), Category.FIXED, "not to")
         return end + 1, [replace(link, lemma="")]
-    if governor is None or governor.english in CONTROL_VERBS or governor.is_a(Category.COPULA):
+    is_request = governor is not None and governor.english in CONTROL_VERBS and not cursor[-1].is_a(Category.PRONOUN)
+    if governor is None or is_request or governor.is_a(Category.COPULA):
         return None
     if cursor[1].is_a(Category.SUBJECT, Category.TONIC):
         subject = cursor.find_previous(Category.SUBJECT)
@@ -191,7 +194,15 @@ def _mark_infinitive_after_object(cursor: Cursor) -> Rewrite:
     return (end, [*cursor.list_words(0, end), Word(Category.PREPOSITION, "for", "pa")]) if is_complement else None
 
 
+@define_rule(Category.PHRASE, english={"sorry"})
+def _convert_apology(cursor: Cursor) -> Rewrite:
+    """diskulpa inkomoda-bu -> sorry to bother you"""
+    is_offense = cursor[1].is_a(Category.VERB) and not cursor[1].has(Feature.MODAL) and not cursor[2].has(Feature.FIRST)
+    return (1, [convert_word(cursor[0], Category.FIXED, "sorry to", Feature.TAKES_VERB)]) if is_offense else None
+
+
 PURPOSE_RULES = (
+    _convert_apology,
     _drop_apologizing_subject,
     _mark_infinitive_after_object,
     _convert_purpose_complement,

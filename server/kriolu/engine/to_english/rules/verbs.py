@@ -22,7 +22,9 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-EVENT_NOUNS = frozenset({"accident", "attack", "stroke", "nightmare", "crash", "argument"})
+EVENT_NOUNS = frozenset(
+    {"accident", "attack", "stroke", "nightmare", "crash", "argument", "conversation", "fight", "scare"}
+)
 NEWBORN_NOUNS = frozenset({"baby", "girl", "boy", "child", "son", "daughter", "twin"})
 COVERING_ADJECTIVES = {
     "wind": "windy",
@@ -84,7 +86,9 @@ def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
     is_numb = cursor[-1].is_a(Category.NEGATION) and cursor[1].english == "feel" and cursor[2].is_a(Category.POSSESSIVE)
     if not (is_perceiving or is_searching or is_numb):
         return None
-    tense_features = cursor[0].features & {Feature.PAST}
+    tense_features = (cursor[0].features | cursor[1].features) & {Feature.PAST}
+    if tense_features and any(word.lemma == "sen" or word.has(Feature.CONDITIONAL) for word in cursor.words_before):
+        return None
     return 1, [convert_word(cursor[0], Category.VERB, "can", Feature.MODAL, Feature.STATIVE, *tense_features)]
 
 
@@ -157,6 +161,8 @@ def _convert_repetition(cursor: Cursor) -> Rewrite:
     """torna ben -> come again"""
     if not cursor[1].is_a(Category.VERB, Category.PARTICIPLE):
         return None
+    if cursor[1].english in ("bring", "take") and cursor[1].lemma in ("traze", "leba"):
+        return 2, [merge_sources(replace(cursor[1], english=f"{cursor[1].english} back"), cursor[0])]
     return 2, [cursor[1].add_features(*cursor[0].features), convert_word(cursor[0], Category.ADVERB, "again")]
 
 
@@ -225,15 +231,10 @@ def _convert_causative(cursor: Cursor) -> Rewrite:
 def _convert_remembered_task(cursor: Cursor) -> Rewrite:
     """bu lenbra di fitxa porta? -> did you remember to close the door?"""
     has_task = cursor[1 + (cursor[1].lemma == "di")].is_a(Category.VERB)
-    is_unmarked = cursor[-1].is_a(Category.SUBJECT) and not cursor[-2].is_a(Category.SUBORDINATOR, Category.PREPOSITION)
+    start = -1 - cursor[-1].is_a(Category.NEGATION)
+    is_unmarked = cursor[start].is_a(Category.SUBJECT)
+    is_unmarked &= not cursor[start - 1].is_a(Category.SUBORDINATOR, Category.PREPOSITION)
     return (1, [cursor[0].add_features(Feature.PAST)]) if has_task and is_unmarked else None
-
-
-@define_rule(Category.PHRASE, english={"sorry"})
-def _convert_apology(cursor: Cursor) -> Rewrite:
-    """diskulpa inkomoda-bu -> sorry to bother you"""
-    is_offense = cursor[1].is_a(Category.VERB) and not cursor[1].has(Feature.MODAL) and not cursor[2].has(Feature.FIRST)
-    return (1, [convert_word(cursor[0], Category.FIXED, "sorry to", Feature.TAKES_VERB)]) if is_offense else None
 
 
 @define_rule(Category.VERB, Category.MARKER, Category.NEGATION)
@@ -270,7 +271,6 @@ VERB_RULES = (
     *LINKING_VERB_RULES,
     *MODAL_RULES,
     *PERFECT_RULES,
-    _convert_apology,
     _convert_discovery,
     _insert_subject_of_worth,
     _convert_accompanying_action,

@@ -1,7 +1,7 @@
 """Clause predicates that the tense, future and past cues share."""
 
 from kriolu.engine.to_english.syntax.clause_structure import Clause
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import Feature
 
 # The bare forms of these are present tense even where the lexicon does not mark them as stative.
@@ -18,6 +18,13 @@ def is_state(clause: Clause) -> bool:
         or (english.startswith("be ") and english != "be born")
         or (clause.verb.head.lemma.startswith("parse") and english.startswith("look"))
     )
+
+
+def describes_fit(clause: Clause) -> bool:
+    """kalsa fika-m pertadu -> the pants are tight on me"""
+    head = clause.verb.head
+    is_garment = clause.subject is not None and is_in_class(clause.subject.head, "clothing")
+    return is_garment and head.lemma.startswith("fika") and head.english.startswith(("be", "look", "fit"))
 
 
 def is_indirect_question(clause: Clause) -> bool:

@@ -8,7 +8,7 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit", "stand", "bear"}
 GERUND_IDIOM_ENDINGS = ("get used to", "be used to", "look forward to")
-OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike"})
+OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike", "run", "jog"})
 GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
 INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
 BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
@@ -36,6 +36,8 @@ class VerbForm(Enum):
 def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     """Return the form of `verb` right after `governor`, or None if it is finite. May hide a preposition."""
     _adjust_complement_wording(verb, governor)
+    if governor.is_a(Category.OBJECT):
+        return VerbForm.BASE
     if governor.is_a(Category.PREPOSITION):
         return _choose_form_after_preposition(governor)
     if governor.head.english in ("accustomed", "used") and governor.is_a(Category.ADJECTIVE):
@@ -91,8 +93,20 @@ def _choose_nonfinite_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     is_motion_command |= (
         english in ("go", "come") and not governor.is_a(Category.FIXED) and governor.before.before.head.lemma == "pa"
     )
+    is_motion_command |= english in ("go", "come") and _is_uninflected(governor) and verb.head.english != "sleep"
     is_motion_command &= not governor.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
     return VerbForm.BASE if is_motion_command or english == "help" else VerbForm.INFINITIVE
+
+
+def _is_uninflected(verb: Chunk) -> bool:
+    """pode bai kunpra -> can go buy"""
+    governor = verb.before.head
+    is_infinitive = governor.lemma == "pa" or governor.english in ("want", "have to", "need")
+    return (
+        is_infinitive
+        or (governor.has(Feature.MODAL) and not governor.has(Feature.PAST))
+        or verb.head.has(Feature.IMPERATIVE)
+    )
 
 
 def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool) -> VerbForm | None:
@@ -103,7 +117,10 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
         return None
     if verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
         return _choose_marked_form_after_object(verb, parent, is_parent_main=is_parent_main)
-    if parent.is_a(Category.COPULA) and is_parent_main and verb.is_a(Category.VERB):
+    is_evaluation = is_parent_main or is_in_class(verb.before.head, "infinitive_predicate_noun")
+    if parent.is_a(Category.COPULA) and is_evaluation and verb.is_a(Category.VERB):
+        return VerbForm.INFINITIVE
+    if parent.head.english == "break" and verb.before.head.english == "heart":
         return VerbForm.INFINITIVE
     if is_parent_main and parent.head.english in MOTION_VERBS and not verb.before.is_a(Category.SUBJECT):
         return VerbForm.INFINITIVE

@@ -11,17 +11,20 @@ from kriolu.engine.to_english.verbs.future_cues import (
     is_repetition,
     is_single_event,
 )
-from kriolu.engine.to_english.verbs.habit_cues import is_habit, is_present_attitude
+from kriolu.engine.to_english.verbs.habit_cues import is_habit, is_lasting_state, is_present_attitude
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
+
+FUTURE_SPANS = ("in a little while", "in a few ", "in a moment", "in a bit", "from now on", "from today on", "forever")
 
 
 def is_planned_motion(clause: Clause) -> bool:
     """N ta bai kaza -> I am going home"""
     verb = clause.verb
     is_motion = verb.head.lemma.partition(" ")[0] in ("bai", "ben") and verb.head.english.startswith(("go", "come"))
-    is_promised = clause.parent is not None and clause.parent.verb.head.english == "promise"
+    is_promised = clause.parent is not None and clause.parent.verb.head.english in ("promise", "hope")
+    is_promised |= any(word.english == "maybe" for word in list_clause_words(clause))
     if not is_motion or is_promised or clause.opener.is_a(Category.RELATIVE):
         return False
     is_routine = any(
@@ -35,6 +38,12 @@ def is_planned_motion(clause: Clause) -> bool:
     is_personal |= (
         clause.subject is not None and clause.subject.head.has(Feature.PERSON) and verb.next.is_a(Category.OBJECT)
     )
+    is_personal |= (
+        clause.subject is not None
+        and not clause.subject.is_bare
+        and clause.subject.head.has(Feature.PERSON)
+        and verb.head.lemma == "ben"
+    )
     return is_personal and not is_routine
 
 
@@ -44,17 +53,58 @@ def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_recurring = has_time_cue(clause, Feature.HABITUAL) or any(
         other.opener.english == "every time" for other in clauses
     )
+    if _is_promised(clause):
+        return True
     if is_recurring and not has_time_cue(clause, Feature.FUTURE):
         return _is_lasting_promise(clause)
     is_suggestion = clause.opener.english == "why" and verb.is_negated
     is_method = clause.opener.english == "how" and (verb.has(Feature.PASSIVE) or verb.head.english in ("go", "get"))
-    if is_suggestion or is_method or is_present_attitude(clause) or is_habit(clause, clauses):
+    if is_suggestion or is_method or is_present_attitude(clause) or is_lasting_state(clause):
+        return False
+    if is_habit(clause, clauses) or _is_coordinated_with_habit(clause, clauses):
         return False
     is_signaled = has_future_context(clause, clauses) or is_repetition(clause) or is_planned_motion(clause)
-    return is_signaled or is_single_event(clause) or is_future_state(clause) or _is_consequence(clause)
+    return is_signaled or is_single_event(clause) or is_future_state(clause) or _is_consequence(clause, clauses)
 
 
-def _is_consequence(clause: Clause) -> bool:
+def _is_promised(clause: Clause) -> bool:
+    """N ta jura ma N ta txoma -> I swear that I will call; N ka ta bandona-bu -> I won't abandon you"""
+    verb, parent, subject = clause.verb, clause.parent, clause.subject
+    if parent is not None and clause.opener.is_a(Category.COMPLEMENTIZER):
+        is_vow = parent.verb.head.english in ("promise", "guarantee") or (
+            parent.verb.head.english == "swear" and not is_state(clause)
+        )
+        if is_vow:
+            return True
+    words = list_clause_words(clause)
+    if any(word.english.startswith(FUTURE_SPANS) for word in words):
+        return not any(word.english == "can" for word in verb.words)
+    if subject is None or not clause.is_main or clause.is_inverted:
+        return False
+    if subject.head.english == "God":
+        return verb.next.head.has(Feature.SECOND) and not is_state(clause)
+    if verb.head.lemma.startswith(("rapende", "arepende", "repende")):
+        return subject.head.has(Feature.SECOND)
+    is_refusal = verb.is_negated and is_in_class(verb.head, "refused_verb") and subject.head.has(Feature.FIRST)
+    return is_refusal and (verb.next.head.has(Feature.SECOND) or verb.next.is_a(Category.VERB))
+
+
+def _is_coordinated_with_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """makakus ta dixi y es ta straga tudu -> the monkeys come down and they ruin everything"""
+    if len(clauses) != 2 or clauses[1].opener.english != "and" or not has_pronoun_subject(clause):
+        return False
+    other = clauses[clause is clauses[0]]
+    has_noun_subject = other.subject is not None and other.subject.is_a(Category.NOUN)
+    if (
+        not has_noun_subject
+        or not other.verb.has(Feature.IMPERFECTIVE)
+        or is_in_class(clause.verb.head, "promised_verb")
+    ):
+        return False
+    return not has_time_cue(clause, Feature.FUTURE, Feature.SCHEDULED) and not is_future(other, clauses)
+
+
+def _is_consequence(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """manhan é feriadu, pur isu N ka ta trabadja -> tomorrow is a holiday, so I won't work"""
     parent = find_finite_parent(clause)
     if parent is None or not has_pronoun_subject(clause) or is_state(clause):
@@ -63,6 +113,8 @@ def _is_consequence(clause: Clause) -> bool:
     is_decision = parent.verb.has(Feature.PROGRESSIVE) or parent.verb.head.english.endswith(" mind")
     is_decision &= clause.subject is not None and clause.subject.head.has(Feature.FIRST)
     is_decision &= is_in_class(clause.verb.head, "promised_verb") or is_in_class(clause.verb.head, "decided_verb")
+    if clause.opener.english == "so" and parent.verb.has(Feature.PERFECT, Feature.IMPERFECTIVE):
+        return not parent.verb.has(Feature.IMPERFECTIVE) or is_future(parent, clauses)
     return clause.opener.english in (",", "so") and (is_dated or is_decision)
 
 
@@ -73,4 +125,4 @@ def _is_lasting_promise(clause: Clause) -> bool:
     is_permanent = is_copula and any(word.english == "always" for word in list_clause_words(clause))
     is_excluded = head.english.startswith(("forget", "leave", "forgive", "get used")) or is_repetition(clause)
     is_permanent |= clause.subject is not None and clause.subject.head.english == "nothing"
-    return is_permanent or (is_excluded and clause.verb.has(Feature.NEGATIVE))
+    return is_permanent or (is_excluded and any(word.has(Feature.NEGATIVE) for word in list_clause_words(clause)))

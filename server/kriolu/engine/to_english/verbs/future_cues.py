@@ -32,7 +32,9 @@ REACTION_VERBS = frozenset(
         "get hungry",
     }
 )
-PREDICTING_VERBS = frozenset({"think", "hope", "promise", "swear", "be sure", "bet", "seem", "guarantee", "decide"})
+PREDICTING_VERBS = frozenset(
+    {"think", "doubt", "hope", "promise", "swear", "be sure", "bet", "seem", "guarantee", "decide"}
+)
 
 
 def is_repetition(clause: Clause) -> bool:
@@ -130,7 +132,7 @@ def is_single_event(clause: Clause) -> bool:
         return True
     if verb.head.lemma == "fika" and verb.is_a(Category.COPULA):
         return False
-    if _is_arrangement(clause):
+    if _is_arrangement(clause) or _is_life_event(clause):
         return True
     if (
         not has_pronoun_subject(clause)
@@ -156,6 +158,17 @@ def is_single_event(clause: Clause) -> bool:
     return is_likely and not verb.has(Feature.STATIVE) and not is_state(clause)
 
 
+def _is_life_event(clause: Clause) -> bool:
+    """nha irman ta kaza -> my sister will get married"""
+    subject, verb = clause.subject, clause.verb
+    if subject is None or not is_in_class(verb.head, "life_event_verb") or verb.next.is_a(Category.NOUN):
+        return False
+    is_person = subject.is_a(Category.SUBJECT, Category.NAME) or (
+        subject.head.has(Feature.PERSON) and not subject.is_bare
+    )
+    return is_person and not verb.is_negated
+
+
 def _names_date(clause: Clause) -> bool:
     """Return whether the clause has a month, a holiday or a period such as "this week"."""
     words = list_clause_words(clause)
@@ -173,9 +186,18 @@ def _is_arrangement(clause: Clause) -> bool:
     if clause.opener.english == "who" and clause.subject_kind is SubjectKind.SHARED:
         return is_in_class(verb.head, "assigned_verb") or verb.head.english.startswith(("stay ", "take "))
     is_stay = clause.opener.english.startswith("how") and verb.head.lemma == "fika" and has_pronoun_subject(clause)
-    has_addressee = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.SECOND)
+    has_addressee = verb.next.is_a(Category.OBJECT, Category.TONIC) and verb.next.head.has(Feature.SECOND)
     is_offer = clause.is_inverted and clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     is_offer &= verb.head.english in ("drink", "eat", "have", "take") and verb.next.has(Feature.INDEFINITE)
+    is_offer |= (
+        clause.is_inverted
+        and clause.opener.is_a(Category.BOUNDARY)
+        and clause.subject is not None
+        and clause.subject.head.has(Feature.SECOND)
+        and (verb.next.head.has(Feature.FIRST) or verb.head.english.endswith(("me a favor", "us a favor")))
+        and verb.head.english not in FEELING_VERBS
+        and not is_state(clause)
+    )
     has_addressee |= verb.next.head.english == "with" and verb.next.next.head.has(Feature.SECOND)
     return (
         is_stay

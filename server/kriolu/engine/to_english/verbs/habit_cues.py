@@ -6,6 +6,7 @@ from itertools import pairwise
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.verbs.mood_cues import sends_greeting
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import Category, Feature
@@ -29,11 +30,45 @@ def is_present_attitude(clause: Clause) -> bool:
     is_need &= clause.parent is None or not clause.parent.opener.has(Feature.IRREALIS)
     is_undated = not has_time_cue(clause, Feature.FUTURE)
     is_performative = head.lemma.startswith("manda") and head.lemma.endswith("mantenha")
-    is_performative |= head.english in ("apologize", "thank", "wish") and clause.is_main
+    is_performative |= sends_greeting(clause)
+    is_performative |= is_in_class(head, "performative_verb") or head.lemma.startswith("lamenta")
+    is_performative |= head.english == "ask" and _is_addressed_request(clause)
+    is_performative |= head.english == "find" and clause.verb.next.next.is_a(Category.FIXED, Category.ADJECTIVE)
     is_near_miss = any(word.english == "almost" for word in (*clause.verb.words, clause.verb.previous.head))
     is_attitude = head.english in ("prefer", "mind", "seem", "care", "care about", "plan", "intend", "trust")
+    is_attitude &= head.english != "trust" or clause.parent is None or not clause.parent.opener.has(Feature.CONDITIONAL)
     is_attitude |= head.english in ("think", "believe") and clause.verb.next.is_a(Category.COMPLEMENTIZER)
     return is_attitude or (is_undated and (is_need or is_performative or is_near_miss))
+
+
+def _is_addressed_request(clause: Clause) -> bool:
+    """N ta pidi nhos pa spera -> I ask you to wait"""
+    addressee = clause.verb.next.head
+    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    return is_speaker and (addressee.has(Feature.SECOND) or addressee.english == "God")
+
+
+def is_lasting_state(clause: Clause) -> bool:
+    """papia divagar, N ka ta intende -> speak slowly, I don't understand"""
+    verb = clause.verb
+    is_fault = verb.is_negated and (verb.head.lemma == "funsiona" or verb.head.english == "hear")
+    is_state = is_in_class(verb.head, "lasting_state_verb") and not has_time_cue(clause, Feature.FUTURE)
+    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    follows_statement = clause.parent is not None and clause.parent.form is VerbForm.FINITE and clause.is_main
+    if verb.head.english == "live":
+        return is_state and not any(word.english == "with" for word in list_clause_words(clause)) and is_speaker
+    return (is_state or is_fault) and not follows_statement and (is_speaker or is_fault or clause.is_inverted)
+
+
+def _is_timetable(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """nu ta abri dumingu -> we open on Sunday; N ta entra oitu óra y N ta sai sinku óra"""
+    verb = clause.verb
+    has_object = verb.next.is_nominal and not verb.next.head.has(Feature.TIME)
+    is_timetabled = is_in_class(verb.head, "timetabled_verb") and not has_object
+    if is_timetabled and has_time_cue(clause, Feature.SCHEDULED, Feature.TIME):
+        return True
+    timed_count = sum(any("o'clock" in word.english for word in list_clause_words(other)) for other in clauses)
+    return len(clauses) == 2 and timed_count == 2 and clauses[1].opener.english == "and"
 
 
 def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -44,7 +79,8 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if is_dated or has_time_cue(clause, Feature.FUTURE):
         return False
     if any(other.opener.has(Feature.CONDITIONAL) for other in clauses):
-        return False
+        is_unchanged = any(word.english == "still" for word in words) and not has_time_cue(clause, Feature.SCHEDULED)
+        return is_unchanged and clause.opener.has(Feature.CONDITIONAL)
     has_rate = any(first.lemma == "pur" and second.english in DURATION_NOUNS for first, second in pairwise(words))
     has_rate |= any(word.lemma.startswith("pur ") and word.english.split(" ")[-1] in DURATION_NOUNS for word in words)
     has_generic_time = any(word.english in GENERIC_TIMES for word in words) and not has_time_cue(
@@ -62,9 +98,9 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_disposition |= is_negated and clause.verb.head.english in ("hear", "see") and not clause.verb.next.is_nominal
     is_disposition |= not is_negated and not clause.is_inverted and any(word.english == "still" for word in words)
     is_disposition |= clause.verb.head.english == "say" and clause.verb.next.is_a(Category.COMPLEMENTIZER)
-    is_disposition |= clause.verb.head.english.startswith(("live", "work", "wear", "earn")) and any(
-        word.english == "now" for word in words
-    )
+    is_disposition |= clause.verb.head.english.startswith(
+        ("live", "work", "wear", "earn", "walk", "weigh", "use", "speak")
+    ) and any(word.english == "now" for word in words)
     is_disposition |= clause.verb.head.english == "keep" and clause.verb.next.head.english.startswith("ask")
     is_disposition |= clause.opener.lemma == "modi" and clause.verb.head.lemma == "txoma"
     is_explicit = has_rate or has_generic_time or is_local_custom or is_disposition
@@ -72,6 +108,7 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
         other.opener.english == "when" and other.verb.head.lemma == "sa ta" for other in clauses
     )
     is_explicit |= _is_routine(clause) or _is_general_object(clause) or _has_recurring_trigger(clause, clauses)
+    is_explicit |= clause.opener.english in ("although", "even though") or _is_timetable(clause, clauses)
     is_explicit |= _is_complaint(clause, clauses) or _qualifies_description(clause)
     return (
         is_explicit
@@ -91,7 +128,9 @@ def _has_recurring_trigger(clause: Clause, clauses: Sequence[Clause]) -> bool:
     triggers = [other.verb for other in clauses if other.opener.lemma == "oras ki" and other is not clause]
     if not triggers or has_time_cue(clause, Feature.SCHEDULED):
         return False
-    is_generic = any(verb.head.english == "rain" or verb.has(Feature.PASSIVE) for verb in triggers)
+    is_generic = any(
+        verb.head.english == "rain" or verb.has(Feature.PASSIVE, Feature.IMPERFECTIVE) for verb in triggers
+    )
     return is_generic or any(is_in_class(clause.verb.head, name) for name in ("stimulus_verb", "reflex_verb"))
 
 
@@ -170,7 +209,7 @@ def _is_characterizing(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_elaboration &= clause.opener.english in ("but", "because") and (parent or clause).verb.has(Feature.IMPERFECTIVE)
     has_degree = any(word.english in DEGREE_ADVERBS for word in list_clause_words(clause))
     is_personal = clause.subject is not None and clause.subject.head.has(Feature.FIRST, Feature.SECOND)
-    is_personal &= clause.opener.english != "because" and not is_in_class(clause.verb.head, "reflex_verb")
+    is_personal &= clause.opener.english not in ("because", "that") and not is_in_class(clause.verb.head, "reflex_verb")
     return is_elaboration or (has_degree and not is_personal and clause.verb.head.english != "like")
 
 

@@ -5,7 +5,10 @@ from collections.abc import Sequence
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
-from kriolu.engine.to_english.words import VERBS, Category, Feature
+from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
+
+GREETING_NOUNS = frozenset({"hug", "kiss", "blessing", "greeting", "regards", "love"})
 
 
 def has_generic_subject(clause: Clause) -> bool:
@@ -20,15 +23,23 @@ def continues_command(clause: Clause) -> bool:
     return subject.head.english in ("you", "we") and subject.previous.head.english in ("then", "and then", "and")
 
 
+def asks_for_instruction(clause: Clause) -> bool:
+    """N ta paga gosi? -> do I pay now?; nu ta toma un kafé? -> shall we have a coffee?"""
+    verb, subject = clause.verb, clause.subject
+    if not clause.is_inverted or subject is None or not subject.head.has(Feature.FIRST) or verb.is_negated:
+        return False
+    is_voluntary = is_in_class(verb.head, "instructed_verb") or verb.head.lemma == "toma"
+    return is_voluntary and clause.opener.english != "when" and (subject.is_plural or verb.head.english != "go")
+
+
 def is_performative(clause: Clause) -> bool:
     """el manda mantenha -> he sends his regards"""
     verb = clause.verb
     if verb.head.english == "see" and verb.next.is_a(Category.COMPLEMENTIZER) and clause.subject is not None:
         state = verb.next.next.after
         return clause.subject.head.english == "I" and state.has(Feature.STATIVE) and not state.has(Feature.PAST)
-    return (verb.head.english == "regret" or verb.head.lemma.startswith("manda mantenha")) and not has_time_cue(
-        clause, Feature.PAST
-    )
+    is_greeting = verb.head.lemma.startswith("manda mantenha") or sends_greeting(clause)
+    return (verb.head.english == "regret" or is_greeting) and not has_time_cue(clause, Feature.PAST)
 
 
 def is_subjunctive(clause: Clause) -> bool:
@@ -51,6 +62,26 @@ def is_future_step(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_addressee = clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     has_idiom = any(chunk.is_a(Category.PHRASE) for chunk in clause.verb.iterate_forward())
     return clause.opener.english == "when" and len(clauses) == 1 and is_addressee and has_idiom
+
+
+def is_open_choice(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """kel ki bu disidi sta dretu -> what you decide is fine; undi ki bu bai, txoma-m -> where you go, call me"""
+    if clause is not clauses[0] or len(clauses) < 2 or clause.is_inverted or clause.subject is None:
+        return False
+    is_choice = clause.opener.english in ("what", "whatever") and clause.verb.head.english in ("decide", "choose")
+    is_choice |= clause.opener.english in ("where", "wherever")
+    main = clauses[1]
+    is_pending = main.form is VerbForm.IMPERATIVE or (
+        main.verb.has(*ONGOING_FEATURES) and not main.verb.has(Feature.PAST)
+    )
+    return is_choice and is_pending and clause.subject.head.has(Feature.SECOND)
+
+
+def sends_greeting(clause: Clause) -> bool:
+    """mamá manda-bu un abrasu -> Mom sends you a hug"""
+    verb = clause.verb
+    theme = verb.next.next if verb.next.is_a(Category.OBJECT, Category.TONIC) else verb.next
+    return verb.head.english == "send" and theme.head.english in GREETING_NOUNS
 
 
 def is_temporal_clause(clause: Clause) -> bool:

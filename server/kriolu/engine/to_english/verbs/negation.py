@@ -39,6 +39,11 @@ SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Categor
 def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None:
     for clause in clauses:
         verb = clause.verb
+        if clause.subject and clause.subject.head.english in NEGATIVE_WORDS and clause.subject is not verb.next:
+            verb.words = [
+                _get_polarity_word(word, is_final=False) if word.english.startswith("never") else word
+                for word in verb.words
+            ]
         if verb.is_negated and _is_negative_existential(clause):
             _negate_existential(verb)
         elif verb.is_negated:

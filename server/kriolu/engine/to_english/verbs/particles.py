@@ -9,6 +9,7 @@ from kriolu.engine.to_english.words import Category, Feature
 PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
 OBJECT_PREPOSITIONS = {
     **dict.fromkeys(("listen", "belong", "reply", "lie", "talk", "happen", "give birth", "apologize", "respond"), "to"),
+    "send word": "to",
     **dict.fromkeys(("wait", "yearn", "long", "pray", "be enough"), "for"),
     **dict.fromkeys(("look", "laugh", "stare", "shout", "yell"), "at"),
     **dict.fromkeys(("knock", "depend", "operate", "step"), "on"),
@@ -29,7 +30,11 @@ def adjust_object_preposition(clause: Clause, text: str) -> str:
     verb, english = clause.verb, clause.verb.head.english
     if english == "seem" and verb.next.is_a(Category.NOUN, Category.PRONOUN) and not verb.next.is_subject:
         return f"{text} like"
-    has_object = verb.next.is_nominal or (verb.next.head.english == "what" and english != "look")
+    has_object = (
+        verb.next.is_nominal
+        or verb.next.head.lemma == "otu"
+        or (verb.next.head.english == "what" and english != "look")
+    )
     if english in OBJECT_PREPOSITIONS and has_object and not verb.next.is_subject and text:
         return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
     has_gap = clause.is_inverted or any(
@@ -38,7 +43,7 @@ def adjust_object_preposition(clause: Clause, text: str) -> str:
     )
     if english in ("stand", "bear", "afford") and verb.before.head.english == "can" and not verb.after.is_nominal:
         has_antecedent = has_gap and not (clause.parent or clause).is_inverted
-        needs_object = verb.after.is_a(Category.BOUNDARY) and verb.head.lemma != "sakedu" and not has_antecedent
+        needs_object = verb.after.is_a(Category.BOUNDARY) and "sakedu" not in verb.head.lemma and not has_antecedent
         return f"{text} it" if needs_object else text
     lacks_object = (
         verb.after.is_a(Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR) and not verb.after.is_hidden

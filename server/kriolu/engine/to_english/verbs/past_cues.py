@@ -44,17 +44,18 @@ def is_past_belief(clause: Clause) -> bool:
             is_completed(parent)
             and clause.verb.has(Feature.IMPERFECTIVE, Feature.FUTURE)
             and not parent.verb.has(Feature.PERFECT)
+            and not parent.opener.has(Feature.IRREALIS)
         )
     return (parent.verb.head.lemma.startswith(BELIEF_VERBS) or is_past_knowledge) and is_completed(parent)
 
 
-def _has_completed_time_clause(clauses: Sequence[Clause]) -> bool:
+def has_completed_time_clause(clauses: Sequence[Clause]) -> bool:
     return any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses)
 
 
 def precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """kantu N txiga, dja el bai -> when I arrived, he had already gone"""
-    return clause.is_main and _has_completed_time_clause(clauses)
+    return clause.is_main and has_completed_time_clause(clauses)
 
 
 def is_background_action(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -105,55 +106,6 @@ def is_past_counterfactual(clause: Clause) -> bool:
     return is_informed or (is_event and (is_dated or clause.verb.is_negated))
 
 
-def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
-    """N aviza-bu, mas bu ka kre obi -> I warned you, but you didn't want to listen; for an unmarked stative verb"""
-    verb, english = clause.verb, clause.verb.head.english.partition(" ")[0]
-    words = {word.english for word in list_clause_words(clause)}
-    if clause.opener.english == "and":
-        words.discard("today")
-    if words & PRESENT_ADVERBS or verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT):
-        return False
-    if "almost" in words and (verb.is_negated and verb.next.is_a(Category.OBJECT)):
-        return True
-    if english == "cost":
-        return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
-    if english == "know" and clause.opener.english == "how":
-        return any(other.parent is clause and other.verb.has(Feature.PAST) for other in clauses)
-    if english == "know" and _has_completed_time_clause(clauses):
-        return clause.is_main and verb.head.lemma == "konxe"
-    if verb.head.english.startswith("be enough") and verb.head.lemma.startswith("txiga"):
-        return verb.is_negated
-    if english in ("like", "love") and (_has_past_object(clause, clauses) or _is_past_appraisal(clause, clauses)):
-        return True
-    if english == "remember" and clause.subject is not None and clause.subject.head.english == "nobody":
-        return clause.parent is not None or clause.opener.english == "and"
-    return _continues_past_event(clause)
-
-
-def _continues_past_event(clause: Clause) -> bool:
-    verb, english = clause.verb, clause.verb.head.english.partition(" ")[0]
-    parent = find_finite_parent(clause)
-    is_negated = verb.is_negated
-    if parent is not None and parent.verb.has(Feature.PAST) and is_negated and not has_time_cue(clause, Feature.FUTURE):
-        is_consequence = parent.verb.has(Feature.TEMPORARY) and clause.opener.english in (",", "and", "so")
-        is_obstacle = clause.opener.english == "but" and is_past_intention(parent)
-        if (english == "can" and is_consequence) or (english in ("can", "have") and is_obstacle):
-            return True
-    if (
-        parent is None
-        or not is_completed(parent)
-        or parent.verb.has(Feature.PERFECT, Feature.FUTURE, Feature.IMPERFECTIVE)
-    ):
-        return False
-    if english in ("remember", "believe", "agree") or verb.head.english == "be worth it":
-        return clause.opener.english in ("and", "but", "because")
-    if verb.head.english == "be missing":
-        return clause.opener.english == "because"
-    if english == "like":
-        return clause.opener.english in ("and", "but") and not verb.after.is_a(*VERBS)
-    return english in ("want", "can") and is_negated and clause.opener.english == "but"
-
-
 def is_past_intention(clause: Clause) -> bool:
     """el ka fla undi ki el ta baba -> he didn't say where he was going; for a past imperfective"""
     verb, parent = clause.verb, clause.parent
@@ -163,7 +115,10 @@ def is_past_intention(clause: Clause) -> bool:
     is_abandoned = verb.next.is_a(Category.VERB) and any(
         chunk.head.english == "but" for chunk in verb.iterate_forward()
     )
-    return (is_reported and clause.opener.english == "where") or is_abandoned
+    is_plan = clause.opener.english == "where" or (
+        clause.opener.is_a(Category.COMPLEMENTIZER) and verb.next.is_a(Category.VERB)
+    )
+    return (is_reported and is_plan) or is_abandoned
 
 
 def _has_present_obstacle(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -185,7 +140,7 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return True
     is_wish = verb.after.is_a(*VERBS, Category.PREPOSITION)
     is_wish |= not verb.after.head.source and any(chunk.head.english == "but" for chunk in verb.iterate_forward())
-    is_wish &= verb.head.english in ("like", "love", "prefer")
+    is_wish &= verb.head.english in ("like", "love", "prefer") and not has_completed_time_clause(clauses)
     is_past_state = verb.has(Feature.PAST) and verb.head.english in ("love", "live", "hate")
     if is_wish or (clause.opener.is_a(Category.COMPLEMENTIZER) and not is_past_state):
         return True
@@ -242,16 +197,6 @@ def is_counterfactual_result(clause: Clause) -> bool:
     return has_cause and (is_achievement or is_in_class(clause.verb.head, "involuntary_verb"))
 
 
-def _is_past_appraisal(clause: Clause, clauses: Sequence[Clause]) -> bool:
-    """N gosta di festa, mas el foi kurtu -> I liked the party, but it was short"""
-    verb = clause.verb
-    if verb.after.is_a(*VERBS) or verb.after.after.is_a(Category.VERB):
-        return False
-    has_past_comment = any(other.parent is clause and other.verb.head.source.lower() == "foi" for other in clauses)
-    is_thanked = any(chunk.head.english.startswith("thank") for chunk in verb.iterate_backward())
-    return has_past_comment or (is_thanked and not verb.next.is_a(Category.PREPOSITION, Category.NOUN))
-
-
 def is_experience(clause: Clause) -> bool:
     """N nunka ka bai -> I have never gone"""
     verb = clause.verb
@@ -264,6 +209,17 @@ def is_experience(clause: Clause) -> bool:
     ):
         return True
     return is_first_occurrence(clause)
+
+
+def is_pending_chance(clause: Clause) -> bool:
+    """inda N ka ten ténpu di bai -> I still haven't had time to go"""
+    verb = clause.verb
+    has_chance = any(
+        word.english.endswith(("time", "time to", "courage", "courage to", "chance", "opportunity"))
+        for word in (verb.head, verb.next.head)
+    )
+    is_pending = verb.is_negated and any(word.lemma == "inda" for word in verb.words)
+    return is_pending and has_chance and verb.head.english.startswith("have")
 
 
 def is_first_occurrence(clause: Clause) -> bool:
@@ -282,8 +238,12 @@ def is_lifelong_attitude(clause: Clause) -> bool:
     return has_frequency and is_in_class(clause.verb.head, "attitude_verb") and clause.is_main
 
 
-def _has_past_object(clause: Clause, clauses: Sequence[Clause]) -> bool:
-    """N gosta di bolu ki bu faze -> I liked the cake that you made"""
-    return any(
-        other.parent is clause and other.opener.is_a(Category.RELATIVE) and is_completed(other) for other in clauses
+def is_acknowledged_act(clause: Clause) -> bool:
+    """obrigadu pa tudu ki bu faze -> thank you for everything that you did; diskulpa si N ofende-bu"""
+    if clause.opener.has(Feature.CONDITIONAL):
+        governor = (clause.subject or clause.verb).previous.previous
+        governor = governor.previous if governor.is_a(Category.OBJECT) else governor
+        return governor.head.english.endswith(("sorry", "forgive", "forgive me", "excuse me"))
+    return (clause.opener.is_a(Category.RELATIVE) or clause.opener.english == "because") and any(
+        chunk.head.english.startswith(("thank", "bless", "repay")) for chunk in clause.verb.iterate_backward()
     )

@@ -20,7 +20,7 @@ def list_clause_words(clause: Clause) -> list[Word]:
 def _is_past_reference_point(chunk: Chunk) -> bool:
     """más di ki onti -> more than yesterday; the adverb does not date the verb"""
     governor = chunk.previous.head
-    is_governed = governor.lemma == "pa" or governor.english.rpartition(" ")[2] in ("than", "as")
+    is_governed = governor.lemma in ("pa", "di") or governor.english.rpartition(" ")[2] in ("than", "as")
     return chunk.is_a(Category.ADVERB) and chunk.has(Feature.PAST) and is_governed
 
 
@@ -50,6 +50,9 @@ def has_time_cue(clause: Clause, *features: Feature) -> bool:
         and Feature.DURATION in features
         and (clause.opener.has(Feature.DURATION) or clause.opener.english.startswith("since"))
     ):
+        return True
+    is_elapsed = clause.opener.english == "how long" and clause.verb.has(Feature.PERFECT)
+    if Feature.DURATION in features and is_elapsed:
         return True
     if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
         return True

@@ -19,14 +19,16 @@ from kriolu.engine.to_english.verbs.conjugation import (
 )
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
 from kriolu.engine.to_english.verbs.particles import CAUSED_STATES, adjust_object_preposition, move_particle
-from kriolu.engine.to_english.verbs.tense import choose_tense
+from kriolu.engine.to_english.verbs.tense_choice import choose_tense
 from kriolu.engine.to_english.verbs.time_cues import list_clause_words
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 DUMMY_SUBJECTS = {SubjectKind.EXPLETIVE: "it", SubjectKind.EXISTENTIAL: "there"}
 # "come get" is English only in its base form.
-MOTION_SERIAL = re.compile(r"^(come|go) (?=(?:pick|get|see|visit|fetch)\b)")
+MOTION_SERIAL = re.compile(
+    r"^(come|go) (?=(?:pick|get|see|visit|fetch|lie|sit|have|take|buy|look|eat|meet|play|help|watch)\b)"
+)
 PASSIVE_PHRASES = {"operate": "operate on", "let know": "notify"}
 APPROXIMATORS = frozenset({"more than", "less than", "fewer than", "about", "around", "over"})
 FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "do", "has": "have", "have": "have"}
@@ -42,10 +44,17 @@ def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreem
         or subject.is_plural
         or subject.head.english in ("you", "both")
         or subject.head.english.endswith(" people")
+        or _is_coordinated_entry(subject)
     ):
         return Agreement.OTHER
     is_speaker = subject.head.english == "I" and not subject.next.is_a(Category.RELATIVE)
     return Agreement.FIRST_SINGULAR if is_speaker else Agreement.THIRD_SINGULAR
+
+
+def _is_coordinated_entry(subject: Chunk) -> bool:
+    """agu ku lus sta karu -> water and electricity are expensive"""
+    is_pair = " and " in subject.head.english and subject.is_a(Category.NOUN) and not is_in_class(subject.head, "food")
+    return is_pair and subject.next.is_a(*VERBS)
 
 
 def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
@@ -120,6 +129,8 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
     phrase = verb.head.english.replace("have", "be", 1) if _is_existential(clause) else verb.head.english
     if phrase in CAUSED_STATES and verb.next.is_nominal and not verb.next.is_subject:
         phrase = phrase.replace("get", "make", 1)
+    if phrase == "be late" and verb.before.before.head.english == "make":
+        return Conjugation("", "late")
     if _shares_copula(clause):
         return Conjugation("", inflect_verb(phrase, "VBN"))
     if is_passive:
@@ -136,6 +147,7 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         is_subjunctive = (
             clause.opener.has(Feature.CONDITIONAL) and phrase == "be" and tense.is_past and clause.parent is None
         )
+        is_subjunctive |= phrase == "be" and tense.is_past and clause.opener.english in ("as if", "as though")
         agreement = Agreement.OTHER if is_subjunctive else agreement
         return conjugate_verb(
             phrase, tense, agreement, is_passive=is_passive, is_negative=is_negative, is_inverted=clause.is_inverted
@@ -201,6 +213,8 @@ def _is_unrealized(verb: Chunk) -> bool:
     has_contrast |= verb.head.has(Feature.PAST) or any(
         chunk.head.english == "earlier" for chunk in verb.iterate_forward()
     )
+    if modal.head.source.lower().startswith("devia") and not verb.head.has(Feature.PAST):
+        return has_contrast or any(chunk.has(Feature.PAST) for chunk in verb.iterate_forward())
     is_forgone = modal.head.english == "can" and has_contrast and not modal.is_negated
     if modal.head.english == "must" and is_in_class(verb.head, "involuntary_verb") and modal.head.lemma == "debe":
         return True

@@ -1,0 +1,54 @@
+"""Choose the English tense of a verb with "ta" and "-ba": habitual, progressive or conditional."""
+
+from collections.abc import Sequence
+
+from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.verbs.clause_tests import STATE_VERBS, is_state
+from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS
+from kriolu.engine.to_english.verbs.past_cues import (
+    is_counterfactual_result,
+    is_hypothetical,
+    is_past_counterfactual,
+    is_past_intention,
+)
+from kriolu.engine.to_english.verbs.tense import Tense
+from kriolu.engine.to_english.verbs.time_cues import has_time_cue, list_clause_words
+from kriolu.engine.to_english.words import Category, Feature
+
+# "ka ta paraba" is "wouldn't stop", and "ka ta odjaba" is "couldn't see".
+NEGATED_PAST_MODALS = {"stop": "would", "let": "would", "start": "would", "see": "could", "hear": "could"}
+
+
+def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    if is_past_intention(clause):
+        return Tense(is_past=True, is_progressive=True)
+    if _is_compared_expectation(clause) or _is_discovered_habit(clause):
+        return Tense(is_past=True)
+    if is_hypothetical(clause, clauses):
+        is_current = any(word.english in ("now", "today", "like this") for word in list_clause_words(clause))
+        is_unrealized = any(map(is_past_counterfactual, clauses)) or is_counterfactual_result(clause)
+        return Tense(modal="would", is_perfect=is_unrealized and not is_current)
+    if clause.verb.has(Feature.PERFECT) and not is_state(clause) and not clause.verb.is_negated:
+        return Tense(is_past=True, is_progressive=clause.verb.head.english in ("work", "study", "live", "sleep"))
+    if clause.verb.is_negated and clause.verb.head.english in NEGATED_PAST_MODALS:
+        return Tense(modal=NEGATED_PAST_MODALS[clause.verb.head.english])
+    is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
+    if (
+        is_simple
+        or clause.verb.head.english.partition(" ")[0] in STATE_VERBS
+        or clause.opener.is_a(Category.SUBORDINATOR)
+    ):
+        return Tense(is_past=True)
+    return Tense(is_past=True, modal="used to")
+
+
+def _is_compared_expectation(clause: Clause) -> bool:
+    """más fásil di ki N ta speraba -> easier than I expected"""
+    return clause.subject is not None and clause.subject.previous.head.english.endswith("than")
+
+
+def _is_discovered_habit(clause: Clause) -> bool:
+    """N ka sabeba ma bu ta fuma -> I didn't know that you smoked"""
+    is_known = clause.parent is not None and clause.parent.verb.head.english == "know"
+    is_routine = clause.verb.head.english in ROUTINE_VERBS or is_state(clause)
+    return is_known and is_routine and not clause.verb.has(Feature.PAST) and not has_time_cue(clause, Feature.FUTURE)
