@@ -34,7 +34,9 @@ def _convert_adverbial_phrase(cursor: Cursor) -> Rewrite:
     is_trip = (
         is_in_class(cursor[-1], "destination") or cursor[-1].is_a(Category.NAME)
     ) and verb.english in TRANSPORT_VERBS
-    is_trip |= cursor[-1].english in ("hour", "minute") and verb.is_a(Category.COPULA)
+    is_trip |= cursor[-1].english in ("hour", "minute") and (
+        verb.is_a(Category.COPULA) or verb.english in ("take", "last")
+    )
     if is_trip and (is_in_class(noun, "vehicle") or noun.english in ("ambulance", "donkey", "horse")):
         english = f"by {noun.english}"
     elif noun.lemma == "kaza" and verb.english in ("take", "bring") and is_in_class(cursor[-1], "food", "meal_noun"):

@@ -7,6 +7,7 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
 )
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -129,12 +130,28 @@ def _merge_emphasized_day(cursor: Cursor) -> Rewrite:
 @define_rule(Category.ADVERB, english={"still", "never"})
 def _move_adverb_into_main_clause(cursor: Cursor) -> Rewrite:
     """desdi ki N txiga inda N ka diskansa -> since I arrived I still haven't rested"""
+    if cursor[-1].is_a(Category.PREPOSITION):
+        return None
     return (
         (2, [cursor[1], cursor[0]]) if cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.NEGATION) else None
     )
 
 
+@define_rule(Category.VERB)
+def _front_final_just(cursor: Cursor) -> Rewrite:
+    """N sa ta brinka so -> I am just joking"""
+    end = 1 + cursor[1].is_a(Category.OBJECT)
+    is_final = cursor[end].lemma == "so" and cursor[end + 1].is_a(Category.BOUNDARY)
+    if not is_final or not is_in_class(cursor[0], "clause_trivial_verb") or cursor[-1].is_a(Category.NEGATION, *VERBS):
+        return None
+    return end + 1, [
+        replace(convert_word(cursor[end], Category.ADVERB, "just", Feature.PREVERBAL), lemma=""),
+        *cursor.list_words(0, end),
+    ]
+
+
 ADVERB_ORDER_RULES = (
+    _front_final_just,
     _front_additive_adverb,
     _convert_near_absence,
     _merge_emphasized_day,

@@ -20,13 +20,18 @@ def _convert_greater_amount(cursor: Cursor) -> Rewrite:
         english = "much more" if cursor[2].has(Feature.MASS) else "many more"
         return 2, [convert_word(word, Category.DETERMINER, english, Feature.QUANTIFIER, Feature.PLURAL)]
     is_selection = any(
-        each.english in ("which", "who", "where") or (each.lemma == "kel" and following.is_a(Category.RELATIVE))
+        each.english in ("which", "who", "where")
+        or each.lemma == "kel ki"
+        or (each.lemma in ("kel", "kes") and following.is_a(Category.RELATIVE))
         for each, following in zip(cursor.words_before, cursor.words[1:], strict=False)
     )
-    is_selection |= cursor[end].lemma == "e" and any(each.english == "what" for each in cursor.words_before)
+    is_selection |= any(each.english == "what" for each in cursor.words_before) and (
+        cursor[end].lemma == "e" or cursor[-1].english == "like"
+    )
     is_selection &= not any(each.english in ("two", "both", "or") for each in cursor.words)
     is_negated = cursor.find_previous(Category.NEGATION) is not None
-    is_final = cursor[end].is_a(Category.BOUNDARY, Category.COPULA) and cursor[-1].is_a(Category.VERB, Category.OBJECT)
+    is_final = cursor[end].is_a(Category.BOUNDARY, Category.COPULA) or cursor[end].lemma == "na"
+    is_final &= cursor[-1].is_a(Category.VERB, Category.OBJECT)
     if (
         is_selection
         and is_final
@@ -214,6 +219,16 @@ def _convert_small_amount(cursor: Cursor) -> Rewrite:
     return 2, [replace(cursor[1], english=f"{degree} few", source=quantifier.source)]
 
 
+@define_rule(Category.DETERMINER, english={"many", "so many"})
+def _convert_weather_amount(cursor: Cursor) -> Rewrite:
+    """li sta txeu friu -> here it is very cold"""
+    adjective = {"friu": "cold", "kalor": "hot", "bentu": "windy"}.get(cursor[1].lemma)
+    if not adjective or not cursor[-1].is_a(Category.COPULA):
+        return None
+    degree = convert_word(cursor[0], Category.DEGREE, "very" if cursor[0].english == "many" else "so")
+    return 2, [degree, convert_word(cursor[1], Category.ADJECTIVE, adjective)]
+
+
 AMOUNT_RULES = (
     _convert_greater_amount,
     _merge_stacked_amounts,
@@ -231,4 +246,5 @@ AMOUNT_RULES = (
     _convert_such,
     _convert_unmatched_degree,
     _adjust_partitive,
+    _convert_weather_amount,
 )

@@ -10,7 +10,7 @@ from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
     skip_verb_particles,
 )
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PREDICATE_STARTS,
@@ -135,7 +135,9 @@ def _convert_topicalized_cleft(cursor: Cursor) -> Rewrite:
     is_agent = agent[-1].is_a(Category.TONIC, Category.NAME) or (
         agent[0].is_a(Category.POSSESSIVE) and agent[-1].has(Feature.PERSON)
     )
-    is_thing = any(word.is_a(Category.NOUN) for word in topic) and not any(word.has(Feature.PERSON) for word in topic)
+    is_thing = any(word.is_a(Category.NOUN) and word.english not in RECURRING_NOUNS for word in topic) and not any(
+        word.has(Feature.PERSON) for word in topic
+    )
     verb_end = skip_verb_particles(cursor, end + 1) + 1
     clitic_end = cursor.skip(verb_end, Category.OBJECT)
     if (
@@ -172,6 +174,21 @@ def _reorder_demonstrative_cleft(cursor: Cursor) -> Rewrite:
     return (2, [cursor[1], cursor[0]]) if is_cleft else None
 
 
+@define_rule(lemmas={"propi", "mesmu"})
+def _convert_exact_identity(cursor: Cursor) -> Rewrite:
+    """éra própi kel ki N kreba -> it was exactly what I wanted"""
+    is_identified = cursor[1].is_a(Category.QUESTION) or cursor[1].english in (
+        "this",
+        "that",
+        "here",
+        "there",
+        "like this",
+    )
+    if not cursor[-1].is_a(Category.COPULA) or not is_identified:
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.ADVERB, "exactly"), lemma="")]
+
+
 # Applied before the noun phrase rules merge "bo mé" into a reflexive pronoun.
 REFLEXIVE_CLEFT_RULES = (_convert_reflexive_cleft,)
 CLEFT_RULES = (
@@ -184,4 +201,5 @@ CLEFT_RULES = (
     _convert_pronoun_cleft,
     _convert_restrictive_cleft,
     _convert_content_subject,
+    _convert_exact_identity,
 )

@@ -152,9 +152,27 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     )
     is_fronted = previous.is_a(Category.BOUNDARY) and cursor[end + day_part_count].is_a(Category.SUBJECT)
     is_event_time |= is_fronted and hour.lemma != "un"
-    if not (is_timed_event or is_event_time or has_day_part or is_short or _is_governed_time(cursor, hour_end)):
+    is_proposed = cursor.index == 0 and cursor[end + 1].english.startswith(
+        ("work for", "good", "fine", "late", "early")
+    )
+    if not (
+        is_timed_event
+        or is_event_time
+        or is_proposed
+        or has_day_part
+        or is_short
+        or _is_governed_time(cursor, hour_end)
+    ):
         return None
     time = _format_time(cursor.list_words(0, end), minutes or ("" if day_part else "o'clock"))
+    if is_proposed:
+        return end, [
+            replace(
+                convert_word(merge_sources(*time), Category.PRONOUN, " ".join(word.english for word in time)),
+                lemma="",
+                copied_unit=None,
+            )
+        ]
     preposition = [Word(Category.FIXED, "at")] if is_adjunct or is_event_time else []
     return end + day_part_count, [*preposition, *time, *day_part]
 

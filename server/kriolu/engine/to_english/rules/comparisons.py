@@ -65,7 +65,9 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
         category = Category.SUBORDINATOR if is_clausal else Category.PREPOSITION
         than = replace(convert_word(word, category, "than"), lemma="di ki")
         verb, standard = cursor.find_previous(*VERBS), cursor[cursor.skip(2, Category.POSSESSIVE)]
-        is_possession = verb is not None and verb.is_a(Category.COPULA) and standard.has(Feature.PERSON)
+        is_possession = (
+            verb is not None and (verb.is_a(Category.COPULA) or verb.english == "have") and standard.has(Feature.PERSON)
+        )
         is_means = is_in_class(cursor[2], "vehicle") and is_in_class(cursor[-1], "vehicle") and cursor[-2].lemma == "di"
         return 1 + (cursor[1].lemma == "di" and not is_possession and not is_means), [than]
     is_preference = any(each.english == "prefer" for each in cursor.words_before)

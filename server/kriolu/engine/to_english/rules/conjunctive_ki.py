@@ -1,4 +1,4 @@
-"""The uses of "ki" that link two clauses: result, cause and time."""
+"""The uses of "ki" that link two clauses: result, cause, limit and time."""
 
 from dataclasses import replace
 
@@ -140,6 +140,9 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
         or previous.is_a(*CLAUSE_OPENERS)
     ):
         return None
+    is_result = any("tantu" in word.source or word.english.startswith("so ") for word in cursor.words_before)
+    if is_result or previous.english == "now" or "a" in previous.english.split():
+        return None
     start = 1 + cursor[1].has(Feature.PERFECT)
     subject_end = skip_noun_phrase(cursor, start)
     verb_offset = skip_verb_particles(cursor, subject_end)
@@ -186,10 +189,36 @@ def _convert_occasional_period(cursor: Cursor) -> Rewrite:
     return 2, [period, replace(convert_word(cursor[1], Category.SUBORDINATOR, "when"), lemma="")]
 
 
+@define_rule(lemmas={"mas"})
+def _convert_utmost_degree(cursor: Cursor) -> Rewrite:
+    """ben más sédu ki bu pode -> come as early as you can; más faxi pusível -> as quickly as possible"""
+    if not cursor[1].is_a(Category.ADVERB, Category.ADJECTIVE) or (
+        cursor[-1].is_a(Category.NOUN) and cursor[1].is_a(Category.ADJECTIVE)
+    ):
+        return None
+    verb_offset = skip_verb_particles(cursor, 4)
+    is_ability = (
+        cursor[2].is_a(Category.RELATIVE)
+        and cursor[3].is_a(Category.SUBJECT)
+        and cursor[verb_offset].english in ("can", "manage")
+    )
+    is_ability &= cursor[verb_offset + 1].is_a(Category.BOUNDARY)
+    if not is_ability and cursor[2].english != "possible":
+        return None
+    degree = [
+        Word(Category.FIXED, "as", source=cursor[0].source),
+        convert_word(cursor[1], Category.ADVERB, cursor[1].english),
+    ]
+    if is_ability:
+        return 3, [*degree, replace(convert_word(cursor[2], Category.SUBORDINATOR, "as"), lemma="")]
+    return 3, [*degree, convert_word(cursor[2], Category.FIXED, "as possible")]
+
+
 CONJUNCTIVE_KI_RULES = (
     _convert_barlavento_result,
     _convert_result_clause,
     _convert_stranded_degree,
+    _convert_utmost_degree,
     _convert_reason,
     _convert_weather_relative,
     _convert_next_occasion,

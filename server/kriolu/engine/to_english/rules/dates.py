@@ -9,6 +9,7 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
     DURATION_NOUNS,
+    HOLIDAYS,
     MONTHS,
     MOTION_VERBS,
     PERIOD_NOUNS,
@@ -116,7 +117,7 @@ def _convert_relative_period(cursor: Cursor) -> Rewrite:
     """(na) simana pasadu -> last week; mes ki ta ben -> next month"""
     start = 1 if cursor[0].lemma == "na" else 0
     noun, following = cursor[start], cursor.list_words(start + 1, start + 4)
-    if noun.english not in PERIOD_NOUNS or cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE):
+    if noun.english not in PERIOD_NOUNS | HOLIDAYS or cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE):
         return None
     if following[0].source.lower().startswith(("pasad", "pasód", "passad")):
         adverb = convert_word(noun, Category.ADVERB, f"last {noun.english}", Feature.TIME, Feature.PAST)

@@ -130,14 +130,6 @@ def _convert_compliment(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english="so")]
 
 
-@define_rule(Category.DEGREE, english={"so"})
-def _convert_demonstrated_amount(cursor: Cursor) -> Rewrite:
-    """ri tantu asi -> laugh so much"""
-    if cursor[1].english != "like this":
-        return None
-    return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "so much"), cursor[1])]
-
-
 @define_rule(Category.DEGREE, english={"very"})
 def _convert_thoroughness(cursor: Cursor) -> Rewrite:
     """pexi ben fritu -> well fried fish"""
@@ -154,6 +146,17 @@ def _convert_adverbial_nothing(cursor: Cursor) -> Rewrite:
     if not has_object or not is_graded or not cursor.find_previous(Category.NEGATION):
         return None
     return 1, [replace(convert_word(cursor[0], Category.ADVERB, "at all"), lemma="")]
+
+
+@define_rule(Category.DEGREE, english={"so"})
+def _convert_demonstrated_amount(cursor: Cursor) -> Rewrite:
+    """ri tantu asi -> laugh so much; ka é tan bédju asi -> is not that old"""
+    if cursor[2].english == "like this" and cursor[1].is_a(Category.ADJECTIVE, Category.ADVERB):
+        english = "that" if cursor.find_previous(Category.NEGATION) else "so"
+        return 3, [replace(merge_sources(cursor[0], cursor[2]), english=english), cursor[1]]
+    if cursor[1].english != "like this":
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "so much"), cursor[1])]
 
 
 DEGREE_RULES = (

@@ -92,7 +92,7 @@ def _move_complement_focus(cursor: Cursor) -> Rewrite:
     english = {"so": "just", "nen": "even"}.get(particle.lemma)
     if english is None or verb.english in ("go", "come", "leave"):
         return None
-    adverb = convert_word(particle, Category.ADVERB, english, Feature.PREVERBAL)
+    adverb = convert_word(particle, Category.ADVERB, english, *([Feature.PREVERBAL] if english == "just" else []))
     if verb.lemma == "konsigi":
         return 2, [replace(verb, english="manage"), replace(adverb, features=frozenset())]
     return None if verb.has(Feature.MODAL) and english == "just" else (2, [adverb, verb])

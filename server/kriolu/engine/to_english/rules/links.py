@@ -217,7 +217,7 @@ def _convert_congratulated_person(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PREPOSITION, lemmas={"pa"})
 def _convert_awaited_time(cursor: Cursor) -> Rewrite:
     """pa óra ki bu ben -> for when you come"""
-    if cursor[1].lemma != "ora" or not cursor[2].is_a(Category.RELATIVE):
+    if cursor[1].lemma not in ("ora", "oras") or not cursor[2].is_a(Category.RELATIVE):
         return None
     conjunction = convert_word(cursor[0], Category.SUBORDINATOR, "for when", Feature.IRREALIS)
     return 3, [replace(merge_sources(conjunction, cursor[1], cursor[2]), lemma="")]

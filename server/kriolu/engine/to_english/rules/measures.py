@@ -8,6 +8,7 @@ from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 CURRENCIES = frozenset({"escudo", "euro", "dollar", "thousand escudo"})
+GROUP_PRONOUNS = {"we": "us", "you": "you", "they": "them"}
 AMOUNT_ROLES = {"entrada": "as a down payment", "sinal": "as a deposit", "febri": "degrees of fever"}
 
 
@@ -157,6 +158,18 @@ def _convert_surplus(cursor: Cursor) -> Rewrite:
     return 4, [number, convert_word(cursor[3], Category.ADJECTIVE, "extra"), cursor[1]]
 
 
+@define_rule(Category.SUBJECT, Category.TONIC, english=GROUP_PRONOUNS)
+def _convert_group_size(cursor: Cursor) -> Rewrite:
+    """nos é sinku na kaza -> there are five of us at home"""
+    is_counted = cursor[1].lemma in ("e", "era") and cursor[2].is_a(Category.NUMBER) and cursor[0].has(Feature.PLURAL)
+    is_final = cursor[3].is_a(Category.BOUNDARY, Category.ADVERB) or cursor[3].lemma in ("na", "pa")
+    if not is_counted or not is_final:
+        return None
+    verb = replace(cursor[1], category=Category.VERB, english="have", lemma="ten")
+    group = convert_word(cursor[0], Category.FIXED, f"of {GROUP_PRONOUNS[cursor[0].english]}")
+    return 3, [verb, cursor[2], replace(group, lemma="")]
+
+
 MEASURE_RULES = (
     _convert_frequency,
     _convert_amount_verb,
@@ -170,4 +183,5 @@ MEASURE_RULES = (
     _convert_exceeded_hundred,
     _convert_sufficiency,
     _convert_surplus,
+    _convert_group_size,
 )

@@ -38,14 +38,15 @@ def _convert_cause(cursor: Cursor) -> Rewrite:
     verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
     if cursor[-1].english.endswith("sorry") and cursor[1].is_a(Category.SUBJECT):
         return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
-    if verb.english in INDIRECT_QUESTION_VERBS:
+    if verb.english in INDIRECT_QUESTION_VERBS or (cursor[1].lemma == "nau" and cursor.has_question_mark):
         return 1, [convert_word(word, Category.QUESTION, "why")]
     if (
         clause
         and (clause[0].is_a(*OBJECT_PARTS) or clause[0].has(Feature.PAST))
         and not any(each.is_a(*VERBS) for each in clause)
     ):
-        return 1, [convert_word(word, Category.PREPOSITION, "because of")]
+        cause = replace(clause[0], features=clause[0].features - {Feature.PAST})
+        return 2, [convert_word(word, Category.PREPOSITION, "because of"), cause]
     is_asked = cursor.index == 0 and not cursor.has_final_mark and sum(each.is_a(*VERBS) for each in cursor.words) == 1
     if is_asked and any(each.is_a(Category.SUBJECT) and each.has(Feature.SECOND) for each in clause):
         return 1, [convert_word(word, Category.QUESTION, "why")]
@@ -59,12 +60,19 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     clause = cursor.list_clause_after()
     has_amount_verb = any(word.lemma in AMOUNT_VERBS for word in clause)
     has_amount_verb |= cursor[0].english == "how much" and any(word.lemma in ("manda", "foi") for word in clause[:3])
+    has_amount_verb |= any(word.lemma in ("sobra", "falta") for word in clause[:2])
     is_determiner = cursor[1].is_a(Category.NOUN) and cursor[0].has(Feature.QUANTIFIER)
     if is_determiner or not any(word.is_a(*VERBS) for word in clause):
         return None
     verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
     is_graded = any(is_in_class(word, "clause_emotion_verb") for word in clause[:3])
-    if is_graded and verbs_before and verbs_before[-1].english in INDIRECT_QUESTION_VERBS | {"imagine", "show"}:
+    is_graded |= has_amount_verb and cursor[-1].english in ("depend on", "of")
+    if (
+        is_graded
+        and verbs_before
+        and is_in_class(verbs_before[-1], "clause_embedding_verb")
+        and not cursor[-1].is_a(Category.NOUN, Category.ADJECTIVE, Category.ADVERB, Category.COPULA)
+    ):
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
     if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INDIRECT_QUESTION_VERBS:
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
@@ -207,6 +215,7 @@ def _convert_universal_relative(cursor: Cursor) -> Rewrite:
 def _convert_negative_alternative(cursor: Cursor) -> Rewrite:
     """bu ta ben ô nau? -> are you coming or not?"""
     is_alternative = cursor[-1].english == "or" and cursor[-2].english != "yes"
+    is_alternative |= cursor[-1].english == "why"
     return (1, [convert_word(cursor[0], Category.FIXED, "not")]) if is_alternative else None
 
 

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import pluralize_noun
+from kriolu.engine.to_english.rules.clock import SCHEDULED_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
@@ -65,6 +66,32 @@ def _convert_counted_past(cursor: Cursor) -> Rewrite:
     return 2, [replace(adverb, source=merge_sources(cursor[0], cursor[1]).source)]
 
 
+@define_rule(Category.NUMBER, english={"five", "ten", "fifteen", "twenty"})
+def _convert_minutes_before_hour(cursor: Cursor) -> Rewrite:
+    """sai sinku pa oitu -> leave at five to eight"""
+    end = 3 + (cursor[3].lemma == "ora")
+    is_time = cursor[1].lemma == "pa" and cursor[2].is_a(Category.NUMBER) and not cursor[end].is_a(Category.NOUN)
+    if not is_time or cursor[-1].lemma not in SCHEDULED_VERBS:
+        return None
+    english = f"{'' if cursor[-1].is_a(Category.COPULA) else 'at '}{cursor[0].english} to {cursor[2].english}"
+    return end, [replace(convert_word(merge_sources(*cursor.list_words(0, end)), Category.ADVERB, english), lemma="")]
+
+
+@define_rule(lemmas={"pa", "otu"})
+def _convert_coming_period(cursor: Cursor) -> Rewrite:
+    """pa anu é bu bês -> next year it is your turn; otu simana N ta paga -> next week I will pay"""
+    if cursor[0].lemma == "pa":
+        is_coming = cursor[1].lemma == "anu" and (cursor[-1].is_a(Category.BOUNDARY) or cursor[-1].lemma == "so")
+    else:
+        is_coming = (
+            cursor[1].english in ("week", "month", "year") and cursor.index == 0 and cursor[3].has(Feature.IMPERFECTIVE)
+        )
+    if not is_coming or cursor[2].is_a(Category.ADJECTIVE, Category.RELATIVE):
+        return None
+    adverb = convert_word(cursor[0], Category.ADVERB, f"next {cursor[1].english}", Feature.TIME, Feature.FUTURE)
+    return 2, [merge_sources(replace(adverb, lemma=""), cursor[1])]
+
+
 TIME_OFFSET_RULES = (
     _restore_elapsed_years,
     _restore_first_day,
@@ -72,4 +99,6 @@ TIME_OFFSET_RULES = (
     _restore_arrival,
     _convert_time_since,
     _convert_counted_past,
+    _convert_minutes_before_hour,
+    _convert_coming_period,
 )

@@ -33,7 +33,12 @@ TIME_OF_DAY_ADVERBS = {"morning": "in the morning", "noon": "at noon", "midnight
 def _convert_relative_adverb(cursor: Cursor) -> Rewrite:
     """N sunha es noti -> I dreamed last night; ti dipôs -> until later"""
     word = cursor[0]
-    if word.source.lower() in ("dipôs", "dipos", "dpos") and cursor.index > 0 and cursor[1].is_a(Category.BOUNDARY):
+    if (
+        word.source.lower() in ("dipôs", "dipos", "dpos")
+        and cursor.index > 0
+        and cursor[1].is_a(Category.BOUNDARY)
+        and cursor[-1].english != "and"
+    ):
         return 1, [convert_word(word, Category.ADVERB, "later", Feature.SCHEDULED)]
     has_subject = any(each.is_a(Category.SUBJECT) for each in cursor.words)
     is_completed = has_subject and not any(each.has(*ONGOING_FEATURES) for each in cursor.words)
@@ -208,15 +213,6 @@ def _convert_repetition(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.ADVERB, "many times")]) if is_completed else None
 
 
-@define_rule(Category.PREPOSITION, lemmas={"pa"})
-def _convert_coming_year(cursor: Cursor) -> Rewrite:
-    """pa anu é bu bês -> next year it is your turn"""
-    if cursor[1].lemma != "anu" or not cursor[-1].is_a(Category.BOUNDARY) or cursor[2].is_a(Category.ADJECTIVE):
-        return None
-    adverb = convert_word(cursor[0], Category.ADVERB, "next year", Feature.TIME, Feature.FUTURE)
-    return 2, [merge_sources(replace(adverb, lemma=""), cursor[1])]
-
-
 @define_rule(lemmas={"algun"})
 def _convert_ever(cursor: Cursor) -> Rewrite:
     """dja bu pensa algun bês? -> have you ever thought?"""
@@ -251,7 +247,6 @@ TIME_RULES = (
     _move_early,
     _mark_period_limit,
     _convert_ever,
-    _convert_coming_year,
     _convert_past_hour,
     _convert_repetition,
     _drop_day_part_preposition,

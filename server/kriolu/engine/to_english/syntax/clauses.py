@@ -174,7 +174,13 @@ class _ClauseReader:
         """ramédi ki bu manda djuda-l -> the medicine that you sent helped him"""
         opener = self._current.opener
         is_relative = (opener.is_a(Category.RELATIVE) or opener.english == "where") and previous is self._current.verb
-        return is_relative and previous.head.english not in CHAINING_VERBS and not previous.head.has(Feature.TAKES_VERB)
+        is_last_verb = self._interrupted is not None and not any(
+            chunk.is_a(*VERBS) for chunk in previous.after.iterate_forward()
+        )
+        is_chained = previous.head.english in CHAINING_VERBS and not (
+            is_last_verb and previous.head.english in ("come", "go")
+        )
+        return is_relative and not is_chained and not previous.head.has(Feature.TAKES_VERB)
 
     def _follows_comma(self) -> bool:
         return bool(self.clauses) and self._current.subject is None and self._current.opener.english == ","

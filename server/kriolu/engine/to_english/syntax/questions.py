@@ -47,7 +47,8 @@ def _list_marked_questions(clauses: Sequence[Clause]) -> list[Clause]:
 
 def _is_completion_check(clause: Clause) -> bool:
     """dja bu kaba, N pode leba pratu? -> have you finished, can I take the plate?"""
-    return clause.parent is None and clause.verb.has(Feature.PERFECT) and _is_unmarked_question(clause)
+    is_addressed = clause.subject is not None and clause.subject.has(Feature.SECOND)
+    return is_addressed and clause.parent is None and clause.verb.has(Feature.PERFECT) and _is_unmarked_question(clause)
 
 
 def _is_follow_up_question(clause: Clause, questions: Sequence[Clause]) -> bool:
@@ -113,6 +114,7 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
         if (
             preposition in chunks
             and preposition.is_a(Category.PREPOSITION)
+            and not preposition.previous.head.english.startswith("depend")
             and (preposition.head.lemma in ("di", "ku", "pa") or question.head.has(Feature.PERSON))
         ):
             chunks.remove(preposition)
