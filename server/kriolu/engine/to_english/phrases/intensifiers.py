@@ -47,6 +47,7 @@ class IntensifierMatch:
     source: str
     end: int
     next_word_senses: frozenset[str]
+    next_noun_senses: frozenset[str]
 
 
 def find_intensifiers(
@@ -60,7 +61,9 @@ def find_intensifiers(
         intensifier = INTENSIFIERS.get(fold_text(source))
         if intensifier and (intensifier.lemma != "mas" or sources[end].form not in COMPARISON_LINKS):
             intensifier = NEGATED_MORE if is_negated and intensifier.lemma == "mas" else intensifier
-            yield IntensifierMatch(intensifier, source, end, frozenset(word.english for word, *_ in readings[end]))
+            senses = frozenset(word.english for word, *_ in readings[end])
+            noun_senses = frozenset(word.english for word, *_ in readings[end] if word.is_a(Category.NOUN))
+            yield IntensifierMatch(intensifier, source, end, senses, noun_senses)
 
 
 def can_intensify(word: Word, match: IntensifierMatch) -> bool:
@@ -72,7 +75,9 @@ def find_inner_modifier(verb: Word, match: IntensifierMatch) -> str:
     if VERB_AND_ADJECTIVE.fullmatch(verb.english):
         return match.intensifier.degree
     complement = verb.english.partition(" ")[2]
-    return match.intensifier.quantifier if complement in match.next_word_senses - OBJECT_PRONOUNS - PREPOSITIONS else ""
+    if complement not in match.next_word_senses - OBJECT_PRONOUNS - PREPOSITIONS:
+        return ""
+    return match.intensifier.quantifier if complement in match.next_noun_senses else match.intensifier.degree or "very"
 
 
 def add_intensifier(words: Reading, match: IntensifierMatch) -> Reading:

@@ -11,12 +11,16 @@ from kriolu.engine.to_english.phrases.intensifiers import can_intensify, find_in
 from kriolu.engine.to_english.phrases.phrase_matching import Match
 from kriolu.engine.to_english.word_classes import DAY_PART
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
+from kriolu.text import fold_text
 
 MAX_GREETING_LENGTH = 3
 GREETING = re.compile(
     "good |happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course|all the best|please$"
 )
 CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
+IMPERSONAL_STARTS = ("it ", "there ", "is it ", "is there ")
+IMPERSONAL_CLAUSE_LINKS = frozenset({"si", "oji", "manhan", "onti", "gosi", "agora", "li", "inda"})
+ADVERBIAL_ADJECTIVES = frozenset({"early", "late", "fast", "quick", "slow", "easy", "near", "far", "well", "good"})
 ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
 
 
@@ -34,6 +38,8 @@ def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sourc
     following = sources[match.end] if match.end < len(sources) else None
     is_greeting = match.end - start <= MAX_GREETING_LENGTH and GREETING.match(word.english) is not None
     starts_clause = previous is None or previous.copied_unit is not None or previous.form in CLAUSE_LINKS
+    if previous and word.english.startswith(IMPERSONAL_STARTS):
+        starts_clause |= fold_text(previous.form) in IMPERSONAL_CLAUSE_LINKS
     if word.has(Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
         return starts_clause and _fits_final_mark(word, sources[-1].text)
     ends_clause = following is None or (following.copied_unit is not None and not following.text[0].isdigit())
@@ -74,7 +80,16 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
     has_day_part = next_word.lemma == "di" and any(DAY_PART.fullmatch(each.english) for each, *_ in complement_readings)
     if has_day_part and "quarter" not in word.english:
         return False  # "Di noti" is an adverbial, except after a clock time.
-    return last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di")
+    if last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di"):
+        return True
+    senses = (sense for each, *_ in readings[match.end - 1] for sense in (each, *each.alternatives))
+    nouns = tuple(f" {sense.english}" for sense in senses if sense.is_a(Category.NOUN))
+    is_compared = next_word.lemma == "mas" and any(map(_is_gradable_adjective, complement_readings))
+    return word.is_a(Category.VERB) and word.english.endswith(nouns) and (is_compared or next_word.lemma == "ki")
+
+
+def _is_gradable_adjective(reading: Reading) -> bool:
+    return reading[0].is_a(Category.ADJECTIVE) and reading[0].english not in ADVERBIAL_ADJECTIVES
 
 
 def _ends_in_determiner(last_source: SourceWord, next_readings: Sequence[Sequence[Reading]]) -> bool:

@@ -6,12 +6,14 @@ from enum import StrEnum, auto
 from kriolu.engine.to_english.analysis.readings import Reading
 from kriolu.engine.to_english.analysis.vocabulary import VARIANT_PENALTY, Form
 from kriolu.engine.to_english.phrases.phrase_matching import Match
-from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.word_classes import WEEKDAYS, is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     CLAUSE_OPENERS,
+    NOMINALS,
     NOUN_PHRASE_STARTS,
     SPECIFIERS,
+    VERBS,
     Category,
     Feature,
     Word,
@@ -21,6 +23,9 @@ from kriolu.text import fold_text
 
 CLAUSE_BOUNDARIES = (*CLAUSE_OPENERS, Category.CONJUNCTION, Category.SYMBOL)
 MAX_CLAUSE_HEAD_LENGTH = 2  # A subject pronoun and the verb or marker after it.
+MAX_SUBJECT_DISTANCE = 4
+PREVERBAL_LEMMAS = ("ta", "sa", "ka", "dja", "inda", "al")
+TIME_ADVERB_LEMMAS = ("manhan", "oji", "onti")
 COMPLEMENT_LEMMAS = ("di", "ki")
 NONPAST_MARKERS = ("ta", "sa", "al")
 WISH_LEMMAS = ("kre", "kreba", "gosta")  # Their past is also "would like".
@@ -35,6 +40,8 @@ class PhraseContext(StrEnum):
     BEFORE_NUMBER = auto()
     BEFORE_SPECIFIER = auto()
     OUTSIDE_CLEFT = auto()  # No pronoun or copula precedes.
+    NO_SUBJECT = auto()  # No noun or pronoun precedes the markers.
+    AFTER_SUBJECT = auto()  # A noun phrase precedes the markers.
     NO_LOCATION = auto()  # No "na" follows, and the sentence has no "undi".
     NO_COMPLEMENT = auto()  # No object, modifier, "di" or "ki" follows.
     BEFORE_NEGATION = auto()  # A subject and "ka" follow.
@@ -50,6 +57,12 @@ FOLLOWING_CATEGORIES = {
     PhraseContext.BEFORE_NUMBER: (Category.NUMBER,),
     PhraseContext.BEFORE_SPECIFIER: (*SPECIFIERS, Category.NOUN),
 }
+START_CONTEXTS = (
+    PhraseContext.OUTSIDE_CLEFT,
+    PhraseContext.AFTER_NEGATION,
+    PhraseContext.NO_SUBJECT,
+    PhraseContext.AFTER_SUBJECT,
+)
 # The literal reading of a phrase often meets these contexts too.
 COMMON_CONTEXTS = (PhraseContext.NO_COMPLEMENT, PhraseContext.OUTSIDE_CLEFT, PhraseContext.NO_LOCATION)
 LITERAL_PHRASES = frozenset(
@@ -73,6 +86,10 @@ def requires_distinctive_context(word: Word) -> bool:
     return CONTEXTS_BY_PHRASE.get((word.lemma, word.english)) not in (None, *COMMON_CONTEXTS)
 
 
+def is_impersonal(word: Word) -> bool:
+    return CONTEXTS_BY_PHRASE.get((word.lemma, word.english)) is PhraseContext.NO_SUBJECT
+
+
 def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequence[Reading]]) -> bool:
     """Return whether `match` is in the context that phrase_contexts.tsv requires for `word`, if it lists one."""
     context = CONTEXTS_BY_PHRASE.get((word.lemma, word.english))
@@ -86,17 +103,30 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
         return previous.is_a(*CLAUSE_BOUNDARIES) and following.lemma != "di"
     if context in FOLLOWING_CATEGORIES:
         return following.is_a(*FOLLOWING_CATEGORIES[context])
-    if context is PhraseContext.OUTSIDE_CLEFT:
-        return not previous.is_a(Category.TONIC, Category.SUBJECT, Category.COPULA)
+    if context in START_CONTEXTS:
+        return _fits_phrase_start(context, start, readings)
     if context is PhraseContext.NO_LOCATION:
         return following.lemma != "na" and not _get_best_word(readings, 0).lemma.startswith("undi")
-    if context is PhraseContext.AFTER_NEGATION:
-        return any(_get_best_word(readings, start - offset).is_a(Category.NEGATION) for offset in (1, 2, 3))
     if context is PhraseContext.BEFORE_CLOTHING:
         return _is_worn_clothing(readings, match.end)
     if context is PhraseContext.INANIMATE_SUBJECT:
         return previous.is_a(*CLAUSE_BOUNDARIES, Category.ADVERB, Category.MARKER) and _has_inanimate_subject(match)
     return _fits_phrase_end(context, start, match.end, readings)
+
+
+def _fits_phrase_start(context: PhraseContext, start: int, readings: Sequence[Sequence[Reading]]) -> bool:
+    """Check the contexts that depend on the words before the phrase at `start`."""
+    words = [_get_best_word(readings, start - offset) for offset in range(1, MAX_SUBJECT_DISTANCE + 1)]
+    if context is PhraseContext.OUTSIDE_CLEFT:
+        return not words[0].is_a(Category.TONIC, Category.SUBJECT, Category.COPULA)
+    if context is PhraseContext.AFTER_NEGATION:
+        return any(word.is_a(Category.NEGATION) for word in words[:-1])
+    previous = next((word for word in words if word.lemma not in PREVERBAL_LEMMAS), BOUNDARY)
+    has_subject = previous.is_a(*NOMINALS, Category.ADJECTIVE, *VERBS) and previous.english not in WEEKDAYS
+    has_subject &= previous.lemma not in TIME_ADVERB_LEMMAS
+    if context is PhraseContext.NO_SUBJECT:
+        return not has_subject
+    return has_subject and previous.is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE)
 
 
 def _fits_phrase_end(context: PhraseContext, start: int, end: int, readings: Sequence[Sequence[Reading]]) -> bool:

@@ -17,6 +17,7 @@ from kriolu.engine.to_english.phrases.intensifiers import add_intensifier
 from kriolu.engine.to_english.phrases.phrase_checks import GREETING, is_unlikely_match, is_valid_match
 from kriolu.engine.to_english.phrases.phrase_contexts import (
     fits_context,
+    is_impersonal,
     is_literal_phrase,
     requires_distinctive_context,
 )
@@ -30,7 +31,13 @@ from kriolu.engine.to_english.phrases.phrase_matching import (
     shorten_key,
 )
 from kriolu.engine.to_english.phrases.slot_fillers import Filler, FillerFinder
-from kriolu.engine.to_english.phrases.slots import MARKERS_SLOT, add_markers_slot, build_words, strip_final_slot
+from kriolu.engine.to_english.phrases.slots import (
+    MARKERS_SLOT,
+    add_markers_slot,
+    build_words,
+    convert_to_question,
+    strip_final_slot,
+)
 from kriolu.engine.to_english.words import Category, Feature, Word
 from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
 from kriolu.text import fold_text
@@ -96,6 +103,7 @@ class PhraseIndex:
                 word = self._create_word(pattern, match, sources, lemmas, dialect)
                 word = inflection.inflect(word) if isinstance(inflection, SuffixRule) else word
                 word = word.add_features(Feature.PAST) if inflection is Feature.PAST else word
+                word = convert_to_question(word) if _is_direct_question(start, match, sources) else word
                 if not is_valid_match(start, match, word, sources) or not fits_context(word, start, match, readings):
                     continue
                 edge = _create_edge(start, _skip_repeated_subject(start, match, word, sources), word, sources)
@@ -157,6 +165,7 @@ class PhraseIndex:
         score -= PHRASE_VARIANT_WEIGHT * form.penalty + get_dialect_penalty(form, dialect)
         if word.is_a(Category.VERB) and pattern.parts[0] in STATIVE_HEADS:
             word = word.add_features(Feature.STATIVE)
+        word = word.add_features(Feature.IMPERSONAL) if is_impersonal(word) else word
         source_text = " ".join(sources[index].text for index in match.literal_indexes).replace(" -", "-")
         return replace(word, score=score, source=source_text)
 
@@ -197,6 +206,12 @@ def _list_variants(form: Form) -> list[Form]:
     if form.text.startswith("sta ku ") and form.word.has(Feature.IDIOMATIC):
         return [form, replace(form, text=form.text.replace("sta ku", "tene", 1), penalty=1)]
     return [form]
+
+
+def _is_direct_question(start: int, match: Match, sources: Sequence[SourceWord]) -> bool:
+    if sources[-1].text != "?" or (start > 0 and sources[start - 1].form in CLAUSE_LINKS):
+        return False
+    return all(source.text != "," for source in sources[match.end :])
 
 
 def _skip_repeated_subject(start: int, match: Match, word: Word, sources: Sequence[SourceWord]) -> Match:

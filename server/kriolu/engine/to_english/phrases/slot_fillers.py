@@ -4,6 +4,7 @@ from collections.abc import Iterator, Mapping, Sequence
 
 from kriolu.engine.to_english.analysis.readings import Reading
 from kriolu.engine.to_english.phrases.slots import ADVERB_SLOT, MARKERS_SLOT
+from kriolu.engine.to_english.word_classes import WEEKDAYS
 from kriolu.engine.to_english.words import BOUNDARY, SPECIFIERS, Category, Feature, Word
 
 # The end index of a filler in the sentence, and its words.
@@ -115,4 +116,7 @@ class FillerFinder:
         return any(word.lemma == lemma for word, *_ in self._readings[index])
 
     def _is_time_adverb(self, index: int) -> bool:
-        return any(word.is_a(Category.ADVERB) and word.has(Feature.TIME) for word, *_ in self._readings[index])
+        words = (word for word, *_ in self._readings[index])
+        return any(
+            (word.is_a(Category.ADVERB) and word.has(Feature.TIME)) or word.english in WEEKDAYS for word in words
+        )

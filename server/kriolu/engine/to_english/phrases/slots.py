@@ -21,6 +21,7 @@ INNER_ADVERB_SENSES = {"so": "just", "nen": "even"}
 LEADING_ADVERBS = frozenset({"always", "almost", "barely", "even", "really"})
 # The Kriolu subject is an English object in "it is time for {subject} to" and "{person} miss {subject}".
 SUBJECT_AS_OBJECT = re.compile(r"(?:\bfor|\{markers\} .+) \{subject\}")
+INVERTIBLE_CLAUSE = re.compile(r"(it|there) (is|was|will|does) (.+)")
 SUBJECT_OF_IDIOM = re.compile(r"(\{person\}|it) (.+)")
 
 
@@ -47,6 +48,14 @@ def add_markers_slot(form: Form) -> Form:
     else:
         word = replace(form.word, english=f"{match[1]} {MARKERS_SLOT} {match[2]}")
     return replace(form, text=form.text.replace(" ", f" {MARKERS_SLOT} ", 1), word=word)
+
+
+def convert_to_question(word: Word) -> Word:
+    """Invert a clause idiom that starts with "it is" or "there is", as in "ta da pa N paga ku karton?"."""
+    match = INVERTIBLE_CLAUSE.fullmatch(word.english) if word.is_a(Category.PHRASE) else None
+    if match is None or not word.has(Feature.IDIOMATIC):
+        return word
+    return replace(word, english=f"{match[2]} {match[1]} {match[3]}").add_features(Feature.INTERROGATIVE)
 
 
 def build_words(word: Word, fillers: Mapping[str, Reading]) -> Reading:
