@@ -23,6 +23,9 @@ from kriolu.engine.to_kriolu.words import (
 from kriolu.idioms import IdiomKind, Slot
 
 AMBIGUOUS_PARTICLES = ("in", "on", "over", "through", "around", "at", "by", "for", "out")
+OBJECT_FRONTING_WORDS = frozenset(
+    {"what", "which", "that", "how much", "how many", "anything", "something", "everything"}
+)
 
 
 def fits_context(match: Match, words: Sequence[Word]) -> bool:
@@ -156,6 +159,8 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         return False
     if match.slots and last.text in ("up", "down") and following.text in ("there", "here"):
         return words[match.start].lemma != "get"
+    if match.pattern.elements[:2] == ("put", "in") and _has_earlier_object(match, words):
+        return False
     if isinstance(match.pattern.elements[-1], Slot):
         is_date = last.is_in("weekday", "month") and match.pattern.literals[-1] in ("in", "on")
         is_duration = (
@@ -170,6 +175,14 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         is_object = following.text == "this" and not get_word(words, match.end + 1).is_in("time_noun", "weekday")
         return following.is_in("deictic_time", "nominative_pronoun", "degree_adverb") and not is_object
     return not _ends_inside_phrase(match, words)
+
+
+def _has_earlier_object(match: Match, words: Sequence[Word]) -> bool:
+    """Recognize "what did you put in the bag" and "it was put in the bag", where "in" is a preposition."""
+    is_passive = (
+        words[match.start].inflection is Inflection.PARTICIPLE and get_word(words, match.start - 1).lemma == "be"
+    )
+    return is_passive or any(word.text in OBJECT_FRONTING_WORDS for word in words[: match.start])
 
 
 def _ends_inside_phrase(match: Match, words: Sequence[Word]) -> bool:

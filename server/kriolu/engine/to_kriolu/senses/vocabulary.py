@@ -23,6 +23,7 @@ from kriolu.pronunciation.numbers import spell_number
 
 # Chosen on sentence pairs that were held out from the statistics.
 USAGE_WEIGHT = 2.0
+INHERITED_TAGS = (Tag.PERSON, Tag.TEMPORARY)
 
 
 class Vocabulary:
@@ -53,7 +54,7 @@ class Vocabulary:
             if entry.santiago == santiago_form:
                 return create_sense(self._lexicon, entry, dialect)
         form = self._lexicon.convert_form(santiago_form, dialect, is_verb=pos is PartOfSpeech.VERB)
-        return Sense(form, word.sense.entry_id, tuple(tag for tag in word.sense.tags if tag is Tag.PERSON))
+        return Sense(form, word.sense.entry_id, tuple(tag for tag in word.sense.tags if tag in INHERITED_TAGS))
 
     def _find_closed_class_sense(self, word: Word, grammar: DialectGrammar) -> Sense | None:
         """Pronouns and modals get no text here, since their form depends on the clause."""
