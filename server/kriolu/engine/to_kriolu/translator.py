@@ -18,6 +18,7 @@ from kriolu.engine.to_kriolu.rewriting.ellipses import ELLIPSIS_RULES
 from kriolu.engine.to_kriolu.rewriting.emphasis import EMPHASIS_RULES
 from kriolu.engine.to_kriolu.rewriting.idiom_rewriting import IdiomRewriter
 from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
+from kriolu.engine.to_kriolu.rewriting.noun_modifiers import NOUN_MODIFIER_RULES
 from kriolu.engine.to_kriolu.rewriting.patterns import PatternIndex
 from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
 from kriolu.engine.to_kriolu.rewriting.predicates import PREDICATE_RULES
@@ -61,7 +62,7 @@ class EnglishToKrioluTranslator:
     def _rewrite_words(self, words: list[Word], target: Target) -> None:
         """Match fixed clauses as they were typed, and the other patterns once questions are in declarative order."""
         apply_rules(words, (*ADVERBIAL_RULES, *ELLIPSIS_RULES, *CLAUSE_RULES, *ARGUMENT_RULES))
-        apply_rules(words, (*COMPLEMENT_RULES, *EMPHASIS_RULES, *COMPARISON_RULES))
+        apply_rules(words, (*COMPLEMENT_RULES, *EMPHASIS_RULES, *COMPARISON_RULES, *NOUN_MODIFIER_RULES))
         self._vocabulary.assign_senses(words, target.grammar)
         clauses = [each for each in self._pattern_index.find_candidates(words) if each.kind is IdiomKind.CLAUSE]
         self._rewriter.rewrite_patterns(words, clauses, target)

@@ -66,8 +66,10 @@ def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
         and words[index].text != "down"
         and (get_word(words, verb_index - 2).text == "with" or find_earlier_verb(words, index).lemma in ("see", "find"))
     )
+    is_asked = get_word(words, verb_index).is_in("appliance") and find_earlier_verb(words, index).lemma == "be"
     is_predicate = (
         is_depictive
+        or (is_asked and words[-1].text == "?" and not words[0].is_in("relative_word"))
         or get_word(words, verb_index).lemma == "be"
         or (is_kept and words[verb_index].category is not Category.VERB)
     )

@@ -6,7 +6,6 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_extended_phrase_end,
     find_modified_phrase_end,
     find_noun_phrase_end,
-    find_relative_clause_end,
 )
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb, has_base_form
@@ -40,7 +39,7 @@ def _repair_verb_after_relative_clause(words: Sequence[Word], index: int) -> Non
     ):
         return
     antecedent_end = find_extended_phrase_end(words, 0)
-    if find_relative_clause_end(words, antecedent_end) == antecedent_end:
+    if find_modified_phrase_end(words, 0) == antecedent_end:
         return
     verb_index = skip_adverbs(words, find_modified_phrase_end(words, 0))
     verb = get_word(words, verb_index)
@@ -82,30 +81,23 @@ def _align_invariant_tense(words: Sequence[Word], index: int) -> None:
         return
     previous = get_word(words, skip_adverbs(words, index - 1, -1))
     earlier_verb = find_earlier_verb(words, index)
-    opener = get_word(words, index - 2).text if previous.is_in("subject_pronoun") else ""
-    is_present = earlier_verb.inflection in (Inflection.BASE, Inflection.PRESENT) and earlier_verb.is_finite
     if word.text in ("come", "run", "become"):
+        is_present = earlier_verb.is_finite and earlier_verb.inflection is not Inflection.PAST
         if previous.text in ("and", "but") and is_present:
             word.inflection = Inflection.BASE
-    elif not word.is_in("invariant_past_verb"):
-        return
-    elif opener in ("and", "but", "so", "because", "when") and _is_past_clause(words, earlier_verb):
-        word.inflection = Inflection.PAST
-    elif opener in ("when", "if", "whenever") and not any(
-        each.inflection is Inflection.PAST for each in words if each is not word
-    ):
-        word.inflection = Inflection.BASE
-    elif (
-        word.text == "hurt"
-        and previous.is_plural
-        and previous.is_in("body_part")
-        and not has_finite_verb(words[index + 1 :])
-    ):
-        word.inflection = (
-            Inflection.PAST
-            if any(each.text in ("yesterday", "last") and each.category is not Category.NOUN for each in words)
-            else Inflection.BASE
-        )
+    elif word.is_in("invariant_past_verb"):
+        opener = get_word(words, index - 2).text if previous.is_in("subject_pronoun") else ""
+        is_reported = word.text == "put" and opener in ("where", "say", "know", "remember", "think")
+        is_sequel = opener in ("and", "but", "so", "because", "when", "said") and _is_past_clause(words, earlier_verb)
+        is_timeless = opener in ("when", "if", "whenever") or (word.text in ("hurt", "cost") and previous.is_plural)
+        if is_reported or is_sequel:
+            word.inflection = Inflection.PAST
+        elif is_timeless and not any(_refers_to_past(each) for each in words if each is not word):
+            word.inflection = Inflection.BASE
+
+
+def _refers_to_past(word: Word) -> bool:
+    return word.inflection is Inflection.PAST or word.text in ("yesterday", "ago", "last")
 
 
 def _is_past_clause(words: Sequence[Word], verb: Word) -> bool:
@@ -184,10 +176,10 @@ def _repair_coordinated_past(words: Sequence[Word], index: int) -> None:
         set_category(word, Category.VERB, Inflection.PAST)
 
 
-@triggered_by("rain", "snow")
-def _repair_weather_infinitive(words: Sequence[Word], index: int) -> None:
+@triggered_by("about")
+def _repair_imminent_infinitive(words: Sequence[Word], index: int) -> None:
     """Read "rain" as a verb in "it is about to rain"."""
-    if words[index].text in ("rain", "snow") and matches_texts(words, index - 2, "about", "to"):
+    if Category.VERB in words[index].readings and matches_texts(words, index - 2, "about", "to"):
         set_category(words[index], Category.VERB)
         set_category(words[index - 1], Category.INFINITIVE)
 
@@ -195,13 +187,11 @@ def _repair_weather_infinitive(words: Sequence[Word], index: int) -> None:
 @triggered_by("that", "who", "which")
 def _repair_relative_verb(words: Sequence[Word], index: int) -> None:
     """A relative pronoun's verb is finite, so "comes" in "a dish that comes fast" is no participle."""
-    previous, word, _ = get_neighbors(words, index)
-    if (
-        previous.text in ("that", "who", "which")
-        and previous.category is not Category.DETERMINER
-        and word.inflection is Inflection.PARTICIPLE
-    ):
-        set_category(word, Category.VERB, Inflection.PAST)
+    if not words[index].is_in("relative_word") or words[index].category is Category.DETERMINER:
+        return
+    verb = get_word(words, skip_adverbs(words, find_noun_phrase_end(words, index + 1)))
+    if verb.inflection is Inflection.PARTICIPLE and get_word(words, words.index(verb) + 1).text != "by":
+        set_category(verb, Category.VERB, Inflection.PAST)
 
 
 @triggered_by("old", "past", "morning", "afternoon", "evening", "night", "summer", "winter")
@@ -234,6 +224,19 @@ def _repair_witnessed_action(words: Sequence[Word], index: int) -> None:
         set_category(following, Category.VERB)
 
 
+@triggered_by("got")
+def _repair_finite_got(words: Sequence[Word], index: int) -> None:
+    """Read "got" as a past tense after a subject with no "have" before it."""
+    previous, word, _ = get_neighbors(words, index)
+    is_participle = word.text == "got" and word.inflection is Inflection.PARTICIPLE
+    if (
+        is_participle
+        and previous.category is not Category.VERB
+        and not any(each.text in ("have", "has") for each in words[:index])
+    ):
+        word.inflection = Inflection.PAST
+
+
 CLAUSE_REPAIR_RULES = (
     _repair_verb_after_relative_clause,
     _repair_verb_after_person,
@@ -244,9 +247,10 @@ CLAUSE_REPAIR_RULES = (
     _repair_emotion_cause,
     _repair_adverb_as_adjective,
     _repair_coordinated_past,
-    _repair_weather_infinitive,
+    _repair_imminent_infinitive,
     _repair_relative_verb,
     _end_fronted_period,
     _repair_verb_before_pronoun,
     _repair_witnessed_action,
+    _repair_finite_got,
 )

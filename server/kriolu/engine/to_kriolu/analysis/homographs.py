@@ -90,10 +90,27 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
     previous, _, following = get_neighbors(words, index)
     if previous.category in (Category.BOUNDARY, Category.PREPOSITION) or following.category in PAUSE_CATEGORIES:
         return Category.DETERMINER
-    if following.text in ("because", "and", "but", "for", "to", "before", "again"):
+    is_inverted_subject = previous.lemma == "be" and starts_clause(words, index - 1)
+    if is_inverted_subject or following.text in ("because", "and", "but", "for", "to", "before", "again"):
         return Category.DETERMINER
     is_object = previous.category is Category.VERB and not previous.is_in("complement_verb", "auxiliary")
-    if is_object and following.text in ("on", "in", "at", "with", "out", "off", "from", "into"):
+    if is_object and following.text in (
+        "on",
+        "in",
+        "at",
+        "with",
+        "out",
+        "off",
+        "from",
+        "into",
+        "when",
+        "if",
+        "after",
+        "until",
+        "while",
+        "as",
+        "so",
+    ):
         return Category.DETERMINER
     is_singular_noun = following.category is Category.NOUN and not following.is_plural
     if previous.text == "," and is_singular_noun and not get_word(words, index - 2).is_in("complement_verb"):

@@ -46,7 +46,7 @@ def _starts_with_we(word: Word, following: Word, after: Word) -> bool:
     """Recognize "well see" and "were leaving" at the start of a clause."""
     if word.text == "well":
         return following.is_in("future_plan_verb") and after.text not in ("i", "me")
-    return word.text == "were" and (
+    return word.source_text.lower() == "were" and (
         following.has_gerund_suffix or following.text in ("here", "at", "in", "on", "not", "almost", "so")
     )
 

@@ -2,10 +2,15 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.noun_spans import (
+    find_extended_phrase_end,
+    find_noun_phrase_end,
+    find_relative_clause_end,
+)
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.analysis.verb_forms import has_base_form
 from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
@@ -15,6 +20,7 @@ from kriolu.engine.to_kriolu.words import (
     Category,
     Inflection,
     Word,
+    ends_with_question_mark,
     find_clause_start,
     find_earlier_verb,
     get_neighbors,
@@ -37,6 +43,12 @@ def repair_participle(words: Sequence[Word], index: int) -> None:
         is_invariant = auxiliary == "have" and word.is_in("invariant_participle")
         if auxiliary in ("be", "have") and (word.inflection is Inflection.PAST or is_invariant):
             word.inflection = Inflection.PARTICIPLE
+        elif (
+            auxiliary == "be"
+            and word.text in ("tiring", "boring", "confusing", "annoying")
+            and following.category in CLAUSE_SEPARATORS
+        ):
+            set_category(word, Category.ADJECTIVE)
     elif auxiliary == "have" and _has_participle_form(word) and following.category is not Category.NOUN:
         set_category(word, Category.VERB, Inflection.PARTICIPLE)
     elif previous.text == "worth" and word.has_gerund_suffix:
@@ -111,6 +123,8 @@ def _find_governing_word(words: Sequence[Word], index: int) -> Word:
         has_modifier = get_word(words, subject_end).category is Category.PREPOSITION and subject_end < index
         if has_modifier and not words[index].has_gerund_suffix:
             subject_end = find_extended_phrase_end(words, subject_end + 1)
+        elif auxiliary.lemma == "have" and ends_with_question_mark(words):
+            subject_end = find_relative_clause_end(words, subject_end)
         is_inverted = starts_clause(words, auxiliary_index) or any(word.is_in("question_word") for word in words[:2])
         if is_inverted and subject_end > subject_start and subject_end in subject_ends:
             return auxiliary

@@ -3,14 +3,17 @@
 from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
+from kriolu.engine.to_kriolu.analysis.verb_forms import has_base_form, is_likely_verb
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
+    OBJECT_START_CATEGORIES,
     SPECIFIER_CATEGORIES,
     Category,
     Inflection,
     Word,
+    find_clause_start,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -126,6 +129,46 @@ def _repair_turn_command(words: Sequence[Word], index: int) -> None:
         set_category(following, Category.ADVERB)
 
 
+@triggered_by("put", "have")
+def _repair_plural_object(words: Sequence[Word], index: int) -> None:
+    """Read "classes" as a noun in "this year I have classes", and "bars" in "we will put bars"."""
+    verb, word, _ = get_neighbors(words, index)
+    if verb.text not in ("put", "have") or word.inflection is not Inflection.PRESENT or word.is_in("auxiliary"):
+        return
+    start = find_clause_start(words, index)
+    has_antecedent = any(
+        each.category in SPECIFIER_CATEGORIES and not get_word(words, start + 1).is_in("time_noun")
+        for each in words[start:index]
+    )
+    if Category.NOUN in word.readings and not has_antecedent:
+        set_category(word, Category.NOUN)
+
+
+@triggered_by("mass")
+def _repair_church_mass(words: Sequence[Word], index: int) -> None:
+    """Read the capitalized "Mass" as a noun, and a word such as "ends" after it as its verb."""
+    word, following = words[index], get_word(words, index + 1)
+    if word.text == "mass" and word.is_capitalized:
+        set_category(word, Category.NOUN)
+        if following.is_in("phase_verb", "usual_predicate"):
+            set_category(following, Category.VERB)
+
+
+@triggered_by("first")
+def _repair_sequence_adverb(words: Sequence[Word], index: int) -> None:
+    """Read "first" as an adverb and "wash" as a verb in "first wash the rice"."""
+    word, verb, following = words[index], get_word(words, index + 1), get_word(words, index + 2)
+    is_command = is_likely_verb(verb) and has_base_form(verb) and following.category in OBJECT_START_CATEGORIES
+    if (
+        word.text == "first"
+        and starts_clause(words, index)
+        and is_command
+        and not following.is_in("nominative_pronoun")
+    ):
+        set_category(word, Category.ADVERB)
+        set_category(verb, Category.VERB)
+
+
 NOMINAL_REPAIR_RULES = (
     _repair_turn_command,
     _repair_counted_noun,
@@ -136,4 +179,7 @@ NOMINAL_REPAIR_RULES = (
     _end_recipient_phrase,
     _repair_contrasted_verb,
     _end_antecedent_phrase,
+    _repair_plural_object,
+    _repair_church_mass,
+    _repair_sequence_adverb,
 )

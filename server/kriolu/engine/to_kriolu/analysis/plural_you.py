@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     Category,
@@ -11,6 +12,7 @@ from kriolu.engine.to_kriolu.words import (
     get_neighbors,
     get_word,
     has_finite_verb,
+    matches_texts,
     skip_adverbs,
     starts_clause,
 )
@@ -34,6 +36,8 @@ def merge_plural_you(words: list[Word], index: int) -> None:
 def merge_floating_all(words: list[Word], index: int) -> None:
     """Turn "you should all visit" into "you all should visit"."""
     subject, auxiliary = words[index], get_word(words, index + 1)
+    if index == 0 and matches_texts(words, 0, "do", "not", "all") and can_be_verb(get_word(words, 3)):
+        words[2] = create_word("you all", Category.PRONOUN, [words[2]])
     if subject.text != "you" or not (auxiliary.is_in("modal") or auxiliary.text == "have"):
         return
     quantifier_index = skip_adverbs(words, index + 2) if get_word(words, index + 2).text == "not" else index + 2

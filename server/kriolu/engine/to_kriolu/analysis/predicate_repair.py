@@ -52,6 +52,7 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
     opener = get_word(words, start - 1)
     is_embedded = start > 1 and opener.text in EMBEDDING_WORDS
     is_embedded = is_embedded or (opener.lemma in ("think", "say") and get_word(words, start).is_in("mass_subject"))
+    is_embedded = is_embedded or _starts_reported_clause(words, start)
     if not starts_clause(words, start) and not is_embedded:
         return
     end = _find_matrix_clause_end(words, start)
@@ -81,6 +82,14 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
             set_category(previous, Category.NOUN)
         is_past = index > start and _has_past_form(words[index])
         set_category(words[index], Category.VERB, Inflection.PAST if is_past else None)
+
+
+def _starts_reported_clause(words: Sequence[Word], start: int) -> bool:
+    """Recognize "the flight lands" after "say", where the last word of the noun phrase is usually a verb."""
+    if get_word(words, start - 1).lemma not in ("think", "say", "hope", "guess", "hear"):
+        return False
+    end = find_noun_phrase_end(words, start)
+    return end > start + 2 and words[end - 1].is_in("usual_predicate", "question_predicate")
 
 
 def _find_matrix_clause_end(words: Sequence[Word], start: int) -> int:
@@ -140,6 +149,8 @@ def _is_command_object(words: Sequence[Word], index: int) -> bool:
 
 def _heads_subject(words: Sequence[Word], index: int) -> bool:
     """Recognize "work" in "work on the road will start"."""
+    if index == 0 and get_word(words, 1).text in ("here", "there"):
+        return get_word(words, 2).inflection is Inflection.PRESENT
     if index > 0 or get_word(words, 1).category is not Category.PREPOSITION:
         return False
     end = find_noun_phrase_end(words, 2)

@@ -45,6 +45,16 @@ def restore_question_verb(words: Sequence[Word], auxiliary_index: int) -> None:
     if not ends_in_verb and not get_word(words, predicate_index).is_in("question_predicate"):
         predicate_index = skip_adverbs(words, find_modified_phrase_end(words, subject_index))
     predicate = get_word(words, predicate_index)
+    second_verb = get_word(words, predicate_index + 1)
+    follows_demonstrative = predicate_index == subject_index + 1 and words[subject_index].is_in("demonstrative")
+    if (
+        follows_demonstrative
+        and Category.NOUN in predicate.readings
+        and second_verb.category is Category.VERB
+        and has_base_form(second_verb)
+    ):
+        set_category(predicate, Category.NOUN)
+        predicate = second_verb
     if (predicate.category is Category.VERB or predicate.is_in("question_predicate")) and has_base_form(predicate):
         set_category(predicate, Category.VERB)
         return

@@ -1,6 +1,11 @@
 """The particles that start a Kriolu clause where English has none: ki, ma and pa."""
 
-from kriolu.engine.to_kriolu.syntax.clauses import introduces_clause, is_time_adverbial, is_time_phrase
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    find_clause_opener,
+    introduces_clause,
+    is_time_adverbial,
+    is_time_phrase,
+)
 from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, Category, Inflection
@@ -47,11 +52,11 @@ def _follows_question_phrase(phrase: Phrase) -> bool:
     """Look back over the "else" of "what else", the adjective of "how big" and the "of these" of "which of these"."""
     previous = phrase.previous
     is_degree = previous.category in (Category.ADJECTIVE, Category.ADVERB) and previous.previous.head.text == "how"
-    if previous.head.text == "else" or is_degree:
+    if previous.head.text in ("else", "ago") or is_degree:
         previous = previous.previous
     elif (
         previous.category is Category.NOUN
-        and previous.previous.head.text in ("of", "per")
+        and previous.previous.head.text in ("of", "per", "and", "or")
         and not previous.first.is_in("question_word")
     ):
         previous = previous.previous.previous
@@ -85,6 +90,8 @@ def _starts_complement_clause(subject: Phrase) -> bool:
 def _starts_contact_clause(subject: Phrase) -> bool:
     """Recognize the relative clause of "the book you gave me"."""
     antecedent = subject.previous
+    if ends_in_definite_object(antecedent) and subject.head.is_in("subject_pronoun"):
+        return not find_clause_opener(antecedent).head.is_in("subjunctive_subordinator")
     is_topic = antecedent.first.text == "the" and (
         antecedent.index == 0 or is_time_phrase(antecedent) or antecedent.previous.category is Category.VERB
     )
@@ -119,4 +126,18 @@ def _starts_contact_clause(subject: Phrase) -> bool:
     ends_subordinate_clause = opener.head.is_in("subjunctive_subordinator")
     return (
         antecedent.first.text in DEFINITE_ANTECEDENT_STARTS and not is_fronted_adverbial and not ends_subordinate_clause
+    )
+
+
+def ends_in_definite_object(phrase: Phrase) -> bool:
+    """Recognize an idiom such as "get the job", whose noun can be an antecedent."""
+    is_verb_idiom = phrase.category is Category.VERB and phrase.head.is_replacement
+    return is_verb_idiom and phrase.head.source_text.lower().split()[-2:-1] == ["the"]
+
+
+def refers_to_previous_clause(pronoun: Phrase) -> bool:
+    """Recognize the "which" of "he left, which made me sad"."""
+    antecedent = pronoun.previous.previous
+    return (
+        pronoun.head.text == "which" and pronoun.previous.head.text == "," and antecedent.category is not Category.NOUN
     )

@@ -97,6 +97,8 @@ def _conjugate_past(sense: Sense, group: VerbGroup, grammar: DialectGrammar) -> 
         return Conjugation((), irregular.past, is_suffixed=True)
     if is_stative(sense, grammar):
         return _conjugate_imperfect("", sense, grammar)
+    if Tag.STATIVE in sense.tags and not group.is_perfect:
+        return _conjugate_imperfect(grammar.markers["past_imperfective"], sense, grammar)
     if group.is_progressive:
         return _conjugate_imperfect(grammar.markers["past_progressive"], sense, grammar)
     if not group.is_perfect:

@@ -1,6 +1,7 @@
 """Generation of conjunctions and of the infinitive marker."""
 
 from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_kriolu.generation.clause_particles import ends_in_definite_object
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_previous_verb,
@@ -54,7 +55,7 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     if governor.category is Category.NOUN and ordinal.text in ("first", "last"):
         return [word.create_unit(target.grammar.markers["relative"])]
     is_extraposed = governor.category is Category.ADJECTIVE and find_subject(governor).head.text == "it"
-    if is_extraposed and governor.first.text != "too":
+    if is_extraposed and governor.first.text != "too" and governor.head.text not in ("far", "early", "late"):
         return []
     is_instruction = governor.head.text == "times" and find_previous_verb(phrase).head.is_in("recipient_verb")
     if is_instruction or _states_purpose_of_need(phrase):
@@ -65,7 +66,8 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
         governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective") and not describes_noun
     )
     is_equated = governor.head.lemma == "be" and (
-        governor.previous.category is Category.VERB or find_subject(governor).head.is_in("equated_noun")
+        (governor.previous.category is Category.VERB and governor.sentence[0].head.text != "reason")
+        or find_subject(governor).head.is_in("equated_noun")
     )
     if is_bare or is_equated or has_own_preposition(governor) or is_infinitive_subject(governor):
         return []
@@ -87,7 +89,13 @@ def _states_purpose_of_need(marker: Phrase) -> bool:
 def _joins_serial_verbs(phrase: Phrase) -> bool:
     """Recognize "come and eat", which Kriolu says without a conjunction."""
     precedes_base_form = phrase.next.category is Category.VERB and phrase.next.head.inflection is Inflection.BASE
-    return phrase.head.text == "and" and phrase.previous.head.lemma in ("go", "come") and precedes_base_form
+    is_affirmative = phrase.next.first.category is not Category.NEGATION
+    return (
+        phrase.head.text == "and"
+        and phrase.previous.head.lemma in ("go", "come")
+        and precedes_base_form
+        and is_affirmative
+    )
 
 
 def _is_relative_that(phrase: Phrase) -> bool:
@@ -96,7 +104,9 @@ def _is_relative_that(phrase: Phrase) -> bool:
     if (
         phrase.next.category is Category.VERB
         or _follows_degree(phrase)
-        or antecedent.head.text in ("happy", "glad", "sad", "fault", "shame", "pity")
+        or (antecedent.head.text == "a lot" and antecedent.previous.head.lemma in ("be", "have"))
+        or (ends_in_definite_object(antecedent) and not antecedent.head.lemma.endswith(("news", "impression", "truth")))
+        or antecedent.head.is_in("relativizer_host")
     ):
         return True
     if antecedent.previous.head.text in ("on", "in", "from") and antecedent.previous.previous.head.is_in("news_verb"):
@@ -107,7 +117,8 @@ def _is_relative_that(phrase: Phrase) -> bool:
         return True
     is_recipient = antecedent.previous.head.is_in("informing_verb")
     has_object_gap = phrase.next.next.head.lemma in ("have", "give") and phrase.next.next.next.head.text in ("", ".")
-    takes_complement = antecedent.head.is_in("complement_noun") and not has_object_gap
+    is_literal_word = antecedent.head.lemma == "word" and antecedent.first.text in ("a", "the", "this", "that")
+    takes_complement = antecedent.head.is_in("complement_noun") and not has_object_gap and not is_literal_word
     return antecedent.category is Category.NOUN and not is_recipient and not takes_complement
 
 

@@ -97,7 +97,16 @@ def _describes_past_event(phrase: Phrase) -> bool:
         or (phrase.next.category is Category.PREPOSITION and phrase.next.next.next.is_subordinator_that)
     )
     is_lifelong = phrase.head.text == "been" and any(word.text == "always" for word in phrase.words)
-    is_event = is_lifelong or subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
+    is_ranked = phrase.next.next.category is Category.INFINITIVE or phrase.next.next.first.is_in("relative_word")
+    is_ranked = (is_ranked or phrase.next.head.text == "time") and any(
+        word.text in ("first", "last", "only") for word in phrase.next.words
+    )
+    is_dated = subject.text in ("it", "that") and any(
+        each.head.text.endswith("ago") for each in phrase.list_following_in_clause()
+    )
+    is_event = (
+        is_lifelong or is_ranked or is_dated or subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
+    )
     is_evaluation = subject.text in ("it", "that") and phrase.next.category is Category.ADJECTIVE
     return phrase.head.inflection in (Inflection.PAST, Inflection.PARTICIPLE) and (
         is_cleft or is_event or is_evaluation

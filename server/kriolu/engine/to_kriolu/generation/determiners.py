@@ -157,5 +157,7 @@ def _is_free_relative(phrase: Phrase) -> bool:
     is_inverted = phrase.head.ends_phrase
     is_asked = find_previous_verb(phrase).head.is_in("interrogative_verb", "question_taking_verb")
     is_declarative = phrase.index > 0 or not phrase.is_in_question
-    is_subject = phrase.next.is_finite and phrase.previous.category in (Category.VERB, Category.PREPOSITION)
+    is_subject = phrase.next.is_finite and (
+        phrase.previous.category in (Category.VERB, Category.PREPOSITION) or phrase.next.next.is_finite
+    )
     return (introduces_clause(phrase) or is_subject) and is_declarative and not is_inverted and not is_asked

@@ -10,7 +10,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import find_previous_verb, introduce
 from kriolu.engine.to_kriolu.syntax.complements import absorbs_preposition
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup, analyze_verb_group
-from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, WORD_CLASSES, Category, Inflection
+from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, SPECIFIER_CATEGORIES, WORD_CLASSES, Category, Inflection
 from kriolu.lexicon import Tag
 
 MAX_CLOCK_HOUR = 24
@@ -64,7 +64,7 @@ def _is_stranded(phrase: Phrase) -> bool:
 def _is_particle(phrase: Phrase) -> bool:
     """Recognize the "in" of "put the pepper in", which has no complement."""
     following = phrase.next
-    lacks_complement = following.head.text in ("", ".", ",", "?", "!", "for", "before", "because", "when")
+    lacks_complement = following.head.text in ("", ".", ",", "?", "!", "for", "before", "because", "when", "only", "at")
     return lacks_complement and not _is_stranded(phrase)
 
 
@@ -153,6 +153,14 @@ def _introduces_source(phrase: Phrase) -> bool:
     return is_gerund or (phrase.next.first.is_in("sensation_noun") and phrase.previous.head.is_in("reflex_verb"))
 
 
+def _introduces_landmark(phrase: Phrase) -> bool:
+    """Recognize the "by" of "a hotel by the airport", which names no agent and no route."""
+    if phrase.head.text != "by" or phrase.next.first.category not in SPECIFIER_CATEGORIES:
+        return False
+    is_landmark = phrase.next.head.is_in("landmark_noun")
+    return is_landmark and not _find_verb_group(phrase).is_passive and not phrase.previous.head.is_in("motion_verb")
+
+
 def _follows_have(phrase: Phrase) -> bool:
     """Recognize the "on" of "I have no cash on me"."""
     return phrase.previous.category is Category.NOUN and find_previous_verb(phrase).head.lemma in ("have", "carry")
@@ -194,6 +202,7 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
         phrase.next.head.lemma.endswith(("visa", "scholarship", "passport"))
         and phrase.previous.head.is_in("motion_verb")
     ),
+    "proximity": _introduces_landmark,
     "unit": lambda phrase: phrase.next.first.text == "the" and phrase.next.head.is_in("measure_noun", "length_noun"),
     "goal": lambda phrase: (
         find_previous_verb(phrase).head.lemma in ("take", "bring", "carry", "move", "push", "translate")

@@ -6,7 +6,11 @@ from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit, capitalize_first_word
 from kriolu.engine.segmentation import TokenKind
-from kriolu.engine.to_kriolu.generation.clause_particles import find_leading_particle, is_relative_pronoun
+from kriolu.engine.to_kriolu.generation.clause_particles import (
+    find_leading_particle,
+    is_relative_pronoun,
+    refers_to_previous_clause,
+)
 from kriolu.engine.to_kriolu.generation.conjunctions import translate_conjunction, translate_infinitive_marker
 from kriolu.engine.to_kriolu.generation.modifiers import translate_adjective_phrase, translate_adverb_phrase
 from kriolu.engine.to_kriolu.generation.noun_phrases import translate_noun_phrase
@@ -32,7 +36,8 @@ def translate_phrases(phrases: Sequence[Phrase], target: Target) -> list[OutputU
 
 def _translate_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     if is_relative_pronoun(phrase):
-        return [phrase.head.create_unit(target.grammar.markers["relative"])]
+        marker = "clausal_relative" if refers_to_previous_clause(phrase) else "relative"
+        return [phrase.head.create_unit(target.grammar.markers[marker])]
     return PHRASE_TRANSLATORS.get(phrase.category, _translate_single_word)(phrase, target)
 
 

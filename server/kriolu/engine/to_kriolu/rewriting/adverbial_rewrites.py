@@ -36,6 +36,7 @@ def _negate_lapsed_activity(words: list[Word], index: int) -> None:
         and verb.is_in("repeatable_verb")
     ):
         words.insert(words.index(verb), create_word("not", Category.NEGATION))
+        words[:] = [word for word in words if word.text != "last (occasion)"]
 
 
 @triggered_by("early", "late")
@@ -181,7 +182,7 @@ def _move_only_before_time(words: list[Word], index: int) -> None:
     if words[index].text != "only" or get_word(words, index + 1).category not in VERBAL_CATEGORIES:
         return
     end = find_clause_end(words, index)
-    for position in range(index + 2, end):
+    for position in range(index + 2, end + (get_word(words, end).text == "once")):
         word, following = words[position], get_word(words, position + 1)
         period = get_word(words, position + 2) if following.text == "the" else following
         is_time = word.text in ("on", "at", "in") and period.is_in("weekday", "month", "day_part")

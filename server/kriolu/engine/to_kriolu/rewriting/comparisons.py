@@ -136,7 +136,10 @@ def _rewrite_degree_that(words: list[Word], index: int) -> None:
         and (previous.category is Category.NEGATION or previous.text in ("be", "been"))
         and is_graded
     ):
-        words[index] = create_word("very", Category.ADVERB, [word])
+        if previous.text == "been":
+            words[index : index + 2] = [following, create_word("so", Category.ADVERB, [word])]
+        else:
+            words[index] = create_word("very", Category.ADVERB, [word])
 
 
 @triggered_by("look")
@@ -163,6 +166,15 @@ def _rewrite_past_age_question(words: list[Word], index: int) -> None:
     words[index:end] = [*quantity, *words[index + 3 : end], create_verb("had", [words[index + 2]])]
 
 
+@triggered_by("early", "late")
+def _rewrite_month_part(words: list[Word], index: int) -> None:
+    """Turn "in early March" into "in the beginning of March"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text in ("early", "late") and previous.category is Category.PREPOSITION and following.is_in("month"):
+        part = create_word("beginning" if word.text == "early" else "end", Category.NOUN, [word])
+        words[index : index + 1] = [part, create_word("of", Category.PREPOSITION)]
+
+
 COMPARISON_RULES = (
     _rewrite_proportion,
     _rewrite_degree_that,
@@ -174,4 +186,5 @@ COMPARISON_RULES = (
     _rewrite_temporal_intensifier,
     _rewrite_compared_appearance,
     _rewrite_past_age_question,
+    _rewrite_month_part,
 )

@@ -10,6 +10,7 @@ from kriolu.engine.to_kriolu.words import (
     Inflection,
     Word,
     create_word,
+    find_clause_end,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -141,6 +142,19 @@ def _mark_result_state(words: list[Word], index: int) -> None:
         word.inflection = Inflection.PARTICIPLE
 
 
+@triggered_by("with", "to")
+def _front_preposition_before_who(words: list[Word], index: int) -> None:
+    """Turn "know who you will stay with" into "know with who you will stay"."""
+    previous = get_word(words, index - 1)
+    if words[index].text != "who" or not (previous.category is Category.VERB or previous.text in ("with", "me")):
+        return
+    last_index = find_clause_end(words, index) - 1
+    if words[last_index].text in ("with", "to") and words[last_index - 1].lemma != "want":
+        preposition = words.pop(last_index)
+        set_category(preposition, Category.PREPOSITION)
+        words[index - (previous.text == preposition.text) : index] = [preposition]
+
+
 COMPLEMENT_RULES = (
     _mark_result_state,
     _expand_id,
@@ -153,4 +167,5 @@ COMPLEMENT_RULES = (
     _front_origin_preposition,
     _rewrite_negated_unit,
     _restore_relative_pronoun,
+    _front_preposition_before_who,
 )

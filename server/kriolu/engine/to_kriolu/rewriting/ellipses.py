@@ -134,7 +134,10 @@ def _remove_comparison_verb(words: list[Word], index: int) -> None:
     verb = get_word(words, end)
     is_echo = verb.lemma == "do" or (not is_equative and any(word.lemma == verb.lemma for word in words[:index]))
     is_elliptical = verb.is_in("auxiliary") and is_echo and get_word(words, end + 1).category in CLAUSE_SEPARATORS
-    if end > index + 1 and is_elliptical:
+    is_dated = verb.lemma == "do" and get_word(words, end + 1).text in ("last", "yesterday", "before")
+    if end > index + 1 and is_dated and not is_equative:
+        del words[index + 1 : end + 1]
+    elif end > index + 1 and is_elliptical:
         del words[end]
 
 

@@ -1,5 +1,7 @@
 """Rewriting of English noun phrases and measures into the order that Kriolu uses."""
 
+from collections.abc import Sequence
+
 from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_extended_phrase_end,
     find_noun_phrase_end,
@@ -34,14 +36,15 @@ from kriolu.engine.to_kriolu.words import (
 @triggered_by("all", "both")
 def _rewrite_all_of(words: list[Word], index: int) -> None:
     """Turn "all of us" into "us all"."""
-    pronoun = get_word(words, index + 2)
+    end = index + 1 + (get_word(words, index + 1).category is Category.NUMBER)
+    pronoun = get_word(words, end + 1)
     if (
         words[index].text in ("all", "both")
-        and get_word(words, index + 1).text == "of"
+        and get_word(words, end).text == "of"
         and pronoun.text in ("us", "you", "them")
     ):
         plural_pronoun = create_word("you all" if pronoun.text == "you" else pronoun.text, Category.PRONOUN, [pronoun])
-        words[index : index + 3] = [plural_pronoun, words[index]]
+        words[index : end + 2] = [plural_pronoun, *words[index:end]]
 
 
 @triggered_by("left")
@@ -60,8 +63,20 @@ def _rewrite_remainder(words: list[Word], index: int) -> None:
                 word.category is Category.NEGATION or word.is_in("negative_word") for word in words[index:end]
             )
             adverb = create_word("already" if is_exhausted else "still", Category.ADVERB, [words.pop(end)])
-            if not matches_texts(words, index + 2, adverb.text):
+            if (
+                subject.text == "there"
+                and verb.inflection is Inflection.PRESENT
+                and matches_texts(words, start, "only")
+                and _counts_time(words, start + 1)
+            ):
+                source_words = [*words[index : start + 1], adverb]
+                words[index : start + 1] = [create_word("all that is left (remainder)", Category.ADVERB, source_words)]
+            elif not matches_texts(words, index + 2, adverb.text):
                 words.insert(index + 1, adverb)
+
+
+def _counts_time(words: Sequence[Word], start: int) -> bool:
+    return words[find_noun_phrase_end(words, start) - 1].is_in("time_noun")
 
 
 @triggered_by("left")
@@ -118,7 +133,14 @@ def _rewrite_with_no(words: list[Word], index: int) -> None:
 def _rewrite_both_and(words: list[Word], index: int) -> None:
     """Give the two words of "both rice and beans" their correlative forms."""
     end = find_noun_phrase_end(words, index) if words[index].text == "both" else index
-    if end > index + 1 and get_word(words, end).text == "and" and starts_noun_phrase(words, end + 1):
+    joins_adjectives = (
+        end == index + 1
+        and get_word(words, end).category is Category.ADJECTIVE
+        and get_word(words, end + 1).text == "and"
+    )
+    if joins_adjectives and get_word(words, index - 1).text in ("is", "was", "am"):
+        del words[index]
+    elif end > index + 1 and get_word(words, end).text == "and" and starts_noun_phrase(words, end + 1):
         words[index] = create_word("both (correlative)", Category.CONJUNCTION, [words[index]])
         words[end] = create_word("and (correlative)", Category.CONJUNCTION, [words[end]])
 
@@ -178,31 +200,6 @@ def _move_measure(words: list[Word], index: int) -> None:
     is_measure = all(word.category in (Category.NUMBER, Category.NOUN) for word in measure)
     if measure and is_measure and head.category is Category.NOUN and not head.is_plural:
         words[index + 1 : end] = [head, create_word("of", Category.PREPOSITION), *measure]
-
-
-@triggered_by("such a")
-def _rewrite_such(words: list[Word], index: int) -> None:
-    """Turn "such a nice day" into "a very nice day", and "such a thing" into "a thing so"."""
-    end = find_noun_phrase_end(words, index) if words[index].text == "such a" else index
-    if end > index + 1 and get_word(words, end).text not in ("that", "as"):
-        is_compared = any(word.text == "never" for word in words[:index])
-        if words[index + 1].category is Category.ADJECTIVE and not is_compared:
-            words.insert(index + 1, create_word("very", Category.ADVERB))
-        elif not words[end - 1].is_person:
-            words.insert(end, create_word("so", Category.ADVERB))
-
-
-@triggered_by("over")
-def _rewrite_excess(words: list[Word], index: int) -> None:
-    """Turn "for over an hour" into "for more than one hour"."""
-    previous, word, following = get_neighbors(words, index)
-    takes_duration = previous.lemma in ("for", "take", "be", "last", "spend", "wait")
-    precedes_duration = following.text in ("a", "an") and get_word(words, index + 2).is_in("time_noun")
-    if word.text == "over" and takes_duration and precedes_duration:
-        words[index : index + 2] = [
-            create_word("more than", Category.PREPOSITION, [word]),
-            create_word("one", Category.NUMBER, [following]),
-        ]
 
 
 @triggered_by("this", "that")
@@ -282,8 +279,6 @@ NOMINAL_RULES = (
     rewrite_evening_hour,
     _rewrite_dozen,
     _move_measure,
-    _rewrite_such,
-    _rewrite_excess,
     _separate_demonstrative,
     _rewrite_generic_one,
     _rewrite_day_part,

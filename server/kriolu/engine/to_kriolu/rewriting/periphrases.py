@@ -4,6 +4,7 @@ from itertools import takewhile
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.numerals import is_whole_number
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -37,9 +38,11 @@ def _rewrite_going_to(words: list[Word], index: int) -> None:
         del words[going_index : going_index + 2]
 
 
-@triggered_by("used")
+@triggered_by("used", "use")
 def _rewrite_used_to(words: list[Word], index: int) -> None:
     """Turn "used to go" into "would go" and "used to be" into "was"."""
+    if matches_texts(words, index, "did", "not", "use", "to"):
+        words[index : index + 3] = [words[index + 1], create_verb("used", [words[index], words[index + 2]])]
     if words[index].text != "used" or get_word(words, index + 1).category is not Category.INFINITIVE:
         return
     previous, verb = get_word(words, skip_adverbs(words, index - 1, -1)), get_word(words, index + 2)
@@ -191,12 +194,14 @@ def _move_floating_quantifier(words: list[Word], index: int) -> None:
         and following.text != "of"
         and not following.is_in("subject_pronoun")
     )
-    follows_negated_modal = (
-        previous.category is Category.NEGATION and get_word(words, index - 2).category is Category.MODAL
+    follows_negated_auxiliary = previous.category is Category.NEGATION and (
+        get_word(words, index - 2).is_in("modal") or get_word(words, index - 2).lemma == "do"
     )
-    start = index - 1 - follows_negated_modal
+    start = index - 1 - follows_negated_auxiliary
     auxiliary = get_word(words, start)
-    if has_predicate and (auxiliary.lemma in ("be", "have") or auxiliary.category is Category.MODAL):
+    if has_predicate and (
+        auxiliary.lemma in ("be", "have") or auxiliary.category is Category.MODAL or follows_negated_auxiliary
+    ):
         words.insert(start, words.pop(index))
 
 
@@ -209,6 +214,9 @@ def _remove_stranded_to(words: list[Word], index: int) -> None:
         del words[index]
         return
     takes_infinitive = previous.is_in("bare_infinitive_verb") and not previous.is_in("motion_verb")
+    takes_infinitive = takes_infinitive or (
+        previous.is_in("object_pronoun") and get_word(words, index - 2).lemma in ("ask", "tell", "want")
+    )
     if word.text == "to" and takes_infinitive and following.category in CLAUSE_SEPARATORS:
         del words[index]
 

@@ -1,18 +1,23 @@
 """Rewriting of English predicates that Kriolu builds differently, once questions are in declarative order."""
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
-from kriolu.engine.to_kriolu.analysis.tagging import create_verb
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
     WORD_CLASSES,
     Category,
     Inflection,
     Word,
     create_word,
+    ends_with_question_mark,
+    find_earlier_verb,
     get_neighbors,
     get_word,
     has_finite_verb,
     matches_texts,
+    replace_verb,
     skip_adverbs,
     starts_clause,
 )
@@ -104,12 +109,14 @@ def _mark_past_intention(words: list[Word], index: int) -> None:
 
 @triggered_by("would")
 def _mark_refusal(words: list[Word], index: int) -> None:
-    """Turn "the car would not start" into "the car does not want to start"."""
+    """Turn "the car would not start" into "the car did not want to start"."""
     verb = get_word(words, index + 2)
-    if not matches_texts(words, index, "would", "not") or not verb.is_in("malfunction_verb"):
+    if not matches_texts(words, index, "would", "not") or not verb.is_in("refused_verb"):
         return
-    is_thing = get_word(words, index - 1).category is Category.NOUN
-    if is_thing and not any(word.text in ("if", "without", "so that") for word in words):
+    subject = get_word(words, index - 1)
+    is_third_person = subject.category in NOMINAL_CATEGORIES or subject.text in ("he", "she", "they", "it")
+    is_reported = find_earlier_verb(words, index).is_in("complement_verb")
+    if is_third_person and not is_reported and not any(word.text in ("if", "without", "so that") for word in words):
         words[index] = create_word("would (refusal)", Category.MODAL, [words[index]])
 
 
@@ -147,6 +154,100 @@ def _rewrite_homeland_origin(words: list[Word], index: int) -> None:
         words[index + 1 : index + 3] = [create_word("homeland", Category.NOUN, words[index + 1 : index + 3])]
 
 
+@triggered_by("you all")
+def _remove_prohibition_subject(words: list[Word], index: int) -> None:
+    """Turn the command "you all do not go", whose order was a question's, into "do not go"."""
+    is_prohibition = matches_texts(words, index, "you all", "do", "not") and words[index + 1].is_inverted
+    if is_prohibition and not ends_with_question_mark(words):
+        words[index + 1].is_inverted = False
+        del words[index]
+
+
+@triggered_by("have")
+def _rewrite_ordered_service(words: list[Word], index: int) -> None:
+    """Turn "had the wall painted" into "ordered to paint the wall"."""
+    if words[index].lemma != "have" or get_word(words, index + 1).text not in ("the", "my", "our", "his", "your", "it"):
+        return
+    end = find_noun_phrase_end(words, index + 1)
+    participle = get_word(words, end)
+    is_question = words[index].is_inverted or starts_clause(words, index)
+    if participle.text in WORD_CLASSES["service_participle"] and not is_question:
+        verb = create_verb(participle.text, [words.pop(end)])
+        verb.text, verb.inflection = verb.lemma, Inflection.BARE
+        replace_verb(words, index, "have (causative)", words[index].inflection)
+        words.insert(index + 1, verb)
+
+
+@triggered_by("only")
+def _remove_fronted_only_inversion(words: list[Word], index: int) -> None:
+    """Turn "only later did I learn" into "only later I did learn"."""
+    is_inverted = get_word(words, index + 2).text in ("did", "do", "will") and get_word(words, index + 3).is_in(
+        "subject_pronoun"
+    )
+    if index == 0 and words[0].text == "only" and is_inverted:
+        words.insert(2, words.pop(3))
+
+
+@triggered_by("like", "love")
+def _rewrite_reported_liking(words: list[Word], index: int) -> None:
+    """Turn "I knew you would like it" into "I knew you will like it", which is no request."""
+    is_liking = words[index].text == "would" and get_word(words, index + 1).text in ("like", "love")
+    is_reported = find_earlier_verb(words, index).lemma in ("know", "think", "hope")
+    if is_liking and is_reported and get_word(words, index + 2).text != "to":
+        words[index] = create_word("will", Category.MODAL, [words[index]])
+
+
+@triggered_by("prefer")
+def _rewrite_preference(words: list[Word], index: int) -> None:
+    """Turn "prefer tea to coffee" into "prefer tea than coffee"."""
+    end = find_noun_phrase_end(words, index + 1) if words[index].lemma == "prefer" else index
+    if end > index + 1 and get_word(words, end).text == "to" and words[end].category is Category.PREPOSITION:
+        words[end] = create_word("than", Category.PREPOSITION, [words[end]])
+
+
+@triggered_by("know", "fault", "a lot")
+def _restore_that(words: list[Word], index: int) -> None:
+    """Supply the "that" of "let you know we arrived", "my fault you fell" and "there is a lot I want"."""
+    word, subject = words[index], get_word(words, index + 1)
+    takes_clause = (
+        word.text == "fault"
+        or (word.text == "know" and get_word(words, index - 2).lemma == "let")
+        or (word.text == "a lot" and get_word(words, index - 1).lemma in ("be", "have"))
+    )
+    if takes_clause and subject.is_in("subject_pronoun") and get_word(words, skip_adverbs(words, index + 2)).is_finite:
+        words.insert(index + 1, create_word("that", Category.SUBORDINATOR))
+
+
+@triggered_by("done", "finished")
+def _rewrite_personal_completion(words: list[Word], index: int) -> None:
+    """Turn "you are done eating" into "you have finished eating"."""
+    subject, copula = get_word(words, index - 1), words[index]
+    participle_index = skip_adverbs(words, index + 1)
+    participle, following = get_word(words, participle_index), get_word(words, participle_index + 1)
+    is_completion = copula.lemma == "be" and participle.text in ("done", "finished") and subject.is_in("human_pronoun")
+    is_activity = following.has_gerund_suffix and Category.VERB in following.readings
+    if is_completion and copula.inflection is Inflection.PRESENT and (is_activity or following.text == "yet"):
+        replace_verb(words, index, "have", Inflection.PRESENT)
+        replace_verb(words, participle_index, "finish", Inflection.PARTICIPLE)
+        if is_activity:
+            set_category(following, Category.VERB)
+
+
+@triggered_by("need")
+def _rewrite_passive_gerund(words: list[Word], index: int) -> None:
+    """Turn "the brakes need changing" into "the brakes need to be changed"."""
+    subject, verb, gerund = get_neighbors(words, index)
+    is_final = get_word(words, index + 2).category in CLAUSE_SEPARATORS
+    if (
+        verb.lemma == "need"
+        and subject.category is Category.NOUN
+        and gerund.inflection is Inflection.GERUND
+        and is_final
+    ):
+        gerund.inflection = Inflection.PARTICIPLE
+        words[index + 1 : index + 1] = [create_word("to", Category.INFINITIVE), create_verb("be")]
+
+
 PREDICATE_RULES = (
     _rewrite_past_ability,
     _rewrite_name_question,
@@ -161,4 +262,12 @@ PREDICATE_RULES = (
     _move_infinitive_never,
     _separate_now_from_complement,
     _rewrite_homeland_origin,
+    _remove_prohibition_subject,
+    _rewrite_ordered_service,
+    _remove_fronted_only_inversion,
+    _rewrite_reported_liking,
+    _rewrite_preference,
+    _restore_that,
+    _rewrite_personal_completion,
+    _rewrite_passive_gerund,
 )

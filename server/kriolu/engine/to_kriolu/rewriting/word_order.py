@@ -51,7 +51,7 @@ def _find_question_phrase_end(words: Sequence[Word], start: int) -> int:
         return start
     if word.category is Category.DETERMINER and following.text != "else":
         return find_extended_phrase_end(words, index)
-    is_modified = following.text == "else" or (
+    is_modified = following.text in ("else", "ago") or (
         word.text == "how" and following.category in (Category.ADJECTIVE, Category.ADVERB)
     )
     return index + 1 + is_modified
@@ -76,13 +76,10 @@ def _move_auxiliary(words: list[Word], start: int, auxiliary_index: int) -> None
 def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int:
     end = find_extended_phrase_end(words, start)
     first = get_word(words, start)
-    if (
-        end > start
-        and get_word(words, end).text in ("here", "there")
-        and get_word(words, end + 1).category is Category.VERB
-    ):
+    if first.text in ("it", "they", "we") and get_word(words, end).text == "all" and auxiliary.lemma != "be":
         return end + 1
-    if end > start and get_word(words, end).text == "o'clock":
+    is_located = get_word(words, end).text in ("here", "there") and get_word(words, end + 1).category is Category.VERB
+    if end > start and (is_located or get_word(words, end).text == "o'clock"):
         return end + 1
     if auxiliary.lemma == "be" and get_word(words, end).category is Category.PREPOSITION:
         complement_end = find_extended_phrase_end(words, end + 1)
@@ -130,7 +127,9 @@ def _is_inversion(words: Sequence[Word], start: int, auxiliary_index: int, subje
         if is_question and is_complex and predicate.inflection is Inflection.PAST:
             predicate.inflection = Inflection.PARTICIPLE
         return predicate.inflection is Inflection.PARTICIPLE or predicate.text == "got"
-    is_command = auxiliary.text == "do" and not is_question and subject.text not in ("you", "we", "they", "i")
+    is_command = (
+        auxiliary.text == "do" and not is_question and subject.text not in ("you", "you all", "we", "they", "i")
+    )
     is_elliptical = subject.is_in("subject_pronoun") and not has_question_word
     return not is_command and (predicate.category is Category.VERB or is_elliptical)
 
@@ -140,6 +139,13 @@ def _is_copula_inversion(words: Sequence[Word], start: int, subject_span: range)
     subject, predicate = words[subject_span.start], get_word(words, skip_adverbs(words, subject_span.stop))
     has_predicate = predicate.category in (Category.VERB, Category.ADJECTIVE) and not predicate.is_finite
     has_predicate = has_predicate and not (words[start].text == "who" and predicate.text == "next")
+    asks_identity = words[start].text == "who" and subject.text in ("that", "this", "those", "the")
+    if (
+        asks_identity
+        and predicate.inflection is Inflection.GERUND
+        and words[find_clause_end(words, start) - 1] is not predicate
+    ):
+        has_predicate = words[find_clause_end(words, start) - 1].text in ("to", "with", "for", "at", "about")
     is_final = get_word(words, subject_span.stop + 1).category in CLAUSE_SEPARATORS
     predicate = get_word(words, subject_span.stop) if is_final else predicate
     is_stranded = (predicate.category is Category.PREPOSITION or predicate.text in ("in", "on")) and is_final
@@ -152,6 +158,12 @@ def _is_copula_inversion(words: Sequence[Word], start: int, subject_span: range)
 def _front_stranded_preposition(words: list[Word], start: int) -> None:
     """Turn "where you are from" into "from where you are"."""
     last_index = find_clause_end(words, start) - 1
+    medial_indexes = (
+        index
+        for index in range(start + 2, last_index)
+        if words[index].text in ("to", "with") and words[index + 1].text in ("about", "at", "on", "in", "for")
+    )
+    last_index = next(medial_indexes, last_index)
     if words[last_index].is_in("time_noun") and get_word(words, last_index - 1).text in ("last", "this"):
         last_index -= 2 * (get_word(words, last_index - 2).text in ("to", "with"))
     elif words[last_index].category is Category.ADVERB and get_word(words, last_index - 1).text in ("to", "with"):

@@ -34,7 +34,14 @@ def infer_addressee(words: Sequence[Word], selected: Addressee) -> Addressee:
     first = get_word(words, 0)
     is_prohibition = matches_texts(words, 0, "do", "not") and get_word(words, 2).category is Category.VERB
     starts_with_command = is_prohibition or (first.is_in("command_verb") and first.inflection is Inflection.BASE)
-    return Addressee.PLURAL if pronoun == "you all" and not starts_with_command else selected
+    is_plural = pronoun == "you all" or (pronoun == "you" and _has_reciprocal_subject(words))
+    return Addressee.PLURAL if is_plural and not starts_with_command else selected
+
+
+def _has_reciprocal_subject(words: Sequence[Word]) -> bool:
+    """Recognize "you know each other", where no other word can be the plural subject."""
+    has_other_subject = any(word.is_plural or word.text in ("we", "they", "and") for word in words)
+    return not has_other_subject and any(word.text in ("each other", "one another", "yourselves") for word in words)
 
 
 def _is_vocative(words: Sequence[Word], index: int) -> bool:

@@ -112,7 +112,7 @@ def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bo
         if first.inflection is not Inflection.PAST:
             return Tense.PAST if is_perfect and is_past_state(phrase) else Tense.PRESENT
         return Tense.CONDITIONAL if is_past_habit(phrase) else Tense.PAST
-    if first.text == "was going to":
+    if first.text in ("was going to", "would (refusal)"):
         return Tense.PAST
     if first.text in MODAL_TENSES:
         if find_clause_opener(phrase).head.text == "so that":
@@ -155,6 +155,8 @@ def _is_negative(phrase: Phrase) -> bool:
         and subject.next is phrase
         and subject.previous.previous.previous.head.text == "neither"
     )
+    if phrase.index == 3 and phrase.previous.is_finite:
+        subject = phrase.sentence[0]  # A relative clause follows the subject in "nothing I do works".
     has_negative_subject = (_is_negative_phrase(subject) and not is_earlier_object) or is_correlated
     return (
         has_negative_complement

@@ -1,6 +1,7 @@
 """Readings of a modal or a tense that English leaves open and Kriolu tells apart."""
 
 from dataclasses import replace
+from itertools import takewhile
 
 from kriolu.engine.to_kriolu.syntax.clauses import find_clause_opener, find_previous_verb
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
@@ -56,15 +57,20 @@ def _is_skill(phrase: Phrase) -> bool:
 
 def is_past_habit(phrase: Phrase) -> bool:
     """Recognize "she swam every day" and "when we were little, we played outside"."""
-    if phrase.first.lemma in ("be", "have") or phrase.head.lemma.partition(" ")[0] not in WORD_CLASSES["habit_verb"]:
+    if any(word.lemma in ("be", "have") for word in phrase.words) or phrase.head.is_in("stative_verb", "mental_verb"):
         return False
-    if any(word.text in ("usually", "often", "sometimes", "always") for word in phrase.words):
+    if phrase.head.lemma == "expect" or any(
+        word.text in ("usually", "often", "sometimes", "always") for word in phrase.words
+    ):
         return True
+    if phrase.head.lemma.partition(" ")[0] not in WORD_CLASSES["habit_verb"]:
+        return False
     opener = find_clause_opener(phrase)
     follows_present_verb = (
         opener.is_subordinator_that and find_previous_verb(phrase).head.inflection is Inflection.PRESENT
     )
-    if not follows_present_verb and any(map(_is_recurring_time, phrase.list_following_in_clause())):
+    complements = takewhile(lambda each: each.category is not Category.INFINITIVE, phrase.list_following_in_clause())
+    if not follows_present_verb and any(map(_is_recurring_time, complements)):
         return True
     if opener.head.text == "while" or (phrase.head.lemma in ("work", "live") and opener.head.text == "when"):
         return True
@@ -87,8 +93,16 @@ def is_past_state(perfect: Phrase) -> bool:
     is_experience = not adverbs.isdisjoint({"ever", "never"})
     if perfect.head.lemma == "be":
         is_lifelong = "always" in adverbs and perfect.next.category is Category.NOUN
-        return is_experience or is_lifelong or "already" in adverbs or find_clause_opener(perfect).head.text == "where"
-    is_negated = "not" in adverbs and find_clause_opener(perfect).head.text != "how long"
+        is_event = perfect.previous.head.text == "there" and perfect.next.head.is_in("event_noun")
+        return (
+            is_event
+            or is_experience
+            or is_lifelong
+            or "already" in adverbs
+            or find_clause_opener(perfect).head.text == "where"
+        )
+    is_lasting = any(each.head.text in ("for", "since", "in") for each in perfect.list_following_in_clause())
+    is_negated = "not" in adverbs and not is_lasting
     return perfect.head.lemma == "have" and (is_experience or is_negated)
 
 

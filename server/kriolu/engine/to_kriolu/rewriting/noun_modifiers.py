@@ -1,0 +1,133 @@
+"""Rewriting of the English phrases that modify a noun or stand for one."""
+
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb
+from kriolu.engine.to_kriolu.rules import triggered_by
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    Category,
+    Word,
+    create_word,
+    find_earlier_verb,
+    get_neighbors,
+    get_word,
+    has_finite_verb,
+    matches_texts,
+    starts_clause,
+)
+
+
+@triggered_by("back")
+def _rewrite_return_trip(words: list[Word], index: int) -> None:
+    """Turn "the trip back" into "the trip of return"."""
+    noun, word, _ = get_neighbors(words, index)
+    is_trip = noun.category is Category.NOUN and (
+        noun.lemma in ("trip", "flight", "ticket", "journey", "ride")
+        or (noun.is_in("vehicle") and not has_finite_verb(words[:index]))
+    )
+    if is_trip and word.text == "back" and not find_earlier_verb(words, index).is_in("dative_verb"):
+        words[index : index + 1] = [
+            create_word("of", Category.PREPOSITION),
+            create_word("return", Category.NOUN, [word]),
+        ]
+
+
+@triggered_by("idea", "clue")
+def _end_question_taking_noun(words: list[Word], index: int) -> None:
+    """End the phrase after "idea" in "any idea what time it is"."""
+    if words[index].text in ("idea", "clue") and get_word(words, index + 1).is_in("question_word"):
+        words[index].ends_phrase = True
+
+
+@triggered_by(classes=["childhood_word"])
+def _expand_childhood_phrase(words: list[Word], index: int) -> None:
+    """Turn "I played here as a child" into "I played here when I was a child"."""
+    if not matches_texts(words, index, "as", "a") or get_word(words, index + 2).text not in (
+        "child",
+        "kid",
+        "boy",
+        "girl",
+    ):
+        return
+    if get_word(words, index + 3).category in CLAUSE_SEPARATORS and get_word(words, index - 2).text != "as":
+        subject = next((word.text for word in words if word.text in ("i", "you", "he", "she")), "he")
+        opening = [create_word("when", Category.SUBORDINATOR, [words[index]]), create_word(subject, Category.PRONOUN)]
+        words[index : index + 1] = [*opening, create_verb("was")]
+
+
+@triggered_by("every")
+def _rewrite_every_one(words: list[Word], index: int) -> None:
+    """Turn "every one of them" into "each of them"."""
+    if matches_texts(words, index, "every", "one", "of"):
+        words[index : index + 2] = [create_word("each", Category.DETERMINER, words[index : index + 2])]
+
+
+@triggered_by("much", "many")
+def _rewrite_equal_quantity(words: list[Word], index: int) -> None:
+    """Turn "as much time as" into "so much time like"."""
+    quantifier = get_word(words, index + 1)
+    if words[index].text != "as" or quantifier.text not in ("much", "many"):
+        return
+    end = find_noun_phrase_end(words, index + 1)
+    if end > index + 2 and get_word(words, end).text == "as":
+        words[end] = create_word("like", Category.PREPOSITION, [words[end]])
+        words[index : index + 2] = [create_word("so many", Category.DETERMINER, words[index : index + 2])]
+
+
+@triggered_by("buy", "cook")
+def _move_nominal_beneficiary(words: list[Word], index: int) -> None:
+    """Turn "buy the kids a ball" into "buy a ball for the kids", since Kriolu would read "buy the kids"."""
+    if words[index].lemma not in ("buy", "cook") or words[index].category is not Category.VERB:
+        return
+    beneficiary_end = find_noun_phrase_end(words, index + 1)
+    beneficiary = words[beneficiary_end - 1]
+    is_person = beneficiary.is_in("person_noun") or beneficiary.category is Category.NAME
+    if is_person and get_word(words, beneficiary_end).text in ("a", "an", "some", "something"):
+        end = find_extended_phrase_end(words, beneficiary_end)
+        preposition = create_word("for", Category.PREPOSITION)
+        words[index + 1 : end] = [*words[beneficiary_end:end], preposition, *words[index + 1 : beneficiary_end]]
+
+
+@triggered_by("such a")
+def _rewrite_such(words: list[Word], index: int) -> None:
+    """Turn "such a nice day" into "a very nice day", and "such a thing" into "a thing so"."""
+    end = find_noun_phrase_end(words, index) if words[index].text == "such a" else index
+    if end > index + 1 and get_word(words, end).text not in ("that", "as"):
+        is_compared = any(word.text == "never" for word in words[:index])
+        if words[index + 1].category is Category.ADJECTIVE and not is_compared:
+            words.insert(index + 1, create_word("very", Category.ADVERB))
+        elif not words[end - 1].is_person:
+            words.insert(end, create_word("so", Category.ADVERB))
+
+
+@triggered_by("over")
+def _rewrite_excess(words: list[Word], index: int) -> None:
+    """Turn "for over an hour" into "for more than one hour"."""
+    previous, word, following = get_neighbors(words, index)
+    takes_duration = previous.lemma in ("for", "take", "be", "last", "spend", "wait")
+    precedes_duration = following.text in ("a", "an") and get_word(words, index + 2).is_in("time_noun")
+    if word.text == "over" and takes_duration and precedes_duration:
+        words[index : index + 2] = [
+            create_word("more than", Category.PREPOSITION, [word]),
+            create_word("one", Category.NUMBER, [following]),
+        ]
+
+
+@triggered_by("many")
+def _rewrite_negated_quantifier(words: list[Word], index: int) -> None:
+    """Turn the subject "not many people" into "few people"."""
+    if matches_texts(words, index, "not", "many") and starts_clause(words, index) and has_finite_verb(words[index:]):
+        words[index : index + 2] = [create_word("few", Category.DETERMINER, words[index : index + 2])]
+
+
+NOUN_MODIFIER_RULES = (
+    _rewrite_return_trip,
+    _end_question_taking_noun,
+    _expand_childhood_phrase,
+    _rewrite_every_one,
+    _rewrite_equal_quantity,
+    _move_nominal_beneficiary,
+    _rewrite_such,
+    _rewrite_excess,
+    _rewrite_negated_quantifier,
+)
