@@ -10,11 +10,13 @@ from kriolu.engine.to_english.nouns.antecedents import (
     IMPERSONAL_ADJECTIVES,
     find_clause_subject,
     get_subject_pronoun,
+    has_thing_in_idiom,
     has_third_person_possessive,
     is_described_thing,
     is_female,
     is_person,
     list_antecedents,
+    may_be_antecedent,
 )
 from kriolu.engine.to_english.nouns.discourse_cues import is_person_by_context, is_thing_by_context
 from kriolu.engine.to_english.nouns.noun_features import list_pronoun_features
@@ -63,7 +65,30 @@ def _find_required_animacy(pronoun: Chunk, antecedents: Sequence[Chunk]) -> str 
         return "thing"
     if is_person_by_context(pronoun, antecedents) or requires_person(pronoun, antecedents):
         return "person"
-    return "thing" if requires_thing(pronoun, antecedents) else None
+    if requires_thing(pronoun, antecedents) or _continues_demonstrative(pronoun):
+        return "thing"
+    return "person" if _has_only_human_antecedents(pronoun, antecedents) else None
+
+
+def _continues_demonstrative(pronoun: Chunk) -> bool:
+    """N gosta di es múzika, el ta lenbra-m nha téra -> I like this song, it reminds me of my country"""
+    if not pronoun.is_subject or pronoun.previous.head.english not in (",", "because") or is_personal(pronoun.after):
+        return False
+    noun = pronoun.previous.previous
+    is_pointed_at = noun.is_a(Category.NOUN) and noun.words[0].english in ("this", "that")
+    has_person = any(map(is_person, list_antecedents(pronoun)))
+    return is_pointed_at and may_be_antecedent(noun) and not is_person(noun) and not has_person
+
+
+def _has_only_human_antecedents(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """N odja bu mai, el sta bon -> I saw your mother, she is fine"""
+    nouns = [other for other in pronoun.iterate_backward() if other.is_a(Category.NOUN, Category.PRONOUN)]
+    verb = pronoun.after
+    has_thing_predicate = _is_thing_event(verb) or verb.head.english in INANIMATE_SUBJECT_VERBS
+    has_thing_predicate |= verb.after.head.english in IMPERSONAL_ADJECTIVES or verb.after.is_a(Category.NOUN)
+    has_thing_predicate |= is_in_class(verb.after.head, "thing_state") or has_thing_in_idiom(pronoun)
+    are_human = bool(nouns) and bool(antecedents) and all(map(is_person, (*nouns, *antecedents)))
+    return pronoun.is_subject and are_human and not has_thing_predicate
 
 
 def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
@@ -74,6 +99,8 @@ def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
         antecedents = [other for other in antecedents if other is not find_clause_subject(pronoun)]
         antecedents.sort(key=lambda other: not (other.is_a(Category.OBJECT) or _is_new_person(other)))
+    elif pronoun.is_subject and pronoun.previous.head.english == ",":
+        antecedents.sort(key=lambda other: not (_is_new_person(other) and other.before.head.english == "have"))
     return antecedents
 
 

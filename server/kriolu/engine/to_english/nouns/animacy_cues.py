@@ -50,7 +50,8 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if not pronoun.is_subject:
         if is_in_class(pronoun.before.head, "thing_patient_verb") and not pronoun.after.is_nominal:
             return True
-        if pronoun.before.head.lemma.endswith("buska") and _is_owned_thing(find_subject(pronoun)):
+        is_pointed_at = bool(antecedents) and all(other.is_a(Category.PRONOUN) for other in antecedents)
+        if pronoun.before.head.lemma.endswith("buska") and (is_pointed_at or _is_owned_thing(find_subject(pronoun))):
             return True
         takes_person = is_in_class(pronoun.before.head, "person_object_verb", "interaction_verb")
         takes_person &= not (pronoun.before.head.english in ("know", "visit") and _are_places(antecedents))

@@ -101,11 +101,16 @@ def find_subject(chunk: Chunk) -> Chunk | None:
 
 
 def find_clause_subject(chunk: Chunk) -> Chunk | None:
-    """Return the nearest earlier subject, or None when a comma and a command separate it from `chunk`."""
+    """Return the nearest earlier subject, or None when a comma and a command separate it from `chunk`.
+
+    The pronoun before an infinitive is its subject: "wants me to help her".
+    """
+    follows_verb = False
     for other in chunk.iterate_backward():
-        is_controller = other.before.head.english in ("tell", "ask") and other.is_a(*PERSONAL_PRONOUNS)
-        if other.is_subject or (is_controller and other.next is not chunk):
+        is_controller = follows_verb and other.is_a(*PERSONAL_PRONOUNS) and other.before.head.english != "let"
+        if other.is_subject or is_controller:
             return other
+        follows_verb |= other.is_a(*VERBS)
         if other.is_a(Category.VERB) and other.previous.head.english == ",":
             break
     return None

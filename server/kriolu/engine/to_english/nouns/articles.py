@@ -70,8 +70,10 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
     """Return "the", "a", "" or an implied possessive. The classifier overrides the choosers."""
     if chunk.is_a(Category.NAME):
         return "the" if _is_name_with_article(chunk) else ""
-    if form := find_noun_form(chunk):
-        return "" if form is NounForm.INDEFINITE and chunk.is_plural else FORM_ARTICLES[form]
+    form = find_noun_form(chunk)
+    may_be_known = chunk.is_plural or chunk.next.head.english == "again"
+    if form and not (form is NounForm.INDEFINITE and may_be_known):
+        return FORM_ARTICLES[form]
     if possessive := choose_implied_possessive(chunk):
         return possessive
     if takes_no_article(chunk):
@@ -106,8 +108,17 @@ def _is_name_with_article(chunk: Chunk) -> bool:
 
 def _is_rule_reliable(chunk: Chunk, rule_label: str) -> bool:
     if rule_label == "a":
-        return get_governor(chunk).head.english in ("buy", "look for")
+        is_described = chunk.before.is_a(Category.COPULA) and chunk.words[-1].english in QUALITY_ADJECTIVES
+        return is_described or get_governor(chunk).head.english in ("buy", "look for", "and")
+    if rule_label == "the" and _is_acknowledged(chunk):
+        return True
     return rule_label == "the" and chunk.is_subject and not chunk.is_plural and chunk.next.head.english == "of"
+
+
+def _is_acknowledged(chunk: Chunk) -> bool:
+    """gradise-bu pa keju -> thank you for the cheese; diskulpa pa barudju -> sorry for the noise"""
+    link = chunk.before
+    return link.head.english == "for" and get_governor(link).head.english.startswith(("thank", "sorry", "apologize"))
 
 
 def _may_be_bare(chunk: Chunk, rule_label: str) -> bool:
@@ -123,6 +134,8 @@ def _may_be_bare(chunk: Chunk, rule_label: str) -> bool:
     if noun in FIXED_USE_NOUNS:
         return governor.head.english in FIXED_USE_NOUNS[noun] and len(chunk.words) == 1
     is_uncountable = get_plural_advantage(noun) < MAX_UNCOUNTABLE_ADVANTAGE and not chunk.head.has(Feature.PERSON)
+    if is_in_class(chunk.head, "counted_food"):
+        return False
     return is_in_class(chunk.head, "optionally_counted", "food", "drink") or (is_uncountable and rule_label == "none")
 
 
@@ -140,11 +153,10 @@ def _choose_by_modifiers(chunk: Chunk) -> str | None:
         return "" if chunk.is_plural else "a"
     if following.is_a(Category.ADJECTIVE) and is_in_class(following.head, "state"):
         return "the"
-    is_thanked_for = previous.head.english == "for" and previous.before.head.english.startswith("thank")
     is_fetched_person = (
         previous.head.lemma.endswith("buska") and previous.head.english != "look for" and head.has(Feature.PERSON)
     )
-    if is_thanked_for or is_fetched_person:
+    if is_fetched_person or _is_acknowledged(chunk):
         return "the"
     if previous.is_a(Category.CONJUNCTION) and previous.before.is_a(Category.NOUN) and not chunk.is_subject:
         if chunk.is_plural or head.has(Feature.MASS):

@@ -23,6 +23,7 @@ class Condition(StrEnum):
     ALWAYS = auto()
     NEGATED = auto()
     GENERIC = auto()  # The governor is an imperfective verb or an infinitive.
+    COMPLEMENT = auto()  # Always, and the noun may have a "di" complement, which the other conditions exclude.
     OWNED = auto()  # The noun has a possessive. The other conditions require a bare noun.
 
 
@@ -52,10 +53,10 @@ COLLOCATIONS = _read_collocations()
 
 
 def find_noun_form(chunk: Chunk) -> NounForm | None:
-    """Return the form of the first matching row, or None when `chunk` has a determiner, adjective or complement."""
+    """Return the form of the first matching row, or None when `chunk` has a determiner or another modifier."""
     is_owned = len(chunk.words) == 2 and chunk.words[0].is_a(Category.POSSESSIVE)
     is_simple = (len(chunk.words) == 1 or is_owned) and not (chunk.possessor or chunk.is_subject)
-    if not is_simple or (chunk.has_complement and not is_owned):
+    if not is_simple or chunk.next.head.lemma == "ki":
         return None
     governor = get_governor(chunk)
     if governor.is_a(Category.PREPOSITION) and (governor.is_hidden or not governor.head.english):
@@ -69,9 +70,10 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
         governor = governor.previous
         verb = governor.head.english.rpartition(" ")[0]
     if verb == "send" and chunk.before.is_a(Category.OBJECT):
-        return None
+        verb = "send to"
     for nouns, condition, form in COLLOCATIONS.get(verb, ()):
         is_listed = chunk.head.english in nouns and is_owned == (condition is Condition.OWNED)
+        is_listed &= is_owned or condition is Condition.COMPLEMENT or not chunk.has_complement
         if is_listed and _meets_condition(governor, condition):
             return form
     return None
@@ -85,6 +87,6 @@ def _meets_condition(governor: Chunk, condition: Condition) -> bool:
         return (
             is_taught
             or governor.has(Feature.IMPERFECTIVE)
-            or governor.previous.is_a(Category.VERB, Category.PREPOSITION)
+            or governor.previous.is_a(Category.VERB, Category.PREPOSITION, Category.ADJECTIVE, Category.FIXED)
         )
     return True

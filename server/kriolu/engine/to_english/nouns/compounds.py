@@ -16,10 +16,11 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
 RELATIONAL_NOUN_SHARE = 0.2
 MIN_COMPOUND_ASSOCIATION = 2.0
+MIN_DESCRIBED_COMPOUND_ASSOCIATION = 3.0
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
 NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
-SPATIAL_PARTS = frozenset({"back", "front", "bottom", "middle"})
+UNCOMPOUNDED_HEADS = frozenset({"back", "front", "bottom", "middle", "one"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {independent: subject for subject, independent in POSSESSIVE_PRONOUNS.items()}
 
@@ -36,23 +37,44 @@ def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chun
         elif result and _is_juxtaposed_modifier(chunk, result[-1]):
             chunk.modifiers.append(result.pop())
         elif chunk.is_a(Category.NOUN) and len(result) > 1 and result[-1].head.lemma == "di":
-            complement = result[-2]
             has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki")
-            if len(complement.words) == 1 and chunk.head.english.startswith(f"{complement.head.english} "):
-                chunk.head = merge_sources(chunk.head, result[-1].head, complement.head)
-            elif _is_possessor(chunk, complement) and not has_own_complement:
-                chunk.possessor = complement
-            elif _is_measurement(chunk, complement) and not has_own_complement:
-                chunk.modifiers.append(_hyphenate_measurement(chunk, complement))
-            elif _is_modifier(chunk, complement, model, has_own_complement=has_own_complement):
-                chunk.modifiers.append(complement)
-            else:
-                result.append(chunk)
-                continue
-            del result[-2:]
-            _merge_outer_possessor(chunk, result)
+            if _attach_complement(chunk, result[-1], result[-2], model, has_own_complement=has_own_complement):
+                del result[-2:]
+                _merge_outer_possessor(chunk, result)
         result.append(chunk)
     return link_chunks(result[::-1])
+
+
+def _attach_complement(
+    noun: Chunk, link: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool
+) -> bool:
+    """Make `complement` the possessor or a modifier of `noun`. Return False when it keeps its preposition."""
+    if len(complement.words) == 1 and noun.head.english.startswith(f"{complement.head.english} "):
+        noun.head = merge_sources(noun.head, link.head, complement.head)
+    elif _is_possessor(noun, complement) and not has_own_complement:
+        noun.possessor = complement
+        _mark_generic_possessor(noun, complement)
+    elif _is_measurement(noun, complement) and not has_own_complement:
+        noun.modifiers.append(_hyphenate_measurement(noun, complement))
+    elif _is_modifier(noun, complement, model, has_own_complement=has_own_complement):
+        noun.modifiers.append(complement)
+    elif not has_own_complement and _is_described_modifier(noun, complement, model):
+        noun.words.append(complement.words.pop())
+        noun.modifiers.append(complement)
+    else:
+        return False
+    return True
+
+
+def _mark_generic_possessor(noun: Chunk, possessor: Chunk) -> None:
+    """ropa di mudjer -> women's clothes"""
+    is_goods = is_in_class(noun.head, "clothing") or noun.head.english in ("toy", "store", "book", "bike")
+    is_traded = is_goods and (noun.before.head.english in ("sell", "make", "sew") or noun.head.english == "store")
+    is_kind = possessor.head.english in ("grown-up", "adult") or (
+        is_goods and possessor.head.english in ("man", "woman")
+    )
+    if len(possessor.words) == 1 and (is_kind or (is_traded and is_in_class(possessor.head, "human_kind"))):
+        possessor.head = possessor.head.add_features(Feature.PLURAL, Feature.BARE)
 
 
 def _merge_outer_possessor(noun: Chunk, following: list[Chunk]) -> None:
@@ -173,10 +195,21 @@ def _is_classifying_modifier(noun: Chunk, complement: Chunk) -> bool:
     return is_in_class(complement.head, "classifier") and not is_source and not is_free
 
 
+def _is_described_modifier(noun: Chunk, complement: Chunk, model: EnglishModel) -> bool:
+    """barku di péska spanhol -> Spanish fishing boat; kamiza di algudon branku -> white cotton shirt"""
+    head = complement.head
+    if [word.category for word in complement.words] != [Category.NOUN, Category.ADJECTIVE] or complement.is_plural:
+        return False
+    if head.has(Feature.PERSON) or is_in_class(noun.head, "container", "measure", "relational") or complement.modifiers:
+        return False
+    is_compound = model.score_association(head.english, noun.head.english) > MIN_DESCRIBED_COMPOUND_ASSOCIATION
+    return noun.has(Feature.INDEFINITE) and (is_compound or is_in_class(head, "material"))
+
+
 def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
     head, modifier = noun.head.english, complement.head.english
     is_ranked_in_period = noun.words[0].english in RANKING_ADJECTIVES and modifier in DURATION_NOUNS
-    keeps_preposition = head in SPATIAL_PARTS or (head == "allergy" and complement.next.head.english == "and")
+    keeps_preposition = head in UNCOMPOUNDED_HEADS or (head == "allergy" and complement.next.head.english == "and")
     if len(complement.words) > 1 or complement.possessor or is_ranked_in_period or keeps_preposition:
         return False
     is_role = is_in_class(complement.head, "role_modifier") and not noun.head.has(Feature.PERSON)
@@ -196,7 +229,7 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
         return False
     if noun.has(Feature.COMPARATIVE) or noun.find_word(Category.DEGREE) or noun.before.head.english in SOURCE_VERBS:
         return False
-    if is_in_class(complement.head, "vehicle") and any(
+    if (is_in_class(complement.head, "vehicle") or modifier == "foot") and any(
         chunk.head.english in MOTION_VERBS for chunk in noun.iterate_backward()
     ):
         return False

@@ -6,17 +6,21 @@ from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 MIN_PROSE_CHUNK_COUNT = 6
+SUITABILITY_ADJECTIVES = frozenset({"good", "better", "best", "safe", "dangerous", "bad", "free", "suitable"})
 ERA_WORDS = frozenset({"nowadays", "these days", "in the old days"})
 
 
 def is_generic_noun(chunk: Chunk) -> bool:
     """fruta é bon pa saúdi -> fruit is good for health; mudjer ta vive más ki ómi -> women live longer than men"""
+    if chunk.is_bare and _is_audience(chunk):
+        return True
     if not _is_simple_noun(chunk):
         return False
     if chunk.previous.head.english.endswith("than"):
         subject = find_subject(chunk)
         return subject is not None and subject.head.has(Feature.BARE) and subject.head.has(Feature.PLURAL)
-    return chunk.is_subject and (_is_evaluated(chunk) or _is_compared_kind(chunk) or _is_kind_of_era(chunk))
+    tests = (_is_evaluated, _is_compared_kind, _is_kind_of_era, _is_priced_kind, _is_age_group)
+    return chunk.is_subject and any(test(chunk) for test in tests)
 
 
 def is_generic_in_prose(chunk: Chunk) -> bool:
@@ -64,3 +68,33 @@ def _is_compared_kind(subject: Chunk) -> bool:
 def _is_kind_of_era(subject: Chunk) -> bool:
     """oji en dia mininu ka ta obi -> these days children don't listen"""
     return is_in_class(subject.head, "human_kind") and subject.previous.head.english in ERA_WORDS
+
+
+def _is_audience(chunk: Chunk) -> bool:
+    """é so pa adultu -> it is only for adults; trabadja ku mininu -> work with children"""
+    link = chunk.previous
+    governor = link.before
+    if link.head.lemma == "ku" and governor.head.english == "work":
+        return is_in_class(chunk.head, "human_kind", "animal_noun") or chunk.head.english == "computer"
+    if link.head.lemma != "pa" or not is_in_class(chunk.head, "human_kind", "audience_noun"):
+        return False
+    is_restricted = governor.head.lemma == "e" and (governor.is_negated or link.previous.head.english == "only")
+    is_suited = governor.head.english in SUITABILITY_ADJECTIVES and governor.before.head.lemma == "e"
+    return is_restricted or is_suited
+
+
+def _is_priced_kind(subject: Chunk) -> bool:
+    """karu sta karu na Kabu Verdi -> cars are expensive in Cape Verde"""
+    predicate = subject.after.after
+    is_priced = subject.after.is_a(Category.COPULA) and predicate.head.english in ("expensive", "cheap")
+    has_region = predicate.after.head.lemma == "na" and predicate.after.next.is_a(Category.NAME)
+    is_goods = is_in_class(subject.head, "vehicle", "machine", "dwelling", "clothing", "furniture")
+    return is_priced and is_goods and (has_region or predicate.next.head.english in ("here", "there"))
+
+
+def _is_age_group(subject: Chunk) -> bool:
+    """algen grandi ta meste diskansa -> grown-ups need to rest; mininu ku ménus di sinku anu -> children under five"""
+    if subject.next.head.english.startswith(("under ", "over ")) or subject.next.head.english in ("under", "over"):
+        return subject.head.has(Feature.PERSON)
+    is_habitual = subject.after.has(Feature.IMPERFECTIVE) and not subject.after.has(Feature.PAST)
+    return is_habitual and subject.head.english in ("adult", "grown-up", "old person", "young person")

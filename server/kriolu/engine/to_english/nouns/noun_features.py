@@ -33,7 +33,10 @@ def get_plural_advantage(noun: str) -> float:
 
 
 def get_governor(chunk: Chunk) -> Chunk:
-    return chunk.before.before if chunk.before.is_a(Category.OBJECT) else chunk.before
+    """Return the chunk before `chunk`, skipping an indirect object."""
+    previous = chunk.before
+    is_recipient = previous.is_a(Category.NAME) and previous.before.head.english == "give"
+    return previous.before if previous.is_a(Category.OBJECT) or is_recipient else previous
 
 
 def list_phrase_words(chunk: Chunk) -> list[str]:

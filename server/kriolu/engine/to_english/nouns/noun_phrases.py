@@ -44,6 +44,7 @@ def generate_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]:
         return []
     if chunk.is_a(*PERSONAL_PRONOUNS):
         is_subject = chunk.is_subject or head.has(Feature.SLOT_SUBJECT)
+        is_subject &= not (chunk.previous.head.english == "or" and chunk.next.head.english == "?")
         return [head.create_unit(head.english if is_subject else get_pronoun_forms(head.english).object)]
     if chunk.is_a(Category.NOUN, Category.NAME):
         return _generate_noun_phrase(chunk, model)

@@ -1,5 +1,7 @@
 """Supply the grammatical number that a Kriolu noun leaves unmarked."""
 
+from dataclasses import replace
+
 from kriolu.engine.to_english.classifiers import NUMBER_CLASSIFIER, Decision
 from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
@@ -20,6 +22,10 @@ SKILL_GOVERNORS = frozenset({"learn", "know how", "teach", "job", "work"})
 PARTITIVES = frozenset({"which", "one", "none", "each one"})
 SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
 QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "any more", "how much"})
+COUNT_CLASSES = (
+    *("usually_plural", "unit", "vehicle", "animal_noun", "clothing", "event", "venue", "building", "business"),
+    *("furniture", "machine", "household_object", "container", "document", "belonging", "fruit", "counted_noun"),
+)
 FORM_FEATURES = {
     NounForm.MASS: (Feature.BARE,),
     NounForm.PLURAL: (Feature.PLURAL, Feature.BARE),
@@ -36,8 +42,10 @@ def mark_number(chunk: Chunk) -> None:
     head = chunk.head
     if not chunk.is_a(Category.NOUN) or not (head.entry or head.english == "person" or " " in head.source):
         return
-    if chunk.words[0].english in QUANTIFIERS and is_in_class(head, "uncountable_amount", "mass_in_quantity"):
-        chunk.head = head.add_features(Feature.MASS)
+    if _is_uncounted(chunk):
+        features = head.features - {Feature.PLURAL} if is_in_class(head, "never_plural") else head.features
+        chunk.head = replace(head, features=features | {Feature.MASS})
+        chunk.words = [chunk.head if word is head else word for word in chunk.words]
         return
     is_counted = chunk.words[0].english in QUANTIFIERS and is_in_class(head, "counted_in_quantity")
     if is_counted or (is_in_class(head, "plural_by_default") and chunk.is_bare):
@@ -53,7 +61,7 @@ def mark_number(chunk: Chunk) -> None:
         return
     advantage = get_plural_advantage(head.english)
     is_countable = advantage >= MIN_COUNTABLE_ADVANTAGE or head.has(Feature.PERSON)
-    is_countable |= is_in_class(head, "usually_plural", "unit", "vehicle", "animal_noun", "clothing", "event")
+    is_countable |= is_in_class(head, *COUNT_CLASSES)
     if is_in_class(head, "never_counted") or (chunk.words[0].english in QUANTIFIERS and not is_countable):
         chunk.head = head.add_features(Feature.MASS)
     elif _is_object_of_trade(chunk, advantage):
@@ -62,12 +70,21 @@ def mark_number(chunk: Chunk) -> None:
         chunk.head = head.add_features(Feature.PLURAL)
 
 
+def _is_uncounted(chunk: Chunk) -> bool:
+    """txeu bentu -> a lot of wind; se trabadjus -> his work"""
+    if chunk.words[0].english in QUANTIFIERS and is_in_class(chunk.head, "uncountable_amount", "mass_in_quantity"):
+        return True
+    is_marked = chunk.head.has(Feature.PLURAL) and not chunk.find_word(Category.NUMBER, Category.DETERMINER)
+    return is_marked and is_in_class(chunk.head, "never_plural")
+
+
 def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     rule_label = "plural" if _is_implicitly_plural(chunk, plural_advantage) else "singular"
     is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
     is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
     is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
-    if _is_distributed(chunk) or _is_partitive_whole(chunk) or (not is_explicit and _is_generic_plural(chunk)):
+    is_generic = not is_explicit and (_is_generic_plural(chunk) or _is_exhausted_stock(chunk))
+    if _is_distributed(chunk) or _is_partitive_whole(chunk) or is_generic:
         return "plural"
     if _is_single_predicate(chunk):
         return "singular"
@@ -89,7 +106,8 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
 def _find_generic_form(chunk: Chunk) -> NounForm | None:
     if not is_generic_noun(chunk):
         return None
-    is_counted = is_in_class(chunk.head, "human_kind", "animal_noun", "usually_plural")
+    is_counted = is_in_class(chunk.head, "human_kind", "audience_noun", "animal_noun", "usually_plural")
+    is_counted |= is_in_class(chunk.head, "vehicle", "machine", "dwelling", "clothing", "furniture")
     return NounForm.PLURAL if is_counted else NounForm.MASS
 
 
@@ -108,6 +126,16 @@ def _is_existential_subset(chunk: Chunk) -> bool:
     return is_introduced and is_subset and len(chunk.words) == 1 and chunk.next.head.lemma == "ki"
 
 
+def _is_exhausted_stock(chunk: Chunk) -> bool:
+    """dja ka ten bilheti -> there are no more tickets; ka ten kadera pa tudu algen -> no chairs for everyone"""
+    verb = chunk.before
+    if verb.head.lemma != "ten" or not verb.is_negated or not chunk.is_bare:
+        return False
+    is_used_up = any(word.lemma == "dja" for word in (*verb.words, verb.previous.head))
+    is_stock = is_in_class(chunk.head, "stock_noun")
+    return is_stock and (is_used_up or chunk.next.next.head.english == "everyone")
+
+
 def _is_described_pair(chunk: Chunk) -> bool:
     """entra ku pé suju -> come in with dirty feet"""
     is_described = chunk.is_bare and chunk.words[-1].english in SURFACE_ADJECTIVES
@@ -118,7 +146,9 @@ def _is_single_predicate(chunk: Chunk) -> bool:
     """bo é midjór kuza -> you are the best thing"""
     subject = chunk.before.before
     has_singular_subject = subject.is_a(Category.SUBJECT, Category.TONIC) and not subject.is_plural
-    return chunk.before.head.lemma == "e" and has_singular_subject and chunk.has(Feature.COMPARATIVE)
+    is_graded = chunk.has(Feature.COMPARATIVE) or any(word.english == "more" for word in chunk.words[1:])
+    is_defined = chunk.is_subject and chunk.after.head.lemma == "e" and chunk.head.english == "thing"
+    return is_graded and (is_defined or (chunk.before.head.lemma == "e" and has_singular_subject))
 
 
 def _is_generic_plural(chunk: Chunk) -> bool:
@@ -131,7 +161,9 @@ def _is_generic_plural(chunk: Chunk) -> bool:
     is_organ &= chunk.find_word(Category.POSSESSIVE) is not None
     is_shared = chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english == "they"
     is_shared &= is_in_class(chunk.head, "plural_when_shared") and not chunk.is_subject
-    return is_organ or is_shared or (chunk.is_bare and is_likened)
+    is_added = governor == "and" and any(word.english == "more" for word in chunk.before.before.words)
+    is_added &= chunk.is_bare and not chunk.is_subject and is_in_class(chunk.head, "stock_noun", "household_object")
+    return is_organ or is_shared or is_added or (chunk.is_bare and is_likened)
 
 
 def _is_distributed(chunk: Chunk) -> bool:

@@ -10,12 +10,13 @@ from kriolu.engine.to_english.words import Category, Feature
 OWNER_VERBS = frozenset({"lose", "forget", "put on", "take off", "charge", "renew", "show", "pack", "lift"})
 # With these verbs, the object pronoun is not the owner: "da-m mon" is "give me your hand".
 RECIPIENT_VERBS = frozenset({"give", "show", "lend"})
+INDEFINITE_PERSONS = frozenset({"everyone", "everybody", "nobody", "no one", "someone", "each one"})
 CORPSE_VERBS = frozenset({"send", "bury", "find", "transport", "identify", "bring"})
 
 
 def choose_implied_possessive(chunk: Chunk) -> str:
     """laba mon -> wash your hands; el larga maridu -> she left her husband. Return "" for any other noun."""
-    if chunk.before.head.english == "have" or chunk.has_complement or chunk.modifiers:
+    if chunk.before.head.english == "have" or chunk.has_complement or chunk.modifiers or chunk.head.has(Feature.BARE):
         return ""
     if chunk.head.english == "body" and chunk.before.head.english in CORPSE_VERBS:
         return "the"
@@ -87,7 +88,7 @@ def _find_possessive(chunk: Chunk, owner_categories: tuple[Category, ...]) -> st
     if chunk.previous.is_a(Category.OBJECT) and chunk.previous.head.english == "it":
         return "its"
     for other in candidates:
-        if other.is_subject and other.head.english in ("everyone", "everybody", "nobody", "someone", "each one"):
+        if other.is_subject and other.head.english in INDEFINITE_PERSONS:
             return "their"
         if other.is_a(*owner_categories) and other.head.english != "it":
             return get_pronoun_forms(other.head.english).possessive

@@ -15,7 +15,7 @@ from kriolu.engine.to_english.nouns.antecedents import (
     list_antecedents,
     may_be_antecedent,
 )
-from kriolu.engine.to_english.nouns.possessives import RECIPIENT_VERBS
+from kriolu.engine.to_english.nouns.possessives import INDEFINITE_PERSONS, RECIPIENT_VERBS
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import BODY_NOUNS, is_in_class
@@ -66,6 +66,8 @@ def _choose_idiom_possessive(possessive: Chunk) -> str:
         owner = causee.previous if is_person(causee.previous) else owner
     if owner and owner.head.english.endswith((" of us", " of you")):
         return "our" if owner.head.english.endswith("us") else "your"
+    if owner and owner.head.english in INDEFINITE_PERSONS:
+        return "their"
     if not owner:
         owner = next((other for other in possessive.iterate_backward() if _is_addressee(other)), None)
     return get_pronoun_forms(get_subject_pronoun(owner) if owner else "you").possessive
@@ -153,7 +155,7 @@ def _has_feminine_predicate(pronoun: Chunk) -> bool:
     if not pronoun.is_subject or pronoun.head.english != "he":
         return False
     verb = pronoun.after
-    while verb.is_a(Category.VERB, Category.PREPOSITION) and verb.head.lemma != "vira":
+    while verb.is_a(Category.VERB, Category.PREPOSITION) and verb.head.lemma not in ("vira", "fika"):
         verb = verb.after
     if not verb.is_a(*VERBS):
         return False

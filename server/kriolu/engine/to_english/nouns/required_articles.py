@@ -2,15 +2,13 @@
 
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.nouns.antecedents import find_subject
+from kriolu.engine.to_english.nouns.conjuncts import DETERMINERS, UNCOUNTED_GOODS, is_bare_conjunct
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_in_prose
 from kriolu.engine.to_english.nouns.indefinite_articles import is_indefinite
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import PREPOSITIONS, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, PREPOSITIONS, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
-DETERMINERS = frozenset(
-    {"the", "a", "an", "what", "which", "no", "any", "some", "much", "many", "every", "this", "my", "your"}
-)
 DETERMINED_PREFIXES = ("the ", "a ", "an ", "anything", "something", "nothing", "everything", "one more ", "another ")
 UNIQUE_ADJECTIVES = frozenset({"only", "main", "best", "worst", "whole", "same", "following", "wrong"})
 RANKING_ADJECTIVES = frozenset({"first", "second", "third", "fourth", "fifth", "last"})
@@ -18,7 +16,6 @@ POSITION_ADJECTIVES = frozenset({"bottom", "top", "upper", "lower", "front", "ba
 PORTION_NOUNS = frozenset({"half", "rest", "part", "most", "majority", "end", "beginning", "middle", "bottom", "top"})
 SPECIFIC_PREDICATES = frozenset({"arrive", "work", "come in", "disappear", "get here"})
 UTILITY_VERBS = frozenset({"connect", "disconnect", "cut off", "turn on", "turn off", "check", "shut off"})
-UNCOUNTED_GOODS = frozenset({"fish", "clothes", "soup", "salad", "candy", "fruit", "cheese", "lemon"})
 GENERAL_PREDICATES = frozenset({"everything", "important", "necessary"})
 
 
@@ -55,13 +52,15 @@ def choose_required_article(chunk: Chunk) -> str | None:
         return ""
     if is_indefinite(chunk):
         return "" if chunk.is_plural or head.has(Feature.MASS) else "a"
-    return "" if _follows_bare_conjunct(chunk) or _shares_specifier(chunk) or _is_unspecified_goods(chunk) else None
+    return "" if is_bare_conjunct(chunk) or _is_unspecified_goods(chunk) else None
 
 
 def is_superlative(chunk: Chunk) -> bool:
     """Return whether "más" or "midjor" in the noun phrase means "most" or "best"."""
     is_indefinite = chunk.has(Feature.INDEFINITE, Feature.QUANTIFIER) or chunk.next.head.english == "than"
     has_indefinite_governor = chunk.before.head.english in ("have", "want", "need", "look for")
+    is_sought = chunk.before.head.english in ("buy", "ask for", "get", "find") or chunk.head.english == "size"
+    has_indefinite_governor |= is_sought and not chunk.has_complement and chunk.words[0] is chunk.head
     return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or has_indefinite_governor))
 
 
@@ -88,12 +87,23 @@ def takes_no_article(chunk: Chunk) -> bool:
         or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
         or (chunk.is_subject and is_in_class(head, "abstract") and not chunk.has_complement)
         or is_label
+        or _is_bare_measure(chunk)
         or (is_in_class(head, "color", "time_of_day") and len(chunk.words) == 1 and chunk.next.head.lemma != "di")
         or head.has(Feature.BARE)
         or (is_in_class(head, "articleless", "zero_article_noun") and not _has_relative_clause(chunk))
         or (previous.head.english == "without" and is_in_class(head, "ingredient"))
         or head.status is WordStatus.UNKNOWN
     )
+
+
+def _is_bare_measure(chunk: Chunk) -> bool:
+    """spera mesis -> wait for months; ganha purmeru lugar -> win first place; di tantu medu -> from so much fear"""
+    head, previous = chunk.head, chunk.before.head
+    is_long_period = head.english in DURATION_NOUNS and head.has(Feature.PLURAL) and chunk.is_unmodified
+    is_long_period &= previous.english in ("wait for", "wait", "for", "take", "last", "spend")
+    is_rank = head.english in ("place", "class") and chunk.words[0].english in RANKING_ADJECTIVES
+    is_rank &= previous.english in ("win", "in", "get", "take") and head.lemma != "aula" and not chunk.has_complement
+    return is_long_period or is_rank or previous.english.endswith((" so much", " so many"))
 
 
 def _has_determiner(idiom_part: Chunk) -> bool:
@@ -237,32 +247,6 @@ def _is_unspecified_goods(chunk: Chunk) -> bool:
     ):
         return chunk.before.is_negated
     return is_uncounted and chunk.is_unmodified and (is_bought or (is_brought and is_in_class(chunk.head, "food")))
-
-
-def _follows_bare_conjunct(chunk: Chunk) -> bool:
-    """simia midju ku fijon -> plant corn and beans"""
-    first = chunk.previous.previous
-    if chunk.previous.head.english not in ("and", ",") or chunk.is_subject:
-        return False
-    is_first_bare = first.is_a(Category.NOUN) and first.is_bare and bool(first.units) and not first.units[0].text
-    idiom_words = first.head.english.split() if first.is_a(Category.VERB) else []
-    is_first_bare |= len(idiom_words) > 1 and DETERMINERS.isdisjoint(idiom_words)
-    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or chunk.head.english in UNCOUNTED_GOODS
-    is_uncounted |= is_in_class(chunk.head, "never_counted", "mass_in_quantity")
-    return is_first_bare and is_uncounted and chunk.next.head.lemma != "di"
-
-
-def _shares_specifier(chunk: Chunk) -> bool:
-    """nhos karinhu y amizadi -> your affection and friendship"""
-    first = chunk.previous.previous
-    if chunk.previous.head.english != "and" or chunk.is_subject or not first.is_a(Category.NOUN):
-        return False
-    is_specified = first.words[0].is_a(Category.POSSESSIVE) or first.words[0].english == "more"
-    is_parallel = (first.is_plural and chunk.is_plural) or first.words[0].english == "more"
-    is_parallel |= is_in_class(first.head, "never_counted", "abstract", "personal_detail") and is_in_class(
-        chunk.head, "never_counted", "abstract", "personal_detail"
-    )
-    return is_specified and is_parallel and not chunk.has_complement
 
 
 def _is_specific_subject(chunk: Chunk) -> bool:

@@ -80,6 +80,8 @@ class PrepositionChooser:
         lemma, governor, target = chunk.head.lemma, chunk.before, chunk.after
         if target.is_a(Category.QUESTION) and governor.is_a(Category.BOUNDARY):
             governor = next((other for other in chunk.iterate_forward() if other.is_a(*VERBS)), governor)
+        elif lemma == "na" and _is_absorbed_by_final_verb(chunk):
+            return NO_PREPOSITION
         rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
         is_person = target.head.has(Feature.PERSON, Feature.SECOND)
         is_manner = lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not is_person
@@ -130,6 +132,13 @@ def _find_questioned_verb(preposition: Chunk) -> Chunk | None:
         if verbs and preposition.before.is_a(Category.BOUNDARY) and preposition.after.is_a(Category.NOUN)
         else None
     )
+
+
+def _is_absorbed_by_final_verb(preposition: Chunk) -> bool:
+    """na ki kanal ki jogu sa ta da? -> what channel is the game on?"""
+    verb = _find_questioned_verb(preposition) if preposition.after.find_word(Category.QUESTION) else None
+    is_final = verb is not None and verb.next.is_a(Category.BOUNDARY)
+    return verb is not None and is_final and verb.head.english in ("be on", "enter", "get into", "get in")
 
 
 def _adjust_minor_preposition(chunk: Chunk) -> None:

@@ -57,7 +57,7 @@ def is_amount(chunk: Chunk) -> bool:
 
 
 def is_human_object(chunk: Chunk) -> bool:
-    return chunk.is_a(Category.TONIC) or chunk.head.has(Feature.PERSON)
+    return chunk.is_a(Category.TONIC) or chunk.head.has(Feature.PERSON) or chunk.head.english.startswith("all of ")
 
 
 def is_end_of_path(preposition: Chunk) -> bool:

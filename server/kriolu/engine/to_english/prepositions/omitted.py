@@ -61,7 +61,7 @@ def _drop_destination_article(chunk: Chunk) -> None:
 def _is_destination(chunk: Chunk) -> bool:
     """bai merkadu -> go to the market"""
     verb, head = chunk.previous, chunk.head
-    is_passenger = verb.is_a(Category.OBJECT) or verb.head.has(Feature.PERSON)
+    is_passenger = verb.is_a(Category.OBJECT, Category.TONIC) or verb.head.has(Feature.PERSON)
     if chunk.is_a(Category.NAME) and is_place(chunk) and verb.previous.head.english == "send":
         return verb.is_a(Category.OBJECT) and not chunk.is_subject
     if verb.is_a(Category.OBJECT) and verb.previous.head.english in ("bring", "send") and not chunk.is_bare:

@@ -112,6 +112,10 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
         return "from"
     if governor.is_a(Category.NEGATION) and any(other.head.english == "from" for other in chunk.iterate_backward()):
         return "from"
+    subject = governor.before.before
+    is_treatment = governor.head.english in ("good", "bad") and governor.before.is_a(Category.COPULA)
+    if is_treatment and is_human_object(target) and subject.head.has(Feature.PERSON, Feature.FIRST, Feature.SECOND):
+        return "to"
     is_likeness = governor.previous.head.english == "like" and governor.head.has(Feature.PERSON)
     return "to" if is_likeness and is_human_object(target) else None
 

@@ -125,6 +125,27 @@ def _convert_specific_home(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="house")]) if is_specific else None
 
 
+@define_rule(Category.NOUN, english={"plot of land"})
+def _convert_measured_land(cursor: Cursor) -> Rewrite:
+    """un padás di terénu -> a piece of land"""
+    is_measured = cursor[-1].lemma == "di" and cursor[-2].english in (
+        "piece",
+        "bit",
+        "meter",
+        "square meter",
+        "hectare",
+    )
+    return (1, [replace(cursor[0], english="land").add_features(Feature.MASS, Feature.BARE)]) if is_measured else None
+
+
+@define_rule(Category.DETERMINER, english={"a little"})
+def _convert_small_count(cursor: Cursor) -> Rewrite:
+    """un poku di mankara -> some peanuts"""
+    if not is_in_class(cursor[1], "usually_plural") or cursor[1].english in ("onion", "tomato"):
+        return None
+    return 2, [replace(cursor[0], english="some"), cursor[1].add_features(Feature.PLURAL)]
+
+
 @define_rule(Category.DETERMINER, english={"all"})
 def _convert_all_to_every(cursor: Cursor) -> Rewrite:
     """el ten tudu razon -> he has every reason"""
@@ -191,12 +212,13 @@ def _convert_ordinal_subject(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.PREPOSITION, lemmas={"di"})
 def _convert_compared_possession(cursor: Cursor) -> Rewrite:
-    """se vos é igual a di se pai -> his voice is equal to his father's"""
+    """se vos é igual a di se pai -> his voice is equal to his father's; ka é di Maria -> is not Maria's"""
     owner_offset = cursor.skip(1, Category.POSSESSIVE)
     owner = cursor[owner_offset]
     is_compared = cursor[-1].english in ("than", "like") or (
         cursor[-1].english == "to" and cursor[-2].is_a(Category.ADJECTIVE)
     )
+    is_compared |= cursor[-1].lemma in ("e", "era") and cursor[-2].is_a(Category.NEGATION)
     is_owner = owner.has(Feature.PERSON) and not owner.has(Feature.PLURAL) and owner.is_a(Category.NOUN, Category.NAME)
     if not is_compared or not is_owner or not cursor[owner_offset + 1].is_a(*CLAUSE_OPENERS):
         return None
@@ -240,6 +262,8 @@ DETERMINER_RULES = (
     _convert_financial_interest,
     _convert_single_paper,
     _convert_specific_home,
+    _convert_measured_land,
+    _convert_small_count,
     _convert_all_to_every,
     _mark_number_after_all,
     _convert_dual_pronoun,

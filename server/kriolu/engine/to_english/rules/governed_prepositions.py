@@ -5,9 +5,10 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, is_in_class
-from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature
+from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Category, Feature
 
 CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
+CAR_BOARDING_VERBS = {"get off": "get out of", "get on": "get in"}
 IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to"}
 
 
@@ -97,6 +98,7 @@ def _convert_spending_adjunct(cursor: Cursor) -> Rewrite:
 def _mark_odor(cursor: Cursor) -> Rewrite:
     """ta txera grogu -> smells of grogue"""
     is_odor = cursor[1].english in ("grogue", "smoke", "gas", "sweat", "alcohol", "tobacco", "mold", "fish")
+    is_odor |= cursor[1].english in ("soap", "perfume", "gasoline", "garlic", "onion", "bleach", "urine", "cigarette")
     is_perceiver = any(word.has(Feature.FIRST) for word in cursor.list_clause_before())
     return (1, [replace(cursor[0], english="smell of")]) if is_odor and not is_perceiver else None
 
@@ -136,7 +138,46 @@ def _convert_extended_stay(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="stay")]) if is_extension else None
 
 
+@define_rule(Category.VERB, english=CAR_BOARDING_VERBS)
+def _convert_car_boarding(cursor: Cursor) -> Rewrite:
+    """dixi di karu -> get out of the car"""
+    is_car = cursor[cursor.skip(1, *SPECIFIERS)].english in ("car", "taxi", "truck", "ambulance", "jeep")
+    return (1, [replace(cursor[0], english=CAR_BOARDING_VERBS[cursor[0].english])]) if is_car else None
+
+
+@define_rule(Category.VERB, lemmas={"pidi"}, english={"ask"})
+def _mark_requested_thing(cursor: Cursor) -> Rewrite:
+    """pidi dôs simana -> ask for two weeks; guarda bilheti, es pode pidi-l -> they may ask for it"""
+    counted = cursor[cursor.skip(1, Category.NUMBER)]
+    is_amount = cursor[1].is_a(Category.NUMBER) and counted.english != "time" and not counted.has(Feature.PERSON)
+    noun = cursor.find_previous(Category.NOUN, Category.NAME)
+    is_anaphor = cursor[1].is_a(Category.OBJECT) and cursor[1].english == "he" and cursor[2].is_a(Category.BOUNDARY)
+    is_anaphor &= noun is not None and is_in_class(noun, "document", "belonging")
+    return (1, [replace(cursor[0], english="ask for")]) if is_amount or is_anaphor else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"a"})
+def _drop_price_preposition(cursor: Cursor) -> Rewrite:
+    """tumati sta a kantu? -> how much are the tomatoes?"""
+    is_stranded = cursor[-1].is_a(Category.COPULA) and not cursor[1].is_a(*OBJECT_PARTS)
+    return (1, []) if is_stranded and any(word.english == "how much" for word in cursor.words) else None
+
+
+@define_rule(Category.POSSESSIVE)
+def _convert_bare_side(cursor: Cursor) -> Rewrite:
+    """kel ómi bu ladu -> that man next to you"""
+    is_adjunct = cursor[-1].is_a(Category.NOUN) or cursor[-1].english in ("sit", "sit down", "stand", "sleep")
+    if cursor[1].english != "side" or not is_adjunct or cursor[2].is_a(Category.ADJECTIVE, *VERBS):
+        return None
+    preposition = replace(convert_word(cursor[1], Category.PREPOSITION, "next to"), lemma="")
+    return 2, [preposition, replace(cursor[0], category=Category.TONIC)]
+
+
 GOVERNED_PREPOSITION_RULES = (
+    _convert_car_boarding,
+    _mark_requested_thing,
+    _drop_price_preposition,
+    _convert_bare_side,
     _convert_extended_stay,
     _convert_spending_adjunct,
     _mark_odor,

@@ -33,6 +33,11 @@ def _convert_deprived_owner(cursor: Cursor) -> Rewrite:
     if cursor[0].english in ("rob", "steal") and owner.is_a(Category.NAME) and following.is_a(Category.NOUN):
         theme = following.add_features(Feature.DEFINITE)
         return 3, [replace(cursor[0], english="steal"), theme, Word(Category.FIXED, "from"), owner]
+    if cursor[0].english in ("rob", "steal") and owner.is_a(Category.POSSESSIVE) and following.has(Feature.PERSON):
+        theme = cursor[3]
+        if theme.is_a(Category.NOUN) and not theme.has(Feature.PERSON, Feature.TIME):
+            link = Word(Category.PREPOSITION, "of", "di")
+            return 4, [replace(cursor[0], english="steal"), theme, link, owner, following]
     if not owner.is_a(Category.OBJECT) or (cursor[0].lemma == "leba" and not following.is_a(Category.POSSESSIVE)):
         return None
     is_request = cursor[-1].is_a(Category.BOUNDARY) and owner.has(Feature.FIRST) and cursor[0].lemma == "tra"

@@ -8,7 +8,7 @@ from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS, get_ref
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import is_in_class
-from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})
 
@@ -21,10 +21,56 @@ def _convert_possessive_pronoun(cursor: Cursor) -> Rewrite:
     is_lent = cursor[-1].is_a(Category.OBJECT) and cursor[-2].english in TRANSFER_VERBS
     is_conjunct = cursor[-1].is_a(Category.CONJUNCTION) and cursor[-2].has(Feature.POSSESSOR)
     is_brought = cursor[-1].english == "bring" and cursor[2].is_a(Category.BOUNDARY)
-    if not (is_lent or is_conjunct or is_brought):
+    is_subject = cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[2].is_a(*PREDICATE_STARTS)
+    if not (is_lent or is_conjunct or is_brought or is_subject or _follows_owned_noun(cursor)):
         return None
     pronoun = convert_word(cursor[0], Category.PRONOUN, POSSESSIVE_PRONOUNS[cursor[1].english], Feature.POSSESSOR)
     return 2, [merge_sources(replace(pronoun, lemma=""), cursor[1])]
+
+
+def _follows_owned_noun(cursor: Cursor) -> bool:
+    """kaza di nhos -> your house, but notísia di nhos -> news from you"""
+    noun, verb = cursor[-1], cursor.find_previous(*VERBS)
+    is_owned = noun.is_a(Category.NOUN) and not is_in_class(noun, "measure", "relational", "abstract", "sent_noun")
+    is_source = verb is not None and verb.lemma != "fika" and is_in_class(verb, "source_taking_verb")
+    return is_owned and not is_source and cursor[1].lemma in ("bo", "nos", "nhos") and not cursor[2].is_a(*SPECIFIERS)
+
+
+@define_rule(Category.NOUN, english={"sir"})
+def _convert_polite_object(cursor: Cursor) -> Rewrite:
+    """N ta djuda nhu -> I will help you"""
+    is_object = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and cursor[0].lemma == "nhu"
+    if not is_object or cursor[1].is_a(Category.NAME) or cursor[1].has(Feature.CAPITALIZED):
+        return None
+    category = Category.OBJECT if cursor[-1].is_a(Category.VERB) else Category.TONIC
+    return 1, [convert_word(cursor[0], category, "you", Feature.SECOND, Feature.POLITE)]
+
+
+@define_rule(Category.VERB, english={"buy", "choose", "have", "want", "need", "prefer", "bring"})
+def _add_one_to_adjective(cursor: Cursor) -> Rewrite:
+    """kes mangi sta verdi, bu ka ten maduru? -> don't you have ripe ones?"""
+    end = cursor.skip(1, Category.DEGREE)
+    adjective = cursor[end]
+    is_selective = adjective.is_a(Category.ADJECTIVE) and is_in_class(adjective, "selective_adjective")
+    if not is_selective or not cursor[end + 1].is_a(Category.BOUNDARY):
+        return None
+    noun = cursor.find_previous(Category.NOUN)
+    if noun is not None and noun.has(Feature.MASS):
+        return None
+    if any(word.has(Feature.PLURAL) and not word.is_a(Category.SUBJECT) for word in cursor.words_before):
+        one = Word(Category.NOUN, "one", features=frozenset({Feature.PLURAL, Feature.BARE}))
+        return end + 1, [*cursor.list_words(0, end + 1), one]
+    article = Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE}))
+    return end + 1, [cursor[0], article, *cursor.list_words(1, end + 1), Word(Category.NOUN, "one")]
+
+
+@define_rule(Category.PRONOUN, english={"each other"})
+def _convert_reciprocal_possessor(cursor: Cursor) -> Rewrite:
+    """transa kunpanheru kabelu -> braid each other's hair; kaza di kunpanheru -> each other's house"""
+    owner = convert_word(cursor[0], Category.NAME, "each other", Feature.PERSON)
+    is_complement = cursor[-1].lemma == "di" and cursor[-2].is_a(Category.NOUN)
+    is_complement &= not is_in_class(cursor[-2], "measure", "relational", "abstract", "sent_noun")
+    return (1, [owner]) if is_complement or is_in_class(cursor[1], "body") else None
 
 
 @define_rule(Category.DETERMINER, english={"a", "some"})
@@ -131,18 +177,6 @@ def _add_one_to_color(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], convert_word(color, Category.ADJECTIVE, color.english), Word(Category.NOUN, "one")]
 
 
-@define_rule(Category.NOUN, english={"thing"})
-def _convert_thing_to_what(cursor: Cursor) -> Rewrite:
-    """kridita na kuza ki el fla -> believe what he said"""
-    is_bare = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and not cursor[0].has(Feature.PLURAL)
-    if not is_bare or cursor[-1].english in ("have", "there be") or not cursor[1].is_a(Category.RELATIVE):
-        return None
-    verb = cursor[cursor.skip(3, Category.MARKER)]
-    if not cursor[2].is_a(Category.SUBJECT, Category.PRONOUN) or verb.english not in ("say", "tell", "do", "want"):
-        return None
-    return 2, [merge_sources(convert_word(cursor[0], Category.QUESTION, "what"), cursor[1])]
-
-
 @define_rule(Category.DEGREE, Category.ADVERB, english={"a little"})
 def _convert_small_gift(cursor: Cursor) -> Rewrite:
     """N traze-bu un kuzinha -> I brought you a little something"""
@@ -168,8 +202,10 @@ def _convert_single_pair(cursor: Cursor) -> Rewrite:
 
 PRO_FORM_RULES = (
     _convert_single_pair,
+    _convert_polite_object,
+    _add_one_to_adjective,
+    _convert_reciprocal_possessor,
     _add_one_to_color,
-    _convert_thing_to_what,
     _convert_small_gift,
     _convert_plural_possession,
     _convert_possessive_pronoun,
