@@ -155,12 +155,10 @@ def _score_after_verb(verb: Word, word: Word) -> float:
             if word.is_a(Category.NOUN) and word.has(Feature.PERSON) and not verb.has(Feature.TEMPORARY)
             else 0
         )
+    if verb.english == "have" and word.is_a(Category.PARTICIPLE, Category.ADJECTIVE):
+        return 0 if word.is_a(Category.PARTICIPLE) else -STRONG * word.lemma.endswith("du")
     if word.is_a(*VERBS):
-        if verb.lemma in AUXILIARY_LEMMAS:
-            return STRONG
-        if verb.english == "need":
-            return WEAK / 2
-        return 1.5 * WEAK if verb.english in CHAINING_VERBS else -STRONG if verb.english == "have" else -WEAK / 2
+        return _score_verb_chain(verb)
     if word.is_a(Category.PREPOSITION):
         return {("want", "pa"): WEAK}.get((verb.english, word.lemma), -WEAK / 2 * (word.lemma == "di"))
     if word.english in ("afternoon", "each other"):
@@ -168,6 +166,16 @@ def _score_after_verb(verb: Word, word: Word) -> float:
     if verb.english == "want" and word.is_a(Category.NOUN) and not word.has(Feature.MASS):
         return -WEAK
     return -STRONG if verb.has(Feature.MODAL) and word.is_a(*NOUN_PHRASE_STARTS) else 0
+
+
+def _score_verb_chain(first_verb: Word) -> float:
+    if first_verb.lemma in AUXILIARY_LEMMAS:
+        return STRONG
+    if first_verb.english == "need":
+        return WEAK / 2
+    if first_verb.english in CHAINING_VERBS:
+        return 1.5 * WEAK
+    return -STRONG if first_verb.english == "have" else -WEAK / 2
 
 
 def _score_after_preposition(preposition: Word, word: Word) -> float:

@@ -51,9 +51,13 @@ SUFFIX_RULES = (
     _create_rule("as", "u|", (Category.NOUN,), Feature.FEMALE, Feature.PLURAL, penalty=3.5),
     _create_rule(r"(?<=\w\w)(?:z?inh[ua]|z?in)", "|u|a|i", NOMINAL, Feature.DIMINUTIVE, penalty=3.5),
 )
+IRREGULAR_PARTICIPLE_RULE = _create_rule("", "", VERB, Feature.PASSIVE, penalty=2)
+IRREGULAR_PARTICIPLE_STEMS = {"fet": "fazê", "dit": "dzê", "vist": "odja", "post": "pô", "bind": "ben", "vind": "ben"}
 
 
 def list_stems(folded_form: str) -> list[tuple[str, SuffixRule]]:
+    if stem := IRREGULAR_PARTICIPLE_STEMS.get(folded_form):
+        return [(stem, IRREGULAR_PARTICIPLE_RULE)]
     return [
         (folded_form[: match.start()] + ending, rule)
         for rule in SUFFIX_RULES

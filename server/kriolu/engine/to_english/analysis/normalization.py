@@ -9,6 +9,8 @@ from kriolu.engine.segmentation import Token, TokenKind
 
 ELIDED_WORDS = {"d": "di", "k": "k", "q": "k", "n": "na", "t": "ta", "p": "pa", "s": "si", "m": "ma", "dj": "dja"}
 SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "pa", "ma", "undi", "modi", "kantu"})
+# After these subjects, an elided "n'" is the Santo Antão negation: "bo n'ta oiá".
+NEGATED_SUBJECTS = frozenset({"n", "bo", "el", "no", "bzot", "es"})
 # These are split before look-up, so that "ki" can end a phrase such as "óra ki".
 RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
@@ -42,7 +44,8 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
     is_initial = True
     for index, token in enumerate(tokens):
         if token.kind is TokenKind.WORD and not _is_unit_symbol(tokens, index):
-            for text, form in _split_word(token.text, is_known):
+            follows_subject = bool(words) and words[-1].form in NEGATED_SUBJECTS and words[-1].is_initial
+            for text, form in _split_word(token.text, is_known, follows_subject=follows_subject):
                 words.append(SourceWord(text, form, None, is_case_meaningful and text[0].isupper(), is_initial))
                 is_initial = False
         elif not _is_elision_mark(tokens, index):
@@ -83,7 +86,7 @@ def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
     return tokens[index - 1].kind is TokenKind.WORD and not is_quote_open and tokens[0].text not in "'‘’"
 
 
-def _split_word(text: str, is_known: Callable[[str], bool]) -> list[tuple[str, str]]:
+def _split_word(text: str, is_known: Callable[[str], bool], *, follows_subject: bool = False) -> list[tuple[str, str]]:
     form = text.lower().translate(FOREIGN_LETTERS)
     if text in RELATIVE_CONTRACTIONS:
         return [(text[:-1], "ki"), (text[-1], "n")]
@@ -97,6 +100,8 @@ def _split_word(text: str, is_known: Callable[[str], bool]) -> list[tuple[str, s
             return [(text, form)]
         if head_form == "n" and rest.lower() in ("é", "éra", "era"):
             return [(head, "ka"), (rest, rest.lower())]
+        if head_form == "n" and follows_subject and separator[0] == "'":
+            return [(head, "ka"), *_split_word(rest, is_known)]
         is_subject = head_form in ("n", "m") and rest.lower() in ("ta", "ka", "sta", "ten", "kre", "sabe")
         return [(head, "n" if is_subject else ELIDED_WORDS[head_form]), *_split_word(rest, is_known)]
     if head_form in SUBJECT_ELISION_HOSTS:
