@@ -195,7 +195,9 @@ def _ends_inside_phrase(match: Match, words: Sequence[Word]) -> bool:
             following.is_in("relative_word") or following.text in ("i", "you")
         )
         return following.category in (Category.NOUN, Category.GENITIVE) or has_relative_clause
-    if last.text == "behind" and not match.slots:
+    if last.text == "by" and following.is_in("reflexive_pronoun"):
+        return True
+    if last.text in ("behind", "inside", "outside") and not match.slots:
         return following.is_in("article", "possessive_determiner") and words[match.start].lemma != "leave"
     if last.inflection is Inflection.GERUND and len(match.literal_words) > 1:
         return following.text in ("up", "down", "out", "back")
