@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.necessities import NECESSITY_RULES
 from kriolu.engine.to_english.rules.remainders import REMAINDER_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
@@ -14,6 +15,7 @@ from kriolu.engine.to_english.rules.spans import (
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
+    WEEKDAYS,
     is_in_class,
 )
 from kriolu.engine.to_english.words import (
@@ -71,7 +73,7 @@ def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> b
         case "fall":
             return any(word.english in ("drop", "rain") for word in phrase)
         case "come" | "arrive":
-            return phrase[0].english in ("someone", "nobody", "people") or phrase[-1].english == "turn"
+            return phrase[0].english in ("someone", "nobody", "nothing", "people") or phrase[-1].english == "turn"
     return True
 
 
@@ -102,7 +104,7 @@ def _convert_subjectless_manner(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english={"see if", "check if"})
 def _split_embedded_existential(cursor: Cursor) -> Rewrite:
     """djobe si ten ovu -> see if there are eggs"""
-    if not cursor[1].is_a(*PREDICATE_STARTS):
+    if not cursor[cursor.skip(1, Category.ADVERB)].is_a(*PREDICATE_STARTS):
         return None
     verb = convert_word(cursor[0], Category.VERB, cursor[0].english.removesuffix(" if"))
     return 1, [verb, Word(Category.SUBORDINATOR, "if", "si")]
@@ -140,44 +142,6 @@ def _front_affected_subject(cursor: Cursor) -> Rewrite:
     return end + 1, [replace(owner, category=Category.POSSESSIVE), cursor[end], *markers, verb]
 
 
-@define_rule(Category.VERB, lemmas={"kusta"})
-def _convert_effort(cursor: Cursor) -> Rewrite:
-    """kusta-m kridita -> it is hard for me to believe"""
-    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(Category.VERB) or not lacks_subject(cursor):
-        return None
-    verb = convert_word(
-        cursor[0],
-        Category.VERB,
-        "be hard for",
-        Feature.STATIVE,
-        Feature.IMPERSONAL,
-        *cursor[0].features & {Feature.PAST},
-    )
-    return 2, [verb, cursor[1], Word(Category.PREPOSITION, "for", "pa")]
-
-
-@define_rule(Category.VERB, english={"need", "have to"})
-def _insert_subject_of_need(cursor: Cursor) -> Rewrite:
-    """meste paga antis -> you need to pay before; ten ki ser oji -> it has to be today"""
-    if cursor[1].is_a(Category.COPULA) and cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR):
-        return 1, [Word(Category.PRONOUN, "it"), cursor[0]]
-    is_impersonal = cursor.index == 0 and cursor[1].is_a(Category.VERB) and cursor[0].english == "need"
-    return (1, [Word(Category.SUBJECT, "you"), cursor[0]]) if is_impersonal else None
-
-
-@define_rule(Category.NEGATION)
-def _convert_absent_need(cursor: Cursor) -> Rewrite:
-    """ka meste -> there is no need"""
-    if (
-        cursor[1].english != "need"
-        or not cursor[-1].is_a(Category.BOUNDARY)
-        or cursor[2].english not in (",", ".", "!", "")
-    ):
-        return None
-    english = "there was no need" if cursor[1].has(Feature.PAST) else "there is no need"
-    return 2, [convert_word(merge_sources(cursor[0], cursor[1]), Category.PHRASE, english)]
-
-
 @define_rule(Category.PREPOSITION, lemmas={"pa"})
 def _front_purpose_subject(cursor: Cursor) -> Rewrite:
     """abri janéla pa entra ar -> open the window to let air in"""
@@ -198,7 +162,8 @@ def _mark_present_appearance(cursor: Cursor) -> Rewrite:
 @define_rule(Category.MARKER)
 def _front_arriving_amount(cursor: Cursor) -> Rewrite:
     """ta ben más manhan -> more will come tomorrow"""
-    is_amount = cursor[2].english == "more" and (cursor[3].is_a(Category.BOUNDARY) or cursor[3].has(Feature.FUTURE))
+    is_dated = cursor[3].has(Feature.FUTURE, Feature.SCHEDULED) or cursor[3].english in WEEKDAYS
+    is_amount = cursor[2].lemma == "mas" and (cursor[3].is_a(Category.BOUNDARY) or is_dated)
     if (
         not lacks_subject(cursor)
         or cursor[-1].is_a(Category.NEGATION, Category.MARKER)
@@ -206,7 +171,8 @@ def _front_arriving_amount(cursor: Cursor) -> Rewrite:
         or not is_amount
     ):
         return None
-    return 3, [convert_word(cursor[2], Category.PRONOUN, "more"), cursor[0], cursor[1]]
+    day = [Word(Category.FIXED, "on")] if cursor[3].english in WEEKDAYS else []
+    return 3, [convert_word(cursor[2], Category.PRONOUN, "more"), cursor[0], cursor[1], *day]
 
 
 @define_rule(Category.NEGATION)
@@ -237,21 +203,6 @@ def _front_new_subject(cursor: Cursor) -> Rewrite:
     return end + len(result), [*cursor.list_words(1, end), cursor[0], *result]
 
 
-@define_rule(Category.MARKER, Category.NEGATION)
-def _convert_feasibility(cursor: Cursor) -> Rewrite:
-    """ta da pa bai a pé -> it is possible to walk; ka da pa N bai -> it was not possible for me to go"""
-    end = skip_verb_particles(cursor, 0)
-    verb = cursor[end]
-    if verb.lemma != "da" or cursor[end + 1].lemma != "pa" or cursor[-1].is_a(Category.NEGATION, Category.MARKER):
-        return None
-    if not cursor[end + 2 + cursor[end + 2].is_a(Category.SUBJECT)].is_a(Category.VERB) or not lacks_subject(cursor):
-        return None
-    is_past = verb.has(Feature.PAST) or not cursor[end - 1].is_a(Category.MARKER)
-    copula = convert_word(verb, Category.COPULA, "be", Feature.STATIVE, *([Feature.PAST] if is_past else []))
-    negation = [word for word in cursor.list_words(0, end) if word.is_a(Category.NEGATION)]
-    return end + 1, [*negation, replace(copula, lemma="e"), Word(Category.ADJECTIVE, "possible")]
-
-
 @define_rule(Category.SUBJECT, english={"he"})
 def _convert_dummy_subject(cursor: Cursor) -> Rewrite:
     """el parse ma el sta duenti -> it seems that he is sick"""
@@ -262,18 +213,28 @@ def _convert_dummy_subject(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="it")]) if is_impersonal else None
 
 
+@define_rule(Category.MARKER, lemmas={"dja"})
+def _front_elapsed_time(cursor: Cursor) -> Rewrite:
+    """dja pasa dés anu -> ten years have passed"""
+    offset = cursor.skip(0, Category.MARKER)
+    end = cursor.skip(offset + 1, *SPECIFIERS)
+    is_duration = end > offset + 1 and cursor[end].english in DURATION_NOUNS and cursor[offset].lemma == "pasa"
+    if not is_duration or not is_clause_start(cursor) or not cursor[end + 1].is_a(Category.BOUNDARY):
+        return None
+    verb = replace(cursor[offset], english="pass")
+    return end + 1, [*cursor.list_words(offset + 1, end + 1), *cursor.list_words(0, offset), verb]
+
+
 IMPERSONAL_RULES = (
-    _convert_feasibility,
+    *NECESSITY_RULES,
+    _front_elapsed_time,
     _convert_dummy_subject,
     _convert_exceptionless_period,
     _front_new_subject,
     _front_arriving_amount,
     _front_purpose_subject,
     _mark_present_appearance,
-    _convert_absent_need,
-    _insert_subject_of_need,
     _front_affected_subject,
-    _convert_effort,
     _convert_topic_existential,
     *REMAINDER_RULES,
     _front_postverbal_subject,

@@ -80,6 +80,16 @@ def _convert_purpose_with_gap(cursor: Cursor) -> Rewrite:
     has_theme = cursor[-1].is_a(Category.NOUN, Category.PRONOUN) and not cursor[-1].has(Feature.PERSON, Feature.TIME)
     has_theme &= not cursor[-2].is_a(Category.PREPOSITION)
     has_gap = cursor[2].lemma == "leba" and cursor[3].is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION)
+    is_consumed = cursor[2].english in ("eat", "drink") and is_in_class(cursor[-1], "food", "drink", "fruit")
+    is_consumed |= cursor[2].english in ("read", "sign") and is_in_class(cursor[-1], "document")
+    is_consumed |= cursor[2].english in ("wear", "try on") and is_in_class(cursor[-1], "clothing")
+    subject = cursor.find_previous(Category.SUBJECT)
+    has_gap |= (
+        is_consumed
+        and cursor[3].is_a(Category.BOUNDARY)
+        and subject is not None
+        and not is_same_person(subject, cursor[1])
+    )
     if not has_theme or not cursor[1].is_a(Category.SUBJECT) or not has_gap:
         return None
     beneficiary = replace(cursor[1], category=Category.TONIC).add_features(Feature.PERSON)
@@ -109,7 +119,8 @@ def _convert_awaited_event(cursor: Cursor) -> Rewrite:
 def _mark_evaluated_clause(cursor: Cursor) -> Rewrite:
     """é midjor bu fika -> it is better for you to stay; é midjor fika -> it is better to stay"""
     start = -2 - cursor[-2].is_a(Category.ADVERB)
-    is_impersonal = cursor[-1].lemma == "e" and cursor[start].is_a(*CLAUSE_OPENERS, Category.NEGATION)
+    is_evaluated = cursor[-1].lemma == "e" or (cursor[-1].lemma == "era" and cursor[0].english == "better")
+    is_impersonal = is_evaluated and cursor[start].is_a(*CLAUSE_OPENERS, Category.NEGATION)
     has_clause = cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.VERB, Category.NEGATION)
     has_infinitive = cursor[0].english == "better" and cursor[1].is_a(Category.VERB)
     if not is_impersonal or not (has_clause or has_infinitive):

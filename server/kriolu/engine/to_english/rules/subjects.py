@@ -79,6 +79,11 @@ def _drop_focus_particle(cursor: Cursor) -> Rewrite:
     is_only_clause = sum(word.is_a(*VERBS) for word in cursor.words_after) == 1
     is_only_clause |= cursor[-1].is_a(Category.TONIC) and cursor[-2].is_a(Category.BOUNDARY)
     is_focused |= cursor.words[0].lemma == "so"
+    is_focused |= (
+        cursor.words[0].is_a(Category.POSSESSIVE)
+        and cursor.has_final_mark
+        and all(word.is_a(*OBJECT_PARTS) or word.lemma == "di" for word in cursor.words_before)
+    )
     starts_clause = cursor[-1].is_a(Category.TONIC) and (cursor[-2].is_a(Category.BOUNDARY) or cursor[-2].lemma == "so")
     is_first_clause = starts_clause or not cursor.find_previous(*VERBS, Category.PHRASE)
     return (1, []) if is_focused and is_only_clause and is_first_clause else None

@@ -9,6 +9,7 @@ from kriolu.engine.to_english.rules.motion_auxiliaries import MOTION_AUXILIARY_R
 from kriolu.engine.to_english.rules.passives import PASSIVE_RULES
 from kriolu.engine.to_english.rules.perfects import PERFECT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.wishes import DESIRE_RULES
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
@@ -103,29 +104,6 @@ def _convert_swim(cursor: Cursor) -> Rewrite:
     if is_negated or governor.lemma == "e" or not governor.is_a(*VERBS, Category.MARKER, Category.ADJECTIVE):
         return None
     return 1, [Word(Category.VERB, "swim", "nada", source=cursor[0].source)]
-
-
-@define_rule(Category.VERB, lemmas={"kreba"})
-def _convert_wish(cursor: Cursor) -> Rewrite:
-    """N kreba un kafé -> I would like a coffee; N kreba staba la -> I wish I were there"""
-    is_recollection = (
-        cursor[-2].lemma in ("pamodi", "sima")
-        or cursor[-2].english == "because"
-        or (cursor[-2].is_a(Category.RELATIVE) and cursor[-3].is_a(Category.NOUN))
-    )
-    if not cursor[-1].has(Feature.FIRST) or is_recollection:
-        return None
-    if cursor[1].lemma == "staba":
-        wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
-        return 2, [wish, convert_word(cursor[1], Category.FIXED, f"{cursor[-1].english} were")]
-    is_current = cursor[1].english in ("know", "ask") or any(word.lemma == "oras ki" for word in cursor.words_after)
-    if cursor[1].english == "only":
-        return 2, [convert_word(cursor[1], Category.ADVERB, "just", Feature.PREVERBAL), cursor[0]]
-    if not is_current and any(
-        word.is_a(Category.SUBORDINATOR) or word.has(Feature.PAST) for word in cursor.words_after
-    ):
-        return None
-    return 1, [Word(Category.MARKER, "", features=frozenset({Feature.FUTURE})), replace(cursor[0], english="like")]
 
 
 @define_rule(Category.NOUN, lemmas={"txuba"})
@@ -237,14 +215,6 @@ def _convert_remembered_task(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0].add_features(Feature.PAST)]) if has_task and is_unmarked else None
 
 
-@define_rule(Category.VERB, Category.MARKER, Category.NEGATION)
-def _insert_subject_of_worth(cursor: Cursor) -> Rewrite:
-    """vale pena -> it is worth it"""
-    verb = cursor[cursor.skip(0, Category.NEGATION, Category.MARKER)]
-    is_subjectless = cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
-    return (1, [Word(Category.PRONOUN, "it"), cursor[0]]) if verb.english == "be worth it" and is_subjectless else None
-
-
 @define_rule(Category.MARKER, lemmas={"ta"})
 def _convert_accompanying_action(cursor: Cursor) -> Rewrite:
     """N ka durmi, ta pensa na bo -> I didn't sleep, thinking about you"""
@@ -264,6 +234,15 @@ def _convert_discovery(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.VERB, "find out")]) if is_bare and is_dated else None
 
 
+@define_rule(Category.VERB, Category.MARKER, Category.NEGATION)
+def _insert_dummy_subject(cursor: Cursor) -> Rewrite:
+    """vale pena -> it is worth it"""
+    verb = cursor[cursor.skip(0, Category.NEGATION, Category.MARKER)]
+    is_subjectless = cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
+    is_impersonal = verb.english.startswith(("be worth it", "be time"))
+    return (1, [Word(Category.PRONOUN, "it"), cursor[0]]) if is_impersonal and is_subjectless else None
+
+
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
@@ -272,11 +251,11 @@ VERB_RULES = (
     *MODAL_RULES,
     *PERFECT_RULES,
     _convert_discovery,
-    _insert_subject_of_worth,
+    _insert_dummy_subject,
     _convert_accompanying_action,
     _convert_ongoing_perception,
     _convert_swim,
-    _convert_wish,
+    *DESIRE_RULES,
     _drop_cognate_subject,
     _convert_custom,
     _convert_repetition,

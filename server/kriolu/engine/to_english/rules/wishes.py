@@ -1,12 +1,12 @@
-"""Blessings and good wishes."""
+"""Blessings, good wishes and desires."""
 
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, is_in_class
-from kriolu.engine.to_english.words import PREDICATE_STARTS, VERBS, Category, Feature
+from kriolu.engine.to_english.words import PREDICATE_STARTS, VERBS, Category, Feature, Word
 
 OCCASION_NOUNS = RECURRING_NOUNS | {"trip", "journey", "flight", "party", "vacation"}
 VIRTUE_NOUNS = frozenset({"patience", "faith", "courage", "hope", "pity", "mercy", "respect", "confidence"})
@@ -86,4 +86,33 @@ def _mark_good_wish(cursor: Cursor) -> Rewrite:
     return 1, [cursor[0].add_features(Feature.IMPERATIVE)]
 
 
+@define_rule(Category.VERB, lemmas={"kreba"})
+def _convert_wish(cursor: Cursor) -> Rewrite:
+    """N kreba un kafé -> I would like a coffee; N kreba staba la -> I wish I were there"""
+    is_recollection = (
+        cursor[-2].lemma in ("pamodi", "sima")
+        or cursor[-2].english == "because"
+        or (cursor[-2].is_a(Category.RELATIVE) and cursor[-3].is_a(Category.NOUN))
+    )
+    if not cursor[-1].has(Feature.FIRST) or is_recollection:
+        return None
+    if cursor[1].lemma == "staba":
+        wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
+        return 2, [wish, convert_word(cursor[1], Category.FIXED, f"{cursor[-1].english} were")]
+    if cursor[1].lemma in ("pa", "ki") and cursor[2].is_a(Category.SUBJECT) and cursor[3].has(Feature.TEMPORARY):
+        wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
+        clause = convert_word(merge_sources(*cursor.list_words(1, 4)), Category.FIXED, f"{cursor[2].english} were")
+        return 4, [wish, replace(clause, lemma="")]
+    is_current = cursor[1].english in ("know", "ask") or any(word.lemma == "oras ki" for word in cursor.words_after)
+    if cursor[1].english == "only":
+        return 2, [convert_word(cursor[1], Category.ADVERB, "just", Feature.PREVERBAL), cursor[0]]
+    if not is_current and any(
+        word.is_a(Category.SUBORDINATOR) or word.has(Feature.PAST) for word in cursor.words_after
+    ):
+        return None
+    return 1, [Word(Category.MARKER, "", features=frozenset({Feature.FUTURE})), replace(cursor[0], english="like")]
+
+
 WISH_RULES = (_mark_wish, _mark_optative_clause, _mark_good_wish)
+# Applied with the auxiliaries, after the rules for questions and links.
+DESIRE_RULES = (_convert_wish,)

@@ -10,7 +10,9 @@ GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit", "st
 GERUND_IDIOM_ENDINGS = ("get used to", "be used to", "look forward to")
 OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike", "run", "jog"})
 GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
-INFINITIVE_VERBS = frozenset({"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help"})
+INFINITIVE_VERBS = frozenset(
+    {"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help", "pretend"}
+)
 BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
 INFINITIVE_OBJECT_VERBS = SEMANTIC_CLASSES["infinitive_object_verb"]
 PASSIVE_INFINITIVE_VERBS = frozenset({"need", "want", "deserve", "like", "wait", "wait for", "hope", "prefer", "ask"})
@@ -43,7 +45,10 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     if governor.head.english in ("accustomed", "used") and governor.is_a(Category.ADJECTIVE):
         governor.set_english("used to")
         return VerbForm.GERUND
-    if governor.head.english == "go back" and verb.has(Feature.IMPERFECTIVE):
+    is_manner = is_in_class(verb.head, "motion_manner_verb") and verb.has(Feature.IMPERFECTIVE)
+    if governor.head.english in ("come", "come back") and is_manner:
+        return VerbForm.GERUND
+    if governor.head.english in ("go back", "come back") and verb.has(Feature.IMPERFECTIVE):
         governor.set_english("go back to")
         return VerbForm.GERUND
     english = governor.head.english
@@ -155,8 +160,9 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
     if preposition.head.english.endswith("to") and lemma != "dividu a":
         preposition.is_hidden = preposition.head.english == "to"
         return VerbForm.INFINITIVE if preposition.is_hidden else VerbForm.BASE
-    if lemma == "di" and governor.is_nominal and governor.before.head.english in PREVENTING_VERBS:
-        preposition.set_english("from")
+    is_prevented = lemma == "di" and governor.is_nominal and governor.before.head.english in PREVENTING_VERBS
+    if is_prevented or governor_english == "insist":
+        preposition.set_english("from" if is_prevented else "on")
         return VerbForm.GERUND
     if lemma == "pa" and governor.head.lemma == "e" and governor.before.is_a(Category.NOUN):
         is_thing = not governor.before.head.has(Feature.PERSON)

@@ -40,7 +40,9 @@ def choose_controlled_form(clause: Clause, verb: Chunk, parent: Clause | None) -
     pronoun.is_hidden = (
         is_same_person(governor.head, pronoun.head) and governor.previous.head.english not in NOTIFYING_VERBS
     ) or (parent is not None and _is_implied(pronoun, parent))
-    if preposition.head.lemma == "sen":
+    if governor.head.english == "insist":
+        preposition.set_english("on")
+    if preposition.head.lemma == "sen" or governor.head.english == "insist":
         return VerbForm.GERUND
     if governor.head.english == "say":
         governor.set_english("tell")

@@ -12,6 +12,7 @@ from kriolu.engine.to_english.verbs.future_cues import (
     is_single_event,
 )
 from kriolu.engine.to_english.verbs.habit_cues import is_habit, is_lasting_state, is_present_attitude
+from kriolu.engine.to_english.verbs.specific_events import is_generic_activity, is_specific_event
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
@@ -63,8 +64,12 @@ def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return False
     if is_habit(clause, clauses) or _is_coordinated_with_habit(clause, clauses):
         return False
+    if is_specific_event(clause):
+        return True
     is_signaled = has_future_context(clause, clauses) or is_repetition(clause) or is_planned_motion(clause)
-    return is_signaled or is_single_event(clause) or is_future_state(clause) or _is_consequence(clause, clauses)
+    is_signaled |= clause.verb.next.head.english == "later" and has_pronoun_subject(clause)
+    is_likely = is_single_event(clause) and not is_generic_activity(clause)
+    return is_signaled or is_likely or is_future_state(clause) or _is_consequence(clause, clauses)
 
 
 def _is_promised(clause: Clause) -> bool:

@@ -77,6 +77,15 @@ def is_open_choice(clause: Clause, clauses: Sequence[Clause]) -> bool:
     return is_choice and is_pending and clause.subject.head.has(Feature.SECOND)
 
 
+def is_preferred_alternative(clause: Clause) -> bool:
+    """éra midjor bu fika -> it would be better for you to stay"""
+    predicate = clause.verb.next
+    has_action = predicate.next.head.lemma == "pa" or predicate.next.is_a(*VERBS)
+    return (
+        clause.subject is None and clause.verb.head.lemma == "era" and predicate.head.english == "better" and has_action
+    )
+
+
 def sends_greeting(clause: Clause) -> bool:
     """mamá manda-bu un abrasu -> Mom sends you a hug"""
     verb = clause.verb

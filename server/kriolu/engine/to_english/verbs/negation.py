@@ -33,6 +33,7 @@ NEGATIVE_WORDS = frozenset(
     | {"never", "never again", "hardly ever", "almost never"}
 )
 INTRANSITIVE_VERBS = frozenset({"sleep", "rain", "rest", "grow", "improve", "get better", "hurt"})
+AMOUNT_VERBS = frozenset({"want", "have", "need", "eat", "buy", "add", "put", "bring", "send"})
 SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)
 
 
@@ -111,7 +112,7 @@ def _use_polarity_forms(negated: Chunk) -> None:
         _replace_polarity_words(chunk, is_final=chunk.next.is_a(*SCOPE_ENDS))
         if chunk.previous is negated and chunk.head.english == "or" and not chunk.next.is_a(*VERBS):
             chunk.set_english("either")
-        elif chunk.head.english == "anymore" and chunk.previous.head.english in ("want", "have", "need", "eat", "buy"):
+        elif chunk.head.english == "anymore" and chunk.previous.head.english in AMOUNT_VERBS:
             chunk.set_english("any more")
 
 

@@ -37,6 +37,8 @@ def adjust_object_preposition(clause: Clause, text: str) -> str:
     )
     if english in OBJECT_PREPOSITIONS and has_object and not verb.next.is_subject and text:
         return text if verb.next.head.english in DURATION_NOUNS else f"{text} {OBJECT_PREPOSITIONS[english]}"
+    if english == "wait" and verb.next.is_hidden and verb.next.next.is_a(Category.NOUN, Category.NAME):
+        return f"{text} for"
     has_gap = clause.is_inverted or any(
         chunk.find_word(Category.QUESTION) or (chunk.is_a(Category.RELATIVE) and chunk.previous.is_nominal)
         for chunk in verb.iterate_backward()

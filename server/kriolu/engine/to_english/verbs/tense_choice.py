@@ -20,6 +20,7 @@ from kriolu.engine.to_english.verbs.mood_cues import (
     is_future_step,
     is_open_choice,
     is_performative,
+    is_preferred_alternative,
     is_subjunctive,
     is_temporal_clause,
 )
@@ -61,7 +62,7 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_past = verb.has(Feature.PAST) or is_past_belief(clause)
     is_stative = verb.has(Feature.STATIVE) or (verb.head.english in PRESENT_VERBS and not verb.has(Feature.PASSIVE))
     is_stative |= describes_fit(clause)
-    is_stative &= verb.head.lemma != "konbina" or verb.head.english != "agree"
+    is_stative &= verb.head.lemma not in ("konbina", "seta") or verb.head.english != "agree"
     is_past |= is_background_action(clause, clauses)
     is_starting_point = clause.opener.lemma.startswith("desdi") and not verb.has(
         Feature.IMPERFECTIVE, Feature.PROGRESSIVE
@@ -125,6 +126,8 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
     if any(word.source.lower() in ("tevi", "tiv", "foi") for word in clause.verb.words) and is_experience(clause):
         return Tense(is_perfect=True)
+    if is_past and is_preferred_alternative(clause):
+        return Tense(modal="would")
     if clause.opener.english in ("as if", "as though") and clause.verb.head.lemma == "e":
         return Tense(is_past=True)
     if not is_past and (

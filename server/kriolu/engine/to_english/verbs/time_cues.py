@@ -20,7 +20,7 @@ def list_clause_words(clause: Clause) -> list[Word]:
 def _is_past_reference_point(chunk: Chunk) -> bool:
     """más di ki onti -> more than yesterday; the adverb does not date the verb"""
     governor = chunk.previous.head
-    is_governed = governor.lemma in ("pa", "di") or governor.english.rpartition(" ")[2] in ("than", "as")
+    is_governed = governor.lemma in ("pa", "di", "pamodi") or governor.english.rpartition(" ")[2] in ("than", "as")
     return chunk.is_a(Category.ADVERB) and chunk.has(Feature.PAST) and is_governed
 
 

@@ -1,0 +1,69 @@
+"""Necessity, feasibility and effort with no subject."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import lacks_subject, skip_verb_particles
+from kriolu.engine.to_english.words import Category, Feature, Word
+
+
+@define_rule(Category.VERB, english={"need", "have to"})
+def _insert_subject_of_need(cursor: Cursor) -> Rewrite:
+    """meste paga antis -> you need to pay before; ten ki ser oji -> it has to be today"""
+    if cursor[1].is_a(Category.COPULA) and cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR):
+        return 1, [Word(Category.PRONOUN, "it"), cursor[0]]
+    is_impersonal = cursor.index == 0 and cursor[1].is_a(Category.VERB) and cursor[0].english == "need"
+    return (1, [Word(Category.SUBJECT, "you"), cursor[0]]) if is_impersonal else None
+
+
+@define_rule(Category.NEGATION)
+def _convert_absent_need(cursor: Cursor) -> Rewrite:
+    """ka meste -> there is no need"""
+    is_subjectless = cursor[-1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER)
+    if cursor[1].english == "need" and cursor[2].is_a(Category.VERB) and is_subjectless:
+        english = f"there {'was' if cursor[1].has(Feature.PAST) else 'is'} no need to"
+        need = convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, english, Feature.TAKES_VERB)
+        return 2, [replace(need, lemma="")]
+    if (
+        cursor[1].english != "need"
+        or not cursor[-1].is_a(Category.BOUNDARY)
+        or cursor[2].english not in (",", ".", "!", "")
+    ):
+        return None
+    english = "there was no need" if cursor[1].has(Feature.PAST) else "there is no need"
+    return 2, [convert_word(merge_sources(cursor[0], cursor[1]), Category.PHRASE, english)]
+
+
+@define_rule(Category.MARKER, Category.NEGATION)
+def _convert_feasibility(cursor: Cursor) -> Rewrite:
+    """ta da pa bai a pé -> it is possible to walk; ka da pa N bai -> it was not possible for me to go"""
+    end = skip_verb_particles(cursor, 0)
+    verb = cursor[end]
+    if verb.lemma != "da" or cursor[end + 1].lemma != "pa" or cursor[-1].is_a(Category.NEGATION, Category.MARKER):
+        return None
+    if not cursor[end + 2 + cursor[end + 2].is_a(Category.SUBJECT)].is_a(Category.VERB) or not lacks_subject(cursor):
+        return None
+    is_past = verb.has(Feature.PAST) or not cursor[end - 1].is_a(Category.MARKER)
+    copula = convert_word(verb, Category.COPULA, "be", Feature.STATIVE, *([Feature.PAST] if is_past else []))
+    negation = [word for word in cursor.list_words(0, end) if word.is_a(Category.NEGATION)]
+    return end + 1, [*negation, replace(copula, lemma="e"), Word(Category.ADJECTIVE, "possible")]
+
+
+@define_rule(Category.VERB, lemmas={"kusta"})
+def _convert_effort(cursor: Cursor) -> Rewrite:
+    """kusta-m kridita -> it is hard for me to believe"""
+    if not cursor[1].is_a(Category.OBJECT) or not cursor[2].is_a(Category.VERB) or not lacks_subject(cursor):
+        return None
+    verb = convert_word(
+        cursor[0],
+        Category.VERB,
+        "be hard for",
+        Feature.STATIVE,
+        Feature.IMPERSONAL,
+        *cursor[0].features & {Feature.PAST},
+    )
+    return 2, [verb, cursor[1], Word(Category.PREPOSITION, "for", "pa")]
+
+
+NECESSITY_RULES = (_convert_feasibility, _convert_absent_need, _insert_subject_of_need, _convert_effort)
