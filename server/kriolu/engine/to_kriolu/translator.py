@@ -14,6 +14,7 @@ from kriolu.engine.to_kriolu.rewriting.argument_rewrites import ARGUMENT_RULES
 from kriolu.engine.to_kriolu.rewriting.clause_rewrites import CLAUSE_RULES
 from kriolu.engine.to_kriolu.rewriting.comparisons import COMPARISON_RULES
 from kriolu.engine.to_kriolu.rewriting.complement_rewrites import COMPLEMENT_RULES
+from kriolu.engine.to_kriolu.rewriting.connectives import CONNECTIVE_RULES
 from kriolu.engine.to_kriolu.rewriting.ellipses import ELLIPSIS_RULES
 from kriolu.engine.to_kriolu.rewriting.emphasis import EMPHASIS_RULES
 from kriolu.engine.to_kriolu.rewriting.idiom_rewriting import IdiomRewriter
@@ -61,7 +62,7 @@ class EnglishToKrioluTranslator:
 
     def _rewrite_words(self, words: list[Word], target: Target) -> None:
         """Match fixed clauses as they were typed, and the other patterns once questions are in declarative order."""
-        apply_rules(words, (*ADVERBIAL_RULES, *ELLIPSIS_RULES, *CLAUSE_RULES, *ARGUMENT_RULES))
+        apply_rules(words, (*ADVERBIAL_RULES, *ELLIPSIS_RULES, *CLAUSE_RULES, *CONNECTIVE_RULES, *ARGUMENT_RULES))
         apply_rules(words, (*COMPLEMENT_RULES, *EMPHASIS_RULES, *COMPARISON_RULES, *NOUN_MODIFIER_RULES))
         self._vocabulary.assign_senses(words, target.grammar)
         clauses = [each for each in self._pattern_index.find_candidates(words) if each.kind is IdiomKind.CLAUSE]

@@ -125,6 +125,11 @@ def _resolve_well(words: Sequence[Word], index: int) -> Category | None:
     return Category.NOUN if has_article else None
 
 
+def _resolve_alone(words: Sequence[Word], index: int) -> Category | None:
+    """Recognize the adjective of "she is all alone"."""
+    return Category.ADJECTIVE if find_earlier_verb(words, index).lemma == "be" else None
+
+
 def _resolve_okay(words: Sequence[Word], index: int) -> Category | None:
     """Tell "she is okay" from "she slept okay"."""
     verb = find_earlier_verb(words, index)
@@ -168,6 +173,7 @@ def _resolve_open(words: Sequence[Word], index: int) -> Category | None:
 
 
 ADVERB_RESOLVERS: dict[str, Callable[[Sequence[Word], int], Category | None]] = {
+    "alone": _resolve_alone,
     "enough": _resolve_enough,
     "even": _resolve_even,
     "little": _resolve_little,

@@ -90,10 +90,21 @@ def _align_invariant_tense(words: Sequence[Word], index: int) -> None:
         is_reported = word.text == "put" and opener in ("where", "say", "know", "remember", "think")
         is_sequel = opener in ("and", "but", "so", "because", "when", "said") and _is_past_clause(words, earlier_verb)
         is_timeless = opener in ("when", "if", "whenever") or (word.text in ("hurt", "cost") and previous.is_plural)
-        if is_reported or is_sequel:
+        if (
+            is_reported
+            or is_sequel
+            or (index == 1 and previous.text in ("i", "we", "they") and _has_only_past_verbs(words[2:]))
+        ):
             word.inflection = Inflection.PAST
         elif is_timeless and not any(_refers_to_past(each) for each in words if each is not word):
             word.inflection = Inflection.BASE
+
+
+def _has_only_past_verbs(words: Sequence[Word]) -> bool:
+    """Return whether a later clause is in the past tense, and none in the present."""
+    verbs = [word for word in words if word.is_finite and word.inflection is not Inflection.BASE]
+    has_later_clause = any(word.text in ("and", "but", "after", "when", "because", "so") for word in words)
+    return has_later_clause and bool(verbs) and all(word.inflection is Inflection.PAST for word in verbs)
 
 
 def _refers_to_past(word: Word) -> bool:
@@ -139,7 +150,18 @@ def _repair_later_command(words: Sequence[Word], index: int) -> None:
         return
     follows_condition = previous.text == "," and words[0].is_in("subjunctive_subordinator")
     precedes_vocative = index == 0 and following.text == "," and get_word(words, 2).is_in("address_noun")
-    if precedes_vocative or (follows_condition and not has_finite_verb(words[index : find_clause_end(words, index)])):
+    is_initial = index == 0 and (following.text in ("or", "aside") or following.is_in("particle"))
+    is_final = (
+        previous.text == ","
+        and following.text in (".", "!")
+        and not any(each.category is Category.VERB for each in words)
+    )
+    if (
+        is_initial
+        or is_final
+        or precedes_vocative
+        or (follows_condition and not has_finite_verb(words[index : find_clause_end(words, index)]))
+    ):
         set_category(word, Category.VERB)
 
 
@@ -170,6 +192,9 @@ def _repair_adverb_as_adjective(words: Sequence[Word], index: int) -> None:
 def _repair_coordinated_past(words: Sequence[Word], index: int) -> None:
     """Read "cracked" as a past tense in "the wall cracked and is about to fall"."""
     subject, word, following = get_neighbors(words, index)
+    continues_past = subject.text == "and" and find_earlier_verb(words, index).inflection is Inflection.PAST
+    if continues_past and word.text == "lost" and following.category is Category.NOUN:
+        set_category(word, Category.VERB, Inflection.PAST)
     if following.text != "and" or subject.category is not Category.NOUN or not word.text.endswith("ed"):
         return
     if Category.VERB in word.readings and find_noun_phrase_end(words, 0) == index:

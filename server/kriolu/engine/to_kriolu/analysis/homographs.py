@@ -210,7 +210,12 @@ def _resolve_neither(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the correlative of "neither rice nor beans"."""
     if not any(word.text == "nor" for word in words[index:]):
         return None
-    return Category.NEGATION if get_word(words, index - 1).category is Category.MODAL else Category.CONJUNCTION
+    previous = get_word(words, index - 1)
+    return (
+        Category.NEGATION
+        if previous.category is Category.MODAL or previous.is_in("nominative_pronoun")
+        else Category.CONJUNCTION
+    )
 
 
 def _resolve_either(words: Sequence[Word], index: int) -> Category | None:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.analysis.verb_forms import has_base_form, is_likely_verb
 from kriolu.engine.to_kriolu.rules import triggered_by
@@ -169,6 +170,33 @@ def _repair_sequence_adverb(words: Sequence[Word], index: int) -> None:
         set_category(verb, Category.VERB)
 
 
+@triggered_by("have")
+def _repair_object_participle(words: Sequence[Word], index: int) -> None:
+    """Read "saved" as a participle in "I have some money saved"."""
+    if words[index].lemma != "have" or not get_word(words, index - 1).is_in("subject_pronoun") or index > 1:
+        return
+    end = find_noun_phrase_end(words, index + 1)
+    word = get_word(words, end)
+    if (
+        end > index + 1
+        and word.inflection is Inflection.PAST
+        and word.text.endswith("ed")
+        and words[end - 1].category is Category.NOUN
+    ):
+        word.inflection = Inflection.PARTICIPLE
+
+
+@triggered_by("matter", "go", "charge", "cost")
+def _repair_final_predicate(words: Sequence[Word], index: int) -> None:
+    """Read the verb in "how you say it matters", "the elderly go first" and "customs charges too much"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.category is not Category.NOUN or word.lemma not in ("matter", "go", "charge", "cost"):
+        return
+    has_adverbial = following.text in ("first", "too much", "a lot", "more", "less") and not has_finite_verb(words)
+    if previous.text == "it" or (has_adverbial and previous.category not in SPECIFIER_CATEGORIES):
+        set_category(word, Category.VERB)
+
+
 NOMINAL_REPAIR_RULES = (
     _repair_turn_command,
     _repair_counted_noun,
@@ -182,4 +210,6 @@ NOMINAL_REPAIR_RULES = (
     _repair_plural_object,
     _repair_church_mass,
     _repair_sequence_adverb,
+    _repair_object_participle,
+    _repair_final_predicate,
 )

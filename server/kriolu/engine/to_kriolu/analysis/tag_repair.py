@@ -67,6 +67,7 @@ def repair_tags(words: list[Word]) -> None:
             separate_final_command,
             separate_final_statement,
             _resolve_modal,
+            _repair_preverbal_still,
             _repair_determined_word,
             _repair_question_noun,
             _repair_gerund,
@@ -116,6 +117,13 @@ def _ends_modified_phrase(words: Sequence[Word], index: int) -> bool:
     return is_modified and following.category in (*PAUSE_CATEGORIES, Category.PREPOSITION)
 
 
+@triggered_by("still")
+def _repair_preverbal_still(words: Sequence[Word], index: int) -> None:
+    """Read "still" as an adverb in "she still sews", so that the rules for verbs see past it."""
+    if words[index].text == "still" and get_word(words, index - 1).is_in("nominative_pronoun"):
+        set_category(words[index], Category.ADVERB)
+
+
 def _requires_noun(word: Word) -> bool:
     return word.is_in("article") or (word.category is Category.POSSESSIVE and word.text != "her")
 
@@ -152,7 +160,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     if not word.has_gerund_suffix or Category.VERB not in word.readings or word.is_in("gerund_adjective"):
         return
-    is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for")
+    is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for", "than")
     has_object = word.category is Category.ADJECTIVE or following.category in OBJECT_START_CATEGORIES
     is_bare_clause = previous.text in ("before", "without") and following.category in PAUSE_CATEGORIES
     is_depictive = (
@@ -258,7 +266,12 @@ def _repair_quantified_noun(words: Sequence[Word], index: int) -> None:
 def _repair_flat_adverb(words: Sequence[Word], index: int) -> None:
     """Decide between the adjective and the adverb of "early", "late" and "fast" by the verb before it."""
     previous, word, following = get_neighbors(words, index)
-    if not word.is_in("flat_adverb") or following.category in NOMINAL_CATEGORIES or previous.is_in("article"):
+    if (
+        not word.is_in("flat_adverb")
+        or following.category in NOMINAL_CATEGORIES
+        or previous.is_in("article")
+        or (word.text == "long" and following.category is Category.ADJECTIVE)
+    ):
         return
     verb = find_earlier_verb(words, index)
     if verb.category is Category.VERB and previous.category is not Category.INFINITIVE:

@@ -103,7 +103,7 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
         and is_object
         and phrase.previous.head.text != "of"
         and phrase.next.head.text != "of"
-        and (not phrase.next.is_finite or phrase.previous.head.lemma in ("like", "love", "miss", "want")),
+        and (not phrase.next.is_finite or phrase.previous.head.lemma in ("like", "love", "miss", "want", "me", "us")),
         "standalone": is_standalone,
         "number": parts.is_counted,
         "refusal": phrase.index == 0
@@ -156,8 +156,9 @@ def _is_free_relative(phrase: Phrase) -> bool:
     """Recognize the "what" of "I like what you did", which asks no question."""
     is_inverted = phrase.head.ends_phrase
     is_asked = find_previous_verb(phrase).head.is_in("interrogative_verb", "question_taking_verb")
-    is_declarative = phrase.index > 0 or not phrase.is_in_question
+    has_main_clause = sum(each.is_finite for each in phrase.sentence) > 1 and phrase.sentence[-1].head.text == "."
+    is_declarative = phrase.index > 0 or (not phrase.is_in_question and (has_main_clause or not phrase.next.is_finite))
     is_subject = phrase.next.is_finite and (
-        phrase.previous.category in (Category.VERB, Category.PREPOSITION) or phrase.next.next.is_finite
+        phrase.previous.category in (Category.VERB, Category.PREPOSITION) or phrase.index == 0
     )
     return (introduces_clause(phrase) or is_subject) and is_declarative and not is_inverted and not is_asked

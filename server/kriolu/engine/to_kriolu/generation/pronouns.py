@@ -30,7 +30,9 @@ def translate_pronoun(phrase: Phrase, target: Target) -> list[OutputUnit]:
         ).head.text in ("if", "as soon as", "in case", "when", "before")
         is_negated_subject = phrase.next.is_finite and analyze_verb_group(phrase.next).is_negative
         conditions = {
-            "negative": is_negative_context(phrase) or is_negated_subject,
+            "negative": is_negative_context(phrase)
+            or is_negated_subject
+            or phrase.previous.previous.head.text == "nor",
             "question": is_question,
             "specific": is_clitic_object(phrase.previous) and phrase.previous.previous.head.is_in("speech_verb"),
         }

@@ -77,7 +77,7 @@ def _translate_subject(phrase: Phrase, group: VerbGroup, conjugation: Conjugatio
     if group.mood is Mood.IMPERATIVE:
         has_subject = group.is_negative or target.addressee is not Addressee.INFORMAL
         return [OutputUnit(target.get_pronoun("you").subject)] if has_subject else []
-    if phrase.previous.category is Category.CONJUNCTION and group.mood in FINITE_MOODS:
+    if _is_coordinated(phrase) and group.mood in FINITE_MOODS:
         return _repeat_subject(phrase, conjugation, target)
     pronoun = phrase.previous.head
     if not is_subject_pronoun(phrase.previous) or (pronoun.text == "it" and _is_impersonal(phrase, conjugation)):
@@ -85,16 +85,15 @@ def _translate_subject(phrase: Phrase, group: VerbGroup, conjugation: Conjugatio
     return [pronoun.create_unit(_get_subject_form(pronoun.text, conjugation, target))]
 
 
+def _is_coordinated(verb: Phrase) -> bool:
+    """Recognize a verb after a conjunction, and "drank" in "we ate, drank and danced"."""
+    is_listed = verb.previous.head.text == "," and is_subject_pronoun(verb.sentence[0])
+    return is_listed or verb.previous.category is Category.CONJUNCTION
+
+
 def _repeat_subject(phrase: Phrase, conjugation: Conjugation, target: Target) -> list[OutputUnit]:
     """Turn "he came and left" into "he came and he left", since a finite Kriolu verb needs its subject."""
-    verb = next(
-        (
-            each
-            for each in phrase.list_preceding()
-            if each.is_finite and each.previous.category is not Category.CONJUNCTION
-        ),
-        None,
-    )
+    verb = next((each for each in phrase.list_preceding() if each.is_finite and not _is_coordinated(each)), None)
     subject = find_subject(verb).head if verb else BOUNDARY_WORD
     if subject.is_in("subject_pronoun"):
         pronoun = subject.text

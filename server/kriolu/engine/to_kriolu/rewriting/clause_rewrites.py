@@ -10,6 +10,7 @@ from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
+    PAUSE_CATEGORIES,
     Category,
     Inflection,
     Word,
@@ -74,10 +75,17 @@ def _rewrite_whose(words: list[Word], index: int) -> None:
 def _move_degree_adjective(words: list[Word], index: int) -> None:
     """Turn "how big he is" into "how he is big"."""
     _, word, following = get_neighbors(words, index)
-    if word.text == "how" and following.category is Category.ADJECTIVE and following.text != "old":
-        end = find_noun_phrase_end(words, index + 2)
-        if end > index + 2 and get_word(words, end).lemma == "be":
-            words.insert(end, words.pop(index + 1))
+    if (
+        word.text != "how"
+        or following.category not in (Category.ADJECTIVE, Category.ADVERB)
+        or following.text in ("old", "else")
+    ):
+        return
+    end = find_noun_phrase_end(words, index + 2)
+    verb = get_word(words, end)
+    is_final = verb.is_finite and get_word(words, end + 1).category in PAUSE_CATEGORIES
+    if end > index + 2 and (verb.lemma == "be" or is_final):
+        words.insert(end, words.pop(index + 1))
 
 
 @triggered_by("like", "as")
@@ -175,12 +183,15 @@ def _rewrite_elapsed_time(words: list[Word], index: int) -> None:
 def _rewrite_like_best(words: list[Word], index: int) -> None:
     """Turn "like best" and "like better" into "like more"."""
     is_preference = words[index].text in ("best", "better") and get_word(words, index + 1).category is not Category.NOUN
+    start = index - (get_word(words, index - 1).text == "the")
+    follows_object = start == index or get_word(words, start - 1).lemma != "like"
     if (
         is_preference
+        and follows_object
         and find_earlier_verb(words, index).lemma == "like"
-        and not get_word(words, index - 1).is_in("article")
+        and get_word(words, index + 1).text != "one"
     ):
-        words[index] = create_word("more", Category.DETERMINER, [words[index]])
+        words[start : index + 1] = [create_word("more", Category.DETERMINER, words[start : index + 1])]
 
 
 @triggered_by("when")

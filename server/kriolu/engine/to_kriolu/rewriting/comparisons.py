@@ -155,8 +155,12 @@ def _rewrite_compared_appearance(words: list[Word], index: int) -> None:
 @triggered_by("old")
 def _rewrite_past_age_question(words: list[Word], index: int) -> None:
     """Turn "how old were you" into "how many years did you have"."""
-    if not matches_texts(words, index, "how", "old") or get_word(words, index + 2).text not in ("was", "were"):
+    if not matches_texts(words, index, "how", "old"):
         return
+    subject_end = find_noun_phrase_end(words, index + 2)
+    if get_word(words, subject_end).text not in ("was", "were"):
+        return
+    words.insert(index + 2, words.pop(subject_end))
     end = find_noun_phrase_end(words, index + 3)
     quantity = [
         create_word("how many", Category.DETERMINER, [words[index]]),
@@ -175,6 +179,31 @@ def _rewrite_month_part(words: list[Word], index: int) -> None:
         words[index : index + 1] = [part, create_word("of", Category.PREPOSITION)]
 
 
+@triggered_by("way")
+def _rewrite_degree_way(words: list[Word], index: int) -> None:
+    """Turn "way too far" into "too far", and "way better" into "much better"."""
+    previous, word, following = get_neighbors(words, index)
+    if word.text != "way" or previous.category not in (Category.VERB, Category.PRONOUN):
+        return
+    if following.text in ("too", "too much", "too many"):
+        following.source_text = join_source_text([words.pop(index), following])
+    elif following.inflection is Inflection.COMPARATIVE or following.text in ("more", "less", "better", "worse"):
+        words[index] = create_word("much", Category.DETERMINER, [word])
+
+
+@triggered_by("never")
+def _postpose_so_after_never(words: list[Word], index: int) -> None:
+    """Turn "never been so happy" into "never been happy so"."""
+    word, following = words[index], get_word(words, index + 1)
+    is_graded = word.text == "so" and following.category in (Category.ADJECTIVE, Category.ADVERB)
+    is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES or get_word(words, index + 2).text in (
+        "in",
+        "before",
+    )
+    if is_graded and is_final and any(each.text == "never" for each in words[:index]):
+        words[index : index + 2] = [following, word]
+
+
 COMPARISON_RULES = (
     _rewrite_proportion,
     _rewrite_degree_that,
@@ -187,4 +216,6 @@ COMPARISON_RULES = (
     _rewrite_compared_appearance,
     _rewrite_past_age_question,
     _rewrite_month_part,
+    _rewrite_degree_way,
+    _postpose_so_after_never,
 )

@@ -8,6 +8,7 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import (
     starts_noun_phrase,
 )
 from kriolu.engine.to_kriolu.analysis.numerals import is_number_word
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.rewriting.number_rewrites import (
     merge_number_words,
     rewrite_age,
@@ -50,7 +51,7 @@ def _rewrite_all_of(words: list[Word], index: int) -> None:
 @triggered_by("left")
 def _rewrite_remainder(words: list[Word], index: int) -> None:
     """Turn "there is food left" into "there is still food", and likewise after "have"."""
-    start = index + 2 + (get_word(words, index + 1).text in ("only", "just"))
+    start = index + 2 + (get_word(words, index + 1).text in ("only", "just", "still"))
     subject, verb = words[index], get_word(words, start - 1)
     is_possession = subject.is_in("subject_pronoun") and verb.lemma == "have" and starts_noun_phrase(words, start)
     if is_possession or (subject.category is Category.EXISTENTIAL and verb.lemma == "be"):
@@ -71,7 +72,7 @@ def _rewrite_remainder(words: list[Word], index: int) -> None:
             ):
                 source_words = [*words[index : start + 1], adverb]
                 words[index : start + 1] = [create_word("all that is left (remainder)", Category.ADVERB, source_words)]
-            elif not matches_texts(words, index + 2, adverb.text):
+            elif adverb.text not in (words[index + 1].text, get_word(words, index + 2).text):
                 words.insert(index + 1, adverb)
 
 
@@ -81,7 +82,15 @@ def _counts_time(words: Sequence[Word], start: int) -> bool:
 
 @triggered_by("left")
 def _rewrite_remainder_question(words: list[Word], index: int) -> None:
-    """Turn "is there any food left" into "is there still any food"."""
+    """Turn "is there any food left" into "is there still any food", and likewise after "do we have"."""
+    if (
+        words[index].lemma == "do"
+        and get_word(words, index + 1).is_in("subject_pronoun")
+        and get_word(words, index + 2).text == "have"
+    ):
+        end = find_noun_phrase_end(words, index + 3)
+        if get_word(words, end).text == "left":
+            words.insert(index + 2, create_word("still", Category.ADVERB, [words.pop(end)]))
     if words[index].lemma == "be" and get_word(words, index + 1).category is Category.EXISTENTIAL:
         end = find_extended_phrase_end(words, index + 2)
         end -= words[end - 1].text == "left"
@@ -257,6 +266,7 @@ def _rewrite_repeated_comparative(words: list[Word], index: int) -> None:
     """Turn "colder and colder" into "each time colder"."""
     word = words[index]
     if word.inflection is Inflection.COMPARATIVE and matches_texts(words, index + 1, "and", word.text):
+        set_category(words[index + 2], word.category)
         words[index : index + 2] = [create_word("ever (comparative)", Category.ADVERB, words[index : index + 2])]
 
 

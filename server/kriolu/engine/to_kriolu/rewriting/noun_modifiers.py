@@ -5,6 +5,7 @@ from kriolu.engine.to_kriolu.analysis.tagging import create_verb
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
     Category,
     Word,
     create_word,
@@ -92,7 +93,9 @@ def _move_nominal_beneficiary(words: list[Word], index: int) -> None:
 def _rewrite_such(words: list[Word], index: int) -> None:
     """Turn "such a nice day" into "a very nice day", and "such a thing" into "a thing so"."""
     end = find_noun_phrase_end(words, index) if words[index].text == "such a" else index
-    if end > index + 1 and get_word(words, end).text not in ("that", "as"):
+    if end > index + 1 and get_word(words, end).text == "that" and words[index + 1].category is Category.ADJECTIVE:
+        words.insert(index + 1, create_word("so (result)", Category.ADVERB))
+    elif end > index + 1 and get_word(words, end).text not in ("that", "as"):
         is_compared = any(word.text == "never" for word in words[:index])
         if words[index + 1].category is Category.ADJECTIVE and not is_compared:
             words.insert(index + 1, create_word("very", Category.ADVERB))
@@ -120,6 +123,25 @@ def _rewrite_negated_quantifier(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("few", Category.DETERMINER, words[index : index + 2])]
 
 
+@triggered_by("o'clock")
+def _postpose_scheduled_hour(words: list[Word], index: int) -> None:
+    """Turn "the seven o'clock van" into "the van of seven o'clock"."""
+    is_hour = get_word(words, index + 1).category is Category.NUMBER and get_word(words, index + 2).text == "o'clock"
+    noun = get_word(words, index + 3)
+    if words[index].text == "the" and is_hour and noun.category in NOMINAL_CATEGORIES:
+        words[index + 1 : index + 4] = [noun, create_word("of", Category.PREPOSITION), *words[index + 1 : index + 3]]
+
+
+@triggered_by("missing")
+def _rewrite_existential_shortage(words: list[Word], index: int) -> None:
+    """Turn "there are two chairs missing" into "two chairs are missing"."""
+    if words[index].category is Category.EXISTENTIAL and get_word(words, index + 1).lemma == "be":
+        end = find_noun_phrase_end(words, index + 2)
+        end -= words[end - 1].text == "missing"
+        if end > index + 2 and get_word(words, end).text == "missing":
+            words[index:end] = [*words[index + 2 : end], words[index + 1]]
+
+
 NOUN_MODIFIER_RULES = (
     _rewrite_return_trip,
     _end_question_taking_noun,
@@ -130,4 +152,6 @@ NOUN_MODIFIER_RULES = (
     _rewrite_such,
     _rewrite_excess,
     _rewrite_negated_quantifier,
+    _postpose_scheduled_hour,
+    _rewrite_existential_shortage,
 )

@@ -11,7 +11,6 @@ from kriolu.engine.to_kriolu.words import (
     Inflection,
     Word,
     create_word,
-    ends_with_question_mark,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -154,11 +153,15 @@ def _rewrite_homeland_origin(words: list[Word], index: int) -> None:
         words[index + 1 : index + 3] = [create_word("homeland", Category.NOUN, words[index + 1 : index + 3])]
 
 
-@triggered_by("you all")
+@triggered_by("you all", "you")
 def _remove_prohibition_subject(words: list[Word], index: int) -> None:
     """Turn the command "you all do not go", whose order was a question's, into "do not go"."""
-    is_prohibition = matches_texts(words, index, "you all", "do", "not") and words[index + 1].is_inverted
-    if is_prohibition and not ends_with_question_mark(words):
+    is_prohibition = (
+        words[index].text in ("you all", "you")
+        and matches_texts(words, index + 1, "do", "not")
+        and words[index + 1].is_inverted
+    )
+    if is_prohibition and index == 0 and words[-1].text in (".", "!"):
         words[index + 1].is_inverted = False
         del words[index]
 

@@ -118,6 +118,12 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
 
 def has_expletive_subject(verb: Phrase) -> bool:
     """Recognize the "it" of "it hurts to walk" and "it bothers me that he left", which anticipates a clause."""
+    if (
+        verb.previous.head.text == "it"
+        and verb.head.lemma in ("get", "become")
+        and verb.next.next.category is Category.INFINITIVE
+    ):
+        return True
     if verb.previous.head.text != "it" or verb.head.lemma.partition(" ")[0] not in WORD_CLASSES["reaction_verb"]:
         return False
     return any(
