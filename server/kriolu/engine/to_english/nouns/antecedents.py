@@ -1,10 +1,13 @@
 """Find the earlier noun phrases that a third-person pronoun may refer to."""
 
+import re
+
 from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature, Word
 
+FEMININE_ENDING = re.compile("(?<!ist)(?<!leg)(?<!guard)a$")
 IMPERSONAL_ADJECTIVES = SEMANTIC_CLASSES["impersonal_adjective"]
 THING_ADJECTIVES = IMPERSONAL_ADJECTIVES | SEMANTIC_CLASSES["thing_adjective"]
 THING_CLASSES = (
@@ -47,7 +50,7 @@ def get_subject_pronoun(chunk: Chunk) -> str:
 
 def is_female(word: Word) -> bool:
     """A noun or adjective for a person is feminine when its ending has changed to -a: prima, infirmera, nóva."""
-    has_feminine_ending = word.source.lower().endswith("a") and not word.lemma.endswith("a")
+    has_feminine_ending = FEMININE_ENDING.search(word.source.lower()) is not None and not word.lemma.endswith("a")
     return word.has(Feature.FEMALE) or has_feminine_ending
 
 

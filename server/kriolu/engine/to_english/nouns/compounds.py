@@ -20,7 +20,7 @@ MIN_DESCRIBED_COMPOUND_ASSOCIATION = 3.0
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
 NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
-UNCOMPOUNDED_HEADS = frozenset({"back", "front", "bottom", "middle", "one"})
+UNCOMPOUNDED_HEADS = frozenset({"back", "front", "bottom", "middle", "one", "need", "lack"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {independent: subject for subject, independent in POSSESSIVE_PRONOUNS.items()}
 

@@ -39,7 +39,8 @@ def _is_attribute(chunk: Chunk) -> bool:
     """un kaza ku pórta verdi -> a house with a green door"""
     owner = chunk.previous.previous
     is_worn = chunk.previous.head.english == "in" and is_in_class(chunk.head, "clothing") and owner.has(Feature.PERSON)
-    is_described = chunk.previous.head.english == "with" and owner.is_a(Category.NOUN) and owner.has(Feature.INDEFINITE)
+    is_new = owner.has(Feature.INDEFINITE) or any(unit.text in ("a", "an") for unit in owner.units[:1])
+    is_described = chunk.previous.head.english == "with" and owner.is_a(Category.NOUN) and is_new
     is_described |= is_worn or (chunk.previous.head.english == "with" and chunk.words[-1].english in DAMAGE_ADJECTIVES)
     is_fixture = is_in_class(owner.head, "room_noun", "venue", "vehicle", "clothing", "machine") and not is_worn
     is_fixture &= not chunk.has_complement and not is_in_class(chunk.head, "optionally_counted", "money")

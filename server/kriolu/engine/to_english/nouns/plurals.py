@@ -86,7 +86,7 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     is_generic = not is_explicit and (_is_generic_plural(chunk) or _is_exhausted_stock(chunk))
     if _is_distributed(chunk) or _is_partitive_whole(chunk) or is_generic:
         return "plural"
-    if _is_single_predicate(chunk):
+    if _is_single_predicate(chunk) or _is_single_simile(chunk):
         return "singular"
     if is_in_class(chunk.head, "singular_by_default") and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
         return rule_label
@@ -149,6 +149,12 @@ def _is_single_predicate(chunk: Chunk) -> bool:
     is_graded = chunk.has(Feature.COMPARATIVE) or any(word.english == "more" for word in chunk.words[1:])
     is_defined = chunk.is_subject and chunk.after.head.lemma == "e" and chunk.head.english == "thing"
     return is_graded and (is_defined or (chunk.before.head.lemma == "e" and has_singular_subject))
+
+
+def _is_single_simile(chunk: Chunk) -> bool:
+    """el ta kanta sima pasarinhu -> he sings like a bird"""
+    subject = find_subject(chunk) if chunk.previous.head.lemma == "sima" else None
+    return subject is not None and not subject.is_plural and is_in_class(chunk.head, "animal_noun")
 
 
 def _is_generic_plural(chunk: Chunk) -> bool:

@@ -11,6 +11,7 @@ OWNER_VERBS = frozenset({"lose", "forget", "put on", "take off", "charge", "rene
 # With these verbs, the object pronoun is not the owner: "da-m mon" is "give me your hand".
 RECIPIENT_VERBS = frozenset({"give", "show", "lend"})
 INDEFINITE_PERSONS = frozenset({"everyone", "everybody", "nobody", "no one", "someone", "each one"})
+KIN_VERBS = frozenset({"visit", "call", "help", "see", "take", "bring", "leave", "miss", "pick up", "take care of"})
 CORPSE_VERBS = frozenset({"send", "bury", "find", "transport", "identify", "bring"})
 
 
@@ -43,8 +44,21 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         return "the" if has_named_owner else _find_possessive(chunk, owners)
     is_belonging = is_in_class(chunk.head, "belonging", "clothing") and chunk.before.head.english in OWNER_VERBS
     is_spouse = is_in_class(chunk.head, "spouse") and chunk.before.head.english not in ("get", "find", "look for", "be")
-    is_owned = len(chunk.words) == 1 and not chunk.is_subject and (is_belonging or is_spouse)
+    is_owned = len(chunk.words) == 1 and not chunk.is_subject and (is_belonging or is_spouse or _is_own_relative(chunk))
     return _find_possessive(chunk, (Category.SUBJECT,)) if is_owned else ""
+
+
+def _is_own_relative(chunk: Chunk) -> bool:
+    """el ta mora ku fidju -> he lives with his son"""
+    is_relative = is_in_class(chunk.head, "relative_noun") or chunk.head.lemma == "fidju"
+    subject = find_subject(chunk) if is_relative else None
+    if subject is None or not is_animate(subject) or subject.has(Feature.INDEFINITE):
+        return False
+    link = chunk.before
+    is_oblique = (
+        link.is_a(Category.PREPOSITION) and link.head.lemma in ("ku", "pa") and not link.before.is_a(Category.COPULA)
+    )
+    return is_oblique or link.head.english in KIN_VERBS
 
 
 def _is_wrong_part(chunk: Chunk) -> bool:

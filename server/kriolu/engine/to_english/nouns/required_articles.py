@@ -15,6 +15,7 @@ RANKING_ADJECTIVES = frozenset({"first", "second", "third", "fourth", "fifth", "
 POSITION_ADJECTIVES = frozenset({"bottom", "top", "upper", "lower", "front", "back"})
 PORTION_NOUNS = frozenset({"half", "rest", "part", "most", "majority", "end", "beginning", "middle", "bottom", "top"})
 SPECIFIC_PREDICATES = frozenset({"arrive", "work", "come in", "disappear", "get here"})
+IMMERSION_VERBS = frozenset({"boil", "cook", "fry", "soak", "dissolve", "dip", "work", "pay", "invest", "specialize"})
 UTILITY_VERBS = frozenset({"connect", "disconnect", "cut off", "turn on", "turn off", "check", "shut off"})
 GENERAL_PREDICATES = frozenset({"everything", "important", "necessary"})
 
@@ -224,7 +225,11 @@ def _is_generic_mass_subject(chunk: Chunk) -> bool:
 def _is_known_supply(chunk: Chunk) -> bool:
     """pon kaba -> the bread ran out; tra karni di frigorífiku -> take the meat out of the fridge"""
     if chunk.before.head.english in ("in", "to") and is_in_class(chunk.head, "food", "drink"):
-        return any(each.head.english in ("put", "add") for each in chunk.iterate_backward())
+        verbs = {each.head.english for each in chunk.iterate_backward() if each.is_a(*VERBS)}
+        is_located = chunk.before.head.lemma == "na" and verbs.isdisjoint(IMMERSION_VERBS) and chunk.is_unmodified
+        return is_located or not verbs.isdisjoint(("put", "add"))
+    if chunk.before.head.english == "about" and chunk.before.before.head.english == "complain":
+        return chunk.is_unmodified
     if chunk.is_subject:
         return chunk.after.head.english == "run out" and chunk.previous.head.english != "and"
     is_removed = chunk.before.head.lemma == "tra" and chunk.next.is_a(Category.PREPOSITION)

@@ -85,7 +85,8 @@ class PrepositionChooser:
         rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
         is_person = target.head.has(Feature.PERSON, Feature.SECOND)
         is_manner = lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not is_person
-        may_take_object = not governor.is_a(Category.NOUN if lemma == "ku" else Category.PARTICIPLE)
+        may_take_object = not governor.is_a(Category.NOUN) or governor.head.english == "dozen"
+        may_take_object &= lemma == "ku" or not governor.is_a(Category.PARTICIPLE)
         if (
             rule is None
             or (is_manner and rule.english == "to")

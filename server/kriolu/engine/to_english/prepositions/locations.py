@@ -1,11 +1,13 @@
 """The constructions in which "na" has a fixed English preposition."""
 
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
-from kriolu.engine.to_english.prepositions.contexts import get_verb_english
+from kriolu.engine.to_english.prepositions.contexts import CALENDAR_NAMES, get_verb_english
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 DAY_NOUNS = frozenset({"day", "night", "morning", "weekend"})
+VISITING_VERBS = frozenset({"be", "sleep", "stay", "eat", "have lunch", "have dinner", "live", "spend the night"})
 
 
 def choose_fixed_location(preposition: Chunk) -> str | None:
@@ -14,10 +16,13 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
         return "at"
     if _is_visited(preposition):
         target.set_english(f"{target.head.english}'s")
-        if target.is_bare:
+        if target.is_bare and target.is_a(Category.NOUN):
             target.words.insert(0, Word(Category.DETERMINER, "the"))
         return "at"
     if target.head.english in DAY_NOUNS and target.words[0].english in RANKING_ADJECTIVES:
+        return "on"
+    if target.head.english in DAY_NOUNS and any(each.head.english in CALENDAR_NAMES for each in target.modifiers):
+        target.head = target.head.add_features(Feature.BARE)
         return "on"
     period = target.next.next
     if (
@@ -38,8 +43,12 @@ def _is_seated(verb: Chunk) -> bool:
 
 
 def _is_visited(preposition: Chunk) -> bool:
-    """durmi na vizinhu -> sleep at the neighbor's"""
-    verbs = ("change", "sleep", "stay", "leave", "eat", "be", "have lunch", "have dinner")
-    host = preposition.next.head
-    is_host = host.english in ("neighbor", "aunt", "uncle", "shoemaker", "cobbler", "tailor", "seamstress")
-    return is_host and get_verb_english(preposition) in verbs and preposition.next.next.is_a(Category.BOUNDARY)
+    """durmi na vizinhu -> sleep at the neighbor's; djanta na Maria -> have dinner at Maria's"""
+    host, verb = preposition.next, get_verb_english(preposition)
+    if not host.is_a(Category.NOUN, Category.NAME) or host.has_complement or host.is_plural or host.is_subject:
+        return False
+    if verb in ("leave", "change"):
+        return host.head.english in ("neighbor", "aunt", "uncle", "shoemaker", "cobbler", "tailor", "seamstress")
+    is_host = host.head.has(Feature.PERSON) and not is_in_class(host.head, "tradesperson", "role_modifier", "minor")
+    is_host &= host.head.english not in ("family", "God")
+    return is_host and verb in VISITING_VERBS and preposition.before.is_a(*VERBS)

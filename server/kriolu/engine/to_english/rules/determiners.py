@@ -196,9 +196,11 @@ def _convert_counted_pronoun(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN, english={"the two of us", "the two of you", "the three of us"})
 def _merge_repeated_subject(cursor: Cursor) -> Rewrite:
     """nos dôs nu ta bai -> the two of us are going"""
-    if not cursor[-1].is_a(*CLAUSE_OPENERS) or not cursor[1].is_a(Category.SUBJECT):
+    if not cursor[-1].is_a(*CLAUSE_OPENERS) or not cursor[1].is_a(Category.SUBJECT, *PREDICATE_STARTS):
         return None
-    return 2, [merge_sources(convert_word(cursor[0], Category.PRONOUN, cursor[0].english, Feature.PLURAL), cursor[1])]
+    end = cursor.skip(1, Category.SUBJECT)
+    pronoun = convert_word(cursor[0], Category.PRONOUN, cursor[0].english, Feature.PLURAL)
+    return end, [merge_sources(pronoun, *cursor.list_words(1, end))]
 
 
 @define_rule(Category.ADJECTIVE)
@@ -238,8 +240,9 @@ def _absorb_demonstrative_adverb(cursor: Cursor) -> Rewrite:
 def _add_same_thing(cursor: Cursor) -> Rewrite:
     """N kre mésmu kuza ki el ta kume -> I want the same thing that he eats"""
     has_clause = cursor[1].is_a(Category.RELATIVE) and cursor[2].is_a(Category.SUBJECT, *PREDICATE_STARTS)
-    is_object = cursor[0].source.lower().endswith("kuza") and cursor[-1].is_a(Category.VERB, Category.OBJECT)
-    return (1, [replace(cursor[0], english="the same thing")]) if has_clause or is_object else None
+    is_argument = cursor[-1].is_a(Category.VERB, Category.OBJECT) or cursor[1].is_a(Category.VERB)
+    has_noun = cursor[0].source.lower().endswith("kuza") and is_argument
+    return (1, [replace(cursor[0], english="the same thing")]) if has_clause or has_noun else None
 
 
 @define_rule(Category.NOUN, Category.PRONOUN, english={"rest", "others"})

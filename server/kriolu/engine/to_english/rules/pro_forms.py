@@ -200,7 +200,15 @@ def _convert_single_pair(cursor: Cursor) -> Rewrite:
     ]
 
 
+@define_rule(Category.DETERMINER, english={"a few", "some"})
+def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
+    """uns ta kanta, otus ta badja -> some sing, others dance"""
+    is_subject = cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[1].is_a(*PREDICATE_STARTS)
+    return (1, [convert_word(cursor[0], Category.PRONOUN, "some", Feature.PLURAL)]) if is_subject else None
+
+
 PRO_FORM_RULES = (
+    _convert_headless_quantifier,
     _convert_single_pair,
     _convert_polite_object,
     _add_one_to_adjective,
