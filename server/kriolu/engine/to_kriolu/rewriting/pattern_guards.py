@@ -134,9 +134,10 @@ def _fits_as_clause(match: Match, words: Sequence[Word]) -> bool:
             return True
     is_final_vocative = is_vocative and get_word(words, match.end + 1).category in CLAUSE_SEPARATORS
     is_time_adverb = following.category is Category.ADVERB and following.is_in("deictic_time")
+    is_location = following.text in ("here", "there") and get_word(words, match.end + 1).category in PAUSE_CATEGORIES
     is_adverbial = following.is_in("deictic_time", "place_preposition") or following.text in ("all", "since")
     is_circumstance = is_adverbial and following.text != "at" and match.pattern.elements[0] == "the"
-    return not takes_object and (is_final_vocative or is_time_adverb or is_circumstance)
+    return not takes_object and (is_final_vocative or is_time_adverb or is_location or is_circumstance)
 
 
 def _fits_as_interjection(match: Match, words: Sequence[Word]) -> bool:
