@@ -14,6 +14,7 @@ MAX_INTENSIFIER_LENGTH = 3
 MAX_NEGATION_DISTANCE = 4
 COMPARISON_LINKS = frozenset({"di", "d", "ki", "k"})
 OBJECT_PRONOUNS = frozenset({"me", "you", "him", "her", "us", "them"})
+INNER_ADJECTIVE = re.compile(r"(?<= a )(?:good|bad|hard|long) ")
 VERB_AND_ADJECTIVE = re.compile(r"(?:be|feel|get) (?!(?:an?|the|some|in|on|at|out|to|under|like|very|too)\b)\w.*")
 
 
@@ -74,6 +75,8 @@ def find_inner_modifier(verb: Word, match: IntensifierMatch) -> str:
     """Return the English that goes inside `verb`, as in "be so hungry" and "make more noise", or an empty string."""
     if VERB_AND_ADJECTIVE.fullmatch(verb.english):
         return match.intensifier.degree
+    if INNER_ADJECTIVE.search(verb.english) and match.intensifier.lemma == "txeu":
+        return "very"
     complement = verb.english.partition(" ")[2]
     if complement not in match.next_word_senses - OBJECT_PRONOUNS - PREPOSITIONS:
         return ""
@@ -84,7 +87,9 @@ def add_intensifier(words: Reading, match: IntensifierMatch) -> Reading:
     """Return the idiom's `words` with the intensifier of `match` in its English position."""
     verb, intensifier = words[0], match.intensifier
     if modifier := find_inner_modifier(verb, match):
-        english = verb.english.replace(" ", f" {modifier} ", 1)
+        adjective = INNER_ADJECTIVE.search(verb.english) if modifier == "very" else None
+        index = adjective.start() if adjective else verb.english.index(" ") + 1
+        english = f"{verb.english[:index]}{modifier} {verb.english[index:]}"
         return replace(verb, english=english, source=f"{verb.source} {match.source}"), *words[1:]
     features = frozenset({Feature.EMPHATIC})
     return *words, Word(Category.ADVERB, intensifier.adverb, intensifier.lemma, features, source=match.source)

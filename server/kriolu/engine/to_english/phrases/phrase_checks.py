@@ -10,7 +10,7 @@ from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.phrases.intensifiers import can_intensify, find_inner_modifier
 from kriolu.engine.to_english.phrases.phrase_matching import Match
 from kriolu.engine.to_english.word_classes import DAY_PART
-from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
+from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
 from kriolu.text import fold_text
 
 MAX_GREETING_LENGTH = 3
@@ -19,7 +19,7 @@ GREETING = re.compile(
 )
 CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
 IMPERSONAL_STARTS = ("it ", "there ", "is it ", "is there ")
-IMPERSONAL_CLAUSE_LINKS = frozenset({"si", "oji", "manhan", "onti", "gosi", "agora", "li", "inda"})
+IMPERSONAL_CLAUSE_LINKS = frozenset({"oji", "manhan", "onti", "gosi", "agora", "li", "inda"})
 ADVERBIAL_ADJECTIVES = frozenset({"early", "late", "fast", "quick", "slow", "easy", "near", "far", "well", "good"})
 ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
 
@@ -44,7 +44,7 @@ def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sourc
         return starts_clause and _fits_final_mark(word, sources[-1].text)
     ends_clause = following is None or (following.copied_unit is not None and not following.text[0].isdigit())
     if word.has(Feature.IDIOMATIC) and following and not word.has(Feature.INTERROGATIVE):
-        ends_clause |= sources[match.end - 1].form == "ma"
+        ends_clause |= sources[match.end - 1].form == "ma" and sources[-1].text != "?"
         ends_clause |= following.form in ADJUNCT_STARTS and not word.english.startswith("I ")
     elif word.has(Feature.IDIOMATIC) and following and word.english.startswith("what "):
         ends_clause |= following.form in ADJUNCT_STARTS
@@ -64,7 +64,7 @@ def is_unlikely_match(
         or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
         or _displaces_quantifier(form.word, match)
         or _starts_with_conjunction(form, match, sources)
-        or _lacks_subordinate_clause(form.word, sources[match.end : match.end + 1])
+        or _lacks_subordinate_clause(form.word, sources[match.end : match.end + 1], readings[match.end :])
     )
 
 
@@ -80,6 +80,9 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
     has_day_part = next_word.lemma == "di" and any(DAY_PART.fullmatch(each.english) for each, *_ in complement_readings)
     if has_day_part and "quarter" not in word.english:
         return False  # "Di noti" is an adverbial, except after a clock time.
+    has_article = any(each.lemma == "un" for each, *_ in readings[match.end - 2])
+    if has_article and next_word.is_a(Category.ADJECTIVE):
+        return True
     if last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di"):
         return True
     senses = (sense for each, *_ in readings[match.end - 1] for sense in (each, *each.alternatives))
@@ -132,9 +135,15 @@ def _starts_with_conjunction(form: Form, match: Match, sources: Sequence[SourceW
     return is_subject and form.text.startswith("más ") and sources[match.literal_indexes[0]].form == "mas"
 
 
-def _lacks_subordinate_clause(word: Word, next_sources: Sequence[SourceWord]) -> bool:
-    """Before a punctuation mark, "mésmu si" is "even so" rather than "even if"."""
-    return word.is_a(Category.SUBORDINATOR) and all(source.text in ",.!?" for source in next_sources)
+def _lacks_subordinate_clause(
+    word: Word, next_sources: Sequence[SourceWord], next_readings: Sequence[Sequence[Reading]]
+) -> bool:
+    """Before a punctuation mark "mésmu si" is "even so", and with no verb after it "mésmu ki" is "the same as"."""
+    if not word.is_a(Category.SUBORDINATOR):
+        return False
+    next_words = (each for source_readings in next_readings for each, *_ in source_readings)
+    lacks_verb = word.english == "even if" and not any(each.is_a(*VERBS) for each in next_words)
+    return lacks_verb or all(source.text in ",.!?" for source in next_sources)
 
 
 def _fits_final_mark(phrase: Word, mark: str) -> bool:

@@ -14,6 +14,7 @@ from kriolu.engine.to_english.analysis.tagger import Edge
 from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.analysis.word_index import WordIndex, get_dialect_penalty
 from kriolu.engine.to_english.phrases.intensifiers import add_intensifier
+from kriolu.engine.to_english.phrases.modifiers import absorb_adjective
 from kriolu.engine.to_english.phrases.phrase_checks import GREETING, is_unlikely_match, is_valid_match
 from kriolu.engine.to_english.phrases.phrase_contexts import (
     fits_context,
@@ -108,7 +109,7 @@ class PhraseIndex:
                     continue
                 edge = _create_edge(start, _skip_repeated_subject(start, match, word, sources), word, sources)
                 if is_unlikely_match(pattern.form, match, sources, readings):
-                    edge = replace(edge, score=edge.score - UNLIKELY_MATCH_PENALTY)
+                    edge = absorb_adjective(replace(edge, score=edge.score - UNLIKELY_MATCH_PENALTY), readings)
                 elif len(edge.words) == 1 and word.score >= MIN_FILLER_SCORE:
                     filler_phrases[start].append((match.end, edge.words))
                 yield edge

@@ -22,6 +22,7 @@ FINAL_VOWEL = re.compile(r"(?<=\w[^aiu])[iu]$|(?<=^[dk])[iu]$")
 MAX_LEMMA_SCORE_GAP = 1.0
 INFLECTIONS = (Feature.PLURAL, Feature.PAST, Feature.PASSIVE, Feature.GERUND, Feature.DIMINUTIVE)
 INDEFINITE_ARTICLE = re.compile(r" an? ")
+FINAL_INTENSIFIERS = frozenset({"ninhun", "nenhun"})
 COUNTED_NOUNS = frozenset({"anu", "on"})  # "Faze un anu" counts years, while "faze anu" is a birthday.
 # A source word also matches a pattern that has one of its synonyms.
 SYNONYMS = {
@@ -84,7 +85,7 @@ class Matcher:
         is_article = self._sources[match.end].form in ("un", "um") and pattern.parts[1] not in COUNTED_NOUNS
         if is_article and INDEFINITE_ARTICLE.search(word.english):
             yield match._replace(end=match.end + 1)
-        if word.has(Feature.IDIOMATIC) or pattern.parts[0] not in ("ten", "tene"):
+        if word.has(Feature.IDIOMATIC) or (pattern.parts[0] not in ("ten", "tene") and len(pattern.parts[-1]) > 2):
             for end, filler in self._filler_finder.list_fillers(ADVERB_SLOT, match.end):
                 yield match._replace(end=end, fillers=((ADVERB_SLOT, filler),))
 
@@ -92,6 +93,7 @@ class Matcher:
         index = match.end
         if not keys:
             yield match
+            yield from self._skip_final_intensifier(match)
         elif index == len(self._sources):
             return
         elif keys[0].startswith("{"):
@@ -106,6 +108,14 @@ class Matcher:
             yield from self._extend(keys, match._replace(end=index + 1))
         else:
             yield from self._skip_intensifier(keys, match)
+
+    def _skip_final_intensifier(self, match: Match) -> Iterator[Match]:
+        """Extend `match` over the last word of "ka ten medu ninhun"."""
+        if match.end + 1 >= len(self._sources) or self._sources[match.end].form not in FINAL_INTENSIFIERS:
+            return
+        ends_in_noun = any(word.is_a(Category.NOUN) for word, *_ in self._readings[match.end - 1])
+        if ends_in_noun and not any(word.is_a(Category.NOUN) for word, *_ in self._readings[match.end + 1]):
+            yield from self._skip_intensifier((), match)
 
     def _skip_intensifier(self, keys: Sequence[str], match: Match) -> Iterator[Match]:
         if match.literal_indexes and match.intensifier is None:

@@ -18,7 +18,7 @@ MARKERS_SLOT = "{markers}"
 # No pattern spells this slot, which may follow the first word of any verb idiom.
 ADVERB_SLOT = "{adverb}"
 INNER_ADVERB_SENSES = {"so": "just", "nen": "even"}
-LEADING_ADVERBS = frozenset({"always", "almost", "barely", "even", "really"})
+LEADING_ADVERBS = frozenset({"always", "almost", "barely", "even", "never", "really"})
 # The Kriolu subject is an English object in "it is time for {subject} to" and "{person} miss {subject}".
 SUBJECT_AS_OBJECT = re.compile(r"(?:\bfor|\{markers\} .+) \{subject\}")
 INVERTIBLE_CLAUSE = re.compile(r"(it|there) (is|was|will|does) (.+)")
