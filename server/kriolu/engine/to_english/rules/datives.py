@@ -199,7 +199,7 @@ def _move_affected_person(cursor: Cursor) -> Rewrite:
     return 3, [cursor[0], cursor[2], *create_oblique("to", cursor[1])]
 
 
-@define_rule(Category.VERB, english={"pass", "go by", "take", "take out", "knock", "hit"})
+@define_rule(Category.VERB, english={"finish", "pass", "go by", "take", "take out", "knock", "hit"})
 def _convert_involved_person(cursor: Cursor) -> Rewrite:
     """dór pasa-m -> the pain went away; fotu ki bu tra-nu -> the photo that you took of us; konko-m na pórta"""
     verb, pronoun = cursor[0], cursor[1]
@@ -212,6 +212,8 @@ def _convert_involved_person(cursor: Cursor) -> Rewrite:
         return None
     if verb.lemma == "pasa" and is_in_class(theme, "illness", "symptom_noun", "emotion"):
         return 2, [merge_sources(replace(verb, english="go away"), pronoun)]
+    if verb.lemma == "kaba" and not theme.has(Feature.PERSON) and pronoun.has(Feature.FIRST, Feature.SECOND):
+        return 2, [merge_sources(replace(verb, english="run out"), pronoun)]
     is_portrait = (
         verb.lemma == "tra" and theme.english in ("photo", "picture") and pronoun.has(Feature.FIRST, Feature.SECOND)
     )
@@ -237,9 +239,12 @@ def _front_lacking_person(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.VERB, english={"explain", "describe", "say", "suggest", "confess"})
+@define_rule(Category.VERB, english={"explain", "describe", "say", "suggest", "confess", "recommend"})
 def _mark_listener(cursor: Cursor) -> Rewrite:
     """splika prufesor kuze ki kontise -> explain to the teacher what happened"""
+    if cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST) and cursor[2].is_a(Category.BOUNDARY):
+        has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
+        return (2, [cursor[0], *create_oblique("to", cursor[1])]) if has_gap else None
     end = skip_noun_phrase(cursor, 1)
     is_person = cursor[end - 1].is_a(Category.NOUN) and cursor[end - 1].has(Feature.PERSON)
     has_content = cursor[end].is_a(Category.QUESTION, Category.COMPLEMENTIZER) or cursor[end].english == "how"

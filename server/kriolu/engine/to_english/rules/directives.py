@@ -14,13 +14,23 @@ from kriolu.engine.to_english.words import (
     OBJECT_PARTS,
     Category,
     Feature,
+    Word,
 )
 
 
-@define_rule(Category.VERB, lemmas={"dexa"}, english={"leave"})
+@define_rule(Category.VERB, lemmas={"dexa"}, english={"leave", "let"})
 def _convert_permission(cursor: Cursor) -> Rewrite:
     """dexa kes más novu faze trabadju -> let the youngest ones do the work"""
     end = cursor.skip(1, *OBJECT_PARTS, Category.DEGREE)
+    if is_in_class(cursor[1], "clause_process_verb", "clause_change_verb", "resting_verb") and cursor[1].is_a(
+        Category.VERB
+    ):
+        process = replace(cursor[1], features=frozenset())
+        return 2, [
+            replace(cursor[0], english="let"),
+            Word(Category.OBJECT, "it", features=frozenset({Feature.TAKES_VERB})),
+            process,
+        ]
     is_permission = end > 1 and cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.MODAL, Feature.PAST)
     if not is_permission or cursor.find_previous(Category.RELATIVE):
         return None
@@ -164,7 +174,19 @@ def _separate_recipient_from_amount(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(0, end), replace(cursor[end], category=Category.NUMBER)]
 
 
+@define_rule(Category.VERB, english={"take the opportunity", "take advantage"})
+def _convert_opportunity(cursor: Cursor) -> Rewrite:
+    """N aproveita N kunpra pon -> I took the opportunity to buy bread"""
+    start = 1 + (cursor[1].english == "and")
+    end = start + cursor[start].is_a(Category.SUBJECT)
+    if not is_bare_dynamic_verb(cursor[end]):
+        return None
+    verb = merge_sources(replace(cursor[0], english="take the opportunity to"), *cursor.list_words(1, end))
+    return end + 1, [verb, replace(cursor[end], features=cursor[end].features - {Feature.IMPERATIVE})]
+
+
 DIRECTIVE_RULES = (
+    _convert_opportunity,
     _mark_state_command,
     _mark_open_command,
     _separate_recipient_from_amount,

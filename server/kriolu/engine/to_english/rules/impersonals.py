@@ -27,6 +27,8 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
+# The English of each verb alone, and before a place.
+FLOW_VERBS = {"sai": ("come out", "come out of"), "entra": ("get in", "get into")}
 PRESENTATIVE_VERBS = frozenset(
     {"be missing", "be left", "happen", "appear", "fit", "come", "arrive", "stay", "be", "fall"}
 )
@@ -213,6 +215,25 @@ def _convert_dummy_subject(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="it")]) if is_impersonal else None
 
 
+@define_rule(Category.VERB, Category.MARKER, Category.NEGATION)
+def _front_flowing_subject(cursor: Cursor) -> Rewrite:
+    """sai fumu di motor -> smoke came out of the engine; ka ta sai agu -> no water comes out"""
+    offset = skip_verb_particles(cursor, 0)
+    verb = cursor[offset]
+    if verb.lemma not in FLOW_VERBS or cursor[-1].is_a(Category.MARKER, Category.NEGATION, Category.PREPOSITION):
+        return None
+    end = cursor.skip(offset + 1, *SPECIFIERS) + 1
+    if not is_in_class(cursor[end - 1], "flowing_noun") or " " in verb.source or not lacks_subject(cursor):
+        return None
+    has_place = cursor[end].lemma in ("di", "na")
+    english, directed_english = FLOW_VERBS[verb.lemma]
+    particles = [word for word in cursor.list_words(0, offset) if not word.is_a(Category.NEGATION)]
+    negation = [convert_word(cursor[0], Category.DETERMINER, "no")] if len(particles) < offset else []
+    subject = [*negation, *cursor.list_words(offset + 1, end - 1), cursor[end - 1].add_features(Feature.BARE)]
+    predicate = replace(verb, english=directed_english if has_place else english, lemma="")
+    return end + has_place, [*subject, *particles, merge_sources(predicate, *cursor.list_words(end, end + has_place))]
+
+
 @define_rule(Category.MARKER, lemmas={"dja"})
 def _front_elapsed_time(cursor: Cursor) -> Rewrite:
     """dja pasa dés anu -> ten years have passed"""
@@ -228,6 +249,7 @@ def _front_elapsed_time(cursor: Cursor) -> Rewrite:
 IMPERSONAL_RULES = (
     *NECESSITY_RULES,
     _front_elapsed_time,
+    _front_flowing_subject,
     _convert_dummy_subject,
     _convert_exceptionless_period,
     _front_new_subject,

@@ -188,7 +188,17 @@ def _convert_persistence(cursor: Cursor) -> Rewrite:
     return 2, [replace(keep, lemma="kontinua")]
 
 
+@define_rule(Category.VERB, lemmas={"kontinua"})
+def _convert_continued_state(cursor: Cursor) -> Rewrite:
+    """pórta kontinua fitxadu -> the door remains closed"""
+    state = cursor[cursor.skip(1, Category.DEGREE)]
+    if not state.is_a(Category.ADJECTIVE, Category.PARTICIPLE) or cursor[-1].is_a(Category.BOUNDARY):
+        return None
+    return 1, [replace(cursor[0], english="remain").add_features(Feature.STATIVE)]
+
+
 LINKING_VERB_RULES = (
+    _convert_continued_state,
     _convert_persistence,
     _convert_amount,
     _convert_retention,

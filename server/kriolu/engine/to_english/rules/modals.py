@@ -165,7 +165,16 @@ def _convert_advice(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.COPULA, lemmas={"e", "era"})
 def _convert_past_arrangement(cursor: Cursor) -> Rewrite:
-    """éra pa nu baba oji -> we were supposed to go today"""
+    """éra pa nu baba oji -> we were supposed to go today; festa éra pa kumesa sédu"""
+    is_scheduled = cursor[1].lemma == "pa" and (is_in_class(cursor[2], "scheduled_verb") or cursor[2].lemma == "ser")
+    if cursor[0].has(Feature.PAST) and is_scheduled:
+        auxiliary = convert_word(cursor[0], Category.VERB, "be supposed to", Feature.STATIVE, Feature.PAST)
+        subject = [Word(Category.PRONOUN, "it")] if cursor[-1].is_a(Category.BOUNDARY) else []
+        return 3, [
+            *subject,
+            merge_sources(auxiliary, cursor[1]),
+            replace(cursor[2], features=cursor[2].features - {Feature.PAST}),
+        ]
     has_clause = cursor[1].lemma == "pa" and cursor[2].is_a(Category.SUBJECT) and cursor[3].is_a(*VERBS)
     is_first_word = cursor[-1].is_a(Category.BOUNDARY) or cursor[-1].english == "but"
     if not (cursor[0].has(Feature.PAST) and has_clause and is_first_word):

@@ -41,7 +41,7 @@ def _convert_motion_future(cursor: Cursor) -> Rewrite:
     if cursor[0].lemma == "bai" or (
         has_personal_subject and cursor[1].is_a(Category.VERB) and not cursor[0].has(Feature.PAST)
     ):
-        return 1, [cursor[0].add_features(Feature.PROGRESSIVE)]
+        return 1, [cursor[0].add_features(Feature.PROGRESSIVE, *cursor[1].features & {Feature.PAST})]
     return 1, [convert_word(cursor[0], Category.MARKER, "", Feature.FUTURE)]
 
 
@@ -91,6 +91,7 @@ def _convert_outcome(cursor: Cursor) -> Rewrite:
     """el kaba pa seta -> he ended up accepting"""
     has_outcome = cursor[1].lemma in ("pa", "pur") and cursor[2].is_a(Category.VERB)
     has_agent = any(word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) for word in cursor.list_clause_before())
+    has_agent |= cursor[-1].has(Feature.IMPERFECTIVE)
     if not has_outcome or not has_agent or cursor[-1].is_a(Category.VERB):
         return None
     return 2, [merge_sources(replace(cursor[0], english="end up", lemma=""), cursor[1])]

@@ -21,6 +21,13 @@ def _insert_subject_of_need(cursor: Cursor) -> Rewrite:
 def _convert_absent_need(cursor: Cursor) -> Rewrite:
     """ka meste -> there is no need"""
     is_subjectless = cursor[-1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER)
+    if (
+        cursor[1].english == "need"
+        and cursor[2].is_a(Category.SUBJECT)
+        and cursor[3].is_a(Category.VERB)
+        and is_subjectless
+    ):
+        return 3, [cursor[2], cursor[0], cursor[1]]
     if cursor[1].english == "need" and cursor[2].is_a(Category.VERB) and is_subjectless:
         english = f"there {'was' if cursor[1].has(Feature.PAST) else 'is'} no need to"
         need = convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, english, Feature.TAKES_VERB)

@@ -51,7 +51,7 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned |= (verb.lemma.partition(" ")[0] == "bai" or verb.english in PROPOSAL_VERBS) and cursor.has_question_mark
     is_planned |= verb.english in ("change the subject", "start over", "take a break") and not has_contrast
     is_planned |= verb.lemma.startswith("dexa") and any(
-        marker in " ".join(word.english for word in clause) for marker in ("for another", "for later")
+        marker in " ".join(word.english for word in clause) for marker in ("for another", "for later", "for tomorrow")
     )
     is_planned |= not has_contrast and not cursor.has_question_mark and _has_proposal_cue(cursor)
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))

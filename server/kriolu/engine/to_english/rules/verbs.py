@@ -97,7 +97,10 @@ def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
 def _convert_swim(cursor: Cursor) -> Rewrite:
     """el sabe nada -> he knows how to swim; as "nothing", the word needs a negation"""
     is_negated = any(
-        word.is_a(Category.NEGATION) or word.has(Feature.NEGATIVE) or word.english == "without"
+        word.is_a(Category.NEGATION)
+        or word.has(Feature.NEGATIVE)
+        or word.english == "without"
+        or word.lemma.startswith("ka ")
         for word in cursor.words_before
     )
     governor = cursor[-2] if cursor[-1].lemma == "pa" and cursor[-2].is_a(Category.ADJECTIVE) else cursor[-1]

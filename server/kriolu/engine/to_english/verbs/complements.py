@@ -89,6 +89,9 @@ def _choose_nonfinite_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
     if english in GERUND_VERBS or english.rpartition(" ")[2] in GERUND_GOVERNORS:
         return VerbForm.GERUND
+    if english == "dream":
+        governor.set_english("dream of")
+        return VerbForm.GERUND
     if english in ("first", "last") and governor.is_a(Category.ADJECTIVE):
         governor.set_english(f"the {english}" if governor.before.is_a(Category.COPULA) else english)
         return VerbForm.INFINITIVE

@@ -28,7 +28,11 @@ def asks_for_instruction(clause: Clause) -> bool:
     verb, subject = clause.verb, clause.subject
     if not clause.is_inverted or subject is None or not subject.head.has(Feature.FIRST) or verb.is_negated:
         return False
-    is_voluntary = is_in_class(verb.head, "instructed_verb") or verb.head.lemma == "toma"
+    is_voluntary = is_in_class(verb.head, "instructed_verb") or verb.head.lemma.startswith("toma")
+    is_voluntary |= subject.is_plural and is_in_class(
+        verb.head, "clause_plan_verb", "clause_shared_activity_verb", "proposed_verb"
+    )
+    is_voluntary &= verb.head.english not in ("see", "play", "finish")
     return is_voluntary and clause.opener.english != "when" and (subject.is_plural or verb.head.english != "go")
 
 

@@ -157,6 +157,7 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
             and (chunk.next.is_a(Category.TONIC) or chunk.next.find_word(Category.POSSESSIVE))
         )
         or (chunk.head.english == "place" and chunk.find_word(Category.POSSESSIVE))
+        or chunk.head.english.lower().startswith("if i were")
         for chunk in chunks
     )
     has_supposition |= verb.head.english in ("want", "cost") and verb.after.is_a(*VERBS)
@@ -204,6 +205,12 @@ def is_experience(clause: Clause) -> bool:
     if verb.head.english in ("think", "imagine", "expect", "dream") and verb.next.is_a(Category.COMPLEMENTIZER):
         return False
     is_negative = verb.is_negated or verb.has(Feature.NEGATIVE)
+    if (
+        verb.has(Feature.PAST)
+        and is_negative
+        and any(word.english == "before" and word.is_a(Category.ADVERB) for word in words)
+    ):
+        return True
     if is_negative and any(
         word.lemma in ("inda", "nunka", "ti inda") or word.english in ("so far", "until now") for word in words
     ):
@@ -222,6 +229,15 @@ def is_pending_chance(clause: Clause) -> bool:
     return is_pending and has_chance and verb.head.english.startswith("have")
 
 
+def is_anterior_event(clause: Clause) -> bool:
+    """el fla ma oráriu mudaba -> he said that the schedule had changed"""
+    parent = find_finite_parent(clause)
+    is_embedded = clause.opener.is_a(Category.COMPLEMENTIZER, Category.RELATIVE)
+    is_marked = clause.verb.head.source.lower().endswith("ba") and clause.verb.head.has(Feature.PAST)
+    is_undated = not has_time_cue(clause, Feature.PAST) and not clause.verb.head.english.startswith(("think", "expect"))
+    return is_embedded and is_marked and is_undated and parent is not None and is_completed(parent)
+
+
 def is_first_occurrence(clause: Clause) -> bool:
     """é purmeru bês ki N bai -> it is the first time that I have gone"""
     parent = clause.parent
@@ -235,7 +251,20 @@ def is_lifelong_attitude(clause: Clause) -> bool:
     words = list_clause_words(clause)
     has_frequency = any(word.lemma in ("nunka", "senpri") for word in words)
     has_frequency &= not any(word.english.endswith(("than", "now")) for word in words)
-    return has_frequency and is_in_class(clause.verb.head, "attitude_verb") and clause.is_main
+    is_lasting = is_in_class(clause.verb.head, "attitude_verb") or clause.verb.head.english == "live"
+    return has_frequency and is_lasting and clause.is_main
+
+
+def is_past_visit(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """dja N staba la dôs bês -> I have already been there twice"""
+    verb = clause.verb
+    has_place = verb.next.head.lemma in ("li", "la", "na")
+    if len(clauses) > 1 or not (verb.head.has(Feature.TEMPORARY) and verb.has(Feature.PAST) and has_place):
+        return False
+    is_counted = any(
+        word.english in ("never", "ever", "twice") or word.lemma == "bes" for word in list_clause_words(clause)
+    )
+    return is_counted or (clause.is_inverted and verb.has(Feature.PERFECT))
 
 
 def is_acknowledged_act(clause: Clause) -> bool:

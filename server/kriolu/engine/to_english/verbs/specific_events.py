@@ -51,9 +51,4 @@ def is_generic_activity(clause: Clause) -> bool:
     has_manner = any(word.english in MANNER_ADVERBS for word in words) and not verb.head.english.startswith(
         ("go", "come")
     )
-    return (
-        has_manner
-        or (is_kind and verb.head.english == "sell")
-        or verb.head.english == "exercise"
-        or verb.head.english == "know"
-    )
+    return has_manner or (is_kind and verb.head.english == "sell") or verb.head.english in ("exercise", "know", "avoid")

@@ -28,6 +28,7 @@ from kriolu.engine.to_english.verbs.narrated_states import is_narrated_state
 from kriolu.engine.to_english.verbs.past_cues import (
     has_past_frame,
     is_acknowledged_act,
+    is_anterior_event,
     is_background_action,
     is_completed,
     is_experience,
@@ -36,6 +37,7 @@ from kriolu.engine.to_english.verbs.past_cues import (
     is_past_belief,
     is_past_cleft,
     is_past_counterfactual,
+    is_past_visit,
     is_pending_chance,
     is_prospective,
     precedes_past_event,
@@ -67,7 +69,7 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_starting_point = clause.opener.lemma.startswith("desdi") and not verb.has(
         Feature.IMPERFECTIVE, Feature.PROGRESSIVE
     )
-    is_starting_point &= not clause.opener.is_a(Category.QUESTION)
+    is_starting_point &= not clause.opener.is_a(Category.QUESTION) and not has_starting_point(clause)
     if is_starting_point or _is_correlative(clause):
         return Tense(is_past or is_starting_point)
     if has_closed_interval(clause):
@@ -124,7 +126,8 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
 
 
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
-    if any(word.source.lower() in ("tevi", "tiv", "foi") for word in clause.verb.words) and is_experience(clause):
+    is_perfective = any(word.source.lower() in ("tevi", "tiv", "foi") for word in clause.verb.words)
+    if (is_perfective and is_experience(clause)) or is_past_visit(clause, clauses):
         return Tense(is_perfect=True)
     if is_past and is_preferred_alternative(clause):
         return Tense(modal="would")
@@ -268,4 +271,8 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_recent_change = verb.head.english in ("start", "become") and any(
         word.english == "now" for word in list_clause_words(clause)
     )
-    return Tense(is_past, is_perfect=True) if is_recent_change or is_experience(clause) else Tense(is_past=True)
+    return (
+        Tense(is_past, is_perfect=True)
+        if is_recent_change or is_experience(clause) or is_anterior_event(clause)
+        else Tense(is_past=True)
+    )

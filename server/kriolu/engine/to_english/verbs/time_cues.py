@@ -35,7 +35,8 @@ def find_finite_parent(clause: Clause) -> Clause | None:
 def has_starting_point(clause: Clause) -> bool:
     """desdi ki N txiga, N sta duenti -> since I arrived, I have been sick"""
     if clause.opener.lemma.startswith("desdi"):
-        return False
+        day = (clause.subject or clause.verb).previous
+        return day.is_a(Category.ADVERB) and day.previous.head.lemma == "desdi"
     next_opener = next((chunk for chunk in clause.verb.iterate_forward() if chunk.is_a(*CLAUSE_OPENERS)), None)
     parent = find_finite_parent(clause)
     is_fronted = parent is not None and parent.parent is None and parent.opener.lemma == "desdi ki" and clause.is_main

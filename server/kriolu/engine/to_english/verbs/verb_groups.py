@@ -37,6 +37,11 @@ FINITE_AUXILIARIES = {"is": "be", "are": "be", "am": "be", "do": "do", "does": "
 def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreement:
     if subject is None:
         return Agreement.THIRD_SINGULAR
+    is_amount = subject.find_word(Category.NUMBER) is not None and is_in_class(
+        subject.head, "money", "unit", "duration"
+    )
+    if is_amount and subject.next.head.lemma in ("e", "era"):
+        return Agreement.THIRD_SINGULAR
     whole = subject.possessor or (subject.next.next if subject.next.head.lemma == "di" else subject)
     if (
         is_compound
@@ -211,7 +216,7 @@ def _is_unrealized(verb: Chunk) -> bool:
         return False
     has_contrast = any(chunk.head.english == "but" for chunk in verb.iterate_forward())
     has_contrast |= verb.head.has(Feature.PAST) or any(
-        chunk.head.english == "earlier" for chunk in verb.iterate_forward()
+        chunk.head.english in ("earlier", "before") for chunk in verb.iterate_forward()
     )
     if modal.head.source.lower().startswith("devia") and not verb.head.has(Feature.PAST):
         return has_contrast or any(chunk.has(Feature.PAST) for chunk in verb.iterate_forward())
