@@ -12,6 +12,7 @@ from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     NOMINALS,
     NOUN_PHRASE_STARTS,
+    PERSONAL_PRONOUNS,
     SPECIFIERS,
     VERBS,
     Category,
@@ -41,7 +42,8 @@ class PhraseContext(StrEnum):
     BEFORE_SPECIFIER = auto()
     OUTSIDE_CLEFT = auto()  # No pronoun or copula precedes.
     NO_SUBJECT = auto()  # No noun or pronoun precedes the markers.
-    AFTER_SUBJECT = auto()  # A noun phrase precedes the markers.
+    AFTER_THING = auto()  # A subject that is not a person precedes the markers.
+    AFTER_IMPERFECTIVE = auto()
     NO_LOCATION = auto()  # No "na" follows, and the sentence has no "undi".
     NO_COMPLEMENT = auto()  # No object, modifier, "di" or "ki" follows.
     BEFORE_NEGATION = auto()  # A subject and "ka" follow.
@@ -61,7 +63,8 @@ START_CONTEXTS = (
     PhraseContext.OUTSIDE_CLEFT,
     PhraseContext.AFTER_NEGATION,
     PhraseContext.NO_SUBJECT,
-    PhraseContext.AFTER_SUBJECT,
+    PhraseContext.AFTER_THING,
+    PhraseContext.AFTER_IMPERFECTIVE,
 )
 # The literal reading of a phrase often meets these contexts too.
 COMMON_CONTEXTS = (PhraseContext.NO_COMPLEMENT, PhraseContext.OUTSIDE_CLEFT, PhraseContext.NO_LOCATION)
@@ -119,6 +122,8 @@ def _fits_phrase_start(context: PhraseContext, start: int, readings: Sequence[Se
     words = [_get_best_word(readings, start - offset) for offset in range(1, MAX_SUBJECT_DISTANCE + 1)]
     if context is PhraseContext.OUTSIDE_CLEFT:
         return not words[0].is_a(Category.TONIC, Category.SUBJECT, Category.COPULA)
+    if context is PhraseContext.AFTER_IMPERFECTIVE:
+        return words[0].lemma == "ta"
     if context is PhraseContext.AFTER_NEGATION:
         return any(word.is_a(Category.NEGATION) for word in words[:-1])
     previous = next((word for word in words if word.lemma not in PREVERBAL_LEMMAS), BOUNDARY)
@@ -126,7 +131,7 @@ def _fits_phrase_start(context: PhraseContext, start: int, readings: Sequence[Se
     has_subject &= previous.lemma not in TIME_ADVERB_LEMMAS
     if context is PhraseContext.NO_SUBJECT:
         return not has_subject
-    return has_subject and previous.is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE)
+    return has_subject and not previous.has(Feature.PERSON) and not previous.is_a(*PERSONAL_PRONOUNS, Category.NAME)
 
 
 def _fits_phrase_end(context: PhraseContext, start: int, end: int, readings: Sequence[Sequence[Reading]]) -> bool:

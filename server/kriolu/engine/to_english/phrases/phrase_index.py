@@ -198,12 +198,17 @@ def _count_respellings(typed: str, known: str, lemmas: set[str]) -> float:
 
 
 def _list_variants(form: Form) -> list[Form]:
-    """A hyphenated compound may be one source word, and a state such as hunger takes "ten", "tene" or "sta ku"."""
+    """A hyphenated compound may be one source word, and a state such as hunger takes "ten", "tene" or "sta ku".
+
+    The Barlavento infinitive "stód" is "ta" in a finite clause.
+    """
     verb, _, rest = form.text.partition(" ")
     if rest and COMPOUND_HYPHEN.search(form.text):
         return [form, replace(form, text=COMPOUND_HYPHEN.sub("", form.text))]
     if verb in ("ten", "tene") and not form.is_grammar_word:
         return [form, replace(form, text=f"sta ku {rest}"), replace(form, text=f"ta k {rest}", penalty=1)]
+    if verb == "stód" and " " in rest:
+        return [form, replace(form, text=f"ta {re.sub('^ma ', 'k ', rest)}")]
     if form.text.startswith("sta ku ") and form.word.has(Feature.IDIOMATIC):
         return [form, replace(form, text=form.text.replace("sta ku", "tene", 1), penalty=1)]
     return [form]
