@@ -97,11 +97,24 @@ def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
     if topic and not antecedents and (not pronoun.is_subject or is_described_thing(pronoun) or is_dish):
         antecedents = [topic]
     if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
-        antecedents = [other for other in antecedents if other is not find_clause_subject(pronoun)]
+        antecedents = _drop_clause_subject(pronoun, antecedents)
         antecedents.sort(key=lambda other: not (other.is_a(Category.OBJECT) or _is_new_person(other)))
     elif pronoun.is_subject and pronoun.previous.head.english == ",":
         antecedents.sort(key=lambda other: not (_is_new_person(other) and other.before.head.english == "have"))
     return antecedents
+
+
+def _drop_clause_subject(pronoun: Chunk, antecedents: list[Chunk]) -> list[Chunk]:
+    """nha pai ten un bóti, el ta uza-l -> the object refers neither to "el" nor to its antecedent, "pai" """
+    subject = find_clause_subject(pronoun)
+    preverbal = pronoun.previous.previous if pronoun.previous.is_a(Category.VERB) else None
+    is_conjunct = preverbal is not None and preverbal.previous.is_a(Category.CONJUNCTION)
+    others = [other for other in antecedents if other is not subject and not (is_conjunct and other is preverbal)]
+    if subject is None or not subject.is_a(Category.SUBJECT) or subject.head.english not in ("he", "she"):
+        return others
+    coreferents = [other for other in others if other.is_subject and get_subject_pronoun(other) == subject.head.english]
+    has_rival = len(coreferents) < len(others)
+    return [other for other in others if other not in coreferents] if has_rival else others
 
 
 def _is_new_person(chunk: Chunk) -> bool:

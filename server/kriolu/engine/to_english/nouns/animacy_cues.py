@@ -15,6 +15,7 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature
 TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 # With a thing as subject, these mean "turn on", "move" and "work".
 MACHINE_VERB_LEMMAS = frozenset({"liga", "anda", "trabadja"})
+ARTIFACT_CLASSES = ("vehicle", "machine", "household_object", "belonging", "clothing", "furniture", "food", "building")
 CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
 
 
@@ -56,7 +57,8 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         takes_person = is_in_class(pronoun.before.head, "person_object_verb", "interaction_verb")
         takes_person &= not (pronoun.before.head.english in ("know", "visit") and _are_places(antecedents))
         is_direct_object = pronoun.before.is_a(*VERBS) and not pronoun.after.is_nominal
-        return _is_thing_object(pronoun) or (has_thing_topic and is_direct_object and not takes_person)
+        has_only_things = has_thing_topic or _follows_thing_object(pronoun, antecedents)
+        return _is_thing_object(pronoun) or (has_only_things and is_direct_object and not takes_person)
     verb = pronoun.after
     if _continues_animal(pronoun, antecedents):
         return True
@@ -71,8 +73,19 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
 
 def is_personal(verb: Chunk) -> bool:
     """Return whether only a person can be the subject of `verb`: "think", "can walk", "be sad"."""
-    predicate = verb.after if verb.has(Feature.MODAL) or verb.is_a(Category.COPULA) else verb
+    predicate = verb.after if verb.has(Feature.MODAL) or _is_linking(verb) else verb
     return is_in_class(predicate.head, "person_only_verb", "person_adjective") or predicate.head.has(Feature.PERSON)
+
+
+def _follows_thing_object(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """N dexa karu na rua y pulísia leba-l -> I left the car on the street and the police took it"""
+    is_artifact = bool(antecedents) and is_in_class(antecedents[0].head, *ARTIFACT_CLASSES)
+    is_final = not pronoun.next.is_a(Category.COMPLEMENTIZER, *VERBS)
+    return is_artifact and is_final and all(map(_is_concrete_thing, antecedents))
+
+
+def _is_linking(verb: Chunk) -> bool:
+    return verb.is_a(Category.COPULA) or (verb.head.lemma in ("fika", "bira") and verb.after.is_a(Category.ADJECTIVE))
 
 
 def _are_places(antecedents: Sequence[Chunk]) -> bool:
@@ -101,7 +114,7 @@ def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
     )
     if is_patient or verb.next.head.english == "at home":
         return True
-    if verb.is_a(Category.COPULA):
+    if _is_linking(verb):
         return is_in_class(verb.after.head, "person_adjective") and verb.after.head.english not in (
             "better",
             "fine",

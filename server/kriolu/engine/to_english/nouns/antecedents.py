@@ -41,7 +41,7 @@ def is_animate(chunk: Chunk) -> bool:
 def get_subject_pronoun(chunk: Chunk) -> str:
     if chunk.is_a(*PERSONAL_PRONOUNS):
         return chunk.head.english
-    if chunk.is_plural:
+    if chunk.is_plural and not (chunk.head.english == "fish" and chunk.is_bare and not chunk.is_subject):
         return "they"
     if not is_person(chunk):
         return "it"

@@ -143,9 +143,12 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     head = complement.head
     if complement.words[0].english == "this" and head.english in ("week", "month", "year"):
         return not is_in_class(noun.head, "relational", "duration")
+    if is_in_class(head, "organization") and is_in_class(noun.head, "organization_attribute"):
+        return len(complement.words) == 1 or complement.words[0].is_a(Category.POSSESSIVE)
     if complement.is_a(Category.NAME):
         is_unlisted_name = not head.entry and not head.has(Feature.PLACE) and head.status is WordStatus.KNOWN
         is_personal_noun = noun.head.has(Feature.PERSON) or noun.head.english in ("house", "car", "birthday", "name")
+        is_personal_noun |= is_in_class(noun.head, "owned_noun", "belonging", "clothing", "authored_noun", "body")
         is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
         return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
     is_specific = complement.find_word(Category.POSSESSIVE) or complement.possessor or not complement.is_plural
@@ -221,7 +224,16 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     is_taught = head in ("teacher", "class", "lesson", "test", "exam") and is_in_class(
         complement.head, "school_subject"
     )
-    if is_role or is_material or is_identifier or is_letter or is_taught or _is_classifying_modifier(noun, complement):
+    is_medical = head in ("problem", "disease", "operation", "surgery") and is_in_class(complement.head, "body")
+    if (
+        is_medical
+        or is_role
+        or is_material
+        or is_identifier
+        or is_letter
+        or is_taught
+        or _is_classifying_modifier(noun, complement)
+    ):
         return True
     if not complement.is_a(Category.NOUN):
         return False

@@ -7,6 +7,7 @@ from kriolu.engine.to_english.words import Category, Feature
 DETERMINERS = frozenset(
     {"the", "a", "an", "what", "which", "no", "any", "some", "much", "many", "every", "this", "my", "your"}
 )
+SHARED_QUANTIFIERS = frozenset({"more", "many", "less", "few", "so many", "too many"})
 UNCOUNTED_GOODS = frozenset({"fish", "clothes", "soup", "salad", "candy", "fruit", "cheese", "lemon"})
 
 
@@ -32,8 +33,10 @@ def _shares_specifier(chunk: Chunk) -> bool:
     first = chunk.previous.previous
     if chunk.previous.head.english != "and" or chunk.is_subject or not first.is_a(Category.NOUN):
         return False
-    is_specified = first.words[0].is_a(Category.POSSESSIVE) or first.words[0].english == "more"
-    is_parallel = (first.is_plural and chunk.is_plural) or first.words[0].english == "more"
+    is_quantified = first.words[0].english in SHARED_QUANTIFIERS
+    is_specified = first.words[0].is_a(Category.POSSESSIVE) or is_quantified
+    is_uncounted = chunk.is_plural or chunk.head.has(Feature.MASS) or is_in_class(chunk.head, "food", "drink")
+    is_parallel = (first.is_plural and chunk.is_plural) or (is_quantified and is_uncounted)
     is_parallel |= is_in_class(first.head, "never_counted", "abstract", "personal_detail") and is_in_class(
         chunk.head, "never_counted", "abstract", "personal_detail"
     )

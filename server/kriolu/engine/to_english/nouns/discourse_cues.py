@@ -8,6 +8,8 @@ from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature
 
+CHANGE_VERBS = frozenset({"go up", "go down", "rise", "drop", "increase", "come back", "go away", "pass"})
+
 
 def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """pika-l na piskos -> sting him on the neck; se maridu dexa-l -> her husband left her"""
@@ -52,7 +54,7 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
             or _is_cleaned_food(pronoun)
         )
     verb = pronoun.after
-    if _is_predicate_of_earlier_thing(pronoun):
+    if _is_predicate_of_earlier_thing(pronoun) or _has_inanimate_verb(pronoun, antecedents):
         return True
     if is_personal(verb):
         return False
@@ -85,6 +87,18 @@ def _is_thing_predicate(verb: Chunk) -> bool:
             "broken",
         )
     return is_in_class(verb.head, "inanimate_subject_verb", "thing_event_verb") and not verb.after.is_nominal
+
+
+def _has_inanimate_verb(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """el ka sirbi-l -> it didn't fit her; modi ki el kore? -> how did it go?; fébri ... el subi -> it went up"""
+    verb = pronoun.after
+    if verb.head.english in ("fit", "suit"):
+        return verb.next.is_a(Category.OBJECT)
+    if verb.head.english in CHANGE_VERBS:
+        return bool(antecedents) and is_in_class(antecedents[0].head, "quantity", "illness", "symptom_noun")
+    if verb.head.english == "help":
+        return any(is_in_class(other.head, "medicine") or other.head.english == "tea" for other in antecedents)
+    return verb.head.lemma == "kore" and verb.head.english == "go"
 
 
 def _is_predicate_of_earlier_thing(pronoun: Chunk) -> bool:

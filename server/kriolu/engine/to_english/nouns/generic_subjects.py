@@ -80,7 +80,7 @@ def _is_audience(chunk: Chunk) -> bool:
         return False
     is_restricted = governor.head.lemma == "e" and (governor.is_negated or link.previous.head.english == "only")
     is_suited = governor.head.english in SUITABILITY_ADJECTIVES and governor.before.head.lemma == "e"
-    return is_restricted or is_suited
+    return is_restricted or is_suited or governor.head.english.endswith("patience")
 
 
 def _is_priced_kind(subject: Chunk) -> bool:

@@ -8,6 +8,7 @@ from kriolu.engine.to_english.words import Category, Feature
 DAMAGE_ADJECTIVES = frozenset({"broken", "cracked", "torn", "flat"})
 AILMENTS = tuple(SEMANTIC_CLASSES["counted_ailment"])
 AILMENT_GOVERNORS = frozenset({"with", "have", "give", "get", "cause", "for", "catch", "feel"})
+REQUESTING_VERBS = frozenset({"want", "need", "bring", "give", "buy", "order", "ask for", "drink", "have", "book"})
 CORRELATIVES = frozenset({"either", "neither", "or", "nor", "even"})
 
 
@@ -19,6 +20,7 @@ def is_indefinite(chunk: Chunk) -> bool:
         or _is_missing_item(chunk)
         or _is_epithet(chunk)
         or _is_outcome(chunk)
+        or _is_requested_portion(chunk)
     )
 
 
@@ -77,3 +79,13 @@ def _is_outcome(chunk: Chunk) -> bool:
     """fésta kaba na géra -> the party ended in a fight"""
     is_result = chunk.previous.head.english == "in" and chunk.previous.previous.head.english in ("end", "result")
     return is_result and chunk.head.english in ("fight", "argument", "draw", "tie", "brawl", "mess")
+
+
+def _is_requested_portion(chunk: Chunk) -> bool:
+    """traze-m garafa di agu -> bring me a bottle of water; nu kre mésa pa kuatu -> we want a table for four"""
+    if get_governor(chunk).head.english not in REQUESTING_VERBS or len(chunk.words) > 1:
+        return False
+    content = chunk.next.next
+    is_filled = is_in_class(chunk.head, "container") and chunk.next.head.lemma == "di" and content.is_bare
+    is_sized = chunk.next.head.lemma == "pa" and content.find_word(Category.NUMBER) is not None
+    return is_sized or (is_filled and is_in_class(content.head, "food", "drink", "seasoning"))

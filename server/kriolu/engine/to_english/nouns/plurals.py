@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.classifiers import NUMBER_CLASSIFIER, Decision
 from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
+from kriolu.engine.to_english.nouns.conjuncts import SHARED_QUANTIFIERS
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_noun
 from kriolu.engine.to_english.nouns.noun_features import get_plural_advantage, list_noun_features, list_phrase_words
 from kriolu.engine.to_english.syntax.chunks import Chunk
@@ -167,8 +168,10 @@ def _is_generic_plural(chunk: Chunk) -> bool:
     is_organ &= chunk.find_word(Category.POSSESSIVE) is not None
     is_shared = chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english == "they"
     is_shared &= is_in_class(chunk.head, "plural_when_shared") and not chunk.is_subject
-    is_added = governor == "and" and any(word.english == "more" for word in chunk.before.before.words)
-    is_added &= chunk.is_bare and not chunk.is_subject and is_in_class(chunk.head, "stock_noun", "household_object")
+    is_added = governor == "and" and any(word.english in SHARED_QUANTIFIERS for word in chunk.before.before.words)
+    is_added &= (
+        chunk.is_bare and not chunk.is_subject and is_in_class(chunk.head, *COUNT_CLASSES, "stock_noun", "human_kind")
+    )
     return is_organ or is_shared or is_added or (chunk.is_bare and is_likened)
 
 

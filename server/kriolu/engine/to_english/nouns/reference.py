@@ -169,6 +169,8 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
         return word
     if chunk.head.english in ("wife", "girlfriend") and not any(map(is_person, list_antecedents(chunk))):
         return word
+    if chunk.head.english in ("husband", "boyfriend"):
+        return replace(word, english="she")
     has_verb_before = any(other.is_a(*VERBS) for other in chunk.iterate_backward())
     is_personal = chunk.head.has(Feature.PERSON) or is_in_class(
         chunk.head, "belonging", "clothing", "business", "money", "owned_noun"

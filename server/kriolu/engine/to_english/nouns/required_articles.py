@@ -130,6 +130,8 @@ def _is_identified(chunk: Chunk) -> bool:
     head, previous, following = chunk.head, chunk.before, chunk.next
     if is_in_class(head, "always_definite") and len(chunk.words) == 1:
         return previous.head.lemma not in ("ten", "sen")
+    if previous.head.english.endswith(("careful with", "watch out for")):
+        return not head.has(Feature.PERSON) and not is_in_class(head, "illness")
     if previous.head.english == "of":
         return previous.before.head.english in PORTION_NOUNS | RANKING_ADJECTIVES | {"owner"} and not is_in_class(
             head, "abstract", "institution"

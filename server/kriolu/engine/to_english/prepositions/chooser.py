@@ -65,6 +65,7 @@ class PrepositionChooser:
                 chunk.is_a(Category.PREPOSITION) and not candidates and (pair := self._pairs.choose_preposition(chunk))
             ):
                 _set_preposition(chunk, pair)
+            _drop_repeated_particle(chunk)
         return result
 
     def _choose_by_usage(self, chunk: Chunk) -> str:
@@ -163,6 +164,15 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             chunk.set_english("as")
 
 
+def _drop_repeated_particle(preposition: Chunk) -> None:
+    """tra pé di riba di kadera -> take your feet off the chair"""
+    if not preposition.is_a(Category.PREPOSITION) or preposition.head.english not in ("off", "out of"):
+        return
+    verb, particle = find_verb(preposition), preposition.head.english.removesuffix(" of")
+    if verb is not None and verb.head.english in ("take off", "take out", f"get {particle}", f"pull {particle}"):
+        verb.set_english(verb.head.english.partition(" ")[0])
+
+
 def _has_end_limit(preposition: Chunk) -> bool:
     """desdi seti óra ti meiu-dia -> from seven o'clock until noon"""
     phrase = takewhile(lambda chunk: not chunk.is_a(Category.BOUNDARY, *VERBS), preposition.iterate_forward())
@@ -191,6 +201,7 @@ def _may_be_adverbial(preposition: Chunk, rule: PrepositionRule | None) -> bool:
         return False
     verb = find_verb(preposition)
     is_travel = verb is not None and verb.head.english in MOTION_VERBS
+    is_travel |= preposition.before.head.english in ("minute", "hour") and preposition.after.head.english != "flight"
     return rule.english not in ("by", "on") or is_travel or not preposition.before.is_a(Category.NOUN)
 
 

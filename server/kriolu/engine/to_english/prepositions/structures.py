@@ -21,6 +21,7 @@ NO_PREPOSITION = "-"
 RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
 # After the participle of these verbs, a person after "pa" is the agent.
 AGENTIVE_VERBS = frozenset({"study", "praise", "punish", "train", "blame", "forgive", "thank", "raise"})
+ADDRESSING_VERBS = frozenset({"tell", "write", "send", "read", "show", "say", "teach"})
 MEASURED_NOUNS = frozenset({"warranty", "difference", "salary", "rent", "experience", "notice"})
 REGION_NOUNS = frozenset(
     {
@@ -126,6 +127,8 @@ def _choose_recipient_or_margin(chunk: Chunk) -> str | None:
     if verb.startswith("fail") and target.head.english in ("point", "value"):
         target.set_english("point")
         return "by"
+    if " " in verb and verb.partition(" ")[0] in ADDRESSING_VERBS and theme.is_a(Category.VERB):
+        return "to" if is_human_object(target) else None
     is_transfer = (
         verb in ("rent", "rent out", "give") and theme.is_a(Category.NOUN) and theme.before.is_a(Category.VERB)
     )

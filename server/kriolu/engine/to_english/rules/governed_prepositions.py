@@ -173,7 +173,29 @@ def _convert_bare_side(cursor: Cursor) -> Rewrite:
     return 2, [preposition, replace(cursor[0], category=Category.TONIC)]
 
 
+@define_rule(Category.PREPOSITION, lemmas={"na"})
+def _convert_seller(cursor: Cursor) -> Rewrite:
+    """kunpra pexi na mon di piskador -> buy fish from the fisherman; na bu mon -> from you"""
+    hand_offset = cursor.skip(1, Category.POSSESSIVE)
+    verb = cursor.find_previous(*VERBS) if cursor[hand_offset].english == "hand" else None
+    if verb is None or verb.english not in ("buy", "borrow", "receive", "rent", "order"):
+        return None
+    preposition = merge_sources(replace(cursor[0], english="from", lemma=""), cursor[hand_offset])
+    if hand_offset > 1:
+        return 3, [preposition, replace(cursor[1], category=Category.TONIC)]
+    return (3, [preposition]) if cursor[2].lemma == "di" else None
+
+
+@define_rule(Category.NOUN, english={"child", "boy", "girl", "kid"})
+def _convert_life_stage(cursor: Cursor) -> Rewrite:
+    """desdi mininu -> since childhood"""
+    is_start = cursor[-1].english == "since" and cursor[1].is_a(Category.BOUNDARY, Category.SUBJECT)
+    return (1, [convert_word(cursor[0], Category.NOUN, "childhood", Feature.BARE)]) if is_start else None
+
+
 GOVERNED_PREPOSITION_RULES = (
+    _convert_seller,
+    _convert_life_stage,
     _convert_car_boarding,
     _mark_requested_thing,
     _drop_price_preposition,

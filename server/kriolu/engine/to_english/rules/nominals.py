@@ -8,12 +8,12 @@ from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form, is_same_
 from kriolu.engine.to_english.rules.determiners import DETERMINER_RULES
 from kriolu.engine.to_english.rules.pro_forms import PRO_FORM_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.titles import TITLE_RULES
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PERSONAL_PRONOUNS,
     PREDICATE_STARTS,
-    SPECIFIERS,
     VERBS,
     Category,
     Feature,
@@ -24,15 +24,6 @@ from kriolu.engine.to_english.words import (
 MAX_CONVERSATION_LENGTH = 10
 MODIFIED_NOUN_PARTS = (Category.NOUN, Category.ADJECTIVE, Category.NUMBER, Category.NAME)
 DEMONSTRATIVES = {("li", False): "this", ("li", True): "these", ("la", False): "that", ("la", True): "those"}
-FAMILY_NAMES = {
-    "auntie": "Auntie",
-    "aunt": "Auntie",
-    "uncle": "Uncle",
-    **dict.fromkeys(("mother", "mom"), "Mom"),
-    **dict.fromkeys(("father", "dad"), "Dad"),
-    **dict.fromkeys(("grandmother", "grandma"), "Grandma"),
-    **dict.fromkeys(("grandfather", "grandpa"), "Grandpa"),
-}
 GOSSIP_VERBS = frozenset({"talk", "say", "think", "comment", "gossip"})
 SINGULAR_OCCASIONS = frozenset({"birthday", "vacation"})
 # With these verbs, a possessive and "kabésa" is the literal head.
@@ -138,43 +129,6 @@ def _convert_final_only(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.ADVERB, "alone")]) if is_final else None
 
 
-@define_rule(Category.NOUN)
-def _convert_title(cursor: Cursor) -> Rewrite:
-    """tia Ana -> Aunt Ana; mai sta dretu -> Mom is fine"""
-    word = cursor[0]
-    is_focused = cursor[-2].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.RELATIVE)
-    is_predicate = cursor[-1].is_a(Category.COPULA) and not is_focused
-    is_bare = not (cursor[-1].is_a(*SPECIFIERS, Category.ADJECTIVE) or is_predicate or word.has(Feature.PLURAL))
-    if not word.has(Feature.PERSON) or not is_bare:
-        return None
-    if cursor[1].is_a(Category.NAME) and not cursor[1].entry:
-        return 1, [replace(word, category=Category.NAME, english=word.english.title())]
-    is_unmodified = not cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma != "di"
-    is_unmodified &= not (cursor[1].english == "and" and cursor[2].english in ("son", "daughter", "child", "baby"))
-    if (
-        word.english in FAMILY_NAMES
-        and is_unmodified
-        and cursor[-1].english not in ("have", "without", "as", "like", "become", "nor", "or")
-    ):
-        subject = next((each for each in cursor.list_clause_before() if each.is_a(Category.SUBJECT)), None)
-        if subject and subject.english in ("he", "they") and cursor[-1].english in ("with", "help", "visit"):
-            return 1, [Word(Category.POSSESSIVE, subject.english), word]
-        return 1, [replace(word, category=Category.NAME, english=FAMILY_NAMES[word.english])]
-    return None
-
-
-@define_rule(Category.SUBJECT, Category.TONIC, Category.POSSESSIVE, Category.NOUN)
-def _convert_honorific(cursor: Cursor) -> Rewrite:
-    """nhu Djon -> Mr. Djon; Nha Maria -> Mrs. Maria"""
-    is_named = cursor[1].is_a(Category.NAME) or cursor[1].has(Feature.CAPITALIZED)
-    is_woman = cursor[0].source == "Nha" and cursor[1].has(Feature.FEMALE) and not cursor[1].entry
-    if not is_named or not (is_woman or cursor[0].source.lower() in ("nhu", "nho")):
-        return None
-    features = (Feature.PERSON, Feature.FEMALE) if is_woman else (Feature.PERSON,)
-    name = convert_word(cursor[1], Category.NAME, cursor[1].source, *features)
-    return 2, [convert_word(cursor[0], Category.NAME, "Mrs." if is_woman else "Mr.", *features), name]
-
-
 @define_rule(lemmas={"ki"})
 def _convert_exclamation(cursor: Cursor) -> Rewrite:
     """ki kaza bunitu! -> what a beautiful house!; ki sabi! -> how nice!"""
@@ -232,7 +186,11 @@ def _add_pro_form(cursor: Cursor) -> Rewrite:
     is_contrast = cursor[-1].english in ("like", "than", "not") or (
         cursor[-1].english == "," and cursor[1].is_a(Category.VERB)
     )
-    is_contrast |= cursor[-1].english == "," and cursor[1].is_a(*PREDICATE_STARTS) and cursor[0].english == "this"
+    is_contrast |= (
+        cursor[-1].english == ","
+        and cursor[1].is_a(*PREDICATE_STARTS)
+        and (cursor[0].english == "this" or cursor.words[0].english == "this")
+    )
     is_contrast |= cursor[-1].lemma == "na" and any(word.lemma == "na" for word in cursor.words_before[:-1])
     is_contrast |= cursor[-1].english in ("leave", "take", "bring", "buy") and cursor[0].english == "this"
     return (1, [replace(cursor[0], english=f"{cursor[0].english} one")]) if has_antecedent and is_contrast else None
@@ -281,7 +239,6 @@ NOMINAL_RULES = (
     _convert_reflexive,
     _convert_emphatic_pronoun,
     _convert_final_only,
-    _convert_honorific,
-    _convert_title,
+    *TITLE_RULES,
     _convert_exclamation,
 )

@@ -160,7 +160,9 @@ def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     has_singular_subject = subject.english == "he" or (subject.has(Feature.PERSON) and subject.is_a(Category.NOUN))
     if not has_singular_subject or any(word.has(Feature.PLURAL) for word in cursor.words_before):
         return None
-    is_counted = cursor[1].has(Feature.PERSON) or is_in_class(cursor[1], "clothing", "plural_when_shared", "paired")
+    is_counted = cursor[1].has(Feature.PERSON) or is_in_class(
+        cursor[1], "clothing", "plural_when_shared", "household_object"
+    )
     if not is_counted or is_in_class(cursor[1], "spouse") or cursor[1].english in ("mother", "father", "boss"):
         return None
     return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he", Feature.PLURAL_HEAD)]
@@ -200,7 +202,7 @@ def _convert_single_pair(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.DETERMINER, english={"a few", "some"})
+@define_rule(Category.DETERMINER, Category.ADJECTIVE, english={"a few", "some"})
 def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
     """uns ta kanta, otus ta badja -> some sing, others dance"""
     is_subject = cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[1].is_a(*PREDICATE_STARTS)
