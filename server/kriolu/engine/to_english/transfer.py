@@ -26,6 +26,7 @@ from kriolu.engine.to_english.rules.impersonals import IMPERSONAL_RULES
 from kriolu.engine.to_english.rules.in_situ_questions import IN_SITU_QUESTION_RULES
 from kriolu.engine.to_english.rules.links import LINK_RULES
 from kriolu.engine.to_english.rules.manner_questions import MANNER_QUESTION_RULES
+from kriolu.engine.to_english.rules.measure_questions import MEASURE_QUESTION_RULES
 from kriolu.engine.to_english.rules.moods import MOOD_RULES
 from kriolu.engine.to_english.rules.nominals import NOMINAL_RULES
 from kriolu.engine.to_english.rules.objects import OBJECT_RULES
@@ -38,6 +39,7 @@ from kriolu.engine.to_english.rules.run_ons import RUN_ON_RULES
 from kriolu.engine.to_english.rules.subjects import SUBJECT_RULES
 from kriolu.engine.to_english.rules.subordination import SUBORDINATION_RULES
 from kriolu.engine.to_english.rules.times import TIME_RULES
+from kriolu.engine.to_english.rules.topics import TOPIC_RULES
 from kriolu.engine.to_english.rules.verbs import VERB_RULES
 from kriolu.engine.to_english.syntax.chunks import build_chunks
 from kriolu.engine.to_english.syntax.clauses import find_clauses
@@ -49,6 +51,7 @@ from kriolu.engine.to_english.words import VERBS, Feature, Word
 
 REWRITE_RULES = (
     *IN_SITU_QUESTION_RULES,
+    *MEASURE_QUESTION_RULES,
     *FRAGMENT_RULES,
     *QUANTITY_RULES,
     *EXCLAMATION_RULES,
@@ -59,6 +62,7 @@ REWRITE_RULES = (
     *DATE_RULES,
     *DURATION_RULES,
     *TIME_RULES,
+    *TOPIC_RULES,
     *REFLEXIVE_CLEFT_RULES,
     *FOCUS_RULES,
     *RELATIVE_RULES,

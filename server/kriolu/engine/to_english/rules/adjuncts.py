@@ -98,6 +98,12 @@ def _convert_indefinite_period(cursor: Cursor) -> Rewrite:
     verb = cursor.find_previous(*VERBS)
     is_lasting = verb is not None and is_in_class(verb, "durative_verb", "lasting_verb") and verb.english != "last"
     is_adjunct = not cursor[-1].is_a(Category.PREPOSITION) and not cursor[2].is_a(Category.ADJECTIVE)
+    if (
+        cursor[1].english in ("moment", "instant", "second")
+        and cursor[-1].is_a(Category.ADVERB)
+        and cursor[-1].has(Feature.PLACE)
+    ):
+        return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "for a moment"), cursor[1])]
     if cursor[1].lemma != "tenpu" or not is_lasting or not is_adjunct:
         return None
     return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "for a while"), cursor[1])]

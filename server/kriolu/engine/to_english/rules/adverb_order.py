@@ -150,6 +150,18 @@ def _front_final_just(cursor: Cursor) -> Rewrite:
     ]
 
 
+@define_rule(Category.ADVERB, english={"never"})
+def _convert_never_nobody(cursor: Cursor) -> Rewrite:
+    """nunka ningen ka ben -> nobody ever came"""
+    if (
+        not cursor[1].has(Feature.NEGATIVE)
+        or not cursor[1].is_a(Category.PRONOUN)
+        or not cursor[2].is_a(Category.NEGATION)
+    ):
+        return None
+    return 3, [cursor[1], cursor[2], convert_word(cursor[0], Category.ADVERB, "ever", Feature.PREVERBAL)]
+
+
 ADVERB_ORDER_RULES = (
     _front_final_just,
     _front_additive_adverb,
@@ -163,4 +175,5 @@ ADVERB_ORDER_RULES = (
     _front_final_emphasis,
     _front_exclaimed_adjective,
     _move_adverb_into_main_clause,
+    _convert_never_nobody,
 )

@@ -30,15 +30,22 @@ def _convert_age(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english={"have"})
 def _convert_stated_age(cursor: Cursor) -> Rewrite:
     """el tinha dozi anu -> he was twelve years old; bebé ten sais mês -> the baby is six months old"""
-    count = convert_word(cursor[1], Category.NUMBER, "one") if cursor[1].lemma == "un" else cursor[1]
-    unit = "year" if cursor[2].lemma == "anu" else cursor[2].english
-    subject = cursor[-2] if cursor[-1].english == "have to" or cursor[-1].is_a(Category.MARKER) else cursor[-1]
+    start = 1 + (cursor[1].english == "about")
+    count, noun = cursor[start], cursor[start + 1]
+    count = convert_word(count, Category.NUMBER, "one") if count.lemma == "un" else count
+    unit = "year" if noun.lemma == "anu" else noun.english
+    subject = cursor[-2] if cursor[-1].is_a(Category.VERB, Category.MARKER) else cursor[-1]
     is_age = is_in_class(subject, "infant") and unit in ("year", "month", "week", "day")
     is_age |= unit == "year" and (subject.is_a(Category.SUBJECT) or subject.has(Feature.PERSON))
-    if not is_age or not count.is_a(Category.NUMBER) or not cursor[3].is_a(Category.BOUNDARY):
+    if not is_age or not count.is_a(Category.NUMBER) or not cursor[start + 2].is_a(Category.BOUNDARY):
         return None
     english = f"{unit} old" if count.english in ("1", "one") else f"{unit}s old"
-    return 3, [replace(cursor[0], english="be"), count, convert_word(cursor[2], Category.FIXED, english)]
+    return start + 2, [
+        replace(cursor[0], english="be"),
+        *cursor.list_words(1, start),
+        count,
+        convert_word(noun, Category.FIXED, english),
+    ]
 
 
 @define_rule(english={"years old"})

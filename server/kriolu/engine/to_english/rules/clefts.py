@@ -8,9 +8,8 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import (
     is_clause_start,
     skip_noun_phrase,
-    skip_verb_particles,
 )
-from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PREDICATE_STARTS,
@@ -122,37 +121,6 @@ def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     return 2, [denial]
 
 
-@define_rule(Category.NOUN, Category.DETERMINER, Category.POSSESSIVE, Category.PRONOUN)
-def _convert_topicalized_cleft(cursor: Cursor) -> Rewrite:
-    """es bolu é nha mai ki faze -> my mother made this cake"""
-    if cursor.index > 0:
-        return None
-    topic_end = skip_noun_phrase(cursor, 0)
-    end = skip_noun_phrase(cursor, topic_end + 1)
-    topic, agent = cursor.list_words(0, topic_end), cursor.list_words(topic_end + 1, end)
-    if cursor[topic_end].lemma not in ("e", "foi") or not agent or not cursor[end].is_a(Category.RELATIVE):
-        return None
-    is_agent = agent[-1].is_a(Category.TONIC, Category.NAME) or (
-        agent[0].is_a(Category.POSSESSIVE) and agent[-1].has(Feature.PERSON)
-    )
-    is_thing = any(word.is_a(Category.NOUN) and word.english not in RECURRING_NOUNS for word in topic) and not any(
-        word.has(Feature.PERSON) for word in topic
-    )
-    verb_end = skip_verb_particles(cursor, end + 1) + 1
-    clitic_end = cursor.skip(verb_end, Category.OBJECT)
-    if (
-        not is_agent
-        or not is_thing
-        or not cursor[verb_end - 1].is_a(Category.VERB)
-        or not cursor[clitic_end].is_a(Category.BOUNDARY)
-    ):
-        return None
-    recipient = [word for word in cursor.list_words(verb_end, clitic_end) if word.has(Feature.FIRST, Feature.SECOND)]
-    *particles, verb = cursor.list_words(end + 1, verb_end)
-    verb = replace(verb, english="make") if verb.english == "do" else verb
-    return clitic_end, [*agent, *particles, verb, *recipient, *topic]
-
-
 @define_rule(Category.ADJECTIVE, Category.ADVERB, Category.NOUN, english=SEMANTIC_CLASSES["clause_content_subject"])
 def _convert_content_subject(cursor: Cursor) -> Rewrite:
     """inportanti é ki bu sta dretu -> the important thing is that you are fine; problema é ki -> the problem is that"""
@@ -170,6 +138,13 @@ def _convert_content_subject(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PRONOUN, english={"this", "that"})
 def _reorder_demonstrative_cleft(cursor: Cursor) -> Rewrite:
     """kel-la é ki N kre -> é kel-la ki N kre, as `_convert_demonstrative_cleft` expects"""
+    if (
+        is_clause_start(cursor)
+        and cursor[1].is_a(Category.RELATIVE)
+        and cursor[2].lemma == "e"
+        and not any(word.is_a(*VERBS) for word in cursor.words_after[2:])
+    ):
+        return 2, [cursor[0]]
     is_cleft = is_clause_start(cursor) and cursor[1].lemma == "e" and cursor[2].is_a(Category.RELATIVE)
     return (2, [cursor[1], cursor[0]]) if is_cleft else None
 
@@ -189,16 +164,53 @@ def _convert_exact_identity(cursor: Cursor) -> Rewrite:
     return 1, [replace(convert_word(cursor[0], Category.ADVERB, "exactly"), lemma="")]
 
 
+@define_rule(Category.NEGATION, Category.COPULA, lemmas={"ka", "e"})
+def _convert_denied_exclusive(cursor: Cursor) -> Rewrite:
+    """ka é so bo ki sta kansadu -> you are not the only one who is tired"""
+    is_denied = (
+        {cursor[0].lemma, cursor[1].lemma} == {"ka", "e"} and cursor[2].lemma == "so" and is_clause_start(cursor)
+    )
+    if not is_denied or not cursor[3].is_a(Category.TONIC, Category.NAME) or not cursor[4].is_a(Category.RELATIVE):
+        return None
+    features = cursor[3].features & {Feature.PLURAL} | {Feature.PERSON}
+    only = convert_word(
+        cursor[2], Category.PRONOUN, "the only ones" if Feature.PLURAL in features else "the only one", *features
+    )
+    particles = sorted(cursor.list_words(0, 2), key=lambda word: word.is_a(Category.COPULA))
+    return 4, [cursor[3], *particles, replace(only, lemma="")]
+
+
+@define_rule(Category.SUBORDINATOR, english={"after", "now that"})
+def _split_focused_adverb(cursor: Cursor) -> Rewrite:
+    """so dipôs ki N sabe -> I knew only later; gosi ki N intende -> now I understand; there is no main clause"""
+    rest = cursor.list_words_until(2, Category.BOUNDARY)
+    has_main_clause = cursor[len(rest) + 2].english == "," or any(word.is_a(Category.SUBJECT) for word in rest)
+    is_now = cursor[0].english == "now that"
+    is_initial = cursor.index == 0 if is_now else cursor.index == 1 and cursor[-1].lemma == "so"
+    if (
+        not is_initial
+        or not cursor[1].is_a(Category.SUBJECT)
+        or has_main_clause
+        or (is_now and sum(word.is_a(*VERBS) for word in rest) > 1)
+    ):
+        return None
+    return 1, [
+        convert_word(cursor[0], Category.ADVERB, "now" if is_now else "later"),
+        Word(Category.RELATIVE, "that", "ki"),
+    ]
+
+
 # Applied before the noun phrase rules merge "bo mé" into a reflexive pronoun.
 REFLEXIVE_CLEFT_RULES = (_convert_reflexive_cleft,)
 CLEFT_RULES = (
-    _convert_topicalized_cleft,
+    _split_focused_adverb,
     _convert_manner_cleft,
     _convert_contrastive_denial,
     _reorder_demonstrative_cleft,
     _convert_demonstrative_cleft,
     _move_cleft_negation,
     _convert_pronoun_cleft,
+    _convert_denied_exclusive,
     _convert_restrictive_cleft,
     _convert_content_subject,
     _convert_exact_identity,

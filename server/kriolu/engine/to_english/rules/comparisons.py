@@ -180,6 +180,15 @@ def _convert_growing_degree(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(cursor[1], english=english), cursor[0])]
 
 
+@define_rule(english={"more"})
+def _convert_compared_distance(cursor: Cursor) -> Rewrite:
+    """txiga más pertu di mi -> get closer to me"""
+    english = {"near": "closer to", "close to": "closer to", "far from": "farther from"}.get(cursor[1].english)
+    if not english or not cursor[1].is_a(Category.PREPOSITION) or cursor[-1].is_a(Category.NOUN):
+        return None
+    return 2, [merge_sources(replace(cursor[1], english=english), cursor[0])]
+
+
 COMPARISON_RULES = (
     _convert_equality,
     _split_compared_now,
@@ -192,4 +201,5 @@ COMPARISON_RULES = (
     _convert_attributive_superlative,
     _convert_more_than,
     _convert_growing_degree,
+    _convert_compared_distance,
 )

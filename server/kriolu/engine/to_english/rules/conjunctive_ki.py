@@ -22,7 +22,6 @@ from kriolu.engine.to_english.words import (
     VERBS,
     Category,
     Feature,
-    Word,
 )
 
 ALERTS = {"spera": "wait", "kuidadu": "careful", "kalma": "calm down"}
@@ -81,16 +80,6 @@ def _convert_next_occasion(cursor: Cursor) -> Rewrite:
     return 3, [replace(conjunction, lemma="")]
 
 
-@define_rule(Category.SUBORDINATOR, english={"after"})
-def _split_focused_afterwards(cursor: Cursor) -> Rewrite:
-    """so dipôs ki N sabe -> I knew only later; with no main clause, "dipôs" is the focus of a cleft"""
-    rest = cursor.list_words_until(2, Category.BOUNDARY)
-    has_main_clause = cursor[len(rest) + 2].english == "," or any(word.is_a(Category.SUBJECT) for word in rest)
-    if cursor.index != 1 or cursor[-1].lemma != "so" or not cursor[1].is_a(Category.SUBJECT) or has_main_clause:
-        return None
-    return 1, [convert_word(cursor[0], Category.ADVERB, "later"), Word(Category.RELATIVE, "that", "ki")]
-
-
 @define_rule(Category.RELATIVE)
 def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
     """manda-m reseta ki N ta kunpra-l -> send me the prescription and I will buy it"""
@@ -110,8 +99,12 @@ def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
 
 
 def _follows_command(cursor: Cursor) -> bool:
-    first = cursor.words[0]
-    return is_bare_dynamic_verb(first) or (first.is_a(Category.NEGATION) and cursor.words[1].has(Feature.SECOND))
+    clause = cursor.list_clause_before()
+    if not cursor[-len(clause) - 1].is_a(Category.BOUNDARY, Category.PHRASE):
+        return False
+    first, second, *_ = [*clause, cursor[0], cursor[1]]
+    is_polite = first.has(Feature.SECOND) and first.has(Feature.PLURAL, Feature.POLITE) and is_bare_dynamic_verb(second)
+    return is_bare_dynamic_verb(first) or is_polite or (first.is_a(Category.NEGATION) and second.has(Feature.SECOND))
 
 
 def _is_ambient_predicate(cursor: Cursor, offset: int) -> bool:
@@ -141,7 +134,7 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
     ):
         return None
     is_result = any("tantu" in word.source or word.english.startswith("so ") for word in cursor.words_before)
-    if is_result or previous.english == "now" or "a" in previous.english.split():
+    if is_result or previous.english in ("now", "have") or "a" in previous.english.split():
         return None
     start = 1 + cursor[1].has(Feature.PERFECT)
     subject_end = skip_noun_phrase(cursor, start)
@@ -161,7 +154,7 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
         return None
     if not (cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)):
         return 1, [because]
-    is_warning = cursor.words[0].is_a(Category.NEGATION)
+    is_warning = cursor.list_clause_before()[0].is_a(Category.NEGATION)
     return (
         (3, [replace(because, english="or"), cursor[1], cursor[2].add_features(Feature.FUTURE)]) if is_warning else None
     )
@@ -189,29 +182,53 @@ def _convert_occasional_period(cursor: Cursor) -> Rewrite:
     return 2, [period, replace(convert_word(cursor[1], Category.SUBORDINATOR, "when"), lemma="")]
 
 
-@define_rule(lemmas={"mas"})
+@define_rule(Category.DEGREE, Category.ADVERB, english={"more", "earlier", "faster", "sooner"})
 def _convert_utmost_degree(cursor: Cursor) -> Rewrite:
-    """ben más sédu ki bu pode -> come as early as you can; más faxi pusível -> as quickly as possible"""
-    if not cursor[1].is_a(Category.ADVERB, Category.ADJECTIVE) or (
-        cursor[-1].is_a(Category.NOUN) and cursor[1].is_a(Category.ADJECTIVE)
-    ):
-        return None
-    verb_offset = skip_verb_particles(cursor, 4)
+    """ben más sédu ki bu pode -> come as early as you can"""
+    end = 2 if cursor[0].english == "more" else 1
+    verb_offset = skip_verb_particles(cursor, end + 2)
     is_ability = (
-        cursor[2].is_a(Category.RELATIVE)
-        and cursor[3].is_a(Category.SUBJECT)
+        cursor[end].is_a(Category.RELATIVE)
+        and cursor[end + 1].is_a(Category.SUBJECT)
         and cursor[verb_offset].english in ("can", "manage")
     )
-    is_ability &= cursor[verb_offset + 1].is_a(Category.BOUNDARY)
-    if not is_ability and cursor[2].english != "possible":
+    if (
+        not is_ability
+        or not cursor[verb_offset + 1].is_a(Category.BOUNDARY)
+        or not cursor[end - 1].is_a(Category.ADVERB)
+    ):
         return None
-    degree = [
-        Word(Category.FIXED, "as", source=cursor[0].source),
-        convert_word(cursor[1], Category.ADVERB, cursor[1].english),
-    ]
-    if is_ability:
-        return 3, [*degree, replace(convert_word(cursor[2], Category.SUBORDINATOR, "as"), lemma="")]
-    return 3, [*degree, convert_word(cursor[2], Category.FIXED, "as possible")]
+    adverb = cursor[1].english if end == 2 else cursor[0].english.replace("ier", "y").removesuffix("er")
+    conjunction = convert_word(merge_sources(*cursor.list_words(0, end + 1)), Category.SUBORDINATOR, f"as {adverb} as")
+    return end + 1, [replace(conjunction, lemma="")]
+
+
+@define_rule(Category.ADVERB, english={"almost", "maybe", "surely", "certainly"})
+def _drop_adverb_complementizer(cursor: Cursor) -> Rewrite:
+    """kuazi ki N perde avion -> I almost missed the plane"""
+    is_linked = cursor[1].is_a(Category.RELATIVE, Category.COMPLEMENTIZER) and cursor[2].is_a(Category.SUBJECT)
+    return (2, [merge_sources(cursor[0], cursor[1])]) if is_linked and is_clause_start(cursor) else None
+
+
+@define_rule(Category.RELATIVE, Category.COMPLEMENTIZER)
+def _mark_content_clause(cursor: Cursor) -> Rewrite:
+    """N ta atxa ki é bon -> I think that it is good; é inportanti ki bu toma -> it is important that you take"""
+    if (
+        cursor[-1].english in ("important", "necessary", "essential")
+        and cursor[-2].lemma in ("e", "mutu")
+        and cursor[1].is_a(Category.SUBJECT)
+    ):
+        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "that", Feature.IRREALIS)]
+    is_opinion = cursor[-1].is_a(Category.VERB) and cursor[-1].english in (
+        "think",
+        "believe",
+        "hope",
+        "seem",
+        "know",
+        "say",
+    )
+    is_subjectless = cursor[0].is_a(Category.RELATIVE) and cursor[1].is_a(*PREDICATE_STARTS)
+    return (1, [replace(cursor[0], category=Category.COMPLEMENTIZER)]) if is_opinion and is_subjectless else None
 
 
 CONJUNCTIVE_KI_RULES = (
@@ -222,8 +239,9 @@ CONJUNCTIVE_KI_RULES = (
     _convert_reason,
     _convert_weather_relative,
     _convert_next_occasion,
-    _split_focused_afterwards,
     _convert_promise_after_command,
     _convert_alert,
     _convert_occasional_period,
+    _drop_adverb_complementizer,
+    _mark_content_clause,
 )

@@ -55,7 +55,11 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         cursor[start - 2].lemma == "kaza" and cursor[start - 1].lemma == "di" and second.english == "child"
     )
     is_coordination = (
-        (is_in_class(first, "body") and is_in_class(second, "body") and cursor[start - 1].english == "have")
+        (
+            is_in_class(first, "body")
+            and is_in_class(second, "body")
+            and cursor[start - 1].english in ("have", "wash", "hurt", "break")
+        )
         or (are_bare_things and cursor[-2].english.endswith(("be allergic to", "without", "out of")))
         or (first.is_a(Category.TONIC) and are_people and cursor[-2].english in ("send for", "invite", "miss"))
         or (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))

@@ -233,10 +233,19 @@ def _is_ongoing(clause: list[Word]) -> bool:
 
 
 @define_rule(Category.NOUN, english=DURATION_NOUNS)
-def _quantify_plural_duration(cursor: Cursor) -> Rewrite:
+def _quantify_bare_duration(cursor: Cursor) -> Rewrite:
     """dja ten dias ki -> a quantity and a unit, as the duration rules expect"""
     is_plural = cursor[0].has(Feature.PLURAL) or cursor[0].source.lower().endswith(("zis", "zes", "ses"))
-    if not is_plural or cursor[-1].lemma != "ten" or not cursor[1].is_a(Category.RELATIVE):
+    is_elapsed = cursor[1].is_a(Category.RELATIVE) or (
+        cursor[1].is_a(Category.BOUNDARY)
+        and cursor[-2].has(Feature.PERFECT)
+        and not cursor[-3].is_a(Category.SUBJECT, Category.BOUNDARY)
+    )
+    if cursor[-1].lemma != "ten" or not is_elapsed:
+        return None
+    if cursor[0].lemma == "tenpu" and cursor[-2].has(Feature.PERFECT):
+        return 1, [Word(Category.DETERMINER, "some", features=frozenset({Feature.QUANTIFIER})), cursor[0]]
+    if not is_plural:
         return None
     return 1, [
         Word(Category.DETERMINER, "several", features=frozenset({Feature.QUANTIFIER, Feature.PLURAL})),
@@ -267,7 +276,7 @@ def _convert_subject_duration(cursor: Cursor) -> Rewrite:
 
 
 DURATION_RULES = (
-    _quantify_plural_duration,
+    _quantify_bare_duration,
     _restore_elapsed_hours,
     _convert_counted_hours,
     _convert_later,

@@ -101,7 +101,7 @@ def _move_complement_focus(cursor: Cursor) -> Rewrite:
 @define_rule(english={"until"})
 def _convert_scalar_until(cursor: Cursor) -> Rewrite:
     """até nha mai ri -> even my mother laughed; el até txora -> he even cried"""
-    if fold_text(cursor[0].source) not in ("ate", "te"):
+    if fold_text(cursor[0].source) not in ("ate", "te") and not (cursor.index == 0 and cursor.has_final_mark):
         return None
     even = convert_word(cursor[0], Category.ADVERB, "even", Feature.PREVERBAL)
     is_first_verb = not any(word.is_a(*VERBS) for word in cursor.list_clause_before())
@@ -213,7 +213,10 @@ def _convert_cessation(cursor: Cursor) -> Rewrite:
     return (1, []) if is_negated and has_anymore else None
 
 
-@define_rule(Category.VERB, english={"spoil", "go bad", "rot", "melt", "break", "get lost", "go"})
+@define_rule(
+    Category.VERB,
+    english={"spoil", "go bad", "rot", "melt", "break", "get lost", "go", "finish", "run out", "burn", "spill"},
+)
 def _move_mass_quantifier(cursor: Cursor) -> Rewrite:
     """pexi straga tudu -> the fish all spoiled"""
     subject = cursor[-1 - cursor[-1].is_a(Category.MARKER)]

@@ -9,17 +9,6 @@ from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, Category, Feature, Word
 
 
-@define_rule(Category.ADVERB, lemmas={"li", "la"})
-def _move_fronted_location(cursor: Cursor) -> Rewrite:
-    """la tanbê sa ta txobe? -> is it also raining there?"""
-    clause = cursor.list_words_until(1, *CLAUSE_OPENERS)
-    is_weather = any(word.english in ("rain", "snow") and word.is_a(Category.VERB) for word in clause)
-    is_custom = cursor[1].lemma == "e" and cursor[2].english in ("custom", "normal", "forbidden", "allowed")
-    if cursor.index > 0 or not cursor.has_question_mark or not (is_weather or is_custom):
-        return None
-    return 1 + len(clause), [*clause, cursor[0]]
-
-
 @define_rule(lemmas={"mas"}, english={"more"})
 def _link_remaining_duration(cursor: Cursor) -> Rewrite:
     """más dôs anu N ta reforma -> two more years and I will retire"""
@@ -96,8 +85,26 @@ def _convert_pseudo_cleft(cursor: Cursor) -> Rewrite:
     return offset + 2, [what, *cursor.list_words(2, offset), verb, convert_word(degree, Category.ADVERB, "most")]
 
 
+@define_rule(Category.ADVERB, Category.PREPOSITION, lemmas={"li", "la", "na", "oji", "manhan", "onti"})
+def _move_fronted_adverbial(cursor: Cursor) -> Rewrite:
+    """la tanbê sa ta txobe? -> is it also raining there?; oji ten skola? -> is there school today?"""
+    if cursor.index > 0 or not cursor.has_question_mark:
+        return None
+    start = skip_noun_phrase(cursor, 1) if cursor[0].is_a(Category.PREPOSITION) else 1
+    clause = cursor.list_words_until(start, *CLAUSE_OPENERS, Category.CONJUNCTION)
+    first = cursor[start + (cursor[start].english == "also")]
+    is_custom = first.lemma == "e" and cursor[start + 1].english in ("custom", "normal", "forbidden", "allowed")
+    has_clause = first.is_a(Category.SUBJECT, Category.MARKER, Category.NEGATION) or first.english == "have"
+    is_seller = (
+        first.lemma == "ta" and cursor[0].lemma in ("li", "la") and cursor[start + 1].english not in ("rain", "snow")
+    )
+    if not (has_clause or is_custom) or is_seller or cursor[start + len(clause)].english != "?":
+        return None
+    return start + len(clause), [*clause, *cursor.list_words(0, start)]
+
+
 FRAGMENT_RULES = (
-    _move_fronted_location,
+    _move_fronted_adverbial,
     _link_remaining_duration,
     _move_duration_after_posture,
     _insert_outcome_subject,

@@ -4,9 +4,9 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_embedded_question, skip_noun_phrase, skip_verb_particles
+from kriolu.engine.to_english.rules.spans import is_embedded_question, skip_verb_particles
 from kriolu.engine.to_english.word_classes import is_in_class
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, VERBS, Category, Feature, Word
 
 
 @define_rule(Category.VERB, lemmas={"ten"})
@@ -30,14 +30,6 @@ def _front_group_size_question(cursor: Cursor) -> Rewrite:
         merge_sources(*cursor.list_words(0, 3)), Category.QUESTION, f"how many of {group}", *features
     )
     return 3, [replace(question, lemma="")]
-
-
-@define_rule(Category.QUESTION, english={"how many times"})
-def _merge_asked_rate(cursor: Cursor) -> Rewrite:
-    """kantu bês pur dia ki bu ta kume? -> how many times a day do you eat?"""
-    if cursor[1].lemma not in ("pur", "pa") or cursor[2].english not in ("day", "week", "month", "year"):
-        return None
-    return 3, [replace(merge_sources(*cursor.list_words(0, 3)), english=f"how many times a {cursor[2].english}")]
 
 
 @define_rule(Category.NOUN, english={"fault", "turn", "idea", "blame"})
@@ -68,23 +60,19 @@ def _merge_time_preposition(cursor: Cursor) -> Rewrite:
     return (2, [merge_sources(cursor[1], cursor[0])]) if is_question else None
 
 
-@define_rule(lemmas={"di ki"})
-def _split_asked_origin(cursor: Cursor) -> Rewrite:
+@define_rule(lemmas={"di ki", "pa ki"})
+def _split_asked_preposition(cursor: Cursor) -> Rewrite:
     """bo é di ki país? -> what country are you from?"""
     is_asked = cursor[-1].is_a(Category.COPULA, Category.BOUNDARY) and cursor.has_question_mark
     is_asked |= is_embedded_question(cursor) and cursor[-1].is_a(Category.VERB) and cursor[2].is_a(Category.RELATIVE)
     if not is_asked or not cursor[1].is_a(Category.NOUN):
         return None
-    is_place = is_in_class(cursor[1], "clause_place_noun")
-    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "from" if is_place else "of"), lemma="di")
+    lemma = cursor[0].lemma.removesuffix(" ki")
+    if lemma == "pa" and cursor[1].lemma == "ladu":
+        return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.QUESTION, "which way"), lemma="")]
+    english = "for" if lemma == "pa" else "from" if is_in_class(cursor[1], "clause_place_noun") else "of"
+    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=lemma)
     return 1, [preposition, Word(Category.QUESTION, "what", "ki", frozenset({Feature.QUANTIFIER, Feature.NOMINAL}))]
-
-
-@define_rule(Category.QUESTION, english={"how long"})
-def _merge_further_duration(cursor: Cursor) -> Rewrite:
-    """kantu ténpu más -> how much longer"""
-    is_further = cursor[1].english == "more" and not cursor[2].is_a(Category.CONJUNCTION)
-    return (2, [merge_sources(replace(cursor[0], english="how much longer"), cursor[1])]) if is_further else None
 
 
 @define_rule(Category.COPULA, lemmas={"e"})
@@ -104,25 +92,6 @@ def _drop_question_cleft(cursor: Cursor) -> Rewrite:
     return (start + 1, [*cursor.list_words(1, start), question, cursor[0]]) if has_subject else None
 
 
-@define_rule(Category.QUESTION, english={"when", "how long"})
-def _specify_time_question(cursor: Cursor) -> Rewrite:
-    """ki dia ki é oji? -> what day is it today?; kantu ténpu ki bu sta li? -> how long have you been here?"""
-    start = cursor.skip(1, Category.RELATIVE)
-    if cursor[0].english == "when":
-        is_date = cursor[start].is_a(Category.COPULA) and cursor[start + 1].english in ("today", "tomorrow")
-        return (1, [replace(cursor[0], english="what day")]) if is_date else None
-    verb_offset = skip_verb_particles(cursor, skip_noun_phrase(cursor, start))
-    verb = cursor[verb_offset]
-    is_ongoing = (
-        verb.has(Feature.TEMPORARY)
-        or verb.english in ("live", "know")
-        or cursor[verb_offset - 1].has(Feature.PROGRESSIVE)
-    )
-    is_past = any(word.has(Feature.PAST) for word in cursor.list_words(verb_offset - 1, verb_offset + 1))
-    is_bare = verb.english == "live" and not cursor[verb_offset - 1].is_a(Category.MARKER)
-    return (1, [cursor[0].add_features(Feature.DURATION)]) if is_ongoing and not is_past and not is_bare else None
-
-
 @define_rule(Category.PRONOUN, english={"both", "both of them"})
 def _convert_asked_pair(cursor: Cursor) -> Rewrite:
     """kal di es dôs? -> which of the two?"""
@@ -130,16 +99,52 @@ def _convert_asked_pair(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="the two")]) if is_partitive else None
 
 
+@define_rule(Category.QUESTION, english={"whose"})
+def _split_asked_person(cursor: Cursor) -> Rewrite:
+    """di kenha ki bu sa ta papia? -> who are you talking about?"""
+    start = cursor.skip(1, Category.RELATIVE)
+    verb = cursor[skip_verb_particles(cursor, start + 1)]
+    if (
+        not cursor[start].is_a(Category.SUBJECT)
+        or not verb.is_a(Category.VERB)
+        or is_in_class(verb, "clause_embedding_verb")
+    ):
+        return None
+    who = Word(Category.QUESTION, "who", "kenha", frozenset({Feature.NOMINAL, Feature.PERSON}))
+    english = "about" if verb.english in ("talk", "speak", "complain") else "from"
+    if verb.english in ("like", "love", "need", "miss", "be afraid"):
+        return 1, [replace(who, source=cursor[0].source)]
+    return 1, [replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""), who]
+
+
+@define_rule(Category.NEGATION)
+def _reorder_negated_question(cursor: Cursor) -> Rewrite:
+    """ka bu ta atxa? -> bu ka ta atxa?; with a marker, the clause is no prohibition"""
+    is_question = cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.MARKER) and cursor.has_question_mark
+    return (2, [cursor[1], cursor[0]]) if is_question and cursor[-1].is_a(Category.BOUNDARY) else None
+
+
+@define_rule(Category.VERB, english={"wait", "listen", "laugh"})
+def _strand_governed_preposition(cursor: Cursor) -> Rewrite:
+    """kenha ki bu sa ta spera? -> who are you waiting for?"""
+    opener = cursor.find_previous(Category.QUESTION)
+    has_gap = opener is not None and opener.english in ("who", "what") and cursor.words[0] is opener
+    if not has_gap or not cursor.find_previous(Category.SUBJECT) or cursor[1].is_a(*OBJECT_PARTS, Category.PREPOSITION):
+        return None
+    preposition = {"wait": "for", "listen": "to", "laugh": "at"}[cursor[0].english]
+    return 1, [cursor[0], Word(Category.FIXED, preposition)]
+
+
 IN_SITU_QUESTION_RULES = (
     _drop_question_cleft,
     _mark_final_age_question,
     _front_group_size_question,
-    _merge_asked_rate,
     _front_asked_owner,
     _merge_time_preposition,
     _convert_inspecting_verb,
-    _split_asked_origin,
-    _merge_further_duration,
-    _specify_time_question,
+    _split_asked_preposition,
     _convert_asked_pair,
+    _split_asked_person,
+    _reorder_negated_question,
+    _strand_governed_preposition,
 )

@@ -6,7 +6,7 @@ from itertools import pairwise
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import skip_verb_particles
-from kriolu.engine.to_english.word_classes import PREPOSITIONS
+from kriolu.engine.to_english.word_classes import PREPOSITIONS, SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
@@ -18,8 +18,10 @@ from kriolu.engine.to_english.words import (
 )
 
 CONJUNCTIONS_BY_PREPOSITION = {"despite": "although", "like": "as", "until": "until"}
+REPORTING_WORDS = SEMANTIC_CLASSES["clause_embedding_verb"] | SEMANTIC_CLASSES["clause_reporting_word"]
 CLAUSAL_ADJECTIVES = frozenset(
     {"sure", "certain", "convinced", "happy", "glad", "sad", "aware", "confident", "worried"}
+    | {"proud", "suspicious", "afraid", "surprised", "sorry", "clear", "true", "obvious"}
 )
 
 
@@ -143,22 +145,6 @@ def _convert_initial_conjunction(cursor: Cursor) -> Rewrite:
     return (2, [replace(cursor[1], english="what if")]) if is_supposition else None
 
 
-@define_rule(Category.COMPLEMENTIZER)
-def _convert_contrast(cursor: Cursor) -> Rewrite:
-    """kuartu é pikinoti ma el sta linpu -> the room is small but it is clean"""
-    is_description = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-1].english not in CLAUSAL_ADJECTIVES
-    has_subject = any(word.is_a(Category.NOUN, Category.NAME, Category.SUBJECT) for word in cursor.list_clause_before())
-    verb = cursor.find_previous(*VERBS)
-    if (
-        cursor[0].source.lower() != "ma"
-        or not is_description
-        or not has_subject
-        or not (verb and verb.is_a(Category.COPULA))
-    ):
-        return None
-    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]
-
-
 @define_rule(Category.SUBORDINATOR, lemmas={"desdi ki"})
 def _convert_proviso(cursor: Cursor) -> Rewrite:
     """bu pode bai desdi ki bu volta sédu -> you can go as long as you come back early"""
@@ -171,7 +157,7 @@ def _convert_proviso(cursor: Cursor) -> Rewrite:
 @define_rule(english={"less"})
 def _convert_exception(cursor: Cursor) -> Rewrite:
     """tudu dia ménus dumingu -> every day except Sunday"""
-    is_universal = any(word.lemma.startswith("tudu") for word in cursor.list_words(-3, 0))
+    is_universal = any(word.lemma.startswith("tudu") for word in cursor.list_words(-4, 0))
     has_exception = cursor[1].is_a(*NOUN_PHRASE_STARTS) or cursor[1].has(Feature.TIME)
     return (1, [convert_word(cursor[0], Category.PREPOSITION, "except")]) if is_universal and has_exception else None
 
@@ -241,6 +227,29 @@ def _convert_farewell(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="good night")]) if is_closing else None
 
 
+@define_rule(Category.COMPLEMENTIZER)
+def _convert_contrast(cursor: Cursor) -> Rewrite:
+    """kuartu é pikinoti ma el sta linpu -> the room is small but it is clean; N bate ma ningen ka abri -> but"""
+    clause, verb = cursor.list_clause_before(), cursor.find_previous(*VERBS)
+    has_subject = any(word.is_a(Category.NOUN, Category.NAME, Category.SUBJECT) for word in clause)
+    if cursor[0].source.lower() != "ma" or not has_subject or verb is None:
+        return None
+    if verb.is_a(Category.COPULA):
+        is_contrast = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-1].english not in CLAUSAL_ADJECTIVES
+    else:
+        is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words(1, 5))
+        is_reported = any(part in REPORTING_WORDS for word in clause for part in (word.english, *word.english.split()))
+        is_contrast = is_negated and not is_reported and verb in clause
+    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]) if is_contrast else None
+
+
+@define_rule(Category.ADJECTIVE, lemmas={"sertu", "siguru", "seguru"})
+def _convert_certainty(cursor: Cursor) -> Rewrite:
+    """bu sta sertu ma é li? -> are you sure that it is here?"""
+    has_clause = cursor[1].is_a(Category.COMPLEMENTIZER, Category.RELATIVE) and cursor[-1].has(Feature.TEMPORARY)
+    return (1, [replace(cursor[0], english="sure")]) if has_clause else None
+
+
 LINK_RULES = (
     _convert_awaited_time,
     _convert_clausal_preposition,
@@ -253,6 +262,7 @@ LINK_RULES = (
     _convert_consequence,
     _convert_comparison_particle,
     _convert_initial_conjunction,
+    _convert_certainty,
     _convert_contrast,
     _convert_proviso,
     _convert_exception,

@@ -84,9 +84,21 @@ def _convert_description_question(cursor: Cursor) -> Rewrite:
     return end, [replace(cursor[0], english="what"), *cursor.list_words(1, end), Word(Category.FIXED, "like")]
 
 
+@define_rule(Category.QUESTION, english={"how"})
+def _convert_method_question(cursor: Cursor) -> Rewrite:
+    """modi ki N ta faze pa txiga la? -> how do I get there?"""
+    end = cursor.skip(1, Category.SUBJECT, Category.MARKER)
+    start = cursor.skip(end + 2, Category.SUBJECT)
+    is_method = cursor[end].lemma == "faze" and cursor[end + 1].lemma == "pa" and cursor[start].is_a(Category.VERB)
+    if not is_method or not cursor[1].is_a(Category.SUBJECT):
+        return None
+    return start + 1, [*cursor.list_words(0, end), cursor[start].add_features(Feature.HABITUAL)]
+
+
 MANNER_QUESTION_RULES = (
     _convert_generic_manner,
     _convert_manner_clause,
     _convert_question_after_greeting,
     _convert_description_question,
+    _convert_method_question,
 )

@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import is_in_class
-from kriolu.engine.to_english.words import VERBS, Category, Feature
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 CURRENCIES = frozenset({"escudo", "euro", "dollar", "thousand escudo"})
 GROUP_PRONOUNS = {"we": "us", "you": "you", "they": "them"}
@@ -87,7 +87,8 @@ def _convert_sufficiency(cursor: Cursor) -> Rewrite:
     end = cursor.skip(1, Category.MARKER)
     is_supply = cursor[-1].is_a(Category.NOUN) and cursor[-2].lemma in ("ten", "tene", "tinha")
     is_final = cursor[end + 1].is_a(Category.BOUNDARY) or cursor[end + 1].lemma == "pa"
-    if cursor[end].lemma != "txiga" or not is_final:
+    is_final |= cursor[end].english == "be enough for"
+    if not (cursor[end].lemma == "txiga" or cursor[end].english.startswith("be enough")) or not is_final:
         return None
     is_graded = (
         cursor[-1].is_a(Category.ADJECTIVE)
@@ -98,7 +99,8 @@ def _convert_sufficiency(cursor: Cursor) -> Rewrite:
         return end + 1, [merge_sources(convert_word(cursor[0], Category.FIXED, "enough"), cursor[end])]
     if not is_supply or not (cursor[-1].has(Feature.MASS) or cursor[end].english.startswith("be enough")):
         return None
-    return end + 1, [merge_sources(convert_word(cursor[0], Category.ADJECTIVE, "enough"), cursor[end])]
+    purpose = [Word(Category.PREPOSITION, "for", "pa")] if cursor[end].english.endswith((" for", " to")) else []
+    return end + 1, [merge_sources(convert_word(cursor[0], Category.ADJECTIVE, "enough"), cursor[end]), *purpose]
 
 
 @define_rule(Category.VERB, lemmas={"pasa", "da"})

@@ -5,7 +5,6 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import skip_noun_phrase
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     COPULA,
@@ -20,7 +19,20 @@ from kriolu.engine.to_english.words import (
 from kriolu.text import fold_text
 
 QUESTION_TAGS = frozenset(
-    {"ka si", "ka e", "e ka", "ka e si", "e ka si", "ka e sin", "e ka sin", "ka e asin", "n e", "ne"}
+    {
+        "ka si",
+        "ka e",
+        "e ka",
+        "ka e si",
+        "e ka si",
+        "ka e sin",
+        "e ka sin",
+        "ka e asin",
+        "n e",
+        "ne",
+        "nau",
+        "ka e verdadi",
+    }
 )
 DELIBERATE_VERBS = frozenset(
     {"do", "make", "say", "go", "eat", "buy", "wear", "think", "give", "put", "choose", "start"}
@@ -36,6 +48,14 @@ def _convert_cause(cursor: Cursor) -> Rewrite:
     """N ka sabe pamodi -> I don't know why; pamodi txuba -> because of the rain"""
     word, clause = cursor[0], cursor.list_clause_after()
     verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
+    if (
+        cursor[1].is_a(Category.NOUN)
+        and not cursor[1].has(Feature.PERSON)
+        and cursor[2].is_a(Category.SUBJECT)
+        and cursor.index == 0
+        and not cursor.has_question_mark
+    ):
+        return 1, [convert_word(word, Category.PREPOSITION, "because of")]
     if cursor[-1].english.endswith("sorry") and cursor[1].is_a(Category.SUBJECT):
         return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
     if verb.english in INDIRECT_QUESTION_VERBS or (cursor[1].lemma == "nau" and cursor.has_question_mark):
@@ -65,6 +85,7 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     if is_determiner or not any(word.is_a(*VERBS) for word in clause):
         return None
     verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
+    verbs_before += [cursor[-1]] if cursor[-1].english == "look" else []
     is_graded = any(is_in_class(word, "clause_emotion_verb") for word in clause[:3])
     is_graded |= has_amount_verb and cursor[-1].english in ("depend on", "of")
     if (
@@ -81,6 +102,13 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     is_embedded &= not any(word.lemma in ("e", "kre") for word in clause)
     if has_amount_verb and (cursor.has_question_mark or is_only_clause or is_embedded):
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
+    has_main_clause = (
+        cursor[1].is_a(Category.SUBJECT)
+        and cursor[len(clause) + 1].english == ","
+        and cursor[len(clause) + 2].is_a(Category.SUBJECT, Category.QUESTION)
+    )
+    if has_main_clause and not has_amount_verb:
+        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
     if cursor.has_question_mark and any(word.lemma in PUNCTUAL_VERBS for word in clause[:4]):
         return 1, [convert_word(cursor[0], Category.QUESTION, "when")]
     is_known_degree = cursor[-1].english == "know" and cursor[0].english == "how much"
@@ -219,38 +247,7 @@ def _convert_negative_alternative(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.FIXED, "not")]) if is_alternative else None
 
 
-@define_rule(Category.NOUN, Category.NAME, *SPECIFIERS)
-def _front_distance_question(cursor: Cursor) -> Rewrite:
-    """ilha sta a ki distánsia? -> how far is the island?"""
-    end = cursor.skip(cursor.skip(0, *OBJECT_PARTS), Category.MARKER, *VERBS)
-    phrase = cursor.list_words(end, end + 3)
-    if not phrase[1].is_a(Category.QUESTION) or phrase[2].english != "distance" or not cursor[end - 1].is_a(*VERBS):
-        return None
-    question = merge_sources(convert_word(phrase[0], Category.QUESTION, "how far"), *phrase[1:])
-    return end + 3, [question, *cursor.list_words(0, end)]
-
-
-@define_rule(english={"how old", "how much"})
-def _convert_age_question(cursor: Cursor) -> Rewrite:
-    """kantu anu bu fidju ten gosi -> how old is your son now"""
-    is_split = cursor[0].english == "how much"
-    start = cursor.skip(1 + is_split, Category.RELATIVE)
-    end = skip_noun_phrase(cursor, start)
-    if (is_split and cursor[1].english != "year") or end == start or cursor[end].english != "have":
-        return None
-    if not cursor[cursor.skip(end + 1, Category.ADVERB)].is_a(Category.BOUNDARY) or cursor[end + 1].lemma in (
-        "li",
-        "la",
-    ):
-        return None
-    question = merge_sources(convert_word(cursor[0], Category.QUESTION, "how old"), *cursor.list_words(1, start))
-    copula = replace(cursor[end], category=Category.COPULA, english="be", lemma="e")
-    return end + 1, [replace(question, lemma=""), *cursor.list_words(start, end), copula]
-
-
 QUESTION_WORD_RULES = (
-    _convert_age_question,
-    _front_distance_question,
     _convert_cause,
     _convert_amount_or_time,
     _choose_what_or_which,

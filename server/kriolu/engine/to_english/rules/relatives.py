@@ -228,6 +228,7 @@ def _strand_recipient_preposition(cursor: Cursor) -> Rewrite:
     """ómi ki bu bende karu -> the man that you sold the car to"""
     is_relative = cursor[-1].is_a(Category.SUBJECT) and cursor[-2].is_a(Category.RELATIVE)
     has_recipient_gap = is_relative and cursor[-3].is_a(Category.NOUN) and cursor[-3].has(Feature.PERSON)
+    has_recipient_gap |= is_relative and cursor.index == 3 and cursor[-3].english == "who"
     end = skip_noun_phrase(cursor, 1)
     has_theme = cursor[end - 1].is_a(Category.NOUN) and not cursor[end - 1].has(Feature.PERSON, Feature.TIME)
     if not has_recipient_gap or not has_theme or cursor[end].is_a(Category.PREPOSITION):
@@ -249,6 +250,19 @@ def _drop_infinitive_resumptive(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.FIXED, "")]) if is_resumptive else None
 
 
+@define_rule(english={"whoever", "who"})
+def _convert_existential_who(cursor: Cursor) -> Rewrite:
+    """ka ten kenha ki ta djuda-m -> there is nobody who helps me"""
+    end = cursor.skip(1, Category.RELATIVE)
+    if cursor[-1].english != "have" or not cursor[end].is_a(*PREDICATE_STARTS):
+        return None
+    if cursor[-2].is_a(Category.NEGATION):
+        antecedent = convert_word(cursor[0], Category.PRONOUN, "nobody", Feature.PERSON, Feature.NEGATIVE)
+    else:
+        antecedent = convert_word(cursor[0], Category.NOUN, "person", Feature.PERSON, Feature.PLURAL)
+    return end, [replace(antecedent, lemma=""), Word(Category.RELATIVE, "that", "ki")]
+
+
 RELATIVE_RULES = (
     _strand_recipient_preposition,
     _drop_infinitive_resumptive,
@@ -260,6 +274,7 @@ RELATIVE_RULES = (
     _convert_barlavento_relative,
     _convert_thanked_relative,
     _convert_inanimate_relative,
+    _convert_existential_who,
     _convert_free_who,
     _convert_free_where,
     _convert_place_relative,

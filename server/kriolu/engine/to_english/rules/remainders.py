@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.measures import CURRENCIES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.rules.spans import (
     is_clause_start,
@@ -12,6 +13,7 @@ from kriolu.engine.to_english.rules.spans import (
 )
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import (
     PREDICATE_STARTS,
@@ -99,7 +101,8 @@ def _convert_remainder(cursor: Cursor) -> Rewrite:
     is_amount = cursor[start].is_a(Category.ADVERB) and cursor[start].english in ("a little", "a lot")
     end = start + 1 if is_amount else skip_noun_phrase(cursor, start)
     is_counted = has_owner and (cursor[start].is_a(Category.NUMBER) or _is_duration(cursor[end - 1]))
-    if has_owner and end > start and not is_counted and cursor[0].english == "be missing":
+    is_counted &= not is_in_class(cursor[end - 1], "money") and cursor[end - 1].english not in CURRENCIES
+    if has_owner and end > start and not is_counted and cursor[0].lemma == "falta":
         return start, [*subject, *adverbs, replace(verb, english="need", lemma="meste")]
     is_existential = is_amount or (cursor.has_question_mark and not cursor[start].has(Feature.DEFINITE))
     if not (cursor[0].english == "be left" or is_counted) or end == start or not (has_owner or is_existential):
@@ -131,11 +134,31 @@ def _front_asked_amount(cursor: Cursor) -> Rewrite:
     return end + 1, [*words, _convert_to_until(cursor[end], cursor[subject_end])]
 
 
+@define_rule(Category.VERB, lemmas={"falta"})
+def _convert_pending_task(cursor: Cursor) -> Rewrite:
+    """inda falta paga lus -> we still need to pay for the electricity"""
+    if (
+        not cursor[1].is_a(Category.VERB)
+        or not lacks_subject(cursor)
+        or cursor[-1].is_a(Category.MARKER, Category.NEGATION)
+    ):
+        return None
+    speaker = cursor.find_previous(Category.SUBJECT)
+    subject = (
+        replace(speaker, source="")
+        if speaker
+        else Word(Category.SUBJECT, "we", features=frozenset({Feature.FIRST, Feature.PLURAL}))
+    )
+    verb = convert_word(cursor[0], Category.VERB, "need", Feature.STATIVE, *cursor[0].features & {Feature.PAST})
+    return 1, [subject, replace(verb, lemma="meste")]
+
+
 REMAINDER_RULES = (
     _front_asked_amount,
     _convert_asked_remainder,
     _convert_marked_lack,
     _convert_remaining_amount,
     _convert_remainder,
+    _convert_pending_task,
     _move_still_after_owner,
 )

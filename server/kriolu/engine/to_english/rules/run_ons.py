@@ -234,11 +234,10 @@ def _separate_command(cursor: Cursor) -> Rewrite:
 def _separate_conditional_request(cursor: Cursor) -> Rewrite:
     """si bu bai aviza-m -> if you go, let me know; the last verb after an initial condition is the main one"""
     clause = cursor.list_clause_before()
-    follows_condition = (
-        cursor.index == len(clause) + 1
-        and cursor.words[0].has(Feature.IRREALIS)
-        and cursor.words[0].is_a(Category.SUBORDINATOR)
-    )
+    opener = Cursor(cursor.words, cursor.index - len(clause) - 1)
+    follows_condition = opener[0].has(Feature.IRREALIS) and opener[0].is_a(Category.SUBORDINATOR)
+    if not follows_condition or opener.find_previous(*VERBS):
+        return None
     is_last_verb = any(word.is_a(*VERBS) for word in clause) and not any(
         word.is_a(*VERBS) for word in cursor.list_words_until(1, Category.PREPOSITION, *CLAUSE_OPENERS)
     )
@@ -246,11 +245,7 @@ def _separate_conditional_request(cursor: Cursor) -> Rewrite:
     is_addressed &= cursor[-1].english not in MOTION_VERBS
     is_request = cursor[1].is_a(Category.OBJECT) or is_addressed
     is_request &= not cursor[-1].is_a(*INCOMPLETE_ENDS) and not cursor.has_question_mark
-    return (
-        (1, [COMMA, cursor[0].add_features(Feature.IMPERATIVE)])
-        if follows_condition and is_last_verb and is_request
-        else None
-    )
+    return (1, [COMMA, cursor[0].add_features(Feature.IMPERATIVE)]) if is_last_verb and is_request else None
 
 
 @define_rule(Category.PHRASE)

@@ -167,14 +167,10 @@ def _convert_generic_alone(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PREPOSITION, english={"before", "until"})
 def _insert_changing_subject(cursor: Cursor) -> Rewrite:
     """kume antis di fria -> eat before it gets cold"""
-    is_worsening = cursor[1].english == "get" and cursor[cursor.skip(2, Category.DEGREE)].english in (
-        "expensive",
-        "late",
-        "cold",
-        "hard",
-        "dark",
+    is_change = cursor[1].english == "get" and is_in_class(
+        cursor[cursor.skip(2, Category.DEGREE)], "clause_thing_state"
     )
-    if not cursor[1].is_a(Category.VERB) or not (is_worsening or is_in_class(cursor[1], "clause_change_verb")):
+    if not cursor[1].is_a(Category.VERB) or not (is_change or is_in_class(cursor[1], "clause_change_verb")):
         return None
     return 1, [
         convert_word(cursor[0], Category.SUBORDINATOR, cursor[0].english, Feature.IRREALIS),
@@ -182,16 +178,19 @@ def _insert_changing_subject(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.PREPOSITION, Category.SUBORDINATOR, english={"as", "like"})
+@define_rule(english={"as", "like", "badly"})
 def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
     """sima txuba para, nu ta sai -> as soon as the rain stops, we will go out"""
     end = skip_noun_phrase(cursor, 1)
     is_punctual = cursor[end].english in ("stop", "arrive", "finish", "end", "leave", "wake up", "get home", "come in")
     main_clause = cursor.words_after[len(cursor.list_clause_after()) :]
     is_planned = cursor[1].is_a(Category.SUBJECT) and any(word.has(Feature.IMPERFECTIVE) for word in main_clause)
+    is_punctual |= cursor[0].lemma == "mal" and sum(word.is_a(*VERBS) for word in cursor.words) > 1
     if cursor.index > 0 or end == 1 or not (is_punctual or is_planned) or not is_bare_dynamic_verb(cursor[end]):
         return None
-    return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as soon as", Feature.IRREALIS), lemma="")]
+    is_past = cursor[0].lemma == "mal" and not any(word.has(Feature.IMPERFECTIVE) for word in cursor.words)
+    mood = [] if is_past else [Feature.IRREALIS]
+    return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as soon as", *mood), lemma="")]
 
 
 @define_rule(Category.QUESTION, Category.PRONOUN, lemmas={"kel ki", "kenha ki"})

@@ -6,8 +6,9 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.rules.clock import SCHEDULED_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import lacks_subject
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
-from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
+from kriolu.engine.to_english.words import COPULA, SPECIFIERS, Category, Feature, Word
 
 
 @define_rule(Category.ADVERB, english={"during the day"})
@@ -92,6 +93,19 @@ def _convert_coming_period(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(adverb, lemma=""), cursor[1])]
 
 
+@define_rule(Category.VERB, lemmas={"pasa", "pasa di"})
+def _convert_exceeded_hour(cursor: Cursor) -> Rewrite:
+    """dja pasa di dés óra -> it is already past ten o'clock"""
+    start = 1 + (cursor[1].lemma == "di")
+    is_hour = (cursor[start].is_a(Category.NUMBER) and cursor[start + 1].lemma == "ora") or cursor[
+        start
+    ].english.endswith(("noon", "midnight"))
+    if not is_hour or not lacks_subject(cursor) or not (start == 2 or cursor[0].lemma == "pasa di"):
+        return None
+    copula = replace(COPULA, lemma="e", source=cursor[0].source).add_features(*cursor[0].features & {Feature.PAST})
+    return start, [copula, Word(Category.PREPOSITION, "past", "dipos di")]
+
+
 TIME_OFFSET_RULES = (
     _restore_elapsed_years,
     _restore_first_day,
@@ -101,4 +115,5 @@ TIME_OFFSET_RULES = (
     _convert_counted_past,
     _convert_minutes_before_hour,
     _convert_coming_period,
+    _convert_exceeded_hour,
 )

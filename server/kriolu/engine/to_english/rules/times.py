@@ -11,6 +11,7 @@ from kriolu.engine.to_english.word_classes import (
     DAY_PART,
     DURATION_NOUNS,
     WEEKDAYS,
+    is_in_class,
 )
 from kriolu.engine.to_english.words import (
     ONGOING_FEATURES,
@@ -239,12 +240,31 @@ def _convert_current_time(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=cursor[0].english.removeprefix("at "))]
 
 
+@define_rule(Category.NOUN, english={"weekend"})
+def _mark_weekend(cursor: Cursor) -> Rewrite:
+    """ta txobe fin di simana -> it will rain on the weekend"""
+    follows_predicate = is_in_class(cursor[-1], "clause_intransitive_verb") or cursor[-1].english in (
+        "rain",
+        "work",
+        "rest",
+    )
+    is_adjunct = (follows_predicate or cursor[-1].is_a(Category.NAME, Category.OBJECT)) and cursor[1].is_a(
+        Category.BOUNDARY
+    )
+    return (
+        (1, [convert_word(cursor[0], Category.ADVERB, "on the weekend", Feature.TIME, Feature.SCHEDULED)])
+        if is_adjunct
+        else None
+    )
+
+
 TIME_RULES = (
     _convert_relative_adverb,
     _convert_delay_from_now,
     _convert_delay_adverb,
     _convert_indefinite_day,
     _move_early,
+    _mark_weekend,
     _mark_period_limit,
     _convert_ever,
     _convert_past_hour,

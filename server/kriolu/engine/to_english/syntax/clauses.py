@@ -22,9 +22,9 @@ from kriolu.engine.to_english.syntax.clause_structure import (
     is_possession_verb,
     is_time_adjunct,
     may_be_command,
-    shares_subject,
     starts_clause,
 )
+from kriolu.engine.to_english.syntax.shared_subjects import shares_subject
 from kriolu.engine.to_english.verbs.complements import VerbForm, choose_complement_form, choose_form_after_object
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS, choose_controlled_form
 from kriolu.engine.to_english.word_classes import CHAINING_VERBS, RECURRING_NOUNS

@@ -115,7 +115,7 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
             preposition in chunks
             and preposition.is_a(Category.PREPOSITION)
             and not preposition.previous.head.english.startswith("depend")
-            and (preposition.head.lemma in ("di", "ku", "pa") or question.head.has(Feature.PERSON))
+            and (preposition.head.lemma in ("di", "ku", "pa") or question.head.english in ("who", "what"))
         ):
             chunks.remove(preposition)
             chunks.insert(chunks.index(end) if end else len(chunks), preposition)
@@ -142,7 +142,7 @@ def _is_embedded_question(clause: Clause) -> bool:
 
 def _find_final_question(clause: Clause) -> Chunk | None:
     question = next((chunk for chunk in clause.verb.iterate_forward() if chunk.find_word(Category.QUESTION)), None)
-    if question is None:
+    if question is None or (question.previous.head.english in ("know", "remember") and len(question.words) == 1):
         return None
     is_existential = clause.subject_kind is SubjectKind.EXISTENTIAL and question is clause.verb.next
     has_adjunct = question.next.is_a(Category.PREPOSITION) and not any(

@@ -1,0 +1,95 @@
+"""Phrases that Kriolu puts before the clause as its topic, and English inside it."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import (
+    skip_noun_phrase,
+    skip_verb_particles,
+)
+from kriolu.engine.to_english.word_classes import (
+    DURATION_NOUNS,
+    RECURRING_NOUNS,
+    is_in_class,
+)
+from kriolu.engine.to_english.words import (
+    OBJECT_PARTS,
+    Category,
+    Feature,
+)
+
+
+@define_rule(Category.NOUN, Category.DETERMINER, Category.POSSESSIVE, Category.PRONOUN)
+def _convert_topicalized_cleft(cursor: Cursor) -> Rewrite:
+    """es bolu é nha mai ki faze -> my mother made this cake"""
+    if cursor.index > 0:
+        return None
+    topic_end = skip_noun_phrase(cursor, 0)
+    end = skip_noun_phrase(cursor, topic_end + 1)
+    topic, agent = cursor.list_words(0, topic_end), cursor.list_words(topic_end + 1, end)
+    if cursor[topic_end].lemma not in ("e", "foi") or not agent or not cursor[end].is_a(Category.RELATIVE):
+        return None
+    is_agent = agent[-1].is_a(Category.TONIC, Category.NAME) or (
+        agent[0].is_a(Category.POSSESSIVE) and agent[-1].has(Feature.PERSON)
+    )
+    is_thing = any(word.is_a(Category.NOUN) and word.english not in RECURRING_NOUNS for word in topic) and not any(
+        word.has(Feature.PERSON) for word in topic
+    )
+    verb_end = skip_verb_particles(cursor, end + 1) + 1
+    clitic_end = cursor.skip(verb_end, Category.OBJECT)
+    if (
+        not is_agent
+        or not is_thing
+        or not cursor[verb_end - 1].is_a(Category.VERB)
+        or not cursor[clitic_end].is_a(Category.BOUNDARY)
+    ):
+        return None
+    recipient = [word for word in cursor.list_words(verb_end, clitic_end) if word.has(Feature.FIRST, Feature.SECOND)]
+    *particles, verb = cursor.list_words(end + 1, verb_end)
+    verb = replace(verb, english="make") if verb.english == "do" else verb
+    return clitic_end, [*agent, *particles, verb, *recipient, *topic]
+
+
+@define_rule(Category.NOUN, Category.DETERMINER, Category.POSSESSIVE)
+def _restore_resumed_object(cursor: Cursor) -> Rewrite:
+    """kel kamiza N kunpra-l na Praia -> I bought that shirt in Praia"""
+    if cursor.index > 0:
+        return None
+    end = skip_noun_phrase(cursor, 0)
+    topic = cursor.list_words(0, end)
+    subject_offset = cursor.skip(end, Category.MARKER)
+    verb_offset = skip_verb_particles(cursor, subject_offset + 1)
+    clitic = cursor[verb_offset + 1]
+    is_resumed = (
+        cursor[subject_offset].is_a(Category.SUBJECT)
+        and clitic.is_a(Category.OBJECT)
+        and clitic.english in ("he", "they")
+    )
+    is_thing = any(word.is_a(Category.NOUN) for word in topic) and not any(
+        word.has(Feature.PERSON, Feature.TIME) or word.english in RECURRING_NOUNS | DURATION_NOUNS for word in topic
+    )
+    is_transitive = is_in_class(
+        cursor[verb_offset], "clause_transitive_verb", "clause_anaphoric_verb", "clause_separable_verb"
+    ) or cursor[verb_offset].english in ("put", "leave", "eat", "drink")
+    if not is_resumed or not is_thing or not is_transitive or cursor[verb_offset + 2].is_a(*OBJECT_PARTS):
+        return None
+    return verb_offset + 2, [*cursor.list_words(end, verb_offset + 1), *topic]
+
+
+@define_rule(Category.TONIC)
+def _drop_owner_topic(cursor: Cursor) -> Rewrite:
+    """mi nha kabésa sa ta due -> my head hurts"""
+    is_owner = cursor[1].is_a(Category.POSSESSIVE) and cursor[1].english == cursor[0].english
+    return (
+        (2, [merge_sources(cursor[1], cursor[0])])
+        if is_owner and cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+        else None
+    )
+
+
+TOPIC_RULES = (
+    _convert_topicalized_cleft,
+    _restore_resumed_object,
+    _drop_owner_topic,
+)
