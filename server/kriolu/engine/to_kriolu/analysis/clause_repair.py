@@ -2,13 +2,14 @@
 
 from collections.abc import Sequence
 
+from kriolu.engine.to_kriolu.analysis.invariant_verbs import align_invariant_tense
 from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_extended_phrase_end,
     find_modified_phrase_end,
     find_noun_phrase_end,
 )
 from kriolu.engine.to_kriolu.analysis.tagging import set_category
-from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb, has_base_form
+from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb, is_past_form
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -26,7 +27,6 @@ from kriolu.engine.to_kriolu.words import (
     has_finite_verb,
     matches_texts,
     skip_adverbs,
-    starts_clause,
 )
 
 
@@ -49,71 +49,10 @@ def _repair_verb_after_relative_clause(words: Sequence[Word], index: int) -> Non
         or has_finite_verb(words[verb_index : find_clause_end(words, verb_index)])
     ):
         return
-    if verb.inflection in PAST_INFLECTIONS:
-        verb.inflection = Inflection.PAST
+    if verb.inflection in PAST_INFLECTIONS or (verb.category is not Category.VERB and is_past_form(verb)):
+        set_category(verb, Category.VERB, Inflection.PAST)
     elif verb.is_plural and words[-1].text == "." and not words[antecedent_end - 1].is_plural:
         set_category(verb, Category.VERB)
-
-
-@triggered_by(classes=["person_noun"])
-def _repair_verb_after_person(words: Sequence[Word], index: int) -> None:
-    """Read "needs" as the verb in "Mom needs travel insurance", and "study" in "help your sister study"."""
-    subject, word, following = get_neighbors(words, index)
-    if not subject.is_in("person_noun") or word.category is not Category.NOUN or Category.VERB not in word.readings:
-        return
-    start = index - 1 - (get_word(words, index - 2).category in SPECIFIER_CATEGORIES)
-    if get_word(words, start - 1).lemma in ("help", "let", "watch"):
-        if has_base_form(word) and not following.is_finite:
-            set_category(word, Category.VERB)
-        return
-    if not word.is_plural or subject.is_plural or not starts_clause(words, start) or following.is_finite_auxiliary:
-        return
-    if Category.NOUN in following.readings and following.inflection not in PAST_INFLECTIONS:
-        set_category(word, Category.VERB)
-        set_category(following, Category.NOUN if following.category is Category.VERB else following.category)
-
-
-@triggered_by("come", "run", "become", classes=["invariant_past_verb"])
-def _align_invariant_tense(words: Sequence[Word], index: int) -> None:
-    """Give "let" and "read" the tense of the sentence's other verbs, as in "I called and you let it ring"."""
-    word = words[index]
-    if word.category is not Category.VERB or word.text != word.lemma:
-        return
-    previous = get_word(words, skip_adverbs(words, index - 1, -1))
-    earlier_verb = find_earlier_verb(words, index)
-    if word.text in ("come", "run", "become"):
-        is_present = earlier_verb.is_finite and earlier_verb.inflection is not Inflection.PAST
-        if previous.text in ("and", "but") and is_present:
-            word.inflection = Inflection.BASE
-    elif word.is_in("invariant_past_verb"):
-        opener = get_word(words, index - 2).text if previous.is_in("subject_pronoun") else ""
-        is_reported = word.text == "put" and opener in ("where", "say", "know", "remember", "think")
-        is_sequel = opener in ("and", "but", "so", "because", "when", "said") and _is_past_clause(words, earlier_verb)
-        is_timeless = opener in ("when", "if", "whenever") or (word.text in ("hurt", "cost") and previous.is_plural)
-        if (
-            is_reported
-            or is_sequel
-            or (index == 1 and previous.text in ("i", "we", "they") and _has_only_past_verbs(words[2:]))
-        ):
-            word.inflection = Inflection.PAST
-        elif is_timeless and not any(_refers_to_past(each) for each in words if each is not word):
-            word.inflection = Inflection.BASE
-
-
-def _has_only_past_verbs(words: Sequence[Word]) -> bool:
-    """Return whether a later clause is in the past tense, and none in the present."""
-    verbs = [word for word in words if word.is_finite and word.inflection is not Inflection.BASE]
-    has_later_clause = any(word.text in ("and", "but", "after", "when", "because", "so") for word in words)
-    return has_later_clause and bool(verbs) and all(word.inflection is Inflection.PAST for word in verbs)
-
-
-def _refers_to_past(word: Word) -> bool:
-    return word.inflection is Inflection.PAST or word.text in ("yesterday", "ago", "last")
-
-
-def _is_past_clause(words: Sequence[Word], verb: Word) -> bool:
-    is_participle = verb.inflection is Inflection.PARTICIPLE
-    return (find_earlier_verb(words, words.index(verb)) if is_participle else verb).inflection is Inflection.PAST
 
 
 @triggered_by("like")
@@ -262,10 +201,19 @@ def _repair_finite_got(words: Sequence[Word], index: int) -> None:
         word.inflection = Inflection.PAST
 
 
+@triggered_by("lives")
+def _repair_lives(words: Sequence[Word], index: int) -> None:
+    """Read "lives" as a verb in "the lady I bought it from lives in Achada"."""
+    previous, word, following = get_neighbors(words, index)
+    is_located = following.is_in("place_preposition", "place_adverb") or following.text == "alone"
+    is_determined = previous.category in (*SPECIFIER_CATEGORIES, Category.ADJECTIVE, Category.GENITIVE, Category.NUMBER)
+    if word.text == "lives" and is_located and not is_determined and words[0].category in SPECIFIER_CATEGORIES:
+        set_category(word, Category.VERB)
+
+
 CLAUSE_REPAIR_RULES = (
     _repair_verb_after_relative_clause,
-    _repair_verb_after_person,
-    _align_invariant_tense,
+    align_invariant_tense,
     _repair_conjunction_like,
     _repair_determined_base_form,
     _repair_later_command,
@@ -278,4 +226,5 @@ CLAUSE_REPAIR_RULES = (
     _repair_verb_before_pronoun,
     _repair_witnessed_action,
     _repair_finite_got,
+    _repair_lives,
 )

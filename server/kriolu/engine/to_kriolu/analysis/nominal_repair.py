@@ -119,6 +119,8 @@ def _end_antecedent_phrase(words: Sequence[Word], index: int) -> None:
     has_other_verb = sum(word.category is Category.VERB for word in words) > 1
     if is_named and has_other_verb and get_word(words, index + 2).category is Category.VERB:
         noun.ends_phrase = True
+        verb = words[index + 2]
+        verb.inflection = Inflection.PAST if verb.inflection is Inflection.PARTICIPLE else verb.inflection
 
 
 @triggered_by("turn")

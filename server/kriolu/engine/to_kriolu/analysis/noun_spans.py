@@ -174,7 +174,7 @@ def find_relative_clause_end(words: Sequence[Word], start: int) -> int:
     """Return the index after the verb and object of a relative clause at `start`, or `start` if none begins there."""
     first = get_word(words, start)
     has_marker = first.text in ("that", "who", "which")
-    if not (has_marker or first.is_in("subject_pronoun") or first.category is Category.POSSESSIVE):
+    if not (has_marker or first.is_in("subject_pronoun") or first.category in (Category.POSSESSIVE, Category.NAME)):
         return start
     subject_end = find_noun_phrase_end(words, start + has_marker)
     verb_index = skip_adverbs(words, subject_end)

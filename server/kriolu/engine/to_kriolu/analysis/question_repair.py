@@ -27,9 +27,9 @@ def is_inverted_auxiliary(words: Sequence[Word], index: int) -> bool:
     if word.category is not Category.MODAL and not is_auxiliary_do:
         return False
     start = find_clause_start(words, index)
-    follows_question_phrase = words[start].is_in("question_word") and get_word(words, index - 1).text not in (
-        "who",
-        "to",
+    follows_question_phrase = words[start].is_in("question_word") and (
+        get_word(words, index - 1).text not in ("who", "to")
+        or get_word(words, len(words) - 2).text in ("to", "with", "for")
     )
     return (start == index or follows_question_phrase) and starts_noun_phrase(words, skip_adverbs(words, index + 1))
 

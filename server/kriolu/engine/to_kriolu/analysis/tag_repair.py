@@ -13,6 +13,7 @@ from kriolu.engine.to_kriolu.analysis.chat_repair import (
 )
 from kriolu.engine.to_kriolu.analysis.clause_repair import CLAUSE_REPAIR_RULES
 from kriolu.engine.to_kriolu.analysis.clitics import resolve_clitic
+from kriolu.engine.to_kriolu.analysis.frame_repair import FRAME_REPAIR_RULES
 from kriolu.engine.to_kriolu.analysis.homographs import resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
 from kriolu.engine.to_kriolu.analysis.nominal_repair import NOMINAL_REPAIR_RULES
@@ -77,7 +78,7 @@ def repair_tags(words: list[Word]) -> None:
     )
     apply_rules(words, (repair_verb, restore_predicate, remove_second_predicate, repair_participle, repair_past_tense))
     apply_rules(words, (_repair_object_noun, _repair_quantified_noun, resolve_homograph, _repair_flat_adverb))
-    apply_rules(words, (*NOMINAL_REPAIR_RULES, *CLAUSE_REPAIR_RULES))
+    apply_rules(words, (*NOMINAL_REPAIR_RULES, *FRAME_REPAIR_RULES, *CLAUSE_REPAIR_RULES))
 
 
 @triggered_by("please")

@@ -1,5 +1,6 @@
 """Part-of-speech tagging and lemmatization."""
 
+import re
 from collections.abc import Sequence
 
 from HanTa.HanoverTagger import HanoverTagger
@@ -53,6 +54,9 @@ MIN_NAME_ZIPF = 2.0
 MAX_FUNCTION_WORD_LENGTH = 3
 # These are also the base forms of rarer verbs.
 USUAL_PAST_FORMS = frozenset({"fell", "felt", "saw"})
+# The dictionary of lemminflect has these only as nouns.
+UNLISTED_VERBS = frozenset({"text", "email"})
+VERB_SUFFIX = re.compile("(?:s|ed|ing)$")
 PLURALS_WITHOUT_SUFFIX = frozenset({"people", "police"})
 # These keep the tagger's category when it is an open one, as in "my home" and "I like".
 OPEN_CLASS_HOMOGRAPHS = frozenset({"home", "like", "please", "still", "even", "only", "just", "half", "till", "while"})
@@ -87,6 +91,9 @@ class Tagger:
 
     def _find_readings(self, text: str) -> dict[Category, float]:
         listed_tags = find_lemmas(text).keys() | {entry.pos.upper() for entry in self._lexicon.find_senses(text)}
+        stem = VERB_SUFFIX.sub("", text)
+        if stem in UNLISTED_VERBS:
+            listed_tags.add("VERB")
         readings = {
             category: UNSEEN_READING_SCORE for category, pos in OPEN_CATEGORIES.items() if pos.upper() in listed_tags
         }

@@ -20,3 +20,12 @@ def is_likely_verb(word: Word, margin: float = LIKELY_VERB_MARGIN) -> bool:
 
 def has_base_form(word: Word) -> bool:
     return create_verb(word.text).inflection is Inflection.BASE
+
+
+def is_past_form(word: Word) -> bool:
+    """Return whether the word spells a past tense, whatever its category."""
+    return (
+        Category.VERB in word.readings
+        and (word.text.endswith("ed") or word.text in ("left", "lost"))
+        and not has_base_form(word)
+    )

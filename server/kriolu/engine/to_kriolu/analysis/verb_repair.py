@@ -25,6 +25,7 @@ from kriolu.engine.to_kriolu.words import (
     Inflection,
     Word,
     create_word,
+    ends_with_question_mark,
     find_clause_end,
     find_earlier_verb,
     get_neighbors,
@@ -83,6 +84,16 @@ def _expects_base_form(words: Sequence[Word], index: int) -> bool:
         or _starts_command(words, index)
         or _continues_command(words, index)
         or _follows_causative_object(words, index)
+        or _continues_alternative(words, index)
+    )
+
+
+def _continues_alternative(words: Sequence[Word], index: int) -> bool:
+    """Recognize "study" in "would rather play than study"."""
+    return (
+        get_word(words, index - 1).text == "than"
+        and any(word.text == "rather" for word in words[:index])
+        and is_likely_verb(words[index])
     )
 
 
@@ -90,6 +101,13 @@ def _follows_causative_object(words: Sequence[Word], index: int) -> bool:
     """Recognize "play" in "let the boy play" and "ring" in "hear the phone ring"."""
     previous, word, _ = get_neighbors(words, index)
     verb = find_earlier_verb(words, index)
+    if previous.text in ("you", "him", "them", "me", "us") and get_word(words, index - 2).lemma in (
+        "see",
+        "hear",
+        "watch",
+        "help",
+    ):
+        return word.is_in("serial_complement", "adjectival_verb") and word.text not in ("calm", "warm")
     if previous.category not in NOMINAL_CATEGORIES or not verb.is_in("causative_verb"):
         return False
     end = find_extended_phrase_end(words, words.index(verb) + 1)
@@ -110,7 +128,10 @@ def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
     """Recognize "fish" in "we fish"."""
     subject_index, auxiliary = _find_subject_and_auxiliary(words, index)
     subject, word = get_word(words, subject_index), words[index]
-    if auxiliary.lemma in ("be", "have") or word.has_gerund_suffix:
+    is_reported = subject.is_in("nominative_pronoun") and get_word(words, subject_index - 2).is_in("proposition_noun")
+    if (
+        auxiliary.lemma in ("be", "have") and not (is_reported and not ends_with_question_mark(words))
+    ) or word.has_gerund_suffix:
         return False
     if subject.text in ("you", "it") and auxiliary.lemma in ("hope", "think", "guess", "suppose", "bet"):
         return is_likely_verb(word) or word.text == "like"

@@ -8,7 +8,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
 )
 from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, Category, Inflection
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, WORD_CLASSES, Category, Inflection
 
 DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "this", "these", "that", "those", "any", "some"})
 
@@ -84,7 +84,11 @@ def _starts_complement_clause(subject: Phrase) -> bool:
         governor.head.is_in("causative_verb") and is_infinitive
     ):
         return False
-    return governor.head.is_in("complement_verb", "informing_verb") or governor.head.lemma.startswith("be ")
+    if governor.head.lemma == "be":
+        return governor.previous.head.is_in("proposition_noun") and not governor.first.is_inverted
+    verb, _, complement = governor.head.lemma.partition(" ")
+    is_attitude = verb == "be" and complement not in WORD_CLASSES["resultative_complement"]
+    return is_attitude or governor.head.is_in("complement_verb", "informing_verb", "clause_taking_adjective")
 
 
 def _starts_contact_clause(subject: Phrase) -> bool:
@@ -102,7 +106,12 @@ def _starts_contact_clause(subject: Phrase) -> bool:
         and subject.next.next.category in CLAUSE_SEPARATORS
     )
     is_dated = antecedent.first.text in ("this", "these") and is_time_phrase(antecedent)
-    if subject.head.text in ("all", "both") or is_time_adverbial(subject) or is_dated:
+    if (
+        subject.head.text in ("all", "both")
+        or subject.head.is_in("reflexive_pronoun")
+        or is_time_adverbial(subject)
+        or is_dated
+    ):
         return False
     if antecedent.category is not Category.NOUN or not (subject.head.is_in("subject_pronoun") or is_topic):
         return False

@@ -64,12 +64,22 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
     is_event_idiom = verb.is_replacement and not verb.has_tag(Tag.STATIVE) and verb.lemma != "have to"
     if is_event_idiom and tail and head in EVENT_VERBS and group.tense is Tense.PAST:
         return replace(verb.sense, text=f"{EVENT_VERBS[head]} {tail}")
-    is_reaction = verb.lemma in ("like", "love") and group.tense is Tense.PAST and not phrase.next.head.is_person
+    is_reaction = (
+        verb.lemma in ("like", "love")
+        and group.tense is Tense.PAST
+        and not phrase.next.head.is_person
+        and not _is_former_state(verb)
+    )
     if verb.is_in("dynamic_verb") or verb.lemma.startswith("be enough") or is_reaction:
         return replace(verb.sense, tags=())  # "I liked the food" reports an event, and "it hurts" needs ta.
     if verb.is_in("stative_verb") and verb.lemma != "have":
         return replace(verb.sense, tags=(*verb.sense.tags, Tag.STATIVE))
     return verb.sense
+
+
+def _is_former_state(verb: Word) -> bool:
+    """Recognize a past tense that was rewritten from "used to"."""
+    return any(text in ("used", "use") for text in verb.source_text.lower().split())
 
 
 def _choose_copula(phrase: Phrase) -> str:
@@ -89,7 +99,7 @@ def _describes_past_event(phrase: Phrase) -> bool:
         "thought",
         "forgot",
     )
-    if is_supposed:
+    if is_supposed or _is_former_state(phrase.head):
         return False
     is_cleft = subject.text == "it" and (
         phrase.next.next.first.is_in("relative_word")
@@ -104,8 +114,18 @@ def _describes_past_event(phrase: Phrase) -> bool:
     is_dated = subject.text in ("it", "that") and any(
         each.head.text.endswith("ago") for each in phrase.list_following_in_clause()
     )
+    is_bounded = (
+        phrase.next.category is Category.NOUN
+        and phrase.next.next.head.text == "for"
+        and is_time_phrase(phrase.next.next.next)
+    )
     is_event = (
-        is_lifelong or is_ranked or is_dated or subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
+        is_bounded
+        or is_lifelong
+        or is_ranked
+        or is_dated
+        or subject.is_in("event_noun")
+        or phrase.next.head.is_in("event_noun")
     )
     is_evaluation = subject.text in ("it", "that") and phrase.next.category is Category.ADJECTIVE
     return phrase.head.inflection in (Inflection.PAST, Inflection.PARTICIPLE) and (
@@ -168,13 +188,15 @@ def _is_temporary(adjective: Phrase, subject: Word) -> bool:
     """Tell "she is tired", which takes sta, from "she is tall"."""
     head = adjective.head
     has_clause = adjective.next.category is Category.INFINITIVE or (
-        head.text == "better"
+        head.text in ("better", "best")
         and adjective.next.category is not Category.ADVERB
         and adjective.next.category not in PAUSE_CATEGORIES
     )
     is_evaluation = subject.text == "it" and has_clause
-    is_choice = head.text in ("better", "worse") and subject.text.startswith(("which", "what", "this", "that"))
-    if is_choice or adjective.next.head.text == "than" or (is_evaluation and not head.is_in("weather_adjective")):
+    is_judgment = (head.text == "good" and adjective.next.head.text == "for") or (
+        head.text in ("better", "worse") and subject.text.startswith(("which", "what", "this", "that"))
+    )
+    if is_judgment or adjective.next.head.text == "than" or (is_evaluation and not head.is_in("weather_adjective")):
         return False
     is_wellbeing = (
         head.is_in("wellbeing_adjective")

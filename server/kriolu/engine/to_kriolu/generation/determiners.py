@@ -107,8 +107,8 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
         "standalone": is_standalone,
         "number": parts.is_counted,
         "refusal": phrase.index == 0
-        and not any(each.is_finite for each in phrase.sentence)
-        and phrase.next.head.text in ("for", ",", "please"),
+        and (phrase.next.head.text == "until" or not any(each.is_finite for each in phrase.sentence))
+        and phrase.next.head.text in ("for", ",", "please", "until"),
         "partitive": is_plural and _is_partitive(parts, phrase),
         "restricted_plural": is_restricted and parts.head.is_plural,
         "restricted": is_restricted,

@@ -122,7 +122,8 @@ def _has_topic(phrase: Phrase) -> bool:
     if phrase.head.text != "to":
         return phrase.previous.head.is_in("topic_noun")
     is_fronted = phrase.next.first.is_in("question_word") and phrase.next.first.text != "whoever"
-    return (phrase.next.next.next if is_fronted else phrase.previous).head.is_in("topic_verb")
+    verb = (phrase.next.next.next if is_fronted else phrase.previous).head
+    return verb.is_in("topic_verb") or (is_fronted and verb.lemma.partition(" ")[0] in WORD_CLASSES["topic_verb"])
 
 
 def _introduces_reason(phrase: Phrase) -> bool:

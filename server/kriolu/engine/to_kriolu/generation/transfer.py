@@ -49,7 +49,13 @@ def _translate_nominal(phrase: Phrase, target: Target) -> list[OutputUnit]:
 
 def _translate_single_word(phrase: Phrase, target: Target) -> list[OutputUnit]:
     next_category = phrase.next.category
-    conditions = {"standalone": next_category in CLAUSE_SEPARATORS, "degree": next_category is Category.ADJECTIVE}
+    conditions = {
+        "standalone": next_category in CLAUSE_SEPARATORS,
+        "degree": next_category is Category.ADJECTIVE,
+        "elapsed": phrase.head.text == "how long"
+        and phrase.next.next.first.text in ("have", "has")
+        and len(phrase.next.next.words) > 1,
+    }
     return [target.translate_in_context(phrase.head, conditions)]
 
 

@@ -38,6 +38,7 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
             adverb.is_in("preverbal_adverb")
             and _has_personal_subject(phrase)
             and not (adverb.text == "just" and group.is_negative)
+            and not (phrase.next.is_subordinator_that or is_subject_pronoun(phrase.next))
         ):
             placement.after_verb.append(adverb.create_unit())
         elif adverb.is_in("fronted_adverb", "preverbal_adverb"):
@@ -84,6 +85,8 @@ def _takes_perfect_marker(phrase: Phrase, group: VerbGroup, sense: Sense, target
         return False
     if not group.is_perfect and any(each.is_finite for each in phrase.list_following_in_clause()):
         return False  # The "yet" of "the money you sent has not arrived yet" belongs to the later verb.
+    if any(each.words[-2:][0].text == "first" and each.head.text == "time" for each in phrase.list_preceding()[:3]):
+        return False
     is_present_perfect = group.is_perfect and group.tense is Tense.PRESENT and not group.modal
     is_state = (group.is_progressive or is_stative(sense, target.grammar)) and not group.is_passive
     asks_completion = "yet" in following_texts and not is_negative_context(phrase)

@@ -48,7 +48,9 @@ def _rewrite_what_like(words: list[Word], index: int) -> None:
     if words[index].text == "what" and get_word(words, index + 1).lemma == "be":
         end = find_extended_phrase_end(words, index + 2)
         if get_word(words, end).text == "like":
-            words[index] = create_word("how", Category.QUESTION_WORD, [words[index], words.pop(end)])
+            is_person = words[end - 1].is_in("person_noun", "human_pronoun")
+            text = "how (quality)" if is_person else "how"
+            words[index] = create_word(text, Category.QUESTION_WORD, [words[index], words.pop(end)])
 
 
 @triggered_by("whose")

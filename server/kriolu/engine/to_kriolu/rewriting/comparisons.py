@@ -204,6 +204,28 @@ def _postpose_so_after_never(words: list[Word], index: int) -> None:
         words[index : index + 2] = [following, word]
 
 
+@triggered_by("used")
+def _rewrite_former_standard(words: list[Word], index: int) -> None:
+    """Turn "than it used to be" into "than before"."""
+    is_standard = words[index].text.endswith(("than", "as")) and matches_texts(words, index + 2, "used", "to")
+    end = index + 4 + (get_word(words, index + 4).text == "be")
+    if is_standard and get_word(words, end).category in CLAUSE_SEPARATORS:
+        words[index + 1 : end] = [create_word("before", Category.ADVERB, words[index + 1 : end])]
+        if words[index].text == "as":
+            words[index] = create_word("like", Category.PREPOSITION, [words[index]])
+
+
+@triggered_by("same")
+def _rewrite_adverbial_same(words: list[Word], index: int) -> None:
+    """Read the final "the same" of "I love my children the same" as an adverb."""
+    previous = get_word(words, index - 1)
+    is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES
+    follows_object = previous.category is Category.NOUN or previous.text in ("them", "us", "all", "everyone")
+    is_treatment = find_earlier_verb(words, index).lemma in ("love", "treat", "like", "raise")
+    if matches_texts(words, index, "the", "same") and is_final and follows_object and is_treatment:
+        words[index : index + 2] = [create_word("the same (manner)", Category.ADVERB, words[index : index + 2])]
+
+
 COMPARISON_RULES = (
     _rewrite_proportion,
     _rewrite_degree_that,
@@ -218,4 +240,6 @@ COMPARISON_RULES = (
     _rewrite_month_part,
     _rewrite_degree_way,
     _postpose_so_after_never,
+    _rewrite_former_standard,
+    _rewrite_adverbial_same,
 )

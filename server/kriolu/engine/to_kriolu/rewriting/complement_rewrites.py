@@ -155,6 +155,17 @@ def _front_preposition_before_who(words: list[Word], index: int) -> None:
         words[index - (previous.text == preposition.text) : index] = [preposition]
 
 
+@triggered_by("put")
+def _remove_installation_particle(words: list[Word], index: int) -> None:
+    """Turn "put in the pipes" into "put the pipes", since "in" names no place."""
+    verb, particle = words[index], get_word(words, index + 1)
+    if verb.text != "put" or particle.text != "in" or verb.inflection is Inflection.PARTICIPLE:
+        return
+    end = find_noun_phrase_end(words, index + 2)
+    if words[end - 1].is_in("fixture_noun") and not words[0].is_in("question_word"):
+        verb.source_text = join_source_text([verb, words.pop(index + 1)])
+
+
 COMPLEMENT_RULES = (
     _mark_result_state,
     _expand_id,
@@ -168,4 +179,5 @@ COMPLEMENT_RULES = (
     _rewrite_negated_unit,
     _restore_relative_pronoun,
     _front_preposition_before_who,
+    _remove_installation_particle,
 )

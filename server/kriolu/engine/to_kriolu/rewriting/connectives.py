@@ -1,14 +1,18 @@
 """Rewriting of the English words that join clauses, where Kriolu has another word for one of their senses."""
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
+    PAST_INFLECTIONS,
+    PAUSE_CATEGORIES,
     Category,
     Inflection,
     Word,
     create_word,
     ends_with_question_mark,
+    find_clause_start,
     get_neighbors,
     get_word,
     has_finite_verb,
@@ -19,6 +23,14 @@ from kriolu.engine.to_kriolu.words import (
 )
 
 CLAUSE_OPENERS = {("good", "thing"): "good thing (relief)", ("no", "wonder"): "no wonder (inference)"}
+POSSESSIVES_BY_OBJECT_PRONOUN = {
+    "you": "your",
+    "you all": "your",
+    "him": "his",
+    "her": "her",
+    "them": "their",
+    "me": "my",
+}
 
 
 @triggered_by("thing", "wonder")
@@ -108,6 +120,68 @@ def _mark_third_person_command(words: list[Word], index: int) -> None:
         verb.inflection = Inflection.BARE
 
 
+@triggered_by("of")
+def _rewrite_evaluated_agent(words: list[Word], index: int) -> None:
+    """Turn "kind of you to come" into "kind of your part come", with a bare verb."""
+    adjective, word, pronoun = get_neighbors(words, index)
+    possessive = POSSESSIVES_BY_OBJECT_PRONOUN.get(pronoun.text)
+    if word.text != "of" or not possessive or not adjective.is_in("conduct_adjective"):
+        return
+    set_category(adjective, Category.ADJECTIVE)
+    if get_word(words, index + 2).category is Category.INFINITIVE:
+        del words[index + 2]
+        words[index + 2].inflection = Inflection.BARE
+    words[index + 1 : index + 2] = [
+        create_word(possessive, Category.POSSESSIVE, [pronoun]),
+        create_word("part", Category.NOUN),
+    ]
+
+
+@triggered_by("because", "when")
+def _rewrite_demonstrative_cleft(words: list[Word], index: int) -> None:
+    """Turn "that is because" into "it is because", and "that is when I left" into "it was then that I left"."""
+    if not starts_clause(words, index) or words[index].text != "that" or get_word(words, index + 1).lemma != "be":
+        return
+    conjunction = get_word(words, index + 2)
+    if conjunction.text == "because":
+        words[index] = create_word("it", Category.PRONOUN, [words[index]])
+    elif conjunction.text == "when" and get_word(words, index + 3).category not in PAUSE_CATEGORIES:
+        words[index : index + 3] = [
+            create_word("that is when (cleft)", Category.SUBORDINATOR, words[index : index + 3])
+        ]
+
+
+@triggered_by("seem", "appear")
+def _lower_raised_subject(words: list[Word], index: int) -> None:
+    """Turn "there seems to be a leak" into "it seems that there is a leak", and likewise before an auxiliary."""
+    verb, auxiliary = words[index], get_word(words, index + 2)
+    if verb.lemma not in ("seem", "appear") or get_word(words, index + 1).text != "to" or index == 0:
+        return
+    start = find_clause_start(words, index)
+    has_aspect = get_word(words, index + 3).inflection in (Inflection.GERUND, *PAST_INFLECTIONS)
+    if (
+        auxiliary.lemma in ("be", "have")
+        and (has_aspect or words[start].text == "there")
+        and find_noun_phrase_end(words, start) == index
+    ):
+        auxiliary.inflection = Inflection.PAST if verb.inflection is Inflection.PAST else Inflection.PRESENT
+        opening = [
+            create_word("it", Category.PRONOUN),
+            create_verb("seems", [verb]),
+            create_word("that", Category.SUBORDINATOR),
+        ]
+        words[start : index + 2] = [*opening, *words[start:index]]
+
+
+@triggered_by("happen")
+def _remove_happen_to(words: list[Word], index: int) -> None:
+    """Turn "I happen to know" into "I know"."""
+    subject, verb, marker = get_neighbors(words, index)
+    if verb.lemma == "happen" and subject.is_in("human_pronoun") and marker.category is Category.INFINITIVE:
+        words[index + 2].inflection = verb.inflection
+        del words[index : index + 2]
+
+
 CONNECTIVE_RULES = (
     _rewrite_evaluative_opener,
     _rewrite_warning_or,
@@ -115,4 +189,8 @@ CONNECTIVE_RULES = (
     _rewrite_concessive_still,
     _rewrite_gerund_with_subject,
     _mark_third_person_command,
+    _rewrite_evaluated_agent,
+    _rewrite_demonstrative_cleft,
+    _lower_raised_subject,
+    _remove_happen_to,
 )

@@ -154,19 +154,6 @@ def _rewrite_both_and(words: list[Word], index: int) -> None:
         words[end] = create_word("and (correlative)", Category.CONJUNCTION, [words[end]])
 
 
-@triggered_by("year", "at", "to")
-def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
-    """Turn "at Maria's" into "at Maria's house", and "New Year's" into "New Year"."""
-    if matches_texts(words, index, "new", "year", "'s") and get_word(words, index + 3).category is not Category.NOUN:
-        del words[index + 2]
-    elif words[index].text in ("at", "to"):
-        end = find_noun_phrase_end(words, index + 1)
-        if words[end - 1].category is Category.GENITIVE and (
-            words[end - 2].is_person or words[end - 2].is_in("title", "relative_noun")
-        ):
-            words.insert(end, create_word("house", Category.NOUN))
-
-
 def _rewrite_age_modifier(words: list[Word], index: int) -> None:
     """Turn "a 5-year-old boy", however it is hyphenated, into "a boy of 5 year"."""
     number, _, rest = words[index].text.partition("-year")
@@ -278,7 +265,6 @@ NOMINAL_RULES = (
     _rewrite_manner_demonstrative,
     _rewrite_with_no,
     _rewrite_both_and,
-    _rewrite_bare_genitive,
     _rewrite_age_modifier,
     rewrite_date,
     merge_number_words,

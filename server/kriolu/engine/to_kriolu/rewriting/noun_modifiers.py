@@ -142,7 +142,52 @@ def _rewrite_existential_shortage(words: list[Word], index: int) -> None:
             words[index:end] = [*words[index + 2 : end], words[index + 1]]
 
 
+@triggered_by("nowhere", "anywhere", "somewhere")
+def _rewrite_place_pronoun(words: list[Word], index: int) -> None:
+    """Turn "nowhere to sit" into "no place to sit"."""
+    word = words[index]
+    if (
+        word.text in ("nowhere", "anywhere", "somewhere")
+        and get_word(words, index + 1).category is Category.INFINITIVE
+        and find_earlier_verb(words, index).lemma in ("be", "have", "find", "need")
+    ):
+        determiner = create_word("no" if word.text == "nowhere" else "a", Category.DETERMINER)
+        words[index : index + 1] = [determiner, create_word("place", Category.NOUN, [word])]
+
+
+@triggered_by("all")
+def _rewrite_subject_it_all(words: list[Word], index: int) -> None:
+    """Turn "it all started" into "everything started"."""
+    if (
+        matches_texts(words, index, "it", "all")
+        and starts_clause(words, index)
+        and get_word(words, index + 2).is_finite
+    ):
+        words[index : index + 2] = [create_word("everything", Category.PRONOUN, words[index : index + 2])]
+
+
+@triggered_by("year", "at", "to")
+def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
+    """Turn "at Maria's" into "at Maria's house", and "New Year's" into "New Year"."""
+    if matches_texts(words, index, "new", "year", "'s") and get_word(words, index + 3).category is not Category.NOUN:
+        del words[index + 2]
+    elif words[index].text in ("at", "to"):
+        end = find_noun_phrase_end(words, index + 1)
+        if words[end - 1].category is Category.GENITIVE and words[end - 2].text in (
+            "doctor",
+            "dentist",
+            "barber",
+            "hairdresser",
+        ):
+            del words[end - 1]
+        elif words[end - 1].category is Category.GENITIVE and (
+            words[end - 2].is_person or words[end - 2].is_in("title", "relative_noun")
+        ):
+            words.insert(end, create_word("house", Category.NOUN))
+
+
 NOUN_MODIFIER_RULES = (
+    _rewrite_bare_genitive,
     _rewrite_return_trip,
     _end_question_taking_noun,
     _expand_childhood_phrase,
@@ -154,4 +199,6 @@ NOUN_MODIFIER_RULES = (
     _rewrite_negated_quantifier,
     _postpose_scheduled_hour,
     _rewrite_existential_shortage,
+    _rewrite_place_pronoun,
+    _rewrite_subject_it_all,
 )

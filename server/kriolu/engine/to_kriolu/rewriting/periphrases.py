@@ -52,7 +52,7 @@ def _rewrite_used_to(words: list[Word], index: int) -> None:
     is_reduced_relative = previous.category is Category.NOUN and not previous.is_person and has_other_verb
     if previous.lemma in ("be", "get") or is_reduced_relative:
         return
-    if verb.lemma in ("be", "have") and get_word(words, index + 3).category is not Category.VERB:
+    if verb.lemma in ("be", "have", "like", "love") and get_word(words, index + 3).category is not Category.VERB:
         verb.source_text, verb.inflection = join_source_text(words[index : index + 3]), Inflection.PAST
         del words[index : index + 2]
     else:
@@ -105,7 +105,8 @@ def _rewrite_have_got(words: list[Word], index: int) -> None:
         if get_word(words, got_index + 1).category is not Category.ADJECTIVE:
             del words[got_index]
     elif words[index].text == "got" and get_word(words, index + 1).category is Category.INFINITIVE:
-        words[index] = create_word("have", Category.VERB, [words[index]])
+        is_achieved = get_word(words, index - 1).text in ("finally", "never", "even", "he", "she")
+        words[index] = create_verb("managed" if is_achieved else "have", [words[index]])
 
 
 @triggered_by("been")
@@ -179,6 +180,7 @@ def _move_dative_pronoun(words: list[Word], index: int) -> None:
     object_end = find_noun_phrase_end(words, index + 1)
     recipient = get_word(words, object_end + 1)
     is_pronoun = recipient.category is Category.PRONOUN and recipient.is_in("object_pronoun")
+    is_pronoun = is_pronoun and get_word(words, object_end + 2).text not in ("all", "both", "and")
     if get_word(words, object_end).text == "to" and is_pronoun and not words[object_end - 1].is_in("relational_word"):
         words[index + 1 : object_end + 2] = [recipient, *words[index + 1 : object_end]]
 

@@ -49,11 +49,16 @@ def _remove_question_cleft(words: list[Word], index: int) -> None:
         del words[index + 1 : index + 4]
 
 
-@triggered_by(classes=["mandative_verb"])
+@triggered_by(classes=["mandative_word"])
 def _rewrite_mandative_clause(words: list[Word], index: int) -> None:
     """Turn "I prefer that you stay" into "I prefer so that you stay"."""
     verb, word, _ = get_neighbors(words, index)
-    if word.text == "that" and word.category is Category.SUBORDINATOR and verb.is_in("mandative_verb"):
+    if (
+        word.text == "that"
+        and word.category is Category.SUBORDINATOR
+        and verb.is_in("mandative_word")
+        and verb.text != "good"
+    ):
         words[index] = create_word("so that", Category.SUBORDINATOR, [word])
 
 

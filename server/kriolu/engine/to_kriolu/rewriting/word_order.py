@@ -78,7 +78,10 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
     first = get_word(words, start)
     if first.text in ("it", "they", "we") and get_word(words, end).text == "all" and auxiliary.lemma != "be":
         return end + 1
-    is_located = get_word(words, end).text in ("here", "there") and get_word(words, end + 1).category is Category.VERB
+    is_located = (
+        get_word(words, end).text in ("here", "there", "over there")
+        and get_word(words, end + 1).category is Category.VERB
+    )
     if end > start and (is_located or get_word(words, end).text == "o'clock"):
         return end + 1
     if auxiliary.lemma == "be" and get_word(words, end).category is Category.PREPOSITION:

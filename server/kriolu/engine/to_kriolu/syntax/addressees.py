@@ -31,6 +31,8 @@ def infer_addressee(words: Sequence[Word], selected: Addressee) -> Addressee:
         if word.text in WORD_CLASSES["plural_vocative"] and _is_vocative(words, index) and not _is_listed(words, index):
             return Addressee.PLURAL
     pronoun = next((word.text for word in words if word.text in ("you", "your", "you all")), "")
+    if any(word.text == "yourselves" for word in words):
+        return Addressee.PLURAL
     first = get_word(words, 0)
     is_prohibition = matches_texts(words, 0, "do", "not") and get_word(words, 2).category is Category.VERB
     starts_with_command = is_prohibition or (first.is_in("command_verb") and first.inflection is Inflection.BASE)
@@ -41,7 +43,7 @@ def infer_addressee(words: Sequence[Word], selected: Addressee) -> Addressee:
 def _has_reciprocal_subject(words: Sequence[Word]) -> bool:
     """Recognize "you know each other", where no other word can be the plural subject."""
     has_other_subject = any(word.is_plural or word.text in ("we", "they", "and") for word in words)
-    return not has_other_subject and any(word.text in ("each other", "one another", "yourselves") for word in words)
+    return not has_other_subject and any(word.text in ("each other", "one another") for word in words)
 
 
 def _is_vocative(words: Sequence[Word], index: int) -> bool:

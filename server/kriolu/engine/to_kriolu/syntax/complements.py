@@ -40,7 +40,12 @@ def is_infinitive_subject(phrase: Phrase) -> bool:
         phrase.next.next.head.is_in("intransitive_verb", "linking_verb", "phase_verb", "usual_predicate")
         or (phrase.head.text in ("someone", "anyone") and phrase.next.next.next.category is Category.NOUN)
     )
-    is_agent = is_definite_agent or (is_desired_event and not phrase.head.is_in("place_noun", "time_noun"))
+    is_evaluated = governor.head.text == "for" and (
+        governor.previous.category is Category.ADJECTIVE or governor.previous.head.lemma in ("time", "enough", "wait")
+    )
+    is_agent = (
+        is_definite_agent or is_evaluated or (is_desired_event and not phrase.head.is_in("place_noun", "time_noun"))
+    )
     return (is_directed or governor.head.text == "for") and is_agent and not is_sought
 
 
