@@ -35,6 +35,7 @@ MAX_SHORT_NAME_LENGTH = 3
 MIN_VARIABLE_WORD_LENGTH = 7
 UNKNOWN_SCORE = -8.0
 MIN_TRANSLATED_TITLE_LENGTH = 6
+ORDINAL_INDICATORS = ("º", "ª")
 CLAUSE_PUNCTUATION = frozenset(",;:.!?…–—()-")
 
 
@@ -56,6 +57,8 @@ class WordReader:
             return [(Word(Category.SYMBOL, "haha", source=source.text),)]
         if unit is None:
             return self._read_word(source, dialect)
+        if unit.kind is TokenKind.NUMBER and unit.text.endswith(ORDINAL_INDICATORS):
+            return [(Word(Category.ADJECTIVE, unit.text, features=frozenset({Feature.ORDINAL}), copied_unit=unit),)]
         if unit.kind is TokenKind.NUMBER:
             features = frozenset() if unit.text == "1" else frozenset({Feature.PLURAL})
             return [(Word(Category.NUMBER, unit.text, features=features, copied_unit=unit),)]
@@ -171,7 +174,8 @@ def _penalize_lower_case_name(word: Word) -> Word:
     is_listed_name = word.is_a(Category.NAME) and (
         word.entry.santiago[0].isupper() if word.entry else word.english != "Kriolu"
     )
-    return replace(word, score=word.score - RESPELLING_PENALTY) if is_listed_name else word
+    penalty = RESPELLING_PENALTY * (2 if word.has(Feature.PERSON) else 1)
+    return replace(word, score=word.score - penalty) if is_listed_name else word
 
 
 def _group_by_category(words: Sequence[Word], source_text: str) -> list[Word]:

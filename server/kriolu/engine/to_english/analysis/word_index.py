@@ -136,7 +136,11 @@ class WordIndex:
                 Feature.DIMINUTIVE in rule.features and is_listed_thing
             ):
                 continue
-            forms = [form for form in find_forms(stem) if form.word.is_a(*rule.categories)]
+            forms = [
+                form
+                for form in find_forms(stem)
+                if form.word.is_a(*rule.categories) and not form.word.has(Feature.PAST)
+            ]
             if Feature.FEMALE in rule.features:
                 forms = [
                     form
