@@ -4,8 +4,10 @@ from kriolu.contracts import Dialect
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_kriolu.senses.derivation import SenseDeriver
 from kriolu.engine.to_kriolu.senses.entries import find_entries
+from kriolu.engine.to_kriolu.senses.sense_rules import parse_conditions
 from kriolu.engine.to_kriolu.words import Category, create_word
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
+from kriolu.tsv import DataError, read_rows
 
 
 def create_entry(english, pos, santiago, *tags):
@@ -59,3 +61,29 @@ def test_participle_is_derived_from_its_verb():
 
 def test_word_without_a_base_or_a_cognate_is_not_derived():
     assert derive_sense("zorb", Category.NOUN) is None
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_form"),
+    [
+        ("My late father built it.", "falesidu"),
+        ("Which documents do I have to take?", "leba"),
+        ("I gave my word and I will keep it.", "kunpri"),
+        ("I got my driver's license.", "tra"),
+        ("The charger you bought doesn't work.", "funsiona"),
+        ("They played at the wedding.", "toka"),
+        ("He went to get the ladder.", "buska"),
+    ],
+)
+def test_related_word_selects_the_sense(translate_text, text, expected_form):
+    assert expected_form in translate_text(text).target_text
+
+
+@pytest.mark.parametrize(("relation", "words"), [("object&next", "book"), ("neighbour", "book")])
+def test_invalid_conditions_are_reported_with_the_line(tmp_path, relation, words):
+    path = tmp_path / "sense_rules.tsv"
+    path.write_text(f"relation\twords\n{relation}\t{words}\n")
+    (row,) = read_rows(path, ("relation", "words"))
+
+    with pytest.raises(DataError, match="column 'relation'"):
+        parse_conditions(row)

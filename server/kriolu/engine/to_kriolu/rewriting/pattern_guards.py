@@ -43,7 +43,9 @@ def _fits_as_noun(match: Match, words: Sequence[Word]) -> bool:
     first, last = words[match.start], words[match.end - 1]
     is_inside_name = first.is_capitalized and not starts_clause(words, match.start)
     is_graded = get_word(words, match.start - 1).text == "very" and first.category is Category.ADJECTIVE
-    lacks_head = last.category is not Category.NOUN and find_noun_phrase_end(words, match.start) > match.end
+    ends_name = last.category is Category.NAME and not get_word(words, match.end).is_capitalized
+    is_head = last.category is Category.NOUN or ends_name
+    lacks_head = not is_head and find_noun_phrase_end(words, match.start) > match.end
     is_negated = first.text.startswith("any") and any(
         word.category is Category.NEGATION for word in words[: match.start]
     )

@@ -99,9 +99,19 @@ def _find_recipient(_: Word, verb: Phrase) -> Word | None:
     return first.head if first.head.is_person and _find_object_phrase(verb) is second else None
 
 
+def _find_main_subject(verb: Phrase) -> Phrase:
+    """Skip the relative clause in "the charger that you bought does not work"."""
+    subject = find_subject(verb)
+    if not (verb.is_finite and subject.next.is_finite and subject.next is not verb):
+        return subject
+    antecedent = subject.previous.previous if subject.previous.first.is_in("relative_word") else subject.previous
+    is_coordinated = verb.previous.category is Category.CONJUNCTION
+    return antecedent if antecedent.category is Category.NOUN and not is_coordinated else subject
+
+
 def _find_agent(_: Word, verb: Phrase) -> Word:
     """In "she left school to work", the infinitive's agent is the subject of the earlier verb."""
-    subject = find_subject(verb)
+    subject = _find_main_subject(verb)
     if subject.head.text == "it" and verb.previous.previous.category is Category.ADJECTIVE:
         return create_word("someone", Category.PRONOUN)  # "It is too hot to work."
     is_purpose = verb.previous.category is Category.INFINITIVE and subject.previous.category is Category.VERB
@@ -124,7 +134,7 @@ def _find_intransitive_subject(word: Word, verb: Phrase) -> Word | None:
         or relative.previous.head.is_in("complement_noun", "object_pronoun")
     )
     has_gap = relative.first.is_in("relative_word") and verb.previous.category is Category.NOUN and not is_complement
-    return None if is_passive or has_gap or _find_object(word, verb) else find_subject(verb).head
+    return None if is_passive or has_gap or _find_object(word, verb) else _find_main_subject(verb).head
 
 
 def _find_adjective(_: Word, verb: Phrase) -> Word | None:
@@ -174,7 +184,7 @@ def _find_clause_start(_: Word, verb: Phrase) -> Word | None:
 def _find_described_noun(_: Word, phrase: Phrase) -> Word:
     if phrase.category is Category.NOUN:
         return phrase.head
-    return phrase.previous.head if phrase.previous.head.is_in("appliance") else find_subject(phrase).head
+    return phrase.previous.head if phrase.previous.head.is_in("appliance") else _find_main_subject(phrase).head
 
 
 def _find_owner(noun: Word, phrase: Phrase) -> Word | None:

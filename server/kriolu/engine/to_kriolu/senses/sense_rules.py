@@ -49,6 +49,9 @@ class Condition:
     def _accepts_word(self, related: Word) -> bool:
         if not self.words or related.lemma in self.words or related.text in self.words:
             return True
+        is_compound = related.is_replacement and related.category is Category.NOUN and " of " not in related.text
+        if is_compound and related.text.rpartition(" ")[2] in self.words:
+            return True
         is_adverbial = related.is_replacement and related.category is Category.ADVERB
         if is_adverbial and self.relation is Relation.NEXT and related.text.partition(" ")[0] in self.words:
             return True
