@@ -11,7 +11,7 @@ from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, is_in_class
-from kriolu.engine.to_english.words import VERBS, Category, Feature
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
 RELATIONAL_NOUN_SHARE = 0.2
@@ -73,7 +73,14 @@ def _mark_generic_possessor(noun: Chunk, possessor: Chunk) -> None:
     is_kind = possessor.head.english in ("grown-up", "adult") or (
         is_goods and possessor.head.english in ("man", "woman")
     )
-    if len(possessor.words) == 1 and (is_kind or (is_traded and is_in_class(possessor.head, "human_kind"))):
+    if (
+        len(possessor.words) == 1
+        and noun.before.head.english == "hear"
+        and not possessor.is_plural
+        and possessor.head.english in ("man", "woman")
+    ):
+        possessor.words.insert(0, Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE})))
+    elif len(possessor.words) == 1 and (is_kind or (is_traded and is_in_class(possessor.head, "human_kind"))):
         possessor.head = possessor.head.add_features(Feature.PLURAL, Feature.BARE)
 
 
@@ -213,6 +220,11 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     head, modifier = noun.head.english, complement.head.english
     is_ranked_in_period = noun.words[0].english in RANKING_ADJECTIVES and modifier in DURATION_NOUNS
     keeps_preposition = head in UNCOMPOUNDED_HEADS or (head == "allergy" and complement.next.head.english == "and")
+    keeps_preposition |= (
+        modifier in ("gift", "present")
+        and noun.before.is_a(Category.VERB, Category.OBJECT)
+        and (head not in ("paper", "box", "bag", "card", "store", "shop"))
+    )
     if len(complement.words) > 1 or complement.possessor or is_ranked_in_period or keeps_preposition:
         return False
     is_role = is_in_class(complement.head, "role_modifier") and not noun.head.has(Feature.PERSON)

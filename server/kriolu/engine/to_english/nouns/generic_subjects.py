@@ -12,14 +12,14 @@ ERA_WORDS = frozenset({"nowadays", "these days", "in the old days"})
 
 def is_generic_noun(chunk: Chunk) -> bool:
     """fruta é bon pa saúdi -> fruit is good for health; mudjer ta vive más ki ómi -> women live longer than men"""
-    if chunk.is_bare and _is_audience(chunk):
+    if chunk.is_bare and (_is_audience(chunk) or _is_habitual_object(chunk)):
         return True
     if not _is_simple_noun(chunk):
         return False
     if chunk.previous.head.english.endswith("than"):
         subject = find_subject(chunk)
         return subject is not None and subject.head.has(Feature.BARE) and subject.head.has(Feature.PLURAL)
-    tests = (_is_evaluated, _is_compared_kind, _is_kind_of_era, _is_priced_kind, _is_age_group)
+    tests = (_is_evaluated, _is_compared_kind, _is_kind_of_era, _is_priced_kind, _is_age_group, _is_nationality)
     return chunk.is_subject and any(test(chunk) for test in tests)
 
 
@@ -74,12 +74,15 @@ def _is_audience(chunk: Chunk) -> bool:
     """é so pa adultu -> it is only for adults; trabadja ku mininu -> work with children"""
     link = chunk.previous
     governor = link.before
+    if governor.head.english == "allergy":
+        return link.head.english == "to" and is_in_class(chunk.head, "animal_noun", "usually_plural")
     if link.head.lemma == "ku" and governor.head.english == "work":
         return is_in_class(chunk.head, "human_kind", "animal_noun") or chunk.head.english == "computer"
     if link.head.lemma != "pa" or not is_in_class(chunk.head, "human_kind", "audience_noun"):
         return False
     is_restricted = governor.head.lemma == "e" and (governor.is_negated or link.previous.head.english == "only")
     is_suited = governor.head.english in SUITABILITY_ADJECTIVES and governor.before.head.lemma == "e"
+    is_suited |= governor.is_bare and governor.head.english in ("book", "movie", "story", "song", "game", "school")
     return is_restricted or is_suited or governor.head.english.endswith("patience")
 
 
@@ -98,3 +101,32 @@ def _is_age_group(subject: Chunk) -> bool:
         return subject.head.has(Feature.PERSON)
     is_habitual = subject.after.has(Feature.IMPERFECTIVE) and not subject.after.has(Feature.PAST)
     return is_habitual and subject.head.english in ("adult", "grown-up", "old person", "young person")
+
+
+def _is_nationality(subject: Chunk) -> bool:
+    """kabuverdianu gosta di fésta -> Cape Verdeans like parties"""
+    verb = subject.after
+    is_general = verb.has(Feature.IMPERFECTIVE) or verb.head.english in ("like", "love") or verb.head.lemma == "e"
+    is_demonym = subject.head.has(Feature.PERSON) and subject.head.english.istitle()
+    return is_demonym and subject.head.english.endswith("an") and is_general and not verb.has(Feature.PAST)
+
+
+def _is_habitual_object(chunk: Chunk) -> bool:
+    """N ka ta uza óklus -> I don't wear glasses; N gosta di kaza grandi -> I like big houses"""
+    verb = chunk.before
+    if not verb.is_a(Category.VERB) or chunk.is_subject or chunk.has_complement or chunk.head.has(Feature.MASS):
+        return False
+    is_habitual = verb.has(Feature.IMPERFECTIVE) and not verb.has(Feature.PROGRESSIVE)
+    match verb.head.english:
+        case "like" | "love" | "hate" | "prefer":
+            is_described = is_in_class(chunk.words[-1], "selective_adjective") and chunk.words[-1].english != "new"
+            is_disliked = verb.is_negated and chunk.head.english in ("hospital", "doctor", "dentist", "injection")
+            return is_disliked or (is_described and not is_in_class(chunk.head, "food", "drink", "body"))
+        case "wear":
+            return is_habitual and verb.is_negated and is_in_class(chunk.head, "clothing")
+        case "teach":
+            return is_habitual and is_in_class(chunk.head, "human_kind") and chunk.next.is_a(Category.BOUNDARY)
+        case "sell":
+            is_store = is_in_class(verb.before.head, "business") or verb.before.head.english == "they"
+            return is_habitual and is_store and is_in_class(chunk.head, "machine", "clothing", "household_object")
+    return False

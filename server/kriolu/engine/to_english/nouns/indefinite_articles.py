@@ -9,6 +9,7 @@ DAMAGE_ADJECTIVES = frozenset({"broken", "cracked", "torn", "flat"})
 AILMENTS = tuple(SEMANTIC_CLASSES["counted_ailment"])
 AILMENT_GOVERNORS = frozenset({"with", "have", "give", "get", "cause", "for", "catch", "feel"})
 REQUESTING_VERBS = frozenset({"want", "need", "bring", "give", "buy", "order", "ask for", "drink", "have", "book"})
+CREATION_VERBS = frozenset({"make", "tell", "sing", "write", "build", "bake", "sew", "draw", "take", "hear", "have"})
 CORRELATIVES = frozenset({"either", "neither", "or", "nor", "even"})
 
 
@@ -20,6 +21,8 @@ def is_indefinite(chunk: Chunk) -> bool:
         or _is_missing_item(chunk)
         or _is_epithet(chunk)
         or _is_outcome(chunk)
+        or _is_new_product(chunk)
+        or _is_sought_for_purpose(chunk)
         or _is_requested_portion(chunk)
     )
 
@@ -89,3 +92,22 @@ def _is_requested_portion(chunk: Chunk) -> bool:
     is_filled = is_in_class(chunk.head, "container") and chunk.next.head.lemma == "di" and content.is_bare
     is_sized = chunk.next.head.lemma == "pa" and content.find_word(Category.NUMBER) is not None
     return is_sized or (is_filled and is_in_class(content.head, "food", "drink", "seasoning"))
+
+
+def _is_new_product(chunk: Chunk) -> bool:
+    """konta storia kunpridu -> tell a long story; faze bolu di txokolati -> make a chocolate cake"""
+    verb = get_governor(chunk)
+    if verb.head.english not in CREATION_VERBS or chunk.is_subject or chunk.has_complement or verb.is_negated:
+        return False
+    is_described = chunk.words[-1].is_a(Category.ADJECTIVE) and is_in_class(chunk.words[-1], "descriptive_adjective")
+    is_classified = bool(chunk.modifiers) and chunk.head.english in ("cake", "pie", "course", "class", "dress", "table")
+    is_described &= verb.head.english != "take"
+    return (is_described and not is_in_class(chunk.head, "dish")) or is_classified
+
+
+def _is_sought_for_purpose(chunk: Chunk) -> bool:
+    """atxa kaza pa aluga -> find a house for rent"""
+    has_purpose = chunk.next.head.lemma.partition(" ")[0] == "pa"
+    is_open = is_in_class(chunk.head, "venue", "dwelling", "vehicle") or chunk.head.has(Feature.PERSON)
+    is_found = chunk.before.head.english in ("find", "get", "rent", "hire") and chunk.before.head.lemma != "buska"
+    return has_purpose and is_open and is_found and len(chunk.words) == 1 and not chunk.next.next.has(Feature.PERSON)

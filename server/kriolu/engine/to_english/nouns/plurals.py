@@ -107,8 +107,8 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
 def _find_generic_form(chunk: Chunk) -> NounForm | None:
     if not is_generic_noun(chunk):
         return None
-    is_counted = is_in_class(chunk.head, "human_kind", "audience_noun", "animal_noun", "usually_plural")
-    is_counted |= is_in_class(chunk.head, "vehicle", "machine", "dwelling", "clothing", "furniture")
+    is_counted = is_in_class(chunk.head, "usually_plural") or not is_in_class(chunk.head, "food", "drink", "fruit")
+    is_counted |= is_in_class(chunk.head, "animal_noun")
     return NounForm.PLURAL if is_counted else NounForm.MASS
 
 

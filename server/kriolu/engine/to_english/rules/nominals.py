@@ -150,6 +150,8 @@ def _convert_exclamation(cursor: Cursor) -> Rewrite:
 def _convert_counted_person(cursor: Cursor) -> Rewrite:
     """milharis di algen -> thousands of people; vida di algen -> someone's life"""
     word, head = cursor[0], cursor[-2] if cursor[-1].lemma == "di" else None
+    if cursor[1].is_a(Category.NOUN) and cursor[1].has(Feature.PERSON) and cursor[-1].english in ("like", "hate"):
+        return 2, [merge_sources(cursor[1].add_features(Feature.PLURAL, Feature.BARE), word)]
     is_generic = cursor[1].lemma == "ta" and (
         cursor[-1].is_a(Category.RELATIVE, Category.QUESTION)
         or cursor[-1].lemma == "sima"
