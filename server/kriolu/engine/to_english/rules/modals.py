@@ -3,7 +3,9 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, is_clause_start
 from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
@@ -55,7 +57,7 @@ def _convert_possibility(cursor: Cursor) -> Rewrite:
         and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
         and cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
     )
-    is_uncontrolled |= verb.english == "have" and cursor[2].is_a(Category.PARTICIPLE)
+    is_uncontrolled |= verb.english == "have" and (cursor[2].is_a(Category.PARTICIPLE) or is_clause_start(cursor))
     is_uncontrolled |= verb.is_a(Category.NEGATION) and cursor[2].is_a(*VERBS)
     if not is_asserted or not is_uncontrolled or cursor[0].has(Feature.PAST) or cursor[-1].english == "I":
         return None
@@ -76,10 +78,16 @@ def _convert_probability(cursor: Cursor) -> Rewrite:
     is_state |= is_in_class(verb, "involuntary_verb") and verb.english not in ("rain", "need", "hurt", "be late")
     is_state |= verb.english == "have" and cursor[2].lemma.endswith("du") and not cursor[-1].has(Feature.SECOND)
     is_state |= verb.lemma == "sta" or (verb.english == "be" and cursor[2].has(Feature.IMPERFECTIVE))
+    is_state |= verb.english == "have" and is_clause_start(cursor)
+    is_state |= verb.has(Feature.PERFECT)
     is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION)
     is_passive = verb.is_a(Category.COPULA) and cursor[2].is_a(Category.PARTICIPLE)
     if not is_state or not is_asserted or cursor[0].has(Feature.PAST) or is_passive:
         return None
+    if verb.has(Feature.PERFECT) and is_bare_dynamic_verb(cursor[2]):
+        auxiliary = convert_word(verb, Category.VERB, "have")
+        participle = convert_word(cursor[2], Category.FIXED, inflect_verb(cursor[2].english, "VBN"))
+        return 3, [replace(cursor[0], english="must"), auxiliary, participle]
     return 1, [replace(cursor[0], english="must")]
 
 
@@ -184,7 +192,7 @@ def _convert_past_arrangement(cursor: Cursor) -> Rewrite:
     return 4, [cursor[2], merge_sources(auxiliary, cursor[1]), verb]
 
 
-@define_rule(Category.VERB, english=SEMANTIC_CLASSES["capacity_verb"] | {"believe"})
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["capacity_verb"] | {"believe", "stop"})
 def _convert_inability(cursor: Cursor) -> Rewrite:
     """bu ka ta imajina -> you can't imagine"""
     is_exclamation = (
@@ -195,7 +203,8 @@ def _convert_inability(cursor: Cursor) -> Rewrite:
     is_surprise = cursor[1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER) and any(
         word.english == "I" for word in cursor.list_words(-4, -2)
     )
-    if cursor[0].english == "believe" and not is_surprise:
+    is_compulsion = cursor[-3].english == "I" and cursor[1 + (cursor[1].lemma == "di")].is_a(Category.VERB)
+    if (cursor[0].english == "believe" and not is_surprise) or (cursor[0].english == "stop" and not is_compulsion):
         return None
     features = cursor[0].features & {Feature.PAST}
     modal = Word(Category.VERB, "can", "pode", features | {Feature.MODAL, Feature.STATIVE})

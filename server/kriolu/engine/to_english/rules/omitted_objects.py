@@ -110,7 +110,9 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
             )
         case "see" if cursor[1].english == "well":
             needs_object = False
-        case "turn on" | "turn off" if cursor[-2].is_a(Category.NEGATION) and cursor[-3].english == "he":
+        case "turn on" | "turn off" if cursor[-2].is_a(Category.NEGATION) and not cursor[-3].has(
+            Feature.FIRST, Feature.SECOND, Feature.PERSON
+        ):
             needs_object = False
         case "see" if any(word.english == "believe" for word in cursor.words_before):
             needs_object = True

@@ -4,8 +4,8 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import COPULA, NOMINALS, OBJECT_PARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 # Nouns and adjectives that are participles after a passive auxiliary.
@@ -43,6 +43,8 @@ def _convert_unaccusative(cursor: Cursor) -> Rewrite:
         return None
     if cursor[0].lemma == "salva":
         return (1, [replace(cursor[0], english="survive")]) if is_final else None
+    if cursor[0].english == "solve" and subject.english in ("everything", "this", "that"):
+        return 1, [replace(cursor[0], english="work out")]
     is_thing = subject.is_a(Category.NOUN) and not subject.has(Feature.PERSON)
     if not is_thing or subject.english.endswith(("team", "party", "club", "side")):
         return None
@@ -61,6 +63,19 @@ def _convert_patient_subject(cursor: Cursor) -> Rewrite:
     else:
         is_patient = cursor[-1].is_a(Category.SUBJECT) and cursor[-1].english == "I" and following.lemma in ("na", "ku")
     return (1, [replace(cursor[0], english=PATIENT_SENSES[cursor[0].english])]) if is_patient else None
+
+
+@define_rule(Category.VERB, english={"need"})
+def _convert_needed_service(cursor: Cursor) -> Rewrite:
+    """kaza meste pinta -> the house needs to be painted"""
+    subject = next((word for word in cursor.list_clause_before() if word.is_a(*NOMINALS)), None)
+    is_thing = subject is not None and subject.is_a(Category.NOUN) and not subject.has(Feature.PERSON)
+    offset = 1 + (cursor[1].lemma == "di")
+    verb = cursor[offset]
+    if not is_thing or not is_in_class(verb, "maintenance_verb") or cursor[offset + 1].is_a(*OBJECT_PARTS):
+        return None
+    participle = convert_word(verb, Category.PARTICIPLE, verb.english, Feature.PASSIVE)
+    return offset + 1, [merge_sources(*cursor.list_words(0, offset)), participle]
 
 
 @define_rule(Category.PARTICIPLE, Category.ADJECTIVE)
@@ -140,6 +155,7 @@ def _convert_lexicalized_participle(cursor: Cursor) -> Rewrite:
 PASSIVE_RULES = (
     _convert_inchoative,
     _convert_unaccusative,
+    _convert_needed_service,
     _convert_patient_subject,
     _insert_passive_auxiliary,
     _convert_hearsay,

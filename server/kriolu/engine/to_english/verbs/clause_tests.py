@@ -31,7 +31,8 @@ def is_indirect_question(clause: Clause) -> bool:
     parent = clause.parent
     if parent is not None and parent.opener.has(Feature.CONDITIONAL) and _is_alternative(clause):
         return is_indirect_question(parent)
-    is_reporting = parent is not None and parent.verb.head.english in ("know", "ask", "see", "wonder", "decide")
+    is_reporting = parent is not None and is_in_class(parent.verb.head, "inquiry_verb")
+    is_reporting |= parent is not None and parent.verb.next.head.english == "sure"
     return is_reporting and clause.opener.has(Feature.CONDITIONAL)
 
 

@@ -14,6 +14,7 @@ from kriolu.engine.to_english.words import Category, Feature
 GENERIC_TIMES = frozenset(
     {"at night", "during the day", "during the week", "the night before", "here and there", "in turns", "nowadays"}
 )
+DAY_PARTS = frozenset({"in the morning", "in the afternoon", "in the evening", "early in the morning"})
 RESTRICTIVE_ADVERBS = frozenset({"only", "even"})
 DEGREE_ADVERBS = frozenset({"a lot", "little", "too much", "well", "badly", "better"})
 DISPOSITION_STATES = ("understand", "prefer", "like", "hate")
@@ -79,12 +80,19 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if is_dated or has_time_cue(clause, Feature.FUTURE):
         return False
     if any(other.opener.has(Feature.CONDITIONAL) for other in clauses):
-        is_unchanged = any(word.english == "still" for word in words) and not has_time_cue(clause, Feature.SCHEDULED)
-        return is_unchanged and clause.opener.has(Feature.CONDITIONAL)
+        is_custom = any(word.english == "still" for word in words) or (
+            is_in_class(clause.verb.head, "customary_verb")
+            and clause.verb.next.is_a(Category.NOUN, Category.NAME, Category.PREPOSITION)
+            and clause.verb.next.is_bare
+        )
+        return is_custom and clause.opener.has(Feature.CONDITIONAL) and not has_time_cue(clause, Feature.SCHEDULED)
     has_rate = any(first.lemma == "pur" and second.english in DURATION_NOUNS for first, second in pairwise(words))
     has_rate |= any(word.lemma.startswith("pur ") and word.english.split(" ")[-1] in DURATION_NOUNS for word in words)
     has_generic_time = any(word.english in GENERIC_TIMES for word in words) and not has_time_cue(
         clause, Feature.SCHEDULED
+    )
+    has_generic_time |= is_in_class(clause.verb.head, "daily_routine_verb") and any(
+        word.english in DAY_PARTS for word in words
     )
     is_local_custom = clause.subject is not None and (
         clause.subject.previous.head.english == "here"
@@ -130,6 +138,9 @@ def _has_recurring_trigger(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return False
     is_generic = any(
         verb.head.english == "rain" or verb.has(Feature.PASSIVE, Feature.IMPERFECTIVE) for verb in triggers
+    )
+    is_generic |= any(
+        verb.is_a(Category.COPULA) and is_in_class(verb.after.head, "recent_state", "passing_mood") for verb in triggers
     )
     return is_generic or any(is_in_class(clause.verb.head, name) for name in ("stimulus_verb", "reflex_verb"))
 

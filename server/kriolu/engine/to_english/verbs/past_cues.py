@@ -1,6 +1,7 @@
 """Decide whether a verb with no past marker is past, and whether a past imperfective is conditional."""
 
 from collections.abc import Sequence
+from itertools import dropwhile
 
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question
@@ -39,7 +40,8 @@ def is_past_belief(clause: Clause) -> bool:
     if not clause.opener.is_a(Category.COMPLEMENTIZER):
         return False
     is_past_knowledge = parent.verb.head.english == "know" and clause.verb.has(*ONGOING_FEATURES)
-    if parent.verb.head.english in ("promise", "swear", "guarantee"):
+    is_broken_word = parent.verb.head.english in ("say", "tell") and _precedes_failure(clause)
+    if is_broken_word or parent.verb.head.english in ("promise", "swear", "guarantee"):
         return (
             is_completed(parent)
             and clause.verb.has(Feature.IMPERFECTIVE, Feature.FUTURE)
@@ -47,6 +49,13 @@ def is_past_belief(clause: Clause) -> bool:
             and not parent.opener.has(Feature.IRREALIS)
         )
     return (parent.verb.head.lemma.startswith(BELIEF_VERBS) or is_past_knowledge) and is_completed(parent)
+
+
+def _precedes_failure(clause: Clause) -> bool:
+    """el fla ma el ta ben, mas el ka ben -> he said that he would come, but he didn't come"""
+    chunks = dropwhile(lambda chunk: chunk.head.english != "but", clause.verb.iterate_forward())
+    verb = next((chunk for chunk in chunks if chunk.is_a(*VERBS)), None)
+    return verb is not None and verb.is_negated and not verb.has(*ONGOING_FEATURES)
 
 
 def has_completed_time_clause(clauses: Sequence[Clause]) -> bool:

@@ -17,7 +17,7 @@ def is_specific_event(clause: Clause) -> bool:
     if subject.head.english == "nobody":
         return verb.head.english in ("know", "notice", "find out")
     if not subject.is_a(Category.SUBJECT):
-        return False
+        return _is_expected_outcome(verb, subject)
     is_speaker, is_addressee = subject.head.has(Feature.FIRST), subject.head.has(Feature.SECOND)
     is_predicted = is_in_class(verb.head, "predicted_verb") or verb.head.lemma.startswith("perde")
     if is_addressee and not clause.is_inverted and is_predicted:
@@ -30,6 +30,14 @@ def is_specific_event(clause: Clause) -> bool:
     is_opening = is_speaker and verb.head.english in ("open", "close") and verb.next.is_a(Category.NOUN)
     is_telic = is_in_class(verb.head, "telic_verb") and (verb.head.english != "accept" or verb.is_negated)
     return is_opening or (is_telic and (is_refusal or _is_specific_object(verb.next)))
+
+
+def _is_expected_outcome(verb: Chunk, subject: Chunk) -> bool:
+    """kel-li ta pasa -> this will pass; nha tiu ta inpresta-nu karu -> my uncle will lend us the car"""
+    if subject.head.english in ("this", "that"):
+        return verb.head.english == ("happen" if verb.is_negated else "pass") and verb.next.is_a(Category.BOUNDARY)
+    is_service = verb.head.english in ("lend", "operate", "pick up") and verb.next.is_a(Category.OBJECT)
+    return is_service and subject.head.has(Feature.PERSON)
 
 
 def _is_specific_object(chunk: Chunk) -> bool:
@@ -52,3 +60,9 @@ def is_generic_activity(clause: Clause) -> bool:
         ("go", "come")
     )
     return has_manner or (is_kind and verb.head.english == "sell") or verb.head.english in ("exercise", "know", "avoid")
+
+
+def is_current_search(clause: Clause) -> bool:
+    """gosi el ta buska trabadju -> now he is looking for a job"""
+    is_search = clause.verb.head.english.startswith(("look for", "wait for"))
+    return is_search and any(word.english in ("now", "still") for word in list_clause_words(clause))

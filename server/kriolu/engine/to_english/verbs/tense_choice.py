@@ -43,6 +43,7 @@ from kriolu.engine.to_english.verbs.past_cues import (
     precedes_past_event,
 )
 from kriolu.engine.to_english.verbs.past_imperfective import choose_past_imperfective
+from kriolu.engine.to_english.verbs.specific_events import is_current_search
 from kriolu.engine.to_english.verbs.tense import Tense
 from kriolu.engine.to_english.verbs.time_cues import (
     find_finite_parent,
@@ -200,10 +201,11 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         word.english in COUNTING_ORDINALS for word in (parent or clause).verb.next.words
     ):
         return Tense(is_perfect=True)
-    if clause.is_inverted and clause.opener.english in ("what", "which") and _is_deliberation(clause):
+    is_asked = clause.is_inverted or (parent is not None and parent.form is VerbForm.IMPERATIVE)
+    if is_asked and clause.opener.english in ("what", "which") and _is_deliberation(clause):
         return Tense(modal="should")
     if not is_future(clause, clauses):
-        return Tense()
+        return Tense(is_progressive=is_current_search(clause))
     if asks_for_instruction(clause):
         return Tense(modal="shall" if clause.subject and clause.subject.is_plural else None)
     is_arranged = is_planned_motion(clause) and not has_future_context(clause, clauses) and not is_repetition(clause)
