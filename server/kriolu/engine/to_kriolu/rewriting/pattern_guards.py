@@ -46,10 +46,11 @@ def _fits_as_noun(match: Match, words: Sequence[Word]) -> bool:
     ends_name = last.category is Category.NAME and not get_word(words, match.end).is_capitalized
     is_head = last.category is Category.NOUN or ends_name
     lacks_head = not is_head and find_noun_phrase_end(words, match.start) > match.end
+    governs_object = last.text in ("before", "after") and (first.is_plural or starts_noun_phrase(words, match.end))
     is_negated = first.text.startswith("any") and any(
         word.category is Category.NEGATION for word in words[: match.start]
     )
-    return (not first.is_finite or is_inside_name) and not (lacks_head or is_negated or is_graded)
+    return (not first.is_finite or is_inside_name) and not (lacks_head or governs_object or is_negated or is_graded)
 
 
 def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:

@@ -16,6 +16,8 @@ VERB_CONTEXT_WORDS = frozenset(
 PREVERBAL_WORDS = frozenset({"ta", "sa", "ka", "dja", "é", "éra", "sta", "staba", "tinha", "{verb}"})
 # These are verbs too, but in a template they are nearly always grammar words or nouns.
 NON_VERBS = frozenset({"ta", "ka", "na", "pa", "ma", "di", "ku", "ki", "la", "li", "se", "sa"})
+HOUSE = "kaza"  # Also the verb "marry".
+DESTINATION_GOVERNORS = frozenset({"pa", "bai", "ben"})
 
 
 class TemplateAdapter:
@@ -60,6 +62,8 @@ class TemplateAdapter:
             has_verb_context = (
                 previous_words[-1] in VERB_CONTEXT_WORDS and word in self._verbs if previous_words else is_verb
             )
+            if word == HOUSE and previous_words and previous_words[-1] in DESTINATION_GOVERNORS:
+                has_verb_context = False
             form = forms.get(word.lower()) or self._lexicon.convert_form(
                 word, dialect, is_verb=bool(clitic) or has_verb_context or word in self._unambiguous_verbs
             )
