@@ -127,7 +127,7 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     is_acquired &= second.english not in ("hand", "card", "money", "cash")
     is_acquired |= cursor[1].english == "some"
     is_instrument = (is_in_class(second, "means_noun") and not is_acquired) or cursor[1].is_a(Category.POSSESSIVE)
-    is_part &= cursor[start].english != "pay for"
+    is_part &= cursor[start].english not in ("pay for", "sell")
     is_part |= is_in_class(cursor[-1], "content_holder") or is_in_class(second, "body")
     is_part |= cursor[-1].english in RELATIONAL_NOUNS
     is_part |= cursor[start].english == "have" and cursor[1].has(Feature.DEFINITE)

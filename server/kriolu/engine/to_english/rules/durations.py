@@ -5,27 +5,16 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import choose_indefinite_article
 from kriolu.engine.to_english.rules.ages import AGE_RULES
+from kriolu.engine.to_english.rules.ongoing_durations import ONGOING_DURATION_RULES, is_ongoing, read_duration
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import (
     COPULA,
-    ONGOING_FEATURES,
     VERBS,
     Category,
     Feature,
     Word,
 )
-
-
-def _read_duration(quantity: Word, unit: Word) -> list[Word]:
-    """The unit may have been read as part of the idiom for age, "years old"."""
-    if unit.english.endswith(" old"):
-        unit = convert_word(unit, Category.NOUN, unit.english.removesuffix(" old").removesuffix("s"))
-    if unit.lemma == "tenpu":
-        unit = replace(unit, english="time")
-    is_duration = quantity.is_a(Category.NUMBER, Category.DETERMINER) and unit.english in DURATION_NOUNS
-    is_long = quantity.english == "many" and unit.english == "time"
-    return [convert_word(quantity, Category.DETERMINER, "a long") if is_long else quantity, unit] if is_duration else []
 
 
 @define_rule(Category.PRONOUN, english={"half an hour"})
@@ -63,7 +52,7 @@ def _convert_counted_hours(cursor: Cursor) -> Rewrite:
 @define_rule(Category.ADVERB, english={"then", "after", "afterwards"})
 def _convert_later(cursor: Cursor) -> Rewrite:
     """dôs dia dipôs -> two days later"""
-    is_measured = bool(_read_duration(cursor[-2], cursor[-1])) and not cursor[-3].is_a(*VERBS, Category.PREPOSITION)
+    is_measured = bool(read_duration(cursor[-2], cursor[-1])) and not cursor[-3].is_a(*VERBS, Category.PREPOSITION)
     return (
         (1, [convert_word(cursor[0], Category.ADVERB, "later")])
         if is_measured and cursor[0].source.lower().startswith("d")
@@ -110,7 +99,7 @@ def _merge_qualified_duration(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NUMBER, Category.DETERMINER)
 def _convert_leading_delay(cursor: Cursor) -> Rewrite:
     """txiga un óra atrazadu -> arrive an hour late"""
-    amount = _read_duration(cursor[0], cursor[1])
+    amount = read_duration(cursor[0], cursor[1])
     if not amount or cursor[2].english not in ("late", "delayed", "early") or not cursor[2].is_a(Category.ADJECTIVE):
         return None
     return 3, [*amount, convert_word(cursor[2], Category.FIXED, "early" if cursor[2].english == "early" else "late")]
@@ -128,7 +117,7 @@ def _convert_minimal_duration(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB)
 def _convert_anniversary(cursor: Cursor) -> Rewrite:
     """manhan ta faze un anu ki el bai -> tomorrow it will be a year since he left"""
-    amount = _read_duration(cursor[1], cursor[2])
+    amount = read_duration(cursor[1], cursor[2])
     is_anniversary = cursor[0].source.lower().startswith("faz") and cursor[-1].has(Feature.IMPERFECTIVE)
     if not amount or not is_anniversary or not cursor[3].is_a(Category.RELATIVE):
         return None
@@ -146,7 +135,7 @@ def _convert_anniversary(cursor: Cursor) -> Rewrite:
 @define_rule(Category.MARKER, lemmas={"ta"})
 def _drop_elapsed_time_marker(cursor: Cursor) -> Rewrite:
     """dja ta faze três dia ki ka txobe -> dja faze três dia ki ka txobe, as `_convert_elapsed_time` expects"""
-    is_elapsed = cursor[1].source.lower().startswith("faz") and bool(_read_duration(cursor[2], cursor[3]))
+    is_elapsed = cursor[1].source.lower().startswith("faz") and bool(read_duration(cursor[2], cursor[3]))
     if not is_elapsed or not cursor[4].is_a(Category.RELATIVE):
         return None
     is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words_until(5, Category.BOUNDARY))
@@ -154,46 +143,10 @@ def _drop_elapsed_time_marker(cursor: Cursor) -> Rewrite:
     return (2, [merge_sources(cursor[1], cursor[0])]) if is_negated and is_initial else None
 
 
-@define_rule(Category.ADVERB)
-def _convert_time_without_event(cursor: Cursor) -> Rewrite:
-    """dja ten txeu ténpu ki N ka odja-bu -> I have not seen you for a long time"""
-    if not cursor[0].english.endswith(" ago") or not cursor[1].is_a(Category.RELATIVE, Category.SUBJECT):
-        return None
-    start = 2 if cursor[1].is_a(Category.RELATIVE) else 1
-    clause = cursor.list_words_until(start, Category.BOUNDARY)
-    if start == 1 and not any(word.is_a(Category.NEGATION) for word in clause):
-        return None
-    english = f"for {cursor[0].english.removesuffix(' ago')}".replace("for long", "for a long time")
-    return start + len(clause), [*clause, convert_word(cursor[0], Category.ADVERB, english, Feature.DURATION)]
-
-
-@define_rule(Category.VERB)
-def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
-    """dja N ten dos óra ta spera -> I have been waiting for two hours"""
-    amount, following = _read_duration(cursor[1], cursor[2]), cursor[3]
-    is_perfect = cursor[-1].has(Feature.PERFECT)
-    has_subject = cursor[-1 - is_perfect].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
-    is_activity = following.has(Feature.IMPERFECTIVE) and cursor[4].is_a(Category.VERB)
-    is_stay = following.lemma in ("na", "li", "la") and (
-        cursor[-2].has(Feature.PERFECT) or is_perfect or cursor[2].english.startswith("year")
-    )
-    if (
-        not amount
-        or not has_subject
-        or not cursor[0].source.lower().startswith(("ten", "tem"))
-        or not (is_activity or is_stay)
-    ):
-        return None
-    predicate = cursor.list_words_until(3 + is_activity, Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
-    auxiliary = convert_word(following, Category.MARKER, "", Feature.PROGRESSIVE) if is_activity else COPULA
-    duration = replace(convert_word(cursor[0], Category.PREPOSITION, "for", Feature.DURATION), lemma="")
-    return 3 + is_activity + len(predicate), [auxiliary, *predicate, duration, *amount]
-
-
 @define_rule(Category.ADJECTIVE, Category.PARTICIPLE, english={"late", "delayed", "delay", "early"})
 def _convert_delay(cursor: Cursor) -> Rewrite:
     """sta atrazadu tres óra -> is three hours late"""
-    amount = _read_duration(cursor[1], cursor[2])
+    amount = read_duration(cursor[1], cursor[2])
     lateness = convert_word(cursor[0], Category.FIXED, "early" if cursor[0].english == "early" else "late")
     return (
         (3, [*amount, lateness])
@@ -206,7 +159,7 @@ def _convert_delay(cursor: Cursor) -> Rewrite:
 def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
     start = 1 if cursor[0].has(Feature.PERFECT) else 0
-    verb, amount = cursor[start], _read_duration(cursor[start + 1], cursor[start + 2])
+    verb, amount = cursor[start], read_duration(cursor[start + 1], cursor[start + 2])
     is_elapsed = verb.source.lower().startswith(("ten", "tem", "tinha", "faze")) or (start and verb.lemma == "pasa")
     if not amount or not is_elapsed:
         return None
@@ -215,7 +168,7 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     clause = cursor.list_clause_before()
     if not clause and cursor[start + 3].is_a(Category.RELATIVE):
         rest = cursor.list_words_until(start + 4, Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR)
-        return start + 4 + len(rest), [*rest, *(duration if _is_ongoing(rest) else time_ago)]
+        return start + 4 + len(rest), [*rest, *(duration if is_ongoing(rest) else time_ago)]
     is_relative = cursor[-len(clause) - 1].is_a(Category.RELATIVE) and cursor[-len(clause) - 2].has(Feature.PERSON)
     is_age = (
         amount[1].english == "year" and not start and is_relative and cursor[-len(clause) - 3].is_a(Category.BOUNDARY)
@@ -225,11 +178,7 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     has_predicate = any(word.is_a(*VERBS) or word.source.endswith("du") or word.lemma.endswith("du") for word in clause)
     if not has_predicate or cursor[-1].is_a(Category.SUBJECT, Category.MARKER) or cursor[-1].has(Feature.MODAL):
         return None
-    return start + 3, duration if _is_ongoing(clause) else time_ago
-
-
-def _is_ongoing(clause: list[Word]) -> bool:
-    return any(word.has(*ONGOING_FEATURES) or word.is_a(Category.NEGATION, Category.ADJECTIVE) for word in clause)
+    return start + 3, duration if is_ongoing(clause) else time_ago
 
 
 @define_rule(Category.NOUN, english=DURATION_NOUNS)
@@ -260,21 +209,6 @@ def _mark_duration_idiom(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=cursor[0].english.removesuffix(" for")), duration]
 
 
-@define_rule(Category.VERB, lemmas={"ten"})
-def _convert_subject_duration(cursor: Cursor) -> Rewrite:
-    """el ten dôs mês ki (el) ka paga -> he has not paid for two months"""
-    amount = _read_duration(cursor[1], cursor[2])
-    start = cursor.skip(4, Category.SUBJECT)
-    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
-    if not amount or not has_subject or not cursor[3].is_a(Category.RELATIVE):
-        return None
-    if not cursor[start].is_a(Category.NEGATION):
-        return None
-    predicate = cursor.list_words_until(start, Category.BOUNDARY, Category.CONJUNCTION)
-    duration = replace(convert_word(cursor[0], Category.PREPOSITION, "for", Feature.DURATION), lemma="")
-    return start + len(predicate), [*predicate, duration, *amount]
-
-
 DURATION_RULES = (
     _quantify_bare_duration,
     _restore_elapsed_hours,
@@ -289,9 +223,7 @@ DURATION_RULES = (
     _convert_minimal_duration,
     _drop_elapsed_time_marker,
     _convert_anniversary,
-    _convert_time_without_event,
-    _convert_ongoing_duration,
-    _convert_subject_duration,
+    *ONGOING_DURATION_RULES,
     _convert_delay,
     _convert_elapsed_time,
     *AGE_RULES,

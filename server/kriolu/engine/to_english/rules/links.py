@@ -200,15 +200,6 @@ def _convert_congratulated_person(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="congratulations to")]) if is_person and head.english != "baby" else None
 
 
-@define_rule(Category.PREPOSITION, lemmas={"pa"})
-def _convert_awaited_time(cursor: Cursor) -> Rewrite:
-    """pa óra ki bu ben -> for when you come"""
-    if cursor[1].lemma not in ("ora", "oras") or not cursor[2].is_a(Category.RELATIVE):
-        return None
-    conjunction = convert_word(cursor[0], Category.SUBORDINATOR, "for when", Feature.IRREALIS)
-    return 3, [replace(merge_sources(conjunction, cursor[1], cursor[2]), lemma="")]
-
-
 @define_rule(Category.PREPOSITION, lemmas={"na"})
 def _convert_adjacency(cursor: Cursor) -> Rewrite:
     """xinta na nha ladu -> sit next to me"""
@@ -251,7 +242,6 @@ def _convert_certainty(cursor: Cursor) -> Rewrite:
 
 
 LINK_RULES = (
-    _convert_awaited_time,
     _convert_clausal_preposition,
     _convert_possessive_si,
     _convert_barlavento_complementizer,

@@ -225,6 +225,13 @@ def _move_excess_word(cursor: Cursor) -> Rewrite:
     is_object = cursor[-1].is_a(Category.VERB, Category.OBJECT, Category.COPULA) or cursor[-1].english == "with"
     if cursor[1].english == "too much" and noun.lemma == "tenpu" and cursor[-1].is_a(Category.NOUN, Category.ADVERB):
         return 2, [merge_sources(replace(cursor[1], english="too long"), noun)]
+    is_abundant = (
+        cursor[1].lemma == "txeu"
+        and cursor[-1].lemma in ("ten", "tenba", "sobra", "kai")
+        and cursor[2].is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION)
+    )
+    if is_abundant and noun.is_a(Category.NOUN):
+        return 2, [convert_word(cursor[1], Category.DETERMINER, "many", Feature.PLURAL, Feature.QUANTIFIER), noun]
     if cursor[1].english != "too much" or not is_object or not noun.is_a(Category.NOUN):
         return None
     return 2, [convert_word(cursor[1], Category.DETERMINER, "too many", Feature.PLURAL, Feature.QUANTIFIER), noun]

@@ -74,27 +74,6 @@ def _convert_free_where(cursor: Cursor) -> Rewrite:
     return end, [convert_word(cursor[start], Category.SUBORDINATOR, "wherever", Feature.IRREALIS)]
 
 
-@define_rule(Category.RELATIVE)
-def _convert_place_relative(cursor: Cursor) -> Rewrite:
-    """un kau ki ningen ka konxe-m -> a place where nobody knows me"""
-    if not is_in_class(cursor[-1], "clause_place_noun"):
-        return None
-    subject_end = skip_noun_phrase(cursor, 1)
-    verb_offset = skip_verb_particles(cursor, subject_end)
-    verb, following = cursor[verb_offset], cursor[verb_offset + 1]
-    has_object = following.is_a(Category.OBJECT) and verb.english in ("know", "see", "meet", "find", "bother", "leave")
-    is_located = is_in_class(verb, "clause_located_verb")
-    has_resumptive = any(word.is_a(Category.TONIC) for word in cursor.list_clause_after())
-    if subject_end == 1 or has_resumptive or not (has_object or is_located):
-        return None
-    if cursor.find_previous(*VERBS):
-        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "where")]
-    is_stranded = is_located and following.is_a(*PREDICATE_STARTS)
-    return (
-        (verb_offset + 1, [*cursor.list_words(0, verb_offset + 1), Word(Category.FIXED, "in")]) if is_stranded else None
-    )
-
-
 @define_rule(Category.PREPOSITION, lemmas={"pa"})
 def _convert_relative_beneficiary(cursor: Cursor) -> Rewrite:
     """ómi ki N ta trabadja pa el sta li -> the man that I work for is here"""
@@ -261,6 +240,27 @@ def _convert_existential_who(cursor: Cursor) -> Rewrite:
     else:
         antecedent = convert_word(cursor[0], Category.NOUN, "person", Feature.PERSON, Feature.PLURAL)
     return end, [replace(antecedent, lemma=""), Word(Category.RELATIVE, "that", "ki")]
+
+
+@define_rule(Category.RELATIVE)
+def _convert_place_relative(cursor: Cursor) -> Rewrite:
+    """un kau ki ningen ka konxe-m -> a place where nobody knows me; loja ki N ta kunpra pon -> the store where"""
+    if not is_in_class(cursor[-1], "clause_place_noun") or cursor[-2].is_a(Category.QUESTION):
+        return None
+    subject_end = skip_noun_phrase(cursor, 1)
+    verb_offset = skip_verb_particles(cursor, subject_end)
+    verb, following = cursor[verb_offset], cursor[verb_offset + 1]
+    has_object = following.is_a(Category.OBJECT) and verb.english in ("know", "see", "meet", "find", "bother", "leave")
+    has_object |= (
+        following.is_a(Category.NOUN, Category.POSSESSIVE)
+        and verb.english in ("buy", "eat", "drink", "leave", "put", "spend")
+        and not following.has(Feature.TIME)
+    )
+    has_resumptive = any(word.is_a(Category.TONIC) for word in cursor.list_clause_after())
+    if subject_end == 1 or has_resumptive or not (has_object or is_in_class(verb, "clause_located_verb")):
+        return None
+    category = Category.SUBORDINATOR if cursor.find_previous(*VERBS) else Category.QUESTION
+    return 1, [convert_word(cursor[0], category, "where")]
 
 
 RELATIVE_RULES = (

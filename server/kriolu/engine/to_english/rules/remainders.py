@@ -86,12 +86,14 @@ def _convert_asked_remainder(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.VERB, "be left", Feature.STATIVE)]) if is_asked else None
 
 
-@define_rule(Category.VERB, english={"be left", "be missing"})
+@define_rule(Category.VERB, english={"be left", "be missing", "stay"})
 def _convert_remainder(cursor: Cursor) -> Rewrite:
     """sobra-m dôs skudu -> I have two escudos left; falta-m so kume -> I just have to eat"""
     has_owner = cursor[1].is_a(Category.OBJECT)
     start = 1 + has_owner + (cursor[1 + has_owner].lemma == "so")
     if not lacks_subject(cursor) or cursor[-1].is_a(Category.MARKER, Category.NEGATION):
+        return None
+    if cursor[0].english == "stay" and not (has_owner and cursor[start].is_a(Category.NUMBER)):
         return None
     subject = [replace(cursor[1], category=Category.SUBJECT)] if has_owner else []
     adverbs = [word.add_features(Feature.PREVERBAL) for word in cursor.list_words(1 + has_owner, start)]
@@ -105,7 +107,7 @@ def _convert_remainder(cursor: Cursor) -> Rewrite:
     if has_owner and end > start and not is_counted and cursor[0].lemma == "falta":
         return start, [*subject, *adverbs, replace(verb, english="need", lemma="meste")]
     is_existential = is_amount or (cursor.has_question_mark and not cursor[start].has(Feature.DEFINITE))
-    if not (cursor[0].english == "be left" or is_counted) or end == start or not (has_owner or is_existential):
+    if (cursor[0].english == "be missing" and not is_counted) or end == start or not (has_owner or is_existential):
         return None
     amount = [replace(cursor[start], category=Category.PRONOUN)] if is_amount else cursor.list_words(start, end)
     return end, [*subject, *adverbs, replace(verb, lemma="ten"), *amount, Word(Category.FIXED, "left")]

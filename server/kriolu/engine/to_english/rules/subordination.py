@@ -27,11 +27,12 @@ from kriolu.engine.to_english.words import (
 @define_rule(Category.NOUN, english={"thing"})
 def _convert_thing_relative(cursor: Cursor) -> Rewrite:
     """N ka skese kuza ki bu faze -> I didn't forget what you did"""
-    is_object = cursor[-1].is_a(Category.VERB) and is_in_class(cursor[-1], "clause_embedding_verb")
+    is_free = cursor[-1].is_a(Category.VERB) and is_in_class(cursor[-1], "clause_embedding_verb")
     is_reported = cursor[skip_verb_particles(cursor, 3)].english in ("say", "tell", "do", "want")
-    is_object |= is_reported and cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and cursor[-1].english != "have"
+    is_free |= is_reported and cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and cursor[-1].english != "have"
+    is_free |= cursor.index == 0 and cursor[skip_verb_particles(cursor, 3) + 1].lemma == "e"
     has_clause = cursor[1].is_a(Category.RELATIVE) and skip_noun_phrase(cursor, 2) > 2
-    if not is_object or not has_clause or cursor[0].has(Feature.PLURAL):
+    if not is_free or not has_clause or cursor[0].has(Feature.PLURAL):
         return None
     what = replace(convert_word(cursor[0], Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki")
     return 2, [merge_sources(what, cursor[1])]
@@ -70,7 +71,7 @@ def _convert_negative_ellipsis(cursor: Cursor) -> Rewrite:
     return len(phrase) + 2, [cursor[0], replace(convert_word(denial, Category.FIXED, "not"), lemma=""), *phrase]
 
 
-@define_rule(Category.ADVERB, english={"even"})
+@define_rule(english={"even", "same"})
 def _expand_concessive_adjective(cursor: Cursor) -> Rewrite:
     """mésmu duenti, N ta bai -> even though I am sick, I will go"""
     offset = 2 + (cursor[2].english == ",")
@@ -235,6 +236,28 @@ def _link_judged_clause(cursor: Cursor) -> Rewrite:
     return 1, [cursor[0], Word(Category.PREPOSITION, "for", "pa")]
 
 
+@define_rule(english={"when", "how much", "how long", "how"})
+def _convert_free_choice(cursor: Cursor) -> Rewrite:
+    """kume kantu bu kre -> eat as much as you want; fika kantu ténpu bu kre -> stay as long as you want"""
+    start = cursor.skip(1, Category.RELATIVE)
+    verb, governor = cursor[start + 1], cursor.find_previous(*VERBS)
+    is_free = (
+        cursor[start].is_a(Category.SUBJECT)
+        and verb.english in ("want", "need", "can")
+        and cursor[start + 2].is_a(Category.BOUNDARY)
+    )
+    if (
+        not is_free
+        or governor is None
+        or is_in_class(governor, "clause_embedding_verb")
+        or cursor[-1].is_a(Category.BOUNDARY)
+    ):
+        return None
+    is_amount = cursor[0].lemma == "kantu" and is_in_class(governor, "clause_consuming_verb")
+    english = "as much as" if is_amount else {"how long": "as long as", "how": "however"}.get(cursor[0].english)
+    return (start, [replace(convert_word(cursor[0], Category.SUBORDINATOR, english), lemma="")]) if english else None
+
+
 SUBORDINATION_RULES = (
     _insert_changing_subject,
     _convert_immediate_sequence,
@@ -253,4 +276,5 @@ SUBORDINATION_RULES = (
     _mark_subject_relative,
     _convert_reason_for_thanks,
     _link_judged_clause,
+    _convert_free_choice,
 )

@@ -258,6 +258,22 @@ def _mark_weekend(cursor: Cursor) -> Rewrite:
     )
 
 
+@define_rule(Category.ADVERB, english={"almost"})
+def _merge_near_frequency(cursor: Cursor) -> Rewrite:
+    """el ta ben kuazi sénpri -> he almost always comes"""
+    return (
+        (2, [merge_sources(replace(cursor[1], english="almost always"), cursor[0])])
+        if cursor[1].english == "always"
+        else None
+    )
+
+
+@define_rule(Category.DETERMINER, english={"each"})
+def _convert_interval(cursor: Cursor) -> Rewrite:
+    """kada dôs mês -> every two months"""
+    return (1, [replace(cursor[0], english="every")]) if cursor[1].is_a(Category.NUMBER) else None
+
+
 TIME_RULES = (
     _convert_relative_adverb,
     _convert_delay_from_now,
@@ -266,6 +282,8 @@ TIME_RULES = (
     _move_early,
     _mark_weekend,
     _mark_period_limit,
+    _merge_near_frequency,
+    _convert_interval,
     _convert_ever,
     _convert_past_hour,
     _convert_repetition,

@@ -189,6 +189,8 @@ def is_time_adjunct(chunk: Chunk) -> bool:
 def is_governed(chunk: Chunk) -> bool:
     """Return whether `chunk` is the object of a preposition, or coordinated with one."""
     previous = chunk.before
+    if previous.head.english in ("more than", "less than") and previous.before.is_a(*CLAUSE_OPENERS):
+        return False
     if previous.is_a(Category.CONJUNCTION) and previous.before.is_nominal:
         return is_governed(previous.before) and not chunk.is_a(Category.TONIC)
     return (

@@ -189,7 +189,9 @@ class _ClauseReader:
         """Return the clause of a finite verb that follows another with no conjunction between them."""
         if self._interrupted:
             clause, self._interrupted = self._interrupted, None
-            return clause
+            is_time = clause.subject is not None and clause.subject.head.english in RECURRING_NOUNS
+            is_weather = verb.head.english == "rain" or verb.head.has(Feature.IMPERSONAL)
+            return Clause(subject_kind=SubjectKind.EXPLETIVE) if is_time and is_weather else clause
         if self._current.opener.is_a(Category.QUESTION) and len(self.clauses) == 1 and verb.is_a(Category.COPULA):
             return Clause(subject_kind=SubjectKind.SHARED)
         if self._is_subject_clause() and is_clearly_finite(verb):

@@ -8,7 +8,7 @@ from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category
 
 CLAUSE_ENDS = (*CLAUSE_OPENERS, Category.SUBJECT, Category.CONJUNCTION, *VERBS)
-FREQUENCY_ADVERBS = frozenset({"always", "usually", "still", "ever"})
+FREQUENCY_ADVERBS = frozenset({"always", "almost always", "usually", "still", "ever"})
 
 
 def attach_frequency_adverbs(clauses: Sequence[Clause]) -> None:

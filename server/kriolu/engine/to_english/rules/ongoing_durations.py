@@ -1,0 +1,117 @@
+"""Durations of a state or activity that continues, which English says with the perfect and "for"."""
+
+from dataclasses import replace
+
+from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.word_classes import (
+    DURATION_NOUNS,
+    is_in_class,
+)
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    COPULA,
+    ONGOING_FEATURES,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
+
+
+def read_duration(quantity: Word, unit: Word) -> list[Word]:
+    """The unit may have been read as part of the idiom for age, "years old"."""
+    if unit.english.endswith(" old"):
+        unit = convert_word(unit, Category.NOUN, unit.english.removesuffix(" old").removesuffix("s"))
+    if unit.lemma == "tenpu":
+        unit = replace(unit, english="time")
+    is_duration = quantity.is_a(Category.NUMBER, Category.DETERMINER) and unit.english in DURATION_NOUNS
+    length = {"many": "a long", "few": "a short"}.get(quantity.english) if unit.english == "time" else None
+    return [convert_word(quantity, Category.DETERMINER, length) if length else quantity, unit] if is_duration else []
+
+
+def is_ongoing(clause: list[Word]) -> bool:
+    return any(word.has(*ONGOING_FEATURES) or word.is_a(Category.NEGATION, Category.ADJECTIVE) for word in clause)
+
+
+@define_rule(Category.ADVERB)
+def _convert_time_without_event(cursor: Cursor) -> Rewrite:
+    """dja ten txeu ténpu ki N ka odja-bu -> I have not seen you for a long time"""
+    if not cursor[0].english.endswith(" ago") or not cursor[1].is_a(Category.RELATIVE, Category.SUBJECT):
+        return None
+    start = 2 if cursor[1].is_a(Category.RELATIVE) else 1
+    clause = cursor.list_words_until(start, Category.BOUNDARY)
+    if start == 1 and not any(word.is_a(Category.NEGATION) for word in clause):
+        return None
+    if not is_ongoing(clause):
+        return start + len(clause), [*clause, cursor[0]]
+    english = f"for {cursor[0].english.removesuffix(' ago')}".replace("for long", "for a long time")
+    return start + len(clause), [*clause, convert_word(cursor[0], Category.ADVERB, english, Feature.DURATION)]
+
+
+@define_rule(Category.VERB)
+def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
+    """dja N ten dos óra ta spera -> I have been waiting for two hours"""
+    amount, following = read_duration(cursor[1], cursor[2]), cursor[3]
+    is_perfect = cursor[-1].has(Feature.PERFECT)
+    has_subject = cursor[-1 - is_perfect].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    is_activity = following.has(Feature.IMPERFECTIVE) and cursor[4].is_a(Category.VERB)
+    is_stay = following.lemma in ("na", "li", "la") and (
+        cursor[-2].has(Feature.PERFECT) or is_perfect or cursor[2].english.startswith("year")
+    )
+    is_stay |= following.is_a(Category.ADJECTIVE) and (
+        following.english.endswith("ed") or is_in_class(following, "clause_depictive_adjective")
+    )
+    if (
+        not amount
+        or not has_subject
+        or not cursor[0].source.lower().startswith(("ten", "tem"))
+        or not (is_activity or is_stay)
+    ):
+        return None
+    predicate = cursor.list_words_until(3 + is_activity, Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
+    auxiliary = convert_word(following, Category.MARKER, "", Feature.PROGRESSIVE) if is_activity else COPULA
+    duration = replace(convert_word(cursor[0], Category.PREPOSITION, "for", Feature.DURATION), lemma="")
+    return 3 + is_activity + len(predicate), [auxiliary, *predicate, duration, *amount]
+
+
+@define_rule(Category.VERB, lemmas={"ten"})
+def _convert_subject_duration(cursor: Cursor) -> Rewrite:
+    """el ten dôs mês ki (el) ka paga -> he has not paid for two months"""
+    amount = read_duration(cursor[1], cursor[2])
+    start = cursor.skip(4, Category.SUBJECT)
+    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    if not amount or not has_subject or not cursor[3].is_a(Category.RELATIVE):
+        return None
+    if not cursor[start].is_a(Category.NEGATION):
+        return None
+    predicate = cursor.list_words_until(start, Category.BOUNDARY, Category.CONJUNCTION)
+    duration = replace(convert_word(cursor[0], Category.PREPOSITION, "for", Feature.DURATION), lemma="")
+    return start + len(predicate), [*predicate, duration, *amount]
+
+
+@define_rule(Category.VERB, Category.COPULA, lemmas={"ten", "sta"})
+def _convert_deprivation(cursor: Cursor) -> Rewrite:
+    """N sta três dia sen durmi -> I haven't slept for three days; ten dôs dia sen agu -> there has been no water"""
+    amount = read_duration(cursor[1], cursor[2])
+    is_present = not cursor[0].has(Feature.PAST) and not cursor[-1].has(Feature.IMPERFECTIVE)
+    if (
+        not amount
+        or cursor[3].lemma != "sen"
+        or not is_present
+        or any(word.is_a(*VERBS) for word in cursor.list_clause_before())
+    ):
+        return None
+    rest = cursor.list_words_until(4, *CLAUSE_OPENERS, Category.CONJUNCTION)
+    verb = [] if cursor[4].is_a(*VERBS) else [convert_word(cursor[0], Category.VERB, "have", Feature.STATIVE)]
+    negation = replace(convert_word(cursor[3], Category.NEGATION, "not"), lemma="ka")
+    duration = Word(Category.PREPOSITION, "for", features=frozenset({Feature.DURATION}))
+    return 4 + len(rest), [negation, *(replace(word, lemma="ten") for word in verb), *rest, duration, *amount]
+
+
+ONGOING_DURATION_RULES = (
+    _convert_time_without_event,
+    _convert_ongoing_duration,
+    _convert_subject_duration,
+    _convert_deprivation,
+)
