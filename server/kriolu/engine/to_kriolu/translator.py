@@ -18,6 +18,7 @@ from kriolu.engine.to_kriolu.rewriting.connectives import CONNECTIVE_RULES
 from kriolu.engine.to_kriolu.rewriting.ellipses import ELLIPSIS_RULES
 from kriolu.engine.to_kriolu.rewriting.emphasis import EMPHASIS_RULES
 from kriolu.engine.to_kriolu.rewriting.idiom_rewriting import IdiomRewriter
+from kriolu.engine.to_kriolu.rewriting.modality import MODALITY_RULES
 from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
 from kriolu.engine.to_kriolu.rewriting.noun_modifiers import NOUN_MODIFIER_RULES
 from kriolu.engine.to_kriolu.rewriting.patterns import PatternIndex
@@ -67,7 +68,10 @@ class EnglishToKrioluTranslator:
         self._vocabulary.assign_senses(words, target.grammar)
         clauses = [each for each in self._pattern_index.find_candidates(words) if each.kind is IdiomKind.CLAUSE]
         self._rewriter.rewrite_patterns(words, clauses, target)
-        apply_rules(words, (undo_inversion, *PREDICATE_RULES, *PERIPHRASIS_RULES, *SPEECH_ACT_RULES, *VOICE_RULES))
+        apply_rules(
+            words,
+            (undo_inversion, *PREDICATE_RULES, *MODALITY_RULES, *PERIPHRASIS_RULES, *SPEECH_ACT_RULES, *VOICE_RULES),
+        )
         self._vocabulary.assign_senses(words, target.grammar)
         phrases = [each for each in self._pattern_index.find_candidates(words) if each.kind is not IdiomKind.CLAUSE]
         self._rewriter.rewrite_patterns(words, phrases, target)

@@ -19,6 +19,7 @@ from kriolu.engine.to_kriolu.words import (
     Category,
     Inflection,
     Word,
+    create_comma,
     create_word,
     find_clause_end,
     find_earlier_verb,
@@ -158,12 +159,18 @@ def _repair_relative_verb(words: Sequence[Word], index: int) -> None:
         set_category(verb, Category.VERB, Inflection.PAST)
 
 
-@triggered_by("old", "past", "morning", "afternoon", "evening", "night", "summer", "winter")
-def _end_fronted_period(words: Sequence[Word], index: int) -> None:
-    """End the phrase after "days" in "in the old days children walked"."""
+@triggered_by("in", "at")
+def _separate_fronted_phrase(words: list[Word], index: int) -> None:
+    """Supply the comma before the subject in "in the old days children walked" and "in Brava people fish"."""
     word, following = words[index], get_word(words, index + 1)
-    if index <= 3 and words[0].text in ("in", "at") and word.is_in("time_noun") and following.is_plural:
-        word.ends_phrase = True
+    if (
+        index <= 3
+        and get_word(words, skip_adverbs(words, index + 2)).is_finite
+        and words[0].text in ("in", "at")
+        and following.is_plural
+        and (word.is_in("time_noun", "month", "destination_noun") or word.category is Category.NAME)
+    ):
+        words.insert(index + 1, create_comma())
 
 
 @triggered_by("me", "him", "us", "them")
@@ -222,7 +229,7 @@ CLAUSE_REPAIR_RULES = (
     _repair_coordinated_past,
     _repair_imminent_infinitive,
     _repair_relative_verb,
-    _end_fronted_period,
+    _separate_fronted_phrase,
     _repair_verb_before_pronoun,
     _repair_witnessed_action,
     _repair_finite_got,

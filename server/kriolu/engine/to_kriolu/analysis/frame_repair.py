@@ -48,6 +48,7 @@ def _starts_subject_before(words: Sequence[Word], head_index: int) -> bool:
         opener = get_word(words, start - 1)
         is_listed = opener.text in ("and", "or", ",") and get_word(words, start - 2).category is Category.NOUN
         is_opened = (starts_clause(words, start) and not is_listed) or opener.lemma in ("think", "say", "hope", "when")
+        is_opened = is_opened or (opener.is_in("time_noun", "deictic_time") and not has_finite_verb(words[:start]))
         if is_opened and find_modified_phrase_end(words, start) > head_index:
             return True
     return False

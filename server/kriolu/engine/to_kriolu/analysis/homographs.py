@@ -186,6 +186,11 @@ def _resolve_when(words: Sequence[Word], index: int) -> Category:
         or follows_frequency
         or (previous.is_in("interrogative_verb") and get_word(words, index - 3).lemma != "let")
     )
+    is_embedded = (
+        is_embedded
+        or following.text == "to"
+        or (previous.text == "out" and get_word(words, index - 2).lemma in ("find", "figure"))
+    )
     is_embedded = is_embedded and not (previous.lemma == "remember" and following.is_in("subject_pronoun"))
     is_question = following.is_finite_auxiliary or is_embedded or following.category in PAUSE_CATEGORIES
     return Category.QUESTION_WORD if is_question else Category.SUBORDINATOR

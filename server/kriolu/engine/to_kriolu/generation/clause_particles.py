@@ -128,7 +128,7 @@ def _starts_contact_clause(subject: Phrase) -> bool:
             antecedent.previous.category is Category.PREPOSITION and antecedent.head.is_person
         )
         return is_governed and subject.next.next.category in CLAUSE_SEPARATORS
-    is_fronted_adverbial = antecedent.index == 1 and antecedent.previous.category is Category.PREPOSITION
+    is_fronted_adverbial = _is_in_fronted_phrase(antecedent) and not _precedes_main_clause(subject)
     opener = next(
         each for each in (*antecedent.list_preceding(), BOUNDARY_PHRASE) if each.category in CLAUSE_SEPARATORS
     )
@@ -150,3 +150,22 @@ def refers_to_previous_clause(pronoun: Phrase) -> bool:
     return (
         pronoun.head.text == "which" and pronoun.previous.head.text == "," and antecedent.category is not Category.NOUN
     )
+
+
+def _is_in_fronted_phrase(phrase: Phrase) -> bool:
+    """Recognize "the month" in "at the end of the month I pay"."""
+    preceding = list(phrase.list_preceding_in_clause())
+    if not preceding or any(each.category is Category.VERB for each in preceding):
+        return False
+    first = preceding[-1]
+    return first.category is Category.PREPOSITION or (first.head.is_replacement and first.category is not Category.NOUN)
+
+
+def _precedes_main_clause(subject: Phrase) -> bool:
+    """Recognize "you sent" in "with the money you sent we bought it"."""
+    following = subject.next.next
+    following = following.next if following.head.is_in("object_pronoun") and not following.next.is_finite else following
+    following = following.next if following.head.text == "," else following
+    is_clause = following.category is Category.NOUN and following.next.is_finite
+    takes_clause = subject.next.head.is_in("complement_verb", "informing_verb")
+    return is_clause and not takes_clause and not is_time_phrase(subject.previous)

@@ -193,9 +193,9 @@ def _is_temporary(adjective: Phrase, subject: Word) -> bool:
         and adjective.next.category not in PAUSE_CATEGORIES
     )
     is_evaluation = subject.text == "it" and has_clause
-    is_judgment = (head.text == "good" and adjective.next.head.text == "for") or (
-        head.text in ("better", "worse") and subject.text.startswith(("which", "what", "this", "that"))
-    )
+    is_judgment = (
+        head.text == "good" and adjective.next.head.text == "for" and subject.text not in ("weather", "sea")
+    ) or (head.text in ("better", "worse") and subject.text.startswith(("which", "what", "this", "that")))
     if is_judgment or adjective.next.head.text == "than" or (is_evaluation and not head.is_in("weather_adjective")):
         return False
     is_wellbeing = (

@@ -1,6 +1,7 @@
 """Generation of articles, demonstratives, quantifiers and possessives."""
 
 from kriolu.engine.rendering import OutputUnit
+from kriolu.engine.to_kriolu.generation.clause_particles import find_leading_particle
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, Target
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_previous_verb,
@@ -90,7 +91,9 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
     precedes_definite_subject = phrase.next.head.lemma == "be" and (
         phrase.next.next.first.text == "the" or phrase.next.next.first.category is Category.POSSESSIVE
     )
-    is_restricted = phrase.next.first.is_in("relative_word") or is_subject_pronoun(phrase.next)
+    is_restricted = phrase.next.first.is_in("relative_word") or (
+        is_subject_pronoun(phrase.next) and find_leading_particle(phrase.next) == "relative"
+    )
     is_plural = parts.head.is_plural or (phrase.head.category is Category.NUMBER and phrase.head.text != "one")
     return {
         "portion": phrase.next.head.text == "of" and is_standalone and not _is_plural_whole(phrase.next.next),

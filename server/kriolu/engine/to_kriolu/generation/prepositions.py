@@ -191,7 +191,10 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     ),
     "duration": _has_upcoming_duration,
     "range": _ends_range,
-    "number": lambda phrase: _has_number(phrase) or (phrase.head.text in ("about", "around") and _has_duration(phrase)),
+    "number": lambda phrase: (
+        _has_number(phrase)
+        or (phrase.head.text in ("about", "around", "more than", "less than") and _has_duration(phrase))
+    ),
     "apology": lambda phrase: phrase.previous.head.text == "sorry",
     "reason": _introduces_reason,
     "possession": _introduces_owner,

@@ -5,7 +5,12 @@ from dataclasses import dataclass, field
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.generation.conjugation import is_stative
 from kriolu.engine.to_kriolu.grammar import Target
-from kriolu.engine.to_kriolu.syntax.clauses import is_negative_context, is_subject_pronoun
+from kriolu.engine.to_kriolu.syntax.clauses import (
+    is_negative_context,
+    is_subject_pronoun,
+    is_time_adverbial,
+    is_time_phrase,
+)
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import FINITE_MOODS, Mood, Tense, VerbGroup
 from kriolu.engine.to_kriolu.words import Category, Sense, Word
@@ -85,6 +90,11 @@ def _takes_perfect_marker(phrase: Phrase, group: VerbGroup, sense: Sense, target
         return False
     if not group.is_perfect and any(each.is_finite for each in phrase.list_following_in_clause()):
         return False  # The "yet" of "the money you sent has not arrived yet" belongs to the later verb.
+    if any(
+        each.head.text == "for" and is_time_phrase(each.next) and not is_time_adverbial(each.next)
+        for each in phrase.list_following_in_clause()
+    ):
+        return False  # The duration has its own dja.
     if any(each.words[-2:][0].text == "first" and each.head.text == "time" for each in phrase.list_preceding()[:3]):
         return False
     is_present_perfect = group.is_perfect and group.tense is Tense.PRESENT and not group.modal

@@ -78,6 +78,12 @@ def _restore_measure_preposition(words: list[Word], index: int) -> None:
 @triggered_by("old")
 def _rewrite_approximate_age(words: list[Word], index: int) -> None:
     """Turn "is over ninety years old" into "has over ninety years"."""
+    is_infant = (
+        get_word(words, index + 2).lemma in ("month", "week", "day") and get_word(words, index + 3).text == "old"
+    )
+    if words[index].lemma == "be" and is_infant:
+        words[index + 2].source_text = join_source_text([words[index + 2], words.pop(index + 3)])
+        replace_verb(words, index, "have", words[index].inflection)
     is_approximate = get_word(words, index + 1).text in ("over", "under", "about", "around", "more than", "less than")
     has_age = get_word(words, index + 3).is_in("time_noun") and get_word(words, index + 4).text == "old"
     if words[index].lemma == "be" and is_approximate and has_age:

@@ -181,6 +181,12 @@ def _rewrite_contrast(words: list[Word], index: int) -> None:
     The same subject repeats its verb: "he promised to come, but he did not come".
     """
     is_contrast = words[index].text in ("but", "and") or matches_texts(words, index, ",", "others")
+    if is_contrast and get_word(words, index + 1).text == "now" and get_word(words, index + 2).is_in("subject_pronoun"):
+        is_negated = get_word(words, index + 4).text == "not"
+        echo_end = index + 4 + is_negated
+        if get_word(words, index + 3).lemma == "do" and get_word(words, echo_end).category in PAUSE_CATEGORIES:
+            answer = create_word("no" if is_negated else "yes", Category.INTERJECTION, words[index + 2 : echo_end])
+            words[index + 2 : echo_end] = [answer]
     end = find_noun_phrase_end(words, index + 1) if is_contrast else index + 1
     if matches_texts(words, end, "never", "did") and get_word(words, end + 2).category in PAUSE_CATEGORIES:
         words[end : end + 2] = [words[end + 1], create_word("not", Category.NEGATION, [words[end]])]

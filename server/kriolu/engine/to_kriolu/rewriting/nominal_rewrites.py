@@ -20,6 +20,7 @@ from kriolu.engine.to_kriolu.rewriting.number_rewrites import (
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    SPECIFIER_CATEGORIES,
     Category,
     Inflection,
     Word,
@@ -167,7 +168,9 @@ def _rewrite_age_modifier(words: list[Word], index: int) -> None:
         year = create_word(
             "year", Category.NOUN, [word for word in words[index + 1 : noun_start] if not word.copied_unit]
         )
-        words[index:end] = [*words[noun_start:end], create_word("of", Category.PREPOSITION), words[index], year]
+        is_nominalized = end == noun_start and get_word(words, index - 1).category in SPECIFIER_CATEGORIES
+        nouns = [create_word("child", Category.NOUN)] if is_nominalized else words[noun_start:end]
+        words[index:end] = [*nouns, create_word("of", Category.PREPOSITION), words[index], year]
 
 
 @triggered_by("more")

@@ -68,7 +68,8 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
     verbs = [word for word in phrase.words if word.category in VERBAL_CATEGORIES]
     pairs = [(auxiliary.lemma, verb.inflection) for auxiliary, verb in pairwise(verbs)]
     first = verbs[0]
-    is_perfect = any(lemma == "have" for lemma, _ in pairs)
+    is_recent = first.text == "had" and any(word.text == "just" for word in phrase.words)
+    is_perfect = not is_recent and any(lemma == "have" for lemma, _ in pairs)
     is_progressive = ("be", Inflection.GERUND) in pairs
     is_negative = _is_negative(phrase)
     tense = _get_tense(phrase, first, is_perfect=is_perfect, is_negative=is_negative)
@@ -123,7 +124,8 @@ def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bo
     has_past_verb = _is_counterfactual(phrase) or any(
         word.inflection is Inflection.PAST for each in phrase.sentence for word in each.words
     )
-    is_past_ability = first.text == "could" and (is_negative or has_past_verb)
+    is_perception = phrase.head.lemma in ("hear", "smell", "feel") and not phrase.is_in_question
+    is_past_ability = first.text == "could" and (is_negative or has_past_verb or is_perception)
     return Tense.PAST if is_past_ability or (is_perfect and first.text in ("could", "should")) else Tense.PRESENT
 
 
