@@ -21,6 +21,8 @@ PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
 BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeouáê]?$|[aeouó]\w)")
 BARLAVENTO_ENDINGS = {"ód": "adu", "od": "adu", "ãu": "on"}
+# The o of "po" and its compounds, such as "konpo", belongs to the verb.
+ROUNDED_VERB_VOWEL = re.compile("(?:ó|(?<!^p)(?<!onp)(?<!isp)(?<!rop)o)$")
 PART_SEPARATOR = re.compile("['-]")
 # Elsewhere than after a number, these are chat spellings of grammar words.
 UNIT_SYMBOLS = frozenset({"cm", "mm"})
@@ -70,8 +72,8 @@ def list_santiago_spellings(form: str) -> list[str]:
 
 
 def restore_verb_vowel(form: str) -> str:
-    """Barlavento rounds a verb's final á before the clitic -b: "oió-b"."""
-    return re.sub("ó$", "á", form)
+    """Barlavento rounds a verb's final á before the clitic -b: "oió-b", or "oio-b" without accents."""
+    return ROUNDED_VERB_VOWEL.sub("á", form)
 
 
 def _is_unit_symbol(tokens: Sequence[Token], index: int) -> bool:
