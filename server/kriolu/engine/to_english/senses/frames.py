@@ -58,6 +58,7 @@ class Frame(StrEnum):
     MARKED = auto()  # "ta" or another marker precedes the verb.
     TEMPORAL = auto()  # The unmarked verb follows "kantu" or "dipos ki" and its subject.
     CONDITIONAL = auto()  # The unmarked verb follows "si" and its subject.
+    PURPOSE = auto()  # The unmarked verb follows "pa" or "sen" and any subject.
     COMPARED = auto()  # The verb ends a comparison, as in "más di ki N spera".
     LOCATION = auto()  # "na" or an adverb of place follows, after any object.
     DESTINATION = auto()  # "pa" follows, after any object.
@@ -156,9 +157,10 @@ def _test_clause_frames(cursor: Cursor) -> dict[Frame, bool]:
     is_clause_initial = all(word.is_a(Category.ADVERB) for word in before) and not cursor[-1].is_a(Category.RELATIVE)
     complement = cursor[cursor.skip(1, *SPECIFIERS, Category.OBJECT, Category.ADVERB, Category.DEGREE)]
     has_clitic = cursor[1].is_a(Category.OBJECT)
-    opener = cursor[skip_backward(cursor, -1, *NOMINALS, *SPECIFIERS)]
+    opener = cursor[skip_backward(cursor, -1, *NOMINALS, Category.POSSESSIVE)]
     return {
         Frame.TEMPORAL: opener.is_a(Category.SUBORDINATOR) and opener.english in TEMPORAL_SUBORDINATORS,
+        Frame.PURPOSE: opener.lemma in ("pa", "sen"),
         Frame.CONDITIONAL: opener.has(Feature.CONDITIONAL),
         Frame.RESULTATIVE: has_clitic and complement.is_a(Category.ADJECTIVE) and not cursor[2].is_a(*SPECIFIERS),
         Frame.OBSERVED: object_end > 1 and link.is_a(Category.MARKER),

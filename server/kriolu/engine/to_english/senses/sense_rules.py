@@ -92,7 +92,8 @@ class SenseRules:
     def _find_prepositional_rule(self, cursor: Cursor) -> SenseRule | None:
         if not cursor[1].is_a(Category.PREPOSITION):
             return None
-        lemma = f"{cursor[0].lemma} {cursor[1].lemma}"
+        # Barlavento "ma" is the Santiago preposition "ku".
+        lemma = f"{cursor[0].lemma} {'ku' if cursor[1].lemma == 'ma' else cursor[1].lemma}"
         phrase = replace(cursor[0], source=lemma, lemma=lemma)
         words = [*cursor.words[: cursor.index], phrase, *cursor.words[cursor.index + 2 :]]
         return self._find_rule(WordContext(Cursor(words, cursor.index)))
