@@ -13,6 +13,7 @@ from kriolu.engine.to_english.rules.spans import (
 from kriolu.engine.to_english.rules.wishes import VIRTUE_NOUNS, WISH_RULES
 from kriolu.engine.to_english.word_classes import (
     IMPERSONAL_VERBS,
+    SEMANTIC_CLASSES,
     is_in_class,
 )
 from kriolu.engine.to_english.words import (
@@ -162,9 +163,10 @@ def _is_report(cursor: Cursor, verb_offset: int, *, is_usual_command: bool) -> b
     if any(word.has(Feature.PAST, Feature.PERFECT) for word in scope):
         return True
     if verb_offset > 1:
-        return is_in_class(verb, "omitted_act_verb")
-    is_mistake = any(word.english == "wrong" for word in cursor.list_clause_after())
-    return is_mistake or is_in_class(verb, "clause_involuntary_verb", "reported_act_verb") or _is_praise(cursor, 1)
+        has_consequence = any(word.english == "so" for word in cursor.words_after)
+        return has_consequence or verb.english.partition(" ")[0] not in SEMANTIC_CLASSES["prohibited_verb"]
+    is_appraised = any(word.english == "wrong" for word in cursor.list_clause_after())
+    return is_appraised or is_in_class(verb, "clause_involuntary_verb", "reported_act_verb") or _is_praise(cursor, 1)
 
 
 @define_rule(Category.COPULA, lemmas={"e"})

@@ -21,7 +21,7 @@ from kriolu.engine.to_english.words import (
 PROPOSAL_VERBS = SEMANTIC_CLASSES["clause_proposal_verb"]
 PLAN_CLASSES = ("clause_proposal_verb", "clause_plan_verb", "clause_shared_activity_verb", "proposed_verb")
 PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit", "a while", "this weekend"})
-EFFORT_ADVERBS = frozenset({"a lot", "too much", "so much", "all day", "all night", "late", "everything"})
+EFFORT_WORDS = frozenset({"a lot", "too much", "so much", "all day", "all night", "late", "everything", "kilometer"})
 PRESENT_PHRASES = ("i am ", "it is ", "the weather is ", "there is ")
 
 
@@ -69,13 +69,14 @@ def _has_proposal_cue(cursor: Cursor) -> bool:
     """nu volta antis di fika sukuru -> let's go back before it gets dark; nu bai kaza, sa ta txobe -> let's go home"""
     if cursor[1].english.startswith(("split", "see if")) or (cursor[1].english, cursor[2].english) == ("see", "if"):
         return True
-    is_dismissal = cursor[1].english.startswith("forget") and (
-        cursor[2 + (cursor[2].lemma == "di")].english in ("this", "that", "past")
-    )
+    theme = cursor[2 + (cursor[2].lemma == "di")]
+    is_dismissal = cursor[1].english.startswith("forget") and theme.english in ("this", "that", "past")
+    is_dismissal &= not theme.is_a(Category.DETERMINER)
     is_appointment = cursor[1].lemma in ("kontra", "inkontra") and not cursor[2].is_a(*OBJECT_PARTS)
     is_appointment &= cursor[2].lemma != "ku" and not any(word.is_a(*VERBS) for word in cursor.words_after[1:])
     if is_dismissal or is_appointment or cursor[1].english.startswith(("go for a", "keep in touch", "stay in touch")):
-        return not any(word.english == "after" for word in cursor.words_after) or is_appointment
+        report_cues = {"by chance", "year", "first"} if is_appointment else set() if is_dismissal else {"after", "we"}
+        return not any(word.english in report_cues for word in cursor.words_after)
     if not is_in_class(cursor[1], "clause_plan_verb", "clause_shared_activity_verb"):
         return False
     rest = cursor.words_after
@@ -85,7 +86,8 @@ def _has_proposal_cue(cursor: Cursor) -> bool:
     ) and (is_in_class(cursor.words[-2], "clause_change_verb", "timetabled_verb"))
     has_condition = any(word.has(Feature.CONDITIONAL) for word in cursor.words)
     reason = rest[len(cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR)) :]
-    has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma in ("sta", "e") for word in reason)
+    has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma == "sta" for word in reason)
+    has_present_reason |= cursor[1].lemma.startswith("bai") and any(word.lemma == "e" for word in reason[1:2])
     has_present_reason |= any(word.english.lower().startswith(PRESENT_PHRASES) for word in reason)
     has_present_reason |= any(word.has(Feature.IMPERFECTIVE) for word in reason[1:2])
     has_present_reason |= any(word.english == "want" for word in reason)
@@ -115,7 +117,7 @@ def _states_present_situation(cursor: Cursor) -> bool:
     )
     clause = cursor.list_clause_after()
     is_plan = is_in_class(cursor[1], *PLAN_CLASSES) or cursor[1].english.startswith("go ")
-    if not is_plan or len(clause) > 6 or any(word.english in EFFORT_ADVERBS for word in clause):
+    if not is_plan or len(clause) > 6 or any(word.english in EFFORT_WORDS for word in clause):
         return False
     has_statement = bool(verbs) or any(word.english.lower().startswith(PRESENT_PHRASES) for word in cursor.words_before)
     return has_statement and (

@@ -87,7 +87,7 @@ def _is_promised(clause: Clause) -> bool:
     if subject is None or not clause.is_main or clause.is_inverted:
         return False
     if subject.head.english == "God":
-        return verb.next.head.has(Feature.SECOND) and not is_state(clause)
+        return verb.next.head.has(Feature.SECOND) and not is_state(clause) and verb.head.english not in ("see", "hear")
     if verb.head.lemma.startswith(("rapende", "arepende", "repende")):
         return subject.head.has(Feature.SECOND)
     is_refusal = verb.is_negated and is_in_class(verb.head, "refused_verb") and subject.head.has(Feature.FIRST)

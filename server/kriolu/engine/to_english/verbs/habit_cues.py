@@ -34,12 +34,24 @@ def is_present_attitude(clause: Clause) -> bool:
     is_performative |= sends_greeting(clause)
     is_performative |= is_in_class(head, "performative_verb") or head.lemma.startswith("lamenta")
     is_performative |= head.english == "ask" and _is_addressed_request(clause)
+    is_performative &= not _is_deferred(clause)
     is_performative |= head.english == "find" and clause.verb.next.next.is_a(Category.FIXED, Category.ADJECTIVE)
     is_near_miss = any(word.english == "almost" for word in (*clause.verb.words, clause.verb.previous.head))
     is_attitude = head.english in ("prefer", "mind", "seem", "care", "care about", "plan", "intend", "trust")
     is_attitude &= head.english != "trust" or clause.parent is None or not clause.parent.opener.has(Feature.CONDITIONAL)
     is_attitude |= head.english in ("think", "believe") and clause.verb.next.is_a(Category.COMPLEMENTIZER)
     return is_attitude or (is_undated and (is_need or is_performative or is_near_miss))
+
+
+def _is_deferred(clause: Clause) -> bool:
+    """N ta gradise-l óras ki N odja-l -> I will thank him when I see him"""
+    verb = clause.verb
+    is_absent = verb.next.is_a(Category.OBJECT) and not verb.next.head.has(Feature.FIRST, Feature.SECOND)
+    is_absent &= verb.head.english.startswith(("thank", "apologize", "congratulate"))
+    return is_absent or any(
+        chunk.head.english in ("later", "when") or (chunk.head.english == "if" and verb.head.english == "ask")
+        for chunk in verb.iterate_forward()
+    )
 
 
 def _is_addressed_request(clause: Clause) -> bool:
@@ -57,7 +69,8 @@ def is_lasting_state(clause: Clause) -> bool:
     is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
     follows_statement = clause.parent is not None and clause.parent.form is VerbForm.FINITE and clause.is_main
     if verb.head.english == "live":
-        return is_state and not any(word.english == "with" for word in list_clause_words(clause)) and is_speaker
+        condition_subject = clause.parent.subject if clause.parent else None
+        return is_state and is_speaker and condition_subject is not None and condition_subject.head.has(Feature.SECOND)
     return (is_state or is_fault) and not follows_statement and (is_speaker or is_fault or clause.is_inverted)
 
 

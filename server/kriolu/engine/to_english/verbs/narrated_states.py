@@ -94,6 +94,7 @@ def _precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
         and is_completed(other)
         and not other.verb.has(Feature.PERFECT, Feature.IMPERFECTIVE)
         and other.subject is not None
+        and (other.opener.english != "so" or clause.verb.head.english == "be left")
         and (other.opener.english in ("and", "so") or other.subject.previous.head.english.endswith("than"))
         for other in clauses
     )

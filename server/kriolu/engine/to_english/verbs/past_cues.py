@@ -163,7 +163,7 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     has_supposition = any(
         (
             chunk.head.english == "without"
-            and (chunk.next.is_a(Category.TONIC) or chunk.next.find_word(Category.POSSESSIVE))
+            and (chunk.next.is_a(Category.TONIC, Category.SUBJECT) or chunk.next.find_word(Category.POSSESSIVE))
         )
         or (chunk.head.english == "place" and chunk.find_word(Category.POSSESSIVE))
         or chunk.head.english.lower().startswith("if i were")

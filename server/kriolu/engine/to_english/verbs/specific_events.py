@@ -65,4 +65,4 @@ def is_generic_activity(clause: Clause) -> bool:
 def is_current_search(clause: Clause) -> bool:
     """gosi el ta buska trabadju -> now he is looking for a job"""
     is_search = clause.verb.head.english.startswith(("look for", "wait for"))
-    return is_search and any(word.english in ("now", "still") for word in list_clause_words(clause))
+    return is_search and any(word.english == "now" for word in list_clause_words(clause))

@@ -201,7 +201,9 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         word.english in COUNTING_ORDINALS for word in (parent or clause).verb.next.words
     ):
         return Tense(is_perfect=True)
-    is_asked = clause.is_inverted or (parent is not None and parent.form is VerbForm.IMPERATIVE)
+    is_asked = clause.is_inverted or (
+        parent is not None and parent.form is VerbForm.IMPERATIVE and is_in_class(clause.verb.head, "instructed_verb")
+    )
     if is_asked and clause.opener.english in ("what", "which") and _is_deliberation(clause):
         return Tense(modal="should")
     if not is_future(clause, clauses):
