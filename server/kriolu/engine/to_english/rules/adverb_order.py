@@ -31,9 +31,15 @@ def _front_restrictive_adverb(cursor: Cursor) -> Rewrite:
     clause = cursor.list_clause_before()
     has_subject = any(word.is_a(Category.SUBJECT, Category.NOUN, Category.NAME) for word in clause)
     is_blocked = any(word.is_a(Category.NEGATION, Category.PREPOSITION, *VERBS) for word in clause)
-    if not has_subject or is_blocked or following.is_a(Category.ADJECTIVE):
+    is_request = (
+        not clause
+        and following.is_a(Category.SUBORDINATOR)
+        and cursor[-1].is_a(Category.BOUNDARY)
+        and verb.english in ("tell", "ask", "see")
+    )
+    if not (has_subject or is_request) or is_blocked or following.is_a(Category.ADJECTIVE):
         return None
-    english = "just" if verb.english == "want" else "only"
+    english = "just" if verb.english == "want" or is_request else "only"
     return end + 1, [convert_word(adverb, Category.ADVERB, english, Feature.PREVERBAL), *cursor.list_words(0, end)]
 
 

@@ -13,6 +13,7 @@ from kriolu.engine.to_english.rules.spans import (
     skip_verb_particles,
 )
 from kriolu.engine.to_english.word_classes import (
+    PREPOSITIONS,
     RECURRING_NOUNS,
     is_in_class,
 )
@@ -147,7 +148,10 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
     if subject_end == start and _is_ambient_predicate(cursor, verb_offset):
         return 1, [because]
     is_state = predicate.is_a(Category.COPULA) and cursor[verb_offset + 1].is_a(Category.ADJECTIVE, Category.DEGREE)
-    is_state |= predicate.english.startswith("be ") or is_in_class(predicate, "clause_intransitive_verb")
+    is_state |= predicate.english.startswith("be ") and predicate.english.split()[-1] not in PREPOSITIONS
+    is_state |= predicate.english in ("come in", "go in", "arrive", "sleep") and not cursor[start].is_a(
+        Category.SUBJECT
+    )
     has_no_antecedent = previous.is_a(Category.VERB, Category.OBJECT, Category.ADVERB) and not cursor[-2].is_a(
         Category.NOUN
     )

@@ -267,9 +267,18 @@ def _convert_near_negation(cursor: Cursor) -> Rewrite:
     return len(clause), [*clause[1:start], *clause[start + 1 : verb_offset], hardly, *predicate]
 
 
+@define_rule(english={"nor"})
+def _convert_partial_negation(cursor: Cursor) -> Rewrite:
+    """nen tudu ki ta brilha -> not everything that shines"""
+    if not is_clause_start(cursor) or not cursor[1].english.startswith("every"):
+        return None
+    return 2, [merge_sources(replace(cursor[1], english=f"not {cursor[1].english}"), cursor[0])]
+
+
 FOCUS_RULES = (
     _convert_near_negation,
     _convert_scalar_afterthought,
+    _convert_partial_negation,
     _convert_not_always,
     _convert_cessation,
     _convert_clausal_nor,

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.measures import GROUP_PRONOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_embedded_question, skip_verb_particles
 from kriolu.engine.to_english.word_classes import is_in_class
@@ -16,20 +17,6 @@ def _mark_final_age_question(cursor: Cursor) -> Rewrite:
         return None
     copula = replace(cursor[0], category=Category.COPULA, english="be", lemma="e")
     return 2, [copula, replace(convert_word(cursor[1], Category.QUESTION, "how old"), lemma="")]
-
-
-@define_rule(Category.SUBJECT, Category.TONIC, english={"you", "we", "they"})
-def _front_group_size_question(cursor: Cursor) -> Rewrite:
-    """nhos é kantu ki ta bai? -> how many of you will go?"""
-    is_asked = cursor[1].lemma == "e" and cursor[2].english == "how much" and cursor[3].is_a(Category.RELATIVE)
-    if not is_asked or not cursor[0].has(Feature.PLURAL):
-        return None
-    group = {"we": "us", "they": "them"}.get(cursor[0].english, "you")
-    features = (Feature.NOMINAL, Feature.PLURAL, Feature.PERSON)
-    question = convert_word(
-        merge_sources(*cursor.list_words(0, 3)), Category.QUESTION, f"how many of {group}", *features
-    )
-    return 3, [replace(question, lemma="")]
 
 
 @define_rule(Category.NOUN, english={"fault", "turn", "idea", "blame"})
@@ -135,10 +122,27 @@ def _strand_governed_preposition(cursor: Cursor) -> Rewrite:
     return 1, [cursor[0], Word(Category.FIXED, preposition)]
 
 
+@define_rule(english={"you", "we", "they", "how much", "when"})
+def _convert_group_size_question(cursor: Cursor) -> Rewrite:
+    """nhos é kantu ki ta bai?, kantu di nhos ki ta bai? -> how many of you will go?"""
+    is_partitive = cursor[0].lemma == "kantu" and cursor[1].lemma == "di"
+    is_asked = is_partitive or (
+        cursor[1].lemma == "e" and cursor[2].english == "how much" and cursor[3].is_a(Category.RELATIVE)
+    )
+    group = cursor[2] if is_partitive else cursor[0]
+    if not is_asked or not group.has(Feature.PLURAL) or group.english not in GROUP_PRONOUNS:
+        return None
+    english = f"how many of {GROUP_PRONOUNS[group.english]}"
+    features = (Feature.NOMINAL, Feature.PLURAL, Feature.PERSON)
+    return 3, [
+        replace(convert_word(merge_sources(*cursor.list_words(0, 3)), Category.QUESTION, english, *features), lemma="")
+    ]
+
+
 IN_SITU_QUESTION_RULES = (
     _drop_question_cleft,
     _mark_final_age_question,
-    _front_group_size_question,
+    _convert_group_size_question,
     _front_asked_owner,
     _merge_time_preposition,
     _convert_inspecting_verb,

@@ -228,8 +228,8 @@ def _convert_contrast(cursor: Cursor) -> Rewrite:
     if verb.is_a(Category.COPULA):
         is_contrast = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-1].english not in CLAUSAL_ADJECTIVES
     else:
-        is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words(1, 5))
         is_reported = any(part in REPORTING_WORDS for word in clause for part in (word.english, *word.english.split()))
+        is_negated = any("ka" in word.source.lower().split() for word in cursor.list_words(1, 5))
         is_contrast = is_negated and not is_reported and verb in clause
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]) if is_contrast else None
 

@@ -120,6 +120,7 @@ def _specify_time_question(cursor: Cursor) -> Rewrite:
         or verb.english in ("live", "know")
         or cursor[verb_offset - 1].has(Feature.PROGRESSIVE)
     )
+    is_ongoing |= any(word.is_a(Category.NEGATION) for word in cursor.list_words(start, verb_offset))
     is_past = any(word.has(Feature.PAST) for word in cursor.list_words(verb_offset - 1, verb_offset + 1))
     is_bare = verb.english == "live" and not cursor[verb_offset - 1].is_a(Category.MARKER)
     return (1, [cursor[0].add_features(Feature.DURATION)]) if is_ongoing and not is_past and not is_bare else None

@@ -49,7 +49,7 @@ def _convert_equal_quantity(cursor: Cursor) -> Rewrite:
     return 3, [quantifier, cursor[1], replace(cursor[2], english="as", lemma="")]
 
 
-@define_rule(english={"more than"})
+@define_rule(english={"more than", "over"})
 def _restore_liked_object(cursor: Cursor) -> Rewrite:
     """gosta más di xá di ki kafé -> like tea more than coffee"""
     rest = cursor.list_words_until(1, Category.BOUNDARY)

@@ -260,6 +260,7 @@ def find_clauses(chunks: Sequence[Chunk]) -> list[Clause]:
 def _attach_question_subject(clause: Clause, verb: Chunk, question: Chunk) -> None:
     """undi ki sta banku -> where is the bank; kenha ki ben -> who came"""
     is_nominal = clause.opener.has(Feature.NOMINAL) or question.is_nominal
+    is_nominal |= clause.opener.english == "what time" and verb.next.head.english in ("better", "good")
     is_nominal |= clause.opener.english == "how much" and verb.head.english in ("be left", "be missing")
     is_owner = question.is_a(Category.NOUN) and verb.next.is_a(Category.NOUN) and not is_governed(question)
     is_owner &= question.head.english not in RECURRING_NOUNS
