@@ -16,6 +16,7 @@ from kriolu.text import fold_text
 MAX_GREETING_LENGTH = 3
 GREETING = re.compile(
     "good |happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course|all the best|please$"
+    "|enjoy your|have a (?:good|nice|safe)|get well"
 )
 CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
 IMPERSONAL_STARTS = ("it ", "there ", "is it ", "is there ")

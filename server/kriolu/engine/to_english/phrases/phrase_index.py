@@ -53,7 +53,7 @@ GREETING_BONUS = 4.0
 CONTEXT_BONUS = 3.0  # A phrase in its required context outranks the literal reading.
 UNLIKELY_MATCH_PENALTY = 8.0
 WORD_BONUS = 1.6
-# The literal reading of a final verb, as in "manda txoma", earns a transition bonus that the idiom must match.
+# The literal reading of a final verb, as in "manda txoma" or after "pa", earns a bonus that the idiom must match.
 FINAL_VERB_BONUS = 3.0
 FINAL_VERBS = frozenset({"txoma", "prokura", "kre", "debe", "kai", "kaba"})
 RESPELLING_PENALTY = 1.2
@@ -159,7 +159,8 @@ class PhraseIndex:
         score += (
             0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)
         ) - RESPELLING_PENALTY * respelled_count
-        ends_in_verb = known_parts[-1] in FINAL_VERBS
+        takes_infinitive = word.is_a(Category.VERB) and word.has(Feature.TAKES_VERB) and known_parts[-1] == "pa"
+        ends_in_verb = known_parts[-1] in FINAL_VERBS or takes_infinitive
         score += FINAL_VERB_BONUS * (ends_in_verb and word.has(Feature.IDIOMATIC))
         score += GREETING_BONUS * bool(word.is_a(Category.PHRASE) and GREETING.match(word.english))
         score += CONTEXT_BONUS * requires_distinctive_context(word)

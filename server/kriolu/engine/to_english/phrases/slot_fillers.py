@@ -68,7 +68,7 @@ class FillerFinder:
 
     def _list_noun_phrases(self, start: int, words: Reading, *, is_person: bool) -> Iterator[Filler]:
         """Yield each noun phrase that continues `words` at `start`."""
-        if len(words) == MAX_NOUN_PHRASE_LENGTH or start == len(self._readings) or self._is_time_adverb(start):
+        if len(words) == MAX_NOUN_PHRASE_LENGTH or start == len(self._readings) or self._starts_time_phrase(start):
             return
         has_head = any(word.is_a(*HEADS) for word in words)
         categories = (Category.ADJECTIVE, Category.NAME) if has_head else (*SPECIFIERS, *HEADS)
@@ -115,8 +115,10 @@ class FillerFinder:
     def _has_lemma(self, index: int, lemma: str) -> bool:
         return any(word.lemma == lemma for word, *_ in self._readings[index])
 
-    def _is_time_adverb(self, index: int) -> bool:
-        words = (word for word, *_ in self._readings[index])
+    def _starts_time_phrase(self, index: int) -> bool:
+        words = [word for word, *_ in self._readings[index]]
+        if any(word.is_a(Category.NUMBER) for word in words) and index + 1 < len(self._readings):
+            return self._has_lemma(index + 1, "ora")
         return any(
             (word.is_a(Category.ADVERB) and word.has(Feature.TIME)) or word.english in WEEKDAYS for word in words
         )
