@@ -168,7 +168,7 @@ def _separate_fronted_phrase(words: list[Word], index: int) -> None:
         and get_word(words, skip_adverbs(words, index + 2)).is_finite
         and words[0].text in ("in", "at")
         and following.is_plural
-        and (word.is_in("time_noun", "month", "destination_noun") or word.category is Category.NAME)
+        and (word.is_in("time_noun", "month", "destination_noun") or word.is_capitalized)
     ):
         words.insert(index + 1, create_comma())
 

@@ -36,7 +36,19 @@ def resolve_clitic(words: Sequence[Word], index: int) -> None:
         and not any(each.is_finite or each.category is Category.PREPOSITION for each in words[:index])
         and not has_finite_verb(words[index:])
     )
-    if word.text == "would":
+    precedes_base_form = (
+        following.is_in("subject_pronoun") and Category.VERB in complement.readings and has_base_form(complement)
+    )
+    if (
+        get_word(words, index - 1).is_in("question_word")
+        and precedes_base_form
+        and complement.category is Category.VERB
+        and complement.text != "like"
+    ):
+        _set_auxiliary(word, "did" if word.text == "would" else "does")
+    elif word.text == "would" and following.text == "no":
+        _set_auxiliary(word, "had")
+    elif word.text == "would":
         if Category.VERB in following.readings and not has_base_form(following) and following.text != "better":
             _set_auxiliary(word, "had")
             set_category(following, Category.VERB, Inflection.PARTICIPLE)

@@ -74,7 +74,15 @@ def _repair_infinitive_after_adverb(words: Sequence[Word], index: int) -> None:
     governor = get_word(words, index - 2)
     follows_goal = governor.text in ("here", "there") and get_word(words, index - 3).text != "from"
     is_excessive = get_word(words, index - 3).text == "too" and governor.text not in ("close", "near")
-    if (follows_goal or is_excessive) and word.text not in ("school", "church", "market", "bed", "class", "people"):
+    is_evaluated = governor.text in ("okay", "ok", "safe", "hard", "easy", "better", "best", "possible", "time")
+    if (follows_goal or is_excessive or is_evaluated) and word.text not in (
+        "school",
+        "church",
+        "market",
+        "bed",
+        "class",
+        "people",
+    ):
         set_category(word, Category.VERB)
         set_category(marker, Category.INFINITIVE)
 
@@ -143,7 +151,7 @@ def _repair_reported_past(words: Sequence[Word], index: int) -> None:
     verb = get_word(words, end)
     is_naming = verb.text in ("called", "named") and get_word(words, end + 1).is_capitalized
     if (
-        end > index + 1
+        (end > index + 1 or words[0].is_in("question_word"))
         and is_past_form(verb)
         and not is_naming
         and not has_finite_verb(words[end:])

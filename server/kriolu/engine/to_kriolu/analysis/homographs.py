@@ -77,7 +77,12 @@ def _resolve_to(words: Sequence[Word], index: int) -> Category:
         and previous.text == "going"
         and any(each.text in ("it", "this", "that") for each in words[max(index - 4, 0) : index])
     )
-    if is_employment or is_function:
+    is_obligation = (
+        following.text == "work"
+        and previous.text == "got"
+        and get_word(words, index + 2).text in ("tomorrow", "tonight", "today")
+    )
+    if is_employment or is_function or is_obligation:
         set_category(following, Category.VERB)
     elif is_directional and following.is_in("destination_noun"):
         set_category(following, Category.NOUN)
@@ -119,6 +124,9 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
         return Category.SUBORDINATOR if has_finite_verb(words[index + 2 :]) else Category.DETERMINER
     is_dated_clause = following.text in ("today", "tomorrow", "tonight", "yesterday") and has_finite_verb(
         words[index + 2 : index + 4]
+    )
+    is_dated_clause = is_dated_clause or (
+        following.text in ("next", "last") and has_finite_verb(words[index + 3 : index + 5])
     )
     is_reported = previous.is_in("object_pronoun") and get_word(words, index - 2).is_in("informing_verb")
     if (is_dated_clause and (is_reported or previous.is_in("complement_verb"))) or (

@@ -172,6 +172,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
     )
     is_activity = previous.is_in("time_noun", "body_part") and find_earlier_verb(words, index).is_in("activity_verb")
     is_activity = is_activity or (previous.text == "job" and following.category is Category.NOUN)
+    is_activity = is_activity or (previous.text in ("busy", "fun") and find_earlier_verb(words, index).lemma == "be")
     is_witnessed = previous.is_in("age_group_noun") and find_earlier_verb(words, index).is_in("depictive_verb")
     if (
         (is_governed and has_object)

@@ -105,7 +105,7 @@ def _starts_contact_clause(subject: Phrase) -> bool:
         and subject.first.category is Category.POSSESSIVE
         and subject.next.next.category in CLAUSE_SEPARATORS
     )
-    is_dated = antecedent.first.text in ("this", "these") and is_time_phrase(antecedent)
+    is_dated = antecedent.first.text in ("this", "these", "some", "that", "all") and is_time_phrase(antecedent)
     if (
         subject.head.text in ("all", "both")
         or subject.head.is_in("reflexive_pronoun")
@@ -167,5 +167,5 @@ def _precedes_main_clause(subject: Phrase) -> bool:
     following = following.next if following.head.is_in("object_pronoun") and not following.next.is_finite else following
     following = following.next if following.head.text == "," else following
     is_clause = following.category is Category.NOUN and following.next.is_finite
-    takes_clause = subject.next.head.is_in("complement_verb", "informing_verb")
+    takes_clause = subject.next.head.is_in("complement_verb", "informing_verb", "causative_verb")
     return is_clause and not takes_clause and not is_time_phrase(subject.previous)

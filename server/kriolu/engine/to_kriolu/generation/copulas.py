@@ -192,7 +192,7 @@ def _is_temporary(adjective: Phrase, subject: Word) -> bool:
         and adjective.next.category is not Category.ADVERB
         and adjective.next.category not in PAUSE_CATEGORIES
     )
-    is_evaluation = subject.text == "it" and has_clause
+    is_evaluation = has_clause and (subject.text == "it" or head.text in ("hard", "difficult", "tough"))
     is_judgment = (
         head.text == "good" and adjective.next.head.text == "for" and subject.text not in ("weather", "sea")
     ) or (head.text in ("better", "worse") and subject.text.startswith(("which", "what", "this", "that")))

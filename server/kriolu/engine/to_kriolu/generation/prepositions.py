@@ -123,7 +123,12 @@ def _has_topic(phrase: Phrase) -> bool:
         return phrase.previous.head.is_in("topic_noun")
     is_fronted = phrase.next.first.is_in("question_word") and phrase.next.first.text != "whoever"
     verb = (phrase.next.next.next if is_fronted else phrase.previous).head
-    return verb.is_in("topic_verb") or (is_fronted and verb.lemma.partition(" ")[0] in WORD_CLASSES["topic_verb"])
+    is_spouse = is_fronted and phrase.next.next.next.next.head.text == "married"
+    return (
+        is_spouse
+        or verb.is_in("topic_verb")
+        or (is_fronted and verb.lemma.partition(" ")[0] in WORD_CLASSES["topic_verb"])
+    )
 
 
 def _introduces_reason(phrase: Phrase) -> bool:

@@ -182,6 +182,18 @@ def _remove_happen_to(words: list[Word], index: int) -> None:
         del words[index : index + 2]
 
 
+@triggered_by("thanks")
+def _rewrite_causal_thanks(words: list[Word], index: int) -> None:
+    """Read the "thanks to" of "thanks to you we have a roof" as a preposition of cause."""
+    if index > 0 or not matches_texts(words, 0, "thanks", "to") or get_word(words, 2).text == "god":
+        return
+    start = find_noun_phrase_end(words, 2)
+    start += get_word(words, start).text == ","
+    subject_end = find_noun_phrase_end(words, start)
+    if subject_end > start and not words[start].is_in("relative_word") and get_word(words, subject_end).is_finite:
+        words[:2] = [create_word("thanks to (cause)", Category.PREPOSITION, words[:2])]
+
+
 CONNECTIVE_RULES = (
     _rewrite_evaluative_opener,
     _rewrite_warning_or,
@@ -193,4 +205,5 @@ CONNECTIVE_RULES = (
     _rewrite_demonstrative_cleft,
     _lower_raised_subject,
     _remove_happen_to,
+    _rewrite_causal_thanks,
 )

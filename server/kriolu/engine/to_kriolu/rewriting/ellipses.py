@@ -152,9 +152,11 @@ def _rewrite_final_echo(words: list[Word], index: int) -> None:
     match echo:
         case [verb, subject] if verb.is_finite_auxiliary and subject.is_in("subject_pronoun"):
             if has_finite_verb(words[:index]):
-                words[index + 1 : end] = [create_word("is it not", Category.INTERJECTION, words[index + 1 : end])]
+                is_request = words[0].category is Category.VERB and verb.text in ("will", "would", "can", "could")
+                text = "please" if is_request else "is it not"
+                words[index + 1 : end] = [create_word(text, Category.INTERJECTION, words[index + 1 : end])]
         case [subject, verb] if verb.is_finite_auxiliary and subject.is_in("subject_pronoun"):
-            if answer.text in ("yes", "no") and verb.lemma not in ("can", "have"):
+            if answer.text in ("yes", "no") and verb.lemma != "can":
                 answer.source_text = join_source_text([answer, *words[index + 1 : end]])
                 del words[index:end]
 

@@ -113,7 +113,8 @@ def _rewrite_have_got(words: list[Word], index: int) -> None:
 def _rewrite_been_to(words: list[Word], index: int) -> None:
     """Turn "have been to" into "have gone to"."""
     is_counted = (
-        get_word(words, index + 2).text in ("once", "twice", "before") or get_word(words, index + 3).text == "times"
+        get_word(words, index + 2).text in ("once", "twice", "before", ".", "?")
+        or get_word(words, index + 3).text == "times"
     )
     is_visit = matches_texts(words, index, "been", "there") and is_counted
     if is_visit or (matches_texts(words, index, "been", "to") and words[index + 1].category is Category.PREPOSITION):

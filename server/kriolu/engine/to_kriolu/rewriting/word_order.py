@@ -74,8 +74,9 @@ def _move_auxiliary(words: list[Word], start: int, auxiliary_index: int) -> None
 
 
 def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int:
-    end = find_extended_phrase_end(words, start)
     first = get_word(words, start)
+    is_day = first.text in ("today", "tomorrow", "tonight") and start == 1 and auxiliary.lemma == "be"
+    end = start + 1 if is_day else find_extended_phrase_end(words, start)
     if first.text in ("it", "they", "we") and get_word(words, end).text == "all" and auxiliary.lemma != "be":
         return end + 1
     is_located = (
@@ -92,6 +93,7 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
             Inflection.PAST,
             Inflection.GERUND,
         )
+        is_predicate = is_predicate or (start == 1 and predicate.category is Category.POSSESSIVE)
         if is_predicate and complement_end > end + 1 and not first.is_in("subject_pronoun"):
             return complement_end
     modified_end = find_modified_phrase_end(words, start)
@@ -169,8 +171,8 @@ def _front_stranded_preposition(words: list[Word], start: int) -> None:
     last_index = next(medial_indexes, last_index)
     if words[last_index].is_in("time_noun") and get_word(words, last_index - 1).text in ("last", "this"):
         last_index -= 2 * (get_word(words, last_index - 2).text in ("to", "with"))
-    elif words[last_index].category is Category.ADVERB and get_word(words, last_index - 1).text in ("to", "with"):
-        last_index -= 1
+    elif get_word(words, skip_adverbs(words, last_index, -1)).text in ("to", "with"):
+        last_index = skip_adverbs(words, last_index, -1)
     last, previous = words[last_index], get_word(words, last_index - 1)
     is_stranded = (
         last.text in ("from", "with", "to", "for", "about", "of") and words[start].category is not Category.PREPOSITION

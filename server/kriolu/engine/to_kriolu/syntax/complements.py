@@ -10,7 +10,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import analyze_verb_group
-from kriolu.engine.to_kriolu.words import WORD_CLASSES, Category
+from kriolu.engine.to_kriolu.words import WORD_CLASSES, Category, Word
 
 KRIOLU_PREPOSITIONS = frozenset(
     {"sen", "sima", "moda", "komu", "di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"}
@@ -37,7 +37,9 @@ def is_infinitive_subject(phrase: Phrase) -> bool:
     is_definite_agent = (phrase.head.is_person or phrase.head.text == "it") and not is_indefinite_pronoun(phrase)
     is_sought = governor.head.lemma == "need" and phrase.first.text in ("a", "an", "one", "more", "another")
     is_desired_event = governor.head.lemma in ("want", "expect") and (
-        phrase.next.next.head.is_in("intransitive_verb", "linking_verb", "phase_verb", "usual_predicate")
+        Word(phrase.next.next.head.lemma.partition(" ")[0]).is_in(
+            "intransitive_verb", "linking_verb", "phase_verb", "usual_predicate"
+        )
         or (phrase.head.text in ("someone", "anyone") and phrase.next.next.next.category is Category.NOUN)
     )
     is_evaluated = governor.head.text == "for" and (
@@ -111,6 +113,8 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
             is_linked = True
         case Category.ADJECTIVE if previous.head.is_in("bare_infinitive_adjective"):
             is_linked = False
+        case Category.LITERAL:
+            is_linked = previous_verb.head.lemma.startswith("spend")
         case Category.PUNCTUATION:
             is_linked = previous.head.text == "," and any(each.is_finite for each in gerund.list_preceding())
         case _:

@@ -223,7 +223,11 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
     if previous.category is Category.NOUN:
         if is_causative_infinitive(phrase):
             return Mood.INFINITIVE
-        if _runs_on(phrase) or (is_time_adverbial(previous) and previous.previous.category in CLAUSE_SEPARATORS):
+        if (
+            _runs_on(phrase)
+            or _follows_condition(phrase)
+            or (is_time_adverbial(previous) and previous.previous.category in CLAUSE_SEPARATORS)
+        ):
             return Mood.IMPERATIVE
         is_vocative = (
             len(previous.words) == 1
@@ -237,6 +241,14 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
         return _get_coordinated_mood(phrase)
     is_clause_start = previous.category in CLAUSE_SEPARATORS or previous.category is Category.LITERAL
     return Mood.IMPERATIVE if is_clause_start and previous.head.text != "that" else Mood.INDICATIVE
+
+
+def _follows_condition(verb: Phrase) -> bool:
+    """Recognize the command in "if you go to the market buy onions", where a singular noun cannot be its subject."""
+    noun = verb.previous.head
+    is_singular = noun.category is Category.NOUN and not noun.is_plural and verb.previous.previous.head.text != "and"
+    has_condition = verb.sentence[0].head.is_in("subjunctive_subordinator")
+    return is_singular and has_condition and any(each.is_finite for each in verb.list_preceding_in_clause())
 
 
 def _runs_on(verb: Phrase) -> bool:

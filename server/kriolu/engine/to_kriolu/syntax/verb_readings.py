@@ -103,7 +103,9 @@ def is_past_state(perfect: Phrase) -> bool:
         )
     is_lasting = any(each.head.text in ("for", "since", "in") for each in perfect.list_following_in_clause())
     is_negated = "not" in adverbs and not is_lasting
-    return perfect.head.lemma == "have" and (is_experience or is_negated)
+    return perfect.head.lemma == "have" and (
+        is_experience or is_negated or (perfect.next.head.is_in("event_object", "event_noun") and not is_lasting)
+    )
 
 
 def _is_recurring_time(phrase: Phrase) -> bool:
