@@ -138,7 +138,8 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
     is_result = any("tantu" in word.source or word.english.startswith("so ") for word in cursor.words_before)
     if is_result or previous.english in ("now", "have") or "a" in previous.english.split():
         return None
-    start = 1 + cursor[1].has(Feature.PERFECT)
+    has_setting = cursor[1].is_a(Category.ADVERB) and cursor[1].has(Feature.TIME, Feature.PLACE)
+    start = 1 + (has_setting or cursor[1].has(Feature.PERFECT))
     subject_end = skip_noun_phrase(cursor, start)
     verb_offset = skip_verb_particles(cursor, subject_end)
     predicate = cursor[verb_offset]
@@ -155,7 +156,12 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
     has_no_antecedent = previous.is_a(Category.VERB, Category.OBJECT, Category.ADVERB) and not cursor[-2].is_a(
         Category.NOUN
     )
-    if not _follows_command(cursor) or not (has_no_antecedent or (is_state and subject_end > start)):
+    is_resumed = previous.has(Feature.PERSON) and any(word.is_a(Category.TONIC) for word in cursor.list_clause_after())
+    if (
+        is_resumed
+        or not _follows_command(cursor)
+        or not (has_setting or has_no_antecedent or (is_state and subject_end > start))
+    ):
         return None
     if not (cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)):
         return 1, [because]

@@ -6,8 +6,8 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import pluralize_noun
 from kriolu.engine.to_english.rules.clock import SCHEDULED_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import lacks_subject
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
+from kriolu.engine.to_english.rules.spans import is_clause_start, lacks_subject
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import COPULA, SPECIFIERS, Category, Feature, Word
 
 
@@ -106,6 +106,13 @@ def _convert_exceeded_hour(cursor: Cursor) -> Rewrite:
     return start, [copula, Word(Category.PREPOSITION, "past", "dipos di")]
 
 
+@define_rule(Category.DETERMINER, lemmas={"kel"})
+def _convert_distal_period(cursor: Cursor) -> Rewrite:
+    """kel dia N ka staba dretu -> that day I was not well"""
+    is_adjunct = is_clause_start(cursor) and cursor[1].english in RECURRING_NOUNS and cursor[2].is_a(Category.SUBJECT)
+    return (1, [replace(cursor[0], english="that")]) if is_adjunct else None
+
+
 TIME_OFFSET_RULES = (
     _restore_elapsed_years,
     _restore_first_day,
@@ -116,4 +123,5 @@ TIME_OFFSET_RULES = (
     _convert_minutes_before_hour,
     _convert_coming_period,
     _convert_exceeded_hour,
+    _convert_distal_period,
 )
