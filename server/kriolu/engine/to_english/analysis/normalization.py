@@ -21,7 +21,7 @@ PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
 BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeouáê]?$|[aeouó]\w)")
 BARLAVENTO_ENDINGS = {"ód": "adu", "od": "adu", "ãu": "on"}
-# The o of "po" and its compounds, such as "konpo", belongs to the verb.
+# The rounded á of "oió-b" may lack its accent, but the o of "po" and its compounds belongs to the verb.
 ROUNDED_VERB_VOWEL = re.compile("(?:ó|(?<!^p)(?<!onp)(?<!isp)(?<!rop)o)$")
 PART_SEPARATOR = re.compile("['-]")
 # Elsewhere than after a number, these are chat spellings of grammar words.
@@ -72,8 +72,8 @@ def list_santiago_spellings(form: str) -> list[str]:
 
 
 def restore_verb_vowel(form: str) -> str:
-    """Barlavento rounds a verb's final á before the clitic -b: "oió-b", or "oio-b" without accents."""
-    return ROUNDED_VERB_VOWEL.sub("á", form)
+    """Barlavento rounds a verb's final á before the clitic -b: "oió-b"."""
+    return re.sub("ó$", "á", form)
 
 
 def _is_unit_symbol(tokens: Sequence[Token], index: int) -> bool:
@@ -109,7 +109,7 @@ def _split_word(text: str, is_known: Callable[[str], bool], *, follows_subject: 
     if head_form in SUBJECT_ELISION_HOSTS:
         return [(head, head_form), *_split_word(rest, is_known)]
     if CLITIC.fullmatch(rest) and (separator[0] == "-" or is_known(head_form)):
-        verb_form = restore_verb_vowel(head_form) if rest.lower().startswith("b") else head_form
+        verb_form = ROUNDED_VERB_VOWEL.sub("á", head_form) if rest.lower().startswith("b") else head_form
         return [(head, verb_form), (f"-{rest}", f"-{rest.lower()}")]
     if is_known(form) or not all(is_known(part) or CLITIC.fullmatch(part) for part in PART_SEPARATOR.split(form)):
         return [(text, form)]
