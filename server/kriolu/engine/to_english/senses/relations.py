@@ -15,7 +15,18 @@ AUXILIARY_VERBS = frozenset(
 MODAL_VERBS = frozenset({"pode", "kre", "konsigi", "debe"})
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
 ACTIVE_THINGS = ("vehicle", "machine", "supply")
-REFERENT_CLASSES = ("machine", "light", "clothing", "food", "drink", "document", "computing", "belonging", "furniture")
+REFERENT_CLASSES = (
+    "vehicle",
+    "machine",
+    "light",
+    "clothing",
+    "food",
+    "drink",
+    "document",
+    "computing",
+    "belonging",
+    "furniture",
+)
 OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME, Category.QUESTION)
 
 
