@@ -9,6 +9,8 @@ from kriolu.engine.to_english.rules.spans import is_embedded_question, skip_verb
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, VERBS, Category, Feature, Word
 
+STRANDED_PREPOSITIONS = {"wait": "for", "listen": "to", "laugh": "at"}
+
 
 @define_rule(Category.VERB, lemmas={"ten"})
 def _mark_final_age_question(cursor: Cursor) -> Rewrite:
@@ -111,15 +113,14 @@ def _reorder_negated_question(cursor: Cursor) -> Rewrite:
     return (2, [cursor[1], cursor[0]]) if is_question and cursor[-1].is_a(Category.BOUNDARY) else None
 
 
-@define_rule(Category.VERB, english={"wait", "listen", "laugh"})
+@define_rule(Category.VERB, english=STRANDED_PREPOSITIONS)
 def _strand_governed_preposition(cursor: Cursor) -> Rewrite:
     """kenha ki bu sa ta spera? -> who are you waiting for?"""
     opener = cursor.find_previous(Category.QUESTION)
     has_gap = opener is not None and opener.english in ("who", "what") and cursor.words[0] is opener
     if not has_gap or not cursor.find_previous(Category.SUBJECT) or cursor[1].is_a(*OBJECT_PARTS, Category.PREPOSITION):
         return None
-    preposition = {"wait": "for", "listen": "to", "laugh": "at"}[cursor[0].english]
-    return 1, [cursor[0], Word(Category.FIXED, preposition)]
+    return 1, [cursor[0], Word(Category.FIXED, STRANDED_PREPOSITIONS[cursor[0].english])]
 
 
 @define_rule(english={"you", "we", "they", "how much", "when"})
@@ -127,19 +128,37 @@ def _convert_group_size_question(cursor: Cursor) -> Rewrite:
     """nhos é kantu ki ta bai?, kantu di nhos ki ta bai? -> how many of you will go?"""
     is_partitive = cursor[0].lemma == "kantu" and cursor[1].lemma == "di"
     is_asked = is_partitive or (
-        cursor[1].lemma == "e" and cursor[2].english == "how much" and cursor[3].is_a(Category.RELATIVE)
+        cursor[1].lemma == "e"
+        and cursor[2].english == "how much"
+        and cursor[3].is_a(Category.RELATIVE, Category.BOUNDARY)
     )
     group = cursor[2] if is_partitive else cursor[0]
     if not is_asked or not group.has(Feature.PLURAL) or group.english not in GROUP_PRONOUNS:
         return None
     english = f"how many of {GROUP_PRONOUNS[group.english]}"
+    if not is_partitive and cursor[3].is_a(Category.BOUNDARY):
+        return 3, [convert_word(merge_sources(*cursor.list_words(0, 3)), Category.PHRASE, f"{english} are there")]
     features = (Feature.NOMINAL, Feature.PLURAL, Feature.PERSON)
     return 3, [
         replace(convert_word(merge_sources(*cursor.list_words(0, 3)), Category.QUESTION, english, *features), lemma="")
     ]
 
 
+@define_rule(Category.SUBJECT, Category.POSSESSIVE)
+def _front_final_question_word(cursor: Cursor) -> Rewrite:
+    """bu sa ta spera kenha? -> kenha bu sa ta spera?, as the rules for fronted question words expect"""
+    if cursor.index > 0 or cursor.words[-1].english != "?":
+        return None
+    *clause, question = cursor.words[:-1]
+    if not question.is_a(Category.QUESTION) or not clause or any(word.is_a(*CLAUSE_OPENERS) for word in clause):
+        return None
+    is_name = question.english == "how" and any(word.lemma in ("txoma", "nomi") for word in clause)
+    is_awaited = question.english == "who" and clause[-1].english in STRANDED_PREPOSITIONS
+    return (len(clause) + 1, [question, *clause]) if is_name or is_awaited or question.has(Feature.DURATION) else None
+
+
 IN_SITU_QUESTION_RULES = (
+    _front_final_question_word,
     _drop_question_cleft,
     _mark_final_age_question,
     _convert_group_size_question,
