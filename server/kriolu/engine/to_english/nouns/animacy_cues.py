@@ -112,7 +112,12 @@ def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
     is_patient = verb.head.english in ("have", "be", "get", "catch") and any(
         is_in_class(other.head, "illness") for other in (verb.after, verb.after.after)
     )
-    if is_patient or verb.next.head.english == "at home":
+    is_distant = verb.next.head.english.startswith("far") and any(
+        other.head.english in ("family", "home") for other in verb.iterate_forward()
+    )
+    partner = verb.after.next
+    is_behavior = verb.head.lemma == "e" and partner.head.lemma == "ku" and is_person(partner.next)
+    if is_patient or is_behavior or (is_distant and verb.head.lemma == "sta") or verb.next.head.english == "at home":
         return True
     if _is_linking(verb):
         return is_in_class(verb.after.head, "person_adjective") and verb.after.head.english not in (

@@ -118,7 +118,8 @@ def _is_rule_reliable(chunk: Chunk, rule_label: str) -> bool:
 def _is_acknowledged(chunk: Chunk) -> bool:
     """gradise-bu pa keju -> thank you for the cheese; diskulpa pa barudju -> sorry for the noise"""
     link = chunk.before
-    return link.head.english == "for" and get_governor(link).head.english.startswith(("thank", "sorry", "apologize"))
+    verb = link.before.before if link.before.is_a(Category.TONIC) else get_governor(link)
+    return link.head.english == "for" and verb.head.english.startswith(("thank", "sorry", "apologize"))
 
 
 def _may_be_bare(chunk: Chunk, rule_label: str) -> bool:

@@ -11,7 +11,7 @@ ERA_WORDS = frozenset({"nowadays", "these days", "in the old days"})
 
 
 def is_generic_noun(chunk: Chunk) -> bool:
-    """fruta é bon pa saúdi -> fruit is good for health; mudjer ta vive más ki ómi -> women live longer than men"""
+    """fruta é bon pa bo -> fruit is good for you; mudjer ta vive más ki ómi -> women live longer than men"""
     if chunk.is_bare and (_is_audience(chunk) or _is_habitual_object(chunk)):
         return True
     if not _is_simple_noun(chunk):
@@ -76,8 +76,9 @@ def _is_audience(chunk: Chunk) -> bool:
     governor = link.before
     if governor.head.english == "allergy":
         return link.head.english == "to" and is_in_class(chunk.head, "animal_noun", "usually_plural")
-    if link.head.lemma == "ku" and governor.head.english == "work":
-        return is_in_class(chunk.head, "human_kind", "animal_noun") or chunk.head.english == "computer"
+    if link.head.lemma == "ku" and governor.head.english in ("work", "mean", "cruel"):
+        is_occupation = governor.head.english == "work" and is_in_class(chunk.head, "human_kind", "animal_noun")
+        return is_occupation or chunk.head.english in ("computer", "animal")
     if link.head.lemma != "pa" or not is_in_class(chunk.head, "human_kind", "audience_noun"):
         return False
     is_restricted = governor.head.lemma == "e" and (governor.is_negated or link.previous.head.english == "only")

@@ -116,6 +116,8 @@ def _is_partitive_whole(chunk: Chunk) -> bool:
     """un di nha kamiza -> one of my shirts"""
     part = chunk.previous.previous
     is_part = part.head.english in PARTITIVES or (part.head.english == "a" and not part.is_a(Category.NOUN))
+    is_part |= part.is_a(Category.PRONOUN) and part.is_plural
+    is_part |= part.is_a(Category.NUMBER) and part.previous.is_a(Category.BOUNDARY, Category.CONJUNCTION)
     is_owned = chunk.words[0].is_a(Category.POSSESSIVE) and not is_in_class(chunk.head, "undivided_noun")
     return chunk.previous.head.lemma == "di" and is_part and is_owned
 
@@ -171,6 +173,14 @@ def _is_generic_plural(chunk: Chunk) -> bool:
     is_added = governor == "and" and any(word.english in SHARED_QUANTIFIERS for word in chunk.before.before.words)
     is_added &= (
         chunk.is_bare and not chunk.is_subject and is_in_class(chunk.head, *COUNT_CLASSES, "stock_noun", "human_kind")
+    )
+    users = chunk.next.next
+    is_added |= (
+        chunk.is_bare
+        and chunk.next.head.lemma == "pa"
+        and users.is_plural
+        and users.head.has(Feature.PERSON)
+        and is_in_class(chunk.head, "distributed_item")
     )
     return is_organ or is_shared or is_added or (chunk.is_bare and is_likened)
 

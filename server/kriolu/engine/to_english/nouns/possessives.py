@@ -23,6 +23,8 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         return "the"
     if chunk.head.english == "hand" and chunk.before.head.english == "by":
         return "the" if chunk.before.before.is_a(Category.OBJECT) and chunk.before.head.lemma != "ku" else ""
+    if chunk.head.english == "health" and chunk.before.before.head.english in ("good", "bad", "harmful"):
+        return "your"
     if _is_wrong_part(chunk) or _is_butchered_part(chunk):
         return "the"
     if owner := _find_asked_owner(chunk):
@@ -43,6 +45,7 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         owners = (Category.SUBJECT,) if is_given else (Category.SUBJECT, Category.OBJECT)
         return "the" if has_named_owner else _find_possessive(chunk, owners)
     is_belonging = is_in_class(chunk.head, "belonging", "clothing") and chunk.before.head.english in OWNER_VERBS
+    is_belonging |= chunk.head.english in ("salary", "pension") and chunk.before.head.english in ("get", "receive")
     is_spouse = is_in_class(chunk.head, "spouse") and chunk.before.head.english not in ("get", "find", "look for", "be")
     is_owned = len(chunk.words) == 1 and not chunk.is_subject and (is_belonging or is_spouse or _is_own_relative(chunk))
     return _find_possessive(chunk, (Category.SUBJECT,)) if is_owned else ""

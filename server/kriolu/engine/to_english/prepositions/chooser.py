@@ -231,7 +231,9 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     is_source = (is_place_adverb or is_past_adverb) and chunk.head.lemma == "di"
     english = "from" if is_source and not (english == NO_PREPOSITION and chunk.previous.is_nominal) else english
     is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"
-    if english in ("to", "from", NO_PREPOSITION) and is_bare and target.head.english in BARE_DESTINATIONS:
+    is_landmark = chunk.head.lemma == "ti" and target.head.english in ("church", "prison", "college")
+    is_institution = is_bare and target.head.english in BARE_DESTINATIONS and not is_landmark
+    if english in ("to", "from", NO_PREPOSITION) and is_institution:
         target.head = target.head.add_features(Feature.BARE)
     if is_bare and (english == "per" or (english, target.head.english) in (("by", "hand"), ("under", "warranty"))):
         target.head = target.head.add_features(Feature.BARE)

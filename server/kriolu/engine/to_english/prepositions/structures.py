@@ -1,5 +1,8 @@
 """Prepositions that follow from the construction and not from one word."""
 
+from dataclasses import replace
+
+from kriolu.engine.to_english.inflection import get_head_noun
 from kriolu.engine.to_english.prepositions.contexts import (
     get_verb_english,
     is_counted,
@@ -249,6 +252,7 @@ def _is_material(chunk: Chunk) -> bool:
 def _names_origin(noun: Chunk, target: Chunk) -> bool:
     """vinhu di Fogo -> wine from Fogo; un kantor di nos vila -> a singer from our town"""
     is_region = is_place(target) or target.head.english in ("town", "village", "island", "neighborhood", "country")
+    product = replace(noun.head, english=get_head_noun(noun.head.english))
     return is_region and (
-        is_in_class(noun.head, "food", "drink") or (noun.head.has(Feature.PERSON) and noun.has(Feature.INDEFINITE))
+        is_in_class(product, "food", "drink") or (noun.head.has(Feature.PERSON) and noun.has(Feature.INDEFINITE))
     )

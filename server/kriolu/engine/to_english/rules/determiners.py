@@ -4,17 +4,13 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
+from kriolu.engine.to_english.rules.countability import COUNTABILITY_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 THING_PRONOUNS = {"a": "something", "some": "something", "any": "anything", "all": "everything"}
 TELLING_VERBS = frozenset({"tell", "give", "show", "explain", "send", "say", "teach"})
-COUNTED_FORMS = {
-    "bread": "bread roll",
-    "soap": "bar of soap",
-    **{noun: f"piece of {noun}" for noun in ("advice", "furniture", "news", "luggage")},
-}
 DEFINITE_ARTICLE = Word(Category.DETERMINER, "the", features=frozenset({Feature.DEFINITE}))
 
 
@@ -86,7 +82,9 @@ def _insert_whole_in_idiom(cursor: Cursor) -> Rewrite:
 @define_rule(Category.DETERMINER, english={"other"})
 def _add_article_to_other(cursor: Cursor) -> Rewrite:
     """otu ladu di monti -> the other side of the hill"""
-    is_one_of_two = cursor[1].english in ("side", "end", "half") and cursor[2].lemma == "di"
+    is_one_of_two = cursor[1].english in ("side", "end", "half") and (
+        cursor[2].lemma == "di" or (cursor[-1].is_a(Category.BOUNDARY) and cursor[2].is_a(Category.COPULA))
+    )
     is_one_of_two |= cursor[1].english in ("hand", "arm", "leg", "foot", "eye", "ear", "half")
     is_one_of_two |= (
         cursor[1].english in ("table", "room") and cursor[-1].lemma == "na" and cursor[-2].has(Feature.PERSON)
@@ -94,56 +92,11 @@ def _add_article_to_other(cursor: Cursor) -> Rewrite:
     return (1, [DEFINITE_ARTICLE, cursor[0]]) if is_one_of_two and not cursor[-1].is_a(*SPECIFIERS) else None
 
 
-@define_rule(Category.NOUN, english=COUNTED_FORMS)
-def _convert_counted_mass_noun(cursor: Cursor) -> Rewrite:
-    """sais pon -> six bread rolls"""
-    noun = cursor[0]
-    if not cursor[-1].is_a(Category.NUMBER) or cursor[1].lemma == "di":
-        return None
-    return 1, [replace(noun, english=COUNTED_FORMS[noun.english], features=noun.features - {Feature.MASS})]
-
-
-@define_rule(Category.NOUN, english={"interest"})
-def _convert_financial_interest(cursor: Cursor) -> Rewrite:
-    """jurus sta altu -> the interest is high"""
-    noun = cursor[0]
-    features = (noun.features - {Feature.PLURAL}) | {Feature.MASS}
-    return (1, [replace(noun, features=features)]) if noun.lemma.startswith("jur") else None
-
-
-@define_rule(Category.DETERMINER, english={"a"})
-def _convert_single_paper(cursor: Cursor) -> Rewrite:
-    """skrebe na un papel -> write on a piece of paper"""
-    is_document = cursor[2].is_a(Category.ADJECTIVE, Category.RELATIVE) or cursor[2].lemma in ("di", "pa")
-    return (1, [replace(cursor[0], english="a piece of")]) if cursor[1].english == "paper" and not is_document else None
-
-
 @define_rule(Category.NOUN, english={"home"})
 def _convert_specific_home(cursor: Cursor) -> Rewrite:
     """kaza undi N nase -> the house where I was born"""
     is_specific = cursor[1].english == "where" or cursor[-1].english == "keep"
     return (1, [replace(cursor[0], english="house")]) if is_specific else None
-
-
-@define_rule(Category.NOUN, english={"plot of land"})
-def _convert_measured_land(cursor: Cursor) -> Rewrite:
-    """un padás di terénu -> a piece of land"""
-    is_measured = cursor[-1].lemma == "di" and cursor[-2].english in (
-        "piece",
-        "bit",
-        "meter",
-        "square meter",
-        "hectare",
-    )
-    return (1, [replace(cursor[0], english="land").add_features(Feature.MASS, Feature.BARE)]) if is_measured else None
-
-
-@define_rule(Category.DETERMINER, english={"a little"})
-def _convert_small_count(cursor: Cursor) -> Rewrite:
-    """un poku di mankara -> some peanuts"""
-    if not is_in_class(cursor[1], "usually_plural") or cursor[1].english in ("onion", "tomato"):
-        return None
-    return 2, [replace(cursor[0], english="some"), cursor[1].add_features(Feature.PLURAL)]
 
 
 @define_rule(Category.DETERMINER, english={"all"})
@@ -222,10 +175,14 @@ def _convert_compared_possession(cursor: Cursor) -> Rewrite:
     )
     is_compared |= cursor[-1].lemma in ("e", "era") and cursor[-2].is_a(Category.NEGATION)
     is_owner = owner.has(Feature.PERSON) and not owner.has(Feature.PLURAL) and owner.is_a(Category.NOUN, Category.NAME)
-    if not is_compared or not is_owner or not cursor[owner_offset + 1].is_a(*CLAUSE_OPENERS):
+    following = cursor[owner_offset + 1]
+    is_subject = cursor[-1].english in (",", "but", "and") and following.is_a(*PREDICATE_STARTS)
+    is_subject &= cursor.find_previous(Category.POSSESSIVE) is not None
+    if not is_owner or not (is_subject or (is_compared and following.is_a(*CLAUSE_OPENERS))):
         return None
     genitive = merge_sources(replace(owner, english=f"{owner.english}'s", entry=None), cursor[0])
-    return owner_offset + 1, [*cursor.list_words(1, owner_offset), genitive]
+    # Feature.MASS keeps the final "s" from making the verb plural.
+    return owner_offset + 1, [*cursor.list_words(1, owner_offset), genitive.add_features(Feature.MASS)]
 
 
 @define_rule(Category.ADVERB, lemmas={"li"})
@@ -261,12 +218,8 @@ DETERMINER_RULES = (
     _convert_all_after_bare_noun,
     _insert_whole_in_idiom,
     _add_article_to_other,
-    _convert_counted_mass_noun,
-    _convert_financial_interest,
-    _convert_single_paper,
+    *COUNTABILITY_RULES,
     _convert_specific_home,
-    _convert_measured_land,
-    _convert_small_count,
     _convert_all_to_every,
     _mark_number_after_all,
     _convert_dual_pronoun,

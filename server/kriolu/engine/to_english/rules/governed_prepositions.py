@@ -193,7 +193,15 @@ def _convert_life_stage(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.NOUN, "childhood", Feature.BARE)]) if is_start else None
 
 
+@define_rule(english={"below", "above", "behind", "under", "inside", "outside"})
+def _mark_source_position(cursor: Cursor) -> Rewrite:
+    """el ben di baxu -> he came from below"""
+    is_source = cursor[0].source.lower().startswith(("di ", "d'")) and cursor[-1].english in ("come", "come out")
+    return (1, [replace(cursor[0], english=f"from {cursor[0].english}")]) if is_source else None
+
+
 GOVERNED_PREPOSITION_RULES = (
+    _mark_source_position,
     _convert_seller,
     _convert_life_stage,
     _convert_car_boarding,

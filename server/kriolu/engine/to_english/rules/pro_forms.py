@@ -10,6 +10,7 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
+PLURAL_QUANTIFIERS = {"a few": "some", "some": "some", "any": "any", "many": "many", "a lot": "many", "very": "many"}
 ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})
 
 
@@ -33,7 +34,12 @@ def _follows_owned_noun(cursor: Cursor) -> bool:
     noun, verb = cursor[-1], cursor.find_previous(*VERBS)
     is_owned = noun.is_a(Category.NOUN) and not is_in_class(noun, "measure", "relational", "abstract", "sent_noun")
     is_source = verb is not None and verb.lemma != "fika" and is_in_class(verb, "source_taking_verb")
-    return is_owned and not is_source and cursor[1].lemma in ("bo", "nos", "nhos") and not cursor[2].is_a(*SPECIFIERS)
+    is_owned &= (
+        cursor[1].has(Feature.FIRST, Feature.SECOND)
+        or noun.has(Feature.PERSON)
+        or is_in_class(noun, "belonging", "vehicle", "dwelling", "clothing", "owned_noun")
+    )
+    return is_owned and not is_source and cursor[1].lemma != "mi" and not cursor[2].is_a(*SPECIFIERS)
 
 
 @define_rule(Category.NOUN, english={"sir"})
@@ -189,29 +195,34 @@ def _convert_small_gift(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.PRONOUN, "a little something")]
 
 
-@define_rule(Category.DETERMINER, english={"a"})
-def _convert_single_pair(cursor: Cursor) -> Rewrite:
-    """kunpra un sapatu -> buy a pair of shoes"""
-    verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
-    is_pair = is_in_class(cursor[1], "paired") and is_in_class(cursor[1], "clothing")
-    if not is_pair or verb.english not in ACQUIRING_VERBS | {"want", "need", "send", "bring", "give", "look for"}:
-        return None
-    return 2, [
-        convert_word(cursor[0], Category.FIXED, "a pair of"),
-        cursor[1].add_features(Feature.PLURAL, Feature.BARE),
-    ]
-
-
-@define_rule(Category.DETERMINER, Category.ADJECTIVE, english={"a few", "some"})
+@define_rule(english=PLURAL_QUANTIFIERS)
 def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
-    """uns ta kanta, otus ta badja -> some sing, others dance"""
-    is_subject = cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[1].is_a(*PREDICATE_STARTS)
-    return (1, [convert_word(cursor[0], Category.PRONOUN, "some", Feature.PLURAL)]) if is_subject else None
+    """uns ta kanta -> some sing; txeu di nha amigu -> many of my friends"""
+    if not cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION):
+        return None
+    member = cursor[cursor.skip(2, Category.POSSESSIVE, Category.DETERMINER)]
+    is_partitive = cursor[1].lemma == "di" and cursor[2].is_a(Category.POSSESSIVE, Category.DETERMINER, Category.TONIC)
+    is_partitive &= member.has(Feature.PERSON, Feature.PLURAL) or cursor[2].has(Feature.PLURAL)
+    is_subject = cursor[0].lemma in ("uns", "alguns") and cursor[1].is_a(*PREDICATE_STARTS)
+    if not is_partitive and not is_subject:
+        return None
+    english = (
+        "any" if cursor[0].lemma == "algun" and cursor.has_question_mark else PLURAL_QUANTIFIERS[cursor[0].english]
+    )
+    return 1, [convert_word(cursor[0], Category.PRONOUN, english, Feature.PLURAL)]
+
+
+@define_rule(lemmas={"es"})
+def _convert_demonstrative_choice(cursor: Cursor) -> Rewrite:
+    """es ô kel? -> this one or that one?"""
+    if cursor[1].english != "or" or not cursor[2].is_a(Category.PRONOUN) or cursor[2].english != "that":
+        return None
+    return 3, [convert_word(cursor[0], Category.PRONOUN, "this one"), cursor[1], replace(cursor[2], english="that one")]
 
 
 PRO_FORM_RULES = (
     _convert_headless_quantifier,
-    _convert_single_pair,
+    _convert_demonstrative_choice,
     _convert_polite_object,
     _add_one_to_adjective,
     _convert_reciprocal_possessor,

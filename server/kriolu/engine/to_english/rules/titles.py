@@ -42,7 +42,9 @@ def _convert_title(cursor: Cursor) -> Rewrite:
         return None
     if cursor[1].is_a(Category.NAME) and not cursor[1].entry:
         return 1, [replace(word, category=Category.NAME, english=word.english.title())]
-    is_unmodified = not cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma != "di"
+    is_unmodified = (
+        not cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma != "di" and not cursor[1].has(Feature.POSSESSOR)
+    )
     is_unmodified &= not (cursor[1].english == "and" and cursor[2].english in ("son", "daughter", "child", "baby"))
     if (
         word.english in FAMILY_NAMES
