@@ -163,6 +163,11 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         return False
     if match.slots and last.text in ("up", "down") and following.text in ("there", "here"):
         return words[match.start].lemma != "get"
+    if match.pattern.elements == ("be", "called"):
+        is_question = any(word.text in ("what", "how") for word in words[: match.start])
+        return is_question or following.is_capitalized or starts_noun_phrase(words, match.end)
+    if match.pattern.literals == ["leave", "alone"]:
+        return not _describes_solitude(match, words)
     if match.pattern.elements[:2] == ("put", "in") and _has_earlier_object(match, words):
         return False
     if isinstance(match.pattern.elements[-1], Slot):
@@ -179,6 +184,16 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         is_object = following.text == "this" and not get_word(words, match.end + 1).is_in("time_noun", "weekday")
         return following.is_in("deictic_time", "nominative_pronoun", "degree_adverb") and not is_object
     return not _ends_inside_phrase(match, words)
+
+
+def _describes_solitude(match: Match, words: Sequence[Word]) -> bool:
+    """Tell "I cannot leave her alone" and "they left him alone at home" from the request "leave me alone"."""
+    earlier_lemmas = {word.lemma for word in words[: match.start]}
+    is_reluctant = not earlier_lemmas.isdisjoint(("not", "never")) and not earlier_lemmas.isdisjoint(
+        ("want", "can", "like", "should", "would", "for")
+    )
+    has_location = get_word(words, match.end).is_in("place_preposition", "place_adverb")
+    return is_reluctant or has_location or words[match.start].inflection is Inflection.PAST
 
 
 def _has_earlier_object(match: Match, words: Sequence[Word]) -> bool:
