@@ -193,7 +193,7 @@ def _convert_unmatched_degree(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="more than anything")]) if is_final else None
 
 
-@define_rule(english={"most", "percent", "each one"})
+@define_rule(english={"most", "percent", "each one", "a lot"})
 def _adjust_partitive(cursor: Cursor) -> Rewrite:
     """maioria di nha kolégas -> most of my colleagues; dés pur sentu di juru -> ten percent interest"""
     word, following = cursor[0], cursor[1]
@@ -202,6 +202,10 @@ def _adjust_partitive(cursor: Cursor) -> Rewrite:
             return 1, [replace(word, english="most of")]
         case "percent" if following.lemma == "di" and cursor[2].english in ("interest", "discount", "battery", "tax"):
             return 3, [word, convert_word(cursor[2], Category.FIXED, cursor[2].english)]
+        case "a lot" if (
+            following.lemma == "di" and cursor[2].has(Feature.PLURAL) and cursor[-1].is_a(Category.BOUNDARY)
+        ):
+            return 1, [convert_word(word, Category.PRONOUN, "many", Feature.PLURAL)]
         case "each one" if is_in_class(cursor[-1], "money") or cursor[-1].is_a(Category.NUMBER):
             return 1, [convert_word(word, Category.ADVERB, "each")]
     return None

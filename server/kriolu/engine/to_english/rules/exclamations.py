@@ -77,7 +77,9 @@ def _convert_exclaimed_gap(cursor: Cursor) -> Rewrite:
 def _convert_coordinated_sensation(cursor: Cursor) -> Rewrite:
     """N sta ku fómi y ku sedi -> I am hungry and thirsty"""
     follows_state = cursor[-2].is_a(Category.ADJECTIVE) or cursor[-2].english.startswith("be ")
-    if not cursor[-1].is_a(Category.CONJUNCTION) or not follows_state or cursor[1].lemma not in SENSATIONS:
+    is_coordinated = cursor[-1].is_a(Category.CONJUNCTION) and follows_state
+    is_contrasted = cursor[-1].lemma == "so" and cursor[-2].english == ","
+    if not (is_coordinated or is_contrasted) or cursor[1].lemma not in SENSATIONS:
         return None
     return 2, [merge_sources(convert_word(cursor[1], Category.ADJECTIVE, SENSATIONS[cursor[1].lemma]), cursor[0])]
 

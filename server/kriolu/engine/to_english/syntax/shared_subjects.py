@@ -23,7 +23,10 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
         return False
     if (has_pronoun_subject and _is_impersonal_predicate(verb)) or _describes_situation(verb):
         return False
-    if has_pronoun_subject and _describes_object(opener, verb, parent):
+    has_thing_object = parent.verb.next.is_a(Category.NOUN) and not parent.verb.next.has(Feature.PERSON)
+    if (has_pronoun_subject or (has_thing_object and not verb.is_a(Category.COPULA))) and _describes_object(
+        opener, verb, parent
+    ):
         return False
     if parent.subject_kind is SubjectKind.EXISTENTIAL and not is_bare_verb(verb):
         return False
