@@ -33,7 +33,9 @@ def align_invariant_tense(words: Sequence[Word], index: int) -> None:
         is_timeless = opener in ("when", "if", "whenever") or (word.text in ("hurt", "cost") and previous.is_plural)
         if is_reported or is_sequel or _reports_event(words, index):
             word.inflection = Inflection.PAST
-        elif is_timeless and not any(_refers_to_past(each) for each in words if each is not word):
+        elif is_timeless and (
+            words[index - 1].text == "still" or not any(_refers_to_past(each) for each in words if each is not word)
+        ):
             word.inflection = Inflection.BASE
 
 
@@ -50,7 +52,9 @@ def _reports_event(words: Sequence[Word], index: int) -> bool:
 
 
 def _refers_to_past(word: Word) -> bool:
-    return word.inflection is Inflection.PAST or word.text in ("yesterday", "ago", "last")
+    return word.inflection is Inflection.PAST or (
+        word.text in ("yesterday", "ago", "last") and word.category is not Category.NOUN
+    )
 
 
 def _is_past_clause(words: Sequence[Word], verb: Word) -> bool:

@@ -246,6 +246,9 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
         )
     ),
     "simile": lambda phrase: phrase.previous.category is Category.ADJECTIVE and phrase.next.first.text in ("a", "an"),
+    "ellipsis": lambda phrase: (
+        phrase.previous.head.is_in("object_pronoun") and phrase.next.category in PAUSE_CATEGORIES
+    ),
     "particle": _is_particle,
     "attachment": lambda phrase: find_previous_verb(phrase).head.is_in("attachment_verb"),
     "omission": lambda phrase: phrase.next.category is Category.VERB and phrase.next.first.text == "not",

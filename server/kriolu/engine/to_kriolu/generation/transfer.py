@@ -51,6 +51,7 @@ def _translate_single_word(phrase: Phrase, target: Target) -> list[OutputUnit]:
     next_category = phrase.next.category
     conditions = {
         "standalone": next_category in CLAUSE_SEPARATORS,
+        "infinitive": next_category is Category.INFINITIVE,
         "degree": next_category is Category.ADJECTIVE,
         "elapsed": phrase.head.text == "how long"
         and phrase.next.next.first.text in ("have", "has")

@@ -115,7 +115,11 @@ def _rewrite_plural_addressee(words: list[Word], index: int) -> None:
         "set",
         "that",
     )
-    if is_quantified or (end > start and words[end - 1].is_plural):
+    if is_quantified or (
+        end > start
+        and words[end - 1].is_plural
+        and not words[end - 1].is_in("time_noun", "length_noun", "measure_noun")
+    ):
         words[index] = create_word("you all", Category.PRONOUN, [words[index]])
 
 

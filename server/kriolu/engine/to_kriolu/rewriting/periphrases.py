@@ -221,9 +221,6 @@ def _remove_stranded_to(words: list[Word], index: int) -> None:
         del words[index]
         return
     takes_infinitive = previous.is_in("bare_infinitive_verb") and not previous.is_in("motion_verb")
-    takes_infinitive = takes_infinitive or (
-        previous.is_in("object_pronoun") and get_word(words, index - 2).lemma in ("ask", "tell", "want")
-    )
     if word.text == "to" and takes_infinitive and following.category in CLAUSE_SEPARATORS:
         del words[index]
 

@@ -59,12 +59,12 @@ def is_past_habit(phrase: Phrase) -> bool:
     """Recognize "she swam every day" and "when we were little, we played outside"."""
     if any(word.lemma in ("be", "have") for word in phrase.words) or phrase.head.is_in("stative_verb", "mental_verb"):
         return False
-    if phrase.head.lemma == "expect" or any(
-        word.text in ("usually", "often", "sometimes", "always") for word in phrase.words
-    ):
+    if phrase.head.lemma == "expect" or any(word.text in ("usually", "often", "sometimes") for word in phrase.words):
         return True
-    if phrase.head.lemma.partition(" ")[0] not in WORD_CLASSES["habit_verb"]:
+    if phrase.head.lemma.partition(" ")[0] not in WORD_CLASSES["habit_verb"] and phrase.head.lemma != "be late":
         return False
+    if any(word.text == "always" for word in phrase.words):
+        return True
     opener = find_clause_opener(phrase)
     follows_present_verb = (
         opener.is_subordinator_that and find_previous_verb(phrase).head.inflection is Inflection.PRESENT
