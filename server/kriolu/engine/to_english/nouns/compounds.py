@@ -53,7 +53,7 @@ def _attach_complement(
         noun.head = merge_sources(noun.head, link.head, complement.head)
     elif _is_possessor(noun, complement) and not has_own_complement:
         noun.possessor = complement
-        _mark_generic_possessor(noun, complement)
+        _specify_possessor(noun, complement)
     elif _is_measurement(noun, complement) and not has_own_complement:
         noun.modifiers.append(_hyphenate_measurement(noun, complement))
     elif _is_modifier(noun, complement, model, has_own_complement=has_own_complement):
@@ -66,22 +66,24 @@ def _attach_complement(
     return True
 
 
-def _mark_generic_possessor(noun: Chunk, possessor: Chunk) -> None:
+def _specify_possessor(noun: Chunk, possessor: Chunk) -> None:
     """ropa di mudjer -> women's clothes"""
     is_goods = is_in_class(noun.head, "clothing") or noun.head.english in ("toy", "store", "book", "bike")
     is_traded = is_goods and (noun.before.head.english in ("sell", "make", "sew") or noun.head.english == "store")
     is_kind = possessor.head.english in ("grown-up", "adult") or (
         is_goods and possessor.head.english in ("man", "woman")
     )
-    if (
-        len(possessor.words) == 1
-        and noun.before.head.english == "hear"
-        and not possessor.is_plural
-        and possessor.head.english in ("man", "woman")
-    ):
+    if _is_unidentified_possessor(noun, possessor):
         possessor.words.insert(0, Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE})))
     elif len(possessor.words) == 1 and (is_kind or (is_traded and is_in_class(possessor.head, "human_kind"))):
         possessor.head = possessor.head.add_features(Feature.PLURAL, Feature.BARE)
+
+
+def _is_unidentified_possessor(noun: Chunk, possessor: Chunk) -> bool:
+    """obi vos di mudjer -> hear a woman's voice; na kaza di amigu -> at a friend's house"""
+    is_heard = noun.before.head.english == "hear" and possessor.head.english in ("man", "woman")
+    is_host = noun.head.lemma == "kaza" and possessor.head.english in ("friend", "colleague", "relative")
+    return len(possessor.words) == 1 and not possessor.is_plural and (is_heard or is_host)
 
 
 def _merge_outer_possessor(noun: Chunk, following: list[Chunk]) -> None:

@@ -223,7 +223,8 @@ def _is_object_of_trade(chunk: Chunk, plural_advantage: float) -> bool:
 def _is_plural_by_class(chunk: Chunk) -> bool:
     """kunpra sabóla -> buy onions; nha sapatu -> my shoes"""
     if is_in_class(chunk.head, "paired"):
-        return not any(word.english in ("right", "left") for word in chunk.words)
+        is_container = chunk.previous.head.english == "in" and chunk.previous.previous.has(Feature.INDEFINITE)
+        return not is_container and not any(word.english in ("right", "left") for word in chunk.words)
     is_portion = chunk.before.head.lemma == "di" and chunk.before.before.head.english in ("half", "piece", "slice")
     is_single = is_portion or chunk.before.is_a(Category.COPULA) or chunk.next.head.lemma == "di"
     return chunk.is_bare and is_in_class(chunk.head, "usually_plural") and not is_single

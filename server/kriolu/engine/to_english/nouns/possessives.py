@@ -11,7 +11,17 @@ OWNER_VERBS = frozenset({"lose", "forget", "put on", "take off", "charge", "rene
 # With these verbs, the object pronoun is not the owner: "da-m mon" is "give me your hand".
 RECIPIENT_VERBS = frozenset({"give", "show", "lend"})
 INDEFINITE_PERSONS = frozenset({"everyone", "everybody", "nobody", "no one", "someone", "each one"})
-KIN_VERBS = frozenset({"visit", "call", "help", "see", "take", "bring", "leave", "miss", "pick up", "take care of"})
+OWNED_OBJECTS = {
+    **dict.fromkeys(("get", "receive"), ("salary", "pension")),
+    **dict.fromkeys(("live", "risk"), ("life",)),
+    "support": ("family",),
+    "change": ("name", "password", "address"),
+    "spend": ("vacation",),
+    "in": ("shoe",),
+}
+KIN_VERBS = frozenset(
+    {"respect", "obey", "visit", "call", "help", "see", "take", "bring", "leave", "miss", "pick up", "take care of"}
+)
 CORPSE_VERBS = frozenset({"send", "bury", "find", "transport", "identify", "bring"})
 
 
@@ -45,7 +55,7 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         owners = (Category.SUBJECT,) if is_given else (Category.SUBJECT, Category.OBJECT)
         return "the" if has_named_owner else _find_possessive(chunk, owners)
     is_belonging = is_in_class(chunk.head, "belonging", "clothing") and chunk.before.head.english in OWNER_VERBS
-    is_belonging |= chunk.head.english in ("salary", "pension") and chunk.before.head.english in ("get", "receive")
+    is_belonging |= chunk.head.english in OWNED_OBJECTS.get(chunk.before.head.english, ())
     is_spouse = is_in_class(chunk.head, "spouse") and chunk.before.head.english not in ("get", "find", "look for", "be")
     is_owned = len(chunk.words) == 1 and not chunk.is_subject and (is_belonging or is_spouse or _is_own_relative(chunk))
     return _find_possessive(chunk, (Category.SUBJECT,)) if is_owned else ""

@@ -14,6 +14,10 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
     governor, target = preposition.before, preposition.after
     if target.head.english == "table" and _is_seated(governor):
         return "at"
+    if target.head.english == "bed" and _locates_thing(preposition):
+        return "on"
+    if target.head.english == "sea" and _is_immersed(preposition):
+        return "in"
     if _is_visited(preposition):
         target.set_english(f"{target.head.english}'s")
         if target.is_bare and target.is_a(Category.NOUN):
@@ -33,6 +37,21 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
         period.head = period.head.add_features(Feature.BARE)
         return "at"
     return "to" if governor.head.lemma == "txiga" and governor.head.english == "get" else None
+
+
+def _locates_thing(preposition: Chunk) -> bool:
+    """poi mala na kama -> put the suitcase on the bed, but poi mininu na kama -> put the child in bed"""
+    governor = preposition.before
+    located = governor.before if governor.is_a(*VERBS) else governor
+    is_thing = is_in_class(located.head, "belonging", "clothing", "household_object", "animal_noun", "machine")
+    return is_thing and get_verb_english(preposition) not in ("use", "read", "watch", "wear")
+
+
+def _is_immersed(preposition: Chunk) -> bool:
+    """mininus sta na mar ta nada -> the children are in the sea swimming"""
+    subject = preposition.before.before.head
+    is_swimmer = is_in_class(subject, "minor") or subject.english in ("fish", "turtle", "shark")
+    return is_swimmer and preposition.before.is_a(Category.COPULA)
 
 
 def _is_seated(verb: Chunk) -> bool:
