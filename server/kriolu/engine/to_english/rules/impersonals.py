@@ -15,6 +15,7 @@ from kriolu.engine.to_english.rules.spans import (
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
+    RECURRING_NOUNS,
     WEEKDAYS,
     is_in_class,
 )
@@ -234,6 +235,24 @@ def _front_flowing_subject(cursor: Cursor) -> Rewrite:
     return end + has_place, [*subject, *particles, merge_sources(predicate, *cursor.list_words(end, end + has_place))]
 
 
+@define_rule(Category.VERB, english={"arrive", "die", "fall", "be born"})
+def _front_announced_subject(cursor: Cursor) -> Rewrite:
+    """txiga karta pa bo -> a letter arrived for you; móre algen -> someone died"""
+    verb = cursor[0]
+    end = cursor.skip(1, *SPECIFIERS) + 1
+    head = cursor[end - 1]
+    if not cursor[-1].is_a(Category.BOUNDARY) or not head.is_a(Category.NOUN, Category.PRONOUN) or " " in verb.source:
+        return None
+    if head.english in RECURRING_NOUNS or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE):
+        return None
+    if verb.english == "arrive" and not is_in_class(head, "delivered_noun"):
+        return None
+    is_counted = end == 2 and head.is_a(Category.NOUN) and not head.has(Feature.MASS, Feature.PLURAL)
+    article = [Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE}))] if is_counted else []
+    end = cursor.skip(end, Category.ADJECTIVE)
+    return end, [*article, *cursor.list_words(1, end), replace(verb, features=verb.features - {Feature.IMPERATIVE})]
+
+
 @define_rule(Category.MARKER, lemmas={"dja"})
 def _front_elapsed_time(cursor: Cursor) -> Rewrite:
     """dja pasa dés anu -> ten years have passed"""
@@ -260,6 +279,7 @@ IMPERSONAL_RULES = (
     _convert_topic_existential,
     *REMAINDER_RULES,
     _front_postverbal_subject,
+    _front_announced_subject,
     _insert_generic_seller,
     _convert_subjectless_manner,
     _split_embedded_existential,

@@ -3,15 +3,25 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.inflection import is_plural_noun
+from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, PREDICATE_STARTS, Category, Feature, Word
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    OBJECT_PARTS,
+    PREDICATE_STARTS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
 
 TRANSITIVE_VERBS = SEMANTIC_CLASSES["clause_transitive_verb"] | SEMANTIC_CLASSES["object_requiring_verb"]
 # Verbs that take "it" only when an earlier clause supplies an antecedent.
-ANAPHORIC_VERBS = SEMANTIC_CLASSES["clause_anaphoric_verb"]
+ANAPHORIC_VERBS = SEMANTIC_CLASSES["clause_anaphoric_verb"] | SEMANTIC_CLASSES["handling_verb"]
+ADJUNCT_QUESTIONS = frozenset({"where", "why", "how", "when"})
+PLACE_LINKS = frozenset({"na", "pa", "riba di", "baxu di", "dentu di", "tras di"})
 AMOUNT_ADVERBS = frozenset({"a lot", "more", "so much", "a little", "a little more", "less", "too much"})
 
 
@@ -31,6 +41,12 @@ def _is_plural(word: Word) -> bool:
     return word.has(Feature.PLURAL) or is_plural_noun(word.english) or is_in_class(word, "paired", "usually_plural")
 
 
+def create_theme_pronoun(cursor: Cursor) -> Word:
+    """Return "it" or "them" for the omitted theme of the verb at the cursor."""
+    antecedent = _find_antecedent(cursor)
+    return Word(Category.OBJECT, "them" if antecedent is not None and _is_plural(antecedent) else "it")
+
+
 def _create_object_pronoun(verb: Word, antecedent: Word | None) -> Word:
     """The pronoun is fixed text, so that it is no antecedent, unless a particle of `verb` must follow it."""
     is_plural = antecedent is not None and _is_plural(antecedent)
@@ -43,7 +59,9 @@ def _has_object_gap(cursor: Cursor) -> bool:
         word, previous = cursor[offset], cursor[offset - 1]
         if word.is_a(Category.BOUNDARY) or word.english == "whoever":
             return False
-        if word.english == "where" and previous.english == ",":
+        is_adjunct = word.english in ADJUNCT_QUESTIONS and previous.is_a(Category.BOUNDARY)
+        is_asked_agent = word.english == "who" and cursor[offset + 1].is_a(*PREDICATE_STARTS)
+        if is_adjunct or (is_asked_agent and offset >= -3):
             return False
         if word.is_a(Category.QUESTION) or (
             word.english.endswith("more") and cursor[offset + 1].is_a(Category.SUBJECT)
@@ -127,9 +145,34 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
                 word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in cursor.list_clause_before()
             )
             is_anaphoric = antecedent is not None and not has_thing_subject and cursor[1].english != "if"
+            is_third_person = any(word.english in ("he", "they") for word in cursor.list_clause_before())
+            is_anaphoric &= verb.lemma != "tenta" and not (
+                is_third_person and verb.english in ("open", "close", "lock")
+            )
             is_intransitive = has_thing_subject and is_in_class(verb, "clause_ergative_verb")
             needs_object = (verb.english in TRANSITIVE_VERBS and not is_intransitive) or is_anaphoric
     return (1, [verb, _create_object_pronoun(verb, antecedent)]) if needs_object else None
+
+
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["placing_verb"])
+def _complete_placed_object(cursor: Cursor) -> Rewrite:
+    """N dexa na karu -> I left it in the car; undi ki bu poi? -> where did you put it?"""
+    verb, link = cursor[0], cursor[1]
+    has_place = link.lemma in ("li", "la") or link.english == "at home"
+    has_place |= link.is_a(Category.PREPOSITION) and link.lemma in PLACE_LINKS and not cursor[2].is_a(Category.TONIC)
+    end = skip_noun_phrase(cursor, 2) if link.is_a(Category.PREPOSITION) else 2
+    is_placed = has_place and cursor[end].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
+    is_final = link.is_a(Category.BOUNDARY) and verb.lemma in ("po", "poi", "leba", "guarda", "dexa")
+    is_final |= link.is_a(Category.BOUNDARY) and cursor.words[0].english in ("who", "why") and verb.english != "forget"
+    clause = cursor.list_clause_before()
+    has_thing_subject = any(word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in clause)
+    if not (is_placed or is_final) or has_thing_subject or " " in verb.source or _has_object_gap(cursor):
+        return None
+    is_departure = verb.english == "leave" and verb.lemma != "dexa"
+    is_activity = verb.english in ("buy", "sell", "see") and cursor[-1].is_a(Category.MARKER, *VERBS) and is_placed
+    if is_departure or is_activity or any(word.is_a(Category.PREPOSITION) for word in cursor.list_words(-2, 0)):
+        return None
+    return 1, [verb, _create_object_pronoun(verb, _find_antecedent(cursor))]
 
 
 @define_rule(Category.VERB, english={"put", "have", "open", "close"})
@@ -145,7 +188,15 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
             return (1, [cursor[0], Word(Category.FIXED, "some")]) if is_final else None
         is_reported = cursor[-3].is_a(Category.COMPLEMENTIZER)
         is_lack = cursor[-1].is_a(Category.NEGATION) and (is_reported or _find_antecedent(cursor) is not None)
-        lacks_object = (cursor[-2].has(Feature.CONDITIONAL) or is_lack) and cursor[1].is_a(Category.BOUNDARY)
+        is_lack |= (
+            cursor[-1].is_a(Category.NEGATION)
+            and cursor[-2].is_a(Category.SUBJECT)
+            and cursor[-3].is_a(Category.BOUNDARY)
+        )
+        is_asked = cursor[-1].is_a(Category.SUBJECT) and cursor[1].english == "?"
+        lacks_object = (cursor[-2].has(Feature.CONDITIONAL) or is_lack or is_asked) and cursor[1].is_a(
+            Category.BOUNDARY
+        )
         return (1, [cursor[0], Word(Category.FIXED, "any")]) if lacks_object else None
     if cursor[0].english == "put":
         lacks_object = cursor[1].lemma == "na" and cursor[skip_noun_phrase(cursor, 2)].is_a(
@@ -202,7 +253,27 @@ def _convert_objectless_thanks(cursor: Cursor) -> Rewrite:
     return end, [merge_sources(replace(cursor[0], english=english), *cursor.list_words(1, end))]
 
 
+@define_rule(Category.VERB, lemmas={"leba", "traze"})
+def _complete_serviced_object(cursor: Cursor) -> Rewrite:
+    """N leba (karu) pa konpo -> I took it (the car) to be fixed"""
+    end = skip_noun_phrase(cursor, 1)
+    service = cursor[end + 1]
+    if cursor[end].lemma != "pa" or not is_in_class(service, "maintenance_verb") or not service.is_a(Category.VERB):
+        return None
+    if not cursor[end + 2].is_a(Category.BOUNDARY, Category.ADVERB) or _has_object_gap(cursor):
+        return None
+    is_equipment = is_in_class(cursor[end - 1], "vehicle", "machine", "computing", "clothing")
+    if end > 1 and not is_equipment and not cursor[1].is_a(Category.OBJECT):
+        return None
+    theme = cursor.list_words(1, end) or [_create_object_pronoun(cursor[0], _find_antecedent(cursor))]
+    purpose = convert_word(
+        merge_sources(cursor[end], service), Category.FIXED, f"to be {inflect_verb(service.english, 'VBN')}"
+    )
+    return end + 2, [cursor[0], *theme, replace(purpose, lemma="")]
+
+
 OMITTED_OBJECT_RULES = (
+    _complete_serviced_object,
     _convert_objectless_thanks,
     _complete_universal_object,
     _complete_purpose_verb,
@@ -210,4 +281,5 @@ OMITTED_OBJECT_RULES = (
     _complete_understood_object,
     _complete_want,
     _complete_transitive_verb,
+    _complete_placed_object,
 )
