@@ -13,6 +13,7 @@ SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "
 NEGATED_SUBJECTS = frozenset({"n", "bo", "el", "no", "bzot", "es"})
 # These are split before look-up, so that "ki" can end a phrase such as "óra ki".
 RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
+JOINED_RELATIVE = re.compile("(ken|kenha|undi|modi|pamodi|kuz[eêé]|kantu|[oó]ras?|sima|ti)ki")
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
 # Removing their diacritics would change the sound of these letters.
 FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
@@ -92,6 +93,8 @@ def _split_word(text: str, is_known: Callable[[str], bool], *, follows_subject: 
     form = text.lower().translate(FOREIGN_LETTERS)
     if text in RELATIVE_CONTRACTIONS:
         return [(text[:-1], "ki"), (text[-1], "n")]
+    if joined := JOINED_RELATIVE.fullmatch(form):
+        return [(text[:-2], joined[1]), (text[-2:], "ki")]
     separator = PART_SEPARATOR.search(text)
     if separator is None:
         return [(text, form)]
@@ -100,12 +103,8 @@ def _split_word(text: str, is_known: Callable[[str], bool], *, follows_subject: 
     if head_form in ELIDED_WORDS and (rest[0].islower() or separator[0] == "'" or rest == "N"):
         if len(rest) > 3 and not is_known(rest.lower()) and is_known(form):
             return [(text, form)]
-        if head_form == "n" and rest.lower() in ("é", "éra", "era"):
-            return [(head, "ka"), (rest, rest.lower())]
-        if head_form == "n" and follows_subject and separator[0] == "'":
-            return [(head, "ka"), *_split_word(rest, is_known)]
-        is_subject = head_form in ("n", "m") and rest.lower() in ("ta", "ka", "sta", "ten", "kre", "sabe")
-        return [(head, "n" if is_subject else ELIDED_WORDS[head_form]), *_split_word(rest, is_known)]
+        full_form = _restore_elided_word(head_form, rest.lower(), is_negation=follows_subject and separator[0] == "'")
+        return [(head, full_form), *_split_word(rest, is_known)]
     if head_form in SUBJECT_ELISION_HOSTS:
         return [(head, head_form), *_split_word(rest, is_known)]
     if CLITIC.fullmatch(rest) and (separator[0] == "-" or is_known(head_form)):
@@ -114,3 +113,11 @@ def _split_word(text: str, is_known: Callable[[str], bool], *, follows_subject: 
     if is_known(form) or not all(is_known(part) or CLITIC.fullmatch(part) for part in PART_SEPARATOR.split(form)):
         return [(text, form)]
     return [(head, head_form), *_split_word(rest, is_known)]
+
+
+def _restore_elided_word(elided_form: str, host_form: str, *, is_negation: bool) -> str:
+    """Return the full form of `elided_form`. An "n" is the negation if `is_negation` or before a copula."""
+    if elided_form == "n" and (is_negation or host_form in ("é", "éra", "era")):
+        return "ka"
+    is_subject = elided_form in ("n", "m") and host_form in ("ta", "ka", "sta", "ten", "kre", "sabe")
+    return "n" if is_subject else ELIDED_WORDS[elided_form]
