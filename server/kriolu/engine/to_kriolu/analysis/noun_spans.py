@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
+    PAST_INFLECTIONS,
     SPECIFIER_CATEGORIES,
     VERBAL_CATEGORIES,
     Category,
@@ -189,4 +190,8 @@ def find_relative_clause_end(words: Sequence[Word], start: int) -> int:
     end = verb_index + 1
     if subject_end == start + has_marker or get_word(words, end).is_in("object_pronoun"):
         end = find_noun_phrase_end(words, end)
+    preposition_index = find_noun_phrase_end(words, end)
+    is_stranded = get_word(words, preposition_index).text in ("from", "with", "about")
+    if is_stranded and get_word(words, preposition_index + 1).inflection in PAST_INFLECTIONS:
+        return preposition_index + 1
     return end + get_word(words, end).is_in("deictic_time")

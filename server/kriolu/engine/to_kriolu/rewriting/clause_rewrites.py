@@ -162,7 +162,9 @@ def _add_experiencer(words: list[Word], index: int) -> None:
         None,
     )
     if words[end - 1].is_in("body_part") and verb_index and not get_word(words, verb_index + 1).is_in("object_pronoun"):
-        words.insert(verb_index + 1, create_word(OBJECT_PRONOUNS_BY_POSSESSIVE[words[index].text], Category.PRONOUN))
+        has_other_owner = any(word.category is Category.GENITIVE for word in words[index:end])
+        experiencer = "him" if has_other_owner else OBJECT_PRONOUNS_BY_POSSESSIVE[words[index].text]
+        words.insert(verb_index + 1, create_word(experiencer, Category.PRONOUN))
 
 
 @triggered_by("been")

@@ -111,6 +111,14 @@ def _rewrite_uncounted_none(words: list[Word], index: int) -> None:
         words[index] = create_word("nothing", Category.PRONOUN, [words[index]])
 
 
+@triggered_by("far")
+def _rewrite_distant_so_far(words: list[Word], index: int) -> None:
+    """Turn "so far from home" into "very far from home", which avoids the adverb of time "so far"."""
+    is_distance = matches_texts(words, index, "so", "far", "from")
+    if is_distance and all(word.text != "that" for word in words[index:]):
+        words[index] = create_word("very", Category.ADVERB, [words[index]])
+
+
 EMPHASIS_RULES = (
     _rewrite_attributive_degree,
     _postpose_such,
@@ -121,4 +129,5 @@ EMPHASIS_RULES = (
     _remove_question_intensifier,
     _negate_verb_after_not_even,
     _rewrite_uncounted_none,
+    _rewrite_distant_so_far,
 )

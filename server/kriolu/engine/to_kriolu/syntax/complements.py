@@ -111,7 +111,9 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
             if is_antecedent and not previous_verb.head.is_in("depictive_verb"):
                 return ["relative", "imperfective"]
             is_linked = True
-        case Category.ADJECTIVE if previous.head.is_in("bare_infinitive_adjective"):
+        case Category.ADJECTIVE if (
+            previous.head.is_in("bare_infinitive_adjective") or previous_verb.previous.head.text == "it"
+        ):
             is_linked = False
         case Category.LITERAL:
             is_linked = previous_verb.head.lemma.startswith("spend")
