@@ -21,6 +21,7 @@ NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill",
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
 NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
 UNCOMPOUNDED_HEADS = frozenset({"back", "front", "bottom", "middle", "one", "need", "lack"})
+BRANDED_NOUNS = frozenset({"charger", "remote", "remote control", "card", "ticket", "password", "flight", "store"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {independent: subject for subject, independent in POSSESSIVE_PRONOUNS.items()}
 
@@ -158,6 +159,7 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
         is_unlisted_name = not head.entry and not head.has(Feature.PLACE) and head.status is WordStatus.KNOWN
         is_personal_noun = noun.head.has(Feature.PERSON) or noun.head.english in ("house", "car", "birthday", "name")
         is_personal_noun |= is_in_class(noun.head, "owned_noun", "belonging", "clothing", "authored_noun", "body")
+        is_personal_noun &= noun.head.english not in BRANDED_NOUNS
         is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
         return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
     is_specific = complement.find_word(Category.POSSESSIVE) or complement.possessor or not complement.is_plural
