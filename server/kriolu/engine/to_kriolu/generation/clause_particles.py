@@ -6,7 +6,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     is_time_adverbial,
     is_time_phrase,
 )
-from kriolu.engine.to_kriolu.syntax.complements import has_own_preposition, is_clitic_object, is_infinitive_subject
+from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, WORD_CLASSES, Category, Inflection
 
@@ -88,9 +88,7 @@ def _starts_complement_clause(subject: Phrase) -> bool:
         return governor.previous.head.is_in("proposition_noun") and not governor.first.is_inverted
     verb, _, complement = governor.head.lemma.partition(" ")
     is_attitude = verb == "be" and complement not in WORD_CLASSES["resultative_complement"]
-    is_attitude = is_attitude or (
-        complement == "like" and subject.head.is_in("subject_pronoun") and not has_own_preposition(governor)
-    )
+    is_attitude = is_attitude or (complement == "like" and subject.head.is_in("subject_pronoun"))
     return is_attitude or governor.head.is_in("complement_verb", "informing_verb", "clause_taking_adjective")
 
 
