@@ -17,6 +17,7 @@ from kriolu.engine.to_kriolu.words import (
     find_earlier_verb,
     get_neighbors,
     get_word,
+    has_finite_verb,
     matches_texts,
     starts_clause,
 )
@@ -98,6 +99,8 @@ def _starts_following_phrase(match: Match, words: Sequence[Word]) -> bool:
     kind = match.pattern.kind
     first, last, following = words[match.start], words[match.end - 1], get_word(words, match.end)
     if kind is IdiomKind.CONJUNCTION:
+        if last.text == "like" and not has_finite_verb(words[match.end :]):
+            return True
         return following.category in PAUSE_CATEGORIES and following.text != ","
     if not match.slots and any(word.is_finite_auxiliary for word in match.literal_words[1:]):
         return following.category not in CLAUSE_SEPARATORS or not starts_clause(words, match.start)
