@@ -24,7 +24,7 @@ from kriolu.engine.to_english.syntax.clause_structure import (
     may_be_command,
     starts_clause,
 )
-from kriolu.engine.to_english.syntax.shared_subjects import shares_subject
+from kriolu.engine.to_english.syntax.shared_subjects import is_thing_outcome, shares_subject
 from kriolu.engine.to_english.verbs.complements import VerbForm, choose_complement_form, choose_form_after_object
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS, choose_controlled_form
 from kriolu.engine.to_english.word_classes import CHAINING_VERBS, RECURRING_NOUNS
@@ -238,12 +238,18 @@ class _ClauseReader:
             and verb.find_word(Category.NEGATION)
             and (clause.opener.english in ("but", "and") or verb.find_word(Category.ADVERB))
         )
+        is_outcome = (
+            finite_parent is not None
+            and finite_parent.form is VerbForm.FINITE
+            and is_bare_verb(finite_parent.verb)
+            and is_thing_outcome(clause.opener, verb)
+        )
         if is_possession_verb(verb) or (verb.head.has(Feature.MODAL) and verb.after.head.english == "have"):
             clause.subject_kind = SubjectKind.EXISTENTIAL
         elif not parent and may_be_command(verb) and is_gerund_subject(verb):
             clause.form, clause.subject_kind = VerbForm.GERUND, SubjectKind.NONE
             self._interrupted = Clause(subject_kind=SubjectKind.SHARED)
-        elif may_be_command(verb) and clause.is_main and not is_negated_report:
+        elif may_be_command(verb) and clause.is_main and not (is_negated_report or is_outcome):
             clause.form, clause.subject_kind = VerbForm.IMPERATIVE, SubjectKind.NONE
         else:
             clause.subject_kind = SubjectKind.EXPLETIVE

@@ -78,12 +78,14 @@ def _describes_object(opener: Word, verb: Chunk, parent: Clause) -> bool:
     is_search = parent.verb.head.english in ("open", "go", "arrive", "look", "go in", "stop by", "check")
     if is_possession_verb(verb):
         return is_search and verb.is_negated
+    return is_thing_outcome(opener, verb)
+
+
+def is_thing_outcome(opener: Word, verb: Chunk) -> bool:
+    """mas straga -> but it broke down"""
     is_intransitive = verb.after.is_a(Category.BOUNDARY, Category.SUBORDINATOR)
-    return (
-        opener.english == "but"
-        and is_intransitive
-        and is_in_class(verb.head, "clause_thing_verb", "clause_change_verb", "clause_damage_verb")
-    )
+    is_thing_verb = is_in_class(verb.head, "clause_thing_verb", "clause_change_verb", "clause_damage_verb")
+    return opener.english == "but" and is_intransitive and is_thing_verb
 
 
 def _describes_situation(verb: Chunk) -> bool:
