@@ -212,10 +212,12 @@ def _convert_timetabled_noun(cursor: Cursor) -> Rewrite:
 def _convert_hour_less_minutes(cursor: Cursor) -> Rewrite:
     """kuatu (óra) ménus dés -> ten to four"""
     end = 2 if cursor[1].lemma == "ora" else 1
-    minutes = cursor[end + 1]
+    is_quarter = cursor[end + 1].lemma == "un" and cursor[end + 2].lemma == "kuartu"
+    quarter = convert_word(merge_sources(cursor[end + 1], cursor[end + 2]), Category.FIXED, "a quarter")
+    minutes = replace(quarter, lemma="") if is_quarter else cursor[end + 1]
     if (
         not cursor[end].source.lower().startswith(("ménus", "menus"))
-        or not minutes.is_a(Category.NUMBER)
+        or not (is_quarter or minutes.is_a(Category.NUMBER))
         or (minutes.copied_unit and end == 1)
     ):
         return None
@@ -224,7 +226,7 @@ def _convert_hour_less_minutes(cursor: Cursor) -> Rewrite:
         if cursor[-1].is_a(Category.COPULA, Category.PREPOSITION, Category.BOUNDARY)
         else [Word(Category.FIXED, "at")]
     )
-    return end + 2, [*preposition, minutes, convert_word(cursor[end], Category.FIXED, "to"), cursor[0]]
+    return end + 2 + is_quarter, [*preposition, minutes, convert_word(cursor[end], Category.FIXED, "to"), cursor[0]]
 
 
 @define_rule(lemmas={"un"})

@@ -63,7 +63,7 @@ def _convert_measure_question(cursor: Cursor) -> Rewrite:
     if english is None or (cursor[0].english, cursor[1].lemma) == ("what", "anu"):
         return None
     start = cursor.skip(1 + is_split, Category.RELATIVE)
-    subject_end = skip_noun_phrase(cursor, start)
+    subject_end = cursor.skip(skip_noun_phrase(cursor, start), Category.DEGREE, Category.ADJECTIVE)
     end = skip_verb_particles(cursor, subject_end)
     question = replace(convert_word(merge_sources(*cursor.list_words(0, start)), Category.QUESTION, english), lemma="")
     if english == "how far":

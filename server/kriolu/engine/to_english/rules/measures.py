@@ -165,7 +165,7 @@ def _convert_group_size(cursor: Cursor) -> Rewrite:
     """nos é sinku na kaza -> there are five of us at home"""
     is_counted = cursor[1].lemma in ("e", "era") and cursor[2].is_a(Category.NUMBER) and cursor[0].has(Feature.PLURAL)
     is_final = cursor[3].is_a(Category.BOUNDARY, Category.ADVERB) or cursor[3].lemma in ("na", "pa")
-    if not is_counted or not is_final:
+    if not is_counted or not is_final or cursor[-1].is_a(Category.PREPOSITION):
         return None
     verb = replace(cursor[1], category=Category.VERB, english="have", lemma="ten")
     group = convert_word(cursor[0], Category.FIXED, f"of {GROUP_PRONOUNS[cursor[0].english]}")

@@ -250,7 +250,7 @@ def _convert_place_relative(cursor: Cursor) -> Rewrite:
     subject_end = skip_noun_phrase(cursor, 1)
     verb_offset = skip_verb_particles(cursor, subject_end)
     verb, following = cursor[verb_offset], cursor[verb_offset + 1]
-    has_object = following.is_a(Category.OBJECT) and verb.english in ("know", "see", "meet", "find", "bother", "leave")
+    has_object = following.is_a(Category.OBJECT) and verb.english in ("know", "see", "meet", "find", "bother")
     has_object |= (
         following.is_a(Category.NOUN, Category.POSSESSIVE)
         and verb.english in ("buy", "eat", "drink", "leave", "put", "spend")

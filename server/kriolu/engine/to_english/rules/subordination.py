@@ -253,7 +253,11 @@ def _convert_free_choice(cursor: Cursor) -> Rewrite:
         or cursor[-1].is_a(Category.BOUNDARY)
     ):
         return None
-    is_amount = cursor[0].lemma == "kantu" and is_in_class(governor, "clause_consuming_verb")
+    is_amount = (
+        cursor[0].source.lower().startswith(("kant", "tont"))
+        and not cursor[-1].is_a(Category.NOUN)
+        and is_in_class(governor, "clause_consuming_verb")
+    )
     english = "as much as" if is_amount else {"how long": "as long as", "how": "however"}.get(cursor[0].english)
     return (start, [replace(convert_word(cursor[0], Category.SUBORDINATOR, english), lemma="")]) if english else None
 
