@@ -41,8 +41,8 @@ def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return False
     if is_moved and subject is not None and is_in_class(subject.head, "symptom_noun"):
         return True
-    is_answered = verb.head.english == "answer" and not has_earlier_noun
-    return is_answered or is_in_class(verb.head, "human_patient_verb") or (is_moved and has_person_goal)
+    is_addressed = (verb.head.english == "answer" and not has_earlier_noun) or verb.head.lemma == "akuza"
+    return is_addressed or is_in_class(verb.head, "human_patient_verb") or (is_moved and has_person_goal)
 
 
 def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:

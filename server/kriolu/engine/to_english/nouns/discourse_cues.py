@@ -23,7 +23,7 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if not antecedents and is_personal(_find_next_predicate(pronoun)):
         return True
     if not antecedents and pronoun.previous.head.lemma == "ku" and pronoun.previous.previous.head.english == "stay":
-        return find_subject(pronoun) is not None
+        return not pronoun.previous.previous.previous.is_a(Category.BOUNDARY)
     if pronoun.previous.head.english == "than":
         return subject is not None and (is_person(subject) or subject.head.english in ("nobody", "no one"))
     if pronoun.previous.head.lemma == "pa" and is_in_class(pronoun.previous.previous.head, "preparation_verb"):
