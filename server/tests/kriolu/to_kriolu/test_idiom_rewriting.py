@@ -92,3 +92,21 @@ def test_idiom_without_a_barlavento_form_is_converted(translate_with_idioms):
 )
 def test_idiom_matches_its_variants(translate_with_idioms, text, expected_text):
     assert translate_with_idioms(text) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("How much sugar did you put in the cake?", "Kantu asúkar ki bu poi na bolu?"),
+        ("My name was called first.", "Nha nómi foi txomadu priméru."),
+        ("She doesn't want to leave her mother alone.", "El ka kre dexa se mai so."),
+        ("It seems like a good idea.", "Parse un bon ideia."),
+        ("Don't run inside the house.", "Ka bu kore dentu di kaza."),
+    ],
+)
+def test_idiom_yields_to_the_literal_reading(translate_text, text, expected_text):
+    assert translate_text(text).target_text == expected_text
+
+
+def test_destination_stays_a_noun_in_barlavento(translate_text):
+    assert translate_text("I went back home", Dialect.BARLAVENTO).target_text == "N voltá pa kaza"
