@@ -168,9 +168,10 @@ def _complete_placed_object(cursor: Cursor) -> Rewrite:
     has_thing_subject = any(word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in clause)
     if not (is_placed or is_final) or has_thing_subject or " " in verb.source or _has_object_gap(cursor):
         return None
-    is_departure = verb.english == "leave" and verb.lemma != "dexa"
+    is_intransitive = verb.english == "leave" and verb.lemma != "dexa"
+    is_intransitive |= verb.english in ("break", "hide") and cursor[-1].english != "who"
     is_activity = verb.english in ("buy", "sell", "see") and cursor[-1].is_a(Category.MARKER, *VERBS) and is_placed
-    if is_departure or is_activity or any(word.is_a(Category.PREPOSITION) for word in cursor.list_words(-2, 0)):
+    if is_intransitive or is_activity or any(word.is_a(Category.PREPOSITION) for word in cursor.list_words(-2, 0)):
         return None
     return 1, [verb, _create_object_pronoun(verb, _find_antecedent(cursor))]
 
