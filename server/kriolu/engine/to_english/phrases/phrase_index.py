@@ -241,7 +241,8 @@ def _create_edge(start: int, match: Match, word: Word, sources: Sequence[SourceW
     last_category = Category.NOUN if ends_with_object and word.has(Feature.IDIOMATIC) else word.category
     if word.has(Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
         last_category = word.category
-    if word.is_a(Category.VERB) and last_source.form in PREPOSITIONS:
+    has_object = word.is_a(Category.VERB) or (word.is_a(Category.PHRASE) and word.has(Feature.TAKES_OBJECT))
+    if has_object and last_source.form in PREPOSITIONS:
         last_category = Category.PREPOSITION
     if words[-1].english.endswith(CLAUSE_LINK_ENDINGS) and last_source.form in CLAUSE_LINKS:
         last_category = Category.SUBORDINATOR
