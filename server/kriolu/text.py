@@ -17,5 +17,6 @@ def strip_accents(text: str) -> str:
 def fold_text(text: str) -> str:
     """Return `text` in lower case, trimmed, without accents and with ASCII apostrophes."""
     if text.isascii():
-        return text.replace("`", "'").lower().strip()
+        # lower() always copies, and the tables hold many words that are already folded.
+        return (text if text.islower() else text.lower()).replace("`", "'").strip()
     return strip_accents(text.translate(APOSTROPHES).lower()).strip()

@@ -1,6 +1,7 @@
 """Index the multi-word forms and idioms, and score their matches as edges for the tagger."""
 
 import re
+import sys
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
@@ -76,7 +77,7 @@ class PhraseIndex:
         self._patterns_by_key: dict[str, dict[str, list[Pattern]]] = defaultdict(lambda: defaultdict(list))
         forms = [add_markers_slot(strip_final_slot(form)) for form in forms if not is_literal_phrase(form)]
         forms = [variant for form in forms for variant in _list_variants(form)]
-        parts = [tuple(PATTERN_PART.findall(fold_text(form.text))) for form in forms]
+        parts = [tuple(map(sys.intern, PATTERN_PART.findall(fold_text(form.text)))) for form in forms]
         words = list({part for form_parts in parts for part in form_parts if not part.startswith("{")})
         keys = dict(zip(words, map(shorten_key, get_spelling_keys(words, KeyLevel.SOUND)), strict=True))
         for form, form_parts in zip(forms, parts, strict=True):

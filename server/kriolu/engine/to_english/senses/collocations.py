@@ -1,7 +1,6 @@
 """Sense choice by example: how the sentence pairs translate a Kriolu word beside a given neighbor."""
 
 import re
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from itertools import pairwise
 
@@ -26,11 +25,12 @@ class CollocationIndex:
 
     def __init__(self, pairs: Iterable[Example], grammar_words: frozenset[str]) -> None:
         self._grammar_words = grammar_words
-        self._english_by_stems: dict[tuple[str, str], list[str]] = defaultdict(list)
+        self._english_by_stems: dict[tuple[str, str], tuple[str, ...]] = {}
         for pair in pairs:
             for stems in pairwise(self._list_stems(pair.kriolu)):
-                if len(self._english_by_stems[stems]) < MAX_EXAMPLE_COUNT:
-                    self._english_by_stems[stems].append(pair.english)
+                examples = self._english_by_stems.get(stems, ())
+                if len(examples) < MAX_EXAMPLE_COUNT:
+                    self._english_by_stems[stems] = (*examples, pair.english)
 
     def choose_sense(self, usual: Word, candidates: Sequence[Word], cursor: Cursor) -> Word:
         """Return `usual`, unless a majority of the collocation's examples use one of `candidates`, by a clear lead."""

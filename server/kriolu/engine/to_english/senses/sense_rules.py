@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
+from functools import cache
 
 from kriolu.engine.to_english.analysis.normalization import restore_verb_vowel
 from kriolu.engine.to_english.cursor import Cursor
@@ -13,7 +14,7 @@ from kriolu.engine.to_english.senses.relations import Relation
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word, read_grammar_rows
 from kriolu.text import fold_text
-from kriolu.tsv import Row
+from kriolu.tsv import LIST_SEPARATOR, Row
 
 COLUMNS = ("kriolu", "category", "relation", "words", "english", "features", "english_category")
 CONDITION_SEPARATOR = " & "
@@ -116,9 +117,7 @@ def _parse_rule(row: Row) -> SenseRule:
     if len(relations) != len(item_lists):
         raise row.create_error(f"column 'relation' has {len(relations)} conditions and 'words' has {len(item_lists)}")
     try:
-        conditions = tuple(
-            _parse_condition(relation, items.split(";")) for relation, items in zip(relations, item_lists, strict=True)
-        )
+        conditions = tuple(map(_parse_condition, relations, item_lists))
     except ValueError as error:
         raise row.create_error(str(error)) from error
     category = row.get_choice("category", Category)
@@ -127,7 +126,10 @@ def _parse_rule(row: Row) -> SenseRule:
     return SenseRule(conditions, category, row.get_required("english"), features, english_category)
 
 
-def _parse_condition(relation: str, items: Sequence[str]) -> WordCondition | FrameCondition:
+@cache
+def _parse_condition(relation: str, item_list: str) -> WordCondition | FrameCondition:
+    """Cached, so that the rules with the same condition share its set of words."""
+    items = item_list.split(LIST_SEPARATOR)
     if relation == "frame":
         return FrameCondition(frozenset(map(Frame, items)))
     words: set[str] = set()
