@@ -43,8 +43,8 @@ def _convert_adverbial_phrase(cursor: Cursor) -> Rewrite:
         english = "from home"
     elif noun.english == "punishment" and cursor[-1].is_a(Category.NOUN):
         english = "as a punishment"
-    elif noun.lemma == "sedu" and cursor[-1].english == "day":
-        english = "early in the morning"
+    elif noun.lemma == "sedu" and cursor[-1].is_a(Category.NOUN):
+        english = "early in the morning" if cursor[-1].english == "day" else "in the morning"
     else:
         return None
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, english), lemma=""), noun)]

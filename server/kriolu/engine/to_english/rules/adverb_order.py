@@ -87,12 +87,24 @@ def _front_emphatic_adverb(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.VERB)
-def _front_final_emphasis(cursor: Cursor) -> Rewrite:
-    """N meste mé -> I really need it"""
-    is_emphasized = cursor[1].english == "really" and cursor[2].is_a(Category.BOUNDARY)
+def _front_emphasis(cursor: Cursor) -> Rewrite:
+    """N meste mé -> I really need it; N gostá prop d'el -> I really liked him"""
+    is_emphasized = cursor[1].english == "really" and cursor[1].is_a(Category.ADVERB)
+    is_emphasized &= cursor[2].is_a(Category.BOUNDARY) or is_in_class(cursor[0], "degree_verb")
     if not is_emphasized or not cursor[-1].is_a(Category.SUBJECT, Category.MARKER):
         return None
-    return 2, [convert_word(cursor[1], Category.ADVERB, "really", Feature.PREVERBAL), cursor[0]]
+    end = 2 + (cursor[2].lemma == "di")
+    return end, [convert_word(cursor[1], Category.ADVERB, "really", Feature.PREVERBAL), cursor[0]]
+
+
+@define_rule(Category.ADVERB, english={"ever"})
+def _move_initial_ever(cursor: Cursor) -> Rewrite:
+    """algun bes algen dja odja? -> has anyone ever seen?"""
+    end = skip_noun_phrase(cursor, cursor.skip(1, Category.MARKER))
+    end = cursor.skip(end, Category.MARKER)
+    if cursor.index > 0 or not cursor[end].is_a(*VERBS):
+        return None
+    return end, [*cursor.list_words(1, end), cursor[0].add_features(Feature.PREVERBAL)]
 
 
 @define_rule(english={"how"})
@@ -156,18 +168,6 @@ def _front_final_just(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.ADVERB, english={"never"})
-def _convert_never_nobody(cursor: Cursor) -> Rewrite:
-    """nunka ningen ka ben -> nobody ever came"""
-    if (
-        not cursor[1].has(Feature.NEGATIVE)
-        or not cursor[1].is_a(Category.PRONOUN)
-        or not cursor[2].is_a(Category.NEGATION)
-    ):
-        return None
-    return 3, [cursor[1], cursor[2], convert_word(cursor[0], Category.ADVERB, "ever", Feature.PREVERBAL)]
-
-
 ADVERB_ORDER_RULES = (
     _front_final_just,
     _front_additive_adverb,
@@ -178,8 +178,8 @@ ADVERB_ORDER_RULES = (
     _postpose_again,
     _split_never_again,
     _front_emphatic_adverb,
-    _front_final_emphasis,
+    _front_emphasis,
+    _move_initial_ever,
     _front_exclaimed_adjective,
     _move_adverb_into_main_clause,
-    _convert_never_nobody,
 )

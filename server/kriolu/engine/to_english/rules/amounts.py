@@ -4,7 +4,8 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.rules.spans import skip_noun_phrase
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import OBJECT_PARTS, VERBS, Category, Feature
 
 ADJECTIVE_DEGREES = {"a lot": "very", "too much": "too", "so much": "so"}
@@ -28,6 +29,7 @@ def _convert_greater_amount(cursor: Cursor) -> Rewrite:
     is_selection |= any(each.english == "what" for each in cursor.words_before) and (
         cursor[end].lemma == "e" or cursor[-1].english == "like"
     )
+    is_selection |= cursor[-1].english == "need" and any(each.english == "when" for each in cursor.list_words(-4, -2))
     is_selection &= not any(each.english in ("two", "both", "or") for each in cursor.words)
     is_negated = cursor.find_previous(Category.NEGATION) is not None
     is_final = cursor[end].is_a(Category.BOUNDARY, Category.COPULA) or cursor[end].lemma == "na"
@@ -159,13 +161,29 @@ def _convert_negated_more(cursor: Cursor) -> Rewrite:
     return 2, [replace(cursor[0], english="any more"), noun]
 
 
-@define_rule(Category.ADVERB, english={"more", "a little more"})
+@define_rule(english={"more", "a little more"})
 def _convert_longer(cursor: Cursor) -> Rewrite:
-    """fika más un bokadinhu -> stay a little longer"""
+    """fika más un bokadinhu -> stay a little longer; fika más ténpu -> stay longer"""
     verb = cursor[-2] if cursor[-1].has(Feature.PLACE) else cursor[-1]
-    if not is_in_class(verb, "lasting_verb") or cursor.find_previous(Category.NEGATION):
+    if not is_in_class(verb, "lasting_verb"):
         return None
-    return 1, [replace(cursor[0], english=cursor[0].english.replace("more", "longer"))]
+    end = 1 + (cursor[1].lemma == "tenpu")
+    if end == 1 and (not cursor[0].is_a(Category.ADVERB) or cursor.find_previous(Category.NEGATION)):
+        return None
+    english = cursor[0].english.replace("more", "longer")
+    return end, [convert_word(merge_sources(*cursor.list_words(0, end)), Category.ADVERB, english)]
+
+
+@define_rule(Category.ADVERB, english={"more"})
+def _postpose_anymore(cursor: Cursor) -> Rewrite:
+    """N ka ta aguenta más es friu -> I can't stand this cold anymore"""
+    end = skip_noun_phrase(cursor, 1)
+    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words(-3, -1))
+    is_object = cursor[1].is_a(Category.POSSESSIVE) or cursor[1].has(Feature.DEFINITE) or cursor[1].english == "this"
+    if not is_negated or not cursor[-1].is_a(Category.VERB) or not is_object or cursor[2].english in RECURRING_NOUNS:
+        return None
+    end = skip_noun_phrase(cursor, end + 1) if cursor[end].is_a(Category.CONJUNCTION) else end
+    return (end, [*cursor.list_words(1, end), cursor[0]]) if cursor[end].is_a(Category.BOUNDARY) else None
 
 
 @define_rule(english={"so much"})
@@ -246,6 +264,7 @@ AMOUNT_RULES = (
     _move_amount_before_long_object,
     _convert_negated_more,
     _convert_longer,
+    _postpose_anymore,
     _convert_equal_amount,
     _convert_such,
     _convert_unmatched_degree,

@@ -111,6 +111,8 @@ def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     is_rate = link.source.lower().startswith(("pur", "pa ")) and link.english.startswith(("a ", "per ", "by "))
     is_parallel |= is_rate or link.source.lower().startswith("pur")
     is_parallel |= link.is_a(Category.NUMBER) and cursor[-2].is_a(Category.NUMBER)
+    is_parallel |= link.category is cursor[-3].category is Category.PREPOSITION
+    is_parallel |= link.category is cursor[-2].category is Category.ADJECTIVE and cursor[-3].is_a(Category.NOUN)
     has_predicate = any(word.is_a(*VERBS) for word in cursor.words_after[1:])
     is_denial = cursor[1].lemma == "e" if cursor[0].is_a(Category.NEGATION) else cursor[1].is_a(Category.NEGATION)
     if cursor[-1].english != "," or not is_denial or not is_parallel or has_predicate:
@@ -149,69 +151,15 @@ def _reorder_demonstrative_cleft(cursor: Cursor) -> Rewrite:
     return (2, [cursor[1], cursor[0]]) if is_cleft else None
 
 
-@define_rule(lemmas={"propi", "mesmu"})
-def _convert_exact_identity(cursor: Cursor) -> Rewrite:
-    """éra própi kel ki N kreba -> it was exactly what I wanted"""
-    is_identified = cursor[1].is_a(Category.QUESTION) or cursor[1].english in (
-        "this",
-        "that",
-        "here",
-        "there",
-        "like this",
-    )
-    if not cursor[-1].is_a(Category.COPULA) or not is_identified:
-        return None
-    return 1, [replace(convert_word(cursor[0], Category.ADVERB, "exactly"), lemma="")]
-
-
-@define_rule(Category.NEGATION, Category.COPULA, lemmas={"ka", "e"})
-def _convert_denied_exclusive(cursor: Cursor) -> Rewrite:
-    """ka é so bo ki sta kansadu -> you are not the only one who is tired"""
-    is_denied = (
-        {cursor[0].lemma, cursor[1].lemma} == {"ka", "e"} and cursor[2].lemma == "so" and is_clause_start(cursor)
-    )
-    if not is_denied or not cursor[3].is_a(Category.TONIC, Category.NAME) or not cursor[4].is_a(Category.RELATIVE):
-        return None
-    features = cursor[3].features & {Feature.PLURAL} | {Feature.PERSON}
-    only = convert_word(
-        cursor[2], Category.PRONOUN, "the only ones" if Feature.PLURAL in features else "the only one", *features
-    )
-    particles = sorted(cursor.list_words(0, 2), key=lambda word: word.is_a(Category.COPULA))
-    return 4, [cursor[3], *particles, replace(only, lemma="")]
-
-
-@define_rule(Category.SUBORDINATOR, english={"after", "now that"})
-def _split_focused_adverb(cursor: Cursor) -> Rewrite:
-    """so dipôs ki N sabe -> I knew only later; gosi ki N intende -> now I understand; there is no main clause"""
-    rest = cursor.list_words_until(2, Category.BOUNDARY)
-    has_main_clause = cursor[len(rest) + 2].english == "," or any(word.is_a(Category.SUBJECT) for word in rest)
-    is_now = cursor[0].english == "now that"
-    is_initial = cursor.index == 0 if is_now else cursor.index == 1 and cursor[-1].lemma == "so"
-    if (
-        not is_initial
-        or not cursor[1].is_a(Category.SUBJECT)
-        or has_main_clause
-        or (is_now and sum(word.is_a(*VERBS) for word in rest) > 1)
-    ):
-        return None
-    return 1, [
-        convert_word(cursor[0], Category.ADVERB, "now" if is_now else "later"),
-        Word(Category.RELATIVE, "that", "ki"),
-    ]
-
-
 # Applied before the noun phrase rules merge "bo mé" into a reflexive pronoun.
 REFLEXIVE_CLEFT_RULES = (_convert_reflexive_cleft,)
 CLEFT_RULES = (
-    _split_focused_adverb,
     _convert_manner_cleft,
     _convert_contrastive_denial,
     _reorder_demonstrative_cleft,
     _convert_demonstrative_cleft,
     _move_cleft_negation,
     _convert_pronoun_cleft,
-    _convert_denied_exclusive,
     _convert_restrictive_cleft,
     _convert_content_subject,
-    _convert_exact_identity,
 )

@@ -73,7 +73,8 @@ def _read_minutes(cursor: Cursor, offset: int) -> tuple[str, int]:
 def _is_timetabled(cursor: Cursor) -> bool:
     """sai dés y vinti -> leave at ten twenty"""
     is_hour = not cursor[0].has(Feature.TENS, Feature.SCALE) and "hundred" not in cursor[0].english
-    return is_hour and cursor[-1].lemma in SCHEDULED_VERBS - {"e"}
+    verb = cursor[-1 - cursor[-1].is_a(Category.ADVERB)]
+    return is_hour and verb.lemma.partition(" ")[0] in (SCHEDULED_VERBS | {"pasa"}) - {"e"}
 
 
 def _read_day_part(cursor: Cursor, offset: int) -> tuple[list[Word], int]:
@@ -93,12 +94,13 @@ def _is_punctual(cursor: Cursor, end: int) -> bool:
         return False
     if cursor[0].lemma == "un":
         return previous is verb and verb.english in ONE_O_CLOCK_VERBS
-    if previous is verb and verb.english in ("take", "last"):
+    is_waiting = previous.english in ("wait", "waiting") or "stuck" in verb.english
+    if is_waiting or (previous is verb and verb.english in ("take", "last")):
         return False
     return (
         verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_LEMMAS
         or verb.english.startswith(("get ", "be ready"))
-        or (verb.english == "have" and previous.is_a(Category.NOUN, Category.ADJECTIVE))
+        or (verb.english in ("have", "need") and previous.is_a(Category.NOUN, Category.ADJECTIVE))
         or (previous.lemma == "pasa" and cursor[end].is_a(Category.BOUNDARY))
     )
 
@@ -108,11 +110,11 @@ def _is_governed_time(cursor: Cursor, end: int) -> bool:
     previous = cursor[-1]
     if previous.lemma == "pa" and cursor[0].lemma == "un":
         return any(word.lemma in BOOKING_VERBS for word in cursor.words_before)
-    if previous.lemma == "pa" and cursor[-2].english.endswith(("go out", "stop", "wait", "stay", "rest", "sleep")):
+    verb = cursor.find_previous(*VERBS)
+    if previous.lemma == "pa" and (cursor[-2].lemma == "so" or (verb and is_in_class(verb, "clause_lasting_verb"))):
         return False
     has_end = cursor[end + 1].is_a(Category.NUMBER) or cursor[end + 1].english.endswith(("noon", "midnight"))
     is_range_start = previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and has_end
-    verb = cursor.find_previous(*VERBS)
     is_range_end = (
         previous.lemma == "y" and cursor[-3].lemma == "entri" and not (verb and verb.lemma in DURATIVE_LEMMAS)
     )
@@ -151,7 +153,8 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
         and not cursor[-2].has(Feature.PERFECT)
     )
     is_fronted = previous.is_a(Category.BOUNDARY) and cursor[end + day_part_count].is_a(Category.SUBJECT)
-    is_event_time |= is_fronted and hour.lemma != "un"
+    follows_date = previous.english == "," and cursor[-2].has(Feature.SCHEDULED, Feature.TIME)
+    is_event_time |= (is_fronted or follows_date) and hour.lemma != "un"
     is_proposed = cursor.index == 0 and cursor[end + 1].english.startswith(
         ("work for", "good", "fine", "late", "early")
     )

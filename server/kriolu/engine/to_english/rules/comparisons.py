@@ -7,7 +7,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import compare_adjective, pluralize_noun
 from kriolu.engine.to_english.prepositions.structures import REGION_NOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb
+from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import DAY_PART, is_in_class
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
@@ -23,6 +23,8 @@ COMPARATIVES = frozenset(
     {"more", "even more", "less", "better", "worse", "bigger", "larger", "smaller", "greater", "longer"}
 )
 SUPERLATIVES = {"better": "the best", "worse": "the worst"}
+COMPARED_DISTANCES = {"near": "closer to", "close to": "closer to", "far from": "farther from"}
+INTENSIFIED_DISTANCES = {"near": "very close to", "close to": "very close to", "far from": "very far from"}
 
 
 @define_rule(Category.DEGREE, english={"so"})
@@ -46,14 +48,15 @@ def _is_infinitive_standard(cursor: Cursor) -> bool:
 def _convert_comparison(cursor: Cursor) -> Rewrite:
     """más grandi ki -> bigger than"""
     word = cursor[0]
-    if word.lemma == "ku" and word.source.lower() != "k":
+    is_shared = cursor[-2].english == "same" and cursor[1].is_a(Category.TONIC, Category.POSSESSIVE, Category.NAME)
+    if word.lemma == "ku" and word.source.lower() != "k" and not is_shared:
         return None
     if cursor[-1].english == "the same" or cursor[-2].english == "same":
         is_noun_phrase = not cursor[cursor.skip(1, *NOUN_PHRASE_STARTS)].is_a(*PREDICATE_STARTS)
-        return (1, [convert_word(word, Category.PREPOSITION, "as")]) if is_noun_phrase else None
+        return (1, [replace(convert_word(word, Category.PREPOSITION, "as"), lemma="ki")]) if is_noun_phrase else None
     has_comparative = any(
         each.english in COMPARATIVES or each.english.endswith(" more") or "mas" in each.lemma.split()[:-1]
-        for each in cursor.list_words(-5, 0)
+        for each in (cursor.list_clause_before() if word.lemma == "di ki" else []) + cursor.list_words(-5, 0)
     )
     has_comparative |= word.lemma == "di ki" and any(
         {"más", "mas"} & set(each.source.split()) for each in cursor.words_before if each.is_a(Category.VERB)
@@ -69,9 +72,13 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
             verb is not None and (verb.is_a(Category.COPULA) or verb.english == "have") and standard.has(Feature.PERSON)
         )
         is_means = is_in_class(cursor[2], "vehicle") and is_in_class(cursor[-1], "vehicle") and cursor[-2].lemma == "di"
-        return 1 + (cursor[1].lemma == "di" and not is_possession and not is_means), [than]
+        if cursor[1].english == "never":
+            return 2, [than, convert_word(cursor[1], Category.FIXED, "ever")]
+        is_repeated = cursor[1].lemma == "ku" and verb is not None and verb.english.endswith(" like")
+        is_repeated |= cursor[1].lemma == "di" and not is_possession and not is_means
+        return 1 + is_repeated, [than]
     is_preference = any(each.english == "prefer" for each in cursor.words_before)
-    if word.english != "than" or (is_preference and cursor[1].is_a(Category.NOUN, *SPECIFIERS)):
+    if word.english != "than" or (is_preference and cursor[1].is_a(Category.NOUN, Category.PRONOUN, *SPECIFIERS)):
         return None
     return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
 
@@ -128,7 +135,12 @@ def _convert_attributive_superlative(cursor: Cursor) -> Rewrite:
     domain = cursor[cursor.skip(3, Category.POSSESSIVE)]
     is_domain = domain.is_a(Category.NAME) or domain.english in REGION_NOUNS | {"life", "year", "island"}
     is_specified = cursor[-1].is_a(*SPECIFIERS, Category.NOUN)
-    if is_specified or not cursor[1].is_a(Category.NOUN) or cursor[2].lemma != "di" or not is_domain:
+    is_selected = cursor[1].has(Feature.PLURAL) and cursor[-1].english in ("save", "keep", "choose", "pick", "take")
+    if (
+        is_specified
+        or not cursor[1].is_a(Category.NOUN)
+        or not (is_selected or (cursor[2].lemma == "di" and is_domain))
+    ):
         return None
     return 1, [Word(Category.DETERMINER, "the", features=frozenset({Feature.DEFINITE})), cursor[0]]
 
@@ -152,15 +164,6 @@ def _move_comparative_still(cursor: Cursor) -> Rewrite:
     return 3, [convert_word(cursor[2], Category.ADVERB, "even"), cursor[0], cursor[1]]
 
 
-@define_rule(Category.SUBORDINATOR, english={"now that"})
-def _split_compared_now(cursor: Cursor) -> Rewrite:
-    """más kalmu gósi ki antis -> calmer now than before"""
-    is_compared = any(word.english in COMPARATIVES for word in cursor.list_words(-3, 0))
-    if not is_compared or any(word.is_a(*VERBS) for word in cursor.list_clause_after()):
-        return None
-    return 1, [convert_word(cursor[0], Category.ADVERB, "now", Feature.TIME), Word(Category.RELATIVE, "that", "ki")]
-
-
 @define_rule(lemmas={"txeu", "mutu", "inda"})
 def _convert_comparative_degree(cursor: Cursor) -> Rewrite:
     """xinti txeu midjór -> feel much better; inda midjór ki -> even better than"""
@@ -180,18 +183,37 @@ def _convert_growing_degree(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(cursor[1], english=english), cursor[0])]
 
 
-@define_rule(english={"more"})
-def _convert_compared_distance(cursor: Cursor) -> Rewrite:
-    """txiga más pertu di mi -> get closer to me"""
-    english = {"near": "closer to", "close to": "closer to", "far from": "farther from"}.get(cursor[1].english)
-    if not english or not cursor[1].is_a(Category.PREPOSITION) or cursor[-1].is_a(Category.NOUN):
+@define_rule(english={"more", "a lot", "very"})
+def _convert_graded_distance(cursor: Cursor) -> Rewrite:
+    """txiga más pertu di mi -> get closer to me; mutu pértu di palku -> very close to the stage"""
+    is_compared = cursor[0].english == "more"
+    english = (COMPARED_DISTANCES if is_compared else INTENSIFIED_DISTANCES).get(cursor[1].english)
+    if not english or not cursor[1].is_a(Category.PREPOSITION) or (is_compared and cursor[-1].is_a(Category.NOUN)):
         return None
     return 2, [merge_sources(replace(cursor[1], english=english), cursor[0])]
 
 
+@define_rule(Category.PREPOSITION, english=COMPARED_DISTANCES)
+def _convert_excessive_distance(cursor: Cursor) -> Rewrite:
+    """pértu di mar dimás -> too close to the sea"""
+    end = skip_noun_phrase(cursor, 1)
+    if cursor[end].english != "too much":
+        return None
+    english = INTENSIFIED_DISTANCES[cursor[0].english].replace("very", "too")
+    return end + 1, [merge_sources(replace(cursor[0], english=english), cursor[end]), *cursor.list_words(1, end)]
+
+
+@define_rule(lemmas={"tudu"})
+def _convert_superlative_domain(cursor: Cursor) -> Rewrite:
+    """más bunitu di tudu -> the most beautiful of all"""
+    is_compared = cursor[-2].has(Feature.COMPARATIVE) or cursor[-3].english == "more"
+    if cursor[-1].lemma != "di" or not is_compared or cursor[0].english != "everything":
+        return None
+    return 1, [replace(cursor[0], english="all")]
+
+
 COMPARISON_RULES = (
     _convert_equality,
-    _split_compared_now,
     _convert_comparative_degree,
     _convert_comparison,
     _convert_correlative,
@@ -201,5 +223,7 @@ COMPARISON_RULES = (
     _convert_attributive_superlative,
     _convert_more_than,
     _convert_growing_degree,
-    _convert_compared_distance,
+    _convert_graded_distance,
+    _convert_excessive_distance,
+    _convert_superlative_domain,
 )

@@ -4,7 +4,6 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.run_ons import COMMA
 from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
     is_clause_start,
@@ -25,8 +24,6 @@ from kriolu.engine.to_english.words import (
     Feature,
 )
 from kriolu.text import fold_text
-
-ALERTS = {"spera": "wait", "kuidadu": "careful", "kalma": "calm down"}
 
 
 @define_rule(Category.QUESTION, english={"how much"})
@@ -58,17 +55,6 @@ def _convert_stranded_degree(cursor: Cursor) -> Rewrite:
     """nu kume tantu ki ... -> we ate so much that ..."""
     is_stranded = cursor[1].is_a(Category.COMPLEMENTIZER)
     return (1, [convert_word(cursor[0], Category.ADVERB, "so much")]) if is_stranded else None
-
-
-@define_rule(Category.RELATIVE)
-def _convert_weather_relative(cursor: Cursor) -> Rewrite:
-    """kel anu ki ka txobe -> the year when it didn't rain"""
-    verb = cursor[skip_verb_particles(cursor, 1)]
-    is_time = cursor[-1].english in RECURRING_NOUNS and not cursor[-2].is_a(Category.QUESTION, Category.NUMBER)
-    is_elapsed = any(word.lemma in ("ten", "faze") for word in cursor.list_words(-3, -1))
-    if not is_time or is_elapsed or not (verb.english == "rain" or verb.has(Feature.IMPERSONAL)):
-        return None
-    return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "when"), lemma="")]
 
 
 @define_rule(lemmas={"otu", "prosimu"})
@@ -171,14 +157,6 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
     )
 
 
-@define_rule(Category.NOUN, lemmas=ALERTS)
-def _convert_alert(cursor: Cursor) -> Rewrite:
-    """kuidadu ki txon sta modjadu -> careful, the floor is wet"""
-    if cursor.index > 0 or not cursor[1].is_a(Category.RELATIVE):
-        return None
-    return 2, [convert_word(merge_sources(cursor[0], cursor[1]), Category.PHRASE, ALERTS[cursor[0].lemma]), COMMA]
-
-
 @define_rule(Category.NOUN, english={"day", "night", "time", "hour", "moment", "week"})
 def _convert_occasional_period(cursor: Cursor) -> Rewrite:
     """ten dia ki N ka ta kume -> there are days when I don't eat"""
@@ -265,10 +243,8 @@ CONJUNCTIVE_KI_RULES = (
     _convert_utmost_degree,
     _convert_governed_time,
     _convert_reason,
-    _convert_weather_relative,
     _convert_next_occasion,
     _convert_promise_after_command,
-    _convert_alert,
     _convert_occasional_period,
     _drop_adverb_complementizer,
     _mark_content_clause,

@@ -33,10 +33,12 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         return (1, [_convert_to_and(cursor[0])]) if cursor[1].lemma == "un" or cursor[1].is_a(Category.NUMBER) else None
     if cursor[-1].is_a(Category.VERB):
         return (1, [_convert_to_and(cursor[0])]) if _continues_idiom_object(cursor) else None
+    if is_in_class(cursor[-1], "clause_color") and is_in_class(cursor[1], "clause_color"):
+        return 1, [_convert_to_and(cursor[0])]
     if not cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC):
         return None
     start = -2 if cursor[-2].is_a(Category.POSSESSIVE, Category.DETERMINER) else -1
-    end = cursor.skip(1, *CONJUNCT_PARTS)
+    end = cursor.skip(1 + cursor[1].has(Feature.POSSESSOR), *CONJUNCT_PARTS)
     first, second = cursor[-1], cursor[cursor.skip(1, *SPECIFIERS)]
     are_people = all(side.has(Feature.PERSON) or not side.is_a(Category.NOUN) for side in (first, second))
     are_bare_things = (start, end) == (-1, 2) and not first.has(Feature.PERSON) and not second.has(Feature.PERSON)
@@ -67,6 +69,13 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (first.is_a(Category.TONIC) and cursor[-2].lemma == "pa" and is_same_person(first, cursor[1]))
         or (are_people and first.category is second.category and not is_comitative)
         or cursor[start - 1].lemma == "entri"
+        or (is_subject and cursor[1].has(Feature.POSSESSOR))
+        or (
+            is_in_class(first, "clause_personal_item")
+            and is_in_class(second, "clause_personal_item")
+            and _is_handled(cursor[start - 1])
+        )
+        or (are_bare_things and cursor[-2].lemma == "pa" and is_in_class(first, "food") and is_in_class(second, "food"))
         or (first.english in DURATION_NOUNS and second.english in DURATION_NOUNS | {"night"})
         or (
             are_bare_things
@@ -77,7 +86,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (cursor[-2].english == "with" and are_bare_things and is_in_class(first, "means_noun"))
         or (is_in_class(second, "container") and cursor[-2].lemma == "di" and is_in_class(cursor[-3], "container"))
         or (cursor[start - 1].english == "only" and cursor[1].english == "some")
-        or _joins_counted_things(cursor, start, second)
+        or _joins_counted_things(cursor, second)
         or (is_in_class(second, "body") and cursor[start - 1].lemma == "di" and is_in_class(cursor[start - 2], "body"))
         or _joins_listed_objects(cursor, second)
     )
@@ -86,6 +95,11 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
 
 def _convert_to_and(preposition: Word) -> Word:
     return replace(convert_word(preposition, Category.CONJUNCTION, "and"), lemma="y")
+
+
+def _is_handled(governor: Word) -> bool:
+    """Return whether `governor` is a verb whose "ku" phrase names neither a payment nor a means."""
+    return governor.is_a(Category.VERB, Category.OBJECT) and not governor.english.startswith(("pay", "buy", "open"))
 
 
 def _continues_idiom_object(cursor: Cursor) -> bool:
@@ -100,14 +114,14 @@ def _continues_idiom_object(cursor: Cursor) -> bool:
     return verb in LISTING_VERBS and has_food and is_thing and not is_in_class(cursor[1], "means_noun", "ingredient")
 
 
-def _joins_counted_things(cursor: Cursor, start: int, second: Word) -> bool:
+def _joins_counted_things(cursor: Cursor, second: Word) -> bool:
     """un garfu ku dôs kópu -> a fork and two glasses"""
     first = cursor[-1]
     are_counted = all(word.lemma == "un" or word.is_a(Category.NUMBER) for word in (cursor[-2], cursor[1]))
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (first, second))
     is_whole = is_in_class(first, "equipped", "container", "building", "venue", "vehicle", "event", "clothing")
     is_whole |= first.english in ("archipelago", "country", "island", "city", "town", "region", "group", "book")
-    is_listed = cursor[start - 1].lemma in ("e", "falta") and not is_in_class(second, "means_noun")
+    is_listed = cursor[-3].lemma in ("e", "falta") and not is_in_class(second, "means_noun")
     return are_counted and are_things and is_listed and not is_whole
 
 
@@ -128,8 +142,8 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     is_acquired |= cursor[1].english == "some"
     is_instrument = (is_in_class(second, "means_noun") and not is_acquired) or cursor[1].is_a(Category.POSSESSIVE)
     is_part &= cursor[start].english not in ("pay for", "sell")
-    is_part |= is_in_class(cursor[-1], "content_holder") or is_in_class(second, "body")
-    is_part |= cursor[-1].english in RELATIONAL_NOUNS
+    is_part |= is_in_class(cursor[-1], "content_holder", "clause_depicting_noun") or is_in_class(second, "body")
+    is_part |= cursor[-1].english in RELATIONAL_NOUNS or cursor[start].english == "cook"
     is_part |= cursor[start].english == "have" and cursor[1].has(Feature.DEFINITE)
     return is_listing and are_things and not (is_part or is_instrument)
 

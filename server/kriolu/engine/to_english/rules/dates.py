@@ -156,6 +156,7 @@ def _read_day_part(cursor: Cursor) -> tuple[str, int]:
     """Return the part of the day after the weekday at the cursor, or "", and the word count with the weekday."""
     end = 3 if cursor[1].lemma == "di" else 2
     day_part = cursor[end - 1].english.removeprefix("at ").removeprefix("in the ")
+    day_part = "morning" if end == 3 and cursor[2].lemma == "sedu" else day_part
     return (day_part, end) if DAY_PART.fullmatch(day_part) and day_part != "dawn" else ("", 1)
 
 

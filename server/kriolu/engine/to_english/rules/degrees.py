@@ -45,6 +45,9 @@ def _convert_intensifier(cursor: Cursor) -> Rewrite:
     if degree == "very" and verb.english in ("get better", "get worse", "feel better"):
         return end + 1, [merge_sources(replace(verb, english=verb.english.replace(" ", " much ")), adverb)]
     if degree and GRADABLE_IDIOM.match(verb.english) and verb.english != "be worth":
+        if verb.english == "be in pain":
+            amount = "a lot of" if degree == "very" else "too much"
+            return end + 1, [merge_sources(replace(verb, english=f"be in {amount} pain"), adverb)]
         is_graded = " too " in verb.english
         graded_verb = verb if is_graded else replace(verb, english=verb.english.replace(" ", f" {degree} ", 1))
         return end + 1, [merge_sources(graded_verb, adverb), *cursor.list_words(1, end)]
@@ -159,9 +162,17 @@ def _convert_demonstrated_amount(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "so much"), cursor[1])]
 
 
+@define_rule(Category.ADVERB, english={"really"})
+def _convert_attributive_emphasis(cursor: Cursor) -> Rewrite:
+    """un amdjer prop forte -> a really strong woman"""
+    is_attributive = cursor[-1].is_a(Category.NOUN) and cursor[1].is_a(Category.ADJECTIVE)
+    return (1, [convert_word(cursor[0], Category.DEGREE, "really")]) if is_attributive else None
+
+
 DEGREE_RULES = (
     _convert_thoroughness,
     _convert_adverbial_nothing,
+    _convert_attributive_emphasis,
     _convert_excess,
     _convert_intensifier,
     _complete_equality,

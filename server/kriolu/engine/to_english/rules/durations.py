@@ -143,16 +143,23 @@ def _drop_elapsed_time_marker(cursor: Cursor) -> Rewrite:
     return (2, [merge_sources(cursor[1], cursor[0])]) if is_negated and is_initial else None
 
 
-@define_rule(Category.ADJECTIVE, Category.PARTICIPLE, english={"late", "delayed", "delay", "early"})
+@define_rule(english={"late", "delayed", "delay", "early", "be late", "be delayed", "slow", "fast"})
 def _convert_delay(cursor: Cursor) -> Rewrite:
-    """sta atrazadu tres óra -> is three hours late"""
-    amount = read_duration(cursor[1], cursor[2])
-    lateness = convert_word(cursor[0], Category.FIXED, "early" if cursor[0].english == "early" else "late")
-    return (
-        (3, [*amount, lateness])
-        if amount and cursor[-1].is_a(Category.COPULA, Category.VERB) and cursor[3].lemma != "di"
-        else None
+    """sta atrazadu tres óra -> is three hours late; atraza dés minutu -> be ten minutes late"""
+    word, amount = cursor[0], read_duration(cursor[1], cursor[2])
+    if (
+        not amount
+        or cursor[3].lemma == "di"
+        or not (cursor[1].is_a(Category.NUMBER) or cursor[2].english in ("hour", "minute") or cursor[1].lemma == "un")
+    ):
+        return None
+    lateness = Word(Category.FIXED, word.english if word.english in ("early", "slow", "fast") else "late")
+    if word.english.startswith("be "):
+        return 3, [replace(word, english="be"), *amount, lateness]
+    is_predicate = word.is_a(Category.ADJECTIVE, Category.PARTICIPLE) and cursor[-1].is_a(
+        Category.COPULA, Category.VERB
     )
+    return (3, [*amount, merge_sources(lateness, word)]) if is_predicate else None
 
 
 @define_rule(Category.MARKER, Category.VERB)

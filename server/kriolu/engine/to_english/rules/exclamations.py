@@ -9,7 +9,6 @@ from kriolu.engine.to_english.rules.spans import (
     skip_verb_particles,
 )
 from kriolu.engine.to_english.words import (
-    COPULA,
     Category,
     Feature,
 )
@@ -30,24 +29,6 @@ def _is_exclaimed(cursor: Cursor) -> bool:
     return (
         cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE) and not cursor.has_question_mark and cursor.has_final_mark
     )
-
-
-@define_rule(lemmas={"ki"})
-def _convert_exclaimed_sensation(cursor: Cursor) -> Rewrite:
-    """ki fómi ki N tene! -> I am so hungry!; ki kalor ki sta! -> it is so hot!"""
-    end = skip_verb_particles(cursor, cursor.skip(3, Category.SUBJECT))
-    verb = cursor[end]
-    has_clause = cursor[2].is_a(Category.RELATIVE) and (
-        verb.is_a(Category.COPULA) or verb.english in ("have", "do", "make")
-    )
-    if cursor[1].lemma not in SENSATIONS or not has_clause or not _is_exclaimed(cursor):
-        return None
-    subject = [cursor[3]] if cursor[3].is_a(Category.SUBJECT) else []
-    copula = replace(COPULA, source=verb.source).add_features(*verb.features & {Feature.PAST})
-    sensation = convert_word(
-        merge_sources(cursor[0], cursor[1]), Category.ADJECTIVE, f"so {SENSATIONS[cursor[1].lemma]}"
-    )
-    return end + 1 + (cursor[end + 1].lemma == "ku"), [*subject, copula, replace(sensation, lemma="")]
 
 
 @define_rule(lemmas={"ki"})
@@ -85,7 +66,6 @@ def _convert_coordinated_sensation(cursor: Cursor) -> Rewrite:
 
 
 EXCLAMATION_RULES = (
-    _convert_exclaimed_sensation,
     _convert_exclaimed_gap,
     _convert_coordinated_sensation,
 )

@@ -139,7 +139,10 @@ def _move_floating_quantifier(cursor: Cursor) -> Rewrite:
     """es bai tudu -> they all went"""
     is_plural = any(word.has(Feature.PLURAL) or word.english.endswith("people") for word in cursor.list_clause_before())
     is_group = is_plural or (cursor[0].has(Feature.IMPERATIVE) and cursor[0].lemma != "fla")
-    if cursor[1].english != "everything" or not is_group or cursor[2].is_a(Category.RELATIVE, Category.QUESTION):
+    is_floating = cursor[1].english == "everything" or (
+        cursor[1].english == "all" and is_in_class(cursor[2], "destination")
+    )
+    if not is_floating or not is_group or cursor[2].is_a(Category.RELATIVE, Category.QUESTION):
         return None
     return 2, [convert_word(cursor[1], Category.ADVERB, "all", Feature.PREVERBAL), cursor[0]]
 
@@ -178,8 +181,11 @@ def _convert_scalar_afterthought(cursor: Cursor) -> Rewrite:
     if is_negative and cursor[1].lemma == "pa" and cursor[2].is_a(Category.VERB) and cursor[-1].is_a(Category.NOUN):
         return 1, [convert_word(cursor[0], Category.ADVERB, "even")]
     is_negated = any(word.is_a(Category.NEGATION) for word in cursor.words_before)
-    if is_negative and is_negated and cursor[-1].english == "," and cursor[1].is_a(Category.PREPOSITION):
-        return 1, [convert_word(cursor[0], Category.ADVERB, "not even")]
+    if is_negative and is_negated and cursor[1].is_a(Category.PREPOSITION, Category.SUBORDINATOR):
+        if cursor[-1].english == ",":
+            return 1, [convert_word(cursor[0], Category.ADVERB, "not even")]
+        if cursor[-1].is_a(Category.NOUN) and not any(word.is_a(Category.PREPOSITION) for word in cursor.words_before):
+            return 1, [convert_word(cursor[0], Category.ADVERB, "even")]
     end = skip_noun_phrase(cursor, 1)
     if cursor[-1].english != "," or end == 1 or not cursor[end].is_a(Category.BOUNDARY):
         return None
@@ -205,7 +211,7 @@ def _convert_cessation(cursor: Cursor) -> Rewrite:
     """dja el ka ta ben más -> he doesn't come anymore; dja ningen ka ta ben -> nobody comes anymore"""
     is_negated = cursor[1 + cursor[1].is_a(Category.SUBJECT)].is_a(Category.NEGATION)
     clause = cursor.list_words_until(1, *CLAUSE_OPENERS)
-    has_anymore = bool(clause) and clause[-1].english == "more" and clause[-1].is_a(Category.ADVERB)
+    has_anymore = any(word.english == "more" and word.is_a(Category.ADVERB) for word in clause)
     if not cursor[0].has(Feature.PERFECT):
         return None
     if cursor[1].english == "nobody" and cursor[3].has(Feature.IMPERFECTIVE, Feature.STATIVE) and not has_anymore:
@@ -222,7 +228,7 @@ def _move_mass_quantifier(cursor: Cursor) -> Rewrite:
     subject = cursor[-1 - cursor[-1].is_a(Category.MARKER)]
     if subject.is_a(Category.VERB) and cursor[-3].is_a(Category.RELATIVE) and cursor[-4].is_a(Category.NOUN):
         subject = cursor[-4]
-    is_mass = is_in_class(subject, "food", "clause_supply_noun") or is_in_class(subject, "clause_earning_verb")
+    is_mass = is_in_class(subject, "food", "money", "clause_supply_noun") or is_in_class(subject, "clause_earning_verb")
     if (
         cursor[1].english not in ("all", "everything")
         or not is_mass
@@ -230,14 +236,6 @@ def _move_mass_quantifier(cursor: Cursor) -> Rewrite:
     ):
         return None
     return 2, [convert_word(cursor[1], Category.ADVERB, "all", Feature.PREVERBAL), cursor[0]]
-
-
-@define_rule(Category.ADVERB, english={"only"})
-def _convert_reservation(cursor: Cursor) -> Rewrite:
-    """so N ka kre papia -> it is just that I don't want to talk"""
-    if not (is_clause_start(cursor) and cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.NEGATION)):
-        return None
-    return 1, [replace(convert_word(cursor[0], Category.FIXED, "it is just that"), lemma="")]
 
 
 @define_rule(Category.ADVERB, Category.NEGATION, english={"almost", "not"})
@@ -289,6 +287,5 @@ FOCUS_RULES = (
     _move_complement_focus,
     _convert_scalar_until,
     _move_negated_also,
-    _convert_reservation,
 )
 FLOATING_QUANTIFIER_RULES = (_move_floating_quantifier, _move_mass_quantifier)

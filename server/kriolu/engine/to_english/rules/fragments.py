@@ -92,9 +92,12 @@ def _move_fronted_adverbial(cursor: Cursor) -> Rewrite:
         return None
     start = skip_noun_phrase(cursor, 1) if cursor[0].is_a(Category.PREPOSITION) else 1
     clause = cursor.list_words_until(start, *CLAUSE_OPENERS, Category.CONJUNCTION)
+    if cursor[start + 1].lemma == "bes":
+        clause = cursor.list_words_until(start, Category.BOUNDARY)
     first = cursor[start + (cursor[start].english == "also")]
     is_custom = first.lemma == "e" and cursor[start + 1].english in ("custom", "normal", "forbidden", "allowed")
     has_clause = first.is_a(Category.SUBJECT, Category.MARKER, Category.NEGATION) or first.english == "have"
+    has_clause |= first.lemma == "e" and cursor[start + 1].lemma == "bes"
     is_seller = (
         first.lemma == "ta" and cursor[0].lemma in ("li", "la") and cursor[start + 1].english not in ("rain", "snow")
     )

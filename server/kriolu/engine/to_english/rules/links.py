@@ -149,7 +149,8 @@ def _convert_initial_conjunction(cursor: Cursor) -> Rewrite:
 def _convert_proviso(cursor: Cursor) -> Rewrite:
     """bu pode bai desdi ki bu volta sédu -> you can go as long as you come back early"""
     clause = Cursor(cursor.words, cursor.index - (cursor[-1].english == ",")).list_clause_before()
-    if not any(word.has(Feature.MODAL) for word in clause) or any(word.is_a(Category.NEGATION) for word in clause):
+    is_permission = any(word.has(Feature.MODAL) or word.english.endswith("yes") for word in clause)
+    if not is_permission or any(word.is_a(Category.NEGATION) for word in clause):
         return None
     return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as long as", Feature.IRREALIS), lemma="")]
 
@@ -158,7 +159,9 @@ def _convert_proviso(cursor: Cursor) -> Rewrite:
 def _convert_exception(cursor: Cursor) -> Rewrite:
     """tudu dia ménus dumingu -> every day except Sunday"""
     is_universal = any(word.lemma.startswith("tudu") for word in cursor.list_words(-4, 0))
-    has_exception = cursor[1].is_a(*NOUN_PHRASE_STARTS) or cursor[1].has(Feature.TIME)
+    if is_universal and cursor[1].english in ("first", "last") and cursor[2].is_a(Category.BOUNDARY):
+        return 1, [convert_word(cursor[0], Category.PREPOSITION, "except"), Word(Category.DETERMINER, "the")]
+    has_exception = cursor[1].is_a(*NOUN_PHRASE_STARTS, Category.PREPOSITION) or cursor[1].has(Feature.TIME)
     return (1, [convert_word(cursor[0], Category.PREPOSITION, "except")]) if is_universal and has_exception else None
 
 

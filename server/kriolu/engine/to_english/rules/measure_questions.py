@@ -8,7 +8,9 @@ from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
     skip_verb_particles,
 )
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
     OBJECT_PARTS,
     SPECIFIERS,
     VERBS,
@@ -68,10 +70,11 @@ def _convert_measure_question(cursor: Cursor) -> Rewrite:
     question = replace(convert_word(merge_sources(*cursor.list_words(0, start)), Category.QUESTION, english), lemma="")
     if english == "how far":
         return start, [question]
-    is_final = cursor[cursor.skip(end + 1, Category.ADVERB)].is_a(Category.BOUNDARY) and cursor[end + 1].lemma not in (
-        "li",
-        "la",
-    )
+    if not is_split and is_in_class(cursor[end], "durative_verb", "clause_located_verb"):
+        return start, [replace(question, english="how many years")]
+    following = cursor[cursor.skip(end + 1, Category.ADVERB)]
+    is_final = following.is_a(*CLAUSE_OPENERS) and not following.is_a(Category.RELATIVE)
+    is_final &= cursor[end + 1].lemma not in ("li", "la")
     if subject_end == start or not is_final:
         return None
     if cursor[end].lemma == "faze" and english == "how old":

@@ -54,8 +54,10 @@ def _restore_liked_object(cursor: Cursor) -> Rewrite:
     """gosta más di xá di ki kafé -> like tea more than coffee"""
     rest = cursor.list_words_until(1, Category.BOUNDARY)
     end = next((index for index, word in enumerate(rest) if word.english == "than" or word.lemma == "ki"), 0)
-    if cursor[-1].english != "like" or not end or any(word.is_a(*VERBS) for word in rest[end:]):
+    is_parallel = bool(rest) and rest[0].is_a(Category.VERB)
+    if cursor[-1].english != "like" or not end or (any(word.is_a(*VERBS) for word in rest[end:]) and not is_parallel):
         return None
+    rest = [rest[0].add_features(Feature.GERUND), *rest[1:]] if is_parallel else rest
     return end + 1, [*rest[:end], replace(convert_word(cursor[0], Category.ADVERB, "more"), lemma="mas")]
 
 
@@ -172,7 +174,20 @@ def _convert_group_size(cursor: Cursor) -> Rewrite:
     return 3, [verb, cursor[2], replace(group, lemma="")]
 
 
+@define_rule(english={"first", "last", "next"})
+def _convert_counted_ordinal(cursor: Cursor) -> Rewrite:
+    """(kes) priméru tres mes -> the first three months"""
+    if not cursor[1].is_a(Category.NUMBER) or not cursor[2].is_a(Category.NOUN) or cursor[-1].is_a(Category.NOUN):
+        return None
+    is_specified = cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE)
+    if not is_specified and not cursor[-1].is_a(Category.PREPOSITION, Category.BOUNDARY):
+        return None
+    english = cursor[0].english if is_specified else f"the {cursor[0].english}"
+    return 1, [convert_word(cursor[0], Category.DETERMINER, english, Feature.DEFINITE)]
+
+
 MEASURE_RULES = (
+    _convert_counted_ordinal,
     _convert_frequency,
     _convert_amount_verb,
     _merge_dozens,

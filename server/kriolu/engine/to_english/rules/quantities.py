@@ -10,7 +10,7 @@ from kriolu.engine.to_english.rules.measures import CURRENCIES, MEASURE_RULES
 from kriolu.engine.to_english.rules.multiples import MULTIPLE_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.time_offsets import TIME_OFFSET_RULES
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUNS, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, HOLIDAYS, RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -25,6 +25,7 @@ from kriolu.engine.to_english.words import (
 COUNTED_UNITS = frozenset({"escudo", "dollar", "euro", "meter", "kilo", "kilometer", "gram", "thousand", "percent"})
 WHOLE_NOUNS = frozenset({"family", "world", "body", "house", "city", "life", "truth", "neighborhood", "planet"})
 NONASSERTIVE_FORMS = {"something": "anything", "someone": "anyone", "some": "any"}
+ADDITIVE_PHRASES = {"one day": "one more day", "once": "one more time", "twice": "two more times"}
 OFFER_VERBS = frozenset({"want", "like", "can"})
 
 
@@ -104,7 +105,7 @@ def _convert_recurrence(cursor: Cursor) -> Rewrite:
     if cursor[1].english.startswith("end of the "):
         english = f"at the end of every {cursor[1].english.rpartition(' ')[2]}"
         return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, english, Feature.HABITUAL), cursor[1])]
-    if cursor[1].english not in RECURRING_NOUNS:
+    if cursor[1].english not in RECURRING_NOUNS | HOLIDAYS:
         return None
     noun = replace(cursor[1], features=cursor[1].features - {Feature.PLURAL})
     return 2, [convert_word(cursor[0], Category.DETERMINER, "every", Feature.QUANTIFIER), noun]
@@ -136,8 +137,8 @@ def _convert_floating_quantifier(cursor: Cursor) -> Rewrite:
 @define_rule(english={"more"})
 def _move_additive_more(cursor: Cursor) -> Rewrite:
     """más dos dia -> two more days"""
-    if cursor[1].english == "one day":
-        return 2, [merge_sources(replace(cursor[1], english="one more day"), cursor[0])]
+    if english := ADDITIVE_PHRASES.get(cursor[1].english):
+        return 2, [merge_sources(replace(cursor[1], english=english), cursor[0])]
     if cursor[1].is_a(Category.NUMBER) and cursor[2].is_a(Category.NOUN, Category.BOUNDARY):
         return 2, [cursor[1], convert_word(cursor[0], Category.DETERMINER, "more", Feature.QUANTIFIER)]
     return None

@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import skip_verb_particles
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     COPULA,
@@ -74,6 +75,21 @@ def _convert_cause(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(word, Category.SUBORDINATOR, "because")]) if is_answer else None
 
 
+def _read_kantu_before_noun(cursor: Cursor, verbs_before: list[Word]) -> Word | None:
+    """Return "kantu" as a quantifier of the next noun, or as the opener of a clause whose subject is that noun."""
+    word, verb = cursor[0], cursor[skip_verb_particles(cursor, 2)]
+    is_embedded = bool(verbs_before) and is_in_class(verbs_before[-1], "clause_embedding_verb")
+    if is_embedded and cursor[2].is_a(Category.SUBJECT) and not cursor[1].has(Feature.PERSON):
+        number = [] if cursor[1].has(Feature.MASS) else [Feature.PLURAL]
+        return convert_word(word, Category.QUESTION, "how much", Feature.QUANTIFIER, Feature.NOMINAL, *number)
+    if not word.has(Feature.QUANTIFIER):
+        return None
+    if verbs_before and not is_embedded and verb.is_a(*VERBS):
+        return convert_word(word, Category.SUBORDINATOR, "when")
+    is_price = verb.lemma in ("kobra", "kusta", "ganha", "peza") and not cursor[1].has(Feature.PLURAL)
+    return convert_word(word, Category.QUESTION, "how much") if is_price else word
+
+
 @define_rule(lemmas={"kantu"}, english={"when", "how much"})
 def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     """kantu el ta ganha? -> how much does he earn?; kantu el txiga -> when he arrived"""
@@ -81,10 +97,14 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     has_amount_verb = any(word.lemma in AMOUNT_VERBS for word in clause)
     has_amount_verb |= cursor[0].english == "how much" and any(word.lemma in ("manda", "foi") for word in clause[:3])
     has_amount_verb |= any(word.lemma in ("sobra", "falta") for word in clause[:2])
-    is_determiner = cursor[1].is_a(Category.NOUN) and cursor[0].has(Feature.QUANTIFIER)
-    if is_determiner or not any(word.is_a(*VERBS) for word in clause):
+    has_amount_verb |= any(word.lemma in ("ten", "tene") for word in clause[:2]) and not any(
+        word.is_a(*OBJECT_PARTS) for word in clause[2:3]
+    )
+    if not any(word.is_a(*VERBS) for word in clause):
         return None
     verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
+    if cursor[1].is_a(Category.NOUN) and (word := _read_kantu_before_noun(cursor, verbs_before)):
+        return 1, [word]
     verbs_before += [cursor[-1]] if cursor[-1].english == "look" else []
     is_graded = any(is_in_class(word, "clause_emotion_verb") for word in clause[:3])
     is_graded |= has_amount_verb and cursor[-1].english in ("depend on", "of")
@@ -95,7 +115,12 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
         and not cursor[-1].is_a(Category.NOUN, Category.ADJECTIVE, Category.ADVERB, Category.COPULA)
     ):
         return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
-    if verbs_before and cursor[1].is_a(Category.SUBJECT) and verbs_before[-1].english not in INDIRECT_QUESTION_VERBS:
+    is_answered = cursor.words[0].english == "what" and not has_amount_verb
+    if (
+        verbs_before
+        and cursor[1].is_a(Category.SUBJECT)
+        and (is_answered or verbs_before[-1].english not in INDIRECT_QUESTION_VERBS)
+    ):
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
     is_only_clause = cursor.index == 0 and sum(word.is_a(*VERBS) for word in cursor.words) == 1
     is_embedded = bool(verbs_before) and verbs_before[-1].english in INDIRECT_QUESTION_VERBS | {"see"}
@@ -221,7 +246,11 @@ def _convert_owned_noun_question(cursor: Cursor) -> Rewrite:
 @define_rule(Category.COPULA, lemmas={"e"})
 def _convert_turn_question(cursor: Cursor) -> Rewrite:
     """é bês di kenha paga? -> whose turn is it to pay?"""
-    if cursor.index > 0 or cursor[1].english != "whose" or not cursor[2].is_a(Category.NOUN):
+    if (
+        cursor.find_previous(*VERBS, Category.NOUN, Category.PRONOUN, Category.TONIC, Category.SUBJECT)
+        or cursor[1].english != "whose"
+        or not cursor[2].is_a(Category.NOUN)
+    ):
         return None
     end = 3 + (cursor[3].lemma == "di")
     preposition = [Word(Category.PREPOSITION, "for", "pa")] if cursor[end].is_a(Category.VERB) else []

@@ -46,6 +46,7 @@ def _convert_inanimate_relative(cursor: Cursor) -> Rewrite:
 def _convert_free_who(cursor: Cursor) -> Rewrite:
     """da-l pa kenha ki meste -> give it to whoever needs it"""
     is_complement = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and cursor.find_previous(*VERBS) is not None
+    is_complement |= cursor[-1].lemma == "so" and cursor[-2].is_a(Category.VERB)
     is_beneficiary = cursor[-1].lemma == "pa" and cursor[-2].is_a(Category.NOUN, Category.ADJECTIVE, Category.COPULA)
     is_beneficiary &= cursor[1].is_a(Category.RELATIVE) and cursor[2].is_a(*PREDICATE_STARTS)
     is_beneficiary &= not cursor[-2].is_a(Category.COPULA) or not cursor.has_question_mark

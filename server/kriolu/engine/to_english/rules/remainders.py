@@ -22,18 +22,16 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
+# A question about time as the subject of "be left".
+TIME_QUESTIONS = {"how long": "how much time", "how much time": "how much time", "how many hours": "how many hours"}
+
 
 def _is_duration(word: Word) -> bool:
     """The last word decides, since "half an hour" is one word. Uncounted time is needed, not left."""
     return word.english != "time" and word.english.rpartition(" ")[2] in DURATION_NOUNS
 
 
-def _convert_to_until(preposition: Word, word_after_object: Word) -> Word:
-    category = Category.SUBORDINATOR if word_after_object.is_a(*PREDICATE_STARTS) else Category.PREPOSITION
-    return replace(convert_word(preposition, category, "until", Feature.IRREALIS), lemma="ti")
-
-
-@define_rule(Category.NOUN, Category.VERB, lemmas={"falta"})
+@define_rule(Category.NOUN, Category.VERB, lemmas={"falta", "sta falta"})
 def _convert_remaining_amount(cursor: Cursor) -> Rewrite:
     """falta so sinku dia pa bu ben -> there are only five days left until you come"""
     start = 1 + (cursor[1].lemma == "so")
@@ -48,10 +46,7 @@ def _convert_remaining_amount(cursor: Cursor) -> Rewrite:
     words = [replace(verb, lemma="ten"), *cursor.list_words(1, end), Word(Category.FIXED, "left")]
     if start == 2:
         words[:2] = [words[1].add_features(Feature.PREVERBAL), words[0]]
-    subject_end = skip_noun_phrase(cursor, end + 1)
-    if cursor[end].lemma != "pa" or subject_end == end + 1:
-        return end, words
-    return end + 1, [*words, _convert_to_until(cursor[end], cursor[subject_end])]
+    return end, words
 
 
 @define_rule(Category.MARKER, Category.NEGATION, Category.PRONOUN)
@@ -78,12 +73,19 @@ def _convert_marked_lack(cursor: Cursor) -> Rewrite:
     return verb_offset + 2, [subject, *particles, verb, *cursor.list_words(0, start)]
 
 
-@define_rule(Category.NOUN, lemmas={"falta"})
+@define_rule(Category.QUESTION)
 def _convert_asked_remainder(cursor: Cursor) -> Rewrite:
-    """kantu ki inda falta? -> how much is still left?"""
-    clause = cursor.list_clause_before()
-    is_asked = cursor[-len(clause) - 1].is_a(Category.QUESTION) and all(word.is_a(Category.ADVERB) for word in clause)
-    return (1, [convert_word(cursor[0], Category.VERB, "be left", Feature.STATIVE)]) if is_asked else None
+    """kantu ki inda falta? -> how much is still left?; kantu ténpu ki falta? -> how much time is left?"""
+    start = cursor.skip(1, Category.RELATIVE)
+    end = cursor.skip(start, Category.ADVERB, Category.MARKER)
+    question, verb = cursor[0], cursor[end]
+    if verb.lemma != "falta" or not (verb.is_a(Category.NOUN) or question.english in TIME_QUESTIONS):
+        return None
+    if english := TIME_QUESTIONS.get(question.english):
+        number = [Feature.PLURAL] if english.endswith("s") else []
+        question = convert_word(question, Category.QUESTION, english, Feature.NOMINAL, *number)
+    adverbs = [word for word in cursor.list_words(start, end) if word.is_a(Category.ADVERB)]
+    return end + 1, [question, *adverbs, convert_word(verb, Category.VERB, "be left", Feature.STATIVE)]
 
 
 @define_rule(Category.VERB, english={"be left", "be missing", "stay"})
@@ -130,10 +132,7 @@ def _front_asked_amount(cursor: Cursor) -> Rewrite:
     english = cursor[1].english.replace("long", "much time")
     question = replace(cursor[1], english=english).add_features(Feature.NOMINAL)
     words = [question, *cursor.list_words(2, end), convert_word(cursor[0], Category.VERB, "be left", Feature.STATIVE)]
-    subject_end = skip_noun_phrase(cursor, end + 1)
-    if cursor[end].lemma != "pa" or subject_end == end + 1:
-        return end, words
-    return end + 1, [*words, _convert_to_until(cursor[end], cursor[subject_end])]
+    return end, words
 
 
 @define_rule(Category.VERB, lemmas={"falta"})
@@ -155,12 +154,36 @@ def _convert_pending_task(cursor: Cursor) -> Rewrite:
     return 1, [subject, replace(verb, lemma="meste")]
 
 
+@define_rule(Category.PREPOSITION, lemmas={"pa"})
+def _convert_awaited_limit(cursor: Cursor) -> Rewrite:
+    """kantu dia ki falta pa bu ben? -> how many days are left until you come?"""
+    end = skip_noun_phrase(cursor, 1)
+    if not cursor[-1].english.endswith("left") or end == 1:
+        return None
+    if not any(_is_duration(word) or word.english in TIME_QUESTIONS for word in cursor.words_before):
+        return None
+    category = Category.SUBORDINATOR if cursor[end].is_a(*PREDICATE_STARTS) else Category.PREPOSITION
+    return 1, [replace(convert_word(cursor[0], category, "until", Feature.IRREALIS), lemma="ti")]
+
+
+@define_rule(Category.VERB, english={"be left"})
+def _convert_exhausted_supply(cursor: Cursor) -> Rewrite:
+    """ka sobra spasu -> there is no space left"""
+    if not cursor[-1].is_a(Category.NEGATION) or not cursor[1].is_a(Category.NOUN) or not lacks_subject(cursor):
+        return None
+    end = skip_noun_phrase(cursor, 1)
+    verb = convert_word(cursor[0], Category.VERB, "have", Feature.STATIVE, *cursor[0].features & {Feature.PAST})
+    return end, [replace(verb, lemma="ten"), *cursor.list_words(1, end), Word(Category.FIXED, "left")]
+
+
 REMAINDER_RULES = (
     _front_asked_amount,
     _convert_asked_remainder,
     _convert_marked_lack,
     _convert_remaining_amount,
     _convert_remainder,
+    _convert_exhausted_supply,
     _convert_pending_task,
+    _convert_awaited_limit,
     _move_still_after_owner,
 )

@@ -41,8 +41,12 @@ def _convert_thing_relative(cursor: Cursor) -> Rewrite:
 @define_rule(Category.QUESTION, english={"where"})
 def _convert_relative_where(cursor: Cursor) -> Rewrite:
     """ten un bar undi nu pode xinta? -> is there a bar where we can sit?"""
-    has_antecedent = is_in_class(cursor[-1], "clause_place_noun") or cursor[-1].english == "address"
-    has_antecedent |= any(is_in_class(word, "clause_climate_predicate") for word in cursor.list_words(-2, 0))
+    previous = cursor[-1 - cursor[-1].is_a(Category.ADVERB)]
+    has_antecedent = is_in_class(previous, "clause_place_noun") or previous.english == "address"
+    has_antecedent |= (
+        previous.is_a(Category.NOUN) and cursor[2].has(Feature.MODAL) and cursor[-2].lemma in ("un", "algun")
+    )
+    has_antecedent |= previous.english.endswith(("cold", "hot", "rain"))
     if not has_antecedent or not cursor.has_question_mark or not cursor.find_previous(*VERBS):
         return None
     return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "where")]
@@ -151,7 +155,7 @@ def _convert_apology_reason(cursor: Cursor) -> Rewrite:
 def _convert_comparative_clause(cursor: Cursor) -> Rewrite:
     """el ta papia más di ki el ta trabadja -> he talks more than he works"""
     end = skip_noun_phrase(cursor, 1)
-    has_clause = end > 1 and cursor[end].is_a(Category.MARKER) and cursor.find_previous(Category.VERB) is not None
+    has_clause = end > 1 and cursor[end].is_a(Category.MARKER) and cursor.find_previous(*VERBS) is not None
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, cursor[0].english)]) if has_clause else None
 
 
@@ -236,33 +240,19 @@ def _link_judged_clause(cursor: Cursor) -> Rewrite:
     return 1, [cursor[0], Word(Category.PREPOSITION, "for", "pa")]
 
 
-@define_rule(english={"when", "how much", "how long", "how"})
-def _convert_free_choice(cursor: Cursor) -> Rewrite:
-    """kume kantu bu kre -> eat as much as you want; fika kantu ténpu bu kre -> stay as long as you want"""
-    start = cursor.skip(1, Category.RELATIVE)
-    verb, governor = cursor[start + 1], cursor.find_previous(*VERBS)
-    is_free = (
-        cursor[start].is_a(Category.SUBJECT)
-        and verb.english in ("want", "need", "can")
-        and cursor[start + 2].is_a(Category.BOUNDARY)
-    )
-    if (
-        not is_free
-        or governor is None
-        or is_in_class(governor, "clause_embedding_verb")
-        or cursor[-1].is_a(Category.BOUNDARY)
-    ):
+@define_rule(lemmas={"mesmu"})
+def _convert_concessive_time(cursor: Cursor) -> Rewrite:
+    """mésmu óra ki ta due -> even when it hurts"""
+    is_split = cursor[1].lemma == "ora" and cursor[2].is_a(Category.RELATIVE) and cursor[-1].is_a(Category.BOUNDARY)
+    if not is_split and cursor[1].english != "when":
         return None
-    is_amount = (
-        cursor[0].source.lower().startswith(("kant", "tont"))
-        and not cursor[-1].is_a(Category.NOUN)
-        and is_in_class(governor, "clause_consuming_verb")
-    )
-    english = "as much as" if is_amount else {"how long": "as long as", "how": "however"}.get(cursor[0].english)
-    return (start, [replace(convert_word(cursor[0], Category.SUBORDINATOR, english), lemma="")]) if english else None
+    conjunction = merge_sources(*cursor.list_words(0, 2 + is_split))
+    features = {Feature.IRREALIS} if is_split else cursor[1].features
+    return 2 + is_split, [replace(convert_word(conjunction, Category.SUBORDINATOR, "even when", *features), lemma="")]
 
 
 SUBORDINATION_RULES = (
+    _convert_concessive_time,
     _insert_changing_subject,
     _convert_immediate_sequence,
     _convert_generic_alone,
@@ -280,5 +270,4 @@ SUBORDINATION_RULES = (
     _mark_subject_relative,
     _convert_reason_for_thanks,
     _link_judged_clause,
-    _convert_free_choice,
 )

@@ -3,12 +3,10 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.inflection import pluralize_noun
-from kriolu.engine.to_english.rules.clock import SCHEDULED_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_clause_start, lacks_subject
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUNS, is_in_class
-from kriolu.engine.to_english.words import COPULA, SPECIFIERS, Category, Feature, Word
+from kriolu.engine.to_english.rules.spans import is_clause_start
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUNS
+from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 
 @define_rule(Category.ADVERB, english={"during the day"})
@@ -56,28 +54,6 @@ def _restore_elapsed_years(cursor: Cursor) -> Rewrite:
     return 2, [replace(cursor[0], english="do", lemma="faze"), cursor[1], Word(Category.NOUN, "year", "anu")]
 
 
-@define_rule(Category.NUMBER)
-def _convert_counted_past(cursor: Cursor) -> Rewrite:
-    """dôs simana pasadu -> two weeks ago"""
-    unit = cursor[1].english.removeprefix("last ")
-    is_counted = unit != cursor[1].english and unit in ("week", "month", "year")
-    if not is_counted or not is_in_class(cursor[-1], "clause_intransitive_verb"):
-        return None
-    adverb = replace(cursor[1], english=f"{cursor[0].english} {pluralize_noun(unit)} ago", lemma="")
-    return 2, [replace(adverb, source=merge_sources(cursor[0], cursor[1]).source)]
-
-
-@define_rule(Category.NUMBER, english={"five", "ten", "fifteen", "twenty"})
-def _convert_minutes_before_hour(cursor: Cursor) -> Rewrite:
-    """sai sinku pa oitu -> leave at five to eight"""
-    end = 3 + (cursor[3].lemma == "ora")
-    is_time = cursor[1].lemma == "pa" and cursor[2].is_a(Category.NUMBER) and not cursor[end].is_a(Category.NOUN)
-    if not is_time or cursor[-1].lemma not in SCHEDULED_VERBS:
-        return None
-    english = f"{'' if cursor[-1].is_a(Category.COPULA) else 'at '}{cursor[0].english} to {cursor[2].english}"
-    return end, [replace(convert_word(merge_sources(*cursor.list_words(0, end)), Category.ADVERB, english), lemma="")]
-
-
 @define_rule(lemmas={"pa", "otu"})
 def _convert_coming_period(cursor: Cursor) -> Rewrite:
     """pa anu é bu bês -> next year it is your turn; otu simana N ta paga -> next week I will pay"""
@@ -93,19 +69,6 @@ def _convert_coming_period(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(adverb, lemma=""), cursor[1])]
 
 
-@define_rule(Category.VERB, lemmas={"pasa", "pasa di"})
-def _convert_exceeded_hour(cursor: Cursor) -> Rewrite:
-    """dja pasa di dés óra -> it is already past ten o'clock"""
-    start = 1 + (cursor[1].lemma == "di")
-    is_hour = (cursor[start].is_a(Category.NUMBER) and cursor[start + 1].lemma == "ora") or cursor[
-        start
-    ].english.endswith(("noon", "midnight"))
-    if not is_hour or not lacks_subject(cursor) or not (start == 2 or cursor[0].lemma == "pasa di"):
-        return None
-    copula = replace(COPULA, lemma="e", source=cursor[0].source).add_features(*cursor[0].features & {Feature.PAST})
-    return start, [copula, Word(Category.PREPOSITION, "past", "dipos di")]
-
-
 @define_rule(Category.DETERMINER, lemmas={"kel"})
 def _convert_distal_period(cursor: Cursor) -> Rewrite:
     """kel dia N ka staba dretu -> that day I was not well"""
@@ -119,9 +82,6 @@ TIME_OFFSET_RULES = (
     _convert_approximate_time,
     _restore_arrival,
     _convert_time_since,
-    _convert_counted_past,
-    _convert_minutes_before_hour,
     _convert_coming_period,
-    _convert_exceeded_hour,
     _convert_distal_period,
 )

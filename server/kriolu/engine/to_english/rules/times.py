@@ -71,6 +71,7 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
 def _convert_hours_question(cursor: Cursor) -> Rewrite:
     """kantu óra ki bu ta trabadja pur dia? -> how many hours do you work a day?"""
     is_duration = any(word.lemma in ("pur", "dura", "dimora", "falta") for word in cursor.words_after)
+    is_duration |= any(is_in_class(word, "durative_verb", "timed_activity_verb") for word in cursor.words_after)
     is_quantity = cursor[0].source.lower().startswith(("kant", "kont", "tont"))
     return (1, [replace(cursor[0], english="how many hours")]) if is_duration and is_quantity else None
 
@@ -138,6 +139,7 @@ def _is_awaited(cursor: Cursor) -> bool:
         word.has(Feature.IMPERFECTIVE, Feature.MODAL) or word.lemma == "pa" for word in clause
     )
     is_stay = verb.english in DURATIVE_VERBS | {"be", "spend", "have", "leave"} and not cursor[-1].has(Feature.PLACE)
+    is_stay &= not cursor[-1].english.endswith("ready")
     has_demonstrative = cursor[-2].lemma in ("es", "kel", "kes") and cursor[-1].is_a(Category.NOUN)
     is_modified = cursor[3].lemma in ("pur", "di") or DAY_PART.search(cursor[3].english)
     return not (is_past or is_stay or has_demonstrative or is_modified)
@@ -243,19 +245,11 @@ def _convert_current_time(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN, english={"weekend"})
 def _mark_weekend(cursor: Cursor) -> Rewrite:
     """ta txobe fin di simana -> it will rain on the weekend"""
-    follows_predicate = is_in_class(cursor[-1], "clause_intransitive_verb") or cursor[-1].english in (
-        "rain",
-        "work",
-        "rest",
-    )
-    is_adjunct = (follows_predicate or cursor[-1].is_a(Category.NAME, Category.OBJECT)) and cursor[1].is_a(
-        Category.BOUNDARY
-    )
-    return (
-        (1, [convert_word(cursor[0], Category.ADVERB, "on the weekend", Feature.TIME, Feature.SCHEDULED)])
-        if is_adjunct
-        else None
-    )
+    follows_predicate = is_in_class(cursor[-1], "clause_intransitive_verb", "durative_verb")
+    follows_predicate |= cursor[-1].is_a(Category.NAME, Category.OBJECT)
+    if not follows_predicate or not cursor[1].is_a(Category.BOUNDARY):
+        return None
+    return 1, [convert_word(cursor[0], Category.ADVERB, "on the weekend", Feature.TIME, Feature.SCHEDULED)]
 
 
 @define_rule(Category.ADVERB, english={"almost"})

@@ -3,18 +3,15 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule, merge_sources
+from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
     skip_verb_particles,
 )
 from kriolu.engine.to_english.word_classes import (
-    DURATION_NOUNS,
     RECURRING_NOUNS,
-    is_in_class,
 )
 from kriolu.engine.to_english.words import (
-    OBJECT_PARTS,
     Category,
     Feature,
 )
@@ -51,45 +48,4 @@ def _convert_topicalized_cleft(cursor: Cursor) -> Rewrite:
     return clitic_end, [*agent, *particles, verb, *recipient, *topic]
 
 
-@define_rule(Category.NOUN, Category.DETERMINER, Category.POSSESSIVE)
-def _restore_resumed_object(cursor: Cursor) -> Rewrite:
-    """kel kamiza N kunpra-l na Praia -> I bought that shirt in Praia"""
-    if cursor.index > 0:
-        return None
-    end = skip_noun_phrase(cursor, 0)
-    topic = cursor.list_words(0, end)
-    subject_offset = cursor.skip(end, Category.MARKER)
-    verb_offset = skip_verb_particles(cursor, subject_offset + 1)
-    clitic = cursor[verb_offset + 1]
-    is_resumed = (
-        cursor[subject_offset].is_a(Category.SUBJECT)
-        and clitic.is_a(Category.OBJECT)
-        and clitic.english in ("he", "they")
-    )
-    is_thing = any(word.is_a(Category.NOUN) for word in topic) and not any(
-        word.has(Feature.PERSON, Feature.TIME) or word.english in RECURRING_NOUNS | DURATION_NOUNS for word in topic
-    )
-    is_transitive = is_in_class(
-        cursor[verb_offset], "clause_transitive_verb", "clause_anaphoric_verb", "clause_separable_verb"
-    ) or cursor[verb_offset].english in ("put", "leave", "eat", "drink")
-    if not is_resumed or not is_thing or not is_transitive or cursor[verb_offset + 2].is_a(*OBJECT_PARTS):
-        return None
-    return verb_offset + 2, [*cursor.list_words(end, verb_offset + 1), *topic]
-
-
-@define_rule(Category.TONIC)
-def _drop_owner_topic(cursor: Cursor) -> Rewrite:
-    """mi nha kabésa sa ta due -> my head hurts"""
-    is_owner = cursor[1].is_a(Category.POSSESSIVE) and cursor[1].english == cursor[0].english
-    return (
-        (2, [merge_sources(cursor[1], cursor[0])])
-        if is_owner and cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
-        else None
-    )
-
-
-TOPIC_RULES = (
-    _convert_topicalized_cleft,
-    _restore_resumed_object,
-    _drop_owner_topic,
-)
+TOPIC_RULES = (_convert_topicalized_cleft,)

@@ -109,7 +109,10 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
         question = next(chunk for chunk in clause.verb.iterate_backward() if chunk.find_word(Category.QUESTION))
         preposition = question.previous
         end = next(filter(_follows_stranded_preposition, clause.verb.iterate_forward()), None)
-        if clause.verb.head.english in ("meet", "talk", "speak") and clause.verb.next.head.lemma == "na":
+        is_source = preposition.head.lemma == "di" and clause.verb.head.english == "come"
+        if clause.verb.next.is_a(Category.PREPOSITION) and (
+            is_source or (clause.verb.head.english in ("meet", "talk", "speak") and clause.verb.next.head.lemma == "na")
+        ):
             end = clause.verb.next
         if (
             preposition in chunks
