@@ -8,7 +8,6 @@ from kriolu.engine.to_english.rules.owners import OWNER_RULES, create_oblique
 from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
-    skip_verb_particles,
 )
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
@@ -220,25 +219,6 @@ def _convert_involved_person(cursor: Cursor) -> Rewrite:
     return (2, [verb, *create_oblique("of", pronoun)]) if is_portrait else None
 
 
-@define_rule(Category.NOUN, Category.PRONOUN, Category.POSSESSIVE, Category.DETERMINER)
-def _front_lacking_person(cursor: Cursor) -> Rewrite:
-    """dinheru ta falta-m -> I lack money"""
-    if not cursor[-1].is_a(*CLAUSE_OPENERS):
-        return None
-    end = skip_noun_phrase(cursor, 0)
-    verb_offset = skip_verb_particles(cursor, end)
-    verb, pronoun = cursor[verb_offset], cursor[verb_offset + 1]
-    if verb.english != "be missing" or not pronoun.is_a(Category.OBJECT):
-        return None
-    english = "miss" if cursor[end - 1].has(Feature.PERSON) else "lack"
-    return verb_offset + 2, [
-        replace(pronoun, category=Category.SUBJECT),
-        *(word for word in cursor.list_words(end, verb_offset) if not word.has(Feature.IMPERFECTIVE)),
-        replace(verb, english=english, lemma="").add_features(Feature.STATIVE),
-        *cursor.list_words(0, end),
-    ]
-
-
 @define_rule(Category.VERB, english={"explain", "describe", "say", "suggest", "confess", "recommend"})
 def _mark_listener(cursor: Cursor) -> Rewrite:
     """splika prufesor kuze ki kontise -> explain to the teacher what happened"""
@@ -254,7 +234,6 @@ def _mark_listener(cursor: Cursor) -> Rewrite:
 DATIVE_RULES = (
     _mark_listener,
     _convert_involved_person,
-    _front_lacking_person,
     _move_affected_person,
     _move_greeting_sender,
     _move_wearer,

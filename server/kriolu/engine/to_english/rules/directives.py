@@ -174,19 +174,7 @@ def _separate_recipient_from_amount(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(0, end), replace(cursor[end], category=Category.NUMBER)]
 
 
-@define_rule(Category.VERB, english={"take the opportunity", "take advantage"})
-def _convert_opportunity(cursor: Cursor) -> Rewrite:
-    """N aproveita N kunpra pon -> I took the opportunity to buy bread"""
-    start = 1 + (cursor[1].english == "and")
-    end = start + cursor[start].is_a(Category.SUBJECT)
-    if not is_bare_dynamic_verb(cursor[end]):
-        return None
-    verb = merge_sources(replace(cursor[0], english="take the opportunity to"), *cursor.list_words(1, end))
-    return end + 1, [verb, replace(cursor[end], features=cursor[end].features - {Feature.IMPERATIVE})]
-
-
 DIRECTIVE_RULES = (
-    _convert_opportunity,
     _mark_state_command,
     _mark_open_command,
     _separate_recipient_from_amount,

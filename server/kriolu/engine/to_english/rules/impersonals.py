@@ -15,7 +15,6 @@ from kriolu.engine.to_english.rules.spans import (
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
-    RECURRING_NOUNS,
     WEEKDAYS,
     is_in_class,
 )
@@ -28,8 +27,6 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-# The English of each verb alone, and before a place.
-FLOW_VERBS = {"sai": ("come out", "come out of"), "entra": ("get in", "get into")}
 PRESENTATIVE_VERBS = frozenset(
     {"be missing", "be left", "happen", "appear", "fit", "come", "arrive", "stay", "be", "fall"}
 )
@@ -206,53 +203,6 @@ def _front_new_subject(cursor: Cursor) -> Rewrite:
     return end + len(result), [*cursor.list_words(1, end), cursor[0], *result]
 
 
-@define_rule(Category.SUBJECT, english={"he"})
-def _convert_dummy_subject(cursor: Cursor) -> Rewrite:
-    """el parse ma el sta duenti -> it seems that he is sick"""
-    offset = skip_verb_particles(cursor, 1)
-    is_impersonal = cursor[offset].english == "seem" and cursor[offset + 1].is_a(Category.COMPLEMENTIZER)
-    if cursor[0].source.lower() == "é" and cursor[1].english == "need" and cursor[2].is_a(Category.VERB):
-        return 1, [replace(cursor[0], english="you")]
-    return (1, [replace(cursor[0], english="it")]) if is_impersonal else None
-
-
-@define_rule(Category.VERB, Category.MARKER, Category.NEGATION)
-def _front_flowing_subject(cursor: Cursor) -> Rewrite:
-    """sai fumu di motor -> smoke came out of the engine; ka ta sai agu -> no water comes out"""
-    offset = skip_verb_particles(cursor, 0)
-    verb = cursor[offset]
-    if verb.lemma not in FLOW_VERBS or cursor[-1].is_a(Category.MARKER, Category.NEGATION, Category.PREPOSITION):
-        return None
-    end = cursor.skip(offset + 1, *SPECIFIERS) + 1
-    if not is_in_class(cursor[end - 1], "flowing_noun") or " " in verb.source or not lacks_subject(cursor):
-        return None
-    has_place = cursor[end].lemma in ("di", "na")
-    english, directed_english = FLOW_VERBS[verb.lemma]
-    particles = [word for word in cursor.list_words(0, offset) if not word.is_a(Category.NEGATION)]
-    negation = [convert_word(cursor[0], Category.DETERMINER, "no")] if len(particles) < offset else []
-    subject = [*negation, *cursor.list_words(offset + 1, end - 1), cursor[end - 1].add_features(Feature.BARE)]
-    predicate = replace(verb, english=directed_english if has_place else english, lemma="")
-    return end + has_place, [*subject, *particles, merge_sources(predicate, *cursor.list_words(end, end + has_place))]
-
-
-@define_rule(Category.VERB, english={"arrive", "die", "fall", "be born"})
-def _front_announced_subject(cursor: Cursor) -> Rewrite:
-    """txiga karta pa bo -> a letter arrived for you; móre algen -> someone died"""
-    verb = cursor[0]
-    end = cursor.skip(1, *SPECIFIERS) + 1
-    head = cursor[end - 1]
-    if not cursor[-1].is_a(Category.BOUNDARY) or not head.is_a(Category.NOUN, Category.PRONOUN) or " " in verb.source:
-        return None
-    if head.english in RECURRING_NOUNS or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE):
-        return None
-    if verb.english == "arrive" and not is_in_class(head, "delivered_noun"):
-        return None
-    is_counted = end == 2 and head.is_a(Category.NOUN) and not head.has(Feature.MASS, Feature.PLURAL)
-    article = [Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE}))] if is_counted else []
-    end = cursor.skip(end, Category.ADJECTIVE)
-    return end, [*article, *cursor.list_words(1, end), replace(verb, features=verb.features - {Feature.IMPERATIVE})]
-
-
 @define_rule(Category.MARKER, lemmas={"dja"})
 def _front_elapsed_time(cursor: Cursor) -> Rewrite:
     """dja pasa dés anu -> ten years have passed"""
@@ -268,8 +218,6 @@ def _front_elapsed_time(cursor: Cursor) -> Rewrite:
 IMPERSONAL_RULES = (
     *NECESSITY_RULES,
     _front_elapsed_time,
-    _front_flowing_subject,
-    _convert_dummy_subject,
     _convert_exceptionless_period,
     _front_new_subject,
     _front_arriving_amount,
@@ -279,7 +227,6 @@ IMPERSONAL_RULES = (
     _convert_topic_existential,
     *REMAINDER_RULES,
     _front_postverbal_subject,
-    _front_announced_subject,
     _insert_generic_seller,
     _convert_subjectless_manner,
     _split_embedded_existential,

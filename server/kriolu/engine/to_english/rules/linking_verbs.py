@@ -175,19 +175,6 @@ def _convert_deprivation(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="spend").add_features(Feature.EVENTIVE)]) if has_duration else None
 
 
-@define_rule(Category.COPULA, lemmas={"sta"})
-def _convert_persistence(cursor: Cursor) -> Rewrite:
-    """el (ta) sta so ta txora -> he keeps crying"""
-    if cursor[1].lemma != "so" or cursor[2].lemma != "ta" or not cursor[3].is_a(Category.VERB):
-        return None
-    if not cursor[-1].has(Feature.IMPERFECTIVE):
-        return None
-    keep = convert_word(
-        merge_sources(cursor[0], cursor[1]), Category.VERB, "keep", *cursor[0].features & {Feature.PAST}
-    )
-    return 2, [replace(keep, lemma="kontinua")]
-
-
 @define_rule(Category.VERB, lemmas={"kontinua"})
 def _convert_continued_state(cursor: Cursor) -> Rewrite:
     """pórta kontinua fitxadu -> the door remains closed"""
@@ -199,7 +186,6 @@ def _convert_continued_state(cursor: Cursor) -> Rewrite:
 
 LINKING_VERB_RULES = (
     _convert_continued_state,
-    _convert_persistence,
     _convert_amount,
     _convert_retention,
     _convert_location,

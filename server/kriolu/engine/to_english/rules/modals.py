@@ -10,7 +10,6 @@ from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, SEMANTIC_CLA
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     NOUN_PHRASE_STARTS,
-    SPECIFIERS,
     VERBS,
     Category,
     Feature,
@@ -225,21 +224,7 @@ def _convert_emphatic_dislike(cursor: Cursor) -> Rewrite:
     return 3, [adverb, merge_sources(cursor[0], cursor[2])]
 
 
-@define_rule(Category.VERB, english={"like"})
-def _convert_enjoyment(cursor: Cursor) -> Rewrite:
-    """bu sa ta gosta di féria? -> are you enjoying the vacation?"""
-    head = cursor[cursor.skip(1, *SPECIFIERS)]
-    is_experience = is_in_class(head, "timed_event", "journey", "food") or head.english in (
-        "stay",
-        "job",
-        "work",
-        "school",
-    )
-    return (1, [replace(cursor[0], english="enjoy")]) if is_experience and cursor[-1].has(Feature.PROGRESSIVE) else None
-
-
 MODAL_RULES = (
-    _convert_enjoyment,
     _continue_advice_or_wish,
     _convert_negated_minimum,
     _convert_ability,

@@ -6,7 +6,6 @@ from itertools import pairwise
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.proposals import PROPOSAL_RULES, is_recent_past
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.run_ons import COMMA
 from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
 )
@@ -199,35 +198,7 @@ def _mark_invitation(cursor: Cursor) -> Rewrite:
     return 3, [invitation, convert_word(cursor[1], Category.FIXED, "let's"), cursor[2].add_features(Feature.IMPERATIVE)]
 
 
-@define_rule(Category.SUBJECT, english={"you"})
-def _mark_permanent_prohibition(cursor: Cursor) -> Rewrite:
-    """nunka más bu faze kel-li -> never do this again"""
-    adverb, verb = cursor[1], cursor[2]
-    if not cursor[-1].is_a(Category.BOUNDARY) or not adverb.english.startswith("never") or cursor.has_question_mark:
-        return None
-    is_deed = any(word.english in ("this", "that") and word.is_a(Category.PRONOUN) for word in cursor.list_words(3, 5))
-    is_deed |= verb.english.startswith(("forget", "give up", "trust"))
-    return (3, [adverb, verb.add_features(Feature.IMPERATIVE)]) if is_deed and is_bare_dynamic_verb(verb) else None
-
-
-@define_rule(Category.SUBJECT, english={"I"})
-def _mark_offer_after_command(cursor: Cursor) -> Rewrite:
-    """ben li N mostra-bu -> come here, let me show you"""
-    command = cursor.words[0]
-    is_short = 0 < cursor.index < 3 and (
-        cursor.index == 1 or cursor[-1].is_a(Category.OBJECT) or cursor[-1].lemma == "li"
-    )
-    if not is_short or not is_bare_dynamic_verb(command) or not is_bare_dynamic_verb(cursor[1]):
-        return None
-    if not command.english.startswith(("come", "sit", "give", "bring", "show", "wait", "move")):
-        return None
-    let = convert_word(cursor[0], Category.FIXED, "let me")
-    return 2, [COMMA, let, cursor[1].add_features(Feature.IMPERATIVE)]
-
-
 MOOD_RULES = (
-    _mark_offer_after_command,
-    _mark_permanent_prohibition,
     _mark_invitation,
     _mark_prohibition,
     _mark_command_after_statement,

@@ -63,29 +63,6 @@ def _convert_gradual_action(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0].add_features(Feature.FUTURE), replace(cursor[1], english="keep", lemma="kontinua")]
 
 
-@define_rule(Category.VERB, lemmas={"anda"})
-def _convert_recent_habit(cursor: Cursor) -> Rewrite:
-    """el anda ta purgunta -> he has been asking"""
-    has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
-    if not has_subject or cursor[1].lemma != "ta" or not cursor[2].is_a(Category.VERB) or cursor[0].has(Feature.PAST):
-        return None
-    if is_in_class(cursor[2], "motion_manner_verb"):
-        return None
-    marker = merge_sources(replace(PERFECT_MARKER, source=cursor[0].source, lemma="anda"), cursor[1])
-    return 3, [marker, cursor[2].add_features(Feature.PROGRESSIVE)]
-
-
-@define_rule(Category.VERB, lemmas={"bai"})
-def _convert_continuation(cursor: Cursor) -> Rewrite:
-    """bai ta kume -> go ahead and eat; nu bai ta papia -> we kept talking"""
-    if cursor[1].lemma != "ta" or not cursor[2].is_a(Category.VERB) or is_in_class(cursor[2], "motion_manner_verb"):
-        return None
-    if cursor[0].has(Feature.IMPERATIVE) or cursor[-1].is_a(Category.BOUNDARY):
-        opener = replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, "go ahead and"), lemma="")
-        return 3, [opener, cursor[2].add_features(Feature.IMPERATIVE)]
-    return (1, [replace(cursor[0], english="keep", lemma="kontinua")]) if cursor[-1].is_a(Category.SUBJECT) else None
-
-
 @define_rule(Category.VERB, lemmas={"kaba"})
 def _convert_outcome(cursor: Cursor) -> Rewrite:
     """el kaba pa seta -> he ended up accepting"""
@@ -98,9 +75,7 @@ def _convert_outcome(cursor: Cursor) -> Rewrite:
 
 
 MOTION_AUXILIARY_RULES = (
-    _convert_continuation,
     _convert_outcome,
-    _convert_recent_habit,
     _convert_prospective,
     _convert_motion_future,
     _convert_gradual_action,

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import lacks_subject, skip_verb_particles
+from kriolu.engine.to_english.rules.spans import lacks_subject
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 
@@ -42,21 +42,6 @@ def _convert_absent_need(cursor: Cursor) -> Rewrite:
     return 2, [convert_word(merge_sources(cursor[0], cursor[1]), Category.PHRASE, english)]
 
 
-@define_rule(Category.MARKER, Category.NEGATION)
-def _convert_feasibility(cursor: Cursor) -> Rewrite:
-    """ta da pa bai a pé -> it is possible to walk; ka da pa N bai -> it was not possible for me to go"""
-    end = skip_verb_particles(cursor, 0)
-    verb = cursor[end]
-    if verb.lemma != "da" or cursor[end + 1].lemma != "pa" or cursor[-1].is_a(Category.NEGATION, Category.MARKER):
-        return None
-    if not cursor[end + 2 + cursor[end + 2].is_a(Category.SUBJECT)].is_a(Category.VERB) or not lacks_subject(cursor):
-        return None
-    is_past = verb.has(Feature.PAST) or not cursor[end - 1].is_a(Category.MARKER)
-    copula = convert_word(verb, Category.COPULA, "be", Feature.STATIVE, *([Feature.PAST] if is_past else []))
-    negation = [word for word in cursor.list_words(0, end) if word.is_a(Category.NEGATION)]
-    return end + 1, [*negation, replace(copula, lemma="e"), Word(Category.ADJECTIVE, "possible")]
-
-
 @define_rule(Category.VERB, lemmas={"kusta"})
 def _convert_effort(cursor: Cursor) -> Rewrite:
     """kusta-m kridita -> it is hard for me to believe"""
@@ -73,4 +58,4 @@ def _convert_effort(cursor: Cursor) -> Rewrite:
     return 2, [verb, cursor[1], Word(Category.PREPOSITION, "for", "pa")]
 
 
-NECESSITY_RULES = (_convert_feasibility, _convert_absent_need, _insert_subject_of_need, _convert_effort)
+NECESSITY_RULES = (_convert_absent_need, _insert_subject_of_need, _convert_effort)

@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.inflection import inflect_verb, is_plural_noun
+from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
@@ -254,27 +254,7 @@ def _convert_objectless_thanks(cursor: Cursor) -> Rewrite:
     return end, [merge_sources(replace(cursor[0], english=english), *cursor.list_words(1, end))]
 
 
-@define_rule(Category.VERB, lemmas={"leba", "traze"})
-def _complete_serviced_object(cursor: Cursor) -> Rewrite:
-    """N leba (karu) pa konpo -> I took it (the car) to be fixed"""
-    end = skip_noun_phrase(cursor, 1)
-    service = cursor[end + 1]
-    if cursor[end].lemma != "pa" or not is_in_class(service, "maintenance_verb") or not service.is_a(Category.VERB):
-        return None
-    if not cursor[end + 2].is_a(Category.BOUNDARY, Category.ADVERB) or _has_object_gap(cursor):
-        return None
-    is_equipment = is_in_class(cursor[end - 1], "vehicle", "machine", "computing", "clothing")
-    if end > 1 and not is_equipment and not cursor[1].is_a(Category.OBJECT):
-        return None
-    theme = cursor.list_words(1, end) or [_create_object_pronoun(cursor[0], _find_antecedent(cursor))]
-    purpose = convert_word(
-        merge_sources(cursor[end], service), Category.FIXED, f"to be {inflect_verb(service.english, 'VBN')}"
-    )
-    return end + 2, [cursor[0], *theme, replace(purpose, lemma="")]
-
-
 OMITTED_OBJECT_RULES = (
-    _complete_serviced_object,
     _convert_objectless_thanks,
     _complete_universal_object,
     _complete_purpose_verb,

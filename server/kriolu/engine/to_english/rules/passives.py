@@ -10,7 +10,6 @@ from kriolu.engine.to_english.words import COPULA, NOMINALS, OBJECT_PARTS, SPECI
 
 # Nouns and adjectives that are participles after a passive auxiliary.
 LEXICALIZED_PARTICIPLES = {"prezu": "arrest", "konvidadu": "invite", "abertu": "open"}
-PATIENT_SENSES = {"burn": "get burned", "cut": "cut myself", "operate": "have surgery"}
 UNACCUSATIVE_SENSES = {"lose": "get lost", "solve": "get solved", "save": "get saved", "cancel": "get canceled"}
 
 
@@ -49,20 +48,6 @@ def _convert_unaccusative(cursor: Cursor) -> Rewrite:
     if not is_thing or subject.english.endswith(("team", "party", "club", "side")):
         return None
     return 1, [replace(cursor[0], english=UNACCUSATIVE_SENSES[cursor[0].english])]
-
-
-@define_rule(Category.VERB, english=PATIENT_SENSES)
-def _convert_patient_subject(cursor: Cursor) -> Rewrite:
-    """N kema na fogon -> I got burned on the stove; nha pai ta opera manhan -> my father will have surgery tomorrow"""
-    clause, following = cursor.list_clause_before(), cursor[1]
-    has_object = following.is_a(*OBJECT_PARTS, Category.FIXED, Category.DEGREE) and not following.has(Feature.TIME)
-    if not clause or has_object or cursor.find_previous(Category.RELATIVE, Category.QUESTION):
-        return None
-    if cursor[0].english == "operate":
-        is_patient = clause[0].is_a(Category.SUBJECT, Category.POSSESSIVE)
-    else:
-        is_patient = cursor[-1].is_a(Category.SUBJECT) and cursor[-1].english == "I" and following.lemma in ("na", "ku")
-    return (1, [replace(cursor[0], english=PATIENT_SENSES[cursor[0].english])]) if is_patient else None
 
 
 @define_rule(Category.VERB, english={"need"})
@@ -156,7 +141,6 @@ PASSIVE_RULES = (
     _convert_inchoative,
     _convert_unaccusative,
     _convert_needed_service,
-    _convert_patient_subject,
     _insert_passive_auxiliary,
     _convert_hearsay,
     _convert_impersonal_result,

@@ -10,7 +10,7 @@ from kriolu.engine.to_english.rules.passives import PASSIVE_RULES
 from kriolu.engine.to_english.rules.perfects import PERFECT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.wishes import DESIRE_RULES
-from kriolu.engine.to_english.word_classes import BODY_NOUNS, is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -36,23 +36,6 @@ COVERING_ADJECTIVES = {
     "mud": "muddy",
 }
 CUSTOM_FORMS = ("kustuma", "kostuma", "kustumá", "kostumá", "costuma", "custuma")
-
-
-@define_rule(Category.SUBJECT)
-def _front_ailing_part(cursor: Cursor) -> Rewrite:
-    """N sta ku odju ta arde -> my eyes are burning"""
-    end = 2 + (cursor[2].lemma == "ku")
-    is_state = cursor[1].lemma.startswith(("sta", "tene")) and cursor[end].english in BODY_NOUNS
-    if not is_state or cursor[end + 1].lemma != "ta" or not cursor[end + 2].is_a(Category.VERB):
-        return None
-    marker = convert_word(
-        merge_sources(*cursor.list_words(1, end), cursor[end + 1]),
-        Category.MARKER,
-        "",
-        Feature.PROGRESSIVE,
-        *cursor[1].features & {Feature.PAST},
-    )
-    return end + 2, [replace(cursor[0], category=Category.POSSESSIVE), cursor[end], marker]
 
 
 @define_rule(Category.COPULA)
@@ -264,7 +247,6 @@ def _insert_dummy_subject(cursor: Cursor) -> Rewrite:
 
 
 VERB_RULES = (
-    _front_ailing_part,
     _convert_state_with_noun,
     _convert_past_event,
     _convert_past_event_idiom,
