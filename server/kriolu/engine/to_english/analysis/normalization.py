@@ -7,7 +7,8 @@ from dataclasses import dataclass
 from kriolu.engine.rendering import OutputUnit, copy_token
 from kriolu.engine.segmentation import Token, TokenKind
 
-ELIDED_WORDS = {"d": "di", "k": "k", "q": "k", "n": "na", "t": "ta", "p": "pa", "s": "si", "m": "ma", "dj": "dja"}
+ELIDED_WORDS = {"d": "di", "n": "na", "t": "ta", "p": "pa", "s": "si", "m": "ma", "dj": "dja"}
+ELIDED_WORDS |= dict.fromkeys("ckq", "k")
 SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "pa", "ma", "undi", "modi", "kantu"})
 # After these subjects, an elided "n'" is the Santo Antão negation: "bo n'ta oiá".
 NEGATED_SUBJECTS = frozenset({"n", "bo", "el", "no", "bzot", "es"})
@@ -77,6 +78,11 @@ def restore_verb_vowel(form: str) -> str:
     return re.sub("ó$", "á", form)
 
 
+def get_host_form(form: str, clitic: str) -> str:
+    """Return the look-up form of the verb `form` before `clitic`: the host of "txmob" is "txmá"."""
+    return ROUNDED_VERB_VOWEL.sub("á", form) if clitic.startswith("b") else form
+
+
 def _is_unit_symbol(tokens: Sequence[Token], index: int) -> bool:
     return tokens[index].text in UNIT_SYMBOLS and index > 0 and tokens[index - 1].kind is TokenKind.NUMBER
 
@@ -108,8 +114,7 @@ def _split_word(text: str, is_known: Callable[[str], bool], *, follows_subject: 
     if head_form in SUBJECT_ELISION_HOSTS:
         return [(head, head_form), *_split_word(rest, is_known)]
     if CLITIC.fullmatch(rest) and (separator[0] == "-" or is_known(head_form)):
-        verb_form = ROUNDED_VERB_VOWEL.sub("á", head_form) if rest.lower().startswith("b") else head_form
-        return [(head, verb_form), (f"-{rest}", f"-{rest.lower()}")]
+        return [(head, get_host_form(head_form, rest.lower())), (f"-{rest}", f"-{rest.lower()}")]
     if is_known(form) or not all(is_known(part) or CLITIC.fullmatch(part) for part in PART_SEPARATOR.split(form)):
         return [(text, form)]
     return [(head, head_form), *_split_word(rest, is_known)]

@@ -10,7 +10,7 @@ from kriolu.contracts import Dialect
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.segmentation import TokenKind
 from kriolu.engine.to_english.analysis.guesser import CognateGuesser
-from kriolu.engine.to_english.analysis.normalization import SourceWord
+from kriolu.engine.to_english.analysis.normalization import SourceWord, get_host_form
 from kriolu.engine.to_english.analysis.word_index import OPEN_CATEGORIES, RESPELLING_PENALTY, WordIndex
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_grammar_rows
 from kriolu.text import fold_text
@@ -24,7 +24,7 @@ CONTRACTION_PENALTY = 1.5
 RARE_CONTRACTION_PENALTY = 6.0
 RARE_CONTRACTIONS = frozenset({"kel", "kes", "sin", "sim", "sel", "pon"})
 JOINED_CLITIC_PENALTY = 3.0
-JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíô])(m|n|bu|bo|b|u|l|nu|no|nos|nhos|s)")
+JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíóô])(me?|n|bu|bo|be?|u|l|nu|no|nos|nhos|s)")
 JOINED_SUBJECT = re.compile(r"[nm]([^aeiouh]\w{2,})")
 LAUGHTER = re.compile(r"k{3,}|(?:ha){2,}h?|(?:he){2,}|(?:rs){2,}|lol")
 PORTUGUESE_SPELLING = re.compile("[cq]|ss|rr|[eo]s?$|m$")
@@ -73,7 +73,7 @@ class WordReader:
         may_be_verb = source.is_initial or not source.is_capitalized
         if may_be_verb and _are_unlikely([word for word in words if not word.is_a(Category.PHRASE)]):
             sequences += self._split_joined_clitic(source, dialect) + self._split_joined_subject(source, dialect)
-        if source.is_capitalized and source.form != "n":
+        if source.is_capitalized and source.form not in ("n", "m"):
             words = self._read_capitalized_word(source, words, dialect, has_contraction=bool(sequences))
         else:
             words = [_penalize_lower_case_name(word) for word in words]
@@ -134,7 +134,7 @@ class WordReader:
 
     def _split_joined_clitic(self, source: SourceWord, dialect: Dialect) -> list[Reading]:
         match = JOINED_CLITIC.fullmatch(source.form)
-        parts = [match[1], f"-{match[2]}"] if match else []
+        parts = [get_host_form(match[1], match[2]), f"-{match[2]}"] if match else []
         readings = self._combine_parts(parts, source.text, dialect, JOINED_CLITIC_PENALTY) if parts else []
         return [reading for reading in readings if reading[0].is_a(*VERBS)]
 

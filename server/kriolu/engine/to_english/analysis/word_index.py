@@ -127,7 +127,9 @@ class WordIndex:
         is_verb = any(form.word.is_a(Category.VERB) for form in exact_forms)
         nouns = [form.word for form in spelled_forms if form.text == text and form.word.is_a(Category.NOUN)]
         is_listed_thing = any(not noun.has(Feature.PERSON) for noun in nouns)
-        is_listed_female = any(noun.has(Feature.FEMALE) for noun in nouns)
+        singular = text.removesuffix("s")
+        singular_forms = spelled_forms if singular == text else self._find_spelled_forms(singular)
+        is_listed_female = any(form.text == singular and form.word.has(Feature.FEMALE) for form in singular_forms)
         for stem, rule in list_stems(fold_text(text)) if not has_grammar_word else ():
             # A listed word is neither the past of another verb nor a Portuguese infinitive: "kolar" is "necklace".
             if (is_verb and Feature.PAST in rule.features) or (exact_forms and not rule.features):
