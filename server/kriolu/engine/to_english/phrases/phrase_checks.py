@@ -9,7 +9,7 @@ from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.phrases.intensifiers import can_intensify, find_inner_modifier
 from kriolu.engine.to_english.phrases.phrase_matching import Match
-from kriolu.engine.to_english.word_classes import DAY_PART
+from kriolu.engine.to_english.word_classes import DAY_PART, WEEKDAYS
 from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
 from kriolu.text import fold_text
 
@@ -81,6 +81,8 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
     has_day_part = next_word.lemma == "di" and any(DAY_PART.fullmatch(each.english) for each, *_ in complement_readings)
     if has_day_part and "quarter" not in word.english:
         return False  # "Di noti" is an adverbial, except after a clock time.
+    if next_word.lemma == "di" and any(each[-1].lemma == "ki" for each in complement_readings):
+        return False  # "Di ki" is "than".
     has_article = any(each.lemma == "un" for each, *_ in readings[match.end - 2])
     if has_article and next_word.is_a(Category.ADJECTIVE):
         return True
@@ -103,9 +105,11 @@ def _ends_in_determiner(last_source: SourceWord, next_readings: Sequence[Sequenc
 
 
 def _takes_thing_for_person(word: Word, next_readings: Sequence[Sequence[Reading]]) -> bool:
-    """In "sai na es sol", the noun after the determiner cannot fill the final slot of "sai na {person}"."""
+    """Neither the noun of "sai na es sol" nor the day of "sai na sábadu" can fill the slot of "sai na {person}"."""
     if not word.has(Feature.TAKES_PERSON) or len(next_readings) < 2:
         return False
+    if any(reading[0].english in WEEKDAYS for reading in next_readings[0]):
+        return True
     has_specifier = any(reading[0].is_a(*SPECIFIERS) for reading in next_readings[0])
     head = max((reading[0] for reading in next_readings[1]), key=lambda each: each.score)
     is_person = any(reading[0].has(Feature.PERSON) for reading in next_readings[1])
