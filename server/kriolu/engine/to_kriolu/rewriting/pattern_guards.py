@@ -171,7 +171,7 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         return is_question or following.is_capitalized or starts_noun_phrase(words, match.end)
     if match.pattern.literals == ["leave", "alone"]:
         return not _describes_solitude(match, words)
-    if match.pattern.elements[:2] == ("put", "in") and _has_earlier_object(match, words):
+    if match.pattern.elements[:2] in (("put", "in"), ("put", "on")) and _has_earlier_object(match, words):
         return False
     if isinstance(match.pattern.elements[-1], Slot):
         is_date = last.is_in("weekday", "month") and match.pattern.literals[-1] in ("in", "on")
@@ -192,11 +192,12 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
 def _describes_solitude(match: Match, words: Sequence[Word]) -> bool:
     """Tell "I cannot leave her alone" and "they left him alone at home" from the request "leave me alone"."""
     earlier_lemmas = {word.lemma for word in words[: match.start]}
-    is_reluctant = not earlier_lemmas.isdisjoint(("not", "never")) and not earlier_lemmas.isdisjoint(
-        ("want", "can", "like", "should", "would", "for")
-    )
+    is_negated = not earlier_lemmas.isdisjoint(("not", "never"))
+    has_modality = not earlier_lemmas.isdisjoint(("want", "can", "like", "should", "would", "for"))
+    is_command = earlier_lemmas <= {"please", "do", "not", "never", ","}
+    is_past = any(word.inflection is Inflection.PAST for word in words[: match.start + 1][-3:])
     has_location = get_word(words, match.end).is_in("place_preposition", "place_adverb")
-    return is_reluctant or has_location or words[match.start].inflection is Inflection.PAST
+    return (is_negated and (has_modality or is_command)) or has_location or is_past
 
 
 def _has_earlier_object(match: Match, words: Sequence[Word]) -> bool:
@@ -237,9 +238,8 @@ def _loses_owner(match: Match, words: Sequence[Word]) -> bool:
     idiom, possessives = match.pattern.idiom, match.slots.get(Slot.POSSESSIVE)
     if not idiom or not possessives or f"{{{Slot.POSSESSIVE}}}" in idiom.santiago:
         return False
-    subjects = (
-        word.text for word in reversed(words[: match.start]) if word.text in PRONOUN_PERSONS or word.text == "who"
-    )
+    earlier_texts = (word.text for word in reversed(words[: match.start]) if word.text != "it")
+    subjects = (text for text in earlier_texts if text in PRONOUN_PERSONS or text == "who")
     subject, owner = next(subjects, None), PRONOUN_PERSONS[possessives[0].text]
     if subject is None:
         return owner == "i"
@@ -271,6 +271,6 @@ def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
     is_place = (particle in ("in", "on") and words[match.start].is_in("locative_verb")) or (
         particle == "out" and head.lemma in ("window", "door")
     )
-    is_place = is_place and not (words[match.start].lemma == "put" and head.is_in("clothing"))
+    is_place = is_place and (words[match.start].lemma, particle) != ("put", "on")
     is_means = particle == "by" and head.is_in("vehicle")
     return (is_time and particle != "out") or is_place or is_means
