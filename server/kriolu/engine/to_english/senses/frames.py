@@ -5,9 +5,10 @@ from collections.abc import Sequence
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.senses.relations import find_fronted_object, skip_backward
+from kriolu.engine.to_english.senses.relations import CLOCK_NOUNS, find_fronted_object, is_alone_adjunct, skip_backward
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
+    BOUNDARY,
     NOMINALS,
     NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
@@ -47,6 +48,7 @@ class Frame(StrEnum):
     CLAUSE = auto()
     QUESTION = auto()
     END = auto()
+    FINAL_OBJECT = auto()  # The object ends the clause.
     INTRANSITIVE = auto()
     RECIPROCAL = auto()  # No object, and a subject of several people.
     AFTER_MOTION = auto()  # The verb follows "bai" or "ben".
@@ -56,6 +58,8 @@ class Frame(StrEnum):
     NEGATED = auto()
     COMMAND = auto()
     MARKED = auto()  # "ta" or another marker precedes the verb.
+    PROGRESSIVE = auto()  # "sa ta" or another progressive marker precedes the verb.
+    ANTERIOR = auto()  # The verb has the suffix "-ba", or follows a past marker such as "tava".
     TEMPORAL = auto()  # The unmarked verb follows "kantu" or "dipos ki" and its subject.
     CONDITIONAL = auto()  # The unmarked verb follows "si" and its subject.
     PURPOSE = auto()  # The unmarked verb follows "pa" or "sen" and any subject.
@@ -113,14 +117,15 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     after_head = get_word(following, 2 if head is second else 1)
     is_time_specifier = first.is_a(Category.NUMBER) or first.english in ("this", "another")
     is_time_adjunct = is_time_specifier and (second.english in DURATION_NOUNS or is_in_class(second, "duration"))
-    is_time_adjunct = is_time_adjunct or (first.is_a(Category.NAME) and is_in_class(first, "duration"))
-    has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT) and not is_time_adjunct
+    is_time_adjunct |= first.english in CLOCK_NOUNS or (first.is_a(Category.NAME) and is_in_class(first, "duration"))
+    cursor = Cursor(words, index)
+    is_adjunct = is_time_adjunct or is_alone_adjunct(cursor)
+    has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT) and not is_adjunct
     is_person = (
         head.is_a(Category.OBJECT, Category.TONIC)
         or (head.has(Feature.PERSON) and (head.english.islower() or head.is_a(Category.NAME)))
         or (head.is_a(Category.NAME) and not head.entry)
     )
-    cursor = Cursor(words, index)
     fronted_object = find_fronted_object(cursor)
     is_intransitive = not (
         has_object
@@ -145,7 +150,7 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         Frame.CLAUSE: first.is_a(Category.COMPLEMENTIZER, Category.RELATIVE) or first.has(Feature.CONDITIONAL),
         Frame.QUESTION: any(word.is_a(Category.QUESTION) and word.english == "what" for word in words)
         and not has_object,
-        Frame.END: first.is_a(*CLAUSE_ENDS) or is_time_adjunct,
+        Frame.END: first.is_a(*CLAUSE_ENDS) or is_adjunct,
     }
 
 
@@ -157,6 +162,7 @@ def _test_clause_frames(cursor: Cursor) -> dict[Frame, bool]:
     is_clause_initial = all(word.is_a(Category.ADVERB) for word in before) and not cursor[-1].is_a(Category.RELATIVE)
     complement = cursor[cursor.skip(1, *SPECIFIERS, Category.OBJECT, Category.ADVERB, Category.DEGREE)]
     has_clitic = cursor[1].is_a(Category.OBJECT)
+    marker = cursor[-1] if cursor[-1].is_a(Category.MARKER) else BOUNDARY
     opener = cursor[skip_backward(cursor, -1, *NOMINALS, Category.POSSESSIVE)]
     return {
         Frame.TEMPORAL: opener.is_a(Category.SUBORDINATOR) and opener.english in TEMPORAL_SUBORDINATORS,
@@ -167,8 +173,11 @@ def _test_clause_frames(cursor: Cursor) -> dict[Frame, bool]:
         Frame.DITRANSITIVE: has_clitic and complement.is_a(Category.NOUN) and not is_in_class(complement, "duration"),
         Frame.NEGATED: any(word.is_a(Category.NEGATION) or word.has(Feature.NEGATIVE) for word in before),
         Frame.COMMAND: is_prohibition or is_clause_initial,
-        Frame.MARKED: cursor[-1].is_a(Category.MARKER) and not cursor[-1].has(Feature.PERFECT),
+        Frame.MARKED: marker is not BOUNDARY and not marker.has(Feature.PERFECT),
+        Frame.PROGRESSIVE: marker.has(Feature.PROGRESSIVE),
+        Frame.ANTERIOR: cursor[0].has(Feature.PAST) or marker.has(Feature.PAST),
         Frame.COMPARED: cursor[1].is_a(Category.BOUNDARY) and _follows_comparison(cursor),
+        Frame.FINAL_OBJECT: object_end > 1 and link.is_a(*CLAUSE_ENDS),
         Frame.LOCATION: link.lemma == "na" or link.has(Feature.PLACE),
         Frame.DESTINATION: link.lemma == "pa",
         Frame.SOURCE: object_end > 1 and link.lemma == "di",

@@ -14,6 +14,7 @@ AUXILIARY_VERBS = frozenset(
 )
 MODAL_VERBS = frozenset({"pode", "kre", "konsigi", "debe"})
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
+CLOCK_NOUNS = frozenset({"noon", "midnight"})
 ACTIVE_THINGS = ("vehicle", "machine", "supply")
 REFERENT_CLASSES = (
     "vehicle",
@@ -62,6 +63,11 @@ def find_fronted_object(cursor: Cursor) -> Word | None:
     return antecedent if is_fronted and antecedent.is_a(Category.NOUN, Category.PRONOUN) else None
 
 
+def is_alone_adjunct(cursor: Cursor) -> bool:
+    """Of "bisti el so", the pronoun means "by himself" and is no object."""
+    return cursor[1].is_a(Category.TONIC) and cursor[2].lemma == "so"
+
+
 def _list_objects(cursor: Cursor) -> list[Word]:
     if cursor[0].has(Feature.PASSIVE):
         return _list_subjects(cursor)
@@ -69,8 +75,8 @@ def _list_objects(cursor: Cursor) -> list[Word]:
     if cursor[1].english in PRO_FORMS and not cursor[2].is_a(Category.NOUN):
         return _list_antecedents(cursor)
     head = cursor[cursor.skip(1 + has_clitic, Category.ADVERB, *NOUN_PREFIXES)]
-    is_time_adjunct = head.has(Feature.TIME) or (has_clitic and is_in_class(head, "duration"))
-    if head.is_a(*OBJECTS) and not is_time_adjunct:
+    is_time = head.has(Feature.TIME) or head.english in CLOCK_NOUNS or (has_clitic and is_in_class(head, "duration"))
+    if head.is_a(*OBJECTS) and not is_time and not is_alone_adjunct(cursor):
         return [head]
     if fronted_object := find_fronted_object(cursor):
         return [fronted_object]
@@ -108,8 +114,15 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     elif cursor[offset].is_a(Category.VERB):
         antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset))
         return [antecedent] if antecedent else []
+    return _list_subject_heads(cursor, offset)
+
+
+def _list_subject_heads(cursor: Cursor, offset: int) -> list[Word]:
+    """Return the head of the subject phrase that ends at `offset`, and the things that "el" can refer to."""
     if not cursor[offset].is_a(*NOMINALS, Category.QUESTION):
         return []
+    if cursor[offset].is_a(Category.NOUN) and (antecedent := _find_relative_subject(cursor, offset)):
+        return [antecedent]
     if cursor[offset].is_a(Category.SUBJECT) and cursor[offset].english == "he":
         return [cursor[offset], *(word for word in _list_antecedents(cursor) if is_in_class(word, *ACTIVE_THINGS))]
     link_offset = skip_backward(cursor, offset - 1, *SPECIFIERS)
@@ -117,6 +130,15 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     links = ("di", "na") if starts_clause else ("di",)
     has_head = cursor[link_offset].lemma in links and cursor[link_offset - 1].is_a(Category.NOUN)
     return [cursor[link_offset - 1] if has_head and not cursor[offset].is_a(*PERSONAL_PRONOUNS) else cursor[offset]]
+
+
+def _find_relative_subject(cursor: Cursor, noun_offset: int) -> Word | None:
+    """Of "ómi ki ta bende pon muda", the noun at `noun_offset` is an object, and the subject is "ómi"."""
+    verb_offset = skip_backward(cursor, noun_offset - 1, *SPECIFIERS, Category.PREPOSITION)
+    relative_offset = skip_backward(cursor, verb_offset - 1, Category.MARKER, Category.NEGATION)
+    is_relative = cursor[verb_offset].is_a(*VERBS) and cursor[relative_offset].is_a(Category.RELATIVE)
+    antecedent = cursor[relative_offset - 1]
+    return antecedent if is_relative and cursor[0].is_a(Category.VERB) and antecedent.is_a(Category.NOUN) else None
 
 
 def _list_intransitive_subjects(cursor: Cursor) -> list[Word]:

@@ -18,6 +18,7 @@ from kriolu.tsv import LIST_SEPARATOR, Row
 
 COLUMNS = ("kriolu", "category", "relation", "words", "english", "features", "english_category")
 CONDITION_SEPARATOR = " & "
+NEGATION_PREFIX = "not "
 SENSE_FEATURES = frozenset({Feature.STATIVE, Feature.MASS, Feature.MODAL})
 GRAMMATICAL_CLASSES: dict[str, Callable[[Word], bool]] = {
     "@person": lambda word: word.has(Feature.PERSON, Feature.FIRST, Feature.SECOND),
@@ -52,10 +53,21 @@ class FrameCondition:
 
 
 @dataclass(frozen=True, slots=True)
+class NegatedCondition:
+    condition: "Condition"
+
+    def is_met(self, context: WordContext) -> bool:
+        return not self.condition.is_met(context)
+
+
+Condition = WordCondition | FrameCondition | NegatedCondition
+
+
+@dataclass(frozen=True, slots=True)
 class SenseRule:
     """A row joins several conditions with " & ", in the same order in `relation` and in `words`."""
 
-    conditions: tuple[WordCondition | FrameCondition, ...]
+    conditions: tuple[Condition, ...]
     category: Category
     english: str
     features: tuple[Feature, ...]
@@ -102,7 +114,7 @@ class SenseRules:
     def _find_rule(self, context: WordContext) -> SenseRule | None:
         """The rules of the typed form precede those of the lemma, which can be a synonym: "baxa" for "dixi"."""
         word = context.cursor[0]
-        if word.has(Feature.CAPITALIZED):
+        if word.has(Feature.CAPITALIZED) and not word.has(Feature.PERSON):
             return None
         typed_form, lemma = fold_text(restore_verb_vowel(word.source)), word.lemma.partition(" {")[0]
         is_participle = word.is_a(Category.PARTICIPLE)
@@ -127,8 +139,10 @@ def _parse_rule(row: Row) -> SenseRule:
 
 
 @cache
-def _parse_condition(relation: str, item_list: str) -> WordCondition | FrameCondition:
+def _parse_condition(relation: str, item_list: str) -> Condition:
     """Cached, so that the rules with the same condition share its set of words."""
+    if relation.startswith(NEGATION_PREFIX):
+        return NegatedCondition(_parse_condition(relation.removeprefix(NEGATION_PREFIX), item_list))
     items = item_list.split(LIST_SEPARATOR)
     if relation == "frame":
         return FrameCondition(frozenset(map(Frame, items)))
