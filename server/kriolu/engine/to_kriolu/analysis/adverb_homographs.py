@@ -82,7 +82,12 @@ def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
 
 def _resolve_time_modifier(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the adjective of "the last bus" and "next week"."""
-    previous, _, following = get_neighbors(words, index)
+    previous, word, following = get_neighbors(words, index)
+    auxiliary = get_word(words, skip_adverbs(words, index - 1, -1))
+    if word.text == "last" and (
+        auxiliary.category is Category.MODAL or (auxiliary.lemma == "do" and previous.text == "not")
+    ):
+        return Category.VERB
     is_attribute = previous.text == "the" or following.is_in("time_noun", "weekday", "month")
     return Category.ADJECTIVE if is_attribute else None
 
@@ -116,13 +121,16 @@ def _resolve_still(words: Sequence[Word], index: int) -> Category | None:
 
 def _resolve_before(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the adverb of "we have met before"."""
-    return Category.ADVERB if get_word(words, index + 1).category in PAUSE_CATEGORIES else None
+    following = get_word(words, index + 1)
+    ends_clause = following.category in PAUSE_CATEGORIES or following.text in ("because", "but", "so", "so that")
+    return Category.ADVERB if ends_clause else None
 
 
 def _resolve_well(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the noun of "water from the well"."""
-    has_article = get_word(words, index - 1).is_in("article") and not determines_noun(words, index - 1)
-    return Category.NOUN if has_article else None
+    specifier_index = index - 1 - (get_word(words, index - 1).category is Category.ADJECTIVE)
+    has_article = get_word(words, specifier_index).is_in("article") and not determines_noun(words, specifier_index)
+    return Category.NOUN if has_article or find_earlier_verb(words, index).lemma == "dig" else None
 
 
 def _resolve_alone(words: Sequence[Word], index: int) -> Category | None:

@@ -26,7 +26,6 @@ from kriolu.engine.to_kriolu.words import (
     get_neighbors,
     get_word,
     has_finite_verb,
-    matches_texts,
     skip_adverbs,
 )
 
@@ -90,7 +89,9 @@ def _repair_later_command(words: Sequence[Word], index: int) -> None:
         return
     follows_condition = previous.text == "," and words[0].is_in("subjunctive_subordinator")
     precedes_vocative = index == 0 and following.text == "," and get_word(words, 2).is_in("address_noun")
-    is_initial = index == 0 and (following.text in ("or", "aside") or following.is_in("particle"))
+    is_initial = index == 0 and (
+        following.text in ("or", "aside", "now", "while", "until", "first", "seated") or following.is_in("particle")
+    )
     is_final = (
         previous.text == ","
         and following.text in (".", "!")
@@ -139,14 +140,6 @@ def _repair_coordinated_past(words: Sequence[Word], index: int) -> None:
         return
     if Category.VERB in word.readings and find_noun_phrase_end(words, 0) == index:
         set_category(word, Category.VERB, Inflection.PAST)
-
-
-@triggered_by("about")
-def _repair_imminent_infinitive(words: Sequence[Word], index: int) -> None:
-    """Read "rain" as a verb in "it is about to rain"."""
-    if Category.VERB in words[index].readings and matches_texts(words, index - 2, "about", "to"):
-        set_category(words[index], Category.VERB)
-        set_category(words[index - 1], Category.INFINITIVE)
 
 
 @triggered_by("that", "who", "which")
@@ -208,16 +201,6 @@ def _repair_finite_got(words: Sequence[Word], index: int) -> None:
         word.inflection = Inflection.PAST
 
 
-@triggered_by("lives")
-def _repair_lives(words: Sequence[Word], index: int) -> None:
-    """Read "lives" as a verb in "the lady I bought it from lives in Achada"."""
-    previous, word, following = get_neighbors(words, index)
-    is_located = following.is_in("place_preposition", "place_adverb") or following.text == "alone"
-    is_determined = previous.category in (*SPECIFIER_CATEGORIES, Category.ADJECTIVE, Category.GENITIVE, Category.NUMBER)
-    if word.text == "lives" and is_located and not is_determined and words[0].category in SPECIFIER_CATEGORIES:
-        set_category(word, Category.VERB)
-
-
 CLAUSE_REPAIR_RULES = (
     _repair_verb_after_relative_clause,
     align_invariant_tense,
@@ -227,11 +210,9 @@ CLAUSE_REPAIR_RULES = (
     _repair_emotion_cause,
     _repair_adverb_as_adjective,
     _repair_coordinated_past,
-    _repair_imminent_infinitive,
     _repair_relative_verb,
     _separate_fronted_phrase,
     _repair_verb_before_pronoun,
     _repair_witnessed_action,
     _repair_finite_got,
-    _repair_lives,
 )

@@ -7,7 +7,7 @@ from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb, has_base_form, is_past_form
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
-    CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
     SPECIFIER_CATEGORIES,
     WORD_CLASSES,
     Category,
@@ -54,35 +54,36 @@ def _starts_subject_before(words: Sequence[Word], head_index: int) -> bool:
     return False
 
 
-@triggered_by("help", "let", "watch")
+@triggered_by(classes=["causative_verb"])
 def _repair_verb_after_causee(words: Sequence[Word], index: int) -> None:
-    """Read "study" as a verb in "help your sister study"."""
+    """Read the last word as a verb in "help your sister study" and "I heard the baby laugh"."""
     causee, word, following = get_neighbors(words, index)
-    if not causee.is_in("person_noun") or word.category is not Category.NOUN or Category.VERB not in word.readings:
+    if word.category is not Category.NOUN or not (causee.is_in("person_noun") or causee.text in ("her", "family")):
         return
-    start = index - 1 - (get_word(words, index - 2).category in SPECIFIER_CATEGORIES)
-    if get_word(words, start - 1).lemma in ("help", "let", "watch") and has_base_form(word) and not following.is_finite:
+    verb = find_earlier_verb(words, index)
+    if not verb.is_in("causative_verb") or not can_be_verb(word) or not has_base_form(word) or following.is_finite:
+        return
+    is_action = word.is_in("serial_complement", "intransitive_verb", "usual_predicate")
+    is_permitted = verb.lemma in ("help", "let", "watch") and causee.text != "her"
+    if (is_action or is_permitted) and find_noun_phrase_end(words, words.index(verb) + 1) > index:
         set_category(word, Category.VERB)
+        causee.category = Category.PRONOUN if causee.text == "her" else causee.category
 
 
 @triggered_by("to")
-def _repair_infinitive_after_adverb(words: Sequence[Word], index: int) -> None:
-    """Read the verb in "we came here to work" and "too late to park"."""
-    marker, word, _ = get_neighbors(words, index)
+def _repair_infinitive(words: Sequence[Word], index: int) -> None:
+    """Read the verb in "I sat down to rest", since a count noun after the preposition would have a determiner."""
+    marker, word, following = get_neighbors(words, index)
     if marker.text != "to" or word.category is Category.VERB or not can_be_verb(word) or not has_base_form(word):
         return
     governor = get_word(words, index - 2)
-    follows_goal = governor.text in ("here", "there") and get_word(words, index - 3).text != "from"
-    is_excessive = get_word(words, index - 3).text == "too" and governor.text not in ("close", "near")
-    is_evaluated = governor.text in ("okay", "ok", "safe", "hard", "easy", "better", "best", "possible", "time")
-    if (follows_goal or is_excessive or is_evaluated) and word.text not in (
-        "school",
-        "church",
-        "market",
-        "bed",
-        "class",
-        "people",
-    ):
+    is_range = governor.text == word.text or any(each.text == "from" for each in words[max(index - 4, 0) : index])
+    if is_range or word.is_capitalized or governor.is_in("relational_word", "word_before_to"):
+        return
+    is_evaluated = governor.category is Category.ADJECTIVE or governor.text in ("here", "there", "time")
+    is_noun = word.is_in("destination_noun", "bare_noun", "person_noun") and not (is_evaluated and word.text == "work")
+    is_modifier = word.category is Category.ADJECTIVE and following.category in NOMINAL_CATEGORIES
+    if not is_noun and not is_modifier and not following.is_finite:
         set_category(word, Category.VERB)
         set_category(marker, Category.INFINITIVE)
 
@@ -102,44 +103,6 @@ def _repair_coordinated_verb(words: Sequence[Word], index: int) -> None:
     follows_adverb = conjunct.category is Category.ADVERB and following.category is not Category.NOUN
     if has_object or (follows_adverb and not following.is_finite):
         set_category(word, Category.VERB)
-
-
-@triggered_by("home", "outside", "inside", "upstairs", "downstairs", "work", "church", "school", "bed")
-def _repair_gerund_after_place(words: Sequence[Word], index: int) -> None:
-    """Read "cooking" as a verb in "she is at home cooking"."""
-    place, word, _ = get_neighbors(words, index)
-    is_activity = word.has_gerund_suffix and Category.VERB in word.readings and not word.is_in("noun_in_ing")
-    is_located = place.is_in("place_adverb") or (
-        place.is_in("destination_noun") and get_word(words, index - 2).text in ("at", "in")
-    )
-    if is_activity and is_located and find_earlier_verb(words, index).lemma in ("be", "stay"):
-        set_category(word, Category.VERB)
-
-
-def _repair_counted_command(words: Sequence[Word], index: int) -> None:
-    """Read "book" as a verb in "book two rooms"."""
-    word = words[index]
-    if index > 0 or get_word(words, 1).category is not Category.NUMBER or not get_word(words, 2).is_plural:
-        return
-    if can_be_verb(word) and has_base_form(word) and not has_finite_verb(words):
-        set_category(word, Category.VERB)
-
-
-@triggered_by("saw", "found")
-def _repair_perceived_compound(words: Sequence[Word], index: int) -> None:
-    """Read "plans" as a noun in "I saw the house plans", since the clause has no present tense."""
-    previous, word, following = get_neighbors(words, index)
-    is_present = (
-        word.inflection is Inflection.PRESENT and not word.is_in("auxiliary") and Category.NOUN in word.readings
-    )
-    is_final = following.category in CLAUSE_SEPARATORS or following.is_in("deictic_time")
-    if (
-        is_present
-        and is_final
-        and previous.category is Category.NOUN
-        and get_word(words, index - 3).text in ("saw", "found")
-    ):
-        set_category(word, Category.NOUN)
 
 
 @triggered_by("say", "hear", "think", "know")
@@ -171,7 +134,9 @@ def _repair_past_after_adverb(words: Sequence[Word], index: int) -> None:
     follows_predicate = conjunct.category in (Category.ADVERB, Category.VERB) or conjunct.is_in(
         "object_pronoun", "destination_noun"
     )
-    if verb.inflection is Inflection.PAST and not verb.is_in("linking_verb") and follows_predicate:
+    has_determined_object = get_word(words, index - 3).category in SPECIFIER_CATEGORIES
+    follows_predicate |= has_determined_object and get_word(words, index + 1).category is Category.NOUN
+    if verb.inflection is Inflection.PAST and not verb.is_in("linking_verb", "auxiliary") and follows_predicate:
         set_category(word, Category.VERB, Inflection.PAST)
 
 
@@ -196,11 +161,8 @@ def _repair_questioned_adjective(words: Sequence[Word], index: int) -> None:
 FRAME_REPAIR_RULES = (
     _repair_verb_after_person,
     _repair_verb_after_causee,
-    _repair_infinitive_after_adverb,
+    _repair_infinitive,
     _repair_coordinated_verb,
-    _repair_gerund_after_place,
-    _repair_counted_command,
-    _repair_perceived_compound,
     _repair_reported_past,
     _repair_past_after_adverb,
     _repair_questioned_adjective,

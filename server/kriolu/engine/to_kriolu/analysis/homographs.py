@@ -36,11 +36,15 @@ def resolve_homograph(words: Sequence[Word], index: int) -> None:
 def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
     """Tell "I saw her sister" from "I saw her yesterday"."""
     previous, word, following = get_neighbors(words, index)
+    if following.text == "own":
+        return Category.POSSESSIVE
     precedes_adverbial = (following.is_in("deictic_time") and following.text != "last") or (
         following.text == "right" and get_word(words, index + 2).text in ("now", "away")
     )
     after_object = get_word(words, find_noun_phrase_end(words, index))
-    is_sole_object = previous.lemma == "give" and after_object.category in CLAUSE_SEPARATORS
+    is_sole_object = previous.lemma == "give" and (
+        after_object.category in CLAUSE_SEPARATORS or after_object.text == "for"
+    )
     is_gift = (
         following.text in ("money", "food", "water", "time") or following.category is Category.NUMBER or is_sole_object
     )
@@ -99,28 +103,12 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
     if is_inverted_subject or following.text in ("because", "and", "but", "for", "to", "before", "again"):
         return Category.DETERMINER
     is_object = previous.category is Category.VERB and not previous.is_in("complement_verb", "auxiliary")
-    if is_object and following.text in (
-        "on",
-        "in",
-        "at",
-        "with",
-        "out",
-        "off",
-        "from",
-        "into",
-        "when",
-        "if",
-        "after",
-        "until",
-        "while",
-        "as",
-        "so",
-    ):
+    if is_object and following.is_in("word_after_object"):
         return Category.DETERMINER
     is_singular_noun = following.category is Category.NOUN and not following.is_plural
     if previous.text == "," and is_singular_noun and not get_word(words, index - 2).is_in("complement_verb"):
         return Category.DETERMINER
-    if previous.lemma in ("think", "say", "believe") and following.is_in("mass_subject"):
+    if previous.lemma in ("think", "say", "believe", "know") and following.is_in("mass_subject"):
         return Category.SUBORDINATOR if has_finite_verb(words[index + 2 :]) else Category.DETERMINER
     is_dated_clause = following.text in ("today", "tomorrow", "tonight", "yesterday") and has_finite_verb(
         words[index + 2 : index + 4]
@@ -130,12 +118,14 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
     )
     is_reported = previous.is_in("object_pronoun") and get_word(words, index - 2).is_in("informing_verb")
     if (is_dated_clause and (is_reported or previous.is_in("complement_verb"))) or (
-        is_reported and following.is_in("relative_noun", "title", "food", "bare_noun")
+        is_reported and following.is_in("relative_noun", "title", "food", "bare_noun", "mass_subject")
     ):
         return Category.SUBORDINATOR
     if get_word(words, skip_adverbs(words, index + 1)).category in VERBAL_CATEGORIES:
         is_indefinite_pronoun = previous.category is Category.PRONOUN and not previous.is_in("object_pronoun")
-        is_relative = previous.category in NOMINAL_CATEGORIES or previous.text == "this" or is_indefinite_pronoun
+        is_modified = previous.category is Category.ADJECTIVE and get_word(words, index - 2).text.endswith("thing")
+        is_relative = previous.category in NOMINAL_CATEGORIES or previous.text in ("this", "one", "those")
+        is_relative = is_relative or is_indefinite_pronoun or is_modified
         is_relative = is_relative or (words[0].is_in("question_word") and previous.text in ("have", "it") and index > 2)
         return Category.SUBORDINATOR if is_relative else Category.DETERMINER
     subject_end = find_noun_phrase_end(words, index + 1)
@@ -244,7 +234,10 @@ def _resolve_like(words: Sequence[Word], index: int) -> Category | None:
     lacks_subject = previous.category in CLAUSE_SEPARATORS and previous.text not in ("and", "that")
     follows_main_verb = previous.category is Category.VERB and previous.lemma != "do"
     is_comparison = get_word(words, index + 1).text in ("before", "always", "usual")
-    return Category.PREPOSITION if lacks_subject or follows_main_verb or is_comparison else None
+    verb = find_earlier_verb(words, index)
+    follows_object = previous.category in NOMINAL_CATEGORIES and verb.is_finite and verb.is_in("habit_verb")
+    follows_object = follows_object and not verb.is_in("complement_verb") and not previous.is_plural
+    return Category.PREPOSITION if lacks_subject or follows_main_verb or follows_object or is_comparison else None
 
 
 def _resolve_please(words: Sequence[Word], index: int) -> Category | None:

@@ -100,7 +100,9 @@ def mark_adjectival_participles(words: Sequence[Word], lexicon: Lexicon) -> None
 
 
 def _describes_object(words: Sequence[Word], index: int, verb: Word) -> bool:
-    """Recognize "closed" in "keep the door closed"."""
+    """Recognize "closed" in "keep the door closed" and "with the door closed"."""
+    if get_word(words, index - 3).text == "with" and get_word(words, index + 1).category in PAUSE_CATEGORIES:
+        return verb.category is Category.VERB and find_noun_phrase_end(words, index - 2) == index
     if verb.lemma not in ("keep", "leave", "want", "prefer"):
         return False
     object_start = words.index(verb) + 1

@@ -11,6 +11,7 @@ from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     SPECIFIER_CATEGORIES,
+    WORD_CLASSES,
     Category,
     Inflection,
     Word,
@@ -36,6 +37,7 @@ def _repair_counted_noun(words: Sequence[Word], index: int) -> None:
     is_listed = quantifier.text == "and" and governor.category is Category.NOUN and words[0].text == "there"
     is_listed = is_listed and find_earlier_verb(words, index).lemma == "be"
     is_subject = get_word(words, index + 1).text == "be" and Category.NOUN in word.readings
+    is_object = is_object or governor.text in ("these", "those")
     if (is_count and is_object) or is_listed or is_subject or quantifier.text in ("some", "several", "many", "a few"):
         set_category(word, Category.NOUN)
 
@@ -51,17 +53,27 @@ def _repair_dish_participle(words: Sequence[Word], index: int) -> None:
 
 
 def _repair_depictive_gerund(words: Sequence[Word], index: int) -> None:
-    """Read the last word as a verb in "is in the field weeding" and "left the faucet running"."""
+    """Read the -ing form as a verb in "is in the kitchen peeling cassava" and "left the faucet running"."""
     previous, word, following = get_neighbors(words, index)
-    if word.category is not Category.NOUN or previous.category is not Category.NOUN or not word.has_gerund_suffix:
+    if word.category is Category.VERB or not word.has_gerund_suffix or Category.VERB not in word.readings:
         return
-    if word.is_in("noun_in_ing") or Category.VERB not in word.readings:
+    if word.is_in("noun_in_ing", "gerund_adjective") or following.text == "of":
         return
-    governor = get_word(words, index - 3)
-    is_located = governor.is_in("place_preposition") and find_earlier_verb(words, index).lemma == "be"
-    is_object = governor.lemma in ("leave", "keep", "hear", "see")
-    is_determined = get_word(words, index - 2).category in SPECIFIER_CATEGORIES
-    if (is_located or is_object) and is_determined and following.category in CLAUSE_SEPARATORS:
+    verb = find_earlier_verb(words, index)
+    if verb.category is not Category.VERB or verb.is_in("dative_verb") or following.is_finite:
+        return
+    specifier = get_word(words, index - 2)
+    is_determined = specifier.category in SPECIFIER_CATEGORIES and Category.NOUN in previous.readings
+    ends_object = is_determined and (previous.category is Category.NOUN or following.category is Category.PREPOSITION)
+    is_located = previous.is_in("destination_noun", "place_adverb") and verb.lemma in ("be", "stay")
+    has_complement = previous.category is Category.NOUN and following.category in (
+        *OBJECT_START_CATEGORIES,
+        Category.QUESTION_WORD,
+        Category.SUBORDINATOR,
+    )
+    if ends_object and previous.category is not Category.VERB:
+        set_category(previous, Category.NOUN)
+    if ends_object or is_located or has_complement:
         set_category(word, Category.VERB)
 
 
@@ -92,20 +104,23 @@ def _repair_contrasted_verb(words: Sequence[Word], index: int) -> None:
     if previous.text != "but" or word.category is not Category.NOUN or following.category is not Category.PREPOSITION:
         return
     verb = find_earlier_verb(words, index)
-    is_parallel = verb.inflection is word.inflection is Inflection.BASE and Category.VERB in word.readings
+    agrees = verb.inflection is (Inflection.PRESENT if word.is_plural else Inflection.BASE)
+    is_parallel = agrees and Category.VERB in word.readings
     if is_parallel and following.text != "of" and not has_finite_verb(words[index:]):
         set_category(word, Category.VERB)
 
 
-@triggered_by("give")
+@triggered_by("give", "send", "lend", "owe", "bring", "offer")
 def _end_recipient_phrase(words: Sequence[Word], index: int) -> None:
     """End the phrase after "dog" in "give the dog food", but not in "give the dog food to Ana"."""
     specifier, recipient, theme = get_neighbors(words, index)
-    is_object = get_word(words, index - 2).lemma == "give" and specifier.category in SPECIFIER_CATEGORIES
-    has_other_argument = get_word(words, index + 2).category in SPECIFIER_CATEGORIES or any(
-        word.text in ("to", "away") for word in words[index + 2 : index + 3]
-    )
-    if is_object and recipient.is_in("dependent_noun") and theme.category is Category.NOUN and not has_other_argument:
+    verb, following = get_word(words, index - 2), get_word(words, index + 2)
+    if specifier.category not in SPECIFIER_CATEGORIES or theme.category is not Category.NOUN or theme.is_capitalized:
+        return
+    is_fed = verb.lemma == "give" and recipient.is_in("dependent_noun")
+    is_person = recipient.is_in("person_noun") and not recipient.is_in("dependent_noun")
+    has_other_argument = following.category in SPECIFIER_CATEGORIES or following.text in ("to", "away")
+    if (is_fed or (is_person and (verb.is_in("dative_verb") or verb.lemma == "owe"))) and not has_other_argument:
         recipient.ends_phrase = True
 
 
@@ -132,18 +147,34 @@ def _repair_turn_command(words: Sequence[Word], index: int) -> None:
         set_category(following, Category.ADVERB)
 
 
-@triggered_by("put", "have")
-def _repair_plural_object(words: Sequence[Word], index: int) -> None:
-    """Read "classes" as a noun in "this year I have classes", and "bars" in "we will put bars"."""
+@triggered_by(classes=["object_taking_verb"])
+def _repair_bare_object(words: Sequence[Word], index: int) -> None:
+    """Read the object as a noun in "this year she has classes" and "to get milk"."""
     verb, word, _ = get_neighbors(words, index)
-    if verb.text not in ("put", "have") or word.inflection is not Inflection.PRESENT or word.is_in("auxiliary"):
+    if not verb.is_in("object_taking_verb") or not word.is_finite or word.inflection is Inflection.PAST:
         return
-    start = find_clause_start(words, index)
+    if verb.category is not Category.VERB or Category.NOUN not in word.readings or word.is_in("auxiliary", "modal"):
+        return
+    clause = words[find_clause_start(words, index) : index]
     has_antecedent = any(
-        each.category in SPECIFIER_CATEGORIES and not get_word(words, start + 1).is_in("time_noun")
-        for each in words[start:index]
+        (each.category in SPECIFIER_CATEGORIES or each.is_in("relative_word", "question_word", "adverbial_antecedent"))
+        and not get_word(clause, offset + 1).is_in("time_noun")
+        for offset, each in enumerate(clause)
     )
-    if Category.NOUN in word.readings and not has_antecedent:
+    if not has_antecedent:
+        set_category(word, Category.NOUN)
+
+
+@triggered_by("this", "that")
+def _repair_demonstrative_object(words: Sequence[Word], index: int) -> None:
+    """Read the last word as a noun in "pay this fine" and "gave me this cross"."""
+    previous, word, following = get_neighbors(words, index)
+    if previous.text not in ("this", "that") or previous.category is not Category.DETERMINER:
+        return
+    verb = find_earlier_verb(words, index)
+    is_object = verb.category is Category.VERB and not verb.is_in("auxiliary", "complement_verb", "causative_verb")
+    is_noun = word.text in WORD_CLASSES["noun_homograph"] and not verb.is_in("linking_verb")
+    if is_object and is_noun and following.category in (*CLAUSE_SEPARATORS, Category.PREPOSITION):
         set_category(word, Category.NOUN)
 
 
@@ -188,17 +219,6 @@ def _repair_object_participle(words: Sequence[Word], index: int) -> None:
         word.inflection = Inflection.PARTICIPLE
 
 
-@triggered_by("matter", "go", "charge", "cost")
-def _repair_final_predicate(words: Sequence[Word], index: int) -> None:
-    """Read the verb in "how you say it matters", "the elderly go first" and "customs charges too much"."""
-    previous, word, following = get_neighbors(words, index)
-    if word.category is not Category.NOUN or word.lemma not in ("matter", "go", "charge", "cost"):
-        return
-    has_adverbial = following.text in ("first", "too much", "a lot", "more", "less") and not has_finite_verb(words)
-    if previous.text == "it" or (has_adverbial and previous.category not in SPECIFIER_CATEGORIES):
-        set_category(word, Category.VERB)
-
-
 NOMINAL_REPAIR_RULES = (
     _repair_turn_command,
     _repair_counted_noun,
@@ -209,9 +229,9 @@ NOMINAL_REPAIR_RULES = (
     _end_recipient_phrase,
     _repair_contrasted_verb,
     _end_antecedent_phrase,
-    _repair_plural_object,
+    _repair_bare_object,
+    _repair_demonstrative_object,
     _repair_church_mass,
     _repair_sequence_adverb,
     _repair_object_participle,
-    _repair_final_predicate,
 )

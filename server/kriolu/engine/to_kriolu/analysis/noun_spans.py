@@ -163,6 +163,8 @@ def find_modified_phrase_end(words: Sequence[Word], start: int) -> int:
             end += 1
         elif word.category is Category.PREPOSITION and get_word(words, end + 1).text in ("here", "there"):
             end += 2
+        elif word.text == "with" and get_word(words, end + 1).text.endswith("than"):
+            end += 1
         elif (word.category is Category.PREPOSITION or word.text == "to") and starts_noun_phrase(words, end + 1):
             end = find_extended_phrase_end(words, end + 1)
         elif (clause_end := find_relative_clause_end(words, end)) > end:

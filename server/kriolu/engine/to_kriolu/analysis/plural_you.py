@@ -26,7 +26,9 @@ def merge_plural_you(words: list[Word], index: int) -> None:
         return
     is_subject = previous.is_finite_auxiliary and (starts_clause(words, index - 1) or words[0].is_in("question_word"))
     is_quantified = following.text in ("all", "both") and (is_subject or not _starts_object(words, index + 1))
-    is_object = get_word(words, index + 2).category is Category.NOUN or previous.is_in("dative_verb")
+    is_object = previous.is_in("dative_verb") or (
+        get_word(words, index + 2).category is Category.NOUN and not starts_clause(words, index)
+    )
     is_pair = following.text == "two" and (is_subject or not (is_object or previous.lemma == "owe"))
     if following.text == "guys" or is_quantified or is_pair:
         words[index : index + 2] = [create_word("you all", Category.PRONOUN, words[index : index + 2])]
@@ -38,7 +40,7 @@ def merge_floating_all(words: list[Word], index: int) -> None:
     subject, auxiliary = words[index], get_word(words, index + 1)
     if index == 0 and matches_texts(words, 0, "do", "not", "all") and can_be_verb(get_word(words, 3)):
         words[2] = create_word("you all", Category.PRONOUN, [words[2]])
-    if subject.text != "you" or not (auxiliary.is_in("modal") or auxiliary.text == "have"):
+    if subject.text != "you" or not (auxiliary.is_in("modal") or auxiliary.text in ("have", "do")):
         return
     quantifier_index = skip_adverbs(words, index + 2) if get_word(words, index + 2).text == "not" else index + 2
     verb = get_word(words, quantifier_index + 1)

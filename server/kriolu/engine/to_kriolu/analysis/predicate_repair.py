@@ -172,7 +172,7 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
     if (
         not can_be_verb(word)
         or word.has_gerund_suffix
-        or (following.text in ("of", "by") and not word.is_in("prepositional_verb"))
+        or (following.text in ("of", "by") and not word.is_in("prepositional_verb") and word.lemma != "smell")
     ):
         return False
     is_unseen = word.readings[Category.VERB] <= UNSEEN_READING_SCORE and not word.is_in("usual_predicate")

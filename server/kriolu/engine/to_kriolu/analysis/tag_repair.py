@@ -114,7 +114,8 @@ def _resolve_modal(words: Sequence[Word], index: int) -> None:
 def _ends_modified_phrase(words: Sequence[Word], index: int) -> bool:
     """Recognize the noun in "a strong will" and "an empty can"."""
     previous, _, following = get_neighbors(words, index)
-    is_modified = previous.category is Category.ADJECTIVE or previous.text == "no"
+    is_compound = previous.category is Category.NOUN and get_word(words, index - 3).is_in("place_preposition")
+    is_modified = previous.category is Category.ADJECTIVE or previous.text == "no" or is_compound
     return is_modified and following.category in (*PAUSE_CATEGORIES, Category.PREPOSITION)
 
 
@@ -161,7 +162,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     if not word.has_gerund_suffix or Category.VERB not in word.readings or word.is_in("gerund_adjective"):
         return
-    is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for", "than")
+    is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for", "than", "mind")
     has_object = word.category is Category.ADJECTIVE or following.category in OBJECT_START_CATEGORIES
     is_bare_clause = previous.text in ("before", "without") and following.category in PAUSE_CATEGORIES
     is_depictive = (
@@ -170,6 +171,7 @@ def _repair_gerund(words: Sequence[Word], index: int) -> None:
         and find_earlier_verb(words, index).lemma in ("spend", "be")
         and get_word(words, index - 2).text == "the"
     )
+    has_object = has_object or (previous.text == "mind" and following.category is Category.NOUN)
     is_activity = previous.is_in("time_noun", "body_part") and find_earlier_verb(words, index).is_in("activity_verb")
     is_activity = is_activity or (previous.text == "job" and following.category is Category.NOUN)
     is_activity = is_activity or (previous.text in ("busy", "fun") and find_earlier_verb(words, index).lemma == "be")
@@ -208,7 +210,10 @@ def _repair_attributive_participle(words: Sequence[Word], index: int) -> None:
     follows_modifier = (
         previous.category in (Category.ADJECTIVE, Category.PREPOSITION) and not is_gerund and previous.text != "sorry"
     )
-    if (_requires_noun(previous) or follows_modifier) and following.category in ATTRIBUTE_CATEGORIES:
+    is_object = (
+        previous.is_in("object_taking_verb") and previous.lemma not in ("have", "get") and word.text.endswith("ed")
+    )
+    if (_requires_noun(previous) or follows_modifier or is_object) and following.category in ATTRIBUTE_CATEGORIES:
         set_category(word, Category.ADJECTIVE)
     elif _requires_noun(previous) and is_gerund:
         set_category(word, Category.NOUN)

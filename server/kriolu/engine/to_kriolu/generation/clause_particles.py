@@ -1,5 +1,7 @@
 """The particles that start a Kriolu clause where English has none: ki, ma and pa."""
 
+from itertools import takewhile
+
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_clause_opener,
     introduces_clause,
@@ -8,7 +10,15 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
 )
 from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, SPECIFIER_CATEGORIES, WORD_CLASSES, Category, Inflection
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    PAUSE_CATEGORIES,
+    SPECIFIER_CATEGORIES,
+    WORD_CLASSES,
+    Category,
+    Inflection,
+)
+from kriolu.lexicon import Tag
 
 DEFINITE_ANTECEDENT_STARTS = frozenset({"the", "all", "a", "an", "this", "these", "that", "those", "any", "some"})
 
@@ -17,6 +27,8 @@ def is_relative_pronoun(phrase: Phrase) -> bool:
     if phrase.head.text not in ("who", "whom", "which") or len(phrase.words) > 1:
         return False
     previous = phrase.previous
+    if phrase.head.text == "who" and previous.head.text == "of":
+        return False
     follows_comma = previous.head.text == ","
     antecedent = previous.previous if follows_comma or previous.category is Category.PREPOSITION else previous
     antecedent = antecedent.previous if antecedent.head.text in ("here", "there") else antecedent
@@ -38,6 +50,8 @@ def find_leading_particle(phrase: Phrase) -> str | None:
         return "relative" if _starts_question_body(phrase) else None
     if phrase.is_finite and phrase.previous.head.lemma in ("think", "say") and phrase.sentence[0].head.ends_phrase:
         return "complementizer"
+    if phrase.previous.head.lemma in ("think", "say", "hope", "know") and _is_modified_subject(phrase):
+        return "complementizer"
     is_subject = phrase.index > 0 and introduces_clause(phrase.previous)
     if not is_subject or phrase.first.is_in("question_word") or is_clitic_object(phrase):
         return None
@@ -46,6 +60,19 @@ def find_leading_particle(phrase: Phrase) -> str | None:
     if _starts_complement_clause(phrase):
         return "complementizer"
     return "relative" if _starts_contact_clause(phrase) else None
+
+
+def _is_modified_subject(phrase: Phrase) -> bool:
+    """Recognize "the fish" in "I think the fish we ate was spoiled" and "I think the fish from there is good"."""
+    if phrase.category is not Category.NOUN or phrase.first.category not in SPECIFIER_CATEGORIES:
+        return False
+    following = phrase.sentence[phrase.index + 1 :]
+    clause = list(
+        takewhile(lambda each: each.category not in CLAUSE_SEPARATORS or each.is_subordinator_that, following)
+    )
+    embedded_count = sum(each.first.is_in("subject_pronoun", "question_word") for each in clause)
+    embedded_count = embedded_count or any(each.is_subordinator_that for each in clause)
+    return not phrase.first.is_in("question_word") and sum(each.is_finite for each in clause) > embedded_count
 
 
 def _follows_question_phrase(phrase: Phrase) -> bool:
@@ -134,9 +161,15 @@ def _starts_contact_clause(subject: Phrase) -> bool:
         each for each in (*antecedent.list_preceding(), BOUNDARY_PHRASE) if each.category in CLAUSE_SEPARATORS
     )
     ends_subordinate_clause = opener.head.is_in("subjunctive_subordinator")
-    return (
-        antecedent.first.text in DEFINITE_ANTECEDENT_STARTS and not is_fronted_adverbial and not ends_subordinate_clause
+    is_partitive = antecedent.previous.head.text == "of" and antecedent.previous.previous.first.text == "the"
+    is_mass_object = antecedent.head.has_tag(Tag.MASS) and subject.next.head.is_in(
+        "object_taking_verb", "acquisition_verb"
     )
+    lacks_object = subject.next.next.category in (*PAUSE_CATEGORIES, Category.PREPOSITION)
+    is_antecedent = (
+        antecedent.first.text in DEFINITE_ANTECEDENT_STARTS or is_partitive or (is_mass_object and lacks_object)
+    )
+    return is_antecedent and not is_fronted_adverbial and not ends_subordinate_clause
 
 
 def ends_in_definite_object(phrase: Phrase) -> bool:

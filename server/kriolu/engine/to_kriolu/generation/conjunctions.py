@@ -62,9 +62,9 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
         return [word.create_unit()]
     is_verb = governor.category is Category.VERB
     describes_noun = governor.category is Category.ADJECTIVE and find_subject(governor).head.category is Category.NOUN
-    is_bare = (
-        governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective") and not describes_noun
-    )
+    is_selected = is_verb and governor.head.lemma == "choose" and analyze_verb_group(governor).is_passive
+    is_bare = governor.head.is_in("bare_infinitive_verb" if is_verb else "bare_infinitive_adjective")
+    is_bare = is_bare and not describes_noun and not is_selected
     is_equated = governor.head.lemma == "be" and (
         (governor.previous.category is Category.VERB and governor.sentence[0].head.text != "reason")
         or find_subject(governor).head.is_in("equated_noun")
@@ -82,20 +82,20 @@ def _states_purpose_of_need(marker: Phrase) -> bool:
     """Recognize "what do I need to open an account", where "what" is the object of "need"."""
     verb = marker.previous
     has_fronted_object = verb.previous.previous.first.text in ("what", "which", "how much", "how many")
-    has_own_object = marker.next.next.first.category in SPECIFIER_CATEGORIES or " a " in marker.next.head.lemma
+    has_own_object = marker.next.next.first.category in SPECIFIER_CATEGORIES or not {"a", "the"}.isdisjoint(
+        marker.next.head.lemma.split()
+    )
     return verb.head.lemma == "need" and has_fronted_object and has_own_object
 
 
 def _joins_serial_verbs(phrase: Phrase) -> bool:
     """Recognize "come and eat", which Kriolu says without a conjunction."""
-    precedes_base_form = phrase.next.category is Category.VERB and phrase.next.head.inflection is Inflection.BASE
-    is_affirmative = phrase.next.first.category is not Category.NEGATION
-    return (
-        phrase.head.text == "and"
-        and phrase.previous.head.lemma in ("go", "come")
-        and precedes_base_form
-        and is_affirmative
+    precedes_base_form = phrase.next.category is Category.VERB and phrase.next.head.inflection in (
+        Inflection.BASE,
+        Inflection.BARE,
     )
+    is_bare = len(phrase.next.words) == 1
+    return phrase.head.text == "and" and phrase.previous.head.lemma in ("go", "come") and precedes_base_form and is_bare
 
 
 def _is_relative_that(phrase: Phrase) -> bool:
@@ -109,7 +109,7 @@ def _is_relative_that(phrase: Phrase) -> bool:
         or antecedent.head.is_in("relativizer_host")
     ):
         return True
-    if antecedent.previous.head.text in ("on", "in", "from") and antecedent.previous.previous.head.is_in("news_verb"):
+    if antecedent.previous.category is Category.PREPOSITION and antecedent.previous.previous.head.is_in("news_verb"):
         return False
     if antecedent.head.text in ("here", "there") and antecedent.previous.category is Category.NOUN:
         antecedent = antecedent.previous

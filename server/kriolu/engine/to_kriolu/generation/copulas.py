@@ -53,9 +53,11 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
     if verb.lemma == "be":
         return replace(verb.sense, text=_choose_copula(phrase), tags=(Tag.STATIVE,))
     if verb.lemma == "have" and verb.sense.text == EXISTENTIAL_VERB:
-        if phrase.next.head.is_in("event_noun", "event_object") or (
-            group.is_perfect and group.is_negative and phrase.next.head.text == "time"
-        ):
+        is_reported = find_previous_verb(phrase).head.text in ("said", "told", "asked", "tell", "knew", "thought")
+        is_planned = is_reported and phrase.next.head.is_in("scheduled_noun")
+        is_age = phrase.next.first.category is Category.NUMBER and is_time_phrase(phrase.next)
+        is_event = phrase.next.head.is_in("event_noun", "event_object") and not is_planned and not is_age
+        if is_event or (group.is_perfect and group.is_negative and phrase.next.head.text == "time"):
             return replace(verb.sense, text=EVENT_EXISTENTIAL_VERB)
         is_carried = phrase.next.next.head.text in ("with", "on") and is_personal_pronoun(phrase.next.next.next)
         text = TEMPORARY_POSSESSION_VERB if is_carried and not target.is_barlavento else EXISTENTIAL_VERB
@@ -115,7 +117,8 @@ def _describes_past_event(phrase: Phrase) -> bool:
         each.head.text.endswith("ago") for each in phrase.list_following_in_clause()
     )
     is_bounded = (
-        phrase.next.category is Category.NOUN
+        phrase.head.text != "been"
+        and phrase.next.category is Category.NOUN
         and phrase.next.next.head.text == "for"
         and is_time_phrase(phrase.next.next.next)
     )
@@ -136,16 +139,16 @@ def _describes_past_event(phrase: Phrase) -> bool:
 def _describes_state(phrase: Phrase) -> bool:
     """Return whether the complement is a place or a passing state."""
     complement = phrase.next
-    if phrase.previous.head.text == "where":
+    if phrase.previous.head.text == "where" or find_clause_opener(phrase).head.text == "wherever":
         return True
-    if phrase.head.text == "been" and complement.head.text == "so":
-        return True  # "Has been like this" is rewritten with "so".
+    if complement.head.text == "so" and (phrase.head.text == "been" or phrase.previous.head.is_in("state_noun")):
+        return True  # "Like this" is rewritten as "so".
     while complement.category is Category.ADVERB and not _is_place_adverb(complement.head):
         complement = complement.next
     subject = find_subject(phrase).head
     if complement.category is Category.ADJECTIVE:
-        is_recent_state = phrase.head.text == "been" and complement.head.is_in("condition_adjective")
-        is_continuing = any(word.text == "still" for word in phrase.words) and (
+        is_recent_state = phrase.head.text == "been" and all(word.text != "always" for word in phrase.words)
+        is_continuing = any(word.text in ("still", "already") for word in phrase.words) and (
             not subject.is_person or complement.head.is_in("symptom_adjective")
         )
         is_current = (
@@ -167,7 +170,8 @@ def _describes_state(phrase: Phrase) -> bool:
         is_time = not subject.is_person and (
             is_time_phrase(complement.next) or complement.next.head.category is Category.NUMBER
         )
-        return not is_time and not subject.is_in("event_noun")
+        is_language = complement.next.head.is_in("language_name")
+        return not is_time and not is_language and not subject.is_in("event_noun")
     return complement.category is not Category.NOUN and _asks_about_state(find_clause_opener(phrase))
 
 

@@ -56,7 +56,8 @@ def _is_own_body_part(possessive: Word, parts: NounPhraseParts, phrase: Phrase) 
     verb = find_previous_verb(phrase)
     if not parts.head.is_in("body_part") or phrase.next.is_finite or verb.category is not Category.VERB:
         return False
-    has_subject = verb.previous.category in (Category.NOUN, Category.QUESTION_WORD)
+    is_controlled = verb.previous.category is Category.INFINITIVE and find_subject(verb).category is Category.NOUN
+    has_subject = is_controlled or verb.previous.category in (Category.NOUN, Category.QUESTION_WORD)
     subject = find_subject(verb).head.text if has_subject else "you"
     return PRONOUN_PERSONS[possessive.text] == PRONOUN_PERSONS.get(subject)
 

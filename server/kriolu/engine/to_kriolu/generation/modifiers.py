@@ -4,13 +4,14 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from kriolu.engine.rendering import OutputUnit
-from kriolu.engine.to_kriolu.grammar import Target
+from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, Target
 from kriolu.engine.to_kriolu.morphology import feminize
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_previous_verb,
     find_subject,
     is_female,
     is_negative_context,
+    is_personal_pronoun,
     is_time_phrase,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
@@ -50,6 +51,8 @@ def translate_graded_word(
 
 
 def translate_adjective_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    if phrase.first.text == "alone":
+        return _translate_alone(phrase, target)
     verb = find_previous_verb(phrase)
     is_feminine = verb.head.is_in("linking_verb") and is_female(find_subject(verb))
     following = phrase.next.next if phrase.next.head.is_in("place_adverb", "present_adverb") else phrase.next
@@ -64,6 +67,8 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     adverb, previous = phrase.head, phrase.previous
     if len(phrase.words) > 1 or adverb.inflection is not Inflection.BASE:
         return translate_graded_word(phrase.words, target, has_result_clause=phrase.next.is_subordinator_that)
+    if adverb.text == "alone":
+        return _translate_alone(phrase, target)
     verb = find_previous_verb(phrase).head
     if adverb.text in COMPLETIVE_VERB_CLASSES and verb.is_in(COMPLETIVE_VERB_CLASSES[adverb.text]):
         return []
@@ -87,3 +92,18 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         "number": phrase.next.first.category is Category.NUMBER,
     }
     return [target.translate_in_context(adverb, conditions)]
+
+
+def _translate_alone(phrase: Phrase, target: Target) -> list[OutputUnit]:
+    """Repeat the subject as a pronoun, as in "el so", since so by itself means "only"."""
+    verb = find_previous_verb(phrase)
+    if (
+        verb.category is not Category.VERB
+        or is_personal_pronoun(phrase.previous)
+        or verb.head.lemma == "leave"
+        or find_subject(verb).head.text == "it"
+    ):
+        return [phrase.head.create_unit()]
+    subject = find_subject(verb).head
+    pronoun = PRONOUN_PERSONS.get(subject.text) or ("they" if subject.is_plural else "he" if subject.text else "you")
+    return [OutputUnit(target.get_pronoun(pronoun).stressed), phrase.head.create_unit()]

@@ -10,6 +10,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import find_previous_verb, introduce
 from kriolu.engine.to_kriolu.syntax.complements import absorbs_preposition
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup, analyze_verb_group
+from kriolu.engine.to_kriolu.syntax.verb_readings import is_continuing_activity
 from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, SPECIFIER_CATEGORIES, WORD_CLASSES, Category, Inflection
 from kriolu.lexicon import Tag
 
@@ -104,6 +105,21 @@ def _has_upcoming_duration(phrase: Phrase) -> bool:
     return _has_duration(phrase) and (phrase.head.text != "in" or _find_verb_group(phrase).tense is not Tense.PAST)
 
 
+def _has_planned_duration(phrase: Phrase) -> bool:
+    """Recognize "came for a week" and "enough for two days", which state an intended period."""
+    verb = find_previous_verb(phrase)
+    is_predicate = verb.head.lemma == "be" and phrase.previous.category in (Category.VERB, Category.NEGATION)
+    is_supply = any(word.text == "enough" for word in phrase.previous.words)
+    is_booked = verb.head.lemma.partition(" ")[0] in WORD_CLASSES["booking_verb"]
+    return _has_duration(phrase) and (is_predicate or is_supply or is_booked)
+
+
+def _introduces_request(phrase: Phrase) -> bool:
+    """Recognize the "for" of "ask for water" and "ask the neighbor for water"."""
+    verb = phrase.previous.previous if phrase.previous.category is Category.NOUN else phrase.previous
+    return verb.head.lemma == "ask" and not phrase.next.head.is_person
+
+
 def _ends_range(phrase: Phrase) -> bool:
     """Recognize the "to" of "from Monday to Friday"."""
     has_start = phrase.previous.previous.head.text == "from" or phrase.previous.head.lemma == "count"
@@ -186,14 +202,18 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     "clause": introduces_clause,
     "occasion": lambda phrase: phrase.next.head.text == "when",
     "clock": lambda phrase: _is_clock_time(phrase.next),
-    "weekday": lambda phrase: phrase.next.head.is_in("weekday", "deictic_time") and phrase.next.head.text != "this",
-    "request": lambda phrase: phrase.previous.head.lemma == "ask" and not phrase.next.head.is_person,
-    "date": lambda phrase: _has_number(phrase) and phrase.next.next.next.head.is_in("month"),
-    "elapsed": lambda phrase: _has_duration(phrase) and _find_verb_group(phrase).is_perfect,
-    "planned": lambda phrase: (
-        _has_duration(phrase)
-        and find_previous_verb(phrase).head.lemma.partition(" ")[0] in WORD_CLASSES["booking_verb"]
+    "weekday": lambda phrase: (
+        phrase.next.head.is_in("weekday", "deictic_time")
+        and phrase.next.first.text != "a"
+        and phrase.next.head.text != "this"
     ),
+    "request": _introduces_request,
+    "date": lambda phrase: _has_number(phrase) and phrase.next.next.next.head.is_in("month"),
+    "elapsed": lambda phrase: (
+        _has_duration(phrase)
+        and (_find_verb_group(phrase).is_perfect or is_continuing_activity(find_previous_verb(phrase)))
+    ),
+    "planned": _has_planned_duration,
     "duration": _has_upcoming_duration,
     "range": _ends_range,
     "number": lambda phrase: (
@@ -257,6 +277,7 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
         and (phrase.head.text != "about" or phrase.previous.category is Category.ADJECTIVE)
     ),
     "topic": _has_topic,
+    "identity": lambda phrase: len(phrase.previous.words) > 2 and phrase.previous.words[1].text == "same",
     "equative": _completes_equative,
     "person": lambda phrase: phrase.next.head.is_person,
 }

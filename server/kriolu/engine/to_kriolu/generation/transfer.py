@@ -81,6 +81,8 @@ def _contract_prepositions(units: Sequence[OutputUnit]) -> list[OutputUnit]:
             result.append(unit)
         elif unit.text in ("di", "d'", "na", "pa") and index > 0 and units[index - 1].text.split()[-1] == unit.text:
             continue
+        elif unit.text.startswith("na ") and index > 0 and units[index - 1].text in ("di", "d'"):
+            result.append(replace(unit, text=unit.text.removeprefix("na ")))
         elif not unit.text.endswith("d'"):
             result.append(replace(unit, text=ELIDED_PREPOSITION.sub("d'", unit.text)))
         elif (

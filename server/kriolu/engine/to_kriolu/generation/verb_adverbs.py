@@ -37,17 +37,20 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["habit"]))
         elif adverb.text == "even" and group.is_negative and group.modal:
             placement.before_verb.append(target.translate_in_context(adverb, {"negative": True}))
-        elif adverb.text == "ever" and not group.is_negative:
+        elif adverb.text == "ever" and not group.is_negative and not is_negative_context(phrase):
             placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
         elif (
             adverb.is_in("preverbal_adverb")
             and _has_personal_subject(phrase)
             and not (adverb.text == "just" and group.is_negative)
-            and not (phrase.next.is_subordinator_that or is_subject_pronoun(phrase.next))
+            and not is_subject_pronoun(phrase.next)
         ):
             placement.after_verb.append(adverb.create_unit())
         elif adverb.is_in("fronted_adverb", "preverbal_adverb"):
-            conditions = {"negative": group.is_negative, "sequence": phrase.previous.head.text == "and"}
+            conditions = {
+                "negative": group.is_negative or phrase.previous.head.text == "without",
+                "sequence": phrase.previous.head.text == "and",
+            }
             placement.before_subject.append(target.translate_in_context(adverb, conditions))
         else:
             placement.after_verb.append(adverb.create_unit())
@@ -63,7 +66,7 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
 def _has_personal_subject(phrase: Phrase) -> bool:
     """Before such a subject, so would restrict the subject: "so bu ta txoma" means "only you call"."""
     is_coordinated = phrase.previous.category is Category.CONJUNCTION
-    return is_coordinated or (is_subject_pronoun(phrase.previous) and phrase.previous.head.text != "it")
+    return is_coordinated or is_subject_pronoun(phrase.previous)
 
 
 def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:

@@ -9,7 +9,7 @@ from kriolu.engine.to_kriolu.generation.copulas import EVENT_COPULA, choose_verb
 from kriolu.engine.to_kriolu.generation.verb_adverbs import place_adverbs
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.morphology import accepts_clitic, prepare_clitic_host
-from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_subject_pronoun
+from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_causative_infinitive, is_subject_pronoun
 from kriolu.engine.to_kriolu.syntax.complements import (
     KRIOLU_PREPOSITIONS,
     has_complement,
@@ -34,6 +34,7 @@ from kriolu.engine.to_kriolu.words import (
 from kriolu.lexicon import Tag
 
 CAUSATIVE_SERIES = frozenset({"manda txoma", "manda buska", "mandá txmá", "mandá txomá"})
+PERCEPTION_VERBS = frozenset({"see", "hear", "watch", "feel"})
 SERIAL_VERBS = frozenset({"bai", "ben", "bá", "torna", "torná"})
 IDENTITY_COPULA_FORMS = frozenset({"é", "éra"})
 # Barlavento has a long form of "go" before a pause.
@@ -63,6 +64,8 @@ def translate_verb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
 def _create_marker_unit(phrase: Phrase, group: VerbGroup, conjugation: Conjugation, target: Target) -> OutputUnit:
     """Return the negation, markers and modal as the gloss of the English auxiliaries."""
     names = list_gerund_linkers(phrase) if group.mood is Mood.GERUND else []
+    if is_causative_infinitive(phrase) and phrase.previous.previous.head.lemma in PERCEPTION_VERBS:
+        names.append("imperfective")
     if group.is_negative:
         names.insert(int("relative" in names), "negation")
     auxiliaries = [word for word in phrase.words if word is not phrase.head and word.category is not Category.ADVERB]
@@ -98,7 +101,7 @@ def _repeat_subject(phrase: Phrase, conjugation: Conjugation, target: Target) ->
     if subject.is_in("subject_pronoun"):
         pronoun = subject.text
     elif subject.is_person and subject.category in NOMINAL_CATEGORIES:
-        pronoun = "they" if subject.is_plural else "he"
+        pronoun = "they" if subject.is_plural or subject.is_in("lexical_plural") else "he"
     else:
         return []
     return [OutputUnit(_get_subject_form(pronoun, conjugation, target))]
@@ -106,7 +109,8 @@ def _repeat_subject(phrase: Phrase, conjugation: Conjugation, target: Target) ->
 
 def _get_subject_form(english_pronoun: str, conjugation: Conjugation, target: Target) -> str:
     forms = target.get_pronoun(english_pronoun)
-    is_stressed = (*conjugation.markers, conjugation.verb)[0] in IDENTITY_COPULA_FORMS
+    is_event_copula = conjugation.verb == EVENT_COPULA and not conjugation.markers
+    is_stressed = is_event_copula or (*conjugation.markers, conjugation.verb)[0] in IDENTITY_COPULA_FORMS
     return forms.stressed if is_stressed else forms.subject
 
 

@@ -185,11 +185,17 @@ def _move_only_before_time(words: list[Word], index: int) -> None:
     for position in range(index + 2, end + (get_word(words, end).text == "once")):
         word, following = words[position], get_word(words, position + 1)
         period = get_word(words, position + 2) if following.text == "the" else following
-        is_time = word.text in ("on", "at", "in") and period.is_in("weekday", "month", "day_part")
+        is_time = word.text in ("on", "at", "in") and (
+            period.is_in("weekday", "month", "day_part") or period.text == "christmas"
+        )
         is_recent = word.text == "now" and words[index + 1].inflection is Inflection.PAST
         is_day = word.is_in("weekday") and words[position - 1].category in (Category.VERB, Category.ADVERB)
-        is_dated = word.text == "next" and following.is_in("time_noun", "weekday")
-        is_limit = word.text in ("until", "till") or (word.text == "at" and following.category is Category.NUMBER)
+        is_dated = word.text in ("next", "last") and following.is_in("time_noun", "weekday")
+        is_limit = (
+            word.text in ("until", "till")
+            or (word.text == "by" and following.is_in("vehicle"))
+            or (word.text == "at" and following.category is Category.NUMBER)
+        )
         if (
             is_time
             or is_recent
@@ -200,7 +206,9 @@ def _move_only_before_time(words: list[Word], index: int) -> None:
         ):
             words.insert(position - 1, words.pop(index))
             return
-    if get_word(words, index - 1).text == "will" and get_word(words, end).text in ("if", "when"):
+    if get_word(words, end).text in ("if", "when", "because") and not words[index + 1].is_in(
+        "stative_verb", "interrogative_verb"
+    ):
         words.insert(end - 1, words.pop(index))
 
 

@@ -10,13 +10,14 @@ from kriolu.engine.to_kriolu.words import (
     Word,
     create_word,
     find_clause_start,
+    get_neighbors,
     get_word,
     join_source_text,
     skip_adverbs,
     starts_clause,
 )
 
-VISIT_VERBS = ("stop", "drop", "swing", "go", "come")
+VISIT_VERBS = ("stop", "drop", "swing", "go", "come", "pass")
 
 
 @triggered_by("you all")
@@ -72,6 +73,16 @@ def _mark_departure_place(words: list[Word], index: int) -> None:
         words.insert(index + 1, create_word("from", Category.PREPOSITION))
 
 
+@triggered_by("off")
+def _mark_source_after_off(words: list[Word], index: int) -> None:
+    """Turn "get off the train" into "get off from the train"."""
+    verb, word, following = get_neighbors(words, index)
+    if word.text == "off" and verb.lemma in ("get", "come") and following.category in SPECIFIER_CATEGORIES:
+        head = words[find_noun_phrase_end(words, index + 1) - 1]
+        if not head.is_in("time_noun", "weekday") and head.text != "phone":
+            words.insert(index + 1, create_word("from", Category.PREPOSITION))
+
+
 @triggered_by("let")
 def _restore_motion_verb(words: list[Word], index: int) -> None:
     """Turn "let the cat into the room" into "let the cat enter into the room"."""
@@ -113,6 +124,7 @@ ARGUMENT_RULES = (
     _rewrite_singular_their,
     _rewrite_exclusive_cleft,
     _mark_departure_place,
+    _mark_source_after_off,
     _restore_motion_verb,
     _rewrite_shortage,
     _rewrite_brief_visit,

@@ -2,6 +2,7 @@
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import (
     find_extended_phrase_end,
+    find_modified_phrase_end,
     find_noun_phrase_end,
     starts_noun_phrase,
 )
@@ -11,6 +12,7 @@ from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
     PAUSE_CATEGORIES,
+    SPECIFIER_CATEGORIES,
     Category,
     Inflection,
     Word,
@@ -141,7 +143,7 @@ def _rewrite_purpose_so(words: list[Word], index: int) -> None:
     follows_pause = words[index - 1].category is Category.PUNCTUATION
     if (
         (is_command and (not follows_pause or verb.text in ("can", "do", "does", "will")))
-        or (not follows_pause and verb.text in ("can", "could"))
+        or ((not follows_pause or ends_with_question_mark(words)) and verb.text in ("can", "could"))
         or (
             not follows_pause
             and verb.text in ("would", "will", "do", "does")
@@ -255,6 +257,18 @@ def _separate_embedded_what(words: list[Word], index: int) -> None:
         words[index].ends_phrase = True
 
 
+@triggered_by("who", "what", "which")
+def _front_embedded_copula(words: list[Word], index: int) -> None:
+    """Turn "I know who the father is" into "I know who is the father", since é cannot end a clause."""
+    if index == 0 or words[index].text not in ("who", "what", "which"):
+        return
+    if get_word(words, index + 1).category not in SPECIFIER_CATEGORIES or words[index - 1].category is Category.NOUN:
+        return
+    end = find_modified_phrase_end(words, index + 1)
+    if get_word(words, end).lemma == "be" and get_word(words, end + 1).category in CLAUSE_SEPARATORS:
+        words.insert(index + 1, words.pop(end))
+
+
 CLAUSE_RULES = (
     _rewrite_optative,
     _rewrite_what_like,
@@ -271,4 +285,5 @@ CLAUSE_RULES = (
     _restore_result_conjunction,
     _rewrite_every_time,
     _separate_embedded_what,
+    _front_embedded_copula,
 )

@@ -25,24 +25,13 @@ from kriolu.engine.to_kriolu.words import (
 def _postpose_degree_demonstrative(words: list[Word], index: int) -> None:
     """Turn "a fish this big" into "a fish big so"."""
     previous, word, following = get_neighbors(words, index)
-    is_modified = previous.category is Category.NOUN or previous.text in ("anything", "something", "anyone")
+    is_modified = previous.category is Category.NOUN or previous.text in ("anything", "something", "anyone", "always")
     is_graded = following.category is Category.ADJECTIVE or following.is_in("flat_adverb")
     after = get_word(words, index + 2)
     is_final = after.category in PAUSE_CATEGORIES or after.text in ("before", "in")
     if word.text in ("this", "that") and is_modified and is_graded and is_final:
         following.ends_phrase = True
         words[index : index + 2] = [following, create_word("so", Category.ADVERB, [word])]
-
-
-@triggered_by("twice", "times")
-def _rewrite_multiple(words: list[Word], index: int) -> None:
-    """Turn "twice as big as" into "twice more big than"."""
-    is_multiple = words[index].text in ("twice", "times") and get_word(words, index + 1).text == "as"
-    is_graded = get_word(words, index + 2).category in (Category.ADJECTIVE, Category.ADVERB)
-    if is_multiple and is_graded and get_word(words, index + 3).text == "as":
-        words[index].ends_phrase = True
-        words[index + 1] = create_word("more", Category.DETERMINER, [words[index + 1]])
-        words[index + 3] = create_word("than", Category.PREPOSITION, [words[index + 3]])
 
 
 @triggered_by("longer")
@@ -97,7 +86,8 @@ def _rewrite_approximate_age(words: list[Word], index: int) -> None:
 def _rewrite_temporal_intensifier(words: list[Word], index: int) -> None:
     """Keep "right after" and "ever since" from matching their adverb patterns where a complement follows."""
     word, following = words[index], get_word(words, index + 1)
-    if following.text not in ("after", "since") or not starts_noun_phrase(words, index + 2):
+    has_complement = starts_noun_phrase(words, index + 2) or get_word(words, index + 2).has_gerund_suffix
+    if following.text not in ("after", "since") or not has_complement:
         return
     if word.text == "ever":
         following.source_text = join_source_text([words.pop(index), following])
@@ -185,18 +175,6 @@ def _rewrite_month_part(words: list[Word], index: int) -> None:
         words[index : index + 1] = [part, create_word("of", Category.PREPOSITION)]
 
 
-@triggered_by("way")
-def _rewrite_degree_way(words: list[Word], index: int) -> None:
-    """Turn "way too far" into "too far", and "way better" into "much better"."""
-    previous, word, following = get_neighbors(words, index)
-    if word.text != "way" or previous.category not in (Category.VERB, Category.PRONOUN):
-        return
-    if following.text in ("too", "too much", "too many"):
-        following.source_text = join_source_text([words.pop(index), following])
-    elif following.inflection is Inflection.COMPARATIVE or following.text in ("more", "less", "better", "worse"):
-        words[index] = create_word("much", Category.DETERMINER, [word])
-
-
 @triggered_by("never")
 def _postpose_so_after_never(words: list[Word], index: int) -> None:
     """Turn "never been so happy" into "never been happy so"."""
@@ -221,22 +199,10 @@ def _rewrite_former_standard(words: list[Word], index: int) -> None:
             words[index] = create_word("like", Category.PREPOSITION, [words[index]])
 
 
-@triggered_by("same")
-def _rewrite_adverbial_same(words: list[Word], index: int) -> None:
-    """Read the final "the same" of "I love my children the same" as an adverb."""
-    previous = get_word(words, index - 1)
-    is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES
-    follows_object = previous.category is Category.NOUN or previous.text in ("them", "us", "all", "everyone")
-    is_treatment = find_earlier_verb(words, index).lemma in ("love", "treat", "like", "raise")
-    if matches_texts(words, index, "the", "same") and is_final and follows_object and is_treatment:
-        words[index : index + 2] = [create_word("the same (manner)", Category.ADVERB, words[index : index + 2])]
-
-
 COMPARISON_RULES = (
     _rewrite_proportion,
     _rewrite_degree_that,
     _postpose_degree_demonstrative,
-    _rewrite_multiple,
     _rewrite_longer,
     _restore_measure_preposition,
     _rewrite_approximate_age,
@@ -244,8 +210,6 @@ COMPARISON_RULES = (
     _rewrite_compared_appearance,
     _rewrite_past_age_question,
     _rewrite_month_part,
-    _rewrite_degree_way,
     _postpose_so_after_never,
     _rewrite_former_standard,
-    _rewrite_adverbial_same,
 )

@@ -56,14 +56,21 @@ def _remove_subjectless_while(words: list[Word], index: int) -> None:
 
 @triggered_by("whose")
 def _postpose_whose(words: list[Word], index: int) -> None:
-    """Turn "whose son are you" into "you are son of who"."""
-    if index > 0 or words[0].text != "whose":
+    """Turn "whose son are you" into "you are son of who", and "whose car broke" into "car of who broke"."""
+    if words[index].text != "whose" or index != (words[0].category is Category.PREPOSITION):
         return
-    end = find_noun_phrase_end(words, 0)
-    copula, subject, following = (get_word(words, end + offset) for offset in range(3))
-    if end > 1 and copula.lemma == "be" and subject.is_in("subject_pronoun") and following.text == "?":
-        owner = [create_word("of", Category.PREPOSITION), create_word("who (owner)", Category.PRONOUN, [words[0]])]
-        words[: end + 2] = [subject, copula, *words[1:end], *owner]
+    end = find_noun_phrase_end(words, index)
+    verb, subject, following = (get_word(words, end + offset) for offset in range(3))
+    if end == index + 1 or not verb.is_finite:
+        return
+    noun = words[index + 1 : end]
+    preposition = create_word("of", Category.PREPOSITION)
+    if verb.lemma == "be" and subject.is_in("subject_pronoun") and following.text == "?":
+        owner = create_word("who (owner)", Category.PRONOUN, [words[index]])
+        words[index : end + 2] = [subject, verb, *noun, preposition, owner]
+    elif subject.text != "it" and words[find_clause_end(words, end) - 1].text not in ("on", "in"):
+        owner = create_word("who", Category.QUESTION_WORD, [words[index]])
+        words[index:end] = [*noun, preposition, owner]
 
 
 @triggered_by("from", "in", "on")

@@ -86,14 +86,14 @@ def _rewrite_concessive_still(words: list[Word], index: int) -> None:
         words[index] = create_word("still (concession)", Category.ADVERB, [words[index]])
 
 
-@triggered_by("want", "mind", "appreciate")
+@triggered_by("want", "like", "mind", "appreciate")
 def _rewrite_gerund_with_subject(words: list[Word], index: int) -> None:
     """Turn "want us playing" into "want us to play", and "mind you staying" into "mind if you stay"."""
     verb, pronoun, gerund = get_neighbors(words, index)
-    if not pronoun.is_in("object_pronoun") or gerund.inflection is not Inflection.GERUND:
+    if pronoun.category is not Category.PRONOUN or gerund.inflection is not Inflection.GERUND:
         return
-    subject = create_word(PRONOUN_PERSONS[pronoun.text], Category.PRONOUN, [pronoun])
-    if verb.lemma == "want":
+    subject = create_word(PRONOUN_PERSONS.get(pronoun.text, pronoun.text), Category.PRONOUN, [pronoun])
+    if verb.lemma in ("want", "like") and verb.category is Category.VERB:
         replace_verb(words, index + 1, gerund.lemma, Inflection.BASE)
         words.insert(index + 1, create_word("to", Category.INFINITIVE))
     elif verb.lemma in ("mind", "appreciate"):
@@ -173,15 +173,6 @@ def _lower_raised_subject(words: list[Word], index: int) -> None:
         words[start : index + 2] = [*opening, *words[start:index]]
 
 
-@triggered_by("happen")
-def _remove_happen_to(words: list[Word], index: int) -> None:
-    """Turn "I happen to know" into "I know"."""
-    subject, verb, marker = get_neighbors(words, index)
-    if verb.lemma == "happen" and subject.is_in("human_pronoun") and marker.category is Category.INFINITIVE:
-        words[index + 2].inflection = verb.inflection
-        del words[index : index + 2]
-
-
 @triggered_by("thanks")
 def _rewrite_causal_thanks(words: list[Word], index: int) -> None:
     """Read the "thanks to" of "thanks to you we have a roof" as a preposition of cause."""
@@ -204,6 +195,5 @@ CONNECTIVE_RULES = (
     _rewrite_evaluated_agent,
     _rewrite_demonstrative_cleft,
     _lower_raised_subject,
-    _remove_happen_to,
     _rewrite_causal_thanks,
 )

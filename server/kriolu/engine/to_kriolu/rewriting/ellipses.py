@@ -194,11 +194,18 @@ def _rewrite_contrast(words: list[Word], index: int) -> None:
         words[end : end + 2] = [words[end + 1], create_word("not", Category.NEGATION, [words[end]])]
     is_negative = get_word(words, end + 1).category is Category.NEGATION
     echo_end = end + 1 + is_negative
-    is_echo = get_word(words, end).lemma == "do" and get_word(words, echo_end).category in PAUSE_CATEGORIES
+    is_contrasted_copula = get_word(words, end).lemma == "be" and get_word(words, end - 1).category is Category.NOUN
+    is_auxiliary = get_word(words, end).lemma == "do" or is_contrasted_copula
+    is_echo = is_auxiliary and get_word(words, echo_end).category in PAUSE_CATEGORIES
     if end == index + 1 or not is_echo:
         return
     verb = find_earlier_verb(words, index)
-    if is_negative and words[index + 1].text == words[0].text and verb.inflection is Inflection.BASE and verb.lemma:
+    if (
+        words[index + 1].text == words[0].text
+        and not is_contrasted_copula
+        and verb.inflection is Inflection.BASE
+        and verb.lemma
+    ):
         words.insert(echo_end, create_verb(verb.lemma))
     elif is_negative or words[index].text == "but":
         words[end:echo_end] = [create_word("no" if is_negative else "yes", Category.INTERJECTION, words[end:echo_end])]

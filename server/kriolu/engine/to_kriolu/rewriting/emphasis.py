@@ -1,6 +1,6 @@
 """Rewriting of English emphasis and contrast into the forms that Kriolu uses."""
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun, find_extended_phrase_end, find_noun_phrase_end
+from kriolu.engine.to_kriolu.analysis.noun_spans import find_extended_phrase_end, find_noun_phrase_end
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     PAUSE_CATEGORIES,
@@ -16,7 +16,6 @@ from kriolu.engine.to_kriolu.words import (
     starts_clause,
 )
 
-QUESTION_INTENSIFIERS = (("on", "earth"), ("in", "the", "world"), ("the", "hell"))
 INDEPENDENT_POSSESSIVES = {"my": "mine", "your": "yours", "her": "hers", "our": "ours", "their": "theirs"}
 
 
@@ -82,18 +81,6 @@ def _move_contrastive_negation(words: list[Word], index: int) -> None:
         words[index + 1 : end] = [*words[index + 2 : end], negation]
 
 
-@triggered_by("earth", "world", "hell")
-def _remove_question_intensifier(words: list[Word], index: int) -> None:
-    """Turn "why on earth did you go" into "why did you go"."""
-    if not words[index].is_in("question_word"):
-        return
-    texts = next((each for each in QUESTION_INTENSIFIERS if matches_texts(words, index + 1, *each)), ())
-    end = index + 1 + len(texts)
-    if texts and get_word(words, end).is_finite:
-        words[index].source_text = join_source_text(words[index:end])
-        del words[index + 1 : end]
-
-
 @triggered_by("even")
 def _negate_verb_after_not_even(words: list[Word], index: int) -> None:
     """Turn "not even his mother knew" into "not even his mother not knew", since Kriolu negates the verb too."""
@@ -101,14 +88,6 @@ def _negate_verb_after_not_even(words: list[Word], index: int) -> None:
         end = find_extended_phrase_end(words, index + 2)
         if end > index + 2 and get_word(words, end).is_finite:
             words.insert(end + words[end].is_finite_auxiliary, create_word("not", Category.NEGATION))
-
-
-@triggered_by("none")
-def _rewrite_uncounted_none(words: list[Word], index: int) -> None:
-    """Turn "none of this" into "nothing of this"."""
-    is_uncounted = get_word(words, index + 2).text in ("this", "that", "it") and not determines_noun(words, index + 2)
-    if matches_texts(words, index, "none", "of") and is_uncounted:
-        words[index] = create_word("nothing", Category.PRONOUN, [words[index]])
 
 
 @triggered_by("far")
@@ -126,8 +105,6 @@ EMPHASIS_RULES = (
     _rewrite_independent_own,
     _remove_article_before_adverb,
     _move_contrastive_negation,
-    _remove_question_intensifier,
     _negate_verb_after_not_even,
-    _rewrite_uncounted_none,
     _rewrite_distant_so_far,
 )

@@ -12,25 +12,9 @@ from kriolu.engine.to_kriolu.words import (
     find_earlier_verb,
     get_neighbors,
     get_word,
-    has_finite_verb,
     matches_texts,
     starts_clause,
 )
-
-
-@triggered_by("back")
-def _rewrite_return_trip(words: list[Word], index: int) -> None:
-    """Turn "the trip back" into "the trip of return"."""
-    noun, word, _ = get_neighbors(words, index)
-    is_trip = noun.category is Category.NOUN and (
-        noun.lemma in ("trip", "flight", "ticket", "journey", "ride")
-        or (noun.is_in("vehicle") and not has_finite_verb(words[:index]))
-    )
-    if is_trip and word.text == "back" and not find_earlier_verb(words, index).is_in("dative_verb"):
-        words[index : index + 1] = [
-            create_word("of", Category.PREPOSITION),
-            create_word("return", Category.NOUN, [word]),
-        ]
 
 
 @triggered_by("idea", "clue")
@@ -54,13 +38,6 @@ def _expand_childhood_phrase(words: list[Word], index: int) -> None:
         subject = next((word.text for word in words if word.text in ("i", "you", "he", "she")), "he")
         opening = [create_word("when", Category.SUBORDINATOR, [words[index]]), create_word(subject, Category.PRONOUN)]
         words[index : index + 1] = [*opening, create_verb("was")]
-
-
-@triggered_by("every")
-def _rewrite_every_one(words: list[Word], index: int) -> None:
-    """Turn "every one of them" into "each of them"."""
-    if matches_texts(words, index, "every", "one", "of"):
-        words[index : index + 2] = [create_word("each", Category.DETERMINER, words[index : index + 2])]
 
 
 @triggered_by("much", "many")
@@ -116,13 +93,6 @@ def _rewrite_excess(words: list[Word], index: int) -> None:
         ]
 
 
-@triggered_by("many")
-def _rewrite_negated_quantifier(words: list[Word], index: int) -> None:
-    """Turn the subject "not many people" into "few people"."""
-    if matches_texts(words, index, "not", "many") and starts_clause(words, index) and has_finite_verb(words[index:]):
-        words[index : index + 2] = [create_word("few", Category.DETERMINER, words[index : index + 2])]
-
-
 @triggered_by("o'clock")
 def _postpose_scheduled_hour(words: list[Word], index: int) -> None:
     """Turn "the seven o'clock van" into "the van of seven o'clock"."""
@@ -166,6 +136,29 @@ def _rewrite_subject_it_all(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("everything", Category.PRONOUN, words[index : index + 2])]
 
 
+@triggered_by("one", "ones")
+def _postpose_pro_form_modifier(words: list[Word], index: int) -> None:
+    """Turn "the evening one" into "the one of evening"."""
+    article, noun, word = get_word(words, index - 2), get_word(words, index - 1), words[index]
+    if word.text not in ("one", "ones") or not article.is_in("article") or noun.category is not Category.NOUN:
+        return
+    is_modifier = Category.ADJECTIVE not in noun.readings and noun.text not in ("number", "day")
+    if is_modifier and get_word(words, index + 1).category in CLAUSE_SEPARATORS:
+        words[index - 1 : index + 1] = [word, create_word("of", Category.PREPOSITION), noun]
+
+
+@triggered_by("no")
+def _rewrite_total_absence(words: list[Word], index: int) -> None:
+    """Read the "at all" of "no shade at all" as "none"."""
+    end = find_noun_phrase_end(words, index) if words[index].text == "no" else index
+    if (
+        end > index + 1
+        and matches_texts(words, end, "at", "all")
+        and get_word(words, index - 1).category is Category.VERB
+    ):
+        words[end : end + 2] = [create_word("at all (none)", Category.ADVERB, words[end : end + 2])]
+
+
 @triggered_by("year", "at", "to")
 def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
     """Turn "at Maria's" into "at Maria's house", and "New Year's" into "New Year"."""
@@ -188,17 +181,16 @@ def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
 
 NOUN_MODIFIER_RULES = (
     _rewrite_bare_genitive,
-    _rewrite_return_trip,
     _end_question_taking_noun,
     _expand_childhood_phrase,
-    _rewrite_every_one,
     _rewrite_equal_quantity,
     _move_nominal_beneficiary,
     _rewrite_such,
     _rewrite_excess,
-    _rewrite_negated_quantifier,
     _postpose_scheduled_hour,
     _rewrite_existential_shortage,
     _rewrite_place_pronoun,
     _rewrite_subject_it_all,
+    _postpose_pro_form_modifier,
+    _rewrite_total_absence,
 )

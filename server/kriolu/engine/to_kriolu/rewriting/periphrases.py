@@ -43,13 +43,17 @@ def _rewrite_used_to(words: list[Word], index: int) -> None:
     """Turn "used to go" into "would go" and "used to be" into "was"."""
     if matches_texts(words, index, "did", "not", "use", "to"):
         words[index : index + 3] = [words[index + 1], create_verb("used", [words[index], words[index + 2]])]
+    elif matches_texts(words, index, "did", "use", "to"):
+        words[index : index + 2] = [create_verb("used", words[index : index + 2])]
     if words[index].text != "used" or get_word(words, index + 1).category is not Category.INFINITIVE:
         return
     previous, verb = get_word(words, skip_adverbs(words, index - 1, -1)), get_word(words, index + 2)
     has_other_verb = any(
         word.is_finite and word.inflection is not Inflection.BASE for word in words if word is not words[index]
     )
-    is_reduced_relative = previous.category is Category.NOUN and not previous.is_person and has_other_verb
+    is_reduced_relative = (
+        previous.category is Category.NOUN and not previous.is_person and has_other_verb and verb.lemma != "be"
+    )
     if previous.lemma in ("be", "get") or is_reduced_relative:
         return
     if verb.lemma in ("be", "have", "like", "love") and get_word(words, index + 3).category is not Category.VERB:
@@ -165,7 +169,7 @@ def _move_final_already(words: list[Word], index: int) -> None:
 def _move_infinitive_negation(words: list[Word], index: int) -> None:
     """Turn "told me not to go" into "told me to not go"."""
     previous, word, following = get_neighbors(words, index)
-    is_negated = word.category is Category.NEGATION and following.category is Category.INFINITIVE
+    is_negated = word.text in ("not", "never") and following.category is Category.INFINITIVE
     if is_negated and (matches_texts(words, index - 2, "so", "as") or matches_texts(words, index - 2, "in", "order")):
         words[index - 2 : index + 2] = [
             create_word("in order to", Category.INFINITIVE, [*words[index - 2 : index], following]),

@@ -4,7 +4,6 @@ from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, st
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
-    CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
     WORD_CLASSES,
     Category,
@@ -60,17 +59,6 @@ def _rewrite_mandative_clause(words: list[Word], index: int) -> None:
         and verb.text != "good"
     ):
         words[index] = create_word("so that", Category.SUBORDINATOR, [word])
-
-
-@triggered_by("find", "think", "consider")
-def _remove_object_expletive(words: list[Word], index: int) -> None:
-    """Turn "I find it strange that" into "I find strange that"."""
-    if words[index].lemma not in ("find", "think", "consider") or get_word(words, index + 1).text != "it":
-        return
-    adjective_index = skip_adverbs(words, index + 2)
-    is_extraposed = get_word(words, adjective_index + 1).text in ("that", "to", "when")
-    if get_word(words, adjective_index).category is Category.ADJECTIVE and is_extraposed:
-        del words[index + 1]
 
 
 @triggered_by(classes=["equated_noun"])
@@ -137,13 +125,6 @@ def _mark_focused_subject(words: list[Word], index: int) -> None:
         words.insert(index + 2, create_word("that", Category.SUBORDINATOR))
 
 
-@triggered_by("never")
-def _move_infinitive_never(words: list[Word], index: int) -> None:
-    """Turn "told me never to lie" into "told me to never lie"."""
-    if words[index].text == "never" and get_word(words, index + 1).category is Category.INFINITIVE:
-        words.insert(index, words.pop(index + 1))
-
-
 @triggered_by("now")
 def _separate_now_from_complement(words: list[Word], index: int) -> None:
     """Turn "I realize now that" into "I now realize that", which avoids the conjunction "now that"."""
@@ -186,25 +167,6 @@ def _rewrite_ordered_service(words: list[Word], index: int) -> None:
         words.insert(index + 1, verb)
 
 
-@triggered_by("only")
-def _remove_fronted_only_inversion(words: list[Word], index: int) -> None:
-    """Turn "only later did I learn" into "only later I did learn"."""
-    is_inverted = get_word(words, index + 2).text in ("did", "do", "will") and get_word(words, index + 3).is_in(
-        "subject_pronoun"
-    )
-    if index == 0 and words[0].text == "only" and is_inverted:
-        words.insert(2, words.pop(3))
-
-
-@triggered_by("like", "love")
-def _rewrite_reported_liking(words: list[Word], index: int) -> None:
-    """Turn "I knew you would like it" into "I knew you will like it", which is no request."""
-    is_liking = words[index].text == "would" and get_word(words, index + 1).text in ("like", "love")
-    is_reported = find_earlier_verb(words, index).lemma in ("know", "think", "hope")
-    if is_liking and is_reported and get_word(words, index + 2).text != "to":
-        words[index] = create_word("will", Category.MODAL, [words[index]])
-
-
 @triggered_by("prefer")
 def _rewrite_preference(words: list[Word], index: int) -> None:
     """Turn "prefer tea to coffee" into "prefer tea than coffee"."""
@@ -241,41 +203,21 @@ def _rewrite_personal_completion(words: list[Word], index: int) -> None:
             set_category(following, Category.VERB)
 
 
-@triggered_by("need")
-def _rewrite_passive_gerund(words: list[Word], index: int) -> None:
-    """Turn "the brakes need changing" into "the brakes need to be changed"."""
-    subject, verb, gerund = get_neighbors(words, index)
-    is_final = get_word(words, index + 2).category in CLAUSE_SEPARATORS
-    if (
-        verb.lemma == "need"
-        and subject.category is Category.NOUN
-        and gerund.inflection is Inflection.GERUND
-        and is_final
-    ):
-        gerund.inflection = Inflection.PARTICIPLE
-        words[index + 1 : index + 1] = [create_word("to", Category.INFINITIVE), create_verb("be")]
-
-
 PREDICATE_RULES = (
     _rewrite_past_ability,
     _rewrite_name_question,
     _remove_question_cleft,
     _rewrite_mandative_clause,
-    _remove_object_expletive,
     _mark_equated_gerund,
     _rewrite_resultative_get,
     _mark_past_intention,
     _mark_refusal,
     _mark_focused_subject,
-    _move_infinitive_never,
     _separate_now_from_complement,
     _rewrite_homeland_origin,
     _remove_prohibition_subject,
     _rewrite_ordered_service,
-    _remove_fronted_only_inversion,
-    _rewrite_reported_liking,
     _rewrite_preference,
     _restore_that,
     _rewrite_personal_completion,
-    _rewrite_passive_gerund,
 )

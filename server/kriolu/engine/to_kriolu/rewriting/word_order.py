@@ -37,6 +37,7 @@ def _may_start_question(words: Sequence[Word], index: int) -> bool:
         "subject_pronoun"
     )
     is_run_on = words[index].is_in("question_word") and has_inverted_pronoun
+    is_run_on = is_run_on or (words[index].text == "who" and get_word(words, index - 1).text == "of")
     return (starts_clause(words, index) or is_run_on) and get_word(words, index - 1).text not in (
         "that",
         "if",

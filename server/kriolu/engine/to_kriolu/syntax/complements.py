@@ -10,7 +10,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import analyze_verb_group
-from kriolu.engine.to_kriolu.words import WORD_CLASSES, Category, Word
+from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, WORD_CLASSES, Category, Word
 
 KRIOLU_PREPOSITIONS = frozenset(
     {"sen", "sima", "moda", "komu", "di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"}
@@ -45,6 +45,7 @@ def is_infinitive_subject(phrase: Phrase) -> bool:
     is_evaluated = governor.head.text == "for" and (
         governor.previous.category is Category.ADJECTIVE or governor.previous.head.lemma in ("time", "enough", "wait")
     )
+    is_definite_agent |= phrase.head.text in ("family", "anyone", "anybody") and governor.head.lemma in ("want", "like")
     is_agent = (
         is_definite_agent or is_evaluated or (is_desired_event and not phrase.head.is_in("place_noun", "time_noun"))
     )
@@ -106,11 +107,11 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
                 previous
             )
             is_linked = previous.head.is_in("continuative_verb") or previous.head.lemma == "come" or not takes_bare_verb
+            is_linked = is_linked or (previous.head.lemma == "go" and gerund.head.lemma in ("run", "walk"))
         case Category.NOUN:
-            is_antecedent = previous.head.category is Category.NOUN and not is_time_phrase(previous)
-            if is_antecedent and not previous_verb.head.is_in("depictive_verb"):
+            if _is_gerund_antecedent(previous):
                 return ["relative", "imperfective"]
-            is_linked = True
+            is_linked = previous.previous.head.text != "without"
         case Category.ADJECTIVE if (
             previous.head.is_in("bare_infinitive_adjective") or previous_verb.previous.head.text == "it"
         ):
@@ -125,6 +126,16 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
                 "when",
             )
     return ["imperfective"] if is_linked else []
+
+
+def _is_gerund_antecedent(noun: Phrase) -> bool:
+    """Tell "ask the woman selling fish" from "I broke a tooth eating corn", where the subject eats."""
+    verb = find_previous_verb(noun)
+    if noun.head.category is not Category.NOUN or is_time_phrase(noun) or noun.previous.head.text == "without":
+        return False
+    is_identified = noun.first.is_in("article", "demonstrative") and (noun.head.is_person or noun.head.is_in("vehicle"))
+    is_subject = verb.category is not Category.VERB or noun.previous.category in CLAUSE_SEPARATORS
+    return is_subject or (is_identified and not verb.head.is_in("depictive_verb"))
 
 
 def has_expletive_subject(verb: Phrase) -> bool:

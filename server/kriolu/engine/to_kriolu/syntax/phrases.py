@@ -17,6 +17,7 @@ from kriolu.engine.to_kriolu.words import (
     skip_adverbs,
 )
 
+PLACE_PREDICATES = frozenset({"outside", "inside", "upstairs", "downstairs", "here", "there", "home", "out"})
 NON_FINITE_INFLECTIONS = (Inflection.PARTICIPLE, Inflection.GERUND)
 
 
@@ -136,6 +137,8 @@ def _find_verb_group_end(words: Sequence[Word], start: int) -> int:
     if get_word(words, index).category not in VERBAL_CATEGORIES:
         return start
     while _governs_verb(words[index], get_word(words, skip_adverbs(words, index + 1))):
+        if words[index].lemma == "be" and words[index + 1].text in PLACE_PREDICATES:
+            break
         index = skip_adverbs(words, index + 1)
     verb, end = words[index], index + 1
     if verb.is_in("auxiliary") or verb.category is Category.MODAL:

@@ -13,7 +13,13 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     is_time_adverbial,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
-from kriolu.engine.to_kriolu.syntax.verb_readings import get_modal, is_past_habit, is_past_state
+from kriolu.engine.to_kriolu.syntax.verb_readings import (
+    get_modal,
+    is_continuing_activity,
+    is_past_habit,
+    is_past_state,
+    is_tenseless,
+)
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     VERBAL_CATEGORIES,
@@ -72,7 +78,10 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
     is_perfect = not is_recent and any(lemma == "have" for lemma, _ in pairs)
     is_progressive = ("be", Inflection.GERUND) in pairs
     is_negative = _is_negative(phrase)
+    is_perfect = is_perfect and (is_negative or is_progressive or not is_continuing_activity(phrase))
     tense = _get_tense(phrase, first, is_perfect=is_perfect, is_negative=is_negative)
+    if tense is Tense.PAST and is_tenseless(phrase):
+        tense, is_perfect = Tense.PRESENT, is_perfect and first.category is not Category.MODAL
     if is_progressive and tense is Tense.PRESENT and _has_future_adverb(phrase):
         tense = Tense.FUTURE
     return VerbGroup(
@@ -149,7 +158,9 @@ def _is_negative(phrase: Phrase) -> bool:
     ) or phrase.next.head.is_in("object_pronoun")
     complement = phrase.next.next if is_indirect or phrase.next.head.text == "almost" else phrase.next
     has_negative_complement = _is_negative_phrase(complement) and not complement.next.is_finite
-    has_own_subject = phrase.previous.head.text == "who" and phrase.previous.previous.category is Category.VERB
+    has_own_subject = phrase.previous.head.text == "what" or (
+        phrase.previous.head.text == "who" and phrase.previous.previous.category is Category.VERB
+    )
     subject = find_subject(phrase)
     is_earlier_object = phrase.previous.category is Category.CONJUNCTION and subject.previous.category is Category.VERB
     is_correlated = (
@@ -219,7 +230,7 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
     while previous.category is Category.ADVERB:
         previous = previous.previous
     if previous.category is Category.VERB or previous.head.text.endswith("than"):
-        return Mood.INFINITIVE
+        return Mood.INDICATIVE if phrase.first is not phrase.head and phrase.first.lemma == "do" else Mood.INFINITIVE
     if previous.category is Category.NOUN:
         if is_causative_infinitive(phrase):
             return Mood.INFINITIVE
@@ -270,7 +281,7 @@ def _get_coordinated_mood(phrase: Phrase) -> Mood:
     if previous_verb is phrase.previous.previous and previous_verb.head.lemma in ("go", "come"):
         return Mood.INFINITIVE
     has_auxiliary = sum(word.category in VERBAL_CATEGORIES for word in phrase.words) > 1
-    if has_auxiliary and phrase.first.lemma == "have":
+    if has_auxiliary and any(word.lemma == "have" for word in phrase.words[:-1]):
         return Mood.INDICATIVE
     earlier_verbs = [word for word in previous_verb.words if word.category in VERBAL_CATEGORIES]
     if has_auxiliary or phrase.previous.previous.head.text == ",":

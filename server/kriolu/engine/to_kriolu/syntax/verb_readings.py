@@ -108,6 +108,21 @@ def is_past_state(perfect: Phrase) -> bool:
     )
 
 
+def is_continuing_activity(perfect: Phrase) -> bool:
+    """Recognize "has worked here for ten years", which Kriolu says in the present tense."""
+    if perfect.first.text not in ("have", "has") or not perfect.head.is_in("durative_verb"):
+        return False
+    return any(
+        each.head.text == "since" or (each.head.text == "for" and each.next.head.is_in("time_noun"))
+        for each in perfect.list_following_in_clause()
+    )
+
+
+def is_tenseless(verb: Phrase) -> bool:
+    """Recognize "before I could explain" and "before he had eaten", since antis di and pa take no past marker."""
+    return verb.first.text in ("could", "had") and find_clause_opener(verb).head.text in ("before", "so that")
+
+
 def _is_recurring_time(phrase: Phrase) -> bool:
     """An idiom may have merged "every day" into one word."""
     texts = " ".join(word.text for word in phrase.words).split()
