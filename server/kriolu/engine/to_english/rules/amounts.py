@@ -178,9 +178,13 @@ def _convert_longer(cursor: Cursor) -> Rewrite:
 def _postpose_anymore(cursor: Cursor) -> Rewrite:
     """N ka ta aguenta más es friu -> I can't stand this cold anymore"""
     end = skip_noun_phrase(cursor, 1)
-    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words(-3, -1))
+    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words(-4, -1))
     is_object = cursor[1].is_a(Category.POSSESSIVE) or cursor[1].has(Feature.DEFINITE) or cursor[1].english == "this"
-    if not is_negated or not cursor[-1].is_a(Category.VERB) or not is_object or cursor[2].english in RECURRING_NOUNS:
+    if not is_negated or not cursor[-1].is_a(Category.VERB, Category.OBJECT):
+        return None
+    if cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("di", "di ki", "ki"):
+        return 1, [replace(cursor[0], english="anymore")]
+    if not is_object or cursor[2].english in RECURRING_NOUNS:
         return None
     end = skip_noun_phrase(cursor, end + 1) if cursor[end].is_a(Category.CONJUNCTION) else end
     return (end, [*cursor.list_words(1, end), cursor[0]]) if cursor[end].is_a(Category.BOUNDARY) else None

@@ -23,7 +23,9 @@ from kriolu.engine.to_english.words import (
 @define_rule(Category.COPULA, lemmas={"e", "foi"})
 def _convert_reflexive_cleft(cursor: Cursor) -> Rewrite:
     """é bo mé ki faze-l? -> did you do it yourself?"""
-    is_cleft = cursor[1].is_a(Category.TONIC) and cursor[2].english == "really" and cursor[3].is_a(Category.RELATIVE)
+    is_cleft = (
+        cursor[1].is_a(Category.TONIC) and cursor[2].english in ("really", "even") and cursor[3].is_a(Category.RELATIVE)
+    )
     if not is_cleft or not cursor[-1].is_a(Category.BOUNDARY) or not cursor[4].is_a(*PREDICATE_STARTS):
         return None
     predicate = cursor.list_words_until(4, *CLAUSE_OPENERS)

@@ -108,8 +108,8 @@ def _is_punctual(cursor: Cursor, end: int) -> bool:
 def _is_governed_time(cursor: Cursor, end: int) -> bool:
     """ti três óra; di dôs óra ti kuatu; entri dôs y três óra"""
     previous = cursor[-1]
-    if previous.lemma == "pa" and cursor[0].lemma == "un":
-        return any(word.lemma in BOOKING_VERBS for word in cursor.words_before)
+    if previous.lemma in ("pa", "na") and cursor[0].lemma == "un":
+        return any(word.lemma in BOOKING_VERBS or word.english in ONE_O_CLOCK_VERBS for word in cursor.words_before)
     verb = cursor.find_previous(*VERBS)
     if previous.lemma == "pa" and (cursor[-2].lemma == "so" or (verb and is_in_class(verb, "clause_lasting_verb"))):
         return False
@@ -137,8 +137,8 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_route = cursor[-3].lemma in ("pa", "ti") and cursor[-5].lemma == "di" and previous.is_a(Category.COPULA)
     if (is_route or previous.english.startswith("let it ")) and not day_part:
         return None
-    is_activity = is_in_class(previous, "durative_verb", "timed_activity_verb")
-    if is_activity and not minutes and cursor[end].lemma == "tudu":
+    is_activity = is_in_class(cursor[-1 - (previous.lemma == "so")], "durative_verb", "timed_activity_verb")
+    if is_activity and not minutes and not day_part:
         return None
     if hour.lemma == "un" and previous.lemma == "na" and cursor[end].lemma in ("sima", "asi"):
         return 2, [hour, replace(cursor[1], english="moment", lemma="")]

@@ -73,11 +73,13 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
         )
         is_means = is_in_class(cursor[2], "vehicle") and is_in_class(cursor[-1], "vehicle") and cursor[-2].lemma == "di"
         if cursor[1].english == "never":
-            return 2, [than, convert_word(cursor[1], Category.FIXED, "ever")]
+            return 2, [merge_sources(convert_word(than, Category.FIXED, "than ever"), cursor[1])]
         is_repeated = cursor[1].lemma == "ku" and verb is not None and verb.english.endswith(" like")
         is_repeated |= cursor[1].lemma == "di" and not is_possession and not is_means
         return 1 + is_repeated, [than]
     is_preference = any(each.english == "prefer" for each in cursor.words_before)
+    if is_preference and word.lemma == "ki" and is_standard and cursor[1].is_a(Category.NOUN):
+        return 1, [replace(convert_word(word, Category.PREPOSITION, "than"), lemma="di ki")]
     if word.english != "than" or (is_preference and cursor[1].is_a(Category.NOUN, Category.PRONOUN, *SPECIFIERS)):
         return None
     return 1, [convert_word(word, Category.COMPLEMENTIZER, "that")]
@@ -96,10 +98,12 @@ def _convert_correlative(cursor: Cursor) -> Rewrite:
     for previous, word in pairwise(cursor.words_after):
         is_misread = previous.english == "," and word.english == "but" and word.lemma == "mas"
         comparative = convert_word(word, Category.ADVERB, "more") if is_misread else word
+        is_second = previous.english == "," or (word.english in SUPERLATIVES and previous is cursor[2])
         words += (
-            [Word(Category.FIXED, "the")] if previous.english == "," and comparative.english in COMPARATIVES else []
+            [Word(Category.FIXED, "the"), comparative]
+            if is_second and comparative.english in COMPARATIVES
+            else [comparative]
         )
-        words.append(comparative)
     return 1 + len(cursor.words_after), words
 
 
@@ -187,6 +191,8 @@ def _convert_growing_degree(cursor: Cursor) -> Rewrite:
 def _convert_graded_distance(cursor: Cursor) -> Rewrite:
     """txiga más pertu di mi -> get closer to me; mutu pértu di palku -> very close to the stage"""
     is_compared = cursor[0].english == "more"
+    if is_compared and cursor[1].english in ("up", "down", "forward", "ahead", "back"):
+        return 2, [merge_sources(replace(cursor[1], english=f"further {cursor[1].english}"), cursor[0])]
     english = (COMPARED_DISTANCES if is_compared else INTENSIFIED_DISTANCES).get(cursor[1].english)
     if not english or not cursor[1].is_a(Category.PREPOSITION) or (is_compared and cursor[-1].is_a(Category.NOUN)):
         return None
@@ -212,8 +218,18 @@ def _convert_superlative_domain(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english="all")]
 
 
+@define_rule(Category.SUBORDINATOR, english={"now that"})
+def _split_compared_now(cursor: Cursor) -> Rewrite:
+    """más kalmu gósi ki antis -> calmer now than before"""
+    is_compared = any(word.english in COMPARATIVES for word in cursor.list_words(-3, 0))
+    if not is_compared or any(word.is_a(*VERBS) for word in cursor.list_clause_after()):
+        return None
+    return 1, [convert_word(cursor[0], Category.ADVERB, "now", Feature.TIME), Word(Category.RELATIVE, "that", "ki")]
+
+
 COMPARISON_RULES = (
     _convert_equality,
+    _split_compared_now,
     _convert_comparative_degree,
     _convert_comparison,
     _convert_correlative,

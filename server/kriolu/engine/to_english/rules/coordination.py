@@ -47,6 +47,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     is_mixed_drink = is_in_class(first, "drink") and cursor[1].english != "cheese"
     is_shopping = cursor[start - 1].english in ("buy", "bring", "avoid") and not is_mixed_drink
     is_topping = cursor[end].lemma in ("riba", "riba di", "dentu di") and cursor[end + 1].is_a(Category.BOUNDARY)
+    is_shopping |= cursor[-2].english == ","
     if is_topping or (is_in_class(first, "food", "drink") and is_in_class(cursor[1], "ingredient") and not is_shopping):
         return None
     if cursor[start - 1].english == "leave" and second.has(Feature.PERSON):

@@ -35,8 +35,9 @@ def _is_exclaimed(cursor: Cursor) -> bool:
 def _convert_exclaimed_gap(cursor: Cursor) -> Rewrite:
     """ki bunitu ki bu sta! -> how beautiful you are!; ki kaza ki nhos ten! -> what a house you have!"""
     end = cursor.skip(1, Category.NOUN, Category.ADJECTIVE, Category.DEGREE)
-    subject_end = skip_noun_phrase(cursor, end + 1)
-    if end == 1 or not cursor[end].is_a(Category.RELATIVE) or subject_end == end + 1 or not _is_exclaimed(cursor):
+    start = cursor.skip(end, Category.RELATIVE)
+    subject_end = skip_noun_phrase(cursor, start)
+    if end == 1 or subject_end == start or not _is_exclaimed(cursor):
         return None
     verb_offset = skip_verb_particles(cursor, subject_end)
     has_noun = any(word.is_a(Category.NOUN) for word in cursor.list_words(1, end))
@@ -46,12 +47,12 @@ def _convert_exclaimed_gap(cursor: Cursor) -> Rewrite:
     ):
         return None
     if has_noun:
-        return end + 1, [*cursor.list_words(0, end), replace(cursor[end], english="")]
+        return (start, [*cursor.list_words(0, end), replace(cursor[end], english="")]) if start > end else None
     adjective = convert_word(
-        merge_sources(*cursor.list_words(0, end + 1)), Category.SUBORDINATOR, f"how {cursor[end - 1].english}"
+        merge_sources(*cursor.list_words(0, start)), Category.SUBORDINATOR, f"how {cursor[end - 1].english}"
     )
     copula = replace(cursor[verb_offset], features=cursor[verb_offset].features - {Feature.TEMPORARY})
-    return verb_offset + 1, [replace(adjective, lemma=""), *cursor.list_words(end + 1, verb_offset), copula]
+    return verb_offset + 1, [replace(adjective, lemma=""), *cursor.list_words(start, verb_offset), copula]
 
 
 @define_rule(Category.PREPOSITION, lemmas={"ku"})

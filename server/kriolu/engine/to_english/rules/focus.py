@@ -181,6 +181,8 @@ def _convert_scalar_afterthought(cursor: Cursor) -> Rewrite:
     if is_negative and cursor[1].lemma == "pa" and cursor[2].is_a(Category.VERB) and cursor[-1].is_a(Category.NOUN):
         return 1, [convert_word(cursor[0], Category.ADVERB, "even")]
     is_negated = any(word.is_a(Category.NEGATION) for word in cursor.words_before)
+    if is_negative and is_negated and cursor[1].english == "once":
+        return 1, [convert_word(cursor[0], Category.ADVERB, "not even" if cursor[-1].english == "," else "even")]
     if is_negative and is_negated and cursor[1].is_a(Category.PREPOSITION, Category.SUBORDINATOR):
         if cursor[-1].english == ",":
             return 1, [convert_word(cursor[0], Category.ADVERB, "not even")]

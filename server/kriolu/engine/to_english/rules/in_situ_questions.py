@@ -3,8 +3,9 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.measures import GROUP_PRONOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_embedded_question
+from kriolu.engine.to_english.rules.spans import is_embedded_question, skip_verb_particles
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, VERBS, Category, Feature, Word
 
@@ -117,15 +118,56 @@ def _front_final_question_word(cursor: Cursor) -> Rewrite:
     return (len(clause) + 1, [question, *clause]) if is_name or is_awaited or question.has(Feature.DURATION) else None
 
 
+@define_rule(english={"you", "we", "they", "how much", "when"})
+def _convert_group_size_question(cursor: Cursor) -> Rewrite:
+    """nhos é kantu ki ta bai?, kantu di nhos ki ta bai? -> how many of you will go?"""
+    is_partitive = cursor[0].lemma == "kantu" and cursor[1].lemma == "di"
+    is_asked = is_partitive or (
+        cursor[1].lemma == "e"
+        and cursor[2].english == "how much"
+        and cursor[3].is_a(Category.RELATIVE, Category.BOUNDARY)
+    )
+    group = cursor[2] if is_partitive else cursor[0]
+    if not is_asked or not group.has(Feature.PLURAL) or group.english not in GROUP_PRONOUNS:
+        return None
+    english = f"how many of {GROUP_PRONOUNS[group.english]}"
+    if not is_partitive and cursor[3].is_a(Category.BOUNDARY):
+        return 3, [convert_word(merge_sources(*cursor.list_words(0, 3)), Category.PHRASE, f"{english} are there")]
+    features = (Feature.NOMINAL, Feature.PLURAL, Feature.PERSON)
+    return 3, [
+        replace(convert_word(merge_sources(*cursor.list_words(0, 3)), Category.QUESTION, english, *features), lemma="")
+    ]
+
+
+@define_rule(Category.QUESTION, english={"whose"})
+def _split_asked_person(cursor: Cursor) -> Rewrite:
+    """di kenha ki bu sa ta papia? -> who are you talking about?"""
+    start = cursor.skip(1, Category.RELATIVE)
+    verb = cursor[skip_verb_particles(cursor, start + 1)]
+    if (
+        not cursor[start].is_a(Category.SUBJECT)
+        or not verb.is_a(Category.VERB)
+        or is_in_class(verb, "clause_embedding_verb")
+    ):
+        return None
+    who = Word(Category.QUESTION, "who", "kenha", frozenset({Feature.NOMINAL, Feature.PERSON}))
+    english = "about" if verb.english in ("talk", "speak", "complain") else "from"
+    if verb.english in ("like", "love", "need", "miss", "be afraid"):
+        return 1, [replace(who, source=cursor[0].source)]
+    return 1, [replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""), who]
+
+
 IN_SITU_QUESTION_RULES = (
     _front_final_question_word,
     _drop_question_cleft,
     _mark_final_age_question,
+    _convert_group_size_question,
     _front_asked_owner,
     _merge_time_preposition,
     _convert_inspecting_verb,
     _split_asked_preposition,
     _convert_asked_pair,
+    _split_asked_person,
     _reorder_negated_question,
     _strand_governed_preposition,
 )

@@ -5,7 +5,7 @@ from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import skip_verb_particles
+from kriolu.engine.to_english.rules.spans import is_clause_start, skip_verb_particles
 from kriolu.engine.to_english.word_classes import PREPOSITIONS, SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
@@ -136,7 +136,7 @@ def _convert_initial_conjunction(cursor: Cursor) -> Rewrite:
     if cursor.index > 0:
         return None
     if cursor[0].english == "or" and any(word.english == "or" for word in cursor.words_after):
-        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "either", Feature.COORDINATING)]
+        return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "either", Feature.COORDINATING, Feature.IRREALIS)]
     is_supposition = (
         cursor[1].has(Feature.CONDITIONAL)
         and cursor.has_question_mark
@@ -150,6 +150,7 @@ def _convert_proviso(cursor: Cursor) -> Rewrite:
     """bu pode bai desdi ki bu volta sédu -> you can go as long as you come back early"""
     clause = Cursor(cursor.words, cursor.index - (cursor[-1].english == ",")).list_clause_before()
     is_permission = any(word.has(Feature.MODAL) or word.english.endswith("yes") for word in clause)
+    is_permission |= cursor[-1].english == "," and any(word.has(Feature.IMPERFECTIVE) for word in clause)
     if not is_permission or any(word.is_a(Category.NEGATION) for word in clause):
         return None
     return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as long as", Feature.IRREALIS), lemma="")]
@@ -244,8 +245,22 @@ def _convert_certainty(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="sure")]) if has_clause else None
 
 
+@define_rule(Category.SUBORDINATOR, lemmas={"sima"})
+def _convert_unreal_likeness(cursor: Cursor) -> Rewrite:
+    """trata-m sima N ten des anu -> treat me as if I am ten years old; the clause has no gap"""
+    offset = skip_verb_particles(cursor, 2)
+    verb, complement = cursor[offset], cursor[offset + 1]
+    is_state = verb.is_a(Category.COPULA) or verb.has(Feature.STATIVE)
+    is_complete = complement.is_a(*OBJECT_PARTS) or complement.has(Feature.PLACE)
+    is_complete &= not complement.is_a(Category.OBJECT)
+    if is_clause_start(cursor) or cursor[0].english != "as" or not is_state or not is_complete:
+        return None
+    return 1, [replace(cursor[0], english="as if")]
+
+
 LINK_RULES = (
     _convert_clausal_preposition,
+    _convert_unreal_likeness,
     _convert_possessive_si,
     _convert_barlavento_complementizer,
     _convert_neither,

@@ -95,7 +95,17 @@ def _convert_method_question(cursor: Cursor) -> Rewrite:
     return start + 1, [*cursor.list_words(0, end), cursor[start].add_features(Feature.HABITUAL)]
 
 
+@define_rule(Category.QUESTION, english={"how"})
+def _convert_causal_komu(cursor: Cursor) -> Rewrite:
+    """komu staba tardi, nu bai -> as it was late, we went"""
+    has_main_clause = cursor[len(cursor.list_clause_after()) + 1].english == ","
+    if cursor.index > 0 or cursor[0].source.lower() != "komu" or not has_main_clause or cursor.has_question_mark:
+        return None
+    return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as"), lemma="")]
+
+
 MANNER_QUESTION_RULES = (
+    _convert_causal_komu,
     _convert_generic_manner,
     _convert_manner_clause,
     _convert_question_after_greeting,

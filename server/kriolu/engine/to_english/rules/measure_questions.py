@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
+    is_bare_dynamic_verb,
     skip_noun_phrase,
     skip_verb_particles,
 )
@@ -118,6 +119,13 @@ def _specify_time_question(cursor: Cursor) -> Rewrite:
         return (1, [replace(cursor[0], english="what day")]) if is_date else None
     verb_offset = skip_verb_particles(cursor, skip_noun_phrase(cursor, start))
     verb = cursor[verb_offset]
+    is_elapsed = (
+        "ten" in cursor[0].lemma.split()
+        and is_bare_dynamic_verb(verb)
+        and not cursor[verb_offset - 1].is_a(Category.MARKER, Category.NEGATION)
+    )
+    if is_elapsed and not is_in_class(verb, "durative_verb"):
+        return 1, [convert_word(cursor[0], Category.QUESTION, "how long ago")]
     is_ongoing = (
         verb.has(Feature.TEMPORARY)
         or verb.english in ("live", "know")

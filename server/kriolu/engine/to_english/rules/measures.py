@@ -54,8 +54,19 @@ def _restore_liked_object(cursor: Cursor) -> Rewrite:
     """gosta más di xá di ki kafé -> like tea more than coffee"""
     rest = cursor.list_words_until(1, Category.BOUNDARY)
     end = next((index for index, word in enumerate(rest) if word.english == "than" or word.lemma == "ki"), 0)
+    if (
+        cursor[-1].english == "like"
+        and not end
+        and rest
+        and not any(word.is_a(*VERBS, Category.NUMBER) for word in rest)
+    ):
+        return len(rest) + 1, [*rest, convert_word(cursor[0], Category.ADVERB, "more")]
     is_parallel = bool(rest) and rest[0].is_a(Category.VERB)
-    if cursor[-1].english != "like" or not end or (any(word.is_a(*VERBS) for word in rest[end:]) and not is_parallel):
+    if (
+        cursor[-1].english != "like"
+        or not end
+        or (any(word.is_a(*VERBS) for word in rest[end : end + 3]) and not is_parallel)
+    ):
         return None
     rest = [rest[0].add_features(Feature.GERUND), *rest[1:]] if is_parallel else rest
     return end + 1, [*rest[:end], replace(convert_word(cursor[0], Category.ADVERB, "more"), lemma="mas")]

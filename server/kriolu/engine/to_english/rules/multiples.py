@@ -45,6 +45,8 @@ def _convert_multiple(cursor: Cursor) -> Rewrite:
     multiplier = convert_word(cursor[0], Category.ADVERB, MULTIPLIERS[cursor[0].english])
     if cursor[1].english == "more than":
         return 2, [multiplier, replace(cursor[1], english="as much as")]
+    if cursor[0].english == "double" and cursor[1].lemma == "di ki":
+        return 2, [multiplier, replace(convert_word(cursor[1], Category.SUBORDINATOR, "as much as"), lemma="")]
     is_clausal = cursor[1].lemma == "di" and (cursor[2].english == "what" or cursor[3].is_a(Category.RELATIVE))
     return (2, [merge_sources(multiplier, cursor[1])]) if is_clausal and cursor[0].is_a(Category.NOUN) else None
 

@@ -84,7 +84,7 @@ def _move_degree_word(cursor: Cursor) -> Rewrite:
         english = "really"
     if degree.english == "like this" and (cursor.has_question_mark or cursor.find_previous(Category.NEGATION)):
         english = "so"
-    if not english or cursor[-1].is_a(Category.DEGREE):
+    if not english or (cursor[-1].is_a(Category.DEGREE) and (cursor[-1].english, english) != ("a little", "too")):
         return None
     return 2, [convert_word(degree, Category.DEGREE, english), word]
 
@@ -129,6 +129,8 @@ def _convert_universal_quantifier(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PRONOUN, lemmas={"tudu"})
 def _convert_floating_quantifier(cursor: Cursor) -> Rewrite:
     """nu sta tudu djuntu -> we are all together"""
+    if cursor[1].is_a(Category.PRONOUN) and cursor[1].english in ("this", "that"):
+        return 2, [merge_sources(replace(cursor[1], english=f"all {cursor[1].english}"), cursor[0])]
     has_plural_subject = cursor[-1].is_a(Category.COPULA) and cursor[-2].has(Feature.PLURAL)
     is_graded = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.NOUN) and cursor[1].lemma == "di"
     return (1, [convert_word(cursor[0], Category.ADVERB, "all")]) if has_plural_subject or is_graded else None

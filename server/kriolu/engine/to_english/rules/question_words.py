@@ -79,7 +79,7 @@ def _read_kantu_before_noun(cursor: Cursor, verbs_before: list[Word]) -> Word | 
     """Return "kantu" as a quantifier of the next noun, or as the opener of a clause whose subject is that noun."""
     word, verb = cursor[0], cursor[skip_verb_particles(cursor, 2)]
     is_embedded = bool(verbs_before) and is_in_class(verbs_before[-1], "clause_embedding_verb")
-    if is_embedded and cursor[2].is_a(Category.SUBJECT) and not cursor[1].has(Feature.PERSON):
+    if is_embedded and cursor[2].is_a(Category.SUBJECT, Category.RELATIVE):
         number = [] if cursor[1].has(Feature.MASS) else [Feature.PLURAL]
         return convert_word(word, Category.QUESTION, "how much", Feature.QUANTIFIER, Feature.NOMINAL, *number)
     if not word.has(Feature.QUANTIFIER):
@@ -100,11 +100,11 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     has_amount_verb |= any(word.lemma in ("ten", "tene") for word in clause[:2]) and not any(
         word.is_a(*OBJECT_PARTS) for word in clause[2:3]
     )
-    if not any(word.is_a(*VERBS) for word in clause):
-        return None
     verbs_before = [word for word in cursor.list_clause_before() if word.is_a(*VERBS)]
     if cursor[1].is_a(Category.NOUN) and (word := _read_kantu_before_noun(cursor, verbs_before)):
-        return 1, [word]
+        return 2 + cursor[2].is_a(Category.RELATIVE), [word, cursor[1]]
+    if not any(word.is_a(*VERBS) for word in clause):
+        return None
     verbs_before += [cursor[-1]] if cursor[-1].english == "look" else []
     is_graded = any(is_in_class(word, "clause_emotion_verb") for word in clause[:3])
     is_graded |= has_amount_verb and cursor[-1].english in ("depend on", "of")

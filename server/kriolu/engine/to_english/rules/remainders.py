@@ -76,7 +76,8 @@ def _convert_marked_lack(cursor: Cursor) -> Rewrite:
 @define_rule(Category.QUESTION)
 def _convert_asked_remainder(cursor: Cursor) -> Rewrite:
     """kantu ki inda falta? -> how much is still left?; kantu ténpu ki falta? -> how much time is left?"""
-    start = cursor.skip(1, Category.RELATIVE)
+    noun_end = 1 + (cursor[1].is_a(Category.NOUN) and cursor[1].lemma != "falta")
+    start = cursor.skip(noun_end, Category.RELATIVE)
     end = cursor.skip(start, Category.ADVERB, Category.MARKER)
     question, verb = cursor[0], cursor[end]
     if verb.lemma != "falta" or not (verb.is_a(Category.NOUN) or question.english in TIME_QUESTIONS):
@@ -85,7 +86,8 @@ def _convert_asked_remainder(cursor: Cursor) -> Rewrite:
         number = [Feature.PLURAL] if english.endswith("s") else []
         question = convert_word(question, Category.QUESTION, english, Feature.NOMINAL, *number)
     adverbs = [word for word in cursor.list_words(start, end) if word.is_a(Category.ADVERB)]
-    return end + 1, [question, *adverbs, convert_word(verb, Category.VERB, "be left", Feature.STATIVE)]
+    verb = convert_word(verb, Category.VERB, "be left", Feature.STATIVE)
+    return end + 1, [question, *cursor.list_words(1, noun_end), *adverbs, verb]
 
 
 @define_rule(Category.VERB, english={"be left", "be missing", "stay"})

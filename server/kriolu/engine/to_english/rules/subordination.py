@@ -251,6 +251,32 @@ def _convert_concessive_time(cursor: Cursor) -> Rewrite:
     return 2 + is_split, [replace(convert_word(conjunction, Category.SUBORDINATOR, "even when", *features), lemma="")]
 
 
+@define_rule(english={"when", "how much", "how long", "how"})
+def _convert_free_choice(cursor: Cursor) -> Rewrite:
+    """kume kantu bu kre -> eat as much as you want; fika kantu ténpu bu kre -> stay as long as you want"""
+    start = cursor.skip(1, Category.RELATIVE)
+    verb, governor = cursor[start + 1], cursor.find_previous(*VERBS)
+    is_free = (
+        cursor[start].is_a(Category.SUBJECT)
+        and verb.english in ("want", "need", "can")
+        and cursor[start + 2].is_a(Category.BOUNDARY)
+    )
+    if (
+        not is_free
+        or governor is None
+        or is_in_class(governor, "clause_embedding_verb")
+        or cursor[-1].is_a(Category.BOUNDARY)
+    ):
+        return None
+    is_amount = (
+        cursor[0].source.lower().startswith(("kant", "tont"))
+        and not cursor[-1].is_a(Category.NOUN)
+        and is_in_class(governor, "clause_consuming_verb")
+    )
+    english = "as much as" if is_amount else {"how long": "as long as", "how": "however"}.get(cursor[0].english)
+    return (start, [replace(convert_word(cursor[0], Category.SUBORDINATOR, english), lemma="")]) if english else None
+
+
 SUBORDINATION_RULES = (
     _convert_concessive_time,
     _insert_changing_subject,
@@ -270,4 +296,5 @@ SUBORDINATION_RULES = (
     _mark_subject_relative,
     _convert_reason_for_thanks,
     _link_judged_clause,
+    _convert_free_choice,
 )

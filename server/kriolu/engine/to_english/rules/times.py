@@ -70,7 +70,7 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
 @define_rule(Category.QUESTION, english={"what time"})
 def _convert_hours_question(cursor: Cursor) -> Rewrite:
     """kantu óra ki bu ta trabadja pur dia? -> how many hours do you work a day?"""
-    is_duration = any(word.lemma in ("pur", "dura", "dimora", "falta") for word in cursor.words_after)
+    is_duration = any(word.lemma in ("pur", "dura", "dimora", "falta", "leba") for word in cursor.words_after)
     is_duration |= any(is_in_class(word, "durative_verb", "timed_activity_verb") for word in cursor.words_after)
     is_quantity = cursor[0].source.lower().startswith(("kant", "kont", "tont"))
     return (1, [replace(cursor[0], english="how many hours")]) if is_duration and is_quantity else None

@@ -220,7 +220,6 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate |= _is_depictive(cursor, cursor[start - 1], word)
     is_predicate |= offset > start and cursor[offset - 1].english in ("too", "so") and _is_object_predicate(cursor)
     is_predicate |= following.is_a(Category.CONJUNCTION) and cursor[offset + 2].english == "without" and start == 2
-    is_predicate |= word.english in ("near", "far") and following.lemma == "di"
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):
         return []
     return [*cursor.list_words(start, offset), word]

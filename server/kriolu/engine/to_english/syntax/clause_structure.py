@@ -137,7 +137,8 @@ def has_postverbal_subject(verb: Chunk) -> bool:
     if verb.next.head.english == "everything" and (verb.is_a(Category.COPULA) or verb.has(Feature.PERFECT)):
         return True
     is_unaccusative = verb.head.english in UNACCUSATIVE_VERBS or (
-        verb.head.english in ("come", "arrive") and verb.next.has(Feature.INDEFINITE, Feature.QUANTIFIER)
+        verb.head.english in ("come", "arrive", "fall", "be born", "die")
+        and verb.next.has(Feature.INDEFINITE, Feature.QUANTIFIER)
     )
     return (verb.is_a(Category.PARTICIPLE) or is_unaccusative) and verb.next.is_a(
         Category.NOUN, Category.NAME, Category.PRONOUN

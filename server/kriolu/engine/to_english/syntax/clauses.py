@@ -177,9 +177,8 @@ class _ClauseReader:
         is_last_verb = self._interrupted is not None and not any(
             chunk.is_a(*VERBS) for chunk in previous.after.iterate_forward()
         )
-        is_chained = previous.head.english in CHAINING_VERBS and not (
-            is_last_verb and previous.head.english in ("come", "go")
-        )
+        is_chained = previous.head.english in CHAINING_VERBS and previous.head.lemma != "konxe"
+        is_chained &= not (is_last_verb and previous.head.english in ("come", "go"))
         return is_relative and not is_chained and not previous.head.has(Feature.TAKES_VERB)
 
     def _follows_comma(self) -> bool:

@@ -130,8 +130,11 @@ def _front_question_word(chunks: list[Chunk], clause: Clause) -> None:
 
 def _follows_stranded_preposition(chunk: Chunk) -> bool:
     is_time = chunk.is_a(Category.ADVERB) and chunk.head.has(Feature.TIME, Feature.PAST, Feature.FUTURE)
-    return chunk.is_a(Category.BOUNDARY, Category.SUBORDINATOR) or (
-        is_time and not chunk.previous.is_a(Category.PREPOSITION)
+    starts_question = chunk.is_a(Category.CONJUNCTION) and any(each.is_a(*VERBS) for each in chunk.iterate_forward())
+    return (
+        starts_question
+        or chunk.is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+        or (is_time and not chunk.previous.is_a(Category.PREPOSITION))
     )
 
 

@@ -41,7 +41,7 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
             and has_thing_subject
             and not is_in_class(parent.subject.head, "venue", "equipped")
         )
-        is_missing |= parent.verb.head.english == "live"
+        is_missing |= parent.verb.head.english == "live" or verb.previous.head.english in ("here", "there")
         is_existential = verb.head.lemma == "ten" and (
             (verb.find_word(Category.NEGATION) and is_missing)
             or verb.after.head.lemma == "algen"
