@@ -96,7 +96,9 @@ def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
     is_dish = topic is not None and is_in_class(topic.head, "food", "drink") and pronoun.after.is_a(Category.COPULA)
     if topic and not antecedents and (not pronoun.is_subject or is_described_thing(pronoun) or is_dish):
         antecedents = [topic]
-    if not pronoun.is_subject and not pronoun.before.is_a(Category.PREPOSITION):
+    if not pronoun.is_subject and (
+        not pronoun.before.is_a(Category.PREPOSITION) or pronoun.before.head.english == "than"
+    ):
         antecedents = _drop_clause_subject(pronoun, antecedents)
         antecedents.sort(key=lambda other: not (other.is_a(Category.OBJECT) or _is_new_person(other)))
     elif pronoun.is_subject and pronoun.previous.head.english == ",":
@@ -113,7 +115,7 @@ def _drop_clause_subject(pronoun: Chunk, antecedents: list[Chunk]) -> list[Chunk
     if subject is None or not subject.is_a(Category.SUBJECT) or subject.head.english not in ("he", "she"):
         return others
     coreferents = [other for other in others if other.is_subject and get_subject_pronoun(other) == subject.head.english]
-    has_rival = len(coreferents) < len(others)
+    has_rival = len(coreferents) < len(others) or any(map(has_third_person_possessive, coreferents))
     return [other for other in others if other not in coreferents] if has_rival else others
 
 

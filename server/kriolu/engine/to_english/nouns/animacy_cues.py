@@ -16,6 +16,7 @@ TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 # With a thing as subject, these mean "turn on", "move" and "work".
 MACHINE_VERB_LEMMAS = frozenset({"liga", "anda", "trabadja"})
 ARTIFACT_CLASSES = ("vehicle", "machine", "household_object", "belonging", "clothing", "furniture", "food", "building")
+PHASE_VERBS = frozenset({"start", "begin", "keep", "continue", "go", "stop", "have to"})
 CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
 
 
@@ -41,6 +42,12 @@ def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return False
     if is_moved and subject is not None and is_in_class(subject.head, "symptom_noun"):
         return True
+    is_controller = pronoun.next.is_a(Category.VERB) and (is_moved or is_personal(pronoun.next))
+    is_controller &= verb.head.english != "leave" or is_personal(pronoun.next)
+    is_possessor = subject is not None and is_person(subject) and has_third_person_possessive(subject)
+    has_authority = subject is not None and is_in_class(subject.head, "authority") and governor is verb
+    if is_controller or ((is_possessor or has_authority) and not is_in_class(verb.head, "thing_patient_verb")):
+        return True
     is_addressed = (verb.head.english == "answer" and not has_earlier_noun) or verb.head.lemma == "akuza"
     return is_addressed or is_in_class(verb.head, "human_patient_verb") or (is_moved and has_person_goal)
 
@@ -54,6 +61,11 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         is_pointed_at = bool(antecedents) and all(other.is_a(Category.PRONOUN) for other in antecedents)
         if pronoun.before.head.lemma.endswith("buska") and (is_pointed_at or _is_owned_thing(find_subject(pronoun))):
             return True
+        is_container = pronoun.previous.head.english in ("in", "on", "inside", "under", "without")
+        if is_container and any(other.is_a(Category.NOUN) and _is_concrete_thing(other) for other in antecedents):
+            return not any(other.is_a(Category.NOUN, Category.NAME) and is_person(other) for other in antecedents)
+        if pronoun.previous.head.english == "drive" and any(is_in_class(each.head, "vehicle") for each in antecedents):
+            return True
         takes_person = is_in_class(pronoun.before.head, "person_object_verb", "interaction_verb")
         takes_person &= not (pronoun.before.head.english in ("know", "visit") and _are_places(antecedents))
         is_direct_object = pronoun.before.is_a(*VERBS) and not pronoun.after.is_nominal
@@ -62,7 +74,7 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     verb = pronoun.after
     if _continues_animal(pronoun, antecedents):
         return True
-    if has_thing_topic and verb.head.lemma in MACHINE_VERB_LEMMAS:
+    if has_thing_topic and (verb.after if verb.head.lemma == "kre" else verb).head.lemma in MACHINE_VERB_LEMMAS:
         return True
     if _is_stored(verb) or _has_flavor(pronoun) or _continues_vehicle(pronoun, antecedents):
         return True
@@ -73,8 +85,19 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
 
 def is_personal(verb: Chunk) -> bool:
     """Return whether only a person can be the subject of `verb`: "think", "can walk", "be sad"."""
-    predicate = verb.after if verb.has(Feature.MODAL) or _is_linking(verb) else verb
-    return is_in_class(predicate.head, "person_only_verb", "person_adjective") or predicate.head.has(Feature.PERSON)
+    verb = find_main_verb(verb)
+    predicate = verb.after if _is_linking(verb) else verb
+    is_age = verb.head.english == "turn" and verb.next.find_word(Category.NUMBER) is not None
+    is_listed = is_in_class(predicate.head, "person_only_verb", "person_adjective", "human_action")
+    is_listed |= verb.head.english.startswith(("say ", "tell ", "ask ", "call "))
+    return is_age or is_listed or predicate.head.has(Feature.PERSON)
+
+
+def find_main_verb(verb: Chunk) -> Chunk:
+    """tevi ki deta -> "deta"; kumesa sua -> "sua" """
+    while verb.after.is_a(*VERBS) and (verb.has(Feature.MODAL) or verb.head.english in PHASE_VERBS):
+        verb = verb.after
+    return verb
 
 
 def _follows_thing_object(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
@@ -109,6 +132,7 @@ def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """vistu negadu y el sta dizanimadu -> he is discouraged, although the antecedent is a thing"""
     if any(is_in_class(other.head, "animal_noun", "machine", "vehicle") for other in antecedents):
         return False
+    verb = find_main_verb(verb)
     is_patient = verb.head.english in ("have", "be", "get", "catch") and any(
         is_in_class(other.head, "illness") for other in (verb.after, verb.after.after)
     )
@@ -136,7 +160,9 @@ def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
     is_activity = f"{verb.head.english} {verb.next.head.english}" in SEMANTIC_CLASSES["human_action"]
     is_activity |= verb.head.english == "go" and verb.next.next.head.english in ("school", "work", "bed")
     is_paying_well = verb.head.english == "pay" and verb.next.head.english in ("well", "badly", "little", "better")
-    is_action = is_in_class(verb.head, "human_action") and not is_paying_well
+    has_agent = any(is_in_class(other.head, "organization", "business", "light") for other in antecedents[:1])
+    is_action = is_in_class(verb.head, "human_action") or (is_personal(verb) and verb.head.english != "let")
+    is_action &= not is_paying_well and not (has_agent and antecedents[0].is_subject and verb.has(Feature.IMPERFECTIVE))
     return is_recovering or is_death or is_in_need or is_activity or is_action
 
 

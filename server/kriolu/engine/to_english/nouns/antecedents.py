@@ -129,6 +129,8 @@ def _is_disjoint(candidate: Chunk, pronoun: Chunk) -> bool:
         is_unaware = candidate.after.head.english == "know" and candidate.after.next.next is pronoun
         return is_relative_head or (is_owned and is_unaware)
     verb = pronoun.previous.previous if pronoun.previous.is_a(Category.PREPOSITION) else pronoun.previous
+    if verb is candidate and pronoun.previous.is_a(Category.PREPOSITION):
+        return True
     return (
         verb.previous.head.lemma == "pa" and verb.previous.previous is candidate and candidate.has(Feature.INDEFINITE)
     )
@@ -149,6 +151,7 @@ def _is_third_person(chunk: Chunk) -> bool:
 def _is_vocative(chunk: Chunk) -> bool:
     return (
         chunk.previous.is_a(Category.BOUNDARY, Category.PHRASE)
+        and not chunk.previous.has(Feature.TAKES_OBJECT)
         and chunk.next.is_a(Category.BOUNDARY)
         and not chunk.is_subject
     )

@@ -6,6 +6,7 @@ from kriolu.engine.to_english.inflection import get_head_noun, pluralize_noun
 from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
 from kriolu.engine.to_english.nouns.noun_features import (
     get_governor,
+    get_governor_english,
     get_plural_advantage,
     list_article_features,
     list_noun_features,
@@ -83,16 +84,35 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
     rule_label = _choose_by_rules(chunk, model) or "none"
     if _is_rule_reliable(chunk, rule_label):
         return rule_label
+    determiners = _list_allowed_determiners(chunk, rule_label)
+    features = [*list_noun_features(chunk, rule_label), *list_article_features(chunk, model)]
+    decision = Decision(list_phrase_words(chunk), features, list(determiners), rule_label)
+    return determiners.get(ARTICLE_CLASSIFIER.choose_label(decision), "")
+
+
+def _list_allowed_determiners(chunk: Chunk, rule_label: str) -> dict[str, str]:
+    """Map each classifier label that is grammatical for `chunk` to its English."""
     determiners = {"the": "the"}
     if not chunk.is_plural and not is_in_class(chunk.head, "never_counted"):
         determiners["a"] = "a"
     if _may_be_bare(chunk, rule_label):
         determiners["none"] = ""
+    if _is_introduced(chunk) and len(determiners) > 1:
+        del determiners["the"]
     if possessive := find_subject_possessive(chunk):
         determiners["possessive"] = possessive
-    features = [*list_noun_features(chunk, rule_label), *list_article_features(chunk, model)]
-    decision = Decision(list_phrase_words(chunk), features, list(determiners), rule_label)
-    return determiners.get(ARTICLE_CLASSIFIER.choose_label(decision), "")
+    return determiners
+
+
+def _is_introduced(chunk: Chunk) -> bool:
+    """ten névi -> there is snow; fetu di lata -> made of cans. English excludes "the" after these governors."""
+    governor = chunk.before
+    is_material = governor.head.english == "of" and governor.before.head.english in ("make", "made", "full")
+    return (
+        not chunk.is_subject
+        and not chunk.has_complement
+        and (is_material or get_governor_english(governor) == "there be")
+    )
 
 
 def _is_name_with_article(chunk: Chunk) -> bool:

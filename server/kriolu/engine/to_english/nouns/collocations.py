@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from enum import StrEnum, auto
 from typing import NamedTuple
 
-from kriolu.engine.to_english.nouns.noun_features import get_governor
+from kriolu.engine.to_english.nouns.noun_features import get_governor, get_governor_english
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import Category, Feature, read_grammar_rows
@@ -61,10 +61,15 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
     governor = get_governor(chunk)
     if governor.is_a(Category.PREPOSITION) and (governor.is_hidden or not governor.head.english):
         governor = governor.before
-    if governor.head.english == "and" and governor.previous.is_a(Category.NOUN) and find_noun_form(governor.previous):
+    if (
+        governor.head.english in ("and", "or")
+        and governor.previous.is_a(Category.NOUN)
+        and find_noun_form(governor.previous)
+    ):
         governor = get_governor(governor.previous)
-    is_out_of = governor.head.english == "of" and governor.previous.head.english.endswith(" out")
-    verb = "out of" if is_out_of else governor.head.english
+    verb = get_governor_english(governor)
+    if verb == "of" and (phrase := f"{governor.previous.head.english.rpartition(' ')[2]} of") in COLLOCATIONS:
+        verb = phrase
     if verb == "and" and governor.previous.is_a(Category.VERB):
         # The first conjunct is inside an idiom: "raise goats" and "pigs".
         governor = governor.previous

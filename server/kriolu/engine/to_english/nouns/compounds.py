@@ -10,7 +10,7 @@ from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
@@ -20,7 +20,15 @@ MIN_DESCRIBED_COMPOUND_ASSOCIATION = 3.0
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
 NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
-UNCOMPOUNDED_HEADS = frozenset({"back", "front", "bottom", "middle", "one", "need", "lack"})
+UNCOMPOUNDED_HEADS = frozenset(
+    {"back", "front", "bottom", "middle", "one", "need", "lack", "escudo", "euro", "dollar", "color"}
+)
+MODIFIER_CLASSES = {
+    "number": "numbered_noun",
+    "letter": "letter_topic",
+    **dict.fromkeys(("teacher", "class", "lesson", "test", "exam"), "school_subject"),
+    **dict.fromkeys(("problem", "disease", "operation", "surgery"), "body"),
+}
 BRANDED_NOUNS = frozenset({"charger", "remote", "remote control", "card", "ticket", "password", "flight", "store"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {independent: subject for subject, independent in POSSESSIVE_PRONOUNS.items()}
@@ -125,6 +133,8 @@ def _is_juxtaposed_modifier(noun: Chunk, following: Chunk) -> bool:
         return False
     if noun.find_word(Category.QUESTION) or noun.before.head.english in ("give", "send", "bring", "show"):
         return False
+    if following.head.english == "number" and following.next.is_a(Category.NUMBER):
+        return False
     if following.is_a(Category.NAME):
         return noun.has(Feature.CAPITALIZED) and not following.head.entry and noun.head.english not in NAME_PREFIXES
     is_new_subject = noun.before.is_a(Category.PREPOSITION) and following.next.is_a(*VERBS)
@@ -162,7 +172,10 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
         is_personal_noun &= noun.head.english not in BRANDED_NOUNS
         is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
         return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
+    if is_in_class(head, "animal_noun") and is_in_class(noun.head, "animal_possession"):
+        return len(complement.words) == 1 or complement.words[0].is_a(Category.POSSESSIVE)
     is_specific = complement.find_word(Category.POSSESSIVE) or complement.possessor or not complement.is_plural
+    is_specific = is_specific or (complement.words[0].lemma == "kes" and not is_in_class(noun.head, "collection"))
     is_group = complement.head.english == "person" or is_in_class(noun.head, "collection", "relational")
     is_specific = is_specific or (len(complement.words) == 1 and not is_group and noun.head.english not in NUMBER_NOUNS)
     if (
@@ -220,36 +233,34 @@ def _is_described_modifier(noun: Chunk, complement: Chunk, model: EnglishModel) 
     return noun.has(Feature.INDEFINITE) and (is_compound or is_in_class(head, "material"))
 
 
-def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
+def _keeps_preposition(noun: Chunk, complement: Chunk) -> bool:
+    """sinkuénta skudu di kuentru -> fifty escudos of cilantro; da un livru di prezenti -> give a book as a gift"""
     head, modifier = noun.head.english, complement.head.english
     is_ranked_in_period = noun.words[0].english in RANKING_ADJECTIVES and modifier in DURATION_NOUNS
-    keeps_preposition = head in UNCOMPOUNDED_HEADS or (head == "allergy" and complement.next.head.english == "and")
-    keeps_preposition |= (
-        modifier in ("gift", "present")
-        and noun.before.is_a(Category.VERB, Category.OBJECT)
-        and (head not in ("paper", "box", "bag", "card", "store", "shop"))
-    )
-    if len(complement.words) > 1 or complement.possessor or is_ranked_in_period or keeps_preposition:
-        return False
-    is_role = is_in_class(complement.head, "role_modifier") and not noun.head.has(Feature.PERSON)
+    is_load = head == "truck" and modifier in ("sand", "stone", "gravel", "cement", "firewood")
+    is_allergen_list = head == "allergy" and complement.next.head.english == "and"
+    is_gift = modifier in ("gift", "present") and noun.before.is_a(Category.VERB, Category.OBJECT)
+    is_gift &= head not in ("paper", "box", "bag", "card", "store", "shop")
+    return head in UNCOMPOUNDED_HEADS or is_ranked_in_period or is_load or is_allergen_list or is_gift
+
+
+def _is_listed_modifier(noun: Chunk, complement: Chunk) -> bool:
+    """Return whether a word class makes `complement` a modifier: "student visa", "gold ring", "math test"."""
+    head, modifier = noun.head.english, complement.head
+    is_role = is_in_class(modifier, "role_modifier") and not noun.head.has(Feature.PERSON)
     is_role &= not complement.is_plural and not is_in_class(noun.head, "relational")
-    is_material = is_in_class(complement.head, "material") and not is_in_class(noun.head, "unit", "relational")
+    is_material = is_in_class(modifier, "material") and not is_in_class(noun.head, "unit", "relational")
     is_material &= head not in ("piece", "bit") and noun.before.head.english not in SOURCE_VERBS
-    is_identifier = head == "number" and is_in_class(complement.head, "numbered_noun") and not complement.is_plural
-    is_letter = head == "letter" and complement.is_a(Category.NOUN) and is_in_class(complement.head, "letter_topic")
-    is_taught = head in ("teacher", "class", "lesson", "test", "exam") and is_in_class(
-        complement.head, "school_subject"
-    )
-    is_medical = head in ("problem", "disease", "operation", "surgery") and is_in_class(complement.head, "body")
-    if (
-        is_medical
-        or is_role
-        or is_material
-        or is_identifier
-        or is_letter
-        or is_taught
-        or _is_classifying_modifier(noun, complement)
-    ):
+    is_typical = head in MODIFIER_CLASSES and is_in_class(modifier, MODIFIER_CLASSES[head])
+    is_typical &= head != "number" or not complement.is_plural
+    return is_role or is_material or is_typical or f"{modifier.english} {head}" in SEMANTIC_CLASSES["listed_compound"]
+
+
+def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
+    head, modifier = noun.head.english, complement.head.english
+    if len(complement.words) > 1 or complement.possessor or _keeps_preposition(noun, complement):
+        return False
+    if _is_listed_modifier(noun, complement) or _is_classifying_modifier(noun, complement):
         return True
     if not complement.is_a(Category.NOUN):
         return False
@@ -258,7 +269,8 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     if noun.has(Feature.COMPARATIVE) or noun.find_word(Category.DEGREE) or noun.before.head.english in SOURCE_VERBS:
         return False
     if (is_in_class(complement.head, "vehicle") or modifier == "foot") and any(
-        chunk.head.english in MOTION_VERBS for chunk in noun.iterate_backward()
+        chunk.head.english in MOTION_VERBS or is_in_class(chunk.head, "transport_verb")
+        for chunk in noun.iterate_backward()
     ):
         return False
     if is_in_class(noun.head, "container", "measure") or (
@@ -271,4 +283,7 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     if model.score_association(modifier, head) > MIN_COMPOUND_ASSOCIATION + 3 * of_share:
         return not complement.modifiers or not has_own_complement
     is_simple = not complement.head.has(Feature.PLURAL) and not complement.modifiers and not has_own_complement
+    is_simple &= not (
+        is_in_class(complement.head, "source_location") and is_in_class(noun.before.head, "sourcing_verb")
+    )
     return is_simple and of_share < RELATIONAL_NOUN_SHARE / 2 and " " not in head

@@ -128,6 +128,6 @@ def _is_habitual_object(chunk: Chunk) -> bool:
         case "teach":
             return is_habitual and is_in_class(chunk.head, "human_kind") and chunk.next.is_a(Category.BOUNDARY)
         case "sell":
-            is_store = is_in_class(verb.before.head, "business") or verb.before.head.english == "they"
+            is_store = is_in_class(verb.before.head, "business") or verb.before.has(Feature.PLURAL)
             return is_habitual and is_store and is_in_class(chunk.head, "machine", "clothing", "household_object")
     return False

@@ -47,7 +47,9 @@ def _is_attribute(chunk: Chunk) -> bool:
     is_new = owner.has(Feature.INDEFINITE) or any(unit.text in ("a", "an") for unit in owner.units[:1])
     is_described = chunk.previous.head.english == "with" and owner.is_a(Category.NOUN) and is_new
     is_described |= is_worn or (chunk.previous.head.english == "with" and chunk.words[-1].english in DAMAGE_ADJECTIVES)
-    is_fixture = is_in_class(owner.head, "room_noun", "venue", "vehicle", "clothing", "machine") and not is_worn
+    is_fixture = (
+        is_in_class(owner.head, "room_noun", "venue", "vehicle", "clothing", "machine", "container") and not is_worn
+    )
     is_fixture &= not chunk.has_complement and not is_in_class(chunk.head, "optionally_counted", "money")
     has_adjective = chunk.find_word(Category.ADJECTIVE) is not None
     return is_described and (has_adjective or is_fixture) and not chunk.has(Feature.PERSON)
@@ -56,7 +58,7 @@ def _is_attribute(chunk: Chunk) -> bool:
 def _is_new_role(chunk: Chunk) -> bool:
     """el vira sidadon -> he became a citizen"""
     is_life_stage = chunk.before.is_a(Category.COPULA) and chunk.head.english in ("baby", "child", "teenager")
-    is_role = is_life_stage or (chunk.before.head.lemma == "vira" and chunk.head.has(Feature.PERSON))
+    is_role = is_life_stage or chunk.before.head.english in ("become", "turn into")
     return is_role and not chunk.has_complement and not chunk.find_word(Category.DEGREE)
 
 

@@ -21,6 +21,7 @@ VERB_CLASSES = (
 NOUN_FEATURES = (Feature.PERSON, Feature.MASS)
 ASPECT_FEATURES = (Feature.PROGRESSIVE, Feature.IMPERFECTIVE, Feature.MODAL, Feature.STATIVE)
 OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.NUMBER, Category.ADJECTIVE, Category.SUBJECT, Category.VERB)
+EXISTENTIAL_OPENERS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.COMPLEMENTIZER, Category.PHRASE)
 MIN_PLURAL_ADVANTAGE = -3.0
 
 
@@ -37,6 +38,12 @@ def get_governor(chunk: Chunk) -> Chunk:
     previous = chunk.before
     is_recipient = previous.is_a(Category.NAME) and previous.before.head.english == "give"
     return previous.before if previous.is_a(Category.OBJECT) or is_recipient else previous
+
+
+def get_governor_english(governor: Chunk) -> str:
+    """Return "there be" for "ten" with no subject, otherwise the English of `governor`."""
+    is_existential = governor.head.english == "have" and governor.before.is_a(*EXISTENTIAL_OPENERS)
+    return "there be" if is_existential else governor.head.english
 
 
 def list_phrase_words(chunk: Chunk) -> list[str]:

@@ -221,6 +221,9 @@ def _is_counted_one(chunk: Chunk) -> bool:
     is_contrasted = chunk.next.is_a(Category.PREPOSITION) and chunk.next.next.head.english == "another"
     is_exclusive = chunk.previous.head.english == "only" and chunk.previous.previous.is_a(*CLAUSE_OPENERS)
     is_exclusive &= chunk.after.is_a(Category.RELATIVE, *VERBS)
+    is_exclusive |= chunk.head.english == "side" or (
+        chunk.previous.head.english == "only" and chunk.before.is_a(Category.PREPOSITION)
+    )
     return len(chunk.words) == 2 and not chunk.head.has(Feature.MASS) and (is_contrasted or is_exclusive)
 
 

@@ -8,19 +8,24 @@ from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
 from kriolu.engine.to_english.nouns.conjuncts import SHARED_QUANTIFIERS
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_noun
 from kriolu.engine.to_english.nouns.noun_features import get_plural_advantage, list_noun_features, list_phrase_words
+from kriolu.engine.to_english.nouns.plural_cues import (
+    PARTITIVES,
+    has_plural_cue,
+    is_exhausted_stock,
+    is_partitive_whole,
+)
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import BODY_NOUNS, is_in_class
-from kriolu.engine.to_english.words import Category, Feature
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature
 
 GENERIC_GOVERNORS = frozenset(
     {"like", "love", "sell", "eat", "hate", "raise", "grow", "plant", "prefer", "drink", "accept"}
 )
 PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
-GROOMING_VERBS = frozenset({"wash", "brush", "close", "open", "clean"})
+GROOMING_VERBS = frozenset({"wet", "dry", "wipe", "wash", "brush", "close", "open", "clean"})
 DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport", "ID card", "backpack"})
 TRADE_VERBS = frozenset({"fix", "repair", "sell", "rent", "make", "build", "paint", "sew", "clean"})
 SKILL_GOVERNORS = frozenset({"learn", "know how", "teach", "job", "work"})
-PARTITIVES = frozenset({"which", "one", "none", "each one"})
 SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
 QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "any more", "how much"})
 COUNT_CLASSES = (
@@ -67,7 +72,7 @@ def mark_number(chunk: Chunk) -> None:
         chunk.head = head.add_features(Feature.MASS)
     elif _is_object_of_trade(chunk, advantage):
         chunk.head = head.add_features(Feature.PLURAL, Feature.BARE)
-    elif _choose_number(chunk, advantage) == "plural":
+    elif (is_countable and has_plural_cue(chunk)) or _choose_number(chunk, advantage) == "plural":
         chunk.head = head.add_features(Feature.PLURAL)
 
 
@@ -84,14 +89,14 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
     is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
     is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
-    is_generic = not is_explicit and (_is_generic_plural(chunk) or _is_exhausted_stock(chunk))
-    if _is_distributed(chunk) or _is_partitive_whole(chunk) or is_generic:
+    is_generic = not is_explicit and (_is_generic_plural(chunk) or is_exhausted_stock(chunk))
+    if _is_distributed(chunk) or is_partitive_whole(chunk) or is_generic:
         return "plural"
     if _is_single_predicate(chunk) or _is_single_simile(chunk):
         return "singular"
     if is_in_class(chunk.head, "singular_by_default") and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
         return rule_label
-    is_agreeing = rule_label == "plural" and chunk.before.is_a(Category.COPULA)
+    is_agreeing = rule_label == "plural" and chunk.before.head.english in ("be", "become")
     if (
         is_isolated
         or is_explicit
@@ -112,31 +117,11 @@ def _find_generic_form(chunk: Chunk) -> NounForm | None:
     return NounForm.PLURAL if is_counted else NounForm.MASS
 
 
-def _is_partitive_whole(chunk: Chunk) -> bool:
-    """un di nha kamiza -> one of my shirts"""
-    part = chunk.previous.previous
-    is_part = part.head.english in PARTITIVES or (part.head.english == "a" and not part.is_a(Category.NOUN))
-    is_part |= part.is_a(Category.PRONOUN) and part.is_plural
-    is_part |= part.is_a(Category.NUMBER) and part.previous.is_a(Category.BOUNDARY, Category.CONJUNCTION)
-    is_owned = chunk.words[0].is_a(Category.POSSESSIVE) and not is_in_class(chunk.head, "undivided_noun")
-    return chunk.previous.head.lemma == "di" and is_part and is_owned
-
-
 def _is_existential_subset(chunk: Chunk) -> bool:
     """ten dia ki N ka ta kume -> there are days that I don't eat"""
     is_introduced = chunk.previous.head.lemma == "ten" and not chunk.previous.previous.is_a(Category.SUBJECT)
     is_subset = chunk.head.english in ("day", "night", "moment", "week", "month", "year", "thing")
     return is_introduced and is_subset and len(chunk.words) == 1 and chunk.next.head.lemma == "ki"
-
-
-def _is_exhausted_stock(chunk: Chunk) -> bool:
-    """dja ka ten bilheti -> there are no more tickets; ka ten kadera pa tudu algen -> no chairs for everyone"""
-    verb = chunk.before
-    if verb.head.lemma != "ten" or not verb.is_negated or not chunk.is_bare:
-        return False
-    is_used_up = any(word.lemma == "dja" for word in (*verb.words, verb.previous.head))
-    is_stock = is_in_class(chunk.head, "stock_noun")
-    return is_stock and (is_used_up or chunk.next.next.head.english == "everyone")
 
 
 def _is_described_pair(chunk: Chunk) -> bool:
@@ -233,7 +218,7 @@ def _is_plural_by_class(chunk: Chunk) -> bool:
 def _is_second_conjunct(subject: Chunk) -> bool:
     """mi ku el é amigu -> he and I are friends"""
     first = subject.previous.previous
-    return subject.previous.head.english == "and" and first.is_nominal and first.previous.is_a(Category.BOUNDARY)
+    return subject.previous.head.english == "and" and first.is_nominal and first.previous.is_a(*CLAUSE_OPENERS)
 
 
 def _has_plural_owner(chunk: Chunk) -> bool:
@@ -256,7 +241,7 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
         return _is_plural_after_determiner(chunk)
     if _is_plural_by_class(chunk):
         return True
-    if governor.is_a(Category.COPULA):
+    if governor.is_a(Category.COPULA) or governor.head.english == "become":
         subject = governor.before
         is_plural_subject = subject.is_subject and (subject.is_plural or _is_second_conjunct(subject))
         return chunk.head.has(Feature.PERSON) and is_plural_subject and not subject.has(Feature.POLITE)

@@ -42,11 +42,14 @@ def choose_implied_possessive(chunk: Chunk) -> str:
     is_asleep = chunk.head.english == "sleep" and chunk.before.head.english == "in"
     if is_asleep or chunk.head.english in BODY_NOUNS or is_in_class(chunk.head, "inalienable_noun"):
         is_listed = chunk.before.head.lemma in ("ku", "i") or chunk.before.head.english == "and"
-        if is_listed and not chunk.is_subject and chunk.find_word(Category.ADJECTIVE):
+        is_described = chunk.find_word(Category.ADJECTIVE) and chunk.words[-1].english not in ("left", "right")
+        if is_listed and not chunk.is_subject and is_described:
             return ""
         has_named_owner = chunk.before.is_a(Category.PREPOSITION) and chunk.before.before.has(Feature.PERSON)
+        has_named_owner &= chunk.before.before.before.head.english not in ("carry", "hold", "take", "put")
         is_given = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english in RECIPIENT_VERBS
         patient = chunk.previous.previous
+        is_given |= patient.is_a(Category.NOUN) and patient.previous.head.lemma == "ku"
         has_named_owner |= (
             chunk.previous.head.english == "on"
             and patient.is_a(Category.OBJECT)
@@ -115,11 +118,14 @@ def _find_possessive(chunk: Chunk, owner_categories: tuple[Category, ...]) -> st
     if chunk.previous.is_a(Category.OBJECT) and chunk.previous.head.english == "it":
         return "its"
     for other in candidates:
+        is_addressee = other.previous.head.english in ("tell", "ask") and other.next.head.lemma == "pa"
         if other.is_subject and other.head.english in INDEFINITE_PERSONS:
             return "their"
-        if other.is_a(*owner_categories) and other.head.english != "it":
+        is_other_party = other.head.english in ("we", "they") and other.is_subject and chunk.is_subject
+        if other.is_a(*owner_categories) and other.head.english != "it" and not is_other_party:
             return get_pronoun_forms(other.head.english).possessive
-        if other.is_subject and other.is_a(Category.NOUN, Category.NAME) and not chunk.is_subject and is_animate(other):
+        is_agent = (other.is_subject or is_addressee) and other.is_a(Category.NOUN, Category.NAME)
+        if is_agent and not chunk.is_subject and is_animate(other):
             return get_pronoun_forms(get_subject_pronoun(other)).possessive
     if chunk.is_subject:
         owners = (other.find_word(Category.POSSESSIVE, Category.SUBJECT) for other in chunk.iterate_backward())

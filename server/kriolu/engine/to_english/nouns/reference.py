@@ -62,7 +62,7 @@ def _choose_idiom_possessive(possessive: Chunk) -> str:
         causee.is_a(Category.OBJECT, Category.NOUN, Category.NAME) and causee.previous.head.english in CAUSATIVE_VERBS
     )
     owner = causee if is_causative else find_subject(possessive)
-    if causee.head.lemma == "pa" and causee.previous.previous.head.english in ("take", "bring", "send"):
+    if causee.head.lemma == "pa" and causee.previous.previous.head.english in ("take", "bring", "send", "tell", "ask"):
         owner = causee.previous if is_person(causee.previous) else owner
     if owner and owner.head.english.endswith((" of us", " of you")):
         return "our" if owner.head.english.endswith("us") else "your"
@@ -137,7 +137,9 @@ def _has_object_gap(antecedent: Chunk, preposition: Chunk) -> bool:
 def _has_female_cue(chunks: Sequence[Chunk]) -> bool:
     """Return whether a husband, a pregnancy or a feminine predicate follows the first genderless pronoun."""
     phrases = (chunk for chunk in chunks if not (chunk.before.is_a(Category.COPULA) and is_person(chunk)))
-    words = dropwhile(lambda word: word.english != "he", (word for chunk in phrases for word in chunk.words))
+    words = dropwhile(
+        lambda word: word.english != "he", (word for chunk in phrases for word in (chunk.possessor or chunk).words)
+    )
     is_pitied = any(chunk.is_a(Category.PHRASE) and chunk.head.source.lower().endswith("oitada") for chunk in chunks)
     has_cue = is_pitied or any(FEMALE_CUE.search(word.english) for word in words)
     return has_cue or any(map(_has_feminine_predicate, chunks)) or any(map(_is_female_role, chunks))
@@ -169,11 +171,14 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
         return word
     if chunk.head.english in ("wife", "girlfriend") and not any(map(is_person, list_antecedents(chunk))):
         return word
-    if chunk.head.english in ("husband", "boyfriend"):
+    if (chunk.possessor or chunk).head.english in ("husband", "boyfriend"):
         return replace(word, english="she")
     has_verb_before = any(other.is_a(*VERBS) for other in chunk.iterate_backward())
     is_personal = chunk.head.has(Feature.PERSON) or is_in_class(
-        chunk.head, "belonging", "clothing", "business", "money", "owned_noun"
+        chunk.head, "belonging", "clothing", "business", "money", "owned_noun", "illness", "human_attribute"
+    )
+    is_personal |= chunk.head.english in BODY_NOUNS and not any(
+        is_in_class(other.head, "animal_noun", "furniture", "food") for other in chunk.iterate_backward()
     )
     is_personal |= chunk.head.english.endswith("land")
     subject = find_subject(chunk)
@@ -197,6 +202,8 @@ def _choose_relative_pronoun(relative: Chunk) -> str:
             "it",
         )
         antecedent = (next(nouns, None) if is_identifying else None) or find_subject(antecedent) or antecedent
+    if is_in_class(antecedent.before.head, "thing_object_verb", "thing_patient_verb") and not is_person(antecedent):
+        return "which" if is_appositive else "that"
     if antecedent.head.english in ("those", "the one") or (antecedent.is_nominal and is_person(antecedent)):
         return "who" if relative.after.is_a(*VERBS) or is_appositive else "that"
     return "which" if is_appositive else "that"

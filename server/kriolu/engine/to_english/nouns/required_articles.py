@@ -5,6 +5,7 @@ from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.conjuncts import DETERMINERS, UNCOUNTED_GOODS, is_bare_conjunct
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_in_prose
 from kriolu.engine.to_english.nouns.indefinite_articles import is_indefinite
+from kriolu.engine.to_english.nouns.noun_features import get_governor
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, PREPOSITIONS, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
@@ -25,13 +26,13 @@ def choose_required_article(chunk: Chunk) -> str | None:
     head, previous = chunk.head, chunk.before
     modifiers = {word.english for word in chunk.words if word is not head}
     is_best = not modifiers.isdisjoint(("better", "worse")) and is_superlative(chunk)
-    is_best |= "more" in modifiers and chunk.next.head.lemma == "di" and is_superlative(chunk)
+    is_best |= "more" in modifiers and len(modifiers) > 1 and is_superlative(chunk)
     if is_best or not modifiers.isdisjoint(UNIQUE_ADJECTIVES) or chunk.next.head.english == "where":
         return "the"
     if _is_known_supply(chunk) or _is_identified(chunk) or _is_specified_time(chunk):
         return "the"
     if (
-        _is_marked_possessor(chunk)
+        _is_known_group(chunk)
         or _is_local_group(chunk)
         or _is_identified_by_complement(chunk)
         or _is_contrasted_subject(chunk)
@@ -59,7 +60,7 @@ def choose_required_article(chunk: Chunk) -> str | None:
 def is_superlative(chunk: Chunk) -> bool:
     """Return whether "más" or "midjor" in the noun phrase means "most" or "best"."""
     is_indefinite = chunk.has(Feature.INDEFINITE, Feature.QUANTIFIER) or chunk.next.head.english == "than"
-    has_indefinite_governor = chunk.before.head.english in ("have", "want", "need", "look for")
+    has_indefinite_governor = chunk.before.head.english in ("have", "want", "need", "look for", "and")
     is_sought = chunk.before.head.english in ("buy", "ask for", "get", "find") or chunk.head.english == "size"
     has_indefinite_governor |= is_sought and not chunk.has_complement and chunk.words[0] is chunk.head
     return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or has_indefinite_governor))
@@ -72,6 +73,7 @@ def takes_no_article(chunk: Chunk) -> bool:
     is_set_off = chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or previous.is_a(Category.PHRASE)
     is_vocative = head.has(Feature.PERSON) and is_set_off and len(chunk.words) == 1
     is_numbered = chunk.next.is_a(Category.NUMBER) and not is_in_class(head, "business")
+    is_numbered |= chunk.next.head.english == "number" and chunk.next.next.is_a(Category.NUMBER)
     is_label = is_numbered or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME))
     return (
         (is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())))
@@ -164,19 +166,32 @@ def _is_nonspecific_clause(subject: Chunk) -> bool:
     return is_existential or verb.is_negated or verb.has(Feature.MODAL, Feature.IMPERFECTIVE)
 
 
-def _is_marked_possessor(chunk: Chunk) -> bool:
-    """farda di mininus -> the children's uniforms"""
+def _is_known_group(chunk: Chunk) -> bool:
+    """farda di mininus -> the children's uniforms; pergunta pa netus -> ask about the grandchildren"""
     is_possessor = chunk.previous.head.lemma == "di" and chunk.is_subject
-    return is_possessor and chunk.head.has(Feature.PERSON) and chunk.is_plural and chunk.head.source.endswith("s")
+    is_familiar = is_in_class(chunk.head, "familiar_group") and len(chunk.words) == 1 and not chunk.is_subject
+    is_familiar &= get_governor(chunk).head.english not in ("have", "like", "love", "want", "without", "be")
+    is_familiar &= not is_in_class(chunk.before.before.head, "collection") and chunk.before.head.english != "and"
+    is_marked = chunk.head.has(Feature.PERSON) and chunk.is_plural and chunk.head.source.endswith("s")
+    return is_marked and (is_possessor or (is_familiar and not is_generic_in_prose(chunk)))
 
 
 def _is_identified_by_complement(chunk: Chunk) -> bool:
     """mudjer di nha vida -> the woman of my life; númeru di konta -> the account number"""
     if chunk.head.english == "number" and chunk.modifiers:
         return chunk.before.head.english not in ("have", "need", "without")
+    if chunk.before.head.lemma in ("ten", "tene", "sen"):
+        return False
+    if chunk.modifiers and chunk.head.english == "money":
+        return True
     complement = chunk.next.next
     if chunk.next.head.english != "of" or not complement.is_a(Category.NOUN):
         return False
+    is_pointed_at = complement.words[0].english in ("this", "that", "these", "those") and not chunk.head.has(
+        Feature.PERSON
+    )
+    if is_in_class(chunk.head, "attribute_noun") or (is_pointed_at and chunk.before.is_a(Category.COPULA)):
+        return True
     is_ideal = complement.head.english in ("life", "dream") and complement.find_word(Category.POSSESSIVE) is not None
     return is_ideal or (is_in_class(chunk.head, "personal_attribute") and complement.head.has(Feature.PERSON))
 
@@ -264,6 +279,8 @@ def _is_specific_subject(chunk: Chunk) -> bool:
     predicate = verb.after
     is_assigned = predicate.head.lemma == "pa" and predicate.next.is_a(Category.TONIC)
     is_assigned |= predicate.head.has(Feature.POSSESSOR)
+    if verb.head.english == "belong to" and chunk.head.source.endswith("s"):
+        return True
     is_plural_or_mass = chunk.is_plural or chunk.head.has(Feature.MASS)
     is_event = verb.head.english in SPECIFIC_PREDICATES and chunk.head.has(Feature.MASS)
     is_scheduled = any(other.head.english in ("what time", "when") for other in chunk.iterate_backward())

@@ -9,6 +9,7 @@ from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.prepositions.classifier import classify_preposition
 from kriolu.engine.to_english.prepositions.contexts import (
     BARE_DESTINATIONS,
+    NO_PREPOSITION,
     find_verb,
     get_verb_english,
     is_deadline,
@@ -18,7 +19,7 @@ from kriolu.engine.to_english.prepositions.contexts import (
 )
 from kriolu.engine.to_english.prepositions.omitted import list_omitted_prepositions
 from kriolu.engine.to_english.prepositions.pairs import PrepositionPairs, Trigger
-from kriolu.engine.to_english.prepositions.structures import NO_PREPOSITION, choose_by_structure, choose_fixed_use
+from kriolu.engine.to_english.prepositions.structures import choose_by_structure, choose_fixed_use
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
@@ -26,6 +27,7 @@ from kriolu.engine.to_english.word_classes import (
     MONTHS,
     MOTION_VERBS,
     RECURRING_NOUNS,
+    SEMANTIC_CLASSES,
     is_in_class,
 )
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_grammar_rows
@@ -33,6 +35,7 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_
 CANDIDATES = {"na": ("in", "on", "at"), "pa": ("for", "to"), "di": ("of", "from"), "ku": ("with",)}
 # The share of a governor's occurrences that a preposition must follow to replace the default one.
 MIN_GOVERNED_SHARE = 0.12
+CARRYING_VERBS = frozenset({"take", "bring"})
 ROUTE_NOUNS = frozenset({"flight", "road", "street", "corner", "way"})
 
 
@@ -147,10 +150,12 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
     target = chunk.after.head
     match chunk.head.lemma:
         case "ti" if is_in_class(target, "body") and not chunk.after.next.is_a(*VERBS):
-            chunk.set_english("up to")
+            chunk.set_english("to" if chunk.previous.head.english.endswith(" down") else "up to")
             if chunk.previous.head.english == "arrive":
                 chunk.previous.set_english("come")
-        case "ti" if is_end_of_path(chunk) or (chunk.previous.head.english == "here" and is_place(chunk.next)):
+        case "ti" if is_end_of_path(chunk) or _continues_from_here(chunk):
+            _set_preposition(chunk, "to")
+        case "pa" if _continues_from_here(chunk):
             _set_preposition(chunk, "to")
         case "ti" if is_deadline(chunk):
             chunk.set_english("by")
@@ -162,6 +167,14 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             chunk.set_english("above")
         case "sima" if chunk.before.head.english == "work" and target.has(Feature.PERSON):
             chunk.set_english("as")
+
+
+def _continues_from_here(preposition: Chunk) -> bool:
+    """di li pa aeroportu -> from here to the airport"""
+    is_destination = is_place(preposition.next) or is_in_class(preposition.next.head, "destination", "venue")
+    start = preposition.previous
+    is_start = start.head.english == "from here" or (start.head.english == "here" and start.previous.head.lemma == "di")
+    return is_destination and is_start and preposition.next.is_nominal
 
 
 def _drop_repeated_particle(preposition: Chunk) -> None:
@@ -200,7 +213,7 @@ def _may_be_adverbial(preposition: Chunk, rule: PrepositionRule | None) -> bool:
     if rule is None or preposition.after.find_word(Category.DETERMINER, Category.POSSESSIVE):
         return False
     verb = find_verb(preposition)
-    is_travel = verb is not None and verb.head.english in MOTION_VERBS
+    is_travel = verb is not None and (verb.head.english in MOTION_VERBS or is_in_class(verb.head, "transport_verb"))
     is_travel |= preposition.before.head.english in ("minute", "hour") and preposition.after.head.english != "flight"
     return rule.english not in ("by", "on") or is_travel or not preposition.before.is_a(Category.NOUN)
 
@@ -208,12 +221,13 @@ def _may_be_adverbial(preposition: Chunk, rule: PrepositionRule | None) -> bool:
 def _convert_house_to_home(preposition: Chunk) -> None:
     target = preposition.after
     is_unmodified = len(target.words) == 1 and not target.modifiers and not target.possessor
-    is_graded = preposition.before.find_word(Category.DEGREE) and preposition.before.head.english not in (
+    is_graded = preposition.before.find_word(Category.DEGREE) is not None and preposition.before.head.english not in (
         "far",
         "near",
         "close",
     )
     is_attribute = preposition.head.lemma == "di" and (preposition.before.is_a(Category.NOUN) or is_graded)
+    is_attribute &= not (preposition.before.has(Feature.INDEFINITE) and get_verb_english(preposition) in CARRYING_VERBS)
     has_owner = target.next.head.lemma == "di" and not DAY_PART.fullmatch(target.next.next.head.english)
     if target.head.lemma == "kaza":
         is_home = is_unmodified and not has_owner and not is_attribute
@@ -235,9 +249,14 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     is_institution = is_bare and target.head.english in BARE_DESTINATIONS and not is_landmark
     if english in ("to", "from", NO_PREPOSITION) and is_institution:
         target.head = target.head.add_features(Feature.BARE)
-    if is_bare and (english == "per" or (english, target.head.english) in (("by", "hand"), ("under", "warranty"))):
+    if is_bare and (english == "per" or f"{english} {target.head.english}" in SEMANTIC_CLASSES["bare_phrase"]):
         target.head = target.head.add_features(Feature.BARE)
-    if english == "by" and is_bare and is_in_class(target.head, "unit") and chunk.head.lemma in ("pa", "pur"):
+    if (
+        english == "by"
+        and is_bare
+        and is_in_class(target.head, "unit", "container")
+        and chunk.head.lemma in ("pa", "pur")
+    ):
         target.words.insert(0, Word(Category.DETERMINER, "the"))
     if english == "as" and chunk.head.lemma == "di" and target.is_bare and not target.is_plural:
         target.words.insert(0, Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE})))
@@ -249,6 +268,6 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     )
     is_repeated = chunk.previous.is_a(Category.VERB) and chunk.previous.head.english.endswith(f" {english}")
     english = "to" if is_repeated and english == "in" else english
-    is_away = english == "to" and target.head.english == "far from"
+    is_away = english == "to" and target.head.english.startswith(("far from", "closer", "near", "close to"))
     chunk.is_hidden = english == NO_PREPOSITION or is_homeward or is_away or (is_place_adverb and english != "from")
     chunk.set_english(english)

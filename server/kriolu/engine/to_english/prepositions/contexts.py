@@ -14,6 +14,7 @@ from kriolu.engine.to_english.word_classes import (
 )
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature
 
+NO_PREPOSITION = "-"
 DURATIVE_VERBS = SEMANTIC_CLASSES["durative_verb"] | SEMANTIC_CLASSES["timed_activity_verb"]
 # The duration after these verbs is their object.
 MEASURED_VERBS = frozenset({"take", "give", "last", "spend", "cost", "postpone", "extend", "owe", "ask", "ask for"})
@@ -93,9 +94,10 @@ def is_deadline(preposition: Chunk) -> bool:
     if verb is None or not is_time or preposition.next.is_a(*VERBS):
         return False
     is_completion |= verb.head.lemma == "sai" and verb.previous.head.english in ("have to", "must", "need")
+    is_completion &= preposition.next.head.english != "end" or preposition.next.has_complement
     is_condition = any(chunk.has(Feature.CONDITIONAL) for chunk in verb.iterate_backward())
     is_negated = verb.find_word(Category.NEGATION) is not None
-    is_completion |= is_condition and is_negated and verb.head.english in ("rain", "come", "answer", "show up")
+    is_completion |= is_condition and is_negated and not starts_with_verb(verb.head.english, DURATIVE_VERBS - {"rain"})
     return is_completion and (is_condition or not is_negated)
 
 

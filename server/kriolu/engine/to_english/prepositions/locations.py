@@ -19,7 +19,7 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
     if target.head.english == "sea" and _is_immersed(preposition):
         return "in"
     if _is_visited(preposition):
-        target.set_english(f"{target.head.english}'s")
+        target.set_english(target.head.english.removesuffix("'s") + "'s")
         if target.is_bare and target.is_a(Category.NOUN):
             target.words.insert(0, Word(Category.DETERMINER, "the"))
         return "at"
@@ -58,7 +58,8 @@ def _is_seated(verb: Chunk) -> bool:
     subject = verb.before.head
     is_human = subject.has(Feature.PERSON, Feature.FIRST, Feature.SECOND) or subject.english.startswith("all of")
     is_present = verb.is_a(Category.COPULA) or verb.head.english == "be missing"
-    return verb.head.english in ("sit", "sit down", "eat") or (is_present and is_human)
+    is_diner = verb.is_nominal and verb.head.has(Feature.PERSON)
+    return verb.head.english in ("sit", "sit down", "eat") or is_diner or (is_present and is_human)
 
 
 def _is_visited(preposition: Chunk) -> bool:

@@ -72,11 +72,16 @@ def _is_destination(chunk: Chunk) -> bool:
         is_goal |= is_in_class(head, "visited_professional")
         return is_goal and verb.previous.previous.head.english in MOTION_VERBS and not chunk.is_subject
     if is_passenger and verb.previous.head.english in ("take", "bring", "drive", "send"):
-        return chunk.head.has(Feature.PLACE) or head.english in DESTINATIONS - {"house", "place", "bed"}
+        is_named_goal = (
+            chunk.is_a(Category.NAME) and not head.has(Feature.PERSON) and head.english not in CALENDAR_NAMES
+        )
+        is_goal = head.english in DESTINATIONS - {"house", "place", "bed"} or is_in_class(head, "visited_professional")
+        return head.has(Feature.PLACE) or is_goal or (is_named_goal and verb.previous.head.english == "take")
     is_motion = (
         verb.is_a(Category.VERB) and verb.head.lemma != "divolve" and verb.head.english in (*MOTION_VERBS, "arrive")
     )
-    is_time = chunk.has(Feature.TIME, Feature.QUANTIFIER) or head.english in RECURRING_NOUNS | DURATION_NOUNS
+    is_time = chunk.has(Feature.TIME) or head.english in RECURRING_NOUNS | DURATION_NOUNS
+    is_time |= chunk.has(Feature.QUANTIFIER) and head.english not in DESTINATIONS
     is_human = (
         head.has(Feature.PERSON)
         and not (chunk.is_a(Category.NAME) and verb.head.english == "go")
@@ -103,7 +108,9 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     is_limited = get_verb_english(chunk) in MOTION_VERBS and any(
         word.english == "only" for word in (*chunk.previous.words, *chunk.words)
     )
-    is_stay = get_verb_english(chunk).startswith(("stay at", "save up", "run out of", "lose power", "come to "))
+    is_stay = get_verb_english(chunk).startswith(
+        ("stay at", "save up", "run out of", "lose power", "come to ", "go out")
+    )
     follows_complement = (
         (chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE) or is_limited or is_stay)
         and verb is not None

@@ -1,8 +1,5 @@
 """Prepositions that follow from the construction and not from one word."""
 
-from dataclasses import replace
-
-from kriolu.engine.to_english.inflection import get_head_noun
 from kriolu.engine.to_english.prepositions.contexts import (
     get_verb_english,
     is_counted,
@@ -10,40 +7,27 @@ from kriolu.engine.to_english.prepositions.contexts import (
     is_place,
 )
 from kriolu.engine.to_english.prepositions.locations import choose_fixed_location
+from kriolu.engine.to_english.prepositions.sources import (
+    choose_fixed_source,
+    choose_source_preposition,
+    choose_superlative_domain,
+)
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import (
     DURATION_NOUNS,
     HOLIDAYS,
     MONTHS,
+    SEMANTIC_CLASSES,
     WEEKDAYS,
     is_in_class,
 )
 from kriolu.engine.to_english.words import Category, Feature
 
-NO_PREPOSITION = "-"
 RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
 # After the participle of these verbs, a person after "pa" is the agent.
 AGENTIVE_VERBS = frozenset({"study", "praise", "punish", "train", "blame", "forgive", "thank", "raise"})
+REGION_NOUNS = SEMANTIC_CLASSES["region_noun"]
 ADDRESSING_VERBS = frozenset({"tell", "write", "send", "read", "show", "say", "teach"})
-MEASURED_NOUNS = frozenset({"warranty", "difference", "salary", "rent", "experience", "notice"})
-REGION_NOUNS = frozenset(
-    {
-        "world",
-        "city",
-        "town",
-        "country",
-        "class",
-        "family",
-        "house",
-        "school",
-        "village",
-        "neighborhood",
-        "team",
-        "group",
-        "market",
-        "area",
-    }
-)
 
 
 def choose_fixed_use(chunk: Chunk) -> str | None:
@@ -53,49 +37,21 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
         case "pa" if english := _choose_fixed_goal(chunk) or _choose_recipient_or_margin(chunk):
             return english
         case "di":
-            return _choose_superlative_domain(chunk) or _choose_fixed_source(chunk)
+            return choose_superlative_domain(chunk) or choose_fixed_source(chunk)
         case "na" if english := choose_fixed_location(chunk):
             return english
         case "ku" if target.head.english == "age" and target.find_word(Category.POSSESSIVE):
             return "at"
+        case "na" if target.head.english in ("day", "night") and _is_described_day(target):
+            return "on"
         case "na" | "pa" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
             return "in" if chunk.head.lemma == "na" else "for"
     return None
 
 
-def _choose_superlative_domain(chunk: Chunk) -> str | None:
-    """más altu di turma -> the tallest in the class"""
-    domain = chunk.after.head
-    if not _has_degree_marker(chunk.before):
-        return None
-    if domain.english in ("island", "street", "team"):
-        return "on"
-    return "in" if domain.english in REGION_NOUNS else "at" if is_in_class(domain, "event") else None
-
-
-def _choose_fixed_source(chunk: Chunk) -> str | None:
-    governor, target = chunk.before.head, chunk.after
-    if governor.english == "island" and target.is_a(Category.NAME):
-        return "of"
-    if governor.english in ("idea", "notion") and target.find_word(Category.QUESTION):
-        return NO_PREPOSITION
-    if governor.english == "leave" and target.find_word(Category.QUESTION):
-        return "from"
-    if _is_range_start(target):
-        end = _find_range_end(target)
-        end.set_english("to")
-        if target.is_a(Category.NOUN) and target.is_bare and target.head.english == end.next.head.english:
-            target.head = target.head.add_features(Feature.BARE)
-            end.next.head = end.next.head.add_features(Feature.BARE)
-        return "from"
-    if governor.lemma == "e" and target.head.english in DURATION_NOUNS and is_counted(target):
-        return NO_PREPOSITION
-    if governor.english in DURATION_NOUNS and target.head.english in MEASURED_NOUNS:
-        target.head = target.head.add_features(Feature.BARE)
-        return "of"
-    if _is_attributive_place(chunk):
-        return NO_PREPOSITION
-    return None
+def _is_described_day(day: Chunk) -> bool:
+    """na un dia difísil -> on a hard day, but na un dia -> in a day"""
+    return day.has(Feature.INDEFINITE) and (day.has_complement or day.words[-1].is_a(Category.ADJECTIVE))
 
 
 def _choose_fixed_goal(chunk: Chunk) -> str | None:
@@ -117,7 +73,7 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
     if governor.is_a(Category.NEGATION) and any(other.head.english == "from" for other in chunk.iterate_backward()):
         return "from"
     subject = governor.before.before
-    is_treatment = governor.head.english in ("good", "bad") and governor.before.is_a(Category.COPULA)
+    is_treatment = governor.head.english in ("good", "bad") and governor.before.head.english.endswith(("be", "been"))
     if is_treatment and is_human_object(target) and subject.head.has(Feature.PERSON, Feature.FIRST, Feature.SECOND):
         return "to"
     is_likeness = governor.previous.head.english == "like" and governor.head.has(Feature.PERSON)
@@ -147,44 +103,13 @@ def _ends_distance(preposition: Chunk) -> bool:
     return start.head.english == "far from" or (start.head.lemma == "di" and start.previous.head.english == "far")
 
 
-def _has_degree_marker(chunk: Chunk) -> bool:
-    return (
-        chunk.has(Feature.COMPARATIVE)
-        or chunk.head.english.startswith(("best ", "worst "))
-        or any(word.english == "more" and word.is_a(Category.DEGREE) for word in chunk.words)
-    )
-
-
-def _is_attributive_place(preposition: Chunk) -> bool:
-    """lójas di li -> the stores here"""
-    is_deictic = preposition.next.head.english in ("here", "there") and preposition.next.next.is_a(Category.BOUNDARY)
-    is_source = get_verb_english(preposition) in ("see", "take", "take out", "remove", "move", "bring")
-    return is_deictic and not is_source and is_in_class(preposition.previous.head, "business", "venue")
-
-
-def _find_range_end(start: Chunk) -> Chunk:
-    return start.next.next if start.next.is_a(Category.NUMBER, Category.FIXED) else start.after
-
-
-def _is_range_start(start: Chunk) -> bool:
-    """di dés ti vinti -> from ten to twenty"""
-    end = _find_range_end(start)
-    is_parallel = end.after.head.category is start.head.category or end.next.head.english in ("noon", "midnight")
-    is_range = end.head.lemma in ("pa", "ti", "a") and is_parallel
-    is_correlative = end.next.head.english in ("another", start.head.english) and start.is_a(Category.NOUN)
-    if is_correlative and end.head.lemma == "pa":
-        return True
-    is_range |= end.head.lemma == "ti" and start.is_a(Category.NUMBER) and bool(end.next.find_word(Category.NUMBER))
-    return is_range and (start.is_a(Category.NUMBER, Category.NAME) or start.next.is_a(Category.NUMBER))
-
-
 def choose_by_structure(chunk: Chunk) -> str | None:
-    choosers = {"na": _choose_location_preposition, "pa": _choose_goal_preposition, "di": _choose_source_preposition}
+    choosers = {"na": _choose_location_preposition, "pa": _choose_goal_preposition, "di": choose_source_preposition}
     chooser = choosers.get(chunk.head.lemma)
     return chooser(chunk.before, chunk.after) if chooser else None
 
 
-def _choose_location_preposition(_governor: Chunk, target: Chunk) -> str | None:
+def _choose_location_preposition(governor: Chunk, target: Chunk) -> str | None:
     is_clock_time = target.is_a(Category.NUMBER) and (target.head.has(Feature.TIME) or ":" in target.head.english)
     if is_clock_time or (
         target.head.english == "house" and (target.possessor or target.find_word(Category.POSSESSIVE))
@@ -192,6 +117,8 @@ def _choose_location_preposition(_governor: Chunk, target: Chunk) -> str | None:
         return "at"
     if target.head.english == "time" and len(target.words) > 1 and not target.find_word(Category.QUESTION):
         return "at"
+    if governor.head.english == "arrive" and is_in_class(target.head, "venue", "business", "building"):
+        return "in" if is_in_class(target.head, "territory") else "at"
     return "on" if target.head.has(Feature.TIME) else None
 
 
@@ -213,46 +140,3 @@ def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
         is_in_class(governor.head, "vehicle") and target.is_a(Category.NAME) and target.head.english not in HOLIDAYS
     )
     return "to" if is_greeting or is_route or is_range_end or is_place(target) else None
-
-
-def _choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
-    if governor.head.english in ("road", "way", "path") and is_place(target):
-        return "to"
-    if governor.head.english == "job" and target.is_a(Category.VERB):
-        return NO_PREPOSITION
-    if target.is_a(Category.VERB) and get_verb_english(target) in ("hurt", "ache"):
-        return "from"
-    if governor.head.has(Feature.PERSON) and is_in_class(target.head, "clothing"):
-        return "in"
-    if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):
-        return NO_PREPOSITION
-    if governor.head.lemma == "e" and governor.next.next is target and _is_material(target):
-        target.head = target.head.add_features(Feature.BARE)
-        return "made of"
-    if governor.before.head.lemma == "a" and governor.before.before.is_a(Category.COPULA) and governor.is_nominal:
-        governor.before.is_hidden = True
-        return "from"
-    end = _find_range_end(target)
-    is_origin = governor.is_a(Category.COPULA, Category.BOUNDARY) and (
-        is_place(target) or (target.find_word(Category.POSSESSIVE) is not None and not target.head.has(Feature.PERSON))
-    )
-    is_origin |= governor.is_a(Category.BOUNDARY) and (
-        end.head.lemma in ("pa", "ti") or (end.is_a(Category.SUBJECT) and not is_human_object(target))
-    )
-    is_origin |= governor.is_a(Category.NOUN) and _names_origin(governor, target)
-    if _has_degree_marker(governor) and is_place(target):
-        return "in"
-    return "from" if is_origin or (target.find_word(Category.QUESTION) and target.head.english != "what") else None
-
-
-def _is_material(chunk: Chunk) -> bool:
-    return chunk.head.has(Feature.MASS) or (chunk.is_bare and is_in_class(chunk.head, "material", "building_material"))
-
-
-def _names_origin(noun: Chunk, target: Chunk) -> bool:
-    """vinhu di Fogo -> wine from Fogo; un kantor di nos vila -> a singer from our town"""
-    is_region = is_place(target) or target.head.english in ("town", "village", "island", "neighborhood", "country")
-    product = replace(noun.head, english=get_head_noun(noun.head.english))
-    return is_region and (
-        is_in_class(product, "food", "drink") or (noun.head.has(Feature.PERSON) and noun.has(Feature.INDEFINITE))
-    )

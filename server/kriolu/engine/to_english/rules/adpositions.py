@@ -10,6 +10,7 @@ from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Cate
 
 OBJECTLESS_FORMS = {"on": "on top", "under": "underneath", "near": "nearby", "in front of": "in front"}
 TOPIC_VERBS = frozenset({"talk", "talk to", "worry", "think", "complain"})
+PAID_CLASSES = ("paid_service", "food", "drink", "clothing", "furniture", "machine", "vehicle", "household_object")
 RELATIVE_POSITIONS = {"front": "in front of", "behind": "behind"}
 
 
@@ -77,8 +78,8 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english={"pay"})
 def _mark_paid_service(cursor: Cursor) -> Rewrite:
     """paga skóla -> pay for school"""
-    offset = cursor.skip(1 + (cursor[1].english == "all"), Category.DETERMINER, Category.POSSESSIVE)
-    is_service = is_in_class(cursor[offset], "paid_service") and cursor[offset].is_a(Category.NOUN, Category.PRONOUN)
+    offset = cursor.skip(1 + (cursor[1].english == "all"), *SPECIFIERS)
+    is_service = is_in_class(cursor[offset], *PAID_CLASSES) and cursor[offset].is_a(Category.NOUN, Category.PRONOUN)
     has_amount = cursor[offset + 1].is_a(Category.NUMBER)
     return (1, [replace(cursor[0], english="pay for")]) if is_service and not has_amount else None
 

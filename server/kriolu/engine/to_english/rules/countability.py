@@ -39,33 +39,6 @@ def _convert_single_paper(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="a piece of")]) if cursor[1].english == "paper" and not is_document else None
 
 
-@define_rule(Category.NOUN, english={"plot of land"})
-def _convert_measured_land(cursor: Cursor) -> Rewrite:
-    """un padás di terénu -> a piece of land"""
-    is_measured = cursor[-1].lemma == "di" and cursor[-2].english in (
-        "piece",
-        "bit",
-        "meter",
-        "square meter",
-        "hectare",
-    )
-    return (1, [replace(cursor[0], english="land").add_features(Feature.MASS, Feature.BARE)]) if is_measured else None
-
-
-@define_rule(Category.NOUN, english={"truck"})
-def _convert_truckload(cursor: Cursor) -> Rewrite:
-    """un kamion di areia -> a truckload of sand"""
-    is_counted = cursor[-1].lemma == "un" or cursor[-1].is_a(Category.NUMBER)
-    is_bulk = cursor[1].lemma == "di" and cursor[2].english in ("sand", "stone", "gravel", "soil", "cement", "firewood")
-    if not is_counted or not is_bulk:
-        return None
-    return 3, [
-        replace(cursor[0], english="truckload"),
-        replace(cursor[1], lemma=""),
-        cursor[2].add_features(Feature.BARE),
-    ]
-
-
 @define_rule(Category.DETERMINER, english={"a little"})
 def _convert_small_count(cursor: Cursor) -> Rewrite:
     """un poku di mankara -> some peanuts"""
@@ -91,8 +64,6 @@ COUNTABILITY_RULES = (
     _convert_counted_mass_noun,
     _convert_financial_interest,
     _convert_single_paper,
-    _convert_measured_land,
-    _convert_truckload,
     _convert_small_count,
     _convert_single_pair,
 )

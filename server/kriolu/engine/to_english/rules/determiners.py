@@ -82,10 +82,7 @@ def _insert_whole_in_idiom(cursor: Cursor) -> Rewrite:
 @define_rule(Category.DETERMINER, english={"other"})
 def _add_article_to_other(cursor: Cursor) -> Rewrite:
     """otu ladu di monti -> the other side of the hill"""
-    is_one_of_two = cursor[1].english in ("side", "end", "half") and (
-        cursor[2].lemma == "di" or (cursor[-1].is_a(Category.BOUNDARY) and cursor[2].is_a(Category.COPULA))
-    )
-    is_one_of_two |= cursor[1].english in ("hand", "arm", "leg", "foot", "eye", "ear", "half")
+    is_one_of_two = cursor[1].english in ("side", "end", "half", "hand", "arm", "leg", "foot", "eye", "ear")
     is_one_of_two |= (
         cursor[1].english in ("table", "room") and cursor[-1].lemma == "na" and cursor[-2].has(Feature.PERSON)
     )
@@ -174,6 +171,7 @@ def _convert_compared_possession(cursor: Cursor) -> Rewrite:
         cursor[-1].english == "to" and cursor[-2].is_a(Category.ADJECTIVE)
     )
     is_compared |= cursor[-1].lemma in ("e", "era") and cursor[-2].is_a(Category.NEGATION)
+    is_compared |= cursor[-1].lemma in ("na", "ku", "pa") or (cursor[-1].lemma == "so" and cursor[-2].english == ",")
     is_owner = owner.has(Feature.PERSON) and not owner.has(Feature.PLURAL) and owner.is_a(Category.NOUN, Category.NAME)
     following = cursor[owner_offset + 1]
     is_subject = cursor[-1].english in (",", "but", "and") and following.is_a(*PREDICATE_STARTS)

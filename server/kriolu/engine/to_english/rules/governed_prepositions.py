@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, is_in_class
-from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Category, Feature
+from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature
 
 CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
 CAR_BOARDING_VERBS = {"get off": "get out of", "get on": "get in"}
@@ -163,51 +163,10 @@ def _drop_price_preposition(cursor: Cursor) -> Rewrite:
     return (1, []) if is_stranded and any(word.english == "how much" for word in cursor.words) else None
 
 
-@define_rule(Category.POSSESSIVE)
-def _convert_bare_side(cursor: Cursor) -> Rewrite:
-    """kel ómi bu ladu -> that man next to you"""
-    is_adjunct = cursor[-1].is_a(Category.NOUN) or cursor[-1].english in ("sit", "sit down", "stand", "sleep")
-    if cursor[1].english != "side" or not is_adjunct or cursor[2].is_a(Category.ADJECTIVE, *VERBS):
-        return None
-    preposition = replace(convert_word(cursor[1], Category.PREPOSITION, "next to"), lemma="")
-    return 2, [preposition, replace(cursor[0], category=Category.TONIC)]
-
-
-@define_rule(Category.PREPOSITION, lemmas={"na"})
-def _convert_seller(cursor: Cursor) -> Rewrite:
-    """kunpra pexi na mon di piskador -> buy fish from the fisherman; na bu mon -> from you"""
-    hand_offset = cursor.skip(1, Category.POSSESSIVE)
-    verb = cursor.find_previous(*VERBS) if cursor[hand_offset].english == "hand" else None
-    if verb is None or verb.english not in ("buy", "borrow", "receive", "rent", "order"):
-        return None
-    preposition = merge_sources(replace(cursor[0], english="from", lemma=""), cursor[hand_offset])
-    if hand_offset > 1:
-        return 3, [preposition, replace(cursor[1], category=Category.TONIC)]
-    return (3, [preposition]) if cursor[2].lemma == "di" else None
-
-
-@define_rule(Category.NOUN, english={"child", "boy", "girl", "kid"})
-def _convert_life_stage(cursor: Cursor) -> Rewrite:
-    """desdi mininu -> since childhood"""
-    is_start = cursor[-1].english == "since" and cursor[1].is_a(Category.BOUNDARY, Category.SUBJECT)
-    return (1, [convert_word(cursor[0], Category.NOUN, "childhood", Feature.BARE)]) if is_start else None
-
-
-@define_rule(english={"below", "above", "behind", "under", "inside", "outside"})
-def _mark_source_position(cursor: Cursor) -> Rewrite:
-    """el ben di baxu -> he came from below"""
-    is_source = cursor[0].source.lower().startswith(("di ", "d'")) and cursor[-1].english in ("come", "come out")
-    return (1, [replace(cursor[0], english=f"from {cursor[0].english}")]) if is_source else None
-
-
 GOVERNED_PREPOSITION_RULES = (
-    _mark_source_position,
-    _convert_seller,
-    _convert_life_stage,
     _convert_car_boarding,
     _mark_requested_thing,
     _drop_price_preposition,
-    _convert_bare_side,
     _convert_extended_stay,
     _convert_spending_adjunct,
     _mark_odor,

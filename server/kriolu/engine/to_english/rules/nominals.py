@@ -21,7 +21,7 @@ from kriolu.engine.to_english.words import (
 )
 
 # Unmodified "kel" points at something in conversation, and only refers back in longer prose.
-MAX_CONVERSATION_LENGTH = 10
+MAX_CONVERSATION_LENGTH = 14
 MODIFIED_NOUN_PARTS = (Category.NOUN, Category.ADJECTIVE, Category.NUMBER, Category.NAME)
 DEMONSTRATIVES = {("li", False): "this", ("li", True): "these", ("la", False): "that", ("la", True): "those"}
 GOSSIP_VERBS = frozenset({"talk", "say", "think", "comment", "gossip"})
@@ -33,7 +33,7 @@ BODY_VERBS = frozenset({"hurt", "wash", "hit", "raise", "lift", "shake", "turn",
 @define_rule(Category.DETERMINER, lemmas={"kel", "kes", "es"})
 def _merge_demonstrative(cursor: Cursor) -> Rewrite:
     """kel kaza li -> this house"""
-    end = cursor.skip(1, *MODIFIED_NOUN_PARTS)
+    end = cursor.skip(1 + (cursor[1].english == "same"), *MODIFIED_NOUN_PARTS)
     if cursor[end].lemma == "di" and cursor[end + 1].is_a(Category.NOUN) and cursor[end + 2].lemma in ("li", "la"):
         end += 2
     english = DEMONSTRATIVES.get((cursor[end].lemma, cursor[0].has(Feature.PLURAL)))
@@ -215,6 +215,9 @@ def _convert_headless_possession(cursor: Cursor) -> Rewrite:
     if is_owner and not cursor[3].is_a(Category.NAME) and not cursor[2].copied_unit:
         owner = convert_word(cursor[0], Category.PRONOUN, f"{cursor[2].english}'s")
         return 3, [merge_sources(owner, cursor[1], cursor[2])]
+    if cursor[2].is_a(Category.POSSESSIVE) and cursor[3].has(Feature.PERSON) and not cursor[3].has(Feature.PLURAL):
+        genitive = replace(cursor[3], english=f"{cursor[3].english}'s", entry=None).add_features(Feature.MASS)
+        return 4, [cursor[2], merge_sources(genitive, cursor[0], cursor[1])]
     return 1, [replace(cursor[0], english="the ones" if cursor[0].has(Feature.PLURAL) else "the one")]
 
 

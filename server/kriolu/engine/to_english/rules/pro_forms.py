@@ -8,7 +8,16 @@ from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS, get_ref
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import is_in_class
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    NOMINALS,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
 
 PLURAL_QUANTIFIERS = {"a few": "some", "some": "some", "any": "any", "many": "many", "a lot": "many", "very": "many"}
 ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})
@@ -17,11 +26,13 @@ ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})
 @define_rule(Category.PREPOSITION, lemmas={"di"})
 def _convert_possessive_pronoun(cursor: Cursor) -> Rewrite:
     """pista-m di bo -> lend me yours; di nhos ô di nos -> yours or ours"""
+    if cursor[1].has(Feature.POSSESSOR) and cursor[-1].is_a(Category.VERB, Category.PREPOSITION):
+        return 2, [merge_sources(cursor[1], cursor[0])]
     if not cursor[1].is_a(Category.TONIC) or cursor[1].english not in POSSESSIVE_PRONOUNS:
         return None
     is_lent = cursor[-1].is_a(Category.OBJECT) and cursor[-2].english in TRANSFER_VERBS
     is_conjunct = cursor[-1].is_a(Category.CONJUNCTION) and cursor[-2].has(Feature.POSSESSOR)
-    is_brought = cursor[-1].english == "bring" and cursor[2].is_a(Category.BOUNDARY)
+    is_brought = cursor[-1].english in ("bring", "prefer", "use", "only") and cursor[2].is_a(Category.BOUNDARY)
     is_subject = cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[2].is_a(*PREDICATE_STARTS)
     if not (is_lent or is_conjunct or is_brought or is_subject or _follows_owned_noun(cursor)):
         return None
@@ -50,33 +61,6 @@ def _convert_polite_object(cursor: Cursor) -> Rewrite:
         return None
     category = Category.OBJECT if cursor[-1].is_a(Category.VERB) else Category.TONIC
     return 1, [convert_word(cursor[0], category, "you", Feature.SECOND, Feature.POLITE)]
-
-
-@define_rule(Category.VERB, english={"buy", "choose", "have", "want", "need", "prefer", "bring"})
-def _add_one_to_adjective(cursor: Cursor) -> Rewrite:
-    """kes mangi sta verdi, bu ka ten maduru? -> don't you have ripe ones?"""
-    end = cursor.skip(1, Category.DEGREE)
-    adjective = cursor[end]
-    is_selective = adjective.is_a(Category.ADJECTIVE) and is_in_class(adjective, "selective_adjective")
-    if not is_selective or not cursor[end + 1].is_a(Category.BOUNDARY):
-        return None
-    noun = cursor.find_previous(Category.NOUN)
-    if noun is not None and noun.has(Feature.MASS):
-        return None
-    if any(word.has(Feature.PLURAL) and not word.is_a(Category.SUBJECT) for word in cursor.words_before):
-        one = Word(Category.NOUN, "one", features=frozenset({Feature.PLURAL, Feature.BARE}))
-        return end + 1, [*cursor.list_words(0, end + 1), one]
-    article = Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE}))
-    return end + 1, [cursor[0], article, *cursor.list_words(1, end + 1), Word(Category.NOUN, "one")]
-
-
-@define_rule(Category.PRONOUN, english={"each other"})
-def _convert_reciprocal_possessor(cursor: Cursor) -> Rewrite:
-    """transa kunpanheru kabelu -> braid each other's hair; kaza di kunpanheru -> each other's house"""
-    owner = convert_word(cursor[0], Category.NAME, "each other", Feature.PERSON)
-    is_complement = cursor[-1].lemma == "di" and cursor[-2].is_a(Category.NOUN)
-    is_complement &= not is_in_class(cursor[-2], "measure", "relational", "abstract", "sent_noun")
-    return (1, [owner]) if is_complement or is_in_class(cursor[1], "body") else None
 
 
 @define_rule(Category.DETERMINER, english={"a", "some"})
@@ -153,7 +137,8 @@ def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
     nationality = cursor[1]
     if not nationality.is_a(Category.ADJECTIVE) or not nationality.english.istitle() or cursor[2].is_a(Category.NOUN):
         return None
-    if cursor.find_previous(Category.NOUN):
+    earlier_noun = cursor.find_previous(Category.NOUN)
+    if earlier_noun and not earlier_noun.has(Feature.PERSON):
         return None
     noun = "woman" if nationality.source.lower().endswith("a") else "man"
     return 2, [cursor[0], nationality, Word(Category.NOUN, noun, features=frozenset({Feature.PERSON}))]
@@ -162,16 +147,21 @@ def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
 @define_rule(Category.POSSESSIVE, english={"they"})
 def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     """el sai ku ses amigu -> he went out with his friends"""
-    subject = cursor.find_previous(Category.SUBJECT) or cursor.words[0]
-    has_singular_subject = subject.english == "he" or (subject.has(Feature.PERSON) and subject.is_a(Category.NOUN))
-    if not has_singular_subject or any(word.has(Feature.PLURAL) for word in cursor.words_before):
-        return None
-    is_counted = cursor[1].has(Feature.PERSON) or is_in_class(
-        cursor[1], "clothing", "plural_when_shared", "household_object"
+    end = cursor.skip(1, Category.ADJECTIVE)
+    noun, context = cursor[end], cursor.words_before or cursor.words_after
+    owner = cursor.find_previous(Category.SUBJECT) or next((word for word in context if word.is_a(*NOMINALS)), noun)
+    if cursor.index == 0:
+        owner = next((word for word in context if word.is_a(Category.SUBJECT)), cursor[0])
+    is_singular_owner = owner.english == "he" or (
+        owner.has(Feature.PERSON) and owner.is_a(Category.NOUN, Category.NAME)
     )
-    if not is_counted or is_in_class(cursor[1], "spouse") or cursor[1].english in ("mother", "father", "boss"):
+    if not is_singular_owner or any(word.has(Feature.PLURAL) for word in context if word is not noun):
         return None
-    return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he", Feature.PLURAL_HEAD)]
+    if not noun.is_a(Category.NOUN) or noun.has(Feature.MASS) or is_in_class(noun, "spouse", "single_possession"):
+        return None
+    possessive = convert_word(cursor[0], Category.POSSESSIVE, "he", Feature.PLURAL_HEAD)
+    noun = replace(noun, english="parent") if noun.english == "father" else noun
+    return end + 1, [possessive, *cursor.list_words(1, end), noun]
 
 
 @define_rule(Category.DETERMINER, english={"a", "the", "this", "that", "another"})
@@ -212,20 +202,9 @@ def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.PRONOUN, english, Feature.PLURAL)]
 
 
-@define_rule(lemmas={"es"})
-def _convert_demonstrative_choice(cursor: Cursor) -> Rewrite:
-    """es ô kel? -> this one or that one?"""
-    if cursor[1].english != "or" or not cursor[2].is_a(Category.PRONOUN) or cursor[2].english != "that":
-        return None
-    return 3, [convert_word(cursor[0], Category.PRONOUN, "this one"), cursor[1], replace(cursor[2], english="that one")]
-
-
 PRO_FORM_RULES = (
     _convert_headless_quantifier,
-    _convert_demonstrative_choice,
     _convert_polite_object,
-    _add_one_to_adjective,
-    _convert_reciprocal_possessor,
     _add_one_to_color,
     _convert_small_gift,
     _convert_plural_possession,

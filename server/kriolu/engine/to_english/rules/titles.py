@@ -16,6 +16,8 @@ FAMILY_NAMES = {
     **dict.fromkeys(("grandmother", "grandma"), "Grandma"),
     **dict.fromkeys(("grandfather", "grandpa"), "Grandpa"),
 }
+NAME_STEMS = ("mam", "pap", "vov")
+ROLE_GOVERNORS = frozenset({"without", "as", "like", "nor", "or"})
 
 
 def _find_relative_owner(cursor: Cursor) -> str | None:
@@ -46,15 +48,14 @@ def _convert_title(cursor: Cursor) -> Rewrite:
         not cursor[1].is_a(Category.ADJECTIVE) and cursor[1].lemma != "di" and not cursor[1].has(Feature.POSSESSOR)
     )
     is_unmodified &= not (cursor[1].english == "and" and cursor[2].english in ("son", "daughter", "child", "baby"))
-    if (
-        word.english in FAMILY_NAMES
-        and is_unmodified
-        and cursor[-1].english not in ("have", "without", "as", "like", "become", "nor", "or")
-    ):
-        if owner := _find_relative_owner(cursor):
-            return 1, [Word(Category.POSSESSIVE, owner), word]
-        return 1, [replace(word, category=Category.NAME, english=FAMILY_NAMES[word.english])]
-    return None
+    is_name = word.english.istitle() or word.source.lower().startswith(NAME_STEMS)
+    is_role = cursor[-1].english in ("have", "become") or (not is_name and cursor[-1].english in ROLE_GOVERNORS)
+    name = FAMILY_NAMES.get(word.english.lower())
+    if name is None or not is_unmodified or is_role:
+        return None
+    if not is_name and (owner := _find_relative_owner(cursor)):
+        return 1, [Word(Category.POSSESSIVE, owner), word]
+    return 1, [replace(word, category=Category.NAME, english=name)]
 
 
 @define_rule(Category.SUBJECT, Category.TONIC, Category.POSSESSIVE, Category.NOUN)
