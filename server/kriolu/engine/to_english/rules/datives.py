@@ -31,6 +31,10 @@ INDIRECT_OBJECT_PREPOSITIONS = {
     **dict.fromkeys(SEMANTIC_CLASSES["recipient_verb"], "to"),
     **dict.fromkeys(SEMANTIC_CLASSES["beneficiary_verb"], "for"),
 }
+NOUN_RECIPIENT_PREPOSITIONS = {
+    **dict.fromkeys(SEMANTIC_CLASSES["recipient_verb"] | {"give back"}, "to"),
+    **dict.fromkeys(("hide", "steal"), "from"),
+}
 
 
 @define_rule(Category.VERB, english={"give", "send", "show", "introduce"})
@@ -56,6 +60,37 @@ def _front_pronoun_theme(cursor: Cursor) -> Rewrite:
         is_thing = cursor[end].english == "he" and cursor[0].english != "introduce"
         theme = replace(cursor[end], category=Category.OBJECT, english="it" if is_thing else cursor[end].english)
     return end + has_theme, [cursor[0], theme, Word(Category.FIXED, "to"), *recipient]
+
+
+@define_rule(Category.VERB, english=NOUN_RECIPIENT_PREPOSITIONS)
+def _move_noun_recipient(cursor: Cursor) -> Rewrite:
+    """splika nha fidju kel-li -> explain this to my son; sukundi nha pai nota -> hide the grade from my father"""
+    start = cursor.skip(1, *SPECIFIERS) + 1
+    end = skip_noun_phrase(cursor, start)
+    is_person = cursor[start - 1].has(Feature.PERSON) or cursor[start - 1].english == "family"
+    is_theme = cursor[start].is_a(*SPECIFIERS, Category.PRONOUN) and not cursor[end - 1].has(Feature.TIME)
+    if not is_person or not is_theme or cursor[end - 1].english in RECURRING_NOUNS:
+        return None
+    if cursor[start - 1].is_a(Category.OBJECT) or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE):
+        return None
+    preposition = Word(Category.FIXED, NOUN_RECIPIENT_PREPOSITIONS[cursor[0].english])
+    return end, [cursor[0], *cursor.list_words(start, end), preposition, *cursor.list_words(1, start)]
+
+
+@define_rule(Category.VERB, english={"give", "show", "lend", "send", "sell", "give back"})
+def _mark_recipient_after_theme(cursor: Cursor) -> Rewrite:
+    """da-l mamá -> give it to Mom"""
+    end = skip_noun_phrase(cursor, 2)
+    if not cursor[1].is_a(Category.OBJECT) or cursor[1].english != "he" or not cursor[end].is_a(Category.BOUNDARY):
+        return None
+    is_person = (
+        end > 2
+        and cursor[end - 1].has(Feature.PERSON)
+        and all(word.lemma != "di" for word in cursor.list_words(2, end))
+    )
+    if not is_person or (cursor[2].is_a(Category.NUMBER, Category.DETERMINER) and cursor[0].english != "show"):
+        return None
+    return 2, [cursor[0], replace(cursor[1], english="it"), Word(Category.FIXED, "to")]
 
 
 @define_rule(Category.OBJECT)
@@ -238,6 +273,8 @@ DATIVE_RULES = (
     _move_greeting_sender,
     _move_wearer,
     _front_pronoun_theme,
+    _move_noun_recipient,
+    _mark_recipient_after_theme,
     *OWNER_RULES,
     _move_application_target,
     _complete_missing_theme,

@@ -40,7 +40,9 @@ def _convert_ability(cursor: Cursor) -> Rewrite:
     if previous.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE) and not is_supposed:
         return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.STATIVE)]
     if previous.is_a(Category.NEGATION):
-        return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, Feature.PAST)]
+        is_condition = cursor[-len(cursor.list_clause_before()) - 1].has(Feature.CONDITIONAL)
+        tense = Feature.STATIVE if is_condition else Feature.PAST
+        return 1, [replace(cursor[0], english="can").add_features(Feature.MODAL, tense)]
     return None
 
 
@@ -50,6 +52,7 @@ def _convert_possibility(cursor: Cursor) -> Rewrite:
     verb = cursor[1]
     is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION, Category.MARKER)
     is_uncontrolled = is_in_class(verb, "involuntary_verb") or verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE)
+    is_uncontrolled |= verb.english.startswith("need ")
     is_uncontrolled |= verb.english in ("arrive", "come", "take") and cursor[2].english in ("late", "long")
     is_uncontrolled |= (
         verb.english == "arrive"
@@ -133,13 +136,16 @@ def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
     has_no_passive |= (
         verb.english in OPTIONAL_OBJECT_VERBS and has_no_object and not cursor[-1].is_a(Category.CONJUNCTION)
     )
-    if not (is_subjectless and has_no_passive and verb.is_a(Category.PARTICIPLE)):
+    is_perceived = verb.english in ("see", "hear") and not has_no_object
+    is_subjectless |= is_perceived and cursor[-1].is_a(Category.CONJUNCTION)
+    if not (is_subjectless and (has_no_passive or is_perceived) and verb.is_a(Category.PARTICIPLE)):
         return None
     if not cursor[end - 1].has(Feature.IMPERFECTIVE):
         return None
     active_verb = convert_word(verb, Category.VERB, verb.english, Feature.STATIVE, *verb.features & {Feature.MODAL})
     negation = cursor.list_words(0, end - 1)
-    return end + 1, [Word(Category.SUBJECT, "you"), *negation, merge_sources(active_verb, cursor[end - 1])]
+    modal = [Word(Category.VERB, "can", "pode", frozenset({Feature.MODAL, Feature.STATIVE}))] if is_perceived else []
+    return end + 1, [Word(Category.SUBJECT, "you"), *negation, *modal, merge_sources(active_verb, cursor[end - 1])]
 
 
 @define_rule(Category.CONJUNCTION, english={"and", "or"})

@@ -38,6 +38,7 @@ def _convert_motion_future(cursor: Cursor) -> Rewrite:
         word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) or word.english in ("how many people", "everyone")
         for word in cursor.words_before
     )
+    has_personal_subject |= cursor[1].lemma.startswith("buska")
     if cursor[0].lemma == "bai" or (
         has_personal_subject and cursor[1].is_a(Category.VERB) and not cursor[0].has(Feature.PAST)
     ):

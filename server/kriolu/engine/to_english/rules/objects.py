@@ -33,8 +33,9 @@ def _convert_request(cursor: Cursor) -> Rewrite:
     has_fronted_theme |= cursor[-2].lemma == "kel ki"
     if has_fronted_theme and cursor[1].is_a(Category.OBJECT) and cursor[2].is_a(Category.BOUNDARY, Category.COPULA):
         return 2, [replace(cursor[0], english="ask"), cursor[1], Word(Category.FIXED, "for")]
-    end = cursor.skip(1, Category.POSSESSIVE) + 1
+    end = cursor.skip(1, Category.POSSESSIVE, Category.DETERMINER) + 1
     is_person = cursor[end - 1].is_a(Category.OBJECT, Category.NAME) or cursor[end - 1].has(Feature.PERSON)
+    is_person |= cursor[end - 1].english == "family"
     is_person |= cursor[end].lemma == "un" and is_in_class(cursor[end - 1], "governing_body", "institution")
     if not is_person or not cursor[end].is_a(Category.NOUN, Category.PRONOUN, *SPECIFIERS):
         return None

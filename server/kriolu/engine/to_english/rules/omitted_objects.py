@@ -104,6 +104,8 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     is_final = cursor[cursor.skip(1, Category.ADVERB, Category.DEGREE)].is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     is_final |= cursor[1].english == "and" and cursor[2].is_a(Category.SUBJECT)
     is_final |= cursor[1].english == "or" and cursor[2].english in ("no", "not")
+    is_final |= verb.english in ("like", "love") and cursor[1].english == "so much" and cursor[2].lemma == "ki"
+    is_final |= verb.english == "mix" and cursor[1].lemma == "ku"
     is_final |= verb.english == "send" and cursor[1].lemma in ("pa", "na") and cursor[2].is_a(*OBJECT_PARTS)
     is_final |= verb.english == "sell" and cursor[1].lemma == "na" and cursor[-3].english == "and"
     is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
@@ -134,10 +136,10 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
             needs_object = False
         case "see" if any(word.english == "believe" for word in cursor.words_before):
             needs_object = True
-        case "give back":
+        case "give back" | "show" | "mix" if cursor[-1].english != "it":
             needs_object = True
         case "say":
-            needs_object = cursor[1].english == "again"
+            needs_object = cursor[1].english == "again" or cursor[-1].english == "how to"
         case "forget":
             needs_object = cursor.index == 0 and cursor[1].is_a(Category.BOUNDARY)
         case _:

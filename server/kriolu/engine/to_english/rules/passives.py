@@ -6,7 +6,18 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import COPULA, NOMINALS, OBJECT_PARTS, SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import (
+    CLAUSE_OPENERS,
+    COPULA,
+    NOMINALS,
+    OBJECT_PARTS,
+    PREDICATE_STARTS,
+    SPECIFIERS,
+    VERBS,
+    Category,
+    Feature,
+    Word,
+)
 
 # Nouns and adjectives that are participles after a passive auxiliary.
 LEXICALIZED_PARTICIPLES = {"prezu": "arrest", "konvidadu": "invite", "abertu": "open"}
@@ -72,6 +83,22 @@ def _insert_passive_auxiliary(cursor: Cursor) -> Rewrite:
         return (1, [replace(COPULA, lemma="ser"), cursor[0]]) if cursor[1].is_a(Category.PREPOSITION) else None
     has_subject = cursor[-1].is_a(Category.NOUN) and all(word.is_a(*SPECIFIERS) for word in cursor.words_before[:-1])
     if not has_subject or not cursor[1].is_a(Category.CONJUNCTION) or not cursor[2].is_a(Category.SUBJECT):
+        return None
+    return 1, [COPULA.add_features(Feature.PAST), cursor[0]]
+
+
+@define_rule(Category.PARTICIPLE, Category.ADJECTIVE, english=SEMANTIC_CLASSES["passive_event"])
+def _complete_passive_clause(cursor: Cursor) -> Rewrite:
+    """N studa y izami adiadu -> I studied and the exam was postponed"""
+    subject = cursor.list_clause_before()
+    opener = cursor[-len(subject) - 1]
+    is_subject = all(word.is_a(*SPECIFIERS, Category.NOUN, Category.NAME) or word.lemma == "di" for word in subject)
+    if not is_subject or not cursor[-1].is_a(Category.NOUN, Category.NAME) or not cursor[0].source.endswith("du"):
+        return None
+    has_verb = any(
+        word.is_a(*PREDICATE_STARTS) for word in cursor.list_words_until(1, *CLAUSE_OPENERS, Category.CONJUNCTION)
+    )
+    if has_verb or opener.is_a(Category.RELATIVE) or subject[0].lemma == "un":
         return None
     return 1, [COPULA.add_features(Feature.PAST), cursor[0]]
 
@@ -142,6 +169,7 @@ PASSIVE_RULES = (
     _convert_unaccusative,
     _convert_needed_service,
     _insert_passive_auxiliary,
+    _complete_passive_clause,
     _convert_hearsay,
     _convert_impersonal_result,
     _mark_past_passive,

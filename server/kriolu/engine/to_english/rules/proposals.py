@@ -22,7 +22,7 @@ PROPOSAL_VERBS = SEMANTIC_CLASSES["clause_proposal_verb"]
 PLAN_CLASSES = ("clause_proposal_verb", "clause_plan_verb", "clause_shared_activity_verb", "proposed_verb")
 PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit", "a while", "this weekend"})
 EFFORT_WORDS = frozenset({"a lot", "too much", "so much", "all day", "all night", "late", "everything", "kilometer"})
-PRESENT_PHRASES = ("i am ", "it is ", "the weather is ", "there is ")
+PRESENT_PHRASES = ("i am ", "it is ", "the weather is ", "the sun is ", "there is ")
 
 
 @define_rule(Category.SUBJECT, english={"we"})
@@ -77,24 +77,36 @@ def _has_proposal_cue(cursor: Cursor) -> bool:
     if is_dismissal or is_appointment or cursor[1].english.startswith(("go for a", "keep in touch", "stay in touch")):
         report_cues = {"by chance", "year", "first"} if is_appointment else set() if is_dismissal else {"after", "we"}
         return not any(word.english in report_cues for word in cursor.words_after)
-    if not is_in_class(cursor[1], "clause_plan_verb", "clause_shared_activity_verb"):
+    if not _is_shared_activity(cursor[1]):
         return False
     rest = cursor.words_after
     has_deadline = any(word.english.startswith(("before it", "while")) or word.lemma == "antis ki" for word in rest)
-    has_deadline |= any(
-        word.english == "before" and following.is_a(Category.NOUN) for word, following in pairwise(rest)
-    ) and (is_in_class(cursor.words[-2], "clause_change_verb", "timetabled_verb"))
+    has_deadline |= (
+        cursor[1].english not in ("wait", "start", "finish")
+        and any(
+            word.english == "before" and following.is_a(Category.NOUN, Category.SUBJECT)
+            for word, following in pairwise(rest)
+        )
+        and cursor.words[-2].is_a(Category.VERB, Category.ADJECTIVE)
+    )
+    has_sequel = any(word.english == "then" for word in rest) and any(word.has(Feature.IMPERFECTIVE) for word in rest)
     has_condition = any(word.has(Feature.CONDITIONAL) for word in cursor.words)
     reason = rest[len(cursor.list_words_until(1, Category.BOUNDARY, Category.SUBORDINATOR)) :]
     has_present_reason = any(word.has(Feature.PROGRESSIVE) or word.lemma == "sta" for word in reason)
     has_present_reason |= cursor[1].lemma.startswith("bai") and any(word.lemma == "e" for word in reason[1:2])
     has_present_reason |= any(word.english.lower().startswith(PRESENT_PHRASES) for word in reason)
-    has_present_reason |= any(word.has(Feature.IMPERFECTIVE) for word in reason[1:2])
+    is_result = len(reason) > 1 and reason[1].lemma in ("asi", "asin", "si")
+    has_present_reason |= any(word.has(Feature.IMPERFECTIVE) for word in reason[1 : 4 if is_result else 2])
     has_present_reason |= any(word.english == "want" for word in reason)
     is_tentative = any(word.english in PROPOSAL_CUES for word in cursor.list_clause_after())
     is_toast = cursor[1].english in ("drink", "toast", "celebrate") and cursor.words[-1].english.startswith("!")
     is_repeated = cursor[1].english in ("sit", "sit down") and cursor[2].english == "we"
-    return is_repeated or has_deadline or has_condition or has_present_reason or is_toast or is_tentative
+    return is_repeated or has_deadline or has_sequel or has_condition or has_present_reason or is_toast or is_tentative
+
+
+def _is_shared_activity(verb: Word) -> bool:
+    is_idiom = verb.english.startswith(("go to ", "sit ", "take a ", "talk to"))
+    return is_idiom or is_in_class(verb, "clause_plan_verb", "clause_shared_activity_verb")
 
 
 def is_recent_past(cursor: Cursor) -> bool:

@@ -83,13 +83,11 @@ def _convert_purpose_with_gap(cursor: Cursor) -> Rewrite:
     is_consumed = cursor[2].english in ("eat", "drink") and is_in_class(cursor[-1], "food", "drink", "fruit")
     is_consumed |= cursor[2].english in ("read", "sign") and is_in_class(cursor[-1], "document")
     is_consumed |= cursor[2].english in ("wear", "try on") and is_in_class(cursor[-1], "clothing")
+    is_consumed |= is_in_class(cursor[2], "purpose_gap_verb")
     subject = cursor.find_previous(Category.SUBJECT)
-    has_gap |= (
-        is_consumed
-        and cursor[3].is_a(Category.BOUNDARY)
-        and subject is not None
-        and not is_same_person(subject, cursor[1])
-    )
+    is_other_person = not is_same_person(subject, cursor[1]) if subject else not cursor[1].has(Feature.SECOND)
+    is_other_person |= subject is None and cursor.words[0].is_a(Category.NOUN, Category.NAME, Category.POSSESSIVE)
+    has_gap |= is_consumed and is_other_person and cursor[3].is_a(Category.BOUNDARY)
     if not has_theme or not cursor[1].is_a(Category.SUBJECT) or not has_gap:
         return None
     beneficiary = replace(cursor[1], category=Category.TONIC).add_features(Feature.PERSON)

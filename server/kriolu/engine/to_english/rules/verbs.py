@@ -104,6 +104,7 @@ def _convert_swim(cursor: Cursor) -> Rewrite:
         for word in cursor.words_before
     )
     governor = cursor[-2] if cursor[-1].lemma == "pa" and cursor[-2].is_a(Category.ADJECTIVE) else cursor[-1]
+    is_negated |= cursor[1].is_a(Category.NEGATION)
     if is_negated or governor.lemma == "e" or not governor.is_a(*VERBS, Category.MARKER, Category.ADJECTIVE):
         return None
     return 1, [Word(Category.VERB, "swim", "nada", source=cursor[0].source)]
@@ -234,6 +235,7 @@ def _convert_discovery(cursor: Cursor) -> Rewrite:
     is_bare = cursor[-1].is_a(Category.SUBJECT) and not cursor[0].has(Feature.PAST) and cursor[0].lemma == "sabe"
     words = [word.english for word in (*cursor.words_before, cursor[1])]
     is_dated = "yesterday" in words[-3:] or " ".join(words).startswith(("only today", "only now", "only yesterday"))
+    is_dated |= cursor[1].english == "only" and cursor[2].lemma == "kantu"
     return (1, [convert_word(cursor[0], Category.VERB, "find out")]) if is_bare and is_dated else None
 
 

@@ -22,6 +22,11 @@ INFINITIVE_NOUNS = SEMANTIC_CLASSES["infinitive_noun"]
 GERUND_PREDICATES = frozenset(
     {"tired", "hurt", "ache", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"}
 )
+GERUND_PREPOSITIONS = {
+    **dict.fromkeys(("guilty", "sorry", "get a fine", "feel guilty", "grateful", "famous", "punish", "blame"), "for"),
+    **dict.fromkeys(("worried", "worry", "nervous", "complain"), "about"),
+    "insist": "on",
+}
 # The English of a complement verb that has no object, keyed by its governor and its default English.
 OBJECTLESS_COMPLEMENTS = {("without", "let know"): "warn", ("need", "operate"): "have surgery"}
 
@@ -46,7 +51,7 @@ def choose_complement_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
         governor.set_english("used to")
         return VerbForm.GERUND
     is_manner = is_in_class(verb.head, "motion_manner_verb") and verb.has(Feature.IMPERFECTIVE)
-    if governor.head.english in ("come", "come back") and is_manner:
+    if governor.head.english in ("come", "come back", "go back") and is_manner:
         return VerbForm.GERUND
     if governor.head.english in ("go back", "come back") and verb.has(Feature.IMPERFECTIVE):
         governor.set_english("go back to")
@@ -110,6 +115,7 @@ def _is_uninflected(verb: Chunk) -> bool:
     """pode bai kunpra -> can go buy"""
     governor = verb.before.head
     is_infinitive = governor.lemma == "pa" or governor.english in ("want", "have to", "need")
+    is_infinitive |= verb.before.is_nominal and verb.before.before.head.english == "send" and not verb.before.is_subject
     return (
         is_infinitive
         or (governor.has(Feature.MODAL) and not governor.has(Feature.PAST))
@@ -132,7 +138,9 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
         return VerbForm.INFINITIVE
     if is_parent_main and parent.head.english in MOTION_VERBS and not verb.before.is_a(Category.SUBJECT):
         return VerbForm.INFINITIVE
-    is_caused_motion = parent.head.lemma in ("leba", "traze") and verb.before.is_a(Category.OBJECT)
+    is_caused_motion = parent.head.lemma in ("leba", "traze") and (
+        verb.before.is_a(Category.OBJECT) or verb.before.head.has(Feature.PERSON)
+    )
     if is_caused_motion and verb.head.english == "know":
         verb.set_english("meet" if verb.next.head.has(Feature.PERSON) else "see")
     if is_caused_motion or (parent.head.english in ("cost", "take") and not parent.before.is_nominal):
@@ -147,6 +155,7 @@ def _choose_marked_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_ma
     is_animate = verb.before.head.has(Feature.PERSON, Feature.FIRST, Feature.SECOND) or (
         verb.before.is_a(Category.OBJECT) and verb.before.is_plural
     )
+    is_animate |= is_in_class(verb.head, "accompanying_verb") and verb.head.english not in ("work", "rest", "play")
     if parent.head.lemma == "poi" and verb.before.is_nominal and not is_animate:
         return VerbForm.INFINITIVE
     if parent.head.english == "put" and verb.before.is_nominal:
@@ -164,8 +173,8 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
         preposition.is_hidden = preposition.head.english == "to"
         return VerbForm.INFINITIVE if preposition.is_hidden else VerbForm.BASE
     is_prevented = lemma == "di" and governor.is_nominal and governor.before.head.english in PREVENTING_VERBS
-    if is_prevented or governor_english == "insist":
-        preposition.set_english("from" if is_prevented else "on")
+    if is_prevented or (governor_english in GERUND_PREPOSITIONS and lemma in ("pa", "di", "na", "pur")):
+        preposition.set_english("from" if is_prevented else GERUND_PREPOSITIONS[governor_english])
         return VerbForm.GERUND
     if lemma == "pa" and governor.head.lemma == "e" and governor.before.is_a(Category.NOUN):
         is_thing = not governor.before.head.has(Feature.PERSON)

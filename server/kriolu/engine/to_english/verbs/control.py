@@ -64,7 +64,8 @@ def _is_implied(pronoun: Chunk, parent: Clause) -> bool:
     if parent.form is VerbForm.IMPERATIVE and pronoun.head.has(Feature.SECOND):
         return True
     controllers = [parent.subject, parent.verb.next] if parent.subject else []
-    nouns = [parent.subject, parent.verb.next if parent.verb.head.english in CONTROL_VERBS else None]
+    is_addressed = parent.verb.head.english in CONTROL_VERBS and parent.verb.head.english not in ("need", "want")
+    nouns = [parent.subject, parent.verb.next if is_addressed else None]
     return any(is_same_person(chunk.head, pronoun.head) for chunk in controllers) or any(
         noun.is_a(Category.NOUN, Category.NAME) and pronoun.head.english == ("they" if noun.is_plural else "he")
         for noun in filter(None, nouns)

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.clause_tests import is_state
+from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.future_cues import (
     has_future_context,
     has_pronoun_subject,
@@ -11,13 +12,27 @@ from kriolu.engine.to_english.verbs.future_cues import (
     is_repetition,
     is_single_event,
 )
-from kriolu.engine.to_english.verbs.habit_cues import is_habit, is_lasting_state, is_present_attitude
+from kriolu.engine.to_english.verbs.habit_cues import (
+    is_habit,
+    is_lasting_state,
+    is_present_attitude,
+    is_undated_routine,
+)
 from kriolu.engine.to_english.verbs.specific_events import is_generic_activity, is_specific_event
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import is_in_class
-from kriolu.engine.to_english.words import Category, Feature
+from kriolu.engine.to_english.words import Category, Feature, Word
 
-FUTURE_SPANS = ("in a little while", "in a few ", "in a moment", "in a bit", "from now on", "from today on", "forever")
+FUTURE_SPANS = (
+    "in a little while",
+    "in a few ",
+    "in a moment",
+    "in a bit",
+    "from now on",
+    "from today on",
+    "forever",
+    "never again",
+)
 
 
 def is_planned_motion(clause: Clause) -> bool:
@@ -32,6 +47,7 @@ def is_planned_motion(clause: Clause) -> bool:
         word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")
         for word in list_clause_words(clause)
     )
+    is_routine &= not clause.is_inverted or not verb.next.is_a(Category.PREPOSITION) or verb.next.head.lemma != "di"
     is_routine |= verb.next.head.english == "with" and is_in_class(verb.next.next.head, "food")
     is_personal = has_pronoun_subject(clause) or clause.opener.english in ("who", "who else", "how many people")
     is_personal |= clause.has_compound_subject and has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
@@ -62,7 +78,7 @@ def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_method = clause.opener.english == "how" and (verb.has(Feature.PASSIVE) or verb.head.english in ("go", "get"))
     if is_suggestion or is_method or is_present_attitude(clause) or is_lasting_state(clause):
         return False
-    if is_habit(clause, clauses) or _is_coordinated_with_habit(clause, clauses):
+    if is_habit(clause, clauses) or _is_coordinated_with_habit(clause, clauses) or is_undated_routine(clause):
         return False
     if is_specific_event(clause):
         return True
@@ -90,23 +106,40 @@ def _is_promised(clause: Clause) -> bool:
         return verb.next.head.has(Feature.SECOND) and not is_state(clause) and verb.head.english not in ("see", "hear")
     if verb.head.lemma.startswith(("rapende", "arepende", "repende")):
         return subject.head.has(Feature.SECOND)
-    is_refusal = verb.is_negated and is_in_class(verb.head, "refused_verb") and subject.head.has(Feature.FIRST)
-    return is_refusal and (verb.next.head.has(Feature.SECOND) or verb.next.is_a(Category.VERB))
+    return has_pronoun_subject(clause) and subject.head.has(Feature.FIRST) and _is_commitment(clause, words)
+
+
+def _is_commitment(clause: Clause, words: Sequence[Word]) -> bool:
+    """N ka ta sukundi-bu nada -> I won't hide anything from you; N ta kanta na bu festa -> I will sing at your party"""
+    verb = clause.verb
+    if is_state(clause) or is_present_attitude(clause) or is_in_class(verb.head, "feeling_verb", "perceiving_verb"):
+        return False
+    has_addressee = any(word.has(Feature.SECOND) for word in words)
+    if verb.is_negated or verb.has(Feature.NEGATIVE):
+        is_refusal = is_in_class(verb.head, "refused_verb") and verb.next.is_a(Category.VERB)
+        is_resolution = words[-1].english in ("anymore", "anything else") and not is_in_class(verb.head, "routine_verb")
+        return has_addressee or is_refusal or (is_resolution and not verb.has(Feature.STATIVE))
+    if clause.parent is not None and clause.parent.opener.lemma == "timenti" and has_addressee:
+        return True
+    return any(word.has(Feature.SECOND) and word.is_a(Category.POSSESSIVE) for word in words) and any(
+        is_in_class(word, "celebration_noun") for word in words
+    )
 
 
 def _is_coordinated_with_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
-    """makakus ta dixi y es ta straga tudu -> the monkeys come down and they ruin everything"""
-    if len(clauses) != 2 or clauses[1].opener.english != "and" or not has_pronoun_subject(clause):
+    """el ta kunpra pexi y el ta bende-l -> he buys fish and he sells it"""
+    finite = [other for other in clauses if other.form is VerbForm.FINITE]
+    if len(finite) != 2 or finite[1].opener.english not in ("and", "but", ",") or clause not in finite:
         return False
-    other = clauses[clause is clauses[0]]
-    has_noun_subject = other.subject is not None and other.subject.is_a(Category.NOUN)
-    if (
-        not has_noun_subject
-        or not other.verb.has(Feature.IMPERFECTIVE)
-        or is_in_class(clause.verb.head, "promised_verb")
-    ):
+    other = finite[clause is finite[0]]
+    if not other.verb.has(Feature.IMPERFECTIVE) or not other.is_main or clause.subject is None or other.subject is None:
         return False
-    return not has_time_cue(clause, Feature.FUTURE, Feature.SCHEDULED) and not is_future(other, clauses)
+    is_routine = other.subject.is_a(Category.NOUN) or is_in_class(other.verb.head, "residence_verb")
+    is_offer = clause.subject.head.has(Feature.FIRST, Feature.SECOND)
+    is_offer &= is_in_class(clause.verb.head, "promised_verb") or not is_routine
+    if is_offer or has_time_cue(clause, Feature.FUTURE, Feature.SCHEDULED):
+        return False
+    return not is_future(other, [other])
 
 
 def _is_consequence(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -126,8 +159,14 @@ def _is_consequence(clause: Clause, clauses: Sequence[Clause]) -> bool:
 def _is_lasting_promise(clause: Clause) -> bool:
     """nunka N ka ta skese-bu -> I will never forget you"""
     head = clause.verb.head
-    is_copula = head.lemma == "ser" or (head.english == "be" and head.lemma == "fika")
+    is_copula = head.lemma in ("ser", "sta") or (head.english == "be" and head.lemma == "fika")
+    is_copula &= not clause.verb.after.is_a(Category.VERB)
     is_permanent = is_copula and any(word.english == "always" for word in list_clause_words(clause))
     is_excluded = head.english.startswith(("forget", "leave", "forgive", "get used")) or is_repetition(clause)
+    is_excluded |= clause.parent is not None and clause.parent.opener.has(Feature.CONDITIONAL)
+    is_excluded |= head.lemma.startswith("fika") and clause.subject is not None and clause.subject.has(Feature.SECOND)
+    is_excluded &= (
+        clause.subject is None or clause.subject.head.english != "he" or not head.english.startswith("forget")
+    )
     is_permanent |= clause.subject is not None and clause.subject.head.english == "nothing"
     return is_permanent or (is_excluded and any(word.has(Feature.NEGATIVE) for word in list_clause_words(clause)))

@@ -33,7 +33,7 @@ REACTION_VERBS = frozenset(
     }
 )
 PREDICTING_VERBS = frozenset(
-    {"think", "doubt", "hope", "promise", "swear", "be sure", "bet", "seem", "guarantee", "decide"}
+    {"think", "doubt", "hope", "promise", "swear", "be sure", "bet", "seem", "guarantee", "decide", "be afraid"}
 )
 
 
@@ -52,6 +52,7 @@ def is_future_state(clause: Clause) -> bool:
         clause.verb.head.lemma.startswith("fika")
         and any(word.english in ("ready", "closed", "finished") for word in clause.verb.after.words)
     )
+    is_outcome |= clause.verb.head.lemma.startswith("sta ") and clause.verb.head.english.startswith("be ")
     is_outcome |= clause.verb.head.english == "be ready" or (
         clause.subject is clause.verb.next and clause.verb.head.english == "come"
     )
@@ -122,13 +123,12 @@ def is_single_event(clause: Clause) -> bool:
     is_detained = verb.head.lemma.startswith("sai") and any(word.lemma == "sen" for word in list_clause_words(clause))
     is_detained &= clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
-    if is_detained or _is_instructed_result(clause) or _is_expected_delay(clause):
+    is_deliberation = verb.head.english == "think" and verb.next.is_a(Category.CONJUNCTION)
+    if is_detained or is_deliberation or _is_instructed_result(clause) or _is_expected_delay(clause):
         return True
-    if (
-        (is_asked_when or is_novelty or _is_prediction(clause))
-        and not verb.has(Feature.STATIVE)
-        and not is_state(clause)
-    ):
+    is_dynamic = not (verb.has(Feature.STATIVE) or is_state(clause))
+    is_dynamic |= verb.head.lemma == "fika" and verb.after.is_a(Category.ADJECTIVE)
+    if is_dynamic and (is_asked_when or is_novelty or _is_prediction(clause)):
         return True
     if verb.head.lemma == "fika" and verb.is_a(Category.COPULA):
         return False
@@ -211,6 +211,7 @@ def _is_instructed_result(clause: Clause) -> bool:
     parent = find_finite_parent(clause)
     is_outcome = clause.verb.head.english.startswith(("like", "love", "see", "understand")) and clause.is_main
     is_outcome |= clause.verb.head.english == "have" and clause.is_main
+    is_outcome &= clause.verb.before.head.english != "I" or not is_state(clause)
     return is_outcome and parent is not None and parent.form is VerbForm.IMPERATIVE
 
 
@@ -238,6 +239,7 @@ def _is_prediction(clause: Clause) -> bool:
         return False
     is_embedded = clause.opener.is_a(Category.COMPLEMENTIZER, Category.QUESTION)
     is_expected = is_embedded and parent.verb.head.english in PREDICTING_VERBS
+    is_expected &= parent.verb.head.english != "think" or parent.is_inverted or parent.verb.before.has(Feature.FIRST)
     is_announced = clause.opener.is_a(Category.COMPLEMENTIZER) and parent.verb.head.english in ("say", "tell")
     is_announced &= clause.verb.head.english not in ROUTINE_VERBS | FEELING_VERBS and not parent.verb.has(
         Feature.IMPERFECTIVE
@@ -246,6 +248,7 @@ def _is_prediction(clause: Clause) -> bool:
     is_prohibition &= clause.verb.next.head.has(Feature.SECOND)
     is_result = clause.opener.is_a(Category.BOUNDARY, Category.CONJUNCTION)
     is_warning = (parent.form is VerbForm.IMPERATIVE or is_prohibition) and is_result
+    is_warning &= not (clause.verb.is_negated and clause.verb.head.english in ("read", "speak", "write", "know"))
     is_relief = (
         parent.verb.head.english == "can" and parent.subject is not None and parent.subject.head.has(Feature.SECOND)
     )

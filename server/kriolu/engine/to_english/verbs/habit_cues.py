@@ -81,7 +81,9 @@ def _is_timetable(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_timetabled = is_in_class(verb.head, "timetabled_verb") and not has_object
     if is_timetabled and has_time_cue(clause, Feature.SCHEDULED, Feature.TIME):
         return True
-    timed_count = sum(any("o'clock" in word.english for word in list_clause_words(other)) for other in clauses)
+    timed_count = sum(
+        any(word.english.endswith(("o'clock", "noon")) for word in list_clause_words(other)) for other in clauses
+    )
     return len(clauses) == 2 and timed_count == 2 and clauses[1].opener.english == "and"
 
 
@@ -155,7 +157,26 @@ def _has_recurring_trigger(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_generic |= any(
         verb.is_a(Category.COPULA) and is_in_class(verb.after.head, "recent_state", "passing_mood") for verb in triggers
     )
-    return is_generic or any(is_in_class(clause.verb.head, name) for name in ("stimulus_verb", "reflex_verb"))
+    is_described = clause.subject is not None and not clause.subject.head.has(Feature.FIRST, Feature.SECOND)
+    is_described &= not is_in_class(clause.verb.head, "promised_verb")
+    is_generic |= is_described and any(verb.has(Feature.PROGRESSIVE, Feature.STATIVE) for verb in triggers)
+    return is_generic or is_in_class(clause.verb.head, "stimulus_verb", "reflex_verb")
+
+
+def is_undated_routine(clause: Clause) -> bool:
+    """undi N ta trabadja -> where I work; el ta djuda se família -> he helps his family"""
+    verb, subject, parent = clause.verb, clause.subject, clause.parent
+    if clause.opener.english == "where" or clause.opener.is_a(Category.RELATIVE):
+        return is_in_class(verb.head, "residence_verb") and not clause.is_inverted
+    if subject is None or has_time_cue(clause, Feature.FUTURE, Feature.SCHEDULED, Feature.TIME):
+        return False
+    if clause.opener.english == "who" or (parent and (parent.form is VerbForm.IMPERATIVE or not parent.is_main)):
+        return False
+    words = list_clause_words(clause)
+    if subject.head.has(Feature.FIRST):
+        return is_in_class(verb.head, "customary_act_verb") and not any(word.has(Feature.SECOND) for word in words)
+    is_personal = any(word.has(Feature.FIRST, Feature.SECOND) for word in words)
+    return clause.is_main and not is_personal and is_in_class(verb.head, "trait_verb", "customary_act_verb")
 
 
 def _is_complaint(clause: Clause, clauses: Sequence[Clause]) -> bool:

@@ -31,7 +31,7 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if english == "know" and has_completed_time_clause(clauses):
         return clause.is_main and verb.head.lemma == "konxe"
     if verb.head.english.startswith("be enough") and verb.head.lemma.startswith("txiga"):
-        return verb.is_negated
+        return verb.is_negated or (clause.opener.english == "and" and is_completed(clause.parent or clause))
     if english in ("like", "love") and (_has_past_object(clause, clauses) or _is_past_appraisal(clause, clauses)):
         return True
     if english == "remember" and clause.subject is not None and clause.subject.head.english == "nobody":
@@ -48,6 +48,9 @@ def _continues_past_event(clause: Clause) -> bool:
         is_obstacle = clause.opener.english == "but" and is_past_intention(parent)
         if (english == "can" and is_consequence) or (english in ("can", "have") and is_obstacle):
             return True
+    is_dependent = _is_result_clause(clause) or clause.opener.english in ("before", "so that")
+    if parent is not None and is_completed(parent) and is_dependent and english in ("can", "need"):
+        return not parent.verb.has(Feature.PERFECT) and not has_time_cue(clause, Feature.FUTURE)
     if parent is not None and parent.verb.has(Feature.PAST) and verb.head.english == "be missing":
         return clause.opener.english in (",", "but", "because")
     if (
@@ -56,8 +59,6 @@ def _continues_past_event(clause: Clause) -> bool:
         or parent.verb.has(Feature.PERFECT, Feature.FUTURE, Feature.IMPERFECTIVE)
     ):
         return False
-    if english in ("can", "need") and _is_result_clause(clause):
-        return True
     if english in ("remember", "believe", "agree") or verb.head.english in ("be worth it", "be lucky"):
         return clause.opener.english in ("and", "but", "because")
     if verb.head.english == "be missing":

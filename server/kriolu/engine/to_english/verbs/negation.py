@@ -11,6 +11,7 @@ from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Fe
 POLARITY_FORMS = {
     "nothing": "anything",
     "something": "anything",
+    "something else": "anything else",
     "nobody": "anyone",
     "nobody else": "anyone else",
     "nothing else": "anything else",
@@ -51,13 +52,17 @@ def resolve_negation(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> None
             _use_polarity_forms(verb.next if clause.subject is verb.next else verb)
             if _has_negative_word_before_verb(clause):
                 verb.words = [word for word in verb.words if not word.is_a(Category.NEGATION)]
-            elif any(word.has(Feature.PERFECT) for word in verb.words) and verb.has(*ONGOING_FEATURES):
+            elif any(map(_is_already, verb.words)) and verb.has(*ONGOING_FEATURES):
                 _use_no_longer(verb)
         elif verb.has(Feature.NEGATIVE) or (clause.subject and clause.subject.has(Feature.NEGATIVE)):
             _use_polarity_forms(verb)
     for chunk in chunks:
         if chunk.head.english == "without":
             _use_polarity_forms(chunk)
+
+
+def _is_already(word: Word) -> bool:
+    return word.has(Feature.PERFECT) and not word.source.lower().startswith("te")
 
 
 def _negate_existential(verb: Chunk) -> None:
@@ -119,6 +124,8 @@ def _use_polarity_forms(negated: Chunk) -> None:
 def _replace_polarity_words(chunk: Chunk, *, is_final: bool) -> None:
     chunk.words = [_get_polarity_word(word, is_final=is_final) for word in chunk.words]
     chunk.head = _get_polarity_word(chunk.head, is_final=is_final)
+    if chunk.possessor:
+        _replace_polarity_words(chunk.possessor, is_final=False)
 
 
 def _get_polarity_word(word: Word, *, is_final: bool) -> Word:

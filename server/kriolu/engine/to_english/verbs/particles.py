@@ -10,7 +10,7 @@ PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
 OBJECT_PREPOSITIONS = {
     **dict.fromkeys(("listen", "belong", "reply", "lie", "talk", "happen", "give birth", "apologize", "respond"), "to"),
     "send word": "to",
-    **dict.fromkeys(("wait", "yearn", "long", "pray", "be enough"), "for"),
+    **dict.fromkeys(("wait", "yearn", "long", "be enough"), "for"),
     **dict.fromkeys(("look", "laugh", "stare", "shout", "yell"), "at"),
     **dict.fromkeys(("knock", "depend", "operate", "step"), "on"),
 }
@@ -30,6 +30,8 @@ def adjust_object_preposition(clause: Clause, text: str) -> str:
     verb, english = clause.verb, clause.verb.head.english
     if english == "seem" and verb.next.is_a(Category.NOUN, Category.PRONOUN) and not verb.next.is_subject:
         return f"{text} like"
+    if english in ("speak", "sell") and verb.next.is_a(Category.OBJECT) and _is_sole_recipient(verb.next):
+        return f"{text} to"
     has_object = (
         verb.next.is_nominal
         or verb.next.head.lemma == "otu"
@@ -55,6 +57,12 @@ def adjust_object_preposition(clause: Clause, text: str) -> str:
     is_preposition |= english in ("agree on", "count on")
     is_stranded = is_preposition and lacks_object and not has_gap
     return stem if stem and is_stranded and not verb.head.has(Feature.PASSIVE) else text
+
+
+def _is_sole_recipient(pronoun: Chunk) -> bool:
+    """bende-nu fiadu -> sell to us on credit"""
+    has_gap = any(chunk.is_a(Category.RELATIVE, Category.QUESTION) for chunk in pronoun.iterate_backward())
+    return pronoun.head.has(Feature.FIRST, Feature.SECOND) and not pronoun.after.is_nominal and not has_gap
 
 
 def move_particle(verb: Chunk, text: str) -> str:

@@ -170,7 +170,7 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
         for chunk in chunks
     )
     has_supposition |= verb.head.english in ("want", "cost") and verb.after.is_a(*VERBS)
-    is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser"))
+    is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser", "sta"))
     is_embedded_deliberation = clause.opener.english == "what"
     is_embedded_deliberation &= clause.parent is not None and clause.parent.verb.is_negated
     has_hypothesis_word = any(word.english in HYPOTHESIS_WORDS for word in list_clause_words(clause))

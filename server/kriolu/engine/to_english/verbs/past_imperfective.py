@@ -6,6 +6,8 @@ from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.clause_tests import STATE_VERBS, is_state
 from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS
 from kriolu.engine.to_english.verbs.past_cues import (
+    PRESENT_ADVERBS,
+    is_completed,
     is_counterfactual_result,
     is_hypothetical,
     is_past_counterfactual,
@@ -24,6 +26,8 @@ def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense
         return Tense(is_past=True, is_progressive=True)
     if _is_compared_expectation(clause) or _is_discovered_habit(clause):
         return Tense(is_past=True)
+    if _is_prevented(clause, clauses):
+        return Tense(modal="would", is_perfect=True)
     if is_hypothetical(clause, clauses):
         is_current = any(word.english in ("now", "today", "like this") for word in list_clause_words(clause))
         is_unrealized = any(map(is_past_counterfactual, clauses)) or is_counterfactual_result(clause)
@@ -44,11 +48,28 @@ def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense
 
 def _is_compared_expectation(clause: Clause) -> bool:
     """más fásil di ki N ta speraba -> easier than I expected"""
-    return clause.subject is not None and clause.subject.previous.head.english.endswith("than")
+    is_compared = clause.subject is not None and clause.subject.previous.head.english.endswith("than")
+    return is_compared or clause.verb.head.english in ("expect", "fit")
+
+
+def _is_prevented(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """N ta txomaba-bu, mas nha saldu kaba -> I would have called you, but my credit ran out"""
+    is_habit = is_state(clause) or clause.verb.head.english in ROUTINE_VERBS or clause.verb.is_negated
+    if (
+        is_habit
+        or len(clauses) != 2
+        or clause is not clauses[0]
+        or has_time_cue(clause, Feature.HABITUAL, Feature.PAST)
+    ):
+        return False
+    obstacle = clauses[1]
+    is_change = any(word.english in PRESENT_ADVERBS for word in list_clause_words(obstacle))
+    is_change |= obstacle.verb.head.english in ("stop", "give up", "quit", "forget", "move", "die")
+    return obstacle.opener.english == "but" and is_completed(obstacle) and not is_change
 
 
 def _is_discovered_habit(clause: Clause) -> bool:
     """N ka sabeba ma bu ta fuma -> I didn't know that you smoked"""
     is_known = clause.parent is not None and clause.parent.verb.head.english == "know"
-    is_routine = clause.verb.head.english in ROUTINE_VERBS or is_state(clause)
-    return is_known and is_routine and not clause.verb.has(Feature.PAST) and not has_time_cue(clause, Feature.FUTURE)
+    is_routine = clause.verb.head.english in ROUTINE_VERBS or (is_state(clause) and not clause.verb.has(Feature.PAST))
+    return is_known and is_routine and not has_time_cue(clause, Feature.FUTURE)

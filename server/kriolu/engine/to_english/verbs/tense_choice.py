@@ -55,7 +55,7 @@ from kriolu.engine.to_english.verbs.time_cues import (
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
-CURRENT_PERIODS = frozenset({"all day", "all week", "all morning", "all afternoon"})
+CURRENT_PERIODS = frozenset({"all day", "all week", "all morning", "all afternoon", "all night"})
 COUNTING_ORDINALS = frozenset({"first", "second", "third", "fourth", "fifth"})
 PAST_ERAS = frozenset({"back then", "long ago", "in the old days", "formerly", "in the past", "at that time"})
 
@@ -127,7 +127,7 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
 
 
 def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool) -> Tense:
-    is_perfective = any(word.source.lower() in ("tevi", "tiv", "foi") for word in clause.verb.words)
+    is_perfective = any(word.source.lower().partition(" ")[0] in ("tevi", "tiv", "foi") for word in clause.verb.words)
     if (is_perfective and is_experience(clause)) or is_past_visit(clause, clauses):
         return Tense(is_perfect=True)
     if is_past and is_preferred_alternative(clause):
@@ -195,6 +195,8 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_time_clause &= parent is None or parent.verb.head.english not in ("know", "ask", "tell", "say")
     if (clause.opener.has(Feature.IRREALIS) or is_time_clause) and not is_indirect_question(clause):
         return Tense()
+    if parent and parent.verb.head.english == "hope" and clause.opener.is_a(Category.COMPLEMENTIZER):
+        return Tense(modal="will" if clause.verb.is_a(Category.COPULA) else None)
     if clause.subject_kind is SubjectKind.SHARED and parent and clause.opener.is_a(Category.CONJUNCTION):
         return Tense(modal=choose_tense(parent, clauses).modal) if parent.verb.has(Feature.IMPERFECTIVE) else Tense()
     if is_first_occurrence(clause) and any(
@@ -212,6 +214,7 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(modal="shall" if clause.subject and clause.subject.is_plural else None)
     is_arranged = is_planned_motion(clause) and not has_future_context(clause, clauses) and not is_repetition(clause)
     is_arranged &= not (parent is not None and parent.form is VerbForm.IMPERATIVE and clause.opener.english == "and")
+    is_arranged &= clause.opener.english != "otherwise"
     return Tense(is_progressive=True) if is_arranged else Tense(modal="will")
 
 

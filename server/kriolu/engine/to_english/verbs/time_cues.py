@@ -1,26 +1,43 @@
 """The adverbs and prepositions of a clause that say when it happens."""
 
+from itertools import pairwise, starmap, takewhile
+
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, Category, Feature, Word
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 
 def list_clause_words(clause: Clause) -> list[Word]:
-    words = list(clause.verb.words)
-    for chunks in (clause.verb.iterate_backward(), clause.verb.iterate_forward()):
-        for chunk in chunks:
-            if chunk.is_a(*CLAUSE_OPENERS) and not (chunk.head.english == "," and chunk.previous.is_a(Category.ADVERB)):
-                break
-            if not _is_past_reference_point(chunk):
-                words.extend(chunk.words)
-    return words
+    earlier = takewhile(lambda chunk: not _starts_clause(chunk), clause.verb.iterate_backward())
+    later = takewhile(lambda chunk: not _ends_clause(chunk), clause.verb.iterate_forward())
+    chunks = (clause.verb, *earlier, *later)
+    return [word for chunk in chunks if not _is_past_reference_point(chunk) for word in chunk.words]
+
+
+def _starts_clause(chunk: Chunk) -> bool:
+    """onti, N bai -> yesterday, I went; a comma or conjunction with no verb before it is inside the clause"""
+    follows_adverb = chunk.head.english == "," and chunk.previous.is_a(Category.ADVERB)
+    has_new_subject = chunk.is_a(Category.CONJUNCTION) and chunk.after.is_subject and chunk.after.is_a(Category.NOUN)
+    if follows_adverb or has_new_subject:
+        phrase = takewhile(lambda each: not each.is_a(*CLAUSE_OPENERS), chunk.iterate_backward())
+        return any(each.is_a(*VERBS) for each in phrase)
+    return chunk.is_a(*CLAUSE_OPENERS)
+
+
+def _ends_clause(chunk: Chunk) -> bool:
+    """N kumesa li y gosi N ta manda -> I started here and now I am in charge; "now" dates only the second verb"""
+    return chunk.is_a(*CLAUSE_OPENERS) or (chunk.is_a(Category.CONJUNCTION) and chunk.after.is_subject)
 
 
 def _is_past_reference_point(chunk: Chunk) -> bool:
     """más di ki onti -> more than yesterday; the adverb does not date the verb"""
     governor = chunk.previous.head
-    is_governed = governor.lemma in ("pa", "di", "pamodi") or governor.english.rpartition(" ")[2] in ("than", "as")
+    is_governed = governor.lemma in ("pa", "di", "pamodi", "sobri") or governor.english.rpartition(" ")[2] in (
+        "than",
+        "as",
+    )
     return chunk.is_a(Category.ADVERB) and chunk.has(Feature.PAST) and is_governed
 
 
@@ -44,6 +61,11 @@ def has_starting_point(clause: Clause) -> bool:
     return is_fronted or has_phrase or (next_opener is not None and next_opener.head.lemma == "desdi ki")
 
 
+def _is_recurrence(quantifier: Word, noun: Word) -> bool:
+    """kada mês -> each month, but not "kada irmon" -> each brother"""
+    return quantifier.english == "every" or (quantifier.english == "each" and noun.english in RECURRING_NOUNS)
+
+
 def has_time_cue(clause: Clause, *features: Feature) -> bool:
     words = list_clause_words(clause)
     if (
@@ -55,7 +77,7 @@ def has_time_cue(clause: Clause, *features: Feature) -> bool:
     is_elapsed = clause.opener.english == "how long" and clause.verb.has(Feature.PERFECT)
     if Feature.DURATION in features and is_elapsed:
         return True
-    if Feature.HABITUAL in features and any(word.english in ("each", "every") for word in words):
+    if Feature.HABITUAL in features and any(starmap(_is_recurrence, pairwise(words))):
         return True
     if (
         Feature.DURATION in features

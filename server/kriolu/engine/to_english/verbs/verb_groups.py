@@ -56,6 +56,15 @@ def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreem
     return Agreement.FIRST_SINGULAR if is_speaker else Agreement.THIRD_SINGULAR
 
 
+def _get_clause_agreement(clause: Clause) -> Agreement:
+    """nen el nen se irmon ka kre -> neither he nor his brother wants; the verb agrees with the last alternative"""
+    last = clause.verb.before
+    is_alternative = last.before.head.english in ("nor", "or") and last.head.english not in ("I", "me")
+    if clause.has_compound_subject and is_alternative and last.is_nominal:
+        return get_agreement(last)
+    return get_agreement(clause.subject, is_compound=clause.has_compound_subject)
+
+
 def _is_coordinated_entry(subject: Chunk) -> bool:
     """agu ku lus sta karu -> water and electricity are expensive"""
     is_pair = " and " in subject.head.english and subject.is_a(Category.NOUN) and not is_in_class(subject.head, "food")
@@ -142,7 +151,7 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         phrase = PASSIVE_PHRASES.get(phrase, phrase)
     if clause.form is VerbForm.FINITE and not _shares_negated_auxiliary(clause):
         phrase = MOTION_SERIAL.sub(r"\1 to ", phrase)
-        agreement = get_agreement(clause.subject, is_compound=clause.has_compound_subject)
+        agreement = _get_clause_agreement(clause)
         if clause.subject_kind is SubjectKind.EXISTENTIAL:
             pivot = verb.after.after if verb.after.head.english in APPROXIMATORS else verb.after
             if clause.opener.is_a(Category.QUESTION) and clause.opener.english not in ("why", "where", "when"):
