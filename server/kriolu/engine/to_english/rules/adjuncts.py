@@ -214,18 +214,6 @@ def _drop_path_limit(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(cursor[1], english=f"all the way {cursor[1].english}"), cursor[0])]
 
 
-@define_rule(Category.ADJECTIVE, Category.ADVERB, english={"near", "far", "right away"})
-def _merge_compound_preposition(cursor: Cursor) -> Rewrite:
-    """un lugar pértu di janéla -> a seat near the window; lógu dipôs di -> right after"""
-    if cursor[0].english == "right away":
-        is_limit = cursor[1].english in ("after", "before") and not cursor[2].is_a(Category.BOUNDARY)
-        return (1, [replace(cursor[0], english="right")]) if is_limit else None
-    if cursor[1].lemma != "di" or not cursor[-1].is_a(Category.NOUN):
-        return None
-    english = cursor[0].english.replace("far", "far from")
-    return 2, [merge_sources(replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""), cursor[1])]
-
-
 @define_rule(Category.ADVERB, lemmas={"so"})
 def _convert_sole_means(cursor: Cursor) -> Rewrite:
     """so di djobe séu -> just from looking at the sky"""
@@ -238,7 +226,6 @@ def _convert_sole_means(cursor: Cursor) -> Rewrite:
 ADJUNCT_RULES = (
     _convert_owned_vehicle,
     _convert_sole_means,
-    _merge_compound_preposition,
     _drop_path_limit,
     _restore_means_of_travel,
     _convert_adverbial_phrase,

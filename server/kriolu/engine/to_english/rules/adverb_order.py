@@ -138,13 +138,6 @@ def _convert_near_absence(cursor: Cursor) -> Rewrite:
     return 3, [cursor[2], almost_no]
 
 
-@define_rule(Category.ADVERB, english={"today", "tomorrow"})
-def _merge_emphasized_day(cursor: Cursor) -> Rewrite:
-    """oji mé -> today"""
-    is_emphasized = cursor[1].lemma in ("me", "mesmu") and cursor[1].is_a(Category.ADVERB)
-    return (2, [merge_sources(cursor[0], cursor[1])]) if is_emphasized else None
-
-
 @define_rule(Category.ADVERB, english={"still", "never"})
 def _move_adverb_into_main_clause(cursor: Cursor) -> Rewrite:
     """desdi ki N txiga inda N ka diskansa -> since I arrived I still haven't rested"""
@@ -166,6 +159,13 @@ def _front_final_just(cursor: Cursor) -> Rewrite:
         replace(convert_word(cursor[end], Category.ADVERB, "just", Feature.PREVERBAL), lemma=""),
         *cursor.list_words(0, end),
     ]
+
+
+@define_rule(Category.ADVERB, english={"today", "tomorrow"})
+def _merge_emphasized_day(cursor: Cursor) -> Rewrite:
+    """oji mé -> today"""
+    is_emphasized = cursor[1].lemma in ("me", "mesmu") and cursor[1].is_a(Category.ADVERB)
+    return (2, [merge_sources(cursor[0], cursor[1])]) if is_emphasized else None
 
 
 ADVERB_ORDER_RULES = (

@@ -245,16 +245,6 @@ def _convert_small_amount(cursor: Cursor) -> Rewrite:
     return 2, [replace(cursor[1], english=f"{degree} few", source=quantifier.source)]
 
 
-@define_rule(Category.DETERMINER, english={"many", "so many"})
-def _convert_weather_amount(cursor: Cursor) -> Rewrite:
-    """li sta txeu friu -> here it is very cold"""
-    adjective = {"friu": "cold", "kalor": "hot", "bentu": "windy"}.get(cursor[1].lemma)
-    if not adjective or not cursor[-1].is_a(Category.COPULA):
-        return None
-    degree = convert_word(cursor[0], Category.DEGREE, "very" if cursor[0].english == "many" else "so")
-    return 2, [degree, convert_word(cursor[1], Category.ADJECTIVE, adjective)]
-
-
 AMOUNT_RULES = (
     _convert_greater_amount,
     _merge_stacked_amounts,
@@ -273,5 +263,4 @@ AMOUNT_RULES = (
     _convert_such,
     _convert_unmatched_degree,
     _adjust_partitive,
-    _convert_weather_amount,
 )

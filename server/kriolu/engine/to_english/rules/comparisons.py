@@ -23,6 +23,7 @@ COMPARATIVES = frozenset(
     {"more", "even more", "less", "better", "worse", "bigger", "larger", "smaller", "greater", "longer"}
 )
 SUPERLATIVES = {"better": "the best", "worse": "the worst"}
+FIXED_STANDARDS = {"nunka": "than ever", "kustumi": "than usual", "normal": "than usual"}
 COMPARED_DISTANCES = {"near": "closer to", "close to": "closer to", "far from": "farther from"}
 INTENSIFIED_DISTANCES = {"near": "very close to", "close to": "very close to", "far from": "very far from"}
 
@@ -72,8 +73,8 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
             verb is not None and (verb.is_a(Category.COPULA) or verb.english == "have") and standard.has(Feature.PERSON)
         )
         is_means = is_in_class(cursor[2], "vehicle") and is_in_class(cursor[-1], "vehicle") and cursor[-2].lemma == "di"
-        if cursor[1].english == "never":
-            return 2, [merge_sources(convert_word(than, Category.FIXED, "than ever"), cursor[1])]
+        if english := FIXED_STANDARDS.get(cursor[1].lemma):
+            return 2, [merge_sources(convert_word(than, Category.FIXED, english), cursor[1])]
         is_repeated = cursor[1].lemma == "ku" and verb is not None and verb.english.endswith(" like")
         is_repeated |= cursor[1].lemma == "di" and not is_possession and not is_means
         return 1 + is_repeated, [than]

@@ -157,20 +157,6 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
     )
 
 
-@define_rule(Category.NOUN, english={"day", "night", "time", "hour", "moment", "week"})
-def _convert_occasional_period(cursor: Cursor) -> Rewrite:
-    """ten dia ki N ka ta kume -> there are days when I don't eat"""
-    is_existential = cursor[-1].lemma == "ten" and is_clause_start(cursor, -1) and cursor[1].is_a(Category.RELATIVE)
-    if (
-        not is_existential
-        or cursor[0].lemma == "tenpu"
-        or not any(word.has(Feature.IMPERFECTIVE, Feature.STATIVE) for word in cursor.list_words(2, 5))
-    ):
-        return None
-    period = replace(cursor[0], english=cursor[0].english.replace("hour", "time")).add_features(Feature.PLURAL)
-    return 2, [period, replace(convert_word(cursor[1], Category.SUBORDINATOR, "when"), lemma="")]
-
-
 @define_rule(Category.DEGREE, Category.ADVERB, english={"more", "earlier", "faster", "sooner"})
 def _convert_utmost_degree(cursor: Cursor) -> Rewrite:
     """ben más sédu ki bu pode -> come as early as you can"""
@@ -234,6 +220,20 @@ def _convert_governed_time(cursor: Cursor) -> Rewrite:
     )
     conjunction = convert_word(cursor[0], Category.SUBORDINATOR, english, *([Feature.IRREALIS] if is_planned else []))
     return 3, [replace(merge_sources(conjunction, cursor[1], cursor[2]), lemma="")]
+
+
+@define_rule(Category.NOUN, english={"day", "night", "time", "hour", "moment", "week"})
+def _convert_occasional_period(cursor: Cursor) -> Rewrite:
+    """ten dia ki N ka ta kume -> there are days when I don't eat"""
+    is_existential = cursor[-1].lemma == "ten" and is_clause_start(cursor, -1) and cursor[1].is_a(Category.RELATIVE)
+    if (
+        not is_existential
+        or cursor[0].lemma == "tenpu"
+        or not any(word.has(Feature.IMPERFECTIVE, Feature.STATIVE) for word in cursor.list_words(2, 5))
+    ):
+        return None
+    period = replace(cursor[0], english=cursor[0].english.replace("hour", "time")).add_features(Feature.PLURAL)
+    return 2, [period, replace(convert_word(cursor[1], Category.SUBORDINATOR, "when"), lemma="")]
 
 
 CONJUNCTIVE_KI_RULES = (

@@ -61,7 +61,8 @@ def _complete_equality(cursor: Cursor) -> Rewrite:
     """ka é fásil sima bu ta pensa -> is not as easy as you think"""
     is_negated = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.NEGATION)
     is_negated |= cursor[-1].lemma == "fika" and any(word.is_a(Category.NEGATION) for word in cursor.list_words(-3, -1))
-    if not (is_negated or cursor[-1].english == "almost") or cursor[1].lemma != "sima":
+    is_paired = cursor[-2].is_a(Category.PRONOUN) and cursor[2].is_a(Category.PRONOUN)
+    if not (is_negated or is_paired or cursor[-1].english == "almost") or cursor[1].lemma != "sima":
         return None
     return 2, [Word(Category.DEGREE, "as"), cursor[0], replace(cursor[1], english="as", lemma="")]
 
@@ -86,6 +87,8 @@ def _move_final_adverb(cursor: Cursor) -> Rewrite:
     has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME, Category.MARKER)
     if not rest or not has_subject or not rest[-1].is_a(Category.ADVERB):
         return None
+    if cursor[len(rest) + 1].is_a(Category.SUBORDINATOR) and not cursor[len(rest) + 1].has(Feature.COORDINATING):
+        return None
     if rest[-1].english == "only" and len(rest) > 1 and rest[-2].english.endswith(("home", "here", "there")):
         return len(rest) + 1, [cursor[0], *rest[:-1], replace(rest[-1], english="alone")]
     is_limiter = rest[-1].english == "only" and len(rest) > 1 and not rest[-2].is_a(Category.TONIC)
@@ -106,7 +109,8 @@ def _convert_asked_superlative(cursor: Cursor) -> Rewrite:
         and cursor[1].is_a(Category.ADJECTIVE)
         and not cursor[2].is_a(Category.RELATIVE)
     )
-    if not is_selection or is_pair or not is_predicate or not cursor.has_question_mark:
+    has_domain = cursor.index > 2 and (cursor.words[0].lemma, cursor.words[1].lemma) == ("di", "tudu")
+    if not (has_domain or (is_selection and cursor.has_question_mark)) or is_pair or not is_predicate:
         return None
     english = f"the {compare_adjective(cursor[1].english, is_superlative=True)}"
     return 2, [merge_sources(convert_word(cursor[0], Category.FIXED, english), cursor[1])]

@@ -105,15 +105,6 @@ def _convert_leading_delay(cursor: Cursor) -> Rewrite:
     return 3, [*amount, convert_word(cursor[2], Category.FIXED, "early" if cursor[2].english == "early" else "late")]
 
 
-@define_rule(lemmas={"nen"})
-def _convert_minimal_duration(cursor: Cursor) -> Rewrite:
-    """ka para nen un minutu -> doesn't stop even for a minute"""
-    is_intransitive = cursor[-1].english in ("stop", "keep still", "sleep", "rest", "stay", "sit", "wait", "shut up")
-    if not is_intransitive or cursor[1].lemma != "un" or cursor[2].english not in DURATION_NOUNS | {"second"}:
-        return None
-    return 1, [replace(convert_word(cursor[0], Category.PREPOSITION, "even for"), lemma="")]
-
-
 @define_rule(Category.VERB)
 def _convert_anniversary(cursor: Cursor) -> Rewrite:
     """manhan ta faze un anu ki el bai -> tomorrow it will be a year since he left"""
@@ -227,7 +218,6 @@ DURATION_RULES = (
     _split_hour_and_half,
     _merge_qualified_duration,
     _convert_leading_delay,
-    _convert_minimal_duration,
     _drop_elapsed_time_marker,
     _convert_anniversary,
     *ONGOING_DURATION_RULES,

@@ -81,13 +81,6 @@ def _drop_question_cleft(cursor: Cursor) -> Rewrite:
     return (start + 1, [*cursor.list_words(1, start), question, cursor[0]]) if has_subject else None
 
 
-@define_rule(Category.PRONOUN, english={"both", "both of them"})
-def _convert_asked_pair(cursor: Cursor) -> Rewrite:
-    """kal di es dôs? -> which of the two?"""
-    is_partitive = cursor[-1].lemma == "di" and cursor[-2].english in ("which", "one", "a", "none")
-    return (1, [replace(cursor[0], english="the two")]) if is_partitive else None
-
-
 @define_rule(Category.NEGATION)
 def _reorder_negated_question(cursor: Cursor) -> Rewrite:
     """ka bu ta atxa? -> bu ka ta atxa?; with a marker, the clause is no prohibition"""
@@ -166,7 +159,6 @@ IN_SITU_QUESTION_RULES = (
     _merge_time_preposition,
     _convert_inspecting_verb,
     _split_asked_preposition,
-    _convert_asked_pair,
     _split_asked_person,
     _reorder_negated_question,
     _strand_governed_preposition,

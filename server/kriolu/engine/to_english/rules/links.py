@@ -78,11 +78,12 @@ def _convert_neither(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.FIXED, "neither")]
 
 
-@define_rule(Category.CONJUNCTION)
+@define_rule(Category.CONJUNCTION, Category.ADVERB)
 def _drop_repeated_preposition(cursor: Cursor) -> Rewrite:
     """N gosta di pexi y di karni -> I like fish and meat"""
     verb = cursor.find_previous(*VERBS)
     is_absorbed = verb is not None and " di" in verb.lemma and not verb.english.endswith(" of")
+    is_absorbed &= cursor[0].is_a(Category.CONJUNCTION) or cursor[-1].english == ","
     return (2, [cursor[0]]) if cursor[1].lemma == "di" and is_absorbed else None
 
 
@@ -238,13 +239,6 @@ def _convert_contrast(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]) if is_contrast else None
 
 
-@define_rule(Category.ADJECTIVE, lemmas={"sertu", "siguru", "seguru"})
-def _convert_certainty(cursor: Cursor) -> Rewrite:
-    """bu sta sertu ma é li? -> are you sure that it is here?"""
-    has_clause = cursor[1].is_a(Category.COMPLEMENTIZER, Category.RELATIVE) and cursor[-1].has(Feature.TEMPORARY)
-    return (1, [replace(cursor[0], english="sure")]) if has_clause else None
-
-
 @define_rule(Category.SUBORDINATOR, lemmas={"sima"})
 def _convert_unreal_likeness(cursor: Cursor) -> Rewrite:
     """trata-m sima N ten des anu -> treat me as if I am ten years old; the clause has no gap"""
@@ -270,7 +264,6 @@ LINK_RULES = (
     _convert_consequence,
     _convert_comparison_particle,
     _convert_initial_conjunction,
-    _convert_certainty,
     _convert_contrast,
     _convert_proviso,
     _convert_exception,

@@ -74,7 +74,7 @@ def _convert_measure_question(cursor: Cursor) -> Rewrite:
     if not is_split and is_in_class(cursor[end], "durative_verb", "clause_located_verb"):
         return start, [replace(question, english="how many years")]
     following = cursor[cursor.skip(end + 1, Category.ADVERB)]
-    is_final = following.is_a(*CLAUSE_OPENERS) and not following.is_a(Category.RELATIVE)
+    is_final = following.is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and not following.is_a(Category.RELATIVE)
     is_final &= cursor[end + 1].lemma not in ("li", "la")
     if subject_end == start or not is_final:
         return None

@@ -191,7 +191,11 @@ def _convert_counted_ordinal(cursor: Cursor) -> Rewrite:
     if not cursor[1].is_a(Category.NUMBER) or not cursor[2].is_a(Category.NOUN) or cursor[-1].is_a(Category.NOUN):
         return None
     is_specified = cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE)
-    if not is_specified and not cursor[-1].is_a(Category.PREPOSITION, Category.BOUNDARY):
+    if (
+        not is_specified
+        and not cursor[-1].is_a(Category.PREPOSITION, Category.BOUNDARY)
+        and not cursor[0].source.endswith("s")
+    ):
         return None
     english = cursor[0].english if is_specified else f"the {cursor[0].english}"
     return 1, [convert_word(cursor[0], Category.DETERMINER, english, Feature.DEFINITE)]

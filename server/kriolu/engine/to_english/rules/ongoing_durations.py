@@ -37,16 +37,17 @@ def is_ongoing(clause: list[Word]) -> bool:
 @define_rule(Category.ADVERB)
 def _convert_time_without_event(cursor: Cursor) -> Rewrite:
     """dja ten txeu ténpu ki N ka odja-bu -> I have not seen you for a long time"""
-    if not cursor[0].english.endswith(" ago") or not cursor[1].is_a(Category.RELATIVE, Category.SUBJECT):
+    if not cursor[0].english.endswith(" ago"):
         return None
-    start = 2 if cursor[1].is_a(Category.RELATIVE) else 1
-    clause = cursor.list_words_until(start, Category.BOUNDARY)
-    if start == 1 and not any(word.is_a(Category.NEGATION) for word in clause):
-        return None
-    if not is_ongoing(clause):
-        return start + len(clause), [*clause, cursor[0]]
     english = f"for {cursor[0].english.removesuffix(' ago')}".replace("for long", "for a long time")
-    return start + len(clause), [*clause, convert_word(cursor[0], Category.ADVERB, english, Feature.DURATION)]
+    duration = convert_word(cursor[0], Category.ADVERB, english, Feature.DURATION)
+    if any(word.has(Feature.PROGRESSIVE) and not word.has(Feature.PAST) for word in cursor.list_clause_before()):
+        return 1, [duration]
+    start = cursor.skip(1, Category.RELATIVE)
+    clause = cursor.list_words_until(start, Category.BOUNDARY)
+    if start == 1 and not (cursor[1].is_a(Category.SUBJECT) and any(word.is_a(Category.NEGATION) for word in clause)):
+        return None
+    return start + len(clause), [*clause, duration if is_ongoing(clause) else cursor[0]]
 
 
 @define_rule(Category.VERB)

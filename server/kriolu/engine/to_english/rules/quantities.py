@@ -36,14 +36,6 @@ def _convert_hundred(cursor: Cursor) -> Rewrite:
     return (1, [hundred]) if cursor[1].english.removesuffix("s") in COUNTED_UNITS else None
 
 
-@define_rule(Category.ADJECTIVE, english={"hundred"})
-def _convert_hundred_prefix(cursor: Cursor) -> Rewrite:
-    """sentu y sinkuenta -> a hundred and fifty"""
-    if cursor[1].lemma != "y" or not cursor[2].is_a(Category.NUMBER):
-        return None
-    return 2, [merge_sources(convert_word(cursor[0], Category.NUMBER, "a hundred and", Feature.PLURAL), cursor[1])]
-
-
 @define_rule(Category.NUMBER)
 def _merge_tens_and_units(cursor: Cursor) -> Rewrite:
     """vinti y dos -> twenty-two"""
@@ -276,7 +268,6 @@ QUANTITY_RULES = (
     _convert_approximation,
     _convert_unit_price,
     _convert_hundred,
-    _convert_hundred_prefix,
     _merge_tens_and_units,
     _complete_scale_word,
     _move_degree_word,

@@ -9,7 +9,6 @@ from kriolu.engine.to_english.rules.spans import skip_verb_particles
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     COPULA,
-    NOUN_PHRASE_STARTS,
     OBJECT_PARTS,
     SPECIFIERS,
     VERBS,
@@ -194,27 +193,6 @@ def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     return end, [replace(cursor[0], english=english), Word(Category.PREPOSITION, "for", "pa")]
 
 
-@define_rule(Category.SUBORDINATOR, english={"but"})
-def _convert_comitative_question(cursor: Cursor) -> Rewrite:
-    """ma kenhê k bo bai? -> who did you go with?"""
-    is_comitative = (
-        cursor[0].source.lower() == "ma"
-        and cursor[1].source.lower().startswith("kenhê")
-        and cursor[2].is_a(Category.SUBJECT)
-    )
-    return (1, [Word(Category.PREPOSITION, "with", "ku", source=cursor[0].source)]) if is_comitative else None
-
-
-@define_rule(Category.QUESTION, english={"why"})
-def _convert_purpose_question(cursor: Cursor) -> Rewrite:
-    """pa kuze ki kel-li ta sirbi? -> what is this for?"""
-    end = cursor.skip(1, *NOUN_PHRASE_STARTS)
-    if not cursor[0].source.lower().startswith("pa ") or cursor[end + 1].lemma != "sirbi":
-        return None
-    purpose = [convert_word(cursor[end + 1], Category.COPULA, "be", Feature.STATIVE), Word(Category.FIXED, "for")]
-    return end + 2, [replace(cursor[0], english="what"), *cursor.list_words(1, end), *purpose]
-
-
 @define_rule(Category.BOUNDARY, english={","})
 def _convert_question_tag(cursor: Cursor) -> Rewrite:
     """bu ta ben, ka é? -> you are coming, right?"""
@@ -283,8 +261,6 @@ QUESTION_WORD_RULES = (
     _convert_generic_who,
     _convert_owner_question,
     _convert_infinitive_question,
-    _convert_comitative_question,
-    _convert_purpose_question,
     _convert_question_tag,
     _convert_owned_noun_question,
     _convert_turn_question,

@@ -146,17 +146,6 @@ def _convert_superlative_existential(cursor: Cursor) -> Rewrite:
     return 2, [replace(cursor[0], english=""), convert_word(cursor[1], Category.FIXED, "there is")]
 
 
-@define_rule(Category.VERB, lemmas={"kontise"})
-def _convert_concessive_repetition(cursor: Cursor) -> Rewrite:
-    """kontise kel ki kontise -> whatever happens"""
-    end = cursor.skip(2, Category.RELATIVE)
-    if not cursor[1].is_a(Category.QUESTION, Category.PRONOUN) or cursor[end].lemma != cursor[0].lemma:
-        return None
-    return end + 1, [
-        merge_sources(convert_word(cursor[0], Category.PHRASE, "whatever happens"), *cursor.list_words(1, end + 1))
-    ]
-
-
 @define_rule(Category.RELATIVE)
 def _drop_resumptive_object(cursor: Cursor) -> Rewrite:
     """rapas ki bu odja-l -> the boy that you saw; mininu ki N da-l livru -> the child that I gave the book to"""
@@ -269,7 +258,6 @@ RELATIVE_RULES = (
     _drop_infinitive_resumptive,
     _convert_meal_question,
     _convert_infinitive_relative,
-    _convert_concessive_repetition,
     _convert_agent_relative,
     _convert_superlative_existential,
     _convert_barlavento_relative,

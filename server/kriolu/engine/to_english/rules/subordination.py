@@ -202,7 +202,8 @@ def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
 def _mark_subject_relative(cursor: Cursor) -> Rewrite:
     """kel ki bu fla é verdadi? -> is what you said true?; ken ki da ta resebe -> whoever gives receives"""
     if cursor[0].english == "whoever":
-        is_subject = is_clause_start(cursor) and cursor[1].is_a(Category.VERB) and cursor[2].is_a(Category.MARKER)
+        is_subject = is_clause_start(cursor) and cursor[1].is_a(Category.VERB)
+        is_subject &= cursor[cursor.skip(2, Category.ADVERB, Category.ADJECTIVE)].is_a(Category.MARKER)
     else:
         has_copula = any(word.is_a(Category.COPULA) for word in cursor.words_after[2:])
         is_subject = cursor.index == 0 and cursor.has_question_mark and has_copula
@@ -240,17 +241,6 @@ def _link_judged_clause(cursor: Cursor) -> Rewrite:
     return 1, [cursor[0], Word(Category.PREPOSITION, "for", "pa")]
 
 
-@define_rule(lemmas={"mesmu"})
-def _convert_concessive_time(cursor: Cursor) -> Rewrite:
-    """mésmu óra ki ta due -> even when it hurts"""
-    is_split = cursor[1].lemma == "ora" and cursor[2].is_a(Category.RELATIVE) and cursor[-1].is_a(Category.BOUNDARY)
-    if not is_split and cursor[1].english != "when":
-        return None
-    conjunction = merge_sources(*cursor.list_words(0, 2 + is_split))
-    features = {Feature.IRREALIS} if is_split else cursor[1].features
-    return 2 + is_split, [replace(convert_word(conjunction, Category.SUBORDINATOR, "even when", *features), lemma="")]
-
-
 @define_rule(english={"when", "how much", "how long", "how"})
 def _convert_free_choice(cursor: Cursor) -> Rewrite:
     """kume kantu bu kre -> eat as much as you want; fika kantu ténpu bu kre -> stay as long as you want"""
@@ -278,7 +268,6 @@ def _convert_free_choice(cursor: Cursor) -> Rewrite:
 
 
 SUBORDINATION_RULES = (
-    _convert_concessive_time,
     _insert_changing_subject,
     _convert_immediate_sequence,
     _convert_generic_alone,

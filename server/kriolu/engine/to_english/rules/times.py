@@ -183,12 +183,6 @@ def _convert_indefinite_day(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "one day"), lemma=""), cursor[1])]
 
 
-@define_rule(Category.ADVERB, english={"tomorrow"})
-def _move_early(cursor: Cursor) -> Rewrite:
-    """manhan sédu -> early tomorrow"""
-    return (2, [cursor[1], cursor[0]]) if cursor[1].english == "early" else None
-
-
 @define_rule(Category.NOUN, english=PERIOD_LIMITS)
 def _mark_period_limit(cursor: Cursor) -> Rewrite:
     """fin di mês N ta paga -> at the end of the month I will pay"""
@@ -214,15 +208,6 @@ def _convert_repetition(cursor: Cursor) -> Rewrite:
         word.has(*ONGOING_FEATURES, Feature.PAST) for word in clause
     )
     return (1, [convert_word(cursor[0], Category.ADVERB, "many times")]) if is_completed else None
-
-
-@define_rule(lemmas={"algun"})
-def _convert_ever(cursor: Cursor) -> Rewrite:
-    """dja bu pensa algun bês? -> have you ever thought?"""
-    if cursor[1].lemma != "bes" or not cursor.has_question_mark:
-        return None
-    ever = replace(convert_word(cursor[0], Category.ADVERB, "ever"), lemma="")
-    return 2, [merge_sources(ever, cursor[1])]
 
 
 @define_rule(Category.PREPOSITION, lemmas={"di"})
@@ -273,12 +258,10 @@ TIME_RULES = (
     _convert_delay_from_now,
     _convert_delay_adverb,
     _convert_indefinite_day,
-    _move_early,
     _mark_weekend,
     _mark_period_limit,
     _merge_near_frequency,
     _convert_interval,
-    _convert_ever,
     _convert_past_hour,
     _convert_repetition,
     _drop_day_part_preposition,

@@ -10,7 +10,7 @@ from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, RECURRING_NO
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 UNACCUSATIVE_VERBS = frozenset({"be left", "be missing", "happen", "appear", "exist", "remain", "occur"})
-ASPECT_VERBS = frozenset({"kumesa", "kontinua", "fika", "bai", "ben", "bira", "odja", "djobe", "dexa"})
+ASPECT_VERBS = frozenset({"kumesa", "kontinua", "fika", "bai", "ben", "bira", "odja", "djobe", "dexa", "poi", "po"})
 OBJECT_REQUIRING_VERBS = frozenset({"have", "need", "see", "want", "find"})
 TENSE_FEATURES = (Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT, Feature.PAST, Feature.FUTURE)
 
@@ -73,6 +73,8 @@ def has_extracted_subject(opener: Word, parent: Clause) -> bool:
 
 
 def choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
+    if parent.form is VerbForm.GERUND and verb.words[0].lemma == parent.verb.words[0].lemma == "ta":
+        return VerbForm.GERUND
     if not is_bare_verb(verb) or verb.head.has(Feature.MODAL):
         return VerbForm.FINITE
     if parent.form is VerbForm.INFINITIVE and verb.find_word(Category.NEGATION):
@@ -194,6 +196,12 @@ def is_governed(chunk: Chunk) -> bool:
         return False
     if previous.is_a(Category.CONJUNCTION) and previous.before.is_nominal:
         return is_governed(previous.before) and not chunk.is_a(Category.TONIC)
+    if (
+        previous.head.english in ("after", "before")
+        and previous.before.is_a(*CLAUSE_OPENERS)
+        and is_possession_verb(chunk.after)
+    ):
+        return True
     return (
         previous.is_a(Category.PREPOSITION) and not previous.head.has(Feature.QUANTIFIER, Feature.SUBORDINATING)
     ) or (previous.head.has(Feature.SUBORDINATING) and not starts_clause(chunk, allow_bare_verb=False))

@@ -71,7 +71,7 @@ class _ClauseReader:
                 self._interrupted = None
             if current.has_verb or previous.is_a(Category.PREPOSITION):
                 current = self._current = Clause(previous.head if previous.is_a(Category.PREPOSITION) else BOUNDARY)
-            if current.subject and previous.is_a(Category.CONJUNCTION):
+            if current.subject and chunk.previous.is_a(Category.CONJUNCTION):
                 current.has_compound_subject = chunk.is_subject = True
             else:
                 current.subject = current.subject_start = chunk
@@ -127,10 +127,9 @@ class _ClauseReader:
         ):
             awaits_verb = self._interrupted or (current.subject and not current.has_verb) or self._is_subject_clause()
             follows_place = previous.head.lemma == "di" and verb.previous.head.lemma in ("li", "la")
-            is_main_verb = (
-                awaits_verb
-                and (is_clearly_finite(verb) or follows_place or self._ends_relative_clause(previous))
-                and not (previous.is_a(Category.PREPOSITION) and verb.previous is previous)
+            is_main_verb = is_clearly_finite(verb) or follows_place or self._ends_relative_clause(previous)
+            is_main_verb &= bool(awaits_verb) and not (
+                previous.is_a(Category.PREPOSITION) and verb.previous is previous
             )
             if (
                 not is_main_verb
@@ -149,7 +148,7 @@ class _ClauseReader:
             and previous.before.head.lemma == "pa"
             and not (self._interrupted and current.has_verb and verb.next.head.english in (".", "?", "!"))
             and is_bare_verb(verb)
-            and verb.is_a(Category.VERB)
+            and not verb.is_a(Category.PARTICIPLE)
         ):
             previous.before.set_english("for")
             previous.before.is_hidden = previous.before.before.head.english in CONTROL_VERBS
@@ -173,7 +172,12 @@ class _ClauseReader:
     def _ends_relative_clause(self, previous: Chunk) -> bool:
         """ramédi ki bu manda djuda-l -> the medicine that you sent helped him"""
         opener = self._current.opener
-        is_relative = (opener.is_a(Category.RELATIVE) or opener.english == "where") and previous is self._current.verb
+        is_relative = opener.is_a(Category.RELATIVE) or opener.english == "where" or self._is_subject_clause()
+        is_relative &= (
+            self._current.verb in (previous, previous.previous.previous)
+            if previous.is_a(Category.FIXED)
+            else previous is self._current.verb
+        )
         is_last_verb = self._interrupted is not None and not any(
             chunk.is_a(*VERBS) for chunk in previous.after.iterate_forward()
         )
@@ -193,7 +197,7 @@ class _ClauseReader:
             return Clause(subject_kind=SubjectKind.EXPLETIVE) if is_time and is_weather else clause
         if self._current.opener.is_a(Category.QUESTION) and len(self.clauses) == 1 and verb.is_a(Category.COPULA):
             return Clause(subject_kind=SubjectKind.SHARED)
-        if self._is_subject_clause() and is_clearly_finite(verb):
+        if self._is_subject_clause() and (is_clearly_finite(verb) or verb.before is self._current.verb):
             return Clause(subject_kind=SubjectKind.SHARED)
         subject = find_phrase_head(verb.before)
         parent_subject = self._current.subject
