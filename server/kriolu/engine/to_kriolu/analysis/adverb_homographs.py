@@ -11,6 +11,7 @@ from kriolu.engine.to_kriolu.words import (
     find_earlier_verb,
     get_neighbors,
     get_word,
+    matches_texts,
     skip_adverbs,
     starts_clause,
 )
@@ -46,6 +47,7 @@ def _resolve_direction(words: Sequence[Word], index: int) -> Category | None:
     ):
         return Category.VERB
     is_direction = previous.category is Category.VERB and previous.lemma in ("turn", "go", "keep")
+    is_direction = is_direction or matches_texts(words, index, "left", "or", "right")
     is_exact = (
         word.text == "right"
         and (following.is_in("word_after_right") or following.text in ("at", "in", "over", "on", "in front of"))

@@ -27,6 +27,7 @@ from kriolu.engine.to_kriolu.words import (
     get_word,
     has_finite_verb,
     skip_adverbs,
+    starts_clause,
 )
 
 
@@ -39,7 +40,8 @@ def _repair_verb_after_relative_clause(words: Sequence[Word], index: int) -> Non
     ):
         return
     antecedent_end = find_extended_phrase_end(words, 0)
-    if find_modified_phrase_end(words, 0) == antecedent_end:
+    is_time_adverbial = words[0].is_in("deictic_time") and get_word(words, 1).is_in("time_noun")
+    if find_modified_phrase_end(words, 0) == antecedent_end or is_time_adverbial:
         return
     verb_index = skip_adverbs(words, find_modified_phrase_end(words, 0))
     verb = get_word(words, verb_index)
@@ -103,6 +105,15 @@ def _repair_later_command(words: Sequence[Word], index: int) -> None:
         or precedes_vocative
         or (follows_condition and not has_finite_verb(words[index : find_clause_end(words, index)]))
     ):
+        set_category(word, Category.VERB)
+
+
+@triggered_by("up")
+def _repair_phrasal_command(words: Sequence[Word], index: int) -> None:
+    """Read the first word as a verb in "back up a little" and "please top up my phone"."""
+    word = words[index]
+    is_phrasal = get_word(words, index + 1).text == "up" and word.text in WORD_CLASSES["verb_before_up"]
+    if is_phrasal and starts_clause(words, index) and get_word(words, index + 2).text not in ("here", "there"):
         set_category(word, Category.VERB)
 
 
@@ -207,6 +218,7 @@ CLAUSE_REPAIR_RULES = (
     _repair_conjunction_like,
     _repair_determined_base_form,
     _repair_later_command,
+    _repair_phrasal_command,
     _repair_emotion_cause,
     _repair_adverb_as_adjective,
     _repair_coordinated_past,

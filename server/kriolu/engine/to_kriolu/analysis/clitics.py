@@ -66,9 +66,11 @@ def _is_genitive(words: Sequence[Word], index: int) -> bool:
     start = index - 2 - (get_word(words, index - 2).category in SPECIFIER_CATEGORIES)
     is_place = get_word(words, start).text in ("at", "to") or get_word(words, index - 1).text == "year"
     is_double = get_word(words, start).text == "of" and get_word(words, start - 1).is_in("person_noun")
+    is_predicate = get_word(words, start).lemma == "be" and get_word(words, start).is_finite and start > 1
     return (
         is_place
         or is_double
+        or is_predicate
         or determines_noun(words, index)
         or get_word(words, index + 1).category in CLAUSE_SEPARATORS
     )

@@ -89,7 +89,12 @@ def mark_adjectival_participles(words: Sequence[Word], lexicon: Lexicon) -> None
         if word.inflection is not Inflection.PARTICIPLE or not verb.is_in("linking_verb") or verb.text == "being":
             continue
         is_temporary = Tag.TEMPORARY in entries[0].tags or word.is_in("temporary_adjective")
-        is_state = is_temporary and not word.is_in("event_participle")
+        is_required = verb.text == "be" and get_word(words, words.index(verb) - 2).lemma in ("need", "have")
+        is_state = (
+            is_temporary
+            and not word.is_in("event_participle")
+            and not (is_required and word.text in WORD_CLASSES["service_participle"])
+        )
         if (
             is_state
             or word.text in WORD_CLASSES["emotion_participle"]

@@ -41,14 +41,16 @@ def align_invariant_tense(words: Sequence[Word], index: int) -> None:
 
 def _reports_event(words: Sequence[Word], index: int) -> bool:
     """Recognize "I cut myself" and "we cut it after he sang", where nothing suggests a habit."""
-    if index != 1 or words[0].text not in ("i", "we", "they"):
+    if index != 1 + (words[0].text in ("today", "yesterday")) or words[index - 1].text not in ("i", "we", "they"):
         return False
     is_habitual = any(word.is_in("frequency_adverb") or word.text in ("every", "if", "whenever") for word in words)
-    later_verbs = [word for word in words[2:] if word.is_finite and word.inflection is not Inflection.BASE]
+    later_verbs = [word for word in words[index + 1 :] if word.is_finite and word.inflection is not Inflection.BASE]
     if later_verbs:
         return not is_habitual and later_verbs[0].inflection is Inflection.PAST
-    has_definite_object = get_word(words, 2).is_in("object_pronoun", "reflexive_pronoun", "possessive_determiner")
-    return not is_habitual and has_definite_object and not has_finite_verb(words[2:])
+    has_definite_object = get_word(words, index + 1).is_in(
+        "object_pronoun", "reflexive_pronoun", "possessive_determiner", "article"
+    )
+    return not is_habitual and has_definite_object and not has_finite_verb(words[index + 1 :])
 
 
 def _refers_to_past(word: Word) -> bool:

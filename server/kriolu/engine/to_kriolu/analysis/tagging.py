@@ -92,6 +92,8 @@ class Tagger:
     def _find_readings(self, text: str) -> dict[Category, float]:
         listed_tags = find_lemmas(text).keys() | {entry.pos.upper() for entry in self._lexicon.find_senses(text)}
         stem = VERB_SUFFIX.sub("", text)
+        if text.endswith("s") and any(entry.pos is PartOfSpeech.NOUN for entry in self._lexicon.find_senses(stem)):
+            listed_tags.add("NOUN")
         if stem in UNLISTED_VERBS:
             listed_tags.add("VERB")
         readings = {

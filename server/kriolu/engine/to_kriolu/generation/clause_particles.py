@@ -84,6 +84,7 @@ def _follows_question_phrase(phrase: Phrase) -> bool:
     elif (
         previous.category is Category.NOUN
         and previous.previous.head.text in ("of", "per", "and", "or")
+        and previous.previous.previous.first.is_in("question_word")
         and not previous.first.is_in("question_word")
     ):
         previous = previous.previous.previous
@@ -94,7 +95,8 @@ def _follows_question_phrase(phrase: Phrase) -> bool:
 
 
 def _starts_question_body(phrase: Phrase) -> bool:
-    has_verb = any(each.is_finite for each in phrase.list_following_in_clause())
+    subject_end = phrase.next.next if phrase.next.head.text in ("and", "or", "that") else phrase
+    has_verb = any(each.is_finite for each in subject_end.list_following_in_clause())
     is_exclamation = phrase.previous.head.text == "what" and phrase.first.text in ("a", "an")
     return phrase.is_finite or (phrase.category is Category.NOUN and has_verb and not is_exclamation)
 

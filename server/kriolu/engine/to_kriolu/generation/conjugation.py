@@ -38,7 +38,10 @@ def conjugate_verb(sense: Sense, group: VerbGroup, grammar: DialectGrammar) -> C
         if modal_verb == verb and modal_verb in DYNAMIC_MODALS:
             return modal  # "Could not get" says konsigi once.
         main = conjugate_verb(sense, replace(group, mood=Mood.INFINITIVE, modal=None), grammar)
-        if group.is_progressive and group.modal.text in EPISTEMIC_MODALS and not is_stative(sense, grammar):
+        if group.is_perfect and group.modal.text in EPISTEMIC_MODALS and not (group.is_passive or group.is_progressive):
+            main = conjugate_verb(sense, VerbGroup(Mood.PARTICIPLE, group.tense), grammar)
+            particles.append(PERFECT_AUXILIARY)
+        elif group.is_progressive and group.modal.text in EPISTEMIC_MODALS and not is_stative(sense, grammar):
             particles += [grammar.irregular_verbs[STATE_AUXILIARY].infinitive, grammar.markers["imperfective"]]
         return replace(main, markers=(*modal.markers, modal.verb, *particles, *main.markers))
     if group.is_passive or group.mood is Mood.PARTICIPLE:

@@ -9,7 +9,12 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     is_companion_conjunction,
     is_negative_context,
 )
-from kriolu.engine.to_kriolu.syntax.complements import has_expletive_subject, has_own_preposition, is_infinitive_subject
+from kriolu.engine.to_kriolu.syntax.complements import (
+    has_expletive_subject,
+    has_own_preposition,
+    is_clitic_object,
+    is_infinitive_subject,
+)
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Tense, analyze_verb_group
 from kriolu.engine.to_kriolu.words import SPECIFIER_CATEGORIES, Category, Inflection
@@ -75,7 +80,16 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
         return [word.create_unit(target.grammar.markers["genitive"])]
     if is_verb and governor.head.is_in("continuative_verb"):
         return [word.create_unit(target.grammar.markers["imperfective"])]
-    return [word.create_unit()]
+    return [word.create_unit(), *_repeat_addressee(phrase, target)]
+
+
+def _repeat_addressee(marker: Phrase, target: Target) -> list[OutputUnit]:
+    """Give the infinitive of "told me to wait" its subject, as in "fla-m pa N spera"."""
+    addressee = marker.previous
+    is_instructed = is_clitic_object(addressee) and addressee.previous.head.is_in("instruction_verb")
+    if not is_instructed or marker.next.first.category is Category.ADVERB:
+        return []
+    return [OutputUnit(target.get_pronoun(addressee.head.text).subject)]
 
 
 def _states_purpose_of_need(marker: Phrase) -> bool:
@@ -107,6 +121,8 @@ def _is_relative_that(phrase: Phrase) -> bool:
         or (antecedent.head.text == "a lot" and antecedent.previous.head.lemma in ("be", "have"))
         or (ends_in_definite_object(antecedent) and not antecedent.head.lemma.endswith(("news", "impression", "truth")))
         or antecedent.head.is_in("relativizer_host")
+        or (antecedent.head.is_replacement and antecedent.head.text.endswith(("thing", "pity", "shame", "yesterday")))
+        or (antecedent.previous.head.lemma == "be" and antecedent.head.is_in("deictic_time", "place_adverb"))
     ):
         return True
     if antecedent.previous.category is Category.PREPOSITION and antecedent.previous.previous.head.is_in("news_verb"):
@@ -116,7 +132,12 @@ def _is_relative_that(phrase: Phrase) -> bool:
     if antecedent.category is Category.LITERAL and find_previous_verb(phrase).head.lemma.endswith(("story", "joke")):
         return True
     is_recipient = antecedent.previous.head.is_in("informing_verb")
-    has_object_gap = phrase.next.next.head.lemma in ("have", "give") and phrase.next.next.next.head.text in ("", ".")
+    has_object_gap = phrase.next.next.head.lemma in (
+        "have",
+        "give",
+        "keep",
+        "make",
+    ) and phrase.next.next.next.head.text in ("", ".")
     is_literal_word = antecedent.head.lemma == "word" and antecedent.first.text in ("a", "the", "this", "that")
     takes_complement = antecedent.head.is_in("complement_noun") and not has_object_gap and not is_literal_word
     return antecedent.category is Category.NOUN and not is_recipient and not takes_complement

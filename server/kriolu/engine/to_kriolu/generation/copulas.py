@@ -12,7 +12,15 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import Mood, Tense, VerbGroup
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, PAUSE_CATEGORIES, Category, Inflection, Sense, Word
+from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
+    PAUSE_CATEGORIES,
+    WORD_CLASSES,
+    Category,
+    Inflection,
+    Sense,
+    Word,
+)
 from kriolu.lexicon import Tag
 
 IDENTITY_COPULA = "ser"
@@ -24,6 +32,7 @@ EVENT_VERBS = {IDENTITY_COPULA: EVENT_COPULA, EXISTENTIAL_VERB: EVENT_EXISTENTIA
 PARTICIPLE_SUFFIXES = ("adu", "edu", "idu", "ód", "id")
 CIRCUMSTANCE_PREPOSITIONS = ("ku ", "k ", "sen ", "na ", "sob ")
 TEMPORARY_POSSESSION_VERB = "tene"
+REACTION_LINKERS = frozenset({"to", "when", "with", "because", "that"})
 
 
 def choose_verb_sense(phrase: Phrase, group: VerbGroup, target: Target) -> Sense:
@@ -40,7 +49,7 @@ def choose_verb_sense(phrase: Phrase, group: VerbGroup, target: Target) -> Sense
     )
     is_reaction = group.tense is Tense.PAST and (
         phrase.next.head.text in ("shocked", "surprised", "impressed", "disappointed", "amazed", "offended")
-        or (phrase.next.head.text in ("sad", "happy", "glad") and phrase.next.next.head.text in ("to", "when"))
+        or (phrase.next.head.is_in("reaction_adjective") and phrase.next.next.head.text in REACTION_LINKERS)
     )
     is_predicted = group.tense in (Tense.FUTURE, Tense.CONDITIONAL) or governor.previous.head.lemma == "want"
     if is_state and has_attribute and (group.mood is Mood.IMPERATIVE or is_predicted or is_reaction):
@@ -149,13 +158,14 @@ def _describes_state(phrase: Phrase) -> bool:
     if complement.category is Category.ADJECTIVE:
         is_recent_state = phrase.head.text == "been" and all(word.text != "always" for word in phrase.words)
         is_continuing = any(word.text in ("still", "already") for word in phrase.words) and (
-            not subject.is_person or complement.head.is_in("symptom_adjective")
+            not subject.is_person or complement.head.is_in("symptom_adjective") or complement.next.head.text == "than"
         )
         is_current = (
             is_continuing
             or _is_present_adverbial(complement.next)
             or phrase.previous.previous.head.text in ("now", "today")
             or _compares_with_earlier_state(complement)
+            or (complement.head.text in WORD_CLASSES["changeable_adjective"] and len(complement.words) > 1)
         )
         return (
             is_recent_state
@@ -163,7 +173,7 @@ def _describes_state(phrase: Phrase) -> bool:
             or _is_temporary(complement, subject)
         )
     if complement.category is Category.ADVERB:
-        return True
+        return subject.is_person or not complement.head.text.endswith(("noon", "midnight"))
     if complement.head.text == "as" and complement.next.next.head.lemma == "leave":
         return True  # "It is as you left it."
     if complement.category is Category.PREPOSITION and complement.head.is_in("place_preposition"):

@@ -23,7 +23,7 @@ COMPLETIVE_VERB_CLASSES = {"up": "verb_before_up", "out": "verb_before_out", "of
 
 
 def translate_graded_word(
-    words: Sequence[Word], target: Target, *, is_feminine: bool = False, has_result_clause: bool = False
+    words: Sequence[Word], target: Target, *, is_feminine: bool = False, is_compared: bool = False
 ) -> list[OutputUnit]:
     """Translate an adjective or adverb, the last of `words`, with the degree words before it."""
     *degree_words, head = words
@@ -32,7 +32,7 @@ def translate_graded_word(
         or words[-2:][0].text in ("more", "less")
         or head.is_in("irregular_comparative")
     )
-    conditions = {"result": has_result_clause, "concession": not is_comparative, "degree": True}
+    conditions = {"result": is_compared, "concession": not is_comparative, "degree": True}
     leading = [target.translate_in_context(word, conditions) for word in degree_words if word.text not in ("too", "as")]
     trailing = [target.translate_in_context(word, conditions) for word in degree_words if word.text == "too"]
     text = head.sense.text
@@ -55,9 +55,7 @@ def translate_adjective_phrase(phrase: Phrase, target: Target) -> list[OutputUni
         return _translate_alone(phrase, target)
     verb = find_previous_verb(phrase)
     is_feminine = verb.head.is_in("linking_verb") and is_female(find_subject(verb))
-    following = phrase.next.next if phrase.next.head.is_in("place_adverb", "present_adverb") else phrase.next
-    has_result_clause = following.is_subordinator_that
-    units = translate_graded_word(phrase.words, target, is_feminine=is_feminine, has_result_clause=has_result_clause)
+    units = translate_graded_word(phrase.words, target, is_feminine=is_feminine, is_compared=_implies_standard(phrase))
     if phrase.previous.head.lemma == "feel":  # "Feel afraid" is "feel fear", with no "with".
         units[0] = replace(units[0], text=units[0].text.removeprefix(f"{target.grammar.markers['attribute']} "))
     return units
@@ -66,7 +64,7 @@ def translate_adjective_phrase(phrase: Phrase, target: Target) -> list[OutputUni
 def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     adverb, previous = phrase.head, phrase.previous
     if len(phrase.words) > 1 or adverb.inflection is not Inflection.BASE:
-        return translate_graded_word(phrase.words, target, has_result_clause=phrase.next.is_subordinator_that)
+        return translate_graded_word(phrase.words, target, is_compared=_implies_standard(phrase))
     if adverb.text == "alone":
         return _translate_alone(phrase, target)
     verb = find_previous_verb(phrase).head
@@ -92,6 +90,12 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         "number": phrase.next.first.category is Category.NUMBER,
     }
     return [target.translate_in_context(adverb, conditions)]
+
+
+def _implies_standard(phrase: Phrase) -> bool:
+    """Recognize the "so" of "so hot that" and "why so early", which does not mean "very"."""
+    following = phrase.next.next if phrase.next.head.is_in("place_adverb", "present_adverb") else phrase.next
+    return following.is_subordinator_that or phrase.is_in_question or is_negative_context(phrase)
 
 
 def _translate_alone(phrase: Phrase, target: Target) -> list[OutputUnit]:

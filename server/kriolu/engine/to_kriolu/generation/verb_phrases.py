@@ -12,6 +12,7 @@ from kriolu.engine.to_kriolu.morphology import accepts_clitic, prepare_clitic_ho
 from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_causative_infinitive, is_subject_pronoun
 from kriolu.engine.to_kriolu.syntax.complements import (
     KRIOLU_PREPOSITIONS,
+    find_personal_antecedent,
     has_complement,
     has_expletive_subject,
     is_clitic_object,
@@ -143,7 +144,10 @@ def _translate_verb(
     if phrase.next.category in PAUSE_CATEGORIES:
         verb = PREPAUSAL_FORMS.get(verb, verb)
     if not is_clitic_object(phrase.next):
-        preposition = preposition if has_complement(phrase) else ""
+        if preposition and not has_complement(phrase):
+            antecedent = find_personal_antecedent(phrase)
+            pronoun_text = target.get_pronoun("they" if antecedent.is_plural else "he").stressed
+            preposition = f"{preposition} {pronoun_text}" if antecedent.text else ""
         if adverbs:
             return [phrase.head.create_unit(" ".join([verb, *tail])), *adverbs, OutputUnit(preposition)]
         return [phrase.head.create_unit(" ".join([verb, *tail, preposition]).strip())]

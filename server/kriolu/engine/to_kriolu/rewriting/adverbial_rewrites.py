@@ -126,6 +126,13 @@ def _rewrite_small_quantity(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("a little more (quantity)", Category.DETERMINER, [word, following])]
     elif is_scarce and get_word(words, index - 2).category not in SPECIFIER_CATEGORIES:
         words[index - 1 : index + 1] = [create_word("very little (quantity)", Category.DETERMINER, [previous, word])]
+    elif (
+        word.text == "little"
+        and previous.category is Category.VERB
+        and following.category is Category.NOUN
+        and not following.is_plural
+    ):
+        words[index] = create_word("little (quantity)", Category.DETERMINER, [word])
 
 
 @triggered_by("much", "many")

@@ -1,7 +1,12 @@
 """Rewriting of English predicates that Kriolu builds differently, once questions are in declarative order."""
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.noun_spans import (
+    find_extended_phrase_end,
+    find_noun_phrase_end,
+    starts_noun_phrase,
+)
 from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
+from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
@@ -114,15 +119,13 @@ def _mark_refusal(words: list[Word], index: int) -> None:
 
 @triggered_by("only")
 def _mark_focused_subject(words: list[Word], index: int) -> None:
-    """Turn "only you know" into "only you that know"."""
-    is_focused = words[index].text == "only" and get_word(words, index + 1).is_in("subject_pronoun")
-    if (
-        is_focused
-        and starts_clause(words, index)
-        and get_word(words, index + 2).is_finite
-        and get_word(words, index - 1).text != "if"
-    ):
-        words.insert(index + 2, create_word("that", Category.SUBORDINATOR))
+    """Turn "only God knows" into "only God that knows"."""
+    if words[index].text != "only" or not starts_clause(words, index) or get_word(words, index - 1).text == "if":
+        return
+    end = find_extended_phrase_end(words, index + 1)
+    is_named = get_word(words, index + 1).is_in("subject_pronoun") or words[end - 1].is_capitalized
+    if end > index + 1 and is_named and get_word(words, end).is_finite:
+        words.insert(end, create_word("that", Category.SUBORDINATOR))
 
 
 @triggered_by("now")
@@ -188,6 +191,19 @@ def _restore_that(words: list[Word], index: int) -> None:
         words.insert(index + 1, create_word("that", Category.SUBORDINATOR))
 
 
+@triggered_by("what", "where", "who", "when", "which")
+def _expand_infinitive_question(words: list[Word], index: int) -> None:
+    """Turn "I do not know what to do" into "I do not know what I will do"."""
+    governor, word, marker = get_neighbors(words, index)
+    if word.text not in ("what", "where", "who", "when", "which") or marker.category is not Category.INFINITIVE:
+        return
+    if not governor.is_in("interrogative_verb", "question_taking_verb", "object_pronoun"):
+        return
+    pronouns = (each.text for each in reversed(words[:index]) if each.is_in("subject_pronoun", "object_pronoun"))
+    subject = create_word(PRONOUN_PERSONS[next(pronouns, "he")], Category.PRONOUN)
+    words[index + 1 : index + 2] = [subject, create_word("will", Category.MODAL, [marker])]
+
+
 @triggered_by("done", "finished")
 def _rewrite_personal_completion(words: list[Word], index: int) -> None:
     """Turn "you are done eating" into "you have finished eating"."""
@@ -219,5 +235,6 @@ PREDICATE_RULES = (
     _rewrite_ordered_service,
     _rewrite_preference,
     _restore_that,
+    _expand_infinitive_question,
     _rewrite_personal_completion,
 )

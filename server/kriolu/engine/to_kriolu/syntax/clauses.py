@@ -77,6 +77,8 @@ def find_subject(verb: Phrase) -> Phrase:
 def find_clause_opener(phrase: Phrase) -> Phrase:
     """Return the conjunction, question word or punctuation mark that starts the clause of `phrase`."""
     for earlier in phrase.list_preceding():
+        if earlier.head.text == "and" and is_companion_conjunction(earlier):
+            continue
         is_conjunction = (
             earlier.category is Category.PREPOSITION
             and introduces_clause(earlier)

@@ -10,7 +10,14 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
 from kriolu.engine.to_kriolu.syntax.verb_groups import analyze_verb_group
-from kriolu.engine.to_kriolu.words import CLAUSE_SEPARATORS, WORD_CLASSES, Category, Word
+from kriolu.engine.to_kriolu.words import (
+    BOUNDARY_WORD,
+    CLAUSE_SEPARATORS,
+    PAUSE_CATEGORIES,
+    WORD_CLASSES,
+    Category,
+    Word,
+)
 
 KRIOLU_PREPOSITIONS = frozenset(
     {"sen", "sima", "moda", "komu", "di", "de", "d'", "ku", "k", "ma", "na", "pa", "sobri", "sobr", "ki", "a", "kontra"}
@@ -92,6 +99,19 @@ def has_complement(verb: Phrase) -> bool:
             return not complement.head.copied_unit
         case _:
             return absorbs_preposition(verb)
+
+
+def find_personal_antecedent(verb: Phrase) -> Word:
+    """Return "lady" for the verb of "the lady I look after", or BOUNDARY_WORD outside such a relative clause."""
+    antecedent = verb.previous.previous
+    antecedent = (
+        antecedent.previous if antecedent.first.is_in("relative_word") and len(antecedent.words) == 1 else antecedent
+    )
+    is_defined = (
+        antecedent.first.is_in("article") and antecedent.head.is_person and verb.previous.category is Category.NOUN
+    )
+    lacks_object = verb.next.is_finite or verb.next.category in PAUSE_CATEGORIES
+    return antecedent.head if is_defined and lacks_object else BOUNDARY_WORD
 
 
 def list_gerund_linkers(gerund: Phrase) -> list[str]:

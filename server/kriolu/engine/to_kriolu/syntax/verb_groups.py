@@ -219,6 +219,8 @@ def _is_embedded_question(phrase: Phrase) -> bool:
     """Recognize "ask the driver if" and "do you know when"."""
     opener = find_clause_opener(phrase)
     governor = opener.previous
+    if opener.head.text not in ("if", "when"):
+        return False
     follows_addressee = governor.category is Category.NOUN and governor.previous.head.lemma == "ask"
     is_question_word = opener.category is Category.QUESTION_WORD and opener.head.text == "when"
     return is_question_word or follows_addressee or governor.head.is_in("interrogative_verb")
