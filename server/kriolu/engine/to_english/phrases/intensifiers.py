@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 
 from kriolu.engine.to_english.analysis.normalization import SourceWord
 from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.inflection import compare_adjective
 from kriolu.engine.to_english.word_classes import PREPOSITIONS
 from kriolu.engine.to_english.words import Category, Feature, Word
 from kriolu.text import fold_text
@@ -89,7 +90,10 @@ def add_intensifier(words: Reading, match: IntensifierMatch) -> Reading:
     if modifier := find_inner_modifier(verb, match):
         adjective = INNER_ADJECTIVE.search(verb.english) if modifier == "very" else None
         index = adjective.start() if adjective else verb.english.index(" ") + 1
-        english = f"{verb.english[:index]}{modifier} {verb.english[index:]}"
+        modified, space, remainder = verb.english[index:].partition(" ")
+        is_comparative = modifier == "more" and VERB_AND_ADJECTIVE.fullmatch(verb.english)
+        modified = compare_adjective(modified, is_superlative=False) if is_comparative else f"{modifier} {modified}"
+        english = f"{verb.english[:index]}{modified}{space}{remainder}"
         return replace(verb, english=english, source=f"{verb.source} {match.source}"), *words[1:]
     features = frozenset({Feature.EMPHATIC})
     return *words, Word(Category.ADVERB, intensifier.adverb, intensifier.lemma, features, source=match.source)

@@ -20,6 +20,7 @@ GREETING = re.compile(
 )
 CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
 IMPERSONAL_STARTS = ("it ", "there ", "is it ", "is there ")
+YES_NO_STARTS = ("is ", "are ")
 IMPERSONAL_CLAUSE_LINKS = frozenset({"oji", "manhan", "onti", "gosi", "agora", "li", "inda"})
 ADVERBIAL_ADJECTIVES = frozenset({"early", "late", "fast", "quick", "slow", "easy", "near", "far", "well", "good"})
 ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
@@ -51,7 +52,9 @@ def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sourc
         ends_clause |= following.form in ADJUNCT_STARTS
     is_addressed = following is not None and is_greeting and (following.is_capitalized or following.form == "nha")
     is_delimited = (starts_clause or is_greeting) and (ends_clause or is_addressed or (is_greeting and starts_clause))
-    return is_delimited and _fits_final_mark(word, following.text if following else "")
+    # The Kriolu of a yes-no question is also a statement, which only the sentence's final mark rules out.
+    mark_source = sources[-1] if word.english.startswith(YES_NO_STARTS) else following
+    return is_delimited and _fits_final_mark(word, mark_source.text if mark_source else "")
 
 
 def is_unlikely_match(

@@ -46,6 +46,7 @@ class PhraseContext(StrEnum):
     AFTER_IMPERFECTIVE = auto()
     NO_LOCATION = auto()  # No "na" follows, and the sentence has no "undi".
     NO_COMPLEMENT = auto()  # No object, modifier, "di" or "ki" follows.
+    ADJUNCT = auto()  # As NO_COMPLEMENT, for a phrase whose literal reading is rare there.
     BEFORE_NEGATION = auto()  # A subject and "ka" follow.
     AFTER_NEGATION = auto()
     AFTER_PAST_VERB = auto()
