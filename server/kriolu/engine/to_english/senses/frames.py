@@ -123,7 +123,7 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT) and not is_adjunct
     is_person = (
         head.is_a(Category.OBJECT, Category.TONIC)
-        or (head.has(Feature.PERSON) and (head.english.islower() or head.is_a(Category.NAME)))
+        or head.has(Feature.PERSON)
         or (head.is_a(Category.NAME) and not head.entry)
     )
     fronted_object = find_fronted_object(cursor)
