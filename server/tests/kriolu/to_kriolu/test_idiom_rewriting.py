@@ -110,3 +110,19 @@ def test_idiom_yields_to_the_literal_reading(translate_text, text, expected_text
 
 def test_destination_stays_a_noun_in_barlavento(translate_text):
     assert translate_text("I went back home", Dialect.BARLAVENTO).target_text == "N voltá pa kaza"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_form"),
+    [
+        ("The plate I put on the table is yours.", "poi na méza"),
+        ("Put on your helmet.", "Poi bu kapaseti"),
+        ("They are coming in August.", "ben na agostu"),
+        ("He plays at all the parties.", "na tudu fésta"),
+        ("It sold out in an hour.", "na un óra"),
+        ("My daughter cuts my hair.", "nha kabélu"),
+        ("Don't leave her alone.", "dexa-l so"),
+    ],
+)
+def test_guard_selects_the_literal_or_idiomatic_reading(translate_text, text, expected_form):
+    assert expected_form in translate_text(text).target_text

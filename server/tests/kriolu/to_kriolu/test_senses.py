@@ -73,6 +73,9 @@ def test_word_without_a_base_or_a_cognate_is_not_derived():
         ("The charger you bought doesn't work.", "funsiona"),
         ("They played at the wedding.", "toka"),
         ("He went to get the ladder.", "buska"),
+        ("She passed to the fifth year.", "pasa"),
+        ("You should talk to the union.", "sindikatu"),
+        ("There is little work.", "poku"),
     ],
 )
 def test_related_word_selects_the_sense(translate_text, text, expected_form):

@@ -23,10 +23,9 @@ from kriolu.engine.to_kriolu.words import (
 )
 from kriolu.idioms import IdiomKind, Slot
 
-AMBIGUOUS_PARTICLES = ("in", "on", "over", "through", "around", "at", "by", "for", "out")
-OBJECT_FRONTING_WORDS = frozenset(
-    {"what", "which", "that", "how much", "how many", "anything", "something", "everything"}
-)
+AMBIGUOUS_PARTICLES = ("in", "on", "over", "through", "around", "at", "by", "for", "out", "off")
+PLACEMENT_PATTERNS = (("put", "in"), ("put", "on"), ("get", "in"), ("get", "on"))
+OBJECT_FRONTING_WORDS = frozenset({"what", "which", "how much", "how many", "anything", "something", "everything"})
 
 
 def fits_context(match: Match, words: Sequence[Word]) -> bool:
@@ -65,6 +64,7 @@ def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
         and not first.is_in("auxiliary")
         and first.inflection is not Inflection.GERUND
     )
+    completes_modal = previous.category is Category.MODAL and words[match.end - 1].text == "like"
     is_direction = first.text in ("left", "right") and previous.lemma == "turn"
     is_predicate = (
         previous.lemma == "be"
@@ -74,6 +74,7 @@ def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
     return (
         negates_verb
         or is_predicate_verb
+        or completes_modal
         or is_direction
         or (first.category is Category.NUMBER and previous.lemma in ("take", "give") and "in" in match.pattern.literals)
         or is_predicate
@@ -84,7 +85,7 @@ def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
 
 def _is_elapsed_period(match: Match, words: Sequence[Word]) -> bool:
     """Recognize the "in three months" of "it has not rained in three months", which is no time from now."""
-    if match.pattern.elements[:2] != ("in", Slot.NUMBER):
+    if match.pattern.elements[:2] not in (("in", Slot.NUMBER), ("in", "an")):
         return False
     if find_earlier_verb(words, match.start).inflection is Inflection.PAST:
         return True
@@ -110,6 +111,8 @@ def _starts_following_phrase(match: Match, words: Sequence[Word]) -> bool:
         return True
     if last.text == "of":
         return starts_noun_phrase(words, match.end)
+    if last.text in ("all", "before", "after"):
+        return following.is_in("article", "possessive_determiner") or following.text in ("these", "those")
     if (first.text == "the" and last.is_in("degree_adverb")) or (first.text.startswith("a ") and last.text == "more"):
         return following.category is Category.ADJECTIVE
     precedes_noun = following.category in NOMINAL_CATEGORIES and not last.ends_phrase
@@ -171,7 +174,7 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         return is_question or following.is_capitalized or starts_noun_phrase(words, match.end)
     if match.pattern.literals == ["leave", "alone"]:
         return not _describes_solitude(match, words)
-    if match.pattern.elements[:2] in (("put", "in"), ("put", "on")) and _has_earlier_object(match, words):
+    if match.pattern.elements[:2] in PLACEMENT_PATTERNS and _has_earlier_object(match, words):
         return False
     if isinstance(match.pattern.elements[-1], Slot):
         is_date = last.is_in("weekday", "month") and match.pattern.literals[-1] in ("in", "on")
@@ -201,11 +204,15 @@ def _describes_solitude(match: Match, words: Sequence[Word]) -> bool:
 
 
 def _has_earlier_object(match: Match, words: Sequence[Word]) -> bool:
-    """Recognize "what did you put in the bag" and "it was put in the bag", where "in" is a preposition."""
-    is_passive = (
-        words[match.start].inflection is Inflection.PARTICIPLE and get_word(words, match.start - 1).lemma == "be"
-    )
-    return is_passive or any(word.text in OBJECT_FRONTING_WORDS for word in words[: match.start])
+    """Recognize "what did you put in the bag", "the key I put in the bag" and "it was put in the bag"."""
+    subject, antecedent = get_word(words, match.start - 1), get_word(words, match.start - 2)
+    if antecedent.text == "that":
+        antecedent = get_word(words, match.start - 3)
+    is_passive = words[match.start].inflection is Inflection.PARTICIPLE and subject.lemma == "be"
+    is_relative = subject.is_in("subject_pronoun") and antecedent.category is Category.NOUN
+    is_fronted = any(word.text in OBJECT_FRONTING_WORDS for word in words[: match.start])
+    has_location = get_word(words, match.start + 2).category not in CLAUSE_SEPARATORS
+    return has_location and (is_passive or is_fronted or (is_relative and not antecedent.is_in("time_noun")))
 
 
 def _ends_inside_phrase(match: Match, words: Sequence[Word]) -> bool:
@@ -217,7 +224,8 @@ def _ends_inside_phrase(match: Match, words: Sequence[Word]) -> bool:
         has_relative_clause = "the" in match.pattern.literals and (
             following.is_in("relative_word") or following.text in ("i", "you")
         )
-        return following.category in (Category.NOUN, Category.GENITIVE) or has_relative_clause
+        is_compound = following.category in (Category.NOUN, Category.GENITIVE)
+        return (is_compound and get_word(words, match.end + 1).text != "ago") or has_relative_clause
     if last.text == "by" and following.is_in("reflexive_pronoun"):
         return True
     if last.text in ("behind", "inside", "outside") and not match.slots:
@@ -238,8 +246,8 @@ def _loses_owner(match: Match, words: Sequence[Word]) -> bool:
     idiom, possessives = match.pattern.idiom, match.slots.get(Slot.POSSESSIVE)
     if not idiom or not possessives or f"{{{Slot.POSSESSIVE}}}" in idiom.santiago:
         return False
-    earlier_texts = (word.text for word in reversed(words[: match.start]) if word.text != "it")
-    subjects = (text for text in earlier_texts if text in PRONOUN_PERSONS or text == "who")
+    earlier_texts = (word.text for word in reversed(words[: match.start]) if word.category is not Category.POSSESSIVE)
+    subjects = (text for text in earlier_texts if text in (*PRONOUN_PERSONS, "who") and text != "it")
     subject, owner = next(subjects, None), PRONOUN_PERSONS[possessives[0].text]
     if subject is None:
         return owner == "i"
@@ -263,14 +271,18 @@ def _has_human_subject(match: Match, words: Sequence[Word]) -> bool:
 
 def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
     """Return whether the pattern's final particle is a preposition of time, place or means."""
+    if get_word(words, match.end).is_in("month"):
+        return True
     object_end = find_noun_phrase_end(words, match.end)
     if object_end == match.end or words[match.end].text in ("last", "next", "a little", "a bit"):
         return False
     particle, head = words[match.end - 1].text, words[object_end - 1]
     is_time = head.is_in("time_noun", "weekday", "month") or head.category is Category.NUMBER
-    is_place = (particle in ("in", "on") and words[match.start].is_in("locative_verb")) or (
-        particle == "out" and head.lemma in ("window", "door")
+    verb = words[match.start]
+    is_place = (
+        (particle in ("in", "on") and verb.is_in("locative_verb") and (verb.lemma, particle) != ("put", "on"))
+        or (particle in ("over", "off") and verb.is_in("intransitive_verb") and not is_time)
+        or (particle == "out" and head.lemma in ("window", "door"))
     )
-    is_place = is_place and (words[match.start].lemma, particle) != ("put", "on")
     is_means = particle == "by" and head.is_in("vehicle")
-    return (is_time and particle != "out") or is_place or is_means
+    return (is_time and particle not in ("out", "off")) or is_place or is_means

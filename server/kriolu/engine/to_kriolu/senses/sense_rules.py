@@ -14,6 +14,8 @@ from kriolu.tsv import Row, read_rows
 WORD_CLASS_PREFIX = "@"
 CONDITION_SEPARATOR = "&"
 WORD_SEPARATOR = ";"
+# An idiom in these roles also matches by its first word: "at night" as "at", and "talk to" as "talk".
+FIRST_WORD_MATCHES = frozenset({(Relation.NEXT, Category.ADVERB), (Relation.VERB, Category.VERB)})
 COMPUTED_CLASSES: dict[str, Callable[[Word], bool]] = {
     "@person": lambda word: word.is_person,
     "@thing": lambda word: word.category is Category.NOUN and not word.is_person,
@@ -52,8 +54,8 @@ class Condition:
         is_compound = related.is_replacement and related.category is Category.NOUN and " of " not in related.text
         if is_compound and related.text.rpartition(" ")[2] in self.words:
             return True
-        is_adverbial = related.is_replacement and related.category is Category.ADVERB
-        if is_adverbial and self.relation is Relation.NEXT and related.text.partition(" ")[0] in self.words:
+        is_matched_by_first_word = related.is_replacement and (self.relation, related.category) in FIRST_WORD_MATCHES
+        if is_matched_by_first_word and related.text.partition(" ")[0] in self.words:
             return True
         return any(name in self.words and is_member(related) for name, is_member in COMPUTED_CLASSES.items())
 
