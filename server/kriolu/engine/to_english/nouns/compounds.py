@@ -27,7 +27,7 @@ MODIFIER_CLASSES = {
     "number": "numbered_noun",
     "letter": "letter_topic",
     **dict.fromkeys(("teacher", "class", "lesson", "test", "exam"), "school_subject"),
-    **dict.fromkeys(("problem", "disease", "operation", "surgery"), "body"),
+    **dict.fromkeys(("problem", "disease", "operation", "surgery", "pill", "medicine", "drop"), "body"),
 }
 BRANDED_NOUNS = frozenset({"charger", "remote", "remote control", "card", "ticket", "password", "flight", "store"})
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})

@@ -70,7 +70,9 @@ def _is_definite_adjective(chunk: Chunk) -> bool:
     """el é mésmu -> it is the same; el é purmeru di turma -> he is the first of the class"""
     english = chunk.head.english
     is_predicate = chunk.is_a(Category.ADJECTIVE) and len(chunk.words) == 1 and chunk.before.is_a(Category.COPULA)
-    if is_predicate and (english == "same" or (english in RANKING_ADJECTIVES and chunk.next.head.lemma == "di")):
+    is_ranked = english in RANKING_ADJECTIVES and chunk.next.is_a(Category.PREPOSITION, Category.FIXED, *VERBS)
+    is_standard = english in RANKING_ADJECTIVES and chunk.previous.head.english == "than"
+    if is_standard or (is_predicate and (english == "same" or is_ranked)):
         return True
     return english in ("last", "past", "first", "next") and chunk.next.find_word(Category.NUMBER) is not None
 

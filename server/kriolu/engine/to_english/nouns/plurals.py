@@ -53,8 +53,9 @@ def mark_number(chunk: Chunk) -> None:
         chunk.head = replace(head, features=features | {Feature.MASS})
         chunk.words = [chunk.head if word is head else word for word in chunk.words]
         return
+    is_predicate = head.has(Feature.PERSON) and chunk.before.head.english in ("be", "become", "like")
     is_counted = chunk.words[0].english in QUANTIFIERS and is_in_class(head, "counted_in_quantity")
-    if is_counted or (is_in_class(head, "plural_by_default") and chunk.is_bare):
+    if is_counted or (is_in_class(head, "plural_by_default") and chunk.is_bare and not is_predicate):
         chunk.head = head.add_features(Feature.PLURAL)
         return
     if form := find_noun_form(chunk) or _find_generic_form(chunk):
@@ -149,12 +150,13 @@ def _is_generic_plural(chunk: Chunk) -> bool:
     """es é sima mininu -> they are like children; nha rin -> my kidneys"""
     governor = chunk.before.head.english
     subject = chunk.before.before.before
-    is_likened = governor == "like" and chunk.before.before.is_a(Category.COPULA) and subject.is_plural
+    is_likened = governor == "like" and chunk.before.before.is_a(Category.COPULA)
+    is_likened &= subject.is_plural or _is_second_conjunct(subject)
     is_likened &= chunk.head.has(Feature.PERSON) or is_in_class(chunk.head, "animal_noun")
     is_organ = is_in_class(chunk.head, "plural_organ") and chunk.words[-1] is chunk.head
     is_organ &= chunk.find_word(Category.POSSESSIVE) is not None
     is_shared = chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english == "they"
-    is_shared &= is_in_class(chunk.head, "plural_when_shared") and not chunk.is_subject
+    is_shared &= is_in_class(chunk.head, "plural_when_shared")
     is_added = governor == "and" and any(word.english in SHARED_QUANTIFIERS for word in chunk.before.before.words)
     is_added &= (
         chunk.is_bare and not chunk.is_subject and is_in_class(chunk.head, *COUNT_CLASSES, "stock_noun", "human_kind")

@@ -63,6 +63,7 @@ def is_superlative(chunk: Chunk) -> bool:
     has_indefinite_governor = chunk.before.head.english in ("have", "want", "need", "look for", "and")
     is_sought = chunk.before.head.english in ("buy", "ask for", "get", "find") or chunk.head.english == "size"
     has_indefinite_governor |= is_sought and not chunk.has_complement and chunk.words[0] is chunk.head
+    has_indefinite_governor |= chunk.before.head.english == "sell" and not chunk.has_complement
     return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or has_indefinite_governor))
 
 
@@ -182,7 +183,7 @@ def _is_identified_by_complement(chunk: Chunk) -> bool:
         return chunk.before.head.english not in ("have", "need", "without")
     if chunk.before.head.lemma in ("ten", "tene", "sen"):
         return False
-    if chunk.modifiers and chunk.head.english == "money":
+    if chunk.modifiers and is_in_class(chunk.head, "identified_by_modifier"):
         return True
     complement = chunk.next.next
     if chunk.next.head.english != "of" or not complement.is_a(Category.NOUN):
@@ -215,7 +216,7 @@ def _is_local_group(chunk: Chunk) -> bool:
 def _is_label_complement(chunk: Chunk) -> bool:
     """es ta txoma-m merkanu -> they call me American"""
     is_named = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english == "call"
-    return is_named and chunk.head.english.istitle()
+    return is_named and (chunk.head.english.istitle() or is_in_class(chunk.head, "form_of_address"))
 
 
 def _is_measured_substance(chunk: Chunk) -> bool:

@@ -132,11 +132,8 @@ class PrepositionChooser:
 def _find_questioned_verb(preposition: Chunk) -> Chunk | None:
     """pa kal pórta ki nu debe bai? -> "bai", the last verb"""
     verbs = [chunk for chunk in preposition.iterate_forward() if chunk.is_a(Category.VERB)]
-    return (
-        verbs[-1]
-        if verbs and preposition.before.is_a(Category.BOUNDARY) and preposition.after.is_a(Category.NOUN)
-        else None
-    )
+    is_asked = preposition.after.is_a(Category.NOUN) or preposition.after.head.english == "who"
+    return verbs[-1] if verbs and is_asked and preposition.before.is_a(Category.BOUNDARY) else None
 
 
 def _is_absorbed_by_final_verb(preposition: Chunk) -> bool:
@@ -159,7 +156,7 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             _set_preposition(chunk, "to")
         case "ti" if is_deadline(chunk):
             chunk.set_english("by")
-        case "desdi" if _has_end_limit(chunk):
+        case "desdi" if _has_end_limit(chunk) or _precedes_location(chunk):
             chunk.head = replace(chunk.head, english="from", features=frozenset())
         case "riba di" if is_in_class(target, "business") and target.english != "house":
             chunk.set_english("above")
@@ -184,6 +181,13 @@ def _drop_repeated_particle(preposition: Chunk) -> None:
     verb, particle = find_verb(preposition), preposition.head.english.removesuffix(" of")
     if verb is not None and verb.head.english in ("take off", "take out", f"get {particle}", f"pull {particle}"):
         verb.set_english(verb.head.english.partition(" ")[0])
+
+
+def _precedes_location(preposition: Chunk) -> bool:
+    """obi múzika desdi fin di rua -> hear music from the end of the street"""
+    target = preposition.next
+    target = target.next.next if target.head.english in ("end", "top") and target.has_complement else target
+    return is_in_class(target.head, "source_location", "landmark") or target.head.english == "street"
 
 
 def _has_end_limit(preposition: Chunk) -> bool:

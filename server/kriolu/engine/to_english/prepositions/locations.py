@@ -1,9 +1,9 @@
 """The constructions in which "na" has a fixed English preposition."""
 
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
-from kriolu.engine.to_english.prepositions.contexts import CALENDAR_NAMES, get_verb_english
+from kriolu.engine.to_english.prepositions.contexts import CALENDAR_NAMES, find_verb, get_verb_english
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.word_classes import WEEKDAYS, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 DAY_NOUNS = frozenset({"day", "night", "morning", "weekend"})
@@ -14,7 +14,7 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
     governor, target = preposition.before, preposition.after
     if target.head.english == "table" and _is_seated(governor):
         return "at"
-    if target.head.english == "bed" and _locates_thing(preposition):
+    if _is_purchase(preposition) or (target.head.english == "bed" and _locates_thing(preposition)):
         return "on"
     if target.head.english == "sea" and _is_immersed(preposition):
         return "in"
@@ -23,7 +23,8 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
         if target.is_bare and target.is_a(Category.NOUN):
             target.words.insert(0, Word(Category.DETERMINER, "the"))
         return "at"
-    if target.head.english in DAY_NOUNS and target.words[0].english in RANKING_ADJECTIVES:
+    is_day = target.head.english in DAY_NOUNS | WEEKDAYS
+    if is_day and (target.words[0].english in RANKING_ADJECTIVES or target.next.is_a(Category.RELATIVE)):
         return "on"
     if target.head.english in DAY_NOUNS and any(each.head.english in CALENDAR_NAMES for each in target.modifiers):
         target.head = target.head.add_features(Feature.BARE)
@@ -37,6 +38,14 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
         period.head = period.head.add_features(Feature.BARE)
         return "at"
     return "to" if governor.head.lemma == "txiga" and governor.head.english == "get" else None
+
+
+def _is_purchase(preposition: Chunk) -> bool:
+    """gasta txeu na kel rilójiu -> spend a lot on that watch"""
+    verb, target = find_verb(preposition), preposition.next
+    if verb is None or not verb.head.lemma.startswith("gasta") or not target.is_a(Category.NOUN):
+        return False
+    return not is_in_class(target.head, "duration", "spending_venue", "territory")
 
 
 def _locates_thing(preposition: Chunk) -> bool:

@@ -10,11 +10,19 @@ from kriolu.engine.to_english.prepositions.contexts import (
     get_verb_english,
     is_counted,
     is_place,
+    starts_with_verb,
 )
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, RECURRING_NOUNS, is_in_class
+from kriolu.engine.to_english.word_classes import (
+    DURATION_NOUNS,
+    MOTION_VERBS,
+    RECURRING_NOUNS,
+    SEMANTIC_CLASSES,
+    is_in_class,
+)
 from kriolu.engine.to_english.words import Category, Feature, Word
 
+COUNTED_PERIODS = (DURATION_NOUNS - {"time"}) | {"moment"}
 NON_DESTINATIONS = frozenset({"rest", "half", "part", "way"})
 
 
@@ -81,7 +89,7 @@ def _is_destination(chunk: Chunk) -> bool:
         verb.is_a(Category.VERB) and verb.head.lemma != "divolve" and verb.head.english in (*MOTION_VERBS, "arrive")
     )
     is_time = chunk.has(Feature.TIME) or head.english in RECURRING_NOUNS | DURATION_NOUNS
-    is_time |= chunk.has(Feature.QUANTIFIER) and head.english not in DESTINATIONS
+    is_time |= chunk.has(Feature.QUANTIFIER) and head.english not in DESTINATIONS | {"side"}
     is_human = (
         head.has(Feature.PERSON)
         and not (chunk.is_a(Category.NAME) and verb.head.english == "go")
@@ -96,7 +104,7 @@ def _is_destination(chunk: Chunk) -> bool:
 
 def _is_bare_duration(chunk: Chunk) -> bool:
     """el trabadja la dos anu -> he worked there for two years"""
-    if chunk.head.english not in DURATION_NOUNS - {"time"} or chunk.is_subject:
+    if chunk.head.english not in COUNTED_PERIODS or chunk.is_subject:
         return False
     is_governed = chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.FIXED, Category.BOUNDARY)
     is_governed &= not chunk.before.head.english.endswith("house")
@@ -108,9 +116,8 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     is_limited = get_verb_english(chunk) in MOTION_VERBS and any(
         word.english == "only" for word in (*chunk.previous.words, *chunk.words)
     )
-    is_stay = get_verb_english(chunk).startswith(
-        ("stay at", "save up", "run out of", "lose power", "come to ", "go out")
-    )
+    is_stay = starts_with_verb(get_verb_english(chunk), SEMANTIC_CLASSES["timed_state_verb"])
+    is_stay |= get_verb_english(chunk).startswith(("run out of", "come to "))
     follows_complement = (
         (chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE) or is_limited or is_stay)
         and verb is not None

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
+from kriolu.engine.to_english.inflection import get_head_noun
 from kriolu.engine.to_english.nouns.collocations import expand_classes
 from kriolu.engine.to_english.prepositions.contexts import get_verb_english, is_amount, is_human_object, is_place
 from kriolu.engine.to_english.syntax.chunks import Chunk
@@ -41,9 +42,9 @@ class PairRule:
     english: str
 
     def matches(self, governor: str, target: Chunk) -> bool:
-        if self.words.isdisjoint((governor, WILDCARD)):
+        if governor not in self.words and WILDCARD not in self.words:
             return False
-        is_listed = not self.objects.isdisjoint((target.head.english, WILDCARD))
+        is_listed = not self.objects.isdisjoint((target.head.english, get_head_noun(target.head.english), WILDCARD))
         return is_listed or any(test(target) for test in self.object_tests)
 
 

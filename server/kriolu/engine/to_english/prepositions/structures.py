@@ -40,6 +40,10 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
             return choose_superlative_domain(chunk) or choose_fixed_source(chunk)
         case "na" if english := choose_fixed_location(chunk):
             return english
+        case "ku" if any(word.english == "same" for word in chunk.previous.words) and is_human_object(target):
+            return "as"
+        case "ku" if any(word.english == "own" for word in target.words) and is_in_class(target.head, "body"):
+            return "with"
         case "ku" if target.head.english == "age" and target.find_word(Category.POSSESSIVE):
             return "at"
         case "na" if target.head.english in ("day", "night") and _is_described_day(target):

@@ -79,7 +79,7 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
 def _mark_paid_service(cursor: Cursor) -> Rewrite:
     """paga skóla -> pay for school"""
     offset = cursor.skip(1 + (cursor[1].english == "all"), *SPECIFIERS)
-    is_service = is_in_class(cursor[offset], *PAID_CLASSES) and cursor[offset].is_a(Category.NOUN, Category.PRONOUN)
+    is_service = is_in_class(cursor[offset], *PAID_CLASSES) and not cursor[offset].is_a(Category.ADJECTIVE, *VERBS)
     has_amount = cursor[offset + 1].is_a(Category.NUMBER)
     return (1, [replace(cursor[0], english="pay for")]) if is_service and not has_amount else None
 

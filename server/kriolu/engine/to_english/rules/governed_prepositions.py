@@ -8,6 +8,17 @@ from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, is_in_
 from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature
 
 CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
+KEPT_CLASSES = (
+    "keepable_noun",
+    "share_noun",
+    "furniture",
+    "room_noun",
+    "belonging",
+    "clothing",
+    "machine",
+    "vehicle",
+    "animal_noun",
+)
 CAR_BOARDING_VERBS = {"get off": "get out of", "get on": "get in"}
 IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to"}
 
@@ -40,13 +51,19 @@ def _absorb_preposition(cursor: Cursor) -> Rewrite:
             english = "cut down on"
         case "finish", "ku" if is_in_class(noun, *CONSUMABLES):
             english = "finish"
-        case "stay", "ku" if is_in_class(noun, "keepable_noun", "furniture", "room_noun") or noun.english == "half":
+        case "stay", "ku" if is_in_class(noun, *KEPT_CLASSES) and noun.english != "visa":
             english = "keep"
         case "go up" | "go down" | "come down", "pa" if noun.english in ("stairs", "elevator"):
             english = "take"
         case _:
             return None
     return 2, [merge_sources(replace(cursor[0], english=english, lemma=""), cursor[1])]
+
+
+@define_rule(Category.VERB, english={"step on"})
+def _drop_preposition_before_adverb(cursor: Cursor) -> Rewrite:
+    """ka bu piza la -> don't step there"""
+    return (1, [replace(cursor[0], english="step")]) if cursor[1].english in ("here", "there") else None
 
 
 @define_rule(Category.VERB, english={"add salt", "add sugar"})
@@ -97,8 +114,7 @@ def _convert_spending_adjunct(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english={"smell"})
 def _mark_odor(cursor: Cursor) -> Rewrite:
     """ta txera grogu -> smells of grogue"""
-    is_odor = cursor[1].english in ("grogue", "smoke", "gas", "sweat", "alcohol", "tobacco", "mold", "fish")
-    is_odor |= cursor[1].english in ("soap", "perfume", "gasoline", "garlic", "onion", "bleach", "urine", "cigarette")
+    is_odor = is_in_class(cursor[1], "odor", "seasoning", "drink")
     is_perceiver = any(word.has(Feature.FIRST) for word in cursor.list_clause_before())
     return (1, [replace(cursor[0], english="smell of")]) if is_odor and not is_perceiver else None
 
@@ -118,6 +134,7 @@ def _strand_departure_point(cursor: Cursor) -> Rewrite:
 def _convert_ownership(cursor: Cursor) -> Rewrite:
     """é di un imigranti -> it belongs to an immigrant"""
     is_owner = (cursor[2].lemma == "un" and cursor[3].has(Feature.PERSON)) or cursor[2].english.startswith("all of ")
+    is_owner |= cursor[2].is_a(Category.NOUN) and cursor[2].features >= {Feature.PERSON, Feature.PLURAL}
     if cursor[1].lemma != "di" or not (is_owner or cursor[2].english == "everyone"):
         return None
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="belong to"), cursor[1])]
@@ -176,6 +193,7 @@ GOVERNED_PREPOSITION_RULES = (
     _strand_search_preposition,
     _add_object_preposition,
     _absorb_preposition,
+    _drop_preposition_before_adverb,
     _mark_seasoned_food,
     _move_limiter,
     _convert_adjacency,

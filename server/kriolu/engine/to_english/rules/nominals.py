@@ -160,7 +160,8 @@ def _convert_counted_person(cursor: Cursor) -> Rewrite:
     is_group = cursor[1].english in ("old", "young", "poor", "rich") and cursor[1].is_a(Category.ADJECTIVE)
     has_generic_context = cursor[-1].lemma in ("di", "pa", "so") or cursor[-1].english.endswith(" of")
     is_generic |= is_group and (has_generic_context or cursor[2].lemma in ("ta", "ka"))
-    is_generic |= cursor[-1].english == "than" and cursor[1].lemma == "di"
+    is_generic |= cursor[1].lemma == "di" and (cursor[-1].english == "than" or cursor[3].lemma == "ta")
+    is_generic |= cursor[1].english == "from here" and cursor[2].lemma == "ta"
     if head and head.english in ("life", "thing", "business") and cursor[1].is_a(*CLAUSE_OPENERS):
         return 1, [convert_word(word, Category.NAME, "other people", Feature.PERSON)]
     if is_generic or (head and (head.has(Feature.PLURAL) or is_in_class(head, "collection"))):

@@ -10,7 +10,6 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
-    NOMINALS,
     PREDICATE_STARTS,
     SPECIFIERS,
     VERBS,
@@ -149,9 +148,8 @@ def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     """el sai ku ses amigu -> he went out with his friends"""
     end = cursor.skip(1, Category.ADJECTIVE)
     noun, context = cursor[end], cursor.words_before or cursor.words_after
-    owner = cursor.find_previous(Category.SUBJECT) or next((word for word in context if word.is_a(*NOMINALS)), noun)
-    if cursor.index == 0:
-        owner = next((word for word in context if word.is_a(Category.SUBJECT)), cursor[0])
+    persons = (word for word in cursor.words_before if word.has(Feature.PERSON))
+    owner = next((word for word in reversed(context) if word.is_a(Category.SUBJECT)), None) or next(persons, cursor[0])
     is_singular_owner = owner.english == "he" or (
         owner.has(Feature.PERSON) and owner.is_a(Category.NOUN, Category.NAME)
     )
