@@ -53,6 +53,7 @@ SUFFIX_RULES = (
 )
 IRREGULAR_PARTICIPLE_RULE = _create_rule("", "", VERB, Feature.PASSIVE, penalty=2)
 IRREGULAR_PARTICIPLE_STEMS = {"fet": "fazê", "dit": "dzê", "vist": "odja", "post": "pô", "bind": "ben", "vind": "ben"}
+IRREGULAR_PARTICIPLE_STEMS |= {"bindu": "ben", "vindu": "ben"}
 
 
 def list_stems(folded_form: str) -> list[tuple[str, SuffixRule]]:

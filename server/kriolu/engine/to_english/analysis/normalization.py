@@ -16,10 +16,17 @@ NEGATED_SUBJECTS = frozenset({"n", "bo", "el", "no", "bzot", "es"})
 RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
 JOINED_RELATIVE = re.compile("(ken|kenha|undi|modi|pamodi|kuz[eêé]|kantu|[oó]ras?|sima|ti)ki")
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
+JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíóô])(me?|n|bu|bo|be?|u|l|nu|no|nos|nhos|s)")
+# These are far more frequent than the listed words that share their spelling key.
+UNAMBIGUOUS_JOINED_CLITIC = re.compile(r"(?:d|\w{3,})[aá]m|danu|pom")
+SHORT_VERBS = frozenset({"da", "dá", "po", "pô"})
+# Only a verb takes this suffix.
+PAST_SUFFIX = "ba"
 # Removing their diacritics would change the sound of these letters.
 FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
 # Chat text omits the cedilla of "praça" and keeps the x of "exame", which sounds like z.
-PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])")
+PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[ao]\w{0,3}$|u\w{1,3}$)|(?<=^e)x(?=[aeiou])")
+PORTUGUESE_K = re.compile("c(?=[aouáóôúlr])|qu(?=[eiéêí])|q(?=u)")
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
 BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeouáê]?$|[aeouó]\w)")
 BARLAVENTO_ENDINGS = {"ód": "adu", "od": "adu", "ãu": "on"}
@@ -49,7 +56,8 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
     for index, token in enumerate(tokens):
         if token.kind is TokenKind.WORD and not _is_unit_symbol(tokens, index):
             follows_subject = bool(words) and words[-1].form in NEGATED_SUBJECTS and words[-1].is_initial
-            for text, form in _split_word(token.text, is_known, follows_subject=follows_subject):
+            is_name = is_case_meaningful and not is_initial and token.text.istitle() and token.text.isalpha()
+            for text, form in _split_word(token.text, is_known, follows_subject=follows_subject, is_name=is_name):
                 words.append(SourceWord(text, form, None, is_case_meaningful and text[0].isupper(), is_initial))
                 is_initial = False
         elif not _is_elision_mark(tokens, index):
@@ -95,17 +103,22 @@ def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
     return tokens[index - 1].kind is TokenKind.WORD and not is_quote_open and tokens[0].text not in "'‘’"
 
 
-def _split_word(text: str, is_known: Callable[[str], bool], *, follows_subject: bool = False) -> list[tuple[str, str]]:
+def _split_word(
+    text: str, is_known: Callable[[str], bool], *, follows_subject: bool = False, is_name: bool = False
+) -> list[tuple[str, str]]:
     form = text.lower().translate(FOREIGN_LETTERS)
+    if is_name:
+        return [(text, form)]
     if text in RELATIVE_CONTRACTIONS:
         return [(text[:-1], "ki"), (text[-1], "n")]
     if joined := JOINED_RELATIVE.fullmatch(form):
         return [(text[:-2], joined[1]), (text[-2:], "ki")]
     separator = PART_SEPARATOR.search(text)
     if separator is None:
-        return [(text, form)]
+        return _split_joined_clitic(text, form, is_known) or [(text, _respell_consonants(form, is_known))]
     head, rest = text[: separator.start()], text[separator.end() :]
     head_form = head.lower().translate(FOREIGN_LETTERS)
+    head_form = head_form if head_form in ELIDED_WORDS else _respell_consonants(head_form, is_known)
     if head_form in ELIDED_WORDS and (rest[0].islower() or separator[0] == "'" or rest == "N"):
         if len(rest) > 3 and not is_known(rest.lower()) and is_known(form):
             return [(text, form)]
@@ -118,6 +131,24 @@ def _split_word(text: str, is_known: Callable[[str], bool], *, follows_subject: 
     if is_known(form) or not all(is_known(part) or CLITIC.fullmatch(part) for part in PART_SEPARATOR.split(form)):
         return [(text, form)]
     return [(head, head_form), *_split_word(rest, is_known)]
+
+
+def _split_joined_clitic(text: str, form: str, is_known: Callable[[str], bool]) -> list[tuple[str, str]]:
+    """Split a verb from its clitic if `form` is no other word, so that idioms see both: "fazem" is "faze-m"."""
+    match = JOINED_CLITIC.fullmatch(form)
+    if match is None or len(text) != len(form) or (is_known(form) and not UNAMBIGUOUS_JOINED_CLITIC.fullmatch(form)):
+        return []
+    host, clitic = _respell_consonants(get_host_form(match[1], match[2]), is_known), match[2]
+    is_verb = (len(host) > 2 or host in SHORT_VERBS) and is_known(host + PAST_SUFFIX)
+    return [(text[: -len(clitic)], host), (text[-len(clitic) :], f"-{clitic}")] if is_verb else []
+
+
+def _respell_consonants(form: str, is_known: Callable[[str], bool]) -> str:
+    """Return the ALUPEC spelling of a known word with a Portuguese c, qu or tch, unless its c may be a ç."""
+    respelling = PORTUGUESE_K.sub("k", form.replace("tch", "tx"))
+    if respelling == form or not is_known(respelling) or any(map(is_known, list_spellings(form)[1:])):
+        return form
+    return respelling
 
 
 def _restore_elided_word(elided_form: str, host_form: str, *, is_negation: bool) -> str:

@@ -2,12 +2,14 @@
 
 A rule adds `weight` to a reading in `category` whose lower-case source text, lemma or English is in `words`, or to any
 reading in it if `words` is empty, when the patterns `before` and `after` match the neighboring source words.
+An upper-case category in `words` names every single word that also has a reading in that category.
 A rule that names the English of an alternative sense selects that sense when `weight` lifts it above the best one.
 A rule without `words` matches `after` from the second word of an idiom, so that it favors no verb over its idioms.
 
 A pattern is a space-separated sequence of tests, in text order. A test lists alternative labels with "|", is negated
 by a leading "!" and matches zero or more words with a trailing "*". A word's labels are its form without accents, and
-the lemmas and the upper-case categories and features of its likely readings. Outside the sentence is a BOUNDARY.
+the lemmas and the upper-case categories and features of its likely readings. A category after "=" matches only
+the likeliest reading: "kaza" is a VERB but no =VERB. Outside the sentence is a BOUNDARY.
 """
 
 import re
@@ -54,8 +56,9 @@ class _SourceReadings:
 
     @cached_property
     def labels(self) -> set[str]:
-        min_score = max(reading[0].score for reading in self.readings) - MAX_SCORE_GAP
-        labels = {fold_text(self.source.form)}
+        best_word = max((reading[0] for reading in self.readings), key=lambda word: word.score)
+        min_score = best_word.score - MAX_SCORE_GAP
+        labels = {fold_text(self.source.form), f"={best_word.category}"}
         if self.source.is_capitalized and not self.source.is_initial:
             labels.add(Feature.CAPITALIZED)
         for word, *_ in self.readings:
@@ -96,7 +99,9 @@ class ReadingRules:
                 edge = replace(edge, words=(sense, *edge.words[1:]), score=edge.score + sense.score - word.score)
                 word = sense
                 break
-        keys = rules_by_word.keys() & (None, word.source.lower(), word.lemma, word.english)
+        homographs = sentence[edge.start].readings if edge.end == edge.start + 1 else ()
+        names = (None, word.source.lower(), word.lemma, word.english, *(each[0].category.name for each in homographs))
+        keys = rules_by_word.keys() & names
         if not keys:
             return edge
         bonus = _sum_weights({rule for key in keys for rule in rules_by_word[key]}, edge, sentence)

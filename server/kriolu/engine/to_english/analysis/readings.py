@@ -10,7 +10,7 @@ from kriolu.contracts import Dialect
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.segmentation import TokenKind
 from kriolu.engine.to_english.analysis.guesser import CognateGuesser
-from kriolu.engine.to_english.analysis.normalization import SourceWord, get_host_form
+from kriolu.engine.to_english.analysis.normalization import JOINED_CLITIC, SourceWord, get_host_form
 from kriolu.engine.to_english.analysis.word_index import OPEN_CATEGORIES, RESPELLING_PENALTY, WordIndex
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_grammar_rows
 from kriolu.text import fold_text
@@ -24,7 +24,6 @@ CONTRACTION_PENALTY = 1.5
 RARE_CONTRACTION_PENALTY = 6.0
 RARE_CONTRACTIONS = frozenset({"kel", "kes", "sin", "sim", "sel", "pon"})
 JOINED_CLITIC_PENALTY = 3.0
-JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíóô])(me?|n|bu|bo|be?|u|l|nu|no|nos|nhos|s)")
 JOINED_SUBJECT = re.compile(r"[nm]([^aeiouh]\w{2,})")
 LAUGHTER = re.compile(r"k{3,}|(?:ha){2,}h?|(?:he){2,}|(?:rs){2,}|lol")
 PORTUGUESE_SPELLING = re.compile("[cq]|ss|rr|[eo]s?$|m$")

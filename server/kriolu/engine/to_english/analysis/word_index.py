@@ -67,8 +67,12 @@ class WordIndex:
         self._keys_by_initial = _build_index((key[:1] for key in keys), keys)
 
     def is_known(self, text: str) -> bool:
-        stems = [text, *(stem for stem, _ in list_stems(fold_text(text)))]
-        return any(get_spelling_key(stem) in self._forms_by_key for stem in stems)
+        """Return whether `text` spells a known form, or a known stem with a suffix of the stem's category."""
+        return get_spelling_key(text) in self._forms_by_key or any(
+            form.word.is_a(*rule.categories)
+            for stem, rule in list_stems(fold_text(text))
+            for form in self._forms_by_key.get(get_spelling_key(stem), ())
+        )
 
     def list_dialects(self, text: str) -> set[Dialect | None]:
         """Return the dialects of the forms that are spelled exactly as `text`."""
