@@ -143,10 +143,11 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         Frame.FRONTED: not has_object and (fronted_object is not None or _follows_object_question(cursor)),
         Frame.RECIPROCAL: not has_object and _has_plural_subject(cursor),
         Frame.ADJECTIVE: first.is_a(Category.ADJECTIVE, Category.DEGREE, Category.PARTICIPLE),
-        Frame.VERB: first.is_a(Category.VERB, Category.COPULA, Category.MARKER),
+        Frame.VERB: first.is_a(Category.VERB, Category.COPULA, Category.MARKER) and first.source not in FINITE_COPULAS,
         Frame.CAUSATIVE: first.is_a(*NOUN_PHRASE_STARTS)
         and after_head.is_a(Category.VERB, Category.COPULA)
-        and after_head.source not in FINITE_COPULAS,
+        and after_head.source not in FINITE_COPULAS
+        and not (fronted_object and after_head.is_a(Category.COPULA)),
         Frame.CLAUSE: first.is_a(Category.COMPLEMENTIZER, Category.RELATIVE) or first.has(Feature.CONDITIONAL),
         Frame.QUESTION: any(word.is_a(Category.QUESTION) and word.english == "what" for word in words)
         and not has_object,

@@ -9,10 +9,8 @@ from kriolu.engine.to_english.words import NOMINALS, PERSONAL_PRONOUNS, SPECIFIE
 
 NOUN_PREFIXES = (*SPECIFIERS, Category.ADJECTIVE, Category.DEGREE)
 PREDICATE_PREFIXES = (Category.MARKER, Category.NEGATION, Category.ADVERB, Category.DEGREE, Category.COPULA)
-AUXILIARY_VERBS = frozenset(
-    {"torna", "kumesa", "pode", "debe", "bai", "kaba", "kaba di", "para", "kontinua", "fika", "kre", "konsigi"}
-)
-MODAL_VERBS = frozenset({"pode", "kre", "konsigi", "debe"})
+MODAL_VERBS = frozenset({"pode", "podeba", "kre", "kreba", "konsigi", "debe", "debeba", "meste", "ten ki", "tenba ki"})
+AUXILIARY_VERBS = MODAL_VERBS | {"torna", "kumesa", "bai", "kaba", "kaba di", "para", "kontinua", "fika"}
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
 CLOCK_NOUNS = frozenset({"noon", "midnight"})
 ACTIVE_THINGS = ("vehicle", "machine", "supply")
@@ -127,7 +125,7 @@ def _list_subject_heads(cursor: Cursor, offset: int) -> list[Word]:
         return [cursor[offset], *(word for word in _list_antecedents(cursor) if is_in_class(word, *ACTIVE_THINGS))]
     link_offset = skip_backward(cursor, offset - 1, *SPECIFIERS)
     starts_clause = cursor[skip_backward(cursor, link_offset - 2, *SPECIFIERS)].is_a(Category.BOUNDARY)
-    links = ("di", "na") if starts_clause else ("di",)
+    links = ("di", "na", "pa") if starts_clause else ("di",)
     has_head = cursor[link_offset].lemma in links and cursor[link_offset - 1].is_a(Category.NOUN)
     return [cursor[link_offset - 1] if has_head and not cursor[offset].is_a(*PERSONAL_PRONOUNS) else cursor[offset]]
 
