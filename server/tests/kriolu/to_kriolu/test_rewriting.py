@@ -2,6 +2,7 @@ import pytest
 
 from kriolu.engine.to_kriolu.rewriting.clause_rewrites import CLAUSE_RULES
 from kriolu.engine.to_kriolu.rewriting.ellipses import ELLIPSIS_RULES
+from kriolu.engine.to_kriolu.rewriting.modality import MODALITY_RULES
 from kriolu.engine.to_kriolu.rewriting.nominal_rewrites import NOMINAL_RULES
 from kriolu.engine.to_kriolu.rewriting.periphrases import PERIPHRASIS_RULES
 from kriolu.engine.to_kriolu.rewriting.speech_acts import SPEECH_ACT_RULES
@@ -46,7 +47,7 @@ def test_questions_take_declarative_order(rewrite_text, text, expected_text):
     ],
 )
 def test_verb_periphrases_are_simplified(rewrite_text, text, expected_text):
-    assert rewrite_text(text, PERIPHRASIS_RULES) == expected_text
+    assert rewrite_text(text, (*MODALITY_RULES, *PERIPHRASIS_RULES)) == expected_text
 
 
 @pytest.mark.parametrize(

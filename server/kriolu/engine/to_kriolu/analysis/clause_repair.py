@@ -94,11 +94,8 @@ def _repair_later_command(words: Sequence[Word], index: int) -> None:
     is_initial = index == 0 and (
         following.text in ("or", "aside", "now", "while", "until", "first", "seated") or following.is_in("particle")
     )
-    is_final = (
-        previous.text == ","
-        and following.text in (".", "!")
-        and not any(each.category is Category.VERB for each in words)
-    )
+    is_verbless = not any(each.category is Category.VERB for each in words)
+    is_final = following.text in (".", "!") and (previous.text == "least" or (previous.text == "," and is_verbless))
     if (
         is_initial
         or is_final

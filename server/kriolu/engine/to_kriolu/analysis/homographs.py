@@ -38,6 +38,13 @@ def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
     previous, word, following = get_neighbors(words, index)
     if following.text == "own":
         return Category.POSSESSIVE
+    if (
+        word.text == "her"
+        and previous.text == "without"
+        and following.text in ("knowing", "hearing", "seeing", "noticing", "asking")
+    ):
+        set_category(following, Category.VERB)
+        return Category.PRONOUN
     precedes_adverbial = (following.is_in("deictic_time") and following.text != "last") or (
         following.text == "right" and get_word(words, index + 2).text in ("now", "away")
     )
@@ -135,7 +142,8 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
         and not words[subject_end - 1].is_plural
     )
     is_object = get_word(words, subject_end).text in ("and", "but") and get_word(words, subject_end + 1).is_finite
-    if ends_clause or is_object or not has_finite_verb(words[subject_end:]):
+    is_count_noun = is_singular_noun and following.is_in("place_noun", "vehicle", "clothing", "age_group_noun")
+    if ends_clause or is_object or is_count_noun or not has_finite_verb(words[subject_end:]):
         return Category.DETERMINER
     starts_list = previous.is_in("complement_verb") and get_word(words, subject_end).text == ","
     has_own_subject = following.category in SELF_CONTAINED_CATEGORIES or following.is_plural or starts_list

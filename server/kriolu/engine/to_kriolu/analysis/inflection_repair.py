@@ -147,7 +147,7 @@ def _is_invariant_past(words: Sequence[Word], index: int) -> bool:
         previous.category is Category.NOUN
         and not previous.is_plural
         and earlier_verb.category is Category.BOUNDARY
-        and not previous.is_in("address_noun")
+        and (words[index - 1].text in ("never", "always") or not previous.is_in("address_noun"))
     )
     is_singular = previous.text in ("he", "she", "it") or previous.category is Category.NAME or is_singular_subject
     continues_past = previous.text == "and" and earlier_verb.inflection is Inflection.PAST
@@ -181,7 +181,10 @@ def _is_misread_past(words: Sequence[Word], index: int) -> bool:
     clause = words[:index] if following.text in ("and", "but") else words[: next(coordinators, len(words))]
     clause = words[start:] if get_word(words, start - 1).text in ("and", "but", "because", "that", ",") else clause
     is_only_verb = not has_finite_verb(clause) and following.text != "by"
-    ends_contact_clause = following.is_finite and _has_two_noun_phrases(words, index)
+    ends_contact_clause = (
+        get_word(words, skip_adverbs(words, index + 1)).is_finite or following.category is Category.PREPOSITION
+    )
+    ends_contact_clause = ends_contact_clause and following.text != "by" and _has_two_noun_phrases(words, index)
     has_determined_subject = get_word(words, index - 2).text in ("the", "my", "your", "his", "our")
     follows_antecedent = has_determined_subject and get_word(words, index - 3).category is Category.NOUN
     ends_contact_clause = ends_contact_clause or (follows_antecedent and following.category in PAUSE_CATEGORIES)

@@ -52,35 +52,12 @@ def _repair_dish_participle(words: Sequence[Word], index: int) -> None:
         set_category(word, Category.ADJECTIVE)
 
 
-def _repair_depictive_gerund(words: Sequence[Word], index: int) -> None:
-    """Read the -ing form as a verb in "is in the kitchen peeling cassava" and "left the faucet running"."""
-    previous, word, following = get_neighbors(words, index)
-    if word.category is Category.VERB or not word.has_gerund_suffix or Category.VERB not in word.readings:
-        return
-    if word.is_in("noun_in_ing", "gerund_adjective") or following.text == "of":
-        return
-    verb = find_earlier_verb(words, index)
-    if verb.category is not Category.VERB or verb.is_in("dative_verb") or following.is_finite:
-        return
-    specifier = get_word(words, index - 2)
-    is_determined = specifier.category in SPECIFIER_CATEGORIES and Category.NOUN in previous.readings
-    ends_object = is_determined and (previous.category is Category.NOUN or following.category is Category.PREPOSITION)
-    is_located = previous.is_in("destination_noun", "place_adverb") and verb.lemma in ("be", "stay")
-    has_complement = previous.category is Category.NOUN and following.category in (
-        *OBJECT_START_CATEGORIES,
-        Category.QUESTION_WORD,
-        Category.SUBORDINATOR,
-    )
-    if ends_object and previous.category is not Category.VERB:
-        set_category(previous, Category.NOUN)
-    if ends_object or is_located or has_complement:
-        set_category(word, Category.VERB)
-
-
-@triggered_by(classes=["adjectival_verb"])
+@triggered_by("feel", classes=["adjectival_verb"])
 def _repair_resultative_adjective(words: Sequence[Word], index: int) -> None:
-    """Read "clean" as an adjective in "bring it back clean"."""
+    """Read the adjective in "bring it back clean" and "I feel lighter"."""
     previous, word, following = get_neighbors(words, index)
+    if previous.lemma == "feel" and word.text.endswith("er") and Category.ADJECTIVE in word.readings:
+        set_category(word, Category.ADJECTIVE)
     is_final = following.category in CLAUSE_SEPARATORS
     if word.text == word.lemma and word.is_in("adjectival_verb") and previous.text in ("back", "home") and is_final:
         set_category(word, Category.ADJECTIVE)
@@ -119,7 +96,8 @@ def _end_recipient_phrase(words: Sequence[Word], index: int) -> None:
         return
     is_fed = verb.lemma == "give" and recipient.is_in("dependent_noun")
     is_person = recipient.is_in("person_noun") and not recipient.is_in("dependent_noun")
-    has_other_argument = following.category in SPECIFIER_CATEGORIES or following.text in ("to", "away")
+    is_object = following.category in SPECIFIER_CATEGORIES and not following.is_in("deictic_time")
+    has_other_argument = is_object or following.text in ("to", "away")
     if (is_fed or (is_person and (verb.is_in("dative_verb") or verb.lemma == "owe"))) and not has_other_argument:
         recipient.ends_phrase = True
 
@@ -136,6 +114,18 @@ def _end_antecedent_phrase(words: Sequence[Word], index: int) -> None:
         noun.ends_phrase = True
         verb = words[index + 2]
         verb.inflection = Inflection.PAST if verb.inflection is Inflection.PARTICIPLE else verb.inflection
+
+
+@triggered_by("number")
+def _end_numbered_noun(words: Sequence[Word], index: int) -> None:
+    """End the phrase after "gate" in "gate number four"."""
+    noun, word, number = get_neighbors(words, index)
+    if (
+        word.text == "number"
+        and number.category is Category.NUMBER
+        and noun.text not in ("phone", "passport", "account")
+    ):
+        noun.ends_phrase = True
 
 
 @triggered_by("turn")
@@ -223,12 +213,12 @@ NOMINAL_REPAIR_RULES = (
     _repair_turn_command,
     _repair_counted_noun,
     _repair_dish_participle,
-    _repair_depictive_gerund,
     _repair_resultative_adjective,
     _end_fronted_time_phrase,
     _end_recipient_phrase,
     _repair_contrasted_verb,
     _end_antecedent_phrase,
+    _end_numbered_noun,
     _repair_bare_object,
     _repair_demonstrative_object,
     _repair_church_mass,

@@ -176,7 +176,7 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
     ):
         return False
     is_unseen = word.readings[Category.VERB] <= UNSEEN_READING_SCORE and not word.is_in("usual_predicate")
-    if is_unseen and following.category not in OBJECT_START_CATEGORIES:
+    if is_unseen and following.category not in OBJECT_START_CATEGORIES and not word.text.endswith("ed"):
         return False
     if index == start:
         return start == 0 and has_base_form(word) and word.text != "like"

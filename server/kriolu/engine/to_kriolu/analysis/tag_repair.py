@@ -14,6 +14,7 @@ from kriolu.engine.to_kriolu.analysis.chat_repair import (
 from kriolu.engine.to_kriolu.analysis.clause_repair import CLAUSE_REPAIR_RULES
 from kriolu.engine.to_kriolu.analysis.clitics import resolve_clitic
 from kriolu.engine.to_kriolu.analysis.frame_repair import FRAME_REPAIR_RULES
+from kriolu.engine.to_kriolu.analysis.gerund_repair import repair_depictive_gerund, repair_gerund
 from kriolu.engine.to_kriolu.analysis.homographs import resolve_homograph
 from kriolu.engine.to_kriolu.analysis.inflection_repair import repair_participle, repair_past_tense
 from kriolu.engine.to_kriolu.analysis.nominal_repair import NOMINAL_REPAIR_RULES
@@ -30,8 +31,8 @@ from kriolu.engine.to_kriolu.analysis.tagging import UNSEEN_READING_SCORE, set_c
 from kriolu.engine.to_kriolu.analysis.verb_repair import move_preverbal_last, repair_verb
 from kriolu.engine.to_kriolu.rules import apply_rules, triggered_by
 from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
-    OBJECT_START_CATEGORIES,
     PAUSE_CATEGORIES,
     Category,
     Inflection,
@@ -39,7 +40,6 @@ from kriolu.engine.to_kriolu.words import (
     find_earlier_verb,
     get_neighbors,
     get_word,
-    has_finite_verb,
     starts_clause,
 )
 
@@ -71,14 +71,14 @@ def repair_tags(words: list[Word]) -> None:
             _repair_preverbal_still,
             _repair_determined_word,
             _repair_question_noun,
-            _repair_gerund,
+            repair_gerund,
             _repair_noun_modifier,
             _repair_attributive_participle,
         ),
     )
     apply_rules(words, (repair_verb, restore_predicate, remove_second_predicate, repair_participle, repair_past_tense))
     apply_rules(words, (_repair_object_noun, _repair_quantified_noun, resolve_homograph, _repair_flat_adverb))
-    apply_rules(words, (*NOMINAL_REPAIR_RULES, *FRAME_REPAIR_RULES, *CLAUSE_REPAIR_RULES))
+    apply_rules(words, (repair_depictive_gerund, *NOMINAL_REPAIR_RULES, *FRAME_REPAIR_RULES, *CLAUSE_REPAIR_RULES))
 
 
 @triggered_by("please")
@@ -143,6 +143,8 @@ def _repair_determined_word(words: Sequence[Word], index: int) -> None:
     is_misread_verb = word.category is Category.VERB and (is_final or is_present_form)
     is_misread_modifier = (
         word.category in (Category.ADVERB, Category.ADJECTIVE, Category.PREPOSITION) and is_final and is_present_form
+    ) or (
+        word.text in ("cleaner", "lighter", "cooler", "dryer", "stranger") and following.category in CLAUSE_SEPARATORS
     )
     if is_misread_verb or is_misread_modifier:
         set_category(word, Category.NOUN)
@@ -155,40 +157,6 @@ def _repair_question_noun(words: Sequence[Word], index: int) -> None:
     precedes_inversion = following.is_finite_auxiliary and get_word(words, index + 2).is_in("subject_pronoun")
     if previous.text in ("which", "what", "how many") and precedes_inversion and Category.NOUN in word.readings:
         set_category(word, Category.NOUN)
-
-
-def _repair_gerund(words: Sequence[Word], index: int) -> None:
-    """Read the -ing form as a verb in "of changing jobs", "while peeling potatoes" and "something burning"."""
-    previous, word, following = get_neighbors(words, index)
-    if not word.has_gerund_suffix or Category.VERB not in word.readings or word.is_in("gerund_adjective"):
-        return
-    is_governed = previous.text in ("of", "about", "without", "before", "after", "by", "for", "than", "mind")
-    has_object = word.category is Category.ADJECTIVE or following.category in OBJECT_START_CATEGORIES
-    is_bare_clause = previous.text in ("before", "without") and following.category in PAUSE_CATEGORIES
-    is_depictive = (
-        previous.category is Category.NOUN
-        and (following.is_plural or following.is_in("lexical_plural"))
-        and find_earlier_verb(words, index).lemma in ("spend", "be")
-        and get_word(words, index - 2).text == "the"
-    )
-    has_object = has_object or (previous.text == "mind" and following.category is Category.NOUN)
-    is_activity = previous.is_in("time_noun", "body_part") and find_earlier_verb(words, index).is_in("activity_verb")
-    is_activity = is_activity or (previous.text == "job" and following.category is Category.NOUN)
-    is_activity = is_activity or (previous.text in ("busy", "fun") and find_earlier_verb(words, index).lemma == "be")
-    is_witnessed = previous.is_in("age_group_noun") and find_earlier_verb(words, index).is_in("depictive_verb")
-    if (
-        (is_governed and has_object)
-        or is_bare_clause
-        or is_depictive
-        or is_activity
-        or is_witnessed
-        or (
-            index == 0 and following.is_capitalized and not get_word(words, 2).is_capitalized and has_finite_verb(words)
-        )
-        or (previous.is_in("phase_verb") and previous.category is Category.VERB and not word.is_in("event_noun"))
-        or previous.text in ("while", "when", "something", "someone", "somebody")
-    ):
-        set_category(word, Category.VERB)
 
 
 @triggered_by("kind", classes=["language_noun"])

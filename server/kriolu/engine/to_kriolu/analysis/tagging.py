@@ -55,7 +55,7 @@ MAX_FUNCTION_WORD_LENGTH = 3
 # These are also the base forms of rarer verbs.
 USUAL_PAST_FORMS = frozenset({"fell", "felt", "saw"})
 # The dictionary of lemminflect has these only as nouns.
-UNLISTED_VERBS = frozenset({"text", "email"})
+UNLISTED_VERBS = frozenset({"text", "email", "breastfeed", "babysit"})
 VERB_SUFFIX = re.compile("(?:s|ed|ing)$")
 PLURALS_WITHOUT_SUFFIX = frozenset({"people", "police"})
 # These keep the tagger's category when it is an open one, as in "my home" and "I like".
@@ -209,6 +209,8 @@ def _merge_function_words(words: Sequence[Word]) -> list[Word]:
 def _has_literal_reading(text: str, words: Sequence[Word], end: int) -> bool:
     """Recognize "a little boy" and "any more rice", where the words do not form a unit."""
     following = get_word(words, end)
+    if text == "not only":
+        return all(word.text != "but" for word in words[end:])
     if text == "all right":
         return (
             following.text in ("now", "away", "here")

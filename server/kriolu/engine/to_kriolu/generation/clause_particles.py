@@ -8,7 +8,7 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
     is_time_adverbial,
     is_time_phrase,
 )
-from kriolu.engine.to_kriolu.syntax.complements import is_clitic_object, is_infinitive_subject
+from kriolu.engine.to_kriolu.syntax.complements import has_complement, is_clitic_object, is_infinitive_subject
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -46,6 +46,8 @@ def find_leading_particle(phrase: Phrase) -> str | None:
     """Return the name of the marker that precedes `phrase`, if it starts a clause that needs one."""
     if is_infinitive_subject(phrase):
         return None if phrase.previous.head.text == "for" else "purpose"
+    if phrase.index == 0 and phrase.head.text == "who" and _asks_for_companion(phrase):
+        return "attribute"
     if _follows_question_phrase(phrase):
         return "relative" if _starts_question_body(phrase) else None
     if phrase.is_finite and phrase.previous.head.lemma in ("think", "say") and phrase.sentence[0].head.ends_phrase:
@@ -73,6 +75,13 @@ def _is_modified_subject(phrase: Phrase) -> bool:
     embedded_count = sum(each.first.is_in("subject_pronoun", "question_word") for each in clause)
     embedded_count = embedded_count or any(each.is_subordinator_that for each in clause)
     return not phrase.first.is_in("question_word") and sum(each.is_finite for each in clause) > embedded_count
+
+
+def _asks_for_companion(question: Phrase) -> bool:
+    """Recognize "who does the baby look like", where the ku of the Kriolu verb precedes the question word."""
+    verb = question.next.next
+    takes_companion = verb.category is Category.VERB and verb.head.sense.text.endswith((" ku", " k"))
+    return takes_companion and question.next.category is Category.NOUN and not has_complement(verb)
 
 
 def _follows_question_phrase(phrase: Phrase) -> bool:

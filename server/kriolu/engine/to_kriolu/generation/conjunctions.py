@@ -151,4 +151,7 @@ def _follows_degree(conjunction: Phrase) -> bool:
     if antecedent.category is Category.VERB and antecedent.previous.category is Category.INFINITIVE:
         antecedent = antecedent.previous.previous
     is_absorbed = antecedent.head.is_replacement and "so" in antecedent.head.source_text.split()
-    return antecedent.first.text in ("so", "so much") or (is_absorbed and not antecedent.head.is_in("complement_verb"))
+    is_quantified = any(each.first.text in ("so many", "so much") for each in conjunction.list_preceding_in_clause())
+    return (
+        antecedent.first.text == "so" or is_quantified or (is_absorbed and not antecedent.head.is_in("complement_verb"))
+    )

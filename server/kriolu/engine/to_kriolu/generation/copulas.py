@@ -49,7 +49,11 @@ def choose_verb_sense(phrase: Phrase, group: VerbGroup, target: Target) -> Sense
     )
     is_reaction = group.tense is Tense.PAST and (
         phrase.next.head.text in ("shocked", "surprised", "impressed", "disappointed", "amazed", "offended")
-        or (phrase.next.head.is_in("reaction_adjective") and phrase.next.next.head.text in REACTION_LINKERS)
+        or (
+            phrase.next.head.is_in("reaction_adjective")
+            and phrase.next.first.text != "too"
+            and phrase.next.next.head.text in REACTION_LINKERS
+        )
     )
     is_predicted = group.tense in (Tense.FUTURE, Tense.CONDITIONAL) or governor.previous.head.lemma == "want"
     if is_state and has_attribute and (group.mood is Mood.IMPERATIVE or is_predicted or is_reaction):
@@ -97,8 +101,9 @@ def _choose_copula(phrase: Phrase) -> str:
     if phrase.previous.head.category is Category.EXISTENTIAL:
         return EVENT_EXISTENTIAL_VERB if phrase.next.head.is_in("event_noun") else EXISTENTIAL_VERB
     is_event = _describes_past_event(phrase)
-    asks_about_event = is_event and phrase.next.category in CLAUSE_SEPARATORS
-    if _describes_state(phrase) and not asks_about_event:
+    is_trait = phrase.next.category is Category.ADJECTIVE and {"always", "been"} <= {word.text for word in phrase.words}
+    overrides_state = is_event and (is_trait or phrase.next.category in CLAUSE_SEPARATORS)
+    if _describes_state(phrase) and not overrides_state:
         return STATE_COPULA
     return EVENT_COPULA if is_event else IDENTITY_COPULA
 

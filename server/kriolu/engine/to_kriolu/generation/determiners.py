@@ -161,7 +161,10 @@ def _is_free_relative(phrase: Phrase) -> bool:
     is_inverted = phrase.head.ends_phrase
     is_asked = find_previous_verb(phrase).head.is_in("interrogative_verb", "question_taking_verb")
     has_main_clause = sum(each.is_finite for each in phrase.sentence) > 1 and phrase.sentence[-1].head.text == "."
-    is_declarative = phrase.index > 0 or (not phrase.is_in_question and (has_main_clause or not phrase.next.is_finite))
+    is_fronted = phrase.index == 0 or (
+        phrase.index == 1 and phrase.previous.category is Category.PREPOSITION and phrase.is_in_question
+    )
+    is_declarative = not is_fronted or (not phrase.is_in_question and (has_main_clause or not phrase.next.is_finite))
     is_subject = phrase.next.is_finite and (
         phrase.previous.category in (Category.VERB, Category.PREPOSITION) or phrase.index == 0
     )

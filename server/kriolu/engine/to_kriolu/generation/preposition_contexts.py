@@ -114,7 +114,7 @@ def _has_destination(phrase: Phrase) -> bool:
 def _has_topic(phrase: Phrase) -> bool:
     """Recognize the preposition of "a book on fishing" and "talk to her"."""
     if phrase.head.text != "to":
-        return phrase.previous.head.is_in("topic_noun")
+        return phrase.previous.head.is_in("topic_noun") and not phrase.next.head.is_in("landmark_noun", "surface_noun")
     is_fronted = phrase.next.first.is_in("question_word") and phrase.next.first.text != "whoever"
     verb = (phrase.next.next.next if is_fronted else phrase.previous).head
     is_spouse = is_fronted and phrase.next.next.next.next.head.text == "married"
@@ -205,6 +205,9 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     ),
     "request": _introduces_request,
     "date": lambda phrase: _has_number(phrase) and phrase.next.next.next.head.is_in("month"),
+    "past_elapsed": lambda phrase: (
+        _has_duration(phrase) and find_previous_verb(phrase).first.text == "had" and _find_verb_group(phrase).is_perfect
+    ),
     "elapsed": lambda phrase: (
         _has_duration(phrase)
         and (_find_verb_group(phrase).is_perfect or is_continuing_activity(find_previous_verb(phrase)))
@@ -248,6 +251,13 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
         phrase.previous.head.is_person
         and phrase.previous.category is Category.NOUN
         and phrase.next.head.is_in("clothing")
+    ),
+    "outfit": lambda phrase: (
+        len(phrase.next.words) == 1
+        and (
+            phrase.next.head.is_in("clothing")
+            or (phrase.next.head.is_in("color") and "dress" in find_previous_verb(phrase).head.lemma)
+        )
     ),
     "carrier": lambda phrase: phrase.next.head.is_in("object_pronoun") and _follows_have(phrase),
     "postponement": lambda phrase: find_previous_verb(phrase).head.lemma in ("postpone", "put off", "reschedule"),

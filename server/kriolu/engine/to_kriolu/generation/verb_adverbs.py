@@ -37,10 +37,13 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["habit"]))
         elif adverb.text == "even" and group.is_negative and group.modal:
             placement.before_verb.append(target.translate_in_context(adverb, {"negative": True}))
-        elif adverb.text == "ever" and not group.is_negative and not is_negative_context(phrase):
+        elif adverb.text == "ever" and _asks_about_experience(phrase, group):
             placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
         elif (
-            adverb.is_in("preverbal_adverb")
+            (
+                adverb.is_in("preverbal_adverb")
+                or (adverb.text == "even" and not group.is_negative and phrase.next.category is Category.NOUN)
+            )
             and _has_personal_subject(phrase)
             and not (adverb.text == "just" and group.is_negative)
             and not is_subject_pronoun(phrase.next)
@@ -67,6 +70,12 @@ def _has_personal_subject(phrase: Phrase) -> bool:
     """Before such a subject, so would restrict the subject: "so bu ta txoma" means "only you call"."""
     is_coordinated = phrase.previous.category is Category.CONJUNCTION
     return is_coordinated or is_subject_pronoun(phrase.previous)
+
+
+def _asks_about_experience(phrase: Phrase, group: VerbGroup) -> bool:
+    """Tell "have you ever gone", which takes dja, from "if you ever go" and "without ever going"."""
+    is_past = group.is_perfect or group.tense is Tense.PAST
+    return is_past and not group.is_negative and not is_negative_context(phrase)
 
 
 def _marks_recent_past(adverb: Word, group: VerbGroup, sense: Sense) -> bool:

@@ -45,6 +45,8 @@ PREPAUSAL_FORMS = {"bá": "bai"}
 def translate_verb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
     group = analyze_verb_group(phrase)
     sense = choose_verb_sense(phrase, group, target)
+    if phrase.next.is_subordinator_that and "so" in phrase.head.source_text.split():
+        sense = _mark_result_degree(sense, target)
     if phrase.head.category is Category.MODAL:
         sense = Sense(target.grammar.modals[phrase.head.text], sense.entry_id, (Tag.STATIVE,))
         group = replace(group, modal=None)
@@ -60,6 +62,12 @@ def translate_verb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         *adverbs.before_verb,
         *_translate_verb(phrase, sense, conjugation, adverbs.after_verb, target),
     ]
+
+
+def _mark_result_degree(sense: Sense, target: Target) -> Sense:
+    """Turn the txeu that an idiom gives "so hungry" into the tantu that a result clause needs."""
+    degree = target.grammar.function_words["so much", Category.DETERMINER, "result"]
+    return replace(sense, text=sense.text.replace(f" {target.grammar.markers['intensifier']}", f" {degree}"))
 
 
 def _create_marker_unit(phrase: Phrase, group: VerbGroup, conjugation: Conjugation, target: Target) -> OutputUnit:
@@ -84,9 +92,13 @@ def _translate_subject(phrase: Phrase, group: VerbGroup, conjugation: Conjugatio
     if _is_coordinated(phrase) and group.mood in FINITE_MOODS:
         return _repeat_subject(phrase, conjugation, target)
     pronoun = phrase.previous.head
+    if pronoun.text == "i" and phrase.previous.previous.head.text == "and" and not is_subject_pronoun(phrase.previous):
+        return [OutputUnit(_get_subject_form("we", conjugation, target))]  # "Ana and I" needs a resumptive nu.
     if not is_subject_pronoun(phrase.previous) or (pronoun.text == "it" and _is_impersonal(phrase, conjugation)):
         return []
-    return [pronoun.create_unit(_get_subject_form(pronoun.text, conjugation, target))]
+    is_pair = pronoun.source_text.lower() == "you two"
+    subject = pronoun.create_unit(_get_subject_form(pronoun.text, conjugation, target))
+    return [subject, target.create_marker("pair")] if is_pair else [subject]
 
 
 def _is_coordinated(verb: Phrase) -> bool:

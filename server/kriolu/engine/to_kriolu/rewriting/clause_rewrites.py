@@ -66,6 +66,8 @@ def _rewrite_whose(words: list[Word], index: int) -> None:
         words[index : index + 1] = [create_word("who", Category.QUESTION_WORD), possessive]
         return
     end = find_noun_phrase_end(words, index)
+    if get_word(words, end).is_in("demonstrative") and get_word(words, end + 1).lemma == "be":
+        words.insert(end, words.pop(end + 1))
     copula, subject, following = (get_word(words, end + offset) for offset in range(3))
     if (
         copula.lemma == "be"
@@ -114,6 +116,8 @@ def _rewrite_wish(words: list[Word], index: int) -> None:
     verb = get_word(words, subject_end)
     if subject_end > index + 1 and (verb.inflection is Inflection.PAST or verb.text in ("could", "would")):
         replace_verb(words, index, "want", Inflection.PAST)
+        if verb.text == "could" and words[index + 1].text == get_word(words, index - 1).text:
+            words[index + 1] = create_word("to", Category.INFINITIVE, [words[index + 1]])
 
 
 @triggered_by("paint", "dye")
@@ -234,16 +238,12 @@ def _rewrite_every_time(words: list[Word], index: int) -> None:
                 words[index : index + 2] = [create_word(text, Category.SUBORDINATOR, words[index : index + 2])]
 
 
-@triggered_by("what")
+@triggered_by("what", "what size")
 def _separate_embedded_what(words: list[Word], index: int) -> None:
     """End the phrase after "what" in "I know what people say", where the noun is the subject."""
     subject_index = index + 1 + (get_word(words, index + 1).text == "other")
     subject = get_word(words, subject_index)
-    is_embedded = words[index].text == "what" and get_word(words, index - 1).category in (
-        Category.VERB,
-        Category.PREPOSITION,
-        Category.NEGATION,
-    )
+    is_embedded = words[index].text in ("what", "what size") and not starts_clause(words, index)
     is_agent = subject.text == "people" or subject.category is Category.NAME or subject.is_in("address_noun")
     if is_embedded and is_agent and get_word(words, subject_index + 1).is_finite:
         words[index].ends_phrase = True

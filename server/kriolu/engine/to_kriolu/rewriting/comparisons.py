@@ -149,21 +149,21 @@ def _rewrite_compared_appearance(words: list[Word], index: int) -> None:
 
 
 @triggered_by("old")
-def _rewrite_past_age_question(words: list[Word], index: int) -> None:
-    """Turn "how old were you" into "how many years did you have"."""
+def _rewrite_age_question(words: list[Word], index: int) -> None:
+    """Turn "how old were you" and "ask how old you are" into "how many years you had" and "you have"."""
     if not matches_texts(words, index, "how", "old"):
         return
-    subject_end = find_noun_phrase_end(words, index + 2)
-    if get_word(words, subject_end).text not in ("was", "were"):
+    copula_index = find_noun_phrase_end(words, index + 2)
+    copula = get_word(words, copula_index)
+    is_inverted = copula_index == index + 2
+    if copula.lemma != "be" or (is_inverted and copula.inflection is not Inflection.PAST):
         return
-    words.insert(index + 2, words.pop(subject_end))
-    end = find_noun_phrase_end(words, index + 3)
-    quantity = [
-        create_word("how many", Category.DETERMINER, [words[index]]),
-        create_word("year", Category.NOUN, [words[index + 1]]),
-    ]
-    quantity[-1].ends_phrase = True
-    words[index:end] = [*quantity, *words[index + 3 : end], create_verb("had", [words[index + 2]])]
+    del words[copula_index]
+    end = find_noun_phrase_end(words, index + 2)
+    years = create_word("year", Category.NOUN, [words[index + 1]])
+    years.ends_phrase = True
+    words.insert(end, create_verb("had" if copula.inflection is Inflection.PAST else "has", [copula]))
+    words[index : index + 2] = [create_word("how many", Category.DETERMINER, [words[index]]), years]
 
 
 @triggered_by("early", "late")
@@ -208,7 +208,7 @@ COMPARISON_RULES = (
     _rewrite_approximate_age,
     _rewrite_temporal_intensifier,
     _rewrite_compared_appearance,
-    _rewrite_past_age_question,
+    _rewrite_age_question,
     _rewrite_month_part,
     _postpose_so_after_never,
     _rewrite_former_standard,

@@ -40,6 +40,15 @@ def _postpose_such(words: list[Word], index: int) -> None:
         words[index:end] = [*words[index + 1 : end], create_word("so", Category.ADVERB, [words[index]])]
 
 
+@triggered_by("single")
+def _rewrite_negated_single(words: list[Word], index: int) -> None:
+    """Read the "a single" of "he did not say a single word" as "not even one"."""
+    if matches_texts(words, index, "a", "single") and any(
+        word.text in ("not", "never", "without") for word in words[:index]
+    ):
+        words[index : index + 2] = [create_word("a single (negated)", Category.DETERMINER, words[index : index + 2])]
+
+
 @triggered_by("alone")
 def _remove_all_before_alone(words: list[Word], index: int) -> None:
     """Turn "she lives all alone" into "she lives alone"."""
@@ -101,6 +110,7 @@ def _rewrite_distant_so_far(words: list[Word], index: int) -> None:
 EMPHASIS_RULES = (
     _rewrite_attributive_degree,
     _postpose_such,
+    _rewrite_negated_single,
     _remove_all_before_alone,
     _rewrite_independent_own,
     _remove_article_before_adverb,

@@ -2,12 +2,14 @@
 
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
+    CLAUSE_SEPARATORS,
     Category,
     Inflection,
     Word,
     create_word,
     get_neighbors,
     get_word,
+    matches_texts,
 )
 
 
@@ -45,7 +47,49 @@ def _rewrite_maximal_degree(words: list[Word], index: int) -> None:
         words[index + 2] = create_word("that (degree)", Category.SUBORDINATOR, [words[index + 2]])
 
 
+@triggered_by("ought")
+def _rewrite_ought_to(words: list[Word], index: int) -> None:
+    """Turn "ought to rest" into "should rest"."""
+    if matches_texts(words, index, "ought", "to"):
+        words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
+
+
+@triggered_by("better")
+def _rewrite_had_better(words: list[Word], index: int) -> None:
+    """Turn "had better rest" into "should rest"."""
+    verb = get_word(words, index + 2 + (get_word(words, index + 2).category is Category.NEGATION))
+    is_advice = words[index].text in ("had", "would") and get_word(words, index + 1).text == "better"
+    if is_advice and verb.category is Category.VERB:
+        words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
+
+
+@triggered_by("might", "may")
+def _rewrite_possible_ability(words: list[Word], index: int) -> None:
+    """Turn "might not be able to come" into "maybe can not come", since Kriolu says both modals as pode."""
+    be_index = index + 1 + (get_word(words, index + 1).category is Category.NEGATION)
+    if words[index].text in ("might", "may") and matches_texts(words, be_index, "be", "able", "to"):
+        modal = create_word("can", Category.MODAL, words[be_index : be_index + 3])
+        del words[be_index : be_index + 3]
+        words[index : index + 1] = [create_word("maybe", Category.ADVERB, [words[index]]), modal]
+
+
+@triggered_by("should", "could")
+def _remove_stranded_have(words: list[Word], index: int) -> None:
+    """Turn "more than I should have" into "more than I should"."""
+    is_stranded = get_word(words, index + 1).text == "have" and get_word(words, index + 2).category in CLAUSE_SEPARATORS
+    if (
+        words[index].text in ("should", "could")
+        and is_stranded
+        and get_word(words, index - 2).text.endswith(("than", "as"))
+    ):
+        del words[index + 1]
+
+
 MODALITY_RULES = (
     _rewrite_negated_possibility,
     _rewrite_maximal_degree,
+    _rewrite_ought_to,
+    _rewrite_had_better,
+    _rewrite_possible_ability,
+    _remove_stranded_have,
 )

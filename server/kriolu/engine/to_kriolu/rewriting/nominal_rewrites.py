@@ -1,9 +1,6 @@
 """Rewriting of English noun phrases and measures into the order that Kriolu uses."""
 
-from collections.abc import Sequence
-
 from kriolu.engine.to_kriolu.analysis.noun_spans import (
-    find_extended_phrase_end,
     find_noun_phrase_end,
     starts_noun_phrase,
 )
@@ -17,6 +14,7 @@ from kriolu.engine.to_kriolu.rewriting.number_rewrites import (
     rewrite_day_of_month,
     rewrite_evening_hour,
 )
+from kriolu.engine.to_kriolu.rewriting.remainders import rewrite_remainder, rewrite_remainder_question
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
@@ -26,10 +24,10 @@ from kriolu.engine.to_kriolu.words import (
     Word,
     create_word,
     find_clause_end,
+    find_earlier_verb,
     get_neighbors,
     get_word,
     has_finite_verb,
-    join_source_text,
     matches_texts,
     skip_adverbs,
 )
@@ -47,56 +45,6 @@ def _rewrite_all_of(words: list[Word], index: int) -> None:
     ):
         plural_pronoun = create_word("you all" if pronoun.text == "you" else pronoun.text, Category.PRONOUN, [pronoun])
         words[index : end + 2] = [plural_pronoun, *words[index:end]]
-
-
-@triggered_by("left")
-def _rewrite_remainder(words: list[Word], index: int) -> None:
-    """Turn "there is food left" into "there is still food", and likewise after "have"."""
-    start = index + 2 + (get_word(words, index + 1).text in ("only", "just", "still"))
-    subject, verb = words[index], get_word(words, start - 1)
-    is_possession = subject.is_in("subject_pronoun") and verb.lemma == "have" and starts_noun_phrase(words, start)
-    if is_possession or (subject.category is Category.EXISTENTIAL and verb.lemma == "be"):
-        end = find_extended_phrase_end(words, skip_adverbs(words, start))
-        end -= words[end - 1].text == "left"
-        if matches_texts(words, end, "left", "over"):
-            words[end].source_text = join_source_text([words[end], words.pop(end + 1)])
-        if get_word(words, end).text == "left":
-            is_exhausted = any(
-                word.category is Category.NEGATION or word.is_in("negative_word") for word in words[index:end]
-            )
-            adverb = create_word("already" if is_exhausted else "still", Category.ADVERB, [words.pop(end)])
-            if (
-                subject.text == "there"
-                and verb.inflection is Inflection.PRESENT
-                and matches_texts(words, start, "only")
-                and _counts_time(words, start + 1)
-            ):
-                source_words = [*words[index : start + 1], adverb]
-                words[index : start + 1] = [create_word("all that is left (remainder)", Category.ADVERB, source_words)]
-            elif adverb.text not in (words[index + 1].text, get_word(words, index + 2).text):
-                words.insert(index + 1, adverb)
-
-
-def _counts_time(words: Sequence[Word], start: int) -> bool:
-    return words[find_noun_phrase_end(words, start) - 1].is_in("time_noun")
-
-
-@triggered_by("left")
-def _rewrite_remainder_question(words: list[Word], index: int) -> None:
-    """Turn "is there any food left" into "is there still any food", and likewise after "do we have"."""
-    if (
-        words[index].lemma == "do"
-        and get_word(words, index + 1).is_in("subject_pronoun")
-        and get_word(words, index + 2).text == "have"
-    ):
-        end = find_noun_phrase_end(words, index + 3)
-        if get_word(words, end).text == "left":
-            words.insert(index + 2, create_word("still", Category.ADVERB, [words.pop(end)]))
-    if words[index].lemma == "be" and get_word(words, index + 1).category is Category.EXISTENTIAL:
-        end = find_extended_phrase_end(words, index + 2)
-        end -= words[end - 1].text == "left"
-        if get_word(words, end).text == "left":
-            words.insert(index + 2, create_word("still", Category.ADVERB, [words.pop(end)]))
 
 
 @triggered_by("are")
@@ -123,20 +71,26 @@ def _rewrite_plural_addressee(words: list[Word], index: int) -> None:
         words[index] = create_word("you all", Category.PRONOUN, [words[index]])
 
 
-@triggered_by("like")
+@triggered_by("like", "way")
 def _rewrite_manner_demonstrative(words: list[Word], index: int) -> None:
-    """Turn the final "like that" of "cook like that" into "so"."""
-    _, word, following = get_neighbors(words, index)
-    is_manner = word.text == "like" and word.category is Category.PREPOSITION and following.text in ("this", "that")
-    if is_manner and get_word(words, index + 2).category in CLAUSE_SEPARATORS:
+    """Turn "cook like that" and "talk that way" into "cook so" and "talk so"."""
+    word, following, after = words[index], get_word(words, index + 1), get_word(words, index + 2)
+    is_final = after.category in CLAUSE_SEPARATORS or after.text in ("to", "with", "again", "anymore", "too")
+    is_simile = word.text == "like" and word.category is Category.PREPOSITION and following.text in ("this", "that")
+    is_way = word.text in ("this", "that") and following.text == "way"
+    is_manner = is_way and find_earlier_verb(words, index).is_in("manner_verb")
+    if is_final and (is_simile or is_manner):
         words[index : index + 2] = [create_word("so", Category.ADVERB, [word, following])]
 
 
-@triggered_by("no")
+@triggered_by("no", "nothing")
 def _rewrite_with_no(words: list[Word], index: int) -> None:
     """Turn "with no sugar" and "for no reason" into "without"."""
     if matches_texts(words, index, "with", "no") or matches_texts(words, index, "for", "no", "reason"):
         words[index : index + 2] = [create_word("without", Category.PREPOSITION, words[index : index + 2])]
+    elif matches_texts(words, index, "with", "nothing"):
+        words[index] = create_word("without", Category.PREPOSITION, [words[index]])
+        words[index + 1] = create_word("anything", Category.PRONOUN, [words[index + 1]])
     elif words[index].text == "with":
         end = find_noun_phrase_end(words, index + 1)
         if matches_texts(words, end, "and", "no") and not has_finite_verb(words[end : find_clause_end(words, end + 1)]):
@@ -266,8 +220,8 @@ def _rewrite_repeated_comparative(words: list[Word], index: int) -> None:
 
 NOMINAL_RULES = (
     _rewrite_all_of,
-    _rewrite_remainder,
-    _rewrite_remainder_question,
+    rewrite_remainder,
+    rewrite_remainder_question,
     _rewrite_plural_addressee,
     _rewrite_manner_demonstrative,
     _rewrite_with_no,

@@ -63,50 +63,19 @@ def _rewrite_used_to(words: list[Word], index: int) -> None:
         words[index : index + 2] = [create_word("would", Category.MODAL, words[index : index + 2])]
 
 
-@triggered_by("ought")
-def _rewrite_ought_to(words: list[Word], index: int) -> None:
-    """Turn "ought to rest" into "should rest"."""
-    if matches_texts(words, index, "ought", "to"):
-        words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
-
-
-@triggered_by("better")
-def _rewrite_had_better(words: list[Word], index: int) -> None:
-    """Turn "had better rest" into "should rest"."""
-    verb = get_word(words, index + 2 + (get_word(words, index + 2).category is Category.NEGATION))
-    is_advice = words[index].text in ("had", "would") and get_word(words, index + 1).text == "better"
-    if is_advice and verb.category is Category.VERB:
-        words[index : index + 2] = [create_word("should", Category.MODAL, words[index : index + 2])]
-
-
-@triggered_by("might", "may")
-def _rewrite_possible_ability(words: list[Word], index: int) -> None:
-    """Turn "might not be able to come" into "maybe can not come", since Kriolu says both modals as pode."""
-    be_index = index + 1 + (get_word(words, index + 1).category is Category.NEGATION)
-    if words[index].text in ("might", "may") and matches_texts(words, be_index, "be", "able", "to"):
-        modal = create_word("can", Category.MODAL, words[be_index : be_index + 3])
-        del words[be_index : be_index + 3]
-        words[index : index + 1] = [create_word("maybe", Category.ADVERB, [words[index]]), modal]
-
-
-@triggered_by("should", "could")
-def _remove_stranded_have(words: list[Word], index: int) -> None:
-    """Turn "more than I should have" into "more than I should"."""
-    is_stranded = get_word(words, index + 1).text == "have" and get_word(words, index + 2).category in CLAUSE_SEPARATORS
-    if (
-        words[index].text in ("should", "could")
-        and is_stranded
-        and get_word(words, index - 2).text.endswith(("than", "as"))
-    ):
-        del words[index + 1]
-
-
 @triggered_by("got")
 def _rewrite_have_got(words: list[Word], index: int) -> None:
     """Turn "have got" into "have" and "got to" into "have to"."""
     got_index = skip_adverbs(words, index + 1)
     if words[index].text in ("have", "has") and get_word(words, got_index).text == "got":
-        if get_word(words, got_index + 1).category is not Category.ADJECTIVE:
+        complement = get_word(words, got_index + 1)
+        if complement.category is not Category.ADJECTIVE and complement.text not in (
+            "home",
+            "back",
+            "here",
+            "there",
+            "up",
+        ):
             del words[got_index]
     elif words[index].text == "got" and get_word(words, index + 1).category is Category.INFINITIVE:
         is_achieved = get_word(words, index - 1).text in ("finally", "never", "even", "he", "she")
@@ -129,7 +98,11 @@ def _rewrite_been_to(words: list[Word], index: int) -> None:
 def _rewrite_bare_age(words: list[Word], index: int) -> None:
     """Turn "she is 90" into "she is 90 years old"."""
     subject = get_word(words, index - 1 - (get_word(words, index - 1).category is Category.MODAL))
-    if words[index].lemma != "be" or not subject.is_person or subject.text in ("we", "they"):
+    if (
+        words[index].lemma != "be"
+        or not (subject.is_person or subject.is_in("person_noun"))
+        or subject.text in ("we", "they")
+    ):
         return
     end = skip_adverbs(words, index + 1) + 1
     number, following = get_word(words, end - 1), get_word(words, end)
@@ -149,7 +122,7 @@ def _rewrite_posture(words: list[Word], index: int) -> None:
     )
     host = get_word(words, skip_adverbs(words, index - 1, -1))
     is_attribute = host.category in (Category.NOUN, Category.PRONOUN) and word.category is Category.VERB
-    if is_posture and (host.lemma == "be" or is_attribute):
+    if is_posture and (host.lemma in ("be", "stay", "remain") or is_attribute):
         end = index + 1 + (following.text in ("down", "up"))
         words[index:end] = [create_word(f"{word.text} (posture)", Category.ADJECTIVE, words[index:end])]
 
@@ -277,10 +250,6 @@ PERIPHRASIS_RULES = (
     _rewrite_dimension,
     _rewrite_going_to,
     _rewrite_used_to,
-    _rewrite_ought_to,
-    _rewrite_had_better,
-    _rewrite_possible_ability,
-    _remove_stranded_have,
     _rewrite_have_got,
     _rewrite_been_to,
     _rewrite_bare_age,

@@ -82,7 +82,8 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
         return end + 1
     is_located = (
         get_word(words, end).text in ("here", "there", "over there")
-        and get_word(words, end + 1).category is Category.VERB
+        and get_word(words, end + 1).category in (Category.VERB, Category.ADJECTIVE)
+        and not first.is_in("subject_pronoun")
     )
     if end > start and (is_located or get_word(words, end).text == "o'clock"):
         return end + 1
@@ -104,7 +105,8 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
     if (
         auxiliary.lemma == "be"
         and has_relative_clause
-        and get_word(words, skip_adverbs(words, modified_end)).category in (Category.ADJECTIVE, Category.VERB)
+        and get_word(words, skip_adverbs(words, modified_end)).category
+        in (Category.ADJECTIVE, Category.VERB, Category.POSSESSIVE)
     ):
         return modified_end
     lacks_predicate = auxiliary.lemma == "be" and get_word(words, end).category in CLAUSE_SEPARATORS
@@ -144,7 +146,7 @@ def _is_copula_inversion(words: Sequence[Word], start: int, subject_span: range)
     """Kriolu keeps the English order of "who is that man", but not of "where is he" or "why is it open"."""
     subject, predicate = words[subject_span.start], get_word(words, skip_adverbs(words, subject_span.stop))
     has_predicate = predicate.category in (Category.VERB, Category.ADJECTIVE) and not predicate.is_finite
-    has_predicate = has_predicate and not (words[start].text == "who" and predicate.text == "next")
+    has_predicate = has_predicate and not (words[start].text in ("who", "what") and predicate.text in ("next", "first"))
     asks_identity = words[start].text == "who" and subject.text in ("that", "this", "those", "the")
     if (
         asks_identity
@@ -167,7 +169,8 @@ def _front_stranded_preposition(words: list[Word], start: int) -> None:
     medial_indexes = (
         index
         for index in range(start + 2, last_index)
-        if words[index].text in ("to", "with") and words[index + 1].text in ("about", "at", "on", "in", "for")
+        if words[index].text in ("to", "with", "from")
+        and words[index + 1].text in ("about", "at", "on", "in", "for", "with")
     )
     last_index = next(medial_indexes, last_index)
     if words[last_index].is_in("time_noun") and get_word(words, last_index - 1).text in ("last", "this"):
@@ -189,3 +192,10 @@ def _front_stranded_preposition(words: list[Word], start: int) -> None:
     if is_stranded and last_index > start and not previous.is_in("prepositional_verb"):
         last.category, last.sense = Category.PREPOSITION, NO_SENSE
         words.insert(start, words.pop(last_index))
+        if (
+            last.text == "for"
+            and previous.lemma == "be"
+            and words[start + 1].text == "who"
+            and words[start + 2].category is not Category.PRONOUN
+        ):
+            words.insert(start + 2, words.pop(last_index))  # É cannot end "for who the dress is".

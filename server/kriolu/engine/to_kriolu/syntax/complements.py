@@ -120,6 +120,9 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
     match previous.category:
         case Category.CONJUNCTION:
             is_linked = previous_verb.category is Category.VERB and analyze_verb_group(previous_verb).is_progressive
+            is_linked = is_linked or (
+                previous_verb.head.lemma == "be" and previous.previous.category is Category.ADJECTIVE
+            )
         case Category.VERB:
             if previous.head.is_in("genitive_infinitive_verb") and not has_own_preposition(previous):
                 return ["genitive"]

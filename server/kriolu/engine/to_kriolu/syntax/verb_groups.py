@@ -7,12 +7,12 @@ from itertools import pairwise, takewhile
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_clause_opener,
     find_previous_verb,
-    find_subject,
     is_causative_infinitive,
     is_subject_pronoun,
     is_time_adverbial,
 )
 from kriolu.engine.to_kriolu.syntax.phrases import Phrase
+from kriolu.engine.to_kriolu.syntax.polarity import is_negated
 from kriolu.engine.to_kriolu.syntax.verb_readings import (
     get_modal,
     is_continuing_activity,
@@ -77,7 +77,7 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
     is_recent = first.text == "had" and any(word.text == "just" for word in phrase.words)
     is_perfect = not is_recent and any(lemma == "have" for lemma, _ in pairs)
     is_progressive = ("be", Inflection.GERUND) in pairs
-    is_negative = _is_negative(phrase)
+    is_negative = is_negated(phrase)
     is_perfect = is_perfect and (is_negative or is_progressive or not is_continuing_activity(phrase))
     tense = _get_tense(phrase, first, is_perfect=is_perfect, is_negative=is_negative)
     if tense is Tense.PAST and is_tenseless(phrase):
@@ -98,7 +98,8 @@ def analyze_verb_group(phrase: Phrase) -> VerbGroup:
 
 def _is_counterfactual(phrase: Phrase) -> bool:
     """Recognize "if you came, I would cook", whose condition Kriolu marks like a past perfect."""
-    has_conditional = any(word.text == "would" for each in phrase.sentence for word in each.words)
+    modals = ("would", "could") if phrase.sentence[0].head.text == "if" and phrase.first.text != "could" else ("would",)
+    has_conditional = any(word.text in modals for each in phrase.sentence for word in each.words)
     return has_conditional and find_clause_opener(phrase).head.text == "if"
 
 
@@ -140,47 +141,17 @@ def _get_tense(phrase: Phrase, first: Word, *, is_perfect: bool, is_negative: bo
 
 def _has_future_adverb(phrase: Phrase) -> bool:
     """Recognize "I am leaving tomorrow" and "when are you leaving"."""
-    following = takewhile(lambda each: not each.is_finite, phrase.list_following_in_clause())
+    is_journey = phrase.head.is_in("motion_verb")
+    following = takewhile(
+        lambda each: not each.is_finite and (is_journey or each.category is not Category.VERB),
+        phrase.list_following_in_clause(),
+    )
     texts = [word.text for each in following for word in each.words if word.text != "next to"]
     is_dated = any(text.partition(" ")[0] in FUTURE_ADVERBS for text in texts)
     is_planned = phrase.head.lemma.startswith("have") and not WORD_CLASSES["month"].isdisjoint(texts)
     opener = find_clause_opener(phrase)
     asks_time = opener.head.text in ("when", "what time") and opener.category is not Category.SUBORDINATOR
     return is_dated or is_planned or asks_time
-
-
-def _is_negative(phrase: Phrase) -> bool:
-    """Kriolu also negates the verb whose subject or object is a negative word."""
-    if any(word.category is Category.NEGATION or word.is_in("negative_word") for word in phrase.words):
-        return True
-    is_indirect = (
-        phrase.next.category is Category.PREPOSITION and phrase.next.head.text not in ("for", "over", "from")
-    ) or phrase.next.head.is_in("object_pronoun")
-    complement = phrase.next.next if is_indirect or phrase.next.head.text == "almost" else phrase.next
-    has_negative_complement = _is_negative_phrase(complement) and not complement.next.is_finite
-    has_own_subject = phrase.previous.head.text == "what" or (
-        phrase.previous.head.text == "who" and phrase.previous.previous.category is Category.VERB
-    )
-    subject = find_subject(phrase)
-    is_earlier_object = phrase.previous.category is Category.CONJUNCTION and subject.previous.category is Category.VERB
-    is_correlated = (
-        subject.previous.head.text == "nor"
-        and subject.next is phrase
-        and subject.previous.previous.previous.head.text == "neither"
-    )
-    if phrase.index == 3 and phrase.previous.is_finite:
-        subject = phrase.sentence[0]  # A relative clause follows the subject in "nothing I do works".
-    has_negative_subject = (_is_negative_phrase(subject) and not is_earlier_object) or is_correlated
-    return (
-        has_negative_complement
-        or phrase.next.head.text == "neither"
-        or (phrase.is_finite and not has_own_subject and has_negative_subject)
-    )
-
-
-def _is_negative_phrase(phrase: Phrase) -> bool:
-    first = phrase.head if phrase.first.text == "almost" else phrase.first
-    return phrase.category in (Category.NOUN, Category.ADVERB) and first.is_in("negative_word")
 
 
 def _get_mood(phrase: Phrase, verbs: list[Word]) -> Mood:
@@ -244,7 +215,7 @@ def _get_base_form_mood(phrase: Phrase) -> Mood:
             return Mood.IMPERATIVE
         is_vocative = (
             len(previous.words) == 1
-            and previous.head.is_person
+            and (previous.head.is_person or previous.head.text == "god")
             and not previous.head.text.endswith("people")
             and previous.head.category is not Category.PRONOUN
             and previous.head.inflection is Inflection.BASE

@@ -92,7 +92,7 @@ def is_past_state(perfect: Phrase) -> bool:
     adverbs = {word.text for word in perfect.words}
     is_experience = not adverbs.isdisjoint({"ever", "never"})
     if perfect.head.lemma == "be":
-        is_lifelong = "always" in adverbs and perfect.next.category is Category.NOUN
+        is_lifelong = "always" in adverbs and perfect.next.category in (Category.NOUN, Category.ADJECTIVE)
         is_event = perfect.previous.head.text == "there" and perfect.next.head.is_in("event_noun")
         return (
             is_event
