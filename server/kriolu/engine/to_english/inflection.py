@@ -28,6 +28,7 @@ IRREGULAR_FORMS = {
     **{(verb, "VBN"): f"{verb}ed" for verb in ("dial", "lean", "smell", "spell", "spill", "spoil")},
     ("lie", "VBD"): "lied",
     ("lie down", "VBD"): "lay down",
+    ("lie down", "VBN"): "lain down",
     ("far", "JJR"): "farther",
     ("far", "JJS"): "farthest",
     ("quickly", "JJR"): "faster",
@@ -47,7 +48,7 @@ PLURAL_NOUNS = frozenset(
 )
 # The Kriolu masculine plural covers both sexes.
 GROUP_PLURALS = {"father": "parents", "grandfather": "grandparents", "father-in-law": "in-laws"}
-POSTMODIFIER = re.compile(r"(?= of | off$)")
+POSTMODIFIER = re.compile(r"(?= of | off$| (?:next door|across the street)$)")
 LAST_NOUN = re.compile(r"\w+(?=-in-law$)|child$|\b(?!\w+child$)\w+$")
 SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")
 SHORT_ADJECTIVE = re.compile(r"[^aeiouy]*[aeiouy]+[^aeiouy]*e?|[^aeiouy]*[aeiouy]+[^aeiouy]+y|simple|quiet|narrow")
@@ -69,8 +70,8 @@ def inflect_verb(phrase: str, tag: str) -> str:
 
 
 def get_head_noun(phrase: str) -> str:
-    """Return the last word of `phrase` before any "of" complement."""
-    return phrase.partition(" of ")[0].rpartition(" ")[2]
+    """Return the last word of `phrase` before any postmodifier."""
+    return POSTMODIFIER.split(phrase, maxsplit=1)[0].rpartition(" ")[2]
 
 
 def is_plural_noun(phrase: str) -> bool:

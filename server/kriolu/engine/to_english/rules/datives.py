@@ -68,7 +68,9 @@ def _move_noun_recipient(cursor: Cursor) -> Rewrite:
     start = cursor.skip(1, *SPECIFIERS) + 1
     end = skip_noun_phrase(cursor, start)
     is_person = cursor[start - 1].has(Feature.PERSON) or cursor[start - 1].english == "family"
-    is_theme = cursor[start].is_a(*SPECIFIERS, Category.PRONOUN) and not cursor[end - 1].has(Feature.TIME)
+    is_theme = cursor[start].is_a(*SPECIFIERS, Category.PRONOUN, Category.NOUN) and not cursor[end - 1].has(
+        Feature.TIME
+    )
     if not is_person or not is_theme or cursor[end - 1].english in RECURRING_NOUNS:
         return None
     if cursor[start - 1].is_a(Category.OBJECT) or cursor[end].is_a(*PREDICATE_STARTS, Category.RELATIVE):

@@ -93,6 +93,14 @@ def _insert_generic_seller(cursor: Cursor) -> Rewrite:
     ]
 
 
+@define_rule(Category.PREPOSITION, english={"before", "after", "until"})
+def _insert_weather_subject(cursor: Cursor) -> Rewrite:
+    """antis di (kumesa ta) txobe -> before it rains (starts to rain)"""
+    verb = cursor[cursor.skip(2, Category.MARKER)] if cursor[1].english in ("start", "stop") else cursor[1]
+    is_weather = verb.is_a(Category.VERB) and verb.english in ("rain", "snow", "get dark")
+    return (1, [cursor[0], Word(Category.SUBJECT, "it")]) if is_weather else None
+
+
 @define_rule(Category.PREPOSITION, english={"like"})
 def _convert_subjectless_manner(cursor: Cursor) -> Rewrite:
     """skrebe-l sima sta na pasaporti -> write it as it is in the passport"""
@@ -228,6 +236,7 @@ IMPERSONAL_RULES = (
     *REMAINDER_RULES,
     _front_postverbal_subject,
     _insert_generic_seller,
+    _insert_weather_subject,
     _convert_subjectless_manner,
     _split_embedded_existential,
 )

@@ -10,6 +10,7 @@ from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, SEMANTIC_CLA
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     NOUN_PHRASE_STARTS,
+    SPECIFIERS,
     VERBS,
     Category,
     Feature,
@@ -197,13 +198,18 @@ def _convert_past_arrangement(cursor: Cursor) -> Rewrite:
     return 4, [cursor[2], merge_sources(auxiliary, cursor[1]), verb]
 
 
-@define_rule(Category.VERB, english=SEMANTIC_CLASSES["capacity_verb"] | {"believe", "stop"})
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["capacity_verb"] | {"believe", "stop", "see", "hear"})
 def _convert_inability(cursor: Cursor) -> Rewrite:
     """bu ka ta imajina -> you can't imagine"""
     is_exclamation = (
         cursor[0].english == "imagine" and cursor[-1].is_a(Category.NEGATION) and cursor[-2].has(Feature.SECOND)
     )
-    if not is_exclamation and not (cursor[-2].is_a(Category.NEGATION) and cursor[-1].has(Feature.IMPERFECTIVE)):
+    is_marked = cursor[-1].has(Feature.IMPERFECTIVE) or (
+        cursor[0].english == "believe" and cursor[-1].has(Feature.PROGRESSIVE)
+    )
+    if not is_exclamation and not (cursor[-2].is_a(Category.NEGATION) and is_marked):
+        return None
+    if cursor[0].english in ("see", "hear") and not _is_perception(cursor):
         return None
     is_surprise = cursor[1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER) and any(
         word.english == "I" for word in cursor.list_words(-4, -2)
@@ -214,6 +220,12 @@ def _convert_inability(cursor: Cursor) -> Rewrite:
     features = cursor[0].features & {Feature.PAST}
     modal = Word(Category.VERB, "can", "pode", features | {Feature.MODAL, Feature.STATIVE})
     return 1, [modal, replace(cursor[0], features=cursor[0].features - features)]
+
+
+def _is_perception(cursor: Cursor) -> bool:
+    """N ka ta odja nada -> I can't see anything; "ka ta odja" with a person is "don't see", as in a visit"""
+    theme = cursor[cursor.skip(1, *SPECIFIERS)]
+    return not cursor[0].has(Feature.PAST) and (is_in_class(theme, "visible_noun") or theme.english == "nothing")
 
 
 @define_rule(Category.VERB, english={"like"})

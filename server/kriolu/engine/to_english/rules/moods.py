@@ -55,7 +55,7 @@ def _mark_command_after_statement(cursor: Cursor) -> Rewrite:
         word.is_a(Category.COPULA, Category.MARKER)
         for word in cursor.list_words_until(1, *CLAUSE_OPENERS, Category.SUBJECT)
     )
-    is_third_person &= not (cursor[1].is_a(Category.OBJECT) and subject.english == cursor[1].english == "he")
+    is_third_person &= not (cursor[1].is_a(Category.OBJECT) and cursor[1].english in ("he", "they"))
     if not is_whole_statement or is_third_person or is_series or has_later_predicate:
         return None
     command = replace(verb, lemma="") if verb.english == "stay" else verb
@@ -112,6 +112,9 @@ def _continue_command(cursor: Cursor) -> Rewrite:
         return None
     is_linked = cursor[-1].is_a(*CLAUSE_OPENERS, Category.PREPOSITION) and cursor[-1].english != ","
     is_linked |= cursor[-1].english == "," and (is_in_class(verb, "clause_reported_act_verb") or _is_praise(cursor, 1))
+    is_linked |= cursor[-1].english == "," and any(
+        word.english in ("all day", "all night") for word in cursor.words_after
+    )
     is_linked |= cursor[-1].is_a(Category.VERB) and cursor[-1].english in ("let", "help")
     if not is_bare_dynamic_verb(first_word) or first_word.lemma in CLAUSE_TAKING_LEMMAS or is_linked:
         return None
@@ -164,7 +167,8 @@ def _is_report(cursor: Cursor, verb_offset: int, *, is_usual_command: bool) -> b
     if verb_offset > 1:
         has_consequence = any(word.english == "so" for word in cursor.words_after)
         return has_consequence or verb.english.partition(" ")[0] not in SEMANTIC_CLASSES["prohibited_verb"]
-    is_appraised = any(word.english == "wrong" for word in cursor.list_clause_after())
+    is_appraised = any("wrong" in word.english or word.lemma.startswith("desdi") for word in cursor.list_clause_after())
+    is_appraised |= any(word.lemma == "mutu" for word in cursor.list_words(2, 4))
     return is_appraised or is_in_class(verb, "clause_involuntary_verb", "reported_act_verb") or _is_praise(cursor, 1)
 
 

@@ -61,6 +61,8 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     is_whole_object &= adverb.english != "even" and not any(
         word.english in RECURRING_NOUNS for word in cursor.list_words(start, end)
     )
+    is_whole_object &= not all(word.is_a(Category.ADJECTIVE) for word in cursor.list_words(start, end))
+    is_whole_object &= cursor[end - 1].english not in ("term", "semester")
     if end == start or not is_whole_object or cursor[start].is_a(Category.NUMBER):
         return start, [verb, adverb]
     theme = cursor.list_words(start, end)
@@ -107,7 +109,7 @@ def _convert_acquaintance(cursor: Cursor) -> Rewrite:
     )
     is_event |= any(word.has(Feature.PAST) and word.is_a(Category.ADVERB) for word in cursor.words)
     head = cursor[cursor.skip(1, *SPECIFIERS)]
-    is_person = head.is_a(Category.OBJECT) or head.has(Feature.PERSON)
+    is_person = head.is_a(Category.OBJECT) or (head.has(Feature.PERSON) and head.english != "everyone")
     is_event |= (
         is_person
         and cursor[cursor.skip(1, *OBJECT_PARTS)].lemma == "na"
@@ -117,7 +119,7 @@ def _convert_acquaintance(cursor: Cursor) -> Rewrite:
     is_infinitive = governor.is_a(Category.VERB, Category.PREPOSITION) and not governor.has(Feature.MODAL)
     is_place = head.is_a(Category.NOUN, Category.NAME) and not head.has(Feature.PERSON) and head.entry is not None
     is_place &= head.english not in ("family", "people", "team", "group")
-    if cursor[-1].lemma == "sen":
+    if cursor[-1].lemma == "sen" or any(word.lemma.startswith("desdi") for word in cursor.words_after):
         return None
     english = "see" if is_place else "meet"
     return (1, [convert_word(cursor[0], Category.VERB, english)]) if is_event or is_infinitive else None
@@ -182,7 +184,7 @@ def _separate_object_predicate(cursor: Cursor) -> Rewrite:
     match verb.english:
         case "make" | "put":
             is_result = verb.lemma in ("po", "poi") and cursor[end].is_a(Category.DEGREE)
-            verb = replace(verb, english="make")
+            verb = replace(verb, english="put" if adjective.lemma in ("pertu", "lonji", "baxu") else "make")
         case "find":
             is_result |= cursor[end].is_a(Category.DEGREE) and cursor[1].is_a(Category.DETERMINER, Category.POSSESSIVE)
         case "keep":

@@ -125,7 +125,7 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
         case "read" if cursor[-1].is_a(Category.SUBJECT):
             needs_object = True
         case "speak":
-            needs_object = any(
+            needs_object = cursor[1].english != "slowly" and any(
                 word.english in ("Kriolu", "English", "Portuguese", "French") for word in cursor.words_before
             )
         case "see" if cursor[1].english == "well":
@@ -202,8 +202,10 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
         )
         return (1, [cursor[0], Word(Category.FIXED, "any")]) if lacks_object else None
     if cursor[0].english == "put":
-        lacks_object = cursor[1].lemma == "na" and cursor[skip_noun_phrase(cursor, 2)].is_a(
-            *CLAUSE_OPENERS, Category.CONJUNCTION
+        lacks_object = (
+            cursor[-1].lemma != "pa"
+            and cursor[1].lemma == "na"
+            and cursor[skip_noun_phrase(cursor, 2)].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION)
         )
     else:
         is_request = cursor[-1].english in ("come", "go") and is_clause_start(cursor, -1)

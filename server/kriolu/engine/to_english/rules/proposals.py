@@ -29,11 +29,9 @@ PRESENT_PHRASES = ("i am ", "it is ", "the weather is ", "the sun is ", "there i
 def _mark_proposal(cursor: Cursor) -> Rewrite:
     """nu bai! -> let's go!"""
     verb = cursor[1]
-    if (
-        not is_bare_dynamic_verb(verb)
-        or is_recent_past(cursor)
-        or not cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE)
-    ):
+    follows_command = cursor[-1].english == "and" and is_bare_dynamic_verb(cursor.words[0]) and verb.lemma == "bai"
+    is_initial = cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE) or follows_command
+    if not is_bare_dynamic_verb(verb) or is_recent_past(cursor) or not is_initial:
         return None
     is_exclaimed = cursor.words[-1].english.startswith("!")
     clause = cursor.list_words_until(
@@ -56,8 +54,9 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned |= not has_contrast and not cursor.has_question_mark and _has_proposal_cue(cursor)
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
     is_departure &= not any(word.english == "and" for word in cursor.words_after) or is_exclaimed
-    is_narrative = any(
-        word.has(Feature.PAST) or word.english in ("despite", "although", "even so") for word in cursor.words
+    is_narrative = (
+        any(word.has(Feature.PAST) or word.english in ("despite", "although", "even so") for word in cursor.words)
+        or cursor.words[0].english == "after"
     )
     if is_narrative or not (is_departure or is_planned):
         return None

@@ -44,7 +44,9 @@ def _convert_negative_purpose(cursor: Cursor) -> Rewrite:
         link = convert_word(merge_sources(*cursor.list_words(0, end + 1)), Category.FIXED, "not to")
         return end + 1, [replace(link, lemma="")]
     is_request = governor is not None and governor.english in CONTROL_VERBS and not cursor[-1].is_a(Category.PRONOUN)
-    if governor is None or is_request or governor.is_a(Category.COPULA):
+    is_request &= cursor[-1].english not in ("before", "earlier")
+    is_located = governor is not None and governor.has(Feature.TEMPORARY) and cursor[-1].is_a(Category.NOUN)
+    if governor is None or is_request or (governor.is_a(Category.COPULA) and not is_located):
         return None
     if cursor[1].is_a(Category.SUBJECT, Category.TONIC):
         subject = cursor.find_previous(Category.SUBJECT)
@@ -61,7 +63,12 @@ def _convert_subjectless_negative_purpose(cursor: Cursor) -> Rewrite:
         return None
     is_request = governor.english in CONTROL_VERBS or is_in_class(governor, "clause_embedding_verb")
     is_request |= governor.lemma == "manda"
-    if is_request or not governor.is_a(Category.VERB) or governor.english in ("be careful", "try", "do everything"):
+    is_request |= governor.is_a(Category.COPULA) and is_clause_start(cursor, -2)
+    if (
+        is_request
+        or cursor[-1].is_a(Category.COPULA)
+        or governor.english in ("be careful", "try", "do everything", "hurt")
+    ):
         return None
     conjunction = replace(convert_word(cursor[0], Category.SUBORDINATOR, "so that", Feature.PURPOSE), lemma="pa ki")
     end = skip_noun_phrase(cursor, 3)
@@ -186,16 +193,20 @@ def _convert_purpose_complement(cursor: Cursor) -> Rewrite:
 def _drop_apologizing_subject(cursor: Cursor) -> Rewrite:
     """diskulpa pa N txiga tardi -> sorry for arriving late"""
     has_subject = cursor[1].lemma in ("pa", "pur") and cursor[2].is_a(Category.SUBJECT) and cursor[2].has(Feature.FIRST)
-    if not has_subject or not is_bare_dynamic_verb(cursor[3]):
+    end = cursor.skip(3, Category.NEGATION)
+    if not has_subject or not cursor[end].is_a(Category.VERB):
         return None
-    return 4, [cursor[0], merge_sources(cursor[1], cursor[2]), cursor[3].add_features(Feature.GERUND)]
+    gerund = cursor[end].add_features(Feature.GERUND)
+    return end + 1, [cursor[0], merge_sources(cursor[1], cursor[2]), *cursor.list_words(3, end), gerund]
 
 
 @define_rule(Category.VERB, lemmas={"leba", "due"})
 def _mark_infinitive_after_object(cursor: Cursor) -> Rewrite:
     """leba-nu piska -> take us to fish; due-m odja-l -> it hurt me to see him"""
     end = 2 + (cursor[2].english in ("a lot", "so much"))
-    if not cursor[1].is_a(Category.OBJECT, Category.TONIC) or not cursor[end].is_a(Category.VERB):
+    if not cursor[1].is_a(Category.OBJECT, Category.TONIC) or not cursor[cursor.skip(end, Category.NEGATION)].is_a(
+        *VERBS
+    ):
         return None
     is_complement = (
         lacks_subject(cursor) if cursor[0].lemma == "due" else is_in_class(cursor[end], "clause_leisure_verb")

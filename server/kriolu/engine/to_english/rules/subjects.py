@@ -43,6 +43,8 @@ def _move_preverbal_word(cursor: Cursor) -> Rewrite:
         and any(each.has(Feature.PERFECT) for each in cursor.list_clause_before())
     ):
         return 1, []
+    if word.has(Feature.PERFECT) and cursor[-1].is_a(Category.OBJECT) and cursor[-3].has(Feature.IMPERFECTIVE):
+        return 1, [convert_word(word, Category.ADVERB, "right away", Feature.FUTURE)]
     if word.has(Feature.PERFECT) and not cursor[cursor.skip(1, Category.ADVERB)].is_a(*PREDICATE_STARTS):
         return 1, [convert_word(word, Category.ADVERB, word.english, Feature.PREVERBAL)]
     return None
@@ -59,7 +61,7 @@ def _move_copula_negation(cursor: Cursor) -> Rewrite:
 def _drop_question_particle(cursor: Cursor) -> Rewrite:
     """undi (é) ki -> undi; kantu anu ki -> kantu anu"""
     end = cursor.skip(1, Category.NOUN, Category.ADJECTIVE) if cursor[0].has(Feature.QUANTIFIER) else 1
-    if (end > 1 or cursor[0].english == "which") and cursor[end].lemma == "di":
+    if (end > 1 or cursor[0].english in ("which", "how many people")) and cursor[end].lemma == "di":
         end = cursor.skip(end + 1, *OBJECT_PARTS)
     has_cleft_copula = cursor[end].lemma == "e" and cursor[end + 1].is_a(Category.RELATIVE)
     if cursor[end].is_a(Category.RELATIVE) or has_cleft_copula:
@@ -105,7 +107,7 @@ def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
     return None
 
 
-@define_rule(Category.SUBJECT, english={"he", "we", "they"})
+@define_rule(Category.SUBJECT, english={"he", "we", "you", "they"})
 def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
     """nha mai el sta -> nha mai sta"""
     if cursor[-1].english.startswith(("all of ", "both of ")) and not cursor[-2].is_a(Category.PREPOSITION, *VERBS):
@@ -114,7 +116,9 @@ def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
     while cursor[start].is_a(*OBJECT_PARTS, Category.CONJUNCTION) and not cursor[start].has(Feature.TIME):
         start -= 1
     topic = cursor.list_words(start + 1, 0)
-    if cursor[0].english == "we" and not any(word.is_a(Category.TONIC, Category.PRONOUN) for word in topic):
+    if cursor[0].english == "you" and not (cursor[0].has(Feature.PLURAL) and topic and topic[0].has(Feature.SECOND)):
+        return None
+    if cursor[0].english in ("we", "you") and not any(word.is_a(Category.TONIC, Category.PRONOUN) for word in topic):
         return None
     is_person = any(word.has(Feature.PERSON) or word.is_a(Category.NAME, Category.TONIC) for word in topic)
     is_plural = any(word.has(Feature.PLURAL) or word.is_a(Category.CONJUNCTION) for word in topic)

@@ -152,7 +152,8 @@ def _convert_repetition(cursor: Cursor) -> Rewrite:
 def _convert_recent_past(cursor: Cursor) -> Rewrite:
     """N kaba di txiga -> I have just arrived"""
     verb_offset = 2 if cursor[1].lemma == "di" else 1
-    is_marked = cursor[-1].is_a(Category.MARKER, Category.NEGATION) or cursor.find_previous(Category.SUBORDINATOR)
+    is_marked = cursor[-1].is_a(Category.MARKER, Category.NEGATION)
+    is_marked |= any(word.is_a(Category.SUBORDINATOR) and word.english != "every time" for word in cursor.words_before)
     is_governed = cursor[-2].is_a(Category.PREPOSITION) and cursor[-1].is_a(Category.SUBJECT)
     is_dated = any(word.is_a(Category.ADVERB) and word.has(Feature.PAST) for word in cursor.words)
     if (
@@ -163,7 +164,10 @@ def _convert_recent_past(cursor: Cursor) -> Rewrite:
         or (verb_offset == 1 and " " not in cursor[0].source)
     ):
         return None
-    return verb_offset, [PERFECT_MARKER, convert_word(cursor[0], Category.ADVERB, "just", Feature.PREVERBAL)]
+    just = convert_word(cursor[0], Category.ADVERB, "just", Feature.PREVERBAL)
+    if cursor[verb_offset + 1].english in ("now", "just now", "right now"):
+        return verb_offset + 2, [PERFECT_MARKER, merge_sources(just, cursor[verb_offset + 1]), cursor[verb_offset]]
+    return verb_offset, [PERFECT_MARKER, just]
 
 
 @define_rule(Category.SUBJECT)
@@ -214,7 +218,7 @@ def _convert_remembered_task(cursor: Cursor) -> Rewrite:
     """bu lenbra di fitxa porta? -> did you remember to close the door?"""
     has_task = cursor[1 + (cursor[1].lemma == "di")].is_a(Category.VERB)
     start = -1 - cursor[-1].is_a(Category.NEGATION)
-    is_unmarked = cursor[start].is_a(Category.SUBJECT)
+    is_unmarked = cursor[start].is_a(Category.SUBJECT, Category.PRONOUN, Category.NOUN, Category.NAME)
     is_unmarked &= not cursor[start - 1].is_a(Category.SUBORDINATOR, Category.PREPOSITION)
     return (1, [cursor[0].add_features(Feature.PAST)]) if has_task and is_unmarked else None
 
@@ -234,7 +238,7 @@ def _convert_discovery(cursor: Cursor) -> Rewrite:
     """N sabe onti -> I found out yesterday; só oji ki N sabe -> only today I found out"""
     is_bare = cursor[-1].is_a(Category.SUBJECT) and not cursor[0].has(Feature.PAST) and cursor[0].lemma == "sabe"
     words = [word.english for word in (*cursor.words_before, cursor[1])]
-    is_dated = "yesterday" in words[-3:] or " ".join(words).startswith(("only today", "only now", "only yesterday"))
+    is_dated = "yesterday" in words[-3:] or any(each in " ".join(words) for each in ("only today", "only now"))
     is_dated |= cursor[1].english == "only" and cursor[2].lemma == "kantu"
     return (1, [convert_word(cursor[0], Category.VERB, "find out")]) if is_bare and is_dated else None
 

@@ -6,7 +6,7 @@ from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import MOTION_VERBS, PREPOSITIONS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
-GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit", "stand", "bear"}
+GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit", "stand", "bear", "take turns"}
 GERUND_IDIOM_ENDINGS = ("get used to", "be used to", "look forward to")
 OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike", "run", "jog"})
 GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
@@ -127,7 +127,8 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
     """Return the form of `verb` after the object of `parent`, or None if it is finite."""
     if verb.is_negated or verb.head.has(Feature.MODAL) or verb.has(Feature.PERFECT):
         return None
-    if verb.find_word(Category.COPULA) and verb.words[0].lemma != "ser":
+    is_ordered = parent.head.lemma in ("manda", "pidi", "obriga") and verb.before.is_a(Category.OBJECT)
+    if verb.find_word(Category.COPULA) and verb.words[0].lemma != "ser" and not is_ordered:
         return None
     if verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE):
         return _choose_marked_form_after_object(verb, parent, is_parent_main=is_parent_main)

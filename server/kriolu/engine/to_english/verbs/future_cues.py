@@ -181,6 +181,8 @@ def _names_date(clause: Clause) -> bool:
 def _is_arrangement(clause: Clause) -> bool:
     """nha tiu ta leba-bu -> my uncle will take you; kenha ki ta paga? -> who will pay?"""
     verb = clause.verb
+    if clause.opener.english == "what" and verb.head.english in ("do", "wear") and clause.is_inverted:
+        return any(is_in_class(word, "celebration_noun") for word in list_clause_words(clause))
     if verb.is_negated or clause.opener.is_a(Category.RELATIVE) or clause.opener.english == "what":
         return False
     if clause.opener.english == "who" and clause.subject_kind is SubjectKind.SHARED:

@@ -21,7 +21,7 @@ DISPOSITION_STATES = ("understand", "prefer", "like", "hate")
 APPRAISAL_VERBS = ("like", "love", "hate", "listen", "hear", "understand", "believe", "care", "pay attention")
 SYMPTOM_NOUNS = ("pain", "ache", "allergy", "heartburn", "nausea")
 # These describe an ability or a lasting arrangement.
-DISPOSITION_VERBS = ("get along", "share", "advise", "recommend", "bite", "be in charge")
+DISPOSITION_VERBS = ("get along", "advise", "recommend", "bite", "be in charge")
 
 
 def is_present_attitude(clause: Clause) -> bool:
@@ -112,11 +112,10 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_local_custom = clause.subject is not None and (
         clause.subject.previous.head.english == "here"
         or (clause.subject.previous.head.english == "there" and _describes_place(clause))
-        or (clause.subject.previous.head.english == "now" and _is_third_person_human(clause.subject))
+        or (clause.subject.previous.head.english == "now" and _is_new_routine(clause, clause.subject))
     )
-    is_disposition = clause.verb.head.english.startswith(DISPOSITION_VERBS) and not (
-        clause.verb.next.head.has(Feature.SECOND) and clause.verb.head.english == "share"
-    )
+    is_disposition = clause.verb.head.english.startswith(DISPOSITION_VERBS)
+    is_disposition |= clause.verb.head.english.startswith("share") and not _is_sharing_plan(clause)
     is_negated = clause.verb.is_negated
     is_disposition |= is_negated and clause.verb.head.english in ("hear", "see") and not clause.verb.next.is_nominal
     is_disposition |= not is_negated and not clause.is_inverted and any(word.english == "still" for word in words)
@@ -141,9 +140,17 @@ def is_habit(clause: Clause, clauses: Sequence[Clause]) -> bool:
     )
 
 
-def _is_third_person_human(subject: Chunk) -> bool:
+def _is_sharing_plan(clause: Clause) -> bool:
+    """nu ta dividi un pratu -> we will share a dish"""
+    theme = clause.verb.next
+    is_portion = theme.has(Feature.INDEFINITE) or theme.head.english == "everything"
+    return theme.head.has(Feature.SECOND) or (is_portion and clause.verb.before.head.english == "we")
+
+
+def _is_new_routine(clause: Clause, subject: Chunk) -> bool:
+    """posu seka y gosi nu ta kunpra agu -> the well dried up and now we buy water"""
     is_person_noun = subject.is_a(Category.NOUN, Category.NAME) and subject.head.has(Feature.PERSON)
-    return is_person_noun or subject.head.english in ("he", "she", "they")
+    return is_person_noun or subject.head.english in ("he", "she", "they") or clause.opener.english == "and"
 
 
 def _has_recurring_trigger(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -226,6 +233,9 @@ def _is_routine(clause: Clause) -> bool:
     is_frequent = not is_speaker and verb.next.is_a(Category.NOUN) and verb.next.words[0].lemma == "txeu"
     is_frequent &= verb.head.english in ("tell", "say", "make", "ask")
     is_frequent |= verb.head.english in ("forget", "rent") and verb.next.is_plural and verb.next.is_bare
+    is_frequent |= verb.head.english in ("keep", "lose") and (
+        (verb.next.is_plural and verb.next.is_a(Category.NOUN)) or verb.next.head.english == "everything"
+    )
     is_undated = not has_time_cue(clause, Feature.SCHEDULED) or has_hours
     return is_undated and (is_commute or is_occupation or is_milestone or has_hours or is_symptom or is_frequent)
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import dropwhile
 
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
-from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question
+from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
@@ -107,17 +107,22 @@ def is_past_cleft(clause: Clause, clauses: Sequence[Clause]) -> bool:
 def is_past_counterfactual(clause: Clause) -> bool:
     """si N sabeba -> if I had known"""
     is_condition = clause.opener.has(Feature.CONDITIONAL) and not is_indirect_question(clause)
-    is_informed = clause.verb.head.english in ("know", "tell", "warn", "say", "listen", "let know", "ask")
+    is_informed = clause.verb.head.english in ("know", "tell", "warn", "say", "listen", "listen to", "let know", "ask")
     if not is_condition or not clause.verb.has(Feature.PAST):
         return False
     is_event = not clause.verb.has(*ONGOING_FEATURES) and clause.verb.head.english not in ROUTINE_VERBS
     is_dated = any(word.english in ("earlier", "on time", "in time", "yesterday") for word in list_clause_words(clause))
-    return is_informed or (is_event and (is_dated or clause.verb.is_negated))
+    is_lasting = is_state(clause) or clause.verb.has(*ONGOING_FEATURES)
+    is_lasting |= clause.verb.head.english in ("live", "work", "speak", "earn")
+    is_fronted = clause.parent is None and clause.opener.english == "if"
+    return is_informed or (is_fronted and not is_lasting) or (is_event and (is_dated or clause.verb.is_negated))
 
 
 def is_past_intention(clause: Clause) -> bool:
     """el ka fla undi ki el ta baba -> he didn't say where he was going; for a past imperfective"""
     verb, parent = clause.verb, clause.parent
+    if verb.head.english == "come" and clause.opener.is_a(Category.COMPLEMENTIZER):
+        return parent is not None and parent.verb.head.english in ("know", "think") and not verb.is_negated
     if not verb.head.english.startswith("go") or has_time_cue(clause, Feature.HABITUAL):
         return False
     is_reported = parent is not None and parent.verb.head.english in ("say", "tell", "ask", "know")
@@ -127,7 +132,11 @@ def is_past_intention(clause: Clause) -> bool:
     is_plan = clause.opener.english == "where" or (
         clause.opener.is_a(Category.COMPLEMENTIZER) and verb.next.is_a(Category.VERB)
     )
-    return (is_reported and is_plan) or is_abandoned
+    return (
+        (is_reported and is_plan)
+        or is_abandoned
+        or (clause.opener.english == "where" and verb.next.is_a(Category.VERB))
+    )
 
 
 def _has_present_obstacle(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -151,7 +160,11 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_wish |= not verb.after.head.source and any(chunk.head.english == "but" for chunk in verb.iterate_forward())
     is_wish &= verb.head.english in ("like", "love", "prefer") and not has_completed_time_clause(clauses)
     is_past_state = verb.has(Feature.PAST) and verb.head.english in ("love", "live", "hate")
-    if is_wish or (clause.opener.is_a(Category.COMPLEMENTIZER) and not is_past_state):
+    if (
+        is_wish
+        or clause.opener.english == "otherwise"
+        or (clause.opener.is_a(Category.COMPLEMENTIZER) and not is_past_state)
+    ):
         return True
     if clause.opener.english == "where" and verb.head.lemma == "fika":
         return False

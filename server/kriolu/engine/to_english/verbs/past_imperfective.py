@@ -31,6 +31,7 @@ def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense
     if is_hypothetical(clause, clauses):
         is_current = any(word.english in ("now", "today", "like this") for word in list_clause_words(clause))
         is_unrealized = any(map(is_past_counterfactual, clauses)) or is_counterfactual_result(clause)
+        is_unrealized |= clause.opener.english == "otherwise" and is_completed(clauses[0])
         return Tense(modal="would", is_perfect=is_unrealized and not is_current)
     if clause.verb.has(Feature.PERFECT) and not is_state(clause) and not clause.verb.is_negated:
         return Tense(is_past=True, is_progressive=clause.verb.head.english in ("work", "study", "live", "sleep"))

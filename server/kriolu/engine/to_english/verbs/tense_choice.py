@@ -154,6 +154,7 @@ def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool)
         )
         follows_relative = clause.parent is not None and clause.parent.opener.is_a(Category.RELATIVE)
         is_dated |= clause.verb.previous.head.english in ("yesterday", "last night") and not follows_relative
+        is_dated |= clause.opener.english == "until" and clause.parent is not None and is_completed(clause.parent)
         return Tense(is_past or is_dated or is_past_cleft(clause, clauses))
     is_dated = has_time_cue(clause, Feature.PAST) and not clause.verb.head.lemma.startswith("ser di")
     return Tense(is_past or is_dated or is_narrated_state(clause, clauses))
@@ -211,7 +212,8 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if not is_future(clause, clauses):
         return Tense(is_progressive=is_current_search(clause))
     if asks_for_instruction(clause):
-        return Tense(modal="shall" if clause.subject and clause.subject.is_plural else None)
+        modal = "should" if clause.opener.english == "or" else None
+        return Tense(modal="shall" if clause.subject and clause.subject.is_plural else modal)
     is_arranged = is_planned_motion(clause) and not has_future_context(clause, clauses) and not is_repetition(clause)
     is_arranged &= not (parent is not None and parent.form is VerbForm.IMPERATIVE and clause.opener.english == "and")
     is_arranged &= clause.opener.english != "otherwise"
@@ -236,7 +238,11 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if verb.has(Feature.PERFECT):
         is_past |= is_past_belief(clause) or precedes_past_event(clause, clauses)
         return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
-    if not is_past and _is_awaited_occasion(clause):
+    if clause.opener.english == "or" and asks_for_instruction(clause) and not (parent and is_completed(parent)):
+        return Tense(modal="should")
+    if not is_past and (
+        _is_awaited_occasion(clause) or is_future_step(clause, clauses) or is_open_choice(clause, clauses)
+    ):
         return Tense()
     if is_acknowledged_act(clause):
         return Tense(is_past=True)
@@ -250,8 +256,6 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(is_past=has_past_main_clause and not is_pending)
     if is_performative(clause) or continues_command(clause):
         return Tense(is_past)
-    if not is_past and (is_future_step(clause, clauses) or is_open_choice(clause, clauses)):
-        return Tense()
     if is_subjunctive(clause):
         return Tense(modal="will") if clause.is_main and has_time_cue(clause, Feature.FUTURE) else Tense(is_past)
     is_destination = (

@@ -61,6 +61,11 @@ def has_starting_point(clause: Clause) -> bool:
     return is_fronted or has_phrase or (next_opener is not None and next_opener.head.lemma == "desdi ki")
 
 
+def _asks_start(clause: Clause) -> bool:
+    """desdi ki dia bu sta li? -> since when have you been here?"""
+    return (clause.subject or clause.verb).previous.previous.head.lemma == "desdi"
+
+
 def _is_recurrence(quantifier: Word, noun: Word) -> bool:
     """kada mês -> each month, but not "kada irmon" -> each brother"""
     return quantifier.english == "every" or (quantifier.english == "each" and noun.english in RECURRING_NOUNS)
@@ -71,7 +76,7 @@ def has_time_cue(clause: Clause, *features: Feature) -> bool:
     if (
         clause.opener.is_a(Category.QUESTION)
         and Feature.DURATION in features
-        and (clause.opener.has(Feature.DURATION) or clause.opener.english.startswith("since"))
+        and (clause.opener.has(Feature.DURATION) or clause.opener.english.startswith("since") or _asks_start(clause))
     ):
         return True
     is_elapsed = clause.opener.english == "how long" and clause.verb.has(Feature.PERFECT)

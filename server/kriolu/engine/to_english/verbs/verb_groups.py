@@ -59,8 +59,9 @@ def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreem
 def _get_clause_agreement(clause: Clause) -> Agreement:
     """nen el nen se irmon ka kre -> neither he nor his brother wants; the verb agrees with the last alternative"""
     last = clause.verb.before
-    is_alternative = last.before.head.english in ("nor", "or") and last.head.english not in ("I", "me")
-    if clause.has_compound_subject and is_alternative and last.is_nominal:
+    has_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    is_alternative = last.before.head.english in ("nor", "or") and not has_speaker
+    if clause.has_compound_subject and is_alternative and last.is_a(Category.NOUN, Category.NAME, Category.PRONOUN):
         return get_agreement(last)
     return get_agreement(clause.subject, is_compound=clause.has_compound_subject)
 
@@ -185,7 +186,7 @@ def _conjugate_nonfinite_verb(clause: Clause, phrase: str, *, is_negative: bool)
                 is_negative
                 and clause.opener.lemma == "pa"
                 and clause.parent
-                and clause.parent.verb.head.english not in CONTROL_VERBS
+                and clause.parent.verb.head.english not in CONTROL_VERBS | {"be careful"}
             )
             return Conjugation(
                 "so as not to" if is_avoidance and verb.before.is_hidden else f"{negation} to".strip(), base
