@@ -182,11 +182,10 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
             last.is_in("time_noun") and match.pattern.literals[-1] == "for" and words[match.start].is_in("motion_verb")
         )
         return not (is_date or is_duration)
-    if (
-        Slot.OBJECT in match.slots
-        and last.is_in("particle")
-        and (starts_noun_phrase(words, match.end) or following.is_capitalized)
-    ):
+    ends_with_particle = (Slot.OBJECT in match.slots and last.is_in("particle")) or (
+        Slot.PERSON in match.slots and last.text in ("in", "on")
+    )
+    if ends_with_particle and (starts_noun_phrase(words, match.end) or following.is_capitalized):
         is_object = following.text == "this" and not get_word(words, match.end + 1).is_in("time_noun", "weekday")
         return following.is_in("deictic_time", "nominative_pronoun", "degree_adverb") and not is_object
     return not _ends_inside_phrase(match, words)
@@ -229,7 +228,8 @@ def _ends_inside_phrase(match: Match, words: Sequence[Word]) -> bool:
     if last.text == "by" and following.is_in("reflexive_pronoun"):
         return True
     if last.text in ("behind", "inside", "outside") and not match.slots:
-        return following.is_in("article", "possessive_determiner") and words[match.start].lemma != "leave"
+        has_object = following.is_in("article", "possessive_determiner", "object_pronoun")
+        return has_object and words[match.start].lemma != "leave"
     if last.inflection is Inflection.GERUND and len(match.literal_words) > 1:
         return following.text in ("up", "down", "out", "back")
     if last.text == "to" and following.text == "whoever":
