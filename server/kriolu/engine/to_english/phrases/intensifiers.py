@@ -37,7 +37,7 @@ INTENSIFIERS = {
     ),
     **dict.fromkeys(("ninhun", "nenhun"), Intensifier("ninhun", "", "any", "at all")),
     "un grandi": Intensifier("txeu", "very", "a lot of", ""),
-    "mas": Intensifier("mas", "more", "more", ""),
+    "mas": Intensifier("mas", "more", "more", "more"),
 }
 NEGATED_MORE = Intensifier("mas", "", "any more", "anymore")
 FIRST_WORDS = frozenset(text.split()[0] for text in INTENSIFIERS)
@@ -69,7 +69,10 @@ def find_intensifiers(
 
 
 def can_intensify(word: Word, match: IntensifierMatch) -> bool:
-    return word.is_a(Category.VERB) and bool(match.intensifier.adverb or find_inner_modifier(word, match))
+    """Only a stative idiom takes a final "more": "ten más sodadi" is "miss more", but "anda más faxi" is literal."""
+    adverb = match.intensifier.adverb
+    takes_adverb = word.has(Feature.STATIVE) if adverb == "more" else bool(adverb)
+    return word.is_a(Category.VERB) and (takes_adverb or bool(find_inner_modifier(word, match)))
 
 
 def find_inner_modifier(verb: Word, match: IntensifierMatch) -> str:
