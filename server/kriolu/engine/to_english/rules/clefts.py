@@ -36,6 +36,9 @@ def _convert_reflexive_cleft(cursor: Cursor) -> Rewrite:
 @define_rule(Category.COPULA)
 def _convert_demonstrative_cleft(cursor: Cursor) -> Rewrite:
     """ka é kel-la ki N fla -> that is not what I said"""
+    is_exhaustive = cursor[1].lemma == "so" and cursor[2].english in ("this", "that")
+    if is_exhaustive and cursor[2].is_a(Category.PRONOUN) and cursor[-1].is_a(Category.BOUNDARY):
+        return 3, [cursor[2], cursor[0], replace(convert_word(cursor[1], Category.PRONOUN, "all"), lemma="")]
     end = 2 + (cursor[2].english == "really" or cursor[2].lemma == "propi")
     is_demonstrative = cursor[1].is_a(Category.PRONOUN) and cursor[1].english in ("this", "that")
     if not is_demonstrative or not cursor[end].is_a(Category.RELATIVE):

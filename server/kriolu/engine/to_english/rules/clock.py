@@ -93,7 +93,7 @@ def _is_punctual(cursor: Cursor, end: int) -> bool:
     if verb is None or cursor[2].lemma == "di":
         return False
     if cursor[0].lemma == "un":
-        return previous is verb and verb.english in ONE_O_CLOCK_VERBS
+        return (previous is verb and verb.english in ONE_O_CLOCK_VERBS) or previous.english.endswith("ready")
     is_waiting = previous.english in ("wait", "waiting") or "stuck" in verb.english
     if is_waiting or (previous is verb and verb.english in ("take", "last")):
         return False

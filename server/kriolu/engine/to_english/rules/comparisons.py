@@ -8,7 +8,7 @@ from kriolu.engine.to_english.inflection import compare_adjective, pluralize_nou
 from kriolu.engine.to_english.prepositions.structures import REGION_NOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, skip_noun_phrase
-from kriolu.engine.to_english.word_classes import DAY_PART, is_in_class
+from kriolu.engine.to_english.word_classes import DAY_PART, RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
     NOUN_PHRASE_STARTS,
     PREDICATE_STARTS,
@@ -45,6 +45,10 @@ def _is_infinitive_standard(cursor: Cursor) -> bool:
     return is_predicate and is_infinitive and cursor[-1].is_a(Category.ADJECTIVE, Category.ADVERB)
 
 
+def _is_count_noun(word: Word) -> bool:
+    return word.is_a(Category.NOUN) and not word.has(Feature.MASS) and word.english not in RECURRING_NOUNS
+
+
 @define_rule(lemmas={"ki", "di ki", "ku"})
 def _convert_comparison(cursor: Cursor) -> Rewrite:
     """más grandi ki -> bigger than"""
@@ -72,11 +76,14 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
         is_possession = (
             verb is not None and (verb.is_a(Category.COPULA) or verb.english == "have") and standard.has(Feature.PERSON)
         )
-        is_means = is_in_class(cursor[2], "vehicle") and is_in_class(cursor[-1], "vehicle") and cursor[-2].lemma == "di"
+        if cursor[1].lemma == "di" and is_in_class(cursor[2], "vehicle") and not is_possession:
+            return 3, [than, convert_word(cursor[2], Category.ADVERB, f"by {cursor[2].english}")]
+        if cursor[-2].english in ("more", "less") and _is_count_noun(cursor[-1]) and _is_count_noun(cursor[1]):
+            return 2, [than, cursor[1].add_features(Feature.PLURAL, Feature.BARE)]
         if english := FIXED_STANDARDS.get(cursor[1].lemma):
             return 2, [merge_sources(convert_word(than, Category.FIXED, english), cursor[1])]
         is_repeated = cursor[1].lemma == "ku" and verb is not None and verb.english.endswith(" like")
-        is_repeated |= cursor[1].lemma == "di" and not is_possession and not is_means
+        is_repeated |= cursor[1].lemma == "di" and not is_possession
         return 1 + is_repeated, [than]
     is_preference = any(each.english == "prefer" for each in cursor.words_before)
     if is_preference and word.lemma == "ki" and is_standard and cursor[1].is_a(Category.NOUN):

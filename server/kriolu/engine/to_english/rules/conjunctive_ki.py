@@ -121,7 +121,7 @@ def _convert_reason(cursor: Cursor) -> Rewrite:
         or previous.is_a(*CLAUSE_OPENERS)
     ):
         return None
-    is_result = any("tantu" in word.source or word.english.startswith("so ") for word in cursor.words_before)
+    is_result = any("tantu" in word.source or word.english.partition(" ")[0] == "so" for word in cursor.words_before)
     if is_result or previous.english in ("now", "have") or "a" in previous.english.split():
         return None
     has_setting = cursor[1].is_a(Category.ADVERB) and cursor[1].has(Feature.TIME, Feature.PLACE)
@@ -189,7 +189,7 @@ def _drop_adverb_complementizer(cursor: Cursor) -> Rewrite:
 def _mark_content_clause(cursor: Cursor) -> Rewrite:
     """N ta atxa ki é bon -> I think that it is good; é inportanti ki bu toma -> it is important that you take"""
     if (
-        cursor[-1].english in ("important", "necessary", "essential")
+        cursor[-1].english in ("important", "necessary", "essential", "possible", "better")
         and cursor[-2].lemma in ("e", "mutu")
         and cursor[1].is_a(Category.SUBJECT)
     ):

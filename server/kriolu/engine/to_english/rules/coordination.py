@@ -14,6 +14,7 @@ from kriolu.engine.to_english.words import (
     OBJECT_PARTS,
     PREDICATE_STARTS,
     SPECIFIERS,
+    VERBS,
     Category,
     Feature,
     Word,
@@ -50,7 +51,8 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
     is_shopping |= cursor[-2].english == ","
     if is_topping or (is_in_class(first, "food", "drink") and is_in_class(cursor[1], "ingredient") and not is_shopping):
         return None
-    if cursor[start - 1].english == "leave" and second.has(Feature.PERSON):
+    is_accompanied = cursor[start - 1].english in ("see", "find", "meet") and cursor[1].lemma == "un"
+    if (is_accompanied or cursor[start - 1].english == "leave") and second.has(Feature.PERSON):
         return None
     if first.english in ("child", "son", "daughter") and cursor[1].lemma == "otu":
         return None
@@ -58,12 +60,11 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         cursor[start - 2].lemma == "kaza" and cursor[start - 1].lemma == "di" and second.english == "child"
     )
     is_coordination = (
-        (
-            is_in_class(first, "body")
-            and is_in_class(second, "body")
-            and cursor[start - 1].english in ("have", "wash", "hurt", "break")
+        _joins_body_parts(cursor, second)
+        or (are_bare_things and cursor[-2].english.endswith(("without", "out of")))
+        or (
+            are_bare_things and is_in_class(cursor[-2], "clause_pairing_verb") and not is_in_class(second, "means_noun")
         )
-        or (are_bare_things and cursor[-2].english.endswith(("be allergic to", "without", "out of")))
         or (first.is_a(Category.TONIC) and are_people and cursor[-2].english in ("send for", "invite", "miss"))
         or (is_subject and (are_people or are_bare_things or first.is_a(Category.TONIC)))
         or (has_same_owner and first.has(Feature.PERSON) == second.has(Feature.PERSON))
@@ -88,7 +89,6 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (is_in_class(second, "container") and cursor[-2].lemma == "di" and is_in_class(cursor[-3], "container"))
         or (cursor[start - 1].english == "only" and cursor[1].english == "some")
         or _joins_counted_things(cursor, second)
-        or (is_in_class(second, "body") and cursor[start - 1].lemma == "di" and is_in_class(cursor[start - 2], "body"))
         or _joins_listed_objects(cursor, second)
     )
     return (1, [_convert_to_and(cursor[0])]) if is_coordination else None
@@ -96,6 +96,14 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
 
 def _convert_to_and(preposition: Word) -> Word:
     return replace(convert_word(preposition, Category.CONJUNCTION, "and"), lemma="y")
+
+
+def _joins_body_parts(cursor: Cursor, second: Word) -> bool:
+    """kema rostu ku onbru -> burn the face and shoulders; dor di kabésa ku garganta"""
+    verb = cursor.find_previous(*VERBS)
+    is_instrument = verb is None or is_in_class(verb, "clause_contact_verb")
+    first = cursor[-4] if cursor[-3].lemma == "di" else cursor[-1]
+    return is_in_class(first, "body") and is_in_class(second, "body") and not is_instrument
 
 
 def _is_handled(governor: Word) -> bool:
@@ -122,7 +130,8 @@ def _joins_counted_things(cursor: Cursor, second: Word) -> bool:
     are_things = all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (first, second))
     is_whole = is_in_class(first, "equipped", "container", "building", "venue", "vehicle", "event", "clothing")
     is_whole |= first.english in ("archipelago", "country", "island", "city", "town", "region", "group", "book")
-    is_listed = cursor[-3].lemma in ("e", "falta") and not is_in_class(second, "means_noun")
+    is_listed = cursor[-3].is_a(Category.BOUNDARY) or cursor[-3].lemma.endswith("falta")
+    is_listed |= cursor[-3].lemma == "e" and not is_in_class(second, "means_noun")
     return are_counted and are_things and is_listed and not is_whole
 
 
@@ -144,6 +153,7 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     is_instrument = (is_in_class(second, "means_noun") and not is_acquired) or cursor[1].is_a(Category.POSSESSIVE)
     is_part &= cursor[start].english not in ("pay for", "sell")
     is_part |= is_in_class(cursor[-1], "content_holder", "clause_depicting_noun") or is_in_class(second, "body")
+    is_part |= is_in_class(cursor[-1], "body")
     is_part |= cursor[-1].english in RELATIONAL_NOUNS or cursor[start].english == "cook"
     is_part |= cursor[start].english == "have" and cursor[1].has(Feature.DEFINITE)
     return is_listing and are_things and not (is_part or is_instrument)

@@ -147,6 +147,12 @@ def _convert_thoroughness(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PRONOUN, lemmas={"nada"})
 def _convert_adverbial_nothing(cursor: Cursor) -> Rewrite:
     """ka gosta di mi nada -> doesn't like me at all"""
+    if (
+        cursor[-1].is_a(Category.COPULA, Category.NEGATION)
+        and cursor[1].is_a(Category.ADJECTIVE)
+        and cursor[-3].is_a(Category.SUBJECT, Category.NOUN)
+    ):
+        return 1, [replace(convert_word(cursor[0], Category.DEGREE, "at all"), lemma="")]
     verb = cursor.find_previous(*VERBS)
     has_object = cursor[-1].is_a(Category.TONIC, Category.OBJECT, Category.NOUN, Category.NAME)
     is_graded = verb is not None and is_in_class(verb, "degree_verb") and verb.english not in ("need", "want")

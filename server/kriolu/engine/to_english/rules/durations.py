@@ -15,6 +15,9 @@ from kriolu.engine.to_english.words import (
     Feature,
     Word,
 )
+from kriolu.text import fold_text
+
+ELAPSED_TIME_VERBS = frozenset({"ten", "tem", "tene", "tenba", "tinha", "faze", "fazeba"})
 
 
 @define_rule(Category.PRONOUN, english={"half an hour"})
@@ -110,7 +113,7 @@ def _convert_anniversary(cursor: Cursor) -> Rewrite:
     """manhan ta faze un anu ki el bai -> tomorrow it will be a year since he left"""
     amount = read_duration(cursor[1], cursor[2])
     is_anniversary = cursor[0].source.lower().startswith("faz") and cursor[-1].has(Feature.IMPERFECTIVE)
-    if not amount or not is_anniversary or not cursor[3].is_a(Category.RELATIVE):
+    if not amount or not is_anniversary or cursor[3].source not in ("ki", "k"):
         return None
     copula = replace(COPULA, source=cursor[0].source)
     since = [copula, *amount, convert_word(cursor[3], Category.SUBORDINATOR, "since")]
@@ -158,9 +161,13 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     """N mora li dja ten dos anu -> I have lived here for two years; el bai dja ten dos anu -> he went two years ago"""
     start = 1 if cursor[0].has(Feature.PERFECT) else 0
     verb, amount = cursor[start], read_duration(cursor[start + 1], cursor[start + 2])
-    is_elapsed = verb.source.lower().startswith(("ten", "tem", "tinha", "faze")) or (start and verb.lemma == "pasa")
+    is_elapsed = fold_text(verb.source).partition(" ")[0] in ELAPSED_TIME_VERBS
+    is_elapsed &= verb.english.partition(" ")[0] in ("have", "be", "do", "make", "turn")
+    is_elapsed |= start == 1 and verb.lemma == "pasa"
     if not amount or not is_elapsed:
         return None
+    if verb.english.startswith("be "):
+        amount = [Word(Category.FIXED, verb.english.removeprefix("be ")), *amount]
     duration = [replace(convert_word(verb, Category.PREPOSITION, "for", Feature.DURATION), lemma=""), *amount]
     time_ago = [*amount, convert_word(verb, Category.ADVERB, "ago", Feature.PAST)]
     clause = cursor.list_clause_before()
@@ -207,7 +214,16 @@ def _mark_duration_idiom(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=cursor[0].english.removesuffix(" for")), duration]
 
 
+@define_rule(Category.ADVERB, english={"long", "a long time"})
+def _split_long_time(cursor: Cursor) -> Rewrite:
+    """ten txeu ténpu ki -> a quantity and a unit, as the duration rules expect"""
+    if cursor[-1].lemma != "ten" or not cursor[1].is_a(Category.RELATIVE):
+        return None
+    return 1, [convert_word(cursor[0], Category.DETERMINER, "many"), Word(Category.NOUN, "time", "tenpu")]
+
+
 DURATION_RULES = (
+    _split_long_time,
     _quantify_bare_duration,
     _restore_elapsed_hours,
     _convert_counted_hours,

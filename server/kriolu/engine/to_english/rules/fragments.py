@@ -75,14 +75,19 @@ def _convert_pseudo_cleft(cursor: Cursor) -> Rewrite:
     """kuza ki N gosta más foi mar -> what I liked most was the sea"""
     offset = skip_verb_particles(cursor, skip_noun_phrase(cursor, 2))
     verb, degree, copula = cursor.list_words(offset, offset + 3)
-    is_cleft = cursor[1].is_a(Category.RELATIVE) and degree.english == "more" and copula.is_a(Category.COPULA)
+    is_cleft = cursor[1].is_a(Category.RELATIVE) and degree.english in ("more", "less") and copula.is_a(Category.COPULA)
     if cursor.index > 0 or not is_cleft or not verb.is_a(*PREDICATE_STARTS) or cursor[0].has(Feature.PLURAL):
         return None
     what = replace(
         convert_word(merge_sources(cursor[0], cursor[1]), Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki"
     )
     verb = verb.add_features(*copula.features & {Feature.PAST})
-    return offset + 2, [what, *cursor.list_words(2, offset), verb, convert_word(degree, Category.ADVERB, "most")]
+    return offset + 2, [
+        what,
+        *cursor.list_words(2, offset),
+        verb,
+        convert_word(degree, Category.ADVERB, "most" if degree.english == "more" else "least"),
+    ]
 
 
 @define_rule(Category.ADVERB, Category.PREPOSITION, lemmas={"li", "la", "na", "oji", "manhan", "onti"})

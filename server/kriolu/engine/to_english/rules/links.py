@@ -78,13 +78,19 @@ def _convert_neither(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.FIXED, "neither")]
 
 
-@define_rule(Category.CONJUNCTION, Category.ADVERB)
-def _drop_repeated_preposition(cursor: Cursor) -> Rewrite:
-    """N gosta di pexi y di karni -> I like fish and meat"""
+@define_rule(Category.PREPOSITION, lemmas={"di", "ku"})
+def _convert_repeated_preposition(cursor: Cursor) -> Rewrite:
+    """gosta di pexi y di karni -> like fish and meat; papia ku el y ku bo -> talk to him and to you"""
+    is_repeated = cursor[-1].is_a(Category.CONJUNCTION) or (
+        cursor[-1].is_a(Category.ADVERB) and cursor[-2].english == ","
+    )
     verb = cursor.find_previous(*VERBS)
-    is_absorbed = verb is not None and " di" in verb.lemma and not verb.english.endswith(" of")
-    is_absorbed &= cursor[0].is_a(Category.CONJUNCTION) or cursor[-1].english == ","
-    return (2, [cursor[0]]) if cursor[1].lemma == "di" and is_absorbed else None
+    if not is_repeated or verb is None or cursor[0].lemma not in verb.lemma.split()[1:]:
+        return None
+    particle = verb.english.rpartition(" ")[2]
+    if particle in PREPOSITIONS:
+        return 1, [replace(cursor[0], english=particle, lemma="")]
+    return (1, []) if cursor[0].lemma == "di" else None
 
 
 @define_rule(Category.VERB)
@@ -258,7 +264,7 @@ LINK_RULES = (
     _convert_possessive_si,
     _convert_barlavento_complementizer,
     _convert_neither,
-    _drop_repeated_preposition,
+    _convert_repeated_preposition,
     _drop_doubled_preposition,
     _convert_negated_while,
     _convert_consequence,

@@ -9,6 +9,7 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 CURRENCIES = frozenset({"escudo", "euro", "dollar", "thousand escudo"})
 GROUP_PRONOUNS = {"we": "us", "you": "you", "they": "them"}
+PURPOSE_LINK = Word(Category.PREPOSITION, "for", "pa")
 AMOUNT_ROLES = {"entrada": "as a down payment", "sinal": "as a deposit", "febri": "degrees of fever"}
 
 
@@ -94,26 +95,31 @@ def _convert_exceeded_hundred(cursor: Cursor) -> Rewrite:
     return 2, [number]
 
 
-@define_rule(Category.RELATIVE)
+@define_rule(Category.NOUN, Category.ADJECTIVE)
 def _convert_sufficiency(cursor: Cursor) -> Rewrite:
     """ka ten dinheru ki txiga -> doesn't have enough money; sta kenti ki txiga -> is hot enough"""
-    end = cursor.skip(1, Category.MARKER)
-    is_supply = cursor[-1].is_a(Category.NOUN) and cursor[-2].lemma in ("ten", "tene", "tinha")
-    is_final = cursor[end + 1].is_a(Category.BOUNDARY) or cursor[end + 1].lemma == "pa"
-    is_final |= cursor[end].english == "be enough for"
-    if not (cursor[end].lemma == "txiga" or cursor[end].english.startswith("be enough")) or not is_final:
+    if not cursor[1].is_a(Category.RELATIVE):
         return None
-    is_graded = (
-        cursor[-1].is_a(Category.ADJECTIVE)
-        and not cursor[-1].has(Feature.ORDINAL)
-        and cursor[-1].english not in ("first", "last", "only")
-    )
-    if is_graded and cursor[-2].is_a(Category.COPULA, Category.NEGATION):
-        return end + 1, [merge_sources(convert_word(cursor[0], Category.FIXED, "enough"), cursor[end])]
-    if not is_supply or not (cursor[-1].has(Feature.MASS) or cursor[end].english.startswith("be enough")):
+    end = cursor.skip(2, Category.MARKER)
+    head, verb = cursor[0], cursor[end]
+    is_idiom = verb.english.startswith("be enough")
+    complement = verb.english.removeprefix("be enough").strip() if is_idiom else ""
+    is_final = complement or cursor[end + 1].is_a(Category.BOUNDARY) or cursor[end + 1].lemma == "pa"
+    if not (is_idiom or verb.lemma == "txiga") or not is_final:
         return None
-    purpose = [Word(Category.PREPOSITION, "for", "pa")] if cursor[end].english.endswith((" for", " to")) else []
-    return end + 1, [merge_sources(convert_word(cursor[0], Category.ADJECTIVE, "enough"), cursor[end]), *purpose]
+    enough = merge_sources(Word(Category.FIXED, "enough"), cursor[1], verb)
+    links = {"": [], "for": [PURPOSE_LINK], "to": [PURPOSE_LINK]}.get(complement, [Word(Category.FIXED, complement)])
+    if head.is_a(Category.ADJECTIVE):
+        is_graded = not head.has(Feature.ORDINAL) and head.english not in ("first", "last", "only")
+        is_predicate = cursor[-1].is_a(Category.COPULA, Category.NEGATION)
+        return (end + 1, [head, enough, *links]) if is_graded and is_predicate else None
+    if cursor[-1].lemma not in ("ten", "tene", "tinha") or not (is_idiom or head.has(Feature.MASS)):
+        return None
+    return end + 1, [
+        convert_word(enough, Category.DETERMINER, "enough", Feature.QUANTIFIER, Feature.PLURAL),
+        head,
+        *links,
+    ]
 
 
 @define_rule(Category.VERB, lemmas={"pasa", "da"})

@@ -29,11 +29,11 @@ ADDITIVE_PHRASES = {"one day": "one more day", "once": "one more time", "twice":
 OFFER_VERBS = frozenset({"want", "like", "can"})
 
 
-@define_rule(Category.PREPOSITION, lemmas={"sen"})
+@define_rule(Category.PREPOSITION, Category.ADJECTIVE, lemmas={"sen"})
 def _convert_hundred(cursor: Cursor) -> Rewrite:
     """sen dóla -> a hundred dollars"""
-    hundred = convert_word(cursor[0], Category.NUMBER, "a hundred", Feature.PLURAL)
-    return (1, [hundred]) if cursor[1].english.removesuffix("s") in COUNTED_UNITS else None
+    is_number = cursor[0].english == "hundred" or cursor[1].english.removesuffix("s") in COUNTED_UNITS
+    return (1, [convert_word(cursor[0], Category.NUMBER, "a hundred", Feature.PLURAL)]) if is_number else None
 
 
 @define_rule(Category.NUMBER)
@@ -110,8 +110,7 @@ def _convert_universal_quantifier(cursor: Cursor) -> Rewrite:
     if not cursor[cursor.skip(1, Category.ADJECTIVE, Category.DEGREE)].is_a(*NOUN_PHRASE_STARTS):
         if cursor[-1].is_a(Category.BOUNDARY, Category.PHRASE, Category.NOUN):
             return 1, [convert_word(word, Category.PRONOUN, "everything"), COPULA]
-        is_subject = cursor[-1].is_a(Category.COPULA) and cursor[-2].is_a(Category.BOUNDARY)
-        return 1, [convert_word(word, *((Category.PRONOUN, "everything") if is_subject else (Category.ADVERB, "all")))]
+        return 1, [convert_word(word, Category.ADVERB, "all")]
     english = "the whole" if noun.english in WHOLE_NOUNS else "all"
     if noun.has(Feature.PLURAL) or (english == "all" and not noun.is_a(Category.POSSESSIVE)):
         return None

@@ -254,6 +254,17 @@ def _convert_negative_alternative(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.FIXED, "not")]) if is_alternative else None
 
 
+@define_rule(Category.SUBORDINATOR, english={"but"})
+def _convert_comitative_question(cursor: Cursor) -> Rewrite:
+    """ma kem k bo bai? -> who did you go with?"""
+    start = cursor.skip(2, Category.RELATIVE)
+    verb = cursor[skip_verb_particles(cursor, start + 1)]
+    is_asked = cursor[0].source.lower() == "ma" and cursor[1].english == "who" and cursor[start].is_a(Category.SUBJECT)
+    if not is_asked or not is_in_class(verb, "clause_intransitive_verb", "clause_located_verb"):
+        return None
+    return 1, [Word(Category.PREPOSITION, "with", "ku", source=cursor[0].source)]
+
+
 QUESTION_WORD_RULES = (
     _convert_cause,
     _convert_amount_or_time,
@@ -261,6 +272,7 @@ QUESTION_WORD_RULES = (
     _convert_generic_who,
     _convert_owner_question,
     _convert_infinitive_question,
+    _convert_comitative_question,
     _convert_question_tag,
     _convert_owned_noun_question,
     _convert_turn_question,

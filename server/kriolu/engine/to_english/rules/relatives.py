@@ -129,18 +129,36 @@ def _convert_barlavento_relative(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.QUESTION, lemmas={"kel ki"})
 def _convert_agent_relative(cursor: Cursor) -> Rewrite:
-    """kel ki txiga purmeru ta ganha -> whoever arrives first wins"""
-    verb = cursor[skip_verb_particles(cursor, 1)]
-    if cursor.index > 0 or not is_in_class(verb, "clause_agent_verb"):
+    """kel ki txiga purmeru ta ganha -> whoever arrives first wins; kel ki sta li é nha pai -> the one who is here"""
+    verb = cursor[skip_verb_particles(cursor, cursor.skip(1, Category.ADVERB))]
+    if cursor.index == 0 and is_in_class(verb, "clause_agent_verb"):
+        return 1, [convert_word(cursor[0], Category.PRONOUN, "whoever"), Word(Category.RELATIVE, "")]
+    copula, owner, person = Cursor(cursor.words, len(cursor.words) - 1).list_words(-3, 0)
+    is_identified = cursor.index == 0 and "e" in (copula.lemma, owner.lemma) and person.has(Feature.PERSON)
+    if not verb.is_a(*VERBS) or not (is_identified or cursor[-1].source == "ser"):
         return None
-    return 1, [convert_word(cursor[0], Category.PRONOUN, "whoever"), Word(Category.RELATIVE, "")]
+    return 1, [
+        convert_word(cursor[0], Category.PRONOUN, "the one", Feature.PERSON),
+        Word(Category.RELATIVE, "that", "ki"),
+    ]
+
+
+@define_rule(english={"only", "first", "last", "few", "little"})
+def _convert_ranked_antecedent(cursor: Cursor) -> Rewrite:
+    """úniku ki ka ben -> the only one that didn't come"""
+    if not cursor[1].is_a(Category.RELATIVE) or cursor[0].lemma == "so" or not cursor[-1].is_a(Category.BOUNDARY):
+        return None
+    english = "the little" if cursor[0].lemma == "poku" else f"the {cursor[0].english} one"
+    return 1, [replace(convert_word(cursor[0], Category.PRONOUN, english), lemma="")]
 
 
 @define_rule(Category.RELATIVE)
 def _convert_superlative_existential(cursor: Cursor) -> Rewrite:
     """é midjor ki ten -> it is the best there is"""
     is_final = cursor[1].lemma == "ten" and cursor[2].is_a(Category.BOUNDARY)
-    has_superlative = any(word.has(Feature.COMPARATIVE) or word.lemma == "mas" for word in cursor.list_words(-3, 0))
+    has_superlative = any(
+        word.has(Feature.COMPARATIVE) or word.lemma in ("mas", "uniku") for word in cursor.list_words(-3, 0)
+    )
     if not is_final or not has_superlative:
         return None
     return 2, [replace(cursor[0], english=""), convert_word(cursor[1], Category.FIXED, "there is")]
@@ -259,6 +277,7 @@ RELATIVE_RULES = (
     _convert_meal_question,
     _convert_infinitive_relative,
     _convert_agent_relative,
+    _convert_ranked_antecedent,
     _convert_superlative_existential,
     _convert_barlavento_relative,
     _convert_thanked_relative,

@@ -3,8 +3,9 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.rules.spans import (
+    lacks_subject,
     skip_noun_phrase,
     skip_verb_particles,
 )
@@ -48,4 +49,17 @@ def _convert_topicalized_cleft(cursor: Cursor) -> Rewrite:
     return clitic_end, [*agent, *particles, verb, *recipient, *topic]
 
 
-TOPIC_RULES = (_convert_topicalized_cleft,)
+@define_rule(Category.COPULA)
+def _front_universal_subject(cursor: Cursor) -> Rewrite:
+    """sta tudu fitxadu -> everything is closed"""
+    end = cursor.skip(2, Category.ADJECTIVE, Category.DEGREE)
+    is_subject = cursor[1].lemma == "tudu" and end > 2 and not cursor[end].is_a(Category.NOUN)
+    if not is_subject or not lacks_subject(cursor) or cursor[-1].is_a(Category.MARKER, Category.NEGATION):
+        return None
+    return 2, [convert_word(cursor[1], Category.PRONOUN, "everything"), cursor[0]]
+
+
+TOPIC_RULES = (
+    _convert_topicalized_cleft,
+    _front_universal_subject,
+)

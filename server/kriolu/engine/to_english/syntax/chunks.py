@@ -24,6 +24,7 @@ COMPLEMENT_ADJECTIVES = frozenset(
     {"full", "capable", "able", "responsible", "available", "similar", "close", "equal", "ready", "known", "made"}
     | {"sitting", "standing", "lying", "hanging"}
 )
+PREFERENCE_VERBS = frozenset({"want", "like", "prefer", "drink", "take"})
 
 
 @dataclass(slots=True, eq=False)
@@ -219,7 +220,12 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate |= word.english in ("on", "off") or word.english.startswith(("for ", "in ", "on ", "out of "))
     is_predicate |= _is_depictive(cursor, cursor[start - 1], word)
     is_predicate |= offset > start and cursor[offset - 1].english in ("too", "so") and _is_object_predicate(cursor)
-    is_predicate |= following.is_a(Category.CONJUNCTION) and cursor[offset + 2].english == "without" and start == 2
+    is_predicate |= (
+        cursor[0].is_a(Category.POSSESSIVE)
+        and is_in_class(cursor[1], "drink")
+        and cursor[-1].english in PREFERENCE_VERBS
+        and word.english != "favorite"
+    )
     if is_predicate or (offset > start and following.is_a(Category.NOUN)):
         return []
     return [*cursor.list_words(start, offset), word]

@@ -121,11 +121,11 @@ def continues_narrative(clause: Clause, parent: Clause) -> bool:
         pronoun.head.english == "I" and not pronoun.previous.is_a(Category.NOUN)
     ):
         return False
-    is_unlinked = pronoun.is_a(Category.SUBJECT) and pronoun.previous.is_a(
-        Category.NOUN, Category.NAME, Category.OBJECT, Category.CONJUNCTION
-    )
+    is_unlinked = pronoun.previous.is_a(Category.NOUN, Category.NAME, Category.OBJECT, Category.CONJUNCTION)
+    is_unlinked |= pronoun.previous is parent.verb and is_in_class(parent.verb.head, "clause_intransitive_verb")
     return (
         is_unlinked
+        and pronoun.is_a(Category.SUBJECT)
         and parent.is_main
         and is_bare_verb(parent.verb)
         and is_bare_verb(clause.verb)
@@ -142,6 +142,7 @@ def has_postverbal_subject(verb: Chunk) -> bool:
         verb.head.english in ("come", "arrive", "fall", "be born", "die")
         and verb.next.has(Feature.INDEFINITE, Feature.QUANTIFIER)
     )
+    is_unaccusative |= verb.has(Feature.PERFECT) and verb.head.english in ("start", "begin", "end", "run out")
     return (verb.is_a(Category.PARTICIPLE) or is_unaccusative) and verb.next.is_a(
         Category.NOUN, Category.NAME, Category.PRONOUN
     )
@@ -179,6 +180,11 @@ def is_day_predicate(verb: Chunk) -> bool:
     """oji é feriadu -> today is a holiday"""
     follows_day = verb.previous.head.english in ("today", "tomorrow", "yesterday")
     return follows_day and verb.head.lemma in ("e", "era", "foi") and verb.next.is_a(Category.NOUN, Category.NAME)
+
+
+def is_focused_adverb(chunk: Chunk) -> bool:
+    """é li ki ta kunpradu bilheti -> it is here that a ticket is bought"""
+    return chunk.is_a(Category.ADVERB) and chunk.previous.head.lemma in ("e", "foi", "era")
 
 
 def is_time_adjunct(chunk: Chunk) -> bool:

@@ -17,6 +17,7 @@ from kriolu.engine.to_english.syntax.clause_structure import (
     is_bare_verb,
     is_clearly_finite,
     is_day_predicate,
+    is_focused_adverb,
     is_gerund_subject,
     is_governed,
     is_possession_verb,
@@ -151,7 +152,7 @@ class _ClauseReader:
             and not verb.is_a(Category.PARTICIPLE)
         ):
             previous.before.set_english("for")
-            previous.before.is_hidden = previous.before.before.head.english in CONTROL_VERBS
+            previous.before.is_hidden = previous.before.before.head.english in CONTROL_VERBS - {"wait"}
             return VerbForm.INFINITIVE if current.has_verb or not current.subject else None
         if (
             verb.is_a(Category.PARTICIPLE)
@@ -193,6 +194,8 @@ class _ClauseReader:
         if self._interrupted:
             clause, self._interrupted = self._interrupted, None
             is_time = clause.subject is not None and clause.subject.head.english in RECURRING_NOUNS
+            if is_time and is_possession_verb(verb):
+                return Clause(subject_kind=SubjectKind.EXISTENTIAL)
             is_weather = verb.head.english == "rain" or verb.head.has(Feature.IMPERSONAL)
             return Clause(subject_kind=SubjectKind.EXPLETIVE) if is_time and is_weather else clause
         if self._current.opener.is_a(Category.QUESTION) and len(self.clauses) == 1 and verb.is_a(Category.COPULA):
@@ -212,7 +215,7 @@ class _ClauseReader:
     def _find_missing_subject(self, verb: Chunk, parent: Clause | None) -> Clause:
         clause, opener, opener_chunk = self._current, self._current.opener, self._opener_chunk
         clause.subject_kind = SubjectKind.SHARED
-        if opener.is_a(Category.RELATIVE) and opener_chunk:
+        if opener.is_a(Category.RELATIVE) and opener_chunk and not is_focused_adverb(opener_chunk.previous):
             antecedent = opener_chunk.before
             clause.subject = antecedent.before if antecedent.head.english == "," else antecedent
         elif opener.is_a(Category.QUESTION) and opener_chunk:

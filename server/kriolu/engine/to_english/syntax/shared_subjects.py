@@ -35,6 +35,9 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     )
     if is_subjectless_verb(verb) and not (has_thing_subject and opener.is_a(Category.CONJUNCTION)):
         return False
+    is_asked = opener.english == "or" and any(chunk.head.english == "?" for chunk in verb.iterate_forward())
+    if is_asked and has_thing_subject and not is_bare_verb(verb):
+        return False
     if opener.is_a(Category.CONJUNCTION):
         is_missing = verb.after.has(Feature.NEGATIVE) or (
             parent.subject is not None
@@ -42,8 +45,10 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
             and not is_in_class(parent.subject.head, "venue", "equipped")
         )
         is_missing |= parent.verb.head.english == "live" or verb.previous.head.english in ("here", "there")
-        is_existential = verb.head.lemma == "ten" and (
+        is_located = parent.verb.is_a(Category.COPULA) and parent.verb.next.head.lemma == "na"
+        is_existential = verb.head.lemma in ("ten", "tinha") and (
             (verb.find_word(Category.NEGATION) and is_missing)
+            or (is_located and has_pronoun_subject)
             or verb.after.head.lemma == "algen"
             or parent.verb.head.english == "run out"
         )
