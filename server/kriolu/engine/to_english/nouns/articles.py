@@ -13,12 +13,8 @@ from kriolu.engine.to_english.nouns.noun_features import (
     list_phrase_words,
 )
 from kriolu.engine.to_english.nouns.possessives import choose_implied_possessive, find_subject_possessive
-from kriolu.engine.to_english.nouns.required_articles import (
-    RANKING_ADJECTIVES,
-    choose_required_article,
-    is_superlative,
-    takes_no_article,
-)
+from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES, choose_required_article, is_superlative
+from kriolu.engine.to_english.nouns.zero_articles import takes_no_article
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import Category, Feature

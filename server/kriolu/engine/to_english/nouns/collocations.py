@@ -68,7 +68,8 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
     ):
         governor = get_governor(governor.previous)
     verb = get_governor_english(governor)
-    if verb == "of" and (phrase := f"{governor.previous.head.english.rpartition(' ')[2]} of") in COLLOCATIONS:
+    phrase = f"{governor.previous.head.english.rpartition(' ')[2]} {verb}"
+    if governor.is_a(Category.PREPOSITION) and phrase in COLLOCATIONS:
         verb = phrase
     if verb == "and" and governor.previous.is_a(Category.VERB):
         # The first conjunct is inside an idiom: "raise goats" and "pigs".

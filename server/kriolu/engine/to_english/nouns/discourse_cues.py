@@ -51,7 +51,6 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
             or (not antecedents and _is_thing_predicate(_find_next_predicate(pronoun)))
             or is_replaced
             or (is_returned and _was_transferred(pronoun, antecedents))
-            or _is_cleaned_food(pronoun)
         )
     verb = pronoun.after
     if _is_predicate_of_earlier_thing(pronoun) or _has_inanimate_verb(pronoun, antecedents):
@@ -131,14 +130,6 @@ def _was_transferred(
         return False
     themes = (other for other in antecedents if other.is_a(Category.NOUN) and not is_person(other))
     return any(theme.before.is_a(Category.OBJECT) and theme.before.before.head.english in verbs for theme in themes)
-
-
-def _is_cleaned_food(pronoun: Chunk) -> bool:
-    """linpa pexi y tra-l kabésa -> clean the fish and take off its head"""
-    is_part = pronoun.next.head.english in ("head", "skin", "tail") and pronoun.previous.head.lemma.startswith(
-        ("tra", "korta")
-    )
-    return is_part and any(other.head.english in ("fish", "chicken") for other in pronoun.iterate_backward())
 
 
 def _explains_prohibition(pronoun: Chunk) -> bool:

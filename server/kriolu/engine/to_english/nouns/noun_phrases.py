@@ -15,7 +15,7 @@ from kriolu.engine.to_english.nouns.articles import choose_determiner
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES, is_superlative
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import BODY_NOUNS, SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, SPECIFIERS, VERBS, Category, Feature, Word
 
 MASS_QUANTIFIERS = {
@@ -172,16 +172,7 @@ def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:
             units = [word.create_unit("other" if is_uncountable else "another")]
         elif not (has_possessive and word.english == "the"):
             units.append(word.create_unit(_inflect_specifier(word, chunk)))
-    if _is_counted_body_part(chunk):
-        units.append(OutputUnit(f"of {get_pronoun_forms(chunk.previous.head.english).possessive}"))
     return units
-
-
-def _is_counted_body_part(chunk: Chunk) -> bool:
-    """tra-m dôs denti -> pull out two of my teeth"""
-    has_hidden_owner = chunk.previous.is_a(Category.OBJECT) and chunk.previous.is_hidden
-    is_counted = chunk.is_plural and chunk.words[0].is_a(Category.NUMBER)
-    return has_hidden_owner and is_counted and chunk.head.english in BODY_NOUNS
 
 
 def _inflect_specifier(word: Word, chunk: Chunk) -> str:

@@ -4,7 +4,7 @@ from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
-PARTITIVES = frozenset({"which", "one", "none", "each one"})
+PARTITIVES = frozenset({"which", "one", "none", "any", "each one"})
 THING_ADJECTIVE_CLASSES = ("thing_adjective", "thing_state", "impersonal_adjective")
 
 

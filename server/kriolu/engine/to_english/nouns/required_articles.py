@@ -1,20 +1,34 @@
 """The contexts in which English grammar allows a bare Kriolu noun only one article, or none."""
 
-from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.nouns.antecedents import find_subject
-from kriolu.engine.to_english.nouns.conjuncts import DETERMINERS, UNCOUNTED_GOODS, is_bare_conjunct
+from kriolu.engine.to_english.nouns.conjuncts import UNCOUNTED_GOODS, is_bare_conjunct
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_in_prose
 from kriolu.engine.to_english.nouns.indefinite_articles import is_indefinite
 from kriolu.engine.to_english.nouns.noun_features import get_governor
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, PREPOSITIONS, is_in_class
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
-DETERMINED_PREFIXES = ("the ", "a ", "an ", "anything", "something", "nothing", "everything", "one more ", "another ")
 UNIQUE_ADJECTIVES = frozenset({"only", "main", "best", "worst", "whole", "same", "following", "wrong"})
 RANKING_ADJECTIVES = frozenset({"first", "second", "third", "fourth", "fifth", "last"})
 POSITION_ADJECTIVES = frozenset({"bottom", "top", "upper", "lower", "front", "back"})
-PORTION_NOUNS = frozenset({"half", "rest", "part", "most", "majority", "end", "beginning", "middle", "bottom", "top"})
+PORTION_NOUNS = frozenset(
+    {
+        "quarter",
+        "a third",
+        "a quarter",
+        "half",
+        "rest",
+        "part",
+        "most",
+        "majority",
+        "end",
+        "beginning",
+        "middle",
+        "bottom",
+        "top",
+    }
+)
 SPECIFIC_PREDICATES = frozenset({"arrive", "work", "come in", "disappear", "get here"})
 IMMERSION_VERBS = frozenset({"boil", "cook", "fry", "soak", "dissolve", "dip", "work", "pay", "invest", "specialize"})
 UTILITY_VERBS = frozenset({"connect", "disconnect", "cut off", "turn on", "turn off", "check", "shut off"})
@@ -65,60 +79,6 @@ def is_superlative(chunk: Chunk) -> bool:
     has_indefinite_governor |= is_sought and not chunk.has_complement and chunk.words[0] is chunk.head
     has_indefinite_governor |= chunk.before.head.english == "sell" and not chunk.has_complement
     return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or has_indefinite_governor))
-
-
-def takes_no_article(chunk: Chunk) -> bool:
-    head, previous = chunk.head, chunk.before
-    is_isolated = previous.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
-    is_isolated &= not previous.has(Feature.TAKES_OBJECT, Feature.TAKES_PERSON)
-    is_set_off = chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or previous.is_a(Category.PHRASE)
-    is_vocative = head.has(Feature.PERSON) and is_set_off and len(chunk.words) == 1
-    is_numbered = chunk.next.is_a(Category.NUMBER) and not is_in_class(head, "business")
-    is_numbered |= chunk.next.head.english == "number" and chunk.next.next.is_a(Category.NUMBER)
-    is_label = is_numbered or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME))
-    return (
-        (is_isolated and (is_vocative or not any(other.is_a(*VERBS) for other in chunk.iterate_forward())))
-        or previous.is_a(Category.NUMBER)
-        or (previous.is_a(Category.FIXED) and _has_determiner(previous))
-        or (
-            head.english in ("part", "time", "night", "morning")
-            and previous.is_a(Category.COPULA)
-            and len(chunk.words) == 1
-        )
-        or head.english.startswith(DETERMINED_PREFIXES)
-        or (head.english == "half" and len(chunk.words) == 1)
-        or (head.english == "part" and len(chunk.words) == 1 and chunk.is_subject and chunk.next.head.english == "of")
-        or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
-        or (chunk.is_subject and is_in_class(head, "abstract") and not chunk.has_complement)
-        or is_label
-        or _is_bare_measure(chunk)
-        or (is_in_class(head, "color", "time_of_day") and len(chunk.words) == 1 and chunk.next.head.lemma != "di")
-        or head.has(Feature.BARE)
-        or (is_in_class(head, "articleless", "zero_article_noun") and not _has_relative_clause(chunk))
-        or (previous.head.english == "without" and is_in_class(head, "ingredient"))
-        or head.status is WordStatus.UNKNOWN
-    )
-
-
-def _is_bare_measure(chunk: Chunk) -> bool:
-    """spera mesis -> wait for months; ganha purmeru lugar -> win first place; di tantu medu -> from so much fear"""
-    head, previous = chunk.head, chunk.before.head
-    is_long_period = head.english in DURATION_NOUNS and head.has(Feature.PLURAL) and chunk.is_unmodified
-    is_long_period &= previous.english in ("wait for", "wait", "for", "take", "last", "spend")
-    is_rank = head.english in ("place", "class") and chunk.words[0].english in RANKING_ADJECTIVES
-    is_rank &= previous.english in ("win", "in", "get", "take") and head.lemma != "aula" and not chunk.has_complement
-    return is_long_period or is_rank or previous.english.endswith((" so much", " so many"))
-
-
-def _has_determiner(idiom_part: Chunk) -> bool:
-    """Return whether the fixed text before a noun ends in its determiner: "what", "a good"."""
-    words = idiom_part.head.english.split()
-    ends_phrase = not words or words[-1] in PREPOSITIONS
-    return idiom_part.has(Feature.POSSESSOR) or (not ends_phrase and not DETERMINERS.isdisjoint(words[-2:]))
-
-
-def _has_relative_clause(chunk: Chunk) -> bool:
-    return chunk.next.is_a(Category.RELATIVE) or chunk.next.head.english == "where"
 
 
 def _is_specified_time(chunk: Chunk) -> bool:
@@ -280,6 +240,7 @@ def _is_specific_subject(chunk: Chunk) -> bool:
     predicate = verb.after
     is_assigned = predicate.head.lemma == "pa" and predicate.next.is_a(Category.TONIC)
     is_assigned |= predicate.head.has(Feature.POSSESSOR)
+    is_assigned |= verb.head.lemma == "sta" and is_in_class(predicate.head, "thing_state", "passing_state")
     if verb.head.english == "belong to" and chunk.head.source.endswith("s"):
         return True
     is_plural_or_mass = chunk.is_plural or chunk.head.has(Feature.MASS)

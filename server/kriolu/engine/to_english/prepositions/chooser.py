@@ -112,7 +112,8 @@ class PrepositionChooser:
         is_route = is_in_class(target.head, "vehicle") or target.head.english in ROUTE_NOUNS
         if verb_rule and not (object_rule and (lemma != "na" or is_route)):
             return verb_rule.english
-        if object_rule and object_rule.omits_article and target.is_unmodified and not target.modifiers:
+        is_simple = target.is_unmodified or (len(target.words) == 1 and target.next.next.head.english == "night")
+        if object_rule and object_rule.omits_article and is_simple and not target.modifiers:
             target.head = target.head.add_features(Feature.BARE)
         return object_rule.english if object_rule else None
 
@@ -250,6 +251,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
     english = "from" if is_source and not (english == NO_PREPOSITION and chunk.previous.is_nominal) else english
     is_bare = len(target.words) == 1 and not target.possessor and target.next.head.lemma != "di"
     is_landmark = chunk.head.lemma == "ti" and target.head.english in ("church", "prison", "college")
+    is_landmark |= chunk.previous.head.english in ("call", "phone") and target.head.english not in ("home", "work")
     is_institution = is_bare and target.head.english in BARE_DESTINATIONS and not is_landmark
     if english in ("to", "from", NO_PREPOSITION) and is_institution:
         target.head = target.head.add_features(Feature.BARE)

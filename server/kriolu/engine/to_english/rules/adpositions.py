@@ -10,8 +10,8 @@ from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Cate
 
 OBJECTLESS_FORMS = {"on": "on top", "under": "underneath", "near": "nearby", "in front of": "in front"}
 TOPIC_VERBS = frozenset({"talk", "talk to", "worry", "think", "complain"})
-PAID_CLASSES = ("paid_service", "food", "drink", "clothing", "furniture", "machine", "vehicle", "household_object")
 RELATIVE_POSITIONS = {"front": "in front of", "behind": "behind"}
+PAID_CLASSES = ("paid_service", "food", "drink", "clothing", "furniture", "machine", "vehicle", "household_object")
 
 
 @define_rule(Category.PREPOSITION, english=OBJECTLESS_FORMS)
@@ -94,12 +94,6 @@ def _mark_source(cursor: Cursor) -> Rewrite:
     if end == 1 or cursor[end].lemma != "di" or not is_source:
         return None
     return end + 1, [*cursor.list_words(0, end), replace(cursor[end], english="from", lemma="")]
-
-
-@define_rule(Category.VERB, english={"take long"})
-def _convert_measured_delay(cursor: Cursor) -> Rewrite:
-    """dimora dôs óra -> take two hours"""
-    return (1, [replace(cursor[0], english="take")]) if cursor[2].english in DURATION_NOUNS else None
 
 
 @define_rule(Category.VERB, english={"take out", "remove"})
@@ -214,16 +208,6 @@ def _convert_night_adjunct(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "at night"), lemma=""), cursor[1])]
 
 
-@define_rule(english={"amid", "online"})
-def _convert_location_idiom(cursor: Cursor) -> Rewrite:
-    """na meiu di strada -> in the middle of the road; kunpra bilheti na internet -> buy the ticket online"""
-    if cursor[0].english == "amid":
-        is_group = cursor[1].has(Feature.PLURAL) or cursor[2].has(Feature.PLURAL)
-        return 1, [replace(cursor[0], english="among" if is_group else "in the middle of")]
-    is_adjunct = cursor[0].source.startswith("na ") and cursor[-1].is_a(Category.NOUN)
-    return (1, [convert_word(cursor[0], Category.ADVERB, "online")]) if is_adjunct else None
-
-
 @define_rule(Category.ADVERB, english={"near", "nearby", "close"})
 def _convert_bare_proximity(cursor: Cursor) -> Rewrite:
     """mora pertu aeroportu -> live near the airport"""
@@ -246,14 +230,6 @@ def _mark_apology_cause(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], Word(Category.FIXED, "for the"), cursor[1].add_features(Feature.BARE)]
 
 
-@define_rule(Category.VERB, english={"go out with"})
-def _restore_circumstance(cursor: Cursor) -> Rewrite:
-    """sai ku es txuba -> go out in this rain"""
-    if not is_in_class(cursor[cursor.skip(1, *SPECIFIERS)], "weather_condition"):
-        return None
-    return 1, [replace(cursor[0], english="go out"), Word(Category.PREPOSITION, "in")]
-
-
 @define_rule(Category.ADVERB, english={"at work", "at home", "at school"})
 def _restore_topic(cursor: Cursor) -> Rewrite:
     """pensa so na trabadju -> think only about work"""
@@ -267,14 +243,12 @@ ADPOSITION_RULES = (
     _convert_distant_place,
     _convert_bare_proximity,
     _mark_apology_cause,
-    _restore_circumstance,
     _restore_topic,
     _strand_origin,
     _strand_topic,
     _mark_affected_person,
     _mark_paid_service,
     _mark_source,
-    _convert_measured_delay,
     _restore_particle,
     _convert_fall_source,
     _convert_relative_position,
@@ -285,5 +259,4 @@ ADPOSITION_RULES = (
     _convert_upper_limit,
     _convert_period_start,
     _convert_night_adjunct,
-    _convert_location_idiom,
 )

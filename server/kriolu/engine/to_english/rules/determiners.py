@@ -97,14 +97,6 @@ def _convert_specific_home(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.DETERMINER, english={"all"})
-def _convert_all_to_every(cursor: Cursor) -> Rewrite:
-    """el ten tudu razon -> he has every reason"""
-    if cursor[-1].english != "have" or cursor[1].english not in ("reason", "right", "chance", "opportunity"):
-        return None
-    return 1, [convert_word(cursor[0], Category.DETERMINER, "every")]
-
-
-@define_rule(Category.DETERMINER, english={"all"})
 def _mark_number_after_all(cursor: Cursor) -> Rewrite:
     """tudu nha karton -> all my cards; tudu nha vida -> all my life; tudu kel pezu -> all that weight"""
     specifier, noun = cursor[1], cursor[2]
@@ -218,7 +210,6 @@ DETERMINER_RULES = (
     _add_article_to_other,
     *COUNTABILITY_RULES,
     _convert_specific_home,
-    _convert_all_to_every,
     _mark_number_after_all,
     _convert_dual_pronoun,
     _convert_counted_pronoun,

@@ -23,15 +23,6 @@ CAR_BOARDING_VERBS = {"get off": "get out of", "get on": "get in"}
 IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to"}
 
 
-@define_rule(Category.VERB, lemmas={"djobe"}, english={"look"})
-def _strand_search_preposition(cursor: Cursor) -> Rewrite:
-    """tualha ki bu sa ta djobe -> the towel that you are looking for"""
-    has_gap = cursor[-3].is_a(Category.RELATIVE) or cursor[-3].english == "what"
-    is_ongoing = cursor[-1].has(Feature.PROGRESSIVE) and cursor[-2].is_a(Category.SUBJECT)
-    is_final = cursor[1].is_a(Category.BOUNDARY, Category.COPULA, Category.NEGATION)
-    return (1, [replace(cursor[0], english="look for")]) if has_gap and is_ongoing and is_final else None
-
-
 @define_rule(Category.VERB, english=IDIOM_PREPOSITIONS)
 def _add_object_preposition(cursor: Cursor) -> Rewrite:
     """fika ta spera un prezenti -> keep waiting for a gift; obi kuzê ki N ta fla -> listen to what I say"""
@@ -134,17 +125,12 @@ def _strand_departure_point(cursor: Cursor) -> Rewrite:
 def _convert_ownership(cursor: Cursor) -> Rewrite:
     """é di un imigranti -> it belongs to an immigrant"""
     is_owner = (cursor[2].lemma == "un" and cursor[3].has(Feature.PERSON)) or cursor[2].english.startswith("all of ")
-    is_owner |= cursor[2].is_a(Category.NOUN) and cursor[2].features >= {Feature.PERSON, Feature.PLURAL}
+    owner = cursor[cursor.skip(2, *SPECIFIERS)]
+    is_group = owner.has(Feature.PLURAL) or cursor[3].is_a(Category.NUMBER)
+    is_owner |= owner.is_a(Category.NOUN) and owner.has(Feature.PERSON) and is_group
     if cursor[1].lemma != "di" or not (is_owner or cursor[2].english == "everyone"):
         return None
     return 2, [merge_sources(replace(cursor[0], category=Category.VERB, english="belong to"), cursor[1])]
-
-
-@define_rule(Category.ADVERB, english={"home"})
-def _mark_home_location(cursor: Cursor) -> Rewrite:
-    """tudu algen la kaza -> everyone there at home"""
-    is_attribute = cursor[-1].english in ("there", "here") and cursor[-2].is_a(Category.PRONOUN)
-    return (1, [replace(cursor[0], english="at home")]) if is_attribute else None
 
 
 @define_rule(Category.VERB, lemmas={"fika"}, english={"get", "become"})
@@ -189,8 +175,6 @@ GOVERNED_PREPOSITION_RULES = (
     _mark_odor,
     _strand_departure_point,
     _convert_ownership,
-    _mark_home_location,
-    _strand_search_preposition,
     _add_object_preposition,
     _absorb_preposition,
     _drop_preposition_before_adverb,

@@ -222,18 +222,10 @@ def _convert_headless_possession(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english="the ones" if cursor[0].has(Feature.PLURAL) else "the one")]
 
 
-@define_rule(Category.PREPOSITION, lemmas={"di"})
-def _convert_physical_trait(cursor: Cursor) -> Rewrite:
-    """mininu di odju azul -> a child with blue eyes"""
-    is_trait = cursor[-1].has(Feature.PERSON) and is_in_class(cursor[1], "body") and cursor[2].is_a(Category.ADJECTIVE)
-    return (1, [replace(cursor[0], english="with", lemma="ku")]) if is_trait else None
-
-
 NOMINAL_RULES = (
     *DETERMINER_RULES,
     *PRO_FORM_RULES,
     _convert_headless_possession,
-    _convert_physical_trait,
     _singularize_occasion,
     _add_pro_form,
     _convert_counted_person,

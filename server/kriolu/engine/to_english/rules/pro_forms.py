@@ -52,16 +52,6 @@ def _follows_owned_noun(cursor: Cursor) -> bool:
     return is_owned and not is_source and cursor[1].lemma != "mi" and not cursor[2].is_a(*SPECIFIERS)
 
 
-@define_rule(Category.NOUN, english={"sir"})
-def _convert_polite_object(cursor: Cursor) -> Rewrite:
-    """N ta djuda nhu -> I will help you"""
-    is_object = cursor[-1].is_a(Category.VERB, Category.PREPOSITION) and cursor[0].lemma == "nhu"
-    if not is_object or cursor[1].is_a(Category.NAME) or cursor[1].has(Feature.CAPITALIZED):
-        return None
-    category = Category.OBJECT if cursor[-1].is_a(Category.VERB) else Category.TONIC
-    return 1, [convert_word(cursor[0], category, "you", Feature.SECOND, Feature.POLITE)]
-
-
 @define_rule(Category.DETERMINER, english={"a", "some"})
 def _convert_double_genitive(cursor: Cursor) -> Rewrite:
     """un nha koléga -> a colleague of mine"""
@@ -173,16 +163,6 @@ def _add_one_to_color(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], convert_word(color, Category.ADJECTIVE, color.english), Word(Category.NOUN, "one")]
 
 
-@define_rule(Category.DEGREE, Category.ADVERB, english={"a little"})
-def _convert_small_gift(cursor: Cursor) -> Rewrite:
-    """N traze-bu un kuzinha -> I brought you a little something"""
-    verb = cursor[-2] if cursor[-1].is_a(Category.OBJECT) else cursor[-1]
-    is_gift = verb.english in ("send", "bring", "buy") and cursor[0].source.lower().endswith("kuzinha")
-    if not is_gift or cursor[1].lemma == "di" or cursor[1].is_a(Category.NOUN, Category.ADJECTIVE, Category.DEGREE):
-        return None
-    return 1, [convert_word(cursor[0], Category.PRONOUN, "a little something")]
-
-
 @define_rule(english=PLURAL_QUANTIFIERS)
 def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
     """uns ta kanta -> some sing; txeu di nha amigu -> many of my friends"""
@@ -202,9 +182,7 @@ def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
 
 PRO_FORM_RULES = (
     _convert_headless_quantifier,
-    _convert_polite_object,
     _add_one_to_color,
-    _convert_small_gift,
     _convert_plural_possession,
     _convert_possessive_pronoun,
     _convert_double_genitive,
