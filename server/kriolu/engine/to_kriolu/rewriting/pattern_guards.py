@@ -278,6 +278,8 @@ def _heads_adverbial(match: Match, words: Sequence[Word]) -> bool:
         return False
     particle, head = words[match.end - 1].text, words[object_end - 1]
     is_time = head.is_in("time_noun", "weekday", "month") or head.category is Category.NUMBER
+    if is_time and words[match.end].text in ("this", "every"):
+        return False
     verb = words[match.start]
     is_place = (
         (particle in ("in", "on") and verb.is_in("locative_verb") and (verb.lemma, particle) != ("put", "on"))
