@@ -5,7 +5,13 @@ from collections.abc import Sequence
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.senses.relations import CLOCK_NOUNS, find_fronted_object, is_alone_adjunct, skip_backward
+from kriolu.engine.to_english.senses.relations import (
+    CLOCK_NOUNS,
+    find_fronted_object,
+    is_alone_adjunct,
+    is_approximator,
+    skip_backward,
+)
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
@@ -112,6 +118,7 @@ def list_frames(words: Sequence[Word], index: int) -> set[Frame]:
 
 def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     following = [word for word in words[index + 1 : index + 6] if not word.is_a(Category.ADVERB, Category.SYMBOL)]
+    following = following[1:] if is_approximator(Cursor(following, 0)) else following
     first, second = get_word(following, 0), get_word(following, 1)
     head = second if first.is_a(Category.POSSESSIVE, Category.DETERMINER) else first
     after_head = get_word(following, 2 if head is second else 1)

@@ -66,13 +66,19 @@ def is_alone_adjunct(cursor: Cursor) -> bool:
     return cursor[1].is_a(Category.TONIC) and cursor[2].lemma == "so"
 
 
+def is_approximator(cursor: Cursor) -> bool:
+    """Of "más di vinti algen", the preposition belongs to the noun phrase."""
+    return cursor[0].english in ("more than", "less than") and cursor[1].is_a(Category.NUMBER)
+
+
 def _list_objects(cursor: Cursor) -> list[Word]:
     if cursor[0].has(Feature.PASSIVE):
         return _list_subjects(cursor)
     has_clitic = cursor[1].is_a(Category.OBJECT)
     if cursor[1].english in PRO_FORMS and not cursor[2].is_a(Category.NOUN):
         return _list_antecedents(cursor)
-    head = cursor[cursor.skip(1 + has_clitic, Category.ADVERB, *NOUN_PREFIXES)]
+    start = 1 + has_clitic + is_approximator(Cursor(cursor.words, cursor.index + 1 + has_clitic))
+    head = cursor[cursor.skip(start, Category.ADVERB, *NOUN_PREFIXES)]
     is_time = head.has(Feature.TIME) or head.english in CLOCK_NOUNS or (has_clitic and is_in_class(head, "duration"))
     if head.is_a(*OBJECTS) and not is_time and not is_alone_adjunct(cursor):
         return [head]
