@@ -111,7 +111,7 @@ def _starts_following_phrase(match: Match, words: Sequence[Word]) -> bool:
         return True
     if last.text == "of":
         return starts_noun_phrase(words, match.end)
-    if last.text in ("all", "before", "after"):
+    if last.text in ("all", "before", "after", "over"):
         return following.is_in("article", "possessive_determiner") or following.text in ("these", "those")
     if (first.text == "the" and last.is_in("degree_adverb")) or (first.text.startswith("a ") and last.text == "more"):
         return following.category is Category.ADJECTIVE
