@@ -175,6 +175,8 @@ def _convert_rescheduled_time(cursor: Cursor) -> Rewrite:
 def _convert_likeness(cursor: Cursor) -> Rewrite:
     """un telemóvel igual di meu -> a phone just like mine"""
     has_standard = cursor[1].lemma in ("di", "a", "ku") and cursor[2].is_a(*OBJECT_PARTS)
+    if cursor[-1].is_a(Category.COPULA) and cursor[1].is_a(Category.POSSESSIVE, Category.TONIC, Category.NAME):
+        return 1, [replace(convert_word(cursor[0], Category.PREPOSITION, "just like"), lemma="")]
     if not has_standard and cursor[-1].is_a(Category.NOUN) and cursor[0].english == "the same":
         if cursor[-2].english in ("share", "divide", "split", "treat"):
             return 1, [convert_word(cursor[0], Category.ADVERB, "equally")]

@@ -62,7 +62,11 @@ def _move_cleft_negation(cursor: Cursor) -> Rewrite:
 @define_rule(Category.TONIC)
 def _convert_pronoun_cleft(cursor: Cursor) -> Rewrite:
     """bo ki sabe kuze ki bu kre -> you are the one who knows what you want"""
-    if not cursor[-1].is_a(Category.BOUNDARY) or not cursor[1].is_a(Category.RELATIVE):
+    if not cursor[1].is_a(Category.RELATIVE):
+        return None
+    if cursor[-1].is_a(Category.COMPLEMENTIZER, Category.SUBORDINATOR) and cursor[2].is_a(*PREDICATE_STARTS):
+        return 2, [replace(merge_sources(cursor[0], cursor[1]), category=Category.SUBJECT)]
+    if not cursor[-1].is_a(Category.BOUNDARY):
         return None
     predicate = cursor.list_words_until(2, Category.BOUNDARY)
     is_complex = sum(word.is_a(*VERBS) for word in predicate) > 1

@@ -121,6 +121,29 @@ def _is_governed_time(cursor: Cursor, end: int) -> bool:
     return is_range_start or is_range_end or previous.lemma in (*TIME_PREPOSITIONS, "e")
 
 
+def _is_scheduled(cursor: Cursor, end: int) -> bool:
+    """misa é dés óra; dés óra N ta sai; dia duzi, nóvi óra. The time and its day part end at offset `end`."""
+    previous, subject = cursor[-1], cursor[-2]
+    if previous.lemma in ("e", "ser", "foi", "era"):
+        return subject.is_a(Category.NOUN, Category.NAME, Category.MARKER) and not subject.has(Feature.PERFECT)
+    is_fronted = previous.is_a(Category.BOUNDARY) and cursor[end].is_a(Category.SUBJECT)
+    follows_date = previous.english == "," and subject.has(Feature.SCHEDULED, Feature.TIME)
+    return (is_fronted or follows_date) and cursor[0].lemma != "un"
+
+
+def _is_elapsed(cursor: Cursor, end: int) -> bool:
+    """durmi so kuatu óra; di li pa Praia é dôs óra. The hours end at offset `end`."""
+    previous = cursor[-1]
+    is_route = cursor[-3].lemma in ("pa", "ti") and cursor[-5].lemma == "di"
+    is_route |= cursor[end].lemma == "di" and is_in_class(cursor[end + 1], "vehicle")
+    is_activity = is_in_class(cursor[-1 - (previous.lemma == "so")], "durative_verb", "timed_activity_verb")
+    return (
+        (is_route and previous.is_a(Category.COPULA))
+        or previous.english.startswith("let it ")
+        or (is_activity and end == 2)
+    )
+
+
 @define_rule(Category.NUMBER, Category.DETERMINER)
 def _convert_clock_time(cursor: Cursor) -> Rewrite:
     """(na) tres óra -> at three o'clock; tres (óra) y meia -> at three thirty"""
@@ -134,49 +157,21 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_short = hour_end == 1
     if (is_short and not minutes and not (day_part and hour.is_a(Category.NUMBER))) or _is_measure(cursor, end):
         return None
-    is_route = cursor[-3].lemma in ("pa", "ti") and cursor[-5].lemma == "di" and previous.is_a(Category.COPULA)
-    if (is_route or previous.english.startswith("let it ")) and not day_part:
-        return None
-    is_activity = is_in_class(cursor[-1 - (previous.lemma == "so")], "durative_verb", "timed_activity_verb")
-    if is_activity and not minutes and not day_part:
+    if not day_part and _is_elapsed(cursor, end):
         return None
     if hour.lemma == "un" and previous.lemma == "na" and cursor[end].lemma in ("sima", "asi"):
         return 2, [hour, replace(cursor[1], english="moment", lemma="")]
-    if cursor[end].lemma == "di" and is_in_class(cursor[end + 1], "vehicle") and previous.is_a(Category.COPULA):
-        return None
+    time = _format_time(cursor.list_words(0, end), minutes or ("" if day_part else "o'clock"))
+    if cursor.index == 0 and cursor[end + 1].english.startswith(("work for", "good", "fine", "late", "early")):
+        subject = convert_word(merge_sources(*time), Category.PRONOUN, " ".join(word.english for word in time))
+        return end, [replace(subject, lemma="", copied_unit=None)]
     has_day_part = bool(day_part) or any(DAY_PART.search(word.english) for word in cursor.list_words(2, 4))
     is_adjunct = not previous.is_a(Category.PREPOSITION, Category.COPULA, Category.BOUNDARY, Category.CONJUNCTION)
     is_timed_event = is_adjunct and (_is_punctual(cursor, hour_end) or previous.has(Feature.TIME))
-    is_event_time = (
-        previous.lemma in ("e", "ser", "foi", "era")
-        and cursor[-2].is_a(Category.NOUN, Category.NAME, Category.MARKER)
-        and not cursor[-2].has(Feature.PERFECT)
-    )
-    is_fronted = previous.is_a(Category.BOUNDARY) and cursor[end + day_part_count].is_a(Category.SUBJECT)
-    follows_date = previous.english == "," and cursor[-2].has(Feature.SCHEDULED, Feature.TIME)
-    is_event_time |= (is_fronted or follows_date) and hour.lemma != "un"
-    is_proposed = cursor.index == 0 and cursor[end + 1].english.startswith(
-        ("work for", "good", "fine", "late", "early")
-    )
-    if not (
-        is_timed_event
-        or is_event_time
-        or is_proposed
-        or has_day_part
-        or is_short
-        or _is_governed_time(cursor, hour_end)
-    ):
+    is_scheduled = _is_scheduled(cursor, end + day_part_count)
+    if not (is_timed_event or is_scheduled or has_day_part or is_short or _is_governed_time(cursor, hour_end)):
         return None
-    time = _format_time(cursor.list_words(0, end), minutes or ("" if day_part else "o'clock"))
-    if is_proposed:
-        return end, [
-            replace(
-                convert_word(merge_sources(*time), Category.PRONOUN, " ".join(word.english for word in time)),
-                lemma="",
-                copied_unit=None,
-            )
-        ]
-    preposition = [Word(Category.FIXED, "at")] if is_adjunct or is_event_time else []
+    preposition = [Word(Category.FIXED, "at")] if is_adjunct or is_scheduled else []
     return end + day_part_count, [*preposition, *time, *day_part]
 
 

@@ -188,20 +188,10 @@ def _drop_adverb_complementizer(cursor: Cursor) -> Rewrite:
 @define_rule(Category.RELATIVE, Category.COMPLEMENTIZER)
 def _mark_content_clause(cursor: Cursor) -> Rewrite:
     """N ta atxa ki é bon -> I think that it is good; é inportanti ki bu toma -> it is important that you take"""
-    if (
-        cursor[-1].english in ("important", "necessary", "essential", "possible", "better")
-        and cursor[-2].lemma in ("e", "mutu")
-        and cursor[1].is_a(Category.SUBJECT)
-    ):
+    is_modal = is_in_class(cursor[-1], "clause_modal_adjective") and cursor[-2].lemma in ("e", "mutu")
+    if is_modal and cursor[1].is_a(Category.SUBJECT):
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "that", Feature.IRREALIS)]
-    is_opinion = cursor[-1].is_a(Category.VERB) and cursor[-1].english in (
-        "think",
-        "believe",
-        "hope",
-        "seem",
-        "know",
-        "say",
-    )
+    is_opinion = cursor[-1].is_a(Category.VERB) and is_in_class(cursor[-1], "clause_opinion_verb")
     is_subjectless = cursor[0].is_a(Category.RELATIVE) and cursor[1].is_a(*PREDICATE_STARTS)
     return (1, [replace(cursor[0], category=Category.COMPLEMENTIZER)]) if is_opinion and is_subjectless else None
 

@@ -12,7 +12,7 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, VERBS, 
 STRANDED_PREPOSITIONS = {"wait": "for", "listen": "to", "laugh": "at"}
 
 
-@define_rule(Category.VERB, lemmas={"ten"})
+@define_rule(Category.VERB, english={"have"})
 def _mark_final_age_question(cursor: Cursor) -> Rewrite:
     """es arvi ten kantu anu? -> how old is this tree?"""
     if cursor[1].english != "how old" or not cursor[2].is_a(*CLAUSE_OPENERS) or cursor.find_previous(*VERBS):
@@ -150,12 +150,20 @@ def _split_asked_person(cursor: Cursor) -> Rewrite:
     return 1, [replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""), who]
 
 
+@define_rule(Category.QUESTION, english={"who"})
+def _convert_partitive_who(cursor: Cursor) -> Rewrite:
+    """kenha di nhos -> which of you"""
+    is_partitive = cursor[1].lemma == "di" and cursor[2].has(Feature.PLURAL)
+    return (1, [replace(cursor[0], english="which")]) if is_partitive else None
+
+
 IN_SITU_QUESTION_RULES = (
     _front_final_question_word,
     _drop_question_cleft,
     _mark_final_age_question,
     _convert_group_size_question,
     _front_asked_owner,
+    _convert_partitive_who,
     _merge_time_preposition,
     _convert_inspecting_verb,
     _split_asked_preposition,

@@ -49,12 +49,7 @@ def _merge_compound_question(cursor: Cursor) -> Rewrite:
     for end in range(5, 1, -1):
         phrase = merge_sources(*cursor.list_words(0, end))
         if english := COMPOUND_QUESTIONS.get(fold_text(phrase.source).removesuffix(" ki")):
-            return end, [
-                replace(
-                    convert_word(phrase, Category.QUESTION, english),
-                    lemma="",
-                )
-            ]
+            return end, [replace(convert_word(phrase, Category.QUESTION, english), lemma="")]
     return None
 
 

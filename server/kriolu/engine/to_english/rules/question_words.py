@@ -6,7 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import skip_verb_particles
-from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     COPULA,
     OBJECT_PARTS,
@@ -18,22 +18,6 @@ from kriolu.engine.to_english.words import (
 )
 from kriolu.text import fold_text
 
-QUESTION_TAGS = frozenset(
-    {
-        "ka si",
-        "ka e",
-        "e ka",
-        "ka e si",
-        "e ka si",
-        "ka e sin",
-        "e ka sin",
-        "ka e asin",
-        "n e",
-        "ne",
-        "nau",
-        "ka e verdadi",
-    }
-)
 DELIBERATE_VERBS = frozenset(
     {"do", "make", "say", "go", "eat", "buy", "wear", "think", "give", "put", "choose", "start"}
     | {"thank", "pay", "pay for", "explain", "tell", "answer", "help", "ask", "use", "cook", "solve", "fix", "write"}
@@ -184,8 +168,9 @@ def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     subject, verb = cursor.find_previous(Category.SUBJECT), cursor[-1]
     has_same_subject = subject is not None and cursor[1].is_a(Category.SUBJECT) and is_same_person(subject, cursor[1])
     end = 3 if has_same_subject and cursor[2].has(Feature.IMPERFECTIVE) else 1
-    is_action = cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.PAST, Feature.STATIVE)
-    is_action &= end > 1 or cursor[end].english in DELIBERATE_VERBS or verb.english == "have"
+    is_deliberate = not cursor[end].has(Feature.STATIVE) and (end > 1 or cursor[end].english in DELIBERATE_VERBS)
+    is_action = cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.PAST)
+    is_action &= is_deliberate or verb.english == "have"
     if verb.english not in ("know", "have") or not is_action:
         return None
     pronouns = {"where": "anywhere", "what": "anything", "how": "any way"}
@@ -199,7 +184,7 @@ def _convert_question_tag(cursor: Cursor) -> Rewrite:
     tag = cursor.list_clause_after()
     verb = cursor.find_previous(*VERBS)
     is_echo = verb is not None and cursor[1].is_a(Category.NEGATION) and len(tag) <= 3 and tag[-1].lemma == verb.lemma
-    is_tag = is_echo or fold_text(" ".join(word.source for word in tag)) in QUESTION_TAGS
+    is_tag = is_echo or fold_text(" ".join(word.source for word in tag)) in SEMANTIC_CLASSES["clause_question_tag"]
     if not is_tag or not cursor.has_question_mark:
         return None
     return 1 + len(tag), [cursor[0], merge_sources(Word(Category.PHRASE, "right"), *tag)]

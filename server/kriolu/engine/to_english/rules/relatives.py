@@ -146,7 +146,10 @@ def _convert_agent_relative(cursor: Cursor) -> Rewrite:
 @define_rule(english={"only", "first", "last", "few", "little"})
 def _convert_ranked_antecedent(cursor: Cursor) -> Rewrite:
     """úniku ki ka ben -> the only one that didn't come"""
-    if not cursor[1].is_a(Category.RELATIVE) or cursor[0].lemma == "so" or not cursor[-1].is_a(Category.BOUNDARY):
+    is_subject = cursor[1].is_a(Category.RELATIVE) and cursor[-1].is_a(Category.BOUNDARY) and cursor[0].lemma != "so"
+    if not is_subject and not (
+        cursor[0].lemma == "uniku" and cursor[-1].lemma == "e" and cursor[1].lemma in ("na", "di")
+    ):
         return None
     english = "the little" if cursor[0].lemma == "poku" else f"the {cursor[0].english} one"
     return 1, [replace(convert_word(cursor[0], Category.PRONOUN, english), lemma="")]

@@ -190,6 +190,7 @@ def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
     is_punctual = cursor[end].english in ("stop", "arrive", "finish", "end", "leave", "wake up", "get home", "come in")
     main_clause = cursor.words_after[len(cursor.list_clause_after()) :]
     is_planned = cursor[1].is_a(Category.SUBJECT) and any(word.has(Feature.IMPERFECTIVE) for word in main_clause)
+    is_planned &= not is_in_class(cursor[end], "clause_embedding_verb", "clause_reporting_word")
     is_punctual |= cursor[0].lemma == "mal" and sum(word.is_a(*VERBS) for word in cursor.words) > 1
     if cursor.index > 0 or end == 1 or not (is_punctual or is_planned) or not is_bare_dynamic_verb(cursor[end]):
         return None
@@ -244,25 +245,14 @@ def _link_judged_clause(cursor: Cursor) -> Rewrite:
 @define_rule(english={"when", "how much", "how long", "how"})
 def _convert_free_choice(cursor: Cursor) -> Rewrite:
     """kume kantu bu kre -> eat as much as you want; fika kantu ténpu bu kre -> stay as long as you want"""
-    start = cursor.skip(1, Category.RELATIVE)
-    verb, governor = cursor[start + 1], cursor.find_previous(*VERBS)
-    is_free = (
-        cursor[start].is_a(Category.SUBJECT)
-        and verb.english in ("want", "need", "can")
-        and cursor[start + 2].is_a(Category.BOUNDARY)
-    )
-    if (
-        not is_free
-        or governor is None
-        or is_in_class(governor, "clause_embedding_verb")
-        or cursor[-1].is_a(Category.BOUNDARY)
-    ):
+    start, governor = cursor.skip(1, Category.RELATIVE), cursor.find_previous(*VERBS)
+    subject, verb, following = cursor.list_words(start, start + 3)
+    is_free = subject.is_a(Category.SUBJECT) and verb.english in ("want", "need", "can")
+    is_free &= following.is_a(Category.BOUNDARY) and not cursor[-1].is_a(Category.BOUNDARY)
+    if not is_free or governor is None or is_in_class(governor, "clause_embedding_verb"):
         return None
-    is_amount = (
-        cursor[0].source.lower().startswith(("kant", "tont"))
-        and not cursor[-1].is_a(Category.NOUN)
-        and is_in_class(governor, "clause_consuming_verb")
-    )
+    is_amount = cursor[0].source.lower().startswith(("kant", "tont")) and not cursor[-1].is_a(Category.NOUN)
+    is_amount &= is_in_class(governor, "clause_consuming_verb")
     english = "as much as" if is_amount else {"how long": "as long as", "how": "however"}.get(cursor[0].english)
     return (start, [replace(convert_word(cursor[0], Category.SUBORDINATOR, english), lemma="")]) if english else None
 

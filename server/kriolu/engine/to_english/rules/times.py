@@ -232,7 +232,8 @@ def _mark_weekend(cursor: Cursor) -> Rewrite:
     """ta txobe fin di simana -> it will rain on the weekend"""
     follows_predicate = is_in_class(cursor[-1], "clause_intransitive_verb", "durative_verb")
     follows_predicate |= cursor[-1].is_a(Category.NAME, Category.OBJECT)
-    if not follows_predicate or not cursor[1].is_a(Category.BOUNDARY):
+    is_fronted = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.SUBJECT)
+    if not is_fronted and not (follows_predicate and cursor[1].is_a(Category.BOUNDARY)):
         return None
     return 1, [convert_word(cursor[0], Category.ADVERB, "on the weekend", Feature.TIME, Feature.SCHEDULED)]
 

@@ -154,7 +154,11 @@ def _find_final_question(clause: Clause) -> Chunk | None:
     has_adjunct = question.next.is_a(Category.PREPOSITION) and not any(
         chunk.is_a(*VERBS) for chunk in question.iterate_forward()
     )
-    return question if is_existential or has_adjunct or question.after.is_a(Category.BOUNDARY) else None
+    return (
+        question
+        if is_existential or has_adjunct or question.after.is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+        else None
+    )
 
 
 def _has_fronted_question_word(clause: Clause) -> bool:
