@@ -13,6 +13,7 @@ from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb, is_past_for
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
+    NOMINAL_CATEGORIES,
     PAST_INFLECTIONS,
     SPECIFIER_CATEGORIES,
     WORD_CLASSES,
@@ -87,12 +88,14 @@ def _repair_determined_base_form(words: Sequence[Word], index: int) -> None:
 def _repair_later_command(words: Sequence[Word], index: int) -> None:
     """Read "finish" as a verb in "if you can, finish school", and "rest" in "rest, sir"."""
     previous, word, following = get_neighbors(words, index)
-    if word.category is not Category.NOUN or word.is_plural or not word.is_in("command_verb"):
+    if word.category not in NOMINAL_CATEGORIES or word.is_plural or not word.is_in("command_verb"):
         return
     follows_condition = previous.text == "," and words[0].is_in("subjunctive_subordinator")
     precedes_vocative = index == 0 and following.text == "," and get_word(words, 2).is_in("address_noun")
     is_initial = index == 0 and (
-        following.text in ("or", "aside", "now", "while", "until", "first", "seated") or following.is_in("particle")
+        following.text in ("or", "aside", "now", "while", "until", "first", "seated")
+        or following.is_in("particle")
+        or (following.is_in("place_preposition") and not has_finite_verb(words[: find_clause_end(words, 0)]))
     )
     is_verbless = not any(each.category is Category.VERB for each in words)
     is_final = following.text in (".", "!") and (previous.text == "least" or (previous.text == "," and is_verbless))
@@ -209,6 +212,16 @@ def _repair_finite_got(words: Sequence[Word], index: int) -> None:
         word.inflection = Inflection.PAST
 
 
+@triggered_by("lives", "works")
+def _repair_residence_verb(words: Sequence[Word], index: int) -> None:
+    """Read "lives" as a verb in "the lady I bought it from lives in Achada"."""
+    previous, word, following = get_neighbors(words, index)
+    is_located = following.is_in("place_preposition", "place_adverb") or following.text == "alone"
+    follows_relative_clause = previous.category in (Category.VERB, Category.PREPOSITION, Category.PRONOUN)
+    if word.text in ("lives", "works") and is_located and follows_relative_clause and words[0].text == "the":
+        set_category(word, Category.VERB)
+
+
 CLAUSE_REPAIR_RULES = (
     _repair_verb_after_relative_clause,
     align_invariant_tense,
@@ -224,4 +237,5 @@ CLAUSE_REPAIR_RULES = (
     _repair_verb_before_pronoun,
     _repair_witnessed_action,
     _repair_finite_got,
+    _repair_residence_verb,
 )

@@ -48,6 +48,11 @@ def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
     precedes_adverbial = (following.is_in("deictic_time") and following.text != "last") or (
         following.text == "right" and get_word(words, index + 2).text in ("now", "away")
     )
+    precedes_adverbial |= (
+        following.category is Category.NUMBER
+        and get_word(words, index + 2).is_in("time_noun")
+        and previous.category is Category.VERB
+    )
     after_object = get_word(words, find_noun_phrase_end(words, index))
     is_sole_object = previous.lemma == "give" and (
         after_object.category in CLAUSE_SEPARATORS or after_object.text == "for"

@@ -9,6 +9,7 @@ from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
+    SPECIFIER_CATEGORIES,
     Category,
     Inflection,
     Word,
@@ -61,10 +62,11 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
         opener.text == "," and words[start].text in ("this", "that") and words[end - 1].is_in("usual_predicate")
     )
     is_subordinate = is_embedded or is_contrast or has_numeral_subject or opener.category is Category.SUBORDINATOR
-    is_main_clause = not has_finite_verb(words[:start]) and not has_finite_verb(words[end : end + 2])
+    precedes_verb = has_finite_verb(words[end : end + 2]) and get_word(words, end).text != "who"
+    is_main_clause = not has_finite_verb(words[:start]) and not precedes_verb
     if has_finite_verb(words[start:end]) or not (is_subordinate or is_main_clause):
         return
-    is_sentence = get_word(words, end).text in (".", "!") and (
+    is_sentence = get_word(words, end).text in (".", "!", "who") and (
         end - start >= MIN_BARE_CLAUSE_LENGTH or words[start].category is Category.NAME
     )
     is_sentence = is_sentence or ((is_contrast or is_embedded) and words[end - 1].is_in("usual_predicate"))
@@ -101,7 +103,9 @@ def _find_matrix_clause_end(words: Sequence[Word], start: int) -> int:
         if (words[index].text in EMBEDDING_WORDS or words[index].text.endswith("than"))
         and get_word(words, index + 1).is_in("subject_pronoun")
     )
-    return next(embedded_starts, end)
+    is_relative_final = sum(word.is_finite for word in words) == 1
+    relative_starts = (index for index in range(start + 4, end) if is_relative_final and words[index].text == "who")
+    return next(embedded_starts, next(relative_starts, end))
 
 
 def remove_second_predicate(words: Sequence[Word], index: int) -> None:
@@ -176,7 +180,8 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
     ):
         return False
     is_unseen = word.readings[Category.VERB] <= UNSEEN_READING_SCORE and not word.is_in("usual_predicate")
-    if is_unseen and following.category not in OBJECT_START_CATEGORIES and not word.text.endswith("ed"):
+    is_complete = following.category in OBJECT_START_CATEGORIES or _precedes_adverbial(words, index, start)
+    if is_unseen and not is_complete and not word.text.endswith("ed"):
         return False
     if index == start:
         return start == 0 and has_base_form(word) and word.text != "like"
@@ -209,9 +214,18 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
     return _has_past_form(word) or has_base_form(word) == is_plural
 
 
+def _precedes_adverbial(words: Sequence[Word], index: int, start: int) -> bool:
+    """Recognize "docks" in the punctuated statement "the boat docks at ten."."""
+    is_statement = words[start].category in SPECIFIER_CATEGORIES and words[-1].text == "."
+    ends_subject = words[index - 1].category is Category.NOUN and find_noun_phrase_end(words, start) == index + 1
+    return (
+        is_statement and ends_subject and get_word(words, index + 1).category in (Category.PREPOSITION, Category.ADVERB)
+    )
+
+
 def _score_verb(words: Sequence[Word], index: int, start: int) -> float:
     word, following = words[index], get_word(words, index + 1)
-    if word.is_in("usual_predicate") and index > start:
+    if (word.is_in("usual_predicate") and index > start) or _precedes_adverbial(words, index, start):
         return 0.0
     score = word.readings[Category.VERB] - max(word.readings.values())
     if following.category in OBJECT_START_CATEGORIES or following.is_in("question_word"):

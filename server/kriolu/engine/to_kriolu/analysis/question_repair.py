@@ -42,6 +42,13 @@ def restore_question_verb(words: Sequence[Word], auxiliary_index: int) -> None:
     predicate_index = subject_end if is_lasting else skip_adverbs(words, subject_end)
     last_subject_word = words[predicate_index - 1]
     ends_in_verb = predicate_index > subject_index + 2 and last_subject_word.is_in("question_predicate")
+    if (
+        last_subject_word.text in ("taste", "smell", "sound", "look")
+        and get_word(words, predicate_index).text == "like"
+    ):
+        set_category(words[predicate_index], Category.PREPOSITION)
+        set_category(last_subject_word, Category.VERB)
+        return
     if not ends_in_verb and not get_word(words, predicate_index).is_in("question_predicate"):
         predicate_index = skip_adverbs(words, find_modified_phrase_end(words, subject_index))
     predicate = get_word(words, predicate_index)

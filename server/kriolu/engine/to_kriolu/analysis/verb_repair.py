@@ -173,7 +173,7 @@ def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
         return words[0].text == "whoever" and previous.text in ("first", "last", "late") and is_likely_verb(word)
     earlier_verb, conjunct = find_earlier_verb(words, index), get_word(words, index - 2)
     follows_main_verb = earlier_verb.inflection is Inflection.PRESENT and not earlier_verb.is_in("auxiliary")
-    follows_adverbial = conjunct.category is Category.ADVERB or conjunct.is_in("time_noun")
+    follows_adverbial = conjunct.category in (Category.ADVERB, Category.VERB) or conjunct.is_in("time_noun")
     return (
         follows_main_verb
         and (not conjunct.is_plural or get_word(words, index + 1).category is Category.NUMBER)

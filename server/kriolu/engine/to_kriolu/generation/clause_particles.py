@@ -52,7 +52,8 @@ def find_leading_particle(phrase: Phrase) -> str | None:
         return "relative" if _starts_question_body(phrase) else None
     if phrase.is_finite and phrase.previous.head.lemma in ("think", "say") and phrase.sentence[0].head.ends_phrase:
         return "complementizer"
-    if phrase.previous.head.lemma in ("think", "say", "hope", "know") and _is_modified_subject(phrase):
+    is_told = is_clitic_object(phrase.previous) and phrase.previous.previous.head.lemma == "tell"
+    if (is_told or phrase.previous.head.lemma in ("think", "say", "hope", "know")) and _is_modified_subject(phrase):
         return "complementizer"
     is_subject = phrase.index > 0 and introduces_clause(phrase.previous)
     if not is_subject or phrase.first.is_in("question_word") or is_clitic_object(phrase):

@@ -85,7 +85,8 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
         and not phrase.next.head.is_person
         and not _is_former_state(verb)
     )
-    if verb.is_in("dynamic_verb") or verb.lemma.startswith("be enough") or is_reaction:
+    is_bounded = group.tense is Tense.PAST and verb.lemma.startswith("live") and _has_bounded_duration(phrase)
+    if verb.is_in("dynamic_verb") or verb.lemma.startswith("be enough") or is_reaction or is_bounded:
         return replace(verb.sense, tags=())  # "I liked the food" reports an event, and "it hurts" needs ta.
     if verb.is_in("stative_verb") and verb.lemma != "have":
         return replace(verb.sense, tags=(*verb.sense.tags, Tag.STATIVE))
@@ -95,6 +96,11 @@ def _choose_lexical_sense(phrase: Phrase, group: VerbGroup, target: Target) -> S
 def _is_former_state(verb: Word) -> bool:
     """Recognize a past tense that was rewritten from "used to"."""
     return any(text in ("used", "use") for text in verb.source_text.lower().split())
+
+
+def _has_bounded_duration(verb: Phrase) -> bool:
+    """Recognize "lived there for ten years", which reports a completed period."""
+    return any(each.head.text == "for" and is_time_phrase(each.next) for each in verb.list_following_in_clause())
 
 
 def _choose_copula(phrase: Phrase) -> str:
@@ -130,12 +136,7 @@ def _describes_past_event(phrase: Phrase) -> bool:
     is_dated = subject.text in ("it", "that") and any(
         each.head.text.endswith("ago") for each in phrase.list_following_in_clause()
     )
-    is_bounded = (
-        phrase.head.text != "been"
-        and phrase.next.category is Category.NOUN
-        and phrase.next.next.head.text == "for"
-        and is_time_phrase(phrase.next.next.next)
-    )
+    is_bounded = phrase.head.text != "been" and phrase.next.category is Category.NOUN and _has_bounded_duration(phrase)
     is_event = (
         is_bounded
         or is_lifelong
@@ -181,7 +182,10 @@ def _describes_state(phrase: Phrase) -> bool:
         return subject.is_person or not complement.head.text.endswith(("noon", "midnight"))
     if complement.head.text == "as" and complement.next.next.head.lemma == "leave":
         return True  # "It is as you left it."
-    if complement.category is Category.PREPOSITION and complement.head.is_in("place_preposition"):
+    is_place = complement.head.is_in("place_preposition") or complement.head.text.startswith(
+        ("in the ", "at the ", "on the ")
+    )
+    if complement.category is Category.PREPOSITION and is_place:
         is_time = not subject.is_person and (
             is_time_phrase(complement.next) or complement.next.head.category is Category.NUMBER
         )

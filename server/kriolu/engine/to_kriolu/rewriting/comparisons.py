@@ -191,11 +191,11 @@ def _postpose_so_after_never(words: list[Word], index: int) -> None:
 @triggered_by("used")
 def _rewrite_former_standard(words: list[Word], index: int) -> None:
     """Turn "than it used to be" into "than before"."""
-    is_standard = words[index].text.endswith(("than", "as")) and matches_texts(words, index + 2, "used", "to")
+    is_standard = words[index].text.endswith(("than", "as", "like")) and matches_texts(words, index + 2, "used", "to")
     end = index + 4 + (get_word(words, index + 4).text == "be")
     if is_standard and get_word(words, end).category in CLAUSE_SEPARATORS:
         words[index + 1 : end] = [create_word("before", Category.ADVERB, words[index + 1 : end])]
-        if words[index].text == "as":
+        if not words[index].text.endswith("than"):
             words[index] = create_word("like", Category.PREPOSITION, [words[index]])
 
 

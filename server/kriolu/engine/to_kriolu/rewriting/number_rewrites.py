@@ -51,10 +51,12 @@ def rewrite_date(words: list[Word], index: int) -> None:
 
 @triggered_by(*SMALL_NUMBERS)
 def rewrite_clock_time(words: list[Word], index: int) -> None:
-    """Turn "six thirty" into "six and thirty"."""
-    following = get_word(words, index + 1)
-    if words[index].text in SMALL_NUMBERS and following.category is Category.NUMBER and is_number_word(following.text):
+    """Turn "six thirty" into "six and thirty", and "ten past six" into "six and ten"."""
+    word, following, hour = words[index], get_word(words, index + 1), get_word(words, index + 2)
+    if word.text in SMALL_NUMBERS and following.category is Category.NUMBER and is_number_word(following.text):
         words.insert(index + 1, create_word("and", Category.LITERAL))
+    elif word.category is Category.NUMBER and following.text == "past" and hour.text in SMALL_NUMBERS:
+        words[index : index + 3] = [hour, create_word("and", Category.LITERAL, [following]), word]
 
 
 @triggered_by(*DATE_PREPOSITIONS)

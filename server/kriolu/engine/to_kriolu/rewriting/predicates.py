@@ -191,11 +191,11 @@ def _restore_that(words: list[Word], index: int) -> None:
         words.insert(index + 1, create_word("that", Category.SUBORDINATOR))
 
 
-@triggered_by("what", "where", "who", "when", "which")
+@triggered_by(classes=["question_word"])
 def _expand_infinitive_question(words: list[Word], index: int) -> None:
     """Turn "I do not know what to do" into "I do not know what I will do"."""
     governor, word, marker = get_neighbors(words, index)
-    if word.text not in ("what", "where", "who", "when", "which") or marker.category is not Category.INFINITIVE:
+    if not word.is_in("question_word") or word.text == "how" or marker.category is not Category.INFINITIVE:
         return
     if not governor.is_in("interrogative_verb", "question_taking_verb", "object_pronoun"):
         return

@@ -110,6 +110,9 @@ def find_personal_antecedent(verb: Phrase) -> Word:
     is_defined = (
         antecedent.first.is_in("article") and antecedent.head.is_person and verb.previous.category is Category.NOUN
     )
+    is_defined = is_defined or (
+        verb.previous.category is Category.INFINITIVE and antecedent.head.text.endswith(("one", "body"))
+    )
     lacks_object = verb.next.is_finite or verb.next.category in PAUSE_CATEGORIES
     return antecedent.head if is_defined and lacks_object else BOUNDARY_WORD
 
