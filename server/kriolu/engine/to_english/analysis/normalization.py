@@ -12,13 +12,37 @@ ELIDED_WORDS |= dict.fromkeys("ckq", "k")
 SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "pa", "ma", "undi", "modi", "kantu"})
 # After these subjects, an elided "n'" is the Santo Antão negation: "bo n'ta oiá".
 NEGATED_SUBJECTS = frozenset({"n", "bo", "el", "no", "bzot", "es"})
+# An elided "n" or "m" is the subject before these words or a verb, and "na" or "ma" elsewhere.
+PREDICATE_WORDS = frozenset(
+    {
+        "ta",
+        "tá",
+        "ka",
+        "sa",
+        "sta",
+        "tita",
+        "tava",
+        "éra",
+        "era",
+        "foi",
+        "tinha",
+        "tevi",
+        "podia",
+        "sabia",
+        "nunka",
+        "so",
+    }
+)
+PLACE_HOMOGRAPHS = frozenset({"kaza", "kuzinha", "porta", "pórta", "téra", "tera", "konta"})
 # These are split before look-up, so that "ki" can end a phrase such as "óra ki".
 RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
 JOINED_RELATIVE = re.compile("(ken|kenha|undi|modi|pamodi|kuz[eêé]|kantu|[oó]ras?|sima|ti)ki")
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
 JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíóô])(me?|n|bu|bo|be?|u|l|nu|no|nos|nhos|s)")
 # These are far more frequent than the listed words that share their spelling key.
-UNAMBIGUOUS_JOINED_CLITIC = re.compile(r"(?:d|\w{3,})[aá]m|danu|pom")
+UNAMBIGUOUS_JOINED_CLITIC = re.compile(
+    r"(?:d|\w{3,})[aá]m|(?:d|txom|mand|diskulp)an|danu|poi[mn]|(?:mand|busk|odj|abensu)au|kreu"
+)
 SHORT_VERBS = frozenset({"da", "dá", "po", "pô"})
 # Only a verb takes this suffix.
 PAST_SUFFIX = "ba"
@@ -26,9 +50,11 @@ PAST_SUFFIX = "ba"
 FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
 # Chat text omits the cedilla of "praça" and keeps the x of "exame", which sounds like z.
 PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[ao]\w{0,3}$|u\w{1,3}$)|(?<=^e)x(?=[aeiou])")
+PORTUGUESE_NASAL = re.compile("(?<=[eéi])m$|m(?=[bp])")
 PORTUGUESE_K = re.compile("c(?=[aouáóôúlr])|qu(?=[eiéêí])|q(?=u)")
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
 BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeouáê]?$|[aeouó]\w)")
+RAISED_VOWELS = {"o": "u", "e": "i"}
 BARLAVENTO_ENDINGS = {"ód": "adu", "od": "adu", "ãu": "on"}
 # The rounded á of "oió-b" may lack its accent, but the o of "po" and its compounds belongs to the verb.
 ROUNDED_VERB_VOWEL = re.compile("(?:ó|(?<!^p)(?<!onp)(?<!isp)(?<!rop)o)$")
@@ -81,6 +107,11 @@ def list_santiago_spellings(form: str) -> list[str]:
     return [spelling for spelling in spellings if spelling != form]
 
 
+def raise_final_vowel(form: str) -> str:
+    """Return `form` with the final vowel that ALUPEC has for a Portuguese o or e: "dreto" is "dretu"."""
+    return form[:-1] + RAISED_VOWELS.get(form[-1], form[-1]) if len(form) > 3 else form
+
+
 def restore_verb_vowel(form: str) -> str:
     """Barlavento rounds a verb's final á before the clitic -b: "oió-b"."""
     return re.sub("ó$", "á", form)
@@ -122,7 +153,8 @@ def _split_word(
     if head_form in ELIDED_WORDS and (rest[0].islower() or separator[0] == "'" or rest == "N"):
         if len(rest) > 3 and not is_known(rest.lower()) and is_known(form):
             return [(text, form)]
-        full_form = _restore_elided_word(head_form, rest.lower(), is_negation=follows_subject and separator[0] == "'")
+        host = PART_SEPARATOR.split(rest.lower())[0]
+        full_form = _restore_elided_word(head_form, host, is_known, is_negation=follows_subject and separator[0] == "'")
         return [(head, full_form), *_split_word(rest, is_known)]
     if head_form in SUBJECT_ELISION_HOSTS:
         return [(head, head_form), *_split_word(rest, is_known)]
@@ -139,21 +171,25 @@ def _split_joined_clitic(text: str, form: str, is_known: Callable[[str], bool]) 
     if match is None or len(text) != len(form) or (is_known(form) and not UNAMBIGUOUS_JOINED_CLITIC.fullmatch(form)):
         return []
     host, clitic = _respell_consonants(get_host_form(match[1], match[2]), is_known), match[2]
-    is_verb = (len(host) > 2 or host in SHORT_VERBS) and is_known(host + PAST_SUFFIX)
+    is_verb = (len(host) > 2 or host in SHORT_VERBS) and _is_verb(host, is_known)
     return [(text[: -len(clitic)], host), (text[-len(clitic) :], f"-{clitic}")] if is_verb else []
 
 
+def _is_verb(form: str, is_known: Callable[[str], bool]) -> bool:
+    return is_known(form.removesuffix(PAST_SUFFIX) + PAST_SUFFIX) or is_known(form + PAST_SUFFIX)
+
+
 def _respell_consonants(form: str, is_known: Callable[[str], bool]) -> str:
-    """Return the ALUPEC spelling of a known word with a Portuguese c, qu or tch, unless its c may be a ç."""
-    respelling = PORTUGUESE_K.sub("k", form.replace("tch", "tx"))
+    """Return the ALUPEC spelling of a known word with a Portuguese c, qu, tch or -m, unless its c may be a ç."""
+    respelling = PORTUGUESE_K.sub("k", PORTUGUESE_NASAL.sub("n", form.replace("tch", "tx")))
     if respelling == form or not is_known(respelling) or any(map(is_known, list_spellings(form)[1:])):
         return form
     return respelling
 
 
-def _restore_elided_word(elided_form: str, host_form: str, *, is_negation: bool) -> str:
-    """Return the full form of `elided_form`. An "n" is the negation if `is_negation` or before a copula."""
-    if elided_form == "n" and (is_negation or host_form in ("é", "éra", "era")):
+def _restore_elided_word(elided_form: str, host: str, is_known: Callable[[str], bool], *, is_negation: bool) -> str:
+    """Return the full form of `elided_form`. An "n" is the negation if `is_negation` or before "é"."""
+    if elided_form == "n" and (is_negation or host == "é"):
         return "ka"
-    is_subject = elided_form in ("n", "m") and host_form in ("ta", "ka", "sta", "ten", "kre", "sabe")
-    return "n" if is_subject else ELIDED_WORDS[elided_form]
+    is_predicate = host in PREDICATE_WORDS or (host not in PLACE_HOMOGRAPHS and _is_verb(host, is_known))
+    return "n" if elided_form in ("n", "m") and is_predicate else ELIDED_WORDS[elided_form]

@@ -14,7 +14,7 @@ from kriolu.contracts import Dialect
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.analysis.morphology import list_stems
-from kriolu.engine.to_english.analysis.normalization import list_santiago_spellings, list_spellings
+from kriolu.engine.to_english.analysis.normalization import list_santiago_spellings, list_spellings, raise_final_vowel
 from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.english_model import get_phrase_frequency
 from kriolu.engine.to_english.inflection import inflect_verb
@@ -177,6 +177,9 @@ class WordIndex:
     def _score_forms(self, text: str, forms: Sequence[Form], dialect: Dialect) -> list[Word]:
         if not forms:
             return []
+        known_texts = {fold_text(form.text) for form in forms}
+        if fold_text(text) not in known_texts and fold_text(raised_text := raise_final_vowel(text)) in known_texts:
+            text = raised_text
         matches = [(form, _get_spelling_penalty(text, form.text)) for form in forms]
         grammar_categories = {
             form.word.category for form, penalty in matches if form.is_grammar_word and penalty < RESPELLING_PENALTY
