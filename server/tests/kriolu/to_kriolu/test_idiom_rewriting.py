@@ -122,6 +122,8 @@ def test_destination_stays_a_noun_in_barlavento(translate_text):
         ("It sold out in an hour.", "na un óra"),
         ("My daughter cuts my hair.", "nha kabélu"),
         ("Don't leave her alone.", "dexa-l so"),
+        ("We helped them in the kitchen.", "na kuzinha"),
+        ("The truck did not come by this week.", "pasa es simana"),
     ],
 )
 def test_guard_selects_the_literal_or_idiomatic_reading(translate_text, text, expected_form):

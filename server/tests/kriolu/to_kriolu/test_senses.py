@@ -76,6 +76,7 @@ def test_word_without_a_base_or_a_cognate_is_not_derived():
         ("She passed to the fifth year.", "pasa"),
         ("You should talk to the union.", "sindikatu"),
         ("There is little work.", "poku"),
+        ("You spoil those children too much.", "mima"),
     ],
 )
 def test_related_word_selects_the_sense(translate_text, text, expected_form):

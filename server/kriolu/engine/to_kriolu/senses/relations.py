@@ -14,6 +14,8 @@ from kriolu.engine.to_kriolu.syntax.clauses import (
 from kriolu.engine.to_kriolu.syntax.phrases import BOUNDARY_PHRASE, Phrase
 from kriolu.engine.to_kriolu.words import Category, Inflection, Word, create_word, get_word
 
+DEGREE_PHRASES = frozenset({"a lot", "so much", "too much", "very much"})
+
 
 class Relation(StrEnum):
     """Selects the neighbouring word that a rule tests."""
@@ -44,7 +46,8 @@ def _find_object_phrase(verb: Phrase) -> Phrase:
     if complement.category is not Category.NOUN or introduces_clause(verb):
         return _find_fronted_object(verb)
     if complement.head.is_person and complement.next.category is Category.NOUN:
-        return complement if is_time_adverbial(complement.next) else complement.next
+        is_adverbial = is_time_adverbial(complement.next) or complement.next.head.text in DEGREE_PHRASES
+        return complement if is_adverbial else complement.next
     return BOUNDARY_PHRASE if is_time_adverbial(complement) else complement
 
 
