@@ -23,7 +23,6 @@ from kriolu.engine.to_english.words import (
     Category,
     Feature,
 )
-from kriolu.text import fold_text
 
 
 @define_rule(Category.QUESTION, english={"how much"})
@@ -196,22 +195,6 @@ def _mark_content_clause(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], category=Category.COMPLEMENTIZER)]) if is_opinion and is_subjectless else None
 
 
-@define_rule(Category.PREPOSITION, lemmas={"pa", "na"})
-def _convert_governed_time(cursor: Cursor) -> Rewrite:
-    """pa óra ki bu ben -> for when you come; na óra ki N staba ta sai -> when I was leaving"""
-    if fold_text(cursor[1].source) not in ("ora", "oras") or not cursor[2].is_a(Category.RELATIVE):
-        return None
-    if cursor[0].lemma == "na" and not is_clause_start(cursor):
-        return None
-    is_past = any(word.has(Feature.PAST) for word in cursor.list_words(3, 6))
-    english = "for when" if cursor[0].lemma == "pa" else "when"
-    is_planned = cursor[0].lemma == "pa" or (
-        not is_past and any(word.has(Feature.IMPERFECTIVE) for word in cursor.words)
-    )
-    conjunction = convert_word(cursor[0], Category.SUBORDINATOR, english, *([Feature.IRREALIS] if is_planned else []))
-    return 3, [replace(merge_sources(conjunction, cursor[1], cursor[2]), lemma="")]
-
-
 @define_rule(Category.NOUN, english={"day", "night", "time", "hour", "moment", "week"})
 def _convert_occasional_period(cursor: Cursor) -> Rewrite:
     """ten dia ki N ka ta kume -> there are days when I don't eat"""
@@ -231,7 +214,6 @@ CONJUNCTIVE_KI_RULES = (
     _convert_result_clause,
     _convert_stranded_degree,
     _convert_utmost_degree,
-    _convert_governed_time,
     _convert_reason,
     _convert_next_occasion,
     _convert_promise_after_command,

@@ -38,13 +38,6 @@ def _convert_short_duration(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="for a moment")]) if is_loan and has_object else None
 
 
-@define_rule(Category.NOUN, english={"an hour and a half"})
-def _split_hour_and_half(cursor: Cursor) -> Rewrite:
-    """un óra y meia -> a quantity, a unit and the half, as the duration rules expect"""
-    quantity = Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE}))
-    return 1, [quantity, replace(cursor[0], english="hour", lemma=""), Word(Category.ADVERB, "and a half")]
-
-
 @define_rule(Category.NOUN, lemmas={"ora"})
 def _convert_counted_hours(cursor: Cursor) -> Rewrite:
     """dôs óra antis -> two hours before, whichever sense "óra" was given"""
@@ -231,7 +224,6 @@ DURATION_RULES = (
     _split_half_hour,
     _convert_short_duration,
     _convert_half_hour,
-    _split_hour_and_half,
     _merge_qualified_duration,
     _convert_leading_delay,
     _drop_elapsed_time_marker,

@@ -136,15 +136,16 @@ def _move_negated_also(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_intransitive_verb"] | {"fit", "rot", "melt"})
 def _move_floating_quantifier(cursor: Cursor) -> Rewrite:
-    """es bai tudu -> they all went"""
-    is_plural = any(word.has(Feature.PLURAL) or word.english.endswith("people") for word in cursor.list_clause_before())
-    is_group = is_plural or (cursor[0].has(Feature.IMPERATIVE) and cursor[0].lemma != "fla")
-    is_floating = cursor[1].english == "everything" or (
-        cursor[1].english == "all" and is_in_class(cursor[2], "destination")
-    )
-    if not is_floating or not is_group or cursor[2].is_a(Category.RELATIVE, Category.QUESTION):
+    """es bai tudu (djuntu) -> they all went (together)"""
+    verb, word, following = cursor.list_words(0, 3)
+    is_group = any(each.has(Feature.PLURAL) or each.english.endswith("people") for each in cursor.list_clause_before())
+    is_group |= verb.has(Feature.IMPERATIVE) and verb.lemma != "fla"
+    is_floating = word.english in ("everything", "all together")
+    is_floating |= word.english == "all" and is_in_class(following, "destination")
+    if not is_floating or not is_group or following.is_a(Category.RELATIVE, Category.QUESTION):
         return None
-    return 2, [convert_word(cursor[1], Category.ADVERB, "all", Feature.PREVERBAL), cursor[0]]
+    together = [Word(Category.ADVERB, "together")] if word.english == "all together" else []
+    return 2, [convert_word(word, Category.ADVERB, "all", Feature.PREVERBAL), verb, *together]
 
 
 @define_rule(english={"nor"})

@@ -253,7 +253,7 @@ def _convert_unreal_likeness(cursor: Cursor) -> Rewrite:
     is_state = verb.is_a(Category.COPULA) or verb.has(Feature.STATIVE)
     is_complete = complement.is_a(*OBJECT_PARTS) or complement.has(Feature.PLACE)
     is_complete &= not complement.is_a(Category.OBJECT)
-    is_unreal = (is_state and is_complete) or cursor[1].has(Feature.NEGATIVE)
+    is_unreal = (is_state and is_complete) or cursor[1].has(Feature.NEGATIVE) or cursor[2].is_a(Category.NEGATION)
     if is_clause_start(cursor) or cursor[0].english != "as" or not is_unreal:
         return None
     return 1, [replace(cursor[0], english="as if")]

@@ -162,9 +162,11 @@ def _convert_awaited_limit(cursor: Cursor) -> Rewrite:
     end = skip_noun_phrase(cursor, 1)
     if not cursor[-1].english.endswith("left") or end == 1:
         return None
-    if not any(_is_duration(word) or word.english in TIME_QUESTIONS for word in cursor.words_before):
+    is_clause = cursor[end].is_a(*PREDICATE_STARTS)
+    is_time = any(_is_duration(word) or word.english in TIME_QUESTIONS for word in cursor.words_before)
+    if not is_time and not (is_clause and cursor[end].english in ("arrive", "finish", "end")):
         return None
-    category = Category.SUBORDINATOR if cursor[end].is_a(*PREDICATE_STARTS) else Category.PREPOSITION
+    category = Category.SUBORDINATOR if is_clause else Category.PREPOSITION
     return 1, [replace(convert_word(cursor[0], category, "until", Feature.IRREALIS), lemma="ti")]
 
 
