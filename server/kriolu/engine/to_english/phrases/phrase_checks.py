@@ -84,8 +84,9 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
     has_day_part = next_word.lemma == "di" and any(DAY_PART.fullmatch(each.english) for each, *_ in complement_readings)
     if has_day_part and "quarter" not in word.english:
         return False  # "Di noti" is an adverbial, except after a clock time.
-    if next_word.lemma == "di" and any(each[-1].lemma == "ki" for each in complement_readings):
-        return False  # "Di ki" is "than".
+    is_before_di_ki = next_word.lemma == "di" and any(each[-1].lemma == "ki" for each in complement_readings)
+    if is_before_di_ki and (word.is_a(Category.ADVERB) or match.intensifier):
+        return False  # "Di ki" is "than" here, but "of which" in "ten ideia di ki óra".
     has_article = any(each.lemma == "un" for each, *_ in readings[match.end - 2])
     if has_article and next_word.is_a(Category.ADJECTIVE):
         return True
