@@ -194,7 +194,7 @@ def _continues_vehicle(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """tra bu karu, el sa ta tapa pórta -> move your car, it is blocking the door"""
     has_vehicle = bool(antecedents) and all(is_in_class(other.head, "vehicle", "machine") for other in antecedents)
     predicate = pronoun.after.after if pronoun.after.head.english == "want" else pronoun.after
-    return has_vehicle and pronoun.previous.head.english == "," and not is_personal(predicate)
+    return has_vehicle and pronoun.previous.head.english in (",", "but") and not is_personal(predicate)
 
 
 def _is_concrete_thing(antecedent: Chunk) -> bool:

@@ -20,7 +20,6 @@ def is_indefinite(chunk: Chunk) -> bool:
         or _is_new_role(chunk)
         or _is_missing_item(chunk)
         or _is_epithet(chunk)
-        or _is_outcome(chunk)
         or _is_new_product(chunk)
         or _is_sought_for_purpose(chunk)
         or _is_requested_portion(chunk)
@@ -80,12 +79,6 @@ def _is_epithet(chunk: Chunk) -> bool:
     """txoma-m di mintirozu -> call me a liar"""
     link = chunk.previous
     return link.head.lemma == "di" and link.is_hidden and get_governor(link).head.english == "call"
-
-
-def _is_outcome(chunk: Chunk) -> bool:
-    """fésta kaba na géra -> the party ended in a fight"""
-    is_result = chunk.previous.head.english == "in" and chunk.previous.previous.head.english in ("end", "result")
-    return is_result and chunk.head.english in ("fight", "argument", "draw", "tie", "brawl", "mess")
 
 
 def _is_requested_portion(chunk: Chunk) -> bool:

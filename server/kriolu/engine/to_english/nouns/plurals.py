@@ -202,12 +202,12 @@ def _is_object_of_trade(chunk: Chunk, plural_advantage: float) -> bool:
     is_countable |= is_in_class(chunk.head, "vehicle")
     is_simple = chunk.is_bare and chunk.next.head.lemma != "di"
     is_habitual |= verb.has(Feature.IMPERFECTIVE) and chunk.next.next.head.english == "sell"
-    is_repairer = verb.head.english in ("fix", "repair", "sew", "make") and verb.previous.head.has(Feature.PERSON)
-    is_repairer &= is_in_class(chunk.head, "machine", "vehicle", "clothing", "furniture") and not verb.has(
+    is_occupation = verb.head.english in ("fix", "repair", "sew", "sell") and verb.previous.head.has(Feature.PERSON)
+    is_occupation &= is_in_class(chunk.head, "machine", "vehicle", "clothing", "furniture") and not verb.has(
         Feature.PROGRESSIVE
     )
     is_habitual |= (
-        is_repairer and verb.has(Feature.IMPERFECTIVE) and not chunk.next.is_a(Category.ADVERB, Category.NAME)
+        is_occupation and verb.has(Feature.IMPERFECTIVE) and not chunk.next.is_a(Category.ADVERB, Category.NAME)
     )
     skill = verb.previous.previous if verb.previous.is_a(Category.PREPOSITION, Category.OBJECT) else verb.previous
     is_habitual |= skill.head.english in SKILL_GOVERNORS

@@ -43,7 +43,7 @@ def choose_required_article(chunk: Chunk) -> str | None:
     is_best |= "more" in modifiers and len(modifiers) > 1 and is_superlative(chunk)
     if is_best or not modifiers.isdisjoint(UNIQUE_ADJECTIVES) or chunk.next.head.english == "where":
         return "the"
-    if _is_known_supply(chunk) or _is_identified(chunk) or _is_specified_time(chunk):
+    if _is_known_supply(chunk) or _is_identified(chunk):
         return "the"
     if (
         _is_known_group(chunk)
@@ -79,13 +79,6 @@ def is_superlative(chunk: Chunk) -> bool:
     has_indefinite_governor |= is_sought and not chunk.has_complement and chunk.words[0] is chunk.head
     has_indefinite_governor |= chunk.before.head.english == "sell" and not chunk.has_complement
     return not is_indefinite and not (chunk.is_bare and (chunk.is_plural or has_indefinite_governor))
-
-
-def _is_specified_time(chunk: Chunk) -> bool:
-    """muda óra di vôu -> change the time of the flight"""
-    is_object = chunk.before.is_a(Category.VERB) and chunk.before.head.english != "have"
-    has_complement = chunk.next.head.english == "of" and chunk.next.next.is_nominal
-    return chunk.head.english == "time" and is_object and has_complement
 
 
 def _is_identified(chunk: Chunk) -> bool:
@@ -151,7 +144,12 @@ def _is_identified_by_complement(chunk: Chunk) -> bool:
     is_pointed_at = complement.words[0].english in ("this", "that", "these", "those") and not chunk.head.has(
         Feature.PERSON
     )
-    if is_in_class(chunk.head, "attribute_noun") or (is_pointed_at and chunk.before.is_a(Category.COPULA)):
+    is_changed_time = chunk.head.english == "time" and chunk.before.is_a(Category.VERB, Category.OBJECT)
+    if (
+        is_changed_time
+        or is_in_class(chunk.head, "attribute_noun")
+        or (is_pointed_at and chunk.before.is_a(Category.COPULA))
+    ):
         return True
     is_ideal = complement.head.english in ("life", "dream") and complement.find_word(Category.POSSESSIVE) is not None
     return is_ideal or (is_in_class(chunk.head, "personal_attribute") and complement.head.has(Feature.PERSON))
@@ -170,6 +168,7 @@ def _is_local_group(chunk: Chunk) -> bool:
     is_local = chunk.next.head.english in ("from here", "from there") or (
         chunk.next.head.lemma == "di" and chunk.next.next.head.lemma in ("li", "la")
     )
+    is_local |= chunk.head.english.endswith(("next door", "across the street"))
     return chunk.is_subject and chunk.head.has(Feature.PERSON) and is_local
 
 

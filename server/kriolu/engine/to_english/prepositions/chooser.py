@@ -89,7 +89,7 @@ class PrepositionChooser:
         rule = self._rules.get((lemma, Trigger.GOVERNOR, governor.head.english))
         is_person = target.head.has(Feature.PERSON, Feature.SECOND)
         is_manner = lemma == "ku" and target.is_a(Category.NOUN) and target.is_bare and not is_person
-        may_take_object = not governor.is_a(Category.NOUN) or governor.head.english == "dozen"
+        may_take_object = not governor.is_a(Category.NOUN, Category.FIXED) or governor.head.english == "dozen"
         may_take_object &= lemma == "ku" or not governor.is_a(Category.PARTICIPLE)
         if (
             rule is None
@@ -210,7 +210,8 @@ def _may_modify_verb(preposition: Chunk) -> bool:
             )
             return governor.is_a(*VERBS) and not is_time
     has_goal = governor.is_nominal and (governor.before.head.english == "to" or governor.before.is_nominal)
-    return not has_goal
+    is_goods = is_in_class(target.head, "medicine", "clothing", "document", "household_object")
+    return not has_goal and not (is_goods and not governor.is_a(*VERBS))
 
 
 def _may_be_adverbial(preposition: Chunk, rule: PrepositionRule | None) -> bool:
@@ -245,6 +246,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
         target.head.has(Feature.PLACE) or (chunk.head.lemma == "pa" and target.head.english in ("outside", "inside"))
     )
     is_past_adverb = target.is_a(Category.ADVERB) and target.head.has(Feature.PAST) and english == "of"
+    is_past_adverb &= chunk.previous.head.english.rpartition(" ")[2] not in MONTHS | {"end", "beginning"}
     is_future_adverb = target.is_a(Category.ADVERB) and target.head.english.startswith("next ") and english == "of"
     english = "for" if is_future_adverb and chunk.previous.is_a(Category.NOUN) else english
     is_source = (is_place_adverb or is_past_adverb) and chunk.head.lemma == "di"

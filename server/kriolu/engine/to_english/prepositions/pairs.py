@@ -19,6 +19,7 @@ OBJECT_TESTS: dict[str, Callable[[Chunk], bool]] = {
     "@pronoun": lambda chunk: chunk.is_a(Category.TONIC),
     "@thing": lambda chunk: chunk.is_a(Category.NOUN, Category.PRONOUN) and not is_human_object(chunk),
     "@place": is_place,
+    "@name": lambda chunk: chunk.is_a(Category.NAME),
     "@duration": lambda chunk: chunk.head.english in DURATION_NOUNS,
     "@number": lambda chunk: chunk.is_a(Category.NUMBER),
     "@amount": is_amount,

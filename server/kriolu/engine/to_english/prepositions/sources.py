@@ -78,6 +78,7 @@ def _is_attributive_place(preposition: Chunk) -> bool:
     """lójas di li -> the stores here"""
     is_deictic = preposition.next.head.english in ("here", "there") and preposition.next.next.is_a(Category.BOUNDARY)
     is_source = get_verb_english(preposition) in ("see", "take", "take out", "remove", "move", "bring")
+    is_source |= preposition.previous.find_word(Category.NUMBER) is not None
     return is_deictic and not is_source and is_in_class(preposition.previous.head, "business", "venue")
 
 

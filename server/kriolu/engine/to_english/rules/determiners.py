@@ -100,7 +100,7 @@ def _convert_specific_home(cursor: Cursor) -> Rewrite:
 def _mark_number_after_all(cursor: Cursor) -> Rewrite:
     """tudu nha karton -> all my cards; tudu nha vida -> all my life; tudu kel pezu -> all that weight"""
     specifier, noun = cursor[1], cursor[2]
-    if specifier.english in ("weight", "strength", "effort", "responsibility", "blame"):
+    if specifier.english in ("weight", "strength", "effort", "responsibility", "blame", "salary", "pension"):
         return 1, [replace(cursor[0], features=cursor[0].features - {Feature.PLURAL})]
     if not specifier.is_a(Category.POSSESSIVE, Category.DETERMINER) or not noun.is_a(Category.NOUN):
         return None
