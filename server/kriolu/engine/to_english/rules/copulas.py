@@ -82,7 +82,7 @@ def _convert_ownership(cursor: Cursor) -> Rewrite:
 @define_rule(Category.ADVERB, english={"here", "there"})
 def _convert_fronted_place(cursor: Cursor) -> Rewrite:
     """li é nha kaza -> this is my house; la ka ten loja -> there is no shop there"""
-    if not cursor[-1].is_a(*CLAUSE_OPENERS):
+    if not cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION):
         return None
     if cursor[1].lemma == "e" and cursor[2].is_a(
         Category.DETERMINER, Category.POSSESSIVE, Category.NOUN, Category.NAME

@@ -211,21 +211,8 @@ def _front_new_subject(cursor: Cursor) -> Rewrite:
     return end + len(result), [*cursor.list_words(1, end), cursor[0], *result]
 
 
-@define_rule(Category.MARKER, lemmas={"dja"})
-def _front_elapsed_time(cursor: Cursor) -> Rewrite:
-    """dja pasa dés anu -> ten years have passed"""
-    offset = cursor.skip(0, Category.MARKER)
-    end = cursor.skip(offset + 1, *SPECIFIERS)
-    is_duration = end > offset + 1 and cursor[end].english in DURATION_NOUNS and cursor[offset].lemma == "pasa"
-    if not is_duration or not is_clause_start(cursor) or not cursor[end + 1].is_a(Category.BOUNDARY):
-        return None
-    verb = replace(cursor[offset], english="pass")
-    return end + 1, [*cursor.list_words(offset + 1, end + 1), *cursor.list_words(0, offset), verb]
-
-
 IMPERSONAL_RULES = (
     *NECESSITY_RULES,
-    _front_elapsed_time,
     _convert_exceptionless_period,
     _front_new_subject,
     _front_arriving_amount,

@@ -119,7 +119,8 @@ def _insert_generic_subject(cursor: Cursor) -> Rewrite:
     end = cursor.skip(0, Category.NEGATION) + 1
     modal, verb = cursor[end - 1], cursor[end]
     is_action = verb.is_a(Category.VERB, Category.PARTICIPLE) and verb.english not in SUBJECTLESS_VERBS
-    if cursor.index > 0 or modal.english not in ("can", "should", "have to") or not is_action:
+    is_initial = cursor.index == 0 or (cursor.index == 1 and cursor[-1].lemma in ("li", "la"))
+    if not is_initial or modal.english not in ("can", "should", "have to") or not is_action:
         return None
     active_verb = convert_word(verb, Category.VERB, verb.english) if verb.is_a(Category.PARTICIPLE) else verb
     return end + 1, [Word(Category.SUBJECT, "you"), *cursor.list_words(0, end), active_verb]

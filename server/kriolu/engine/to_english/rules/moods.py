@@ -169,6 +169,9 @@ def _is_report(cursor: Cursor, verb_offset: int, *, is_usual_command: bool) -> b
         return has_consequence or verb.english.partition(" ")[0] not in SEMANTIC_CLASSES["prohibited_verb"]
     is_appraised = any("wrong" in word.english or word.lemma.startswith("desdi") for word in cursor.list_clause_after())
     is_appraised |= any(word.lemma == "mutu" for word in cursor.list_words(2, 4))
+    is_appraised |= verb.lemma.startswith(("faze", "kunpra", "gasta", "papia")) and any(
+        word.lemma in ("bon", "txeu", "dimas") or "good" in word.english for word in cursor.list_words(1, 4)
+    )
     return is_appraised or is_in_class(verb, "clause_involuntary_verb", "reported_act_verb") or _is_praise(cursor, 1)
 
 

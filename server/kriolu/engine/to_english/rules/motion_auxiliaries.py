@@ -76,7 +76,18 @@ def _convert_outcome(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(cursor[0], english="end up", lemma=""), cursor[1])]
 
 
+@define_rule(Category.VERB, english={"run", "hurry", "come down", "go down", "get up"})
+def _coordinate_motion_command(cursor: Cursor) -> Rewrite:
+    """kore bai txoma bu pai -> run and call your father"""
+    has_errand = cursor[1].lemma in ("bai", "ben") and cursor[2].is_a(Category.VERB)
+    if not has_errand or not cursor[-1].is_a(Category.BOUNDARY):
+        return None
+    conjunction = replace(convert_word(cursor[1], Category.CONJUNCTION, "and"), lemma="y")
+    return 3, [cursor[0].add_features(Feature.IMPERATIVE), conjunction, cursor[2].add_features(Feature.IMPERATIVE)]
+
+
 MOTION_AUXILIARY_RULES = (
+    _coordinate_motion_command,
     _convert_outcome,
     _convert_prospective,
     _convert_motion_future,

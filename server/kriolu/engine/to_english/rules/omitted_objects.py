@@ -149,7 +149,7 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
             is_anaphoric = antecedent is not None and not has_thing_subject and cursor[1].english != "if"
             is_third_person = any(word.english in ("he", "they") for word in cursor.list_clause_before())
             is_anaphoric &= verb.lemma != "tenta" and not (
-                is_third_person and verb.english in ("open", "close", "lock")
+                is_third_person and verb.english in ("open", "close", "lock", "charge")
             )
             is_intransitive = has_thing_subject and is_in_class(verb, "clause_ergative_verb")
             needs_object = (verb.english in TRANSITIVE_VERBS and not is_intransitive) or is_anaphoric
@@ -189,7 +189,7 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
             is_final = has_place or cursor[cursor.skip(1, Category.ADVERB)].is_a(Category.BOUNDARY)
             is_final &= cursor[1].english not in AMOUNT_ADVERBS
             return (1, [cursor[0], Word(Category.FIXED, "some")]) if is_final else None
-        is_reported = cursor[-3].is_a(Category.COMPLEMENTIZER)
+        is_reported = cursor[-3].is_a(Category.COMPLEMENTIZER) or cursor[-3].has(Feature.CONDITIONAL)
         is_lack = cursor[-1].is_a(Category.NEGATION) and (is_reported or _find_antecedent(cursor) is not None)
         is_lack |= (
             cursor[-1].is_a(Category.NEGATION)

@@ -20,7 +20,7 @@ from kriolu.engine.to_english.words import (
 
 PROPOSAL_VERBS = SEMANTIC_CLASSES["clause_proposal_verb"]
 PLAN_CLASSES = ("clause_proposal_verb", "clause_plan_verb", "clause_shared_activity_verb", "proposed_verb")
-PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit", "a while", "this weekend"})
+PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit", "a while", "a little longer", "this weekend"})
 EFFORT_WORDS = frozenset({"a lot", "too much", "so much", "all day", "all night", "late", "everything", "kilometer"})
 PRESENT_PHRASES = ("i am ", "it is ", "the weather is ", "the sun is ", "there is ")
 
@@ -167,18 +167,4 @@ def _mark_suggestion(cursor: Cursor) -> Rewrite:
     return end + 1, [opener, *cursor.list_words(start + 1, end), verb.add_features(Feature.IMPERATIVE)]
 
 
-@define_rule(Category.SUBJECT, english={"we"})
-def _mark_negative_proposal(cursor: Cursor) -> Rewrite:
-    """nu ka papia di kel-li gosi -> let's not talk about this now"""
-    if not cursor[-1].is_a(Category.BOUNDARY) or not cursor[1].is_a(Category.NEGATION) or cursor.has_question_mark:
-        return None
-    if not is_bare_dynamic_verb(cursor[2]) or any(word.has(Feature.PAST) for word in cursor.words):
-        return None
-    cues = {word.english for word in cursor.words}
-    is_quarrel = cursor[2].english.startswith(("talk", "speak", "fight", "argue", "waste", "think"))
-    if "please" not in cues and not (is_quarrel and cues & {"this", "now", "time"} and not cues & {"still", "yet"}):
-        return None
-    return 3, [convert_word(cursor[0], Category.FIXED, "let's"), cursor[1], cursor[2].add_features(Feature.IMPERATIVE)]
-
-
-PROPOSAL_RULES = (_mark_suggestion, _mark_negative_proposal, _mark_proposal, _continue_proposal)
+PROPOSAL_RULES = (_mark_suggestion, _mark_proposal, _continue_proposal)

@@ -182,7 +182,10 @@ def _choose_form_after_preposition(preposition: Chunk) -> VerbForm:
         if is_thing and preposition.next.next.is_a(Category.NOUN):
             preposition.set_english("for")
             return VerbForm.GERUND
-    if (lemma == "di" and governor_english in GERUND_VERBS) or governor_english == "end up":
+    is_memory = (
+        governor_english == "remember" and governor.has(Feature.IMPERFECTIVE) and not governor.has(Feature.HABITUAL)
+    )
+    if (lemma == "di" and (governor_english in GERUND_VERBS or is_memory)) or governor_english == "end up":
         preposition.is_hidden = True
         return VerbForm.GERUND
     is_manner = governor_english == "way" and governor.find_word(Category.POSSESSIVE) is not None

@@ -47,6 +47,9 @@ def is_planned_motion(clause: Clause) -> bool:
         word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")
         for word in list_clause_words(clause)
     )
+    is_routine |= any(word.english == "only" for word in list_clause_words(clause)) and not verb.after.is_a(
+        Category.VERB
+    )
     is_routine &= not clause.is_inverted or not verb.next.is_a(Category.PREPOSITION) or verb.next.head.lemma != "di"
     is_routine |= verb.next.head.english == "with" and is_in_class(verb.next.next.head, "food")
     is_personal = has_pronoun_subject(clause) or clause.opener.english in ("who", "who else", "how many people")
@@ -112,13 +115,15 @@ def _is_promised(clause: Clause) -> bool:
 def _is_commitment(clause: Clause, words: Sequence[Word]) -> bool:
     """N ka ta sukundi-bu nada -> I won't hide anything from you; N ta kanta na bu festa -> I will sing at your party"""
     verb = clause.verb
-    if is_state(clause) or is_present_attitude(clause) or is_in_class(verb.head, "feeling_verb", "perceiving_verb"):
+    is_attitude = is_present_attitude(clause) and not any(word.has(Feature.NEGATIVE) for word in verb.words)
+    if is_state(clause) or is_attitude or is_in_class(verb.head, "feeling_verb", "perceiving_verb"):
         return False
     has_addressee = any(word.has(Feature.SECOND) for word in words)
     if verb.is_negated or verb.has(Feature.NEGATIVE):
         is_refusal = is_in_class(verb.head, "refused_verb") and verb.next.is_a(Category.VERB)
         is_resolution = words[-1].english in ("anymore", "anything else") and not is_in_class(verb.head, "routine_verb")
-        return has_addressee or is_refusal or (is_resolution and not verb.has(Feature.STATIVE))
+        is_resolution &= not verb.has(Feature.STATIVE) and not is_generic_activity(clause)
+        return has_addressee or is_refusal or is_resolution
     if clause.parent is not None and clause.parent.opener.lemma == "timenti" and has_addressee:
         return True
     return any(word.has(Feature.SECOND) and word.is_a(Category.POSSESSIVE) for word in words) and any(

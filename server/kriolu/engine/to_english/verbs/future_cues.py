@@ -123,7 +123,9 @@ def is_single_event(clause: Clause) -> bool:
     is_detained = verb.head.lemma.startswith("sai") and any(word.lemma == "sen" for word in list_clause_words(clause))
     is_detained &= clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     is_asked_when = opener.is_a(Category.QUESTION) and opener.english == "when"
-    is_deliberation = verb.head.english == "think" and verb.next.is_a(Category.CONJUNCTION)
+    is_deliberation = verb.head.english.startswith("think") and any(
+        chunk.head.english == "and" and chunk.after.head.english == "I" for chunk in verb.iterate_forward()
+    )
     if is_detained or is_deliberation or _is_instructed_result(clause) or _is_expected_delay(clause):
         return True
     is_dynamic = not (verb.has(Feature.STATIVE) or is_state(clause))

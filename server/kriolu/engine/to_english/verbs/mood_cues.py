@@ -104,5 +104,6 @@ def is_temporal_clause(clause: Clause) -> bool:
         antecedent = clause.subject.previous.previous
         is_adjunct = not antecedent.previous.is_a(Category.PREPOSITION, *VERBS) and antecedent.is_bare
         return antecedent.head.english in ("day", "moment") and is_adjunct
-    is_conjunction = clause.opener.english in ("when", "after") or clause.opener.lemma == "sima"
+    is_citation = clause.verb.head.english in ("tell", "say", "promise", "ask", "explain")
+    is_conjunction = clause.opener.english in ("when", "after") or (clause.opener.lemma == "sima" and not is_citation)
     return is_conjunction and not clause.is_inverted and (clause.opener.lemma != "sima" or clause.parent is None)

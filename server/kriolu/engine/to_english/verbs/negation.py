@@ -33,7 +33,7 @@ NEGATIVE_WORDS = frozenset(
     {"nothing", "nothing else", "nobody", "nobody else", "no one", "no", "none", "neither"}
     | {"never", "never again", "hardly ever", "almost never"}
 )
-INTRANSITIVE_VERBS = frozenset({"sleep", "rain", "rest", "grow", "improve", "get better", "hurt"})
+INTRANSITIVE_VERBS = frozenset({"sleep", "rain", "rest", "grow", "improve", "get better", "hurt", "help", "work"})
 AMOUNT_VERBS = frozenset({"want", "have", "need", "eat", "buy", "add", "put", "bring", "send"})
 SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)
 

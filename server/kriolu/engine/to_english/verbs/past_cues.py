@@ -36,7 +36,7 @@ def is_past_belief(clause: Clause) -> bool:
         return False
     if clause.opener.is_a(Category.QUESTION) or clause.opener.has(Feature.CONDITIONAL):
         is_asked = parent.verb.head.english == "ask" and is_completed(parent) and not parent.verb.has(Feature.PERFECT)
-        return is_asked and clause.verb.has(Feature.PROGRESSIVE)
+        return is_asked and (clause.verb.has(Feature.PROGRESSIVE) or clause.verb.head.english == "want")
     if not clause.opener.is_a(Category.COMPLEMENTIZER):
         return False
     is_past_knowledge = parent.verb.head.english == "know" and clause.verb.has(*ONGOING_FEATURES)
@@ -183,7 +183,7 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
         for chunk in chunks
     )
     has_supposition |= verb.head.english in ("want", "cost") and verb.after.is_a(*VERBS)
-    is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser", "sta"))
+    is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser", "sta", "era"))
     is_embedded_deliberation = clause.opener.english == "what"
     is_embedded_deliberation &= clause.parent is not None and clause.parent.verb.is_negated
     has_hypothesis_word = any(word.english in HYPOTHESIS_WORDS for word in list_clause_words(clause))

@@ -113,7 +113,9 @@ def generate_verb_group(clause: Clause, clauses: Sequence[Clause]) -> None:
             main_verb,
         ]
     elif "n't" in auxiliary.text and any(unit.text in ("still", "also", "really", "just") for unit in adverbs):
-        verb.units = [*conjunction, *subject, *adverbs, auxiliary, main_verb]
+        inner = [unit for unit in adverbs if unit.text == "even"]
+        outer = [unit for unit in adverbs if unit.text != "even"]
+        verb.units = [*conjunction, *subject, *outer, auxiliary, *inner, main_verb]
     else:
         verb.units = [*conjunction, *subject, auxiliary, *adverbs, main_verb]
 
