@@ -162,16 +162,16 @@ def _is_consequence(clause: Clause, clauses: Sequence[Clause]) -> bool:
 
 
 def _is_lasting_promise(clause: Clause) -> bool:
-    """nunka N ka ta skese-bu -> I will never forget you"""
-    head = clause.verb.head
-    is_copula = head.lemma in ("ser", "sta") or (head.english == "be" and head.lemma == "fika")
-    is_copula &= not clause.verb.after.is_a(Category.VERB)
-    is_permanent = is_copula and any(word.english == "always" for word in list_clause_words(clause))
-    is_excluded = head.english.startswith(("forget", "leave", "forgive", "get used")) or is_repetition(clause)
-    is_excluded |= clause.parent is not None and clause.parent.opener.has(Feature.CONDITIONAL)
-    is_excluded |= head.lemma.startswith("fika") and clause.subject is not None and clause.subject.has(Feature.SECOND)
-    is_excluded &= (
-        clause.subject is None or clause.subject.head.english != "he" or not head.english.startswith("forget")
-    )
-    is_permanent |= clause.subject is not None and clause.subject.head.english == "nothing"
-    return is_permanent or (is_excluded and any(word.has(Feature.NEGATIVE) for word in list_clause_words(clause)))
+    """nunka N ka ta skese-bu -> I will never forget you; nu ta sta sénpri li pa bo -> we will always be here for you"""
+    verb, words = clause.verb, list_clause_words(clause)
+    subject = clause.subject.head.english if clause.subject else ""
+    has_addressee = any(word.has(Feature.SECOND) for word in words)
+    if any(word.has(Feature.NEGATIVE) for word in words):
+        is_vow = verb.head.english.startswith(("leave", "forgive", "get used")) or is_repetition(clause)
+        is_vow |= verb.head.english.startswith("forget") and subject != "he"
+        is_vow |= verb.head.lemma.startswith("fika") and subject == "you"
+        is_result = clause.parent is not None and clause.parent.opener.has(Feature.CONDITIONAL)
+        return is_vow or is_result or subject == "nothing"
+    is_copula = verb.head.lemma == "ser" or (verb.head.english == "be" and verb.head.lemma == "fika")
+    is_copula |= verb.head.lemma == "sta" and has_addressee and subject != "you"
+    return is_copula and any(word.english == "always" for word in words)
