@@ -62,26 +62,10 @@ def _repair_verb_after_relative_clause(words: Sequence[Word], index: int) -> Non
 def _repair_conjunction_like(words: Sequence[Word], index: int) -> None:
     """Read "like" as a preposition in "do it like I taught you"."""
     previous, word, following = get_neighbors(words, index)
-    starts_comparison = following.is_in("nominative_pronoun") or (
-        following.text == "you" and get_word(words, index + 2).is_finite
-    )
-    if (
-        word.text == "like"
-        and starts_comparison
-        and not previous.is_in("nominative_pronoun")
-        and previous.text != "you"
-    ):
+    has_subject = previous.is_in("nominative_pronoun") or previous.text == "you"
+    has_verb = following.text == "you" and get_word(words, index + 2).is_finite
+    if word.text == "like" and not has_subject and (following.is_in("nominative_pronoun") or has_verb):
         set_category(word, Category.PREPOSITION)
-
-
-@triggered_by(classes=["deverbal_noun"])
-def _repair_determined_base_form(words: Sequence[Word], index: int) -> None:
-    """Read "cook" and "transfer" as nouns in "we have one cook" and "for each transfer"."""
-    determiner, word, _ = get_neighbors(words, index)
-    is_determined = determiner.text in ("one", "each", "every", "another", "this", "that", "which")
-    is_object = get_word(words, index - 2).category in (Category.PREPOSITION, Category.VERB)
-    if word.is_finite and word.text == word.lemma and word.is_in("deverbal_noun") and is_determined and is_object:
-        set_category(word, Category.NOUN)
 
 
 @triggered_by(classes=["command_verb"])
@@ -90,21 +74,16 @@ def _repair_later_command(words: Sequence[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     if word.category not in NOMINAL_CATEGORIES or word.is_plural or not word.is_in("command_verb"):
         return
-    follows_condition = previous.text == "," and words[0].is_in("subjunctive_subordinator")
-    precedes_vocative = index == 0 and following.text == "," and get_word(words, 2).is_in("address_noun")
+    lacks_verb = not has_finite_verb(words[index : find_clause_end(words, index)])
+    follows_condition = previous.text == "," and words[0].is_in("subjunctive_subordinator") and lacks_verb
+    precedes_vocative = following.text == "," and get_word(words, index + 2).is_in("address_noun")
+    precedes_place = following.is_in("place_preposition") and lacks_verb
     is_initial = index == 0 and (
-        following.text in ("or", "aside", "now", "while", "until", "first", "seated")
-        or following.is_in("particle")
-        or (following.is_in("place_preposition") and not has_finite_verb(words[: find_clause_end(words, 0)]))
+        precedes_vocative or precedes_place or following.is_in("word_after_command", "particle")
     )
     is_verbless = not any(each.category is Category.VERB for each in words)
     is_final = following.text in (".", "!") and (previous.text == "least" or (previous.text == "," and is_verbless))
-    if (
-        is_initial
-        or is_final
-        or precedes_vocative
-        or (follows_condition and not has_finite_verb(words[index : find_clause_end(words, index)]))
-    ):
+    if is_initial or is_final or follows_condition:
         set_category(word, Category.VERB)
 
 
@@ -177,38 +156,12 @@ def _separate_fronted_phrase(words: list[Word], index: int) -> None:
         words.insert(index + 1, create_comma())
 
 
-@triggered_by("me", "him", "us", "them")
-def _repair_verb_before_pronoun(words: Sequence[Word], index: int) -> None:
-    """Read "texts" as a verb in "my son texts me", since no noun precedes an object pronoun."""
-    previous, word, following = get_neighbors(words, index)
-    is_transitive = following.text in ("me", "him", "us", "them") and Category.VERB in word.readings
-    if word.category is Category.NOUN and is_transitive and previous.category not in SPECIFIER_CATEGORIES:
-        set_category(word, Category.VERB)
-
-
-@triggered_by("her")
-def _repair_witnessed_action(words: Sequence[Word], index: int) -> None:
-    """Read "her" as the object and "dancing" as a verb in "I saw her dancing"."""
-    verb, word, following = get_neighbors(words, index)
-    is_action = (
-        following.has_gerund_suffix and Category.VERB in following.readings and not following.is_in("noun_in_ing")
-    )
-    is_perception = verb.lemma in ("see", "hear", "find", "catch", "watch", "leave")
-    if word.text == "her" and is_perception and is_action and get_word(words, index + 2).category is not Category.NOUN:
-        set_category(word, Category.PRONOUN)
-        set_category(following, Category.VERB)
-
-
 @triggered_by("got")
 def _repair_finite_got(words: Sequence[Word], index: int) -> None:
     """Read "got" as a past tense after a subject with no "have" before it."""
     previous, word, _ = get_neighbors(words, index)
     is_participle = word.text == "got" and word.inflection is Inflection.PARTICIPLE
-    if (
-        is_participle
-        and previous.category is not Category.VERB
-        and not any(each.text in ("have", "has") for each in words[:index])
-    ):
+    if is_participle and previous.category is not Category.VERB and all(each.lemma != "have" for each in words[:index]):
         word.inflection = Inflection.PAST
 
 
@@ -226,7 +179,6 @@ CLAUSE_REPAIR_RULES = (
     _repair_verb_after_relative_clause,
     align_invariant_tense,
     _repair_conjunction_like,
-    _repair_determined_base_form,
     _repair_later_command,
     _repair_phrasal_command,
     _repair_emotion_cause,
@@ -234,8 +186,6 @@ CLAUSE_REPAIR_RULES = (
     _repair_coordinated_past,
     _repair_relative_verb,
     _separate_fronted_phrase,
-    _repair_verb_before_pronoun,
-    _repair_witnessed_action,
     _repair_finite_got,
     _repair_residence_verb,
 )

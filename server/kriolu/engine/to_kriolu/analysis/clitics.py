@@ -63,8 +63,9 @@ def resolve_clitic(words: Sequence[Word], index: int) -> None:
 
 def _is_genitive(words: Sequence[Word], index: int) -> bool:
     """A genitive precedes its noun, or lacks one at a pause and in "at Ana's with the kids"."""
-    start = index - 2 - (get_word(words, index - 2).category in SPECIFIER_CATEGORIES)
-    is_place = get_word(words, start).text in ("at", "to") or get_word(words, index - 1).text == "year"
+    modifier = get_word(words, index - 2)
+    start = index - 2 - (modifier.category in SPECIFIER_CATEGORIES or modifier.is_in("title"))
+    is_place = get_word(words, start).text in ("at", "to", "by") or get_word(words, index - 1).text == "year"
     is_double = get_word(words, start).text == "of" and get_word(words, start - 1).is_in("person_noun")
     is_predicate = get_word(words, start).lemma == "be" and get_word(words, start).is_finite and start > 1
     return (

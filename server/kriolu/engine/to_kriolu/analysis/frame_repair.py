@@ -90,38 +90,16 @@ def _repair_infinitive(words: Sequence[Word], index: int) -> None:
         set_category(marker, Category.INFINITIVE)
 
 
-@triggered_by("and", "then")
-def _repair_coordinated_verb(words: Sequence[Word], index: int) -> None:
-    """Read the verb in "she comes early and waters the plants" and "eat first and then shop"."""
-    previous, word, following = get_neighbors(words, index)
-    if previous.text not in ("and", "then") or word.category is not Category.NOUN or Category.VERB not in word.readings:
-        return
-    verb = find_earlier_verb(words, index)
-    agrees = verb.inflection is (Inflection.PRESENT if word.is_plural else Inflection.BASE)
-    if verb.category is not Category.VERB or not agrees or verb.is_in("auxiliary"):
-        return
-    has_object = following.is_in("article", "possessive_determiner") and not has_finite_verb(words[index + 1 :])
-    conjunct = get_word(words, index - 2 - (previous.text == "then"))
-    follows_adverb = conjunct.category is Category.ADVERB and following.category is not Category.NOUN
-    if has_object or (follows_adverb and not following.is_finite):
-        set_category(word, Category.VERB)
-
-
 @triggered_by("say", "hear", "think", "know")
 def _repair_reported_past(words: Sequence[Word], index: int) -> None:
     """Read "called" as a past tense in "she said the man called last week"."""
     if words[index].lemma not in ("say", "hear", "think", "know") or words[index].category is not Category.VERB:
         return
     end = find_noun_phrase_end(words, index + 1)
-    verb = get_word(words, end)
-    is_naming = verb.text in ("called", "named") and get_word(words, end + 1).is_capitalized
-    if (
-        (end > index + 1 or words[0].is_in("question_word"))
-        and is_past_form(verb)
-        and not is_naming
-        and not has_finite_verb(words[end:])
-        and get_word(words, end + 1).text != "by"
-    ):
+    verb, following = get_word(words, end), get_word(words, end + 1)
+    has_subject = end > index + 1 or words[0].is_in("question_word")
+    is_participle = following.text == "by" or (verb.text in ("called", "named") and following.is_capitalized)
+    if has_subject and is_past_form(verb) and not is_participle and not has_finite_verb(words[end:]):
         set_category(verb, Category.VERB, Inflection.PAST)
 
 
@@ -164,7 +142,6 @@ FRAME_REPAIR_RULES = (
     _repair_verb_after_person,
     _repair_verb_after_causee,
     _repair_infinitive,
-    _repair_coordinated_verb,
     _repair_reported_past,
     _repair_past_after_adverb,
     _repair_questioned_adjective,

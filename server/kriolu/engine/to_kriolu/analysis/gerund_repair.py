@@ -67,11 +67,8 @@ def repair_depictive_gerund(words: Sequence[Word], index: int) -> None:
     is_determined = specifier.category in SPECIFIER_CATEGORIES and Category.NOUN in previous.readings
     ends_object = is_determined and (previous.category is Category.NOUN or following.category is Category.PREPOSITION)
     is_located = previous.is_in("destination_noun", "place_adverb") and verb.lemma in ("be", "stay")
-    has_complement = previous.category is Category.NOUN and following.category in (
-        *OBJECT_START_CATEGORIES,
-        Category.QUESTION_WORD,
-        Category.SUBORDINATOR,
-    )
+    starts_complement = following.category in (*OBJECT_START_CATEGORIES, Category.QUESTION_WORD, Category.SUBORDINATOR)
+    has_complement = previous.category is Category.NOUN and starts_complement
     if ends_object and previous.category is not Category.VERB:
         set_category(previous, Category.NOUN)
     if ends_object or is_located or has_complement:

@@ -38,20 +38,15 @@ def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
     previous, word, following = get_neighbors(words, index)
     if following.text == "own":
         return Category.POSSESSIVE
-    if (
-        word.text == "her"
-        and previous.text == "without"
-        and following.text in ("knowing", "hearing", "seeing", "noticing", "asking")
-    ):
+    if word.text == "her" and previous.text == "without" and following.is_in("awareness_gerund"):
         set_category(following, Category.VERB)
         return Category.PRONOUN
-    precedes_adverbial = (following.is_in("deictic_time") and following.text != "last") or (
-        following.text == "right" and get_word(words, index + 2).text in ("now", "away")
-    )
-    precedes_adverbial |= (
-        following.category is Category.NUMBER
-        and get_word(words, index + 2).is_in("time_noun")
-        and previous.category is Category.VERB
+    second = get_word(words, index + 2)
+    is_counted_time = following.category is Category.NUMBER and second.is_in("time_noun")
+    precedes_adverbial = (
+        (following.is_in("deictic_time") and following.text != "last")
+        or (following.text == "right" and second.text in ("now", "away"))
+        or (is_counted_time and previous.category is Category.VERB)
     )
     after_object = get_word(words, find_noun_phrase_end(words, index))
     is_sole_object = previous.lemma == "give" and (
@@ -186,11 +181,8 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
 def _resolve_when(words: Sequence[Word], index: int) -> Category:
     """Tell "when did you come" from "call when you arrive"."""
     previous, _, following = get_neighbors(words, index)
-    follows_addressee = previous.is_in("object_pronoun") and get_word(words, index - 2).text in (
-        "asked",
-        "asks",
-        "asking",
-    )
+    governor = get_word(words, index - 2)
+    follows_addressee = previous.is_in("object_pronoun") and governor.text in ("asked", "asks", "asking")
     follows_frequency = get_word(words, index - 3).lemma == "ask" and get_word(words, index - 2).text == "every"
     is_embedded = (
         follows_addressee

@@ -171,11 +171,8 @@ def _is_misread_past(words: Sequence[Word], index: int) -> bool:
     is_naming = word.lemma in ("call", "name") and following.category not in PAUSE_CATEGORIES
     if word.inflection is not Inflection.PARTICIPLE or not follows_subject or is_naming:
         return False
-    has_object = word.lemma == "help" or following.category in (
-        *OBJECT_START_CATEGORIES,
-        Category.NOUN,
-        Category.SUBORDINATOR,
-    )
+    precedes_object = following.category in (*OBJECT_START_CATEGORIES, Category.NOUN, Category.SUBORDINATOR)
+    has_object = precedes_object or word.lemma == "help"
     start = find_clause_start(words, index)
     coordinators = (each for each in range(index + 1, len(words)) if _joins_clauses(words, each))
     clause = words[:index] if following.text in ("and", "but") else words[: next(coordinators, len(words))]

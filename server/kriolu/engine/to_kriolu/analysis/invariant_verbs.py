@@ -31,16 +31,11 @@ def align_invariant_tense(words: Sequence[Word], index: int) -> None:
         is_reported = word.text == "put" and opener in ("where", "say", "know", "remember", "think")
         is_sequel = opener in ("and", "but", "so", "because", "when", "said") and _is_past_clause(words, earlier_verb)
         is_timeless = opener in ("when", "if", "whenever") or (word.text in ("hurt", "cost") and previous.is_plural)
-        is_reported = is_reported or (
-            word.text == "put" and opener == "if" and get_word(words, index - 3).lemma in ("remember", "know")
-        )
-        if (
-            previous.text in ("and", "but")
-            and not any(_refers_to_past(each) for each in words[:index])
-            and earlier_verb.inflection is not Inflection.PARTICIPLE
-        ):
+        is_recalled = word.text == "put" and opener == "if" and get_word(words, index - 3).lemma in ("remember", "know")
+        follows_past = earlier_verb.inflection is Inflection.PARTICIPLE or any(map(_refers_to_past, words[:index]))
+        if previous.text in ("and", "but") and not follows_past:
             word.inflection = Inflection.BASE
-        elif is_reported or is_sequel or _reports_event(words, index):
+        elif is_recalled or is_reported or is_sequel or _reports_event(words, index):
             word.inflection = Inflection.PAST
         elif is_timeless and (
             words[index - 1].text == "still" or not any(_refers_to_past(each) for each in words if each is not word)

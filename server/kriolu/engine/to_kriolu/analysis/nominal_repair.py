@@ -120,11 +120,7 @@ def _end_antecedent_phrase(words: Sequence[Word], index: int) -> None:
 def _end_numbered_noun(words: Sequence[Word], index: int) -> None:
     """End the phrase after "gate" in "gate number four"."""
     noun, word, number = get_neighbors(words, index)
-    if (
-        word.text == "number"
-        and number.category is Category.NUMBER
-        and noun.text not in ("phone", "passport", "account")
-    ):
+    if word.text == "number" and number.category is Category.NUMBER and noun.text not in ("phone", "account"):
         noun.ends_phrase = True
 
 

@@ -10,6 +10,7 @@ from kriolu.engine.to_kriolu.words import (
     OBJECT_START_CATEGORIES,
     PAST_INFLECTIONS,
     SPECIFIER_CATEGORIES,
+    WORD_CLASSES,
     Category,
     Inflection,
     Word,
@@ -22,23 +23,7 @@ from kriolu.engine.to_kriolu.words import (
     starts_clause,
 )
 
-EMBEDDING_WORDS = frozenset(
-    {
-        "as soon as",
-        "as",
-        "before",
-        "after",
-        "until",
-        "till",
-        "since",
-        "where",
-        "when",
-        "why",
-        "how",
-        "how much",
-        "what time",
-    }
-)
+EMBEDDING_WORDS = WORD_CLASSES["embedding_word"]
 # Scores are log odds of the verb reading, in nats. A clause that must have a verb accepts a less likely one.
 MIN_SENTENCE_SCORE = -5.0
 MIN_FRAGMENT_SCORE = -1.5
@@ -187,13 +172,7 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
         return start == 0 and has_base_form(word) and word.text != "like"
     previous = get_word(words, skip_adverbs(words, index - 1, -1))
     is_gerund = previous.inflection is Inflection.GERUND and previous is words[start]
-    ends_subject = previous.category in (*NOMINAL_CATEGORIES, Category.PRONOUN) or previous.text in (
-        "all",
-        "both",
-        "this",
-        "that",
-        "one",
-    )
+    ends_subject = previous.category in (*NOMINAL_CATEGORIES, Category.PRONOUN) or previous.is_in("nominal_determiner")
     ends_subject = ends_subject or (
         previous.category is Category.NUMBER and get_word(words, index - 2).text in ("under", "over")
     )

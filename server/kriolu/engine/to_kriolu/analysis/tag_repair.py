@@ -34,6 +34,7 @@ from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
     PAUSE_CATEGORIES,
+    WORD_CLASSES,
     Category,
     Inflection,
     Word,
@@ -68,7 +69,6 @@ def repair_tags(words: list[Word]) -> None:
             separate_final_command,
             separate_final_statement,
             _resolve_modal,
-            _repair_preverbal_still,
             _repair_determined_word,
             _repair_question_noun,
             repair_gerund,
@@ -119,13 +119,6 @@ def _ends_modified_phrase(words: Sequence[Word], index: int) -> bool:
     return is_modified and following.category in (*PAUSE_CATEGORIES, Category.PREPOSITION)
 
 
-@triggered_by("still")
-def _repair_preverbal_still(words: Sequence[Word], index: int) -> None:
-    """Read "still" as an adverb in "she still sews", so that the rules for verbs see past it."""
-    if words[index].text == "still" and get_word(words, index - 1).is_in("nominative_pronoun"):
-        set_category(words[index], Category.ADVERB)
-
-
 def _requires_noun(word: Word) -> bool:
     return word.is_in("article") or (word.category is Category.POSSESSIVE and word.text != "her")
 
@@ -141,12 +134,9 @@ def _repair_determined_word(words: Sequence[Word], index: int) -> None:
     )
     is_present_form = word.inflection in (Inflection.BASE, Inflection.PRESENT)
     is_misread_verb = word.category is Category.VERB and (is_final or is_present_form)
-    is_misread_modifier = (
-        word.category in (Category.ADVERB, Category.ADJECTIVE, Category.PREPOSITION) and is_final and is_present_form
-    ) or (
-        word.text in ("cleaner", "lighter", "cooler", "dryer", "stranger") and following.category in CLAUSE_SEPARATORS
-    )
-    if is_misread_verb or is_misread_modifier:
+    is_modifier = word.category in (Category.ADVERB, Category.ADJECTIVE, Category.PREPOSITION)
+    is_agent_noun = word.text in WORD_CLASSES["comparative_homograph"] and following.category in CLAUSE_SEPARATORS
+    if is_misread_verb or is_agent_noun or (is_modifier and is_final and is_present_form):
         set_category(word, Category.NOUN)
 
 

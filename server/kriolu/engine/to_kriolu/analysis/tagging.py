@@ -77,6 +77,9 @@ class Tagger:
                 word.readings = self._find_readings(word.text)
                 category = _constrain_category(word, _get_tag_category(tag))
                 set_category(word, category, VERB_TAG_INFLECTIONS.get(tag[2:]) if tag.startswith("V") else None)
+                entries = self._lexicon.find_senses(word.lemma) if word.inflection is Inflection.PRESENT else ()
+                if any(entry.pos is PartOfSpeech.NOUN for entry in entries):
+                    word.readings.setdefault(Category.NOUN, UNSEEN_READING_SCORE)  # "Bars" is listed only as a verb.
         return _merge_function_words(words)
 
     def is_likely_name(self, text: str) -> bool:
@@ -92,8 +95,6 @@ class Tagger:
     def _find_readings(self, text: str) -> dict[Category, float]:
         listed_tags = find_lemmas(text).keys() | {entry.pos.upper() for entry in self._lexicon.find_senses(text)}
         stem = VERB_SUFFIX.sub("", text)
-        if text.endswith("s") and any(entry.pos is PartOfSpeech.NOUN for entry in self._lexicon.find_senses(stem)):
-            listed_tags.add("NOUN")
         if stem in UNLISTED_VERBS:
             listed_tags.add("VERB")
         readings = {

@@ -101,12 +101,7 @@ def _follows_causative_object(words: Sequence[Word], index: int) -> bool:
     """Recognize "play" in "let the boy play" and "ring" in "hear the phone ring"."""
     previous, word, _ = get_neighbors(words, index)
     verb = find_earlier_verb(words, index)
-    if previous.text in ("you", "him", "them", "me", "us") and get_word(words, index - 2).lemma in (
-        "see",
-        "hear",
-        "watch",
-        "help",
-    ):
+    if previous.text in ("you", "him", "them", "me", "us") and verb.lemma in ("see", "hear", "watch", "help"):
         return word.is_in("serial_complement", "adjectival_verb") and word.text not in ("calm", "warm")
     if previous.category not in NOMINAL_CATEGORIES or not verb.is_in("causative_verb"):
         return False

@@ -104,12 +104,10 @@ def _states_purpose_of_need(marker: Phrase) -> bool:
 
 def _joins_serial_verbs(phrase: Phrase) -> bool:
     """Recognize "come and eat", which Kriolu says without a conjunction."""
-    precedes_base_form = phrase.next.category is Category.VERB and phrase.next.head.inflection in (
-        Inflection.BASE,
-        Inflection.BARE,
-    )
-    is_bare = len(phrase.next.words) == 1
-    return phrase.head.text == "and" and phrase.previous.head.lemma in ("go", "come") and precedes_base_form and is_bare
+    verb = phrase.next
+    is_bare = verb.category is Category.VERB and len(verb.words) == 1
+    has_base_form = verb.head.inflection in (Inflection.BASE, Inflection.BARE)
+    return phrase.head.text == "and" and phrase.previous.head.lemma in ("go", "come") and is_bare and has_base_form
 
 
 def _is_relative_that(phrase: Phrase) -> bool:
@@ -132,12 +130,8 @@ def _is_relative_that(phrase: Phrase) -> bool:
     if antecedent.category is Category.LITERAL and find_previous_verb(phrase).head.lemma.endswith(("story", "joke")):
         return True
     is_recipient = antecedent.previous.head.is_in("informing_verb")
-    has_object_gap = phrase.next.next.head.lemma in (
-        "have",
-        "give",
-        "keep",
-        "make",
-    ) and phrase.next.next.next.head.text in ("", ".")
+    verb = phrase.next.next
+    has_object_gap = verb.head.lemma in ("have", "give", "keep", "make") and verb.next.head.text in ("", ".")
     is_literal_word = antecedent.head.lemma == "word" and antecedent.first.text in ("a", "the", "this", "that")
     takes_complement = antecedent.head.is_in("complement_noun") and not has_object_gap and not is_literal_word
     return antecedent.category is Category.NOUN and not is_recipient and not takes_complement

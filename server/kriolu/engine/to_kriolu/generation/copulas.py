@@ -117,10 +117,8 @@ def _choose_copula(phrase: Phrase) -> str:
 def _describes_past_event(phrase: Phrase) -> bool:
     """Recognize "the trip was long" and "it was my father who came", which take foi and not éra."""
     subject = find_subject(phrase).head
-    is_supposed = find_clause_opener(phrase).head.text == "if" or find_previous_verb(phrase).head.text in (
-        "thought",
-        "forgot",
-    )
+    is_mistaken = find_previous_verb(phrase).head.text in ("thought", "forgot")
+    is_supposed = is_mistaken or find_clause_opener(phrase).head.text == "if"
     if is_supposed or _is_former_state(phrase.head):
         return False
     is_cleft = subject.text == "it" and (
@@ -137,14 +135,8 @@ def _describes_past_event(phrase: Phrase) -> bool:
         each.head.text.endswith("ago") for each in phrase.list_following_in_clause()
     )
     is_bounded = phrase.head.text != "been" and phrase.next.category is Category.NOUN and _has_bounded_duration(phrase)
-    is_event = (
-        is_bounded
-        or is_lifelong
-        or is_ranked
-        or is_dated
-        or subject.is_in("event_noun")
-        or phrase.next.head.is_in("event_noun")
-    )
+    has_event_noun = subject.is_in("event_noun") or phrase.next.head.is_in("event_noun")
+    is_event = is_bounded or is_lifelong or is_ranked or is_dated or has_event_noun
     is_evaluation = subject.text in ("it", "that") and phrase.next.category is Category.ADJECTIVE
     return phrase.head.inflection in (Inflection.PAST, Inflection.PARTICIPLE) and (
         is_cleft or is_event or is_evaluation
@@ -166,13 +158,10 @@ def _describes_state(phrase: Phrase) -> bool:
         is_continuing = any(word.text in ("still", "already") for word in phrase.words) and (
             not subject.is_person or complement.head.is_in("symptom_adjective") or complement.next.head.text == "than"
         )
-        is_current = (
-            is_continuing
-            or _is_present_adverbial(complement.next)
-            or phrase.previous.previous.head.text in ("now", "today")
-            or _compares_with_earlier_state(complement)
-            or (complement.head.text in WORD_CLASSES["changeable_adjective"] and len(complement.words) > 1)
-        )
+        state_class = "physical_adjective" if subject.is_person else "changeable_adjective"
+        is_graded_state = complement.head.text in WORD_CLASSES[state_class] and len(complement.words) > 1
+        is_dated = _is_present_adverbial(complement.next) or phrase.previous.previous.head.text in ("now", "today")
+        is_current = is_continuing or is_dated or is_graded_state or _compares_with_earlier_state(complement)
         return (
             is_recent_state
             or (is_current and not complement.head.is_in("lasting_adjective"))

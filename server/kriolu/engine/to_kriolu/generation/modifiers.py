@@ -101,13 +101,9 @@ def _implies_standard(phrase: Phrase) -> bool:
 def _translate_alone(phrase: Phrase, target: Target) -> list[OutputUnit]:
     """Repeat the subject as a pronoun, as in "el so", since so by itself means "only"."""
     verb = find_previous_verb(phrase)
-    if (
-        verb.category is not Category.VERB
-        or is_personal_pronoun(phrase.previous)
-        or verb.head.lemma == "leave"
-        or find_subject(verb).head.text == "it"
-    ):
-        return [phrase.head.create_unit()]
     subject = find_subject(verb).head
-    pronoun = PRONOUN_PERSONS.get(subject.text) or ("they" if subject.is_plural else "he" if subject.text else "you")
+    describes_subject = verb.category is Category.VERB and verb.head.lemma != "leave" and subject.text != "it"
+    if not describes_subject or is_personal_pronoun(phrase.previous):
+        return [phrase.head.create_unit()]
+    pronoun = PRONOUN_PERSONS.get(subject.text or "you", "they" if subject.is_plural else "he")
     return [OutputUnit(target.get_pronoun(pronoun).stressed), phrase.head.create_unit()]

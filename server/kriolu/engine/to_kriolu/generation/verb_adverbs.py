@@ -39,15 +39,7 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
             placement.before_verb.append(target.translate_in_context(adverb, {"negative": True}))
         elif adverb.text == "ever" and _asks_about_experience(phrase, group):
             placement.before_subject.append(adverb.create_unit(target.grammar.markers["perfect"]))
-        elif (
-            (
-                adverb.is_in("preverbal_adverb")
-                or (adverb.text == "even" and not group.is_negative and phrase.next.category is Category.NOUN)
-            )
-            and _has_personal_subject(phrase)
-            and not (adverb.text == "just" and group.is_negative)
-            and not is_subject_pronoun(phrase.next)
-        ):
+        elif _is_focus_adverb(adverb, phrase, group) and _has_personal_subject(phrase):
             placement.after_verb.append(adverb.create_unit())
         elif adverb.is_in("fronted_adverb", "preverbal_adverb"):
             conditions = {
@@ -64,6 +56,14 @@ def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target
     ):
         placement.before_subject.append(target.create_marker("perfect"))
     return placement
+
+
+def _is_focus_adverb(adverb: Word, phrase: Phrase, group: VerbGroup) -> bool:
+    """Recognize the "only", "just" or "even" that restricts the complement of the verb."""
+    if adverb.text == "even":
+        return not group.is_negative and phrase.next.category is Category.NOUN and not is_subject_pronoun(phrase.next)
+    is_emphatic = adverb.text == "just" and group.is_negative
+    return adverb.is_in("preverbal_adverb") and not is_emphatic and not is_subject_pronoun(phrase.next)
 
 
 def _has_personal_subject(phrase: Phrase) -> bool:

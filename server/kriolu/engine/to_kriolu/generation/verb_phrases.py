@@ -122,7 +122,7 @@ def _repeat_subject(phrase: Phrase, conjugation: Conjugation, target: Target) ->
 
 def _get_subject_form(english_pronoun: str, conjugation: Conjugation, target: Target) -> str:
     forms = target.get_pronoun(english_pronoun)
-    is_event_copula = conjugation.verb == EVENT_COPULA and not conjugation.markers
+    is_event_copula = conjugation.verb == EVENT_COPULA and not conjugation.markers and english_pronoun != "you"
     is_stressed = is_event_copula or (*conjugation.markers, conjugation.verb)[0] in IDENTITY_COPULA_FORMS
     return forms.stressed if is_stressed else forms.subject
 

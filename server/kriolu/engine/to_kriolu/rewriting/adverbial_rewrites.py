@@ -184,39 +184,33 @@ def _rewrite_final_okay(words: list[Word], index: int) -> None:
 
 
 @triggered_by("only")
-def _move_only_before_time(words: list[Word], index: int) -> None:
+def _move_only_before_focus(words: list[Word], index: int) -> None:
     """Turn "we only eat meat on Sundays" into "we eat meat only on Sundays"."""
-    if words[index].text != "only" or get_word(words, index + 1).category not in VERBAL_CATEGORIES:
+    verb = get_word(words, index + 1)
+    if words[index].text != "only" or verb.category not in VERBAL_CATEGORIES:
         return
     end = find_clause_end(words, index)
-    for position in range(index + 2, end + (get_word(words, end).text == "once")):
-        word, following = words[position], get_word(words, position + 1)
-        period = get_word(words, position + 2) if following.text == "the" else following
-        is_time = word.text in ("on", "at", "in") and (
-            period.is_in("weekday", "month", "day_part") or period.text == "christmas"
-        )
-        is_recent = word.text == "now" and words[index + 1].inflection is Inflection.PAST
-        is_day = word.is_in("weekday") and words[position - 1].category in (Category.VERB, Category.ADVERB)
-        is_dated = word.text in ("next", "last") and following.is_in("time_noun", "weekday")
-        is_limit = (
-            word.text in ("until", "till")
-            or (word.text == "by" and following.is_in("vehicle"))
-            or (word.text == "at" and following.category is Category.NUMBER)
-        )
-        if (
-            is_time
-            or is_recent
-            or is_day
-            or is_dated
-            or is_limit
-            or word.text in ("once", "twice", "after", "today", "tomorrow", "yesterday")
-        ):
-            words.insert(position - 1, words.pop(index))
-            return
-    if get_word(words, end).text in ("if", "when", "because") and not words[index + 1].is_in(
-        "stative_verb", "interrogative_verb"
-    ):
-        words.insert(end - 1, words.pop(index))
+    positions = range(index + 2, end + (get_word(words, end).text == "once"))
+    focus_index = next((position for position in positions if _starts_focus(words, position, verb)), None)
+    has_condition = get_word(words, end).text in ("if", "when", "because")
+    if focus_index or (has_condition and not verb.is_in("stative_verb", "interrogative_verb")):
+        words.insert((focus_index or end) - 1, words.pop(index))
+
+
+def _starts_focus(words: list[Word], index: int, verb: Word) -> bool:
+    """Recognize an adverbial of time or means, which "only" restricts rather than the verb."""
+    previous, word, following = get_neighbors(words, index)
+    period = get_word(words, index + 2) if following.text == "the" else following
+    is_period = period.is_in("weekday", "month", "day_part") or period.text == "christmas"
+    return (
+        word.text in ("once", "twice", "after", "until", "till", "today", "tomorrow", "yesterday")
+        or (word.text in ("on", "at", "in") and is_period)
+        or (word.text == "at" and following.category is Category.NUMBER)
+        or (word.text == "now" and verb.inflection is Inflection.PAST)
+        or (word.text == "by" and following.is_in("vehicle"))
+        or (word.text in ("next", "last") and following.is_in("time_noun", "weekday"))
+        or (word.is_in("weekday") and previous.category in (Category.VERB, Category.ADVERB))
+    )
 
 
 @triggered_by("any")
@@ -280,7 +274,7 @@ def _move_quantity_after_gerund(words: list[Word], index: int) -> None:
 ADVERBIAL_RULES = (
     _rewrite_long_elapsed_time,
     _move_quantity_after_gerund,
-    _move_only_before_time,
+    _move_only_before_focus,
     _remove_any_before_more,
     _rewrite_sharp,
     _rewrite_clause_opener,

@@ -49,21 +49,6 @@ def _rewrite_longer(words: list[Word], index: int) -> None:
         words[index] = create_word("longer (time)", Category.ADVERB, [word])
 
 
-@triggered_by("age", "size")
-def _restore_measure_preposition(words: list[Word], index: int) -> None:
-    """Turn "someone my age" into "someone of my age"."""
-    previous, word, following = get_neighbors(words, index)
-    is_measure = word.category is Category.POSSESSIVE and following.text in ("age", "size")
-    is_antecedent = previous.category is Category.NOUN or previous.text in (
-        "someone",
-        "anyone",
-        "something",
-        "anything",
-    )
-    if is_measure and is_antecedent and not find_earlier_verb(words, index).is_in("dative_verb"):
-        words.insert(index, create_word("of", Category.PREPOSITION))
-
-
 @triggered_by("old")
 def _rewrite_approximate_age(words: list[Word], index: int) -> None:
     """Turn "is over ninety years old" into "has over ninety years"."""
@@ -123,15 +108,10 @@ def _starts_proportion(words: Sequence[Word], index: int) -> bool:
 def _rewrite_degree_that(words: list[Word], index: int) -> None:
     """Turn "not that far" into "not so far"."""
     previous, word, following = get_neighbors(words, index)
-    is_graded = following.category in (Category.ADJECTIVE, Category.ADVERB) and get_word(words, index + 2).category in (
-        *CLAUSE_SEPARATORS,
-        Category.PREPOSITION,
-    )
-    if (
-        word.text in ("this", "that")
-        and (previous.category is Category.NEGATION or previous.text in ("be", "been"))
-        and is_graded
-    ):
+    is_final = get_word(words, index + 2).category in (*CLAUSE_SEPARATORS, Category.PREPOSITION)
+    is_graded = following.category in (Category.ADJECTIVE, Category.ADVERB) and is_final
+    is_predicate = previous.category is Category.NEGATION or previous.text in ("be", "been")
+    if word.text in ("this", "that") and is_predicate and is_graded:
         if previous.text == "been":
             words[index : index + 2] = [following, create_word("so", Category.ADVERB, [word])]
         else:
@@ -180,10 +160,8 @@ def _postpose_so_after_never(words: list[Word], index: int) -> None:
     """Turn "never been so happy" into "never been happy so"."""
     word, following = words[index], get_word(words, index + 1)
     is_graded = word.text == "so" and following.category in (Category.ADJECTIVE, Category.ADVERB)
-    is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES or get_word(words, index + 2).text in (
-        "in",
-        "before",
-    )
+    after = get_word(words, index + 2)
+    is_final = after.category in PAUSE_CATEGORIES or after.text in ("in", "before")
     if is_graded and is_final and any(each.text == "never" for each in words[:index]):
         words[index : index + 2] = [following, word]
 
@@ -204,7 +182,6 @@ COMPARISON_RULES = (
     _rewrite_degree_that,
     _postpose_degree_demonstrative,
     _rewrite_longer,
-    _restore_measure_preposition,
     _rewrite_approximate_age,
     _rewrite_temporal_intensifier,
     _rewrite_compared_appearance,

@@ -1,18 +1,16 @@
 """Rewriting of the English words that join clauses, where Kriolu has another word for one of their senses."""
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import find_noun_phrase_end, starts_noun_phrase
-from kriolu.engine.to_kriolu.analysis.tagging import create_verb, set_category
+from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
-    PAST_INFLECTIONS,
     PAUSE_CATEGORIES,
     Category,
     Inflection,
     Word,
     create_word,
     ends_with_question_mark,
-    find_clause_start,
     get_neighbors,
     get_word,
     has_finite_verb,
@@ -151,28 +149,6 @@ def _rewrite_demonstrative_cleft(words: list[Word], index: int) -> None:
         ]
 
 
-@triggered_by("seem", "appear")
-def _lower_raised_subject(words: list[Word], index: int) -> None:
-    """Turn "there seems to be a leak" into "it seems that there is a leak", and likewise before an auxiliary."""
-    verb, auxiliary = words[index], get_word(words, index + 2)
-    if verb.lemma not in ("seem", "appear") or get_word(words, index + 1).text != "to" or index == 0:
-        return
-    start = find_clause_start(words, index)
-    has_aspect = get_word(words, index + 3).inflection in (Inflection.GERUND, *PAST_INFLECTIONS)
-    if (
-        auxiliary.lemma in ("be", "have")
-        and (has_aspect or words[start].text == "there")
-        and find_noun_phrase_end(words, start) == index
-    ):
-        auxiliary.inflection = Inflection.PAST if verb.inflection is Inflection.PAST else Inflection.PRESENT
-        opening = [
-            create_word("it", Category.PRONOUN),
-            create_verb("seems", [verb]),
-            create_word("that", Category.SUBORDINATOR),
-        ]
-        words[start : index + 2] = [*opening, *words[start:index]]
-
-
 @triggered_by("thanks")
 def _rewrite_causal_thanks(words: list[Word], index: int) -> None:
     """Read the "thanks to" of "thanks to you we have a roof" as a preposition of cause."""
@@ -194,6 +170,5 @@ CONNECTIVE_RULES = (
     _mark_third_person_command,
     _rewrite_evaluated_agent,
     _rewrite_demonstrative_cleft,
-    _lower_raised_subject,
     _rewrite_causal_thanks,
 )

@@ -190,8 +190,6 @@ def _rewrite_contrast(words: list[Word], index: int) -> None:
             answer = create_word("no" if is_negated else "yes", Category.INTERJECTION, words[index + 2 : echo_end])
             words[index + 2 : echo_end] = [answer]
     end = find_noun_phrase_end(words, index + 1) if is_contrast else index + 1
-    if matches_texts(words, end, "never", "did") and get_word(words, end + 2).category in PAUSE_CATEGORIES:
-        words[end : end + 2] = [words[end + 1], create_word("not", Category.NEGATION, [words[end]])]
     is_negative = get_word(words, end + 1).category is Category.NEGATION
     echo_end = end + 1 + is_negative
     is_contrasted_copula = get_word(words, end).lemma == "be" and get_word(words, end - 1).category is Category.NOUN

@@ -54,15 +54,8 @@ def _rewrite_plural_addressee(words: list[Word], index: int) -> None:
         return
     start = skip_adverbs(words, index + 2)
     end = find_noun_phrase_end(words, start)
-    is_quantified = get_word(words, start).text in ("all", "both") and get_word(words, start + 1).text not in (
-        "i",
-        "alone",
-        "wet",
-        "dirty",
-        "right",
-        "set",
-        "that",
-    )
+    is_degree = get_word(words, start + 1).is_in("word_after_degree_all")
+    is_quantified = get_word(words, start).text in ("all", "both") and not is_degree
     if is_quantified or (
         end > start
         and words[end - 1].is_plural
@@ -201,10 +194,8 @@ def _rewrite_half(words: list[Word], index: int) -> None:
 def _rewrite_partitive_you(words: list[Word], index: int) -> None:
     """Read the "you" of "each of you" as a plural."""
     quantifier = words[index]
-    is_quantifier = quantifier.category in (Category.DETERMINER, Category.NUMBER) or quantifier.text in (
-        "none",
-        "which one",
-    )
+    is_pronoun = quantifier.text in ("none", "which one")
+    is_quantifier = is_pronoun or quantifier.category in (Category.DETERMINER, Category.NUMBER)
     if is_quantifier and matches_texts(words, index + 1, "of", "you"):
         words[index + 2] = create_word("you all", Category.PRONOUN, [words[index + 2]])
 

@@ -27,12 +27,7 @@ def _end_question_taking_noun(words: list[Word], index: int) -> None:
 @triggered_by(classes=["childhood_word"])
 def _expand_childhood_phrase(words: list[Word], index: int) -> None:
     """Turn "I played here as a child" into "I played here when I was a child"."""
-    if not matches_texts(words, index, "as", "a") or get_word(words, index + 2).text not in (
-        "child",
-        "kid",
-        "boy",
-        "girl",
-    ):
+    if not matches_texts(words, index, "as", "a") or not get_word(words, index + 2).is_in("childhood_word"):
         return
     if get_word(words, index + 3).category in CLAUSE_SEPARATORS and get_word(words, index - 2).text != "as":
         subject = next((word.text for word in words if word.text in ("i", "you", "he", "she")), "he")
@@ -147,18 +142,6 @@ def _postpose_pro_form_modifier(words: list[Word], index: int) -> None:
         words[index - 1 : index + 1] = [word, create_word("of", Category.PREPOSITION), noun]
 
 
-@triggered_by("no")
-def _rewrite_total_absence(words: list[Word], index: int) -> None:
-    """Read the "at all" of "no shade at all" as "none"."""
-    end = find_noun_phrase_end(words, index) if words[index].text == "no" else index
-    if (
-        end > index + 1
-        and matches_texts(words, end, "at", "all")
-        and get_word(words, index - 1).category is Category.VERB
-    ):
-        words[end : end + 2] = [create_word("at all (none)", Category.ADVERB, words[end : end + 2])]
-
-
 @triggered_by("year", "at", "to")
 def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
     """Turn "at Maria's" into "at Maria's house", and "New Year's" into "New Year"."""
@@ -166,12 +149,7 @@ def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
         del words[index + 2]
     elif words[index].text in ("at", "to"):
         end = find_noun_phrase_end(words, index + 1)
-        if words[end - 1].category is Category.GENITIVE and words[end - 2].text in (
-            "doctor",
-            "dentist",
-            "barber",
-            "hairdresser",
-        ):
+        if words[end - 1].category is Category.GENITIVE and words[end - 2].is_in("practitioner"):
             del words[end - 1]
         elif words[end - 1].category is Category.GENITIVE and (
             words[end - 2].is_person or words[end - 2].is_in("title", "relative_noun")
@@ -192,5 +170,4 @@ NOUN_MODIFIER_RULES = (
     _rewrite_place_pronoun,
     _rewrite_subject_it_all,
     _postpose_pro_form_modifier,
-    _rewrite_total_absence,
 )

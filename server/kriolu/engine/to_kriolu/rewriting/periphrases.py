@@ -69,13 +69,7 @@ def _rewrite_have_got(words: list[Word], index: int) -> None:
     got_index = skip_adverbs(words, index + 1)
     if words[index].text in ("have", "has") and get_word(words, got_index).text == "got":
         complement = get_word(words, got_index + 1)
-        if complement.category is not Category.ADJECTIVE and complement.text not in (
-            "home",
-            "back",
-            "here",
-            "there",
-            "up",
-        ):
+        if complement.category is not Category.ADJECTIVE and not complement.is_in("arrival_adverb"):
             del words[got_index]
     elif words[index].text == "got" and get_word(words, index + 1).category is Category.INFINITIVE:
         is_achieved = get_word(words, index - 1).text in ("finally", "never", "even", "he", "she")

@@ -128,13 +128,6 @@ def _mark_focused_subject(words: list[Word], index: int) -> None:
         words.insert(end, create_word("that", Category.SUBORDINATOR))
 
 
-@triggered_by("now")
-def _separate_now_from_complement(words: list[Word], index: int) -> None:
-    """Turn "I realize now that" into "I now realize that", which avoids the conjunction "now that"."""
-    if words[index].is_in("complement_verb") and matches_texts(words, index + 1, "now", "that"):
-        words.insert(index, words.pop(index + 1))
-
-
 @triggered_by("back")
 def _rewrite_homeland_origin(words: list[Word], index: int) -> None:
     """Turn "from back home" into "from homeland"."""
@@ -229,7 +222,6 @@ PREDICATE_RULES = (
     _mark_past_intention,
     _mark_refusal,
     _mark_focused_subject,
-    _separate_now_from_complement,
     _rewrite_homeland_origin,
     _remove_prohibition_subject,
     _rewrite_ordered_service,

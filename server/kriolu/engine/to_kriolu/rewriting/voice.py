@@ -26,11 +26,8 @@ def _rewrite_recipient_passive(words: list[Word], index: int) -> None:
     is_passive = auxiliary.text in ("was", "were") and verb.inflection is Inflection.PARTICIPLE
     if not is_passive or subject.text not in OBJECT_PRONOUNS_BY_SUBJECT or not verb.is_in("recipient_verb"):
         return
-    has_theme = starts_noun_phrase(words, index + 2) or get_word(words, index + 2).category in (
-        Category.INFINITIVE,
-        Category.SUBORDINATOR,
-        Category.NEGATION,
-    )
+    has_clause = get_word(words, index + 2).category in (Category.INFINITIVE, Category.SUBORDINATOR, Category.NEGATION)
+    has_theme = has_clause or starts_noun_phrase(words, index + 2)
     has_agent = any(word.text == "by" for word in words[index : find_clause_end(words, index)])
     if has_theme and not has_agent:
         verb.inflection = Inflection.PAST

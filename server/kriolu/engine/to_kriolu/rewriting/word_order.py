@@ -38,11 +38,8 @@ def _may_start_question(words: Sequence[Word], index: int) -> bool:
     )
     is_run_on = words[index].is_in("question_word") and has_inverted_pronoun
     is_run_on = is_run_on or (words[index].text == "who" and get_word(words, index - 1).text == "of")
-    return (starts_clause(words, index) or is_run_on) and get_word(words, index - 1).text not in (
-        "that",
-        "if",
-        "because",
-    )
+    is_subordinate = get_word(words, index - 1).text in ("that", "if", "because")
+    return (starts_clause(words, index) or is_run_on) and not is_subordinate
 
 
 def _find_question_phrase_end(words: Sequence[Word], start: int) -> int:
@@ -90,11 +87,8 @@ def _find_subject_end(words: Sequence[Word], start: int, auxiliary: Word) -> int
     if auxiliary.lemma == "be" and get_word(words, end).category is Category.PREPOSITION:
         complement_end = find_extended_phrase_end(words, end + 1)
         predicate = get_word(words, complement_end)
-        is_predicate = predicate.category is Category.ADJECTIVE or predicate.inflection in (
-            Inflection.PARTICIPLE,
-            Inflection.PAST,
-            Inflection.GERUND,
-        )
+        is_participle = predicate.inflection in (Inflection.PARTICIPLE, Inflection.PAST, Inflection.GERUND)
+        is_predicate = predicate.category is Category.ADJECTIVE or is_participle
         is_predicate = is_predicate or (start == 1 and predicate.category is Category.POSSESSIVE)
         if is_predicate and complement_end > end + 1 and not first.is_in("subject_pronoun"):
             return complement_end

@@ -147,10 +147,8 @@ def list_gerund_linkers(gerund: Phrase) -> list[str]:
         case Category.PUNCTUATION:
             is_linked = previous.head.text == "," and any(each.is_finite for each in gerund.list_preceding())
         case _:
-            is_linked = previous.category in (Category.ADVERB, Category.ADJECTIVE) or previous.head.text in (
-                "while",
-                "when",
-            )
+            is_temporal = previous.head.text in ("while", "when")
+            is_linked = is_temporal or previous.category in (Category.ADVERB, Category.ADJECTIVE)
     return ["imperfective"] if is_linked else []
 
 
@@ -159,7 +157,9 @@ def _is_gerund_antecedent(noun: Phrase) -> bool:
     verb = find_previous_verb(noun)
     if noun.head.category is not Category.NOUN or is_time_phrase(noun) or noun.previous.head.text == "without":
         return False
-    is_identified = noun.first.is_in("article", "demonstrative") and (noun.head.is_person or noun.head.is_in("vehicle"))
+    is_identified = noun.first.is_in("article", "demonstrative") and (
+        noun.head.is_person or noun.head.is_in("vehicle", "dependent_noun")
+    )
     is_subject = verb.category is not Category.VERB or noun.previous.category in CLAUSE_SEPARATORS
     return is_subject or (is_identified and not verb.head.is_in("depictive_verb"))
 
