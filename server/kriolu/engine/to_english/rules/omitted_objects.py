@@ -68,7 +68,8 @@ def _has_object_gap(cursor: Cursor) -> bool:
         ):
             return True
         if word.is_a(Category.RELATIVE) and previous.english != "where":
-            is_predicate = previous.is_a(Category.ADJECTIVE) and not cursor[offset - 2].is_a(Category.NOUN)
+            modified = cursor[offset - 2 - (cursor[offset - 2].lemma == "mas")]
+            is_predicate = previous.is_a(Category.ADJECTIVE) and not modified.is_a(Category.NOUN)
             is_agent = previous.has(Feature.PERSON) or previous.is_a(Category.TONIC) or previous.english == "someone"
             is_subject = cursor[offset + 1].is_a(*PREDICATE_STARTS) and (is_agent or is_in_class(previous, "livestock"))
             if not (is_predicate or is_subject or previous.is_a(Category.VERB)):
@@ -86,7 +87,7 @@ def _complete_want(cursor: Cursor) -> Rewrite:
         word.english == "ask" for word in cursor.words_before
     )
     is_final = cursor[1].is_a(Category.BOUNDARY) and not has_fronted_object and not is_condition
-    is_final &= cursor[-2].english not in ("wherever", "whenever", "when", "as")
+    is_final &= cursor[-2].english not in ("wherever", "whenever", "when", "as", "more", "the more")
     antecedent = _find_antecedent(cursor)
     is_offer = antecedent is not None and cursor.has_question_mark and cursor[-2].english == ","
     if is_final and is_offer and antecedent and is_in_class(antecedent, "food", "drink"):
