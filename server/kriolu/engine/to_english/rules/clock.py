@@ -74,7 +74,8 @@ def _is_timetabled(cursor: Cursor) -> bool:
     """sai dés y vinti -> leave at ten twenty"""
     is_hour = not cursor[0].has(Feature.TENS, Feature.SCALE) and "hundred" not in cursor[0].english
     verb = cursor[-1 - cursor[-1].is_a(Category.ADVERB)]
-    return is_hour and verb.lemma.partition(" ")[0] in (SCHEDULED_VERBS | {"pasa"}) - {"e"}
+    is_stated = verb.lemma != "e" or (cursor.index == 1 and cursor[3].is_a(Category.BOUNDARY))
+    return is_hour and is_stated and verb.lemma.partition(" ")[0] in SCHEDULED_VERBS | {"pasa"}
 
 
 def _read_day_part(cursor: Cursor, offset: int) -> tuple[list[Word], int]:

@@ -82,7 +82,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (
             are_bare_things
             and (cursor[-2].english == "," or cursor[-3].english == "full")
-            and cursor[-3].is_a(Category.NOUN, Category.ADJECTIVE)
+            and cursor[-3].is_a(Category.NOUN, Category.ADJECTIVE, Category.VERB)
         )
         or (are_bare_things and cursor[-2].lemma == "e" and any(word.english == "what" for word in cursor.words_before))
         or (cursor[-2].english == "with" and are_bare_things and is_in_class(first, "means_noun"))

@@ -144,6 +144,7 @@ def _convert_weekday(cursor: Cursor) -> Rewrite:
     if cursor[-1].is_a(Category.ADJECTIVE) and not cursor[-2].is_a(Category.NOUN, Category.COPULA):
         return None
     is_predicate = cursor[-1].lemma == "e" and not cursor[-2].is_a(Category.NOUN)
+    is_predicate |= cursor[-1].english.endswith((" to", " for", " until"))
     is_predicate |= cursor[-1].english == "," and cursor[1].english == "or"
     if cursor[-1].is_a(*governors) or is_predicate or cursor[1].lemma == "e" or len(cursor.words) <= 2:
         return None

@@ -54,6 +54,8 @@ def _split_asked_preposition(cursor: Cursor) -> Rewrite:
     """bo é di ki país? -> what country are you from?"""
     is_asked = cursor[-1].is_a(Category.COPULA, Category.BOUNDARY) and cursor.has_question_mark
     is_asked |= is_embedded_question(cursor) and cursor[-1].is_a(Category.VERB) and cursor[2].is_a(Category.RELATIVE)
+    if cursor[-1].english.endswith("idea") and cursor[1].lemma == "ora":
+        return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.QUESTION, "what time"), lemma="")]
     if not is_asked or not cursor[1].is_a(Category.NOUN):
         return None
     lemma = cursor[0].lemma.removesuffix(" ki")

@@ -176,9 +176,8 @@ def _convert_exception(cursor: Cursor) -> Rewrite:
 @define_rule(lemmas={"di ki"})
 def _convert_preference(cursor: Cursor) -> Rewrite:
     """N ta prifiri fika di ki bai -> I prefer to stay rather than go"""
-    if not any(word.english in ("prefer", "better") for word in cursor.words_before) or not cursor[1].is_a(
-        Category.VERB
-    ):
+    is_preferred = any(word.english in ("prefer", "better") for word in cursor.words_before)
+    if not is_preferred or not cursor[1].is_a(Category.VERB) or cursor[-2].english == "nothing":
         return None
     return 1, [convert_word(cursor[0], Category.FIXED, "rather than", Feature.TAKES_VERB)]
 

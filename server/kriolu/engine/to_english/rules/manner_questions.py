@@ -4,19 +4,9 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.rules.spans import (
-    skip_noun_phrase,
-)
-from kriolu.engine.to_english.word_classes import (
-    is_in_class,
-)
-from kriolu.engine.to_english.words import (
-    SPECIFIERS,
-    VERBS,
-    Category,
-    Feature,
-    Word,
-)
+from kriolu.engine.to_english.rules.spans import skip_noun_phrase
+from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
 
 
 @define_rule(Category.QUESTION, Category.SUBORDINATOR, english={"how"})

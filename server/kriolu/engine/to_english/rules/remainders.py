@@ -5,22 +5,9 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.measures import CURRENCIES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.rules.spans import (
-    is_clause_start,
-    lacks_subject,
-    skip_noun_phrase,
-    skip_verb_particles,
-)
-from kriolu.engine.to_english.word_classes import (
-    DURATION_NOUNS,
-    is_in_class,
-)
-from kriolu.engine.to_english.words import (
-    PREDICATE_STARTS,
-    Category,
-    Feature,
-    Word,
-)
+from kriolu.engine.to_english.rules.spans import is_clause_start, lacks_subject, skip_noun_phrase, skip_verb_particles
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
+from kriolu.engine.to_english.words import PREDICATE_STARTS, Category, Feature, Word
 
 # A question about time as the subject of "be left".
 TIME_QUESTIONS = {"how long": "how much time", "how much time": "how much time", "how many hours": "how many hours"}

@@ -7,9 +7,11 @@ from kriolu.engine.to_english.analysis.context_scores import PRENOMINAL_ADJECTIV
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb
 from kriolu.engine.to_english.word_classes import CHAINING_VERBS, MOTION_VERBS, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
+    OBJECT_PARTS,
     PREDICATE_STARTS,
     SPECIFIERS,
     VERBS,
@@ -38,8 +40,13 @@ INCOMPLETE_ENDS = (
 
 
 def _follows_complete_clause(cursor: Cursor) -> bool:
-    """Return whether the sentence has no final mark, and the words before `cursor` can end a clause."""
-    if cursor.has_final_mark or cursor[-1].is_a(*INCOMPLETE_ENDS) or cursor[-1].has(Feature.TAKES_VERB):
+    """Return whether the sentence may lack a comma, and the words before `cursor` can end a clause."""
+    is_unseparated = cursor.words[0].is_a(Category.SUBORDINATOR) and all(word.english != "," for word in cursor.words)
+    if (
+        (cursor.has_final_mark and not is_unseparated)
+        or cursor[-1].is_a(*INCOMPLETE_ENDS)
+        or cursor[-1].has(Feature.TAKES_VERB)
+    ):
         return False
     clause = cursor.list_clause_before()
     verbs = [word for word in clause if word.is_a(*VERBS)]
@@ -133,6 +140,8 @@ def _separate_pronoun_clause(cursor: Cursor) -> Rewrite:
     is_fronted = word.has(Feature.PERFECT, Feature.FUTURE) or word.english in ("not", "still", "then", "never")
     is_topic = word.is_a(Category.TONIC) and is_same_person(word, cursor[1])
     starts_clause = word.is_a(Category.SUBJECT) or ((is_fronted or is_topic) and cursor[1].is_a(Category.SUBJECT))
+    # In a punctuated sentence, the comma is needed only to end the scope of a negation.
+    starts_clause &= not cursor.has_final_mark or cursor.find_previous(Category.NEGATION) is not None
     return (1, [COMMA, word]) if starts_clause and _follows_complete_clause(cursor) else None
 
 
@@ -238,12 +247,19 @@ def _separate_conditional_request(cursor: Cursor) -> Rewrite:
     follows_condition = opener[0].has(Feature.IRREALIS) and opener[0].is_a(Category.SUBORDINATOR)
     if not follows_condition or opener.find_previous(*VERBS):
         return None
-    is_last_verb = any(word.is_a(*VERBS) for word in clause) and not any(
-        word.is_a(*VERBS) for word in cursor.list_words_until(1, Category.PREPOSITION, *CLAUSE_OPENERS)
-    )
+    rest = cursor.list_words_until(1, Category.PREPOSITION, *CLAUSE_OPENERS)
+    is_last_verb = any(word.is_a(*VERBS) for word in clause) and not any(word.is_a(*VERBS) for word in rest)
+    is_separated = any(word.english == "," or word.is_a(Category.SUBJECT) for word in cursor.words_after)
     is_addressed = cursor[-2].has(Feature.SECOND) and is_in_class(cursor[-1], "clause_intransitive_verb")
     is_addressed &= cursor[-1].english not in MOTION_VERBS
-    is_request = cursor[1].is_a(Category.OBJECT) or is_addressed
+    has_complement = cursor[1].is_a(*OBJECT_PARTS, Category.PREPOSITION) or " " in cursor[0].lemma
+    has_complement &= is_bare_dynamic_verb(cursor[0])
+    has_subject = cursor[-1].has(Feature.PERSON) or cursor[-2].is_a(Category.NOUN, Category.ADJECTIVE, *SPECIFIERS)
+    is_governed = any(word.english in GOVERNING_VERBS or word.lemma == "e" for word in clause[-2:])
+    is_governed |= cursor[-1].has(Feature.TAKES_VERB, Feature.MODAL) or is_separated
+    is_request = (
+        cursor[1].is_a(Category.OBJECT) or is_addressed or (has_complement and not has_subject and not is_governed)
+    )
     is_request &= not cursor[-1].is_a(*INCOMPLETE_ENDS) and not cursor.has_question_mark
     return (1, [COMMA, cursor[0].add_features(Feature.IMPERATIVE)]) if is_last_verb and is_request else None
 

@@ -4,18 +4,9 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.rules.spans import (
-    lacks_subject,
-    skip_noun_phrase,
-    skip_verb_particles,
-)
-from kriolu.engine.to_english.word_classes import (
-    RECURRING_NOUNS,
-)
-from kriolu.engine.to_english.words import (
-    Category,
-    Feature,
-)
+from kriolu.engine.to_english.rules.spans import lacks_subject, skip_noun_phrase, skip_verb_particles
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.words import Category, Feature
 
 
 @define_rule(Category.NOUN, Category.DETERMINER, Category.POSSESSIVE, Category.PRONOUN)

@@ -149,6 +149,7 @@ def _read_verb_group(cursor: Cursor) -> Chunk | None:
     head = cursor[end]
     trailing_adverb = cursor[end + 1]
     is_clause_final = cursor[end + 2].is_a(Category.BOUNDARY) or trailing_adverb.lemma in ("nunka", "senpri")
+    is_clause_final &= not cursor[end + 2].is_a(Category.NEGATION)
     if trailing_adverb.has(Feature.HABITUAL) and trailing_adverb.has(Feature.PREVERBAL) and is_clause_final:
         end += 1
     return Chunk(cursor.list_words(0, end + 1), head)
