@@ -51,7 +51,7 @@ FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
 # Chat text omits the cedilla of "praça" and keeps the x of "exame", which sounds like z.
 PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[ao]\w{0,3}$|u\w{1,3}$)|(?<=^e)x(?=[aeiou])")
 PORTUGUESE_NASAL = re.compile("(?<=[eéi])m$|m(?=[bp])")
-PORTUGUESE_K = re.compile("c(?=[aouáóôúlr])|qu(?=[eiéêí])|q(?=u)")
+PORTUGUESE_K = re.compile(r"c(?=[aouáóôúlr])|qu(?=[iéêí]|e\w)|q(?=u)")
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
 BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeouáê]?$|[aeouó]\w)")
 RAISED_VOWELS = {"o": "u", "e": "i"}
