@@ -94,7 +94,7 @@ def _drop_focus_particle(cursor: Cursor) -> Rewrite:
 @define_rule(Category.TONIC, Category.SUBJECT)
 def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
     """ami N sta -> N sta; mi é -> N é"""
-    if cursor[-1].is_a(Category.PREPOSITION, Category.VERB) or cursor[-3].english == "between":
+    if cursor[-1].is_a(Category.PREPOSITION, Category.VERB):
         return None
     if cursor[-1].is_a(Category.COPULA) and cursor[1].english == ",":
         return None
