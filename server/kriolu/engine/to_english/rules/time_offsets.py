@@ -3,9 +3,10 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.rules.clock import SCHEDULED_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 
@@ -76,12 +77,35 @@ def _convert_distal_period(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="that")]) if is_adjunct else None
 
 
+@define_rule(Category.NUMBER, english={"five", "ten", "fifteen", "twenty"})
+def _convert_minutes_before_hour(cursor: Cursor) -> Rewrite:
+    """sai sinku pa oitu -> leave at five to eight"""
+    end = 3 + (cursor[3].lemma == "ora")
+    is_time = cursor[1].lemma == "pa" and cursor[2].is_a(Category.NUMBER) and not cursor[end].is_a(Category.NOUN)
+    if not is_time or cursor[-1].lemma not in SCHEDULED_VERBS:
+        return None
+    english = f"{'' if cursor[-1].is_a(Category.COPULA) else 'at '}{cursor[0].english} to {cursor[2].english}"
+    return end, [replace(convert_word(merge_sources(*cursor.list_words(0, end)), Category.ADVERB, english), lemma="")]
+
+
+@define_rule(Category.NUMBER)
+def _convert_counted_past(cursor: Cursor) -> Rewrite:
+    """dôs simana pasadu -> two weeks ago"""
+    is_counted = cursor[1].english in ("last week", "last month", "last year")
+    if not is_counted or not is_in_class(cursor[-1 - cursor[-1].has(Feature.PLACE)], "clause_intransitive_verb"):
+        return None
+    english = f"{cursor[0].english} {cursor[1].english.removeprefix('last ')}s ago"
+    return 2, [replace(cursor[1], english=english, lemma="", source=merge_sources(cursor[0], cursor[1]).source)]
+
+
 TIME_OFFSET_RULES = (
     _restore_elapsed_years,
     _restore_first_day,
     _convert_approximate_time,
     _restore_arrival,
     _convert_time_since,
+    _convert_minutes_before_hour,
+    _convert_counted_past,
     _convert_coming_period,
     _convert_distal_period,
 )
