@@ -174,9 +174,8 @@ def _starts_contact_clause(subject: Phrase) -> bool:
     )
     ends_subordinate_clause = opener.head.is_in("subjunctive_subordinator")
     is_partitive = antecedent.previous.head.text == "of" and antecedent.previous.previous.first.text == "the"
-    is_mass_object = antecedent.head.has_tag(Tag.MASS) and subject.next.head.is_in(
-        "object_taking_verb", "acquisition_verb"
-    )
+    is_acquired = subject.next.head.is_in("object_taking_verb", "acquisition_verb")
+    is_mass_object = antecedent.index > 0 and antecedent.head.has_tag(Tag.MASS) and is_acquired
     lacks_object = subject.next.next.category in (*PAUSE_CATEGORIES, Category.PREPOSITION)
     is_antecedent = (
         antecedent.first.text in DEFINITE_ANTECEDENT_STARTS or is_partitive or (is_mass_object and lacks_object)

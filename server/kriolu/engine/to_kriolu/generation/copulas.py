@@ -108,7 +108,8 @@ def _choose_copula(phrase: Phrase) -> str:
         return EVENT_EXISTENTIAL_VERB if phrase.next.head.is_in("event_noun") else EXISTENTIAL_VERB
     is_event = _describes_past_event(phrase)
     is_trait = phrase.next.category is Category.ADJECTIVE and {"always", "been"} <= {word.text for word in phrase.words}
-    overrides_state = is_event and (is_trait or phrase.next.category in CLAUSE_SEPARATORS)
+    is_compared = phrase.next.next.head.text == "than"
+    overrides_state = is_event and (is_trait or is_compared or phrase.next.category in CLAUSE_SEPARATORS)
     if _describes_state(phrase) and not overrides_state:
         return STATE_COPULA
     return EVENT_COPULA if is_event else IDENTITY_COPULA
@@ -167,7 +168,9 @@ def _describes_state(phrase: Phrase) -> bool:
             or (is_current and not complement.head.is_in("lasting_adjective"))
             or _is_temporary(complement, subject)
         )
-    if complement.category is Category.ADVERB:
+    if complement.category is Category.ADVERB or (
+        complement.category is Category.LITERAL and _is_place_adverb(complement.head)
+    ):
         return subject.is_person or not complement.head.text.endswith(("noon", "midnight"))
     if complement.head.text == "as" and complement.next.next.head.lemma == "leave":
         return True  # "It is as you left it."

@@ -44,7 +44,8 @@ def _is_particle(phrase: Phrase) -> bool:
     """Recognize the "in" of "put the pepper in", which has no complement."""
     following = phrase.next
     lacks_complement = following.head.text in ("", ".", ",", "?", "!", "for", "before", "because", "when", "only", "at")
-    return lacks_complement and not is_stranded(phrase)
+    is_price = following.head.text == "only" and _has_number(following)
+    return lacks_complement and not is_price and not is_stranded(phrase)
 
 
 def is_clock_time(phrase: Phrase) -> bool:

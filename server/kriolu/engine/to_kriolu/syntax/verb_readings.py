@@ -45,11 +45,11 @@ def _is_skill(phrase: Phrase) -> bool:
     is_general = phrase.next.category in (*PAUSE_CATEGORIES, Category.CONJUNCTION) or phrase.next.head.text == "well"
     is_main_clause = find_clause_opener(phrase).head.text not in ("so that", "if", "where", "when")
     has_cause = any(
-        each.head.inflection is Inflection.PAST or each.head.text == "so" for each in phrase.list_preceding()
+        each.head.inflection is Inflection.PAST or each.first.text == "so" for each in phrase.list_preceding()
     )
     opener = find_clause_opener(phrase)
     follows_statement = opener.head.text == "," and any(each.is_finite for each in opener.list_preceding())
-    is_prevented = (has_cause and opener.head.text in ("and", "so")) or (
+    is_prevented = (has_cause and opener.head.text in ("and", "so", "that")) or (
         follows_statement and phrase.head.lemma in ("cook", "drive")
     )
     return phrase.head.is_in("skill_verb") and is_general and is_main_clause and not is_request and not is_prevented
