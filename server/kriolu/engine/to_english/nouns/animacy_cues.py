@@ -17,6 +17,7 @@ TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 MACHINE_VERB_LEMMAS = frozenset({"liga", "anda", "trabadja"})
 ARTIFACT_CLASSES = ("vehicle", "machine", "household_object", "belonging", "clothing", "furniture", "food", "building")
 PHASE_VERBS = frozenset({"start", "begin", "keep", "continue", "go", "stop", "have to"})
+SHARED_ADJECTIVES = frozenset({"better", "fine", "busy"})
 CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
 
 
@@ -144,11 +145,7 @@ def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if is_patient or is_behavior or (is_distant and verb.head.lemma == "sta") or verb.next.head.english == "at home":
         return True
     if _is_linking(verb):
-        return is_in_class(verb.after.head, "person_adjective") and verb.after.head.english not in (
-            "better",
-            "fine",
-            "busy",
-        )
+        return is_in_class(verb.after.head, "person_adjective") and verb.after.head.english not in SHARED_ADJECTIVES
     is_recovering = verb.head.english == "walk" and any(other.head.english in CARE_EVENTS for other in antecedents)
     is_death = verb.head.english == "die" and not any(is_in_class(other.head, "crop", "light") for other in antecedents)
     is_death &= not any(other.head.english in ("battery", "fish") for other in antecedents)

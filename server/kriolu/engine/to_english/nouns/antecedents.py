@@ -130,7 +130,7 @@ def _is_disjoint(candidate: Chunk, pronoun: Chunk) -> bool:
         return is_relative_head or (is_owned and is_unaware)
     verb = pronoun.previous.previous if pronoun.previous.is_a(Category.PREPOSITION) else pronoun.previous
     if verb is candidate and pronoun.previous.is_a(Category.PREPOSITION):
-        return True
+        return pronoun.previous.head.english != "like"
     return (
         verb.previous.head.lemma == "pa" and verb.previous.previous is candidate and candidate.has(Feature.INDEFINITE)
     )

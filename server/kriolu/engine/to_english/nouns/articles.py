@@ -149,7 +149,7 @@ def _may_be_bare(chunk: Chunk, rule_label: str) -> bool:
     if is_classifying or governor.head.english in ("per", "by"):
         return True
     if noun in FIXED_USE_NOUNS:
-        return governor.head.english in FIXED_USE_NOUNS[noun] and len(chunk.words) == 1
+        return governor.head.english in FIXED_USE_NOUNS[noun] and len(chunk.words) == 1 and not chunk.modifiers
     is_uncountable = get_plural_advantage(noun) < MAX_UNCOUNTABLE_ADVANTAGE and not chunk.head.has(Feature.PERSON)
     if is_in_class(chunk.head, "counted_food"):
         return False

@@ -21,7 +21,7 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return pronoun.previous.is_a(Category.RELATIVE) and pronoun.after.head.english in ("do", "make")
     subject = find_subject(pronoun)
     if not antecedents and is_personal(_find_next_predicate(pronoun)):
-        return True
+        return not is_in_class(pronoun.previous.head, "thing_patient_verb")
     if not antecedents and pronoun.previous.head.lemma == "ku" and pronoun.previous.previous.head.english == "stay":
         return not pronoun.previous.previous.previous.is_a(Category.BOUNDARY)
     if pronoun.previous.head.english == "than" or pronoun.previous.is_a(Category.COPULA):

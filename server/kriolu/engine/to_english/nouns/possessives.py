@@ -35,7 +35,8 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         return "the" if chunk.before.before.is_a(Category.OBJECT) and chunk.before.head.lemma != "ku" else ""
     if chunk.head.english == "health" and chunk.before.before.head.english in ("good", "bad", "harmful"):
         return "your"
-    if _is_wrong_part(chunk) or _is_butchered_part(chunk):
+    is_inner_part = chunk.head.english in ("vein", "bone", "muscle") and chunk.next.head.lemma == "na"
+    if is_inner_part or _is_wrong_part(chunk) or _is_butchered_part(chunk):
         return "the"
     if owner := _find_asked_owner(chunk):
         return get_pronoun_forms(owner.head.english).possessive
@@ -68,7 +69,12 @@ def _is_own_relative(chunk: Chunk) -> bool:
     """el ta mora ku fidju -> he lives with his son"""
     is_relative = is_in_class(chunk.head, "relative_noun") or chunk.head.lemma == "fidju"
     subject = find_subject(chunk) if is_relative else None
-    if subject is None or not is_animate(subject) or subject.has(Feature.INDEFINITE):
+    if (
+        subject is None
+        or not is_animate(subject)
+        or subject.has(Feature.INDEFINITE)
+        or is_in_class(subject.head, "authority")
+    ):
         return False
     link = chunk.before
     is_oblique = (

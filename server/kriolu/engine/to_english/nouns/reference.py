@@ -173,6 +173,8 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
         return word
     if (chunk.possessor or chunk).head.english in ("husband", "boyfriend"):
         return replace(word, english="she")
+    if chunk.before.head.english in ("give back", "return") and is_person(chunk.next.next):
+        return replace(word, english="she" if is_female(chunk.next.next.head) else default_person)
     has_verb_before = any(other.is_a(*VERBS) for other in chunk.iterate_backward())
     is_personal = chunk.head.has(Feature.PERSON) or is_in_class(
         chunk.head, "belonging", "clothing", "business", "money", "owned_noun", "illness", "human_attribute"

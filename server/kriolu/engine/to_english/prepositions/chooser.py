@@ -157,7 +157,7 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             _set_preposition(chunk, "to")
         case "ti" if is_deadline(chunk):
             chunk.set_english("by")
-        case "desdi" if _has_end_limit(chunk) or _precedes_location(chunk):
+        case "desdi" if _has_end_limit(chunk):
             chunk.head = replace(chunk.head, english="from", features=frozenset())
         case "riba di" if is_in_class(target, "business") and target.english != "house":
             chunk.set_english("above")
@@ -182,13 +182,6 @@ def _drop_repeated_particle(preposition: Chunk) -> None:
     verb, particle = find_verb(preposition), preposition.head.english.removesuffix(" of")
     if verb is not None and verb.head.english in ("take off", "take out", f"get {particle}", f"pull {particle}"):
         verb.set_english(verb.head.english.partition(" ")[0])
-
-
-def _precedes_location(preposition: Chunk) -> bool:
-    """obi múzika desdi fin di rua -> hear music from the end of the street"""
-    target = preposition.next
-    target = target.next.next if target.head.english in ("end", "top") and target.has_complement else target
-    return is_in_class(target.head, "source_location", "landmark") or target.head.english == "street"
 
 
 def _has_end_limit(preposition: Chunk) -> bool:

@@ -126,7 +126,9 @@ def choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
         end.head.lemma in ("pa", "ti") or (end.is_a(Category.SUBJECT) and not is_human_object(target))
     )
     is_origin |= _names_origin(governor, target) or (end.head.lemma == "pa" and _is_location(end.next))
-    if is_place(target) and (_has_degree_marker(governor) or is_in_class(governor.head, "venue")):
+    if is_place(target) and (
+        _has_degree_marker(governor) or (is_in_class(governor.head, "venue") and not governor.is_plural)
+    ):
         return "in"
     return "from" if is_origin or (target.find_word(Category.QUESTION) and target.head.english != "what") else None
 
