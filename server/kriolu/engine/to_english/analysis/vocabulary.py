@@ -38,7 +38,7 @@ SENSE_RANK_PENALTY = 1.8
 LATER_POS_PENALTY = 0.6
 TAG_PENALTIES = {Tag.VULGAR: 6.0, Tag.SLANG: 1.0}
 GOVERNED_PREPOSITIONS = frozenset({"di", "ku", "na", "pa", "d'", "k", "ma", "a"})
-LIGHT_VERB_LEMMAS = frozenset({"ten", "tene", "sta", "da", "faze", "bai", "ben", "fika"})
+LIGHT_VERB_LEMMAS = frozenset({"ten", "tene", "sta", "da", "faze", "bai", "ben", "fika", "leba"})
 CATEGORIES_BY_POS = {
     PartOfSpeech.NOUN: Category.NOUN,
     PartOfSpeech.VERB: Category.VERB,
