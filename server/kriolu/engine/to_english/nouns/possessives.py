@@ -36,7 +36,8 @@ def choose_implied_possessive(chunk: Chunk) -> str:
     if chunk.head.english == "health" and chunk.before.before.head.english in ("good", "bad", "harmful"):
         return "your"
     is_inner_part = chunk.head.english in ("vein", "bone", "muscle") and chunk.next.head.lemma == "na"
-    if is_inner_part or _is_wrong_part(chunk) or _is_butchered_part(chunk):
+    is_wrong_part = chunk.head.english in BODY_NOUNS and chunk.words[-1].english == "wrong"
+    if is_inner_part or is_wrong_part or _is_butchered_part(chunk):
         return "the"
     if owner := _find_asked_owner(chunk):
         return get_pronoun_forms(owner.head.english).possessive
@@ -81,11 +82,6 @@ def _is_own_relative(chunk: Chunk) -> bool:
         link.is_a(Category.PREPOSITION) and link.head.lemma in ("ku", "pa") and not link.before.is_a(Category.COPULA)
     )
     return is_oblique or link.head.english in KIN_VERBS
-
-
-def _is_wrong_part(chunk: Chunk) -> bool:
-    """rinka denti eradu -> pull out the wrong tooth"""
-    return chunk.head.english in BODY_NOUNS and chunk.words[-1].english == "wrong"
 
 
 def _is_butchered_part(chunk: Chunk) -> bool:
