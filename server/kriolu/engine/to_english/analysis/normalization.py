@@ -13,33 +13,15 @@ SUBJECT_ELISION_HOSTS = frozenset({"mi", "ami", "dja", "ja", "ki", "si", "se", "
 # After these subjects, an elided "n'" is the Santo Antão negation: "bo n'ta oiá".
 NEGATED_SUBJECTS = frozenset({"n", "bo", "el", "no", "bzot", "es"})
 # An elided "n" or "m" is the subject before these words or a verb, and "na" or "ma" elsewhere.
-PREDICATE_WORDS = frozenset(
-    {
-        "ta",
-        "tá",
-        "ka",
-        "sa",
-        "sta",
-        "tita",
-        "tava",
-        "éra",
-        "era",
-        "foi",
-        "tinha",
-        "tevi",
-        "podia",
-        "sabia",
-        "nunka",
-        "so",
-    }
-)
+PREDICATE_WORD = re.compile("t[aá]|ka|st?a|tita|tava|[eé]ra|foi|tinha|tevi|podia|sabia|nunka|so")
+# After "n'", these verbs are more often nouns: "n'kaza" is "na kaza".
 PLACE_HOMOGRAPHS = frozenset({"kaza", "kuzinha", "porta", "pórta", "téra", "tera", "konta"})
 # These are split before look-up, so that "ki" can end a phrase such as "óra ki".
 RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
 JOINED_RELATIVE = re.compile("(ken|kenha|undi|modi|pamodi|kuz[eêé]|kantu|[oó]ras?|sima|ti)ki")
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
 JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíóô])(me?|n|bu|bo|be?|u|l|nu|no|nos|nhos|s)")
-# These are far more frequent than the listed words that share their spelling key.
+# These verbs with a clitic are more frequent than the words that share their spelling key.
 UNAMBIGUOUS_JOINED_CLITIC = re.compile(
     r"(?:d|\w{3,})[aá]m|(?:d|txom|mand|diskulp)an|danu|poi[mn]|(?:mand|busk|odj|abensu)au|kreu"
 )
@@ -49,7 +31,7 @@ PAST_SUFFIX = "ba"
 # Removing their diacritics would change the sound of these letters.
 FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
 # Chat text omits the cedilla of "praça" and keeps the x of "exame", which sounds like z.
-PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[ao]\w{0,3}$|u\w{1,3}$)|(?<=^e)x(?=[aeiou])")
+PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])")
 PORTUGUESE_NASAL = re.compile("(?<=[eéi])m$|m(?=[bp])")
 PORTUGUESE_K = re.compile(r"c(?=[aouáóôúlr])|qu(?=[iéêí]|e\w)|q(?=u)")
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
@@ -191,5 +173,5 @@ def _restore_elided_word(elided_form: str, host: str, is_known: Callable[[str], 
     """Return the full form of `elided_form`. An "n" is the negation if `is_negation` or before "é"."""
     if elided_form == "n" and (is_negation or host == "é"):
         return "ka"
-    is_predicate = host in PREDICATE_WORDS or (host not in PLACE_HOMOGRAPHS and _is_verb(host, is_known))
+    is_predicate = PREDICATE_WORD.fullmatch(host) or (host not in PLACE_HOMOGRAPHS and _is_verb(host, is_known))
     return "n" if elided_form in ("n", "m") and is_predicate else ELIDED_WORDS[elided_form]
