@@ -219,7 +219,8 @@ def _drop_path_limit(cursor: Cursor) -> Rewrite:
 @define_rule(Category.ADVERB, lemmas={"so"})
 def _convert_sole_means(cursor: Cursor) -> Rewrite:
     """so di djobe séu -> just from looking at the sky"""
-    if cursor[1].lemma != "di" or not cursor[2].is_a(Category.VERB) or cursor[-1].lemma.endswith(" di"):
+    is_governed = cursor[-1].lemma.endswith(" di") or cursor[-1].english == "need"
+    if cursor[1].lemma != "di" or not cursor[2].is_a(Category.VERB) or is_governed:
         return None
     means = replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, "just from"), lemma="")
     return 3, [means, cursor[2].add_features(Feature.GERUND)]

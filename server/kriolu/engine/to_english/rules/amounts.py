@@ -183,7 +183,8 @@ def _postpose_anymore(cursor: Cursor) -> Rewrite:
     if not is_negated or not cursor[-1].is_a(Category.VERB, Category.OBJECT):
         return None
     if cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("di", "di ki", "ki"):
-        return 1, [replace(cursor[0], english="anymore")]
+        is_amount = cursor[-1].english in ("pay", "spend", "give", "charge")
+        return 1, [replace(cursor[0], english="any more" if is_amount else "anymore")]
     if not is_object or cursor[2].english in RECURRING_NOUNS:
         return None
     end = skip_noun_phrase(cursor, end + 1) if cursor[end].is_a(Category.CONJUNCTION) else end

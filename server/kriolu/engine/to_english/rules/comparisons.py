@@ -76,7 +76,8 @@ def _convert_comparison(cursor: Cursor) -> Rewrite:
         is_possession = (
             verb is not None and (verb.is_a(Category.COPULA) or verb.english == "have") and standard.has(Feature.PERSON)
         )
-        if cursor[1].lemma == "di" and is_in_class(cursor[2], "vehicle") and not is_possession:
+        is_object = verb is not None and verb.english in ("like", "love", "need")
+        if cursor[1].lemma == "di" and is_in_class(cursor[2], "vehicle") and not (is_possession or is_object):
             return 3, [than, convert_word(cursor[2], Category.ADVERB, f"by {cursor[2].english}")]
         if cursor[-2].english in ("more", "less") and _is_count_noun(cursor[-1]) and _is_count_noun(cursor[1]):
             return 2, [than, cursor[1].add_features(Feature.PLURAL, Feature.BARE)]

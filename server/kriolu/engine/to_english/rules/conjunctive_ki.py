@@ -5,9 +5,9 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
+    follows_embedding_verb,
     is_bare_dynamic_verb,
     is_clause_start,
-    is_embedded_question,
     skip_noun_phrase,
     skip_verb_particles,
 )
@@ -71,7 +71,7 @@ def _convert_next_occasion(cursor: Cursor) -> Rewrite:
 def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
     """manda-m reseta ki N ta kunpra-l -> send me the prescription and I will buy it"""
     is_instruction = cursor[-2].english == "tell" and cursor[-1].has(Feature.FIRST) and cursor[1].english == "I"
-    is_command = is_bare_dynamic_verb(cursor.words[0]) and not is_embedded_question(cursor)
+    is_command = is_bare_dynamic_verb(cursor.words[0]) and not follows_embedding_verb(cursor)
     is_command |= is_instruction and cursor[-3].is_a(Category.BOUNDARY)
     is_promise = cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)
     may_have_gap = cursor[-1].is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE, Category.QUESTION)
@@ -97,15 +97,10 @@ def _follows_command(cursor: Cursor) -> bool:
 def _is_ambient_predicate(cursor: Cursor, offset: int) -> bool:
     """Return whether the subjectless verb at `offset` states the time or the weather."""
     verb, complement = cursor[offset], cursor[cursor.skip(offset + 1, Category.DEGREE)]
-    is_cold = (
-        verb.is_a(Category.COPULA) and complement.english == "cold" and not is_in_class(cursor[-1], "food", "drink")
-    )
-    return (
-        is_cold
-        or verb.has(Feature.IMPERSONAL)
-        or "rain" in (verb.english, complement.english)
-        or complement.lemma in ("tardi", "sukuru")
-    )
+    is_cold = verb.is_a(Category.COPULA) and complement.english == "cold"
+    is_cold &= not is_in_class(cursor[-1], "food", "drink", "body")
+    is_late = complement.lemma == "tardi" or (complement.lemma == "sukuru" and verb.lemma != "e")
+    return is_cold or is_late or verb.has(Feature.IMPERSONAL) or "rain" in (verb.english, complement.english)
 
 
 @define_rule(Category.RELATIVE)

@@ -72,11 +72,7 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         or (are_people and first.category is second.category and not is_comitative)
         or cursor[start - 1].lemma == "entri"
         or (is_subject and cursor[1].has(Feature.POSSESSOR))
-        or (
-            is_in_class(first, "clause_personal_item")
-            and is_in_class(second, "clause_personal_item")
-            and _is_handled(cursor[start - 1])
-        )
+        or _joins_personal_items(cursor[start - 1], first, second)
         or (are_bare_things and cursor[-2].lemma == "pa" and is_in_class(first, "food") and is_in_class(second, "food"))
         or (first.english in DURATION_NOUNS and second.english in DURATION_NOUNS | {"night"})
         or (
@@ -106,9 +102,12 @@ def _joins_body_parts(cursor: Cursor, second: Word) -> bool:
     return is_in_class(first, "body") and is_in_class(second, "body") and not is_instrument
 
 
-def _is_handled(governor: Word) -> bool:
-    """Return whether `governor` is a verb whose "ku" phrase names neither a payment nor a means."""
-    return governor.is_a(Category.VERB, Category.OBJECT) and not governor.english.startswith(("pay", "buy", "open"))
+def _joins_personal_items(governor: Word, first: Word, second: Word) -> bool:
+    """skese xavi ku karteira -> forget the key and the wallet; not where `second` is the instrument of `governor`"""
+    is_instrument = governor.english.startswith(("pay", "buy", "open", "change"))
+    is_instrument |= first.english == "money" and governor.english in ("send", "take out", "withdraw", "transfer")
+    are_items = all(is_in_class(word, "clause_personal_item") for word in (first, second))
+    return are_items and governor.is_a(Category.VERB, Category.OBJECT) and not is_instrument
 
 
 def _continues_idiom_object(cursor: Cursor) -> bool:

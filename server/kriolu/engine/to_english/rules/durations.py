@@ -134,11 +134,8 @@ def _drop_elapsed_time_marker(cursor: Cursor) -> Rewrite:
 def _convert_delay(cursor: Cursor) -> Rewrite:
     """sta atrazadu tres óra -> is three hours late; atraza dés minutu -> be ten minutes late"""
     word, amount = cursor[0], read_duration(cursor[1], cursor[2])
-    if (
-        not amount
-        or cursor[3].lemma == "di"
-        or not (cursor[1].is_a(Category.NUMBER) or cursor[2].english in ("hour", "minute") or cursor[1].lemma == "un")
-    ):
+    is_counted = (cursor[1].is_a(Category.NUMBER) or cursor[1].lemma == "un") and word.english not in ("slow", "fast")
+    if not amount or cursor[3].lemma == "di" or not (is_counted or cursor[2].english in ("hour", "minute")):
         return None
     lateness = Word(Category.FIXED, word.english if word.english in ("early", "slow", "fast") else "late")
     if word.english.startswith("be "):

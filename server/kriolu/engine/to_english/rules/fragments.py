@@ -103,10 +103,10 @@ def _move_fronted_adverbial(cursor: Cursor) -> Rewrite:
     is_custom = first.lemma == "e" and cursor[start + 1].english in ("custom", "normal", "forbidden", "allowed")
     has_clause = first.is_a(Category.SUBJECT, Category.MARKER, Category.NEGATION) or first.english == "have"
     has_clause |= first.is_a(Category.COPULA) and (cursor[start + 1].lemma == "bes" or cursor[0].has(Feature.PLACE))
-    is_seller = (
+    has_generic_subject = (
         first.lemma == "ta" and cursor[0].lemma in ("li", "la") and cursor[start + 1].english not in ("rain", "snow")
     )
-    if not (has_clause or is_custom) or is_seller or cursor[start + len(clause)].english not in ("?", "or"):
+    if not (has_clause or is_custom) or has_generic_subject or cursor[start + len(clause)].english not in ("?", "or"):
         return None
     return start + len(clause), [*clause, *cursor.list_words(0, start)]
 

@@ -5,11 +5,14 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.measures import GROUP_PRONOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_embedded_question, skip_verb_particles
+from kriolu.engine.to_english.rules.spans import follows_embedding_verb, skip_verb_particles
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, VERBS, Category, Feature, Word
 
 STRANDED_PREPOSITIONS = {"wait": "for", "listen": "to", "laugh": "at"}
+AUXILIARY_LEMMAS = frozenset(
+    {"kre", "pode", "debe", "meste", "ten ki", "gosta", "gosta di", "fika", "sta", "bai", "ben"}
+)
 
 
 @define_rule(Category.VERB, english={"have"})
@@ -53,7 +56,7 @@ def _merge_time_preposition(cursor: Cursor) -> Rewrite:
 def _split_asked_preposition(cursor: Cursor) -> Rewrite:
     """bo é di ki país? -> what country are you from?"""
     is_asked = cursor[-1].is_a(Category.COPULA, Category.BOUNDARY) and cursor.has_question_mark
-    is_asked |= is_embedded_question(cursor) and cursor[-1].is_a(Category.VERB) and cursor[2].is_a(Category.RELATIVE)
+    is_asked |= follows_embedding_verb(cursor) and cursor[-1].is_a(Category.VERB) and cursor[2].is_a(Category.RELATIVE)
     if cursor[-1].english.endswith("idea") and cursor[1].lemma == "ora":
         return 2, [replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.QUESTION, "what time"), lemma="")]
     if not is_asked or not cursor[1].is_a(Category.NOUN):
@@ -93,8 +96,9 @@ def _reorder_negated_question(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english=STRANDED_PREPOSITIONS)
 def _strand_governed_preposition(cursor: Cursor) -> Rewrite:
     """kenha ki bu sa ta spera? -> who are you waiting for?"""
-    opener = cursor.find_previous(Category.QUESTION)
-    has_gap = opener is not None and opener.english in ("who", "what") and cursor.words[0] is opener
+    opener = cursor.words[0]
+    is_main_verb = all(word.lemma in AUXILIARY_LEMMAS for word in cursor.words_before if word.is_a(*VERBS))
+    has_gap = opener.is_a(Category.QUESTION) and opener.english in ("who", "what") and is_main_verb
     if not has_gap or not cursor.find_previous(Category.SUBJECT) or cursor[1].is_a(*OBJECT_PARTS, Category.PREPOSITION):
         return None
     return 1, [cursor[0], Word(Category.FIXED, STRANDED_PREPOSITIONS[cursor[0].english])]

@@ -157,7 +157,11 @@ def _convert_proviso(cursor: Cursor) -> Rewrite:
     """bu pode bai desdi ki bu volta sédu -> you can go as long as you come back early"""
     clause = Cursor(cursor.words, cursor.index - (cursor[-1].english == ",")).list_clause_before()
     is_permission = any(word.has(Feature.MODAL) or word.english.endswith("yes") for word in clause)
-    is_permission |= cursor[-1].english == "," and any(word.has(Feature.IMPERFECTIVE) for word in clause)
+    is_promise = cursor[-1].english == "," and any(word.has(Feature.IMPERFECTIVE) for word in clause)
+    is_start_event = any(
+        word.english in ("go", "leave", "arrive", "die", "be born") for word in cursor.words_after[-2:]
+    )
+    is_permission |= is_promise and not is_start_event
     if not is_permission or any(word.is_a(Category.NEGATION) for word in clause):
         return None
     return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as long as", Feature.IRREALIS), lemma="")]
@@ -253,7 +257,8 @@ def _convert_unreal_likeness(cursor: Cursor) -> Rewrite:
     is_complete = complement.is_a(*OBJECT_PARTS) or complement.has(Feature.PLACE)
     is_complete &= not complement.is_a(Category.OBJECT)
     is_unreal = (is_state and is_complete) or cursor[1].has(Feature.NEGATIVE) or cursor[2].is_a(Category.NEGATION)
-    if is_clause_start(cursor) or cursor[0].english != "as" or not is_unreal:
+    is_parallel = any(word.lemma == verb.lemma for word in cursor.list_clause_before())
+    if is_clause_start(cursor) or cursor[0].english != "as" or not is_unreal or is_parallel:
         return None
     return 1, [replace(cursor[0], english="as if")]
 

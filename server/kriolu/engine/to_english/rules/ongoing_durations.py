@@ -4,10 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.word_classes import (
-    DURATION_NOUNS,
-    is_in_class,
-)
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -20,7 +17,7 @@ from kriolu.engine.to_english.words import (
 
 
 def read_duration(quantity: Word, unit: Word) -> list[Word]:
-    """The unit may have been read as part of the idiom for age, "years old"."""
+    """Return `quantity` and `unit` as a duration, or []. `unit` may come from the age idiom "years old"."""
     if unit.english.endswith(" old"):
         unit = convert_word(unit, Category.NOUN, unit.english.removesuffix(" old").removesuffix("s"))
     if unit.lemma == "tenpu":
@@ -60,9 +57,9 @@ def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
     is_stay = following.lemma in ("na", "li", "la") and (
         cursor[-2].has(Feature.PERFECT) or is_perfect or cursor[2].english.startswith("year")
     )
-    is_stay |= following.is_a(Category.ADJECTIVE) and (
-        following.english.endswith("ed") or is_in_class(following, "clause_depictive_adjective")
-    )
+    is_single_period = cursor[1].lemma == "un" and cursor[2].english in ("day", "week")
+    is_state = following.english.endswith("ed") and not is_single_period
+    is_stay |= following.is_a(Category.ADJECTIVE) and (is_state or is_in_class(following, "clause_depictive_adjective"))
     if (
         not amount
         or not has_subject
@@ -96,12 +93,8 @@ def _convert_deprivation(cursor: Cursor) -> Rewrite:
     """N sta três dia sen durmi -> I haven't slept for three days; ten dôs dia sen agu -> there has been no water"""
     amount = read_duration(cursor[1], cursor[2])
     is_present = not cursor[0].has(Feature.PAST) and not cursor[-1].has(Feature.IMPERFECTIVE)
-    if (
-        not amount
-        or cursor[3].lemma != "sen"
-        or not is_present
-        or any(word.is_a(*VERBS) for word in cursor.list_clause_before())
-    ):
+    follows_verb_or_negation = any(word.is_a(*VERBS, Category.NEGATION) for word in cursor.list_clause_before())
+    if not amount or cursor[3].lemma != "sen" or not is_present or follows_verb_or_negation:
         return None
     rest = cursor.list_words_until(4, *CLAUSE_OPENERS, Category.CONJUNCTION)
     verb = [] if cursor[4].is_a(*VERBS) else [convert_word(cursor[0], Category.VERB, "have", Feature.STATIVE)]

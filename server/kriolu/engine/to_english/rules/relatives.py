@@ -6,7 +6,7 @@ from itertools import pairwise
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
-    is_embedded_question,
+    follows_embedding_verb,
     skip_noun_phrase,
     skip_verb_particles,
 )
@@ -55,7 +55,7 @@ def _convert_free_who(cursor: Cursor) -> Rewrite:
     is_subject &= cursor[verb_offset + 1].is_a(Category.MARKER) and not cursor.has_question_mark
     if is_subject and cursor[1].is_a(Category.RELATIVE):
         return 2, [convert_word(cursor[0], Category.PRONOUN, "whoever"), replace(cursor[1], english="")]
-    if not is_beneficiary and (not is_complement or is_embedded_question(cursor) or cursor.has_question_mark):
+    if not is_beneficiary and (not is_complement or follows_embedding_verb(cursor) or cursor.has_question_mark):
         return None
     return (1, [replace(cursor[0], english="whoever")]) if cursor[1].is_a(Category.RELATIVE) else None
 
@@ -64,7 +64,7 @@ def _convert_free_who(cursor: Cursor) -> Rewrite:
 def _convert_free_where(cursor: Cursor) -> Rewrite:
     """N ta bai pa undi ki bu bai -> I will go wherever you go"""
     start = int(cursor[0].lemma in ("pa", "na"))
-    if cursor[start].english != "where" or is_embedded_question(cursor) or cursor.has_question_mark:
+    if cursor[start].english != "where" or follows_embedding_verb(cursor) or cursor.has_question_mark:
         return None
     end = cursor.skip(start + 1, Category.RELATIVE)
     is_unmarked = cursor[end].is_a(Category.SUBJECT) and cursor[end + 1].english in ("go", "want", "pass", "arrive")
@@ -107,7 +107,7 @@ def _drop_plural_resumptive(cursor: Cursor) -> Rewrite:
 def _front_embedded_question_word(cursor: Cursor) -> Rewrite:
     """bai odja é kenha -> go see who it is"""
     is_final_question = cursor[1].is_a(Category.QUESTION) and cursor[2].is_a(Category.BOUNDARY)
-    is_embedded = is_embedded_question(cursor) and cursor[-1].is_a(Category.VERB, Category.OBJECT)
+    is_embedded = follows_embedding_verb(cursor) and cursor[-1].is_a(Category.VERB, Category.OBJECT)
     return (2, [cursor[1], cursor[0]]) if is_final_question and is_embedded else None
 
 
@@ -133,8 +133,9 @@ def _convert_agent_relative(cursor: Cursor) -> Rewrite:
     verb = cursor[skip_verb_particles(cursor, cursor.skip(1, Category.ADVERB))]
     if cursor.index == 0 and is_in_class(verb, "clause_agent_verb"):
         return 1, [convert_word(cursor[0], Category.PRONOUN, "whoever"), Word(Category.RELATIVE, "")]
-    copula, owner, person = Cursor(cursor.words, len(cursor.words) - 1).list_words(-3, 0)
-    is_identified = cursor.index == 0 and "e" in (copula.lemma, owner.lemma) and person.has(Feature.PERSON)
+    copula, specifier, noun = Cursor(cursor.words, len(cursor.words) - 1).list_words(-3, 0)
+    is_identified = cursor.index == 0 and "e" in (copula.lemma, specifier.lemma) and noun.has(Feature.PERSON)
+    is_identified &= specifier.lemma != "un"
     if not verb.is_a(*VERBS) or not (is_identified or cursor[-1].source == "ser"):
         return None
     return 1, [

@@ -57,6 +57,6 @@ def lacks_subject(cursor: Cursor) -> bool:
     return all(word.is_a(Category.ADVERB, Category.MARKER, Category.NEGATION) for word in cursor.list_words(start, 0))
 
 
-def is_embedded_question(cursor: Cursor) -> bool:
+def follows_embedding_verb(cursor: Cursor) -> bool:
     verb = cursor.find_previous(*VERBS)
     return verb is not None and is_in_class(verb, "clause_embedding_verb")

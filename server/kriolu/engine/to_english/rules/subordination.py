@@ -220,12 +220,8 @@ def _convert_reason_for_thanks(cursor: Cursor) -> Rewrite:
     """obrigadu pamodi bu djuda-m -> thank you for helping me"""
     is_thanks = cursor.words[0].english.startswith("thank") and not cursor.find_previous(*VERBS)
     verb_offset = cursor.skip(2, Category.MARKER)
-    if (
-        not is_thanks
-        or not cursor[1].has(Feature.SECOND)
-        or not cursor[1].is_a(Category.SUBJECT)
-        or not cursor[verb_offset].is_a(*VERBS)
-    ):
+    is_addressed = cursor[1].is_a(Category.SUBJECT) and cursor[1].has(Feature.SECOND)
+    if not is_thanks or not is_addressed or not cursor[verb_offset].is_a(*VERBS) or cursor.has_question_mark:
         return None
     preposition = replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.PREPOSITION, "for"), lemma="")
     return verb_offset + 1, [preposition, cursor[verb_offset].add_features(Feature.GERUND)]

@@ -14,6 +14,7 @@ from kriolu.engine.to_english.word_classes import (
     is_in_class,
 )
 from kriolu.engine.to_english.words import (
+    OBJECT_PARTS,
     ONGOING_FEATURES,
     PERFECT_MARKER,
     SPECIFIERS,
@@ -70,8 +71,11 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
 @define_rule(Category.QUESTION, english={"what time"})
 def _convert_hours_question(cursor: Cursor) -> Rewrite:
     """kantu óra ki bu ta trabadja pur dia? -> how many hours do you work a day?"""
-    is_duration = any(word.lemma in ("pur", "dura", "dimora", "falta", "leba") for word in cursor.words_after)
-    is_duration |= any(is_in_class(word, "durative_verb", "timed_activity_verb") for word in cursor.words_after)
+    verb_offset = 1 + len(cursor.list_words_until(1, Category.VERB, Category.BOUNDARY))
+    verb, complement = cursor[verb_offset], cursor[verb_offset + 1]
+    is_duration = any(word.lemma in ("pur", "dura", "dimora", "falta") for word in cursor.words_after)
+    is_duration |= is_in_class(complement if verb.has(Feature.MODAL) else verb, "durative_verb", "timed_activity_verb")
+    is_duration |= verb.lemma == "leba" and not complement.is_a(*OBJECT_PARTS)
     is_quantity = cursor[0].source.lower().startswith(("kant", "kont", "tont"))
     return (1, [replace(cursor[0], english="how many hours")]) if is_duration and is_quantity else None
 

@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.rules.spans import lacks_subject, skip_noun_phrase, skip_verb_particles
-from kriolu.engine.to_english.word_classes import RECURRING_NOUNS
+from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 
@@ -27,16 +27,12 @@ def _convert_topicalized_cleft(cursor: Cursor) -> Rewrite:
     )
     verb_end = skip_verb_particles(cursor, end + 1) + 1
     clitic_end = cursor.skip(verb_end, Category.OBJECT)
-    if (
-        not is_agent
-        or not is_thing
-        or not cursor[verb_end - 1].is_a(Category.VERB)
-        or not cursor[clitic_end].is_a(Category.BOUNDARY)
-    ):
+    *particles, verb = cursor.list_words(end + 1, verb_end)
+    is_transitive = verb.is_a(Category.VERB) and not is_in_class(verb, "clause_intransitive_verb")
+    if not is_agent or not is_thing or not is_transitive or not cursor[clitic_end].is_a(Category.BOUNDARY):
         return None
     recipient = [word for word in cursor.list_words(verb_end, clitic_end) if word.has(Feature.FIRST, Feature.SECOND)]
-    *particles, verb = cursor.list_words(end + 1, verb_end)
-    verb = replace(verb, english="make") if verb.english == "do" else verb
+    verb = replace(verb, english="make") if verb.english == "do" and topic[-1].lemma != "trabadju" else verb
     return clitic_end, [*agent, *particles, verb, *recipient, *topic]
 
 

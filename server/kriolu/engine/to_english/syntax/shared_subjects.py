@@ -79,7 +79,8 @@ def _describes_object(opener: Word, verb: Chunk, parent: Clause) -> bool:
     if parent.verb.is_a(Category.COPULA):
         return False
     if verb.is_a(Category.COPULA):
-        return verb.next.is_a(Category.ADJECTIVE) and verb.head.lemma != "ser"
+        is_personal = is_in_class(verb.next.head, "clause_personal_adjective")
+        return verb.next.is_a(Category.ADJECTIVE) and verb.head.lemma != "ser" and not is_personal
     is_search = parent.verb.head.english in ("open", "go", "arrive", "look", "go in", "stop by", "check")
     if is_possession_verb(verb):
         return is_search and verb.is_negated
