@@ -150,17 +150,14 @@ def _score_after_verb(verb: Word, word: Word) -> float:
     if verb.is_a(Category.COPULA) and verb.lemma == "ta":
         return -STRONG * word.is_a(Category.NOUN)
     if verb.is_a(Category.COPULA):
-        return (
-            1.5 * WEAK
-            if word.is_a(Category.NOUN) and word.has(Feature.PERSON) and not verb.has(Feature.TEMPORARY)
-            else 0
-        )
+        is_person = word.is_a(Category.NOUN) and word.has(Feature.PERSON)
+        return 1.5 * WEAK if is_person and not verb.has(Feature.TEMPORARY) else 0
     if verb.english == "have" and word.is_a(Category.PARTICIPLE, Category.ADJECTIVE):
         return 0 if word.is_a(Category.PARTICIPLE) else -STRONG * word.lemma.endswith("du")
     if word.is_a(*VERBS):
         return _score_verb_chain(verb)
     if word.is_a(Category.PREPOSITION):
-        return {("want", "pa"): WEAK}.get((verb.english, word.lemma), -WEAK / 2 * (word.lemma == "di"))
+        return WEAK if verb.english == "want" and word.lemma == "pa" else -WEAK / 2 * (word.lemma == "di")
     if word.english in ("afternoon", "each other"):
         return STRONG if word.is_a(Category.PRONOUN) else -STRONG
     if verb.english == "want" and word.is_a(Category.NOUN) and not word.has(Feature.MASS):

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from kriolu.engine.rendering import OutputUnit, copy_token
 from kriolu.engine.segmentation import Token, TokenKind
+from kriolu.text import fold_text
 
 ELIDED_WORDS = {"d": "di", "n": "na", "t": "ta", "p": "pa", "s": "si", "m": "ma", "dj": "dja"}
 ELIDED_WORDS |= dict.fromkeys("ckq", "k")
@@ -15,7 +16,7 @@ NEGATED_SUBJECTS = frozenset({"n", "bo", "el", "no", "bzot", "es"})
 # An elided "n" or "m" is the subject before these words or a verb, and "na" or "ma" elsewhere.
 PREDICATE_WORD = re.compile("t[aá]|ka|st?a|tita|tava|[eé]ra|foi|tinha|tevi|podia|sabia|nunka|so")
 # After "n'", these verbs are more often nouns: "n'kaza" is "na kaza".
-PLACE_HOMOGRAPHS = frozenset({"kaza", "kuzinha", "porta", "pórta", "téra", "tera", "konta"})
+LOCATION_HOMOGRAPHS = frozenset({"kaza", "kuzinha", "porta", "pórta", "téra", "tera", "konta"})
 # These are split before look-up, so that "ki" can end a phrase such as "óra ki".
 RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
 JOINED_RELATIVE = re.compile("(ken|kenha|undi|modi|pamodi|kuz[eêé]|kantu|[oó]ras?|sima|ti)ki")
@@ -42,7 +43,7 @@ BARLAVENTO_ENDINGS = {"ód": "adu", "od": "adu", "ãu": "on"}
 ROUNDED_VERB_VOWEL = re.compile("(?:ó|(?<!^p)(?<!onp)(?<!isp)(?<!rop)o)$")
 PART_SEPARATOR = re.compile("['-]")
 # Elsewhere than after a number, these are chat spellings of grammar words.
-UNIT_SYMBOLS = frozenset({"cm", "mm"})
+UNIT_SYMBOLS = frozenset({"cm", "mm", "m", "l"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -64,7 +65,7 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
     for index, token in enumerate(tokens):
         if token.kind is TokenKind.WORD and not _is_unit_symbol(tokens, index):
             follows_subject = bool(words) and words[-1].form in NEGATED_SUBJECTS and words[-1].is_initial
-            is_name = is_case_meaningful and not is_initial and token.text.istitle() and token.text.isalpha()
+            is_name = is_case_meaningful and not is_initial and token.text.istitle()
             for text, form in _split_word(token.text, is_known, follows_subject=follows_subject, is_name=is_name):
                 words.append(SourceWord(text, form, None, is_case_meaningful and text[0].isupper(), is_initial))
                 is_initial = False
@@ -94,9 +95,9 @@ def raise_final_vowel(form: str) -> str:
     return form[:-1] + RAISED_VOWELS.get(form[-1], form[-1]) if len(form) > 3 else form
 
 
-def restore_verb_vowel(form: str) -> str:
-    """Barlavento rounds a verb's final á before the clitic -b: "oió-b"."""
-    return re.sub("ó$", "á", form)
+def fold_typed_form(text: str) -> str:
+    """Return the sense tables' key for `text`. Barlavento rounds a verb's final á before the clitic -b: "oió-b"."""
+    return fold_text(text[:-1] + "á" if text.endswith("ó") else text)
 
 
 def get_host_form(form: str, clitic: str) -> str:
@@ -105,7 +106,11 @@ def get_host_form(form: str, clitic: str) -> str:
 
 
 def _is_unit_symbol(tokens: Sequence[Token], index: int) -> bool:
-    return tokens[index].text in UNIT_SYMBOLS and index > 0 and tokens[index - 1].kind is TokenKind.NUMBER
+    """The "m" of "5 m di tela" is a unit, while that of "as 5 m ta bai" is the subject."""
+    if tokens[index].text not in UNIT_SYMBOLS or index == 0 or tokens[index - 1].kind is not TokenKind.NUMBER:
+        return False
+    next_words = [token.text for token in tokens[index + 1 : index + 2] if token.kind is TokenKind.WORD]
+    return tokens[index].text != "m" or next_words in ([], ["di"], ["de"])
 
 
 def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
@@ -133,9 +138,10 @@ def _split_word(
     head_form = head.lower().translate(FOREIGN_LETTERS)
     head_form = head_form if head_form in ELIDED_WORDS else _respell_consonants(head_form, is_known)
     if head_form in ELIDED_WORDS and (rest[0].islower() or separator[0] == "'" or rest == "N"):
-        if len(rest) > 3 and not is_known(rest.lower()) and is_known(form):
-            return [(text, form)]
         host = PART_SEPARATOR.split(rest.lower())[0]
+        may_be_compound = separator[0] == "-" and head_form not in ("n", "m")  # As is "t-shirt".
+        if len(host) > 3 and not is_known(host) and (may_be_compound or is_known(form)):
+            return [(text, form)]
         full_form = _restore_elided_word(head_form, host, is_known, is_negation=follows_subject and separator[0] == "'")
         return [(head, full_form), *_split_word(rest, is_known)]
     if head_form in SUBJECT_ELISION_HOSTS:
@@ -173,5 +179,5 @@ def _restore_elided_word(elided_form: str, host: str, is_known: Callable[[str], 
     """Return the full form of `elided_form`. An "n" is the negation if `is_negation` or before "é"."""
     if elided_form == "n" and (is_negation or host == "é"):
         return "ka"
-    is_predicate = PREDICATE_WORD.fullmatch(host) or (host not in PLACE_HOMOGRAPHS and _is_verb(host, is_known))
+    is_predicate = PREDICATE_WORD.fullmatch(host) or (host not in LOCATION_HOMOGRAPHS and _is_verb(host, is_known))
     return "n" if elided_form in ("n", "m") and is_predicate else ELIDED_WORDS[elided_form]

@@ -1,4 +1,4 @@
-"""Adjust the tagger's edges with the rules of reading_rules.tsv, which see further than the previous word.
+"""Adjust the tagger's edges with the rules of reading_rules.tsv, which test more context than the previous word.
 
 A rule adds `weight` to a reading in `category` whose lower-case source text, lemma or English is in `words`, or to any
 reading in it if `words` is empty, when the patterns `before` and `after` match the neighboring source words.
@@ -19,7 +19,7 @@ from dataclasses import dataclass, replace
 from functools import cached_property
 
 from kriolu.engine.to_english.analysis.normalization import SourceWord
-from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
 from kriolu.engine.to_english.analysis.tagger import Edge
 from kriolu.engine.to_english.words import Category, Feature, read_grammar_rows
 from kriolu.text import fold_text
@@ -56,7 +56,7 @@ class _SourceReadings:
 
     @cached_property
     def labels(self) -> set[str]:
-        best_word = max((reading[0] for reading in self.readings), key=lambda word: word.score)
+        best_word = get_best_word([self.readings], 0)
         min_score = best_word.score - MAX_SCORE_GAP
         labels = {fold_text(self.source.form), f"={best_word.category}"}
         if self.source.is_capitalized and not self.source.is_initial:

@@ -12,7 +12,7 @@ from kriolu.engine.segmentation import TokenKind
 from kriolu.engine.to_english.analysis.guesser import CognateGuesser
 from kriolu.engine.to_english.analysis.normalization import JOINED_CLITIC, SourceWord, get_host_form
 from kriolu.engine.to_english.analysis.word_index import OPEN_CATEGORIES, RESPELLING_PENALTY, WordIndex
-from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, read_grammar_rows
+from kriolu.engine.to_english.words import BOUNDARY, VERBS, Category, Feature, Word, read_grammar_rows
 from kriolu.text import fold_text
 
 Reading = tuple[Word, ...]
@@ -96,6 +96,7 @@ class WordReader:
     ) -> list[Word]:
         features = frozenset({Feature.FEMALE} if source.form.endswith("a") else ())
         name = Word(Category.NAME, source.text, features=features, score=NAME_SCORE)
+        words = [word for word in words if not (_is_personal_name(word) and word.has(Feature.PLURAL))]
         proper_words = [word for word in words if word.english[:1].isupper() and word.is_a(*OPEN_CATEGORIES)]
         if source.text.isupper() and len(source.text) > 1:
             return [*proper_words, *(word for word in words if len(source.text) > 3), name]
@@ -103,6 +104,7 @@ class WordReader:
             is_common_word = has_contraction or any(not word.has(Feature.DIMINUTIVE) for word in words)
             if not words and not has_contraction and not self._guesser.is_english_word(source.form):
                 words = self._index.find_similar_words(source.form, dialect) if len(source.form) > 4 else []
+                words = [word for word in words if not _is_personal_name(word)]
                 words += self._guesser.guess_words(source.form) if len(source.form) > 6 else []
                 return [*words, replace(name, score=INITIAL_NAME_SCORE)]
             if (
@@ -153,6 +155,13 @@ class WordReader:
         return [(_attach_source(first, text, penalty), *others) for first, *others in product(*part_words)]
 
 
+def get_best_word(readings: Sequence[Sequence[Reading]], index: int) -> Word:
+    """Return the first word of the best reading at `index`, or `BOUNDARY` if `index` is outside the sentence."""
+    if not 0 <= index < len(readings):
+        return BOUNDARY
+    return max((reading[0] for reading in readings[index]), key=lambda word: word.score)
+
+
 def _are_unlikely(words: Sequence[Word]) -> bool:
     return all(word.score < -2 * RESPELLING_PENALTY for word in words)
 
@@ -160,6 +169,11 @@ def _are_unlikely(words: Sequence[Word]) -> bool:
 def _attach_source(word: Word, source_text: str, penalty: float) -> Word:
     alternatives = tuple(_attach_source(other, source_text, penalty) for other in word.alternatives)
     return replace(word, score=word.score - penalty, source=source_text, alternatives=alternatives)
+
+
+def _is_personal_name(word: Word) -> bool:
+    """Such a name has neither a plural nor an approximate spelling: "ANAS" is not "Ana", nor "Dinis" "Denise"."""
+    return word.is_a(Category.NAME) and word.has(Feature.PERSON)
 
 
 def _is_spelled_as_lemma(form: str, word: Word) -> bool:

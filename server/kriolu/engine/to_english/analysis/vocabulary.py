@@ -195,7 +195,7 @@ def _intern_features(features: frozenset[Feature]) -> frozenset[Feature]:
 
 
 def _has_american_spelling(entry: Entry, lexicon: Lexicon) -> bool:
-    """Return whether `entry` is the British twin of another entry, since the output is American English."""
+    """Return whether `entry` is the British spelling of another entry, since the output is American English."""
     american = BRITISH_SPELLING.sub(lambda match: AMERICAN_SPELLINGS[match[0]], entry.english)
     return american != entry.english and any(
         sense.santiago == entry.santiago for sense in lexicon.find_senses(american)

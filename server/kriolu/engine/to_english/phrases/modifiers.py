@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
 from kriolu.engine.to_english.analysis.tagger import Edge
 from kriolu.engine.to_english.inflection import choose_indefinite_article
 from kriolu.engine.to_english.words import Category, Feature
@@ -16,9 +16,9 @@ def absorb_adjective(edge: Edge, readings: Sequence[Sequence[Reading]]) -> Edge:
     """Return `edge` extended over the next word if that is an adjective and the English ends in "a" and a noun."""
     last_word = edge.words[-1]
     match = FINAL_NOUN_PHRASE.fullmatch(last_word.english)
-    if match is None or edge.end == len(readings) or not edge.words[0].is_a(Category.VERB):
+    if match is None or not edge.words[0].is_a(Category.VERB):
         return edge
-    adjective = max((word for word, *_ in readings[edge.end]), key=lambda word: word.score)
+    adjective = get_best_word(readings, edge.end)
     if not adjective.is_a(Category.ADJECTIVE) or adjective.has(Feature.TEMPORARY) or " " in adjective.english:
         return edge
     article = choose_indefinite_article(adjective.english)

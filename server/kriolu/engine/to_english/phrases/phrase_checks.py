@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 
 from kriolu.engine.to_english.analysis.normalization import SourceWord
-from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
 from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.phrases.intensifiers import can_intensify, find_inner_modifier
@@ -18,10 +18,10 @@ GREETING = re.compile(
     "good |happy|Merry|thank|see you|welcome|excuse me|hello|congratulations|of course|all the best|please$"
     "|enjoy your|have a (?:good|nice|safe)|get well"
 )
-CLAUSE_LINKS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
+CLAUSE_CONJUNCTIONS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
 IMPERSONAL_STARTS = ("it ", "there ", "is it ", "is there ")
 YES_NO_STARTS = ("is ", "are ")
-IMPERSONAL_CLAUSE_LINKS = frozenset({"oji", "manhan", "onti", "gosi", "agora", "li", "inda"})
+CLAUSE_INITIAL_ADVERBS = frozenset({"oji", "manhan", "onti", "gosi", "agora", "li", "inda"})
 ADVERBIAL_ADJECTIVES = frozenset({"early", "late", "fast", "quick", "slow", "easy", "near", "far", "well", "good"})
 ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
 
@@ -39,9 +39,9 @@ def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sourc
     previous = sources[start - 1] if start else None
     following = sources[match.end] if match.end < len(sources) else None
     is_greeting = match.end - start <= MAX_GREETING_LENGTH and GREETING.match(word.english) is not None
-    starts_clause = previous is None or previous.copied_unit is not None or previous.form in CLAUSE_LINKS
+    starts_clause = previous is None or previous.copied_unit is not None or previous.form in CLAUSE_CONJUNCTIONS
     if previous and word.english.startswith(IMPERSONAL_STARTS):
-        starts_clause |= fold_text(previous.form) in IMPERSONAL_CLAUSE_LINKS
+        starts_clause |= fold_text(previous.form) in CLAUSE_INITIAL_ADVERBS
     if word.has(Feature.TAKES_VERB, Feature.TAKES_PERSON, Feature.TAKES_OBJECT):
         return starts_clause and _fits_final_mark(word, sources[-1].text)
     ends_clause = following is None or (following.copied_unit is not None and not following.text[0].isdigit())
@@ -60,10 +60,10 @@ def is_valid_match(start: int, match: Match, word: Word, sources: Sequence[Sourc
 def is_unlikely_match(
     form: Form, match: Match, sources: Sequence[SourceWord], readings: Sequence[Sequence[Reading]]
 ) -> bool:
-    """Return whether the words at the end of `match`, or inside it, speak for the literal reading."""
+    """Return whether the words at the end of `match`, or inside it, indicate the literal reading."""
     return (
         _splits_noun_phrase(form.word, match, readings)
-        or _ends_in_determiner(sources[match.end - 1], readings[match.end : match.end + 1])
+        or _ends_in_determiner(sources[match.end - 1], get_best_word(readings, match.end))
         or _takes_thing_for_person(form.word, readings[match.end : match.end + 2])
         or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
         or _displaces_quantifier(form.word, match)
@@ -76,10 +76,7 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
     """Return whether the idiom ends in a noun that the next word modifies, as in "korta dedu grandi"."""
     if not word.is_a(Category.VERB, Category.ADVERB) or match.end >= len(readings):
         return False
-    last_word, next_word = (
-        max((reading[0] for reading in readings[index]), key=lambda each: each.score)
-        for index in (match.end - 1, match.end)
-    )
+    last_word, next_word = get_best_word(readings, match.end - 1), get_best_word(readings, match.end)
     complement_readings = readings[match.end + 1] if match.end + 1 < len(readings) else ()
     has_day_part = next_word.lemma == "di" and any(DAY_PART.fullmatch(each.english) for each, *_ in complement_readings)
     if has_day_part and "quarter" not in word.english:
@@ -102,10 +99,9 @@ def _is_gradable_adjective(reading: Reading) -> bool:
     return reading[0].is_a(Category.ADJECTIVE) and reading[0].english not in ADVERBIAL_ADJECTIVES
 
 
-def _ends_in_determiner(last_source: SourceWord, next_readings: Sequence[Sequence[Reading]]) -> bool:
+def _ends_in_determiner(last_source: SourceWord, next_word: Word) -> bool:
     """In "obrigadu pa tudu kuza", "tudu" belongs to the noun after the idiom."""
-    best_words = (max((word for word, *_ in each), key=lambda word: word.score) for each in next_readings)
-    return last_source.form in ("tudu", "tud") and any(word.is_a(Category.NOUN) for word in best_words)
+    return last_source.form in ("tudu", "tud") and next_word.is_a(Category.NOUN)
 
 
 def _takes_thing_for_person(word: Word, next_readings: Sequence[Sequence[Reading]]) -> bool:
@@ -115,9 +111,8 @@ def _takes_thing_for_person(word: Word, next_readings: Sequence[Sequence[Reading
     if any(reading[0].english in WEEKDAYS for reading in next_readings[0]):
         return True
     has_specifier = any(reading[0].is_a(*SPECIFIERS) for reading in next_readings[0])
-    head = max((reading[0] for reading in next_readings[1]), key=lambda each: each.score)
     is_person = any(reading[0].has(Feature.PERSON) for reading in next_readings[1])
-    return has_specifier and head.is_a(Category.NOUN) and not is_person
+    return has_specifier and get_best_word(next_readings, 1).is_a(Category.NOUN) and not is_person
 
 
 def _ends_in_stressed_verb(form: Form, last_source: SourceWord, last_readings: Sequence[Reading]) -> bool:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from enum import StrEnum, auto
 
-from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
 from kriolu.engine.to_english.analysis.vocabulary import VARIANT_PENALTY, Form
 from kriolu.engine.to_english.phrases.phrase_matching import Match
 from kriolu.engine.to_english.word_classes import WEEKDAYS, is_in_class
@@ -99,10 +99,10 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
     context = CONTEXTS_BY_PHRASE.get((word.lemma, word.english))
     if context is None:
         return True
-    previous, following = _get_best_word(readings, start - 1), _get_best_word(readings, match.end)
+    previous, following = get_best_word(readings, start - 1), get_best_word(readings, match.end)
     if context is PhraseContext.CLAUSE_END and following.is_a(Category.SUBJECT):
         # A pronoun that ends its clause is an object, as in "ka ten nada kontra el".
-        return not _get_best_word(readings, match.end + 1).is_a(Category.BOUNDARY)
+        return not get_best_word(readings, match.end + 1).is_a(Category.BOUNDARY)
     if context is PhraseContext.CLAUSE_START:
         return previous.is_a(*CLAUSE_BOUNDARIES) and following.lemma != "di"
     if context in FOLLOWING_CATEGORIES:
@@ -110,7 +110,7 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
     if context in START_CONTEXTS:
         return _fits_phrase_start(context, start, readings)
     if context is PhraseContext.NO_LOCATION:
-        return following.lemma != "na" and not _get_best_word(readings, 0).lemma.startswith("undi")
+        return following.lemma != "na" and not get_best_word(readings, 0).lemma.startswith("undi")
     if context is PhraseContext.BEFORE_CLOTHING:
         return _is_worn_clothing(readings, match.end)
     if context is PhraseContext.INANIMATE_SUBJECT:
@@ -120,7 +120,7 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
 
 def _fits_phrase_start(context: PhraseContext, start: int, readings: Sequence[Sequence[Reading]]) -> bool:
     """Check the contexts that depend on the words before the phrase at `start`."""
-    words = [_get_best_word(readings, start - offset) for offset in range(1, MAX_SUBJECT_DISTANCE + 1)]
+    words = [get_best_word(readings, start - offset) for offset in range(1, MAX_SUBJECT_DISTANCE + 1)]
     if context is PhraseContext.OUTSIDE_CLEFT:
         return not words[0].is_a(Category.TONIC, Category.SUBJECT, Category.COPULA)
     if context is PhraseContext.AFTER_IMPERFECTIVE:
@@ -137,9 +137,9 @@ def _fits_phrase_start(context: PhraseContext, start: int, readings: Sequence[Se
 
 def _fits_phrase_end(context: PhraseContext, start: int, end: int, readings: Sequence[Sequence[Reading]]) -> bool:
     """Check the contexts that depend on the words after the phrase from `start` to `end`."""
-    following = _get_best_word(readings, end)
+    following = get_best_word(readings, end)
     if context is PhraseContext.BEFORE_NEGATION:
-        return _get_best_word(readings, end + 1).is_a(Category.NEGATION)
+        return get_best_word(readings, end + 1).is_a(Category.NEGATION)
     if following.lemma in COMPLEMENT_LEMMAS:
         return False
     if context in (PhraseContext.AFTER_PAST_VERB, PhraseContext.AFTER_NONPAST_VERB):
@@ -155,9 +155,9 @@ def _fits_phrase_end(context: PhraseContext, start: int, end: int, readings: Seq
 
 def _is_worn_clothing(readings: Sequence[Sequence[Reading]], start: int) -> bool:
     """Return whether a garment at `start` has no owner, purpose or location, unlike "ropa pa laba"."""
-    noun_index = start + _get_best_word(readings, start).is_a(Category.DETERMINER)
-    next_lemmas = {_get_best_word(readings, noun_index + offset).lemma for offset in (1, 2)}
-    return is_in_class(_get_best_word(readings, noun_index), "clothing") and next_lemmas.isdisjoint({"pa", "na"})
+    noun_index = start + get_best_word(readings, start).is_a(Category.DETERMINER)
+    next_lemmas = {get_best_word(readings, noun_index + offset).lemma for offset in (1, 2)}
+    return is_in_class(get_best_word(readings, noun_index), "clothing") and next_lemmas.isdisjoint({"pa", "na"})
 
 
 def _has_inanimate_subject(match: Match) -> bool:
@@ -171,7 +171,7 @@ def _has_past_verb(readings: Sequence[Sequence[Reading]], end: int) -> bool:
     """Return whether the last clause before `end` has a verb in -ba, or a subject and an unmarked dynamic verb."""
     is_past = has_verb = False
     for index in reversed(range(end)):
-        word = _get_best_word(readings, index)
+        word = get_best_word(readings, index)
         if word.has(Feature.PAST):
             return word.lemma not in WISH_LEMMAS
         if word.lemma in NONPAST_MARKERS:
@@ -180,11 +180,5 @@ def _has_past_verb(readings: Sequence[Sequence[Reading]], end: int) -> bool:
             is_recent_past = word.lemma.startswith("kaba") and has_verb  # "Kaba di" already translates as "just".
             is_past, has_verb = not word.has(Feature.STATIVE) and not is_recent_past, True
         elif word.is_a(Category.SUBJECT) and has_verb:
-            return is_past and _get_best_word(readings, index - 1).lemma not in IRREALIS_LEMMAS
-    return is_past and not _get_best_word(readings, 0).is_a(Category.VERB, Category.NEGATION)
-
-
-def _get_best_word(readings: Sequence[Sequence[Reading]], index: int) -> Word:
-    if not 0 <= index < len(readings):
-        return BOUNDARY
-    return max((reading[0] for reading in readings[index]), key=lambda word: word.score)
+            return is_past and get_best_word(readings, index - 1).lemma not in IRREALIS_LEMMAS
+    return is_past and not get_best_word(readings, 0).is_a(Category.VERB, Category.NEGATION)

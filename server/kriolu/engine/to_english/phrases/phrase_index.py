@@ -157,9 +157,8 @@ class PhraseIndex:
         )
         is_prepositional_verb = word.is_a(Category.VERB) and len(known_parts) == 2 and known_parts[1] in PREPOSITIONS
         is_prepositional_verb &= not word.has(Feature.TAKES_PERSON)
-        score += (
-            0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)
-        ) - RESPELLING_PENALTY * respelled_count
+        length_bonus = 0 if is_prepositional_verb else WORD_BONUS * (len(known_parts) - 1)
+        score += length_bonus - RESPELLING_PENALTY * respelled_count
         takes_infinitive = word.is_a(Category.VERB) and word.has(Feature.TAKES_VERB) and known_parts[-1] == "pa"
         ends_in_verb = known_parts[-1] in FINAL_VERBS or takes_infinitive
         score += FINAL_VERB_BONUS * (ends_in_verb and word.has(Feature.IDIOMATIC))

@@ -2,10 +2,10 @@
 
 from collections.abc import Iterator, Mapping, Sequence
 
-from kriolu.engine.to_english.analysis.readings import Reading
+from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
 from kriolu.engine.to_english.phrases.slots import ADVERB_SLOT, MARKERS_SLOT
 from kriolu.engine.to_english.word_classes import WEEKDAYS
-from kriolu.engine.to_english.words import BOUNDARY, SPECIFIERS, Category, Feature, Word
+from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 # The end index of a filler in the sentence, and its words.
 Filler = tuple[int, Reading]
@@ -108,8 +108,7 @@ class FillerFinder:
             return False
         if index and self._has_lemma(index - 1, "da") and self._has_lemma(index, "nhos"):
             return False  # "Nhos" has no clitic form, so "da nhos trabadju" has two objects.
-        next_readings = self._readings[index + 1] if index + 1 < len(self._readings) else ()
-        next_word = max((word for word, *_ in next_readings), key=lambda word: word.score, default=BOUNDARY)
+        next_word = get_best_word(self._readings, index + 1)
         return next_word.is_a(Category.NOUN) and any(self._list_words(index, SPECIFIERS))
 
     def _has_lemma(self, index: int, lemma: str) -> bool:

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from kriolu.engine.sense_statistics import SenseStatistics
-from kriolu.engine.to_english.analysis.normalization import restore_verb_vowel
+from kriolu.engine.to_english.analysis.normalization import fold_typed_form
 from kriolu.engine.to_english.analysis.vocabulary import list_grammar_words
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.english_model import EnglishModel
@@ -15,21 +15,14 @@ from kriolu.engine.to_english.senses.context import WordContext
 from kriolu.engine.to_english.senses.frames import Frame
 from kriolu.engine.to_english.senses.sense_rules import SenseRules
 from kriolu.engine.to_english.verbs.future_statistics import find_eventive_verbs
-from kriolu.engine.to_english.words import (
-    VERBS,
-    Category,
-    Feature,
-    Word,
-    get_word,
-    read_grammar_rows,
-)
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, get_word, read_grammar_rows
 from kriolu.lexicon import Lexicon
 from kriolu.sentence_pairs import load_sentence_pairs
 from kriolu.text import fold_text
 
 ASSOCIATION_WEIGHT = 0.55
 MAX_SCORE_GAP = 1.5
-NEIGHBOUR_DISTANCE = 3
+NEIGHBOR_DISTANCE = 3
 GRAMMATICAL_VERBS = frozenset({"ten", "tenba", "pode", "podeba"})
 INTRANSITIVE_PHRASE = re.compile(r"(?:get|be) (?!to$|off$|on$|into$|worth$|called$|left$|missing$)\w+")
 
@@ -85,7 +78,7 @@ class SenseChooser:
 
     def _list_default_senses(self, word: Word) -> Sequence[DefaultSense]:
         category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
-        typed_form = fold_text(restore_verb_vowel(word.source))
+        typed_form = fold_typed_form(word.source)
         keys = [] if word.has(Feature.CAPITALIZED) else [(typed_form, category), (word.lemma, category)]
         return next((self._default_senses[key] for key in keys if key in self._default_senses), [])
 
@@ -123,7 +116,7 @@ class SenseChooser:
         elif candidate.is_a(Category.ADJECTIVE):
             pairs += [(english, other.english) for other in (previous, following) if other.is_a(Category.NOUN)]
         else:
-            nouns = [other for other in words[index + 1 : index + NEIGHBOUR_DISTANCE] if other.is_a(Category.NOUN)]
+            nouns = [other for other in words[index + 1 : index + NEIGHBOR_DISTANCE] if other.is_a(Category.NOUN)]
             pairs += [(english, noun.english) for noun in nouns if not following.is_a(Category.PREPOSITION)]
         return ASSOCIATION_WEIGHT * max((self._english_model.score_association(*pair) for pair in pairs), default=0)
 

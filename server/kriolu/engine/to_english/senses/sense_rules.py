@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 from functools import cache
 
-from kriolu.engine.to_english.analysis.normalization import restore_verb_vowel
+from kriolu.engine.to_english.analysis.normalization import fold_typed_form
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import convert_word, merge_sources
 from kriolu.engine.to_english.senses.context import WordContext
@@ -13,7 +13,6 @@ from kriolu.engine.to_english.senses.frames import Frame
 from kriolu.engine.to_english.senses.relations import Relation
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature, Word, read_grammar_rows
-from kriolu.text import fold_text
 from kriolu.tsv import LIST_SEPARATOR, Row
 
 COLUMNS = ("kriolu", "category", "relation", "words", "english", "features", "english_category")
@@ -86,6 +85,7 @@ class SenseRules:
             rule = _parse_rule(row)
             for lemma in row.get_list("kriolu"):
                 self._rules[lemma, rule.category].append(rule)
+        self._lemmas = {lemma for lemma, _ in self._rules}
 
     def override_senses(self, contexts: Sequence[WordContext], chosen_words: Sequence[Word]) -> list[Word]:
         """Return `chosen_words` with the senses that the rules find for the parallel `contexts`."""
@@ -107,6 +107,8 @@ class SenseRules:
             return None
         # Barlavento "ma" is the Santiago preposition "ku".
         lemma = f"{cursor[0].lemma} {'ku' if cursor[1].lemma == 'ma' else cursor[1].lemma}"
+        if lemma not in self._lemmas:
+            return None
         phrase = replace(cursor[0], source=lemma, lemma=lemma)
         words = [*cursor.words[: cursor.index], phrase, *cursor.words[cursor.index + 2 :]]
         return self._find_rule(WordContext(Cursor(words, cursor.index)))
@@ -116,7 +118,7 @@ class SenseRules:
         word = context.cursor[0]
         if word.has(Feature.CAPITALIZED) and not word.has(Feature.PERSON):
             return None
-        typed_form, lemma = fold_text(restore_verb_vowel(word.source)), word.lemma.partition(" {")[0]
+        typed_form, lemma = fold_typed_form(word.source), word.lemma.partition(" {")[0]
         is_participle = word.is_a(Category.PARTICIPLE)
         category = Category.VERB if is_participle else word.category
         rules = self._rules.get((typed_form, category)) or self._rules.get((lemma, category), [])
