@@ -75,9 +75,9 @@ def _continues_demonstrative(pronoun: Chunk) -> bool:
     if not pronoun.is_subject or pronoun.previous.head.english not in (",", "because") or is_personal(pronoun.after):
         return False
     noun = pronoun.previous.previous
-    is_pointed_at = noun.is_a(Category.NOUN) and noun.words[0].english in ("this", "that")
+    has_demonstrative = noun.is_a(Category.NOUN) and noun.words[0].english in ("this", "that")
     has_person = any(map(is_person, list_antecedents(pronoun)))
-    return is_pointed_at and may_be_antecedent(noun) and not is_person(noun) and not has_person
+    return has_demonstrative and may_be_antecedent(noun) and not is_person(noun) and not has_person
 
 
 def _has_only_human_antecedents(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:

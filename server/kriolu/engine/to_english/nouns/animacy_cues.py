@@ -17,6 +17,7 @@ TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 MACHINE_VERB_LEMMAS = frozenset({"liga", "anda", "trabadja"})
 ARTIFACT_CLASSES = ("vehicle", "machine", "household_object", "belonging", "clothing", "furniture", "food", "building")
 PHASE_VERBS = frozenset({"start", "begin", "keep", "continue", "go", "stop", "have to"})
+# These members of the class "person_adjective" also describe things.
 SHARED_ADJECTIVES = frozenset({"better", "fine", "busy"})
 CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
 
@@ -59,8 +60,10 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if not pronoun.is_subject:
         if is_in_class(pronoun.before.head, "thing_patient_verb") and not pronoun.after.is_nominal:
             return True
-        is_pointed_at = bool(antecedents) and all(other.is_a(Category.PRONOUN) for other in antecedents)
-        if pronoun.before.head.lemma.endswith("buska") and (is_pointed_at or _is_owned_thing(find_subject(pronoun))):
+        has_only_pronouns = bool(antecedents) and all(other.is_a(Category.PRONOUN) for other in antecedents)
+        if pronoun.before.head.lemma.endswith("buska") and (
+            has_only_pronouns or _is_owned_thing(find_subject(pronoun))
+        ):
             return True
         is_container = pronoun.previous.head.english in ("in", "on", "inside", "under", "without")
         if is_container and any(other.is_a(Category.NOUN) and _is_concrete_thing(other) for other in antecedents):

@@ -23,7 +23,7 @@ class Condition(StrEnum):
     ALWAYS = auto()
     NEGATED = auto()
     GENERIC = auto()  # The governor is an imperfective verb or an infinitive.
-    COMPLEMENT = auto()  # Always, and the noun may have a "di" complement, which the other conditions exclude.
+    COMPLEMENT = auto()  # Like ALWAYS, but the noun may have a "di" complement.
     OWNED = auto()  # The noun has a possessive. The other conditions require a bare noun.
 
 

@@ -107,7 +107,10 @@ def _is_age_group(subject: Chunk) -> bool:
 def _is_nationality(subject: Chunk) -> bool:
     """kabuverdianu gosta di fésta -> Cape Verdeans like parties"""
     verb = subject.after
-    is_general = verb.has(Feature.IMPERFECTIVE) or verb.head.english in ("like", "love") or verb.head.lemma == "e"
+    is_habitual = verb.has(Feature.IMPERFECTIVE) and not verb.has(Feature.PROGRESSIVE)
+    is_habitual &= verb.head.english not in ("arrive", "come", "get here")
+    is_described = verb.head.lemma == "e" and not verb.after.find_word(Category.POSSESSIVE, Category.DETERMINER)
+    is_general = is_habitual or is_described or verb.head.english in ("like", "love")
     is_demonym = subject.head.has(Feature.PERSON) and subject.head.english.istitle()
     return is_demonym and subject.head.english.endswith("an") and is_general and not verb.has(Feature.PAST)
 

@@ -5,6 +5,8 @@ from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 PARTITIVES = frozenset({"which", "one", "none", "any", "each one"})
+# After these verbs, "di" and a person name the source: "got two from my mother".
+RECEIVING_VERBS = frozenset({"receive", "get", "buy", "earn", "win", "borrow", "inherit"})
 THING_ADJECTIVE_CLASSES = ("thing_adjective", "thing_state", "impersonal_adjective")
 
 
@@ -12,7 +14,7 @@ def has_plural_cue(chunk: Chunk) -> bool:
     """ménus kuza -> fewer things; ninhun amigu -> any friends; últimus palavra -> last words"""
     first = chunk.words[0]
     if first.english == "less":
-        return not is_in_class(chunk.head, "uncountable_amount", "optionally_counted", "food", "drink")
+        return not is_in_class(chunk.head, "uncountable_amount", "optionally_counted", "food", "drink", "money")
     if first.lemma == "ninhun" and not chunk.is_subject and not first.source.lower().startswith("nen"):
         return is_in_class(chunk.head, "plural_when_shared", "stock_noun", "human_kind")
     has_plural_adjective = any(word.is_a(Category.ADJECTIVE) and word.has(Feature.PLURAL) for word in chunk.words)
@@ -39,8 +41,9 @@ def is_partitive_whole(chunk: Chunk) -> bool:
     is_part = part.head.english in PARTITIVES or (part.head.english == "a" and not part.is_a(Category.NOUN))
     is_part |= part.is_a(Category.PRONOUN) and part.is_plural
     is_part |= part.is_a(Category.NUMBER) and not part.previous.is_a(Category.PREPOSITION, Category.COPULA)
-    is_owned = chunk.words[0].is_a(Category.POSSESSIVE) and not is_in_class(chunk.head, "undivided_noun")
-    return chunk.previous.head.lemma == "di" and is_part and is_owned
+    is_owned = chunk.words[0].is_a(Category.POSSESSIVE) and not is_in_class(chunk.head, "undivided_noun", "spouse")
+    is_source = chunk.head.has(Feature.PERSON) and part.before.head.english in RECEIVING_VERBS
+    return chunk.previous.head.lemma == "di" and is_part and is_owned and not is_source
 
 
 def is_exhausted_stock(chunk: Chunk) -> bool:

@@ -157,19 +157,23 @@ def _is_generic_plural(chunk: Chunk) -> bool:
     is_organ &= chunk.find_word(Category.POSSESSIVE) is not None
     is_shared = chunk.words[0].is_a(Category.POSSESSIVE) and chunk.words[0].english == "they"
     is_shared &= is_in_class(chunk.head, "plural_when_shared")
-    is_added = governor == "and" and any(word.english in SHARED_QUANTIFIERS for word in chunk.before.before.words)
-    is_added &= (
-        chunk.is_bare and not chunk.is_subject and is_in_class(chunk.head, *COUNT_CLASSES, "stock_noun", "human_kind")
-    )
-    users = chunk.next.next
-    is_added |= (
-        chunk.is_bare
-        and chunk.next.head.lemma == "pa"
-        and users.is_plural
-        and users.head.has(Feature.PERSON)
-        and is_in_class(chunk.head, "distributed_item")
-    )
-    return is_organ or is_shared or is_added or (chunk.is_bare and is_likened)
+    is_bare_plural = chunk.is_bare and (is_likened or _shares_quantifier(chunk) or _has_plural_recipient(chunk))
+    return is_organ or is_shared or is_bare_plural
+
+
+def _shares_quantifier(chunk: Chunk) -> bool:
+    """ten txeu mésa y kadera -> there are many tables and chairs"""
+    link = chunk.before
+    is_quantified = link.head.english == "and" and any(word.english in SHARED_QUANTIFIERS for word in link.before.words)
+    is_countable = is_in_class(chunk.head, *COUNT_CLASSES, "stock_noun", "human_kind")
+    return is_quantified and is_countable and not chunk.is_subject
+
+
+def _has_plural_recipient(chunk: Chunk) -> bool:
+    """kadernu pa mininus -> notebooks for the children"""
+    recipient = chunk.next.next
+    is_group = recipient.is_plural and recipient.head.has(Feature.PERSON)
+    return chunk.next.head.lemma == "pa" and is_group and is_in_class(chunk.head, "distributed_item")
 
 
 def _is_distributed(chunk: Chunk) -> bool:

@@ -141,14 +141,14 @@ def _is_identified_by_complement(chunk: Chunk) -> bool:
     complement = chunk.next.next
     if chunk.next.head.english != "of" or not complement.is_a(Category.NOUN):
         return False
-    is_pointed_at = complement.words[0].english in ("this", "that", "these", "those") and not chunk.head.has(
+    has_demonstrative = complement.words[0].english in ("this", "that", "these", "those") and not chunk.head.has(
         Feature.PERSON
     )
     is_changed_time = chunk.head.english == "time" and chunk.before.is_a(Category.VERB, Category.OBJECT)
     if (
         is_changed_time
         or is_in_class(chunk.head, "attribute_noun")
-        or (is_pointed_at and chunk.before.is_a(Category.COPULA))
+        or (has_demonstrative and chunk.before.is_a(Category.COPULA))
     ):
         return True
     is_ideal = complement.head.english in ("life", "dream") and complement.find_word(Category.POSSESSIVE) is not None

@@ -1,5 +1,7 @@
 """The constructions in which "na" has a fixed English preposition."""
 
+from kriolu.engine.to_english.nouns.animacy_cues import ARTIFACT_CLASSES
+from kriolu.engine.to_english.nouns.antecedents import is_animate
 from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.prepositions.contexts import CALENDAR_NAMES, find_verb, get_verb_english
 from kriolu.engine.to_english.syntax.chunks import Chunk
@@ -23,8 +25,7 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
         if target.is_bare and target.is_a(Category.NOUN):
             target.words.insert(0, Word(Category.DETERMINER, "the"))
         return "at"
-    is_day = target.head.english in DAY_NOUNS | WEEKDAYS
-    if is_day and (target.words[0].english in RANKING_ADJECTIVES or target.next.is_a(Category.RELATIVE)):
+    if _is_described_day(target):
         return "on"
     if target.head.english in DAY_NOUNS and any(each.head.english in CALENDAR_NAMES for each in target.modifiers):
         target.head = target.head.add_features(Feature.BARE)
@@ -38,6 +39,15 @@ def choose_fixed_location(preposition: Chunk) -> str | None:
         period.head = period.head.add_features(Feature.BARE)
         return "at"
     return "to" if governor.head.lemma == "txiga" and governor.head.english == "get" else None
+
+
+def _is_described_day(day: Chunk) -> bool:
+    """na purmeru dia -> on the first day; na un dia difísil -> on a hard day, but na un dia -> in a day"""
+    if day.head.english not in DAY_NOUNS | WEEKDAYS:
+        return False
+    is_identified = day.words[0].english in RANKING_ADJECTIVES or day.next.is_a(Category.RELATIVE)
+    is_modified = day.has(Feature.INDEFINITE) and (day.has_complement or day.words[-1].is_a(Category.ADJECTIVE))
+    return is_identified or (is_modified and day.head.english in ("day", "night"))
 
 
 def _is_purchase(preposition: Chunk) -> bool:
@@ -71,6 +81,11 @@ def _is_seated(verb: Chunk) -> bool:
     return verb.head.english in ("sit", "sit down", "eat") or is_diner or (is_present and is_human)
 
 
+def _is_abstract(subject: Chunk) -> bool:
+    is_concrete = is_animate(subject) or is_in_class(subject.head, *ARTIFACT_CLASSES, "money", "document", "event")
+    return subject.is_a(Category.NOUN) and not is_concrete
+
+
 def _is_visited(preposition: Chunk) -> bool:
     """durmi na vizinhu -> sleep at the neighbor's; djanta na Maria -> have dinner at Maria's"""
     host, verb = preposition.next, get_verb_english(preposition)
@@ -78,6 +93,8 @@ def _is_visited(preposition: Chunk) -> bool:
         return False
     if verb in ("leave", "change"):
         return host.head.english in ("neighbor", "aunt", "uncle", "shoemaker", "cobbler", "tailor", "seamstress")
+    if verb == "be" and _is_abstract(preposition.before.before):
+        return False
     is_host = host.head.has(Feature.PERSON) and not is_in_class(host.head, "tradesperson", "role_modifier", "minor")
     is_host &= host.head.english not in ("family", "God")
     return is_host and verb in VISITING_VERBS and preposition.before.is_a(*VERBS)

@@ -11,10 +11,7 @@ from kriolu.engine.to_english.prepositions.contexts import (
     is_place,
 )
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import (
-    DURATION_NOUNS,
-    is_in_class,
-)
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 MEASURED_NOUNS = frozenset({"warranty", "difference", "salary", "rent", "experience", "notice"})
@@ -107,8 +104,8 @@ def choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
         return NO_PREPOSITION
     if target.is_a(Category.VERB) and get_verb_english(target) in ("hurt", "ache"):
         return "from"
-    is_wearer = governor.head.has(Feature.PERSON) or governor.is_a(Category.VERB, Category.OBJECT, Category.COPULA)
-    if is_wearer and is_in_class(target.head, "clothing"):
+    is_wearer = governor.head.has(Feature.PERSON) or governor.is_a(*VERBS, Category.OBJECT)
+    if is_wearer and governor.head.lemma != "e" and is_in_class(target.head, "clothing"):
         return "in"
     if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):
         return NO_PREPOSITION

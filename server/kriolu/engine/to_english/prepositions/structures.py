@@ -46,16 +46,9 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
             return "with"
         case "ku" if target.head.english == "age" and target.find_word(Category.POSSESSIVE):
             return "at"
-        case "na" if target.head.english in ("day", "night") and _is_described_day(target):
-            return "on"
         case "na" | "pa" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
             return "in" if chunk.head.lemma == "na" else "for"
     return None
-
-
-def _is_described_day(day: Chunk) -> bool:
-    """na un dia difísil -> on a hard day, but na un dia -> in a day"""
-    return day.has(Feature.INDEFINITE) and (day.has_complement or day.words[-1].is_a(Category.ADJECTIVE))
 
 
 def _choose_fixed_goal(chunk: Chunk) -> str | None:

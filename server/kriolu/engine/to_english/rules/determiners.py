@@ -97,6 +97,14 @@ def _convert_specific_home(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.DETERMINER, english={"all"})
+def _convert_all_to_every(cursor: Cursor) -> Rewrite:
+    """bu ten tudu direitu -> you have every right"""
+    if cursor[-1].english != "have" or cursor[1].english not in ("reason", "right", "chance", "opportunity"):
+        return None
+    return 1, [convert_word(cursor[0], Category.DETERMINER, "every")]
+
+
+@define_rule(Category.DETERMINER, english={"all"})
 def _mark_number_after_all(cursor: Cursor) -> Rewrite:
     """tudu nha karton -> all my cards; tudu nha vida -> all my life; tudu kel pezu -> all that weight"""
     specifier, noun = cursor[1], cursor[2]
@@ -156,10 +164,10 @@ def _convert_ordinal_subject(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.PREPOSITION, lemmas={"di"})
 def _convert_compared_possession(cursor: Cursor) -> Rewrite:
-    """se vos é igual a di se pai -> his voice is equal to his father's; ka é di Maria -> is not Maria's"""
+    """se vos é igual a di se pai -> his voice is the same as his father's; ka é di Maria -> is not Maria's"""
     owner_offset = cursor.skip(1, Category.POSSESSIVE)
     owner = cursor[owner_offset]
-    is_compared = cursor[-1].english in ("than", "like") or (
+    is_compared = cursor[-1].english.rpartition(" ")[2] in ("than", "like", "as") or (
         cursor[-1].english == "to" and cursor[-2].is_a(Category.ADJECTIVE)
     )
     is_compared |= cursor[-1].lemma in ("e", "era") and cursor[-2].is_a(Category.NEGATION)
@@ -210,6 +218,7 @@ DETERMINER_RULES = (
     _add_article_to_other,
     *COUNTABILITY_RULES,
     _convert_specific_home,
+    _convert_all_to_every,
     _mark_number_after_all,
     _convert_dual_pronoun,
     _convert_counted_pronoun,

@@ -146,6 +146,14 @@ def _convert_exclamation(cursor: Cursor) -> Rewrite:
     return 1, [opener, article] if is_countable else [opener]
 
 
+def _names_inhabitants(cursor: Cursor) -> bool:
+    """algen di li ta papia rápidu -> people from here talk fast, but algen di banku ta txoma-bu -> someone"""
+    marker_offset = 2 if cursor[1].english == "from here" else 3
+    has_origin = cursor[1].english == "from here" or cursor[1].lemma == "di"
+    is_single_event = any(word.is_a(Category.OBJECT) or word.english == "tomorrow" for word in cursor.words_after)
+    return has_origin and cursor[marker_offset].lemma == "ta" and not is_single_event
+
+
 @define_rule(Category.PRONOUN, lemmas={"algen"})
 def _convert_counted_person(cursor: Cursor) -> Rewrite:
     """milharis di algen -> thousands of people; vida di algen -> someone's life"""
@@ -160,8 +168,7 @@ def _convert_counted_person(cursor: Cursor) -> Rewrite:
     is_group = cursor[1].english in ("old", "young", "poor", "rich") and cursor[1].is_a(Category.ADJECTIVE)
     has_generic_context = cursor[-1].lemma in ("di", "pa", "so") or cursor[-1].english.endswith(" of")
     is_generic |= is_group and (has_generic_context or cursor[2].lemma in ("ta", "ka"))
-    is_generic |= cursor[1].lemma == "di" and (cursor[-1].english == "than" or cursor[3].lemma == "ta")
-    is_generic |= cursor[1].english == "from here" and cursor[2].lemma == "ta"
+    is_generic |= (cursor[1].lemma == "di" and cursor[-1].english == "than") or _names_inhabitants(cursor)
     if head and head.english in ("life", "thing", "business") and cursor[1].is_a(*CLAUSE_OPENERS):
         return 1, [convert_word(word, Category.NAME, "other people", Feature.PERSON)]
     if is_generic or (head and (head.has(Feature.PLURAL) or is_in_class(head, "collection"))):
@@ -216,7 +223,8 @@ def _convert_headless_possession(cursor: Cursor) -> Rewrite:
     if is_owner and not cursor[3].is_a(Category.NAME) and not cursor[2].copied_unit:
         owner = convert_word(cursor[0], Category.PRONOUN, f"{cursor[2].english}'s")
         return 3, [merge_sources(owner, cursor[1], cursor[2])]
-    if cursor[2].is_a(Category.POSSESSIVE) and cursor[3].has(Feature.PERSON) and not cursor[3].has(Feature.PLURAL):
+    is_owner = cursor[2].is_a(Category.POSSESSIVE) and cursor[3].has(Feature.PERSON)
+    if is_owner and not cursor[3].has(Feature.PLURAL) and not cursor[4].is_a(Category.NAME, Category.RELATIVE):
         genitive = replace(cursor[3], english=f"{cursor[3].english}'s", entry=None).add_features(Feature.MASS)
         return 4, [cursor[2], merge_sources(genitive, cursor[0], cursor[1])]
     return 1, [replace(cursor[0], english="the ones" if cursor[0].has(Feature.PLURAL) else "the one")]

@@ -138,8 +138,9 @@ def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     """el sai ku ses amigu -> he went out with his friends"""
     end = cursor.skip(1, Category.ADJECTIVE)
     noun, context = cursor[end], cursor.words_before or cursor.words_after
-    persons = (word for word in cursor.words_before if word.has(Feature.PERSON))
-    owner = next((word for word in reversed(context) if word.is_a(Category.SUBJECT)), None) or next(persons, cursor[0])
+    persons = [word for word in cursor.words_before if word.has(Feature.PERSON)]
+    only_person = persons[0] if len(persons) == 1 else cursor[0]
+    owner = next((word for word in reversed(context) if word.is_a(Category.SUBJECT)), only_person)
     is_singular_owner = owner.english == "he" or (
         owner.has(Feature.PERSON) and owner.is_a(Category.NOUN, Category.NAME)
     )
