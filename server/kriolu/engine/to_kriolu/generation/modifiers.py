@@ -9,6 +9,7 @@ from kriolu.engine.to_kriolu.morphology import feminize
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_previous_verb,
     find_subject,
+    is_companion_conjunction,
     is_female,
     is_negative_context,
     is_personal_pronoun,
@@ -101,9 +102,12 @@ def _implies_standard(phrase: Phrase) -> bool:
 def _translate_alone(phrase: Phrase, target: Target) -> list[OutputUnit]:
     """Repeat the subject as a pronoun, as in "el so", since so by itself means "only"."""
     verb = find_previous_verb(phrase)
-    subject = find_subject(verb).head
+    subject_phrase = find_subject(verb)
+    subject = subject_phrase.head
     describes_subject = verb.category is Category.VERB and verb.head.lemma != "leave" and subject.text != "it"
     if not describes_subject or is_personal_pronoun(phrase.previous):
         return [phrase.head.create_unit()]
     pronoun = PRONOUN_PERSONS.get(subject.text or "you", "they" if subject.is_plural else "he")
+    if subject_phrase.previous.head.text == "and" and is_companion_conjunction(subject_phrase.previous):
+        pronoun = "we" if pronoun == "i" else "they"
     return [OutputUnit(target.get_pronoun(pronoun).stressed), phrase.head.create_unit()]

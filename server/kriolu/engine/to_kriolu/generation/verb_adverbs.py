@@ -26,7 +26,7 @@ class AdverbPlacement:
     after_verb: list[OutputUnit] = field(default_factory=list)
 
 
-def place_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target) -> AdverbPlacement:
+def position_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target) -> AdverbPlacement:
     placement = AdverbPlacement()
     for adverb in (word for word in phrase.words if word.category is Category.ADVERB):
         if _marks_recent_past(adverb, group, sense):

@@ -6,7 +6,7 @@ from kriolu.contracts import Addressee
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.generation.conjugation import Conjugation, conjugate_verb
 from kriolu.engine.to_kriolu.generation.copulas import EVENT_COPULA, choose_verb_sense
-from kriolu.engine.to_kriolu.generation.verb_adverbs import place_adverbs
+from kriolu.engine.to_kriolu.generation.verb_adverbs import position_adverbs
 from kriolu.engine.to_kriolu.grammar import Target
 from kriolu.engine.to_kriolu.morphology import accepts_clitic, prepare_clitic_host
 from kriolu.engine.to_kriolu.syntax.clauses import find_subject, is_causative_infinitive, is_subject_pronoun
@@ -51,7 +51,7 @@ def translate_verb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         sense = Sense(target.grammar.modals[phrase.head.text], sense.entry_id, (Tag.STATIVE,))
         group = replace(group, modal=None)
     conjugation = conjugate_verb(sense, group, target.grammar)
-    adverbs = place_adverbs(phrase, group, sense, target)
+    adverbs = position_adverbs(phrase, group, sense, target)
     subject = _translate_subject(phrase, group, conjugation, target)
     markers = _create_marker_unit(phrase, group, conjugation, target)
     is_suggestion = phrase.head.inflection is Inflection.BARE and phrase.previous.head.text == "we"

@@ -29,12 +29,8 @@ def _negate_lapsed_activity(words: list[Word], index: int) -> None:
     verb_index = find_noun_phrase_end(words, index + 1)
     verb = get_word(words, verb_index + (get_word(words, verb_index).text in ("have", "has")))
     follows_period = words[index - 1].is_in("time_noun") or words[index - 1].text in ("ages", "long", "forever")
-    if (
-        words[0].text == "it"
-        and follows_period
-        and verb.inflection in PAST_INFLECTIONS
-        and verb.is_in("repeatable_verb")
-    ):
+    is_past_activity = verb.inflection in PAST_INFLECTIONS and verb.is_in("repeatable_verb")
+    if words[0].text == "it" and follows_period and is_past_activity:
         words.insert(words.index(verb), create_word("not", Category.NEGATION))
         words[:] = [word for word in words if word.text != "last (occasion)"]
 
@@ -121,17 +117,13 @@ def _rewrite_small_quantity(words: list[Word], index: int) -> None:
     """Turn "a little more salt" into "more, a little of salt", and "very little milk" into "very few milk"."""
     previous, word, following = get_neighbors(words, index)
     is_addition = word.text in ("a little", "a bit") and following.text == "more"
+    precedes_singular_noun = following.category is Category.NOUN and not following.is_plural
     is_scarce = word.text == "little" and previous.text in ("very", "so", "too") and following.category is Category.NOUN
     if is_addition and get_word(words, index + 2).category is Category.NOUN:
         words[index : index + 2] = [create_word("a little more (quantity)", Category.DETERMINER, [word, following])]
     elif is_scarce and get_word(words, index - 2).category not in SPECIFIER_CATEGORIES:
         words[index - 1 : index + 1] = [create_word("very little (quantity)", Category.DETERMINER, [previous, word])]
-    elif (
-        word.text == "little"
-        and previous.category is Category.VERB
-        and following.category is Category.NOUN
-        and not following.is_plural
-    ):
+    elif word.text == "little" and previous.category is Category.VERB and precedes_singular_noun:
         words[index] = create_word("little (quantity)", Category.DETERMINER, [word])
 
 
@@ -164,11 +156,8 @@ def _rewrite_age_limit(words: list[Word], index: int) -> None:
     """Turn "children under five" into "children with under five years"."""
     previous, word, number = get_neighbors(words, index)
     is_limit = word.text in ("under", "over") and number.category is Category.NUMBER
-    if (
-        is_limit
-        and previous.is_in("age_group_noun")
-        and not get_word(words, index + 2).is_in("time_noun", "measure_noun", "length_noun")
-    ):
+    has_unit = get_word(words, index + 2).is_in("time_noun", "measure_noun", "length_noun")
+    if is_limit and previous.is_in("age_group_noun") and not has_unit:
         limit = create_word("less than" if word.text == "under" else "more than", Category.PREPOSITION, [word])
         year = create_word("year", Category.NOUN)
         words[index : index + 2] = [create_word("with", Category.PREPOSITION), limit, number, year]
@@ -190,6 +179,10 @@ def _move_only_before_focus(words: list[Word], index: int) -> None:
     if words[index].text != "only" or verb.category not in VERBAL_CATEGORIES:
         return
     end = find_clause_end(words, index)
+    object_start = get_word(words, index + 2)
+    is_dated = get_word(words, index + 3).text in ("today", "tomorrow", "yesterday")
+    if object_start.category is Category.NUMBER or (object_start.category is Category.NOUN and is_dated):
+        return  # "Only" restricts the object in "only have ten dollars" and "only ate bread today".
     positions = range(index + 2, end + (get_word(words, end).text == "once"))
     focus_index = next((position for position in positions if _starts_focus(words, position, verb)), None)
     has_condition = get_word(words, end).text in ("if", "when", "because")

@@ -113,8 +113,8 @@ def _rewrite_brief_visit(words: list[Word], index: int) -> None:
     is_visit = words[index].text == "by" and verb.category is Category.VERB and verb.lemma in VISIT_VERBS
     if is_visit and verb.inflection is not Inflection.PARTICIPLE:
         end = find_noun_phrase_end(words, index + 1)
-        is_place = get_word(words, index + 1).category in SPECIFIER_CATEGORIES or words[end - 1].text == "'s"
-        if is_place and not words[end - 1].is_in("time_noun"):
+        is_destination = get_word(words, index + 1).category in SPECIFIER_CATEGORIES or words[end - 1].text == "'s"
+        if is_destination and not words[end - 1].is_in("time_noun"):
             verb.text = verb.lemma = "pass"
             verb.source_text = join_source_text([verb, words[index]])
             words[index] = create_word("at", Category.PREPOSITION)

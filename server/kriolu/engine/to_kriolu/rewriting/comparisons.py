@@ -12,6 +12,7 @@ from kriolu.engine.to_kriolu.words import (
     Inflection,
     Word,
     create_word,
+    find_clause_start,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -27,11 +28,13 @@ def _postpose_degree_demonstrative(words: list[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     is_modified = previous.category is Category.NOUN or previous.text in ("anything", "something", "anyone", "always")
     is_graded = following.category is Category.ADJECTIVE or following.is_in("flat_adverb")
-    after = get_word(words, index + 2)
-    is_final = after.category in PAUSE_CATEGORIES or after.text in ("before", "in")
-    if word.text in ("this", "that") and is_modified and is_graded and is_final:
+    if word.text in ("this", "that") and is_modified and is_graded and _ends_degree_phrase(get_word(words, index + 2)):
         following.ends_phrase = True
         words[index : index + 2] = [following, create_word("so", Category.ADVERB, [word])]
+
+
+def _ends_degree_phrase(word: Word) -> bool:
+    return word.category in PAUSE_CATEGORIES or word.text in ("before", "in")
 
 
 @triggered_by("longer")
@@ -50,21 +53,21 @@ def _rewrite_longer(words: list[Word], index: int) -> None:
 
 
 @triggered_by("old")
-def _rewrite_approximate_age(words: list[Word], index: int) -> None:
-    """Turn "is over ninety years old" into "has over ninety years"."""
-    is_infant = (
-        get_word(words, index + 2).lemma in ("month", "week", "day") and get_word(words, index + 3).text == "old"
-    )
-    if words[index].lemma == "be" and is_infant:
-        words[index + 2].source_text = join_source_text([words[index + 2], words.pop(index + 3)])
+def _rewrite_age_statement(words: list[Word], index: int) -> None:
+    """Turn "is over ninety years old" into "has more than ninety years", and "is two months old" likewise."""
+    if words[index].lemma != "be":
+        return
+    limit = get_word(words, index + 1)
+    is_approximate = limit.text in ("over", "under", "about", "around", "more than", "less than")
+    unit_index = index + 2 + is_approximate
+    unit = get_word(words, unit_index)
+    is_age_unit = unit.is_in("time_noun") if is_approximate else unit.lemma in ("month", "week", "day")
+    if is_age_unit and get_word(words, unit_index + 1).text == "old":
+        unit.source_text = join_source_text([unit, words.pop(unit_index + 1)])
         replace_verb(words, index, "have", words[index].inflection)
-    is_approximate = get_word(words, index + 1).text in ("over", "under", "about", "around", "more than", "less than")
-    has_age = get_word(words, index + 3).is_in("time_noun") and get_word(words, index + 4).text == "old"
-    if words[index].lemma == "be" and is_approximate and has_age:
-        words[index + 3].source_text = join_source_text([words[index + 3], words.pop(index + 4)])
-        limit = {"over": "more than", "under": "less than"}.get(words[index + 1].text, words[index + 1].text)
-        words[index + 1] = create_word(limit, Category.PREPOSITION, [words[index + 1]])
-        replace_verb(words, index, "have", words[index].inflection)
+        if is_approximate:
+            text = {"over": "more than", "under": "less than"}.get(limit.text, limit.text)
+            words[index + 1] = create_word(text, Category.PREPOSITION, [limit])
 
 
 @triggered_by("right", "ever")
@@ -72,23 +75,29 @@ def _rewrite_temporal_intensifier(words: list[Word], index: int) -> None:
     """Keep "right after" and "ever since" from matching their adverb patterns where a complement follows."""
     word, following = words[index], get_word(words, index + 1)
     has_complement = starts_noun_phrase(words, index + 2) or get_word(words, index + 2).has_gerund_suffix
-    if following.text not in ("after", "since") or not has_complement:
+    if (
+        following.text not in ("after", "since")
+        or not has_complement
+        or matches_texts(words, index + 1, "after", "all")
+    ):
         return
     if word.text == "ever":
         following.source_text = join_source_text([words.pop(index), following])
-    elif word.text == "right" and get_word(words, index - 1).lemma not in ("turn", "go", "the"):
+    elif matches_texts(words, index, "right", "after") and get_word(words, index - 1).lemma not in (
+        "turn",
+        "go",
+        "the",
+    ):
         words[index] = create_word("right (immediately)", Category.ADVERB, [word])
 
 
 @triggered_by("the")
 def _rewrite_proportion(words: list[Word], index: int) -> None:
     """Turn "the more I think, the less I know" into "how more I think, less I know"."""
-    articles = (
-        [each for each in range(index, len(words)) if _starts_proportion(words, each)]
-        if _starts_proportion(words, index)
-        else []
-    )
-    if len(articles) == 2:
+    if not _starts_proportion(words, index):
+        return
+    articles = [each for each in range(index, len(words)) if _starts_proportion(words, each)]
+    if len(articles) == 2 and words[articles[1] - 1].category is not Category.CONJUNCTION:
         for article_index in articles:
             words[article_index + 1].ends_phrase = get_word(words, article_index + 2).category is not Category.NOUN
         del words[articles[1]]
@@ -160,9 +169,8 @@ def _postpose_so_after_never(words: list[Word], index: int) -> None:
     """Turn "never been so happy" into "never been happy so"."""
     word, following = words[index], get_word(words, index + 1)
     is_graded = word.text == "so" and following.category in (Category.ADJECTIVE, Category.ADVERB)
-    after = get_word(words, index + 2)
-    is_final = after.category in PAUSE_CATEGORIES or after.text in ("in", "before")
-    if is_graded and is_final and any(each.text == "never" for each in words[:index]):
+    is_final = _ends_degree_phrase(get_word(words, index + 2))
+    if is_graded and is_final and any(each.text == "never" for each in words[find_clause_start(words, index) : index]):
         words[index : index + 2] = [following, word]
 
 
@@ -182,7 +190,7 @@ COMPARISON_RULES = (
     _rewrite_degree_that,
     _postpose_degree_demonstrative,
     _rewrite_longer,
-    _rewrite_approximate_age,
+    _rewrite_age_statement,
     _rewrite_temporal_intensifier,
     _rewrite_compared_appearance,
     _rewrite_age_question,

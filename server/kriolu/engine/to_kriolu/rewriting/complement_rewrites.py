@@ -156,7 +156,8 @@ def _front_preposition_before_who(words: list[Word], index: int) -> None:
     if words[index].text != "who" or not (previous.category is Category.VERB or previous.text in ("with", "me")):
         return
     last_index = find_clause_end(words, index) - 1
-    if words[last_index].text in ("with", "to") and words[last_index - 1].lemma != "want":
+    is_infinitive = words[last_index].text == "to" and words[last_index - 1].lemma in ("want", "like", "need", "go")
+    if words[last_index].text in ("with", "to") and not is_infinitive:
         preposition = words.pop(last_index)
         set_category(preposition, Category.PREPOSITION)
         words[index - (previous.text == preposition.text) : index] = [preposition]
@@ -164,7 +165,7 @@ def _front_preposition_before_who(words: list[Word], index: int) -> None:
 
 @triggered_by("put")
 def _remove_installation_particle(words: list[Word], index: int) -> None:
-    """Turn "put in the pipes" into "put the pipes", since "in" names no place."""
+    """Turn "put in the pipes" into "put the pipes", since "in" is a particle."""
     verb, particle = words[index], get_word(words, index + 1)
     if verb.text != "put" or particle.text != "in" or verb.inflection is Inflection.PARTICIPLE:
         return

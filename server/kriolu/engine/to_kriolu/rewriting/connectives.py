@@ -51,12 +51,8 @@ def _rewrite_warning_or(words: list[Word], index: int) -> None:
     start = index + 1 + (get_word(words, index + 1).text == "else")
     verb_index = find_noun_phrase_end(words, start)
     is_predicted = get_word(words, verb_index).text == "will" or matches_texts(words, verb_index + 1, "going", "to")
-    if (
-        verb_index > start
-        and is_predicted
-        and has_finite_verb(words[:index])
-        and all(word.text != "will" for word in words[:index])
-    ):
+    is_alternative = words[0].text == "will" or any(word.text in ("will", "whether", "if") for word in words[1:index])
+    if verb_index > start and is_predicted and has_finite_verb(words[:index]) and not is_alternative:
         words[index:start] = [create_word("or (warning)", Category.SUBORDINATOR, words[index:start])]
 
 
@@ -71,7 +67,7 @@ def _rewrite_exception(words: list[Word], index: int) -> None:
         previous.text in ("everyone", "everybody", "everything", "anything", "all")
         or get_word(words, index - 2).text == "every"
     )
-    if is_subject or (is_object and not has_finite_verb(words[index:])):
+    if is_subject or (is_object and following.text != "no" and not has_finite_verb(words[index:])):
         words[index] = create_word("but (exception)", Category.PREPOSITION, [word])
 
 

@@ -136,7 +136,9 @@ def _remove_comparison_verb(words: list[Word], index: int) -> None:
     is_elliptical = verb.is_in("auxiliary") and is_echo and get_word(words, end + 1).category in CLAUSE_SEPARATORS
     is_dated = verb.lemma == "do" and get_word(words, end + 1).text in ("last", "yesterday", "before")
     if end > index + 1 and is_dated and not is_equative:
-        del words[index + 1 : end + 1]
+        subject = words[end - 1].text
+        is_same_subject = subject in ("it", "they") or any(word.text == subject for word in words[:index])
+        del words[index + 1 if is_same_subject else end : end + 1]
     elif end > index + 1 and is_elliptical:
         del words[end]
 
@@ -156,7 +158,8 @@ def _rewrite_final_echo(words: list[Word], index: int) -> None:
                 text = "please" if is_request else "is it not"
                 words[index + 1 : end] = [create_word(text, Category.INTERJECTION, words[index + 1 : end])]
         case [subject, verb] if verb.is_finite_auxiliary and subject.is_in("subject_pronoun"):
-            if answer.text in ("yes", "no") and verb.lemma != "can":
+            is_negative = any(word.category is Category.NEGATION for word in words[index:end])
+            if answer.text == ("no" if is_negative else "yes") and verb.lemma != "can":
                 answer.source_text = join_source_text([answer, *words[index + 1 : end]])
                 del words[index:end]
 

@@ -7,6 +7,7 @@ from kriolu.engine.to_kriolu.words import (
     Category,
     Word,
     create_word,
+    find_clause_start,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -43,9 +44,9 @@ def _postpose_such(words: list[Word], index: int) -> None:
 @triggered_by("single")
 def _rewrite_negated_single(words: list[Word], index: int) -> None:
     """Read the "a single" of "he did not say a single word" as "not even one"."""
-    if matches_texts(words, index, "a", "single") and any(
-        word.text in ("not", "never", "without") for word in words[:index]
-    ):
+    if not matches_texts(words, index, "a", "single") or get_word(words, index + 2).is_in("single_compound_noun"):
+        return
+    if any(word.text in ("not", "never", "without") for word in words[find_clause_start(words, index) : index]):
         words[index : index + 2] = [create_word("a single (negated)", Category.DETERMINER, words[index : index + 2])]
 
 

@@ -19,12 +19,8 @@ def _rewrite_negated_possibility(words: list[Word], index: int) -> None:
     subject, modal, negation = get_neighbors(words, index)
     verb = get_word(words, index + 2)
     is_prohibition = modal.text == "may" and subject.text == "you"
-    if (
-        modal.text not in ("may", "might")
-        or negation.text != "not"
-        or is_prohibition
-        or verb.category is not Category.VERB
-    ):
+    is_negated = modal.text in ("may", "might") and negation.text == "not"
+    if not is_negated or is_prohibition or verb.category is not Category.VERB:
         return
     adverb = create_word("maybe", Category.ADVERB, [modal])
     if verb.is_in("stative_verb", "auxiliary") and get_word(words, index + 3).text != "able":
@@ -77,11 +73,8 @@ def _rewrite_possible_ability(words: list[Word], index: int) -> None:
 def _remove_stranded_have(words: list[Word], index: int) -> None:
     """Turn "more than I should have" into "more than I should"."""
     is_stranded = get_word(words, index + 1).text == "have" and get_word(words, index + 2).category in CLAUSE_SEPARATORS
-    if (
-        words[index].text in ("should", "could")
-        and is_stranded
-        and get_word(words, index - 2).text.endswith(("than", "as"))
-    ):
+    is_compared = get_word(words, index - 2).text.endswith(("than", "as"))
+    if words[index].text in ("should", "could") and is_stranded and is_compared:
         del words[index + 1]
 
 

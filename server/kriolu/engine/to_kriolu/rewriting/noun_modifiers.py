@@ -29,7 +29,8 @@ def _expand_childhood_phrase(words: list[Word], index: int) -> None:
     """Turn "I played here as a child" into "I played here when I was a child"."""
     if not matches_texts(words, index, "as", "a") or not get_word(words, index + 2).is_in("childhood_word"):
         return
-    if get_word(words, index + 3).category in CLAUSE_SEPARATORS and get_word(words, index - 2).text != "as":
+    is_comparison = get_word(words, index - 2).text == "as" or find_earlier_verb(words, index).lemma == "treat"
+    if get_word(words, index + 3).category in CLAUSE_SEPARATORS and not is_comparison:
         subject = next((word.text for word in words if word.text in ("i", "you", "he", "she")), "he")
         opening = [create_word("when", Category.SUBORDINATOR, [words[index]]), create_word(subject, Category.PRONOUN)]
         words[index : index + 1] = [*opening, create_verb("was")]
@@ -108,7 +109,7 @@ def _rewrite_existential_shortage(words: list[Word], index: int) -> None:
 
 
 @triggered_by("nowhere", "anywhere", "somewhere")
-def _rewrite_place_pronoun(words: list[Word], index: int) -> None:
+def _rewrite_locative_pronoun(words: list[Word], index: int) -> None:
     """Turn "nowhere to sit" into "no place to sit"."""
     word = words[index]
     if (
@@ -167,7 +168,7 @@ NOUN_MODIFIER_RULES = (
     _rewrite_excess,
     _postpose_scheduled_hour,
     _rewrite_existential_shortage,
-    _rewrite_place_pronoun,
+    _rewrite_locative_pronoun,
     _rewrite_subject_it_all,
     _postpose_pro_form_modifier,
 )

@@ -70,17 +70,14 @@ def _rewrite_mandative_clause(words: list[Word], index: int) -> None:
 def _mark_equated_gerund(words: list[Word], index: int) -> None:
     """Read the -ing form of "my dream is having a house" as an infinitive, since it is no progressive."""
     subject, copula, verb = get_neighbors(words, index)
-    if (
-        subject.is_in("equated_noun")
-        and not subject.is_plural
-        and subject.text != "thing"
-        and copula.lemma == "be"
-        and verb.inflection is Inflection.GERUND
-    ):
-        is_progressive = get_word(words, index + 2).inflection is Inflection.COMPARATIVE or get_word(
-            words, index + 2
-        ).text in ("worse", "better", "true", "me")
-        verb.inflection = Inflection.GERUND if is_progressive else Inflection.BARE
+    is_equated = subject.is_in("equated_noun") and not subject.is_plural and copula.lemma == "be"
+    if not is_equated or subject.text == "thing" or verb.inflection is not Inflection.GERUND:
+        return
+    following = get_word(words, index + 2)
+    is_change = following.inflection is Inflection.COMPARATIVE or following.text in ("worse", "better", "true", "me")
+    is_process = subject.text in ("plan", "problem", "idea", "solution") and verb.lemma in ("work", "grow")
+    if not is_change and not is_process:
+        verb.inflection = Inflection.BARE
 
 
 @triggered_by("get")
@@ -167,7 +164,9 @@ def _rewrite_ordered_service(words: list[Word], index: int) -> None:
 def _rewrite_preference(words: list[Word], index: int) -> None:
     """Turn "prefer tea to coffee" into "prefer tea than coffee"."""
     end = find_noun_phrase_end(words, index + 1) if words[index].lemma == "prefer" else index
-    if end > index + 1 and get_word(words, end).text == "to" and words[end].category is Category.PREPOSITION:
+    is_destination = get_word(words, end + 1).category is Category.NAME and words[end - 1].category is Category.NOUN
+    has_preposition = get_word(words, end).text == "to" and words[end].category is Category.PREPOSITION
+    if end > index + 1 and has_preposition and not is_destination:
         words[end] = create_word("than", Category.PREPOSITION, [words[end]])
 
 
@@ -192,9 +191,11 @@ def _expand_infinitive_question(words: list[Word], index: int) -> None:
         return
     if not governor.is_in("interrogative_verb", "question_taking_verb", "object_pronoun"):
         return
-    pronouns = (each.text for each in reversed(words[:index]) if each.is_in("subject_pronoun", "object_pronoun"))
-    subject = create_word(PRONOUN_PERSONS[next(pronouns, "he")], Category.PRONOUN)
-    words[index + 1 : index + 2] = [subject, create_word("will", Category.MODAL, [marker])]
+    nominals = (each for each in reversed(words[:index]) if each.category in (*NOMINAL_CATEGORIES, Category.PRONOUN))
+    controller = next((each for each in nominals if each is not governor or each.category is Category.PRONOUN), word)
+    if controller.text in PRONOUN_PERSONS and get_word(words, index - 2).lemma != "ask":
+        subject = create_word(PRONOUN_PERSONS[controller.text], Category.PRONOUN)
+        words[index + 1 : index + 2] = [subject, create_word("will", Category.MODAL, [marker])]
 
 
 @triggered_by("done", "finished")
