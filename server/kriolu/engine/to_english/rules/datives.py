@@ -85,12 +85,9 @@ def _mark_recipient_after_theme(cursor: Cursor) -> Rewrite:
     end = skip_noun_phrase(cursor, 2)
     if not cursor[1].is_a(Category.OBJECT) or cursor[1].english != "he" or not cursor[end].is_a(Category.BOUNDARY):
         return None
-    is_person = (
-        end > 2
-        and cursor[end - 1].has(Feature.PERSON)
-        and all(word.lemma != "di" for word in cursor.list_words(2, end))
-    )
-    if not is_person or (cursor[2].is_a(Category.NUMBER, Category.DETERMINER) and cursor[0].english != "show"):
+    has_possessor = any(word.lemma == "di" for word in cursor.list_words(2, end))
+    theme_starts = (Category.POSSESSIVE,) if cursor[0].english == "show" else (Category.NUMBER, Category.DETERMINER)
+    if end == 2 or not cursor[end - 1].has(Feature.PERSON) or has_possessor or cursor[2].is_a(*theme_starts):
         return None
     return 2, [cursor[0], replace(cursor[1], english="it"), Word(Category.FIXED, "to")]
 
@@ -246,13 +243,15 @@ def _convert_involved_person(cursor: Cursor) -> Rewrite:
     theme = cursor.find_previous(Category.NOUN)
     if theme is None or cursor[2].is_a(*OBJECT_PARTS):
         return None
-    if verb.lemma == "pasa" and is_in_class(theme, "illness", "symptom_noun", "emotion"):
-        return 2, [merge_sources(replace(verb, english="go away"), pronoun)]
-    if verb.lemma == "kaba" and not theme.has(Feature.PERSON) and pronoun.has(Feature.FIRST, Feature.SECOND):
-        return 2, [merge_sources(replace(verb, english="run out"), pronoun)]
-    is_portrait = (
-        verb.lemma == "tra" and theme.english in ("photo", "picture") and pronoun.has(Feature.FIRST, Feature.SECOND)
+    has_agent = any(
+        word.is_a(Category.SUBJECT) and word.has(Feature.FIRST, Feature.SECOND) for word in cursor.list_clause_before()
     )
+    if verb.lemma == "pasa" and not has_agent and is_in_class(theme, "illness", "symptom_noun", "emotion"):
+        return 2, [merge_sources(replace(verb, english="go away"), pronoun)]
+    is_participant = pronoun.has(Feature.FIRST, Feature.SECOND)
+    if verb.lemma == "kaba" and not has_agent and not theme.has(Feature.PERSON) and is_participant:
+        return 2, [merge_sources(replace(verb, english="run out"), pronoun)]
+    is_portrait = verb.lemma == "tra" and theme.english in ("photo", "picture") and is_participant
     return (2, [verb, *create_oblique("of", pronoun)]) if is_portrait else None
 
 

@@ -26,11 +26,8 @@ def _convert_permission(cursor: Cursor) -> Rewrite:
         Category.VERB
     ):
         process = replace(cursor[1], features=frozenset())
-        return 2, [
-            replace(cursor[0], english="let"),
-            Word(Category.OBJECT, "it", features=frozenset({Feature.TAKES_VERB})),
-            process,
-        ]
+        theme = Word(Category.OBJECT, "it", features=frozenset({Feature.TAKES_VERB}))
+        return 2, [replace(cursor[0], english="let"), theme, process]
     is_permission = end > 1 and cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.MODAL, Feature.PAST)
     if not is_permission or cursor.find_previous(Category.RELATIVE):
         return None

@@ -185,11 +185,8 @@ def _convert_past_arrangement(cursor: Cursor) -> Rewrite:
     if cursor[0].has(Feature.PAST) and is_scheduled:
         auxiliary = convert_word(cursor[0], Category.VERB, "be supposed to", Feature.STATIVE, Feature.PAST)
         subject = [Word(Category.PRONOUN, "it")] if cursor[-1].is_a(Category.BOUNDARY) else []
-        return 3, [
-            *subject,
-            merge_sources(auxiliary, cursor[1]),
-            replace(cursor[2], features=cursor[2].features - {Feature.PAST}),
-        ]
+        infinitive = replace(cursor[2], features=cursor[2].features - {Feature.PAST})
+        return 3, [*subject, merge_sources(auxiliary, cursor[1]), infinitive]
     has_clause = cursor[1].lemma == "pa" and cursor[2].is_a(Category.SUBJECT) and cursor[3].is_a(*VERBS)
     is_first_word = cursor[-1].is_a(Category.BOUNDARY) or cursor[-1].english == "but"
     if not (cursor[0].has(Feature.PAST) and has_clause and is_first_word):
@@ -202,31 +199,31 @@ def _convert_past_arrangement(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english=SEMANTIC_CLASSES["capacity_verb"] | {"believe", "stop", "see", "hear"})
 def _convert_inability(cursor: Cursor) -> Rewrite:
     """bu ka ta imajina -> you can't imagine"""
-    is_exclamation = (
-        cursor[0].english == "imagine" and cursor[-1].is_a(Category.NEGATION) and cursor[-2].has(Feature.SECOND)
-    )
-    is_marked = cursor[-1].has(Feature.IMPERFECTIVE) or (
-        cursor[0].english == "believe" and cursor[-1].has(Feature.PROGRESSIVE)
-    )
-    if not is_exclamation and not (cursor[-2].is_a(Category.NEGATION) and is_marked):
-        return None
-    if cursor[0].english in ("see", "hear") and not _is_perception(cursor):
-        return None
-    is_surprise = cursor[1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER) and any(
-        word.english == "I" for word in cursor.list_words(-4, -2)
-    )
-    is_compulsion = cursor[-3].english == "I" and cursor[1 + (cursor[1].lemma == "di")].is_a(Category.VERB)
-    if (cursor[0].english == "believe" and not is_surprise) or (cursor[0].english == "stop" and not is_compulsion):
+    if not _expresses_inability(cursor):
         return None
     features = cursor[0].features & {Feature.PAST}
     modal = Word(Category.VERB, "can", "pode", features | {Feature.MODAL, Feature.STATIVE})
     return 1, [modal, replace(cursor[0], features=cursor[0].features - features)]
 
 
-def _is_perception(cursor: Cursor) -> bool:
+def _expresses_inability(cursor: Cursor) -> bool:
     """N ka ta odja nada -> I can't see anything; "ka ta odja" with a person is "don't see", as in a visit"""
-    theme = cursor[cursor.skip(1, *SPECIFIERS)]
-    return not cursor[0].has(Feature.PAST) and (is_in_class(theme, "visible_noun") or theme.english == "nothing")
+    verb, marker = cursor[0], cursor[-1]
+    if verb.english == "imagine" and marker.is_a(Category.NEGATION) and cursor[-2].has(Feature.SECOND):
+        return True
+    is_marked = marker.has(Feature.IMPERFECTIVE) or (verb.english == "believe" and marker.has(Feature.PROGRESSIVE))
+    if not is_marked or not cursor[-2].is_a(Category.NEGATION):
+        return False
+    match verb.english:
+        case "see" | "hear":
+            theme = cursor[cursor.skip(1, *SPECIFIERS)]
+            return not verb.has(Feature.PAST) and (is_in_class(theme, "visible_noun") or theme.english == "nothing")
+        case "believe":
+            is_speaker = any(word.english == "I" for word in cursor.list_words(-4, -2))
+            return is_speaker and cursor[1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER)
+        case "stop":
+            return cursor[-3].english == "I" and cursor[1 + (cursor[1].lemma == "di")].is_a(Category.VERB)
+    return True
 
 
 @define_rule(Category.VERB, english={"like"})

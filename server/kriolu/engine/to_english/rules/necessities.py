@@ -20,26 +20,16 @@ def _insert_subject_of_need(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NEGATION)
 def _convert_absent_need(cursor: Cursor) -> Rewrite:
     """ka meste -> there is no need"""
-    is_subjectless = cursor[-1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER)
-    if (
-        cursor[1].english == "need"
-        and cursor[2].is_a(Category.SUBJECT)
-        and cursor[3].is_a(Category.VERB)
-        and is_subjectless
-    ):
-        return 3, [cursor[2], cursor[0], cursor[1]]
-    if cursor[1].english == "need" and cursor[2].is_a(Category.VERB) and is_subjectless:
-        english = f"there {'was' if cursor[1].has(Feature.PAST) else 'is'} no need to"
-        need = convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, english, Feature.TAKES_VERB)
-        return 2, [replace(need, lemma="")]
-    if (
-        cursor[1].english != "need"
-        or not cursor[-1].is_a(Category.BOUNDARY)
-        or cursor[2].english not in (",", ".", "!", "")
-    ):
+    if cursor[1].english != "need" or not cursor[-1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER):
         return None
+    if cursor[2].is_a(Category.SUBJECT) and cursor[3].is_a(Category.VERB):
+        return 3, [cursor[2], cursor[0], cursor[1]]
+    need = merge_sources(cursor[0], cursor[1])
     english = "there was no need" if cursor[1].has(Feature.PAST) else "there is no need"
-    return 2, [convert_word(merge_sources(cursor[0], cursor[1]), Category.PHRASE, english)]
+    if cursor[2].is_a(Category.VERB):
+        return 2, [replace(convert_word(need, Category.FIXED, f"{english} to", Feature.TAKES_VERB), lemma="")]
+    is_whole_clause = cursor[-1].is_a(Category.BOUNDARY) and cursor[2].english in (",", ".", "!", "")
+    return (2, [convert_word(need, Category.PHRASE, english)]) if is_whole_clause else None
 
 
 @define_rule(Category.VERB, lemmas={"kusta"})

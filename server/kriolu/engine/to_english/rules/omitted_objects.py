@@ -43,8 +43,7 @@ def _is_plural(word: Word) -> bool:
 
 def create_theme_pronoun(cursor: Cursor) -> Word:
     """Return "it" or "them" for the omitted theme of the verb at the cursor."""
-    antecedent = _find_antecedent(cursor)
-    return Word(Category.OBJECT, "them" if antecedent is not None and _is_plural(antecedent) else "it")
+    return Word(Category.OBJECT, _create_object_pronoun(cursor[0], _find_antecedent(cursor)).english)
 
 
 def _create_object_pronoun(verb: Word, antecedent: Word | None) -> Word:

@@ -55,20 +55,23 @@ def _convert_unaccusative(cursor: Cursor) -> Rewrite:
         return (1, [replace(cursor[0], english="survive")]) if is_final else None
     if cursor[0].english == "solve" and subject.english in ("everything", "this", "that"):
         return 1, [replace(cursor[0], english="work out")]
-    is_thing = subject.is_a(Category.NOUN) and not subject.has(Feature.PERSON)
-    if not is_thing or subject.english.endswith(("team", "party", "club", "side")):
-        return None
-    return 1, [replace(cursor[0], english=UNACCUSATIVE_SENSES[cursor[0].english])]
+    return (1, [replace(cursor[0], english=UNACCUSATIVE_SENSES[cursor[0].english])]) if _is_inanimate(subject) else None
+
+
+def _is_inanimate(word: Word) -> bool:
+    """Return whether `word` is a noun for neither a person nor an organization."""
+    is_organization = is_in_class(word, "governing_body") or word.english.endswith(("team", "party", "club", "side"))
+    return word.is_a(Category.NOUN) and not word.has(Feature.PERSON) and not is_organization
 
 
 @define_rule(Category.VERB, english={"need"})
 def _convert_needed_service(cursor: Cursor) -> Rewrite:
     """kaza meste pinta -> the house needs to be painted"""
     subject = next((word for word in cursor.list_clause_before() if word.is_a(*NOMINALS)), None)
-    is_thing = subject is not None and subject.is_a(Category.NOUN) and not subject.has(Feature.PERSON)
     offset = 1 + (cursor[1].lemma == "di")
     verb = cursor[offset]
-    if not is_thing or not is_in_class(verb, "maintenance_verb") or cursor[offset + 1].is_a(*OBJECT_PARTS):
+    is_service = is_in_class(verb, "maintenance_verb") and verb.lemma != "muda"
+    if subject is None or not _is_inanimate(subject) or not is_service or cursor[offset + 1].is_a(*OBJECT_PARTS):
         return None
     participle = convert_word(verb, Category.PARTICIPLE, verb.english, Feature.PASSIVE)
     return offset + 1, [merge_sources(*cursor.list_words(0, offset)), participle]

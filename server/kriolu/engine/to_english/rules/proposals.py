@@ -72,6 +72,7 @@ def _has_proposal_cue(cursor: Cursor) -> bool:
     is_dismissal = cursor[1].english.startswith("forget") and theme.english in ("this", "that", "past")
     is_dismissal &= not theme.is_a(Category.DETERMINER)
     is_appointment = cursor[1].lemma in ("kontra", "inkontra") and not cursor[2].is_a(*OBJECT_PARTS)
+    is_appointment &= not any(is_in_class(word, "celebration_noun") for word in cursor.words_after)
     is_appointment &= cursor[2].lemma != "ku" and not any(word.is_a(*VERBS) for word in cursor.words_after[1:])
     if is_dismissal or is_appointment or cursor[1].english.startswith(("go for a", "keep in touch", "stay in touch")):
         report_cues = {"by chance", "year", "first"} if is_appointment else set() if is_dismissal else {"after", "we"}

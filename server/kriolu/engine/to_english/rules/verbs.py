@@ -143,7 +143,8 @@ def _convert_repetition(cursor: Cursor) -> Rewrite:
     """torna ben -> come again"""
     if not cursor[1].is_a(Category.VERB, Category.PARTICIPLE):
         return None
-    if cursor[1].english in ("bring", "take") and cursor[1].lemma in ("traze", "leba"):
+    is_transport = cursor[1].english in ("bring", "take") and cursor[1].lemma in ("traze", "leba")
+    if is_transport and not cursor[2].is_a(Category.NOUN, Category.NUMBER):
         return 2, [merge_sources(replace(cursor[1], english=f"{cursor[1].english} back"), cursor[0])]
     return 2, [cursor[1].add_features(*cursor[0].features), convert_word(cursor[0], Category.ADVERB, "again")]
 

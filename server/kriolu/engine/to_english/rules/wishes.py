@@ -96,11 +96,13 @@ def _convert_wish(cursor: Cursor) -> Rewrite:
     )
     if not cursor[-1].has(Feature.FIRST) or is_recollection:
         return None
+    wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
     if cursor[1].lemma == "staba":
-        wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
         return 2, [wish, convert_word(cursor[1], Category.FIXED, f"{cursor[-1].english} were")]
-    if cursor[1].lemma in ("pa", "ki") and cursor[2].is_a(Category.SUBJECT) and cursor[3].has(Feature.TEMPORARY):
-        wish = convert_word(cursor[0], Category.VERB, "wish", Feature.STATIVE)
+    has_state = (
+        cursor[1].lemma in ("pa", "ki") and cursor[2].is_a(Category.SUBJECT) and cursor[3].has(Feature.TEMPORARY)
+    )
+    if has_state and not any(word.has(Feature.FUTURE, Feature.SCHEDULED) for word in cursor.words_after):
         clause = convert_word(merge_sources(*cursor.list_words(1, 4)), Category.FIXED, f"{cursor[2].english} were")
         return 4, [wish, replace(clause, lemma="")]
     is_current = cursor[1].english in ("know", "ask") or any(word.lemma == "oras ki" for word in cursor.words_after)

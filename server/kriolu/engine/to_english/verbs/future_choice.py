@@ -37,34 +37,42 @@ FUTURE_SPANS = (
 
 def is_planned_motion(clause: Clause) -> bool:
     """N ta bai kaza -> I am going home"""
-    verb = clause.verb
-    is_motion = verb.head.lemma.partition(" ")[0] in ("bai", "ben") and verb.head.english.startswith(("go", "come"))
-    is_promised = clause.parent is not None and clause.parent.verb.head.english in ("promise", "hope")
-    is_promised |= any(word.english == "maybe" for word in list_clause_words(clause))
-    if not is_motion or is_promised or clause.opener.is_a(Category.RELATIVE):
+    head = clause.verb.head
+    is_motion = head.lemma.partition(" ")[0] in ("bai", "ben") and head.english.startswith(("go", "come"))
+    if not is_motion or clause.opener.is_a(Category.RELATIVE):
         return False
-    is_routine = any(
-        word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle")
-        for word in list_clause_words(clause)
+    if clause.parent is not None and clause.parent.verb.head.english in ("promise", "hope"):
+        return False
+    is_uncertain = any(word.english == "maybe" for word in list_clause_words(clause))
+    return not is_uncertain and _has_plan_cue(clause) and not _is_routine_motion(clause)
+
+
+def _has_plan_cue(clause: Clause) -> bool:
+    """kenha ki ta ben? -> who is coming?; nha tiu ta ben -> my uncle is coming"""
+    verb, subject, opener = clause.verb, clause.subject, clause.opener
+    is_person = subject is not None and subject.head.has(Feature.PERSON)
+    is_specific = subject is not None and not subject.is_bare
+    return (
+        has_pronoun_subject(clause)
+        or opener.english in ("who", "who else", "how many people")
+        or opener.is_a(Category.COMPLEMENTIZER)
+        or verb.next.head.english in ("now", "soon", "right now")
+        or (clause.has_compound_subject and has_time_cue(clause, Feature.SCHEDULED, Feature.TIME))
+        or (is_person and verb.next.is_a(Category.OBJECT))
+        or (is_person and is_specific and verb.head.lemma == "ben")
     )
-    is_routine |= any(word.english == "only" for word in list_clause_words(clause)) and not verb.after.is_a(
-        Category.VERB
-    )
-    is_routine &= not clause.is_inverted or not verb.next.is_a(Category.PREPOSITION) or verb.next.head.lemma != "di"
-    is_routine |= verb.next.head.english == "with" and is_in_class(verb.next.next.head, "food")
-    is_personal = has_pronoun_subject(clause) or clause.opener.english in ("who", "who else", "how many people")
-    is_personal |= clause.has_compound_subject and has_time_cue(clause, Feature.SCHEDULED, Feature.TIME)
-    is_personal |= clause.opener.is_a(Category.COMPLEMENTIZER) or verb.next.head.english in ("now", "soon", "right now")
-    is_personal |= (
-        clause.subject is not None and clause.subject.head.has(Feature.PERSON) and verb.next.is_a(Category.OBJECT)
-    )
-    is_personal |= (
-        clause.subject is not None
-        and not clause.subject.is_bare
-        and clause.subject.head.has(Feature.PERSON)
-        and verb.head.lemma == "ben"
-    )
-    return is_personal and not is_routine
+
+
+def _is_routine_motion(clause: Clause) -> bool:
+    """N ta bai di autokaru -> I go by bus; but bu ta bai di karu? -> are you going by car?"""
+    verb, words = clause.verb, list_clause_words(clause)
+    if verb.next.head.english == "with" and is_in_class(verb.next.next.head, "food"):
+        return True
+    if clause.is_inverted and verb.next.is_a(Category.PREPOSITION) and verb.next.head.lemma == "di":
+        return False
+    if any(word.english == "only" for word in words) and not verb.after.is_a(Category.VERB):
+        return True
+    return any(word.english in ("on foot", "every", "always") or is_in_class(word, "vehicle") for word in words)
 
 
 def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -123,7 +131,8 @@ def _is_commitment(clause: Clause, words: Sequence[Word]) -> bool:
         is_refusal = is_in_class(verb.head, "refused_verb") and verb.next.is_a(Category.VERB)
         is_resolution = words[-1].english in ("anymore", "anything else") and not is_in_class(verb.head, "routine_verb")
         is_resolution &= not verb.has(Feature.STATIVE) and not is_generic_activity(clause)
-        return has_addressee or is_refusal or is_resolution
+        is_custom = is_in_class(verb.head, "customary_verb", "residence_verb") and not verb.next.is_a(Category.OBJECT)
+        return (has_addressee and not is_custom) or is_refusal or is_resolution
     if clause.parent is not None and clause.parent.opener.lemma == "timenti" and has_addressee:
         return True
     return any(word.has(Feature.SECOND) and word.is_a(Category.POSSESSIVE) for word in words) and any(

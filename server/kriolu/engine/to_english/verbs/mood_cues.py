@@ -33,7 +33,7 @@ def asks_for_instruction(clause: Clause) -> bool:
         verb.head, "clause_plan_verb", "clause_shared_activity_verb", "proposed_verb"
     )
     is_voluntary |= clause.opener.english == "or" and not subject.is_plural
-    is_voluntary &= verb.head.english not in ("see", "play", "finish")
+    is_voluntary &= verb.head.english not in ("see", "play", "finish") and verb.next.head.english != "a lot"
     return is_voluntary and clause.opener.english != "when" and (subject.is_plural or verb.head.english != "go")
 
 

@@ -34,10 +34,8 @@ def _ends_clause(chunk: Chunk) -> bool:
 def _is_past_reference_point(chunk: Chunk) -> bool:
     """más di ki onti -> more than yesterday; the adverb does not date the verb"""
     governor = chunk.previous.head
-    is_governed = governor.lemma in ("pa", "di", "pamodi", "sobri") or governor.english.rpartition(" ")[2] in (
-        "than",
-        "as",
-    )
+    is_compared = governor.english.rpartition(" ")[2] in ("than", "as")
+    is_governed = is_compared or governor.lemma in ("pa", "di", "pamodi", "sobri")
     return chunk.is_a(Category.ADVERB) and chunk.has(Feature.PAST) and is_governed
 
 
