@@ -57,11 +57,15 @@ def _merge_stacked_amounts(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.DEGREE, "very")]) if following.is_a(Category.DEGREE) else None
 
 
-@define_rule(english={"more"})
+@define_rule(english={"more", "prefer"})
 def _convert_more_people(cursor: Cursor) -> Rewrite:
     """más algen di ki -> more people than; ten más algen? -> is there anyone else?"""
     if cursor[1].lemma != "algen":
         return None
+    if cursor[0].english == "prefer":
+        verb = replace(cursor[0], english="want", lemma="kre").add_features(Feature.STATIVE)
+        pronoun = replace(cursor[1], english="anyone else" if cursor.has_question_mark else "someone else", lemma="")
+        return (2, [verb, pronoun]) if "kre " in cursor[0].source and cursor[2].is_a(Category.BOUNDARY) else None
     if cursor[2].lemma not in ("ki", "di ki"):
         is_additional = cursor[1].is_a(Category.PRONOUN) and not cursor[-1].is_a(Category.NUMBER, Category.DEGREE)
         is_open = cursor.has_question_mark or any(word.has(Feature.CONDITIONAL) for word in cursor.words_before)

@@ -265,7 +265,18 @@ def _mark_clock_idiom(cursor: Cursor) -> Rewrite:
     return (1, [Word(Category.FIXED, "at"), cursor[0]]) if is_adjunct else None
 
 
+@define_rule(english={"near", "get close to"})
+def _convert_approximate_time(cursor: Cursor) -> Rewrite:
+    """(txiga) pértu di dés óra -> (arrive) around ten o'clock; dura pértu di dés óra -> take around ten hours"""
+    is_hour = cursor[1].is_a(Category.NUMBER) and cursor[2].lemma == "ora"
+    lemma = "" if cursor[-1].is_a(Category.VERB, Category.OBJECT) and not _is_punctual(cursor, 3) else "pa volta di"
+    verb = [replace(cursor[0], english="arrive", lemma="txiga")] if cursor[0].is_a(Category.VERB) else []
+    preposition = Word(Category.PREPOSITION, "around", lemma, source="" if verb else cursor[0].source)
+    return (1, [*verb, preposition]) if is_hour else None
+
+
 CLOCK_RULES = (
+    _convert_approximate_time,
     _convert_minutes_to_hour,
     _convert_hour_less_minutes,
     _convert_quarter_to_hour,

@@ -99,6 +99,8 @@ def _joins_body_parts(cursor: Cursor, second: Word) -> bool:
     verb = cursor.find_previous(*VERBS)
     is_instrument = verb is None or is_in_class(verb, "clause_contact_verb")
     first = cursor[-4] if cursor[-3].lemma == "di" else cursor[-1]
+    is_extremity = second.english in ("hand", "foot") and first.english not in ("hand", "foot", "arm", "leg")
+    is_instrument |= is_extremity and verb is not None and is_in_class(verb, "clause_impact_verb")
     return is_in_class(first, "body") and is_in_class(second, "body") and not is_instrument
 
 
@@ -150,6 +152,7 @@ def _joins_listed_objects(cursor: Cursor, second: Word) -> bool:
     is_acquired &= second.english not in ("hand", "card", "money", "cash")
     is_acquired |= cursor[1].english == "some"
     is_instrument = (is_in_class(second, "means_noun") and not is_acquired) or cursor[1].is_a(Category.POSSESSIVE)
+    is_instrument |= cursor[-1].english == "money" and second.english.endswith("phone") and not is_acquired
     is_part &= cursor[start].english not in ("pay for", "sell")
     is_part |= is_in_class(cursor[-1], "content_holder", "clause_depicting_noun") or is_in_class(second, "body")
     is_part |= is_in_class(cursor[-1], "body")

@@ -6,7 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import skip_noun_phrase, skip_verb_particles
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS
-from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, Category, Feature, Word
+from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, VERBS, Category, Feature, Word
 
 
 @define_rule(lemmas={"mas"}, english={"more"})
@@ -18,6 +18,14 @@ def _link_remaining_duration(cursor: Cursor) -> Rewrite:
         return None
     conjunction = Word(Category.SUBORDINATOR, "and", features=frozenset({Feature.COORDINATING}))
     return 5, [*cursor.list_words(0, 3), conjunction, cursor[3], cursor[4].add_features(Feature.FUTURE)]
+
+
+@define_rule(Category.ADVERB, lemmas={"mas"})
+def _link_negated_contrast(cursor: Cursor) -> Rewrite:
+    """N tenta mas ka konsigi -> I tried but couldn't"""
+    is_contrast = cursor[0].source == "mas" and cursor[1].lemma == "ka" and cursor[2].is_a(*VERBS, Category.MARKER)
+    is_contrast &= not cursor.find_previous(Category.RELATIVE, Category.QUESTION, Category.SUBORDINATOR)
+    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]) if is_contrast else None
 
 
 @define_rule(Category.VERB, lemmas={"fika"})
@@ -114,6 +122,7 @@ def _move_fronted_adverbial(cursor: Cursor) -> Rewrite:
 FRAGMENT_RULES = (
     _move_fronted_adverbial,
     _link_remaining_duration,
+    _link_negated_contrast,
     _move_duration_after_posture,
     _insert_outcome_subject,
     _split_result_not_even,

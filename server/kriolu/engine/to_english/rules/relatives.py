@@ -131,11 +131,12 @@ def _convert_barlavento_relative(cursor: Cursor) -> Rewrite:
 def _convert_agent_relative(cursor: Cursor) -> Rewrite:
     """kel ki txiga purmeru ta ganha -> whoever arrives first wins; kel ki sta li é nha pai -> the one who is here"""
     verb = cursor[skip_verb_particles(cursor, cursor.skip(1, Category.ADVERB))]
-    if cursor.index == 0 and is_in_class(verb, "clause_agent_verb"):
+    if cursor.index == 0 and is_in_class(verb, "clause_agent_verb") and cursor[2].lemma != "onti":
         return 1, [convert_word(cursor[0], Category.PRONOUN, "whoever"), Word(Category.RELATIVE, "")]
     copula, specifier, noun = Cursor(cursor.words, len(cursor.words) - 1).list_words(-3, 0)
     is_identified = cursor.index == 0 and "e" in (copula.lemma, specifier.lemma) and noun.has(Feature.PERSON)
     is_identified &= specifier.lemma != "un"
+    is_identified |= cursor.index == 0 and is_in_class(verb, "clause_agent_verb")
     if not verb.is_a(*VERBS) or not (is_identified or cursor[-1].source == "ser"):
         return None
     return 1, [

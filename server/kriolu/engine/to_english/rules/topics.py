@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import lacks_subject, skip_noun_phrase, skip_verb_particles
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import Category, Feature
@@ -31,6 +31,8 @@ def _convert_topicalized_cleft(cursor: Cursor) -> Rewrite:
     is_transitive = verb.is_a(Category.VERB) and not is_in_class(verb, "clause_intransitive_verb")
     if not is_agent or not is_thing or not is_transitive or not cursor[clitic_end].is_a(Category.BOUNDARY):
         return None
+    if verb.lemma == "ten" and (idiom := {"kulpa": "be to blame", "razon": "be right"}.get(topic[-1].lemma)):
+        verb, topic = replace(merge_sources(verb, *topic), english=idiom, lemma=""), []
     recipient = [word for word in cursor.list_words(verb_end, clitic_end) if word.has(Feature.FIRST, Feature.SECOND)]
     verb = replace(verb, english="make") if verb.english == "do" and topic[-1].lemma != "trabadju" else verb
     return clitic_end, [*agent, *particles, verb, *recipient, *topic]
