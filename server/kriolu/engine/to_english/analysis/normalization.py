@@ -63,7 +63,7 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
     words: list[SourceWord] = []
     is_initial = True
     for index, token in enumerate(tokens):
-        if token.kind is TokenKind.WORD and not _is_unit_symbol(tokens, index):
+        if token.kind is TokenKind.WORD and not _is_unit_symbol(tokens, index) and not _is_size(tokens, index):
             follows_subject = bool(words) and words[-1].form in NEGATED_SUBJECTS and words[-1].is_initial
             is_name = is_case_meaningful and not is_initial and token.text.istitle()
             for text, form in _split_word(token.text, is_known, follows_subject=follows_subject, is_name=is_name):
@@ -111,6 +111,12 @@ def _is_unit_symbol(tokens: Sequence[Token], index: int) -> bool:
         return False
     next_words = [token.text for token in tokens[index + 1 : index + 2] if token.kind is TokenKind.WORD]
     return tokens[index].text != "m" or next_words in ([], ["di"], ["de"])
+
+
+def _is_size(tokens: Sequence[Token], index: int) -> bool:
+    """The "M" of "tamanhu M" is a size, since no predicate follows it."""
+    is_final = all(token.kind is not TokenKind.WORD for token in tokens[index + 1 : index + 2])
+    return tokens[index].text == "M" and is_final and tokens[index - 1].text.islower()
 
 
 def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
@@ -176,8 +182,8 @@ def _respell_consonants(form: str, is_known: Callable[[str], bool]) -> str:
 
 
 def _restore_elided_word(elided_form: str, host: str, is_known: Callable[[str], bool], *, is_negation: bool) -> str:
-    """Return the full form of `elided_form`. An "n" is the negation if `is_negation` or before "é"."""
-    if elided_form == "n" and (is_negation or host == "é"):
-        return "ka"
+    """Return the full form of `elided_form`. An "n" negates "é", and any predicate if `is_negation`."""
     is_predicate = PREDICATE_WORD.fullmatch(host) or (host not in LOCATION_HOMOGRAPHS and _is_verb(host, is_known))
+    if elided_form == "n" and ((is_negation and is_predicate) or host == "é"):
+        return "ka"
     return "n" if elided_form in ("n", "m") and is_predicate else ELIDED_WORDS[elided_form]

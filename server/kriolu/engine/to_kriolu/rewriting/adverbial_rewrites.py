@@ -44,7 +44,8 @@ def _rewrite_time_offset(words: list[Word], index: int) -> None:
     if offset.text == "early":
         words[index + 1] = create_word("early (offset)", Category.ADVERB, [offset])
     elif offset.text == "late" and find_earlier_verb(words, index).lemma in ("be", "run"):
-        words.insert(index - 1, words.pop(index + 1))
+        is_approximate = get_word(words, index - 2).text in ("over", "more than", "about", "almost")
+        words.insert(index - 1 - is_approximate, words.pop(index + 1))
     elif offset.text == "late":
         delay = [create_word("of", Category.PREPOSITION), create_word("delay", Category.NOUN, [offset])]
         words[index - 1 : index + 2] = [create_word("with", Category.PREPOSITION), count, unit, *delay]

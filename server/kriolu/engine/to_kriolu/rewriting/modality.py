@@ -18,7 +18,8 @@ def _rewrite_negated_possibility(words: list[Word], index: int) -> None:
     """Turn "she might not come" into "she maybe will not come", since ka pode means "cannot"."""
     subject, modal, negation = get_neighbors(words, index)
     verb = get_word(words, index + 2)
-    is_prohibition = modal.text == "may" and subject.text == "you"
+    is_generic = subject.is_plural and subject.category is Category.NOUN and index == 1
+    is_prohibition = modal.text == "may" and (subject.text == "you" or is_generic)
     is_negated = modal.text in ("may", "might") and negation.text == "not"
     if not is_negated or is_prohibition or verb.category is not Category.VERB:
         return

@@ -78,15 +78,17 @@ def _rewrite_such(words: list[Word], index: int) -> None:
 
 @triggered_by("over")
 def _rewrite_excess(words: list[Word], index: int) -> None:
-    """Turn "for over an hour" into "for more than one hour"."""
+    """Turn "for over an hour" into "for more than one hour", and "is over ten kilos" likewise."""
     previous, word, following = get_neighbors(words, index)
-    takes_duration = previous.lemma in ("for", "take", "be", "last", "spend", "wait")
+    takes_duration = previous.lemma in ("for", "take", "be", "last", "spend", "wait", "late")
     precedes_duration = following.text in ("a", "an") and get_word(words, index + 2).is_in("time_noun")
     if word.text == "over" and takes_duration and precedes_duration:
         words[index : index + 2] = [
             create_word("more than", Category.PREPOSITION, [word]),
             create_word("one", Category.NUMBER, [following]),
         ]
+    elif word.text == "over" and previous.lemma == "be" and following.category is Category.NUMBER:
+        words[index] = create_word("more than", Category.PREPOSITION, [word])
 
 
 @triggered_by("o'clock")
