@@ -32,6 +32,9 @@ class Slot(StrEnum):
     VERB = "verb"  # The rest of the clause, starting with a base or -ing verb. Only at the end of a pattern.
 
 
+SLOT_NAMES = frozenset(Slot)
+
+
 class Direction(StrEnum):
     BOTH = "both"
     TO_KRIOLU = "to-kriolu"
@@ -73,6 +76,6 @@ def _parse_idiom(row: Row) -> Idiom:
 
 def _parse_slots(row: Row, column: str) -> set[Slot]:
     names = SLOT_PATTERN.findall(row[column])
-    if not set(names) <= set(Slot) or len(set(names)) < len(names):
+    if not SLOT_NAMES.issuperset(names) or len(set(names)) < len(names):
         raise row.create_error(f"column {column!r} has slots {names}; expected each of {', '.join(Slot)} at most once")
     return {Slot(name) for name in names}

@@ -1,7 +1,7 @@
 """English statistics: the counts that wordfreq and symspellpy ship."""
 
 import math
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterator
 from importlib.resources import files
 
@@ -22,10 +22,10 @@ def get_phrase_frequency(text: str) -> float:
 
 class EnglishModel:
     def __init__(self) -> None:
-        first_word_counts: Counter[str] = Counter()
+        first_word_counts: defaultdict[str, int] = defaultdict(int)
         self._bigram_counts = HashedTable(_read_bigrams(first_word_counts))
         self._first_word_counts = HashedTable(first_word_counts.items())
-        self._total_count = first_word_counts.total()
+        self._total_count = sum(first_word_counts.values())
 
     def get_count(self, first: str, second: str) -> float:
         """Return the count of the last word of `first` before the first word of `second`."""
@@ -50,11 +50,10 @@ class EnglishModel:
         return max(self._first_word_counts.get_value(word.lower()), frequency * self._total_count, UNSEEN_BIGRAM_COUNT)
 
 
-def _read_bigrams(first_word_counts: Counter[str]) -> Iterator[tuple[str, int]]:
+def _read_bigrams(first_word_counts: defaultdict[str, int]) -> Iterator[tuple[str, int]]:
     """Yield each bigram with its count, and add the count to `first_word_counts`."""
     with files("symspellpy").joinpath(BIGRAM_FILE_NAME).open(encoding="utf-8") as lines:
-        for line in lines:
-            bigram, _, count_text = line.rpartition(" ")
+        for first, second, count_text in map(str.split, lines):
             count = int(count_text)
-            first_word_counts[bigram.partition(" ")[0]] += count
-            yield bigram, count
+            first_word_counts[first] += count
+            yield f"{first} {second}", count
