@@ -6,9 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.omitted_objects import AMOUNT_ADVERBS, create_theme_pronoun
 from kriolu.engine.to_english.rules.owners import OWNER_RULES, create_oblique
 from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import (
-    skip_noun_phrase,
-)
+from kriolu.engine.to_english.rules.spans import skip_noun_phrase
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
@@ -35,6 +33,23 @@ NOUN_RECIPIENT_PREPOSITIONS = {
     **dict.fromkeys(SEMANTIC_CLASSES["recipient_verb"] | {"give back"}, "to"),
     **dict.fromkeys(("hide", "steal"), "from"),
 }
+CREATION_VERBS = frozenset({"buy", "make", "do", "write", "save"})
+
+
+@define_rule(Category.VERB, english={"give", "take", "bring"})
+def _mark_purpose_recipient(cursor: Cursor) -> Rewrite:
+    """N kunpra flor pa leva nha mai -> I bought flowers to take to my mother"""
+    link, end = -1 - cursor[-1].is_a(Category.SUBJECT), skip_noun_phrase(cursor, 1)
+    theme = cursor[link - 1 - cursor[link - 1].is_a(Category.ADJECTIVE)]
+    is_recipient = cursor[1].is_a(Category.POSSESSIVE) and cursor[end - 1].has(Feature.PERSON)
+    if cursor[link].lemma != "pa" or not is_recipient or not cursor[end].is_a(Category.BOUNDARY):
+        return None
+    is_theme = theme.is_a(Category.NOUN) and not theme.has(Feature.PERSON, Feature.TIME)
+    if cursor[0].english != "give":
+        is_theme &= is_in_class(theme, "food", "fruit", "drink", "clothing", "gift_noun")
+    subjects = [word.english for word in cursor.words_before if word.is_a(Category.SUBJECT)]
+    is_controlled = link == -1 or subjects[-2:] == [cursor[-1].english] * 2
+    return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_theme and is_controlled else None
 
 
 @define_rule(Category.VERB, english={"give", "send", "show", "introduce"})
@@ -107,13 +122,7 @@ def _convert_double_pronoun(cursor: Cursor) -> Rewrite:
         or cursor[2].lemma in ("so", "me")
     ):
         return None
-    is_beneficiary = is_in_class(cursor[-1], "beneficiary_verb") or cursor[-1].english in (
-        "buy",
-        "make",
-        "do",
-        "write",
-        "save",
-    )
+    is_beneficiary = is_in_class(cursor[-1], "beneficiary_verb") or cursor[-1].english in CREATION_VERBS
     oblique = create_oblique("for" if is_beneficiary else "to", cursor[0])
     return 2, [replace(cursor[1], category=Category.OBJECT, english=theme), *oblique]
 
@@ -273,6 +282,7 @@ DATIVE_RULES = (
     _move_affected_person,
     _move_greeting_sender,
     _move_wearer,
+    _mark_purpose_recipient,
     _front_pronoun_theme,
     _move_noun_recipient,
     _mark_recipient_after_theme,

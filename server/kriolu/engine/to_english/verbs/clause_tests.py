@@ -39,3 +39,10 @@ def is_indirect_question(clause: Clause) -> bool:
 def _is_alternative(clause: Clause) -> bool:
     """si N ta bai ô si N ta fika -> if I will go or if I will stay"""
     return clause.subject is not None and clause.subject.previous.previous.head.english == "or"
+
+
+def is_result_clause(clause: Clause) -> bool:
+    """nu kume tantu ki nu ka pode labanta -> we ate so much that we couldn't get up"""
+    return clause.opener.lemma == "ki" and any(
+        word.lemma.startswith("tantu") for chunk in clause.verb.iterate_backward() for word in chunk.words
+    )

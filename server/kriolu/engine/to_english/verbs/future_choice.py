@@ -129,6 +129,7 @@ def _is_commitment(clause: Clause, words: Sequence[Word]) -> bool:
     has_addressee = any(word.has(Feature.SECOND) for word in words)
     if verb.is_negated or verb.has(Feature.NEGATIVE):
         is_refusal = is_in_class(verb.head, "refused_verb") and verb.next.is_a(Category.VERB)
+        is_refusal |= verb.head.english in ("say", "tell", "reveal") and verb.next.is_a(Category.QUESTION)
         is_resolution = words[-1].english in ("anymore", "anything else") and not is_in_class(verb.head, "routine_verb")
         is_resolution &= not verb.has(Feature.STATIVE) and not is_generic_activity(clause)
         is_custom = is_in_class(verb.head, "customary_verb", "residence_verb") and not verb.next.is_a(Category.OBJECT)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import pairwise
 
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
-from kriolu.engine.to_english.verbs.clause_tests import PRESENT_VERBS, is_indirect_question, is_state
+from kriolu.engine.to_english.verbs.clause_tests import PRESENT_VERBS, is_indirect_question, is_result_clause, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS, SEMANTIC_CLASSES, is_in_class
@@ -136,10 +136,11 @@ def is_single_event(clause: Clause) -> bool:
         return False
     if _is_arrangement(clause) or _is_life_event(clause):
         return True
+    is_decision = is_result_clause(clause) and not (clause.parent or clause).verb.has(Feature.IMPERFECTIVE)
     if (
         not has_pronoun_subject(clause)
         or opener.english in ("how", "why", "where", "how much")
-        or opener.is_a(Category.RELATIVE)
+        or (opener.is_a(Category.RELATIVE) and not is_decision)
     ):
         return False
     is_opinion = verb.next.is_a(Category.COMPLEMENTIZER) and verb.head.english not in EVENT_VERBS

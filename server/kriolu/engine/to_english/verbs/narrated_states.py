@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.verbs.clause_tests import is_result_clause
 from kriolu.engine.to_english.verbs.past_cues import (
     PRESENT_ADVERBS,
     has_completed_time_clause,
@@ -10,6 +11,7 @@ from kriolu.engine.to_english.verbs.past_cues import (
     is_past_intention,
 )
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 
@@ -39,6 +41,14 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
     return _continues_past_event(clause)
 
 
+def is_current_result(clause: Clause) -> bool:
+    """es kaza anu pasadu y dja es ten un fidju -> they got married last year and they already have a son"""
+    link = next((chunk for chunk in clause.verb.iterate_backward() if chunk.is_a(Category.CONJUNCTION)), None)
+    if link is None or not link.previous.has(Feature.PAST) or clause.opener.english != "and":
+        return False
+    return any(word.english in ("already", "still", "now") for word in list_clause_words(clause))
+
+
 def _continues_past_event(clause: Clause) -> bool:
     verb, english = clause.verb, clause.verb.head.english.partition(" ")[0]
     parent = find_finite_parent(clause)
@@ -48,7 +58,7 @@ def _continues_past_event(clause: Clause) -> bool:
         is_obstacle = clause.opener.english == "but" and is_past_intention(parent)
         if (english == "can" and is_consequence) or (english in ("can", "have") and is_obstacle):
             return True
-    is_dependent = _is_result_clause(clause) or clause.opener.english in ("before", "so that")
+    is_dependent = is_result_clause(clause) or clause.opener.english in ("before", "so that")
     if parent is not None and is_completed(parent) and is_dependent and english in ("can", "need"):
         return not parent.verb.has(Feature.PERFECT) and not has_time_cue(clause, Feature.FUTURE)
     if parent is not None and parent.verb.has(Feature.PAST) and verb.head.english == "be missing":
@@ -65,7 +75,8 @@ def _continues_past_event(clause: Clause) -> bool:
         return clause.opener.english == "because"
     if english in ("like", "love"):
         return clause.opener.english in ("and", "but") and not verb.after.is_a(*VERBS)
-    is_contrast = clause.opener.english == "but" or (clause.opener.english == "and" and english == "want")
+    is_refusal = english == "want" and not is_in_class(parent.verb.head, "symptom_onset_verb")
+    is_contrast = clause.opener.english == "but" or (clause.opener.english == "and" and is_refusal)
     return english in ("want", "can") and is_negated and is_contrast
 
 
@@ -98,11 +109,4 @@ def _precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
         and (other.opener.english != "so" or clause.verb.head.english == "be left")
         and (other.opener.english in ("and", "so") or other.subject.previous.head.english.endswith("than"))
         for other in clauses
-    )
-
-
-def _is_result_clause(clause: Clause) -> bool:
-    """nu kume tantu ki nu ka pode labanta -> we ate so much that we couldn't get up"""
-    return clause.opener.lemma == "ki" and any(
-        word.lemma.startswith("tantu") for chunk in clause.verb.iterate_backward() for word in chunk.words
     )

@@ -24,7 +24,7 @@ from kriolu.engine.to_english.verbs.mood_cues import (
     is_subjunctive,
     is_temporal_clause,
 )
-from kriolu.engine.to_english.verbs.narrated_states import is_narrated_state
+from kriolu.engine.to_english.verbs.narrated_states import is_current_result, is_narrated_state
 from kriolu.engine.to_english.verbs.past_cues import (
     has_past_frame,
     is_acknowledged_act,
@@ -157,6 +157,7 @@ def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool)
         is_dated |= clause.opener.english == "until" and clause.parent is not None and is_completed(clause.parent)
         return Tense(is_past or is_dated or is_past_cleft(clause, clauses))
     is_dated = has_time_cue(clause, Feature.PAST) and not clause.verb.head.lemma.startswith("ser di")
+    is_dated &= not is_current_result(clause)
     return Tense(is_past or is_dated or is_narrated_state(clause, clauses))
 
 
