@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 from kriolu.engine.to_english.nouns.noun_features import get_governor, get_governor_english
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import Category, Feature, read_grammar_rows
 
 
@@ -24,6 +24,7 @@ class Condition(StrEnum):
     NEGATED = auto()
     GENERIC = auto()  # The governor is an imperfective verb or an infinitive.
     COMPLEMENT = auto()  # Like ALWAYS, but the noun may have a "di" complement.
+    CLASSIFIED = auto()  # Like GENERIC, but the noun has a `classifying_adjective`.
     OWNED = auto()  # The noun has a possessive. The other conditions require a bare noun.
 
 
@@ -55,7 +56,8 @@ COLLOCATIONS = _read_collocations()
 def find_noun_form(chunk: Chunk) -> NounForm | None:
     """Return the form of the first matching row, or None when `chunk` has a determiner or another modifier."""
     is_owned = len(chunk.words) == 2 and chunk.words[0].is_a(Category.POSSESSIVE)
-    is_simple = (len(chunk.words) == 1 or is_owned) and not (chunk.possessor or chunk.is_subject)
+    is_classified = len(chunk.words) == 2 and any(is_in_class(word, "classifying_adjective") for word in chunk.words)
+    is_simple = (len(chunk.words) == 1 or is_owned or is_classified) and not (chunk.possessor or chunk.is_subject)
     if not is_simple or chunk.next.head.lemma == "ki":
         return None
     governor = get_governor(chunk)
@@ -79,6 +81,7 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
         verb = "send to"
     for nouns, condition, form in COLLOCATIONS.get(verb, ()):
         is_listed = chunk.head.english in nouns and is_owned == (condition is Condition.OWNED)
+        is_listed &= is_classified == (condition is Condition.CLASSIFIED)
         is_listed &= is_owned or condition is Condition.COMPLEMENT or not chunk.has_complement
         if is_listed and _meets_condition(governor, condition):
             return form
@@ -88,7 +91,7 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
 def _meets_condition(governor: Chunk, condition: Condition) -> bool:
     if condition is Condition.NEGATED:
         return governor.is_negated or governor.previous.head.english == "without"
-    if condition is Condition.GENERIC:
+    if condition in (Condition.GENERIC, Condition.CLASSIFIED):
         is_taught = get_governor(governor).head.english == "teach"
         return (
             is_taught

@@ -36,11 +36,17 @@ def takes_no_article(chunk: Chunk) -> bool:
         or is_label
         or _is_bare_measure(chunk)
         or (is_in_class(head, "color", "time_of_day") and len(chunk.words) == 1 and chunk.next.head.lemma != "di")
-        or head.has(Feature.BARE)
+        or (head.has(Feature.BARE) and not _is_identified_institution(chunk))
         or (is_in_class(head, "articleless", "zero_article_noun") and not _has_relative_clause(chunk))
         or (previous.head.english == "without" and is_in_class(head, "ingredient"))
         or head.status is WordStatus.UNKNOWN
     )
+
+
+def _is_identified_institution(chunk: Chunk) -> bool:
+    """na igreja undi nu kaza -> at the church where we got married"""
+    is_institution = is_in_class(chunk.head, "institution_building")
+    return is_institution and _has_relative_clause(chunk) and chunk.next.after.is_subject
 
 
 def _is_bare_measure(chunk: Chunk) -> bool:

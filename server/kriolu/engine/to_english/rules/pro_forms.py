@@ -164,6 +164,19 @@ def _add_one_to_color(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], convert_word(color, Category.ADJECTIVE, color.english), Word(Category.NOUN, "one")]
 
 
+@define_rule(Category.DEGREE, english={"more"})
+def _add_pronoun_to_comparative(cursor: Cursor) -> Rewrite:
+    """bu ten más baratu? -> do you have anything cheaper?"""
+    is_headless = cursor[-1].lemma in ("ten", "tene") and cursor[2].is_a(Category.BOUNDARY)
+    if not is_headless or not cursor[1].is_a(Category.ADJECTIVE) or not is_in_class(cursor[1], "selective_adjective"):
+        return None
+    clause = cursor.list_clause_before()
+    if any(word.is_a(Category.RELATIVE, Category.QUESTION) for word in clause):
+        return None
+    is_nonassertive = cursor.has_question_mark or any(word.is_a(Category.NEGATION) for word in clause)
+    return 2, [Word(Category.PRONOUN, "anything" if is_nonassertive else "something"), cursor[0], cursor[1]]
+
+
 @define_rule(english=PLURAL_QUANTIFIERS)
 def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
     """uns ta kanta -> some sing; txeu di nha amigu -> many of my friends"""
@@ -184,6 +197,7 @@ def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
 PRO_FORM_RULES = (
     _convert_headless_quantifier,
     _add_one_to_color,
+    _add_pronoun_to_comparative,
     _convert_plural_possession,
     _convert_possessive_pronoun,
     _convert_double_genitive,
