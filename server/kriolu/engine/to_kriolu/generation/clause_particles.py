@@ -145,6 +145,12 @@ def _starts_contact_clause(subject: Phrase) -> bool:
         and subject.first.category is Category.POSSESSIVE
         and subject.next.next.category in CLAUSE_SEPARATORS
     )
+    is_topic = is_topic or (
+        subject.first.category is Category.POSSESSIVE
+        and subject.head.is_person
+        and subject.next.head.is_in("object_taking_verb", "acquisition_verb")
+        and subject.next.next.category in (*PAUSE_CATEGORIES, Category.PREPOSITION)
+    )
     is_dated = antecedent.first.text in ("this", "these", "some", "that", "all") and is_time_phrase(antecedent)
     if (
         subject.head.text in ("all", "both")

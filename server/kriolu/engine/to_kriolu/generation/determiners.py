@@ -95,11 +95,12 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
     is_restricted = phrase.next.first.is_in("relative_word") or (
         is_subject_pronoun(phrase.next) and find_leading_particle(phrase.next) == "relative"
     )
+    is_modified = word.text == "so much" and phrase.next.head.is_in("place_adverb", "present_adverb", "deictic_time")
     is_plural = parts.head.is_plural or (phrase.head.category is Category.NUMBER and phrase.head.text != "one")
     return {
         "portion": phrase.next.head.text == "of" and is_standalone and not _is_plural_whole(phrase.next.next),
         "negative_partitive": phrase.next.head.text == "of" and _has_negated_verb(phrase),
-        "result": phrase.next.is_subordinator_that,
+        "result": phrase.next.is_subordinator_that or (is_modified and phrase.next.next.is_subordinator_that),
         "collective": phrase.head.text == "ones",
         "free_relative": is_standalone and _is_free_relative(phrase),
         "selection": is_standalone and precedes_definite_subject,

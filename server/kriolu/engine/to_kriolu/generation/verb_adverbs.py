@@ -29,7 +29,8 @@ class AdverbPlacement:
 def position_adverbs(phrase: Phrase, group: VerbGroup, sense: Sense, target: Target) -> AdverbPlacement:
     placement = AdverbPlacement()
     for adverb in (word for word in phrase.words if word.category is Category.ADVERB):
-        if _marks_recent_past(adverb, group, sense):
+        is_alternative = phrase.is_in_question and phrase.previous.previous.head.text == "or"
+        if _marks_recent_past(adverb, group, sense) and not (is_alternative and phrase.next.category is Category.NOUN):
             placement.before_verb.append(adverb.create_unit(target.grammar.markers["recent_past"]))
         elif adverb.text == "just" and group.is_progressive and group.tense is Tense.PAST and _is_topical(phrase):
             placement.after_verb.append(target.translate_in_context(adverb, {"recent": True}))

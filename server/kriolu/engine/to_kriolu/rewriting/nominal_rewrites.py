@@ -9,6 +9,7 @@ from kriolu.engine.to_kriolu.analysis.tagging import set_category
 from kriolu.engine.to_kriolu.rewriting.number_rewrites import (
     merge_number_words,
     rewrite_age,
+    rewrite_anniversary,
     rewrite_clock_time,
     rewrite_date,
     rewrite_day_of_month,
@@ -220,6 +221,7 @@ NOMINAL_RULES = (
     _rewrite_age_modifier,
     rewrite_date,
     merge_number_words,
+    rewrite_anniversary,
     rewrite_age,
     rewrite_clock_time,
     rewrite_day_of_month,

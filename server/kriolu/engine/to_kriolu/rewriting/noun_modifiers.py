@@ -160,7 +160,18 @@ def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
             words.insert(end, create_word("house", Category.NOUN))
 
 
+@triggered_by("morning", "afternoon", "evening", "night")
+def _postpose_time_genitive(words: list[Word], index: int) -> None:
+    """Turn "tomorrow morning's boat" into "the boat of tomorrow morning"."""
+    is_dated = words[index].text in ("tomorrow", "yesterday", "last") and get_word(words, index + 1).is_in("time_noun")
+    if is_dated and get_word(words, index + 2).category is Category.GENITIVE:
+        end = find_noun_phrase_end(words, index + 3)
+        article, preposition = create_word("the", Category.DETERMINER), create_word("of", Category.PREPOSITION)
+        words[index:end] = [article, *words[index + 3 : end], preposition, *words[index : index + 2]]
+
+
 NOUN_MODIFIER_RULES = (
+    _postpose_time_genitive,
     _rewrite_bare_genitive,
     _end_question_taking_noun,
     _expand_childhood_phrase,

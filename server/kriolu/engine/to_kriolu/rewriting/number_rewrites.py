@@ -14,10 +14,7 @@ ORDINALS = (
     *("first", "second", "third", "fourth", "fifth", "sixth", "seventh", "eighth", "ninth", "tenth", "eleventh"),
     *("twelfth", "thirteenth", "fourteenth", "fifteenth", "sixteenth", "seventeenth", "eighteenth", "nineteenth"),
 )
-CARDINALS_BY_ORDINAL = dict(zip(ORDINALS, SMALL_NUMBERS[1:], strict=True)) | {
-    "twentieth": "twenty",
-    "thirtieth": "thirty",
-}
+CARDINALS_BY_ORDINAL = dict(zip(ORDINALS, SMALL_NUMBERS[1:], strict=True)) | {f"{n[:-1]}ieth": n for n in TENS}
 MAX_DAY_DIGITS = 2
 SPELLED_AGES = range(13, 100)
 DATE_PREPOSITIONS = frozenset({"on", "to", "until", "till", "by", "before", "after", "since", "for"})
@@ -95,6 +92,15 @@ def rewrite_age(words: list[Word], index: int) -> None:
     if is_spelled and following.category in CLAUSE_SEPARATORS and parse_number_words(number.text) in SPELLED_AGES:
         preposition = create_word("with", Category.PREPOSITION, [words[index]])
         words[index : index + 2] = [preposition, number, create_word("year", Category.NOUN)]
+
+
+@triggered_by("birthday", "anniversary")
+def rewrite_anniversary(words: list[Word], index: int) -> None:
+    """Turn "ninetieth birthday" into "birthday of ninety years", since Kriolu rarely uses high ordinals."""
+    noun, number = get_word(words, index + 1), _convert_ordinal(words[index])
+    if noun.text in ("birthday", "anniversary") and number and number.text.startswith((*SMALL_NUMBERS[11:], *TENS)):
+        age = [create_word("of", Category.PREPOSITION), number, create_word("year", Category.NOUN)]
+        words[index : index + 2] = [noun, *age]
 
 
 def _continues_number(previous: str, text: str) -> bool:

@@ -181,7 +181,8 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
         is_duration = (
             last.is_in("time_noun") and match.pattern.literals[-1] == "for" and words[match.start].is_in("motion_verb")
         )
-        return not (is_date or is_duration)
+        is_sequence = match.pattern.literals == ["go", "after"] and last.is_in("time_noun", "scheduled_event")
+        return not (is_date or is_duration or is_sequence)
     ends_with_particle = (Slot.OBJECT in match.slots and last.is_in("particle")) or (
         Slot.PERSON in match.slots and last.text in ("in", "on")
     )

@@ -260,7 +260,8 @@ def _get_coordinated_mood(phrase: Phrase) -> Mood:
     if has_auxiliary or phrase.previous.previous.head.text == ",":
         subject = previous_verb.previous
         has_subject = is_subject_pronoun(subject) or (subject.category is Category.NOUN and subject.head.is_plural)
-        is_present = earlier_verbs[0].inflection is Inflection.BASE and has_subject
+        is_state = has_auxiliary and phrase.head.lemma.partition(" ")[0] in WORD_CLASSES["non_imperative_verb"]
+        is_present = (earlier_verbs[0].inflection is Inflection.BASE and has_subject) or is_state
         return Mood.INDICATIVE if is_present and phrase.previous.head.text == "and" else Mood.IMPERATIVE
     is_simple_present = not is_time_adverbial(previous_verb.previous) and (
         (len(earlier_verbs) == 1 or earlier_verbs[0].text in ("do", "does", "will"))
