@@ -1,6 +1,6 @@
 """The Kriolu words that a transcript can be corrected to, indexed by sound."""
 
-from collections import defaultdict
+import sys
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
@@ -50,11 +50,11 @@ class Vocabulary:
         pairs += [(_derive_word(text, lexicon), text) for text in inflected_words]
         texts = [text for _, text in pairs]
         keys = zip(get_spelling_keys(texts), get_spelling_keys(texts, KeyLevel.SOUND), strict=True)
-        self._spellings: dict[str, list[Spelling]] = defaultdict(list)
+        self._spellings: dict[str, tuple[Spelling, ...]] = {}
         for (word, text), (spelling_key, sound_key) in zip(pairs, keys, strict=True):
-            self._spellings[sound_key].append(Spelling(word, text, spelling_key))
+            self._spellings[sound_key] = (*self._spellings.get(sound_key, ()), Spelling(word, text, spelling_key))
         self._sound_keys = list(self._spellings)
-        self._forms = {dialect: {word.get_form(dialect).lower() for word, _ in pairs} for dialect in Dialect}
+        self._forms = {each: {sys.intern(word.get_form(each).lower()) for word, _ in pairs} for each in Dialect}
 
     def contains_form(self, text: str, dialect: Dialect) -> bool:
         return text in self._forms[dialect]
