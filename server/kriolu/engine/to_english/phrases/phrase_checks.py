@@ -23,6 +23,7 @@ IMPERSONAL_STARTS = ("it ", "there ", "is it ", "is there ")
 YES_NO_STARTS = ("is ", "are ")
 CLAUSE_INITIAL_ADVERBS = frozenset({"oji", "manhan", "onti", "gosi", "agora", "li", "inda"})
 ADVERBIAL_ADJECTIVES = frozenset({"early", "late", "fast", "quick", "slow", "easy", "near", "far", "well", "good"})
+DEMONSTRATIVES = ("kel-li", "kel-la")
 ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
 
 
@@ -81,6 +82,8 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
     has_day_part = next_word.lemma == "di" and any(DAY_PART.fullmatch(each.english) for each, *_ in complement_readings)
     if has_day_part and "quarter" not in word.english:
         return False  # "Di noti" is an adverbial, except after a clock time.
+    if next_word.lemma == "di" and any(each.english in ("here", "there") for each, *_ in complement_readings):
+        return False  # "Di li" is an adverbial in "a pé di li" and "faze vinti anu di li un mês".
     is_before_di_ki = next_word.lemma == "di" and any(each[-1].lemma == "ki" for each in complement_readings)
     if is_before_di_ki and (word.is_a(Category.ADVERB) or match.intensifier):
         return False  # "Di ki" is "than" here, but "of which" in "ten ideia di ki óra".
@@ -108,7 +111,7 @@ def _takes_thing_for_person(word: Word, next_readings: Sequence[Sequence[Reading
     """Neither the noun of "sai na es sol" nor the day of "sai na sábadu" can fill the slot of "sai na {person}"."""
     if not word.has(Feature.TAKES_PERSON) or len(next_readings) < 2:
         return False
-    if any(reading[0].english in WEEKDAYS for reading in next_readings[0]):
+    if any(reading[0].english in WEEKDAYS or reading[0].lemma in DEMONSTRATIVES for reading in next_readings[0]):
         return True
     has_specifier = any(reading[0].is_a(*SPECIFIERS) for reading in next_readings[0])
     is_person = any(reading[0].has(Feature.PERSON) for reading in next_readings[1])

@@ -2,9 +2,11 @@
 
 from collections.abc import Sequence
 from enum import StrEnum, auto
+from itertools import takewhile
 
 from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
 from kriolu.engine.to_english.analysis.vocabulary import VARIANT_PENALTY, Form
+from kriolu.engine.to_english.nouns.collocations import expand_classes
 from kriolu.engine.to_english.phrases.phrase_matching import Match
 from kriolu.engine.to_english.word_classes import WEEKDAYS, is_in_class
 from kriolu.engine.to_english.words import (
@@ -53,6 +55,10 @@ class PhraseContext(StrEnum):
     AFTER_NONPAST_VERB = auto()
     BEFORE_CLOTHING = auto()
     INANIMATE_SUBJECT = auto()  # The first slot holds a thing, and the second a first or second person.
+    # The contexts below require one of the English words or classes in the row's `words` column.
+    SUBJECT = auto()  # A noun between the start of the clause and the phrase.
+    OBJECT = auto()  # The head noun of the `{object}` slot.
+    SENTENCE = auto()  # Any word outside the phrase.
 
 
 FOLLOWING_CATEGORIES = {
@@ -72,10 +78,12 @@ COMMON_CONTEXTS = (PhraseContext.NO_COMPLEMENT, PhraseContext.OUTSIDE_CLEFT, Phr
 LITERAL_PHRASES = frozenset(
     fold_text(row.get_required("kriolu")) for row in read_grammar_rows("literal_phrases.tsv", ("kriolu",))
 )
-CONTEXTS_BY_PHRASE = {
-    (fold_text(row.get_required("kriolu")), row.get_required("english")): row.get_choice("context", PhraseContext)
-    for row in read_grammar_rows("phrase_contexts.tsv", ("kriolu", "english", "context"))
+CONTEXT_ROWS = {
+    (fold_text(row.get_required("kriolu")), row.get_required("english")): row
+    for row in read_grammar_rows("phrase_contexts.tsv", ("kriolu", "english", "context", "words"))
 }
+CONTEXTS_BY_PHRASE = {key: row.get_choice("context", PhraseContext) for key, row in CONTEXT_ROWS.items()}
+REQUIRED_WORDS = {key: expand_classes(row.get_list("words")) for key, row in CONTEXT_ROWS.items() if row["words"]}
 
 
 def is_literal_phrase(form: Form) -> bool:
@@ -99,6 +107,9 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
     context = CONTEXTS_BY_PHRASE.get((word.lemma, word.english))
     if context is None:
         return True
+    if required_words := REQUIRED_WORDS.get((word.lemma, word.english)):
+        context_words = _list_context_words(context, start, match, readings)
+        return any(sense.english in required_words for each in context_words for sense in (each, *each.alternatives))
     previous, following = get_best_word(readings, start - 1), get_best_word(readings, match.end)
     if context is PhraseContext.CLAUSE_END and following.is_a(Category.SUBJECT):
         # A pronoun that ends its clause is an object, as in "ka ten nada kontra el".
@@ -116,6 +127,20 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
     if context is PhraseContext.INANIMATE_SUBJECT:
         return previous.is_a(*CLAUSE_BOUNDARIES, Category.ADVERB, Category.MARKER) and _has_inanimate_subject(match)
     return _fits_phrase_end(context, start, match.end, readings)
+
+
+def _list_context_words(
+    context: PhraseContext, start: int, match: Match, readings: Sequence[Sequence[Reading]]
+) -> list[Word]:
+    """Return the words that `context` compares with the `words` column."""
+    words = [get_best_word(readings, index) for index in range(len(readings))]
+    if context is PhraseContext.SENTENCE:
+        return words[:start] + words[match.end :]
+    if context is PhraseContext.SUBJECT:
+        clause_words = takewhile(lambda word: not word.is_a(*CLAUSE_BOUNDARIES, Category.SUBJECT), words[:start][::-1])
+        return [word for word in clause_words if word.is_a(Category.NOUN)]
+    object_words = dict(match.fillers).get("{object}", words[match.end :])
+    return [word for word in object_words if not word.is_a(*SPECIFIERS)][:1]
 
 
 def _fits_phrase_start(context: PhraseContext, start: int, readings: Sequence[Sequence[Reading]]) -> bool:
