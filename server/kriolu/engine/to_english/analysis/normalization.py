@@ -33,6 +33,8 @@ PAST_SUFFIX = "ba"
 FOREIGN_LETTERS = str.maketrans({"ç": "s", "ñ": "nh"})
 # Chat text omits the cedilla of "praça" and keeps the x of "exame", which sounds like z.
 PORTUGUESE_SIBILANT = re.compile(r"(?<=\w)c(?=[aou]\w{0,3}$)|(?<=^e)x(?=[aeiou])")
+# Rural Santiago speech has -ji for the suffix -jen: "lavaji" is "lavajen".
+DENASALIZED_SUFFIX = re.compile("(?<=..[aiu]j)i$")
 PORTUGUESE_NASAL = re.compile("(?<=[eéi])m$|m(?=[bp])")
 PORTUGUESE_K = re.compile(r"c(?=[aouáóôúlr])|qu(?=[iéêí]|e\w)|q(?=u)")
 # Barlavento has i where Santiago has dj or lh: "oreia", "joei".
@@ -76,7 +78,9 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
 
 
 def list_spellings(form: str) -> list[str]:
-    """Return `form` and, if it has a letter that may stand for a sibilant, the spelling with s."""
+    """Return `form` and its respelling, if it ends in -ji for -jen or has a letter that may stand for s."""
+    if form.endswith("ji") and DENASALIZED_SUFFIX.search(form):
+        return [form, DENASALIZED_SUFFIX.sub("en", form)]
     respelling = PORTUGUESE_SIBILANT.sub("s", form, count=1) if "c" in form or "x" in form else form
     return [form] if respelling == form else [form, respelling]
 
