@@ -13,7 +13,7 @@ MODAL_VERBS = frozenset({"pode", "podeba", "kre", "kreba", "konsigi", "debe", "d
 AUXILIARY_VERBS = MODAL_VERBS | {"torna", "kumesa", "bai", "kaba", "kaba di", "para", "kontinua", "fika"}
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
 CLOCK_NOUNS = frozenset({"noon", "midnight"})
-ACTIVE_THINGS = ("vehicle", "machine", "supply")
+ACTIVE_THINGS = ("vehicle", "machine", "supply", "food")
 REFERENT_CLASSES = (
     "vehicle",
     "machine",
@@ -25,6 +25,8 @@ REFERENT_CLASSES = (
     "computing",
     "belonging",
     "furniture",
+    "money",
+    "household_object",
 )
 OBJECTS = (Category.OBJECT, Category.TONIC, Category.PRONOUN, Category.NOUN, Category.NAME, Category.QUESTION)
 
