@@ -76,6 +76,7 @@ class PrepositionChooser:
             self._pairs.choose_preposition(chunk)
             or self._choose_by_governor(chunk)
             or self._choose_by_verb_or_object(chunk)
+            or _repeat_coordinated_preposition(chunk)
             or choose_by_structure(chunk)
             or classify_preposition(chunk, self._choose_by_counts(chunk))
         )
@@ -128,6 +129,14 @@ class PrepositionChooser:
         shares = [max(self._model.get_successor_share(form, candidate) for form in forms) for candidate in candidates]
         is_governed = max(shares) > max(MIN_GOVERNED_SHARE, 2 * shares[0])
         return candidates[shares.index(max(shares)) if is_governed else 0]
+
+
+def _repeat_coordinated_preposition(preposition: Chunk) -> str | None:
+    """parabéns pa el y pa se pais -> congratulations to him and to his parents"""
+    first = preposition.previous.previous.previous
+    is_coordinated = preposition.previous.is_a(Category.CONJUNCTION) and first.head.lemma == preposition.head.lemma
+    is_repeatable = first.head.lemma != "na" and first.is_a(Category.PREPOSITION) and not first.is_hidden
+    return first.head.english if is_coordinated and is_repeatable else None
 
 
 def _find_questioned_verb(preposition: Chunk) -> Chunk | None:

@@ -91,7 +91,10 @@ def is_deadline(preposition: Chunk) -> bool:
         starts_with_verb(get_verb_english(preposition), DEADLINE_VERBS)
         or preposition.before.head.english in COMPLETED_STATES
     )
-    if verb is None or not is_time or preposition.next.is_a(*VERBS):
+    is_range_end = preposition.previous.previous.head.lemma in ("di", "desdi") and preposition.previous.has(
+        Feature.TIME
+    )
+    if verb is None or not is_time or is_range_end or preposition.next.is_a(*VERBS):
         return False
     is_completion |= verb.head.lemma == "sai" and verb.previous.head.english in ("have to", "must", "need")
     is_completion &= preposition.next.head.english != "end" or preposition.next.has_complement

@@ -53,6 +53,8 @@ def _is_described_day(day: Chunk) -> bool:
 def _is_purchase(preposition: Chunk) -> bool:
     """gasta txeu na kel rilójiu -> spend a lot on that watch"""
     verb, target = find_verb(preposition), preposition.next
+    if target.head.english == "what":
+        return any(chunk.head.lemma.startswith("gasta") for chunk in preposition.iterate_forward())
     if verb is None or not verb.head.lemma.startswith("gasta") or not target.is_a(Category.NOUN):
         return False
     return not is_in_class(target.head, "duration", "spending_venue", "territory")

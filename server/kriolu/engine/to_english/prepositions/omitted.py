@@ -23,6 +23,14 @@ from kriolu.engine.to_english.word_classes import (
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 COUNTED_PERIODS = (DURATION_NOUNS - {"time"}) | {"moment"}
+COMPLEMENT_ENDS = (
+    Category.NOUN,
+    Category.NAME,
+    Category.ADJECTIVE,
+    Category.OBJECT,
+    Category.TONIC,
+    Category.PARTICIPLE,
+)
 NON_DESTINATIONS = frozenset({"rest", "half", "part", "way"})
 
 
@@ -85,11 +93,13 @@ def _is_destination(chunk: Chunk) -> bool:
         )
         is_goal = head.english in DESTINATIONS - {"house", "place", "bed"} or is_in_class(head, "visited_professional")
         return head.has(Feature.PLACE) or is_goal or (is_named_goal and verb.previous.head.english == "take")
-    is_motion = (
-        verb.is_a(Category.VERB) and verb.head.lemma != "divolve" and verb.head.english in (*MOTION_VERBS, "arrive")
-    )
+    is_motion = verb.is_a(Category.VERB) and verb.head.english in (*MOTION_VERBS, "arrive")
+    is_motion &= verb.head.lemma != "divolve"
+    is_motion |= verb.head.english in ("go down", "go up") and head.english in DESTINATIONS - {"volcano", "class"}
     is_time = chunk.has(Feature.TIME) or head.english in RECURRING_NOUNS | DURATION_NOUNS
-    is_time |= chunk.has(Feature.QUANTIFIER) and head.english not in DESTINATIONS | {"side"}
+    is_time |= chunk.has(Feature.QUANTIFIER) and not (
+        head.english == "side" or is_in_class(head, "destination", "venue", "event")
+    )
     is_human = (
         head.has(Feature.PERSON)
         and not (chunk.is_a(Category.NAME) and verb.head.english == "go")
@@ -119,9 +129,10 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     is_stay = starts_with_verb(get_verb_english(chunk), SEMANTIC_CLASSES["timed_state_verb"])
     is_stay |= get_verb_english(chunk).startswith(("run out of", "come to "))
     follows_complement = (
-        (chunk.previous.is_a(Category.NOUN, Category.ADJECTIVE) or is_limited or is_stay)
+        (chunk.previous.is_a(*COMPLEMENT_ENDS) or is_limited or is_stay)
         and verb is not None
         and verb.head.english not in MEASURED_VERBS
+        and not (chunk.previous.is_a(Category.OBJECT) and is_in_class(verb.head, "clause_ditransitive_verb"))
     )
     return (
         is_counted(chunk)

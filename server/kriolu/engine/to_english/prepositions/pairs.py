@@ -61,7 +61,8 @@ class PrepositionPairs:
                 tuple(OBJECT_TESTS[name] for name in objects if name in OBJECT_TESTS),
                 row.get_required("english"),
             )
-            self._rules[row.get_required("kriolu")].append(rule)
+            for lemma in row.get_list("kriolu"):
+                self._rules[lemma].append(rule)
 
     def choose_preposition(self, preposition: Chunk) -> str | None:
         """Return the English of the first matching row."""

@@ -45,9 +45,10 @@ def choose_superlative_domain(chunk: Chunk) -> str | None:
     domain = chunk.after.head
     if not _has_degree_marker(chunk.before):
         return None
-    if domain.english in ("island", "street", "team"):
+    if domain.english in ("island", "street", "team", "list", "menu"):
         return "on"
-    return "in" if is_in_class(domain, "region_noun") else "at" if is_in_class(domain, "event") else None
+    is_region = is_in_class(domain, "region_noun", "venue")
+    return "in" if is_region else "at" if is_in_class(domain, "event") else None
 
 
 def _is_untranslated_link(chunk: Chunk) -> bool:
@@ -73,10 +74,13 @@ def _has_degree_marker(chunk: Chunk) -> bool:
 
 def _is_attributive_place(preposition: Chunk) -> bool:
     """lójas di li -> the stores here"""
-    is_deictic = preposition.next.head.english in ("here", "there") and preposition.next.next.is_a(Category.BOUNDARY)
+    is_deictic = preposition.next.head.english in ("here", "there") and preposition.next.next.is_a(
+        Category.BOUNDARY, *VERBS
+    )
     is_source = get_verb_english(preposition) in ("see", "take", "take out", "remove", "move", "bring")
     is_source |= preposition.previous.find_word(Category.NUMBER) is not None
-    return is_deictic and not is_source and is_in_class(preposition.previous.head, "business", "venue")
+    is_local = preposition.previous.is_subject or is_in_class(preposition.previous.head, "business", "venue")
+    return is_deictic and is_local and not is_source
 
 
 def _find_range_end(start: Chunk) -> Chunk:
@@ -102,9 +106,12 @@ def choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
         return "about"
     if governor.head.english == "job" and target.is_a(Category.VERB):
         return NO_PREPOSITION
-    if target.is_a(Category.VERB) and get_verb_english(target) in ("hurt", "ache"):
+    if target.is_a(Category.VERB) and (
+        get_verb_english(target) in ("hurt", "ache") or is_in_class(governor.head, "caused_state")
+    ):
         return "from"
     is_wearer = governor.head.has(Feature.PERSON) or governor.is_a(*VERBS, Category.OBJECT)
+    is_wearer |= governor.head.english == "the one"
     if is_wearer and governor.head.lemma != "e" and is_in_class(target.head, "clothing"):
         return "in"
     if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):
@@ -120,7 +127,7 @@ def choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
         is_place(target) or (target.find_word(Category.POSSESSIVE) is not None and not target.head.has(Feature.PERSON))
     )
     is_origin |= governor.is_a(Category.BOUNDARY) and (
-        end.head.lemma in ("pa", "ti") or (end.is_a(Category.SUBJECT) and not is_human_object(target))
+        end.head.lemma in ("pa", "ti") or (end.is_a(Category.SUBJECT, *VERBS) and not is_human_object(target))
     )
     is_origin |= _names_origin(governor, target) or (end.head.lemma == "pa" and _is_location(end.next))
     if is_place(target) and (

@@ -23,7 +23,7 @@ from kriolu.engine.to_english.word_classes import (
 )
 from kriolu.engine.to_english.words import Category, Feature
 
-RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off"})
+RESCHEDULING_VERBS = frozenset({"change", "move", "postpone", "put off", "reschedule", "bring forward", "switch"})
 # After the participle of these verbs, a person after "pa" is the agent.
 AGENTIVE_VERBS = frozenset({"study", "praise", "punish", "train", "blame", "forgive", "thank", "raise"})
 REGION_NOUNS = SEMANTIC_CLASSES["region_noun"]
@@ -44,6 +44,8 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
             return "as"
         case "ku" if any(word.english == "own" for word in target.words) and is_in_class(target.head, "body"):
             return "with"
+        case "ku" if chunk.before.head.lemma.startswith("gasta"):
+            return "on"
         case "ku" if target.head.english == "age" and target.find_word(Category.POSSESSIVE):
             return "at"
         case "na" | "pa" if target.head.english in DURATION_NOUNS - {"time"} and is_counted(target):
@@ -57,7 +59,8 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
         return "by"
     if target.head.english in MONTHS and get_verb_english(chunk) == "expect":
         return "in"
-    if chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS:
+    is_time = chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS
+    if is_time or chunk.next.head.english.startswith("next ") or _is_named_period(target):
         return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
     if any(word.lemma in ("tudu", "interu") for word in target.words) and is_in_class(governor.head, "roaming_verb"):
         return None if is_human_object(target) else "around"
@@ -75,6 +78,12 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
         return "to"
     is_likeness = governor.previous.head.english == "like" and governor.head.has(Feature.PERSON)
     return "to" if is_likeness and is_human_object(target) else None
+
+
+def _is_named_period(chunk: Chunk) -> bool:
+    """pa es simana; pa tardi"""
+    is_specified = chunk.head.english in DURATION_NOUNS and not chunk.is_bare and not is_counted(chunk)
+    return is_specified or (chunk.is_unmodified and chunk.head.english in ("morning", "afternoon", "weekend"))
 
 
 def _choose_recipient_or_margin(chunk: Chunk) -> str | None:

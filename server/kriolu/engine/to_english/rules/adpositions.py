@@ -11,6 +11,13 @@ from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Cate
 OBJECTLESS_FORMS = {"on": "on top", "under": "underneath", "near": "nearby", "in front of": "in front"}
 TOPIC_VERBS = frozenset({"talk", "talk to", "worry", "think", "complain"})
 RELATIVE_POSITIONS = {"front": "in front of", "behind": "behind"}
+# The English verb when its particle becomes the preposition of the source.
+REMOVAL_VERBS = {
+    **dict.fromkeys(("take out", "take away", "take off", "remove"), "take"),
+    "move": "move",
+    "pull out": "pull",
+    "tear off": "tear",
+}
 PAID_CLASSES = ("paid_service", "food", "drink", "clothing", "furniture", "machine", "vehicle", "household_object")
 
 
@@ -51,7 +58,7 @@ def _strand_topic(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english=cursor[0].english.removesuffix(" to")), Word(Category.FIXED, "about")]
 
 
-@define_rule(Category.VERB, english={"do", "charge", "hide", "conceal"})
+@define_rule(Category.VERB, english={"do", "charge", "pay", "pay for", "hide", "conceal"})
 def _mark_affected_person(cursor: Cursor) -> Rewrite:
     """kuze ki N faze-bu? -> what did I do to you?; kobra-nu un sumu -> charge us for a juice"""
     verb, person, head = cursor[0], cursor[1], cursor[cursor.skip(2, *SPECIFIERS)]
@@ -66,6 +73,8 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
             return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "to"), tonic]
         case "do" if head.is_a(Category.PRONOUN) and (cursor[-1].has(Feature.MODAL) or not cursor.list_clause_before()):
             return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "for"), tonic]
+        case "pay" | "pay for" if head.english == "everything":
+            return 2, [replace(verb, english="pay"), person, Word(Category.FIXED, "for")]
         case "charge" if is_in_class(head, "food", "drink", "paid_service"):
             return 2, [verb, person, Word(Category.FIXED, "for")]
         case "hide" | "conceal" if cursor[end].lemma != "di" and (
@@ -80,7 +89,7 @@ def _mark_paid_service(cursor: Cursor) -> Rewrite:
     """paga skóla -> pay for school"""
     offset = cursor.skip(1 + (cursor[1].english == "all"), *SPECIFIERS)
     is_service = is_in_class(cursor[offset], *PAID_CLASSES) and not cursor[offset].is_a(Category.ADJECTIVE, *VERBS)
-    has_amount = cursor[offset + 1].is_a(Category.NUMBER)
+    has_amount = cursor[offset + 1].is_a(Category.NUMBER) or any(word.english == "owe" for word in cursor.words_after)
     return (1, [replace(cursor[0], english="pay for")]) if is_service and not has_amount else None
 
 
@@ -96,18 +105,32 @@ def _mark_source(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(0, end), replace(cursor[end], english="from", lemma="")]
 
 
-@define_rule(Category.VERB, english={"take out", "remove"})
+@define_rule(Category.VERB, english=REMOVAL_VERBS)
 def _restore_particle(cursor: Cursor) -> Rewrite:
     """tra frangu di arka -> take the chicken out of the freezer"""
     end = cursor.skip(1, *OBJECT_PARTS)
     source = cursor[cursor.skip(end + 1, *SPECIFIERS)]
-    is_enclosed = is_in_class(source, "enclosure") or source.english in ("customs", "account")
-    is_source = cursor[end].lemma == "di" or (cursor[end].lemma == "na" and is_enclosed)
-    if end == 1 or not is_source or not (is_enclosed or is_in_class(source, "surface")):
+    is_enclosed = is_in_class(source, "enclosure", "thing_location", "exited_noun") and source.english != "shelf"
+    is_source = cursor[end].lemma == "di" or (cursor[end].lemma == "na" and is_in_class(source, "enclosure"))
+    if end == 1 or not is_source or not (is_enclosed or is_in_class(source, "surface", "attachment_point")):
         return None
-    english = "out of" if is_enclosed else "off"
-    preposition = replace(cursor[end], english=english, lemma="")
-    return end + 1, [replace(cursor[0], english="take"), *cursor.list_words(1, end), preposition]
+    is_torn = cursor[0].english == "tear off"
+    preposition = replace(cursor[end], english="out of" if is_enclosed and not is_torn else "off", lemma="")
+    return end + 1, [
+        replace(cursor[0], english=REMOVAL_VERBS[cursor[0].english]),
+        *cursor.list_words(1, end),
+        preposition,
+    ]
+
+
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _merge_source_position(cursor: Cursor) -> Rewrite:
+    """di riba mésa -> off the table; di baxu kama -> from under the bed"""
+    if not cursor[1].is_a(Category.PREPOSITION) or cursor[1].english not in ("on", "under", "behind", "inside"):
+        return None
+    if cursor[1].english != "on":
+        return 1, [replace(convert_word(cursor[0], Category.FIXED, "from"), lemma="")]
+    return 2, [merge_sources(replace(cursor[0], english="off", lemma="di riba di"), cursor[1])]
 
 
 @define_rule(Category.VERB, english={"fall off"})
@@ -162,10 +185,12 @@ def _restore_limit(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.FUTURE)]
 
 
-@define_rule(Category.PREPOSITION, lemmas={"ti", "desdi", "pa"})
+@define_rule(Category.PREPOSITION, lemmas={"ti", "desdi", "pa", "na"})
 def _drop_inner_preposition(cursor: Cursor) -> Rewrite:
-    """ti di tardi -> until the afternoon"""
+    """ti di tardi -> until the afternoon; na es óra -> at this hour"""
     english = cursor[1].english
+    if cursor[0].lemma == "na":
+        return (2, [merge_sources(cursor[1], cursor[0])]) if english.startswith(("at ", "in ", "on ")) else None
     if english == "at night" and cursor[0].lemma != "desdi":
         is_habit = any(word.has(Feature.HABITUAL, Feature.IMPERFECTIVE) for word in cursor.words)
         return 2, [cursor[0], replace(cursor[1], english="the evening" if is_habit else "tonight")]
@@ -250,6 +275,7 @@ ADPOSITION_RULES = (
     _mark_paid_service,
     _mark_source,
     _restore_particle,
+    _merge_source_position,
     _convert_fall_source,
     _convert_relative_position,
     _convert_precedence,

@@ -95,7 +95,9 @@ def _is_punctual(cursor: Cursor, end: int) -> bool:
         return False
     if cursor[0].lemma == "un":
         return (previous is verb and verb.english in ONE_O_CLOCK_VERBS) or previous.english.endswith("ready")
-    is_waiting = previous.english in ("wait", "waiting") or "stuck" in verb.english
+    is_waiting = (
+        previous.english in ("wait", "waiting") or "stuck" in verb.english or verb.english in ("hold", "detain")
+    )
     if is_waiting or (previous is verb and verb.english in ("take", "last")):
         return False
     return (
@@ -116,10 +118,11 @@ def _is_governed_time(cursor: Cursor, end: int) -> bool:
         return False
     has_end = cursor[end + 1].is_a(Category.NUMBER) or cursor[end + 1].english.endswith(("noon", "midnight"))
     is_range_start = previous.lemma == "di" and cursor[end].lemma in ("ti", "pa") and has_end
-    is_range_end = (
-        previous.lemma == "y" and cursor[-3].lemma == "entri" and not (verb and verb.lemma in DURATIVE_LEMMAS)
+    is_bound = previous.lemma == "entri" or (
+        previous.lemma == "y" and any(word.lemma == "entri" for word in cursor.list_words(-4, -1))
     )
-    return is_range_start or is_range_end or previous.lemma in (*TIME_PREPOSITIONS, "e")
+    is_bound &= not (verb and verb.lemma in DURATIVE_LEMMAS)
+    return is_range_start or is_bound or previous.lemma in (*TIME_PREPOSITIONS, "e")
 
 
 def _is_scheduled(cursor: Cursor, end: int) -> bool:

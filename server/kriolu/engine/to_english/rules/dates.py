@@ -180,7 +180,7 @@ def _restore_new_date(cursor: Cursor) -> Rewrite:
         return None
     if verb.english in RESCHEDULING_VERBS:
         return 1, [replace(cursor[0], english="to next week")]
-    is_booking = verb.english in ("schedule", "book", "reserve", "make an appointment", "set")
+    is_booking = cursor[-1].is_a(Category.NOUN, Category.OBJECT) or is_in_class(verb, "booking_verb")
     return (1, [replace(cursor[0], english="for next week")]) if is_booking else None
 
 

@@ -133,13 +133,10 @@ def _move_application_target(cursor: Cursor) -> Rewrite:
     target, end = cursor[1], skip_noun_phrase(cursor, 2)
     is_clothing = is_in_class(cursor[end - 1], "clothing") or cursor[end - 1].english in ("diaper", "hat", "cap")
     is_person = target.is_a(Category.NOUN, Category.NAME) and target.has(Feature.PERSON)
-    is_applied = is_clothing or is_in_class(cursor[end - 1], "clause_applied_noun", "seasoning")
-    if end == 2 or not is_applied or not (target.is_a(Category.OBJECT) or (is_person and is_clothing)):
+    is_applied = is_clothing or is_in_class(cursor[end - 1], "clause_applied_noun", "seasoning", "topical_remedy")
+    if end == 2 or not is_applied or not (target.is_a(Category.OBJECT, Category.TONIC) or (is_person and is_clothing)):
         return None
-    if (
-        not cursor[end].is_a(Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR)
-        and cursor[end].lemma != "pa"
-    ):
+    if not cursor[end].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION, Category.PREPOSITION) or cursor[end].lemma == "na":
         return None
     is_added = is_in_class(cursor[end - 1], "seasoning", "drink") and cursor[end - 1].english != "oil"
     verb, preposition = ("add", "to") if is_added else ("put", "on")

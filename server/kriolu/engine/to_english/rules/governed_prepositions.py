@@ -106,8 +106,8 @@ def _convert_spending_adjunct(cursor: Cursor) -> Rewrite:
 def _mark_odor(cursor: Cursor) -> Rewrite:
     """ta txera grogu -> smells of grogue"""
     is_odor = is_in_class(cursor[1], "odor")
-    is_odor |= cursor[-1].is_a(Category.MARKER) and is_in_class(cursor[1], "seasoning", "drink")
-    is_perceiver = any(word.has(Feature.FIRST) for word in cursor.list_clause_before())
+    is_odor |= cursor[-1].is_a(Category.MARKER) and is_in_class(cursor[1], "seasoning", "drink", "food")
+    is_perceiver = any(word.is_a(Category.SUBJECT) and word.has(Feature.FIRST) for word in cursor.list_clause_before())
     return (1, [replace(cursor[0], english="smell of")]) if is_odor and not is_perceiver else None
 
 

@@ -28,7 +28,12 @@ def read_duration(quantity: Word, unit: Word) -> list[Word]:
 
 
 def is_ongoing(clause: list[Word]) -> bool:
-    return any(word.has(*ONGOING_FEATURES) or word.is_a(Category.NEGATION, Category.ADJECTIVE) for word in clause)
+    return any(
+        word.has(*ONGOING_FEATURES)
+        or word.is_a(Category.NEGATION)
+        or (word.is_a(Category.ADJECTIVE) and not any(each.is_a(Category.VERB) for each in clause[:index]))
+        for index, word in enumerate(clause)
+    )
 
 
 @define_rule(Category.ADVERB)

@@ -10,14 +10,6 @@ from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUN
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 
-@define_rule(Category.ADVERB, english={"during the day"})
-def _restore_first_day(cursor: Cursor) -> Rewrite:
-    """di dia un ti dia kinzi -> from the first until the fifteenth"""
-    if cursor[1].lemma != "un" or cursor[2].lemma not in ("ti", "a", "pa"):
-        return None
-    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "from the first"), lemma=""), cursor[1])]
-
-
 @define_rule(lemmas={"volta"})
 def _convert_approximate_time(cursor: Cursor) -> Rewrite:
     """djanta volta di oitu óra -> have dinner around eight o'clock"""
@@ -100,7 +92,6 @@ def _convert_counted_past(cursor: Cursor) -> Rewrite:
 
 TIME_OFFSET_RULES = (
     _restore_elapsed_years,
-    _restore_first_day,
     _convert_approximate_time,
     _restore_arrival,
     _convert_time_since,

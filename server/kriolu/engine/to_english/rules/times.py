@@ -55,7 +55,7 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
     unit, previous = cursor[1].english, cursor[-1]
     is_counted = previous.is_a(Category.NOUN, Category.ADVERB) and cursor[-2].is_a(Category.NUMBER)
     is_counted |= cursor[-2].lemma == "di" and cursor[-4].is_a(Category.NUMBER) and cursor[2].lemma != "di"
-    is_counted |= previous.english in ("once", "twice", "how many times")
+    is_counted |= previous.english in ("once", "twice", "how many times") or previous.english.endswith("hundred")
     is_asked = any(word.english.startswith(("how m", "what time")) for word in cursor.words_before)
     is_rate = is_counted or (cursor[0].lemma == "pur" and (is_asked or not previous.is_a(*VERBS)))
     if not is_rate or unit not in RATE_NOUNS:
@@ -116,12 +116,8 @@ def _convert_time_of_day(cursor: Cursor) -> Rewrite:
         "good",
     )
     is_modified = cursor[1].is_a(Category.ADJECTIVE, Category.COPULA, Category.RELATIVE) or cursor[1].lemma == "di"
-    if (
-        is_governed
-        or is_modified
-        or previous.english in WEEKDAYS
-        or not any(word.is_a(*VERBS) for word in cursor.words)
-    ):
+    is_governed |= previous.english in WEEKDAYS or any(word.lemma == "entri" for word in cursor.list_words(-5, -1))
+    if is_governed or is_modified or not any(word.is_a(*VERBS) for word in cursor.words):
         return None
     return 1, [convert_word(cursor[0], Category.ADVERB, TIME_OF_DAY_ADVERBS[cursor[0].english])]
 
@@ -144,6 +140,8 @@ def _is_awaited(cursor: Cursor) -> bool:
     )
     is_stay = verb.english in DURATIVE_VERBS | {"be", "spend", "have", "leave"} and not cursor[-1].has(Feature.PLACE)
     is_stay &= not cursor[-1].english.endswith("ready")
+    if verb.lemma == "e":
+        return cursor[-1] is verb and cursor[3].is_a(Category.BOUNDARY)
     has_demonstrative = cursor[-2].lemma in ("es", "kel", "kes") and cursor[-1].is_a(Category.NOUN)
     is_modified = cursor[3].lemma in ("pur", "di") or DAY_PART.search(cursor[3].english)
     return not (is_past or is_stay or has_demonstrative or is_modified)
