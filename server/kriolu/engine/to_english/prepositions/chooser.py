@@ -267,7 +267,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
         and is_in_class(target.head, "unit", "container")
         and chunk.head.lemma in ("pa", "pur")
     ):
-        target.words.insert(0, Word(Category.DETERMINER, "the"))
+        target.words.insert(0, Word(Category.DETERMINER, "the", features=frozenset({Feature.HABITUAL})))
     if english == "as" and chunk.head.lemma == "di" and target.is_bare and not target.is_plural:
         target.words.insert(0, Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE})))
     is_expense = english == "in" and chunk.head.lemma == "di" and get_verb_english(chunk) == "pay"

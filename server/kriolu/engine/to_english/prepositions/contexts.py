@@ -78,7 +78,7 @@ def is_end_of_path(preposition: Chunk) -> bool:
         and (
             verb.head.english in PATH_VERBS
             or (is_in_class(target.head, "building") and verb.head.english not in DURATIVE_VERBS)
-            or verb.head.english.startswith("go ")
+            or verb.head.english.startswith(("go ", "walk "))
         )
     )
 

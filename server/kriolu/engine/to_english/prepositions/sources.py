@@ -21,11 +21,13 @@ def choose_fixed_source(chunk: Chunk) -> str | None:
     governor, target = chunk.before.head, chunk.after
     if _is_untranslated_link(chunk):
         return NO_PREPOSITION
-    if chunk.previous.head.english in ("near", "close") or governor.english.endswith("close"):
+    is_near = chunk.previous.head.english in ("near", "close") or governor.english.endswith("close")
+    if is_near and governor.lemma != "fitxa":
         return "to"
     if governor.english == "island" and target.is_a(Category.NAME):
         return "of"
-    if governor.english == "leave" and target.find_word(Category.QUESTION):
+    starts_period = chunk.next.has(Feature.TIME) and chunk.next.next.head.lemma == "ti"
+    if starts_period or (governor.english == "leave" and target.find_word(Category.QUESTION)):
         return "from"
     if _is_range_start(target):
         end = _find_range_end(target)
@@ -100,10 +102,13 @@ def _is_range_start(start: Chunk) -> bool:
 
 
 def choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
-    if governor.head.english in ("road", "way", "path") and is_place(target):
-        return "to"
     if governor.is_a(Category.OBJECT) and governor.before.head.english in ("tell", "ask"):
         return "about"
+    is_acquired = governor.is_a(Category.PRONOUN, Category.OBJECT) and is_in_class(
+        governor.before.head, "acquiring_verb"
+    )
+    if is_acquired and is_human_object(target):
+        return "from"
     if governor.head.english == "job" and target.is_a(Category.VERB):
         return NO_PREPOSITION
     if target.is_a(Category.VERB) and (

@@ -205,6 +205,7 @@ def _is_measure(cursor: Cursor, end: int) -> bool:
 def _convert_timetabled_noun(cursor: Cursor) -> Rewrite:
     """misa di séti óra -> the seven o'clock mass"""
     is_timed = cursor[1].lemma == "di" and cursor[2].is_a(Category.NUMBER) and cursor[3].lemma == "ora"
+    is_timed &= cursor[0].english not in ("flight", "class", "shift") or cursor[-1].lemma in ("na", "panha", "perde")
     if not is_timed or not is_in_class(cursor[0], "timetabled_noun", "vehicle") or cursor[-1].is_a(*SPECIFIERS):
         return None
     time = replace(convert_word(cursor[2], Category.DETERMINER, f"the {cursor[2].english} o'clock"), copied_unit=None)

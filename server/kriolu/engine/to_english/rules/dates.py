@@ -72,7 +72,7 @@ def _convert_day_of_month(cursor: Cursor) -> Rewrite:
     number = cursor[1]
     number = (
         convert_word(number, Category.NUMBER, "one")
-        if number.lemma == "un" and cursor[2].is_a(Category.BOUNDARY)
+        if number.lemma == "un" and (cursor[2].is_a(Category.BOUNDARY) or cursor[2].lemma == "ti")
         else number
     )
     is_specified = cursor[-1].is_a(*SPECIFIERS) and cursor[-2].english != "turn"
