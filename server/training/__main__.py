@@ -6,19 +6,26 @@ Run `python -m training [NAME ...]` after changing the pairs, the features or th
 import argparse
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.classifiers import ANIMACY_CLASSIFIER, ARTICLE_CLASSIFIER, NUMBER_CLASSIFIER, Classifier
+from kriolu.engine.to_english.classifiers import (
+    ANIMACY_CLASSIFIER,
+    ARTICLE_CLASSIFIER,
+    NUMBER_CLASSIFIER,
+    TENSE_CLASSIFIER,
+    Classifier,
+)
 from kriolu.engine.to_english.prepositions.classifier import PREPOSITION_CLASSIFIER
-from kriolu.sentence_pairs import load_sentence_pairs
 from training.fitting import Sample, fit_weights, measure_accuracy, write_table
 from training.preposition_labels import read_preposition_label
 from training.reference_labels import read_animacy_label, read_article_label, read_number_label
-from training.samples import LabelReader, collect_samples
+from training.samples import LabelReader, collect_samples, load_training_pairs
+from training.tense_labels import read_tense_label
 
 LABEL_READERS: dict[Classifier, LabelReader] = {
     ARTICLE_CLASSIFIER: read_article_label,
     NUMBER_CLASSIFIER: read_number_label,
     ANIMACY_CLASSIFIER: read_animacy_label,
     PREPOSITION_CLASSIFIER: read_preposition_label,
+    TENSE_CLASSIFIER: read_tense_label,
 }
 VALIDATION_INTERVAL = 5
 
@@ -39,7 +46,7 @@ def main() -> None:
     names = parser.parse_args().names or list(classifiers)
     if unknown_names := [name for name in names if name not in classifiers]:
         parser.error(f"unknown classifier: {', '.join(unknown_names)}")
-    samples = collect_samples(load_sentence_pairs(), LABEL_READERS)
+    samples = collect_samples(load_training_pairs(), LABEL_READERS)
     for name in names:
         train_classifier(classifiers[name], samples[classifiers[name]])
 

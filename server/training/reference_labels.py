@@ -19,7 +19,7 @@ FUNCTION_WORDS = frozenset({"of", "in", "on", "at", "to", "for", "with", "and", 
 
 
 def split_tokens(english: str) -> list[str]:
-    return TOKEN.findall(english.lower())
+    return TOKEN.findall(english.lower().replace("\N{RIGHT SINGLE QUOTATION MARK}", "'"))
 
 
 def read_number_label(decision: Decision, tokens: Sequence[str]) -> str | None:

@@ -2,16 +2,25 @@
 
 from collections.abc import Callable, Iterable, Mapping, Sequence
 from functools import partial
+from pathlib import Path
 
 from kriolu.contracts import Dialect, Language, TranslationRequest
 from kriolu.engine.model import BuiltInTranslationModel
 from kriolu.engine.to_english.classifiers import Classifier, Decision
 from kriolu.lexicon import Example
+from kriolu.sentence_pairs import load_sentence_pairs
+from kriolu.tsv import read_directory_rows
 from training.fitting import Sample
 from training.reference_labels import split_tokens
 
 # Returns the label of a decision, given the lowercase tokens of the reference, or None when unsure.
 LabelReader = Callable[[Decision, Sequence[str]], str | None]
+
+
+def load_training_pairs() -> list[Example]:
+    """Return the engine's sentence pairs followed by the rows of training/data, which the server does not load."""
+    rows = read_directory_rows(Path(__file__).parent / "data", ("english", "kriolu"))
+    return [*load_sentence_pairs(), *(Example(row.get_required("english"), row.get_required("kriolu")) for row in rows)]
 
 
 def collect_samples(

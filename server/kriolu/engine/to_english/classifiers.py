@@ -51,3 +51,4 @@ def find_best_label(decision: Decision, weights: Mapping[str, Sequence[int]], la
 ARTICLE_CLASSIFIER = Classifier("articles", ("the", "a", "none", "possessive"))
 NUMBER_CLASSIFIER = Classifier("numbers", ("singular", "plural"))
 ANIMACY_CLASSIFIER = Classifier("animacy", ("person", "thing"))
+TENSE_CLASSIFIER = Classifier("tenses", ("present", "future"))

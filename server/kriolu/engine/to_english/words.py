@@ -89,7 +89,6 @@ class Feature(StrEnum):
     SUBORDINATING = auto()  # A preposition that can also introduce a clause.
     NOMINAL = auto()  # A question word that can be a subject.
     IMPERSONAL = auto()  # A verb whose subject is "it".
-    EVENTIVE = auto()  # A verb that "ta" more often makes future than habitual.
     IDIOMATIC = auto()  # A verb whose English is fixed by an idiom.
     TAKES_VERB = auto()  # An idiom that ends in a slot of this kind.
     TAKES_PERSON = auto()

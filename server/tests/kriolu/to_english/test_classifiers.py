@@ -3,6 +3,7 @@ import pytest
 from kriolu.engine.to_english.classifiers import RULE_MARGIN, Decision, find_best_label
 from training.fitting import Sample, fit_weights
 from training.reference_labels import read_animacy_label, read_article_label, read_number_label, split_tokens
+from training.tense_labels import read_tense_label
 
 LABELS = ("the", "a", "none")
 
@@ -40,3 +41,18 @@ def test_number_label_is_read_from_the_reference():
 @pytest.mark.parametrize(("english", "expected"), [("Call her.", "person"), ("Give it to her.", None)])
 def test_animacy_label_requires_one_kind_of_pronoun(english, expected):
     assert read_animacy_label(create_decision("he"), split_tokens(english)) == expected
+
+
+@pytest.mark.parametrize(
+    ("english", "expected"),
+    [
+        ("I won't pay.", "future"),
+        ("We are going to pay.", "future"),
+        ("I'm paying tomorrow.", "future"),
+        ("I will go if he pays.", "present"),
+        ("I'm paying.", None),
+        ("I can pay.", None),
+    ],
+)
+def test_tense_label_is_read_from_the_auxiliary(english, expected):
+    assert read_tense_label(create_decision("pay"), split_tokens(english)) == expected

@@ -172,7 +172,7 @@ def _convert_deprivation(cursor: Cursor) -> Rewrite:
         return 3, [negation, cursor[2].add_features(Feature.PAST)]
     end = cursor.skip(1, *SPECIFIERS)
     has_duration = end > 1 and cursor[end].english in DURATION_NOUNS and cursor[end + 1].lemma == "sen"
-    return (1, [replace(cursor[0], english="spend").add_features(Feature.EVENTIVE)]) if has_duration else None
+    return (1, [replace(cursor[0], english="spend")]) if has_duration else None
 
 
 @define_rule(Category.VERB, lemmas={"kontinua"})

@@ -14,7 +14,6 @@ from kriolu.engine.to_english.senses.collocations import CONTENT_CATEGORIES, Col
 from kriolu.engine.to_english.senses.context import WordContext
 from kriolu.engine.to_english.senses.frames import Frame
 from kriolu.engine.to_english.senses.sense_rules import SenseRules
-from kriolu.engine.to_english.verbs.future_statistics import find_eventive_verbs
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, get_word, read_grammar_rows
 from kriolu.lexicon import Lexicon
 from kriolu.sentence_pairs import load_sentence_pairs
@@ -43,7 +42,6 @@ class SenseChooser:
         self._english_model = english_model
         self._collocations = CollocationIndex(load_sentence_pairs(), list_grammar_words())
         self._rules = SenseRules()
-        self._eventive_verbs = find_eventive_verbs(load_sentence_pairs())
         self._default_senses: dict[tuple[str, Category], list[DefaultSense]] = defaultdict(list)
         for row in read_grammar_rows("default_senses.tsv", ("kriolu", "category", "context", "english", "features")):
             key = (row.get_required("kriolu"), row.get_choice("category", Category))
@@ -74,7 +72,7 @@ class SenseChooser:
             candidates = [sense for sense in (word, *word.alternatives) if sense.english not in unfit]
             best = self._collocations.choose_sense(best, candidates, context.cursor)
         features = [feature for sense in defaults if sense.english == best.english for feature in sense.features]
-        return best.add_features(*features, *([Feature.EVENTIVE] if best.lemma in self._eventive_verbs else []))
+        return best.add_features(*features)
 
     def _list_default_senses(self, word: Word) -> Sequence[DefaultSense]:
         category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category

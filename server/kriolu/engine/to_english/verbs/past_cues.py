@@ -6,7 +6,6 @@ from itertools import dropwhile
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
-from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
@@ -110,7 +109,7 @@ def is_past_counterfactual(clause: Clause) -> bool:
     is_informed = clause.verb.head.english in ("know", "tell", "warn", "say", "listen", "listen to", "let know", "ask")
     if not is_condition or not clause.verb.has(Feature.PAST):
         return False
-    is_event = not clause.verb.has(*ONGOING_FEATURES) and clause.verb.head.english not in ROUTINE_VERBS
+    is_event = not clause.verb.has(*ONGOING_FEATURES) and not is_in_class(clause.verb.head, "routine_verb")
     is_dated = any(word.english in ("earlier", "on time", "in time", "yesterday") for word in list_clause_words(clause))
     is_lasting = is_state(clause) or clause.verb.has(*ONGOING_FEATURES)
     is_lasting |= clause.verb.head.english in ("live", "work", "speak", "earn")

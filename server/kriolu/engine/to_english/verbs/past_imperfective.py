@@ -4,7 +4,6 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.clause_tests import STATE_VERBS, is_state
-from kriolu.engine.to_english.verbs.future_cues import ROUTINE_VERBS
 from kriolu.engine.to_english.verbs.past_cues import (
     PRESENT_ADVERBS,
     is_completed,
@@ -15,6 +14,7 @@ from kriolu.engine.to_english.verbs.past_cues import (
 )
 from kriolu.engine.to_english.verbs.tense import Tense
 from kriolu.engine.to_english.verbs.time_cues import has_time_cue, list_clause_words
+from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 # "ka ta paraba" is "wouldn't stop", and "ka ta odjaba" is "couldn't see".
@@ -55,7 +55,7 @@ def _is_compared_expectation(clause: Clause) -> bool:
 
 def _is_prevented(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """N ta txomaba-bu, mas nha saldu kaba -> I would have called you, but my credit ran out"""
-    is_habit = is_state(clause) or clause.verb.head.english in ROUTINE_VERBS or clause.verb.is_negated
+    is_habit = is_state(clause) or is_in_class(clause.verb.head, "routine_verb") or clause.verb.is_negated
     if (
         is_habit
         or len(clauses) != 2
@@ -72,5 +72,7 @@ def _is_prevented(clause: Clause, clauses: Sequence[Clause]) -> bool:
 def _is_discovered_habit(clause: Clause) -> bool:
     """N ka sabeba ma bu ta fuma -> I didn't know that you smoked"""
     is_known = clause.parent is not None and clause.parent.verb.head.english == "know"
-    is_routine = clause.verb.head.english in ROUTINE_VERBS or (is_state(clause) and not clause.verb.has(Feature.PAST))
+    is_routine = is_in_class(clause.verb.head, "routine_verb") or (
+        is_state(clause) and not clause.verb.has(Feature.PAST)
+    )
     return is_known and is_routine and not has_time_cue(clause, Feature.FUTURE)

@@ -12,7 +12,6 @@ from kriolu.engine.to_english.verbs.clause_tests import (
 )
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.future_choice import is_future, is_planned_motion
-from kriolu.engine.to_english.verbs.future_cues import has_future_context, is_repetition
 from kriolu.engine.to_english.verbs.mood_cues import (
     asks_for_instruction,
     continues_command,
@@ -43,7 +42,6 @@ from kriolu.engine.to_english.verbs.past_cues import (
     precedes_past_event,
 )
 from kriolu.engine.to_english.verbs.past_imperfective import choose_past_imperfective
-from kriolu.engine.to_english.verbs.specific_events import is_current_search
 from kriolu.engine.to_english.verbs.tense import Tense
 from kriolu.engine.to_english.verbs.time_cues import (
     find_finite_parent,
@@ -193,7 +191,9 @@ def _is_continuing(clause: Clause) -> bool:
 
 def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     parent = clause.parent
-    is_time_clause = clause.opener.english in ("while", "when") and clause.opener.is_a(Category.SUBORDINATOR)
+    is_time_clause = clause.opener.english in ("while", "when", "even when") and clause.opener.is_a(
+        Category.SUBORDINATOR
+    )
     is_time_clause &= parent is None or parent.verb.head.english not in ("know", "ask", "tell", "say")
     if (clause.opener.has(Feature.IRREALIS) or is_time_clause) and not is_indirect_question(clause):
         return Tense()
@@ -211,14 +211,15 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if is_asked and clause.opener.english in ("what", "which") and _is_deliberation(clause):
         return Tense(modal="should")
     if not is_future(clause, clauses):
-        return Tense(is_progressive=is_current_search(clause))
+        return Tense(is_progressive=clause.verb.head.english.startswith("look for") and _is_current(clause))
     if asks_for_instruction(clause):
         modal = "should" if clause.opener.english == "or" else None
         return Tense(modal="shall" if clause.subject and clause.subject.is_plural else modal)
-    is_arranged = is_planned_motion(clause) and not has_future_context(clause, clauses) and not is_repetition(clause)
-    is_arranged &= not (parent is not None and parent.form is VerbForm.IMPERATIVE and clause.opener.english == "and")
-    is_arranged &= clause.opener.english != "otherwise"
-    return Tense(is_progressive=True) if is_arranged else Tense(modal="will")
+    return Tense(is_progressive=True) if is_planned_motion(clause, clauses) else Tense(modal="will")
+
+
+def _is_current(clause: Clause) -> bool:
+    return any(word.english == "now" for word in list_clause_words(clause))
 
 
 def _is_deliberation(clause: Clause) -> bool:
@@ -280,9 +281,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
             if (parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS))
             else Tense(is_past=True)
         )
-    is_recent_change = verb.head.english in ("start", "become") and any(
-        word.english == "now" for word in list_clause_words(clause)
-    )
+    is_recent_change = verb.head.english in ("start", "become") and _is_current(clause)
     return (
         Tense(is_past, is_perfect=True)
         if is_recent_change or is_experience(clause) or is_anterior_event(clause)
