@@ -20,17 +20,19 @@ from kriolu.engine.to_english.words import (
 )
 
 
-@define_rule(Category.COPULA, lemmas={"e", "foi"})
+@define_rule(Category.COPULA, Category.TONIC)
 def _convert_reflexive_cleft(cursor: Cursor) -> Rewrite:
-    """é bo mé ki faze-l? -> did you do it yourself?"""
+    """(é) bo mé ki faze-l? -> did you do it yourself?"""
+    start = int(cursor[0].lemma in ("e", "foi"))
+    pronoun, emphasis, relative, verb = cursor.list_words(start, start + 4)
     is_cleft = (
-        cursor[1].is_a(Category.TONIC) and cursor[2].english in ("really", "even") and cursor[3].is_a(Category.RELATIVE)
+        pronoun.is_a(Category.TONIC) and emphasis.english in ("really", "even", "same") and relative.lemma == "ki"
     )
-    if not is_cleft or not cursor[-1].is_a(Category.BOUNDARY) or not cursor[4].is_a(*PREDICATE_STARTS):
+    if not is_cleft or cursor[-1].is_a(Category.NEGATION, Category.PREPOSITION) or not verb.is_a(*PREDICATE_STARTS):
         return None
-    predicate = cursor.list_words_until(4, *CLAUSE_OPENERS)
-    reflexive = convert_word(cursor[2], Category.ADVERB, get_reflexive_form(cursor[1]))
-    return 4 + len(predicate), [replace(cursor[1], category=Category.SUBJECT), *predicate, reflexive]
+    predicate = cursor.list_words_until(start + 3, *CLAUSE_OPENERS)
+    reflexive = replace(convert_word(emphasis, Category.ADVERB, get_reflexive_form(pronoun)), lemma="")
+    return start + 3 + len(predicate), [replace(pronoun, category=Category.SUBJECT), *predicate, reflexive]
 
 
 @define_rule(Category.COPULA)
@@ -64,7 +66,8 @@ def _convert_pronoun_cleft(cursor: Cursor) -> Rewrite:
     """bo ki sabe kuze ki bu kre -> you are the one who knows what you want"""
     if not cursor[1].is_a(Category.RELATIVE):
         return None
-    if cursor[-1].is_a(Category.COMPLEMENTIZER, Category.SUBORDINATOR) and cursor[2].is_a(*PREDICATE_STARTS):
+    is_linked = cursor[-1].is_a(Category.COMPLEMENTIZER, Category.SUBORDINATOR, Category.CONJUNCTION)
+    if is_linked and cursor[2].is_a(*PREDICATE_STARTS):
         return 2, [replace(merge_sources(cursor[0], cursor[1]), category=Category.SUBJECT)]
     if not cursor[-1].is_a(Category.BOUNDARY):
         return None
@@ -116,12 +119,13 @@ def _convert_manner_cleft(cursor: Cursor) -> Rewrite:
 def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     """es ta paga pur óra, ka é pur mês -> they pay by the hour, not by the month"""
     link = cursor[2]
-    is_parallel = link.is_a(Category.PREPOSITION) and any(word.lemma == link.lemma for word in cursor.words_before)
-    is_rate = link.source.lower().startswith(("pur", "pa ")) and link.english.startswith(("a ", "per ", "by "))
-    is_parallel |= is_rate or link.source.lower().startswith("pur")
-    is_parallel |= link.is_a(Category.NUMBER) and cursor[-2].is_a(Category.NUMBER)
-    is_parallel |= link.category is cursor[-3].category is Category.PREPOSITION
+    is_parallel = link.is_a(Category.PREPOSITION) or link.source.lower().startswith(("pur", "pa "))
+    is_parallel |= link.category is cursor[-2].category and link.is_a(
+        Category.NUMBER, Category.NOUN, Category.NAME, Category.ADVERB
+    )
+    is_parallel |= link.category is cursor[-3].category and link.is_a(Category.POSSESSIVE, Category.NUMBER)
     is_parallel |= link.category is cursor[-2].category is Category.ADJECTIVE and cursor[-3].is_a(Category.NOUN)
+    is_parallel &= not cursor.find_previous(Category.NEGATION) and link.english not in ("problem", "joke", "lie")
     has_predicate = any(word.is_a(*VERBS) for word in cursor.words_after[1:])
     is_denial = cursor[1].lemma == "e" if cursor[0].is_a(Category.NEGATION) else cursor[1].is_a(Category.NEGATION)
     if cursor[-1].english != "," or not is_denial or not is_parallel or has_predicate:

@@ -42,7 +42,10 @@ def _is_infinitive_standard(cursor: Cursor) -> bool:
     previous = cursor[-2 - cursor[-2].is_a(Category.DEGREE)]
     is_predicate = previous.is_a(Category.COPULA, Category.NEGATION) or previous.english == "nothing"
     is_infinitive = is_bare_dynamic_verb(cursor[1]) or cursor[1].source in ("sta", "ser", "ten")
-    return is_predicate and is_infinitive and cursor[-1].is_a(Category.ADJECTIVE, Category.ADVERB)
+    is_predicate = (is_predicate or previous.lemma in ("fika", "sai")) and cursor[-1].is_a(
+        Category.ADJECTIVE, Category.ADVERB
+    )
+    return is_infinitive and (is_predicate or (cursor[-1].is_a(Category.VERB) and " mas " in cursor[-1].lemma))
 
 
 def _is_count_noun(word: Word) -> bool:
@@ -108,11 +111,8 @@ def _convert_correlative(cursor: Cursor) -> Rewrite:
         is_misread = previous.english == "," and word.english == "but" and word.lemma == "mas"
         comparative = convert_word(word, Category.ADVERB, "more") if is_misread else word
         is_second = previous.english == "," or (word.english in SUPERLATIVES and previous is cursor[2])
-        words += (
-            [Word(Category.FIXED, "the"), comparative]
-            if is_second and comparative.english in COMPARATIVES
-            else [comparative]
-        )
+        is_second &= comparative.english in COMPARATIVES or word.lemma.startswith("mas ")
+        words += [Word(Category.FIXED, "the"), comparative] if is_second else [comparative]
     return 1 + len(cursor.words_after), words
 
 
@@ -236,7 +236,19 @@ def _split_compared_now(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.ADVERB, "now", Feature.TIME), Word(Category.RELATIVE, "that", "ki")]
 
 
+@define_rule(lemmas={"mas di"})
+def _split_more_than(cursor: Cursor) -> Rewrite:
+    """kobra más di ki nu konbina -> charge more than we agreed"""
+    if not cursor[1].is_a(Category.RELATIVE):
+        return None
+    return 2, [
+        replace(convert_word(cursor[0], Category.ADVERB, "more"), lemma="mas"),
+        replace(cursor[1], lemma="di ki"),
+    ]
+
+
 COMPARISON_RULES = (
+    _split_more_than,
     _convert_equality,
     _split_compared_now,
     _convert_comparative_degree,

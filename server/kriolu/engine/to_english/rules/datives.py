@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.rules.omitted_objects import AMOUNT_ADVERBS, create_theme_pronoun
+from kriolu.engine.to_english.rules.omitted_objects import AMOUNT_ADVERBS, create_theme_pronoun, lacks_theme
 from kriolu.engine.to_english.rules.owners import OWNER_RULES, create_oblique
 from kriolu.engine.to_english.rules.rewriting import Rewrite, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import skip_noun_phrase
@@ -148,7 +148,7 @@ def _move_application_target(cursor: Cursor) -> Rewrite:
     return end, [replace(cursor[0], english=verb), *cursor.list_words(2, end), *oblique]
 
 
-@define_rule(Category.VERB, english={"explain", "give", "give back", "buy", "describe", "lend"})
+@define_rule(Category.VERB, english={"explain", "give", "give back", "buy", "describe", "lend", "send", "bring"})
 def _complete_missing_theme(cursor: Cursor) -> Rewrite:
     """splika-m otu bês -> explain it to me again; ka bu da mininus -> don't give it to the children"""
     verb, recipient = cursor[0], cursor[1]
@@ -169,9 +169,7 @@ def _complete_missing_theme(cursor: Cursor) -> Rewrite:
         cursor[2].is_a(Category.QUESTION, Category.COMPLEMENTIZER) or cursor[2].english == "how"
     ):
         return 2, [verb, *oblique]
-    has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None and cursor[-1].english != "who"
-    has_gap |= any(word.lemma == "pa" for word in cursor.list_words(-2, 0))
-    if has_gap or not cursor[cursor.skip(2, Category.ADVERB)].is_a(Category.BOUNDARY, Category.SUBORDINATOR):
+    if not lacks_theme(cursor):
         return None
     return None if cursor[2].english in AMOUNT_ADVERBS else (2, [verb, create_theme_pronoun(cursor), *oblique])
 

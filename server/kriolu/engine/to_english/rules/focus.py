@@ -134,7 +134,7 @@ def _move_negated_also(cursor: Cursor) -> Rewrite:
     return len(clause) + 1, [*clause, convert_word(cursor[0], Category.ADVERB, "either")]
 
 
-@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_intransitive_verb"] | {"fit", "rot", "melt"})
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_intransitive_verb"] | {"fit", "rot", "melt", "burst"})
 def _move_floating_quantifier(cursor: Cursor) -> Rewrite:
     """es bai tudu (djuntu) -> they all went (together)"""
     verb, word, following = cursor.list_words(0, 3)

@@ -29,6 +29,7 @@ from kriolu.engine.to_english.words import (
 
 PRESENTATIVE_VERBS = frozenset(
     {"be missing", "be left", "happen", "appear", "fit", "come", "arrive", "stay", "be", "fall"}
+    | {"die", "be born", "show up"}
 )
 
 
@@ -43,7 +44,7 @@ def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     group_end = verb_offset + 1 + (verb.english == "happen" and cursor[verb_offset + 1].is_a(Category.OBJECT))
     start = group_end + (cursor[group_end].lemma == "so")
     end = skip_noun_phrase(cursor, start)
-    if verb.english == "be missing" and cursor[end].is_a(Category.CONJUNCTION):
+    if verb.english in ("be missing", "be left", "stay") and cursor[end].is_a(Category.CONJUNCTION):
         conjunct_end = skip_noun_phrase(cursor, end + 1)
         end = conjunct_end if cursor[cursor.skip(conjunct_end, Category.ADVERB)].is_a(Category.BOUNDARY) else end
     is_restricted = group_start > 0 or start > group_end
@@ -72,8 +73,11 @@ def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> b
             return phrase[0].is_a(*SPECIFIERS, Category.PRONOUN)
         case "fall":
             return any(word.english in ("drop", "rain") for word in phrase)
-        case "come" | "arrive":
-            return phrase[0].english in ("someone", "nobody", "nothing", "people") or phrase[-1].english == "turn"
+        case "come" | "arrive" | "die" | "be born" | "show up":
+            return phrase[0].english in ("someone", "nobody", "nothing", "people") or phrase[-1].english in (
+                "turn",
+                "a lot of people",
+            )
     return True
 
 

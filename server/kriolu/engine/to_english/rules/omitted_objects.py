@@ -8,8 +8,6 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
-    CLAUSE_OPENERS,
-    OBJECT_PARTS,
     PREDICATE_STARTS,
     VERBS,
     Category,
@@ -33,7 +31,7 @@ def _find_antecedent(cursor: Cursor) -> Word | None:
         is_thing &= not (cursor[0].english in ("read", "see", "watch") and word.english in ("eye", "glasses", "head"))
         is_governed = cursor[offset - 1].is_a(Category.PREPOSITION)
         if is_thing and not is_governed and word.english not in RECURRING_NOUNS:
-            return word
+            return word.add_features(Feature.PLURAL) if cursor[offset - 1].english == "many" else word
     return None
 
 
@@ -76,6 +74,24 @@ def _has_object_gap(cursor: Cursor) -> bool:
     return False
 
 
+def _is_infinitive_relative(cursor: Cursor) -> bool:
+    """un kuza pa (N) faze -> something to do; the verb at the cursor has the word before "pa" as its object"""
+    link = -1 - cursor[-1].is_a(Category.SUBJECT)
+    antecedent = cursor[link - 1]
+    is_clause = antecedent.is_a(Category.OBJECT) or antecedent.english == "want" or antecedent.has(Feature.PERSON)
+    return cursor[link].lemma in ("pa", "di", "a") and not is_clause
+
+
+def lacks_theme(cursor: Cursor) -> bool:
+    """manda-m (ti dumingu) -> send it to me; the verb at the cursor has only a recipient"""
+    following = cursor[cursor.skip(2, Category.ADVERB)]
+    is_final = following.is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+    if cursor[0].english in ("send", "bring"):
+        is_final |= following.lemma in ("ti", "antis di")
+        is_final &= not (cursor[1].is_a(Category.TONIC) or cursor[2].has(Feature.PLACE) or "back" in cursor[2].english)
+    return is_final and not _has_object_gap(cursor) and not _is_infinitive_relative(cursor)
+
+
 @define_rule(Category.VERB, english={"want"})
 def _complete_want(cursor: Cursor) -> Rewrite:
     """N kre ki bu ben -> I want you to come; si bu ka kre -> if you don't want to"""
@@ -97,6 +113,15 @@ def _complete_want(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_final else None
 
 
+def _precedes_final_adjunct(cursor: Cursor) -> bool:
+    """manda dirétu pa mamá -> send it straight to Mom; no object follows the prepositional phrase"""
+    link = cursor.skip(1, Category.ADVERB, Category.ADJECTIVE)
+    end = cursor.skip(skip_noun_phrase(cursor, link + 1), Category.ADVERB)
+    is_adjunct = cursor[link].lemma in ("na", "pa", "pur", "a") and cursor[link].is_a(Category.PREPOSITION)
+    is_adjunct &= cursor[1].english != "even" and end > link + 1
+    return is_adjunct and cursor[end].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
+
+
 @define_rule(Category.VERB, english=TRANSITIVE_VERBS | ANAPHORIC_VERBS | {"say", "forget", "speak"})
 def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     """N gosta (txeu) -> I like it (a lot); dexa losa, N ta laba -> leave the dishes, I will wash them"""
@@ -106,19 +131,17 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     is_final |= cursor[1].english == "or" and cursor[2].english in ("no", "not")
     is_final |= verb.english in ("like", "love") and cursor[1].english == "so much" and cursor[2].lemma == "ki"
     is_final |= verb.english == "mix" and cursor[1].lemma == "ku"
-    is_final |= verb.english == "send" and cursor[1].lemma in ("pa", "na") and cursor[2].is_a(*OBJECT_PARTS)
+    is_final |= is_in_class(verb, "clause_strictly_transitive_verb") and _precedes_final_adjunct(cursor)
     is_final |= verb.english == "sell" and cursor[1].lemma == "na" and cursor[-3].english == "and"
     is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
-    is_infinitive = cursor[-1 - cursor[-1].is_a(Category.SUBJECT)].lemma in ("pa", "di", "a")
-    is_infinitive &= cursor[-3].english != "want" or not cursor[-1].is_a(Category.SUBJECT)
-    is_final |= cursor[1].is_a(Category.ADVERB) and cursor[2].english == "or" and cursor[3].is_a(Category.ADVERB)
+    is_final |= cursor[1].is_a(Category.ADVERB) and cursor[2].is_a(Category.CONJUNCTION)
     is_final &= not (verb.english == "do" and cursor[1].english in ("as", "well")) and cursor[1].english != "how"
     is_final &= not any(word.english.endswith("than") for word in cursor.list_words(-3, 0))
     is_generic = verb.english in ("buy", "sell") and any(
         word.english == "nobody" for word in cursor.list_clause_before()
     )
     is_generic &= cursor[-1 - len(cursor.list_clause_before())].english != "because"
-    if not is_final or is_generic or is_amount or is_infinitive or _has_object_gap(cursor):
+    if not is_final or is_generic or is_amount or _is_infinitive_relative(cursor) or _has_object_gap(cursor):
         return None
     antecedent = _find_antecedent(cursor)
     match verb.english:
@@ -161,7 +184,8 @@ def _complete_placed_object(cursor: Cursor) -> Rewrite:
     """N dexa na karu -> I left it in the car; undi ki bu poi? -> where did you put it?"""
     verb, link = cursor[0], cursor[1]
     has_place = link.lemma in ("li", "la") or link.english == "at home"
-    has_place |= link.is_a(Category.PREPOSITION) and link.lemma in PLACE_LINKS and not cursor[2].is_a(Category.TONIC)
+    has_place |= link.is_a(Category.PREPOSITION) and link.lemma in PLACE_LINKS
+    has_place &= link.lemma == "dentu di" or not cursor[2].is_a(Category.TONIC)
     end = skip_noun_phrase(cursor, 2) if link.is_a(Category.PREPOSITION) else 2
     is_placed = has_place and cursor[end].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
     is_final = link.is_a(Category.BOUNDARY) and verb.lemma in ("po", "poi", "leba", "guarda", "dexa")
@@ -205,7 +229,7 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
         lacks_object = (
             cursor[-1].lemma != "pa"
             and cursor[1].lemma == "na"
-            and cursor[skip_noun_phrase(cursor, 2)].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION)
+            and cursor[skip_noun_phrase(cursor, 2)].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
         )
     else:
         is_request = cursor[-1].english in ("come", "go") and is_clause_start(cursor, -1)
@@ -228,13 +252,6 @@ def _complete_purpose_verb(cursor: Cursor) -> Rewrite:
     if not has_agent or antecedent is None or not cursor[1].is_a(Category.BOUNDARY):
         return None
     return 1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]
-
-
-@define_rule(Category.VERB, english={"lean", "step"})
-def _complete_contact_verb(cursor: Cursor) -> Rewrite:
-    """tinta sta frésku, ka bu nkosta -> the paint is wet, don't lean on it"""
-    lacks_object = cursor[1].is_a(Category.BOUNDARY) and _find_antecedent(cursor) is not None
-    return (1, [cursor[0], Word(Category.FIXED, "on it")]) if lacks_object else None
 
 
 @define_rule(Category.VERB, english={"spend", "eat", "drink", "use", "pay", "take", "carry", "leave"})
@@ -262,7 +279,6 @@ OMITTED_OBJECT_RULES = (
     _convert_objectless_thanks,
     _complete_universal_object,
     _complete_purpose_verb,
-    _complete_contact_verb,
     _complete_understood_object,
     _complete_want,
     _complete_transitive_verb,

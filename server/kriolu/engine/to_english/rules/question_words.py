@@ -125,7 +125,7 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]) if is_temporal else None
 
 
-@define_rule(Category.QUESTION, english={"which", "what", "how"})
+@define_rule(Category.QUESTION, Category.SUBORDINATOR, english={"which", "what", "how"})
 def _choose_what_or_which(cursor: Cursor) -> Rewrite:
     """kal é bu númeru -> what is your number; modi é se nómi -> what is his name; ..., u ki -> ..., which"""
     word = cursor[0]
@@ -141,7 +141,7 @@ def _choose_what_or_which(cursor: Cursor) -> Rewrite:
     if word.english == "which" and is_ordinal and cursor[start + 2].english == "time":
         return 1, [replace(word, english="when")]
     if asks_name or (asks_identity and cursor[2].is_a(Category.POSSESSIVE, Category.NOUN)):
-        return 1, [replace(word, english="what")]
+        return 1, [replace(word, category=Category.QUESTION, english="what", lemma=word.lemma.removesuffix(" ki"))]
     return None
 
 

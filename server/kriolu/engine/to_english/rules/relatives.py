@@ -35,7 +35,12 @@ def _convert_thanked_relative(cursor: Cursor) -> Rewrite:
 def _convert_inanimate_relative(cursor: Cursor) -> Rewrite:
     """skese kel ki kontise -> forget what happened"""
     is_event = is_in_class(cursor[skip_verb_particles(cursor, 2)], "clause_event_verb")
-    is_event |= cursor[skip_verb_particles(cursor, skip_noun_phrase(cursor, 2))].english in ("say", "think")
+    is_event |= cursor[skip_verb_particles(cursor, skip_noun_phrase(cursor, 2))].english in (
+        "say",
+        "think",
+        "do",
+        "happen",
+    )
     if not cursor[1].is_a(Category.RELATIVE) or not (is_event or cursor[-1].lemma == "tudu"):
         return None
     what = replace(convert_word(cursor[0], Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki")
@@ -51,7 +56,9 @@ def _convert_free_who(cursor: Cursor) -> Rewrite:
     is_beneficiary &= cursor[1].is_a(Category.RELATIVE) and cursor[2].is_a(*PREDICATE_STARTS)
     is_beneficiary &= not cursor[-2].is_a(Category.COPULA) or not cursor.has_question_mark
     verb_offset = skip_verb_particles(cursor, 2)
-    is_subject = cursor[-1].english == "," and cursor[verb_offset].is_a(Category.VERB)
+    is_subject = (cursor[-1].english == "," or (cursor.index == 1 and cursor[-1].is_a(Category.ADVERB))) and cursor[
+        verb_offset
+    ].is_a(Category.VERB)
     is_subject &= cursor[verb_offset + 1].is_a(Category.MARKER) and not cursor.has_question_mark
     if is_subject and cursor[1].is_a(Category.RELATIVE):
         return 2, [convert_word(cursor[0], Category.PRONOUN, "whoever"), replace(cursor[1], english="")]
@@ -155,18 +162,6 @@ def _convert_ranked_antecedent(cursor: Cursor) -> Rewrite:
         return None
     english = "the little" if cursor[0].lemma == "poku" else f"the {cursor[0].english} one"
     return 1, [replace(convert_word(cursor[0], Category.PRONOUN, english), lemma="")]
-
-
-@define_rule(Category.RELATIVE)
-def _convert_superlative_existential(cursor: Cursor) -> Rewrite:
-    """é midjor ki ten -> it is the best there is"""
-    is_final = cursor[1].lemma == "ten" and cursor[2].is_a(Category.BOUNDARY)
-    has_superlative = any(
-        word.has(Feature.COMPARATIVE) or word.lemma in ("mas", "uniku") for word in cursor.list_words(-3, 0)
-    )
-    if not is_final or not has_superlative:
-        return None
-    return 2, [replace(cursor[0], english=""), convert_word(cursor[1], Category.FIXED, "there is")]
 
 
 @define_rule(Category.RELATIVE)
@@ -283,7 +278,6 @@ RELATIVE_RULES = (
     _convert_infinitive_relative,
     _convert_agent_relative,
     _convert_ranked_antecedent,
-    _convert_superlative_existential,
     _convert_barlavento_relative,
     _convert_thanked_relative,
     _convert_inanimate_relative,

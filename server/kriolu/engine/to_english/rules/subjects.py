@@ -6,7 +6,8 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.clefts import CLEFT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
+from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, is_clause_start, skip_noun_phrase
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -75,20 +76,33 @@ def _drop_question_particle(cursor: Cursor) -> Rewrite:
 @define_rule(Category.RELATIVE)
 def _drop_focus_particle(cursor: Cursor) -> Rewrite:
     """nha pai ki faze-l -> my father did it"""
-    is_focused = cursor[-1].is_a(Category.NAME, Category.TONIC, Category.ADVERB) or (
-        cursor[-2].is_a(Category.POSSESSIVE) and cursor.index == 2
-    )
-    is_only_clause = sum(word.is_a(*VERBS) for word in cursor.words_after) == 1
-    is_only_clause |= cursor[-1].is_a(Category.TONIC) and cursor[-2].is_a(Category.BOUNDARY)
-    is_focused |= cursor.words[0].lemma == "so"
-    is_focused |= (
-        cursor.words[0].is_a(Category.POSSESSIVE)
-        and cursor.has_final_mark
-        and all(word.is_a(*OBJECT_PARTS) or word.lemma == "di" for word in cursor.words_before)
-    )
-    starts_clause = cursor[-1].is_a(Category.TONIC) and (cursor[-2].is_a(Category.BOUNDARY) or cursor[-2].lemma == "so")
-    is_first_clause = starts_clause or not cursor.find_previous(*VERBS, Category.PHRASE)
-    return (1, []) if is_focused and is_only_clause and is_first_clause else None
+    focus = cursor.list_clause_before()
+    if not focus or any(word.is_a(*VERBS) for word in focus):
+        return None
+    is_first_clause = not cursor.find_previous(*VERBS, Category.PHRASE)
+    is_alone = len(focus) == 1 and cursor[-2].is_a(Category.BOUNDARY)
+    if cursor[-1].is_a(Category.TONIC) and (is_alone or focus[0].lemma == "so"):
+        return 1, []
+    is_named = cursor[-1].is_a(Category.NAME, Category.TONIC, Category.ADVERB) or focus[0].lemma == "so"
+    is_focused = is_first_clause and (is_named or focus[0].is_a(Category.POSSESSIVE))
+    if cursor[1].is_a(*PREDICATE_STARTS) and not focus[0].has(Feature.INDEFINITE):
+        is_identified = focus[0].has(Feature.DEFINITE) or cursor[-1].is_a(Category.NOUN)
+        is_focused |= (is_first_clause and is_identified and cursor.has_final_mark) or (is_named and is_alone)
+    return (1, []) if is_focused and not _has_later_predicate(cursor) else None
+
+
+def _has_later_predicate(cursor: Cursor) -> bool:
+    """Return whether a second verb after the cursor lacks a subject or governor, and so may be the main verb."""
+    predicate_count, needs_verb = 0, False
+    for offset in range(1, len(cursor.words_after) + 1):
+        word, previous = cursor[offset], cursor[offset - 1]
+        if word.is_a(*VERBS):
+            is_governed = previous.english in CHAINING_VERBS or previous.is_a(Category.COPULA, Category.PREPOSITION)
+            predicate_count += not (needs_verb or (is_governed and word.lemma != "e"))
+            needs_verb = False
+        elif predicate_count:
+            needs_verb |= word.is_a(Category.SUBJECT, Category.SUBORDINATOR, Category.COMPLEMENTIZER, Category.RELATIVE)
+    return predicate_count != 1
 
 
 @define_rule(Category.TONIC, Category.SUBJECT)
@@ -110,7 +124,8 @@ def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
 @define_rule(Category.SUBJECT, english={"he", "we", "you", "they"})
 def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
     """nha mai el sta -> nha mai sta"""
-    if cursor[-1].english.startswith(("all of ", "both of ")) and not cursor[-2].is_a(Category.PREPOSITION, *VERBS):
+    is_group = cursor[-1].english.endswith((" of us", " of you", " of them")) and not cursor[-1].is_a(Category.ADVERB)
+    if is_group and not cursor[-2].is_a(Category.PREPOSITION, *VERBS):
         return 1, []
     start = -1
     while cursor[start].is_a(*OBJECT_PARTS, Category.CONJUNCTION) and not cursor[start].has(Feature.TIME):
@@ -173,7 +188,22 @@ def _front_asked_price(cursor: Cursor) -> Rewrite:
     return 3, [cursor[1], Word(Category.SUBJECT, "it"), cursor[0], link]
 
 
+@define_rule(Category.VERB)
+def _front_commanded_subject(cursor: Cursor) -> Rewrite:
+    """papia ku el bo -> you talk to him"""
+    if cursor.index > 0 or not is_bare_dynamic_verb(cursor[0]):
+        return None
+    *predicate, pronoun = cursor.list_words_until(0, Category.BOUNDARY)
+    if pronoun.lemma != "bo" or not predicate or any(word.is_a(*VERBS) for word in predicate[1:]):
+        return None
+    if " " in predicate[-1].lemma or not predicate[-1].is_a(Category.VERB, Category.TONIC, Category.OBJECT):
+        return None
+    verb = cursor[0].add_features(Feature.IMPERATIVE)
+    return len(predicate) + 1, [convert_word(pronoun, Category.FIXED, "you"), verb, *predicate[1:]]
+
+
 SUBJECT_RULES = (
+    _front_commanded_subject,
     _front_asked_price,
     _merge_fronted_source,
     _move_preverbal_word,

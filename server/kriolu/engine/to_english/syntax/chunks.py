@@ -219,6 +219,8 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate &= cursor[-1].lemma not in ("guarda", "garda") and word.english not in ("little", "small", "young")
     is_predicate |= cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state")
     is_predicate |= word.english in ("on", "off") or word.english.startswith(("for ", "in ", "on ", "out of "))
+    is_difference = cursor[0].is_a(Category.NUMBER) and cursor[-1].is_a(Category.COPULA)
+    is_predicate |= cursor[offset - 1].english == "more" and (is_difference or cursor[start].english == "a little")
     is_predicate |= _is_depictive(cursor, cursor[start - 1], word)
     is_predicate |= offset > start and cursor[offset - 1].english in ("too", "so") and _is_object_predicate(cursor)
     is_predicate |= (

@@ -117,6 +117,9 @@ def continues_narrative(clause: Clause, parent: Clause) -> bool:
     pronoun = clause.verb.before
     if pronoun is not clause.subject or parent.subject is None or not is_same_person(pronoun.head, parent.subject.head):
         return False
+    is_plan = parent.verb.has(Feature.IMPERFECTIVE) and clause.verb.has(Feature.IMPERFECTIVE)
+    if is_plan and parent.is_main and not parent.verb.is_negated and not clause.verb.is_negated:
+        return pronoun.previous is parent.verb and is_in_class(parent.verb.head, "clause_plan_verb")
     if pronoun.previous.head.english in ("or", "nor") or (
         pronoun.head.english == "I" and not pronoun.previous.is_a(Category.NOUN)
     ):

@@ -17,9 +17,13 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     if is_in_class(verb.head, "clause_weather_verb") and not (parent.subject and parent.subject.is_a(Category.SUBJECT)):
         return False
     is_weather_onset = verb.after.is_a(Category.VERB) and verb.after.head.english in ("rain", "drizzle", "snow")
-    is_outcome = verb.next.head.english == "the same" and opener.english == "but"
+    is_outcome = opener.english in ("but", ",") and verb.has(Feature.IMPERFECTIVE)
+    is_outcome |= verb.next.head.english == "the same" and opener.english == "but"
     has_pronoun_subject = parent.subject is not None and parent.subject.is_a(Category.SUBJECT)
-    if is_weather_onset or (is_outcome and has_pronoun_subject):
+    is_speaker = (
+        has_pronoun_subject and parent.subject is not None and parent.subject.has(Feature.FIRST, Feature.SECOND)
+    )
+    if is_weather_onset or (is_outcome and is_speaker):
         return False
     if (has_pronoun_subject and _is_impersonal_predicate(verb)) or _describes_situation(verb):
         return False
