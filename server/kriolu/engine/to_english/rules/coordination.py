@@ -19,7 +19,9 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-LISTING_VERBS = SEMANTIC_CLASSES["listing_verb"] | SEMANTIC_CLASSES["coordinating_verb"]
+LISTING_VERBS = (
+    SEMANTIC_CLASSES["listing_verb"] | SEMANTIC_CLASSES["coordinating_verb"] | SEMANTIC_CLASSES["clause_pairing_verb"]
+)
 # Two nouns of one of these classes are conjuncts, whatever the verb.
 CONJUNCT_CLASSES = (
     "document",
@@ -97,7 +99,12 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
     is_placed = cursor[end].lemma in ("riba", "riba di", "dentu", "dentu di", "la dentu") and end + 2 > len(
         cursor.words_after
     )
-    if is_in_class(governor, "clause_combining_verb") or is_placed:
+    is_transfer = first.english == "money" and governor.english in ("send", "take out", "withdraw", "transfer")
+    if (
+        is_in_class(governor, "clause_combining_verb")
+        or is_placed
+        or (is_transfer and is_in_class(second, "clause_personal_item"))
+    ):
         return False
     is_acquired = is_in_class(governor, "clause_acquiring_verb")
     is_acquired &= cursor[1].english == "some" or second.english not in ("card", "money", "cash")
@@ -119,7 +126,7 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
     is_part &= not (is_counted and is_acquired) and governor.english not in ("pay for", "sell", "provide", "give")
     is_part |= first.english in ("message", "email")
     is_circumstance = governor.is_a(Category.PREPOSITION) and governor.lemma == "na" and not is_acquired
-    is_circumstance |= is_in_class(governor, "clause_intransitive_verb", "clause_impact_verb")
+    is_circumstance |= governor.is_a(Category.VERB) and not is_acquired and governor.english not in LISTING_VERBS
     return not (is_part or is_circumstance or (is_instrument and not is_acquired))
 
 

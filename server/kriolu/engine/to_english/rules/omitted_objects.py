@@ -254,6 +254,13 @@ def _complete_purpose_verb(cursor: Cursor) -> Rewrite:
     return 1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]
 
 
+@define_rule(Category.VERB, english={"lean", "step"})
+def _complete_contact_verb(cursor: Cursor) -> Rewrite:
+    """tinta sta frésku, ka bu nkosta -> the paint is wet, don't lean on it"""
+    lacks_object = cursor[1].is_a(Category.BOUNDARY) and _find_antecedent(cursor) is not None
+    return (1, [cursor[0], Word(Category.FIXED, "on it")]) if lacks_object else None
+
+
 @define_rule(Category.VERB, english={"spend", "eat", "drink", "use", "pay", "take", "carry", "leave"})
 def _complete_universal_object(cursor: Cursor) -> Rewrite:
     """gasta tudu di un bês -> spend it all at once; dexa tudu linpu -> leave everything clean"""
@@ -279,6 +286,7 @@ OMITTED_OBJECT_RULES = (
     _convert_objectless_thanks,
     _complete_universal_object,
     _complete_purpose_verb,
+    _complete_contact_verb,
     _complete_understood_object,
     _complete_want,
     _complete_transitive_verb,

@@ -191,7 +191,7 @@ def _front_asked_price(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB)
 def _front_commanded_subject(cursor: Cursor) -> Rewrite:
     """papia ku el bo -> you talk to him"""
-    if cursor.index > 0 or not is_bare_dynamic_verb(cursor[0]):
+    if not cursor[-1].is_a(Category.BOUNDARY) or not is_bare_dynamic_verb(cursor[0]):
         return None
     *predicate, pronoun = cursor.list_words_until(0, Category.BOUNDARY)
     if pronoun.lemma != "bo" or not predicate or any(word.is_a(*VERBS) for word in predicate[1:]):
