@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from kriolu.engine.to_english.analysis.normalization import SourceWord
 from kriolu.engine.to_english.analysis.readings import Reading
 from kriolu.engine.to_english.inflection import compare_adjective
-from kriolu.engine.to_english.word_classes import PREPOSITIONS
+from kriolu.engine.to_english.word_classes import PREPOSITIONS, SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import Category, Feature, Word
 from kriolu.text import fold_text
 
@@ -16,6 +16,7 @@ MAX_NEGATION_DISTANCE = 4
 COMPARISON_LINKS = frozenset({"di", "d", "ki", "k"})
 OBJECT_PRONOUNS = frozenset({"me", "you", "him", "her", "us", "them"})
 INNER_ADJECTIVE = re.compile(r"(?<= a )(?:good|bad|hard|long) ")
+DETERMINED_HEAD = re.compile(r"\b(?:an?|the|some|any|no|of|at|in|to|on|good|bad)\b")
 VERB_AND_ADJECTIVE = re.compile(r"(?:be|feel|get) (?!(?:an?|the|some|in|on|at|out|to|under|like|very|too)\b)\w.*")
 
 
@@ -30,7 +31,9 @@ class Intensifier:
 
 
 INTENSIFIERS = {
-    **dict.fromkeys(("txeu", "tcheu", "mutu", "muitu", "mut", "txeu di"), Intensifier("txeu", "", "a lot of", "a lot")),
+    **dict.fromkeys(
+        ("txeu", "tcheu", "mutu", "muitu", "mut", "txeu di", "bastanti"), Intensifier("txeu", "", "a lot of", "a lot")
+    ),
     **dict.fromkeys(("tantu", "tont"), Intensifier("tantu", "so", "so much", "so much")),
     **dict.fromkeys(
         ("un poku di", "un bokadu di", "un bokadinhu di"), Intensifier("un poku", "a little", "a little", "")
@@ -98,5 +101,9 @@ def add_intensifier(words: Reading, match: IntensifierMatch) -> Reading:
         modified = compare_adjective(modified, is_superlative=False) if is_comparative else f"{modifier} {modified}"
         english = f"{verb.english[:index]}{modified}{space}{remainder}"
         return replace(verb, english=english, source=f"{verb.source} {match.source}"), *words[1:]
+    head, _, noun = words[-1].english.rpartition(" ")
+    if noun in SEMANTIC_CLASSES["idiom_mass_noun"] and not DETERMINED_HEAD.search(head):
+        english = f"{head} {intensifier.quantifier} {noun}".strip()
+        return *words[:-1], replace(words[-1], english=english, source=f"{words[-1].source} {match.source}".strip())
     features = frozenset({Feature.EMPHATIC})
     return *words, Word(Category.ADVERB, intensifier.adverb, intensifier.lemma, features, source=match.source)

@@ -21,7 +21,9 @@ GREETING = re.compile(
 CLAUSE_CONJUNCTIONS = frozenset({"y", "i", "mas", "ma", "nton", "pamodi", "kantu"})
 IMPERSONAL_STARTS = ("it ", "there ", "is it ", "is there ")
 YES_NO_STARTS = ("is ", "are ")
-CLAUSE_INITIAL_ADVERBS = frozenset({"oji", "manhan", "onti", "gosi", "agora", "li", "inda"})
+CLAUSE_INITIAL_ADVERBS = frozenset(
+    {"oji", "manhan", "onti", "gosi", "agora", "li", "inda", "talvez", "talves", "tanbe", "sinon", "dipos"}
+)
 ADVERBIAL_ADJECTIVES = frozenset({"early", "late", "fast", "quick", "slow", "easy", "near", "far", "well", "good"})
 DEMONSTRATIVES = ("kel-li", "kel-la")
 ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
@@ -67,6 +69,7 @@ def is_unlikely_match(
         or _ends_in_determiner(sources[match.end - 1], get_best_word(readings, match.end))
         or _takes_thing_for_person(form.word, readings[match.end : match.end + 2])
         or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
+        or _loses_plural(form, sources[match.end - 1], get_best_word(readings, match.end - 1))
         or _displaces_quantifier(form.word, match)
         or _starts_with_conjunction(form, match, sources)
         or _lacks_subordinate_clause(form.word, sources[match.end : match.end + 1], readings[match.end :])
@@ -124,6 +127,13 @@ def _ends_in_stressed_verb(form: Form, last_source: SourceWord, last_readings: S
     is_stressed_verb = last_source.form[-1] in "áêí" and Category.VERB in categories
     has_other_reading = Category.NOUN in categories or not form.word.is_a(Category.VERB, Category.PHRASE)
     return is_stressed_verb and has_other_reading and not form.text.endswith(last_source.form)
+
+
+def _loses_plural(form: Form, last_source: SourceWord, last_word: Word) -> bool:
+    """The pattern "paga véla" also matches "paga vélas", but its English has the singular "candle"."""
+    is_plural = last_word.is_a(Category.NOUN) and last_word.has(Feature.PLURAL) and not form.text.endswith(("s", "}"))
+    is_singular_in_english = last_word.english in form.word.english.split()
+    return is_plural and last_source.form.endswith("s") and is_singular_in_english and not form.word.is_a(Category.NOUN)
 
 
 def _displaces_quantifier(word: Word, match: Match) -> bool:
