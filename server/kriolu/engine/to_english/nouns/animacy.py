@@ -16,9 +16,11 @@ from kriolu.engine.to_english.nouns.antecedents import (
     is_female,
     is_person,
     list_antecedents,
-    may_be_antecedent,
 )
-from kriolu.engine.to_english.nouns.discourse_cues import is_person_by_context, is_thing_by_context
+from kriolu.engine.to_english.nouns.discourse_cues import (
+    is_person_by_context,
+    is_thing_by_context,
+)
 from kriolu.engine.to_english.nouns.noun_features import list_pronoun_features
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import PREPOSITIONS, RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
@@ -39,6 +41,8 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
         return "it"
     person = next((get_subject_pronoun(other) for other in antecedents if is_person(other)), default_person)
     is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE) and not antecedents
+    if "buska" in pronoun.previous.head.lemma and antecedents and all(map(_is_portable, antecedents)):
+        return _get_thing_pronoun(antecedents)
     if is_cleft or pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
         return person
     if required_animacy := _find_required_animacy(pronoun, antecedents):
@@ -65,19 +69,9 @@ def _find_required_animacy(pronoun: Chunk, antecedents: Sequence[Chunk]) -> str 
         return "thing"
     if is_person_by_context(pronoun, antecedents) or requires_person(pronoun, antecedents):
         return "person"
-    if requires_thing(pronoun, antecedents) or _continues_demonstrative(pronoun):
+    if requires_thing(pronoun, antecedents):
         return "thing"
     return "person" if _has_only_human_antecedents(pronoun, antecedents) else None
-
-
-def _continues_demonstrative(pronoun: Chunk) -> bool:
-    """N gosta di es múzika, el ta lenbra-m nha téra -> I like this song, it reminds me of my country"""
-    if not pronoun.is_subject or pronoun.previous.head.english not in (",", "because") or is_personal(pronoun.after):
-        return False
-    noun = pronoun.previous.previous
-    has_demonstrative = noun.is_a(Category.NOUN) and noun.words[0].english in ("this", "that")
-    has_person = any(map(is_person, list_antecedents(pronoun)))
-    return has_demonstrative and may_be_antecedent(noun) and not is_person(noun) and not has_person
 
 
 def _has_only_human_antecedents(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
@@ -96,9 +90,8 @@ def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
     is_dish = topic is not None and is_in_class(topic.head, "food", "drink") and pronoun.after.is_a(Category.COPULA)
     if topic and not antecedents and (not pronoun.is_subject or is_described_thing(pronoun) or is_dish):
         antecedents = [topic]
-    if not pronoun.is_subject and (
-        not pronoun.before.is_a(Category.PREPOSITION) or pronoun.before.head.english == "than"
-    ):
+    is_disjoint = not pronoun.before.is_a(Category.PREPOSITION) or pronoun.before.head.english == "than"
+    if not pronoun.is_subject and (is_disjoint or sum(map(is_person, antecedents)) > 1):
         antecedents = _drop_clause_subject(pronoun, antecedents)
         antecedents.sort(key=lambda other: not (other.is_a(Category.OBJECT) or _is_new_person(other)))
     elif pronoun.is_subject and pronoun.previous.head.english == ",":
@@ -129,6 +122,12 @@ def _has_hidden_thing(pronoun: Chunk) -> bool:
         return False
     objects = (other for other in pronoun.iterate_backward() if other.before.head.english in ("hide", "lose", "keep"))
     return any(other.is_a(Category.NOUN) and not is_person(other) and not other.is_plural for other in objects)
+
+
+def _is_portable(chunk: Chunk) -> bool:
+    return chunk.head.english == "it" or is_in_class(
+        chunk.head, "belonging", "clothing", "document", "container", "luggage_noun"
+    )
 
 
 def _get_thing_pronoun(antecedents: Sequence[Chunk]) -> str:

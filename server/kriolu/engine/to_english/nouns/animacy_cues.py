@@ -37,7 +37,7 @@ def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return verb.is_a(Category.COPULA) and verb.next.head.english == "at home"
     governor = pronoun.previous
     verb = governor.previous if governor.is_a(Category.PREPOSITION) else governor
-    is_moved = verb.head.english in ("take", "leave", "send", "bring", "drop off")
+    is_moved = verb.head.english in ("take", "leave", "send", "bring", "drop off", "put")
     has_person_goal = any(is_in_class(other.head, "person_destination") for other in pronoun.iterate_forward())
     has_earlier_noun = any(other.is_a(Category.NOUN) for other in pronoun.iterate_backward())
     if verb.head.english == "think about" and has_earlier_noun:
@@ -61,9 +61,7 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         if is_in_class(pronoun.before.head, "thing_patient_verb") and not pronoun.after.is_nominal:
             return True
         has_only_pronouns = bool(antecedents) and all(other.is_a(Category.PRONOUN) for other in antecedents)
-        if pronoun.before.head.lemma.endswith("buska") and (
-            has_only_pronouns or _is_owned_thing(find_subject(pronoun))
-        ):
+        if pronoun.before.head.lemma.endswith("buska") and has_only_pronouns:
             return True
         is_container = pronoun.previous.head.english in ("in", "on", "inside", "under", "without")
         if is_container and any(other.is_a(Category.NOUN) and _is_concrete_thing(other) for other in antecedents):
@@ -76,8 +74,6 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         has_only_things = has_thing_topic or _follows_thing_object(pronoun, antecedents)
         return _is_thing_object(pronoun) or (has_only_things and is_direct_object and not takes_person)
     verb = pronoun.after
-    if _continues_animal(pronoun, antecedents):
-        return True
     if has_thing_topic and (verb.after if verb.head.lemma == "kre" else verb).head.lemma in MACHINE_VERB_LEMMAS:
         return True
     if _is_stored(verb) or _has_flavor(pronoun) or _continues_vehicle(pronoun, antecedents):
@@ -119,17 +115,14 @@ def _are_places(antecedents: Sequence[Chunk]) -> bool:
     return any(is_in_class(other.head, "venue", "territory") for other in antecedents)
 
 
-def _is_owned_thing(subject: Chunk | None) -> bool:
-    """pasaporti di mininu sta prontu, ba buska-l -> the antecedent is the passport, not its owner"""
-    return subject is not None and subject.possessor is not None and not is_person(subject)
-
-
 def _is_recipient(pronoun: Chunk) -> bool:
     """faze-l un xá -> make him some tea"""
     theme = pronoun.next
     has_theme = theme.is_a(Category.NOUN) and not theme.is_subject and not theme.has(Feature.TIME)
     has_theme &= not is_in_class(theme.head, "venue", "duration")
-    return pronoun.is_a(Category.OBJECT) and has_theme and is_in_class(pronoun.previous.head, "preparation_verb")
+    is_told = is_in_class(pronoun.previous.head, "informing_verb") and theme.is_a(Category.QUESTION)
+    is_served = has_theme and is_in_class(pronoun.previous.head, "preparation_verb")
+    return pronoun.is_a(Category.OBJECT) and (is_told or is_served)
 
 
 def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
@@ -180,14 +173,7 @@ def _has_flavor(pronoun: Chunk) -> bool:
     is_praised = verb.is_a(Category.COPULA) and verb.after.head.lemma == "sabi"
     is_tasted = any(other.head.english in ("eat", "taste", "try", "drink") for other in pronoun.iterate_backward())
     is_served = verb.head.lemma.startswith("ben") and verb.next.head.english == "with"
-    return (is_praised and is_tasted) or (is_served and is_in_class(verb.next.next.head, "food"))
-
-
-def _continues_animal(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
-    """kabra entra na órta y el kume kovi -> the goat went into the garden and it ate the kale"""
-    subject = find_subject(pronoun)
-    has_animal_subject = subject is not None and subject in antecedents and is_in_class(subject.head, "animal_noun")
-    return has_animal_subject and pronoun.previous.head.english == "and"
+    return (is_praised and is_tasted) or (is_served and is_in_class(verb.next.next.head, "food", "accessory"))
 
 
 def _continues_vehicle(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
@@ -206,9 +192,8 @@ def _is_concrete_thing(antecedent: Chunk) -> bool:
 def _is_thing_object(pronoun: Chunk) -> bool:
     """da-m el -> give it to me; lê-l pa mi -> read it to me"""
     previous = pronoun.previous
-    if (
-        previous.is_a(Category.OBJECT, Category.NOUN, Category.PRONOUN)
-        and previous.previous.head.english in TRANSFER_VERBS
+    if previous.is_a(Category.OBJECT, Category.NOUN, Category.PRONOUN) and is_in_class(
+        previous.previous.head, "transfer_of_thing_verb", "thing_object_verb", "thing_patient_verb"
     ):
         return not pronoun.next.is_a(*VERBS)
     return previous.head.english in ("read", "write") and pronoun.next.head.lemma == "pa"

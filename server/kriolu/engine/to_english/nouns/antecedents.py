@@ -29,7 +29,7 @@ def is_person(chunk: Chunk) -> bool:
     if chunk.is_a(Category.NAME):
         is_place = chunk.head.has(Feature.PLACE) or chunk.before.head.lemma in ("na", "di", "pa")
         return chunk.head.has(Feature.PERSON) or not (chunk.head.entry or is_place or chunk.head.english.isupper())
-    if chunk.is_a(Category.PRONOUN) and chunk.head.english in ("someone", "somebody"):
+    if chunk.is_a(Category.PRONOUN) and is_in_class(chunk.head, "human_pronoun"):
         return True
     return chunk.head.has(Feature.PERSON) or (chunk.is_a(*PERSONAL_PRONOUNS) and chunk.head.english != "it")
 
@@ -114,7 +114,8 @@ def find_clause_subject(chunk: Chunk) -> Chunk | None:
         if other.is_subject or is_controller:
             return other
         follows_verb |= other.is_a(*VERBS)
-        if other.is_a(Category.VERB) and other.previous.head.english == ",":
+        link = other.previous.previous if other.previous.head.english in ("so", "then", "but") else other.previous
+        if other.is_a(Category.VERB) and link.head.english == ",":
             break
     return None
 
@@ -131,13 +132,15 @@ def _is_disjoint(candidate: Chunk, pronoun: Chunk) -> bool:
     verb = pronoun.previous.previous if pronoun.previous.is_a(Category.PREPOSITION) else pronoun.previous
     if verb is candidate and pronoun.previous.is_a(Category.PREPOSITION):
         return pronoun.previous.head.english != "like"
+    if verb.is_a(Category.COPULA) and verb.before is candidate and verb is not pronoun.previous:
+        return True
     return (
         verb.previous.head.lemma == "pa" and verb.previous.previous is candidate and candidate.has(Feature.INDEFINITE)
     )
 
 
 def _is_third_person(chunk: Chunk) -> bool:
-    is_demonstrative = chunk.is_a(Category.PRONOUN) and chunk.head.english in ("this", "that")
+    is_demonstrative = chunk.is_a(Category.PRONOUN) and chunk.head.english in ("this", "that", "the little one")
     specifier = chunk.find_word(Category.NUMBER, Category.DETERMINER)
     is_unmarked = not chunk.head.source.endswith("s") and (specifier is None or specifier.lemma in ("es", "kel"))
     is_plural_in_english_only = is_plural_noun(chunk.head.english) or (chunk.is_plural and is_unmarked)
@@ -153,7 +156,7 @@ def _is_vocative(chunk: Chunk) -> bool:
         chunk.previous.is_a(Category.BOUNDARY, Category.PHRASE)
         and not chunk.previous.has(Feature.TAKES_OBJECT)
         and chunk.next.is_a(Category.BOUNDARY)
-        and not chunk.is_subject
+        and not (chunk.is_subject or chunk.find_word(Category.DETERMINER))
     )
 
 

@@ -104,11 +104,9 @@ def _is_introduced(chunk: Chunk) -> bool:
     """ten névi -> there is snow; fetu di lata -> made of cans. English excludes "the" after these governors."""
     governor = chunk.before
     is_material = governor.head.english == "of" and governor.before.head.english in ("make", "made", "full")
-    return (
-        not chunk.is_subject
-        and not chunk.has_complement
-        and (is_material or get_governor_english(governor) == "there be")
-    )
+    is_had = governor.head.english == "have" and chunk.head.has(Feature.PERSON) and governor.is_negated
+    is_new = is_material or is_had or get_governor_english(governor) == "there be"
+    return is_new and not chunk.is_subject and not chunk.has_complement
 
 
 def _is_name_with_article(chunk: Chunk) -> bool:

@@ -11,7 +11,7 @@ from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
+from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
 RELATIONAL_NOUN_SHARE = 0.2
@@ -30,6 +30,8 @@ MODIFIER_CLASSES = {
     **dict.fromkeys(("problem", "disease", "operation", "surgery", "pill", "medicine", "drop"), "body"),
 }
 BRANDED_NOUNS = frozenset({"charger", "remote", "remote control", "card", "ticket", "password", "flight", "store"})
+ATTRIBUTIVE_UNITS = {"floor": "story", "room": "bedroom", "place": "seat"}
+WEARERS = {"child": "children's", "man": "men's", "woman": "women's"}
 NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {independent: subject for subject, independent in POSSESSIVE_PRONOUNS.items()}
 
@@ -46,7 +48,9 @@ def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chun
         elif result and _is_juxtaposed_modifier(chunk, result[-1]):
             chunk.modifiers.append(result.pop())
         elif chunk.is_a(Category.NOUN) and len(result) > 1 and result[-1].head.lemma == "di":
-            has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki")
+            has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki", "undi")
+            is_depiction = chunk.head.english in ("video", "photo") and chunk.before.is_a(*VERBS, Category.OBJECT)
+            has_own_complement |= is_depiction and result[-2].next.has(Feature.IMPERFECTIVE, Feature.GERUND)
             if _attach_complement(chunk, result[-1], result[-2], model, has_own_complement=has_own_complement):
                 del result[-2:]
                 _merge_outer_possessor(chunk, result)
@@ -63,13 +67,19 @@ def _attach_complement(
     elif _is_possessor(noun, complement) and not has_own_complement:
         noun.possessor = complement
         _specify_possessor(noun, complement)
-    elif _is_measurement(noun, complement) and not has_own_complement:
+    elif is_in_class(noun.head, "clothing") and len(complement.words) == 1 and complement.head.english in WEARERS:
+        wearers = replace(complement.head, english=WEARERS[complement.head.english])
+        noun.modifiers.append(Chunk([wearers], wearers))
+    elif _is_measurement(noun, complement) and complement.next.head.lemma != "di":
         noun.modifiers.append(_hyphenate_measurement(noun, complement))
     elif _is_modifier(noun, complement, model, has_own_complement=has_own_complement):
         noun.modifiers.append(complement)
-    elif not has_own_complement and _is_described_modifier(noun, complement, model):
-        noun.words.append(complement.words.pop())
+    elif complement.possessor and noun.is_bare and len(complement.words) == 1 and _is_listed_modifier(noun, complement):
+        noun.possessor, complement.possessor = complement.possessor, None
         noun.modifiers.append(complement)
+    elif not has_own_complement and _is_described_modifier(noun, complement, model):
+        noun.words += complement.words[1:]
+        noun.modifiers.append(Chunk([complement.head], complement.head))
     else:
         return False
     return True
@@ -82,17 +92,8 @@ def _specify_possessor(noun: Chunk, possessor: Chunk) -> None:
     is_kind = possessor.head.english in ("grown-up", "adult") or (
         is_goods and possessor.head.english in ("man", "woman")
     )
-    if _is_unidentified_possessor(noun, possessor):
-        possessor.words.insert(0, Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE})))
-    elif len(possessor.words) == 1 and (is_kind or (is_traded and is_in_class(possessor.head, "human_kind"))):
+    if len(possessor.words) == 1 and (is_kind or (is_traded and is_in_class(possessor.head, "human_kind"))):
         possessor.head = possessor.head.add_features(Feature.PLURAL, Feature.BARE)
-
-
-def _is_unidentified_possessor(noun: Chunk, possessor: Chunk) -> bool:
-    """obi vos di mudjer -> hear a woman's voice; na kaza di amigu -> at a friend's house"""
-    is_heard = noun.before.head.english == "hear" and possessor.head.english in ("man", "woman")
-    is_host = noun.head.lemma == "kaza" and possessor.head.english in ("friend", "colleague", "relative")
-    return len(possessor.words) == 1 and not possessor.is_plural and (is_heard or is_host)
 
 
 def _merge_outer_possessor(noun: Chunk, following: list[Chunk]) -> None:
@@ -138,7 +139,7 @@ def _is_juxtaposed_modifier(noun: Chunk, following: Chunk) -> bool:
     if following.is_a(Category.NAME):
         return noun.has(Feature.CAPITALIZED) and not following.head.entry and noun.head.english not in NAME_PREFIXES
     is_new_subject = noun.before.is_a(Category.PREPOSITION) and following.next.is_a(*VERBS)
-    is_time = noun.head.english in DURATION_NOUNS or following.head.english in DURATION_NOUNS
+    is_time = noun.head.english in DURATION_NOUNS | {"weekend"} or following.head.english in DURATION_NOUNS
     return (
         following.is_a(Category.NOUN)
         and len(following.words) == 1
@@ -154,7 +155,7 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     is_owned_container = complement.head.has(Feature.PERSON) and complement.find_word(Category.POSSESSIVE) is not None
     is_owned_container |= complement.is_a(Category.NAME) and complement.head.has(Feature.PERSON)
     if (
-        (specifier and specifier.english != "the")
+        (specifier and specifier.english not in ("the", "all"))
         or (is_in_class(noun.head, "container") and not is_owned_container)
         or is_in_class(noun.head, "measure")
         or noun.has(Feature.CAPITALIZED)
@@ -194,11 +195,9 @@ def _is_measurement(noun: Chunk, complement: Chunk) -> bool:
     is_counted = len(complement.words) == 2 and complement.words[0].is_a(Category.NUMBER)
     is_counted |= len(complement.words) == 2 and complement.words[0].english == "a" and noun.has(Feature.INDEFINITE)
     is_word = is_counted and not complement.words[0].copied_unit and " " not in complement.words[0].english
-    return (
-        is_word
-        and is_in_class(complement.head, "unit")
-        and (noun.head.has(Feature.PERSON) or not noun.before.is_a(Category.PREPOSITION))
-    )
+    is_attribute = noun.head.has(Feature.PERSON) or noun.has(Feature.INDEFINITE)
+    is_attribute |= not noun.before.is_a(Category.PREPOSITION)
+    return is_word and is_attribute and is_in_class(complement.head, "unit", "counted_part")
 
 
 def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
@@ -206,7 +205,7 @@ def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
     number, unit = measurement.words
     is_age = noun.head.has(Feature.PERSON) and unit.english in DURATION_NOUNS
     count = "one" if number.english == "a" else number.english
-    english = f"{count}-{unit.english}{'-old' if is_age else ''}"
+    english = f"{count}-{ATTRIBUTIVE_UNITS.get(unit.english, unit.english)}{'-old' if is_age else ''}"
     word = merge_sources(replace(unit, english=english, source=number.source), unit)
     return Chunk([word], word)
 
@@ -223,14 +222,18 @@ def _is_classifying_modifier(noun: Chunk, complement: Chunk) -> bool:
 
 
 def _is_described_modifier(noun: Chunk, complement: Chunk, model: EnglishModel) -> bool:
-    """barku di péska spanhol -> Spanish fishing boat; kamiza di algudon branku -> white cotton shirt"""
-    head = complement.head
-    if [word.category for word in complement.words] != [Category.NOUN, Category.ADJECTIVE] or complement.is_plural:
+    """barku di péska spanhol -> Spanish fishing boat; muxila di skóla más baratu -> cheaper school backpack"""
+    head, *adjectives = complement.words
+    if not head.is_a(Category.NOUN) or not adjectives or complement.is_plural or complement.possessor:
         return False
     if head.has(Feature.PERSON) or is_in_class(noun.head, "container", "measure", "relational") or complement.modifiers:
         return False
     is_compound = model.score_association(head.english, noun.head.english) > MIN_DESCRIBED_COMPOUND_ASSOCIATION
-    return noun.has(Feature.INDEFINITE) and (is_compound or is_in_class(head, "material"))
+    modifier = Chunk([head], head)
+    is_simple = _is_modifier(noun, modifier, model, has_own_complement=False)
+    is_specified = noun.has(Feature.INDEFINITE) or noun.find_word(Category.POSSESSIVE) is not None
+    is_graded = complement.find_word(Category.DEGREE) is not None
+    return is_simple and (is_compound or is_specified or is_graded or _is_listed_modifier(noun, modifier))
 
 
 def _keeps_preposition(noun: Chunk, complement: Chunk) -> bool:
@@ -241,7 +244,8 @@ def _keeps_preposition(noun: Chunk, complement: Chunk) -> bool:
     is_allergen_list = head == "allergy" and complement.next.head.english == "and"
     is_gift = modifier in ("gift", "present") and noun.before.is_a(Category.VERB, Category.OBJECT)
     is_gift &= head not in ("paper", "box", "bag", "card", "store", "shop")
-    return head in UNCOMPOUNDED_HEADS or is_ranked_in_period or is_load or is_allergen_list or is_gift
+    is_uncompounded = head in UNCOMPOUNDED_HEADS or " of " in modifier
+    return is_uncompounded or is_ranked_in_period or is_load or is_allergen_list or is_gift
 
 
 def _is_listed_modifier(noun: Chunk, complement: Chunk) -> bool:

@@ -2,8 +2,14 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.nouns.animacy_cues import is_personal
-from kriolu.engine.to_english.nouns.antecedents import THING_ADJECTIVES, find_subject, is_person, may_be_antecedent
+from kriolu.engine.to_english.nouns.animacy_cues import find_main_verb, is_personal
+from kriolu.engine.to_english.nouns.antecedents import (
+    THING_ADJECTIVES,
+    find_subject,
+    has_third_person_possessive,
+    is_person,
+    may_be_antecedent,
+)
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature
@@ -16,12 +22,16 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if pronoun.is_subject:
         is_giver = is_in_class(pronoun.after.head, "transfer_of_thing_verb") and any(map(is_person, antecedents))
         has_no_noun = not any(map(may_be_antecedent, filter(_is_noun, pronoun.iterate_backward())))
-        if is_giver or (has_no_noun and pronoun.after.head.english in ("show up", "come out of nowhere")):
+        is_sudden = has_no_noun and pronoun.after.head.english in ("show up", "come out of nowhere")
+        if is_giver or is_sudden or _continues_owner(pronoun, antecedents):
             return True
         return pronoun.previous.is_a(Category.RELATIVE) and pronoun.after.head.english in ("do", "make")
     subject = find_subject(pronoun)
+    is_alone = pronoun.next.head.english == "alone"
+    if not antecedents and (is_alone or _find_next_object_verb(pronoun).head.english == "meet"):
+        return True
     if not antecedents and is_personal(_find_next_predicate(pronoun)):
-        return not is_in_class(pronoun.previous.head, "thing_patient_verb")
+        return not is_in_class(pronoun.previous.head, "thing_patient_verb", "thing_object_verb")
     if not antecedents and pronoun.previous.head.lemma == "ku" and pronoun.previous.previous.head.english == "stay":
         return not pronoun.previous.previous.previous.is_a(Category.BOUNDARY)
     if pronoun.previous.head.english == "than" or pronoun.previous.is_a(Category.COPULA):
@@ -38,6 +48,18 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     return is_touched or is_registered or (is_left and subject is not None and is_in_class(subject.head, "spouse"))
 
 
+def _continues_owner(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
+    """se karu straga y el ben di autukaru -> his car broke down and he came by bus"""
+    verb = find_main_verb(pronoun.after)
+    is_owner_action = is_in_class(verb.head, "owner_action_verb") or verb.next.head.lemma in ("la", "li")
+    return is_owner_action and any(
+        (has_third_person_possessive(other) or (other.possessor and is_person(other.possessor)))
+        and not is_in_class(other.head, "sent_noun", "document", "money", "animal_noun", "illness", "luggage_noun")
+        and (verb.head.english != "have" or verb.is_negated)
+        for other in antecedents
+    )
+
+
 def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if not pronoun.is_subject:
         is_returned = is_in_class(pronoun.previous.head, "returning_verb") and not pronoun.next.is_nominal
@@ -46,8 +68,12 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         is_packed &= pronoun.previous.previous.head.lemma == "pa"
         is_replaced = pronoun.previous.head.english == "change" and not pronoun.next.is_nominal
         is_replaced &= not any(is_in_class(other.head, "minor") for other in antecedents)
+        is_handled = is_in_class(_find_next_object_verb(pronoun).head, "thing_patient_verb", "thing_object_verb")
+        is_handled &= pronoun.next.head.english == "and"
         return (
             is_packed
+            or is_handled
+            or (pronoun.previous.head.english == "make" and is_in_class(pronoun.next.head, "inanimate_subject_verb"))
             or (not antecedents and _is_thing_predicate(_find_next_predicate(pronoun)))
             or is_replaced
             or (is_returned and _was_transferred(pronoun, antecedents))
@@ -78,6 +104,15 @@ def _find_next_predicate(pronoun: Chunk) -> Chunk:
     return next_subject.after if is_coreferent else pronoun
 
 
+def _find_next_object_verb(pronoun: Chunk) -> Chunk:
+    """linpa-l y korta-l -> "korta", whose object has the same referent. Return `pronoun` when there is none."""
+    objects = (other for other in pronoun.iterate_forward() if other.is_a(Category.OBJECT, Category.NOUN))
+    following = next(objects, pronoun)
+    is_coreferent = following is not pronoun and following.head.english == "he"
+    is_coreferent &= not following.next.is_a(Category.NOUN)
+    return following.previous if is_coreferent else pronoun
+
+
 def _is_thing_predicate(verb: Chunk) -> bool:
     if verb.is_a(Category.COPULA):
         return is_in_class(verb.after.head, "thing_state") or verb.after.head.english in (
@@ -95,6 +130,16 @@ def _has_inanimate_verb(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return verb.next.is_a(Category.OBJECT)
     if verb.head.english in CHANGE_VERBS:
         return bool(antecedents) and is_in_class(antecedents[0].head, "quantity", "illness", "symptom_noun")
+    if verb.is_a(Category.COPULA) and verb.after.head.english == "good" and verb.after.next.head.lemma == "pa":
+        return is_in_class(verb.after.next.next.head, "illness", "symptom_noun", "body", "counted_ailment")
+    if verb.head.english == "want":
+        is_refusal = verb.is_negated and any(other.is_subject for other in antecedents)
+        is_refusal &= not any(is_person(other) or has_third_person_possessive(other) for other in antecedents)
+        return (
+            is_refusal
+            and verb.next.is_a(Category.VERB)
+            and is_in_class(verb.next.head, "thing_event_verb", "machine_event_verb")
+        )
     if verb.head.english == "help":
         return any(is_in_class(other.head, "medicine") or other.head.english == "tea" for other in antecedents)
     return verb.head.lemma == "kore" and verb.head.english == "go"

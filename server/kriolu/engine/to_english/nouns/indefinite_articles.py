@@ -21,7 +21,6 @@ def is_indefinite(chunk: Chunk) -> bool:
         or _is_missing_item(chunk)
         or _is_epithet(chunk)
         or _is_new_product(chunk)
-        or _is_sought_for_purpose(chunk)
         or _is_requested_portion(chunk)
     )
 
@@ -100,11 +99,3 @@ def _is_new_product(chunk: Chunk) -> bool:
     is_classified = bool(chunk.modifiers) and chunk.head.english in ("cake", "pie", "course", "class", "dress", "table")
     is_described &= verb.head.english != "take"
     return (is_described and not is_in_class(chunk.head, "dish")) or is_classified
-
-
-def _is_sought_for_purpose(chunk: Chunk) -> bool:
-    """atxa kaza pa aluga -> find a house for rent"""
-    has_purpose = chunk.next.head.lemma.partition(" ")[0] == "pa"
-    is_open = is_in_class(chunk.head, "venue", "dwelling", "vehicle") or chunk.head.has(Feature.PERSON)
-    is_found = chunk.before.head.english in ("find", "get", "rent", "hire") and chunk.before.head.lemma != "buska"
-    return has_purpose and is_open and is_found and len(chunk.words) == 1 and not chunk.next.next.has(Feature.PERSON)

@@ -29,7 +29,7 @@ MASS_QUANTIFIERS = {
 PLURAL_QUANTIFIERS = {"this": "these", "that": "those", "how much": "how many", "less": "fewer", "a": "some"}
 NEVER_COUNTED_NOUNS = SEMANTIC_CLASSES["never_counted"]
 TIME_GOVERNORS = frozenset({"need", "want", "spend", "take", "for", "after", "ask for"})
-ATTRIBUTIVE_FORMS = {"alive": "live", "asleep": "sleeping", "afraid": "frightened"}
+ATTRIBUTIVE_FORMS = {"alive": "live", "asleep": "sleeping", "afraid": "frightened", "the same": "identical"}
 SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smaller": "smallest"}
 LINKING_VERBS = frozenset(
     {"be", "get", "become", "seem", "look", "feel", "stay", "keep", "smell", "taste", "sound", "turn", "remain"}
@@ -94,7 +94,8 @@ def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]
     units += [unit for modifier in chunk.modifiers for unit in _generate_compound_modifier(modifier)]
     units += [chunk.head.create_unit(_inflect_head(chunk)), *(noun.create_unit() for noun in nouns[1:])]
     if chunk.possessor:
-        specifiers = _generate_possessor(chunk.possessor, model)
+        quantifiers = [word.create_unit("all of") for word in chunk.words if word.english == "all"]
+        specifiers = quantifiers + _generate_possessor(chunk.possessor, model)
     elif chunk.is_bare:
         specifiers = [OutputUnit(choose_determiner(chunk, model))]
     else:

@@ -90,11 +90,10 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
     is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
     is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
+    is_explicit = is_explicit or any(word.english == "a" for word in chunk.words)
     is_generic = not is_explicit and (_is_generic_plural(chunk) or is_exhausted_stock(chunk))
     if _is_distributed(chunk) or is_partitive_whole(chunk) or is_generic:
         return "plural"
-    if _is_single_predicate(chunk) or _is_single_simile(chunk):
-        return "singular"
     if is_in_class(chunk.head, "singular_by_default") and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
         return rule_label
     is_agreeing = rule_label == "plural" and chunk.before.head.english in ("be", "become")
@@ -131,21 +130,6 @@ def _is_described_pair(chunk: Chunk) -> bool:
     return is_described and chunk.head.english in ("hand", "foot", "shoe") and chunk.before.head.english == "with"
 
 
-def _is_single_predicate(chunk: Chunk) -> bool:
-    """bo é midjór kuza -> you are the best thing"""
-    subject = chunk.before.before
-    has_singular_subject = subject.is_a(Category.SUBJECT, Category.TONIC) and not subject.is_plural
-    is_graded = chunk.has(Feature.COMPARATIVE) or any(word.english == "more" for word in chunk.words[1:])
-    is_defined = chunk.is_subject and chunk.after.head.lemma == "e" and chunk.head.english == "thing"
-    return is_graded and (is_defined or (chunk.before.head.lemma == "e" and has_singular_subject))
-
-
-def _is_single_simile(chunk: Chunk) -> bool:
-    """el ta kanta sima pasarinhu -> he sings like a bird"""
-    subject = find_subject(chunk) if chunk.previous.head.lemma == "sima" else None
-    return subject is not None and not subject.is_plural and is_in_class(chunk.head, "animal_noun")
-
-
 def _is_generic_plural(chunk: Chunk) -> bool:
     """es é sima mininu -> they are like children; nha rin -> my kidneys"""
     governor = chunk.before.head.english
@@ -178,6 +162,8 @@ def _has_plural_recipient(chunk: Chunk) -> bool:
 
 def _is_distributed(chunk: Chunk) -> bool:
     """nos nómi -> our names; es baxa kabésa -> they lowered their heads"""
+    if chunk.before.head.english == "with" and any(word.english == "own" for word in chunk.words):
+        return chunk.head.english in ("hand", "eye", "ear", "word")
     if chunk.head.english == "tooth" and chunk.after.is_a(Category.COPULA) and not chunk.has(Feature.INDEFINITE):
         return is_in_class(chunk.after.after.head, "teeth_adjective")
     if chunk.is_subject and chunk.is_bare and chunk.head.english in BODY_NOUNS:

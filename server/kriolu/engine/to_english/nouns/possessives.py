@@ -22,6 +22,7 @@ OWNED_OBJECTS = {
 KIN_VERBS = frozenset(
     {"respect", "obey", "visit", "call", "help", "see", "take", "bring", "leave", "miss", "pick up", "take care of"}
 )
+BUTCHERED_PARTS = frozenset({"head", "skin", "tail", "bone"})
 CORPSE_VERBS = frozenset({"send", "bury", "find", "transport", "identify", "bring"})
 
 
@@ -41,6 +42,8 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         return "the"
     if owner := _find_asked_owner(chunk):
         return get_pronoun_forms(owner.head.english).possessive
+    if chunk.head.english == "nail" and chunk.head.lemma == "pregu":
+        return ""
     is_asleep = chunk.head.english == "sleep" and chunk.before.head.english == "in"
     if is_asleep or chunk.head.english in BODY_NOUNS or is_in_class(chunk.head, "inalienable_noun"):
         is_listed = chunk.before.head.lemma in ("ku", "i") or chunk.before.head.english == "and"
@@ -86,7 +89,7 @@ def _is_own_relative(chunk: Chunk) -> bool:
 
 def _is_butchered_part(chunk: Chunk) -> bool:
     """linpa pexi y tra kabésa -> clean the fish and take off the head"""
-    if chunk.head.english not in ("head", "skin", "tail", "bone") or not chunk.previous.is_a(Category.VERB):
+    if chunk.head.english not in BUTCHERED_PARTS or not chunk.previous.is_a(Category.VERB):
         return False
     return any(other.head.english in ("fish", "chicken", "shrimp", "tuna") for other in chunk.iterate_backward())
 

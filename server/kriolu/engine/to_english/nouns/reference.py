@@ -15,7 +15,7 @@ from kriolu.engine.to_english.nouns.antecedents import (
     list_antecedents,
     may_be_antecedent,
 )
-from kriolu.engine.to_english.nouns.possessives import INDEFINITE_PERSONS, RECIPIENT_VERBS
+from kriolu.engine.to_english.nouns.possessives import BUTCHERED_PARTS, INDEFINITE_PERSONS, RECIPIENT_VERBS
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import BODY_NOUNS, is_in_class
@@ -24,6 +24,8 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, PERSONAL_PRONOUNS, VE
 FEMALE_CUE = re.compile(
     "husband|boyfriend|pregnan|birth\\b|breastfe|C-section|miscarr|a baby|in labor|twin|maternity|^be due"
 )
+FEMININE_FORMS = {"he": "she", "him": "her", "his": "her", "himself": "herself"}
+MASCULINE_PRONOUN = re.compile(rf"\b({'|'.join(FEMININE_FORMS)})\b")
 THING_PRONOUNS = frozenset({"everything", "all", "something", "anything", "nothing"})
 CAUSATIVE_VERBS = frozenset({"make", "let", "help", "tell", "order", "see"})
 
@@ -49,10 +51,19 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: 
             chunk.set_english(_choose_relative_pronoun(chunk))
         elif chunk.is_a(Category.FIXED) and chunk.head.has(Feature.POSSESSOR):
             chunk.set_english(_choose_idiom_possessive(chunk))
+        elif chunk.is_a(Category.PHRASE, Category.FIXED) and MASCULINE_PRONOUN.search(chunk.head.english):
+            _agree_idiom_gender(chunk, default_person)
         chunk.is_hidden |= _is_possessive_dative(chunk)
         for phrase in filter(None, (chunk, chunk.possessor)):
             phrase.words = [_resolve_possessive(word, chunk, default_person) for word in phrase.words]
     _update_discourse(discourse, chunks)
+
+
+def _agree_idiom_gender(idiom: Chunk, default_person: str) -> None:
+    """txoma bu tia, oji el ta faze anu -> call your aunt, today is her birthday"""
+    persons = map(get_subject_pronoun, filter(is_person, list_antecedents(idiom)))
+    if next(persons, default_person) == "she":
+        idiom.set_english(MASCULINE_PRONOUN.sub(lambda match: FEMININE_FORMS[match[0]], idiom.head.english))
 
 
 def _choose_idiom_possessive(possessive: Chunk) -> str:
@@ -64,13 +75,21 @@ def _choose_idiom_possessive(possessive: Chunk) -> str:
     owner = causee if is_causative else find_subject(possessive)
     if causee.head.lemma == "pa" and causee.previous.previous.head.english in ("take", "bring", "send", "tell", "ask"):
         owner = causee.previous if is_person(causee.previous) else owner
-    if owner and owner.head.english.endswith((" of us", " of you")):
-        return "our" if owner.head.english.endswith("us") else "your"
-    if owner and owner.head.english in INDEFINITE_PERSONS:
-        return "their"
+    if owner and (group := _find_group_pronoun(owner)):
+        return get_pronoun_forms(group).possessive
     if not owner:
         owner = next((other for other in possessive.iterate_backward() if _is_addressee(other)), None)
     return get_pronoun_forms(get_subject_pronoun(owner) if owner else "you").possessive
+
+
+def _find_group_pronoun(owner: Chunk) -> str:
+    """kada un di nos -> "we"; tudu algen -> "they". Return "" for an owner that is one identified person."""
+    english = owner.head.english
+    if english.endswith((" of us", " of you")):
+        return "we" if english.endswith("us") else "you"
+    if english not in INDEFINITE_PERSONS:
+        return ""
+    return owner.next.next.head.english if owner.next.next.is_a(Category.TONIC) and owner.has_complement else "they"
 
 
 def _is_addressee(chunk: Chunk) -> bool:
@@ -182,15 +201,23 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
     is_personal |= chunk.head.english in BODY_NOUNS and not any(
         is_in_class(other.head, "animal_noun", "furniture", "food") for other in chunk.iterate_backward()
     )
-    is_personal |= chunk.head.english.endswith("land")
+    is_personal |= chunk.previous.previous.is_a(Category.OBJECT) and is_person(chunk.previous.previous)
+    is_personal |= chunk.head.english.endswith(("land", "birthday", "year"))
     subject = find_subject(chunk)
+    is_distributive = subject is not None and subject.head.english not in ("nobody", "no one", "someone")
+    if subject and is_distributive and not chunk.head.has(Feature.PERSON) and (group := _find_group_pronoun(subject)):
+        return replace(word, english=group)
     has_place_subject = subject is not None and is_in_class(subject.head, "territory")
     may_have_thing_owner = has_verb_before and (has_place_subject or not is_personal)
     antecedents = [
         other
         for other in list_antecedents(chunk)
-        if is_person(other) or (may_have_thing_owner and other.is_subject and other.head.english != "one")
+        if is_person(other)
+        or (may_have_thing_owner and other.is_subject and other.head.english != "one")
+        or (chunk.head.english in BUTCHERED_PARTS and is_in_class(other.head, "food") and not other.is_plural)
     ]
+    if word.source.startswith("-"):  # An object clitic names another owner than the subject: "laba-l ropa".
+        antecedents = [other for other in antecedents if other is not subject]
     return replace(word, english=get_subject_pronoun(antecedents[0]) if antecedents else default_person)
 
 

@@ -47,7 +47,6 @@ def choose_required_article(chunk: Chunk) -> str | None:
         return "the"
     if (
         _is_known_group(chunk)
-        or _is_local_group(chunk)
         or _is_identified_by_complement(chunk)
         or _is_contrasted_subject(chunk)
         or _is_specific_subject(chunk)
@@ -86,6 +85,8 @@ def _is_identified(chunk: Chunk) -> bool:
     head, previous, following = chunk.head, chunk.before, chunk.next
     if is_in_class(head, "always_definite") and len(chunk.words) == 1:
         return previous.head.lemma not in ("ten", "sen")
+    if is_in_class(previous.head, "enclosing_preposition") and not is_in_class(head, "abstract", "institution"):
+        return (chunk.is_plural or head.has(Feature.MASS)) and not head.has(Feature.PERSON) and head.english != "people"
     if previous.head.english.endswith(("careful with", "watch out for")):
         return not head.has(Feature.PERSON) and not is_in_class(head, "illness")
     if previous.head.english == "of":
@@ -94,7 +95,7 @@ def _is_identified(chunk: Chunk) -> bool:
         )
     adjectives = {word.english for word in chunk.words if word is not head}
     is_ranked = not adjectives.isdisjoint(RANKING_ADJECTIVES) and (
-        following.head.lemma in ("di", "ki", "a") or chunk.is_subject
+        following.head.lemma in ("di", "ki", "a") or chunk.is_subject or previous.head.lemma == "na"
     )
     is_positioned = not adjectives.isdisjoint(POSITION_ADJECTIVES) and previous.head.english != "have"
     is_utility = previous.head.english in UTILITY_VERBS and head.english in ("water", "oil", "gas", "electricity")
@@ -161,15 +162,6 @@ def _is_contrasted_subject(chunk: Chunk) -> bool:
         return False
     first = find_subject(chunk)
     return first is not None and first.is_bare and bool(first.units) and first.units[0].text == "the"
-
-
-def _is_local_group(chunk: Chunk) -> bool:
-    """gentis di li trata-nu dretu -> the people from here treated us well"""
-    is_local = chunk.next.head.english in ("from here", "from there") or (
-        chunk.next.head.lemma == "di" and chunk.next.next.head.lemma in ("li", "la")
-    )
-    is_local |= chunk.head.english.endswith(("next door", "across the street"))
-    return chunk.is_subject and chunk.head.has(Feature.PERSON) and is_local
 
 
 def _is_label_complement(chunk: Chunk) -> bool:
@@ -244,5 +236,6 @@ def _is_specific_subject(chunk: Chunk) -> bool:
         return True
     is_plural_or_mass = chunk.is_plural or chunk.head.has(Feature.MASS)
     is_event = verb.head.english in SPECIFIC_PREDICATES and chunk.head.has(Feature.MASS)
+    is_event |= chunk.previous.head.english == "otherwise"
     is_scheduled = any(other.head.english in ("what time", "when") for other in chunk.iterate_backward())
     return is_plural_or_mass and (is_event or is_scheduled or (verb.is_a(Category.COPULA) and is_assigned))

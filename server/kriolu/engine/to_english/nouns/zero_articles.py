@@ -15,7 +15,7 @@ def takes_no_article(chunk: Chunk) -> bool:
     is_isolated = previous.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
     is_isolated &= not previous.has(Feature.TAKES_OBJECT, Feature.TAKES_PERSON)
     is_set_off = chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or previous.is_a(Category.PHRASE)
-    is_vocative = head.has(Feature.PERSON) and is_set_off and len(chunk.words) == 1
+    is_vocative = (head.has(Feature.PERSON) or head.english == "family") and is_set_off and len(chunk.words) == 1
     is_numbered = chunk.next.is_a(Category.NUMBER) and not is_in_class(head, "business")
     is_numbered |= chunk.next.head.english == "number" and chunk.next.next.is_a(Category.NUMBER)
     is_label = is_numbered or (head.has(Feature.CAPITALIZED) and chunk.next.is_a(Category.NAME))
@@ -34,6 +34,7 @@ def takes_no_article(chunk: Chunk) -> bool:
         or (previous.head.lemma == "di" and is_in_class(previous.before.head, "container") and len(chunk.words) == 1)
         or (chunk.is_subject and is_in_class(head, "abstract") and not chunk.has_complement)
         or is_label
+        or chunk.words[-1].english in ("enough", "sufficient")
         or _is_bare_measure(chunk)
         or (is_in_class(head, "color", "time_of_day") and len(chunk.words) == 1 and chunk.next.head.lemma != "di")
         or (head.has(Feature.BARE) and not _is_identified_institution(chunk))

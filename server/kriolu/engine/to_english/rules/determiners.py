@@ -37,8 +37,17 @@ def _convert_all(cursor: Cursor) -> Rewrite:
     is_told &= cursor[-1].has(Feature.PERSON) and not cursor[-1].has(Feature.PLURAL)
     is_ordered = cursor[-1].is_a(Category.VERB) and cursor[-2].is_a(Category.BOUNDARY)
     is_ordered &= cursor[1].is_a(Category.SUBJECT, Category.CONJUNCTION)
-    is_pronoun = is_excepted or is_told or is_ordered
+    has_predicate = cursor[1].is_a(Category.ADJECTIVE) and cursor[-1].english in ("want", "have", "need")
+    is_pronoun = is_excepted or is_told or is_ordered or (has_predicate and not cursor[2].is_a(Category.NOUN))
     return (1, [convert_word(cursor[0], Category.PRONOUN, "everything")]) if is_pronoun else None
+
+
+@define_rule(Category.PRONOUN, english={"everything"})
+def _convert_all_after_object(cursor: Cursor) -> Rewrite:
+    """konvida-s tudu -> invite them all"""
+    is_group = cursor[-1].is_a(Category.OBJECT) and cursor[-1].has(Feature.PLURAL) and cursor[0].lemma == "tudu"
+    is_monotransitive = is_in_class(cursor[-2], "human_patient_verb", "thing_patient_verb", "monotransitive_verb")
+    return (1, [convert_word(cursor[0], Category.ADVERB, "all")]) if is_group and is_monotransitive else None
 
 
 @define_rule(Category.POSSESSIVE, Category.DETERMINER)
@@ -94,14 +103,6 @@ def _convert_specific_home(cursor: Cursor) -> Rewrite:
     """kaza undi N nase -> the house where I was born"""
     is_specific = cursor[1].english == "where" or cursor[-1].english == "keep"
     return (1, [replace(cursor[0], english="house")]) if is_specific else None
-
-
-@define_rule(Category.DETERMINER, english={"all"})
-def _convert_all_to_every(cursor: Cursor) -> Rewrite:
-    """bu ten tudu direitu -> you have every right"""
-    if cursor[-1].english != "have" or cursor[1].english not in ("reason", "right", "chance", "opportunity"):
-        return None
-    return 1, [convert_word(cursor[0], Category.DETERMINER, "every")]
 
 
 @define_rule(Category.DETERMINER, english={"all"})
@@ -171,6 +172,7 @@ def _convert_compared_possession(cursor: Cursor) -> Rewrite:
         cursor[-1].english == "to" and cursor[-2].is_a(Category.ADJECTIVE)
     )
     is_compared |= cursor[-1].lemma in ("e", "era") and cursor[-2].is_a(Category.NEGATION)
+    is_compared |= cursor[-1].english in ("use", "prefer", "borrow", "wear", "bring")
     is_compared |= cursor[-1].lemma in ("na", "ku", "pa") or (cursor[-1].lemma == "so" and cursor[-2].english == ",")
     is_owner = owner.has(Feature.PERSON) and not owner.has(Feature.PLURAL) and owner.is_a(Category.NOUN, Category.NAME)
     following = cursor[owner_offset + 1]
@@ -212,13 +214,13 @@ def _convert_definite_others(cursor: Cursor) -> Rewrite:
 DETERMINER_RULES = (
     _convert_thing_pronoun,
     _convert_all,
+    _convert_all_after_object,
     _convert_postnominal_all,
     _convert_all_after_bare_noun,
     _insert_whole_in_idiom,
     _add_article_to_other,
     *COUNTABILITY_RULES,
     _convert_specific_home,
-    _convert_all_to_every,
     _mark_number_after_all,
     _convert_dual_pronoun,
     _convert_counted_pronoun,

@@ -98,7 +98,7 @@ def _convert_singular_demonstrative(cursor: Cursor) -> Rewrite:
 @define_rule(Category.POSSESSIVE)
 def _convert_reflexive(cursor: Cursor) -> Rewrite:
     """el mata se kabésa -> he killed himself"""
-    if cursor[1].lemma != "kabesa" or cursor[2].is_a(*PREDICATE_STARTS) or cursor[-1].lemma == "na":
+    if cursor[1].lemma != "kabesa" or cursor[2].is_a(*PREDICATE_STARTS) or cursor[-1].lemma in ("na", "ki"):
         return None
     verb, subject = cursor.find_previous(*VERBS), cursor.find_previous(Category.SUBJECT) or cursor[0]
     if verb is None or verb.english in BODY_VERBS or not is_same_person(subject, cursor[0]):
@@ -165,6 +165,8 @@ def _convert_counted_person(cursor: Cursor) -> Rewrite:
         or cursor[-1].lemma == "sima"
         or cursor[2].english in GOSSIP_VERBS
     )
+    is_general = cursor[2].has(Feature.PAST) or is_in_class(cursor[2], "generic_activity_verb")
+    is_generic |= cursor[1].lemma == "ta" and is_general and not cursor.has_question_mark
     is_group = cursor[1].english in ("old", "young", "poor", "rich") and cursor[1].is_a(Category.ADJECTIVE)
     has_generic_context = cursor[-1].lemma in ("di", "pa", "so") or cursor[-1].english.endswith(" of")
     is_generic |= is_group and (has_generic_context or cursor[2].lemma in ("ta", "ka"))
@@ -201,9 +203,12 @@ def _add_pro_form(cursor: Cursor) -> Rewrite:
         and cursor[1].is_a(*PREDICATE_STARTS)
         and (cursor[0].english == "this" or cursor.words[0].english == "this")
     )
+    has_alternative = any(word.english == "other" for word in cursor.words_before)
+    is_contrast |= cursor[-1].english == "but" and cursor.words[0].english == "this"
     is_contrast |= cursor[-1].lemma == "na" and any(word.lemma == "na" for word in cursor.words_before[:-1])
     is_contrast |= cursor[-1].english in ("leave", "take", "bring", "buy") and cursor[0].english == "this"
-    return (1, [replace(cursor[0], english=f"{cursor[0].english} one")]) if has_antecedent and is_contrast else None
+    is_pro_form = (has_antecedent and is_contrast) or (has_alternative and cursor[0].english == "this")
+    return (1, [replace(cursor[0], english=f"{cursor[0].english} one")]) if is_pro_form else None
 
 
 @define_rule(Category.POSSESSIVE, Category.NOUN)

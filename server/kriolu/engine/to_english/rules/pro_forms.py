@@ -4,7 +4,8 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.animacy_cues import TRANSFER_VERBS
-from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS, get_reflexive_form
+from kriolu.engine.to_english.nouns.antecedents import is_female
+from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS, get_pronoun_forms, get_reflexive_form
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import is_in_class
@@ -32,6 +33,7 @@ def _convert_possessive_pronoun(cursor: Cursor) -> Rewrite:
     is_lent = cursor[-1].is_a(Category.OBJECT) and cursor[-2].english in TRANSFER_VERBS
     is_conjunct = cursor[-1].is_a(Category.CONJUNCTION) and cursor[-2].has(Feature.POSSESSOR)
     is_brought = cursor[-1].english in ("bring", "prefer", "use") and cursor[2].is_a(Category.BOUNDARY)
+    is_brought |= cursor[-1].lemma in ("e", "era", "konxe") and not cursor[2].is_a(Category.RELATIVE, *SPECIFIERS)
     is_subject = cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[2].is_a(*PREDICATE_STARTS)
     if not (is_lent or is_conjunct or is_brought or is_subject or _follows_owned_noun(cursor)):
         return None
@@ -112,10 +114,14 @@ def _convert_other_possessor(cursor: Cursor) -> Rewrite:
 @define_rule(Category.ADJECTIVE, english={"first", "last", "only"})
 def _convert_ordinal_predicate(cursor: Cursor) -> Rewrite:
     """nos foi últimu ki txiga -> we were the last ones who arrived"""
-    if not cursor[-1].is_a(Category.COPULA) or not cursor[1].is_a(Category.RELATIVE):
+    is_headless = cursor[1].is_a(Category.RELATIVE) or (
+        cursor[1].is_a(Category.BOUNDARY) and cursor[-1].is_a(Category.COPULA)
+    )
+    if not cursor[-1].is_a(Category.COPULA, Category.CONJUNCTION) or not is_headless:
         return None
-    features = cursor[-2].features & {Feature.PLURAL}
-    if cursor[-2].is_a(Category.SUBJECT, Category.TONIC):
+    subject = cursor[-2] if cursor[-1].is_a(Category.COPULA) else cursor.words[0]
+    features = subject.features & {Feature.PLURAL}
+    if subject.is_a(Category.SUBJECT, Category.TONIC):
         features |= {Feature.PERSON}
     return 1, [DEFINITE_ARTICLE, cursor[0], Word(Category.NOUN, "one", features=features)]
 
@@ -194,7 +200,19 @@ def _convert_headless_quantifier(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.PRONOUN, english, Feature.PLURAL)]
 
 
+@define_rule(Category.DETERMINER, english={"own"})
+def _convert_unowned_own(cursor: Cursor) -> Rewrite:
+    """própi xéfi -> the boss himself; própi karu -> the car itself"""
+    noun = cursor[1]
+    if not noun.is_a(Category.NOUN, Category.NAME) or not cursor[-1].is_a(*CLAUSE_OPENERS, Category.COPULA):
+        return None
+    pronoun = "she" if is_female(noun) else "he"
+    pronoun = "they" if noun.has(Feature.PLURAL) else pronoun if noun.has(Feature.PERSON) else "it"
+    return 2, [noun, convert_word(cursor[0], Category.ADVERB, get_pronoun_forms(pronoun).reflexive)]
+
+
 PRO_FORM_RULES = (
+    _convert_unowned_own,
     _convert_headless_quantifier,
     _add_one_to_color,
     _add_pronoun_to_comparative,
