@@ -11,7 +11,7 @@ from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import VERBS, Category, Feature
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 # A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
 RELATIONAL_NOUN_SHARE = 0.2
@@ -86,13 +86,16 @@ def _attach_complement(
 
 
 def _specify_possessor(noun: Chunk, possessor: Chunk) -> None:
-    """ropa di mudjer -> women's clothes"""
+    """ropa di mudjer -> women's clothes; na kaza di amigu -> at a friend's house"""
     is_goods = is_in_class(noun.head, "clothing") or noun.head.english in ("toy", "store", "book", "bike")
     is_traded = is_goods and (noun.before.head.english in ("sell", "make", "sew") or noun.head.english == "store")
     is_kind = possessor.head.english in ("grown-up", "adult") or (
         is_goods and possessor.head.english in ("man", "woman")
     )
-    if len(possessor.words) == 1 and (is_kind or (is_traded and is_in_class(possessor.head, "human_kind"))):
+    is_host = noun.head.lemma == "kaza" and possessor.head.english in ("friend", "colleague", "relative")
+    if is_host and len(possessor.words) == 1 and not possessor.is_plural:
+        possessor.words.insert(0, Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE})))
+    elif len(possessor.words) == 1 and (is_kind or (is_traded and is_in_class(possessor.head, "human_kind"))):
         possessor.head = possessor.head.add_features(Feature.PLURAL, Feature.BARE)
 
 

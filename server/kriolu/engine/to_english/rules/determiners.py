@@ -107,8 +107,10 @@ def _convert_specific_home(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.DETERMINER, english={"all"})
 def _mark_number_after_all(cursor: Cursor) -> Rewrite:
-    """tudu nha karton -> all my cards; tudu nha vida -> all my life; tudu kel pezu -> all that weight"""
+    """tudu nha karton -> all my cards; tudu nha vida -> all my life; ten tudu direitu -> have every right"""
     specifier, noun = cursor[1], cursor[2]
+    if cursor[-1].english == "have" and specifier.english in ("reason", "right", "chance", "opportunity"):
+        return 1, [convert_word(cursor[0], Category.DETERMINER, "every")]
     if specifier.english in ("weight", "strength", "effort", "responsibility", "blame", "salary", "pension"):
         return 1, [replace(cursor[0], features=cursor[0].features - {Feature.PLURAL})]
     if not specifier.is_a(Category.POSSESSIVE, Category.DETERMINER) or not noun.is_a(Category.NOUN):
