@@ -161,7 +161,7 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
     if (
         not can_be_verb(word)
         or word.has_gerund_suffix
-        or (following.text in ("of", "by") and not word.is_in("prepositional_verb") and word.lemma != "smell")
+        or (following.text in ("of", "by") and not word.is_in("prepositional_verb", "verb_before_of_or_by"))
     ):
         return False
     is_unseen = word.readings[Category.VERB] <= UNSEEN_READING_SCORE and not word.is_in("usual_predicate")
@@ -187,7 +187,7 @@ def _may_be_predicate(words: Sequence[Word], index: int, start: int) -> bool:
     head = words[max(min(find_noun_phrase_end(words, start), index) - 1, start)]
     is_plural = (
         head.is_plural
-        or head.text in ("i", "you", "we", "they")
+        or head.text in ("i", "you", "we", "they", "clothes")
         or (head.category is Category.NAME and head.text.endswith("s"))
     )
     return _has_past_form(word) or has_base_form(word) == is_plural

@@ -131,6 +131,8 @@ def create_verb(text: str, source_words: Sequence[Word] = ()) -> Word:
 
 
 def _find_lemma(text: str, category: Category, *, prefers_inflected: bool) -> str:
+    if text.endswith("s-in-law"):
+        return text.replace("s-in-law", "-in-law")
     universal_tag = OPEN_CATEGORIES[category].upper()
     lemmas = find_lemmas(text).get(universal_tag, ())
     if not lemmas and category is Category.VERB:

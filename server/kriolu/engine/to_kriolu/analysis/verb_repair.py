@@ -160,7 +160,7 @@ def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
     previous, word, _ = get_neighbors(words, index)
     if not word.is_plural:
         return False
-    if previous.text == "who" and get_word(words, index + 1).category in (Category.NOUN, *OBJECT_START_CATEGORIES):
+    if previous.text == "who" and get_word(words, index + 1).text != "are":
         return True
     if previous.text in ("still", "always", "never", "often"):
         return get_word(words, index - 2).text in ("and", "but")
