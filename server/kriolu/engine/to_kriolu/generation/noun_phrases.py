@@ -77,7 +77,9 @@ def _inflect_noun(noun: Word, parts: NounPhraseParts, phrase: Phrase, target: Ta
         text = feminize(text, target.grammar.dialect)
     if noun.is_plural and _marks_plural(noun, parts, phrase, target):
         text = pluralize(text, target.grammar.dialect)
-    is_title = noun.is_capitalized and noun is not phrase.sentence[0].first and not noun.is_in("weekday", "month")
+    # The capital of "TV" and "X-ray" belongs to their English spelling.
+    is_title_case = noun.is_capitalized and noun.source_text[1:2].islower()
+    is_title = is_title_case and noun is not phrase.sentence[0].first and not noun.is_in("weekday", "month")
     return text[:1].upper() + text[1:] if is_title and noun.category is Category.NOUN else text
 
 
