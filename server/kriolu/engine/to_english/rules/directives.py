@@ -139,6 +139,9 @@ def _mark_state_command(cursor: Cursor) -> Rewrite:
     """sta kétu! -> be quiet!"""
     is_conduct = cursor[1].english in ("quiet", "calm", "still", "attentive", "alert", "silent", "prepared")
     is_appointment = cursor[1].english in ("ready", "here", "there") and cursor.words[-1].english == "!"
+    is_appointment |= cursor[1].lemma.startswith(("na", "li", "la")) and any(
+        word.english == "before" for word in cursor.list_clause_after()
+    )
     is_appointment &= any(word.has(Feature.TIME, Feature.SCHEDULED) for word in cursor.list_clause_after())
     if cursor.index > 0 or cursor[0].has(Feature.PAST) or cursor.has_question_mark:
         return None

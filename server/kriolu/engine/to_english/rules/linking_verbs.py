@@ -27,7 +27,8 @@ def _is_inanimate(subject: Word) -> bool:
 def _convert_location(cursor: Cursor) -> Rewrite:
     """banku fika lonji -> the bank is far; kaza ta fika dôs minutu di li -> the house is two minutes from here"""
     subject = _find_subject(cursor)
-    is_command = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].lemma in ("na", "pa", "li", "la")
+    follows_command = cursor[-1].is_a(Category.CONJUNCTION) and cursor.words[0].is_a(Category.VERB, Category.NEGATION)
+    is_command = (follows_command or cursor[-1].is_a(Category.BOUNDARY)) and cursor[1].lemma in ("na", "pa", "li", "la")
     is_command &= not cursor.has_question_mark
     has_pronoun_subject = any(
         word.lemma.startswith(("algen", "ningen")) or word.english.startswith("people") for word in cursor.words_before

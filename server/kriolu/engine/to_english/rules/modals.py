@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.run_ons import COMMA
 from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, is_clause_start
 from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
@@ -18,7 +19,7 @@ from kriolu.engine.to_english.words import (
 )
 
 SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "cost", "cause", "help"}
-OPTIONAL_OBJECT_VERBS = frozenset({"eat", "drink", "pay", "study", "fish", "play"})
+OPTIONAL_OBJECT_VERBS = frozenset({"eat", "drink", "pay", "study", "fish", "play", "earn"})
 
 
 @define_rule(Category.VERB, lemmas={"konsigi"})
@@ -61,6 +62,7 @@ def _convert_possibility(cursor: Cursor) -> Rewrite:
         and cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
     )
     is_uncontrolled |= verb.english == "have" and (cursor[2].is_a(Category.PARTICIPLE) or is_clause_start(cursor))
+    is_uncontrolled |= verb.lemma == "ser" and cursor[2].is_a(Category.NOUN) and is_in_class(cursor[2], "illness")
     is_uncontrolled |= verb.is_a(Category.NEGATION) and cursor[2].is_a(*VERBS)
     if not is_asserted or not is_uncontrolled or cursor[0].has(Feature.PAST) or cursor[-1].english == "I":
         return None
@@ -82,7 +84,9 @@ def _convert_probability(cursor: Cursor) -> Rewrite:
     is_state |= verb.english == "have" and cursor[2].lemma.endswith("du") and not cursor[-1].has(Feature.SECOND)
     is_state |= verb.lemma == "sta" or (verb.english == "be" and cursor[2].has(Feature.IMPERFECTIVE))
     is_state |= verb.english == "have" and is_clause_start(cursor)
-    is_state |= verb.has(Feature.PERFECT)
+    is_state |= verb.has(Feature.PERFECT) or (
+        verb.has(Feature.PAST) and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
+    )
     is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION)
     is_passive = verb.is_a(Category.COPULA) and cursor[2].is_a(Category.PARTICIPLE)
     if not is_state or not is_asserted or cursor[0].has(Feature.PAST) or is_passive:
@@ -131,23 +135,27 @@ def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
     """li ka ta fumadu -> you don't smoke here; modi ki ta txigadu la? -> how do you get there?"""
     end = cursor.skip(0, Category.NEGATION) + 1
     verb = cursor[end]
-    is_subjectless = all(word.is_a(Category.ADVERB) for word in cursor.list_clause_before())
-    is_subjectless &= cursor[-1].is_a(*CLAUSE_OPENERS, Category.ADVERB) and not cursor[-2].is_a(Category.NOUN)
+    if not verb.is_a(Category.PARTICIPLE) or not cursor[end - 1].has(Feature.IMPERFECTIVE):
+        return None
+    clause = cursor.list_clause_before()
+    is_subjectless = all(word.is_a(Category.ADVERB) for word in clause) and not cursor[-2].is_a(Category.NOUN)
+    is_subjectless &= cursor[-1].is_a(*CLAUSE_OPENERS, Category.ADVERB)
+    is_introduced = cursor.index == len(clause) > 0 and clause[0].is_a(Category.PREPOSITION)
+    is_subjectless |= is_introduced
     has_no_passive = is_in_class(verb, "objectless_verb") or verb.english == "can" or " the " in verb.english
     has_no_object = not cursor[end + 1].is_a(*NOUN_PHRASE_STARTS)
     has_no_passive |= (
         verb.english in OPTIONAL_OBJECT_VERBS and has_no_object and not cursor[-1].is_a(Category.CONJUNCTION)
     )
-    is_perceived = verb.english in ("see", "hear") and not has_no_object
+    is_perceived = verb.english in ("see", "hear") and (not has_no_object or cursor[end + 1].lemma == "tudu")
     is_subjectless |= is_perceived and cursor[-1].is_a(Category.CONJUNCTION)
-    if not (is_subjectless and (has_no_passive or is_perceived) and verb.is_a(Category.PARTICIPLE)):
-        return None
-    if not cursor[end - 1].has(Feature.IMPERFECTIVE):
+    if not (is_subjectless and (has_no_passive or is_perceived)):
         return None
     active_verb = convert_word(verb, Category.VERB, verb.english, Feature.STATIVE, *verb.features & {Feature.MODAL})
     negation = cursor.list_words(0, end - 1)
     modal = [Word(Category.VERB, "can", "pode", frozenset({Feature.MODAL, Feature.STATIVE}))] if is_perceived else []
-    return end + 1, [Word(Category.SUBJECT, "you"), *negation, *modal, merge_sources(active_verb, cursor[end - 1])]
+    subject = [*([COMMA] if is_introduced else []), Word(Category.SUBJECT, "you")]
+    return end + 1, [*subject, *negation, *modal, merge_sources(active_verb, cursor[end - 1])]
 
 
 @define_rule(Category.CONJUNCTION, english={"and", "or"})

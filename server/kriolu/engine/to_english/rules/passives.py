@@ -5,6 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
@@ -27,7 +28,7 @@ UNACCUSATIVE_SENSES = {"lose": "get lost", "solve": "get solved", "save": "get s
 @define_rule(Category.VERB, english=SEMANTIC_CLASSES["get_passive_verb"])
 def _convert_inchoative(cursor: Cursor) -> Rewrite:
     """N distrai -> I got distracted"""
-    has_object = not cursor[1].is_a(
+    has_object = not cursor[cursor.skip(1, Category.ADVERB)].is_a(
         Category.BOUNDARY, Category.PREPOSITION, Category.SUBORDINATOR, Category.CONJUNCTION
     )
     has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
@@ -35,7 +36,7 @@ def _convert_inchoative(cursor: Cursor) -> Rewrite:
     has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.ADJECTIVE) or cursor[-1].has(
         Feature.PERFECT
     )
-    has_subject |= cursor[-1].is_a(Category.MARKER) and cursor[-2].has(Feature.FIRST, Feature.SECOND)
+    has_subject |= cursor[-1].is_a(Category.MARKER, Category.VERB) and cursor[-2].is_a(Category.SUBJECT)
     if has_object or has_gap or not has_subject:
         return None
     return 1, [replace(cursor[0], english=f"get {inflect_verb(cursor[0].english, 'VBN')}")]
@@ -64,6 +65,21 @@ def _is_inanimate(word: Word) -> bool:
     return word.is_a(Category.NOUN) and not word.has(Feature.PERSON) and not is_organization
 
 
+@define_rule(Category.NEGATION)
+def _convert_malfunction(cursor: Cursor) -> Rewrite:
+    """mala ka kre fitxa -> the suitcase won't close"""
+    if cursor[1].english != "want" or not cursor[2].is_a(Category.VERB):
+        return None
+    subject = next((word for word in cursor.list_clause_before() if word.is_a(*NOMINALS)), None)
+    is_thing = subject is not None and _is_inanimate(subject) and not is_in_class(subject, "animal_noun")
+    if not is_thing and not is_in_class(cursor[2], "malfunction_verb"):
+        return None
+    return 2, [
+        cursor[0],
+        convert_word(cursor[1], Category.MARKER, "", Feature.FUTURE, *cursor[1].features & {Feature.PAST}),
+    ]
+
+
 @define_rule(Category.VERB, english={"need"})
 def _convert_needed_service(cursor: Cursor) -> Rewrite:
     """kaza meste pinta -> the house needs to be painted"""
@@ -77,12 +93,31 @@ def _convert_needed_service(cursor: Cursor) -> Rewrite:
     return offset + 1, [merge_sources(*cursor.list_words(0, offset)), participle]
 
 
+@define_rule(Category.VERB, lemmas={"manda"})
+def _convert_ordered_service(cursor: Cursor) -> Rewrite:
+    """N manda pinta kuartu -> I had the room painted"""
+    verb, end = cursor[1], skip_noun_phrase(cursor, 2)
+    is_errand = verb.lemma.startswith(("buska", "txoma", "fla", "pidi", "purgunta", "pergunta", "aviza", "bai", "ben"))
+    if not is_bare_dynamic_verb(verb) or is_errand or end == 2 or cursor[2].has(Feature.FIRST, Feature.SECOND):
+        return None
+    if any(word.is_a(Category.RELATIVE) for word in cursor.list_words(-3, 0)):
+        return None
+    is_known = cursor[2].is_a(Category.NOUN) and verb.lemma != "faze"
+    theme = [*([Word(Category.DETERMINER, "the")] if is_known else []), *cursor.list_words(2, end)]
+    mood = [Feature.IMPERATIVE] if cursor[-1].is_a(Category.BOUNDARY) else []
+    participle = replace(convert_word(verb, Category.FIXED, inflect_verb(verb.english, "VBN")), lemma="")
+    return end, [replace(cursor[0], english="have").add_features(*mood), *theme, participle]
+
+
 @define_rule(Category.PARTICIPLE, Category.ADJECTIVE)
 def _insert_passive_auxiliary(cursor: Cursor) -> Rewrite:
     """vôu kanseladu y nu fika -> the flight was canceled and we stayed; el kre interadu -> he wants to be buried"""
     if not cursor[0].source.endswith("du"):
         return None
-    if cursor[-1].lemma in ("kre", "kreba") and cursor[0].is_a(Category.ADJECTIVE) and cursor[0].english.endswith("ed"):
+    is_adjectival = cursor[0].is_a(Category.ADJECTIVE) and cursor[0].english.endswith("ed")
+    if is_adjectival and (cursor[-1].lemma == "meste" or (cursor[-1].lemma == "pa" and cursor[-2].is_a(*VERBS))):
+        return 1, [replace(COPULA, lemma="ser"), cursor[0]]
+    if is_adjectival and cursor[-1].lemma in ("kre", "kreba"):
         return (1, [replace(COPULA, lemma="ser"), cursor[0]]) if cursor[1].is_a(Category.PREPOSITION) else None
     has_subject = cursor[-1].is_a(Category.NOUN) and all(word.is_a(*SPECIFIERS) for word in cursor.words_before[:-1])
     if not has_subject or not cursor[1].is_a(Category.CONJUNCTION) or not cursor[2].is_a(Category.SUBJECT):
@@ -170,7 +205,9 @@ def _convert_lexicalized_participle(cursor: Cursor) -> Rewrite:
 PASSIVE_RULES = (
     _convert_inchoative,
     _convert_unaccusative,
+    _convert_malfunction,
     _convert_needed_service,
+    _convert_ordered_service,
     _insert_passive_auxiliary,
     _complete_passive_clause,
     _convert_hearsay,

@@ -77,7 +77,7 @@ def _convert_dressing(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english={"know"})
 def _convert_first_meeting(cursor: Cursor) -> Rewrite:
     """dia ki nu konxe kunpanheru -> the day that we met; nu konxe kunpanheru na skóla -> we met at school"""
-    is_occasion = any(word.english in ("day", "where", "when", "year") for word in cursor.list_words(-3, -1))
+    is_occasion = any(word.english in ("day", "where", "when", "year", "since") for word in cursor.list_words(-3, -1))
     is_occasion |= cursor[2].lemma == "na"
     has_subject = cursor[-1].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
     if cursor[1].english != "each other" or not has_subject or not is_occasion:

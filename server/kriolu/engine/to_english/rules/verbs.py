@@ -141,12 +141,15 @@ def _convert_custom(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"torna"})
 def _convert_repetition(cursor: Cursor) -> Rewrite:
     """torna ben -> come again"""
+    again = convert_word(cursor[0], Category.ADVERB, "again")
+    if cursor[1].has(Feature.PROGRESSIVE) and cursor[2].is_a(Category.VERB):
+        return 3, [cursor[1], cursor[2], again]
     if not cursor[1].is_a(Category.VERB, Category.PARTICIPLE):
         return None
     is_transport = cursor[1].english in ("bring", "take") and cursor[1].lemma in ("traze", "leba")
     if is_transport and not cursor[2].is_a(Category.NOUN, Category.NUMBER):
         return 2, [merge_sources(replace(cursor[1], english=f"{cursor[1].english} back"), cursor[0])]
-    return 2, [cursor[1].add_features(*cursor[0].features), convert_word(cursor[0], Category.ADVERB, "again")]
+    return 2, [cursor[1].add_features(*cursor[0].features), again]
 
 
 @define_rule(Category.VERB, lemmas={"kaba", "kaba di", "kaba di {verb}"})

@@ -20,7 +20,7 @@ PREVENTING_VERBS = frozenset({"ban", "forbid", "prohibit", "prevent", "stop", "k
 REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", "seem", "mean"})
 INFINITIVE_NOUNS = SEMANTIC_CLASSES["infinitive_noun"]
 GERUND_PREDICATES = frozenset(
-    {"tired", "hurt", "ache", "capable", "afraid", "sick", "proud", "responsible", "interested", "good"}
+    {"tired", "hurt", "ache", "capable", "afraid", "sick", "responsible", "interested", "good"}
 )
 GERUND_PREPOSITIONS = {
     **dict.fromkeys(("guilty", "sorry", "get a fine", "feel guilty", "grateful", "famous", "punish", "blame"), "for"),
@@ -92,6 +92,8 @@ def _choose_nonfinite_form(verb: Chunk, governor: Chunk) -> VerbForm | None:
     if english == "go" and verb.head.english in OUTING_VERBS and not verb.next.is_nominal:
         return VerbForm.GERUND
     is_marked = verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE)
+    if english in ("come by", "stop by", "go in", "come in") and not is_marked:
+        return VerbForm.INFINITIVE
     if english in GERUND_VERBS or english.rpartition(" ")[2] in GERUND_GOVERNORS:
         return VerbForm.GERUND
     if english == "dream":
@@ -140,7 +142,9 @@ def choose_form_after_object(verb: Chunk, parent: Chunk, *, is_parent_main: bool
     if is_parent_main and parent.head.english in MOTION_VERBS and not verb.before.is_a(Category.SUBJECT):
         return VerbForm.INFINITIVE
     is_caused_motion = parent.head.lemma in ("leba", "traze") and (
-        verb.before.is_a(Category.OBJECT) or verb.before.head.has(Feature.PERSON)
+        verb.before.is_a(Category.OBJECT)
+        or verb.before.head.has(Feature.PERSON)
+        or is_in_class(verb.before.head, "animal_noun")
     )
     if is_caused_motion and verb.head.english == "know":
         verb.set_english("meet" if verb.next.head.has(Feature.PERSON) else "see")

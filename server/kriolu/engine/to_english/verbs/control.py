@@ -24,6 +24,7 @@ CONTROL_VERBS = frozenset(
         "hope",
         "advise",
         "beg",
+        "warn",
     }
 )
 # The object of these verbs is not the one who is asked to act.
@@ -41,6 +42,12 @@ def choose_controlled_form(clause: Clause, verb: Chunk, parent: Clause | None) -
     pronoun.is_hidden = (
         is_same_person(governor.head, pronoun.head) and governor.previous.head.english not in NOTIFYING_VERBS
     ) or (parent is not None and _is_implied(pronoun, parent))
+    is_apology = any(
+        chunk.head.english.endswith(("forgive", "sorry", "excuse me")) for chunk in (governor, governor.before)
+    )
+    if is_apology and pronoun.head.has(Feature.FIRST):
+        pronoun.is_hidden = True
+        return VerbForm.GERUND
     if governor.head.english == "insist":
         preposition.set_english("on")
     if preposition.head.lemma == "sen" or governor.head.english == "insist":

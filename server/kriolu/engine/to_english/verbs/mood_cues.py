@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from kriolu.engine.to_english.syntax.clause_structure import Clause
+from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import is_in_class
@@ -62,14 +63,26 @@ def is_subjunctive(clause: Clause) -> bool:
     )
 
 
-def is_future_step(clause: Clause, clauses: Sequence[Clause]) -> bool:
+def is_pending_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """Return whether a subordinate clause describes an event that has not happened yet."""
+    cues = (_is_future_step, _is_open_choice, _is_undetermined)
+    return _is_awaited_occasion(clause) or any(cue(clause, clauses) for cue in cues)
+
+
+def _is_awaited_occasion(clause: Clause) -> bool:
+    """N guarda pa óras ki bu ben -> I saved it for when you come"""
+    has_preposition = clause.subject is not None and clause.subject.previous.previous.head.english == "for"
+    return (has_preposition and clause.opener.has(Feature.IRREALIS)) or clause.opener.english == "for when"
+
+
+def _is_future_step(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """kond bo txgá, txmá-m -> when you arrive, call me; the main clause is an idiom, so it has no verb group"""
     is_addressee = clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     has_idiom = any(chunk.is_a(Category.PHRASE) for chunk in clause.verb.iterate_forward())
     return clause.opener.english == "when" and len(clauses) == 1 and is_addressee and has_idiom
 
 
-def is_open_choice(clause: Clause, clauses: Sequence[Clause]) -> bool:
+def _is_open_choice(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """kel ki bu disidi sta dretu -> what you decide is fine; undi ki bu bai, txoma-m -> where you go, call me"""
     if clause is not clauses[0] or len(clauses) < 2 or clause.is_inverted or clause.subject is None:
         return False
@@ -82,12 +95,32 @@ def is_open_choice(clause: Clause, clauses: Sequence[Clause]) -> bool:
     return is_choice and is_pending and clause.subject.head.has(Feature.SECOND)
 
 
+def _is_undetermined(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """ta dipende di kuze ki el fla -> it depends on what he says; últimu ki sai -> the last that leaves"""
+    if clause.opener.is_a(Category.QUESTION):
+        return clause.parent is not None and clause.parent.verb.head.english.startswith("depend")
+    is_ranked = clause.subject is not None and any(word.english in ("first", "last") for word in clause.subject.words)
+    is_pending = any(other.form is VerbForm.IMPERATIVE or other.verb.has(Feature.IMPERFECTIVE) for other in clauses)
+    return is_ranked and is_pending and clause.opener.is_a(Category.RELATIVE)
+
+
+def is_unreal_result(clause: Clause) -> bool:
+    """si ka éra bo, N staba na rua -> if it were not for you, I would be on the street; for a verb with "-ba" only"""
+    parent = find_finite_parent(clause)
+    if parent is None or not parent.opener.has(Feature.CONDITIONAL) or is_indirect_question(parent):
+        return False
+    return parent.verb.has(Feature.PAST) and clause.opener.is_a(Category.BOUNDARY) and clause.verb.has(Feature.PAST)
+
+
 def is_preferred_alternative(clause: Clause) -> bool:
     """éra midjor bu fika -> it would be better for you to stay"""
     predicate = clause.verb.next
     has_action = predicate.next.head.lemma == "pa" or predicate.next.is_a(*VERBS)
     return (
-        clause.subject is None and clause.verb.head.lemma == "era" and predicate.head.english == "better" and has_action
+        clause.subject is None
+        and clause.verb.head.lemma == "era"
+        and predicate.head.english in ("better", "good")
+        and has_action
     )
 
 
@@ -105,5 +138,7 @@ def is_temporal_clause(clause: Clause) -> bool:
         is_adjunct = not antecedent.previous.is_a(Category.PREPOSITION, *VERBS) and antecedent.is_bare
         return antecedent.head.english in ("day", "moment") and is_adjunct
     is_citation = clause.verb.head.english in ("tell", "say", "promise", "ask", "explain")
+    if clause.parent is not None and clause.parent.verb.head.english == "remember":
+        return False
     is_conjunction = clause.opener.english in ("when", "after") or (clause.opener.lemma == "sima" and not is_citation)
     return is_conjunction and not clause.is_inverted and (clause.opener.lemma != "sima" or clause.parent is None)

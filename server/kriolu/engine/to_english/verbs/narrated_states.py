@@ -24,7 +24,7 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if words & PRESENT_ADVERBS or verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT):
         return False
     is_near_miss = "almost" in words and verb.is_negated and verb.next.is_a(Category.OBJECT)
-    if is_near_miss or _precedes_past_event(clause, clauses):
+    if is_near_miss or "at first" in words or _precedes_past_event(clause, clauses):
         return True
     if english == "cost":
         return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
@@ -77,7 +77,8 @@ def _continues_past_event(clause: Clause) -> bool:
         return clause.opener.english in ("and", "but") and not verb.after.is_a(*VERBS)
     is_refusal = english == "want" and not is_in_class(parent.verb.head, "symptom_onset_verb")
     is_contrast = clause.opener.english == "but" or (clause.opener.english == "and" and is_refusal)
-    return english in ("want", "can") and is_negated and is_contrast
+    is_attempt = english == "can" and (parent.verb.has(Feature.PAST) or is_in_class(parent.verb.head, "attempt_verb"))
+    return (english == "want" or is_attempt) and is_negated and is_contrast
 
 
 def _is_past_appraisal(clause: Clause, clauses: Sequence[Clause]) -> bool:

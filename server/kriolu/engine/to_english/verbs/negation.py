@@ -110,7 +110,8 @@ def _has_negative_word_before_verb(clause: Clause) -> bool:
 
 def _use_polarity_forms(negated: Chunk) -> None:
     for chunk in negated.iterate_forward():
-        if chunk.is_a(*SCOPE_ENDS) and not chunk.is_hidden:
+        starts_main_clause = chunk.is_subject and negated.head.english == "without" and chunk is not negated.next
+        if starts_main_clause or (chunk.is_a(*SCOPE_ENDS) and not chunk.is_hidden):
             return
         if chunk.head.english == "nothing" and chunk.previous.head.english in INTRANSITIVE_VERBS:
             chunk.set_english("at all")

@@ -225,7 +225,7 @@ def is_experience(clause: Clause) -> bool:
     words = list_clause_words(clause)
     if verb.head.english in ("think", "imagine", "expect", "dream") and verb.next.is_a(Category.COMPLEMENTIZER):
         return False
-    is_negative = verb.is_negated or verb.has(Feature.NEGATIVE)
+    is_negative = verb.is_negated or any(word.has(Feature.NEGATIVE) for word in (*verb.words, verb.before.head))
     if (
         verb.has(Feature.PAST)
         and is_negative

@@ -6,6 +6,7 @@ from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.clause_tests import STATE_VERBS, is_state
 from kriolu.engine.to_english.verbs.past_cues import (
     PRESENT_ADVERBS,
+    has_completed_time_clause,
     is_completed,
     is_counterfactual_result,
     is_hypothetical,
@@ -28,7 +29,7 @@ def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense
         return Tense(is_past=True)
     if _is_prevented(clause, clauses):
         return Tense(modal="would", is_perfect=True)
-    if is_hypothetical(clause, clauses):
+    if is_hypothetical(clause, clauses) or _is_imagined(clause, clauses):
         is_current = any(word.english in ("now", "today", "like this") for word in list_clause_words(clause))
         is_unrealized = any(map(is_past_counterfactual, clauses)) or is_counterfactual_result(clause)
         is_unrealized |= clause.opener.english == "otherwise" and is_completed(clauses[0])
@@ -47,10 +48,23 @@ def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense
     return Tense(is_past=True, modal="used to")
 
 
+def _is_imagined(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """N ka ta trokaba es vida -> I wouldn't change this life"""
+    parent = clause.parent
+    if has_time_cue(clause, Feature.PAST, Feature.HABITUAL) or has_completed_time_clause(clauses):
+        return False
+    is_asked = parent is not None and parent.verb.head.english == "ask" and clause.opener.is_a(Category.QUESTION)
+    is_reason = parent is not None and parent.verb.head.english == "can" and clause.opener.english in (",", "because")
+    is_reason &= not is_completed(parent or clause)
+    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    is_choice = clause.verb.head.lemma in ("troka", "skodje") or (clause.is_inverted and not is_state(clause))
+    return is_speaker and (is_asked or is_reason or is_choice)
+
+
 def _is_compared_expectation(clause: Clause) -> bool:
     """más fásil di ki N ta speraba -> easier than I expected"""
     is_compared = clause.subject is not None and clause.subject.previous.head.english.endswith("than")
-    return is_compared or clause.verb.head.english in ("expect", "fit")
+    return is_compared or clause.verb.head.english in ("expect", "fit", "exist")
 
 
 def _is_prevented(clause: Clause, clauses: Sequence[Clause]) -> bool:

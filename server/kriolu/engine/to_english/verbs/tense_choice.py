@@ -16,12 +16,12 @@ from kriolu.engine.to_english.verbs.mood_cues import (
     asks_for_instruction,
     continues_command,
     has_generic_subject,
-    is_future_step,
-    is_open_choice,
+    is_pending_event,
     is_performative,
     is_preferred_alternative,
     is_subjunctive,
     is_temporal_clause,
+    is_unreal_result,
 )
 from kriolu.engine.to_english.verbs.narrated_states import is_current_result, is_narrated_state
 from kriolu.engine.to_english.verbs.past_cues import (
@@ -78,7 +78,8 @@ def choose_tense(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         return Tense(is_past, is_perfect=True, is_progressive=is_activity)
     if verb.head.has(Feature.MODAL):
         has_past_cause = any(other.opener.english == "because" and other.verb.has(Feature.PAST) for other in clauses)
-        is_past |= is_narrated_state(clause, clauses) or (verb.next.is_a(Category.VERB) and verb.next.has(Feature.PAST))
+        has_past_complement = verb.next.is_a(Category.VERB) and verb.next.has(Feature.PAST)
+        is_past |= is_narrated_state(clause, clauses) or (has_past_complement and verb.head.english != "must")
         return Tense(is_past or has_time_cue(clause, Feature.PAST) or (has_past_cause and verb.head.english == "can"))
     if verb.has(Feature.PROGRESSIVE):
         return _choose_progressive(clause, is_past=is_past)
@@ -128,7 +129,7 @@ def _choose_stative(clause: Clause, clauses: Sequence[Clause], *, is_past: bool)
     is_perfective = any(word.source.lower().partition(" ")[0] in ("tevi", "tiv", "foi") for word in clause.verb.words)
     if (is_perfective and is_experience(clause)) or is_past_visit(clause, clauses):
         return Tense(is_perfect=True)
-    if is_past and is_preferred_alternative(clause):
+    if is_past and (is_preferred_alternative(clause) or is_unreal_result(clause)):
         return Tense(modal="would")
     if clause.opener.english in ("as if", "as though") and clause.verb.head.lemma == "e":
         return Tense(is_past=True)
@@ -185,7 +186,8 @@ def _is_conjecture(clause: Clause) -> bool:
 
 
 def _is_continuing(clause: Clause) -> bool:
-    is_ongoing = clause.verb.has(*ONGOING_FEATURES)
+    is_plan = clause.verb.head.lemma == "bai" and clause.verb.next.is_a(Category.VERB)
+    is_ongoing = clause.verb.has(*ONGOING_FEATURES) and not is_plan
     return is_ongoing or has_starting_point(clause) or clause.verb.is_negated
 
 
@@ -228,23 +230,17 @@ def _is_deliberation(clause: Clause) -> bool:
     return is_speaker and not is_state(clause) and not has_time_cue(clause, Feature.HABITUAL)
 
 
-def _is_awaited_occasion(clause: Clause) -> bool:
-    """N guarda pa óras ki bu ben -> I saved it for when you come"""
-    has_preposition = clause.subject is not None and clause.subject.previous.previous.head.english == "for"
-    return (has_preposition and clause.opener.has(Feature.IRREALIS)) or clause.opener.english == "for when"
-
-
 def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     verb, parent = clause.verb, clause.parent
     is_past = verb.has(Feature.PAST)
+    if is_past and is_unreal_result(clause):
+        return Tense(modal="would", is_perfect=verb.has(Feature.PERFECT) or is_past_counterfactual(parent or clause))
     if verb.has(Feature.PERFECT):
         is_past |= is_past_belief(clause) or precedes_past_event(clause, clauses)
         return Tense(is_past=True) if has_time_cue(clause, Feature.PAST) else Tense(is_past, is_perfect=True)
     if clause.opener.english == "or" and asks_for_instruction(clause) and not (parent and is_completed(parent)):
         return Tense(modal="should")
-    if not is_past and (
-        _is_awaited_occasion(clause) or is_future_step(clause, clauses) or is_open_choice(clause, clauses)
-    ):
+    if not is_past and is_pending_event(clause, clauses):
         return Tense()
     if is_acknowledged_act(clause):
         return Tense(is_past=True)
@@ -254,7 +250,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         is_pending |= any(
             other.verb.has(Feature.FUTURE) or is_in_class(other.verb.head, "deferring_verb") for other in clauses
         )
-        is_pending |= clause.parent is not None and clause.parent.form is VerbForm.IMPERATIVE
+        is_pending |= parent is not None and is_prospective(parent)
         return Tense(is_past=has_past_main_clause and not is_pending)
     if is_performative(clause) or continues_command(clause):
         return Tense(is_past)
@@ -273,6 +269,12 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
         other.is_main and is_prospective(other) for other in clauses
     ):
         return Tense(is_past)
+    return _choose_reported_event(clause, clauses)
+
+
+def _choose_reported_event(clause: Clause, clauses: Sequence[Clause]) -> Tense:
+    """Return the past or a perfect, unless the verb shares the subject and the tense of the previous verb."""
+    parent, is_past = clause.parent, clause.verb.has(Feature.PAST)
     is_coordinated = clause.subject_kind is SubjectKind.SHARED and not clause.opener.is_a(Category.RELATIVE)
     is_coordinated &= clause.opener.english not in ("what", "who") and not has_time_cue(clause, Feature.PAST)
     if parent and is_coordinated and parent.form is VerbForm.FINITE and not parent.verb.has(Feature.STATIVE):
@@ -281,7 +283,7 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
             if (parent.verb.has(Feature.IMPERFECTIVE) or parent.opener.has(Feature.IRREALIS))
             else Tense(is_past=True)
         )
-    is_recent_change = verb.head.english in ("start", "become") and _is_current(clause)
+    is_recent_change = clause.verb.head.english in ("start", "become") and _is_current(clause)
     return (
         Tense(is_past, is_perfect=True)
         if is_recent_change or is_experience(clause) or is_anterior_event(clause)

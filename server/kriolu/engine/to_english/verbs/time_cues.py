@@ -10,10 +10,18 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, VERBS, Category, Feat
 
 
 def list_clause_words(clause: Clause) -> list[Word]:
-    earlier = takewhile(lambda chunk: not _starts_clause(chunk), clause.verb.iterate_backward())
+    earlier = list(takewhile(lambda chunk: not _starts_clause(chunk), clause.verb.iterate_backward()))
+    link_index = next((index for index, chunk in enumerate(earlier) if _ends_clause(chunk)), len(earlier))
+    if any(map(_marks_duration, earlier[link_index:])):
+        del earlier[link_index:]
     later = takewhile(lambda chunk: not _ends_clause(chunk), clause.verb.iterate_forward())
     chunks = (clause.verb, *earlier, *later)
-    return [word for chunk in chunks if not _is_past_reference_point(chunk) for word in chunk.words]
+    return [word for chunk in chunks if not _is_reference_point(chunk) for word in chunk.words]
+
+
+def _marks_duration(chunk: Chunk) -> bool:
+    """N sta li desdi onti y N sta kansadu; a date holds for the next coordinated clause, but a duration does not"""
+    return chunk.has(Feature.DURATION) or chunk.head.english.startswith(("since", "all "))
 
 
 def _starts_clause(chunk: Chunk) -> bool:
@@ -31,12 +39,13 @@ def _ends_clause(chunk: Chunk) -> bool:
     return chunk.is_a(*CLAUSE_OPENERS) or (chunk.is_a(Category.CONJUNCTION) and chunk.after.is_subject)
 
 
-def _is_past_reference_point(chunk: Chunk) -> bool:
+def _is_reference_point(chunk: Chunk) -> bool:
     """más di ki onti -> more than yesterday; the adverb does not date the verb"""
     governor = chunk.previous.head
-    is_compared = governor.english.rpartition(" ")[2] in ("than", "as")
+    is_compared = governor.english.rpartition(" ")[2] in ("than", "as", "like")
     is_governed = is_compared or governor.lemma in ("pa", "di", "pamodi", "sobri")
-    return chunk.is_a(Category.ADVERB) and chunk.has(Feature.PAST) and is_governed
+    is_modifier = governor.lemma == "di" and chunk.has(Feature.FUTURE) and chunk.previous.previous.is_a(Category.NOUN)
+    return chunk.is_a(Category.ADVERB) and (is_modifier or (chunk.has(Feature.PAST) and is_governed))
 
 
 def find_finite_parent(clause: Clause) -> Clause | None:
@@ -102,7 +111,7 @@ def has_closed_interval(clause: Clause) -> bool:
     if any(word.english.endswith(("now", "today", "already")) for word in words):
         return False
     lemmas = {word.lemma for word in words}
-    is_residence = clause.verb.head.lemma in ("mora", "vive")
+    is_residence = clause.verb.head.lemma.partition(" ")[0] in ("mora", "vive")
     has_bare_duration = any(word.has(Feature.DURATION) and word.english == "for" and not word.source for word in words)
     is_bounded = {"desdi", "ti"} <= lemmas and (is_residence or not clause.verb.has(Feature.STATIVE))
     return is_bounded or (is_residence and has_bare_duration)

@@ -18,6 +18,7 @@ from kriolu.engine.to_english.verbs.conjugation import (
     inflect_finite_verb,
 )
 from kriolu.engine.to_english.verbs.control import CONTROL_VERBS
+from kriolu.engine.to_english.verbs.mood_cues import is_unreal_result
 from kriolu.engine.to_english.verbs.particles import CAUSED_STATES, adjust_object_preposition, move_particle
 from kriolu.engine.to_english.verbs.tense_choice import choose_tense
 from kriolu.engine.to_english.verbs.time_cues import list_clause_words
@@ -224,6 +225,8 @@ def _is_unrealized(verb: Chunk) -> bool:
     modal = verb.before
     if verb.head.english == "have" and verb.next.is_a(Category.PARTICIPLE, Category.ADJECTIVE):
         return False
+    if verb.has(Feature.PROGRESSIVE, Feature.TEMPORARY) and not verb.has(Feature.PAST):
+        return False
     if modal.before.words and modal.before.words[0].english in ("no", "nobody", "no one"):
         return False
     has_contrast = any(chunk.head.english == "but" for chunk in verb.iterate_forward())
@@ -233,7 +236,8 @@ def _is_unrealized(verb: Chunk) -> bool:
     if modal.head.source.lower().startswith("devia") and not verb.head.has(Feature.PAST):
         return has_contrast or any(chunk.has(Feature.PAST) for chunk in verb.iterate_forward())
     is_forgone = modal.head.english == "can" and has_contrast and not modal.is_negated
-    if modal.head.english == "must" and is_in_class(verb.head, "involuntary_verb") and modal.head.lemma == "debe":
+    is_past_event = verb.has(Feature.PAST) or is_in_class(verb.head, "involuntary_verb")
+    if modal.head.english == "must" and is_past_event and modal.head.lemma == "debe":
         return True
     return modal.head.has(Feature.PAST) and (modal.head.english == "should" or is_forgone)
 
@@ -249,7 +253,7 @@ def _is_rendered_adverb(word: Word, clause: Clause) -> bool:
     """The perfect tense alone translates "dja" before a dynamic verb."""
     if word.is_a(Category.MARKER) and word.has(Feature.PERFECT):
         is_redundant = any(each.english in ("finally", "again") for each in list_clause_words(clause))
-        is_redundant |= is_in_class(clause.verb.head, "vanishing_verb")
+        is_redundant |= is_unreal_result(clause) or is_in_class(clause.verb.head, "vanishing_verb")
         return bool(word.english) and not (clause.verb.is_negated or clause.is_inverted or is_redundant)
     return word.is_a(Category.ADVERB)
 
