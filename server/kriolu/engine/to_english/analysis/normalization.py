@@ -19,6 +19,8 @@ PREDICATE_WORD = re.compile("t[aá]|ka|st?a|tita|tava|[eé]ra|foi|tinha|tevi|pod
 LOCATION_HOMOGRAPHS = frozenset({"kaza", "kuzinha", "porta", "pórta", "téra", "tera", "konta"})
 # These are split before look-up, so that "ki" can end a phrase such as "óra ki".
 RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
+# These are split before look-up, so that "di" or "na" can end an idiom such as "ten medu di".
+PREPOSITION_CONTRACTIONS = frozenset({"del", "nel", "dun", "nun", "dkel", "dkes", "nkel", "nkes"})
 JOINED_RELATIVE = re.compile("(ken|kenha|undi|modi|pamodi|kuz[eêé]|kantu|[oó]ras?|sima|ti)ki")
 CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nha|bzot|bos[eê]", re.IGNORECASE)
 JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíóô])(me?|n|bu|bo|be?|u|l|nu|no|nos|nhos|s)")
@@ -137,10 +139,8 @@ def _split_word(
     form = text.lower().translate(FOREIGN_LETTERS)
     if is_name:
         return [(text, form)]
-    if text in RELATIVE_CONTRACTIONS:
-        return [(text[:-1], "ki"), (text[-1], "n")]
-    if joined := JOINED_RELATIVE.fullmatch(form):
-        return [(text[:-2], joined[1]), (text[-2:], "ki")]
+    if parts := _split_contraction(text, form):
+        return parts
     separator = PART_SEPARATOR.search(text)
     if separator is None:
         return _split_joined_clitic(text, form, is_known) or [(text, _respell_consonants(form, is_known))]
@@ -161,6 +161,15 @@ def _split_word(
     if is_known(form) or not all(is_known(part) or CLITIC.fullmatch(part) for part in PART_SEPARATOR.split(form)):
         return [(text, form)]
     return [(head, head_form), *_split_word(rest, is_known)]
+
+
+def _split_contraction(text: str, form: str) -> list[tuple[str, str]]:
+    if text in RELATIVE_CONTRACTIONS:
+        return [(text[:-1], "ki"), (text[-1], "n")]
+    if text in PREPOSITION_CONTRACTIONS:
+        return [(text[0], ELIDED_WORDS[text[0]]), (text[1:], text[1:])]
+    joined = JOINED_RELATIVE.fullmatch(form)
+    return [(text[:-2], joined[1]), (text[-2:], "ki")] if joined else []
 
 
 def _split_joined_clitic(text: str, form: str, is_known: Callable[[str], bool]) -> list[tuple[str, str]]:
