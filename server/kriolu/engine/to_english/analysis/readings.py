@@ -115,6 +115,8 @@ class WordReader:
                 return [*words, replace(name, score=max(word.score for word in words) + NAME_SCORE - 1)]
             return [*words, replace(name, score=2 * INITIAL_NAME_SCORE if is_common_word else INITIAL_NAME_SCORE / 1.5)]
         if proper_words:
+            # Listed names get one score, so their order keeps the exact spelling first: "Vovô" is not "Vovó".
+            proper_words.sort(key=lambda word: -word.score)
             return [replace(word, score=max(word.score, NAME_SCORE) if word.lemma else 0) for word in proper_words]
         is_title = len(source.form) >= MIN_TRANSLATED_TITLE_LENGTH or not self._guesser.is_english_word(source.form)
         common_words = [
