@@ -10,11 +10,11 @@ from kriolu.engine.to_english.prepositions.classifier import classify_prepositio
 from kriolu.engine.to_english.prepositions.contexts import (
     BARE_DESTINATIONS,
     NO_PREPOSITION,
+    find_questioned_verb,
     find_verb,
     get_verb_english,
     is_deadline,
     is_end_of_path,
-    is_human_object,
     is_place,
 )
 from kriolu.engine.to_english.prepositions.omitted import list_omitted_prepositions
@@ -103,7 +103,7 @@ class PrepositionChooser:
     def _choose_by_verb_or_object(self, chunk: Chunk) -> str | None:
         lemma, verb, target = chunk.head.lemma, find_verb(chunk), chunk.after
         if target.is_a(Category.QUESTION) or target.find_word(Category.QUESTION):
-            verb = verb or _find_questioned_verb(chunk)
+            verb = verb or find_questioned_verb(chunk)
         verb_rule = (
             self._rules.get((lemma, Trigger.VERB, verb.head.english)) if verb and _may_modify_verb(chunk) else None
         )
@@ -139,16 +139,9 @@ def _repeat_coordinated_preposition(preposition: Chunk) -> str | None:
     return first.head.english if is_coordinated and is_repeatable else None
 
 
-def _find_questioned_verb(preposition: Chunk) -> Chunk | None:
-    """pa kal pórta ki nu debe bai? -> "bai", the last verb"""
-    verbs = [chunk for chunk in preposition.iterate_forward() if chunk.is_a(Category.VERB)]
-    is_asked = preposition.after.is_a(Category.NOUN) or preposition.after.head.english == "who"
-    return verbs[-1] if verbs and is_asked and preposition.before.is_a(Category.BOUNDARY) else None
-
-
 def _is_absorbed_by_final_verb(preposition: Chunk) -> bool:
     """na ki kanal ki jogu sa ta da? -> what channel is the game on?"""
-    verb = _find_questioned_verb(preposition) if preposition.after.find_word(Category.QUESTION) else None
+    verb = find_questioned_verb(preposition) if preposition.after.find_word(Category.QUESTION) else None
     is_final = verb is not None and verb.next.is_a(Category.BOUNDARY)
     return verb is not None and is_final and verb.head.english in ("be on", "enter", "get into", "get in")
 
@@ -168,12 +161,8 @@ def _adjust_minor_preposition(chunk: Chunk) -> None:
             chunk.set_english("by")
         case "desdi" if _has_end_limit(chunk):
             chunk.head = replace(chunk.head, english="from", features=frozenset())
-        case "riba di" if is_in_class(target, "business") and target.english != "house":
-            chunk.set_english("above")
-        case "riba di" if chunk.before.head.english == "live" and is_human_object(chunk.next):
-            chunk.set_english("above")
-        case "sima" if chunk.before.head.english == "work" and target.has(Feature.PERSON):
-            chunk.set_english("as")
+        case "pa dentu di" | "dentu di" if target.english == "home":
+            chunk.after.set_english("house")
 
 
 def _continues_from_here(preposition: Chunk) -> bool:
@@ -267,7 +256,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
         and is_in_class(target.head, "unit", "container")
         and chunk.head.lemma in ("pa", "pur")
     ):
-        target.words.insert(0, Word(Category.DETERMINER, "the", features=frozenset({Feature.HABITUAL})))
+        target.words.insert(0, Word(Category.DETERMINER, "the"))
     if english == "as" and chunk.head.lemma == "di" and target.is_bare and not target.is_plural:
         target.words.insert(0, Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE})))
     is_expense = english == "in" and chunk.head.lemma == "di" and get_verb_english(chunk) == "pay"

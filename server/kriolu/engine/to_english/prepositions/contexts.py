@@ -77,7 +77,7 @@ def is_end_of_path(preposition: Chunk) -> bool:
         and not is_time
         and (
             verb.head.english in PATH_VERBS
-            or (is_in_class(target.head, "building") and verb.head.english not in DURATIVE_VERBS)
+            or (is_in_class(target.head, "building", "venue") and verb.head.english not in DURATIVE_VERBS)
             or verb.head.english.startswith(("go ", "walk "))
         )
     )
@@ -91,6 +91,7 @@ def is_deadline(preposition: Chunk) -> bool:
         starts_with_verb(get_verb_english(preposition), DEADLINE_VERBS)
         or preposition.before.head.english in COMPLETED_STATES
     )
+    is_completion |= get_verb_english(preposition) == "give" and is_in_class(preposition.before.head, "due_item")
     is_range_end = preposition.previous.previous.head.lemma in ("di", "desdi") and preposition.previous.has(
         Feature.TIME
     )
@@ -129,3 +130,10 @@ def is_place(chunk: Chunk) -> bool:
 def find_verb(chunk: Chunk) -> Chunk | None:
     other = next((other for other in chunk.iterate_backward() if other.is_a(*VERBS, *CLAUSE_OPENERS)), None)
     return other if other and other.is_a(*VERBS) else None
+
+
+def find_questioned_verb(preposition: Chunk) -> Chunk | None:
+    """pa kal pórta ki nu debe bai? -> "bai", the last verb"""
+    verbs = [chunk for chunk in preposition.iterate_forward() if chunk.is_a(Category.VERB)]
+    is_asked = preposition.after.is_a(Category.NOUN) or preposition.after.head.english == "who"
+    return verbs[-1] if verbs and is_asked and preposition.before.is_a(Category.BOUNDARY) else None

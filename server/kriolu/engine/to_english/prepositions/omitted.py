@@ -31,6 +31,7 @@ COMPLEMENT_ENDS = (
     Category.TONIC,
     Category.PARTICIPLE,
 )
+MEASURED_IDIOM_VERBS = MEASURED_VERBS | {"be", "there", "have", "set", "put", "pay", "get", "wait", "call"}
 NON_DESTINATIONS = frozenset({"rest", "half", "part", "way"})
 
 
@@ -117,6 +118,7 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     if chunk.head.english not in COUNTED_PERIODS or chunk.is_subject:
         return False
     is_governed = chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.FIXED, Category.BOUNDARY)
+    is_governed |= chunk.words[0].english == "every"
     is_governed &= not chunk.before.head.english.endswith("house")
     is_measure = (
         chunk.next.head.english in ("ago", "later", "after", "before", "then", "late", "early", "earlier")
@@ -127,7 +129,7 @@ def _is_bare_duration(chunk: Chunk) -> bool:
         word.english == "only" for word in (*chunk.previous.words, *chunk.words)
     )
     is_stay = starts_with_verb(get_verb_english(chunk), SEMANTIC_CLASSES["timed_state_verb"])
-    is_stay |= get_verb_english(chunk).startswith(("run out of", "come to "))
+    is_stay |= " " in get_verb_english(chunk) and not starts_with_verb(get_verb_english(chunk), MEASURED_IDIOM_VERBS)
     follows_complement = (
         (chunk.previous.is_a(*COMPLEMENT_ENDS) or is_limited or is_stay)
         and verb is not None

@@ -7,7 +7,13 @@ from enum import StrEnum, auto
 
 from kriolu.engine.to_english.inflection import get_head_noun
 from kriolu.engine.to_english.nouns.collocations import expand_classes
-from kriolu.engine.to_english.prepositions.contexts import get_verb_english, is_amount, is_human_object, is_place
+from kriolu.engine.to_english.prepositions.contexts import (
+    find_questioned_verb,
+    get_verb_english,
+    is_amount,
+    is_human_object,
+    is_place,
+)
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, WEEKDAYS
 from kriolu.engine.to_english.words import Category, read_grammar_rows
@@ -68,4 +74,6 @@ class PrepositionPairs:
         """Return the English of the first matching row."""
         rules = self._rules.get(preposition.head.lemma, ())
         governors = {Trigger.VERB: get_verb_english(preposition), Trigger.GOVERNOR: preposition.before.head.english}
+        if preposition.next.find_word(Category.QUESTION) and (verb := find_questioned_verb(preposition)):
+            governors = dict.fromkeys(governors, verb.head.english)
         return next((rule.english for rule in rules if rule.matches(governors[rule.trigger], preposition.next)), None)

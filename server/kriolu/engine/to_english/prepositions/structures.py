@@ -34,7 +34,9 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
     """Return the preposition of the constructions that override prepositions.tsv."""
     target = chunk.after
     match chunk.head.lemma:
-        case "pa" if english := _choose_fixed_goal(chunk) or _choose_recipient_or_margin(chunk):
+        case "pa" if english := _choose_time_goal(chunk) or _choose_fixed_goal(chunk):
+            return english
+        case "pa" if english := _choose_recipient_or_margin(chunk):
             return english
         case "di":
             return choose_superlative_domain(chunk) or choose_fixed_source(chunk)
@@ -57,11 +59,6 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
     governor, target = chunk.before, chunk.after
     if governor.is_a(Category.PARTICIPLE) and governor.head.english in AGENTIVE_VERBS and is_human_object(target):
         return "by"
-    if target.head.english in MONTHS and get_verb_english(chunk) == "expect":
-        return "in"
-    is_time = chunk.next.head.has(Feature.TIME) or target.head.english in WEEKDAYS | MONTHS
-    if is_time or chunk.next.head.english.startswith("next ") or _is_named_period(target):
-        return "to" if get_verb_english(chunk) in RESCHEDULING_VERBS else "for"
     if any(word.lemma in ("tudu", "interu") for word in target.words) and is_in_class(governor.head, "roaming_verb"):
         return None if is_human_object(target) else "around"
     if chunk.previous.head.english.endswith(" way") or _ends_distance(chunk):
@@ -80,10 +77,19 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
     return "to" if is_likeness and is_human_object(target) else None
 
 
-def _is_named_period(chunk: Chunk) -> bool:
-    """pa es simana; pa tardi"""
-    is_specified = chunk.head.english in DURATION_NOUNS and not chunk.is_bare and not is_counted(chunk)
-    return is_specified or (chunk.is_unmodified and chunk.head.english in ("morning", "afternoon", "weekend"))
+def _choose_time_goal(chunk: Chunk) -> str | None:
+    """marka pa es simana -> book for this week; txiga la pa dés óra -> arrive around ten o'clock"""
+    target, verb = chunk.after, get_verb_english(chunk)
+    english = target.head.english
+    if english in MONTHS and verb == "expect":
+        return "in"
+    is_clock_time = english in ("noon", "midnight") or (target.is_a(Category.NUMBER) and target.has(Feature.TIME))
+    if is_clock_time and chunk.previous.head.lemma == "la" and verb not in RESCHEDULING_VERBS:
+        return "around"
+    is_time = chunk.next.head.has(Feature.TIME) or chunk.next.head.english.startswith("next ")
+    is_time |= english in WEEKDAYS | MONTHS or (target.is_unmodified and english in ("morning", "afternoon", "weekend"))
+    is_time |= english in DURATION_NOUNS and not target.is_bare and not is_counted(target)
+    return ("to" if verb in RESCHEDULING_VERBS else "for") if is_time else None
 
 
 def _choose_recipient_or_margin(chunk: Chunk) -> str | None:

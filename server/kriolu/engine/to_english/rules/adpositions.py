@@ -10,7 +10,7 @@ from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Cate
 
 OBJECTLESS_FORMS = {"on": "on top", "under": "underneath", "near": "nearby", "in front of": "in front"}
 TOPIC_VERBS = frozenset({"talk", "talk to", "worry", "think", "complain"})
-RELATIVE_POSITIONS = {"front": "in front of", "behind": "behind"}
+RELATIVE_POSITIONS = {"front": "in front of", "behind": "behind", "rear": "behind"}
 # The English verb when its particle becomes the preposition of the source.
 REMOVAL_VERBS = {
     **dict.fromkeys(("take out", "take away", "take off", "remove"), "take"),
@@ -18,6 +18,7 @@ REMOVAL_VERBS = {
     "pull out": "pull",
     "tear off": "tear",
 }
+ADJUNCT_STARTS = ("at ", "in ", "on ", "these days")
 PAID_CLASSES = ("paid_service", "food", "drink", "clothing", "furniture", "machine", "vehicle", "household_object")
 
 
@@ -190,7 +191,7 @@ def _drop_inner_preposition(cursor: Cursor) -> Rewrite:
     """ti di tardi -> until the afternoon; na es óra -> at this hour"""
     english = cursor[1].english
     if cursor[0].lemma == "na":
-        return (2, [merge_sources(cursor[1], cursor[0])]) if english.startswith(("at ", "in ", "on ")) else None
+        return (2, [merge_sources(cursor[1], cursor[0])]) if english.startswith(ADJUNCT_STARTS) else None
     if english == "at night" and cursor[0].lemma != "desdi":
         is_habit = any(word.has(Feature.HABITUAL, Feature.IMPERFECTIVE) for word in cursor.words)
         return 2, [cursor[0], replace(cursor[1], english="the evening" if is_habit else "tonight")]

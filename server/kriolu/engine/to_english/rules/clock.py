@@ -114,6 +114,8 @@ def _is_governed_time(cursor: Cursor, end: int) -> bool:
     if previous.lemma in ("pa", "na") and cursor[0].lemma == "un":
         return any(word.lemma in BOOKING_VERBS or word.english in ONE_O_CLOCK_VERBS for word in cursor.words_before)
     verb = cursor.find_previous(*VERBS)
+    if previous.lemma == "na" and verb and is_in_class(verb, "accomplishment_verb"):
+        return False
     if previous.lemma == "pa" and (cursor[-2].lemma == "so" or (verb and is_in_class(verb, "clause_lasting_verb"))):
         return False
     has_end = cursor[end + 1].is_a(Category.NUMBER) or cursor[end + 1].english.endswith(("noon", "midnight"))
@@ -130,7 +132,8 @@ def _is_scheduled(cursor: Cursor, end: int) -> bool:
     previous, subject = cursor[-1], cursor[-2]
     if previous.lemma in ("e", "ser", "foi", "era"):
         return subject.is_a(Category.NOUN, Category.NAME, Category.MARKER) and not subject.has(Feature.PERFECT)
-    is_fronted = previous.is_a(Category.BOUNDARY) and cursor[end].is_a(Category.SUBJECT)
+    is_fronted = previous.is_a(Category.BOUNDARY) and cursor[cursor.skip(end, Category.ADVERB)].is_a(Category.SUBJECT)
+    is_fronted &= not cursor[end].is_a(Category.ADVERB) or cursor[end].english in ("on the dot", "sharp")
     follows_date = previous.english == "," and subject.has(Feature.SCHEDULED, Feature.TIME)
     return (is_fronted or follows_date) and cursor[0].lemma != "un"
 

@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, is_in_class
-from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature
+from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature, Word
 
 CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
 KEPT_CLASSES = (
@@ -20,7 +20,7 @@ KEPT_CLASSES = (
     "animal_noun",
 )
 CAR_BOARDING_VERBS = {"get off": "get out of", "get on": "get in"}
-IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to"}
+IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to", "bark": "at"}
 
 
 @define_rule(Category.VERB, english=IDIOM_PREPOSITIONS)
@@ -28,6 +28,7 @@ def _add_object_preposition(cursor: Cursor) -> Rewrite:
     """fika ta spera un prezenti -> keep waiting for a gift; obi kuzê ki N ta fla -> listen to what I say"""
     english = cursor[0].english
     has_noun = english != "listen" and cursor[1].is_a(*OBJECT_PARTS) and not cursor[1].is_a(Category.NUMBER)
+    has_noun &= not is_in_class(cursor[cursor.skip(1, *SPECIFIERS)], "duration")
     if not has_noun and cursor[1].english != "what":
         return None
     return 1, [replace(cursor[0], english=f"{english} {IDIOM_PREPOSITIONS[english]}")]
@@ -57,14 +58,6 @@ def _drop_preposition_before_adverb(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="step")]) if cursor[1].english in ("here", "there") else None
 
 
-@define_rule(Category.VERB, english={"add salt", "add sugar"})
-def _mark_seasoned_food(cursor: Cursor) -> Rewrite:
-    """po sal na kafé -> add salt to the coffee"""
-    if cursor[1].lemma != "na":
-        return None
-    return 2, [cursor[0], replace(cursor[1], english="to", lemma="")]
-
-
 @define_rule(Category.VERB, english={"want", "need"})
 def _move_limiter(cursor: Cursor) -> Rewrite:
     """N kre djuda so -> I just want to help"""
@@ -85,7 +78,7 @@ def _convert_adjacency(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN, english={"side"})
 def _convert_side_predicate(cursor: Cursor) -> Rewrite:
     """sta ladu di kama -> is next to the bed"""
-    is_adjunct = cursor[-1].lemma in ("sta", "fika") or cursor[-1].english == ","
+    is_adjunct = cursor[-1].lemma in ("sta", "fika", "mora", "xinta", "durmi") or cursor[-1].english == ","
     if not is_adjunct or cursor[1].lemma != "di":
         return None
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.PREPOSITION, "next to"), lemma=""), cursor[1])]
@@ -120,6 +113,18 @@ def _strand_departure_point(cursor: Cursor) -> Rewrite:
     if cursor[1].english != "where" or not cursor[-1].is_a(Category.BOUNDARY) or rest[-1].english != "leave":
         return None
     return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "from"), lemma="")]
+
+
+@define_rule(Category.QUESTION, english={"which", "what"})
+def _strand_destination(cursor: Cursor) -> Rewrite:
+    """kal skóla ki el ta bai? -> which school does he go to?"""
+    clause = cursor.list_words_until(0, Category.BOUNDARY)
+    is_goal = is_in_class(cursor[1], "destination", "venue", "service_point") and not cursor[-1].is_a(
+        Category.PREPOSITION
+    )
+    if not is_goal or clause[-1].english != "go":
+        return None
+    return len(clause), [*clause, Word(Category.FIXED, "to")]
 
 
 @define_rule(Category.COPULA, lemmas={"e", "era"})
@@ -175,11 +180,11 @@ GOVERNED_PREPOSITION_RULES = (
     _convert_spending_adjunct,
     _mark_odor,
     _strand_departure_point,
+    _strand_destination,
     _convert_ownership,
     _add_object_preposition,
     _absorb_preposition,
     _drop_preposition_before_adverb,
-    _mark_seasoned_food,
     _move_limiter,
     _convert_adjacency,
     _convert_side_predicate,

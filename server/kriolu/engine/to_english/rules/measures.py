@@ -122,7 +122,7 @@ def _convert_sufficiency(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.VERB, lemmas={"pasa", "da"})
+@define_rule(Category.VERB, lemmas={"pasa", "da", "ben"})
 def _convert_amount_verb(cursor: Cursor) -> Rewrite:
     """mala pasa di vinti kilu -> the suitcase is over twenty kilos; konta da mil -> the bill came to a thousand"""
     end = cursor.skip(2, Category.NUMBER)
@@ -130,8 +130,8 @@ def _convert_amount_verb(cursor: Cursor) -> Rewrite:
     if cursor[0].lemma == "pasa" and cursor[1].lemma == "di" and end > 2 and is_measure:
         return 2, [merge_sources(replace(cursor[0], english="exceed", lemma=""), cursor[1])]
     start = -2 if cursor[-1].is_a(Category.MARKER) else -1
-    is_total = cursor[start].lemma in ("konta", "total") or cursor[start].english == "altogether"
-    if cursor[0].lemma == "da" and is_total and cursor[1].is_a(Category.NUMBER):
+    is_total = cursor[start].lemma == "konta" or cursor[start].english.endswith(("altogether", "total", "bill"))
+    if cursor[0].lemma != "pasa" and is_total and cursor[1].is_a(Category.NUMBER):
         return 1, [replace(cursor[0], english="come to", lemma="")]
     return None
 
@@ -150,7 +150,7 @@ def _convert_amount_role(cursor: Cursor) -> Rewrite:
     is_amount = cursor[-1].is_a(Category.NUMBER) or cursor[-1].english in CURRENCIES
     verb = cursor.find_previous(*VERBS)
     english = AMOUNT_ROLES.get(cursor[1].lemma)
-    if english is None or not is_amount or verb is None or verb.lemma not in ("da", "dexa", "ten", "tene"):
+    if english is None or not is_amount or verb is None or verb.lemma not in ("da", "dexa", "paga", "ten", "tene"):
         return None
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, english), lemma=""), cursor[1])]
 

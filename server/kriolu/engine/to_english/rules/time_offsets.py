@@ -6,7 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.clock import SCHEDULED_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, RECURRING_NOUNS, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, PERIOD_NOUNS, RECURRING_NOUNS, is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 
@@ -81,6 +81,18 @@ def _convert_minutes_before_hour(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.NUMBER)
+def _convert_period_after_number(cursor: Cursor) -> Rewrite:
+    """kes dôs simana ki ta ben -> the next two weeks; paga mil es mês -> pay a thousand this month"""
+    if cursor[1].english == "this" and cursor[2].english in PERIOD_NOUNS:
+        period = convert_word(cursor[1], Category.ADVERB, f"this {cursor[2].english}", Feature.TIME)
+        return 3, [cursor[0], merge_sources(replace(period, lemma=""), cursor[2])]
+    if not cursor[-1].is_a(Category.DETERMINER) or not cursor[1].english.startswith("next "):
+        return None
+    unit = convert_word(cursor[1], Category.NOUN, cursor[1].english.removeprefix("next "))
+    return 2, [Word(Category.DETERMINER, "next"), cursor[0], unit]
+
+
+@define_rule(Category.NUMBER)
 def _convert_counted_past(cursor: Cursor) -> Rewrite:
     """dôs simana pasadu -> two weeks ago"""
     is_counted = cursor[1].english in ("last week", "last month", "last year")
@@ -96,6 +108,7 @@ TIME_OFFSET_RULES = (
     _restore_arrival,
     _convert_time_since,
     _convert_minutes_before_hour,
+    _convert_period_after_number,
     _convert_counted_past,
     _convert_coming_period,
     _convert_distal_period,
