@@ -70,6 +70,8 @@ def is_end_of_path(preposition: Chunk) -> bool:
     is_routed = is_in_class(preposition.before.head, "route_noun") or preposition.before.head.english.endswith(" ride")
     if not is_time and (is_routed or is_in_class(target.head, "landmark")):
         return True
+    if not is_time and is_place(target):
+        return verb is None or verb.head.english not in DURATIVE_VERBS - PATH_VERBS
     if verb is None and not is_time:
         return preposition.before.before.head.lemma == "di" and target.head.english in DESTINATIONS
     return (

@@ -9,7 +9,6 @@ from kriolu.engine.to_english.prepositions.contexts import (
     find_verb,
     get_verb_english,
     is_counted,
-    is_place,
     starts_with_verb,
 )
 from kriolu.engine.to_english.syntax.chunks import Chunk
@@ -79,8 +78,6 @@ def _is_destination(chunk: Chunk) -> bool:
     """bai merkadu -> go to the market"""
     verb, head = chunk.previous, chunk.head
     is_passenger = verb.is_a(Category.OBJECT, Category.TONIC) or verb.head.has(Feature.PERSON)
-    if chunk.is_a(Category.NAME) and is_place(chunk) and verb.previous.head.english == "send":
-        return verb.is_a(Category.OBJECT) and not chunk.is_subject
     if verb.is_a(Category.OBJECT) and verb.previous.head.english in ("bring", "send") and not chunk.is_bare:
         return False
     if verb.is_a(Category.TONIC) and verb.previous.head.lemma == "ku":
@@ -107,7 +104,7 @@ def _is_destination(chunk: Chunk) -> bool:
         and not is_in_class(head, "visited_professional")
     )
     is_distance = head.english in NON_DESTINATIONS or (
-        chunk.find_word(Category.NUMBER) and head.english not in DESTINATIONS
+        chunk.find_word(Category.NUMBER) and not is_in_class(head, "destination", "event")
     )
     is_place_noun = chunk.is_a(Category.NAME, Category.NOUN) and not is_human and not is_distance
     return is_motion and is_place_noun and not is_time and not chunk.is_subject
@@ -119,7 +116,7 @@ def _is_bare_duration(chunk: Chunk) -> bool:
         return False
     is_governed = chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.FIXED, Category.BOUNDARY)
     is_governed |= chunk.words[0].english == "every"
-    is_governed &= not chunk.before.head.english.endswith("house")
+    is_governed &= not chunk.before.head.english.endswith(("house", "alone", "company"))
     is_measure = (
         chunk.next.head.english in ("ago", "later", "after", "before", "then", "late", "early", "earlier")
         or chunk.next.head.lemma == "di"
@@ -131,7 +128,7 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     is_stay = starts_with_verb(get_verb_english(chunk), SEMANTIC_CLASSES["timed_state_verb"])
     is_stay |= " " in get_verb_english(chunk) and not starts_with_verb(get_verb_english(chunk), MEASURED_IDIOM_VERBS)
     follows_complement = (
-        (chunk.previous.is_a(*COMPLEMENT_ENDS) or is_limited or is_stay)
+        (chunk.previous.is_a(*COMPLEMENT_ENDS, Category.FIXED) or is_limited or is_stay)
         and verb is not None
         and verb.head.english not in MEASURED_VERBS
         and not (chunk.previous.is_a(Category.OBJECT) and is_in_class(verb.head, "clause_ditransitive_verb"))

@@ -62,6 +62,7 @@ def _is_untranslated_link(chunk: Chunk) -> bool:
     )
     is_question = governor.english in ("idea", "notion") and target.find_word(Category.QUESTION) is not None
     is_length = governor.lemma == "e" and target.head.english in DURATION_NOUNS and is_counted(target)
+    is_length |= governor.lemma == "e" and chunk.next.head.english == "about"
     is_length = is_length and not _is_range_start(target)
     return is_repeated or is_color or is_question or is_length or _is_attributive_place(chunk)
 

@@ -127,6 +127,8 @@ def _choose_location_preposition(governor: Chunk, target: Chunk) -> str | None:
         target.head.english == "house" and (target.possessor or target.find_word(Category.POSSESSIVE))
     ):
         return "at"
+    if governor.head.english.startswith("add ") and not target.head.has(Feature.TIME):
+        return "to"
     if target.head.english == "time" and len(target.words) > 1 and not target.find_word(Category.QUESTION):
         return "at"
     if governor.head.english == "arrive" and is_in_class(target.head, "venue", "business", "building"):

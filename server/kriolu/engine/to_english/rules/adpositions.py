@@ -141,14 +141,18 @@ def _convert_fall_source(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="fall from")]) if cursor[1].is_a(*OBJECT_PARTS) and not is_surface else None
 
 
-@define_rule(Category.PREPOSITION, lemmas={"na"})
+@define_rule(lemmas={"na", "nha", "bu", "se", "nos", "ses"})
 def _convert_relative_position(cursor: Cursor) -> Rewrite:
-    """na nha frenti -> in front of me; três pontu na nos frenti -> three points ahead of us"""
-    if not cursor[1].is_a(Category.POSSESSIVE) or cursor[2].english not in RELATIVE_POSITIONS:
+    """(na) nha frenti -> in front of me; três pontu na nos frenti -> three points ahead of us"""
+    start = int(cursor[0].lemma == "na")
+    owner, position = cursor[start], cursor[start + 1]
+    if not owner.is_a(Category.POSSESSIVE) or position.english not in RELATIVE_POSITIONS:
         return None
-    english = "ahead of" if cursor[-2].is_a(Category.NUMBER) else RELATIVE_POSITIONS[cursor[2].english]
-    preposition = merge_sources(replace(cursor[0], english=english, lemma=""), cursor[2])
-    return 3, [preposition, replace(cursor[1], category=Category.TONIC)]
+    if not start and not cursor[-1].is_a(Category.NOUN, Category.VERB, Category.COPULA):
+        return None
+    english = "ahead of" if cursor[-2].is_a(Category.NUMBER) else RELATIVE_POSITIONS[position.english]
+    preposition = merge_sources(Word(Category.PREPOSITION, english), *cursor.list_words(0, start), position)
+    return start + 2, [preposition, replace(owner, category=Category.TONIC)]
 
 
 @define_rule(english={"first"})

@@ -3,9 +3,11 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.prepositions.contexts import CALENDAR_NAMES
+from kriolu.engine.to_english.rules.measures import PURPOSE_LINK
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, is_in_class
-from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, Category, Feature, Word
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, PREPOSITIONS, SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.words import OBJECT_PARTS, PREDICATE_STARTS, SPECIFIERS, Category, Feature, Word
 
 CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
 KEPT_CLASSES = (
@@ -19,6 +21,8 @@ KEPT_CLASSES = (
     "vehicle",
     "animal_noun",
 )
+GOAL_VERBS = SEMANTIC_CLASSES["goal_verb"]
+LOCATED_VERBS = SEMANTIC_CLASSES["located_verb"]
 CAR_BOARDING_VERBS = {"get off": "get out of", "get on": "get in"}
 IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to", "bark": "at"}
 
@@ -115,6 +119,25 @@ def _strand_departure_point(cursor: Cursor) -> Rewrite:
     return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "from"), lemma="")]
 
 
+@define_rule(Category.VERB, Category.COPULA, english=GOAL_VERBS | LOCATED_VERBS)
+def _restore_place_preposition(cursor: Cursor) -> Rewrite:
+    """leba karu ofisina -> take the car to the garage; mora Lisboa -> live in Lisbon"""
+    verb, end = cursor[0], cursor.skip(1, *SPECIFIERS)
+    has_object = cursor[end].is_a(Category.OBJECT, Category.NOUN) and verb.lemma != "sta"
+    end = cursor.skip(end + 1, Category.ADJECTIVE, Category.FIXED) if has_object else 1
+    place = cursor[end]
+    if cursor[end - 1].english.rpartition(" ")[2] in PREPOSITIONS:
+        return None
+    is_named = place.is_a(Category.NAME) and (place.has(Feature.PLACE) or place.entry is not None)
+    is_named &= not place.has(Feature.PERSON) and place.english not in CALENDAR_NAMES
+    is_venue = has_object and place.is_a(Category.NOUN) and is_in_class(place, "destination", "delivery_goal")
+    is_venue &= verb.english not in ("send", "bring") or place.english not in ("bed", "place", "work", "class")
+    if not (is_named or is_venue) or verb.lemma in ("e", "era") or cursor[end + 1].is_a(*PREDICATE_STARTS):
+        return None
+    preposition = PURPOSE_LINK if verb.english in GOAL_VERBS else Word(Category.PREPOSITION, "in", "na")
+    return end, [*cursor.list_words(0, end), preposition]
+
+
 @define_rule(Category.QUESTION, english={"which", "what"})
 def _strand_destination(cursor: Cursor) -> Rewrite:
     """kal skóla ki el ta bai? -> which school does he go to?"""
@@ -181,6 +204,7 @@ GOVERNED_PREPOSITION_RULES = (
     _mark_odor,
     _strand_departure_point,
     _strand_destination,
+    _restore_place_preposition,
     _convert_ownership,
     _add_object_preposition,
     _absorb_preposition,

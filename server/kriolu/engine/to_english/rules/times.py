@@ -10,6 +10,8 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
     DURATION_NOUNS,
+    HOLIDAYS,
+    MONTHS,
     WEEKDAYS,
     is_in_class,
 )
@@ -28,6 +30,10 @@ RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
 PERIOD_LIMITS = frozenset(
     f"{limit} of the {period}" for limit in ("end", "beginning") for period in ("day", "week", "month", "year")
 )
+PERIOD_PREPOSITIONS = {
+    **dict.fromkeys((*PERIOD_LIMITS, *HOLIDAYS, "night", "lunchtime", "dinnertime"), "at"),
+    **dict.fromkeys((*MONTHS, "summer", "winter", "rainy season"), "in"),
+}
 TIME_OF_DAY_ADVERBS = {"morning": "in the morning", "noon": "at noon", "midnight": "at midnight"}
 
 
@@ -54,7 +60,7 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
     """tres bês pur dia -> three times a day"""
     unit, previous = cursor[1].english, cursor[-1]
     is_counted = previous.is_a(Category.NOUN, Category.ADVERB) and cursor[-2].is_a(Category.NUMBER)
-    is_counted |= cursor[-2].lemma == "di" and cursor[-4].is_a(Category.NUMBER) and cursor[2].lemma != "di"
+    is_counted |= cursor[-2].lemma in ("di", "pa") and cursor[-4].is_a(Category.NUMBER) and cursor[2].lemma != "di"
     is_counted |= previous.english in ("once", "twice", "how many times") or previous.english.endswith("hundred")
     is_asked = any(word.english.startswith(("how m", "what time")) for word in cursor.words_before)
     is_rate = is_counted or (cursor[0].lemma == "pur" and (is_asked or not previous.is_a(*VERBS)))
@@ -185,12 +191,18 @@ def _convert_indefinite_day(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "one day"), lemma=""), cursor[1])]
 
 
-@define_rule(Category.NOUN, english=PERIOD_LIMITS)
-def _mark_period_limit(cursor: Cursor) -> Rewrite:
-    """fin di mês N ta paga -> at the end of the month I will pay"""
+@define_rule(Category.NOUN, Category.NAME, english=PERIOD_PREPOSITIONS)
+def _mark_period(cursor: Cursor) -> Rewrite:
+    """fin di mês N ta paga -> at the end of the month I will pay; N ta kumesa janeru -> I will start in January"""
+    period = cursor[0]
     is_fronted = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.SUBJECT)
-    is_final = cursor[-1].is_a(Category.OBJECT, Category.NOUN, Category.PRONOUN) and cursor[1].is_a(Category.BOUNDARY)
-    return (1, [Word(Category.FIXED, "at"), cursor[0]]) if is_fronted or is_final else None
+    is_final = cursor[-1].is_a(Category.OBJECT, Category.NOUN, Category.PRONOUN) and period.english in PERIOD_LIMITS
+    is_final |= period.english in MONTHS and is_in_class(cursor[-1], "scheduled_verb", "clause_intransitive_verb")
+    if not is_fronted and not (is_final and cursor[1].is_a(Category.BOUNDARY)):
+        return None
+    preposition = PERIOD_PREPOSITIONS[period.english]
+    is_bare = preposition == "at" and period.english not in PERIOD_LIMITS
+    return 1, [Word(Category.FIXED, preposition), period.add_features(Feature.BARE) if is_bare else period]
 
 
 @define_rule(Category.DETERMINER, lemmas={"kel"})
@@ -262,7 +274,7 @@ TIME_RULES = (
     _convert_delay_adverb,
     _convert_indefinite_day,
     _mark_weekend,
-    _mark_period_limit,
+    _mark_period,
     _merge_near_frequency,
     _convert_interval,
     _convert_past_hour,
