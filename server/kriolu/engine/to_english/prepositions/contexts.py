@@ -93,7 +93,6 @@ def is_deadline(preposition: Chunk) -> bool:
         starts_with_verb(get_verb_english(preposition), DEADLINE_VERBS)
         or preposition.before.head.english in COMPLETED_STATES
     )
-    is_completion |= get_verb_english(preposition) == "give" and is_in_class(preposition.before.head, "due_item")
     is_range_end = preposition.previous.previous.head.lemma in ("di", "desdi") and preposition.previous.has(
         Feature.TIME
     )

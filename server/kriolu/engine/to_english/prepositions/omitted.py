@@ -47,6 +47,7 @@ def list_omitted_prepositions(chunk: Chunk) -> list[Chunk]:
         is_state = any(
             other.head.english == "live" and other.has(Feature.STATIVE) for other in chunk.iterate_backward()
         )
+        is_state |= chunk.before.head.lemma == "sta" and chunk.before.has(Feature.PERFECT)
         word = Word(Category.PREPOSITION, "for", features=frozenset({Feature.DURATION} if is_state else ()))
     else:
         return []
@@ -127,6 +128,7 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     )
     is_stay = starts_with_verb(get_verb_english(chunk), SEMANTIC_CLASSES["timed_state_verb"])
     is_stay |= " " in get_verb_english(chunk) and not starts_with_verb(get_verb_english(chunk), MEASURED_IDIOM_VERBS)
+    is_stay |= chunk.previous.has(Feature.PLACE) and chunk.before.head.lemma == "sta"
     follows_complement = (
         (chunk.previous.is_a(*COMPLEMENT_ENDS, Category.FIXED) or is_limited or is_stay)
         and verb is not None

@@ -221,23 +221,6 @@ def _convert_upper_limit(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english="up to", lemma="")]
 
 
-@define_rule(Category.SUBORDINATOR, english={"since"})
-def _convert_period_start(cursor: Cursor) -> Rewrite:
-    """desdi ki nu sai ti nu txiga -> from the time we left until we arrived"""
-    has_end = any(word.lemma in ("ti", "ti ki") for word in cursor.list_words_until(1, Category.BOUNDARY))
-    return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "from the time")]) if has_end else None
-
-
-@define_rule(Category.PREPOSITION, lemmas={"di"})
-def _convert_night_adjunct(cursor: Cursor) -> Rewrite:
-    """faze xixi na kama di noti -> pee in bed at night"""
-    is_adjunct = cursor[-1].is_a(Category.NOUN) and not is_in_class(cursor[-1], "night_compound_head")
-    is_bare = cursor[1].english == "night" and not cursor[2].is_a(Category.ADJECTIVE) and cursor[2].lemma != "di"
-    if not is_adjunct or not is_bare or not cursor.find_previous(*VERBS):
-        return None
-    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "at night"), lemma=""), cursor[1])]
-
-
 @define_rule(Category.ADVERB, english={"near", "nearby", "close"})
 def _convert_bare_proximity(cursor: Cursor) -> Rewrite:
     """mora pertu aeroportu -> live near the airport"""
@@ -288,6 +271,4 @@ ADPOSITION_RULES = (
     _restore_limit,
     _drop_inner_preposition,
     _convert_upper_limit,
-    _convert_period_start,
-    _convert_night_adjunct,
 )

@@ -184,6 +184,13 @@ def _postpose_anymore(cursor: Cursor) -> Rewrite:
     end = skip_noun_phrase(cursor, 1)
     is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words(-4, -1))
     is_object = cursor[1].is_a(Category.POSSESSIVE) or cursor[1].has(Feature.DEFINITE) or cursor[1].english == "this"
+    if (
+        is_negated
+        and cursor[-1].is_a(Category.NOUN)
+        and cursor[-2].lemma == "ten"
+        and cursor[1].is_a(Category.BOUNDARY)
+    ):
+        return 1, [replace(cursor[0], english="anymore")]
     if not is_negated or not cursor[-1].is_a(Category.VERB, Category.OBJECT):
         return None
     if cursor[1].is_a(Category.PREPOSITION) and cursor[1].lemma not in ("di", "di ki", "ki"):
@@ -211,13 +218,6 @@ def _convert_such(cursor: Cursor) -> Rewrite:
     if not is_described or cursor[3].english != "like this" or not cursor.find_previous(Category.NEGATION):
         return None
     return 4, [convert_word(cursor[3], Category.FIXED, "such"), *cursor.list_words(0, 3)]
-
-
-@define_rule(english={"most of all"})
-def _convert_unmatched_degree(cursor: Cursor) -> Rewrite:
-    """ama-bu más ki tudu -> love you more than anything"""
-    is_final = cursor[-1].is_a(Category.OBJECT, Category.TONIC, Category.NOUN)
-    return (1, [replace(cursor[0], english="more than anything")]) if is_final else None
 
 
 @define_rule(english={"most", "percent", "each one", "a lot"})
@@ -266,6 +266,5 @@ AMOUNT_RULES = (
     _postpose_anymore,
     _convert_equal_amount,
     _convert_such,
-    _convert_unmatched_degree,
     _adjust_partitive,
 )

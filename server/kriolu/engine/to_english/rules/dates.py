@@ -221,16 +221,6 @@ def _convert_recurring_weekday(cursor: Cursor) -> Rewrite:
     return end, [convert_word(weekday, Category.ADVERB, f"on {weekday.english}s", Feature.HABITUAL)]
 
 
-@define_rule(lemmas={"di"})
-def _convert_calendar_range(cursor: Cursor) -> Rewrite:
-    """di sigunda a sábadu -> from Monday to Saturday"""
-    start, end = cursor[1], cursor[3]
-    if cursor[2].lemma not in ("a", "ti", "pa") or not {start.english, end.english} <= WEEKDAYS | MONTHS:
-        return None
-    adverb = convert_word(cursor[0], Category.ADVERB, f"from {start.english} to {end.english}", Feature.HABITUAL)
-    return 4, [merge_sources(replace(adverb, lemma=""), *cursor.list_words(1, 4))]
-
-
 @define_rule(english=WEEKDAYS)
 def _merge_weekday_pair(cursor: Cursor) -> Rewrite:
     """térsa ku kinta -> on Tuesday and Thursday"""
@@ -270,7 +260,6 @@ DATE_RULES = (
     _convert_pronoun_before_time,
     _convert_next_period,
     _convert_elliptical_possessor,
-    _convert_calendar_range,
     _merge_weekday_pair,
     _convert_recurring_weekday,
     _convert_weekday,

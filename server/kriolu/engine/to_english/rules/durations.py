@@ -56,14 +56,6 @@ def _convert_later(cursor: Cursor) -> Rewrite:
     )
 
 
-@define_rule(english={"half a"})
-def _convert_half_hour(cursor: Cursor) -> Rewrite:
-    """mei ora -> half an hour"""
-    if cursor[1].lemma != "ora":
-        return None
-    return 2, [replace(cursor[0], english="half an"), replace(cursor[1], english="hour", lemma="")]
-
-
 @define_rule(Category.SUBORDINATOR, english={"when"})
 def _restore_elapsed_hours(cursor: Cursor) -> Rewrite:
     """dja ten dôs óra ki: "óra ki" is a unit and a relative pronoun here, not a subordinator"""
@@ -90,15 +82,6 @@ def _merge_qualified_duration(cursor: Cursor) -> Rewrite:
     amount = choose_indefinite_article(unit.english) if quantity.english == "a" else quantity.english
     source = f"{cursor[0].source} {quantity.source}"
     return 2, [replace(quantity, english=f"{cursor[0].english} {amount}", source=source, copied_unit=None)]
-
-
-@define_rule(Category.NUMBER, Category.DETERMINER)
-def _convert_leading_delay(cursor: Cursor) -> Rewrite:
-    """txiga un óra atrazadu -> arrive an hour late"""
-    amount = read_duration(cursor[0], cursor[1])
-    if not amount or cursor[2].english not in ("late", "delayed", "early") or not cursor[2].is_a(Category.ADJECTIVE):
-        return None
-    return 3, [*amount, convert_word(cursor[2], Category.FIXED, "early" if cursor[2].english == "early" else "late")]
 
 
 @define_rule(Category.VERB)
@@ -220,9 +203,7 @@ DURATION_RULES = (
     _convert_later,
     _split_half_hour,
     _convert_short_duration,
-    _convert_half_hour,
     _merge_qualified_duration,
-    _convert_leading_delay,
     _drop_elapsed_time_marker,
     _convert_anniversary,
     *ONGOING_DURATION_RULES,

@@ -71,14 +71,6 @@ def _move_limiter(cursor: Cursor) -> Rewrite:
     return 3, [convert_word(cursor[2], Category.ADVERB, "just", Feature.PREVERBAL), cursor[0], cursor[1]]
 
 
-@define_rule(Category.PREPOSITION, english={"together with"})
-def _convert_adjacency(cursor: Cursor) -> Rewrite:
-    """xinta djuntu ku el -> sit next to him"""
-    verb = cursor.find_previous(Category.VERB, Category.COPULA)
-    is_seated = verb is not None and verb.english in ("sit", "sit down")
-    return (1, [replace(cursor[0], english="next to")]) if is_seated else None
-
-
 @define_rule(Category.NOUN, english={"side"})
 def _convert_side_predicate(cursor: Cursor) -> Rewrite:
     """sta ladu di kama -> is next to the bed"""
@@ -210,6 +202,5 @@ GOVERNED_PREPOSITION_RULES = (
     _absorb_preposition,
     _drop_preposition_before_adverb,
     _move_limiter,
-    _convert_adjacency,
     _convert_side_predicate,
 )

@@ -30,15 +30,6 @@ def _convert_doubled_quantity(cursor: Cursor) -> Rewrite:
     return 3, [quantifier, cursor[2].add_features(number)]
 
 
-@define_rule(Category.NOUN, english={"double"})
-def _convert_doubled_standard(cursor: Cursor) -> Rewrite:
-    """ganha dobru di mi -> earn twice as much as me"""
-    if cursor[1].lemma != "di" or not cursor[2].is_a(Category.TONIC) or not cursor[-1].is_a(Category.VERB):
-        return None
-    preposition = replace(convert_word(cursor[0], Category.PREPOSITION, "twice as much as"), lemma="")
-    return 2, [merge_sources(preposition, cursor[1])]
-
-
 @define_rule(english=MULTIPLIERS)
 def _convert_multiple(cursor: Cursor) -> Rewrite:
     """dôs bês más di ki mi -> twice as much as me; dobru di kel ki el kustaba -> twice what it cost"""
@@ -52,7 +43,6 @@ def _convert_multiple(cursor: Cursor) -> Rewrite:
 
 
 MULTIPLE_RULES = (
-    _convert_doubled_standard,
     _convert_doubled_quantity,
     _convert_doubled_degree,
     _convert_multiple,

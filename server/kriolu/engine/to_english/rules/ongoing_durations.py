@@ -52,7 +52,7 @@ def _convert_time_without_event(cursor: Cursor) -> Rewrite:
     return start + len(clause), [*clause, duration if is_ongoing(clause) else cursor[0]]
 
 
-@define_rule(Category.VERB)
+@define_rule(*VERBS)
 def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
     """dja N ten dos óra ta spera -> I have been waiting for two hours"""
     amount, following = read_duration(cursor[1], cursor[2]), cursor[3]
@@ -65,12 +65,8 @@ def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
     is_single_period = cursor[1].lemma == "un" and cursor[2].english in ("day", "week")
     is_state = following.english.endswith("ed") and not is_single_period
     is_stay |= following.is_a(Category.ADJECTIVE) and (is_state or is_in_class(following, "clause_depictive_adjective"))
-    if (
-        not amount
-        or not has_subject
-        or not cursor[0].source.lower().startswith(("ten", "tem"))
-        or not (is_activity or is_stay)
-    ):
+    is_elapsed = cursor[0].source.lower().startswith(("ten", "tem")) or (cursor[0].source == "sta" and is_activity)
+    if not amount or not has_subject or not is_elapsed or not (is_activity or is_stay):
         return None
     predicate = cursor.list_words_until(3 + is_activity, Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
     auxiliary = convert_word(following, Category.MARKER, "", Feature.PROGRESSIVE) if is_activity else COPULA

@@ -6,7 +6,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.clock import SCHEDULED_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, PERIOD_NOUNS, RECURRING_NOUNS, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, PERIOD_NOUNS, RECURRING_NOUNS
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 
@@ -92,16 +92,6 @@ def _convert_period_after_number(cursor: Cursor) -> Rewrite:
     return 2, [Word(Category.DETERMINER, "next"), cursor[0], unit]
 
 
-@define_rule(Category.NUMBER)
-def _convert_counted_past(cursor: Cursor) -> Rewrite:
-    """dôs simana pasadu -> two weeks ago"""
-    is_counted = cursor[1].english in ("last week", "last month", "last year")
-    if not is_counted or not is_in_class(cursor[-1 - cursor[-1].has(Feature.PLACE)], "clause_intransitive_verb"):
-        return None
-    english = f"{cursor[0].english} {cursor[1].english.removeprefix('last ')}s ago"
-    return 2, [replace(cursor[1], english=english, lemma="", source=merge_sources(cursor[0], cursor[1]).source)]
-
-
 TIME_OFFSET_RULES = (
     _restore_elapsed_years,
     _convert_approximate_time,
@@ -109,7 +99,6 @@ TIME_OFFSET_RULES = (
     _convert_time_since,
     _convert_minutes_before_hour,
     _convert_period_after_number,
-    _convert_counted_past,
     _convert_coming_period,
     _convert_distal_period,
 )

@@ -205,15 +205,6 @@ def _mark_period(cursor: Cursor) -> Rewrite:
     return 1, [Word(Category.FIXED, preposition), period.add_features(Feature.BARE) if is_bare else period]
 
 
-@define_rule(Category.DETERMINER, lemmas={"kel"})
-def _convert_past_hour(cursor: Cursor) -> Rewrite:
-    """staba na rua kel óra -> was on the street at that hour"""
-    is_adjunct = cursor[-1].is_a(Category.NOUN, Category.ADVERB) and cursor[2].is_a(Category.BOUNDARY)
-    if cursor[1].lemma != "ora" or not is_adjunct:
-        return None
-    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "at that hour"), lemma=""), cursor[1])]
-
-
 @define_rule(Category.ADVERB, english={"often"})
 def _convert_repetition(cursor: Cursor) -> Rewrite:
     """N liga txeu bês -> I called many times"""
@@ -277,7 +268,6 @@ TIME_RULES = (
     _mark_period,
     _merge_near_frequency,
     _convert_interval,
-    _convert_past_hour,
     _convert_repetition,
     _drop_day_part_preposition,
     _convert_current_time,
