@@ -43,6 +43,9 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE) and not antecedents
     if "buska" in pronoun.previous.head.lemma and antecedents and all(map(_is_portable, antecedents)):
         return _get_thing_pronoun(antecedents)
+    has_collective_antecedent = [other.head.english for other in antecedents] == ["family"]
+    if pronoun.is_a(Category.OBJECT) and has_collective_antecedent and not has_third_person_possessive(antecedents[0]):
+        return "they"
     if is_cleft or pronoun.head.has(Feature.PERSON) or pronoun.previous.head.has(Feature.TAKES_PERSON):
         return person
     if required_animacy := _find_required_animacy(pronoun, antecedents):
@@ -88,7 +91,9 @@ def _has_only_human_antecedents(pronoun: Chunk, antecedents: Sequence[Chunk]) ->
 def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:
     antecedents = list_antecedents(pronoun)
     is_dish = topic is not None and is_in_class(topic.head, "food", "drink") and pronoun.after.is_a(Category.COPULA)
-    if topic and not antecedents and (not pronoun.is_subject or is_described_thing(pronoun) or is_dish):
+    is_vehicle = topic is not None and topic.is_subject and is_in_class(topic.head, "vehicle", "luggage_noun")
+    is_vehicle &= pronoun.after.head.english in ("arrive", "leave", "come", "pass", "stop")
+    if topic and not antecedents and (not pronoun.is_subject or is_described_thing(pronoun) or is_dish or is_vehicle):
         antecedents = [topic]
     is_disjoint = not pronoun.before.is_a(Category.PREPOSITION) or pronoun.before.head.english == "than"
     if not pronoun.is_subject and (is_disjoint or sum(map(is_person, antecedents)) > 1):

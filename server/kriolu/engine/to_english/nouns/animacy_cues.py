@@ -196,4 +196,5 @@ def _is_thing_object(pronoun: Chunk) -> bool:
         previous.previous.head, "transfer_of_thing_verb", "thing_object_verb", "thing_patient_verb"
     ):
         return not pronoun.next.is_a(*VERBS)
-    return previous.head.english in ("read", "write") and pronoun.next.head.lemma == "pa"
+    is_contained = "inside" in (previous.head.english, previous.previous.head.english)
+    return is_contained or (previous.head.english in ("read", "write", "show") and pronoun.next.head.lemma == "pa")

@@ -22,7 +22,7 @@ THING_CLASSES = (
     "event",
     "animal_noun",
 )
-THING_NOUNS = frozenset({"power", "door", "window"}).union(*(SEMANTIC_CLASSES[name] for name in THING_CLASSES))
+THING_NOUNS = frozenset({"power", "door", "window", "rain"}).union(*(SEMANTIC_CLASSES[name] for name in THING_CLASSES))
 
 
 def is_person(chunk: Chunk) -> bool:
@@ -45,7 +45,8 @@ def get_subject_pronoun(chunk: Chunk) -> str:
         return "they"
     if not is_person(chunk):
         return "it"
-    return "she" if is_female(chunk.head) else "he"
+    predicate = chunk.next.next if chunk.next.head.lemma == "e" and is_person(chunk.next.next) else chunk
+    return "she" if is_female(chunk.head) or is_female(predicate.head) else "he"
 
 
 def is_female(word: Word) -> bool:
@@ -131,7 +132,7 @@ def _is_disjoint(candidate: Chunk, pronoun: Chunk) -> bool:
         return is_relative_head or (is_owned and is_unaware)
     verb = pronoun.previous.previous if pronoun.previous.is_a(Category.PREPOSITION) else pronoun.previous
     if verb is candidate and pronoun.previous.is_a(Category.PREPOSITION):
-        return pronoun.previous.head.english != "like"
+        return pronoun.previous.head.english != "like" and not pronoun.is_a(Category.SUBJECT)
     if verb.is_a(Category.COPULA) and verb.before is candidate and verb is not pronoun.previous:
         return True
     return (

@@ -234,7 +234,7 @@ def _is_described_modifier(noun: Chunk, complement: Chunk, model: EnglishModel) 
     is_compound = model.score_association(head.english, noun.head.english) > MIN_DESCRIBED_COMPOUND_ASSOCIATION
     modifier = Chunk([head], head)
     is_simple = _is_modifier(noun, modifier, model, has_own_complement=False)
-    is_specified = noun.has(Feature.INDEFINITE) or noun.find_word(Category.POSSESSIVE) is not None
+    is_specified = not noun.is_bare or is_in_class(noun.head, "food", "drink")
     is_graded = complement.find_word(Category.DEGREE) is not None
     return is_simple and (is_compound or is_specified or is_graded or _is_listed_modifier(noun, modifier))
 
@@ -259,6 +259,7 @@ def _is_listed_modifier(noun: Chunk, complement: Chunk) -> bool:
     is_material = is_in_class(modifier, "material") and not is_in_class(noun.head, "unit", "relational")
     is_material &= head not in ("piece", "bit") and noun.before.head.english not in SOURCE_VERBS
     is_typical = head in MODIFIER_CLASSES and is_in_class(modifier, MODIFIER_CLASSES[head])
+    is_typical |= head in ("class", "lesson", "teacher", "course") and is_in_class(modifier, "taught_subject")
     is_typical &= head != "number" or not complement.is_plural
     return is_role or is_material or is_typical or f"{modifier.english} {head}" in SEMANTIC_CLASSES["listed_compound"]
 

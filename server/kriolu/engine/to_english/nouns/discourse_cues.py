@@ -14,8 +14,6 @@ from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, Category, Feature
 
-CHANGE_VERBS = frozenset({"go up", "go down", "rise", "drop", "increase", "come back", "go away", "pass"})
-
 
 def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """pika-l na piskos -> sting him on the neck; se maridu dexa-l -> her husband left her"""
@@ -72,6 +70,7 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         is_handled &= pronoun.next.head.english == "and"
         return (
             is_packed
+            or (len(antecedents) == 1 and antecedents[0].is_subject and is_in_class(antecedents[0].head, "crop"))
             or is_handled
             or (pronoun.previous.head.english == "make" and is_in_class(pronoun.next.head, "inanimate_subject_verb"))
             or (not antecedents and _is_thing_predicate(_find_next_predicate(pronoun)))
@@ -92,7 +91,7 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return True
     if any(map(is_person, antecedents)):
         return False
-    return _explains_prohibition(pronoun) or (verb.is_a(Category.COPULA) and _has_thing_predicate(pronoun, antecedents))
+    return verb.is_a(Category.COPULA) and _has_thing_predicate(pronoun, antecedents)
 
 
 def _find_next_predicate(pronoun: Chunk) -> Chunk:
@@ -128,8 +127,9 @@ def _has_inanimate_verb(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     verb = pronoun.after
     if verb.head.english in ("fit", "suit"):
         return verb.next.is_a(Category.OBJECT)
-    if verb.head.english in CHANGE_VERBS:
-        return bool(antecedents) and is_in_class(antecedents[0].head, "quantity", "illness", "symptom_noun")
+    if is_in_class(verb.head, "fluctuation_verb"):
+        class_names = ("quantity", "illness", "symptom_noun", "counted_ailment")
+        return bool(antecedents) and is_in_class(antecedents[0].head, *class_names)
     if verb.is_a(Category.COPULA) and verb.after.head.english == "good" and verb.after.next.head.lemma == "pa":
         return is_in_class(verb.after.next.next.head, "illness", "symptom_noun", "body", "counted_ailment")
     if verb.head.english == "want":
@@ -175,15 +175,6 @@ def _was_transferred(
         return False
     themes = (other for other in antecedents if other.is_a(Category.NOUN) and not is_person(other))
     return any(theme.before.is_a(Category.OBJECT) and theme.before.before.head.english in verbs for theme in themes)
-
-
-def _explains_prohibition(pronoun: Chunk) -> bool:
-    """ka bu xinta na kel kadera, el tene pé kebradu -> don't sit on that chair, it has a broken leg"""
-    noun = pronoun.previous.previous
-    verb = noun.before.before if noun.before.is_a(Category.PREPOSITION) else noun.before
-    is_thing = noun.is_a(Category.NOUN) and not is_person(noun) and noun.find_word(Category.DETERMINER) is not None
-    is_contact = verb.head.english.partition(" ")[0] in ("touch", "sit", "step", "use", "eat", "drink", "climb", "lean")
-    return pronoun.previous.head.english == "," and is_thing and is_contact
 
 
 def _has_thing_predicate(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:

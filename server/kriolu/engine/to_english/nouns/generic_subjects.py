@@ -101,7 +101,9 @@ def _is_age_group(subject: Chunk) -> bool:
     if subject.next.head.english.startswith(("under ", "over ")) or subject.next.head.english in ("under", "over"):
         return subject.head.has(Feature.PERSON)
     is_habitual = subject.after.has(Feature.IMPERFECTIVE) and not subject.after.has(Feature.PAST)
-    return is_habitual and subject.head.english in ("adult", "grown-up", "old person", "young person")
+    is_exempt = subject.after.head.lemma == "paga" and subject.after.is_negated and not subject.is_plural
+    is_exempt &= is_in_class(subject.head, "generic_payer")
+    return is_habitual and (is_exempt or subject.head.english in ("adult", "grown-up", "old person", "young person"))
 
 
 def _is_nationality(subject: Chunk) -> bool:

@@ -17,6 +17,7 @@ OWNED_OBJECTS = {
     "support": ("family",),
     "change": ("name", "password", "address"),
     "spend": ("vacation",),
+    "leave": ("name", "number"),
     "in": ("shoe",),
 }
 KIN_VERBS = frozenset(

@@ -62,7 +62,7 @@ def choose_required_article(chunk: Chunk) -> str | None:
     is_modified = bool(modifiers) or chunk.has_complement
     if head.english == "people" and not is_modified and chunk.after.has(Feature.IMPERFECTIVE):
         return ""
-    is_lacking = previous.head.english == "of" and previous.before.head.english == "lack"
+    is_lacking = previous.head.english == "of" and previous.before.head.english in ("lack", "excess")
     if is_lacking or (head.english == "police" and previous.head.lemma == "ten"):
         return ""
     if is_indefinite(chunk):

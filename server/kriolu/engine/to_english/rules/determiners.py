@@ -44,8 +44,9 @@ def _convert_all(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.PRONOUN, english={"everything"})
 def _convert_all_after_object(cursor: Cursor) -> Rewrite:
-    """konvida-s tudu -> invite them all"""
-    is_group = cursor[-1].is_a(Category.OBJECT) and cursor[-1].has(Feature.PLURAL) and cursor[0].lemma == "tudu"
+    """konvida-s tudu -> invite them all; gasta-l tudu -> spend it all"""
+    is_group = cursor[-1].is_a(Category.OBJECT) and cursor[0].lemma == "tudu"
+    is_group &= cursor[-1].has(Feature.PLURAL) or cursor[-2].english in ("spend", "eat", "drink", "lose", "use")
     is_monotransitive = is_in_class(cursor[-2], "human_patient_verb", "thing_patient_verb", "monotransitive_verb")
     return (1, [convert_word(cursor[0], Category.ADVERB, "all")]) if is_group and is_monotransitive else None
 
@@ -199,7 +200,7 @@ def _absorb_demonstrative_adverb(cursor: Cursor) -> Rewrite:
 def _add_same_thing(cursor: Cursor) -> Rewrite:
     """N kre mésmu kuza ki el ta kume -> I want the same thing that he eats"""
     has_clause = cursor[1].is_a(Category.RELATIVE) and cursor[2].is_a(Category.SUBJECT, *PREDICATE_STARTS)
-    is_argument = cursor[-1].is_a(Category.VERB, Category.OBJECT) or cursor[1].is_a(Category.VERB)
+    is_argument = cursor[-1].is_a(Category.VERB, Category.OBJECT, Category.ADVERB) or cursor[1].is_a(Category.VERB)
     has_noun = cursor[0].source.lower().endswith("kuza") and is_argument
     return (1, [replace(cursor[0], english="the same thing")]) if has_clause or has_noun else None
 

@@ -20,6 +20,7 @@ from kriolu.engine.to_english.words import (
 )
 
 PLURAL_QUANTIFIERS = {"a few": "some", "some": "some", "any": "any", "many": "many", "a lot": "many", "very": "many"}
+NOUNLESS_NATIONALITIES = frozenset({"French", "English", "Dutch", "Spanish", "Portuguese", "Chinese", "Senegalese"})
 ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})
 
 
@@ -130,13 +131,15 @@ def _convert_ordinal_predicate(cursor: Cursor) -> Rewrite:
 def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
     """un purtugês -> a Portuguese man"""
     nationality = cursor[1]
-    if not nationality.is_a(Category.ADJECTIVE) or not nationality.english.istitle() or cursor[2].is_a(Category.NOUN):
+    is_adjective = nationality.is_a(Category.ADJECTIVE) or nationality.english in NOUNLESS_NATIONALITIES
+    if not is_adjective or not nationality.english.istitle() or cursor[2].is_a(Category.NOUN):
         return None
     earlier_noun = cursor.find_previous(Category.NOUN)
     if earlier_noun and not earlier_noun.has(Feature.PERSON):
         return None
     noun = "woman" if nationality.source.lower().endswith("a") else "man"
-    return 2, [cursor[0], nationality, Word(Category.NOUN, noun, features=frozenset({Feature.PERSON}))]
+    adjective = replace(nationality, category=Category.ADJECTIVE)
+    return 2, [cursor[0], adjective, Word(Category.NOUN, noun, features=frozenset({Feature.PERSON}))]
 
 
 @define_rule(Category.POSSESSIVE, english={"they"})
