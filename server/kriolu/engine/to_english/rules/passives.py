@@ -6,12 +6,13 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, skip_noun_phrase
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
     NOMINALS,
     OBJECT_PARTS,
+    PERFECT_MARKER,
     PREDICATE_STARTS,
     SPECIFIERS,
     VERBS,
@@ -22,6 +23,8 @@ from kriolu.engine.to_english.words import (
 
 # Nouns and adjectives that are participles after a passive auxiliary.
 LEXICALIZED_PARTICIPLES = {"prezu": "arrest", "konvidadu": "invite", "abertu": "open"}
+# An indefinite subject follows these verbs.
+PRESENTATIVE_VERBS = ("txiga", "nase", "more", "entra", "pasa", "kai")
 UNACCUSATIVE_SENSES = {"lose": "get lost", "solve": "get solved", "save": "get saved", "cancel": "get canceled"}
 
 
@@ -63,6 +66,22 @@ def _is_inanimate(word: Word) -> bool:
     """Return whether `word` is a noun for neither a person nor an organization."""
     is_organization = is_in_class(word, "governing_body") or word.english.endswith(("team", "party", "club", "side"))
     return word.is_a(Category.NOUN) and not word.has(Feature.PERSON) and not is_organization
+
+
+@define_rule(Category.VERB, Category.ADVERB, lemmas={"inda", *PRESENTATIVE_VERBS})
+def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
+    """txiga dôs primu -> two cousins arrived; inda ka pasa ninhun karu -> no car has passed yet"""
+    is_pending = cursor[0].lemma == "inda" and cursor[1].is_a(Category.NEGATION)
+    start = 3 if is_pending else 1
+    verb, end = cursor[start - 1], skip_noun_phrase(cursor, start)
+    if end == start or verb.lemma not in PRESENTATIVE_VERBS or not cursor[-1].is_a(Category.BOUNDARY):
+        return None
+    subject = cursor.list_words(start, end)
+    if is_pending and subject[0].has(Feature.NEGATIVE):
+        return end, [*subject, PERFECT_MARKER, verb, replace(cursor[0], english="yet", features=frozenset())]
+    is_counted = (subject[0].is_a(Category.NUMBER) or subject[0].lemma == "un") and cursor[2].is_a(Category.NOUN)
+    is_subject = is_counted and verb.lemma != "pasa" and cursor[2].english not in DURATION_NOUNS
+    return (end, [*subject, verb]) if is_subject and not is_pending else None
 
 
 @define_rule(Category.NEGATION)
@@ -203,6 +222,7 @@ def _convert_lexicalized_participle(cursor: Cursor) -> Rewrite:
 
 
 PASSIVE_RULES = (
+    _front_postverbal_subject,
     _convert_inchoative,
     _convert_unaccusative,
     _convert_malfunction,

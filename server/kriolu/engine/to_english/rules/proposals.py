@@ -40,7 +40,8 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in (*cursor.words_before, *clause))
     has_contrast = any(word.english == "but" for word in cursor.words_after)
     is_planned |= not has_contrast and any(word.has(Feature.FUTURE) for word in cursor.words_after)
-    is_planned |= cursor.words[0].english == "instead of" and cursor[-1].english == ","
+    is_invitation = cursor.words[0].lemma.partition(" ")[0] in ("ben", "xinta", "labanta", "dispaxa")
+    is_planned |= (cursor.words[0].english == "instead of" or is_invitation) and cursor[-1].english == ","
     is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
     is_planned |= (
         verb.english in PROPOSAL_VERBS and cursor[2].english in ("here", "a little", "already") and not has_contrast

@@ -232,7 +232,8 @@ def _convert_accompanying_action(cursor: Cursor) -> Rewrite:
     """N ka durmi, ta pensa na bo -> I didn't sleep, thinking about you"""
     has_subject = any(word.is_a(Category.SUBJECT) for word in cursor.words_before)
     is_marked = any(word.is_a(Category.MARKER, Category.SUBORDINATOR) for word in cursor.words_before)
-    if cursor[-1].english != "," or not has_subject or is_marked or not is_in_class(cursor[1], "accompanying_verb"):
+    follows_comma = cursor[-1 - (cursor[-1].english == "only")].english == ","
+    if not follows_comma or not has_subject or is_marked or not is_in_class(cursor[1], "accompanying_verb"):
         return None
     return 2, [merge_sources(cursor[1].add_features(Feature.GERUND), cursor[0])]
 

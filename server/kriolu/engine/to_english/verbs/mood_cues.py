@@ -44,6 +44,9 @@ def is_performative(clause: Clause) -> bool:
     if verb.head.english == "see" and verb.next.is_a(Category.COMPLEMENTIZER) and clause.subject is not None:
         state = verb.next.next.after
         return clause.subject.head.english == "I" and state.has(Feature.STATIVE) and not state.has(Feature.PAST)
+    is_reaction = verb.head.lemma == "fika" and verb.next.head.english in ("happy", "glad", "sad")
+    if is_reaction and verb.before.head.english in ("I", "we") and clause.parent is None:
+        return verb.next.next.is_a(Category.COMPLEMENTIZER, Category.RELATIVE)
     is_greeting = verb.head.lemma.startswith("manda mantenha") or sends_greeting(clause)
     return (verb.head.english == "regret" or is_greeting) and not has_time_cue(clause, Feature.PAST)
 

@@ -24,7 +24,9 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if words & PRESENT_ADVERBS or verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT):
         return False
     is_near_miss = "almost" in words and verb.is_negated and verb.next.is_a(Category.OBJECT)
-    if is_near_miss or "at first" in words or _precedes_past_event(clause, clauses):
+    is_verdict = verb.head.english == "be worth it" and verb.next.is_a(Category.BOUNDARY)
+    is_verdict &= clause.is_main and not verb.is_negated and not clause.is_inverted
+    if is_near_miss or is_verdict or "at first" in words or _precedes_past_event(clause, clauses):
         return True
     if english == "cost":
         return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
