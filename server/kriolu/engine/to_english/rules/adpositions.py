@@ -251,6 +251,16 @@ def _restore_topic(cursor: Cursor) -> Rewrite:
     return (1, [topic]) if verb.english == "think" else None
 
 
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_night_adjunct(cursor: Cursor) -> Rewrite:
+    """faze xixi na kama di noti -> pee in bed at night"""
+    is_adjunct = cursor[-1].is_a(Category.NOUN) and not is_in_class(cursor[-1], "night_compound_head")
+    is_bare = cursor[1].english == "night" and not cursor[2].is_a(Category.ADJECTIVE) and cursor[2].lemma != "di"
+    if not is_adjunct or not is_bare or not cursor.find_previous(*VERBS):
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.ADVERB, "at night"), lemma=""), cursor[1])]
+
+
 ADPOSITION_RULES = (
     _convert_objectless_preposition,
     _convert_distant_place,
@@ -271,4 +281,5 @@ ADPOSITION_RULES = (
     _restore_limit,
     _drop_inner_preposition,
     _convert_upper_limit,
+    _convert_night_adjunct,
 )

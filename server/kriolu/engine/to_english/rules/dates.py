@@ -251,6 +251,16 @@ def _convert_elliptical_possessor(cursor: Cursor) -> Rewrite:
     return 3, [merge_sources(replace(cursor[0], english=f"{time.english}'s", lemma=""), cursor[1], time)]
 
 
+@define_rule(lemmas={"di"})
+def _convert_calendar_range(cursor: Cursor) -> Rewrite:
+    """di sigunda a sábadu -> from Monday to Saturday"""
+    start, end = cursor[1], cursor[3]
+    if cursor[2].lemma not in ("a", "ti", "pa") or not {start.english, end.english} <= WEEKDAYS | MONTHS:
+        return None
+    adverb = convert_word(cursor[0], Category.ADVERB, f"from {start.english} to {end.english}", Feature.HABITUAL)
+    return 4, [merge_sources(replace(adverb, lemma=""), *cursor.list_words(1, 4))]
+
+
 DATE_RULES = (
     _convert_date,
     _convert_day_of_month,
@@ -260,6 +270,7 @@ DATE_RULES = (
     _convert_pronoun_before_time,
     _convert_next_period,
     _convert_elliptical_possessor,
+    _convert_calendar_range,
     _merge_weekday_pair,
     _convert_recurring_weekday,
     _convert_weekday,

@@ -195,6 +195,15 @@ def _split_long_time(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.DETERMINER, "many"), Word(Category.NOUN, "time", "tenpu")]
 
 
+@define_rule(Category.NUMBER, Category.DETERMINER)
+def _convert_leading_delay(cursor: Cursor) -> Rewrite:
+    """txiga un óra atrazadu -> arrive an hour late"""
+    amount = read_duration(cursor[0], cursor[1])
+    if not amount or cursor[2].english not in ("late", "delayed", "early") or not cursor[2].is_a(Category.ADJECTIVE):
+        return None
+    return 3, [*amount, convert_word(cursor[2], Category.FIXED, "early" if cursor[2].english == "early" else "late")]
+
+
 DURATION_RULES = (
     _split_long_time,
     _quantify_bare_duration,
@@ -204,6 +213,7 @@ DURATION_RULES = (
     _split_half_hour,
     _convert_short_duration,
     _merge_qualified_duration,
+    _convert_leading_delay,
     _drop_elapsed_time_marker,
     _convert_anniversary,
     *ONGOING_DURATION_RULES,
