@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.nouns.animacy_cues import find_main_verb, is_personal
+from kriolu.engine.to_english.nouns.animacy_cues import ARTIFACT_CLASSES, find_main_verb, is_personal
 from kriolu.engine.to_english.nouns.antecedents import (
     THING_ADJECTIVES,
     find_subject,
@@ -91,6 +91,10 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return True
     if any(map(is_person, antecedents)):
         return False
+    noun = pronoun.previous.previous
+    is_explained = pronoun.previous.head.english == "," and noun.find_word(Category.DETERMINER) is not None
+    if is_explained and is_in_class(noun.head, *ARTIFACT_CLASSES) and verb.head.english == "have":
+        return True
     return verb.is_a(Category.COPULA) and _has_thing_predicate(pronoun, antecedents)
 
 

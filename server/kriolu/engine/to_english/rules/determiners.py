@@ -200,7 +200,8 @@ def _absorb_demonstrative_adverb(cursor: Cursor) -> Rewrite:
 def _add_same_thing(cursor: Cursor) -> Rewrite:
     """N kre mésmu kuza ki el ta kume -> I want the same thing that he eats"""
     has_clause = cursor[1].is_a(Category.RELATIVE) and cursor[2].is_a(Category.SUBJECT, *PREDICATE_STARTS)
-    is_argument = cursor[-1].is_a(Category.VERB, Category.OBJECT, Category.ADVERB) or cursor[1].is_a(Category.VERB)
+    is_argument = cursor[-1 - cursor[-1].is_a(Category.ADVERB)].is_a(Category.VERB, Category.OBJECT)
+    is_argument |= cursor[1].is_a(Category.VERB)
     has_noun = cursor[0].source.lower().endswith("kuza") and is_argument
     return (1, [replace(cursor[0], english="the same thing")]) if has_clause or has_noun else None
 
