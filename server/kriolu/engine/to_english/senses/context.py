@@ -34,9 +34,9 @@ class WordContext:
 
 
 def _list_likely_senses(word: Word) -> list[str]:
-    """A compound such as "test results" also counts as its singular head, and a clause idiom as its words."""
+    """A compound such as "test results" or "at night" also counts as its noun, and a clause idiom as its words."""
     senses = [sense.english for sense in (word, *word.alternatives) if sense.score >= word.score - MAX_SCORE_GAP]
     if word.is_a(Category.PHRASE):
         return word.english.split()
-    is_compound = word.is_a(Category.NOUN) and " " in word.english
+    is_compound = word.is_a(Category.NOUN, Category.ADVERB) and " " in word.english
     return [*senses, word.english.rpartition(" ")[2].removesuffix("s")] if is_compound else senses

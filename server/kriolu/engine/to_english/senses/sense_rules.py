@@ -26,6 +26,7 @@ GRAMMATICAL_CLASSES: dict[str, Callable[[Word], bool]] = {
     "@adjective": lambda word: word.is_a(Category.ADJECTIVE, Category.PARTICIPLE),
     "@mass": lambda word: word.has(Feature.MASS),
     "@name": lambda word: word.is_a(Category.NAME),
+    "@place_name": lambda word: word.is_a(Category.NAME) and word.entry is not None,
     "@number": lambda word: word.is_a(Category.NUMBER),
     "@verb": lambda word: word.is_a(Category.VERB, Category.COPULA),
 }
