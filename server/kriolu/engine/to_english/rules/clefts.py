@@ -119,7 +119,7 @@ def _convert_manner_cleft(cursor: Cursor) -> Rewrite:
 def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     """es ta paga pur óra, ka é pur mês -> they pay by the hour, not by the month"""
     link = cursor[2]
-    is_parallel = link.is_a(Category.PREPOSITION) or link.source.lower().startswith(("pur", "pa "))
+    is_parallel = link.is_a(Category.PREPOSITION, Category.TONIC) or link.source.lower().startswith(("pur", "pa "))
     is_parallel |= link.category is cursor[-2].category and link.is_a(
         Category.NUMBER, Category.NOUN, Category.NAME, Category.ADVERB
     )
@@ -127,13 +127,15 @@ def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     is_parallel |= link.category is cursor[-2].category is Category.ADJECTIVE and cursor[-3].is_a(Category.NOUN)
     is_parallel &= not cursor.find_previous(Category.NEGATION) and link.english not in ("problem", "joke", "lie")
     has_predicate = any(word.is_a(*VERBS) for word in cursor.words_after[1:])
+    if link.lemma == "pamodi" and any(word.lemma == "pamodi" for word in cursor.words_before):
+        is_parallel, has_predicate = True, False
     is_denial = cursor[1].lemma == "e" if cursor[0].is_a(Category.NEGATION) else cursor[1].is_a(Category.NEGATION)
     if cursor[-1].english != "," or not is_denial or not is_parallel or has_predicate:
         return None
     denial = replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.FIXED, "not"), lemma="")
     if link.source.lower().startswith("pur") and link.english.startswith("a "):
         return 3, [denial, replace(link, english=f"by the {link.english.removeprefix('a ')}")]
-    return 2, [denial]
+    return 3, [denial, replace(link, category=Category.FIXED, english="him") if link.lemma == "el" else link]
 
 
 @define_rule(Category.ADJECTIVE, Category.ADVERB, Category.NOUN, english=SEMANTIC_CLASSES["clause_content_subject"])

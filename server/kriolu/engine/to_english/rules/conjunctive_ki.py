@@ -204,16 +204,7 @@ def _convert_occasional_period(cursor: Cursor) -> Rewrite:
     return 2, [period, replace(convert_word(cursor[1], Category.SUBORDINATOR, "when"), lemma="")]
 
 
-@define_rule(Category.RELATIVE)
-def _convert_embedded_time_question(cursor: Cursor) -> Rewrite:
-    """pergunta tudu dia ki dia ki el ta ben -> ask every day when he is coming"""
-    if cursor[1].lemma != "dia" or not cursor[2].is_a(Category.RELATIVE) or not follows_embedding_verb(cursor):
-        return None
-    return 3, [convert_word(merge_sources(*cursor.list_words(0, 3)), Category.QUESTION, "when")]
-
-
 CONJUNCTIVE_KI_RULES = (
-    _convert_embedded_time_question,
     _convert_barlavento_result,
     _convert_result_clause,
     _convert_stranded_degree,

@@ -160,6 +160,8 @@ def _continues_idiom_object(cursor: Cursor) -> bool:
     is_thing = cursor[1].is_a(Category.NOUN) and not cursor[1].has(Feature.PERSON)
     if cursor[-1].english.startswith("cut down on "):
         return is_in_class(cursor[1], "food", "drink", "seasoning", "ingredient")
+    if verb == "have" and rest and is_in_class(cursor[1], "illness", "symptom_noun"):
+        return rest[-1] in SEMANTIC_CLASSES["illness"] | SEMANTIC_CLASSES["symptom_noun"]
     if verb == "buy" and rest and rest[-1] != "for":
         return is_thing and not is_in_class(cursor[1], "means_noun", "money")
     return verb in LISTING_VERBS and has_food and is_thing and not is_in_class(cursor[1], "means_noun", "ingredient")

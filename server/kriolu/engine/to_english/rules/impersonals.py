@@ -15,7 +15,6 @@ from kriolu.engine.to_english.rules.spans import (
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
-    WEEKDAYS,
     is_in_class,
 )
 from kriolu.engine.to_english.words import (
@@ -29,7 +28,7 @@ from kriolu.engine.to_english.words import (
 
 PRESENTATIVE_VERBS = frozenset(
     {"be missing", "be left", "happen", "appear", "fit", "come", "arrive", "stay", "be", "fall"}
-    | {"die", "be born", "show up"}
+    | {"die", "be born", "show up", "hurt"}
 )
 
 
@@ -41,7 +40,7 @@ def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     verb = cursor[verb_offset]
     if verb.english not in PRESENTATIVE_VERBS or cursor[-1].is_a(Category.MARKER, Category.NEGATION):
         return None
-    group_end = verb_offset + 1 + (verb.english == "happen" and cursor[verb_offset + 1].is_a(Category.OBJECT))
+    group_end = verb_offset + 1 + (verb.english in ("happen", "hurt") and cursor[verb_offset + 1].is_a(Category.OBJECT))
     start = group_end + (cursor[group_end].lemma == "so")
     end = skip_noun_phrase(cursor, start)
     if verb.english in ("be missing", "be left", "stay") and cursor[end].is_a(Category.CONJUNCTION):
@@ -69,15 +68,16 @@ def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> b
             return phrase[0].english == "everything" and verb.has(Feature.TEMPORARY)
         case "stay":
             return is_restricted and not any(word.english in DURATION_NOUNS for word in phrase)
+        case "hurt":
+            return phrase[0].lemma == "un" and phrase[-1].english in BODY_NOUNS
         case "fit":
             return phrase[0].is_a(*SPECIFIERS, Category.PRONOUN)
         case "fall":
             return any(word.english in ("drop", "rain") for word in phrase)
         case "come" | "arrive" | "die" | "be born" | "show up":
-            return phrase[0].english in ("someone", "nobody", "nothing", "people") or phrase[-1].english in (
-                "turn",
-                "a lot of people",
-            )
+            is_counted = phrase[0].is_a(Category.NUMBER) and phrase[-1].has(Feature.PERSON)
+            is_indefinite = phrase[0].english in ("someone", "nobody", "nothing")
+            return is_counted or is_indefinite or phrase[-1].english.endswith(("turn", "people"))
     return True
 
 
@@ -171,22 +171,6 @@ def _mark_present_appearance(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0].add_features(Feature.STATIVE)]) if cursor[-1].is_a(Category.BOUNDARY) else None
 
 
-@define_rule(Category.MARKER)
-def _front_arriving_amount(cursor: Cursor) -> Rewrite:
-    """ta ben más manhan -> more will come tomorrow"""
-    is_dated = cursor[3].has(Feature.FUTURE, Feature.SCHEDULED) or cursor[3].english in WEEKDAYS
-    is_amount = cursor[2].lemma == "mas" and (cursor[3].is_a(Category.BOUNDARY) or is_dated)
-    if (
-        not lacks_subject(cursor)
-        or cursor[-1].is_a(Category.NEGATION, Category.MARKER)
-        or cursor[1].english not in ("come", "arrive")
-        or not is_amount
-    ):
-        return None
-    day = [Word(Category.FIXED, "on")] if cursor[3].english in WEEKDAYS else []
-    return 3, [convert_word(cursor[2], Category.PRONOUN, "more"), cursor[0], cursor[1], *day]
-
-
 @define_rule(Category.NEGATION)
 def _convert_exceptionless_period(cursor: Cursor) -> Rewrite:
     """ka ta pasa un dia ki N ka ta lenbra -> not a day goes by that I don't remember"""
@@ -219,7 +203,6 @@ IMPERSONAL_RULES = (
     *NECESSITY_RULES,
     _convert_exceptionless_period,
     _front_new_subject,
-    _front_arriving_amount,
     _front_purpose_subject,
     _mark_present_appearance,
     _front_affected_subject,

@@ -71,7 +71,9 @@ def _convert_neither(cursor: Cursor) -> Rewrite:
     """nen mi nen el -> neither he nor I; ka fla nen txau -> didn't even say bye"""
     is_only_nor = sum(word.lemma == "nen" for word in cursor.words) == 1
     if is_only_nor and cursor[-1].is_a(*VERBS, Category.OBJECT) and not cursor[1].is_a(*PREDICATE_STARTS):
-        return 1, [convert_word(cursor[0], Category.ADVERB, "even")]
+        has_object = cursor[1].is_a(Category.NOUN) and " " in cursor[-1].lemma and " " in cursor[-1].english
+        category, english = (Category.CONJUNCTION, "or") if has_object else (Category.ADVERB, "even")
+        return 1, [convert_word(cursor[0], category, english)]
     is_first = not any(word.lemma == "nen" or word.is_a(Category.NEGATION) for word in cursor.words_before)
     if not is_first or not any(word.english == "nor" for word in cursor.words_after):
         return None

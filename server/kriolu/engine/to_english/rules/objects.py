@@ -4,9 +4,9 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
-from kriolu.engine.to_english.rules.omitted_objects import OMITTED_OBJECT_RULES, TRANSITIVE_VERBS
+from kriolu.engine.to_english.rules.omitted_objects import OBJECT_GAP_VERBS, OMITTED_OBJECT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase, skip_verb_particles
+from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
@@ -143,17 +143,21 @@ def _move_preverbal_superlative(cursor: Cursor) -> Rewrite:
     return end + 1, [*cursor.list_words(1, end + 1), convert_word(cursor[0], Category.ADVERB, "most")]
 
 
-@define_rule(Category.NOUN)
+@define_rule(Category.NOUN, Category.PRONOUN, Category.DETERMINER, Category.POSSESSIVE)
 def _move_topic_object(cursor: Cursor) -> Rewrite:
-    """dinheru N ka ten -> I don't have money"""
-    end = skip_verb_particles(cursor, 2)
-    is_topic = cursor.index == 0 and not cursor[0].has(Feature.PERSON) and cursor[0].english not in RECURRING_NOUNS
-    lacks_object = cursor[end].english in TRANSITIVE_VERBS | {"have", "want", "eat", "drink"} and cursor[
-        cursor.skip(end + 1, Category.ADVERB)
-    ].is_a(Category.BOUNDARY)
-    if not is_topic or not cursor[1].is_a(Category.SUBJECT) or not lacks_object:
+    """dinheru N ka ten -> I don't have money; kel-la N ta faze manhan -> I will do that tomorrow"""
+    start = skip_noun_phrase(cursor, 0)
+    if not cursor[-1].is_a(Category.BOUNDARY) or not cursor[start].is_a(Category.SUBJECT):
         return None
-    return end + 1, [*cursor.list_words(1, end + 1), cursor[0]]
+    topic = cursor.list_words(0, start)
+    end = cursor.skip(start + 1, Category.ADVERB, Category.NEGATION, Category.MARKER)
+    end += cursor[end].has(Feature.MODAL)
+    following = cursor[cursor.skip(end + 1, Category.ADVERB)]
+    lacks_object = following.is_a(Category.BOUNDARY, Category.SUBORDINATOR) or following.lemma in ("na", "pa")
+    is_adjunct = any(word.has(Feature.PERSON, Feature.TIME) or word.english in RECURRING_NOUNS for word in topic)
+    if is_adjunct or not lacks_object or cursor[end].english not in OBJECT_GAP_VERBS:
+        return None
+    return end + 1, [*cursor.list_words(start, end + 1), *topic]
 
 
 @define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_separable_verb"])

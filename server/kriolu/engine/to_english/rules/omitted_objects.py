@@ -18,6 +18,10 @@ from kriolu.engine.to_english.words import (
 TRANSITIVE_VERBS = SEMANTIC_CLASSES["clause_transitive_verb"] | SEMANTIC_CLASSES["object_requiring_verb"]
 # Verbs that take "it" only when an earlier clause supplies an antecedent.
 ANAPHORIC_VERBS = SEMANTIC_CLASSES["clause_anaphoric_verb"] | SEMANTIC_CLASSES["handling_verb"]
+# Verbs whose missing object is a phrase earlier in the sentence.
+OBJECT_GAP_VERBS = (
+    TRANSITIVE_VERBS | ANAPHORIC_VERBS | SEMANTIC_CLASSES["placing_verb"] | SEMANTIC_CLASSES["clause_gap_verb"]
+)
 ADJUNCT_QUESTIONS = frozenset({"where", "why", "how", "when"})
 PLACE_LINKS = frozenset({"na", "pa", "riba di", "baxu di", "dentu di", "tras di"})
 AMOUNT_ADVERBS = frozenset({"a lot", "more", "so much", "a little", "a little more", "less", "too much"})

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
+from kriolu.engine.to_english.rules.omitted_objects import OBJECT_GAP_VERBS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
@@ -84,17 +85,22 @@ def _convert_subjectless_negative_purpose(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PREPOSITION, lemmas={"pa"})
 def _convert_purpose_with_gap(cursor: Cursor) -> Rewrite:
     """faze sandi pa nu leba -> make sandwiches for us to take"""
-    has_theme = cursor[-1].is_a(Category.NOUN, Category.PRONOUN) and not cursor[-1].has(Feature.PERSON, Feature.TIME)
-    has_theme &= not cursor[-2].is_a(Category.PREPOSITION)
-    has_gap = cursor[2].lemma == "leba" and cursor[3].is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION)
-    is_consumed = cursor[2].english in ("eat", "drink") and is_in_class(cursor[-1], "food", "drink", "fruit")
-    is_consumed |= cursor[2].english in ("read", "sign") and is_in_class(cursor[-1], "document")
-    is_consumed |= cursor[2].english in ("wear", "try on") and is_in_class(cursor[-1], "clothing")
-    is_consumed |= is_in_class(cursor[2], "purpose_gap_verb")
+    head = -3 if cursor[-2].lemma == "na" else -1
+    has_theme = cursor[head].is_a(Category.NOUN, Category.PRONOUN) and not cursor[head].has(
+        Feature.PERSON, Feature.TIME
+    )
+    has_theme &= not cursor[head - 1].is_a(Category.PREPOSITION) and cursor[head].english != "everything"
+    is_final = cursor[3].is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION)
+    has_gap = cursor[2].lemma == "leba" and is_final
+    is_consumed = cursor[2].english in OBJECT_GAP_VERBS - {"eat", "drink", "pay", "know", "understand", "leave", "cook"}
+    is_consumed |= cursor[2].english in ("eat", "drink", "cook") and is_in_class(cursor[head], "food", "drink", "fruit")
     subject = cursor.find_previous(Category.SUBJECT)
     is_other_person = not is_same_person(subject, cursor[1]) if subject else not cursor[1].has(Feature.SECOND)
     is_other_person |= subject is None and cursor.words[0].is_a(Category.NOUN, Category.NAME, Category.POSSESSIVE)
-    has_gap |= is_consumed and is_other_person and cursor[3].is_a(Category.BOUNDARY)
+    is_other_person &= not any(
+        word.is_a(Category.OBJECT) and word.english == cursor[1].english for word in cursor.words
+    )
+    has_gap |= is_consumed and is_other_person and is_final
     if not has_theme or not cursor[1].is_a(Category.SUBJECT) or not has_gap:
         return None
     beneficiary = replace(cursor[1], category=Category.TONIC).add_features(Feature.PERSON)

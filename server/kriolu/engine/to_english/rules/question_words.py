@@ -162,6 +162,16 @@ def _convert_owner_question(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(convert_word(cursor[0], Category.QUESTION, "whose", Feature.NOMINAL), cursor[1])]
 
 
+@define_rule(Category.QUESTION, english={"whose"})
+def _convert_source_question(cursor: Cursor) -> Rewrite:
+    """di kenha ki bu obi kel-la? -> who did you hear that from?"""
+    verb = cursor[skip_verb_particles(cursor, 2)]
+    if not cursor[1].is_a(Category.SUBJECT) or not verb.is_a(Category.VERB):
+        return None
+    link = Word(Category.PREPOSITION, "from") if verb.lemma == "obi" else Word(Category.PREPOSITION, "of", "di")
+    return 1, [link, replace(cursor[0], english="who", lemma="kenha")]
+
+
 @define_rule(Category.QUESTION, english={"how", "what", "where"})
 def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     """N ka sabe modi N ta faze -> I don't know how to do it"""
@@ -255,6 +265,7 @@ QUESTION_WORD_RULES = (
     _convert_amount_or_time,
     _choose_what_or_which,
     _convert_generic_who,
+    _convert_source_question,
     _convert_owner_question,
     _convert_infinitive_question,
     _convert_comitative_question,

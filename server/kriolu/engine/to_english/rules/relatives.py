@@ -10,7 +10,7 @@ from kriolu.engine.to_english.rules.spans import (
     skip_noun_phrase,
     skip_verb_particles,
 )
-from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PREDICATE_STARTS,
@@ -110,12 +110,15 @@ def _drop_plural_resumptive(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.FIXED, "")]) if is_resumptive else None
 
 
-@define_rule(Category.COPULA, lemmas={"e", "era", "foi"})
+@define_rule(Category.VERB, english=SEMANTIC_CLASSES["clause_embedding_verb"])
 def _front_embedded_question_word(cursor: Cursor) -> Rewrite:
-    """bai odja é kenha -> go see who it is"""
-    is_final_question = cursor[1].is_a(Category.QUESTION) and cursor[2].is_a(Category.BOUNDARY)
-    is_embedded = follows_embedding_verb(cursor) and cursor[-1].is_a(Category.VERB, Category.OBJECT)
-    return (2, [cursor[1], cursor[0]]) if is_final_question and is_embedded else None
+    """bai odja é kenha -> go see who it is; sabe es bolsa é di kenha -> know whose this bag is"""
+    start = 1 + cursor[1].is_a(Category.OBJECT)
+    end = skip_noun_phrase(cursor, start)
+    copula, question, following = cursor.list_words(end, end + 3)
+    if not (copula.is_a(Category.COPULA) and question.is_a(Category.QUESTION) and following.is_a(Category.BOUNDARY)):
+        return None
+    return end + 2, [*cursor.list_words(0, start), question, *cursor.list_words(start, end + 1)]
 
 
 @define_rule(Category.PREPOSITION, lemmas={"ku"})

@@ -42,6 +42,7 @@ INCOMPLETE_ENDS = (
 def _follows_complete_clause(cursor: Cursor) -> bool:
     """Return whether the sentence may lack a comma, and the words before `cursor` can end a clause."""
     is_unseparated = cursor.words[0].is_a(Category.SUBORDINATOR) and all(word.english != "," for word in cursor.words)
+    is_unseparated |= is_bare_dynamic_verb(cursor.words[0]) and cursor[0].english == "I" and cursor[1].lemma == "ta"
     if (
         (cursor.has_final_mark and not is_unseparated)
         or cursor[-1].is_a(*INCOMPLETE_ENDS)
@@ -142,7 +143,11 @@ def _separate_pronoun_clause(cursor: Cursor) -> Rewrite:
     is_topic = word.is_a(Category.TONIC) and is_same_person(word, cursor[1])
     starts_clause = word.is_a(Category.SUBJECT) or ((is_fronted or is_topic) and cursor[1].is_a(Category.SUBJECT))
     # In a punctuated sentence, the comma is needed only to end the scope of a negation.
-    starts_clause &= not cursor.has_final_mark or cursor.find_previous(Category.NEGATION) is not None
+    starts_clause &= (
+        not cursor.has_final_mark
+        or cursor.find_previous(Category.NEGATION) is not None
+        or is_bare_dynamic_verb(cursor.words[0])
+    )
     return (1, [COMMA, word]) if starts_clause and _follows_complete_clause(cursor) else None
 
 

@@ -28,6 +28,8 @@ def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     is_fronted = word.english in FRONTED_ADVERBS and cursor[-1].is_a(
         *CLAUSE_OPENERS, Category.CONJUNCTION, Category.NOUN, Category.PRONOUN, Category.ADVERB
     )
+    if is_fronted and word.lemma == "so" and cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.NEGATION):
+        return 1, [convert_word(word, Category.SUBORDINATOR, "it is just that", Feature.COORDINATING)]
     if word.english == "ever" and cursor[1].has(Feature.PERFECT) and cursor[2].is_a(Category.SUBJECT):
         return 3, [cursor[2], cursor[1], word.add_features(Feature.PREVERBAL)]
     subject_end = skip_noun_phrase(cursor, 1)
@@ -162,6 +164,7 @@ def _drop_cleft_copula(cursor: Cursor) -> Rewrite:
     if is_pronoun_cleft and not cursor[-1].is_a(Category.NEGATION):
         return 3, [replace(cursor[1], category=Category.SUBJECT)]
     is_focused = cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC, Category.SUBJECT, Category.ADVERB)
+    is_focused |= cursor[-1].is_a(Category.VERB) and cursor.words[0].english in ("who", "whoever")
     has_gap = cursor[2].is_a(*PREDICATE_STARTS) or cursor[-1].is_a(Category.ADVERB)
     return (2, []) if is_focused and cursor[1].is_a(Category.RELATIVE) and has_gap else None
 

@@ -46,6 +46,7 @@ def _convert_relative_where(cursor: Cursor) -> Rewrite:
     has_antecedent |= (
         previous.is_a(Category.NOUN) and cursor[2].has(Feature.MODAL) and cursor[-2].lemma in ("un", "algun")
     )
+    has_antecedent |= previous.is_a(Category.NOUN) and cursor.words[0].is_a(Category.QUESTION)
     has_antecedent |= previous.english.endswith(("cold", "hot", "rain"))
     if not has_antecedent or not cursor.has_question_mark or not cursor.find_previous(*VERBS):
         return None
@@ -56,8 +57,11 @@ def _convert_relative_where(cursor: Cursor) -> Rewrite:
 def _convert_embedded_determiner(cursor: Cursor) -> Rewrite:
     """ka bu fla ningen ki dia ki N ta txiga -> don't tell anyone what day I arrive"""
     has_noun = cursor[1].is_a(Category.NOUN) and cursor[2].is_a(Category.RELATIVE)
-    if not has_noun or not any(word.english in ("tell", "ask", "know") for word in cursor.list_words(-2, 0)):
+    context = cursor.list_clause_before() if cursor[1].lemma in ("dia", "ora") else cursor.list_words(-2, 0)
+    if not has_noun or not any(word.english in ("tell", "ask", "know", "remember") for word in context):
         return None
+    if cursor[1].lemma == "dia":
+        return 3, [convert_word(merge_sources(*cursor.list_words(0, 3)), Category.QUESTION, "when")]
     return 1, [convert_word(cursor[0], Category.QUESTION, "what", Feature.QUANTIFIER, Feature.NOMINAL)]
 
 

@@ -195,7 +195,8 @@ def is_time_adjunct(chunk: Chunk) -> bool:
     is_period = chunk.head.english in RECURRING_NOUNS and chunk.words[0].english in ("this", "every", "each")
     if is_period and chunk.after.head.english.startswith(("go by", "fly by")):
         return False
-    return chunk.head.has(Feature.TIME) or (is_period and not chunk.after.is_a(Category.COPULA))
+    is_described = chunk.after.is_a(Category.COPULA) and not chunk.after.next.next.is_a(Category.VERB)
+    return chunk.head.has(Feature.TIME) or (is_period and not is_described)
 
 
 def is_governed(chunk: Chunk) -> bool:
