@@ -5,19 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import skip_noun_phrase, skip_verb_particles
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, VERBS, Category, Feature, Word
-
-
-@define_rule(lemmas={"mas"}, english={"more"})
-def _link_remaining_duration(cursor: Cursor) -> Rewrite:
-    """más dôs anu N ta reforma -> two more years and I will retire"""
-    is_duration = cursor[1].is_a(Category.NUMBER, Category.DETERMINER) and cursor[2].english in DURATION_NOUNS
-    has_clause = cursor[3].is_a(Category.SUBJECT) and cursor[4].has(Feature.IMPERFECTIVE)
-    if not cursor[-1].is_a(Category.BOUNDARY) or not is_duration or not has_clause:
-        return None
-    conjunction = Word(Category.SUBORDINATOR, "and", features=frozenset({Feature.COORDINATING}))
-    return 5, [*cursor.list_words(0, 3), conjunction, cursor[3], cursor[4].add_features(Feature.FUTURE)]
 
 
 @define_rule(Category.ADVERB, lemmas={"mas"})
@@ -26,17 +14,6 @@ def _link_negated_contrast(cursor: Cursor) -> Rewrite:
     is_contrast = cursor[0].source == "mas" and cursor[1].lemma == "ka" and cursor[2].is_a(*VERBS, Category.MARKER)
     is_contrast &= not cursor.find_previous(Category.RELATIVE, Category.QUESTION, Category.SUBORDINATOR)
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]) if is_contrast else None
-
-
-@define_rule(Category.VERB, lemmas={"fika"})
-def _move_duration_after_posture(cursor: Cursor) -> Rewrite:
-    """fika txeu ténpu sakedu -> fika sakedu txeu ténpu"""
-    has_duration = cursor[1].is_a(Category.DETERMINER, Category.NUMBER) and cursor[2].english in DURATION_NOUNS
-    if not has_duration or not cursor[3].is_a(Category.ADJECTIVE, Category.PARTICIPLE):
-        return None
-    if cursor[3].english not in ("standing", "sitting", "seated", "lying", "awake", "closed", "quiet", "alone"):
-        return None
-    return 4, [cursor[0], cursor[3], Word(Category.FIXED, "for"), cursor[1], cursor[2]]
 
 
 @define_rule(Category.VERB, lemmas={"fika"})
@@ -49,33 +26,11 @@ def _insert_outcome_subject(cursor: Cursor) -> Rewrite:
     return 1, [Word(Category.SUBJECT, "it"), replace(convert_word(cursor[0], Category.VERB, "turn out"), lemma="")]
 
 
-@define_rule(Category.PREPOSITION, english={"like"})
-def _split_result_not_even(cursor: Cursor) -> Rewrite:
-    """N sta tan kansadu ki nen kume N ka kume -> I am so tired that I didn't even eat"""
-    has_degree = any("tantu" in word.source or word.lemma == "tan" for word in cursor.words_before)
-    is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_clause_after())
-    if cursor[0].source.lower() != "ki nen" or not has_degree or not is_negated:
-        return None
-    return 1, [convert_word(cursor[0], Category.COMPLEMENTIZER, "that"), Word(Category.CONJUNCTION, "nor", "nen")]
-
-
 @define_rule(Category.PREPOSITION, Category.CONJUNCTION, lemmas={"ku"})
 def _coordinate_infinitives(cursor: Cursor) -> Rewrite:
     """el sabe lê ku skrebe -> he knows how to read and write"""
     is_pair = cursor[-1].is_a(Category.VERB) and cursor[1].is_a(Category.VERB) and cursor[-2].is_a(Category.VERB)
     return (1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]) if is_pair else None
-
-
-@define_rule(Category.PREPOSITION, lemmas={"ku"})
-def _convert_lacking_instrument(cursor: Cursor) -> Rewrite:
-    """N ka tene ku kuzê ki N ta paga -> I don't have anything to pay with"""
-    start = skip_verb_particles(cursor, cursor.skip(2, Category.RELATIVE, Category.SUBJECT))
-    if cursor[-1].english != "have" or cursor[1].english != "what" or not cursor[start].is_a(Category.VERB):
-        return None
-    predicate = cursor.list_words_until(start, *CLAUSE_OPENERS)
-    pronoun = convert_word(merge_sources(*cursor.list_words(1, start)), Category.PRONOUN, "anything")
-    link = Word(Category.PREPOSITION, "for", "pa")
-    return start + len(predicate), [pronoun, link, *predicate, convert_word(cursor[0], Category.FIXED, "with")]
 
 
 @define_rule(Category.NOUN, lemmas={"kuza"})
@@ -121,12 +76,8 @@ def _move_fronted_adverbial(cursor: Cursor) -> Rewrite:
 
 FRAGMENT_RULES = (
     _move_fronted_adverbial,
-    _link_remaining_duration,
     _link_negated_contrast,
-    _move_duration_after_posture,
     _insert_outcome_subject,
-    _split_result_not_even,
     _coordinate_infinitives,
-    _convert_lacking_instrument,
     _convert_pseudo_cleft,
 )

@@ -15,10 +15,10 @@ from kriolu.engine.to_english.rules.spans import (
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
+    WEEKDAYS,
     is_in_class,
 )
 from kriolu.engine.to_english.words import (
-    CLAUSE_OPENERS,
     PREDICATE_STARTS,
     SPECIFIERS,
     Category,
@@ -122,17 +122,6 @@ def _split_embedded_existential(cursor: Cursor) -> Rewrite:
     return 1, [verb, Word(Category.SUBORDINATOR, "if", "si")]
 
 
-@define_rule(Category.NOUN)
-def _convert_topic_existential(cursor: Cursor) -> Rewrite:
-    """kel ramédi ka ten li -> that medicine is not available here"""
-    verb_offset = skip_verb_particles(cursor, 1)
-    verb = cursor[verb_offset]
-    is_located = cursor[verb_offset + 1].lemma in ("li", "la") and cursor[verb_offset + 2].is_a(Category.BOUNDARY)
-    if verb.lemma != "ten" or not is_located or cursor[0].has(Feature.PERSON) or cursor.find_previous(*CLAUSE_OPENERS):
-        return None
-    return verb_offset + 1, [*cursor.list_words(0, verb_offset), replace(verb, english="be available", lemma="")]
-
-
 @define_rule(Category.MARKER, Category.VERB)
 def _front_affected_subject(cursor: Cursor) -> Rewrite:
     """kai-m telemóvel -> my phone fell; dja kaba agu -> the water has run out"""
@@ -171,6 +160,22 @@ def _mark_present_appearance(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0].add_features(Feature.STATIVE)]) if cursor[-1].is_a(Category.BOUNDARY) else None
 
 
+@define_rule(Category.MARKER)
+def _front_arriving_amount(cursor: Cursor) -> Rewrite:
+    """ta ben más manhan -> more will come tomorrow"""
+    is_dated = cursor[3].has(Feature.FUTURE, Feature.SCHEDULED) or cursor[3].english in WEEKDAYS
+    is_amount = cursor[2].lemma == "mas" and (cursor[3].is_a(Category.BOUNDARY) or is_dated)
+    if (
+        not lacks_subject(cursor)
+        or cursor[-1].is_a(Category.NEGATION, Category.MARKER)
+        or cursor[1].english not in ("come", "arrive")
+        or not is_amount
+    ):
+        return None
+    day = [Word(Category.FIXED, "on")] if cursor[3].english in WEEKDAYS else []
+    return 3, [convert_word(cursor[2], Category.PRONOUN, "more"), cursor[0], cursor[1], *day]
+
+
 @define_rule(Category.NEGATION)
 def _convert_exceptionless_period(cursor: Cursor) -> Rewrite:
     """ka ta pasa un dia ki N ka ta lenbra -> not a day goes by that I don't remember"""
@@ -203,10 +208,10 @@ IMPERSONAL_RULES = (
     *NECESSITY_RULES,
     _convert_exceptionless_period,
     _front_new_subject,
+    _front_arriving_amount,
     _front_purpose_subject,
     _mark_present_appearance,
     _front_affected_subject,
-    _convert_topic_existential,
     *REMAINDER_RULES,
     _front_postverbal_subject,
     _insert_generic_seller,

@@ -241,12 +241,10 @@ def _convert_contrast(cursor: Cursor) -> Rewrite:
     has_subject = any(word.is_a(Category.NOUN, Category.NAME, Category.SUBJECT) for word in clause)
     if cursor[0].source.lower() != "ma" or not has_subject or verb is None:
         return None
-    if verb.is_a(Category.COPULA):
-        is_contrast = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-1].english not in CLAUSAL_ADJECTIVES
-    else:
-        is_reported = any(part in REPORTING_WORDS for word in clause for part in (word.english, *word.english.split()))
-        is_negated = any("ka" in word.source.lower().split() for word in cursor.list_words(1, 5))
-        is_contrast = is_negated and not is_reported and verb in clause
+    words = [part for word in clause for part in (word.english, *word.english.split()) if part != "be"]
+    is_reported = any(part in REPORTING_WORDS or part in CLAUSAL_ADJECTIVES for part in words)
+    is_reported |= cursor[-1].is_a(Category.COPULA) or any(word.lemma in ("tantu", "tan") for word in clause)
+    is_contrast = not is_reported and verb in clause
     return (1, [convert_word(cursor[0], Category.SUBORDINATOR, "but", Feature.COORDINATING)]) if is_contrast else None
 
 

@@ -73,7 +73,7 @@ def _has_object_gap(cursor: Cursor) -> bool:
             is_predicate = previous.is_a(Category.ADJECTIVE) and not modified.is_a(Category.NOUN)
             is_agent = previous.has(Feature.PERSON) or previous.is_a(Category.TONIC) or previous.english == "someone"
             is_subject = cursor[offset + 1].is_a(*PREDICATE_STARTS) and (is_agent or is_in_class(previous, "livestock"))
-            if not (is_predicate or is_subject or previous.is_a(Category.VERB)):
+            if not (is_predicate or is_subject or (previous.is_a(Category.VERB) and " " not in previous.lemma)):
                 return True
     return False
 
@@ -89,7 +89,7 @@ def _is_infinitive_relative(cursor: Cursor) -> bool:
 def lacks_theme(cursor: Cursor) -> bool:
     """manda-m (ti dumingu) -> send it to me; the verb at the cursor has only a recipient"""
     following = cursor[cursor.skip(2, Category.ADVERB)]
-    is_final = following.is_a(Category.BOUNDARY, Category.SUBORDINATOR)
+    is_final = following.is_a(Category.BOUNDARY, Category.SUBORDINATOR) or following.english == "or"
     if cursor[0].english in ("send", "bring"):
         is_final |= following.lemma in ("ti", "antis di")
         is_final &= not (cursor[1].is_a(Category.TONIC) or cursor[2].has(Feature.PLACE) or "back" in cursor[2].english)
@@ -136,8 +136,9 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     is_final |= verb.english in ("like", "love") and cursor[1].english == "so much" and cursor[2].lemma == "ki"
     is_final |= verb.english == "mix" and cursor[1].lemma == "ku"
     is_final |= is_in_class(verb, "clause_strictly_transitive_verb") and _precedes_final_adjunct(cursor)
-    is_final |= verb.english == "sell" and cursor[1].lemma == "na" and cursor[-3].english == "and"
+    is_final |= verb.english == "sell" and cursor[1].lemma == "na" and "and" in (cursor[-2].english, cursor[-3].english)
     is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
+    is_amount &= not (verb.english == "do" and cursor[1].english == "more" and cursor[-2].is_a(Category.NEGATION))
     is_final |= cursor[1].is_a(Category.ADVERB) and cursor[2].is_a(Category.CONJUNCTION)
     is_final &= not (verb.english == "do" and cursor[1].english in ("as", "well")) and cursor[1].english != "how"
     is_final &= not any(word.english.endswith("than") for word in cursor.list_words(-3, 0))
@@ -168,7 +169,7 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
         case "say":
             needs_object = cursor[1].english == "again" or cursor[-1].english == "how to"
         case "forget":
-            needs_object = cursor.index == 0 and cursor[1].is_a(Category.BOUNDARY)
+            needs_object = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.BOUNDARY)
         case _:
             has_thing_subject = any(
                 word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in cursor.list_clause_before()

@@ -158,7 +158,8 @@ def _convert_agent_relative(cursor: Cursor) -> Rewrite:
 @define_rule(english={"only", "first", "last", "few", "little"})
 def _convert_ranked_antecedent(cursor: Cursor) -> Rewrite:
     """úniku ki ka ben -> the only one that didn't come"""
-    is_subject = cursor[1].is_a(Category.RELATIVE) and cursor[-1].is_a(Category.BOUNDARY) and cursor[0].lemma != "so"
+    is_subject = cursor[1].is_a(Category.RELATIVE) and cursor[0].lemma != "so"
+    is_subject &= cursor[-1].is_a(Category.BOUNDARY, Category.CONJUNCTION) or cursor[-1].english == "always"
     if not is_subject and not (
         cursor[0].lemma == "uniku" and cursor[-1].lemma == "e" and cursor[1].lemma in ("na", "di")
     ):

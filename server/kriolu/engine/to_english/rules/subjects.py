@@ -26,7 +26,13 @@ def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     """dja N kume -> N dja kume; inda N sta -> N inda sta"""
     word = cursor[0]
     is_fronted = word.english in FRONTED_ADVERBS and cursor[-1].is_a(
-        *CLAUSE_OPENERS, Category.CONJUNCTION, Category.NOUN, Category.PRONOUN, Category.ADVERB
+        *CLAUSE_OPENERS,
+        Category.CONJUNCTION,
+        Category.NOUN,
+        Category.PRONOUN,
+        Category.ADVERB,
+        Category.NUMBER,
+        Category.FIXED,
     )
     if is_fronted and word.lemma == "so" and cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.NEGATION):
         return 1, [convert_word(word, Category.SUBORDINATOR, "it is just that", Feature.COORDINATING)]

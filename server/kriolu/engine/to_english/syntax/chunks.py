@@ -217,7 +217,9 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
         cursor[-1 - cursor[-1].is_a(Category.OBJECT)].english in ("keep", "leave") and word.lemma.endswith("du")
     ) or (cursor[-1].english in ("keep", "leave") and following.is_a(Category.BOUNDARY))
     is_predicate &= cursor[-1].lemma not in ("guarda", "garda") and word.english not in ("little", "small", "young")
-    is_predicate |= cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state")
+    is_predicate |= (
+        cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state") and not is_in_class(word, "clause_color")
+    )
     is_predicate |= word.english in ("on", "off") or word.english.startswith(("for ", "in ", "on ", "out of "))
     is_difference = cursor[0].is_a(Category.NUMBER) and cursor[-1].is_a(Category.COPULA)
     is_predicate |= cursor[offset - 1].english == "more" and (is_difference or cursor[start].english == "a little")
@@ -245,7 +247,9 @@ def _is_depictive(cursor: Cursor, noun: Word, adjective: Word) -> bool:
         return False
     verb = cursor[-1 - cursor[-1].is_a(Category.PREPOSITION)]
     is_motion = verb.lemma.partition(" ")[0] in ("txiga", "volta", "ben", "bai", "sai", "entra", "korda", "labanta")
-    return (is_motion and cursor[-1].lemma != "ku") or (verb.english == "spend" and noun.english in DURATION_NOUNS)
+    return (is_motion and cursor[-1].lemma != "ku") or (
+        verb.lemma in ("pasa", "fika") and noun.english in DURATION_NOUNS
+    )
 
 
 def _read_degree_phrase(cursor: Cursor) -> Chunk | None:

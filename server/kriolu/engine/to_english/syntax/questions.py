@@ -154,11 +154,7 @@ def _find_final_question(clause: Clause) -> Chunk | None:
     has_adjunct = question.next.is_a(Category.PREPOSITION) and not any(
         chunk.is_a(*VERBS) for chunk in question.iterate_forward()
     )
-    return (
-        question
-        if is_existential or has_adjunct or question.after.is_a(Category.BOUNDARY, Category.SUBORDINATOR)
-        else None
-    )
+    return question if is_existential or has_adjunct or question.after.is_a(*CLAUSE_STARTS) else None
 
 
 def _has_fronted_question_word(clause: Clause) -> bool:
