@@ -227,15 +227,6 @@ def _convert_superlative_domain(cursor: Cursor) -> Rewrite:
     return 1, [replace(cursor[0], english="all")]
 
 
-@define_rule(Category.SUBORDINATOR, english={"now that"})
-def _split_compared_now(cursor: Cursor) -> Rewrite:
-    """más kalmu gósi ki antis -> calmer now than before"""
-    is_compared = any(word.english in COMPARATIVES for word in cursor.list_words(-3, 0))
-    if not is_compared or any(word.is_a(*VERBS) for word in cursor.list_clause_after()):
-        return None
-    return 1, [convert_word(cursor[0], Category.ADVERB, "now", Feature.TIME), Word(Category.RELATIVE, "that", "ki")]
-
-
 @define_rule(lemmas={"mas di"})
 def _split_more_than(cursor: Cursor) -> Rewrite:
     """kobra más di ki nu konbina -> charge more than we agreed"""
@@ -250,7 +241,6 @@ def _split_more_than(cursor: Cursor) -> Rewrite:
 COMPARISON_RULES = (
     _split_more_than,
     _convert_equality,
-    _split_compared_now,
     _convert_comparative_degree,
     _convert_comparison,
     _convert_correlative,

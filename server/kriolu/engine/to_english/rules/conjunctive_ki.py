@@ -190,20 +190,6 @@ def _mark_content_clause(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], category=Category.COMPLEMENTIZER)]) if is_opinion and is_subjectless else None
 
 
-@define_rule(Category.NOUN, english={"day", "night", "time", "hour", "moment", "week"})
-def _convert_occasional_period(cursor: Cursor) -> Rewrite:
-    """ten dia ki N ka ta kume -> there are days when I don't eat"""
-    is_existential = cursor[-1].lemma == "ten" and is_clause_start(cursor, -1) and cursor[1].is_a(Category.RELATIVE)
-    if (
-        not is_existential
-        or cursor[0].lemma == "tenpu"
-        or not any(word.has(Feature.IMPERFECTIVE, Feature.STATIVE) for word in cursor.list_words(2, 5))
-    ):
-        return None
-    period = replace(cursor[0], english=cursor[0].english.replace("hour", "time")).add_features(Feature.PLURAL)
-    return 2, [period, replace(convert_word(cursor[1], Category.SUBORDINATOR, "when"), lemma="")]
-
-
 CONJUNCTIVE_KI_RULES = (
     _convert_barlavento_result,
     _convert_result_clause,
@@ -212,7 +198,6 @@ CONJUNCTIVE_KI_RULES = (
     _convert_reason,
     _convert_next_occasion,
     _convert_promise_after_command,
-    _convert_occasional_period,
     _drop_adverb_complementizer,
     _mark_content_clause,
 )

@@ -78,6 +78,7 @@ def _joins_people(cursor: Cursor, second: Word) -> bool:
         (is_subject and (are_people or first.is_a(Category.TONIC) or cursor[1].has(Feature.POSSESSOR)))
         or (are_people and (first.category is second.category or has_same_owner) and not is_comitative)
         or (first.is_a(Category.TONIC) and is_addressed and (are_people or is_same_person(first, cursor[1])))
+        or (are_people and governor.lemma == "ku")
         or governor.lemma == "entri"
         or (governor.english == "only" and (are_people or cursor[1].english == "some"))
     )

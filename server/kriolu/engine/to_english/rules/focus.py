@@ -34,6 +34,7 @@ NEGATIVE_POLARITY_FORMS = {"nothing": "anything", "nobody": "anyone"}
 def _convert_initial_not_even(cursor: Cursor) -> Rewrite:
     """nen N ka odja-l -> I didn't even see him; nen agu N ka bebe -> I didn't even drink water"""
     follows_topic = cursor[-1].is_a(Category.TONIC) and is_same_person(cursor[-1], cursor[1])
+    follows_topic |= cursor[-1].english == "still"
     if not (is_clause_start(cursor) or follows_topic) or sum(word.english == "nor" for word in cursor.words) > 1:
         return None
     end = cursor.skip(2, *OBJECT_PARTS) if cursor[1].is_a(Category.VERB) else skip_noun_phrase(cursor, 1)

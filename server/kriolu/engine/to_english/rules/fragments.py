@@ -5,7 +5,19 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import skip_noun_phrase, skip_verb_particles
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, VERBS, Category, Feature, Word
+
+
+@define_rule(lemmas={"mas"}, english={"more"})
+def _link_remaining_duration(cursor: Cursor) -> Rewrite:
+    """más dôs anu N ta reforma -> two more years and I will retire"""
+    is_duration = cursor[1].is_a(Category.NUMBER, Category.DETERMINER) and cursor[2].english in DURATION_NOUNS
+    has_clause = cursor[3].is_a(Category.SUBJECT) and cursor[4].has(Feature.IMPERFECTIVE)
+    if not cursor[-1].is_a(Category.BOUNDARY) or not is_duration or not has_clause:
+        return None
+    conjunction = Word(Category.SUBORDINATOR, "and", features=frozenset({Feature.COORDINATING}))
+    return 5, [*cursor.list_words(0, 3), conjunction, cursor[3], cursor[4].add_features(Feature.FUTURE)]
 
 
 @define_rule(Category.ADVERB, lemmas={"mas"})
@@ -31,6 +43,18 @@ def _coordinate_infinitives(cursor: Cursor) -> Rewrite:
     """el sabe lê ku skrebe -> he knows how to read and write"""
     is_pair = cursor[-1].is_a(Category.VERB) and cursor[1].is_a(Category.VERB) and cursor[-2].is_a(Category.VERB)
     return (1, [replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")]) if is_pair else None
+
+
+@define_rule(Category.PREPOSITION, lemmas={"ku"})
+def _convert_lacking_instrument(cursor: Cursor) -> Rewrite:
+    """N ka tene ku kuzê ki N ta paga -> I don't have anything to pay with"""
+    start = skip_verb_particles(cursor, cursor.skip(2, Category.RELATIVE, Category.SUBJECT))
+    if cursor[-1].english != "have" or cursor[1].english != "what" or not cursor[start].is_a(Category.VERB):
+        return None
+    predicate = cursor.list_words_until(start, *CLAUSE_OPENERS)
+    pronoun = convert_word(merge_sources(*cursor.list_words(1, start)), Category.PRONOUN, "anything")
+    link = Word(Category.PREPOSITION, "for", "pa")
+    return start + len(predicate), [pronoun, link, *predicate, convert_word(cursor[0], Category.FIXED, "with")]
 
 
 @define_rule(Category.NOUN, lemmas={"kuza"})
@@ -76,8 +100,10 @@ def _move_fronted_adverbial(cursor: Cursor) -> Rewrite:
 
 FRAGMENT_RULES = (
     _move_fronted_adverbial,
+    _link_remaining_duration,
     _link_negated_contrast,
     _insert_outcome_subject,
     _coordinate_infinitives,
+    _convert_lacking_instrument,
     _convert_pseudo_cleft,
 )

@@ -15,21 +15,24 @@ from kriolu.engine.to_english.rules.spans import (
 from kriolu.engine.to_english.word_classes import (
     BODY_NOUNS,
     DURATION_NOUNS,
+    RECURRING_NOUNS,
     WEEKDAYS,
     is_in_class,
 )
 from kriolu.engine.to_english.words import (
-    PREDICATE_STARTS,
+    CLAUSE_OPENERS,
+    PERFECT_MARKER,
     SPECIFIERS,
+    VERBS,
     Category,
     Feature,
     Word,
 )
 
-PRESENTATIVE_VERBS = frozenset(
-    {"be missing", "be left", "happen", "appear", "fit", "come", "arrive", "stay", "be", "fall"}
-    | {"die", "be born", "show up", "hurt"}
-)
+PRESENTATIVE_VERBS = frozenset({"be missing", "be left", "happen", "appear", "fit", "stay", "be", "fall", "hurt"})
+# The sense of a motion verb whose subject follows it, which the sense rules take for an object.
+APPEARANCE_SENSES = {"ben": "come", "txiga": "arrive", "entra": "get in", "sai": "come out", "pasa": "go by"}
+APPEARANCE_SENSES |= {"nase": "be born", "more": "die", "parse": "show up"}
 
 
 @define_rule(Category.ADVERB, Category.MARKER, Category.NEGATION, Category.VERB, Category.COPULA)
@@ -38,28 +41,47 @@ def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     group_start = int(cursor[0].lemma == "so")
     verb_offset = skip_verb_particles(cursor, group_start + (cursor[0].english == "still"))
     verb = cursor[verb_offset]
-    if verb.english not in PRESENTATIVE_VERBS or cursor[-1].is_a(Category.MARKER, Category.NEGATION):
+    if verb.english not in PRESENTATIVE_VERBS and verb.lemma in APPEARANCE_SENSES and " " not in verb.source:
+        verb = replace(verb, english=APPEARANCE_SENSES[verb.lemma])
+    elif verb.english not in PRESENTATIVE_VERBS:
+        return None
+    if cursor[-1].is_a(Category.MARKER, Category.NEGATION) or not verb.is_a(*VERBS):
         return None
     group_end = verb_offset + 1 + (verb.english in ("happen", "hurt") and cursor[verb_offset + 1].is_a(Category.OBJECT))
     start = group_end + (cursor[group_end].lemma == "so")
     end = skip_noun_phrase(cursor, start)
+    end += end > start and cursor[end].has(Feature.POSSESSOR)
     if verb.english in ("be missing", "be left", "stay") and cursor[end].is_a(Category.CONJUNCTION):
         conjunct_end = skip_noun_phrase(cursor, end + 1)
         end = conjunct_end if cursor[cursor.skip(conjunct_end, Category.ADVERB)].is_a(Category.BOUNDARY) else end
     is_restricted = group_start > 0 or start > group_end
     if end == start or cursor[start].is_a(Category.OBJECT, Category.SUBJECT) or not lacks_subject(cursor):
         return None
-    if cursor[end].is_a(Category.RELATIVE) or not _may_be_subject(
-        verb, cursor.list_words(start, end), is_restricted=is_restricted
-    ):
+    phrase = cursor.list_words(start, end)
+    if verb.english in PRESENTATIVE_VERBS:
+        is_subject = _may_be_subject(verb, phrase, is_restricted=is_restricted)
+    else:
+        is_subject = _is_appearing_subject(cursor, verb, phrase)
+    if cursor[end].is_a(Category.RELATIVE) or not is_subject:
         return None
-    group = cursor.list_words(group_start, group_end)
+    group = [*cursor.list_words(group_start, verb_offset), verb, *cursor.list_words(verb_offset + 1, group_end)]
+    count, predicate = _build_predicate(group, phrase[0], cursor[end])
+    return end + count, [*cursor.list_words(0, group_start), *cursor.list_words(group_end, end), *predicate]
+
+
+def _build_predicate(group: list[Word], subject: Word, following: Word) -> tuple[int, list[Word]]:
+    """Return how many words after the subject join the verb `group`, and the predicate that they form."""
+    *particles, verb = group
     if verb.english == "stay":
-        group[-1] = convert_word(verb, Category.VERB, "be left", Feature.STATIVE, *verb.features & {Feature.PAST})
-    subject = [*cursor.list_words(0, group_start), *cursor.list_words(group_end, end)]
-    if verb.is_a(Category.COPULA) and cursor[end].english == "well":
-        return end + 1, [*subject, *group, convert_word(cursor[end], Category.ADJECTIVE, "fine")]
-    return end, [*subject, *group]
+        tense = verb.features & {Feature.PAST}
+        return 0, [*particles, convert_word(verb, Category.VERB, "be left", Feature.STATIVE, *tense)]
+    if group[0].english == "still" and subject.has(Feature.NEGATIVE) and verb.english in APPEARANCE_SENSES.values():
+        return 0, [*particles[1:], PERFECT_MARKER, verb, convert_word(group[0], Category.ADVERB, "yet")]
+    if verb.english == "get in" and following.lemma == "na":
+        return 1, [*particles, merge_sources(replace(verb, english="get into"), following)]
+    if verb.is_a(Category.COPULA) and following.english == "well":
+        return 1, [*group, convert_word(following, Category.ADJECTIVE, "fine")]
+    return 0, group
 
 
 def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> bool:
@@ -74,11 +96,24 @@ def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> b
             return phrase[0].is_a(*SPECIFIERS, Category.PRONOUN)
         case "fall":
             return any(word.english in ("drop", "rain") for word in phrase)
-        case "come" | "arrive" | "die" | "be born" | "show up":
-            is_counted = phrase[0].is_a(Category.NUMBER) and phrase[-1].has(Feature.PERSON)
-            is_indefinite = phrase[0].english in ("someone", "nobody", "nothing")
-            return is_counted or is_indefinite or phrase[-1].english.endswith(("turn", "people"))
     return True
+
+
+def _is_appearing_subject(cursor: Cursor, verb: Word, phrase: list[Word]) -> bool:
+    """entra un ratu -> a mouse got in; dja txiga bu inkuménda -> your package has arrived"""
+    if phrase[0].english in ("someone", "nobody", "nothing") or phrase[-1].english.endswith(("turn", "people")):
+        return verb.lemma != "pasa" or phrase[0].has(Feature.NEGATIVE)
+    head = next((word for word in phrase if word.is_a(Category.NOUN)), None)
+    if head is None or head.has(Feature.TIME) or head.english in RECURRING_NOUNS | DURATION_NOUNS:
+        return False
+    if not cursor[-1].is_a(Category.BOUNDARY, Category.COMPLEMENTIZER) or is_in_class(
+        head, "destination", "clause_place_noun"
+    ):
+        return False
+    if verb.lemma in ("pasa", "parse"):
+        return phrase[0].has(Feature.NEGATIVE)
+    is_command = verb.lemma in ("ben", "txiga") and cursor[0].is_a(Category.VERB)
+    return not is_command or (phrase[0].is_a(Category.NUMBER) and head.has(Feature.PERSON))
 
 
 @define_rule(Category.MARKER, Category.NEGATION)
@@ -105,21 +140,15 @@ def _insert_weather_subject(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0], Word(Category.SUBJECT, "it")]) if is_weather else None
 
 
-@define_rule(Category.PREPOSITION, english={"like"})
-def _convert_subjectless_manner(cursor: Cursor) -> Rewrite:
-    """skrebe-l sima sta na pasaporti -> write it as it is in the passport"""
-    if not cursor[1].is_a(Category.COPULA):
+@define_rule(Category.NOUN)
+def _convert_topic_existential(cursor: Cursor) -> Rewrite:
+    """kel ramédi ka ten li -> that medicine is not available here"""
+    verb_offset = skip_verb_particles(cursor, 1)
+    verb = cursor[verb_offset]
+    is_located = cursor[verb_offset + 1].lemma in ("li", "la") and cursor[verb_offset + 2].is_a(Category.BOUNDARY)
+    if verb.lemma != "ten" or not is_located or cursor[0].has(Feature.PERSON) or cursor.find_previous(*CLAUSE_OPENERS):
         return None
-    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "as")]
-
-
-@define_rule(Category.VERB, english={"see if", "check if"})
-def _split_embedded_existential(cursor: Cursor) -> Rewrite:
-    """djobe si ten ovu -> see if there are eggs"""
-    if not cursor[cursor.skip(1, Category.ADVERB)].is_a(*PREDICATE_STARTS):
-        return None
-    verb = convert_word(cursor[0], Category.VERB, cursor[0].english.removesuffix(" if"))
-    return 1, [verb, Word(Category.SUBORDINATOR, "if", "si")]
+    return verb_offset + 1, [*cursor.list_words(0, verb_offset), replace(verb, english="be available", lemma="")]
 
 
 @define_rule(Category.MARKER, Category.VERB)
@@ -204,6 +233,14 @@ def _front_new_subject(cursor: Cursor) -> Rewrite:
     return end + len(result), [*cursor.list_words(1, end), cursor[0], *result]
 
 
+@define_rule(Category.PREPOSITION, english={"like"})
+def _convert_subjectless_manner(cursor: Cursor) -> Rewrite:
+    """skrebe-l sima sta na pasaporti -> write it as it is in the passport"""
+    if not cursor[1].is_a(Category.COPULA):
+        return None
+    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "as")]
+
+
 IMPERSONAL_RULES = (
     *NECESSITY_RULES,
     _convert_exceptionless_period,
@@ -212,10 +249,10 @@ IMPERSONAL_RULES = (
     _front_purpose_subject,
     _mark_present_appearance,
     _front_affected_subject,
+    _convert_topic_existential,
     *REMAINDER_RULES,
     _front_postverbal_subject,
     _insert_generic_seller,
     _insert_weather_subject,
     _convert_subjectless_manner,
-    _split_embedded_existential,
 )

@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.measures import GROUP_PRONOUNS
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.rules.spans import follows_embedding_verb, skip_verb_particles
+from kriolu.engine.to_english.rules.spans import follows_embedding_verb
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, VERBS, Category, Feature, Word
 
@@ -138,24 +138,6 @@ def _convert_group_size_question(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.QUESTION, english={"whose"})
-def _split_asked_person(cursor: Cursor) -> Rewrite:
-    """di kenha ki bu sa ta papia? -> who are you talking about?"""
-    start = cursor.skip(1, Category.RELATIVE)
-    verb = cursor[skip_verb_particles(cursor, start + 1)]
-    if (
-        not cursor[start].is_a(Category.SUBJECT)
-        or not verb.is_a(Category.VERB)
-        or is_in_class(verb, "clause_embedding_verb")
-    ):
-        return None
-    who = Word(Category.QUESTION, "who", "kenha", frozenset({Feature.NOMINAL, Feature.PERSON}))
-    english = "about" if verb.english in ("talk", "speak", "complain") else "from"
-    if verb.english in ("like", "love", "need", "miss", "be afraid"):
-        return 1, [replace(who, source=cursor[0].source)]
-    return 1, [replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""), who]
-
-
 @define_rule(Category.QUESTION, english={"who"})
 def _convert_partitive_who(cursor: Cursor) -> Rewrite:
     """kenha di nhos -> which of you"""
@@ -173,7 +155,6 @@ IN_SITU_QUESTION_RULES = (
     _merge_time_preposition,
     _convert_inspecting_verb,
     _split_asked_preposition,
-    _split_asked_person,
     _reorder_negated_question,
     _strand_governed_preposition,
 )

@@ -1,7 +1,6 @@
 """Words whose category or sense depends on the clause that they introduce."""
 
 from dataclasses import replace
-from itertools import pairwise
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
@@ -30,30 +29,14 @@ def _convert_clausal_preposition(cursor: Cursor) -> Rewrite:
     """apezar di el sta duenti -> although he is sick; sima algen ta pensa -> as people think"""
     end = cursor.skip(1, *NOUN_PHRASE_STARTS, Category.ADJECTIVE)
     has_clause = cursor[end].is_a(*PREDICATE_STARTS)
-    verb = cursor[skip_verb_particles(cursor, end)]
-    is_repeated = any(word.lemma == verb.lemma for word in cursor.list_clause_before() if word.is_a(Category.VERB))
-    is_postmodifier = cursor[0].english == "like" and cursor[-1].is_a(Category.NOUN) and not is_repeated
+    follows_verb = any(word.is_a(Category.VERB) for word in cursor.list_clause_before())
+    is_postmodifier = cursor[0].english == "like" and cursor[-1].is_a(Category.NOUN) and not follows_verb
     if not has_clause or is_postmodifier or cursor[1].is_a(*PREDICATE_STARTS):
         return None
     english = CONJUNCTIONS_BY_PREPOSITION[cursor[0].english]
     return 1, [
         convert_word(cursor[0], Category.SUBORDINATOR, english, *([Feature.IRREALIS] if english == "until" else []))
     ]
-
-
-@define_rule(Category.SUBORDINATOR, english={"if"})
-def _convert_possessive_si(cursor: Cursor) -> Rewrite:
-    """si mai txoma-l -> his mother called him"""
-    verb_count = sum(word.is_a(*VERBS) and not word.has(Feature.MODAL) for word in cursor.words)
-    is_narrative = cursor[1].has(Feature.PERSON) and not any(word.has(Feature.IMPERFECTIVE) for word in cursor.words)
-    is_command = cursor.words[0].is_a(Category.VERB)
-    has_main_clause = any(
-        word.english == "," and following.english not in ("but", "and")
-        for word, following in pairwise(cursor.words_after)
-    )
-    if not cursor[1].is_a(Category.NOUN) or is_command or has_main_clause or not (verb_count == 1 or is_narrative):
-        return None
-    return 1, [convert_word(cursor[0], Category.POSSESSIVE, "he")]
 
 
 @define_rule(Category.PREPOSITION, lemmas={"ku"})
@@ -266,7 +249,6 @@ def _convert_unreal_likeness(cursor: Cursor) -> Rewrite:
 LINK_RULES = (
     _convert_clausal_preposition,
     _convert_unreal_likeness,
-    _convert_possessive_si,
     _convert_barlavento_complementizer,
     _convert_neither,
     _convert_repeated_preposition,

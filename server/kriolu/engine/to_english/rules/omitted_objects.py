@@ -34,8 +34,11 @@ def _find_antecedent(cursor: Cursor) -> Word | None:
         is_thing = word.is_a(Category.NOUN) and not word.has(Feature.PERSON, Feature.TIME)
         is_thing &= not (cursor[0].english in ("read", "see", "watch") and word.english in ("eye", "glasses", "head"))
         is_governed = cursor[offset - 1].is_a(Category.PREPOSITION)
+        is_counted = cursor[offset - 1].english == "many" or (
+            cursor[offset - 1].is_a(Category.NUMBER) and cursor[offset - 1].has(Feature.PLURAL)
+        )
         if is_thing and not is_governed and word.english not in RECURRING_NOUNS:
-            return word.add_features(Feature.PLURAL) if cursor[offset - 1].english == "many" else word
+            return word.add_features(Feature.PLURAL) if is_counted else word
     return None
 
 
@@ -71,6 +74,7 @@ def _has_object_gap(cursor: Cursor) -> bool:
         if word.is_a(Category.RELATIVE) and previous.english != "where":
             modified = cursor[offset - 2 - (cursor[offset - 2].lemma == "mas")]
             is_predicate = previous.is_a(Category.ADJECTIVE) and not modified.is_a(Category.NOUN)
+            is_predicate &= not (cursor[offset - 2].lemma == "mas" and modified.lemma == "kel")
             is_agent = previous.has(Feature.PERSON) or previous.is_a(Category.TONIC) or previous.english == "someone"
             is_subject = cursor[offset + 1].is_a(*PREDICATE_STARTS) and (is_agent or is_in_class(previous, "livestock"))
             if not (is_predicate or is_subject or (previous.is_a(Category.VERB) and " " not in previous.lemma)):
@@ -101,7 +105,8 @@ def _complete_want(cursor: Cursor) -> Rewrite:
     """N kre ki bu ben -> I want you to come; si bu ka kre -> if you don't want to"""
     if cursor[1].is_a(Category.RELATIVE, Category.COMPLEMENTIZER) and cursor[2].is_a(Category.SUBJECT):
         return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "for"), lemma="pa")]
-    has_fronted_object = any(word.is_a(Category.QUESTION, Category.RELATIVE) for word in cursor.words_before)
+    opener = cursor.find_previous(Category.QUESTION, Category.RELATIVE, Category.BOUNDARY)
+    has_fronted_object = opener is not None and not opener.is_a(Category.BOUNDARY)
     is_condition = cursor[-2].has(Feature.CONDITIONAL) and not any(
         word.english == "ask" for word in cursor.words_before
     )
@@ -249,16 +254,6 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]) if lacks_object else None
 
 
-@define_rule(Category.VERB, english=TRANSITIVE_VERBS | ANAPHORIC_VERBS | {"eat", "drink"})
-def _complete_purpose_verb(cursor: Cursor) -> Rewrite:
-    """manga sta maduru y ka ten ningen pa kume -> the mangoes are ripe and there is nobody to eat them"""
-    has_agent = cursor[-1].lemma == "pa" and cursor[-2].english in ("nobody", "someone")
-    antecedent = _find_antecedent(cursor)
-    if not has_agent or antecedent is None or not cursor[1].is_a(Category.BOUNDARY):
-        return None
-    return 1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]
-
-
 @define_rule(Category.VERB, english={"lean", "step"})
 def _complete_contact_verb(cursor: Cursor) -> Rewrite:
     """tinta sta frésku, ka bu nkosta -> the paint is wet, don't lean on it"""
@@ -290,7 +285,6 @@ def _convert_objectless_thanks(cursor: Cursor) -> Rewrite:
 OMITTED_OBJECT_RULES = (
     _convert_objectless_thanks,
     _complete_universal_object,
-    _complete_purpose_verb,
     _complete_contact_verb,
     _complete_understood_object,
     _complete_want,

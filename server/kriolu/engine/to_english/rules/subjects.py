@@ -150,14 +150,6 @@ def _drop_resumptive_subject(cursor: Cursor) -> Rewrite:
     return (1, []) if is_person and agrees and cursor[start].is_a(*CLAUSE_OPENERS) else None
 
 
-@define_rule(Category.SUBJECT, Category.TONIC, english={"you"})
-def _convert_polite_vocative(cursor: Cursor) -> Rewrite:
-    """obrigadu, nhu -> thank you, sir"""
-    title = {"nhu": "sir", "nho": "sir", "nha": "ma'am"}.get(cursor[0].source.lower())
-    is_vocative = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.BOUNDARY) and len(cursor.words) > 2
-    return (1, [convert_word(cursor[0], Category.FIXED, title)]) if title and is_vocative else None
-
-
 @define_rule(Category.COPULA, lemmas={"e"})
 def _drop_cleft_copula(cursor: Cursor) -> Rewrite:
     """Ana é ki sabe -> Ana knows; é mi ki ta paga -> I will pay"""
@@ -221,7 +213,6 @@ SUBJECT_RULES = (
     _drop_question_particle,
     _drop_cleft_copula,
     _drop_focus_particle,
-    _convert_polite_vocative,
     _drop_topic_pronoun,
     _drop_resumptive_subject,
 )

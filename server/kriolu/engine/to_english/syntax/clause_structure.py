@@ -89,7 +89,8 @@ def choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
 
 def is_possession_verb(verb: Chunk) -> bool:
     """Return whether `verb` is "ten", which means "there is" without a subject."""
-    return verb.head.english == "have" or verb.head.english.startswith("have no")
+    is_causative = verb.head.lemma.startswith("manda")
+    return (verb.head.english == "have" and not is_causative) or verb.head.english.startswith("have no")
 
 
 def is_bare_verb(verb: Chunk) -> bool:
@@ -176,6 +177,8 @@ def is_gerund_subject(verb: Chunk) -> bool:
 def is_addressed_command(verb: Chunk, interrupted: Clause) -> bool:
     """Maria, ben li -> Maria, come here"""
     follows_subject = interrupted.subject is not None and interrupted.subject.after.after is verb
+    if verb.before.head.english == "," and interrupted.subject and interrupted.subject.next.is_a(Category.RELATIVE):
+        return may_be_command(verb)
     return follows_subject and (may_be_command(verb) or verb.head.english == "have" or verb.is_a(Category.COPULA))
 
 
@@ -235,7 +238,7 @@ def starts_clause(chunk: Chunk, *, allow_bare_verb: bool) -> bool:
 
 def has_later_main_verb(participle: Chunk) -> bool:
     for chunk in participle.iterate_forward():
-        if chunk.is_a(Category.SUBORDINATOR, Category.COMPLEMENTIZER, Category.RELATIVE):
+        if chunk.is_a(Category.SUBORDINATOR, Category.COMPLEMENTIZER, Category.RELATIVE, Category.SUBJECT):
             return False
         if chunk.is_a(*VERBS) and not chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION):
             return True

@@ -129,6 +129,9 @@ class _ClauseReader:
             awaits_verb = self._interrupted or (current.subject and not current.has_verb) or self._is_subject_clause()
             follows_place = previous.head.lemma == "di" and verb.previous.head.lemma in ("li", "la")
             is_main_verb = is_clearly_finite(verb) or follows_place or self._ends_relative_clause(previous)
+            is_main_verb |= (
+                previous.is_a(Category.ADJECTIVE) and verb.head.has(Feature.STATIVE) and bool(self._interrupted)
+            )
             is_main_verb &= bool(awaits_verb) and not (
                 previous.is_a(Category.PREPOSITION) and verb.previous is previous
             )
@@ -224,6 +227,8 @@ class _ClauseReader:
             opener_chunk.is_hidden = True
         elif self._interrupted and opener.is_a(Category.BOUNDARY) and not is_addressed_command(verb, self._interrupted):
             clause, self._interrupted = self._interrupted, None
+        elif parent and is_gerund_subject(verb) and is_bare_verb(verb) and verb.after.head.lemma == "e":
+            self._complete_subjectless_clause(verb, None)
         elif parent and shares_subject(opener, verb, parent):
             clause.subject, clause.has_compound_subject = parent.subject, parent.has_compound_subject
             clause.form = choose_coordinated_form(verb, parent)

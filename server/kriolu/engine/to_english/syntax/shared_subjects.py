@@ -65,6 +65,8 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     is_impersonal |= verb.head.english.startswith("belong")
     is_request = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.FIRST)
     is_request |= verb.head.english in ("go", "come") and verb.next.is_a(Category.VERB) and opener.english == ","
+    is_listed = any(chunk.is_a(Category.CONJUNCTION) or chunk.head.english == "," for chunk in verb.iterate_forward())
+    is_request |= opener.english == "," and not is_listed
     is_command = may_be_command(verb) and (
         is_request or not is_bare_verb(parent.verb) or parent.verb.has(Feature.STATIVE)
     )
