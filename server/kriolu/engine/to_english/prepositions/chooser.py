@@ -250,12 +250,8 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
         target.head = target.head.add_features(Feature.BARE)
     if is_bare and (english == "per" or f"{english} {target.head.english}" in SEMANTIC_CLASSES["bare_phrase"]):
         target.head = target.head.add_features(Feature.BARE)
-    if (
-        english == "by"
-        and is_bare
-        and is_in_class(target.head, "unit", "container")
-        and chunk.head.lemma in ("pa", "pur")
-    ):
+    is_unit = is_in_class(target.head, "unit", "container") or target.head.english == "square meter"
+    if english == "by" and is_bare and is_unit and chunk.head.lemma in ("pa", "pur"):
         target.words.insert(0, Word(Category.DETERMINER, "the"))
     if english == "as" and chunk.head.lemma == "di" and target.is_bare and not target.is_plural:
         target.words.insert(0, Word(Category.DETERMINER, "a", "un", frozenset({Feature.INDEFINITE})))

@@ -26,8 +26,13 @@ def choose_fixed_source(chunk: Chunk) -> str | None:
         return "to"
     if governor.english == "island" and target.is_a(Category.NAME):
         return "of"
-    starts_period = chunk.next.has(Feature.TIME) and chunk.next.next.head.lemma == "ti"
-    if starts_period or (governor.english == "leave" and target.find_word(Category.QUESTION)):
+    starts_period = chunk.next.has(Feature.TIME) and "ti" in (
+        chunk.next.next.head.lemma,
+        _find_range_end(target).head.lemma,
+    )
+    if (starts_period and not _is_range_start(target)) or (
+        governor.english == "leave" and target.find_word(Category.QUESTION)
+    ):
         return "from"
     if _is_range_start(target):
         end = _find_range_end(target)

@@ -39,17 +39,6 @@ def _convert_distant_place(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.ADVERB, "far away")]) if is_adjunct and is_final else None
 
 
-@define_rule(Category.PREPOSITION, lemmas={"di"})
-def _strand_origin(cursor: Cursor) -> Rewrite:
-    """skese di undi bu ben -> forget where you came from"""
-    if cursor[1].english != "where" or not cursor[-1].is_a(Category.VERB):
-        return None
-    rest = cursor.list_words_until(1, Category.BOUNDARY)
-    if rest[-1].english not in ("come", "be", "leave"):
-        return None
-    return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "from"), lemma="")]
-
-
 @define_rule(Category.VERB, english=TOPIC_VERBS)
 def _strand_topic(cursor: Cursor) -> Rewrite:
     """txeu kuza pa papia -> many things to talk about"""
@@ -190,12 +179,14 @@ def _restore_limit(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.FUTURE)]
 
 
-@define_rule(Category.PREPOSITION, lemmas={"ti", "desdi", "pa", "na"})
+@define_rule(Category.PREPOSITION, lemmas={"ti", "desdi", "pa", "na", "di"})
 def _drop_inner_preposition(cursor: Cursor) -> Rewrite:
     """ti di tardi -> until the afternoon; na es óra -> at this hour"""
     english = cursor[1].english
-    if cursor[0].lemma == "na":
-        return (2, [merge_sources(cursor[1], cursor[0])]) if english.startswith(ADJUNCT_STARTS) else None
+    if cursor[0].lemma in ("na", "di"):
+        is_early = english == "early in the morning" and cursor[-1].is_a(*VERBS) and cursor[2].lemma not in ("ti", "pa")
+        is_redundant = is_early or (cursor[0].lemma == "na" and english.startswith(ADJUNCT_STARTS))
+        return (2, [merge_sources(cursor[1], cursor[0])]) if is_redundant else None
     if english == "at night" and cursor[0].lemma != "desdi":
         is_habit = any(word.has(Feature.HABITUAL, Feature.IMPERFECTIVE) for word in cursor.words)
         return 2, [cursor[0], replace(cursor[1], english="the evening" if is_habit else "tonight")]
@@ -267,7 +258,6 @@ ADPOSITION_RULES = (
     _convert_bare_proximity,
     _mark_apology_cause,
     _restore_topic,
-    _strand_origin,
     _strand_topic,
     _mark_affected_person,
     _mark_paid_service,

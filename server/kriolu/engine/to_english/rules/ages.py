@@ -8,7 +8,7 @@ from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature, Word
 
 
-@define_rule(Category.PREPOSITION, lemmas={"ku", "di"})
+@define_rule(Category.PREPOSITION, lemmas={"ku", "di", "desdi"})
 def _convert_age(cursor: Cursor) -> Rewrite:
     """kaza ku vinti anu -> marry at twenty; un minina di sais anu -> a girl aged six"""
     limit = {"less than": "under", "more than": "over"}.get(cursor[1].english)
@@ -21,6 +21,8 @@ def _convert_age(cursor: Cursor) -> Rewrite:
     if not is_age or (cursor[0].lemma == "di" and not cursor[-1].has(Feature.PERSON)):
         return None
     english = "aged" if cursor[-1].has(Feature.PERSON) else "at the age of"
+    if cursor[0].lemma == "desdi":
+        return 3, [replace(cursor[0], english="since the age of"), merge_sources(cursor[1], cursor[2])]
     return 3, [
         replace(convert_word(cursor[0], Category.PREPOSITION, english), lemma=""),
         merge_sources(cursor[1], cursor[2]),

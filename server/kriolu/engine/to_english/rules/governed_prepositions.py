@@ -102,11 +102,14 @@ def _mark_odor(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.PREPOSITION, lemmas={"di"})
 def _strand_departure_point(cursor: Cursor) -> Rewrite:
-    """di undi ki iasi ta sai? -> where does the van leave from?"""
+    """di undi ki iasi ta sai? -> where does the van leave from?; skese di undi bu ben -> where you came from"""
     rest = cursor.list_words_until(1, Category.BOUNDARY)
     if cursor[1].english == "what" and any(word.english == "live" for word in rest):
         return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "on"), lemma="")]
-    if cursor[1].english != "where" or not cursor[-1].is_a(Category.BOUNDARY) or rest[-1].english != "leave":
+    verbs = ("come", "be", "leave") if cursor[-1].is_a(Category.VERB) else ("leave",)
+    if cursor[1].english != "where" or not cursor[-1].is_a(Category.BOUNDARY, Category.VERB):
+        return None
+    if rest[-1].english not in verbs:
         return None
     return 1 + len(rest), [*rest, replace(convert_word(cursor[0], Category.FIXED, "from"), lemma="")]
 

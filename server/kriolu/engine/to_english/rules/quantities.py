@@ -33,6 +33,7 @@ OFFER_VERBS = frozenset({"want", "like", "can"})
 def _convert_hundred(cursor: Cursor) -> Rewrite:
     """sen dóla -> a hundred dollars"""
     is_number = cursor[0].english == "hundred" or cursor[1].english.removesuffix("s") in COUNTED_UNITS
+    is_number |= cursor[-1].lemma in ("mas o menus", "uns") and cursor[1].is_a(Category.NOUN)
     return (1, [convert_word(cursor[0], Category.NUMBER, "a hundred", Feature.PLURAL)]) if is_number else None
 
 
@@ -264,9 +265,9 @@ QUANTITY_RULES = (
     *AMOUNT_RULES,
     _move_excess_word,
     _convert_cause_of_excess,
+    _convert_hundred,
     _convert_approximation,
     _convert_unit_price,
-    _convert_hundred,
     _merge_tens_and_units,
     _complete_scale_word,
     _move_degree_word,

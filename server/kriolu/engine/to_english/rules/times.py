@@ -215,14 +215,6 @@ def _convert_repetition(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.ADVERB, "many times")]) if is_completed else None
 
 
-@define_rule(Category.PREPOSITION, lemmas={"di"})
-def _drop_day_part_preposition(cursor: Cursor) -> Rewrite:
-    """é di palmanhan sédu -> it is early in the morning"""
-    is_redundant = cursor[1].english == "early in the morning" and not cursor[-1].is_a(Category.NOUN)
-    has_end = cursor[2].lemma in ("ti", "pa")
-    return (2, [merge_sources(cursor[1], cursor[0])]) if is_redundant and not has_end else None
-
-
 @define_rule(Category.ADVERB, english={"at noon", "at midnight"})
 def _convert_current_time(cursor: Cursor) -> Rewrite:
     """dja é kuazi meiu-dia -> it is already almost noon"""
@@ -269,7 +261,6 @@ TIME_RULES = (
     _merge_near_frequency,
     _convert_interval,
     _convert_repetition,
-    _drop_day_part_preposition,
     _convert_current_time,
     _convert_rate,
     *CLOCK_RULES,
