@@ -25,6 +25,7 @@ SCHEDULED_VERBS = frozenset({"e", "korda", "sai", "txiga", "ben", "bai", "kumesa
 ONE_O_CLOCK_VERBS = frozenset({"close", "open", "start", "begin", "end", "finish", "arrive", "leave", "have lunch"})
 TIME_PREPOSITIONS = frozenset({"na", "a", "ti", "pa", "antis di", "dipos di", "desdi", "pa volta di"})
 BOOKING_VERBS = frozenset({"marka", "muda", "adia", "konbina", "rizerva", "pasa", "poi"})
+WRITTEN_TIME = re.compile(r"(quarter|half) past|\d\d?(h|[h:]\d\d)")
 HALF_HOUR_FORMS = frozenset({"meia", "meiu", "mea", "meio", "mei"})
 MINUTE_DIGITS = {"oh five": "05", "ten": "10", "fifteen": "15", "twenty": "20", "thirty": "30"}
 DAY_PARTS = {
@@ -75,6 +76,7 @@ def _is_timetabled(cursor: Cursor) -> bool:
     is_hour = not cursor[0].has(Feature.TENS, Feature.SCALE) and "hundred" not in cursor[0].english
     verb = cursor[-1 - cursor[-1].is_a(Category.ADVERB)]
     is_stated = verb.lemma != "e" or (cursor.index == 1 and cursor[3].is_a(Category.BOUNDARY))
+    is_stated |= is_in_class(cursor[-2], "timetabled_noun", "event")
     return is_hour and is_stated and verb.lemma.partition(" ")[0] in SCHEDULED_VERBS | {"pasa"}
 
 
@@ -265,9 +267,11 @@ def _convert_added_half(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(convert_word(cursor[0], Category.ADVERB, "and a half"), cursor[1])]
 
 
-@define_rule(Category.ADVERB, english={"quarter past", "half past"})
-def _mark_clock_idiom(cursor: Cursor) -> Rewrite:
-    """sai sinku y un kuartu -> leave at quarter past five"""
+@define_rule(Category.ADVERB, Category.NUMBER)
+def _mark_written_time(cursor: Cursor) -> Rewrite:
+    """sai sinku y un kuartu -> leave at quarter past five; txiga 7h30 -> arrive at 7h30"""
+    if not WRITTEN_TIME.fullmatch(cursor[0].english) or cursor[-1].lemma in ("dura", "leba", "falta", "ten", "spera"):
+        return None
     is_adjunct = cursor[-1].is_a(Category.VERB, Category.NOUN, Category.OBJECT, Category.ADVERB)
     return (1, [Word(Category.FIXED, "at"), cursor[0]]) if is_adjunct else None
 
@@ -288,7 +292,7 @@ CLOCK_RULES = (
     _convert_hour_less_minutes,
     _convert_quarter_to_hour,
     _convert_timetabled_noun,
-    _mark_clock_idiom,
+    _mark_written_time,
     _convert_twelve,
     _convert_clock_time,
     _convert_added_half,

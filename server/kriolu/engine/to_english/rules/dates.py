@@ -119,9 +119,10 @@ def _convert_relative_period(cursor: Cursor) -> Rewrite:
     noun, following = cursor[start], cursor.list_words(start + 1, start + 4)
     if noun.english not in PERIOD_NOUNS | HOLIDAYS or cursor[-1].is_a(Category.DETERMINER, Category.POSSESSIVE):
         return None
-    if following[0].source.lower().startswith(("pasad", "pasód", "passad")):
+    has_passed = (following[0].lemma, following[1].lemma) == ("ki", "pasa") and noun.english != "time"
+    if has_passed or following[0].source.lower().startswith(("pasad", "pasód", "passad")):
         adverb = convert_word(noun, Category.ADVERB, f"last {noun.english}", Feature.TIME, Feature.PAST)
-        return start + 2, [merge_sources(adverb, following[0])]
+        return start + 2 + has_passed, [merge_sources(adverb, *following[: 1 + has_passed])]
     following = following if following[1].is_a(Category.MARKER) else following[:2]
     if (following[0].lemma, following[-1].lemma) == ("ki", "ben"):
         adverb = convert_word(noun, Category.ADVERB, f"next {noun.english}", Feature.TIME, Feature.FUTURE)
@@ -253,15 +254,22 @@ def _convert_elliptical_possessor(cursor: Cursor) -> Rewrite:
 
 @define_rule(lemmas={"di"})
 def _convert_calendar_range(cursor: Cursor) -> Rewrite:
-    """di sigunda a sábadu -> from Monday to Saturday"""
-    start, end = cursor[1], cursor[3]
-    if cursor[2].lemma not in ("a", "ti", "pa") or not {start.english, end.english} <= WEEKDAYS | MONTHS:
+    """di sigunda a sábadu -> from Monday to Saturday; di 10 a 15 di agostu -> from August 10 to 15"""
+    start, end, month = cursor[1], cursor[3], cursor[5]
+    if cursor[2].lemma not in ("a", "ti", "pa"):
+        return None
+    if start.is_a(Category.NUMBER) and end.is_a(Category.NUMBER) and month.english in MONTHS:
+        english = f"from the {_get_ordinal(start.english)} to the {_get_ordinal(end.english)} of {month.english}"
+        adverb = convert_word(cursor[0], Category.ADVERB, english, Feature.SCHEDULED)
+        return 6, [merge_sources(replace(adverb, lemma=""), *cursor.list_words(1, 6))]
+    if not {start.english, end.english} <= WEEKDAYS | MONTHS:
         return None
     adverb = convert_word(cursor[0], Category.ADVERB, f"from {start.english} to {end.english}", Feature.HABITUAL)
     return 4, [merge_sources(replace(adverb, lemma=""), *cursor.list_words(1, 4))]
 
 
 DATE_RULES = (
+    _convert_calendar_range,
     _convert_date,
     _convert_day_of_month,
     _shorten_month,
@@ -270,7 +278,6 @@ DATE_RULES = (
     _convert_pronoun_before_time,
     _convert_next_period,
     _convert_elliptical_possessor,
-    _convert_calendar_range,
     _merge_weekday_pair,
     _convert_recurring_weekday,
     _convert_weekday,

@@ -56,12 +56,6 @@ def _absorb_preposition(cursor: Cursor) -> Rewrite:
     return 2, [merge_sources(replace(cursor[0], english=english, lemma=""), cursor[1])]
 
 
-@define_rule(Category.VERB, english={"step on"})
-def _drop_preposition_before_adverb(cursor: Cursor) -> Rewrite:
-    """ka bu piza la -> don't step there"""
-    return (1, [replace(cursor[0], english="step")]) if cursor[1].english in ("here", "there") else None
-
-
 @define_rule(Category.VERB, english={"want", "need"})
 def _move_limiter(cursor: Cursor) -> Rewrite:
     """N kre djuda so -> I just want to help"""
@@ -203,7 +197,6 @@ GOVERNED_PREPOSITION_RULES = (
     _convert_ownership,
     _add_object_preposition,
     _absorb_preposition,
-    _drop_preposition_before_adverb,
     _move_limiter,
     _convert_side_predicate,
 )

@@ -131,7 +131,8 @@ def _convert_time_of_day(cursor: Cursor) -> Rewrite:
 @define_rule(Category.QUESTION, english={"how much"})
 def _convert_time_limit_question(cursor: Cursor) -> Rewrite:
     """desdi kantu? -> since when?"""
-    is_time = cursor[-1].lemma == "desdi" and not cursor[1].is_a(Category.NOUN)
+    is_end = cursor[-1].lemma == "ti" and not any(word.english in ("pay", "spend", "give") for word in cursor.words)
+    is_time = (is_end or cursor[-1].lemma == "desdi") and not cursor[1].is_a(Category.NOUN)
     return (1, [convert_word(cursor[0], Category.QUESTION, "when")]) if is_time else None
 
 
