@@ -159,18 +159,10 @@ def _front_final_just(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.ADVERB, english={"today", "tomorrow"})
-def _merge_emphasized_day(cursor: Cursor) -> Rewrite:
-    """oji mé -> today"""
-    is_emphasized = cursor[1].lemma in ("me", "mesmu") and cursor[1].is_a(Category.ADVERB)
-    return (2, [merge_sources(cursor[0], cursor[1])]) if is_emphasized else None
-
-
 ADVERB_ORDER_RULES = (
     _front_final_just,
     _front_additive_adverb,
     _convert_near_absence,
-    _merge_emphasized_day,
     _front_restrictive_adverb,
     _convert_final_also,
     _postpose_again,

@@ -22,6 +22,7 @@ from kriolu.engine.to_english.words import (
     VERBS,
     Category,
     Feature,
+    Word,
 )
 
 
@@ -190,7 +191,17 @@ def _mark_content_clause(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], category=Category.COMPLEMENTIZER)]) if is_opinion and is_subjectless else None
 
 
+@define_rule(Category.VERB)
+def _split_idiom_complementizer(cursor: Cursor) -> Rewrite:
+    """kre fla ma ka ten agu -> mean that there is no water, where one idiom includes the complementizer"""
+    verb = cursor[0]
+    if not verb.english.endswith(" that") or not verb.source.endswith(" ma"):
+        return None
+    return 1, [replace(verb, english=verb.english.removesuffix(" that")), Word(Category.COMPLEMENTIZER, "that")]
+
+
 CONJUNCTIVE_KI_RULES = (
+    _split_idiom_complementizer,
     _convert_barlavento_result,
     _convert_result_clause,
     _convert_stranded_degree,

@@ -108,7 +108,7 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
     ):
         return False
     is_acquired = is_in_class(governor, "clause_acquiring_verb")
-    is_acquired &= cursor[1].english == "some" or second.english not in ("card", "money", "cash")
+    is_acquired &= cursor[1].english == "some" or second.english not in ("card", "money", "cash", "change")
     if is_in_class(first, "body") or is_in_class(second, "body"):
         return _joins_body_parts(governor, first, second) or governor.english in ("need", "pass", "buy", "have")
     if is_in_class(first, "drink") and is_in_class(second, "ingredient") and not cursor[1].has(Feature.INDEFINITE):

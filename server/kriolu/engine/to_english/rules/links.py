@@ -39,16 +39,6 @@ def _convert_clausal_preposition(cursor: Cursor) -> Rewrite:
     ]
 
 
-@define_rule(Category.PREPOSITION, lemmas={"ku"})
-def _convert_barlavento_complementizer(cursor: Cursor) -> Rewrite:
-    """el dzê k el ta ben -> he said that he is coming"""
-    verb = replace(cursor[2], category=Category.VERB, english="come") if cursor[2].source == "ben" else cursor[2]
-    if cursor[0].source.lower() != "k" or not cursor[1].is_a(Category.TONIC) or not verb.is_a(*PREDICATE_STARTS):
-        return None
-    relative = replace(convert_word(cursor[0], Category.RELATIVE, "that"), lemma="ki")
-    return 3, [relative, replace(cursor[1], category=Category.SUBJECT), verb]
-
-
 @define_rule(english={"nor"})
 def _convert_neither(cursor: Cursor) -> Rewrite:
     """nen mi nen el -> neither he nor I; ka fla nen txau -> didn't even say bye"""
@@ -249,7 +239,6 @@ def _convert_unreal_likeness(cursor: Cursor) -> Rewrite:
 LINK_RULES = (
     _convert_clausal_preposition,
     _convert_unreal_likeness,
-    _convert_barlavento_complementizer,
     _convert_neither,
     _convert_repeated_preposition,
     _drop_doubled_preposition,

@@ -64,6 +64,7 @@ def _has_object_gap(cursor: Cursor) -> bool:
         if word.is_a(Category.BOUNDARY) or word.english == "whoever":
             return False
         is_adjunct = word.english in ADJUNCT_QUESTIONS and previous.is_a(Category.BOUNDARY)
+        is_adjunct |= word.is_a(Category.QUESTION) and previous.lemma in ("na", "ku", "pa") and word.lemma != "kel ki"
         is_asked_agent = word.english == "who" and cursor[offset + 1].is_a(*PREDICATE_STARTS)
         if is_adjunct or (is_asked_agent and offset >= -3):
             return False

@@ -53,7 +53,6 @@ def _follows_complete_clause(cursor: Cursor) -> bool:
     verbs = [word for word in clause if word.is_a(*VERBS)]
     last_word = cursor[-1 - cursor[-1].is_a(Category.OBJECT)]
     has_clausal_verb = last_word.english in CLAUSAL_VERBS and last_word.lemma != "konxe"
-    has_clausal_verb |= last_word.lemma.endswith((" ma", " si")) and last_word.english.endswith((" that", " if"))
     has_clausal_verb &= not (cursor[-1].english == "want" and cursor[-1 - len(clause)].has(Feature.CONDITIONAL))
     is_evaluation = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].lemma == "e" and len(clause) == 2
     return (bool(verbs) or _follows_vocative(cursor)) and not has_clausal_verb and not is_evaluation

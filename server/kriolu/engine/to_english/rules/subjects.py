@@ -18,7 +18,9 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-FRONTED_ADVERBS = frozenset({"still", "never", "always", "also", "almost", "nearly", "only", "never again", "finally"})
+FRONTED_ADVERBS = frozenset(
+    {"still", "never", "always", "also", "almost", "nearly", "only", "never again", "finally", "barely"}
+)
 
 
 @define_rule(Category.MARKER, Category.ADVERB)
@@ -203,6 +205,14 @@ def _front_commanded_subject(cursor: Cursor) -> Rewrite:
     return len(predicate) + 1, [convert_word(pronoun, Category.FIXED, "you"), verb, *predicate[1:]]
 
 
+@define_rule(Category.SUBJECT, Category.TONIC, english={"you"})
+def _convert_polite_vocative(cursor: Cursor) -> Rewrite:
+    """obrigadu, nhu -> thank you, sir"""
+    title = {"nhu": "sir", "nho": "sir", "nha": "ma'am"}.get(cursor[0].source.lower())
+    is_vocative = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.BOUNDARY) and len(cursor.words) > 2
+    return (1, [convert_word(cursor[0], Category.FIXED, title)]) if title and is_vocative else None
+
+
 SUBJECT_RULES = (
     _front_commanded_subject,
     _front_asked_price,
@@ -213,6 +223,7 @@ SUBJECT_RULES = (
     _drop_question_particle,
     _drop_cleft_copula,
     _drop_focus_particle,
+    _convert_polite_vocative,
     _drop_topic_pronoun,
     _drop_resumptive_subject,
 )
