@@ -32,7 +32,14 @@ from kriolu.engine.to_english.words import (
 PRESENTATIVE_VERBS = frozenset({"be missing", "be left", "happen", "appear", "fit", "stay", "be", "fall", "hurt"})
 # The sense of a motion verb whose subject follows it, which the sense rules take for an object.
 APPEARANCE_SENSES = {"ben": "come", "txiga": "arrive", "entra": "get in", "sai": "come out", "pasa": "go by"}
-APPEARANCE_SENSES |= {"nase": "be born", "more": "die", "parse": "show up"}
+APPEARANCE_SENSES |= {
+    "nase": "be born",
+    "more": "die",
+    "parse": "show up",
+    "dizaparse": "disappear",
+    "rabenta": "burst",
+    "bai": "leave",
+}
 
 
 @define_rule(Category.ADVERB, Category.MARKER, Category.NEGATION, Category.VERB, Category.COPULA)
@@ -110,7 +117,7 @@ def _is_appearing_subject(cursor: Cursor, verb: Word, phrase: list[Word]) -> boo
         head, "destination", "clause_place_noun"
     ):
         return False
-    if verb.lemma in ("pasa", "parse"):
+    if verb.lemma in ("pasa", "parse", "bai"):
         return phrase[0].has(Feature.NEGATIVE)
     is_command = verb.lemma in ("ben", "txiga") and cursor[0].is_a(Category.VERB)
     return not is_command or (phrase[0].is_a(Category.NUMBER) and head.has(Feature.PERSON))

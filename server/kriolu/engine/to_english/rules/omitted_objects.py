@@ -42,6 +42,15 @@ def _find_antecedent(cursor: Cursor) -> Word | None:
     return None
 
 
+def _has_thing_subject(cursor: Cursor) -> bool:
+    """A negated verb with no subject, as in "mas ka ta abri", is about an earlier thing."""
+    clause = cursor.list_clause_before()
+    if any(word.is_a(Category.SUBJECT) for word in clause):
+        return False
+    is_omitted = [word.lemma for word in clause] == ["ka", "ta"] and cursor[0].english in ("open", "close")
+    return is_omitted or any(word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in clause)
+
+
 def _is_plural(word: Word) -> bool:
     return word.has(Feature.PLURAL) or is_plural_noun(word.english) or is_in_class(word, "paired", "usually_plural")
 
@@ -177,9 +186,7 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
         case "forget":
             needs_object = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.BOUNDARY)
         case _:
-            has_thing_subject = any(
-                word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in cursor.list_clause_before()
-            )
+            has_thing_subject = _has_thing_subject(cursor)
             is_anaphoric = antecedent is not None and not has_thing_subject and cursor[1].english != "if"
             is_third_person = any(word.english in ("he", "they") for word in cursor.list_clause_before())
             is_anaphoric &= verb.lemma != "tenta" and not (
@@ -201,9 +208,7 @@ def _complete_placed_object(cursor: Cursor) -> Rewrite:
     is_placed = has_place and cursor[end].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
     is_final = link.is_a(Category.BOUNDARY) and verb.lemma in ("po", "poi", "leba", "guarda", "dexa")
     is_final |= link.is_a(Category.BOUNDARY) and cursor.words[0].english in ("who", "why") and verb.english != "forget"
-    clause = cursor.list_clause_before()
-    has_thing_subject = any(word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in clause)
-    if not (is_placed or is_final) or has_thing_subject or " " in verb.source or _has_object_gap(cursor):
+    if not (is_placed or is_final) or _has_thing_subject(cursor) or " " in verb.source or _has_object_gap(cursor):
         return None
     is_intransitive = verb.english == "leave" and verb.lemma != "dexa"
     is_intransitive |= verb.english in ("break", "hide") and cursor[-1].english != "who"

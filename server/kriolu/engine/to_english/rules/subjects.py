@@ -111,7 +111,7 @@ def _has_later_predicate(cursor: Cursor) -> bool:
             predicate_count += not (needs_verb or (is_governed and word.lemma != "e"))
             needs_verb = False
         elif predicate_count:
-            needs_verb |= word.is_a(Category.SUBJECT, Category.SUBORDINATOR, Category.COMPLEMENTIZER, Category.RELATIVE)
+            needs_verb |= word.is_a(Category.SUBJECT, *CLAUSE_OPENERS) and not word.is_a(Category.BOUNDARY)
     return predicate_count != 1
 
 

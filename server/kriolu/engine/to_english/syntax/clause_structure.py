@@ -120,7 +120,9 @@ def continues_narrative(clause: Clause, parent: Clause) -> bool:
         return False
     is_plan = parent.verb.has(Feature.IMPERFECTIVE) and clause.verb.has(Feature.IMPERFECTIVE)
     if is_plan and parent.is_main and not parent.verb.is_negated and not clause.verb.is_negated:
-        return pronoun.previous is parent.verb and is_in_class(parent.verb.head, "clause_plan_verb")
+        return (pronoun.previous is parent.verb or pronoun.previous.is_a(Category.NOUN)) and not is_in_class(
+            parent.verb.head, "clause_embedding_verb", "clause_reporting_word", "clause_wishing_verb"
+        )
     if pronoun.previous.head.english in ("or", "nor") or (
         pronoun.head.english == "I" and not pronoun.previous.is_a(Category.NOUN)
     ):

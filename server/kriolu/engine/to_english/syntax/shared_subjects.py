@@ -18,7 +18,10 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
         return False
     is_weather_onset = verb.after.is_a(Category.VERB) and verb.after.head.english in ("rain", "drizzle", "snow")
     is_outcome = opener.english in ("but", ",") and verb.has(Feature.IMPERFECTIVE)
-    is_outcome |= verb.next.head.english == "the same" and opener.english == "but"
+    has_thing_object = parent.verb.next.is_a(Category.NOUN) and not parent.verb.next.has(Feature.PERSON)
+    is_motion = verb.head.lemma in ("ben", "bai", "pasa", "nase") and verb.after.is_a(Category.BOUNDARY)
+    is_outcome |= opener.english == "but" and (is_motion or verb.next.head.english == "the same")
+    is_outcome |= verb.is_a(Category.COPULA) and verb.is_negated and verb.next.head.lemma in ("li", "la")
     has_pronoun_subject = parent.subject is not None and parent.subject.is_a(Category.SUBJECT)
     is_speaker = (
         has_pronoun_subject and parent.subject is not None and parent.subject.has(Feature.FIRST, Feature.SECOND)
@@ -27,7 +30,6 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
         return False
     if (has_pronoun_subject and _is_impersonal_predicate(verb)) or _describes_situation(verb):
         return False
-    has_thing_object = parent.verb.next.is_a(Category.NOUN) and not parent.verb.next.has(Feature.PERSON)
     if (has_pronoun_subject or (has_thing_object and not verb.is_a(Category.COPULA))) and _describes_object(
         opener, verb, parent
     ):
@@ -97,7 +99,8 @@ def is_thing_outcome(opener: Word, verb: Chunk) -> bool:
     """mas straga -> but it broke down"""
     is_intransitive = verb.after.is_a(Category.BOUNDARY, Category.SUBORDINATOR)
     is_thing_verb = is_in_class(verb.head, "clause_thing_verb", "clause_change_verb", "clause_damage_verb")
-    return opener.english == "but" and is_intransitive and is_thing_verb
+    is_failure = verb.is_negated or is_in_class(verb.head, "clause_change_verb", "clause_damage_verb")
+    return (opener.english == "but" or (opener.english == "and" and is_failure)) and is_intransitive and is_thing_verb
 
 
 def _describes_situation(verb: Chunk) -> bool:
