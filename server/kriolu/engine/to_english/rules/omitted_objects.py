@@ -97,7 +97,7 @@ def _is_infinitive_relative(cursor: Cursor) -> bool:
     link = -1 - cursor[-1].is_a(Category.SUBJECT)
     antecedent = cursor[link - 1]
     is_clause = antecedent.is_a(Category.OBJECT) or antecedent.english == "want" or antecedent.has(Feature.PERSON)
-    return cursor[link].lemma in ("pa", "di", "a") and not is_clause
+    return cursor[link].lemma in ("pa", "di", "a") and (antecedent.is_a(Category.TONIC) or not is_clause)
 
 
 def lacks_theme(cursor: Cursor) -> bool:

@@ -23,9 +23,7 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     is_outcome |= opener.english == "but" and (is_motion or verb.next.head.english == "the same")
     is_outcome |= verb.is_a(Category.COPULA) and verb.is_negated and verb.next.head.lemma in ("li", "la")
     has_pronoun_subject = parent.subject is not None and parent.subject.is_a(Category.SUBJECT)
-    is_speaker = (
-        has_pronoun_subject and parent.subject is not None and parent.subject.has(Feature.FIRST, Feature.SECOND)
-    )
+    is_speaker = parent.subject is not None and parent.subject.head.has(Feature.FIRST, Feature.SECOND)
     if is_weather_onset or (is_outcome and is_speaker):
         return False
     if (has_pronoun_subject and _is_impersonal_predicate(verb)) or _describes_situation(verb):
