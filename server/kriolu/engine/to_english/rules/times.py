@@ -7,6 +7,7 @@ from kriolu.engine.to_english.inflection import choose_indefinite_article
 from kriolu.engine.to_english.prepositions.contexts import DURATIVE_VERBS, MEASURED_VERBS
 from kriolu.engine.to_english.rules.clock import CLOCK_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import skip_noun_phrase
 from kriolu.engine.to_english.word_classes import (
     DAY_PART,
     DURATION_NOUNS,
@@ -29,7 +30,7 @@ from kriolu.engine.to_english.words import (
 RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
 PERIOD_LIMITS = frozenset(
     f"{limit} of the {period}" for limit in ("end", "beginning") for period in ("day", "week", "month", "year")
-)
+) | {"end", "beginning"}
 PERIOD_PREPOSITIONS = {
     **dict.fromkeys((*PERIOD_LIMITS, *HOLIDAYS, "night", "lunchtime", "dinnertime"), "at"),
     **dict.fromkeys((*MONTHS, "summer", "winter", "rainy season"), "in"),
@@ -195,11 +196,16 @@ def _convert_indefinite_day(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN, Category.NAME, english=PERIOD_PREPOSITIONS)
 def _mark_period(cursor: Cursor) -> Rewrite:
     """fin di mês N ta paga -> at the end of the month I will pay; N ta kumesa janeru -> I will start in January"""
-    period = cursor[0]
-    is_fronted = cursor[-1].is_a(Category.BOUNDARY) and cursor[1].is_a(Category.SUBJECT)
+    period, end = cursor[0], skip_noun_phrase(cursor, 0)
+    if period.english in ("end", "beginning") and cursor[end - 1].english not in MONTHS | DURATION_NOUNS:
+        return None
+    is_fronted = cursor[-1].is_a(Category.BOUNDARY) and cursor[end].is_a(Category.SUBJECT)
     is_final = cursor[-1].is_a(Category.OBJECT, Category.NOUN, Category.PRONOUN) and period.english in PERIOD_LIMITS
-    is_final |= period.english in MONTHS and is_in_class(cursor[-1], "scheduled_verb", "clause_intransitive_verb")
-    if not is_fronted and not (is_final and cursor[1].is_a(Category.BOUNDARY)):
+    is_final |= (
+        is_in_class(cursor[-1], "scheduled_verb", "timetabled_verb", "clause_intransitive_verb")
+        and period.english in MONTHS | PERIOD_LIMITS
+    )
+    if not is_fronted and not (is_final and cursor[end].is_a(Category.BOUNDARY)):
         return None
     preposition = PERIOD_PREPOSITIONS[period.english]
     is_bare = preposition == "at" and period.english not in PERIOD_LIMITS
@@ -239,11 +245,8 @@ def _mark_weekend(cursor: Cursor) -> Rewrite:
 @define_rule(Category.ADVERB, english={"almost"})
 def _merge_near_frequency(cursor: Cursor) -> Rewrite:
     """el ta ben kuazi sénpri -> he almost always comes"""
-    return (
-        (2, [merge_sources(replace(cursor[1], english="almost always"), cursor[0])])
-        if cursor[1].english == "always"
-        else None
-    )
+    adverb = merge_sources(replace(cursor[1], english="almost always"), cursor[0])
+    return (2, [adverb]) if cursor[1].english == "always" else None
 
 
 @define_rule(Category.DETERMINER, english={"each"})
