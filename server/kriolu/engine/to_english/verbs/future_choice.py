@@ -1,5 +1,6 @@
 """Decide whether a verb with "ta" is future or present. Explicit cues decide first, then a classifier."""
 
+import re
 from collections.abc import Sequence
 from itertools import pairwise
 
@@ -14,6 +15,7 @@ from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS
 from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
 FUTURE_SPANS = ("in a little while", "in a few ", "in a moment", "in a bit", "forever", "never again")
+RATE = re.compile(r"\b(every|(once|twice|times) a)\b")
 ATTITUDE_VERBS = frozenset({"prefer", "mind", "seem", "care", "care about", "plan", "intend"})
 
 
@@ -47,7 +49,7 @@ def _is_recurring(clause: Clause) -> bool:
     """el ta ben sénpri -> he always comes; "never" and "always be" also occur in promises"""
     words = list_clause_words(clause)
     may_be_promise = clause.verb.is_a(Category.COPULA) or any(word.has(Feature.NEGATIVE) for word in words)
-    has_period = any("every" in word.english.split() for word in words)
+    has_period = any(RATE.search(word.english) for word in words)
     has_period |= any(first.lemma == "pur" and second.english in RECURRING_NOUNS for first, second in pairwise(words))
     return has_period or (has_time_cue(clause, Feature.HABITUAL) and not may_be_promise)
 
