@@ -56,7 +56,7 @@ def _convert_abundance(cursor: Cursor) -> Rewrite:
     """trabadju sta txeu -> there is a lot of work"""
     noun, copula, amount = cursor.list_words(0, 3)
     is_clause = cursor[-1].is_a(*CLAUSE_OPENERS, Category.ADVERB) and cursor[3].is_a(*CLAUSE_OPENERS, Category.ADVERB)
-    if not is_clause or not copula.is_a(Category.COPULA) or amount.lemma != "txeu":
+    if not is_clause or not copula.is_a(Category.COPULA) or amount.lemma != "txeu" or amount.is_a(Category.DEGREE):
         return None
     quantifier = convert_word(amount, Category.DETERMINER, "many", Feature.QUANTIFIER, Feature.PLURAL)
     return 3, [replace(copula, category=Category.VERB, english="have", lemma="ten"), quantifier, noun]

@@ -134,7 +134,8 @@ def _insert_passive_auxiliary(cursor: Cursor) -> Rewrite:
     if not cursor[0].source.endswith("du"):
         return None
     is_adjectival = cursor[0].is_a(Category.ADJECTIVE) and cursor[0].english.endswith("ed")
-    if is_adjectival and (cursor[-1].lemma == "meste" or (cursor[-1].lemma == "pa" and cursor[-2].is_a(*VERBS))):
+    is_governed = cursor[-1].lemma == "meste" or cursor[-1].english in ("after", "before")
+    if is_adjectival and (is_governed or (cursor[-1].lemma == "pa" and cursor[-2].is_a(*VERBS))):
         return 1, [replace(COPULA, lemma="ser"), cursor[0]]
     if is_adjectival and cursor[-1].lemma in ("kre", "kreba"):
         return (1, [replace(COPULA, lemma="ser"), cursor[0]]) if cursor[1].is_a(Category.PREPOSITION) else None

@@ -6,7 +6,6 @@ from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.words import Category, Feature
 
-ADVICE_NOUNS = frozenset({"advice", "idea", "plan", "wish", "dream"})
 CONTROL_VERBS = frozenset(
     {
         "want",
@@ -83,8 +82,4 @@ def _is_implied(pronoun: Chunk, parent: Clause) -> bool:
 def _takes_infinitive_subject(parent: Clause, governor: Chunk) -> bool:
     """ten un lugar pa N xinta -> there is a place for me to sit"""
     has_means = parent.verb.head.english in ("have", "need") and governor.is_nominal
-    is_advice = parent.subject is not None and parent.subject.head.english in ADVICE_NOUNS
-    is_predicate = parent.verb.is_a(Category.COPULA) and (
-        governor is not parent.verb or parent.subject is None or is_advice
-    )
-    return has_means or is_predicate or parent.verb.head.english in ("cost", "take long")
+    return has_means or parent.verb.is_a(Category.COPULA) or parent.verb.head.english in ("cost", "take long")
