@@ -195,7 +195,7 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
     is_duration = chunk.head.english == "time" and len(chunk.words) == 2 and chunk.before.head.english in TIME_GOVERNORS
     if english == "a" and (is_duration or chunk.head.english.rpartition(" ")[2] in NEVER_COUNTED_NOUNS):
         return "a" if chunk.head.has(Feature.DIMINUTIVE) else "some"
-    if chunk.head.english == "clothes":
+    if chunk.head.english in ("clothes", "pajamas"):
         return PLURAL_QUANTIFIERS.get(english, "a lot of" if english == "many" else english)
     if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (chunk.head.english == "fish" and english == "many"):
         return MASS_QUANTIFIERS.get(english, english)

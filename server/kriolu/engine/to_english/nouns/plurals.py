@@ -90,7 +90,7 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
     is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
     is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
-    is_explicit = is_explicit or any(word.english == "a" for word in chunk.words)
+    is_explicit = is_explicit or any(word.english in ("a", "a piece of") for word in chunk.words)
     is_generic = not is_explicit and (_is_generic_plural(chunk) or is_exhausted_stock(chunk))
     if _is_distributed(chunk) or is_partitive_whole(chunk) or is_generic:
         return "plural"

@@ -87,6 +87,9 @@ def _find_group_pronoun(owner: Chunk) -> str:
     english = owner.head.english
     if english.endswith((" of us", " of you")):
         return "we" if english.endswith("us") else "you"
+    first_conjunct = owner.previous.previous
+    if owner.previous.head.english == "and" and first_conjunct.is_subject:
+        return "we" if owner.has(Feature.FIRST) or first_conjunct.has(Feature.FIRST) else "they"
     if english not in INDEFINITE_PERSONS:
         return ""
     return owner.next.next.head.english if owner.next.next.is_a(Category.TONIC) and owner.has_complement else "they"
@@ -204,7 +207,7 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
     is_personal |= chunk.previous.previous.is_a(Category.OBJECT) and is_person(chunk.previous.previous)
     is_personal |= chunk.head.english.endswith(("land", "birthday", "year"))
     subject = find_subject(chunk)
-    is_distributive = subject is not None and subject.head.english not in ("nobody", "no one", "someone")
+    is_distributive = subject is not None and subject.head.english in ("everyone", "everybody", "each one")
     if subject and is_distributive and not chunk.head.has(Feature.PERSON) and (group := _find_group_pronoun(subject)):
         return replace(word, english=group)
     has_place_subject = subject is not None and is_in_class(subject.head, "territory")
