@@ -89,7 +89,7 @@ def _find_group_pronoun(owner: Chunk) -> str:
         return "we" if english.endswith("us") else "you"
     first_conjunct = owner.previous.previous
     if owner.previous.head.english == "and" and first_conjunct.is_subject:
-        return "we" if owner.has(Feature.FIRST) or first_conjunct.has(Feature.FIRST) else "they"
+        return "we" if owner.head.has(Feature.FIRST) or first_conjunct.head.has(Feature.FIRST) else "they"
     if english not in INDEFINITE_PERSONS:
         return ""
     return owner.next.next.head.english if owner.next.next.is_a(Category.TONIC) and owner.has_complement else "they"
