@@ -45,7 +45,7 @@ from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
 from kriolu.text import fold_text
 
 PATTERN_PART = re.compile(r"\{\w+\}|[^\W_]+")
-COMPOUND_HYPHEN = re.compile(r"-(?=\w{4}|mon\b|dia\b)(?!nhos|bzot|bosê)")
+COMPOUND_HYPHEN = re.compile(r"-(?=\w{4}|(?:mon|dia|l[ai])\b)(?!nhos|bzot|bosê)")
 PHRASE_VARIANT_WEIGHT = 2
 DIFFERENT_WORD_RESPELLING_COUNT = 5
 SAME_SOUND_RESPELLING_COUNT = 0.3
