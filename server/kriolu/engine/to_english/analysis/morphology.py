@@ -49,7 +49,11 @@ SUFFIX_RULES = (
     _create_rule("as", "u|", (Category.ADJECTIVE,), Feature.FEMALE, Feature.PLURAL, penalty=1.5),
     _create_rule("a", "u|", (Category.NOUN,), Feature.FEMALE, penalty=2.5),
     _create_rule("as", "u|", (Category.NOUN,), Feature.FEMALE, Feature.PLURAL, penalty=3.5),
-    _create_rule(r"(?<=\w\w)(?:z?inh[ua]|z?in)", "|u|a|i", NOMINAL, Feature.DIMINUTIVE, penalty=3.5),
+    _create_rule(r"(?<=\w\w)inhu", "u", NOMINAL, Feature.DIMINUTIVE, penalty=3),
+    _create_rule(r"(?<=\w\w)inha", "a", NOMINAL, Feature.DIMINUTIVE, penalty=3),
+    _create_rule(r"(?<=\w\w)(?:z?inh[ua]|z?in)", "|u|a|i", NOMINAL, Feature.DIMINUTIVE, penalty=4.5),
+    _create_rule(r"(?<=\w\w)inhus", "u", NOMINAL, Feature.DIMINUTIVE, Feature.PLURAL, penalty=3.5),
+    _create_rule(r"(?<=\w\w)inhas", "a", NOMINAL, Feature.DIMINUTIVE, Feature.PLURAL, penalty=3.5),
 )
 IRREGULAR_PARTICIPLE_RULE = _create_rule("", "", VERB, Feature.PASSIVE, penalty=2)
 IRREGULAR_PARTICIPLE_STEMS = {"fet": "fazê", "dit": "dzê", "vist": "odja", "post": "pô", "bind": "ben", "vind": "ben"}
