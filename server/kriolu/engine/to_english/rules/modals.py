@@ -123,7 +123,7 @@ def _insert_generic_subject(cursor: Cursor) -> Rewrite:
     end = cursor.skip(0, Category.NEGATION) + 1
     modal, verb = cursor[end - 1], cursor[end]
     is_action = verb.is_a(Category.VERB, Category.PARTICIPLE) and verb.english not in SUBJECTLESS_VERBS
-    is_initial = cursor.index == 0 or (cursor.index == 1 and cursor[-1].lemma in ("li", "la"))
+    is_initial = cursor.index == 0 or (cursor.index == 1 and cursor[-1].lemma in ("li", "la", "oji", "gosi"))
     if not is_initial or modal.english not in ("can", "should", "have to") or not is_action:
         return None
     active_verb = convert_word(verb, Category.VERB, verb.english) if verb.is_a(Category.PARTICIPLE) else verb

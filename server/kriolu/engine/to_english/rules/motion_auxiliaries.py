@@ -31,7 +31,7 @@ def _convert_motion_future(cursor: Cursor) -> Rewrite:
         return None
     words = (*cursor.list_clause_before(), *cursor.list_clause_after())
     is_habit = any(word.has(Feature.HABITUAL) or word.english in ("every", "at night", "per") for word in words)
-    is_habit |= cursor[-len(cursor.list_clause_before()) - 1].lemma == "oras ki"
+    is_habit |= cursor[-len(cursor.list_clause_before()) - 1].lemma in ("oras ki", "timenti")
     is_conditional = cursor[-1].has(Feature.PAST) and any(word.has(Feature.CONDITIONAL) for word in cursor.words)
     if (is_habit and not any(word.has(Feature.FUTURE) for word in words)) or is_conditional:
         return None

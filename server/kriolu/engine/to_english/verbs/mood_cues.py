@@ -61,7 +61,7 @@ def is_subjunctive(clause: Clause) -> bool:
     return (
         is_guess
         or is_wished
-        or "hopefully" in words
+        or not words.isdisjoint(("hopefully", "next time"))
         or (clause.subject is not None and clause.subject.head.english == "whoever")
     )
 

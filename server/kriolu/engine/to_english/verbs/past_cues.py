@@ -157,6 +157,7 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return True
     is_wish = verb.after.is_a(*VERBS, Category.PREPOSITION)
     is_wish |= not verb.after.head.source and any(chunk.head.english == "but" for chunk in verb.iterate_forward())
+    is_wish |= verb.head.english == "prefer" and verb.before.has(Feature.FIRST)
     is_wish &= verb.head.english in ("like", "love", "prefer") and not has_completed_time_clause(clauses)
     is_past_state = verb.has(Feature.PAST) and verb.head.english in ("love", "live", "hate")
     if (

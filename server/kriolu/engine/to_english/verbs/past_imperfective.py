@@ -41,6 +41,7 @@ def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense
     is_simple = clause.verb.find_word(Category.NEGATION, Category.ADVERB) or clause.verb.has(Feature.PASSIVE)
     if (
         is_simple
+        or is_state(clause)
         or clause.verb.head.english.partition(" ")[0] in STATE_VERBS
         or clause.opener.is_a(Category.SUBORDINATOR)
     ):
