@@ -184,12 +184,8 @@ def _postpose_anymore(cursor: Cursor) -> Rewrite:
     end = skip_noun_phrase(cursor, 1)
     is_negated = any(word.is_a(Category.NEGATION) for word in cursor.list_words(-4, -1))
     is_object = cursor[1].is_a(Category.POSSESSIVE) or cursor[1].has(Feature.DEFINITE) or cursor[1].english == "this"
-    if (
-        is_negated
-        and cursor[-1].is_a(Category.NOUN)
-        and cursor[-2].lemma == "ten"
-        and cursor[1].is_a(Category.BOUNDARY)
-    ):
+    is_exhausted = is_negated and cursor[-1].is_a(Category.NOUN) and cursor[-2].lemma == "ten"
+    if is_exhausted and cursor[1].is_a(Category.BOUNDARY):
         return 1, [replace(cursor[0], english="anymore")]
     if not is_negated or not cursor[-1].is_a(Category.VERB, Category.OBJECT):
         return None

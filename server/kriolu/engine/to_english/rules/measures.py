@@ -10,7 +10,12 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 CURRENCIES = frozenset({"escudo", "euro", "dollar", "thousand escudo"})
 GROUP_PRONOUNS = {"we": "us", "you": "you", "they": "them"}
 PURPOSE_LINK = Word(Category.PREPOSITION, "for", "pa")
-AMOUNT_ROLES = {"entrada": "as a down payment", "sinal": "as a deposit", "febri": "degrees of fever"}
+AMOUNT_ROLES = {
+    "entrada": "as a down payment",
+    "sinal": "as a deposit",
+    "febri": "degrees of fever",
+    "gorjeta": "as a tip",
+}
 
 
 @define_rule(Category.PREPOSITION, lemmas={"a"})

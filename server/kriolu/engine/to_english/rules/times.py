@@ -27,7 +27,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-RATE_NOUNS = DURATION_NOUNS | {"second", "person"}
+RATE_NOUNS = DURATION_NOUNS | {"second", "person", "kilo", "liter", "meter"}
 PERIOD_LIMITS = frozenset(
     f"{limit} of the {period}" for limit in ("end", "beginning") for period in ("day", "week", "month", "year")
 ) | {"end", "beginning"}
@@ -61,11 +61,12 @@ def _convert_rate(cursor: Cursor) -> Rewrite:
     """tres bês pur dia -> three times a day"""
     unit, previous = cursor[1].english, cursor[-1]
     is_counted = previous.is_a(Category.NOUN, Category.ADVERB) and cursor[-2].is_a(Category.NUMBER)
+    is_counted |= cursor[-2].english == "half an"
     is_counted |= cursor[-2].lemma in ("di", "pa") and cursor[-4].is_a(Category.NUMBER) and cursor[2].lemma != "di"
     is_counted |= previous.english in ("once", "twice", "how many times") or previous.english.endswith("hundred")
     is_asked = any(word.english.startswith(("how m", "what time")) for word in cursor.words_before)
     is_rate = is_counted or (cursor[0].lemma == "pur" and (is_asked or not previous.is_a(*VERBS)))
-    if not is_rate or unit not in RATE_NOUNS:
+    if not is_rate or unit not in RATE_NOUNS or cursor[2].lemma == "interu":
         return None
     english = f"per {unit}" if unit in ("person", "night", "hour") else f"{choose_indefinite_article(unit)} {unit}"
     rate = replace(convert_word(cursor[0], Category.ADVERB, english, Feature.HABITUAL), lemma="pur")
