@@ -1,6 +1,7 @@
 """Classes of English words: the tables in word_classes/, and the small sets that several stages share."""
 
 import re
+from collections.abc import Iterable
 
 from kriolu.engine.to_english.words import GRAMMAR_DIRECTORY, Word
 from kriolu.tsv import read_directory_rows
@@ -38,3 +39,8 @@ CHAINING_VERBS = frozenset(
 
 def is_in_class(word: Word, *class_names: str) -> bool:
     return any(word.english in SEMANTIC_CLASSES[name] for name in class_names)
+
+
+def expand_classes(items: Iterable[str]) -> frozenset[str]:
+    """Replace each item that starts with "@" by the words of that class."""
+    return frozenset().union(*(SEMANTIC_CLASSES[item[1:]] if item.startswith("@") else {item} for item in items))

@@ -1,13 +1,12 @@
 """Look up the number and article that English gives a bare noun after a verb or preposition: "watch videos"."""
 
 from collections import defaultdict
-from collections.abc import Iterable
 from enum import StrEnum, auto
 from typing import NamedTuple
 
 from kriolu.engine.to_english.nouns.noun_features import get_governor, get_governor_english
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import expand_classes, is_in_class
 from kriolu.engine.to_english.words import Category, Feature, read_grammar_rows
 
 
@@ -32,11 +31,6 @@ class Collocation(NamedTuple):
     nouns: frozenset[str]
     condition: Condition
     form: NounForm
-
-
-def expand_classes(items: Iterable[str]) -> frozenset[str]:
-    """Replace each item that starts with "@" by the words of that class."""
-    return frozenset().union(*(SEMANTIC_CLASSES[item[1:]] if item.startswith("@") else {item} for item in items))
 
 
 def _read_collocations() -> dict[str, list[Collocation]]:

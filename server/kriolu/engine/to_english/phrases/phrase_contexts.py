@@ -6,9 +6,8 @@ from itertools import takewhile
 
 from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
 from kriolu.engine.to_english.analysis.vocabulary import VARIANT_PENALTY, Form
-from kriolu.engine.to_english.nouns.collocations import expand_classes
 from kriolu.engine.to_english.phrases.phrase_matching import Match
-from kriolu.engine.to_english.word_classes import WEEKDAYS, is_in_class
+from kriolu.engine.to_english.word_classes import WEEKDAYS, expand_classes, is_in_class
 from kriolu.engine.to_english.words import (
     BOUNDARY,
     CLAUSE_OPENERS,

@@ -6,7 +6,6 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.inflection import get_head_noun
-from kriolu.engine.to_english.nouns.collocations import expand_classes
 from kriolu.engine.to_english.prepositions.contexts import (
     find_questioned_verb,
     get_verb_english,
@@ -15,7 +14,7 @@ from kriolu.engine.to_english.prepositions.contexts import (
     is_place,
 )
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, WEEKDAYS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, WEEKDAYS, expand_classes
 from kriolu.engine.to_english.words import Category, read_grammar_rows
 
 WILDCARD = "*"
