@@ -4,6 +4,7 @@ from collections.abc import Callable, Sequence
 
 from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun, starts_noun_phrase
 from kriolu.engine.to_kriolu.words import (
+    NOMINAL_CATEGORIES,
     PAUSE_CATEGORIES,
     SPECIFIER_CATEGORIES,
     Category,
@@ -86,8 +87,11 @@ def _resolve_time_modifier(words: Sequence[Word], index: int) -> Category | None
     """Recognize the adjective of "the last bus" and "next week"."""
     previous, word, following = get_neighbors(words, index)
     auxiliary = get_word(words, skip_adverbs(words, index - 1, -1))
+    follows_subject = previous.is_in("nominative_pronoun") or previous.text == "it"
     if word.text == "last" and (
-        auxiliary.category is Category.MODAL or (auxiliary.lemma == "do" and previous.text == "not")
+        (follows_subject and following.text in ("longer", "long", "forever", "until", "for", "a", "all"))
+        or auxiliary.category is Category.MODAL
+        or (auxiliary.lemma == "do" and previous.text == "not")
     ):
         return Category.VERB
     is_attribute = previous.text == "the" or following.is_in("time_noun", "weekday", "month")
@@ -151,15 +155,17 @@ def _resolve_okay(words: Sequence[Word], index: int) -> Category | None:
 def _resolve_only(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the adjective of "my only son"."""
     previous = get_word(words, index - 1)
-    return Category.ADJECTIVE if previous.category in (*SPECIFIER_CATEGORIES, Category.GENITIVE) else None
+    return Category.ADJECTIVE if previous.category in (*SPECIFIER_CATEGORIES, Category.GENITIVE) else Category.ADVERB
 
 
 def _resolve_little(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the adjective of "when I was little"."""
-    if get_word(words, index - 1).text == "a" and get_word(words, index + 1).text == "present":
+    previous, _, following = get_neighbors(words, index)
+    is_determined = previous.is_in("article", "possessive_determiner") and following.category in NOMINAL_CATEGORIES
+    if is_determined or following.text == "present" or following.category is Category.NAME:
         return Category.ADJECTIVE
     is_predicate = get_word(words, skip_adverbs(words, index - 1, -1)).lemma == "be"
-    return Category.ADJECTIVE if is_predicate and get_word(words, index + 1).category is not Category.NOUN else None
+    return Category.ADJECTIVE if is_predicate and following.category is not Category.NOUN else None
 
 
 def _resolve_present(words: Sequence[Word], index: int) -> Category | None:
@@ -178,7 +184,8 @@ def _resolve_even(words: Sequence[Word], index: int) -> Category | None:
 def _resolve_open(words: Sequence[Word], index: int) -> Category | None:
     """Recognize the adjective of "the shop stays open" and "left the fridge open"."""
     previous = get_word(words, index - 1)
-    is_kept = previous.category is Category.NOUN and find_earlier_verb(words, index).lemma in ("leave", "keep")
+    governors = ("leave", "keep", "be") if words[0].lemma == "be" else ("leave", "keep")
+    is_kept = previous.category in NOMINAL_CATEGORIES and find_earlier_verb(words, index).lemma in governors
     return Category.ADJECTIVE if previous.lemma in ("stay", "remain") or is_kept else None
 
 

@@ -8,6 +8,7 @@ from kriolu.engine.to_kriolu.analysis.verb_forms import can_be_verb, has_base_fo
 from kriolu.engine.to_kriolu.rules import triggered_by
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
+    OBJECT_START_CATEGORIES,
     SPECIFIER_CATEGORIES,
     WORD_CLASSES,
     Category,
@@ -116,6 +117,7 @@ def _repair_past_after_adverb(words: Sequence[Word], index: int) -> None:
     )
     has_determined_object = get_word(words, index - 3).category in SPECIFIER_CATEGORIES
     follows_predicate |= has_determined_object and get_word(words, index + 1).category is Category.NOUN
+    follows_predicate |= get_word(words, index + 1).category in OBJECT_START_CATEGORIES
     if verb.inflection is Inflection.PAST and not verb.is_in("linking_verb", "auxiliary") and follows_predicate:
         set_category(word, Category.VERB, Inflection.PAST)
 

@@ -80,7 +80,7 @@ def _resolve_to(words: Sequence[Word], index: int) -> Category:
     )
     is_employment = (
         following.text == "work"
-        and get_word(words, index + 2).text in ("in", "as", "abroad", "hard", "harder", "together")
+        and get_word(words, index + 2).text in ("in", "as", "abroad", "hard", "harder", "together", "overtime", "from")
         and get_word(words, index + 3).text != "the"
     ) or (following.text == "work" and previous.category is Category.NAME and get_word(words, index - 2).text == "to")
     is_function = (
@@ -132,7 +132,9 @@ def _resolve_that(words: Sequence[Word], index: int) -> Category | None:
         is_indefinite_pronoun = previous.category is Category.PRONOUN and not previous.is_in("object_pronoun")
         is_modified = previous.category is Category.ADJECTIVE and get_word(words, index - 2).text.endswith("thing")
         is_relative = previous.category in NOMINAL_CATEGORIES or previous.text in ("this", "one", "those")
-        is_relative = is_relative or is_indefinite_pronoun or is_modified
+        is_located = previous.text in ("here", "there") and get_word(words, index - 2).category is Category.NOUN
+        is_gerund_subject = following.inflection is Inflection.GERUND and has_finite_verb(words[index + 2 :])
+        is_relative = is_relative or is_indefinite_pronoun or is_modified or is_located or is_gerund_subject
         is_relative = is_relative or (words[0].is_in("question_word") and previous.text in ("have", "it") and index > 2)
         return Category.SUBORDINATOR if is_relative else Category.DETERMINER
     subject_end = find_noun_phrase_end(words, index + 1)
@@ -167,6 +169,9 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
     )
     is_presentational = following.lemma == "be" and (
         get_word(words, index + 2).is_in("indefinite_determiner") or words[0].category is Category.PREPOSITION
+    )
+    is_presentational |= previous.text == "case" or (
+        previous.is_in("time_noun") and get_word(words, index - 2).is_in("deictic_time")
     )
     is_modifier = not is_presentational and (
         (previous.category in NOMINAL_CATEGORIES and previous.text not in ("goodness", "god"))

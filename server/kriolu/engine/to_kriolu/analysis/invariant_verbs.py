@@ -33,7 +33,7 @@ def align_invariant_tense(words: Sequence[Word], index: int) -> None:
         is_timeless = opener in ("when", "if", "whenever") or (word.text in ("hurt", "cost") and previous.is_plural)
         is_recalled = word.text == "put" and opener == "if" and get_word(words, index - 3).lemma in ("remember", "know")
         follows_past = earlier_verb.inflection is Inflection.PARTICIPLE or any(map(_refers_to_past, words[:index]))
-        if previous.text in ("and", "but") and not follows_past:
+        if (previous.text in ("and", "but") and not follows_past) or (index == 0 and word.text != "hurt"):
             word.inflection = Inflection.BASE
         elif is_recalled or is_reported or is_sequel or _reports_event(words, index):
             word.inflection = Inflection.PAST

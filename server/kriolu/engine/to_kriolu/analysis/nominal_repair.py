@@ -20,6 +20,7 @@ from kriolu.engine.to_kriolu.words import (
     get_neighbors,
     get_word,
     has_finite_verb,
+    skip_adverbs,
     starts_clause,
 )
 
@@ -34,8 +35,9 @@ def _repair_counted_noun(words: Sequence[Word], index: int) -> None:
     is_object = governor.is_in("object_pronoun") or (
         governor.category is Category.VERB and not governor.is_in("complement_verb")
     )
-    is_listed = quantifier.text == "and" and governor.category is Category.NOUN and words[0].text == "there"
-    is_listed = is_listed and find_earlier_verb(words, index).lemma == "be"
+    is_listed = quantifier.text == "and" and governor.category is Category.NOUN and Category.NOUN in word.readings
+    is_sole_clause = sum(each.is_finite for each in words[:index]) == 1
+    is_listed &= is_sole_clause and (words[0].text in ("there", "i", "we", "they", "you") or words[0].is_finite)
     is_subject = get_word(words, index + 1).text == "be" and Category.NOUN in word.readings
     is_object = is_object or governor.text in ("these", "those")
     if (is_count and is_object) or is_listed or is_subject or quantifier.text in ("some", "several", "many", "a few"):
@@ -178,7 +180,8 @@ def _repair_church_mass(words: Sequence[Word], index: int) -> None:
 def _repair_sequence_adverb(words: Sequence[Word], index: int) -> None:
     """Read "first" as an adverb and "wash" as a verb in "first wash the rice"."""
     word, verb, following = words[index], get_word(words, index + 1), get_word(words, index + 2)
-    is_command = is_likely_verb(verb) and has_base_form(verb) and following.category in OBJECT_START_CATEGORIES
+    has_object = following.category in OBJECT_START_CATEGORIES or verb.is_in("phase_verb")
+    is_command = is_likely_verb(verb) and has_base_form(verb) and has_object
     if (
         word.text == "first"
         and starts_clause(words, index)
@@ -189,10 +192,13 @@ def _repair_sequence_adverb(words: Sequence[Word], index: int) -> None:
         set_category(verb, Category.VERB)
 
 
-@triggered_by("have")
+@triggered_by("have", "with")
 def _repair_object_participle(words: Sequence[Word], index: int) -> None:
-    """Read "saved" as a participle in "I have some money saved"."""
-    if words[index].lemma != "have" or not get_word(words, index - 1).is_in("subject_pronoun") or index > 1:
+    """Read the participle in "I have some money saved" and "it came with a ribbon tied to it"."""
+    subject_index = skip_adverbs(words, index - 1, -1)
+    has_subject = get_word(words, subject_index).is_in("subject_pronoun") and starts_clause(words, subject_index)
+    is_absolute = words[index].text == "with" and words[0].category is Category.PRONOUN and get_word(words, 1).is_finite
+    if not (is_absolute or (words[index].lemma == "have" and has_subject)):
         return
     end = find_noun_phrase_end(words, index + 1)
     word = get_word(words, end)

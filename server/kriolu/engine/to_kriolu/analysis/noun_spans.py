@@ -193,7 +193,7 @@ def find_relative_clause_end(words: Sequence[Word], start: int) -> int:
     if subject_end == start + has_marker or get_word(words, end).is_in("object_pronoun"):
         end = find_noun_phrase_end(words, end)
     preposition_index = find_noun_phrase_end(words, end)
-    is_stranded = get_word(words, preposition_index).text in ("from", "with", "about")
+    is_stranded = get_word(words, preposition_index).text in ("from", "with", "about", "of", "for")
     if is_stranded and get_word(words, preposition_index + 1).inflection in PAST_INFLECTIONS:
         return preposition_index + 1
     return end + get_word(words, end).is_in("deictic_time")

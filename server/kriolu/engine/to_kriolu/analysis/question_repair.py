@@ -24,6 +24,7 @@ def is_inverted_auxiliary(words: Sequence[Word], index: int) -> bool:
     """Recognize "does" in "when does the boat leave"."""
     word = words[index]
     is_auxiliary_do = word.text in ("does", "did") or (word.text == "do" and ends_with_question_mark(words))
+    is_auxiliary_do = is_auxiliary_do and not get_word(words, index - 1).is_in("subject_pronoun")
     if word.category is not Category.MODAL and not is_auxiliary_do:
         return False
     start = find_clause_start(words, index)

@@ -101,6 +101,7 @@ def _resolve_modal(words: Sequence[Word], index: int) -> None:
     is_noun = (
         previous.is_in("article")
         or previous.category in (Category.POSSESSIVE, Category.PREPOSITION)
+        or following.text == "of"
         or _ends_modified_phrase(words, index)
     )
     is_date = word.text == "may" and Category.NUMBER in (previous.category, following.category)
@@ -171,6 +172,9 @@ def _repair_attributive_participle(words: Sequence[Word], index: int) -> None:
     is_object = (
         previous.is_in("object_taking_verb") and previous.lemma not in ("have", "get") and word.text.endswith("ed")
     )
+    follows_recipient = previous.is_in("object_pronoun") and get_word(words, index - 2).is_in("transfer_verb")
+    if (follows_recipient or previous.text == "some") and not is_gerund:
+        is_object = following.category is Category.NOUN
     if (_requires_noun(previous) or follows_modifier or is_object) and following.category in ATTRIBUTE_CATEGORIES:
         set_category(word, Category.ADJECTIVE)
     elif _requires_noun(previous) and is_gerund:

@@ -27,6 +27,7 @@ from kriolu.engine.to_kriolu.words import (
     create_word,
     ends_with_question_mark,
     find_clause_end,
+    find_clause_start,
     find_earlier_verb,
     get_neighbors,
     get_word,
@@ -101,6 +102,8 @@ def _follows_causative_object(words: Sequence[Word], index: int) -> bool:
     """Recognize "play" in "let the boy play" and "ring" in "hear the phone ring"."""
     previous, word, _ = get_neighbors(words, index)
     verb = find_earlier_verb(words, index)
+    if previous.text in ("one", "ones") and verb.lemma == "let":
+        return is_likely_verb(word)
     if previous.text in ("you", "him", "them", "me", "us") and verb.lemma in ("see", "hear", "watch", "help"):
         return word.is_in("serial_complement", "adjectival_verb") and word.text not in ("calm", "warm")
     if previous.category not in NOMINAL_CATEGORIES or not verb.is_in("causative_verb"):
@@ -124,9 +127,8 @@ def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
     subject_index, auxiliary = _find_subject_and_auxiliary(words, index)
     subject, word = get_word(words, subject_index), words[index]
     is_reported = subject.is_in("nominative_pronoun") and get_word(words, subject_index - 2).is_in("proposition_noun")
-    if (
-        auxiliary.lemma in ("be", "have") and not (is_reported and not ends_with_question_mark(words))
-    ) or word.has_gerund_suffix:
+    is_inverted = auxiliary.lemma in ("be", "have") and not (is_reported and not ends_with_question_mark(words))
+    if is_inverted or word.has_gerund_suffix or word.text == "still":
         return False
     if subject.text in ("you", "it") and auxiliary.lemma in ("hope", "think", "guess", "suppose", "bet"):
         return is_likely_verb(word) or word.text == "like"
@@ -148,11 +150,19 @@ def _set_finite_verb(words: Sequence[Word], index: int) -> None:
 
 
 def _names_sensation(words: Sequence[Word], index: int) -> bool:
-    """Recognize "aches" in "my whole body aches"."""
-    is_sensation = words[index].text in ("aches", "itches", "burns", "stings") and get_word(words, index - 1).is_in(
-        "body_part"
-    )
-    return is_sensation and not has_finite_verb(words)
+    """Recognize the verb in "my whole body aches" and "it is wet and smells bad"."""
+    previous, word, following = get_neighbors(words, index)
+    if not word.is_in("sensation_verb"):
+        return False
+    if previous.text == "and":
+        return following.category is Category.ADJECTIVE or following.text in ("of", "like")
+    start = find_clause_start(words, index)
+    has_subject = index > start + 1 and words[start].is_in("article", "possessive_determiner", "demonstrative")
+    is_perceived = word.lemma in ("smell", "taste") or previous.is_in("body_part")
+    if not (has_subject and is_perceived) or has_finite_verb(words[start : find_clause_end(words, index)]):
+        return False
+    is_plural = previous.is_plural or previous.is_in("lexical_plural") or get_word(words, start - 1).text == "and"
+    return Category.NOUN in previous.readings and (is_plural or word.is_plural)
 
 
 def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
@@ -163,7 +173,7 @@ def _continues_present_verb(words: Sequence[Word], index: int) -> bool:
     if previous.text == "who" and get_word(words, index + 1).text != "are":
         return True
     if previous.text in ("still", "always", "never", "often"):
-        return get_word(words, index - 2).text in ("and", "but")
+        return get_word(words, index - 2).text in ("and", "but", "that", "who")
     if previous.text != "and":
         return words[0].text == "whoever" and previous.text in ("first", "last", "late") and is_likely_verb(word)
     earlier_verb, conjunct = find_earlier_verb(words, index), get_word(words, index - 2)

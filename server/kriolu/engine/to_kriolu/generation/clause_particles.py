@@ -4,6 +4,7 @@ from itertools import takewhile
 
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_clause_opener,
+    find_previous_verb,
     introduces_clause,
     is_time_adverbial,
     is_time_phrase,
@@ -136,7 +137,7 @@ def _starts_contact_clause(subject: Phrase) -> bool:
     antecedent = subject.previous
     if ends_in_definite_object(antecedent) and subject.head.is_in("subject_pronoun"):
         return not find_clause_opener(antecedent).head.is_in("subjunctive_subordinator")
-    is_topic = antecedent.first.text == "the" and (
+    is_topic = antecedent.first.text in ("the", "all") and (
         antecedent.index == 0 or is_time_phrase(antecedent) or antecedent.previous.category is Category.VERB
     )
     is_topic = is_topic or antecedent.head.text in ("everything", "anything", "nothing", "something")
@@ -173,7 +174,10 @@ def _starts_contact_clause(subject: Phrase) -> bool:
         is_governed = antecedent.previous.category is Category.VERB or (
             antecedent.previous.category is Category.PREPOSITION and antecedent.head.is_person
         )
-        return is_governed and subject.next.next.category in CLAUSE_SEPARATORS
+        is_generic = antecedent.head.is_in("generic_antecedent") and antecedent.index > 1
+        is_generic &= not find_clause_opener(find_previous_verb(antecedent)).head.is_in("subjunctive_subordinator")
+        is_generic &= not antecedent.previous.head.is_in("informing_verb")
+        return is_generic or (is_governed and subject.next.next.category in CLAUSE_SEPARATORS)
     is_fronted_adverbial = _is_in_fronted_phrase(antecedent) and not _precedes_main_clause(subject)
     opener = next(
         each for each in (*antecedent.list_preceding(), BOUNDARY_PHRASE) if each.category in CLAUSE_SEPARATORS
@@ -209,6 +213,9 @@ def _is_in_fronted_phrase(phrase: Phrase) -> bool:
     if not preceding or any(each.category is Category.VERB for each in preceding):
         return False
     first = preceding[-1]
+    if first.head.text == "for" and first.previous.category is Category.INTERJECTION:
+        return False
+    first = first.next if first.category is Category.ADVERB and not first.head.is_replacement else first
     return first.category is Category.PREPOSITION or (first.head.is_replacement and first.category is not Category.NOUN)
 
 

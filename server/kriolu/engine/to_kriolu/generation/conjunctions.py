@@ -22,7 +22,7 @@ from kriolu.engine.to_kriolu.words import SPECIFIER_CATEGORIES, Category, Inflec
 
 def translate_conjunction(phrase: Phrase, target: Target) -> list[OutputUnit]:
     word = phrase.head
-    if word.text == "that" and _is_relative_that(phrase):
+    if word.text == "that" and is_relative_that(phrase):
         return [word.create_unit(target.grammar.markers["relative"])]
     if (
         word.text == "when"
@@ -76,7 +76,8 @@ def translate_infinitive_marker(phrase: Phrase, target: Target) -> list[OutputUn
     )
     if is_bare or is_equated or has_own_preposition(governor) or is_infinitive_subject(governor):
         return []
-    if governor.head.is_in("genitive_infinitive_verb") and governor.first.text != "too":
+    is_purpose = governor.first.text == "too" or governor.head.lemma == "stop"
+    if governor.head.is_in("genitive_infinitive_verb") and not is_purpose:
         return [word.create_unit(target.grammar.markers["genitive"])]
     if is_verb and governor.head.is_in("continuative_verb"):
         return [word.create_unit(target.grammar.markers["imperfective"])]
@@ -110,11 +111,11 @@ def _joins_serial_verbs(phrase: Phrase) -> bool:
     return phrase.head.text == "and" and phrase.previous.head.lemma in ("go", "come") and is_bare and has_base_form
 
 
-def _is_relative_that(phrase: Phrase) -> bool:
+def is_relative_that(phrase: Phrase) -> bool:
     """Tell "the boat that sank" from "tell her that it sank"."""
     antecedent = phrase.previous
     if (
-        phrase.next.category is Category.VERB
+        (phrase.next.category is Category.VERB and phrase.next.first.inflection is not Inflection.GERUND)
         or _follows_degree(phrase)
         or (antecedent.head.text == "a lot" and antecedent.previous.head.lemma in ("be", "have"))
         or (ends_in_definite_object(antecedent) and not antecedent.head.lemma.endswith(("news", "impression", "truth")))

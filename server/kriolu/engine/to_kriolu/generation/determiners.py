@@ -2,6 +2,7 @@
 
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_kriolu.generation.clause_particles import find_leading_particle
+from kriolu.engine.to_kriolu.generation.conjunctions import is_relative_that
 from kriolu.engine.to_kriolu.grammar import PRONOUN_PERSONS, Target
 from kriolu.engine.to_kriolu.syntax.clauses import (
     find_previous_verb,
@@ -92,7 +93,8 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
     precedes_definite_subject = phrase.next.head.lemma == "be" and (
         phrase.next.next.first.text == "the" or phrase.next.next.first.category is Category.POSSESSIVE
     )
-    is_restricted = phrase.next.first.is_in("relative_word") or (
+    precedes_complement = phrase.next.is_subordinator_that and not is_relative_that(phrase.next)
+    is_restricted = (phrase.next.first.is_in("relative_word") and not precedes_complement) or (
         is_subject_pronoun(phrase.next) and find_leading_particle(phrase.next) == "relative"
     )
     is_modified = word.text == "so much" and phrase.next.head.is_in("place_adverb", "present_adverb", "deictic_time")
@@ -108,7 +110,7 @@ def _evaluate_contexts(word: Word, parts: NounPhraseParts, phrase: Phrase) -> di
         and is_object
         and phrase.previous.head.text != "of"
         and phrase.next.head.text != "of"
-        and (not phrase.next.is_finite or phrase.previous.head.lemma in ("like", "love", "miss", "want", "me", "us")),
+        and (not phrase.next.is_finite or phrase.previous.head.is_in("word_before_degree_most")),
         "standalone": is_standalone,
         "number": parts.is_counted,
         "refusal": phrase.index == 0

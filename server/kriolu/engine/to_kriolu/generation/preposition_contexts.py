@@ -238,7 +238,7 @@ CONTEXTS: dict[str, Callable[[Phrase], bool]] = {
     ),
     "relation": lambda phrase: phrase.previous.head.is_in("relational_word"),
     "deadline": lambda phrase: (
-        phrase.next.head.text in ("end", "then", "noon")
+        phrase.next.head.text in ("end", "then", "noon", "midnight", "summer", "christmas")
         or phrase.next.head.is_in("month")
         or phrase.next.head.text == "day (date)"
     ),

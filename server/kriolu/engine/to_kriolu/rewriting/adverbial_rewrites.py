@@ -61,6 +61,8 @@ def _rewrite_rate(words: list[Word], index: int) -> None:
     is_counted = previous.is_plural and (
         count.category is Category.NUMBER or count.text == "how many" or previous.text == "times"
     )
+    is_counted |= previous.text in ("off", "more") and count.category is Category.NOUN
+    is_counted |= count.text == "of" and get_word(words, index - 3).is_in("measure_noun")
     is_duration = previous.text.endswith("hour") and following.text in ("day", "week", "night")
     governor = count if previous.is_in("object_pronoun") else previous
     is_price = previous.category is Category.NUMBER or (
@@ -128,10 +130,15 @@ def _rewrite_small_quantity(words: list[Word], index: int) -> None:
         words[index] = create_word("little (quantity)", Category.DETERMINER, [word])
 
 
-@triggered_by("much", "many")
-def _rewrite_that_much(words: list[Word], index: int) -> None:
-    """Turn "that much weight" into "so much weight"."""
-    word, following = words[index], get_word(words, index + 1)
+@triggered_by("this", "that")
+def _rewrite_degree_demonstrative(words: list[Word], index: int) -> None:
+    """Turn "that much weight" into "so much weight", and "it is this windy" into "it is so windy"."""
+    previous, word, following = get_neighbors(words, index)
+    follows_copula = previous.lemma == "be" and get_word(words, index - 2).is_in("subject_pronoun")
+    is_degree = follows_copula or previous.text in ("been", "him", "her", "them")
+    precedes_predicate = following.category is Category.ADJECTIVE and find_noun_phrase_end(words, index) == index + 1
+    if word.text == "this" and is_degree and precedes_predicate:
+        words[index] = create_word("so (result)", Category.ADVERB, [word])
     if word.text in ("this", "that") and word.category is Category.DETERMINER and following.text in ("much", "many"):
         words[index : index + 2] = [create_word(f"so {following.text}", Category.DETERMINER, [word, following])]
 
@@ -279,7 +286,7 @@ ADVERBIAL_RULES = (
     _rewrite_nothing_but,
     _rewrite_degree_all,
     _rewrite_small_quantity,
-    _rewrite_that_much,
+    _rewrite_degree_demonstrative,
     _move_half,
     _rewrite_percentage,
     _rewrite_age_limit,

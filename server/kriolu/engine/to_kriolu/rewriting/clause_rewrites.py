@@ -61,7 +61,7 @@ def _rewrite_whose(words: list[Word], index: int) -> None:
     if words[index].text != "whose":
         return
     antecedent = get_word(words, index - 1 - (get_word(words, index - 1).text == ","))
-    if antecedent.category in NOMINAL_CATEGORIES:
+    if antecedent.category in NOMINAL_CATEGORIES and get_word(words, index + 1).lemma != "be":
         possessive = create_word("their" if antecedent.is_plural else "his", Category.POSSESSIVE, [words[index]])
         words[index : index + 1] = [create_word("who", Category.QUESTION_WORD), possessive]
         return

@@ -164,7 +164,8 @@ def _separate_demonstrative(words: list[Word], index: int) -> None:
 @triggered_by("one")
 def _rewrite_generic_one(words: list[Word], index: int) -> None:
     """Turn "one should rest" into "someone should rest"."""
-    if index == 0 and words[0].text == "one" and get_word(words, 1).text in ("can", "should", "must", "may", "never"):
+    precedes_modal = get_word(words, 1).category is Category.MODAL and words[1].text not in ("will", "would", "could")
+    if index == 0 and words[0].text == "one" and (precedes_modal or get_word(words, 1).text == "never"):
         words[0] = create_word("someone", Category.PRONOUN, [words[0]])
 
 

@@ -141,7 +141,7 @@ def _postpose_pro_form_modifier(words: list[Word], index: int) -> None:
     if word.text not in ("one", "ones") or not article.is_in("article") or noun.category is not Category.NOUN:
         return
     is_modifier = Category.ADJECTIVE not in noun.readings and noun.text not in ("number", "day")
-    if is_modifier and get_word(words, index + 1).category in CLAUSE_SEPARATORS:
+    if is_modifier and get_word(words, index + 1).category in (*CLAUSE_SEPARATORS, Category.PREPOSITION):
         words[index - 1 : index + 1] = [word, create_word("of", Category.PREPOSITION), noun]
 
 
@@ -160,10 +160,11 @@ def _rewrite_bare_genitive(words: list[Word], index: int) -> None:
             words.insert(end, create_word("house", Category.NOUN))
 
 
-@triggered_by("morning", "afternoon", "evening", "night")
+@triggered_by(classes=["time_noun"])
 def _postpose_time_genitive(words: list[Word], index: int) -> None:
     """Turn "tomorrow morning's boat" into "the boat of tomorrow morning"."""
-    is_dated = words[index].text in ("tomorrow", "yesterday", "last") and get_word(words, index + 1).is_in("time_noun")
+    _, word, noun = get_neighbors(words, index)
+    is_dated = word.text in ("tomorrow", "yesterday", "last", "next") and noun.is_in("time_noun")
     if is_dated and get_word(words, index + 2).category is Category.GENITIVE:
         end = find_noun_phrase_end(words, index + 3)
         article, preposition = create_word("the", Category.DETERMINER), create_word("of", Category.PREPOSITION)

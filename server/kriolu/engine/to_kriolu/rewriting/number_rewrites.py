@@ -17,7 +17,7 @@ ORDINALS = (
 CARDINALS_BY_ORDINAL = dict(zip(ORDINALS, SMALL_NUMBERS[1:], strict=True)) | {f"{n[:-1]}ieth": n for n in TENS}
 MAX_DAY_DIGITS = 2
 SPELLED_AGES = range(13, 100)
-DATE_PREPOSITIONS = frozenset({"on", "to", "until", "till", "by", "before", "after", "since", "for"})
+DATE_PREPOSITIONS = frozenset({"on", "to", "until", "till", "by", "before", "after", "since", "for", "from", "is"})
 EVENING_HOURS = frozenset({"7", "8", "9", "10", "11", *SMALL_NUMBERS[7:12]})
 
 
@@ -71,6 +71,8 @@ def rewrite_day_of_month(words: list[Word], index: int) -> None:
     )
     number = _convert_ordinal(ordinal)
     is_rank = preposition.text in ("for", "to") and ordinal.text in ORDINALS[:3] and not is_dated
+    is_rank |= preposition.text in ("is", "from") and ordinal.text in ORDINALS[:4] and not is_dated
+    is_rank |= preposition.text == "is" and not (is_dated or any(word.is_in("dated_noun") for word in words[:index]))
     if number and (is_dated or is_final) and not is_rank:
         start = index + (preposition.text != "on")
         words[start : index + 3] = [create_word("day (date)", Category.PREPOSITION, words[start : index + 2]), number]

@@ -30,7 +30,8 @@ OBJECT_FRONTING_WORDS = frozenset({"what", "which", "how much", "how many", "any
 
 def fits_context(match: Match, words: Sequence[Word]) -> bool:
     if match.pattern.kind is IdiomKind.CLAUSE:
-        return starts_clause(words, match.start) and _fits_as_clause(match, words)
+        is_embedded = get_word(words, match.start - 1).text in ("if", "when") and match.pattern.literals[-1] == "it"
+        return starts_clause(words, match.start) and not is_embedded and _fits_as_clause(match, words)
     if match.pattern.is_verbal:
         return _fits_as_verb(match, words)
     if match.pattern.kind is IdiomKind.NOUN:
@@ -165,8 +166,11 @@ def _fits_as_verb(match: Match, words: Sequence[Word]) -> bool:
     last, following = words[match.end - 1], get_word(words, match.end)
     if get_word(words, match.start - 1).category is Category.EXISTENTIAL or _loses_owner(match, words):
         return False
-    if match.pattern.literals[0] == "be" and last.is_in("personal_state") and not _has_human_subject(match, words):
+    is_personal = match.pattern.literals[0] == "be" and last.is_in("personal_state")
+    if (is_personal or match.pattern.literals == ["come", "for"]) and not _has_human_subject(match, words):
         return False
+    if match.pattern.elements == ("ask", "for", Slot.PERSON):
+        return not (words[match.start + 2].text in ("a", "an") or words[match.start + 2].category is Category.NUMBER)
     if match.slots and last.text in ("up", "down") and following.text in ("there", "here"):
         return words[match.start].lemma != "get"
     if match.pattern.elements == ("be", "called"):

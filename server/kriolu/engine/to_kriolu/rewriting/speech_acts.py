@@ -25,7 +25,8 @@ from kriolu.engine.to_kriolu.words import (
 @triggered_by("let")
 def _rewrite_let_us(words: list[Word], index: int) -> None:
     """Turn "let's go" into "we go", with a verb that takes no marker."""
-    if not matches_texts(words, index, "let", "us") or not starts_clause(words, index):
+    is_contraction = not get_word(words, index + 1).source_text
+    if not matches_texts(words, index, "let", "us") or not (is_contraction or starts_clause(words, index)):
         return
     if get_word(words, index + 2).text == "all" and get_word(words, index + 3).category is Category.VERB:
         adverb = create_word("together", Category.ADVERB, [words.pop(index + 2)])

@@ -41,7 +41,9 @@ class Relation(StrEnum):
 
 def _find_object_phrase(verb: Phrase) -> Phrase:
     """Return the direct object, which follows a recipient and may have been fronted in a question."""
-    is_approximate = verb.next.head.text in ("about", "around", "almost") and is_time_phrase(verb.next.next)
+    is_approximate = verb.next.head.text in ("about", "around", "almost") and (
+        is_time_phrase(verb.next.next) or verb.next.next.first.text in ("all", "everything")
+    )
     complement = verb.next.next if is_approximate else verb.next
     if complement.category is not Category.NOUN or introduces_clause(verb):
         return _find_fronted_object(verb)
@@ -66,6 +68,7 @@ def _find_fronted_object(verb: Phrase) -> Phrase:
     antecedent = fronted.previous.head
     if fronted.head.text in ("that", "which") and antecedent.category is Category.NOUN:
         is_object = not antecedent.is_in("complement_noun", "time_noun", "adverbial_antecedent")
+        is_object = is_object and not (antecedent.is_person and fronted.previous.previous.head.is_in("informing_verb"))
         return fronted.previous if is_object else BOUNDARY_PHRASE
     is_specified = (
         fronted.first.is_in("question_word")
@@ -135,6 +138,7 @@ def _find_intransitive_subject(word: Word, verb: Phrase) -> Word | None:
     is_complement = relative.is_subordinator_that and (
         relative.previous.category is not Category.NOUN
         or relative.previous.head.is_in("complement_noun", "object_pronoun")
+        or (relative.previous.head.is_person and relative.previous.previous.head.is_in("informing_verb"))
     )
     has_gap = relative.first.is_in("relative_word") and verb.previous.category is Category.NOUN and not is_complement
     return None if is_passive or has_gap or _find_object(word, verb) else _find_main_subject(verb).head

@@ -16,7 +16,7 @@ def is_subject_pronoun(phrase: Phrase) -> bool:
     if not is_personal_pronoun(phrase) or not pronoun.is_in("subject_pronoun") or verb.category is not Category.VERB:
         return False
     ends_gerund_subject = phrase.index <= 2 and phrase.sentence[0].head.inflection is Inflection.GERUND
-    if phrase.previous.head.text == "of" or (
+    if phrase.previous.head.text in ("of", "without") or (
         ends_gerund_subject and pronoun.text == "you" and verb.head.inflection is Inflection.PRESENT
     ):
         return False

@@ -42,7 +42,9 @@ def is_infinitive_subject(phrase: Phrase) -> bool:
     governor = phrase.previous
     is_directed = governor.category is Category.VERB and governor.head.is_in("directive_verb")
     is_definite_agent = (phrase.head.is_person or phrase.head.text == "it") and not is_indefinite_pronoun(phrase)
-    is_sought = governor.head.lemma == "need" and phrase.first.text in ("a", "an", "one", "more", "another")
+    is_sought = governor.head.lemma == "need" and (
+        phrase.first.text in ("a", "an", "more", "another") or phrase.first.category in (Category.NUMBER, Category.NOUN)
+    )
     is_desired_event = governor.head.lemma in ("want", "expect") and (
         Word(phrase.next.next.head.lemma.partition(" ")[0]).is_in(
             "intransitive_verb", "linking_verb", "phase_verb", "usual_predicate"

@@ -137,7 +137,8 @@ def _find_verb_group_end(words: Sequence[Word], start: int) -> int:
     if get_word(words, index).category not in VERBAL_CATEGORIES:
         return start
     while _governs_verb(words[index], get_word(words, skip_adverbs(words, index + 1))):
-        if words[index].lemma == "be" and words[index + 1].text in PLACE_PREDICATES:
+        is_place = words[index + 1].text in PLACE_PREDICATES or words[index + 1].text.startswith(("at the ", "in the "))
+        if words[index].lemma == "be" and is_place:
             break
         index = skip_adverbs(words, index + 1)
     verb, end = words[index], index + 1

@@ -267,5 +267,6 @@ def _get_coordinated_mood(phrase: Phrase) -> Mood:
         (len(earlier_verbs) == 1 or earlier_verbs[0].text in ("do", "does", "will"))
         and previous_verb.is_finite
         and previous_verb.previous.category is Category.NOUN
+        and not (previous_verb.head.text.endswith("s") and len(earlier_verbs) == 1 and phrase.sentence[0].is_finite)
     )
     return Mood.INDICATIVE if is_simple_present else Mood.INFINITIVE
