@@ -1,14 +1,17 @@
 """The frames and related words of one word, each computed on first use."""
 
+import re
 from functools import cached_property
 
+from kriolu.engine.to_english.analysis.normalization import fold_typed_form
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.senses.frames import Frame, list_frames
 from kriolu.engine.to_english.senses.relations import Relation, list_related_words
-from kriolu.engine.to_english.words import Category, Word
+from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 # A related word also counts in its other senses, down to this far below its best score.
 MAX_SCORE_GAP = 2.5
+VERB_SUFFIX = re.compile(r"(?<=\w\w[aei])(?:ba|du)$")
 
 
 class WordContext:
@@ -31,6 +34,14 @@ class WordContext:
             words = self.get_related_words(relation)
             self._senses_by_relation[relation] = {sense for word in words for sense in _list_likely_senses(word)}
         return self._senses_by_relation[relation]
+
+
+def get_typed_stem(word: Word) -> str:
+    """Return the sense tables' key for the typed form, without its suffix: "baxa" for "baxaba" and "baxadu"."""
+    typed_form = fold_typed_form(word.source)
+    if word.is_a(*VERBS, Category.PARTICIPLE) and word.has(Feature.PAST, Feature.PASSIVE):
+        return VERB_SUFFIX.sub("", typed_form)
+    return typed_form
 
 
 def _list_likely_senses(word: Word) -> list[str]:

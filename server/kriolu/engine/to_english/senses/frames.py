@@ -10,6 +10,7 @@ from kriolu.engine.to_english.senses.relations import (
     find_fronted_object,
     is_alone_adjunct,
     is_approximator,
+    is_counted_adjunct,
     skip_backward,
 )
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
@@ -126,7 +127,7 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
     is_time_adjunct = is_time_specifier and (second.english in DURATION_NOUNS or is_in_class(second, "duration"))
     is_time_adjunct |= first.english in CLOCK_NOUNS or (first.is_a(Category.NAME) and is_in_class(first, "duration"))
     cursor = Cursor(words, index)
-    is_adjunct = is_time_adjunct or is_alone_adjunct(cursor)
+    is_adjunct = is_time_adjunct or is_alone_adjunct(cursor) or is_counted_adjunct(cursor)
     has_object = first.is_a(*NOUN_PHRASE_STARTS) and not first.is_a(Category.SUBJECT) and not is_adjunct
     is_person = (
         head.is_a(Category.OBJECT, Category.TONIC)
@@ -152,7 +153,9 @@ def _test_verb_frames(words: Sequence[Word], index: int) -> dict[Frame, bool]:
         Frame.ADJECTIVE: first.is_a(Category.ADJECTIVE, Category.DEGREE, Category.PARTICIPLE),
         Frame.VERB: first.is_a(Category.VERB, Category.COPULA, Category.MARKER) and first.source not in FINITE_COPULAS,
         Frame.CAUSATIVE: first.is_a(*NOUN_PHRASE_STARTS)
+        and not is_adjunct
         and after_head.is_a(Category.VERB, Category.COPULA)
+        and not after_head.has(Feature.GERUND)
         and after_head.source not in FINITE_COPULAS
         and not (fronted_object and after_head.is_a(Category.COPULA)),
         Frame.CLAUSE: first.is_a(Category.COMPLEMENTIZER, Category.RELATIVE) or first.has(Feature.CONDITIONAL),

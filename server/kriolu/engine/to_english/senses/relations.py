@@ -68,6 +68,12 @@ def is_alone_adjunct(cursor: Cursor) -> bool:
     return cursor[1].is_a(Category.TONIC) and cursor[2].lemma == "so"
 
 
+def is_counted_adjunct(cursor: Cursor) -> bool:
+    """Of "labanta dos bes", "labanta kuatu óra di madrugada" and "labanta kuatu i meia", the number is no object."""
+    is_half_hour = cursor[2].is_a(Category.CONJUNCTION) and cursor[3].source == "meia"
+    return cursor[1].is_a(Category.NUMBER) and (is_half_hour or cursor[2].lemma.partition(" ")[0] in ("bes", "ora"))
+
+
 def is_approximator(cursor: Cursor) -> bool:
     """Of "más di vinti algen", the preposition belongs to the noun phrase."""
     return cursor[0].english in ("more than", "less than") and cursor[1].is_a(Category.NUMBER)
@@ -82,6 +88,7 @@ def _list_objects(cursor: Cursor) -> list[Word]:
     start = 1 + has_clitic + is_approximator(Cursor(cursor.words, cursor.index + 1 + has_clitic))
     head = cursor[cursor.skip(start, Category.ADVERB, *NOUN_PREFIXES)]
     is_time = head.has(Feature.TIME) or head.english in CLOCK_NOUNS or (has_clitic and is_in_class(head, "duration"))
+    is_time |= head.lemma == "bes"
     if head.is_a(*OBJECTS) and not is_time and not is_alone_adjunct(cursor):
         return [head]
     if fronted_object := find_fronted_object(cursor):
@@ -171,7 +178,11 @@ def _list_complements(cursor: Cursor) -> list[Word]:
 
 
 def _list_predicates(cursor: Cursor) -> list[Word]:
-    verb = cursor[cursor.skip(1, *PREDICATE_PREFIXES)]
+    """Of "ténpu ta bai midjora", the predicate is the verb after the auxiliary."""
+    offset = cursor.skip(1, *PREDICATE_PREFIXES)
+    verb, main_verb = cursor[offset], cursor[cursor.skip(offset + 1, Category.MARKER)]
+    if verb.lemma in AUXILIARY_VERBS and main_verb.is_a(Category.VERB):
+        return [main_verb]
     return [verb] if verb.is_a(*VERBS) else []
 
 

@@ -11,7 +11,7 @@ from kriolu.engine.to_english.analysis.vocabulary import list_grammar_words
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.english_model import EnglishModel
 from kriolu.engine.to_english.senses.collocations import CONTENT_CATEGORIES, CollocationIndex
-from kriolu.engine.to_english.senses.context import WordContext
+from kriolu.engine.to_english.senses.context import WordContext, get_typed_stem
 from kriolu.engine.to_english.senses.frames import Frame
 from kriolu.engine.to_english.senses.sense_rules import SenseRules
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word, get_word, read_grammar_rows
@@ -76,8 +76,8 @@ class SenseChooser:
 
     def _list_default_senses(self, word: Word) -> Sequence[DefaultSense]:
         category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
-        typed_form = fold_typed_form(word.source)
-        keys = [] if word.has(Feature.CAPITALIZED) else [(typed_form, category), (word.lemma, category)]
+        forms = (fold_typed_form(word.source), get_typed_stem(word), word.lemma)
+        keys = [] if word.has(Feature.CAPITALIZED) else [(form, category) for form in forms]
         return next((self._default_senses[key] for key in keys if key in self._default_senses), [])
 
     def _choose_by_scores(self, word: Word, words: Sequence[Word], index: int) -> Word:

@@ -8,7 +8,7 @@ from functools import cache
 from kriolu.engine.to_english.analysis.normalization import fold_typed_form
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import convert_word, merge_sources
-from kriolu.engine.to_english.senses.context import WordContext
+from kriolu.engine.to_english.senses.context import WordContext, get_typed_stem
 from kriolu.engine.to_english.senses.frames import Frame
 from kriolu.engine.to_english.senses.relations import Relation
 from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
@@ -122,7 +122,8 @@ class SenseRules:
         typed_form, lemma = fold_typed_form(word.source), word.lemma.partition(" {")[0]
         is_participle = word.is_a(Category.PARTICIPLE)
         category = Category.VERB if is_participle else word.category
-        rules = self._rules.get((typed_form, category)) or self._rules.get((lemma, category), [])
+        keys = ((form, category) for form in (typed_form, get_typed_stem(word), lemma))
+        rules = next((self._rules[key] for key in keys if key in self._rules), [])
         adjective_rules = self._rules.get((typed_form, Category.ADJECTIVE), []) if is_participle else []
         return next((rule for rule in (*adjective_rules, *rules) if rule.is_met(context)), None)
 
