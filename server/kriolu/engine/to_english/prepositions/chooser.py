@@ -36,6 +36,7 @@ CANDIDATES = {"na": ("in", "on", "at"), "pa": ("for", "to"), "di": ("of", "from"
 # The share of a governor's occurrences that a preposition must follow to replace the default one.
 MIN_GOVERNED_SHARE = 0.12
 CARRYING_VERBS = frozenset({"take", "bring"})
+ORDINAL_PRO_FORMS = frozenset({"first", "second", "third", "the other one"})
 ROUTE_NOUNS = frozenset({"flight", "road", "street", "corner", "way"})
 
 
@@ -132,11 +133,15 @@ class PrepositionChooser:
 
 
 def _repeat_coordinated_preposition(preposition: Chunk) -> str | None:
-    """parabéns pa el y pa se pais -> congratulations to him and to his parents"""
-    first = preposition.previous.previous.previous
-    is_coordinated = preposition.previous.is_a(Category.CONJUNCTION) and first.head.lemma == preposition.head.lemma
-    is_repeatable = first.head.lemma != "na" and first.is_a(Category.PREPOSITION) and not first.is_hidden
-    return first.head.english if is_coordinated and is_repeatable else None
+    """pa el y pa se pais -> to him and to his parents; pa mi, ka pa el -> to me, not to him"""
+    lemma, previous, target = preposition.head.lemma, preposition.previous, preposition.next
+    first = next((chunk for chunk in preposition.iterate_backward() if chunk.head.lemma == lemma), None)
+    if first is None or first.is_hidden or not first.is_a(Category.PREPOSITION):
+        return None
+    is_parallel = lemma != "na" and previous.is_a(Category.CONJUNCTION) and previous.previous.previous is first
+    is_parallel |= previous.head.lemma == "ka" and previous.previous.is_a(Category.BOUNDARY)
+    is_parallel |= lemma == "na" and (target.has(Feature.POSSESSOR) or target.head.english in ORDINAL_PRO_FORMS)
+    return first.head.english if is_parallel else None
 
 
 def _is_absorbed_by_final_verb(preposition: Chunk) -> bool:

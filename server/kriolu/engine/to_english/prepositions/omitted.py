@@ -31,6 +31,7 @@ COMPLEMENT_ENDS = (
     Category.PARTICIPLE,
 )
 MEASURED_IDIOM_VERBS = MEASURED_VERBS | {"be", "there", "have", "set", "put", "pay", "get", "wait", "call"}
+VERTICAL_DESTINATIONS = (DESTINATIONS - {"volcano", "class"}) | {"terrace", "roof", "room", "basement", "yard"}
 NON_DESTINATIONS = frozenset({"rest", "half", "part", "way"})
 
 
@@ -94,11 +95,12 @@ def _is_destination(chunk: Chunk) -> bool:
         return head.has(Feature.PLACE) or is_goal or (is_named_goal and verb.previous.head.english == "take")
     is_motion = verb.is_a(Category.VERB) and verb.head.english in (*MOTION_VERBS, "arrive")
     is_motion &= verb.head.lemma != "divolve"
-    is_motion |= verb.head.english in ("go down", "go up") and head.english in DESTINATIONS - {"volcano", "class"}
+    is_motion |= verb.head.english in ("go down", "go up") and head.english in VERTICAL_DESTINATIONS
     is_time = chunk.has(Feature.TIME) or head.english in RECURRING_NOUNS | DURATION_NOUNS
     is_time |= chunk.has(Feature.QUANTIFIER) and not (
         head.english == "side" or is_in_class(head, "destination", "venue", "event")
     )
+    is_time |= is_in_class(head, "weather_condition")
     is_human = (
         head.has(Feature.PERSON)
         and not (chunk.is_a(Category.NAME) and verb.head.english == "go")

@@ -88,6 +88,7 @@ def _is_attributive_place(preposition: Chunk) -> bool:
     is_source = get_verb_english(preposition) in ("see", "take", "take out", "remove", "move", "bring")
     is_source |= preposition.previous.find_word(Category.NUMBER) is not None
     is_local = preposition.previous.is_subject or is_in_class(preposition.previous.head, "business", "venue")
+    is_local |= get_verb_english(preposition) in ("get used to", "be used to", "like", "love", "hate", "know")
     return is_deictic and is_local and not is_source
 
 

@@ -57,7 +57,8 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
 
 def _choose_fixed_goal(chunk: Chunk) -> str | None:
     governor, target = chunk.before, chunk.after
-    if governor.is_a(Category.PARTICIPLE) and governor.head.english in AGENTIVE_VERBS and is_human_object(target):
+    is_agent = governor.head.english in AGENTIVE_VERBS or is_in_class(target.head, "tradesperson", "contractor")
+    if governor.is_a(Category.PARTICIPLE) and is_agent and is_human_object(target):
         return "by"
     if any(word.lemma in ("tudu", "interu") for word in target.words) and is_in_class(governor.head, "roaming_verb"):
         return None if is_human_object(target) else "around"

@@ -65,10 +65,13 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
             return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "for"), tonic]
         case "pay" | "pay for" if head.english == "everything":
             return 2, [replace(verb, english="pay"), person, Word(Category.FIXED, "for")]
+        case "pay" if is_in_class(cursor[2], "sponsored_noun"):
+            owner = replace(person, category=Category.POSSESSIVE)
+            return 2, [replace(verb, english="pay for"), owner]
         case "charge" if is_in_class(head, "food", "drink", "paid_service"):
             return 2, [verb, person, Word(Category.FIXED, "for")]
         case "hide" | "conceal" if cursor[end].lemma != "di" and (
-            head.is_a(Category.PRONOUN) or head.english in ("truth", "secret")
+            head.is_a(Category.PRONOUN, Category.NOUN) and not head.has(Feature.PERSON, Feature.TIME)
         ):
             return end, [verb, *cursor.list_words(2, end), Word(Category.FIXED, "from"), tonic]
     return None

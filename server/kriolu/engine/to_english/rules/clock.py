@@ -104,7 +104,7 @@ def _is_punctual(cursor: Cursor, end: int) -> bool:
         return False
     return (
         verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_LEMMAS
-        or verb.english.startswith(("get ", "be ready"))
+        or verb.english.startswith(("get ", "be ready", "be on "))
         or (verb.english in ("have", "need") and previous.is_a(Category.NOUN, Category.ADJECTIVE))
         or (previous.lemma == "pasa" and cursor[end].is_a(Category.BOUNDARY))
     )
@@ -134,10 +134,10 @@ def _is_scheduled(cursor: Cursor, end: int) -> bool:
     previous, subject = cursor[-1], cursor[-2]
     if previous.lemma in ("e", "ser", "foi", "era"):
         return subject.is_a(Category.NOUN, Category.NAME, Category.MARKER) and not subject.has(Feature.PERFECT)
-    is_fronted = previous.is_a(Category.BOUNDARY) and cursor[cursor.skip(end, Category.ADVERB)].is_a(Category.SUBJECT)
-    is_fronted &= not cursor[end].is_a(Category.ADVERB) or cursor[end].english in ("on the dot", "sharp")
+    start = cursor[end + (cursor[end].english in ("on the dot", "sharp"))]
+    is_fronted = start.is_a(Category.SUBJECT) or (start.lemma in ("dja", "inda") and cursor[end + 1].lemma != "pasa")
     follows_date = previous.english == "," and subject.has(Feature.SCHEDULED, Feature.TIME)
-    return (is_fronted or follows_date) and cursor[0].lemma != "un"
+    return ((is_fronted and previous.is_a(Category.BOUNDARY)) or follows_date) and cursor[0].lemma != "un"
 
 
 def _is_elapsed(cursor: Cursor, end: int) -> bool:

@@ -98,13 +98,16 @@ def _move_noun_recipient(cursor: Cursor) -> Rewrite:
 def _mark_recipient_after_theme(cursor: Cursor) -> Rewrite:
     """da-l mamá -> give it to Mom"""
     end = skip_noun_phrase(cursor, 2)
-    if not cursor[1].is_a(Category.OBJECT) or cursor[1].english != "he" or not cursor[end].is_a(Category.BOUNDARY):
+    is_third_person = cursor[1].is_a(Category.OBJECT) and cursor[1].english in ("he", "they")
+    if not is_third_person or not cursor[end].is_a(Category.BOUNDARY, Category.SUBORDINATOR):
         return None
     has_possessor = any(word.lemma == "di" for word in cursor.list_words(2, end))
+    has_possessor &= not cursor[cursor.skip(2, *SPECIFIERS)].has(Feature.PERSON)
     theme_starts = (Category.POSSESSIVE,) if cursor[0].english == "show" else (Category.NUMBER, Category.DETERMINER)
     if end == 2 or not cursor[end - 1].has(Feature.PERSON) or has_possessor or cursor[2].is_a(*theme_starts):
         return None
-    return 2, [cursor[0], replace(cursor[1], english="it"), Word(Category.FIXED, "to")]
+    theme = replace(cursor[1], english="it") if cursor[1].english == "he" else cursor[1]
+    return 2, [cursor[0], theme, Word(Category.FIXED, "to")]
 
 
 @define_rule(Category.OBJECT)
@@ -165,10 +168,6 @@ def _complete_missing_theme(cursor: Cursor) -> Rewrite:
     oblique = create_oblique("for" if verb.english == "buy" else "to", recipient)
     if is_noun:
         oblique[1] = recipient.add_features(Feature.DEFINITE)
-    if verb.english == "explain" and (
-        cursor[2].is_a(Category.QUESTION, Category.COMPLEMENTIZER) or cursor[2].english == "how"
-    ):
-        return 2, [verb, *oblique]
     if not lacks_theme(cursor):
         return None
     return None if cursor[2].english in AMOUNT_ADVERBS else (2, [verb, create_theme_pronoun(cursor), *oblique])
@@ -259,16 +258,24 @@ def _convert_involved_person(cursor: Cursor) -> Rewrite:
     return (2, [verb, *create_oblique("of", pronoun)]) if is_portrait else None
 
 
-@define_rule(Category.VERB, english={"explain", "describe", "say", "suggest", "confess", "recommend"})
+@define_rule(Category.VERB, english={"explain", "describe", "say", "suggest", "confess", "recommend", "lend"})
 def _mark_listener(cursor: Cursor) -> Rewrite:
     """splika prufesor kuze ki kontise -> explain to the teacher what happened"""
     if cursor[1].is_a(Category.OBJECT) and cursor[1].has(Feature.FIRST) and cursor[2].is_a(Category.BOUNDARY):
         has_gap = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
         return (2, [cursor[0], *create_oblique("to", cursor[1])]) if has_gap else None
     end = skip_noun_phrase(cursor, 1)
-    is_person = cursor[end - 1].is_a(Category.NOUN) and cursor[end - 1].has(Feature.PERSON)
-    has_content = cursor[end].is_a(Category.QUESTION, Category.COMPLEMENTIZER) or cursor[end].english == "how"
-    return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_person and has_content else None
+    is_person = cursor[end - 1].is_a(Category.NOUN, Category.NAME) and cursor[end - 1].has(Feature.PERSON)
+    is_person |= cursor[1].english in ("everyone", "someone", "nobody", "anyone")
+    if cursor[1].is_a(Category.OBJECT, Category.TONIC) and cursor[0].english != "lend" and _starts_content(cursor[2]):
+        return 2, [cursor[0], *create_oblique("to", cursor[1])]
+    is_sole_object = cursor[0].english in ("explain", "lend") and cursor[end].is_a(Category.BOUNDARY, Category.RELATIVE)
+    is_recipient = is_person and (is_sole_object or (cursor[0].english != "lend" and _starts_content(cursor[end])))
+    return (1, [cursor[0], Word(Category.FIXED, "to")]) if is_recipient else None
+
+
+def _starts_content(word: Word) -> bool:
+    return word.is_a(Category.QUESTION, Category.COMPLEMENTIZER) or word.english.startswith("how")
 
 
 DATIVE_RULES = (

@@ -23,6 +23,7 @@ KEPT_CLASSES = (
 )
 GOAL_VERBS = SEMANTIC_CLASSES["goal_verb"]
 LOCATED_VERBS = SEMANTIC_CLASSES["located_verb"]
+NON_PLACE_NAMES = CALENDAR_NAMES | SEMANTIC_CLASSES["spoken_language"] | SEMANTIC_CLASSES["school_subject"]
 CAR_BOARDING_VERBS = {"get off": "get out of", "get on": "get in"}
 IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to", "bark": "at"}
 
@@ -118,7 +119,7 @@ def _restore_place_preposition(cursor: Cursor) -> Rewrite:
     if cursor[end - 1].english.rpartition(" ")[2] in PREPOSITIONS:
         return None
     is_named = place.is_a(Category.NAME) and (place.has(Feature.PLACE) or place.entry is not None)
-    is_named &= not place.has(Feature.PERSON) and place.english not in CALENDAR_NAMES
+    is_named &= not place.has(Feature.PERSON) and place.english not in NON_PLACE_NAMES
     is_venue = has_object and place.is_a(Category.NOUN) and is_in_class(place, "destination", "delivery_goal")
     is_venue &= verb.english not in ("send", "bring") or place.english not in ("bed", "place", "work", "class")
     if not (is_named or is_venue) or verb.lemma in ("e", "era") or cursor[end + 1].is_a(*PREDICATE_STARTS):
@@ -171,6 +172,7 @@ def _mark_requested_thing(cursor: Cursor) -> Rewrite:
     """pidi dôs simana -> ask for two weeks; guarda bilheti, es pode pidi-l -> they may ask for it"""
     counted = cursor[cursor.skip(1, Category.NUMBER)]
     is_amount = cursor[1].is_a(Category.NUMBER) and counted.english != "time" and not counted.has(Feature.PERSON)
+    is_amount |= cursor[1].english in ("more", "more than", "less", "less than", "too much", "a lot", "so much")
     noun = cursor.find_previous(Category.NOUN, Category.NAME)
     is_anaphor = cursor[1].is_a(Category.OBJECT) and cursor[1].english == "he" and cursor[2].is_a(Category.BOUNDARY)
     is_anaphor &= noun is not None and is_in_class(noun, "document", "belonging")
