@@ -1,18 +1,23 @@
 """Find the words that are grammatically related to a word, before the sentence is parsed."""
 
+import re
 from collections.abc import Callable
 from enum import StrEnum, auto
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import NOMINALS, PERSONAL_PRONOUNS, SPECIFIERS, VERBS, Category, Feature, Word
+from kriolu.text import fold_text
 
 NOUN_PREFIXES = (*SPECIFIERS, Category.ADJECTIVE, Category.DEGREE)
 PREDICATE_PREFIXES = (Category.MARKER, Category.NEGATION, Category.ADVERB, Category.DEGREE, Category.COPULA)
+PREVERBAL_WORDS = (Category.MARKER, Category.ADVERB, Category.NEGATION)
 MODAL_VERBS = frozenset({"pode", "podeba", "kre", "kreba", "konsigi", "debe", "debeba", "meste", "ten ki", "tenba ki"})
 AUXILIARY_VERBS = MODAL_VERBS | {"torna", "kumesa", "bai", "kaba", "kaba di", "para", "kontinua", "fika"}
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
 CLOCK_NOUNS = frozenset({"noon", "midnight"})
+TIME_UNIT = re.compile(r"(?:[bv]e[sz]|oras?)\b")
+CAUSATIVE_VERBS = frozenset({"dexa", "faze", "djuda", "nxina", "odja", "obi"})
 ACTIVE_THINGS = ("vehicle", "machine", "supply", "food")
 REFERENT_CLASSES = (
     "vehicle",
@@ -54,7 +59,7 @@ def find_fronted_object(cursor: Cursor) -> Word | None:
     offset = skip_backward(cursor, -2 if cursor[-1].lemma in MODAL_VERBS else -1, Category.MARKER, Category.NEGATION)
     if not (cursor[offset].is_a(Category.SUBJECT) or cursor[offset].has(Feature.PERSON)):
         return None
-    offset = skip_backward(cursor, offset - 1, Category.POSSESSIVE, Category.MARKER, Category.ADVERB) + 1
+    offset = skip_backward(cursor, offset - 1, Category.POSSESSIVE, *PREVERBAL_WORDS) + 1
     antecedent_offset = skip_backward(cursor, offset - 1, Category.RELATIVE)
     antecedent = cursor[antecedent_offset]
     is_fronted = antecedent_offset < offset - 1 or cursor[antecedent_offset - 1].is_a(Category.QUESTION)
@@ -71,7 +76,7 @@ def is_alone_adjunct(cursor: Cursor) -> bool:
 def is_counted_adjunct(cursor: Cursor) -> bool:
     """Of "labanta dos bes", "labanta kuatu óra di madrugada" and "labanta kuatu i meia", the number is no object."""
     is_half_hour = cursor[2].is_a(Category.CONJUNCTION) and cursor[3].source == "meia"
-    return cursor[1].is_a(Category.NUMBER) and (is_half_hour or cursor[2].lemma.partition(" ")[0] in ("bes", "ora"))
+    return cursor[1].is_a(Category.NUMBER) and (is_half_hour or bool(TIME_UNIT.match(fold_text(cursor[2].source))))
 
 
 def is_approximator(cursor: Cursor) -> bool:
@@ -116,7 +121,8 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     offset = skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
     if cursor[offset].is_a(Category.PARTICIPLE) and not cursor[offset + 1].is_a(Category.ADJECTIVE):
         offset = skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES, Category.RELATIVE)
-    if cursor[offset].is_a(Category.OBJECT) and cursor[offset - 1].is_a(Category.VERB) and offset < -1:
+    is_caused = offset == -1 and cursor[-2].lemma in CAUSATIVE_VERBS
+    if cursor[offset].is_a(Category.OBJECT) and cursor[offset - 1].is_a(Category.VERB) and not is_caused:
         antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset - 1))
         if antecedent:
             return [antecedent]
