@@ -111,8 +111,8 @@ def fits_context(word: Word, start: int, match: Match, readings: Sequence[Sequen
         return any(sense.english in required_words for each in context_words for sense in (each, *each.alternatives))
     previous, following = get_best_word(readings, start - 1), get_best_word(readings, match.end)
     if context is PhraseContext.CLAUSE_END and following.is_a(Category.SUBJECT):
-        # A pronoun that ends its clause is an object, as in "ka ten nada kontra el".
-        return not get_best_word(readings, match.end + 1).is_a(Category.BOUNDARY)
+        # The pronoun is an object in "ka ten nada kontra el", and a possessive in "ka ten nada kontra bu pai".
+        return not get_best_word(readings, match.end + 1).is_a(Category.BOUNDARY, Category.NOUN)
     if context is PhraseContext.CLAUSE_START:
         return previous.is_a(*CLAUSE_BOUNDARIES) and following.lemma != "di"
     if context in FOLLOWING_CATEGORIES:

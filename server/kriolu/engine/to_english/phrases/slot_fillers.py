@@ -4,7 +4,7 @@ from collections.abc import Iterator, Mapping, Sequence
 
 from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
 from kriolu.engine.to_english.phrases.slots import ADVERB_SLOT, MARKERS_SLOT
-from kriolu.engine.to_english.word_classes import WEEKDAYS
+from kriolu.engine.to_english.word_classes import WEEKDAYS, is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, Category, Feature, Word
 
 # The end index of a filler in the sentence, and its words.
@@ -80,7 +80,7 @@ class FillerFinder:
             yield from self._list_noun_phrases(end, (*words, word), is_person=is_person)
 
     def _list_extensions(self, start: int, words: Reading, *, is_person: bool) -> Iterator[Filler]:
-        """Extend a noun phrase as in "kel livru li", "fidju más novu", "karu di nha pai" and "bu pai ku bu mai"."""
+        """Extend a noun phrase as in "kel livru li", "fidju más novu", "karu di Ana", "kilu di midju" and "pai ku mai"."""
         for index, degree in self._list_words(start, (Category.DEGREE,)):
             for end, adjective in self._list_words(index, (Category.ADJECTIVE,)):
                 yield end, (*words, degree, adjective)
@@ -88,7 +88,8 @@ class FillerFinder:
             if link.lemma in DEMONSTRATIVE_PARTICLES and words[0].is_a(Category.DETERMINER):
                 yield index, (*words, link)
             elif link.lemma == "di" or (link.lemma == "ku" and is_person):
-                for end, complement in self._list_noun_phrases(index, (), is_person=True):
+                is_partitive = not is_person and is_in_class(words[-1], "container")
+                for end, complement in self._list_noun_phrases(index, (), is_person=not is_partitive):
                     yield end, (*words, link, *complement)
 
     def _list_words(self, start: int, categories: Sequence[Category]) -> Iterator[tuple[int, Word]]:
