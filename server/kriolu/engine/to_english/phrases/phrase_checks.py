@@ -133,7 +133,7 @@ def _ends_in_stressed_verb(form: Form, last_source: SourceWord, last_readings: S
 def _loses_plural(form: Form, last_source: SourceWord, last_word: Word) -> bool:
     """The pattern "paga véla" also matches "paga vélas", but its English has the singular "candle"."""
     is_plural = last_word.is_a(Category.NOUN) and last_word.has(Feature.PLURAL) and not form.text.endswith(("s", "}"))
-    is_singular_in_english = last_word.english in form.word.english.split()
+    is_singular_in_english = last_word.english in form.word.english.split() or " a " in form.word.english
     return is_plural and last_source.form.endswith("s") and is_singular_in_english and not form.word.is_a(Category.NOUN)
 
 
