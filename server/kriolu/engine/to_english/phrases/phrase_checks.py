@@ -156,12 +156,12 @@ def _starts_with_conjunction(form: Form, match: Match, sources: Sequence[SourceW
 def _lacks_subordinate_clause(
     word: Word, next_sources: Sequence[SourceWord], next_readings: Sequence[Sequence[Reading]]
 ) -> bool:
-    """Before a punctuation mark "mésmu si" is "even so", and with no verb after it "mésmu ki" is "the same as"."""
+    """Before punctuation or "i", "mésmu si" is "even so", and with no verb after it "mésmu ki" is "the same as"."""
     if not word.is_a(Category.SUBORDINATOR):
         return False
     next_words = (each for source_readings in next_readings for each, *_ in source_readings)
     lacks_verb = word.english == "even if" and not any(each.is_a(*VERBS) for each in next_words)
-    return lacks_verb or all(source.text in ",.!?" for source in next_sources)
+    return lacks_verb or all(source.text in ",.!?" or source.form in ("i", "y") for source in next_sources)
 
 
 def _fits_final_mark(phrase: Word, mark: str) -> bool:

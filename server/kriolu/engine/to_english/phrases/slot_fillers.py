@@ -80,7 +80,7 @@ class FillerFinder:
             yield from self._list_noun_phrases(end, (*words, word), is_person=is_person)
 
     def _list_extensions(self, start: int, words: Reading, *, is_person: bool) -> Iterator[Filler]:
-        """Extend a noun phrase as in "kel livru li", "fidju más novu", "karu di Ana", "kilu di midju" and "pai ku mai"."""
+        """Extend a noun phrase as in "kel karu li", "fidju más novu", "karu di Ana", "kilu di sal" and "pai ku mai"."""
         for index, degree in self._list_words(start, (Category.DEGREE,)):
             for end, adjective in self._list_words(index, (Category.ADJECTIVE,)):
                 yield end, (*words, degree, adjective)
