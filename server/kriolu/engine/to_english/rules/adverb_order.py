@@ -120,11 +120,17 @@ def _front_exclaimed_adjective(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB)
 def _front_additive_adverb(cursor: Cursor) -> Rewrite:
-    """el ta papia tanbê inglês -> he also speaks English"""
-    if cursor[1].english != "also" or not cursor[2].is_a(*OBJECT_PARTS) or cursor[0].has(Feature.MODAL):
+    """el ta papia tanbê inglês -> he also speaks English; el ten até karu -> he even has a car"""
+    end = 1 + cursor[1].is_a(Category.OBJECT)
+    verb, adverb, following = cursor[0], cursor[end], cursor[end + 1]
+    is_scalar = adverb.english == "even" and following.english not in ("more", "less", "one", "once")
+    is_scalar &= adverb.is_a(Category.ADVERB) and not following.has(Feature.COMPARATIVE)
+    has_focus = following.is_a(*OBJECT_PARTS) or (is_scalar and following.lemma == "pa" and verb.english != "do")
+    if not (adverb.english == "also" or is_scalar) or not has_focus or verb.has(Feature.MODAL):
         return None
     is_finite = cursor[-1].is_a(Category.SUBJECT, Category.MARKER, Category.NOUN, Category.NAME)
-    return (2, [cursor[1].add_features(Feature.PREVERBAL), cursor[0]]) if is_finite else None
+    is_finite |= is_scalar and (cursor[-1].is_a(Category.NEGATION) or cursor[-1].has(Feature.MODAL))
+    return (end + 1, [adverb.add_features(Feature.PREVERBAL), *cursor.list_words(0, end)]) if is_finite else None
 
 
 @define_rule(Category.ADVERB, english={"almost"})

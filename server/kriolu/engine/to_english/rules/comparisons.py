@@ -106,7 +106,11 @@ def _convert_correlative(cursor: Cursor) -> Rewrite:
         return 2, [
             merge_sources(convert_word(cursor[0], Category.QUESTION, f"how much {cursor[1].english}"), cursor[1])
         ]
-    words = [convert_word(cursor[0], Category.FIXED, "the"), cursor[1]]
+    is_degree = (
+        cursor[2].is_a(Category.ADJECTIVE) and cursor[1].is_a(Category.DETERMINER) and not cursor[3].is_a(Category.NOUN)
+    )
+    first = convert_word(cursor[1], Category.DEGREE, cursor[1].english) if is_degree else cursor[1]
+    words = [convert_word(cursor[0], Category.FIXED, "the"), first]
     for previous, word in pairwise(cursor.words_after):
         is_misread = previous.english == "," and word.english == "but" and word.lemma == "mas"
         comparative = convert_word(word, Category.ADVERB, "more") if is_misread else word

@@ -44,7 +44,9 @@ def _convert_result_clause(cursor: Cursor) -> Rewrite:
     clause = cursor.list_clause_before()
     if cursor[0].source.lower() != "ki" or not any(word.english in ("so", "so much", "so many") for word in clause):
         return None
-    lacks_subject = cursor[1].is_a(*PREDICATE_STARTS) and cursor[-1].is_a(Category.ADJECTIVE, Category.OBJECT)
+    lacks_subject = cursor[1].is_a(*PREDICATE_STARTS) and (
+        cursor[-1].is_a(Category.ADJECTIVE, Category.OBJECT) or cursor[-1].english == "so much"
+    )
     if cursor[1].lemma != "nen" and not lacks_subject and cursor[-1].english != "so":
         return None
     return 1, [convert_word(cursor[0], Category.COMPLEMENTIZER, "that")]
@@ -187,8 +189,8 @@ def _mark_content_clause(cursor: Cursor) -> Rewrite:
     if is_modal and cursor[1].is_a(Category.SUBJECT):
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "that", Feature.IRREALIS)]
     is_opinion = cursor[-1].is_a(Category.VERB) and is_in_class(cursor[-1], "clause_opinion_verb")
-    is_subjectless = cursor[0].is_a(Category.RELATIVE) and cursor[1].is_a(*PREDICATE_STARTS)
-    return (1, [replace(cursor[0], category=Category.COMPLEMENTIZER)]) if is_opinion and is_subjectless else None
+    has_clause = cursor[0].is_a(Category.RELATIVE) and cursor[1].is_a(*PREDICATE_STARTS, Category.SUBJECT)
+    return (1, [replace(cursor[0], category=Category.COMPLEMENTIZER)]) if is_opinion and has_clause else None
 
 
 @define_rule(Category.VERB)
@@ -200,6 +202,15 @@ def _split_idiom_complementizer(cursor: Cursor) -> Rewrite:
     return 1, [replace(verb, english=verb.english.removesuffix(" that")), Word(Category.COMPLEMENTIZER, "that")]
 
 
+@define_rule(Category.RELATIVE)
+def _convert_existential_time(cursor: Cursor) -> Rewrite:
+    """ten noti ki N ka ta durmi -> there are nights when I don't sleep"""
+    is_period = cursor[-1].english in RECURRING_NOUNS | {"moment", "hour", "evening"}
+    if not is_period or cursor[-2].english != "have" or not is_clause_start(cursor, -2):
+        return None
+    return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "when")]
+
+
 CONJUNCTIVE_KI_RULES = (
     _split_idiom_complementizer,
     _convert_barlavento_result,
@@ -208,6 +219,7 @@ CONJUNCTIVE_KI_RULES = (
     _convert_utmost_degree,
     _convert_reason,
     _convert_next_occasion,
+    _convert_existential_time,
     _convert_promise_after_command,
     _drop_adverb_complementizer,
     _mark_content_clause,

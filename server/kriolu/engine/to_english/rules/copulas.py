@@ -110,7 +110,7 @@ def _complete_presence(cursor: Cursor) -> Rewrite:
             Category.ADVERB,
             Category.PREPOSITION,
         )
-        or word.english == "as"
+        or word.english in ("as", "how")
         for word in (cursor.list_clause_before() if is_condition else cursor.words_before)
     )
     if (

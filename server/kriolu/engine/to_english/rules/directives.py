@@ -122,14 +122,6 @@ def _mark_conditional_instruction(cursor: Cursor) -> Rewrite:
     return 3, [*separator, just, cursor[2].add_features(Feature.IMPERATIVE)]
 
 
-@define_rule(Category.TONIC, english={"you"})
-def _convert_emphatic_addressee(cursor: Cursor) -> Rewrite:
-    """txoma-m bo -> call me yourself"""
-    is_command = is_bare_dynamic_verb(cursor[-2]) and cursor[-3].is_a(Category.BOUNDARY)
-    is_emphatic = cursor[-1].is_a(Category.OBJECT) and cursor[1].is_a(Category.BOUNDARY)
-    return (1, [convert_word(cursor[0], Category.FIXED, "yourself")]) if is_command and is_emphatic else None
-
-
 # Applied before the subject rules move "so" after the subject.
 INSTRUCTION_RULES = (_mark_conditional_instruction,)
 
@@ -179,7 +171,6 @@ DIRECTIVE_RULES = (
     _mark_open_command,
     _separate_recipient_from_amount,
     _convert_causative,
-    _convert_emphatic_addressee,
     _convert_permission,
     _mark_bare_infinitive,
     _convert_jussive,

@@ -37,7 +37,9 @@ def _convert_initial_not_even(cursor: Cursor) -> Rewrite:
     follows_topic |= cursor[-1].english == "still"
     if not (is_clause_start(cursor) or follows_topic) or sum(word.english == "nor" for word in cursor.words) > 1:
         return None
-    end = cursor.skip(2, *OBJECT_PARTS) if cursor[1].is_a(Category.VERB) else skip_noun_phrase(cursor, 1)
+    end = (
+        cursor.skip(2, *OBJECT_PARTS) if cursor[1].is_a(Category.VERB, Category.PHRASE) else skip_noun_phrase(cursor, 1)
+    )
     has_topic = end > 1 and cursor[end].is_a(Category.SUBJECT)
     verb_offset = skip_verb_particles(cursor, end + has_topic)
     if end == 1 or not cursor[end + has_topic].is_a(Category.NEGATION) or not cursor[verb_offset].is_a(*VERBS):
@@ -253,7 +255,8 @@ def _convert_near_negation(cursor: Cursor) -> Rewrite:
     pronoun = NEGATIVE_POLARITY_FORMS.get(clause[-1].english)
     verb_offset = skip_verb_particles(cursor, start)
     verb = cursor[verb_offset]
-    is_graded = start > 0 and is_in_class(verb, "clause_graded_verb")
+    is_habit = cursor[verb_offset - 1].has(Feature.IMPERFECTIVE) and verb.english != "believe"
+    is_graded = start > 0 and ((is_habit and start > 1) or is_in_class(verb, "clause_graded_verb"))
     if (
         not almost
         or not cursor[start].is_a(Category.NEGATION)

@@ -47,6 +47,7 @@ def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     """ka kontise-nu nada -> nothing happened to us; ta kabe so kuatu algen -> only four people fit"""
     group_start = int(cursor[0].lemma == "so")
     verb_offset = skip_verb_particles(cursor, group_start + (cursor[0].english == "still"))
+    verb_offset += group_start and cursor[verb_offset].english == "can"
     verb = cursor[verb_offset]
     if verb.english not in PRESENTATIVE_VERBS and verb.lemma in APPEARANCE_SENSES and " " not in verb.source:
         verb = replace(verb, english=APPEARANCE_SENSES[verb.lemma])
@@ -86,7 +87,7 @@ def _build_predicate(group: list[Word], subject: Word, following: Word) -> tuple
         return 0, [*particles[1:], PERFECT_MARKER, verb, convert_word(group[0], Category.ADVERB, "yet")]
     if verb.english == "get in" and following.lemma == "na":
         return 1, [*particles, merge_sources(replace(verb, english="get into"), following)]
-    if verb.is_a(Category.COPULA) and following.english == "well":
+    if verb.english == "be" and following.english == "well":
         return 1, [*group, convert_word(following, Category.ADJECTIVE, "fine")]
     return 0, group
 
@@ -94,7 +95,7 @@ def _build_predicate(group: list[Word], subject: Word, following: Word) -> tuple
 def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> bool:
     match verb.english:
         case "be":
-            return phrase[0].english == "everything" and verb.has(Feature.TEMPORARY)
+            return phrase[0].english == "everything" and (verb.has(Feature.TEMPORARY) or verb.lemma == "sta")
         case "stay":
             return is_restricted and not any(word.english in DURATION_NOUNS for word in phrase)
         case "hurt":
@@ -165,11 +166,16 @@ def _front_affected_subject(cursor: Cursor) -> Rewrite:
     verb, owner = cursor[verb_offset], cursor[verb_offset + 1]
     has_owner = owner.is_a(Category.OBJECT)
     end = verb_offset + 1 + has_owner
+    if has_owner and verb.lemma == "kai" and verb.english == "lose" and is_clause_start(cursor):
+        return end, [replace(owner, category=Category.SUBJECT), *cursor.list_words(0, verb_offset + 1)]
     if not cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR) or not cursor[end].is_a(Category.NOUN):
         return None
     markers = cursor.list_words(0, verb_offset)
     if verb.lemma == "kaba" and is_in_class(cursor[end], "clause_supply_noun"):
         return end + 1, [cursor[end], *markers, replace(verb, english="run out")]
+    if has_owner and verb.lemma == "entra" and cursor[end + 1].lemma == "na":
+        possessive = replace(owner, category=Category.POSSESSIVE)
+        return end + 2, [cursor[end], *markers, replace(verb, english="get into", lemma=""), possessive]
     is_symptom = verb.english in ("go up", "go down", "swell", "itch", "burn") and (
         cursor[end].english in BODY_NOUNS or cursor[end].english.endswith(("pressure", "fever", "sugar"))
     )

@@ -8,11 +8,14 @@ from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, defi
 from kriolu.engine.to_english.rules.spans import follows_embedding_verb
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import CLAUSE_OPENERS, OBJECT_PARTS, VERBS, Category, Feature, Word
+from kriolu.text import fold_text
 
 STRANDED_PREPOSITIONS = {"wait": "for", "listen": "to", "laugh": "at"}
 AUXILIARY_LEMMAS = frozenset(
     {"kre", "pode", "debe", "meste", "ten ki", "gosta", "gosta di", "fika", "sta", "bai", "ben"}
 )
+
+EMBEDDED_DETERMINERS = {"ki": "what", "ke": "what", "kal": "which", "kual": "which", "tont": "how much"}
 
 
 @define_rule(Category.VERB, english={"have"})
@@ -145,8 +148,27 @@ def _convert_partitive_who(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="which")]) if is_partitive else None
 
 
+@define_rule(Category.RELATIVE, Category.DETERMINER)
+def _convert_embedded_determiner(cursor: Cursor) -> Rewrite:
+    """pergunta mamá ki tamanhu el ta bisti -> ask Mom what size she wears; sabe tónt -> know how many"""
+    english = EMBEDDED_DETERMINERS.get(fold_text(cursor[0].source))
+    if english is None or not cursor[1].is_a(Category.NOUN) or not cursor[2].is_a(Category.RELATIVE, Category.SUBJECT):
+        return None
+    verb = cursor.find_previous(*VERBS)
+    follows_thing = cursor[-1].is_a(Category.NOUN) and not cursor[-1].has(Feature.PERSON)
+    if (
+        verb is None
+        or follows_thing
+        or not is_in_class(verb, "clause_instruction_verb", "inquiry_verb", "clause_recall_verb")
+    ):
+        return None
+    number = [Feature.PLURAL] if english == "how much" and not cursor[1].has(Feature.MASS) else []
+    return 1, [convert_word(cursor[0], Category.QUESTION, english, Feature.QUANTIFIER, Feature.NOMINAL, *number)]
+
+
 IN_SITU_QUESTION_RULES = (
     _front_final_question_word,
+    _convert_embedded_determiner,
     _drop_question_cleft,
     _mark_final_age_question,
     _convert_group_size_question,

@@ -18,10 +18,7 @@ from kriolu.engine.to_english.words import (
 
 CONJUNCTIONS_BY_PREPOSITION = {"despite": "although", "like": "as", "until": "until"}
 REPORTING_WORDS = SEMANTIC_CLASSES["clause_embedding_verb"] | SEMANTIC_CLASSES["clause_reporting_word"]
-CLAUSAL_ADJECTIVES = frozenset(
-    {"sure", "certain", "convinced", "happy", "glad", "sad", "aware", "confident", "worried"}
-    | {"proud", "suspicious", "afraid", "surprised", "sorry", "clear", "true", "obvious"}
-)
+CLAUSAL_ADJECTIVES = SEMANTIC_CLASSES["clause_clausal_adjective"]
 
 
 @define_rule(Category.PREPOSITION, english=CONJUNCTIONS_BY_PREPOSITION)
@@ -60,6 +57,8 @@ def _convert_repeated_preposition(cursor: Cursor) -> Rewrite:
         cursor[-1].is_a(Category.ADVERB) and cursor[-2].english == ","
     )
     verb = cursor.find_previous(*VERBS)
+    if cursor[1].is_a(Category.VERB):
+        verb = next((word for word in cursor.words_before if word.is_a(*VERBS) and " di" in word.lemma), None)
     if not is_repeated or verb is None or cursor[0].lemma not in verb.lemma.split()[1:]:
         return None
     particle = verb.english.rpartition(" ")[2]
@@ -84,7 +83,8 @@ def _drop_doubled_preposition(cursor: Cursor) -> Rewrite:
 def _convert_negated_while(cursor: Cursor) -> Rewrite:
     """timenti bu ka ben -> until you come"""
     end = cursor.skip(1, *NOUN_PHRASE_STARTS)
-    if not cursor[end].is_a(Category.NEGATION) or cursor[end + 1].is_a(Category.MARKER):
+    is_state = cursor[end + 1].is_a(Category.COPULA) and cursor[end + 2].lemma in ("li", "la", "na")
+    if not cursor[end].is_a(Category.NEGATION) or cursor[end + 1].is_a(Category.MARKER) or is_state:
         return None
     until = convert_word(merge_sources(cursor[0], cursor[end]), Category.SUBORDINATOR, "until", Feature.IRREALIS)
     return end + 1, [until, *cursor.list_words(1, end)]

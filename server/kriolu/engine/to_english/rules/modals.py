@@ -22,16 +22,6 @@ SUBJECTLESS_VERBS = IMPERSONAL_VERBS | {"have", "be", "take", "last", "hurt", "c
 OPTIONAL_OBJECT_VERBS = frozenset({"eat", "drink", "pay", "study", "fish", "play", "earn"})
 
 
-@define_rule(Category.VERB, lemmas={"konsigi"})
-def _convert_negated_minimum(cursor: Cursor) -> Rewrite:
-    """N ka konsigi nen anda -> I couldn't even walk"""
-    is_negated = cursor[-1 - cursor[-1].is_a(Category.MARKER)].is_a(Category.NEGATION)
-    has_alternative = any(word.lemma == "nen" for word in cursor.words_after[1:])
-    if not is_negated or cursor[1].lemma != "nen" or not cursor[2].is_a(*VERBS) or has_alternative:
-        return None
-    return 2, [convert_word(cursor[1], Category.ADVERB, "even", Feature.PREVERBAL), cursor[0]]
-
-
 @define_rule(Category.VERB, english={"manage", "manage to", "succeed"})
 def _convert_ability(cursor: Cursor) -> Rewrite:
     """N ka ta konsigi -> I can't; N ka konsigi -> I couldn't"""
@@ -52,7 +42,9 @@ def _convert_ability(cursor: Cursor) -> Rewrite:
 def _convert_possibility(cursor: Cursor) -> Rewrite:
     """bu pode kai -> you might fall; el pode sta ta durmi -> he might be sleeping"""
     verb = cursor[1]
-    is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(Category.NEGATION, Category.MARKER)
+    is_asserted = not cursor.has_question_mark and not cursor[-1].is_a(
+        Category.NEGATION, Category.MARKER, Category.VERB, Category.PREPOSITION
+    )
     is_uncontrolled = is_in_class(verb, "involuntary_verb") or verb.has(Feature.TEMPORARY, Feature.PROGRESSIVE)
     is_uncontrolled |= verb.english.startswith("need ")
     is_uncontrolled |= verb.english in ("arrive", "come", "take") and cursor[2].english in ("late", "long")
@@ -133,7 +125,7 @@ def _insert_generic_subject(cursor: Cursor) -> Rewrite:
 @define_rule(Category.MARKER, Category.NEGATION)
 def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
     """li ka ta fumadu -> you don't smoke here; modi ki ta txigadu la? -> how do you get there?"""
-    end = cursor.skip(0, Category.NEGATION) + 1
+    end = cursor.skip(int(cursor[0].lemma == "dja"), Category.NEGATION) + 1
     verb = cursor[end]
     if not verb.is_a(Category.PARTICIPLE) or not cursor[end - 1].has(Feature.IMPERFECTIVE):
         return None
@@ -148,6 +140,10 @@ def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
         verb.english in OPTIONAL_OBJECT_VERBS and has_no_object and not cursor[-1].is_a(Category.CONJUNCTION)
     )
     is_perceived = verb.english in ("see", "hear") and (not has_no_object or cursor[end + 1].lemma == "tudu")
+    is_perceived |= cursor[end + 1].english == "nor" or (
+        cursor[end + 1].english == "nothing" and verb.english in ("find", "buy", "do")
+    )
+    has_no_passive |= cursor[end + 1].is_a(Category.QUESTION)
     is_subjectless |= is_perceived and cursor[-1].is_a(Category.CONJUNCTION)
     if not (is_subjectless and (has_no_passive or is_perceived)):
         return None
@@ -250,7 +246,6 @@ def _convert_emphatic_dislike(cursor: Cursor) -> Rewrite:
 
 MODAL_RULES = (
     _continue_advice_or_wish,
-    _convert_negated_minimum,
     _convert_ability,
     _convert_possibility,
     _convert_probability,

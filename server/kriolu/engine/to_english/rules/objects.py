@@ -77,6 +77,7 @@ def _complete_reciprocal(cursor: Cursor) -> Rewrite:
     subject, following = cursor.find_previous(Category.SUBJECT), cursor[1]
     is_relativized = cursor.find_previous(Category.RELATIVE) and cursor[-3].english not in RECURRING_NOUNS
     has_object = is_relativized or not following.is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION)
+    has_object = has_object or any(word.is_a(Category.COMPLEMENTIZER) for word in cursor.list_clause_after())
     if subject is None or not subject.has(Feature.PLURAL) or has_object:
         return None
     if cursor[0].lemma == "konxe" and cursor[-1] is subject and not following.has(Feature.DURATION):

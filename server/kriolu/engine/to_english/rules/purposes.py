@@ -32,6 +32,8 @@ def _convert_negative_purpose(cursor: Cursor) -> Rewrite:
     """fitxa porton pa baka ka sai -> close the gate so that the cow doesn't get out"""
     end = skip_noun_phrase(cursor, 1)
     governor = cursor.find_previous(*VERBS)
+    if end > 1 and cursor[end].english == "can" and not cursor[1].is_a(Category.SUBJECT) and governor:
+        return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "so that"), lemma="")]
     if end == 1 or not cursor[end].is_a(Category.NEGATION) or not cursor[end + 1].is_a(Category.VERB):
         return None
     if governor is not None and governor.english in ("be afraid", "fear"):
@@ -63,7 +65,8 @@ def _convert_subjectless_negative_purpose(cursor: Cursor) -> Rewrite:
     if not cursor[1].is_a(Category.NEGATION) or not verb.is_a(Category.VERB) or governor is None:
         return None
     is_request = governor.english in CONTROL_VERBS or is_in_class(governor, "clause_embedding_verb")
-    is_request |= governor.lemma == "manda"
+    is_request &= cursor[-1].english != "nothing"
+    is_request |= governor.lemma == "manda" or is_in_class(cursor[-1], "clause_reason_noun")
     is_request |= governor.is_a(Category.COPULA) and is_clause_start(cursor, -2)
     if (
         is_request
@@ -163,6 +166,8 @@ def _drop_thanked_subject(cursor: Cursor) -> Rewrite:
 @define_rule(Category.PHRASE, english={"enough"})
 def _convert_sufficient_condition(cursor: Cursor) -> Rewrite:
     """basta nu ten saúdi, ... -> as long as we have health, ..."""
+    if cursor[1].is_a(Category.BOUNDARY) and (cursor[-1].english == "and" or cursor.words[0].has(Feature.CONDITIONAL)):
+        return 1, [replace(cursor[0], english="that is enough")]
     end = skip_noun_phrase(cursor, 1)
     if not is_clause_start(cursor) or end == 1 or not cursor[end].is_a(*PREDICATE_STARTS):
         return None
@@ -195,17 +200,6 @@ def _convert_purpose_complement(cursor: Cursor) -> Rewrite:
     return None
 
 
-@define_rule(Category.PHRASE, english={"sorry", "I am sorry"})
-def _drop_apologizing_subject(cursor: Cursor) -> Rewrite:
-    """diskulpa pa N txiga tardi -> sorry for arriving late"""
-    has_subject = cursor[1].lemma in ("pa", "pur") and cursor[2].is_a(Category.SUBJECT) and cursor[2].has(Feature.FIRST)
-    end = cursor.skip(3, Category.NEGATION)
-    if not has_subject or not cursor[end].is_a(Category.VERB):
-        return None
-    gerund = cursor[end].add_features(Feature.GERUND)
-    return end + 1, [cursor[0], merge_sources(cursor[1], cursor[2]), *cursor.list_words(3, end), gerund]
-
-
 @define_rule(Category.VERB, lemmas={"leba", "due"})
 def _mark_infinitive_after_object(cursor: Cursor) -> Rewrite:
     """leba-nu piska -> take us to fish; due-m odja-l -> it hurt me to see him"""
@@ -229,7 +223,6 @@ def _convert_apology(cursor: Cursor) -> Rewrite:
 
 PURPOSE_RULES = (
     _convert_apology,
-    _drop_apologizing_subject,
     _mark_infinitive_after_object,
     _convert_purpose_complement,
     _convert_viewpoint_pronoun,

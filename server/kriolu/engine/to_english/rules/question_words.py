@@ -18,12 +18,10 @@ from kriolu.engine.to_english.words import (
 )
 from kriolu.text import fold_text
 
-DELIBERATE_VERBS = frozenset(
-    {"do", "make", "say", "go", "eat", "buy", "wear", "think", "give", "put", "choose", "start"}
-    | {"thank", "pay", "pay for", "explain", "tell", "answer", "help", "ask", "use", "cook", "solve", "fix", "write"}
-)
+DELIBERATE_VERBS = SEMANTIC_CLASSES["clause_deliberate_verb"]
 AMOUNT_VERBS = frozenset({"kusta", "ganha", "paga", "e", "peza", "kobra", "debe", "kre", "meste", "vale", "gasta"})
 PUNCTUAL_VERBS = frozenset({"txiga", "ben", "bai", "volta", "sai", "kumesa", "nase", "kaza", "viaja"})
+ESTIMATING_WORDS = ("see", "look", "guess", "imagine", "check", "calculate", "idea", "idea of")
 INDIRECT_QUESTION_VERBS = frozenset({"know", "tell", "ask", "understand", "explain", "say"})
 
 
@@ -91,6 +89,9 @@ def _convert_amount_or_time(cursor: Cursor) -> Rewrite:
     verbs_before += [cursor[-1]] if cursor[-1].english == "look" else []
     is_graded = any(is_in_class(word, "clause_emotion_verb") for word in clause[:3])
     is_graded |= has_amount_verb and cursor[-1].english in ("depend on", "of")
+    is_priced = any(word.lemma in AMOUNT_VERBS - {"e", "kre", "meste"} for word in clause[:4])
+    if is_priced and cursor[-1].english.endswith(ESTIMATING_WORDS):
+        return 1, [convert_word(cursor[0], Category.QUESTION, "how much")]
     if (
         is_graded
         and verbs_before
@@ -172,7 +173,7 @@ def _convert_source_question(cursor: Cursor) -> Rewrite:
     return 1, [link, replace(cursor[0], english="who", lemma="kenha")]
 
 
-@define_rule(Category.QUESTION, english={"how", "what", "where"})
+@define_rule(Category.QUESTION, english={"how", "how much", "what", "where"})
 def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     """N ka sabe modi N ta faze -> I don't know how to do it"""
     subject, verb = cursor.find_previous(Category.SUBJECT), cursor[-1]
@@ -181,9 +182,14 @@ def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     is_deliberate = not cursor[end].has(Feature.STATIVE) and (end > 1 or cursor[end].english in DELIBERATE_VERBS)
     is_action = cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.PAST)
     is_action &= is_deliberate or verb.english == "have"
+    is_action &= not cursor[end - 1].has(Feature.PAST) and not (
+        cursor[end].english == "go" and cursor[end + 1].is_a(*VERBS)
+    )
+    is_action &= cursor[0].english != "how much" or (end == 1 and verb.english == "know")
     if verb.english not in ("know", "have") or not is_action:
         return None
-    pronouns = {"where": "anywhere", "what": "anything", "how": "any way"}
+    prefix = "any" if cursor.find_previous(Category.NEGATION) or cursor.has_question_mark else "some"
+    pronouns = {"where": f"{prefix}where", "what": f"{prefix}thing", "how": f"{prefix} way"}
     english = pronouns[cursor[0].english] if verb.english == "have" else cursor[0].english
     return end, [replace(cursor[0], english=english), Word(Category.PREPOSITION, "for", "pa")]
 

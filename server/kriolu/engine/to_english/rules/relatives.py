@@ -41,6 +41,7 @@ def _convert_inanimate_relative(cursor: Cursor) -> Rewrite:
         "do",
         "happen",
     )
+    is_event |= cursor[2].english == "have" and cursor[3].is_a(Category.BOUNDARY)
     if not cursor[1].is_a(Category.RELATIVE) or not (is_event or cursor[-1].lemma == "tudu"):
         return None
     what = replace(convert_word(cursor[0], Category.QUESTION, "what", Feature.NOMINAL), lemma="kel ki")
@@ -234,7 +235,7 @@ def _drop_infinitive_resumptive(cursor: Cursor) -> Rewrite:
         word.english in ("nobody", "someone", "anyone") and link.lemma in ("pa", "li", "la")
         for word, link in pairwise(cursor.words_before)
     )
-    has_antecedent &= any(word.lemma == "pa" for word in cursor.words_before)
+    has_antecedent &= any(word.lemma == "pa" for word in cursor.words_before) and cursor.words[0].english != "he"
     is_resumptive = (
         has_antecedent and cursor[-1].english.endswith(("with", " to")) and cursor[1].is_a(Category.BOUNDARY)
     )

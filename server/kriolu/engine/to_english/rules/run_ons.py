@@ -266,6 +266,7 @@ def _separate_conditional_request(cursor: Cursor) -> Rewrite:
         cursor[1].is_a(Category.OBJECT) or is_addressed or (has_complement and not has_subject and not is_governed)
     )
     is_request &= not cursor[-1].is_a(*INCOMPLETE_ENDS) and not cursor.has_question_mark
+    is_request &= not (is_separated and cursor[-1].english in CHAINING_VERBS)
     return (1, [COMMA, cursor[0].add_features(Feature.IMPERATIVE)]) if is_last_verb and is_request else None
 
 

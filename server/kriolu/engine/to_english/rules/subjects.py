@@ -7,7 +7,7 @@ from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.clefts import CLEFT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb, is_clause_start, skip_noun_phrase
-from kriolu.engine.to_english.word_classes import CHAINING_VERBS
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS, SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -18,9 +18,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-FRONTED_ADVERBS = frozenset(
-    {"still", "never", "always", "also", "almost", "nearly", "only", "never again", "finally", "barely"}
-)
+FRONTED_ADVERBS = SEMANTIC_CLASSES["clause_fronted_adverb"]
 
 
 @define_rule(Category.MARKER, Category.ADVERB)
@@ -164,6 +162,9 @@ def _drop_cleft_copula(cursor: Cursor) -> Rewrite:
     if is_pronoun_cleft and not cursor[-1].is_a(Category.NEGATION):
         return 3, [replace(cursor[1], category=Category.SUBJECT)]
     is_focused = cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC, Category.SUBJECT, Category.ADVERB)
+    is_focused |= cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].is_a(
+        Category.DEGREE, Category.NOUN, Category.DETERMINER
+    )
     is_focused |= cursor[-1].is_a(Category.VERB) and cursor.words[0].english in ("who", "whoever")
     has_gap = cursor[2].is_a(*PREDICATE_STARTS) or cursor[-1].is_a(Category.ADVERB)
     return (2, []) if is_focused and cursor[1].is_a(Category.RELATIVE) and has_gap else None

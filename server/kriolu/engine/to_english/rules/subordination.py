@@ -219,18 +219,6 @@ def _mark_subject_relative(cursor: Cursor) -> Rewrite:
     )
 
 
-@define_rule(lemmas={"pamodi"})
-def _convert_reason_for_thanks(cursor: Cursor) -> Rewrite:
-    """obrigadu pamodi bu djuda-m -> thank you for helping me"""
-    is_thanks = cursor.words[0].english.startswith("thank") and not cursor.find_previous(*VERBS)
-    verb_offset = cursor.skip(2, Category.MARKER)
-    is_addressed = cursor[1].is_a(Category.SUBJECT) and cursor[1].has(Feature.SECOND)
-    if not is_thanks or not is_addressed or not cursor[verb_offset].is_a(*VERBS) or cursor.has_question_mark:
-        return None
-    preposition = replace(convert_word(merge_sources(cursor[0], cursor[1]), Category.PREPOSITION, "for"), lemma="")
-    return verb_offset + 1, [preposition, cursor[verb_offset].add_features(Feature.GERUND)]
-
-
 @define_rule(Category.ADJECTIVE, english=SEMANTIC_CLASSES["clause_judging_adjective"])
 def _link_judged_clause(cursor: Cursor) -> Rewrite:
     """ka é justu bu irman faze tudu -> it is not fair for your sister to do everything"""
@@ -273,7 +261,6 @@ SUBORDINATION_RULES = (
     _convert_name_question,
     _convert_exclusive_cleft,
     _mark_subject_relative,
-    _convert_reason_for_thanks,
     _link_judged_clause,
     _convert_free_choice,
 )

@@ -9,8 +9,9 @@ from kriolu.engine.to_english.rules.motion_auxiliaries import MOTION_AUXILIARY_R
 from kriolu.engine.to_english.rules.passives import PASSIVE_RULES
 from kriolu.engine.to_english.rules.perfects import PERFECT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.spans import lacks_subject
 from kriolu.engine.to_english.rules.wishes import DESIRE_RULES
-from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -23,9 +24,7 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-EVENT_NOUNS = frozenset(
-    {"accident", "attack", "stroke", "nightmare", "crash", "argument", "conversation", "fight", "scare"}
-)
+EVENT_NOUNS = SEMANTIC_CLASSES["sudden_event_noun"]
 NEWBORN_NOUNS = frozenset({"baby", "girl", "boy", "child", "son", "daughter", "twin"})
 COVERING_ADJECTIVES = {
     "wind": "windy",
@@ -85,7 +84,9 @@ def _convert_ongoing_perception(cursor: Cursor) -> Rewrite:
         and cursor[1].english not in ("find out", "stand up")
     )
     is_numb = cursor[-1].is_a(Category.NEGATION) and cursor[1].english == "feel" and cursor[2].is_a(Category.POSSESSIVE)
-    if not (is_perceiving or is_searching or is_numb):
+    if not (is_perceiving or is_searching or is_numb) or (
+        cursor[1].is_a(Category.PARTICIPLE) and cursor[2].has(Feature.NEGATIVE)
+    ):
         return None
     tense_features = (cursor[0].features | cursor[1].features) & {Feature.PAST}
     if tense_features and any(word.lemma == "sen" or word.has(Feature.CONDITIONAL) for word in cursor.words_before):
@@ -159,6 +160,7 @@ def _convert_recent_past(cursor: Cursor) -> Rewrite:
     is_marked = cursor[-1].is_a(Category.MARKER, Category.NEGATION)
     is_marked |= any(word.is_a(Category.SUBORDINATOR) and word.english != "every time" for word in cursor.words_before)
     is_governed = cursor[-2].is_a(Category.PREPOSITION) and cursor[-1].is_a(Category.SUBJECT)
+    is_governed |= lacks_subject(cursor) and cursor[verb_offset].english not in ("arrive", "rain", "happen", "start")
     is_dated = any(word.is_a(Category.ADVERB) and word.has(Feature.PAST) for word in cursor.words)
     if (
         is_marked
@@ -194,6 +196,7 @@ def _convert_naming_verb(cursor: Cursor) -> Rewrite:
         and cursor[1].is_a(Category.NAME)
         and cursor[2].is_a(Category.BOUNDARY)
     )
+    is_named |= cursor[-1].is_a(Category.NOUN) and cursor[1].is_a(Category.NAME) and cursor[2].english == "."
     has_object = cursor[-2].is_a(Category.SUBJECT) and cursor[1].is_a(*OBJECT_PARTS, Category.OBJECT)
     if is_named or (not has_object and any(word.lemma == "modi" for word in cursor.words_before)):
         return 1, [replace(cursor[0], english="be called").add_features(Feature.STATIVE)]
@@ -248,15 +251,6 @@ def _convert_discovery(cursor: Cursor) -> Rewrite:
     return (1, [convert_word(cursor[0], Category.VERB, "find out")]) if is_bare and is_dated else None
 
 
-@define_rule(Category.VERB, Category.MARKER, Category.NEGATION)
-def _insert_dummy_subject(cursor: Cursor) -> Rewrite:
-    """vale pena -> it is worth it"""
-    verb = cursor[cursor.skip(0, Category.NEGATION, Category.MARKER)]
-    is_subjectless = cursor[-1].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
-    is_impersonal = verb.english.startswith(("be worth it", "be time"))
-    return (1, [Word(Category.PRONOUN, "it"), cursor[0]]) if is_impersonal and is_subjectless else None
-
-
 VERB_RULES = (
     _convert_state_with_noun,
     _convert_past_event,
@@ -265,7 +259,6 @@ VERB_RULES = (
     *MODAL_RULES,
     *PERFECT_RULES,
     _convert_discovery,
-    _insert_dummy_subject,
     _convert_accompanying_action,
     _convert_ongoing_perception,
     _convert_swim,

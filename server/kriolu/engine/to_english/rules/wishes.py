@@ -77,7 +77,7 @@ def _mark_good_wish(cursor: Cursor) -> Rewrite:
     """ten un bon dia -> have a good day; ten paxénxa -> have patience"""
     is_wish = cursor[1].lemma == "un" and cursor[2].lemma == "bon" and cursor[3].english in OCCASION_NOUNS
     is_advice = (
-        cursor[1].english in VIRTUE_NOUNS
+        cursor[cursor.skip(1, Category.DETERMINER, Category.DEGREE)].english in VIRTUE_NOUNS
         and not cursor.has_question_mark
         and not cursor.find_previous(Category.SUBORDINATOR)
     )
@@ -105,6 +105,9 @@ def _convert_wish(cursor: Cursor) -> Rewrite:
     if has_state and not any(word.has(Feature.FUTURE, Feature.SCHEDULED) for word in cursor.words_after):
         clause = convert_word(merge_sources(*cursor.list_words(1, 4)), Category.FIXED, f"{cursor[2].english} were")
         return 4, [wish, replace(clause, lemma="")]
+    end = skip_noun_phrase(cursor, 2)
+    if cursor[1].lemma in ("pa", "ki") and end > 2 and cursor[end].has(Feature.PAST):
+        return 2, [wish, replace(convert_word(cursor[1], Category.COMPLEMENTIZER, ""), lemma="ma")]
     is_current = cursor[1].english in ("know", "ask") or any(word.lemma == "oras ki" for word in cursor.words_after)
     if cursor[1].english == "only":
         return 2, [convert_word(cursor[1], Category.ADVERB, "just", Feature.PREVERBAL), cursor[0]]

@@ -20,10 +20,7 @@ from kriolu.engine.to_english.words import (
 )
 
 # These adjectives stay after their noun when a preposition follows.
-COMPLEMENT_ADJECTIVES = frozenset(
-    {"full", "capable", "able", "responsible", "available", "similar", "close", "equal", "ready", "known", "made"}
-    | {"sitting", "standing", "lying", "hanging"}
-)
+COMPLEMENT_ADJECTIVES = SEMANTIC_CLASSES["clause_complement_adjective"]
 PREFERENCE_VERBS = frozenset({"want", "like", "prefer", "drink", "take"})
 
 
@@ -220,7 +217,9 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     is_predicate |= (
         cursor[-1].lemma == "ku" and start == 1 and is_in_class(word, "state") and not is_in_class(word, "clause_color")
     )
-    is_predicate |= word.english in ("on", "off") or word.english.startswith(("for ", "in ", "on ", "out of "))
+    is_predicate |= word.english in ("on", "off", "called", "named") or word.english.startswith(
+        ("for ", "in ", "on ", "out of ")
+    )
     is_difference = cursor[0].is_a(Category.NUMBER) and cursor[-1].is_a(Category.COPULA)
     is_predicate |= cursor[offset - 1].english == "more" and (is_difference or cursor[start].english == "a little")
     is_predicate |= _is_depictive(cursor, cursor[start - 1], word)

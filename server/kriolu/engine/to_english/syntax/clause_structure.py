@@ -80,7 +80,8 @@ def choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
     if parent.form is VerbForm.INFINITIVE and verb.find_word(Category.NEGATION):
         return VerbForm.FINITE
     governor = parent.parent
-    if parent.form is VerbForm.GERUND and governor and governor.form is VerbForm.IMPERATIVE:
+    is_embedded = parent.form is VerbForm.FINITE and (not is_bare_verb(parent.verb) or verb.next.has(Feature.FIRST))
+    if (parent.form is VerbForm.GERUND or is_embedded) and governor and governor.form is VerbForm.IMPERATIVE:
         return VerbForm.IMPERATIVE
     if parent.form is VerbForm.PARTICIPLE and not verb.is_a(Category.PARTICIPLE):
         return VerbForm.FINITE
@@ -107,9 +108,9 @@ def may_be_command(verb: Chunk) -> bool:
     is_impersonal |= (
         verb.head.lemma.startswith("e ") or verb.head.english.startswith("belong") or is_subjectless_verb(verb)
     )
-    is_impersonal |= verb.after.head.english in IMPERSONAL_VERBS or any(
-        chunk.has(Feature.PAST) for chunk in verb.iterate_backward()
-    )
+    is_impersonal |= verb.head.lemma.startswith("sta ") and not is_in_class(verb.head, "commanded_verb")
+    is_impersonal |= verb.after.head.english in IMPERSONAL_VERBS and verb.after.is_a(*VERBS)
+    is_impersonal |= any(chunk.has(Feature.PAST) for chunk in verb.iterate_backward())
     return is_bare_verb(verb) and not verb.is_a(Category.PARTICIPLE) and not is_impersonal
 
 
@@ -134,6 +135,7 @@ def continues_narrative(clause: Clause, parent: Clause) -> bool:
         and pronoun.is_a(Category.SUBJECT)
         and parent.is_main
         and is_bare_verb(parent.verb)
+        and not parent.opener.is_a(Category.QUESTION)
         and is_bare_verb(clause.verb)
         and not parent.verb.has(Feature.STATIVE)
         and parent.verb.head.english != "tell"
@@ -164,6 +166,7 @@ def is_gerund_subject(verb: Chunk) -> bool:
     is_trip = verb.head.lemma == "bai" and (following.head.lemma == "e" or following.head.english.startswith("be "))
     is_request = has_clitic and not has_addressee and verb.next.next is not following
     is_evaluated = following.is_a(Category.COPULA) and following.next.head.english in ("easy", "difficult", "hard")
+    is_evaluated |= following.head.english.startswith("do ") and following.head.english.endswith(" good")
     is_evaluated |= (
         verb.head.english in ("hear", "see", "know", "talk to")
         and following.next.is_a(Category.OBJECT, Category.NOUN)
@@ -182,6 +185,12 @@ def is_addressed_command(verb: Chunk, interrupted: Clause) -> bool:
     if verb.before.head.english == "," and interrupted.subject and interrupted.subject.next.is_a(Category.RELATIVE):
         return may_be_command(verb)
     return follows_subject and (may_be_command(verb) or verb.head.english == "have" or verb.is_a(Category.COPULA))
+
+
+def follows_vocative(subject: Chunk) -> bool:
+    """Mamá, dinheru ki N manda txiga? -> Mom, did the money that I sent arrive?"""
+    is_addressed = subject.previous.head.english == "," and subject.previous.previous.head.has(Feature.PERSON)
+    return is_addressed and not subject.head.has(Feature.PERSON)
 
 
 def is_day_predicate(verb: Chunk) -> bool:

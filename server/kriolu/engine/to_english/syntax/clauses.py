@@ -10,6 +10,7 @@ from kriolu.engine.to_english.syntax.clause_structure import (
     continues_narrative,
     find_phrase_head,
     follows_fronted_clause,
+    follows_vocative,
     has_extracted_subject,
     has_later_main_verb,
     has_postverbal_subject,
@@ -58,7 +59,7 @@ class _ClauseReader:
     def _open_clause(self, chunk: Chunk) -> None:
         current = self._current
         if current.subject and not current.has_verb and not current.subject.is_a(Category.TONIC):
-            self._interrupted = self._interrupted or current
+            self._interrupted = current if follows_vocative(current.subject) else self._interrupted or current
         if chunk.is_a(Category.SUBORDINATOR, Category.COMPLEMENTIZER) or chunk.head.english in (":", ";"):
             self._interrupted = None
         self._opener_chunk = chunk
@@ -151,7 +152,7 @@ class _ClauseReader:
             previous.is_nominal
             and previous.before.head.lemma == "pa"
             and not (self._interrupted and current.has_verb and verb.next.head.english in (".", "?", "!"))
-            and is_bare_verb(verb)
+            and (is_bare_verb(verb) or previous.before.before.head.english == "want")
             and not verb.is_a(Category.PARTICIPLE)
         ):
             previous.before.set_english("for")

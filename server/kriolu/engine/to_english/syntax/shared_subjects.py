@@ -21,6 +21,7 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     has_thing_object = parent.verb.next.is_a(Category.NOUN) and not parent.verb.next.has(Feature.PERSON)
     is_motion = verb.head.lemma in ("ben", "bai", "pasa", "nase") and verb.after.is_a(Category.BOUNDARY)
     is_outcome |= opener.english == "but" and (is_motion or verb.next.head.english == "the same")
+    is_outcome |= verb.is_a(Category.COPULA) and verb.next.head.english == "the same"
     is_outcome |= verb.is_a(Category.COPULA) and verb.is_negated and verb.next.head.lemma in ("li", "la")
     has_pronoun_subject = parent.subject is not None and parent.subject.is_a(Category.SUBJECT)
     is_speaker = parent.subject is not None and parent.subject.head.has(Feature.FIRST, Feature.SECOND)
@@ -53,6 +54,8 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
         is_existential = verb.head.lemma in ("ten", "tinha") and (
             (verb.find_word(Category.NEGATION) and is_missing)
             or (is_located and has_pronoun_subject)
+            or (is_speaker and not parent.verb.has(Feature.STATIVE))
+            or parent.subject_kind is SubjectKind.EXPLETIVE
             or verb.after.head.lemma == "algen"
             or parent.verb.head.english == "run out"
         )
@@ -62,7 +65,9 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
         opener.english == "," and not parent.opener.is_a(Category.SUBORDINATOR, Category.PREPOSITION)
     )
     is_impersonal = verb.head.english in IMPERSONAL_VERBS or verb.head.english == "have" or verb.is_a(Category.COPULA)
-    is_impersonal |= verb.head.english.startswith("belong")
+    is_impersonal |= verb.head.english.startswith("belong") or (
+        verb.head.english == "must" and verb.next.head.english == "have"
+    )
     is_request = verb.next.is_a(Category.OBJECT) and verb.next.head.has(Feature.FIRST)
     is_request |= verb.head.english in ("go", "come") and verb.next.is_a(Category.VERB) and opener.english == ","
     is_listed = any(chunk.is_a(Category.CONJUNCTION) or chunk.head.english == "," for chunk in verb.iterate_forward())

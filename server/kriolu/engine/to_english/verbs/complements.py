@@ -10,18 +10,14 @@ GERUND_VERBS = SEMANTIC_CLASSES["gerund_verb"] | {"regret", "deny", "admit", "st
 GERUND_IDIOM_ENDINGS = ("get used to", "be used to", "look forward to")
 OUTING_VERBS = frozenset({"fish", "swim", "shop", "dance", "hunt", "camp", "surf", "dive", "hike", "run", "jog"})
 GERUND_GOVERNORS = PREPOSITIONS | {"trouble", "worth", "difficulty", "use"}
-INFINITIVE_VERBS = frozenset(
-    {"start", "begin", "continue", "learn", "seem", "appear", "tend", "try", "come", "help", "pretend"}
-)
+INFINITIVE_VERBS = SEMANTIC_CLASSES["infinitive_verb"]
 BARE_OBJECT_VERBS = frozenset({"make", "let", "see", "hear", "help", "watch", "feel", "do"})
 INFINITIVE_OBJECT_VERBS = SEMANTIC_CLASSES["infinitive_object_verb"]
 PASSIVE_INFINITIVE_VERBS = frozenset({"need", "want", "deserve", "like", "wait", "wait for", "hope", "prefer", "ask"})
 PREVENTING_VERBS = frozenset({"ban", "forbid", "prohibit", "prevent", "stop", "keep"})
 REPORTING_VERBS = frozenset({"say", "tell", "know", "think", "believe", "hope", "seem", "mean"})
 INFINITIVE_NOUNS = SEMANTIC_CLASSES["infinitive_noun"]
-GERUND_PREDICATES = frozenset(
-    {"tired", "hurt", "ache", "capable", "afraid", "sick", "responsible", "interested", "good"}
-)
+GERUND_PREDICATES = SEMANTIC_CLASSES["gerund_predicate"]
 GERUND_PREPOSITIONS = {
     **dict.fromkeys(("guilty", "sorry", "get a fine", "feel guilty", "grateful", "famous", "punish", "blame"), "for"),
     **dict.fromkeys(("worried", "worry", "nervous", "complain"), "about"),

@@ -4,28 +4,10 @@ from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause
 from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import Category, Feature
 
-CONTROL_VERBS = frozenset(
-    {
-        "want",
-        "ask",
-        "tell",
-        "need",
-        "say",
-        "ask for",
-        "order",
-        "allow",
-        "prefer",
-        "like",
-        "wait",
-        "wait for",
-        "hope",
-        "advise",
-        "beg",
-        "warn",
-    }
-)
+CONTROL_VERBS = SEMANTIC_CLASSES["control_verb"]
 # The object of these verbs is not the one who is asked to act.
 NOTIFYING_VERBS = frozenset({"call", "let know", "wake", "wake up", "wait for", "text"})
 
@@ -70,6 +52,12 @@ def _is_implied(pronoun: Chunk, parent: Clause) -> bool:
     """Return whether `pronoun` repeats the subject or the object of `parent`."""
     if parent.form is VerbForm.IMPERATIVE and pronoun.head.has(Feature.SECOND):
         return True
+    if (
+        parent.verb.head.english == "want"
+        and parent.verb.next is pronoun.before
+        and not pronoun.next.has(Feature.PASSIVE)
+    ):
+        return False
     controllers = [parent.subject, parent.verb.next] if parent.subject else []
     is_addressed = parent.verb.head.english in CONTROL_VERBS and parent.verb.head.english not in ("need", "want")
     nouns = [parent.subject, parent.verb.next if is_addressed else None]

@@ -2,8 +2,8 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.syntax.clause_structure import Clause
-from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question
+from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import is_in_class
@@ -36,6 +36,13 @@ def asks_for_instruction(clause: Clause) -> bool:
     is_voluntary |= clause.opener.english == "or" and not subject.is_plural
     is_voluntary &= verb.head.english not in ("see", "play", "finish") and verb.next.head.english != "a lot"
     return is_voluntary and clause.opener.english != "when" and (subject.is_plural or verb.head.english != "go")
+
+
+def is_attempt(clause: Clause) -> bool:
+    """N ta djobe si N ta atxa un -> I will see if I can find one"""
+    is_tested = clause.parent is not None and clause.parent.verb.head.english == "see" and is_indirect_question(clause)
+    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
+    return is_tested and is_speaker and not is_state(clause)
 
 
 def is_performative(clause: Clause) -> bool:
@@ -82,7 +89,12 @@ def _is_future_step(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """kond bo txgá, txmá-m -> when you arrive, call me; the main clause is an idiom, so it has no verb group"""
     is_addressee = clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     has_idiom = any(chunk.is_a(Category.PHRASE) for chunk in clause.verb.iterate_forward())
-    return clause.opener.english == "when" and len(clauses) == 1 and is_addressee and has_idiom
+    is_prepared = (
+        len(clauses) == 2
+        and clauses[0].subject_kind is SubjectKind.EXISTENTIAL
+        and not clauses[0].verb.has(Feature.PAST)
+    )
+    return clause.opener.english == "when" and is_addressee and (is_prepared or (len(clauses) == 1 and has_idiom))
 
 
 def _is_open_choice(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -138,7 +150,10 @@ def is_temporal_clause(clause: Clause) -> bool:
     """dia ki bu txiga -> the day that you arrive; a question with "when" is not one"""
     if clause.opener.is_a(Category.RELATIVE) and clause.subject is not None:
         antecedent = clause.subject.previous.previous
-        is_adjunct = not antecedent.previous.is_a(Category.PREPOSITION, *VERBS) and antecedent.is_bare
+        is_object = antecedent.previous.is_a(Category.PREPOSITION) or is_in_class(
+            antecedent.previous.head, "clause_embedding_verb"
+        )
+        is_adjunct = antecedent.is_bare and not is_object
         return antecedent.head.english in ("day", "moment") and is_adjunct
     is_citation = clause.verb.head.english in ("tell", "say", "promise", "ask", "explain")
     if clause.parent is not None and clause.parent.verb.head.english == "remember":

@@ -26,7 +26,10 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_near_miss = "almost" in words and verb.is_negated and verb.next.is_a(Category.OBJECT)
     is_verdict = verb.head.english == "be worth it" and verb.next.is_a(Category.BOUNDARY)
     is_verdict &= clause.is_main and not verb.is_negated and not clause.is_inverted
-    if is_near_miss or is_verdict or "at first" in words or _precedes_past_event(clause, clauses):
+    is_sudden = english in ("know", "remember", "like", "understand") and not words.isdisjoint(
+        ("right away", "immediately")
+    )
+    if is_near_miss or is_verdict or is_sudden or "at first" in words or _precedes_past_event(clause, clauses):
         return True
     if english == "cost":
         return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
@@ -71,10 +74,12 @@ def _continues_past_event(clause: Clause) -> bool:
         or parent.verb.has(Feature.PERFECT, Feature.FUTURE, Feature.IMPERFECTIVE)
     ):
         return False
-    if english in ("remember", "believe", "agree") or verb.head.english in ("be worth it", "be lucky"):
+    if english in ("remember", "believe", "agree") or verb.head.english in ("be worth it", "be lucky", "be left"):
         return clause.opener.english in ("and", "but", "because")
     if verb.head.english == "be missing":
         return clause.opener.english == "because"
+    if english == "want" and clause.opener.english == "because" and verb.after.head.english == "to":
+        return True
     if english in ("like", "love"):
         return clause.opener.english in ("and", "but") and not verb.after.is_a(*VERBS)
     is_refusal = english == "want" and not is_in_class(parent.verb.head, "symptom_onset_verb")

@@ -6,6 +6,7 @@ from itertools import takewhile
 
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES
 from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature, Word
 
 POLARITY_FORMS = {
@@ -29,10 +30,7 @@ POLARITY_FORMS = {
     "a lot": "much",
     "never again": "ever again",
 }
-NEGATIVE_WORDS = frozenset(
-    {"nothing", "nothing else", "nobody", "nobody else", "no one", "no", "none", "neither"}
-    | {"never", "never again", "hardly ever", "almost never"}
-)
+NEGATIVE_WORDS = SEMANTIC_CLASSES["negative_word"]
 INTRANSITIVE_VERBS = frozenset({"sleep", "rain", "rest", "grow", "improve", "get better", "hurt", "help", "work"})
 AMOUNT_VERBS = frozenset({"want", "have", "need", "eat", "buy", "add", "put", "bring", "send"})
 SCOPE_ENDS = (Category.BOUNDARY, Category.SUBORDINATOR, Category.PHRASE, Category.SUBJECT)
@@ -111,7 +109,7 @@ def _has_negative_word_before_verb(clause: Clause) -> bool:
 def _use_polarity_forms(negated: Chunk) -> None:
     for chunk in negated.iterate_forward():
         starts_main_clause = chunk.is_subject and negated.head.english == "without" and chunk is not negated.next
-        if starts_main_clause or (chunk.is_a(*SCOPE_ENDS) and not chunk.is_hidden):
+        if starts_main_clause or (chunk.is_a(*SCOPE_ENDS) and not chunk.is_hidden and not chunk.previous.is_hidden):
             return
         if chunk.head.english == "nothing" and chunk.previous.head.english in INTRANSITIVE_VERBS:
             chunk.set_english("at all")

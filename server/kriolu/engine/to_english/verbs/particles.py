@@ -3,7 +3,7 @@
 from kriolu.engine.rendering import OutputUnit
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.syntax.clause_structure import Clause
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
 PARTICLES = frozenset({"up", "down", "off", "out", "away", "back", "on"})
@@ -19,10 +19,7 @@ SPLIT_VERBS = CAUSED_STATES | frozenset(
     {"let know", "let go", "put to bed", "put to sleep", "take home", "keep company", "set free"}
 )
 STRANDABLE_PREPOSITIONS = frozenset({"for", "at", "of", "with", "about"})
-INSEPARABLE_VERBS = frozenset(
-    {"get", "go", "come", "count", "depend", "rely", "be", "live", "insist", "focus", "step", "operate", "knock"}
-    | {"cheat"}
-)
+INSEPARABLE_VERBS = SEMANTIC_CLASSES["inseparable_verb"]
 
 
 def adjust_object_preposition(clause: Clause, text: str) -> str:
@@ -72,7 +69,8 @@ def move_particle(verb: Chunk, text: str) -> str:
         particle = verb.head.english.partition(" ")[2]
         stem = text.removesuffix(particle).strip()
     is_separable = particle in PARTICLES and verb.head.english.partition(" ")[0] not in INSEPARABLE_VERBS
-    is_separable &= verb.head.english.count(" ") == 1
+    is_separable &= verb.head.english.count(" ") == 1 and verb.head.english != "pick on"
+    is_separable |= is_in_class(verb.head, "clause_separable_verb")
     is_causative = verb.head.english in SPLIT_VERBS and verb.next.is_nominal
     if stem and (is_causative or (is_separable and verb.next.is_a(Category.OBJECT, Category.TONIC))):
         verb.next.units.append(OutputUnit(particle))

@@ -12,6 +12,7 @@ from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Fe
 
 BELIEF_VERBS = ("pensa", "finji", "sunha", "imajina")
 PRESENT_ADVERBS = frozenset({"now", "still", "today", "yet", "anymore", "no longer", "already", "always"})
+OPEN_PERIODS = frozenset({"so far", "until now", "to this day"})
 HYPOTHESIS_OBJECTS = frozenset({"everything", "same"})
 HYPOTHESIS_WORDS = frozenset({"anything", "any", "maybe", "otherwise", "gladly"})
 
@@ -233,11 +234,8 @@ def is_experience(clause: Clause) -> bool:
         and any(word.english == "before" and word.is_a(Category.ADVERB) for word in words)
     ):
         return True
-    if is_negative and any(
-        word.lemma in ("inda", "nunka", "ti inda") or word.english in ("so far", "until now") for word in words
-    ):
-        return True
-    return is_first_occurrence(clause)
+    is_open_period = any(word.lemma in ("inda", "nunka", "ti inda") or word.english in OPEN_PERIODS for word in words)
+    return (is_negative and is_open_period) or is_first_occurrence(clause)
 
 
 def is_pending_chance(clause: Clause) -> bool:

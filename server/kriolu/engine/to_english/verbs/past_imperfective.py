@@ -23,7 +23,7 @@ NEGATED_PAST_MODALS = {"stop": "would", "let": "would", "start": "would", "see":
 
 
 def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
-    if is_past_intention(clause):
+    if is_past_intention(clause) or (_is_own_plan(clause) and not is_hypothetical(clause, clauses)):
         return Tense(is_past=True, is_progressive=True)
     if _is_compared_expectation(clause) or _is_discovered_habit(clause):
         return Tense(is_past=True)
@@ -59,7 +59,25 @@ def _is_imagined(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_reason &= not is_completed(parent or clause)
     is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
     is_choice = clause.verb.head.lemma in ("troka", "skodje") or (clause.is_inverted and not is_state(clause))
-    return is_speaker and (is_asked or is_reason or is_choice)
+    is_choice |= any(word.english == "again" for word in list_clause_words(clause))
+    return (is_speaker and (is_asked or is_reason or is_choice)) or _is_suggested(clause, clauses)
+
+
+def _is_suggested(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """bu ta lebaba nos? -> would you take us?; ta paga más, má N ta sofreba -> it pays more, but I would suffer"""
+    others = [other.verb for other in clauses if other is not clause]
+    is_memory = any(verb.head.english in ("remember", "miss") or verb.has(Feature.PAST) for verb in others)
+    is_request = clause.is_inverted and clause.opener.is_a(Category.BOUNDARY)
+    is_request &= not is_in_class(clause.verb.head, "routine_verb")
+    is_reply = clause.parent is not None and clause.parent.verb.has(Feature.IMPERFECTIVE, Feature.MODAL)
+    return not is_memory and (is_request or (is_reply and clause.opener.english in (",", "but")))
+
+
+def _is_own_plan(clause: Clause) -> bool:
+    """N ta baba txoma-bu -> I was going to call you"""
+    verb = clause.verb
+    is_plan = verb.before.head.english == "I" and verb.head.english == "go" and verb.next.is_a(Category.VERB)
+    return is_plan and clause.parent is None and not has_time_cue(clause, Feature.HABITUAL, Feature.PAST)
 
 
 def _is_compared_expectation(clause: Clause) -> bool:

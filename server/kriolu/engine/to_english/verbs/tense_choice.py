@@ -16,6 +16,7 @@ from kriolu.engine.to_english.verbs.mood_cues import (
     asks_for_instruction,
     continues_command,
     has_generic_subject,
+    is_attempt,
     is_pending_event,
     is_performative,
     is_preferred_alternative,
@@ -103,7 +104,7 @@ def _is_correlative(clause: Clause) -> bool:
 
 def _choose_purpose(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     parent = find_finite_parent(clause)
-    is_past = parent is not None and is_completed(parent) and choose_tense(parent, clauses) != Tense()
+    is_past = parent is not None and is_completed(parent) and choose_tense(parent, clauses).is_past
     if clause.verb.is_negated:
         return Tense(modal="would" if is_past else None)
     return Tense(modal="could" if is_past else "can")
@@ -113,6 +114,8 @@ def _choose_progressive(clause: Clause, *, is_past: bool) -> Tense:
     if _is_conjecture(clause):
         modal = "should" if clause.verb.is_negated else "must"
         return Tense(modal=modal, is_perfect=is_past, is_progressive=not is_state(clause))
+    if is_unreal_result(clause):
+        return Tense(modal="would", is_progressive=not is_state(clause))
     if clause.verb.head.english == "stop" and clause.verb.is_negated:
         return Tense(modal="would" if is_past else "will")
     marker_sources = " ".join(word.source.lower() for word in clause.verb.words if word.is_a(Category.MARKER))
@@ -212,6 +215,8 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     )
     if is_asked and clause.opener.english in ("what", "which") and _is_deliberation(clause):
         return Tense(modal="should")
+    if is_attempt(clause):
+        return Tense(modal="can")
     if not is_future(clause, clauses):
         return Tense(is_progressive=clause.verb.head.english.startswith("look for") and _is_current(clause))
     if asks_for_instruction(clause):

@@ -63,6 +63,7 @@ def _iterate_sentence_features(clause: Clause, clauses: Sequence[Clause], person
     for other in clauses:
         if other is not clause:
             yield f"other opener={other.opener.english} marked={other.verb.has(Feature.IMPERFECTIVE)}"
+            yield f"other tense={_describe_tense(other)} parent={other is clause.parent} person={person}"
             yield from (f"other time={feature}" for feature in TIME_FEATURES if has_time_cue(other, feature))
             if other.opener.has(Feature.IRREALIS):
                 yield f"condition={other.opener.english} tense={_describe_tense(other)} person={person}"

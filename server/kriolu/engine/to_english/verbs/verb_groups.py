@@ -153,7 +153,11 @@ def _conjugate_clause(clause: Clause, clauses: Sequence[Clause]) -> Conjugation:
         return Conjugation("", inflect_verb(phrase, "VBN"))
     if is_passive:
         phrase = PASSIVE_PHRASES.get(phrase, phrase)
-    if clause.form is VerbForm.FINITE and not _shares_negated_auxiliary(clause):
+    if (
+        clause.form is VerbForm.FINITE
+        and not _shares_negated_auxiliary(clause)
+        and not _shares_inverted_auxiliary(clause)
+    ):
         phrase = MOTION_SERIAL.sub(r"\1 to ", phrase)
         agreement = _get_clause_agreement(clause)
         if clause.subject_kind is SubjectKind.EXISTENTIAL:
@@ -191,6 +195,7 @@ def _conjugate_nonfinite_verb(clause: Clause, phrase: str, *, is_negative: bool)
                 and clause.parent
                 and clause.parent.verb.head.english not in CONTROL_VERBS | {"be careful"}
             )
+            is_avoidance = is_avoidance and not is_in_class(verb.before.before.head, "clause_reason_noun")
             return Conjugation(
                 "so as not to" if is_avoidance and verb.before.is_hidden else f"{negation} to".strip(), base
             )
@@ -209,6 +214,15 @@ def _shares_negated_auxiliary(clause: Clause) -> bool:
     is_coordinated = clause.opener.lemma == "nen" and clause.subject_kind is SubjectKind.SHARED
     is_parent_negated = parent is not None and parent.verb.is_negated
     return is_coordinated and is_parent_negated and not clause.verb.find_word(Category.NEGATION, Category.COPULA)
+
+
+def _shares_inverted_auxiliary(clause: Clause) -> bool:
+    """bu kume y bebe? -> did you eat and drink?"""
+    parent = clause.parent
+    if parent is None or not parent.is_inverted or clause.subject_kind is not SubjectKind.SHARED:
+        return False
+    has_other_auxiliary = parent.verb.has(Feature.PROGRESSIVE, Feature.PERFECT, Feature.STATIVE, Feature.PASSIVE)
+    return clause.opener.english in ("and", "or") and len(clause.verb.words) == 1 and not has_other_auxiliary
 
 
 def _shares_copula(clause: Clause) -> bool:
