@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Sequence
 
-from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun, starts_noun_phrase
+from kriolu.engine.to_kriolu.analysis.noun_spans import determines_noun, find_noun_phrase_end, starts_noun_phrase
 from kriolu.engine.to_kriolu.words import (
     NOMINAL_CATEGORIES,
     PAUSE_CATEGORIES,
@@ -78,9 +78,11 @@ def _resolve_switch_state(words: Sequence[Word], index: int) -> Category | None:
     )
     following = get_word(words, index + 1)
     is_duration = following.text == "all" and get_word(words, index + 2).is_in("time_noun")
+    is_place = following.text == "this" and not words[find_noun_phrase_end(words, index + 1) - 1].is_in("time_noun")
     has_object = starts_noun_phrase(words, index + 1) and not following.is_in("deictic_time") and not is_duration
-    is_departure = following.text in ("to", "there", "here")
-    return Category.ADJECTIVE if is_predicate and not has_object and not is_departure else None
+    if is_place or has_object:
+        return Category.ADVERB if words[index].category is Category.ADJECTIVE else None
+    return Category.ADJECTIVE if is_predicate and following.text not in ("to", "there", "here") else None
 
 
 def _resolve_time_modifier(words: Sequence[Word], index: int) -> Category | None:

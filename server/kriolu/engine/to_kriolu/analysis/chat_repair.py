@@ -47,7 +47,7 @@ def restore_lets(words: list[Word], index: int) -> None:
     """Undo the expansion to "let us" in "my boss lets me leave", where the verb has a subject."""
     previous, word, _ = get_neighbors(words, index)
     has_subject = previous.category in NOMINAL_CATEGORIES or previous.text in ("he", "she", "it", "never", "always")
-    has_object = get_word(words, index + 2).category in OBJECT_START_CATEGORIES
+    has_object = get_word(words, index + 2).category in (*OBJECT_START_CATEGORIES, *NOMINAL_CATEGORIES)
     if word.source_text.lower() == "lets" and matches_texts(words, index, "let", "us") and has_subject and has_object:
         words[index : index + 2] = [create_verb("lets", [word])]
 

@@ -29,7 +29,8 @@ def resolve_clitic(words: Sequence[Word], index: int) -> None:
     following = get_word(words, verb_index)
     is_participle = following.category is Category.VERB and following.inflection in PAST_INFLECTIONS
     complement = get_word(words, verb_index + 1)
-    has_object = complement.category in OBJECT_START_CATEGORIES or complement.is_in("destination_noun")
+    is_counted = complement.category is Category.NUMBER and not get_word(words, verb_index + 2).is_in("time_noun")
+    has_object = complement.category in OBJECT_START_CATEGORIES or complement.is_in("destination_noun") or is_counted
     is_progressive = (
         following.has_gerund_suffix
         and Category.VERB in following.readings

@@ -33,7 +33,7 @@ class NameRecognizer:
         senses, singular = self._find_senses(word), Word(word.text.removesuffix("s"), lemma=word.text)
         if _has_proper_sense(senses) or singular.is_in("title", "weekday", "month"):
             return False
-        if is_name_particle(word) and previous.is_capitalized:
+        if (is_name_particle(word) and previous.is_capitalized) or (word.is_capitalized and not word.text.isascii()):
             return True
         if not senses and not word.readings:
             is_likely_name = self._tagger.is_likely_name(word.text) and not previous.is_in("article")

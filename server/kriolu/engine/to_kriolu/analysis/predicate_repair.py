@@ -38,7 +38,7 @@ def restore_predicate(words: Sequence[Word], start: int) -> None:
     opener = get_word(words, start - 1)
     is_embedded = start > 1 and opener.text in EMBEDDING_WORDS
     is_embedded = is_embedded or (opener.lemma in ("think", "say") and get_word(words, start).is_in("mass_subject"))
-    is_embedded = is_embedded or _starts_reported_clause(words, start)
+    is_embedded |= _starts_reported_clause(words, start) or matches_texts(words, start - 2, "every", "time")
     if not starts_clause(words, start) and not is_embedded:
         return
     end = _find_matrix_clause_end(words, start)

@@ -276,4 +276,7 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
     if following.is_in("command_adverb") or following.text == ",":
         return is_likely_verb(word, USUAL_VERB_MARGIN if following.text == "," else LIKELY_VERB_MARGIN)
     has_complement = following.category not in CLAUSE_SEPARATORS and following.text != "of"
-    return has_complement and is_likely_verb(word, USUAL_VERB_MARGIN) and not has_finite_verb(words[index + 1 :])
+    is_instruction = word.is_in("recipe_verb") and len(words) > index + 3
+    end = find_clause_end(words, index + 1) if is_instruction else len(words)
+    is_likely = is_instruction or is_likely_verb(word, USUAL_VERB_MARGIN)
+    return has_complement and is_likely and not has_finite_verb(words[index + 1 : end])

@@ -81,7 +81,8 @@ def translate_adverb_phrase(phrase: Phrase, target: Target) -> list[OutputUnit]:
         "exact": (phrase.next.first.is_in("word_after_right") or phrase.next.first.text.startswith("at "))
         and previous.head.lemma not in ("turn", "go", "keep"),
         "concession": phrase.next.category is not Category.NOUN and phrase.next.category is not Category.VERB,
-        "inference": phrase.index == 0 and phrase.is_in_question and phrase.next.category is not Category.BOUNDARY,
+        "inference": (phrase.index == 0 or (previous.head.text == "," and phrase.next.head.text == "."))
+        and phrase.next.category is not Category.BOUNDARY,
         "leisure": is_time_phrase(previous),
         "sequence": previous.head.text == "and",
         "direction": verb.category is Category.VERB and not verb.is_in("position_verb"),

@@ -88,7 +88,7 @@ def _has_planned_duration(phrase: Phrase) -> bool:
     """Recognize "came for a week" and "enough for two days", which state an intended period."""
     verb = find_previous_verb(phrase)
     is_predicate = verb.head.lemma == "be" and phrase.previous.category in (Category.VERB, Category.NEGATION)
-    is_supply = any(word.text == "enough" for word in phrase.previous.words)
+    is_supply = any(word.text in ("enough", "food", "savings", "left") for word in phrase.previous.words)
     is_booked = verb.head.lemma.partition(" ")[0] in WORD_CLASSES["booking_verb"]
     return _has_duration(phrase) and (is_predicate or is_supply or is_booked)
 

@@ -147,7 +147,7 @@ def _rewrite_purpose_so(words: list[Word], index: int) -> None:
     follows_pause = words[index - 1].category is Category.PUNCTUATION
     if (
         (is_command and (not follows_pause or verb.text in ("can", "do", "does", "will")))
-        or ((not follows_pause or ends_with_question_mark(words)) and verb.text in ("can", "could"))
+        or ((not follows_pause or ends_with_question_mark(words)) and verb.text in ("can", "could", "lasts"))
         or (
             not follows_pause
             and verb.text in ("would", "will", "do", "does")

@@ -92,11 +92,9 @@ def _rewrite_been_to(words: list[Word], index: int) -> None:
 def _rewrite_bare_age(words: list[Word], index: int) -> None:
     """Turn "she is 90" into "she is 90 years old"."""
     subject = get_word(words, index - 1 - (get_word(words, index - 1).category is Category.MODAL))
-    if (
-        words[index].lemma != "be"
-        or not (subject.is_person or subject.is_in("person_noun"))
-        or subject.text in ("we", "they")
-    ):
+    is_child = subject.text == "one" and get_word(words, index - 2).lemma in ("old", "young", "little")
+    is_person = subject.is_person or subject.is_in("person_noun") or is_child
+    if words[index].lemma != "be" or not is_person or subject.text in ("we", "they"):
         return
     end = skip_adverbs(words, index + 1) + 1
     number, following = get_word(words, end - 1), get_word(words, end)
