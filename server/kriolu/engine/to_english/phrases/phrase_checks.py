@@ -9,7 +9,7 @@ from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.inflection import is_plural_noun
 from kriolu.engine.to_english.phrases.intensifiers import can_intensify, find_inner_modifier
 from kriolu.engine.to_english.phrases.phrase_matching import Match
-from kriolu.engine.to_english.word_classes import DAY_PART, MONTHS, WEEKDAYS
+from kriolu.engine.to_english.word_classes import DAY_PART, MONTHS, WEEKDAYS, is_in_class
 from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature, Word
 from kriolu.text import fold_text
 
@@ -26,6 +26,7 @@ CLAUSE_INITIAL_ADVERBS = frozenset(
 )
 ADVERBIAL_ADJECTIVES = frozenset({"early", "late", "fast", "quick", "slow", "easy", "near", "far", "well", "good"})
 CALENDAR_NAMES = WEEKDAYS | MONTHS
+SIDES = ("left", "right")
 DEMONSTRATIVES = ("kel-li", "kel-la")
 ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
 
@@ -94,7 +95,8 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
     has_article = any(each.lemma == "un" for each, *_ in readings[match.end - 2])
     if has_article and next_word.is_a(Category.ADJECTIVE):
         return True
-    if last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di"):
+    is_side = is_in_class(last_word, "body") and any(each.english in SIDES for each, *_ in readings[match.end])
+    if last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di" or is_side):
         return True
     senses = (sense for each, *_ in readings[match.end - 1] for sense in (each, *each.alternatives))
     nouns = tuple(f" {sense.english}" for sense in senses if sense.is_a(Category.NOUN))
