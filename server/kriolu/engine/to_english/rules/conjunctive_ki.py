@@ -76,16 +76,23 @@ def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
     is_instruction = cursor[-2].english == "tell" and cursor[-1].has(Feature.FIRST) and cursor[1].english == "I"
     is_command = is_bare_dynamic_verb(cursor.words[0]) and not follows_embedding_verb(cursor)
     is_command |= is_instruction and cursor[-3].is_a(Category.BOUNDARY)
-    is_promise = cursor[1].is_a(Category.SUBJECT) and cursor[2].has(Feature.IMPERFECTIVE)
+    is_command |= cursor.words[0].english in ("show", "look at", "look", "choose")
+    end = skip_noun_phrase(cursor, 1)
+    verb, following = cursor[end + 1], cursor[end + 2]
+    is_promise = end > 1 and cursor[end].has(Feature.IMPERFECTIVE) and cursor[-1].english not in RECURRING_NOUNS
     may_have_gap = cursor[-1].is_a(Category.NOUN, Category.PRONOUN, Category.ADJECTIVE, Category.QUESTION)
-    has_object = cursor[4].is_a(Category.OBJECT) and not cursor[4].has(Feature.FIRST, Feature.SECOND)
-    has_object |= cursor[1].has(Feature.FIRST) and cursor[3].english in ("pay", "wait", "go", "come", "help")
-    has_object |= cursor[3].english in ("sleep", "fall asleep", "calm down", "get better")
+    has_object = following.is_a(Category.OBJECT) and not following.has(Feature.FIRST, Feature.SECOND)
+    theme = cursor[end + 2 + following.is_a(Category.OBJECT)]
+    has_theme = theme.is_a(Category.NOUN, Category.QUESTION) and not theme.has(Feature.PERSON, Feature.TIME)
+    is_identified = is_in_class(cursor[-1], "clause_place_noun") or cursor[-2].is_a(Category.DETERMINER)
+    has_object |= has_theme and not is_identified and not cursor[-1].has(Feature.PERSON)
+    has_object |= cursor[1].has(Feature.FIRST) and verb.english in ("pay", "wait", "go", "come", "help")
+    has_object |= is_in_class(verb, "clause_outcome_verb")
     has_object |= cursor[1].has(Feature.FIRST) and cursor[-2].is_a(Category.OBJECT) and cursor[-2].has(Feature.FIRST)
     if not is_command or not is_promise or (may_have_gap and not has_object) or cursor[-1].is_a(Category.SUBORDINATOR):
         return None
     conjunction = replace(convert_word(cursor[0], Category.CONJUNCTION, "and"), lemma="y")
-    return 3, [conjunction, cursor[1], cursor[2].add_features(Feature.FUTURE)]
+    return end + 1, [conjunction, *cursor.list_words(1, end), cursor[end].add_features(Feature.FUTURE)]
 
 
 def _follows_command(cursor: Cursor) -> bool:

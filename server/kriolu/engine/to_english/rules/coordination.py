@@ -8,7 +8,7 @@ from kriolu.engine.to_english.rules.adjuncts import ADJUNCT_RULES
 from kriolu.engine.to_english.rules.adpositions import ADPOSITION_RULES
 from kriolu.engine.to_english.rules.governed_prepositions import GOVERNED_PREPOSITION_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, PREPOSITIONS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -23,16 +23,11 @@ LISTING_VERBS = (
     SEMANTIC_CLASSES["listing_verb"] | SEMANTIC_CLASSES["coordinating_verb"] | SEMANTIC_CLASSES["clause_pairing_verb"]
 )
 # Two nouns of one of these classes are conjuncts, whatever the verb.
-CONJUNCT_CLASSES = (
-    "document",
-    "clothing",
-    "furniture",
-    "seasoning",
-    "livestock",
-    "school_subject",
-    "building_material",
-)
+CONJUNCT_CLASSES: tuple[str, ...] = ("document", "clothing", "furniture", "seasoning", "livestock", "vehicle")
+CONJUNCT_CLASSES += ("building_material", "clause_room", "clause_school_supply", "clause_pastime", "clause_utility")
 WHOLE_CLASSES = ("equipped", "container", "building", "venue", "vehicle", "content_holder", "clause_complemented_noun")
+# The starts of idioms that end in an object, which another noun can join.
+LISTING_IDIOMS = ("buy ", "cut down on ", "be out of ", "run out of ", "wear ", "fail ", "pay the ")
 CONJUNCT_PARTS = (*SPECIFIERS, Category.NOUN, Category.NAME, Category.TONIC, Category.ADJECTIVE)
 
 
@@ -45,6 +40,10 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         is_coordination = _continues_idiom_object(cursor)
     elif is_in_class(cursor[-1], "clause_color") and is_in_class(cursor[1], "clause_color"):
         is_coordination = True
+    elif is_in_class(cursor[-1], "clause_deictic") and is_in_class(cursor[1], "clause_deictic"):
+        is_coordination = cursor[1].is_a(Category.PRONOUN, Category.ADVERB) and cursor[-2].english != "mix"
+    elif first.is_a(Category.NOUN) and cursor[1].english.startswith("something") and not first.has(Feature.PERSON):
+        is_coordination = any(is_in_class(word, "clause_acquiring_verb") for word in cursor.words_before)
     elif all(side.is_a(Category.NOUN) and not side.has(Feature.PERSON) for side in (first, second)):
         is_coordination = _joins_things(cursor, first, second)
     else:
@@ -64,7 +63,9 @@ def _joins_people(cursor: Cursor, second: Word) -> bool:
     is_accompanied = governor.english in ("see", "find", "meet") and cursor[1].lemma == "un"
     if (is_accompanied or governor.english == "leave") and second.has(Feature.PERSON):
         return False
-    if first.english in ("child", "son", "daughter") and cursor[1].lemma == "otu":
+    is_role = governor.lemma == "komu" or is_in_class(cursor[-3], "clause_trade_noun")
+    is_other_partner = cursor[1].lemma == "otu" or cursor[1].is_a(Category.NUMBER)
+    if is_role or (first.english in ("child", "son", "daughter") and is_other_partner):
         return False
     are_people = all(
         side.has(Feature.PERSON) or side.is_a(Category.NAME, Category.TONIC, Category.PRONOUN)
@@ -95,12 +96,15 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
         return True
     is_listed = any(word.english == "," for word in phrase[-3:]) and governor.is_a(Category.VERB)
     is_subject = governor.is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS) and end == 2
+    is_listed |= governor.english in ("buy", "avoid") and is_in_class(second, "food", "ingredient")
+    is_listed |= cursor[1].english == "some" and is_in_class(governor, "clause_acquiring_verb")
     if is_listed or (is_subject and not is_in_class(first, "clause_complemented_noun", "food", "drink")):
         return True
     is_placed = cursor[end].lemma in ("riba", "riba di", "dentu", "dentu di", "la dentu") and end + 2 > len(
         cursor.words_after
     )
     is_transfer = first.english == "money" and governor.english in ("send", "take out", "withdraw", "transfer")
+    is_placed |= is_in_class(first, "clause_carrier_noun") and cursor[1].lemma == "tudu"
     if (
         is_in_class(governor, "clause_combining_verb")
         or is_placed
@@ -125,14 +129,15 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
     is_counted = cursor[-2].lemma == "un" and cursor[1].is_a(Category.NUMBER) and not is_in_class(first, "equipped")
     is_counted |= cursor[1].has(Feature.INDEFINITE)
     is_part &= not (is_counted and is_acquired) and governor.english not in ("pay for", "sell", "provide", "give")
-    is_part |= first.english in ("message", "email")
+    is_part |= first.english in ("message", "email", "plan", "sim card", "pizza") or second.english == "rest"
+    is_part |= governor.english == "make" and cursor[1].english in ("this", "that")
     is_circumstance = governor.is_a(Category.PREPOSITION) and governor.lemma == "na" and not is_acquired
     is_circumstance |= governor.is_a(Category.VERB) and not is_acquired and governor.english not in LISTING_VERBS
     return not (is_part or is_circumstance or (is_instrument and not is_acquired))
 
 
 def _are_alike(first: Word, second: Word) -> bool:
-    names = (*CONJUNCT_CLASSES, "means_noun", "clause_personal_item", "clause_tableware")
+    names = (*CONJUNCT_CLASSES, "school_subject", "means_noun", "clause_personal_item", "clause_tableware")
     is_identification = first.english == "photo" and is_in_class(second, "document", "identity_document")
     return is_identification or any(is_in_class(first, name) and is_in_class(second, name) for name in names)
 
@@ -159,12 +164,11 @@ def _continues_idiom_object(cursor: Cursor) -> bool:
     verb, *rest = cursor[-1].english.split() or [""]
     has_food = bool(rest) and any(rest[-1].removesuffix(suffix) in SEMANTIC_CLASSES["food"] for suffix in ("s", "es"))
     is_thing = cursor[1].is_a(Category.NOUN) and not cursor[1].has(Feature.PERSON)
-    if cursor[-1].english.startswith("cut down on "):
-        return is_in_class(cursor[1], "food", "drink", "seasoning", "ingredient")
+
     if verb == "have" and rest and is_in_class(cursor[1], "illness", "symptom_noun"):
         return rest[-1] in SEMANTIC_CLASSES["illness"] | SEMANTIC_CLASSES["symptom_noun"]
-    if verb == "buy" and rest and rest[-1] != "for":
-        return is_thing and not is_in_class(cursor[1], "means_noun", "money")
+    if cursor[-1].english.startswith(LISTING_IDIOMS) and rest and rest[-1] not in PREPOSITIONS:
+        return is_thing and not is_in_class(cursor[1], "means_noun", "money", "clause_circumstance_noun")
     return verb in LISTING_VERBS and has_food and is_thing and not is_in_class(cursor[1], "means_noun", "ingredient")
 
 

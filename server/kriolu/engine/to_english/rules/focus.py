@@ -34,11 +34,15 @@ NEGATIVE_POLARITY_FORMS = {"nothing": "anything", "nobody": "anyone"}
 def _convert_initial_not_even(cursor: Cursor) -> Rewrite:
     """nen N ka odja-l -> I didn't even see him; nen agu N ka bebe -> I didn't even drink water"""
     follows_topic = cursor[-1].is_a(Category.TONIC) and is_same_person(cursor[-1], cursor[1])
-    follows_topic |= cursor[-1].english == "still"
+    follows_topic |= cursor[-1].english == "still" or not (
+        cursor.find_previous(*VERBS) or cursor[1].is_a(Category.SUBJECT)
+    )
     if not (is_clause_start(cursor) or follows_topic) or sum(word.english == "nor" for word in cursor.words) > 1:
         return None
     end = (
-        cursor.skip(2, *OBJECT_PARTS) if cursor[1].is_a(Category.VERB, Category.PHRASE) else skip_noun_phrase(cursor, 1)
+        cursor.skip(2, *OBJECT_PARTS)
+        if cursor[1].is_a(Category.VERB, Category.PHRASE, Category.PREPOSITION)
+        else skip_noun_phrase(cursor, 1)
     )
     has_topic = end > 1 and cursor[end].is_a(Category.SUBJECT)
     verb_offset = skip_verb_particles(cursor, end + has_topic)
@@ -51,12 +55,9 @@ def _convert_initial_not_even(cursor: Cursor) -> Rewrite:
         return 1, [even]
     if is_same_person(cursor[1], cursor[end]):
         return end, [even]
-    return verb_offset + 1, [
-        *cursor.list_words(end, verb_offset),
-        even,
-        cursor[verb_offset],
-        *cursor.list_words(1, end),
-    ]
+    verb_end = cursor.skip(verb_offset, *VERBS)
+    verbs = cursor.list_words(verb_offset, verb_end)
+    return verb_end, [*cursor.list_words(end, verb_offset), even, *verbs, *cursor.list_words(1, end)]
 
 
 @define_rule(english={"nor"})
@@ -155,7 +156,7 @@ def _move_floating_quantifier(cursor: Cursor) -> Rewrite:
 def _convert_clausal_nor(cursor: Cursor) -> Rewrite:
     """N ka kume nen N ka bebe -> I didn't eat and I didn't drink"""
     follows_negation = any(word.is_a(Category.NEGATION) for word in cursor.list_clause_before())
-    if not follows_negation or not cursor[1].is_a(Category.SUBJECT) or not cursor[2].is_a(Category.NEGATION):
+    if not follows_negation or {cursor[1].category, cursor[2].category} != {Category.SUBJECT, Category.NEGATION}:
         return None
     return 1, [replace(cursor[0], english="and", lemma="y")]
 
@@ -261,6 +262,7 @@ def _convert_near_negation(cursor: Cursor) -> Rewrite:
         not almost
         or not cursor[start].is_a(Category.NEGATION)
         or not verb.is_a(Category.VERB)
+        or verb.english == "be left"
         or not (pronoun or is_graded)
     ):
         return None

@@ -56,7 +56,7 @@ def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
     if cursor[-1].is_a(Category.MARKER, Category.NEGATION) or not verb.is_a(*VERBS):
         return None
     group_end = verb_offset + 1 + (verb.english in ("happen", "hurt") and cursor[verb_offset + 1].is_a(Category.OBJECT))
-    start = group_end + (cursor[group_end].lemma == "so")
+    start = group_end + (cursor[group_end].lemma in ("so", "kuazi"))
     end = skip_noun_phrase(cursor, start)
     end += end > start and cursor[end].has(Feature.POSSESSOR)
     if verb.english in ("be missing", "be left", "stay") and cursor[end].is_a(Category.CONJUNCTION):
@@ -109,7 +109,9 @@ def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> b
 
 def _is_appearing_subject(cursor: Cursor, verb: Word, phrase: list[Word]) -> bool:
     """entra un ratu -> a mouse got in; dja txiga bu inkuménda -> your package has arrived"""
-    if phrase[0].english in ("someone", "nobody", "nothing") or phrase[-1].english.endswith(("turn", "people")):
+    if phrase[0].english in ("someone", "nobody", "nothing") or any(
+        word.english.endswith(("turn", "people")) for word in phrase
+    ):
         return verb.lemma != "pasa" or phrase[0].has(Feature.NEGATIVE)
     head = next((word for word in phrase if word.is_a(Category.NOUN)), None)
     if head is None or head.has(Feature.TIME) or head.english in RECURRING_NOUNS | DURATION_NOUNS:

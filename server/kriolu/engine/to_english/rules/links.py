@@ -107,7 +107,10 @@ def _convert_comparison_particle(cursor: Cursor) -> Rewrite:
     has_clause = any(word.is_a(*VERBS) for word in cursor.list_clause_after())
     if not has_clause and any(word.lemma.startswith("mesmu") for word in cursor.list_words(-2, 0)):
         return 1, [convert_word(cursor[0], Category.PREPOSITION, "as")]
-    if not has_clause and cursor[0].is_a(Category.RELATIVE) and cursor[1].is_a(*OBJECT_PARTS, Category.ADVERB):
+    follows_comparison = (
+        cursor[0].is_a(Category.RELATIVE) or "better" in cursor[-1].english or "better" in cursor[-2].english
+    )
+    if not has_clause and follows_comparison and cursor[1].is_a(*OBJECT_PARTS, Category.ADVERB):
         return 1, [convert_word(cursor[0], Category.PREPOSITION, "than")]
     return None
 

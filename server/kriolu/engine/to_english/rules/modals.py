@@ -114,7 +114,9 @@ def _insert_generic_subject(cursor: Cursor) -> Rewrite:
     """ka pode fuma li -> you can't smoke here; pode bebedu agu? -> can you drink the water?"""
     end = cursor.skip(0, Category.NEGATION) + 1
     modal, verb = cursor[end - 1], cursor[end]
-    is_action = verb.is_a(Category.VERB, Category.PARTICIPLE) and verb.english not in SUBJECTLESS_VERBS
+    is_action = (
+        verb.is_a(Category.VERB, Category.PARTICIPLE) and verb.english.removesuffix(" to") not in SUBJECTLESS_VERBS
+    )
     is_initial = cursor.index == 0 or (cursor.index == 1 and cursor[-1].lemma in ("li", "la", "oji", "gosi"))
     if not is_initial or modal.english not in ("can", "should", "have to") or not is_action:
         return None

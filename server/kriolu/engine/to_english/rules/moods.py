@@ -178,9 +178,10 @@ def _is_report(cursor: Cursor, verb_offset: int, *, is_usual_command: bool) -> b
 @define_rule(Category.COPULA, lemmas={"e"})
 def _mark_simple_instruction(cursor: Cursor) -> Rewrite:
     """é so txoma-m -> just call me"""
-    if not cursor[-1].is_a(Category.BOUNDARY) or cursor[1].lemma != "so" or not cursor[2].is_a(Category.VERB):
+    end = 2 + (cursor[2].is_a(Category.SUBJECT) and cursor[2].has(Feature.SECOND))
+    if not cursor[-1].is_a(Category.BOUNDARY) or cursor[1].lemma != "so" or not cursor[end].is_a(Category.VERB):
         return None
-    return 3, [convert_word(cursor[1], Category.FIXED, "just"), cursor[2].add_features(Feature.IMPERATIVE)]
+    return end + 1, [convert_word(cursor[1], Category.FIXED, "just"), cursor[end].add_features(Feature.IMPERATIVE)]
 
 
 @define_rule(Category.COPULA, lemmas={"e"})

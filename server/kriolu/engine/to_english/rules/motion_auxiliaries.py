@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import is_in_class
-from kriolu.engine.to_english.words import PERFECT_MARKER, VERBS, Category, Feature
+from kriolu.engine.to_english.words import OBJECT_PARTS, PERFECT_MARKER, VERBS, Category, Feature, Word
 
 
 @define_rule(Category.VERB, lemmas={"ben"})
@@ -86,9 +86,24 @@ def _coordinate_motion_command(cursor: Cursor) -> Rewrite:
     return 3, [cursor[0].add_features(Feature.IMPERATIVE), conjunction, cursor[2].add_features(Feature.IMPERATIVE)]
 
 
+@define_rule(Category.VERB, lemmas={"bai"})
+def _drop_caused_motion(cursor: Cursor) -> Rewrite:
+    """leba papá ba odja mar -> take Dad to see the sea"""
+    governor = cursor.find_previous(*VERBS)
+    if (
+        governor is None
+        or governor.lemma != "leba"
+        or not cursor[-1].is_a(*OBJECT_PARTS)
+        or not cursor[1].is_a(Category.VERB)
+    ):
+        return None
+    return 1, [Word(Category.PREPOSITION, "for", "pa", source=cursor[0].source)]
+
+
 MOTION_AUXILIARY_RULES = (
     _coordinate_motion_command,
     _convert_outcome,
+    _drop_caused_motion,
     _convert_prospective,
     _convert_motion_future,
     _convert_gradual_action,

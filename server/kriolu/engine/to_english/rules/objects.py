@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import get_reflexive_form
-from kriolu.engine.to_english.rules.omitted_objects import OBJECT_GAP_VERBS, OMITTED_OBJECT_RULES
+from kriolu.engine.to_english.rules.omitted_objects import OBJECT_GAP_VERBS, OMITTED_OBJECT_RULES, has_object_gap
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
@@ -18,6 +18,9 @@ from kriolu.engine.to_english.words import (
     Feature,
     Word,
 )
+
+OBJECTLESS_PHRASES = {"thank": "say thank you", "let know": "let them know", "think": "think about it"}
+OBJECTLESS_PHRASES |= {"say": "say so", "know": "know it", "lean": "lean on it", "step": "step on it"}
 
 
 @define_rule(Category.VERB, lemmas={"pidi"})
@@ -82,7 +85,8 @@ def _complete_reciprocal(cursor: Cursor) -> Rewrite:
         return None
     if cursor[0].lemma == "konxe" and cursor[-1] is subject and not following.has(Feature.DURATION):
         return 1, [convert_word(cursor[0], Category.VERB, "meet")]
-    if not subject.has(Feature.FIRST) or (cursor[-1].lemma == "al" and following.is_a(Category.BOUNDARY)):
+    is_deferred = cursor[-1].lemma == "al" or (cursor[-1].lemma == "ta" and cursor[-3].english == "then")
+    if not subject.has(Feature.FIRST) or (is_deferred and following.is_a(Category.BOUNDARY)):
         return None
     if cursor[0].english == "see again":
         return 1, [replace(cursor[0], english="see each other again")]
@@ -215,6 +219,34 @@ def _convert_commanded_reflexive(cursor: Cursor) -> Rewrite:
     return 1, [convert_word(cursor[0], Category.PRONOUN, get_reflexive_form(cursor[0]))]
 
 
+@define_rule(Category.VERB, english=OBJECTLESS_PHRASES)
+def _complete_objectless_phrase(cursor: Cursor) -> Rewrite:
+    """txoma pa gradise -> call to say thank you; ka bu nkosta -> don't lean on it"""
+    verb, is_marked = cursor[0], cursor[-1].has(Feature.IMPERFECTIVE)
+    end = 1 + (verb.english == "thank" and cursor[1].english == "a lot")
+    if not cursor[end].is_a(Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR) or has_object_gap(cursor):
+        return None
+    is_negated = cursor[-1 - is_marked].is_a(Category.NEGATION)
+    is_compared = any(word.english.endswith(("than", "as")) for word in cursor.words_before)
+    match verb.english:
+        case "say":
+            is_needed = is_negated and any(word.english == "," for word in cursor.words)
+        case "think":
+            is_needed = (is_marked or cursor[-1].english == "go") and not (is_negated or is_compared)
+        case "know":
+            is_needed = verb.has(Feature.PAST) and cursor.index == 1
+        case "lean" | "step":
+            is_needed = any(word.is_a(Category.NOUN) for word in cursor.words_before) and cursor[1].is_a(
+                Category.BOUNDARY
+            )
+        case _:
+            is_needed = cursor[-1].lemma != "sen"
+    english = OBJECTLESS_PHRASES[verb.english]
+    if verb.english == "thank" and is_marked:
+        english = "be very grateful" if end > 1 else "be grateful"
+    return (end, [merge_sources(replace(verb, english=english), *cursor.list_words(1, end))]) if is_needed else None
+
+
 OBJECT_RULES = (
     _convert_commanded_reflexive,
     _move_particle_after_object,
@@ -226,6 +258,7 @@ OBJECT_RULES = (
     _convert_acquaintance,
     _convert_stranded_quantifier,
     _move_preverbal_superlative,
+    _complete_objectless_phrase,
     *OMITTED_OBJECT_RULES,
     _move_adverb_after_object,
 )

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.inflection import is_plural_noun
-from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
+from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.rules.spans import is_clause_start, skip_noun_phrase
 from kriolu.engine.to_english.word_classes import RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
@@ -24,7 +24,7 @@ OBJECT_GAP_VERBS = (
 )
 ADJUNCT_QUESTIONS = frozenset({"where", "why", "how", "when"})
 PLACE_LINKS = frozenset({"na", "pa", "riba di", "baxu di", "dentu di", "tras di"})
-AMOUNT_ADVERBS = frozenset({"a lot", "more", "so much", "a little", "a little more", "less", "too much"})
+AMOUNT_ADVERBS = frozenset({"a lot", "more", "so much", "a little", "a little more", "little", "less", "too much"})
 
 
 def _find_antecedent(cursor: Cursor) -> Word | None:
@@ -66,7 +66,7 @@ def _create_object_pronoun(verb: Word, antecedent: Word | None) -> Word:
     return Word(Category.OBJECT if " " in verb.english else Category.FIXED, "them" if is_plural else "it")
 
 
-def _has_object_gap(cursor: Cursor) -> bool:
+def has_object_gap(cursor: Cursor) -> bool:
     """Return whether a relative pronoun or a question word may be the object of the verb at the cursor."""
     for offset in range(-1, -cursor.index - 1, -1):
         word, previous = cursor[offset], cursor[offset - 1]
@@ -94,7 +94,8 @@ def _has_object_gap(cursor: Cursor) -> bool:
 
 def _is_infinitive_relative(cursor: Cursor) -> bool:
     """un kuza pa (N) faze -> something to do; the verb at the cursor has the word before "pa" as its object"""
-    link = -1 - cursor[-1].is_a(Category.SUBJECT)
+    link = -2 if cursor[-1].is_a(Category.SUBJECT, Category.NOUN) else -1
+    link -= cursor[link].is_a(Category.POSSESSIVE)
     antecedent = cursor[link - 1]
     is_clause = antecedent.is_a(Category.OBJECT) or antecedent.english == "want" or antecedent.has(Feature.PERSON)
     return cursor[link].lemma in ("pa", "di", "a") and (antecedent.is_a(Category.TONIC) or not is_clause)
@@ -107,7 +108,7 @@ def lacks_theme(cursor: Cursor) -> bool:
     if cursor[0].english in ("send", "bring"):
         is_final |= following.lemma in ("ti", "antis di")
         is_final &= not (cursor[1].is_a(Category.TONIC) or cursor[2].has(Feature.PLACE) or "back" in cursor[2].english)
-    return is_final and not _has_object_gap(cursor) and not _is_infinitive_relative(cursor)
+    return is_final and not has_object_gap(cursor) and not _is_infinitive_relative(cursor)
 
 
 @define_rule(Category.VERB, english={"want"})
@@ -149,7 +150,8 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
     is_final |= cursor[1].english == "and" and cursor[2].is_a(Category.SUBJECT)
     is_final |= cursor[1].english == "or" and cursor[2].english in ("no", "not")
     is_final |= verb.english in ("like", "love") and cursor[1].english == "so much" and cursor[2].lemma == "ki"
-    is_final |= verb.english == "mix" and cursor[1].lemma == "ku"
+    is_final |= verb.english == "mix" and cursor[1].lemma in ("ku", "na")
+    is_final |= verb.english == "like" and cursor[1].is_a(Category.SUBJECT)
     is_final |= is_in_class(verb, "clause_strictly_transitive_verb") and _precedes_final_adjunct(cursor)
     is_final |= verb.english == "sell" and cursor[1].lemma == "na" and "and" in (cursor[-2].english, cursor[-3].english)
     is_amount = cursor[1].english in AMOUNT_ADVERBS and verb.english not in ("like", "love")
@@ -161,17 +163,17 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
         word.english == "nobody" for word in cursor.list_clause_before()
     )
     is_generic &= cursor[-1 - len(cursor.list_clause_before())].english != "because"
-    if not is_final or is_generic or is_amount or _is_infinitive_relative(cursor) or _has_object_gap(cursor):
+    if not is_final or is_generic or is_amount or _is_infinitive_relative(cursor) or has_object_gap(cursor):
         return None
     antecedent = _find_antecedent(cursor)
     match verb.english:
-        case "read" if cursor[-1].is_a(Category.SUBJECT):
+        case "read" | "see" if cursor[-1].is_a(Category.SUBJECT) or cursor[-1].has(Feature.PERFECT, Feature.PERSON):
             needs_object = True
         case "speak":
             needs_object = cursor[1].english != "slowly" and any(
                 word.english in ("Kriolu", "English", "Portuguese", "French") for word in cursor.words_before
             )
-        case "see" if cursor[1].english == "well":
+        case "see" | "read" if cursor[1].english == "well" or cursor[-1].english in ("can", "know"):
             needs_object = False
         case "turn on" | "turn off" if cursor[-2].is_a(Category.NEGATION) and not cursor[-3].has(
             Feature.FIRST, Feature.SECOND, Feature.PERSON
@@ -192,6 +194,9 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
             is_anaphoric &= verb.lemma != "tenta" and not (
                 is_third_person and verb.english in ("open", "close", "lock", "charge")
             )
+            is_understood = cursor.index == 0 or cursor[-1].has(Feature.PERFECT)
+            is_understood |= any(word.source == "-l" for word in cursor.words_before)
+            is_anaphoric |= is_understood and not has_thing_subject and is_in_class(verb, "clause_handling_verb")
             is_intransitive = has_thing_subject and is_in_class(verb, "clause_ergative_verb")
             needs_object = (verb.english in TRANSITIVE_VERBS and not is_intransitive) or is_anaphoric
     return (1, [verb, _create_object_pronoun(verb, antecedent)]) if needs_object else None
@@ -208,7 +213,7 @@ def _complete_placed_object(cursor: Cursor) -> Rewrite:
     is_placed = has_place and cursor[end].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
     is_final = link.is_a(Category.BOUNDARY) and verb.lemma in ("po", "poi", "leba", "guarda", "dexa")
     is_final |= link.is_a(Category.BOUNDARY) and cursor.words[0].english in ("who", "why") and verb.english != "forget"
-    if not (is_placed or is_final) or _has_thing_subject(cursor) or " " in verb.source or _has_object_gap(cursor):
+    if not (is_placed or is_final) or _has_thing_subject(cursor) or " " in verb.source or has_object_gap(cursor):
         return None
     is_intransitive = verb.english == "leave" and verb.lemma != "dexa"
     is_intransitive |= verb.english in ("break", "hide") and cursor[-1].english != "who"
@@ -234,9 +239,10 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
         is_lack |= (
             cursor[-1].is_a(Category.NEGATION)
             and cursor[-2].is_a(Category.SUBJECT)
-            and cursor[-3].is_a(Category.BOUNDARY)
+            and cursor[-3].is_a(Category.BOUNDARY, Category.CONJUNCTION)
         )
         is_asked = cursor[-1].is_a(Category.SUBJECT) and cursor[1].english == "?"
+        is_asked |= cursor[-1].has(Feature.CONDITIONAL)
         lacks_object = (cursor[-2].has(Feature.CONDITIONAL) or is_lack or is_asked) and cursor[1].is_a(
             Category.BOUNDARY
         )
@@ -260,13 +266,6 @@ def _complete_understood_object(cursor: Cursor) -> Rewrite:
     return (1, [cursor[0], _create_object_pronoun(cursor[0], antecedent)]) if lacks_object else None
 
 
-@define_rule(Category.VERB, english={"lean", "step"})
-def _complete_contact_verb(cursor: Cursor) -> Rewrite:
-    """tinta sta frésku, ka bu nkosta -> the paint is wet, don't lean on it"""
-    lacks_object = cursor[1].is_a(Category.BOUNDARY) and _find_antecedent(cursor) is not None
-    return (1, [cursor[0], Word(Category.FIXED, "on it")]) if lacks_object else None
-
-
 @define_rule(Category.VERB, english={"spend", "eat", "drink", "use", "pay", "take", "carry", "leave"})
 def _complete_universal_object(cursor: Cursor) -> Rewrite:
     """gasta tudu di un bês -> spend it all at once; dexa tudu linpu -> leave everything clean"""
@@ -278,20 +277,8 @@ def _complete_universal_object(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], convert_word(cursor[1], Category.FIXED, "everything")]
 
 
-@define_rule(Category.VERB, english={"thank"})
-def _convert_objectless_thanks(cursor: Cursor) -> Rewrite:
-    """nu ta gradise txeu -> we are very grateful"""
-    end = 1 + (cursor[1].english == "a lot")
-    if not cursor[-1].has(Feature.IMPERFECTIVE) or not cursor[end].is_a(Category.BOUNDARY):
-        return None
-    english = "be very grateful" if end > 1 else "be grateful"
-    return end, [merge_sources(replace(cursor[0], english=english), *cursor.list_words(1, end))]
-
-
 OMITTED_OBJECT_RULES = (
-    _convert_objectless_thanks,
     _complete_universal_object,
-    _complete_contact_verb,
     _complete_understood_object,
     _complete_want,
     _complete_transitive_verb,

@@ -9,7 +9,7 @@ from kriolu.engine.to_english.rules.spans import (
     is_bare_dynamic_verb,
     skip_noun_phrase,
 )
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, WEEKDAYS, is_in_class
 from kriolu.engine.to_english.words import (
     OBJECT_PARTS,
     VERBS,
@@ -20,7 +20,7 @@ from kriolu.engine.to_english.words import (
 
 PROPOSAL_VERBS = SEMANTIC_CLASSES["clause_proposal_verb"]
 PLAN_CLASSES = ("clause_proposal_verb", "clause_plan_verb", "clause_shared_activity_verb", "proposed_verb")
-PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit", "a while", "a little longer", "this weekend"})
+PROPOSAL_CUES = frozenset({"somewhere", "calmly", "a bit", "a while", "a little longer", "this weekend", "in writing"})
 EFFORT_WORDS = frozenset({"a lot", "too much", "so much", "all day", "all night", "late", "everything", "kilometer"})
 PRESENT_PHRASES = ("i am ", "it is ", "the weather is ", "the sun is ", "there is ")
 
@@ -40,7 +40,7 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in (*cursor.words_before, *clause))
     has_contrast = any(word.english == "but" for word in cursor.words_after)
     is_planned |= not has_contrast and any(word.has(Feature.FUTURE) for word in cursor.words_after)
-    is_invitation = cursor.words[0].lemma.partition(" ")[0] in ("ben", "xinta", "labanta", "dispaxa")
+    is_invitation = cursor.words[0].lemma.partition(" ")[0] in ("ben", "xinta", "labanta", "dispaxa", "spera")
     is_planned |= (cursor.words[0].english == "instead of" or is_invitation) and cursor[-1].english == ","
     is_planned |= cursor[-1].english == "," and _states_present_situation(cursor) and cursor.words[-1].english != "?"
     is_planned |= (
@@ -49,12 +49,14 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned |= verb.english in ("forget", "wait", "wait for") and _has_clausal_object(cursor) and not has_contrast
     is_planned |= (verb.lemma.partition(" ")[0] == "bai" or verb.english in PROPOSAL_VERBS) and cursor.has_question_mark
     is_planned |= verb.english in ("change the subject", "start over", "take a break") and not has_contrast
+    is_planned |= verb.lemma == "papia" and any(word.english.removeprefix("on ") in WEEKDAYS for word in clause[:3])
     is_planned |= verb.lemma.startswith("dexa") and any(
         marker in " ".join(word.english for word in clause) for marker in ("for another", "for later", "for tomorrow")
     )
     is_planned |= not has_contrast and not cursor.has_question_mark and _has_proposal_cue(cursor)
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
-    is_departure &= not any(word.english == "and" for word in cursor.words_after) or is_exclaimed
+    is_errand = cursor[2].lemma.partition(" ")[0] in ("vizita", "panha") or cursor[3].is_a(Category.OBJECT)
+    is_departure &= is_exclaimed or not (is_errand or any(word.english == "and" for word in cursor.words_after))
     is_narrative = (
         any(word.has(Feature.PAST) or word.english in ("despite", "although", "even so") for word in cursor.words)
         or cursor.words[0].english == "after"

@@ -239,10 +239,11 @@ def _convert_turn_question(cursor: Cursor) -> Rewrite:
 @define_rule(lemmas={"tudu"})
 def _convert_universal_relative(cursor: Cursor) -> Rewrite:
     """tudu kel ki N ten -> everything that I have"""
-    if not cursor[1].is_a(Category.QUESTION) or cursor[1].english != "what":
+    if not cursor[1].is_a(Category.QUESTION) or cursor[1].english not in ("what", "who"):
         return None
+    english, features = ("everything", []) if cursor[1].english == "what" else ("everyone", [Feature.PERSON])
     return 2, [
-        convert_word(cursor[0], Category.PRONOUN, "everything"),
+        convert_word(cursor[0], Category.PRONOUN, english, *features),
         convert_word(cursor[1], Category.RELATIVE, "that"),
     ]
 

@@ -35,12 +35,8 @@ def _convert_thanked_relative(cursor: Cursor) -> Rewrite:
 def _convert_inanimate_relative(cursor: Cursor) -> Rewrite:
     """skese kel ki kontise -> forget what happened"""
     is_event = is_in_class(cursor[skip_verb_particles(cursor, 2)], "clause_event_verb")
-    is_event |= cursor[skip_verb_particles(cursor, skip_noun_phrase(cursor, 2))].english in (
-        "say",
-        "think",
-        "do",
-        "happen",
-    )
+    verb = cursor[skip_verb_particles(cursor, skip_noun_phrase(cursor, 2))]
+    is_event |= verb.english in ("say", "think", "do", "happen")
     is_event |= cursor[2].english == "have" and cursor[3].is_a(Category.BOUNDARY)
     if not cursor[1].is_a(Category.RELATIVE) or not (is_event or cursor[-1].lemma == "tudu"):
         return None

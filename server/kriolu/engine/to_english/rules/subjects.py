@@ -44,6 +44,9 @@ def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     is_movable = word.english in ("still", "never", "always") or word.has(Feature.PERFECT)
     if is_movable and is_clause_start(cursor) and has_noun_subject:
         return subject_end, [*cursor.list_words(1, subject_end), word]
+    is_fronted |= (
+        word.english == "even" and word.source.lower() != "nen" and cursor[1].source.lower() in ("n", "nu", "bu")
+    )
     if (word.has(Feature.PERFECT) or is_fronted) and cursor[1].is_a(Category.SUBJECT):
         return 2, [cursor[1], word]
     if (

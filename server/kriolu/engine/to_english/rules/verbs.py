@@ -11,7 +11,7 @@ from kriolu.engine.to_english.rules.perfects import PERFECT_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.rules.spans import lacks_subject
 from kriolu.engine.to_english.rules.wishes import DESIRE_RULES
-from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     COPULA,
@@ -236,7 +236,12 @@ def _convert_accompanying_action(cursor: Cursor) -> Rewrite:
     has_subject = any(word.is_a(Category.SUBJECT) for word in cursor.words_before)
     is_marked = any(word.is_a(Category.MARKER, Category.SUBORDINATOR) for word in cursor.words_before)
     follows_comma = cursor[-1 - (cursor[-1].english == "only")].english == ","
-    if not follows_comma or not has_subject or is_marked or not is_in_class(cursor[1], "accompanying_verb"):
+    is_concurrent = cursor[-1].english.startswith("stay ") or (
+        cursor[-1].english in DURATION_NOUNS and cursor[-3].english == "after"
+    )
+    if not (is_concurrent or (follows_comma and has_subject and not is_marked)) or not is_in_class(
+        cursor[1], "accompanying_verb"
+    ):
         return None
     return 2, [merge_sources(cursor[1].add_features(Feature.GERUND), cursor[0])]
 

@@ -53,7 +53,8 @@ def is_subjectless_verb(verb: Chunk) -> bool:
     """kore dretu -> it went well; debe ser -> it must be; da-m gana -> it makes me want"""
     is_conjecture = verb.head.has(Feature.MODAL) and verb.after.head.lemma == "ser"
     is_urge = verb.head.english == "make" and verb.next.next.head.english == "want to"
-    return is_conjecture or is_urge or is_in_class(verb.head, "clause_subjectless_verb")
+    is_required = verb.head.english in ("need", "have to") and verb.next.is_a(Category.PARTICIPLE)
+    return is_conjecture or is_urge or is_required or is_in_class(verb.head, "clause_subjectless_verb")
 
 
 def follows_fronted_clause(verb: Chunk, clause: Clause) -> bool:
@@ -108,6 +109,7 @@ def may_be_command(verb: Chunk) -> bool:
     is_impersonal |= (
         verb.head.lemma.startswith("e ") or verb.head.english.startswith("belong") or is_subjectless_verb(verb)
     )
+
     is_impersonal |= verb.head.lemma.startswith("sta ") and not is_in_class(verb.head, "commanded_verb")
     is_impersonal |= verb.after.head.english in IMPERSONAL_VERBS and verb.after.is_a(*VERBS)
     is_impersonal |= any(chunk.has(Feature.PAST) for chunk in verb.iterate_backward())
@@ -165,6 +167,7 @@ def is_gerund_subject(verb: Chunk) -> bool:
     has_addressee = has_clitic and verb.next.head.has(Feature.SECOND)
     is_trip = verb.head.lemma == "bai" and (following.head.lemma == "e" or following.head.english.startswith("be "))
     is_request = has_clitic and not has_addressee and verb.next.next is not following
+    is_request &= not is_in_class(following.head, "clause_effect_verb")
     is_evaluated = following.is_a(Category.COPULA) and following.next.head.english in ("easy", "difficult", "hard")
     is_evaluated |= following.head.english.startswith("do ") and following.head.english.endswith(" good")
     is_evaluated |= (
@@ -184,13 +187,22 @@ def is_addressed_command(verb: Chunk, interrupted: Clause) -> bool:
     follows_subject = interrupted.subject is not None and interrupted.subject.after.after is verb
     if verb.before.head.english == "," and interrupted.subject and interrupted.subject.next.is_a(Category.RELATIVE):
         return may_be_command(verb)
-    return follows_subject and (may_be_command(verb) or verb.head.english == "have" or verb.is_a(Category.COPULA))
+    return follows_subject and (
+        may_be_command(verb) or verb.head.english in ("have", "snow", "rain") or verb.is_a(Category.COPULA)
+    )
 
 
 def follows_vocative(subject: Chunk) -> bool:
     """Mamá, dinheru ki N manda txiga? -> Mom, did the money that I sent arrive?"""
     is_addressed = subject.previous.head.english == "," and subject.previous.previous.head.has(Feature.PERSON)
     return is_addressed and not subject.head.has(Feature.PERSON)
+
+
+def find_antecedent(relative: Chunk) -> Chunk:
+    """ómis di Brava ki ta djuga -> men from Brava who play; a place name after "di" is not the antecedent"""
+    antecedent = relative.before.before if relative.before.head.english == "," else relative.before
+    is_origin = antecedent.is_a(Category.NAME) and antecedent.head.entry is not None
+    return (find_phrase_head(antecedent) or antecedent) if is_origin else antecedent
 
 
 def is_day_predicate(verb: Chunk) -> bool:
@@ -209,7 +221,11 @@ def is_time_adjunct(chunk: Chunk) -> bool:
     is_period = chunk.head.english in RECURRING_NOUNS and chunk.words[0].english in ("this", "every", "each")
     if is_period and chunk.after.head.english.startswith(("go by", "fly by")):
         return False
-    is_described = chunk.after.is_a(Category.COPULA) and not chunk.after.next.next.is_a(Category.VERB)
+    is_described = (
+        chunk.after.is_a(Category.COPULA)
+        and not chunk.after.next.next.is_a(Category.VERB)
+        and not chunk.after.next.is_a(Category.TONIC)
+    )
     return chunk.head.has(Feature.TIME) or (is_period and not is_described)
 
 

@@ -8,6 +8,7 @@ from kriolu.engine.to_english.syntax.clause_structure import (
     SubjectKind,
     choose_coordinated_form,
     continues_narrative,
+    find_antecedent,
     find_phrase_head,
     follows_fronted_clause,
     follows_vocative,
@@ -80,7 +81,7 @@ class _ClauseReader:
         elif not current.has_verb and not self._is_oblique(chunk) and not is_time_adjunct(chunk):
             if current.subject and previous.is_a(Category.CONJUNCTION):
                 current.has_compound_subject = chunk.is_subject = True
-            elif not (current.subject and previous is current.subject and chunk.is_a(Category.NAME, Category.NUMBER)):
+            elif not (current.subject and previous.is_nominal and chunk.is_a(Category.NAME, Category.NUMBER)):
                 current.subject = current.subject_start = chunk
 
     def _is_oblique(self, chunk: Chunk) -> bool:
@@ -220,8 +221,7 @@ class _ClauseReader:
         clause, opener, opener_chunk = self._current, self._current.opener, self._opener_chunk
         clause.subject_kind = SubjectKind.SHARED
         if opener.is_a(Category.RELATIVE) and opener_chunk and not is_focused_adverb(opener_chunk.previous):
-            antecedent = opener_chunk.before
-            clause.subject = antecedent.before if antecedent.head.english == "," else antecedent
+            clause.subject = find_antecedent(opener_chunk)
         elif opener.is_a(Category.QUESTION) and opener_chunk:
             _attach_question_subject(clause, verb, opener_chunk)
         elif parent and opener_chunk and has_extracted_subject(opener, parent):
@@ -258,7 +258,7 @@ class _ClauseReader:
         )
         if is_possession_verb(verb) or (verb.head.has(Feature.MODAL) and verb.after.head.english == "have"):
             clause.subject_kind = SubjectKind.EXISTENTIAL
-        elif not parent and may_be_command(verb) and is_gerund_subject(verb):
+        elif (not parent or clause.opener.lemma == "ma") and may_be_command(verb) and is_gerund_subject(verb):
             clause.form, clause.subject_kind = VerbForm.GERUND, SubjectKind.NONE
             self._interrupted = Clause(subject_kind=SubjectKind.SHARED)
         elif may_be_command(verb) and clause.is_main and not (is_negated_report or is_outcome):

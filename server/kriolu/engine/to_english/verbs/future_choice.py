@@ -15,7 +15,7 @@ from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS
 from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
 FUTURE_SPANS = ("in a little while", "in a few ", "in a moment", "in a bit", "forever", "never again")
-RATE = re.compile(r"\b(every|(once|twice|times) a)\b")
+RATE = re.compile(r"\b(every|hardly ever|(once|twice|times) a)\b")
 ATTITUDE_VERBS = frozenset({"prefer", "mind", "seem", "care", "care about", "plan", "intend"})
 
 
@@ -28,6 +28,10 @@ def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return True
     rule_label = "future" if has_future_context(clause, clauses) else "present"
     if _is_recurring(clause) or (rule_label == "present" and _is_declaration(clause)):
+        return False
+    if _is_parallel(clause) and clause.parent:
+        return is_future(clause.parent, clauses)
+    if any(other.opener.english == "every time" for other in clauses):
         return False
     if _is_consequence(clause, clauses):
         return True
@@ -52,6 +56,17 @@ def _is_recurring(clause: Clause) -> bool:
     has_period = any(RATE.search(word.english) for word in words)
     has_period |= any(first.lemma == "pur" and second.english in RECURRING_NOUNS for first, second in pairwise(words))
     return has_period or (has_time_cue(clause, Feature.HABITUAL) and not may_be_promise)
+
+
+def _is_parallel(clause: Clause) -> bool:
+    """N ta sai sédu y N ta volta tardi -> I leave early and I come back late; both verbs have one tense"""
+    parent = clause.parent
+    if parent is None or parent.subject is None or clause.subject is None or clause.opener.english != "and":
+        return False
+    is_marked = (
+        parent.is_main and parent.verb.has(Feature.IMPERFECTIVE) and not is_state(parent) and not is_state(clause)
+    )
+    return is_marked and parent.subject.head.english == clause.subject.head.english
 
 
 def _is_declaration(clause: Clause) -> bool:

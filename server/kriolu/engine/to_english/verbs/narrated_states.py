@@ -29,7 +29,8 @@ def is_narrated_state(clause: Clause, clauses: Sequence[Clause]) -> bool:
     is_sudden = english in ("know", "remember", "like", "understand") and not words.isdisjoint(
         ("right away", "immediately")
     )
-    if is_near_miss or is_verdict or is_sudden or "at first" in words or _precedes_past_event(clause, clauses):
+    is_dated = is_sudden or _has_past_time_clause(clause, clauses)
+    if is_near_miss or is_verdict or is_dated or "at first" in words or _precedes_past_event(clause, clauses):
         return True
     if english == "cost":
         return verb.next.is_a(Category.OBJECT) and not verb.next.next.is_a(*VERBS)
@@ -96,6 +97,13 @@ def _is_past_appraisal(clause: Clause, clauses: Sequence[Clause]) -> bool:
     has_past_comment = any(other.parent is clause and other.verb.head.source.lower() == "foi" for other in clauses)
     is_thanked = any(chunk.head.english.startswith("thank") for chunk in verb.iterate_backward())
     return has_past_comment or (is_thanked and not verb.next.is_a(Category.PREPOSITION, Category.NOUN))
+
+
+def _has_past_time_clause(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """el mora la kantu el éra trópa -> he lived there when he was a soldier"""
+    time_clauses = [other for other in clauses if other.parent is clause and other.opener.english == "when"]
+    is_past = any(other.opener.source.lower() == "kantu" and is_completed(other) for other in time_clauses)
+    return is_past and not is_in_class(clause.verb.head, "inquiry_verb")
 
 
 def _has_past_object(clause: Clause, clauses: Sequence[Clause]) -> bool:

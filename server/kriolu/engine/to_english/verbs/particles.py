@@ -73,6 +73,7 @@ def move_particle(verb: Chunk, text: str) -> str:
     is_separable |= is_in_class(verb.head, "clause_separable_verb")
     is_causative = verb.head.english in SPLIT_VERBS and verb.next.is_nominal
     if stem and (is_causative or (is_separable and verb.next.is_a(Category.OBJECT, Category.TONIC))):
-        verb.next.units.append(OutputUnit(particle))
+        is_repeated = particle == "in" and verb.next.next.head.english in ("in", "into")
+        verb.next.units.append(OutputUnit("" if is_repeated else particle))
         return stem
     return text

@@ -183,7 +183,9 @@ def is_hypothetical(clause: Clause, clauses: Sequence[Clause]) -> bool:
         or chunk.head.english.lower().startswith("if i were")
         for chunk in chunks
     )
-    has_supposition |= verb.head.english in ("want", "cost") and verb.after.is_a(*VERBS)
+    has_supposition |= verb.head.english in ("want", "cost") and (
+        verb.after.is_a(*VERBS) or verb.after.head.lemma == "pa"
+    )
     is_feeling = verb.head.english.startswith("be") and verb.head.lemma.startswith(("fika", "ten", "ser", "sta", "era"))
     is_embedded_deliberation = clause.opener.english == "what"
     is_embedded_deliberation &= clause.parent is not None and clause.parent.verb.is_negated

@@ -43,7 +43,7 @@ def choose_past_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense
         is_simple
         or is_state(clause)
         or clause.verb.head.english.partition(" ")[0] in STATE_VERBS
-        or clause.opener.is_a(Category.SUBORDINATOR)
+        or (clause.opener.is_a(Category.SUBORDINATOR) and (clause.parent or clause).verb.head.english != "remember")
     ):
         return Tense(is_past=True)
     return Tense(is_past=True, modal="used to")

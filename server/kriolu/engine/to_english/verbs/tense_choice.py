@@ -191,7 +191,9 @@ def _is_conjecture(clause: Clause) -> bool:
 def _is_continuing(clause: Clause) -> bool:
     is_plan = clause.verb.head.lemma == "bai" and clause.verb.next.is_a(Category.VERB)
     is_ongoing = clause.verb.has(*ONGOING_FEATURES) and not is_plan
-    return is_ongoing or has_starting_point(clause) or clause.verb.is_negated
+    return (
+        is_ongoing or has_starting_point(clause) or clause.verb.is_negated or clause.verb.before.has(Feature.NEGATIVE)
+    )
 
 
 def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
