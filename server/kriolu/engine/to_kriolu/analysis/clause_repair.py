@@ -171,7 +171,7 @@ def _repair_residence_verb(words: Sequence[Word], index: int) -> None:
     previous, word, following = get_neighbors(words, index)
     is_located = following.is_in("place_preposition", "place_adverb") or following.text == "alone"
     follows_relative_clause = previous.category in (Category.VERB, Category.PREPOSITION, Category.PRONOUN)
-    if word.text in ("lives", "works") and is_located and follows_relative_clause and words[0].text == "the":
+    if word.text in ("lives", "works") and is_located and follows_relative_clause and words[0].text in ("the", "one"):
         set_category(word, Category.VERB)
 
 

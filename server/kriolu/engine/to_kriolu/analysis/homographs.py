@@ -170,6 +170,7 @@ def _resolve_there(words: Sequence[Word], index: int) -> Category:
     is_presentational = following.lemma == "be" and (
         get_word(words, index + 2).is_in("indefinite_determiner") or words[0].category is Category.PREPOSITION
     )
+    is_presentational |= following.lemma == "be" and get_word(words, index - 2).text in ("how many", "how much")
     is_presentational |= previous.text == "case" or (
         previous.is_in("time_noun") and get_word(words, index - 2).is_in("deictic_time")
     )

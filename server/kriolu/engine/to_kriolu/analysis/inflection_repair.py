@@ -175,8 +175,10 @@ def _is_misread_past(words: Sequence[Word], index: int) -> bool:
     has_object = precedes_object or word.lemma == "help"
     start = find_clause_start(words, index)
     coordinators = (each for each in range(index + 1, len(words)) if _joins_clauses(words, each))
-    clause = words[:index] if following.text in ("and", "but") else words[: next(coordinators, len(words))]
-    clause = words[start:] if get_word(words, start - 1).text in ("and", "but", "because", "that", ",") else clause
+    is_coordinated = following.text in ("and", "but")
+    clause = words[: index if is_coordinated else next(coordinators, len(words))]
+    if get_word(words, start - 1).text in ("and", "but", "because", "that", ","):
+        clause = words[start : index if is_coordinated and words[start - 1].text == "," else None]
     is_only_verb = not has_finite_verb(clause) and following.text != "by"
     ends_contact_clause = (
         get_word(words, skip_adverbs(words, index + 1)).is_finite or following.category is Category.PREPOSITION

@@ -55,12 +55,9 @@ def restore_question_verb(words: Sequence[Word], auxiliary_index: int) -> None:
     predicate = get_word(words, predicate_index)
     second_verb = get_word(words, predicate_index + 1)
     follows_demonstrative = predicate_index == subject_index + 1 and words[subject_index].is_in("demonstrative")
-    if (
-        follows_demonstrative
-        and Category.NOUN in predicate.readings
-        and second_verb.category is Category.VERB
-        and has_base_form(second_verb)
-    ):
+    ends_in_predicate = second_verb.is_in("question_predicate") and not predicate.is_in("bare_infinitive_verb")
+    has_second_verb = (second_verb.category is Category.VERB or ends_in_predicate) and has_base_form(second_verb)
+    if follows_demonstrative and Category.NOUN in predicate.readings and has_second_verb:
         set_category(predicate, Category.NOUN)
         predicate = second_verb
     if (predicate.category is Category.VERB or predicate.is_in("question_predicate")) and has_base_form(predicate):

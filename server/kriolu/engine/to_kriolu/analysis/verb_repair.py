@@ -135,7 +135,7 @@ def _follows_subject_pronoun(words: Sequence[Word], index: int) -> bool:
     if subject.text == "you" and auxiliary.text in ("more", "less"):
         return True
     if subject.text in ("this", "that"):
-        return subject_index == 0 and word.is_plural
+        return (subject_index == 0 or auxiliary.text == "how long") and word.is_plural
     return subject.is_in("nominative_pronoun") or (
         subject.is_in("subject_pronoun") and starts_clause(words, subject_index)
     )
@@ -271,7 +271,9 @@ def _starts_command(words: Sequence[Word], index: int) -> bool:
         return previous.text == "," and word.is_in("command_verb") and has_particle and is_verbless
     if following.category is Category.PREPOSITION and get_word(words, index + 2).is_in("object_pronoun"):
         return following.text not in ("to", "for", "from", "of") or is_likely_verb(word)
-    if following.is_in("question_word") and word.is_in("question_taking_verb", "interrogative_verb"):
+    if (following.is_in("question_word") or following.text == "if") and word.is_in(
+        "question_taking_verb", "interrogative_verb"
+    ):
         return True
     if following.is_in("command_adverb") or following.text == ",":
         return is_likely_verb(word, USUAL_VERB_MARGIN if following.text == "," else LIKELY_VERB_MARGIN)

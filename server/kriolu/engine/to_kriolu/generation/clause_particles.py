@@ -32,7 +32,8 @@ def is_relative_pronoun(phrase: Phrase) -> bool:
         return False
     follows_comma = previous.head.text == ","
     antecedent = previous.previous if follows_comma or previous.category is Category.PREPOSITION else previous
-    antecedent = antecedent.previous if antecedent.head.text in ("here", "there") else antecedent
+    is_location = antecedent.head.text in ("here", "there") or antecedent.head.text.startswith(("at ", "in "))
+    antecedent = antecedent.previous if is_location else antecedent
     is_embedded_question = antecedent.previous.head.is_in("interrogative_verb") and antecedent.head.is_in(
         "object_pronoun"
     )

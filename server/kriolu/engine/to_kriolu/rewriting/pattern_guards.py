@@ -51,7 +51,12 @@ def _fits_as_noun(match: Match, words: Sequence[Word]) -> bool:
     is_negated = first.text.startswith("any") and any(
         word.category is Category.NEGATION for word in words[: match.start]
     )
-    return (not first.is_finite or is_inside_name) and not (lacks_head or governs_object or is_negated or is_graded)
+    is_predicate = last.inflection is Inflection.PRESENT and not has_finite_verb(
+        [each for each in words if each is not last]
+    )
+    return (not (first.is_finite or is_predicate) or is_inside_name) and not (
+        lacks_head or governs_object or is_negated or is_graded
+    )
 
 
 def _continues_previous_phrase(match: Match, words: Sequence[Word]) -> bool:
