@@ -66,7 +66,15 @@ CLAUSE_LINKS = frozenset({"ki", "ma", "si"})
 CLAUSE_LINK_ENDINGS = (" if", " that")
 SUBJECT_PRONOUNS = frozenset({"n", "bu", "bo", "el", "e", "nu", "no", "nhos", "es"})
 STATIVE_HEADS = frozenset({"ten", "tene", "sta", "ta", "e"})
-IRREGULAR_PAST_STEMS = {"tinha": "ten", "tevi": "ten", "tive": "ten", "tava": "ta", "era": "e", "foi": "e", "baba": "bai"}
+IRREGULAR_PAST_STEMS = {
+    "tinha": "ten",
+    "tevi": "ten",
+    "tive": "ten",
+    "tava": "ta",
+    "era": "e",
+    "foi": "e",
+    "baba": "bai",
+}
 STEM_ALIASES = {"ba": "bai", "poi": "po", "po": "poi", "ser": "e", "e": "ser"}
 
 

@@ -117,8 +117,9 @@ def _repair_past_after_adverb(words: Sequence[Word], index: int) -> None:
     )
     has_determined_object = get_word(words, index - 3).category in SPECIFIER_CATEGORIES
     follows_predicate |= has_determined_object and get_word(words, index + 1).category is Category.NOUN
-    follows_predicate |= get_word(words, index + 1).category in OBJECT_START_CATEGORIES
-    if verb.inflection is Inflection.PAST and not verb.is_in("linking_verb", "auxiliary") and follows_predicate:
+    follows_predicate &= not verb.is_in("linking_verb", "auxiliary")
+    has_object = get_word(words, index + 1).category in OBJECT_START_CATEGORIES and verb.lemma != "be"
+    if verb.inflection is Inflection.PAST and (follows_predicate or has_object):
         set_category(word, Category.VERB, Inflection.PAST)
 
 

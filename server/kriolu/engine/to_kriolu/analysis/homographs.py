@@ -48,7 +48,8 @@ def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
         or (following.text == "right" and second.text in ("now", "away"))
         or (is_counted_time and previous.category is Category.VERB)
     )
-    after_object = get_word(words, find_noun_phrase_end(words, index))
+    object_end = find_noun_phrase_end(words, index)
+    head, after_object = words[object_end - 1], get_word(words, object_end)
     is_sole_object = previous.lemma == "give" and (
         after_object.category in CLAUSE_SEPARATORS or after_object.text == "for"
     )
@@ -56,6 +57,9 @@ def _resolve_possessive(words: Sequence[Word], index: int) -> Category:
         following.text in ("money", "food", "water", "time") or following.category is Category.NUMBER or is_sole_object
     )
     is_recipient = word.text == "her" and is_gift and previous.lemma in ("give", "lend", "owe", "pay", "send")
+    is_supply = head.is_in("food", "drink") or (head.is_plural and not head.is_in("person_noun", "sent_possession"))
+    is_benefactive = previous.lemma in ("buy", "send") and after_object.category in CLAUSE_SEPARATORS
+    is_recipient |= word.text == "her" and is_benefactive and (is_supply or head.text == "clothes")
     is_appointed = previous.lemma in ("elect", "appoint", "name", "nominate") and following.is_in("title")
     is_moved = word.text == "her" and previous.is_in("motion_verb") and following.text == "home"
     has_noun = determines_noun(words, index) and following.category is not Category.DETERMINER

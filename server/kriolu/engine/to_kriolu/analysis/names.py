@@ -49,7 +49,7 @@ class NameRecognizer:
             return is_tagged_name and (following.is_capitalized or self._tagger.is_likely_name(word.text))
         if any(Tag.PERSON in entry.tags for entry in senses):
             return False
-        is_bare_adjective = word.category is Category.ADJECTIVE and not following.is_capitalized
+        is_bare_adjective = Category.ADJECTIVE in word.readings and not following.is_capitalized
         if is_bare_adjective and previous.text in ("from", "in", "to") and following.category is not Category.NOUN:
             return True
         return not senses or (is_tagged_name and self._tagger.is_likely_name(word.text))
