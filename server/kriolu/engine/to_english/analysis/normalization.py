@@ -43,6 +43,8 @@ PORTUGUESE_K = re.compile(r"c(?=[aouáóôúlr])|qu(?=[iéêí]|e\w)|q(?=u)")
 BARLAVENTO_GLIDE = re.compile(r"(?<=\w[aeou])i(?=[aeouáê]?$|[aeouó]\w)")
 RAISED_VOWELS = {"o": "u", "e": "i"}
 BARLAVENTO_ENDINGS = {"ód": "adu", "od": "adu", "ãu": "on"}
+# Barlavento rounds a verb's final á before the clitic -b, as in "oió-b", and writes "masã" for "masan".
+FULL_ENDINGS = {"ó": "á", "ã": "an"}
 # The rounded á of "oió-b" may lack its accent, but the o of "po" and its compounds belongs to the verb.
 ROUNDED_VERB_VOWEL = re.compile("(?:ó|(?<!^p)(?<!onp)(?<!isp)(?<!rop)o)$")
 PART_SEPARATOR = re.compile("['-]")
@@ -102,8 +104,8 @@ def raise_final_vowel(form: str) -> str:
 
 
 def fold_typed_form(text: str) -> str:
-    """Return the sense tables' key for `text`. Barlavento rounds a verb's final á before the clitic -b: "oió-b"."""
-    return fold_text(text[:-1] + "á" if text.endswith("ó") else text)
+    """Return the sense tables' key for `text`, with the Santiago form of a Barlavento ending."""
+    return fold_text(text[:-1] + FULL_ENDINGS.get(text[-1], text[-1])) if text else text
 
 
 def get_host_form(form: str, clitic: str) -> str:

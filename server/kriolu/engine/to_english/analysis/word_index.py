@@ -84,7 +84,7 @@ class WordIndex:
         if dialect is Dialect.BARLAVENTO and len(text) >= MIN_SKELETON_LENGTH:
             words += self._find_santiago_words(text)
             if SILENT_FINAL_VOWEL.search(text):
-                short_words = self._find_inflected_words(text[:-1], dialect, is_approximate=False)
+                short_words = self._find_inflected_words(_remove_stress_mark(text)[:-1], dialect, is_approximate=False)
                 words += [replace(word, score=word.score - RESPELLING_PENALTY) for word in short_words]
         return words
 
@@ -177,6 +177,9 @@ class WordIndex:
     def _score_forms(self, text: str, forms: Sequence[Form], dialect: Dialect) -> list[Word]:
         if not forms:
             return []
+        if len(text) > 3 and text.endswith(("á", "ã")) and any(form.text == text for form in forms):
+            # The final stress is distinctive, except in a verb: "masã" is not "masa".
+            forms = [form for form in forms if form.word.is_a(Category.VERB) or not form.text.endswith("a")]
         known_texts = {fold_text(form.text) for form in forms}
         if fold_text(text) not in known_texts and fold_text(raised_text := raise_final_vowel(text)) in known_texts:
             text = raised_text
@@ -238,10 +241,14 @@ def _get_spelling_penalty(typed_text: str, known_text: str) -> float:
         return 0
     folded_text = fold_text(typed_text)
     if folded_text == fold_text(known_text):
-        is_neutral = STRESS_MARK.sub(lambda match: fold_text(match[0]), typed_text) in (folded_text, known_text)
+        is_neutral = _remove_stress_mark(typed_text) in (folded_text, known_text)
         return MISSING_ACCENT_PENALTY if is_neutral else WRONG_ACCENT_PENALTY
     is_respelling = get_spelling_key(known_text) in map(get_spelling_key, list_spellings(typed_text))
     return RESPELLING_PENALTY if is_respelling else SOUND_CHANGE_PENALTY
+
+
+def _remove_stress_mark(text: str) -> str:
+    return STRESS_MARK.sub(lambda match: fold_text(match[0]), text)
 
 
 def _get_skeleton(sound_key: str) -> str:

@@ -64,6 +64,8 @@ def is_human_object(chunk: Chunk) -> bool:
 def is_end_of_path(preposition: Chunk) -> bool:
     """anda ti prasa -> walk to the square"""
     verb, target = find_verb(preposition), preposition.next
+    if target.next.is_a(*VERBS) and target.next.next.is_a(Category.BOUNDARY):
+        return False
     is_time = target.has(Feature.TIME) or not target.is_a(Category.NOUN, Category.NAME)
     is_time |= target.head.english in CALENDAR_NAMES | RECURRING_NOUNS | {"noon", "midnight", "dawn"}
     is_time |= target.head.english == "end" and get_verb_english(preposition) not in PATH_VERBS
