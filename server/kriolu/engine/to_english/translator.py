@@ -54,10 +54,11 @@ class KrioluToEnglishTranslator:
         """Return the sentence's words, each with its category and English sense."""
         sources = split_source_words(tokens, self._word_index.is_known)
         dialect = self._detect_dialect(sources, dialect)
-        readings = [self._word_reader.list_readings(source, dialect) for source in sources]
+        shortened = self._word_index.drop_silent_vowels(sources) if dialect is Dialect.BARLAVENTO else sources
+        readings = [self._word_reader.list_readings(source, dialect) for source in shortened]
         edges = [self._tagger.create_edge(index, reading) for index, each in enumerate(readings) for reading in each]
         edges += self._phrase_index.find_edges(sources, readings, dialect)
-        edges = self._reading_rules.rescore_edges(edges, sources, readings)
+        edges = self._reading_rules.rescore_edges(edges, shortened, readings)
         may_be_question = not any(source.text in (".", "!") for source in sources[-2:])
         words = self._tagger.find_best_words(edges, len(sources), is_question=may_be_question)
         return self._sense_chooser.choose_senses(words)

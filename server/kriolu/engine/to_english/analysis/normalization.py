@@ -92,7 +92,7 @@ def list_spellings(form: str) -> list[str]:
 def list_santiago_spellings(form: str) -> list[str]:
     """Return the spellings that a Barlavento content word may have in Santiago: "bark" is "barku"."""
     ending = BARLAVENTO_ENDINGS.get(form[-2:])
-    stems = dict.fromkeys([form, BARLAVENTO_GLIDE.sub("dj", form), BARLAVENTO_GLIDE.sub("lh", form)])
+    stems = dict.fromkeys([form, form.replace("ó", "a"), *(BARLAVENTO_GLIDE.sub(each, form) for each in ("dj", "lh"))])
     spellings = [stem + vowel for stem in stems for vowel in (("",) if stem[-1] in "aeiouáéêóã" else ("u", "i"))]
     spellings += [stem[:-2] + ending for stem in stems] if ending else []
     return [spelling for spelling in spellings if spelling != form]

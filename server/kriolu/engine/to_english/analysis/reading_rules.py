@@ -99,8 +99,10 @@ class ReadingRules:
                 edge = replace(edge, words=(sense, *edge.words[1:]), score=edge.score + sense.score - word.score)
                 word = sense
                 break
-        homographs = sentence[edge.start].readings if edge.end == edge.start + 1 else ()
-        names = (None, word.source.lower(), word.lemma, word.english, *(each[0].category.name for each in homographs))
+        names = [None, word.source.lower(), word.lemma, word.english]
+        if edge.end == edge.start + 1:
+            first = sentence[edge.start]
+            names += (first.source.form, *(reading[0].category.name for reading in first.readings))
         keys = rules_by_word.keys() & names
         if not keys:
             return edge

@@ -14,7 +14,13 @@ from kriolu.contracts import Dialect
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.analysis.morphology import list_stems
-from kriolu.engine.to_english.analysis.normalization import list_santiago_spellings, list_spellings, raise_final_vowel
+from kriolu.engine.to_english.analysis.normalization import (
+    PAST_SUFFIX,
+    SourceWord,
+    list_santiago_spellings,
+    list_spellings,
+    raise_final_vowel,
+)
 from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.english_model import get_phrase_frequency
 from kriolu.engine.to_english.inflection import inflect_verb
@@ -48,7 +54,8 @@ OPEN_CATEGORIES = (Category.NOUN, Category.NAME, Category.VERB, Category.ADJECTI
 STRESS_MARK = re.compile("[áéó](?=.*[aeiou])")
 FINAL_ACCENT = re.compile("(?<=.{3})[éóáô]$")
 # Barlavento writers may end a word in an e that is not pronounced: "tude" is "tud".
-SILENT_FINAL_VOWEL = re.compile("(?<=..[^aeiou])e$")
+SILENT_FINAL_VOWEL = re.compile(r"[aeiouáéêíóôú]\w*[^\Waeiou]e$")
+STRESSED_VERB_ENDINGS = ("á", "ê", "í")
 UNSTRESSED_VOWEL = re.compile("(?<=[^aiu])[iu]")
 
 
@@ -78,13 +85,32 @@ class WordIndex:
         """Return the dialects of the forms that are spelled exactly as `text`."""
         return {form.dialect for form in self._find_spelled_forms(text) if form.text == text and not form.penalty}
 
+    def drop_silent_vowels(self, sources: Sequence[SourceWord]) -> list[SourceWord]:
+        """Remove the silent final e of Barlavento words, unless it may be a verb's ê that lacks its accent."""
+        has_verb_accents = any(source.form.endswith(STRESSED_VERB_ENDINGS) for source in sources)
+        return [
+            replace(source, form=self._shorten_form(source.form))
+            if SILENT_FINAL_VOWEL.search(source.form)
+            and not source.copied_unit
+            and (source.is_initial or not source.is_capitalized)
+            and self.list_dialects(source.form) <= {Dialect.SANTIAGO, Dialect.FOGO}
+            and (has_verb_accents or not self.is_known(source.form + PAST_SUFFIX))
+            else source
+            for source in sources
+        ]
+
+    def _shorten_form(self, text: str) -> str:
+        spellings = (text[:-1], _remove_stress_mark(text)[:-1])
+        listed = (each for each in spellings if any(form.text == each for form in self._find_spelled_forms(each)))
+        return next(listed, text if self.is_known(text) and not self.is_known(spellings[0]) else spellings[0])
+
     def find_words(self, text: str, dialect: Dialect) -> list[Word]:
         """Return the readings of `text` and of its stems that differ from a known form only in spelling."""
         words = self._find_inflected_words(text, dialect, is_approximate=False)
         if dialect is Dialect.BARLAVENTO and len(text) >= MIN_SKELETON_LENGTH:
             words += self._find_santiago_words(text)
             if SILENT_FINAL_VOWEL.search(text):
-                short_words = self._find_inflected_words(_remove_stress_mark(text)[:-1], dialect, is_approximate=False)
+                short_words = self._find_inflected_words(text[:-1], dialect, is_approximate=False)
                 words += [replace(word, score=word.score - RESPELLING_PENALTY) for word in short_words]
         return words
 
@@ -177,9 +203,7 @@ class WordIndex:
     def _score_forms(self, text: str, forms: Sequence[Form], dialect: Dialect) -> list[Word]:
         if not forms:
             return []
-        if len(text) > 3 and text.endswith(("á", "ã")) and any(form.text == text for form in forms):
-            # The final stress is distinctive, except in a verb: "masã" is not "masa".
-            forms = [form for form in forms if form.word.is_a(Category.VERB) or not form.text.endswith("a")]
+        forms = _filter_by_final_stress(text, forms)
         known_texts = {fold_text(form.text) for form in forms}
         if fold_text(text) not in known_texts and fold_text(raised_text := raise_final_vowel(text)) in known_texts:
             text = raised_text
@@ -245,6 +269,13 @@ def _get_spelling_penalty(typed_text: str, known_text: str) -> float:
         return MISSING_ACCENT_PENALTY if is_neutral else WRONG_ACCENT_PENALTY
     is_respelling = get_spelling_key(known_text) in map(get_spelling_key, list_spellings(typed_text))
     return RESPELLING_PENALTY if is_respelling else SOUND_CHANGE_PENALTY
+
+
+def _filter_by_final_stress(text: str, forms: Sequence[Form]) -> Sequence[Form]:
+    """A listed final stress is distinctive, except in a verb: "masã" is not "masa"."""
+    if len(text) <= 3 or not text.endswith(("á", "ã")) or all(form.text != text for form in forms):
+        return forms
+    return [form for form in forms if form.word.is_a(Category.VERB) or not form.text.endswith("a")]
 
 
 def _remove_stress_mark(text: str) -> str:
