@@ -267,7 +267,7 @@ def _set_preposition(chunk: Chunk, english: str) -> None:
         english == "to" or chunk.before.head.english == "arrive"
     )
     is_repeated = chunk.previous.is_a(Category.VERB) and chunk.previous.head.english.endswith(f" {english}")
-    english = "to" if is_repeated and english == "in" else english
+    english = "to" if is_repeated and english == "in" and chunk.head.lemma != "di" else english
     is_away = english == "to" and target.head.english.startswith(("far from", "closer", "near", "close to"))
     chunk.is_hidden = english == NO_PREPOSITION or is_homeward or is_away or (is_place_adverb and english != "from")
     chunk.set_english(english)

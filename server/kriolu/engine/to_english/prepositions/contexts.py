@@ -36,7 +36,7 @@ PATH_VERBS = MOTION_VERBS | {
     "fly",
 }
 DEADLINE_VERBS = SEMANTIC_CLASSES["completion_verb"] | SEMANTIC_CLASSES["deadline_verb"]
-COMPLETED_STATES = frozenset({"ready", "finished", "done", "paid", "fixed"})
+COMPLETED_STATES = frozenset({"ready", "finished", "done", "paid", "fixed", "ironed", "washed", "signed", "back"})
 DESTINATIONS = SEMANTIC_CLASSES["destination"]
 BARE_DESTINATIONS = frozenset({"home", "school", "work", "church", "bed", "prison", "jail", "class", "town", "college"})
 CALENDAR_NAMES = HOLIDAYS | MONTHS | WEEKDAYS

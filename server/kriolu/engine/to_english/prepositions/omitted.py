@@ -120,10 +120,16 @@ def _is_bare_duration(chunk: Chunk) -> bool:
     is_governed = chunk.before.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.FIXED, Category.BOUNDARY)
     is_governed |= chunk.words[0].english == "every"
     is_governed &= not chunk.before.head.english.endswith(("house", "alone", "company"))
-    is_measure = (
-        chunk.next.head.english in ("ago", "later", "after", "before", "then", "late", "early", "earlier")
-        or chunk.next.head.lemma == "di"
-    )
+    is_measure = chunk.next.head.english in (
+        "ago",
+        "later",
+        "after",
+        "before",
+        "then",
+        "late",
+        "early",
+        "earlier",
+    ) or chunk.next.head.lemma in ("di", "lonji di")
     verb = find_verb(chunk)
     is_limited = get_verb_english(chunk) in MOTION_VERBS and any(
         word.english == "only" for word in (*chunk.previous.words, *chunk.words)

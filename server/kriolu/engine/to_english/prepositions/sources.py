@@ -24,6 +24,8 @@ def choose_fixed_source(chunk: Chunk) -> str | None:
     is_near = chunk.previous.head.english in ("near", "close") or governor.english.endswith("close")
     if is_near and governor.lemma != "fitxa":
         return "to"
+    if governor.english in ("day", "time", "age") and any(word.english == "same" for word in chunk.before.words):
+        return "as"
     if governor.english == "island" and target.is_a(Category.NAME):
         return "of"
     starts_period = chunk.next.has(Feature.TIME) and "ti" in (
@@ -85,9 +87,10 @@ def _is_attributive_place(preposition: Chunk) -> bool:
     is_deictic = preposition.next.head.english in ("here", "there") and preposition.next.next.is_a(
         Category.BOUNDARY, *VERBS
     )
-    is_source = get_verb_english(preposition) in ("see", "take", "take out", "remove", "move", "bring")
+    is_source = get_verb_english(preposition) in ("see", "take", "take out", "remove", "move", "bring", "arrive")
     is_source |= preposition.previous.find_word(Category.NUMBER) is not None
-    is_local = preposition.previous.is_subject or is_in_class(preposition.previous.head, "business", "venue")
+    noun = preposition.previous
+    is_local = noun.is_subject or is_in_class(noun.head, "business", "venue", "visited_professional", "room_fixture")
     is_local |= get_verb_english(preposition) in ("get used to", "be used to", "like", "love", "hate", "know")
     return is_deictic and is_local and not is_source
 
@@ -122,13 +125,13 @@ def choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
         get_verb_english(target) in ("hurt", "ache") or is_in_class(governor.head, "caused_state")
     ):
         return "from"
-    is_wearer = governor.head.has(Feature.PERSON) or governor.is_a(*VERBS, Category.OBJECT)
+    is_wearer = governor.head.has(Feature.PERSON) or governor.is_a(*VERBS, Category.OBJECT, Category.BOUNDARY)
     is_wearer |= governor.head.english == "the one"
     if is_wearer and governor.head.lemma != "e" and is_in_class(target.head, "clothing"):
         return "in"
     if target.head.english in ("color", "size") and target.find_word(Category.QUESTION):
         return NO_PREPOSITION
-    if governor.head.lemma == "e" and governor.next.next is target and _is_material(target):
+    if governor.head.lemma in ("e", "era") and governor.next.next is target and _is_material(target):
         target.head = target.head.add_features(Feature.BARE)
         return "made of"
     if governor.before.head.lemma == "a" and governor.before.before.is_a(Category.COPULA) and governor.is_nominal:

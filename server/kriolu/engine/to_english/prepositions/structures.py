@@ -57,8 +57,8 @@ def choose_fixed_use(chunk: Chunk) -> str | None:
 
 def _choose_fixed_goal(chunk: Chunk) -> str | None:
     governor, target = chunk.before, chunk.after
-    is_agent = governor.head.english in AGENTIVE_VERBS or is_in_class(target.head, "tradesperson", "contractor")
-    if governor.is_a(Category.PARTICIPLE) and is_agent and is_human_object(target):
+    is_agent = governor.head.english in AGENTIVE_VERBS and is_human_object(target)
+    if governor.is_a(Category.PARTICIPLE) and (is_agent or is_in_class(target.head, "tradesperson", "contractor")):
         return "by"
     if any(word.lemma in ("tudu", "interu") for word in target.words) and is_in_class(governor.head, "roaming_verb"):
         return None if is_human_object(target) else "around"
@@ -96,8 +96,8 @@ def _choose_time_goal(chunk: Chunk) -> str | None:
 def _choose_recipient_or_margin(chunk: Chunk) -> str | None:
     """aluga kuartu pa un prufesor -> rent the room to a teacher; reprova pa un valor -> fail by a point"""
     theme, target, verb = chunk.before, chunk.after, get_verb_english(chunk)
-    if verb.startswith("fail") and target.head.english in ("point", "value"):
-        target.set_english("point")
+    if verb.startswith("fail") and target.head.english in ("point", "value", "question"):
+        target.set_english(target.head.english.replace("value", "point"))
         return "by"
     if " " in verb and verb.partition(" ")[0] in ADDRESSING_VERBS and theme.is_a(Category.VERB):
         return "to" if is_human_object(target) else None

@@ -5,7 +5,7 @@ from dataclasses import replace
 from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.prepositions.contexts import DEADLINE_VERBS, DURATIVE_VERBS, PATH_VERBS, starts_with_verb
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.word_classes import DAY_PART, DURATION_NOUNS, is_in_class
+from kriolu.engine.to_english.word_classes import DAY_PART, DURATION_NOUNS, MONTHS, is_in_class
 from kriolu.engine.to_english.words import OBJECT_PARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 OBJECTLESS_FORMS = {"on": "on top", "under": "underneath", "near": "nearby", "in front of": "in front"}
@@ -19,6 +19,7 @@ REMOVAL_VERBS = {
     "tear off": "tear",
 }
 ADJUNCT_STARTS = ("at ", "in ", "on ", "these days")
+PAID_PERIODS = MONTHS | {"month", "week", "weekend"}
 PAID_CLASSES = ("paid_service", "food", "drink", "clothing", "furniture", "machine", "vehicle", "household_object")
 
 
@@ -68,7 +69,7 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
         case "pay" if is_in_class(cursor[2], "sponsored_noun"):
             owner = replace(person, category=Category.POSSESSIVE)
             return 2, [replace(verb, english="pay for"), owner]
-        case "charge" if is_in_class(head, "food", "drink", "paid_service"):
+        case "charge" | "pay" if is_in_class(head, "food", "drink", "paid_service") or head.english in PAID_PERIODS:
             return 2, [verb, person, Word(Category.FIXED, "for")]
         case "hide" | "conceal" if cursor[end].lemma != "di" and (
             head.is_a(Category.PRONOUN, Category.NOUN) and not head.has(Feature.PERSON, Feature.TIME)

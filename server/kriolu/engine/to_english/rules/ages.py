@@ -32,13 +32,14 @@ def _convert_age(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, english={"have"})
 def _convert_stated_age(cursor: Cursor) -> Rewrite:
     """el tinha dozi anu -> he was twelve years old; bebé ten sais mês -> the baby is six months old"""
-    start = 1 + (cursor[1].english == "about")
+    start = 1 + (cursor[1].english in ("about", "more than", "less than", "almost"))
     count, noun = cursor[start], cursor[start + 1]
     count = convert_word(count, Category.NUMBER, "one") if count.lemma == "un" else count
     unit = "year" if noun.lemma == "anu" else noun.english
     subject = cursor[-2] if cursor[-1].is_a(Category.VERB, Category.MARKER) else cursor[-1]
     is_age = is_in_class(subject, "infant") and unit in ("year", "month", "week", "day")
     is_age |= unit == "year" and (subject.is_a(Category.SUBJECT) or subject.has(Feature.PERSON))
+    is_age |= unit == "year" and is_in_class(subject, "building", "vehicle", "machine", "furniture")
     if not is_age or not count.is_a(Category.NUMBER) or not cursor[start + 2].is_a(Category.BOUNDARY):
         return None
     english = f"{unit} old" if count.english in ("1", "one") else f"{unit}s old"

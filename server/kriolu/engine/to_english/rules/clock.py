@@ -147,11 +147,10 @@ def _is_elapsed(cursor: Cursor, end: int) -> bool:
     is_route |= cursor[end].lemma == "di" and is_in_class(cursor[end + 1], "vehicle")
     is_activity = is_in_class(cursor[-1 - (previous.lemma == "so")], "durative_verb", "timed_activity_verb")
     is_activity &= not any(word.english in ("start", "begin", "stop") for word in cursor.list_words(-4, -1))
-    return (
-        (is_route and previous.is_a(Category.COPULA))
-        or previous.english.startswith("let it ")
-        or (is_activity and end == 2)
-    )
+    is_route &= previous.is_a(Category.COPULA)
+    is_length = cursor[0].has(Feature.TENS) or previous.lemma == "falta" or cursor[-2].english == "difference"
+    is_length |= previous.lemma == "so" and cursor[-2].lemma == "e" and cursor[-3].is_a(Category.BOUNDARY)
+    return is_route or previous.english.startswith("let it ") or ((is_activity or is_length) and end == 2)
 
 
 @define_rule(Category.NUMBER, Category.DETERMINER)

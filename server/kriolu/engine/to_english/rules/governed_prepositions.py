@@ -7,7 +7,7 @@ from kriolu.engine.to_english.prepositions.contexts import CALENDAR_NAMES
 from kriolu.engine.to_english.rules.measures import PURPOSE_LINK
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
 from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, PREPOSITIONS, SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import OBJECT_PARTS, PREDICATE_STARTS, SPECIFIERS, Category, Feature, Word
+from kriolu.engine.to_english.words import OBJECT_PARTS, PREDICATE_STARTS, SPECIFIERS, VERBS, Category, Feature, Word
 
 CONSUMABLES = ("food", "drink", "seasoning", "ingredient", "supply")
 KEPT_CLASSES = (
@@ -24,6 +24,7 @@ KEPT_CLASSES = (
 GOAL_VERBS = SEMANTIC_CLASSES["goal_verb"]
 LOCATED_VERBS = SEMANTIC_CLASSES["located_verb"]
 NON_PLACE_NAMES = CALENDAR_NAMES | SEMANTIC_CLASSES["spoken_language"] | SEMANTIC_CLASSES["school_subject"]
+DISTANCE_UNITS = frozenset({"minute", "meter", "kilometer", "step"})
 CAR_BOARDING_VERBS = {"get off": "get out of", "get on": "get in"}
 IDIOM_PREPOSITIONS = {"keep waiting": "for", "listen": "to", "bark": "at"}
 
@@ -114,6 +115,7 @@ def _restore_place_preposition(cursor: Cursor) -> Rewrite:
     """leba karu ofisina -> take the car to the garage; mora Lisboa -> live in Lisbon"""
     verb, end = cursor[0], cursor.skip(1, *SPECIFIERS)
     has_object = cursor[end].is_a(Category.OBJECT, Category.NOUN) and verb.lemma != "sta"
+    has_object |= verb.english == "take" and cursor[end].is_a(Category.NAME) and not cursor[end + 1].is_a(Category.NAME)
     end = cursor.skip(end + 1, Category.ADJECTIVE, Category.FIXED) if has_object else 1
     place = cursor[end]
     if cursor[end - 1].english.rpartition(" ")[2] in PREPOSITIONS:
@@ -173,23 +175,47 @@ def _mark_requested_thing(cursor: Cursor) -> Rewrite:
     counted = cursor[cursor.skip(1, Category.NUMBER)]
     is_amount = cursor[1].is_a(Category.NUMBER) and counted.english != "time" and not counted.has(Feature.PERSON)
     is_amount |= cursor[1].english in ("more", "more than", "less", "less than", "too much", "a lot", "so much")
+    is_role = cursor[1].lemma == "un" and is_in_class(cursor[2], "requested_person")
     noun = cursor.find_previous(Category.NOUN, Category.NAME)
     is_anaphor = cursor[1].is_a(Category.OBJECT) and cursor[1].english == "he" and cursor[2].is_a(Category.BOUNDARY)
     is_anaphor &= noun is not None and is_in_class(noun, "document", "belonging")
-    return (1, [replace(cursor[0], english="ask for")]) if is_amount or is_anaphor else None
+    return (1, [replace(cursor[0], english="ask for")]) if is_amount or is_role or is_anaphor else None
 
 
 @define_rule(Category.PREPOSITION, lemmas={"a"})
-def _drop_price_preposition(cursor: Cursor) -> Rewrite:
-    """tumati sta a kantu? -> how much are the tomatoes?"""
+def _drop_measure_preposition(cursor: Cursor) -> Rewrite:
+    """tumati sta a kantu? -> how much are the tomatoes?; un kaza a dés minutu di praia -> a house ten minutes from"""
     is_stranded = cursor[-1].is_a(Category.COPULA) and not cursor[1].is_a(*OBJECT_PARTS)
+    is_distance = cursor[1].is_a(Category.NUMBER) and cursor[2].english in DISTANCE_UNITS and cursor[3].lemma == "di"
+    if is_distance and not cursor[-1].is_a(Category.COPULA, Category.NUMBER):
+        return 4, [cursor[1], cursor[2], replace(cursor[3], english="from")]
     return (1, []) if is_stranded and any(word.english == "how much" for word in cursor.words) else None
+
+
+@define_rule(Category.VERB, english={"operate on", "hurt", "be tight on", "pinch"})
+def _convert_affected_body_part(cursor: Cursor) -> Rewrite:
+    """opera-l na odju -> operate on his eye"""
+    if not cursor[1].is_a(Category.OBJECT) or cursor[2].lemma != "na" or not is_in_class(cursor[3], "body"):
+        return None
+    return 3, [merge_sources(cursor[0], cursor[2]), replace(cursor[1], category=Category.POSSESSIVE)]
+
+
+@define_rule(Category.NUMBER)
+def _mark_difference(cursor: Cursor) -> Rewrite:
+    """aumenta renda sinkuenta euru -> raise the rent by fifty euros"""
+    verb, theme = cursor.find_previous(*VERBS), cursor[-1]
+    if verb is None or not is_in_class(verb, "adjusting_verb") or not theme.is_a(Category.NOUN):
+        return None
+    is_measured = is_in_class(cursor[cursor.skip(1, Category.NUMBER)], "difference_unit")
+    return (1, [Word(Category.FIXED, "by"), cursor[0]]) if is_measured else None
 
 
 GOVERNED_PREPOSITION_RULES = (
     _convert_car_boarding,
     _mark_requested_thing,
-    _drop_price_preposition,
+    _drop_measure_preposition,
+    _convert_affected_body_part,
+    _mark_difference,
     _convert_extended_stay,
     _convert_spending_adjunct,
     _mark_odor,

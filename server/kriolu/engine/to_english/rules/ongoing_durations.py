@@ -62,6 +62,8 @@ def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
     is_stay = following.lemma in ("na", "li", "la") and (
         cursor[-2].has(Feature.PERFECT) or is_perfect or cursor[2].english.startswith("year")
     )
+    is_stay |= following.english == "in front of" or (following.lemma == "ku" and is_in_class(cursor[4], "illness"))
+    is_stay |= following.lemma == "li" and cursor[4].is_a(Category.BOUNDARY) and cursor[2].english != "hour"
     is_single_period = cursor[1].lemma == "un" and cursor[2].english in ("day", "week")
     is_state = following.english.endswith("ed") and not is_single_period
     is_stay |= following.is_a(Category.ADJECTIVE) and (is_state or is_in_class(following, "clause_depictive_adjective"))

@@ -92,7 +92,16 @@ def _convert_period_after_number(cursor: Cursor) -> Rewrite:
     return 2, [Word(Category.DETERMINER, "next"), cursor[0], unit]
 
 
+@define_rule(Category.NUMBER)
+def _convert_elliptical_hour(cursor: Cursor) -> Rewrite:
+    """entra séti óra y sai kuatu -> start at seven and leave at four"""
+    is_scheduled = cursor[-1].is_a(Category.VERB) and cursor[-1].lemma in SCHEDULED_VERBS
+    is_final = cursor[1].is_a(Category.BOUNDARY) and any(word.lemma == "ora" for word in cursor.words_before)
+    return (1, [Word(Category.FIXED, "at"), cursor[0]]) if is_scheduled and is_final else None
+
+
 TIME_OFFSET_RULES = (
+    _convert_elliptical_hour,
     _restore_elapsed_years,
     _convert_approximate_time,
     _restore_arrival,

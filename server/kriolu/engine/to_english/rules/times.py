@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
-from kriolu.engine.to_english.inflection import choose_indefinite_article
+from kriolu.engine.to_english.inflection import choose_indefinite_article, get_head_noun
 from kriolu.engine.to_english.prepositions.contexts import DURATIVE_VERBS, MEASURED_VERBS
 from kriolu.engine.to_english.rules.clock import CLOCK_RULES
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
@@ -33,6 +33,7 @@ PERIOD_LIMITS = frozenset(
 ) | {"end", "beginning"}
 PERIOD_PREPOSITIONS = {
     **dict.fromkeys((*PERIOD_LIMITS, *HOLIDAYS, "night", "lunchtime", "dinnertime"), "at"),
+    **dict.fromkeys(("Ash Wednesday", "Good Friday", "Mother's Day", "Father's Day", "All Souls' Day"), "on"),
     **dict.fromkeys((*MONTHS, "summer", "winter", "rainy season"), "in"),
 }
 TIME_OF_DAY_ADVERBS = {"morning": "in the morning", "noon": "at noon", "midnight": "at midnight"}
@@ -175,7 +176,7 @@ def _convert_delay_from_now(cursor: Cursor) -> Rewrite:
 @define_rule(english={"inside"})
 def _convert_delay_adverb(cursor: Cursor) -> Rewrite:
     """(la) dentu sinku minutu -> (there) in five minutes"""
-    if not cursor[1].is_a(Category.NUMBER) or cursor[2].english not in DURATION_NOUNS:
+    if not cursor[1].is_a(Category.NUMBER) or get_head_noun(cursor[2].english) not in DURATION_NOUNS:
         return None
     place = [Word(Category.ADVERB, "there")] if cursor[0].source.lower().startswith("la ") else []
     return 1, [*place, convert_word(cursor[0], Category.PREPOSITION, "in", Feature.FUTURE)]
@@ -209,7 +210,7 @@ def _mark_period(cursor: Cursor) -> Rewrite:
     if not is_fronted and not (is_final and cursor[end].is_a(Category.BOUNDARY)):
         return None
     preposition = PERIOD_PREPOSITIONS[period.english]
-    is_bare = preposition == "at" and period.english not in PERIOD_LIMITS
+    is_bare = preposition != "in" and period.english not in PERIOD_LIMITS
     return 1, [Word(Category.FIXED, preposition), period.add_features(Feature.BARE) if is_bare else period]
 
 
@@ -256,6 +257,15 @@ def _convert_interval(cursor: Cursor) -> Rewrite:
     return (1, [replace(cursor[0], english="every")]) if cursor[1].is_a(Category.NUMBER) else None
 
 
+@define_rule(Category.PREPOSITION, lemmas={"di"})
+def _convert_repeated_interval(cursor: Cursor) -> Rewrite:
+    """di dés en dés minutu -> every ten minutes"""
+    if not cursor[1].is_a(Category.NUMBER) or cursor[2].english != "in" or cursor[3].english != cursor[1].english:
+        return None
+    every = replace(convert_word(cursor[0], Category.DETERMINER, "every", Feature.HABITUAL), lemma="kada")
+    return 3, [merge_sources(every, cursor[1], cursor[2])]
+
+
 TIME_RULES = (
     _convert_relative_adverb,
     _convert_delay_from_now,
@@ -265,6 +275,7 @@ TIME_RULES = (
     _mark_period,
     _merge_near_frequency,
     _convert_interval,
+    _convert_repeated_interval,
     _convert_repetition,
     _convert_current_time,
     _convert_rate,
