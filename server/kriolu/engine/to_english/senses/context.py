@@ -11,6 +11,7 @@ from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
 # A related word also counts in its other senses, down to this far below its best score.
 MAX_SCORE_GAP = 2.5
+BARLAVENTO_PARTICIPLE = re.compile(r"od[eu]?$")
 VERB_SUFFIX = re.compile(r"(?<=\w\w[aei])(?:ba|du)$")
 
 
@@ -40,7 +41,7 @@ def get_typed_stem(word: Word) -> str:
     """Return the sense tables' key for the typed form, without its suffix: "baxa" for "baxaba" and "baxadu"."""
     typed_form = fold_typed_form(word.source)
     if word.is_a(*VERBS, Category.PARTICIPLE) and word.has(Feature.PAST, Feature.PASSIVE):
-        return VERB_SUFFIX.sub("", typed_form)
+        return VERB_SUFFIX.sub("", BARLAVENTO_PARTICIPLE.sub("a", typed_form))
     return typed_form
 
 
