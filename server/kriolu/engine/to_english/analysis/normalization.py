@@ -16,7 +16,7 @@ NEGATED_SUBJECTS = frozenset({"n", "bo", "el", "no", "bzot", "es"})
 # An elided "n" or "m" is the subject before these words or a verb, and "na" or "ma" elsewhere.
 PREDICATE_WORD = re.compile("t[aá]|ka|st?a|tita|tava|[eé]ra|foi|tinha|tevi|podia|sabia|nunka|so")
 # After "n'", these verbs are more often nouns: "n'kaza" is "na kaza".
-LOCATION_HOMOGRAPHS = frozenset({"kaza", "kuzinha", "porta", "pórta", "téra", "tera", "konta"})
+LOCATION_HOMOGRAPHS = frozenset({"kaza", "kuzinha", "porta", "pórta", "téra", "tera", "konta", "obra", "óbra"})
 # These are split before look-up, so that "ki" can end a phrase such as "óra ki".
 RELATIVE_CONTRACTIONS = frozenset({"kin", "kim"})
 # These are split before look-up, so that "di" or "na" can end an idiom such as "ten medu di".
@@ -50,6 +50,8 @@ ROUNDED_VERB_VOWEL = re.compile("(?:ó|(?<!^p)(?<!onp)(?<!isp)(?<!rop)o)$")
 PART_SEPARATOR = re.compile("['-]")
 # Elsewhere than after a number, these are chat spellings of grammar words.
 UNIT_SYMBOLS = frozenset({"cm", "mm", "m", "l"})
+NAME_LINKS = frozenset({"da", "das", "do", "dos"})
+NAME_PREPOSITIONS = frozenset({"na", "pa", "di", "de", "d", "ku", "ti", "até", "desdi", "desde"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -69,7 +71,8 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
     words: list[SourceWord] = []
     is_initial = True
     for index, token in enumerate(tokens):
-        if token.kind is TokenKind.WORD and not _is_unit_symbol(tokens, index) and not _is_size(tokens, index):
+        is_copied = _is_unit_symbol(tokens, index) or _is_size(tokens, index) or _is_name_link(tokens, index)
+        if token.kind is TokenKind.WORD and not is_copied:
             follows_subject = bool(words) and words[-1].form in NEGATED_SUBJECTS and words[-1].is_initial
             is_name = is_case_meaningful and not is_initial and token.text.istitle()
             for text, form in _split_word(token.text, is_known, follows_subject=follows_subject, is_name=is_name):
@@ -125,6 +128,14 @@ def _is_size(tokens: Sequence[Token], index: int) -> bool:
     """The "M" of "tamanhu M" is a size, since no predicate follows it."""
     is_final = all(token.kind is not TokenKind.WORD for token in tokens[index + 1 : index + 2])
     return tokens[index].text == "M" and is_final and tokens[index - 1].text.islower()
+
+
+def _is_name_link(tokens: Sequence[Token], index: int) -> bool:
+    """The "da" of "na Ribeira da Cruz" is part of a Portuguese name, while that of "Ana da Rui un livru" is a verb."""
+    if tokens[index].text not in NAME_LINKS or not 1 < index < len(tokens) - 1:
+        return False
+    is_inside_name = tokens[index - 1].text.istitle() and tokens[index + 1].text.istitle()
+    return is_inside_name and tokens[index - 2].text.lower() in NAME_PREPOSITIONS
 
 
 def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:

@@ -144,6 +144,7 @@ def choose_source_preposition(governor: Chunk, target: Chunk) -> str | None:
     is_origin |= governor.is_a(Category.BOUNDARY) and (
         end.head.lemma in ("pa", "ti") or (end.is_a(Category.SUBJECT, *VERBS) and not is_human_object(target))
     )
+    is_origin |= governor.is_a(Category.BOUNDARY) and is_in_class(target.head, "source_location")
     is_origin |= _names_origin(governor, target) or (end.head.lemma == "pa" and _is_location(end.next))
     if is_place(target) and (
         _has_degree_marker(governor) or (is_in_class(governor.head, "venue") and not governor.is_plural)

@@ -147,6 +147,8 @@ def _choose_goal_preposition(governor: Chunk, target: Chunk) -> str | None:
         return "to"
     if governor.head.english in ("schedule", "scheduled") and not is_human_object(target):
         return "for"
+    if target.head.english in ("nothing", "this", "that"):
+        return None
     if governor.is_a(Category.PARTICIPLE) or (is_participle and not governor.before.head.has(Feature.TEMPORARY)):
         return "by"
     is_greeting = governor.is_a(Category.PHRASE) and "thank" not in governor.head.english

@@ -180,7 +180,8 @@ def _convert_clock_time(cursor: Cursor) -> Rewrite:
     is_scheduled = _is_scheduled(cursor, end + day_part_count)
     if not (is_timed_event or is_scheduled or has_day_part or is_short or _is_governed_time(cursor, hour_end)):
         return None
-    preposition = [Word(Category.FIXED, "at")] if is_adjunct or is_scheduled else []
+    is_goal = previous.english.endswith(" to")
+    preposition = [Word(Category.FIXED, "at")] if (is_adjunct or is_scheduled) and not is_goal else []
     return end + day_part_count, [*preposition, *time, *day_part]
 
 

@@ -145,12 +145,15 @@ def _convert_weekday(cursor: Cursor) -> Rewrite:
     if cursor[-1].is_a(Category.ADJECTIVE) and not cursor[-2].is_a(Category.NOUN, Category.COPULA):
         return None
     is_predicate = cursor[-1].lemma == "e" and not cursor[-2].is_a(Category.NOUN)
-    is_predicate |= cursor[-1].english.endswith((" to", " for", " until"))
+    is_predicate |= cursor[-1].english.endswith((" to", " for", " until", "spend"))
     is_predicate |= cursor[-1].english == "," and cursor[1].english == "or"
     if cursor[-1].is_a(*governors) or is_predicate or cursor[1].lemma == "e" or len(cursor.words) <= 2:
         return None
     day_part, end = _read_day_part(cursor)
     english = f"on {cursor[0].english} {day_part}".strip()
+    early_end = 2 + (cursor[1].lemma == "di")
+    if not day_part and (cursor[early_end - 1].english in ("early", "dawn", "at dawn")):
+        english, end = f"early {english}", early_end
     adverb = convert_word(cursor[0], Category.ADVERB, english, Feature.TIME, Feature.SCHEDULED)
     return end, [merge_sources(adverb, *cursor.list_words(1, end))]
 
@@ -236,6 +239,7 @@ def _merge_weekday_pair(cursor: Cursor) -> Rewrite:
 def _convert_next_period(cursor: Cursor) -> Rewrite:
     """viaja prósimu mês -> travel next month"""
     is_adjunct = not cursor[-1].is_a(Category.PREPOSITION, *SPECIFIERS) and not cursor[2].is_a(Category.COPULA)
+    is_adjunct |= cursor[-1].lemma == "na" and cursor[1].english != "time"
     if not is_adjunct or cursor[1].english not in PERIOD_NOUNS - {"night"} or cursor[1].has(Feature.PLURAL):
         return None
     adverb = convert_word(cursor[0], Category.ADVERB, f"next {cursor[1].english}", Feature.TIME, Feature.FUTURE)
