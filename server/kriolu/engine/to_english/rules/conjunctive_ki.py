@@ -76,7 +76,7 @@ def _convert_promise_after_command(cursor: Cursor) -> Rewrite:
     is_instruction = cursor[-2].english == "tell" and cursor[-1].has(Feature.FIRST) and cursor[1].english == "I"
     is_command = is_bare_dynamic_verb(cursor.words[0]) and not follows_embedding_verb(cursor)
     is_command |= is_instruction and cursor[-3].is_a(Category.BOUNDARY)
-    is_command |= cursor.words[0].english in ("show", "look at", "look", "choose")
+    is_command |= cursor.words[0].english in ("show", "teach", "look at", "look", "choose")
     end = skip_noun_phrase(cursor, 1)
     verb, following = cursor[end + 1], cursor[end + 2]
     is_promise = end > 1 and cursor[end].has(Feature.IMPERFECTIVE) and cursor[-1].english not in RECURRING_NOUNS
@@ -195,7 +195,9 @@ def _mark_content_clause(cursor: Cursor) -> Rewrite:
     is_modal = is_in_class(cursor[-1], "clause_modal_adjective") and cursor[-2].lemma in ("e", "mutu")
     if is_modal and cursor[1].is_a(Category.SUBJECT):
         return 1, [convert_word(cursor[0], Category.SUBORDINATOR, "that", Feature.IRREALIS)]
-    is_opinion = cursor[-1].is_a(Category.VERB) and is_in_class(cursor[-1], "clause_opinion_verb")
+    is_opinion = cursor[-1].is_a(Category.VERB) and is_in_class(
+        cursor[-1], "clause_opinion_verb", "clause_evidence_verb"
+    )
     has_clause = cursor[0].is_a(Category.RELATIVE) and cursor[1].is_a(*PREDICATE_STARTS, Category.SUBJECT)
     return (1, [replace(cursor[0], category=Category.COMPLEMENTIZER)]) if is_opinion and has_clause else None
 

@@ -50,6 +50,9 @@ def _convert_comitative(cursor: Cursor) -> Rewrite:
         is_coordination = cursor[-1].is_a(Category.NOUN, Category.NAME, Category.TONIC) and _joins_people(
             cursor, second
         )
+    is_coordination |= cursor[-2].english == "between" or (
+        cursor[-3].english == "between" and cursor[-2].is_a(*SPECIFIERS)
+    )
     return (1, [_convert_to_and(cursor[0])]) if is_coordination else None
 
 

@@ -65,9 +65,10 @@ def _convert_preverbal_not_even(cursor: Cursor) -> Rewrite:
     """el nen liga -> he didn't even call"""
     verb_offset = skip_verb_particles(cursor, 1)
     follows_subject = cursor[-1].is_a(Category.SUBJECT, Category.TONIC, Category.NOUN, Category.NAME)
+    is_only_negation = cursor[1].is_a(Category.NEGATION) and not cursor.find_previous(Category.NEGATION)
     follows_subject |= cursor[-1].english in (",", "that") and cursor[1].is_a(Category.NEGATION)
     is_first_verb = not any(word.is_a(*VERBS) for word in cursor.list_clause_before())
-    if not follows_subject or not is_first_verb or not cursor[verb_offset].is_a(*VERBS):
+    if not (is_only_negation or (follows_subject and is_first_verb)) or not cursor[verb_offset].is_a(*VERBS):
         return None
     markers = [word for word in cursor.list_words(1, verb_offset) if word.is_a(Category.MARKER)]
     return verb_offset, [
@@ -170,9 +171,8 @@ def _move_object_not_even(cursor: Cursor) -> Rewrite:
     has_object = cursor[end + 1].is_a(Category.NOUN, Category.POSSESSIVE, Category.PHRASE, Category.NAME)
     has_object |= cursor[end + 1].is_a(Category.COMPLEMENTIZER, Category.QUESTION, Category.SUBORDINATOR)
     has_object |= end == 1 and cursor[end + 1].lemma == "na"
-    if cursor[end].english != "nor" or not is_negated or not has_subject or not has_object:
-        return None
-    if sum(word.english == "nor" for word in cursor.words) > 1:
+    is_only_nor = cursor[end].english == "nor" and sum(word.english == "nor" for word in cursor.words) == 1
+    if not (is_only_nor and is_negated and has_subject and has_object):
         return None
     return end + 1, [convert_word(cursor[end], Category.ADVERB, "even"), *cursor.list_words(0, end)]
 

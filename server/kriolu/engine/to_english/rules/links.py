@@ -73,7 +73,9 @@ def _drop_doubled_preposition(cursor: Cursor) -> Rewrite:
     particle = cursor[0].english.rpartition(" ")[2]
     is_doubled = cursor[1].english == particle or (particle in PREPOSITIONS and cursor[1].lemma in ("na", "ku"))
     is_doubled &= " " not in cursor[0].source and (
-        cursor[0].lemma.endswith(f" {cursor[1].lemma}") or particle in ("by", "like", "about", "at")
+        cursor[0].lemma.endswith(f" {cursor[1].lemma}")
+        or particle in ("like", "about", "at")
+        or (particle == "by" and cursor[1].lemma != "ku")
     )
     is_governed = " " in cursor[0].english and cursor[1].is_a(Category.PREPOSITION)
     return (2, [merge_sources(cursor[0], cursor[1])]) if is_governed and is_doubled else None

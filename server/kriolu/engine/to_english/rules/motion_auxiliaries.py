@@ -65,17 +65,6 @@ def _convert_gradual_action(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0].add_features(Feature.FUTURE), replace(cursor[1], english="keep", lemma="kontinua")]
 
 
-@define_rule(Category.VERB, lemmas={"kaba"})
-def _convert_outcome(cursor: Cursor) -> Rewrite:
-    """el kaba pa seta -> he ended up accepting"""
-    has_outcome = cursor[1].lemma in ("pa", "pur") and cursor[2].is_a(Category.VERB)
-    has_agent = any(word.is_a(Category.SUBJECT) or word.has(Feature.PERSON) for word in cursor.list_clause_before())
-    has_agent |= cursor[-1].has(Feature.IMPERFECTIVE)
-    if not has_outcome or not has_agent or cursor[-1].is_a(Category.VERB):
-        return None
-    return 2, [merge_sources(replace(cursor[0], english="end up", lemma=""), cursor[1])]
-
-
 @define_rule(Category.VERB, english={"run", "hurry", "come down", "go down", "get up"})
 def _coordinate_motion_command(cursor: Cursor) -> Rewrite:
     """kore bai txoma bu pai -> run and call your father"""
@@ -102,7 +91,6 @@ def _drop_caused_motion(cursor: Cursor) -> Rewrite:
 
 MOTION_AUXILIARY_RULES = (
     _coordinate_motion_command,
-    _convert_outcome,
     _drop_caused_motion,
     _convert_prospective,
     _convert_motion_future,

@@ -77,7 +77,7 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
 @define_rule(Category.VERB, lemmas={"odja", "torna odja", "konxe"})
 def _complete_reciprocal(cursor: Cursor) -> Rewrite:
     """nu ta odja manhan -> we will see each other tomorrow; nu konxe na festa -> we met at the party"""
-    subject, following = cursor.find_previous(Category.SUBJECT), cursor[1]
+    subject, following = cursor.find_previous(Category.SUBJECT), cursor[1 + (cursor[1].lemma == "so")]
     is_relativized = cursor.find_previous(Category.RELATIVE) and cursor[-3].english not in RECURRING_NOUNS
     has_object = is_relativized or not following.is_a(Category.BOUNDARY, Category.ADVERB, Category.PREPOSITION)
     has_object = has_object or any(word.is_a(Category.COMPLEMENTIZER) for word in cursor.list_clause_after())
@@ -170,10 +170,11 @@ def _move_particle_after_object(cursor: Cursor) -> Rewrite:
     """rezolve kel-li -> sort this out; torna poi leti na jelera -> put the milk back in the fridge"""
     stem, _, particle = cursor[0].english.partition(" ")
     end = skip_noun_phrase(cursor, 1)
-    is_demonstrative = cursor[1].is_a(Category.PRONOUN) and cursor[1].english in ("this", "that")
-    end = 2 if is_demonstrative else end
+    is_light = cursor[1].is_a(Category.PRONOUN) and cursor[1].english in ("this", "that")
+    is_light |= cursor[1].is_a(Category.NAME) and cursor[2].lemma == "di"
+    end = 2 if is_light else end
     has_destination = particle == "back" and end > 1 and cursor[end].is_a(Category.PREPOSITION)
-    if not (is_demonstrative or has_destination) or cursor[end].is_a(Category.RELATIVE):
+    if not (is_light or has_destination) or cursor[end].is_a(Category.RELATIVE):
         return None
     return end, [replace(cursor[0], english=stem), *cursor.list_words(1, end), Word(Category.FIXED, particle)]
 

@@ -39,6 +39,7 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     )
     is_planned = any(word.has(Feature.FUTURE) or word.english == "now" for word in (*cursor.words_before, *clause))
     has_contrast = any(word.english == "but" for word in cursor.words_after)
+    has_contrast |= verb.english.startswith("finish") and any(word.english == "today" for word in clause)
     is_planned |= not has_contrast and any(word.has(Feature.FUTURE) for word in cursor.words_after)
     is_invitation = cursor.words[0].lemma.partition(" ")[0] in ("ben", "xinta", "labanta", "dispaxa", "spera")
     is_planned |= (cursor.words[0].english == "instead of" or is_invitation) and cursor[-1].english == ","
@@ -100,7 +101,7 @@ def _has_proposal_cue(cursor: Cursor) -> bool:
     has_present_reason |= any(word.english.lower().startswith(PRESENT_PHRASES) for word in reason)
     is_result = len(reason) > 1 and reason[1].lemma in ("asi", "asin", "si")
     has_present_reason |= any(word.has(Feature.IMPERFECTIVE) for word in reason[1 : 4 if is_result else 2])
-    has_present_reason |= any(word.english == "want" for word in reason)
+    has_present_reason |= any(word.english in ("want", "feel like") for word in reason)
     is_tentative = any(word.english in PROPOSAL_CUES for word in cursor.list_clause_after())
     is_toast = cursor[1].english in ("drink", "toast", "celebrate") and cursor.words[-1].english.startswith("!")
     is_repeated = cursor[1].english in ("sit", "sit down") and cursor[2].english == "we"
@@ -135,9 +136,8 @@ def _states_present_situation(cursor: Cursor) -> bool:
     if not is_plan or len(clause) > 6 or any(word.english in EFFORT_WORDS for word in clause):
         return False
     has_statement = bool(verbs) or any(word.english.lower().startswith(PRESENT_PHRASES) for word in cursor.words_before)
-    return has_statement and (
-        is_ongoing or all(word.has(Feature.STATIVE) or word.is_a(Category.COPULA) for word in verbs)
-    )
+    is_state = all(word.has(Feature.STATIVE) or word.is_a(Category.COPULA) for word in verbs[:1])
+    return has_statement and (is_ongoing or is_state)
 
 
 @define_rule(Category.SUBJECT, english={"we"})

@@ -173,7 +173,7 @@ def _convert_source_question(cursor: Cursor) -> Rewrite:
     return 1, [link, replace(cursor[0], english="who", lemma="kenha")]
 
 
-@define_rule(Category.QUESTION, english={"how", "how much", "what", "where"})
+@define_rule(Category.QUESTION, english={"how", "how much", "what", "where", "which"})
 def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     """N ka sabe modi N ta faze -> I don't know how to do it"""
     subject, verb = cursor.find_previous(Category.SUBJECT), cursor[-1]
@@ -185,7 +185,7 @@ def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     is_action &= not cursor[end - 1].has(Feature.PAST) and not (
         cursor[end].english == "go" and cursor[end + 1].is_a(*VERBS)
     )
-    is_action &= cursor[0].english != "how much" or (end == 1 and verb.english == "know")
+    is_action &= cursor[0].english not in ("how much", "which") or (end == 1 and verb.english == "know")
     if verb.english not in ("know", "have") or not is_action:
         return None
     prefix = "any" if cursor.find_previous(Category.NEGATION) or cursor.has_question_mark else "some"

@@ -121,7 +121,7 @@ def _drop_topic_pronoun(cursor: Cursor) -> Rewrite:
     """ami N sta -> N sta; mi é -> N é"""
     if cursor[-1].is_a(Category.PREPOSITION, Category.VERB):
         return None
-    if cursor[-1].is_a(Category.COPULA) and cursor[1].english == ",":
+    if cursor[-1].is_a(Category.COPULA, Category.FIXED, Category.NOUN, Category.OBJECT) and cursor[1].english == ",":
         return None
     start = 2 if cursor[1].english == "," else 1
     end = cursor.skip(start, Category.ADVERB)
@@ -169,7 +169,7 @@ def _drop_cleft_copula(cursor: Cursor) -> Rewrite:
         Category.DEGREE, Category.NOUN, Category.DETERMINER
     )
     is_focused |= cursor[-1].is_a(Category.VERB) and cursor.words[0].english in ("who", "whoever")
-    has_gap = cursor[2].is_a(*PREDICATE_STARTS) or cursor[-1].is_a(Category.ADVERB)
+    has_gap = cursor[2].is_a(*PREDICATE_STARTS) or (cursor[-1].is_a(Category.ADVERB) and cursor[-1].lemma != "mas")
     return (2, []) if is_focused and cursor[1].is_a(Category.RELATIVE) and has_gap else None
 
 

@@ -196,7 +196,13 @@ def _convert_immediate_sequence(cursor: Cursor) -> Rewrite:
     is_planned = cursor[1].is_a(Category.SUBJECT) and any(word.has(Feature.IMPERFECTIVE) for word in main_clause)
     is_planned &= not is_in_class(cursor[end], "clause_embedding_verb", "clause_reporting_word")
     is_punctual |= cursor[0].lemma == "mal" and sum(word.is_a(*VERBS) for word in cursor.words) > 1
-    if cursor.index > 0 or end == 1 or not (is_punctual or is_planned) or not is_bare_dynamic_verb(cursor[end]):
+    follows_command = is_bare_dynamic_verb(cursor.words[0]) and cursor[1].has(Feature.SECOND) and is_punctual
+    if (
+        (cursor.index > 0 and not follows_command)
+        or end == 1
+        or not (is_punctual or is_planned)
+        or not is_bare_dynamic_verb(cursor[end])
+    ):
         return None
     is_past = cursor[0].lemma == "mal" and not any(word.has(Feature.IMPERFECTIVE) for word in cursor.words)
     mood = [] if is_past else [Feature.IRREALIS]

@@ -205,6 +205,7 @@ def _read_postnominal_adjectives(cursor: Cursor, start: int, *, has_adjective: b
     if word.is_a(Category.PARTICIPLE) and (is_attributive or following.is_a(*PREDICATE_STARTS, Category.RELATIVE)):
         word = replace(word, category=Category.ADJECTIVE, english=english)
     takes_complement = word.english in COMPLEMENT_ADJECTIVES or (word.english.endswith("ed") and not is_attributive)
+    takes_complement &= word.english != "red"
     if not word.is_a(Category.ADJECTIVE) or following.english == "than":
         return []
     if takes_complement and following.is_a(Category.PREPOSITION) and following.lemma != "ku":

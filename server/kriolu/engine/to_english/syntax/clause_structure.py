@@ -6,11 +6,11 @@ from enum import Enum, auto
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.verbs.complements import VerbForm
-from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, RECURRING_NOUNS, is_in_class
+from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 UNACCUSATIVE_VERBS = frozenset({"be left", "be missing", "happen", "appear", "exist", "remain", "occur"})
-ASPECT_VERBS = frozenset({"kumesa", "kontinua", "fika", "bai", "ben", "bira", "odja", "djobe", "dexa", "poi", "po"})
+ASPECT_VERBS = SEMANTIC_CLASSES["clause_aspect_lemma"]
 OBJECT_REQUIRING_VERBS = frozenset({"have", "need", "see", "want", "find"})
 TENSE_FEATURES = (Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT, Feature.PAST, Feature.FUTURE)
 
@@ -91,7 +91,7 @@ def choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
 
 def is_possession_verb(verb: Chunk) -> bool:
     """Return whether `verb` is "ten", which means "there is" without a subject."""
-    is_causative = verb.head.lemma.startswith("manda")
+    is_causative = verb.head.lemma.startswith(("manda", "pasa"))
     return (verb.head.english == "have" and not is_causative) or verb.head.english.startswith("have no")
 
 
@@ -110,6 +110,8 @@ def may_be_command(verb: Chunk) -> bool:
         verb.head.lemma.startswith("e ") or verb.head.english.startswith("belong") or is_subjectless_verb(verb)
     )
 
+    is_dated = verb.head.english == "start" and any(chunk.head.english == "ago" for chunk in verb.iterate_forward())
+    is_impersonal |= is_dated or verb.words[0].lemma == "inda"
     is_impersonal |= verb.head.lemma.startswith("sta ") and not is_in_class(verb.head, "commanded_verb")
     is_impersonal |= verb.after.head.english in IMPERSONAL_VERBS and verb.after.is_a(*VERBS)
     is_impersonal |= any(chunk.has(Feature.PAST) for chunk in verb.iterate_backward())
@@ -161,7 +163,7 @@ def has_postverbal_subject(verb: Chunk) -> bool:
 def is_gerund_subject(verb: Chunk) -> bool:
     """papia kriolu é fásil -> speaking Kriolu is easy"""
     ends = (*CLAUSE_OPENERS, Category.SUBJECT, *VERBS)
-    following = next((chunk for chunk in verb.iterate_forward() if chunk.is_a(*ends)), verb)
+    following = next((each for each in verb.iterate_forward() if each.find_word(*ends)), verb)
     has_clitic = verb.next.is_a(Category.OBJECT)
     # The addressee is never the object of a command.
     has_addressee = has_clitic and verb.next.head.has(Feature.SECOND)
@@ -208,6 +210,7 @@ def find_antecedent(relative: Chunk) -> Chunk:
 def is_day_predicate(verb: Chunk) -> bool:
     """oji é feriadu -> today is a holiday"""
     follows_day = verb.previous.head.english in ("today", "tomorrow", "yesterday")
+    follows_day &= not (verb.next.head.has(Feature.PERSON) and verb.next.next.is_a(Category.RELATIVE))
     return follows_day and verb.head.lemma in ("e", "era", "foi") and verb.next.is_a(Category.NOUN, Category.NAME)
 
 
@@ -221,10 +224,8 @@ def is_time_adjunct(chunk: Chunk) -> bool:
     is_period = chunk.head.english in RECURRING_NOUNS and chunk.words[0].english in ("this", "every", "each")
     if is_period and chunk.after.head.english.startswith(("go by", "fly by")):
         return False
-    is_described = (
-        chunk.after.is_a(Category.COPULA)
-        and not chunk.after.next.next.is_a(Category.VERB)
-        and not chunk.after.next.is_a(Category.TONIC)
+    is_described = chunk.after.is_a(Category.COPULA) and not chunk.after.next.next.is_a(
+        Category.VERB, Category.RELATIVE
     )
     return chunk.head.has(Feature.TIME) or (is_period and not is_described)
 

@@ -15,7 +15,7 @@ from kriolu.engine.to_english.word_classes import HOLIDAYS, MONTHS, PERIOD_NOUNS
 from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 
 FUTURE_SPANS = ("in a little while", "in a few ", "in a moment", "in a bit", "forever", "never again")
-RATE = re.compile(r"\b(every|hardly ever|(once|twice|times) a)\b")
+RATE = re.compile(r"\b(every|hardly|(once|twice|times) a)\b")
 ATTITUDE_VERBS = frozenset({"prefer", "mind", "seem", "care", "care about", "plan", "intend"})
 
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from kriolu.engine.to_english.syntax.clause_structure import Clause, SubjectKind
 from kriolu.engine.to_english.verbs.clause_tests import is_indirect_question, is_state
 from kriolu.engine.to_english.verbs.complements import VerbForm
+from kriolu.engine.to_english.verbs.past_cues import is_completed
 from kriolu.engine.to_english.verbs.time_cues import find_finite_parent, has_time_cue, list_clause_words
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import ONGOING_FEATURES, VERBS, Category, Feature
@@ -40,9 +41,13 @@ def asks_for_instruction(clause: Clause) -> bool:
 
 def is_attempt(clause: Clause) -> bool:
     """N ta djobe si N ta atxa un -> I will see if I can find one"""
-    is_tested = clause.parent is not None and clause.parent.verb.head.english == "see" and is_indirect_question(clause)
-    is_speaker = clause.subject is not None and clause.subject.head.has(Feature.FIRST)
-    return is_tested and is_speaker and not is_state(clause)
+    is_tested = (
+        clause.parent is not None
+        and clause.parent.verb.head.english in ("see", "check")
+        and is_indirect_question(clause)
+    )
+    is_personal = clause.subject is not None and clause.subject.head.has(Feature.FIRST, Feature.SECOND)
+    return is_tested and is_personal and not is_state(clause)
 
 
 def is_performative(clause: Clause) -> bool:
@@ -89,12 +94,10 @@ def _is_future_step(clause: Clause, clauses: Sequence[Clause]) -> bool:
     """kond bo txgá, txmá-m -> when you arrive, call me; the main clause is an idiom, so it has no verb group"""
     is_addressee = clause.subject is not None and clause.subject.head.has(Feature.SECOND)
     has_idiom = any(chunk.is_a(Category.PHRASE) for chunk in clause.verb.iterate_forward())
-    is_prepared = (
-        len(clauses) == 2
-        and clauses[0].subject_kind is SubjectKind.EXISTENTIAL
-        and not clauses[0].verb.has(Feature.PAST)
-    )
-    return clause.opener.english == "when" and is_addressee and (is_prepared or (len(clauses) == 1 and has_idiom))
+    is_prepared = len(clauses) == 2 and clauses[0].subject_kind is SubjectKind.EXISTENTIAL
+    is_prepared &= not is_completed(clauses[0])
+    precedes_idiom = clause is clauses[0] and has_idiom and not any(map(is_completed, clauses[1:]))
+    return clause.opener.english == "when" and is_addressee and (is_prepared or precedes_idiom)
 
 
 def _is_open_choice(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -102,7 +105,7 @@ def _is_open_choice(clause: Clause, clauses: Sequence[Clause]) -> bool:
     if clause is not clauses[0] or len(clauses) < 2 or clause.is_inverted or clause.subject is None:
         return False
     is_choice = clause.opener.english in ("what", "whatever") and clause.verb.head.english in ("decide", "choose")
-    is_choice |= clause.opener.english in ("where", "wherever")
+    is_choice |= clause.opener.english in ("where", "wherever") and not clause.subject.previous.previous.is_nominal
     main = clauses[1]
     is_pending = main.form is VerbForm.IMPERATIVE or (
         main.verb.has(*ONGOING_FEATURES) and not main.verb.has(Feature.PAST)
@@ -150,9 +153,8 @@ def is_temporal_clause(clause: Clause) -> bool:
     """dia ki bu txiga -> the day that you arrive; a question with "when" is not one"""
     if clause.opener.is_a(Category.RELATIVE) and clause.subject is not None:
         antecedent = clause.subject.previous.previous
-        is_object = antecedent.previous.is_a(Category.PREPOSITION) or is_in_class(
-            antecedent.previous.head, "clause_embedding_verb"
-        )
+        governor = antecedent.previous.head
+        is_object = governor.lemma in ("di", "desdi") or is_in_class(governor, "clause_embedding_verb")
         is_adjunct = antecedent.is_bare and not is_object
         return antecedent.head.english in ("day", "moment") and is_adjunct
     is_citation = clause.verb.head.english in ("tell", "say", "promise", "ask", "explain")

@@ -43,7 +43,7 @@ def _is_reference_point(chunk: Chunk) -> bool:
     """más di ki onti -> more than yesterday; the adverb does not date the verb"""
     governor = chunk.previous.head
     is_compared = governor.english.rpartition(" ")[2] in ("than", "as", "like")
-    is_governed = is_compared or governor.lemma in ("pa", "di", "pamodi", "sobri")
+    is_governed = is_compared or governor.lemma in ("pa", "di", "pamodi", "sobri") or governor.english == "because of"
     is_modifier = governor.lemma == "di" and chunk.has(Feature.FUTURE) and chunk.previous.previous.is_a(Category.NOUN)
     return chunk.is_a(Category.ADVERB) and (is_modifier or (chunk.has(Feature.PAST) and is_governed))
 
@@ -86,7 +86,8 @@ def has_time_cue(clause: Clause, *features: Feature) -> bool:
         and (clause.opener.has(Feature.DURATION) or clause.opener.english.startswith("since") or _asks_start(clause))
     ):
         return True
-    is_elapsed = clause.opener.english == "how long" and clause.verb.has(Feature.PERFECT)
+    is_held = clause.verb.head.english == "have" and len(clause.verb.words) == 1 and clause.verb.next.is_nominal
+    is_elapsed = clause.opener.english == "how long" and (is_held or clause.verb.has(Feature.PERFECT))
     if Feature.DURATION in features and is_elapsed:
         return True
     if Feature.HABITUAL in features and any(starmap(_is_recurrence, pairwise(words))):

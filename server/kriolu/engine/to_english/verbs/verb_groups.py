@@ -41,6 +41,7 @@ def get_agreement(subject: Chunk | None, *, is_compound: bool = False) -> Agreem
     is_amount = subject.find_word(Category.NUMBER) is not None and is_in_class(
         subject.head, "money", "unit", "duration"
     )
+    is_amount |= subject.is_a(Category.NUMBER) and subject.next.next.head.lemma == "pa"
     if is_amount and subject.next.head.lemma in ("e", "era"):
         return Agreement.THIRD_SINGULAR
     whole = subject.possessor or (subject.next.next if subject.next.head.lemma == "di" else subject)
