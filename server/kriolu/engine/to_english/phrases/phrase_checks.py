@@ -71,7 +71,7 @@ def is_unlikely_match(
         or _ends_in_determiner(sources[match.end - 1], get_best_word(readings, match.end))
         or _takes_thing_for_person(form.word, readings[match.end : match.end + 2])
         or _ends_in_stressed_verb(form, sources[match.end - 1], readings[match.end - 1])
-        or _loses_plural(form, sources[match.end - 1], get_best_word(readings, match.end - 1))
+        or any(_loses_plural(form, sources[index], readings[index]) for index in match.literal_indexes[1:])
         or _displaces_quantifier(form.word, match)
         or _starts_with_conjunction(form, match, sources)
         or _lacks_subordinate_clause(form.word, sources[match.end : match.end + 1], readings[match.end :])
@@ -132,11 +132,14 @@ def _ends_in_stressed_verb(form: Form, last_source: SourceWord, last_readings: S
     return is_stressed_verb and has_other_reading and not form.text.endswith(last_source.form)
 
 
-def _loses_plural(form: Form, last_source: SourceWord, last_word: Word) -> bool:
+def _loses_plural(form: Form, source: SourceWord, source_readings: Sequence[Reading]) -> bool:
     """The pattern "paga véla" also matches "paga vélas", but its English has the singular "candle"."""
-    is_plural = last_word.is_a(Category.NOUN) and last_word.has(Feature.PLURAL) and not form.text.endswith(("s", "}"))
-    is_singular_in_english = last_word.english in form.word.english.split() or " a " in form.word.english
-    return is_plural and last_source.form.endswith("s") and is_singular_in_english and not form.word.is_a(Category.NOUN)
+    if not source.form.endswith("s") or form.word.is_a(Category.NOUN):
+        return False
+    if fold_text(source.form) in fold_text(form.text):
+        return False
+    nouns = {word.english for word, *_ in source_readings if word.is_a(Category.NOUN) and word.has(Feature.PLURAL)}
+    return bool(nouns) and (" a " in form.word.english or not nouns.isdisjoint(form.word.english.split()))
 
 
 def _displaces_quantifier(word: Word, match: Match) -> bool:

@@ -196,7 +196,8 @@ def _count_respellings(typed: str, known: str, lemmas: set[str]) -> float:
     if typed != known and known in lemmas and not typed.startswith(known):
         return VARIANT_RESPELLING_COUNT
     is_other_vowel = {typed[-1:], known[-1]} == {"i", "u"} or (len(known) > 2 and typed in (f"{known}i", f"{known}u"))
-    if is_other_vowel or {typed, known} in ({"si", "se"}, {"mi", "me"}, {"un", "on"}):
+    is_other_nasal = {typed[-2:-1], known[-2:-1]} == {"m", "n"}  # "Sumu" and "sonu" share a phrase key.
+    if is_other_vowel or is_other_nasal or {typed, known} in ({"si", "se"}, {"mi", "me"}, {"un", "on"}):
         return DIFFERENT_WORD_RESPELLING_COUNT
     if len(known) == 1 or typed.startswith(known):
         return 0
