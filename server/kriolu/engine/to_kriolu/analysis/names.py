@@ -50,7 +50,8 @@ class NameRecognizer:
         if any(Tag.PERSON in entry.tags for entry in senses):
             return False
         is_bare_adjective = Category.ADJECTIVE in word.readings and not following.is_capitalized
-        if is_bare_adjective and previous.text in ("from", "in", "to") and following.category is not Category.NOUN:
+        modifies_noun = following.category is Category.NOUN and not following.is_in("deictic_time")
+        if is_bare_adjective and previous.text in ("from", "in", "to") and not modifies_noun:
             return True
         return not senses or (is_tagged_name and self._tagger.is_likely_name(word.text))
 
