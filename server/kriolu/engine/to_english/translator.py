@@ -64,7 +64,10 @@ class KrioluToEnglishTranslator:
         return self._sense_chooser.choose_senses(words)
 
     def _detect_dialect(self, sources: Sequence[SourceWord], selected: Dialect) -> Dialect:
-        dialect_sets = [self._word_index.list_dialects(source.form) for source in sources if not source.copied_unit]
+        # A Barlavento verb that is typed without its accent is spelled as in Santiago.
+        endings = ("a", "e") if selected is Dialect.BARLAVENTO else ()
+        forms = [source.form for source in sources if not source.copied_unit and not source.form.endswith(endings)]
+        dialect_sets = [self._word_index.list_dialects(form) for form in forms]
         barlavento_count = sum(dialects == {Dialect.BARLAVENTO} for dialects in dialect_sets)
         sotavento_count = sum(
             bool(dialects) and dialects <= {Dialect.SANTIAGO, Dialect.FOGO} for dialects in dialect_sets

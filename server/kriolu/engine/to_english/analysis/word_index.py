@@ -15,7 +15,6 @@ from kriolu.engine.rendering import WordStatus
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.analysis.morphology import list_stems
 from kriolu.engine.to_english.analysis.normalization import (
-    PAST_SUFFIX,
     SourceWord,
     list_santiago_spellings,
     list_spellings,
@@ -94,15 +93,21 @@ class WordIndex:
             and not source.copied_unit
             and (source.is_initial or not source.is_capitalized)
             and self.list_dialects(source.form) <= {Dialect.SANTIAGO, Dialect.FOGO}
-            and (has_verb_accents or not self.is_known(source.form + PAST_SUFFIX))
+            and (has_verb_accents or not self._may_be_verb(source.form))
             else source
             for source in sources
         ]
 
     def _shorten_form(self, text: str) -> str:
-        spellings = (text[:-1], _remove_stress_mark(text)[:-1])
-        listed = (each for each in spellings if any(form.text == each for form in self._find_spelled_forms(each)))
-        return next(listed, text if self.is_known(text) and not self.is_known(spellings[0]) else spellings[0])
+        short_text = text[:-1]
+        default = text if self.is_known(text) and not self.is_known(short_text) else short_text
+        return next(filter(self._is_listed, (short_text, _remove_stress_mark(text)[:-1])), default)
+
+    def _may_be_verb(self, text: str) -> bool:
+        return any(form.word.is_a(Category.VERB) and form.text[-1] in "eê" for form in self._find_similar_forms(text))
+
+    def _is_listed(self, text: str) -> bool:
+        return any(form.text == text for form in self._find_spelled_forms(text))
 
     def find_words(self, text: str, dialect: Dialect) -> list[Word]:
         """Return the readings of `text` and of its stems that differ from a known form only in spelling."""
