@@ -121,7 +121,7 @@ def get_verb_english(chunk: Chunk) -> str:
 
 def is_place(chunk: Chunk) -> bool:
     is_known_place = chunk.head.has(Feature.PLACE) or chunk.head.entry is not None
-    is_origin = chunk.before.before.is_a(Category.COPULA)
+    is_origin = chunk.before.before.is_a(Category.COPULA) and chunk.before.head.lemma != "pa"
     return (
         chunk.is_a(Category.NAME)
         and chunk.head.english not in CALENDAR_NAMES

@@ -137,7 +137,7 @@ def _move_application_target(cursor: Cursor) -> Rewrite:
     is_clothing = is_in_class(cursor[end - 1], "clothing") or cursor[end - 1].english in ("diaper", "hat", "cap")
     is_person = target.is_a(Category.NOUN, Category.NAME) and target.has(Feature.PERSON)
     is_applied = is_clothing or is_in_class(cursor[end - 1], "clause_applied_noun", "seasoning", "topical_remedy")
-    if end == 2 or not is_applied or not (target.is_a(Category.OBJECT, Category.TONIC) or (is_person and is_clothing)):
+    if end == 2 or not is_applied or not (target.is_a(Category.OBJECT, Category.TONIC) or is_person):
         return None
     if not cursor[end].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION, Category.PREPOSITION) or cursor[end].lemma == "na":
         return None

@@ -144,9 +144,10 @@ def _convert_elapsed_time(cursor: Cursor) -> Rewrite:
     duration = [replace(convert_word(verb, Category.PREPOSITION, "for", Feature.DURATION), lemma=""), *amount]
     time_ago = [*amount, convert_word(verb, Category.ADVERB, "ago", Feature.PAST)]
     clause = cursor.list_clause_before()
-    if not clause and cursor[start + 3].is_a(Category.RELATIVE):
-        rest = cursor.list_words_until(start + 4, Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR)
-        return start + 4 + len(rest), [*rest, *(duration if is_ongoing(rest) else time_ago)]
+    if not clause and cursor[start + 3].is_a(Category.RELATIVE, Category.SUBJECT):
+        rest_start = cursor.skip(start + 3, Category.RELATIVE)
+        rest = cursor.list_words_until(rest_start, Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR)
+        return rest_start + len(rest), [*rest, *(duration if is_ongoing(rest) else time_ago)]
     is_relative = cursor[-len(clause) - 1].is_a(Category.RELATIVE) and cursor[-len(clause) - 2].has(Feature.PERSON)
     is_age = (
         amount[1].english == "year" and not start and is_relative and cursor[-len(clause) - 3].is_a(Category.BOUNDARY)
