@@ -28,6 +28,8 @@ JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíóô])(me?|n|bu|bo|be?|u|l|nu|no
 UNAMBIGUOUS_JOINED_CLITIC = re.compile(
     r"(?:d|\w{3,})[aá]m|(?:d|txom|mand|diskulp)an|danu|poi[mn]|(?:mand|busk|odj|abensu)au|kreu"
 )
+# These variants are replaced before look-up, so that they match every phrase of the standard form.
+STANDARD_FORMS = {"gosin": "gosi", "gósin": "gósi", "prumeru": "primeru", "teni": "tene", "kusé": "kuzé"}
 SHORT_VERBS = frozenset({"da", "dá", "po", "pô"})
 # Only a verb takes this suffix.
 PAST_SUFFIX = "ba"
@@ -150,6 +152,7 @@ def _split_word(
     text: str, is_known: Callable[[str], bool], *, follows_subject: bool = False, is_name: bool = False
 ) -> list[tuple[str, str]]:
     form = text.lower().translate(FOREIGN_LETTERS)
+    form = STANDARD_FORMS.get(form, form)
     if is_name:
         return [(text, form)]
     if parts := _split_contraction(text, form):

@@ -72,7 +72,7 @@ class WordReader:
         may_be_verb = source.is_initial or not source.is_capitalized
         if may_be_verb and _are_unlikely([word for word in words if not word.is_a(Category.PHRASE)]):
             sequences += self._split_joined_clitic(source, dialect) + self._split_joined_subject(source, dialect)
-        if source.is_capitalized and source.form not in ("n", "m"):
+        if source.is_capitalized and source.form not in ("n", "m", "un", "um"):
             words = self._read_capitalized_word(source, words, dialect, has_contraction=bool(sequences))
         else:
             words = [_penalize_lower_case_name(word) for word in words]
@@ -142,9 +142,9 @@ class WordReader:
         return [reading for reading in readings if reading[0].is_a(*VERBS)]
 
     def _split_joined_subject(self, source: SourceWord, dialect: Dialect) -> list[Reading]:
-        """Chat text joins the subject N to its verb: "ntxiga" is "N txiga"."""
+        """Chat text joins the subject N to its verb: "ntxiga" is "N txiga", but "nprimi" is "inprimi"."""
         match = JOINED_SUBJECT.fullmatch(source.form)
-        if match is None:
+        if match is None or any(self._index.is_known(vowel + source.form) for vowel in "ie"):
             return []
         readings = self._combine_parts(["n", match[1]], source.text, dialect, JOINED_CLITIC_PENALTY)
         if clitic := JOINED_CLITIC.fullmatch(match[1]):
