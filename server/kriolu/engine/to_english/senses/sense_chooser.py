@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from difflib import SequenceMatcher
 
 from kriolu.engine.sense_statistics import SenseStatistics
 from kriolu.engine.to_english.analysis.normalization import fold_typed_form
@@ -21,6 +22,7 @@ from kriolu.text import fold_text
 
 ASSOCIATION_WEIGHT = 0.55
 MAX_SCORE_GAP = 1.5
+MIN_SPELLING_SIMILARITY = 0.6
 NEIGHBOR_DISTANCE = 3
 GRAMMATICAL_VERBS = frozenset({"ten", "tenba", "pode", "podeba"})
 INTRANSITIVE_PHRASE = re.compile(r"(?:get|be) (?!to$|off$|on$|into$|worth$|called$|left$|missing$)\w+")
@@ -75,10 +77,18 @@ class SenseChooser:
         return best.add_features(*features)
 
     def _list_default_senses(self, word: Word) -> Sequence[DefaultSense]:
+        """A synonym shares only those defaults of its lemma that it can mean: "ranhon" is a scratch, not a risk."""
+        if word.has(Feature.CAPITALIZED):
+            return []
         category = Category.VERB if word.is_a(Category.PARTICIPLE) else word.category
-        forms = (fold_typed_form(word.source), get_typed_stem(word), word.lemma)
-        keys = [] if word.has(Feature.CAPITALIZED) else [(form, category) for form in forms]
-        return next((self._default_senses[key] for key in keys if key in self._default_senses), [])
+        typed_stem = get_typed_stem(word)
+        for form in (fold_typed_form(word.source), typed_stem):
+            if (form, category) in self._default_senses:
+                return self._default_senses[form, category]
+        defaults = self._default_senses.get((word.lemma, category), [])
+        senses = {sense.english for sense in (word, *word.alternatives)}
+        known_defaults = [default for default in defaults if default.english in senses]
+        return known_defaults if known_defaults != defaults and _is_synonym(typed_stem, word.lemma) else defaults
 
     def _choose_by_scores(self, word: Word, words: Sequence[Word], index: int) -> Word:
         if not word.alternatives:
@@ -117,6 +127,11 @@ class SenseChooser:
             nouns = [other for other in words[index + 1 : index + NEIGHBOR_DISTANCE] if other.is_a(Category.NOUN)]
             pairs += [(english, noun.english) for noun in nouns if not following.is_a(Category.PREPOSITION)]
         return ASSOCIATION_WEIGHT * max((self._english_model.score_association(*pair) for pair in pairs), default=0)
+
+
+def _is_synonym(form: str, lemma: str) -> bool:
+    """Return whether `form` is another word than `lemma`, rather than another spelling of it."""
+    return SequenceMatcher(None, form, lemma).ratio() < MIN_SPELLING_SIMILARITY
 
 
 def _drop_unfit_senses(word: Word, context: WordContext) -> Word:
