@@ -17,7 +17,7 @@ AUXILIARY_VERBS = MODAL_VERBS | {"torna", "kumesa", "bai", "kaba", "kaba di", "p
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
 CLOCK_NOUNS = frozenset({"noon", "midnight"})
 TIME_UNIT = re.compile(r"(?:[bv]e[sz]|oras?)\b")
-CAUSATIVE_VERBS = frozenset({"dexa", "faze", "djuda", "nxina", "odja", "obi"})
+CAUSATIVE_VERBS = frozenset({"dexa", "djuda", "nxina", "odja", "obi"})
 ACTIVE_THINGS = ("vehicle", "machine", "supply", "food")
 REFERENT_CLASSES = (
     "vehicle",
@@ -156,6 +156,7 @@ def _find_relative_subject(cursor: Cursor, noun_offset: int) -> Word | None:
     verb_offset = skip_backward(cursor, noun_offset - 1, *SPECIFIERS, Category.PREPOSITION)
     relative_offset = skip_backward(cursor, verb_offset - 1, Category.MARKER, Category.NEGATION)
     is_relative = cursor[verb_offset].is_a(*VERBS) and cursor[relative_offset].is_a(Category.RELATIVE)
+    is_relative &= cursor[verb_offset].lemma not in CAUSATIVE_VERBS
     antecedent = cursor[relative_offset - 1]
     return antecedent if is_relative and cursor[0].is_a(Category.VERB) and antecedent.is_a(Category.NOUN) else None
 
