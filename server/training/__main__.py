@@ -1,6 +1,7 @@
 """Train the classifiers on the sentence pairs, rewrite their tables and print their validation accuracy.
 
 Run `python -m training [NAME ...]` after changing the pairs, the features or the rules that a classifier corrects.
+The features of `animacy` use the committed `arguments` table, so run it twice after changing that table's features.
 """
 
 import argparse
@@ -8,6 +9,7 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_english.classifiers import (
     ANIMACY_CLASSIFIER,
+    ARGUMENT_CLASSIFIER,
     ARTICLE_CLASSIFIER,
     NUMBER_CLASSIFIER,
     TENSE_CLASSIFIER,
@@ -40,7 +42,7 @@ def train_classifier(classifier: Classifier, samples: Sequence[Sample]) -> None:
 
 
 def main() -> None:
-    classifiers = {classifier.path.stem: classifier for classifier in LABEL_READERS}
+    classifiers = {classifier.path.stem: classifier for classifier in (*LABEL_READERS, ARGUMENT_CLASSIFIER)}
     parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
     parser.add_argument("names", nargs="*", metavar="NAME", help=f"one of {', '.join(classifiers)} (default: all)")
     names = parser.parse_args().names or list(classifiers)

@@ -10,6 +10,8 @@ from kriolu.engine.to_english.classifiers import Classifier, Decision, find_best
 ITERATION_COUNT = 200
 LEARNING_RATE = 0.5
 L2_PENALTY = 0.6
+# A missed plural makes a sentence wrong more often than a spurious one does, so its samples weigh more.
+LABEL_WEIGHTS = {"plural": 1.8}
 # Weights are stored as integers, in tenths. A feature with no weight of MIN_STORED_WEIGHT is dropped.
 WEIGHT_SCALE = 10
 MIN_STORED_WEIGHT = 2
@@ -23,19 +25,25 @@ class Sample(NamedTuple):
 
 
 def fit_weights(samples: Sequence[Sample], labels: Sequence[str]) -> Weights:
-    """Fit a multinomial logistic regression with AdaGrad, over the labels that each decision allows."""
+    """Fit all features, then refit only those that reach MIN_STORED_WEIGHT, so that they replace the dropped ones."""
     features = sorted({feature for sample in samples for feature in sample.decision.features})
+    return _fit_features(samples, labels, list(_fit_features(samples, labels, features)))
+
+
+def _fit_features(samples: Sequence[Sample], labels: Sequence[str], features: Sequence[str]) -> Weights:
+    """Fit a multinomial logistic regression with AdaGrad, over the labels that each decision allows."""
     feature_indexes = {feature: index for index, feature in enumerate(features)}
     rows, columns = np.array(
-        [(row, feature_indexes[feature]) for row, sample in enumerate(samples) for feature in sample.decision.features]
+        [(row, feature_indexes[feature]) for row, sample in enumerate(samples) for feature in sample.decision.features if feature in feature_indexes]
     ).T
     targets = np.array([[sample.label == label for sample in samples] for label in labels])
     mask = np.array([[label in sample.decision.labels for sample in samples] for label in labels])
+    sample_weights = np.array([LABEL_WEIGHTS.get(sample.label, 1) for sample in samples])
     weights = np.zeros((len(labels), len(features)))
     squared_gradients = np.ones_like(weights)
     for _ in range(ITERATION_COUNT):
         odds = mask * np.exp([np.bincount(rows, each[columns], len(samples)) for each in weights])
-        errors = odds / odds.sum(axis=0) - targets
+        errors = sample_weights * (odds / odds.sum(axis=0) - targets)
         gradient = np.array([np.bincount(columns, each[rows], len(features)) for each in errors]) + L2_PENALTY * weights
         squared_gradients += gradient**2
         weights -= LEARNING_RATE * gradient / np.sqrt(squared_gradients)

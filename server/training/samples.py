@@ -4,12 +4,16 @@ from collections.abc import Callable, Iterable, Mapping, Sequence
 from functools import partial
 from pathlib import Path
 
-from kriolu.contracts import Dialect, Language, TranslationRequest
-from kriolu.engine.model import BuiltInTranslationModel
-from kriolu.engine.to_english.classifiers import Classifier, Decision
-from kriolu.lexicon import Example
+from kriolu.contracts import Dialect
+from kriolu.engine.segmentation import split_sentences
+from kriolu.engine.to_english.classifiers import ARGUMENT_CLASSIFIER, Classifier, Decision
+from kriolu.engine.to_english.nouns.reference import Discourse
+from kriolu.engine.to_english.translator import KrioluToEnglishTranslator
+from kriolu.idioms import load_idioms
+from kriolu.lexicon import Example, load_lexicon
 from kriolu.sentence_pairs import load_sentence_pairs
 from kriolu.tsv import read_directory_rows
+from training.argument_samples import iterate_argument_samples
 from training.fitting import Sample
 from training.reference_labels import split_tokens
 
@@ -27,8 +31,8 @@ def collect_samples(
     pairs: Iterable[Example], label_readers: Mapping[Classifier, LabelReader]
 ) -> dict[Classifier, list[Sample]]:
     """Translate each pair and record its decisions. The reference's label replaces the classifier's."""
-    model = BuiltInTranslationModel()
-    samples: dict[Classifier, list[Sample]] = {classifier: [] for classifier in label_readers}
+    translator = KrioluToEnglishTranslator(load_lexicon(), load_idioms())
+    samples: dict[Classifier, list[Sample]] = {classifier: [] for classifier in (*label_readers, ARGUMENT_CLASSIFIER)}
 
     def record_decision(classifier: Classifier, tokens: Sequence[str], decision: Decision) -> str:
         label = label_readers[classifier](decision, tokens)
@@ -42,7 +46,10 @@ def collect_samples(
             tokens = split_tokens(pair.english)
             for classifier in label_readers:
                 classifier.oracle = partial(record_decision, classifier, tokens)
-            model.translate(TranslationRequest(pair.kriolu, Language.KRIOLU, Dialect.SANTIAGO))
+            discourse = Discourse()
+            for sentence in split_sentences(pair.kriolu):
+                translator.translate_sentence(sentence.tokens, Dialect.SANTIAGO, discourse)
+                samples[ARGUMENT_CLASSIFIER] += iterate_argument_samples(discourse.last_chunks)
     finally:
         for classifier in label_readers:
             classifier.oracle = None

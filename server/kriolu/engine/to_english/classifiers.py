@@ -11,7 +11,7 @@ from kriolu.tsv import read_rows
 
 CLASSIFIER_DIRECTORY = GRAMMAR_DIRECTORY / "classifiers"
 # Another label must outweigh the rule's by this much. Weights are log odds, in tenths.
-RULE_MARGIN = 5
+RULE_MARGIN = 2
 
 
 @dataclass(frozen=True, slots=True)
@@ -39,16 +39,24 @@ class Classifier:
     def choose_label(self, decision: Decision) -> str:
         return self.oracle(decision) if self.oracle else find_best_label(decision, self._weights, self.labels)
 
+    def score_labels(self, features: Sequence[str]) -> dict[str, int]:
+        return _sum_weights(features, self._weights, self.labels)
+
 
 def find_best_label(decision: Decision, weights: Mapping[str, Sequence[int]], labels: Sequence[str]) -> str:
     """Return the allowed label with the highest total weight. `labels` names the columns of `weights`."""
-    rule_row = [RULE_MARGIN * (label == decision.rule_label) for label in labels]
-    rows = [weights[feature] for feature in decision.features if feature in weights]
-    scores = dict(zip(labels, map(sum, zip(rule_row, *rows, strict=True)), strict=True))
-    return max(decision.labels, key=scores.__getitem__)
+    scores = _sum_weights(decision.features, weights, labels)
+    return max(decision.labels, key=lambda label: scores[label] + RULE_MARGIN * (label == decision.rule_label))
+
+
+def _sum_weights(features: Sequence[str], weights: Mapping[str, Sequence[int]], labels: Sequence[str]) -> dict[str, int]:
+    rows = [weights[feature] for feature in features if feature in weights]
+    return dict(zip(labels, map(sum, zip([0] * len(labels), *rows, strict=True)), strict=True))
 
 
 ARTICLE_CLASSIFIER = Classifier("articles", ("the", "a", "none", "possessive"))
 NUMBER_CLASSIFIER = Classifier("numbers", ("singular", "plural"))
 ANIMACY_CLASSIFIER = Classifier("animacy", ("person", "thing"))
+# Trained on the arguments whose animacy is explicit. Its scores are features of ANIMACY_CLASSIFIER.
+ARGUMENT_CLASSIFIER = Classifier("arguments", ("person", "thing"))
 TENSE_CLASSIFIER = Classifier("tenses", ("present", "future"))

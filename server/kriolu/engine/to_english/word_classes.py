@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable
+from functools import lru_cache
 
 from kriolu.engine.to_english.words import GRAMMAR_DIRECTORY, Word
 from kriolu.tsv import read_directory_rows
@@ -16,6 +17,7 @@ def _read_classes() -> dict[str, frozenset[str]]:
 
 
 SEMANTIC_CLASSES = _read_classes()
+CLASS_CACHE_SIZE = 4096
 DAY_PART = re.compile("morning|afternoon|evening|night|dawn")
 MONTHS = frozenset(
     {"January", "February", "March", "April", "May", "June", "July", "August", "September", "October"}
@@ -39,6 +41,15 @@ CHAINING_VERBS = frozenset(
 
 def is_in_class(word: Word, *class_names: str) -> bool:
     return any(word.english in SEMANTIC_CLASSES[name] for name in class_names)
+
+
+def list_classes(word: Word) -> tuple[str, ...]:
+    return _list_english_classes(word.english)
+
+
+@lru_cache(CLASS_CACHE_SIZE)
+def _list_english_classes(english: str) -> tuple[str, ...]:
+    return tuple(name for name, members in SEMANTIC_CLASSES.items() if english in members)
 
 
 def expand_classes(items: Iterable[str]) -> frozenset[str]:

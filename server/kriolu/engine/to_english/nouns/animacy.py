@@ -21,10 +21,10 @@ from kriolu.engine.to_english.nouns.discourse_cues import (
     is_person_by_context,
     is_thing_by_context,
 )
-from kriolu.engine.to_english.nouns.noun_features import list_pronoun_features
+from kriolu.engine.to_english.nouns.pronoun_features import list_pronoun_features
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import PREPOSITIONS, RECURRING_NOUNS, SEMANTIC_CLASSES, is_in_class
-from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature
+from kriolu.engine.to_english.words import VERBS, Category, Feature
 
 # "it" follows most verbs more often than "him", so "him" wins at this fraction of its count.
 PERSON_OBJECT_RATIO = 0.5
@@ -59,7 +59,7 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     continues_person = rule_label == "person" and any(each.is_subject and is_person(each) for each in antecedents[:1])
     if pronoun.is_subject and (describes_thing or continues_person or _is_thing_event(pronoun.after)):
         return rule_choice
-    features = list_pronoun_features(pronoun, rule_label, _describe_antecedents(antecedents))
+    features = list_pronoun_features(pronoun, rule_label, antecedents)
     label = ANIMACY_CLASSIFIER.choose_label(Decision(["he"], features, ANIMACY_CLASSIFIER.labels, rule_label))
     if label == rule_label:
         return rule_choice
@@ -137,15 +137,6 @@ def _is_portable(chunk: Chunk) -> bool:
 
 def _get_thing_pronoun(antecedents: Sequence[Chunk]) -> str:
     return next((get_subject_pronoun(each) for each in antecedents if not is_person(each)), "it")
-
-
-def _describe_antecedents(antecedents: Sequence[Chunk]) -> str:
-    if not antecedents:
-        return "none"
-    first = antecedents[0]
-    kind = "person" if is_person(first) else "owned" if has_third_person_possessive(first) else "thing"
-    form = "pronoun" if first.is_a(*PERSONAL_PRONOUNS) else "subject" if first.is_subject else "object"
-    return f"{kind} {form}"
 
 
 def _choose_object_pronoun(pronoun: Chunk, antecedents: list[Chunk], person: str, model: EnglishModel) -> str:

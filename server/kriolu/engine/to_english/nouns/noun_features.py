@@ -1,22 +1,18 @@
-"""The context of a noun or pronoun as classifier features. They use English words, so they hold in every dialect."""
+"""The context of a noun as classifier features. They use English words, so they hold in every dialect."""
 
 import math
 from functools import lru_cache
 
 from kriolu.engine.to_english.english_model import UNSEEN_BIGRAM_COUNT, EnglishModel, get_phrase_frequency
 from kriolu.engine.to_english.inflection import CACHE_SIZE, pluralize_noun
-from kriolu.engine.to_english.senses.collocations import CONTENT_CATEGORIES
+from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.syntax.chunks import Chunk
-from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.word_classes import list_classes
 from kriolu.engine.to_english.words import SPECIFIERS, VERBS, Category, Feature
 
-NOUN_CLASSES = (
-    *("body", "food", "drink", "clothing", "vehicle", "machine", "document", "event", "business", "building"),
-    *("illness", "duration", "abstract", "usually_plural", "belonging"),
-)
-VERB_CLASSES = (
-    *("person_only_verb", "person_object_verb", "thing_object_verb", "inanimate_subject_verb"),
-    *("interaction_verb", "thing_event_verb", "feeling_verb", "recipient_verb"),
+NOUN_CLASSES = frozenset(
+    {"body", "food", "drink", "clothing", "vehicle", "machine", "document", "event", "business", "building"}
+    | {"illness", "duration", "abstract", "usually_plural", "belonging", "household_object", "human_kind"}
 )
 NOUN_FEATURES = (Feature.PERSON, Feature.MASS)
 ASPECT_FEATURES = (Feature.PROGRESSIVE, Feature.IMPERFECTIVE, Feature.MODAL, Feature.STATIVE)
@@ -53,17 +49,19 @@ def list_phrase_words(chunk: Chunk) -> list[str]:
 
 def list_noun_features(chunk: Chunk, rule_label: str) -> list[str]:
     head, noun, governor = chunk.head, chunk.head.english, get_governor(chunk)
-    verb = _find_verb(chunk)
+    verb = find_verb(chunk)
     role = "subject" if chunk.is_subject else governor.head.category
-    context = "subject" if chunk.is_subject else governor.head.english or governor.head.category
+    context = "subject" if chunk.is_subject else get_governor_english(governor) or governor.head.category
     form = "plural" if chunk.is_plural else next((each for each in NOUN_FEATURES if head.has(each)), "count")
     specifier = chunk.find_word(*SPECIFIERS, Category.QUESTION)
     determiner = "bare" if not specifier else "owned" if specifier.is_a(Category.POSSESSIVE) else specifier.english
     aspect = next((each for each in ASPECT_FEATURES if verb.has(each)), "perfective")
     polarity = "negative" if verb.find_word(Category.NEGATION) else "positive"
-    following = _describe_chunk(chunk.next)
+    following = describe_chunk(chunk.next)
     adjectives = [word.english for word in chunk.words if word.is_a(Category.ADJECTIVE)]
     shape = "adjective" if adjectives else "compound" if chunk.modifiers else "simple"
+    subject, classes = find_subject(chunk), list_classes(head)
+    agent = subject and (subject.head.english if subject.is_a(Category.SUBJECT) else subject.is_plural)
     features = [
         f"rule={rule_label}",
         f"rule={rule_label} role={role} form={form}",
@@ -83,8 +81,18 @@ def list_noun_features(chunk: Chunk, rule_label: str) -> list[str]:
         f"lemma={head.lemma}",
         f"noun={noun} aspect={aspect}",
         f"verb={verb.head.english} aspect={aspect} subject={chunk.is_subject}",
+        f"governor={context} aspect={aspect}",
+        f"governor={context} shape={shape}",
+        f"governor_lemma={governor.head.lemma} form={form}",
+        f"agent={agent} role={role} form={form}",
+        f"noun={noun} before_governor={governor.before.head.english}",
+        f"noun={noun} next={following}",
+        f"noun={noun} shape={shape} complement={chunk.has_complement}",
         *(f"adjective={adjective}" for adjective in adjectives),
-        *(f"class={name} role={role}" for name in NOUN_CLASSES if is_in_class(head, name)),
+        *(f"adjective={adjective} form={form} bare={chunk.is_bare}" for adjective in adjectives),
+        *(f"modifier={modifier.head.english}" for modifier in chunk.modifiers),
+        *(f"class={name} form={form} bare={chunk.is_bare}" for name in classes),
+        *(f"class={name} governor={context}" for name in classes if name in NOUN_CLASSES),
     ]
     if governor.is_a(Category.PREPOSITION, Category.CONJUNCTION, Category.COPULA) and not chunk.is_subject:
         features.append(f"governor={context} before={governor.before.head.english}")
@@ -101,50 +109,26 @@ def list_noun_features(chunk: Chunk, rule_label: str) -> list[str]:
 def list_article_features(chunk: Chunk, model: EnglishModel) -> list[str]:
     """Return the features that predict the article but not the number, such as bigram counts of English at large."""
     head, governor = chunk.head, get_governor(chunk)
-    noun, verb = head.english.rpartition(" ")[2], _find_verb(chunk)
+    noun, verb = head.english.rpartition(" ")[2], find_verb(chunk)
     indefinite_count = model.get_count("a", noun) + model.get_count("an", noun)
     definite_count = model.get_count("the", noun)
     total_count = definite_count + indefinite_count
     indefinite_rank = round(5 * indefinite_count / total_count) if total_count else "unseen"
     possessive_count = sum(model.get_count(governor.head.english, each) for each in ("my", "your", "his"))
     possessive_rank = _rank_ratio(possessive_count, model.get_count(governor.head.english, "the"))
+    governor_rank = _rank_ratio(*(model.get_count(governor.head.english, article) for article in ("a", "the")))
+    governor_classes = () if chunk.is_subject else list_classes(governor.head)
     has_suffix = head.has(Feature.PLURAL) and head.source.endswith("s")
     return [
         f"indefinite_rank={indefinite_rank} plural={chunk.is_plural}",
         f"indefinite_ratio={_rank_ratio(indefinite_count, definite_count)} role={governor.head.category}",
         f"possessive_ratio={possessive_rank}",
         f"plural_suffix={has_suffix} subject={chunk.is_subject}",
-        f"noun={head.english} next={_describe_chunk(chunk.next)}",
+        f"bare_ratio={_rank_ratio(model.get_count('of', noun), total_count)} plural={chunk.is_plural}",
+        f"governor_ratio={governor_rank} plural={chunk.is_plural}",
+        f"complement={chunk.next.head.lemma if chunk.has_complement else ''} plural={chunk.is_plural}",
+        *(f"governor_class={name} plural={chunk.is_plural}" for name in governor_classes),
         f"predicate={verb.after.head.english}" if chunk.is_subject else f"before_verb={verb.before.head.english}",
-    ]
-
-
-def list_pronoun_features(pronoun: Chunk, rule_label: str, antecedent_kind: str) -> list[str]:
-    verb = _find_verb(pronoun)
-    role = "subject" if pronoun.is_subject else "object" if pronoun.before is verb else pronoun.before.head.english
-    complement = verb.after if pronoun.is_subject else pronoun.after
-    second_complement = complement.after
-    earlier = list(pronoun.iterate_backward())
-    others = [*earlier, *pronoun.iterate_forward()]
-    are_persons = {other.head.has(Feature.PERSON) for other in earlier if other.is_a(Category.NOUN, Category.NAME)}
-    content_words = {other.head.english for other in others if other.is_a(*CONTENT_CATEGORIES)}
-    return [
-        f"rule={rule_label}",
-        f"rule={rule_label} role={role} antecedent={antecedent_kind}",
-        f"role={role}",
-        f"antecedent={antecedent_kind}",
-        f"role={role} verb={verb.head.english}",
-        f"role={role} lemma={verb.head.lemma}",
-        f"role={role} next={_describe_chunk(complement)}",
-        f"role={role} complement={complement.head.english}",
-        f"role={role} verb={verb.head.english} complement={complement.head.english}",
-        f"role={role} second_complement={second_complement.head.english}",
-        f"role={role} person_complement={complement.head.has(Feature.PERSON)} {complement.head.category}",
-        f"role={role} previous={_describe_chunk(pronoun.previous)}",
-        f"role={role} command={not any(other.is_subject for other in earlier)}",
-        f"subject={pronoun.is_subject} earlier_person={True in are_persons} earlier_thing={False in are_persons}",
-        *(f"subject={pronoun.is_subject} verb_class={name}" for name in VERB_CLASSES if is_in_class(verb.head, name)),
-        *(f"word={english}" for english in sorted(content_words)),
     ]
 
 
@@ -152,10 +136,10 @@ def _rank_ratio(first_count: float, second_count: float) -> int:
     return round(math.log((first_count + UNSEEN_BIGRAM_COUNT) / (second_count + UNSEEN_BIGRAM_COUNT)))
 
 
-def _find_verb(chunk: Chunk) -> Chunk:
+def find_verb(chunk: Chunk) -> Chunk:
     others = chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward()
     return next((other for other in others if other.is_a(*VERBS)), chunk)
 
 
-def _describe_chunk(chunk: Chunk) -> str:
+def describe_chunk(chunk: Chunk) -> str:
     return chunk.head.category if chunk.is_a(*OPEN_CATEGORIES) else chunk.head.lemma or chunk.head.english or "end"

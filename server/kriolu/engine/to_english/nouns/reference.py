@@ -34,6 +34,7 @@ CAUSATIVE_VERBS = frozenset({"make", "let", "help", "tell", "order", "see"})
 class Discourse:
     """What the earlier sentences of a text were about: the last topic, and "he" or "she" for the last person."""
 
+    last_chunks: Sequence[Chunk] = ()
     topic: Chunk | None = None
     person_pronoun: str = "he"
 
@@ -101,6 +102,7 @@ def _is_addressee(chunk: Chunk) -> bool:
 
 
 def _update_discourse(discourse: Discourse, chunks: Sequence[Chunk]) -> None:
+    discourse.last_chunks = chunks
     topics = [
         chunk
         for chunk in chunks
