@@ -10,8 +10,8 @@ from kriolu.engine.to_english.classifiers import Classifier, Decision, find_best
 ITERATION_COUNT = 200
 LEARNING_RATE = 0.5
 L2_PENALTY = 0.6
-# A missed plural makes a sentence wrong more often than a spurious one does, so its samples weigh more.
-LABEL_WEIGHTS = {"plural": 1.8}
+# Sample weights by label and feature. A missed bare plural spoils a sentence more often than a spurious one does.
+SAMPLE_WEIGHTS = {("plural", "determiner=bare body=False"): 1.8}
 # Weights are stored as integers, in tenths. A feature with no weight of MIN_STORED_WEIGHT is dropped.
 WEIGHT_SCALE = 10
 MIN_STORED_WEIGHT = 2
@@ -38,7 +38,7 @@ def _fit_features(samples: Sequence[Sample], labels: Sequence[str], features: Se
     ).T
     targets = np.array([[sample.label == label for sample in samples] for label in labels])
     mask = np.array([[label in sample.decision.labels for sample in samples] for label in labels])
-    sample_weights = np.array([LABEL_WEIGHTS.get(sample.label, 1) for sample in samples])
+    sample_weights = np.array([_get_sample_weight(sample) for sample in samples])
     weights = np.zeros((len(labels), len(features)))
     squared_gradients = np.ones_like(weights)
     for _ in range(ITERATION_COUNT):
@@ -53,6 +53,10 @@ def _fit_features(samples: Sequence[Sample], labels: Sequence[str], features: Se
         for feature, row in zip(features, scaled_rows, strict=True)
         if max(map(abs, row)) >= MIN_STORED_WEIGHT
     }
+
+
+def _get_sample_weight(sample: Sample) -> float:
+    return max(SAMPLE_WEIGHTS.get((sample.label, feature), 1) for feature in sample.decision.features)
 
 
 def measure_accuracy(samples: Sequence[Sample], weights: Weights, labels: Sequence[str]) -> float:

@@ -11,6 +11,7 @@ CACHE_SIZE = 8192
 IRREGULAR_FORMS = {
     ("person", "NNS"): "people",
     ("fish", "NNS"): "fish",
+    **{(f"{origin}man", "NNS"): f"{origin}men" for origin in ("French", "English", "Dutch")},
     ("get", "VBN"): "gotten",
     ("bear", "VBN"): "born",
     ("wake", "VBD"): "woke",

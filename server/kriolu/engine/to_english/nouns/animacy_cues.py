@@ -58,7 +58,8 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """fila é grandi y el ka ta anda -> the line is long and it doesn't move"""
     has_thing_topic = bool(antecedents) and antecedents[0].is_subject and all(map(_is_concrete_thing, antecedents))
     if not pronoun.is_subject:
-        if is_in_class(pronoun.before.head, "thing_patient_verb") and not pronoun.after.is_nominal:
+        has_theme = pronoun.after.is_nominal and not is_in_class(pronoun.after.head, "duration")
+        if is_in_class(pronoun.before.head, "thing_patient_verb") and not has_theme:
             return True
         has_only_pronouns = bool(antecedents) and all(other.is_a(Category.PRONOUN) for other in antecedents)
         if pronoun.before.head.lemma.endswith("buska") and has_only_pronouns:

@@ -112,6 +112,7 @@ def find_clause_subject(chunk: Chunk) -> Chunk | None:
     follows_verb = False
     for other in chunk.iterate_backward():
         is_controller = follows_verb and other.is_a(*PERSONAL_PRONOUNS) and other.before.head.english != "let"
+        is_controller |= follows_verb and other.head.english in ("nobody", "anyone", "someone")
         if other.is_subject or is_controller:
             return other
         follows_verb |= other.is_a(*VERBS)

@@ -25,6 +25,7 @@ FORM_ARTICLES = {
     NounForm.DEFINITE_PLURAL: "the",
 }
 DEFINITE_GOVERNORS = SEMANTIC_CLASSES["definite_governor"]
+SUBSTANCE_VERBS = frozenset({"eat", "drink", "sell", "like", "buy"})
 CLASSIFYING_NOUNS = frozenset({"type", "kind", "form", "lack"})
 NAME_PREFIXES_WITH_ARTICLE = ("United ", "European Union", "Soviet Union", "Atlantic ")
 # These count nouns are bare only after the listed governors.
@@ -61,17 +62,33 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
         return article
     if _is_acknowledged(chunk):
         return "the"
-    rule_label = "none" if (chunk.is_plural or chunk.head.has(Feature.MASS)) and not chunk.is_subject else "the"
+    rule_label = _choose_default_label(chunk)
+    if rule_label == "a" and get_governor(chunk).head.english in ("buy", "look for", "and"):
+        return rule_label
     determiners = _list_allowed_determiners(chunk)
     features = [*list_noun_features(chunk, rule_label), *list_article_features(chunk, model)]
     decision = Decision(list_phrase_words(chunk), features, list(determiners), rule_label)
     return determiners.get(ARTICLE_CLASSIFIER.choose_label(decision), "")
 
 
+def _choose_default_label(chunk: Chunk) -> str:
+    """Return the article that the governor and the countability of `chunk` suggest. It is a classifier feature."""
+    governor = get_governor(chunk)
+    first_article = next((unit.text for unit in governor.before.units), "") if governor.head.english == "and" else ""
+    is_ranked = chunk.has(Feature.ORDINAL) or chunk.words[0].english in ("next", "last", "right")
+    is_known = chunk.is_subject or is_in_class(governor.head, "definite_governor") or chunk.has_complement
+    if is_ranked or (is_known and governor.head.english != "have"):
+        return "the"
+    is_consumed = governor.head.english in SUBSTANCE_VERBS and is_in_class(chunk.head, "food", "drink")
+    if chunk.is_plural or chunk.head.has(Feature.MASS) or is_consumed or chunk.head.english == "fish":
+        return "none"
+    return "a" if is_in_class(governor.head, "indefinite_governor") or first_article in ("a", "an") else "the"
+
+
 def _list_allowed_determiners(chunk: Chunk) -> dict[str, str]:
     """Map each classifier label that is grammatical for `chunk` to its English."""
     determiners = {"the": "the"}
-    if not chunk.is_plural and not is_in_class(chunk.head, "never_counted"):
+    if not chunk.is_plural and not is_in_class(chunk.head, "never_counted") and chunk.head.english != "fish":
         determiners["a"] = "a"
     if _may_be_bare(chunk):
         determiners["none"] = ""

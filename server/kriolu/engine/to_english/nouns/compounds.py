@@ -26,8 +26,7 @@ UNCOMPOUNDED_HEADS = frozenset(
 MODIFIER_CLASSES = {
     "number": "numbered_noun",
     "letter": "letter_topic",
-    **dict.fromkeys(("teacher", "class", "lesson", "test", "exam"), "school_subject"),
-    **dict.fromkeys(("problem", "disease", "operation", "surgery", "pill", "medicine", "drop"), "body"),
+    **dict.fromkeys(("teacher", "test", "exam"), "school_subject"),
 }
 BRANDED_NOUNS = frozenset({"charger", "remote", "remote control", "card", "ticket", "password", "flight", "store"})
 ATTRIBUTIVE_UNITS = {"floor": "story", "room": "bedroom", "place": "seat"}
@@ -48,7 +47,7 @@ def merge_complements(chunks: Sequence[Chunk], model: EnglishModel) -> list[Chun
         elif result and _is_juxtaposed_modifier(chunk, result[-1]):
             chunk.modifiers.append(result.pop())
         elif chunk.is_a(Category.NOUN) and len(result) > 1 and result[-1].head.lemma == "di":
-            has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki", "undi")
+            has_own_complement = len(result) > 2 and result[-3].head.lemma in ("di", "ki", "undi", "di meu")
             is_depiction = chunk.head.english in ("video", "photo") and chunk.before.is_a(*VERBS, Category.OBJECT)
             has_own_complement |= is_depiction and result[-2].next.has(Feature.IMPERFECTIVE, Feature.GERUND)
             if _attach_complement(chunk, result[-1], result[-2], model, has_own_complement=has_own_complement):
@@ -161,6 +160,7 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
         (specifier and specifier.english not in ("the", "all"))
         or (is_in_class(noun.head, "container") and not is_owned_container)
         or is_in_class(noun.head, "measure")
+        or noun.head.english in ("half", "rest", "majority")
         or noun.has(Feature.CAPITALIZED)
     ):
         return False
@@ -173,6 +173,7 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
         is_unlisted_name = not head.entry and not head.has(Feature.PLACE) and head.status is WordStatus.KNOWN
         is_personal_noun = noun.head.has(Feature.PERSON) or noun.head.english in ("house", "car", "birthday", "name")
         is_personal_noun |= is_in_class(noun.head, "owned_noun", "belonging", "clothing", "authored_noun", "body")
+        is_personal_noun |= is_in_class(noun.head, "private_property")
         is_personal_noun &= noun.head.english not in BRANDED_NOUNS
         is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
         return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
@@ -259,7 +260,11 @@ def _is_listed_modifier(noun: Chunk, complement: Chunk) -> bool:
     is_material = is_in_class(modifier, "material") and not is_in_class(noun.head, "unit", "relational")
     is_material &= head not in ("piece", "bit") and noun.before.head.english not in SOURCE_VERBS
     is_typical = head in MODIFIER_CLASSES and is_in_class(modifier, MODIFIER_CLASSES[head])
-    is_typical |= head in ("class", "lesson", "teacher", "course") and is_in_class(modifier, "taught_subject")
+    is_typical |= head == "teacher" and is_in_class(modifier, "taught_subject")
+    is_kind = not modifier.has(Feature.PERSON, Feature.PLACE) and not (complement.is_plural or complement.modifiers)
+    is_kind &= complement.is_a(Category.NOUN) or not is_in_class(noun.head, "business", "venue")
+    is_typical |= is_kind and is_in_class(noun.head, "compound_head") and complement.next.head.lemma != "ki"
+    is_typical |= is_in_class(modifier, "compound_modifier") and not is_in_class(noun.head, "relational", "measure")
     is_typical &= head != "number" or not complement.is_plural
     return is_role or is_material or is_typical or f"{modifier.english} {head}" in SEMANTIC_CLASSES["listed_compound"]
 

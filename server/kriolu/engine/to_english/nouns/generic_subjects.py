@@ -5,7 +5,7 @@ from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import Category, Feature
 
-MIN_PROSE_CHUNK_COUNT = 6
+MIN_PROSE_CHUNK_COUNT = 11
 SUITABILITY_ADJECTIVES = frozenset({"good", "better", "best", "safe", "dangerous", "bad", "free", "suitable"})
 ERA_WORDS = frozenset({"nowadays", "these days", "in the old days"})
 

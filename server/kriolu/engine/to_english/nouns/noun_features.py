@@ -54,7 +54,8 @@ def list_noun_features(chunk: Chunk, rule_label: str) -> list[str]:
     context = "subject" if chunk.is_subject else get_governor_english(governor) or governor.head.category
     form = "plural" if chunk.is_plural else next((each for each in NOUN_FEATURES if head.has(each)), "count")
     specifier = chunk.find_word(*SPECIFIERS, Category.QUESTION)
-    determiner = "bare" if not specifier else "owned" if specifier.is_a(Category.POSSESSIVE) else specifier.english
+    determiner = "bare" if chunk.is_bare else "owned"
+    determiner = specifier.english if specifier and not specifier.is_a(Category.POSSESSIVE) else determiner
     aspect = next((each for each in ASPECT_FEATURES if verb.has(each)), "perfective")
     polarity = "negative" if verb.find_word(Category.NEGATION) else "positive"
     following = describe_chunk(chunk.next)
@@ -65,6 +66,7 @@ def list_noun_features(chunk: Chunk, rule_label: str) -> list[str]:
     features = [
         f"rule={rule_label}",
         f"rule={rule_label} role={role} form={form}",
+        f"determiner={determiner} body={'body' in classes}",
         f"noun={noun}",
         f"noun={noun} role={role}",
         f"noun={noun} determiner={determiner} form={form}",

@@ -28,6 +28,7 @@ MASS_QUANTIFIERS = {
 }
 PLURAL_QUANTIFIERS = {"this": "these", "that": "those", "how much": "how many", "less": "fewer", "a": "some"}
 NEVER_COUNTED_NOUNS = SEMANTIC_CLASSES["never_counted"]
+DEFINITE_SPECIFIERS = frozenset({"the", "these", "those", "my", "your", "his", "her", "our", "their"})
 TIME_GOVERNORS = frozenset({"need", "want", "spend", "take", "for", "after", "ask for"})
 ATTRIBUTIVE_FORMS = {"alive": "live", "asleep": "sleeping", "afraid": "frightened", "the same": "identical"}
 SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smaller": "smallest"}
@@ -171,6 +172,8 @@ def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:
         elif word.english == "other" and not chunk.is_plural and (not units or units[-1].text == "a"):
             is_uncountable = chunk.head.has(Feature.MASS) and not is_in_class(chunk.head, "drink")
             units = [word.create_unit("other" if is_uncountable else "another")]
+        elif units and units[-1].text in DEFINITE_SPECIFIERS and word.is_a(Category.NUMBER) and word.english.startswith("a "):
+            units.append(word.create_unit(word.english.removeprefix("a ")))
         elif not (has_possessive and word.english == "the"):
             units.append(word.create_unit(_inflect_specifier(word, chunk)))
     return units
@@ -180,7 +183,7 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
     english = word.english
     if (
         english == "all"
-        and len(chunk.words) == 2
+        and (len(chunk.words) == 2 or (chunk.words[1:2] == [chunk.head] and chunk.head.has(Feature.MASS)))
         and chunk.is_a(Category.NOUN)
         and not (chunk.is_subject and chunk.is_plural and _is_general_statement(chunk.after))
     ):
@@ -194,7 +197,8 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
         return "any" if chunk.head.has(Feature.MASS) else "a single"
     is_duration = chunk.head.english == "time" and len(chunk.words) == 2 and chunk.before.head.english in TIME_GOVERNORS
     if english == "a" and (is_duration or chunk.head.english.rpartition(" ")[2] in NEVER_COUNTED_NOUNS):
-        return "a" if chunk.head.has(Feature.DIMINUTIVE) else "some"
+        is_described = chunk.head.english == "help" and chunk.find_word(Category.ADJECTIVE) is not None
+        return "a" if is_described or chunk.head.has(Feature.DIMINUTIVE) else "some"
     if chunk.head.english in ("clothes", "pajamas"):
         return PLURAL_QUANTIFIERS.get(english, "a lot of" if english == "many" else english)
     if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (chunk.head.english == "fish" and english == "many"):

@@ -13,7 +13,7 @@ THING_ADJECTIVE_CLASSES = ("thing_adjective", "thing_state", "impersonal_adjecti
 def has_plural_cue(chunk: Chunk) -> bool:
     """ménus kuza -> fewer things; ninhun amigu -> any friends; últimus palavra -> last words"""
     first = chunk.words[0]
-    if first.english == "less":
+    if first.english == "less" or not {first.english, chunk.words[-1].english}.isdisjoint(("enough", "sufficient")):
         return not is_in_class(chunk.head, "uncountable_amount", "optionally_counted", "food", "drink", "money")
     if first.lemma == "ninhun" and not chunk.is_subject and not first.source.lower().startswith("nen"):
         return is_in_class(chunk.head, "plural_when_shared", "stock_noun", "human_kind")

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.classifiers import NUMBER_CLASSIFIER, Decision
+from kriolu.engine.to_english.inflection import GROUP_PLURALS
 from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.collocations import NounForm, find_noun_form
 from kriolu.engine.to_english.nouns.conjuncts import SHARED_QUANTIFIERS
@@ -23,7 +24,7 @@ GENERIC_GOVERNORS = frozenset(
 )
 PAIRED_NOUNS = frozenset({"hand", "foot", "eye", "tooth", "ear", "dish", "plate"})
 GROOMING_VERBS = frozenset({"wet", "dry", "wipe", "wash", "brush", "close", "open", "clean"})
-DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport", "ID card", "backpack"})
+DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport", "ID card", "backpack", "voice", "life", "phone"})
 TRADE_VERBS = frozenset({"fix", "repair", "sell", "rent", "make", "build", "paint", "sew", "clean"})
 SKILL_GOVERNORS = frozenset({"learn", "know how", "teach", "job", "work"})
 SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
@@ -48,6 +49,13 @@ def mark_number(chunk: Chunk) -> None:
     head = chunk.head
     if not chunk.is_a(Category.NOUN) or not (head.entry or head.english == "person" or " " in head.source):
         return
+    if head.has(Feature.PLURAL) and chunk.words[0].source.lower() == "un" and not chunk.find_word(Category.NUMBER):
+        chunk.head = replace(head, features=head.features - {Feature.PLURAL})
+        chunk.words = [chunk.head if word is head else word for word in chunk.words]
+        return
+    if chunk.next.is_a(Category.NAME) and len(chunk.next.head.english) == 1:  # vitamina D -> vitamin D
+        chunk.head = head.add_features(Feature.BARE)
+        return
     if _is_uncounted(chunk):
         features = head.features - {Feature.PLURAL} if is_in_class(head, "never_plural") else head.features
         chunk.head = replace(head, features=features | {Feature.MASS})
@@ -69,6 +77,7 @@ def mark_number(chunk: Chunk) -> None:
     advantage = get_plural_advantage(head.english)
     is_countable = advantage >= MIN_COUNTABLE_ADVANTAGE or head.has(Feature.PERSON)
     is_countable |= is_in_class(head, *COUNT_CLASSES)
+    is_countable |= not is_in_class(head, "optionally_counted", "food", "drink", "abstract", "emotion", "illness")
     if is_in_class(head, "never_counted") or (chunk.words[0].english in QUANTIFIERS and not is_countable):
         chunk.head = head.add_features(Feature.MASS)
     elif _is_object_of_trade(chunk, advantage):
@@ -97,12 +106,8 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     if is_in_class(chunk.head, "singular_by_default") and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
         return rule_label
     is_agreeing = rule_label == "plural" and chunk.before.head.english in ("be", "become")
-    if (
-        is_isolated
-        or is_explicit
-        or is_agreeing
-        or is_in_class(chunk.head, "spouse", "articleless", "paired", "relational")
-    ):
+    is_fixed = is_in_class(chunk.head, "spouse", "articleless", "paired", "relational")
+    if is_isolated or is_explicit or is_agreeing or is_fixed or chunk.head.english in ("fish", *GROUP_PLURALS):
         return rule_label
     features = list_noun_features(chunk, rule_label)
     decision = Decision(list_phrase_words(chunk), features, NUMBER_CLASSIFIER.labels, rule_label)
@@ -243,7 +248,7 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     if governor.is_a(Category.COPULA) or governor.head.english == "become":
         subject = governor.before
         is_plural_subject = subject.is_subject and (subject.is_plural or _is_second_conjunct(subject))
-        return chunk.head.has(Feature.PERSON) and is_plural_subject and not subject.has(Feature.POLITE)
+        return (chunk.head.has(Feature.PERSON) or english.endswith(" friend")) and is_plural_subject and not subject.has(Feature.POLITE)
     if (
         governor.is_a(Category.CONJUNCTION)
         and governor.before.is_a(Category.NOUN)

@@ -1,6 +1,7 @@
 """Supply the possessive that Kriolu omits before a body part, a spouse or a personal belonging."""
 
 from kriolu.engine.to_english.nouns.antecedents import find_subject, get_subject_pronoun, is_animate
+from kriolu.engine.to_english.nouns.noun_features import get_governor
 from kriolu.engine.to_english.nouns.pronouns import get_pronoun_forms
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import BODY_NOUNS, is_in_class
@@ -17,12 +18,16 @@ OWNED_OBJECTS = {
     "support": ("family",),
     "change": ("name", "password", "address"),
     "spend": ("vacation",),
-    "leave": ("name", "number"),
-    "in": ("shoe",),
+    "leave": ("name", "number", "regards"),
+    "in": ("shoe", "blood"),
+    "send": ("blessing", "regards", "condolence"),
+    "give": ("condolence", "opinion", "blessing"),
+    "open": ("book", "notebook"),
 }
 KIN_VERBS = frozenset(
     {"respect", "obey", "visit", "call", "help", "see", "take", "bring", "leave", "miss", "pick up", "take care of"}
 )
+CONTROL_VERBS = frozenset({"tell", "ask", "teach", "let", "help", "make", "remind", "see"})
 BUTCHERED_PARTS = frozenset({"head", "skin", "tail", "bone"})
 CORPSE_VERBS = frozenset({"send", "bury", "find", "transport", "identify", "bring"})
 
@@ -64,7 +69,7 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         owners = (Category.SUBJECT,) if is_given else (Category.SUBJECT, Category.OBJECT)
         return "the" if has_named_owner else _find_possessive(chunk, owners)
     is_belonging = is_in_class(chunk.head, "belonging", "clothing") and chunk.before.head.english in OWNER_VERBS
-    is_belonging |= chunk.head.english in OWNED_OBJECTS.get(chunk.before.head.english, ())
+    is_belonging |= chunk.head.english in OWNED_OBJECTS.get(get_governor(chunk).head.english, ())
     is_spouse = is_in_class(chunk.head, "spouse") and chunk.before.head.english not in ("get", "find", "look for", "be")
     is_owned = len(chunk.words) == 1 and not chunk.is_subject and (is_belonging or is_spouse or _is_own_relative(chunk))
     return _find_possessive(chunk, (Category.SUBJECT,)) if is_owned else ""
@@ -124,7 +129,8 @@ def _find_possessive(chunk: Chunk, owner_categories: tuple[Category, ...]) -> st
     if chunk.previous.is_a(Category.OBJECT) and chunk.previous.head.english == "it":
         return "its"
     for other in candidates:
-        is_addressee = other.previous.head.english in ("tell", "ask") and other.next.head.lemma == "pa"
+        is_addressee = other.previous.head.english in CONTROL_VERBS
+        is_addressee &= other.next.head.lemma == "pa" or other.next.is_a(Category.VERB)
         if other.is_subject and other.head.english in INDEFINITE_PERSONS:
             return "their"
         is_other_party = other.head.english in ("we", "they") and other.is_subject and chunk.is_subject

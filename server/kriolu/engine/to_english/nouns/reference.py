@@ -52,7 +52,7 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: 
             chunk.set_english(_choose_relative_pronoun(chunk))
         elif chunk.is_a(Category.FIXED) and chunk.head.has(Feature.POSSESSOR):
             chunk.set_english(_choose_idiom_possessive(chunk))
-        elif chunk.is_a(Category.PHRASE, Category.FIXED) and MASCULINE_PRONOUN.search(chunk.head.english):
+        elif chunk.is_a(Category.PHRASE, Category.FIXED, Category.VERB) and MASCULINE_PRONOUN.search(chunk.head.english):
             _agree_idiom_gender(chunk, default_person)
         chunk.is_hidden |= _is_possessive_dative(chunk)
         for phrase in filter(None, (chunk, chunk.possessor)):
@@ -218,7 +218,7 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
         other
         for other in list_antecedents(chunk)
         if is_person(other)
-        or (may_have_thing_owner and other.is_subject and other.head.english != "one")
+        or (may_have_thing_owner and other.is_subject and other.head.english not in ("one", "this", "that"))
         or (chunk.head.english in BUTCHERED_PARTS and is_in_class(other.head, "food") and not other.is_plural)
     ]
     if word.source.startswith("-"):  # An object clitic names another owner than the subject: "laba-l ropa".

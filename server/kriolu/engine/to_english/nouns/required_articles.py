@@ -4,7 +4,7 @@ from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.conjuncts import UNCOUNTED_GOODS, is_bare_conjunct
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_in_prose
 from kriolu.engine.to_english.nouns.indefinite_articles import is_indefinite
-from kriolu.engine.to_english.nouns.noun_features import get_governor
+from kriolu.engine.to_english.nouns.noun_features import get_governor, get_governor_english
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature
@@ -95,7 +95,7 @@ def _is_identified(chunk: Chunk) -> bool:
         )
     adjectives = {word.english for word in chunk.words if word is not head}
     is_ranked = not adjectives.isdisjoint(RANKING_ADJECTIVES) and (
-        following.head.lemma in ("di", "ki", "a") or chunk.is_subject or previous.head.lemma == "na"
+        following.head.lemma in ("di", "ki", "a") or chunk.is_subject or chunk.is_plural or previous.head.lemma == "na"
     )
     is_positioned = not adjectives.isdisjoint(POSITION_ADJECTIVES) and previous.head.english != "have"
     is_utility = previous.head.english in UTILITY_VERBS and head.english in ("water", "oil", "gas", "electricity")
@@ -117,7 +117,7 @@ def _is_identified(chunk: Chunk) -> bool:
 def _is_nonspecific_clause(subject: Chunk) -> bool:
     """kuzas ki N ka ta ntende -> things that I don't understand"""
     verb, governor = subject.after, subject.before.before.before
-    is_existential = governor.head.lemma == "ten" and not governor.is_negated
+    is_existential = get_governor_english(governor) == "there be" and not governor.is_negated
     return is_existential or verb.is_negated or verb.has(Feature.MODAL, Feature.IMPERFECTIVE)
 
 

@@ -14,6 +14,7 @@ def takes_no_article(chunk: Chunk) -> bool:
     head, previous = chunk.head, chunk.before
     is_isolated = previous.is_a(Category.BOUNDARY, Category.PHRASE) and not chunk.is_subject
     is_isolated &= not previous.has(Feature.TAKES_OBJECT, Feature.TAKES_PERSON)
+    is_isolated &= chunk.previous.head.english != "even"
     is_set_off = chunk.next.is_a(Category.BOUNDARY, Category.SUBJECT) or previous.is_a(Category.PHRASE)
     is_vocative = (head.has(Feature.PERSON) or head.english == "family") and is_set_off and len(chunk.words) == 1
     is_numbered = chunk.next.is_a(Category.NUMBER) and not is_in_class(head, "business")

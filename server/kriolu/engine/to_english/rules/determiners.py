@@ -96,6 +96,7 @@ def _add_article_to_other(cursor: Cursor) -> Rewrite:
     is_one_of_two |= (
         cursor[1].english in ("table", "room") and cursor[-1].lemma == "na" and cursor[-2].has(Feature.PERSON)
     )
+    is_one_of_two |= is_in_class(cursor[1], "paired") or (cursor[-2].english == "where" and cursor[1].is_a(Category.NOUN))
     return (1, [DEFINITE_ARTICLE, cursor[0]]) if is_one_of_two and not cursor[-1].is_a(*SPECIFIERS) else None
 
 
@@ -112,7 +113,7 @@ def _mark_number_after_all(cursor: Cursor) -> Rewrite:
     specifier, noun = cursor[1], cursor[2]
     if cursor[-1].english == "have" and specifier.english in ("reason", "right", "chance", "opportunity"):
         return 1, [convert_word(cursor[0], Category.DETERMINER, "every")]
-    if specifier.english in ("weight", "strength", "effort", "responsibility", "blame", "salary", "pension"):
+    if specifier.english in ("a", "weight", "strength", "effort", "responsibility", "blame", "salary", "pension"):
         return 1, [replace(cursor[0], features=cursor[0].features - {Feature.PLURAL})]
     if not specifier.is_a(Category.POSSESSIVE, Category.DETERMINER) or not noun.is_a(Category.NOUN):
         return None
@@ -175,6 +176,7 @@ def _convert_compared_possession(cursor: Cursor) -> Rewrite:
         cursor[-1].english == "to" and cursor[-2].is_a(Category.ADJECTIVE)
     )
     is_compared |= cursor[-1].lemma in ("e", "era") and cursor[-2].is_a(Category.NEGATION)
+    is_compared |= cursor[-1].lemma in ("e", "era") and cursor[-2].english in (",", "that")
     is_compared |= cursor[-1].english in ("use", "prefer", "borrow", "wear", "bring")
     is_compared |= cursor[-1].lemma in ("na", "ku", "pa") or (cursor[-1].lemma == "so" and cursor[-2].english == ",")
     is_owner = owner.has(Feature.PERSON) and not owner.has(Feature.PLURAL) and owner.is_a(Category.NOUN, Category.NAME)

@@ -8,7 +8,7 @@ from kriolu.engine.to_english.nouns.antecedents import is_female
 from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS, get_pronoun_forms, get_reflexive_form
 from kriolu.engine.to_english.rules.determiners import DEFINITE_ARTICLE
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule, merge_sources
-from kriolu.engine.to_english.word_classes import is_in_class
+from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     PREDICATE_STARTS,
@@ -21,7 +21,7 @@ from kriolu.engine.to_english.words import (
 
 PLURAL_QUANTIFIERS = {"a few": "some", "some": "some", "any": "any", "many": "many", "a lot": "many", "very": "many"}
 NOUNLESS_NATIONALITIES = frozenset({"French", "English", "Dutch", "Spanish", "Portuguese", "Chinese", "Senegalese"})
-ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose"})
+ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose", "keep", "save"})
 
 
 @define_rule(Category.PREPOSITION, lemmas={"di"})
@@ -142,6 +142,15 @@ def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], adjective, Word(Category.NOUN, noun, features=frozenset({Feature.PERSON}))]
 
 
+@define_rule(Category.NAME, english=SEMANTIC_CLASSES["demonym"])
+def _convert_plural_demonym(cursor: Cursor) -> Rewrite:
+    """dôs aleman -> two Germans; xeiu di italianu -> full of Italians"""
+    is_counted = cursor[-1].is_a(Category.NUMBER) and cursor[-1].has(Feature.PLURAL)
+    if not is_counted and not (cursor[-1].lemma == "di" and is_in_class(cursor[-2], "collection")):
+        return None
+    return 1, [convert_word(cursor[0], Category.NOUN, cursor[0].english, Feature.PERSON, Feature.PLURAL, Feature.BARE)]
+
+
 @define_rule(Category.POSSESSIVE, english={"they"})
 def _convert_plural_possession(cursor: Cursor) -> Rewrite:
     """el sai ku ses amigu -> he went out with his friends"""
@@ -171,6 +180,15 @@ def _add_one_to_color(cursor: Cursor) -> Rewrite:
     if cursor[-1].is_a(Category.COPULA):
         return None
     return 2, [cursor[0], convert_word(color, Category.ADJECTIVE, color.english), Word(Category.NOUN, "one")]
+
+
+@define_rule(Category.ADJECTIVE, Category.NOUN, english=SEMANTIC_CLASSES["color"])
+def _merge_color_shade(cursor: Cursor) -> Rewrite:
+    """azul skuru -> dark blue"""
+    shade = {"skuru": "dark", "sukuru": "dark", "klaru": "light"}.get(cursor[1].lemma)
+    if not shade or not cursor[1].is_a(Category.ADJECTIVE) or cursor[0].english == "orange":
+        return None
+    return 2, [merge_sources(convert_word(cursor[0], Category.ADJECTIVE, f"{shade} {cursor[0].english}"), cursor[1])]
 
 
 @define_rule(Category.DEGREE, english={"more"})
@@ -218,6 +236,8 @@ PRO_FORM_RULES = (
     _convert_unowned_own,
     _convert_headless_quantifier,
     _add_one_to_color,
+    _merge_color_shade,
+    _convert_plural_demonym,
     _add_pronoun_to_comparative,
     _convert_plural_possession,
     _convert_possessive_pronoun,
