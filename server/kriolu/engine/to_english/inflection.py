@@ -49,6 +49,7 @@ PLURAL_NOUNS = frozenset(
 )
 # The Kriolu masculine plural covers both sexes.
 GROUP_PLURALS = {"father": "parents", "grandfather": "grandparents", "father-in-law": "in-laws"}
+NOUNLESS_NATIONALITIES = frozenset({"French", "English", "Dutch", "Spanish", "Portuguese", "Chinese", "Senegalese"})
 POSTMODIFIER = re.compile(r"(?= of | off$| (?:next door|across the street)$)")
 LAST_NOUN = re.compile(r"\w+(?=-in-law$)|child$|\b(?!\w+child$)\w+$")
 SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")
@@ -83,6 +84,8 @@ def is_plural_noun(phrase: str) -> bool:
 def pluralize_noun(phrase: str) -> str:
     if is_plural_noun(phrase) or phrase.endswith(" each"):
         return phrase
+    if phrase in NOUNLESS_NATIONALITIES:
+        return f"{phrase} people"
     if phrase in GROUP_PLURALS:
         return GROUP_PLURALS[phrase]
     head, *complement = POSTMODIFIER.split(phrase, maxsplit=1)

@@ -63,7 +63,8 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
     if _is_acknowledged(chunk):
         return "the"
     rule_label = _choose_default_label(chunk)
-    if rule_label == "a" and get_governor(chunk).head.english in ("buy", "look for", "and"):
+    is_sought = get_governor(chunk).head.english in ("buy", "look for", "and")
+    if rule_label == "a" and is_sought and not _may_be_bare(chunk):
         return rule_label
     determiners = _list_allowed_determiners(chunk)
     features = [*list_noun_features(chunk, rule_label), *list_article_features(chunk, model)]

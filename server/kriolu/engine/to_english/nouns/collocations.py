@@ -24,6 +24,7 @@ class Condition(StrEnum):
     GENERIC = auto()  # The governor is an imperfective verb or an infinitive.
     COMPLEMENT = auto()  # Like ALWAYS, but the noun may have a "di" complement.
     CLASSIFIED = auto()  # Like GENERIC, but the noun has a `classifying_adjective`.
+    SKILL = auto()  # The governor is the complement of a verb such as "learn".
     OWNED = auto()  # The noun has a possessive. The other conditions require a bare noun.
 
 
@@ -85,6 +86,10 @@ def find_noun_form(chunk: Chunk) -> NounForm | None:
 def _meets_condition(governor: Chunk, condition: Condition) -> bool:
     if condition is Condition.NEGATED:
         return governor.is_negated or governor.previous.head.english == "without"
+    if condition is Condition.SKILL:
+        link = governor.previous
+        skill = link.previous if link.is_a(Category.PREPOSITION, Category.OBJECT) else link
+        return skill.head.english in ("learn", "know how", "teach", "charge")
     if condition in (Condition.GENERIC, Condition.CLASSIFIED):
         is_taught = get_governor(governor).head.english == "teach"
         return (

@@ -73,7 +73,7 @@ def _attach_complement(
         noun.modifiers.append(_hyphenate_measurement(noun, complement))
     elif _is_modifier(noun, complement, model, has_own_complement=has_own_complement):
         noun.modifiers.append(complement)
-    elif complement.possessor and noun.is_bare and len(complement.words) == 1 and _is_listed_modifier(noun, complement):
+    elif complement.possessor and noun.is_bare and len(complement.words) == 1 and _is_class_modifier(noun, complement):
         noun.possessor, complement.possessor = complement.possessor, None
         noun.modifiers.append(complement)
     elif not has_own_complement and _is_described_modifier(noun, complement, model):
@@ -89,7 +89,7 @@ def _specify_possessor(noun: Chunk, possessor: Chunk) -> None:
     is_goods = is_in_class(noun.head, "clothing") or noun.head.english in ("toy", "store", "book", "bike")
     is_traded = is_goods and (noun.before.head.english in ("sell", "make", "sew") or noun.head.english == "store")
     is_kind = possessor.head.english in ("grown-up", "adult") or (
-        is_goods and possessor.head.english in ("man", "woman")
+        is_goods and (possessor.head.english in ("man", "woman") or possessor.head.lemma == "kriansa")
     )
     is_host = noun.head.lemma == "kaza" and possessor.head.english in ("friend", "colleague", "relative")
     if is_host and len(possessor.words) == 1 and not possessor.is_plural:
@@ -152,7 +152,7 @@ def _is_juxtaposed_modifier(noun: Chunk, following: Chunk) -> bool:
 def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
     specifier = noun.find_word(Category.DETERMINER, Category.POSSESSIVE, Category.NUMBER, Category.QUESTION)
     is_patient = complement.is_bare and is_in_class(noun.head, "objective_genitive_noun")
-    if noun.before.head.english in SOURCE_VERBS or is_patient:
+    if noun.before.head.english in SOURCE_VERBS or is_patient or is_in_class(complement.head, "taught_subject"):
         return False
     is_owned_container = complement.head.has(Feature.PERSON) and complement.find_word(Category.POSSESSIVE) is not None
     is_owned_container |= complement.is_a(Category.NAME) and complement.head.has(Feature.PERSON)
@@ -173,8 +173,8 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
         is_unlisted_name = not head.entry and not head.has(Feature.PLACE) and head.status is WordStatus.KNOWN
         is_personal_noun = noun.head.has(Feature.PERSON) or noun.head.english in ("house", "car", "birthday", "name")
         is_personal_noun |= is_in_class(noun.head, "owned_noun", "belonging", "clothing", "authored_noun", "body")
-        is_personal_noun |= is_in_class(noun.head, "private_property")
-        is_personal_noun &= noun.head.english not in BRANDED_NOUNS
+        is_personal_noun |= is_in_class(noun.head, "private_property", "document")
+        is_personal_noun &= noun.head.english not in (*BRANDED_NOUNS, "people", "folks", "person")
         is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
         return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
     if is_in_class(head, "animal_noun") and is_in_class(noun.head, "animal_possession"):
@@ -214,8 +214,10 @@ def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
     return Chunk([word], word)
 
 
-def _is_classifying_modifier(noun: Chunk, complement: Chunk) -> bool:
+def _is_class_modifier(noun: Chunk, complement: Chunk) -> bool:
     """lus di kuzinha -> kitchen light; árvi di Natal -> Christmas tree"""
+    if _is_listed_modifier(noun, complement):
+        return True
     is_source = any(chunk.head.english in SOURCE_VERBS | MOTION_VERBS for chunk in noun.iterate_backward())
     is_free = (
         is_in_class(noun.head, "container", "measure", "relational")
@@ -260,7 +262,7 @@ def _is_listed_modifier(noun: Chunk, complement: Chunk) -> bool:
     is_material = is_in_class(modifier, "material") and not is_in_class(noun.head, "unit", "relational")
     is_material &= head not in ("piece", "bit") and noun.before.head.english not in SOURCE_VERBS
     is_typical = head in MODIFIER_CLASSES and is_in_class(modifier, MODIFIER_CLASSES[head])
-    is_typical |= head == "teacher" and is_in_class(modifier, "taught_subject")
+    is_typical |= head in ("teacher", "test", "exam", "homework", "book") and is_in_class(modifier, "taught_subject")
     is_kind = not modifier.has(Feature.PERSON, Feature.PLACE) and not (complement.is_plural or complement.modifiers)
     is_kind &= complement.is_a(Category.NOUN) or not is_in_class(noun.head, "business", "venue")
     is_typical |= is_kind and is_in_class(noun.head, "compound_head") and complement.next.head.lemma != "ki"
@@ -273,7 +275,7 @@ def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own
     head, modifier = noun.head.english, complement.head.english
     if len(complement.words) > 1 or complement.possessor or _keeps_preposition(noun, complement):
         return False
-    if _is_listed_modifier(noun, complement) or _is_classifying_modifier(noun, complement):
+    if _is_class_modifier(noun, complement):
         return True
     if not complement.is_a(Category.NOUN):
         return False

@@ -35,6 +35,7 @@ SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smalle
 LINKING_VERBS = frozenset(
     {"be", "get", "become", "seem", "look", "feel", "stay", "keep", "smell", "taste", "sound", "turn", "remain"}
     | {"leave", "find", "make", "arrive", "come", "go", "die", "be born", "wake up", "live", "have"}
+    | {"come out", "turn out"}
 )
 
 
@@ -93,6 +94,8 @@ def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]
     adjectives = [replace(word, english=ATTRIBUTIVE_FORMS.get(word.english, word.english)) for word in adjectives]
     units += _generate_modifiers(_order_adjectives(chunk, adjectives), is_superlative=is_superlative(chunk))
     units += [unit for modifier in chunk.modifiers for unit in _generate_compound_modifier(modifier)]
+    if chunk.modifiers and units[-1].text == "room" and is_in_class(chunk.head, "room_part"):
+        units[-1] = replace(units[-1], text="bedroom")
     units += [chunk.head.create_unit(_inflect_head(chunk)), *(noun.create_unit() for noun in nouns[1:])]
     if chunk.possessor:
         quantifiers = [word.create_unit("all of") for word in chunk.words if word.english == "all"]
@@ -103,8 +106,9 @@ def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]
         specifiers = _generate_specifiers(chunk)
     if units[0].text == "so" and specifiers[-1].text in ("a", "some", "the", "") and len(units) > 2:
         return _generate_such_phrase(chunk, units, specifiers[-1])
-    if specifiers[-1].text == "a":
-        specifiers[-1] = replace(specifiers[-1], text=choose_indefinite_article(units[0].text))
+    if specifiers[-1].text in ("a", "half a"):
+        article = choose_indefinite_article(units[0].text)
+        specifiers[-1] = replace(specifiers[-1], text=specifiers[-1].text.removesuffix("a") + article)
     return specifiers + units
 
 
@@ -128,11 +132,12 @@ def _inflect_head(chunk: Chunk) -> str:
 
 
 def _order_adjectives(chunk: Chunk, adjectives: list[Word]) -> list[Word]:
-    """The adjective nearest to the noun in Kriolu stays nearest in English."""
+    """The adjective nearest to the noun in Kriolu stays nearest in English, but colors and origins come last."""
     if chunk.find_word(Category.DEGREE, Category.CONJUNCTION) or chunk.head not in chunk.words:
         return adjectives
     prenominal_count = sum(word.is_a(Category.ADJECTIVE) for word in chunk.words[: chunk.words.index(chunk.head)])
-    return adjectives[:prenominal_count] + adjectives[prenominal_count:][::-1]
+    ordered = adjectives[:prenominal_count] + adjectives[prenominal_count:][::-1]
+    return sorted(ordered, key=lambda word: (word.english.istitle(), is_in_class(word, "color")))
 
 
 def _generate_modifiers(words: Sequence[Word], *, is_superlative: bool) -> list[OutputUnit]:
@@ -143,7 +148,7 @@ def _generate_modifiers(words: Sequence[Word], *, is_superlative: bool) -> list[
             comparative = compare_adjective(word.english, is_superlative=is_superlative and degree.english == "more")
             unit = word.create_unit(degree.english.removesuffix("more") + comparative)
             units[-1] = replace(unit, source_text=f"{degree.source} {word.source}")
-        elif word.english == "very" and words[index + 1 : index + 2] and words[index + 1].english in ("more", "better"):
+        elif word.english == "very" and words[index + 1 : index + 2] and words[index + 1].english in ("more", "better", "less"):
             units.append(word.create_unit("much"))
         else:
             units.append(word.create_unit())
@@ -199,9 +204,10 @@ def _inflect_specifier(word: Word, chunk: Chunk) -> str:
     if english == "a" and (is_duration or chunk.head.english.rpartition(" ")[2] in NEVER_COUNTED_NOUNS):
         is_described = chunk.head.english == "help" and chunk.find_word(Category.ADJECTIVE) is not None
         return "a" if is_described or chunk.head.has(Feature.DIMINUTIVE) else "some"
+    is_uncounted_name = chunk.head.english == "fish" or (chunk.is_a(Category.NAME) and not chunk.is_plural)
     if chunk.head.english in ("clothes", "pajamas"):
         return PLURAL_QUANTIFIERS.get(english, "a lot of" if english == "many" else english)
-    if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (chunk.head.english == "fish" and english == "many"):
+    if (chunk.head.has(Feature.MASS) and not chunk.is_plural) or (is_uncounted_name and english == "many"):
         return MASS_QUANTIFIERS.get(english, english)
     if english in ("any", "some") and not is_in_class(chunk.head, "dish") and _is_indefinite_singular(word, chunk):
         return "a"

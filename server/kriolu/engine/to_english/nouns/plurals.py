@@ -89,7 +89,7 @@ def mark_number(chunk: Chunk) -> None:
 def _is_uncounted(chunk: Chunk) -> bool:
     """txeu bentu -> a lot of wind; se trabadjus -> his work"""
     if chunk.words[0].english in QUANTIFIERS and is_in_class(chunk.head, "uncountable_amount", "mass_in_quantity"):
-        return True
+        return chunk.head.lemma != "bes"
     is_marked = chunk.head.has(Feature.PLURAL) and not chunk.find_word(Category.NUMBER, Category.DETERMINER)
     return is_marked and is_in_class(chunk.head, "never_plural")
 

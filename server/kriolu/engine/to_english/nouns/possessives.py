@@ -23,6 +23,8 @@ OWNED_OBJECTS = {
     "send": ("blessing", "regards", "condolence"),
     "give": ("condolence", "opinion", "blessing"),
     "open": ("book", "notebook"),
+    **dict.fromkeys(("neglect", "finish", "continue", "give up on"), ("study",)),
+    **dict.fromkeys(("renew", "lose"), ("residence permit", "visa", "license")),
 }
 KIN_VERBS = frozenset(
     {"respect", "obey", "visit", "call", "help", "see", "take", "bring", "leave", "miss", "pick up", "take care of"}

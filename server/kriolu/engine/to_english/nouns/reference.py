@@ -195,7 +195,7 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
         return word
     if chunk.head.english in ("wife", "girlfriend") and not any(map(is_person, list_antecedents(chunk))):
         return word
-    if (chunk.possessor or chunk).head.english in ("husband", "boyfriend"):
+    if (chunk.possessor or chunk).head.english in ("husband", "boyfriend", "fiancé"):
         return replace(word, english="she")
     if chunk.before.head.english in ("give back", "return") and is_person(chunk.next.next):
         return replace(word, english="she" if is_female(chunk.next.next.head) else default_person)
@@ -203,6 +203,7 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
     is_personal = chunk.head.has(Feature.PERSON) or is_in_class(
         chunk.head, "belonging", "clothing", "business", "money", "owned_noun", "illness", "human_attribute"
     )
+    is_personal |= is_in_class(chunk.head, "document", "journey")
     is_personal |= chunk.head.english in BODY_NOUNS and not any(
         is_in_class(other.head, "animal_noun", "furniture", "food") for other in chunk.iterate_backward()
     )

@@ -100,10 +100,21 @@ def _add_article_to_other(cursor: Cursor) -> Rewrite:
     return (1, [DEFINITE_ARTICLE, cursor[0]]) if is_one_of_two and not cursor[-1].is_a(*SPECIFIERS) else None
 
 
+@define_rule(Category.NUMBER)
+def _order_ranked_count(cursor: Cursor) -> Rewrite:
+    """três últimu resibu -> the last three receipts"""
+    number, rank = cursor[0], cursor[1]
+    if rank.english not in ("first", "last", "next") or not number.has(Feature.PLURAL) or not cursor[2].is_a(Category.NOUN):
+        return None
+    count = merge_sources(replace(number, english=f"{rank.english} {number.english}"), rank)
+    return 2, [count] if cursor[-1].is_a(*SPECIFIERS) else [DEFINITE_ARTICLE, count]
+
+
 @define_rule(Category.NOUN, english={"home"})
 def _convert_specific_home(cursor: Cursor) -> Rewrite:
     """kaza undi N nase -> the house where I was born"""
     is_specific = cursor[1].english == "where" or cursor[-1].english == "keep"
+    is_specific |= cursor[1].lemma == "di" and cursor[2].is_a(Category.NAME) and not cursor[2].entry
     return (1, [replace(cursor[0], english="house")]) if is_specific else None
 
 
@@ -225,6 +236,7 @@ DETERMINER_RULES = (
     _convert_all_after_bare_noun,
     _insert_whole_in_idiom,
     _add_article_to_other,
+    _order_ranked_count,
     *COUNTABILITY_RULES,
     _convert_specific_home,
     _mark_number_after_all,

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from kriolu.engine.to_english.cursor import Cursor
+from kriolu.engine.to_english.inflection import NOUNLESS_NATIONALITIES
 from kriolu.engine.to_english.nouns.animacy_cues import TRANSFER_VERBS
 from kriolu.engine.to_english.nouns.antecedents import is_female
 from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS, get_pronoun_forms, get_reflexive_form
@@ -20,7 +21,7 @@ from kriolu.engine.to_english.words import (
 )
 
 PLURAL_QUANTIFIERS = {"a few": "some", "some": "some", "any": "any", "many": "many", "a lot": "many", "very": "many"}
-NOUNLESS_NATIONALITIES = frozenset({"French", "English", "Dutch", "Spanish", "Portuguese", "Chinese", "Senegalese"})
+JOB_VERBS = frozenset({"get", "find", "look for", "have", "want", "offer", "apply for", "for"})
 ACQUIRING_VERBS = frozenset({"buy", "make", "cook", "get", "order", "choose", "keep", "save"})
 
 
@@ -118,6 +119,9 @@ def _convert_ordinal_predicate(cursor: Cursor) -> Rewrite:
     is_headless = cursor[1].is_a(Category.RELATIVE) or (
         cursor[1].is_a(Category.BOUNDARY) and cursor[-1].is_a(Category.COPULA)
     )
+    is_object = cursor[-1].english in ("like", "prefer", "want") and cursor[1].is_a(Category.BOUNDARY)
+    if is_object:
+        return 1, [DEFINITE_ARTICLE, cursor[0], Word(Category.NOUN, "one")]
     if not cursor[-1].is_a(Category.COPULA, Category.CONJUNCTION) or not is_headless:
         return None
     subject = cursor[-2] if cursor[-1].is_a(Category.COPULA) else cursor.words[0]
@@ -127,7 +131,7 @@ def _convert_ordinal_predicate(cursor: Cursor) -> Rewrite:
     return 1, [DEFINITE_ARTICLE, cursor[0], Word(Category.NOUN, "one", features=features)]
 
 
-@define_rule(Category.DETERMINER, english={"a"})
+@define_rule(Category.DETERMINER, english={"a", "the", "that"})
 def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
     """un purtugês -> a Portuguese man"""
     nationality = cursor[1]
@@ -140,6 +144,22 @@ def _add_noun_to_nationality(cursor: Cursor) -> Rewrite:
     noun = "woman" if nationality.source.lower().endswith("a") else "man"
     adjective = replace(nationality, category=Category.ADJECTIVE)
     return 2, [cursor[0], adjective, Word(Category.NOUN, noun, features=frozenset({Feature.PERSON}))]
+
+
+@define_rule(Category.ADJECTIVE, english=NOUNLESS_NATIONALITIES | {"German", "Italian"})
+def _convert_owned_language(cursor: Cursor) -> Rewrite:
+    """nha purtugês ka é bon -> my Portuguese is not good"""
+    is_language = cursor[-1].is_a(Category.POSSESSIVE) and not cursor[1].is_a(Category.NOUN)
+    return (1, [convert_word(cursor[0], Category.NOUN, cursor[0].english, Feature.MASS)]) if is_language else None
+
+
+@define_rule(Category.NOUN, english={"job", "work", "position", "vacancy"})
+def _convert_job_title(cursor: Cursor) -> Rewrite:
+    """ranja trabadju di guarda -> get a job as a guard"""
+    is_sought = cursor[-1 - cursor[-1].has(Feature.INDEFINITE)].english in JOB_VERBS
+    if not is_sought or cursor[1].lemma != "di" or not (cursor[2].is_a(Category.NOUN) and cursor[2].has(Feature.PERSON)):
+        return None
+    return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "as"), lemma="komu")]
 
 
 @define_rule(Category.NAME, english=SEMANTIC_CLASSES["demonym"])
@@ -238,6 +258,8 @@ PRO_FORM_RULES = (
     _add_one_to_color,
     _merge_color_shade,
     _convert_plural_demonym,
+    _convert_owned_language,
+    _convert_job_title,
     _add_pronoun_to_comparative,
     _convert_plural_possession,
     _convert_possessive_pronoun,
