@@ -34,7 +34,12 @@ def _fit_features(samples: Sequence[Sample], labels: Sequence[str], features: Se
     """Fit a multinomial logistic regression with AdaGrad, over the labels that each decision allows."""
     feature_indexes = {feature: index for index, feature in enumerate(features)}
     rows, columns = np.array(
-        [(row, feature_indexes[feature]) for row, sample in enumerate(samples) for feature in sample.decision.features if feature in feature_indexes]
+        [
+            (row, feature_indexes[feature])
+            for row, sample in enumerate(samples)
+            for feature in sample.decision.features
+            if feature in feature_indexes
+        ]
     ).T
     targets = np.array([[sample.label == label for sample in samples] for label in labels])
     mask = np.array([[label in sample.decision.labels for sample in samples] for label in labels])

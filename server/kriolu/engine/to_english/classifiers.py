@@ -49,7 +49,9 @@ def find_best_label(decision: Decision, weights: Mapping[str, Sequence[int]], la
     return max(decision.labels, key=lambda label: scores[label] + RULE_MARGIN * (label == decision.rule_label))
 
 
-def _sum_weights(features: Sequence[str], weights: Mapping[str, Sequence[int]], labels: Sequence[str]) -> dict[str, int]:
+def _sum_weights(
+    features: Sequence[str], weights: Mapping[str, Sequence[int]], labels: Sequence[str]
+) -> dict[str, int]:
     rows = [weights[feature] for feature in features if feature in weights]
     return dict(zip(labels, map(sum, zip([0] * len(labels), *rows, strict=True)), strict=True))
 

@@ -5,33 +5,24 @@ from dataclasses import replace
 
 from kriolu.engine.rendering import WordStatus
 from kriolu.engine.to_english.english_model import EnglishModel
+from kriolu.engine.to_english.nouns.compound_modifiers import (
+    SOURCE_VERBS,
+    is_class_modifier,
+    is_compound_modifier,
+    is_described_modifier,
+)
 from kriolu.engine.to_english.nouns.possessives import RECIPIENT_VERBS
 from kriolu.engine.to_english.nouns.pronouns import POSSESSIVE_PRONOUNS
-from kriolu.engine.to_english.nouns.required_articles import RANKING_ADJECTIVES
 from kriolu.engine.to_english.rules.rewriting import merge_sources
 from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
-from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MOTION_VERBS, SEMANTIC_CLASSES, is_in_class
+from kriolu.engine.to_english.word_classes import DURATION_NOUNS, is_in_class
 from kriolu.engine.to_english.words import VERBS, Category, Feature, Word
 
-# A noun that "of" follows this often is relational, like "part" or "kind", and keeps its "of".
-RELATIONAL_NOUN_SHARE = 0.2
-MIN_COMPOUND_ASSOCIATION = 2.0
-MIN_DESCRIBED_COMPOUND_ASSOCIATION = 3.0
 NAME_PREFIXES = frozenset({"Lake", "Mount", "Hurricane", "Cape", "Fort", "Hill", "Mountain", "Storm", "Project"})
-SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
 NUMBER_NOUNS = frozenset({"hundreds", "thousands", "millions", "dozens", "thousand", "million", "majority"})
-UNCOMPOUNDED_HEADS = frozenset(
-    {"back", "front", "bottom", "middle", "one", "need", "lack", "escudo", "euro", "dollar", "color"}
-)
-MODIFIER_CLASSES = {
-    "number": "numbered_noun",
-    "letter": "letter_topic",
-    **dict.fromkeys(("teacher", "test", "exam"), "school_subject"),
-}
 BRANDED_NOUNS = frozenset({"charger", "remote", "remote control", "card", "ticket", "password", "flight", "store"})
 ATTRIBUTIVE_UNITS = {"floor": "story", "room": "bedroom", "place": "seat"}
 WEARERS = {"child": "children's", "man": "men's", "woman": "women's"}
-NON_MODIFIERS = frozenset({"night", "morning", "afternoon", "evening", "dawn"})
 POSSESSIVE_DETERMINERS = {independent: subject for subject, independent in POSSESSIVE_PRONOUNS.items()}
 
 
@@ -71,12 +62,12 @@ def _attach_complement(
         noun.modifiers.append(Chunk([wearers], wearers))
     elif _is_measurement(noun, complement) and complement.next.head.lemma != "di":
         noun.modifiers.append(_hyphenate_measurement(noun, complement))
-    elif _is_modifier(noun, complement, model, has_own_complement=has_own_complement):
+    elif is_compound_modifier(noun, complement, model, has_own_complement=has_own_complement):
         noun.modifiers.append(complement)
-    elif complement.possessor and noun.is_bare and len(complement.words) == 1 and _is_class_modifier(noun, complement):
+    elif complement.possessor and noun.is_bare and len(complement.words) == 1 and is_class_modifier(noun, complement):
         noun.possessor, complement.possessor = complement.possessor, None
         noun.modifiers.append(complement)
-    elif not has_own_complement and _is_described_modifier(noun, complement, model):
+    elif not has_own_complement and is_described_modifier(noun, complement, model):
         noun.words += complement.words[1:]
         noun.modifiers.append(Chunk([complement.head], complement.head))
     else:
@@ -212,93 +203,3 @@ def _hyphenate_measurement(noun: Chunk, measurement: Chunk) -> Chunk:
     english = f"{count}-{ATTRIBUTIVE_UNITS.get(unit.english, unit.english)}{'-old' if is_age else ''}"
     word = merge_sources(replace(unit, english=english, source=number.source), unit)
     return Chunk([word], word)
-
-
-def _is_class_modifier(noun: Chunk, complement: Chunk) -> bool:
-    """lus di kuzinha -> kitchen light; árvi di Natal -> Christmas tree"""
-    if _is_listed_modifier(noun, complement):
-        return True
-    is_source = any(chunk.head.english in SOURCE_VERBS | MOTION_VERBS for chunk in noun.iterate_backward())
-    is_free = (
-        is_in_class(noun.head, "container", "measure", "relational")
-        or noun.head.has(Feature.PERSON)
-        or complement.is_plural
-    )
-    return is_in_class(complement.head, "classifier") and not is_source and not is_free
-
-
-def _is_described_modifier(noun: Chunk, complement: Chunk, model: EnglishModel) -> bool:
-    """barku di péska spanhol -> Spanish fishing boat; muxila di skóla más baratu -> cheaper school backpack"""
-    head, *adjectives = complement.words
-    if not head.is_a(Category.NOUN) or not adjectives or complement.is_plural or complement.possessor:
-        return False
-    if head.has(Feature.PERSON) or is_in_class(noun.head, "container", "measure", "relational") or complement.modifiers:
-        return False
-    is_compound = model.score_association(head.english, noun.head.english) > MIN_DESCRIBED_COMPOUND_ASSOCIATION
-    modifier = Chunk([head], head)
-    is_simple = _is_modifier(noun, modifier, model, has_own_complement=False)
-    is_specified = not noun.is_bare or is_in_class(noun.head, "food", "drink")
-    is_graded = complement.find_word(Category.DEGREE) is not None
-    return is_simple and (is_compound or is_specified or is_graded or _is_listed_modifier(noun, modifier))
-
-
-def _keeps_preposition(noun: Chunk, complement: Chunk) -> bool:
-    """sinkuénta skudu di kuentru -> fifty escudos of cilantro; da un livru di prezenti -> give a book as a gift"""
-    head, modifier = noun.head.english, complement.head.english
-    is_ranked_in_period = noun.words[0].english in RANKING_ADJECTIVES and modifier in DURATION_NOUNS
-    is_load = head == "truck" and modifier in ("sand", "stone", "gravel", "cement", "firewood")
-    is_allergen_list = head == "allergy" and complement.next.head.english == "and"
-    is_gift = modifier in ("gift", "present") and noun.before.is_a(Category.VERB, Category.OBJECT)
-    is_gift &= head not in ("paper", "box", "bag", "card", "store", "shop")
-    is_uncompounded = head in UNCOMPOUNDED_HEADS or " of " in modifier
-    return is_uncompounded or is_ranked_in_period or is_load or is_allergen_list or is_gift
-
-
-def _is_listed_modifier(noun: Chunk, complement: Chunk) -> bool:
-    """Return whether a word class makes `complement` a modifier: "student visa", "gold ring", "math test"."""
-    head, modifier = noun.head.english, complement.head
-    is_role = is_in_class(modifier, "role_modifier") and not noun.head.has(Feature.PERSON)
-    is_role &= not complement.is_plural and not is_in_class(noun.head, "relational")
-    is_material = is_in_class(modifier, "material") and not is_in_class(noun.head, "unit", "relational")
-    is_material &= head not in ("piece", "bit") and noun.before.head.english not in SOURCE_VERBS
-    is_typical = head in MODIFIER_CLASSES and is_in_class(modifier, MODIFIER_CLASSES[head])
-    is_typical |= head in ("teacher", "test", "exam", "homework", "book") and is_in_class(modifier, "taught_subject")
-    is_kind = not modifier.has(Feature.PERSON, Feature.PLACE) and not (complement.is_plural or complement.modifiers)
-    is_kind &= complement.is_a(Category.NOUN) or not is_in_class(noun.head, "business", "venue")
-    is_typical |= is_kind and is_in_class(noun.head, "compound_head") and complement.next.head.lemma != "ki"
-    is_typical |= is_in_class(modifier, "compound_modifier") and not is_in_class(noun.head, "relational", "measure")
-    is_typical &= head != "number" or not complement.is_plural
-    return is_role or is_material or is_typical or f"{modifier.english} {head}" in SEMANTIC_CLASSES["listed_compound"]
-
-
-def _is_modifier(noun: Chunk, complement: Chunk, model: EnglishModel, *, has_own_complement: bool) -> bool:
-    head, modifier = noun.head.english, complement.head.english
-    if len(complement.words) > 1 or complement.possessor or _keeps_preposition(noun, complement):
-        return False
-    if _is_class_modifier(noun, complement):
-        return True
-    if not complement.is_a(Category.NOUN):
-        return False
-    if noun.head.has(Feature.PERSON) and not model.get_count(modifier, head):
-        return False
-    if noun.has(Feature.COMPARATIVE) or noun.find_word(Category.DEGREE) or noun.before.head.english in SOURCE_VERBS:
-        return False
-    if (is_in_class(complement.head, "vehicle") or modifier == "foot") and any(
-        chunk.head.english in MOTION_VERBS or is_in_class(chunk.head, "transport_verb")
-        for chunk in noun.iterate_backward()
-    ):
-        return False
-    if is_in_class(noun.head, "container", "measure") or (
-        modifier in NON_MODIFIERS and not model.get_count(modifier, head)
-    ):
-        return False
-    if noun.has(Feature.CAPITALIZED) != complement.has(Feature.CAPITALIZED) or complement.head.has(Feature.PERSON):
-        return False
-    of_share = model.get_successor_share(head, "of")
-    if model.score_association(modifier, head) > MIN_COMPOUND_ASSOCIATION + 3 * of_share:
-        return not complement.modifiers or not has_own_complement
-    is_simple = not complement.head.has(Feature.PLURAL) and not complement.modifiers and not has_own_complement
-    is_simple &= not (
-        is_in_class(complement.head, "source_location") and is_in_class(noun.before.head, "sourcing_verb")
-    )
-    return is_simple and of_share < RELATIONAL_NOUN_SHARE / 2 and " " not in head

@@ -148,7 +148,11 @@ def _generate_modifiers(words: Sequence[Word], *, is_superlative: bool) -> list[
             comparative = compare_adjective(word.english, is_superlative=is_superlative and degree.english == "more")
             unit = word.create_unit(degree.english.removesuffix("more") + comparative)
             units[-1] = replace(unit, source_text=f"{degree.source} {word.source}")
-        elif word.english == "very" and words[index + 1 : index + 2] and words[index + 1].english in ("more", "better", "less"):
+        elif (
+            word.english == "very"
+            and words[index + 1 : index + 2]
+            and words[index + 1].english in ("more", "better", "less")
+        ):
             units.append(word.create_unit("much"))
         else:
             units.append(word.create_unit())
@@ -177,7 +181,12 @@ def _generate_specifiers(chunk: Chunk) -> list[OutputUnit]:
         elif word.english == "other" and not chunk.is_plural and (not units or units[-1].text == "a"):
             is_uncountable = chunk.head.has(Feature.MASS) and not is_in_class(chunk.head, "drink")
             units = [word.create_unit("other" if is_uncountable else "another")]
-        elif units and units[-1].text in DEFINITE_SPECIFIERS and word.is_a(Category.NUMBER) and word.english.startswith("a "):
+        elif (
+            units
+            and units[-1].text in DEFINITE_SPECIFIERS
+            and word.is_a(Category.NUMBER)
+            and word.english.startswith("a ")
+        ):
             units.append(word.create_unit(word.english.removeprefix("a ")))
         elif not (has_possessive and word.english == "the"):
             units.append(word.create_unit(_inflect_specifier(word, chunk)))

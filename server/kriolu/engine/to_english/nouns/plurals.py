@@ -1,5 +1,6 @@
 """Supply the grammatical number that a Kriolu noun leaves unmarked."""
 
+import re
 from dataclasses import replace
 
 from kriolu.engine.to_english.classifiers import NUMBER_CLASSIFIER, Decision
@@ -38,6 +39,7 @@ FORM_FEATURES = {
     NounForm.PLURAL: (Feature.PLURAL, Feature.BARE),
     NounForm.DEFINITE_PLURAL: (Feature.PLURAL,),
 }
+LETTER_LABEL = re.compile("X*[A-Z]")
 SURFACE_ADJECTIVES = frozenset({"dirty", "wet", "clean", "cold", "empty", "bare", "muddy", "sweaty"})
 # The Zipf frequency of a noun's plural minus that of its singular must exceed these.
 MIN_COUNTABLE_ADVANTAGE = -0.75
@@ -49,16 +51,8 @@ def mark_number(chunk: Chunk) -> None:
     head = chunk.head
     if not chunk.is_a(Category.NOUN) or not (head.entry or head.english == "person" or " " in head.source):
         return
-    if head.has(Feature.PLURAL) and chunk.words[0].source.lower() == "un" and not chunk.find_word(Category.NUMBER):
-        chunk.head = replace(head, features=head.features - {Feature.PLURAL})
-        chunk.words = [chunk.head if word is head else word for word in chunk.words]
-        return
-    if chunk.next.is_a(Category.NAME) and len(chunk.next.head.english) == 1:  # vitamina D -> vitamin D
-        chunk.head = head.add_features(Feature.BARE)
-        return
-    if _is_uncounted(chunk):
-        features = head.features - {Feature.PLURAL} if is_in_class(head, "never_plural") else head.features
-        chunk.head = replace(head, features=features | {Feature.MASS})
+    if (features := _find_singular_features(chunk)) is not None:
+        chunk.head = replace(head, features=features)
         chunk.words = [chunk.head if word is head else word for word in chunk.words]
         return
     is_predicate = head.has(Feature.PERSON) and chunk.before.head.english in ("be", "become", "like")
@@ -84,6 +78,20 @@ def mark_number(chunk: Chunk) -> None:
         chunk.head = head.add_features(Feature.PLURAL, Feature.BARE)
     elif (is_countable and has_plural_cue(chunk)) or _choose_number(chunk, advantage) == "plural":
         chunk.head = head.add_features(Feature.PLURAL)
+
+
+def _find_singular_features(chunk: Chunk) -> frozenset[Feature] | None:
+    """un sandis -> a sandwich; vitamina D -> vitamin D. Return the head's features, or None when it may be plural."""
+    head = chunk.head
+    if head.has(Feature.PLURAL) and chunk.words[0].source.lower() == "un" and not chunk.find_word(Category.NUMBER):
+        return head.features - {Feature.PLURAL}
+    if LETTER_LABEL.fullmatch(chunk.next.head.english) and chunk.next.is_a(Category.NAME, Category.SYMBOL):
+        return head.features | {Feature.BARE}
+    if _is_uncounted(chunk):
+        return (head.features - {Feature.PLURAL} if is_in_class(head, "never_plural") else head.features) | {
+            Feature.MASS
+        }
+    return None
 
 
 def _is_uncounted(chunk: Chunk) -> bool:
@@ -248,7 +256,11 @@ def _is_implicitly_plural(chunk: Chunk, plural_advantage: float) -> bool:
     if governor.is_a(Category.COPULA) or governor.head.english == "become":
         subject = governor.before
         is_plural_subject = subject.is_subject and (subject.is_plural or _is_second_conjunct(subject))
-        return (chunk.head.has(Feature.PERSON) or english.endswith(" friend")) and is_plural_subject and not subject.has(Feature.POLITE)
+        return (
+            (chunk.head.has(Feature.PERSON) or english.endswith(" friend"))
+            and is_plural_subject
+            and not subject.has(Feature.POLITE)
+        )
     if (
         governor.is_a(Category.CONJUNCTION)
         and governor.before.is_a(Category.NOUN)

@@ -27,7 +27,7 @@ FEMALE_CUE = re.compile(
 FEMININE_FORMS = {"he": "she", "him": "her", "his": "her", "himself": "herself"}
 MASCULINE_PRONOUN = re.compile(rf"\b({'|'.join(FEMININE_FORMS)})\b")
 THING_PRONOUNS = frozenset({"everything", "all", "something", "anything", "nothing"})
-CAUSATIVE_VERBS = frozenset({"make", "let", "help", "tell", "order", "see"})
+CAUSATIVE_VERBS = frozenset({"make", "let", "help", "tell", "order", "see", "teach"})
 
 
 @dataclass(slots=True)
@@ -52,7 +52,9 @@ def resolve_references(chunks: Sequence[Chunk], model: EnglishModel, discourse: 
             chunk.set_english(_choose_relative_pronoun(chunk))
         elif chunk.is_a(Category.FIXED) and chunk.head.has(Feature.POSSESSOR):
             chunk.set_english(_choose_idiom_possessive(chunk))
-        elif chunk.is_a(Category.PHRASE, Category.FIXED, Category.VERB) and MASCULINE_PRONOUN.search(chunk.head.english):
+        elif chunk.is_a(Category.PHRASE, Category.FIXED, Category.VERB) and MASCULINE_PRONOUN.search(
+            chunk.head.english
+        ):
             _agree_idiom_gender(chunk, default_person)
         chunk.is_hidden |= _is_possessive_dative(chunk)
         for phrase in filter(None, (chunk, chunk.possessor)):

@@ -11,6 +11,7 @@ from kriolu.engine.to_english.words import CLAUSE_OPENERS, PREDICATE_STARTS, SPE
 
 THING_PRONOUNS = {"a": "something", "some": "something", "any": "anything", "all": "everything"}
 TELLING_VERBS = frozenset({"tell", "give", "show", "explain", "send", "say", "teach"})
+KIN_NAMES = frozenset({"mom", "dad", "grandma", "grandpa", "auntie", "grandmother", "grandfather"})
 DEFINITE_ARTICLE = Word(Category.DETERMINER, "the", features=frozenset({Feature.DEFINITE}))
 
 
@@ -96,7 +97,7 @@ def _add_article_to_other(cursor: Cursor) -> Rewrite:
     is_one_of_two |= (
         cursor[1].english in ("table", "room") and cursor[-1].lemma == "na" and cursor[-2].has(Feature.PERSON)
     )
-    is_one_of_two |= is_in_class(cursor[1], "paired") or (cursor[-2].english == "where" and cursor[1].is_a(Category.NOUN))
+    is_one_of_two |= cursor[-2].english == "where" and cursor[1].is_a(Category.NOUN) and cursor[2].lemma != "di"
     return (1, [DEFINITE_ARTICLE, cursor[0]]) if is_one_of_two and not cursor[-1].is_a(*SPECIFIERS) else None
 
 
@@ -104,7 +105,11 @@ def _add_article_to_other(cursor: Cursor) -> Rewrite:
 def _order_ranked_count(cursor: Cursor) -> Rewrite:
     """três últimu resibu -> the last three receipts"""
     number, rank = cursor[0], cursor[1]
-    if rank.english not in ("first", "last", "next") or not number.has(Feature.PLURAL) or not cursor[2].is_a(Category.NOUN):
+    if (
+        rank.english not in ("first", "last", "next")
+        or not number.has(Feature.PLURAL)
+        or not cursor[2].is_a(Category.NOUN)
+    ):
         return None
     count = merge_sources(replace(number, english=f"{rank.english} {number.english}"), rank)
     return 2, [count] if cursor[-1].is_a(*SPECIFIERS) else [DEFINITE_ARTICLE, count]
@@ -198,7 +203,9 @@ def _convert_compared_possession(cursor: Cursor) -> Rewrite:
         return None
     genitive = merge_sources(replace(owner, english=f"{owner.english}'s", entry=None), cursor[0])
     # Feature.MASS keeps the final "s" from making the verb plural.
-    return owner_offset + 1, [*cursor.list_words(1, owner_offset), genitive.add_features(Feature.MASS)]
+    is_common_noun = owner_offset == 1 and owner.is_a(Category.NOUN) and owner.english.lower() not in KIN_NAMES
+    specifiers = [DEFINITE_ARTICLE] if is_common_noun else cursor.list_words(1, owner_offset)
+    return owner_offset + 1, [*specifiers, genitive.add_features(Feature.MASS)]
 
 
 @define_rule(Category.ADVERB, lemmas={"li"})

@@ -157,7 +157,11 @@ def _convert_owned_language(cursor: Cursor) -> Rewrite:
 def _convert_job_title(cursor: Cursor) -> Rewrite:
     """ranja trabadju di guarda -> get a job as a guard"""
     is_sought = cursor[-1 - cursor[-1].has(Feature.INDEFINITE)].english in JOB_VERBS
-    if not is_sought or cursor[1].lemma != "di" or not (cursor[2].is_a(Category.NOUN) and cursor[2].has(Feature.PERSON)):
+    if (
+        not is_sought
+        or cursor[1].lemma != "di"
+        or not (cursor[2].is_a(Category.NOUN) and cursor[2].has(Feature.PERSON))
+    ):
         return None
     return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "as"), lemma="komu")]
 
