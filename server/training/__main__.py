@@ -6,6 +6,7 @@ The features of `animacy` use the committed `arguments` table, so run it twice a
 
 import argparse
 from collections.abc import Sequence
+from functools import partial
 
 from kriolu.engine.to_english.classifiers import (
     ANIMACY_CLASSIFIER,
@@ -29,15 +30,18 @@ LABEL_READERS: dict[Classifier, LabelReader] = {
     PREPOSITION_CLASSIFIER: read_preposition_label,
     TENSE_CLASSIFIER: read_tense_label,
 }
+# Rarer features are dropped, which keeps the table of the largest sample set quick to load.
+MIN_FEATURE_COUNTS = {ARGUMENT_CLASSIFIER: 6}
 VALIDATION_INTERVAL = 5
 
 
 def train_classifier(classifier: Classifier, samples: Sequence[Sample]) -> None:
+    fit_samples = partial(fit_weights, labels=classifier.labels, min_feature_count=MIN_FEATURE_COUNTS.get(classifier, 1))
     validation = samples[::VALIDATION_INTERVAL]
     training = [sample for index, sample in enumerate(samples) if index % VALIDATION_INTERVAL]
-    accuracy = measure_accuracy(validation, fit_weights(training, classifier.labels), classifier.labels)
+    accuracy = measure_accuracy(validation, fit_samples(training), classifier.labels)
     rule_accuracy = sum(sample.label == sample.decision.rule_label for sample in validation) / len(validation)
-    write_table(classifier, fit_weights(samples, classifier.labels))
+    write_table(classifier, fit_samples(samples))
     print(f"{classifier.path.name}: rules {rule_accuracy:.1%}, classifier {accuracy:.1%} of {len(validation)}")
 
 

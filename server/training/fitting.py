@@ -1,5 +1,6 @@
 """Fit, evaluate and store the weights of a linear classifier."""
 
+from collections import Counter
 from collections.abc import Sequence
 from typing import NamedTuple
 
@@ -10,8 +11,8 @@ from kriolu.engine.to_english.classifiers import Classifier, Decision, find_best
 ITERATION_COUNT = 200
 LEARNING_RATE = 0.5
 L2_PENALTY = 0.6
-# Sample weights by label and feature. A missed bare plural spoils a sentence more often than a spurious one does.
-SAMPLE_WEIGHTS = {("plural", "determiner=bare body=False"): 1.8}
+# Sample weights by label and feature. Missing these labels spoils a sentence more often than choosing them wrongly.
+SAMPLE_WEIGHTS = {("plural", "determiner=bare body=False"): 1.6, ("person", "antecedent=none"): 1.4}
 # Weights are stored as integers, in tenths. A feature with no weight of MIN_STORED_WEIGHT is dropped.
 WEIGHT_SCALE = 10
 MIN_STORED_WEIGHT = 2
@@ -24,9 +25,10 @@ class Sample(NamedTuple):
     label: str
 
 
-def fit_weights(samples: Sequence[Sample], labels: Sequence[str]) -> Weights:
+def fit_weights(samples: Sequence[Sample], labels: Sequence[str], min_feature_count: int = 1) -> Weights:
     """Fit all features, then refit only those that reach MIN_STORED_WEIGHT, so that they replace the dropped ones."""
-    features = sorted({feature for sample in samples for feature in sample.decision.features})
+    counts = Counter(feature for sample in samples for feature in sample.decision.features)
+    features = sorted(feature for feature, count in counts.items() if count >= min_feature_count)
     return _fit_features(samples, labels, list(_fit_features(samples, labels, features)))
 
 

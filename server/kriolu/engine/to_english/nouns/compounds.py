@@ -167,7 +167,8 @@ def _is_possessor(noun: Chunk, complement: Chunk) -> bool:
         is_personal_noun |= is_in_class(noun.head, "private_property", "document")
         is_personal_noun &= noun.head.english not in (*BRANDED_NOUNS, "people", "folks", "person")
         is_short = len(complement.words) == 1 and not head.copied_unit and not head.english.isupper()
-        return head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
+        is_titled = len(complement.words) > 1 and head.english in ("Nha", "Nho", "Nhô", "Nhu")
+        return is_titled or head.has(Feature.PERSON) or (is_unlisted_name and is_personal_noun and is_short)
     if is_in_class(head, "animal_noun") and is_in_class(noun.head, "animal_possession"):
         return len(complement.words) == 1 or complement.words[0].is_a(Category.POSSESSIVE)
     is_specific = complement.find_word(Category.POSSESSIVE) or complement.possessor or not complement.is_plural

@@ -32,7 +32,7 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return not is_in_class(pronoun.previous.head, "thing_patient_verb", "thing_object_verb")
     if not antecedents and pronoun.previous.head.lemma == "ku" and pronoun.previous.previous.head.english == "stay":
         return not pronoun.previous.previous.previous.is_a(Category.BOUNDARY)
-    if not antecedents and pronoun.previous.head.english in ("than", "without", "be"):
+    if not antecedents and pronoun.previous.head.english in ("than", "more than", "without", "be"):
         return True
     if pronoun.previous.head.english == "than" or pronoun.previous.is_a(Category.COPULA):
         return subject is not None and (is_person(subject) or subject.head.english in ("nobody", "no one"))

@@ -35,7 +35,7 @@ SUPERLATIVES = {"better": "best", "worse": "worst", "bigger": "largest", "smalle
 LINKING_VERBS = frozenset(
     {"be", "get", "become", "seem", "look", "feel", "stay", "keep", "smell", "taste", "sound", "turn", "remain"}
     | {"leave", "find", "make", "arrive", "come", "go", "die", "be born", "wake up", "live", "have"}
-    | {"come out", "turn out"}
+    | {"come out", "turn out", "come back", "go back", "go out"}
 )
 
 
