@@ -36,7 +36,9 @@ VALIDATION_INTERVAL = 5
 
 
 def train_classifier(classifier: Classifier, samples: Sequence[Sample]) -> None:
-    fit_samples = partial(fit_weights, labels=classifier.labels, min_feature_count=MIN_FEATURE_COUNTS.get(classifier, 1))
+    fit_samples = partial(
+        fit_weights, labels=classifier.labels, min_feature_count=MIN_FEATURE_COUNTS.get(classifier, 1)
+    )
     validation = samples[::VALIDATION_INTERVAL]
     training = [sample for index, sample in enumerate(samples) if index % VALIDATION_INTERVAL]
     accuracy = measure_accuracy(validation, fit_samples(training), classifier.labels)

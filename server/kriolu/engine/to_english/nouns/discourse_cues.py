@@ -21,7 +21,9 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         is_giver = is_in_class(pronoun.after.head, "transfer_of_thing_verb") and any(map(is_person, antecedents))
         has_no_noun = not any(map(may_be_antecedent, filter(_is_noun, pronoun.iterate_backward())))
         is_sudden = has_no_noun and pronoun.after.head.english in ("show up", "come out of nowhere")
-        if is_giver or is_sudden or _continues_owner(pronoun, antecedents):
+        adjunct = pronoun.after.after
+        is_rival = has_no_noun and adjunct.head.english in ("before", "after") and adjunct.next.is_a(Category.TONIC)
+        if is_giver or is_sudden or is_rival or _continues_owner(pronoun, antecedents):
             return True
         return pronoun.previous.is_a(Category.RELATIVE) and pronoun.after.head.english in ("do", "make")
     subject = find_subject(pronoun)

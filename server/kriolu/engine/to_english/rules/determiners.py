@@ -201,11 +201,11 @@ def _convert_compared_possession(cursor: Cursor) -> Rewrite:
     is_subject &= cursor.find_previous(Category.POSSESSIVE) is not None
     if not is_owner or not (is_subject or (is_compared and following.is_a(*CLAUSE_OPENERS))):
         return None
-    genitive = merge_sources(replace(owner, english=f"{owner.english}'s", entry=None), cursor[0])
-    # Feature.MASS keeps the final "s" from making the verb plural.
     is_common_noun = owner_offset == 1 and owner.is_a(Category.NOUN) and owner.english.lower() not in KIN_NAMES
-    specifiers = [DEFINITE_ARTICLE] if is_common_noun else cursor.list_words(1, owner_offset)
-    return owner_offset + 1, [*specifiers, genitive.add_features(Feature.MASS)]
+    english = f"the {owner.english}'s" if is_common_noun else f"{owner.english}'s"
+    genitive = merge_sources(replace(owner, english=english, entry=None), cursor[0])
+    # Feature.MASS keeps the final "s" from making the verb plural.
+    return owner_offset + 1, [*cursor.list_words(1, owner_offset), genitive.add_features(Feature.MASS)]
 
 
 @define_rule(Category.ADVERB, lemmas={"li"})
