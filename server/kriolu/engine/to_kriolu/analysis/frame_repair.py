@@ -84,7 +84,7 @@ def _repair_infinitive(words: Sequence[Word], index: int) -> None:
     is_evaluated = governor.category is Category.ADJECTIVE or governor.text in ("here", "there", "time")
     has_object = following.category in SPECIFIER_CATEGORIES or (word.text, following.text) == ("hand", "in")
     is_noun = word.is_in("destination_noun", "person_noun") or (word.is_in("bare_noun") and not has_object)
-    is_noun = is_noun and not (is_evaluated and word.text == "work")
+    is_noun = (is_noun and not (is_evaluated and word.text == "work")) or governor.text == "promoted"
     is_modifier = word.category is Category.ADJECTIVE and following.category in NOMINAL_CATEGORIES
     if not is_noun and not is_modifier and not following.is_finite:
         set_category(word, Category.VERB)

@@ -1,5 +1,7 @@
 """Rewriting of number words, dates, clock times and ages."""
 
+from itertools import pairwise
+
 from kriolu.engine.to_kriolu.analysis.numerals import (
     MULTIPLIERS,
     SMALL_NUMBERS,
@@ -73,6 +75,9 @@ def rewrite_day_of_month(words: list[Word], index: int) -> None:
     is_rank = preposition.text in ("for", "to") and ordinal.text in ORDINALS[:3] and not is_dated
     is_rank |= preposition.text in ("is", "from") and ordinal.text in ORDINALS[:4] and not is_dated
     is_rank |= preposition.text == "is" and not (is_dated or any(word.is_in("dated_noun") for word in words[:index]))
+    is_rank |= not is_dated and any(
+        first.text in ORDINALS and second.text == "floor" for first, second in pairwise(words[:index])
+    )
     if number and (is_dated or is_final) and not is_rank:
         start = index + (preposition.text != "on")
         words[start : index + 3] = [create_word("day (date)", Category.PREPOSITION, words[start : index + 2]), number]
