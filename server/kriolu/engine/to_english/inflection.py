@@ -55,7 +55,7 @@ LAST_NOUN = re.compile(r"\w+(?=-in-law$)|child$|\b(?!\w+child$)\w+$")
 SINGULAR_S_ENDING = re.compile(r"(?:ss|us|is|ics|news|gas|lens|series|species|mas|as|os|etes)$")
 SHORT_ADJECTIVE = re.compile(r"[^aeiouy]*[aeiouy]+[^aeiouy]*e?|[^aeiouy]*[aeiouy]+[^aeiouy]+y|simple|quiet|narrow")
 VOWEL_SOUND = re.compile(
-    r"(?!uni|us[eu]|uti|eu|one\b|once|ura)[aeiou]|hour|honest|hono|heir|x-|8|1[18]\b", re.IGNORECASE
+    r"(?!uni|us[eu]|uti|eu|one\b|once|ur[aio])[aeiou]|hour|honest|hono|heir|x-|8|1[18]\b", re.IGNORECASE
 )
 
 

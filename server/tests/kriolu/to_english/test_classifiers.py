@@ -1,6 +1,9 @@
 import pytest
 
 from kriolu.engine.to_english.classifiers import RULE_MARGIN, Decision, find_best_label
+from kriolu.engine.to_english.syntax.chunks import Chunk, link_chunks
+from kriolu.engine.to_english.words import Category, Word
+from training.argument_samples import iterate_argument_samples
 from training.fitting import Sample, fit_weights
 from training.reference_labels import read_animacy_label, read_article_label, read_number_label, split_tokens
 from training.tense_labels import read_tense_label
@@ -24,6 +27,21 @@ def test_disallowed_label_is_never_chosen():
 def test_training_learns_the_label_of_each_noun():
     samples = [Sample(create_decision("bus"), "the"), Sample(create_decision("pen"), "a")] * 5
     assert find_best_label(create_decision("pen"), fit_weights(samples, LABELS), LABELS) == "a"
+
+
+def test_training_drops_features_below_the_minimum_count():
+    samples = [Sample(create_decision("bus"), "the")] * 3 + [Sample(create_decision("pen"), "a")] * 2
+    assert list(fit_weights(samples, LABELS, min_feature_count=3)) == ["noun=bus"]
+
+
+def test_argument_samples_skip_the_genderless_pronoun():
+    words = [Word(Category.SUBJECT, "I"), Word(Category.VERB, "give"), Word(Category.OBJECT, "he")]
+    words += [Word(Category.CONJUNCTION, "and"), Word(Category.VERB, "buy"), Word(Category.NOUN, "bread")]
+    chunks = link_chunks([Chunk([word], word, is_subject=word.is_a(Category.SUBJECT)) for word in words])
+
+    samples = [(sample.decision.words, sample.label) for sample in iterate_argument_samples(chunks)]
+
+    assert samples == [(["I"], "person"), (["bread"], "thing")]
 
 
 @pytest.mark.parametrize(

@@ -25,9 +25,11 @@ CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
 def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     """inskrebe-l na skóla -> enroll him in school; leba-l ôspital -> take him to the hospital"""
     is_wearer = not pronoun.is_subject and pronoun.previous.head.english in ("fit", "suit")
+    is_addressee = pronoun.is_a(Category.OBJECT) and is_in_class(pronoun.previous.head, "addressing_verb")
     subject = find_subject(pronoun)
     is_recipient = _is_recipient(pronoun) and not (subject and is_in_class(subject.head, "vehicle", "machine"))
-    if is_wearer or is_recipient or (pronoun.is_subject and _has_human_predicate(pronoun.after, antecedents)):
+    is_agent = pronoun.is_subject and _has_human_predicate(pronoun.after, antecedents)
+    if is_wearer or is_addressee or is_recipient or is_agent:
         return True
     things = [other for other in antecedents if _is_concrete_thing(other) and not is_in_class(other.head, "vehicle")]
     if things or has_thing_in_idiom(pronoun):
@@ -59,7 +61,8 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     has_thing_topic = bool(antecedents) and antecedents[0].is_subject and all(map(_is_concrete_thing, antecedents))
     if not pronoun.is_subject:
         has_theme = pronoun.after.is_nominal and not is_in_class(pronoun.after.head, "duration")
-        if is_in_class(pronoun.before.head, "thing_patient_verb") and not has_theme:
+        is_returned = pronoun.before.head.english == "give" and pronoun.next.head.english == "back"
+        if is_returned or (is_in_class(pronoun.before.head, "thing_patient_verb") and not has_theme):
             return True
         has_only_pronouns = bool(antecedents) and all(other.is_a(Category.PRONOUN) for other in antecedents)
         if pronoun.before.head.lemma.endswith("buska") and has_only_pronouns:

@@ -12,7 +12,7 @@ MIN_COMPOUND_ASSOCIATION = 2.0
 MIN_DESCRIBED_COMPOUND_ASSOCIATION = 3.0
 SOURCE_VERBS = frozenset({"separate", "take out", "remove", "take off", "protect", "fill", "cover"})
 UNCOMPOUNDED_HEADS = frozenset(
-    {"back", "front", "bottom", "middle", "one", "need", "lack", "escudo", "euro", "dollar", "color"}
+    {"back", "front", "bottom", "middle", "one", "need", "lack", "escudo", "euro", "dollar", "color", "word"}
 )
 MODIFIER_CLASSES = {
     "number": "numbered_noun",

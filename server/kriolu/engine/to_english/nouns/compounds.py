@@ -82,6 +82,8 @@ def _specify_possessor(noun: Chunk, possessor: Chunk) -> None:
     is_kind = possessor.head.english in ("grown-up", "adult") or (
         is_goods and (possessor.head.english in ("man", "woman") or possessor.head.lemma == "kriansa")
     )
+    is_offered = noun.before.head.english in ("send", "buy", "be", "and") and noun.head.english == "clothes"
+    is_kind |= is_offered and possessor.head.english == "child" and not possessor.is_plural
     is_host = noun.head.lemma == "kaza" and possessor.head.english in ("friend", "colleague", "relative")
     if is_host and len(possessor.words) == 1 and not possessor.is_plural:
         possessor.words.insert(0, Word(Category.DETERMINER, "a", features=frozenset({Feature.INDEFINITE})))

@@ -30,7 +30,8 @@ def _is_ailment(chunk: Chunk) -> bool:
     previous = chunk.before
     is_listed = previous.head.english == "and" and previous.before.head.english.endswith(AILMENTS)
     is_located_pain = chunk.head.english == "pain" and chunk.next.head.lemma == "na"
-    is_described_part = is_in_class(chunk.head, "body") and chunk.find_word(Category.ADJECTIVE) is not None
+    is_part = is_in_class(chunk.head, "body") or chunk.head.english in ("heart", "voice")
+    is_described_part = is_part and chunk.find_word(Category.ADJECTIVE) is not None
     if is_described_part and previous.head.english == "with" and chunk.words[-1].english not in ("left", "right"):
         return chunk.head.english not in ("hair", "skin")
     if is_described_part and previous.head.english == "and" and not chunk.is_subject:

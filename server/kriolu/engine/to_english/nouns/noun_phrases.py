@@ -115,7 +115,7 @@ def _generate_noun_phrase(chunk: Chunk, model: EnglishModel) -> list[OutputUnit]
 def _generate_such_phrase(chunk: Chunk, units: list[OutputUnit], specifier: OutputUnit) -> list[OutputUnit]:
     """un vista bunitu si -> such a beautiful view"""
     degree, *rest = units
-    is_countable = not chunk.is_plural and not chunk.head.has(Feature.MASS)
+    is_countable = specifier.text == "a" or not (chunk.is_plural or chunk.head.has(Feature.MASS))
     article = choose_indefinite_article(rest[0].text) if is_countable else ""
     return [replace(degree, text="such"), replace(specifier, text=article), *rest]
 

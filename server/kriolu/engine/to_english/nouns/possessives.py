@@ -92,7 +92,7 @@ def _is_own_relative(chunk: Chunk) -> bool:
     is_oblique = (
         link.is_a(Category.PREPOSITION) and link.head.lemma in ("ku", "pa") and not link.before.is_a(Category.COPULA)
     )
-    return is_oblique or link.head.english in KIN_VERBS
+    return is_oblique or link.head.english in KIN_VERBS or link.head.english.endswith(" with")
 
 
 def _is_butchered_part(chunk: Chunk) -> bool:

@@ -11,6 +11,7 @@ COUNTED_FORMS = {
     "bread": "bread roll",
     "soap": "bar of soap",
     **{noun: f"piece of {noun}" for noun in ("advice", "furniture", "news", "luggage")},
+    **{noun: f"pair of {noun}" for noun in ("pants", "shorts", "jeans", "glasses", "scissors")},
 }
 PAIR_VERBS = frozenset({"buy", "get", "order", "choose", "want", "need", "send", "bring", "give", "look for"})
 

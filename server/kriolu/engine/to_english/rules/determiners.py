@@ -72,14 +72,15 @@ def _convert_postnominal_all(cursor: Cursor) -> Rewrite:
 @define_rule(Category.NOUN)
 def _convert_all_after_bare_noun(cursor: Cursor) -> Rewrite:
     """linpa kuzinha tudu -> clean the whole kitchen; gasta dinheru tudu -> spend all the money"""
-    noun, quantifier = cursor[0], cursor[1]
+    end = cursor.skip(1, Category.ADJECTIVE) if cursor[0].has(Feature.MASS) else 1
+    noun, quantifier = cursor[0], cursor[end]
     if quantifier.english != "all" or not quantifier.is_a(Category.ADVERB) or noun.has(Feature.PERSON):
         return None
-    if not cursor[-1].is_a(Category.VERB, Category.PREPOSITION) or cursor[2].is_a(Category.ADJECTIVE, *VERBS):
+    if not cursor[-1].is_a(Category.VERB, Category.PREPOSITION) or cursor[end + 1].is_a(Category.ADJECTIVE, *VERBS):
         return None
     if is_in_class(noun, "undivided_noun", "venue", "building") and not noun.has(Feature.PLURAL, Feature.MASS):
         return 2, [DEFINITE_ARTICLE, convert_word(quantifier, Category.ADJECTIVE, "whole"), noun]
-    return 2, [convert_word(quantifier, Category.DETERMINER, "all"), noun]
+    return end + 1, [convert_word(quantifier, Category.DETERMINER, "all"), *cursor.list_words(0, end)]
 
 
 @define_rule(Category.VERB)
@@ -119,7 +120,7 @@ def _order_ranked_count(cursor: Cursor) -> Rewrite:
 def _convert_specific_home(cursor: Cursor) -> Rewrite:
     """kaza undi N nase -> the house where I was born"""
     is_specific = cursor[1].english == "where" or cursor[-1].english == "keep"
-    is_specific |= cursor[1].lemma == "di" and cursor[2].is_a(Category.NAME) and not cursor[2].entry
+    is_specific |= cursor[-1].lemma == "pa" and cursor[-2].english.endswith(("list", "save", "save up", "loan"))
     return (1, [replace(cursor[0], english="house")]) if is_specific else None
 
 

@@ -232,7 +232,13 @@ def _convert_headless_possession(cursor: Cursor) -> Rewrite:
     if is_owner and not cursor[3].has(Feature.PLURAL) and not cursor[4].is_a(Category.NAME, Category.RELATIVE):
         genitive = replace(cursor[3], english=f"{cursor[3].english}'s", entry=None).add_features(Feature.MASS)
         return 4, [cursor[2], merge_sources(genitive, cursor[0], cursor[1])]
-    return 1, [replace(cursor[0], english="the ones" if cursor[0].has(Feature.PLURAL) else "the one")]
+    pro_form = "ones" if cursor[0].has(Feature.PLURAL) else "one"
+    is_kind = cursor[2].is_a(Category.NOUN) and is_in_class(cursor[2], "material", "drink", "food")
+    if is_kind and not cursor[3].is_a(Category.ADJECTIVE) and cursor[3].lemma != "di":
+        return 3, [
+            merge_sources(replace(cursor[0], english=f"the {cursor[2].english} {pro_form}"), cursor[1], cursor[2])
+        ]
+    return 1, [replace(cursor[0], english=f"the {pro_form}")]
 
 
 NOMINAL_RULES = (

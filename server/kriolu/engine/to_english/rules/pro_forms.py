@@ -119,8 +119,8 @@ def _convert_ordinal_predicate(cursor: Cursor) -> Rewrite:
     is_headless = cursor[1].is_a(Category.RELATIVE) or (
         cursor[1].is_a(Category.BOUNDARY) and cursor[-1].is_a(Category.COPULA)
     )
-    is_object = cursor[-1].english in ("like", "prefer", "want") and cursor[1].is_a(Category.BOUNDARY)
-    if is_object:
+    is_object = cursor[-1].english in ("like", "prefer", "want") or cursor[-1].lemma == "ku"
+    if is_object and cursor[1].is_a(Category.BOUNDARY):
         return 1, [DEFINITE_ARTICLE, cursor[0], Word(Category.NOUN, "one")]
     if not cursor[-1].is_a(Category.COPULA, Category.CONJUNCTION) or not is_headless:
         return None
@@ -166,10 +166,12 @@ def _convert_job_title(cursor: Cursor) -> Rewrite:
     return 2, [cursor[0], replace(convert_word(cursor[1], Category.PREPOSITION, "as"), lemma="komu")]
 
 
-@define_rule(Category.NAME, english=SEMANTIC_CLASSES["demonym"])
+@define_rule(Category.NAME, Category.ADJECTIVE, english=SEMANTIC_CLASSES["demonym"])
 def _convert_plural_demonym(cursor: Cursor) -> Rewrite:
     """dôs aleman -> two Germans; xeiu di italianu -> full of Italians"""
-    is_counted = cursor[-1].is_a(Category.NUMBER) and cursor[-1].has(Feature.PLURAL)
+    is_counted = (
+        cursor[-1].is_a(Category.NUMBER) and cursor[-1].has(Feature.PLURAL) and not cursor[1].is_a(Category.NOUN)
+    )
     if not is_counted and not (cursor[-1].lemma == "di" and is_in_class(cursor[-2], "collection")):
         return None
     return 1, [convert_word(cursor[0], Category.NOUN, cursor[0].english, Feature.PERSON, Feature.PLURAL, Feature.BARE)]
