@@ -100,7 +100,9 @@ def is_deadline(preposition: Chunk) -> bool:
     )
     if verb is None or not is_time or is_range_end or preposition.next.is_a(*VERBS):
         return False
-    is_completion |= verb.head.lemma == "sai" and verb.previous.head.english in ("have to", "must", "need")
+    is_completion |= verb.head.lemma == "sai" and (
+        verb.head.english == "leave" or verb.previous.head.english in ("have to", "must", "need")
+    )
     is_completion &= preposition.next.head.english != "end" or preposition.next.has_complement
     is_condition = any(chunk.has(Feature.CONDITIONAL) for chunk in verb.iterate_backward())
     is_negated = verb.find_word(Category.NEGATION) is not None

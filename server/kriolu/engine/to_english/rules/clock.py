@@ -104,7 +104,7 @@ def _is_punctual(cursor: Cursor, end: int) -> bool:
         return False
     return (
         verb.lemma.partition(" ")[0].removesuffix("ba") not in DURATIVE_LEMMAS
-        or verb.english.startswith(("get ", "be ready", "be on "))
+        or verb.english.startswith(("get ", "be ready", "be on ", "come by"))
         or (verb.english in ("have", "need") and previous.is_a(Category.NOUN, Category.ADJECTIVE))
         or (previous.lemma == "pasa" and cursor[end].is_a(Category.BOUNDARY))
     )

@@ -87,7 +87,7 @@ def _convert_day_of_month(cursor: Cursor) -> Rewrite:
     if cursor[-1].is_a(Category.BOUNDARY) and cursor[2].lemma == "e":
         return 2, [replace(convert_word(date, Category.PRONOUN, day), lemma="")]
     adverb = convert_word(date, Category.ADVERB, date.english, Feature.TIME, Feature.SCHEDULED)
-    if cursor[2].lemma == "di":
+    if cursor[2].lemma == "di" and not DAY_PART.fullmatch(cursor[3].english):
         return 3, [adverb, replace(convert_word(cursor[2], Category.PREPOSITION, "of"), lemma="")]
     return 2, [adverb]
 

@@ -206,13 +206,14 @@ def _is_benefactive(verb: Word, theme: list[Word], head: Word) -> bool:
     return is_simple and not is_in_class(verb, "clause_ditransitive_verb", "person_object_verb")
 
 
-@define_rule(Category.VERB, Category.COPULA, lemmas={"sta"})
-def _move_wearer(cursor: Cursor) -> Rewrite:
-    """kalsa sta-m pertadu -> the pants are tight on me"""
+@define_rule(Category.VERB, Category.COPULA, lemmas={"sta", "parse"})
+def _move_experiencer(cursor: Cursor) -> Rewrite:
+    """kalsa sta-m pertadu -> the pants are tight on me; ta parse-m pikinoti -> it seems small to me"""
     end = cursor.skip(2, Category.DEGREE)
     if not cursor[1].is_a(Category.OBJECT) or not cursor[end].is_a(Category.ADJECTIVE):
         return None
-    return end + 1, [cursor[0], *cursor.list_words(2, end + 1), *create_oblique("on", cursor[1])]
+    oblique = create_oblique("on" if cursor[0].lemma == "sta" else "to", cursor[1])
+    return end + 1, [cursor[0], *cursor.list_words(2, end + 1), *oblique]
 
 
 @define_rule(Category.VERB, english={"say hello to"})
@@ -283,7 +284,7 @@ DATIVE_RULES = (
     _convert_involved_person,
     _move_affected_person,
     _move_greeting_sender,
-    _move_wearer,
+    _move_experiencer,
     _mark_purpose_recipient,
     _front_pronoun_theme,
     _move_noun_recipient,

@@ -159,7 +159,7 @@ def _mark_count_question(cursor: Cursor) -> Rewrite:
 @define_rule(english={"only"})
 def _convert_only_one(cursor: Cursor) -> Rewrite:
     """N ten so un fidju -> I have only one son"""
-    if cursor[1].lemma == "un" and cursor[-1].is_a(Category.VERB):
+    if cursor[1].lemma == "un" and cursor[-1].is_a(Category.VERB) and cursor[-1].english not in ("need", "want"):
         return 2, [cursor[0], convert_word(cursor[1], Category.NUMBER, "one")]
     return None
 
