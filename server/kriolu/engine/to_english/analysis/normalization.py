@@ -26,11 +26,11 @@ CLITIC = re.compile("m|n|me|mi|bu|bo|be?|u|le?|el|nu|nos?|nus|s|z|es|nhos|nhu|nh
 JOINED_CLITIC = re.compile(r"(\w*?[aeiouáêéíóô])(me?|n|bu|bo|be?|u|l|nu|no|nos|nhos|s)")
 # These verbs with a clitic are more frequent than the words that share their spelling key.
 UNAMBIGUOUS_JOINED_CLITIC = re.compile(
-    r"(?:d|\w{3,})[aá]m|(?:d|txom|mand|diskulp)an|danu|poi[mn]|(?:mand|busk|odj|abensu)au|kreu"
+    r"(?:d|\w{3,})[aá]m|(?:d|txom|mand|diskulp)an|danu|poi[mn]|po[lu]|lel|(?:mand|busk|odj|abensu)au|kreu"
 )
 # These variants are replaced before look-up, so that they match every phrase of the standard form.
 STANDARD_FORMS = {"gosin": "gosi", "gósin": "gósi", "prumeru": "primeru", "teni": "tene", "kusé": "kuzé"}
-SHORT_VERBS = frozenset({"da", "dá", "po", "pô"})
+SHORT_VERBS = frozenset({"da", "dá", "po", "pô", "le", "lê"})
 # Only a verb takes this suffix.
 PAST_SUFFIX = "ba"
 # Removing their diacritics would change the sound of these letters.

@@ -9,7 +9,7 @@ A rule without `words` matches `after` from the second word of an idiom, so that
 A pattern is a space-separated sequence of tests, in text order. A test lists alternative labels with "|", is negated
 by a leading "!" and matches zero or more words with a trailing "*". A word's labels are its form without accents, and
 the lemmas and the upper-case categories and features of its likely readings. A category after "=" matches only
-the likeliest reading: "kaza" is a VERB but no =VERB. Outside the sentence is a BOUNDARY.
+the likeliest reading: "kaza" is a VERB but no =VERB. Outside the sentence is a BOUNDARY and a ".".
 """
 
 import re
@@ -27,7 +27,8 @@ from kriolu.text import fold_text
 COLUMNS = ("category", "words", "before", "after", "weight", "example")
 # A reading is likely when its score is within this distance of the word's best reading.
 MAX_SCORE_GAP = 3.2
-BOUNDARY_LABELS = frozenset({Category.BOUNDARY})
+# Messages often omit the final period.
+BOUNDARY_LABELS = frozenset({Category.BOUNDARY, "."})
 UPPER_CASE_LABEL = re.compile("[A-Z_]+")
 GRAMMAR_LABELS = frozenset({*Category.__members__, *Feature.__members__})
 

@@ -250,6 +250,7 @@ def _restore_topic(cursor: Cursor) -> Rewrite:
 def _convert_night_adjunct(cursor: Cursor) -> Rewrite:
     """faze xixi na kama di noti -> pee in bed at night"""
     is_adjunct = cursor[-1].is_a(Category.NOUN, Category.FIXED) and not is_in_class(cursor[-1], "night_compound_head")
+    is_adjunct |= cursor[-1].english.startswith("on the ")
     is_bare = cursor[1].english == "night" and not cursor[2].is_a(Category.ADJECTIVE) and cursor[2].lemma != "di"
     if not is_adjunct or not is_bare or not cursor.find_previous(*VERBS):
         return None

@@ -230,9 +230,10 @@ def _merge_weekday_pair(cursor: Cursor) -> Rewrite:
     """térsa ku kinta -> on Tuesday and Thursday"""
     if cursor[1].english not in ("with", "and") or cursor[2].english not in WEEKDAYS:
         return None
-    preposition = "" if cursor[-1].is_a(Category.PREPOSITION) else "on "
+    preposition = "" if cursor[-1].is_a(Category.PREPOSITION, Category.DETERMINER) else "on "
     english = f"{preposition}{cursor[0].english} and {cursor[2].english}"
-    return 3, [merge_sources(convert_word(cursor[0], Category.ADVERB, english, Feature.TIME), cursor[1], cursor[2])]
+    category = Category.NAME if cursor[-1].is_a(Category.DETERMINER) else Category.ADVERB
+    return 3, [merge_sources(convert_word(cursor[0], category, english, Feature.TIME), cursor[1], cursor[2])]
 
 
 @define_rule(Category.ADJECTIVE, english={"next"})

@@ -58,6 +58,7 @@ def _convert_ongoing_duration(cursor: Cursor) -> Rewrite:
     amount, following = read_duration(cursor[1], cursor[2]), cursor[3]
     is_perfect = cursor[-1].has(Feature.PERFECT)
     has_subject = cursor[-1 - is_perfect].is_a(Category.SUBJECT, Category.NOUN, Category.NAME)
+    has_subject &= not cursor[-2 - is_perfect].is_a(Category.PREPOSITION)
     is_activity = following.has(Feature.IMPERFECTIVE) and cursor[4].is_a(Category.VERB)
     is_stay = following.lemma in ("na", "li", "la") and (
         cursor[-2].has(Feature.PERFECT) or is_perfect or cursor[2].english.startswith("year")
