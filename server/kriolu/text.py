@@ -14,9 +14,13 @@ def strip_accents(text: str) -> str:
     return COMBINING_MARKS.sub("", unicodedata.normalize("NFD", text))
 
 
+def lower_text(text: str) -> str:
+    """Return `text` in lower case. Unlike `str.lower`, this does not copy the many table cells that already are."""
+    return text if text.islower() else text.lower()
+
+
 def fold_text(text: str) -> str:
     """Return `text` in lower case, trimmed, without accents and with ASCII apostrophes."""
     if text.isascii():
-        # lower() always copies, and the tables hold many words that are already folded.
-        return (text if text.islower() else text.lower()).replace("`", "'").strip()
+        return lower_text(text).replace("`", "'").strip()
     return strip_accents(text.translate(APOSTROPHES).lower()).strip()

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import sys
 import unicodedata
 from collections.abc import Container, Iterator, Sequence
 from dataclasses import dataclass
@@ -46,7 +47,7 @@ class Row:
         return self[column]
 
     def get_list(self, column: str) -> tuple[str, ...]:
-        return tuple(item.strip() for item in self[column].split(LIST_SEPARATOR) if item.strip())
+        return tuple(sys.intern(item.strip()) for item in self[column].split(LIST_SEPARATOR) if item.strip())
 
     def get_choice(self, column: str, choices: type[Choice]) -> Choice:
         return self._parse_choice(column, self[column], choices)

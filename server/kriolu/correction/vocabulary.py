@@ -1,6 +1,5 @@
 """The Kriolu words that a transcript can be corrected to, indexed by sound."""
 
-import sys
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
@@ -10,7 +9,7 @@ from rapidfuzz.distance import Levenshtein
 from kriolu.contracts import Dialect
 from kriolu.lexicon import Entry, Example, Lexicon, PartOfSpeech, Tag
 from kriolu.spelling import KeyLevel, get_spelling_keys
-from kriolu.text import WORD
+from kriolu.text import WORD, lower_text
 
 MAX_SIMILAR_KEYS = 12
 
@@ -54,7 +53,7 @@ class Vocabulary:
         for (word, text), (spelling_key, sound_key) in zip(pairs, keys, strict=True):
             self._spellings[sound_key] = (*self._spellings.get(sound_key, ()), Spelling(word, text, spelling_key))
         self._sound_keys = list(self._spellings)
-        self._forms = {each: {sys.intern(word.get_form(each).lower()) for word, _ in pairs} for each in Dialect}
+        self._forms = {each: {lower_text(word.get_form(each)) for word, _ in pairs} for each in Dialect}
 
     def contains_form(self, text: str, dialect: Dialect) -> bool:
         return text in self._forms[dialect]

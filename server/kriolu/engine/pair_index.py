@@ -1,6 +1,7 @@
 """An inverted index of the sentence pairs, by the word stems of each language."""
 
 import re
+from array import array
 from collections import defaultdict
 from collections.abc import Sequence
 from functools import cache
@@ -21,7 +22,9 @@ class PairIndex:
 
     def __init__(self, pairs: Sequence[Example]) -> None:
         self.pair_count = len(pairs)
-        self._pairs_by_stem: dict[Language, dict[str, list[int]]] = {each: defaultdict(list) for each in Language}
+        self._pairs_by_stem: dict[Language, dict[str, array[int]]] = {
+            each: defaultdict(lambda: array("I")) for each in Language
+        }
         self._pairs_by_entry_id: dict[str, tuple[int, ...]] = {}
         for index, pair in enumerate(pairs):
             for language, text in ((Language.ENGLISH, pair.english), (Language.KRIOLU, pair.kriolu)):

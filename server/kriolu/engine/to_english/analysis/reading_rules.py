@@ -13,10 +13,11 @@ the likeliest reading: "kaza" is a VERB but no =VERB. Outside the sentence is a 
 """
 
 import re
+import sys
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
-from functools import cached_property
+from functools import cache, cached_property
 
 from kriolu.engine.to_english.analysis.normalization import SourceWord
 from kriolu.engine.to_english.analysis.readings import Reading, get_best_word
@@ -123,10 +124,12 @@ def _sum_weights(rules: Iterable[_ReadingRule], edge: Edge, sentence: Sequence[_
 def _parse_pattern(pattern: str) -> tuple[_WordTest, ...]:
     if unknown_labels := set(UPPER_CASE_LABEL.findall(pattern)) - GRAMMAR_LABELS:
         raise ValueError(f"Pattern {pattern!r} has labels that are no Category or Feature: {sorted(unknown_labels)}")
-    return tuple(
-        _WordTest(frozenset(text.strip("!*").split("|")), text.startswith("!"), text.endswith("*"))
-        for text in pattern.lower().split()
-    )
+    return tuple(map(_parse_test, pattern.lower().split()))
+
+
+@cache
+def _parse_test(text: str) -> _WordTest:
+    return _WordTest(frozenset(map(sys.intern, text.strip("!*").split("|"))), text.startswith("!"), text.endswith("*"))
 
 
 def _match_pattern(tests: Sequence[_WordTest], sentence: Sequence[_SourceReadings], index: int, step: int) -> bool:

@@ -12,7 +12,7 @@ from kriolu.engine.to_english.verbs.conjugation import MODAL_PAST_FORMS
 from kriolu.engine.to_english.words import Category, Feature, Word, read_grammar_rows
 from kriolu.idioms import Direction, Idiom, IdiomKind
 from kriolu.lexicon import Entry, Lexicon, PartOfSpeech, Tag
-from kriolu.text import fold_text
+from kriolu.text import fold_text, lower_text
 
 FUNCTION_WORD_COLUMNS = ("category", "english", "forms", "barlavento", "features", "weight")
 FINAL_MARKS = ".!?…"
@@ -155,8 +155,8 @@ def _read_function_words(lexicon: Lexicon) -> Iterator[Form]:
             score=float(row["weight"] or 0),
         )
         common_dialect = Dialect.SANTIAGO if word.has(Feature.SOTAVENTO) else None
-        yield from (Form(text.lower(), word, common_dialect, is_grammar_word=True) for text in common_forms)
-        yield from (Form(text.lower(), word, Dialect.BARLAVENTO, is_grammar_word=True) for text in barlavento_forms)
+        yield from (Form(lower_text(text), word, common_dialect, is_grammar_word=True) for text in common_forms)
+        yield from (Form(lower_text(text), word, Dialect.BARLAVENTO, is_grammar_word=True) for text in barlavento_forms)
 
 
 def _read_names(lexicon: Lexicon) -> Iterator[Form]:
@@ -164,7 +164,7 @@ def _read_names(lexicon: Lexicon) -> Iterator[Form]:
         english = row.get_required("english")
         entry = next((entry for entry in lexicon.find_senses(english) if entry.english == english), None)
         word = Word(Category.NAME, english, features=frozenset(row.get_choices("features", Feature)), entry=entry)
-        yield from (Form(text.lower(), word) for text in row.get_list("forms"))
+        yield from (Form(lower_text(text), word) for text in row.get_list("forms"))
 
 
 def _create_entry_word(entry: Entry, lexicon: Lexicon) -> Word:
@@ -231,15 +231,15 @@ def _list_adverb_features(word: Word) -> list[Feature]:
 
 def _list_entry_forms(entry: Entry, word: Word, lexicon: Lexicon) -> list[Form]:
     barlavento, fogo = lexicon.get_form(entry, Dialect.BARLAVENTO), lexicon.get_form(entry, Dialect.FOGO)
-    forms = [Form(entry.santiago.lower(), word, None if barlavento == entry.santiago else Dialect.SANTIAGO)]
+    forms = [Form(lower_text(entry.santiago), word, None if barlavento == entry.santiago else Dialect.SANTIAGO)]
     if barlavento != entry.santiago:
         forms.append(
-            Form(barlavento.lower(), word, Dialect.BARLAVENTO, 0 if entry.barlavento else DERIVED_FORM_PENALTY)
+            Form(lower_text(barlavento), word, Dialect.BARLAVENTO, 0 if entry.barlavento else DERIVED_FORM_PENALTY)
         )
     if fogo != entry.santiago:
-        forms.append(Form(fogo.lower(), word, Dialect.FOGO, 0 if entry.fogo else DERIVED_FORM_PENALTY))
+        forms.append(Form(lower_text(fogo), word, Dialect.FOGO, 0 if entry.fogo else DERIVED_FORM_PENALTY))
     if entry.variants:
-        forms.extend(Form(variant.lower(), word, penalty=VARIANT_PENALTY) for variant in entry.variants)
+        forms.extend(Form(lower_text(variant), word, penalty=VARIANT_PENALTY) for variant in entry.variants)
     match word.category:
         case Category.ADJECTIVE | Category.NOUN:
             return [form for form in forms if not COMPARATIVE_FORM.fullmatch(form.text)]
@@ -271,9 +271,9 @@ def _list_idiom_forms(idiom: Idiom, lexicon: Lexicon) -> Iterator[Form]:
     barlavento = idiom.barlavento or lexicon.convert_form(
         idiom.santiago, Dialect.BARLAVENTO, is_verb=category is Category.VERB
     )
-    yield Form(idiom.santiago.lower(), word)
+    yield Form(lower_text(idiom.santiago), word)
     if barlavento != idiom.santiago:
-        yield Form(barlavento.lower(), word, Dialect.BARLAVENTO)
+        yield Form(lower_text(barlavento), word, Dialect.BARLAVENTO)
 
 
 def _list_head_noun_features(english: str, lexicon: Lexicon) -> set[Feature]:

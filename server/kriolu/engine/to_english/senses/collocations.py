@@ -25,9 +25,9 @@ class CollocationIndex:
 
     def __init__(self, pairs: Iterable[Example], grammar_words: frozenset[str]) -> None:
         self._grammar_words = grammar_words
-        self._english_by_stems: dict[tuple[str, str], tuple[str, ...]] = {}
+        self._english_by_stems: dict[str, tuple[str, ...]] = {}
         for pair in pairs:
-            for stems in pairwise(self._list_stems(pair.kriolu)):
+            for stems in map(" ".join, pairwise(self._list_stems(pair.kriolu))):
                 examples = self._english_by_stems.get(stems, ())
                 if len(examples) < MAX_EXAMPLE_COUNT:
                     self._english_by_stems[stems] = (*examples, pair.english)
@@ -38,7 +38,7 @@ class CollocationIndex:
         stems_before = self._list_neighbor_stems(cursor, -1)[-1:]
         stems_after = self._list_neighbor_stems(cursor, 1)[:1]
         keys = [*zip(stems_before, stems[:1], strict=False), *zip(stems[-1:], stems_after, strict=False)]
-        examples = {english for key in keys for english in self._english_by_stems.get(key, ())}
+        examples = {english for key in keys for english in self._english_by_stems.get(" ".join(key), ())}
         # Every example of "have lunch" would also count for its complement, "lunch".
         candidates = [sense for sense in candidates if sense.english not in usual.english.split()[1:]]
         if len(examples) < MIN_VOTE_LEAD or not candidates:

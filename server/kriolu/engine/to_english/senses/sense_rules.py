@@ -1,5 +1,6 @@
 """Select a sense by the meaning of a related word, as sense_rules.tsv lists them: "perde" a bus is "miss"."""
 
+import sys
 from collections import defaultdict
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
@@ -34,12 +35,15 @@ GRAMMATICAL_CLASSES: dict[str, Callable[[Word], bool]] = {
 
 @dataclass(frozen=True, slots=True)
 class WordCondition:
+    """`word_sets` holds the listed words and each named class, which is shared rather than copied."""
+
     relation: Relation
-    words: frozenset[str]
+    word_sets: tuple[frozenset[str], ...]
     class_tests: tuple[Callable[[Word], bool], ...]
 
     def is_met(self, context: WordContext) -> bool:
-        return not self.words.isdisjoint(context.get_related_senses(self.relation)) or any(
+        senses = context.get_related_senses(self.relation)
+        return not all(map(senses.isdisjoint, self.word_sets)) or any(
             test(word) for test in self.class_tests for word in context.get_related_words(self.relation)
         )
 
@@ -150,18 +154,16 @@ def _parse_condition(relation: str, item_list: str) -> Condition:
     items = item_list.split(LIST_SEPARATOR)
     if relation == "frame":
         return FrameCondition(frozenset(map(Frame, items)))
-    words: set[str] = set()
+    word_sets = [frozenset(sys.intern(item) for item in items if not item.startswith("@"))]
     class_tests = []
-    for item in items:
+    for item in (item for item in items if item.startswith("@")):
         if item in GRAMMATICAL_CLASSES:
             class_tests.append(GRAMMATICAL_CLASSES[item])
-        elif not item.startswith("@"):
-            words.add(item)
         elif item[1:] in SEMANTIC_CLASSES:
-            words |= SEMANTIC_CLASSES[item[1:]]
+            word_sets.append(SEMANTIC_CLASSES[item[1:]])
         else:
             raise ValueError(f"column 'words' has the undefined class {item!r}")
-    return WordCondition(Relation(relation), frozenset(words), tuple(class_tests))
+    return WordCondition(Relation(relation), tuple(word_sets), tuple(class_tests))
 
 
 def _apply_rule(rule: SenseRule, word: Word, alternatives: Sequence[Word]) -> Word:

@@ -1,6 +1,7 @@
 """The index of multi-word patterns: idioms, phrases and the lexicon's multi-word entries."""
 
 import re
+import sys
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, replace
@@ -74,7 +75,7 @@ def _get_priority(pattern: Pattern) -> tuple[int, int, bool]:
 def _parse_elements(english: str) -> tuple[str | Slot, ...]:
     elements: list[str | Slot] = []
     for text in PATTERN_ELEMENT.findall(english.lower().replace("’", "'")):
-        elements.extend([Slot(text[1:-1])] if text.startswith("{") else expand_contraction(text))
+        elements.extend([Slot(text[1:-1])] if text.startswith("{") else map(sys.intern, expand_contraction(text)))
     return tuple(elements)
 
 
