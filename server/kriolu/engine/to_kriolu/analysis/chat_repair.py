@@ -7,6 +7,7 @@ from kriolu.engine.to_kriolu.words import (
     CLAUSE_SEPARATORS,
     NOMINAL_CATEGORIES,
     OBJECT_START_CATEGORIES,
+    SPECIFIER_CATEGORIES,
     WORD_CLASSES,
     Category,
     Inflection,
@@ -31,15 +32,38 @@ SUBJECTS_BY_POSSESSIVE = {"its": "it", "your": "you"}
 def expand_possessive(words: list[Word], index: int) -> None:
     """Read "its cheaper here" as "it is cheaper here", since the possessive has no noun."""
     previous, word, following = get_neighbors(words, index)
-    if word.text not in SUBJECTS_BY_POSSESSIVE or determines_noun(words, index):
+    if word.text not in SUBJECTS_BY_POSSESSIVE:
         return
     may_be_subject = starts_clause(words, index) or previous.is_in("complement_verb")
-    predicate_index = skip_adverbs(words, index + 1)
     is_predicate = following.category in (Category.ADJECTIVE, Category.ADVERB, Category.PREPOSITION, Category.NUMBER)
-    has_own_verb = get_word(words, predicate_index + 1).is_finite
-    if may_be_subject and (is_predicate or following.inflection is Inflection.GERUND) and not has_own_verb:
+    is_predicate = (is_predicate or following.inflection is Inflection.GERUND) and not determines_noun(words, index)
+    has_own_verb = get_word(words, skip_adverbs(words, index + 1) + 1).is_finite
+    rest = words[index + 1 : find_clause_end(words, index)]
+    is_verbless = bool(rest) and not any(each.is_finite or each.is_in("body_part") for each in rest)
+    is_verbless = is_verbless and not any(each.is_plural and Category.VERB in each.readings for each in rest[1:])
+    is_nominal_predicate = word.text == "its" and is_verbless and previous.text in ("", ",", "if", "because", "now")
+    if is_nominal_predicate or (may_be_subject and is_predicate and not has_own_verb):
         subject = create_word(SUBJECTS_BY_POSSESSIVE[word.text], Category.PRONOUN, [word])
         words[index : index + 1] = [subject, create_verb("is")]
+
+
+def restore_genitive(words: list[Word], index: int) -> None:
+    """Read "the neighbors yard" as "the neighbor's yard", since a plural rarely modifies a noun."""
+    previous, word, following = get_neighbors(words, index)
+    if not word.is_plural or not word.text.endswith("s") or following.category is not Category.NOUN:
+        return
+    is_period = word.lemma in ("today", "tomorrow", "yesterday", "tonight") or (
+        word.is_in("time_noun") and previous.text in ("this", "last", "next", "a")
+    )
+    is_owner = word.is_in("person_noun", "vehicle", "owner_noun") and previous.category is not Category.NUMBER
+    is_owner = is_owner and not word.text.endswith("ics")
+    verb = get_word(words, index - 1 - (previous.category in SPECIFIER_CATEGORIES))
+    is_recipient = verb.is_in("dative_verb", "benefactive_verb") and word.is_in("person_noun")
+    is_adverbial = following.is_in("time_noun", "weekday") or following.text == "home"
+    if (is_period or is_owner) and not (is_recipient or is_adverbial) and has_finite_verb(words):
+        if not word.is_in("plural_owner"):
+            word.text, word.inflection = word.lemma, Inflection.BASE
+        words.insert(index + 1, create_word("'s", Category.GENITIVE))
 
 
 @triggered_by("let")

@@ -1,39 +1,33 @@
 """Words typed for a contraction that looks or sounds the same, such as "ill" for "I'll" and "your" for "you're"."""
 
 from kriolu.engine.to_kriolu.analysis.lemmas import find_lemmas
-from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Word, get_neighbors, get_word
+from kriolu.engine.to_kriolu.words import PAUSE_CATEGORIES, Word, ends_with_question_mark, get_neighbors, get_word
 from kriolu.word_frequencies import get_zipf_frequency
 
-BEFORE_BASE_VERB = {"ill": ("i", "will"), "id": ("i", "would")}
 # "Janices" lacks an apostrophe and "Carlos" does not: only the first is far rarer than its stem, on the Zipf scale.
 MIN_NAME_ZIPF_GAIN = 1.0
-CLAUSE_INITIAL = {"well": ("we", "will"), "were": ("we", "are")}
-BEFORE_PREDICATE = {"its": ("it", "is"), "your": ("you", "are")}
+MODAL_CONTRACTIONS = {
+    "ill": ("i", "will"),
+    "id": ("i", "would"),
+    "hell": ("he", "will"),
+    "shell": ("she", "will"),
+    "well": ("we", "will"),
+    "wed": ("we", "would"),
+    "shed": ("she", "would"),
+}
+COPULA_CONTRACTIONS = {"its": ("it", "is"), "your": ("you", "are"), "were": ("we", "are")}
 
 
 def expand_homophone(words: list[Word], index: int) -> None:
     """Run before tagging, so only the words' texts are known."""
     previous, word, following = get_neighbors(words, index)
     expansion = None
-    if word.text in BEFORE_BASE_VERB:
-        is_base_verb = following.text in find_lemmas(following.text).get("VERB", ()) or following.text == "never"
-        is_content_word = (
-            previous.is_in("possessive_determiner", "article", "word_before_ill") or word.source_text == "ID"
-        )
-        expansion = BEFORE_BASE_VERB[word.text] if is_base_verb and not is_content_word else None
-    elif word.text in BEFORE_PREDICATE:
-        may_be_subject = previous.text in ("", ",", "when", "if") or previous.is_in("complement_verb")
-        is_final = get_word(words, index + 2).category in PAUSE_CATEGORIES
-        is_predicate = following.is_in("predicate_start") or (
-            (is_final or word.text == "its")
-            and may_be_subject
-            and following.is_in("temporary_adjective", "wellbeing_adjective")
-        )
-        expansion = BEFORE_PREDICATE[word.text] if is_predicate else None
-    elif previous.category in PAUSE_CATEGORIES and _starts_with_we(word, following, get_word(words, index + 2)):
-        expansion = CLAUSE_INITIAL[word.text]
+    if word.text in MODAL_CONTRACTIONS and _is_modal_contraction(words, index):
+        expansion = MODAL_CONTRACTIONS[word.text]
     elif word.text == "were" and following.text in ("are", "is", "did", "do"):
         word.text = "where"
+    elif word.text in COPULA_CONTRACTIONS:
+        expansion = COPULA_CONTRACTIONS[word.text] if _is_copula_contraction(words, index) else None
     elif _lacks_apostrophe(previous, word, following):
         expansion = (word.text.removesuffix("s"), "'s")
     elif word.text == "to" and following.category in PAUSE_CATEGORIES and previous.is_in("word_before_too"):
@@ -42,13 +36,45 @@ def expand_homophone(words: list[Word], index: int) -> None:
         words[index : index + 1] = [Word(expansion[0], word.source_text), Word(expansion[1])]
 
 
-def _starts_with_we(word: Word, following: Word, after: Word) -> bool:
-    """Recognize "well see" and "were leaving" at the start of a clause."""
+def _may_start_clause(words: list[Word], index: int) -> bool:
+    previous = get_word(words, index - 1)
+    is_reporting = any(Word(lemma).is_in("complement_verb") for lemma in find_lemmas(previous.text).get("VERB", ()))
+    return previous.category in PAUSE_CATEGORIES or previous.is_in("word_before_subject") or is_reporting
+
+
+def _is_modal_contraction(words: list[Word], index: int) -> bool:
+    """Recognize "ill call" and "well see", but not "my id card" or "well tell me"."""
+    previous, word, following = get_neighbors(words, index)
+    verb_index = index + 1 + following.is_in("word_after_modal")
+    verb = get_word(words, verb_index)
+    if verb.text not in find_lemmas(verb.text).get("VERB", ()) or verb.text == "card" or word.source_text == "ID":
+        return False
+    if word.text in ("ill", "id"):
+        return not previous.is_in("possessive_determiner", "article", "word_before_ill")
     if word.text == "well":
-        return following.is_in("future_plan_verb") and after.text not in ("i", "me")
-    return word.source_text.lower() == "were" and (
-        following.has_gerund_suffix or following.text in ("here", "at", "in", "on", "not", "almost", "so")
-    )
+        is_interjection = verb.is_in("verb_after_well") or get_word(words, verb_index + 1).text in ("i", "me", "us")
+        is_initial = previous.category in PAUSE_CATEGORIES or previous.is_in("word_before_subject")
+        return is_initial and not is_interjection and (previous.text != "so" or verb.text == "be")
+    return _may_start_clause(words, index)
+
+
+def _is_copula_contraction(words: list[Word], index: int) -> bool:
+    """Recognize "its raining", "your late" and "were leaving"."""
+    previous, word, following = get_neighbors(words, index)
+    may_be_subject = _may_start_clause(words, index)
+    is_state = following.is_in("temporary_adjective", "wellbeing_adjective")
+    if word.text == "were":
+        is_predicate = following.has_gerund_suffix or following.is_in("word_after_we_are") or is_state
+        is_initial = previous.category in PAUSE_CATEGORIES or previous.text in ("because", "if", "when")
+        is_initial = is_initial or (index <= 2 and previous.is_in("deictic_time", "weekday"))
+        follows_relative_clause = any(each.text in ("who", "which") for each in words[:index])
+        is_verb = follows_relative_clause or (following.text in ("all", "both") and ends_with_question_mark(words))
+        return word.source_text.lower() == "were" and is_predicate and is_initial and not is_verb
+    if following.is_in("predicate_start"):
+        return True
+    if word.text == "your":
+        return may_be_subject and is_state and get_word(words, index + 2).category in PAUSE_CATEGORIES
+    return following.is_in("word_after_it_is") or (may_be_subject and (is_state or following.has_gerund_suffix))
 
 
 def _lacks_apostrophe(previous: Word, word: Word, following: Word) -> bool:

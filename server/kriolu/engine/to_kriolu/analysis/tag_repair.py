@@ -6,6 +6,7 @@ from kriolu.engine.to_kriolu.analysis.chat_repair import (
     expand_plural_subject,
     expand_possessive,
     restore_copula,
+    restore_genitive,
     restore_lets,
     restore_locative_copula,
     separate_run_on_command,
@@ -78,7 +79,8 @@ def repair_tags(words: list[Word]) -> None:
     )
     apply_rules(words, (repair_verb, restore_predicate, remove_second_predicate, repair_participle, repair_past_tense))
     apply_rules(words, (_repair_object_noun, _repair_quantified_noun, resolve_homograph, _repair_flat_adverb))
-    apply_rules(words, (repair_depictive_gerund, *NOMINAL_REPAIR_RULES, *FRAME_REPAIR_RULES, *CLAUSE_REPAIR_RULES))
+    apply_rules(words, (restore_genitive, repair_depictive_gerund))
+    apply_rules(words, (*NOMINAL_REPAIR_RULES, *FRAME_REPAIR_RULES, *CLAUSE_REPAIR_RULES))
 
 
 @triggered_by("please")
