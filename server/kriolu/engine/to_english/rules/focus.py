@@ -55,7 +55,7 @@ def _convert_initial_not_even(cursor: Cursor) -> Rewrite:
         return 1, [even]
     if is_same_person(cursor[1], cursor[end]):
         return end, [even]
-    verb_end = cursor.skip(verb_offset, *VERBS)
+    verb_end = cursor.skip(verb_offset, *VERBS, Category.OBJECT)
     verbs = cursor.list_words(verb_offset, verb_end)
     return verb_end, [*cursor.list_words(end, verb_offset), even, *verbs, *cursor.list_words(1, end)]
 

@@ -109,7 +109,7 @@ def _may_be_subject(verb: Word, phrase: list[Word], *, is_restricted: bool) -> b
 
 def _is_appearing_subject(cursor: Cursor, verb: Word, phrase: list[Word]) -> bool:
     """entra un ratu -> a mouse got in; dja txiga bu inkuménda -> your package has arrived"""
-    if phrase[0].english in ("someone", "nobody", "nothing") or any(
+    if phrase[0].english in ("someone", "something", "nobody", "nothing") or any(
         word.english.endswith(("turn", "people")) for word in phrase
     ):
         return verb.lemma != "pasa" or phrase[0].has(Feature.NEGATIVE)
@@ -156,6 +156,7 @@ def _convert_topic_existential(cursor: Cursor) -> Rewrite:
     verb_offset = skip_verb_particles(cursor, 1)
     verb = cursor[verb_offset]
     is_located = cursor[verb_offset + 1].lemma in ("li", "la") and cursor[verb_offset + 2].is_a(Category.BOUNDARY)
+    is_located |= cursor[verb_offset + 1].lemma == "na" and verb_offset > 1
     if verb.lemma != "ten" or not is_located or cursor[0].has(Feature.PERSON) or cursor.find_previous(*CLAUSE_OPENERS):
         return None
     return verb_offset + 1, [*cursor.list_words(0, verb_offset), replace(verb, english="be available", lemma="")]

@@ -142,6 +142,7 @@ def _convert_proviso(cursor: Cursor) -> Rewrite:
         word.english in ("go", "leave", "arrive", "die", "be born") for word in cursor.words_after[-2:]
     )
     is_permission |= is_promise and not is_start_event
+    is_permission |= any(word.lemma == "e" for word in cursor.list_words(1, 4)) and cursor[-1].english == ","
     if not is_permission or any(word.is_a(Category.NEGATION) for word in clause):
         return None
     return 1, [replace(convert_word(cursor[0], Category.SUBORDINATOR, "as long as", Feature.IRREALIS), lemma="")]

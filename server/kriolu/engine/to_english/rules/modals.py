@@ -75,7 +75,7 @@ def _convert_probability(cursor: Cursor) -> Rewrite:
     is_state |= is_in_class(verb, "involuntary_verb") and verb.english not in ("rain", "need", "hurt", "be late")
     is_state |= verb.english == "have" and cursor[2].lemma.endswith("du") and not cursor[-1].has(Feature.SECOND)
     is_state |= verb.lemma == "sta" or (verb.english == "be" and cursor[2].has(Feature.IMPERFECTIVE))
-    is_state |= verb.english == "have" and is_clause_start(cursor)
+    is_state |= verb.english == "have" and (is_clause_start(cursor) or is_in_class(cursor[2], "fault_noun", "illness"))
     is_state |= verb.has(Feature.PERFECT) or (
         verb.has(Feature.PAST) and not cursor[-1].has(Feature.FIRST, Feature.SECOND)
     )
@@ -132,7 +132,8 @@ def _convert_impersonal_passive(cursor: Cursor) -> Rewrite:
     if not verb.is_a(Category.PARTICIPLE) or not cursor[end - 1].has(Feature.IMPERFECTIVE):
         return None
     clause = cursor.list_clause_before()
-    is_subjectless = all(word.is_a(Category.ADVERB) for word in clause) and not cursor[-2].is_a(Category.NOUN)
+    is_subjectless = all(word.is_a(Category.ADVERB) for word in clause)
+    is_subjectless &= cursor[-1].english == "," or not cursor[-2].is_a(Category.NOUN)
     is_subjectless &= cursor[-1].is_a(*CLAUSE_OPENERS, Category.ADVERB)
     is_introduced = cursor.index == len(clause) > 0 and clause[0].is_a(Category.PREPOSITION)
     is_subjectless |= is_introduced

@@ -33,6 +33,7 @@ def _convert_request(cursor: Cursor) -> Rewrite:
         return 1, [replace(cursor[0], english="ask for")]
     has_fronted_theme = cursor.find_previous(Category.RELATIVE, Category.QUESTION) is not None
     has_fronted_theme &= any(word.is_a(Category.NOUN) and not word.has(Feature.PERSON) for word in cursor.words_before)
+    has_fronted_theme &= cursor[-1].lemma != "sen" and all(word.lemma != "bes" for word in cursor.words_before)
     has_fronted_theme |= cursor[-2].lemma == "kel ki"
     if has_fronted_theme and cursor[1].is_a(Category.OBJECT) and cursor[2].is_a(Category.BOUNDARY, Category.COPULA):
         return 2, [replace(cursor[0], english="ask"), cursor[1], Word(Category.FIXED, "for")]
@@ -51,6 +52,8 @@ def _move_adverb_after_object(cursor: Cursor) -> Rewrite:
     verb, adverb = cursor[0], cursor[1]
     if not adverb.is_a(Category.ADVERB) or adverb.has(Feature.PREVERBAL) or adverb.lemma.endswith(" di"):
         return None
+    if adverb.english == "a lot" and cursor[2].english == "less":
+        return 2, [verb, convert_word(adverb, Category.FIXED, "much")]
     if adverb.english in ("almost", "at least") or (adverb.lemma == "tudu" and cursor[2].is_a(Category.ADJECTIVE)):
         return None
     start = 3 if verb.lemma.endswith(f" {cursor[2].lemma}") and cursor[2].is_a(Category.PREPOSITION) else 2
@@ -228,14 +231,14 @@ def _complete_objectless_phrase(cursor: Cursor) -> Rewrite:
     if not cursor[end].is_a(Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR) or has_object_gap(cursor):
         return None
     is_negated = cursor[-1 - is_marked].is_a(Category.NEGATION)
-    is_compared = any(word.english.endswith(("than", "as")) for word in cursor.words_before)
+    is_compared = any(word.english.endswith(("than", "as", "like")) for word in cursor.words_before)
     match verb.english:
         case "say":
             is_needed = is_negated and any(word.english == "," for word in cursor.words)
         case "think":
             is_needed = (is_marked or cursor[-1].english == "go") and not (is_negated or is_compared)
         case "know":
-            is_needed = verb.has(Feature.PAST) and cursor.index == 1
+            is_needed = (verb.has(Feature.PAST) and cursor.index == 1) or cursor[-2].english == "and"
         case "lean" | "step":
             is_needed = any(word.is_a(Category.NOUN) for word in cursor.words_before) and cursor[1].is_a(
                 Category.BOUNDARY

@@ -138,7 +138,7 @@ def _precedes_final_adjunct(cursor: Cursor) -> bool:
     link = cursor.skip(1, Category.ADVERB, Category.ADJECTIVE)
     end = cursor.skip(skip_noun_phrase(cursor, link + 1), Category.ADVERB)
     is_adjunct = cursor[link].lemma in ("na", "pa", "pur", "a") and cursor[link].is_a(Category.PREPOSITION)
-    is_adjunct &= cursor[1].english != "even" and end > link + 1
+    is_adjunct &= cursor[1].english not in ("even", "another") and end > link + 1
     return is_adjunct and cursor[end].is_a(Category.BOUNDARY, Category.SUBORDINATOR, Category.CONJUNCTION)
 
 
@@ -181,7 +181,7 @@ def _complete_transitive_verb(cursor: Cursor) -> Rewrite:
             needs_object = False
         case "see" if any(word.english == "believe" for word in cursor.words_before):
             needs_object = True
-        case "give back" | "show" | "mix" if cursor[-1].english != "it":
+        case "give back" | "show" | "mix" | "try" if cursor[-1].english != "it" and verb.lemma != "tenta":
             needs_object = True
         case "say":
             needs_object = cursor[1].english == "again" or cursor[-1].english == "how to"

@@ -57,7 +57,9 @@ def _mark_proposal(cursor: Cursor) -> Rewrite:
     is_planned |= not has_contrast and not cursor.has_question_mark and _has_proposal_cue(cursor)
     is_departure = verb.lemma == "bai" and (is_exclaimed or cursor[2].is_a(Category.BOUNDARY, Category.VERB))
     is_errand = cursor[2].lemma.partition(" ")[0] in ("vizita", "panha") or cursor[3].is_a(Category.OBJECT)
-    is_departure &= is_exclaimed or not (is_errand or any(word.english == "and" for word in cursor.words_after))
+    is_departure &= is_exclaimed or not (
+        is_errand or has_contrast or any(word.english == "and" for word in cursor.words_after)
+    )
     is_narrative = (
         any(word.has(Feature.PAST) or word.english in ("despite", "although", "even so") for word in cursor.words)
         or cursor.words[0].english == "after"

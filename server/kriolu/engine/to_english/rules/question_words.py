@@ -179,7 +179,9 @@ def _convert_infinitive_question(cursor: Cursor) -> Rewrite:
     subject, verb = cursor.find_previous(Category.SUBJECT), cursor[-1]
     has_same_subject = subject is not None and cursor[1].is_a(Category.SUBJECT) and is_same_person(subject, cursor[1])
     end = 3 if has_same_subject and cursor[2].has(Feature.IMPERFECTIVE) else 1
-    is_deliberate = not cursor[end].has(Feature.STATIVE) and (end > 1 or cursor[end].english in DELIBERATE_VERBS)
+    is_deliberate = not cursor[end].has(Feature.STATIVE) and (
+        end > 1 or cursor[end].english.partition(" ")[0] in DELIBERATE_VERBS
+    )
     is_action = cursor[end].is_a(Category.VERB) and not cursor[end].has(Feature.PAST)
     is_action &= is_deliberate or verb.english == "have"
     is_action &= not cursor[end - 1].has(Feature.PAST) and not (

@@ -25,15 +25,8 @@ FRONTED_ADVERBS = SEMANTIC_CLASSES["clause_fronted_adverb"]
 def _move_preverbal_word(cursor: Cursor) -> Rewrite:
     """dja N kume -> N dja kume; inda N sta -> N inda sta"""
     word = cursor[0]
-    is_fronted = word.english in FRONTED_ADVERBS and cursor[-1].is_a(
-        *CLAUSE_OPENERS,
-        Category.CONJUNCTION,
-        Category.NOUN,
-        Category.PRONOUN,
-        Category.ADVERB,
-        Category.NUMBER,
-        Category.FIXED,
-    )
+    is_fronted = word.english in FRONTED_ADVERBS and not cursor[-1].is_a(Category.PREPOSITION, Category.SUBJECT)
+    is_fronted &= word.english in ("still", "never") or not cursor[-1].is_a(*PREDICATE_STARTS, Category.OBJECT)
     if is_fronted and word.lemma == "so" and cursor[1].is_a(Category.SUBJECT) and cursor[2].is_a(Category.NEGATION):
         return 1, [convert_word(word, Category.SUBORDINATOR, "it is just that", Feature.COORDINATING)]
     if word.english == "ever" and cursor[1].has(Feature.PERFECT) and cursor[2].is_a(Category.SUBJECT):

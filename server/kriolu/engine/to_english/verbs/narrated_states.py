@@ -123,6 +123,10 @@ def _precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:
         and not other.verb.has(Feature.PERFECT, Feature.IMPERFECTIVE)
         and other.subject is not None
         and (other.opener.english != "so" or clause.verb.head.english == "be left")
-        and (other.opener.english in ("and", "so") or other.subject.previous.head.english.endswith("than"))
+        and (
+            other.opener.english in ("and", "so")
+            or is_result_clause(other)
+            or other.subject.previous.head.english.endswith("than")
+        )
         for other in clauses
     )

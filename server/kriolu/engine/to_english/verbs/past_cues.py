@@ -59,7 +59,7 @@ def _precedes_failure(clause: Clause) -> bool:
 
 
 def has_completed_time_clause(clauses: Sequence[Clause]) -> bool:
-    return any(other.opener.lemma == "kantu" and is_completed(other) for other in clauses)
+    return any((each.opener.lemma, each.opener.english) == ("kantu", "when") and is_completed(each) for each in clauses)
 
 
 def precedes_past_event(clause: Clause, clauses: Sequence[Clause]) -> bool:

@@ -252,7 +252,8 @@ def _choose_perfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     if is_acknowledged_act(clause):
         return Tense(is_past=True)
     if clause.opener.has(Feature.IRREALIS) and not is_past and not is_indirect_question(clause):
-        has_past_main_clause = any(other.is_main and is_completed(other) for other in clauses)
+        statements = [other for other in clauses if other.is_main and other.opener.english != "how"]
+        has_past_main_clause = any(map(is_completed, statements))
         is_pending = clause.opener.has(Feature.CONDITIONAL)
         is_pending |= any(
             other.verb.has(Feature.FUTURE) or is_in_class(other.verb.head, "deferring_verb") for other in clauses
