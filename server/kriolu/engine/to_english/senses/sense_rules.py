@@ -20,6 +20,7 @@ COLUMNS = ("kriolu", "category", "relation", "words", "english", "features", "en
 CONDITION_SEPARATOR = " & "
 NEGATION_PREFIX = "not "
 SENSE_FEATURES = frozenset({Feature.STATIVE, Feature.MASS, Feature.MODAL})
+NOUN_FEATURES = frozenset({Feature.PERSON, Feature.PLURAL})
 GRAMMATICAL_CLASSES: dict[str, Callable[[Word], bool]] = {
     "@person": lambda word: word.has(Feature.PERSON, Feature.FIRST, Feature.SECOND),
     "@pronoun": lambda word: word.is_a(*PERSONAL_PRONOUNS),
@@ -103,7 +104,7 @@ class SenseRules:
                 chosen = merge_sources(chosen, cursor[1]).add_features(Feature.IDIOMATIC)
             else:
                 rule = self._find_rule(contexts[index])
-            result.append(_apply_rule(rule, chosen, cursor[0].alternatives) if rule else chosen)
+            result.append(_apply_rule(rule, chosen, (cursor[0], *cursor[0].alternatives)) if rule else chosen)
             index += 1
         return result
 
@@ -166,11 +167,12 @@ def _parse_condition(relation: str, item_list: str) -> Condition:
     return WordCondition(Relation(relation), tuple(word_sets), tuple(class_tests))
 
 
-def _apply_rule(rule: SenseRule, word: Word, alternatives: Sequence[Word]) -> Word:
+def _apply_rule(rule: SenseRule, word: Word, senses: Sequence[Word]) -> Word:
     if rule.english_category:
         return convert_word(word, rule.english_category, rule.english, *rule.features)
     if word.is_a(Category.PARTICIPLE) and rule.category is Category.ADJECTIVE:
         word = replace(word, category=Category.ADJECTIVE, features=word.features - {Feature.PASSIVE})
-    sense = next((other for other in (word, *alternatives) if other.english == rule.english), None)
-    features = (word.features - SENSE_FEATURES).union(rule.features, sense.features if sense else ())
+    sense = next((other for other in (word, *senses) if other.english == rule.english), None)
+    dropped_features = SENSE_FEATURES | NOUN_FEATURES if sense and word.is_a(Category.NOUN) else SENSE_FEATURES
+    features = (word.features - dropped_features).union(rule.features, sense.features if sense else ())
     return replace(word, english=rule.english, features=features, entry=(sense or word).entry)
