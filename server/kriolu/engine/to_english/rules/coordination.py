@@ -132,7 +132,11 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
     is_counted = cursor[-2].lemma == "un" and cursor[1].is_a(Category.NUMBER) and not is_in_class(first, "equipped")
     is_counted |= cursor[1].has(Feature.INDEFINITE)
     is_part &= not (is_counted and is_acquired) and governor.english not in ("pay for", "sell", "provide", "give")
-    is_part |= first.english in ("message", "email", "plan", "sim card", "pizza") or second.english == "rest"
+    is_part |= first.english in ("message", "email", "plan", "sim card", "pizza") or second.english in (
+        "rest",
+        "name",
+        "spoon",
+    )
     is_part |= governor.english == "make" and cursor[1].english in ("this", "that")
     is_circumstance = governor.is_a(Category.PREPOSITION) and governor.lemma == "na" and not is_acquired
     is_circumstance |= governor.is_a(Category.VERB) and not is_acquired and governor.english not in LISTING_VERBS

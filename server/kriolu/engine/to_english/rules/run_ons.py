@@ -8,7 +8,7 @@ from kriolu.engine.to_english.cursor import Cursor
 from kriolu.engine.to_english.nouns.pronouns import is_same_person
 from kriolu.engine.to_english.rules.rewriting import Rewrite, convert_word, define_rule
 from kriolu.engine.to_english.rules.spans import is_bare_dynamic_verb
-from kriolu.engine.to_english.word_classes import CHAINING_VERBS, MOTION_VERBS, is_in_class
+from kriolu.engine.to_english.word_classes import CHAINING_VERBS, DURATION_NOUNS, MOTION_VERBS, is_in_class
 from kriolu.engine.to_english.words import (
     CLAUSE_OPENERS,
     OBJECT_PARTS,
@@ -43,11 +43,8 @@ def _follows_complete_clause(cursor: Cursor) -> bool:
     """Return whether the sentence may lack a comma, and the words before `cursor` can end a clause."""
     is_unseparated = cursor.words[0].is_a(Category.SUBORDINATOR) and all(word.english != "," for word in cursor.words)
     is_unseparated |= is_bare_dynamic_verb(cursor.words[0]) and cursor[0].english == "I" and cursor[1].lemma == "ta"
-    if (
-        (cursor.has_final_mark and not is_unseparated)
-        or cursor[-1].is_a(*INCOMPLETE_ENDS)
-        or cursor[-1].has(Feature.TAKES_VERB)
-    ):
+    is_incomplete = cursor[-1].is_a(*INCOMPLETE_ENDS) or cursor[-1].has(Feature.TAKES_VERB)
+    if (cursor.has_final_mark and not is_unseparated) or is_incomplete:
         return False
     clause = cursor.list_clause_before()
     verbs = [word for word in clause if word.is_a(*VERBS)]
@@ -55,7 +52,9 @@ def _follows_complete_clause(cursor: Cursor) -> bool:
     has_clausal_verb = last_word.english in CLAUSAL_VERBS and last_word.lemma != "konxe"
     has_clausal_verb &= not (cursor[-1].english == "want" and cursor[-1 - len(clause)].has(Feature.CONDITIONAL))
     is_evaluation = cursor[-1].is_a(Category.ADJECTIVE) and cursor[-2].lemma == "e" and len(clause) == 2
-    return (bool(verbs) or _follows_vocative(cursor)) and not has_clausal_verb and not is_evaluation
+    is_subject = cursor[0].is_a(Category.VERB) and cursor[-1].is_a(Category.NOUN, Category.NAME, Category.PRONOUN)
+    is_subject &= any(word.english.endswith(("wait", "wait for", "before", "until")) for word in clause[-3:-1])
+    return (bool(verbs) or _follows_vocative(cursor)) and not (has_clausal_verb or is_evaluation or is_subject)
 
 
 def _follows_vocative(cursor: Cursor) -> bool:
@@ -98,15 +97,16 @@ def _separate_impersonal_clause(cursor: Cursor) -> Rewrite:
     is_perfect = word.lemma == "dja" and cursor[1].is_a(*VERBS, Category.MARKER)
     is_state = (word.is_a(Category.COPULA) and word.has(Feature.TEMPORARY)) or word.has(Feature.IMPERSONAL)
     is_weather = word.has(Feature.PROGRESSIVE) and cursor[1].english == "rain" and previous.english != "rain"
-    is_existential = (word.lemma == "ten" and previous.is_a(Category.ADJECTIVE, Category.ADVERB)) or (
-        word.is_a(Category.NEGATION) and cursor[1].lemma == "ten"
-    )
+    is_existential = word.lemma == "ten" and previous.is_a(Category.ADJECTIVE, Category.ADVERB)
+    is_existential |= word.is_a(Category.NEGATION) and cursor[1].lemma == "ten"
     follows_complement = previous.is_a(Category.NOUN, Category.ADJECTIVE, Category.ADVERB, Category.TONIC)
-    starts_clause = (is_perfect and (follows_complement or previous.is_a(Category.VERB, Category.OBJECT))) or (
-        (is_state or is_weather or is_existential) and follows_complement
-    )
+    starts_clause = is_perfect and (follows_complement or previous.is_a(Category.VERB, Category.OBJECT))
+    starts_clause |= (is_state or is_weather or is_existential) and follows_complement
     has_subject = previous.has(Feature.PERSON) and previous.is_a(Category.NOUN)
-    if not starts_clause or has_subject or not _follows_main_clause(cursor):
+    has_duration = any(each.english.rpartition(" ")[2] in DURATION_NOUNS - {"time"} for each in cursor.words_after)
+    has_duration |= cursor[is_perfect].lemma.endswith(" anu")
+    is_elapsed = has_duration and cursor[is_perfect].lemma.startswith(("ten", "tinha"))
+    if not starts_clause or has_subject or is_elapsed or not _follows_main_clause(cursor):
         return None
     needs_subject = is_perfect and not cursor[1].is_a(Category.COPULA) and previous.is_a(Category.NOUN)
     return 1, [COMMA, *([THING_SUBJECT] if needs_subject else []), word]
@@ -120,13 +120,11 @@ def _separate_request(cursor: Cursor) -> Rewrite:
     if not verb.is_a(Category.VERB) or verb.has(Feature.STATIVE, Feature.PAST, Feature.IMPERATIVE):
         return None
     is_request = cursor[verb_offset + 1].is_a(Category.OBJECT) or is_in_class(verb, "run_on_request_verb")
-    follows_complement = previous.is_a(Category.NOUN, Category.ADJECTIVE, Category.ADVERB) or previous.has(
-        Feature.POSSESSOR
-    )
+    follows_complement = previous.is_a(Category.NOUN, Category.ADJECTIVE, Category.ADVERB)
+    follows_complement |= previous.has(Feature.POSSESSOR)
     last_verb = cursor.find_previous(*VERBS) or verb
-    is_governed = (is_in_class(last_verb, "run_on_governing_verb") and not previous.has(Feature.TIME)) or (
-        last_verb.lemma == "e" and cursor[-2] is last_verb and not previous.has(Feature.POSSESSOR)
-    )
+    is_governed = is_in_class(last_verb, "run_on_governing_verb") and not previous.has(Feature.TIME)
+    is_governed |= last_verb.lemma == "e" and cursor[-2] is last_verb and not previous.has(Feature.POSSESSOR)
     has_subject = previous.has(Feature.PERSON, Feature.PREVERBAL)
     if not is_request or not follows_complement or is_governed or has_subject or not _follows_main_clause(cursor):
         return None
@@ -142,11 +140,9 @@ def _separate_pronoun_clause(cursor: Cursor) -> Rewrite:
     is_topic = word.is_a(Category.TONIC) and is_same_person(word, cursor[1])
     starts_clause = word.is_a(Category.SUBJECT) or ((is_fronted or is_topic) and cursor[1].is_a(Category.SUBJECT))
     # In a punctuated sentence, the comma is needed only to end the scope of a negation.
-    starts_clause &= (
-        not cursor.has_final_mark
-        or cursor.find_previous(Category.NEGATION) is not None
-        or is_bare_dynamic_verb(cursor.words[0])
-    )
+    is_needed = cursor.find_previous(Category.NEGATION) is not None or is_bare_dynamic_verb(cursor.words[0])
+    starts_clause &= is_needed or not cursor.has_final_mark
+    starts_clause &= not (cursor[1].lemma == "so" and not cursor[2].is_a(*PREDICATE_STARTS))
     return (1, [COMMA, word]) if starts_clause and _follows_complete_clause(cursor) else None
 
 
@@ -171,6 +167,10 @@ def _separate_question(cursor: Cursor) -> Rewrite:
     has_clause = any(word.is_a(*VERBS) for word in cursor.list_words_until(1, Category.BOUNDARY))
     is_direct = has_clause and not is_indirect and cursor[0].lemma not in ("kel ki", "kel", "kantu", "pamodi", "ki")
     is_direct &= not cursor[-1].is_a(Category.COPULA) and cursor[-1].english not in ("place", "house", "do", "go")
+    is_addressed = any(word.has(Feature.SECOND) for word in cursor.list_words(1, 3)) or cursor[1].is_a(Category.COPULA)
+    is_direct &= cursor[0].english not in ("where", "what") or (
+        is_addressed and cursor[-1].english not in ("stay", "have")
+    )
     is_direct &= not (cursor.index == 1 and cursor[0].english == "how long")
     return (1, [COMMA, cursor[0]]) if is_direct and _follows_complete_clause(cursor) else None
 
@@ -219,21 +219,15 @@ def _convert_unaccented_copula(cursor: Cursor) -> Rewrite:
 def _separate_command(cursor: Cursor) -> Rewrite:
     """N sta na pórta ben abri -> I am at the door, come open"""
     verb, clause = cursor[0], cursor.list_clause_before()
-    has_subject = any(word.is_a(Category.SUBJECT) for word in clause[:2]) or any(
-        word.has(Feature.PROGRESSIVE) for word in clause
-    )
+    has_subject = any(word.is_a(Category.SUBJECT) for word in clause[:2])
+    has_subject |= any(word.has(Feature.PROGRESSIVE) for word in clause)
     if verb.has(Feature.STATIVE, Feature.PAST) or not has_subject or not _follows_complete_clause(cursor):
         return None
     last_verb = cursor.find_previous(*VERBS) or verb
     is_governed = cursor[-1] is last_verb or last_verb.lemma == "e" or last_verb.english in GOVERNING_VERBS
     # The speaker is not the subject of a verb whose object is "me".
-    is_request = (
-        clause[0].english == "I"
-        and cursor[1].is_a(Category.OBJECT)
-        and cursor[1].english == "I"
-        and cursor[-1] is last_verb
-        and last_verb.english not in CHAINING_VERBS - {"leave"}
-    )
+    is_request = clause[0].english == cursor[1].english == "I" and cursor[1].is_a(Category.OBJECT)
+    is_request &= cursor[-1] is last_verb and last_verb.english not in CHAINING_VERBS - {"leave"}
     is_narrative = not any(
         word.is_a(Category.MARKER, Category.NEGATION) or word.has(Feature.STATIVE) or word.lemma.startswith("kaba")
         for word in clause

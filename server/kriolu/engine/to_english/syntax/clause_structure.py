@@ -76,6 +76,11 @@ def has_extracted_subject(opener: Word, parent: Clause) -> bool:
 def choose_coordinated_form(verb: Chunk, parent: Clause) -> VerbForm:
     if parent.form is VerbForm.GERUND and verb.words[0].lemma == parent.verb.words[0].lemma == "ta":
         return VerbForm.GERUND
+    is_ongoing = (
+        parent.parent is None and parent.verb.has(Feature.PROGRESSIVE) and parent.verb.head.lemma not in ("bai", "ben")
+    )
+    if is_ongoing and verb.previous.head.english == "and" and len(verb.words) == 1 and not verb.has(Feature.STATIVE):
+        return VerbForm.GERUND
     if not is_bare_verb(verb) or verb.head.has(Feature.MODAL):
         return VerbForm.FINITE
     if parent.form is VerbForm.INFINITIVE and verb.find_word(Category.NEGATION):

@@ -9,6 +9,7 @@ from kriolu.engine.to_english.word_classes import SEMANTIC_CLASSES, is_in_class
 from kriolu.engine.to_english.words import BOUNDARY, VERBS, Category, Feature, Word
 
 CLAUSE_STARTS = (Category.BOUNDARY, Category.CONJUNCTION, Category.SUBORDINATOR, Category.PHRASE)
+STATEMENT_OPENERS = ("now", "then", "maybe", "from", "but", "either", "at least")
 YES_NO_QUESTION_VERBS = SEMANTIC_CLASSES["yes_no_question_verb"]
 
 
@@ -64,7 +65,8 @@ def _is_unmarked_question(clause: Clause) -> bool:
     """bu pode ben -> can you come; a message rarely states what its reader did, has or wants"""
     verb, subject = clause.verb, clause.subject
     if clause.opener.is_a(Category.QUESTION):
-        return _has_fronted_question_word(clause)
+        is_relative = clause.opener.english == "where" and (subject or verb).previous.previous.is_a(Category.NOUN)
+        return _has_fronted_question_word(clause) and not is_relative and clause.opener.lemma != "kel ki"
     if _find_final_question(clause):
         return clause.parent is None and verb.is_a(Category.COPULA)
     if subject is None or not subject.is_a(Category.SUBJECT):
@@ -75,13 +77,9 @@ def _is_unmarked_question(clause: Clause) -> bool:
     is_inquiry |= subject.head.english == "I" and verb.head.english == "can" and clause.parent is not None
     is_inquiry |= verb.head.english == "be sure" and subject.head.has(Feature.SECOND)
     is_inquiry &= subject.previous.head.english not in ("only", "even") and not verb.has(Feature.NEGATIVE)
-    follows_condition = clause.parent is not None and not clause.parent.is_main
-    return (
-        is_inquiry
-        and _starts_after_punctuation(clause)
-        and not follows_condition
-        and not verb.find_word(Category.NEGATION)
-    )
+    is_inquiry &= not subject.previous.head.english.startswith(STATEMENT_OPENERS) and not verb.is_negated
+    is_comment = clause.parent is not None and (not clause.parent.is_main or clause.parent.form is VerbForm.IMPERATIVE)
+    return is_inquiry and _starts_after_punctuation(clause) and not is_comment
 
 
 def order_chunks(chunks: Sequence[Chunk], clauses: Sequence[Clause]) -> list[Chunk]:

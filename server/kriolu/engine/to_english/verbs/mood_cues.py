@@ -158,7 +158,8 @@ def is_temporal_clause(clause: Clause) -> bool:
         is_adjunct = antecedent.is_bare and not is_object
         return antecedent.head.english in ("day", "moment") and is_adjunct
     is_citation = clause.verb.head.english in ("tell", "say", "promise", "ask", "explain")
-    if clause.parent is not None and clause.parent.verb.head.english == "remember":
+    is_narrated = clause.opener.source.lower() == "kantu" and clause.parent is not None and is_completed(clause.parent)
+    if is_narrated or (clause.parent is not None and clause.parent.verb.head.english == "remember"):
         return False
     is_conjunction = clause.opener.english in ("when", "after") or (clause.opener.lemma == "sima" and not is_citation)
     return is_conjunction and not clause.is_inverted and (clause.opener.lemma != "sima" or clause.parent is None)

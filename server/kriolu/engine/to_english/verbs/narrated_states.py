@@ -52,7 +52,7 @@ def is_current_result(clause: Clause) -> bool:
     link = next((chunk for chunk in clause.verb.iterate_backward() if chunk.is_a(Category.CONJUNCTION)), None)
     if link is None or not link.previous.has(Feature.PAST) or clause.opener.english != "and":
         return False
-    return any(word.english in ("already", "still", "now") for word in list_clause_words(clause))
+    return any(word.english in ("already", "still", "now", "today", "no longer") for word in list_clause_words(clause))
 
 
 def _continues_past_event(clause: Clause) -> bool:
