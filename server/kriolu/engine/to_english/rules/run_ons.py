@@ -76,10 +76,9 @@ def _separate_noun_clause(cursor: Cursor) -> Rewrite:
     """N ka pode bai oji nha mai sta duenti -> I can't go today, my mother is sick"""
     previous, head_offset = cursor[-1], int(cursor[0].is_a(*SPECIFIERS))
     head, predicate = cursor[head_offset], cursor[head_offset + 1]
-    has_predicate = predicate.is_a(Category.COPULA, Category.MARKER, Category.NEGATION) or (
-        predicate.is_a(Category.VERB)
-        and (head.has(Feature.PERSON) or is_in_class(predicate, "run_on_intransitive_verb"))
-    )
+    has_predicate = head.has(Feature.PERSON) or is_in_class(predicate, "run_on_intransitive_verb")
+    has_predicate &= predicate.is_a(Category.VERB)
+    has_predicate |= predicate.is_a(Category.COPULA, Category.MARKER, Category.NEGATION)
     follows_complement = previous.is_a(Category.ADVERB, Category.NOUN, Category.ADJECTIVE, Category.NAME)
     follows_complement |= previous.is_a(Category.OBJECT) and is_in_class(cursor[-2], "run_on_monotransitive_verb")
     follows_intransitive_verb = previous.is_a(Category.VERB) and is_in_class(previous, "run_on_intransitive_verb")
@@ -232,9 +231,8 @@ def _separate_command(cursor: Cursor) -> Rewrite:
         word.is_a(Category.MARKER, Category.NEGATION) or word.has(Feature.STATIVE) or word.lemma.startswith("kaba")
         for word in clause
     )
-    is_command = (
-        (is_request or not is_governed) and not is_narrative and not cursor[-1 - len(clause)].is_a(Category.RELATIVE)
-    )
+    is_relative = cursor[-1 - len(clause)].is_a(Category.RELATIVE)
+    is_command = (is_request or not is_governed) and not is_narrative and not is_relative
     return (1, [COMMA, verb.add_features(Feature.IMPERATIVE)]) if is_command else None
 
 
