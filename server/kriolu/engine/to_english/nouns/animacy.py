@@ -10,7 +10,6 @@ from kriolu.engine.to_english.nouns.antecedents import (
     IMPERSONAL_ADJECTIVES,
     find_clause_subject,
     get_subject_pronoun,
-    has_thing_in_idiom,
     has_third_person_possessive,
     is_described_thing,
     is_female,
@@ -40,7 +39,8 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     if _has_hidden_thing(pronoun):
         return "it"
     person = next((get_subject_pronoun(other) for other in antecedents if is_person(other)), default_person)
-    is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE) and not antecedents
+    is_cleft = pronoun.before.is_a(Category.COPULA) and pronoun.next.is_a(Category.RELATIVE)
+    is_cleft &= all(map(is_person, antecedents))
     if "buska" in pronoun.previous.head.lemma and antecedents and all(map(_is_portable, antecedents)):
         return _get_thing_pronoun(antecedents)
     has_collective_antecedent = [other.head.english for other in antecedents] == ["family"]
@@ -72,20 +72,7 @@ def _find_required_animacy(pronoun: Chunk, antecedents: Sequence[Chunk]) -> str 
         return "thing"
     if is_person_by_context(pronoun, antecedents) or requires_person(pronoun, antecedents):
         return "person"
-    if requires_thing(pronoun, antecedents):
-        return "thing"
-    return "person" if _has_only_human_antecedents(pronoun, antecedents) else None
-
-
-def _has_only_human_antecedents(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
-    """N odja bu mai, el sta bon -> I saw your mother, she is fine"""
-    nouns = [other for other in pronoun.iterate_backward() if other.is_a(Category.NOUN, Category.PRONOUN)]
-    verb = pronoun.after
-    has_thing_predicate = _is_thing_event(verb) or verb.head.english in INANIMATE_SUBJECT_VERBS
-    has_thing_predicate |= verb.after.head.english in IMPERSONAL_ADJECTIVES or verb.after.is_a(Category.NOUN)
-    has_thing_predicate |= is_in_class(verb.after.head, "thing_state") or has_thing_in_idiom(pronoun)
-    are_human = bool(nouns) and bool(antecedents) and all(map(is_person, (*nouns, *antecedents)))
-    return pronoun.is_subject and are_human and not has_thing_predicate
+    return "thing" if requires_thing(pronoun, antecedents) else None
 
 
 def _rank_antecedents(pronoun: Chunk, topic: Chunk | None) -> list[Chunk]:

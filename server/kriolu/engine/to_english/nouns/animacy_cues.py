@@ -16,10 +16,10 @@ TRANSFER_VERBS = SEMANTIC_CLASSES["transfer_of_thing_verb"]
 # With a thing as subject, these mean "turn on", "move" and "work".
 MACHINE_VERB_LEMMAS = frozenset({"liga", "anda", "trabadja"})
 ARTIFACT_CLASSES = ("vehicle", "machine", "household_object", "belonging", "clothing", "furniture", "food", "building")
+NONHUMAN_AGENT_CLASSES = ("animal_noun", "machine", "vehicle", "organization", "business", "light")
+# `is_personal` accepts these words, but they also occur with a thing as subject.
+SHARED_PREDICATES = frozenset({"better", "fine", "busy", "let", "pay", "wash"})
 PHASE_VERBS = frozenset({"start", "begin", "keep", "continue", "go", "stop", "have to"})
-# These members of the class "person_adjective" also describe things.
-SHARED_ADJECTIVES = frozenset({"better", "fine", "busy"})
-CARE_EVENTS = frozenset({"operation", "surgery", "treatment", "therapy"})
 
 
 def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
@@ -27,9 +27,10 @@ def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     is_wearer = not pronoun.is_subject and pronoun.previous.head.english in ("fit", "suit")
     is_addressee = pronoun.is_a(Category.OBJECT) and is_in_class(pronoun.previous.head, "addressing_verb")
     subject = find_subject(pronoun)
-    is_recipient = _is_recipient(pronoun) and not (subject and is_in_class(subject.head, "vehicle", "machine"))
-    is_agent = pronoun.is_subject and _has_human_predicate(pronoun.after, antecedents)
-    if is_wearer or is_addressee or is_recipient or is_agent:
+    has_rival = any(is_in_class(other.head, *NONHUMAN_AGENT_CLASSES) for other in antecedents)
+    is_agent = pronoun.is_subject and is_personal(pronoun.after) and not has_rival
+    is_agent &= {pronoun.after.head.english, pronoun.after.after.head.english}.isdisjoint(SHARED_PREDICATES)
+    if is_wearer or is_addressee or is_agent:
         return True
     things = [other for other in antecedents if _is_concrete_thing(other) and not is_in_class(other.head, "vehicle")]
     if things or has_thing_in_idiom(pronoun):
@@ -80,7 +81,7 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     verb = pronoun.after
     if has_thing_topic and (verb.after if verb.head.lemma == "kre" else verb).head.lemma in MACHINE_VERB_LEMMAS:
         return True
-    if _is_stored(verb) or _has_flavor(pronoun) or _continues_vehicle(pronoun, antecedents):
+    if _is_stored(verb) or _has_flavor(pronoun):
         return True
     is_located = verb.head.lemma == "fika" and verb.has(Feature.IMPERFECTIVE)
     is_located &= verb.next.head.english in ("between", "behind", "in front of", "next to", "near", "opposite")
@@ -119,50 +120,6 @@ def _are_places(antecedents: Sequence[Chunk]) -> bool:
     return any(is_in_class(other.head, "venue", "territory") for other in antecedents)
 
 
-def _is_recipient(pronoun: Chunk) -> bool:
-    """faze-l un xá -> make him some tea"""
-    theme = pronoun.next
-    has_theme = theme.is_a(Category.NOUN) and not theme.is_subject and not theme.has(Feature.TIME)
-    has_theme &= not is_in_class(theme.head, "venue", "duration")
-    is_told = is_in_class(pronoun.previous.head, "informing_verb") and theme.is_a(Category.QUESTION)
-    is_served = has_theme and is_in_class(pronoun.previous.head, "preparation_verb")
-    return pronoun.is_a(Category.OBJECT) and (is_told or is_served)
-
-
-def _has_human_predicate(verb: Chunk, antecedents: Sequence[Chunk]) -> bool:
-    """vistu negadu y el sta dizanimadu -> he is discouraged, although the antecedent is a thing"""
-    if any(is_in_class(other.head, "animal_noun", "machine", "vehicle") for other in antecedents):
-        return False
-    verb = find_main_verb(verb)
-    is_patient = verb.head.english in ("have", "be", "get", "catch") and any(
-        is_in_class(other.head, "illness") for other in (verb.after, verb.after.after)
-    )
-    is_distant = verb.next.head.english.startswith("far") and any(
-        other.head.english in ("family", "home") for other in verb.iterate_forward()
-    )
-    partner = verb.after.next
-    is_behavior = verb.head.lemma == "e" and partner.head.lemma == "ku" and is_person(partner.next)
-    if is_patient or is_behavior or (is_distant and verb.head.lemma == "sta") or verb.next.head.english == "at home":
-        return True
-    if _is_linking(verb):
-        return is_in_class(verb.after.head, "person_adjective") and verb.after.head.english not in SHARED_ADJECTIVES
-    is_recovering = verb.head.english == "walk" and any(other.head.english in CARE_EVENTS for other in antecedents)
-    is_death = verb.head.english == "die" and not any(is_in_class(other.head, "crop", "light") for other in antecedents)
-    is_death &= not any(other.head.english in ("battery", "fish") for other in antecedents)
-    has_owner = any(map(has_third_person_possessive, antecedents))
-    is_in_need = verb.head.english in ("need", "want") and (
-        verb.previous.previous.is_a(Category.RELATIVE)
-        or (has_owner and verb.after.head.english in ("another", "other"))
-    )
-    is_activity = f"{verb.head.english} {verb.next.head.english}" in SEMANTIC_CLASSES["human_action"]
-    is_activity |= verb.head.english == "go" and verb.next.next.head.english in ("school", "work", "bed")
-    is_paying_well = verb.head.english == "pay" and verb.next.head.english in ("well", "badly", "little", "better")
-    has_agent = any(is_in_class(other.head, "organization", "business", "light") for other in antecedents[:1])
-    is_action = is_in_class(verb.head, "human_action") or (is_personal(verb) and verb.head.english != "let")
-    is_action &= not is_paying_well and not (has_agent and antecedents[0].is_subject and verb.has(Feature.IMPERFECTIVE))
-    return is_recovering or is_death or is_in_need or is_activity or is_action
-
-
 def _is_stored(verb: Chunk) -> bool:
     """el debe sta na gavéta -> it must be in the drawer"""
     copula = verb.after if verb.has(Feature.MODAL) else verb
@@ -178,13 +135,6 @@ def _has_flavor(pronoun: Chunk) -> bool:
     is_tasted = any(other.head.english in ("eat", "taste", "try", "drink") for other in pronoun.iterate_backward())
     is_served = verb.head.lemma.startswith("ben") and verb.next.head.english == "with"
     return (is_praised and is_tasted) or (is_served and is_in_class(verb.next.next.head, "food", "accessory"))
-
-
-def _continues_vehicle(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
-    """tra bu karu, el sa ta tapa pórta -> move your car, it is blocking the door"""
-    has_vehicle = bool(antecedents) and all(is_in_class(other.head, "vehicle", "machine") for other in antecedents)
-    predicate = pronoun.after.after if pronoun.after.head.english == "want" else pronoun.after
-    return has_vehicle and pronoun.previous.head.english in (",", "but") and not is_personal(predicate)
 
 
 def _is_concrete_thing(antecedent: Chunk) -> bool:

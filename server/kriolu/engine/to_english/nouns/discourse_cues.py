@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.nouns.animacy_cues import ARTIFACT_CLASSES, find_main_verb, is_personal
+from kriolu.engine.to_english.nouns.animacy_cues import ARTIFACT_CLASSES, is_personal
 from kriolu.engine.to_english.nouns.antecedents import (
     THING_ADJECTIVES,
     find_subject,
@@ -23,7 +23,7 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         is_sudden = has_no_noun and pronoun.after.head.english in ("show up", "come out of nowhere")
         adjunct = pronoun.after.after
         is_rival = has_no_noun and adjunct.head.english in ("before", "after") and adjunct.next.is_a(Category.TONIC)
-        if is_giver or is_sudden or is_rival or _continues_owner(pronoun, antecedents):
+        if is_giver or is_sudden or is_rival:
             return True
         return pronoun.previous.is_a(Category.RELATIVE) and pronoun.after.head.english in ("do", "make")
     subject = find_subject(pronoun)
@@ -48,18 +48,6 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     is_registered = pronoun.previous.head.english == "register" and all(map(is_person, antecedents))
     is_registered &= subject is not None and subject.head.english in ("father", "mother")
     return is_touched or is_registered or (is_left and subject is not None and is_in_class(subject.head, "spouse"))
-
-
-def _continues_owner(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
-    """se karu straga y el ben di autukaru -> his car broke down and he came by bus"""
-    verb = find_main_verb(pronoun.after)
-    is_owner_action = is_in_class(verb.head, "owner_action_verb") or verb.next.head.lemma in ("la", "li")
-    return is_owner_action and any(
-        (has_third_person_possessive(other) or (other.possessor and is_person(other.possessor)))
-        and not is_in_class(other.head, "sent_noun", "document", "money", "animal_noun", "illness", "luggage_noun")
-        and (verb.head.english != "have" or verb.is_negated)
-        for other in antecedents
-    )
 
 
 def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:

@@ -1,6 +1,5 @@
 """The contexts in which English grammar allows a bare Kriolu noun only one article, or none."""
 
-from kriolu.engine.to_english.nouns.antecedents import find_subject
 from kriolu.engine.to_english.nouns.conjuncts import UNCOUNTED_GOODS, is_bare_conjunct
 from kriolu.engine.to_english.nouns.generic_subjects import is_generic_in_prose
 from kriolu.engine.to_english.nouns.indefinite_articles import is_indefinite
@@ -29,7 +28,6 @@ PORTION_NOUNS = frozenset(
         "top",
     }
 )
-SPECIFIC_PREDICATES = frozenset({"arrive", "work", "come in", "disappear", "get here"})
 IMMERSION_VERBS = frozenset({"boil", "cook", "fry", "soak", "dissolve", "dip", "work", "pay", "invest", "specialize"})
 UTILITY_VERBS = frozenset({"connect", "disconnect", "cut off", "turn on", "turn off", "check", "shut off"})
 GENERAL_PREDICATES = frozenset({"everything", "important", "necessary"})
@@ -45,12 +43,7 @@ def choose_required_article(chunk: Chunk) -> str | None:
         return "the"
     if _is_known_supply(chunk) or _is_identified(chunk):
         return "the"
-    if (
-        _is_known_group(chunk)
-        or _is_identified_by_complement(chunk)
-        or _is_contrasted_subject(chunk)
-        or _is_specific_subject(chunk)
-    ):
+    if _is_known_group(chunk) or _is_identified_by_complement(chunk):
         return "the"
     if (
         is_generic_in_prose(chunk)
@@ -156,14 +149,6 @@ def _is_identified_by_complement(chunk: Chunk) -> bool:
     return is_ideal or (is_in_class(chunk.head, "personal_attribute") and complement.head.has(Feature.PERSON))
 
 
-def _is_contrasted_subject(chunk: Chunk) -> bool:
-    """subida é duru, mas disida é fásil -> the climb is hard, but the descent is easy"""
-    if not chunk.is_subject or chunk.previous.head.english != "but" or chunk.head.has(Feature.MASS):
-        return False
-    first = find_subject(chunk)
-    return first is not None and first.is_bare and bool(first.units) and first.units[0].text == "the"
-
-
 def _is_label_complement(chunk: Chunk) -> bool:
     """es ta txoma-m merkanu -> they call me American"""
     is_named = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english == "call"
@@ -221,21 +206,3 @@ def _is_unspecified_goods(chunk: Chunk) -> bool:
     ):
         return chunk.before.is_negated
     return is_uncounted and chunk.is_unmodified and (is_bought or (is_brought and is_in_class(chunk.head, "food")))
-
-
-def _is_specific_subject(chunk: Chunk) -> bool:
-    """dinheru debe txiga -> the money should arrive; aros é pa mi -> the rice is for me"""
-    if not chunk.is_subject or is_in_class(chunk.head, "abstract", "assistance_noun") or chunk.head.english == "people":
-        return False
-    verb = chunk.after.after if chunk.after.has(Feature.MODAL) else chunk.after
-    predicate = verb.after
-    is_assigned = predicate.head.lemma == "pa" and predicate.next.is_a(Category.TONIC)
-    is_assigned |= predicate.head.has(Feature.POSSESSOR)
-    is_assigned |= verb.head.lemma == "sta" and is_in_class(predicate.head, "thing_state", "passing_state")
-    if verb.head.english == "belong to" and chunk.head.source.endswith("s"):
-        return True
-    is_plural_or_mass = chunk.is_plural or chunk.head.has(Feature.MASS)
-    is_event = verb.head.english in SPECIFIC_PREDICATES and chunk.head.has(Feature.MASS)
-    is_event |= chunk.previous.head.english == "otherwise"
-    is_scheduled = any(other.head.english in ("what time", "when") for other in chunk.iterate_backward())
-    return is_plural_or_mass and (is_event or is_scheduled or (verb.is_a(Category.COPULA) and is_assigned))
