@@ -43,12 +43,8 @@ def is_in_class(word: Word, *class_names: str) -> bool:
     return any(word.english in SEMANTIC_CLASSES[name] for name in class_names)
 
 
-def list_classes(word: Word) -> tuple[str, ...]:
-    return _list_english_classes(word.english)
-
-
 @lru_cache(CLASS_CACHE_SIZE)
-def _list_english_classes(english: str) -> tuple[str, ...]:
+def list_classes(english: str) -> tuple[str, ...]:
     return tuple(name for name, members in SEMANTIC_CLASSES.items() if english in members)
 
 

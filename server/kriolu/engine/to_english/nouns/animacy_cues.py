@@ -36,7 +36,7 @@ def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     if things or has_thing_in_idiom(pronoun):
         return False
     if pronoun.is_subject:
-        verb = pronoun.after
+        verb = find_main_verb(pronoun.after)
         return verb.is_a(Category.COPULA) and verb.next.head.english == "at home"
     governor = pronoun.previous
     verb = governor.previous if governor.is_a(Category.PREPOSITION) else governor

@@ -61,7 +61,7 @@ def list_noun_features(chunk: Chunk, rule_label: str) -> list[str]:
     following = describe_chunk(chunk.next)
     adjectives = [word.english for word in chunk.words if word.is_a(Category.ADJECTIVE)]
     shape = "adjective" if adjectives else "compound" if chunk.modifiers else "simple"
-    subject, classes = find_subject(chunk), list_classes(head)
+    subject, classes = find_subject(chunk), list_classes(head.english)
     agent = subject and (subject.head.english if subject.is_a(Category.SUBJECT) else subject.is_plural)
     features = [
         f"rule={rule_label}",
@@ -119,7 +119,7 @@ def list_article_features(chunk: Chunk, model: EnglishModel) -> list[str]:
     possessive_count = sum(model.get_count(governor.head.english, each) for each in ("my", "your", "his"))
     possessive_rank = _rank_ratio(possessive_count, model.get_count(governor.head.english, "the"))
     governor_rank = _rank_ratio(*(model.get_count(governor.head.english, article) for article in ("a", "the")))
-    governor_classes = () if chunk.is_subject else list_classes(governor.head)
+    governor_classes = () if chunk.is_subject else list_classes(governor.head.english)
     has_suffix = head.has(Feature.PLURAL) and head.source.endswith("s")
     return [
         f"indefinite_rank={indefinite_rank} plural={chunk.is_plural}",

@@ -23,7 +23,7 @@ def list_argument_features(argument: Chunk) -> list[str]:
     has_second_object = not argument.is_subject and argument.next.is_a(Category.NOUN) and not argument.next.is_subject
     frame = f"{role} ditransitive" if has_second_object else role
     english, second_complement = verb.head.english, complement.after.head
-    oblique_classes = list_classes(second_complement) if complement.is_a(Category.PREPOSITION) else ()
+    oblique_classes = list_classes(second_complement.english) if complement.is_a(Category.PREPOSITION) else ()
     return [
         frame,
         f"{frame} verb={english}",
@@ -36,8 +36,8 @@ def list_argument_features(argument: Chunk) -> list[str]:
         f"{role} verb={english} next={describe_chunk(complement)}",
         f"{role} verb={english} complement={complement.head.english}",
         f"{role} verb={english} second={second_complement.english}",
-        *(f"subject={argument.is_subject} verb_class={name}" for name in list_classes(main_verb.head)),
-        *(f"subject={argument.is_subject} complement_class={name}" for name in list_classes(complement.head)),
+        *(f"subject={argument.is_subject} verb_class={name}" for name in list_classes(main_verb.head.english)),
+        *(f"subject={argument.is_subject} complement_class={name}" for name in list_classes(complement.head.english)),
         *(f"subject={argument.is_subject} oblique_class={name}" for name in oblique_classes),
     ]
 
