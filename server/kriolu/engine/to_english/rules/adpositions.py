@@ -69,6 +69,8 @@ def _mark_affected_person(cursor: Cursor) -> Rewrite:
         case "pay" if is_in_class(cursor[2], "sponsored_noun"):
             owner = replace(person, category=Category.POSSESSIVE)
             return 2, [replace(verb, english="pay for"), owner]
+        case "pay" if head.english == "what":
+            return None
         case "charge" | "pay" if is_in_class(head, "food", "drink", "paid_service") or head.english in PAID_PERIODS:
             return 2, [verb, person, Word(Category.FIXED, "for")]
         case "hide" | "conceal" if cursor[end].lemma != "di" and (
