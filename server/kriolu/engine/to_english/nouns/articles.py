@@ -63,7 +63,7 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
     if _is_acknowledged(chunk):
         return "the"
     rule_label = _choose_default_label(chunk)
-    is_sought = get_governor(chunk).head.english in ("buy", "look for", "and")
+    is_sought = get_governor(chunk).head.english in ("buy", "look for", "and", "or")
     if rule_label == "a" and is_sought and not _may_be_bare(chunk):
         return rule_label
     determiners = _list_allowed_determiners(chunk)
@@ -75,7 +75,8 @@ def choose_determiner(chunk: Chunk, model: EnglishModel) -> str:
 def _choose_default_label(chunk: Chunk) -> str:
     """Return the article that the governor and the countability of `chunk` suggest. It is a classifier feature."""
     governor = get_governor(chunk)
-    first_article = next((unit.text for unit in governor.before.units), "") if governor.head.english == "and" else ""
+    is_conjunct = governor.head.english in ("and", "or")
+    first_article = next((unit.text for unit in governor.before.units), "") if is_conjunct else ""
     is_ranked = chunk.has(Feature.ORDINAL) or chunk.words[0].english in ("next", "last", "right")
     is_known = chunk.is_subject or is_in_class(governor.head, "definite_governor") or chunk.has_complement
     if is_ranked or (is_known and governor.head.english != "have"):

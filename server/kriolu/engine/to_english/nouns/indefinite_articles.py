@@ -60,7 +60,8 @@ def _is_new_role(chunk: Chunk) -> bool:
     """el vira sidadon -> he became a citizen"""
     is_life_stage = chunk.before.is_a(Category.COPULA) and chunk.head.english in ("baby", "child", "teenager")
     is_role = is_life_stage or chunk.before.head.english in ("become", "turn into")
-    is_role |= chunk.before.head.english == "as" and chunk.head.has(Feature.PERSON) and not chunk.is_subject
+    is_kind = chunk.head.has(Feature.PERSON) or is_in_class(chunk.head, "animal_noun") or chunk.head.english == "fish"
+    is_role |= is_kind and chunk.before.head.english in ("as", "like") and chunk.before.is_a(Category.PREPOSITION)
     return is_role and not chunk.has_complement and not chunk.find_word(Category.DEGREE)
 
 

@@ -114,7 +114,7 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     if is_in_class(chunk.head, "singular_by_default") and chunk.is_bare and not chunk.before.has(Feature.IMPERFECTIVE):
         return rule_label
     is_agreeing = rule_label == "plural" and chunk.before.head.english in ("be", "become")
-    is_fixed = is_in_class(chunk.head, "spouse", "articleless", "paired", "relational")
+    is_fixed = is_in_class(chunk.head, "spouse", "articleless", "paired", "relational", "singular_body_part")
     if is_isolated or is_explicit or is_agreeing or is_fixed or chunk.head.english in ("fish", *GROUP_PLURALS):
         return rule_label
     features = list_noun_features(chunk, rule_label)

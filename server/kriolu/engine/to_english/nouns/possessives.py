@@ -111,7 +111,7 @@ def _find_asked_owner(chunk: Chunk) -> Chunk | None:
 
 def find_subject_possessive(chunk: Chunk) -> str:
     """Return the possessive of the subject pronoun before `chunk`, or "" when that subject cannot be its owner."""
-    if chunk.is_subject or chunk.has_complement or chunk.before.head.english in ("have", "and"):
+    if chunk.is_subject or chunk.has_complement or chunk.before.head.english == "have":
         return ""
     if (
         not is_in_class(chunk.head, "belonging", "clothing", "document", "owned_noun")
