@@ -62,6 +62,8 @@ def _choose_fixed_goal(chunk: Chunk) -> str | None:
         return "by"
     if any(word.lemma in ("tudu", "interu") for word in target.words) and is_in_class(governor.head, "roaming_verb"):
         return None if is_human_object(target) else "around"
+    if target.head.english in DURATION_NOUNS and any(word.lemma == "interu" for word in target.words):
+        return "for"
     if chunk.previous.head.english.endswith(" way") or _ends_distance(chunk):
         return "to"
     if any(word.english == "too" for word in chunk.previous.words) or " too " in governor.head.english:
