@@ -57,7 +57,9 @@ def choose_pronoun(pronoun: Chunk, model: EnglishModel, default_person: str, top
     rule_label = "person" if rule_choice in ("he", "she") else "thing"
     describes_thing = bool(antecedents) and rule_label == "thing" and pronoun.after.is_a(Category.COPULA)
     continues_person = rule_label == "person" and any(each.is_subject and is_person(each) for each in antecedents[:1])
-    if pronoun.is_subject and (describes_thing or continues_person or _is_thing_event(pronoun.after)):
+    continues_plural = rule_choice == "they" and len(antecedents) == 1 and antecedents[0].is_subject
+    continues_topic = continues_person or continues_plural
+    if pronoun.is_subject and (describes_thing or continues_topic or _is_thing_event(pronoun.after)):
         return rule_choice
     features = list_pronoun_features(pronoun, rule_label, antecedents)
     label = ANIMACY_CLASSIFIER.choose_label(Decision(["he"], features, ANIMACY_CLASSIFIER.labels, rule_label))

@@ -81,7 +81,7 @@ def requires_thing(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     verb = pronoun.after
     if has_thing_topic and (verb.after if verb.head.lemma == "kre" else verb).head.lemma in MACHINE_VERB_LEMMAS:
         return True
-    if _is_stored(verb) or _has_flavor(pronoun):
+    if is_stored(verb) or _has_flavor(pronoun):
         return True
     is_located = verb.head.lemma == "fika" and verb.has(Feature.IMPERFECTIVE)
     is_located &= verb.next.head.english in ("between", "behind", "in front of", "next to", "near", "opposite")
@@ -120,7 +120,7 @@ def _are_places(antecedents: Sequence[Chunk]) -> bool:
     return any(is_in_class(other.head, "venue", "territory") for other in antecedents)
 
 
-def _is_stored(verb: Chunk) -> bool:
+def is_stored(verb: Chunk) -> bool:
     """el debe sta na gavéta -> it must be in the drawer"""
     copula = verb.after if verb.has(Feature.MODAL) else verb
     preposition = copula.after

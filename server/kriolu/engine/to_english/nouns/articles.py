@@ -90,7 +90,9 @@ def _choose_default_label(chunk: Chunk) -> str:
 def _list_allowed_determiners(chunk: Chunk) -> dict[str, str]:
     """Map each classifier label that is grammatical for `chunk` to its English."""
     determiners = {"the": "the"}
-    if not chunk.is_plural and not is_in_class(chunk.head, "never_counted") and chunk.head.english != "fish":
+    is_body_site = chunk.before.head.lemma == "na" and len(chunk.words) == 1 and is_in_class(chunk.head, "body")
+    is_uncounted = is_in_class(chunk.head, "never_counted") or chunk.head.english == "fish"
+    if not (chunk.is_plural or is_body_site or is_uncounted):
         determiners["a"] = "a"
     if _may_be_bare(chunk):
         determiners["none"] = ""
@@ -141,4 +143,4 @@ def _may_be_bare(chunk: Chunk) -> bool:
     if noun in FIXED_USE_NOUNS:
         return governor.head.english in FIXED_USE_NOUNS[noun] and len(chunk.words) == 1 and not chunk.modifiers
     is_uncounted = is_in_class(chunk.head, "optionally_counted", "food", "drink")
-    return is_uncounted and not is_in_class(chunk.head, "counted_food")
+    return is_uncounted and not is_in_class(chunk.head, "counted_food") and chunk.head.lemma != "enpreza"

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from kriolu.engine.to_english.nouns.animacy_cues import ARTIFACT_CLASSES, is_personal
+from kriolu.engine.to_english.nouns.animacy_cues import ARTIFACT_CLASSES, is_personal, is_stored
 from kriolu.engine.to_english.nouns.antecedents import (
     THING_ADJECTIVES,
     find_subject,
@@ -27,7 +27,7 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
             return True
         return pronoun.previous.is_a(Category.RELATIVE) and pronoun.after.head.english in ("do", "make")
     subject = find_subject(pronoun)
-    is_alone = pronoun.next.head.english == "alone"
+    is_alone = pronoun.next.head.english == "alone" and pronoun.previous.head.lemma != "faze"
     if not antecedents and (is_alone or _find_next_object_verb(pronoun).head.english == "meet"):
         return True
     if not antecedents and is_personal(_find_next_predicate(pronoun)):
@@ -42,6 +42,7 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         return True
     is_touched = pronoun.next.head.lemma == "na" and is_in_class(pronoun.next.next.head, "body")
     is_touched &= pronoun.previous.head.english not in ("put", "apply", "rub", "pass", "hold", "keep", "have", "carry")
+    is_touched |= pronoun.next.head.english == "by" and is_in_class(pronoun.next.next.head, "body")
     is_left = pronoun.previous.head.english in ("leave", "abandon") and not is_in_class(
         pronoun.next.next.head, "furniture"
     )
@@ -60,8 +61,10 @@ def is_thing_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         is_replaced &= not any(is_in_class(other.head, "minor") for other in antecedents)
         is_handled = is_in_class(_find_next_object_verb(pronoun).head, "thing_patient_verb", "thing_object_verb")
         is_handled &= pronoun.next.head.english == "and"
+        is_posted = pronoun.previous.head.english == "send" and is_in_class(pronoun.next.next.head, "message_channel")
         return (
             is_packed
+            or is_posted
             or (len(antecedents) == 1 and antecedents[0].is_subject and is_in_class(antecedents[0].head, "crop"))
             or is_handled
             or (pronoun.previous.head.english == "make" and is_in_class(pronoun.next.head, "inanimate_subject_verb"))
@@ -109,6 +112,8 @@ def _find_next_object_verb(pronoun: Chunk) -> Chunk:
 
 
 def _is_thing_predicate(verb: Chunk) -> bool:
+    if is_stored(verb):
+        return True
     if verb.is_a(Category.COPULA):
         return is_in_class(verb.after.head, "thing_state") or verb.after.head.english in (
             "expensive",
@@ -189,4 +194,5 @@ def _has_thing_predicate(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         for other in pronoun.iterate_forward()
     )
     is_tasty = is_dish and predicate.head.lemma == "sabi"
-    return predicate.is_a(Category.ADJECTIVE) and (is_excessive or is_tasty or is_later_object)
+    is_priced = any(other.head.english in ("cheap", "expensive") for other in pronoun.iterate_backward())
+    return predicate.is_a(Category.ADJECTIVE) and (is_excessive or is_tasty or is_priced or is_later_object)

@@ -90,9 +90,12 @@ def _is_audience(chunk: Chunk) -> bool:
 def _is_priced_kind(subject: Chunk) -> bool:
     """karu sta karu na Kabu Verdi -> cars are expensive in Cape Verde"""
     predicate = subject.after.after
-    is_priced = subject.after.is_a(Category.COPULA) and predicate.head.english in ("expensive", "cheap")
+    is_linked = subject.after.is_a(Category.COPULA) or subject.after.head.lemma == "fika"
+    is_priced = is_linked and predicate.head.english in ("expensive", "cheap")
     has_region = predicate.after.head.lemma == "na" and predicate.after.next.is_a(Category.NAME)
     is_goods = is_in_class(subject.head, "vehicle", "machine", "dwelling", "clothing", "furniture")
+    if is_priced and subject.head.lemma == "pasajen" and not subject.after.has(Feature.PAST):
+        return not any(other.is_a(Category.OBJECT) for other in subject.iterate_forward())
     return is_priced and is_goods and (has_region or predicate.next.head.english in ("here", "there"))
 
 

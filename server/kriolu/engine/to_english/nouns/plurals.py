@@ -29,6 +29,7 @@ DISTRIBUTED_NOUNS = frozenset({"name", "head", "face", "passport", "ID card", "b
 TRADE_VERBS = frozenset({"fix", "repair", "sell", "rent", "make", "build", "paint", "sew", "clean"})
 SKILL_GOVERNORS = frozenset({"learn", "know how", "teach", "job", "work"})
 SINGULAR_DETERMINERS = frozenset({"a", "each", "every", "another"})
+SINGULAR_RANKS = frozenset({"first", "second", "only"})
 QUANTIFIERS = frozenset({"many", "few", "so many", "too many", "more", "any more", "how much"})
 COUNT_CLASSES = (
     *("usually_plural", "unit", "vehicle", "animal_noun", "clothing", "event", "venue", "building", "business"),
@@ -106,7 +107,7 @@ def _choose_number(chunk: Chunk, plural_advantage: float) -> str:
     rule_label = "plural" if _is_implicitly_plural(chunk, plural_advantage) else "singular"
     is_isolated = chunk.before.is_a(Category.BOUNDARY) and chunk.after.is_a(Category.BOUNDARY)
     is_explicit = chunk.is_plural or chunk.find_word(Category.NUMBER) or chunk.words[0].english in SINGULAR_DETERMINERS
-    is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in ("first", "only")
+    is_explicit = is_explicit or chunk.words[0].lemma == "kualker" or chunk.words[0].english in SINGULAR_RANKS
     is_explicit = is_explicit or any(word.english in ("a", "a piece of") for word in chunk.words)
     is_generic = not is_explicit and (_is_generic_plural(chunk) or is_exhausted_stock(chunk))
     if _is_distributed(chunk) or is_partitive_whole(chunk) or is_generic:

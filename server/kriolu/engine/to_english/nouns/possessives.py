@@ -63,6 +63,7 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         is_given = chunk.before.is_a(Category.OBJECT) and chunk.before.before.head.english in RECIPIENT_VERBS
         patient = chunk.previous.previous
         is_given |= patient.is_a(Category.NOUN) and patient.previous.head.lemma == "ku"
+        is_given |= patient.is_a(Category.OBJECT) and patient.previous.head.english == "carry"
         has_named_owner |= (
             chunk.previous.head.english == "on"
             and patient.is_a(Category.OBJECT)
@@ -70,7 +71,9 @@ def choose_implied_possessive(chunk: Chunk) -> str:
         )
         owners = (Category.SUBJECT,) if is_given else (Category.SUBJECT, Category.OBJECT)
         return "the" if has_named_owner else _find_possessive(chunk, owners)
-    is_belonging = is_in_class(chunk.head, "belonging", "clothing") and chunk.before.head.english in OWNER_VERBS
+    is_conjunct = chunk.before.head.english == "and" and chunk.before.before.is_a(Category.NOUN) and not chunk.is_plural
+    verb = chunk.before.before.before if is_conjunct else chunk.before
+    is_belonging = is_in_class(chunk.head, "belonging", "clothing") and verb.head.english in OWNER_VERBS
     is_belonging |= chunk.head.english in OWNED_OBJECTS.get(get_governor(chunk).head.english, ())
     is_spouse = is_in_class(chunk.head, "spouse") and chunk.before.head.english not in ("get", "find", "look for", "be")
     is_owned = len(chunk.words) == 1 and not chunk.is_subject and (is_belonging or is_spouse or _is_own_relative(chunk))
@@ -118,7 +121,7 @@ def find_subject_possessive(chunk: Chunk) -> str:
         or chunk.before.head.english == "on"
     ):
         return ""
-    if any(other.is_a(Category.OBJECT) for other in chunk.iterate_backward()):
+    if chunk.next.head.english == "for me" or any(other.is_a(Category.OBJECT) for other in chunk.iterate_backward()):
         return ""
     subject = find_subject(chunk)
     if subject and (not subject.is_a(Category.SUBJECT) or subject.head.english == "it"):

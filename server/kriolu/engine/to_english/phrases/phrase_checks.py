@@ -95,6 +95,8 @@ def _splits_noun_phrase(word: Word, match: Match, readings: Sequence[Sequence[Re
     has_article = any(each.lemma == "un" for each, *_ in readings[match.end - 2])
     if has_article and next_word.is_a(Category.ADJECTIVE):
         return True
+    if last_word.english in ("day", "night") and next_word.english in ("lying down", "sitting", "awake"):
+        return False  # The adjective describes the subject: "pasa dia detadu".
     is_side = is_in_class(last_word, "body") and any(each.english in SIDES for each, *_ in readings[match.end])
     if last_word.is_a(Category.NOUN) and (next_word.is_a(Category.ADJECTIVE) or next_word.lemma == "di" or is_side):
         return True

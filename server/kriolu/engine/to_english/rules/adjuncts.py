@@ -226,9 +226,18 @@ def _convert_sole_means(cursor: Cursor) -> Rewrite:
     return 3, [means, cursor[2].add_features(Feature.GERUND)]
 
 
+@define_rule(Category.ADJECTIVE, english={"near"})
+def _merge_proximity(cursor: Cursor) -> Rewrite:
+    """un lugar pértu di janéla -> a seat near the window"""
+    if cursor[1].lemma != "di" or not cursor[-1].is_a(Category.NOUN):
+        return None
+    return 2, [merge_sources(replace(convert_word(cursor[0], Category.PREPOSITION, "near"), lemma=""), cursor[1])]
+
+
 ADJUNCT_RULES = (
     _convert_owned_vehicle,
     _convert_sole_means,
+    _merge_proximity,
     _drop_path_limit,
     _restore_means_of_travel,
     _convert_adverbial_phrase,

@@ -146,7 +146,7 @@ def _move_application_target(cursor: Cursor) -> Rewrite:
     if is_person:
         oblique = [Word(Category.FIXED, preposition), target.add_features(Feature.DEFINITE)]
     else:
-        is_thing = target.english == "he" and not is_clothing
+        is_thing = target.english == "he" and not is_clothing and not is_in_class(cursor[end - 1], "cosmetic")
         oblique = create_oblique(preposition, replace(target, english="it") if is_thing else target)
     return end, [replace(cursor[0], english=verb), *cursor.list_words(2, end), *oblique]
 

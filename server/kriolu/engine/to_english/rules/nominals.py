@@ -110,6 +110,8 @@ def _convert_reflexive(cursor: Cursor) -> Rewrite:
 def _convert_emphatic_pronoun(cursor: Cursor) -> Rewrite:
     """mi própi -> myself; bai bo sô -> go alone"""
     pronoun, starts_clause = cursor[0], cursor[-1].is_a(*CLAUSE_OPENERS)
+    if cursor[1].english.endswith(("self", "selves")) and not cursor[1].lemma:
+        return None
     if cursor[1].lemma in ("me", "propi", "mesmu") or cursor[1].source.lower() in ("mésmu", "mesmu"):
         person = next((word for word in cursor.list_clause_before() if word.has(Feature.PERSON)), None)
         has_female_subject = person is not None and is_female(person) and not cursor.find_previous(Category.SUBJECT)

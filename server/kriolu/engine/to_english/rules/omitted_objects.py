@@ -34,9 +34,9 @@ def _find_antecedent(cursor: Cursor) -> Word | None:
         is_thing = word.is_a(Category.NOUN) and not word.has(Feature.PERSON, Feature.TIME)
         is_thing &= not (cursor[0].english in ("read", "see", "watch") and word.english in ("eye", "glasses", "head"))
         is_governed = cursor[offset - 1].is_a(Category.PREPOSITION)
-        is_counted = cursor[offset - 1].english == "many" or (
-            cursor[offset - 1].is_a(Category.NUMBER) and cursor[offset - 1].has(Feature.PLURAL)
-        )
+        is_mass = word.has(Feature.MASS) or is_in_class(word, "mass_in_quantity", "never_counted")
+        is_counted = cursor[offset - 1].english == "many" and not is_mass
+        is_counted |= cursor[offset - 1].is_a(Category.NUMBER) and cursor[offset - 1].has(Feature.PLURAL)
         if is_thing and not is_governed and word.english not in RECURRING_NOUNS:
             return word.add_features(Feature.PLURAL) if is_counted else word
     return None
