@@ -11,7 +11,7 @@ from kriolu.engine.to_english.classifiers import Classifier, Decision, find_best
 ITERATION_COUNT = 200
 LEARNING_RATE = 0.5
 L2_PENALTY = 0.6
-# Sample weights by label and feature. Missing these labels spoils a sentence more often than choosing them wrongly.
+# Sample weights by label and feature. False negatives of these labels cost more than false positives.
 SAMPLE_WEIGHTS = {("plural", "determiner=bare body=False"): 1.6, ("person", "antecedent=none"): 1.4}
 # Weights are stored as integers, in tenths. A feature with no weight of MIN_STORED_WEIGHT is dropped.
 WEIGHT_SCALE = 10

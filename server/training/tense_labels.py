@@ -35,5 +35,5 @@ def _read_sentence_tense(tokens: Sequence[str]) -> str | None:
     """Return the tense of a reference that translates its only verb with "ta" by another English verb."""
     if FUTURE_AUXILIARIES.intersection(tokens) or ("going", "to") in pairwise(tokens):
         return "future"
-    is_unsure = OTHER_AUXILIARIES.intersection(tokens) or any(token.endswith(("ing", "ed")) for token in tokens)
-    return None if is_unsure else "present"
+    is_ambiguous = OTHER_AUXILIARIES.intersection(tokens) or any(token.endswith(("ing", "ed")) for token in tokens)
+    return None if is_ambiguous else "present"
