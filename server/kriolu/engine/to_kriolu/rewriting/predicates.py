@@ -164,7 +164,7 @@ def _rewrite_ordered_service(words: list[Word], index: int) -> None:
 def _rewrite_preference(words: list[Word], index: int) -> None:
     """Turn "prefer tea to coffee" into "prefer tea than coffee"."""
     end = find_noun_phrase_end(words, index + 1) if words[index].lemma == "prefer" else index
-    is_destination = get_word(words, end + 1).category is Category.NAME and words[end - 1].category is Category.NOUN
+    is_destination = get_word(words, end + 1).is_capitalized and not words[end - 1].is_capitalized
     has_preposition = get_word(words, end).text == "to" and words[end].category is Category.PREPOSITION
     if end > index + 1 and has_preposition and not is_destination:
         words[end] = create_word("than", Category.PREPOSITION, [words[end]])
