@@ -77,7 +77,8 @@ def split_source_words(tokens: Sequence[Token], is_known: Callable[[str], bool])
         if token.kind is TokenKind.WORD and not is_copied:
             follows_subject = bool(words) and words[-1].form in NEGATED_SUBJECTS and words[-1].is_initial
             is_name = is_case_meaningful and not is_initial and token.text.istitle()
-            for text, form in _split_word(token.text, is_known, follows_subject=follows_subject, is_name=is_name):
+            is_whole = is_name or _is_final_adjective(tokens, index)
+            for text, form in _split_word(token.text, is_known, follows_subject=follows_subject, is_whole=is_whole):
                 words.append(SourceWord(text, form, None, is_case_meaningful and text[0].isupper(), is_initial))
                 is_initial = False
         elif not _is_elision_mark(tokens, index):
@@ -132,6 +133,11 @@ def _is_size(tokens: Sequence[Token], index: int) -> bool:
     return tokens[index].text == "M" and is_final and tokens[index - 1].text.islower()
 
 
+def _is_final_adjective(tokens: Sequence[Token], index: int) -> bool:
+    """The "nun" of "el sta nun" is "naked", not "na un", since no word follows it."""
+    return tokens[index].text == "nun" and all(token.kind is not TokenKind.WORD for token in tokens[index + 1 :])
+
+
 def _is_name_link(tokens: Sequence[Token], index: int) -> bool:
     """The "da" of "na Ribeira da Cruz" is part of a Portuguese name, while that of "Ana da Rui un livru" is a verb."""
     if tokens[index].text not in NAME_LINKS or not 1 < index < len(tokens) - 1:
@@ -149,11 +155,11 @@ def _is_elision_mark(tokens: Sequence[Token], index: int) -> bool:
 
 
 def _split_word(
-    text: str, is_known: Callable[[str], bool], *, follows_subject: bool = False, is_name: bool = False
+    text: str, is_known: Callable[[str], bool], *, follows_subject: bool = False, is_whole: bool = False
 ) -> list[tuple[str, str]]:
     form = text.lower().translate(FOREIGN_LETTERS)
     form = STANDARD_FORMS.get(form, form)
-    if is_name:
+    if is_whole:
         return [(text, form)]
     if parts := _split_contraction(text, form):
         return parts

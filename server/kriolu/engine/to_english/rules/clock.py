@@ -146,6 +146,7 @@ def _is_elapsed(cursor: Cursor, end: int) -> bool:
     is_route = cursor[-3].lemma in ("pa", "ti") and cursor[-5].lemma == "di"
     is_route |= cursor[end].lemma == "di" and is_in_class(cursor[end + 1], "vehicle")
     is_activity = is_in_class(cursor[-1 - (previous.lemma == "so")], "durative_verb", "timed_activity_verb")
+    is_activity &= not previous.is_a(Category.NOUN)
     is_activity &= not any(word.english in ("start", "begin", "stop") for word in cursor.list_words(-4, -1))
     is_route &= previous.is_a(Category.COPULA)
     is_length = cursor[0].has(Feature.TENS) or previous.lemma == "falta" or cursor[-2].english == "difference"

@@ -100,6 +100,9 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
     is_listed = any(word.english == "," for word in phrase[-3:]) and governor.is_a(Category.VERB)
     is_subject = governor.is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS) and end == 2
     is_listed |= governor.english in ("buy", "avoid") and is_in_class(second, "food", "ingredient")
+    has_same_owner = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
+    is_listed |= has_same_owner and is_in_class(second, "personal_quality")
+    is_listed |= governor.english in ("produce", "export", "import") and is_in_class(second, "drink")
     is_listed |= cursor[1].english == "some" and is_in_class(governor, "clause_acquiring_verb")
     if is_listed or (is_subject and not is_in_class(first, "clause_complemented_noun", "food", "drink")):
         return True
@@ -120,6 +123,9 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
         return _joins_body_parts(governor, first, second) or governor.english in ("need", "pass", "buy", "have")
     if is_in_class(first, "drink") and is_in_class(second, "ingredient") and not cursor[1].has(Feature.INDEFINITE):
         return second.english == "cheese" and is_acquired
+    is_written = governor.lemma == "na" and cursor[start - 1].english in ("write", "draw", "sign")
+    if is_written or (second.english == "the rest" and governor.english in ("buy", "pay for")):
+        return False
     if _are_alike(first, second) or (is_acquired and cursor[1].english in ("some", "a little")):
         return True
     if is_in_class(first, "food", "drink", "dish") and is_in_class(second, "food", "drink", "ingredient", "seasoning"):

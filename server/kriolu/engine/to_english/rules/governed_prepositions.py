@@ -93,6 +93,7 @@ def _mark_odor(cursor: Cursor) -> Rewrite:
     is_odor = is_in_class(cursor[1], "odor")
     is_odor |= cursor[-1].is_a(Category.MARKER) and is_in_class(cursor[1], "seasoning", "drink", "food")
     is_perceiver = any(word.is_a(Category.SUBJECT) and word.has(Feature.FIRST) for word in cursor.list_clause_before())
+    is_perceiver |= is_in_class(cursor[-2], "animal_noun") and not is_in_class(cursor[1], "odor")
     return (1, [replace(cursor[0], english="smell of")]) if is_odor and not is_perceiver else None
 
 

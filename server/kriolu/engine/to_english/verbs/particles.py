@@ -52,6 +52,8 @@ def adjust_object_preposition(clause: Clause, text: str) -> str:
     stem, _, last_word = text.rpartition(" ")
     is_preposition = last_word in STRANDABLE_PREPOSITIONS or english in ("talk to", "speak to", "listen to")
     is_preposition |= english in ("agree on", "count on")
+    if english == "step on" and verb.next.head.english in ("here", "there"):
+        return stem
     is_stranded = is_preposition and lacks_object and not has_gap and " a lot to " not in english
     return stem if stem and is_stranded and not verb.head.has(Feature.PASSIVE) else text
 
