@@ -1,5 +1,6 @@
 """Prepositions that depend on both the governor and the object, from preposition_pairs.tsv."""
 
+import re
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -18,6 +19,7 @@ from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, WEEKDA
 from kriolu.engine.to_english.words import Category, read_grammar_rows
 
 WILDCARD = "*"
+YEAR = re.compile(r"(19|20)\d\d|two thousand and (?!.*hundred).+|.*thousand,? nine hundred and .+")
 # The "@name" values of the objects column that are not word classes.
 OBJECT_TESTS: dict[str, Callable[[Chunk], bool]] = {
     "@person": is_human_object,
@@ -27,6 +29,7 @@ OBJECT_TESTS: dict[str, Callable[[Chunk], bool]] = {
     "@name": lambda chunk: chunk.is_a(Category.NAME),
     "@duration": lambda chunk: chunk.head.english in DURATION_NOUNS,
     "@number": lambda chunk: chunk.is_a(Category.NUMBER),
+    "@year": lambda chunk: YEAR.fullmatch(" ".join(word.english for word in chunk.words)) is not None,
     "@amount": is_amount,
     "@month": lambda chunk: chunk.head.english in MONTHS,
     "@time": lambda chunk: chunk.head.english in WEEKDAYS | {"day", "weekend", "holiday"},
