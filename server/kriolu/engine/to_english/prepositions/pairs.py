@@ -19,7 +19,7 @@ from kriolu.engine.to_english.word_classes import DURATION_NOUNS, MONTHS, WEEKDA
 from kriolu.engine.to_english.words import Category, read_grammar_rows
 
 WILDCARD = "*"
-YEAR = re.compile(r"(19|20)\d\d|two thousand and (?!.*hundred).+|.*thousand,? nine hundred and .+")
+YEAR = re.compile(r"(19|20)\d\d|two thousand( and [a-z-]+)?")
 # The "@name" values of the objects column that are not word classes.
 OBJECT_TESTS: dict[str, Callable[[Chunk], bool]] = {
     "@person": is_human_object,
