@@ -22,6 +22,7 @@ class Decision:
     features: Sequence[str]
     labels: Sequence[str]
     rule_label: str
+    margin: int = RULE_MARGIN
 
 
 class Classifier:
@@ -46,7 +47,7 @@ class Classifier:
 def find_best_label(decision: Decision, weights: Mapping[str, Sequence[int]], labels: Sequence[str]) -> str:
     """Return the allowed label with the highest total weight. `labels` names the columns of `weights`."""
     scores = _sum_weights(decision.features, weights, labels)
-    return max(decision.labels, key=lambda label: scores[label] + RULE_MARGIN * (label == decision.rule_label))
+    return max(decision.labels, key=lambda label: scores[label] + decision.margin * (label == decision.rule_label))
 
 
 def _sum_weights(

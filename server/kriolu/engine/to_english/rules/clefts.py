@@ -125,7 +125,7 @@ def _convert_contrastive_denial(cursor: Cursor) -> Rewrite:
     )
     is_parallel |= link.category is cursor[-3].category and link.is_a(Category.POSSESSIVE, Category.NUMBER)
     is_parallel |= link.category is cursor[-2].category is Category.ADJECTIVE and cursor[-3].is_a(Category.NOUN)
-    is_parallel &= not cursor.words[0].has(Feature.CONDITIONAL)
+    is_parallel &= not cursor.words[0].has(Feature.CONDITIONAL) and not cursor.has_question_mark
     is_parallel &= not cursor.find_previous(Category.NEGATION) and link.english not in ("problem", "joke", "lie")
     has_predicate = any(word.is_a(*VERBS) for word in cursor.words_after[1:])
     if link.lemma == "pamodi" and any(word.lemma == "pamodi" for word in cursor.words_before):

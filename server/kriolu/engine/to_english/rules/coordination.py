@@ -99,6 +99,7 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
         return True
     is_listed = any(word.english == "," for word in phrase[-3:]) and governor.is_a(Category.VERB)
     is_subject = governor.is_a(*CLAUSE_OPENERS) and cursor[end].is_a(*PREDICATE_STARTS) and end == 2
+    is_subject &= not (cursor[-2].has(Feature.INDEFINITE) and is_in_class(first, *WHOLE_CLASSES))
     is_listed |= governor.english in ("buy", "avoid") and is_in_class(second, "food", "ingredient")
     has_same_owner = cursor[-2].is_a(Category.POSSESSIVE) and cursor[-2].lemma == cursor[1].lemma
     is_listed |= has_same_owner and is_in_class(second, "personal_quality")
@@ -120,7 +121,8 @@ def _joins_things(cursor: Cursor, first: Word, second: Word) -> bool:
     is_acquired = is_in_class(governor, "clause_acquiring_verb")
     is_acquired &= cursor[1].english == "some" or second.english not in ("card", "money", "cash", "change")
     if is_in_class(first, "body") or is_in_class(second, "body"):
-        return _joins_body_parts(governor, first, second) or governor.english in ("need", "pass", "buy", "have")
+        is_listing = governor.english in ("need", "pass", "buy", "have") and second.english != "pain"
+        return is_listing or _joins_body_parts(governor, first, second)
     if is_in_class(first, "drink") and is_in_class(second, "ingredient") and not cursor[1].has(Feature.INDEFINITE):
         return second.english == "cheese" and is_acquired
     is_written = governor.lemma == "na" and cursor[start - 1].english in ("write", "draw", "sign")

@@ -120,6 +120,8 @@ def _is_appearing_subject(cursor: Cursor, verb: Word, phrase: list[Word]) -> boo
         head, "destination", "clause_place_noun"
     ):
         return False
+    if verb.lemma == "entra" and phrase[0] is head and is_in_class(head, "vehicle"):
+        return False
     if verb.lemma in ("pasa", "parse", "bai"):
         return phrase[0].has(Feature.NEGATIVE)
     is_command = verb.lemma in ("ben", "txiga") and cursor[0].is_a(Category.VERB)

@@ -144,7 +144,7 @@ def _mark_addressed_command(cursor: Cursor) -> Rewrite:
     is_initial |= previous.english == "but" and any(word.english == "can" for word in cursor.words_before)
     if previous.english == "and":
         is_initial = _is_command_at(cursor, -len(Cursor(cursor.words, cursor.index - 1).list_clause_before()) - 1)
-    if not is_initial or not cursor[0].has(Feature.POLITE, Feature.PLURAL):
+    if not is_initial or previous.english.endswith(" for") or not cursor[0].has(Feature.POLITE, Feature.PLURAL):
         return None
     if not _has_please(cursor) and _is_report(cursor, end, is_usual_command=is_usual_command):
         return None

@@ -97,7 +97,9 @@ def _is_infinitive_relative(cursor: Cursor) -> bool:
     link = -2 if cursor[-1].is_a(Category.SUBJECT, Category.NOUN) else -1
     link -= cursor[link].is_a(Category.POSSESSIVE)
     antecedent = cursor[link - 1]
-    is_clause = antecedent.is_a(Category.OBJECT) or antecedent.english == "want" or antecedent.has(Feature.PERSON)
+    is_modifier = cursor[link - 2].lemma == "di" and cursor[link - 3].is_a(Category.NOUN)
+    is_person = antecedent.has(Feature.PERSON) and not (is_modifier and antecedent.is_a(Category.NOUN))
+    is_clause = antecedent.is_a(Category.OBJECT) or antecedent.english == "want" or is_person
     return cursor[link].lemma in ("pa", "di", "a") and (antecedent.is_a(Category.TONIC) or not is_clause)
 
 
@@ -108,6 +110,9 @@ def lacks_theme(cursor: Cursor) -> bool:
     if cursor[0].english in ("send", "bring"):
         is_final |= following.lemma in ("ti", "antis di")
         is_final &= not (cursor[1].is_a(Category.TONIC) or cursor[2].has(Feature.PLACE) or "back" in cursor[2].english)
+    is_passenger = cursor[-1].lemma.endswith(("ki", "antis di")) or (cursor[1].english == "we" and cursor.index > 0)
+    is_passenger |= cursor[-1].is_a(Category.NAME) or any(word.english in ("take", "who") for word in cursor.words)
+    is_final &= not (cursor[0].english == "bring" and is_passenger and _find_antecedent(cursor) is None)
     return is_final and not has_object_gap(cursor) and not _is_infinitive_relative(cursor)
 
 

@@ -91,7 +91,11 @@ def _convert_malfunction(cursor: Cursor) -> Rewrite:
         return None
     subject = next((word for word in cursor.list_clause_before() if word.is_a(*NOMINALS)), None)
     is_thing = subject is not None and _is_inanimate(subject) and not is_in_class(subject, "animal_noun")
-    if not is_thing and not is_in_class(cursor[2], "malfunction_verb"):
+    is_thing &= subject is not None and subject.english not in ("family", "people", "team", "group")
+    may_be_thing = subject is None or subject.english in ("he", "they") or subject.is_a(Category.NOUN)
+    may_be_thing &= not (subject and subject.is_a(Category.NOUN) and subject.has(Feature.PERSON))
+    is_failure = is_in_class(cursor[2], "malfunction_verb") and skip_noun_phrase(cursor, 3) == 3
+    if not is_thing and not (may_be_thing and is_failure):
         return None
     return 2, [
         cursor[0],
@@ -114,8 +118,10 @@ def _convert_needed_service(cursor: Cursor) -> Rewrite:
 
 @define_rule(Category.VERB, lemmas={"manda"})
 def _convert_ordered_service(cursor: Cursor) -> Rewrite:
-    """N manda pinta kuartu -> I had the room painted"""
+    """N manda pinta kuartu -> I had the room painted; el manda bebe agu -> he said to drink water"""
     verb, end = cursor[1], skip_noun_phrase(cursor, 2)
+    if is_bare_dynamic_verb(verb) and is_in_class(verb, "prescribed_verb") and cursor.index > 0:
+        return 1, [replace(cursor[0], english="say"), Word(Category.PREPOSITION, "for", "pa")]
     is_errand = verb.lemma.startswith(("buska", "txoma", "fla", "pidi", "purgunta", "pergunta", "aviza", "bai", "ben"))
     if not is_bare_dynamic_verb(verb) or is_errand or end == 2 or cursor[2].has(Feature.FIRST, Feature.SECOND):
         return None

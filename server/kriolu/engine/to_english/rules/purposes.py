@@ -147,6 +147,9 @@ def _drop_thanked_subject(cursor: Cursor) -> Rewrite:
     """obrigadu pa bu (ter) ben -> thank you for coming; obrigadu pamodi bu ben"""
     if not cursor[0].english.startswith("thank"):
         return None
+    if cursor[0].english.endswith(" for") and cursor[1].is_a(Category.SUBJECT) and is_bare_dynamic_verb(cursor[2]):
+        thanks = replace(cursor[0], english=cursor[0].english.removesuffix(" for"))
+        return (2, [thanks, Word(Category.PREPOSITION, "for", "pa")]) if cursor[1].has(Feature.SECOND) else None
     has_group = cursor[1].english == "all of you"
     link, subject, verb, participle = cursor.list_words(1 + has_group, 5 + has_group)
     is_linked = link.lemma in ("pa", "pur", "di") or (
@@ -195,6 +198,8 @@ def _convert_purpose_complement(cursor: Cursor) -> Rewrite:
         case "teach" if cursor[start + 2].is_a(Category.NEGATION):
             link = convert_word(merge_sources(*cursor.list_words(start, start + 3)), Category.FIXED, "not to")
             return start + 3, [*governed, replace(link, lemma="")]
+        case "want" if cursor[start + 2].is_a(Category.ADJECTIVE) and is_same_person(cursor[-1], cursor[start + 1]):
+            return start + 2, [*governed, Word(Category.COPULA, "be", "ser")]
         case "want" if cursor[start + 2].is_a(Category.ADJECTIVE):
             return start + 2, [*cursor.list_words(0, start + 2), Word(Category.COPULA, "be", "ser")]
     return None

@@ -35,8 +35,10 @@ def _convert_thanked_relative(cursor: Cursor) -> Rewrite:
 def _convert_inanimate_relative(cursor: Cursor) -> Rewrite:
     """skese kel ki kontise -> forget what happened"""
     is_event = is_in_class(cursor[skip_verb_particles(cursor, 2)], "clause_event_verb")
-    verb = cursor[skip_verb_particles(cursor, skip_noun_phrase(cursor, 2))]
-    is_event |= verb.english in ("say", "think", "do", "happen")
+    subject_end = skip_noun_phrase(cursor, 2)
+    verb_index = skip_verb_particles(cursor, subject_end)
+    is_agent = subject_end == 2 and cursor[verb_index + 1].is_a(Category.NOUN)
+    is_event |= cursor[verb_index].english in ("say", "think", "do", "happen") and not is_agent
     is_event |= cursor[2].english == "have" and cursor[3].is_a(Category.BOUNDARY)
     if not cursor[1].is_a(Category.RELATIVE) or not (is_event or cursor[-1].lemma == "tudu"):
         return None

@@ -91,6 +91,8 @@ def _drop_focus_particle(cursor: Cursor) -> Rewrite:
     is_focused = is_first_clause and (is_named or focus[0].is_a(Category.POSSESSIVE))
     if cursor[1].is_a(*PREDICATE_STARTS) and not focus[0].has(Feature.INDEFINITE):
         is_identified = focus[0].has(Feature.DEFINITE) or cursor[-1].is_a(Category.NOUN)
+        is_described = focus[0].lemma in ("kel", "kes") and cursor[-1].is_a(Category.NOUN)
+        is_identified &= not (is_described and cursor[1].has(Feature.IMPERFECTIVE))
         is_focused |= (is_first_clause and is_identified and cursor.has_final_mark) or (is_named and is_alone)
     return (1, []) if is_focused and not _has_later_predicate(cursor) else None
 

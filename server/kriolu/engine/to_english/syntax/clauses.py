@@ -87,7 +87,8 @@ class _ClauseReader:
     def _is_oblique(self, chunk: Chunk) -> bool:
         """N sta na banku y fila sta grandi: "fila" starts a clause, so "na" does not govern it"""
         opens_clause = chunk.before is self._opener_chunk and chunk.before.is_a(Category.CONJUNCTION)
-        return is_governed(chunk) and not (opens_clause and is_clearly_finite(chunk.after))
+        opens_clause &= is_clearly_finite(chunk.after) or is_thing_outcome(chunk.before.head, chunk.after)
+        return is_governed(chunk) and not opens_clause
 
     def _read_verb(self, verb: Chunk) -> None:
         current, parent = self._current, self.clauses[-1] if self.clauses else None

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import replace
 from itertools import pairwise
 
 from kriolu.engine.to_english.classifiers import TENSE_CLASSIFIER, Decision
@@ -17,6 +18,13 @@ from kriolu.engine.to_english.words import ONGOING_FEATURES, Category, Feature
 FUTURE_SPANS = ("in a little while", "in a few ", "in a moment", "in a bit", "forever", "never again")
 RATE = re.compile(r"\b(every|hardly|(once|twice|times) a)\b")
 ATTITUDE_VERBS = frozenset({"prefer", "mind", "seem", "care", "care about", "plan", "intend"})
+# These events happen once, so a clause that depends on one is not a habit.
+MILESTONE_VERBS = ("grow up", "retire", "graduate", "get old", "get married")
+ARRIVAL_VERBS = ("arrive", "come back", "go back", "finish")
+# The present must outweigh the future by these margins, in tenths of log odds. "Will" is nearly always a possible
+# reading of a dynamic verb, whereas the present turns a promise into a habit.
+WEAK_FUTURE_MARGIN = 5  # The clause follows a command, or has "I" or "we" and no verb of routine.
+STRONG_FUTURE_MARGIN = 17  # The clause names a date or depends on an arrival.
 
 
 def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
@@ -33,10 +41,12 @@ def is_future(clause: Clause, clauses: Sequence[Clause]) -> bool:
         return is_future(clause.parent, clauses)
     if any(other.opener.english == "every time" for other in clauses):
         return False
-    if _is_consequence(clause, clauses):
+    if _is_consequence(clause, clauses) or _is_vow(clause) or _is_anticipated(clause, clauses):
         return True
     features = [f"rule={rule_label}", *list_tense_features(clause, clauses)]
     decision = Decision([clause.verb.head.english], features, TENSE_CLASSIFIER.labels, rule_label)
+    if margin := _get_future_margin(clause, clauses):
+        decision = replace(decision, rule_label="future", margin=margin)
     return TENSE_CLASSIFIER.choose_label(decision) == "future"
 
 
@@ -82,6 +92,40 @@ def _is_promised(clause: Clause) -> bool:
         return False
     governor = clause.parent.verb.head.english
     return governor in ("promise", "guarantee") or (governor == "swear" and not is_state(clause))
+
+
+def _has_speaker_subject(clause: Clause) -> bool:
+    return clause.subject is not None and clause.subject.head.english in ("I", "we")
+
+
+def _get_future_margin(clause: Clause, clauses: Sequence[Clause]) -> int:
+    """el ta volta na marsu -> he will come back in March; return 0 for a clause with no bias toward the future"""
+    if not clause.is_main or clause.verb.is_negated or is_state(clause) or clause.verb.has(Feature.STATIVE):
+        return 0
+    follows_command = clause.parent is not None and clause.parent.form is VerbForm.IMPERATIVE
+    if _names_date(clause) or _has_time_clause(clauses, ARRIVAL_VERBS):
+        return STRONG_FUTURE_MARGIN
+    is_routine = is_in_class(clause.verb.head, "routine_verb") or clause.verb.head.english in ("sell", "take")
+    return WEAK_FUTURE_MARGIN if follows_command or (_has_speaker_subject(clause) and not is_routine) else 0
+
+
+def _has_time_clause(clauses: Sequence[Clause], english_verbs: tuple[str, ...]) -> bool:
+    verbs = [clause.verb for clause in clauses if clause.opener.english in ("when", "as soon as")]
+    return any(verb.head.english.startswith(english_verbs) and not verb.has(*ONGOING_FEATURES) for verb in verbs)
+
+
+def _is_vow(clause: Clause) -> bool:
+    """nunka N ka ta skese es viajen -> I will never forget this trip"""
+    is_vow = clause.is_main and clause.verb.head.english.startswith(("forget", "forgive", "abandon"))
+    return is_vow and _has_speaker_subject(clause) and "never" in (word.english for word in list_clause_words(clause))
+
+
+def _is_anticipated(clause: Clause, clauses: Sequence[Clause]) -> bool:
+    """óra ki bu kria, bu ta ntende -> when you grow up, you will understand; "God willing" is also a cue"""
+    if not clause.is_main or clause.verb.next.is_a(Category.COMPLEMENTIZER) or is_state(clause):
+        return False
+    chunks = (*clause.verb.iterate_backward(), *clause.verb.iterate_forward())
+    return _has_time_clause(clauses, MILESTONE_VERBS) or any(chunk.head.english == "God willing" for chunk in chunks)
 
 
 def _is_consequence(clause: Clause, clauses: Sequence[Clause]) -> bool:

@@ -215,15 +215,15 @@ def _choose_imperfective(clause: Clause, clauses: Sequence[Clause]) -> Tense:
     is_asked = clause.is_inverted or (
         parent is not None and parent.form is VerbForm.IMPERATIVE and is_in_class(clause.verb.head, "instructed_verb")
     )
-    if is_asked and clause.opener.english in ("what", "which") and _is_deliberation(clause):
+    is_choice = clause.opener.english in ("what", "which") or (clause.is_inverted and clause.opener.english == "or")
+    if is_asked and is_choice and _is_deliberation(clause):
         return Tense(modal="should")
     if is_attempt(clause):
         return Tense(modal="can")
     if not is_future(clause, clauses):
         return Tense(is_progressive=clause.verb.head.english.startswith("look for") and _is_current(clause))
     if asks_for_instruction(clause):
-        modal = "should" if clause.opener.english == "or" else None
-        return Tense(modal="shall" if clause.subject and clause.subject.is_plural else modal)
+        return Tense(modal="shall" if clause.subject and clause.subject.is_plural else None)
     return Tense(is_progressive=True) if is_planned_motion(clause, clauses) else Tense(modal="will")
 
 
