@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Iterator
 
 from kriolu.engine.to_english.classifiers import ARGUMENT_CLASSIFIER, Decision
-from kriolu.engine.to_english.nouns.noun_features import find_verb
+from kriolu.engine.to_english.nouns.noun_features import find_predicate
 from kriolu.engine.to_english.nouns.pronoun_features import list_argument_features
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import is_in_class
@@ -21,7 +21,7 @@ def iterate_argument_samples(chunks: Iterable[Chunk]) -> Iterator[Sample]:
 
 def _is_argument(chunk: Chunk) -> bool:
     is_oblique = chunk.before.is_a(Category.PREPOSITION) and chunk.before.before.is_a(*VERBS)
-    return find_verb(chunk) is not chunk and (chunk.is_subject or is_oblique or chunk.before.is_a(Category.VERB))
+    return find_predicate(chunk) is not chunk and (chunk.is_subject or is_oblique or chunk.before.is_a(Category.VERB))
 
 
 def _read_argument_label(chunk: Chunk) -> str | None:

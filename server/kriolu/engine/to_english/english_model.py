@@ -35,10 +35,6 @@ class EnglishModel:
         """Return the estimated P(`second` | `first`), which is 0 for an unseen bigram."""
         return self.get_count(first, second) / (self._estimate_word_count(first.rpartition(" ")[2]))
 
-    def get_predecessor_share(self, first: str, second: str) -> float:
-        """Return the estimated share of the occurrences of `second` that follow `first`."""
-        return self.get_count(first, second) / (self._estimate_word_count(second.partition(" ")[0]))
-
     def score_association(self, first: str, second: str) -> float:
         """Return the pointwise mutual information of two adjacent words, or 0 when it is negative or unknown."""
         share = self.get_successor_share(first, second)

@@ -102,8 +102,8 @@ def _drop_clause_subject(pronoun: Chunk, antecedents: list[Chunk]) -> list[Chunk
     if subject is None or not subject.is_a(Category.SUBJECT) or subject.head.english not in ("he", "she"):
         return others
     coreferents = [other for other in others if other.is_subject and get_subject_pronoun(other) == subject.head.english]
-    has_rival = len(coreferents) < len(others) or any(map(has_third_person_possessive, coreferents))
-    return [other for other in others if other not in coreferents] if has_rival else others
+    has_nonhuman_antecedent = len(coreferents) < len(others) or any(map(has_third_person_possessive, coreferents))
+    return [other for other in others if other not in coreferents] if has_nonhuman_antecedent else others
 
 
 def _is_new_person(chunk: Chunk) -> bool:

@@ -27,8 +27,8 @@ def requires_person(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
     is_wearer = not pronoun.is_subject and pronoun.previous.head.english in ("fit", "suit")
     is_addressee = pronoun.is_a(Category.OBJECT) and is_in_class(pronoun.previous.head, "addressing_verb")
     subject = find_subject(pronoun)
-    has_rival = any(is_in_class(other.head, *NONHUMAN_AGENT_CLASSES) for other in antecedents)
-    is_agent = pronoun.is_subject and is_personal(pronoun.after) and not has_rival
+    has_nonhuman_antecedent = any(is_in_class(other.head, *NONHUMAN_AGENT_CLASSES) for other in antecedents)
+    is_agent = pronoun.is_subject and is_personal(pronoun.after) and not has_nonhuman_antecedent
     is_agent &= {pronoun.after.head.english, pronoun.after.after.head.english}.isdisjoint(SHARED_PREDICATES)
     if is_wearer or is_addressee or is_agent:
         return True

@@ -22,8 +22,10 @@ def is_person_by_context(pronoun: Chunk, antecedents: Sequence[Chunk]) -> bool:
         has_no_noun = not any(map(may_be_antecedent, filter(_is_noun, pronoun.iterate_backward())))
         is_sudden = has_no_noun and pronoun.after.head.english in ("show up", "come out of nowhere")
         adjunct = pronoun.after.after
-        is_rival = has_no_noun and adjunct.head.english in ("before", "after") and adjunct.next.is_a(Category.TONIC)
-        if is_giver or is_sudden or is_rival:
+        is_ordered_with_person = (
+            has_no_noun and adjunct.head.english in ("before", "after") and adjunct.next.is_a(Category.TONIC)
+        )
+        if is_giver or is_sudden or is_ordered_with_person:
             return True
         return pronoun.previous.is_a(Category.RELATIVE) and pronoun.after.head.english in ("do", "make")
     subject = find_subject(pronoun)

@@ -49,7 +49,7 @@ def list_phrase_words(chunk: Chunk) -> list[str]:
 
 def list_noun_features(chunk: Chunk, rule_label: str) -> list[str]:
     head, noun, governor = chunk.head, chunk.head.english, get_governor(chunk)
-    verb = find_verb(chunk)
+    verb = find_predicate(chunk)
     role = "subject" if chunk.is_subject else governor.head.category
     context = "subject" if chunk.is_subject else get_governor_english(governor) or governor.head.category
     form = "plural" if chunk.is_plural else next((each for each in NOUN_FEATURES if head.has(each)), "count")
@@ -111,7 +111,7 @@ def list_noun_features(chunk: Chunk, rule_label: str) -> list[str]:
 def list_article_features(chunk: Chunk, model: EnglishModel) -> list[str]:
     """Return the features that predict the article but not the number, such as bigram counts of English at large."""
     head, governor = chunk.head, get_governor(chunk)
-    noun, verb = head.english.rpartition(" ")[2], find_verb(chunk)
+    noun, verb = head.english.rpartition(" ")[2], find_predicate(chunk)
     indefinite_count = model.get_count("a", noun) + model.get_count("an", noun)
     definite_count = model.get_count("the", noun)
     total_count = definite_count + indefinite_count
@@ -138,7 +138,7 @@ def _rank_ratio(first_count: float, second_count: float) -> int:
     return round(math.log((first_count + UNSEEN_BIGRAM_COUNT) / (second_count + UNSEEN_BIGRAM_COUNT)))
 
 
-def find_verb(chunk: Chunk) -> Chunk:
+def find_predicate(chunk: Chunk) -> Chunk:
     others = chunk.iterate_forward() if chunk.is_subject else chunk.iterate_backward()
     return next((other for other in others if other.is_a(*VERBS)), chunk)
 

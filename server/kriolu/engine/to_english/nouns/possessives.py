@@ -29,7 +29,7 @@ OWNED_OBJECTS = {
 KIN_VERBS = frozenset(
     {"respect", "obey", "visit", "call", "help", "see", "take", "bring", "leave", "miss", "pick up", "take care of"}
 )
-CONTROL_VERBS = frozenset({"tell", "ask", "teach", "let", "help", "make", "remind", "see"})
+OBJECT_CONTROL_VERBS = frozenset({"tell", "ask", "teach", "let", "help", "make", "remind", "see"})
 BUTCHERED_PARTS = frozenset({"head", "skin", "tail", "bone"})
 CORPSE_VERBS = frozenset({"send", "bury", "find", "transport", "identify", "bring"})
 
@@ -134,7 +134,7 @@ def _find_possessive(chunk: Chunk, owner_categories: tuple[Category, ...]) -> st
     if chunk.previous.is_a(Category.OBJECT) and chunk.previous.head.english == "it":
         return "its"
     for other in candidates:
-        is_addressee = other.previous.head.english in CONTROL_VERBS
+        is_addressee = other.previous.head.english in OBJECT_CONTROL_VERBS
         is_addressee &= other.next.head.lemma == "pa" or other.next.is_a(Category.VERB)
         if other.is_subject and other.head.english in INDEFINITE_PERSONS:
             return "their"

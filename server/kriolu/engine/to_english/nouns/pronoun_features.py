@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from kriolu.engine.to_english.classifiers import ARGUMENT_CLASSIFIER
 from kriolu.engine.to_english.nouns.antecedents import find_clause_subject, has_third_person_possessive, is_person
-from kriolu.engine.to_english.nouns.noun_features import describe_chunk, find_verb
+from kriolu.engine.to_english.nouns.noun_features import describe_chunk, find_predicate
 from kriolu.engine.to_english.syntax.chunks import Chunk
 from kriolu.engine.to_english.word_classes import list_classes
 from kriolu.engine.to_english.words import PERSONAL_PRONOUNS, VERBS, Category, Feature
@@ -15,7 +15,7 @@ SCORE_THRESHOLDS = range(0, 61, 10)
 
 def list_argument_features(argument: Chunk) -> list[str]:
     """Describe the position that `argument` fills in its clause, without `argument` itself."""
-    verb = main_verb = find_verb(argument)
+    verb = main_verb = find_predicate(argument)
     while argument.is_subject and main_verb.after.is_a(*VERBS):
         main_verb = main_verb.after
     role = _describe_role(argument)
@@ -43,7 +43,7 @@ def list_argument_features(argument: Chunk) -> list[str]:
 
 
 def list_pronoun_features(pronoun: Chunk, rule_label: str, antecedents: Sequence[Chunk]) -> list[str]:
-    verb, role = find_verb(pronoun), _describe_role(pronoun)
+    verb, role = find_predicate(pronoun), _describe_role(pronoun)
     complement = verb.after if pronoun.is_subject else pronoun.after
     earlier = list(pronoun.iterate_backward())
     are_persons = {other.head.has(Feature.PERSON) for other in earlier if other.is_a(Category.NOUN, Category.NAME)}

@@ -32,7 +32,10 @@ CAUSATIVE_VERBS = frozenset({"make", "let", "help", "tell", "order", "see", "tea
 
 @dataclass(slots=True)
 class Discourse:
-    """What the earlier sentences of a text were about: the last topic, and "he" or "she" for the last person."""
+    """What the earlier sentences of a text were about: the last topic, and "he" or "she" for the last person.
+
+    Only training reads `last_chunks`, the chunks of the previous sentence.
+    """
 
     last_chunks: Sequence[Chunk] = ()
     topic: Chunk | None = None
@@ -224,7 +227,7 @@ def _resolve_possessive(word: Word, chunk: Chunk, default_person: str) -> Word:
         or (may_have_thing_owner and other.is_subject and other.head.english not in ("one", "this", "that"))
         or (chunk.head.english in BUTCHERED_PARTS and is_in_class(other.head, "food") and not other.is_plural)
     ]
-    if word.source.startswith("-"):  # An object clitic names another owner than the subject: "laba-l ropa".
+    if word.source.startswith("-"):  # An object clitic denotes a possessor other than the subject: "laba-l ropa".
         antecedents = [other for other in antecedents if other is not subject]
     return replace(word, english=get_subject_pronoun(antecedents[0]) if antecedents else default_person)
 

@@ -25,7 +25,7 @@ CLAUSE_INITIAL_ADVERBS = frozenset(
     {"oji", "manhan", "onti", "gosi", "agora", "li", "inda", "talvez", "talves", "tanbe", "sinon", "dipos"}
 )
 ADVERBIAL_ADJECTIVES = frozenset({"early", "late", "fast", "quick", "slow", "easy", "near", "far", "well", "good"})
-CALENDAR_NAMES = WEEKDAYS | MONTHS
+WEEKDAYS_AND_MONTHS = WEEKDAYS | MONTHS
 SIDES = ("left", "right")
 DEMONSTRATIVES = ("kel-li", "kel-la")
 ADJUNCT_STARTS = frozenset({"na", "dentu", "onti", "oji", "otu", "y", "mas", "pamodi", "tudu"})
@@ -119,7 +119,7 @@ def _takes_thing_for_person(word: Word, next_readings: Sequence[Sequence[Reading
     """Neither the noun of "sai na es sol" nor the day of "sai na sábadu" can fill the slot of "sai na {person}"."""
     if not word.has(Feature.TAKES_PERSON) or len(next_readings) < 2:
         return False
-    if any(each.english in CALENDAR_NAMES or each.lemma in DEMONSTRATIVES for each, *_ in next_readings[0]):
+    if any(each.english in WEEKDAYS_AND_MONTHS or each.lemma in DEMONSTRATIVES for each, *_ in next_readings[0]):
         return True
     has_specifier = any(reading[0].is_a(*SPECIFIERS) for reading in next_readings[0])
     is_person = any(reading[0].has(Feature.PERSON) for reading in next_readings[1])

@@ -23,8 +23,10 @@ LISTING_VERBS = (
     SEMANTIC_CLASSES["listing_verb"] | SEMANTIC_CLASSES["coordinating_verb"] | SEMANTIC_CLASSES["clause_pairing_verb"]
 )
 # Two nouns of one of these classes are conjuncts, whatever the verb.
-CONJUNCT_CLASSES: tuple[str, ...] = ("document", "clothing", "furniture", "seasoning", "livestock", "vehicle")
-CONJUNCT_CLASSES += ("building_material", "clause_room", "clause_school_supply", "clause_pastime", "clause_utility")
+CONJUNCT_CLASSES = (
+    *("document", "clothing", "furniture", "seasoning", "livestock", "vehicle", "building_material"),
+    *("clause_room", "clause_school_supply", "clause_pastime", "clause_utility"),
+)
 WHOLE_CLASSES = ("equipped", "container", "building", "venue", "vehicle", "content_holder", "clause_complemented_noun")
 # The starts of idioms that end in an object, which another noun can join.
 LISTING_IDIOMS = ("buy ", "cut down on ", "be out of ", "run out of ", "wear ", "fail ", "pay the ")

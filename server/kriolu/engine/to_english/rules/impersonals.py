@@ -31,8 +31,12 @@ from kriolu.engine.to_english.words import (
 
 PRESENTATIVE_VERBS = frozenset({"be missing", "be left", "happen", "appear", "fit", "stay", "be", "fall", "hurt"})
 # The sense of a motion verb whose subject follows it, which the sense rules take for an object.
-APPEARANCE_SENSES = {"ben": "come", "txiga": "arrive", "entra": "get in", "sai": "come out", "pasa": "go by"}
-APPEARANCE_SENSES |= {
+APPEARANCE_SENSES = {
+    "ben": "come",
+    "txiga": "arrive",
+    "entra": "get in",
+    "sai": "come out",
+    "pasa": "go by",
     "nase": "be born",
     "more": "die",
     "parse": "show up",

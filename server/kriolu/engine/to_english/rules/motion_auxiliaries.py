@@ -76,7 +76,7 @@ def _coordinate_motion_command(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.VERB, lemmas={"bai"})
-def _drop_caused_motion(cursor: Cursor) -> Rewrite:
+def _convert_caused_motion(cursor: Cursor) -> Rewrite:
     """leba papá ba odja mar -> take Dad to see the sea"""
     governor = cursor.find_previous(*VERBS)
     if (
@@ -91,7 +91,7 @@ def _drop_caused_motion(cursor: Cursor) -> Rewrite:
 
 MOTION_AUXILIARY_RULES = (
     _coordinate_motion_command,
-    _drop_caused_motion,
+    _convert_caused_motion,
     _convert_prospective,
     _convert_motion_future,
     _convert_gradual_action,

@@ -19,8 +19,15 @@ from kriolu.engine.to_english.words import (
     Word,
 )
 
-OBJECTLESS_PHRASES = {"thank": "say thank you", "let know": "let them know", "think": "think about it"}
-OBJECTLESS_PHRASES |= {"say": "say so", "know": "know it", "lean": "lean on it", "step": "step on it"}
+OBJECTLESS_PHRASES = {
+    "thank": "say thank you",
+    "let know": "let them know",
+    "think": "think about it",
+    "say": "say so",
+    "know": "know it",
+    "lean": "lean on it",
+    "step": "step on it",
+}
 
 
 @define_rule(Category.VERB, lemmas={"pidi"})

@@ -24,7 +24,7 @@ from kriolu.engine.to_english.words import (
 # Nouns and adjectives that are participles after a passive auxiliary.
 LEXICALIZED_PARTICIPLES = {"prezu": "arrest", "konvidadu": "invite", "abertu": "open"}
 # An indefinite subject follows these verbs.
-PRESENTATIVE_VERBS = ("txiga", "nase", "more", "entra", "pasa", "kai")
+PRESENTATIVE_LEMMAS = ("txiga", "nase", "more", "entra", "pasa", "kai")
 UNACCUSATIVE_SENSES = {"lose": "get lost", "solve": "get solved", "save": "get saved", "cancel": "get canceled"}
 
 
@@ -68,13 +68,13 @@ def _is_inanimate(word: Word) -> bool:
     return word.is_a(Category.NOUN) and not word.has(Feature.PERSON) and not is_organization
 
 
-@define_rule(Category.VERB, Category.ADVERB, lemmas={"inda", *PRESENTATIVE_VERBS})
-def _front_postverbal_subject(cursor: Cursor) -> Rewrite:
+@define_rule(Category.VERB, Category.ADVERB, lemmas={"inda", *PRESENTATIVE_LEMMAS})
+def _front_indefinite_subject(cursor: Cursor) -> Rewrite:
     """txiga dôs primu -> two cousins arrived; inda ka pasa ninhun karu -> no car has passed yet"""
     is_pending = cursor[0].lemma == "inda" and cursor[1].is_a(Category.NEGATION)
     start = 3 if is_pending else 1
     verb, end = cursor[start - 1], skip_noun_phrase(cursor, start)
-    if end == start or verb.lemma not in PRESENTATIVE_VERBS or not cursor[-1].is_a(Category.BOUNDARY):
+    if end == start or verb.lemma not in PRESENTATIVE_LEMMAS or not cursor[-1].is_a(Category.BOUNDARY):
         return None
     subject = cursor.list_words(start, end)
     if is_pending and subject[0].has(Feature.NEGATIVE):
@@ -229,7 +229,7 @@ def _convert_lexicalized_participle(cursor: Cursor) -> Rewrite:
 
 
 PASSIVE_RULES = (
-    _front_postverbal_subject,
+    _front_indefinite_subject,
     _convert_inchoative,
     _convert_unaccusative,
     _convert_malfunction,

@@ -34,10 +34,10 @@ def _convert_possessive_pronoun(cursor: Cursor) -> Rewrite:
         return None
     is_lent = cursor[-1].is_a(Category.OBJECT) and cursor[-2].english in TRANSFER_VERBS
     is_conjunct = cursor[-1].is_a(Category.CONJUNCTION) and cursor[-2].has(Feature.POSSESSOR)
-    is_brought = cursor[-1].english in ("bring", "prefer", "use") and cursor[2].is_a(Category.BOUNDARY)
-    is_brought |= cursor[-1].lemma in ("e", "era", "konxe") and not cursor[2].is_a(Category.RELATIVE, *SPECIFIERS)
+    is_complement = cursor[-1].english in ("bring", "prefer", "use") and cursor[2].is_a(Category.BOUNDARY)
+    is_complement |= cursor[-1].lemma in ("e", "era", "konxe") and not cursor[2].is_a(Category.RELATIVE, *SPECIFIERS)
     is_subject = cursor[-1].is_a(*CLAUSE_OPENERS, Category.CONJUNCTION) and cursor[2].is_a(*PREDICATE_STARTS)
-    if not (is_lent or is_conjunct or is_brought or is_subject or _follows_owned_noun(cursor)):
+    if not (is_lent or is_conjunct or is_complement or is_subject or _follows_owned_noun(cursor)):
         return None
     pronoun = convert_word(cursor[0], Category.PRONOUN, POSSESSIVE_PRONOUNS[cursor[1].english], Feature.POSSESSOR)
     return 2, [merge_sources(replace(pronoun, lemma=""), cursor[1])]

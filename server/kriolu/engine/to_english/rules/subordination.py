@@ -54,11 +54,11 @@ def _convert_relative_where(cursor: Cursor) -> Rewrite:
 
 
 @define_rule(Category.RELATIVE)
-def _convert_embedded_determiner(cursor: Cursor) -> Rewrite:
-    """ka bu fla ningen ki dia ki N ta txiga -> don't tell anyone what day I arrive"""
-    has_noun = cursor[1].is_a(Category.NOUN) and cursor[2].is_a(Category.RELATIVE)
-    context = cursor.list_clause_before() if cursor[1].lemma in ("dia", "ora") else cursor.list_words(-2, 0)
-    if not has_noun or not any(word.english in ("tell", "ask", "know", "remember") for word in context):
+def _convert_embedded_time_question(cursor: Cursor) -> Rewrite:
+    """ka bu fla ningen ki dia ki N ta txiga -> don't tell anyone when I arrive"""
+    has_noun = cursor[1].lemma in ("dia", "ora") and cursor[2].is_a(Category.RELATIVE)
+    is_reported = any(word.english in ("tell", "ask", "know", "remember") for word in cursor.list_clause_before())
+    if not has_noun or not is_reported:
         return None
     if cursor[1].lemma == "dia":
         return 3, [convert_word(merge_sources(*cursor.list_words(0, 3)), Category.QUESTION, "when")]
@@ -260,7 +260,7 @@ SUBORDINATION_RULES = (
     _convert_identified_relative,
     _convert_thing_relative,
     _convert_relative_where,
-    _convert_embedded_determiner,
+    _convert_embedded_time_question,
     _convert_negative_ellipsis,
     _expand_concessive_adjective,
     _convert_rhetorical_why,

@@ -17,8 +17,8 @@ AUXILIARY_VERBS = MODAL_VERBS | {"torna", "kumesa", "bai", "kaba", "kaba di", "p
 PRO_FORMS = frozenset({"another", "another one", "the other one"})
 CLOCK_NOUNS = frozenset({"noon", "midnight"})
 TIME_UNIT = re.compile(r"(?:[bv]e[sz]|oras?)\b")
-CAUSATIVE_VERBS = frozenset({"dexa", "djuda", "nxina", "odja", "obi"})
-ACTIVE_THINGS = ("vehicle", "machine", "supply", "food")
+CAUSATIVE_LEMMAS = frozenset({"dexa", "djuda", "nxina", "odja", "obi"})
+INANIMATE_SUBJECT_CLASSES = ("vehicle", "machine", "supply", "food")
 REFERENT_CLASSES = (
     "vehicle",
     "machine",
@@ -121,7 +121,7 @@ def _list_subjects(cursor: Cursor) -> list[Word]:
     offset = skip_backward(cursor, -1, *PREDICATE_PREFIXES, Category.RELATIVE, Category.ADJECTIVE)
     if cursor[offset].is_a(Category.PARTICIPLE) and not cursor[offset + 1].is_a(Category.ADJECTIVE):
         offset = skip_backward(cursor, offset - 1, *PREDICATE_PREFIXES, Category.RELATIVE)
-    is_caused = offset == -1 and cursor[-2].lemma in CAUSATIVE_VERBS
+    is_caused = offset == -1 and cursor[-2].lemma in CAUSATIVE_LEMMAS
     if cursor[offset].is_a(Category.OBJECT) and cursor[offset - 1].is_a(Category.VERB) and not is_caused:
         antecedent = find_fronted_object(Cursor(cursor.words, cursor.index + offset - 1))
         if antecedent:
@@ -143,7 +143,8 @@ def _list_subject_heads(cursor: Cursor, offset: int) -> list[Word]:
     if cursor[offset].is_a(Category.NOUN) and (antecedent := _find_relative_subject(cursor, offset)):
         return [antecedent]
     if cursor[offset].is_a(Category.SUBJECT) and cursor[offset].english == "he":
-        return [cursor[offset], *(word for word in _list_antecedents(cursor) if is_in_class(word, *ACTIVE_THINGS))]
+        things = [word for word in _list_antecedents(cursor) if is_in_class(word, *INANIMATE_SUBJECT_CLASSES)]
+        return [cursor[offset], *things]
     link_offset = skip_backward(cursor, offset - 1, *SPECIFIERS)
     starts_clause = cursor[skip_backward(cursor, link_offset - 2, *SPECIFIERS)].is_a(Category.BOUNDARY)
     links = ("di", "na", "pa") if starts_clause else ("di",)
@@ -156,7 +157,7 @@ def _find_relative_subject(cursor: Cursor, noun_offset: int) -> Word | None:
     verb_offset = skip_backward(cursor, noun_offset - 1, *SPECIFIERS, Category.PREPOSITION)
     relative_offset = skip_backward(cursor, verb_offset - 1, Category.MARKER, Category.NEGATION)
     is_relative = cursor[verb_offset].is_a(*VERBS) and cursor[relative_offset].is_a(Category.RELATIVE)
-    is_relative &= cursor[verb_offset].lemma not in CAUSATIVE_VERBS
+    is_relative &= cursor[verb_offset].lemma not in CAUSATIVE_LEMMAS
     antecedent = cursor[relative_offset - 1]
     return antecedent if is_relative and cursor[0].is_a(Category.VERB) and antecedent.is_a(Category.NOUN) else None
 

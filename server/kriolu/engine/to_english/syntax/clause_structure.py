@@ -10,7 +10,7 @@ from kriolu.engine.to_english.word_classes import IMPERSONAL_VERBS, RECURRING_NO
 from kriolu.engine.to_english.words import BOUNDARY, CLAUSE_OPENERS, VERBS, Category, Feature, Word
 
 UNACCUSATIVE_VERBS = frozenset({"be left", "be missing", "happen", "appear", "exist", "remain", "occur"})
-ASPECT_VERBS = SEMANTIC_CLASSES["clause_aspect_lemma"]
+ASPECT_LEMMAS = SEMANTIC_CLASSES["clause_aspect_lemma"]
 OBJECT_REQUIRING_VERBS = frozenset({"have", "need", "see", "want", "find"})
 TENSE_FEATURES = (Feature.IMPERFECTIVE, Feature.PROGRESSIVE, Feature.PERFECT, Feature.PAST, Feature.FUTURE)
 
@@ -185,7 +185,7 @@ def is_gerund_subject(verb: Chunk) -> bool:
     return (
         following.is_a(*VERBS)
         and (following.head.lemma == "e" or is_evaluated or (following.has(Feature.IMPERFECTIVE) and not is_request))
-        and (has_addressee or is_trip or verb.head.lemma not in ASPECT_VERBS)
+        and (has_addressee or is_trip or verb.head.lemma not in ASPECT_LEMMAS)
     )
 
 

@@ -24,11 +24,11 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
     is_outcome |= verb.is_a(Category.COPULA) and verb.next.head.english == "the same"
     is_outcome |= verb.is_a(Category.COPULA) and verb.is_negated and verb.next.head.lemma in ("li", "la")
     has_pronoun_subject = parent.subject is not None and parent.subject.is_a(Category.SUBJECT)
-    is_speaker = parent.subject is not None and parent.subject.head.has(Feature.FIRST, Feature.SECOND)
+    is_speech_participant = parent.subject is not None and parent.subject.head.has(Feature.FIRST, Feature.SECOND)
     is_comment = (
         opener.english == "," and verb.has(Feature.IMPERFECTIVE, Feature.PROGRESSIVE) and is_bare_verb(parent.verb)
     )
-    if is_weather_onset or (is_outcome and is_speaker) or (is_comment and has_pronoun_subject):
+    if is_weather_onset or (is_outcome and is_speech_participant) or (is_comment and has_pronoun_subject):
         return False
     if (has_pronoun_subject and _is_impersonal_predicate(verb)) or _describes_situation(verb):
         return False
@@ -57,7 +57,7 @@ def shares_subject(opener: Word, verb: Chunk, parent: Clause) -> bool:
         is_existential = verb.head.lemma in ("ten", "tinha") and (
             (verb.find_word(Category.NEGATION) and is_missing)
             or (is_located and has_pronoun_subject)
-            or (is_speaker and not parent.verb.has(Feature.STATIVE))
+            or (is_speech_participant and not parent.verb.has(Feature.STATIVE))
             or parent.subject_kind is SubjectKind.EXPLETIVE
             or verb.after.head.lemma == "algen"
             or verb.head.source.lower() == "falta"

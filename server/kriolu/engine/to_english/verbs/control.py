@@ -52,8 +52,8 @@ def _is_implied(pronoun: Chunk, parent: Clause) -> bool:
     """Return whether `pronoun` repeats the subject or the object of `parent`."""
     if parent.form is VerbForm.IMPERATIVE and pronoun.head.has(Feature.SECOND):
         return True
-    is_wanted = parent.verb.head.english == "want" and parent.verb.next is pronoun.before
-    if is_wanted and pronoun.head.english in ("he", "they") and not pronoun.next.has(Feature.PASSIVE):
+    is_want_complement = parent.verb.head.english == "want" and parent.verb.next is pronoun.before
+    if is_want_complement and pronoun.head.english in ("he", "they") and not pronoun.next.has(Feature.PASSIVE):
         return False
     controllers = [parent.subject, parent.verb.next] if parent.subject else []
     is_addressed = parent.verb.head.english in CONTROL_VERBS and parent.verb.head.english not in ("need", "want")
