@@ -41,14 +41,15 @@ def _rewrite_time_offset(words: list[Word], index: int) -> None:
     count, unit, offset = get_neighbors(words, index)
     if not unit.is_in("time_noun") or not (count.category is Category.NUMBER or count.text in ("a", "an")):
         return
+    start = index - 1 - (get_word(words, index - 2).text == "half")
     if offset.text == "early":
         words[index + 1] = create_word("early (offset)", Category.ADVERB, [offset])
     elif offset.text == "late" and find_earlier_verb(words, index).lemma in ("be", "run"):
-        is_approximate = get_word(words, index - 2).text in ("over", "more than", "about", "almost")
-        words.insert(index - 1 - is_approximate, words.pop(index + 1))
+        is_approximate = get_word(words, start - 1).text in ("over", "more than", "about", "almost")
+        words.insert(start - is_approximate, words.pop(index + 1))
     elif offset.text == "late":
         delay = [create_word("of", Category.PREPOSITION), create_word("delay", Category.NOUN, [offset])]
-        words[index - 1 : index + 2] = [create_word("with", Category.PREPOSITION), count, unit, *delay]
+        words[start : index + 2] = [create_word("with", Category.PREPOSITION), *words[start : index + 1], *delay]
 
 
 @triggered_by(classes=["time_noun", "measure_noun"])
