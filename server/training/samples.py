@@ -11,8 +11,7 @@ from kriolu.engine.to_english.nouns.reference import Discourse
 from kriolu.engine.to_english.translator import KrioluToEnglishTranslator
 from kriolu.idioms import load_idioms
 from kriolu.lexicon import Example, load_lexicon
-from kriolu.sentence_pairs import load_sentence_pairs
-from kriolu.tsv import read_directory_rows
+from kriolu.sentence_pairs import load_sentence_pairs, read_sentence_pairs
 from training.argument_samples import iterate_argument_samples
 from training.fitting import Sample
 from training.reference_labels import split_tokens
@@ -23,8 +22,7 @@ LabelReader = Callable[[Decision, Sequence[str]], str | None]
 
 def load_training_pairs() -> list[Example]:
     """Return the engine's sentence pairs followed by the rows of training/data, which the server does not load."""
-    rows = read_directory_rows(Path(__file__).parent / "data", ("english", "kriolu"))
-    return [*load_sentence_pairs(), *(Example(row.get_required("english"), row.get_required("kriolu")) for row in rows)]
+    return [*load_sentence_pairs(), *read_sentence_pairs(Path(__file__).parent / "data")]
 
 
 def collect_samples(

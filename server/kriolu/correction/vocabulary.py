@@ -7,6 +7,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
 from kriolu.contracts import Dialect
+from kriolu.grouping import group_values
 from kriolu.lexicon import Entry, Example, Lexicon, PartOfSpeech, Tag
 from kriolu.spelling import KeyLevel, get_spelling_keys
 from kriolu.text import WORD, lower_text
@@ -48,10 +49,8 @@ class Vocabulary:
         inflected_words = sorted(standard_words - {word.santiago for word, _ in pairs})
         pairs += [(_derive_word(text, lexicon), text) for text in inflected_words]
         texts = [text for _, text in pairs]
-        keys = zip(get_spelling_keys(texts), get_spelling_keys(texts, KeyLevel.SOUND), strict=True)
-        self._spellings: dict[str, tuple[Spelling, ...]] = {}
-        for (word, text), (spelling_key, sound_key) in zip(pairs, keys, strict=True):
-            self._spellings[sound_key] = (*self._spellings.get(sound_key, ()), Spelling(word, text, spelling_key))
+        spellings = (Spelling(*pair, key) for pair, key in zip(pairs, get_spelling_keys(texts), strict=True))
+        self._spellings = group_values(get_spelling_keys(texts, KeyLevel.SOUND), spellings)
         self._sound_keys = list(self._spellings)
         self._forms = {each: {lower_text(word.get_form(each)) for word, _ in pairs} for each in Dialect}
 

@@ -1,13 +1,13 @@
 """Guesses for words that the lexicon lacks, from the learned vocabulary that English and Kriolu share."""
 
 import re
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 
 from rapidfuzz import fuzz, process
 
+from kriolu.grouping import group_values
 from kriolu.lexicon import PartOfSpeech
 from kriolu.spelling import KeyLevel, SubstitutionRule, apply_rules, get_spelling_key, get_spelling_keys
 from kriolu.text import fold_text
@@ -59,12 +59,8 @@ class EnglishCognateIndex:
 
     def __init__(self, english_words: Sequence[str]) -> None:
         respelled_words = apply_rules("\n".join(english_words), load_letter_rules()).split("\n")
-        self._words_by_key: dict[str, tuple[str, ...]] = {}
-        for word, key in zip(english_words, get_spelling_keys(respelled_words, KeyLevel.SOUND), strict=True):
-            self._words_by_key[key] = (*self._words_by_key.get(key, ()), word)
-        self._keys_by_initial: dict[str, list[str]] = defaultdict(list)
-        for key in self._words_by_key:
-            self._keys_by_initial[key[:1]].append(key)
+        self._words_by_key = group_values(get_spelling_keys(respelled_words, KeyLevel.SOUND), english_words)
+        self._keys_by_initial = group_values((key[:1] for key in self._words_by_key), self._words_by_key)
 
     def find_words(self, kriolu_word: str) -> list[str]:
         """Return the English words that the suffix and letter rules give, most likely first."""
@@ -77,7 +73,7 @@ class EnglishCognateIndex:
             match
             for key in keys
             for match in process.extract(
-                key, self._keys_by_initial.get(key[:1], []), scorer=fuzz.ratio, score_cutoff=MIN_FUZZY_SIMILARITY
+                key, self._keys_by_initial.get(key[:1], ()), scorer=fuzz.ratio, score_cutoff=MIN_FUZZY_SIMILARITY
             )
         ]
         matches.sort(key=lambda match: -match[1])

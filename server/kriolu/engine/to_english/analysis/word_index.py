@@ -2,10 +2,8 @@
 
 import math
 import re
-from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
-from typing import TypeVar
 
 from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
@@ -24,10 +22,9 @@ from kriolu.engine.to_english.analysis.vocabulary import Form
 from kriolu.engine.to_english.english_model import get_phrase_frequency
 from kriolu.engine.to_english.inflection import inflect_verb
 from kriolu.engine.to_english.words import Category, Feature, Word
+from kriolu.grouping import group_values
 from kriolu.spelling import KeyLevel, get_spelling_key, get_spelling_keys
 from kriolu.text import fold_text
-
-Value = TypeVar("Value")
 
 MISSING_ACCENT_PENALTY = 0.4
 DISTINCTIVE_ACCENT_PENALTY = 1.2
@@ -65,12 +62,12 @@ class WordIndex:
         form_keys = (
             f"-{key}" if form.text.startswith("-") else key for form, key in zip(forms, spelling_keys, strict=True)
         )
-        self._forms_by_key = _build_index(form_keys, forms)
+        self._forms_by_key = group_values(form_keys, forms)
         keys = [key for key in self._forms_by_key if not key.startswith("-")]
         sound_keys = get_spelling_keys(keys, KeyLevel.SOUND)
-        self._keys_by_sound = _build_index(sound_keys, keys)
-        self._keys_by_skeleton = _build_index(map(_get_skeleton, sound_keys), keys)
-        self._keys_by_initial = _build_index((key[:1] for key in keys), keys)
+        self._keys_by_sound = group_values(sound_keys, keys)
+        self._keys_by_skeleton = group_values(map(_get_skeleton, sound_keys), keys)
+        self._keys_by_initial = group_values((key[:1] for key in keys), keys)
 
     def is_known(self, text: str) -> bool:
         """Return whether `text` spells a known form, or a known stem with a suffix of the stem's category."""
@@ -234,14 +231,6 @@ class WordIndex:
             elif word.is_a(*OPEN_CATEGORIES):
                 words.append(replace(word, score=self.score_sense(word) - penalty - GRAMMAR_HOMONYM_PENALTY))
         return words
-
-
-def _build_index(keys: Iterable[str], values: Iterable[Value]) -> dict[str, tuple[Value, ...]]:
-    """Group `values` by their parallel `keys`, in tuples, which take less memory than lists."""
-    groups: dict[str, list[Value]] = defaultdict(list)
-    for key, value in zip(keys, values, strict=True):
-        groups[key].append(value)
-    return {key: tuple(group) for key, group in groups.items()}
 
 
 def _get_sense_frequency(word: Word) -> float:

@@ -36,10 +36,14 @@ def expand_homophone(words: list[Word], index: int) -> None:
         words[index : index + 1] = [Word(expansion[0], word.source_text), Word(expansion[1])]
 
 
+def _is_clause_opener(word: Word) -> bool:
+    return word.category in PAUSE_CATEGORIES or word.is_in("word_before_subject")
+
+
 def _may_start_clause(words: list[Word], index: int) -> bool:
     previous = get_word(words, index - 1)
     is_reporting = any(Word(lemma).is_in("complement_verb") for lemma in find_lemmas(previous.text).get("VERB", ()))
-    return previous.category in PAUSE_CATEGORIES or previous.is_in("word_before_subject") or is_reporting
+    return _is_clause_opener(previous) or is_reporting
 
 
 def _is_modal_contraction(words: list[Word], index: int) -> bool:
@@ -53,15 +57,13 @@ def _is_modal_contraction(words: list[Word], index: int) -> bool:
         return not previous.is_in("possessive_determiner", "article", "word_before_ill")
     if word.text == "well":
         is_interjection = verb.is_in("verb_after_well") or get_word(words, verb_index + 1).text in ("i", "me", "us")
-        is_initial = previous.category in PAUSE_CATEGORIES or previous.is_in("word_before_subject")
-        return is_initial and not is_interjection and (previous.text != "so" or verb.text == "be")
+        return _is_clause_opener(previous) and not is_interjection and (previous.text != "so" or verb.text == "be")
     return _may_start_clause(words, index)
 
 
 def _is_copula_contraction(words: list[Word], index: int) -> bool:
     """Recognize "its raining", "your late" and "were leaving"."""
     previous, word, following = get_neighbors(words, index)
-    may_be_subject = _may_start_clause(words, index)
     is_state = following.is_in("temporary_adjective", "wellbeing_adjective")
     if word.text == "were":
         is_predicate = following.has_gerund_suffix or following.is_in("word_after_we_are") or is_state
@@ -72,6 +74,7 @@ def _is_copula_contraction(words: list[Word], index: int) -> bool:
         return word.source_text.lower() == "were" and is_predicate and is_initial and not is_verb
     if following.is_in("predicate_start"):
         return True
+    may_be_subject = _may_start_clause(words, index)
     if word.text == "your":
         return may_be_subject and is_state and get_word(words, index + 2).category in PAUSE_CATEGORIES
     return following.is_in("word_after_it_is") or (may_be_subject and (is_state or following.has_gerund_suffix))
